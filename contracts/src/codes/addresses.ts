@@ -1,0 +1,1 @@
+export const ADDRESS_ERROR_CODES = ['POINT_OUTSIDE_DISTRICT'] as const;

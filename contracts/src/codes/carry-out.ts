@@ -1,0 +1,3 @@
+export const CARRY_OUT_ERROR_CODES = ['SAME_DAY_CUTOFF_PASSED'] as const;
+
+export const CARRY_OUT_NOTIFICATION_TYPES = [] as const;

@@ -1,0 +1,44 @@
+export const REQUEST_ERROR_CODES = [
+  'VALIDATION_FAILED',
+  'UNAUTHENTICATED',
+  'FORBIDDEN',
+  'NOT_FOUND',
+  'INVALID_STATUS_TRANSITION',
+  'ALREADY_EXISTS',
+  'PAYLOAD_TOO_LARGE',
+  'RATE_LIMITED',
+  'INTERNAL_ERROR',
+  'SERVICE_UNAVAILABLE',
+] as const;
+
+/** Codes of `fieldErrors` entries. Each `TOO_*` code comes with a `limit`. */
+export const FIELD_ERROR_CODES = [
+  'REQUIRED',
+  'INVALID_VALUE',
+  'INVALID_NUMBER',
+  'INVALID_DATE',
+  'INVALID_CHARACTER',
+  'INVALID_PHONE',
+  'INVALID_TAX_ID',
+  'INVALID_ACCOUNT_NO',
+  'TOO_SHORT',
+  'TOO_LONG',
+  'TOO_SMALL',
+  'TOO_LARGE',
+  'TOO_FEW',
+  'TOO_MANY',
+] as const;
+
+export const AUTH_ERROR_CODES = [
+  'CODE_INCORRECT',
+  'CODE_EXPIRED',
+  'PHONE_LOCKED',
+  'CODE_RESEND_TOO_SOON',
+  'CODE_DAILY_LIMIT_REACHED',
+  'SMS_UNAVAILABLE',
+] as const;
+
+export const OPERATOR_ACCOUNT_ERROR_CODES = [
+  'CREDENTIALS_INCORRECT',
+  'CANNOT_DISABLE_SELF',
+] as const;

@@ -1,0 +1,3 @@
+export const DICTIONARY_ERROR_CODES = [] as const;
+
+export const DICTIONARY_NOTIFICATION_TYPES = [] as const;

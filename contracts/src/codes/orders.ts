@@ -1,0 +1,18 @@
+export const ORDER_ERROR_CODES = [
+  'FEE_ITEM_UNAVAILABLE',
+  'PUT_OUT_DATE_TOO_EARLY',
+  'PUT_OUT_DATE_TOO_LATE',
+  'ORDER_TOTAL_CHANGED',
+  'AMOUNT_MISMATCH',
+  'PAYMENT_IN_PROGRESS',
+  'REFUND_EXCEEDS_PAYMENT',
+] as const;
+
+export const ORDER_NOTIFICATION_TYPES = [
+  'order_scheduled',
+  'order_collected',
+  'order_collection_failed',
+  'order_cancelled',
+  'order_refunded',
+  'payment_returned',
+] as const;

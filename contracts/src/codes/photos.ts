@@ -1,0 +1,5 @@
+export const PHOTO_ERROR_CODES = [
+  'PHOTO_UNREADABLE',
+  'PHOTO_TOO_MANY_PIXELS',
+  'PHOTO_UNAVAILABLE',
+] as const;

@@ -1,0 +1,3 @@
+export const SALE_ERROR_CODES = [] as const;
+
+export const SALE_NOTIFICATION_TYPES = [] as const;

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { activityItemSchema } from './activity.ts';
+
+/** What Home and the tab bar show, in one response. */
+export const homeSummarySchema = z.object({
+  activeItems: z.array(activityItemSchema),
+  unreadNotificationCount: z.int(),
+  unreadMessageCount: z.int(),
+  partnerStatus: z.enum(['pending', 'approved', 'rejected', 'suspended']).nullable(),
+});
+export type HomeSummary = z.infer<typeof homeSummarySchema>;
