@@ -1,0 +1,5 @@
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+
+export function registerPartnerRoute(application: NestFastifyApplication): void {
+  void application;
+}

@@ -1,0 +1,19 @@
+/** The test logins. The code of each sign-in is random, and the development API prints it. */
+export const SAMPLE_USERS = {
+  resident: { phone: '01020000001', displayName: '김하늘', role: 'resident' },
+  picker: { phone: '01020000002', displayName: '이도윤', role: 'picker' },
+  neighbor: { phone: '01020000003', displayName: '박서연', role: 'resident' },
+  partner: { phone: '01020000004', displayName: '최강산', role: 'resident' },
+  secondPartner: { phone: '01020000005', displayName: '정우진', role: 'resident' },
+  thirdPartner: { phone: '01020000006', displayName: '한미래', role: 'resident' },
+  pendingPartner: { phone: '01020000007', displayName: '오새봄', role: 'resident' },
+} as const;
+export type SampleUserName = keyof typeof SAMPLE_USERS;
+
+export const SAMPLE_OPERATOR = {
+  id: '00000000-0000-4000-8000-000000000001',
+  email: 'operator@holgabun.example',
+  password: 'holgabun-operator',
+  name: '윤지안',
+  phone: '01020000009',
+};

@@ -1,0 +1,5 @@
+import type { SeedContext } from './seed-context.ts';
+
+export async function seedFees(context: SeedContext): Promise<void> {
+  void context;
+}

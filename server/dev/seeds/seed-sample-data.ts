@@ -1,0 +1,52 @@
+import type { INestApplicationContext } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
+import { UserEntity } from '../../src/users/user.entity.ts';
+import type { AdjustableClock } from '../adjustable-clock.ts';
+import { runAllJobs } from '../run-jobs.ts';
+import { SAMPLE_USERS } from '../sample-accounts.ts';
+import { signInSampleOperator, signInUser } from '../sample-sessions.ts';
+import { seedAddresses } from './addresses.ts';
+import { seedCarryOut } from './carry-out.ts';
+import { seedConstruction } from './construction.ts';
+import { seedDictionary } from './dictionary.ts';
+import { seedDonations } from './donations.ts';
+import { seedFees } from './fees.ts';
+import { seedOrders } from './orders.ts';
+import { seedPartners } from './partners.ts';
+import { seedSales } from './sales.ts';
+import { seedSettings } from './settings.ts';
+import { seedShare } from './share.ts';
+
+/** In order: a seed may use the records of those before it. */
+const SEEDS = [
+  seedAddresses,
+  seedFees,
+  seedSettings,
+  seedPartners,
+  seedOrders,
+  seedShare,
+  seedCarryOut,
+  seedSales,
+  seedDonations,
+  seedConstruction,
+  seedDictionary,
+];
+
+/** Fills a database that has no users. Any other database is left as it is. */
+export async function seedSampleData(
+  application: INestApplicationContext,
+  clock: AdjustableClock,
+): Promise<void> {
+  if (await application.get(EntityManager).exists(UserEntity)) {
+    return;
+  }
+  await signInSampleOperator(application);
+  for (const profile of Object.values(SAMPLE_USERS)) {
+    await signInUser(application, profile);
+  }
+  for (const seed of SEEDS) {
+    await seed({ application, clock });
+    clock.moveTo(new Date());
+  }
+  await runAllJobs(application);
+}

@@ -1,0 +1,82 @@
+import type { ActivityItem, ActivityQuery } from '@holgabun/contracts/activity';
+import type { Page } from '@holgabun/contracts/pagination';
+import type { ActivityRecordType } from '@holgabun/contracts/records';
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { Clock } from '../clock/clock.ts';
+import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database/pagination.ts';
+import { queryRows } from '../database/sql.ts';
+
+/** How one domain's records appear on Home and in Activity. */
+export interface ActivitySource {
+  recordType: ActivityRecordType;
+  /**
+   * Selects the records of `:userId` with the columns id, status, "isActive", title, "itemCount",
+   * date, "amountKrw" and "createdAt". The status takes deadlines at `:now` into account.
+   */
+  selectSql: string;
+  /** Values for further named parameters in `selectSql`. The names must be unique across sources. */
+  getParameters?: (now: Date) => Record<string, unknown>;
+}
+
+type ActivityRow = Omit<ActivityItem, 'createdAt'> & { createdAt: Date };
+
+const NEWEST_FIRST_SQL = 'ORDER BY "createdAt" DESC, id DESC LIMIT :rowLimit';
+
+function buildSourcePageSql({ recordType, selectSql }: ActivitySource): string {
+  return `(
+    SELECT id, '${recordType}' AS "recordType", status, "isActive", title,
+      "itemCount"::integer, date::date, "amountKrw"::integer, "createdAt"
+    FROM (${selectSql}) source
+    WHERE "isActive" = ANY(:activeValues) AND ("createdAt", id) < (:cursorCreatedAt, :cursorId)
+    ${NEWEST_FIRST_SQL}
+  )`;
+}
+
+/** Merges every domain's records in one statement. Each domain registers its source in `onModuleInit`. */
+@Injectable()
+export class ActivityService {
+  private readonly sources: ActivitySource[] = [];
+
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+  ) {}
+
+  registerSource(source: ActivitySource): void {
+    this.sources.push(source);
+  }
+
+  async listActivity(
+    userId: string,
+    { state, recordType, cursor, limit }: ActivityQuery,
+  ): Promise<Page<ActivityItem>> {
+    const now = this.clock.now();
+    const sources = this.sources.filter(
+      (source) => !recordType || source.recordType === recordType,
+    );
+    const [cursorCreatedAt, cursorId] = decodeNewestFirstCursor(cursor);
+    const activeValues = state ? [state === 'active'] : [true, false];
+    const namedParameters = {
+      userId,
+      now,
+      activeValues,
+      cursorCreatedAt,
+      cursorId,
+      rowLimit: limit + 1,
+    };
+    for (const source of sources) {
+      Object.assign(namedParameters, source.getParameters?.(now));
+    }
+
+    const [sql, parameters] = this.dataSource.driver.escapeQueryWithParameters(
+      `SELECT * FROM (${sources.map(buildSourcePageSql).join(' UNION ALL ')}) activity ${NEWEST_FIRST_SQL}`,
+      namedParameters,
+    );
+    const rows = await queryRows<ActivityRow>(this.dataSource.manager, sql, parameters);
+    return mapPage(toNewestFirstPage(rows, limit), (row) => ({
+      ...row,
+      createdAt: row.createdAt.toISOString(),
+    }));
+  }
+}

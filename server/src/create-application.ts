@@ -1,0 +1,47 @@
+import 'reflect-metadata';
+import { randomUUID } from 'node:crypto';
+import fastifyCookie from '@fastify/cookie';
+import fastifyMultipart from '@fastify/multipart';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { LogController } from 'fastify';
+import { AppModule } from './app.module.ts';
+import type { ApplicationDependencies } from './core.module.ts';
+import { ErrorFilter, MAX_JSON_BODY_BYTES } from './http/error.filter.ts';
+import { registerJsonBodyParser } from './http/json-body.ts';
+import { registerRequestHooks } from './http/request-hooks.ts';
+import { SchemaValidationPipe } from './http/validation.ts';
+import { createLogger, NestLoggerAdapter } from './logging/logger.ts';
+
+/** Builds the application. Production, development and tests differ only in `dependencies`. */
+export async function createApplication(
+  dependencies: ApplicationDependencies,
+): Promise<NestFastifyApplication> {
+  const { config, clock } = dependencies;
+  const logger = createLogger(config.logLevel);
+  const adapter = new FastifyAdapter({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+  });
+  const application = await NestFactory.create<NestFastifyApplication>(
+    AppModule.forRoot(dependencies),
+    adapter,
+    {
+      logger: new NestLoggerAdapter(logger),
+      abortOnError: false,
+      // Fastify parses JSON itself. Nest's parsers would add URL-encoded forms, which no route accepts.
+      bodyParser: false,
+    },
+  );
+
+  await application.register(fastifyCookie);
+  await application.register(fastifyMultipart);
+  registerJsonBodyParser(adapter.getInstance());
+  registerRequestHooks(adapter.getInstance(), config, clock);
+  application.useGlobalPipes(new SchemaValidationPipe());
+  application.useGlobalFilters(new ErrorFilter());
+  return application;
+}

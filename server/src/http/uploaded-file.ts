@@ -1,0 +1,46 @@
+import '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from './api-error.ts';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+// The boundaries and part headers around the file.
+const MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+
+export interface UploadedFile {
+  fileName: string;
+  bytes: Buffer;
+}
+
+function createFileTooLargeError(maxBytes: number): ApiError {
+  const limit = `${maxBytes / BYTES_PER_MEGABYTE} MB`;
+  return new ApiError('PAYLOAD_TOO_LARGE', `file must be at most ${limit}`, { params: { limit } });
+}
+
+async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<UploadedFile> {
+  const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
+  if (part?.fieldname !== 'file') {
+    throw new Error('the field is missing');
+  }
+  return { fileName: part.filename, bytes: await part.toBuffer() };
+}
+
+/** Reads the multipart field `file`. */
+export async function readUploadedFile(
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<UploadedFile> {
+  if (Number(request.headers['content-length']) > maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) {
+    throw createFileTooLargeError(maxBytes);
+  }
+  try {
+    return await readFilePart(request, maxBytes);
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      throw createFileTooLargeError(maxBytes);
+    }
+    throw new ApiError(
+      'VALIDATION_FAILED',
+      `body must be multipart with the field "file": ${String(error)}`,
+    );
+  }
+}

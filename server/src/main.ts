@@ -1,0 +1,16 @@
+import { runCommand } from './commands/run-command.ts';
+import { parseEnvironment, serverEnvironmentSchema } from './config/environment.ts';
+import { createApplication } from './create-application.ts';
+import { migrateDatabase } from './database/migrate.ts';
+import { JobsService } from './jobs/jobs.service.ts';
+import { createProductionDependencies } from './production-dependencies.ts';
+
+runCommand(async () => {
+  const environment = parseEnvironment(serverEnvironmentSchema, process.env);
+  await migrateDatabase(environment.DATABASE_URL);
+
+  const application = await createApplication(createProductionDependencies(environment));
+  application.enableShutdownHooks();
+  await application.listen(environment.PORT, environment.HOST);
+  await application.get(JobsService).startWorker();
+});

@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Injectable } from '@nestjs/common';
+import { Config } from '../config/config.ts';
+
+/** The server builds both parts from ids and constants, never from a request's text. */
+export interface MediaKey {
+  collection: string;
+  fileName: string;
+}
+
+/** Files under `MEDIA_DIRECTORY`, which all replicas share. */
+@Injectable()
+export class MediaStorage {
+  constructor(private readonly config: Config) {}
+
+  /** Writes through a temporary file, so that a crash never leaves half of a file. */
+  async writeFile(key: MediaKey, bytes: Buffer): Promise<void> {
+    const filePath = this.getPath(key);
+    const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(temporaryPath, bytes, { flush: true, mode: 0o600 });
+    await rename(temporaryPath, filePath);
+  }
+
+  /** Returns null for a file that does not exist. */
+  async readFile(key: MediaKey): Promise<Buffer | null> {
+    try {
+      return await readFile(this.getPath(key));
+    } catch (error) {
+      if (error instanceof Error && 'code' in error && error.code === 'ENOENT') {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  async deleteFile(key: MediaKey): Promise<void> {
+    await rm(this.getPath(key), { force: true });
+  }
+
+  /** The first two characters of the name pick a subdirectory, which keeps directories small. */
+  private getPath({ collection, fileName }: MediaKey): string {
+    return path.join(this.config.mediaDirectory, collection, fileName.slice(0, 2), fileName);
+  }
+}

@@ -1,0 +1,12 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('operators')
+export class OperatorEntity {
+  @PrimaryColumn('uuid') id: string;
+  @Column('text', { unique: true }) email: string;
+  @Column('text') name: string;
+  @Column('text') phone: string;
+  @Column('text') passwordHash: string;
+  @Column('boolean') isEnabled: boolean;
+  @Column('timestamptz') createdAt: Date;
+}

@@ -1,0 +1,28 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AuditLogModule } from '../audit-log/audit-log.module.ts';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
+import { SmsModule } from '../sms/sms.module.ts';
+import { ChargesService } from './charges.service.ts';
+import { OperatorPaymentsController } from './operator-payments.controller.ts';
+import { OperatorRefundsController } from './operator-refunds.controller.ts';
+import { PayableRegistry } from './payable-registry.service.ts';
+import { PaymentEntity } from './payment.entity.ts';
+import { PaymentsController } from './payments.controller.ts';
+import { PaymentsJobs } from './payments.jobs.ts';
+import { PaymentsService } from './payments.service.ts';
+import { RefundEntity } from './refund.entity.ts';
+import { RefundsService } from './refunds.service.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([PaymentEntity, RefundEntity]),
+    AuditLogModule,
+    NotificationsModule,
+    SmsModule,
+  ],
+  controllers: [OperatorPaymentsController, OperatorRefundsController, PaymentsController],
+  providers: [ChargesService, PayableRegistry, PaymentsJobs, PaymentsService, RefundsService],
+  exports: [PayableRegistry, PaymentsService, RefundsService],
+})
+export class PaymentsModule {}

@@ -1,0 +1,59 @@
+import { addDuration, DAY_MS } from '@holgabun/contracts/seoul-time';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
+import { Clock } from '../clock/clock.ts';
+import { generateToken, hashToken } from '../crypto/tokens.ts';
+import { queryRows } from '../database/sql.ts';
+import { JobsService } from '../jobs/jobs.service.ts';
+import { SessionEntity } from './session.entity.ts';
+
+const SESSION_LIFETIME_MS = 365 * DAY_MS;
+
+@Injectable()
+export class SessionsService implements OnModuleInit {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly jobs: JobsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.registerScheduledJob({
+      name: 'delete_expired_sessions',
+      frequency: 'hourly',
+      run: () => this.deleteExpiredSessions(),
+    });
+  }
+
+  /** Returns the bearer token. */
+  async createSession(manager: EntityManager, userId: string): Promise<string> {
+    const token = generateToken();
+    const expiresAt = addDuration(this.clock.now(), SESSION_LIFETIME_MS);
+    await manager.insert(SessionEntity, { tokenHash: hashToken(token), userId, expiresAt });
+    return token;
+  }
+
+  /** Reads the database on every call, so that a revoked token fails at once on every replica. */
+  async findUserId(token: string): Promise<string | null> {
+    const [session] = await queryRows<Pick<SessionEntity, 'userId'>>(
+      this.dataSource.manager,
+      'SELECT "userId" FROM sessions WHERE "tokenHash" = $1 AND "expiresAt" > $2',
+      [hashToken(token), this.clock.now()],
+    );
+    return session?.userId ?? null;
+  }
+
+  async deleteSession(token: string): Promise<void> {
+    await this.dataSource.manager.delete(SessionEntity, { tokenHash: hashToken(token) });
+  }
+
+  async deleteUserSessions(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(SessionEntity, { userId });
+  }
+
+  private async deleteExpiredSessions(): Promise<void> {
+    await this.dataSource.manager.delete(SessionEntity, {
+      expiresAt: LessThanOrEqual(this.clock.now()),
+    });
+  }
+}

@@ -1,0 +1,68 @@
+import type { ActorType, StatusChange } from '@holgabun/contracts/status-history';
+import { Injectable } from '@nestjs/common';
+import { Any, type EntityManager, IsNull, Not } from 'typeorm';
+import { Clock } from '../clock/clock.ts';
+import { queryRows } from '../database/sql.ts';
+import { StatusChangeEntity } from './status-change.entity.ts';
+
+export interface Actor {
+  type: ActorType;
+  /** The id of the user or the operator. */
+  id: string | null;
+}
+
+export const SYSTEM_ACTOR: Actor = { type: 'system', id: null };
+
+export interface NewStatusChange {
+  status: string;
+  actor: Actor;
+  reason?: string;
+  /** A job passes the deadline, so that the timeline does not show when the job happened to run. */
+  occurredAt?: Date;
+}
+
+@Injectable()
+export class StatusHistoryService {
+  constructor(private readonly clock: Clock) {}
+
+  /** Adds the same timeline row to each of `recordIds`. */
+  async recordChange(
+    manager: EntityManager,
+    recordIds: string[],
+    change: NewStatusChange,
+  ): Promise<void> {
+    const { status, actor, reason, occurredAt = this.clock.now() } = change;
+    await queryRows(
+      manager,
+      `INSERT INTO status_changes ("recordId", status, "actorType", "actorId", reason, "createdAt")
+       SELECT unnest($1::uuid[]), $2, $3, $4, $5, $6`,
+      [recordIds, status, actor.type, actor.id, reason, occurredAt],
+    );
+  }
+
+  async listChanges(manager: EntityManager, recordId: string): Promise<StatusChange[]> {
+    const changes = await manager.find(StatusChangeEntity, {
+      where: { recordId },
+      order: { id: 'ASC' },
+    });
+    return changes.map(({ status, actorType, reason, createdAt }) => ({
+      status,
+      actorType,
+      reason,
+      createdAt: createdAt.toISOString(),
+    }));
+  }
+
+  async deleteChanges(manager: EntityManager, recordIds: string[]): Promise<void> {
+    await manager.delete(StatusChangeEntity, { recordId: Any(recordIds) });
+  }
+
+  /** Removes what a user typed as a reason from the timelines that other people keep. */
+  async eraseReasons(manager: EntityManager, userId: string): Promise<void> {
+    await manager.update(
+      StatusChangeEntity,
+      { actorId: userId, reason: Not(IsNull()) },
+      { reason: null },
+    );
+  }
+}

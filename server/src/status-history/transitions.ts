@@ -1,0 +1,12 @@
+import { canTransition, type StatusTransitions } from '@holgabun/contracts/status-history';
+import { InvalidStatusError } from '../http/api-error.ts';
+
+export function assertTransition<Status extends string>(
+  transitions: StatusTransitions<Status>,
+  currentStatus: Status,
+  nextStatus: Status,
+): void {
+  if (!canTransition(transitions, currentStatus, nextStatus)) {
+    throw new InvalidStatusError(`status cannot change from ${currentStatus} to ${nextStatus}`);
+  }
+}

@@ -1,0 +1,137 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type BankAccount,
+  bankAccountSchema,
+  maskBankAccount,
+} from '@holgabun/contracts/bank-account';
+import { maskTaxId } from '@holgabun/contracts/tax-id';
+import {
+  type OnboardingRequest,
+  TERMS_VERSION,
+  type UpdateUserRequest,
+  type User,
+  type UserRole,
+} from '@holgabun/contracts/users';
+import { Injectable } from '@nestjs/common';
+import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
+import { Clock } from '../clock/clock.ts';
+import { EncryptionService } from '../crypto/encryption.service.ts';
+import { UserEntity } from './user.entity.ts';
+
+@Injectable()
+export class UsersService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly encryption: EncryptionService,
+  ) {}
+
+  async findOrCreateUser(manager: EntityManager, phone: string): Promise<User> {
+    await manager
+      .createQueryBuilder()
+      .insert()
+      .into(UserEntity)
+      .values({
+        id: randomUUID(),
+        phone,
+        role: 'resident',
+        displayName: '',
+        createdAt: this.clock.now(),
+      })
+      .orIgnore()
+      .execute();
+    return this.toUser(
+      await manager.findOneByOrFail(UserEntity, { phone, deletionRequestedAt: IsNull() }),
+    );
+  }
+
+  async getUser(manager: EntityManager, userId: string): Promise<User> {
+    return this.toUser(await manager.findOneByOrFail(UserEntity, { id: userId }));
+  }
+
+  /** A user who requested deletion is left out, and the app shows them as 탈퇴한 사용자. */
+  async findDisplayNames(manager: EntityManager, userIds: string[]): Promise<Map<string, string>> {
+    const users = await manager.find(UserEntity, {
+      select: { id: true, displayName: true },
+      where: { id: Any(userIds), deletionRequestedAt: IsNull() },
+    });
+    return new Map(users.map((user) => [user.id, user.displayName]));
+  }
+
+  async findUnmaskedTaxId(manager: EntityManager, userId: string): Promise<string | null> {
+    return this.decryptTaxId(await manager.findOneByOrFail(UserEntity, { id: userId }));
+  }
+
+  async findUnmaskedBankAccount(
+    manager: EntityManager,
+    userId: string,
+  ): Promise<BankAccount | null> {
+    return this.decryptBankAccount(await manager.findOneByOrFail(UserEntity, { id: userId }));
+  }
+
+  completeOnboarding(userId: string, { displayName, role }: OnboardingRequest): Promise<User> {
+    return this.applyChanges(userId, {
+      displayName,
+      role,
+      acceptedTermsVersion: TERMS_VERSION,
+      acceptedTermsAt: this.clock.now(),
+    });
+  }
+
+  updateUser(userId: string, { displayName, role, taxId }: UpdateUserRequest): Promise<User> {
+    const encryptedTaxId = typeof taxId === 'string' ? this.encryption.encrypt(taxId) : taxId;
+    return this.applyChanges(userId, { displayName, role, encryptedTaxId });
+  }
+
+  setBankAccount(userId: string, bankAccount: BankAccount | null): Promise<User> {
+    const encryptedBankAccount =
+      bankAccount && this.encryption.encrypt(JSON.stringify(bankAccount));
+    return this.applyChanges(userId, { encryptedBankAccount });
+  }
+
+  async setRole(manager: EntityManager, userId: string, role: UserRole): Promise<void> {
+    await manager.update(UserEntity, userId, { role });
+  }
+
+  /** An undefined field keeps its value. Only an operator's decision changes a partner's role. */
+  private applyChanges(userId: string, changes: Partial<UserEntity>): Promise<User> {
+    return this.dataSource.transaction(async (manager) => {
+      const user = await manager.findOneOrFail(UserEntity, {
+        where: { id: userId },
+        lock: { mode: 'for_no_key_update' },
+      });
+      const role = user.role === 'partner' ? user.role : (changes.role ?? user.role);
+      await manager.update(UserEntity, userId, { ...changes, role });
+      return this.getUser(manager, userId);
+    });
+  }
+
+  private decryptTaxId({ encryptedTaxId }: UserEntity): string | null {
+    return encryptedTaxId && this.encryption.decrypt(encryptedTaxId).toString();
+  }
+
+  private decryptBankAccount({ encryptedBankAccount }: UserEntity): BankAccount | null {
+    if (!encryptedBankAccount) {
+      return null;
+    }
+    return bankAccountSchema.parse(
+      JSON.parse(this.encryption.decrypt(encryptedBankAccount).toString()),
+    );
+  }
+
+  private toUser(user: UserEntity): User {
+    const taxId = this.decryptTaxId(user);
+    const bankAccount = this.decryptBankAccount(user);
+    return {
+      id: user.id,
+      phone: user.phone,
+      role: user.role,
+      displayName: user.displayName,
+      isOnboarded: user.acceptedTermsAt !== null,
+      taxId: taxId && maskTaxId(taxId),
+      bankAccount: bankAccount && maskBankAccount(bankAccount),
+      deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
+      createdAt: user.createdAt.toISOString(),
+    };
+  }
+}

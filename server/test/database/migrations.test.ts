@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import { expect, it, onTestFinished } from 'vitest';
+import {
+  createDatabase,
+  dropDatabase,
+  getDatabaseUrl,
+  replaceDatabaseName,
+} from '../../dev/databases.ts';
+import { migrateDatabase } from '../../src/database/migrate.ts';
+import { runConcurrently } from '../support/concurrency.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+
+it('builds the schema that the entities describe', async () => {
+  const { upQueries } = await testContext.dataSource.driver.createSchemaBuilder().log();
+
+  expect(upQueries.map(({ query }) => query)).toEqual([]);
+});
+
+it('migrates an empty database when several replicas start together', async () => {
+  const databaseUrl = replaceDatabaseName(
+    getDatabaseUrl(),
+    `holgabun_test_${randomBytes(6).toString('hex')}`,
+  );
+  await createDatabase(databaseUrl);
+  onTestFinished(() => dropDatabase(databaseUrl));
+
+  const migrations = runConcurrently(4, () => migrateDatabase(databaseUrl));
+
+  await expect(migrations).resolves.toHaveLength(4);
+});

@@ -1,0 +1,39 @@
+import { randomInt } from 'node:crypto';
+import { getSuccessBody } from './api-client.ts';
+
+let phoneCount = randomInt(10_000_000);
+
+export function generatePhone() {
+  phoneCount += 1;
+  return `010${30_000_000 + phoneCount}`;
+}
+
+/** Returns an onboarded user with `token` and an `apiClient` that sends it. */
+export async function createResident(testContext, profile = {}) {
+  const { token, user } = await getSuccessBody(
+    testContext.apiClient.post('/dev/sign-in', { phone: generatePhone(), ...profile }),
+  );
+  return {
+    ...user,
+    token,
+    apiClient: testContext.apiClient.withHeaders({ authorization: `Bearer ${token}` }),
+  };
+}
+
+/** The session lasts 12 hours on the test clock, so call this after a longer move of the clock. */
+export async function signInOperator(testContext) {
+  const response = await testContext.apiClient.post('/dev/operator-sign-in');
+  const [cookie] = response.headers.get('set-cookie').split(';');
+  return { ...response.body, apiClient: testContext.apiClient.withHeaders({ cookie }) };
+}
+
+export function readLatestCode(testContext, phone) {
+  const [message] = testContext.smsSender.listMessages(phone);
+  return message.text.match(/\d{6}/)[0];
+}
+
+/** Newest first. */
+export async function listNotificationTypes(user) {
+  const { items } = await getSuccessBody(user.apiClient.get('/notifications'));
+  return items.map((notification) => notification.type);
+}
