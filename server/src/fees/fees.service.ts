@@ -1,0 +1,57 @@
+import {
+  type FeeItem,
+  type FeeItemFields,
+  type FeeRow,
+  findSeveralFeeGroups,
+} from '@holgabun/contracts/fees';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { queryRows } from '../database/sql.ts';
+
+export interface FeeItemSnapshot extends FeeItemFields {
+  id: string;
+}
+
+@Injectable()
+export class FeesService {
+  constructor(private readonly dataSource: DataSource) {}
+
+  /** The whole table of a district, by item name and then by fee. */
+  listRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
+    // Code point order is 가나다 order, whatever the locale of the database.
+    return queryRows<FeeRow>(
+      manager,
+      `SELECT id, "districtCode", category, "itemName", "sizeLabel", "feeKrw", "isSample"
+       FROM fee_items WHERE "districtCode" = $1
+       ORDER BY "itemName" COLLATE "C", "feeKrw", "sizeLabel" COLLATE "C", id`,
+      [districtCode],
+    );
+  }
+
+  async listItems(districtCode: string): Promise<FeeItem[]> {
+    const rows = await this.listRows(this.dataSource.manager, districtCode);
+    const rowsWithSeveralFees = new Set(findSeveralFeeGroups(rows).flat());
+    return rows.map((row) => ({
+      ...row,
+      hasSeveralFees: rowsWithSeveralFees.has(row),
+      englishName: null,
+      aliases: [],
+      isAppliance: row.category.includes('가전'),
+    }));
+  }
+
+  /** An id that is unknown or belongs to another district is missing from the result. */
+  async findItemsById(
+    manager: EntityManager,
+    districtCode: string,
+    feeItemIds: readonly string[],
+  ): Promise<Map<string, FeeItemSnapshot>> {
+    const items = await queryRows<FeeItemSnapshot>(
+      manager,
+      `SELECT id, category, "itemName", "sizeLabel", "feeKrw"
+       FROM fee_items WHERE id = ANY($1) AND "districtCode" = $2`,
+      [feeItemIds, districtCode],
+    );
+    return new Map(items.map((item) => [item.id, item]));
+  }
+}
