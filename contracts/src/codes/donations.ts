@@ -1,3 +1,11 @@
-export const DONATION_ERROR_CODES = ['TAX_ID_REQUIRED'] as const;
+export const DONATION_ERROR_CODES = [
+  'TAX_ID_REQUIRED',
+  'RECEIPT_NOT_REQUESTED',
+  'CHARITY_DETAILS_REQUIRED',
+] as const;
 
-export const DONATION_NOTIFICATION_TYPES = [] as const;
+export const DONATION_NOTIFICATION_TYPES = [
+  'donation_collected',
+  'donation_receipted',
+  'donation_cancelled',
+] as const;

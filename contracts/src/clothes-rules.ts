@@ -1,0 +1,22 @@
+import type { StatusTransitions } from './status-history.ts';
+import { GRAMS_PER_KG } from './weight.ts';
+
+export const MAX_BAG_COUNT = 50;
+
+export const CLOTHES_STATUSES = ['booked', 'collected', 'paid', 'cancelled'] as const;
+export type ClothesStatus = (typeof CLOTHES_STATUSES)[number];
+
+export const CLOTHES_STATUS_TRANSITIONS: StatusTransitions<ClothesStatus> = {
+  booked: ['collected', 'cancelled'],
+  collected: ['paid'],
+  paid: [],
+  cancelled: [],
+};
+
+/** Timeline rows that leave the status as it is. */
+export const CLOTHES_EVENTS = ['claimed', 'released', 'rescheduled'] as const;
+export type ClothesEvent = (typeof CLOTHES_EVENTS)[number];
+
+export function calculateClothesPayout(grams: number, ratePerKg: number): number {
+  return Math.floor((grams * ratePerKg) / GRAMS_PER_KG);
+}
