@@ -1,0 +1,17 @@
+export { account } from './account';
+export { addresses } from './addresses';
+export { carryOut } from './carry-out';
+export { chat } from './chat';
+export { clothes } from './clothes';
+export { common } from './common';
+export { construction } from './construction';
+export { dictionary } from './dictionary';
+export { donations } from './donations';
+export { inbox } from './inbox';
+export { orders } from './orders';
+export { partners } from './partners';
+export { payments } from './payments';
+export { photos } from './photos';
+export { privacy } from './privacy';
+export { sales } from './sales';
+export { share } from './share';

@@ -1,0 +1,5 @@
+export const account = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

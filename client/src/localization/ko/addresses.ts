@@ -1,0 +1,5 @@
+export const addresses = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

@@ -1,0 +1,5 @@
+export const carryOut = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

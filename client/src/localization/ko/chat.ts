@@ -1,0 +1,5 @@
+export const chat = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

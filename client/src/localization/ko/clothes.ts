@@ -1,0 +1,5 @@
+export const clothes = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

@@ -1,0 +1,5 @@
+export const construction = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

@@ -1,0 +1,5 @@
+export const dictionary = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

@@ -1,0 +1,5 @@
+export const donations = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

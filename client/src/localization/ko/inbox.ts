@@ -1,0 +1,5 @@
+export const inbox = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

@@ -1,0 +1,5 @@
+export const orders = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

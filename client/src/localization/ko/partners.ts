@@ -1,0 +1,5 @@
+export const partners = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

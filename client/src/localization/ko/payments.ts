@@ -1,0 +1,5 @@
+export const payments = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

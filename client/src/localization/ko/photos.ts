@@ -1,0 +1,5 @@
+export const photos = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

@@ -1,0 +1,5 @@
+export const privacy = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

@@ -1,0 +1,5 @@
+export const sales = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};

@@ -1,0 +1,5 @@
+export const share = {
+  errors: {},
+  notifications: {},
+  statuses: {},
+};
