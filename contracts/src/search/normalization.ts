@@ -1,0 +1,46 @@
+import {
+  convertHangulToQwerty,
+  convertQwertyToAlphabet,
+  disassemble,
+  getChoseong,
+} from 'es-hangul';
+
+// A word is a run of one script. A number keeps its inner punctuation, so 12-3 differs from 123.
+const WORD_PATTERN = /[가-힣ㄱ-ㅣ]+|\d+(?:[-.]\d+)*|(?:(?![가-힣ㄱ-ㅣ])\p{L})+/gu;
+// NFKC on the whole text would turn a typed consonant such as ㄴ into a conjoining jamo.
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g;
+
+function normalizeText(text: string): string {
+  return text.normalize('NFC').replace(FULL_WIDTH_PATTERN, (match) => match.normalize('NFKC'));
+}
+
+/** Returns the lower-case words of `text` without punctuation: `벽걸이TV(55")` gives 벽걸이, tv, 55. */
+export function splitWords(text: string): string[] {
+  return normalizeText(text).toLowerCase().match(WORD_PATTERN) ?? [];
+}
+
+/** Returns the form in which two names are equal whatever their case, spacing and punctuation. */
+export function normalizeName(text: string): string {
+  return splitWords(text).join('');
+}
+
+/** Returns one character for each key that types `text`: 냉장 gives ㄴㅐㅇㅈㅏㅇ. */
+export function getKeystrokes(text: string): string {
+  return disassemble(normalizeName(text));
+}
+
+/** Replaces each syllable with its initial consonant: 냉장고 gives ㄴㅈㄱ. */
+export function getInitials(text: string): string {
+  return normalizeName(text).replace(/[가-힣]+/g, (syllables) => getChoseong(syllables));
+}
+
+/** Returns the keystrokes that the same keys produce in the other keyboard layout. */
+export function switchKeyboardLayout(text: string): string[] {
+  const typedText = normalizeText(text);
+  if (/[가-힣ㄱ-ㅣ]/.test(typedText)) {
+    return [getKeystrokes(convertHangulToQwerty(typedText))];
+  }
+  // A capital is either the shift key of ㄲ or the keyboard's automatic capitalization.
+  const variants = new Set([typedText, typedText.toLowerCase()]);
+  return [...variants].map((variant) => getKeystrokes(convertQwertyToAlphabet(variant)));
+}

@@ -1,0 +1,163 @@
+import { BigramIndex } from './bigram-index.ts';
+import { getKeystrokes, switchKeyboardLayout } from './normalization.ts';
+import { SpellingCorrector } from './spelling-corrector.ts';
+import {
+  createTerm,
+  MATCH_RANKS,
+  rankInitialsMatch,
+  rankKeystrokeMatch,
+  type Term,
+} from './terms.ts';
+
+export interface SearchFields {
+  names: readonly string[];
+  /** Other names of the same item. */
+  aliases?: readonly string[];
+  /** Text that narrows a query, such as a size or a category. It ranks below every name. */
+  keywords?: readonly string[];
+}
+
+interface IndexedTerm extends Term {
+  occurrences: { itemIndex: number; fieldPenalty: number }[];
+}
+
+/** The penalty of each matching item by its index. The lowest penalty is the first result. */
+type Matches = Map<number, number>;
+
+// Each penalty outweighs the sum of the smaller ones. The smallest is the length of the term.
+const ALIAS_PENALTY = 1e3;
+const RANK_PENALTY = 1e4;
+const KEYWORD_PENALTY = 1e5;
+const SEPARATE_WORDS_PENALTY = 1e6;
+const CORRECTION_PENALTY = 1e7;
+
+const INITIALS_PATTERN = /^\d*[ㄱ-ㅎ][ㄱ-ㅎ\d]*$/;
+
+function addMatch(matches: Matches, itemIndex: number, penalty: number): void {
+  matches.set(itemIndex, Math.min(penalty, matches.get(itemIndex) ?? Infinity));
+}
+
+function addTermMatch(matches: Matches, term: IndexedTerm, penalty: number): void {
+  for (const { itemIndex, fieldPenalty } of term.occurrences) {
+    addMatch(matches, itemIndex, penalty + fieldPenalty + term.initials.length);
+  }
+}
+
+/**
+ * An immutable in-memory index. Beyond case and spacing, a query may be decomposed (NFD), end in a
+ * half-typed syllable, consist of initial consonants, use the wrong keyboard layout or have one typo.
+ */
+export class SearchIndex<Item> {
+  private readonly items: readonly Item[];
+  private readonly termsByText = new Map<string, IndexedTerm>();
+  private readonly keystrokeIndex = new BigramIndex<IndexedTerm>();
+  private readonly initialsIndex = new BigramIndex<IndexedTerm>();
+  private readonly spellingCorrector: SpellingCorrector;
+
+  constructor(items: readonly Item[], getFields: (item: Item) => SearchFields) {
+    this.items = items;
+    items.forEach((item, itemIndex) => {
+      const { names, aliases = [], keywords = [] } = getFields(item);
+      names.forEach((name) => this.addTerm(name, itemIndex, 0));
+      aliases.forEach((alias) => this.addTerm(alias, itemIndex, ALIAS_PENALTY));
+      keywords.forEach((keyword) => this.addTerm(keyword, itemIndex, KEYWORD_PENALTY));
+    });
+    const words = [...this.termsByText.values()].flatMap((term) => [
+      term.keystrokes,
+      ...term.words,
+    ]);
+    this.spellingCorrector = new SpellingCorrector(new Set(words));
+  }
+
+  /** Returns the matching items, best first. Equally good matches keep their order in `items`. */
+  findItems(query: string, limit = Infinity): Item[] {
+    const matches = this.matchPhrase(query);
+    const words = query.split(/\s+/).filter((word) => getKeystrokes(word) !== '');
+    if (words.length > 1) {
+      for (const [itemIndex, penalty] of this.matchEveryWord(words)) {
+        addMatch(matches, itemIndex, SEPARATE_WORDS_PENALTY + penalty / words.length);
+      }
+    }
+    return Array.from(matches, ([itemIndex, penalty]) => ({ itemIndex, penalty }))
+      .sort((left, right) => left.penalty - right.penalty || left.itemIndex - right.itemIndex)
+      .slice(0, limit)
+      .map(({ itemIndex }) => this.items[itemIndex])
+      .filter((item) => item !== undefined);
+  }
+
+  private addTerm(text: string, itemIndex: number, fieldPenalty: number): void {
+    let term = this.termsByText.get(text);
+    if (!term) {
+      term = { ...createTerm(text), occurrences: [] };
+      this.termsByText.set(text, term);
+      this.keystrokeIndex.addValue(term.keystrokes, term);
+      this.initialsIndex.addValue(term.initials, term);
+    }
+    term.occurrences.push({ itemIndex, fieldPenalty });
+  }
+
+  /** Returns the items that match every word in any order, with the sum of the words' penalties. */
+  private matchEveryWord([firstWord = '', ...otherWords]: string[]): Matches {
+    const matches = this.matchPhrase(firstWord);
+    for (const word of otherWords) {
+      if (matches.size === 0) {
+        break;
+      }
+      const wordMatches = this.matchPhrase(word);
+      for (const [itemIndex, penalty] of matches) {
+        const wordPenalty = wordMatches.get(itemIndex);
+        if (wordPenalty === undefined) {
+          matches.delete(itemIndex);
+        } else {
+          matches.set(itemIndex, penalty + wordPenalty);
+        }
+      }
+    }
+    return matches;
+  }
+
+  private matchPhrase(phrase: string): Matches {
+    const matches: Matches = new Map();
+    const keystrokes = getKeystrokes(phrase);
+    if (INITIALS_PATTERN.test(keystrokes)) {
+      this.addInitialsMatches(matches, keystrokes);
+    } else {
+      this.addKeystrokeMatches(matches, keystrokes, { penalty: 0 });
+    }
+
+    // Text that matches as typed is read in the other layout only where that spells a whole term.
+    const maxRank = matches.size > 0 ? MATCH_RANKS.exact : Infinity;
+    for (const pattern of switchKeyboardLayout(phrase)) {
+      this.addKeystrokeMatches(matches, pattern, { penalty: CORRECTION_PENALTY, maxRank });
+    }
+
+    if (matches.size === 0) {
+      for (const pattern of this.spellingCorrector.findCorrections(keystrokes)) {
+        this.addKeystrokeMatches(matches, pattern, { penalty: CORRECTION_PENALTY });
+      }
+    }
+    return matches;
+  }
+
+  private addInitialsMatches(matches: Matches, initials: string): void {
+    for (const term of this.initialsIndex.findCandidates(initials)) {
+      const rank = rankInitialsMatch(term, initials);
+      if (rank !== undefined) {
+        addTermMatch(matches, term, rank * RANK_PENALTY);
+      }
+    }
+  }
+
+  private addKeystrokeMatches(
+    matches: Matches,
+    pattern: string,
+    { penalty, maxRank = Infinity }: { penalty: number; maxRank?: number },
+  ): void {
+    for (const term of this.keystrokeIndex.findCandidates(pattern)) {
+      const rank = rankKeystrokeMatch(term, pattern);
+      if (rank !== undefined && rank <= maxRank) {
+        addTermMatch(matches, term, penalty + rank * RANK_PENALTY);
+      }
+    }
+  }
+}
