@@ -99,3 +99,11 @@ export const orderDetailSchema = orderSchema.extend({
   photos: z.array(photoSchema),
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
+
+/** The date can move until the crew's list is fixed, and again after a failed collection. */
+export function canRescheduleOrder({
+  status,
+  collectionFailure,
+}: Pick<Order, 'status' | 'collectionFailure'>): boolean {
+  return status === 'paid' || (status === 'scheduled' && collectionFailure !== null);
+}

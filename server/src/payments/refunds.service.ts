@@ -11,6 +11,7 @@ import { queryRow, queryRows } from '../database/sql.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../http/api-error.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
+import { formatSmsAmount } from '../sms/sms-text.ts';
 import { SmsService } from '../sms/sms.service.ts';
 import { PayableRegistry } from './payable-registry.service.ts';
 import { PaymentEntity } from './payment.entity.ts';
@@ -167,7 +168,7 @@ export class RefundsService {
     await this.sms.enqueueMessage(
       manager,
       userId,
-      `${description} ${amountKrw.toLocaleString('ko-KR')}원을 환불했어요.`,
+      `${description} ${formatSmsAmount(amountKrw)}을 환불했어요.`,
     );
     if (refund.cause === 'unmatched_payment') {
       await this.notifications.notifyUsers(manager, [

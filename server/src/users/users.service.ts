@@ -13,10 +13,13 @@ import {
   type UserRole,
 } from '@holgabun/contracts/users';
 import { Injectable } from '@nestjs/common';
-import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
+import { DataSource, type EntityManager, IsNull } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { EncryptionService } from '../crypto/encryption.service.ts';
+import { queryRows } from '../database/sql.ts';
 import { UserEntity } from './user.entity.ts';
+
+type Contact = Pick<UserEntity, 'displayName' | 'phone'>;
 
 @Injectable()
 export class UsersService {
@@ -49,13 +52,25 @@ export class UsersService {
     return this.toUser(await manager.findOneByOrFail(UserEntity, { id: userId }));
   }
 
+  async findUserIdByPhone(manager: EntityManager, phone: string): Promise<string | null> {
+    const user = await manager.findOneBy(UserEntity, { phone, deletionRequestedAt: IsNull() });
+    return user?.id ?? null;
+  }
+
+  /** A user who requested deletion is left out. */
+  async findContacts(manager: EntityManager, userIds: string[]): Promise<Map<string, Contact>> {
+    const rows = await queryRows<Contact & { id: string }>(
+      manager,
+      'SELECT id, "displayName", phone FROM users WHERE id = ANY($1) AND "deletionRequestedAt" IS NULL',
+      [userIds],
+    );
+    return new Map(rows.map(({ id, ...contact }) => [id, contact]));
+  }
+
   /** A user who requested deletion is left out, and the app shows them as 탈퇴한 사용자. */
   async findDisplayNames(manager: EntityManager, userIds: string[]): Promise<Map<string, string>> {
-    const users = await manager.find(UserEntity, {
-      select: { id: true, displayName: true },
-      where: { id: Any(userIds), deletionRequestedAt: IsNull() },
-    });
-    return new Map(users.map((user) => [user.id, user.displayName]));
+    const contacts = await this.findContacts(manager, userIds);
+    return new Map(Array.from(contacts, ([id, contact]) => [id, contact.displayName]));
   }
 
   async findUnmaskedTaxId(manager: EntityManager, userId: string): Promise<string | null> {
