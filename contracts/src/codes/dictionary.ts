@@ -1,3 +1,6 @@
-export const DICTIONARY_ERROR_CODES = [] as const;
+export const DICTIONARY_ERROR_CODES = [
+  'DICTIONARY_NAME_TAKEN',
+  'SUGGESTION_LIMIT_REACHED',
+] as const;
 
-export const DICTIONARY_NOTIFICATION_TYPES = [] as const;
+export const DICTIONARY_NOTIFICATION_TYPES = ['dictionary_suggestion_accepted'] as const;
