@@ -1,5 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { idSchema } from '@holgabun/contracts/fields';
+import { PARTNER_STATUSES } from '@holgabun/contracts/partner-rules';
+import { type Partner, partnerApplicationSchema } from '@holgabun/contracts/partners';
+import type { INestApplicationContext } from '@nestjs/common';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { DataSource } from 'typeorm';
+import { z } from 'zod';
+import { Clock } from '../src/clock/clock.ts';
+import { NotFoundError } from '../src/http/api-error.ts';
+import { parseInput } from '../src/http/validation.ts';
+import { PartnerEntity } from '../src/partners/partner.entity.ts';
+import { toPartner } from '../src/partners/partner-responses.ts';
+import { PartnerStatusService } from '../src/partners/partner-status.service.ts';
+import { SuspensionRegistry } from '../src/partners/suspension-registry.service.ts';
+import { UsersService } from '../src/users/users.service.ts';
+
+const devPartnerSchema = partnerApplicationSchema.pick({ kinds: true, regions: true }).extend({
+  userId: idSchema,
+  status: z.enum(PARTNER_STATUSES),
+  businessName: partnerApplicationSchema.shape.businessName.optional(),
+});
+
+/** Creates or overwrites the user's partner record, without an application or a decision. */
+function savePartner(
+  application: INestApplicationContext,
+  { userId, kinds, regions, status, businessName }: z.infer<typeof devPartnerSchema>,
+): Promise<Partner> {
+  const users = application.get(UsersService);
+  const isChecked = status === 'approved' || status === 'suspended';
+  return application.get(DataSource).transaction(async (manager) => {
+    const representativeName = (await users.findDisplayNames(manager, [userId])).get(userId);
+    if (representativeName === undefined) {
+      throw new NotFoundError('user', userId);
+    }
+    const existingPartner = await application
+      .get(PartnerStatusService)
+      .lockPartner(manager, { userId });
+    const id = existingPartner?.id ?? randomUUID();
+    await manager.save(PartnerEntity, {
+      applicationId: id,
+      businessNo: '1234567891',
+      businessAddress: '서울특별시 강남구 테헤란로 1',
+      representativeName,
+      introduction: '',
+      createdAt: application.get(Clock).now(),
+      ...existingPartner,
+      id,
+      userId,
+      businessName: businessName ?? existingPartner?.businessName ?? '튼튼운반',
+      kinds,
+      regions,
+      status,
+      verification: { phone: true, idDoc: isChecked, record: isChecked },
+    });
+    if (status === 'approved') {
+      await users.setRole(manager, userId, 'partner');
+    } else {
+      await application.get(SuspensionRegistry).runHandlers(manager, id);
+    }
+    return toPartner(await manager.findOneByOrFail(PartnerEntity, { id }));
+  });
+}
 
 export function registerPartnerRoute(application: NestFastifyApplication): void {
-  void application;
+  const fastify = application.getHttpAdapter().getInstance();
+  fastify.post('/dev/partners', async (request) =>
+    savePartner(application, parseInput(devPartnerSchema, request.body)),
+  );
 }

@@ -1,3 +1,18 @@
-export const PARTNER_ERROR_CODES = ['PARTNER_NOT_APPROVED'] as const;
+export const PARTNER_ERROR_CODES = [
+  'PARTNER_NOT_APPROVED',
+  'PARTNER_CHECKS_INCOMPLETE',
+  'INVALID_BUSINESS_NO',
+  'DOCUMENT_UNREADABLE',
+  'DOCUMENT_UNAVAILABLE',
+] as const;
 
-export const PARTNER_NOTIFICATION_TYPES = [] as const;
+export const PARTNER_NOTIFICATION_TYPES = [
+  'partner_approved',
+  'partner_rejected',
+  'partner_suspended',
+  'partner_reinstated',
+  'review_received',
+  'carry_out_job_posted',
+  'purchase_job_posted',
+  'clothes_job_posted',
+] as const;

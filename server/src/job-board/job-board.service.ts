@@ -1,0 +1,117 @@
+import { calendarDateSchema, idSchema, instantSchema } from '@holgabun/contracts/fields';
+import type { Job, JobBoardQuery, OwnJobsQuery } from '@holgabun/contracts/job-board';
+import type { Page } from '@holgabun/contracts/pagination';
+import type { PartnerKind } from '@holgabun/contracts/partner-rules';
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { MAX as MAX_UUID } from 'uuid';
+import { z } from 'zod';
+import { Clock } from '../clock/clock.ts';
+import { decodeCursor, mapPage, toPage } from '../database/pagination.ts';
+import { PartnersService } from '../partners/partners.service.ts';
+import { PhotosService } from '../photos/photos.service.ts';
+import { JobSourceRegistry } from './job-source-registry.service.ts';
+import { buildKindColumnsSql, queryMergedRows } from './source-queries.ts';
+
+interface JobRow extends Omit<Job, 'photo' | 'closesAt' | 'createdAt'> {
+  photoId: string | null;
+  closesAt: Date | null;
+  createdAt: Date;
+  sortDate: string;
+}
+
+const boardCursorSchema = z.tuple([
+  z.boolean(),
+  instantSchema.transform((text) => new Date(text)),
+  idSchema,
+]);
+const ownJobsCursorSchema = z.tuple([calendarDateSchema, idSchema]);
+
+// A sale has no date until its collection is scheduled.
+const SORT_DATE_SQL = `coalesce(date::date, ("createdAt" AT TIME ZONE 'Asia/Seoul')::date)`;
+
+function buildJobSelectSql(kind: PartnerKind, sourceSql: string): string {
+  return `
+    SELECT id, ${buildKindColumnsSql(kind)}, status, date::date, "isSameDay",
+      address->>'districtName' AS "districtName", address->>'neighborhood' AS neighborhood,
+      ("photoIds"::uuid[])[1] AS "photoId", "amountKrw"::integer, "closesAt"::timestamptz,
+      "createdAt", ${SORT_DATE_SQL} AS "sortDate"
+    FROM (${sourceSql}) source`;
+}
+
+@Injectable()
+export class JobBoardService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly partners: PartnersService,
+    private readonly photos: PhotosService,
+    private readonly sources: JobSourceRegistry,
+  ) {}
+
+  /** Same-day jobs come first, then the newest. */
+  async listOpenJobs(userId: string, query: JobBoardQuery): Promise<Page<Job>> {
+    const { kind, districtCode = null, isSameDay = null, hasOffer = null, cursor, limit } = query;
+    const partner = await this.partners.getApprovedPartner(this.dataSource.manager, userId);
+    const kinds = partner.kinds.filter((partnerKind) => !kind || partnerKind === kind);
+    const cursorValues = cursor
+      ? decodeCursor(cursor, boardCursorSchema)
+      : [true, 'infinity', MAX_UUID];
+    const selectSqls = this.sources.getSources(kinds).map(
+      (source) => `${buildJobSelectSql(source.kind, source.openJobsSql)}
+        WHERE ("districtCode" = ANY(:regions) OR left("districtCode", 2) = ANY(:regions)) AND "userId" <> :userId
+          AND (CAST(:districtCode AS text) IS NULL OR "districtCode" = :districtCode)
+          AND (CAST(:isSameDay AS boolean) IS NULL OR "isSameDay" = :isSameDay)
+          AND (CAST(:hasOffer AS boolean) IS NULL OR ("amountKrw" IS NOT NULL) = :hasOffer)
+          AND ("isSameDay", "createdAt", id) < (:...cursorValues)`,
+    );
+    const rows = await queryMergedRows<JobRow>(this.dataSource, {
+      selectSqls,
+      orderSql: '"isSameDay" DESC, "createdAt" DESC, id DESC',
+      limit,
+      parameters: {
+        partnerId: partner.id,
+        now: this.clock.now(),
+        regions: partner.regions,
+        districtCode,
+        userId,
+        isSameDay,
+        hasOffer,
+        cursorValues,
+      },
+    });
+    return this.toJobPage(toPage(rows, limit, (row) => [row.isSameDay, row.createdAt, row.id]));
+  }
+
+  /** Jobs that lie ahead are listed earliest first, and finished ones latest first. */
+  async listOwnJobs(userId: string, { state, cursor, limit }: OwnJobsQuery): Promise<Page<Job>> {
+    const partner = await this.partners.getApprovedPartner(this.dataSource.manager, userId);
+    const [direction, comparison] = state === 'finished' ? ['DESC', '<'] : ['ASC', '>'];
+    const cursorValues = cursor && decodeCursor(cursor, ownJobsCursorSchema);
+    const cursorSql = cursor ? `AND (${SORT_DATE_SQL}, id) ${comparison} (:...cursorValues)` : '';
+    const selectSqls = this.sources
+      .getSources(partner.kinds)
+      .map(
+        (source) =>
+          `${buildJobSelectSql(source.kind, source.ownJobsSql)} WHERE state = :state ${cursorSql}`,
+      );
+    const rows = await queryMergedRows<JobRow>(this.dataSource, {
+      selectSqls,
+      orderSql: `"sortDate" ${direction}, id ${direction}`,
+      limit,
+      parameters: { partnerId: partner.id, now: this.clock.now(), state, cursorValues },
+    });
+    return this.toJobPage(toPage(rows, limit, (row) => [row.sortDate, row.id]));
+  }
+
+  private async toJobPage(page: Page<JobRow>): Promise<Page<Job>> {
+    const photoIds = page.items.flatMap((row) => row.photoId ?? []);
+    const photosById = await this.photos.findPhotosById(this.dataSource.manager, photoIds);
+    return mapPage(page, ({ photoId, sortDate, closesAt, createdAt, ...fields }) => ({
+      ...fields,
+      photo: photosById.get(photoId ?? '') ?? null,
+      closesAt: closesAt?.toISOString() ?? null,
+      createdAt: createdAt.toISOString(),
+    }));
+  }
+}

@@ -1,0 +1,46 @@
+import type { PartnerKind } from '@holgabun/contracts/partner-rules';
+import type { DataSource } from 'typeorm';
+import { queryRows } from '../database/sql.ts';
+
+export function buildKindColumnsSql(kind: PartnerKind): string {
+  return `'${kind}' AS kind, summary || '{"kind": "${kind}"}' AS summary`;
+}
+
+export function queryWithNamedParameters<Row>(
+  dataSource: DataSource,
+  sql: string,
+  namedParameters: Record<string, unknown>,
+): Promise<Row[]> {
+  const [positionalSql, parameters] = dataSource.driver.escapeQueryWithParameters(
+    sql,
+    namedParameters,
+  );
+  return queryRows<Row>(dataSource.manager, positionalSql, parameters);
+}
+
+interface MergedQuery {
+  selectSqls: string[];
+  orderSql: string;
+  limit: number;
+  parameters: Record<string, unknown>;
+}
+
+/** Returns the first `limit + 1` rows of several statements. Each is limited first, so that it can use its index. */
+export async function queryMergedRows<Row>(
+  dataSource: DataSource,
+  { selectSqls, orderSql, limit, parameters }: MergedQuery,
+): Promise<Row[]> {
+  if (selectSqls.length === 0) {
+    return [];
+  }
+  const pageSql = `ORDER BY ${orderSql} LIMIT :rowLimit`;
+  const unionSql = selectSqls.map((selectSql) => `(${selectSql} ${pageSql})`).join(' UNION ALL ');
+  return queryWithNamedParameters<Row>(
+    dataSource,
+    `SELECT * FROM (${unionSql}) merged ${pageSql}`,
+    {
+      ...parameters,
+      rowLimit: limit + 1,
+    },
+  );
+}

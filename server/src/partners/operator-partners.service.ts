@@ -1,0 +1,164 @@
+import type { AuditAction } from '@holgabun/contracts/audit-log';
+import { removeSeparators } from '@holgabun/contracts/fields';
+import type { NotificationType } from '@holgabun/contracts/notifications';
+import type {
+  OperatorPartnerDetail,
+  OperatorPartnerQuery,
+  RecordChecksRequest,
+} from '@holgabun/contracts/operator-partners';
+import type { Page } from '@holgabun/contracts/pagination';
+import { hasPassedAllChecks, type PartnerStatus } from '@holgabun/contracts/partner-rules';
+import type { Partner } from '@holgabun/contracts/partners';
+import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AuditLogService } from '../audit-log/audit-log.service.ts';
+import { Clock } from '../clock/clock.ts';
+import { EncryptionService } from '../crypto/encryption.service.ts';
+import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
+import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
+import { StatusHistoryService } from '../status-history/status-history.service.ts';
+import { UsersService } from '../users/users.service.ts';
+import { PartnerEntity } from './partner.entity.ts';
+import { PartnerDocumentsService } from './partner-documents.service.ts';
+import { toPartner } from './partner-responses.ts';
+import { PartnerStatusService } from './partner-status.service.ts';
+
+type DecisionAction = Extract<AuditAction, 'approve' | 'reject' | 'suspend' | 'reinstate'>;
+
+interface DecisionRule {
+  from: PartnerStatus;
+  to: PartnerStatus;
+  notificationType: NotificationType;
+}
+
+const DECISION_RULES: Record<DecisionAction, DecisionRule> = {
+  approve: { from: 'pending', to: 'approved', notificationType: 'partner_approved' },
+  reject: { from: 'pending', to: 'rejected', notificationType: 'partner_rejected' },
+  suspend: { from: 'approved', to: 'suspended', notificationType: 'partner_suspended' },
+  reinstate: { from: 'suspended', to: 'approved', notificationType: 'partner_reinstated' },
+};
+
+@Injectable()
+export class OperatorPartnersService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly auditLog: AuditLogService,
+    private readonly documents: PartnerDocumentsService,
+    private readonly encryption: EncryptionService,
+    private readonly notifications: NotificationsService,
+    private readonly partnerStatus: PartnerStatusService,
+    private readonly realtime: RealtimeService,
+    private readonly statusHistory: StatusHistoryService,
+    private readonly users: UsersService,
+  ) {}
+
+  async listPartners({
+    cursor,
+    limit,
+    q,
+    ...filters
+  }: OperatorPartnerQuery): Promise<Page<Partner>> {
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(PartnerEntity, 'partner')
+      .where({ ...filters, isClosed: false });
+    if (q) {
+      queryBuilder.andWhere(
+        '(strpos(lower(partner.businessName), lower(:q)) > 0 OR partner.businessNo = :businessNo)',
+        { q, businessNo: removeSeparators(q) },
+      );
+    }
+    return mapPage(await findNewestFirstPage(queryBuilder, { cursor, limit }), toPartner);
+  }
+
+  async getPartner(id: string): Promise<OperatorPartnerDetail> {
+    const { manager } = this.dataSource;
+    const partner = await manager.findOneBy(PartnerEntity, { id, isClosed: false });
+    if (!partner) {
+      throw new NotFoundError('partner', id);
+    }
+    const { encryptedBirthDate, recordCheckDate } = partner;
+    const { phone } = await this.users.getUser(manager, partner.userId);
+    return {
+      ...toPartner(partner),
+      phone,
+      birthDate: encryptedBirthDate && this.encryption.decrypt(encryptedBirthDate).toString(),
+      recordCheckDate,
+      documents: await this.documents.listDocuments(manager, id),
+      history: await this.statusHistory.listChanges(manager, id),
+    };
+  }
+
+  async recordChecks(
+    operatorId: string,
+    id: string,
+    request: RecordChecksRequest,
+  ): Promise<OperatorPartnerDetail> {
+    const { recordCheckDate = getSeoulDate(this.clock.now()), ...results } = request;
+    await this.dataSource.transaction(async (manager) => {
+      const partner = await this.lockPartner(manager, id);
+      const verification = { ...partner.verification, ...results };
+      if (partner.status === 'approved' && !hasPassedAllChecks(verification)) {
+        throw new InvalidStatusError(`partner ${id} must be suspended before a check is revoked`);
+      }
+      await manager.update(PartnerEntity, id, {
+        verification,
+        recordCheckDate: results.record === undefined ? partner.recordCheckDate : recordCheckDate,
+      });
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action: 'verify',
+        targetType: 'partner',
+        targetId: id,
+        details: results,
+      });
+      this.realtime.publishChange(manager, [partner.userId], {
+        recordType: 'partner',
+        recordId: id,
+      });
+    });
+    return this.getPartner(id);
+  }
+
+  async applyDecision(
+    operatorId: string,
+    id: string,
+    { action, reason }: { action: DecisionAction; reason?: string },
+  ): Promise<OperatorPartnerDetail> {
+    const { from, to, notificationType } = DECISION_RULES[action];
+    await this.dataSource.transaction(async (manager) => {
+      const partner = await this.lockPartner(manager, id);
+      if (partner.status !== from) {
+        throw new InvalidStatusError(
+          `${action} requires status ${from}, received ${partner.status}`,
+        );
+      }
+      await this.partnerStatus.changeStatus(manager, partner, {
+        status: to,
+        actor: { type: 'operator', id: operatorId },
+        reason,
+      });
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action,
+        targetType: 'partner',
+        targetId: id,
+      });
+      await this.notifications.notifyUsers(manager, [
+        { userId: partner.userId, type: notificationType, recordType: 'partner', recordId: id },
+      ]);
+    });
+    return this.getPartner(id);
+  }
+
+  private async lockPartner(manager: EntityManager, id: string): Promise<PartnerEntity> {
+    const partner = await this.partnerStatus.lockPartner(manager, { id, isClosed: false });
+    if (!partner) {
+      throw new NotFoundError('partner', id);
+    }
+    return partner;
+  }
+}

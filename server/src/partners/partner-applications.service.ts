@@ -1,0 +1,118 @@
+import type { CodeDelivery } from '@holgabun/contracts/auth';
+import type {
+  Partner,
+  PartnerAccount,
+  PartnerApplication,
+  PartnerCoverage,
+} from '@holgabun/contracts/partners';
+import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { Clock } from '../clock/clock.ts';
+import { EncryptionService } from '../crypto/encryption.service.ts';
+import { FieldRuleError } from '../http/api-error.ts';
+import { createOnce } from '../http/idempotency.ts';
+import { OneTimeCodesService } from '../one-time-codes/one-time-codes.service.ts';
+import { type Actor, StatusHistoryService } from '../status-history/status-history.service.ts';
+import { UsersService } from '../users/users.service.ts';
+import { PartnerEntity } from './partner.entity.ts';
+import { PartnerDocumentsService } from './partner-documents.service.ts';
+import { toPartner } from './partner-responses.ts';
+import { PartnerStatusService } from './partner-status.service.ts';
+import { PartnersService } from './partners.service.ts';
+
+/** What a user does to become a partner and to keep their own partner record. */
+@Injectable()
+export class PartnerApplicationsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly documents: PartnerDocumentsService,
+    private readonly encryption: EncryptionService,
+    private readonly oneTimeCodes: OneTimeCodesService,
+    private readonly partners: PartnersService,
+    private readonly partnerStatus: PartnerStatusService,
+    private readonly statusHistory: StatusHistoryService,
+    private readonly users: UsersService,
+  ) {}
+
+  async getAccount(userId: string): Promise<PartnerAccount> {
+    const partner = await this.partners.findPartner(this.dataSource.manager, userId);
+    return { partner: partner && toPartner(partner) };
+  }
+
+  async sendIdentityCode(userId: string, ip: string): Promise<CodeDelivery> {
+    const { phone } = await this.users.getUser(this.dataSource.manager, userId);
+    return this.oneTimeCodes.sendCode({ phone, purpose: 'partner_identity' }, ip);
+  }
+
+  async submitApplication(
+    userId: string,
+    applicationId: string,
+    application: PartnerApplication,
+  ): Promise<Partner> {
+    const partner = await createOnce(
+      async () => {
+        await this.verifyIdentity(userId, application);
+        return this.dataSource.transaction((manager) =>
+          this.saveApplication(manager, userId, applicationId, application),
+        );
+      },
+      () => this.dataSource.manager.findOneBy(PartnerEntity, { userId, applicationId }),
+    );
+    return toPartner(partner);
+  }
+
+  async updateCoverage(userId: string, coverage: PartnerCoverage): Promise<Partner> {
+    const { manager } = this.dataSource;
+    const partner = await this.partners.getApprovedPartner(manager, userId);
+    await manager.update(PartnerEntity, partner.id, coverage);
+    return toPartner({ ...partner, ...coverage });
+  }
+
+  private async verifyIdentity(
+    userId: string,
+    { birthDate, code }: PartnerApplication,
+  ): Promise<void> {
+    if (birthDate >= getSeoulDate(this.clock.now())) {
+      throw new FieldRuleError('birthDate', 'INVALID_DATE', 'birthDate must be in the past');
+    }
+    const { phone } = await this.users.getUser(this.dataSource.manager, userId);
+    await this.oneTimeCodes.verifyCode({ phone, purpose: 'partner_identity' }, code);
+  }
+
+  /** A rejected partner's new application replaces the earlier one and resets the operator's checks. */
+  private async saveApplication(
+    manager: EntityManager,
+    userId: string,
+    applicationId: string,
+    application: PartnerApplication,
+  ): Promise<PartnerEntity> {
+    const { birthDate, code, idPhotoId, recordConsentId, ...businessDetails } = application;
+    const values = {
+      ...businessDetails,
+      applicationId,
+      encryptedBirthDate: this.encryption.encrypt(birthDate),
+      verification: { phone: true, idDoc: false, record: false },
+      recordCheckDate: null,
+      createdAt: this.clock.now(),
+    };
+    const actor: Actor = { type: 'partner', id: userId };
+    const existingPartner = await this.partnerStatus.lockPartner(manager, { userId });
+    if (existingPartner) {
+      await this.partnerStatus.changeStatus(manager, existingPartner, { status: 'pending', actor });
+      await manager.update(PartnerEntity, existingPartner.id, values);
+    } else {
+      await manager.insert(PartnerEntity, {
+        ...values,
+        id: applicationId,
+        userId,
+        status: 'pending',
+      });
+      await this.statusHistory.recordChange(manager, [applicationId], { status: 'pending', actor });
+    }
+    const partner = await manager.findOneByOrFail(PartnerEntity, { userId });
+    await this.documents.attachDocuments(manager, partner, application);
+    return partner;
+  }
+}

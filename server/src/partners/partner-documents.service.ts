@@ -1,0 +1,181 @@
+import { DOCUMENT_RETENTION_MS, type PartnerDocumentType } from '@holgabun/contracts/partner-rules';
+import type { PartnerApplication, PartnerDocument } from '@holgabun/contracts/partners';
+import { addDuration, DAY_MS } from '@holgabun/contracts/seoul-time';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import {
+  DataSource,
+  type EntityManager,
+  type FindOperator,
+  IsNull,
+  LessThanOrEqual,
+  MoreThan,
+  Or,
+} from 'typeorm';
+import { AuditLogService } from '../audit-log/audit-log.service.ts';
+import { Clock } from '../clock/clock.ts';
+import { EncryptionService } from '../crypto/encryption.service.ts';
+import { processInBatches } from '../database/batches.ts';
+import { FieldRuleError, NotFoundError } from '../http/api-error.ts';
+import { createOnce } from '../http/idempotency.ts';
+import { JobsService } from '../jobs/jobs.service.ts';
+import { type MediaKey, MediaStorage } from '../media/media-storage.service.ts';
+import { type DocumentContent, readDocumentContent } from './document-content.ts';
+import { PartnerEntity } from './partner.entity.ts';
+import { PartnerDocumentEntity } from './partner-document.entity.ts';
+
+const UNATTACHED_DOCUMENT_LIFETIME_MS = DAY_MS;
+
+const DOCUMENT_FIELDS = [
+  { field: 'idPhotoId', type: 'id_photo' },
+  { field: 'recordConsentId', type: 'record_consent' },
+] as const;
+
+function getMediaKey(documentId: string): MediaKey {
+  return { collection: 'partner-documents', fileName: `${documentId}.enc` };
+}
+
+function toDocument({ id, type, mediaType, createdAt }: PartnerDocumentEntity): PartnerDocument {
+  return { id, type, mediaType, createdAt: createdAt.toISOString() };
+}
+
+/** Identity documents are stored encrypted and have no URL. Only an operator's audited request reads one. */
+@Injectable()
+export class PartnerDocumentsService implements OnModuleInit {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly auditLog: AuditLogService,
+    private readonly encryption: EncryptionService,
+    private readonly jobs: JobsService,
+    private readonly mediaStorage: MediaStorage,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.registerScheduledJob({
+      name: 'delete_expired_partner_documents',
+      frequency: 'hourly',
+      run: () => this.deleteExpiredDocuments(),
+    });
+  }
+
+  async createDocument(
+    userId: string,
+    id: string,
+    type: PartnerDocumentType,
+    uploadedBytes: Buffer,
+  ): Promise<PartnerDocument> {
+    const { mediaType, bytes } = await readDocumentContent(uploadedBytes);
+    const createdAt = this.clock.now();
+    const expiresAt = addDuration(createdAt, UNATTACHED_DOCUMENT_LIFETIME_MS);
+    const document: PartnerDocumentEntity = {
+      id,
+      userId,
+      partnerId: null,
+      type,
+      mediaType,
+      expiresAt,
+      createdAt,
+    };
+    return toDocument(
+      await createOnce(
+        () => this.storeDocument(document, bytes),
+        () => this.dataSource.manager.findOneBy(PartnerDocumentEntity, { id }),
+      ),
+    );
+  }
+
+  /** The documents of an earlier application keep their deletion date. */
+  async attachDocuments(
+    manager: EntityManager,
+    partner: PartnerEntity,
+    application: PartnerApplication,
+  ): Promise<void> {
+    await manager.update(PartnerDocumentEntity, { partnerId: partner.id }, { partnerId: null });
+    for (const { field, type } of DOCUMENT_FIELDS) {
+      const { affected } = await manager.update(
+        PartnerDocumentEntity,
+        { id: application[field], userId: partner.userId, type, expiresAt: this.matchUnexpired() },
+        { partnerId: partner.id, expiresAt: null },
+      );
+      if (affected === 0) {
+        throw new FieldRuleError(
+          field,
+          'DOCUMENT_UNAVAILABLE',
+          `${field} must name a ${type} document that this user uploaded`,
+        );
+      }
+    }
+  }
+
+  async scheduleDeletion(manager: EntityManager, partnerId: string): Promise<void> {
+    const expiresAt = addDuration(this.clock.now(), DOCUMENT_RETENTION_MS);
+    await manager.update(PartnerDocumentEntity, { partnerId }, { expiresAt });
+  }
+
+  async listDocuments(manager: EntityManager, partnerId: string): Promise<PartnerDocument[]> {
+    const documents = await manager.find(PartnerDocumentEntity, {
+      where: { partnerId, expiresAt: this.matchUnexpired() },
+      order: { type: 'ASC' },
+    });
+    return documents.map(toDocument);
+  }
+
+  async readDocument(operatorId: string, partnerId: string, id: string): Promise<DocumentContent> {
+    const { manager } = this.dataSource;
+    const document = await manager.findOneBy(PartnerDocumentEntity, {
+      id,
+      partnerId,
+      expiresAt: this.matchUnexpired(),
+    });
+    const encryptedBytes = document && (await this.mediaStorage.readFile(getMediaKey(id)));
+    if (!document || !encryptedBytes) {
+      throw new NotFoundError('document', id);
+    }
+    await this.auditLog.recordAction(manager, {
+      operatorId,
+      action: 'view',
+      targetType: 'partner_document',
+      targetId: id,
+      details: { partnerId, type: document.type },
+    });
+    return { mediaType: document.mediaType, bytes: this.encryption.decrypt(encryptedBytes) };
+  }
+
+  /** The birth date is kept only for comparison with the documents, so it goes with them. */
+  async deleteDocuments(manager: EntityManager, documents: PartnerDocumentEntity[]): Promise<void> {
+    for (const { id, partnerId } of documents) {
+      if (partnerId) {
+        await manager.update(PartnerEntity, partnerId, { encryptedBirthDate: null });
+      }
+      await manager.delete(PartnerDocumentEntity, id);
+      await this.mediaStorage.deleteFile(getMediaKey(id));
+    }
+  }
+
+  private storeDocument(
+    document: PartnerDocumentEntity,
+    bytes: Buffer,
+  ): Promise<PartnerDocumentEntity> {
+    return this.dataSource.transaction(async (manager) => {
+      await manager.insert(PartnerDocumentEntity, document);
+      await this.mediaStorage.writeFile(getMediaKey(document.id), this.encryption.encrypt(bytes));
+      return document;
+    });
+  }
+
+  private deleteExpiredDocuments(): Promise<void> {
+    return processInBatches(this.dataSource, async (manager, batchSize) => {
+      const documents = await manager.find(PartnerDocumentEntity, {
+        where: { expiresAt: LessThanOrEqual(this.clock.now()) },
+        take: batchSize,
+        lock: { mode: 'pessimistic_write', onLocked: 'skip_locked' },
+      });
+      await this.deleteDocuments(manager, documents);
+      return documents.length;
+    });
+  }
+
+  private matchUnexpired(): FindOperator<Date> {
+    return Or(IsNull(), MoreThan(this.clock.now()));
+  }
+}
