@@ -10,18 +10,13 @@ import {
   MAX_VALUATION_LINE_COUNT,
 } from './donation-rules.ts';
 import { describeIssue } from './errors.ts';
-import {
-  calendarDateSchema,
-  createIntegerSchema,
-  createTextSchema,
-  idSchema,
-  instantSchema,
-} from './fields.ts';
+import { calendarDateSchema, createIntegerSchema, idSchema, instantSchema } from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
+import { createReceiptTextSchema } from './receipt-text.ts';
 import { statusChangeSchema } from './status-history.ts';
 
 /** The legal name that the receipt shows. */
-export const donorNameSchema = createTextSchema({ min: 1, max: MAX_DONOR_NAME_LENGTH });
+export const donorNameSchema = createReceiptTextSchema(MAX_DONOR_NAME_LENGTH);
 
 export const createDonationRequestSchema = z.object({
   addressId: idSchema,
@@ -112,7 +107,7 @@ export const issueReceiptRequestSchema = z.object({
   items: z
     .array(
       z.object({
-        itemName: createTextSchema({ min: 1, max: 40 }),
+        itemName: createReceiptTextSchema(40),
         qty: createIntegerSchema({ min: 1, max: 9999 }),
         unitPriceKrw: createIntegerSchema({ min: 1, max: 10_000_000 }),
       }),

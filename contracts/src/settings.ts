@@ -1,19 +1,20 @@
 import { z } from 'zod';
-import { createIntegerSchema, createTextSchema, removeSeparators } from './fields.ts';
+import { createIntegerSchema, removeSeparators } from './fields.ts';
+import { createReceiptTextSchema } from './receipt-text.ts';
 
 export const MAX_CLOTHES_RATE_PER_KG = 10_000;
 
 /** What the statutory donation receipt says about the charity. */
 export const charitySchema = z.object({
-  name: createTextSchema({ min: 1, max: 60 }),
+  name: createReceiptTextSchema(60),
   /** The 사업자등록번호 or 고유번호, as ten digits. */
   registrationNo: z
     .string()
     .overwrite(removeSeparators)
     .regex(/^\d{10}$/),
-  address: createTextSchema({ min: 1, max: 200 }),
+  address: createReceiptTextSchema(200),
   /** The provision that makes gifts deductible, such as 법인세법 시행령 제39조제1항제1호바목. */
-  legalBasis: createTextSchema({ min: 1, max: 100 }),
+  legalBasis: createReceiptTextSchema(100),
 });
 export type Charity = z.infer<typeof charitySchema>;
 
