@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { findDistrict } from './districts.ts';
+import { describeIssue } from './errors.ts';
 import {
   createIntegerSchema,
   createTextSchema,
@@ -11,6 +13,12 @@ export const MAX_FEE_KRW = 1_000_000;
 export const MAX_FEE_CATEGORY_LENGTH = 50;
 export const MAX_FEE_LABEL_LENGTH = 200;
 
+/** The code of a municipality that sets fees. The code of a ward inside a city is not one. */
+export const feeDistrictCodeSchema = districtCodeSchema.refine(
+  (code) => findDistrict(code) !== undefined,
+  describeIssue('INVALID_VALUE', 'must be the code of a municipality, such as 11680'),
+);
+
 /** The rules of one fee row, whether an operator types it or a file holds it. */
 export const feeItemFieldsSchema = z.object({
   category: createTextSchema({ min: 1, max: MAX_FEE_CATEGORY_LENGTH }),
@@ -21,7 +29,7 @@ export const feeItemFieldsSchema = z.object({
 export type FeeItemFields = z.infer<typeof feeItemFieldsSchema>;
 
 export const createFeeItemRequestSchema = feeItemFieldsSchema.extend({
-  districtCode: districtCodeSchema,
+  districtCode: feeDistrictCodeSchema,
 });
 export type CreateFeeItemRequest = z.infer<typeof createFeeItemRequestSchema>;
 
@@ -71,29 +79,3 @@ export type FeeTableSummary = z.infer<typeof feeTableSummarySchema>;
 
 export const feeTableQuerySchema = z.object({ status: z.enum(FEE_TABLE_STATUSES).optional() });
 export type FeeTableQuery = z.infer<typeof feeTableQuerySchema>;
-
-/** Ignores case, spaces and the full-width or unit forms of a character, such as ㎏. */
-export function toComparableText(text: string): string {
-  return text.normalize('NFKC').replace(/\s/g, '').toLowerCase();
-}
-
-/** Equal for rows of one district that name the same item and size. */
-export function getFeeItemKey(row: Pick<FeeRow, 'itemName' | 'sizeLabel'>): string {
-  return `${toComparableText(row.itemName)}\t${toComparableText(row.sizeLabel)}`;
-}
-
-/** Returns each group of rows that name the same item and size with more than one fee. */
-export function findSeveralFeeGroups<Row extends Omit<FeeItemFields, 'category'>>(
-  rows: readonly Row[],
-): Row[][] {
-  const rowsByKey = new Map<string, Row[]>();
-  for (const row of rows) {
-    const key = getFeeItemKey(row);
-    const group = rowsByKey.get(key) ?? [];
-    group.push(row);
-    rowsByKey.set(key, group);
-  }
-  return [...rowsByKey.values()].filter((group) =>
-    group.some((row) => row.feeKrw !== group[0]?.feeKrw),
-  );
-}

@@ -1,1 +1,6 @@
-export const IMPORT_ERROR_CODES = [] as const;
+export const IMPORT_ERROR_CODES = [
+  'IMPORT_FILE_UNREADABLE',
+  'IMPORT_COLUMNS_UNKNOWN',
+  'IMPORT_DISTRICT_REQUIRED',
+  'IMPORT_HAS_NO_ROWS',
+] as const;

@@ -1,12 +1,8 @@
-import {
-  type FeeItem,
-  type FeeItemFields,
-  type FeeRow,
-  findSeveralFeeGroups,
-} from '@holgabun/contracts/fees';
+import type { FeeItem, FeeItemFields, FeeRow } from '@holgabun/contracts/fees';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { queryRows } from '../database/sql.ts';
+import { findSeveralFeeGroups } from './fee-keys.ts';
 
 export interface FeeItemSnapshot extends FeeItemFields {
   id: string;
@@ -30,7 +26,7 @@ export class FeesService {
 
   async listItems(districtCode: string): Promise<FeeItem[]> {
     const rows = await this.listRows(this.dataSource.manager, districtCode);
-    const rowsWithSeveralFees = new Set(findSeveralFeeGroups(rows).flat());
+    const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(rows)).flat());
     return rows.map((row) => ({
       ...row,
       hasSeveralFees: rowsWithSeveralFees.has(row),
