@@ -26,6 +26,9 @@ export const common: Translation<typeof korean> = {
   tomorrow: 'Tomorrow',
   loading: 'Loading',
   goHome: 'Go to Home',
+  goBack: 'Go back',
+  loadMore: 'Show more',
+  updated: 'Updated',
   input: {
     choose: 'Choose one',
     clearSearch: 'Clear search',
@@ -45,6 +48,7 @@ export const common: Translation<typeof korean> = {
   },
   offline: {
     banner: 'You’re offline. Showing what was saved.',
+    signedOutBanner: 'You’re offline. Check your internet connection.',
     title: 'No connection',
     disabledReason: 'Available when you’re back online.',
   },

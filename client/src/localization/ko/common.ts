@@ -23,6 +23,9 @@ export const common = {
   tomorrow: '내일',
   loading: '불러오는 중',
   goHome: '홈으로',
+  goBack: '돌아가기',
+  loadMore: '더 보기',
+  updated: '새 소식',
   input: {
     choose: '선택해 주세요',
     clearSearch: '검색어 지우기',
@@ -41,6 +44,7 @@ export const common = {
   },
   offline: {
     banner: '오프라인이에요. 저장된 내용을 보여 드려요.',
+    signedOutBanner: '오프라인이에요. 인터넷 연결을 확인해 주세요.',
     title: '연결이 끊겼어요',
     disabledReason: '인터넷에 연결되면 할 수 있어요.',
   },

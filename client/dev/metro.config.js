@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('topojson');
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  disableTypeScriptGeneration: true,
+});

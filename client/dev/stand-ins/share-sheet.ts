@@ -1,0 +1,3 @@
+export async function shareText(text: string): Promise<void> {
+  window.alert(text);
+}

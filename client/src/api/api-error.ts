@@ -1,0 +1,66 @@
+import type { ErrorCode } from '@holgabun/contracts/error-codes';
+import {
+  errorResponseSchema,
+  type FieldErrors,
+  type MessageParams,
+} from '@holgabun/contracts/errors';
+import { AxiosError } from 'axios';
+import { getErrorCodeText } from '../localization/messages';
+
+export type ApiErrorCode = ErrorCode | 'NETWORK_UNAVAILABLE' | 'REQUEST_TIMEOUT';
+
+/** For the responses that a proxy sends in the API's place. */
+const ERROR_CODES_BY_STATUS: Record<number, ErrorCode> = {
+  413: 'PAYLOAD_TOO_LARGE',
+  429: 'RATE_LIMITED',
+  502: 'SERVICE_UNAVAILABLE',
+  503: 'SERVICE_UNAVAILABLE',
+  504: 'SERVICE_UNAVAILABLE',
+};
+
+interface ApiErrorDetails {
+  code: ApiErrorCode;
+  message: string;
+  params?: MessageParams;
+  fieldErrors?: FieldErrors;
+}
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  readonly params: MessageParams;
+  readonly fieldErrors: FieldErrors;
+
+  constructor({ code, message, params = {}, fieldErrors = {} }: ApiErrorDetails) {
+    super(message);
+    this.code = code;
+    this.params = params;
+    this.fieldErrors = fieldErrors;
+  }
+}
+
+export function toApiError({ code, message, response }: AxiosError): ApiError {
+  if (!response) {
+    const isTimeout = code === AxiosError.ETIMEDOUT;
+    return new ApiError({ code: isTimeout ? 'REQUEST_TIMEOUT' : 'NETWORK_UNAVAILABLE', message });
+  }
+  const body = errorResponseSchema.safeParse(response.data).data;
+  return new ApiError(
+    body ?? { code: ERROR_CODES_BY_STATUS[response.status] ?? 'INTERNAL_ERROR', message },
+  );
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** True when the server says that the account cannot see a record, so a cached copy is void. */
+export function isAccessError(error: unknown): boolean {
+  return hasErrorCode(error, 'NOT_FOUND', 'FORBIDDEN', 'PARTNER_NOT_APPROVED');
+}
+
+/** Returns text for the user, in the app's language. */
+export function getErrorMessage(error: unknown): string {
+  return error instanceof ApiError
+    ? getErrorCodeText(error.code, error.params)
+    : getErrorCodeText('INTERNAL_ERROR');
+}

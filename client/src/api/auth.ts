@@ -1,0 +1,14 @@
+import type { CodeDelivery, CodeRequest, Session, VerifyRequest } from '@holgabun/contracts/auth';
+import { postJson } from './client';
+
+export function requestCode(request: CodeRequest): Promise<CodeDelivery> {
+  return postJson('/auth/request-code', request);
+}
+
+export function verifyCode(request: VerifyRequest): Promise<Session> {
+  return postJson('/auth/verify', request);
+}
+
+export function revokeSession(token: string): Promise<void> {
+  return postJson('/auth/sign-out', {}, { headers: { Authorization: `Bearer ${token}` } });
+}

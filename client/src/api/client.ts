@@ -1,0 +1,130 @@
+import { onlineManager } from '@tanstack/react-query';
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
+import { getApiUrl } from '../config/api-url';
+import { getLanguage } from '../localization/i18n';
+import type { AccountStore } from '../store/account-store';
+import { recordServerTime } from '../store/server-time';
+import { toApiError } from './api-error';
+import { sendWithIdempotencyKey } from './idempotency';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
+const HEALTH_CHECK_TIMEOUT_MS = 4000;
+
+interface ApiSession {
+  token: string;
+  store: AccountStore;
+  onExpired: () => void;
+}
+
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    startTimeMs: number;
+  }
+}
+
+let session: ApiSession | null = null;
+
+export function setApiSession(newSession: ApiSession | null): void {
+  session = newSession;
+}
+
+/** Rejects with an `ApiError`. */
+export const apiClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+apiClient.interceptors.request.use((config) => {
+  config.baseURL = getApiUrl();
+  config.startTimeMs = Date.now();
+  config.headers.set('Accept-Language', getLanguage());
+  if (session && !config.headers.has('Authorization')) {
+    config.headers.setAuthorization(`Bearer ${session.token}`);
+  }
+  return config;
+});
+
+function handleResponse(response: AxiosResponse): AxiosResponse {
+  const serverTime: unknown = response.headers['x-server-time'];
+  // A response from the phone's HTTP cache repeats the time of an earlier one.
+  if (typeof serverTime === 'string' && response.headers['cache-control'] === 'no-store') {
+    recordServerTime(serverTime, response.config.startTimeMs);
+  }
+  return response;
+}
+
+function handleFailure(error: unknown): never {
+  if (!isAxiosError(error) || error.code === 'ERR_CANCELED') {
+    throw error;
+  }
+  if (!error.response && error.config?.url !== '/health' && onlineManager.isOnline()) {
+    void checkApiHealth();
+  }
+  const apiError = toApiError(error);
+  // A late refusal of an earlier account's token must not end the current session.
+  const isCurrentSession = error.config?.headers.Authorization === `Bearer ${session?.token}`;
+  if (apiError.code === 'UNAUTHENTICATED' && isCurrentSession) {
+    session?.onExpired();
+  }
+  throw apiError;
+}
+
+apiClient.interceptors.response.use(handleResponse, handleFailure);
+
+/** Sets the app's online state from whether the API answers. */
+export async function checkApiHealth(): Promise<void> {
+  const isReachable = await apiClient.get('/health', { timeout: HEALTH_CHECK_TIMEOUT_MS }).then(
+    () => true,
+    () => false,
+  );
+  onlineManager.setOnline(isReachable);
+}
+
+async function requestData<Result>(config: AxiosRequestConfig): Promise<Result> {
+  const response = await apiClient.request<Result>(config);
+  return response.data;
+}
+
+export function getJson<Result>(path: string, params?: object): Promise<Result> {
+  return requestData({ method: 'GET', url: path, params });
+}
+
+/** Adds an `Idempotency-Key` header unless `config` has one. */
+export function postJson<Result>(
+  path: string,
+  body: object = {},
+  config: AxiosRequestConfig = {},
+): Promise<Result> {
+  const request = { ...config, method: 'POST', url: path, data: body };
+  if (!session) {
+    return requestData(request);
+  }
+  return sendWithIdempotencyKey(session.store, { path, body }, (idempotencyKey) =>
+    requestData({ ...request, headers: { 'Idempotency-Key': idempotencyKey, ...config.headers } }),
+  );
+}
+
+export function patchJson<Result>(path: string, body: object): Promise<Result> {
+  return requestData({ method: 'PATCH', url: path, data: body });
+}
+
+export function putJson<Result>(path: string, body: object = {}): Promise<Result> {
+  return requestData({ method: 'PUT', url: path, data: body });
+}
+
+export function deleteJson<Result>(path: string): Promise<Result> {
+  return requestData({ method: 'DELETE', url: path });
+}
+
+export async function postForm<Result>(
+  path: string,
+  formData: FormData,
+  config?: AxiosRequestConfig,
+): Promise<Result> {
+  const response = await apiClient.postForm<Result>(path, formData, {
+    timeout: UPLOAD_TIMEOUT_MS,
+    ...config,
+  });
+  return response.data;
+}

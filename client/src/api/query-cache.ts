@@ -1,0 +1,93 @@
+import { DAY_MS, MINUTE_MS } from '@holgabun/contracts/seoul-time';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { onlineManager, type Query, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  removeOldestQuery,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { getQueryCacheKey } from '../config/storage-keys';
+import type { ClosableStorage } from '../store/account-store';
+import { hasErrorCode, isAccessError } from './api-error';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+const MAX_CACHE_AGE_MS = 30 * DAY_MS;
+// Android cannot read an AsyncStorage value above 2 MB, and a Hangul character takes 3 bytes.
+const MAX_CACHE_LENGTH = 650_000;
+
+/** For a query that is not worth keeping across a restart, such as a search. */
+export const TRANSIENT_QUERY_OPTIONS = { gcTime: MINUTE_MS, meta: { isTransient: true } };
+
+function shouldRetryQuery(failureCount: number, error: Error): boolean {
+  return (
+    failureCount < 1 &&
+    onlineManager.isOnline() &&
+    hasErrorCode(error, 'NETWORK_UNAVAILABLE', 'SERVICE_UNAVAILABLE')
+  );
+}
+
+/** Unlike the library's default, this keeps the data of a query whose refetch failed. */
+function shouldPersistQuery({ state, meta }: Query): boolean {
+  const isRecent = Date.now() - state.dataUpdatedAt < MAX_CACHE_AGE_MS;
+  return state.data !== undefined && isRecent && !meta?.isTransient && !isAccessError(state.error);
+}
+
+function serializeCache(client: PersistedClient): string {
+  const json = JSON.stringify(client);
+  if (json.length > MAX_CACHE_LENGTH) {
+    throw new RangeError(
+      `query cache must be at most ${MAX_CACHE_LENGTH} characters, received ${json.length}`,
+    );
+  }
+  return json;
+}
+
+export function createQueryClient(): QueryClient {
+  // With `networkMode: 'always'` an offline request fails, where the default would leave it pending.
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        gcTime: Infinity,
+        retry: shouldRetryQuery,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Returns a client that starts with the account's stored cache and stores each change. */
+export async function loadQueryClient(
+  userId: string,
+  storage: ClosableStorage,
+): Promise<QueryClient> {
+  const options = {
+    queryClient: createQueryClient(),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: getQueryCacheKey(userId),
+      serialize: serializeCache,
+      retry: removeOldestQuery,
+    }),
+    maxAge: MAX_CACHE_AGE_MS,
+    // Another release may expect other response fields.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+  await persistQueryClientRestore(options).catch(() => options.queryClient.clear());
+  persistQueryClientSubscribe(options);
+  return options.queryClient;
+}
+
+/** Refetches the queries whose key starts with one of `keyRoots`, and the lists of all records. */
+export async function invalidateRecords(
+  queryClient: QueryClient,
+  keyRoots: readonly string[],
+): Promise<void> {
+  const affectedRoots = new Set<unknown>([...keyRoots, 'home', 'activity']);
+  await queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => affectedRoots.has(queryKey[0]),
+  });
+}

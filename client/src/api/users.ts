@@ -1,0 +1,14 @@
+import type { OnboardingRequest, UpdateUserRequest, User } from '@holgabun/contracts/users';
+import { getJson, patchJson, postJson } from './client';
+
+export function getCurrentUser(): Promise<User> {
+  return getJson('/me');
+}
+
+export function updateCurrentUser(request: UpdateUserRequest): Promise<User> {
+  return patchJson('/me', request);
+}
+
+export function completeOnboarding(request: OnboardingRequest): Promise<User> {
+  return postJson('/me/onboarding', request);
+}

@@ -1,0 +1,128 @@
+import { addCalendarDays } from '@holgabun/contracts/seoul-time';
+import { clsx } from 'clsx';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSeoulToday } from '../../hooks/use-server-now';
+import { formatDate, formatDatePart } from '../../localization/formatters';
+import { CalendarDialog } from './calendar-dialog';
+import { Field, type FieldProps } from './field';
+import { Icon } from './icon';
+import { PressableArea } from './pressable-area';
+import { Text } from './text';
+
+const DATE_CARD_COUNT = 14;
+
+interface DateCardProps {
+  date: string;
+  today: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function DateCard({ date, today, isSelected, onPress }: DateCardProps): ReactNode {
+  const { t } = useTranslation();
+  const dayNames = {
+    [today]: t('common.today'),
+    [addCalendarDays(today, 1)]: t('common.tomorrow'),
+  };
+  const captionColor = isSelected ? 'on-primary' : 'muted';
+
+  return (
+    <PressableArea
+      accessibilityRole="radio"
+      accessibilityLabel={formatDate(date)}
+      accessibilityHint={dayNames[date]}
+      aria-checked={isSelected}
+      onPress={onPress}
+      className={clsx(
+        'min-w-[68px] items-center rounded-card border px-2 py-2.5',
+        isSelected ? 'border-primary bg-primary' : 'border-border bg-surface',
+      )}
+    >
+      <Text variant="caption" weight="semibold" color={captionColor}>
+        {dayNames[date] ?? formatDatePart(date, 'weekday')}
+      </Text>
+      <Text variant="title" color={isSelected ? 'on-primary' : 'foreground'}>
+        {formatDatePart(date, 'day')}
+      </Text>
+      <Text variant="caption" color={captionColor}>
+        {formatDatePart(date, 'month')}
+      </Text>
+    </PressableArea>
+  );
+}
+
+/** Dates are calendar dates (`YYYY-MM-DD`). An empty `value` selects nothing. */
+interface DateFieldProps extends FieldProps {
+  value: string;
+  onChange: (date: string) => void;
+  minimumDate: string;
+  maximumDate: string;
+}
+
+export function DateField({
+  value,
+  onChange,
+  minimumDate,
+  maximumDate,
+  ...fieldProps
+}: DateFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useSeoulToday();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const isInRange = (date: string): boolean => date >= minimumDate && date <= maximumDate;
+  const firstDate = isInRange(today) ? today : minimumDate;
+  const dates = Array.from({ length: DATE_CARD_COUNT }, (_, index) =>
+    addCalendarDays(firstDate, index),
+  ).filter(isInRange);
+  const calendarText = value ? formatDate(value) : t('common.input.calendar');
+
+  const calendarButton = (
+    <PressableArea
+      accessibilityLabel={t('common.input.openCalendar', { label: fieldProps.label })}
+      accessibilityValue={{ text: calendarText }}
+      onPress={() => setIsCalendarOpen(true)}
+      className="-my-2 min-h-touch shrink flex-row items-center gap-1.5"
+    >
+      <Icon name="calendar-month-outline" size={20} color="primary" />
+      <Text variant="label" color="primary" className="shrink">
+        {calendarText}
+      </Text>
+    </PressableArea>
+  );
+
+  return (
+    <Field {...fieldProps} labelAccessory={calendarButton}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2"
+      >
+        {dates.map((date) => (
+          <DateCard
+            key={date}
+            date={date}
+            today={today}
+            isSelected={date === value}
+            onPress={() => onChange(date)}
+          />
+        ))}
+      </ScrollView>
+      {isCalendarOpen && (
+        <CalendarDialog
+          title={fieldProps.label}
+          initialDate={isInRange(value) ? value : firstDate}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          onClose={() => setIsCalendarOpen(false)}
+          onConfirm={(date) => {
+            setIsCalendarOpen(false);
+            onChange(date);
+          }}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  hint?: string;
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+}
+
+export interface ChoiceProps<Value> {
+  options: readonly Option<Value>[];
+  /** A value that no option has, such as an empty string, selects nothing. */
+  value: NoInfer<Value> | '' | null | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+}
+
+export function FieldErrorText({ error }: { error: string | undefined }): ReactNode {
+  useAnnouncement(error);
+  if (!error) {
+    return null;
+  }
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <Icon name="alert-circle-outline" size={16} color="error" />
+      <Text variant="caption" color="error" accessibilityRole="alert" className="flex-1">
+        {error}
+      </Text>
+    </View>
+  );
+}
+
+/** Puts a label above a control, and its error or hint below. */
+export function Field({
+  label,
+  error,
+  hint,
+  labelAccessory,
+  children,
+}: FieldProps & { labelAccessory?: ReactNode; children: ReactNode }): ReactNode {
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        {labelAccessory}
+      </View>
+      {children}
+      <FieldErrorText error={error} />
+      {Boolean(hint) && !error && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAuth } from '../../context/auth-context';
+import { useIsOnline } from '../../hooks/use-is-online';
+import { Icon } from './icon';
+import { Text } from './text';
+
+export function OfflineBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { account } = useAuth();
+  const isOnline = useIsOnline();
+
+  if (isOnline) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      accessibilityRole="alert"
+      accessibilityLiveRegion="polite"
+      className="flex-row items-center gap-2 bg-warning-tint px-gutter py-2"
+    >
+      <Icon name="cloud-off-outline" size={18} color="warning" />
+      <Text variant="caption" weight="semibold" color="warning" className="flex-1">
+        {account ? t('common.offline.banner') : t('common.offline.signedOutBanner')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ChoiceProps } from './field';
+import { PressableArea } from './pressable-area';
+import { Text } from './text';
+
+/** `label` is for screen readers only. */
+export function SegmentedControl<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value> & { label: string }): ReactNode {
+  return (
+    <View
+      accessibilityRole="tablist"
+      accessibilityLabel={label}
+      className="flex-row rounded-card bg-neutral-tint"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressableArea
+            key={String(option.value)}
+            accessibilityRole="tab"
+            accessibilityLabel={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-touch flex-1 p-1"
+          >
+            <View
+              className={clsx('grow justify-center rounded-xl p-1', isSelected && 'bg-surface')}
+            >
+              <Text
+                variant="label"
+                weight={isSelected ? 'bold' : 'regular'}
+                color={isSelected ? 'foreground' : 'neutral'}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </PressableArea>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { IconName } from './icon';
+import type { Tone } from './tones';
+
+interface StatusStyle {
+  tone: Tone;
+  icon: IconName;
+}
+
+/** A status name looks the same in every kind of record. */
+const STATUS_STYLES: Record<string, StatusStyle> = {
+  pending: { tone: 'warning', icon: 'clock-outline' },
+  pending_payment: { tone: 'warning', icon: 'clock-outline' },
+  submitted: { tone: 'info', icon: 'file-send-outline' },
+  open: { tone: 'info', icon: 'bullhorn-outline' },
+  bidding: { tone: 'info', icon: 'gavel' },
+  quoted: { tone: 'warning', icon: 'file-document-outline' },
+  paid: { tone: 'primary', icon: 'credit-card-check-outline' },
+  scheduled: { tone: 'info', icon: 'calendar-check-outline' },
+  booked: { tone: 'info', icon: 'calendar-check-outline' },
+  reserved: { tone: 'warning', icon: 'bookmark-check-outline' },
+  accepted: { tone: 'primary', icon: 'handshake-outline' },
+  claimed: { tone: 'info', icon: 'account-check-outline' },
+  started: { tone: 'info', icon: 'truck-fast-outline' },
+  approved: { tone: 'success', icon: 'check-decagram-outline' },
+  collected: { tone: 'success', icon: 'truck-check-outline' },
+  picked_up: { tone: 'success', icon: 'gift-outline' },
+  done: { tone: 'success', icon: 'check-circle-outline' },
+  receipted: { tone: 'success', icon: 'receipt-text-outline' },
+  cancelled: { tone: 'neutral', icon: 'close-circle-outline' },
+  refunded: { tone: 'neutral', icon: 'cash-refund' },
+  expired: { tone: 'neutral', icon: 'timer-off-outline' },
+  closed_no_bid: { tone: 'neutral', icon: 'timer-off-outline' },
+  declined: { tone: 'neutral', icon: 'close-circle-outline' },
+  deleted: { tone: 'neutral', icon: 'trash-can-outline' },
+  rejected: { tone: 'error', icon: 'close-octagon-outline' },
+  suspended: { tone: 'error', icon: 'pause-circle-outline' },
+  disputed: { tone: 'error', icon: 'alert-outline' },
+  collection_failed: { tone: 'error', icon: 'alert-outline' },
+};
+
+export function getStatusStyle(status: string): StatusStyle {
+  return STATUS_STYLES[status] ?? { tone: 'info', icon: 'information-outline' };
+}

@@ -1,0 +1,7 @@
+import type { HomeSummary } from '@holgabun/contracts/home';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getHomeSummary } from '../api/home';
+
+export function useHomeSummary(): UseQueryResult<HomeSummary> {
+  return useQuery({ queryKey: ['home'], queryFn: getHomeSummary });
+}

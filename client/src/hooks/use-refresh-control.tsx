@@ -1,0 +1,32 @@
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { useTheme } from '../context/theme-context';
+
+/** The spinner shows only for a pull, and not for a refetch in the background. */
+export function useRefreshControl(
+  onRefresh: (() => unknown) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    try {
+      await onRefresh?.();
+    } finally {
+      setIsRefreshing(false);
+    }
+  }
+
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.surface}
+      />
+    )
+  );
+}

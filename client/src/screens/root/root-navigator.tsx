@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { useAuth } from '../../context/auth-context';
+import { useTheme } from '../../context/theme-context';
+import { RouteGuard, useAccessRedirect } from './route-access';
+import { SessionEffects } from './session-effects';
+
+export function RootNavigator(): ReactNode {
+  const { account } = useAuth();
+  const { colors, colorScheme } = useTheme();
+  useAccessRedirect();
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
+  return (
+    <>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+        screenLayout={({ route, children }) => (
+          <RouteGuard routeName={route.name}>{children}</RouteGuard>
+        )}
+      />
+      {account?.user.isOnboarded && <SessionEffects key={account.token} />}
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import { useRealtimeUpdates } from '../../hooks/use-realtime-updates';
+import { useUserRefresh } from '../../hooks/use-user-refresh';
+
+/** Runs the hooks that stay active for as long as an account is signed in. */
+export function SessionEffects(): null {
+  useRealtimeUpdates();
+  useUserRefresh();
+  return null;
+}

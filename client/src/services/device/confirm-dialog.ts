@@ -1,0 +1,28 @@
+import { Alert } from 'react-native';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive?: boolean;
+}
+
+export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  const { title, message, confirmLabel, cancelLabel, isDestructive } = confirmation;
+  return new Promise((resolve) => {
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+        {
+          text: confirmLabel,
+          style: isDestructive ? 'destructive' : 'default',
+          onPress: () => resolve(true),
+        },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    );
+  });
+}

@@ -1,0 +1,47 @@
+import type { RecordChange, ServerEvents } from '@holgabun/contracts/records';
+import { io, type Socket } from 'socket.io-client';
+import { getApiUrl } from '../config/api-url';
+
+const REFUSED_CONNECTION_RETRY_MS = 10_000;
+
+interface SocketHandlers {
+  onRecordChanged: (change: RecordChange) => void;
+  /** Events may have been lost while the socket was disconnected. */
+  onReconnect: () => void;
+  /** The server closed or refused the connection, which it does when a session is revoked. */
+  onRefused: () => void;
+}
+
+/** Returns a function that closes the connection. */
+export function connectSocket(token: string, handlers: SocketHandlers): () => void {
+  const socket: Socket<ServerEvents> = io(getApiUrl(), {
+    transports: ['websocket'],
+    auth: { token },
+    forceNew: true,
+  });
+  let wasInterrupted = false;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleInterruption(): void {
+    wasInterrupted = true;
+    // socket.io reconnects by itself only after a transport failure.
+    if (!socket.active) {
+      handlers.onRefused();
+      retryTimer = setTimeout(() => socket.connect(), REFUSED_CONNECTION_RETRY_MS);
+    }
+  }
+
+  socket.on('recordChanged', handlers.onRecordChanged);
+  socket.on('disconnect', handleInterruption);
+  socket.on('connect_error', handleInterruption);
+  socket.on('connect', () => {
+    if (wasInterrupted) {
+      handlers.onReconnect();
+    }
+  });
+
+  return () => {
+    clearTimeout(retryTimer);
+    socket.off().disconnect();
+  };
+}

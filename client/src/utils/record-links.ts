@@ -1,0 +1,22 @@
+import type { RecordType } from '@holgabun/contracts/records';
+
+const RECORD_ROUTES: Record<RecordType, string> = {
+  order: '/orders/[id]',
+  share_post: '/share-posts/[id]',
+  pickup_request: '/pickup-requests/[id]',
+  carry_out: '/carry-out/[id]',
+  sale_listing: '/sale-listings/[id]',
+  clothes_pickup: '/clothes-pickups/[id]',
+  donation: '/donations/[id]',
+  construction_report: '/construction-reports/[id]',
+  chat_thread: '/chat/[id]',
+  partner: '/partner/status',
+  carry_out_job: '/partner/carry-out/[id]',
+  sale_job: '/partner/sale-listings/[id]',
+  clothes_job: '/partner/clothes-pickups/[id]',
+  dictionary_entry: '/dictionary/[id]',
+};
+
+export function getRecordHref(recordType: RecordType, id: string): string {
+  return RECORD_ROUTES[recordType].replace('[id]', id);
+}
