@@ -43,7 +43,7 @@ export type CollectionSkipReason = (typeof COLLECTION_SKIP_REASONS)[number];
 
 export const skippedCollectionRowSchema = rowLocationSchema.extend({
   reason: z.enum(COLLECTION_SKIP_REASONS),
-  /** The cells of the row that the importer reads. */
+  /** The start of the row's text. */
   text: z.string(),
 });
 export type SkippedCollectionRow = z.infer<typeof skippedCollectionRowSchema>;

@@ -47,7 +47,7 @@ export type FeeSkipReason = (typeof FEE_SKIP_REASONS)[number];
 
 export const skippedFeeRowSchema = rowLocationSchema.extend({
   reason: z.enum(FEE_SKIP_REASONS),
-  /** The cells of the row that the importer reads. */
+  /** The start of the row's text. */
   text: z.string(),
 });
 export type SkippedFeeRow = z.infer<typeof skippedFeeRowSchema>;

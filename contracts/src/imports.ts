@@ -44,3 +44,10 @@ export function createRowListSchema<Row>(rowSchema: z.ZodType<Row>): z.ZodType<R
 export function toRowList<Row>(rows: readonly Row[]): RowList<Row> {
   return { count: rows.length, rows: rows.slice(0, MAX_LISTED_ROW_COUNT) };
 }
+
+export function compareRowLocations(first: RowLocation, second: RowLocation): number {
+  if (first.sheetName === second.sheetName) {
+    return first.rowNumber - second.rowNumber;
+  }
+  return (first.sheetName ?? '').localeCompare(second.sheetName ?? '');
+}

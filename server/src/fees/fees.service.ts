@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { queryRows } from '../database/sql.ts';
 import { findSeveralFeeGroups } from './fee-keys.ts';
+import { selectFeeRows } from './fee-rows.ts';
 
 export interface FeeItemSnapshot extends FeeItemFields {
   id: string;
@@ -14,14 +15,7 @@ export class FeesService {
 
   /** The whole table of a district, by item name and then by fee. */
   listRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
-    // Code point order is 가나다 order, whatever the locale of the database.
-    return queryRows<FeeRow>(
-      manager,
-      `SELECT id, "districtCode", category, "itemName", "sizeLabel", "feeKrw", "isSample"
-       FROM fee_items WHERE "districtCode" = $1
-       ORDER BY "itemName" COLLATE "C", "feeKrw", "sizeLabel" COLLATE "C", id`,
-      [districtCode],
-    );
+    return selectFeeRows(manager, districtCode);
   }
 
   async listItems(districtCode: string): Promise<FeeItem[]> {

@@ -1,0 +1,82 @@
+import { readFile, stat } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+import {
+  FEE_IMPORT_FIELDS,
+  type FeeImportQuery,
+  feeImportQuerySchema,
+} from '@holgabun/contracts/fee-imports';
+import { readFeeFile } from '../fees/import/fee-file.ts';
+import { applyFeeFile, previewFeeFile } from '../fees/import/fee-import.ts';
+import { FEE_TABLE_DEFINITION } from '../fees/import/fee-table-definition.ts';
+import { ApiError } from '../http/api-error.ts';
+import { parseInput } from '../http/validation.ts';
+import { BYTES_PER_MEGABYTE, FileLimitError } from '../spreadsheets/sheet.ts';
+import { openTable } from '../spreadsheets/table-reader.ts';
+import { formatFeeReport } from './fee-report-text.ts';
+import { runWithProgressBar } from './progress-bar.ts';
+import { runCommand } from './run-command.ts';
+import { runWithDatabase } from './run-with-database.ts';
+
+// Enough for the row limit in any supported encoding.
+const MAX_FILE_MEGABYTES = 64;
+const USAGE = `Usage: npm run import:fees -- FILE [--district CODE] [--column FIELD=NUMBER]... [--dry-run]
+FIELD is one of ${FEE_IMPORT_FIELDS.join(', ')}.`;
+
+interface Arguments {
+  filePath: string;
+  query: FeeImportQuery;
+  isDryRun: boolean;
+}
+
+function parseArguments(): Arguments {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      district: { type: 'string' },
+      column: { type: 'string', multiple: true, default: [] },
+      'dry-run': { type: 'boolean', default: false },
+    },
+  });
+  const [filePath, ...otherPaths] = positionals;
+  if (!filePath || otherPaths.length > 0) {
+    throw new Error(USAGE);
+  }
+  const mapping = Object.fromEntries(values.column.map((text) => text.split('=')));
+  const input = { ...mapping, districtCode: values.district };
+  const query = parseInput(feeImportQuerySchema.strict(), input, '--column');
+  return { filePath, query, isDryRun: values['dry-run'] };
+}
+
+async function importFees({ filePath, query, isDryRun }: Arguments): Promise<void> {
+  const { districtCode, ...mapping } = query;
+  const { size } = await stat(filePath);
+  if (size > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+    throw new FileLimitError('file', `${MAX_FILE_MEGABYTES} MB`);
+  }
+  const table = await openTable(await readFile(filePath), FEE_TABLE_DEFINITION, mapping);
+  const file = await readFeeFile(table, districtCode);
+  const report = await runWithDatabase((dataSource) => {
+    if (isDryRun) {
+      return previewFeeFile(dataSource.manager, file);
+    }
+    return runWithProgressBar('Importing fees', file.rows.length, (onProgress) =>
+      dataSource.transaction((manager) =>
+        applyFeeFile(manager, file, { now: new Date(), onProgress }),
+      ),
+    );
+  });
+  console.log(formatFeeReport({ layout: table.layout, report }));
+  if (isDryRun) {
+    console.log('Dry run: no fee was changed.');
+  }
+}
+
+runCommand(async () => {
+  try {
+    await importFees(parseArguments());
+  } catch (error) {
+    throw error instanceof ApiError
+      ? new Error(`Nothing was imported: ${error.message}\n${USAGE}`)
+      : error;
+  }
+});

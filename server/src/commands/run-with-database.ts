@@ -1,0 +1,17 @@
+import { DataSource } from 'typeorm';
+import { databaseEnvironmentSchema, parseEnvironment } from '../config/environment.ts';
+import { migrateDatabase } from '../database/migrate.ts';
+
+/** Migrates the database at `DATABASE_URL` and runs `action` on it. The data source runs SQL only. */
+export async function runWithDatabase<Result>(
+  action: (dataSource: DataSource) => Promise<Result>,
+): Promise<Result> {
+  const { DATABASE_URL: url } = parseEnvironment(databaseEnvironmentSchema, process.env);
+  await migrateDatabase(url);
+  const dataSource = await new DataSource({ type: 'postgres', url }).initialize();
+  try {
+    return await action(dataSource);
+  } finally {
+    await dataSource.destroy();
+  }
+}

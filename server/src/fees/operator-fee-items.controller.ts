@@ -1,0 +1,43 @@
+import {
+  type CreateFeeItemRequest,
+  createFeeItemRequestSchema,
+  type FeeRow,
+  feeRowSchema,
+  type UpdateFeeItemRequest,
+  updateFeeItemRequestSchema,
+} from '@holgabun/contracts/fees';
+import { Body, Delete, HttpCode, HttpStatus, Patch, Post } from '@nestjs/common';
+import { NewRecordId } from '../http/idempotency.ts';
+import { IdParam, OperatorController, OperatorId, Returns } from '../http/route-decorators.ts';
+import { FeeTablesService } from './fee-tables.service.ts';
+
+@OperatorController('fee-items')
+export class OperatorFeeItemsController {
+  constructor(private readonly feeTables: FeeTablesService) {}
+
+  @Post()
+  @Returns(feeRowSchema)
+  createFeeItem(
+    @OperatorId() operatorId: string,
+    @NewRecordId() id: string,
+    @Body({ schema: createFeeItemRequestSchema }) request: CreateFeeItemRequest,
+  ): Promise<FeeRow> {
+    return this.feeTables.createItem(operatorId, id, request);
+  }
+
+  @Patch(':id')
+  @Returns(feeRowSchema)
+  updateFeeItem(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: updateFeeItemRequestSchema }) request: UpdateFeeItemRequest,
+  ): Promise<FeeRow> {
+    return this.feeTables.updateItem(operatorId, id, request);
+  }
+
+  @Delete(':id')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  deleteFeeItem(@OperatorId() operatorId: string, @IdParam() id: string): Promise<void> {
+    return this.feeTables.deleteItem(operatorId, id);
+  }
+}
