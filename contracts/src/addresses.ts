@@ -29,3 +29,10 @@ export const addressSchema = addressSnapshotSchema.extend({
   createdAt: instantSchema,
 });
 export type Address = z.infer<typeof addressSchema>;
+
+export function formatFullAddress({
+  roadAddress,
+  unitDetail,
+}: Pick<Address, 'roadAddress' | 'unitDetail'>): string {
+  return unitDetail ? `${roadAddress}, ${unitDetail}` : roadAddress;
+}

@@ -24,8 +24,8 @@ export type GeoSearchResult = z.infer<typeof geoSearchResultSchema>;
 /** The properties of each 읍면동 in `boundaries.generated.topojson`. The point lies inside it. */
 export interface Neighborhood extends GeoPoint {
   districtCode: string;
-  /** The ward (일반구), in a city that has them. */
-  wardName?: string;
+  /** The ward (일반구), or an empty string outside the cities that have wards. */
+  wardName: string;
   name: string;
   englishName: string;
 }

@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AddressEntity } from './address.entity.ts';
+import { AddressesPersonalDataService } from './addresses-personal-data.service.ts';
+import { AddressesController } from './addresses.controller.ts';
+import { AddressesService } from './addresses.service.ts';
 
-@Module({})
+@Module({
+  imports: [TypeOrmModule.forFeature([AddressEntity])],
+  controllers: [AddressesController],
+  providers: [AddressesService, AddressesPersonalDataService],
+  exports: [AddressesService, AddressesPersonalDataService],
+})
 export class AddressesModule {}
