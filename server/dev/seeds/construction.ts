@@ -1,5 +1,74 @@
-import type { SeedContext } from './seed-context.ts';
+import { randomUUID } from 'node:crypto';
+import type { CreateConstructionReportRequest } from '@holgabun/contracts/construction';
+import {
+  addCalendarDays,
+  addDuration,
+  DAY_MS,
+  getSeoulDate,
+  HOUR_MS,
+} from '@holgabun/contracts/seoul-time';
+import { ConstructionReportsService } from '../../src/construction/construction-reports.service.ts';
+import { OperatorConstructionReportsService } from '../../src/construction/operator-construction-reports.service.ts';
+import { SAMPLE_OPERATOR, type SampleUserName } from '../sample-accounts.ts';
+import { getSampleAddressId } from './addresses.ts';
+import { getSampleUserId, type SeedContext } from './seed-context.ts';
+
+type SampleReport = Omit<CreateConstructionReportRequest, 'addressId' | 'startDate' | 'endDate'> & {
+  userName: SampleUserName;
+  ageDays: number;
+};
+
+const DECISION_DELAY_MS = 20 * HOUR_MS;
+
+/** Files a report `ageDays` ago, and leaves the clock at the time of the district's decision. */
+async function fileReport(
+  context: SeedContext,
+  { userName, ageDays, ...fields }: SampleReport,
+): Promise<string> {
+  const userId = await getSampleUserId(context, userName);
+  const addressId = await getSampleAddressId(context, userName);
+  const filedAt = addDuration(new Date(), -ageDays * DAY_MS);
+  const startDate = addCalendarDays(getSeoulDate(filedAt), 3);
+  const request = { ...fields, addressId, startDate, endDate: addCalendarDays(startDate, 4) };
+  const id = randomUUID();
+  context.clock.moveTo(filedAt);
+  await context.application.get(ConstructionReportsService).createReport(userId, id, request);
+  context.clock.moveTo(addDuration(filedAt, DECISION_DELAY_MS));
+  return id;
+}
 
 export async function seedConstruction(context: SeedContext): Promise<void> {
-  void context;
+  const operatorReports = context.application.get(OperatorConstructionReportsService);
+
+  const acceptedId = await fileReport(context, {
+    userName: 'resident',
+    ageDays: 21,
+    wasteTypes: ['tile', 'concrete', 'wood'],
+    weightKg: 1200,
+    transportMethod: 'hauler',
+    vehicleNo: '서울80바1234',
+  });
+  await operatorReports.recordDecision(SAMPLE_OPERATOR.id, acceptedId, { status: 'accepted' });
+
+  const rejectedId = await fileReport(context, {
+    userName: 'neighbor',
+    ageDays: 3,
+    wasteTypes: ['drywall', 'wallpaper'],
+    weightKg: 900,
+    transportMethod: 'special_bags',
+  });
+  await operatorReports.recordDecision(SAMPLE_OPERATOR.id, rejectedId, {
+    status: 'rejected',
+    reason:
+      '특수규격봉투 10장 미만으로는 담을 수 없는 양이에요. 운반 업체를 정해 다시 신고해 주세요.',
+  });
+
+  await fileReport(context, {
+    userName: 'neighbor',
+    ageDays: 1,
+    wasteTypes: ['drywall', 'wallpaper'],
+    weightKg: 900,
+    transportMethod: 'hauler',
+    vehicleNo: '85라5678',
+  });
 }

@@ -1,0 +1,76 @@
+import { beforeEach, expect, it } from 'vitest';
+import { createResident, listNotificationTypes, signInOperator } from '../support/accounts.ts';
+import { createConstructionReport } from '../support/construction.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+let resident;
+let operator;
+let report;
+
+beforeEach(async () => {
+  resident = await createResident(testContext, { displayName: '김하늘' });
+  operator = await signInOperator(testContext);
+  report = await createConstructionReport(resident);
+});
+
+function postDecision(action, body) {
+  return operator.apiClient.post(`/operator/construction-reports/${report.id}/${action}`, body);
+}
+
+async function findQueuedReport() {
+  const response = await operator.apiClient.get('/operator/construction-reports', {
+    status: 'submitted',
+  });
+  return response.body.items.find(({ id }) => id === report.id);
+}
+
+it('queues a filed report with the name of its reporter', async () => {
+  expect(await findQueuedReport()).toMatchObject({ displayName: '김하늘' });
+});
+
+it('takes an accepted report out of the queue', async () => {
+  await postDecision('accept');
+
+  expect(await findQueuedReport()).toBeUndefined();
+});
+
+it('notifies the resident of an acceptance', async () => {
+  await postDecision('accept');
+
+  expect(await listNotificationTypes(resident)).toEqual(['construction_report_accepted']);
+});
+
+it('shows the resident why a report was rejected', async () => {
+  await postDecision('reject', { reason: '차량 번호가 달라요' });
+
+  const response = await resident.apiClient.get(`/construction-reports/${report.id}`);
+  expect(response.body).toMatchObject({
+    rejectionReason: '차량 번호가 달라요',
+    history: [{ status: 'submitted' }, { status: 'rejected' }],
+  });
+});
+
+it('refuses a rejection without a reason', async () => {
+  expect((await postDecision('reject', {})).status).toBe(400);
+});
+
+it('records one of two concurrent decisions', async () => {
+  const responses = await Promise.all([
+    postDecision('accept'),
+    postDecision('reject', { reason: '중복' }),
+  ]);
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+});
+
+it('audits a decision', async () => {
+  await postDecision('accept');
+
+  const response = await operator.apiClient.get('/operator/audit-log', {
+    targetType: 'construction_report',
+  });
+  expect(response.body.items).toContainEqual(
+    expect.objectContaining({ action: 'approve', targetId: report.id }),
+  );
+});

@@ -1,0 +1,142 @@
+import { beforeEach, expect, it } from 'vitest';
+import { ConstructionPersonalDataService } from '../../src/construction/construction-personal-data.service.ts';
+import { createResident } from '../support/accounts.ts';
+import { BUNDANG_ADDRESS, createAddress } from '../support/addresses.ts';
+import { runConcurrently } from '../support/concurrency.ts';
+import { createConstructionReport, postConstructionReport } from '../support/construction.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+let resident;
+
+beforeEach(async () => {
+  resident = await createResident(testContext);
+});
+
+async function listReports() {
+  return (await resident.apiClient.get('/construction-reports')).body.items;
+}
+
+it('issues a report number for 4,999 kg', async () => {
+  expect(await createConstructionReport(resident, { weightKg: 4999 })).toMatchObject({
+    status: 'submitted',
+    reportNo: expect.stringMatching(/^CW-2027-\d{6}$/),
+    siteAddress: '서울특별시 강남구 테헤란로 152, 101동 1203호',
+  });
+});
+
+it.each([5000, 6000, '5,000', 10_000_000_000])(
+  'refuses %s kg with the 5-ton limit',
+  async (weightKg) => {
+    expect(await postConstructionReport(resident, { weightKg })).toMatchObject({
+      status: 422,
+      body: { code: 'WEIGHT_LIMIT_EXCEEDED' },
+    });
+  },
+);
+
+it('reads 4,000 as 4000 kg', async () => {
+  expect((await createConstructionReport(resident, { weightKg: '4,000' })).weightKg).toBe(4000);
+});
+
+it('refuses a site outside Seoul', async () => {
+  const address = await createAddress(resident, BUNDANG_ADDRESS);
+
+  expect(await postConstructionReport(resident, { addressId: address.id })).toMatchObject({
+    status: 422,
+    body: { code: 'OUTSIDE_CAPITAL' },
+  });
+});
+
+it.each([
+  ['endDate', '2027-01-10', 'END_DATE_BEFORE_START'],
+  ['endDate', '2027-02-30', 'INVALID_DATE'],
+  ['wasteTypes', [], 'TOO_FEW'],
+  ['weightKg', 0, 'TOO_SMALL'],
+  ['weightKg', 1.5, 'INVALID_NUMBER'],
+  ['vehicleNo', undefined, 'INVALID_VEHICLE_NO'],
+  ['vehicleNo', '트럭', 'INVALID_VEHICLE_NO'],
+])('refuses %s %j with %s', async (field, value, code) => {
+  expect(await postConstructionReport(resident, { [field]: value })).toMatchObject({
+    status: 400,
+    body: { fieldErrors: { [field]: { code } } },
+  });
+});
+
+it('stores a work period of one day', async () => {
+  await createConstructionReport(resident, { endDate: '2027-01-11' });
+
+  expect(await listReports()).toMatchObject([{ startDate: '2027-01-11', endDate: '2027-01-11' }]);
+});
+
+it.each([
+  ['hauler', '서울80바1234'],
+  ['special_bags', null],
+])('stores the vehicle number of %s as %s', async (transportMethod, expectedVehicleNo) => {
+  const report = await createConstructionReport(resident, {
+    transportMethod,
+    vehicleNo: '서울 80바 1234',
+  });
+
+  expect(report.vehicleNo).toBe(expectedVehicleNo);
+});
+
+it('files one report for a repeated Idempotency-Key', async () => {
+  const address = await createAddress(resident);
+  const apiClient = resident.apiClient.withHeaders({ 'idempotency-key': 'report' });
+
+  await runConcurrently(5, () =>
+    createConstructionReport({ apiClient }, { addressId: address.id }),
+  );
+
+  expect(await listReports()).toHaveLength(1);
+});
+
+it('keeps the site address after the address is deleted', async () => {
+  const address = await createAddress(resident, { unitDetail: '' });
+  await createConstructionReport(resident, { addressId: address.id });
+
+  await resident.apiClient.delete(`/addresses/${address.id}`);
+
+  expect(await listReports()).toMatchObject([{ siteAddress: '서울특별시 강남구 테헤란로 152' }]);
+});
+
+it("refuses another user's address", async () => {
+  const address = await createAddress(await createResident(testContext));
+
+  expect((await postConstructionReport(resident, { addressId: address.id })).status).toBe(404);
+});
+
+it("hides another user's report", async () => {
+  const report = await createConstructionReport(await createResident(testContext));
+
+  expect((await resident.apiClient.get(`/construction-reports/${report.id}`)).status).toBe(404);
+});
+
+it('lists a filed report in Activity as under way', async () => {
+  await createConstructionReport(resident);
+
+  const response = await resident.apiClient.get('/activity', { state: 'active' });
+
+  expect(response.body.items).toMatchObject([
+    { recordType: 'construction_report', date: '2027-01-11' },
+  ]);
+});
+
+it("exports a user's reports", async () => {
+  await createConstructionReport(resident);
+  const personalData = testContext.application.get(ConstructionPersonalDataService);
+
+  const records = await personalData.exportRecords(testContext.dataSource.manager, resident.id);
+
+  expect(records).toMatchObject({ constructionReports: [{ vehicleNo: '80바1234' }] });
+});
+
+it("purges a user's reports", async () => {
+  await createConstructionReport(resident);
+  const personalData = testContext.application.get(ConstructionPersonalDataService);
+
+  await personalData.purgeRecords(testContext.dataSource.manager, resident.id);
+
+  expect(await listReports()).toEqual([]);
+});
