@@ -10,7 +10,8 @@ const WORD_PATTERN = /[가-힣ㄱ-ㅣ]+|\d+(?:[-.]\d+)*|(?:(?![가-힣ㄱ-ㅣ])\
 // NFKC on the whole text would turn a typed consonant such as ㄴ into a conjoining jamo.
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g;
 
-function normalizeText(text: string): string {
+/** Composes Hangul (NFC) and replaces full-width letters and digits. */
+export function normalizeText(text: string): string {
   return text.normalize('NFC').replace(FULL_WIDTH_PATTERN, (match) => match.normalize('NFKC'));
 }
 
