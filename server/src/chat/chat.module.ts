@@ -1,4 +1,25 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { BlocksModule } from '../blocks/blocks.module.ts';
+import { PhotosModule } from '../photos/photos.module.ts';
+import { RealtimeModule } from '../realtime/realtime.module.ts';
+import { ChatMessageEntity } from './chat-message.entity.ts';
+import { ChatMessagesService } from './chat-messages.service.ts';
+import { ChatParticipantEntity } from './chat-participant.entity.ts';
+import { ChatPersonalDataService } from './chat-personal-data.service.ts';
+import { ChatThreadEntity } from './chat-thread.entity.ts';
+import { ChatController } from './chat.controller.ts';
+import { ChatService } from './chat.service.ts';
 
-@Module({})
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([ChatMessageEntity, ChatParticipantEntity, ChatThreadEntity]),
+    BlocksModule,
+    PhotosModule,
+    RealtimeModule,
+  ],
+  controllers: [ChatController],
+  providers: [ChatMessagesService, ChatPersonalDataService, ChatService],
+  exports: [ChatMessagesService, ChatPersonalDataService, ChatService],
+})
 export class ChatModule {}

@@ -1,4 +1,35 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AuditLogModule } from '../audit-log/audit-log.module.ts';
+import { BlocksModule } from '../blocks/blocks.module.ts';
+import { ChatModule } from '../chat/chat.module.ts';
+import { PhotosModule } from '../photos/photos.module.ts';
+import { ShareModule } from '../share/share.module.ts';
+import { UsersModule } from '../users/users.module.ts';
+import { ContentReportEntity } from './content-report.entity.ts';
+import { ContentReportsController } from './content-reports.controller.ts';
+import { ContentReportsService } from './content-reports.service.ts';
+import { ModerationPersonalDataService } from './moderation-personal-data.service.ts';
+import { OperatorContentReportsController } from './operator-content-reports.controller.ts';
+import { OperatorSharePostsController } from './operator-share-posts.controller.ts';
+import { ReportReviewService } from './report-review.service.ts';
 
-@Module({})
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([ContentReportEntity]),
+    AuditLogModule,
+    BlocksModule,
+    ChatModule,
+    PhotosModule,
+    ShareModule,
+    UsersModule,
+  ],
+  controllers: [
+    ContentReportsController,
+    OperatorContentReportsController,
+    OperatorSharePostsController,
+  ],
+  providers: [ContentReportsService, ModerationPersonalDataService, ReportReviewService],
+  exports: [ModerationPersonalDataService],
+})
 export class ModerationModule {}

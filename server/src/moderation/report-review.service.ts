@@ -1,0 +1,117 @@
+import {
+  CONTENT_REPORT_STATUS_TRANSITIONS,
+  type OperatorContentReport,
+  type OperatorContentReportQuery,
+} from '@holgabun/contracts/moderation';
+import type { Page } from '@holgabun/contracts/pagination';
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { AuditLogService } from '../audit-log/audit-log.service.ts';
+import { Clock } from '../clock/clock.ts';
+import { findNewestFirstPage } from '../database/pagination.ts';
+import { NotFoundError } from '../http/api-error.ts';
+import { PhotosService, selectPhotos } from '../photos/photos.service.ts';
+import { SharePostsService } from '../share/share-posts.service.ts';
+import { assertTransition } from '../status-history/transitions.ts';
+import { UsersService } from '../users/users.service.ts';
+import { ContentReportEntity } from './content-report.entity.ts';
+import { toContentReport } from './content-reports.service.ts';
+
+const STATUS_BY_ACTION = { resolve: 'resolved', dismiss: 'dismissed' } as const;
+
+/** The operator's side of moderation. */
+@Injectable()
+export class ReportReviewService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly auditLog: AuditLogService,
+    private readonly clock: Clock,
+    private readonly photos: PhotosService,
+    private readonly posts: SharePostsService,
+    private readonly users: UsersService,
+  ) {}
+
+  async listReports({
+    status,
+    ...pageQuery
+  }: OperatorContentReportQuery): Promise<Page<OperatorContentReport>> {
+    const queryBuilder = this.dataSource.createQueryBuilder(ContentReportEntity, 'report');
+    if (status) {
+      queryBuilder.where({ status });
+    }
+    const page = await findNewestFirstPage(queryBuilder, pageQuery);
+    return { ...page, items: await this.toOperatorReports(page.items) };
+  }
+
+  async getReport(id: string): Promise<OperatorContentReport> {
+    const reports = await this.dataSource.manager.findBy(ContentReportEntity, { id });
+    const [report] = await this.toOperatorReports(reports);
+    if (!report) {
+      throw new NotFoundError('content report', id);
+    }
+    return report;
+  }
+
+  async closeReport(
+    operatorId: string,
+    id: string,
+    action: keyof typeof STATUS_BY_ACTION,
+  ): Promise<OperatorContentReport> {
+    await this.dataSource.transaction(async (manager) => {
+      const report = await manager.findOne(ContentReportEntity, {
+        where: { id },
+        lock: { mode: 'for_no_key_update' },
+      });
+      if (!report) {
+        throw new NotFoundError('content report', id);
+      }
+      const status = STATUS_BY_ACTION[action];
+      assertTransition(CONTENT_REPORT_STATUS_TRANSITIONS, report.status, status);
+      await manager.update(ContentReportEntity, id, { status, reviewedAt: this.clock.now() });
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action,
+        targetType: 'content_report',
+        targetId: id,
+      });
+    });
+    return this.getReport(id);
+  }
+
+  /** Also resolves every open report of the post. */
+  removePost(operatorId: string, postId: string, reason: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      await this.posts.removePost(manager, operatorId, postId, reason);
+      await manager.update(
+        ContentReportEntity,
+        { targetId: postId, status: 'open' },
+        { status: 'resolved', reviewedAt: this.clock.now() },
+      );
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action: 'delete',
+        targetType: 'share_post',
+        targetId: postId,
+      });
+    });
+  }
+
+  private async toOperatorReports(
+    reports: ContentReportEntity[],
+  ): Promise<OperatorContentReport[]> {
+    const { manager } = this.dataSource;
+    const userIds = reports.flatMap((report) => [report.reporterId, report.reportedUserId]);
+    const photoIds = reports.flatMap((report) => report.photoIds);
+    const displayNames = await this.users.findDisplayNames(manager, userIds);
+    const photosById = await this.photos.findPhotosById(manager, photoIds);
+    return reports.map((report) => ({
+      ...toContentReport(report),
+      reporterName: displayNames.get(report.reporterId) ?? null,
+      reportedUserId: report.reportedUserId,
+      reportedUserName: displayNames.get(report.reportedUserId) ?? null,
+      content: report.content,
+      photos: selectPhotos(photosById, report.photoIds),
+      reviewedAt: report.reviewedAt?.toISOString() ?? null,
+    }));
+  }
+}

@@ -1,0 +1,65 @@
+const METERS_PER_LAT_DEGREE = 111_195;
+// Both steps are about 300 m at the latitudes of Korea.
+const LAT_STEP_DEGREES = 0.0027;
+const LNG_STEP_DEGREES = 0.0034;
+const COLUMNS_PER_ROW = 100_000;
+const COORDINATE_DECIMALS = 5;
+
+interface Point {
+  lat: number;
+  lng: number;
+}
+
+export function getCellId({ lat, lng }: Point): number {
+  return Math.floor(lat / LAT_STEP_DEGREES) * COLUMNS_PER_ROW + Math.floor(lng / LNG_STEP_DEGREES);
+}
+
+function getCellCenter(cellId: number): Point {
+  return {
+    lat: (Math.floor(cellId / COLUMNS_PER_ROW) + 0.5) * LAT_STEP_DEGREES,
+    lng: ((cellId % COLUMNS_PER_ROW) + 0.5) * LNG_STEP_DEGREES,
+  };
+}
+
+/** The coordinates that a response shows for every address in the cell. */
+export function getSnappedPoint(cellId: number): Point {
+  const { lat, lng } = getCellCenter(cellId);
+  return {
+    lat: Number(lat.toFixed(COORDINATE_DECIMALS)),
+    lng: Number(lng.toFixed(COORDINATE_DECIMALS)),
+  };
+}
+
+function getMetersPerLngDegree(lat: number): number {
+  return METERS_PER_LAT_DEGREE * Math.cos((lat * Math.PI) / 180);
+}
+
+/** A planar approximation, which is within 5 m of the great-circle distance at 10 km. */
+export function getCellDistanceMeters(origin: Point, cellId: number): number {
+  const { lat, lng } = getCellCenter(cellId);
+  return Math.hypot(
+    (lat - origin.lat) * METERS_PER_LAT_DEGREE,
+    (lng - origin.lng) * getMetersPerLngDegree(origin.lat),
+  );
+}
+
+/** Returns the ids of the cells whose center is within `radiusMeters` of `origin`, nearest first. */
+export function listCellIdsByDistance(origin: Point, radiusMeters: number): number[] {
+  const originCellId = getCellId(origin);
+  const maxRowOffset = Math.ceil(radiusMeters / (LAT_STEP_DEGREES * METERS_PER_LAT_DEGREE));
+  const maxColumnOffset = Math.ceil(
+    radiusMeters / (LNG_STEP_DEGREES * getMetersPerLngDegree(origin.lat)),
+  );
+
+  const cells = [];
+  for (let rowOffset = -maxRowOffset; rowOffset <= maxRowOffset; rowOffset += 1) {
+    for (let columnOffset = -maxColumnOffset; columnOffset <= maxColumnOffset; columnOffset += 1) {
+      const id = originCellId + rowOffset * COLUMNS_PER_ROW + columnOffset;
+      cells.push({ id, distanceMeters: getCellDistanceMeters(origin, id) });
+    }
+  }
+  return cells
+    .filter((cell) => cell.distanceMeters <= radiusMeters)
+    .sort((first, second) => first.distanceMeters - second.distanceMeters)
+    .map((cell) => cell.id);
+}

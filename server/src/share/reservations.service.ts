@@ -1,0 +1,126 @@
+import { addDuration } from '@holgabun/contracts/seoul-time';
+import { PICKUP_CONFIRMATION_TIMEOUT_MS } from '@holgabun/contracts/share-rules';
+import { Injectable } from '@nestjs/common';
+import { Any, DataSource, type EntityManager, Not } from 'typeorm';
+import { BlocksService } from '../blocks/blocks.service.ts';
+import { Clock } from '../clock/clock.ts';
+import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
+import type { Actor } from '../status-history/status-history.service.ts';
+import { UsersService } from '../users/users.service.ts';
+import { PickupRequestEntity } from './pickup-request.entity.ts';
+import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
+import { SharePostEntity } from './share-post.entity.ts';
+import { ShareTransitionsService } from './share-transitions.service.ts';
+
+/** What the owner and the picker can do with an accepted request. */
+@Injectable()
+export class ReservationsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly blocks: BlocksService,
+    private readonly clock: Clock,
+    private readonly notifications: NotificationsService,
+    private readonly transitions: ShareTransitionsService,
+    private readonly users: UsersService,
+  ) {}
+
+  /** The second side's confirmation completes the pickup. A repeat by the first changes nothing. */
+  confirmPickup(userId: string, requestId: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.lockAcceptedRequest(manager, userId, requestId);
+      if (request.confirmedById === null) {
+        await this.recordFirstConfirmation(manager, request, userId);
+      } else if (request.confirmedById !== userId) {
+        await this.transitions.completePickups(manager, [request.post], {
+          type: 'resident',
+          id: userId,
+        });
+      }
+    });
+  }
+
+  releaseReservation(userId: string, requestId: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.lockAcceptedRequest(manager, userId, requestId);
+      await this.cancelReservation(manager, request, 'released', { type: 'resident', id: userId });
+    });
+  }
+
+  reportNoShow(ownerId: string, requestId: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.lockAcceptedRequest(manager, ownerId, requestId);
+      if (request.post.userId !== ownerId) {
+        throw new NotFoundError('pickup request', requestId);
+      }
+      await this.cancelReservation(manager, request, 'no_show', { type: 'resident', id: ownerId });
+    });
+  }
+
+  /** Ends an accepted request. The post reopens, unless its `availableUntil` has passed. */
+  async cancelReservation(
+    manager: EntityManager,
+    request: PickupRequestEntity,
+    declineReason: 'released' | 'no_show',
+    actor: Actor,
+  ): Promise<void> {
+    const { post } = request;
+    await this.transitions.declineRequests(manager, [request], declineReason, actor);
+    if (post.availableUntil <= this.clock.now()) {
+      await this.transitions.expirePosts(manager, [post]);
+    } else {
+      await this.transitions.changePostStatus(manager, [post], { status: 'open', actor });
+      await this.notifyDeclinedPickers(manager, request);
+    }
+  }
+
+  /** Tells those who were declined in favor of another picker that they can ask again. */
+  private async notifyDeclinedPickers(
+    manager: EntityManager,
+    { post, pickerId }: PickupRequestEntity,
+  ): Promise<void> {
+    const hiddenUserIds = await this.blocks.findHiddenUserIds(manager, post.userId);
+    const requests = await manager.findBy(PickupRequestEntity, {
+      postId: post.id,
+      declineReason: 'other_accepted',
+      pickerId: Not(Any([pickerId, ...hiddenUserIds])),
+    });
+    // The map has each picker once, and leaves out deleted accounts.
+    const displayNames = await this.users.findDisplayNames(
+      manager,
+      requests.map((request) => request.pickerId),
+    );
+    await this.notifications.notifyUsers(
+      manager,
+      [...displayNames.keys()].map((userId) =>
+        buildPostNotification('share_post_reopened', userId, post),
+      ),
+    );
+  }
+
+  private async lockAcceptedRequest(
+    manager: EntityManager,
+    userId: string,
+    requestId: string,
+  ): Promise<PickupRequestEntity> {
+    const request = await this.transitions.lockRequest(manager, userId, requestId);
+    if (request.status !== 'accepted') {
+      throw new InvalidStatusError(`request status must be accepted, received ${request.status}`);
+    }
+    return request;
+  }
+
+  private async recordFirstConfirmation(
+    manager: EntityManager,
+    request: PickupRequestEntity,
+    userId: string,
+  ): Promise<void> {
+    const completesAt = addDuration(this.clock.now(), PICKUP_CONFIRMATION_TIMEOUT_MS);
+    const otherUserId = userId === request.pickerId ? request.post.userId : request.pickerId;
+    await manager.update(PickupRequestEntity, request.id, { confirmedById: userId });
+    await manager.update(SharePostEntity, request.postId, { completesAt });
+    await this.notifications.notifyUsers(manager, [
+      buildRequestNotification('pickup_confirmation_requested', otherUserId, request),
+    ]);
+  }
+}

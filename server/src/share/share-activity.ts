@@ -1,0 +1,31 @@
+import type { ActivitySource } from '../activity/activity.service.ts';
+
+// The SQL forms of `getPostStatus` and `getRequestState`.
+const POST_STATUS_SQL = `CASE
+  WHEN status = 'open' AND "availableUntil" <= :now THEN 'expired'
+  WHEN status = 'reserved' AND "completesAt" <= :now THEN 'picked_up'
+  ELSE status END`;
+const REQUEST_STATUS_SQL = `CASE
+  WHEN request.status = 'pending' AND post."availableUntil" <= :now THEN 'declined'
+  WHEN request.status = 'accepted' AND post."completesAt" <= :now THEN 'done'
+  ELSE request.status END`;
+
+export const SHARE_POST_ACTIVITY_SOURCE: ActivitySource = {
+  recordType: 'share_post',
+  selectSql: `
+    SELECT id, ${POST_STATUS_SQL} AS status, ${POST_STATUS_SQL} IN ('open', 'reserved') AS "isActive",
+      title, NULL AS "itemCount", "availableUntil" AT TIME ZONE 'Asia/Seoul' AS date,
+      NULL AS "amountKrw", "createdAt"
+    FROM share_posts WHERE "userId" = :userId AND status <> 'deleted'`,
+};
+
+export const PICKUP_REQUEST_ACTIVITY_SOURCE: ActivitySource = {
+  recordType: 'pickup_request',
+  selectSql: `
+    SELECT request.id, ${REQUEST_STATUS_SQL} AS status,
+      ${REQUEST_STATUS_SQL} IN ('pending', 'accepted') AS "isActive",
+      post.title, NULL AS "itemCount", post."availableUntil" AT TIME ZONE 'Asia/Seoul' AS date,
+      NULL AS "amountKrw", request."createdAt"
+    FROM pickup_requests request JOIN share_posts post ON post.id = request."postId"
+    WHERE request."pickerId" = :userId`,
+};

@@ -1,0 +1,146 @@
+import { describe, expect, it } from 'vitest';
+import { createResident } from '../support/accounts.ts';
+import { runConcurrently } from '../support/concurrency.ts';
+import { createReservation, sendChatMessage } from '../support/share.ts';
+import { connectSocket } from '../support/sockets.ts';
+import { createTestContext } from '../support/test-context.ts';
+import { ChatService } from '../../src/chat/chat.service.ts';
+
+const testContext = createTestContext();
+
+async function createThreadWithMessages(texts) {
+  const fixture = await createReservation(testContext);
+  for (const text of texts) {
+    await sendChatMessage(fixture.owner, fixture.threadId, text);
+  }
+  return fixture;
+}
+
+describe('messages', () => {
+  it('pages the history, newest first', async () => {
+    const { picker, threadId } = await createThreadWithMessages(['하나', '둘', '셋']);
+    const path = `/chat/${threadId}/messages`;
+
+    const firstPage = (await picker.apiClient.get(path, { limit: 2 })).body;
+    const secondPage = (await picker.apiClient.get(path, { cursor: firstPage.nextCursor })).body;
+
+    expect(firstPage.items).toMatchObject([{ text: '셋' }, { text: '둘' }]);
+    expect(secondPage).toMatchObject({ items: [{ text: '하나' }], nextCursor: null });
+  });
+
+  it('stores a message once when it is resent with the same Idempotency-Key', async () => {
+    const { owner, picker, threadId } = await createReservation(testContext);
+    const sender = { apiClient: owner.apiClient.withHeaders({ 'idempotency-key': 'key' }) };
+
+    const responses = await runConcurrently(4, () =>
+      sendChatMessage(sender, threadId, '안녕하세요'),
+    );
+
+    expect(responses.map((response) => response.body.sequenceNo)).toEqual([1, 1, 1, 1]);
+    expect((await picker.apiClient.get(`/chat/${threadId}/messages`)).body.items).toHaveLength(1);
+  });
+
+  it('numbers concurrent messages without a gap', async () => {
+    const { owner, picker, threadId } = await createReservation(testContext);
+
+    const responses = await runConcurrently(6, (index) =>
+      sendChatMessage(index % 2 === 0 ? owner : picker, threadId, '네'),
+    );
+
+    expect(responses.map(({ body }) => body.sequenceNo).sort()).toEqual([1, 2, 3, 4, 5, 6]);
+  });
+
+  it.each([
+    ['blank', ' \n', 'REQUIRED'],
+    ['1,001-character', '가'.repeat(1001), 'TOO_LONG'],
+  ])('refuses a %s message', async (_description, text, errorCode) => {
+    const { owner, threadId } = await createReservation(testContext);
+
+    const response = await sendChatMessage(owner, threadId, text);
+
+    expect(response.body.fieldErrors.text.code).toBe(errorCode);
+  });
+
+  it("reaches the other user's open app", async () => {
+    const { owner, picker, threadId } = await createReservation(testContext);
+    const { changes } = await connectSocket(testContext, picker);
+
+    await sendChatMessage(owner, threadId, '안녕하세요');
+
+    await expect
+      .poll(() => changes)
+      .toContainEqual({ recordType: 'chat_thread', recordId: threadId });
+  });
+});
+
+describe('threads', () => {
+  it('lists a thread with its post, last message and unread count', async () => {
+    const { picker } = await createThreadWithMessages(['안녕하세요', '언제 오세요?']);
+
+    expect((await picker.apiClient.get('/chat')).body.items).toMatchObject([
+      {
+        postTitle: '3인용 소파',
+        otherUserName: '김하늘',
+        lastMessageText: '언제 오세요?',
+        unreadCount: 2,
+      },
+    ]);
+  });
+
+  it.each([
+    [[2], 1],
+    [[3, 1], 0],
+    [[99], 0],
+  ])('after reading up to %j of 3 messages, has %i unread', async (sequenceNos, unreadCount) => {
+    const { picker, threadId } = await createThreadWithMessages(['하나', '둘', '셋']);
+
+    for (const sequenceNo of sequenceNos) {
+      await picker.apiClient.post(`/chat/${threadId}/read`, { sequenceNo });
+    }
+
+    expect((await picker.apiClient.get(`/chat/${threadId}`)).body.unreadCount).toBe(unreadCount);
+  });
+
+  it.each([
+    ['picker', 2],
+    ['owner', 0],
+  ])("counts the owner's two messages for the %s as %i unread", async (role, unreadCount) => {
+    const fixture = await createThreadWithMessages(['하나', '둘']);
+
+    const chat = testContext.application.get(ChatService);
+
+    expect(await chat.countUnreadMessages(fixture[role].id)).toBe(unreadCount);
+  });
+});
+
+describe('a third user', () => {
+  it.each([
+    ['get', '', undefined],
+    ['get', '/messages', undefined],
+    ['post', '/messages', { text: '안녕하세요' }],
+    ['post', '/read', { sequenceNo: 1 }],
+  ])('gets 404 for %s /chat/:threadId%s', async (method, suffix, body) => {
+    const { threadId } = await createThreadWithMessages(['하나']);
+    const thirdUser = await createResident(testContext);
+
+    expect((await thirdUser.apiClient[method](`/chat/${threadId}${suffix}`, body)).status).toBe(
+      404,
+    );
+  });
+
+  it('receives no event of the thread, even after asking to join it', async () => {
+    const { owner, threadId } = await createReservation(testContext);
+    const third = await createReservation(testContext);
+    const { socket, changes } = await connectSocket(testContext, third.picker);
+    socket.emit('join', threadId).emit('subscribe', { threadId });
+
+    await sendChatMessage(owner, threadId, '비밀');
+    // Events arrive in order, so this one shows that the first would have arrived.
+    await sendChatMessage(third.owner, third.threadId, '안녕하세요');
+
+    await expect
+      .poll(() => changes)
+      .toContainEqual({ recordType: 'chat_thread', recordId: third.threadId });
+    expect(changes).not.toContainEqual({ recordType: 'chat_thread', recordId: threadId });
+  });
+});

@@ -1,0 +1,99 @@
+import { expect, it } from 'vitest';
+import { ChatPersonalDataService } from '../../src/chat/chat-personal-data.service.ts';
+import { ModerationPersonalDataService } from '../../src/moderation/moderation-personal-data.service.ts';
+import { SharePersonalDataService } from '../../src/share/share-personal-data.service.ts';
+import { listNotificationTypes } from '../support/accounts.ts';
+import {
+  createPendingRequest,
+  createReservation,
+  getPost,
+  getRequest,
+  sendChatMessage,
+} from '../support/share.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+
+function callProvider(Provider, methodName, user) {
+  return testContext.dataSource.transaction((manager) =>
+    testContext.application.get(Provider)[methodName](manager, user.id),
+  );
+}
+
+async function purgeUser(user) {
+  await callProvider(SharePersonalDataService, 'closeOpenRecords', user);
+  for (const Provider of [
+    SharePersonalDataService,
+    ChatPersonalDataService,
+    ModerationPersonalDataService,
+  ]) {
+    await callProvider(Provider, 'purgeRecords', user);
+  }
+}
+
+it.each([
+  ['owner', 'share_post'],
+  ['picker', 'pickup_request'],
+])("summarizes the %s's open records", async (role, recordType) => {
+  const fixture = await createReservation(testContext);
+
+  const summaries = await callProvider(
+    SharePersonalDataService,
+    'summarizeOpenRecords',
+    fixture[role],
+  );
+
+  expect(summaries).toEqual([{ recordType, count: 1, refundKrw: 0 }]);
+});
+
+it("notifies the picker when the owner's records are closed", async () => {
+  const { owner, picker } = await createReservation(testContext);
+
+  await callProvider(SharePersonalDataService, 'closeOpenRecords', owner);
+
+  expect(await listNotificationTypes(picker)).toContain('share_post_deleted');
+});
+
+it("reopens the post when the picker's records are closed", async () => {
+  const { owner, picker, post } = await createReservation(testContext);
+
+  await callProvider(SharePersonalDataService, 'closeOpenRecords', picker);
+
+  expect((await getPost(owner, post)).status).toBe('open');
+});
+
+it.each(['share_posts', 'chat_messages', 'content_reports', 'notifications'])(
+  "leaves none of a purged owner's text in %s",
+  async (table) => {
+    const overrides = { title: 'secret', description: 'secret', address: { unitDetail: 'secret' } };
+    const { owner, picker, post, threadId } = await createReservation(testContext, overrides);
+    await sendChatMessage(owner, threadId, 'secret');
+    await picker.apiClient.post('/content-reports', {
+      targetType: 'share_post',
+      targetId: post.id,
+      reason: 'spam',
+    });
+
+    await purgeUser(owner);
+
+    const rows = await testContext.dataSource.query(`SELECT * FROM ${table}`);
+    expect(JSON.stringify(rows)).not.toContain('secret');
+  },
+);
+
+it("keeps a purged picker's request readable for the owner, without its message", async () => {
+  const { owner, picker, request } = await createReservation(testContext);
+
+  await purgeUser(picker);
+
+  expect((await getRequest(owner, request)).message).toBe('');
+});
+
+it("exports a picker's request without the owner's address", async () => {
+  const { picker } = await createPendingRequest(testContext);
+
+  const records = await callProvider(SharePersonalDataService, 'exportRecords', picker);
+
+  expect(records.pickupRequests).toMatchObject([{ message: '오늘 갈게요.' }]);
+  expect(JSON.stringify(records)).not.toContain('테헤란로');
+});

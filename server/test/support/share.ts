@@ -1,0 +1,70 @@
+import { addDuration, DAY_MS } from '@holgabun/contracts/seoul-time';
+import { createResident } from './accounts.ts';
+import { createAddress } from './addresses.ts';
+import { getSuccessBody } from './api-client.ts';
+
+/** Sends a valid post, available for 3 days, with `overrides`. `address` overrides the address. */
+export async function sendSharePost(testContext, owner, { address, ...overrides } = {}) {
+  const { id: addressId } = overrides.addressId ? {} : await createAddress(owner, address);
+  return owner.apiClient.post('/share-posts', {
+    title: '3인용 소파',
+    description: '깨끗하게 썼어요.',
+    photoIds: [],
+    addressId,
+    availableUntil: addDuration(testContext.clock.now(), 3 * DAY_MS),
+    ...overrides,
+  });
+}
+
+export function createSharePost(testContext, owner, overrides) {
+  return getSuccessBody(sendSharePost(testContext, owner, overrides));
+}
+
+export function sendPickupRequest(picker, post) {
+  return picker.apiClient.post('/pickup-requests', { postId: post.id, message: '오늘 갈게요.' });
+}
+
+export async function createOpenPost(testContext, overrides) {
+  const owner = await createResident(testContext, { displayName: '김하늘' });
+  const picker = await createResident(testContext, { displayName: '이도윤' });
+  return { owner, picker, post: await createSharePost(testContext, owner, overrides) };
+}
+
+export async function createPendingRequest(testContext, overrides) {
+  const fixture = await createOpenPost(testContext, overrides);
+  return {
+    ...fixture,
+    request: await getSuccessBody(sendPickupRequest(fixture.picker, fixture.post)),
+  };
+}
+
+export async function createReservation(testContext, overrides) {
+  const fixture = await createPendingRequest(testContext, overrides);
+  const request = await getSuccessBody(sendRequestAction(fixture.owner, fixture.request, 'accept'));
+  return { ...fixture, request, threadId: request.threadId };
+}
+
+export function sendRequestAction(user, request, action) {
+  return user.apiClient.post(`/pickup-requests/${request.id}/${action}`);
+}
+
+export function sendChatMessage(user, threadId, text) {
+  return user.apiClient.post(`/chat/${threadId}/messages`, { text });
+}
+
+export function getPost(user, post) {
+  return getSuccessBody(user.apiClient.get(`/share-posts/${post.id}`));
+}
+
+export function getRequest(user, request) {
+  return getSuccessBody(user.apiClient.get(`/pickup-requests/${request.id}`));
+}
+
+export function getFeed(user, query) {
+  return user.apiClient.get('/share-posts', { lat: 37.5, lng: 127.0365, radius: 1, ...query });
+}
+
+export async function listFeedTitles(user, query) {
+  const { items } = await getSuccessBody(getFeed(user, query));
+  return items.map((post) => post.title);
+}
