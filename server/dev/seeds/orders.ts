@@ -1,5 +1,107 @@
-import type { SeedContext } from './seed-context.ts';
+import { randomUUID } from 'node:crypto';
+import { type Order, PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders';
+import {
+  addCalendarDays,
+  addDuration,
+  DAY_MS,
+  getSeoulDate,
+  toSeoulInstant,
+} from '@holgabun/contracts/seoul-time';
+import { EntityManager } from 'typeorm';
+import { FeeItemEntity } from '../../src/fees/fee-item.entity.ts';
+import { OperatorOrderActionsService } from '../../src/orders/operator-order-actions.service.ts';
+import { OrderCreationService } from '../../src/orders/order-creation.service.ts';
+import { OrdersService } from '../../src/orders/orders.service.ts';
+import { PaymentsService } from '../../src/payments/payments.service.ts';
+import { SAMPLE_OPERATOR, type SampleUserName } from '../sample-accounts.ts';
+import { getSampleAddressId } from './addresses.ts';
+import { getSampleUserId, type SeedContext } from './seed-context.ts';
+
+const GANGNAM_DISTRICT_CODE = '11680';
+
+interface SampleOrder {
+  userName: SampleUserName;
+  qtyByItemName: Record<string, number>;
+  /** Days from today to the put-out date. The order is placed three days before that. */
+  dayOffset: number;
+  outcome: 'paid' | 'collected' | 'collection_failed' | 'refunded';
+}
+
+const SAMPLE_ORDERS: SampleOrder[] = [
+  {
+    userName: 'resident',
+    qtyByItemName: { 매트리스: 1, 침대틀: 1 },
+    dayOffset: -18,
+    outcome: 'collected',
+  },
+  { userName: 'picker', qtyByItemName: { 장롱: 2 }, dayOffset: -13, outcome: 'collected' },
+  { userName: 'resident', qtyByItemName: { 책장: 1 }, dayOffset: -9, outcome: 'refunded' },
+  {
+    userName: 'neighbor',
+    qtyByItemName: { 식탁: 1, 의자: 4 },
+    dayOffset: -6,
+    outcome: 'collected',
+  },
+  {
+    userName: 'neighbor',
+    qtyByItemName: { 서랍장: 1 },
+    dayOffset: -1,
+    outcome: 'collection_failed',
+  },
+  { userName: 'picker', qtyByItemName: { 책상: 1 }, dayOffset: 0, outcome: 'paid' },
+  { userName: 'neighbor', qtyByItemName: { 매트리스: 2 }, dayOffset: 0, outcome: 'paid' },
+  { userName: 'resident', qtyByItemName: { 쇼파: 1, 의자: 2 }, dayOffset: 2, outcome: 'paid' },
+];
+
+async function createPaidOrder(
+  context: SeedContext,
+  { userName, qtyByItemName, dayOffset }: SampleOrder,
+): Promise<Order> {
+  const { application, clock } = context;
+  const userId = await getSampleUserId(context, userName);
+  const addressId = await getSampleAddressId(context, userName);
+  const items = [];
+  for (const [itemName, qty] of Object.entries(qtyByItemName)) {
+    const feeItem = await application.get(EntityManager).findOneOrFail(FeeItemEntity, {
+      where: { districtCode: GANGNAM_DISTRICT_CODE, itemName },
+      order: { feeKrw: 'DESC' },
+    });
+    items.push({ feeItemId: feeItem.id, qty, photoIds: [] });
+  }
+
+  const putOutDate = addCalendarDays(getSeoulDate(new Date()), dayOffset);
+  clock.moveTo(addDuration(new Date(), (dayOffset - 3) * DAY_MS));
+  const request = {
+    addressId,
+    items,
+    putOutDate,
+    putOutLocation: PUT_OUT_LOCATION_PRESETS.frontDoor,
+  };
+  const order = await application
+    .get(OrderCreationService)
+    .createOrder(userId, randomUUID(), request);
+  await application
+    .get(PaymentsService)
+    .createPayment(userId, randomUUID(), { orderRef: order.id, amountKrw: order.totalKrw });
+  return order;
+}
 
 export async function seedOrders(context: SeedContext): Promise<void> {
-  void context;
+  const { application, clock } = context;
+  const operatorActions = application.get(OperatorOrderActionsService);
+
+  for (const sample of SAMPLE_ORDERS) {
+    const order = await createPaidOrder(context, sample);
+    if (sample.outcome === 'refunded') {
+      await application.get(OrdersService).cancelOrder(order.userId, order.id);
+    }
+    clock.moveTo(toSeoulInstant(order.putOutDate, '10:20'));
+    if (sample.outcome === 'collected') {
+      await operatorActions.collectOrder(SAMPLE_OPERATOR.id, order.id);
+    }
+    if (sample.outcome === 'collection_failed') {
+      const failure = { reason: 'not_found', note: '집 앞에서 물건을 찾지 못했어요.' } as const;
+      await operatorActions.recordFailure(SAMPLE_OPERATOR.id, order.id, failure);
+    }
+  }
 }

@@ -1,4 +1,57 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { ActivityModule } from '../activity/activity.module.ts';
+import { AddressesModule } from '../addresses/addresses.module.ts';
+import { AuditLogModule } from '../audit-log/audit-log.module.ts';
+import { FeesModule } from '../fees/fees.module.ts';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
+import { PaymentsModule } from '../payments/payments.module.ts';
+import { PhotosModule } from '../photos/photos.module.ts';
+import { SmsModule } from '../sms/sms.module.ts';
+import { StatusHistoryModule } from '../status-history/status-history.module.ts';
+import { UsersModule } from '../users/users.module.ts';
+import { DistrictTotalsService } from './district-totals.service.ts';
+import { OperatorDistrictTotalsController } from './operator-district-totals.controller.ts';
+import { OperatorOrderActionsService } from './operator-order-actions.service.ts';
+import { OperatorOrdersController } from './operator-orders.controller.ts';
+import { OperatorOrdersService } from './operator-orders.service.ts';
+import { OrderCollectionService } from './order-collection.service.ts';
+import { OrderCreationService } from './order-creation.service.ts';
+import { OrderPayableHandler } from './order-payable.handler.ts';
+import { OrderStatusService } from './order-status.service.ts';
+import { OrderEntity } from './order.entity.ts';
+import { OrdersPersonalDataService } from './orders-personal-data.service.ts';
+import { OrdersController } from './orders.controller.ts';
+import { OrdersJobs } from './orders.jobs.ts';
+import { OrdersService } from './orders.service.ts';
 
-@Module({})
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([OrderEntity]),
+    ActivityModule,
+    AddressesModule,
+    AuditLogModule,
+    FeesModule,
+    NotificationsModule,
+    PaymentsModule,
+    PhotosModule,
+    SmsModule,
+    StatusHistoryModule,
+    UsersModule,
+  ],
+  controllers: [OperatorDistrictTotalsController, OperatorOrdersController, OrdersController],
+  providers: [
+    DistrictTotalsService,
+    OperatorOrderActionsService,
+    OperatorOrdersService,
+    OrderCollectionService,
+    OrderCreationService,
+    OrderPayableHandler,
+    OrderStatusService,
+    OrdersPersonalDataService,
+    OrdersJobs,
+    OrdersService,
+  ],
+  exports: [OrderCollectionService, OrdersPersonalDataService],
+})
 export class OrdersModule {}

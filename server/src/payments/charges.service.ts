@@ -2,6 +2,7 @@ import { addDuration, MINUTE_MS } from '@holgabun/contracts/seoul-time';
 import { Injectable, Logger } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { queryRows } from '../database/sql.ts';
+import { RealtimeService } from '../realtime/realtime.service.ts';
 import { PayableRegistry } from './payable-registry.service.ts';
 import { PaymentEntity } from './payment.entity.ts';
 import { type Charge, PaymentGateway } from './payment-gateway.ts';
@@ -19,6 +20,7 @@ export class ChargesService {
     private readonly dataSource: DataSource,
     private readonly gateway: PaymentGateway,
     private readonly payables: PayableRegistry,
+    private readonly realtime: RealtimeService,
     private readonly refunds: RefundsService,
   ) {}
 
@@ -27,11 +29,17 @@ export class ChargesService {
   }
 
   /** A charge that never reached the gateway is sent again, so that every payment gets a final result. */
-  refreshCharge(payment: PaymentEntity): Promise<PaymentEntity> {
-    return this.settlePayment(
-      payment,
-      async () => (await this.gateway.findCharge(payment.id)) ?? this.createCharge(payment),
+  async refreshCharge(pendingPayment: PaymentEntity): Promise<PaymentEntity> {
+    const payment = await this.settlePayment(
+      pendingPayment,
+      async () =>
+        (await this.gateway.findCharge(pendingPayment.id)) ?? this.createCharge(pendingPayment),
     );
+    if (payment.status !== 'pending' && payment.userId) {
+      const change = { recordType: payment.payableType, recordId: payment.orderRef };
+      this.realtime.publishChange(this.dataSource.manager, [payment.userId], change);
+    }
+    return payment;
   }
 
   async refreshChargeById(id: string): Promise<void> {

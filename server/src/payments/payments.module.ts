@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AuditLogModule } from '../audit-log/audit-log.module.ts';
 import { NotificationsModule } from '../notifications/notifications.module.ts';
+import { RealtimeModule } from '../realtime/realtime.module.ts';
 import { SmsModule } from '../sms/sms.module.ts';
 import { ChargesService } from './charges.service.ts';
 import { OperatorPaymentsController } from './operator-payments.controller.ts';
@@ -19,6 +20,7 @@ import { RefundsService } from './refunds.service.ts';
     TypeOrmModule.forFeature([PaymentEntity, RefundEntity]),
     AuditLogModule,
     NotificationsModule,
+    RealtimeModule,
     SmsModule,
   ],
   controllers: [OperatorPaymentsController, OperatorRefundsController, PaymentsController],

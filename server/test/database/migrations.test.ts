@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import {
   createDatabase,
   dropDatabase,
@@ -13,6 +13,9 @@ import { createTestContext } from '../support/test-context.ts';
 const testContext = createTestContext();
 
 it('builds the schema that the entities describe', async () => {
+  // TypeORM reads array column types concurrently on one connection, which pg warns about.
+  vi.spyOn(process, 'emitWarning').mockReturnValue();
+
   const { upQueries } = await testContext.dataSource.driver.createSchemaBuilder().log();
 
   expect(upQueries.map(({ query }) => query)).toEqual([]);

@@ -1,0 +1,110 @@
+import { calculateOrderTotal } from '@holgabun/contracts/order-rules';
+import type {
+  CreateOrderRequest,
+  Order,
+  OrderLine,
+  OrderLineRequest,
+} from '@holgabun/contracts/orders';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AddressesService } from '../addresses/addresses.service.ts';
+import { Clock } from '../clock/clock.ts';
+import { queryRow } from '../database/sql.ts';
+import { FeesService } from '../fees/fees.service.ts';
+import { ApiError, FieldRuleError } from '../http/api-error.ts';
+import { createOnce } from '../http/idempotency.ts';
+import { PhotosService } from '../photos/photos.service.ts';
+import { StatusHistoryService } from '../status-history/status-history.service.ts';
+import { OrderEntity } from './order.entity.ts';
+import { toOrder } from './order-responses.ts';
+import { assertPutOutDate } from './put-out-date.ts';
+
+@Injectable()
+export class OrderCreationService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly addresses: AddressesService,
+    private readonly fees: FeesService,
+    private readonly photos: PhotosService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async createOrder(userId: string, id: string, request: CreateOrderRequest): Promise<Order> {
+    const order = await createOnce(
+      () =>
+        this.dataSource.transaction((manager) => this.insertOrder(manager, userId, id, request)),
+      () => this.dataSource.manager.findOneBy(OrderEntity, { id }),
+    );
+    return toOrder(order, this.clock.now());
+  }
+
+  private async insertOrder(
+    manager: EntityManager,
+    userId: string,
+    id: string,
+    request: CreateOrderRequest,
+  ): Promise<OrderEntity> {
+    const { addressId, putOutDate, putOutLocation, expectedTotalKrw } = request;
+    const now = this.clock.now();
+    assertPutOutDate(putOutDate, now);
+    const address = await this.addresses.getSnapshot(manager, userId, addressId);
+    const items = await this.priceLines(manager, address.districtCode, request.items);
+    const totalKrw = calculateOrderTotal(items);
+    if (expectedTotalKrw !== undefined && expectedTotalKrw !== totalKrw) {
+      const message = `expectedTotalKrw is ${expectedTotalKrw}, but the current fees total ${totalKrw}`;
+      throw new ApiError('ORDER_TOTAL_CHANGED', message, { params: { totalKrw } });
+    }
+    await this.photos.attachPhotos(
+      manager,
+      userId,
+      items.flatMap((line) => line.photoIds),
+    );
+
+    const order = await queryRow<OrderEntity>(
+      manager,
+      `INSERT INTO orders (id, "userId", "addressId", address, "districtCode", items, "totalKrw",
+         "putOutDate", "putOutLocation", status, "createdAt")
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, 'pending_payment', $10)
+       RETURNING *`,
+      [
+        id,
+        userId,
+        addressId,
+        address,
+        address.districtCode,
+        JSON.stringify(items),
+        totalKrw,
+        putOutDate,
+        putOutLocation,
+        now,
+      ],
+    );
+    await this.statusHistory.recordChange(manager, [id], {
+      status: order.status,
+      actor: { type: 'resident', id: userId },
+    });
+    return order;
+  }
+
+  private async priceLines(
+    manager: EntityManager,
+    districtCode: string,
+    lines: OrderLineRequest[],
+  ): Promise<OrderLine[]> {
+    const feeItemsById = await this.fees.findItemsById(
+      manager,
+      districtCode,
+      lines.map((line) => line.feeItemId),
+    );
+    return lines.map(({ feeItemId, qty, photoIds }, index) => {
+      const feeItem = feeItemsById.get(feeItemId);
+      if (!feeItem) {
+        const message = `feeItemId ${feeItemId} is not in the fee table of district ${districtCode}`;
+        throw new FieldRuleError(`items.${index}.feeItemId`, 'FEE_ITEM_UNAVAILABLE', message);
+      }
+      const { category, itemName, sizeLabel, feeKrw } = feeItem;
+      return { feeItemId, category, itemName, sizeLabel, feeKrw, qty, photoIds };
+    });
+  }
+}

@@ -1,0 +1,109 @@
+import { getSchedulingInstant } from '@holgabun/contracts/order-rules';
+import { canRescheduleOrder, type Order, type OrderDetail } from '@holgabun/contracts/orders';
+import type { Page, PageQuery } from '@holgabun/contracts/pagination';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { ActivityService } from '../activity/activity.service.ts';
+import { Clock } from '../clock/clock.ts';
+import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database/pagination.ts';
+import { queryRows } from '../database/sql.ts';
+import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { PhotosService } from '../photos/photos.service.ts';
+import { StatusHistoryService } from '../status-history/status-history.service.ts';
+import { ORDER_ACTIVITY_SOURCE } from './order-activity.ts';
+import { getUnpaidCutoff, isDueForScheduling, isExpired } from './order-deadlines.ts';
+import { OrderEntity } from './order.entity.ts';
+import { toOrder } from './order-responses.ts';
+import { OrderStatusService } from './order-status.service.ts';
+import { assertPutOutDate } from './put-out-date.ts';
+
+/** What a resident does with their existing orders. */
+@Injectable()
+export class OrdersService implements OnModuleInit {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly activity: ActivityService,
+    private readonly orderStatus: OrderStatusService,
+    private readonly photos: PhotosService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  onModuleInit(): void {
+    this.activity.registerSource(ORDER_ACTIVITY_SOURCE);
+  }
+
+  async listOrders(userId: string, { cursor, limit }: PageQuery): Promise<Page<Order>> {
+    const now = this.clock.now();
+    const rows = await queryRows<OrderEntity>(
+      this.dataSource.manager,
+      `SELECT * FROM orders
+       WHERE "userId" = $1 AND (status <> 'pending_payment' OR "createdAt" > $2)
+         AND ("createdAt", id) < ($3, $4)
+       ORDER BY "createdAt" DESC, id DESC LIMIT $5`,
+      [userId, getUnpaidCutoff(now), ...decodeNewestFirstCursor(cursor), limit + 1],
+    );
+    return mapPage(toNewestFirstPage(rows, limit), (order) => toOrder(order, now));
+  }
+
+  /** An operator's request has no `userId`. */
+  async getOrder(where: { id: string; userId?: string }): Promise<OrderDetail> {
+    const { manager } = this.dataSource;
+    const order = await manager.findOneBy(OrderEntity, where);
+    if (!order || isExpired(order, this.clock.now())) {
+      throw new NotFoundError('order', where.id);
+    }
+    return this.toOrderDetail(manager, order);
+  }
+
+  cancelOrder(userId: string, id: string): Promise<OrderDetail> {
+    return this.dataSource.transaction(async (manager) => {
+      const order = await this.orderStatus.lockOrder(manager, { id, userId });
+      await this.orderStatus.cancelOrder(manager, order, { type: 'resident', id: userId });
+      return this.toOrderDetail(manager, order);
+    });
+  }
+
+  rescheduleOrder(userId: string, id: string, putOutDate: string): Promise<OrderDetail> {
+    return this.dataSource.transaction(async (manager) => {
+      const order = await this.orderStatus.lockOrder(manager, { id, userId });
+      if (!canRescheduleOrder(order)) {
+        throw new InvalidStatusError(
+          `putOutDate can change only before scheduling or after a failed collection; status is ${order.status}`,
+        );
+      }
+      assertPutOutDate(putOutDate, this.clock.now());
+
+      const changes = { putOutDate, collectionFailure: null };
+      const movedOrder = { ...order, ...changes };
+      await manager.update(OrderEntity, id, changes);
+      await this.statusHistory.recordChange(manager, [id], {
+        status: 'rescheduled',
+        actor: { type: 'resident', id: userId },
+      });
+      await this.orderStatus.scheduleIfDue(manager, movedOrder);
+      return this.toOrderDetail(manager, movedOrder);
+    });
+  }
+
+  deleteUnpaidOrder(userId: string, id: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const order = await this.orderStatus.lockOrder(manager, { id, userId });
+      await this.orderStatus.deleteUnpaidOrder(manager, order);
+    });
+  }
+
+  private async toOrderDetail(manager: EntityManager, order: OrderEntity): Promise<OrderDetail> {
+    const now = this.clock.now();
+    const history = await this.statusHistory.listChanges(manager, order.id);
+    const isSchedulingRecorded = history.some((change) => change.status === 'scheduled');
+    if (isDueForScheduling(order, now) && !isSchedulingRecorded) {
+      const createdAt = getSchedulingInstant(order.putOutDate).toISOString();
+      history.push({ status: 'scheduled', actorType: 'system', reason: null, createdAt });
+    }
+    const photos = await this.photos.findPhotos(manager, [
+      ...new Set(order.items.flatMap((line) => line.photoIds)),
+    ]);
+    return { ...toOrder(order, now), history, photos };
+  }
+}
