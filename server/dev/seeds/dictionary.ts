@@ -1,5 +1,16 @@
-import type { SeedContext } from './seed-context.ts';
+import { randomUUID } from 'node:crypto';
+import { SuggestionsService } from '../../src/dictionary/suggestions.service.ts';
+import { getSampleUserId, type SeedContext } from './seed-context.ts';
+
+const SAMPLE_SUGGESTIONS = [
+  { name: '다듬잇돌', note: '할머니 댁을 정리하다 나왔어요. 20kg쯤 돼요.' },
+  { name: '도예 물레', note: '' },
+];
 
 export async function seedDictionary(context: SeedContext): Promise<void> {
-  void context;
+  const suggestions = context.application.get(SuggestionsService);
+  const userId = await getSampleUserId(context, 'resident');
+  for (const request of SAMPLE_SUGGESTIONS) {
+    await suggestions.createSuggestion(userId, randomUUID(), request);
+  }
 }

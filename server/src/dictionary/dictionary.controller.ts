@@ -1,0 +1,71 @@
+import {
+  type DictionaryEntry,
+  type DictionaryEntryDetail,
+  dictionaryEntryDetailSchema,
+  dictionaryEntrySchema,
+  type DictionaryQuery,
+  dictionaryQuerySchema,
+} from '@holgabun/contracts/dictionary';
+import {
+  type CreateSuggestionRequest,
+  createSuggestionRequestSchema,
+  type Suggestion,
+  suggestionSchema,
+} from '@holgabun/contracts/dictionary-suggestions';
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@holgabun/contracts/pagination';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { NewRecordId } from '../http/idempotency.ts';
+import { IdParam, Returns, UserId } from '../http/route-decorators.ts';
+import { DictionaryService } from './dictionary.service.ts';
+import { type Language, RequestLanguage } from './request-language.ts';
+import { SuggestionsService } from './suggestions.service.ts';
+
+@Controller('dictionary')
+export class DictionaryController {
+  constructor(
+    private readonly dictionary: DictionaryService,
+    private readonly suggestions: SuggestionsService,
+  ) {}
+
+  @Get()
+  @Returns(createPageSchema(dictionaryEntrySchema))
+  searchEntries(
+    @Query({ schema: dictionaryQuerySchema }) query: DictionaryQuery,
+    @RequestLanguage() language: Language,
+  ): Promise<Page<DictionaryEntry>> {
+    return this.dictionary.searchEntries(query, language);
+  }
+
+  @Get('common')
+  @Returns(createPageSchema(dictionaryEntrySchema))
+  listCommonEntries(
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @RequestLanguage() language: Language,
+  ): Promise<Page<DictionaryEntry>> {
+    return this.dictionary.listCommonEntries(query, language);
+  }
+
+  @Get(':id')
+  @Returns(dictionaryEntryDetailSchema)
+  getEntry(
+    @IdParam() id: string,
+    @RequestLanguage() language: Language,
+  ): Promise<DictionaryEntryDetail> {
+    return this.dictionary.getEntry(id, language);
+  }
+
+  @Post('suggestions')
+  @Returns(suggestionSchema)
+  createSuggestion(
+    @UserId() userId: string,
+    @NewRecordId() id: string,
+    @Body({ schema: createSuggestionRequestSchema }) request: CreateSuggestionRequest,
+  ): Promise<Suggestion> {
+    return this.suggestions.createSuggestion(userId, id, request);
+  }
+}

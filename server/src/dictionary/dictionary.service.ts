@@ -1,0 +1,58 @@
+import type {
+  DictionaryEntry,
+  DictionaryEntryDetail,
+  DictionaryQuery,
+  OperatorEntry,
+  OperatorEntryQuery,
+} from '@holgabun/contracts/dictionary';
+import type { Page, PageQuery } from '@holgabun/contracts/pagination';
+import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
+import { decodeCursor, mapPage, toPage } from '../database/pagination.ts';
+import { DictionaryCache } from './dictionary-cache.service.ts';
+import { toDictionaryEntry, toEntryDetail } from './dictionary-responses.ts';
+import type { Language } from './request-language.ts';
+
+const offsetCursorSchema = z.tuple([z.int().nonnegative()]);
+const koreanCollator = new Intl.Collator('ko');
+
+/** A rank is no stable sort key, so the cursor holds an offset into the in-memory list. */
+function slicePage(entries: OperatorEntry[], { cursor, limit }: PageQuery): Page<OperatorEntry> {
+  const [offset] = cursor ? decodeCursor(cursor, offsetCursorSchema) : [0];
+  return toPage(entries.slice(offset, offset + limit + 1), limit, () => [offset + limit]);
+}
+
+@Injectable()
+export class DictionaryService {
+  constructor(private readonly cache: DictionaryCache) {}
+
+  async searchEntries(query: DictionaryQuery, language: Language): Promise<Page<DictionaryEntry>> {
+    const { searchIndex } = await this.cache.getDictionary();
+    const page = slicePage(searchIndex.findItems(query.q), query);
+    return mapPage(page, (entry) => toDictionaryEntry(entry, language));
+  }
+
+  async listCommonEntries(query: PageQuery, language: Language): Promise<Page<DictionaryEntry>> {
+    const { commonEntries } = await this.cache.getDictionary();
+    return mapPage(slicePage(commonEntries, query), (entry) => toDictionaryEntry(entry, language));
+  }
+
+  async getEntry(id: string, language: Language): Promise<DictionaryEntryDetail> {
+    const dictionary = await this.cache.getDictionary();
+    return toEntryDetail(dictionary.getEntry(id), language);
+  }
+
+  /** Without `q`, lists every entry by name. */
+  async listOperatorEntries(query: OperatorEntryQuery): Promise<Page<OperatorEntry>> {
+    // The operator's own edit may have gone through another replica a moment ago.
+    this.cache.markStale();
+    const dictionary = await this.cache.getDictionary();
+    const entries = query.q
+      ? dictionary.searchIndex.findItems(query.q)
+      : dictionary.entries.toSorted((left, right) => koreanCollator.compare(left.name, right.name));
+    return slicePage(
+      entries.filter((entry) => !query.wasteType || entry.wasteType === query.wasteType),
+      query,
+    );
+  }
+}

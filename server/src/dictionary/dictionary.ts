@@ -1,0 +1,31 @@
+import type { OperatorEntry } from '@holgabun/contracts/dictionary';
+import { SearchIndex } from '@holgabun/contracts/search/search-index';
+import { NotFoundError } from '../http/api-error.ts';
+import { FeeMatcher } from './fee-matching/fee-matcher.ts';
+import { COMMON_ENTRY_IDS } from './starter/starter-entries.ts';
+
+/** Every entry at one revision, with its indexes. */
+export class Dictionary {
+  readonly entries: OperatorEntry[];
+  readonly commonEntries: OperatorEntry[];
+  readonly searchIndex: SearchIndex<OperatorEntry>;
+  readonly feeMatcher: FeeMatcher;
+
+  constructor(private readonly entriesById: ReadonlyMap<string, OperatorEntry>) {
+    this.commonEntries = COMMON_ENTRY_IDS.flatMap((id) => entriesById.get(id) ?? []);
+    this.entries = [...new Set([...this.commonEntries, ...entriesById.values()])];
+    this.searchIndex = new SearchIndex(this.entries, (entry) => ({
+      names: [entry.name, entry.englishName],
+      aliases: entry.aliases,
+    }));
+    this.feeMatcher = new FeeMatcher(this.entries);
+  }
+
+  getEntry(id: string): OperatorEntry {
+    const entry = this.entriesById.get(id);
+    if (!entry) {
+      throw new NotFoundError('dictionary entry', id);
+    }
+    return entry;
+  }
+}

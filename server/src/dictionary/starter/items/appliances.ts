@@ -1,0 +1,191 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const APPLIANCES_ITEMS: ItemGroup[] = [
+  {
+    method: 'largeAppliance',
+    saleCategory: 'refrigerator',
+    items: `
+      냉장고 | Refrigerator | fridge
+      양문형 냉장고 | Side-by-side refrigerator | | 냉장고
+      소형 냉장고 | Mini fridge | 미니냉장고 | 냉장고
+      냉동고 | Freezer
+      업소용 냉장고 | Commercial refrigerator | 음료수냉장고, 영업용냉장고
+      와인 냉장고 | Wine cooler | 와인셀러
+    `,
+  },
+  {
+    method: 'largeAppliance',
+    saleCategory: 'kimchi_refrigerator',
+    items: '김치냉장고 | Kimchi refrigerator | 딤채, 김냉, kimchi fridge',
+  },
+  {
+    method: 'largeAppliance',
+    saleCategory: 'washing_machine',
+    items: `
+      세탁기 | Washing machine | 통돌이, washer
+      드럼 세탁기 | Front-loading washer | | 세탁기
+    `,
+  },
+  {
+    method: 'largeAppliance',
+    saleCategory: 'dryer',
+    items: '의류 건조기 | Clothes dryer | 건조기, 빨래건조기, 세탁건조기, tumble dryer',
+  },
+  {
+    method: 'largeAppliance',
+    saleCategory: 'television',
+    items: `
+      텔레비전 | Television | TV, 티비, 티브이, 텔레비젼, 테레비
+      브라운관 TV | CRT television | 브라운관텔레비전 | 텔레비전
+    `,
+  },
+  {
+    method: 'installedAppliance',
+    saleCategory: 'television',
+    items: '벽걸이 TV | Wall-mounted TV | 벽걸이티비 | 텔레비전',
+  },
+  {
+    method: 'largeAppliance',
+    saleCategory: 'microwave',
+    items: '전자레인지 | Microwave | 전자렌지, microwave oven',
+  },
+  {
+    method: 'installedAppliance',
+    saleCategory: 'air_conditioner',
+    items: `
+      에어컨 | Air conditioner | 에어콘, 에어컨디셔너, 냉방기, 냉난방기, aircon
+      벽걸이 에어컨 | Wall-mounted air conditioner | | 에어컨
+      스탠드 에어컨 | Floor-standing air conditioner | | 에어컨
+      창문형 에어컨 | Window air conditioner | 이동식에어컨 | 에어컨
+      에어컨 실외기 | Outdoor air conditioner unit | 실외기
+    `,
+  },
+  {
+    method: 'installedAppliance',
+    saleCategory: 'other_appliance',
+    items: `
+      식기세척기 | Dishwasher | 식세기
+      정수기 | Water purifier | 냉온정수기, 전기정수기
+    `,
+  },
+  { method: 'installedAppliance', items: '태양광 패널 | Solar panel | 태양광폐패널, 태양광모듈' },
+  {
+    method: 'largeAppliance',
+    saleCategory: 'other_appliance',
+    items: `
+      의류 관리기 | Steam closet | 스타일러, 에어드레서
+      탈수기 | Spin dryer | 짤순이
+      공기청정기 | Air purifier | 공청기
+      제습기 | Dehumidifier
+      전기 오븐 | Electric oven | 오븐, 전기오븐레인지, 광파오븐, 전기오븐렌지
+      식기 건조기 | Dish dryer | 식기살균기
+      냉온수기 | Water dispenser | 생수기
+      복사기 | Photocopier | 전자복사기, copier
+      러닝머신 | Treadmill | 런닝머신, 트레드밀, 워킹머신
+      자동판매기 | Vending machine | 자판기
+    `,
+  },
+  {
+    method: 'smallAppliance',
+    saleCategory: 'other_appliance',
+    items: `
+      전기밥솥 | Rice cooker | 밥솥, 밥통, 전기밥통, 전기압력밥솥, 보온밥통, 쿠쿠
+      청소기 | Vacuum cleaner | 진공청소기, 전기청소기
+      에어프라이어 | Air fryer | 에어후라이어, 에어프라이기
+      전기레인지 | Electric cooktop | 인덕션, 하이라이트, 전기렌지, 핫플레이트, induction
+      커피 머신 | Coffee machine | 커피메이커, 에스프레소머신, 캡슐커피머신
+      음식물 처리기 | Food waste processor | 음식물건조기, 음식물분쇄기
+      재봉틀 | Sewing machine | 미싱, 전기재봉틀
+    `,
+  },
+  {
+    method: 'smallAppliance',
+    items: `
+      선풍기 | Electric fan | fan, 스탠드선풍기
+      서큘레이터 | Air circulator | 써큘레이터, 에어서큘레이터
+      냉풍기 | Evaporative cooler
+      가습기 | Humidifier
+      전기난로 | Electric heater | 전기히터, 히터, 전기스토브, 라디에이터, 전열기
+      온풍기 | Fan heater | 팬히터, 전기온풍기
+      환풍기 | Extractor fan | 실링팬
+      다리미 | Iron | 전기다리미, 스팀다리미
+      스팀 청소기 | Steam mop | 물걸레청소기 | 청소기
+      믹서기 | Blender | 믹서, 블렌더, 핸드블렌더, 분쇄기, 도깨비방망이
+      녹즙기 | Juicer | 착즙기, 원액기, 주서기
+      전기 주전자 | Electric kettle | 전기포트, 커피포트, 무선주전자, 분유포트
+      토스터 | Toaster | 토스터기, 토스트기
+      전기 그릴 | Electric grill | 전기프라이팬, 전기후라이팬, 전자후라이팬, 전기팬
+      전기 냄비 | Electric pot | 멀티쿠커, 슬로우쿠커, 전기찜기, 계란찜기
+      튀김기 | Deep fryer | 전기튀김기
+      와플 메이커 | Waffle maker | 와플기계, 샌드위치메이커
+      제빵기 | Bread maker
+      반죽기 | Stand mixer | 전동거품기, 핸드믹서
+      약탕기 | Herb boiler | 홍삼제조기, 중탕기
+      요구르트 제조기 | Yogurt maker | 요거트메이커, 두유제조기
+      식품 건조기 | Food dehydrator | 과일건조기
+      빙수기 | Ice shaver
+      제빙기 | Ice maker
+      진공 포장기 | Vacuum sealer
+      커피 그라인더 | Electric coffee grinder | 원두분쇄기
+      탄산수 제조기 | Soda maker
+      온장고 | Warming cabinet
+      화장품 냉장고 | Cosmetics fridge | 차량용냉장고
+      비데 | Electric bidet | 전기비데
+      연수기 | Water softener
+      족욕기 | Foot spa | 좌욕기
+      안마기 | Massager | 마사지기, 발마사지기, 어깨안마기
+      신발 건조기 | Shoe dryer
+      살균기 | UV sterilizer | 소독기, 젖병소독기, 자외선소독기
+      전기스탠드 | Lamp | 스탠드, 스탠드조명, 책상스탠드, 장스탠드, desk lamp
+      해충 퇴치기 | Bug zapper | 포충기, 전기모기향, 훈증기
+    `,
+  },
+  {
+    method: 'electronicAccessory',
+    items: `
+      헤어드라이어 | Hair dryer | 드라이기, 헤어드라이기, 드라이어
+      고데기 | Hair iron | 매직기, 헤어아이론
+      전기 찜질기 | Electric heating pad | 찜질기
+      칫솔 살균기 | Toothbrush sterilizer
+      장식 전구 | String lights | 트리전구, 줄조명
+    `,
+  },
+  {
+    method: 'batteryDevice',
+    saleCategory: 'other_appliance',
+    items: `
+      로봇 청소기 | Robot vacuum | | 청소기
+      무선 청소기 | Cordless vacuum | 핸디청소기 | 청소기
+    `,
+  },
+  {
+    method: 'batteryDevice',
+    items: `
+      휴대용 선풍기 | Handheld fan | 손선풍기, 손풍기, 미니선풍기, 넥밴드선풍기
+      전기면도기 | Electric shaver | 전동면도기
+      이발기 | Hair clipper | 바리깡, 제모기, 코털제거기
+      전동 칫솔 | Electric toothbrush
+      구강 세정기 | Water flosser | 워터픽
+      피부 관리기 | Beauty device | LED마스크, 미용기기, 진동클렌저
+      마사지 건 | Massage gun
+      보풀 제거기 | Lint shaver
+      전기 모기채 | Electric fly swatter | 전기파리채, 전자모기채
+      손전등 | Flashlight | 후레쉬, 플래시, 랜턴, 헤드랜턴
+      무드등 | Night light | 수면등, 센서등
+      충전식 손난로 | Rechargeable hand warmer | 전기손난로
+      전자담배 | E-cigarette | 전담, vape
+      체중계 | Bathroom scale | 전자체중계, 체지방계
+      전자저울 | Kitchen scale | 저울, 주방저울
+      디지털 도어록 | Digital door lock | 도어락, 도어록
+      전자시계 | Digital clock | LED시계, 타이머
+      온습도계 | Digital hygrometer | 습도계, 디지털온도계
+    `,
+  },
+  {
+    method: 'general',
+    items: `
+      공기청정기 필터 | Air purifier filter | 헤파필터, 필터, 에어컨필터, 가습기필터
+      청소기 먼지 봉투 | Vacuum bag | 먼지봉투, 청소기필터
+    `,
+  },
+];

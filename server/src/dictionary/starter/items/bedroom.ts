@@ -1,0 +1,137 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const BEDROOM_ITEMS: ItemGroup[] = [
+  {
+    method: 'bed',
+    saleCategory: 'bed',
+    items: `
+      침대 | Bed | 침대세트
+      싱글 침대 | Single bed | 슈퍼싱글침대 | 침대
+      더블 침대 | Double bed | 퀸침대, 킹침대 | 침대
+      수납 침대 | Storage bed | 서랍침대 | 침대
+      침대 프레임 | Bed frame | 침대틀, 침대받침대, 침대받침, 침대깔판, 매트리스받침대, 침대프래임
+      침대 헤드 | Headboard | 침대머리, 침대머리판, 헤드보드
+      이층 침대 | Bunk bed | 2층침대, 벙커침대
+      접이식 침대 | Folding bed | 간이침대, 라꾸라꾸, 라꾸라꾸침대
+    `,
+  },
+  {
+    method: 'bed',
+    items: `
+      매트리스 | Mattress | 침대매트리스, 메트리스, 매트레스, 스프링매트리스, 침대매트
+      라텍스 매트리스 | Latex mattress | 라텍스, 메모리폼매트리스 | 매트리스
+    `,
+  },
+  {
+    method: 'heavyItem',
+    saleCategory: 'bed',
+    items: `
+      돌침대 | Stone bed | 흙침대, 옥침대, 황토침대, 흙돌침대, 돌흙침대
+      전동 침대 | Adjustable bed | 모션베드, 의료용침대, 환자용침대, 의료기침대
+    `,
+  },
+  {
+    method: 'furniture',
+    saleCategory: 'wardrobe',
+    items: `
+      장롱 | Wardrobe | 장농, 옷장, 이불장, 농, closet
+      붙박이장 | Built-in wardrobe | 붙박이옷장
+      주니어장 | Child’s wardrobe | 아기옷장, 어린이옷장, 유아용옷장, 주니어옷장
+    `,
+  },
+  {
+    method: 'furniture',
+    saleCategory: 'dresser',
+    items: `
+      서랍장 | Chest of drawers | 옷서랍장, 단스, dresser, drawers
+      플라스틱 서랍장 | Plastic drawers | | 서랍장
+      화장대 | Dressing table | 경대, vanity
+    `,
+  },
+  {
+    method: 'furniture',
+    saleCategory: 'other_furniture',
+    items: `
+      협탁 | Bedside table | 사이드테이블, 침대협탁, nightstand
+      궤짝 | Wooden chest | 반닫이, 뒤주
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['allMetal'],
+    items: '행거 | Clothes rack | 헹거, 스탠드옷걸이, 옷걸이행거, 행어',
+  },
+  {
+    method: 'bulkyItem',
+    items: '비키니 옷장 | Fabric wardrobe | 비키니장, 간이옷장, 비닐옷장, 천옷장, 조립식옷장',
+  },
+  {
+    method: 'bedding',
+    items: `
+      이불 | Duvet | 침구, 침구류, comforter, quilt, bedding
+      솜이불 | Cotton-filled duvet | 목화솜이불, 겨울이불, 차렵이불 | 이불
+      오리털 이불 | Down duvet | 거위털이불, 구스이불 | 이불
+      극세사 이불 | Microfiber duvet | | 이불
+      요 | Floor mattress | 솜요, 보료
+      토퍼 | Mattress topper | 토퍼매트리스, 매트리스토퍼, 접이식매트리스
+    `,
+  },
+  {
+    method: 'fabric',
+    conditions: ['tooLarge'],
+    items: `
+      베개 | Pillow | 배게, 베게, 배개
+      라텍스 베개 | Latex pillow | 메모리폼베개 | 베개
+      바디필로우 | Body pillow | 죽부인
+      목베개 | Neck pillow | 목쿠션
+      침대 패드 | Mattress pad | 매트리스커버, 침대커버, 방수커버
+      모기장 | Mosquito net | 난방텐트
+      솜 | Cotton filling | 충전재, 이불솜
+      쿨매트 | Cooling mat | 냉감패드, 젤매트
+    `,
+  },
+  {
+    method: 'fabric',
+    conditions: ['wearable', 'tooLarge'],
+    items: `
+      담요 | Blanket | 무릎담요, 모포
+      홑이불 | Thin summer blanket | 여름이불, 누비이불
+      이불 커버 | Duvet cover | 침대시트, bed sheet
+      베갯잇 | Pillowcase | 베개커버
+    `,
+  },
+  { method: 'fabric', items: '안대 | Sleep mask | 수면안대' },
+  {
+    method: 'heatedBedding',
+    items: `
+      전기장판 | Electric heating mat | 전기매트, 온열매트, 탄소매트, 카본매트
+      전기담요 | Electric blanket | 전기요
+      온수매트 | Heated water mat
+      옥매트 | Jade heating mat | 옥장판, 황토매트, 옥돌매트
+      전기방석 | Heated cushion | 온열방석
+    `,
+  },
+  {
+    method: 'metal',
+    conditions: ['woodOrSilicone', 'tooLargeToRecycle'],
+    items: '옷걸이 | Clothes hanger | 철사옷걸이, 세탁소옷걸이, 바지걸이',
+  },
+  { method: 'plasticGoods', items: '플라스틱 옷걸이 | Plastic hanger' },
+  {
+    method: 'plasticGoods',
+    conditions: ['tooLargeToRecycle'],
+    items: '리빙박스 | Storage box | 수납함, 정리함, 수납박스, 플라스틱상자',
+  },
+  {
+    method: 'general',
+    items: `
+      습기 제거제 | Moisture absorber | 제습제, 물먹는하마, 염화칼슘
+      좀약 | Mothballs | 나프탈렌, 방충제
+      귀마개 | Earplugs | 이어플러그
+    `,
+  },
+  {
+    method: 'radioactive',
+    items: '라돈 침대 | Radon-emitting mattress | 라돈매트리스, 라돈제품, 천연방사성제품',
+  },
+];

@@ -1,0 +1,104 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const CHILDREN_ITEMS: ItemGroup[] = [
+  {
+    method: 'bulkyItem',
+    items: `
+      유모차 | Stroller | 유아차, pram
+      보행기 | Baby walker | 유아용보행기, 쏘서, 점퍼루
+      카시트 | Child car seat | 유아용카시트, 유아카시트, 아기카시트
+      아기 침대 | Crib | 유아용침대, 유아침대, 아기용침대, 범퍼침대, 어린이침대, 어린이용침대, 아동용침대
+      유아 의자 | High chair | 아기의자, 유아용의자, 하이체어, 아기식탁의자, 유아식탁의자, 유아용식탁의자
+      유아 책상 | Child’s desk | 유아용책상, 아기책상, 어린이책상 | 책상
+      유아 소파 | Child’s sofa | 유아용소파, 아기쇼파, 유아용쇼파, 아기소파
+      바운서 | Baby bouncer | 요람, 흔들침대
+      미끄럼틀 | Slide | 유아용미끄럼틀, 유아미끄럼틀
+      그네 | Swing | 유아용그네, 유아그네
+      흔들 목마 | Rocking horse | 목마, 유아용목마, 흔들말
+      유아용 자동차 | Ride-on car | 붕붕카, 푸쉬카, 유아자동차
+      안전문 | Baby gate | 유아용안전문, 베이비룸, 안전울타리, 침대가드
+      기저귀 교환대 | Changing table | 기저귀갈이대
+      웨건 | Wagon | 왜건, 캠핑웨건
+      놀이 텐트 | Play tent | 볼풀, 볼풀장, 놀이집
+      주방 놀이 세트 | Play kitchen | 대형장난감
+    `,
+  },
+  {
+    method: 'electricVehicle',
+    items: '유아 전동차 | Electric ride-on car | 유아용전동차, 전동자동차',
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['allPlastic'],
+    items: `
+      아기 욕조 | Baby bathtub | 유아용욕조, 유아욕조
+      유아 변기 | Potty | 유아용변기, 아기변기
+    `,
+  },
+  {
+    method: 'bedding',
+    items:
+      '놀이 매트 | Play mat | 놀이방매트, 유아용놀이매트, 유아매트, 아기매트, 층간소음매트, 퍼즐매트, 유아용매트, 폴더매트',
+  },
+  {
+    method: 'reusableGoods',
+    conditions: ['allPlastic', 'batteryInside'],
+    items: `
+      장난감 | Toy | 완구, 완구류, 플라스틱장난감
+      블록 | Building blocks | 레고, 블럭, lego
+      미니카 | Toy car | 장난감자동차
+      피규어 | Figurine | 프라모델, 모형
+      물총 | Water gun | 장난감총, 비비탄총
+      딸랑이 | Rattle | 모빌
+    `,
+  },
+  {
+    method: 'reusableGoods',
+    items: `
+      인형 | Stuffed toy | 봉제인형, 곰인형, 솜인형, doll
+      나무 장난감 | Wooden toy | 원목교구, 원목장난감
+      퍼즐 | Jigsaw puzzle | 직소퍼즐, 큐브
+      보드게임 | Board game | 화투, 트럼프카드, 윷, 체스
+      아기띠 | Baby carrier | 힙시트, 포대기
+      수유 쿠션 | Nursing pillow | 역류방지쿠션
+    `,
+  },
+  {
+    method: 'batteryDevice',
+    items: `
+      전동 장난감 | Electronic toy | RC카, 무선조종자동차, 로봇장난감, 전자완구
+      사운드북 | Sound book | 세이펜
+      유축기 | Breast pump
+    `,
+  },
+  {
+    method: 'hygiene',
+    items: `
+      기저귀 | Diaper | 일회용기저귀, 아기기저귀, nappy
+      수유 패드 | Nursing pad
+    `,
+  },
+  {
+    method: 'plasticContainer',
+    conditions: ['ceramicOrGlass', 'woodOrSilicone'],
+    items: '젖병 | Baby bottle | 우유병, 빨대컵, 이유식용기',
+  },
+  {
+    method: 'rubber',
+    items: `
+      젖꼭지 | Pacifier | 공갈젖꼭지, 쪽쪽이, 치발기
+      턱받이 | Bib
+      스퀴시 | Squishy toy | 말랑이, 팝잇
+    `,
+  },
+  {
+    method: 'general',
+    items: `
+      슬라임 | Slime | 액체괴물, 액괴
+      점토 | Modeling clay | 클레이, 찰흙, 지점토, 고무찰흙
+      비즈 | Beads | 구슬, 비비탄, 워터비즈, 개구리알
+      야광봉 | Glow stick | 야광팔찌
+      볼풀 공 | Ball pit balls
+    `,
+  },
+];

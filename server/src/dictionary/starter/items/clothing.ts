@@ -1,0 +1,127 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const CLOTHING_ITEMS: ItemGroup[] = [
+  {
+    method: 'clothes',
+    items: `
+      헌 옷 | Clothes | 옷, 의류, 폐의류, clothing
+      티셔츠 | T-shirt | 반팔티, 면티, 맨투맨, 후드티
+      셔츠 | Shirt | 와이셔츠, 남방, 블라우스
+      바지 | Trousers | 반바지, 면바지, 슬랙스, pants
+      청바지 | Jeans | 데님
+      치마 | Skirt | 스커트
+      원피스 | Dress | 드레스
+      니트 | Sweater | 스웨터, 가디건, 카디건
+      코트 | Coat | 외투, 트렌치코트
+      재킷 | Jacket | 자켓, 점퍼, 잠바, 바람막이
+      패딩 | Padded jacket | 롱패딩, 다운점퍼, 오리털점퍼
+      정장 | Suit | 양복
+      조끼 | Vest
+      교복 | School uniform
+      운동복 | Sportswear | 트레이닝복, 츄리닝, 등산복, 레깅스, 체육복
+      아동복 | Children’s clothes | 아기옷, 유아복
+      잠옷 | Pajamas | 파자마
+      가죽 재킷 | Leather jacket | 가죽옷, 가죽자켓, 무스탕
+      모피 | Fur coat | 모피코트, 밍크코트
+      목도리 | Scarf | 머플러, 스카프, 숄
+      모자 | Hat | 야구모자, 비니, cap
+      넥타이 | Necktie | tie
+    `,
+  },
+  {
+    method: 'reusableGoods',
+    conditions: ['wearable'],
+    items: `
+      가방 | Bag | 핸드백, 숄더백, 가죽가방, handbag
+      배낭 | Backpack | 백팩, 책가방, 등산가방 | 가방
+      에코백 | Tote bag | 천가방, 장바구니
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['wearable'],
+    items: `
+      신발 | Shoes | 헌신발
+      운동화 | Sneakers | 스니커즈, 축구화
+      구두 | Dress shoes | 하이힐, 가죽신발
+      등산화 | Hiking boots | 안전화, 작업화
+      부츠 | Boots | 어그부츠, 털신
+      샌들 | Sandals | 샌달
+      벨트 | Belt | 허리띠, 혁대
+      지갑 | Wallet | 카드지갑, 파우치
+    `,
+  },
+  {
+    method: 'fabric',
+    conditions: ['wearable'],
+    items: `
+      양말 | Socks | 수면양말, 덧신
+      장갑 | Gloves | 털장갑, 가죽장갑
+      한복 | Hanbok
+      내복 | Thermal underwear | 내의
+      손수건 | Handkerchief
+    `,
+  },
+  {
+    method: 'fabric',
+    items: `
+      속옷 | Underwear | 팬티, 러닝셔츠
+      브래지어 | Bra | 브라
+      스타킹 | Stockings | 타이츠
+      수영복 | Swimsuit | 래시가드, 잠수복
+      작업복 | Work clothes | 방진복
+      앞치마 | Apron
+      보자기 | Wrapping cloth
+      자투리 천 | Fabric scraps | 천, 원단, 헝겊
+      부직포 | Non-woven fabric | 부직포가방, 옷커버, 더스트백
+    `,
+  },
+  {
+    method: 'rubber',
+    items: `
+      슬리퍼 | Slippers | 실내화, 욕실화, 크록스, 쪼리
+      장화 | Rubber boots | 레인부츠, 고무신, 고무장화
+      깔창 | Insole | 신발깔창
+    `,
+  },
+  {
+    method: 'general',
+    items: `
+      우비 | Raincoat | 비옷, 우의
+      가발 | Wig
+      신발끈 | Shoelace | 운동화끈
+      가죽 | Leather scraps | 인조가죽, 가죽제품
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    items: `
+      안경 | Glasses | 안경테, 안경알, 안경렌즈, 돋보기안경
+      선글라스 | Sunglasses | 썬글라스
+      안경집 | Glasses case | 안경케이스
+      액세서리 | Costume jewelry | 악세사리, 귀걸이, 목걸이, 반지, 팔찌, 브로치
+      머리핀 | Hair clip | 헤어핀, 집게핀, 실핀
+      머리띠 | Headband | 헤어밴드
+      머리끈 | Hair tie | 곱창밴드
+      지퍼 | Zipper
+      열쇠고리 | Key ring | 키링
+      보석함 | Jewelry box
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['batteryInside'],
+    items: '손목시계 | Wristwatch | watch',
+  },
+  {
+    method: 'smallPlastic',
+    items: `
+      단추 | Button
+      구둣주걱 | Shoehorn | 구두주걱
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    items: '여행 가방 | Suitcase | 캐리어, 여행용가방, 트렁크, 여행용캐리어, luggage | 가방',
+  },
+];

@@ -1,0 +1,102 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const GARDEN_AND_PETS_ITEMS: ItemGroup[] = [
+  {
+    method: 'ceramic',
+    conditions: ['tooLargeForSack', 'allPlastic'],
+    items: '화분 | Flowerpot | 도자기화분, 토분, plant pot',
+  },
+  {
+    method: 'plasticGoods',
+    items: `
+      플라스틱 화분 | Plastic flowerpot | 화분받침, 모종포트, 모판
+      물뿌리개 | Watering can | 물조리개
+    `,
+  },
+  {
+    method: 'soil',
+    items: `
+      흙 | Soil | 화분흙, 배양토, 상토, 마사토
+      모래 | Sand | 어항모래, 바닥재모래
+      돌 | Stones | 자갈, 조약돌, 수석, 돌멩이
+      재 | Ash | 숯재, 나뭇재
+      고양이 모래 | Clay cat litter | 벤토나이트, cat litter
+    `,
+  },
+  {
+    method: 'plant',
+    items: `
+      식물 | Houseplant | 화초, 죽은식물, 선인장, 다육이
+      꽃 | Flowers | 생화, 꽃다발, 드라이플라워, 꽃바구니
+      낙엽 | Fallen leaves | 나뭇잎
+      잡초 | Weeds | 잔디, 볏짚, 짚
+      나뭇가지 | Branches | 나무가지, 나무묶음, 전지목, 잔가지
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    items: `
+      화환 | Flower stand | 축하화환, 근조화환
+      화분대 | Plant stand | 화분받침대, 화분진열대
+      인조 잔디 | Artificial turf
+      파라솔 | Parasol | 비치파라솔
+      천막 | Canopy | 차광막, 어닝, 캐노피, 방수포
+      야외 테이블 | Outdoor table | 야외용식탁, 야외용테이블, 피크닉테이블
+      캣타워 | Cat tree | 고양이타워, 캣폴, 캣휠
+      개집 | Dog house | 강아지집, 애완동물집, 반려동물집, 고양이집, 애견집
+      새장 | Pet cage | 케이지, 햄스터집
+      반려동물 이동장 | Pet carrier | 켄넬, 이동장
+      반려동물 계단 | Pet steps | 강아지계단, 애견계단
+      반려동물 울타리 | Pet fence | 애견펜스, 강아지울타리
+      고양이 화장실 | Litter box | 배변판
+    `,
+  },
+  { method: 'glassPanel', items: '수족관 | Aquarium | 어항, 수조, fish tank' },
+  { method: 'rubber', conditions: ['tooLarge'], items: '호스 | Hose | 수도호스, 고무호스, 물호스' },
+  { method: 'chemical', items: '농약 | Pesticide | 폐농약, 제초제, 살균제' },
+  {
+    method: 'general',
+    items: `
+      비료 | Houseplant fertilizer | 식물영양제, 퇴비
+      플로랄 폼 | Floral foam | 오아시스
+      사료 | Pet food | 개사료, 고양이사료, 반려동물간식, 개껌
+      두부 모래 | Tofu cat litter | 펠릿모래
+      톱밥 | Sawdust | 베딩, 건초
+      동물 털 | Pet hair | 강아지털, 고양이털, 깃털, 닭털
+      반려동물 배설물 | Pet waste | 강아지똥, 고양이똥, 배변봉투
+    `,
+  },
+  { method: 'hygiene', items: '배변 패드 | Puppy pad | 애견패드, 강아지패드' },
+  {
+    method: 'reusableGoods',
+    items: `
+      목줄 | Leash | 리드줄, 하네스, 가슴줄
+      스크래처 | Cat scratcher | 스크래쳐
+      반려동물 장난감 | Pet toy | 강아지장난감, 고양이장난감
+      반려동물 방석 | Pet bed | 강아지방석, 강아지옷
+    `,
+  },
+  {
+    method: 'smallAppliance',
+    items: `
+      자동 급식기 | Automatic pet feeder | 자동급수기
+      펫 드라이룸 | Pet dryer
+      어항 여과기 | Aquarium filter | 여과기, 기포기, 어항히터
+    `,
+  },
+  {
+    method: 'fuelAppliance',
+    conditions: ['powered'],
+    items: '예초기 | Brush cutter | 잔디깎이, 잔디깎기',
+  },
+  {
+    method: 'metal',
+    conditions: ['tooLargeToRecycle'],
+    items: `
+      삽 | Shovel | 모종삽, 눈삽
+      호미 | Hand hoe | 괭이, 곡괭이, 갈퀴, 농기구
+    `,
+  },
+  { method: 'sharp', conditions: ['allMetal'], items: '낫 | Sickle | 도끼, 전지가위' },
+  { method: 'pet', items: '반려동물 사체 | Deceased pet | 동물사체' },
+];

@@ -1,0 +1,82 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const HEALTH_ITEMS: ItemGroup[] = [
+  {
+    method: 'medicine',
+    items: `
+      약 | Medicine | 폐의약품, 의약품, 남은약, 처방약, 조제약, drugs
+      알약 | Pills | 캡슐약, 정제, 감기약, 진통제, 항생제, 소화제
+      가루약 | Powdered medicine
+      물약 | Liquid medicine | 시럽약, 시럽, 해열제
+      연고 | Ointment | 바르는약
+      안약 | Eye drops | 인공눈물, 점안액
+      흡입기 | Inhaler | 천식흡입기, 코스프레이
+      소독약 | Antiseptic | 빨간약, 과산화수소
+      동물용 의약품 | Pet medicine | 강아지약, 구충제
+    `,
+  },
+  {
+    method: 'mercury',
+    items: `
+      수은 체온계 | Mercury thermometer | 수은온도계, 유리체온계, 수은, 온도계
+      수은 혈압계 | Mercury blood pressure gauge | 수은기압계
+    `,
+  },
+  {
+    method: 'batteryDevice',
+    items: `
+      전자 체온계 | Digital thermometer | 체온계, 귀체온계, 디지털체온계
+      전자 혈압계 | Blood pressure monitor | 혈압계
+      혈당 측정기 | Glucose meter | 혈당계
+      보청기 | Hearing aid
+      저주파 치료기 | TENS unit | 저주파마사지기, 네블라이저
+    `,
+  },
+  {
+    method: 'hygiene',
+    items: `
+      마스크 | Face mask | 일회용마스크, KF94, 황사마스크, 면마스크
+      반창고 | Adhesive bandage | 밴드, 대일밴드, 일회용밴드
+      붕대 | Bandage | 거즈, 압박붕대
+      파스 | Used pain relief patch
+      성인용 기저귀 | Adult diaper | 요실금패드
+    `,
+  },
+  {
+    method: 'general',
+    items: `
+      영양제 | Dietary supplement | 비타민, 건강기능식품, 건강보조식품, 유산균
+      자가 검사 키트 | Home test kit | 코로나키트, 자가진단키트, 임신테스트기
+      약 포장재 | Empty blister pack | 약봉지, 알약포장, 블리스터, 약껍질
+      보호대 | Joint brace | 무릎보호대, 복대, 손목보호대, 깁스
+    `,
+  },
+  {
+    method: 'sharp',
+    items: '주사기 | Home-use syringe | 주삿바늘, 주사바늘, 인슐린주사기, 채혈침',
+  },
+  {
+    method: 'plasticContainer',
+    items: '약통 | Empty pill bottle | 영양제통, 플라스틱약병, 물약통',
+  },
+  {
+    method: 'gelPack',
+    items: `
+      핫팩 | Hand warmer | 손난로, 발열팩, 일회용손난로
+      찜질팩 | Gel compress | 냉찜질팩, 온찜질팩
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    items: `
+      휠체어 | Wheelchair | 수동휠체어
+      목발 | Crutches
+      보행 보조기 | Walking frame | 실버카, 성인용보행기, 노인보행기
+      이동식 변기 | Commode chair | 환자용변기, 변기의자
+      의료기기 | Home medical equipment | 의료기, 온열치료기
+    `,
+  },
+  { method: 'electricVehicle', items: '전동 휠체어 | Power wheelchair | 전동스쿠터, 의료용스쿠터' },
+  { method: 'reusableGoods', conditions: ['allMetal'], items: '지팡이 | Walking stick | cane' },
+  { method: 'heavyItem', items: '반신욕기 | Home sauna | 건식사우나, 사우나기' },
+];

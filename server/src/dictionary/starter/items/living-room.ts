@@ -1,0 +1,172 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const LIVING_ROOM_ITEMS: ItemGroup[] = [
+  {
+    method: 'seating',
+    saleCategory: 'sofa',
+    items: `
+      소파 | Sofa | 쇼파, couch, 응접세트, 응접셋트, 응접소파, 응접의자
+      가죽 소파 | Leather sofa | | 소파
+      패브릭 소파 | Fabric sofa | 천소파 | 소파
+      카우치 소파 | Chaise sofa | 카우치, 카우치쇼파, 코너소파, sectional | 소파
+      리클라이너 | Recliner | 리클라이너소파, 리클라이너의자, 전동소파 | 소파
+      소파베드 | Sofa bed | 쇼파베드, 소파겸용침대, 쇼파겸용침대, 접이식소파, 접이식쇼파 | 소파
+    `,
+  },
+  {
+    method: 'seating',
+    saleCategory: 'chair',
+    items: `
+      의자 | Chair | 걸상, 체어
+      식탁 의자 | Dining chair | 식탁용의자, 식당의자 | 의자
+      나무 의자 | Wooden chair | 원목의자 | 의자
+      접이식 의자 | Folding chair | 접의자, 간이의자 | 의자
+      플라스틱 의자 | Plastic chair | | 의자
+      흔들의자 | Rocking chair | | 의자
+      안락의자 | Armchair | 암체어 | 의자
+      좌식 의자 | Floor chair | 앉은뱅이의자 | 의자
+      스툴 | Stool | 보조의자, 바의자, 소파스툴, 소파용스툴, ottoman | 의자
+      벤치 | Bench | 장의자, 긴의자 | 의자
+    `,
+  },
+  {
+    method: 'furniture',
+    saleCategory: 'other_furniture',
+    items: `
+      거실장 | TV stand | TV장, 티비장, TV받침대, TV받침, TV다이, 티비다이, TV장식장, TV거실장, TV대, 텔레비전받침대, 텔레비전받침, 텔레비전대, 거실장식장
+      장식장 | Display cabinet | 진열장, 진열대, 그릇장, 장식대, 쇼케이스
+      문갑 | Low chest
+      탁자 | Table | 테이블
+      소파 테이블 | Coffee table | 거실테이블, 거실용탁자, 응접탁자, 응접테이블, 티테이블, 차탁자, 쇼파테이블 | 탁자
+      콘솔 | Console table | 콘솔테이블
+      오디오장 | Audio rack | 오디오장식장, 오디오케이스, 오디오받침대
+      수납장 | Storage cabinet | 다용도장, 틈새장
+      선반 | Shelving unit | 선반장, 벽선반, 앵글, 철제선반, 렉, rack
+      공간박스 | Cube shelf | 칼라박스, 컬러박스
+    `,
+  },
+  {
+    method: 'heavyItem',
+    saleCategory: 'other_appliance',
+    items: '안마의자 | Massage chair | 전동안마의자, 전기안마의자, 마사지의자',
+  },
+  {
+    method: 'heavyItem',
+    items: '돌소파 | Stone sofa | 돌쇼파, 흙소파, 흙쇼파, 돌흙소파, 황토쇼파, 황토소파',
+  },
+  {
+    method: 'bulkyItem',
+    items: `
+      빈백 | Bean bag | 빈백소파
+      병풍 | Folding screen
+      괘종시계 | Grandfather clock | 스탠드시계
+      블라인드 | Window blind | 버티컬, 롤스크린, 블라인더, 버티칼
+      커튼봉 | Curtain rod | 커튼레일, 커텐봉
+      조명기구 | Light fixture | 전등, 등기구, 거실등, 천장등, 샹들리에, 형광등틀, 형광등기구, 전등틀
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['fitsInBag'],
+    items: `
+      벽시계 | Wall clock | 시계, 벽걸이시계
+      액자 | Picture frame | 사진액자, 그림액자, 결혼액자, 표구
+      크리스마스트리 | Christmas tree | 트리, 인조나무
+      돗자리 | Straw mat | 대자리, 왕골자리, 대나무자리
+    `,
+  },
+  {
+    method: 'bedding',
+    items: `
+      카펫 | Carpet | 카페트, 카펫트, 양탄자, 러그, rug
+      커튼 | Curtain | 커텐, 암막커튼
+    `,
+  },
+  {
+    method: 'fabric',
+    conditions: ['tooLarge'],
+    items: `
+      쿠션 | Cushion | 소파쿠션, 등쿠션
+      방석 | Floor cushion
+      소파 커버 | Sofa cover | 쇼파커버, 소파패드
+      발매트 | Door mat | 현관매트, 발판매트, 주방매트
+      식탁보 | Tablecloth | 테이블보
+      태극기 | Flag | 국기, 깃발
+    `,
+  },
+  {
+    method: 'glassPanel',
+    items: `
+      거울 | Mirror | 벽거울
+      전신거울 | Full-length mirror | 스탠드거울 | 거울
+      판유리 | Glass sheet | 유리, 유리판, 식탁유리, 책상유리, 강화유리, 유리상판
+    `,
+  },
+  {
+    method: 'general',
+    items: `
+      양초 | Candle | 초, 향초, 캔들
+      향 | Incense | 인센스, 모기향
+      조화 | Artificial flower | 인조꽃, 가짜꽃
+      디퓨저 스틱 | Diffuser reed | 리드스틱
+      고체 방향제 | Solid air freshener | 방향제, 탈취제, 석고방향제
+      풍선 | Balloon | 고무풍선, 은박풍선
+      리본 | Ribbon | 포장끈, 선물끈
+    `,
+  },
+  {
+    method: 'reusableGoods',
+    items: `
+      전등갓 | Lampshade | 조명갓
+      장식품 | Ornament | 인테리어소품, 기념품, 오너먼트
+      트로피 | Trophy | 상패, 감사패
+      족자 | Hanging scroll
+      저금통 | Piggy bank | 돼지저금통
+      부채 | Hand fan
+      오르골 | Music box
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['batteryInside'],
+    items: '탁상시계 | Desk clock | 알람시계, 자명종',
+  },
+  {
+    method: 'ceramic',
+    conditions: ['tooLargeForSack'],
+    items: `
+      도자기 | Pottery | 도자기류, 사기, ceramics
+      꽃병 | Vase | 화병
+      석고상 | Plaster figure | 석고, 조각상
+      재떨이 | Ashtray
+    `,
+  },
+  {
+    method: 'glassware',
+    items: `
+      스노볼 | Snow globe | 스노우볼
+      모래시계 | Hourglass
+      백열전구 | Incandescent bulb | 백열등, 전구, 꼬마전구, light bulb
+      할로겐 전구 | Halogen bulb | 할로겐램프
+      깨진 형광등 | Broken fluorescent lamp
+    `,
+  },
+  {
+    method: 'lamp',
+    items: `
+      형광등 | Fluorescent lamp | 폐형광등, 직관형형광등, 환형형광등, 원형형광등
+      삼파장 전구 | Compact fluorescent bulb | 삼파장램프, 콤팩트형형광등, 안정기내장형램프
+      LED 전구 | LED bulb | 엘이디전구, LED램프, LED등, LED형광등, LED조명
+    `,
+  },
+  { method: 'liquid', items: '디퓨저 | Reed diffuser | 디퓨저액, 아로마오일' },
+  {
+    method: 'flammable',
+    items: `
+      라이터 | Lighter | 일회용라이터, 가스라이터
+      성냥 | Matches
+      담배꽁초 | Cigarette butt | 담배, 꽁초, 담뱃재
+      폭죽 | Fireworks | 불꽃놀이, 스파클라
+    `,
+  },
+];

@@ -1,0 +1,179 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const PACKAGING_ITEMS: ItemGroup[] = [
+  {
+    method: 'cardboard',
+    items: `
+      종이 상자 | Cardboard box | 택배상자, 택배박스, 박스, 상자, 골판지, 종이박스, 골판지상자
+      과자 상자 | Snack box | 과자박스, 시리얼상자, 티슈상자, 각티슈, 약상자
+      피자 상자 | Pizza box | 피자박스
+      치킨 상자 | Fried chicken box | 치킨박스
+      케이크 상자 | Cake box | 케이크박스, 케익상자
+      신발 상자 | Shoe box | 신발박스, 선물상자, 화장품상자
+      과일 상자 | Fruit box | 사과상자, 과일박스
+    `,
+  },
+  {
+    method: 'paper',
+    items: `
+      쇼핑백 | Paper bag | 종이가방, 종이봉투, 종이쇼핑백
+      휴지심 | Toilet roll tube | 키친타월심, 랩심, 지관
+      종이 계란판 | Paper egg tray | 계란판, 달걀판, 난좌
+      포장지 | Wrapping paper | 선물포장지, 크라프트지, 종이완충재
+      컵 홀더 | Cup sleeve | 컵슬리브, 컵캐리어
+      담뱃갑 | Cigarette pack | 담배갑
+    `,
+  },
+  {
+    method: 'carton',
+    items: `
+      우유팩 | Milk carton | 우유갑, 종이팩, 우유곽, 살균팩
+      멸균팩 | Aseptic carton | 두유팩, 주스팩, 테트라팩, 소주팩, 음료팩
+    `,
+  },
+  {
+    method: 'paperCup',
+    items: `
+      종이컵 | Paper cup | 일회용종이컵
+      종이 용기 | Paper food container | 종이도시락, 종이접시, 종이그릇
+    `,
+  },
+  {
+    method: 'treatedPaper',
+    items: `
+      컵라면 종이 용기 | Paper noodle cup | 컵밥용기
+      택배 송장 | Shipping label | 운송장, 송장
+      종이 빨대 | Paper straw
+      햄버거 포장지 | Food wrapper | 기름묻은종이, 오염된종이
+      금박지 | Foil paper | 껌종이, 은박종이
+      감자칩 통 | Chip tube | 프링글스통
+    `,
+  },
+  {
+    method: 'clearBottle',
+    items:
+      '페트병 | PET bottle | 투명페트병, 생수병, 음료수병, 패트병, 무색페트병, PET병, plastic bottle',
+  },
+  {
+    method: 'plasticContainer',
+    items: `
+      유색 페트병 | Colored PET bottle | 맥주페트병, 막걸리병, 막걸리통
+      플라스틱 용기 | Plastic container | 플라스틱, 플라스틱통, 플라스틱병
+      배달 용기 | Takeout container | 일회용기, 포장용기, 도시락용기, 일회용도시락, 죽용기
+      일회용 컵 | Disposable plastic cup | 플라스틱컵, 테이크아웃컵, 커피컵, 투명컵
+      요구르트병 | Yogurt bottle | 야쿠르트병, 요거트통, 요플레통, 요구르트용기
+      두부 용기 | Tofu tub | 두부팩
+      과일 포장 용기 | Fruit clamshell | 딸기팩, 플라스틱트레이, 플라스틱계란판
+      소스 통 | Sauce bottle | 케첩통, 마요네즈통, 케찹통, 물엿통, 간장통
+      고추장 통 | Paste tub | 된장통, 쌈장통
+      식용유 통 | Cooking oil bottle | 식용유병, 식용유용기
+      우유 통 | Plastic milk jug | 플라스틱우유병
+    `,
+  },
+  {
+    method: 'plasticGoods',
+    items: `
+      플라스틱 뚜껑 | Plastic cap | 페트병뚜껑, 병뚜껑, 컵뚜껑, 물티슈뚜껑
+      CD 케이스 | CD case | DVD케이스, 플라스틱케이스
+    `,
+  },
+  {
+    method: 'plasticGoods',
+    conditions: ['tooLargeToRecycle'],
+    items: '이삿짐 박스 | Plastic moving box | 단프라박스, 우유상자',
+  },
+  {
+    method: 'general',
+    items: `
+      즉석밥 용기 | Instant rice bowl | 햇반용기, 햇반그릇
+      실리카겔 | Silica gel | 방습제, 건조제, 탈산소제
+      과일 포장망 | Foam fruit net | 과일망, 과일완충재, 과일포장재
+      흡수 패드 | Meat tray pad | 고기패드, 핏물패드
+      빵 끈 | Twist tie | 빵클립, 철끈
+      포장 밴드 | Packing strap | 밴딩끈, PP밴드
+      껌 | Chewing gum
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['allMetal', 'allPlastic'],
+    items: '커피 캡슐 | Coffee capsule | 캡슐커피, 네스프레소캡슐',
+  },
+  {
+    method: 'smallPlastic',
+    items: `
+      빨대 | Straw | 플라스틱빨대
+      일회용 수저 | Disposable cutlery | 일회용숟가락, 플라스틱숟가락, 일회용포크, 플라스틱포크, 케이크칼
+    `,
+  },
+  {
+    method: 'wood',
+    items: `
+      아이스크림 막대 | Ice cream stick | 나무막대, 커피스틱
+      나무 상자 | Wooden crate | 와인상자
+    `,
+  },
+  {
+    method: 'plasticFilm',
+    items: `
+      비닐봉지 | Plastic bag | 비닐, 비닐봉투, 검은봉지, 폐비닐, 위생백, 일회용봉투
+      과자 봉지 | Snack bag | 과자봉투, 빵봉지, 사탕껍질, 아이스크림봉지
+      라면 봉지 | Ramen packet | 라면봉투, 스프봉지
+      커피믹스 봉지 | Instant coffee stick | 믹스커피봉지, 원두봉투
+      에어캡 | Bubble wrap | 뽁뽁이, 완충재, 에어쿠션, 공기완충재
+      지퍼백 | Zipper bag | 지퍼락, 압축팩
+      택배 봉투 | Plastic mailer | 택배비닐
+      비닐장갑 | Disposable plastic gloves | 위생장갑, 일회용장갑, 일회용비닐장갑
+      페트병 라벨 | Bottle label | 라벨, 비닐라벨
+      리필 파우치 | Refill pouch | 리필팩, 레토르트파우치, 한약팩, 즙봉지, 음료파우치
+      포장 비닐 | Plastic wrapping | 비닐포장재, 세탁소비닐, 우산비닐, 스트레치필름, 김봉지
+      양파망 | Onion net | 채소망
+      물 아이스팩 | Water ice pack | 친환경아이스팩
+    `,
+  },
+  { method: 'gelPack', items: '아이스팩 | Gel ice pack | 젤아이스팩, 보냉제, 보냉팩' },
+  {
+    method: 'styrofoam',
+    conditions: ['tooLargeToRecycle'],
+    items: `
+      스티로폼 | Styrofoam | 스치로폼, 스티로폴, 발포스티렌, 스티로폼완충재
+      스티로폼 상자 | Foam box | 스티로폼박스
+    `,
+  },
+  {
+    method: 'styrofoam',
+    items: `
+      스티로폼 접시 | Foam tray | 스티로폼트레이, 고기트레이, 스티로폼용기
+      컵라면 용기 | Foam noodle cup | 컵라면, 사발면용기
+    `,
+  },
+  {
+    method: 'glassBottle',
+    items: `
+      유리병 | Glass bottle | 병, 빈병, 공병, 음료수유리병
+      와인병 | Wine bottle | 양주병, 위스키병, 술병
+      드링크병 | Tonic bottle | 박카스병, 비타민음료병, 유리약병
+      잼 병 | Glass jar | 소스병, 꿀병, 참기름병, 양념병
+      향수병 | Perfume bottle | 화장품유리병, 디퓨저병
+    `,
+  },
+  {
+    method: 'depositBottle',
+    items: `
+      소주병 | Soju bottle
+      맥주병 | Beer bottle
+      청량음료 병 | Glass soda bottle | 콜라병, 사이다병
+    `,
+  },
+  {
+    method: 'can',
+    items: `
+      음료수 캔 | Drink can | 캔, 알루미늄캔, 맥주캔, 콜라캔, 커피캔, 음료캔
+      통조림 캔 | Food can | 참치캔, 깡통, 철캔, 스팸캔, 통조림, 사료캔
+      분유통 | Formula tin | 분유캔
+      틴 케이스 | Cookie tin | 쿠키통, 철제상자, 식용유캔
+      알루미늄 용기 | Foil tray | 은박접시, 은박용기, 은박도시락
+      금속 병뚜껑 | Metal cap | 캔뚜껑, 철뚜껑, 왕관뚜껑
+    `,
+  },
+];

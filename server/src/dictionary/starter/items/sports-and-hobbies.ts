@@ -1,0 +1,152 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
+  {
+    method: 'bulkyItem',
+    conditions: ['allMetal'],
+    items: `
+      자전거 | Bicycle | 성인용자전거, 두발자전거, bike
+      어린이 자전거 | Child’s bicycle | 아동용자전거, 유아용자전거, 세발자전거, 어린이용자전거 | 자전거
+      킥보드 | Kick scooter | 씽씽카, 씽씽이, 퀵보드
+    `,
+  },
+  {
+    method: 'electricVehicle',
+    items: `
+      전기 자전거 | Electric bicycle | 전동자전거, e-bike
+      전동 킥보드 | Electric scooter | 전기킥보드, 전동휠, 호버보드
+    `,
+  },
+  {
+    method: 'heavyItem',
+    items: `
+      운동기구 | Exercise machine | 헬스기구, 홈짐, 헬스기계
+      실내 자전거 | Exercise bike | 헬스자전거, 헬스싸이클, 헬스사이클, 싸이클, 사이클, 스피닝, 운동용자전거, 헬스용자전거
+      로잉 머신 | Rowing machine | 일립티컬
+      거꾸리 | Inversion table
+      벤치 프레스 | Weight bench | 윗몸일으키기기구, 싯업벤치
+      철봉 | Pull-up bar | 치닝디핑, 턱걸이
+      탁구대 | Table tennis table
+      당구대 | Pool table
+      피아노 | Piano | 업라이트피아노, 어프라이트피아노
+      그랜드 피아노 | Grand piano | | 피아노
+      디지털 피아노 | Digital piano | 전자피아노, 전자키보드, 전자건반, 신디사이저, 키보드피아노, 건반
+      오르간 | Organ | 풍금, 올겐, 전자오르간, 전자올겐, 오르겐
+      드럼 | Drum kit | 드럼세트, 전자드럼
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    items: `
+      스테퍼 | Stepper | 스텝퍼
+      트램펄린 | Trampoline | 트램폴린, 트램플린, 방방이
+      샌드백 | Punching bag
+      농구대 | Basketball hoop | 농구골대, 축구골대
+      골프채 | Golf club | 골프클럽, 퍼터
+      골프 가방 | Golf bag | 골프백, 캐디백
+      스키 | Skis | 스키플레이트, 스키폴, 스키장비
+      스노보드 | Snowboard | 스노우보드
+      서핑 보드 | Surfboard | 패들보드, 카약
+      고무보트 | Inflatable boat
+      텐트 | Tent | 캠핑텐트, 그늘막, 타프
+      아이스박스 | Cooler box | 쿨러
+      캠핑 의자 | Camping chair | 낚시의자, 야전의자 | 의자
+      캠핑 테이블 | Camping table | 접이식테이블
+      야전 침대 | Camp cot | 캠핑침대
+      바비큐 그릴 | Barbecue grill | 바베큐그릴, 화로대, 그릴
+      이젤 | Easel
+      바둑판 | Go board | 장기판
+      마네킹 | Mannequin | 마네킨
+      볼링공 | Bowling ball
+      통기타 | Guitar | 기타 악기, 전자기타, 일렉기타, 클래식기타, 베이스기타
+      첼로 | Cello | 콘트라베이스
+      가야금 | Gayageum | 거문고
+      장구 | Janggu drum | 북, 장고
+      악기 케이스 | Instrument case | 바이올린케이스, 기타케이스
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['fitsInBag'],
+    items: `
+      스케이트보드 | Skateboard | 롱보드
+      인라인스케이트 | Inline skates | 롤러스케이트, 롤러블레이드, 스케이트, 인라인
+      스키 부츠 | Ski boots | 보드부츠
+      낚싯대 | Fishing rod | 낚시대
+      썰매 | Sled | 눈썰매
+      훌라후프 | Hula hoop | 훌라우프
+      에어 매트 | Air mattress | 에어매트리스, 캠핑매트, 자충매트, 에어침대
+      간이 수영장 | Paddling pool | 풀장, 에어바운스
+      해먹 | Hammock
+      악기 | Musical instrument
+      바이올린 | Violin | 비올라
+      우쿨렐레 | Ukulele | 우크렐레
+      보면대 | Music stand
+    `,
+  },
+  { method: 'bedding', items: '침낭 | Sleeping bag' },
+  {
+    method: 'rubber',
+    conditions: ['tooLarge'],
+    items: `
+      요가 매트 | Yoga mat | 운동매트, 필라테스매트
+      폼롤러 | Foam roller | 요가블록
+      짐볼 | Exercise ball
+      튜브 | Swim ring | 물놀이튜브, 비치볼
+      오리발 | Swim fins | 수영모, 수모, 킥판
+      운동 밴드 | Resistance band | 라텍스밴드
+      은박 돗자리 | Picnic mat | 피크닉매트
+    `,
+  },
+  {
+    method: 'reusableGoods',
+    items: `
+      축구공 | Soccer ball | 공, football
+      농구공 | Basketball | 배구공, 럭비공
+      야구 글러브 | Baseball glove | 글러브, 권투글러브
+      헬멧 | Helmet | 안전모, 자전거헬멧, 오토바이헬멧
+      구명조끼 | Life jacket
+      물안경 | Swimming goggles | 수경, 고글, 스노클
+      망원경 | Binoculars | 쌍안경, 현미경
+    `,
+  },
+  {
+    method: 'reusableGoods',
+    conditions: ['allMetal'],
+    items: `
+      라켓 | Racket | 테니스라켓, 배드민턴라켓, 배드민턴채, 탁구채, 탁구라켓
+      야구 방망이 | Baseball bat | 야구배트, 배트, 죽도, 목검
+      등산 스틱 | Trekking pole | 등산지팡이
+      휴대용 가스버너 | Portable gas stove | 버너, 부루스타, 휴대용가스레인지, 토치
+      관악기 | Wind instrument | 색소폰, 플루트, 트럼펫, 클라리넷
+      리코더 | Recorder | 단소, 피리, 하모니카, 오카리나
+      멜로디언 | Melodica | 멜로디온, 실로폰, 탬버린, 캐스터네츠, 소고
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    items: `
+      야구공 | Baseball
+      골프공 | Golf ball | 당구공
+      테니스공 | Tennis ball | 탁구공, 고무공
+      셔틀콕 | Shuttlecock | 배드민턴공
+      줄넘기 | Jump rope
+      악력기 | Hand grip | 완력기
+      낚싯줄 | Fishing line | 낚시줄, 그물, 낚시릴, 통발
+      호루라기 | Whistle
+      메달 | Medal
+    `,
+  },
+  { method: 'sharp', items: '낚싯바늘 | Fish hook | 낚시바늘, 루어, 다트' },
+  {
+    method: 'metal',
+    conditions: ['tooLargeToRecycle'],
+    items: `
+      아령 | Dumbbell | 덤벨, 케틀벨
+      역기 | Barbell | 바벨, 원판
+      코펠 | Camping cookware | 텐트팩, 아이젠
+    `,
+  },
+  { method: 'ceramic', items: '바둑돌 | Go stones | 바둑알, 유리구슬' },
+  { method: 'flammable', items: '숯 | Charcoal | 번개탄, 착화제, 고체연료' },
+];

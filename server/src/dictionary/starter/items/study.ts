@@ -1,0 +1,188 @@
+import type { ItemGroup } from './item-group.ts';
+
+export const STUDY_ITEMS: ItemGroup[] = [
+  {
+    method: 'furniture',
+    saleCategory: 'desk',
+    items: `
+      책상 | Desk | 사무용책상, 학생책상
+      컴퓨터 책상 | Computer desk | 컴퓨터용책상 | 책상
+      좌식 책상 | Floor desk | 앉은뱅이책상 | 책상
+      독서실 책상 | Study carrel | | 책상
+      높이 조절 책상 | Standing desk | 모션데스크 | 책상
+    `,
+  },
+  {
+    method: 'furniture',
+    saleCategory: 'bookcase',
+    items: `
+      책장 | Bookcase | 서가, bookshelf
+      책꽂이 | Book rack | 책꽃이, 책꼿이
+    `,
+  },
+  {
+    method: 'seating',
+    saleCategory: 'chair',
+    items:
+      '사무용 의자 | Office chair | 회전의자, 바퀴의자, 바퀴달린의자, 컴퓨터의자, 책상의자, 게이밍의자, 책상용의자 | 의자',
+  },
+  {
+    method: 'furniture',
+    saleCategory: 'other_furniture',
+    items: `
+      캐비닛 | Metal cabinet | 캐비넷, 케비넷, 케비닛, 철제캐비닛
+      파일 캐비닛 | Filing cabinet | 파일캐비넷, 화일캐비닛, 화일캐비넷, 서류함
+      사물함 | Locker | 락커, 로커
+      회의용 탁자 | Conference table | 회의테이블, 회의용테이블, 회의탁자
+      파티션 | Office partition | 칸막이, 칸막이판넬, 칸막이패널, 책상칸막이
+      책상 상판 | Desktop board
+      책상 서랍 | Desk pedestal | 이동식서랍, 이동서랍
+    `,
+  },
+  { method: 'heavyItem', items: '금고 | Safe | 내화금고' },
+  {
+    method: 'bulkyItem',
+    conditions: ['fitsInBag'],
+    items: `
+      칠판 | Blackboard | 흑판
+      화이트보드 | Whiteboard | 백판 | 칠판
+      게시판 | Notice board | 코르크보드, 타공판
+    `,
+  },
+  {
+    method: 'book',
+    items: `
+      책 | Book | 도서, 헌책, 서적, 소설책, 책자
+      교과서 | Textbook | 참고서, 문제집, 전공책, 학습지
+      동화책 | Children’s book | 그림책, 전집
+      만화책 | Comic book
+      사전 | Dictionary | 백과사전
+    `,
+  },
+  {
+    method: 'paper',
+    items: `
+      종이 | Paper | 폐지, 종이류
+      신문 | Newspaper | 신문지
+      잡지 | Magazine | 카탈로그
+      복사 용지 | Printer paper | A4용지, 이면지, 서류, 복사지, 인쇄용지, 문서
+      공책 | Notebook | 노트, 스프링노트, 연습장
+      수첩 | Pocket notebook | 다이어리
+      스케치북 | Sketchbook | 도화지
+      달력 | Calendar | 탁상달력, 캘린더
+      전단지 | Flyer | 광고지, 팸플릿, 팜플렛, 리플릿, 브로슈어
+      편지 봉투 | Envelope | 서류봉투, 우편물, 우편봉투, 고지서
+      편지지 | Letter paper | 엽서, 메모지, 편지
+      설명서 | Instruction manual | 사용설명서
+    `,
+  },
+  {
+    method: 'treatedPaper',
+    items: `
+      영수증 | Receipt | 감열지, 카드전표, 번호표
+      사진 | Photograph | 인화지, 폴라로이드
+      코팅지 | Laminated paper | 코팅종이, 코팅된종이
+      명함 | Business card
+      포스트잇 | Sticky note | 접착메모지
+      스티커 | Sticker | 라벨지, 시트지
+      색종이 | Colored paper | 색지
+      한지 | Korean paper | 화선지, 창호지, 습자지
+      먹지 | Carbon paper
+      파쇄지 | Shredded paper | 파쇄종이, 세단지
+      포스터 | Poster | 브로마이드
+      청첩장 | Greeting card | 연하장, 축하카드
+      복권 | Lottery ticket | 로또용지, 티켓, 승차권
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    items: `
+      볼펜 | Ballpoint pen | 펜, 볼펜심, 필기구
+      샤프 | Mechanical pencil | 샤프펜슬, 샤프심
+      사인펜 | Felt-tip pen | 싸인펜, 매직, 네임펜, 보드마카, 마커, 유성펜
+      형광펜 | Highlighter
+      만년필 | Fountain pen
+      수정 테이프 | Correction tape | 수정액, 화이트
+      필통 | Pencil case | 연필꽂이
+      연필깎이 | Pencil sharpener
+      도장 | Name stamp | 인주, 스탬프
+      붓 | Paintbrush | 페인트붓, 서예붓, 페인트롤러
+      돋보기 | Magnifying glass | 확대경
+      명찰 | Name tag | 사원증, 배지, 뱃지
+      컴퍼스 | Drawing compass | 콤파스, 나침반
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['allPaper'],
+    items: `
+      앨범 | Photo album | 사진첩, 졸업앨범
+      바인더 | Ring binder | 파일, 클리어파일, 서류철, 클립보드
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['allMetal'],
+    items: '스테이플러 | Stapler | 호치키스, 호치케스, 펀치',
+  },
+  {
+    method: 'general',
+    items: `
+      연필 | Pencil | 색연필
+      크레파스 | Crayon | 크레용, 파스텔
+      분필 | Chalk
+      물감 | Art paint | 수채화물감, 아크릴물감, 포스터물감
+      딱풀 | Glue stick | 풀, 물풀, 글루건심
+      테이프 | Adhesive tape | 박스테이프, 스카치테이프, 투명테이프, 양면테이프, 청테이프, 종이테이프, 절연테이프
+      자석 | Magnet | 냉장고자석, 마그넷
+      셀로판지 | Cellophane | OHP필름, 코팅필름
+    `,
+  },
+  {
+    method: 'general',
+    conditions: ['tooLarge'],
+    items: `
+      아크릴판 | Acrylic sheet | 아크릴, 아크릴스탠드
+      우드락 | Foam board | 폼보드, 포맥스
+      캔버스 | Canvas | 유화, 그림
+    `,
+  },
+  {
+    method: 'rubber',
+    items: `
+      지우개 | Eraser | 칠판지우개
+      커팅 매트 | Cutting mat | 고무판
+    `,
+  },
+  {
+    method: 'smallPlastic',
+    items: `
+      자 | Ruler | 플라스틱자, 삼각자, 각도기
+      책갈피 | Bookmark | 책받침
+    `,
+  },
+  {
+    method: 'sharp',
+    items: `
+      커터칼 | Box cutter | 칼날, 커터날, 조각칼, 문구용칼
+      압정 | Thumbtack | 압핀, 핀, 시침핀
+      송곳 | Awl
+    `,
+  },
+  {
+    method: 'metal',
+    items: `
+      클립 | Paper clip | 더블클립, 집게클립, 스테이플러심
+      북엔드 | Bookend | 책받침대
+    `,
+  },
+  {
+    method: 'reusableGoods',
+    items: `
+      독서대 | Book stand
+      지구본 | Globe
+    `,
+  },
+  { method: 'liquid', items: '잉크 | Ink | 먹물' },
+  { method: 'ceramic', items: '벼루 | Inkstone | 문진' },
+];

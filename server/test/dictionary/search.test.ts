@@ -1,0 +1,123 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createResident } from '../support/accounts.ts';
+import { findEntry, searchEntryNames } from '../support/dictionary.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+let apiClient;
+
+beforeAll(async () => {
+  ({ apiClient } = await createResident(testContext));
+});
+
+describe('GET /dictionary', () => {
+  it.each([
+    [' Rice cooker ', '전기밥솥'],
+    ['ㅅㅍ', '소파'],
+    ['쇼파', '소파'],
+    ['sofa', '소파'],
+    ['냉자', '냉장고'],
+    ['ㄴㅈㄱ', '냉장고'],
+    ['sodwkdrh', '냉장고'],
+    ['냉장거', '냉장고'],
+    ['냉장고'.normalize('NFD'), '냉장고'],
+    ['의자', '의자'],
+  ])('ranks the entry first for %j', async (query, expected) => {
+    const names = await searchEntryNames(apiClient, query);
+
+    expect(names[0]).toBe(expected);
+  });
+
+  it.each(['%', '_', '   ', 'qzxqzx', '뷁쉛뛝', "' OR 1=1 --"])(
+    'finds nothing for %j',
+    async (query) => {
+      expect(await searchEntryNames(apiClient, query)).toEqual([]);
+    },
+  );
+
+  it('refuses a NUL character', async () => {
+    const response = await apiClient.get('/dictionary', { q: '소파\0' });
+
+    expect(response.status).toBe(400);
+    expect(response.body.fieldErrors.q.code).toBe('INVALID_CHARACTER');
+  });
+
+  it('accepts 100 characters', async () => {
+    const response = await apiClient.get('/dictionary', { q: '가'.repeat(100) });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('refuses 101 characters and names the limit', async () => {
+    const response = await apiClient.get('/dictionary', { q: '가'.repeat(101) });
+
+    expect(response.status).toBe(400);
+    expect(response.body.fieldErrors.q).toMatchObject({ code: 'TOO_LONG', limit: 100 });
+  });
+
+  it('continues the ranking on the next page', async () => {
+    const firstPage = await apiClient.get('/dictionary', { q: '식탁', limit: 2 });
+    const cursor = firstPage.body.nextCursor;
+
+    const secondPage = await apiClient.get('/dictionary', { q: '식탁', limit: 2, cursor });
+
+    const bothPages = await apiClient.get('/dictionary', { q: '식탁', limit: 4 });
+    expect([...firstPage.body.items, ...secondPage.body.items]).toEqual(bothPages.body.items);
+  });
+
+  it.each([
+    ['en', 'Sofa'],
+    ['en-AU', 'Sofa'],
+    ['ja, en;q=0.8', 'Sofa'],
+    ['en;q=0.5, ko-KR', '소파'],
+    ['fr', '소파'],
+    [';;;', '소파'],
+  ])('follows Accept-Language %j', async (header, expected) => {
+    const entry = await findEntry(apiClient.withHeaders({ 'accept-language': header }), '소파');
+
+    expect(entry.name).toBe(expected);
+  });
+
+  it.each([
+    ['소파', 'bulky'],
+    ['계란 껍질', 'general'],
+    ['치킨 뼈', 'general'],
+    ['바나나 껍질', 'food'],
+    ['건전지', 'recyclable'],
+    ['냉장고', 'electronic'],
+    ['감기약', 'hazardous'],
+    ['뚝배기', 'non_combustible'],
+    ['벽돌', 'construction'],
+  ])('classifies %s as %s', async (query, expected) => {
+    const entry = await findEntry(apiClient, query);
+
+    expect(entry.wasteType).toBe(expected);
+  });
+});
+
+describe('GET /dictionary/:id', () => {
+  it('returns the steps in the language of the request', async () => {
+    const { id } = await findEntry(apiClient, '냉장고');
+    const englishClient = apiClient.withHeaders({ 'accept-language': 'en' });
+
+    const response = await englishClient.get(`/dictionary/${id}`);
+
+    expect(response.body.steps).toContain('Book a date on 1599-0903 or at 15990903.or.kr.');
+  });
+
+  it('returns the conditions that change the answer', async () => {
+    const { id } = await findEntry(apiClient, '인형');
+
+    const response = await apiClient.get(`/dictionary/${id}`);
+
+    expect(response.body.conditions).toEqual([
+      { wasteType: 'bulky', text: '종량제봉투에 들어가지 않는 크기라면 대형폐기물로 신고해요.' },
+    ]);
+  });
+
+  it('returns 404 for an unknown id', async () => {
+    const response = await apiClient.get('/dictionary/00000000-0000-4000-8000-000000000000');
+
+    expect(response.status).toBe(404);
+  });
+});
