@@ -1,12 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import type { FeeImportReport, ImportedFeeRow } from '@holgabun/contracts/fee-imports';
-import type { FeeRow } from '@holgabun/contracts/fees';
 import type { EntityManager } from 'typeorm';
 import { findSeveralFeeGroups, getRowKey, groupRows } from '../fee-keys.ts';
-import { deleteFeeRows, lockFeeTables, selectFeeRows, upsertFeeRows } from '../fee-rows.ts';
+import { lockFeeTables, selectFeeRows } from '../fee-rows.ts';
 import { assertHasRows, type FeeFile } from './fee-file.ts';
 import { createFeeImportReport, type DistrictPlan } from './fee-import-report.ts';
 import { diffFeeTable } from './fee-table-diff.ts';
+
+const ROWS_PER_STATEMENT = 2000;
 
 interface ApplyOptions {
   now: Date;
@@ -41,9 +41,32 @@ async function planDistricts(manager: EntityManager, file: FeeFile): Promise<Dis
   return plans;
 }
 
-function toFeeRow(id: string, row: ImportedFeeRow): FeeRow {
-  const { districtCode, category, itemName, sizeLabel, feeKrw } = row;
-  return { id, districtCode, category, itemName, sizeLabel, feeKrw, isSample: false };
+/** Updates each row that has an id, and inserts the others. */
+async function upsertRows(
+  manager: EntityManager,
+  rows: readonly (ImportedFeeRow & { id?: string })[],
+  now: Date,
+): Promise<void> {
+  for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
+    await manager.query(
+      `INSERT INTO fee_items
+         (id, "districtCode", category, "itemName", "sizeLabel", "feeKrw", "updatedAt")
+       SELECT coalesce(id, gen_random_uuid()), "districtCode", category, "itemName", "sizeLabel",
+         "feeKrw", $2
+       FROM json_populate_recordset(NULL::fee_items, $1)
+       ON CONFLICT (id) DO UPDATE SET
+         category = excluded.category, "itemName" = excluded."itemName",
+         "sizeLabel" = excluded."sizeLabel", "feeKrw" = excluded."feeKrw", "updatedAt" = $2`,
+      [JSON.stringify(rows.slice(offset, offset + ROWS_PER_STATEMENT)), now],
+    );
+  }
+}
+
+async function applyPlan(manager: EntityManager, plan: DistrictPlan, now: Date): Promise<void> {
+  const removedIds = [...plan.sampleRows, ...plan.removed].map((row) => row.id);
+  const changedRows = plan.changed.map(({ previous, ...row }) => ({ ...row, id: previous.id }));
+  await manager.query('DELETE FROM fee_items WHERE id = ANY($1)', [removedIds]);
+  await upsertRows(manager, [...plan.added, ...changedRows], now);
 }
 
 /** Reports what `applyFeeFile` would do, and changes nothing. */
@@ -64,10 +87,7 @@ export async function applyFeeFile(
   await lockFeeTables(manager);
   const plans = await planDistricts(manager, file);
   for (const plan of plans) {
-    const addedRows = plan.added.map((row) => toFeeRow(randomUUID(), row));
-    const changedRows = plan.changed.map((row) => toFeeRow(row.previous.id, row));
-    await deleteFeeRows(manager, [...plan.sampleRows, ...plan.removed]);
-    await upsertFeeRows(manager, [...addedRows, ...changedRows], now);
+    await applyPlan(manager, plan, now);
     onProgress?.(plan.rows.length + plan.duplicateRows.length);
   }
   return createFeeImportReport(plans, file.skippedRows);

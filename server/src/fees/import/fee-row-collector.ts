@@ -156,6 +156,16 @@ export class FeeRowCollector {
     if (!fields || Object.values(fields).join().includes(REPLACEMENT_CHARACTER)) {
       return 'invalid_text';
     }
-    return { districtCode: district.code, ...fields, ...record.location };
+    const { category, itemName, sizeLabel } = fields;
+    const { sheetName, rowNumber } = record.location;
+    return {
+      districtCode: district.code,
+      category,
+      itemName,
+      sizeLabel,
+      feeKrw,
+      sheetName,
+      rowNumber,
+    };
   }
 }
