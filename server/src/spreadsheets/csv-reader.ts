@@ -6,12 +6,12 @@ import { detect } from 'jschardet';
 import { type Sheet, type SheetRow, UnreadableFileError } from './sheet.ts';
 
 const CHUNK_BYTES = 64 * 1024;
-const MAX_ROW_BYTES = 64 * 1024;
+export const MAX_ROW_BYTES = 64 * 1024;
 const ENCODINGS = ['UTF-8', 'CP949', 'UTF-16LE', 'UTF-16BE'];
 // The comma is last and loses a tie, because amounts such as 7,000 put one on every line.
 const DELIMITERS = ['\t', ';', '|', ','];
 
-function detectEncoding(sample: Buffer): string {
+export function detectEncoding(sample: Buffer): string {
   const { encoding } = detect(sample, { detectEncodings: ENCODINGS, minimumThreshold: 0 });
   if (!encoding) {
     throw new UnreadableFileError('it is not text in CP949, UTF-8 or UTF-16');
@@ -20,7 +20,7 @@ function detectEncoding(sample: Buffer): string {
 }
 
 /** Chooses the delimiter that occurs on the most lines, so that a title above the header has no effect. */
-function detectDelimiter(sampleText: string): string {
+export function detectDelimiter(sampleText: string): string {
   const lines = sampleText.split(/[\r\n]+/);
   const countLines = (delimiter: string): number =>
     lines.filter((line) => line.includes(delimiter)).length;
