@@ -67,8 +67,10 @@ export type OwnJobsQuery = z.infer<typeof ownJobsQuerySchema>;
 export const EARNING_STATUSES = ['pending', 'ready', 'settled', 'paid_out'] as const;
 export type EarningStatus = (typeof EARNING_STATUSES)[number];
 
+/** A job can have several rows: a refund has a negative `amountKrw`. */
 export const earningSchema = z.object({
   id: idSchema,
+  jobId: idSchema,
   kind: z.enum(PARTNER_KINDS),
   summary: jobSummarySchema,
   date: calendarDateSchema,

@@ -78,7 +78,7 @@ export class EarningsService {
   private buildMonthSqls(): string[] {
     return this.sources.getSources(PARTNER_KINDS).map(
       ({ kind, earningsSql }) => `
-        SELECT id, ${buildKindColumnsSql(kind)}, date, "amountKrw"::integer, status
+        SELECT id, "jobId", ${buildKindColumnsSql(kind)}, date, "amountKrw"::integer, status
         FROM (${earningsSql}) source
         WHERE date >= :monthStart AND date < CAST(:monthStart AS date) + interval '1 month'`,
     );

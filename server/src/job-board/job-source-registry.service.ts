@@ -12,7 +12,7 @@ export interface JobSource {
   openJobsSql: string;
   /** The jobs of `:partnerId`: the job columns and state (`offered`, `active` or `finished`). */
   ownJobsSql: string;
-  /** The completed jobs of `:partnerId`: id, summary, date, "amountKrw" and status. */
+  /** The earnings of `:partnerId`: id, "jobId", summary, date, "amountKrw" and status. */
   earningsSql: string;
 }
 

@@ -68,6 +68,10 @@ export class PartnersService {
     return requireApprovedPartner(partner, kind);
   }
 
+  async getSummary(manager: EntityManager, partnerId: string): Promise<PartnerSummary> {
+    return toPartnerSummary(await manager.findOneByOrFail(PartnerEntity, { id: partnerId }));
+  }
+
   async findSummaries(
     manager: EntityManager,
     partnerIds: string[],

@@ -1,0 +1,95 @@
+import { canResidentCancel } from '@holgabun/contracts/carry-out-rules';
+import { Injectable } from '@nestjs/common';
+import { Any, type EntityManager } from 'typeorm';
+import { Clock } from '../clock/clock.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
+import { PartnersService, removeExactLocation } from '../partners/partners.service.ts';
+import type {
+  OpenRecordSummary,
+  PersonalDataProvider,
+} from '../personal-data/personal-data-provider.ts';
+import { StatusHistoryService } from '../status-history/status-history.service.ts';
+import { CancellationsService } from './bookings/cancellations.service.ts';
+import { toCarryOut, toClaim } from './carry-out-responses.ts';
+import { ClaimEntity } from './claims/claim.entity.ts';
+import { QuoteEntity } from './quotes/quote.entity.ts';
+import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
+import { applyDeadline, isPaid } from './requests/request-state.ts';
+import { RequestStatusService } from './requests/request-status.service.ts';
+import { LedgerEntryEntity } from './settlements/ledger-entry.entity.ts';
+
+@Injectable()
+export class CarryOutPersonalDataService implements PersonalDataProvider {
+  constructor(
+    private readonly clock: Clock,
+    private readonly cancellations: CancellationsService,
+    private readonly notifications: NotificationsService,
+    private readonly partners: PartnersService,
+    private readonly requestStatus: RequestStatusService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async summarizeOpenRecords(manager: EntityManager, userId: string): Promise<OpenRecordSummary[]> {
+    const requests = await manager.findBy(CarryOutRequestEntity, { userId });
+    const openRequests = requests.filter((request) =>
+      canResidentCancel(applyDeadline(request, this.clock.now())),
+    );
+    const refundKrw = openRequests.reduce(
+      (totalKrw, request) => totalKrw + (request.priceKrw ?? 0),
+      0,
+    );
+    return openRequests.length > 0
+      ? [{ recordType: 'carry_out', count: openRequests.length, refundKrw }]
+      : [];
+  }
+
+  /** A job that has started is left for the partner to complete. */
+  async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
+    const requests = await this.requestStatus.lockRequests(manager, { userId });
+    for (const request of requests.filter(canResidentCancel)) {
+      await this.cancellations.cancelRequest(manager, request, { type: 'resident', id: userId });
+    }
+  }
+
+  /** A paid request stays without its personal values, because the partner's earnings refer to it. */
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    const requests = await manager.findBy(CarryOutRequestEntity, { userId });
+    for (const { id, address } of requests.filter(isPaid)) {
+      await manager.update(
+        ClaimEntity,
+        { requestId: id },
+        { reason: '', rejectionReason: null, photoIds: [] },
+      );
+      await manager.update(CarryOutRequestEntity, id, {
+        address: removeExactLocation(address),
+        items: '',
+        photoIds: [],
+      });
+    }
+    const unpaidIds = requests.filter((request) => !isPaid(request)).map((request) => request.id);
+    await this.statusHistory.deleteChanges(manager, unpaidIds);
+    await this.notifications.deleteNotifications(manager, unpaidIds);
+    await manager.delete(CarryOutRequestEntity, { id: Any(unpaidIds) });
+
+    const partner = await this.partners.findPartner(manager, userId);
+    if (partner) {
+      await manager.update(QuoteEntity, { partnerId: partner.id }, { note: '' });
+    }
+  }
+
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    const requests = await manager.findBy(CarryOutRequestEntity, { userId });
+    const claims = await manager.findBy(ClaimEntity, {
+      requestId: Any(requests.map((request) => request.id)),
+    });
+    const partner = await this.partners.findPartner(manager, userId);
+    return {
+      carryOutRequests: requests.map(toCarryOut),
+      carryOutClaims: claims.map(toClaim),
+      quotes: partner ? await manager.findBy(QuoteEntity, { partnerId: partner.id }) : [],
+      carryOutEarnings: partner
+        ? await manager.findBy(LedgerEntryEntity, { partnerId: partner.id })
+        : [],
+    };
+  }
+}

@@ -1,0 +1,58 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { ActivityService } from '../activity/activity.service.ts';
+import { JobSourceRegistry } from '../job-board/job-source-registry.service.ts';
+import { CURRENT_STATUS_SQL } from './requests/request-state.ts';
+
+const IS_OPEN_SQL = `request.status IN ('open', 'quoted') AND request."expiresAt" > :now`;
+const SUMMARY_SQL = `jsonb_build_object('items', items, 'floor', floor, 'hasLift', "hasLift") AS summary`;
+
+const JOB_COLUMNS_SQL = `
+  request.id, ${SUMMARY_SQL}, date, "sameDay" AS "isSameDay", address, "photoIds", request."createdAt",
+  CASE WHEN status = 'booked' AND "startedAt" IS NOT NULL THEN 'started' ELSE status END AS status,
+  CASE WHEN status IN ('open', 'quoted') THEN "expiresAt" END AS "closesAt"`;
+
+const OPEN_JOBS_SQL = `
+  SELECT ${JOB_COLUMNS_SQL}, "userId", "districtCode",
+    (SELECT "priceKrw" FROM quotes WHERE "partnerId" = :partnerId AND "requestId" = request.id) AS "amountKrw"
+  FROM carry_out_requests request WHERE ${IS_OPEN_SQL}`;
+
+const OWN_JOBS_SQL = `
+  SELECT ${JOB_COLUMNS_SQL}, quotes."priceKrw" AS "amountKrw",
+    CASE status WHEN 'quoted' THEN 'offered' WHEN 'booked' THEN 'active' ELSE 'finished' END AS state
+  FROM quotes JOIN carry_out_requests request ON request.id = quotes."requestId"
+  WHERE quotes."partnerId" = :partnerId AND (request."partnerId" = :partnerId OR (${IS_OPEN_SQL}))`;
+
+const EARNINGS_SQL = `
+  SELECT entry.id, request.id AS "jobId", ${SUMMARY_SQL}, entry."amountKrw",
+    (entry."createdAt" AT TIME ZONE 'Asia/Seoul')::date AS date,
+    CASE WHEN "settlementId" IS NOT NULL THEN 'settled'
+      WHEN "settlementReadyAt" <= :now THEN 'ready' ELSE 'pending' END AS status
+  FROM ledger_entries entry JOIN carry_out_requests request ON request.id = entry."requestId"
+  WHERE entry."partnerId" = :partnerId`;
+
+// A completed job stays active while it awaits the resident's confirmation or a dispute's decision.
+const ACTIVITY_SQL = `
+  SELECT id, ${CURRENT_STATUS_SQL} AS status,
+    (${IS_OPEN_SQL}) OR status = 'booked'
+      OR (status = 'done' AND coalesce("settlementReadyAt" > :now, true)) AS "isActive",
+    items AS title, NULL AS "itemCount", date, "priceKrw" AS "amountKrw", "createdAt"
+  FROM carry_out_requests request WHERE "userId" = :userId`;
+
+/** Adds carry-out to the lists that merge several domains. */
+@Injectable()
+export class CarryOutSources implements OnModuleInit {
+  constructor(
+    private readonly activity: ActivityService,
+    private readonly jobSources: JobSourceRegistry,
+  ) {}
+
+  onModuleInit(): void {
+    this.activity.registerSource({ recordType: 'carry_out', selectSql: ACTIVITY_SQL });
+    this.jobSources.registerSource({
+      kind: 'carry_out',
+      openJobsSql: OPEN_JOBS_SQL,
+      ownJobsSql: OWN_JOBS_SQL,
+      earningsSql: EARNINGS_SQL,
+    });
+  }
+}

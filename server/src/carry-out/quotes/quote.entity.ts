@@ -1,0 +1,13 @@
+import { Column, Entity, ForeignKey, Index, PrimaryColumn, Unique } from 'typeorm';
+
+@Entity('quotes')
+@Unique(['partnerId', 'requestId'])
+@Index('quotes_by_price', ['requestId', 'priceKrw', 'createdAt', 'id'])
+export class QuoteEntity {
+  @PrimaryColumn('uuid') id: string;
+  @Column('uuid') @ForeignKey('carry_out_requests', { onDelete: 'CASCADE' }) requestId: string;
+  @Column('uuid') @ForeignKey('partners') partnerId: string;
+  @Column('integer') priceKrw: number;
+  @Column('text') note: string;
+  @Column('timestamptz') createdAt: Date;
+}

@@ -1,0 +1,39 @@
+import { isAcceptingQuotes } from '@holgabun/contracts/carry-out-rules';
+import { InvalidStatusError } from '../../http/api-error.ts';
+import type { CarryOutRequestEntity } from './carry-out-request.entity.ts';
+
+export interface PaidRequest extends CarryOutRequestEntity {
+  partnerId: string;
+  priceKrw: number;
+  paymentId: string;
+}
+
+/** The SQL form of `applyDeadline`, for a table with the alias `request`. */
+export const CURRENT_STATUS_SQL = `
+  CASE WHEN request.status IN ('open', 'quoted') AND request."expiresAt" <= :now
+    THEN 'expired' ELSE request.status END`;
+
+/** Returns the request as it is at `now`, whether or not the expiry job has run. */
+export function applyDeadline(request: CarryOutRequestEntity, now: Date): CarryOutRequestEntity {
+  const isOverdue = isAcceptingQuotes(request.status) && request.expiresAt <= now;
+  return isOverdue ? { ...request, status: 'expired' } : request;
+}
+
+export function isPaid(request: CarryOutRequestEntity): request is PaidRequest {
+  return request.paymentId !== null;
+}
+
+export function assertPaidStatus(
+  request: CarryOutRequestEntity,
+  expectedStatus: 'booked' | 'done',
+): asserts request is PaidRequest {
+  if (request.status !== expectedStatus) {
+    throw new InvalidStatusError(`status must be ${expectedStatus}, received ${request.status}`);
+  }
+}
+
+export function assertAcceptingQuotes({ status }: CarryOutRequestEntity): void {
+  if (!isAcceptingQuotes(status)) {
+    throw new InvalidStatusError(`status must be open or quoted, received ${status}`);
+  }
+}

@@ -1,0 +1,156 @@
+import type {
+  CarryOut,
+  CarryOutDetail,
+  CreateCarryOutRequest,
+} from '@holgabun/contracts/carry-out';
+import {
+  findDateErrorCode,
+  getEarliestCarryOutDate,
+  getLatestCarryOutDate,
+  getUnquotedExpiry,
+} from '@holgabun/contracts/carry-out-rules';
+import type { Page, PageQuery } from '@holgabun/contracts/pagination';
+import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import type { StatusChange } from '@holgabun/contracts/status-history';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AddressesService } from '../../addresses/addresses.service.ts';
+import { Clock } from '../../clock/clock.ts';
+import { findNewestFirstPage, mapPage } from '../../database/pagination.ts';
+import { FieldRuleError, NotFoundError } from '../../http/api-error.ts';
+import { createOnce } from '../../http/idempotency.ts';
+import { NewJobAlertsService } from '../../job-board/new-job-alerts.service.ts';
+import { PartnersService } from '../../partners/partners.service.ts';
+import { ReviewsService } from '../../partners/reviews.service.ts';
+import { PaymentsService } from '../../payments/payments.service.ts';
+import { PhotosService } from '../../photos/photos.service.ts';
+import { StatusHistoryService } from '../../status-history/status-history.service.ts';
+import { toCarryOut, toClaim } from '../carry-out-responses.ts';
+import { ClaimEntity } from '../claims/claim.entity.ts';
+import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
+import { applyDeadline } from './request-state.ts';
+
+@Injectable()
+export class RequestsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly addresses: AddressesService,
+    private readonly newJobAlerts: NewJobAlertsService,
+    private readonly partners: PartnersService,
+    private readonly payments: PaymentsService,
+    private readonly photos: PhotosService,
+    private readonly reviews: ReviewsService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async createRequest(
+    userId: string,
+    id: string,
+    values: CreateCarryOutRequest,
+  ): Promise<CarryOut> {
+    const request = await createOnce(
+      () =>
+        this.dataSource.transaction((manager) => this.insertRequest(manager, userId, id, values)),
+      () => this.dataSource.manager.findOneBy(CarryOutRequestEntity, { id }),
+    );
+    return toCarryOut(request);
+  }
+
+  async listRequests(userId: string, query: PageQuery): Promise<Page<CarryOut>> {
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(CarryOutRequestEntity, 'request')
+      .where({ userId });
+    const page = await findNewestFirstPage(queryBuilder, query);
+    return mapPage(page, (request) => toCarryOut(applyDeadline(request, this.clock.now())));
+  }
+
+  async getOwnRequest(userId: string, id: string): Promise<CarryOutRequestEntity> {
+    const request = await this.dataSource.manager.findOneBy(CarryOutRequestEntity, { id, userId });
+    if (!request) {
+      throw new NotFoundError('carry-out request', id);
+    }
+    return applyDeadline(request, this.clock.now());
+  }
+
+  async getDetail(userId: string, id: string): Promise<CarryOutDetail> {
+    const { manager } = this.dataSource;
+    const request = await this.getOwnRequest(userId, id);
+    const claims = await manager.find(ClaimEntity, {
+      where: { requestId: id },
+      order: { createdAt: 'ASC' },
+    });
+    return {
+      ...toCarryOut(request),
+      photos: await this.photos.findPhotos(manager, request.photoIds),
+      completionPhotos: await this.photos.findPhotos(manager, request.completionPhotoIds),
+      history: await this.listHistory(request),
+      partner: request.partnerId
+        ? await this.partners.getContact(manager, request.partnerId)
+        : null,
+      hasPendingPayment: await this.payments.hasPendingPayment(manager, id),
+      claims: claims.map(toClaim),
+      review: await this.reviews.findReview(manager, id),
+    };
+  }
+
+  /** Includes the row of an expiry that the job has not recorded yet. */
+  private async listHistory({
+    id,
+    status,
+    expiresAt,
+  }: CarryOutRequestEntity): Promise<StatusChange[]> {
+    const history = await this.statusHistory.listChanges(this.dataSource.manager, id);
+    if (status === 'expired' && history.at(-1)?.status !== status) {
+      history.push({
+        status,
+        actorType: 'system',
+        reason: null,
+        createdAt: expiresAt.toISOString(),
+      });
+    }
+    return history;
+  }
+
+  private async insertRequest(
+    manager: EntityManager,
+    userId: string,
+    id: string,
+    values: CreateCarryOutRequest,
+  ): Promise<CarryOutRequestEntity> {
+    const now = this.clock.now();
+    const dateErrorCode = findDateErrorCode(values, now);
+    if (dateErrorCode) {
+      const dateRange = `${getEarliestCarryOutDate(now)} and ${getLatestCarryOutDate(now)}`;
+      const message = `date must be between ${dateRange}; sameDay requires today's date and a time before 14:00 in Seoul`;
+      throw new FieldRuleError('date', dateErrorCode, message);
+    }
+    const address = await this.addresses.getSnapshot(manager, userId, values.addressId);
+    const { districtCode } = address;
+    await this.photos.attachPhotos(manager, userId, values.photoIds);
+    await manager.insert(CarryOutRequestEntity, {
+      ...values,
+      id,
+      userId,
+      address,
+      districtCode,
+      sameDay: values.date === getSeoulDate(now),
+      status: 'open',
+      expiresAt: getUnquotedExpiry(values.date, now),
+      refundKrw: 0,
+      completionPhotoIds: [],
+      createdAt: now,
+    });
+    await this.statusHistory.recordChange(manager, [id], {
+      status: 'open',
+      actor: { type: 'resident', id: userId },
+    });
+    await this.newJobAlerts.enqueueAlerts(manager, {
+      kind: 'carry_out',
+      jobId: id,
+      userId,
+      districtCode,
+    });
+    return manager.findOneByOrFail(CarryOutRequestEntity, { id });
+  }
+}
