@@ -1,3 +1,4 @@
+import { type District, DISTRICTS } from './districts.ts';
 import { DAY_MS } from './seoul-time.ts';
 import type { StatusTransitions } from './status-history.ts';
 
@@ -38,6 +39,10 @@ export function getCoveringRegions(districtCode: string): string[] {
 
 export function coversDistrict(regions: readonly string[], districtCode: string): boolean {
   return getCoveringRegions(districtCode).some((region) => regions.includes(region));
+}
+
+export function listCoveredDistricts(regions: readonly string[]): District[] {
+  return DISTRICTS.filter((district) => coversDistrict(regions, district.code));
 }
 
 /** Returns the mean to two decimal places, or 0 for a partner without reviews. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { addressSnapshotSchema } from './address-snapshot.ts';
 import { oneTimeCodeSchema } from './auth.ts';
 import { businessNoSchema } from './business-number.ts';
+import { DISTRICTS, PROVINCES } from './districts.ts';
 import { calendarDateSchema, createTextSchema, idSchema, instantSchema } from './fields.ts';
 import {
   MAX_BUSINESS_NAME_LENGTH,
@@ -16,7 +17,7 @@ function removeDuplicates<Item>(items: Item[]): Item[] {
   return [...new Set(items)];
 }
 
-const regionSchema = z.string().regex(/^\d{2}(\d{3})?$/);
+const regionSchema = z.enum([...PROVINCES, ...DISTRICTS].map((region) => region.code));
 
 /** Reads `19800131`, `1980.01.31` and `1980-01-31`. */
 const birthDateSchema = z

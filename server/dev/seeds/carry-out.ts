@@ -1,5 +1,123 @@
-import type { SeedContext } from './seed-context.ts';
+import { randomUUID } from 'node:crypto';
+import type { CarryOut } from '@holgabun/contracts/carry-out';
+import type { Quote } from '@holgabun/contracts/quotes';
+import {
+  addCalendarDays,
+  getSeoulDate,
+  HOUR_MS,
+  MINUTE_MS,
+  toSeoulInstant,
+} from '@holgabun/contracts/seoul-time';
+import { JobProgressService } from '../../src/carry-out/bookings/job-progress.service.ts';
+import { ClaimsService } from '../../src/carry-out/claims/claims.service.ts';
+import { QuoteSelectionService } from '../../src/carry-out/quotes/quote-selection.service.ts';
+import { QuotesService } from '../../src/carry-out/quotes/quotes.service.ts';
+import { RequestsService } from '../../src/carry-out/requests/requests.service.ts';
+import { PaymentsService } from '../../src/payments/payments.service.ts';
+import { getSampleAddressId } from './addresses.ts';
+import { SAMPLE_CARRY_OUTS, SAMPLE_QUOTERS, type SampleCarryOut } from './sample-carry-outs.ts';
+import { uploadSamplePhoto } from './sample-photos.ts';
+import { getSampleUserId, type SeedContext } from './seed-context.ts';
+
+async function createRequest(context: SeedContext, sample: SampleCarryOut): Promise<CarryOut> {
+  const { userName, items, floor, hasLift } = sample;
+  const userId = await getSampleUserId(context, userName);
+  const date = addCalendarDays(getSeoulDate(new Date()), sample.dayOffset);
+  context.clock.moveTo(sample.isBooked ? toSeoulInstant(date) : new Date());
+  context.clock.advanceBy(-5 * HOUR_MS);
+  return context.application.get(RequestsService).createRequest(userId, randomUUID(), {
+    addressId: await getSampleAddressId(context, userName),
+    photoIds: [await uploadSamplePhoto(context, userId, sample.drawingName)],
+    items,
+    floor,
+    hasLift,
+    date,
+    sameDay: false,
+  });
+}
+
+async function createQuotes(
+  context: SeedContext,
+  requestId: string,
+  pricesKrw: number[],
+): Promise<Quote[]> {
+  const quotesService = context.application.get(QuotesService);
+  const quotes: Quote[] = [];
+  for (const [index, { userName, note }] of SAMPLE_QUOTERS.entries()) {
+    const priceKrw = pricesKrw[index];
+    if (priceKrw) {
+      context.clock.advanceBy(12 * MINUTE_MS);
+      const userId = await getSampleUserId(context, userName);
+      quotes.push(
+        await quotesService.createQuote(userId, randomUUID(), { requestId, priceKrw, note }),
+      );
+    }
+  }
+  return quotes;
+}
+
+async function bookQuote(
+  { application, clock }: SeedContext,
+  { id, userId }: CarryOut,
+  quote: Quote,
+): Promise<void> {
+  clock.advanceBy(HOUR_MS);
+  await application.get(QuoteSelectionService).selectQuote(userId, quote.id);
+  await application
+    .get(PaymentsService)
+    .createPayment(userId, randomUUID(), { orderRef: id, amountKrw: quote.priceKrw });
+}
+
+async function completeJob(context: SeedContext, { id, date }: CarryOut): Promise<void> {
+  const jobProgress = context.application.get(JobProgressService);
+  const userId = await getSampleUserId(context, 'partner');
+  context.clock.moveTo(toSeoulInstant(date, '10:05'));
+  await jobProgress.startJob(userId, id);
+  context.clock.advanceBy(35 * MINUTE_MS);
+  await jobProgress.completeJob(userId, id, [
+    await uploadSamplePhoto(context, userId, 'empty-room'),
+  ]);
+}
+
+async function submitFeedback(
+  context: SeedContext,
+  { id: requestId, userId }: CarryOut,
+  sample: SampleCarryOut,
+): Promise<void> {
+  const { review, claimedPriceKrw, disputeReason } = sample;
+  const claims = context.application.get(ClaimsService);
+  context.clock.advanceBy(2 * HOUR_MS);
+  if (review) {
+    await context.application.get(JobProgressService).reviewJob(userId, requestId, review);
+  }
+  if (claimedPriceKrw) {
+    const photoIds = [await uploadSamplePhoto(context, userId, 'paper-quote')];
+    const claim = {
+      lowerPriceKrw: claimedPriceKrw,
+      photoIds,
+      reason: '동네 용달에서 받은 견적이에요.',
+    };
+    await claims.createPriceClaim(userId, { id: randomUUID(), requestId }, claim);
+  }
+  if (disputeReason) {
+    await claims.createDispute(
+      userId,
+      { id: randomUUID(), requestId },
+      { reason: disputeReason, photoIds: [] },
+    );
+  }
+}
 
 export async function seedCarryOut(context: SeedContext): Promise<void> {
-  void context;
+  for (const sample of SAMPLE_CARRY_OUTS) {
+    const request = await createRequest(context, sample);
+    const [firstQuote] = await createQuotes(context, request.id, sample.pricesKrw);
+    if (sample.isBooked && firstQuote) {
+      await bookQuote(context, request, firstQuote);
+    }
+    if (sample.dayOffset < 0) {
+      await completeJob(context, request);
+      await submitFeedback(context, request, sample);
+    }
+  }
 }

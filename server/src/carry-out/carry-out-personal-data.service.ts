@@ -3,7 +3,8 @@ import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
-import { PartnersService, removeExactLocation } from '../partners/partners.service.ts';
+import { PartnersService } from '../partners/partners.service.ts';
+import { anonymizeAddress } from '../personal-data/anonymize-address.ts';
 import type {
   OpenRecordSummary,
   PersonalDataProvider,
@@ -61,7 +62,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
         { reason: '', rejectionReason: null, photoIds: [] },
       );
       await manager.update(CarryOutRequestEntity, id, {
-        address: removeExactLocation(address),
+        address: anonymizeAddress(address),
         items: '',
         photoIds: [],
       });

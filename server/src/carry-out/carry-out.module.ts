@@ -19,6 +19,7 @@ import { PartnerJobsController } from './bookings/partner-jobs.controller.ts';
 import { PartnerJobsService } from './bookings/partner-jobs.service.ts';
 import { CarryOutNotifier } from './carry-out-notifier.service.ts';
 import { CarryOutPersonalDataService } from './carry-out-personal-data.service.ts';
+import { CarryOutPricesService } from './carry-out-prices.service.ts';
 import { CarryOutSources } from './carry-out-sources.service.ts';
 import { CarryOutSuspensionService } from './carry-out-suspension.service.ts';
 import { ClaimEntity } from './claims/claim.entity.ts';
@@ -78,6 +79,7 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     CancellationsService,
     CarryOutNotifier,
     CarryOutPersonalDataService,
+    CarryOutPricesService,
     CarryOutSources,
     CarryOutSuspensionService,
     ClaimsService,
@@ -92,6 +94,6 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     RequestsService,
     SettlementsService,
   ],
-  exports: [CarryOutPersonalDataService],
+  exports: [CarryOutPersonalDataService, CarryOutPricesService],
 })
 export class CarryOutModule {}

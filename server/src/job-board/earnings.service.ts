@@ -15,24 +15,15 @@ import { MAX as MAX_UUID } from 'uuid';
 import { z } from 'zod';
 import { Clock } from '../clock/clock.ts';
 import { decodeCursor, toPage } from '../database/pagination.ts';
+import { queryRow } from '../database/sql.ts';
 import { PartnersService } from '../partners/partners.service.ts';
 import { JobSourceRegistry } from './job-source-registry.service.ts';
-import {
-  buildKindColumnsSql,
-  queryMergedRows,
-  queryWithNamedParameters,
-} from './source-queries.ts';
+import { buildKindColumnsSql, queryMergedRows } from './source-queries.ts';
 
 const earningsCursorSchema = z.tuple([calendarDateSchema, idSchema]);
 
-interface StatusTotal {
-  status: EarningStatus;
-  jobCount: number;
-  totalKrw: number;
-}
-
-function getTotalKrw(totals: StatusTotal[], status: EarningStatus): number {
-  return totals.find((total) => total.status === status)?.totalKrw ?? 0;
+function buildTotalSql(status: EarningStatus): string {
+  return `coalesce(sum("amountKrw") FILTER (WHERE status = '${status}'), 0)`;
 }
 
 @Injectable()
@@ -60,19 +51,14 @@ export class EarningsService {
   }
 
   async getTotals(userId: string, period: EarningsPeriod): Promise<EarningTotals> {
-    const totals = await queryWithNamedParameters<StatusTotal>(
-      this.dataSource,
-      `SELECT status, count(*) AS "jobCount", sum("amountKrw") AS "totalKrw"
-       FROM (${this.buildMonthSqls().join(' UNION ALL ')}) earnings GROUP BY status`,
+    const [sql, parameters] = this.dataSource.driver.escapeQueryWithParameters(
+      `SELECT count(DISTINCT "jobId") AS "jobCount",
+         ${buildTotalSql('pending')} AS "pendingKrw", ${buildTotalSql('ready')} AS "readyKrw",
+         ${buildTotalSql('settled')} AS "settledKrw", ${buildTotalSql('paid_out')} AS "paidOutKrw"
+       FROM (${this.buildMonthSqls().join(' UNION ALL ')}) earnings`,
       await this.getParameters(userId, period),
     );
-    return {
-      jobCount: totals.reduce((count, total) => count + total.jobCount, 0),
-      pendingKrw: getTotalKrw(totals, 'pending'),
-      readyKrw: getTotalKrw(totals, 'ready'),
-      settledKrw: getTotalKrw(totals, 'settled'),
-      paidOutKrw: getTotalKrw(totals, 'paid_out'),
-    };
+    return queryRow<EarningTotals>(this.dataSource.manager, sql, parameters);
   }
 
   private buildMonthSqls(): string[] {

@@ -1,7 +1,7 @@
 import { calendarDateSchema, idSchema, instantSchema } from '@holgabun/contracts/fields';
 import type { Job, JobBoardQuery, OwnJobsQuery } from '@holgabun/contracts/job-board';
 import type { Page } from '@holgabun/contracts/pagination';
-import type { PartnerKind } from '@holgabun/contracts/partner-rules';
+import { listCoveredDistricts, type PartnerKind } from '@holgabun/contracts/partner-rules';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { MAX as MAX_UUID } from 'uuid';
@@ -51,16 +51,18 @@ export class JobBoardService {
 
   /** Same-day jobs come first, then the newest. */
   async listOpenJobs(userId: string, query: JobBoardQuery): Promise<Page<Job>> {
-    const { kind, districtCode = null, isSameDay = null, hasOffer = null, cursor, limit } = query;
+    const { kind, districtCode, isSameDay = null, hasOffer = null, cursor, limit } = query;
     const partner = await this.partners.getApprovedPartner(this.dataSource.manager, userId);
     const kinds = partner.kinds.filter((partnerKind) => !kind || partnerKind === kind);
+    const districtCodes = listCoveredDistricts(partner.regions)
+      .map((district) => district.code)
+      .filter((code) => !districtCode || code === districtCode);
     const cursorValues = cursor
       ? decodeCursor(cursor, boardCursorSchema)
       : [true, 'infinity', MAX_UUID];
     const selectSqls = this.sources.getSources(kinds).map(
       (source) => `${buildJobSelectSql(source.kind, source.openJobsSql)}
-        WHERE ("districtCode" = ANY(:regions) OR left("districtCode", 2) = ANY(:regions)) AND "userId" <> :userId
-          AND (CAST(:districtCode AS text) IS NULL OR "districtCode" = :districtCode)
+        WHERE "districtCode" = ANY(:districtCodes) AND "userId" <> :userId
           AND (CAST(:isSameDay AS boolean) IS NULL OR "isSameDay" = :isSameDay)
           AND (CAST(:hasOffer AS boolean) IS NULL OR ("amountKrw" IS NOT NULL) = :hasOffer)
           AND ("isSameDay", "createdAt", id) < (:...cursorValues)`,
@@ -72,8 +74,7 @@ export class JobBoardService {
       parameters: {
         partnerId: partner.id,
         now: this.clock.now(),
-        regions: partner.regions,
-        districtCode,
+        districtCodes,
         userId,
         isSameDay,
         hasOffer,

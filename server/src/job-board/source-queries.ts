@@ -6,18 +6,6 @@ export function buildKindColumnsSql(kind: PartnerKind): string {
   return `'${kind}' AS kind, summary || '{"kind": "${kind}"}' AS summary`;
 }
 
-export function queryWithNamedParameters<Row>(
-  dataSource: DataSource,
-  sql: string,
-  namedParameters: Record<string, unknown>,
-): Promise<Row[]> {
-  const [positionalSql, parameters] = dataSource.driver.escapeQueryWithParameters(
-    sql,
-    namedParameters,
-  );
-  return queryRows<Row>(dataSource.manager, positionalSql, parameters);
-}
-
 interface MergedQuery {
   selectSqls: string[];
   orderSql: string;
@@ -35,12 +23,9 @@ export async function queryMergedRows<Row>(
   }
   const pageSql = `ORDER BY ${orderSql} LIMIT :rowLimit`;
   const unionSql = selectSqls.map((selectSql) => `(${selectSql} ${pageSql})`).join(' UNION ALL ');
-  return queryWithNamedParameters<Row>(
-    dataSource,
+  const [sql, values] = dataSource.driver.escapeQueryWithParameters(
     `SELECT * FROM (${unionSql}) merged ${pageSql}`,
-    {
-      ...parameters,
-      rowLimit: limit + 1,
-    },
+    { ...parameters, rowLimit: limit + 1 },
   );
+  return queryRows<Row>(dataSource.manager, sql, values);
 }

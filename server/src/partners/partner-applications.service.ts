@@ -51,11 +51,12 @@ export class PartnerApplicationsService {
     applicationId: string,
     application: PartnerApplication,
   ): Promise<Partner> {
+    const { code, ...details } = application;
     const partner = await createOnce(
       async () => {
         await this.verifyIdentity(userId, application);
         return this.dataSource.transaction((manager) =>
-          this.saveApplication(manager, userId, applicationId, application),
+          this.saveApplication(manager, userId, applicationId, details),
         );
       },
       () => this.dataSource.manager.findOneBy(PartnerEntity, { userId, applicationId }),
@@ -82,13 +83,13 @@ export class PartnerApplicationsService {
   }
 
   /** A rejected partner's new application replaces the earlier one and resets the operator's checks. */
-  private async saveApplication(
+  async saveApplication(
     manager: EntityManager,
     userId: string,
     applicationId: string,
-    application: PartnerApplication,
+    application: Omit<PartnerApplication, 'code'>,
   ): Promise<PartnerEntity> {
-    const { birthDate, code, idPhotoId, recordConsentId, ...businessDetails } = application;
+    const { birthDate, idPhotoId, recordConsentId, ...businessDetails } = application;
     const values = {
       ...businessDetails,
       applicationId,
@@ -112,7 +113,7 @@ export class PartnerApplicationsService {
       await this.statusHistory.recordChange(manager, [applicationId], { status: 'pending', actor });
     }
     const partner = await manager.findOneByOrFail(PartnerEntity, { userId });
-    await this.documents.attachDocuments(manager, partner, application);
+    await this.documents.attachDocuments(manager, partner, { idPhotoId, recordConsentId });
     return partner;
   }
 }

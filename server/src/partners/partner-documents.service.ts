@@ -88,13 +88,13 @@ export class PartnerDocumentsService implements OnModuleInit {
   async attachDocuments(
     manager: EntityManager,
     partner: PartnerEntity,
-    application: PartnerApplication,
+    documentIds: Pick<PartnerApplication, 'idPhotoId' | 'recordConsentId'>,
   ): Promise<void> {
     await manager.update(PartnerDocumentEntity, { partnerId: partner.id }, { partnerId: null });
     for (const { field, type } of DOCUMENT_FIELDS) {
       const { affected } = await manager.update(
         PartnerDocumentEntity,
-        { id: application[field], userId: partner.userId, type, expiresAt: this.matchUnexpired() },
+        { id: documentIds[field], userId: partner.userId, type, expiresAt: this.matchUnexpired() },
         { partnerId: partner.id, expiresAt: null },
       );
       if (affected === 0) {

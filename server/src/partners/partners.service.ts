@@ -9,6 +9,7 @@ import type {
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
+import { anonymizeAddress } from '../personal-data/anonymize-address.ts';
 import { UsersService } from '../users/users.service.ts';
 import { PartnerEntity } from './partner.entity.ts';
 import { toPartnerProfile, toPartnerSummary } from './partner-responses.ts';
@@ -114,12 +115,7 @@ export class PartnersService {
   ): Promise<CustomerContact> {
     const { displayName, phone, deletionRequestedAt } = await this.users.getUser(manager, userId);
     return deletionRequestedAt
-      ? { displayName: null, phone: null, address: removeExactLocation(address) }
+      ? { displayName: null, phone: null, address: anonymizeAddress(address) }
       : { displayName, phone, address };
   }
-}
-
-/** Keeps the district and the neighbourhood, which strangers may see. */
-export function removeExactLocation(address: AddressSnapshot): AddressSnapshot {
-  return { ...address, roadAddress: '', unitDetail: '', lat: 0, lng: 0 };
 }

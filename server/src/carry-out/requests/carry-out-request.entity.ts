@@ -12,6 +12,9 @@ const WHILE_ACCEPTING_QUOTES = { where: `status IN ('open', 'quoted')` };
 @Index('carry_out_requests_board', ['sameDay', 'createdAt', 'id'], WHILE_ACCEPTING_QUOTES)
 @Index('carry_out_requests_open_by_district', ['districtCode'], WHILE_ACCEPTING_QUOTES)
 @Index('carry_out_requests_by_expiry', ['expiresAt'], WHILE_ACCEPTING_QUOTES)
+@Index('carry_out_requests_done_by_district', ['districtCode', 'completedAt'], {
+  where: `status = 'done'`,
+})
 @Check(
   'carry_out_requests_booking_is_paid',
   `status NOT IN ('booked', 'done') OR num_nulls("partnerId", "priceKrw", "paymentId") = 0`,

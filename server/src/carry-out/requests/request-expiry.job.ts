@@ -8,7 +8,7 @@ import { NotificationsService } from '../../notifications/notifications.service.
 import { StatusHistoryService, SYSTEM_ACTOR } from '../../status-history/status-history.service.ts';
 import type { CarryOutRequestEntity } from './carry-out-request.entity.ts';
 
-type ExpiredRow = Pick<CarryOutRequestEntity, 'id' | 'userId' | 'date' | 'expiresAt'>;
+type ExpiredRow = Pick<CarryOutRequestEntity, 'id' | 'userId' | 'date'>;
 
 @Injectable()
 export class RequestExpiryJob implements OnModuleInit {
@@ -39,18 +39,14 @@ export class RequestExpiryJob implements OnModuleInit {
          LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
        )
        UPDATE carry_out_requests SET status = 'expired' WHERE id IN (SELECT id FROM overdue)
-       RETURNING id, "userId", date, "expiresAt"`,
+       RETURNING id, "userId", date`,
       [this.clock.now(), batchSize],
     );
-    await this.statusHistory.recordChanges(
-      manager,
-      rows.map((row) => ({
-        recordId: row.id,
-        status: 'expired',
-        actor: SYSTEM_ACTOR,
-        occurredAt: row.expiresAt,
-      })),
-    );
+    const requestIds = rows.map((row) => row.id);
+    await this.statusHistory.recordChange(manager, requestIds, {
+      status: 'expired',
+      actor: SYSTEM_ACTOR,
+    });
     await this.notifications.notifyUsers(
       manager,
       rows.map(({ id, userId, date }) => ({

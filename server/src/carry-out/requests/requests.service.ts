@@ -94,22 +94,21 @@ export class RequestsService {
     };
   }
 
-  /** Includes the row of an expiry that the job has not recorded yet. */
+  /** An expiry shows at its deadline, whenever the expiry job runs. */
   private async listHistory({
     id,
     status,
     expiresAt,
   }: CarryOutRequestEntity): Promise<StatusChange[]> {
     const history = await this.statusHistory.listChanges(this.dataSource.manager, id);
-    if (status === 'expired' && history.at(-1)?.status !== status) {
-      history.push({
-        status,
-        actorType: 'system',
-        reason: null,
-        createdAt: expiresAt.toISOString(),
-      });
+    if (status !== 'expired') {
+      return history;
     }
-    return history;
+    const earlierChanges = history.filter((change) => change.status !== status);
+    return [
+      ...earlierChanges,
+      { status, actorType: 'system', reason: null, createdAt: expiresAt.toISOString() },
+    ];
   }
 
   private async insertRequest(

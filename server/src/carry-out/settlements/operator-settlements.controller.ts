@@ -1,3 +1,4 @@
+import { KOREAN_BANK_NAMES } from '@holgabun/contracts/bank-names';
 import { formatBusinessNo } from '@holgabun/contracts/business-number';
 import {
   type CreateSettlementRequest,
@@ -27,7 +28,10 @@ function formatAccountNo(accountNo: string): string {
 const TRANSFER_COLUMNS: CsvColumn<Transfer>[] = [
   { header: '상호', getValue: (transfer) => transfer.businessName },
   { header: '사업자등록번호', getValue: (transfer) => formatBusinessNo(transfer.businessNo) },
-  { header: '은행', getValue: ({ bankAccount }) => bankAccount && bankAccount.bank },
+  {
+    header: '은행',
+    getValue: ({ bankAccount }) => bankAccount && KOREAN_BANK_NAMES[bankAccount.bank],
+  },
   {
     header: '계좌번호',
     getValue: ({ bankAccount }) => bankAccount && formatAccountNo(bankAccount.accountNo),

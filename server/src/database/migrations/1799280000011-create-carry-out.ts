@@ -40,6 +40,8 @@ export class CreateCarryOut1799280000011 implements MigrationInterface {
         WHERE status IN ('open', 'quoted');
       CREATE INDEX carry_out_requests_open_by_district ON carry_out_requests ("districtCode")
         WHERE status IN ('open', 'quoted');
+      CREATE INDEX carry_out_requests_done_by_district
+        ON carry_out_requests ("districtCode", "completedAt") WHERE status = 'done';
       CREATE INDEX carry_out_requests_by_expiry ON carry_out_requests ("expiresAt")
         WHERE status IN ('open', 'quoted');
 

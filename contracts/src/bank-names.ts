@@ -1,0 +1,27 @@
+import type { Bank } from './bank-account.ts';
+
+export const KOREAN_BANK_NAMES: Record<Bank, string> = {
+  kookmin: 'KB국민은행',
+  shinhan: '신한은행',
+  woori: '우리은행',
+  hana: '하나은행',
+  nonghyup: 'NH농협은행',
+  ibk: 'IBK기업은행',
+  kakao: '카카오뱅크',
+  toss: '토스뱅크',
+  kbank: '케이뱅크',
+  sc: 'SC제일은행',
+  citi: '한국씨티은행',
+  im: 'iM뱅크',
+  busan: '부산은행',
+  kyongnam: '경남은행',
+  kwangju: '광주은행',
+  jeonbuk: '전북은행',
+  jeju: '제주은행',
+  suhyup: '수협은행',
+  kdb: 'KDB산업은행',
+  post_office: '우체국',
+  saemaul: '새마을금고',
+  credit_union: '신협',
+  savings_bank: '저축은행',
+};

@@ -1,0 +1,51 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  calculatePriceClaimRefund,
+  findDateErrorCode,
+  getEarliestCarryOutDate,
+  getUnquotedExpiry,
+} from '../src/carry-out-rules.ts';
+import { addCalendarDays } from '../src/seoul-time.ts';
+
+const instants = fc.date({
+  min: new Date('2027-01-01'),
+  max: new Date('2030-01-01'),
+  noInvalidDate: true,
+});
+
+describe('carry-out dates', () => {
+  it('accepts the earliest date that the form offers', () => {
+    const property = fc.property(instants, (now) => {
+      expect(
+        findDateErrorCode({ date: getEarliestCarryOutDate(now), sameDay: false }, now),
+      ).toBeNull();
+    });
+    fc.assert(property, { seed: 4 });
+  });
+
+  it('refuses the day before the earliest date', () => {
+    const property = fc.property(instants, fc.boolean(), (now, sameDay) => {
+      const date = addCalendarDays(getEarliestCarryOutDate(now), -1);
+      expect(findDateErrorCode({ date, sameDay }, now)).not.toBeNull();
+    });
+    fc.assert(property, { seed: 4 });
+  });
+
+  it('expires an unquoted same-day request at midnight in Seoul', () => {
+    const expiry = getUnquotedExpiry('2027-01-07', new Date('2027-01-07T10:00:00+09:00'));
+
+    expect(expiry.toISOString()).toBe('2027-01-07T15:00:00.000Z');
+  });
+});
+
+describe('calculatePriceClaimRefund', () => {
+  it('never exceeds the difference or the unrefunded amount', () => {
+    const lowerPrices = fc.integer({ min: 1, max: 49_999 });
+    const property = fc.property(lowerPrices, fc.nat(50_000), (lowerPriceKrw, refundKrw) => {
+      const claimKrw = calculatePriceClaimRefund({ priceKrw: 50_000, refundKrw }, lowerPriceKrw);
+      expect(claimKrw).toBe(Math.min(50_000 - lowerPriceKrw, 50_000 - refundKrw));
+    });
+    fc.assert(property, { seed: 4 });
+  });
+});

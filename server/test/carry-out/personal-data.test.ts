@@ -1,0 +1,100 @@
+import { describe, expect, it } from 'vitest';
+import { CarryOutPersonalDataService } from '../../src/carry-out/carry-out-personal-data.service.ts';
+import { PartnersPersonalDataService } from '../../src/partners/partners-personal-data.service.ts';
+import {
+  createBookedJob,
+  createCompletedJob,
+  createQuotedRequest,
+  getRequest,
+  postDispute,
+} from '../support/carry-out.ts';
+import { createApplicant } from '../support/partners.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+
+function callProvider(providerClass, methodName, user) {
+  const provider = testContext.application.get(providerClass);
+  return testContext.dataSource.transaction((manager) => provider[methodName](manager, user.id));
+}
+
+describe("a resident's carry-out data", () => {
+  it('summarizes the refund that deletion causes', async () => {
+    const { resident } = await createBookedJob(testContext);
+
+    const summaries = await callProvider(
+      CarryOutPersonalDataService,
+      'summarizeOpenRecords',
+      resident,
+    );
+
+    expect(summaries).toEqual([{ recordType: 'carry_out', count: 1, refundKrw: 50_000 }]);
+  });
+
+  it('cancels and refunds a booking', async () => {
+    const fixture = await createBookedJob(testContext);
+
+    await callProvider(CarryOutPersonalDataService, 'closeOpenRecords', fixture.resident);
+
+    expect(await getRequest(fixture)).toMatchObject({ status: 'cancelled', refundKrw: 50_000 });
+  });
+
+  it('deletes an unpaid request', async () => {
+    const { resident } = await createQuotedRequest(testContext);
+
+    await callProvider(CarryOutPersonalDataService, 'purgeRecords', resident);
+
+    const records = await callProvider(CarryOutPersonalDataService, 'exportRecords', resident);
+    expect(records.carryOutRequests).toEqual([]);
+  });
+
+  it('keeps a paid request without its address and texts', async () => {
+    const fixture = await createCompletedJob(testContext);
+    await postDispute(fixture);
+
+    await callProvider(CarryOutPersonalDataService, 'purgeRecords', fixture.resident);
+
+    expect(
+      await callProvider(CarryOutPersonalDataService, 'exportRecords', fixture.resident),
+    ).toMatchObject({
+      carryOutRequests: [
+        { priceKrw: 50_000, items: '', address: { roadAddress: '', unitDetail: '', lat: 0 } },
+      ],
+      carryOutClaims: [{ reason: '' }],
+    });
+  });
+});
+
+describe("a partner's data", () => {
+  it('cancels and refunds their bookings', async () => {
+    const fixture = await createBookedJob(testContext);
+
+    await callProvider(PartnersPersonalDataService, 'closeOpenRecords', fixture.partner);
+
+    expect(await getRequest(fixture)).toMatchObject({ status: 'cancelled', refundKrw: 50_000 });
+  });
+
+  it('hides their profile at once', async () => {
+    const { resident, partner } = await createCompletedJob(testContext);
+
+    await callProvider(PartnersPersonalDataService, 'closeOpenRecords', partner);
+
+    const response = await resident.apiClient.get(`/partners/${partner.partnerId}`);
+    expect(response.status).toBe(404);
+  });
+
+  it('erases their business details and birth date', async () => {
+    const applicant = await createApplicant(testContext);
+
+    await callProvider(PartnersPersonalDataService, 'purgeRecords', applicant);
+
+    const { partner } = await callProvider(PartnersPersonalDataService, 'exportRecords', applicant);
+    expect(partner).toMatchObject({
+      businessName: '',
+      businessNo: '',
+      businessAddress: '',
+      representativeName: '',
+      birthDate: null,
+    });
+  });
+});

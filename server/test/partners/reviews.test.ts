@@ -1,0 +1,57 @@
+import { describe, expect, it } from 'vitest';
+import { createResident } from '../support/accounts.ts';
+import { createBookedJob, createCompletedJob } from '../support/carry-out.ts';
+import { runConcurrently } from '../support/concurrency.ts';
+import { createPartner } from '../support/partners.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+
+function postReview({ resident, request }, rating = 5) {
+  return resident.apiClient.post(`/carry-out/${request.id}/review`, { rating, text: '친절해요' });
+}
+
+describe('reviews', () => {
+  it('rates a partner by the mean of their reviews', async () => {
+    const partner = await createPartner(testContext);
+    await postReview(await createCompletedJob(testContext, { partner }), 5);
+    await postReview(await createCompletedJob(testContext, { partner }), 4);
+
+    const response = await partner.apiClient.get(`/partners/${partner.partnerId}`);
+
+    expect(response.body).toMatchObject({ rating: 4.5, reviewCount: 2 });
+  });
+
+  it("lists a review on the partner's profile", async () => {
+    const fixture = await createCompletedJob(testContext);
+    await postReview(fixture);
+
+    const response = await fixture.resident.apiClient.get(
+      `/partners/${fixture.partner.partnerId}/reviews`,
+    );
+
+    expect(response.body.items).toMatchObject([{ rating: 5, text: '친절해요', kind: 'carry_out' }]);
+  });
+
+  it('accepts one of several concurrent reviews of a job', async () => {
+    const fixture = await createCompletedJob(testContext);
+
+    const responses = await runConcurrently(3, () => postReview(fixture));
+
+    expect(responses.map((response) => response.status).sort()).toEqual([201, 409, 409]);
+  });
+
+  it('refuses a review before completion', async () => {
+    const response = await postReview(await createBookedJob(testContext));
+
+    expect(response.status).toBe(409);
+  });
+
+  it("refuses a review of another resident's job", async () => {
+    const { request } = await createCompletedJob(testContext);
+
+    const response = await postReview({ request, resident: await createResident(testContext) });
+
+    expect(response.status).toBe(404);
+  });
+});
