@@ -51,6 +51,8 @@ export type SkippedCollectionRow = z.infer<typeof skippedCollectionRowSchema>;
 export const collectionRowSchema = rowLocationSchema.extend({
   reservationNo: z.string(),
   date: calendarDateSchema.nullable(),
+  /** `HH:mm` in Seoul. */
+  time: z.string().nullable(),
   /** Null when the items were collected. */
   failure: collectionFailureSchema.nullable(),
 });

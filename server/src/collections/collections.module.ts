@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { AuditLogModule } from '../audit-log/audit-log.module.ts';
+import { OrdersModule } from '../orders/orders.module.ts';
+import { CollectionImportsService } from './collection-imports.service.ts';
+import { OperatorCollectionImportsController } from './operator-collection-imports.controller.ts';
 
-@Module({})
+@Module({
+  imports: [AuditLogModule, OrdersModule],
+  controllers: [OperatorCollectionImportsController],
+  providers: [CollectionImportsService],
+})
 export class CollectionsModule {}

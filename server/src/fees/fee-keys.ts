@@ -1,6 +1,6 @@
 import type { FeeItemFields } from '@holgabun/contracts/fees';
 import { toComparableText } from '../spreadsheets/cell-text.ts';
-import { iterateWithoutBlocking } from '../spreadsheets/iterate-without-blocking.ts';
+import { groupRows } from '../spreadsheets/row-iteration.ts';
 
 function createKey(...parts: (string | number)[]): string {
   return toComparableText(parts.join('\0'));
@@ -14,23 +14,6 @@ export function getRowKey(row: FeeItemFields): string {
 /** Stays the same when the district changes the fee or the category of a row. */
 export function getItemKey(row: FeeItemFields): string {
   return createKey(row.itemName, row.sizeLabel);
-}
-
-export async function groupRows<Row>(
-  rows: Iterable<Row>,
-  getKey: (row: Row) => string,
-): Promise<Map<string, [Row, ...Row[]]>> {
-  const groups = new Map<string, [Row, ...Row[]]>();
-  for await (const row of iterateWithoutBlocking(rows)) {
-    const key = getKey(row);
-    const group = groups.get(key);
-    if (group) {
-      group.push(row);
-    } else {
-      groups.set(key, [row]);
-    }
-  }
-  return groups;
 }
 
 /** Returns each group of a district's rows that differ only in their fee. */

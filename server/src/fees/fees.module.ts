@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AuditLogModule } from '../audit-log/audit-log.module.ts';
+import { DictionaryModule } from '../dictionary/dictionary.module.ts';
 import { FeeImportsService } from './fee-imports.service.ts';
 import { FeeItemEntity } from './fee-item.entity.ts';
 import { FeeTablesService } from './fee-tables.service.ts';
@@ -11,7 +12,7 @@ import { OperatorFeeItemsController } from './operator-fee-items.controller.ts';
 import { OperatorFeeTablesController } from './operator-fee-tables.controller.ts';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([FeeItemEntity]), AuditLogModule],
+  imports: [TypeOrmModule.forFeature([FeeItemEntity]), AuditLogModule, DictionaryModule],
   controllers: [
     FeesController,
     OperatorFeeImportsController,

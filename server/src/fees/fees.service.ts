@@ -2,6 +2,7 @@ import type { FeeItem, FeeItemFields, FeeRow } from '@holgabun/contracts/fees';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { queryRows } from '../database/sql.ts';
+import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import { findSeveralFeeGroups } from './fee-keys.ts';
 import { selectFeeRows } from './fee-rows.ts';
 
@@ -11,7 +12,10 @@ export interface FeeItemSnapshot extends FeeItemFields {
 
 @Injectable()
 export class FeesService {
-  constructor(private readonly dataSource: DataSource) {}
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly dictionaryCache: DictionaryCache,
+  ) {}
 
   /** The whole table of a district, by item name and then by fee. */
   listRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
@@ -20,13 +24,12 @@ export class FeesService {
 
   async listItems(districtCode: string): Promise<FeeItem[]> {
     const rows = await this.listRows(this.dataSource.manager, districtCode);
+    const { feeMatcher } = await this.dictionaryCache.getDictionary();
     const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(rows)).flat());
     return rows.map((row) => ({
       ...row,
       hasSeveralFees: rowsWithSeveralFees.has(row),
-      englishName: null,
-      aliases: [],
-      isAppliance: row.category.includes('가전'),
+      ...feeMatcher.describeRow(row),
     }));
   }
 

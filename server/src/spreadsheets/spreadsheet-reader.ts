@@ -1,6 +1,6 @@
 import { cleanCellText } from './cell-text.ts';
 import { openCsvSheet } from './csv-reader.ts';
-import { iterateWithoutBlocking } from './iterate-without-blocking.ts';
+import { iterateWithoutBlocking } from './row-iteration.ts';
 import { FileLimitError, type Sheet, type SheetRow, UnreadableFileError } from './sheet.ts';
 import { openXlsxSheets } from './xlsx-reader.ts';
 

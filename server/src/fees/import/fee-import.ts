@@ -1,6 +1,7 @@
 import type { FeeImportReport, ImportedFeeRow } from '@holgabun/contracts/fee-imports';
 import type { EntityManager } from 'typeorm';
-import { findSeveralFeeGroups, getRowKey, groupRows } from '../fee-keys.ts';
+import { groupRows } from '../../spreadsheets/row-iteration.ts';
+import { findSeveralFeeGroups, getRowKey } from '../fee-keys.ts';
 import { lockFeeTables, selectFeeRows } from '../fee-rows.ts';
 import { assertHasRows, type FeeFile } from './fee-file.ts';
 import { createFeeImportReport, type DistrictPlan } from './fee-import-report.ts';

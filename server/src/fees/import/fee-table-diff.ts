@@ -1,7 +1,7 @@
 import type { ChangedFeeRow, ImportedFeeRow } from '@holgabun/contracts/fee-imports';
 import type { FeeItemFields, FeeRow } from '@holgabun/contracts/fees';
-import { iterateWithoutBlocking } from '../../spreadsheets/iterate-without-blocking.ts';
-import { getItemKey, getRowKey, groupRows } from '../fee-keys.ts';
+import { groupRows, iterateWithoutBlocking } from '../../spreadsheets/row-iteration.ts';
+import { getItemKey, getRowKey } from '../fee-keys.ts';
 
 export interface FeeTableDiff {
   added: ImportedFeeRow[];

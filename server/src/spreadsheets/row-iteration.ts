@@ -15,3 +15,20 @@ export async function* iterateWithoutBlocking<Item>(
     }
   }
 }
+
+export async function groupRows<Row>(
+  rows: Iterable<Row>,
+  getKey: (row: Row) => string,
+): Promise<Map<string, [Row, ...Row[]]>> {
+  const groups = new Map<string, [Row, ...Row[]]>();
+  for await (const row of iterateWithoutBlocking(rows)) {
+    const key = getKey(row);
+    const group = groups.get(key);
+    if (group) {
+      group.push(row);
+    } else {
+      groups.set(key, [row]);
+    }
+  }
+  return groups;
+}
