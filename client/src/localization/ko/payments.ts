@@ -1,5 +1,19 @@
 export const payments = {
-  errors: {},
-  notifications: {},
+  errors: {
+    AMOUNT_MISMATCH: '결제 금액이 바뀌었어요. 새 금액을 확인해 주세요.',
+    PAYMENT_IN_PROGRESS: '앞선 결제를 확인하고 있어요. 잠시 후 다시 시도해 주세요.',
+    REFUND_EXCEEDS_PAYMENT: '결제한 금액보다 많이 환불할 수 없어요.',
+  },
+  notifications: {
+    payment_returned: '신청이 끝난 뒤에 결제된 {{amountKrw}}을 환불했어요.',
+  },
   statuses: {},
+  pay: '{{amount}} 결제하기',
+  payAgain: '{{amount}} 다시 결제하기',
+  submitFree: '무료로 신청하기',
+  pending: '결제 결과를 확인하고 있어요. 화면을 나가도 계속 진행돼요.',
+  failed: '결제가 완료되지 않았어요. 결제 수단을 확인하고 다시 시도해 주세요.',
+  unknownResult: '결제 결과를 받지 못했어요. 다시 눌러도 두 번 결제되지 않아요.',
+  reopenCheckout: '결제창 다시 열기',
+  checkoutUnavailable: '결제창을 열지 못했어요. 다시 열어 주세요.',
 };

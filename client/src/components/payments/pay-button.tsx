@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage, hasErrorCode } from '../../api/api-error';
+import type { PaymentFlow } from '../../hooks/use-payment';
+import { formatMoney } from '../../localization/formatters';
+import { Button, Notice } from '../ui';
+
+function PaymentNotice({ payment }: { payment: PaymentFlow }): ReactNode {
+  const { t } = useTranslation();
+  const { phase, requestError, reopenCheckout } = payment;
+
+  if (phase === 'pending') {
+    const action = reopenCheckout && {
+      label: t('payments.reopenCheckout'),
+      onPress: reopenCheckout,
+    };
+    return <Notice icon="timer-sand" message={t('payments.pending')} action={action} />;
+  }
+  if (phase === 'failed') {
+    return <Notice tone="error" message={t('payments.failed')} />;
+  }
+  if (hasErrorCode(requestError, 'REQUEST_TIMEOUT', 'NETWORK_UNAVAILABLE')) {
+    return <Notice tone="error" message={t('payments.unknownResult')} />;
+  }
+  return requestError && <Notice tone="error" message={getErrorMessage(requestError)} />;
+}
+
+interface PayButtonProps {
+  payment: PaymentFlow;
+  amountKrw: number;
+  onPress: () => unknown;
+  /** The record to pay for is still being created. */
+  isPreparing?: boolean;
+  disabledReason?: string;
+}
+
+/** The button of a screen's footer, under a notice about the last attempt. */
+export function PayButton({
+  payment,
+  amountKrw,
+  isPreparing,
+  ...buttonProps
+}: PayButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const amount = formatMoney(amountKrw);
+  const payLabel =
+    payment.phase === 'failed' ? t('payments.payAgain', { amount }) : t('payments.pay', { amount });
+
+  return (
+    <>
+      <PaymentNotice payment={payment} />
+      <Button
+        label={amountKrw === 0 ? t('payments.submitFree') : payLabel}
+        isLoading={isPreparing || payment.isBusy || payment.phase === 'paid'}
+        requiresNetwork
+        {...buttonProps}
+      />
+    </>
+  );
+}

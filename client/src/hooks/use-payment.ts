@@ -1,0 +1,93 @@
+import {
+  type CreatePaymentRequest,
+  type PayableType,
+  type Payment,
+  PAYMENT_RETURN_URL,
+} from '@holgabun/contracts/payments';
+import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { useEffect, useEffectEvent } from 'react';
+import { createPayment, getPayment } from '../api/payments';
+import { invalidateRecords, TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
+import { i18n } from '../localization/i18n';
+import { showErrorToast } from '../services/feedback';
+
+const POLL_INTERVAL_MS = 1500;
+
+export type PaymentPhase = 'idle' | 'submitting' | 'pending' | 'paid' | 'failed';
+
+/** A payment is refunded at once when its record was deleted before the money arrived. */
+const PHASES_BY_STATUS: Record<Payment['status'], PaymentPhase> = {
+  pending: 'pending',
+  paid: 'paid',
+  failed: 'failed',
+  refunded: 'failed',
+};
+
+export interface PaymentFlow {
+  phase: PaymentPhase;
+  isBusy: boolean;
+  /** Why the last request had no result. The payment itself may have been made. */
+  requestError: Error | null;
+  pay: (request: CreatePaymentRequest) => void;
+  /** Set while the gateway's page can be opened again. */
+  reopenCheckout?: () => void;
+}
+
+interface PaymentOptions {
+  recordType: PayableType;
+  /** Called once the queries of `recordType` on screen are refetched. */
+  onPaid?: (payment: Payment) => void;
+}
+
+/** Opens the system browser, which closes at the return link. Only the server knows the result. */
+function openCheckout(checkoutUrl: string): void {
+  openAuthSessionAsync(checkoutUrl, PAYMENT_RETURN_URL, { preferEphemeralSession: true }).catch(
+    () => showErrorToast(i18n.t('payments.checkoutUnavailable')),
+  );
+}
+
+/** Pays for an order or a carry-out request, and follows the payment until it has a result. */
+export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow {
+  const queryClient = useQueryClient();
+  const attempt = useMutation({
+    mutationFn: createPayment,
+    onSuccess(payment) {
+      if (payment.status === 'pending' && payment.checkoutUrl) {
+        openCheckout(payment.checkoutUrl);
+      }
+    },
+    onError: () => void invalidateRecords(queryClient, [recordType]),
+  });
+  const pendingId = attempt.data?.status === 'pending' ? attempt.data.id : undefined;
+  const { data: polledPayment } = useQuery({
+    queryKey: ['payment', pendingId],
+    queryFn: pendingId ? () => getPayment(pendingId) : skipToken,
+    refetchInterval: ({ state }) =>
+      (state.data?.status ?? 'pending') === 'pending' && POLL_INTERVAL_MS,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+  const payment = polledPayment ?? attempt.data;
+  const idlePhase = attempt.isPending ? 'submitting' : 'idle';
+  const phase = payment ? PHASES_BY_STATUS[payment.status] : idlePhase;
+
+  const reportPaid = useEffectEvent(() => payment && onPaid?.(payment));
+  useEffect(() => {
+    let isMounted = true;
+    if (phase === 'paid') {
+      void invalidateRecords(queryClient, [recordType]).then(() => isMounted && reportPaid());
+    }
+    return () => {
+      isMounted = false;
+    };
+  }, [phase, queryClient, recordType]);
+
+  const checkoutUrl = phase === 'pending' ? payment?.checkoutUrl : null;
+  return {
+    phase,
+    isBusy: phase === 'submitting' || phase === 'pending',
+    requestError: attempt.error,
+    pay: (request) => attempt.mutate(request),
+    reopenCheckout: checkoutUrl ? () => openCheckout(checkoutUrl) : undefined,
+  };
+}
