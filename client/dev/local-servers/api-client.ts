@@ -1,0 +1,49 @@
+import { SAMPLE_USERS, type SampleUserName } from '../../../server/dev/sample-accounts.ts';
+
+export { SAMPLE_USERS, type SampleUserName };
+
+// Tests replace the global `fetch` to take the app offline. This client stays online.
+const sendHttpRequest = globalThis.fetch;
+
+/** Calls the API from a test or a screenshot scenario. A call resolves to the response body. */
+export function createApiClient(apiUrl: string, headers: Record<string, string> = {}) {
+  async function sendRequest(method: string, path: string, body?: object) {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await sendHttpRequest(`${apiUrl}${path}`, {
+      method,
+      headers: isJson ? { ...headers, 'content-type': 'application/json' } : headers,
+      body: body instanceof FormData ? body : JSON.stringify(body),
+    });
+    if (!response.ok) {
+      throw new Error(`${method} ${path} returned ${response.status}: ${await response.text()}`);
+    }
+    return response;
+  }
+
+  async function requestBody(method: string, path: string, body?: object) {
+    const response = await sendRequest(method, path, body);
+    return JSON.parse((await response.text()) || 'null');
+  }
+
+  return {
+    sendRequest,
+    get: (path: string) => requestBody('GET', path),
+    post: (path: string, body: object = {}) => requestBody('POST', path, body),
+    put: (path: string, body: object = {}) => requestBody('PUT', path, body),
+    patch: (path: string, body: object) => requestBody('PATCH', path, body),
+    delete: (path: string) => requestBody('DELETE', path),
+
+    /** Returns the id of the first item of the list at `path` that has all of `fields`. */
+    async findId(path: string, fields: Record<string, unknown> = {}): Promise<string> {
+      const page = await requestBody('GET', path);
+      for (const item of page.items) {
+        if (Object.entries(fields).every(([name, value]) => item[name] === value)) {
+          return item.id;
+        }
+      }
+      throw new Error(`GET ${path} has no item with ${JSON.stringify(fields)}`);
+    },
+  };
+}
+
+export type ApiClient = ReturnType<typeof createApiClient>;

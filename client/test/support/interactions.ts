@@ -1,0 +1,68 @@
+import assert from 'node:assert';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Children, isValidElement } from 'react';
+import { Platform } from 'react-native';
+import { i18n } from '../../src/localization/i18n';
+import { backListeners } from './device';
+
+type Label = string | RegExp;
+
+/** Waits until the control is enabled. Of several matches it takes the last, which an open sheet has. */
+function findControl(label: Label) {
+  return waitFor(() => {
+    const control = screen.getAllByLabelText(label).at(-1);
+    assert(control);
+    expect(control).toBeEnabled();
+    return control;
+  });
+}
+
+/** Taps a button, a choice or a switch. */
+export async function press(label: Label) {
+  const control = await findControl(label);
+  if (control.props.accessibilityRole === 'switch') {
+    fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+  } else {
+    fireEvent.press(control);
+  }
+}
+
+/** Replaces the text of a field. */
+export async function typeText(label: Label, text: string) {
+  fireEvent.changeText(await findControl(label), text);
+}
+
+export async function selectOption(label: string, optionLabel: string) {
+  if (Platform.OS === 'ios') {
+    await press(label);
+  }
+  await findControl(label);
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => props.accessibilityLabel === label);
+  assert(picker, `no select field has the label "${label}"`);
+  const option = Children.toArray(picker.props.children)
+    .filter(isValidElement<{ label: string; value: string }>)
+    .find(({ props }) => props.label === optionLabel);
+  assert(option, `select field "${label}" has no option "${optionLabel}"`);
+  fireEvent(picker, 'valueChange', option.props.value);
+  if (Platform.OS === 'ios') {
+    await press(i18n.t('common.done'));
+  }
+}
+
+/** Picks `date` in the native picker, which reports an instant of that day in the phone's zone. */
+export async function pickDate(label: string, date: string) {
+  await press(i18n.t('common.input.openCalendar', { label }));
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(`${date}T00:00`));
+  if (Platform.OS === 'ios') {
+    await press(i18n.t('common.done'));
+  }
+}
+
+export function pressAndroidBack() {
+  const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
+  act(() => void [...backListeners].reverse().some((listener) => listener(event)));
+}

@@ -1,0 +1,100 @@
+import { setImmediate as waitForEventLoop } from 'node:timers/promises';
+import NetInfo, {
+  type NetInfoChangeHandler,
+  type NetInfoState,
+} from '@react-native-community/netinfo';
+import { act } from '@testing-library/react-native';
+
+type ResponseHandler = (response: Response) => Promise<Response>;
+
+const sendHttpRequest = globalThis.fetch;
+const networkListeners = new Set<NetInfoChangeHandler>();
+const responseHandlers = new Map<string, ResponseHandler>();
+let requestsController = new AbortController();
+let isConnected = true;
+let isApiReachable = true;
+
+/** The app's requests in this test, such as `GET /home`, without their query strings. */
+export const sentRequests: string[] = [];
+
+function waitForAbort(signal: AbortSignal) {
+  return new Promise<never>((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(signal.reason));
+  });
+}
+
+async function receiveResponse(request: Request, route: string) {
+  const handleResponse = responseHandlers.get(route);
+  responseHandlers.delete(route);
+  const response = await sendHttpRequest(request);
+  return handleResponse ? handleResponse(response) : response;
+}
+
+let appExit = waitForAbort(requestsController.signal);
+
+globalThis.fetch = async (input, init) => {
+  const request = new Request(input, init);
+  const route = `${request.method} ${new URL(request.url).pathname}`;
+  sentRequests.push(route);
+  if (!isConnected || !isApiReachable) {
+    throw new TypeError('fetch failed');
+  }
+  return Promise.race([receiveResponse(request, route), waitForAbort(request.signal), appExit]);
+};
+
+function notifyListener(listener: NetInfoChangeHandler) {
+  listener({ isConnected } as NetInfoState);
+}
+
+export function resetNetwork() {
+  isConnected = true;
+  isApiReachable = true;
+  sentRequests.length = 0;
+  responseHandlers.clear();
+  jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
+    networkListeners.add(listener);
+    notifyListener(listener);
+    return () => networkListeners.delete(listener);
+  });
+}
+
+/** Fails the requests of an unmounted app, and any that their failure starts. */
+export async function abortRequests() {
+  const wasApiReachable = isApiReachable;
+  isApiReachable = false;
+  requestsController.abort();
+  await Promise.allSettled([appExit, waitForEventLoop()]);
+  requestsController = new AbortController();
+  appExit = waitForAbort(requestsController.signal);
+  isApiReachable = wasApiReachable;
+}
+
+export function goOffline() {
+  isConnected = false;
+  act(() => networkListeners.forEach(notifyListener));
+}
+
+export function goOnline() {
+  isConnected = true;
+  act(() => networkListeners.forEach(notifyListener));
+}
+
+/** With `false`, requests fail while the phone still reports a network. */
+export function setApiReachable(isReachable: boolean) {
+  isApiReachable = isReachable;
+}
+
+/** The API handles the next request to `route`, such as `POST /orders`, and its response is lost. */
+export function dropNextResponse(route: string) {
+  responseHandlers.set(route, () => Promise.reject(new TypeError('fetch failed')));
+}
+
+/** Holds the next response of `route`. Resolves, once it is held, to a function that delivers it. */
+export function holdNextResponse(route: string) {
+  return new Promise<() => void>((resolveHeld) => {
+    responseHandlers.set(
+      route,
+      (response) => new Promise((deliver) => resolveHeld(() => deliver(response))),
+    );
+  });
+}

@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, configure } from '@testing-library/react-native';
+import { useServerClock } from '../../src/store/server-time';
+import { resetServer } from './api';
+import { resetDevice } from './device';
+import { abortRequests, resetNetwork } from './network';
+import { cancelQueryTimers } from './query-timers';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(async () => {
+  // Responses from the real API arrive between a test's steps, as they do on a phone. React's
+  // setting for end-to-end tests lets it render them without `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await AsyncStorage.clear();
+  useServerClock.setState({ offsetMs: 0 });
+  resetDevice();
+  resetNetwork();
+});
+
+afterEach(async () => {
+  cleanup();
+  await abortRequests();
+  cancelQueryTimers();
+  await resetServer();
+});
