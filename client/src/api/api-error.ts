@@ -53,6 +53,10 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'NETWORK_UNAVAILABLE', 'REQUEST_TIMEOUT');
+}
+
 /** True when the server says that the account cannot see a record, so a cached copy is void. */
 export function isAccessError(error: unknown): boolean {
   return hasErrorCode(error, 'NOT_FOUND', 'FORBIDDEN', 'PARTNER_NOT_APPROVED');

@@ -4,9 +4,12 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { PREFERENCES_KEY } from '../config/storage-keys';
 
+export const LANGUAGE_PREFERENCES = ['system', 'ko', 'en'] as const;
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
 const preferencesSchema = z.object({
-  language: z.enum(['system', 'ko', 'en']),
-  theme: z.enum(['system', 'light', 'dark']),
+  language: z.enum(LANGUAGE_PREFERENCES),
+  theme: z.enum(THEME_PREFERENCES),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

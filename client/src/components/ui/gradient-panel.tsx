@@ -7,13 +7,29 @@ import { useTheme } from '../../context/theme-context';
 // White text has a contrast of 4.5:1 only from the middle colour on, so the first one ends early.
 const COLOR_LOCATIONS = [0, 0.18, 1] as const;
 
+const PALETTES = {
+  header: ['gradient-start', 'gradient-middle', 'gradient-end'],
+  action: ['action-start', 'action-start', 'action-end'],
+  accent: ['accent-start', 'accent-start', 'accent-end'],
+} as const;
+
+interface GradientPanelProps extends ViewProps {
+  palette?: keyof typeof PALETTES;
+}
+
 /** Text on it takes the colour `on-gradient`. */
-export function GradientPanel({ children, className, ...props }: ViewProps): ReactNode {
+export function GradientPanel({
+  palette = 'header',
+  children,
+  className,
+  ...props
+}: GradientPanelProps): ReactNode {
   const { colors } = useTheme();
+  const [startToken, middleToken, endToken] = PALETTES[palette];
   return (
     <View className={clsx('overflow-hidden', className)} {...props}>
       <LinearGradient
-        colors={[colors['gradient-start'], colors['gradient-middle'], colors['gradient-end']]}
+        colors={[colors[startToken], colors[middleToken], colors[endToken]]}
         locations={COLOR_LOCATIONS}
         start={{ x: 0.3, y: 0 }}
         end={{ x: 0.7, y: 1 }}

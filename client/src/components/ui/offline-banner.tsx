@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { useIsOnline } from '../../hooks/use-is-online';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export function OfflineBanner(): ReactNode {
+export function OfflineBanner({ className }: { className?: string }): ReactNode {
   const { t } = useTranslation();
   const { account } = useAuth();
   const isOnline = useIsOnline();
@@ -19,7 +20,7 @@ export function OfflineBanner(): ReactNode {
       accessible
       accessibilityRole="alert"
       accessibilityLiveRegion="polite"
-      className="flex-row items-center gap-2 bg-warning-tint px-gutter py-2"
+      className={clsx('flex-row items-center gap-2 bg-warning-tint px-gutter py-2', className)}
     >
       <Icon name="cloud-off-outline" size={18} color="warning" />
       <Text variant="caption" weight="semibold" color="warning" className="flex-1">

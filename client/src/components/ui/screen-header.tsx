@@ -10,26 +10,26 @@ export interface ScreenHeaderProps {
   title: string;
   headerRight?: ReactNode;
   onBack?: () => unknown;
-  /** A tab has a large title and no back button, and the tab bar covers its bottom inset. */
-  isTab?: boolean;
+  /** The first screen of a stack has a large title and no back button. */
+  isRoot?: boolean;
 }
 
 export function ScreenHeader({
   title,
   headerRight,
   onBack = goBack,
-  isTab,
+  isRoot,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View
-      className={clsx('min-h-14 flex-row items-center gap-1 pr-2', isTab ? 'pl-gutter' : 'pl-2')}
+      className={clsx('min-h-14 flex-row items-center gap-1 pr-2', isRoot ? 'pl-gutter' : 'pl-2')}
     >
-      {!isTab && (
+      {!isRoot && (
         <IconButton icon="arrow-left" accessibilityLabel={t('common.back')} onPress={onBack} />
       )}
       <Text
-        variant={isTab ? 'title' : 'heading'}
+        variant={isRoot ? 'title' : 'heading'}
         accessibilityRole="header"
         numberOfLines={2}
         maxFontSizeMultiplier={1.5}

@@ -15,6 +15,8 @@ const FOCUSED_FIELD_MARGIN = 56;
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
+  /** A tab is a root screen whose bottom inset the tab bar covers. */
+  isTab?: boolean;
   /** Stays under the header while the content scrolls. */
   subheader?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
@@ -28,6 +30,7 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({
   children,
+  isTab,
   subheader,
   footer,
   onRefresh,
@@ -38,7 +41,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomInset = headerProps.isTab ? 0 : insets.bottom;
+  const bottomInset = isTab ? 0 : insets.bottom;
 
   const footerBar = (
     <View
@@ -54,7 +57,7 @@ export function Screen({
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <OfflineBanner />
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader isRoot={isTab} {...headerProps} />
       {Boolean(subheader) && <View className="gap-2 px-gutter pb-2">{subheader}</View>}
       {isScrollable ? (
         <>

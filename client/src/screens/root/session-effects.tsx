@@ -1,8 +1,10 @@
+import { useLanguageRefetch } from '../../hooks/use-language-refetch';
 import { useRealtimeUpdates } from '../../hooks/use-realtime-updates';
 import { useUserRefresh } from '../../hooks/use-user-refresh';
 
 /** Runs the hooks that stay active for as long as an account is signed in. */
 export function SessionEffects(): null {
+  useLanguageRefetch();
   useRealtimeUpdates();
   useUserRefresh();
   return null;

@@ -1,0 +1,7 @@
+import type { ActivityItem, ActivityQuery } from '@holgabun/contracts/activity';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getJson } from './client';
+
+export function listActivity(query: Partial<ActivityQuery>): Promise<Page<ActivityItem>> {
+  return getJson('/activity', query);
+}

@@ -1,0 +1,1 @@
+export { VerifyCodeScreen as default } from '../../screens/auth/verify-code-screen';

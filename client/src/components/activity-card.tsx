@@ -1,0 +1,80 @@
+import type { ActivityItem } from '@holgabun/contracts/activity';
+import type { ActivityRecordType } from '@holgabun/contracts/records';
+import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDate, formatMoney } from '../localization/formatters';
+import { getStatusLabel } from '../localization/messages';
+import { getRecordHref } from '../utils/record-links';
+import { Card, IconCircle, type IconName, StatusChip, Text } from './ui';
+
+export const SERVICE_ICONS: Record<ActivityRecordType, IconName> = {
+  order: 'sofa-outline',
+  share_post: 'gift-outline',
+  pickup_request: 'hand-extended-outline',
+  carry_out: 'truck-outline',
+  sale_listing: 'fridge-outline',
+  clothes_pickup: 'tshirt-crew-outline',
+  donation: 'hand-heart-outline',
+  construction_report: 'hammer-wrench',
+};
+
+function getTitle({ recordType, title, itemCount }: ActivityItem, t: TFunction): string {
+  const count = itemCount ?? 1;
+  switch (recordType) {
+    case 'order':
+      return count > 1 ? t('activity.orderTitle', { title, count: count - 1 }) : title;
+    case 'sale_listing':
+      return t(`sales.categories.${title}`, { defaultValue: title });
+    case 'clothes_pickup':
+      return t('activity.clothesTitle', { count });
+    case 'donation':
+      return t('activity.donationTitle', {
+        kind: t(`donations.kinds.${title}`, { defaultValue: title }),
+        count,
+      });
+    default:
+      return title;
+  }
+}
+
+export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
+  const { t } = useTranslation();
+  const { recordType, status } = item;
+  const title = getTitle(item, t);
+  const typeLabel = t(`activity.types.${recordType}`);
+  const date = formatDate(item.date ?? getSeoulDate(new Date(item.createdAt)));
+  const amount = item.amountKrw === null ? null : formatMoney(item.amountKrw);
+  const spokenParts = [typeLabel, title, getStatusLabel(recordType, status), date, amount];
+
+  return (
+    <Card
+      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => router.push(getRecordHref(recordType, item.id))}
+      className="flex-row items-center"
+    >
+      <IconCircle icon={SERVICE_ICONS[recordType]} tone={item.isActive ? 'primary' : 'neutral'} />
+      <View className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Text weight="semibold" numberOfLines={1} className="shrink">
+            {title}
+          </Text>
+          <StatusChip recordType={recordType} status={status} />
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption" color="muted" className="shrink">
+            {typeLabel} · {date}
+          </Text>
+          {amount !== null && (
+            <Text variant="label" weight="bold">
+              {amount}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { activity as korean } from '../ko/activity';
+import type { Translation } from '../translation';
+
+export const activity: Translation<typeof korean> = {
+  title: 'Activity',
+  stateFilter: 'Status',
+  states: { all: 'All', active: 'Active', finished: 'Past' },
+  typeFilter: 'Service',
+  allTypes: 'All services',
+  types: {
+    order: 'Sticker',
+    share_post: 'Giveaway',
+    pickup_request: 'Pickup request',
+    carry_out: 'Carry-out',
+    sale_listing: 'Sale',
+    clothes_pickup: 'Clothes',
+    donation: 'Donation',
+    construction_report: 'Construction',
+  },
+  orderTitle: '{{title}} and {{count}} more',
+  clothesTitle: '{{count}} bags of clothes',
+  clothesTitle_one: '{{count}} bag of clothes',
+  donationTitle: '{{kind}}, {{count}} boxes',
+  donationTitle_one: '{{kind}}, {{count}} box',
+  empty: {
+    title: 'Nothing here yet',
+    message: 'Everything you dispose of, give away or sell is listed here.',
+    action: 'Browse services',
+  },
+  noMatch: {
+    title: 'Nothing matches',
+    message: 'Try another status or service.',
+    action: 'Show everything',
+  },
+};

@@ -1,0 +1,55 @@
+import type { profile as korean } from '../ko/profile';
+import type { Translation } from '../translation';
+
+export const profile: Translation<typeof korean> = {
+  title: 'Profile',
+  edit: 'Edit profile',
+  displayName: 'Name or nickname',
+  displayNameHint: 'Neighbours and partners see this name.',
+  role: 'What will you mostly do?',
+  roleHint: 'This only changes what Home shows first. You can use everything.',
+  roleOptions: {
+    resident: { label: 'Get rid of things', description: 'Dispose, give away, sell' },
+    picker: { label: 'Pick up free things', description: 'Browse giveaways nearby' },
+  },
+  roles: { resident: 'Resident', picker: 'Picker', partner: 'Partner' },
+  sections: {
+    account: 'Account',
+    partner: 'Partner',
+    app: 'App settings',
+    privacy: 'Terms and privacy',
+  },
+  addresses: 'Addresses',
+  orders: 'Disposal stickers',
+  payoutAccount: 'Payout account',
+  taxId: 'Tax ID for receipts',
+  registered: 'Added',
+  notRegistered: 'Not set',
+  partnerApply: 'Become a partner',
+  partnerApplyDescription: 'For moving and resale businesses',
+  partnerBoard: 'Job board',
+  partnerJobs: 'My jobs',
+  partnerEarnings: 'Earnings',
+  partnerStatus: 'Application status',
+  language: 'Language',
+  languages: { system: 'System', ko: '한국어', en: 'English' },
+  theme: 'Appearance',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  permissions: 'App permissions',
+  privacySettings: 'Your data',
+  deleteAccount: 'Delete account',
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message: 'Drafts on this phone will be deleted. Your records stay in your account.',
+  },
+  company: {
+    representative: 'Representative: {{representative}}',
+    businessNo: 'Business registration no. {{businessNo}}',
+    mailOrderNo: 'Mail-order registration no. {{mailOrderNo}}',
+    contact: 'Support: {{phone}} · {{email}}',
+  },
+  intermediaryNotice:
+    'For carry-out and for sales of goods and clothes, Holgabun is an intermediary and not a party to the deal. Each partner is responsible for its own service.',
+  version: 'Version {{version}}',
+};

@@ -1,0 +1,30 @@
+export const activity = {
+  title: '이용 내역',
+  stateFilter: '진행 상태',
+  states: { all: '전체', active: '진행 중', finished: '지난 내역' },
+  typeFilter: '서비스 종류',
+  allTypes: '모든 서비스',
+  types: {
+    order: '대형폐기물',
+    share_post: '무료나눔',
+    pickup_request: '나눔 신청',
+    carry_out: '내려드림',
+    sale_listing: '중고 매입',
+    clothes_pickup: '헌옷 판매',
+    donation: '기부',
+    construction_report: '공사장 폐기물',
+  },
+  orderTitle: '{{title}} 외 {{count}}건',
+  clothesTitle: '헌옷 {{count}}봉투',
+  donationTitle: '{{kind}} {{count}}상자',
+  empty: {
+    title: '아직 이용 내역이 없어요',
+    message: '버리고, 나누고, 판매한 내역이 여기에 모여요.',
+    action: '서비스 둘러보기',
+  },
+  noMatch: {
+    title: '조건에 맞는 내역이 없어요',
+    message: '다른 상태나 서비스를 골라 보세요.',
+    action: '전체 내역 보기',
+  },
+};

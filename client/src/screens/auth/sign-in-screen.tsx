@@ -1,0 +1,109 @@
+import { codeRequestSchema } from '@holgabun/contracts/auth';
+import { formatPhone } from '@holgabun/contracts/phone';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isConnectionError } from '../../api/api-error';
+import { Logo } from '../../components/logo';
+import {
+  Button,
+  FormError,
+  GradientPanel,
+  Screen,
+  Text,
+  TextField,
+  TextLink,
+} from '../../components/ui';
+import { useRequestCode } from '../../hooks/use-sign-in';
+import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { getLanguage } from '../../localization/i18n';
+import { usePreferences } from '../../store/preferences';
+
+function LanguageButton(): ReactNode {
+  const { t } = useTranslation();
+  const language = getLanguage() === 'ko' ? 'en' : 'ko';
+  return (
+    <Button
+      variant="ghost"
+      size="small"
+      icon="web"
+      label={t(`profile.languages.${language}`)}
+      onPress={() => usePreferences.setState({ language })}
+    />
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm({ schema: codeRequestSchema, defaultValues: { phone: '' } });
+  const codeRequest = useRequestCode();
+
+  const submitPhone = createSubmitHandler(form, async ({ phone }) => {
+    // Someone who went back to check the number continues with the code that is already on its way.
+    const isCodeSent = codeRequest.isSuccess && codeRequest.variables.phone === phone;
+    if (!isCodeSent) {
+      await codeRequest.mutateAsync({ phone });
+    }
+    router.navigate('/verify-code');
+  });
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={isConnectionError(codeRequest.error) ? t('common.retry') : t('auth.signIn.submit')}
+        isLoading={codeRequest.isPending}
+        requiresNetwork
+        onPress={submitPhone}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('common.appName')} isRoot headerRight={<LanguageButton />} footer={footer}>
+      <GradientPanel className="items-center gap-2 rounded-header px-gutter py-9">
+        <Logo size={112} />
+        <Text variant="display" color="on-gradient" className="pt-3 text-center">
+          {t('auth.signIn.headline')}
+        </Text>
+        <Text variant="label" weight="regular" color="on-gradient" className="text-center">
+          {t('auth.signIn.tagline')}
+        </Text>
+      </GradientPanel>
+      <View className="pt-2">
+        <Controller
+          control={form.control}
+          name="phone"
+          render={({ field, fieldState }) => (
+            <TextField
+              ref={field.ref}
+              label={t('auth.signIn.phone')}
+              hint={t('auth.signIn.phoneHint')}
+              placeholder="010-1234-5678"
+              value={field.value}
+              onChange={(text) => field.onChange(formatPhone(text))}
+              error={fieldState.error?.message}
+              keyboardType="phone-pad"
+              autoComplete="tel"
+              onSubmitEditing={submitPhone}
+            />
+          )}
+        />
+      </View>
+      <View className="mt-auto flex-row flex-wrap justify-center gap-6 pt-2">
+        <TextLink
+          color="muted"
+          label={t('legal.terms.title')}
+          onPress={() => router.push('/legal/terms')}
+        />
+        <TextLink
+          color="muted"
+          label={t('legal.privacy.title')}
+          onPress={() => router.push('/legal/privacy')}
+        />
+      </View>
+    </Screen>
+  );
+}

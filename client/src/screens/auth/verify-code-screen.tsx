@@ -1,0 +1,102 @@
+import { OTP_LENGTH } from '@holgabun/contracts/auth';
+import { formatPhone } from '@holgabun/contracts/phone';
+import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import { Redirect } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getErrorMessage, hasErrorCode, isConnectionError } from '../../api/api-error';
+import { CodeInput } from '../../components/code-input';
+import { Badge, Button, FieldErrorText, Screen, Text } from '../../components/ui';
+import { useServerNow } from '../../hooks/use-server-now';
+import { useRequestCode, useVerifyCode } from '../../hooks/use-sign-in';
+import { formatCountdown } from '../../localization/formatters';
+import { showSuccessToast } from '../../services/feedback';
+import { type PendingCode, usePendingCode } from '../../store/pending-code';
+
+function VerifyCodeForm({ phone, expiresAt, resendAt }: PendingCode): ReactNode {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const verification = useVerifyCode();
+  const codeRequest = useRequestCode();
+  const now = useServerNow(SECOND_MS);
+  const remainingMs = expiresAt.getTime() - now.getTime();
+  const resendInSeconds = Math.ceil((resendAt.getTime() - now.getTime()) / SECOND_MS);
+  const error = codeRequest.error ?? verification.error;
+  const expiryMessage = remainingMs <= 0 ? t('common.errors.CODE_EXPIRED') : undefined;
+
+  function submitCode(completeCode: string): void {
+    codeRequest.reset();
+    verification.mutate(
+      { phone, code: completeCode },
+      {
+        onError(verificationError) {
+          if (hasErrorCode(verificationError, 'CODE_INCORRECT')) {
+            setCode('');
+          }
+        },
+      },
+    );
+  }
+
+  function changeCode(newCode: string): void {
+    setCode(newCode);
+    if (newCode.length === OTP_LENGTH && newCode !== code && !verification.isPending) {
+      submitCode(newCode);
+    }
+  }
+
+  function resendCode(): void {
+    verification.reset();
+    setCode('');
+    codeRequest.mutate({ phone }, { onSuccess: () => showSuccessToast(t('auth.verify.resent')) });
+  }
+
+  const footer = (
+    <Button
+      label={isConnectionError(verification.error) ? t('common.retry') : t('common.confirm')}
+      disabledReason={code.length < OTP_LENGTH ? t('auth.verify.incomplete') : undefined}
+      isLoading={verification.isPending}
+      requiresNetwork
+      onPress={() => submitCode(code)}
+    />
+  );
+
+  return (
+    <Screen title={t('auth.verify.title')} footer={footer}>
+      <View className="gap-2 py-2">
+        <Text variant="title">{t('auth.verify.headline')}</Text>
+        <Text color="muted">{t('auth.verify.sentTo', { phone: formatPhone(phone) })}</Text>
+      </View>
+      <CodeInput
+        label={t('auth.verify.code')}
+        value={code}
+        onChange={changeCode}
+        hasError={verification.isError && code === ''}
+      />
+      <FieldErrorText error={error ? getErrorMessage(error) : expiryMessage} />
+      {remainingMs > 0 && (
+        <Badge
+          icon="timer-outline"
+          label={t('auth.verify.remaining', { time: formatCountdown(remainingMs) })}
+        />
+      )}
+      <Button
+        label={t('auth.verify.resend')}
+        variant="outline"
+        size="small"
+        disabledReason={
+          resendInSeconds > 0 ? t('auth.verify.resendIn', { count: resendInSeconds }) : undefined
+        }
+        isLoading={codeRequest.isPending}
+        requiresNetwork
+        onPress={resendCode}
+      />
+    </Screen>
+  );
+}
+
+export function VerifyCodeScreen(): ReactNode {
+  const pendingCode = usePendingCode();
+  return pendingCode ? <VerifyCodeForm {...pendingCode} /> : <Redirect href="/sign-in" />;
+}

@@ -1,0 +1,68 @@
+import { MAX_DISPLAY_NAME_LENGTH, updateUserRequestSchema } from '@holgabun/contracts/users';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { RoleField } from '../../components/role-field';
+import { Button, FormError, FormTextField, Screen } from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
+import { useDraftForm } from '../../hooks/use-draft-form';
+import { useUpdateProfile } from '../../hooks/use-profile';
+import { createSubmitHandler } from '../../hooks/use-zod-form';
+import { showSuccessToast } from '../../services/feedback';
+import { goBack } from '../../utils/navigation';
+
+const profileSchema = updateUserRequestSchema.pick({ displayName: true, role: true });
+const draftSchema = profileSchema.extend({ displayName: z.string() });
+
+export function EditProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { displayName, role } = useCurrentUser();
+  const update = useUpdateProfile();
+  const { form, clearDraft } = useDraftForm({
+    name: 'profile',
+    version: 1,
+    draftSchema,
+    schema: profileSchema,
+    defaultValues: { displayName, role: role === 'partner' ? undefined : role },
+  });
+
+  const submitProfile = createSubmitHandler(form, async (values) => {
+    await update.mutateAsync(values);
+    clearDraft();
+    showSuccessToast(t('common.saved'));
+    goBack();
+  });
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t('common.save')}
+        isLoading={update.isPending}
+        requiresNetwork
+        onPress={submitProfile}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('profile.edit')} footer={footer}>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('profile.displayName')}
+        hint={t('profile.displayNameHint')}
+        maxCharacters={MAX_DISPLAY_NAME_LENGTH}
+        autoComplete="nickname"
+      />
+      {role !== 'partner' && (
+        <Controller
+          control={form.control}
+          name="role"
+          render={({ field }) => <RoleField value={field.value} onChange={field.onChange} />}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import {
+  type ChoiceProps,
+  Icon,
+  type IconName,
+  ListRow,
+  PressableArea,
+  Sheet,
+  Text,
+} from '../../components/ui';
+
+interface PreferenceRowProps<Value> extends ChoiceProps<Value> {
+  title: string;
+  icon: IconName;
+}
+
+export function PreferenceRow<Value extends string>({
+  title,
+  icon,
+  options,
+  value,
+  onChange,
+}: PreferenceRowProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectValue(newValue: Value): void {
+    setIsOpen(false);
+    onChange(newValue);
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title}
+        icon={icon}
+        value={options.find((option) => option.value === value)?.label}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        <View accessibilityRole="radiogroup">
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <PressableArea
+                key={option.value}
+                accessibilityRole="radio"
+                accessibilityLabel={option.label}
+                aria-checked={isSelected}
+                onPress={() => selectValue(option.value)}
+                className="min-h-14 flex-row items-center justify-between"
+              >
+                <Text
+                  weight={isSelected ? 'bold' : 'regular'}
+                  color={isSelected ? 'primary' : 'foreground'}
+                >
+                  {option.label}
+                </Text>
+                {isSelected && <Icon name="check" color="primary" />}
+              </PressableArea>
+            );
+          })}
+        </View>
+      </Sheet>
+    </>
+  );
+}
