@@ -1,4 +1,19 @@
-import { Module } from '@nestjs/common';
+import path from 'node:path';
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import { registerDashboardFiles } from './dashboard-files.ts';
 
+const EXPORT_DIRECTORY = path.resolve(import.meta.dirname, '../../../operator-dashboard/out');
+
+/** Serves the operator dashboard from the API's origin, which its SameSite cookie requires. */
 @Module({})
-export class DashboardModule {}
+export class DashboardModule implements OnModuleInit {
+  constructor(private readonly adapterHost: HttpAdapterHost) {}
+
+  onModuleInit(): void {
+    // A command runs the modules without an HTTP server.
+    if (this.adapterHost.httpAdapter) {
+      registerDashboardFiles(this.adapterHost.httpAdapter.getInstance(), EXPORT_DIRECTORY);
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import type { ReasonRequest } from '@holgabun/contracts/fields';
+import type {
+  ApproveClaimRequest,
+  OperatorCarryOut,
+  OperatorCarryOutQuery,
+  OperatorClaim,
+  OperatorClaimQuery,
+} from '@holgabun/contracts/operator-carry-out';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getJson, sendPost } from './http-client';
+
+export function listCarryOuts(query: OperatorCarryOutQuery): Promise<Page<OperatorCarryOut>> {
+  return getJson('/carry-out', query);
+}
+
+export function getCarryOut(id: string): Promise<OperatorCarryOut> {
+  return getJson(`/carry-out/${id}`);
+}
+
+export function cancelCarryOut(id: string, request: ReasonRequest): Promise<OperatorCarryOut> {
+  return sendPost(`/carry-out/${id}/cancel`, request);
+}
+
+export function listClaims(query: OperatorClaimQuery): Promise<Page<OperatorClaim>> {
+  return getJson('/claims', query);
+}
+
+export function approveClaim(id: string, request: ApproveClaimRequest): Promise<OperatorClaim> {
+  return sendPost(`/claims/${id}/approve`, request);
+}
+
+export function rejectClaim(id: string, request: ReasonRequest): Promise<OperatorClaim> {
+  return sendPost(`/claims/${id}/reject`, request);
+}

@@ -1,0 +1,24 @@
+import type {
+  OperatorConstructionReport,
+  OperatorConstructionReportQuery,
+} from '@holgabun/contracts/construction';
+import type { ReasonRequest } from '@holgabun/contracts/fields';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getJson, sendPost } from './http-client';
+
+export function listConstructionReports(
+  query: OperatorConstructionReportQuery,
+): Promise<Page<OperatorConstructionReport>> {
+  return getJson('/construction-reports', query);
+}
+
+export function acceptConstructionReport(id: string): Promise<OperatorConstructionReport> {
+  return sendPost(`/construction-reports/${id}/accept`);
+}
+
+export function rejectConstructionReport(
+  id: string,
+  request: ReasonRequest,
+): Promise<OperatorConstructionReport> {
+  return sendPost(`/construction-reports/${id}/reject`, request);
+}

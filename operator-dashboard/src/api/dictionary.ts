@@ -1,0 +1,41 @@
+import type {
+  EntryFields,
+  OperatorEntry,
+  OperatorEntryQuery,
+  UpdateEntryRequest,
+} from '@holgabun/contracts/dictionary';
+import type { Suggestion, SuggestionQuery } from '@holgabun/contracts/dictionary-suggestions';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getJson, sendCreate, sendDelete, sendPatch, sendPost } from './http-client';
+
+export function listEntries(query: OperatorEntryQuery): Promise<Page<OperatorEntry>> {
+  return getJson('/dictionary-entries', query);
+}
+
+export function getEntry(id: string): Promise<OperatorEntry> {
+  return getJson(`/dictionary-entries/${id}`);
+}
+
+export function createEntry(request: EntryFields, idempotencyKey: string): Promise<OperatorEntry> {
+  return sendCreate('/dictionary-entries', request, idempotencyKey);
+}
+
+export function updateEntry(id: string, request: UpdateEntryRequest): Promise<OperatorEntry> {
+  return sendPatch(`/dictionary-entries/${id}`, request);
+}
+
+export function deleteEntry(id: string): Promise<void> {
+  return sendDelete(`/dictionary-entries/${id}`);
+}
+
+export function listSuggestions(query: SuggestionQuery): Promise<Page<Suggestion>> {
+  return getJson('/dictionary-suggestions', query);
+}
+
+export function acceptSuggestion(id: string, entryId: string): Promise<Suggestion> {
+  return sendPost(`/dictionary-suggestions/${id}/accept`, { entryId });
+}
+
+export function dismissSuggestion(id: string): Promise<Suggestion> {
+  return sendPost(`/dictionary-suggestions/${id}/dismiss`);
+}

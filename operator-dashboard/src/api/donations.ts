@@ -1,0 +1,43 @@
+import type {
+  CollectDonationRequest,
+  IssueReceiptRequest,
+  OperatorDonation,
+  OperatorDonationDetail,
+  OperatorDonationQuery,
+} from '@holgabun/contracts/donations';
+import type { ReasonRequest } from '@holgabun/contracts/fields';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getFile, getJson, sendPost } from './http-client';
+
+export function listDonations(query: OperatorDonationQuery): Promise<Page<OperatorDonation>> {
+  return getJson('/donations', query);
+}
+
+export function getDonation(id: string): Promise<OperatorDonationDetail> {
+  return getJson(`/donations/${id}`);
+}
+
+export function collectDonation(
+  id: string,
+  request: CollectDonationRequest,
+): Promise<OperatorDonationDetail> {
+  return sendPost(`/donations/${id}/collect`, request);
+}
+
+export function cancelDonation(
+  id: string,
+  request: ReasonRequest,
+): Promise<OperatorDonationDetail> {
+  return sendPost(`/donations/${id}/cancel`, request);
+}
+
+export function issueReceipt(
+  id: string,
+  request: IssueReceiptRequest,
+): Promise<OperatorDonationDetail> {
+  return sendPost(`/donations/${id}/receipt`, request);
+}
+
+export function getReceiptFile(id: string): Promise<Blob> {
+  return getFile(`/donations/${id}/receipt`);
+}

@@ -1,0 +1,28 @@
+import type { ErrorCode } from '@holgabun/contracts/error-codes';
+import type { FieldError } from '@holgabun/contracts/errors';
+import type { TFunction } from 'i18next';
+import * as korean from '@/localization/ko';
+import type { OperatorErrorCode } from '@/localization/operator-error-code';
+import { RequestError } from './request-error';
+
+function isOperatorErrorCode(code: ErrorCode): code is OperatorErrorCode {
+  return code in korean.errorCodes;
+}
+
+function translateCode(t: TFunction, code: ErrorCode, params: object = {}): string {
+  return t(`errorCodes.${isOperatorErrorCode(code) ? code : 'INTERNAL_ERROR'}`, {
+    replace: params,
+  });
+}
+
+export function translateFieldError(t: TFunction, { code, limit }: FieldError): string {
+  return translateCode(t, code, { limit });
+}
+
+export function translateError(t: TFunction, error: Error): string {
+  if (!(error instanceof RequestError)) {
+    return t('errorCodes.INTERNAL_ERROR');
+  }
+  const { response } = error;
+  return response ? translateCode(t, response.code, response.params) : t('common.networkError');
+}

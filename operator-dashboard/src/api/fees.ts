@@ -1,0 +1,35 @@
+import type {
+  CreateFeeItemRequest,
+  FeeRow,
+  FeeTableSummary,
+  UpdateFeeItemRequest,
+} from '@holgabun/contracts/fees';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getFile, getJson, sendCreate, sendDelete, sendPatch } from './http-client';
+
+export function listFeeTables(): Promise<Page<FeeTableSummary>> {
+  return getJson('/fee-tables');
+}
+
+export function getFeeTable(districtCode: string): Promise<Page<FeeRow>> {
+  return getJson(`/fee-tables/${districtCode}`);
+}
+
+export function exportFeeTable(districtCode: string): Promise<Blob> {
+  return getFile(`/fee-tables/${districtCode}/export`);
+}
+
+export function createFeeItem(
+  request: CreateFeeItemRequest,
+  idempotencyKey: string,
+): Promise<FeeRow> {
+  return sendCreate('/fee-items', request, idempotencyKey);
+}
+
+export function updateFeeItem(id: string, request: UpdateFeeItemRequest): Promise<FeeRow> {
+  return sendPatch(`/fee-items/${id}`, request);
+}
+
+export function deleteFeeItem(id: string): Promise<void> {
+  return sendDelete(`/fee-items/${id}`);
+}

@@ -1,0 +1,60 @@
+import axios, { type AxiosRequestConfig } from 'axios';
+import { toRequestError } from './request-error';
+import { recordServerTime } from './server-time';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+export const FILE_TIMEOUT_MS = 120_000;
+
+const httpClient = axios.create({ baseURL: '/operator', timeout: REQUEST_TIMEOUT_MS });
+
+httpClient.interceptors.response.use(
+  (response) => {
+    recordServerTime(response.headers['x-server-time']);
+    return response;
+  },
+  async (error: unknown) => {
+    throw await toRequestError(error);
+  },
+);
+
+export async function getJson<Result>(path: string, params?: object): Promise<Result> {
+  return (await httpClient.get<Result>(path, { params })).data;
+}
+
+export async function sendPost<Result>(
+  path: string,
+  body?: object,
+  config?: AxiosRequestConfig,
+): Promise<Result> {
+  return (await httpClient.post<Result>(path, body ?? {}, config)).data;
+}
+
+/** A repeat with the same `idempotencyKey` returns the first result. */
+export function sendCreate<Result>(
+  path: string,
+  body: object,
+  idempotencyKey: string,
+): Promise<Result> {
+  return sendPost(path, body, { headers: { 'Idempotency-Key': idempotencyKey } });
+}
+
+export async function sendPatch<Result>(path: string, body: object): Promise<Result> {
+  return (await httpClient.patch<Result>(path, body)).data;
+}
+
+export async function sendPut<Result>(path: string, body: object): Promise<Result> {
+  return (await httpClient.put<Result>(path, body)).data;
+}
+
+export async function sendDelete(path: string): Promise<void> {
+  await httpClient.delete(path);
+}
+
+export async function getFile(path: string, params?: object): Promise<Blob> {
+  const response = await httpClient.get<Blob>(path, {
+    params,
+    responseType: 'blob',
+    timeout: FILE_TIMEOUT_MS,
+  });
+  return response.data;
+}

@@ -1,0 +1,46 @@
+import type { AuditEntry, AuditLogQuery } from '@holgabun/contracts/audit-log';
+import type { CodeDelivery } from '@holgabun/contracts/auth';
+import type {
+  CreateOperatorRequest,
+  Operator,
+  OperatorCredentials,
+  OperatorVerifyRequest,
+  UpdateOperatorRequest,
+} from '@holgabun/contracts/operators';
+import type { Page, PageQuery } from '@holgabun/contracts/pagination';
+import { getJson, sendCreate, sendPatch, sendPost } from './http-client';
+
+export function requestSignInCode(credentials: OperatorCredentials): Promise<CodeDelivery> {
+  return sendPost('/auth/request-code', credentials);
+}
+
+export function verifySignInCode(request: OperatorVerifyRequest): Promise<Operator> {
+  return sendPost('/auth/verify', request);
+}
+
+export function getCurrentOperator(): Promise<Operator> {
+  return getJson('/auth/me');
+}
+
+export function signOut(): Promise<void> {
+  return sendPost('/auth/sign-out');
+}
+
+export function listOperators(query: PageQuery): Promise<Page<Operator>> {
+  return getJson('/accounts', query);
+}
+
+export function createOperator(
+  request: CreateOperatorRequest,
+  idempotencyKey: string,
+): Promise<Operator> {
+  return sendCreate('/accounts', request, idempotencyKey);
+}
+
+export function updateOperator(id: string, request: UpdateOperatorRequest): Promise<Operator> {
+  return sendPatch(`/accounts/${id}`, request);
+}
+
+export function listAuditEntries(query: AuditLogQuery): Promise<Page<AuditEntry>> {
+  return getJson('/audit-log', query);
+}

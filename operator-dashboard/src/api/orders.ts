@@ -1,0 +1,51 @@
+import type { ReasonRequest } from '@holgabun/contracts/fields';
+import type {
+  BulkCollectionResult,
+  CollectionListQuery,
+  DistrictTotal,
+  OperatorOrder,
+  OperatorOrderDetail,
+  OperatorOrderQuery,
+} from '@holgabun/contracts/operator-orders';
+import type { CollectionFailure } from '@holgabun/contracts/orders';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getFile, getJson, sendPost } from './http-client';
+
+export function listOrders(query: OperatorOrderQuery): Promise<Page<OperatorOrder>> {
+  return getJson('/orders', query);
+}
+
+export function getOrder(id: string): Promise<OperatorOrderDetail> {
+  return getJson(`/orders/${id}`);
+}
+
+export function collectOrder(id: string): Promise<OperatorOrderDetail> {
+  return sendPost(`/orders/${id}/collect`);
+}
+
+export function recordCollectionFailure(
+  id: string,
+  failure: CollectionFailure,
+): Promise<OperatorOrderDetail> {
+  return sendPost(`/orders/${id}/collection-failure`, failure);
+}
+
+export function refundOrder(id: string, request: ReasonRequest): Promise<OperatorOrderDetail> {
+  return sendPost(`/orders/${id}/refund`, request);
+}
+
+export function getCollectionList(query: CollectionListQuery): Promise<Page<OperatorOrder>> {
+  return getJson('/orders/collection-list', query);
+}
+
+export function collectOrders(orderIds: string[]): Promise<BulkCollectionResult> {
+  return sendPost('/orders/collect', { orderIds });
+}
+
+export function listDistrictTotals(month: string): Promise<Page<DistrictTotal>> {
+  return getJson('/district-totals', { month });
+}
+
+export function exportDistrictTotals(month: string): Promise<Blob> {
+  return getFile('/district-totals/export', { month });
+}

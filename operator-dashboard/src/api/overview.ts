@@ -1,0 +1,20 @@
+import type {
+  DueCollection,
+  QueueCounts,
+  Statistics,
+  StatisticsQuery,
+} from '@holgabun/contracts/overview';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getJson } from './http-client';
+
+export function getQueueCounts(): Promise<QueueCounts> {
+  return getJson('/overview/queue-counts');
+}
+
+export function getStatistics(query: StatisticsQuery): Promise<Statistics> {
+  return getJson('/overview/statistics', query);
+}
+
+export function listDueCollections(): Promise<Page<DueCollection>> {
+  return getJson('/overview/due-collections');
+}

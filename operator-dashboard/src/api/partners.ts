@@ -1,0 +1,45 @@
+import type { ReasonRequest } from '@holgabun/contracts/fields';
+import type {
+  OperatorPartnerDetail,
+  OperatorPartnerQuery,
+  RecordChecksRequest,
+} from '@holgabun/contracts/operator-partners';
+import type { Page } from '@holgabun/contracts/pagination';
+import type { Partner } from '@holgabun/contracts/partners';
+import { getJson, sendPatch, sendPost } from './http-client';
+
+export function listPartners(query: OperatorPartnerQuery): Promise<Page<Partner>> {
+  return getJson('/partners', query);
+}
+
+export function getPartner(id: string): Promise<OperatorPartnerDetail> {
+  return getJson(`/partners/${id}`);
+}
+
+/** Each request for this URL is written to the audit log. */
+export function getPartnerDocumentUrl(partnerId: string, documentId: string): string {
+  return `/operator/partners/${partnerId}/documents/${documentId}`;
+}
+
+export function recordPartnerChecks(
+  id: string,
+  request: RecordChecksRequest,
+): Promise<OperatorPartnerDetail> {
+  return sendPatch(`/partners/${id}/verification`, request);
+}
+
+export function approvePartner(id: string): Promise<OperatorPartnerDetail> {
+  return sendPost(`/partners/${id}/approve`);
+}
+
+export function rejectPartner(id: string, request: ReasonRequest): Promise<OperatorPartnerDetail> {
+  return sendPost(`/partners/${id}/reject`, request);
+}
+
+export function suspendPartner(id: string, request: ReasonRequest): Promise<OperatorPartnerDetail> {
+  return sendPost(`/partners/${id}/suspend`, request);
+}
+
+export function reinstatePartner(id: string): Promise<OperatorPartnerDetail> {
+  return sendPost(`/partners/${id}/reinstate`);
+}

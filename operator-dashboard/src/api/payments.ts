@@ -1,0 +1,20 @@
+import type { Page } from '@holgabun/contracts/pagination';
+import type {
+  OperatorPaymentQuery,
+  OperatorRefundQuery,
+  Payment,
+  Refund,
+} from '@holgabun/contracts/payments';
+import { getJson, sendPost } from './http-client';
+
+export function listPayments(query: OperatorPaymentQuery): Promise<Page<Payment>> {
+  return getJson('/payments', query);
+}
+
+export function listRefunds(query: OperatorRefundQuery): Promise<Page<Refund>> {
+  return getJson('/refunds', query);
+}
+
+export function retryRefund(id: string): Promise<Refund> {
+  return sendPost(`/refunds/${id}/retry`);
+}

@@ -1,0 +1,14 @@
+import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+
+let clockOffsetMs = 0;
+
+export function recordServerTime(instant: unknown): void {
+  if (typeof instant === 'string') {
+    clockOffsetMs = Date.parse(instant) - Date.now();
+  }
+}
+
+/** Today in Seoul on the server's clock, whatever the operator's computer says. */
+export function getServerDate(): string {
+  return getSeoulDate(new Date(Date.now() + clockOffsetMs));
+}

@@ -1,0 +1,1 @@
+export { CarryOutScreen as default } from '@/screens/carry-out/carry-out-screen';

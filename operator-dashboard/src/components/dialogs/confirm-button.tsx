@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '@/components/button';
+import { ErrorNotice } from '@/components/notice';
+import { useAction } from '@/hooks/use-action';
+import { Dialog } from './dialog';
+import { DialogButton } from './dialog-button';
+
+/** The texts of an action that asks first. */
+export interface ActionTexts {
+  label: string;
+  title: string;
+  description: string;
+  success: string;
+}
+
+interface ConfirmButtonProps extends Pick<ButtonProps, 'variant' | 'disabled'> {
+  texts: ActionTexts;
+  onConfirm: () => Promise<unknown>;
+}
+
+function ConfirmDialog({
+  texts,
+  variant,
+  onConfirm,
+  onClose,
+}: ConfirmButtonProps & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const action = useAction(onConfirm, texts.success);
+  return (
+    <Dialog
+      title={texts.title}
+      description={texts.description}
+      onClose={onClose}
+      actions={
+        <>
+          <Button variant="ghost" onClick={onClose}>
+            {t('common.back')}
+          </Button>
+          <Button
+            variant={variant ?? 'primary'}
+            isPending={action.isPending}
+            onClick={() => action.mutate(undefined, { onSuccess: onClose })}
+          >
+            {texts.label}
+          </Button>
+        </>
+      }
+    >
+      <ErrorNotice error={action.error} />
+    </Dialog>
+  );
+}
+
+export function ConfirmButton(props: ConfirmButtonProps): ReactNode {
+  return (
+    <DialogButton label={props.texts.label} variant={props.variant} disabled={props.disabled}>
+      {(closeDialog) => <ConfirmDialog {...props} onClose={closeDialog} />}
+    </DialogButton>
+  );
+}

@@ -1,0 +1,91 @@
+import { type ReactNode, useId, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '@/components/button';
+import { ErrorNotice } from '@/components/notice';
+import { useAction } from '@/hooks/use-action';
+import { type SchemaForm, showServerFieldErrors } from '@/hooks/use-schema-form';
+import type { ActionTexts } from './confirm-button';
+import { Dialog, type DialogProps } from './dialog';
+
+interface FormDialogProps<Input extends FieldValues, Output>
+  extends Pick<ButtonProps, 'variant'>, Pick<DialogProps, 'width'> {
+  texts: ActionTexts;
+  form: SchemaForm<Input, Output>;
+  /** `idempotencyKey` stays the same while the dialog is open, so that a retry creates one record. */
+  onSubmit: (values: Output, idempotencyKey: string) => Promise<unknown>;
+  onClose: () => void;
+  secondaryAction?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormDialog<Input extends FieldValues, Output>({
+  texts,
+  variant = 'primary',
+  width,
+  form,
+  onSubmit,
+  onClose,
+  secondaryAction,
+  children,
+}: FormDialogProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const formId = useId();
+  const [idempotencyKey] = useState(() => crypto.randomUUID());
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const action = useAction((values: Output) => onSubmit(values, idempotencyKey), texts.success);
+  const requestClose = form.formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose;
+
+  return (
+    <Dialog
+      title={texts.title}
+      description={texts.description}
+      width={width}
+      onClose={requestClose}
+      actions={
+        <>
+          <div className="w-full pb-2 empty:hidden">
+            <ErrorNotice error={action.error} />
+          </div>
+          <div className="mr-auto">{secondaryAction}</div>
+          <Button variant="ghost" onClick={requestClose}>
+            {t('common.back')}
+          </Button>
+          <Button type="submit" form={formId} variant={variant} isPending={action.isPending}>
+            {texts.label}
+          </Button>
+        </>
+      }
+    >
+      <form
+        id={formId}
+        noValidate
+        className="grid gap-4"
+        onSubmit={form.handleSubmit((values) =>
+          action.mutate(values, {
+            onSuccess: onClose,
+            onError: (error) => showServerFieldErrors(t, form, error),
+          }),
+        )}
+      >
+        {children}
+      </form>
+      {isConfirmingDiscard && (
+        <Dialog
+          title={t('common.discardTitle')}
+          onClose={() => setIsConfirmingDiscard(false)}
+          actions={
+            <>
+              <Button onClick={() => setIsConfirmingDiscard(false)}>
+                {t('common.keepEditing')}
+              </Button>
+              <Button variant="danger" onClick={onClose}>
+                {t('common.discard')}
+              </Button>
+            </>
+          }
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,38 @@
+import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/fields';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '@/components/button';
+import { TextAreaField } from '@/components/form-fields';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import type { ActionTexts } from './confirm-button';
+import { DialogButton } from './dialog-button';
+import { FormDialog } from './form-dialog';
+
+interface ReasonButtonProps extends Pick<ButtonProps, 'variant'> {
+  texts: ActionTexts;
+  onConfirm: (request: ReasonRequest) => Promise<unknown>;
+}
+
+function ReasonDialog({
+  texts,
+  variant,
+  onConfirm,
+  onClose,
+}: ReasonButtonProps & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(reasonRequestSchema, { reason: '' });
+  return (
+    <FormDialog texts={texts} variant={variant} form={form} onSubmit={onConfirm} onClose={onClose}>
+      <TextAreaField control={form.control} name="reason" label={t('common.reason')} />
+    </FormDialog>
+  );
+}
+
+/** An action that records why it was taken. */
+export function ReasonButton(props: ReasonButtonProps): ReactNode {
+  return (
+    <DialogButton label={props.texts.label} variant={props.variant}>
+      {(closeDialog) => <ReasonDialog {...props} onClose={closeDialog} />}
+    </DialogButton>
+  );
+}

@@ -1,0 +1,10 @@
+import type { LucideIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+export function IconCircle({ icon: Icon }: { icon: LucideIcon }): ReactNode {
+  return (
+    <span className="grid size-9 shrink-0 place-items-center rounded-full bg-primary-tint text-primary">
+      <Icon className="size-[18px]" />
+    </span>
+  );
+}

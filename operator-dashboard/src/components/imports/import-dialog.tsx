@@ -1,0 +1,121 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ImportPreview, ImportRequest } from '@/api/imports';
+import { Button } from '@/components/button';
+import { Dialog } from '@/components/dialogs/dialog';
+import { DistrictSelect } from '@/components/filters/district-select';
+import { ErrorNotice, Notice } from '@/components/notice';
+import { Skeleton } from '@/components/query-states';
+import { useAction } from '@/hooks/use-action';
+import { ColumnMappingForm, type ImportField } from './column-mapping-form';
+import { FilePicker } from './file-picker';
+
+interface ImportDialogProps<Report> {
+  title: string;
+  description: string;
+  fields: ImportField[];
+  /** Offers a district, for files that name none. */
+  districtOption?: { initialCode: string | undefined };
+  previewImport: (request: ImportRequest) => Promise<ImportPreview<Report>>;
+  applyImport: (request: ImportRequest) => Promise<unknown>;
+  countChanges: (report: Report) => number;
+  renderReport: (report: Report) => ReactNode;
+  onClose: () => void;
+}
+
+/** Upload, column mapping when needed, preview and apply. */
+export function ImportDialog<Report>({
+  title,
+  description,
+  fields,
+  districtOption,
+  previewImport,
+  applyImport,
+  countChanges,
+  renderReport,
+  onClose,
+}: ImportDialogProps<Report>): ReactNode {
+  const { t } = useTranslation();
+  const [districtCode, setDistrictCode] = useState(districtOption?.initialCode);
+  const [isRemapping, setIsRemapping] = useState(false);
+  const preview = useMutation({ mutationFn: previewImport });
+  const importAction = useAction(applyImport, t('imports.applied'));
+
+  // Apply sends the request of the preview on screen, so the two cannot differ.
+  const request = preview.variables;
+  const layout = preview.data?.layout;
+  const report = isRemapping ? null : preview.data?.report;
+  const changeCount = report ? countChanges(report) : 0;
+
+  function loadPreview(nextRequest: ImportRequest): void {
+    setIsRemapping(false);
+    importAction.reset();
+    preview.mutate(nextRequest);
+  }
+
+  function selectDistrict(code: string | undefined): void {
+    setDistrictCode(code);
+    if (request) {
+      loadPreview({ ...request, districtCode: code });
+    }
+  }
+
+  const actions = request && report && (
+    <>
+      <div className="w-full pb-2 empty:hidden">
+        <ErrorNotice error={importAction.error} />
+      </div>
+      <p className="mr-auto text-muted">
+        {t(changeCount > 0 ? 'imports.notAppliedYet' : 'imports.noChanges')}
+      </p>
+      <Button disabled={importAction.isPending} onClick={() => setIsRemapping(true)}>
+        {t('imports.editMapping')}
+      </Button>
+      <Button
+        variant="primary"
+        disabled={changeCount === 0}
+        isPending={importAction.isPending}
+        onClick={() => importAction.mutate(request, { onSuccess: onClose })}
+      >
+        {t('imports.apply')}
+      </Button>
+    </>
+  );
+
+  return (
+    <Dialog
+      title={title}
+      description={description}
+      width="large"
+      actions={actions}
+      onClose={onClose}
+    >
+      <fieldset disabled={importAction.isPending} className="min-w-0 space-y-3">
+        {districtOption && (
+          <DistrictSelect
+            value={districtCode}
+            emptyLabel={t('imports.districtsInFile')}
+            onChange={selectDistrict}
+          />
+        )}
+        <FilePicker file={request?.file} onChange={(file) => loadPreview({ file, districtCode })} />
+      </fieldset>
+      {preview.isPending && <Skeleton />}
+      <ErrorNotice error={preview.error} />
+      {layout && layout.ignoredSheetNames.length > 0 && (
+        <Notice tone="warning">
+          {t('imports.ignoredSheets', { sheetNames: layout.ignoredSheetNames.join(', ') })}
+        </Notice>
+      )}
+      {request && layout && !report && (
+        <ColumnMappingForm
+          layout={layout}
+          fields={fields}
+          onSubmit={(columns) => loadPreview({ ...request, columns })}
+        />
+      )}
+      {report && renderReport(report)}
+    </Dialog>
+  );
+}

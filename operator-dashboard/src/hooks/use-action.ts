@@ -1,0 +1,30 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner';
+import { translateError } from '@/api/error-messages';
+import { hasErrorCode } from '@/api/request-error';
+
+/** A write. It refetches every query on screen, because one change can move several lists and counts. */
+export function useAction<Result, Variables = void>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+  successMessage?: string,
+): UseMutationResult<Result, Error, Variables> {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: async () => {
+      await queryClient.invalidateQueries();
+      if (successMessage) {
+        toast.success(successMessage);
+      }
+    },
+    onError: (error) => {
+      // Someone else changed the record. The refetch can close its dialog, so a toast gives the reason.
+      if (hasErrorCode(error, 'INVALID_STATUS_TRANSITION')) {
+        toast.error(translateError(t, error));
+        void queryClient.invalidateQueries();
+      }
+    },
+  });
+}

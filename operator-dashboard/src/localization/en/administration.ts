@@ -1,0 +1,51 @@
+import type * as korean from '../ko/administration';
+
+export const accounts: typeof korean.accounts = {
+  description: 'Operators sign in with a password and an SMS code, and can use every page.',
+  createdAt: 'Added',
+  enabled: 'Active',
+  disabled: 'Disabled',
+  phoneHint: 'Sign-in codes go to this number.',
+  passwordHint: 'At least {{limit}} characters.',
+  newPassword: 'New password',
+  newPasswordHint: 'Leave empty to keep the current one.',
+  create: {
+    label: 'Add',
+    title: 'Add an operator',
+    description: 'Give them the password in person.',
+    success: 'The operator was added.',
+  },
+  update: {
+    label: 'Save',
+    title: 'Edit the operator',
+    description: '{{email}}',
+    success: 'The operator was saved.',
+  },
+  disable: {
+    label: 'Disable',
+    title: 'Disable this account?',
+    description: 'They are signed out at once and cannot sign in.',
+    success: 'The account was disabled.',
+  },
+  enable: {
+    label: 'Enable',
+    title: 'Enable this account?',
+    description: 'They can sign in again with their password.',
+    success: 'The account was enabled.',
+  },
+};
+
+export const settings: typeof korean.settings = {
+  description: 'Values that apply to the whole service.',
+  saved: 'The settings were saved.',
+  clothes: 'Clothes sales',
+  clothesRate: 'Rate per kg (won)',
+  clothesRateHint: 'Applies to new bookings. Existing ones keep their rate.',
+  charity: 'The charity on donation receipts',
+  charityMissing: 'No receipt can be issued until these details are saved.',
+  charityName: 'Name',
+  registrationNo: 'Registration number',
+  registrationNoHint: '10 digits',
+  legalBasis: 'Legal basis of the deduction',
+  legalBasisHint: 'For example, 법인세법 시행령 제39조제1항제1호바목',
+};

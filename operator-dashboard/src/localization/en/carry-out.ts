@@ -1,0 +1,71 @@
+import type * as korean from '../ko/carry-out';
+
+export const carryOut: typeof korean.carryOut = {
+  description: 'Follow carry-out requests, and cancel one when needed.',
+  empty: 'No request has this status. Try another.',
+  request: 'Carry-out request',
+  date: 'Job date',
+  price: 'Price paid',
+  startedAt: 'Started',
+  completedAt: 'Completed',
+  requestPhotos: 'Request photos',
+  completionPhotos: 'Completion photos',
+  floor: 'Floor {{floor}}',
+  basementFloor: 'Basement {{floor}}',
+  outside: 'Outside',
+  hasLift: 'Lift',
+  noLift: 'No lift',
+  statuses: {
+    open: 'Open',
+    quoted: 'Quoted',
+    booked: 'Booked',
+    done: 'Done',
+    cancelled: 'Cancelled',
+    expired: 'Expired',
+  },
+  cancel: {
+    label: 'Cancel the request',
+    title: 'Cancel this request?',
+    description: 'Any payment is refunded in full. The resident sees the reason.',
+    success: 'The request was cancelled.',
+  },
+};
+
+export const claims: typeof korean.claims = {
+  empty: 'Nothing has this status. Earlier cases are under All.',
+  statement: 'The resident’s claim',
+  evidence: 'Evidence',
+  lowerPrice: 'Lower quote',
+  refund: 'Refund amount',
+  types: {
+    price_claim: 'Lowest-price claim',
+    dispute: 'Dispute',
+  },
+  descriptions: {
+    price_claim: 'Check that the lower quote is for the same job, then refund the difference.',
+    dispute: 'A disputed job is not settled until you decide.',
+  },
+  statuses: {
+    pending: 'Pending',
+    approved: 'Approved',
+    rejected: 'Rejected',
+  },
+  refundDifference: {
+    label: 'Refund the difference',
+    title: 'Refund the difference of ₩{{amountKrw, number}}?',
+    description: 'It goes to the resident’s payment method, and cannot be undone.',
+    success: 'The refund was requested.',
+  },
+  refundDispute: {
+    label: 'Approve a refund',
+    title: 'How much should be refunded?',
+    description: 'Up to ₩{{refundableKrw, number}}. It is deducted from the partner’s settlement.',
+    success: 'The refund was requested.',
+  },
+  reject: {
+    label: 'Reject',
+    title: 'Reject this claim?',
+    description: 'Nothing is refunded. The resident sees the reason.',
+    success: 'The claim was rejected.',
+  },
+};

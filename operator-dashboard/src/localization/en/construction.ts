@@ -1,0 +1,49 @@
+import type * as korean from '../ko/construction';
+
+export const construction: typeof korean.construction = {
+  description:
+    'Reports of under 5 tons from sites in Seoul. Record the district office’s decision.',
+  empty: 'No report has this status. Earlier ones are under All.',
+  reportNo: 'Report no.',
+  site: 'Site',
+  startDate: 'Start of work',
+  period: 'Work period',
+  waste: 'Waste types',
+  weight: 'Estimated weight',
+  weightKg: '{{weightKg, number}} kg',
+  transport: 'Transport',
+  vehicleNo: 'Vehicle no.',
+  statuses: {
+    submitted: 'Submitted',
+    accepted: 'Accepted',
+    rejected: 'Rejected',
+  },
+  transportMethods: {
+    special_bags: 'Special bags',
+    hauler: 'Hauler',
+  },
+  wasteTypes: {
+    concrete: 'Concrete',
+    wood: 'Wood',
+    tile: 'Tiles',
+    drywall: 'Drywall',
+    wallpaper: 'Wallpaper',
+    glass: 'Glass',
+    metal: 'Metal',
+    plastic: 'Plastic',
+    insulation: 'Insulation',
+    other: 'Other',
+  },
+  accept: {
+    label: 'Record acceptance',
+    title: 'Did the district accept this report?',
+    description: 'The resident is notified. This cannot be undone.',
+    success: 'The acceptance was recorded.',
+  },
+  reject: {
+    label: 'Record rejection',
+    title: 'Did the district reject this report?',
+    description: 'Enter the district’s reason. The resident sees it.',
+    success: 'The rejection was recorded.',
+  },
+};

@@ -1,0 +1,79 @@
+import type * as korean from '../ko/orders';
+
+export const orders: typeof korean.orders = {
+  description: 'Find a bulky-waste order to record its collection or refund it.',
+  empty: 'No order matches. Enter the whole reservation or phone number, and check the filters.',
+  reservationNo: 'Reservation no.',
+  noReservationNo: 'Not issued yet',
+  putOutDate: 'Put-out date',
+  putOutLocation: 'Put-out location',
+  itemSummary: '{{itemName}} and {{otherCount}} more',
+  viewPayments: 'View payments',
+  failureNote: 'Note to the resident (optional)',
+  statuses: {
+    pending_payment: 'Awaiting payment',
+    paid: 'Paid',
+    scheduled: 'Scheduled',
+    collected: 'Collected',
+    cancelled: 'Cancelled',
+    refunded: 'Refunded',
+    collection_failed: 'Not collected',
+    rescheduled: 'Date changed',
+  },
+  failureReasons: {
+    not_found: 'Item not found',
+    wrong_size: 'Wrong size',
+    not_accepted: 'Item not accepted',
+    other: 'Other',
+  },
+  collect: {
+    label: 'Mark collected',
+    title: 'Mark this order collected?',
+    description: 'The resident is notified. The order can no longer be cancelled or refunded.',
+    success: 'Marked collected.',
+  },
+  recordFailure: {
+    label: 'Record failed collection',
+    title: 'Why was it not collected?',
+    description: 'The resident is notified, and can change the date or cancel.',
+    success: 'The failed collection was recorded.',
+  },
+  refund: {
+    label: 'Cancel and refund',
+    title: 'Cancel and refund this order?',
+    description: 'The full ₩{{amountKrw, number}} is refunded. The resident sees the reason.',
+    success: 'The order was cancelled and its refund requested.',
+  },
+};
+
+export const collections: typeof korean.collections = {
+  description: 'Print a district’s list for a day, and record the results in bulk.',
+  selectionHint: 'Select a district and a date to open that day’s list.',
+  dueTitle: 'Lists awaiting results',
+  dueHint: 'The latest {{limit}} lists due by today',
+  dueEmpty:
+    'Every collection up to today is recorded. For tomorrow’s list, select a district and a date above.',
+  uncollectedCount: 'Orders left',
+  orderCount: 'Orders: {{orderCount, number}}',
+  empty: 'Nothing to collect on this day. Select another district or date.',
+  print: 'Print',
+  crewCheck: 'Done',
+  bulkHint: 'Select up to {{limit, number}} scheduled orders to mark them collected.',
+  skipped: 'Skipped {{skippedCount}} whose status had changed.',
+  bulkCollect: {
+    label: 'Mark {{orderCount}} collected',
+    title: 'Mark the {{orderCount}} selected as collected?',
+    description: 'The residents are notified. The orders can no longer be cancelled or refunded.',
+    success: 'Marked collected.',
+  },
+};
+
+export const districtTotals: typeof korean.districtTotals = {
+  description: 'The sticker fees owed to each district, by the month of the put-out date.',
+  month: 'Month',
+  orderCount: 'Orders',
+  owed: 'Owed',
+  collected: 'Of which collected',
+  cancelled: 'Cancelled',
+  empty: 'No orders in this month. Select another.',
+};

@@ -1,0 +1,69 @@
+export const carryOut = {
+  description: '내려드림 신청의 진행 상황을 보고, 필요하면 취소해요.',
+  empty: '이 상태의 신청이 없어요. 다른 상태를 골라 보세요.',
+  request: '내려드림 신청',
+  date: '작업일',
+  price: '결제 금액',
+  startedAt: '작업 시작',
+  completedAt: '작업 완료',
+  requestPhotos: '신청 사진',
+  completionPhotos: '완료 사진',
+  floor: '{{floor}}층',
+  basementFloor: '지하 {{floor}}층',
+  outside: '실외',
+  hasLift: '엘리베이터 있음',
+  noLift: '엘리베이터 없음',
+  statuses: {
+    open: '견적 대기',
+    quoted: '견적 도착',
+    booked: '예약 확정',
+    done: '작업 완료',
+    cancelled: '취소',
+    expired: '기간 만료',
+  },
+  cancel: {
+    label: '신청 취소',
+    title: '내려드림 신청을 취소할까요?',
+    description: '결제한 금액은 전액 환불돼요. 사유는 신청자에게도 보여요.',
+    success: '신청을 취소했어요.',
+  },
+};
+
+export const claims = {
+  empty: '이 상태의 요청이 없어요. 지난 요청은 전체에서 볼 수 있어요.',
+  statement: '요청 내용',
+  evidence: '증빙 사진',
+  lowerPrice: '더 낮은 견적',
+  refund: '환불 금액',
+  types: {
+    price_claim: '최저가 보상 요청',
+    dispute: '분쟁',
+  },
+  descriptions: {
+    price_claim: '같은 작업의 더 낮은 견적인지 확인하고 차액을 환불해요.',
+    dispute: '결정할 때까지 해당 작업의 정산이 보류돼요.',
+  },
+  statuses: {
+    pending: '심사 대기',
+    approved: '환불 승인',
+    rejected: '반려',
+  },
+  refundDifference: {
+    label: '차액 환불',
+    title: '차액 {{amountKrw, number}}원을 환불할까요?',
+    description: '신청자의 결제 수단으로 환불하며, 되돌릴 수 없어요.',
+    success: '차액 환불을 요청했어요.',
+  },
+  refundDispute: {
+    label: '환불 승인',
+    title: '얼마를 환불할까요?',
+    description: '{{refundableKrw, number}}원까지 환불할 수 있고, 파트너 정산에서 차감돼요.',
+    success: '환불을 요청했어요.',
+  },
+  reject: {
+    label: '반려',
+    title: '요청을 반려할까요?',
+    description: '환불하지 않아요. 사유는 신청자에게 보여요.',
+    success: '요청을 반려했어요.',
+  },
+};

@@ -1,0 +1,78 @@
+export const orders = {
+  description: '대형폐기물 배출 신청을 찾아 수거 결과를 기록하거나 환불해요.',
+  empty:
+    '조건에 맞는 신청이 없어요. 예약번호나 휴대폰 번호를 끝까지 입력했는지, 필터가 맞는지 확인해 주세요.',
+  reservationNo: '예약번호',
+  noReservationNo: '번호 발급 전',
+  putOutDate: '배출일',
+  putOutLocation: '배출 장소',
+  itemSummary: '{{itemName}} 외 {{otherCount}}건',
+  viewPayments: '결제 내역 보기',
+  failureNote: '신청자에게 남길 말 (선택)',
+  statuses: {
+    pending_payment: '결제 대기',
+    paid: '결제 완료',
+    scheduled: '수거 예정',
+    collected: '수거 완료',
+    cancelled: '취소',
+    refunded: '환불 완료',
+    collection_failed: '미수거',
+    rescheduled: '배출일 변경',
+  },
+  failureReasons: {
+    not_found: '현장에 물건 없음',
+    wrong_size: '신고한 규격과 다름',
+    not_accepted: '수거할 수 없는 품목',
+    other: '기타',
+  },
+  collect: {
+    label: '수거 완료 처리',
+    title: '수거 완료로 처리할까요?',
+    description: '신청자에게 알림이 가고, 이후에는 취소하거나 환불할 수 없어요.',
+    success: '수거 완료로 처리했어요.',
+  },
+  recordFailure: {
+    label: '미수거 기록',
+    title: '수거하지 못한 이유를 남겨 주세요',
+    description: '신청자가 알림을 받고 배출일을 바꾸거나 취소할 수 있어요.',
+    success: '미수거로 기록했어요.',
+  },
+  refund: {
+    label: '취소하고 환불',
+    title: '신청을 취소하고 환불할까요?',
+    description: '{{amountKrw, number}}원을 전액 환불해요. 사유는 신청자에게도 보여요.',
+    success: '신청을 취소하고 환불을 요청했어요.',
+  },
+};
+
+export const collections = {
+  description: '지역과 배출일별 목록을 인쇄하고, 수거 결과를 한꺼번에 기록해요.',
+  selectionHint: '지역과 배출일을 고르면 그날의 수거 목록이 열려요.',
+  dueTitle: '수거 결과를 기다리는 목록',
+  dueHint: '배출일이 오늘까지인 목록, 최근 {{limit}}개',
+  dueEmpty:
+    '오늘까지의 수거 결과를 모두 기록했어요. 내일 목록은 위에서 지역과 배출일을 골라 주세요.',
+  uncollectedCount: '남은 신청',
+  orderCount: '{{orderCount, number}}건',
+  empty: '이날 수거할 신청이 없어요. 다른 지역이나 배출일을 골라 주세요.',
+  print: '인쇄',
+  crewCheck: '확인',
+  bulkHint: '수거 예정인 신청을 {{limit, number}}건까지 골라 한꺼번에 처리할 수 있어요.',
+  skipped: '{{skippedCount}}건은 그사이 상태가 바뀌어 건너뛰었어요.',
+  bulkCollect: {
+    label: '{{orderCount}}건 수거 완료 처리',
+    title: '선택한 {{orderCount}}건을 수거 완료로 처리할까요?',
+    description: '신청자에게 알림이 가고, 이후에는 취소하거나 환불할 수 없어요.',
+    success: '수거 완료로 처리했어요.',
+  },
+};
+
+export const districtTotals = {
+  description: '지자체에 낼 수수료를 배출일이 속한 달 기준으로 모았어요.',
+  month: '정산 월',
+  orderCount: '신청 건수',
+  owed: '납부할 금액',
+  collected: '그중 수거 완료',
+  cancelled: '취소된 금액',
+  empty: '이 달에는 배출 신청이 없어요. 다른 달을 골라 주세요.',
+};

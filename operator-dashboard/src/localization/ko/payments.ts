@@ -1,0 +1,93 @@
+export const payments = {
+  description: '배출 신청과 내려드림의 모든 결제 시도예요.',
+  empty: '조건에 맞는 결제가 없어요. 다른 상태를 골라 보세요.',
+  requestedAt: '요청 일시',
+  providerRef: '결제사 거래번호',
+  copyProviderRef: '번호 복사',
+  refundedAmount: '환불한 금액',
+  clearOrderFilter: '신청 한 건만 보는 중',
+  payableTypes: {
+    order: '배출 신청',
+    carry_out: '내려드림',
+  },
+  statuses: {
+    pending: '확인 중',
+    paid: '결제 완료',
+    failed: '실패',
+    refunded: '환불 완료',
+  },
+};
+
+export const refunds = {
+  description:
+    '결제사가 확인할 때까지 자동으로 다시 요청해요. 계속 실패하면 결제사에 문의해 주세요.',
+  empty: '이 상태의 환불이 없어요. 지난 환불은 전체에서 볼 수 있어요.',
+  lastAttemptAt: '마지막 시도',
+  stuck: '지연 · {{attemptCount}}회 실패',
+  retrySucceeded: '환불이 완료됐어요.',
+  retryFailed: '결제사가 아직 환불을 확인하지 않았어요.',
+  statuses: {
+    pending: '처리 중',
+    refunded: '환불 완료',
+  },
+  causes: {
+    cancellation: '신청 취소',
+    unmatched_payment: '만료되거나 중복된 결제',
+    price_claim: '최저가 보상',
+    dispute: '분쟁',
+  },
+};
+
+export const payouts = {
+  description: '중고 판매나 헌옷 대금을 받지 못했다는 신고예요. 양쪽에 확인한 뒤 처리해요.',
+  empty: '이 상태의 대금이 없어요. 다른 상태를 골라 보세요.',
+  seller: '판매자',
+  collectedAt: '수거 일시',
+  transferredAt: '파트너 송금 기록',
+  notTransferred: '기록 없음',
+  reportedAt: '신고 일시',
+  recordTypes: {
+    sale_listing: '중고 판매',
+    clothes_pickup: '헌옷 판매',
+  },
+  statuses: {
+    due: '송금 대기',
+    transferred: '송금 완료',
+    missing: '미입금',
+    resolved: '처리 완료',
+  },
+  resolve: {
+    label: '처리 완료',
+    title: '어떻게 해결했나요?',
+    description: '적은 내용은 판매자와 파트너 모두에게 보여요.',
+    success: '미입금 신고를 처리했어요.',
+  },
+};
+
+export const settlements = {
+  description: '이체 목록을 내려받아 은행에서 송금한 뒤, 파트너별로 이체를 기록해요.',
+  export: '이체 목록 내려받기',
+  balances: '정산 대기',
+  noBalances:
+    '정산할 작업이 없어요. 신청자가 완료를 확인하거나 완료 후 72시간이 지나면 여기에 나타나요.',
+  history: '이체 기록',
+  noHistory: '아직 기록한 이체가 없어요. 송금한 뒤 위에서 기록해 주세요.',
+  account: '정산 계좌',
+  hasAccount: '등록',
+  noAccount: '미등록',
+  jobCount: '작업 수',
+  refunds: '환불 차감',
+  balance: '정산할 금액',
+  transfer: '이체',
+  deductedLater: '다음 정산에서 차감',
+  recordedAt: '기록 일시',
+  amount: '이체 금액',
+  amountHint: '내려받은 뒤 작업이 늘었다면, 파일에 있던 금액을 입력해 주세요.',
+  note: '메모',
+  record: {
+    label: '이체 기록',
+    title: '{{businessName}} 이체 기록',
+    description: '은행에서 송금을 마친 뒤에 기록해 주세요. 기록은 되돌릴 수 없어요.',
+    success: '이체를 기록했어요.',
+  },
+};

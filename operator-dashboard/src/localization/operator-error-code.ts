@@ -1,0 +1,30 @@
+import {
+  AUTH_ERROR_CODES,
+  FIELD_ERROR_CODES,
+  OPERATOR_ACCOUNT_ERROR_CODES,
+  REQUEST_ERROR_CODES,
+} from '@holgabun/contracts/codes/common';
+import { IMPORT_ERROR_CODES } from '@holgabun/contracts/codes/imports';
+import type { ErrorCode } from '@holgabun/contracts/error-codes';
+
+type CodeGroup =
+  | typeof REQUEST_ERROR_CODES
+  | typeof FIELD_ERROR_CODES
+  | typeof AUTH_ERROR_CODES
+  | typeof OPERATOR_ACCOUNT_ERROR_CODES
+  | typeof IMPORT_ERROR_CODES;
+
+/** The codes that an operator route or a dashboard form can report. Each has a translation. */
+export type OperatorErrorCode =
+  | CodeGroup[number]
+  | Extract<
+      ErrorCode,
+      | 'AMOUNT_MISMATCH'
+      | 'CHARITY_DETAILS_REQUIRED'
+      | 'DICTIONARY_NAME_TAKEN'
+      | 'PARTNER_CHECKS_INCOMPLETE'
+      | 'PAYMENT_IN_PROGRESS'
+      | 'RECEIPT_NOT_REQUESTED'
+      | 'REFUND_EXCEEDS_PAYMENT'
+      | 'TAX_ID_REQUIRED'
+    >;

@@ -1,0 +1,119 @@
+import {
+  createOperatorRequestSchema,
+  MIN_PASSWORD_LENGTH,
+  type Operator,
+  type UpdateOperatorRequest,
+  updateOperatorRequestSchema,
+} from '@holgabun/contracts/operators';
+import { formatPhone } from '@holgabun/contracts/phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { createOperator, updateOperator } from '@/api/operators';
+import { ConfirmButton } from '@/components/dialogs/confirm-button';
+import { FormDialog } from '@/components/dialogs/form-dialog';
+import { TextField } from '@/components/form-fields';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSession } from '@/hooks/use-session';
+
+/** An empty password keeps the current one. */
+const editAccountSchema = updateOperatorRequestSchema.extend({
+  password: z
+    .string()
+    .transform((password) => password || undefined)
+    .pipe(updateOperatorRequestSchema.shape.password),
+});
+
+export function CreateAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(createOperatorRequestSchema, {
+    name: '',
+    email: '',
+    phone: '',
+    password: '',
+  });
+  return (
+    <FormDialog
+      texts={t('accounts.create', { returnObjects: true })}
+      form={form}
+      onSubmit={createOperator}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="name" label={t('common.name')} />
+      <TextField control={form.control} name="email" type="email" label={t('common.email')} />
+      <TextField
+        control={form.control}
+        name="phone"
+        type="tel"
+        label={t('common.phone')}
+        hint={t('accounts.phoneHint')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        type="password"
+        autoComplete="new-password"
+        label={t('common.password')}
+        hint={t('accounts.passwordHint', { limit: MIN_PASSWORD_LENGTH })}
+      />
+    </FormDialog>
+  );
+}
+
+export function EditAccountDialog({
+  operator,
+  onClose,
+}: {
+  operator: Operator;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { id, name, email, phone, isEnabled } = operator;
+  const isOwnAccount = useSession().data?.id === id;
+  const form = useSchemaForm(editAccountSchema, { name, phone: formatPhone(phone), password: '' });
+
+  /** Sends only the changed fields, which are what the audit log names. */
+  function saveChanges(request: UpdateOperatorRequest): Promise<Operator> {
+    return updateOperator(id, {
+      name: request.name === name ? undefined : request.name,
+      phone: request.phone === phone ? undefined : request.phone,
+      password: request.password,
+    });
+  }
+
+  return (
+    <FormDialog
+      texts={t('accounts.update', { returnObjects: true, email })}
+      form={form}
+      onSubmit={saveChanges}
+      onClose={onClose}
+      secondaryAction={
+        !isOwnAccount && (
+          <ConfirmButton
+            key={String(isEnabled)}
+            variant={isEnabled ? 'danger' : undefined}
+            texts={t(isEnabled ? 'accounts.disable' : 'accounts.enable', { returnObjects: true })}
+            onConfirm={() => updateOperator(id, { isEnabled: !isEnabled })}
+          />
+        )
+      }
+    >
+      <TextField control={form.control} name="name" label={t('common.name')} />
+      <TextField
+        control={form.control}
+        name="phone"
+        type="tel"
+        label={t('common.phone')}
+        hint={t('accounts.phoneHint')}
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        type="password"
+        autoComplete="new-password"
+        label={t('accounts.newPassword')}
+        hint={t('accounts.newPasswordHint')}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,73 @@
+'use client';
+
+import type { Operator } from '@holgabun/contracts/operators';
+import { formatPhone } from '@holgabun/contracts/phone';
+import { PlusIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listOperators } from '@/api/operators';
+import { Badge } from '@/components/badge';
+import { Card } from '@/components/card';
+import { DialogButton } from '@/components/dialogs/dialog-button';
+import { Screen } from '@/components/screen';
+import type { Column } from '@/components/tables/data-table';
+import { PagedTable } from '@/components/tables/paged-table';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { usePagedList } from '@/hooks/use-paged-list';
+import { CreateAccountDialog, EditAccountDialog } from './account-dialogs';
+
+export function AccountsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const operators = usePagedList('operators', listOperators, {});
+  const openOperator = operators.data?.find(({ id }) => id === openId);
+
+  const columns: Column<Operator>[] = [
+    { header: t('common.name'), renderCell: (operator) => operator.name },
+    { header: t('common.email'), renderCell: (operator) => operator.email },
+    {
+      header: t('common.phone'),
+      kind: 'compact',
+      renderCell: (operator) => formatPhone(operator.phone),
+    },
+    {
+      header: t('accounts.createdAt'),
+      kind: 'compact',
+      renderCell: (operator) => formatInstant(operator.createdAt),
+    },
+    {
+      header: t('common.status'),
+      renderCell: ({ isEnabled }) => (
+        <Badge tone={isEnabled ? 'success' : 'neutral'}>
+          {t(isEnabled ? 'accounts.enabled' : 'accounts.disabled')}
+        </Badge>
+      ),
+    },
+  ];
+
+  return (
+    <Screen
+      title={t('navigation.accounts')}
+      description={t('accounts.description')}
+      actions={
+        <DialogButton label={t('accounts.create.title')} icon={PlusIcon} variant="primary">
+          {(closeDialog) => <CreateAccountDialog onClose={closeDialog} />}
+        </DialogButton>
+      }
+    >
+      <Card>
+        <PagedTable
+          list={operators}
+          columns={columns}
+          emptyMessage={t('common.noRows')}
+          onOpenRow={openRecord}
+        />
+      </Card>
+      {openOperator && (
+        <EditAccountDialog key={openId} operator={openOperator} onClose={closeRecord} />
+      )}
+    </Screen>
+  );
+}

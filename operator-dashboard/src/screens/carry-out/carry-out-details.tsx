@@ -1,0 +1,68 @@
+import type { OperatorCarryOut } from '@holgabun/contracts/operator-carry-out';
+import type { TFunction } from 'i18next';
+import Link from 'next/link';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CaptionedText } from '@/components/captioned-text';
+import { Contact } from '@/components/contact';
+import { Detail, DetailList } from '@/components/details';
+import { PhotoGallery } from '@/components/photo-gallery';
+import { useFormatters } from '@/hooks/use-formatters';
+import { formatAddress } from '@/utils/addresses';
+
+function formatFloor(t: TFunction, floor: number): string {
+  if (floor === 0) {
+    return t('carryOut.outside');
+  }
+  return t(floor > 0 ? 'carryOut.floor' : 'carryOut.basementFloor', { floor: Math.abs(floor) });
+}
+
+export function CarryOutDetails({ request }: { request: OperatorCarryOut }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatInstant, formatKrw } = useFormatters();
+  return (
+    <DetailList>
+      <Detail label={t('common.resident')}>
+        <Contact name={request.customerName} phone={request.customerPhone} />
+      </Detail>
+      <Detail label={t('common.partner')}>
+        {request.businessName && (
+          <Link href={`/partners/?id=${request.partnerId}`} className="link">
+            {request.businessName}
+          </Link>
+        )}
+      </Detail>
+      <Detail label={t('common.item')}>{request.items}</Detail>
+      <Detail label={t('common.address')}>
+        <CaptionedText
+          caption={`${formatFloor(t, request.floor)} · ${t(request.hasLift ? 'carryOut.hasLift' : 'carryOut.noLift')}`}
+        >
+          {formatAddress(request.address)}
+        </CaptionedText>
+      </Detail>
+      <Detail label={t('carryOut.date')}>{formatDate(request.date)}</Detail>
+      <Detail label={t('carryOut.startedAt')}>
+        {request.startedAt && formatInstant(request.startedAt)}
+      </Detail>
+      <Detail label={t('carryOut.completedAt')}>
+        {request.completedAt && formatInstant(request.completedAt)}
+      </Detail>
+      <Detail label={t('carryOut.price')}>
+        {request.priceKrw !== null && formatKrw(request.priceKrw)}
+      </Detail>
+      <Detail label={t('payments.refundedAmount')}>
+        {request.refundKrw > 0 && formatKrw(request.refundKrw)}
+      </Detail>
+    </DetailList>
+  );
+}
+
+export function CarryOutPhotos({ request }: { request: OperatorCarryOut }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PhotoGallery title={t('carryOut.requestPhotos')} photos={request.photos} />
+      <PhotoGallery title={t('carryOut.completionPhotos')} photos={request.completionPhotos} />
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+'use client';
+
+import {
+  CARRY_OUT_STATUS_TRANSITIONS,
+  CARRY_OUT_STATUSES,
+} from '@holgabun/contracts/carry-out-rules';
+import type { OperatorCarryOut } from '@holgabun/contracts/operator-carry-out';
+import { canTransition } from '@holgabun/contracts/status-history';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cancelCarryOut, getCarryOut, listCarryOuts } from '@/api/carry-out';
+import { CaptionedText } from '@/components/captioned-text';
+import { Card } from '@/components/card';
+import { Contact } from '@/components/contact';
+import { Dialog } from '@/components/dialogs/dialog';
+import { ReasonButton } from '@/components/dialogs/reason-button';
+import { RecordDialogLoader } from '@/components/dialogs/record-dialog-loader';
+import { SegmentedControl } from '@/components/filters/segmented-control';
+import { Screen } from '@/components/screen';
+import type { Column } from '@/components/tables/data-table';
+import { PagedTable } from '@/components/tables/paged-table';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { usePagedList } from '@/hooks/use-paged-list';
+import { useStatusFilter } from '@/hooks/use-status-filter';
+import { CarryOutDetails, CarryOutPhotos } from './carry-out-details';
+import { CarryOutStatusBadge } from './status-badges';
+
+function CarryOutDialog({
+  request,
+  onClose,
+}: {
+  request: OperatorCarryOut;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const actions = canTransition(CARRY_OUT_STATUS_TRANSITIONS, request.status, 'cancelled') && (
+    <ReasonButton
+      variant="danger"
+      texts={t('carryOut.cancel', { returnObjects: true })}
+      onConfirm={(reasonRequest) => cancelCarryOut(request.id, reasonRequest)}
+    />
+  );
+  return (
+    <Dialog
+      title={t('carryOut.request')}
+      badge={<CarryOutStatusBadge status={request.status} />}
+      width="medium"
+      actions={actions}
+      onClose={onClose}
+    >
+      <CarryOutDetails request={request} />
+      <CarryOutPhotos request={request} />
+    </Dialog>
+  );
+}
+
+export function CarryOutScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatKrw, formatRegion } = useFormatters();
+  const { status, controlProps } = useStatusFilter(CARRY_OUT_STATUSES, (value) =>
+    t(`carryOut.statuses.${value}`),
+  );
+  const { openRecord } = useOpenRecord();
+  const requests = usePagedList('carryOuts', listCarryOuts, { status });
+
+  const columns: Column<OperatorCarryOut>[] = [
+    {
+      header: t('common.resident'),
+      kind: 'compact',
+      renderCell: (request) => (
+        <Contact name={request.customerName} phone={request.customerPhone} />
+      ),
+    },
+    {
+      header: t('common.item'),
+      renderCell: (request) => (
+        <CaptionedText caption={formatRegion(request.address.districtCode)}>
+          <span className="line-clamp-1 max-w-xs">{request.items}</span>
+        </CaptionedText>
+      ),
+    },
+    { header: t('common.partner'), renderCell: (request) => request.businessName ?? '–' },
+    {
+      header: t('carryOut.date'),
+      kind: 'compact',
+      renderCell: (request) => formatDate(request.date),
+    },
+    {
+      header: t('carryOut.price'),
+      kind: 'number',
+      renderCell: ({ priceKrw }) => (priceKrw === null ? '–' : formatKrw(priceKrw)),
+    },
+    {
+      header: t('common.status'),
+      renderCell: (request) => <CarryOutStatusBadge status={request.status} />,
+    },
+  ];
+
+  return (
+    <Screen title={t('navigation.carryOut')} description={t('carryOut.description')}>
+      <Card toolbar={<SegmentedControl {...controlProps} />}>
+        <PagedTable
+          list={requests}
+          columns={columns}
+          emptyMessage={t('carryOut.empty')}
+          onOpenRow={openRecord}
+        />
+      </Card>
+      <RecordDialogLoader recordName="carryOut" fetchRecord={getCarryOut}>
+        {(request, closeDialog) => <CarryOutDialog request={request} onClose={closeDialog} />}
+      </RecordDialogLoader>
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import { calculatePriceClaimRefund } from '@holgabun/contracts/carry-out-rules';
+import {
+  approveClaimRequestSchema,
+  type OperatorClaim,
+} from '@holgabun/contracts/operator-carry-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { approveClaim, rejectClaim } from '@/api/carry-out';
+import { Detail, DetailList, DetailSection } from '@/components/details';
+import { ConfirmButton } from '@/components/dialogs/confirm-button';
+import { Dialog } from '@/components/dialogs/dialog';
+import { DialogButton } from '@/components/dialogs/dialog-button';
+import { FormDialog } from '@/components/dialogs/form-dialog';
+import { ReasonButton } from '@/components/dialogs/reason-button';
+import { TextField } from '@/components/form-fields';
+import { PhotoGallery } from '@/components/photo-gallery';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { CarryOutDetails, CarryOutPhotos } from './carry-out-details';
+import { ClaimStatusBadge } from './status-badges';
+
+interface ClaimDialogProps {
+  claim: OperatorClaim;
+  onClose: () => void;
+}
+
+function DisputeRefundDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const refundableKrw = (claim.request.priceKrw ?? 0) - claim.request.refundKrw;
+  const form = useSchemaForm(approveClaimRequestSchema, { refundKrw: refundableKrw });
+  return (
+    <FormDialog
+      texts={t('claims.refundDispute', { returnObjects: true, refundableKrw })}
+      form={form}
+      onSubmit={(request) => approveClaim(claim.id, request)}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="refundKrw"
+        label={t('claims.refund')}
+        inputMode="numeric"
+      />
+    </FormDialog>
+  );
+}
+
+function ApproveClaimButton({ claim }: { claim: OperatorClaim }): ReactNode {
+  const { t } = useTranslation();
+  const { request, lowerPriceKrw } = claim;
+  if (lowerPriceKrw === null) {
+    return (
+      <DialogButton label={t('claims.refundDispute.label')} variant="primary">
+        {(closeDialog) => <DisputeRefundDialog claim={claim} onClose={closeDialog} />}
+      </DialogButton>
+    );
+  }
+  const amountKrw = calculatePriceClaimRefund(
+    { ...request, priceKrw: request.priceKrw ?? 0 },
+    lowerPriceKrw,
+  );
+  return (
+    <ConfirmButton
+      variant="primary"
+      texts={t('claims.refundDifference', { returnObjects: true, amountKrw })}
+      onConfirm={() => approveClaim(claim.id, {})}
+    />
+  );
+}
+
+export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant, formatKrw } = useFormatters();
+  const actions = claim.status === 'pending' && (
+    <>
+      <ReasonButton
+        variant="danger"
+        texts={t('claims.reject', { returnObjects: true })}
+        onConfirm={(request) => rejectClaim(claim.id, request)}
+      />
+      <ApproveClaimButton claim={claim} />
+    </>
+  );
+
+  return (
+    <Dialog
+      title={t(`claims.types.${claim.type}`)}
+      badge={<ClaimStatusBadge status={claim.status} />}
+      width="large"
+      actions={actions}
+      onClose={onClose}
+    >
+      <div className="grid gap-6 md:grid-cols-2">
+        <div className="space-y-5">
+          <DetailSection title={t('claims.statement')}>
+            <DetailList>
+              <Detail label={t('claims.lowerPrice')}>
+                {claim.lowerPriceKrw !== null && formatKrw(claim.lowerPriceKrw)}
+              </Detail>
+              <Detail label={t('common.reason')}>{claim.reason}</Detail>
+              <Detail label={t('common.submittedAt')}>{formatInstant(claim.createdAt)}</Detail>
+              <Detail label={t('claims.refund')}>
+                {claim.refundKrw !== null && formatKrw(claim.refundKrw)}
+              </Detail>
+              <Detail label={t('common.rejectionReason')}>{claim.rejectionReason}</Detail>
+            </DetailList>
+          </DetailSection>
+          <div className="flex flex-wrap gap-5">
+            <PhotoGallery title={t('claims.evidence')} photos={claim.photos} />
+            <CarryOutPhotos request={claim.request} />
+          </div>
+        </div>
+        <DetailSection title={t('carryOut.request')}>
+          <CarryOutDetails request={claim.request} />
+        </DetailSection>
+      </div>
+    </Dialog>
+  );
+}

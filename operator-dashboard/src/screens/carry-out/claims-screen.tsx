@@ -1,0 +1,96 @@
+'use client';
+
+import { CLAIM_STATUSES, type ClaimType } from '@holgabun/contracts/carry-out-claims';
+import type { OperatorClaim } from '@holgabun/contracts/operator-carry-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listClaims } from '@/api/carry-out';
+import { Card } from '@/components/card';
+import { Contact } from '@/components/contact';
+import { SegmentedControl } from '@/components/filters/segmented-control';
+import { Screen } from '@/components/screen';
+import type { Column } from '@/components/tables/data-table';
+import { PagedTable } from '@/components/tables/paged-table';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { usePagedList } from '@/hooks/use-paged-list';
+import { useStatusFilter } from '@/hooks/use-status-filter';
+import { ClaimDialog } from './claim-dialog';
+import { ClaimStatusBadge } from './status-badges';
+
+function ClaimsScreen({ type, title }: { type: ClaimType; title: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant, formatKrw } = useFormatters();
+  const { status, controlProps } = useStatusFilter(
+    CLAIM_STATUSES,
+    (value) => t(`claims.statuses.${value}`),
+    'pending',
+  );
+  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const claims = usePagedList('claims', listClaims, { type, status });
+  const openClaim = claims.data?.find(({ id }) => id === openId);
+
+  const groundsColumn: Column<OperatorClaim> =
+    type === 'dispute'
+      ? {
+          header: t('common.reason'),
+          renderCell: (claim) => <span className="line-clamp-2 max-w-xs">{claim.reason}</span>,
+        }
+      : {
+          header: t('claims.lowerPrice'),
+          kind: 'number',
+          renderCell: (claim) => formatKrw(claim.lowerPriceKrw ?? 0),
+        };
+  const columns: Column<OperatorClaim>[] = [
+    {
+      header: t('common.resident'),
+      kind: 'compact',
+      renderCell: ({ request }) => (
+        <Contact name={request.customerName} phone={request.customerPhone} />
+      ),
+    },
+    {
+      header: t('common.partner'),
+      renderCell: ({ request }) => <Contact name={request.businessName} />,
+    },
+    {
+      header: t('carryOut.price'),
+      kind: 'number',
+      renderCell: ({ request }) => formatKrw(request.priceKrw ?? 0),
+    },
+    groundsColumn,
+    {
+      header: t('common.submittedAt'),
+      kind: 'compact',
+      renderCell: (claim) => formatInstant(claim.createdAt),
+    },
+    {
+      header: t('common.status'),
+      renderCell: (claim) => <ClaimStatusBadge status={claim.status} />,
+    },
+  ];
+
+  return (
+    <Screen title={title} description={t(`claims.descriptions.${type}`)}>
+      <Card toolbar={<SegmentedControl {...controlProps} />}>
+        <PagedTable
+          list={claims}
+          columns={columns}
+          emptyMessage={t('claims.empty')}
+          onOpenRow={openRecord}
+        />
+      </Card>
+      {openClaim && <ClaimDialog claim={openClaim} onClose={closeRecord} />}
+    </Screen>
+  );
+}
+
+export function PriceClaimsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <ClaimsScreen type="price_claim" title={t('navigation.priceClaims')} />;
+}
+
+export function DisputesScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <ClaimsScreen type="dispute" title={t('navigation.disputes')} />;
+}

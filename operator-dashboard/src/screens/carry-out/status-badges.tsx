@@ -1,0 +1,29 @@
+import type { ClaimStatus } from '@holgabun/contracts/carry-out-claims';
+import type { CarryOutStatus } from '@holgabun/contracts/carry-out-rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, type Tone } from '@/components/badge';
+
+const CARRY_OUT_TONES: Record<CarryOutStatus, Tone> = {
+  open: 'info',
+  quoted: 'info',
+  booked: 'warning',
+  done: 'success',
+  cancelled: 'neutral',
+  expired: 'neutral',
+};
+const CLAIM_TONES: Record<ClaimStatus, Tone> = {
+  pending: 'warning',
+  approved: 'success',
+  rejected: 'neutral',
+};
+
+export function CarryOutStatusBadge({ status }: { status: CarryOutStatus }): ReactNode {
+  const { t } = useTranslation();
+  return <Badge tone={CARRY_OUT_TONES[status]}>{t(`carryOut.statuses.${status}`)}</Badge>;
+}
+
+export function ClaimStatusBadge({ status }: { status: ClaimStatus }): ReactNode {
+  const { t } = useTranslation();
+  return <Badge tone={CLAIM_TONES[status]}>{t(`claims.statuses.${status}`)}</Badge>;
+}

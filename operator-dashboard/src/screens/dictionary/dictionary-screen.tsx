@@ -1,0 +1,86 @@
+'use client';
+
+import { operatorEntryQuerySchema } from '@holgabun/contracts/dictionary';
+import { searchQuerySchema } from '@holgabun/contracts/fields';
+import { PlusIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createEntry, deleteEntry, getEntry, updateEntry } from '@/api/dictionary';
+import { Card } from '@/components/card';
+import { ConfirmButton } from '@/components/dialogs/confirm-button';
+import { DialogButton } from '@/components/dialogs/dialog-button';
+import { RecordDialogLoader } from '@/components/dialogs/record-dialog-loader';
+import { SearchForm } from '@/components/filters/search-form';
+import { Select } from '@/components/filters/select';
+import { Screen } from '@/components/screen';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { useUrlParam } from '@/hooks/use-url-param';
+import { EntryDialog } from './entry-dialog';
+import { EMPTY_ENTRY, listWasteTypeOptions } from './entry-form-values';
+import { EntryTable } from './entry-table';
+
+export function DictionaryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [q = '', setQ] = useUrlParam('q', searchQuerySchema);
+  const [wasteType, setWasteType] = useUrlParam(
+    'wasteType',
+    operatorEntryQuerySchema.shape.wasteType,
+  );
+  const { openRecord } = useOpenRecord();
+  const wasteTypeOptions = [
+    { value: '', label: t('dictionary.allWasteTypes') },
+    ...listWasteTypeOptions(t),
+  ];
+
+  return (
+    <Screen
+      title={t('navigation.dictionary')}
+      description={t('dictionary.description')}
+      actions={
+        <DialogButton label={t('dictionary.create.title')} icon={PlusIcon} variant="primary">
+          {(closeDialog) => (
+            <EntryDialog
+              texts={t('dictionary.create', { returnObjects: true })}
+              initialFields={EMPTY_ENTRY}
+              onSubmit={createEntry}
+              onClose={closeDialog}
+            />
+          )}
+        </DialogButton>
+      }
+    >
+      <Card
+        toolbar={
+          <>
+            <SearchForm label={t('dictionary.find')} value={q} onSearch={setQ} />
+            <Select
+              label={t('dictionary.wasteType')}
+              value={wasteType ?? ''}
+              options={wasteTypeOptions}
+              onChange={setWasteType}
+            />
+          </>
+        }
+      >
+        <EntryTable q={q} wasteType={wasteType} onOpenRow={openRecord} />
+      </Card>
+      <RecordDialogLoader recordName="dictionaryEntry" fetchRecord={getEntry}>
+        {(entry, closeDialog) => (
+          <EntryDialog
+            texts={t('dictionary.update', { returnObjects: true })}
+            initialFields={entry}
+            onSubmit={(fields) => updateEntry(entry.id, fields)}
+            onClose={closeDialog}
+            secondaryAction={
+              <ConfirmButton
+                variant="danger"
+                texts={t('dictionary.delete', { returnObjects: true })}
+                onConfirm={() => deleteEntry(entry.id).then(closeDialog)}
+              />
+            }
+          />
+        )}
+      </RecordDialogLoader>
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import type { EntryFields, OperatorEntry } from '@holgabun/contracts/dictionary';
+import type { Suggestion } from '@holgabun/contracts/dictionary-suggestions';
+import Link from 'next/link';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { acceptSuggestion, createEntry, dismissSuggestion, updateEntry } from '@/api/dictionary';
+import { Card } from '@/components/card';
+import { ConfirmButton } from '@/components/dialogs/confirm-button';
+import { Dialog } from '@/components/dialogs/dialog';
+import { DialogButton } from '@/components/dialogs/dialog-button';
+import { SearchForm } from '@/components/filters/search-form';
+import { EntryDialog } from './entry-dialog';
+import { EMPTY_ENTRY } from './entry-form-values';
+import { EntryTable } from './entry-table';
+
+interface SuggestionDialogProps {
+  suggestion: Suggestion;
+  badge: ReactNode;
+  onClose: () => void;
+}
+
+/** A suggestion becomes a new entry, or an alias of the existing entry that the operator picks. */
+export function SuggestionDialog({ suggestion, badge, onClose }: SuggestionDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const [q, setQ] = useState(suggestion.name);
+  const [selectedEntry, setSelectedEntry] = useState<OperatorEntry>();
+  const acceptTexts = t('suggestions.accept', { returnObjects: true });
+
+  async function acceptAsNewEntry(fields: EntryFields, idempotencyKey: string): Promise<void> {
+    const entry = await createEntry(fields, idempotencyKey);
+    await acceptSuggestion(suggestion.id, entry.id);
+  }
+
+  async function acceptAsAlias(entryId: string, fields: EntryFields): Promise<void> {
+    await updateEntry(entryId, fields);
+    await acceptSuggestion(suggestion.id, entryId);
+  }
+
+  if (suggestion.status !== 'pending') {
+    return (
+      <Dialog title={suggestion.name} description={suggestion.note} badge={badge} onClose={onClose}>
+        {suggestion.entryId && (
+          <Link href={`/dictionary/?id=${suggestion.entryId}`} className="link">
+            {t('suggestions.viewEntry')}
+          </Link>
+        )}
+      </Dialog>
+    );
+  }
+  return (
+    <Dialog
+      title={suggestion.name}
+      description={suggestion.note}
+      badge={badge}
+      width="large"
+      onClose={onClose}
+      actions={
+        <>
+          <ConfirmButton
+            texts={t('suggestions.dismiss', { returnObjects: true })}
+            onConfirm={() => dismissSuggestion(suggestion.id)}
+          />
+          <DialogButton label={t('suggestions.addEntry')} variant="primary">
+            {(closeDialog) => (
+              <EntryDialog
+                texts={acceptTexts}
+                initialFields={{ ...EMPTY_ENTRY, name: suggestion.name }}
+                onSubmit={acceptAsNewEntry}
+                onClose={closeDialog}
+              />
+            )}
+          </DialogButton>
+        </>
+      }
+    >
+      <Card
+        toolbar={
+          <>
+            <SearchForm label={t('dictionary.find')} value={q} onSearch={setQ} />
+            <p className="text-muted">{t('suggestions.aliasHint')}</p>
+          </>
+        }
+      >
+        <EntryTable q={q} onOpenRow={setSelectedEntry} />
+      </Card>
+      {selectedEntry && (
+        <EntryDialog
+          texts={acceptTexts}
+          initialFields={{
+            ...selectedEntry,
+            aliases: [...new Set([suggestion.name, ...selectedEntry.aliases])],
+          }}
+          onSubmit={(fields) => acceptAsAlias(selectedEntry.id, fields)}
+          onClose={() => setSelectedEntry(undefined)}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,84 @@
+import { collectDonationRequestSchema, type OperatorDonation } from '@holgabun/contracts/donations';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { cancelDonation, collectDonation, getReceiptFile } from '@/api/donations';
+import { getServerDate } from '@/api/server-time';
+import { DialogButton } from '@/components/dialogs/dialog-button';
+import { FormDialog } from '@/components/dialogs/form-dialog';
+import { ReasonButton } from '@/components/dialogs/reason-button';
+import { DownloadButton } from '@/components/download-button';
+import { TextField } from '@/components/form-fields';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { getDonationStage } from './donation-status-badge';
+import { ReceiptDialog } from './receipt-dialog';
+
+function CollectDialog({
+  donationId,
+  onClose,
+}: {
+  donationId: string;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(collectDonationRequestSchema, { collectedDate: getServerDate() });
+  return (
+    <FormDialog
+      texts={t('donations.collect', { returnObjects: true })}
+      form={form}
+      onSubmit={(request) => collectDonation(donationId, request)}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="collectedDate"
+        type="date"
+        label={t('donations.collectedDate')}
+      />
+    </FormDialog>
+  );
+}
+
+export function DonationActions({ donation }: { donation: OperatorDonation }): ReactNode {
+  const { t } = useTranslation();
+  switch (getDonationStage(donation)) {
+    case 'booked':
+      return (
+        <>
+          <ReasonButton
+            variant="danger"
+            texts={t('donations.cancel', { returnObjects: true })}
+            onConfirm={(request) => cancelDonation(donation.id, request)}
+          />
+          <DialogButton key="collect" label={t('donations.collect.label')} variant="primary">
+            {(closeDialog) => <CollectDialog donationId={donation.id} onClose={closeDialog} />}
+          </DialogButton>
+        </>
+      );
+    case 'awaiting_valuation':
+      return (
+        <>
+          {!donation.hasTaxId && (
+            <p className="flex-1 text-muted">{t('errorCodes.TAX_ID_REQUIRED')}</p>
+          )}
+          <DialogButton
+            key="issueReceipt"
+            label={t('donations.issueReceipt.label')}
+            variant="primary"
+            disabled={!donation.hasTaxId}
+          >
+            {(closeDialog) => <ReceiptDialog donation={donation} onClose={closeDialog} />}
+          </DialogButton>
+        </>
+      );
+    case 'receipted':
+      return (
+        <DownloadButton
+          label={t('donations.downloadReceipt')}
+          fileName={`${t('donations.receipt')} ${donation.receiptNo}.pdf`}
+          fetchFile={() => getReceiptFile(donation.id)}
+        />
+      );
+    default:
+      return null;
+  }
+}

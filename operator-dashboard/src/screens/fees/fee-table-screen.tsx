@@ -1,0 +1,106 @@
+'use client';
+
+import { feeDistrictCodeSchema, type FeeRow } from '@holgabun/contracts/fees';
+import { searchQuerySchema } from '@holgabun/contracts/fields';
+import { useQuery } from '@tanstack/react-query';
+import { PlusIcon } from 'lucide-react';
+import Link from 'next/link';
+import { notFound } from 'next/navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { exportFeeTable, getFeeTable } from '@/api/fees';
+import { Card } from '@/components/card';
+import { DialogButton } from '@/components/dialogs/dialog-button';
+import { DownloadButton } from '@/components/download-button';
+import { SearchForm } from '@/components/filters/search-form';
+import { Notice } from '@/components/notice';
+import { QueryContent } from '@/components/query-states';
+import { Screen } from '@/components/screen';
+import { type Column, DataTable } from '@/components/tables/data-table';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { useUrlParam } from '@/hooks/use-url-param';
+import { containsText } from '@/utils/text-search';
+import { FeeImportButton } from './fee-import-dialog';
+import { FeeItemDialog } from './fee-item-dialog';
+
+function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatKrw, formatRegion } = useFormatters();
+  const [q = '', setQ] = useUrlParam('q', searchQuerySchema);
+  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const feeTable = useQuery({
+    queryKey: ['feeTable', districtCode],
+    queryFn: () => getFeeTable(districtCode),
+  });
+  const rows = feeTable.data?.items ?? [];
+  const openRow = rows.find((row) => row.id === openId);
+  const title = t('fees.tableTitle', { district: formatRegion(districtCode) });
+
+  const columns: Column<FeeRow>[] = [
+    { header: t('fees.fields.itemName'), renderCell: (row) => row.itemName },
+    { header: t('fees.fields.sizeLabel'), renderCell: (row) => row.sizeLabel },
+    { header: t('fees.fields.category'), renderCell: (row) => row.category },
+    { header: t('fees.fields.feeKrw'), kind: 'number', renderCell: (row) => formatKrw(row.feeKrw) },
+  ];
+
+  return (
+    <Screen
+      title={title}
+      description={t('fees.tableDescription')}
+      actions={
+        <>
+          {rows.length > 0 && (
+            <DownloadButton
+              label={t('common.export')}
+              fileName={`${title}.csv`}
+              fetchFile={() => exportFeeTable(districtCode)}
+            />
+          )}
+          <DialogButton label={t('fees.create.title')} icon={PlusIcon}>
+            {(closeDialog) => <FeeItemDialog districtCode={districtCode} onClose={closeDialog} />}
+          </DialogButton>
+          <FeeImportButton districtCode={districtCode} />
+        </>
+      }
+    >
+      {rows.some((row) => row.isSample) && <Notice tone="info">{t('fees.sampleNotice')}</Notice>}
+      <Card
+        toolbar={
+          <>
+            <SearchForm label={t('fees.findItem')} value={q} onSearch={setQ} />
+            <Link href="/fees/" className="link ml-auto">
+              {t('common.allDistricts')}
+            </Link>
+          </>
+        }
+      >
+        <QueryContent query={feeTable}>
+          {({ items }) => (
+            <DataTable
+              rows={items.filter((row) =>
+                containsText([row.category, row.itemName, row.sizeLabel], q),
+              )}
+              columns={columns}
+              emptyMessage={t(items.length > 0 ? 'fees.noMatchingItems' : 'fees.noItems')}
+              onOpenRow={openRecord}
+            />
+          )}
+        </QueryContent>
+      </Card>
+      {openRow && (
+        <FeeItemDialog
+          key={openRow.id}
+          districtCode={districtCode}
+          row={openRow}
+          onClose={closeRecord}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function FeeTableScreen(): ReactNode {
+  const [districtCode] = useUrlParam('districtCode', feeDistrictCodeSchema);
+  return districtCode ? <FeeTable districtCode={districtCode} /> : notFound();
+}

@@ -1,0 +1,73 @@
+import type { OperatorContentReport } from '@holgabun/contracts/moderation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dismissContentReport, removeSharePost, resolveContentReport } from '@/api/moderation';
+import { Contact } from '@/components/contact';
+import { Detail, DetailList, DetailSection } from '@/components/details';
+import { ConfirmButton } from '@/components/dialogs/confirm-button';
+import { Dialog } from '@/components/dialogs/dialog';
+import { ReasonButton } from '@/components/dialogs/reason-button';
+import { PhotoGallery } from '@/components/photo-gallery';
+import { useFormatters } from '@/hooks/use-formatters';
+import { ContentReportBadge } from './content-report-badge';
+
+export function ContentReportDialog({
+  report,
+  onClose,
+}: {
+  report: OperatorContentReport;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const actions = report.status === 'open' && (
+    <>
+      {report.targetType === 'share_post' && (
+        <ReasonButton
+          variant="danger"
+          texts={t('moderation.removePost', { returnObjects: true })}
+          onConfirm={(request) => removeSharePost(report.targetId, request)}
+        />
+      )}
+      <ConfirmButton
+        texts={t('moderation.dismiss', { returnObjects: true })}
+        onConfirm={() => dismissContentReport(report.id)}
+      />
+      <ConfirmButton
+        variant="primary"
+        texts={t('moderation.resolve', { returnObjects: true })}
+        onConfirm={() => resolveContentReport(report.id)}
+      />
+    </>
+  );
+
+  return (
+    <Dialog
+      title={t(`moderation.reasons.${report.reason}`)}
+      badge={<ContentReportBadge status={report.status} />}
+      width="medium"
+      actions={actions}
+      onClose={onClose}
+    >
+      <DetailSection title={t(`moderation.targetTypes.${report.targetType}`)}>
+        <blockquote className="whitespace-pre-line rounded-card bg-background p-4">
+          {report.content}
+        </blockquote>
+      </DetailSection>
+      <PhotoGallery title={t('common.photos')} photos={report.photos} />
+      <DetailList>
+        <Detail label={t('moderation.reportedUser')}>
+          <Contact name={report.reportedUserName} />
+        </Detail>
+        <Detail label={t('common.reporter')}>
+          <Contact name={report.reporterName} />
+        </Detail>
+        <Detail label={t('moderation.note')}>{report.note}</Detail>
+        <Detail label={t('common.submittedAt')}>{formatInstant(report.createdAt)}</Detail>
+        <Detail label={t('moderation.reviewedAt')}>
+          {report.reviewedAt && formatInstant(report.reviewedAt)}
+        </Detail>
+      </DetailList>
+    </Dialog>
+  );
+}

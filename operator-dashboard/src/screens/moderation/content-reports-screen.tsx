@@ -1,0 +1,78 @@
+'use client';
+
+import {
+  CONTENT_REPORT_STATUSES,
+  type OperatorContentReport,
+} from '@holgabun/contracts/moderation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listContentReports } from '@/api/moderation';
+import { CaptionedText } from '@/components/captioned-text';
+import { Card } from '@/components/card';
+import { Contact } from '@/components/contact';
+import { SegmentedControl } from '@/components/filters/segmented-control';
+import { Screen } from '@/components/screen';
+import type { Column } from '@/components/tables/data-table';
+import { PagedTable } from '@/components/tables/paged-table';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { usePagedList } from '@/hooks/use-paged-list';
+import { useStatusFilter } from '@/hooks/use-status-filter';
+import { ContentReportBadge } from './content-report-badge';
+import { ContentReportDialog } from './content-report-dialog';
+
+export function ContentReportsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const { status, controlProps } = useStatusFilter(
+    CONTENT_REPORT_STATUSES,
+    (value) => t(`moderation.statuses.${value}`),
+    'open',
+  );
+  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const reports = usePagedList('contentReports', listContentReports, { status });
+  const openReport = reports.data?.find(({ id }) => id === openId);
+
+  const columns: Column<OperatorContentReport>[] = [
+    {
+      header: t('common.reason'),
+      kind: 'compact',
+      renderCell: (report) => (
+        <CaptionedText caption={t(`moderation.targetTypes.${report.targetType}`)}>
+          {t(`moderation.reasons.${report.reason}`)}
+        </CaptionedText>
+      ),
+    },
+    {
+      header: t('moderation.content'),
+      renderCell: (report) => <span className="line-clamp-2 max-w-md">{report.content}</span>,
+    },
+    {
+      header: t('moderation.reportedUser'),
+      renderCell: (report) => <Contact name={report.reportedUserName} />,
+    },
+    {
+      header: t('common.submittedAt'),
+      kind: 'compact',
+      renderCell: (report) => formatInstant(report.createdAt),
+    },
+    {
+      header: t('common.status'),
+      renderCell: (report) => <ContentReportBadge status={report.status} />,
+    },
+  ];
+
+  return (
+    <Screen title={t('navigation.contentReports')} description={t('moderation.description')}>
+      <Card toolbar={<SegmentedControl {...controlProps} />}>
+        <PagedTable
+          list={reports}
+          columns={columns}
+          emptyMessage={t('moderation.empty')}
+          onOpenRow={openRecord}
+        />
+      </Card>
+      {openReport && <ContentReportDialog report={openReport} onClose={closeRecord} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/order-rules';
+import {
+  COLLECTION_FAILURE_REASONS,
+  collectionFailureSchema,
+  type Order,
+} from '@holgabun/contracts/orders';
+import { canTransition } from '@holgabun/contracts/status-history';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { collectOrder, recordCollectionFailure, refundOrder } from '@/api/orders';
+import { ConfirmButton } from '@/components/dialogs/confirm-button';
+import { DialogButton } from '@/components/dialogs/dialog-button';
+import { FormDialog } from '@/components/dialogs/form-dialog';
+import { ReasonButton } from '@/components/dialogs/reason-button';
+import { SelectField, TextAreaField } from '@/components/form-fields';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+function FailureDialog({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(collectionFailureSchema, { reason: 'not_found', note: '' });
+  const reasonOptions = COLLECTION_FAILURE_REASONS.map((value) => ({
+    value,
+    label: t(`orders.failureReasons.${value}`),
+  }));
+  return (
+    <FormDialog
+      texts={t('orders.recordFailure', { returnObjects: true })}
+      form={form}
+      onSubmit={(failure) => recordCollectionFailure(orderId, failure)}
+      onClose={onClose}
+    >
+      <SelectField
+        control={form.control}
+        name="reason"
+        label={t('common.reason')}
+        options={reasonOptions}
+      />
+      <TextAreaField control={form.control} name="note" label={t('orders.failureNote')} />
+    </FormDialog>
+  );
+}
+
+export function OrderActions({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {canTransition(ORDER_STATUS_TRANSITIONS, order.status, 'cancelled') && (
+        <ReasonButton
+          variant="danger"
+          texts={t('orders.refund', { returnObjects: true, amountKrw: order.totalKrw })}
+          onConfirm={(request) => refundOrder(order.id, request)}
+        />
+      )}
+      {canTransition(ORDER_STATUS_TRANSITIONS, order.status, 'collected') && (
+        <>
+          <DialogButton label={t('orders.recordFailure.label')}>
+            {(closeDialog) => <FailureDialog orderId={order.id} onClose={closeDialog} />}
+          </DialogButton>
+          <ConfirmButton
+            variant="primary"
+            texts={t('orders.collect', { returnObjects: true })}
+            onConfirm={() => collectOrder(order.id)}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import type { OperatorOrderDetail } from '@holgabun/contracts/operator-orders';
+import { calculateOrderTotal } from '@holgabun/contracts/order-rules';
+import type { OrderLine } from '@holgabun/contracts/orders';
+import Link from 'next/link';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getOrder } from '@/api/orders';
+import { CaptionedText } from '@/components/captioned-text';
+import { Card } from '@/components/card';
+import { Contact } from '@/components/contact';
+import { Detail, DetailList } from '@/components/details';
+import { Dialog } from '@/components/dialogs/dialog';
+import { RecordDialogLoader } from '@/components/dialogs/record-dialog-loader';
+import { Notice } from '@/components/notice';
+import { PhotoGallery } from '@/components/photo-gallery';
+import { type Column, DataTable } from '@/components/tables/data-table';
+import { Timeline } from '@/components/timeline';
+import { useFormatters } from '@/hooks/use-formatters';
+import { formatAddress } from '@/utils/addresses';
+import { OrderActions } from './order-actions';
+import { OrderStatusBadge } from './order-status-badge';
+import { formatCollectionFailure, formatOrderHistoryReason, formatOrderNo } from './order-text';
+
+function OrderDialog({
+  order,
+  onClose,
+}: {
+  order: OperatorOrderDetail;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatKrw } = useFormatters();
+  const lineColumns: Column<OrderLine>[] = [
+    {
+      header: t('common.item'),
+      renderCell: (line) => <CaptionedText caption={line.sizeLabel}>{line.itemName}</CaptionedText>,
+    },
+    {
+      header: t('fees.fields.feeKrw'),
+      kind: 'number',
+      renderCell: (line) => formatKrw(line.feeKrw),
+    },
+    { header: t('common.quantity'), kind: 'number', renderCell: (line) => line.qty },
+    {
+      header: t('common.amount'),
+      kind: 'number',
+      renderCell: (line) => formatKrw(calculateOrderTotal([line])),
+    },
+  ];
+
+  return (
+    <Dialog
+      title={formatOrderNo(t, order)}
+      badge={<OrderStatusBadge order={order} />}
+      width="medium"
+      actions={<OrderActions order={order} />}
+      onClose={onClose}
+    >
+      {order.collectionFailure && (
+        <Notice tone="warning">{formatCollectionFailure(t, order.collectionFailure)}</Notice>
+      )}
+      <DetailList>
+        <Detail label={t('common.resident')}>
+          <Contact name={order.resident?.displayName} phone={order.resident?.phone} />
+        </Detail>
+        <Detail label={t('common.address')}>{formatAddress(order.address)}</Detail>
+        <Detail label={t('orders.putOutDate')}>{formatDate(order.putOutDate)}</Detail>
+        <Detail label={t('orders.putOutLocation')}>{order.putOutLocation}</Detail>
+        <Detail label={t('common.total')}>
+          <strong className="mr-3">{formatKrw(order.totalKrw)}</strong>
+          <Link href={`/payments/?orderRef=${order.id}`} className="link">
+            {t('orders.viewPayments')}
+          </Link>
+        </Detail>
+      </DetailList>
+      <Card>
+        <DataTable rows={order.items} columns={lineColumns} />
+      </Card>
+      <PhotoGallery title={t('common.photos')} photos={order.photos} />
+      <Timeline
+        history={order.history}
+        statusLabels={t('orders.statuses', { returnObjects: true })}
+        formatReason={(reason) => formatOrderHistoryReason(t, reason)}
+      />
+    </Dialog>
+  );
+}
+
+export function OpenOrderDialog(): ReactNode {
+  return (
+    <RecordDialogLoader recordName="order" fetchRecord={getOrder}>
+      {(order, closeDialog) => <OrderDialog order={order} onClose={closeDialog} />}
+    </RecordDialogLoader>
+  );
+}

@@ -1,0 +1,68 @@
+'use client';
+
+import { feeDistrictCodeSchema } from '@holgabun/contracts/fees';
+import {
+  DEFAULT_STATISTICS_DAY_COUNT,
+  MAX_STATISTICS_DAY_COUNT,
+  METRIC_NAMES,
+  statisticsQuerySchema,
+} from '@holgabun/contracts/overview';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getStatistics } from '@/api/overview';
+import { DistrictSelect } from '@/components/filters/district-select';
+import { SegmentedControl } from '@/components/filters/segmented-control';
+import { QueryContent } from '@/components/query-states';
+import { Screen } from '@/components/screen';
+import { useUrlParam } from '@/hooks/use-url-param';
+import { MetricCard } from './metric-card';
+import { QueueCards } from './queue-cards';
+
+const PERIOD_DAY_COUNTS = [7, DEFAULT_STATISTICS_DAY_COUNT, MAX_STATISTICS_DAY_COUNT];
+
+export function OverviewScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [dayCount = DEFAULT_STATISTICS_DAY_COUNT, setDayCount] = useUrlParam(
+    'dayCount',
+    statisticsQuerySchema.shape.dayCount,
+  );
+  const [districtCode, setDistrictCode] = useUrlParam('districtCode', feeDistrictCodeSchema);
+  const statistics = useQuery({
+    queryKey: ['statistics', dayCount, districtCode],
+    queryFn: () => getStatistics({ dayCount, districtCode }),
+  });
+  const periodOptions = PERIOD_DAY_COUNTS.map((value) => ({
+    value: String(value),
+    label: t('overview.dayCount', { dayCount: value }),
+  }));
+
+  return (
+    <Screen title={t('navigation.overview')} description={t('overview.description')}>
+      <QueueCards />
+      <div className="mt-2 flex flex-wrap items-center gap-3">
+        <h2 className="mr-auto text-[17px] font-bold">{t('overview.statistics')}</h2>
+        <SegmentedControl
+          label={t('overview.period')}
+          value={String(dayCount)}
+          options={periodOptions}
+          onChange={setDayCount}
+        />
+        <DistrictSelect
+          value={districtCode}
+          emptyLabel={t('common.allDistricts')}
+          onChange={setDistrictCode}
+        />
+      </div>
+      <QueryContent query={statistics}>
+        {(data) => (
+          <div className="grid gap-4 xl:grid-cols-3">
+            {METRIC_NAMES.map((metric) => (
+              <MetricCard key={metric} metric={metric} statistics={data} />
+            ))}
+          </div>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

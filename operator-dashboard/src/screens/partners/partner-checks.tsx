@@ -1,0 +1,129 @@
+import {
+  type OperatorPartnerDetail,
+  type RecordChecksRequest,
+  recordChecksRequestSchema,
+} from '@holgabun/contracts/operator-partners';
+import {
+  PARTNER_CHECKS,
+  PARTNER_STATUS_TRANSITIONS,
+  type PartnerCheck,
+} from '@holgabun/contracts/partner-rules';
+import { formatPhone } from '@holgabun/contracts/phone';
+import { canTransition } from '@holgabun/contracts/status-history';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { recordPartnerChecks } from '@/api/partners';
+import { getServerDate } from '@/api/server-time';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { DetailSection } from '@/components/details';
+import { DialogButton } from '@/components/dialogs/dialog-button';
+import { FormDialog } from '@/components/dialogs/form-dialog';
+import { SelectField, TextField } from '@/components/form-fields';
+import { ErrorNotice } from '@/components/notice';
+import { useAction } from '@/hooks/use-action';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+const recordCheckSchema = recordChecksRequestSchema
+  .pick({ recordCheckDate: true })
+  .extend({ record: z.stringbool() });
+
+function RecordCheckDialog({
+  partner,
+  onClose,
+}: {
+  partner: OperatorPartnerDetail;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(recordCheckSchema, { record: '', recordCheckDate: getServerDate() });
+  const resultOptions = [
+    { value: '', label: t('common.select') },
+    { value: 'true', label: t('partners.recordClear') },
+    { value: 'false', label: t('partners.recordNotClear') },
+  ];
+  return (
+    <FormDialog
+      texts={t('partners.recordResult', { returnObjects: true })}
+      form={form}
+      onSubmit={(request) => recordPartnerChecks(partner.id, request)}
+      onClose={onClose}
+    >
+      <SelectField
+        control={form.control}
+        name="record"
+        label={t('partners.result')}
+        options={resultOptions}
+      />
+      <TextField
+        control={form.control}
+        name="recordCheckDate"
+        type="date"
+        label={t('partners.recordCheckDate')}
+      />
+    </FormDialog>
+  );
+}
+
+export function PartnerChecks({ partner }: { partner: OperatorPartnerDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const checkAction = useAction((request: RecordChecksRequest) =>
+    recordPartnerChecks(partner.id, request),
+  );
+  const { verification, birthDate, recordCheckDate } = partner;
+  const isEditable = canTransition(PARTNER_STATUS_TRANSITIONS, partner.status, 'approved');
+
+  const factsByCheck: Record<PartnerCheck, string | null> = {
+    phone: formatPhone(partner.phone),
+    idDoc: birthDate
+      ? `${partner.representativeName} · ${formatDate(birthDate)}`
+      : partner.representativeName,
+    record:
+      recordCheckDate &&
+      `${t(verification.record ? 'partners.recordClear' : 'partners.recordNotClear')} · ${formatDate(recordCheckDate)}`,
+  };
+
+  function renderAction(check: PartnerCheck): ReactNode {
+    if (check === 'record') {
+      return (
+        <DialogButton label={t('partners.recordResult.label')}>
+          {(closeDialog) => <RecordCheckDialog partner={partner} onClose={closeDialog} />}
+        </DialogButton>
+      );
+    }
+    return (
+      <Button
+        disabled={checkAction.isPending}
+        onClick={() => checkAction.mutate({ [check]: !verification[check] })}
+      >
+        {t(verification[check] ? 'partners.revokeCheck' : 'partners.passCheck')}
+      </Button>
+    );
+  }
+
+  return (
+    <DetailSection title={t('partners.checks')}>
+      <ul className="divide-y rounded-card border">
+        {PARTNER_CHECKS.map((check) => (
+          <li key={check} className="flex items-center gap-4 p-4">
+            <div className="flex-1 space-y-1.5">
+              <p className="flex flex-wrap items-center gap-2 font-semibold">
+                {t(`partners.checkNames.${check}`)}
+                <Badge tone={verification[check] ? 'success' : 'warning'}>
+                  {t(verification[check] ? 'partners.passed' : 'partners.notPassed')}
+                </Badge>
+              </p>
+              <p className="empty:hidden">{factsByCheck[check]}</p>
+              <p className="text-xs text-muted">{t(`partners.checkHints.${check}`)}</p>
+            </div>
+            {isEditable && renderAction(check)}
+          </li>
+        ))}
+      </ul>
+      <ErrorNotice error={checkAction.error} />
+    </DetailSection>
+  );
+}

@@ -1,0 +1,98 @@
+'use client';
+
+import { formatBusinessNo } from '@holgabun/contracts/business-number';
+import { searchQuerySchema } from '@holgabun/contracts/fields';
+import { PARTNER_CHECKS, PARTNER_STATUSES } from '@holgabun/contracts/partner-rules';
+import type { Partner } from '@holgabun/contracts/partners';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getPartner, listPartners } from '@/api/partners';
+import { CaptionedText } from '@/components/captioned-text';
+import { Card } from '@/components/card';
+import { RecordDialogLoader } from '@/components/dialogs/record-dialog-loader';
+import { SearchForm } from '@/components/filters/search-form';
+import { SegmentedControl } from '@/components/filters/segmented-control';
+import { Screen } from '@/components/screen';
+import type { Column } from '@/components/tables/data-table';
+import { PagedTable } from '@/components/tables/paged-table';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useOpenRecord } from '@/hooks/use-open-record';
+import { usePagedList } from '@/hooks/use-paged-list';
+import { useStatusFilter } from '@/hooks/use-status-filter';
+import { useUrlParam } from '@/hooks/use-url-param';
+import { PartnerDialog } from './partner-dialog';
+import { PartnerStatusBadge } from './partner-status-badge';
+
+function formatCheckProgress({ verification }: Partner): string {
+  const passedCount = PARTNER_CHECKS.filter((check) => verification[check]).length;
+  return `${passedCount} / ${PARTNER_CHECKS.length}`;
+}
+
+export function PartnersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const [q, setQ] = useUrlParam('q', searchQuerySchema);
+  // A search looks through every status unless the operator picked one.
+  const { status, controlProps } = useStatusFilter(
+    PARTNER_STATUSES,
+    (value) => t(`partners.statuses.${value}`),
+    q ? undefined : 'pending',
+  );
+  const { openRecord } = useOpenRecord();
+  const partners = usePagedList('partners', listPartners, { q, status });
+
+  const columns: Column<Partner>[] = [
+    {
+      header: t('common.partner'),
+      renderCell: (partner) => (
+        <CaptionedText caption={formatBusinessNo(partner.businessNo)}>
+          {partner.businessName}
+        </CaptionedText>
+      ),
+    },
+    { header: t('partners.representative'), renderCell: (partner) => partner.representativeName },
+    {
+      header: t('partners.services'),
+      renderCell: ({ kinds }) => kinds.map((kind) => t(`partners.kinds.${kind}`)).join(', '),
+    },
+    { header: t('partners.checks'), kind: 'compact', renderCell: formatCheckProgress },
+    {
+      header: t('partners.rating'),
+      kind: 'compact',
+      renderCell: ({ rating, reviewCount }) =>
+        reviewCount > 0 ? `${rating.toFixed(1)} (${reviewCount})` : t('partners.unrated'),
+    },
+    {
+      header: t('common.submittedAt'),
+      kind: 'compact',
+      renderCell: (partner) => formatInstant(partner.createdAt),
+    },
+    {
+      header: t('common.status'),
+      renderCell: (partner) => <PartnerStatusBadge status={partner.status} />,
+    },
+  ];
+
+  return (
+    <Screen title={t('navigation.partners')} description={t('partners.description')}>
+      <Card
+        toolbar={
+          <>
+            <SegmentedControl {...controlProps} />
+            <SearchForm label={t('partners.find')} value={q ?? ''} onSearch={setQ} />
+          </>
+        }
+      >
+        <PagedTable
+          list={partners}
+          columns={columns}
+          emptyMessage={t('partners.empty')}
+          onOpenRow={openRecord}
+        />
+      </Card>
+      <RecordDialogLoader recordName="partner" fetchRecord={getPartner}>
+        {(partner, closeDialog) => <PartnerDialog partner={partner} onClose={closeDialog} />}
+      </RecordDialogLoader>
+    </Screen>
+  );
+}

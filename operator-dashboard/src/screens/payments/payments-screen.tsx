@@ -1,0 +1,89 @@
+'use client';
+
+import { idSchema } from '@holgabun/contracts/fields';
+import { type Payment, PAYMENT_STATUSES, type PaymentStatus } from '@holgabun/contracts/payments';
+import { XIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listPayments } from '@/api/payments';
+import { Badge, type Tone } from '@/components/badge';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { CopyButton } from '@/components/copy-button';
+import { SegmentedControl } from '@/components/filters/segmented-control';
+import { Screen } from '@/components/screen';
+import type { Column } from '@/components/tables/data-table';
+import { PagedTable } from '@/components/tables/paged-table';
+import { useFormatters } from '@/hooks/use-formatters';
+import { usePagedList } from '@/hooks/use-paged-list';
+import { useStatusFilter } from '@/hooks/use-status-filter';
+import { useUrlParam } from '@/hooks/use-url-param';
+import { PayableLink } from './payable-link';
+
+const STATUS_TONES: Record<PaymentStatus, Tone> = {
+  pending: 'warning',
+  paid: 'success',
+  failed: 'error',
+  refunded: 'neutral',
+};
+
+export function PaymentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant, formatKrw } = useFormatters();
+  const [orderRef, setOrderRef] = useUrlParam('orderRef', idSchema);
+  const { status, controlProps } = useStatusFilter(PAYMENT_STATUSES, (value) =>
+    t(`payments.statuses.${value}`),
+  );
+  const payments = usePagedList('payments', listPayments, { status, orderRef });
+
+  const columns: Column<Payment>[] = [
+    {
+      header: t('payments.requestedAt'),
+      kind: 'compact',
+      renderCell: (payment) => formatInstant(payment.createdAt),
+    },
+    { header: t('common.service'), renderCell: (payment) => <PayableLink {...payment} /> },
+    {
+      header: t('payments.providerRef'),
+      renderCell: ({ providerRef }) =>
+        providerRef && <CopyButton label={t('payments.copyProviderRef')} text={providerRef} />,
+    },
+    {
+      header: t('common.amount'),
+      kind: 'number',
+      renderCell: (payment) => <strong>{formatKrw(payment.amountKrw)}</strong>,
+    },
+    {
+      header: t('payments.refundedAmount'),
+      kind: 'number',
+      renderCell: ({ refundedKrw }) => (refundedKrw > 0 ? formatKrw(refundedKrw) : '–'),
+    },
+    {
+      header: t('common.status'),
+      renderCell: (payment) => (
+        <Badge tone={STATUS_TONES[payment.status]}>
+          {t(`payments.statuses.${payment.status}`)}
+        </Badge>
+      ),
+    },
+  ];
+
+  return (
+    <Screen title={t('navigation.payments')} description={t('payments.description')}>
+      <Card
+        toolbar={
+          <>
+            <SegmentedControl {...controlProps} />
+            {orderRef && (
+              <Button icon={XIcon} onClick={() => setOrderRef(undefined)}>
+                {t('payments.clearOrderFilter')}
+              </Button>
+            )}
+          </>
+        }
+      >
+        <PagedTable list={payments} columns={columns} emptyMessage={t('payments.empty')} />
+      </Card>
+    </Screen>
+  );
+}

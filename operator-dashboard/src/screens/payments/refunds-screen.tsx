@@ -1,0 +1,100 @@
+'use client';
+
+import { type Refund, REFUND_STATUSES } from '@holgabun/contracts/payments';
+import { RotateCwIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner';
+import { listRefunds, retryRefund } from '@/api/payments';
+import { Badge } from '@/components/badge';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { SegmentedControl } from '@/components/filters/segmented-control';
+import { ErrorNotice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import type { Column } from '@/components/tables/data-table';
+import { PagedTable } from '@/components/tables/paged-table';
+import { useAction } from '@/hooks/use-action';
+import { useFormatters } from '@/hooks/use-formatters';
+import { usePagedList } from '@/hooks/use-paged-list';
+import { useStatusFilter } from '@/hooks/use-status-filter';
+import { PayableLink } from './payable-link';
+
+function isStuck({ status, failedAttemptCount }: Refund): boolean {
+  return status === 'pending' && failedAttemptCount > 0;
+}
+
+function RefundStatusCell({ refund }: { refund: Refund }): ReactNode {
+  const { t } = useTranslation();
+
+  async function retryAndReport(): Promise<void> {
+    const { status } = await retryRefund(refund.id);
+    if (status === 'refunded') {
+      toast.success(t('refunds.retrySucceeded'));
+    } else {
+      toast.error(t('refunds.retryFailed'));
+    }
+  }
+
+  const retryAction = useAction(retryAndReport);
+  if (!isStuck(refund)) {
+    return (
+      <Badge tone={refund.status === 'pending' ? 'warning' : 'success'}>
+        {t(`refunds.statuses.${refund.status}`)}
+      </Badge>
+    );
+  }
+  return (
+    <div className="flex flex-wrap items-center justify-between gap-3">
+      <Badge tone="error">{t('refunds.stuck', { attemptCount: refund.failedAttemptCount })}</Badge>
+      <Button
+        icon={RotateCwIcon}
+        isPending={retryAction.isPending}
+        onClick={() => retryAction.mutate()}
+      >
+        {t('common.retry')}
+      </Button>
+      <ErrorNotice error={retryAction.error} />
+    </div>
+  );
+}
+
+export function RefundsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant, formatKrw } = useFormatters();
+  const { status, controlProps } = useStatusFilter(
+    REFUND_STATUSES,
+    (value) => t(`refunds.statuses.${value}`),
+    'pending',
+  );
+  const refunds = usePagedList('refunds', listRefunds, { status });
+
+  const columns: Column<Refund>[] = [
+    {
+      header: t('payments.requestedAt'),
+      kind: 'compact',
+      renderCell: (refund) => formatInstant(refund.createdAt),
+    },
+    { header: t('common.service'), renderCell: (refund) => <PayableLink {...refund} /> },
+    { header: t('common.reason'), renderCell: (refund) => t(`refunds.causes.${refund.cause}`) },
+    {
+      header: t('refunds.lastAttemptAt'),
+      kind: 'compact',
+      renderCell: ({ lastAttemptAt }) => lastAttemptAt && formatInstant(lastAttemptAt),
+    },
+    {
+      header: t('common.amount'),
+      kind: 'number',
+      renderCell: (refund) => <strong>{formatKrw(refund.amountKrw)}</strong>,
+    },
+    { header: t('common.status'), renderCell: (refund) => <RefundStatusCell refund={refund} /> },
+  ];
+
+  return (
+    <Screen title={t('navigation.refunds')} description={t('refunds.description')}>
+      <Card toolbar={<SegmentedControl {...controlProps} />}>
+        <PagedTable list={refunds} columns={columns} emptyMessage={t('refunds.empty')} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Operator } from '@holgabun/contracts/operators';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header } from './header';
+import { Sidebar } from './sidebar';
+
+interface DashboardLayoutProps {
+  operator: Operator;
+  children: ReactNode;
+}
+
+export function DashboardLayout({ operator, children }: DashboardLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <div className="flex min-h-screen">
+      <a
+        href="#main"
+        className="link fixed -top-20 left-4 z-20 bg-surface p-3 focus:top-4 print:hidden"
+      >
+        {t('shell.skipToContent')}
+      </a>
+      <Sidebar />
+      <div className="min-w-0 flex-1">
+        <Header operator={operator} />
+        <main id="main" className="mx-auto max-w-[1400px] p-4 lg:p-8 print:p-0">
+          {children}
+        </main>
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Operator } from '@holgabun/contracts/operators';
+import { useMutation } from '@tanstack/react-query';
+import { LogOutIcon, UserIcon } from 'lucide-react';
+import { usePathname, useRouter } from 'next/navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner';
+import { translateError } from '@/api/error-messages';
+import { signOut } from '@/api/operators';
+import { Button } from '@/components/button';
+import { SearchForm } from '@/components/filters/search-form';
+import { IconCircle } from '@/components/icon-circle';
+import { PreferenceButtons } from '@/components/preference-buttons';
+
+export function Header({ operator }: { operator: Operator }): ReactNode {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const pathname = usePathname();
+  const signOutMutation = useMutation({
+    mutationFn: signOut,
+    // A reload drops every cached record from memory.
+    onSuccess: () => window.location.reload(),
+    onError: (error) => toast.error(translateError(t, error)),
+  });
+
+  return (
+    <header className="flex min-h-16 flex-wrap items-center gap-2 border-b bg-surface px-4 py-2 lg:px-8 print:hidden">
+      {pathname !== '/orders/' && (
+        <SearchForm
+          label={t('shell.findOrder')}
+          value=""
+          onSearch={(q) => router.push(`/orders/?${new URLSearchParams({ q })}`)}
+        />
+      )}
+      <div className="ml-auto flex flex-wrap items-center gap-1">
+        <PreferenceButtons />
+        <span className="mx-2 flex items-center gap-2 border-l pl-4 font-semibold">
+          <IconCircle icon={UserIcon} />
+          {operator.name}
+        </span>
+        <Button
+          variant="ghost"
+          icon={LogOutIcon}
+          isPending={signOutMutation.isPending}
+          onClick={() => signOutMutation.mutate()}
+        >
+          {t('shell.signOut')}
+        </Button>
+      </div>
+    </header>
+  );
+}

@@ -1,0 +1,71 @@
+import { clsx } from 'clsx';
+import Link from 'next/link';
+import { usePathname } from 'next/navigation';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Logo } from '@/components/logo';
+import { NAVIGATION_GROUPS, type NavigationItem } from '@/config/navigation';
+import { useFormatters } from '@/hooks/use-formatters';
+import { useQueueCounts } from '@/hooks/use-queue-counts';
+
+function SidebarLink({ item }: { item: NavigationItem }): ReactNode {
+  const { t } = useTranslation();
+  const { formatQueueCount } = useFormatters();
+  const { data: queueCounts } = useQueueCounts();
+  const isCurrent = usePathname() === item.href;
+  const count = (item.queues ?? []).reduce((sum, { name }) => sum + (queueCounts?.[name] ?? 0), 0);
+  const label = t(`navigation.${item.name}`);
+
+  return (
+    <Link
+      href={item.href}
+      title={label}
+      prefetch={false}
+      aria-current={isCurrent ? 'page' : undefined}
+      className={clsx(
+        'relative flex h-8 items-center gap-2.5 rounded-lg px-3',
+        isCurrent ? 'bg-primary font-semibold text-on-primary' : 'hover:bg-background',
+      )}
+    >
+      <item.icon className={clsx('size-4 shrink-0', !isCurrent && 'text-muted')} />
+      <span className="sr-only flex-1 lg:not-sr-only">{label}</span>
+      {count > 0 && (
+        <span className="absolute -right-2 -top-1 min-w-5 rounded-full bg-warning-tint px-1.5 text-center text-xs font-bold leading-5 text-warning lg:static">
+          {formatQueueCount(count)}
+        </span>
+      )}
+    </Link>
+  );
+}
+
+export function Sidebar(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <nav
+      aria-label={t('shell.menu')}
+      className="sticky top-0 flex h-screen w-16 shrink-0 flex-col border-r bg-surface lg:w-60 print:hidden"
+    >
+      <div className="flex h-16 shrink-0 items-center gap-2.5 px-4 lg:px-5">
+        <Logo />
+        <span className="hidden text-lg font-bold lg:inline">{t('shell.brand')}</span>
+        <span className="hidden text-xs text-muted lg:inline">{t('shell.product')}</span>
+      </div>
+      <div className="space-y-3 overflow-y-auto px-3 pb-4 pt-1">
+        {NAVIGATION_GROUPS.map((group) => (
+          <div key={group.name}>
+            <p className="hidden px-3 pb-1 text-xs font-semibold text-muted lg:block">
+              {t(`navigationGroups.${group.name}`)}
+            </p>
+            <ul>
+              {group.items.map((item) => (
+                <li key={item.name}>
+                  <SidebarLink item={item} />
+                </li>
+              ))}
+            </ul>
+          </div>
+        ))}
+      </div>
+    </nav>
+  );
+}

@@ -1,0 +1,70 @@
+import { OTP_LIFETIME_MS } from '@holgabun/contracts/auth';
+import {
+  type OperatorCredentials,
+  operatorVerifyRequestSchema,
+} from '@holgabun/contracts/operators';
+import { MINUTE_MS } from '@holgabun/contracts/seoul-time';
+import { useMutation } from '@tanstack/react-query';
+import { ArrowLeftIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner';
+import { translateError } from '@/api/error-messages';
+import { requestSignInCode, verifySignInCode } from '@/api/operators';
+import { Button } from '@/components/button';
+import { TextField } from '@/components/form-fields';
+import { ErrorNotice } from '@/components/notice';
+import { useAction } from '@/hooks/use-action';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+
+const codeFormSchema = operatorVerifyRequestSchema.pick({ code: true });
+
+interface CodeFormProps {
+  credentials: OperatorCredentials;
+  onBack: () => void;
+}
+
+export function CodeForm({ credentials, onBack }: CodeFormProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(codeFormSchema, { code: '' });
+  const verification = useAction(verifySignInCode);
+  const resend = useMutation({
+    mutationFn: requestSignInCode,
+    onSuccess: () => toast.success(t('signIn.codeResent')),
+    onError: (error) => toast.error(translateError(t, error)),
+  });
+
+  return (
+    <form
+      noValidate
+      className="grid gap-4"
+      onSubmit={form.handleSubmit(({ code }) => verification.mutate({ ...credentials, code }))}
+    >
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('signIn.code')}
+        hint={t('signIn.codeHint', { minutes: OTP_LIFETIME_MS / MINUTE_MS })}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+      />
+      <ErrorNotice error={verification.error} />
+      <Button type="submit" variant="primary" isPending={verification.isPending}>
+        {t('signIn.submit')}
+      </Button>
+      <div className="flex justify-between">
+        <Button variant="ghost" icon={ArrowLeftIcon} onClick={onBack}>
+          {t('common.back')}
+        </Button>
+        <Button
+          variant="ghost"
+          isPending={resend.isPending}
+          onClick={() => resend.mutate(credentials)}
+        >
+          {t('signIn.resendCode')}
+        </Button>
+      </div>
+    </form>
+  );
+}

@@ -1,0 +1,47 @@
+import { operatorCredentialsSchema } from '@holgabun/contracts/operators';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestSignInCode } from '@/api/operators';
+import { Button } from '@/components/button';
+import { TextField } from '@/components/form-fields';
+import { ErrorNotice } from '@/components/notice';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { CodeForm } from './code-form';
+
+export function SignInForm(): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(operatorCredentialsSchema, { email: '', password: '' });
+  const codeRequest = useMutation({ mutationFn: requestSignInCode });
+
+  if (codeRequest.isSuccess) {
+    return <CodeForm credentials={codeRequest.variables} onBack={codeRequest.reset} />;
+  }
+  return (
+    <form
+      noValidate
+      className="grid gap-4"
+      onSubmit={form.handleSubmit((credentials) => codeRequest.mutate(credentials))}
+    >
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('common.email')}
+        type="email"
+        autoComplete="username"
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        label={t('common.password')}
+        type="password"
+        autoComplete="current-password"
+      />
+      <ErrorNotice error={codeRequest.error} />
+      <Button type="submit" variant="primary" isPending={codeRequest.isPending}>
+        {t('signIn.requestCode')}
+      </Button>
+      <p className="text-muted">{t('signIn.forgottenPassword')}</p>
+    </form>
+  );
+}
