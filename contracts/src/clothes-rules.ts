@@ -1,3 +1,4 @@
+import { getSeoulDate } from './seoul-time.ts';
 import type { StatusTransitions } from './status-history.ts';
 import { GRAMS_PER_KG } from './weight.ts';
 
@@ -19,4 +20,24 @@ export type ClothesEvent = (typeof CLOTHES_EVENTS)[number];
 
 export function calculateClothesPayout(grams: number, ratePerKg: number): number {
   return Math.floor((grams * ratePerKg) / GRAMS_PER_KG);
+}
+
+interface PickupState {
+  status: ClothesStatus;
+  partnerId: string | null;
+  pickupDate: string;
+}
+
+function isPickupOpen({ status, partnerId }: PickupState): boolean {
+  return status === 'booked' && partnerId === null;
+}
+
+/** A partner can claim a pickup until its date ends. */
+export function isPickupClaimable(pickup: PickupState, now: Date): boolean {
+  return isPickupOpen(pickup) && pickup.pickupDate >= getSeoulDate(now);
+}
+
+/** The resident learns when the date begins, so that they do not wait at home for nobody. */
+export function isPickupUnclaimed(pickup: PickupState, now: Date): boolean {
+  return isPickupOpen(pickup) && pickup.pickupDate <= getSeoulDate(now);
 }

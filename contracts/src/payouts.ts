@@ -69,3 +69,8 @@ export function canReportMissingPayout(
   }
   return status === 'transferred';
 }
+
+/** A partner records a transfer once. A report after that stays open until an operator resolves it. */
+export function canRecordTransfer({ transferredAt }: Pick<Payout, 'transferredAt'>): boolean {
+  return transferredAt === null;
+}

@@ -1,6 +1,6 @@
 export const SALE_ERROR_CODES = [
   'BIDDING_CLOSED',
-  'BID_CHANGED',
+  'OFFER_CHANGED',
   'PRICE_NOT_LOWER',
   'PRICE_APPROVAL_PENDING',
   'PAYOUT_ACCOUNT_REQUIRED',
@@ -20,6 +20,7 @@ export const SALE_NOTIFICATION_TYPES = [
   'sale_price_declined',
   'sale_collected',
   'sale_cancelled',
+  'sale_reopened',
   'payout_account_needed',
   'payout_transferred',
   'payout_reported_missing',

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { addressSnapshotSchema } from './address-snapshot.ts';
+import { CLOTHES_STATUSES, MAX_BAG_COUNT } from './clothes-rules.ts';
+import {
+  calendarDateSchema,
+  createIntegerSchema,
+  idSchema,
+  instantSchema,
+  photoIdsSchema,
+} from './fields.ts';
+import { customerContactSchema, partnerContactSchema } from './partners.ts';
+import { payoutSchema } from './payouts.ts';
+import { photoSchema } from './photos.ts';
+import { reviewSchema } from './reviews.ts';
+import { statusChangeSchema } from './status-history.ts';
+import { kilogramsSchema } from './weight.ts';
+
+export const createClothesPickupRequestSchema = z.object({
+  addressId: idSchema,
+  bags: createIntegerSchema({ min: 1, max: MAX_BAG_COUNT }),
+  estKg: kilogramsSchema,
+  pickupDate: calendarDateSchema,
+});
+export type CreateClothesPickupRequest = z.infer<typeof createClothesPickupRequestSchema>;
+
+export const reschedulePickupRequestSchema = z.object({ pickupDate: calendarDateSchema });
+export type ReschedulePickupRequest = z.infer<typeof reschedulePickupRequestSchema>;
+
+export const weighClothesRequestSchema = z.object({
+  actualKg: kilogramsSchema,
+  /** Photos of the scale. */
+  photoIds: photoIdsSchema.default([]),
+});
+export type WeighClothesRequest = z.infer<typeof weighClothesRequestSchema>;
+
+/** What the resident and every partner in the region see. */
+const clothesSummarySchema = z.object({
+  id: idSchema,
+  bags: z.int(),
+  estKg: z.number(),
+  /** Null until weighed, like `payoutKrw`, and always null for another partner. */
+  actualKg: z.number().nullable(),
+  /** Fixed at booking. */
+  ratePerKg: z.int(),
+  payoutKrw: z.int().nullable(),
+  pickupDate: calendarDateSchema,
+  status: z.enum(CLOTHES_STATUSES),
+  createdAt: instantSchema,
+});
+export type ClothesSummary = z.infer<typeof clothesSummarySchema>;
+
+export const clothesPickupSchema = clothesSummarySchema.extend({
+  userId: idSchema,
+  addressId: idSchema,
+  address: addressSnapshotSchema,
+  /** `pickupDate` has begun and no partner has claimed the pickup. */
+  isUnclaimed: z.boolean(),
+});
+export type ClothesPickup = z.infer<typeof clothesPickupSchema>;
+
+const clothesProgressSchema = z.object({
+  scalePhotos: z.array(photoSchema),
+  payout: payoutSchema.nullable(),
+  history: z.array(statusChangeSchema),
+});
+export type ClothesProgress = z.infer<typeof clothesProgressSchema>;
+
+export const clothesPickupDetailSchema = clothesPickupSchema.extend({
+  ...clothesProgressSchema.shape,
+  partner: partnerContactSchema.nullable(),
+  review: reviewSchema.nullable(),
+});
+export type ClothesPickupDetail = z.infer<typeof clothesPickupDetailSchema>;
+
+/** A pickup as a partner sees it. */
+export const clothesJobSchema = clothesSummarySchema.extend({
+  districtName: z.string(),
+  neighborhood: z.string(),
+  isClaimable: z.boolean(),
+  /** Null unless this partner claimed the pickup. */
+  assignment: clothesProgressSchema.extend({ customer: customerContactSchema }).nullable(),
+});
+export type ClothesJob = z.infer<typeof clothesJobSchema>;

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import {
+  addCalendarDays,
+  addDuration,
+  DAY_MS,
+  getSeoulDate,
+  HOUR_MS,
+} from '@holgabun/contracts/seoul-time';
+import { ClothesJobsService } from '../../src/clothes/clothes-jobs.service.ts';
+import { ClothesPickupsService } from '../../src/clothes/clothes-pickups.service.ts';
+import { PayoutsService } from '../../src/payouts/payouts.service.ts';
+import { getSampleAddressId } from './addresses.ts';
+import { uploadSamplePhoto } from './sample-photos.ts';
+import { getSampleUserId, type SeedContext } from './seed-context.ts';
+
+const BOOKING_DAYS_AHEAD = 2;
+
+export async function seedClothes(context: SeedContext): Promise<void> {
+  const { application, clock } = context;
+  const jobs = application.get(ClothesJobsService);
+  const userId = await getSampleUserId(context, 'resident');
+  const partnerUserId = await getSampleUserId(context, 'partner');
+  const addressId = await getSampleAddressId(context, 'resident');
+
+  async function bookPickup(daysAgo: number, bags: number, estKg: number): Promise<string> {
+    clock.moveTo(addDuration(new Date(), -daysAgo * DAY_MS));
+    const pickupDate = addCalendarDays(getSeoulDate(clock.now()), BOOKING_DAYS_AHEAD);
+    const { id } = await application
+      .get(ClothesPickupsService)
+      .createPickup(userId, randomUUID(), { addressId, bags, estKg, pickupDate });
+    clock.advanceBy(HOUR_MS);
+    return id;
+  }
+
+  const photoIds = [await uploadSamplePhoto(context, partnerUserId, 'scale')];
+  const paidId = await bookPickup(5, 3, 15);
+  await jobs.claimJob(partnerUserId, paidId);
+  clock.advanceBy(BOOKING_DAYS_AHEAD * DAY_MS);
+  await jobs.weighClothes(partnerUserId, paidId, { actualKg: 12.5, photoIds });
+  await application.get(PayoutsService).recordTransfer(partnerUserId, paidId);
+
+  await bookPickup(3, 1, 4);
+  await jobs.claimJob(partnerUserId, await bookPickup(2, 4, 20));
+  await bookPickup(1, 2, 10);
+}

@@ -1,0 +1,38 @@
+import { GRAMS_PER_KG } from '@holgabun/contracts/weight';
+import type { ActivitySource } from '../activity/activity.service.ts';
+import type { JobSource } from '../job-board/job-source-registry.service.ts';
+import { buildOutstandingPayoutSql } from '../payouts/payout-sql.ts';
+import { OPEN_PICKUP_SQL } from './clothes-pickup.entity.ts';
+
+const IS_ACTIVE_SQL = `(status = 'booked' OR ${buildOutstandingPayoutSql('pickup.id')})`;
+
+const SUMMARY_SQL = `jsonb_build_object(
+  'bags', bags, 'estKg', "estimatedGrams"::numeric / ${GRAMS_PER_KG}) AS summary`;
+
+const JOB_COLUMNS_SQL = `id, status, ${SUMMARY_SQL}, "pickupDate" AS date, false AS "isSameDay",
+  address, NULL AS "photoIds", "payoutKrw" AS "amountKrw", NULL AS "closesAt", "createdAt"`;
+
+export const CLOTHES_ACTIVITY_SOURCE: ActivitySource = {
+  recordType: 'clothes_pickup',
+  selectSql: `
+    SELECT id, status, ${IS_ACTIVE_SQL} AS "isActive", '' AS title, bags AS "itemCount",
+      "pickupDate" AS date, "payoutKrw" AS "amountKrw", "createdAt"
+    FROM clothes_pickups pickup WHERE "userId" = :userId`,
+};
+
+export const CLOTHES_JOB_SOURCE: JobSource = {
+  kind: 'clothes',
+  openJobsSql: `
+    SELECT ${JOB_COLUMNS_SQL}, "userId", "districtCode" FROM clothes_pickups
+    WHERE ${OPEN_PICKUP_SQL}
+      AND "pickupDate" >= (CAST(:now AS timestamptz) AT TIME ZONE 'Asia/Seoul')::date`,
+  ownJobsSql: `
+    SELECT ${JOB_COLUMNS_SQL}, CASE WHEN ${IS_ACTIVE_SQL} THEN 'active' ELSE 'finished' END AS state
+    FROM clothes_pickups pickup WHERE "partnerId" = :partnerId`,
+  earningsSql: `
+    SELECT id, id AS "jobId", ${SUMMARY_SQL},
+      ("transferredAt" AT TIME ZONE 'Asia/Seoul')::date AS date,
+      "amountKrw", 'paid_out' AS status
+    FROM clothes_pickups pickup JOIN payouts USING (id)
+    WHERE pickup."partnerId" = :partnerId AND "transferredAt" IS NOT NULL`,
+};

@@ -1,0 +1,95 @@
+import {
+  CLOTHES_STATUS_TRANSITIONS,
+  type ClothesEvent,
+  type ClothesStatus,
+} from '@holgabun/contracts/clothes-rules';
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
+import {
+  type Actor,
+  type NewStatusChange,
+  StatusHistoryService,
+} from '../status-history/status-history.service.ts';
+import { assertTransition } from '../status-history/transitions.ts';
+import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
+
+/** The status changes that residents, partners and the system share. Each takes a locked pickup. */
+@Injectable()
+export class ClothesStatusService {
+  constructor(
+    private readonly notifications: TradeNotificationsService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async lockPickup(
+    manager: EntityManager,
+    where: { id: string; userId?: string; partnerId?: string },
+  ): Promise<ClothesPickupEntity> {
+    const pickup = await manager.findOne(ClothesPickupEntity, {
+      where,
+      lock: { mode: 'pessimistic_write' },
+    });
+    if (!pickup) {
+      throw new NotFoundError('clothes pickup', where.id);
+    }
+    return pickup;
+  }
+
+  async changeStatus(
+    manager: EntityManager,
+    pickup: ClothesPickupEntity,
+    change: NewStatusChange & { status: ClothesStatus },
+    fields: Partial<ClothesPickupEntity> = {},
+  ): Promise<void> {
+    assertTransition(CLOTHES_STATUS_TRANSITIONS, pickup.status, change.status);
+    await manager.update(ClothesPickupEntity, pickup.id, { ...fields, status: change.status });
+    await this.statusHistory.recordChange(manager, [pickup.id], change);
+  }
+
+  /** Changes the partner or the date of a booked pickup, after which it can be unclaimed again. */
+  async changeBooking(
+    manager: EntityManager,
+    pickup: ClothesPickupEntity,
+    event: NewStatusChange & { status: ClothesEvent },
+    fields: Partial<ClothesPickupEntity>,
+  ): Promise<void> {
+    if (pickup.status !== 'booked') {
+      throw new InvalidStatusError(`status must be booked, received ${pickup.status}`);
+    }
+    await manager.update(ClothesPickupEntity, pickup.id, {
+      ...fields,
+      isUnclaimedNoticeSent: false,
+    });
+    await this.statusHistory.recordChange(manager, [pickup.id], event);
+  }
+
+  async cancelPickup(
+    manager: EntityManager,
+    pickup: ClothesPickupEntity,
+    actor: Actor,
+  ): Promise<void> {
+    await this.changeStatus(manager, pickup, { status: 'cancelled', actor });
+    await this.notifications.notifyBuyer(manager, pickup, {
+      type: 'clothes_cancelled',
+      params: { date: pickup.pickupDate },
+    });
+  }
+
+  /** Returns the pickup to the job board. */
+  async releasePickup(
+    manager: EntityManager,
+    pickup: ClothesPickupEntity,
+    actor: Actor,
+    reason?: string,
+  ): Promise<void> {
+    await this.changeBooking(
+      manager,
+      pickup,
+      { status: 'released', actor, reason },
+      { partnerId: null },
+    );
+    await this.notifications.notifySeller(manager, pickup, { type: 'clothes_released' });
+  }
+}

@@ -1,0 +1,11 @@
+import type { ActivitySource } from '../activity/activity.service.ts';
+import { AWAITING_VALUATION_SQL } from './donation.entity.ts';
+
+export const DONATION_ACTIVITY_SOURCE: ActivitySource = {
+  recordType: 'donation',
+  selectSql: `
+    SELECT id, status, status = 'booked' OR (${AWAITING_VALUATION_SQL}) AS "isActive",
+      kind AS title, boxes AS "itemCount", coalesce("collectedDate", "pickupDate") AS date,
+      "amountKrw", "createdAt"
+    FROM donations WHERE "userId" = :userId`,
+};

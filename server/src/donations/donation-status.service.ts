@@ -1,0 +1,44 @@
+import {
+  DONATION_STATUS_TRANSITIONS,
+  type DonationStatus,
+} from '@holgabun/contracts/donation-rules';
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { NotFoundError } from '../http/api-error.ts';
+import {
+  type NewStatusChange,
+  StatusHistoryService,
+} from '../status-history/status-history.service.ts';
+import { assertTransition } from '../status-history/transitions.ts';
+import { DonationEntity } from './donation.entity.ts';
+
+@Injectable()
+export class DonationStatusService {
+  constructor(private readonly statusHistory: StatusHistoryService) {}
+
+  async lockDonation(
+    manager: EntityManager,
+    where: { id: string; userId?: string },
+  ): Promise<DonationEntity> {
+    const donation = await manager.findOne(DonationEntity, {
+      where,
+      lock: { mode: 'pessimistic_write' },
+    });
+    if (!donation) {
+      throw new NotFoundError('donation', where.id);
+    }
+    return donation;
+  }
+
+  /** Writes the status, `fields` and the timeline row of a locked donation. */
+  async changeStatus(
+    manager: EntityManager,
+    donation: DonationEntity,
+    change: NewStatusChange & { status: DonationStatus },
+    fields: Partial<DonationEntity> = {},
+  ): Promise<void> {
+    assertTransition(DONATION_STATUS_TRANSITIONS, donation.status, change.status);
+    await manager.update(DonationEntity, donation.id, { ...fields, status: change.status });
+    await this.statusHistory.recordChange(manager, [donation.id], change);
+  }
+}

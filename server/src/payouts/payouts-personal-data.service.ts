@@ -1,0 +1,19 @@
+import { Injectable } from '@nestjs/common';
+import { Any, type EntityManager } from 'typeorm';
+import type { PersonalDataProvider } from '../personal-data/personal-data-provider.ts';
+import { PayoutEntity } from './payout.entity.ts';
+import { toPayout } from './payout-responses.ts';
+
+@Injectable()
+export class PayoutsPersonalDataService implements PersonalDataProvider {
+  /** A payout that is still outstanding is deleted, because no account remains to pay it to. */
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(PayoutEntity, { userId, status: Any(['due', 'missing']) });
+    await manager.update(PayoutEntity, { userId }, { resolution: null });
+  }
+
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    const payouts = await manager.findBy(PayoutEntity, { userId });
+    return { payouts: payouts.map(toPayout) };
+  }
+}

@@ -1,0 +1,34 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AuditLogModule } from '../audit-log/audit-log.module.ts';
+import { NotificationsModule } from '../notifications/notifications.module.ts';
+import { PartnersModule } from '../partners/partners.module.ts';
+import { StatusHistoryModule } from '../status-history/status-history.module.ts';
+import { UsersModule } from '../users/users.module.ts';
+import { OperatorPayoutsController } from './operator-payouts.controller.ts';
+import { OperatorPayoutsService } from './operator-payouts.service.ts';
+import { PayoutEntity } from './payout.entity.ts';
+import { PayoutsPersonalDataService } from './payouts-personal-data.service.ts';
+import { PayoutsController } from './payouts.controller.ts';
+import { PayoutsService } from './payouts.service.ts';
+import { TradeNotificationsService } from './trade-notifications.service.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([PayoutEntity]),
+    AuditLogModule,
+    NotificationsModule,
+    PartnersModule,
+    StatusHistoryModule,
+    UsersModule,
+  ],
+  controllers: [OperatorPayoutsController, PayoutsController],
+  providers: [
+    OperatorPayoutsService,
+    PayoutsPersonalDataService,
+    PayoutsService,
+    TradeNotificationsService,
+  ],
+  exports: [PayoutsPersonalDataService, PayoutsService, TradeNotificationsService],
+})
+export class PayoutsModule {}

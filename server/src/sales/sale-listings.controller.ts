@@ -1,0 +1,96 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@holgabun/contracts/pagination';
+import {
+  type CreateReviewRequest,
+  createReviewRequestSchema,
+  type Review,
+  reviewSchema,
+} from '@holgabun/contracts/reviews';
+import {
+  type CreateSaleListingRequest,
+  createSaleListingRequestSchema,
+  type OfferDecision,
+  offerDecisionSchema,
+  type SaleListing,
+  type SaleListingDetail,
+  saleListingDetailSchema,
+  saleListingSchema,
+} from '@holgabun/contracts/sales';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { NewRecordId } from '../http/idempotency.ts';
+import { IdParam, Returns, UserId } from '../http/route-decorators.ts';
+import { SaleListingsService } from './sale-listings.service.ts';
+import { SaleQueriesService } from './sale-queries.service.ts';
+
+@Controller('sale-listings')
+export class SaleListingsController {
+  constructor(
+    private readonly listings: SaleListingsService,
+    private readonly queries: SaleQueriesService,
+  ) {}
+
+  @Post()
+  @Returns(saleListingDetailSchema)
+  createListing(
+    @UserId() userId: string,
+    @NewRecordId() id: string,
+    @Body({ schema: createSaleListingRequestSchema }) request: CreateSaleListingRequest,
+  ): Promise<SaleListingDetail> {
+    return this.listings.createListing(userId, id, request);
+  }
+
+  @Get()
+  @Returns(createPageSchema(saleListingSchema))
+  listListings(
+    @UserId() userId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<SaleListing>> {
+    return this.queries.listListings(userId, query);
+  }
+
+  @Get(':id')
+  @Returns(saleListingDetailSchema)
+  getListing(@UserId() userId: string, @IdParam() id: string): Promise<SaleListingDetail> {
+    return this.queries.getListing(userId, id);
+  }
+
+  @Post(':id/cancel')
+  @Returns(saleListingDetailSchema)
+  cancelListing(@UserId() userId: string, @IdParam() id: string): Promise<SaleListingDetail> {
+    return this.listings.cancelListing(userId, id);
+  }
+
+  @Post(':id/approve-price')
+  @Returns(saleListingDetailSchema)
+  approvePrice(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: offerDecisionSchema }) decision: OfferDecision,
+  ): Promise<SaleListingDetail> {
+    return this.listings.decidePrice(userId, id, 'price_approved', decision);
+  }
+
+  @Post(':id/decline-price')
+  @Returns(saleListingDetailSchema)
+  declinePrice(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: offerDecisionSchema }) decision: OfferDecision,
+  ): Promise<SaleListingDetail> {
+    return this.listings.decidePrice(userId, id, 'price_declined', decision);
+  }
+
+  @Post(':id/review')
+  @Returns(reviewSchema)
+  reviewPartner(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: createReviewRequestSchema }) request: CreateReviewRequest,
+  ): Promise<Review> {
+    return this.listings.reviewPartner(userId, id, request);
+  }
+}

@@ -1,0 +1,129 @@
+import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@holgabun/contracts/pagination';
+import { getCurrentSaleStatus } from '@holgabun/contracts/sale-rules';
+import type {
+  SaleAssignment,
+  SaleJob,
+  SaleListing,
+  SaleListingDetail,
+} from '@holgabun/contracts/sales';
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { Clock } from '../clock/clock.ts';
+import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
+import { NotFoundError } from '../http/api-error.ts';
+import { assertJobVisible } from '../partners/job-visibility.ts';
+import { PartnersService } from '../partners/partners.service.ts';
+import { ReviewsService } from '../partners/reviews.service.ts';
+import { PayoutsService } from '../payouts/payouts.service.ts';
+import { PhotosService, selectPhotos } from '../photos/photos.service.ts';
+import { selectAssignmentHistory } from '../pickups/assignment-history.ts';
+import { StatusHistoryService } from '../status-history/status-history.service.ts';
+import { BidEntity } from './bid.entity.ts';
+import { BidQueriesService } from './bid-queries.service.ts';
+import { SaleDeadlinesService } from './sale-deadlines.service.ts';
+import { SaleListingEntity } from './sale-listing.entity.ts';
+import { toSaleItem, toSaleListing, toSaleTerms } from './sale-responses.ts';
+import { SaleStatusService } from './sale-status.service.ts';
+
+/** A listing as its seller sees it, and as a partner does. */
+@Injectable()
+export class SaleQueriesService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly bidQueries: BidQueriesService,
+    private readonly deadlines: SaleDeadlinesService,
+    private readonly partners: PartnersService,
+    private readonly payouts: PayoutsService,
+    private readonly photos: PhotosService,
+    private readonly reviews: ReviewsService,
+    private readonly saleStatus: SaleStatusService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async listListings(userId: string, query: PageQuery): Promise<Page<SaleListing>> {
+    const { manager } = this.dataSource;
+    const queryBuilder = manager.createQueryBuilder(SaleListingEntity, 'listing').where({ userId });
+    const page = await findNewestFirstPage(queryBuilder, query);
+    const photosById = await this.photos.findPhotosById(
+      manager,
+      page.items.flatMap((listing) => listing.photoIds),
+    );
+    const now = this.clock.now();
+    return mapPage(page, (listing) =>
+      toSaleListing(listing, selectPhotos(photosById, listing.photoIds), now),
+    );
+  }
+
+  async getListing(userId: string, id: string): Promise<SaleListingDetail> {
+    const { manager } = this.dataSource;
+    const now = this.clock.now();
+    const listing = await manager.findOneBy(SaleListingEntity, { id, userId });
+    if (!listing) {
+      throw new NotFoundError('sale listing', id);
+    }
+    const status = getCurrentSaleStatus(listing, now);
+    if (status !== listing.status) {
+      await this.storeDeadline(id, now);
+    }
+    const isCollected = status === 'collected';
+    const bidPage =
+      status === 'bidding'
+        ? await this.bidQueries.findBidPage({ listingId: id }, { limit: MAX_PAGE_SIZE })
+        : null;
+    return {
+      ...toSaleListing(listing, await this.photos.findPhotos(manager, listing.photoIds), now),
+      bids: bidPage?.items ?? [],
+      partner: listing.partnerId
+        ? await this.partners.getContact(manager, listing.partnerId)
+        : null,
+      payout: isCollected ? await this.payouts.findPayout(manager, id) : null,
+      review: isCollected ? await this.reviews.findReview(manager, id) : null,
+      history: await this.statusHistory.listChanges(manager, id),
+    };
+  }
+
+  async getJob(userId: string, id: string): Promise<SaleJob> {
+    const { manager } = this.dataSource;
+    const partner = await this.partners.getApprovedPartner(manager, userId, 'purchase');
+    const listing = await manager.findOneBy(SaleListingEntity, { id });
+    if (!listing) {
+      throw new NotFoundError('job', id);
+    }
+    const isAssigned = listing.partnerId === partner.id;
+    const ownBid = await manager.findOneBy(BidEntity, { listingId: id, partnerId: partner.id });
+    if (!isAssigned && !ownBid) {
+      assertJobVisible(partner, listing);
+    }
+    const photos = await this.photos.findPhotos(manager, listing.photoIds);
+    const item = toSaleItem(listing, photos, this.clock.now());
+    // Photos show the seller's home, so other partners see them only while the listing is open.
+    const isContentVisible = isAssigned || item.status === 'bidding';
+    return {
+      ...(isContentVisible ? item : { ...item, description: '', photos: [] }),
+      districtName: listing.address.districtName,
+      neighborhood: listing.address.neighborhood,
+      ownBid: ownBid && { id: ownBid.id, amountKrw: ownBid.amountKrw },
+      assignment: isAssigned ? await this.buildAssignment(listing) : null,
+    };
+  }
+
+  private async buildAssignment(listing: SaleListingEntity): Promise<SaleAssignment> {
+    const { manager } = this.dataSource;
+    const history = await this.statusHistory.listChanges(manager, listing.id);
+    return {
+      ...toSaleTerms(listing),
+      customer: await this.partners.getCustomerContact(manager, listing),
+      payout: await this.payouts.findPayout(manager, listing.id),
+      history: selectAssignmentHistory(history, 'accepted'),
+    };
+  }
+
+  /** Puts a passed deadline on the timeline before the closing job has reached it. */
+  private storeDeadline(id: string, now: Date): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const listing = await this.saleStatus.lockListing(manager, { id });
+      await this.deadlines.applyDeadlines(manager, [listing], now);
+    });
+  }
+}

@@ -1,0 +1,129 @@
+import {
+  BIDDING_DURATION_MS,
+  getCurrentSaleStatus,
+  SALE_STATUS_TRANSITIONS,
+  type SaleEvent,
+  type SaleStatus,
+} from '@holgabun/contracts/sale-rules';
+import { addDuration } from '@holgabun/contracts/seoul-time';
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { Clock } from '../clock/clock.ts';
+import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
+import {
+  type Actor,
+  type NewStatusChange,
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../status-history/status-history.service.ts';
+import { assertTransition } from '../status-history/transitions.ts';
+import { BidEntity } from './bid.entity.ts';
+import { SaleListingEntity } from './sale-listing.entity.ts';
+
+/** The status changes that sellers, partners and the system share. Each takes a locked listing. */
+@Injectable()
+export class SaleStatusService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly notifications: TradeNotificationsService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async lockListing(
+    manager: EntityManager,
+    where: { id: string; userId?: string; partnerId?: string },
+  ): Promise<SaleListingEntity> {
+    const listing = await manager.findOne(SaleListingEntity, {
+      where,
+      lock: { mode: 'pessimistic_write' },
+    });
+    if (!listing) {
+      throw new NotFoundError('sale listing', where.id);
+    }
+    return listing;
+  }
+
+  async changeStatus(
+    manager: EntityManager,
+    listing: SaleListingEntity,
+    change: NewStatusChange & { status: SaleStatus },
+    fields: Partial<SaleListingEntity>,
+  ): Promise<void> {
+    const currentStatus = getCurrentSaleStatus(listing, this.clock.now());
+    assertTransition(SALE_STATUS_TRANSITIONS, currentStatus, change.status);
+    await manager.update(SaleListingEntity, listing.id, { ...fields, status: change.status });
+    await this.statusHistory.recordChange(manager, [listing.id], change);
+  }
+
+  /** Changes the terms of an accepted listing, and adds `event` to its timeline. */
+  async changeTerms(
+    manager: EntityManager,
+    listing: SaleListingEntity,
+    event: NewStatusChange & { status: SaleEvent },
+    fields: Partial<SaleListingEntity>,
+  ): Promise<void> {
+    if (listing.status !== 'accepted') {
+      throw new InvalidStatusError(`status must be accepted, received ${listing.status}`);
+    }
+    await manager.update(SaleListingEntity, listing.id, fields);
+    await this.statusHistory.recordChange(manager, [listing.id], event);
+  }
+
+  async cancelListing(
+    manager: EntityManager,
+    listing: SaleListingEntity,
+    actor: Actor,
+  ): Promise<void> {
+    await this.changeStatus(
+      manager,
+      listing,
+      { status: 'cancelled', actor },
+      { proposedPriceKrw: null },
+    );
+    const partnerIds = listing.partnerId
+      ? [listing.partnerId]
+      : await this.findBidderIds(manager, listing.id);
+    await this.notifications.notifyPartners(manager, listing, partnerIds, {
+      type: 'sale_cancelled',
+    });
+  }
+
+  /** Starts a new round without the old bids, because their partners were told that they lost. */
+  async reopenListing(
+    manager: EntityManager,
+    listing: SaleListingEntity,
+    actor: Actor,
+    reason?: string,
+  ): Promise<void> {
+    const closesAt = addDuration(this.clock.now(), BIDDING_DURATION_MS);
+    await this.changeTerms(
+      manager,
+      listing,
+      { status: 'released', actor, reason },
+      {
+        partnerId: null,
+        priceKrw: null,
+        proposedPriceKrw: null,
+        collectionDate: null,
+        collectionSlot: null,
+      },
+    );
+    await this.changeStatus(
+      manager,
+      listing,
+      { status: 'bidding', actor: SYSTEM_ACTOR },
+      { closesAt, nextDeadlineAt: closesAt, bidCount: 0 },
+    );
+    const bidderIds = await this.findBidderIds(manager, listing.id);
+    const rivalIds = bidderIds.filter((partnerId) => partnerId !== listing.partnerId);
+    await manager.delete(BidEntity, { listingId: listing.id });
+    await this.notifications.notifySeller(manager, listing, { type: 'sale_reopened' });
+    await this.notifications.notifyPartners(manager, listing, rivalIds, { type: 'sale_reopened' });
+  }
+
+  async findBidderIds(manager: EntityManager, listingId: string): Promise<string[]> {
+    const bids = await manager.findBy(BidEntity, { listingId });
+    return bids.map((bid) => bid.partnerId);
+  }
+}

@@ -1,0 +1,64 @@
+import { expect, it } from 'vitest';
+import { SalesPersonalDataService } from '../../src/sales/sales-personal-data.service.ts';
+import {
+  createAcceptedSale,
+  createCollectedSale,
+  createOpenSale,
+  createSaleWithBid,
+  getListing,
+} from '../support/sales.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+
+function callProvider(methodName, user) {
+  const provider = testContext.application.get(SalesPersonalDataService);
+  return testContext.dataSource.transaction((manager) => provider[methodName](manager, user.id));
+}
+
+it('counts the listings that a deletion request would cancel', async () => {
+  const { seller } = await createOpenSale(testContext);
+
+  expect(await callProvider('summarizeOpenRecords', seller)).toEqual([
+    { recordType: 'sale_listing', count: 1, refundKrw: 0 },
+  ]);
+});
+
+it('cancels an accepted listing at the deletion request', async () => {
+  const sale = await createAcceptedSale(testContext);
+
+  await callProvider('closeOpenRecords', sale.seller);
+
+  expect((await getListing(sale)).status).toBe('cancelled');
+});
+
+it('deletes an unsold listing in the purge', async () => {
+  const { seller } = await createSaleWithBid(testContext);
+
+  await callProvider('purgeRecords', seller);
+
+  expect((await seller.apiClient.get('/sale-listings')).body.items).toEqual([]);
+});
+
+it("keeps the partner's job without the seller's personal data", async () => {
+  const { seller, partner, jobPath } = await createCollectedSale(testContext, {
+    description: '1203호로 오세요',
+  });
+
+  await callProvider('purgeRecords', seller);
+
+  expect((await partner.apiClient.get(jobPath)).body).toMatchObject({
+    description: '',
+    photos: [],
+    assignment: { priceKrw: 120_000, customer: { address: { roadAddress: '', unitDetail: '' } } },
+  });
+});
+
+it("exports a partner's bids", async () => {
+  const { partner } = await createSaleWithBid(testContext);
+
+  expect(await callProvider('exportRecords', partner)).toMatchObject({
+    saleListings: [],
+    bids: [{ amountKrw: 120_000 }],
+  });
+});
