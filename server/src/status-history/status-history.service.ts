@@ -40,6 +40,22 @@ export class StatusHistoryService {
     );
   }
 
+  /** Adds a system row to each record at its own deadline, in one statement. */
+  async recordDeadlines(
+    manager: EntityManager,
+    status: string,
+    deadlines: { recordId: string; occurredAt: Date }[],
+  ): Promise<void> {
+    const recordIds = deadlines.map((deadline) => deadline.recordId);
+    const instants = deadlines.map((deadline) => deadline.occurredAt);
+    await queryRows(
+      manager,
+      `INSERT INTO status_changes ("recordId", status, "actorType", "createdAt")
+       SELECT unnest($1::uuid[]), $2, 'system', unnest($3::timestamptz[])`,
+      [recordIds, status, instants],
+    );
+  }
+
   async listChanges(manager: EntityManager, recordId: string): Promise<StatusChange[]> {
     const changes = await manager.find(StatusChangeEntity, {
       where: { recordId },
