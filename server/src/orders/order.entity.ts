@@ -10,6 +10,12 @@ import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm
 @Index('orders_by_district', ['districtCode', 'createdAt', 'id'])
 @Index('orders_by_put_out_date', ['putOutDate', 'districtCode', 'status', 'totalKrw'])
 @Index('orders_awaiting_scheduling', ['putOutDate'], { where: `status = 'paid'` })
+@Index('orders_uncollected', ['putOutDate', 'districtCode'], {
+  where: `status IN ('paid', 'scheduled')`,
+})
+@Index('orders_sold', ['createdAt', 'districtCode', 'totalKrw'], {
+  where: `status IN ('paid', 'scheduled', 'collected')`,
+})
 @Check('orders_numbered_when_paid', `("reservationNo" IS NULL) = (status = 'pending_payment')`)
 export class OrderEntity {
   @PrimaryColumn('uuid') id: string;
