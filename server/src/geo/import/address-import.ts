@@ -1,0 +1,97 @@
+import type { DataSource, EntityManager } from 'typeorm';
+import type { BuildingEntity } from '../building.entity.ts';
+import { readAddressFile } from './address-file.ts';
+import {
+  createStagingTables,
+  type MergeCounts,
+  mergeStagedBuildings,
+  stageEntrances,
+} from './building-merge.ts';
+import { COLUMN_COUNT, parseEntranceRow, type SkipReason } from './entrance-row.ts';
+
+export interface AddressFileReport {
+  filePath: string;
+  entranceCount: number;
+  skippedCount: number;
+  /** The first of the skipped rows. */
+  skippedRows: { rowNumber: number; reason: SkipReason }[];
+}
+
+export interface AddressImportReport extends MergeCounts {
+  files: AddressFileReport[];
+}
+
+type ProgressListener = (byteCount: number) => void;
+
+const BATCH_SIZE = 1000;
+const MAX_LISTED_SKIP_COUNT = 20;
+
+async function stageRows(
+  manager: EntityManager,
+  rows: AsyncIterable<string[]>,
+  report: AddressFileReport,
+): Promise<void> {
+  let batch: BuildingEntity[] = [];
+  let rowNumber = 0;
+  for await (const cells of rows) {
+    rowNumber += 1;
+    if (cells.every((cell) => cell.trim() === '')) {
+      continue;
+    }
+    const result = parseEntranceRow(cells);
+    if (typeof result === 'string') {
+      report.skippedCount += 1;
+      if (report.skippedCount <= MAX_LISTED_SKIP_COUNT) {
+        report.skippedRows.push({ rowNumber, reason: result });
+      }
+      continue;
+    }
+    report.entranceCount += 1;
+    batch.push(result);
+    if (batch.length === BATCH_SIZE) {
+      await stageEntrances(manager, batch);
+      batch = [];
+    }
+  }
+  await stageEntrances(manager, batch);
+}
+
+async function stageFile(
+  manager: EntityManager,
+  filePath: string,
+  onProgress: ProgressListener,
+): Promise<AddressFileReport> {
+  const report: AddressFileReport = {
+    filePath,
+    entranceCount: 0,
+    skippedCount: 0,
+    skippedRows: [],
+  };
+  try {
+    await readAddressFile(filePath, onProgress, (rows) => stageRows(manager, rows, report));
+    if (report.entranceCount === 0) {
+      throw new Error(`no row is an address in the ${COLUMN_COUNT} columns of 위치정보요약DB`);
+    }
+  } catch (error) {
+    const reason = error instanceof Error ? error.message : String(error);
+    throw new Error(`Nothing was imported: ${filePath}: ${reason}`, { cause: error });
+  }
+  return report;
+}
+
+/** Replaces the buildings of every district in the files, in one transaction. */
+export function importAddressFiles(
+  dataSource: DataSource,
+  filePaths: string[],
+  onProgress: ProgressListener,
+): Promise<AddressImportReport> {
+  return dataSource.transaction(async (manager) => {
+    await manager.query(`SELECT pg_advisory_xact_lock(hashtext('address import'))`);
+    await createStagingTables(manager);
+    const files: AddressFileReport[] = [];
+    for (const filePath of filePaths) {
+      files.push(await stageFile(manager, filePath, onProgress));
+    }
+    return { files, ...(await mergeStagedBuildings(manager)) };
+  });
+}
