@@ -7,6 +7,7 @@ import {
   listProvinceSpellings,
   PROVINCES,
 } from './districts.ts';
+import { normalizeText } from './search/normalization.ts';
 
 /** An address split after its province, district and ward. */
 export interface RegionMatch {
@@ -48,8 +49,7 @@ const NUMBERED_NAME_PATTERN =
 
 /** Returns the words from the largest area to the smallest. English addresses run the other way. */
 function splitAddress(text: string): string[] {
-  const words = text
-    .normalize('NFC')
+  const words = normalizeText(text)
     .replace(/[\s,]+/g, ' ')
     .trim()
     .replace(POSTAL_CODE_OR_COUNTRY_PATTERN, '')
@@ -97,8 +97,11 @@ function isDistrictName({ code, name, englishName, wardNames }: District, word: 
   );
 }
 
-function findWardName(districts: District[], word: string): string | undefined {
-  return districts.flatMap(({ wardNames }) => wardNames).find((name) => isSpellingOf(name, word));
+/** 남구 and 북구 are wards of 포항시 only when no other district can be meant. */
+function findWardName([district, ...otherDistricts]: District[], word: string): string | undefined {
+  return otherDistricts.length > 0
+    ? undefined
+    : district?.wardNames.find((name) => isSpellingOf(name, word));
 }
 
 function matchDistrict(candidates: District[], words: string[]): RegionMatch {
