@@ -1,0 +1,4 @@
+import { writeFileSync } from 'node:fs';
+import { buildMapPage, MAP_PAGE_PATH } from './build-map-page';
+
+writeFileSync(MAP_PAGE_PATH, buildMapPage());

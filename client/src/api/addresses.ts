@@ -1,0 +1,30 @@
+import type {
+  Address,
+  CreateAddressRequest,
+  UpdateAddressRequest,
+} from '@holgabun/contracts/addresses';
+import type { GeoSearchResult } from '@holgabun/contracts/geo';
+import type { Page } from '@holgabun/contracts/pagination';
+import { deleteJson, getJson, patchJson, postJson } from './client';
+
+export async function listAddresses(): Promise<Address[]> {
+  const page = await getJson<Page<Address>>('/addresses');
+  return page.items;
+}
+
+export function createAddress(request: CreateAddressRequest): Promise<Address> {
+  return postJson('/addresses', request);
+}
+
+export function updateAddress(id: string, request: UpdateAddressRequest): Promise<Address> {
+  return patchJson(`/addresses/${id}`, request);
+}
+
+export function deleteAddress(id: string): Promise<Address> {
+  return deleteJson(`/addresses/${id}`);
+}
+
+export async function searchAddresses(query: string): Promise<GeoSearchResult[]> {
+  const page = await getJson<Page<GeoSearchResult>>('/geo/search', { q: query });
+  return page.items;
+}

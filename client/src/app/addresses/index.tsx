@@ -1,0 +1,1 @@
+export { AddressBookScreen as default } from '../../screens/addresses/address-book-screen';

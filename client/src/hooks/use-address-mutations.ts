@@ -1,0 +1,42 @@
+import type {
+  Address,
+  CreateAddressRequest,
+  UpdateAddressRequest,
+} from '@holgabun/contracts/addresses';
+import { useTranslation } from 'react-i18next';
+import { createAddress, deleteAddress, updateAddress } from '../api/addresses';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { useSelectedAddress } from './use-selected-address';
+
+/** The new address becomes the selected one. */
+export function useCreateAddress(): ApiMutation<Address, CreateAddressRequest> {
+  const { t } = useTranslation();
+  const { selectAddress } = useSelectedAddress();
+  return useApiMutation({
+    mutationFn: createAddress,
+    invalidates: ['addresses'],
+    successMessage: t('addresses.added'),
+    hasInlineError: true,
+    onSuccess: (address) => selectAddress(address.id),
+  });
+}
+
+export function useUpdateAddress(addressId: string): ApiMutation<Address, UpdateAddressRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (request) => updateAddress(addressId, request),
+    // Disposal options depend on the district of the address.
+    invalidates: ['addresses', 'dictionary_entry'],
+    successMessage: t('common.saved'),
+    hasInlineError: true,
+  });
+}
+
+export function useDeleteAddress(): ApiMutation<Address, string> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: deleteAddress,
+    invalidates: ['addresses'],
+    successMessage: t('addresses.deleted'),
+  });
+}

@@ -1,0 +1,26 @@
+import type { Address } from '@holgabun/contracts/addresses';
+import type { GeoSearchResult } from '@holgabun/contracts/geo';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { listAddresses, searchAddresses } from '../api/addresses';
+import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
+import { useDebouncedValue } from './use-debounced-value';
+
+/** Newest first. */
+export function useAddresses(): UseQueryResult<Address[]> {
+  return useQuery({ queryKey: ['addresses'], queryFn: listAddresses });
+}
+
+export function useAddress(addressId: string | undefined): Address | undefined {
+  return useAddresses().data?.find((address) => address.id === addressId);
+}
+
+export function useAddressSearch(text: string): UseQueryResult<GeoSearchResult[]> {
+  const query = useDebouncedValue(text.trim());
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: ['address-search', query],
+    queryFn: () => searchAddresses(query),
+    enabled: query !== '',
+    placeholderData: keepPreviousData,
+  });
+}
