@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+import type { Session } from '@holgabun/contracts/auth';
 import { SAMPLE_USERS, type SampleUserName } from '../../../server/dev/sample-accounts.ts';
 
 export { SAMPLE_USERS, type SampleUserName };
@@ -47,3 +49,31 @@ export function createApiClient(apiUrl: string, headers: Record<string, string> 
 }
 
 export type ApiClient = ReturnType<typeof createApiClient>;
+
+export interface TestAccount extends Session {
+  api: ApiClient;
+}
+
+export interface TestProfile {
+  phone?: string;
+  displayName?: string;
+  role?: string;
+}
+
+export function createPhoneNumber(): string {
+  return `010${randomInt(30_000_000, 100_000_000)}`;
+}
+
+/** Signs in without an SMS code. An unknown phone number gets an onboarded account. */
+export async function signInUser(apiUrl: string, profile: TestProfile): Promise<TestAccount> {
+  const session = await createApiClient(apiUrl).post('/dev/sign-in', {
+    phone: createPhoneNumber(),
+    ...profile,
+  });
+  return { ...session, api: createApiClient(apiUrl, { authorization: `Bearer ${session.token}` }) };
+}
+
+export async function readSmsCode(api: ApiClient, phone: string): Promise<string> {
+  const { items } = await api.get(`/dev/sms-messages?phone=${phone}`);
+  return items[0].text.match(/\d{6}/)[0];
+}

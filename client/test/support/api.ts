@@ -1,36 +1,26 @@
-import { randomInt } from 'node:crypto';
-import type { Session } from '@holgabun/contracts/auth';
 import type { Photo } from '@holgabun/contracts/photos';
 import {
-  type ApiClient,
   createApiClient,
+  createPhoneNumber,
+  readSmsCode,
   SAMPLE_USERS,
   type SampleUserName,
+  signInUser,
+  type TestAccount,
+  type TestProfile,
 } from '../../dev/local-servers/api-client';
 import { appendFilePart } from './fakes/file-part';
 
-export interface TestAccount extends Session {
-  api: ApiClient;
-}
+export { createPhoneNumber, type TestAccount };
 
 const API_URL = String(process.env.EXPO_PUBLIC_API_URL);
 
 /** Has no session. It calls the `/dev` and public routes. */
 export const devApi = createApiClient(API_URL);
 
-export function createPhoneNumber() {
-  return `010${randomInt(30_000_000, 100_000_000)}`;
-}
-
 /** Creates an onboarded account that has no records. */
-export async function createUser(
-  profile: { phone?: string; displayName?: string; role?: string } = {},
-): Promise<TestAccount> {
-  const session = await devApi.post('/dev/sign-in', { phone: createPhoneNumber(), ...profile });
-  return {
-    ...session,
-    api: createApiClient(API_URL, { authorization: `Bearer ${session.token}` }),
-  };
+export function createUser(profile: TestProfile = {}) {
+  return signInUser(API_URL, profile);
 }
 
 /** Other test files share the sample accounts, so a test that changes data uses `createUser`. */
@@ -54,9 +44,8 @@ export async function uploadPhoto(account: TestAccount): Promise<Photo> {
   return account.api.post('/photos', formData);
 }
 
-export async function getLatestSmsCode(phone: string): Promise<string> {
-  const { items } = await devApi.get(`/dev/sms-messages?phone=${phone}`);
-  return items[0].text.match(/\d{6}/)[0];
+export function getLatestSmsCode(phone: string) {
+  return readSmsCode(devApi, phone);
 }
 
 export async function moveClock(now: string | Date) {

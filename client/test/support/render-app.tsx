@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren } from 'react';
 import { PREFERENCES_KEY } from '../../src/config/storage-keys';
 import { DeviceServicesContext } from '../../src/context/device-services-context';
 import { writeSession } from '../../src/services/session-storage';
@@ -19,23 +19,16 @@ interface RenderOptions {
   account?: Session;
   url?: string;
   language?: 'ko' | 'en';
-  /** Screens that exist only in the test, by route name. */
-  extraRoutes?: Record<string, () => ReactElement>;
 }
 
-let currentApp: { getPathname(): string; extraRoutes: RenderOptions['extraRoutes'] };
+let currentApp: { getPathname(): string };
 
 function DeviceServicesProvider({ children }: PropsWithChildren) {
   return <DeviceServicesContext value={device}>{children}</DeviceServicesContext>;
 }
 
 /** Starts the app as a link to `url` would, and waits for its first screen. */
-export async function renderApp({
-  account,
-  url = '/',
-  language,
-  extraRoutes = {},
-}: RenderOptions = {}) {
+export async function renderApp({ account, url = '/', language }: RenderOptions = {}) {
   if (account) {
     await writeSession(device.secureStore, account);
   }
@@ -45,13 +38,9 @@ export async function renderApp({
       JSON.stringify({ state: { language, theme: 'system' } }),
     );
   }
-  const { getPathname } = renderRouter(
-    { appDir: ROUTES_DIRECTORY, overrides: extraRoutes },
-    { initialUrl: url, wrapper: DeviceServicesProvider },
-  );
+  currentApp = renderRouter(ROUTES_DIRECTORY, { initialUrl: url, wrapper: DeviceServicesProvider });
   // `renderRouter` installs fake timers, under which no request completes.
   jest.useRealTimers();
-  currentApp = { getPathname, extraRoutes };
   await screen.findAllByText(/./);
 }
 
@@ -65,7 +54,7 @@ export async function restartApp(url = '/') {
   screen.unmount();
   await abortRequests();
   cancelQueryTimers();
-  await renderApp({ url, extraRoutes: currentApp.extraRoutes });
+  await renderApp({ url });
 }
 
 export function openUrl(url: string) {

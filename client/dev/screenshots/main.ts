@@ -1,0 +1,82 @@
+import { existsSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { chromium } from '@playwright/test';
+import { startPreviewServer } from '../local-servers/preview-server';
+import { startTemporaryApi } from '../local-servers/temporary-api';
+import { getVariantName, parseOptions } from './options';
+import { runScenario, type ScenarioContext } from './run-scenario';
+import type { Scenario } from './scenario';
+
+const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../.data/screenshots');
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
+    .flatMap((name) => directories.map((directory) => path.join(directory, name)))
+    .find(existsSync);
+  if (!executablePath) {
+    throw new Error('PATH has no chromium, chromium-browser or google-chrome');
+  }
+  return executablePath;
+}
+
+async function loadScenarios(namePrefixes: string[]): Promise<Scenario[]> {
+  const scenarios: Scenario[] = [];
+  for (const fileName of await readdir(SCENARIO_DIRECTORY)) {
+    const scenarioModule = await import(path.join(SCENARIO_DIRECTORY, fileName));
+    scenarios.push(...scenarioModule.scenarios);
+  }
+  const matches = scenarios.filter(
+    ({ name }) =>
+      namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix)),
+  );
+  if (matches.length === 0) {
+    throw new Error(
+      `No scenario matches. The names are: ${scenarios.map(({ name }) => name).join(', ')}`,
+    );
+  }
+  return matches;
+}
+
+async function runScenarios(scenarios: Scenario[], context: ScenarioContext): Promise<void> {
+  const { state } = context.options;
+  // Steps need sample data on screen, and a route function needs it in the account.
+  const applicableScenarios = scenarios.filter(({ route, runSteps }) => {
+    const hasSampleData = state === 'default' || state === 'offline';
+    return hasSampleData || (!runSteps && (state !== 'empty' || typeof route === 'string'));
+  });
+  for (const scenario of applicableScenarios) {
+    await runScenario(scenario, context).catch((error: Error) => {
+      console.error(`Scenario ${scenario.name} failed: ${error.message}`);
+      process.exitCode = 1;
+    });
+  }
+}
+
+async function captureScreenshots(): Promise<void> {
+  const options = parseOptions();
+  const scenarios = await loadScenarios(options.namePrefixes);
+  const outputDirectory = path.join(OUTPUT_DIRECTORY, getVariantName(options));
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const api = await startTemporaryApi();
+  try {
+    const preview = await startPreviewServer(api.url);
+    await runScenarios(scenarios, {
+      browser,
+      apiUrl: api.url,
+      previewUrl: preview.url,
+      outputDirectory,
+      options,
+    });
+    await preview.stop();
+  } finally {
+    await Promise.all([api.stop(), browser.close()]);
+  }
+}
+
+captureScreenshots().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,115 @@
+import path from 'node:path';
+import type { Session } from '@holgabun/contracts/auth';
+import type { Browser, Page } from '@playwright/test';
+import { createInstance } from 'i18next';
+import {
+  PREFERENCES_KEY,
+  SESSION_TOKEN_KEY,
+  SESSION_USER_KEY,
+} from '../../src/config/storage-keys';
+import * as english from '../../src/localization/en';
+import * as korean from '../../src/localization/ko';
+import { createApiClient, SAMPLE_USERS, signInUser } from '../local-servers/api-client';
+import type { ScreenshotOptions } from './options';
+import { capturePage, getViewport, trackRequests } from './page-capture';
+import type { Scenario } from './scenario';
+
+// The first page of a run waits for Metro to build the bundle.
+const BUNDLE_TIMEOUT_MS = 600_000;
+const ACTION_TIMEOUT_MS = 15_000;
+
+export interface ScenarioContext {
+  browser: Browser;
+  apiUrl: string;
+  previewUrl: string;
+  outputDirectory: string;
+  options: ScreenshotOptions;
+}
+
+async function openPage(
+  { browser, previewUrl, options }: ScenarioContext,
+  session: Session | undefined,
+): Promise<Page> {
+  const { language, theme } = options;
+  const storedValues = {
+    [PREFERENCES_KEY]: JSON.stringify({ state: { language, theme } }),
+    ...(session && {
+      [SESSION_TOKEN_KEY]: session.token,
+      [SESSION_USER_KEY]: JSON.stringify(session.user),
+    }),
+  };
+  const localStorage = Object.entries(storedValues).map(([name, value]) => ({ name, value }));
+  const page = await browser.newPage({
+    viewport: getViewport(options),
+    deviceScaleFactor: 2,
+    locale: language,
+    storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on('dialog', (dialog) => void dialog.accept());
+  page.on('pageerror', (error) => console.error(`Page error: ${error.message}`));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && options.state === 'default') {
+      console.error(
+        `Console error: ${message.text().slice(0, 300)} (${message.location().url.slice(0, 80)})`,
+      );
+    }
+  });
+  return page;
+}
+
+async function interceptApi(page: Page, { apiUrl, options }: ScenarioContext): Promise<void> {
+  if (options.state === 'loading') {
+    await page.route(`${apiUrl}/**`, () => undefined);
+  } else if (options.state === 'error') {
+    const json = { code: 'INTERNAL_ERROR', message: 'simulated failure' };
+    await page.route(`${apiUrl}/**`, (route) => route.fulfill({ status: 500, json }));
+  }
+}
+
+export async function runScenario(scenario: Scenario, context: ScenarioContext): Promise<void> {
+  const { apiUrl, options } = context;
+  const user = scenario.user && options.state === 'empty' ? 'new' : scenario.user;
+  const account = user && (await signInUser(apiUrl, user === 'new' ? {} : SAMPLE_USERS[user]));
+  const api = account?.api ?? createApiClient(apiUrl);
+  const route = typeof scenario.route === 'string' ? scenario.route : await scenario.route(api);
+  const translate = await createInstance().init({
+    lng: options.language,
+    resources: { ko: { translation: { ...korean } }, en: { translation: { ...english } } },
+    interpolation: { escapeValue: false },
+  });
+  const page = await openPage(context, account);
+  const waitUntilIdle = trackRequests(page);
+  const findControl = (label: string | RegExp) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+
+  async function captureFile(name: string): Promise<void> {
+    await waitUntilIdle();
+    await capturePage(page, path.join(context.outputDirectory, `${name}.png`), options);
+  }
+
+  try {
+    await interceptApi(page, context);
+    await page.goto(`${context.previewUrl}${route}`, { timeout: BUNDLE_TIMEOUT_MS });
+    await page.getByRole('heading').first().waitFor();
+    await scenario.runSteps?.({
+      page,
+      api,
+      signInApi: async (name) => (await signInUser(apiUrl, SAMPLE_USERS[name])).api,
+      t: (key, params) => translate(key, { ...params, defaultValue: key }),
+      press: (label) => findControl(label).click(),
+      typeText: (label, text) => findControl(label).fill(text),
+      capture: (name) => captureFile(`${scenario.name}-${name}`),
+    });
+    if (options.state === 'offline') {
+      await waitUntilIdle();
+      await page.context().setOffline(true);
+    }
+    await captureFile(scenario.name);
+  } catch (error) {
+    await captureFile(`${scenario.name}-failed`);
+    throw error;
+  } finally {
+    await page.close();
+  }
+}

@@ -1,0 +1,24 @@
+import { createPhoneNumber, readSmsCode } from '../../local-servers/api-client';
+import type { Scenario } from '../scenario';
+
+export const scenarios: Scenario[] = [
+  { name: 'auth-sign-in', route: '/sign-in' },
+  { name: 'auth-terms', route: '/legal/terms' },
+  { name: 'auth-privacy-policy', route: '/legal/privacy' },
+  {
+    name: 'auth-sign-up',
+    route: '/',
+    async runSteps({ api, t, press, typeText, capture }) {
+      const phone = createPhoneNumber();
+      await typeText(t('auth.signIn.phone'), phone);
+      await press(t('auth.signIn.submit'));
+      await typeText(t('auth.verify.code'), '204');
+      await capture('code');
+      await typeText(t('auth.verify.code'), await readSmsCode(api, phone));
+      await typeText(t('profile.displayName'), '새이웃');
+      await press(t('auth.onboarding.consent'));
+      await capture('onboarding');
+      await press(t('auth.onboarding.submit'));
+    },
+  },
+];
