@@ -1,10 +1,5 @@
-import type { LocalPhoto, PhotoPicker } from '../../src/services/device/photo-picker';
+import type { PhotoPicker } from '../../src/services/device/photo-picker';
 import { openFileDialog } from './file-dialog';
-
-async function toLocalPhoto(file: File): Promise<LocalPhoto> {
-  const { width, height } = await createImageBitmap(file);
-  return { uri: URL.createObjectURL(file), width, height };
-}
 
 export const photoPicker: PhotoPicker = {
   getPermission: async () => 'granted',
@@ -12,6 +7,6 @@ export const photoPicker: PhotoPicker = {
   getPendingPhotos: async () => [],
   async pickPhotos(_source, limit) {
     const files = await openFileDialog({ accept: 'image/*', multiple: limit > 1 });
-    return Promise.all(files.slice(0, limit).map(toLocalPhoto));
+    return files.slice(0, limit).map((file) => URL.createObjectURL(file));
   },
 };

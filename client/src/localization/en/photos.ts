@@ -2,7 +2,49 @@ import type { photos as korean } from '../ko/photos';
 import type { Translation } from '../translation';
 
 export const photos: Translation<typeof korean> = {
-  errors: {},
+  errors: {
+    PHOTO_UNREADABLE: 'One photo can’t be opened. Remove it and try again.',
+    PHOTO_TOO_MANY_PIXELS: 'That photo is too large. The limit is {{limit}} megapixels.',
+    PHOTO_UNAVAILABLE: 'A photo is no longer available. Remove the photos and add them again.',
+  },
   notifications: {},
   statuses: {},
+  label: 'Photos',
+  optionalLabel: 'Photos (optional)',
+  required: 'Add at least one photo.',
+  sources: { camera: 'Take a photo', gallery: 'From gallery' },
+  open: 'Enlarge photo {{number}}',
+  remove: 'Remove photo {{number}}',
+  uploading: 'Uploading photo {{number}}',
+  retryUpload: 'Upload photo {{number}} again',
+  unreadable: 'Can’t open',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  pickFailed: 'Couldn’t get the photo. Please try again.',
+  deniedOptional: 'Camera and photo access are off. You can continue without adding photos.',
+  deniedRequired: 'At least one photo is needed. Turn on camera or photo access.',
+  openSettings: 'Turn on in Settings',
+  permissions: {
+    title: 'App permissions',
+    heading: 'Every permission is optional',
+    description: 'We ask only when you need it, and Holgabun works without them.',
+    allow: 'Allow',
+    changeInSettings: 'Open phone settings',
+    states: { granted: 'Allowed', denied: 'Not allowed', undetermined: 'Not asked yet' },
+    camera: {
+      title: 'Camera',
+      purpose:
+        'For photographing what you are getting rid of. With it off, you can choose from your gallery.',
+    },
+    gallery: {
+      title: 'Photos',
+      purpose:
+        'Only the photos you choose are attached, without their location data. Selling goods needs at least one photo.',
+    },
+    notifications: {
+      title: 'Notifications',
+      purpose: 'For a reminder the evening before a put-out date. Other updates are in your Inbox.',
+    },
+    noLocation: 'We never ask for your location. Nearby items are found from your saved address.',
+  },
 };

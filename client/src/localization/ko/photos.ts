@@ -1,5 +1,46 @@
 export const photos = {
-  errors: {},
+  errors: {
+    PHOTO_UNREADABLE: '열 수 없는 사진이 있어요. 그 사진을 지우고 다시 시도해 주세요.',
+    PHOTO_TOO_MANY_PIXELS: '사진이 너무 커요. {{limit}}메가픽셀까지 올릴 수 있어요.',
+    PHOTO_UNAVAILABLE: '쓸 수 없는 사진이 있어요. 사진을 지우고 다시 추가해 주세요.',
+  },
   notifications: {},
   statuses: {},
+  label: '사진',
+  optionalLabel: '사진 (선택)',
+  required: '사진을 1장 이상 추가해 주세요.',
+  sources: { camera: '사진 찍기', gallery: '앨범에서 고르기' },
+  open: '사진 {{number}} 크게 보기',
+  remove: '사진 {{number}} 삭제',
+  uploading: '사진 {{number}} 올리는 중',
+  retryUpload: '사진 {{number}} 다시 올리기',
+  unreadable: '열 수 없음',
+  previous: '이전 사진',
+  next: '다음 사진',
+  pickFailed: '사진을 가져오지 못했어요. 다시 시도해 주세요.',
+  deniedOptional: '카메라와 사진 권한이 꺼져 있어요. 사진을 추가하지 않아도 계속할 수 있어요.',
+  deniedRequired: '사진이 1장 이상 필요해요. 카메라나 사진 권한을 켜 주세요.',
+  openSettings: '설정에서 켜기',
+  permissions: {
+    title: '앱 권한',
+    heading: '모든 권한은 선택이에요',
+    description: '필요한 순간에만 여쭤봐요. 허용하지 않아도 홀가분을 쓸 수 있어요.',
+    allow: '허용하기',
+    changeInSettings: '휴대폰 설정 열기',
+    states: { granted: '허용함', denied: '허용 안 함', undetermined: '아직 묻지 않음' },
+    camera: {
+      title: '카메라',
+      purpose: '버리거나 나눌 물건을 바로 찍을 때 써요. 꺼 두면 앨범에서 고를 수 있어요.',
+    },
+    gallery: {
+      title: '사진',
+      purpose:
+        '직접 고른 사진만 첨부하고, 사진에 담긴 위치 정보는 지워요. 중고 판매에는 사진이 1장 이상 필요해요.',
+    },
+    notifications: {
+      title: '알림',
+      purpose: '배출일 전날 저녁에 알려 드려요. 다른 소식은 알림함에서 볼 수 있어요.',
+    },
+    noLocation: '위치 권한은 쓰지 않아요. 가까운 나눔은 등록한 주소를 기준으로 찾아요.',
+  },
 };

@@ -3,23 +3,17 @@ import * as ImagePicker from 'expo-image-picker';
 export type PhotoSource = 'camera' | 'gallery';
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
 
-export interface LocalPhoto {
-  uri: string;
-  width: number;
-  height: number;
-}
-
 export interface PhotoPicker {
   getPermission(source: PhotoSource): Promise<PermissionState>;
   requestPermission(source: PhotoSource): Promise<PermissionState>;
-  /** Resolves to an empty list when the user cancels. */
-  pickPhotos(source: PhotoSource, limit: number): Promise<LocalPhoto[]>;
+  /** Resolves to the URIs of temporary files, or to an empty list when the user cancels. */
+  pickPhotos(source: PhotoSource, limit: number): Promise<string[]>;
   /** Returns the photos of a picker that was open when Android killed the app. */
-  getPendingPhotos(): Promise<LocalPhoto[]>;
+  getPendingPhotos(): Promise<string[]>;
 }
 
-function toLocalPhotos(result: ImagePicker.ImagePickerResult): LocalPhoto[] {
-  return (result.assets ?? []).map(({ uri, width, height }) => ({ uri, width, height }));
+function getAssetUris(result: ImagePicker.ImagePickerResult): string[] {
+  return (result.assets ?? []).map((asset) => asset.uri);
 }
 
 export const photoPicker: PhotoPicker = {
@@ -46,12 +40,13 @@ export const photoPicker: PhotoPicker = {
         : await ImagePicker.launchImageLibraryAsync({
             allowsMultipleSelection: limit > 1,
             selectionLimit: limit,
+            orderedSelection: true,
           });
-    return toLocalPhotos(result).slice(0, limit);
+    return getAssetUris(result).slice(0, limit);
   },
 
   async getPendingPhotos() {
     const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? toLocalPhotos(result) : [];
+    return result && 'assets' in result ? getAssetUris(result) : [];
   },
 };

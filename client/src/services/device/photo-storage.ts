@@ -1,33 +1,45 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { resizePhoto } from '../photo-resizing';
-import type { LocalPhoto } from './photo-picker';
 
+const FILE_EXTENSION = '.jpg';
+
+/** Drafts hold keys and not URIs, because iOS moves the document directory on an app update. */
 export interface PhotoStorage {
-  /** Resizes a picked photo and keeps it where the system does not delete it. */
-  savePhoto(photo: LocalPhoto): Promise<LocalPhoto>;
-  deletePhoto(uri: string): Promise<void>;
+  /** Resizes a picked photo, keeps it where the system does not delete it, and returns its URI. */
+  savePhoto(key: string, pickedUri: string): Promise<string>;
+  findPhotoUri(key: string): string | undefined;
+  listPhotoKeys(): string[];
+  deletePhoto(key: string): void;
   deleteAllPhotos(): Promise<void>;
 }
 
 function getPhotoDirectory(): Directory {
-  return new Directory(Paths.document, 'draft-photos');
+  const directory = new Directory(Paths.document, 'draft-photos');
+  directory.create({ idempotent: true });
+  return directory;
 }
 
-async function deleteIfPresent(entry: File | Directory): Promise<void> {
-  if (entry.exists) {
-    entry.delete();
-  }
+function getPhotoFile(key: string): File {
+  return new File(getPhotoDirectory(), `${key}${FILE_EXTENSION}`);
+}
+
+function findPhotoFile(key: string): File | undefined {
+  const file = getPhotoFile(key);
+  return file.exists ? file : undefined;
 }
 
 export const photoStorage: PhotoStorage = {
-  async savePhoto(photo) {
-    const { uri, width, height } = await resizePhoto(photo);
-    const directory = getPhotoDirectory();
-    directory.create({ idempotent: true });
-    const file = new File(uri);
-    await file.move(directory);
-    return { uri: file.uri, width, height };
+  async savePhoto(key, pickedUri) {
+    const temporaryFile = new File(await resizePhoto(pickedUri));
+    const file = getPhotoFile(key);
+    await temporaryFile.move(file, { overwrite: true });
+    return file.uri;
   },
-  deletePhoto: (uri) => deleteIfPresent(new File(uri)),
-  deleteAllPhotos: () => deleteIfPresent(getPhotoDirectory()),
+  findPhotoUri: (key) => findPhotoFile(key)?.uri,
+  listPhotoKeys() {
+    const files = getPhotoDirectory().list();
+    return files.map((file) => Paths.basename(file.name, FILE_EXTENSION));
+  },
+  deletePhoto: (key) => findPhotoFile(key)?.delete(),
+  deleteAllPhotos: async () => getPhotoDirectory().delete(),
 };

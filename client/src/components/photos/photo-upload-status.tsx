@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { hasErrorCode } from '../../api/api-error';
+import { useTheme } from '../../context/theme-context';
+import { usePhotoUpload } from '../../hooks/use-photo-uploads';
+import { type LocalPhoto, useUploadProgress } from '../../store/draft-photos';
+import { Icon, PressableArea, Text } from '../ui';
+
+const OVERLAY_CLASS = 'absolute inset-0 items-center justify-end gap-1 p-2';
+const SCRIM_CLASS = 'absolute inset-0 rounded-xl bg-scrim opacity-60';
+
+/** Starts the upload of `photo`, and covers its thumbnail until the upload has succeeded. */
+export function PhotoUploadStatus({
+  photo,
+  number,
+}: {
+  photo: LocalPhoto;
+  number: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const upload = usePhotoUpload(photo);
+  const percent = useUploadProgress((fractions) => Math.round((fractions[photo.key] ?? 0) * 100));
+
+  if (upload.isFetching) {
+    return (
+      <View
+        accessible
+        accessibilityRole="progressbar"
+        accessibilityLabel={t('photos.uploading', { number })}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className={OVERLAY_CLASS}
+      >
+        <View className={SCRIM_CLASS} />
+        <ActivityIndicator color={colors['on-gradient']} className="grow" />
+        <View className="h-1 w-full overflow-hidden rounded-full bg-border-strong">
+          <View className="h-1 bg-on-gradient" style={{ width: `${percent}%` }} />
+        </View>
+      </View>
+    );
+  }
+  if (!upload.isError) {
+    return null;
+  }
+  const isUnreadable = hasErrorCode(upload.error, 'PHOTO_UNREADABLE');
+  return (
+    <PressableArea
+      accessibilityLabel={t('photos.retryUpload', { number })}
+      onPress={upload.refetch}
+      className={OVERLAY_CLASS}
+    >
+      <View className={SCRIM_CLASS} />
+      <Icon
+        name={isUnreadable ? 'image-broken-variant' : 'refresh'}
+        size={24}
+        color="on-gradient"
+      />
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="on-gradient"
+        maxFontSizeMultiplier={1.2}
+        className="text-center"
+      >
+        {isUnreadable ? t('photos.unreadable') : t('common.retry')}
+      </Text>
+    </PressableArea>
+  );
+}
