@@ -107,6 +107,13 @@ export const dictionaryEntrySchema = z.object({
 });
 export type DictionaryEntry = z.infer<typeof dictionaryEntrySchema>;
 
+/** When the query names a material, `wasteType` and `method` are those of the matching condition. */
+export const dictionarySearchResultSchema = dictionaryEntrySchema.extend({
+  /** No entry matches the whole query, and this one matches its main noun. */
+  isPartialMatch: z.boolean(),
+});
+export type DictionarySearchResult = z.infer<typeof dictionarySearchResultSchema>;
+
 export const dictionaryEntryDetailSchema = dictionaryEntrySchema.extend({
   steps: z.array(z.string()),
   conditions: z.array(z.object({ wasteType: z.enum(WASTE_TYPES), text: z.string() })),

@@ -31,6 +31,7 @@ export const disposalOptionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('e_waste'), minItemCount: z.int() }),
   stickerOptionSchema,
   z.object({ type: z.literal('carry_out'), typicalPrice: typicalPriceSchema.nullable() }),
+  z.object({ type: z.literal('construction_report') }),
 ]);
 export type DisposalOption = z.infer<typeof disposalOptionSchema>;
 

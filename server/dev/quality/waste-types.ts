@@ -34,14 +34,17 @@ runCommand(async () => {
     throw new Error('Usage: tsx server/dev/quality/waste-types.ts FILE [--misses]');
   }
   const items = parse<MinistryItem>(await readFile(filePath), { columns: true, bom: true });
-  const { searchIndex } = new Dictionary(STARTER_ENTRIES);
+  const { search } = new Dictionary(STARTER_ENTRIES);
 
   let agreementCount = 0;
+  let partialMatchCount = 0;
   for (const item of items) {
     const expectedTypes = item.waste_types.split('|').flatMap((name) => WASTE_TYPES_BY_CLASS[name]);
-    const results = searchIndex.findItems(item.item_name, RESULT_COUNT);
+    const { entries, isPartialMatch } = search.findEntries(item.item_name);
+    const results = entries.slice(0, RESULT_COUNT);
     if (results.some((entry) => expectedTypes.includes(entry.wasteType))) {
       agreementCount += 1;
+      partialMatchCount += Number(isPartialMatch);
     } else if (values.misses) {
       const received = results.map((entry) => `${entry.name} (${entry.wasteType})`).join(', ');
       console.log([item.item_name, item.waste_types, received].join('\t'));
@@ -49,4 +52,5 @@ runCommand(async () => {
   }
   const percentage = ((100 * agreementCount) / items.length).toFixed(1);
   console.log(`${agreementCount} of ${items.length} items agree (${percentage}%)`);
+  console.log(`${partialMatchCount} of these are partial matches`);
 });

@@ -5,6 +5,8 @@ import {
   dictionaryEntrySchema,
   type DictionaryQuery,
   dictionaryQuerySchema,
+  type DictionarySearchResult,
+  dictionarySearchResultSchema,
 } from '@holgabun/contracts/dictionary';
 import {
   type CreateSuggestionRequest,
@@ -33,11 +35,11 @@ export class DictionaryController {
   ) {}
 
   @Get()
-  @Returns(createPageSchema(dictionaryEntrySchema))
+  @Returns(createPageSchema(dictionarySearchResultSchema))
   searchEntries(
     @Query({ schema: dictionaryQuerySchema }) query: DictionaryQuery,
     @RequestLanguage() language: Language,
-  ): Promise<Page<DictionaryEntry>> {
+  ): Promise<Page<DictionarySearchResult>> {
     return this.dictionary.searchEntries(query, language);
   }
 

@@ -2,6 +2,7 @@ import type {
   DictionaryEntry,
   DictionaryEntryDetail,
   DictionaryQuery,
+  DictionarySearchResult,
   OperatorEntry,
   OperatorEntryQuery,
 } from '@holgabun/contracts/dictionary';
@@ -17,19 +18,25 @@ const offsetCursorSchema = z.tuple([z.int().nonnegative()]);
 const koreanCollator = new Intl.Collator('ko');
 
 /** A rank is no stable sort key, so the cursor holds an offset into the in-memory list. */
-function slicePage(entries: OperatorEntry[], { cursor, limit }: PageQuery): Page<OperatorEntry> {
+function slicePage<Item>(items: Item[], { cursor, limit }: PageQuery): Page<Item> {
   const [offset] = cursor ? decodeCursor(cursor, offsetCursorSchema) : [0];
-  return toPage(entries.slice(offset, offset + limit + 1), limit, () => [offset + limit]);
+  return toPage(items.slice(offset, offset + limit + 1), limit, () => [offset + limit]);
 }
 
 @Injectable()
 export class DictionaryService {
   constructor(private readonly cache: DictionaryCache) {}
 
-  async searchEntries(query: DictionaryQuery, language: Language): Promise<Page<DictionaryEntry>> {
-    const { searchIndex } = await this.cache.getDictionary();
-    const page = slicePage(searchIndex.findItems(query.q), query);
-    return mapPage(page, (entry) => toDictionaryEntry(entry, language));
+  async searchEntries(
+    query: DictionaryQuery,
+    language: Language,
+  ): Promise<Page<DictionarySearchResult>> {
+    const { search } = await this.cache.getDictionary();
+    const { entries, isPartialMatch } = search.findEntries(query.q);
+    return mapPage(slicePage(entries, query), (entry) => ({
+      ...toDictionaryEntry(entry, language),
+      isPartialMatch,
+    }));
   }
 
   async listCommonEntries(query: PageQuery, language: Language): Promise<Page<DictionaryEntry>> {
@@ -48,7 +55,7 @@ export class DictionaryService {
     this.cache.markStale();
     const dictionary = await this.cache.getDictionary();
     const entries = query.q
-      ? dictionary.searchIndex.findItems(query.q)
+      ? dictionary.search.findWholeMatches(query.q)
       : dictionary.entries.toSorted((left, right) => koreanCollator.compare(left.name, right.name));
     return slicePage(
       entries.filter((entry) => !query.wasteType || entry.wasteType === query.wasteType),

@@ -1,6 +1,6 @@
 import type { OperatorEntry } from '@holgabun/contracts/dictionary';
-import { SearchIndex } from '@holgabun/contracts/search/search-index';
 import { NotFoundError } from '../http/api-error.ts';
+import { EntrySearch } from './entry-search.ts';
 import { FeeMatcher } from './fee-matching/fee-matcher.ts';
 import { COMMON_ENTRY_IDS } from './starter/starter-entries.ts';
 
@@ -8,16 +8,13 @@ import { COMMON_ENTRY_IDS } from './starter/starter-entries.ts';
 export class Dictionary {
   readonly entries: OperatorEntry[];
   readonly commonEntries: OperatorEntry[];
-  readonly searchIndex: SearchIndex<OperatorEntry>;
+  readonly search: EntrySearch;
   readonly feeMatcher: FeeMatcher;
 
   constructor(private readonly entriesById: ReadonlyMap<string, OperatorEntry>) {
     this.commonEntries = COMMON_ENTRY_IDS.flatMap((id) => entriesById.get(id) ?? []);
     this.entries = [...new Set([...this.commonEntries, ...entriesById.values()])];
-    this.searchIndex = new SearchIndex(this.entries, (entry) => ({
-      names: [entry.name, entry.englishName],
-      aliases: entry.aliases,
-    }));
+    this.search = new EntrySearch(this.entries);
     this.feeMatcher = new FeeMatcher(this.entries);
   }
 

@@ -28,12 +28,38 @@ describe('GET /dictionary', () => {
     expect(names[0]).toBe(expected);
   });
 
-  it.each(['%', '_', '   ', 'qzxqzx', '뷁쉛뛝', "' OR 1=1 --"])(
-    'finds nothing for %j',
-    async (query) => {
-      expect(await searchEntryNames(apiClient, query)).toEqual([]);
-    },
-  );
+  it.each([
+    '%',
+    '_',
+    '   ',
+    'qzxqzx',
+    '뷁쉛뛝',
+    '존재하지 않는 물건',
+    '가나다라마바사',
+    "' OR 1=1 --",
+  ])('finds nothing for %j', async (query) => {
+    expect(await searchEntryNames(apiClient, query)).toEqual([]);
+  });
+
+  it.each([
+    ['오래된 소파', '소파'],
+    ['소파 버리는 법', '소파'],
+    ['old sofa', '소파'],
+    ['자개장롱', '장롱'],
+  ])('falls back to the main noun of %s and marks the result', async (query, expected) => {
+    expect(await findEntry(apiClient, query)).toMatchObject({
+      name: expected,
+      isPartialMatch: true,
+    });
+  });
+
+  it.each([
+    ['국자(금속)', 'recyclable'],
+    ['나무 국자', 'general'],
+    ['도자기 국자', 'non_combustible'],
+  ])('answers %s with the condition for its material', async (query, expected) => {
+    expect(await findEntry(apiClient, query)).toMatchObject({ name: '국자', wasteType: expected });
+  });
 
   it('refuses a NUL character', async () => {
     const response = await apiClient.get('/dictionary', { q: '소파\0' });

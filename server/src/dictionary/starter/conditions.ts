@@ -40,8 +40,9 @@ export const CONDITIONS = {
   },
   mixedMaterials: {
     wasteType: 'general',
-    text: '다른 재질이 섞여 있고 떼어 낼 수 없으면 종량제봉투에 버려요.',
-    englishText: 'If other materials are attached and will not come off, use a standard trash bag.',
+    text: '복합 재질이라 떼어 낼 수 없거나 도포·첩합 표시가 있으면 종량제봉투에 버려요.',
+    englishText:
+      'If its materials do not come apart, or its recycling mark is crossed out, use a standard trash bag.',
   },
   coated: {
     wasteType: 'general',
@@ -61,7 +62,7 @@ export const CONDITIONS = {
   },
   allMetal: {
     wasteType: 'recyclable',
-    text: '금속으로만 된 것은 고철로 분리배출해요.',
+    text: '스테인리스, 알루미늄 같은 금속으로만 된 것은 고철로 분리배출해요.',
     englishText: 'If it is all metal, recycle it as scrap metal.',
   },
   allPlastic: {
@@ -74,6 +75,11 @@ export const CONDITIONS = {
     text: '코팅되지 않은 깨끗한 종이 부분은 떼어서 종이류로 분리배출해요.',
     englishText: 'Clean, uncoated paper parts can be removed and recycled with paper.',
   },
+  allFilm: {
+    wasteType: 'recyclable',
+    text: '비닐로만 된 깨끗한 것은 비닐류로 분리배출해요.',
+    englishText: 'If it is clean and made only of plastic film, recycle it with film.',
+  },
   ceramicOrGlass: {
     wasteType: 'non_combustible',
     text: '도자기나 내열유리, 돌로 된 것은 불연성 마대에 담아요.',
@@ -81,8 +87,8 @@ export const CONDITIONS = {
   },
   woodOrSilicone: {
     wasteType: 'general',
-    text: '나무나 실리콘, 고무로 된 것은 종량제봉투에 버려요.',
-    englishText: 'If it is wood, silicone or rubber, use a standard trash bag.',
+    text: '나무, 실리콘, 고무, 섬유, 가죽으로 된 것은 종량제봉투에 버려요.',
+    englishText: 'If it is wood, silicone, rubber, fabric or leather, use a standard trash bag.',
   },
   batteryInside: {
     wasteType: 'electronic',
@@ -92,7 +98,7 @@ export const CONDITIONS = {
   },
   powered: {
     wasteType: 'electronic',
-    text: '전기로 작동하는 제품이라면 폐가전으로 배출해요.',
+    text: '전기로 작동하는 전동·디지털 제품이라면 폐가전으로 배출해요.',
     englishText: 'If it runs on electricity, dispose of it as e-waste.',
   },
   dismantled: {
@@ -121,6 +127,12 @@ export const CONDITIONS = {
     wasteType: 'general',
     text: '다 써서 굳은 찌꺼기만 남은 용기는 종량제봉투에 버려요.',
     englishText: 'A used-up container with only dried residue goes in a standard trash bag.',
+  },
+  saltyPaste: {
+    wasteType: 'general',
+    text: '염분 때문에 장류를 일반쓰레기로 받는 지역도 많아요. 그런 곳에서는 새지 않게 싸서 종량제봉투에 버려요.',
+    englishText:
+      'Many districts treat salty pastes as general waste. There, seal it and use a standard trash bag.',
   },
   hardParts: {
     wasteType: 'general',

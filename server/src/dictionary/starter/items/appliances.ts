@@ -107,7 +107,7 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       가습기 | Humidifier
       전기난로 | Electric heater | 전기히터, 히터, 전기스토브, 라디에이터, 전열기
       온풍기 | Fan heater | 팬히터, 전기온풍기
-      환풍기 | Extractor fan | 실링팬
+      환풍기 | Extractor fan
       다리미 | Iron | 전기다리미, 스팀다리미
       스팀 청소기 | Steam mop | 물걸레청소기 | 청소기
       믹서기 | Blender | 믹서, 블렌더, 핸드블렌더, 분쇄기, 도깨비방망이
@@ -115,7 +115,7 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       전기 주전자 | Electric kettle | 전기포트, 커피포트, 무선주전자, 분유포트
       토스터 | Toaster | 토스터기, 토스트기
       전기 그릴 | Electric grill | 전기프라이팬, 전기후라이팬, 전자후라이팬, 전기팬
-      전기 냄비 | Electric pot | 멀티쿠커, 슬로우쿠커, 전기찜기, 계란찜기
+      전기 냄비 | Electric pot | 멀티쿠커, 슬로우쿠커, 전기찜기
       튀김기 | Deep fryer | 전기튀김기
       와플 메이커 | Waffle maker | 와플기계, 샌드위치메이커
       제빵기 | Bread maker
@@ -138,6 +138,21 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       살균기 | UV sterilizer | 소독기, 젖병소독기, 자외선소독기
       전기스탠드 | Lamp | 스탠드, 스탠드조명, 책상스탠드, 장스탠드, desk lamp
       해충 퇴치기 | Bug zapper | 포충기, 전기모기향, 훈증기
+      창문 로봇 청소기 | Window cleaning robot | 침구청소기, 욕실청소기, 차량용청소기
+      고압 세척기 | Pressure washer | 초음파세척기, 세척기
+      전동 다지기 | Food processor | 푸드프로세서, 다지기, 전동채칼, 고기슬라이서
+      간식 메이커 | Snack maker | 팝콘기계, 솜사탕기계, 아이스크림메이커, 제면기, 타코야키기계
+      분유 제조기 | Formula maker | 이유식제조기, 보틀워머, 젖병세척기
+      우유 거품기 | Milk frother | 컵워머, 전동와인오프너
+      식물 재배기 | Indoor garden appliance | 식물등, 콩나물재배기
+      발 난로 | Foot warmer | 풋워머, 온열기, 적외선조사기
+      에그 쿠커 | Egg cooker | 계란찜기, 라면포트, 수비드머신
+      전기 화로 | Electric roaster | 생선구이기, 커피로스터, 전기고구마구이기
+      전기 도시락 | Electric lunch box | 보온고, 전기보온포트
+      정미기 | Rice polisher | 가정용도정기, 진공쌀통
+      수건 건조기 | Towel warmer | 바디드라이어, 핸드드라이어
+      산소 발생기 | Oxygen concentrator | 양압기, 음이온발생기
+      의류 스티머 | Garment steamer | 스티머, 핸디스티머
     `,
   },
   {
@@ -148,6 +163,11 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       전기 찜질기 | Electric heating pad | 찜질기
       칫솔 살균기 | Toothbrush sterilizer
       장식 전구 | String lights | 트리전구, 줄조명
+      확성기 | Megaphone | 메가폰
+      USB 가습기 | USB humidifier | 미니가습기, USB선풍기, 탁상용선풍기
+      스마트 플러그 | Smart plug | 멀티어댑터, 돼지코, 타이머콘센트
+      차량용 전자기기 | Car electronics | 시거잭, 차량용충전기, 차량용공기청정기, 카오디오
+      독서등 | Reading light | 북라이트, 자전거라이트
     `,
   },
   {
@@ -174,11 +194,19 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       무드등 | Night light | 수면등, 센서등
       충전식 손난로 | Rechargeable hand warmer | 전기손난로
       전자담배 | E-cigarette | 전담, vape
-      체중계 | Bathroom scale | 전자체중계, 체지방계
+      체중계 | Bathroom scale | 전자체중계, 체지방계, 디지털체중계, 인바디
       전자저울 | Kitchen scale | 저울, 주방저울
       디지털 도어록 | Digital door lock | 도어락, 도어록
       전자시계 | Digital clock | LED시계, 타이머
       온습도계 | Digital hygrometer | 습도계, 디지털온도계
+      눈 마사지기 | Eye massager | 목마사지기, 두피마사지기, 손마사지기, 종아리마사지기
+      네일 램프 | Nail lamp | 젤램프, 네일드릴, 전동각질제거기
+      자동 손 세정기 | Automatic soap dispenser | 센서휴지통
+      전동 연필깎이 | Electric pencil sharpener | 전동지우개
+      전동 에어 펌프 | Electric air pump | 에어건, 송풍기
+      전동 콧물 흡입기 | Electric nasal aspirator | 베이비모니터, 백색소음기
+      발열 조끼 | Heated vest | 발열장갑, 발열깔창, 선풍기조끼
+      음주 측정기 | Handheld meter | 미세먼지측정기, 염도계, 당도계, 멀티미터, 측정기
     `,
   },
   {
@@ -187,5 +215,10 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       공기청정기 필터 | Air purifier filter | 헤파필터, 필터, 에어컨필터, 가습기필터
       청소기 먼지 봉투 | Vacuum bag | 먼지봉투, 청소기필터
     `,
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['fitsInBag'],
+    items: '기계식 체중계 | Mechanical scale | 체중계(기계식), 아날로그체중계, 바늘저울',
   },
 ];

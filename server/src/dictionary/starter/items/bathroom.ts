@@ -11,26 +11,16 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       샤워 부스 | Shower screen | 샤워파티션
     `,
   },
-  {
-    method: 'reusableGoods',
-    items: `
-      변기 커버 | Toilet seat | 변기시트, 변기뚜껑
-      욕실 발판 | Bath platform | 발판
-    `,
-  },
+  { method: 'reusableGoods', items: '욕실 발판 | Bath platform | 발판' },
   {
     method: 'mixedMaterial',
     items: `
       칫솔 | Toothbrush | 대나무칫솔, 치간칫솔, 혀클리너
       변기 솔 | Toilet brush | 청소솔, 솔, 세척솔, 구둣솔
       뚫어뻥 | Plunger | 뚜러뻥, 압축기
-      빗 | Comb | 머리빗, 헤어브러시
-      헤어롤 | Hair roller | 구르프
       화장 브러시 | Makeup brush | 메이크업브러시, 화장붓
-      립스틱 | Lipstick | 립밤, 틴트, 립글로스
       마스카라 | Mascara | 아이라이너
       파운데이션 팩트 | Makeup compact | 쿠션팩트, 아이섀도, 파우더, 섀도팔레트
-      뷰러 | Eyelash curler
       펌프 마개 | Pump dispenser head | 샴푸펌프, 펌프
       손거울 | Hand mirror | 탁상거울
     `,
@@ -53,7 +43,7 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
   {
     method: 'general',
     items: `
-      치약 | Toothpaste | 치약튜브
+      치약 | Toothpaste
       치실 | Dental floss
       비누 | Soap | 세숫비누, 빨랫비누, 입욕제
       면봉 | Cotton swab
@@ -64,6 +54,8 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       샤워기 필터 | Shower filter
       화장품 샘플 | Cosmetic sachet | 샘플지
       틀니 | Dentures | 교정기, 마우스피스
+      치아 미백 패치 | Whitening strip | 고체치약, 샴푸바, 종이비누
+      타투 스티커 | Temporary tattoo | 네일스티커
     `,
   },
   {
@@ -75,6 +67,7 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       화장솜 | Cotton pad | 탈지면
       마스크팩 | Sheet mask | 시트팩, 코팩
       콘돔 | Condom
+      기름 제거 필름 | Blotting film | 여드름패치, 쌍꺼풀테이프, 왁싱스트립, 토너패드, 아이패치
     `,
   },
   {
@@ -83,16 +76,13 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       화장 퍼프 | Makeup sponge | 퍼프, 메이크업스펀지
       샤워볼 | Bath puff | 샤워타월, 목욕스펀지
       욕실 매트 | Non-slip bath mat | 미끄럼방지매트
+      물막이 | Shower water dam | 워터댐, 싱크대물막이, 배수구실리콘덮개
+      생리컵 | Menstrual cup
+      흡착판 | Suction cup | 빨판, 미끄럼방지패드
     `,
   },
   { method: 'fabric', conditions: ['wearable'], items: '수건 | Towel | 타월, 타올, 목욕가운' },
-  {
-    method: 'fabric',
-    items: `
-      때수건 | Exfoliating mitt | 때타월, 이태리타월, 때밀이
-      샤워 커튼 | Shower curtain | 샤워캡
-    `,
-  },
+  { method: 'fabric', items: '때수건 | Exfoliating mitt | 때타월, 이태리타월, 때밀이' },
   {
     method: 'plasticContainer',
     items: `
@@ -100,26 +90,72 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       화장품 용기 | Cosmetic container | 로션통, 화장품통, 크림통, 화장품공병
       가글 병 | Mouthwash bottle | 구강청결제용기, 렌즈세척액통
       손 세정제 용기 | Hand soap bottle | 핸드워시통, 손소독제용기
+      염색약 용기 | Hair dye bottle | 염색약통
+      인공눈물 용기 | Empty eye drop vial | 일회용인공눈물용기, 렌즈케이스, 렌즈통
+      립스틱 | Lipstick | 립밤, 틴트, 립글로스
+      치약 용기 | Toothpaste tube | 치약튜브, 튜브용기, 폼클렌징튜브
+      선스틱 | Sun stick | 멀티밤, 스틱화장품
     `,
   },
   {
     method: 'plasticGoods',
     items: `
       세숫대야 | Wash bowl | 대야, 세수대야, 플라스틱대야
-      비누 받침 | Soap dish | 비눗갑, 비누곽, 칫솔꽂이, 양치컵
       목욕 의자 | Bath stool | 욕실의자
     `,
   },
+  { method: 'liquid', items: '염색약 | Hair dye | 파마약, 헤어왁스' },
+  { method: 'ceramic', items: '규조토 발매트 | Diatomite bath mat | 규조토, 규조토매트' },
   {
-    method: 'liquid',
+    method: 'bottledProduct',
     items: `
-      화장품 | Cosmetics | 로션, 스킨, 크림, 선크림, 핸드크림, 클렌징오일
+      화장품 | Cosmetics | 로션, 스킨, 크림, 선크림, 핸드크림, 클렌징오일, 에센스, 세럼, 앰플, 미스트, 스킨토너, 수분크림, 파운데이션, 비비크림, 클렌징워터
       향수 | Perfume
-      샴푸 | Shampoo | 린스, 바디워시, 트리트먼트, 폼클렌징
+      샴푸 | Shampoo | 린스, 바디워시, 트리트먼트, 폼클렌징, 컨디셔너, 헤어팩, 헤어에센스, 헤어오일, 헤어젤
       매니큐어 | Nail polish | 메니큐어, 네일리무버, 아세톤
-      염색약 | Hair dye | 파마약, 헤어왁스
       손 소독제 | Hand sanitizer | 소독용알코올
+      바디로션 | Body lotion | 바디오일, 바디크림, 바디스크럽, 베이비오일
+      바셀린 | Petroleum jelly | 바세린, 알로에젤, 수딩젤
+      구강 청결제 | Mouthwash | 가글, 렌즈세척액, 식염수
+      손 세정제 | Liquid hand soap | 핸드워시, 물비누, 여성청결제
+      데오드란트 | Deodorant | 데오도란트, 베이비파우더
+      속눈썹 영양제 | Lash serum | 손톱영양제, 두피토닉, 아이크림, 메이크업리무버, 필링젤
+      제모 크림 | Hair removal cream | 쉐이빙젤, 애프터쉐이브, 풋크림
+      모기 기피제 | Insect repellent | 기피제
     `,
   },
-  { method: 'ceramic', items: '규조토 발매트 | Diatomite bath mat | 규조토, 규조토매트' },
+  {
+    method: 'mixedMaterial',
+    conditions: ['allMetal', 'allPlastic'],
+    items: `
+      빗 | Comb | 머리빗, 헤어브러시
+      헤어롤 | Hair roller | 구르프
+      뷰러 | Eyelash curler
+      각질 제거기 | Foot file | 네일파일, 손톱줄, 버퍼, 발각질제거기
+      괄사 | Massage tool | 지압봉, 효자손, 마사지롤러, 지압판
+      치약 짜개 | Tube squeezer | 칫솔캡, 칫솔케이스
+    `,
+  },
+  {
+    method: 'houseware',
+    items: `
+      비누 받침 | Soap dish | 비눗갑, 비누곽, 칫솔꽂이, 양치컵
+      수건걸이 | Towel rail | 욕실선반, 샤워기걸이, 코너선반
+      배수구 덮개 | Drain cover | 배수구마개, 배수구트랩, 욕조마개
+      디스펜서 | Soap dispenser | 소분용기, 리필용기
+    `,
+  },
+  {
+    method: 'fabric',
+    conditions: ['allFilm'],
+    items: `
+      샤워 커튼 | Shower curtain
+      샤워캡 | Shower cap | 헤어캡, 위생모
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['fitsInBag'],
+    items: '변기 커버 | Toilet seat | 변기시트, 변기뚜껑',
+  },
 ];

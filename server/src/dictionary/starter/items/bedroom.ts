@@ -74,6 +74,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
       극세사 이불 | Microfiber duvet | | 이불
       요 | Floor mattress | 솜요, 보료
       토퍼 | Mattress topper | 토퍼매트리스, 매트리스토퍼, 접이식매트리스
+      고무 매트 | Rubber mat | 매트, 바닥매트, 코일매트, 의자매트
     `,
   },
   {
@@ -82,12 +83,14 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     items: `
       베개 | Pillow | 배게, 베게, 배개
       라텍스 베개 | Latex pillow | 메모리폼베개 | 베개
-      바디필로우 | Body pillow | 죽부인
+      바디필로우 | Body pillow
       목베개 | Neck pillow | 목쿠션
       침대 패드 | Mattress pad | 매트리스커버, 침대커버, 방수커버
       모기장 | Mosquito net | 난방텐트
       솜 | Cotton filling | 충전재, 이불솜
       쿨매트 | Cooling mat | 냉감패드, 젤매트
+      이불 보관 가방 | Bedding storage bag | 이불가방, 패브릭수납함, 부직포정리함
+      뜨개 소품 | Knitted item | 레이스
     `,
   },
   {
@@ -118,11 +121,6 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   },
   { method: 'plasticGoods', items: '플라스틱 옷걸이 | Plastic hanger' },
   {
-    method: 'plasticGoods',
-    conditions: ['tooLargeToRecycle'],
-    items: '리빙박스 | Storage box | 수납함, 정리함, 수납박스, 플라스틱상자',
-  },
-  {
     method: 'general',
     items: `
       습기 제거제 | Moisture absorber | 제습제, 물먹는하마, 염화칼슘
@@ -133,5 +131,10 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'radioactive',
     items: '라돈 침대 | Radon-emitting mattress | 라돈매트리스, 라돈제품, 천연방사성제품',
+  },
+  {
+    method: 'houseware',
+    conditions: ['tooLargeToRecycle'],
+    items: '리빙박스 | Storage box | 수납함, 정리함, 수납박스, 플라스틱상자',
   },
 ];

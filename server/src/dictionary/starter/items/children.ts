@@ -61,6 +61,11 @@ export const CHILDREN_ITEMS: ItemGroup[] = [
       보드게임 | Board game | 화투, 트럼프카드, 윷, 체스
       아기띠 | Baby carrier | 힙시트, 포대기
       수유 쿠션 | Nursing pillow | 역류방지쿠션
+      연 | Kite | 바람개비, 팽이, 요요, 딱지, 공깃돌, 제기차기, 피젯스피너
+      가면 | Costume mask | 탈
+      자석 교구 | Magnetic toy | 자석블록, 자석칠판, 교구, 맥포머스
+      목욕 장난감 | Bath toy | 고무오리, 고무인형
+      모형 비행기 | Foam glider | 스티로폼비행기, 고무동력기
     `,
   },
   {
@@ -99,6 +104,24 @@ export const CHILDREN_ITEMS: ItemGroup[] = [
       비즈 | Beads | 구슬, 비비탄, 워터비즈, 개구리알
       야광봉 | Glow stick | 야광팔찌
       볼풀 공 | Ball pit balls
+      비눗방울 | Bubble toy | 비누방울, 촉감모래, 키네틱샌드
     `,
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['fitsInBag', 'batteryInside'],
+    items: '장난감 피아노 | Toy piano | 걸음마보조기, 아기체육관, 러닝홈',
+  },
+  {
+    method: 'houseware',
+    items: `
+      유아 식기 | Baby tableware | 이유식스푼, 분유케이스, 젖병건조대
+      모래놀이 도구 | Sand toys | 소꿉놀이, 모래놀이
+    `,
+  },
+  {
+    method: 'fabric',
+    conditions: ['wearable'],
+    items: '속싸개 | Swaddle | 겉싸개, 천기저귀, 가제수건',
   },
 ];

@@ -17,7 +17,6 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
       패딩 | Padded jacket | 롱패딩, 다운점퍼, 오리털점퍼
       정장 | Suit | 양복
       조끼 | Vest
-      교복 | School uniform
       운동복 | Sportswear | 트레이닝복, 츄리닝, 등산복, 레깅스, 체육복
       아동복 | Children’s clothes | 아기옷, 유아복
       잠옷 | Pajamas | 파자마
@@ -26,6 +25,8 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
       목도리 | Scarf | 머플러, 스카프, 숄
       모자 | Hat | 야구모자, 비니, cap
       넥타이 | Necktie | tie
+      스키복 | Ski wear | 보드복, 골프웨어, 요가복, 도복, 태권도복
+      임부복 | Maternity wear | 수유복
     `,
   },
   {
@@ -48,7 +49,10 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
       부츠 | Boots | 어그부츠, 털신
       샌들 | Sandals | 샌달
       벨트 | Belt | 허리띠, 혁대
-      지갑 | Wallet | 카드지갑, 파우치
+      지갑 | Wallet | 카드지갑, 동전지갑, 여권케이스, 명함지갑
+      화장품 파우치 | Cosmetic pouch | 파우치, 세면가방
+      노트북 가방 | Laptop bag | 서류가방, 노트북파우치, 카메라가방, 크로스백, 신발주머니
+      아쿠아슈즈 | Water shoes | 발레슈즈, 골프화, 볼링화
     `,
   },
   {
@@ -60,6 +64,12 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
       한복 | Hanbok
       내복 | Thermal underwear | 내의
       손수건 | Handkerchief
+      귀도리 | Earmuffs | 넥워머, 토시, 팔토시, 쿨토시, 두건
+      웨딩드레스 | Wedding dress | 무대의상, 코스튬
+      교복 | School uniform | 유니폼, 단체복
+      밀짚모자 | Straw hat | 라탄모자, 선캡, 썬캡
+      보정 속옷 | Shapewear | 거들, 브라패드, 니플패치
+      멜빵 | Suspenders | 서스펜더
     `,
   },
   {
@@ -74,6 +84,8 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
       보자기 | Wrapping cloth
       자투리 천 | Fabric scraps | 천, 원단, 헝겊
       부직포 | Non-woven fabric | 부직포가방, 옷커버, 더스트백
+      안경닦이 | Lens cloth | 안경천
+      군복 | Military uniform | 전투복
     `,
   },
   {
@@ -91,6 +103,8 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
       가발 | Wig
       신발끈 | Shoelace | 운동화끈
       가죽 | Leather scraps | 인조가죽, 가죽제품
+      옷 태그 | Clothing tag | 가격표, 택, 케어라벨
+      벨크로 | Hook-and-loop tape | 찍찍이
     `,
   },
   {
@@ -98,14 +112,8 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
     items: `
       안경 | Glasses | 안경테, 안경알, 안경렌즈, 돋보기안경
       선글라스 | Sunglasses | 썬글라스
-      안경집 | Glasses case | 안경케이스
-      액세서리 | Costume jewelry | 악세사리, 귀걸이, 목걸이, 반지, 팔찌, 브로치
-      머리핀 | Hair clip | 헤어핀, 집게핀, 실핀
-      머리띠 | Headband | 헤어밴드
       머리끈 | Hair tie | 곱창밴드
       지퍼 | Zipper
-      열쇠고리 | Key ring | 키링
-      보석함 | Jewelry box
     `,
   },
   {
@@ -123,5 +131,25 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
   {
     method: 'bulkyItem',
     items: '여행 가방 | Suitcase | 캐리어, 여행용가방, 트렁크, 여행용캐리어, luggage | 가방',
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['allMetal', 'allPlastic'],
+    items: `
+      액세서리 | Costume jewelry | 악세사리, 귀걸이, 목걸이, 반지, 팔찌, 브로치
+      머리핀 | Hair clip | 헤어핀, 집게핀, 실핀
+      머리띠 | Headband | 헤어밴드
+      안경집 | Glasses case | 안경케이스
+      열쇠고리 | Key ring | 키링
+      보석함 | Jewelry box
+      시곗줄 | Watch strap | 시계줄, 워치스트랩, 스트랩
+    `,
+  },
+  {
+    method: 'houseware',
+    items: `
+      슈트리 | Shoe tree | 슈키퍼, 부츠키퍼, 슈즈랙
+      넥타이핀 | Tie clip | 커프스, 버클
+    `,
   },
 ];

@@ -65,7 +65,7 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
     items: `
       키보드 | Keyboard | 컴퓨터키보드, 자판
       마우스 | Computer mouse | 무선마우스
-      공유기 | Router | 와이파이공유기, 유무선공유기, 모뎀, 허브
+      공유기 | Router | 와이파이공유기, 유무선공유기, 모뎀
       셋톱박스 | Set-top box | 셋탑박스
       충전기 | Charger | 어댑터, 아답터, 휴대폰충전기, 무선충전기
       케이블 | Cable | 충전케이블, 충전선, USB케이블, 랜선, HDMI케이블
@@ -80,6 +80,15 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
       인터폰 | Intercom | 비디오폰, 초인종
       계산기 | Calculator | 전자계산기
       컴퓨터 부품 | Computer parts | 그래픽카드, 메인보드, 파워서플라이, CPU, 램
+      카드 리더기 | Card reader | USB허브, 젠더, 동글, 도킹스테이션, 바코드스캐너
+      드로잉 태블릿 | Drawing tablet | 펜태블릿, 타블렛, 트랙패드
+      카메라 렌즈 | Camera lens | 카메라플래시, 링라이트, 짐벌
+      전자 메트로놈 | Electronic metronome | 튜너, 이펙터, 오디오인터페이스
+      전자 현미경 | Digital microscope | 디지털현미경, 실물화상기
+      라벨 프린터 | Label printer | 라벨기, 포토프린터
+      전자 메모 패드 | LCD writing tablet | 전자칠판, 전자노트
+      번역기 | Pocket translator | 어학학습기, 삐삐, 호출벨
+      3D 펜 | 3D pen
     `,
   },
   {
@@ -90,14 +99,17 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
       게임 패드 | Game controller | 조이스틱, 컨트롤러
       드론 | Drone
       무전기 | Walkie-talkie
-      VR 기기 | VR headset
+      VR 기기 | VR headset | VR게임기
       전자 펜 | Stylus | 터치펜, 애플펜슬, 레이저포인터
+      응원봉 | Fan light stick | LED촛불, 경광봉
+      만보기 | Pedometer | 만보계, 스톱워치, 거리측정기, 위치추적기
+      자동차 스마트키 | Car key fob | 스마트키, OTP
     `,
   },
   {
     method: 'battery',
     items: `
-      건전지 | Battery | 폐건전지, 배터리, 밧데리, 알카라인건전지, 망간전지, 전지
+      건전지 | Battery | 폐건전지, 배터리, 밧데리, 알카라인건전지, 망간전지, 전지, AA건전지, AAA건전지, 9V건전지, 일차전지, 알칼리망간전지
       충전지 | Rechargeable battery | 니켈수소전지, 니켈카드뮴전지, 충전용건전지
     `,
   },
@@ -107,7 +119,7 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
       보조배터리 | Power bank | 보조밧데리, 휴대용배터리
       리튬 배터리 | Lithium battery | 리튬이온배터리, 리튬전지, 이차전지, 리튬일차전지
       휴대폰 배터리 | Phone battery | 핸드폰배터리, 노트북배터리, 카메라배터리
-      단추형 전지 | Button cell | 수은전지, 동전건전지, 코인전지, 산화은전지, 버튼전지
+      단추형 전지 | Button cell | 수은전지, 동전건전지, 코인전지, 산화은전지, 버튼전지, CR건전지, 시계배터리, 보청기배터리
       전동 킥보드 배터리 | E-scooter battery | 전기자전거배터리, 전동공구배터리
     `,
   },
@@ -116,10 +128,12 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
     method: 'mixedMaterial',
     items: `
       잉크 카트리지 | Ink cartridge | 프린터잉크
-      휴대폰 케이스 | Phone case | 핸드폰케이스, 폰케이스
-      휴대폰 거치대 | Phone holder | 핸드폰거치대, 그립톡
+      휴대폰 케이스 | Phone case | 핸드폰케이스, 폰케이스, 스마트폰케이스, 젤리케이스
       셀카봉 | Selfie stick
       마우스 패드 | Mouse pad | 데스크매트
+      태블릿 케이스 | Tablet case | 이어폰케이스, 에어팟케이스, 노트북케이스
+      스마트폰 액세서리 | Phone accessory | 휴대폰액세서리, 스마트링, 폰스트랩
+      키캡 | Keycap | 이어팁, 이어패드
     `,
   },
   {
@@ -139,7 +153,6 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
       플로피 디스크 | Floppy disk | 디스켓
       신용카드 | Credit card | 카드, 체크카드, 교통카드, 플라스틱카드
       유심 | SIM card | 유심칩
-      통장 | Bankbook
     `,
   },
   {
@@ -158,4 +171,11 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
       안테나 | Antenna | 위성안테나, TV안테나
     `,
   },
+  {
+    method: 'mixedMaterial',
+    conditions: ['allMetal', 'allPlastic'],
+    items:
+      '휴대폰 거치대 | Phone holder | 핸드폰거치대, 그립톡, 스마트폰거치대, 태블릿거치대, 차량용거치대, 거치대',
+  },
+  { method: 'rubber', items: '키보드 스킨 | Keyboard cover | 키스킨, 손목받침대' },
 ];

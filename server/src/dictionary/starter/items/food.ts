@@ -4,23 +4,22 @@ export const FOOD_ITEMS: ItemGroup[] = [
   {
     method: 'food',
     items: `
-      음식물 쓰레기 | Food scraps | 남은음식, 잔반, 음쓰, 상한음식, leftovers
-      밥 | Cooked rice | 찬밥, 누룽지, 죽, 김밥
+      음식물 쓰레기 | Food scraps | 남은음식, 잔반, 음쓰, 상한음식, leftovers, 음식물류폐기물, 음식물, 유통기한이지난음식, 유통기한지난음식, 음식, 배달음식, 곰팡이핀음식
+      밥 | Cooked rice | 찬밥, 누룽지, 죽, 김밥, 볶음밥, 비빔밥, 초밥, 주먹밥
       쌀 | Uncooked rice | 곡물, 잡곡, 보리, 현미, 묵은쌀
-      빵 | Bread | 식빵, 케이크, 도넛, 샌드위치
+      빵 | Bread | 식빵, 케이크, 도넛, 샌드위치, 바게트, 베이글, 머핀, 파이, 토르티야
       떡 | Rice cake | 가래떡, 떡볶이
-      국수 | Noodles | 면, 라면, 파스타, 당면
+      국수 | Noodles | 면, 라면, 파스타, 당면, 냉면, 우동, 짜장면, 짬뽕, 칼국수, 쫄면, 소면, 스파게티, 잡채, 수제비
       과자 | Snacks | 쿠키, 시리얼, 비스킷
       초콜릿 | Chocolate | 사탕, 젤리, 엿
       밀가루 | Flour | 부침가루, 전분, 미숫가루, 반죽
       두부 | Tofu | 비지, 묵
-      콩 | Beans | 팥, 완두콩
+      콩 | Beans | 팥, 완두콩, 검은콩, 강낭콩, 녹두, 병아리콩, 낫토
       치즈 | Cheese | 버터, 요거트
       햄 | Ham | 소시지, 베이컨, 어묵, 맛살
       만두 | Dumplings | 냉동식품, 튀김, 부침개
       피자 | Pizza | 햄버거
       국 건더기 | Soup solids | 찌개, 국, 카레
-      잼 | Jam | 꿀, 과일청
       달걀 | Egg without shell | 계란, 삶은계란, 메추리알
       미역 | Seaweed | 다시마, 김, 해조류, 파래
       버섯 | Mushrooms | 표고버섯, 팽이버섯
@@ -40,6 +39,24 @@ export const FOOD_ITEMS: ItemGroup[] = [
       오이 | Cucumber | 오이껍질, 가지, 애호박
       딸기 | Strawberries | 딸기꼭지
       토마토 | Tomato | 방울토마토
+      내장류 | Cooked offal | 곱창, 막창, 순대, 선지
+      식품 분말 | Food powder | 가루, 어성초가루, 녹차가루, 콩가루, 들깻가루, 빵가루, 튀김가루, 선식, 코코아가루
+      분유 | Milk powder | 단백질보충제, 프로틴, 프림
+      설탕 | Sugar | 물엿, 올리고당, 조청
+      말린 약초 | Edible herbs | 야관문, 어성초, 쑥, 허브, 바질, 민들레
+      인삼 | Ginseng | 수삼, 홍삼, 도라지, 더덕, 마, 토란
+      부추 | Chives | 미나리, 쑥갓, 청경채, 케일, 셀러리, 열무, 아욱, 고수
+      고사리 | Bracken | 취나물, 냉이, 달래, 두릅, 곤드레, 무말랭이
+      비트 | Beet | 콜라비, 아스파라거스, 콜리플라워, 죽순, 마늘종
+      말린 과일 | Dried fruit | 건포도, 건과일, 감말랭이, 산딸기, 오디, 복분자, 오미자
+      참깨 | Sesame seeds | 들깨, 깨, 해바라기씨, 호박씨, 수박씨, 잣
+      오트밀 | Oatmeal | 귀리, 그래놀라, 메밀, 찹쌀, 율무
+      이유식 | Baby food | 수프, 푸딩, 아이스크림
+      한과 | Korean sweets | 약과, 양갱, 마카롱, 호떡, 와플
+      착즙 찌꺼기 | Juice pulp | 과일찌꺼기, 채소찌꺼기
+      도토리묵 | Acorn jelly | 곤약, 유부, 청포묵
+      천혜향 껍질 | Citrus peel | 레드향껍질, 라임껍질, 유자껍질, 금귤
+      엿기름 | Barley malt | 누룩, 이스트
     `,
   },
   {
@@ -54,6 +71,15 @@ export const FOOD_ITEMS: ItemGroup[] = [
       생선 살 | Fish flesh | 생선, 생선회, 멸치, 생선껍질
       오징어 | Squid | 문어, 낙지, 새우살, 조갯살, 해산물
       견과류 | Shelled nuts | 아몬드, 땅콩, 호두, 밤
+      고등어 | Mackerel | 갈치, 꽁치, 삼치, 조기, 굴비, 가자미, 장어
+      연어 | Salmon | 참치, 광어, 우럭, 명태, 동태, 대구
+      건어물 | Dried fish | 북어, 황태, 쥐포, 진미채, 마른오징어, 육포
+      새우 | Shrimp meat | 굴, 전복, 조개, 홍합, 바지락, 꽃게, 멍게, 해삼, 주꾸미
+      삼겹살 | Pork belly | 족발, 보쌈, 갈비, 오리고기, 양고기, 닭가슴살, 돈가스
+      체리 | Cherries | 매실, 대추, 앵두, 아보카도, 리치
+      파인애플 | Pineapple flesh | 석류, 무화과, 용과, 파파야, 모과, 두리안
+      옥수수 | Corn kernels | 옥수수알, 팝콘, 뻥튀기
+      담금주 건더기 | Fruit from homemade liquor | 매실주건더기, 매실청건더기, 과일청건더기, 술지게미, 건더기
     `,
   },
   {
@@ -73,6 +99,7 @@ export const FOOD_ITEMS: ItemGroup[] = [
       장아찌 | Pickles | 피클, 단무지, 치킨무
       젓갈 | Salted seafood | 새우젓
       반찬 | Side dishes | 밑반찬, 조림
+      게장 | Marinated crab | 명란, 장조림
     `,
   },
   {
@@ -80,7 +107,6 @@ export const FOOD_ITEMS: ItemGroup[] = [
     items: `
       된장 | Soybean paste | 쌈장, 청국장, 장류, 메주
       고추장 | Chili paste | 초고추장, 춘장
-      소금 | Salt | 조미료, 천일염
     `,
   },
   {
@@ -116,8 +142,23 @@ export const FOOD_ITEMS: ItemGroup[] = [
       포도 줄기 | Grape stems | 포도가지, 과일꼭지
       커피 찌꺼기 | Coffee grounds | 원두찌꺼기, 커피박, 커피가루, 원두
       티백 | Tea bag | 녹차티백, 다시백
-      찻잎 | Tea leaves | 차찌꺼기, 녹차찌꺼기
+      찻잎 | Tea leaves | 차찌꺼기, 녹차찌꺼기, 녹차잎, 홍차잎, 보리차찌꺼기, 허브차찌꺼기
       한약 찌꺼기 | Herbal medicine dregs | 한약재, 한약재찌꺼기
+      육수 팩 | Stock bag | 육수용뼈, 월계수잎, 계피, 통후추
+      골뱅이 껍데기 | Whelk shells | 다슬기껍질, 우렁이껍질, 키조개껍질, 오징어뼈
+      해바라기씨 껍질 | Seed hulls | 호박씨껍질, 잣껍질, 아몬드껍질, 메밀껍질
+      죽순 껍질 | Bamboo shoot husks | 연잎, 사탕수수, 리치껍질, 람부탄껍질
+      복어 | Pufferfish | 독버섯
     `,
   },
+  {
+    method: 'sauce',
+    items: `
+      마요네즈 | Mayonnaise | 드레싱, 머스터드
+      케첩 | Ketchup | 케찹, 소스, 파스타소스, 굴소스, 돈가스소스
+      잼 | Jam | 꿀, 과일청
+      땅콩버터 | Peanut butter | 마가린, 생크림, 크림치즈, 누텔라
+    `,
+  },
+  { method: 'general', items: '소금 | Salt | 조미료, 천일염' },
 ];

@@ -31,6 +31,7 @@ export const GARDEN_AND_PETS_ITEMS: ItemGroup[] = [
       낙엽 | Fallen leaves | 나뭇잎
       잡초 | Weeds | 잔디, 볏짚, 짚
       나뭇가지 | Branches | 나무가지, 나무묶음, 전지목, 잔가지
+      이끼 | Moss | 수초, 바크, 솔방울, 나무껍질, 코코피트
     `,
   },
   {
@@ -45,7 +46,7 @@ export const GARDEN_AND_PETS_ITEMS: ItemGroup[] = [
       캣타워 | Cat tree | 고양이타워, 캣폴, 캣휠
       개집 | Dog house | 강아지집, 애완동물집, 반려동물집, 고양이집, 애견집
       새장 | Pet cage | 케이지, 햄스터집
-      반려동물 이동장 | Pet carrier | 켄넬, 이동장
+      반려동물 이동장 | Pet carrier | 켄넬, 이동장, 반려동물캐리어, 이동가방, 반려동물유모차, 개모차
       반려동물 계단 | Pet steps | 강아지계단, 애견계단
       반려동물 울타리 | Pet fence | 애견펜스, 강아지울타리
       고양이 화장실 | Litter box | 배변판
@@ -64,16 +65,21 @@ export const GARDEN_AND_PETS_ITEMS: ItemGroup[] = [
       톱밥 | Sawdust | 베딩, 건초
       동물 털 | Pet hair | 강아지털, 고양이털, 깃털, 닭털
       반려동물 배설물 | Pet waste | 강아지똥, 고양이똥, 배변봉투
+      넥 카라 | Pet cone | 입마개, 반려동물빗
     `,
   },
-  { method: 'hygiene', items: '배변 패드 | Puppy pad | 애견패드, 강아지패드' },
+  {
+    method: 'hygiene',
+    items: '배변 패드 | Puppy pad | 애견패드, 강아지패드, 용변시트, 애완동물용변시트',
+  },
   {
     method: 'reusableGoods',
     items: `
       목줄 | Leash | 리드줄, 하네스, 가슴줄
-      스크래처 | Cat scratcher | 스크래쳐
+      스크래처 | Cat scratcher | 스크래쳐, 고양이스크래쳐, 고양이스크래처
       반려동물 장난감 | Pet toy | 강아지장난감, 고양이장난감
       반려동물 방석 | Pet bed | 강아지방석, 강아지옷
+      잠자리채 | Insect net | 매미채, 곤충채집망, 낚시뜰채
     `,
   },
   {
@@ -99,4 +105,18 @@ export const GARDEN_AND_PETS_ITEMS: ItemGroup[] = [
   },
   { method: 'sharp', conditions: ['allMetal'], items: '낫 | Sickle | 도끼, 전지가위' },
   { method: 'pet', items: '반려동물 사체 | Deceased pet | 동물사체' },
+  {
+    method: 'takeBack',
+    items:
+      '빈 농약 용기 | Empty pesticide container | 농약병, 농약봉지, 영농폐비닐, 영농폐기물, 멀칭비닐, 하우스비닐',
+  },
+  {
+    method: 'houseware',
+    items: `
+      반려동물 식기 | Pet bowl | 강아지밥그릇, 고양이밥그릇, 사료통, 모래삽
+      쳇바퀴 | Hamster wheel | 채집통, 사육통
+      식물 지지대 | Plant stake | 지지대, 화분걸이
+    `,
+  },
+  { method: 'wood', items: '나무 조각 | Wood scraps | 나무토막, 장작, 대나무' },
 ];

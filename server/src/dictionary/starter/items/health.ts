@@ -10,9 +10,12 @@ export const HEALTH_ITEMS: ItemGroup[] = [
       물약 | Liquid medicine | 시럽약, 시럽, 해열제
       연고 | Ointment | 바르는약
       안약 | Eye drops | 인공눈물, 점안액
-      흡입기 | Inhaler | 천식흡입기, 코스프레이
+      흡입기 | Inhaler | 천식흡입기, 코스프레이, 나잘스프레이, 비강스프레이, 비염스프레이
       소독약 | Antiseptic | 빨간약, 과산화수소
       동물용 의약품 | Pet medicine | 강아지약, 구충제
+      좌약 | Suppository | 질정, 관장약
+      한약 | Herbal medicine | 환약, 탕약
+      약물 패치 | Medicated patch | 금연패치, 멀미패치
     `,
   },
   {
@@ -45,10 +48,15 @@ export const HEALTH_ITEMS: ItemGroup[] = [
   {
     method: 'general',
     items: `
-      영양제 | Dietary supplement | 비타민, 건강기능식품, 건강보조식품, 유산균
+      영양제 | Dietary supplement | 비타민, 건강기능식품, 건강보조식품, 유산균, 단백질가루, 콜라겐가루, 콜라겐, 오메가3, 다이어트보조제
       자가 검사 키트 | Home test kit | 코로나키트, 자가진단키트, 임신테스트기
       약 포장재 | Empty blister pack | 약봉지, 알약포장, 블리스터, 약껍질
       보호대 | Joint brace | 무릎보호대, 복대, 손목보호대, 깁스
+      수액 세트 | IV tubing | 소변줄, 카테터, 장루주머니, 혈당시험지
+      부항기 | Cupping set | 부항컵, 뜸
+      페이스 실드 | Face shield | 보안경, 마스크줄, 방독면
+      온수 찜질 주머니 | Hot water bottle | 보온물주머니, 얼음주머니, 유단포
+      해열 패치 | Cooling patch | 쿨패치, 온열안대, 스포츠테이프
     `,
   },
   {
@@ -77,6 +85,10 @@ export const HEALTH_ITEMS: ItemGroup[] = [
     `,
   },
   { method: 'electricVehicle', items: '전동 휠체어 | Power wheelchair | 전동스쿠터, 의료용스쿠터' },
-  { method: 'reusableGoods', conditions: ['allMetal'], items: '지팡이 | Walking stick | cane' },
   { method: 'heavyItem', items: '반신욕기 | Home sauna | 건식사우나, 사우나기' },
+  {
+    method: 'pressurizedCan',
+    items: '스프레이 파스 | Pain relief spray | 뿌리는파스, 산소캔, 선스프레이',
+  },
+  { method: 'plasticFilm', items: '비닐 약봉지 | Empty medicine sachet | 약포지, 홍삼스틱봉지' },
 ];

@@ -62,33 +62,11 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     `,
   },
   {
-    method: 'metal',
-    conditions: ['woodOrSilicone'],
-    items: `
-      숟가락 | Spoon | 수저, 스푼, 티스푼
-      젓가락 | Chopsticks | 쇠젓가락
-      포크 | Fork
-      국자 | Ladle
-      뒤집개 | Spatula | 뒤지개
-      집게 | Tongs | 주방집게
-      거품기 | Whisk
-      체 | Sieve | 채망, 거름망, 뜰채, 채반
-      병따개 | Bottle opener | 오프너, 와인오프너, 캔따개
-      베이킹 틀 | Baking pan | 빵틀, 오븐팬, 쿠키틀, 케이크틀
-      식기 건조대 | Dish rack | 설거지건조대, 그릇건조대
-      수저통 | Cutlery holder
-    `,
-  },
-  {
     method: 'mixedMaterial',
     conditions: ['allMetal', 'allPlastic'],
     items: `
-      텀블러 | Tumbler | 보온컵
       보온병 | Vacuum flask | 보온도시락, thermos
-      쟁반 | Tray | 트레이
-      식판 | Meal tray
       후추 그라인더 | Pepper mill | 핸드밀
-      야채 탈수기 | Salad spinner | 채소탈수기
     `,
   },
   {
@@ -106,20 +84,8 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     method: 'plasticGoods',
     items: `
       바가지 | Plastic scoop | 물바가지
-      소쿠리 | Colander | 플라스틱소쿠리
-      얼음틀 | Ice cube tray | 아이스트레이, 얼음트레이
-      계량컵 | Measuring cup | 계량스푼
-      깔때기 | Funnel | 깔대기
       플라스틱 그릇 | Plastic bowl | 플라스틱접시
       플라스틱 도마 | Plastic cutting board | | 도마
-    `,
-  },
-  {
-    method: 'wood',
-    conditions: ['allPlastic'],
-    items: `
-      도마 | Cutting board | 나무도마
-      주걱 | Rice paddle | 밥주걱, 나무주걱
     `,
   },
   {
@@ -129,7 +95,6 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       나무 그릇 | Wooden bowl | 목기, 제기, 나무수저, 나무숟가락
       밀대 | Rolling pin | 홍두깨
       김발 | Bamboo rolling mat
-      냄비 받침 | Trivet | 컵받침, 코스터
       대바구니 | Wicker basket | 라탄바구니, 대나무바구니, 과일바구니
     `,
   },
@@ -137,10 +102,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     method: 'sharp',
     items: `
       칼 | Knife | 식칼, 부엌칼, 과도, 주방칼, 세라믹칼
-      가위 | Scissors | 주방가위
-      채칼 | Vegetable slicer | 감자칼, 필러, 강판
       이쑤시개 | Toothpick
-      꼬치 | Skewer | 꼬챙이, 산적꽂이, 나무꼬치
       믹서기 칼날 | Blender blade
     `,
   },
@@ -153,6 +115,9 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       뚝배기 | Earthenware pot | 돌솥, 도자기냄비
       절구 | Mortar | 맷돌, 돌절구
       숫돌 | Whetstone | 칼갈이
+      찻주전자 | Teapot | 티포트, 다기, 다관
+      종지 | Sauce dish | 수저받침, 술잔
+      내열 냄비 | Ceramic cookware | 내열도자기, 내열그릇, 오븐용기, 시루
     `,
   },
   {
@@ -193,6 +158,10 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       코르크 마개 | Cork | 코르크, 와인마개
       정수기 필터 | Water filter cartridge | 브리타필터
       싱크대 거름망 | Sink strainer net | 배수구망
+      생분해 식기 | Bioplastic tableware | 옥수수식기, 생분해플라스틱, 생분해비닐, 생분해봉투, PLA, 대나무식기
+      봉지 클립 | Bag clip | 밀봉클립, 봉지집게
+      선반 시트 | Shelf liner | 냉장고매트, 서랍매트, 싱크대시트
+      식탁 매트 | Placemat | 테이블매트, 드라잉매트
     `,
   },
   {
@@ -214,6 +183,90 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
   },
   {
     method: 'cookingOil',
-    items: '식용유 | Cooking oil | 폐식용유, 튀김기름, 기름, 올리브유, 참기름, 들기름',
+    items:
+      '식용유 | Cooking oil | 폐식용유, 튀김기름, 기름, 올리브유, 참기름, 들기름, 콩기름, 카놀라유, 포도씨유',
   },
+  {
+    method: 'houseware',
+    items: `
+      숟가락 | Spoon | 수저, 스푼, 티스푼
+      젓가락 | Chopsticks | 쇠젓가락
+      포크 | Fork
+      국자 | Ladle
+      뒤집개 | Spatula | 뒤지개
+      집게 | Tongs | 주방집게
+      거품기 | Whisk
+      체 | Sieve | 채망, 거름망, 뜰채, 채반
+      병따개 | Bottle opener | 오프너, 와인오프너, 캔따개
+      베이킹 틀 | Baking pan | 빵틀, 오븐팬, 쿠키틀, 케이크틀
+      수저통 | Cutlery holder
+      쟁반 | Tray | 트레이
+      식판 | Meal tray
+      계량컵 | Measuring cup | 계량스푼
+      깔때기 | Funnel | 깔대기
+      소쿠리 | Colander | 플라스틱소쿠리
+      얼음틀 | Ice cube tray | 아이스트레이, 얼음트레이
+      텀블러 | Tumbler | 보온컵
+      야채 탈수기 | Salad spinner | 채소탈수기
+      조리 도구 | Cooking utensil | 주방도구, 주방용품, 매셔, 마늘다지기, 레몬즙짜개
+      커피 드리퍼 | Coffee dripper | 모카포트, 드립포트, 차거름망, 티스트레이너
+      양식 나이프 | Table knife | 버터나이프, 나이프, 커트러리
+      칼꽂이 | Knife holder | 도마꽂이, 접시꽂이, 컵걸이, 냄비정리대
+      믹싱 볼 | Mixing bowl | 설거지통, 쌀함박
+      강판 | Grater | 그레이터, 치즈강판
+      스쿱 | Scoop | 아이스크림스쿱, 화채스쿱, 얼음삽
+      칵테일 셰이커 | Cocktail shaker | 지거, 머들러, 아이스버킷
+      고기 망치 | Meat tenderizer | 호두까기, 누르개
+      모양틀 | Food mold | 주먹밥틀, 김밥틀, 계란틀, 초콜릿몰드, 몰드
+      다회용 빨대 | Reusable straw | 스테인리스빨대, 스텐빨대
+      다회용 컵 | Reusable cup | 리유저블컵
+      음식 덮개 | Food cover | 전자레인지덮개, 기름튐방지망, 밥상보
+      위생 도마 | Hygienic cutting board | 항균도마
+      계란 보관함 | Fridge organizer | 냉장고정리함, 냉장고트레이, 에그트레이
+      반합 | Mess tin | 수통, 힙플라스크
+      찜망 | Steamer basket | 찜판
+      버터 케이스 | Butter dish | 잡곡통, 시리얼통, 오일병
+    `,
+  },
+  {
+    method: 'houseware',
+    conditions: ['tooLargeToRecycle'],
+    items: '식기 건조대 | Dish rack | 설거지건조대, 그릇건조대',
+  },
+  {
+    method: 'wood',
+    conditions: ['allPlastic', 'allMetal'],
+    items: `
+      주걱 | Rice paddle | 밥주걱, 나무주걱
+      도마 | Cutting board | 나무도마
+      냄비 받침 | Trivet | 컵받침, 코스터
+    `,
+  },
+  {
+    method: 'sharp',
+    conditions: ['allMetal'],
+    items: `
+      채칼 | Vegetable slicer | 감자칼, 필러
+      가위 | Scissors | 주방가위
+      꼬치 | Skewer | 꼬챙이, 산적꽂이, 나무꼬치
+    `,
+  },
+  {
+    method: 'metal',
+    items: `
+      후드 필터 | Range hood filter | 레인지후드필터, 가스레인지삼발이, 오븐선반
+      휴대용 가스버너 | Portable gas stove | 버너, 부루스타, 휴대용가스레인지
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['allMetal', 'allPlastic', 'powered'],
+    items: `
+      슬라이서 | Slicer | 스팸슬라이서, 계란슬라이서, 치즈슬라이서, 피자커터, 사과커터
+      수동 다지기 | Manual chopper | 야채다지기
+      짤주머니 | Piping bag | 깍지, 요리붓
+      빨대 솔 | Bottle brush | 젖병솔, 병솔
+    `,
+  },
+  { method: 'flammable', conditions: ['allMetal'], items: '가스 토치 | Gas torch | 토치, 점화기' },
 ];

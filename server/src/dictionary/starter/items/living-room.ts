@@ -63,6 +63,8 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       블라인드 | Window blind | 버티컬, 롤스크린, 블라인더, 버티칼
       커튼봉 | Curtain rod | 커튼레일, 커텐봉
       조명기구 | Light fixture | 전등, 등기구, 거실등, 천장등, 샹들리에, 형광등틀, 형광등기구, 전등틀
+      인공 폭포 | Indoor fountain | 실내분수, 물레방아
+      제기함 | Ancestral rite chest | 목기함
     `,
   },
   {
@@ -70,9 +72,10 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
     conditions: ['fitsInBag'],
     items: `
       벽시계 | Wall clock | 시계, 벽걸이시계
-      액자 | Picture frame | 사진액자, 그림액자, 결혼액자, 표구
       크리스마스트리 | Christmas tree | 트리, 인조나무
       돗자리 | Straw mat | 대자리, 왕골자리, 대나무자리
+      문발 | Bamboo blind | 대나무발, 문가림발, 구슬발
+      죽부인 | Bamboo bolster
     `,
   },
   {
@@ -92,6 +95,8 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       발매트 | Door mat | 현관매트, 발판매트, 주방매트
       식탁보 | Tablecloth | 테이블보
       태극기 | Flag | 국기, 깃발
+      가림막 | Doorway curtain | 바란스, 태피스트리, 패브릭포스터
+      가전 덮개 | Appliance cover | 선풍기커버, 에어컨커버, 세탁기커버, 의자커버, 덮개
     `,
   },
   {
@@ -100,6 +105,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       거울 | Mirror | 벽거울
       전신거울 | Full-length mirror | 스탠드거울 | 거울
       판유리 | Glass sheet | 유리, 유리판, 식탁유리, 책상유리, 강화유리, 유리상판
+      조명 유리 커버 | Glass light cover | 조명커버, 전등커버, 유리갓
     `,
   },
   {
@@ -112,16 +118,18 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       고체 방향제 | Solid air freshener | 방향제, 탈취제, 석고방향제
       풍선 | Balloon | 고무풍선, 은박풍선
       리본 | Ribbon | 포장끈, 선물끈
+      파티 용품 | Party decorations | 가랜드, 고깔모자, 파티커튼, 반짝이, 글리터
+      리스 | Wreath | 크리스마스장식, 트리장식
+      의자 발 커버 | Chair leg cap | 소음방지패드, 모서리보호대
+      생일 초 | Birthday candle | 티라이트, 파라핀양초
+      부적 | Paper charm
     `,
   },
   {
     method: 'reusableGoods',
     items: `
       전등갓 | Lampshade | 조명갓
-      장식품 | Ornament | 인테리어소품, 기념품, 오너먼트
-      트로피 | Trophy | 상패, 감사패
       족자 | Hanging scroll
-      저금통 | Piggy bank | 돼지저금통
       부채 | Hand fan
       오르골 | Music box
     `,
@@ -154,7 +162,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
   {
     method: 'lamp',
     items: `
-      형광등 | Fluorescent lamp | 폐형광등, 직관형형광등, 환형형광등, 원형형광등
+      형광등 | Fluorescent lamp | 폐형광등, 직관형형광등, 환형형광등, 원형형광등, 조명제품, 폐조명
       삼파장 전구 | Compact fluorescent bulb | 삼파장램프, 콤팩트형형광등, 안정기내장형램프
       LED 전구 | LED bulb | 엘이디전구, LED램프, LED등, LED형광등, LED조명
     `,
@@ -168,5 +176,53 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       담배꽁초 | Cigarette butt | 담배, 꽁초, 담뱃재
       폭죽 | Fireworks | 불꽃놀이, 스파클라
     `,
+  },
+  {
+    method: 'reusableGoods',
+    conditions: ['allMetal', 'allPlastic', 'ceramicOrGlass'],
+    items: `
+      장식품 | Ornament | 인테리어소품, 기념품, 오너먼트
+      트로피 | Trophy | 상패, 감사패
+      저금통 | Piggy bank | 돼지저금통
+      촛대 | Candle holder | 캔들홀더, 향꽂이, 향로
+      탁상 액자 | Desk photo frame | 미니액자, 아크릴액자
+      풍경 | Wind chime | 도어벨, 드림캐처, 썬캐처
+      종교 용품 | Religious item | 십자가, 불상, 묵주, 염주, 성모상
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['fitsInBag', 'allMetal', 'allPlastic', 'mixedMaterials'],
+    items: '액자 | Picture frame | 사진액자, 그림액자, 결혼액자, 표구',
+  },
+  {
+    method: 'houseware',
+    items: `
+      티슈 케이스 | Tissue box cover | 휴지케이스, 휴지걸이, 키친타월걸이
+      벽걸이 후크 | Wall hook | 후크, 고리, S자고리, 커튼링, 커튼핀, 걸이
+      문 고정 장치 | Doorstop | 도어스토퍼, 말발굽
+    `,
+  },
+  {
+    method: 'houseware',
+    conditions: ['tooLargeToRecycle'],
+    items: `
+      네트망 | Wire grid panel | 메쉬망, 철제네트
+      소품 정리함 | Desk organizer | 화장품정리함, 정리대, 보관함, 펜트레이, 서류정리함, 리모컨정리함
+      잡지꽂이 | Magazine rack | 신문꽂이, 서류꽂이, 파일꽂이, 꽂이
+    `,
+  },
+  {
+    method: 'electronicAccessory',
+    items: `
+      캔들 워머 | Candle warmer | 아로마램프, 자동분사기
+      전자 액자 | Digital photo frame | 디지털액자
+    `,
+  },
+  { method: 'fixture', items: '실링팬 | Ceiling fan | 천장선풍기' },
+  {
+    method: 'ceramic',
+    items:
+      '크리스털 장식 | Crystal ornament | 메달(크리스탈), 크리스탈상패, 크리스탈트로피, 유리장식품, 유리공예품',
   },
 ];

@@ -11,24 +11,28 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       케이크 상자 | Cake box | 케이크박스, 케익상자
       신발 상자 | Shoe box | 신발박스, 선물상자, 화장품상자
       과일 상자 | Fruit box | 사과상자, 과일박스
+      종이 보냉 박스 | Insulated paper box | 보냉박스
+      도넛 상자 | Bakery box | 햄버거상자, 빵상자, 라면박스, 세제상자, 커피상자, 치약상자
     `,
   },
   {
     method: 'paper',
     items: `
       쇼핑백 | Paper bag | 종이가방, 종이봉투, 종이쇼핑백
-      휴지심 | Toilet roll tube | 키친타월심, 랩심, 지관
+      휴지심 | Toilet roll tube | 키친타월심, 랩심, 지관, 지관통, 키친타올심, 테이프심, 종이심
       종이 계란판 | Paper egg tray | 계란판, 달걀판, 난좌
       포장지 | Wrapping paper | 선물포장지, 크라프트지, 종이완충재
       컵 홀더 | Cup sleeve | 컵슬리브, 컵캐리어
       담뱃갑 | Cigarette pack | 담배갑
+      밀가루 포대 | Paper sack | 종이포대, 종이쌀포대, 빵봉투
+      펄프 완충재 | Molded pulp | 펄프몰드, 종이트레이, 벌집완충재
     `,
   },
   {
     method: 'carton',
     items: `
-      우유팩 | Milk carton | 우유갑, 종이팩, 우유곽, 살균팩
-      멸균팩 | Aseptic carton | 두유팩, 주스팩, 테트라팩, 소주팩, 음료팩
+      우유팩 | Milk carton | 우유갑, 종이팩, 우유곽, 살균팩, 우유
+      멸균팩 | Aseptic carton | 두유팩, 주스팩, 테트라팩, 소주팩, 음료팩, 두유, 멸균우유
     `,
   },
   {
@@ -36,12 +40,14 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     items: `
       종이컵 | Paper cup | 일회용종이컵
       종이 용기 | Paper food container | 종이도시락, 종이접시, 종이그릇
+      위생 봉투컵 | Flat paper cup | 봉투컵, 꼬깔컵, 생수컵
+      컵라면 종이 용기 | Paper noodle cup | 컵밥용기, 종이컵라면
+      아이스크림 컵 | Ice cream tub | 아이스크림통, 아이스크림용기, 팝콘통
     `,
   },
   {
     method: 'treatedPaper',
     items: `
-      컵라면 종이 용기 | Paper noodle cup | 컵밥용기
       택배 송장 | Shipping label | 운송장, 송장
       종이 빨대 | Paper straw
       햄버거 포장지 | Food wrapper | 기름묻은종이, 오염된종이
@@ -52,22 +58,29 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
   {
     method: 'clearBottle',
     items:
-      '페트병 | PET bottle | 투명페트병, 생수병, 음료수병, 패트병, 무색페트병, PET병, plastic bottle',
+      '페트병 | PET bottle | 투명페트병, 생수병, 음료수병, 패트병, 무색페트병, PET병, plastic bottle, 생수, 이온음료병, 탄산음료병, 주스병',
   },
   {
     method: 'plasticContainer',
     items: `
-      유색 페트병 | Colored PET bottle | 맥주페트병, 막걸리병, 막걸리통
+      유색 페트병 | Colored PET bottle | 맥주페트병, 막걸리병, 막걸리통, 막걸리
       플라스틱 용기 | Plastic container | 플라스틱, 플라스틱통, 플라스틱병
       배달 용기 | Takeout container | 일회용기, 포장용기, 도시락용기, 일회용도시락, 죽용기
-      일회용 컵 | Disposable plastic cup | 플라스틱컵, 테이크아웃컵, 커피컵, 투명컵
-      요구르트병 | Yogurt bottle | 야쿠르트병, 요거트통, 요플레통, 요구르트용기
+      일회용 컵 | Disposable plastic cup | 플라스틱컵, 테이크아웃컵, 커피컵, 투명컵, 카페일회용컵, 얼음컵
+      요구르트병 | Yogurt bottle | 야쿠르트병, 요거트통, 요플레통, 요구르트용기, 요구르트, 야쿠르트, 요플레
       두부 용기 | Tofu tub | 두부팩
       과일 포장 용기 | Fruit clamshell | 딸기팩, 플라스틱트레이, 플라스틱계란판
-      소스 통 | Sauce bottle | 케첩통, 마요네즈통, 케찹통, 물엿통, 간장통
+      소스 통 | Sauce bottle | 케첩통, 마요네즈통, 케찹통, 물엿통, 간장통, 마요네즈용기, 케첩용기, 소스용기, 드레싱통, 시럽통
       고추장 통 | Paste tub | 된장통, 쌈장통
       식용유 통 | Cooking oil bottle | 식용유병, 식용유용기
-      우유 통 | Plastic milk jug | 플라스틱우유병
+      우유 통 | Plastic milk jug | 플라스틱우유병, 바나나우유, 바나나우유통, 커피우유컵, 컵커피
+      꿀 용기 | Honey bottle | 꿀통, 잼통, 땅콩버터통
+      쭈쭈바 | Ice pop tube | 쭈쭈바용기, 젤리컵, 푸딩컵
+      껌 통 | Gum tub | 사탕통, 견과류통, 단백질보충제통, 프로틴통
+      샐러드 용기 | Salad box | 반찬용기, 초밥용기, 샌드위치케이스, 케이크돔, 김트레이, 과자트레이
+      PCR 플라스틱 | Recycled plastic | 재생플라스틱, 바이오플라스틱, HDPE, 합성수지
+      물티슈 캡 | Wipe pack lid | 물티슈통, 면봉통
+      즉석밥 용기 | Instant rice bowl | 햇반용기, 햇반그릇
     `,
   },
   {
@@ -75,6 +88,9 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     items: `
       플라스틱 뚜껑 | Plastic cap | 페트병뚜껑, 병뚜껑, 컵뚜껑, 물티슈뚜껑
       CD 케이스 | CD case | DVD케이스, 플라스틱케이스
+      피자 세이버 | Pizza saver | 피자삼발이, 피자고정핀
+      투명 포장 케이스 | Clear plastic packaging | 블리스터포장, 플라스틱포장재, 장난감캡슐, 뽑기캡슐
+      플라스틱 손잡이 | Plastic carry handle | 생수손잡이, 박스손잡이
     `,
   },
   {
@@ -85,13 +101,17 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
   {
     method: 'general',
     items: `
-      즉석밥 용기 | Instant rice bowl | 햇반용기, 햇반그릇
       실리카겔 | Silica gel | 방습제, 건조제, 탈산소제
-      과일 포장망 | Foam fruit net | 과일망, 과일완충재, 과일포장재
+      과일 포장망 | Foam fruit net | 과일망, 과일완충재, 과일포장재, 과일그물망, 팬캡, 과일받침
       흡수 패드 | Meat tray pad | 고기패드, 핏물패드
-      빵 끈 | Twist tie | 빵클립, 철끈
+      빵 끈 | Twist tie | 빵클립, 철끈, 칼라타이, 컬러타이, 트위스트타이
       포장 밴드 | Packing strap | 밴딩끈, PP밴드
       껌 | Chewing gum
+      발포 완충재 | Foam padding | PE폼, 발포지, 스펀지완충재, 옥수수완충재, 은박완충재
+      일회용 소스 봉지 | Sauce sachet | 일회용케첩, 소스봉지
+      케이크 받침 | Cake board | 초밥장식, 머핀컵
+      PVC 비닐 | PVC film | PVC, PVC랩, 이불포장가방, 비닐가방, 투명식탁매트
+      용기 밀봉 필름 | Peel-off seal | 요거트뚜껑, 컵라면뚜껑, 실링필름, 속뚜껑
     `,
   },
   {
@@ -117,7 +137,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     method: 'plasticFilm',
     items: `
       비닐봉지 | Plastic bag | 비닐, 비닐봉투, 검은봉지, 폐비닐, 위생백, 일회용봉투
-      과자 봉지 | Snack bag | 과자봉투, 빵봉지, 사탕껍질, 아이스크림봉지
+      과자 봉지 | Snack bag | 과자봉투, 빵봉지, 사탕껍질, 아이스크림봉지, 사탕봉지, 젤리봉지, 초콜릿포장지, 과자포장지, 시리얼봉지
       라면 봉지 | Ramen packet | 라면봉투, 스프봉지
       커피믹스 봉지 | Instant coffee stick | 믹스커피봉지, 원두봉투
       에어캡 | Bubble wrap | 뽁뽁이, 완충재, 에어쿠션, 공기완충재
@@ -127,8 +147,13 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       페트병 라벨 | Bottle label | 라벨, 비닐라벨
       리필 파우치 | Refill pouch | 리필팩, 레토르트파우치, 한약팩, 즙봉지, 음료파우치
       포장 비닐 | Plastic wrapping | 비닐포장재, 세탁소비닐, 우산비닐, 스트레치필름, 김봉지
-      양파망 | Onion net | 채소망
+      양파망 | Onion net | 채소망, 배추망, 마늘망, 양배추망
       물 아이스팩 | Water ice pack | 친환경아이스팩
+      냉동식품 봉지 | Frozen food bag | 만두봉지, 식품포장지, 식품포장비닐, 봉지, 삼각김밥포장지
+      사료 봉투 | Pet food bag | 사료포대, 쌀봉투, 설탕봉지
+      물티슈 포장지 | Wipe packet | 기저귀포장지, 휴지포장비닐, 마스크포장지, 마스크팩포장지
+      은박 봉투 | Foil-lined bag | 은박비닐, 진공포장비닐, 스파우트파우치, OPP봉투
+      일회용 식탁보 | Disposable table cover | 비닐식탁보, 김장비닐, 비닐앞치마
     `,
   },
   { method: 'gelPack', items: '아이스팩 | Gel ice pack | 젤아이스팩, 보냉제, 보냉팩' },
@@ -143,7 +168,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
   {
     method: 'styrofoam',
     items: `
-      스티로폼 접시 | Foam tray | 스티로폼트레이, 고기트레이, 스티로폼용기
+      스티로폼 접시 | Foam tray | 스티로폼트레이, 고기트레이, 스티로폼용기, 유색스티로폼용기, 회접시, 과일포장재(스티로폼), 스티로폼난좌
       컵라면 용기 | Foam noodle cup | 컵라면, 사발면용기
     `,
   },
@@ -168,12 +193,29 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
   {
     method: 'can',
     items: `
-      음료수 캔 | Drink can | 캔, 알루미늄캔, 맥주캔, 콜라캔, 커피캔, 음료캔
-      통조림 캔 | Food can | 참치캔, 깡통, 철캔, 스팸캔, 통조림, 사료캔
+      음료수 캔 | Drink can | 캔, 알루미늄캔, 맥주캔, 콜라캔, 커피캔, 음료캔, 캔커피, 캔맥주, 캔음료, 탄산음료캔
+      통조림 캔 | Food can | 참치캔, 깡통, 철캔, 스팸캔, 통조림, 사료캔, 애완동물음식캔, 황도캔, 꽁치캔
       분유통 | Formula tin | 분유캔
       틴 케이스 | Cookie tin | 쿠키통, 철제상자, 식용유캔
       알루미늄 용기 | Foil tray | 은박접시, 은박용기, 은박도시락
-      금속 병뚜껑 | Metal cap | 캔뚜껑, 철뚜껑, 왕관뚜껑
+      금속 병뚜껑 | Metal cap | 캔뚜껑, 철뚜껑, 왕관뚜껑, 맥주병뚜껑, 소주병뚜껑, 유리병뚜껑, 잼뚜껑
     `,
+  },
+  {
+    method: 'houseware',
+    items: `
+      빈 용기 | Empty container | 용기, 케이스, 빈통
+      뚜껑 | Lid | 마개
+    `,
+  },
+  {
+    method: 'pressurizedCan',
+    items:
+      '스프레이 페인트 캔 | Spray paint can | 락카스프레이, 방청윤활제, 먼지제거스프레이, 방수스프레이, 휘핑크림캔',
+  },
+  {
+    method: 'houseware',
+    conditions: ['tooLargeToRecycle'],
+    items: '맥주 케그 | Beer keg | 생맥주통, 담금주통',
   },
 ];

@@ -21,6 +21,9 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
       목재 | Lumber | 폐목재, 각목, 나무, 원목, 통나무
       팔레트 | Pallet | 파렛트, 파레트, 빠레트
       대리석 상판 | Stone countertop | 대리석, 인조대리석
+      단열 스티로폼 | Foam insulation board | 건축용스티로폼, 스티로폼단열재
+      흡음재 | Acoustic panel | 방음재, 방음판, 방음부스
+      폴리카보네이트 판 | Plastic roofing sheet | 렉산, 썬라이트, 차양
     `,
   },
   {
@@ -38,11 +41,10 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
     conditions: ['singlePiece'],
     items: `
       석고보드 | Drywall | 텍스, 천장재, plasterboard
-      단열재 | Insulation | 아이소핑크, 유리섬유, 우레탄폼, 건축용스티로폼, 보온재
+      단열재 | Insulation | 아이소핑크, 유리섬유, 우레탄폼, 보온재
       마루 | Wood flooring | 강화마루, 데코타일, 바닥재, 데크
       몰딩 | Molding | 걸레받이
       샌드위치 패널 | Sandwich panel | 샌드위치판넬
-      PVC 파이프 | PVC pipe | PVC관, 배관, 파이프
     `,
   },
   {
@@ -64,7 +66,9 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
       문고리 | Door handle | 문손잡이, 경첩, 도어클로저
       수도꼭지 | Faucet | 수전, 밸브
       고철 | Scrap metal | 쇠붙이, 철근, 쇠파이프, 철판, 비철금속, 알루미늄, 스테인리스
-      쇠사슬 | Chain | 체인, 스프링, 용수철
+      쇠사슬 | Chain | 체인, 스프링, 용수철, 스노우체인, 스노체인
+      연결관 | Pipe fitting | 배관부속, 연통, 동파이프, 브래킷, 꺾쇠, 와셔
+      자전거 부품 | Bicycle parts | 자전거체인, 자전거자물쇠, 페달, 자전거바구니
     `,
   },
   { method: 'sharp', conditions: ['allMetal'], items: '톱 | Saw | 톱날, 쇠톱' },
@@ -124,6 +128,8 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
       자동차 배터리 | Car battery | 차량용배터리, 납축전지, 폐배터리
       엔진 오일 | Engine oil | 폐유, 윤활유, 폐윤활유, 폐엔진오일
       LPG 가스통 | LPG cylinder | 가스통, 프로판가스통, 헬륨가스통, 산소통
+      오일 필터 | Oil filter | 엔진오일통
+      오토바이 | Motorcycle | 스쿠터, 이륜차
     `,
   },
   {
@@ -151,5 +157,21 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
       현수막 | Banner | 플래카드, 배너
       포대 | Woven sack | 쌀포대, 마대자루, 자루, 비료포대
     `,
+  },
+  { method: 'metal', conditions: ['tooLargeToRecycle'], items: '드럼통 | Steel drum' },
+  {
+    method: 'mixedMaterial',
+    conditions: ['tooLarge'],
+    items: `
+      안전 삼각대 | Warning triangle | 라바콘, 주차금지표지판, 안전콘
+      햇빛 가리개 | Car sunshade | 차량용햇빛가리개, 주차번호판
+      바퀴 | Caster wheel | 캐스터, 자전거안장
+    `,
+  },
+  {
+    method: 'fixture',
+    conditions: ['fitsInBag'],
+    items:
+      'PVC 파이프 | PVC pipe | PVC관, 배관, 파이프, PVC배관, 배수호스, 주름관, 전선관, 연통호스',
   },
 ];

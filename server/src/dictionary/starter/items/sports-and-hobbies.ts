@@ -33,6 +33,8 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       디지털 피아노 | Digital piano | 전자피아노, 전자키보드, 전자건반, 신디사이저, 키보드피아노, 건반
       오르간 | Organ | 풍금, 올겐, 전자오르간, 전자올겐, 오르겐
       드럼 | Drum kit | 드럼세트, 전자드럼
+      필라테스 기구 | Pilates equipment | 리포머, 스파인코렉터, 바렐, 캐딜락
+      승마 운동기 | Riding exerciser | 진동운동기, 스쿼트머신, 덜덜이
     `,
   },
   {
@@ -43,8 +45,8 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       샌드백 | Punching bag
       농구대 | Basketball hoop | 농구골대, 축구골대
       골프채 | Golf club | 골프클럽, 퍼터
-      골프 가방 | Golf bag | 골프백, 캐디백
-      스키 | Skis | 스키플레이트, 스키폴, 스키장비
+      골프 가방 | Golf bag | 골프백, 캐디백, 골프클럽백
+      스키 | Skis | 스키플레이트, 스키폴, 스키장비, 스키용구
       스노보드 | Snowboard | 스노우보드
       서핑 보드 | Surfboard | 패들보드, 카약
       고무보트 | Inflatable boat
@@ -53,7 +55,6 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       캠핑 의자 | Camping chair | 낚시의자, 야전의자 | 의자
       캠핑 테이블 | Camping table | 접이식테이블
       야전 침대 | Camp cot | 캠핑침대
-      바비큐 그릴 | Barbecue grill | 바베큐그릴, 화로대, 그릴
       이젤 | Easel
       바둑판 | Go board | 장기판
       마네킹 | Mannequin | 마네킨
@@ -82,6 +83,11 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       바이올린 | Violin | 비올라
       우쿨렐레 | Ukulele | 우크렐레
       보면대 | Music stand
+      밸런스 볼 | Balance trainer | 보수볼, 밸런스보드, 스텝박스, 트위스트보드
+      퍼팅 매트 | Putting mat | 골프매트
+      다트판 | Dartboard | 과녁, 양궁, 활
+      하키 스틱 | Hockey stick | 당구큐대, 큐대, 게이트볼채, 노
+      배드민턴 네트 | Sports net | 네트
     `,
   },
   { method: 'bedding', items: '침낭 | Sleeping bag' },
@@ -96,6 +102,8 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       오리발 | Swim fins | 수영모, 수모, 킥판
       운동 밴드 | Resistance band | 라텍스밴드
       은박 돗자리 | Picnic mat | 피크닉매트
+      아쿠아 덤벨 | Aqua dumbbell | 아쿠아봉, 풀부이, 암튜브
+      마사지 볼 | Massage ball | 땅콩볼, 요가링, 필라테스링, 메디신볼
     `,
   },
   {
@@ -107,7 +115,9 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       헬멧 | Helmet | 안전모, 자전거헬멧, 오토바이헬멧
       구명조끼 | Life jacket
       물안경 | Swimming goggles | 수경, 고글, 스노클
-      망원경 | Binoculars | 쌍안경, 현미경
+      망원경 | Binoculars | 쌍안경, 현미경, 천체망원경
+      보호 장비 | Sports pads | 정강이보호대, 호구, 헤드기어
+      응원 도구 | Cheering props | 막대풍선, 응원막대, 짝짝이
     `,
   },
   {
@@ -117,10 +127,7 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       라켓 | Racket | 테니스라켓, 배드민턴라켓, 배드민턴채, 탁구채, 탁구라켓
       야구 방망이 | Baseball bat | 야구배트, 배트, 죽도, 목검
       등산 스틱 | Trekking pole | 등산지팡이
-      휴대용 가스버너 | Portable gas stove | 버너, 부루스타, 휴대용가스레인지, 토치
       관악기 | Wind instrument | 색소폰, 플루트, 트럼펫, 클라리넷
-      리코더 | Recorder | 단소, 피리, 하모니카, 오카리나
-      멜로디언 | Melodica | 멜로디온, 실로폰, 탬버린, 캐스터네츠, 소고
     `,
   },
   {
@@ -128,13 +135,14 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
     items: `
       야구공 | Baseball
       골프공 | Golf ball | 당구공
-      테니스공 | Tennis ball | 탁구공, 고무공
+      테니스공 | Tennis ball | 탁구공, 고무공, 고무볼, 탱탱볼, 스쿼시공, 피구공, 족구공
       셔틀콕 | Shuttlecock | 배드민턴공
-      줄넘기 | Jump rope
       악력기 | Hand grip | 완력기
       낚싯줄 | Fishing line | 낚시줄, 그물, 낚시릴, 통발
-      호루라기 | Whistle
-      메달 | Medal
+      복근 롤러 | Ab wheel | AB슬라이드, 푸시업바, 푸쉬업바
+      모래주머니 | Ankle weights | 중량조끼
+      골프 티 | Golf tee | 볼마커
+      원반 | Flying disc | 프리스비, 부메랑
     `,
   },
   { method: 'sharp', items: '낚싯바늘 | Fish hook | 낚시바늘, 루어, 다트' },
@@ -145,8 +153,39 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       아령 | Dumbbell | 덤벨, 케틀벨
       역기 | Barbell | 바벨, 원판
       코펠 | Camping cookware | 텐트팩, 아이젠
+      바비큐 그릴 | Barbecue grill | 바베큐그릴, 화로대, 그릴, 화로
     `,
   },
   { method: 'ceramic', items: '바둑돌 | Go stones | 바둑알, 유리구슬' },
   { method: 'flammable', items: '숯 | Charcoal | 번개탄, 착화제, 고체연료' },
+  { method: 'metal', items: '카라비너 | Carabiner | 텐트폴대, 폴대, 랜턴걸이, 기타줄' },
+  {
+    method: 'houseware',
+    items: `
+      메달 | Medal
+      호루라기 | Whistle
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['powered'],
+    items: `
+      메트로놈 | Mechanical metronome | 기타피크, 카포, 드럼스틱
+      줄넘기 | Jump rope
+    `,
+  },
+  {
+    method: 'fabric',
+    conditions: ['tooLarge'],
+    items: '골프망 | Golf net | 골프연습망, 그물망, 안전망',
+  },
+  {
+    method: 'reusableGoods',
+    conditions: ['allPlastic', 'allMetal'],
+    items: `
+      리코더 | Recorder | 단소, 피리, 하모니카, 오카리나
+      멜로디언 | Melodica | 멜로디온, 실로폰, 탬버린, 캐스터네츠, 소고
+      칼림바 | Kalimba | 핸드벨, 트라이앵글, 마라카스, 꽹과리, 심벌즈
+    `,
+  },
 ];

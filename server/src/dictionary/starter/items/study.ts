@@ -57,6 +57,7 @@ export const STUDY_ITEMS: ItemGroup[] = [
       동화책 | Children’s book | 그림책, 전집
       만화책 | Comic book
       사전 | Dictionary | 백과사전
+      성경 | Bible | 불경, 찬송가
     `,
   },
   {
@@ -64,16 +65,27 @@ export const STUDY_ITEMS: ItemGroup[] = [
     items: `
       종이 | Paper | 폐지, 종이류
       신문 | Newspaper | 신문지
-      잡지 | Magazine | 카탈로그
+      잡지 | Magazine | 카탈로그, 잡지책
       복사 용지 | Printer paper | A4용지, 이면지, 서류, 복사지, 인쇄용지, 문서
       공책 | Notebook | 노트, 스프링노트, 연습장
       수첩 | Pocket notebook | 다이어리
       스케치북 | Sketchbook | 도화지
       달력 | Calendar | 탁상달력, 캘린더
       전단지 | Flyer | 광고지, 팸플릿, 팜플렛, 리플릿, 브로슈어
-      편지 봉투 | Envelope | 서류봉투, 우편물, 우편봉투, 고지서
+      편지 봉투 | Envelope | 서류봉투, 우편물, 우편봉투
       편지지 | Letter paper | 엽서, 메모지, 편지
       설명서 | Instruction manual | 사용설명서
+      종이 그림 | Drawing on paper | 그림, 습작
+      상장 | Certificate | 졸업장, 시험지, 원고지, 악보, 지도
+      마분지 | Paperboard | 하드보드지, 판지, 갱지, 모조지, 켄트지
+      포스터 | Poster | 브로마이드
+      고지서 | Bill | 지로명세서, 지로용지, 청구서, 명세서
+      종이 파일 | Paper folder | 황화일, 황파일, 정부파일
+      종이 조각 | Paper scraps | 자투리종이, 종이띠, 띠지
+      선거 공보물 | Public notices | 소식지, 가정통신문, 안내문, 홍보물
+      가계부 | Ledger | 일기장, 장부, 단어장, 플래너
+      돈 봉투 | Gift envelope | 축의금봉투, 종이약봉투
+      전화번호부 | Phone book | 주보, 논문, 보고서
     `,
   },
   {
@@ -83,15 +95,18 @@ export const STUDY_ITEMS: ItemGroup[] = [
       사진 | Photograph | 인화지, 폴라로이드
       코팅지 | Laminated paper | 코팅종이, 코팅된종이
       명함 | Business card
-      포스트잇 | Sticky note | 접착메모지
+      포스트잇 | Sticky note | 접착메모지, 점착식메모지, 점착메모지, 인덱스
       스티커 | Sticker | 라벨지, 시트지
       색종이 | Colored paper | 색지
       한지 | Korean paper | 화선지, 창호지, 습자지
       먹지 | Carbon paper
       파쇄지 | Shredded paper | 파쇄종이, 세단지
-      포스터 | Poster | 브로마이드
       청첩장 | Greeting card | 연하장, 축하카드
       복권 | Lottery ticket | 로또용지, 티켓, 승차권
+      포토 카드 | Photo card | 트레이딩카드, 포켓몬카드, 스티커사진
+      트레이싱지 | Tracing paper | 이형지, 스티커뒷면, 방수종이, 합성지
+      상품권 | Gift voucher | 쿠폰, 영화표, 항공권, 주차권
+      보드북 | Board book | 헝겊책, 스티커북, 팝업북
     `,
   },
   {
@@ -99,17 +114,13 @@ export const STUDY_ITEMS: ItemGroup[] = [
     items: `
       볼펜 | Ballpoint pen | 펜, 볼펜심, 필기구
       샤프 | Mechanical pencil | 샤프펜슬, 샤프심
-      사인펜 | Felt-tip pen | 싸인펜, 매직, 네임펜, 보드마카, 마커, 유성펜
+      사인펜 | Felt-tip pen | 싸인펜, 매직, 네임펜, 보드마카, 마커, 유성펜, 마커펜, 마카펜, 유성매직, 수성펜, 붓펜
       형광펜 | Highlighter
       만년필 | Fountain pen
       수정 테이프 | Correction tape | 수정액, 화이트
-      필통 | Pencil case | 연필꽂이
-      연필깎이 | Pencil sharpener
       도장 | Name stamp | 인주, 스탬프
       붓 | Paintbrush | 페인트붓, 서예붓, 페인트롤러
       돋보기 | Magnifying glass | 확대경
-      명찰 | Name tag | 사원증, 배지, 뱃지
-      컴퍼스 | Drawing compass | 콤파스, 나침반
     `,
   },
   {
@@ -117,7 +128,8 @@ export const STUDY_ITEMS: ItemGroup[] = [
     conditions: ['allPaper'],
     items: `
       앨범 | Photo album | 사진첩, 졸업앨범
-      바인더 | Ring binder | 파일, 클리어파일, 서류철, 클립보드
+      바인더 | Ring binder | 파일, 서류철, 클립보드
+      상장 케이스 | Certificate holder | 결재판, 상장커버, 메뉴판, 하드커버
     `,
   },
   {
@@ -136,6 +148,12 @@ export const STUDY_ITEMS: ItemGroup[] = [
       테이프 | Adhesive tape | 박스테이프, 스카치테이프, 투명테이프, 양면테이프, 청테이프, 종이테이프, 절연테이프
       자석 | Magnet | 냉장고자석, 마그넷
       셀로판지 | Cellophane | OHP필름, 코팅필름
+      레진 | Cured resin | 레진공예품, 실링왁스, 파라핀
+      공예 재료 | Craft supplies | 펠트, 모루, 수수깡, 폼폼이, 스팽글
+      목탄 | Drawing charcoal | 콩테, 연필심
+      3D 프린터 필라멘트 | 3D printer filament | 필라멘트
+      골무 | Thimble | 연필그립, 연필캡
+      제본 링 | Binding comb | 제본스프링, 카드링
     `,
   },
   {
@@ -144,7 +162,7 @@ export const STUDY_ITEMS: ItemGroup[] = [
     items: `
       아크릴판 | Acrylic sheet | 아크릴, 아크릴스탠드
       우드락 | Foam board | 폼보드, 포맥스
-      캔버스 | Canvas | 유화, 그림
+      캔버스 | Canvas | 유화, 그림(패브릭), 캔버스액자, 십자수, 보석십자수
     `,
   },
   {
@@ -152,13 +170,6 @@ export const STUDY_ITEMS: ItemGroup[] = [
     items: `
       지우개 | Eraser | 칠판지우개
       커팅 매트 | Cutting mat | 고무판
-    `,
-  },
-  {
-    method: 'smallPlastic',
-    items: `
-      자 | Ruler | 플라스틱자, 삼각자, 각도기
-      책갈피 | Bookmark | 책받침
     `,
   },
   {
@@ -176,13 +187,43 @@ export const STUDY_ITEMS: ItemGroup[] = [
       북엔드 | Bookend | 책받침대
     `,
   },
-  {
-    method: 'reusableGoods',
-    items: `
-      독서대 | Book stand
-      지구본 | Globe
-    `,
-  },
+  { method: 'reusableGoods', items: '지구본 | Globe' },
   { method: 'liquid', items: '잉크 | Ink | 먹물' },
   { method: 'ceramic', items: '벼루 | Inkstone | 문진' },
+  {
+    method: 'houseware',
+    items: `
+      연필꽂이 | Pen holder | 펜꽂이, 명함꽂이
+      화구통 | Drawing tube | 도면통, 미술팔레트, 물감팔레트
+    `,
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['allMetal', 'allPlastic'],
+    items: `
+      필통 | Pencil case
+      자 | Ruler | 플라스틱자, 삼각자, 각도기
+      책갈피 | Bookmark | 책받침
+      연필깎이 | Pencil sharpener
+      명찰 | Name tag | 사원증, 배지, 뱃지
+      컴퍼스 | Drawing compass | 콤파스, 나침반
+      테이프 디스펜서 | Tape dispenser | 테이프커터
+    `,
+  },
+  {
+    method: 'reusableGoods',
+    conditions: ['allMetal', 'allPlastic'],
+    items: `
+      독서대 | Book stand
+      책상 책꽂이 | Desktop book rack | 탁상용책꽂이
+      주판 | Abacus
+    `,
+  },
+  { method: 'confidentialPaper', items: '통장 | Bankbook' },
+  {
+    method: 'plasticGoods',
+    items:
+      '클리어 파일 | Plastic folder | L자파일, 아코디언파일, 플라스틱파일, 파일케이스, 쫄대파일, 파일속지, 포켓홀더, 클리어홀더, 명함첩, 카드슬리브',
+  },
+  { method: 'personalRecord', items: '신분증 | ID card | 여권, 면허증, 학생증' },
 ];

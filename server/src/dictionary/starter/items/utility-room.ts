@@ -12,7 +12,7 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
     items: `
       빨래 건조대 | Drying rack | 건조대, 빨래걸이, 빨래대
       사다리 | Ladder | 접이식사다리
-      손수레 | Hand cart | 카트, 핸드카트, 쇼핑카트, 리어카, 구루마
+      손수레 | Hand cart | 카트, 핸드카트, 쇼핑카트, 리어카, 구루마, 폴딩카트, 접이식카트, 장바구니카트
       우산꽂이 | Umbrella stand
     `,
   },
@@ -22,6 +22,7 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
       다리미판 | Ironing board | 다림질판, 다림판, 다림이판
       고무통 | Rubber tub | 고무대야, 고무다라이, 다라이, 고무함지
       평상 | Outdoor platform | 들마루
+      대형 폐기물 | Bulky waste | 대형쓰레기, 폐가구, 가구, furniture
     `,
   },
   {
@@ -44,7 +45,6 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
     conditions: ['tooLarge'],
     items: `
       빗자루 | Broom | 비짜루
-      대걸레 | Mop | 밀대걸레, 마대걸레, 막대걸레
       먼지떨이 | Duster | 먼지털이, 총채
       압축봉 | Tension rod
     `,
@@ -52,9 +52,7 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
   {
     method: 'mixedMaterial',
     items: `
-      빨래집게 | Clothes peg
       테이프 클리너 | Lint roller | 돌돌이
-      파리채 | Fly swatter
       쥐덫 | Mousetrap | 끈끈이, 바퀴벌레트랩
     `,
   },
@@ -96,10 +94,11 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
       청소포 | Cleaning wipe | 물걸레청소포, 정전기포, 건조기시트
       먼지 | Dust | 보풀, 청소기먼지
       가루 세제 | Powder detergent | 베이킹소다, 과탄산소다, 구연산
-      끈 | String | 노끈, 빨랫줄, 밧줄, 로프, rope
+      끈 | String | 노끈, 빨랫줄, 밧줄, 로프, rope, 비닐노끈, 나일론끈, 마끈, 전선정리끈
+      캡슐 세제 | Detergent pod | 시트세제, 세탁조클리너, 식기세척기세제, 변기세정제
+      일반 쓰레기 | General waste | 일반폐기물, 생활쓰레기, 종량제봉투, trash, 일반종량제폐기물, 가연성쓰레기
     `,
   },
-  { method: 'liquid', items: '액체 세제 | Liquid detergent | 세제, 섬유유연제, 주방세제' },
   { method: 'sharp', items: '바늘 | Sewing needle | 옷핀, 뜨개바늘' },
   {
     method: 'chemical',
@@ -107,6 +106,7 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
       락스 | Bleach | 표백제, 곰팡이제거제
       배수구 세정제 | Drain cleaner | 배관세척제, 염산, 양잿물
       살충제 | Liquid insecticide | 바퀴벌레약, 개미약, 쥐약, 살서제
+      생활계 유해폐기물 | Household hazardous waste | 유해폐기물, 화학약품, 시약
     `,
   },
   {
@@ -118,4 +118,46 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
     `,
   },
   { method: 'briquetteAsh', items: '연탄재 | Briquette ash | 연탄' },
+  {
+    method: 'bottledProduct',
+    items: `
+      액체 세제 | Liquid detergent | 세제, 섬유유연제, 주방세제
+      청소 세제 | Household cleaner | 세정제, 유리세정제, 욕실세정제, 세탁세제, 섬유탈취제, 페브리즈, 세탁조세정제, 얼룩제거제, 울샴푸, 젖병세정제, 다목적세정제
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['allMetal', 'fitsInBag'],
+    items: '지팡이 | Walking stick | cane',
+  },
+  {
+    method: 'mixedMaterial',
+    conditions: ['allMetal', 'allPlastic'],
+    items: `
+      빨래집게 | Clothes peg
+      파리채 | Fly swatter
+      유리 닦이 | Squeegee | 스퀴지, 물기제거기, 스크래퍼, 헤라
+      세탁 볼 | Laundry ball | 건조기볼, 세탁기거름망
+    `,
+  },
+  {
+    method: 'ceramic',
+    items:
+      '불연성 쓰레기 | Non-combustible waste | 불연성폐기물, 타지않는쓰레기, 불연성마대, 불연성종량제폐기물, 특수규격마대',
+  },
+  {
+    method: 'smallAppliance',
+    items:
+      '소형 가전 | Small appliance | 폐가전, 가전제품, 전자제품, 전기전자제품, 소형가전제품, 기타소형가전',
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['fitsInBag'],
+    items: `
+      대걸레 | Mop | 밀대걸레, 마대걸레, 막대걸레, 자루걸레
+      천장 빨래 건조대 | Ceiling drying rack | 베란다건조대 | 빨래 건조대
+      세탁기 받침대 | Washer pedestal | 냉장고받침대, 실외기거치대
+      넉가래 | Snow pusher | 제설삽
+    `,
+  },
 ];

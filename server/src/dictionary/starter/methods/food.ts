@@ -27,6 +27,35 @@ export const FOOD_METHODS = {
       FOOD_BIN_STEP,
     ],
   },
+  sauce: {
+    wasteType: 'food',
+    summary: [
+      '용기에서 덜어 내 음식물쓰레기로 버려요.',
+      'Scrape it out of its container and put it in food waste.',
+    ],
+    steps: [
+      [
+        '하수구에 붓지 말고 긁어 내요. 빈 용기는 헹궈서 분리배출해요.',
+        'Scrape it out, and keep it out of the drain. Rinse and recycle the container.',
+      ],
+      FOOD_BIN_STEP,
+    ],
+  },
+  saltyPaste: {
+    wasteType: 'food',
+    summary: [
+      '물에 풀어 염분을 줄인 뒤 음식물쓰레기로 버려요.',
+      'Dilute it to reduce the salt, then put it in food waste.',
+    ],
+    steps: [
+      [
+        '물에 풀어 체에 거르고 건더기만 모아요. 양이 많으면 주민센터에 먼저 물어봐요.',
+        'Stir it into water and strain out the solids. For a large amount, ask your community center first.',
+      ],
+      FOOD_BIN_STEP,
+    ],
+    conditions: ['saltyPaste'],
+  },
   saltedFood: {
     wasteType: 'food',
     summary: [

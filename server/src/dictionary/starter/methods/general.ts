@@ -180,20 +180,6 @@ export const GENERAL_METHODS = {
       BAG_STEP,
     ],
   },
-  saltyPaste: {
-    wasteType: 'general',
-    summary: [
-      '염분이 많아 종량제봉투에 버려요. 물에 풀어 음식물로 받는 지역도 있어요.',
-      'It is too salty for feed, so use a standard trash bag. Some districts take it diluted as food waste.',
-    ],
-    steps: [
-      [
-        '새지 않게 비닐에 담아요. 양이 많으면 주민센터에 먼저 물어봐요.',
-        'Seal it in a plastic bag. For a large amount, ask your community center first.',
-      ],
-      BAG_STEP,
-    ],
-  },
   liquid: {
     wasteType: 'general',
     summary: [

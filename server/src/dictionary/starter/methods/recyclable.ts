@@ -27,6 +27,21 @@ export const RECYCLABLE_METHODS = {
     ],
     conditions: ['coated'],
   },
+  confidentialPaper: {
+    wasteType: 'recyclable',
+    summary: [
+      '개인정보를 지우고 속지만 종이류로 분리배출해요.',
+      'Remove personal details, and recycle the inner pages with paper.',
+    ],
+    steps: [
+      [
+        '표지, 마그네틱 띠, 개인정보가 적힌 면은 잘라 종량제봉투에 버려요.',
+        'Cut up the cover, the magnetic strip and pages with personal details for a standard trash bag.',
+      ],
+      PAPER_BIN_STEP,
+    ],
+    conditions: ['coated'],
+  },
   cardboard: {
     wasteType: 'recyclable',
     summary: [
@@ -120,7 +135,40 @@ export const RECYCLABLE_METHODS = {
       ],
       PLASTIC_BIN_STEP,
     ],
-    conditions: ['soiled'],
+    conditions: ['soiled', 'mixedMaterials'],
+  },
+  bottledProduct: {
+    wasteType: 'recyclable',
+    summary: [
+      '내용물을 비운 뒤 용기를 재질에 맞게 분리배출해요.',
+      'Empty it, then recycle the container by its material.',
+    ],
+    steps: [
+      [
+        '남은 내용물은 신문지나 휴지에 흡수시켜 종량제봉투에 버려요.',
+        'Soak up what is left with newspaper or tissue, and put that in a standard trash bag.',
+      ],
+      [
+        '용기를 헹구고 펌프와 라벨을 떼어 플라스틱류나 유리병류로 내놓아요.',
+        'Rinse the container, remove the pump and label, and recycle it with plastics or glass bottles.',
+      ],
+    ],
+    conditions: ['soiled', 'mixedMaterials'],
+  },
+  houseware: {
+    wasteType: 'recyclable',
+    summary: [
+      '금속은 고철로, 플라스틱은 플라스틱류로 분리배출해요.',
+      'Recycle a metal one as scrap metal, and a plastic one with plastics.',
+    ],
+    steps: [
+      SEPARATE_STEP,
+      [
+        '재질에 맞춰 고철이나 플라스틱류 수거함에 넣어요.',
+        'Put it in the scrap metal bin or the plastics bin, by its material.',
+      ],
+    ],
+    conditions: ['mixedMaterials', 'woodOrSilicone', 'ceramicOrGlass'],
   },
   plasticGoods: {
     wasteType: 'recyclable',
