@@ -23,7 +23,7 @@
 
 @layer components {
   .input {
-    @apply min-h-10 rounded-xl border border-border-strong bg-surface px-3 py-2 placeholder:text-muted aria-[invalid=true]:border-error;
+    @apply min-h-10 rounded-xl border border-border-strong bg-surface px-3 py-2 placeholder:text-placeholder aria-[invalid=true]:border-error;
   }
 
   .checkbox {

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 
 export const TONE_CLASSES = {
-  neutral: 'bg-background text-muted',
+  neutral: 'bg-neutral-tint text-neutral',
   success: 'bg-success-tint text-success',
   warning: 'bg-warning-tint text-warning',
   error: 'bg-error-tint text-error',
