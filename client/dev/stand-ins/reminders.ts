@@ -1,7 +1,9 @@
 import type { Reminders } from '../../src/services/device/reminders';
 
+/** The browser shows no reminders. It lists them in the console. */
 export const reminders: Reminders = {
-  scheduleReminder: async (reminder) => console.info('Reminder scheduled', reminder),
-  cancelReminder: async (id) => console.info('Reminder cancelled', id),
+  requestPermission: async () => true,
+  replaceReminders: async (channelName, newReminders) => console.info(channelName, newReminders),
   cancelAllReminders: async () => console.info('All reminders cancelled'),
+  subscribeToPresses: () => () => undefined,
 };

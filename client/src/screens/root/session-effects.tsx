@@ -1,5 +1,6 @@
 import { useLanguageRefetch } from '../../hooks/use-language-refetch';
 import { useDraftPhotoRecovery } from '../../hooks/use-photo-picking';
+import { usePutOutReminders } from '../../hooks/use-put-out-reminders';
 import { useRealtimeUpdates } from '../../hooks/use-realtime-updates';
 import { useUserRefresh } from '../../hooks/use-user-refresh';
 
@@ -7,6 +8,7 @@ import { useUserRefresh } from '../../hooks/use-user-refresh';
 export function SessionEffects(): null {
   useLanguageRefetch();
   useDraftPhotoRecovery();
+  usePutOutReminders();
   useRealtimeUpdates();
   useUserRefresh();
   return null;

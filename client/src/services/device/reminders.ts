@@ -1,32 +1,93 @@
 import * as Notifications from 'expo-notifications';
 
+const ANDROID_CHANNEL_ID = 'put-out-reminders';
+
 export interface Reminder {
-  /** Scheduling the same id again replaces the earlier reminder. */
+  /** The id of the order. */
   id: string;
   title: string;
   body: string;
   date: Date;
-  href: string;
 }
 
 export interface Reminders {
-  /** Does nothing when the user denies notifications. */
-  scheduleReminder(reminder: Reminder): Promise<void>;
-  cancelReminder(id: string): Promise<void>;
+  /** Prompts if the system still allows it. Android's settings show `channelName`. */
+  requestPermission(channelName: string): Promise<boolean>;
+  /** Cancels every reminder and schedules these. Without permission it schedules none. */
+  replaceReminders(channelName: string, newReminders: Reminder[]): Promise<void>;
   cancelAllReminders(): Promise<void>;
+  /** Also reports the reminder that launched the app. Returns a function that unsubscribes. */
+  subscribeToPresses(onPress: (id: string) => void): () => void;
 }
 
+let lastUpdate = Promise.resolve();
+
+/** Runs updates in turn, so that one that is under way at sign-out cannot leave a reminder behind. */
+function enqueueUpdate(update: () => Promise<void>): Promise<void> {
+  lastUpdate = lastUpdate.then(update, update);
+  return lastUpdate;
+}
+
+/** Android 13 shows its permission prompt only once a channel exists. iOS ignores the call. */
+async function createChannel(name: string): Promise<void> {
+  const importance = Notifications.AndroidImportance.DEFAULT;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, { name, importance });
+}
+
+async function scheduleReminder({ id, title, body, date }: Reminder): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date,
+      channelId: ANDROID_CHANNEL_ID,
+    },
+  });
+}
+
+// Without a handler, a reminder that is due while the app is open does not show.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 export const reminders: Reminders = {
-  async scheduleReminder({ id, title, body, date, href }) {
+  async requestPermission(channelName) {
+    await createChannel(channelName);
     const permission = await Notifications.requestPermissionsAsync();
-    if (permission.granted) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, data: { href } },
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date },
-      });
-    }
+    return permission.granted;
   },
-  cancelReminder: Notifications.cancelScheduledNotificationAsync,
-  cancelAllReminders: Notifications.cancelAllScheduledNotificationsAsync,
+
+  replaceReminders: (channelName, newReminders) =>
+    enqueueUpdate(async () => {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      const permission = await Notifications.getPermissionsAsync();
+      if (permission.granted) {
+        await createChannel(channelName);
+        await Promise.all(newReminders.map(scheduleReminder));
+      }
+    }),
+
+  cancelAllReminders: () =>
+    enqueueUpdate(async () => {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    }),
+
+  subscribeToPresses(onPress) {
+    function handleResponse(response: Notifications.NotificationResponse | null): void {
+      if (response) {
+        Notifications.clearLastNotificationResponse();
+        onPress(response.notification.request.identifier);
+      }
+    }
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
 };

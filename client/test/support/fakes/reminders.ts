@@ -1,11 +1,21 @@
 import type { Reminder } from '../../../src/services/device/reminders';
 
 export function createFakeReminders() {
-  const remindersById = new Map<string, Reminder>();
+  const pressListeners = new Set<(id: string) => void>();
+  let scheduledReminders: Reminder[] = [];
   return {
-    remindersById,
-    scheduleReminder: async (reminder: Reminder) => void remindersById.set(reminder.id, reminder),
-    cancelReminder: async (id: string) => void remindersById.delete(id),
-    cancelAllReminders: async () => remindersById.clear(),
+    listScheduled: () => scheduledReminders,
+    pressReminder: (id: string) => pressListeners.forEach((listener) => listener(id)),
+    requestPermission: async () => true,
+    async replaceReminders(_channelName: string, reminders: Reminder[]) {
+      scheduledReminders = reminders;
+    },
+    async cancelAllReminders() {
+      scheduledReminders = [];
+    },
+    subscribeToPresses(listener: (id: string) => void) {
+      pressListeners.add(listener);
+      return () => void pressListeners.delete(listener);
+    },
   };
 }

@@ -1,0 +1,45 @@
+import type { ActivityItem } from '@holgabun/contracts/activity';
+import type { FeeItem } from '@holgabun/contracts/fees';
+import type {
+  CreateOrderRequest,
+  Order,
+  OrderDetail,
+  RescheduleOrderRequest,
+} from '@holgabun/contracts/orders';
+import { MAX_PAGE_SIZE, type Page } from '@holgabun/contracts/pagination';
+import { deleteJson, getJson, postJson } from './client';
+
+export async function listFeeItems(districtCode: string): Promise<FeeItem[]> {
+  const { items } = await getJson<Page<FeeItem>>('/fee-items', { districtCode });
+  return items;
+}
+
+export function listOrders(cursor: string | undefined): Promise<Page<Order>> {
+  return getJson('/orders', { cursor });
+}
+
+export async function listActiveOrders(): Promise<ActivityItem[]> {
+  const query = { state: 'active', recordType: 'order', limit: MAX_PAGE_SIZE };
+  const { items } = await getJson<Page<ActivityItem>>('/activity', query);
+  return items;
+}
+
+export function getOrder(id: string): Promise<OrderDetail> {
+  return getJson(`/orders/${id}`);
+}
+
+export function createOrder(request: CreateOrderRequest): Promise<Order> {
+  return postJson('/orders', request);
+}
+
+export function cancelOrder(id: string): Promise<OrderDetail> {
+  return postJson(`/orders/${id}/cancel`);
+}
+
+export function rescheduleOrder(id: string, request: RescheduleOrderRequest): Promise<OrderDetail> {
+  return postJson(`/orders/${id}/reschedule`, request);
+}
+
+export async function deleteUnpaidOrder(id: string): Promise<void> {
+  await deleteJson(`/orders/${id}`);
+}

@@ -1,0 +1,1 @@
+export { OrderListScreen as default } from '../../screens/orders/order-list-screen';

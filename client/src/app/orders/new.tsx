@@ -1,0 +1,1 @@
+export { NewOrderScreen as default } from '../../screens/orders/new/new-order-screen';

@@ -1,0 +1,72 @@
+import type { ActivityItem } from '@holgabun/contracts/activity';
+import { addCalendarDays, toSeoulInstant } from '@holgabun/contracts/seoul-time';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listActiveOrders } from '../api/orders';
+import { useDeviceServices } from '../context/device-services-context';
+import type { Reminder } from '../services/device/reminders';
+import { getServerNow } from '../store/server-time';
+import { getRecordHref } from '../utils/record-links';
+
+const REMINDER_TIME = '19:00';
+const ACTIVE_ORDERS_KEY = ['order', 'active'];
+
+function getReminderInstant(putOutDate: string): Date {
+  return toSeoulInstant(addCalendarDays(putOutDate, -1), REMINDER_TIME);
+}
+
+function listReminders(activeOrders: ActivityItem[], t: TFunction): Reminder[] {
+  return activeOrders.flatMap(({ id, status, title: itemName, date: putOutDate }) => {
+    if (status === 'pending_payment' || status === 'cancelled' || !putOutDate) {
+      return [];
+    }
+    const date = getReminderInstant(putOutDate);
+    const title = t('orders.reminder.title', { itemName });
+    return date > getServerNow() ? { id, date, title, body: t('orders.reminder.body') } : [];
+  });
+}
+
+/** Keeps one local reminder for each paid order, whichever phone paid, moved or cancelled it. */
+export function usePutOutReminders(): void {
+  const { t } = useTranslation();
+  const { reminders } = useDeviceServices();
+  const { data: activeOrders, dataUpdatedAt } = useQuery({
+    queryKey: ACTIVE_ORDERS_KEY,
+    queryFn: listActiveOrders,
+  });
+
+  // `dataUpdatedAt` repeats this after each fetch, because the permission may have changed.
+  useEffect(() => {
+    if (activeOrders) {
+      void reminders.replaceReminders(t('orders.reminder.channel'), listReminders(activeOrders, t));
+    }
+  }, [activeOrders, dataUpdatedAt, reminders, t]);
+
+  useEffect(
+    () => reminders.subscribeToPresses((id) => router.navigate(getRecordHref('order', id))),
+    [reminders],
+  );
+}
+
+/** Asks for permission to remind of `putOutDate`. Returns when the reminder is due, if it will show. */
+export function useReminderPermission(putOutDate: string): Date | undefined {
+  const { t } = useTranslation();
+  const { reminders } = useDeviceServices();
+  const queryClient = useQueryClient();
+  const [isGranted, setIsGranted] = useState(false);
+
+  useEffect(() => {
+    async function requestPermission(): Promise<void> {
+      setIsGranted(await reminders.requestPermission(t('orders.reminder.channel')));
+      await queryClient.invalidateQueries({ queryKey: ACTIVE_ORDERS_KEY });
+    }
+    if (getReminderInstant(putOutDate) > getServerNow()) {
+      void requestPermission();
+    }
+  }, [putOutDate, queryClient, reminders, t]);
+
+  return isGranted ? getReminderInstant(putOutDate) : undefined;
+}

@@ -1,0 +1,68 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui';
+import { formatMoney } from '../../../localization/formatters';
+import { formatItemLabel } from '../order-text';
+import { type Cart, removeLines } from './cart';
+import type { OrderForm } from './order-draft';
+
+const E_WASTE_PHONE = '1599-0903';
+
+export function SampleFeesNotice(): ReactNode {
+  const { t } = useTranslation();
+  return <Notice tone="warning" icon="flask-outline" message={t('orders.form.sampleFees')} />;
+}
+
+export function UnavailableLinesNotice({ form, cart }: { form: OrderForm; cart: Cart }): ReactNode {
+  const { t } = useTranslation();
+  const lines = cart.unavailableLines;
+  if (lines.length === 0) {
+    return null;
+  }
+  const labels = lines.map((line) => line.label || t('orders.form.chosenItem')).join(', ');
+  const feeItemIds = lines.map((line) => line.feeItemId);
+  return (
+    <Notice
+      tone="error"
+      title={labels}
+      message={t('orders.form.unavailable')}
+      action={{
+        label: t('orders.form.removeUnavailable'),
+        onPress: () => removeLines(form, feeItemIds),
+      }}
+    />
+  );
+}
+
+export function ChangedFeesNotice({ cart }: { cart: Cart }): ReactNode {
+  const { t } = useTranslation();
+  const changes = cart.lines.flatMap((line) =>
+    line.addedFeeKrw === null || line.addedFeeKrw === line.feeKrw
+      ? []
+      : `${formatItemLabel(line)}: ${formatMoney(line.addedFeeKrw)} → ${formatMoney(line.feeKrw)}`,
+  );
+  return (
+    changes.length > 0 && (
+      <Notice tone="warning" title={t('orders.form.feesChanged')} message={changes.join('\n')} />
+    )
+  );
+}
+
+export function EWasteNotice({ cart }: { cart: Cart }): ReactNode {
+  const { t } = useTranslation();
+  if (!cart.lines.some((line) => line.isAppliance && line.feeKrw > 0)) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="recycle"
+      title={t('orders.eWaste.title')}
+      message={t('orders.eWaste.message')}
+      action={{
+        label: t('orders.eWaste.call', { phone: E_WASTE_PHONE }),
+        onPress: () => openURL(`tel:${E_WASTE_PHONE}`),
+      }}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { FeeItem } from '@holgabun/contracts/fees';
+import { calculateOrderTotal, MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/order-rules';
+import { i18n } from '../../../localization/i18n';
+import { showErrorToast } from '../../../services/feedback';
+import { formatItemLabel } from '../order-text';
+import type { DraftLine, OrderForm } from './order-draft';
+
+/** A line with the current row of the fee table. */
+export interface PricedLine extends DraftLine, FeeItem {}
+
+export interface Cart {
+  lines: PricedLine[];
+  /** Lines whose item was removed from the table, or belongs to another district's. */
+  unavailableLines: DraftLine[];
+  itemCount: number;
+  totalKrw: number;
+}
+
+export function priceCart(draftLines: DraftLine[], feeItems: FeeItem[]): Cart {
+  const lines: PricedLine[] = [];
+  const unavailableLines: DraftLine[] = [];
+  for (const line of draftLines) {
+    const feeItem = feeItems.find((item) => item.id === line.feeItemId);
+    if (feeItem) {
+      lines.push({ ...line, ...feeItem });
+    } else {
+      unavailableLines.push(line);
+    }
+  }
+  const itemCount = lines.reduce((count, line) => count + line.qty, 0);
+  return { lines, unavailableLines, itemCount, totalKrw: calculateOrderTotal(lines) };
+}
+
+function setLines(form: OrderForm, lines: DraftLine[]): void {
+  form.clearErrors(['items', 'root']);
+  form.setValue('items', lines);
+}
+
+function addLine(form: OrderForm, item: FeeItem): void {
+  const { items: lines, unassignedPhotos: photos } = form.getValues();
+  if (lines.length >= MAX_ORDER_LINE_COUNT) {
+    showErrorToast(i18n.t('orders.form.tooManyLines', { limit: MAX_ORDER_LINE_COUNT }));
+    return;
+  }
+  const line = {
+    feeItemId: item.id,
+    qty: 1,
+    photos,
+    label: formatItemLabel(item),
+    addedFeeKrw: item.feeKrw,
+  };
+  setLines(form, [...lines, line]);
+  form.setValue('unassignedPhotos', []);
+}
+
+/** An emptied cart keeps its first line's photos, because the next line is usually another size. */
+export function removeLines(form: OrderForm, feeItemIds: string[]): void {
+  const lines = form.getValues('items');
+  const remainingLines = lines.filter((line) => !feeItemIds.includes(line.feeItemId));
+  if (remainingLines.length === 0 && lines[0]) {
+    form.setValue('unassignedPhotos', lines[0].photos);
+  }
+  setLines(form, remainingLines);
+}
+
+export function setItemQty(form: OrderForm, item: FeeItem, qty: number): void {
+  const lines = form.getValues('items');
+  if (qty === 0) {
+    removeLines(form, [item.id]);
+  } else if (lines.some((line) => line.feeItemId === item.id)) {
+    setLines(
+      form,
+      lines.map((line) => (line.feeItemId === item.id ? { ...line, qty } : line)),
+    );
+  } else {
+    addLine(form, item);
+  }
+}

@@ -1,0 +1,56 @@
+import type { FeeItem } from '@holgabun/contracts/fees';
+import { SearchIndex } from '@holgabun/contracts/search/search-index';
+
+/** The dictionary's names for what people put out most, in the order of the list. */
+const COMMON_ITEM_NAMES = [
+  '소파',
+  '의자',
+  '침대',
+  '매트리스',
+  '책상',
+  '식탁',
+  '서랍장',
+  '장롱',
+  '책장',
+];
+const CATCH_ALL_CATEGORY_PATTERN = /^기타/;
+
+/** The ways to browse one district's fee table. */
+export interface FeeCatalog {
+  commonItems: FeeItem[];
+  categories: string[];
+  searchItems: (query: string) => FeeItem[];
+}
+
+function listCategories(items: FeeItem[]): string[] {
+  const categories = [...new Set(items.map((item) => item.category))].sort();
+  const isCatchAll = (category: string): boolean => CATCH_ALL_CATEGORY_PATTERN.test(category);
+  return [
+    ...categories.filter((category) => !isCatchAll(category)),
+    ...categories.filter(isCatchAll),
+  ];
+}
+
+function createSearchIndex(items: FeeItem[]): SearchIndex<FeeItem> {
+  return new SearchIndex(items, ({ itemName, englishName, aliases, sizeLabel }) => ({
+    names: [itemName],
+    aliases: englishName ? [englishName, ...aliases] : aliases,
+    keywords: [sizeLabel],
+  }));
+}
+
+export function createFeeCatalog(items: FeeItem[]): FeeCatalog {
+  const commonItems = COMMON_ITEM_NAMES.flatMap((name) =>
+    items.filter((item) => item.itemName === name || item.aliases.includes(name)),
+  );
+  // Built at the first keystroke, so that the screen opens without waiting for it.
+  let searchIndex: SearchIndex<FeeItem> | undefined;
+  return {
+    commonItems: [...new Set(commonItems)],
+    categories: listCategories(items),
+    searchItems(query) {
+      searchIndex ??= createSearchIndex(items);
+      return searchIndex.findItems(query);
+    },
+  };
+}

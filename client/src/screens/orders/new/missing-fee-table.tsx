@@ -1,0 +1,39 @@
+import type { Address } from '@holgabun/contracts/addresses';
+import { formatDistrictName, getDistrict } from '@holgabun/contracts/districts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState, ListGroup, ListRow } from '../../../components/ui';
+import { useOpenPrefilledForm } from '../../../hooks/use-open-prefilled-form';
+import { getLanguage } from '../../../localization/i18n';
+
+const OTHER_SERVICES = [
+  { formName: 'share_post', icon: 'gift-outline' },
+  { formName: 'sale_listing', icon: 'tag-outline' },
+  { formName: 'carry_out', icon: 'truck-outline' },
+] as const;
+
+export function MissingFeeTable({ address }: { address: Address }): ReactNode {
+  const { t } = useTranslation();
+  const openForm = useOpenPrefilledForm();
+  const district = formatDistrictName(getDistrict(address.districtCode), getLanguage());
+  return (
+    <View>
+      <EmptyState
+        illustration="location"
+        title={t('orders.noTable.title')}
+        message={t('orders.noTable.message', { district })}
+      />
+      <ListGroup>
+        {OTHER_SERVICES.map(({ formName, icon }) => (
+          <ListRow
+            key={formName}
+            icon={icon}
+            title={t(`orders.noTable.services.${formName}`)}
+            onPress={() => openForm(formName, { addressId: address.id })}
+          />
+        ))}
+      </ListGroup>
+    </View>
+  );
+}

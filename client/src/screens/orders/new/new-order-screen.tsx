@@ -1,0 +1,29 @@
+import type { Order } from '@holgabun/contracts/orders';
+import { type ReactNode, useState } from 'react';
+import { OrderView } from '../order-screen';
+import { useOrderPayment } from '../use-order-payment';
+import { OrderFormSteps } from './order-form-steps';
+
+/** The form stays until its payment is paid. Any other result shows the unpaid order in its place. */
+export function NewOrderScreen(): ReactNode {
+  const payment = useOrderPayment();
+  const [orderId, setOrderId] = useState<string>();
+  const [isFormClosed, setIsFormClosed] = useState(false);
+
+  const isUnpaid =
+    payment.phase === 'pending' || payment.phase === 'failed' || payment.requestError !== null;
+  if (isUnpaid && !isFormClosed) {
+    setIsFormClosed(true);
+  }
+
+  function payOrder(order: Order): void {
+    setOrderId(order.id);
+    payment.pay({ orderRef: order.id, amountKrw: order.totalKrw });
+  }
+
+  return orderId && isFormClosed ? (
+    <OrderView id={orderId} payment={payment} />
+  ) : (
+    <OrderFormSteps payment={payment} onCreated={payOrder} />
+  );
+}

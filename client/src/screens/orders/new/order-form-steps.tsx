@@ -1,0 +1,118 @@
+import type { Order } from '@holgabun/contracts/orders';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Button, Screen, StepIndicator, SummaryRow } from '../../../components/ui';
+import { useAddress } from '../../../hooks/use-addresses';
+import { useFormSteps } from '../../../hooks/use-form-steps';
+import { useFeeItems } from '../../../hooks/use-orders';
+import type { PaymentFlow } from '../../../hooks/use-payment';
+import { formatMoney } from '../../../localization/formatters';
+import { priceCart } from './cart';
+import { CheckoutButton } from './checkout-button';
+import { ItemsStep } from './items-step';
+import { useOrderDraft } from './order-draft';
+import { PutOutStep } from './put-out-step';
+import { ReviewStep } from './review-step';
+
+const STEP_FIELDS = [['addressId', 'items'], ['putOutDate', 'putOutLocation'], []] as const;
+const ITEMS_STEP = 0;
+const PUT_OUT_STEP = 1;
+
+interface OrderFormStepsProps {
+  payment: PaymentFlow;
+  onCreated: (order: Order) => void;
+}
+
+export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): ReactNode {
+  const { t } = useTranslation();
+  const { form, clearDraft, prefill } = useOrderDraft();
+  const steps = useFormSteps(form, STEP_FIELDS);
+  const [addressId, draftLines] = useWatch({ control: form.control, name: ['addressId', 'items'] });
+  const address = useAddress(addressId);
+  const feeQuery = useFeeItems(address?.districtCode);
+  const cart = priceCart(feeQuery.data ? draftLines : [], feeQuery.data ?? []);
+  // On a small phone the keyboard would leave no room for search results.
+  const isSearching =
+    useKeyboardState((keyboard) => keyboard.isVisible) && steps.index === ITEMS_STEP;
+
+  function findDisabledReason(): string | undefined {
+    if (!address) {
+      return t('orders.form.needsAddress');
+    }
+    if (cart.unavailableLines.length > 0) {
+      return t('orders.form.needsRemoval');
+    }
+    return cart.lines.length === 0 ? t('orders.form.needsItem') : undefined;
+  }
+
+  function handleCreated(order: Order): void {
+    clearDraft();
+    onCreated(order);
+  }
+
+  function renderFooter(): ReactNode {
+    const disabledReason = findDisabledReason();
+    if (steps.isLast) {
+      return (
+        <CheckoutButton
+          form={form}
+          totalKrw={cart.totalKrw}
+          payment={payment}
+          disabledReason={disabledReason}
+          onCreated={handleCreated}
+          onFeesChanged={feeQuery.refetch}
+        />
+      );
+    }
+    if (feeQuery.data?.length === 0 || (isSearching && disabledReason)) {
+      return null;
+    }
+    return (
+      <>
+        {cart.itemCount > 0 && (
+          <SummaryRow
+            label={t('orders.form.itemCount', { count: cart.itemCount })}
+            value={formatMoney(cart.totalKrw)}
+            isEmphasized
+          />
+        )}
+        <Button label={t('common.next')} disabledReason={disabledReason} onPress={steps.goNext} />
+      </>
+    );
+  }
+
+  const stepLabels = [t('orders.items'), t('orders.putOutDetails'), t('orders.form.review')];
+  return (
+    <Screen
+      title={t('orders.title')}
+      onBack={steps.goBack}
+      isScrollable={steps.index !== ITEMS_STEP}
+      scrollResetKey={steps.index}
+      subheader={!isSearching && <StepIndicator labels={stepLabels} currentIndex={steps.index} />}
+      footer={renderFooter()}
+    >
+      {steps.index === ITEMS_STEP && (
+        <ItemsStep
+          form={form}
+          cart={cart}
+          address={address}
+          feeQuery={feeQuery}
+          isSearching={isSearching}
+          initialQuery={draftLines.length === 0 ? prefill?.itemName : undefined}
+        />
+      )}
+      {steps.index === PUT_OUT_STEP && <PutOutStep form={form} cart={cart} />}
+      {steps.isLast && address && (
+        <ReviewStep
+          form={form}
+          cart={cart}
+          address={address}
+          onEditItems={() => steps.goTo(ITEMS_STEP)}
+          onEditPutOut={() => steps.goTo(PUT_OUT_STEP)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/api-error';
+import { EmptyState, QueryBoundary, Screen } from '../../components/ui';
+import { useOrder } from '../../hooks/use-orders';
+import type { PaymentFlow } from '../../hooks/use-payment';
+import { useRouteId } from '../../hooks/use-route-id';
+import { OrderDetails } from './order-details';
+import { UnpaidOrderFooter } from './unpaid-order-footer';
+import { useOrderPayment } from './use-order-payment';
+
+/** Takes its payment from outside, so that the order form can hand over one that is under way. */
+export function OrderView({ id, payment }: { id: string; payment: PaymentFlow }): ReactNode {
+  const { t } = useTranslation();
+  const query = useOrder(id);
+  const order = query.data;
+
+  if (hasErrorCode(query.error, 'NOT_FOUND')) {
+    return (
+      <Screen title={t('orders.detail.title')}>
+        <EmptyState
+          illustration="warning"
+          title={t('orders.unpaid.goneTitle')}
+          message={t('orders.unpaid.goneMessage')}
+          action={{
+            label: t('orders.unpaid.startAgain'),
+            onPress: () => router.replace('/orders/new'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  const footer = order?.paymentDueAt && (
+    <UnpaidOrderFooter
+      order={order}
+      paymentDueAt={order.paymentDueAt}
+      payment={payment}
+      onExpired={query.refetch}
+    />
+  );
+  return (
+    <Screen title={t('orders.detail.title')} onRefresh={query.refetch} footer={footer}>
+      <QueryBoundary query={query}>
+        {(loadedOrder) => <OrderDetails order={loadedOrder} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+export function OrderScreen(): ReactNode {
+  const id = useRouteId();
+  const payment = useOrderPayment();
+  return <OrderView id={id} payment={payment} />;
+}

@@ -1,0 +1,53 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
+import type { OrderLine } from '@holgabun/contracts/orders';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, IconCircle, SummaryRow, Text } from '../../components/ui';
+import { formatDate, formatMoney } from '../../localization/formatters';
+import { getItemIcon } from './item-icons';
+import { formatItemLabel, formatPutOutLocation, getTranslatedName } from './order-text';
+
+interface OrderLineRowProps extends PropsWithChildren {
+  line: Omit<OrderLine, 'feeItemId' | 'photoIds'> & { englishName?: string | null };
+}
+
+export function OrderLineRow({ line, children }: OrderLineRowProps): ReactNode {
+  const { t } = useTranslation();
+  const label = formatItemLabel(line);
+  const translatedName = getTranslatedName(line);
+
+  return (
+    <View className="gap-2">
+      <View accessible className="flex-row items-center gap-3">
+        <IconCircle icon={getItemIcon(line)} size="small" />
+        <View className="flex-1">
+          <Text variant="label">{translatedName ?? label}</Text>
+          {Boolean(translatedName) && <Text variant="caption">{label}</Text>}
+          <Text variant="caption" color="muted">
+            {t('orders.feeTimesQty', { fee: formatMoney(line.feeKrw), qty: line.qty })}
+          </Text>
+        </View>
+        <Text variant="label">{formatMoney(line.feeKrw * line.qty)}</Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface PutOutCardProps {
+  address: { roadAddress: string; unitDetail: string };
+  putOutDate: string;
+  putOutLocation: string;
+}
+
+export function PutOutCard({ address, putOutDate, putOutLocation }: PutOutCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <SummaryRow label={t('orders.putOutDate')} value={formatDate(putOutDate)} />
+      <SummaryRow label={t('orders.putOutLocation')} value={formatPutOutLocation(putOutLocation)} />
+      <SummaryRow label={t('orders.address')} value={formatFullAddress(address)} />
+    </Card>
+  );
+}

@@ -1,0 +1,96 @@
+import { formatReservationNo } from '@holgabun/contracts/reservation-number';
+import type { Order } from '@holgabun/contracts/orders';
+import { setStringAsync } from 'expo-clipboard';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Button, Card, GradientPanel, Text } from '../../components/ui';
+import { useDeviceServices } from '../../context/device-services-context';
+import { formatDate } from '../../localization/formatters';
+import { showSuccessToast } from '../../services/feedback';
+import { formatOrderTitle, formatPutOutLocation } from './order-text';
+
+// The screen's gutters and the card's padding.
+const HORIZONTAL_INSETS = 66;
+// The width of four capitals, eight digits and two spaces.
+const NUMBER_WIDTH_EM = 8.7;
+const MAX_FONT_SIZE = 64;
+
+interface ReservationCardProps extends PropsWithChildren {
+  order: Order;
+  reservationNo: string;
+}
+
+/** The number that stands in for the sticker. `children` go between it and its actions. */
+export function ReservationCard({
+  order,
+  reservationNo,
+  children,
+}: ReservationCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { shareText } = useDeviceServices();
+  const { width } = useWindowDimensions();
+  const fontSize = Math.min(
+    MAX_FONT_SIZE,
+    Math.floor((width - HORIZONTAL_INSETS) / NUMBER_WIDTH_EM),
+  );
+
+  async function copyNumber(): Promise<void> {
+    await setStringAsync(reservationNo);
+    showSuccessToast(t('common.copied'));
+  }
+
+  function shareNumber(): Promise<void> {
+    return shareText(
+      t('orders.shareText', {
+        reservationNo: formatReservationNo(reservationNo),
+        items: formatOrderTitle(order),
+        date: formatDate(order.putOutDate),
+        location: formatPutOutLocation(order.putOutLocation),
+      }),
+    );
+  }
+
+  return (
+    <Card isPadded={false}>
+      <GradientPanel className="gap-1 px-3 py-5">
+        <Text variant="label" color="on-gradient" className="text-center">
+          {t('orders.reservationNo')}
+        </Text>
+        <Text
+          variant="display"
+          color="on-gradient"
+          accessibilityLabel={[...reservationNo].join(' ')}
+          allowFontScaling={false}
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          className="text-center"
+          style={{ fontSize, lineHeight: fontSize * 1.3 }}
+        >
+          {formatReservationNo(reservationNo)}
+        </Text>
+      </GradientPanel>
+      <View className="gap-4 p-4">
+        {children}
+        <View className="flex-row gap-2.5">
+          <Button
+            label={t('common.copy')}
+            icon="content-copy"
+            variant="secondary"
+            size="small"
+            className="flex-1"
+            onPress={copyNumber}
+          />
+          <Button
+            label={t('common.share')}
+            icon="share-variant-outline"
+            variant="secondary"
+            size="small"
+            className="flex-1"
+            onPress={shareNumber}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}
