@@ -51,7 +51,8 @@ export const jobBoardQuerySchema = pageQuerySchema.extend({
   kind: z.enum(PARTNER_KINDS).optional(),
   districtCode: districtCodeSchema.optional(),
   isSameDay: z.stringbool().optional(),
-  hasOffer: z.stringbool().optional(),
+  /** Leaves out the jobs on which the partner has a quote or a bid. */
+  excludeOffered: z.stringbool().optional(),
 });
 export type JobBoardQuery = z.infer<typeof jobBoardQuerySchema>;
 

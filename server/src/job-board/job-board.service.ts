@@ -30,6 +30,9 @@ const ownJobsCursorSchema = z.tuple([calendarDateSchema, idSchema]);
 // A sale has no date until its collection is scheduled.
 const SORT_DATE_SQL = `coalesce(date::date, ("createdAt" AT TIME ZONE 'Asia/Seoul')::date)`;
 
+// For `IS NULL` the planner expects few rows, and sorts the whole region in place of using the index.
+const HAS_NO_OFFER_SQL = 'num_nulls("amountKrw") > 0';
+
 function buildJobSelectSql(kind: PartnerKind, sourceSql: string): string {
   return `
     SELECT id, ${buildKindColumnsSql(kind)}, status, date::date, "isSameDay",
@@ -51,7 +54,7 @@ export class JobBoardService {
 
   /** Same-day jobs come first, then the newest. */
   async listOpenJobs(userId: string, query: JobBoardQuery): Promise<Page<Job>> {
-    const { kind, districtCode, isSameDay = null, hasOffer = null, cursor, limit } = query;
+    const { kind, districtCode, isSameDay = null, excludeOffered = false, cursor, limit } = query;
     const partner = await this.partners.getApprovedPartner(this.dataSource.manager, userId);
     const kinds = partner.kinds.filter((partnerKind) => !kind || partnerKind === kind);
     const districtCodes = listCoveredDistricts(partner.regions)
@@ -64,7 +67,7 @@ export class JobBoardService {
       (source) => `${buildJobSelectSql(source.kind, source.openJobsSql)}
         WHERE "districtCode" = ANY(:districtCodes) AND "userId" <> :userId
           AND (CAST(:isSameDay AS boolean) IS NULL OR "isSameDay" = :isSameDay)
-          AND (CAST(:hasOffer AS boolean) IS NULL OR ("amountKrw" IS NOT NULL) = :hasOffer)
+          AND (NOT :excludeOffered OR ${HAS_NO_OFFER_SQL})
           AND ("isSameDay", "createdAt", id) < (:...cursorValues)`,
     );
     const rows = await queryMergedRows<JobRow>(this.dataSource, {
@@ -77,7 +80,7 @@ export class JobBoardService {
         districtCodes,
         userId,
         isSameDay,
-        hasOffer,
+        excludeOffered,
         cursorValues,
       },
     });

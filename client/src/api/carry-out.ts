@@ -1,0 +1,83 @@
+import type {
+  CarryOut,
+  CarryOutDetail,
+  CarryOutJob,
+  CreateCarryOutRequest,
+} from '@holgabun/contracts/carry-out';
+import type {
+  Claim,
+  DisputeRequest,
+  PriceClaimRequest,
+} from '@holgabun/contracts/carry-out-claims';
+import type { Page } from '@holgabun/contracts/pagination';
+import type { CreateQuoteRequest, Quote, QuoteTerms } from '@holgabun/contracts/quotes';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import { deleteJson, getJson, postJson, putJson } from './client';
+
+export function createCarryOut(request: CreateCarryOutRequest): Promise<CarryOut> {
+  return postJson('/carry-out', request);
+}
+
+export function getCarryOut(id: string): Promise<CarryOutDetail> {
+  return getJson(`/carry-out/${id}`);
+}
+
+export function cancelCarryOut(id: string): Promise<CarryOutDetail> {
+  return postJson(`/carry-out/${id}/cancel`);
+}
+
+export function reportNoShow(id: string): Promise<CarryOutDetail> {
+  return postJson(`/carry-out/${id}/no-show`);
+}
+
+export function confirmCarryOut(id: string): Promise<CarryOutDetail> {
+  return postJson(`/carry-out/${id}/confirm`);
+}
+
+export function reviewCarryOut(id: string, review: CreateReviewRequest): Promise<Review> {
+  return postJson(`/carry-out/${id}/review`, review);
+}
+
+export function createPriceClaim(id: string, claim: PriceClaimRequest): Promise<Claim> {
+  return postJson(`/carry-out/${id}/price-claim`, claim);
+}
+
+export function createDispute(id: string, dispute: DisputeRequest): Promise<Claim> {
+  return postJson(`/carry-out/${id}/dispute`, dispute);
+}
+
+export function listQuotes(requestId: string, cursor?: string): Promise<Page<Quote>> {
+  return getJson('/quotes', { requestId, cursor });
+}
+
+export function selectQuote(id: string): Promise<Quote> {
+  return postJson(`/quotes/${id}/select`);
+}
+
+export function createQuote(request: CreateQuoteRequest): Promise<Quote> {
+  return postJson('/quotes', request);
+}
+
+export function updateQuote(id: string, terms: QuoteTerms): Promise<Quote> {
+  return putJson(`/quotes/${id}`, terms);
+}
+
+export function withdrawQuote(id: string): Promise<unknown> {
+  return deleteJson(`/quotes/${id}`);
+}
+
+export function getCarryOutJob(id: string): Promise<CarryOutJob> {
+  return getJson(`/partner/carry-out/${id}`);
+}
+
+export function startJob(id: string): Promise<CarryOutJob> {
+  return postJson(`/partner/carry-out/${id}/start`);
+}
+
+export function completeJob(id: string, photoIds: string[]): Promise<CarryOutJob> {
+  return postJson(`/partner/carry-out/${id}/complete`, { photoIds });
+}
+
+export function cancelJob(id: string, reason: string): Promise<CarryOutJob> {
+  return postJson(`/partner/carry-out/${id}/cancel`, { reason });
+}

@@ -1,0 +1,69 @@
+import type { CodeDelivery } from '@holgabun/contracts/auth';
+import type {
+  Earning,
+  EarningTotals,
+  Job,
+  JobBoardQuery,
+  OwnJobState,
+} from '@holgabun/contracts/job-board';
+import type { Page } from '@holgabun/contracts/pagination';
+import type { PartnerDocumentType } from '@holgabun/contracts/partner-rules';
+import type {
+  Partner,
+  PartnerAccount,
+  PartnerApplication,
+  PartnerCoverage,
+  PartnerDocument,
+  PartnerProfile,
+} from '@holgabun/contracts/partners';
+import type { Review } from '@holgabun/contracts/reviews';
+import { getJson, postForm, postJson, putJson } from './client';
+
+export type JobFilters = Omit<JobBoardQuery, 'cursor' | 'limit'>;
+
+export function getPartnerAccount(): Promise<PartnerAccount> {
+  return getJson('/partner');
+}
+
+export function uploadPartnerDocument(
+  type: PartnerDocumentType,
+  formData: FormData,
+): Promise<PartnerDocument> {
+  return postForm(`/partner/documents/${type}`, formData);
+}
+
+export function requestIdentityCode(): Promise<CodeDelivery> {
+  return postJson('/partner/identity-code');
+}
+
+export function submitApplication(application: PartnerApplication): Promise<Partner> {
+  return postJson('/partner/application', application);
+}
+
+export function updateCoverage(coverage: PartnerCoverage): Promise<Partner> {
+  return putJson('/partner/coverage', coverage);
+}
+
+export function getPartnerProfile(id: string): Promise<PartnerProfile> {
+  return getJson(`/partners/${id}`);
+}
+
+export function listReviews(partnerId: string, cursor?: string): Promise<Page<Review>> {
+  return getJson(`/partners/${partnerId}/reviews`, { cursor });
+}
+
+export function listOpenJobs(filters: JobFilters, cursor?: string): Promise<Page<Job>> {
+  return getJson('/partner/job-board', { ...filters, cursor });
+}
+
+export function listOwnJobs(state: OwnJobState, cursor?: string): Promise<Page<Job>> {
+  return getJson('/partner/jobs', { state, cursor });
+}
+
+export function listEarnings(month: string, cursor?: string): Promise<Page<Earning>> {
+  return getJson('/partner/earnings', { month, cursor });
+}
+
+export function getEarningTotals(month: string): Promise<EarningTotals> {
+  return getJson('/partner/earnings/totals', { month });
+}

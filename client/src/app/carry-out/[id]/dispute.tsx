@@ -1,0 +1,1 @@
+export { DisputeScreen as default } from '../../../screens/carry-out/request/dispute-screen';

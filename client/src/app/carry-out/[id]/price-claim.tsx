@@ -1,0 +1,1 @@
+export { PriceClaimScreen as default } from '../../../screens/carry-out/request/price-claim-screen';

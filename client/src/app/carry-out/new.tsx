@@ -1,0 +1,1 @@
+export { RequestFormScreen as default } from '../../screens/carry-out/form/request-form-screen';

@@ -1,0 +1,1 @@
+export { ApplicationScreen as default } from '../../screens/partners/application/application-screen';

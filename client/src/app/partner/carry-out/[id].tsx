@@ -1,0 +1,1 @@
+export { JobScreen as default } from '../../../screens/carry-out/job/job-screen';

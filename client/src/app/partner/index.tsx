@@ -1,0 +1,1 @@
+export { JobBoardScreen as default } from '../../screens/partners/job-board-screen';

@@ -1,0 +1,1 @@
+export { OwnJobsScreen as default } from '../../screens/partners/own-jobs-screen';

@@ -1,0 +1,1 @@
+export { PartnerStatusScreen as default } from '../../screens/partners/partner-status-screen';

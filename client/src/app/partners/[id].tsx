@@ -1,0 +1,1 @@
+export { PartnerProfileScreen as default } from '../../screens/partners/partner-profile-screen';

@@ -1,0 +1,52 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
+import type { CustomerContact } from '@holgabun/contracts/partners';
+import { formatPhone } from '@holgabun/contracts/phone';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { showSuccessToast } from '../../services/feedback';
+import { Card, Icon, IconButton, IconCircle, Text } from '../ui';
+import { CallButton } from './call-button';
+
+export function CustomerCard({ customer }: { customer: CustomerContact }): ReactNode {
+  const { t } = useTranslation();
+  const { displayName, phone, address } = customer;
+
+  /** A navigation app finds the road address only without the unit. */
+  async function copyRoadAddress(): Promise<void> {
+    await setStringAsync(address.roadAddress);
+    showSuccessToast(t('common.copied'));
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconCircle icon="account-outline" />
+        <View className="flex-1">
+          <Text weight="bold">{displayName ?? t('common.deletedUser')}</Text>
+          {phone ? (
+            <Text variant="label" weight="regular" color="muted">
+              {formatPhone(phone)}
+            </Text>
+          ) : null}
+        </View>
+        <CallButton phone={phone} />
+      </View>
+      {Boolean(address.roadAddress) && (
+        <View className="flex-row items-center gap-2 rounded-xl bg-background py-1.5 pl-3">
+          <Icon name="map-marker-outline" size={20} color="primary" />
+          <Text variant="label" className="flex-1">
+            {formatFullAddress(address)}
+          </Text>
+          <IconButton
+            icon="content-copy"
+            color="muted"
+            accessibilityLabel={t('partners.contact.copyAddress')}
+            onPress={copyRoadAddress}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import type { PartnerContact } from '@holgabun/contracts/partners';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, IconCircle } from '../ui';
+import { CallButton } from './call-button';
+import { PartnerIdentity } from './partner-identity';
+import { ProfileLink } from './profile-link';
+
+/** The partner of a job, as their customer sees them. */
+export function PartnerCard({ partner }: { partner: PartnerContact }): ReactNode {
+  return (
+    <Card isPadded={false}>
+      <View className="flex-row items-center gap-3 p-4">
+        <IconCircle icon="truck-outline" />
+        <PartnerIdentity partner={partner} />
+        <CallButton phone={partner.phone} />
+      </View>
+      <ProfileLink partner={partner} />
+    </Card>
+  );
+}

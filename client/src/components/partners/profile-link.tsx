@@ -1,0 +1,25 @@
+import type { PartnerSummary } from '@holgabun/contracts/partners';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, PressableArea, Text } from '../ui';
+
+/** The last row of a card. A partner who deleted their account has no profile. */
+export function ProfileLink({ partner }: { partner: PartnerSummary }): ReactNode {
+  const { t } = useTranslation();
+  if (!partner.businessName) {
+    return null;
+  }
+  return (
+    <PressableArea
+      accessibilityLabel={`${partner.businessName} ${t('partners.profile.open')}`}
+      onPress={() => router.push(`/partners/${partner.id}`)}
+      className="min-h-touch flex-row items-center border-t border-border px-4"
+    >
+      <Text variant="caption" weight="semibold" color="muted" className="flex-1">
+        {t('partners.profile.open')}
+      </Text>
+      <Icon name="chevron-right" size={18} color="muted" />
+    </PressableArea>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  type CreateReviewRequest,
+  createReviewRequestSchema,
+  MAX_RATING,
+  MAX_REVIEW_LENGTH,
+  type Review,
+} from '@holgabun/contracts/reviews';
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { showSuccessToast } from '../../services/feedback';
+import { Button, Card, FormError, FormTextField, Section, Sheet, Text } from '../ui';
+import { RatingInput } from './rating-stars';
+import { ReviewCard } from './review-card';
+
+interface ReviewSectionProps {
+  review: Review | null;
+  onSubmit: (request: CreateReviewRequest) => Promise<unknown>;
+}
+
+/** Shows the customer's review of a completed job, or asks for one. */
+export function ReviewSection({ review, onSubmit }: ReviewSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const form = useZodForm({
+    schema: createReviewRequestSchema,
+    defaultValues: { rating: MAX_RATING, text: '' },
+  });
+  const { field: ratingField } = useController({ control: form.control, name: 'rating' });
+  const submitReview = createSubmitHandler(form, async (request) => {
+    await onSubmit(request);
+    setIsSheetVisible(false);
+    showSuccessToast(t('partners.review.submitted'));
+  });
+
+  function openSheet(rating: number): void {
+    ratingField.onChange(rating);
+    setIsSheetVisible(true);
+  }
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t('partners.review.submit')}
+        isLoading={form.formState.isSubmitting}
+        requiresNetwork
+        onPress={submitReview}
+      />
+    </>
+  );
+
+  return (
+    <>
+      {review ? (
+        <Section title={t('partners.review.own')}>
+          <ReviewCard review={review} />
+        </Section>
+      ) : (
+        <Card>
+          <Text variant="heading" className="text-center">
+            {t('partners.review.prompt')}
+          </Text>
+          <RatingInput value={0} onChange={openSheet} />
+        </Card>
+      )}
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('partners.review.prompt')}
+        onClose={() => setIsSheetVisible(false)}
+        footer={footer}
+      >
+        <RatingInput value={Number(ratingField.value)} onChange={ratingField.onChange} />
+        <FormTextField
+          control={form.control}
+          name="text"
+          label={t('partners.review.text')}
+          hint={t('partners.review.textHint')}
+          maxCharacters={MAX_REVIEW_LENGTH}
+          multiline
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import type {
+  CarryOut,
+  CarryOutDetail,
+  CreateCarryOutRequest,
+} from '@holgabun/contracts/carry-out';
+import type {
+  Claim,
+  DisputeRequest,
+  PriceClaimRequest,
+} from '@holgabun/contracts/carry-out-claims';
+import type { Quote } from '@holgabun/contracts/quotes';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import {
+  cancelCarryOut,
+  confirmCarryOut,
+  createCarryOut,
+  createDispute,
+  createPriceClaim,
+  getCarryOut,
+  listQuotes,
+  reportNoShow,
+  reviewCarryOut,
+  selectQuote,
+} from '../api/carry-out';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type PagedQuery, usePagedQuery } from './use-paged-query';
+
+// A payment that fails raises no event, so the request is polled while one is pending.
+const PENDING_PAYMENT_POLL_INTERVAL_MS = 5 * SECOND_MS;
+const ACTION_OPTIONS = { invalidates: ['carry_out'] };
+const FORM_OPTIONS = { ...ACTION_OPTIONS, hasInlineError: true };
+
+export function useCarryOut(id: string): UseQueryResult<CarryOutDetail> {
+  return useQuery({
+    queryKey: ['carry_out', id],
+    queryFn: () => getCarryOut(id),
+    refetchInterval: ({ state }) =>
+      state.data?.hasPendingPayment && PENDING_PAYMENT_POLL_INTERVAL_MS,
+  });
+}
+
+export function useQuotes(requestId: string): PagedQuery<Quote> {
+  return usePagedQuery({
+    queryKey: ['carry_out', requestId, 'quotes'],
+    fetchPage: (cursor) => listQuotes(requestId, cursor),
+  });
+}
+
+export function useCreateCarryOut(): ApiMutation<CarryOut, CreateCarryOutRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    ...FORM_OPTIONS,
+    mutationFn: createCarryOut,
+    successMessage: t('carryOut.form.submitted'),
+  });
+}
+
+export function useSelectQuote(): ApiMutation<Quote, string> {
+  return useApiMutation({ ...ACTION_OPTIONS, mutationFn: selectQuote });
+}
+
+export function useCancelCarryOut(): ApiMutation<CarryOutDetail, string> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    ...ACTION_OPTIONS,
+    mutationFn: cancelCarryOut,
+    successMessage: t('carryOut.cancel.succeeded'),
+  });
+}
+
+export function useReportNoShow(): ApiMutation<CarryOutDetail, string> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    ...ACTION_OPTIONS,
+    mutationFn: reportNoShow,
+    successMessage: t('carryOut.cancel.succeeded'),
+  });
+}
+
+export function useConfirmCarryOut(): ApiMutation<CarryOutDetail, string> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    ...ACTION_OPTIONS,
+    mutationFn: confirmCarryOut,
+    successMessage: t('carryOut.confirm.succeeded'),
+  });
+}
+
+export function useReviewCarryOut(id: string): ApiMutation<Review, CreateReviewRequest> {
+  return useApiMutation({ ...FORM_OPTIONS, mutationFn: (review) => reviewCarryOut(id, review) });
+}
+
+export function useCreatePriceClaim(id: string): ApiMutation<Claim, PriceClaimRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    ...FORM_OPTIONS,
+    mutationFn: (claim) => createPriceClaim(id, claim),
+    successMessage: t('carryOut.claims.submitted'),
+  });
+}
+
+export function useCreateDispute(id: string): ApiMutation<Claim, DisputeRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    ...FORM_OPTIONS,
+    mutationFn: (dispute) => createDispute(id, dispute),
+    successMessage: t('carryOut.claims.submitted'),
+  });
+}

@@ -1,0 +1,98 @@
+import type { CodeDelivery } from '@holgabun/contracts/auth';
+import type { Earning, EarningTotals, Job, OwnJobState } from '@holgabun/contracts/job-board';
+import type {
+  Partner,
+  PartnerAccount,
+  PartnerApplication,
+  PartnerCoverage,
+  PartnerProfile,
+} from '@holgabun/contracts/partners';
+import type { Review } from '@holgabun/contracts/reviews';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import {
+  getEarningTotals,
+  getPartnerAccount,
+  getPartnerProfile,
+  type JobFilters,
+  listEarnings,
+  listOpenJobs,
+  listOwnJobs,
+  listReviews,
+  requestIdentityCode,
+  submitApplication,
+  updateCoverage,
+} from '../api/partners';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type PagedQuery, usePagedQuery } from './use-paged-query';
+
+export function usePartnerAccount(): UseQueryResult<PartnerAccount> {
+  return useQuery({ queryKey: ['partner', 'account'], queryFn: getPartnerAccount });
+}
+
+export function usePartnerProfile(id: string): UseQueryResult<PartnerProfile> {
+  return useQuery({ queryKey: ['partner', 'profile', id], queryFn: () => getPartnerProfile(id) });
+}
+
+export function useReviews(partnerId: string): PagedQuery<Review> {
+  return usePagedQuery({
+    queryKey: ['partner', 'reviews', partnerId],
+    fetchPage: (cursor) => listReviews(partnerId, cursor),
+  });
+}
+
+export function useOpenJobs(filters: JobFilters): PagedQuery<Job> {
+  return usePagedQuery({
+    queryKey: ['partner', 'job-board', filters],
+    fetchPage: (cursor) => listOpenJobs(filters, cursor),
+  });
+}
+
+export function useOwnJobs(state: OwnJobState): PagedQuery<Job> {
+  return usePagedQuery({
+    queryKey: ['partner', 'jobs', state],
+    fetchPage: (cursor) => listOwnJobs(state, cursor),
+  });
+}
+
+export function useEarnings(month: string): PagedQuery<Earning> {
+  return usePagedQuery({
+    queryKey: ['partner', 'earnings', month],
+    fetchPage: (cursor) => listEarnings(month, cursor),
+  });
+}
+
+export function useEarningTotals(month: string): UseQueryResult<EarningTotals> {
+  return useQuery({
+    queryKey: ['partner', 'earning-totals', month],
+    queryFn: () => getEarningTotals(month),
+  });
+}
+
+export function useRequestIdentityCode(): ApiMutation<CodeDelivery> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: requestIdentityCode,
+    successMessage: t('partners.application.codeSent'),
+  });
+}
+
+export function useSubmitApplication(): ApiMutation<Partner, PartnerApplication> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: submitApplication,
+    invalidates: ['partner'],
+    successMessage: t('partners.application.submitted'),
+    hasInlineError: true,
+  });
+}
+
+export function useUpdateCoverage(): ApiMutation<Partner, PartnerCoverage> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: updateCoverage,
+    invalidates: ['partner'],
+    successMessage: t('common.saved'),
+    hasInlineError: true,
+  });
+}

@@ -1,0 +1,59 @@
+import {
+  DISTRICTS,
+  formatDistrictName,
+  type Province,
+  PROVINCES,
+} from '@holgabun/contracts/districts';
+import type { JobSummary } from '@holgabun/contracts/job-board';
+import { formatWeight } from './formatters';
+import { getLanguage, i18n } from './i18n';
+
+export function formatProvince(province: Province): string {
+  return getLanguage() === 'ko' ? province.shortName : province.englishName;
+}
+
+export function formatRegions(regions: readonly string[]): string {
+  const provinceNames = PROVINCES.filter(({ code }) => regions.includes(code)).map((province) =>
+    i18n.t('partners.regions.wholeProvince', { province: formatProvince(province) }),
+  );
+  const districtNames = DISTRICTS.filter(({ code }) => regions.includes(code)).map((district) =>
+    formatDistrictName(district, getLanguage()),
+  );
+  return [...provinceNames, ...districtNames].join(' · ');
+}
+
+function formatFloor(floor: number): string {
+  if (floor === 0) {
+    return i18n.t('carryOut.access.outdoors');
+  }
+  return i18n.t(floor < 0 ? 'carryOut.access.basement' : 'carryOut.access.floor', {
+    floor: Math.abs(floor),
+  });
+}
+
+export function formatAccess({ floor, hasLift }: { floor: number; hasLift: boolean }): string {
+  return `${formatFloor(floor)} · ${i18n.t(hasLift ? 'carryOut.access.lift' : 'carryOut.access.stairs')}`;
+}
+
+export function describeJob(summary: JobSummary): { title: string; detail: string } {
+  switch (summary.kind) {
+    case 'carry_out':
+      return {
+        title: summary.items || i18n.t('partners.kinds.carry_out'),
+        detail: formatAccess(summary),
+      };
+    case 'purchase':
+      return {
+        title: `${summary.brand} ${i18n.t(`sales.categories.${summary.category}`, '')}`.trim(),
+        detail: i18n.t('partners.job.saleDetail', {
+          count: summary.ageYears,
+          condition: summary.condition,
+        }),
+      };
+    case 'clothes':
+      return {
+        title: i18n.t('partners.job.clothesTitle', { count: summary.bags }),
+        detail: i18n.t('partners.job.clothesDetail', { weight: formatWeight(summary.estKg) }),
+      };
+  }
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AddressField } from '../../../components/addresses/address-field';
+import { Checkbox, ChoiceCards, FormTextField, Section } from '../../../components/ui';
+import type { RequestForm } from './request-form';
+
+export function LocationStep({ form }: { form: RequestForm }): ReactNode {
+  const { t } = useTranslation();
+  const { control } = form;
+  const { field: basementField } = useController({ control, name: 'isBasement' });
+  const { field: liftField } = useController({ control, name: 'hasLift' });
+
+  return (
+    <Section
+      title={t('carryOut.form.locationTitle')}
+      description={t('carryOut.form.locationDescription')}
+    >
+      <AddressField control={control} name="addressId" label={t('carryOut.fields.address')} />
+      <FormTextField
+        control={control}
+        name="floor"
+        label={t('carryOut.form.floor')}
+        placeholder={t('carryOut.form.floorPlaceholder')}
+        keyboardType="number-pad"
+      />
+      <Checkbox
+        label={t('carryOut.form.basement')}
+        value={basementField.value}
+        onChange={basementField.onChange}
+      />
+      <ChoiceCards
+        label={t('carryOut.form.lift')}
+        columnCount={2}
+        options={[
+          { value: true, label: t('carryOut.access.lift'), icon: 'elevator-passenger-outline' },
+          { value: false, label: t('carryOut.access.stairs'), icon: 'stairs' },
+        ]}
+        value={liftField.value}
+        onChange={liftField.onChange}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, FormError, Screen, StepIndicator } from '../../../components/ui';
+import { useCreateCarryOut } from '../../../hooks/use-carry-out';
+import { useDraftForm } from '../../../hooks/use-draft-form';
+import { useFormSteps } from '../../../hooks/use-form-steps';
+import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
+import { useSeoulToday } from '../../../hooks/use-server-now';
+import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { getRecordHref } from '../../../utils/record-links';
+import { DateStep } from './date-step';
+import { ItemsStep } from './items-step';
+import { LocationStep } from './location-step';
+import {
+  REQUEST_DEFAULTS,
+  REQUEST_STEP_FIELDS,
+  requestDraftSchema,
+  requestFormSchema,
+} from './request-form';
+
+const STEP_NAMES = ['items', 'location', 'date'] as const;
+
+export function RequestFormScreen(): ReactNode {
+  const { t } = useTranslation();
+  const today = useSeoulToday();
+  const creation = useCreateCarryOut();
+  const submitWithPhotos = useSubmitWithPhotos();
+  const { form, clearDraft } = useDraftForm({
+    name: 'carry_out',
+    version: 1,
+    draftSchema: requestDraftSchema,
+    schema: requestFormSchema,
+    defaultValues: REQUEST_DEFAULTS,
+    applyPrefill: ({ itemName, photos, addressId, date }) => ({
+      items: itemName,
+      photos,
+      addressId,
+      date,
+    }),
+  });
+  const steps = useFormSteps(form, REQUEST_STEP_FIELDS);
+  const stepName = STEP_NAMES[steps.index];
+  const { isSubmitting } = form.formState;
+
+  const submitRequest = createSubmitHandler(form, async ({ photos, isBasement, ...values }) => {
+    const fields = {
+      ...values,
+      floor: isBasement ? -values.floor : values.floor,
+      sameDay: values.date === today,
+    };
+    const request = await submitWithPhotos(photos, (getPhotoIds) =>
+      creation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
+    );
+    clearDraft();
+    router.replace(getRecordHref('carry_out', request.id));
+  });
+
+  const stepLabels = STEP_NAMES.map((name) => t(`carryOut.form.steps.${name}`));
+  const footer = steps.isLast ? (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t('carryOut.form.submit')}
+        isLoading={isSubmitting}
+        requiresNetwork
+        onPress={submitRequest}
+      />
+    </>
+  ) : (
+    <Button label={t('common.next')} onPress={steps.goNext} />
+  );
+
+  return (
+    <Screen
+      title={t('carryOut.form.title')}
+      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
+      footer={footer}
+      onBack={steps.goBack}
+      scrollResetKey={steps.index}
+    >
+      {stepName === 'items' && <ItemsStep form={form} />}
+      {stepName === 'location' && <LocationStep form={form} />}
+      {stepName === 'date' && <DateStep form={form} />}
+    </Screen>
+  );
+}

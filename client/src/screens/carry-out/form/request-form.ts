@@ -1,0 +1,44 @@
+import { createCarryOutRequestSchema } from '@holgabun/contracts/carry-out';
+import { MAX_FLOOR, MIN_FLOOR } from '@holgabun/contracts/carry-out-rules';
+import { describeIssue } from '@holgabun/contracts/errors';
+import { createIntegerSchema } from '@holgabun/contracts/fields';
+import { z } from 'zod';
+import type { ZodForm } from '../../../hooks/use-zod-form';
+import { draftPhotosSchema } from '../../../store/draft-photos';
+
+/** A number pad has no minus sign, so the form has `isBasement` and a positive `floor`. */
+export const requestFormSchema = createCarryOutRequestSchema
+  .omit({ photoIds: true, sameDay: true })
+  .extend({
+    photos: draftPhotosSchema,
+    isBasement: z.boolean(),
+    floor: createIntegerSchema({ min: 1, max: MAX_FLOOR }),
+  })
+  .refine(({ isBasement, floor }) => !isBasement || -floor >= MIN_FLOOR, {
+    ...describeIssue('TOO_LARGE', `a basement floor must be at most ${-MIN_FLOOR}`, -MIN_FLOOR),
+    path: ['floor'],
+  });
+type RequestValues = z.input<typeof requestFormSchema>;
+export type RequestForm = ZodForm<RequestValues, z.output<typeof requestFormSchema>>;
+
+export const requestDraftSchema = z.object({
+  items: z.string(),
+  photos: draftPhotosSchema,
+  addressId: z.string(),
+  isBasement: z.boolean(),
+  floor: z.string(),
+  hasLift: z.boolean(),
+  date: z.string(),
+});
+
+export const REQUEST_DEFAULTS: RequestValues = {
+  items: '',
+  photos: [],
+  addressId: '',
+  isBasement: false,
+  floor: '',
+  hasLift: true,
+  date: '',
+};
+
+export const REQUEST_STEP_FIELDS = [['items', 'photos'], ['addressId', 'floor'], ['date']] as const;

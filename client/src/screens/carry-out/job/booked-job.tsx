@@ -1,0 +1,118 @@
+import type { CarryOutJob, JobBooking } from '@holgabun/contracts/carry-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { CustomerCard } from '../../../components/partners/customer-card';
+import { JobStatusPanel } from '../../../components/partners/job-status-panel';
+import { PhotoField } from '../../../components/photos/photo-field';
+import { Button, Card, FormError, Notice, Screen, Section, Timeline } from '../../../components/ui';
+import { getStatusStyle } from '../../../components/ui/status-styles';
+import { useCompleteJob, useStartJob } from '../../../hooks/use-carry-out-job';
+import { useDraftForm } from '../../../hooks/use-draft-form';
+import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
+import { useSeoulToday } from '../../../hooks/use-server-now';
+import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { formatDate } from '../../../localization/formatters';
+import { draftPhotosSchema, requiredDraftPhotosSchema } from '../../../store/draft-photos';
+import { findBookingStage } from '../booking-stage';
+import { WorkSummary } from '../work-summary';
+import { CancelJobButton } from './cancel-job-button';
+import { JobResult } from './job-result';
+
+const schema = z.object({ photos: requiredDraftPhotosSchema });
+const draftSchema = z.object({ photos: draftPhotosSchema });
+
+interface BookedJobProps {
+  job: CarryOutJob;
+  booking: JobBooking;
+  onRefresh: () => unknown;
+}
+
+export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useSeoulToday();
+  const start = useStartJob();
+  const completion = useCompleteJob(job.id);
+  const submitWithPhotos = useSubmitWithPhotos();
+  const { form, clearDraft } = useDraftForm({
+    name: `job_completion/${job.id}`,
+    version: 1,
+    draftSchema,
+    schema,
+    defaultValues: { photos: [] },
+  });
+  const { isSubmitting } = form.formState;
+  const stage = findBookingStage(job.status, booking.startedAt);
+
+  const submitCompletion = createSubmitHandler(form, async ({ photos }) => {
+    await submitWithPhotos(photos, (getPhotoIds) => completion.mutateAsync(getPhotoIds(photos)));
+    clearDraft();
+  });
+
+  const nextAction = booking.startedAt ? (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t('carryOut.job.complete')}
+        isLoading={isSubmitting}
+        requiresNetwork
+        onPress={submitCompletion}
+      />
+    </>
+  ) : (
+    <Button
+      label={t('carryOut.job.start')}
+      disabledReason={job.date > today ? t('carryOut.errors.JOB_DATE_NOT_REACHED') : undefined}
+      isLoading={start.isPending}
+      requiresNetwork
+      onPress={() => start.mutate(job.id)}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('carryOut.title')}
+      footer={job.status === 'booked' && nextAction}
+      onRefresh={onRefresh}
+      scrollResetKey={stage?.name}
+    >
+      {stage ? (
+        <JobStatusPanel
+          icon={getStatusStyle(stage.name).icon}
+          title={t(`carryOut.stages.${stage.name}.title`)}
+          message={t(`carryOut.job.stages.${stage.name}`, { date: formatDate(job.date) })}
+          amountKrw={booking.priceKrw - booking.refundKrw}
+          progress={stage.progress}
+        />
+      ) : (
+        <Notice
+          tone="neutral"
+          title={t('carryOut.closed.cancelledTitle')}
+          message={t('carryOut.job.cancelled')}
+        />
+      )}
+      {stage?.name === 'started' && (
+        <PhotoField
+          control={form.control}
+          name="photos"
+          label={t('carryOut.fields.completionPhotos')}
+          hint={t('carryOut.job.photosHint')}
+          isRequired
+        />
+      )}
+      {stage?.name === 'done' && <JobResult booking={booking} />}
+      {booking.customer && <CustomerCard customer={booking.customer} />}
+      <WorkSummary work={job} location={`${job.districtName} ${job.neighborhood}`} />
+      <Section title={t('common.progress')}>
+        <Card>
+          <Timeline
+            recordType="carry_out"
+            history={booking.history}
+            upcomingStatuses={stage?.upcomingStatuses}
+          />
+        </Card>
+      </Section>
+      {job.status === 'booked' && <CancelJobButton jobId={job.id} priceKrw={booking.priceKrw} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { isAcceptingQuotes } from '@holgabun/contracts/carry-out-rules';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isAccessError } from '../../../api/api-error';
+import { EmptyState, QueryBoundary, Screen } from '../../../components/ui';
+import { useCarryOutJob } from '../../../hooks/use-carry-out-job';
+import { useRouteId } from '../../../hooks/use-route-id';
+import { BookedJob } from './booked-job';
+import { OpenJob } from './open-job';
+
+export function JobScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useCarryOutJob(useRouteId());
+  const job = isAccessError(query.error) ? undefined : query.data;
+
+  if (job?.booking) {
+    return <BookedJob job={job} booking={job.booking} onRefresh={query.refetch} />;
+  }
+  if (job && isAcceptingQuotes(job.status)) {
+    // The form starts again from the saved terms whenever they change.
+    const formKey = [job.quote?.priceKrw, job.quote?.note].join();
+    return <OpenJob key={formKey} job={job} onRefresh={query.refetch} />;
+  }
+  return (
+    <Screen title={t('carryOut.title')} onRefresh={query.refetch}>
+      <QueryBoundary query={query}>
+        {({ status }) => (
+          <EmptyState
+            illustration="truck"
+            title={t('carryOut.job.closedTitle')}
+            message={t(
+              status === 'booked' || status === 'done'
+                ? 'carryOut.job.bookedByRival'
+                : 'carryOut.job.closedMessage',
+            )}
+            action={{
+              label: t('partners.status.openBoard'),
+              onPress: () => router.dismissTo('/partner'),
+            }}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

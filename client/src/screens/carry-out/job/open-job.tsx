@@ -1,0 +1,114 @@
+import type { CarryOutJob } from '@holgabun/contracts/carry-out';
+import {
+  MAX_QUOTE_KRW,
+  MAX_QUOTE_NOTE_LENGTH,
+  MIN_QUOTE_KRW,
+} from '@holgabun/contracts/carry-out-rules';
+import { quoteTermsSchema } from '@holgabun/contracts/quotes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { JobStatusPanel } from '../../../components/partners/job-status-panel';
+import { Button, FormError, FormTextField, Screen, Section } from '../../../components/ui';
+import { useSaveQuote, useWithdrawQuote } from '../../../hooks/use-carry-out-job';
+import { useConfirm } from '../../../hooks/use-confirm';
+import { useDraftForm } from '../../../hooks/use-draft-form';
+import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { formatMoney } from '../../../localization/formatters';
+import { WorkSummary } from '../work-summary';
+
+const draftSchema = z.object({ priceKrw: z.string(), note: z.string() });
+
+interface OpenJobProps {
+  job: CarryOutJob;
+  onRefresh: () => unknown;
+}
+
+export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
+  const { t } = useTranslation();
+  const { quote } = job;
+  const confirm = useConfirm();
+  const quoteSaving = useSaveQuote(job);
+  const withdrawal = useWithdrawQuote();
+  const { form, clearDraft } = useDraftForm({
+    name: `quote/${job.id}`,
+    version: 1,
+    draftSchema,
+    schema: quoteTermsSchema,
+    defaultValues: { priceKrw: String(quote?.priceKrw ?? ''), note: quote?.note ?? '' },
+  });
+  const quoteState = quote?.isChosen ? 'chosen' : 'waiting';
+
+  const submitQuote = createSubmitHandler(form, async (terms) => {
+    await quoteSaving.mutateAsync(terms);
+    clearDraft();
+  });
+
+  async function withdrawQuote(quoteId: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('carryOut.quote.withdrawTitle'),
+      message: t('carryOut.quote.withdrawMessage'),
+      confirmLabel: t('carryOut.quote.withdraw'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      withdrawal.mutate(quoteId);
+    }
+  }
+
+  const footer = !quote?.isChosen && (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t(quote ? 'carryOut.quote.update' : 'carryOut.quote.send')}
+        isLoading={form.formState.isSubmitting}
+        requiresNetwork
+        onPress={submitQuote}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('carryOut.title')} footer={footer} onRefresh={onRefresh}>
+      {quote && (
+        <JobStatusPanel
+          icon="file-send-outline"
+          title={t(`carryOut.quote.${quoteState}.title`)}
+          message={t(`carryOut.quote.${quoteState}.message`)}
+          amountKrw={quote.priceKrw}
+        />
+      )}
+      <WorkSummary work={job} location={`${job.districtName} ${job.neighborhood}`} />
+      {!quote?.isChosen && (
+        <Section title={t('carryOut.quote.title')} description={t('carryOut.quote.description')}>
+          <FormTextField
+            control={form.control}
+            name="priceKrw"
+            label={t('carryOut.quote.price')}
+            hint={`${formatMoney(MIN_QUOTE_KRW)} – ${formatMoney(MAX_QUOTE_KRW)}`}
+            suffix={t('carryOut.currency')}
+            keyboardType="number-pad"
+          />
+          <FormTextField
+            control={form.control}
+            name="note"
+            label={t('carryOut.quote.note')}
+            placeholder={t('carryOut.quote.notePlaceholder')}
+            maxCharacters={MAX_QUOTE_NOTE_LENGTH}
+            multiline
+          />
+        </Section>
+      )}
+      {quote && (
+        <Button
+          label={t('carryOut.quote.withdraw')}
+          variant="destructive"
+          size="small"
+          isLoading={withdrawal.isPending}
+          requiresNetwork
+          onPress={() => withdrawQuote(quote.id)}
+        />
+      )}
+    </Screen>
+  );
+}

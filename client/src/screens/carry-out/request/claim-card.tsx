@@ -1,0 +1,37 @@
+import type { Claim } from '@holgabun/contracts/carry-out-claims';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, SummaryRow, Text } from '../../../components/ui';
+import { getStatusStyle } from '../../../components/ui/status-styles';
+import { formatMoney } from '../../../localization/formatters';
+
+export function ClaimCard({ claim }: { claim: Claim }): ReactNode {
+  const { t } = useTranslation();
+  const { type, status, reason, lowerPriceKrw, refundKrw, rejectionReason } = claim;
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="heading">{t(`carryOut.claims.types.${type}`)}</Text>
+        <Badge label={t(`carryOut.claims.statuses.${status}`)} tone={getStatusStyle(status).tone} />
+      </View>
+      {Boolean(reason) && <Text color="muted">{reason}</Text>}
+      {lowerPriceKrw !== null && (
+        <SummaryRow
+          label={t('carryOut.priceClaim.lowerPrice')}
+          value={formatMoney(lowerPriceKrw)}
+        />
+      )}
+      {refundKrw !== null && (
+        <SummaryRow
+          label={t('carryOut.fields.refund')}
+          value={formatMoney(refundKrw)}
+          isEmphasized
+        />
+      )}
+      {rejectionReason !== null && (
+        <SummaryRow label={t('carryOut.claims.rejectionReason')} value={rejectionReason} />
+      )}
+    </Card>
+  );
+}

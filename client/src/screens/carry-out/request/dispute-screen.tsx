@@ -1,0 +1,66 @@
+import { disputeRequestSchema } from '@holgabun/contracts/carry-out-claims';
+import { MAX_REASON_LENGTH } from '@holgabun/contracts/fields';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { PhotoField } from '../../../components/photos/photo-field';
+import { Button, FormError, FormTextField, Notice, Screen } from '../../../components/ui';
+import { useCreateDispute } from '../../../hooks/use-carry-out';
+import { useDraftForm } from '../../../hooks/use-draft-form';
+import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
+import { useRouteId } from '../../../hooks/use-route-id';
+import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { draftPhotosSchema } from '../../../store/draft-photos';
+import { goBack } from '../../../utils/navigation';
+
+const schema = disputeRequestSchema.omit({ photoIds: true }).extend({ photos: draftPhotosSchema });
+const draftSchema = z.object({ reason: z.string(), photos: draftPhotosSchema });
+
+export function DisputeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const id = useRouteId();
+  const creation = useCreateDispute(id);
+  const submitWithPhotos = useSubmitWithPhotos();
+  const { form, clearDraft } = useDraftForm({
+    name: `dispute/${id}`,
+    version: 1,
+    draftSchema,
+    schema,
+    defaultValues: { reason: '', photos: [] },
+  });
+
+  const submitDispute = createSubmitHandler(form, async ({ photos, reason }) => {
+    await submitWithPhotos(photos, (getPhotoIds) =>
+      creation.mutateAsync({ reason, photoIds: getPhotoIds(photos) }),
+    );
+    clearDraft();
+    goBack();
+  });
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t('carryOut.dispute.submit')}
+        isLoading={form.formState.isSubmitting}
+        requiresNetwork
+        onPress={submitDispute}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('carryOut.claims.types.dispute')} footer={footer}>
+      <Notice message={t('carryOut.dispute.explanation')} />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('carryOut.dispute.reason')}
+        placeholder={t('carryOut.dispute.reasonPlaceholder')}
+        maxCharacters={MAX_REASON_LENGTH}
+        multiline
+      />
+      <PhotoField control={form.control} name="photos" />
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { priceClaimRequestSchema } from '@holgabun/contracts/carry-out-claims';
+import { calculatePriceClaimRefund } from '@holgabun/contracts/carry-out-rules';
+import { MAX_REASON_LENGTH, parseInteger } from '@holgabun/contracts/fields';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { PhotoField } from '../../../components/photos/photo-field';
+import { Button, FormError, FormTextField, Screen, SummaryRow } from '../../../components/ui';
+import { useCarryOut, useCreatePriceClaim } from '../../../hooks/use-carry-out';
+import { useDraftForm } from '../../../hooks/use-draft-form';
+import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
+import { useRouteId } from '../../../hooks/use-route-id';
+import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { formatMoney } from '../../../localization/formatters';
+import { draftPhotosSchema, requiredDraftPhotosSchema } from '../../../store/draft-photos';
+import { goBack } from '../../../utils/navigation';
+import { PricePromise } from '../price-promise';
+
+const schema = priceClaimRequestSchema
+  .omit({ photoIds: true })
+  .extend({ photos: requiredDraftPhotosSchema });
+const draftSchema = z.object({
+  lowerPriceKrw: z.string(),
+  reason: z.string(),
+  photos: draftPhotosSchema,
+});
+
+export function PriceClaimScreen(): ReactNode {
+  const { t } = useTranslation();
+  const id = useRouteId();
+  const request = useCarryOut(id).data;
+  const creation = useCreatePriceClaim(id);
+  const submitWithPhotos = useSubmitWithPhotos();
+  const { form, clearDraft } = useDraftForm({
+    name: `price_claim/${id}`,
+    version: 1,
+    draftSchema,
+    schema,
+    defaultValues: { lowerPriceKrw: '', reason: '', photos: [] },
+  });
+  const { control } = form;
+  const amounts = { priceKrw: request?.priceKrw ?? 0, refundKrw: request?.refundKrw ?? 0 };
+  const lowerPriceKrw = parseInteger(useWatch({ control, name: 'lowerPriceKrw' }));
+  const expectedRefundKrw = calculatePriceClaimRefund(amounts, lowerPriceKrw);
+
+  const submitClaim = createSubmitHandler(form, async ({ photos, ...fields }) => {
+    await submitWithPhotos(photos, (getPhotoIds) =>
+      creation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
+    );
+    clearDraft();
+    goBack();
+  });
+
+  const footer = (
+    <>
+      <FormError control={control} />
+      {expectedRefundKrw > 0 && (
+        <SummaryRow
+          label={t('carryOut.priceClaim.expectedRefund')}
+          value={formatMoney(expectedRefundKrw)}
+          isEmphasized
+        />
+      )}
+      <Button
+        label={t('carryOut.priceClaim.submit')}
+        isLoading={form.formState.isSubmitting}
+        requiresNetwork
+        onPress={submitClaim}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('carryOut.claims.types.price_claim')} footer={footer}>
+      <PricePromise />
+      <FormTextField
+        control={control}
+        name="lowerPriceKrw"
+        label={t('carryOut.priceClaim.lowerPrice')}
+        hint={
+          request &&
+          t('carryOut.priceClaim.lowerPriceHint', { amount: formatMoney(amounts.priceKrw) })
+        }
+        suffix={t('carryOut.currency')}
+        keyboardType="number-pad"
+      />
+      <PhotoField
+        control={control}
+        name="photos"
+        label={t('carryOut.priceClaim.photos')}
+        hint={t('carryOut.priceClaim.photosHint')}
+        isRequired
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('carryOut.priceClaim.reason')}
+        maxCharacters={MAX_REASON_LENGTH}
+        multiline
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
+import type { Quote } from '@holgabun/contracts/quotes';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IntermediaryNotice } from '../../../components/partners/intermediary-notice';
+import { OfferRow } from '../../../components/partners/offer-row';
+import { PayButton } from '../../../components/payments/pay-button';
+import { EmptyState, PagedList, Screen, Section } from '../../../components/ui';
+import { useQuotes, useSelectQuote } from '../../../hooks/use-carry-out';
+import { usePayment } from '../../../hooks/use-payment';
+import { formatDateTime } from '../../../localization/formatters';
+import { showErrorToast } from '../../../services/feedback';
+import { RequestOverview } from './request-overview';
+
+export function QuoteComparison({ request }: { request: CarryOutDetail }): ReactNode {
+  const { t } = useTranslation();
+  const quotesQuery = useQuotes(request.id);
+  const selection = useSelectQuote();
+  const payment = usePayment({ recordType: 'carry_out' });
+  const [selectedId, setSelectedId] = useState(request.chosenQuoteId);
+  const quotes = quotesQuery.data ?? [];
+  const selectedQuote = quotes.find((quote) => quote.id === (selectedId ?? request.chosenQuoteId));
+  const isPaying = request.hasPendingPayment || payment.isBusy || selection.isPending;
+
+  function changeSelection(quote: Quote): void {
+    if (isPaying && !quote.isChosen) {
+      showErrorToast(t('carryOut.comparison.selectionLocked'));
+    } else {
+      setSelectedId(quote.id);
+    }
+  }
+
+  /** Pays only the price that was on screen, because the partner can edit it until the selection. */
+  function payQuote({ id, priceKrw }: Quote): void {
+    selection.mutate(id, {
+      onSuccess(chosenQuote) {
+        if (chosenQuote.priceKrw === priceKrw) {
+          void payment.pay({ orderRef: request.id, amountKrw: priceKrw });
+        } else {
+          showErrorToast(t('carryOut.comparison.priceChanged'));
+        }
+      },
+    });
+  }
+
+  const header = (
+    <>
+      <RequestOverview request={request} />
+      {quotes.length > 0 && (
+        <Section
+          title={t('carryOut.comparison.title')}
+          description={t('carryOut.comparison.description')}
+        >
+          {null}
+        </Section>
+      )}
+    </>
+  );
+  const footer = selectedQuote && (
+    <>
+      <IntermediaryNotice />
+      <PayButton
+        payment={payment}
+        amountKrw={selectedQuote.priceKrw}
+        isPreparing={selection.isPending}
+        onPress={() => payQuote(selectedQuote)}
+      />
+    </>
+  );
+  const emptyMessage = t('carryOut.comparison.emptyMessage', {
+    deadline: formatDateTime(request.expiresAt),
+  });
+
+  return (
+    <Screen title={t('carryOut.title')} footer={footer} isScrollable={false}>
+      <PagedList
+        query={quotesQuery}
+        header={header}
+        renderItem={(quote) => (
+          <OfferRow
+            partner={quote.partner}
+            amountKrw={quote.priceKrw}
+            note={quote.note}
+            highlightLabel={
+              quote.priceKrw === quotes[0]?.priceKrw
+                ? t('carryOut.comparison.lowestPrice')
+                : undefined
+            }
+            isSelected={quote.id === selectedQuote?.id}
+            onSelect={() => changeSelection(quote)}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            illustration="truck"
+            title={t('carryOut.comparison.emptyTitle')}
+            message={emptyMessage}
+          />
+        }
+      />
+    </Screen>
+  );
+}

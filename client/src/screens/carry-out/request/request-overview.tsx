@@ -1,0 +1,51 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
+import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PhotoThumbnail } from '../../../components/photos/photo-thumbnail';
+import { Card, Icon, StatusChip, Text, Timeline } from '../../../components/ui';
+import { formatDate } from '../../../localization/formatters';
+import { WorkSummary } from '../work-summary';
+import { CancelActions } from './cancel-actions';
+
+/** The request above its quotes. It expands to the details, the timeline and the cancel button. */
+export function RequestOverview({ request }: { request: CarryOutDetail }): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const toggleLabel = t(
+    isExpanded ? 'carryOut.comparison.hideRequest' : 'carryOut.comparison.showRequest',
+  );
+  return (
+    <>
+      <Card accessibilityLabel={toggleLabel} onPress={() => setIsExpanded(!isExpanded)}>
+        <View className="flex-row items-center gap-3">
+          <PhotoThumbnail photo={request.photos[0]} size={64} icon="truck-outline" />
+          <View className="flex-1 gap-0.5">
+            <StatusChip recordType="carry_out" status={request.status} />
+            <Text weight="bold" numberOfLines={1}>
+              {request.items}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatDate(request.date)} · {toggleLabel}
+            </Text>
+          </View>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" />
+        </View>
+      </Card>
+      {isExpanded && (
+        <>
+          <WorkSummary work={request} location={formatFullAddress(request.address)} />
+          <Card>
+            <Timeline
+              recordType="carry_out"
+              history={request.history}
+              upcomingStatuses={['booked', 'done']}
+            />
+          </Card>
+          <CancelActions request={request} />
+        </>
+      )}
+    </>
+  );
+}

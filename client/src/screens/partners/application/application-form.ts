@@ -1,0 +1,50 @@
+import { describeIssue } from '@holgabun/contracts/errors';
+import { PARTNER_KINDS } from '@holgabun/contracts/partner-rules';
+import { type Partner, partnerApplicationSchema } from '@holgabun/contracts/partners';
+import { z } from 'zod';
+import type { ZodForm } from '../../../hooks/use-zod-form';
+
+const IDENTITY_FIELDS = { representativeName: true, birthDate: true, code: true } as const;
+const documentIdSchema = z.string().refine(Boolean, describeIssue('REQUIRED', 'must not be empty'));
+
+/** The identity check is a separate form, so that its values never reach the stored draft. */
+export const identitySchema = partnerApplicationSchema.pick(IDENTITY_FIELDS);
+export type IdentityForm = ZodForm<z.input<typeof identitySchema>, z.output<typeof identitySchema>>;
+
+export const businessSchema = partnerApplicationSchema
+  .omit(IDENTITY_FIELDS)
+  .extend({ idPhotoId: documentIdSchema, recordConsentId: documentIdSchema });
+type BusinessValues = z.input<typeof businessSchema>;
+export type BusinessForm = ZodForm<BusinessValues, z.output<typeof businessSchema>>;
+
+export const businessDraftSchema = z.object({
+  businessName: z.string(),
+  businessNo: z.string(),
+  businessAddress: z.string(),
+  introduction: z.string(),
+  kinds: z.array(z.enum(PARTNER_KINDS)),
+  regions: z.array(z.string()),
+  idPhotoId: z.string(),
+  recordConsentId: z.string(),
+});
+
+export const BUSINESS_STEP_FIELDS = [
+  ['businessName', 'businessNo', 'businessAddress', 'introduction'],
+  ['kinds', 'regions'],
+  ['idPhotoId', 'recordConsentId'],
+  [],
+] as const;
+
+/** A rejected partner starts from their earlier application. */
+export function getBusinessDefaults(partner: Partner | null): BusinessValues {
+  return {
+    businessName: partner?.businessName ?? '',
+    businessNo: partner?.businessNo ?? '',
+    businessAddress: partner?.businessAddress ?? '',
+    introduction: partner?.introduction ?? '',
+    kinds: partner?.kinds ?? [],
+    regions: partner?.regions ?? [],
+    idPhotoId: '',
+    recordConsentId: '',
+  };
+}

@@ -1,0 +1,104 @@
+import type { Partner } from '@holgabun/contracts/partners';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage, hasErrorCode } from '../../../api/api-error';
+import { Button, FormError, QueryBoundary, Screen, StepIndicator } from '../../../components/ui';
+import { useDraftForm } from '../../../hooks/use-draft-form';
+import { useFormSteps } from '../../../hooks/use-form-steps';
+import { usePartnerAccount, useSubmitApplication } from '../../../hooks/use-partners';
+import { createSubmitHandler, useZodForm } from '../../../hooks/use-zod-form';
+import { showErrorToast } from '../../../services/feedback';
+import {
+  BUSINESS_STEP_FIELDS,
+  businessDraftSchema,
+  businessSchema,
+  getBusinessDefaults,
+  identitySchema,
+} from './application-form';
+import { BusinessStep } from './business-step';
+import { DocumentsStep } from './documents-step';
+import { IdentityStep } from './identity-step';
+import { ServicesStep } from './services-step';
+
+const STEP_NAMES = ['business', 'services', 'documents', 'identity'] as const;
+
+function ApplicationForm({ partner }: { partner: Partner | null }): ReactNode {
+  const { t } = useTranslation();
+  const submission = useSubmitApplication();
+  const { form, clearDraft } = useDraftForm({
+    name: 'partner_application',
+    version: 1,
+    draftSchema: businessDraftSchema,
+    schema: businessSchema,
+    defaultValues: getBusinessDefaults(partner),
+  });
+  const identityForm = useZodForm({
+    schema: identitySchema,
+    defaultValues: { representativeName: '', birthDate: '', code: '' },
+  });
+  const steps = useFormSteps(form, BUSINESS_STEP_FIELDS);
+  const stepName = STEP_NAMES[steps.index];
+  const { isSubmitting } = identityForm.formState;
+
+  const submitApplication = createSubmitHandler(identityForm, async (identity) => {
+    try {
+      await submission.mutateAsync({ ...businessSchema.parse(form.getValues()), ...identity });
+      clearDraft();
+    } catch (error) {
+      if (!hasErrorCode(error, 'DOCUMENT_UNAVAILABLE')) {
+        throw error;
+      }
+      // The server deletes an unused document after a day, and a draft can be older.
+      form.setValue('idPhotoId', '');
+      form.setValue('recordConsentId', '');
+      steps.goTo(STEP_NAMES.indexOf('documents'));
+      showErrorToast(getErrorMessage(error));
+    }
+  });
+
+  const stepLabels = STEP_NAMES.map((name) => t(`partners.application.steps.${name}`));
+  const footer = steps.isLast ? (
+    <>
+      <FormError control={identityForm.control} />
+      <Button
+        label={t('partners.application.submit')}
+        isLoading={isSubmitting}
+        requiresNetwork
+        onPress={submitApplication}
+      />
+    </>
+  ) : (
+    <Button label={t('common.next')} onPress={steps.goNext} />
+  );
+
+  return (
+    <Screen
+      title={t('partners.application.title')}
+      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
+      footer={footer}
+      onBack={steps.goBack}
+      scrollResetKey={steps.index}
+    >
+      {stepName === 'business' && <BusinessStep form={form} />}
+      {stepName === 'services' && <ServicesStep form={form} />}
+      {stepName === 'documents' && <DocumentsStep form={form} />}
+      {stepName === 'identity' && <IdentityStep form={identityForm} />}
+    </Screen>
+  );
+}
+
+/** A user who has a current application, as after submitting, is sent to its status. */
+export function ApplicationScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePartnerAccount();
+  const partner = query.data?.partner;
+  if (partner === null || partner?.status === 'rejected') {
+    return <ApplicationForm partner={partner} />;
+  }
+  return (
+    <Screen title={t('partners.application.title')}>
+      <QueryBoundary query={query}>{() => <Redirect href="/partner/status" />}</QueryBoundary>
+    </Screen>
+  );
+}

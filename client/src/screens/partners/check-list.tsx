@@ -1,0 +1,44 @@
+import {
+  PARTNER_CHECKS,
+  type PartnerCheck,
+  type PartnerVerification,
+} from '@holgabun/contracts/partner-rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, type IconName, ListGroup, ListRow } from '../../components/ui';
+
+const CHECK_ICONS: Record<PartnerCheck, IconName> = {
+  phone: 'cellphone-check',
+  idDoc: 'card-account-details-outline',
+  record: 'shield-search',
+};
+
+interface CheckListProps {
+  /** Without it, the list only explains the checks. */
+  verification?: PartnerVerification;
+  isUnderReview?: boolean;
+}
+
+export function CheckList({ verification, isUnderReview }: CheckListProps): ReactNode {
+  const { t } = useTranslation();
+  const passedBadge = <Badge label={t('partners.checks.passed')} tone="success" />;
+  const openBadge = (
+    <Badge
+      label={t(isUnderReview ? 'partners.checks.underReview' : 'partners.checks.notPassed')}
+      tone="warning"
+    />
+  );
+  return (
+    <ListGroup>
+      {PARTNER_CHECKS.map((check) => (
+        <ListRow
+          key={check}
+          icon={CHECK_ICONS[check]}
+          title={t(`partners.checks.${check}.title`)}
+          subtitle={t(`partners.checks.${check}.description`)}
+          trailing={verification && (verification[check] ? passedBadge : openBadge)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,75 @@
+import { MAX_INTRODUCTION_LENGTH } from '@holgabun/contracts/partner-rules';
+import { type Partner, partnerCoverageSchema } from '@holgabun/contracts/partners';
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button, FormError, FormTextField, QueryBoundary, Screen } from '../../components/ui';
+import { useDraftForm } from '../../hooks/use-draft-form';
+import { usePartnerAccount, useUpdateCoverage } from '../../hooks/use-partners';
+import { createSubmitHandler } from '../../hooks/use-zod-form';
+import { goBack } from '../../utils/navigation';
+import { RegionField } from './region-field';
+
+const draftSchema = z.object({ regions: z.array(z.string()), introduction: z.string() });
+
+function CoverageForm({ partner }: { partner: Partner }): ReactNode {
+  const { t } = useTranslation();
+  const updateCoverage = useUpdateCoverage();
+  const { form, clearDraft } = useDraftForm({
+    name: 'partner_coverage',
+    version: 1,
+    draftSchema,
+    schema: partnerCoverageSchema,
+    defaultValues: { regions: partner.regions, introduction: partner.introduction },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'regions' });
+  const saveCoverage = createSubmitHandler(form, async (coverage) => {
+    await updateCoverage.mutateAsync(coverage);
+    clearDraft();
+    goBack();
+  });
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t('common.save')}
+        isLoading={form.formState.isSubmitting}
+        requiresNetwork
+        onPress={saveCoverage}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('partners.coverage.title')} footer={footer}>
+      <RegionField
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+      <FormTextField
+        control={form.control}
+        name="introduction"
+        label={t('partners.business.introduction')}
+        maxCharacters={MAX_INTRODUCTION_LENGTH}
+        multiline
+      />
+    </Screen>
+  );
+}
+
+export function CoverageScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePartnerAccount();
+  if (query.data?.partner?.status === 'approved') {
+    return <CoverageForm partner={query.data.partner} />;
+  }
+  return (
+    <Screen title={t('partners.coverage.title')}>
+      <QueryBoundary query={query}>{() => <Redirect href="/partner/status" />}</QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { type Earning, JOB_RECORD_TYPES } from '@holgabun/contracts/job-board';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, IconCircle, Notice, PagedList, Text } from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
+import { useEarnings } from '../../hooks/use-partners';
+import { useSeoulToday } from '../../hooks/use-server-now';
+import { formatDate, formatMoney } from '../../localization/formatters';
+import { describeJob } from '../../localization/partner-text';
+import { getRecordHref } from '../../utils/record-links';
+import { EarningsSummary } from './earnings-summary';
+import { KIND_ICONS } from './kind-icons';
+import { PartnerWorkspace } from './partner-workspace';
+
+function EarningRow({ earning }: { earning: Earning }): ReactNode {
+  const { t } = useTranslation();
+  const { kind, status, amountKrw } = earning;
+  const isRefund = amountKrw < 0;
+  const jobTitle = describeJob(earning.summary).title;
+  const title = isRefund ? t('partners.earnings.refund', { title: jobTitle }) : jobTitle;
+  const detail = `${formatDate(earning.date)} · ${t(`partners.earnings.statuses.${status}`)}`;
+  const isIncome = !isRefund && status !== 'paid_out';
+
+  return (
+    <Card
+      accessibilityLabel={`${title}, ${formatMoney(amountKrw)}, ${detail}`}
+      onPress={() => router.push(getRecordHref(JOB_RECORD_TYPES[kind], earning.jobId))}
+    >
+      <View className="flex-row items-center gap-3">
+        <IconCircle
+          icon={isRefund ? 'cash-refund' : KIND_ICONS[kind]}
+          tone={isIncome ? 'primary' : 'neutral'}
+          size="small"
+        />
+        <View className="flex-1">
+          <Text variant="label" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        </View>
+        <Text weight="bold" color={isIncome ? 'primary' : 'muted'}>
+          {formatMoney(amountKrw)}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function EarningList(): ReactNode {
+  const { t } = useTranslation();
+  const { bankAccount } = useCurrentUser();
+  const currentMonth = useSeoulToday().slice(0, 7);
+  const [month, setMonth] = useState(currentMonth);
+  const query = useEarnings(month);
+
+  const header = (
+    <>
+      {!bankAccount && (
+        <Notice
+          tone="warning"
+          message={t('partners.earnings.accountMissing')}
+          action={{
+            label: t('partners.earnings.addAccount'),
+            onPress: () => router.push('/settings/payout-account'),
+          }}
+        />
+      )}
+      <EarningsSummary
+        month={month}
+        isCurrentMonth={month === currentMonth}
+        onMonthChange={setMonth}
+      />
+      <Text variant="caption" color="muted">
+        {t('partners.earnings.explanation')}
+      </Text>
+    </>
+  );
+  const boardAction = {
+    label: t('partners.status.openBoard'),
+    onPress: () => router.replace('/partner'),
+  };
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      renderItem={(earning) => <EarningRow earning={earning} />}
+      emptyState={
+        <Notice tone="neutral" message={t('partners.earnings.empty')} action={boardAction} />
+      }
+    />
+  );
+}
+
+export function EarningsScreen(): ReactNode {
+  return <PartnerWorkspace href="/partner/earnings">{() => <EarningList />}</PartnerWorkspace>;
+}

@@ -1,0 +1,72 @@
+import { type Job, JOB_RECORD_TYPES } from '@holgabun/contracts/job-board';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
+import { Badge, Card, Divider, Icon, StatusChip, Text } from '../../components/ui';
+import { formatDate, formatDuration, formatMoney } from '../../localization/formatters';
+import { describeJob } from '../../localization/partner-text';
+import { getRecordHref } from '../../utils/record-links';
+import { KIND_ICONS } from './kind-icons';
+
+interface JobCardProps {
+  job: Job;
+  now: Date;
+  hasStatus?: boolean;
+}
+
+export function JobCard({ job, now, hasStatus }: JobCardProps): ReactNode {
+  const { t } = useTranslation();
+  const recordType = JOB_RECORD_TYPES[job.kind];
+  const { title, detail } = describeJob(job.summary);
+  const location = `${job.districtName} ${job.neighborhood}`;
+  const remainingMs = job.closesAt ? Date.parse(job.closesAt) - now.getTime() : 0;
+  const deadline =
+    remainingMs > 0
+      ? t('partners.job.closesIn', { duration: formatDuration(remainingMs) })
+      : t('partners.job.dateUnset');
+  const schedule = job.date ? formatDate(job.date) : deadline;
+  const amount = job.amountKrw === null ? '' : formatMoney(job.amountKrw);
+
+  return (
+    <Card
+      accessibilityLabel={[title, detail, location, schedule, amount].filter(Boolean).join(', ')}
+      onPress={() => router.push(getRecordHref(recordType, job.id))}
+    >
+      <View className="flex-row gap-3">
+        <View className="flex-1 gap-1">
+          <View className="flex-row flex-wrap gap-1.5 pb-0.5">
+            {job.isSameDay && !hasStatus && (
+              <Badge label={t('partners.job.sameDay')} tone="error" icon="flash-outline" />
+            )}
+            {hasStatus && <StatusChip recordType={recordType} status={job.status} />}
+            <Badge label={t(`partners.kinds.${job.kind}`)} tone="neutral" />
+          </View>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="muted">
+            {location}
+          </Text>
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        </View>
+        <PhotoThumbnail photo={job.photo} size={84} icon={KIND_ICONS[job.kind]} />
+      </View>
+      <Divider />
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <Icon name={job.date ? 'calendar-outline' : 'clock-outline'} size={18} color="muted" />
+        <Text variant="label" className="shrink grow">
+          {schedule}
+        </Text>
+        {Boolean(amount) && (
+          <Text weight="bold" color="primary">
+            {hasStatus ? amount : t('partners.job.ownOffer', { amount })}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Partner } from '@holgabun/contracts/partners';
+import { router, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  EmptyState,
+  IconButton,
+  QueryBoundary,
+  Screen,
+  SegmentedControl,
+} from '../../components/ui';
+import { usePartnerAccount } from '../../hooks/use-partners';
+import { PartnerIntroduction } from './partner-introduction';
+
+interface PartnerWorkspaceProps {
+  href: '/partner' | '/partner/jobs' | '/partner/earnings';
+  /** Returns a list. It is called only for an approved partner. */
+  children: (partner: Partner) => ReactNode;
+}
+
+function openStatus(): void {
+  router.push('/partner/status');
+}
+
+/** The frame that the board, a partner's own jobs and their earnings share. */
+export function PartnerWorkspace({ href, children }: PartnerWorkspaceProps): ReactNode {
+  const { t } = useTranslation();
+  const query = usePartnerAccount();
+  const partner = query.data?.partner;
+
+  if (partner === null) {
+    return <PartnerIntroduction />;
+  }
+  if (partner?.status !== 'approved') {
+    return (
+      <Screen title={t('partners.title')} onRefresh={query.refetch}>
+        <QueryBoundary query={query}>
+          {() =>
+            partner && (
+              <EmptyState
+                illustration="truck"
+                title={t(`partners.status.${partner.status}.title`)}
+                message={t(`partners.status.${partner.status}.message`)}
+                action={{ label: t('partners.status.open'), onPress: openStatus }}
+              />
+            )
+          }
+        </QueryBoundary>
+      </Screen>
+    );
+  }
+
+  const sections = (
+    <SegmentedControl
+      label={t('partners.title')}
+      options={[
+        { value: '/partner', label: t('partners.board.title') },
+        { value: '/partner/jobs', label: t('partners.ownJobs.title') },
+        { value: '/partner/earnings', label: t('partners.earnings.title') },
+      ]}
+      value={href}
+      onChange={(sectionHref) => router.replace(sectionHref)}
+    />
+  );
+  const statusButton = (
+    <IconButton
+      icon="account-cog-outline"
+      accessibilityLabel={t('partners.status.title')}
+      onPress={openStatus}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('partners.title')}
+      headerRight={statusButton}
+      subheader={sections}
+      isScrollable={false}
+    >
+      <Stack.Screen options={{ animation: 'fade' }} />
+      {children(partner)}
+    </Screen>
+  );
+}
