@@ -126,6 +126,19 @@ describe('job progress', () => {
     });
   });
 
+  it('shows an operator both parties and the completion photo', async () => {
+    const { resident, request, completionPhoto } = await createCompletedJob(testContext);
+    const operator = await signInOperator(testContext);
+
+    const response = await operator.apiClient.get(`/operator/carry-out/${request.id}`);
+
+    expect(response.body).toMatchObject({
+      customerPhone: resident.phone,
+      businessName: '튼튼운반',
+      completionPhotos: [{ id: completionPhoto.id }],
+    });
+  });
+
   it('records each step in the timeline', async () => {
     const response = await postResidentAction(await createCompletedJob(testContext), 'confirm');
 

@@ -110,6 +110,8 @@ export const carryOut: Translation<typeof korean> = {
     emptyMessage:
       'Quotes appear here as they arrive. Without one by {{deadline}}, the request expires.',
     selectionLocked: 'You can’t change quotes while a payment is pending.',
+    paymentReturned:
+      'The quote you paid for was withdrawn, so your payment is being refunded. Choose another quote.',
     priceChanged: 'The partner changed the price. Check it before you pay.',
   },
   stages: {

@@ -125,9 +125,8 @@ export const partners: Translation<typeof korean> = {
       title: 'Consent to the sex-offense record check',
       hint: 'The consent form signed by the representative. We don’t accept a criminal-record certificate.',
     },
-    camera: 'Camera',
-    gallery: 'Photos',
-    file: 'File',
+    file: 'Choose a file',
+    replace: 'Replace',
     uploading: 'Uploading',
     uploaded: 'Attached',
     privacy:
@@ -190,6 +189,7 @@ export const partners: Translation<typeof korean> = {
   },
   earnings: {
     title: 'Earnings',
+    month: '{{month}} {{year}}',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     jobCount: '{{count}} jobs',

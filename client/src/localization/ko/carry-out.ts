@@ -104,6 +104,8 @@ export const carryOut = {
     emptyMessage:
       '견적이 도착하면 여기에 바로 보여요. {{deadline}}까지 견적이 없으면 요청이 마감돼요.',
     selectionLocked: '결제 결과를 확인하는 동안에는 견적을 바꿀 수 없어요.',
+    paymentReturned:
+      '결제한 견적이 철회돼 예약되지 않았어요. 결제 금액은 자동으로 환불되니 다른 견적을 골라 주세요.',
     priceChanged: '파트너가 금액을 바꿨어요. 새 금액을 확인하고 결제해 주세요.',
   },
   stages: {

@@ -118,9 +118,8 @@ export const partners = {
       title: '성범죄 경력 조회 동의서',
       hint: '대표자가 서명한 동의서를 올려 주세요. 범죄경력 회보서는 받지 않아요.',
     },
-    camera: '촬영',
-    gallery: '앨범',
-    file: '파일',
+    file: '파일에서 고르기',
+    replace: '다시 올리기',
     uploading: '올리는 중이에요',
     uploaded: '첨부했어요',
     privacy:
@@ -178,6 +177,7 @@ export const partners = {
   },
   earnings: {
     title: '수입',
+    month: '{{year}}년 {{month}}',
     previousMonth: '이전 달',
     nextMonth: '다음 달',
     jobCount: '작업 {{count}}건',

@@ -35,7 +35,10 @@ export function EarningsSummary({
             onPress={() => onMonthChange(previousMonth)}
           />
           <Text variant="heading" color="on-gradient" className="flex-1 text-center">
-            {formatDatePart(firstDate, 'yearMonth')}
+            {t('partners.earnings.month', {
+              year: month.slice(0, 4),
+              month: formatDatePart(firstDate, 'month'),
+            })}
           </Text>
           <IconButton
             icon="chevron-right"

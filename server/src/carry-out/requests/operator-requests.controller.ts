@@ -27,6 +27,12 @@ export class OperatorRequestsController {
     return this.requests.listRequests(query);
   }
 
+  @Get(':id')
+  @Returns(operatorCarryOutSchema)
+  getRequest(@IdParam() id: string): Promise<OperatorCarryOut> {
+    return this.requests.getRequest(id);
+  }
+
   @Post(':id/cancel')
   @Returns(carryOutSchema)
   cancelRequest(

@@ -8,6 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type FindOptionsWhere, In, LessThanOrEqual, MoreThan } from 'typeorm';
 import { Clock } from '../../clock/clock.ts';
 import { findNewestFirstPage } from '../../database/pagination.ts';
+import { NotFoundError } from '../../http/api-error.ts';
 import { PartnersService } from '../../partners/partners.service.ts';
 import { PhotosService, selectPhotos } from '../../photos/photos.service.ts';
 import { UsersService } from '../../users/users.service.ts';
@@ -43,6 +44,16 @@ export class OperatorRequestsService {
     }
     const page = await findNewestFirstPage(queryBuilder, query);
     return { ...page, items: await this.describeRequests(page.items) };
+  }
+
+  async getRequest(id: string): Promise<OperatorCarryOut> {
+    const [request] = await this.describeRequests(
+      await this.dataSource.manager.findBy(CarryOutRequestEntity, { id }),
+    );
+    if (!request) {
+      throw new NotFoundError('carry-out request', id);
+    }
+    return request;
   }
 
   /** Adds both parties and the photos, with one statement for each. */

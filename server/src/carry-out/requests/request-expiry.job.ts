@@ -5,10 +5,10 @@ import { processInBatches } from '../../database/batches.ts';
 import { queryRows } from '../../database/sql.ts';
 import { JobsService } from '../../jobs/jobs.service.ts';
 import { NotificationsService } from '../../notifications/notifications.service.ts';
-import { StatusHistoryService, SYSTEM_ACTOR } from '../../status-history/status-history.service.ts';
+import { StatusHistoryService } from '../../status-history/status-history.service.ts';
 import type { CarryOutRequestEntity } from './carry-out-request.entity.ts';
 
-type ExpiredRow = Pick<CarryOutRequestEntity, 'id' | 'userId' | 'date'>;
+type ExpiredRow = Pick<CarryOutRequestEntity, 'id' | 'userId' | 'date' | 'expiresAt'>;
 
 @Injectable()
 export class RequestExpiryJob implements OnModuleInit {
@@ -39,14 +39,11 @@ export class RequestExpiryJob implements OnModuleInit {
          LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
        )
        UPDATE carry_out_requests SET status = 'expired' WHERE id IN (SELECT id FROM overdue)
-       RETURNING id, "userId", date`,
+       RETURNING id, "userId", date, "expiresAt"`,
       [this.clock.now(), batchSize],
     );
-    const requestIds = rows.map((row) => row.id);
-    await this.statusHistory.recordChange(manager, requestIds, {
-      status: 'expired',
-      actor: SYSTEM_ACTOR,
-    });
+    const deadlines = rows.map((row) => ({ recordId: row.id, occurredAt: row.expiresAt }));
+    await this.statusHistory.recordDeadlines(manager, 'expired', deadlines);
     await this.notifications.notifyUsers(
       manager,
       rows.map(({ id, userId, date }) => ({

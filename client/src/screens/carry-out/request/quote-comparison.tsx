@@ -2,21 +2,28 @@ import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
 import type { Quote } from '@holgabun/contracts/quotes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IntermediaryNotice } from '../../../components/partners/intermediary-notice';
 import { OfferRow } from '../../../components/partners/offer-row';
 import { PayButton } from '../../../components/payments/pay-button';
-import { EmptyState, PagedList, Screen, Section } from '../../../components/ui';
+import { EmptyState, Notice, PagedList, Screen, Text } from '../../../components/ui';
 import { useQuotes, useSelectQuote } from '../../../hooks/use-carry-out';
 import { usePayment } from '../../../hooks/use-payment';
 import { formatDateTime } from '../../../localization/formatters';
 import { showErrorToast } from '../../../services/feedback';
 import { RequestOverview } from './request-overview';
 
-export function QuoteComparison({ request }: { request: CarryOutDetail }): ReactNode {
+interface QuoteListProps {
+  request: CarryOutDetail;
+  hasReturnedPayment: boolean;
+  onPaid: () => void;
+}
+
+function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): ReactNode {
   const { t } = useTranslation();
   const quotesQuery = useQuotes(request.id);
   const selection = useSelectQuote();
-  const payment = usePayment({ recordType: 'carry_out' });
+  const payment = usePayment({ recordType: 'carry_out', onPaid });
   const [selectedId, setSelectedId] = useState(request.chosenQuoteId);
   const quotes = quotesQuery.data ?? [];
   const selectedQuote = quotes.find((quote) => quote.id === (selectedId ?? request.chosenQuoteId));
@@ -46,13 +53,18 @@ export function QuoteComparison({ request }: { request: CarryOutDetail }): React
   const header = (
     <>
       <RequestOverview request={request} />
+      {hasReturnedPayment && (
+        <Notice tone="warning" message={t('carryOut.comparison.paymentReturned')} />
+      )}
       {quotes.length > 0 && (
-        <Section
-          title={t('carryOut.comparison.title')}
-          description={t('carryOut.comparison.description')}
-        >
-          {null}
-        </Section>
+        <View className="gap-1 pt-1">
+          <Text variant="heading" accessibilityRole="header">
+            {t('carryOut.comparison.title')}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t('carryOut.comparison.description')}
+          </Text>
+        </View>
       )}
     </>
   );
@@ -99,5 +111,18 @@ export function QuoteComparison({ request }: { request: CarryOutDetail }): React
         }
       />
     </Screen>
+  );
+}
+
+/** A payment that leaves the request unbooked is refunded. The list then mounts again, ready for a new one. */
+export function QuoteComparison({ request }: { request: CarryOutDetail }): ReactNode {
+  const [paymentCount, setPaymentCount] = useState(0);
+  return (
+    <QuoteList
+      key={paymentCount}
+      request={request}
+      hasReturnedPayment={paymentCount > 0 && request.chosenQuoteId === null}
+      onPaid={() => setPaymentCount(paymentCount + 1)}
+    />
   );
 }

@@ -1,0 +1,69 @@
+import type { ApiClient } from '../../local-servers/api-client';
+import type { Scenario } from '../scenario';
+
+async function getRequestRoute(api: ApiClient, status: string): Promise<string> {
+  return `/carry-out/${await api.findId('/carry-out', { status })}`;
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'carry-out-form',
+    user: 'resident',
+    route: '/carry-out/new',
+    async runSteps({ t, press, typeText, capture }) {
+      await capture('items');
+      await typeText(t('carryOut.fields.items'), '3인용 소파 1개');
+      await press(t('common.next'));
+      await typeText(t('carryOut.form.floor'), '12');
+      await capture('location');
+      await press(t('common.next'));
+    },
+  },
+  {
+    name: 'carry-out-open',
+    user: 'neighbor',
+    route: (api) => getRequestRoute(api, 'open'),
+    async runSteps({ t, press, capture }) {
+      await capture('collapsed');
+      await press(t('carryOut.comparison.showRequest'));
+    },
+  },
+  {
+    name: 'carry-out-quotes',
+    user: 'resident',
+    route: (api) => getRequestRoute(api, 'quoted'),
+    runSteps: ({ press }) => press(/45,000/),
+  },
+  { name: 'carry-out-booked', user: 'resident', route: (api) => getRequestRoute(api, 'booked') },
+  { name: 'carry-out-done', user: 'resident', route: (api) => getRequestRoute(api, 'done') },
+  {
+    name: 'carry-out-review',
+    user: 'resident',
+    route: (api) => getRequestRoute(api, 'done'),
+    runSteps: ({ t, page }) => page.getByLabel(t('partners.review.stars', { count: 4 })).click(),
+  },
+  { name: 'carry-out-claimed', user: 'neighbor', route: (api) => getRequestRoute(api, 'done') },
+  {
+    name: 'carry-out-price-claim',
+    user: 'resident',
+    route: async (api) => `${await getRequestRoute(api, 'done')}/price-claim`,
+    runSteps: ({ t, typeText }) => typeText(t('carryOut.priceClaim.lowerPrice'), '30,000'),
+  },
+  {
+    name: 'carry-out-dispute',
+    user: 'resident',
+    route: async (api) => `${await getRequestRoute(api, 'done')}/dispute`,
+  },
+  {
+    name: 'carry-out-cancelled',
+    user: 'neighbor',
+    async route(api) {
+      const request = await api.post(
+        '/carry-out',
+        await api.get(await getRequestRoute(api, 'open')),
+      );
+      await api.post(`/carry-out/${request.id}/cancel`);
+      return `/carry-out/${request.id}`;
+    },
+  },
+];

@@ -1,0 +1,73 @@
+import type { PartnerDocumentType } from '@holgabun/contracts/partner-rules';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getErrorMessage } from '../../../api/api-error';
+import { PhotoSourceButtons } from '../../../components/photos/photo-source-buttons';
+import {
+  Button,
+  Card,
+  FieldErrorText,
+  IconCircle,
+  type IconName,
+  Notice,
+  Text,
+} from '../../../components/ui';
+import { useDocumentUpload } from '../../../hooks/use-document-upload';
+import type { BusinessForm } from './application-form';
+
+interface DocumentFieldProps {
+  form: BusinessForm;
+  name: 'idPhotoId' | 'recordConsentId';
+  type: PartnerDocumentType;
+  icon: IconName;
+}
+
+/** The form holds only the id of the uploaded document, and the phone keeps no copy of it. */
+export function DocumentField({ form, name, type, icon }: DocumentFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const upload = useDocumentUpload(type, field.onChange);
+  const title = t(`partners.documents.${type}.title`);
+
+  return (
+    <Card>
+      <View className="flex-row gap-3">
+        <IconCircle icon={icon} size="small" />
+        <View className="flex-1 gap-0.5">
+          <Text weight="bold">{title}</Text>
+          <Text variant="caption" color="muted">
+            {t(`partners.documents.${type}.hint`)}
+          </Text>
+        </View>
+      </View>
+      {field.value ? (
+        <Notice
+          tone="success"
+          message={t('partners.documents.uploaded')}
+          action={{ label: t('partners.documents.replace'), onPress: () => field.onChange('') }}
+        />
+      ) : (
+        <>
+          {!upload.isPending && (
+            <PhotoSourceButtons isRequired onSelect={async (source) => upload.mutate(source)} />
+          )}
+          <Button
+            label={t(upload.isPending ? 'partners.documents.uploading' : 'partners.documents.file')}
+            accessibilityLabel={`${title} ${t('partners.documents.file')}`}
+            icon="paperclip"
+            variant="ghost"
+            size="small"
+            isLoading={upload.isPending}
+            requiresNetwork
+            onPress={() => upload.mutate('file')}
+          />
+        </>
+      )}
+      <FieldErrorText
+        error={upload.error ? getErrorMessage(upload.error) : fieldState.error?.message}
+      />
+    </Card>
+  );
+}

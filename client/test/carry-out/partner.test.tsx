@@ -1,0 +1,105 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import {
+  createOperatorApi,
+  createUser,
+  device,
+  moveClock,
+  press,
+  renderApp,
+  runJobs,
+  typeText,
+} from '../support';
+import {
+  createBookedJob,
+  createOpenRequest,
+  createPartner,
+  JOB_DATE,
+  sendQuote,
+  START_INSTANT,
+} from './fixtures';
+import { fillApplication, fillBusinessStep } from './form-steps';
+
+beforeEach(() => moveClock(START_INSTANT));
+
+it('acceptance 6: a pending partner sees the awaiting-approval message and no jobs', async () => {
+  await createOpenRequest('업라이트 피아노');
+
+  await renderApp({ account: await createPartner({ status: 'pending' }), url: '/partner' });
+
+  expect(await screen.findByText('승인을 기다리고 있어요')).toBeOnTheScreen();
+  expect(screen.queryByText('업라이트 피아노')).not.toBeOnTheScreen();
+});
+
+it('refuses a mistyped business number beside its field and keeps the form', async () => {
+  await renderApp({ account: await createUser(), url: '/partner/apply' });
+
+  await fillBusinessStep('123-45-67890');
+
+  expect(await screen.findByText('사업자등록번호 10자리를 다시 확인해 주세요.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('상호')).toHaveDisplayValue('한결운반');
+});
+
+it('stores no identity data on the phone', async () => {
+  const applicant = await createUser();
+  await renderApp({ account: applicant, url: '/partner/apply' });
+
+  await fillApplication(applicant);
+
+  const storedText = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(storedText).toContain('한결운반');
+  expect(storedText).not.toMatch(/박한결|19800131|file:/);
+  expect(device.photoStorage.listPhotoKeys()).toEqual([]);
+});
+
+it('shows the reason for a rejection', async () => {
+  const applicant = await createPartner({ status: 'pending' });
+  const { partner } = await applicant.api.get('/partner');
+  const operatorApi = await createOperatorApi();
+  await operatorApi.post(`/operator/partners/${partner.id}/reject`, {
+    reason: '동의서에 서명이 없어요',
+  });
+
+  await renderApp({ account: applicant, url: '/partner/status' });
+
+  expect(await screen.findByText('동의서에 서명이 없어요')).toBeOnTheScreen();
+});
+
+it('adds a new job to the open board', async () => {
+  await createOpenRequest('안마의자');
+  await renderApp({ account: await createPartner(), url: '/partner' });
+  await screen.findAllByText('안마의자');
+  const items = `돌침대 ${Date.now()}`;
+
+  await createOpenRequest(items);
+  await runJobs();
+
+  expect(await screen.findByText(items)).toBeOnTheScreen();
+});
+
+it('edits a quote', async () => {
+  const { partner, request } = await createOpenRequest();
+  await sendQuote(partner, request, 50_000);
+  await renderApp({ account: partner, url: `/partner/carry-out/${request.id}` });
+
+  await typeText('견적 금액', '45,000');
+  await press('견적 수정하기');
+
+  expect(await screen.findByText('45,000원')).toBeOnTheScreen();
+});
+
+it('starts a booked job and completes it with a photo', async () => {
+  const { partner } = await createBookedJob();
+  await moveClock(`${JOB_DATE}T10:00:00+09:00`);
+  await renderApp({ account: partner, url: '/partner' });
+  await press('내 작업');
+  await screen.findByText('오늘');
+
+  await press(/^3인용 소파/);
+  await press('작업 시작하기');
+  await press('사진 찍기');
+  await screen.findByLabelText('사진 1 삭제');
+  await press('작업 완료하기');
+
+  expect(await screen.findByText('작업이 끝났어요')).toBeOnTheScreen();
+});

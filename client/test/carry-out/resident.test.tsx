@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+import {
+  device,
+  goOffline,
+  moveClock,
+  press,
+  renderApp,
+  runJobs,
+  setPaymentOutcomes,
+  typeText,
+} from '../support';
+import {
+  completeJob,
+  createBookedJob,
+  createOpenRequest,
+  createPartner,
+  createResident,
+  sendQuote,
+  START_INSTANT,
+} from './fixtures';
+import { fillRequestUntilDate } from './form-steps';
+
+const CUTOFF_TEXT = /당일 작업은 오후 2시 전까지만 신청할 수 있어요/;
+
+beforeEach(() => moveClock(START_INSTANT));
+
+it('acceptance 5: a request at 15:00 cannot be flagged same day', async () => {
+  await moveClock('2030-05-01T15:00:00+09:00');
+  await renderApp({ account: await createResident(), url: '/carry-out/new' });
+
+  await fillRequestUntilDate();
+
+  expect(screen.getByLabelText('오늘 바로 내리기')).toBeDisabled();
+  expect(screen.getByText(CUTOFF_TEXT)).toBeOnTheScreen();
+});
+
+it('posts a same-day request for a basement before 14:00', async () => {
+  const resident = await createResident();
+  await renderApp({ account: resident, url: '/carry-out/new' });
+  await fillRequestUntilDate();
+
+  await press('오늘 바로 내리기');
+  await press('무료로 견적 받기');
+
+  await screen.findByText('견적을 기다리고 있어요');
+  const { items } = await resident.api.get('/carry-out');
+  expect(items).toMatchObject([{ sameDay: true, date: '2030-05-01', floor: -2 }]);
+});
+
+it('lists quotes by price as they arrive', async () => {
+  const { resident, partner, request } = await createOpenRequest();
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+  await screen.findByText('견적을 기다리고 있어요');
+
+  await sendQuote(partner, request, 60_000);
+  await sendQuote(await createPartner({ businessName: '한라용달' }), request, 45_000);
+
+  await screen.findByText('45,000원');
+  const labels = screen.getAllByRole('radio').map((row) => row.props.accessibilityLabel);
+  expect(labels).toEqual(['한라용달 45,000원', '튼튼운반 60,000원']);
+});
+
+it('books another quote after the one being paid for is withdrawn', async () => {
+  const { resident, partner, request } = await createOpenRequest();
+  const quote = await sendQuote(partner, request, 50_000);
+  await sendQuote(await createPartner({ businessName: '한라용달' }), request, 55_000);
+  await setPaymentOutcomes({ paymentOutcome: 'slow', refundOutcome: 'failed' });
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+  await press('튼튼운반 50,000원');
+  await press('50,000원 결제하기');
+  await screen.findByText(/결제 결과를/);
+  await partner.api.delete(`/quotes/${quote.id}`);
+  await setPaymentOutcomes({ paymentOutcome: 'paid' });
+  await screen.findByText(/결제한 견적이 철회돼/);
+
+  await press('한라용달 55,000원');
+  await press('55,000원 결제하기');
+
+  expect(await screen.findByText('예약이 확정됐어요')).toBeOnTheScreen();
+});
+
+it('disables paying while offline', async () => {
+  const { resident, partner, request } = await createOpenRequest();
+  await sendQuote(partner, request, 50_000);
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+  await press('튼튼운반 50,000원');
+
+  await goOffline();
+
+  expect(
+    await screen.findByRole('button', { name: '50,000원 결제하기', disabled: true }),
+  ).toBeOnTheScreen();
+});
+
+it("opens the sticker form with the booking's address", async () => {
+  const { resident, request } = await createBookedJob();
+  await resident.api.post('/addresses', {
+    label: '회사',
+    roadAddress: '서울특별시 강남구 테헤란로 152',
+    lat: 37.5,
+    lng: 127.0365,
+  });
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+
+  await press('신고필증 구매하기');
+
+  await screen.findByLabelText('다음');
+  expect(await screen.findByText(/광양9길/)).toBeOnTheScreen();
+});
+
+it('states and then shows the refund of a cancelled booking', async () => {
+  const { resident, request } = await createBookedJob();
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+
+  await press('예약 취소');
+  await screen.findByText('취소된 내려드림이에요');
+  await runJobs();
+
+  expect(device.confirmAction).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.stringContaining('50,000원') }),
+  );
+  expect(await screen.findByText('50,000원을 모두 환불했어요.')).toBeOnTheScreen();
+});
+
+it('reports a problem with a completed job', async () => {
+  const { resident, partner, request } = await createBookedJob();
+  await completeJob(partner, request);
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+
+  await press('문제가 있어요');
+  await typeText('어떤 문제가 있었나요?', '벽이 긁혔어요');
+  await press('신고 접수하기');
+
+  expect(await screen.findByText('검토 중')).toBeOnTheScreen();
+});
