@@ -65,8 +65,11 @@ function reorderEnglishWords(words: string[]): string[] {
     return words;
   }
   const regionIndex = words.findLastIndex((word) => !isRegionName(word)) + 1;
-  const street = words.slice(0, regionIndex);
-  const numberCount = /^[\d-]+$/.test(street[0] ?? '') ? 1 : 0;
+  const hasLeadingNumber = /^[\d-]+$/.test(words[0] ?? '');
+  const roadIndex = words.findLastIndex(isRoadName);
+  // Between the road and the district may stand a ward or an 읍, whose English names are not listed.
+  const street = words.slice(0, hasLeadingNumber && roadIndex > 0 ? roadIndex + 1 : regionIndex);
+  const numberCount = hasLeadingNumber ? 1 : 0;
   return [
     ...words.slice(regionIndex).reverse(),
     ...street.slice(numberCount),
@@ -107,7 +110,9 @@ function findWardName([district, ...otherDistricts]: District[], word: string): 
 function matchDistrict(candidates: District[], words: string[]): RegionMatch {
   const [firstWord = '', secondWord = ''] = words;
   const districts = candidates.filter((district) => isDistrictName(district, firstWord));
-  if (districts.length === 0) {
+  // 종로 is short for 종로구, but before a number it is the road.
+  const isRoad = isRoadName(firstWord) && /^\d/.test(secondWord);
+  if (districts.length === 0 || isRoad) {
     // 세종 is a province of one district.
     return {
       districts: candidates,

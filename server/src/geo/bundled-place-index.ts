@@ -20,7 +20,8 @@ function listSpellings({ name, englishName }: Place): string[] {
 function getSearchFields(place: Place): SearchFields {
   const keywords = [getDistrict(place.districtCode).name, ...place.areaName.split(' ')];
   const names = place.kind === 'building' ? [place.buildingName ?? ''] : listSpellings(place);
-  return { names, keywords };
+  const aliases = names.map((name) => name.replace(/(?:특별|광역)시청$/, '시청'));
+  return { names, aliases, keywords };
 }
 
 function isInRegion(place: Place, { districts }: RegionMatch): boolean {

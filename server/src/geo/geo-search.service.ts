@@ -38,10 +38,12 @@ function toDistinctResults(places: Place[], limit: number): GeoSearchResult[] {
   return [...resultsByAddress.values()];
 }
 
-/** Whether `place` lies in the ward and the 읍 or 면 that `typedPlace` names. */
-function isInTypedArea(place: Place, typedPlace: Place): boolean {
+/** A listed road may run on into a ward or an 읍 of its district for which no table lists it. */
+function isUnlistedSection(typedPlace: Place, listedRoads: Place[]): boolean {
+  const districtRoads = listedRoads.filter((road) => road.districtCode === typedPlace.districtCode);
   return (
-    place.districtCode === typedPlace.districtCode && place.areaName.includes(typedPlace.areaName)
+    districtRoads.length > 0 &&
+    !districtRoads.some((road) => road.areaName.includes(typedPlace.areaName))
   );
 }
 
@@ -128,7 +130,7 @@ export class GeoSearchService {
           roadNames.includes(place.name) && isDeepStrictEqual(place.buildingNumber, buildingNumber),
       );
     const typedPlaces = createTypedPlaces(this.bundledIndex, scope, street).filter(
-      (typedPlace) => !exactRoads.some((road) => isInTypedArea(road, typedPlace)),
+      (typedPlace) => exactRoads.length === 0 || isUnlistedSection(typedPlace, exactRoads),
     );
     const estimatedPlaces = candidates.map((place) => ({ ...place, buildingNumber }));
     return [...importedBuildings, ...bundledBuildings, ...typedPlaces, ...estimatedPlaces];

@@ -17,8 +17,12 @@ export function createTypedPlaces(
   }
   const [, mainRoadName = ''] = SIDE_STREET_PATTERN.exec(street.name) ?? [];
   const mainRoads = index.findRoads(mainRoadName, region);
+  const neighborhoodDistricts = region.districts.filter(({ code }) =>
+    findNeighborhoodByName(code, street.neighborhoodName),
+  );
+  const districts = neighborhoodDistricts.length > 0 ? neighborhoodDistricts : region.districts;
 
-  return region.districts.flatMap((district): Place[] => {
+  return districts.flatMap((district): Place[] => {
     const mainRoad = mainRoads.find((road) => road.districtCode === district.code);
     const neighborhood = findNeighborhoodByName(district.code, street.neighborhoodName);
     const districtPoint = region.isDistrictNamed
