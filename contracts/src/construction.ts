@@ -17,10 +17,15 @@ import {
 import { pageQuerySchema } from './pagination.ts';
 import { statusChangeSchema } from './status-history.ts';
 
-const workPeriodSchema = z.object({ startDate: calendarDateSchema, endDate: calendarDateSchema });
+export const workPeriodSchema = z
+  .object({ startDate: calendarDateSchema, endDate: calendarDateSchema })
+  .refine(({ startDate, endDate }) => endDate >= startDate, {
+    ...describeIssue('END_DATE_BEFORE_START', 'must not be before startDate'),
+    path: ['endDate'],
+  });
 
 export const createConstructionReportRequestSchema = workPeriodSchema
-  .extend({
+  .safeExtend({
     addressId: idSchema,
     wasteTypes: z
       .array(z.enum(CONSTRUCTION_WASTE_TYPES))
@@ -30,10 +35,6 @@ export const createConstructionReportRequestSchema = workPeriodSchema
     weightKg: createIntegerSchema({ min: 1, max: Number.MAX_SAFE_INTEGER }),
     transportMethod: z.enum(TRANSPORT_METHODS),
     vehicleNo: z.string().overwrite(removeSeparators).nullish(),
-  })
-  .refine(({ startDate, endDate }) => endDate >= startDate, {
-    ...describeIssue('END_DATE_BEFORE_START', 'must not be before startDate'),
-    path: ['endDate'],
   })
   .refine(
     ({ transportMethod, vehicleNo }) =>

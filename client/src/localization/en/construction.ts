@@ -2,7 +2,76 @@ import type { construction as korean } from '../ko/construction';
 import type { Translation } from '../translation';
 
 export const construction: Translation<typeof korean> = {
-  errors: {},
-  notifications: {},
-  statuses: {},
+  errors: {
+    WEIGHT_LIMIT_EXCEEDED:
+      'Only waste under 5 tons (5,000 kg) can be reported here. For more, file a construction waste plan with your district office.',
+    OUTSIDE_CAPITAL: 'Choose a site address in Seoul.',
+    END_DATE_BEFORE_START: 'The end date cannot be before the start date.',
+    INVALID_VEHICLE_NO: 'Check the plate number, e.g. 80바1234.',
+  },
+  notifications: {
+    construction_report_accepted: 'The district office accepted waste report {{reportNo}}.',
+    construction_report_rejected: 'Waste report {{reportNo}} was rejected. Open it to see why.',
+  },
+  statuses: {
+    construction_report: { submitted: 'Filed', accepted: 'Accepted', rejected: 'Rejected' },
+  },
+  title: 'Construction waste',
+  introduction:
+    'Report waste under 5 tons from renovation or repairs to the district office before you put it out.',
+  steps: { site: 'Site', waste: 'Waste', transport: 'Transport' },
+  site: 'Work site',
+  startDate: 'Work starts',
+  endDate: 'Work ends',
+  chooseDate: 'Choose a date.',
+  outsideCapital: {
+    title: 'Not available at this address',
+    message:
+      'We take construction waste reports only in Seoul. For {{district}}, ask the waste department of your local office.',
+  },
+  wasteTypesLabel: 'Waste types',
+  wasteTypesHint: 'Choose all that apply.',
+  chooseWasteType: 'Choose at least one waste type.',
+  wasteTypes: {
+    concrete: 'Concrete & brick',
+    wood: 'Wood',
+    tile: 'Tiles & ceramics',
+    drywall: 'Drywall',
+    wallpaper: 'Wallpaper & vinyl',
+    glass: 'Glass',
+    metal: 'Metal',
+    plastic: 'Plastic',
+    insulation: 'Insulation',
+    other: 'Other',
+  },
+  weight: 'Estimated weight',
+  weightLimit: 'Under 5 tons',
+  wholeProject: {
+    title: 'The limit covers the whole project',
+    message: 'Add up all waste from start to finish, even if it goes out in several loads.',
+  },
+  transport: 'Transport',
+  transportMethods: { special_bags: 'Special bags', hauler: 'Hauler' },
+  transportDescriptions: {
+    special_bags: 'Fewer than ten 20 L bags',
+    hauler: 'A company takes it by truck',
+  },
+  vehicleNo: 'Plate number',
+  vehicleNoPlaceholder: 'e.g. 80바1234',
+  vehicleNoHint: 'Your hauler can tell you.',
+  summary: 'Your report',
+  submit: 'File report',
+  filed: 'Report filed',
+  reportNo: 'Report number',
+  shareText: '[Holgabun] Construction waste report {{reportNo}}\nSite: {{siteAddress}}',
+  statusTitles: {
+    submitted: 'We’ll tell you when the district office decides',
+    accepted: 'You can put the waste out',
+    rejected: 'The district office rejected this report',
+  },
+  nextSteps: {
+    special_bags: 'Accepted waste goes out in your district’s special bags (특수규격봉투).',
+    hauler: 'Give your hauler the report number before they load.',
+  },
+  refile: 'Correct and file again',
 };

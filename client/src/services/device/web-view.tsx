@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { WebView as NativeWebView } from 'react-native-webview';
 
@@ -17,18 +17,25 @@ export interface WebViewProps {
 /** Shows a local page, which cannot navigate to any other. */
 export function WebView({ ref, ...props }: WebViewProps): ReactNode {
   const nativeRef = useRef<NativeWebView>(null);
+  const [mountCount, setMountCount] = useState(0);
   useImperativeHandle(ref, () => ({
     postMessage: (message) => nativeRef.current?.postMessage(message),
   }));
 
+  // A view whose process the system ended stays blank, and Android cannot reload it.
+  const remountWebView = (): void => setMountCount((count) => count + 1);
+
   return (
     <NativeWebView
+      key={mountCount}
       {...props}
       ref={nativeRef}
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
       scrollEnabled={false}
-      nestedScrollEnabled
+      setBuiltInZoomControls={false}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
     />
   );
 }

@@ -1,0 +1,15 @@
+import type {
+  ConstructionReportDetail,
+  CreateConstructionReportRequest,
+} from '@holgabun/contracts/construction';
+import { getJson, postJson } from './client';
+
+export function createConstructionReport(
+  request: CreateConstructionReportRequest,
+): Promise<ConstructionReportDetail> {
+  return postJson('/construction-reports', request);
+}
+
+export function getConstructionReport(id: string): Promise<ConstructionReportDetail> {
+  return getJson(`/construction-reports/${id}`);
+}

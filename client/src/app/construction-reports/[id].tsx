@@ -1,0 +1,1 @@
+export { ConstructionReportScreen as default } from '../../screens/construction/construction-report-screen';

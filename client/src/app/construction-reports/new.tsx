@@ -1,0 +1,1 @@
+export { NewConstructionReportScreen as default } from '../../screens/construction/new-construction-report-screen';

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, FormError, Screen, StepIndicator } from '../../components/ui';
+import { useAddress } from '../../hooks/use-addresses';
+import { useCreateConstructionReport } from '../../hooks/use-construction-reports';
+import { useDraftForm } from '../../hooks/use-draft-form';
+import { useFormSteps } from '../../hooks/use-form-steps';
+import { createSubmitHandler } from '../../hooks/use-zod-form';
+import { getErrorCodeText } from '../../localization/messages';
+import { EMPTY_REPORT, REPORT_DRAFT, reportFormSchema } from './report-form';
+import { SiteStep } from './site-step';
+import { TransportStep } from './transport-step';
+import { WasteStep } from './waste-step';
+
+const STEP_FIELDS = [
+  ['addressId', 'startDate', 'endDate'],
+  ['wasteTypes', 'weightKg'],
+  ['transportMethod', 'vehicleNo'],
+] as const;
+
+export function NewConstructionReportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { form, clearDraft } = useDraftForm({
+    ...REPORT_DRAFT,
+    schema: reportFormSchema,
+    defaultValues: EMPTY_REPORT,
+  });
+  const { control } = form;
+  const steps = useFormSteps(form, STEP_FIELDS);
+  const creation = useCreateConstructionReport();
+  const address = useAddress(useWatch({ control, name: 'addressId' }));
+  const disabledReason =
+    address?.isCapital === false ? getErrorCodeText('OUTSIDE_CAPITAL') : undefined;
+
+  const submit = createSubmitHandler(form, async (request) => {
+    const report = await creation.mutateAsync(request);
+    clearDraft();
+    router.replace(`/construction-reports/${report.id}`);
+  });
+
+  const stepLabels = [
+    t('construction.steps.site'),
+    t('construction.steps.waste'),
+    t('construction.steps.transport'),
+  ];
+  const footer = (
+    <>
+      <FormError control={control} />
+      {steps.isLast ? (
+        <Button
+          label={t('construction.submit')}
+          requiresNetwork
+          isLoading={creation.isPending}
+          onPress={submit}
+        />
+      ) : (
+        <Button label={t('common.next')} disabledReason={disabledReason} onPress={steps.goNext} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('construction.title')}
+      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
+      footer={footer}
+      onBack={steps.goBack}
+      scrollResetKey={steps.index}
+    >
+      {steps.index === 0 && <SiteStep control={control} address={address} />}
+      {steps.index === 1 && <WasteStep control={control} />}
+      {steps.index === 2 && <TransportStep control={control} address={address} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Address } from '@holgabun/contracts/addresses';
+import { formatDistrictName, getDistrict } from '@holgabun/contracts/districts';
+import { addCalendarDays } from '@holgabun/contracts/seoul-time';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AddressField } from '../../components/addresses/address-field';
+import { DateField, EmptyState, Notice } from '../../components/ui';
+import { useSeoulToday } from '../../hooks/use-server-now';
+import { getLanguage } from '../../localization/i18n';
+import type { ReportStepProps } from './report-form';
+
+// The range of the calendar. Work may have begun before its waste is reported.
+const PAST_DAY_COUNT = 90;
+const FUTURE_DAY_COUNT = 365;
+
+function WorkDateField({
+  control,
+  name,
+}: ReportStepProps & { name: 'startDate' | 'endDate' }): ReactNode {
+  const { t } = useTranslation();
+  const today = useSeoulToday();
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateField
+      label={t(`construction.${name}`)}
+      value={field.value}
+      onChange={field.onChange}
+      error={
+        fieldState.error && (field.value ? fieldState.error.message : t('construction.chooseDate'))
+      }
+      minimumDate={addCalendarDays(today, -PAST_DAY_COUNT)}
+      maximumDate={addCalendarDays(today, FUTURE_DAY_COUNT)}
+    />
+  );
+}
+
+export function SiteStep({ control, address }: ReportStepProps & { address?: Address }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AddressField control={control} name="addressId" label={t('construction.site')} />
+      {address?.isCapital === false ? (
+        <EmptyState
+          illustration="location"
+          title={t('construction.outsideCapital.title')}
+          message={t('construction.outsideCapital.message', {
+            district: formatDistrictName(getDistrict(address.districtCode), getLanguage()),
+          })}
+        />
+      ) : (
+        <>
+          <WorkDateField control={control} name="startDate" />
+          <WorkDateField control={control} name="endDate" />
+          <Notice tone="primary" message={t('construction.introduction')} />
+        </>
+      )}
+    </>
+  );
+}
