@@ -13,5 +13,6 @@ export const photoStorage: PhotoStorage = {
   findPhotoUri: (key) => urisByKey.get(key),
   listPhotoKeys: () => [...urisByKey.keys()],
   deletePhoto: (key) => urisByKey.delete(key),
+  deletePickedFile: (uri) => URL.revokeObjectURL(uri),
   deleteAllPhotos: async () => urisByKey.clear(),
 };

@@ -12,6 +12,7 @@ export { donations } from './donations';
 export { home } from './home';
 export { inbox } from './inbox';
 export { legal } from './legal';
+export { moderation } from './moderation';
 export { orders } from './orders';
 export { partners } from './partners';
 export { payments } from './payments';

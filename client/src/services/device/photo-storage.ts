@@ -10,6 +10,8 @@ export interface PhotoStorage {
   findPhotoUri(key: string): string | undefined;
   listPhotoKeys(): string[];
   deletePhoto(key: string): void;
+  /** Deletes the copy that a picker left in the app's cache. */
+  deletePickedFile(uri: string): void;
   deleteAllPhotos(): Promise<void>;
 }
 
@@ -23,9 +25,10 @@ function getPhotoFile(key: string): File {
   return new File(getPhotoDirectory(), `${key}${FILE_EXTENSION}`);
 }
 
-function findPhotoFile(key: string): File | undefined {
-  const file = getPhotoFile(key);
-  return file.exists ? file : undefined;
+function deleteIfPresent(file: File): void {
+  if (file.exists) {
+    file.delete();
+  }
 }
 
 export const photoStorage: PhotoStorage = {
@@ -35,11 +38,15 @@ export const photoStorage: PhotoStorage = {
     await temporaryFile.move(file, { overwrite: true });
     return file.uri;
   },
-  findPhotoUri: (key) => findPhotoFile(key)?.uri,
+  findPhotoUri(key) {
+    const file = getPhotoFile(key);
+    return file.exists ? file.uri : undefined;
+  },
   listPhotoKeys() {
     const files = getPhotoDirectory().list();
     return files.map((file) => Paths.basename(file.name, FILE_EXTENSION));
   },
-  deletePhoto: (key) => findPhotoFile(key)?.delete(),
+  deletePhoto: (key) => deleteIfPresent(getPhotoFile(key)),
+  deletePickedFile: (uri) => deleteIfPresent(new File(uri)),
   deleteAllPhotos: async () => getPhotoDirectory().delete(),
 };

@@ -1,0 +1,102 @@
+import path from 'node:path';
+import type { ApiClient } from '../../local-servers/api-client';
+import type { Scenario, ScenarioTools } from '../scenario';
+
+const DRAWINGS_DIRECTORY = path.resolve(__dirname, '../../../../server/dev/seeds/drawings');
+
+function createOwnPostRoute(status: string, suffix = '') {
+  return async (api: ApiClient) =>
+    `/share-posts/${await api.findId('/share-posts/mine', { status })}${suffix}`;
+}
+
+function createRequestRoute(status: string) {
+  return async (api: ApiClient) =>
+    `/pickup-requests/${await api.findId('/pickup-requests', { status })}`;
+}
+
+async function getNeighborPostRoute(api: ApiClient) {
+  const feedPath = '/share-posts?lat=37.5&lng=127.0365&radius=3';
+  return `/share-posts/${await api.findId(feedPath, { title: '2인용 패브릭 소파' })}`;
+}
+
+async function attachPhotos({ page, press, t }: ScenarioTools) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await press(t('photos.sources.gallery'));
+  const filePaths = ['sofa.svg', 'lamp.svg'].map((name) => path.join(DRAWINGS_DIRECTORY, name));
+  await (await fileChooser).setFiles(filePaths);
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'share-feed', user: 'picker', route: '/share' },
+  { name: 'share-feed-no-address', user: 'new', route: '/share' },
+  {
+    name: 'share-feed-no-match',
+    user: 'picker',
+    route: '/share',
+    runSteps: async ({ page, t, typeText }) => {
+      await typeText(t('share.feed.search'), '피아노');
+      await page.getByText(t('share.feed.noMatchTitle')).waitFor();
+    },
+  },
+  { name: 'share-form', user: 'resident', route: '/share-posts/new', runSteps: attachPhotos },
+  { name: 'share-edit', user: 'resident', route: createOwnPostRoute('open', '/edit') },
+  { name: 'share-post', user: 'picker', route: getNeighborPostRoute },
+  {
+    name: 'share-post-viewer',
+    user: 'picker',
+    route: getNeighborPostRoute,
+    runSteps: ({ press, t }) => press(t('photos.open', { number: 1 })),
+  },
+  {
+    name: 'share-post-request',
+    user: 'picker',
+    route: getNeighborPostRoute,
+    runSteps: ({ press, t }) => press(t('share.requestForm.open')),
+  },
+  {
+    name: 'share-report',
+    user: 'picker',
+    route: getNeighborPostRoute,
+    runSteps: async ({ capture, press, t }) => {
+      await press(t('moderation.menu'));
+      await capture('menu');
+      await press(t('moderation.report.share_post'));
+    },
+  },
+  { name: 'share-own-post', user: 'resident', route: createOwnPostRoute('open') },
+  { name: 'share-own-post-expired', user: 'resident', route: createOwnPostRoute('expired') },
+  { name: 'share-my-posts', user: 'resident', route: '/share-posts/mine' },
+  {
+    name: 'share-my-requests',
+    user: 'picker',
+    route: '/share-posts/mine',
+    runSteps: ({ press, t }) => press(t('share.mine.requests')),
+  },
+  { name: 'share-request-pending', user: 'picker', route: createRequestRoute('pending') },
+  { name: 'share-request-accepted', user: 'picker', route: createRequestRoute('accepted') },
+  {
+    name: 'share-chat',
+    user: 'picker',
+    route: async (api) => `/chat/${await api.findId('/chat', {})}`,
+  },
+  {
+    name: 'share-blocked-users',
+    user: 'thirdPartner',
+    route: async (api) => {
+      const { userId } = await api.get(await getNeighborPostRoute(api));
+      await api.post('/blocks', { userId });
+      return '/settings/blocked-users';
+    },
+  },
+  {
+    name: 'inbox',
+    user: 'resident',
+    route: '/inbox',
+    runSteps: async ({ capture, press, t }) => {
+      await press(new RegExp(`^${t('inbox.segments.chats')}`));
+      await capture('chats');
+      await press(new RegExp(`^${t('inbox.segments.updates')}`));
+    },
+  },
+  { name: 'permissions', user: 'resident', route: '/settings/permissions' },
+];

@@ -1,0 +1,29 @@
+import type { ChatMessage, ChatThread, SendMessageRequest } from '@holgabun/contracts/chat';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getJson, postJson } from './client';
+
+const MESSAGE_PAGE_SIZE = 40;
+
+export function listChatThreads(cursor?: string): Promise<Page<ChatThread>> {
+  return getJson('/chat', { cursor });
+}
+
+export function getChatThread(threadId: string): Promise<ChatThread> {
+  return getJson(`/chat/${threadId}`);
+}
+
+export function markThreadRead(threadId: string, sequenceNo: number): Promise<ChatThread> {
+  return postJson(`/chat/${threadId}/read`, { sequenceNo });
+}
+
+export function listChatMessages(threadId: string, cursor?: string): Promise<Page<ChatMessage>> {
+  return getJson(`/chat/${threadId}/messages`, { cursor, limit: MESSAGE_PAGE_SIZE });
+}
+
+export function sendChatMessage(
+  threadId: string,
+  request: Required<SendMessageRequest>,
+): Promise<ChatMessage> {
+  const headers = { 'Idempotency-Key': request.clientMessageId };
+  return postJson(`/chat/${threadId}/messages`, request, { headers });
+}

@@ -1,0 +1,15 @@
+import type { Notification } from '@holgabun/contracts/notifications';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getJson, postJson } from './client';
+
+export function listNotifications(cursor?: string): Promise<Page<Notification>> {
+  return getJson('/notifications', { cursor });
+}
+
+export function markNotificationRead(id: string): Promise<Notification> {
+  return postJson(`/notifications/${id}/read`);
+}
+
+export function markAllNotificationsRead(): Promise<void> {
+  return postJson('/notifications/read');
+}

@@ -1,0 +1,64 @@
+import type { Page } from '@holgabun/contracts/pagination';
+import type {
+  CreatePickupRequest,
+  PickupRequest,
+  PickupRequestDetail,
+} from '@holgabun/contracts/pickup-requests';
+import type {
+  CreateSharePostRequest,
+  FeedPost,
+  FeedQuery,
+  SharePost,
+  SharePostDetail,
+  UpdateSharePostRequest,
+} from '@holgabun/contracts/share-posts';
+import { deleteJson, getJson, patchJson, postJson } from './client';
+
+export type FeedFilter = Pick<FeedQuery, 'lat' | 'lng' | 'radius' | 'q'>;
+export type PickupAction = 'accept' | 'withdraw' | 'picked-up' | 'release' | 'no-show';
+
+export function listNearbyPosts(filter: FeedFilter, cursor?: string): Promise<Page<FeedPost>> {
+  return getJson('/share-posts', { ...filter, cursor });
+}
+
+export function listOwnPosts(cursor?: string): Promise<Page<SharePost>> {
+  return getJson('/share-posts/mine', { cursor });
+}
+
+export function getSharePost(id: string): Promise<SharePostDetail> {
+  return getJson(`/share-posts/${id}`);
+}
+
+export function createSharePost(request: CreateSharePostRequest): Promise<SharePostDetail> {
+  return postJson('/share-posts', request);
+}
+
+export function updateSharePost(
+  id: string,
+  changes: UpdateSharePostRequest,
+): Promise<SharePostDetail> {
+  return patchJson(`/share-posts/${id}`, changes);
+}
+
+export function deleteSharePost(id: string): Promise<SharePostDetail> {
+  return deleteJson(`/share-posts/${id}`);
+}
+
+export function listPickupRequests(query: {
+  postId?: string;
+  cursor?: string;
+}): Promise<Page<PickupRequest>> {
+  return getJson('/pickup-requests', query);
+}
+
+export function getPickupRequest(id: string): Promise<PickupRequestDetail> {
+  return getJson(`/pickup-requests/${id}`);
+}
+
+export function createPickupRequest(request: CreatePickupRequest): Promise<PickupRequestDetail> {
+  return postJson('/pickup-requests', request);
+}
+
+export function sendPickupAction(id: string, action: PickupAction): Promise<PickupRequestDetail> {
+  return postJson(`/pickup-requests/${id}/${action}`);
+}

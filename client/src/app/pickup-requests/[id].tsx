@@ -1,0 +1,1 @@
+export { PickupRequestScreen as default } from '../../screens/share/pickup-request-screen';

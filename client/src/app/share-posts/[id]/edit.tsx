@@ -1,0 +1,1 @@
+export { EditSharePostScreen as default } from '../../../screens/share/edit-share-post-screen';

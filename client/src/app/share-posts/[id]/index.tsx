@@ -1,0 +1,1 @@
+export { SharePostScreen as default } from '../../../screens/share/share-post-screen';

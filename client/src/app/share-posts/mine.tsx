@@ -1,0 +1,1 @@
+export { MySharesScreen as default } from '../../screens/share/my-shares-screen';

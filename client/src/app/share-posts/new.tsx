@@ -1,0 +1,1 @@
+export { NewSharePostScreen as default } from '../../screens/share/new-share-post-screen';

@@ -1,0 +1,87 @@
+import type { ReportTarget } from '@holgabun/contracts/moderation';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { blockUser } from '../../api/moderation';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useConfirm } from '../../hooks/use-confirm';
+import { SHARE_QUERY_ROOTS } from '../../hooks/use-share';
+import { IconButton, ListGroup, ListRow, Sheet } from '../ui';
+
+interface ModerationMenuProps {
+  userId: string;
+  userName: string;
+  /** Adds an entry that reports this post. */
+  postId?: string;
+  onBlocked?: () => void;
+}
+
+/** A header button that opens the report and block actions for another user. */
+export function ModerationMenu({
+  userId,
+  userName,
+  postId,
+  onBlocked,
+}: ModerationMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const [isOpen, setIsOpen] = useState(false);
+  const blockMutation = useApiMutation({
+    mutationFn: blockUser,
+    invalidates: ['blocks', ...SHARE_QUERY_ROOTS],
+    successMessage: t('moderation.blocked'),
+    onSuccess: onBlocked,
+  });
+
+  function openReport(target: ReportTarget): void {
+    setIsOpen(false);
+    router.push({ pathname: '/report', params: target });
+  }
+
+  async function confirmBlock(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('moderation.blockTitle', { name: userName }),
+      message: t('moderation.blockMessage'),
+      confirmLabel: t('moderation.block'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      setIsOpen(false);
+      blockMutation.mutate(userId);
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="dots-vertical"
+        accessibilityLabel={t('moderation.menu')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isVisible={isOpen} title={t('moderation.menu')} onClose={() => setIsOpen(false)}>
+        <ListGroup>
+          {postId && (
+            <ListRow
+              icon="flag-outline"
+              tone="warning"
+              title={t('moderation.report.share_post')}
+              onPress={() => openReport({ targetType: 'share_post', targetId: postId })}
+            />
+          )}
+          <ListRow
+            icon="account-alert-outline"
+            tone="warning"
+            title={t('moderation.report.user')}
+            onPress={() => openReport({ targetType: 'user', targetId: userId })}
+          />
+          <ListRow
+            icon="account-cancel-outline"
+            tone="error"
+            title={t('moderation.block')}
+            onPress={confirmBlock}
+          />
+        </ListGroup>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { PickupRequest, PickupRequestDetail } from '@holgabun/contracts/pickup-requests';
+import type { FeedPost, SharePost, SharePostDetail } from '@holgabun/contracts/share-posts';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
+import {
+  type FeedFilter,
+  getPickupRequest,
+  getSharePost,
+  listNearbyPosts,
+  listOwnPosts,
+  listPickupRequests,
+} from '../api/share';
+import { type PagedQuery, usePagedQuery } from './use-paged-query';
+
+/** Posts, requests and chats show one another's state, so a change refetches all three. */
+export const SHARE_QUERY_ROOTS = ['share_post', 'pickup_request', 'chat_thread'];
+
+export function useFeed(filter: FeedFilter): PagedQuery<FeedPost> {
+  return usePagedQuery({
+    ...(filter.q ? TRANSIENT_QUERY_OPTIONS : {}),
+    queryKey: ['share_post', 'feed', filter],
+    fetchPage: (cursor) => listNearbyPosts(filter, cursor),
+  });
+}
+
+export function useOwnPosts(): PagedQuery<SharePost> {
+  return usePagedQuery({ queryKey: ['share_post', 'list'], fetchPage: listOwnPosts });
+}
+
+export function useSharePost(id: string): UseQueryResult<SharePostDetail> {
+  return useQuery({ queryKey: ['share_post', id], queryFn: () => getSharePost(id) });
+}
+
+export function usePostRequests(postId: string): PagedQuery<PickupRequest> {
+  return usePagedQuery({
+    queryKey: ['share_post', postId, 'requests'],
+    fetchPage: (cursor) => listPickupRequests({ postId, cursor }),
+  });
+}
+
+export function useOwnRequests(): PagedQuery<PickupRequest> {
+  return usePagedQuery({
+    queryKey: ['pickup_request', 'list'],
+    fetchPage: (cursor) => listPickupRequests({ cursor }),
+  });
+}
+
+export function usePickupRequest(id: string): UseQueryResult<PickupRequestDetail> {
+  return useQuery({ queryKey: ['pickup_request', id], queryFn: () => getPickupRequest(id) });
+}

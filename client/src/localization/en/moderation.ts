@@ -1,0 +1,34 @@
+import type { moderation as korean } from '../ko/moderation';
+import type { Translation } from '../translation';
+
+export const moderation: Translation<typeof korean> = {
+  errors: { CANNOT_TARGET_SELF: 'You can’t report or block yourself.' },
+  notifications: {},
+  statuses: {},
+  menu: 'Report or block',
+  report: { share_post: 'Report post', chat_message: 'Report message', user: 'Report user' },
+  reason: 'What is the problem?',
+  reasons: {
+    payment_demanded: 'Asking for money',
+    prohibited_item: 'Prohibited item',
+    spam: 'Advertising or spam',
+    abuse: 'Abuse or harassment',
+    other: 'Something else',
+  },
+  reasonRequired: 'Choose a reason.',
+  note: 'Details (optional)',
+  noteHint: 'They won’t be told who reported them.',
+  submit: 'Send report',
+  reported: 'Report sent. Our team will review it.',
+  block: 'Block',
+  blockTitle: 'Block {{name}}?',
+  blockMessage:
+    'You won’t see each other’s posts, requests or new messages. You can undo this in Profile.',
+  blocked: 'Blocked',
+  blockedUsers: 'Blocked users',
+  unblock: 'Unblock',
+  unblockUser: 'Unblock {{name}}',
+  unblocked: 'Unblocked',
+  noBlocksTitle: 'Nobody is blocked',
+  noBlocksMessage: 'You can block someone from the menu at the top of a post or a chat.',
+};

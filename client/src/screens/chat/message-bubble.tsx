@@ -1,0 +1,115 @@
+import type { ChatMessage, ChatThread } from '@holgabun/contracts/chat';
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Button, IconButton, Text } from '../../components/ui';
+import type { ChatOutbox, OutboxEntry } from '../../hooks/use-chat-outbox';
+import { formatTime } from '../../localization/formatters';
+
+interface BubbleProps {
+  text: string;
+  isOwn: boolean;
+  caption: string;
+  senderName: string;
+  onLongPress?: () => void;
+}
+
+function Bubble({ text, isOwn, caption, senderName, onLongPress }: BubbleProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className={clsx('items-end gap-1.5', isOwn ? 'flex-row-reverse' : 'flex-row')}>
+      <Pressable
+        accessibilityRole="text"
+        accessibilityLabel={`${senderName}, ${text}, ${caption}`}
+        accessibilityActions={onLongPress && [{ name: 'longpress', label: t('chat.messageMenu') }]}
+        onAccessibilityAction={onLongPress}
+        onLongPress={onLongPress}
+        className={clsx(
+          'max-w-[74%] rounded-action px-3.5 py-2',
+          isOwn ? 'rounded-br-md bg-primary' : 'rounded-bl-md border border-border bg-surface',
+        )}
+      >
+        <Text color={isOwn ? 'on-primary' : 'foreground'}>{text}</Text>
+      </Pressable>
+      <Text
+        aria-hidden
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={1.2}
+        className={clsx('shrink', isOwn && 'text-right')}
+      >
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+interface MessageBubbleProps {
+  message: ChatMessage;
+  thread: ChatThread;
+  /** True for the user's latest message that the other user has read. */
+  hasReadReceipt: boolean;
+  onLongPress: () => void;
+}
+
+export function MessageBubble({
+  message,
+  thread,
+  hasReadReceipt,
+  onLongPress,
+}: MessageBubbleProps): ReactNode {
+  const { t } = useTranslation();
+  const isOwn = message.senderId !== thread.otherUserId;
+  const time = formatTime(message.sentAt);
+  return (
+    <Bubble
+      text={message.text || t('chat.deletedMessage')}
+      isOwn={isOwn}
+      caption={hasReadReceipt ? `${t('chat.read')}\n${time}` : time}
+      senderName={isOwn ? t('chat.me') : (thread.otherUserName ?? t('common.deletedUser'))}
+      onLongPress={onLongPress}
+    />
+  );
+}
+
+export function OutboxBubble({
+  entry,
+  outbox,
+}: {
+  entry: OutboxEntry;
+  outbox: ChatOutbox;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isSending = outbox.isSending(entry);
+  return (
+    <View>
+      <Bubble
+        text={entry.text}
+        isOwn
+        caption={isSending ? t('chat.sending') : ''}
+        senderName={t('chat.me')}
+      />
+      {!isSending && (
+        <View className="flex-row flex-wrap items-center justify-end">
+          <Text variant="caption" color="error" accessibilityRole="alert">
+            {t('chat.sendFailed')}
+          </Text>
+          <Button
+            label={t('chat.resend')}
+            icon="refresh"
+            variant="ghost"
+            size="small"
+            onPress={() => outbox.resendEntry(entry)}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            color="muted"
+            accessibilityLabel={t('chat.discard')}
+            onPress={() => outbox.discardEntry(entry)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { markAllNotificationsRead } from '../../api/notifications';
+import {
+  Button,
+  formatBadgeCount,
+  type Option,
+  Screen,
+  SegmentedControl,
+} from '../../components/ui';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useHomeSummary } from '../../hooks/use-home-summary';
+import { NotificationList } from './notification-list';
+import { ThreadList } from './thread-list';
+
+type Segment = 'updates' | 'chats';
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { unreadMessageCount = 0, unreadNotificationCount = 0 } = useHomeSummary().data ?? {};
+  const [segment, setSegment] = useState<Segment>(unreadMessageCount > 0 ? 'chats' : 'updates');
+  const markAllReadMutation = useApiMutation({
+    mutationFn: markAllNotificationsRead,
+    invalidates: ['notifications'],
+  });
+
+  function buildOption(value: Segment, unreadCount: number): Option<Segment> {
+    const label = t(`inbox.segments.${value}`);
+    return { value, label: unreadCount > 0 ? `${label} ${formatBadgeCount(unreadCount)}` : label };
+  }
+
+  return (
+    <Screen
+      isTab
+      isScrollable={false}
+      title={t('inbox.title')}
+      headerRight={
+        segment === 'updates' &&
+        unreadNotificationCount > 0 && (
+          <Button
+            label={t('inbox.markAllRead')}
+            variant="ghost"
+            size="small"
+            isLoading={markAllReadMutation.isPending}
+            onPress={markAllReadMutation.mutate}
+          />
+        )
+      }
+      subheader={
+        <SegmentedControl
+          label={t('inbox.title')}
+          options={[
+            buildOption('updates', unreadNotificationCount),
+            buildOption('chats', unreadMessageCount),
+          ]}
+          value={segment}
+          onChange={setSegment}
+        />
+      }
+    >
+      {segment === 'updates' ? <NotificationList /> : <ThreadList />}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Notification } from '@holgabun/contracts/notifications';
+import type { RecordType } from '@holgabun/contracts/records';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { listNotifications, markNotificationRead } from '../../api/notifications';
+import { SERVICE_ICONS } from '../../components/activity-card';
+import { Card, EmptyState, IconCircle, type IconName, PagedList, Text } from '../../components/ui';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { usePagedQuery } from '../../hooks/use-paged-query';
+import { useServerNow } from '../../hooks/use-server-now';
+import { formatRelativeTime } from '../../localization/formatters';
+import { getNotificationText } from '../../localization/messages';
+import { getRecordHref } from '../../utils/record-links';
+
+const RECORD_ICONS: Record<RecordType, IconName> = {
+  ...SERVICE_ICONS,
+  chat_thread: 'chat-outline',
+  partner: 'check-decagram-outline',
+  carry_out_job: 'briefcase-outline',
+  sale_job: 'briefcase-outline',
+  clothes_job: 'briefcase-outline',
+  dictionary_entry: 'book-search-outline',
+};
+
+function NotificationCard({
+  notification,
+  now,
+}: {
+  notification: Notification;
+  now: Date;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { id, recordType, recordId } = notification;
+  const isUnread = notification.readAt === null;
+  const text = getNotificationText(notification);
+  const age = formatRelativeTime(notification.createdAt, now);
+  // A failure leaves the entry unread, which needs no message.
+  const markReadMutation = useApiMutation({
+    mutationFn: markNotificationRead,
+    invalidates: ['notifications'],
+    hasInlineError: true,
+  });
+
+  function openRecord(): void {
+    if (isUnread) {
+      markReadMutation.mutate(id);
+    }
+    router.push(getRecordHref(recordType, recordId));
+  }
+
+  return (
+    <Card
+      className="flex-row"
+      accessibilityLabel={[isUnread && t('inbox.unread'), text, age].filter(Boolean).join(', ')}
+      onPress={openRecord}
+    >
+      <IconCircle
+        icon={RECORD_ICONS[recordType]}
+        tone={isUnread ? 'primary' : 'neutral'}
+        size="small"
+      />
+      <View className="flex-1 gap-1">
+        <Text variant="label" weight={isUnread ? 'semibold' : 'regular'}>
+          {text}
+        </Text>
+        <Text variant="caption" color="muted">
+          {age}
+        </Text>
+      </View>
+      {isUnread && <View className="mt-1.5 h-2 w-2 rounded-full bg-primary" />}
+    </Card>
+  );
+}
+
+export function NotificationList(): ReactNode {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const query = usePagedQuery({ queryKey: ['notifications'], fetchPage: listNotifications });
+  return (
+    <PagedList
+      query={query}
+      renderItem={(notification) => <NotificationCard notification={notification} now={now} />}
+      emptyState={
+        <EmptyState
+          illustration="box"
+          title={t('inbox.noUpdatesTitle')}
+          message={t('inbox.noUpdatesMessage')}
+          action={{ label: t('activity.empty.action'), onPress: () => router.navigate('/') }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { ChatThread } from '@holgabun/contracts/chat';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
+import { Card, CountBadge, EmptyState, PagedList, Text } from '../../components/ui';
+import { useChatThreads } from '../../hooks/use-chat';
+import { useServerNow } from '../../hooks/use-server-now';
+import { formatRelativeTime } from '../../localization/formatters';
+import { getRecordHref } from '../../utils/record-links';
+
+function ThreadCard({ thread, now }: { thread: ChatThread; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const { lastMessageText, unreadCount } = thread;
+  const name = thread.otherUserName ?? t('common.deletedUser');
+  const postTitle = thread.postTitle || t('share.deletedPost');
+  const preview =
+    lastMessageText === null ? t('inbox.noMessages') : lastMessageText || t('chat.deletedMessage');
+  const unreadLabel = unreadCount > 0 && t('inbox.unreadMessages', { count: unreadCount });
+
+  return (
+    <Card
+      className="flex-row items-center"
+      accessibilityLabel={[name, postTitle, unreadLabel, preview].filter(Boolean).join(', ')}
+      onPress={() => router.push(getRecordHref('chat_thread', thread.id))}
+    >
+      <PhotoThumbnail photo={thread.postPhoto} size={60} icon="sofa-outline" />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label" numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+          <Text variant="caption" color="muted">
+            {formatRelativeTime(thread.updatedAt, now)}
+          </Text>
+        </View>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {postTitle}
+        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="label"
+            weight="regular"
+            color={unreadCount > 0 ? 'foreground' : 'muted'}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {preview}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+export function ThreadList(): ReactNode {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  return (
+    <PagedList
+      query={useChatThreads()}
+      renderItem={(thread) => <ThreadCard thread={thread} now={now} />}
+      emptyState={
+        <EmptyState
+          illustration="chat"
+          title={t('inbox.noChatsTitle')}
+          message={t('inbox.noChatsMessage')}
+          action={{ label: t('share.browse'), onPress: () => router.navigate('/share') }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { MAX_REASON_LENGTH } from '@holgabun/contracts/fields';
+import {
+  createContentReportRequestSchema,
+  REPORT_REASONS,
+  type ReportReason,
+  type ReportTarget,
+  reportTargetSchema,
+} from '@holgabun/contracts/moderation';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { createContentReport } from '../../api/moderation';
+import {
+  Button,
+  ChoiceCards,
+  FormError,
+  FormTextField,
+  type IconName,
+  Screen,
+} from '../../components/ui';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { goBack } from '../../utils/navigation';
+
+const REASON_ICONS: Record<ReportReason, IconName> = {
+  payment_demanded: 'cash-remove',
+  prohibited_item: 'cancel',
+  spam: 'bullhorn-outline',
+  abuse: 'comment-alert-outline',
+  other: 'dots-horizontal',
+};
+
+function ReportForm({ target }: { target: ReportTarget }): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm({
+    schema: createContentReportRequestSchema,
+    defaultValues: { ...target, note: '' },
+  });
+  const { field: reason } = useController({ control: form.control, name: 'reason' });
+  const mutation = useApiMutation({
+    mutationFn: createContentReport,
+    successMessage: t('moderation.reported'),
+    onSuccess: goBack,
+    hasInlineError: true,
+  });
+  const reasonOptions = REPORT_REASONS.map((value) => ({
+    value,
+    label: t(`moderation.reasons.${value}`),
+    icon: REASON_ICONS[value],
+  }));
+
+  return (
+    <Screen
+      title={t(`moderation.report.${target.targetType}`)}
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button
+            label={t('moderation.submit')}
+            isLoading={form.formState.isSubmitting}
+            disabledReason={reason.value ? undefined : t('moderation.reasonRequired')}
+            requiresNetwork
+            onPress={createSubmitHandler(form, mutation.mutateAsync)}
+          />
+        </>
+      }
+    >
+      <ChoiceCards
+        label={t('moderation.reason')}
+        options={reasonOptions}
+        columnCount={1}
+        value={reason.value}
+        onChange={reason.onChange}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('moderation.note')}
+        hint={t('moderation.noteHint')}
+        maxCharacters={MAX_REASON_LENGTH}
+        multiline
+      />
+    </Screen>
+  );
+}
+
+export function ReportScreen(): ReactNode {
+  const { data: target } = reportTargetSchema.safeParse(useLocalSearchParams());
+  return target ? <ReportForm target={target} /> : <Redirect href="/" />;
+}

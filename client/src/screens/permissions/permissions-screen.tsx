@@ -1,0 +1,93 @@
+import { openSettings } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PHOTO_SOURCE_ICONS } from '../../components/photos/photo-source-buttons';
+import {
+  Badge,
+  Button,
+  Card,
+  IconCircle,
+  Notice,
+  Screen,
+  Text,
+  type Tone,
+} from '../../components/ui';
+import { usePhotoPermission } from '../../hooks/use-photo-permission';
+import type { PermissionState } from '../../services/device/photo-picker';
+
+const PERMISSION_ICONS = { ...PHOTO_SOURCE_ICONS, notifications: 'bell-outline' } as const;
+const STATE_TONES: Record<PermissionState, Tone> = {
+  granted: 'success',
+  denied: 'warning',
+  undetermined: 'neutral',
+};
+
+interface PermissionCardProps {
+  name: keyof typeof PERMISSION_ICONS;
+  state?: PermissionState;
+  onEnable?: () => unknown;
+}
+
+function PermissionCard({ name, state, onEnable }: PermissionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`photos.permissions.${name}.title`);
+  const enableLabel = state === 'denied' ? t('photos.openSettings') : t('photos.permissions.allow');
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center gap-3">
+        <IconCircle icon={PERMISSION_ICONS[name]} size="small" />
+        <Text variant="heading" className="grow">
+          {title}
+        </Text>
+        {state && (
+          <Badge label={t(`photos.permissions.states.${state}`)} tone={STATE_TONES[state]} />
+        )}
+      </View>
+      <Text variant="label" weight="regular" color="muted">
+        {t(`photos.permissions.${name}.purpose`)}
+      </Text>
+      {onEnable && state && state !== 'granted' && (
+        <Button
+          label={enableLabel}
+          accessibilityLabel={`${title}, ${enableLabel}`}
+          variant="secondary"
+          size="small"
+          onPress={onEnable}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function PermissionsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const camera = usePhotoPermission('camera');
+  const gallery = usePhotoPermission('gallery');
+
+  return (
+    <Screen
+      title={t('photos.permissions.title')}
+      footer={
+        <Button
+          label={t('photos.permissions.changeInSettings')}
+          variant="outline"
+          onPress={openSettings}
+        />
+      }
+    >
+      <View className="gap-1.5">
+        <Text variant="title">{t('photos.permissions.heading')}</Text>
+        <Text color="muted">{t('photos.permissions.description')}</Text>
+      </View>
+      <PermissionCard name="camera" state={camera.state} onEnable={camera.enableAccess} />
+      <PermissionCard name="gallery" state={gallery.state} onEnable={gallery.enableAccess} />
+      <PermissionCard name="notifications" />
+      <Notice
+        tone="neutral"
+        icon="map-marker-off-outline"
+        message={t('photos.permissions.noLocation')}
+      />
+    </Screen>
+  );
+}

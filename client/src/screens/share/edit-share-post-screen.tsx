@@ -1,0 +1,46 @@
+import { getSeoulDate, getSeoulTime } from '@holgabun/contracts/seoul-time';
+import type { SharePostDetail } from '@holgabun/contracts/share-posts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { updateSharePost } from '../../api/share';
+import { QueryBoundary, Screen } from '../../components/ui';
+import { useRouteId } from '../../hooks/use-route-id';
+import { useSharePost } from '../../hooks/use-share';
+import { goBack } from '../../utils/navigation';
+import { PostForm } from './post-form';
+import type { PostDraft } from './post-form-schema';
+
+function toPostDraft(post: SharePostDetail): PostDraft {
+  const availableUntil = new Date(post.availableUntil);
+  return {
+    photos: post.photos,
+    title: post.title,
+    description: post.description,
+    addressId: post.addressId ?? '',
+    endDate: getSeoulDate(availableUntil),
+    endTime: getSeoulTime(availableUntil),
+  };
+}
+
+export function EditSharePostScreen(): ReactNode {
+  const { t } = useTranslation();
+  const id = useRouteId();
+  const query = useSharePost(id);
+
+  if (!query.data) {
+    return (
+      <Screen title={t('share.form.edit.title')}>
+        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      </Screen>
+    );
+  }
+  return (
+    <PostForm
+      mode="edit"
+      draftName={`share_post/${id}`}
+      defaultValues={toPostDraft(query.data)}
+      savePost={(changes) => updateSharePost(id, changes)}
+      onSaved={goBack}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { addCalendarDays } from '@holgabun/contracts/seoul-time';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { createSharePost } from '../../api/share';
+import { useSeoulToday } from '../../hooks/use-server-now';
+import { getRecordHref } from '../../utils/record-links';
+import { PostForm } from './post-form';
+
+const DEFAULT_AVAILABLE_DAYS = 3;
+
+export function NewSharePostScreen(): ReactNode {
+  const endDate = addCalendarDays(useSeoulToday(), DEFAULT_AVAILABLE_DAYS);
+  return (
+    <PostForm
+      mode="create"
+      draftName="share_post"
+      defaultValues={{
+        photos: [],
+        title: '',
+        description: '',
+        addressId: '',
+        endDate,
+        endTime: '21:00',
+      }}
+      savePost={createSharePost}
+      onSaved={(post) => router.replace(getRecordHref('share_post', post.id))}
+    />
+  );
+}

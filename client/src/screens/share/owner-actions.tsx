@@ -1,0 +1,80 @@
+import type { SharePostDetail } from '@holgabun/contracts/share-posts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deleteSharePost } from '../../api/share';
+import { Button, IconButton } from '../../components/ui';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useConfirm } from '../../hooks/use-confirm';
+import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
+import { SHARE_QUERY_ROOTS } from '../../hooks/use-share';
+import { goBack } from '../../utils/navigation';
+
+export function OwnerHeaderActions({ post }: { post: SharePostDetail }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const deleteMutation = useApiMutation({
+    mutationFn: deleteSharePost,
+    invalidates: SHARE_QUERY_ROOTS,
+    successMessage: t('share.post.deleted'),
+    onSuccess: goBack,
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('share.post.deleteTitle'),
+      message:
+        post.status === 'reserved'
+          ? t('share.post.deleteReservedMessage')
+          : t('share.post.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deleteMutation.mutate(post.id);
+    }
+  }
+
+  return (
+    <>
+      {post.status === 'open' && (
+        <IconButton
+          icon="pencil-outline"
+          accessibilityLabel={t('common.edit')}
+          onPress={() => router.push(`/share-posts/${post.id}/edit`)}
+        />
+      )}
+      {post.status !== 'deleted' && (
+        <IconButton
+          icon="trash-can-outline"
+          accessibilityLabel={t('common.delete')}
+          isDisabled={deleteMutation.isPending}
+          onPress={confirmDeletion}
+        />
+      )}
+    </>
+  );
+}
+
+/** The next steps for an item that nobody took. Both keep its photos and text. */
+export function ExpiredPostActions({ post }: { post: SharePostDetail }): ReactNode {
+  const { t } = useTranslation();
+  const openForm = useOpenPrefilledForm();
+  const prefill = {
+    itemName: post.title,
+    description: post.description,
+    photos: post.photos,
+    addressId: post.addressId ?? undefined,
+  };
+  return (
+    <>
+      <Button label={t('share.post.buySticker')} onPress={() => openForm('order', prefill)} />
+      <Button
+        label={t('share.post.repost')}
+        variant="outline"
+        size="small"
+        onPress={() => openForm('share_post', prefill)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,140 @@
+import type { AddressSnapshot } from '@holgabun/contracts/address-snapshot';
+import { formatFullAddress } from '@holgabun/contracts/addresses';
+import type { PickupRequestDetail } from '@holgabun/contracts/pickup-requests';
+import type { PickupRequestStatus } from '@holgabun/contracts/share-rules';
+import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { UserRow } from '../../components/share/user-row';
+import {
+  Button,
+  Card,
+  Icon,
+  ListGroup,
+  ListRow,
+  QueryBoundary,
+  Screen,
+  Section,
+  Text,
+  Timeline,
+} from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
+import { useRouteId } from '../../hooks/use-route-id';
+import { usePickupRequest } from '../../hooks/use-share';
+import { showSuccessToast } from '../../services/feedback';
+import { openChat } from './open-chat';
+import { PickupActionButton } from './pickup-action-button';
+import { PickupStatusPanel } from './pickup-status-panel';
+import { PostCard } from './post-card';
+import { formatPickerRecord } from './share-text';
+
+const UPCOMING_STATUSES: Partial<Record<PickupRequestStatus, PickupRequestStatus[]>> = {
+  pending: ['accepted', 'done'],
+  accepted: ['done'],
+};
+
+function PickupAddress({ address }: { address: AddressSnapshot }): ReactNode {
+  const { t } = useTranslation();
+
+  async function copyAddress(): Promise<void> {
+    await setStringAsync(formatFullAddress(address));
+    showSuccessToast(t('common.copied'));
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="map-marker-outline"
+        title={formatFullAddress(address)}
+        subtitle={t('share.request.copyAddress')}
+        trailing={<Icon name="content-copy" size={20} color="muted" />}
+        onPress={copyAddress}
+      />
+    </ListGroup>
+  );
+}
+
+function RequestContent({ request }: { request: PickupRequestDetail }): ReactNode {
+  const { t } = useTranslation();
+  const isPicker = useCurrentUser().id === request.pickerId;
+  const { post, status } = request;
+  const secondaryProps = { request, variant: 'outline', size: 'small' } as const;
+
+  return (
+    <>
+      <PickupStatusPanel request={request} />
+      {request.address && <PickupAddress address={request.address} />}
+      <PostCard post={post} />
+      <Card>
+        <UserRow name={request.pickerName} caption={formatPickerRecord(request.pickerRecord)} />
+        {request.message !== '' && <Text>{request.message}</Text>}
+      </Card>
+      <Section title={t('common.progress')}>
+        <Card>
+          <Timeline
+            recordType="pickup_request"
+            history={request.history}
+            upcomingStatuses={UPCOMING_STATUSES[status]}
+          />
+        </Card>
+      </Section>
+      {status === 'pending' && isPicker && (
+        <PickupActionButton {...secondaryProps} action="withdraw" />
+      )}
+      {status === 'accepted' && <PickupActionButton {...secondaryProps} action="release" />}
+      {status === 'accepted' && !isPicker && (
+        <PickupActionButton {...secondaryProps} action="no-show" variant="destructive" />
+      )}
+    </>
+  );
+}
+
+function RequestFooter({ request }: { request: PickupRequestDetail }): ReactNode {
+  const { t } = useTranslation();
+  const userId = useCurrentUser().id;
+
+  if (request.status === 'pending' && request.pickerId !== userId) {
+    return <PickupActionButton request={request} action="accept" onSuccess={openChat} />;
+  }
+  if (!request.threadId) {
+    return (
+      <Button
+        label={t('share.browse')}
+        variant="secondary"
+        onPress={() => router.dismissTo('/share')}
+      />
+    );
+  }
+  return (
+    <View className="flex-row gap-2.5">
+      <Button
+        label={t('share.request.chat')}
+        icon="chat-outline"
+        variant="secondary"
+        className="flex-1"
+        onPress={() => openChat(request)}
+      />
+      {request.status === 'accepted' && request.confirmedById !== userId && (
+        <PickupActionButton request={request} action="picked-up" className="flex-1" />
+      )}
+    </View>
+  );
+}
+
+export function PickupRequestScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePickupRequest(useRouteId());
+  return (
+    <Screen
+      title={t('share.request.title')}
+      onRefresh={query.refetch}
+      footer={query.data && <RequestFooter request={query.data} />}
+    >
+      <QueryBoundary query={query}>
+        {(request) => <RequestContent request={request} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

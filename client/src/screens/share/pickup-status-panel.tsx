@@ -1,0 +1,43 @@
+import type { PickupRequest } from '@holgabun/contracts/pickup-requests';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StatusChip, Text } from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
+import { formatDateTime } from '../../localization/formatters';
+import type { share } from '../../localization/ko/share';
+
+type PickupStage = keyof typeof share.stages;
+
+function getPickupStage(request: PickupRequest, userId: string): PickupStage {
+  const isPicker = request.pickerId === userId;
+  if (request.declineReason) {
+    return request.declineReason;
+  }
+  if (request.status === 'done') {
+    return 'done';
+  }
+  if (request.status === 'pending') {
+    return isPicker ? 'pendingForPicker' : 'pendingForOwner';
+  }
+  if (request.confirmedById) {
+    return request.confirmedById === userId ? 'confirmedBySelf' : 'confirmedByOther';
+  }
+  return isPicker ? 'acceptedForPicker' : 'acceptedForOwner';
+}
+
+/** Says where the request stands and what the reader does next. */
+export function PickupStatusPanel({ request }: { request: PickupRequest }): ReactNode {
+  const { t } = useTranslation();
+  const stage = getPickupStage(request, useCurrentUser().id);
+  const deadline = request.completesAt && formatDateTime(request.completesAt);
+  return (
+    <View className="gap-1.5">
+      <StatusChip recordType="pickup_request" status={request.declineReason ?? request.status} />
+      <Text variant="title" accessibilityRole="header">
+        {t(`share.stages.${stage}.title`)}
+      </Text>
+      <Text color="muted">{t(`share.stages.${stage}.message`, { deadline })}</Text>
+    </View>
+  );
+}

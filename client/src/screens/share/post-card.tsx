@@ -1,0 +1,67 @@
+import type { SharePost } from '@holgabun/contracts/share-posts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
+import { Card, Icon, StatusChip, Text } from '../../components/ui';
+import { useSeoulToday } from '../../hooks/use-server-now';
+import { getStatusLabel } from '../../localization/messages';
+import { getRecordHref } from '../../utils/record-links';
+import { formatDistance, formatPickupWindow } from './share-text';
+
+interface PostCardProps {
+  post: SharePost & { distanceMeters?: number };
+  /** The record that the card opens and whose status it shows. By default it opens the post. */
+  record?: { type: 'share_post' | 'pickup_request'; id: string; status: string };
+}
+
+export function PostCard({ post, record }: PostCardProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useSeoulToday();
+  const { distanceMeters, neighborhood, pendingRequestCount } = post;
+  const title = post.title || t('share.deletedPost');
+  const location =
+    distanceMeters === undefined
+      ? neighborhood
+      : `${neighborhood} · ${formatDistance(distanceMeters)}`;
+  const pickupWindow =
+    post.status === 'open' ? formatPickupWindow(post.availableUntil, today) : null;
+  const statusLabel = record && getStatusLabel(record.type, record.status);
+  const href = getRecordHref(record?.type ?? 'share_post', record?.id ?? post.id);
+
+  return (
+    <Card
+      isPadded={false}
+      className="flex-row gap-3.5 p-3"
+      accessibilityLabel={[title, location, pickupWindow, statusLabel].filter(Boolean).join(', ')}
+      onPress={() => router.push(href)}
+    >
+      <PhotoThumbnail photo={post.coverPhoto} size={100} icon="sofa-outline" />
+      <View className="flex-1 gap-0.5">
+        <Text weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {location}
+        </Text>
+        {pickupWindow !== null && (
+          <Text variant="caption" weight="semibold" color="primary">
+            {pickupWindow}
+          </Text>
+        )}
+        <View className="mt-auto flex-row flex-wrap items-center gap-2 pt-1">
+          {record && <StatusChip recordType={record.type} status={record.status} />}
+          {pendingRequestCount > 0 && (
+            <View className="ml-auto flex-row items-center gap-1">
+              <Icon name="hand-wave-outline" size={15} color="muted" />
+              <Text variant="caption" color="muted">
+                {t('share.requestCount', { count: pendingRequestCount })}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,104 @@
+import type { CreateSharePostRequest, SharePostDetail } from '@holgabun/contracts/share-posts';
+import {
+  MAX_POST_DESCRIPTION_LENGTH,
+  MAX_POST_TITLE_LENGTH,
+} from '@holgabun/contracts/share-rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddressField } from '../../components/addresses/address-field';
+import { PhotoField } from '../../components/photos/photo-field';
+import { Button, FormError, FormTextField, Notice, Screen } from '../../components/ui';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useDraftForm } from '../../hooks/use-draft-form';
+import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
+import { SHARE_QUERY_ROOTS } from '../../hooks/use-share';
+import { createSubmitHandler } from '../../hooks/use-zod-form';
+import { PickupWindowFields } from './pickup-window-fields';
+import { type PostDraft, postDraftSchema, postFormSchema } from './post-form-schema';
+
+interface PostFormProps {
+  mode: 'create' | 'edit';
+  draftName: string;
+  defaultValues: PostDraft;
+  savePost: (request: CreateSharePostRequest) => Promise<SharePostDetail>;
+  onSaved: (post: SharePostDetail) => void;
+}
+
+export function PostForm({
+  mode,
+  draftName,
+  defaultValues,
+  savePost,
+  onSaved,
+}: PostFormProps): ReactNode {
+  const { t } = useTranslation();
+  const submitWithPhotos = useSubmitWithPhotos();
+  const { form, clearDraft } = useDraftForm({
+    name: draftName,
+    version: 1,
+    draftSchema: postDraftSchema,
+    schema: postFormSchema,
+    defaultValues,
+    applyPrefill: ({ itemName, description, photos, addressId }) => ({
+      title: itemName,
+      description,
+      photos,
+      addressId,
+    }),
+  });
+  const { control } = form;
+  const saveMutation = useApiMutation({
+    mutationFn: savePost,
+    invalidates: SHARE_QUERY_ROOTS,
+    successMessage: t(`share.form.${mode}.success`),
+    hasInlineError: true,
+  });
+
+  const submitPost = createSubmitHandler(form, async ({ photos, ...fields }) => {
+    const post = await submitWithPhotos(photos, (getPhotoIds) =>
+      saveMutation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
+    );
+    clearDraft();
+    onSaved(post);
+  });
+
+  return (
+    <Screen
+      title={t(`share.form.${mode}.title`)}
+      footer={
+        <>
+          <FormError control={control} />
+          <Button
+            label={t(`share.form.${mode}.submit`)}
+            isLoading={form.formState.isSubmitting}
+            requiresNetwork
+            onPress={submitPost}
+          />
+        </>
+      }
+    >
+      <PhotoField control={control} name="photos" />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('share.form.title')}
+        placeholder={t('share.form.titlePlaceholder')}
+        maxCharacters={MAX_POST_TITLE_LENGTH}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('share.form.description')}
+        placeholder={t('share.form.descriptionPlaceholder')}
+        maxCharacters={MAX_POST_DESCRIPTION_LENGTH}
+        multiline
+      />
+      <AddressField control={control} name="addressId" label={t('share.pickupLocation')} />
+      <Notice tone="primary" icon="shield-lock-outline" message={t('share.form.privacy')} />
+      <PickupWindowFields control={control} />
+    </Screen>
+  );
+}

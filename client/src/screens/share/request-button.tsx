@@ -1,0 +1,81 @@
+import { createPickupRequestSchema } from '@holgabun/contracts/pickup-requests';
+import { MAX_PICKUP_MESSAGE_LENGTH } from '@holgabun/contracts/share-rules';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createPickupRequest } from '../../api/share';
+import { Button, Chip, FormError, FormTextField, Sheet } from '../../components/ui';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { SHARE_QUERY_ROOTS } from '../../hooks/use-share';
+import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+
+const SUGGESTION_KEYS = ['today', 'weekend', 'flexible'] as const;
+
+/** Opens a sheet in which the picker writes to the owner and sends the request. */
+export function RequestButton({ postId }: { postId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const form = useZodForm({
+    schema: createPickupRequestSchema,
+    defaultValues: { postId, message: '' },
+  });
+  const mutation = useApiMutation({
+    mutationFn: createPickupRequest,
+    invalidates: SHARE_QUERY_ROOTS,
+    successMessage: t('share.requestForm.success'),
+    onSuccess: () => setIsOpen(false),
+    hasInlineError: true,
+  });
+  const suggestions = SUGGESTION_KEYS.map((key) => t(`share.requestForm.suggestions.${key}`));
+
+  function appendSuggestion(suggestion: string): void {
+    form.setValue('message', `${form.getValues('message')} ${suggestion}`.trim());
+  }
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t('share.requestForm.submit')}
+        isLoading={form.formState.isSubmitting}
+        requiresNetwork
+        onPress={createSubmitHandler(form, mutation.mutateAsync)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <Button
+        label={t('share.requestForm.open')}
+        icon="hand-wave-outline"
+        requiresNetwork
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isVisible={isOpen}
+        title={t('share.requestForm.title')}
+        onClose={() => setIsOpen(false)}
+        footer={footer}
+      >
+        <FormTextField
+          control={form.control}
+          name="message"
+          label={t('share.requestForm.message')}
+          placeholder={t('share.requestForm.placeholder')}
+          maxCharacters={MAX_PICKUP_MESSAGE_LENGTH}
+          multiline
+        />
+        <View className="-mt-2 flex-row flex-wrap gap-x-2">
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              onPress={() => appendSuggestion(suggestion)}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import type { SharePostDetail } from '@holgabun/contracts/share-posts';
+import type { SharePostStatus } from '@holgabun/contracts/share-rules';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isAccessError } from '../../api/api-error';
+import { ModerationMenu } from '../../components/moderation/moderation-menu';
+import { PhotoCarousel } from '../../components/photos/photo-carousel';
+import { PhotoStrip } from '../../components/photos/photo-strip';
+import {
+  Button,
+  Card,
+  Notice,
+  QueryBoundary,
+  Screen,
+  Section,
+  Timeline,
+} from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
+import { useRouteId } from '../../hooks/use-route-id';
+import { useSharePost } from '../../hooks/use-share';
+import { goBack } from '../../utils/navigation';
+import { getRecordHref } from '../../utils/record-links';
+import { ExpiredPostActions, OwnerHeaderActions } from './owner-actions';
+import { PendingRequests } from './pending-requests';
+import { PostHeading, PostSummary } from './post-summary';
+import { RequestButton } from './request-button';
+
+const UPCOMING_STATUSES: Partial<Record<SharePostStatus, SharePostStatus[]>> = {
+  open: ['reserved', 'picked_up'],
+  reserved: ['picked_up'],
+};
+
+/** The owner comes for the requests, so they stand above the description. */
+function OwnerContent({ post }: { post: SharePostDetail }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PostHeading post={post} />
+      <PhotoStrip photos={post.photos} />
+      {post.status === 'open' && <PendingRequests postId={post.id} />}
+      {post.status === 'expired' && (
+        <Notice title={t('share.post.expiredTitle')} message={t('share.post.expiredMessage')} />
+      )}
+      <Section title={t('share.post.details')}>
+        <PostSummary post={post} />
+      </Section>
+      <Section title={t('common.progress')}>
+        <Card>
+          <Timeline
+            recordType="share_post"
+            history={post.history}
+            upcomingStatuses={UPCOMING_STATUSES[post.status]}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+function PickerContent({ post }: { post: SharePostDetail }): ReactNode {
+  return (
+    <>
+      <PhotoCarousel photos={post.photos} />
+      <PostHeading post={post} />
+      <PostSummary post={post} />
+    </>
+  );
+}
+
+export function SharePostScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useSharePost(useRouteId());
+  const visiblePost = isAccessError(query.error) ? undefined : query.data;
+  const isOwner = useCurrentUser().id === visiblePost?.userId;
+
+  function renderHeaderActions(post: SharePostDetail): ReactNode {
+    if (isOwner) {
+      return <OwnerHeaderActions post={post} />;
+    }
+    return (
+      post.ownerName !== null && (
+        <ModerationMenu
+          userId={post.userId}
+          userName={post.ownerName}
+          postId={post.id}
+          onBlocked={goBack}
+        />
+      )
+    );
+  }
+
+  function renderFooter(post: SharePostDetail): ReactNode {
+    if (post.pickupRequestId) {
+      const href = getRecordHref('pickup_request', post.pickupRequestId);
+      const isReserved = post.status === 'reserved';
+      return (
+        <Button
+          label={isReserved ? t('share.post.openReservation') : t('share.post.openRequest')}
+          variant={isReserved ? 'primary' : 'secondary'}
+          onPress={() => router.push(href)}
+        />
+      );
+    }
+    if (isOwner) {
+      return post.status === 'expired' && <ExpiredPostActions post={post} />;
+    }
+    if (post.status === 'open') {
+      return <RequestButton postId={post.id} />;
+    }
+    return (
+      <Notice
+        tone="neutral"
+        message={
+          post.status === 'reserved' ? t('share.post.reservedByOther') : t('share.post.closed')
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('share.title')}
+      onRefresh={query.refetch}
+      headerRight={visiblePost && renderHeaderActions(visiblePost)}
+      footer={visiblePost && renderFooter(visiblePost)}
+    >
+      <QueryBoundary query={query}>
+        {(post) => (isOwner ? <OwnerContent post={post} /> : <PickerContent post={post} />)}
+      </QueryBoundary>
+    </Screen>
+  );
+}
