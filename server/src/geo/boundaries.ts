@@ -64,14 +64,15 @@ export function findNeighborhoodAt(
 ): Neighborhood | undefined {
   const position = [lng, lat];
   const candidates = districts.flatMap((district) => listBoundaries(district.code));
-  const enclosingBoundary = BOUNDARIES.find((boundary) =>
+  const enclosingBoundary = candidates.find((boundary) =>
     booleanPointInPolygon(position, boundary),
   );
-  if (enclosingBoundary && candidates.includes(enclosingBoundary)) {
+  if (enclosingBoundary) {
     return enclosingBoundary.properties;
   }
 
-  const toleranceMeters = enclosingBoundary ? LAND_TOLERANCE_METERS : OFFSHORE_TOLERANCE_METERS;
+  const isOnLand = BOUNDARIES.some((boundary) => booleanPointInPolygon(position, boundary));
+  const toleranceMeters = isOnLand ? LAND_TOLERANCE_METERS : OFFSHORE_TOLERANCE_METERS;
   const [nearest] = candidates
     .filter((boundary) => isNearBoundingBox({ lat, lng }, boundary))
     .map((boundary) => ({

@@ -1,0 +1,104 @@
+import { DISTRICTS } from '@holgabun/contracts/districts';
+import { beforeEach, expect, it } from 'vitest';
+import { loadBundledPlaces } from '../../src/geo/bundled-places.ts';
+import { locateAddress } from '../../src/geo/locate-address.ts';
+import { toSearchResult } from '../../src/geo/place.ts';
+import { createResident } from '../support/accounts.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+let resident;
+
+beforeEach(async () => {
+  resident = await createResident(testContext);
+});
+
+async function searchAddresses(q) {
+  return (await resident.apiClient.get('/geo/search', { q })).body.items;
+}
+
+it.each([
+  '테헤란로 152',
+  '서울 강남구 테헤란로152',
+  '테헤란로 152'.normalize('NFD'),
+  'ㅌㅎㄹㄹ 152',
+  '테해란로 152',
+  'xpgpfksfh 152',
+  '152 Teheran-ro',
+  '강남 파이낸스센터',
+])('finds 테헤란로 152 first for "%s"', async (query) => {
+  const [result] = await searchAddresses(query);
+
+  expect(result).toMatchObject({
+    roadAddress: '서울특별시 강남구 테헤란로 152',
+    districtCode: '11680',
+    isCapital: true,
+  });
+});
+
+it.each([
+  ['역삼동', '서울특별시 강남구 역삼동'],
+  ['역삼1동', '서울특별시 강남구 역삼동'],
+  ['성수2가제3동', '서울특별시 성동구 성수동2가'],
+  ['미근동', '서울특별시 서대문구 미근동'],
+  ['ㅌㅎㄹㄹ', '서울특별시 강남구 테헤란로'],
+  ['종로 1', '서울특별시 종로구 종로 1'],
+  ['서울시청', '서울특별시 중구 세종대로 110'],
+  ['판교역로 235', '경기도 성남시 분당구 판교역로 235'],
+  ['전라남도 목포시 양을로 203', '전남광주통합특별시 목포시 양을로 203'],
+  ['인천 중구 신포로27번길 80', '인천광역시 제물포구 신포로27번길 80'],
+])('finds "%s" as %s', async (query, expectedAddress) => {
+  const [result] = await searchAddresses(query);
+
+  expect(result.roadAddress).toBe(expectedAddress);
+});
+
+it.each([
+  ['마포구 성미산로 55', '서울특별시 마포구 성미산로 55'],
+  ['테헤란로 7길 22', '서울특별시 강남구 테헤란로7길 22'],
+  ['제주 애월읍 애월해안로 272', '제주특별자치도 제주시 애월읍 애월해안로 272'],
+])('offers the unlisted "%s" as typed, at an approximate point', async (query, roadAddress) => {
+  expect(await searchAddresses(query)).toMatchObject([
+    { kind: 'typed', roadAddress, isApproximate: true },
+  ]);
+});
+
+it('offers a typed address in each district of a repeated name', async () => {
+  const results = await searchAddresses('강서구 새봄로 5');
+
+  expect(results.map((result) => result.districtCode)).toEqual(['11500', '26440']);
+});
+
+it('spells an address in English as road signs do', async () => {
+  const [result] = await searchAddresses('테헤란로7길 22');
+
+  expect(result.englishAddress).toBe('22 Teheran-ro 7-gil, Gangnam-gu, Seoul');
+});
+
+it.each(['%', '_', '   ', '% 987', 'zzqqxx'])('finds nothing for "%s"', async (query) => {
+  expect(await searchAddresses(query)).toEqual([]);
+});
+
+it.each([
+  ['a NUL character', '역삼\u0000'],
+  ['101 characters', '가'.repeat(101)],
+])('refuses a query with %s', async (_description, q) => {
+  expect((await resident.apiClient.get('/geo/search', { q })).status).toBe(400);
+});
+
+it.each(['neighborhood', 'road'])('bundles a %s for every district', (kind) => {
+  const places = loadBundledPlaces().filter((place) => place.kind === kind);
+  const coveredCodes = new Set(places.map((place) => place.districtCode));
+
+  expect(DISTRICTS.filter(({ code }) => !coveredCodes.has(code))).toEqual([]);
+});
+
+it('derives the same district when any bundled place is saved as an address', () => {
+  const results = loadBundledPlaces().map(toSearchResult);
+
+  const mismatches = results.filter(
+    (result) => locateAddress(result).districtCode !== result.districtCode,
+  );
+
+  expect(mismatches).toEqual([]);
+});
