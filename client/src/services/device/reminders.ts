@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import type { PermissionState } from './photo-picker';
 
 const ANDROID_CHANNEL_ID = 'put-out-reminders';
 
@@ -11,6 +12,7 @@ export interface Reminder {
 }
 
 export interface Reminders {
+  getPermission(): Promise<PermissionState>;
   /** Prompts if the system still allows it. Android's settings show `channelName`. */
   requestPermission(channelName: string): Promise<boolean>;
   /** Cancels every reminder and schedules these. Without permission it schedules none. */
@@ -57,6 +59,11 @@ Notifications.setNotificationHandler({
 });
 
 export const reminders: Reminders = {
+  async getPermission() {
+    const permission = await Notifications.getPermissionsAsync();
+    return permission.status;
+  },
+
   async requestPermission(channelName) {
     await createChannel(channelName);
     const permission = await Notifications.requestPermissionsAsync();

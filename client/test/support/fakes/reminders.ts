@@ -6,6 +6,7 @@ export function createFakeReminders() {
   return {
     listScheduled: () => scheduledReminders,
     pressReminder: (id: string) => pressListeners.forEach((listener) => listener(id)),
+    getPermission: async () => 'granted' as const,
     requestPermission: async () => true,
     async replaceReminders(_channelName: string, reminders: Reminder[]) {
       scheduledReminders = reminders;

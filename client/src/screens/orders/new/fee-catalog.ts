@@ -39,6 +39,13 @@ function createSearchIndex(items: FeeItem[]): SearchIndex<FeeItem> {
   }));
 }
 
+/** A post's title, such as `퀸 침대 프레임`, seldom matches as a whole. Its words then do. */
+export function searchByTitle({ searchItems }: FeeCatalog, title: string): FeeItem[] {
+  const matches = searchItems(title);
+  const words = title.split(/[\s,]+/).filter((word) => word.length > 1);
+  return matches.length > 0 ? matches : [...new Set(words.flatMap(searchItems))];
+}
+
 export function createFeeCatalog(items: FeeItem[]): FeeCatalog {
   const commonItems = COMMON_ITEM_NAMES.flatMap((name) =>
     items.filter((item) => item.itemName === name || item.aliases.includes(name)),

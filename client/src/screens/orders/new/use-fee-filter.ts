@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '../../../components/ui';
 import { formatCategory } from '../order-text';
 import type { Cart } from './cart';
-import { createFeeCatalog } from './fee-catalog';
+import { createFeeCatalog, searchByTitle } from './fee-catalog';
 
 interface Tab extends Option<string> {
   items: FeeItem[];
@@ -35,14 +35,19 @@ export function useFeeFilter({
   startsOnCart,
 }: FeeFilterOptions): FeeFilter {
   const { t } = useTranslation();
+  const [prefilledQuery] = useState(initialQuery);
   const [query, setQuery] = useState(initialQuery);
   const [chosenTabValue, setTabValue] = useState(startsOnCart ? 'cart' : 'common');
   const catalog = useMemo(() => createFeeCatalog(feeItems), [feeItems]);
   const searchText = useDeferredValue(query.trim().slice(0, MAX_SEARCH_QUERY_LENGTH));
-  const results = useMemo(
-    () => (searchText ? catalog.searchItems(searchText) : undefined),
-    [catalog, searchText],
-  );
+  const results = useMemo(() => {
+    if (!searchText) {
+      return undefined;
+    }
+    return searchText === prefilledQuery
+      ? searchByTitle(catalog, searchText)
+      : catalog.searchItems(searchText);
+  }, [catalog, prefilledQuery, searchText]);
 
   const cartItems = feeItems.filter((item) =>
     cart.lines.some((line) => line.feeItemId === item.id),
