@@ -1,46 +1,53 @@
-import { normalizeName } from '@holgabun/contracts/search/normalization';
+import { splitWords } from '@holgabun/contracts/search/normalization';
 
 export interface FeeLabel {
   itemName: string;
   sizeLabel: string;
 }
 
-export interface ParsedFeeLabel {
-  /** The items that the row is filed under: 에어컨 and 온풍기 for `에어컨, 온풍기(대형)`. */
-  headings: string[];
-  /** The phrases in the item name's parentheses. */
-  remarks: string[];
-  /** The phrases of the size, which in many tables name the actual item. */
-  sizes: string[];
+/** The words between two separators. */
+export type Phrase = string[];
+
+export interface ParsedLabel {
+  /** Outside parentheses: 에어컨 and 온풍기 for `에어컨, 온풍기(대형)`. */
+  phrases: Phrase[];
+  /** Inside parentheses. */
+  remarks: Phrase[];
 }
 
 const PARENTHESES_PATTERN = /[([][^)\]]*[)\]]*/g;
 const SEPARATOR_PATTERN = /[,+/·ㆍ・()[\]*]|(?<=[가-힣])\.|및|또는/;
-// 의자 별도 and 매트리스 포함 name an item that the row is not about.
+// `의자 별도` and `서랍장 2개` name an item that the row is not about, and `1장` is a unit.
 const SIDE_NOTE_WORDS = '(?:별도|제외|포함|이외|아님|없음|없는|있는)';
 const SIDE_NOTE_PATTERN = new RegExp(
-  `\\([^()]*${SIDE_NOTE_WORDS}[^()]*\\)|[가-힣]+ ?(?:\\d개 ?)?미?${SIDE_NOTE_WORDS}`,
+  [
+    `\\([^()]*${SIDE_NOTE_WORDS}[^()]*\\)`,
+    `[가-힣]+ ?(?:\\d개 ?)?${SIDE_NOTE_WORDS}`,
+    '[가-힣]+ ?외(?![가-힣])',
+    '서랍장? ?\\d개',
+    '\\d ?[장통대](?![가-힣])',
+  ].join('|'),
   'g',
 );
-const GENERIC_AFFIX_PATTERN = /^(?:가구류|가전제품|가정용|일반|폐)|(?:가정용|세트|셋트|류|등)$/g;
+// Parentheses inside a word, as in `TV(텔레비전)받침대`, only respell a part of it.
+const INFIX_PATTERN = /(?<=\S)\([가-힣A-Z]+\)(?=[가-힣])/g;
+// Many tables write `2인용매트리스` without a space.
+const COUNTER_PATTERN = /\d ?(?:인용|단)/g;
 
-function splitPhrases(text: string): string[] {
+function splitPhrases(text: string): Phrase[] {
   return text
     .split(SEPARATOR_PATTERN)
-    .map(normalizeName)
-    .filter((phrase) => phrase !== '');
+    .map(splitWords)
+    .filter((words) => words.length > 0);
 }
 
-/** 폐소화기 gives 소화기, and 가방류 gives 가방. */
-export function removeGenericAffixes(name: string): string {
-  return name.replace(GENERIC_AFFIX_PATTERN, '');
-}
-
-export function parseFeeLabel({ itemName, sizeLabel }: FeeLabel): ParsedFeeLabel {
-  const name = itemName.replace(SIDE_NOTE_PATTERN, '');
+export function parseLabel(label: string): ParsedLabel {
+  const text = label
+    .replace(SIDE_NOTE_PATTERN, '')
+    .replace(INFIX_PATTERN, '')
+    .replace(COUNTER_PATTERN, '$& ');
   return {
-    headings: splitPhrases(name.replace(PARENTHESES_PATTERN, '')),
-    remarks: (name.match(PARENTHESES_PATTERN) ?? []).flatMap(splitPhrases),
-    sizes: splitPhrases(sizeLabel.replace(SIDE_NOTE_PATTERN, '')),
+    phrases: splitPhrases(text.replace(PARENTHESES_PATTERN, '')),
+    remarks: (text.match(PARENTHESES_PATTERN) ?? []).flatMap(splitPhrases),
   };
 }

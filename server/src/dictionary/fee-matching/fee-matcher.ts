@@ -1,5 +1,6 @@
 import type { OperatorEntry } from '@holgabun/contracts/dictionary';
 import type { FeeItem } from '@holgabun/contracts/fees';
+import { EntryNames } from './entry-names.ts';
 import type { FeeLabel } from './fee-labels.ts';
 import { type FeeRowClassification, FeeRowClassifier } from './fee-row-classifier.ts';
 
@@ -11,23 +12,25 @@ function isCollectedAsEWaste({ services }: OperatorEntry): boolean {
 
 /** Connects dictionary entries with the rows of a district's fee table. */
 export class FeeMatcher {
+  private readonly names: EntryNames;
   private readonly classifier: FeeRowClassifier;
   // Bounded by the labels that operators have imported, and dropped with the dictionary.
   private readonly classificationsByLabel = new Map<string, FeeRowClassification>();
 
   constructor(entries: readonly OperatorEntry[]) {
-    this.classifier = new FeeRowClassifier(entries.filter((entry) => entry.wasteType !== 'food'));
+    this.names = new EntryNames(entries.filter((entry) => entry.wasteType !== 'food'));
+    this.classifier = new FeeRowClassifier(this.names);
   }
 
   /**
    * Returns the first of these that the table has: the rows for the entry and its kinds, the rows
-   * filed under its name, or the rows for the entry that it is a kind of.
+   * that name it beside another item, or those for the entry that it is a kind of.
    */
   findRows<Row extends FeeLabel>(entry: OperatorEntry, rows: readonly Row[]): Row[] {
-    const parent = this.classifier.findParent(entry);
+    const parent = this.names.findParent(entry);
     const candidates = [
       rows.filter((row) => this.addParents(this.classifyRow(row).pricedEntries).includes(entry)),
-      rows.filter((row) => this.classifyRow(row).headingEntries.includes(entry)),
+      rows.filter((row) => this.classifyRow(row).ambiguousEntries.includes(entry)),
       rows.filter((row) => parent && this.classifyRow(row).pricedEntries.includes(parent)),
     ];
     return candidates.find((matchingRows) => matchingRows.length > 0) ?? [];
@@ -50,7 +53,7 @@ export class FeeMatcher {
   }
 
   private addParents(entries: OperatorEntry[]): OperatorEntry[] {
-    return [...entries, ...entries.flatMap((entry) => this.classifier.findParent(entry) ?? [])];
+    return [...entries, ...entries.flatMap((entry) => this.names.findParent(entry) ?? [])];
   }
 
   private classifyRow(row: FeeLabel): FeeRowClassification {

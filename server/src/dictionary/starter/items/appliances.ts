@@ -57,7 +57,7 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       벽걸이 에어컨 | Wall-mounted air conditioner | | 에어컨
       스탠드 에어컨 | Floor-standing air conditioner | | 에어컨
       창문형 에어컨 | Window air conditioner | 이동식에어컨 | 에어컨
-      에어컨 실외기 | Outdoor air conditioner unit | 실외기
+      에어컨 실외기 | Outdoor air conditioner unit | 실외기, 에어콘실외기
     `,
   },
   {
@@ -129,7 +129,7 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       커피 그라인더 | Electric coffee grinder | 원두분쇄기
       탄산수 제조기 | Soda maker
       온장고 | Warming cabinet
-      화장품 냉장고 | Cosmetics fridge | 차량용냉장고
+      화장품 냉장고 | Cosmetics fridge | 차량용냉장고, 화장품용냉장고
       비데 | Electric bidet | 전기비데
       연수기 | Water softener
       족욕기 | Foot spa | 좌욕기

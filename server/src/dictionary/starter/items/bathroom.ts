@@ -4,8 +4,8 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
   {
     method: 'fixture',
     items: `
-      욕조 | Bathtub | 목욕통, 이동식욕조, 반신욕조
-      변기 | Toilet | 양변기, 좌변기, 변기통, 소변기
+      욕조 | Bathtub | 목욕통, 이동식욕조, 반신욕조, 성인욕조
+      변기 | Toilet | 양변기, 좌변기, 변기통, 소변기, 수세식양변기
       세면대 | Washbasin | 세면기
       욕실장 | Bathroom cabinet | 욕실수납장, 욕실장식장, 화장실장식장, 목욕탕수건함, 수건함, 수건장
       샤워 부스 | Shower screen | 샤워파티션

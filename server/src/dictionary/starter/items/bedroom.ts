@@ -9,7 +9,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
       싱글 침대 | Single bed | 슈퍼싱글침대 | 침대
       더블 침대 | Double bed | 퀸침대, 킹침대 | 침대
       수납 침대 | Storage bed | 서랍침대 | 침대
-      침대 프레임 | Bed frame | 침대틀, 침대받침대, 침대받침, 침대깔판, 매트리스받침대, 침대프래임
+      침대 프레임 | Bed frame | 침대틀, 침대받침대, 침대받침, 침대깔판, 매트리스받침대, 침대프래임, 침대구조물 | 침대
       침대 헤드 | Headboard | 침대머리, 침대머리판, 헤드보드
       이층 침대 | Bunk bed | 2층침대, 벙커침대
       접이식 침대 | Folding bed | 간이침대, 라꾸라꾸, 라꾸라꾸침대
@@ -18,7 +18,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'bed',
     items: `
-      매트리스 | Mattress | 침대매트리스, 메트리스, 매트레스, 스프링매트리스, 침대매트
+      매트리스 | Mattress | 침대매트리스, 메트리스, 매트레스, 스프링매트리스, 침대매트, 매트릭스, 침대메트리스, 침대라텍스
       라텍스 매트리스 | Latex mattress | 라텍스, 메모리폼매트리스 | 매트리스
     `,
   },
@@ -26,7 +26,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     method: 'heavyItem',
     saleCategory: 'bed',
     items: `
-      돌침대 | Stone bed | 흙침대, 옥침대, 황토침대, 흙돌침대, 돌흙침대
+      돌침대 | Stone bed | 흙침대, 옥침대, 황토침대, 흙돌침대, 돌흙침대, 돌옥황토침대, 온돌침대
       전동 침대 | Adjustable bed | 모션베드, 의료용침대, 환자용침대, 의료기침대
     `,
   },
@@ -36,7 +36,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     items: `
       장롱 | Wardrobe | 장농, 옷장, 이불장, 농, closet
       붙박이장 | Built-in wardrobe | 붙박이옷장
-      주니어장 | Child’s wardrobe | 아기옷장, 어린이옷장, 유아용옷장, 주니어옷장
+      주니어장 | Child’s wardrobe | 아기옷장, 어린이옷장, 유아용옷장, 주니어옷장, 쥬니어장 | 장롱
     `,
   },
   {
@@ -45,7 +45,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     items: `
       서랍장 | Chest of drawers | 옷서랍장, 단스, dresser, drawers
       플라스틱 서랍장 | Plastic drawers | | 서랍장
-      화장대 | Dressing table | 경대, vanity
+      화장대 | Dressing table | 경대, vanity, 화장대수납장
     `,
   },
   {
@@ -59,22 +59,27 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'bulkyItem',
     conditions: ['allMetal'],
-    items: '행거 | Clothes rack | 헹거, 스탠드옷걸이, 옷걸이행거, 행어',
+    items:
+      '행거 | Clothes rack | 헹거, 스탠드옷걸이, 옷걸이행거, 행어, 스탠드형옷걸이, 입식옷걸이, 옷걸이대',
   },
   {
     method: 'bulkyItem',
-    items: '비키니 옷장 | Fabric wardrobe | 비키니장, 간이옷장, 비닐옷장, 천옷장, 조립식옷장',
+    items: `
+      비키니 옷장 | Fabric wardrobe | 비키니장, 간이옷장, 비닐옷장, 천옷장, 조립식옷장
+      가구 문짝 | Cabinet door | 장롱문짝, 옷장문짝, 싱크대문짝, 붙박이장문짝
+    `,
   },
   {
     method: 'bedding',
     items: `
-      이불 | Duvet | 침구, 침구류, comforter, quilt, bedding
+      이불 | Duvet | comforter, quilt
       솜이불 | Cotton-filled duvet | 목화솜이불, 겨울이불, 차렵이불 | 이불
       오리털 이불 | Down duvet | 거위털이불, 구스이불 | 이불
       극세사 이불 | Microfiber duvet | | 이불
       요 | Floor mattress | 솜요, 보료
       토퍼 | Mattress topper | 토퍼매트리스, 매트리스토퍼, 접이식매트리스
       고무 매트 | Rubber mat | 매트, 바닥매트, 코일매트, 의자매트
+      침구 | Bedding | 침구류
     `,
   },
   {
@@ -109,8 +114,8 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     items: `
       전기장판 | Electric heating mat | 전기매트, 온열매트, 탄소매트, 카본매트
       전기담요 | Electric blanket | 전기요
-      온수매트 | Heated water mat
-      옥매트 | Jade heating mat | 옥장판, 황토매트, 옥돌매트
+      온수매트 | Heated water mat | 온수장판, 온수매트보일러
+      옥매트 | Jade heating mat | 옥장판, 황토매트, 옥돌매트, 황토장판, 숯장판, 자석요
       전기방석 | Heated cushion | 온열방석
     `,
   },

@@ -5,7 +5,7 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
     method: 'computer',
     saleCategory: 'computer',
     items: `
-      컴퓨터 | Desktop computer | PC, 데스크톱, 데스크탑, 컴퓨터본체, 개인용컴퓨터, 일체형컴퓨터
+      컴퓨터 | Desktop computer | PC, 데스크톱, 데스크탑, 컴퓨터본체, 개인용컴퓨터, 일체형컴퓨터, 컴퓨터일체, PC본체
       모니터 | Monitor | 컴퓨터모니터, LCD모니터
     `,
   },
@@ -166,7 +166,7 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
   {
     method: 'bulkyItem',
     items: `
-      오락기 | Arcade machine | 오락기기, 전자오락기
+      오락기 | Arcade machine | 오락기기, 전자오락기, 오락기계
       프로젝터 스크린 | Projector screen | 빔스크린
       안테나 | Antenna | 위성안테나, TV안테나
     `,

@@ -34,7 +34,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
   {
     method: 'fixture',
     items: `
-      싱크대 | Kitchen sink unit | 씽크대, 개수대, 조리대
+      싱크대 | Kitchen sink unit | 씽크대, 개수대, 조리대, 싱크대하부장, 씽크대장
       레인지 후드 | Range hood | 렌지후드, 배기후드, 주방후드, 후드, 가스후드
     `,
   },

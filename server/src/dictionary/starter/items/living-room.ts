@@ -5,7 +5,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
     method: 'seating',
     saleCategory: 'sofa',
     items: `
-      소파 | Sofa | 쇼파, couch, 응접세트, 응접셋트, 응접소파, 응접의자
+      소파 | Sofa | 쇼파, couch, 응접세트, 응접셋트, 응접소파, 소파의자, 쇼파의자, 응접의자, 응접용의자, 소파장의자, 쇼파장의자
       가죽 소파 | Leather sofa | | 소파
       패브릭 소파 | Fabric sofa | 천소파 | 소파
       카우치 소파 | Chaise sofa | 카우치, 카우치쇼파, 코너소파, sectional | 소파
@@ -25,8 +25,9 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       흔들의자 | Rocking chair | | 의자
       안락의자 | Armchair | 암체어 | 의자
       좌식 의자 | Floor chair | 앉은뱅이의자 | 의자
-      스툴 | Stool | 보조의자, 바의자, 소파스툴, 소파용스툴, ottoman | 의자
-      벤치 | Bench | 장의자, 긴의자 | 의자
+      스툴 | Stool | 보조의자, 바의자, 소파스툴, 소파용스툴, 쇼파스툴, ottoman
+      벤치 | Bench | 장의자, 긴의자
+      피아노 의자 | Piano bench | | 의자
     `,
   },
   {
@@ -37,7 +38,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       장식장 | Display cabinet | 진열장, 진열대, 그릇장, 장식대, 쇼케이스
       문갑 | Low chest
       탁자 | Table | 테이블
-      소파 테이블 | Coffee table | 거실테이블, 거실용탁자, 응접탁자, 응접테이블, 티테이블, 차탁자, 쇼파테이블 | 탁자
+      소파 테이블 | Coffee table | 거실테이블, 거실용탁자, 응접탁자, 응접테이블, 티테이블, 차탁자, 쇼파테이블, 쇼파탁자, 소파탁자, 응접소파테이블 | 탁자
       콘솔 | Console table | 콘솔테이블
       오디오장 | Audio rack | 오디오장식장, 오디오케이스, 오디오받침대
       수납장 | Storage cabinet | 다용도장, 틈새장
@@ -48,7 +49,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
   {
     method: 'heavyItem',
     saleCategory: 'other_appliance',
-    items: '안마의자 | Massage chair | 전동안마의자, 전기안마의자, 마사지의자',
+    items: '안마의자 | Massage chair | 전동안마의자, 전기안마의자, 마사지의자, 바디프랜드',
   },
   {
     method: 'heavyItem',
@@ -89,7 +90,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
     method: 'fabric',
     conditions: ['tooLarge'],
     items: `
-      쿠션 | Cushion | 소파쿠션, 등쿠션
+      쿠션 | Cushion | 소파쿠션, 등쿠션, 쇼파쿠션
       방석 | Floor cushion
       소파 커버 | Sofa cover | 쇼파커버, 소파패드
       발매트 | Door mat | 현관매트, 발판매트, 주방매트

@@ -9,13 +9,13 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
       창문 | Window | 유리창, 창문짝
       창틀 | Window frame | 창문틀, 새시, 샷시, 샤시
       방충망 | Window screen | 방범창
-      장판 | Vinyl flooring | 비닐장판, 바닥장판, 모노륨
-      보일러 | Boiler | 가스보일러, 기름보일러, 연탄보일러
+      장판 | Vinyl flooring | 비닐장판, 바닥장판, 모노륨, 장판지
+      보일러 | Boiler | 가스보일러, 기름보일러, 연탄보일러, 보일러기
       온수기 | Water heater | 전기온수기, 순간온수기, 가스온수기
       기름 탱크 | Oil tank | 보일러기름탱크, 보일러기름통, 보일러통, 보일러탱크, 기름통
       물탱크 | Water tank | 저수조
       정화조 | Septic tank | 정화조통
-      간판 | Signboard | 입간판, 광고판, 돌출간판
+      간판 | Signboard | 입간판, 광고판, 돌출간판, 광고용간판
       전기 패널 | Underfloor heating panel | 전기판넬, 난방필름
       합판 | Plywood | MDF, 판자, 나무판자, 널빤지
       목재 | Lumber | 폐목재, 각목, 나무, 원목, 통나무

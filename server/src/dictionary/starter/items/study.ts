@@ -30,8 +30,8 @@ export const STUDY_ITEMS: ItemGroup[] = [
     method: 'furniture',
     saleCategory: 'other_furniture',
     items: `
-      캐비닛 | Metal cabinet | 캐비넷, 케비넷, 케비닛, 철제캐비닛
-      파일 캐비닛 | Filing cabinet | 파일캐비넷, 화일캐비닛, 화일캐비넷, 서류함
+      캐비닛 | Metal cabinet | 캐비넷, 케비넷, 케비닛, 철제캐비닛, 사무용캐비닛, 철제캐비넷
+      파일 캐비닛 | Filing cabinet | 파일캐비넷, 화일캐비닛, 화일캐비넷, 서류함 | 캐비닛
       사물함 | Locker | 락커, 로커
       회의용 탁자 | Conference table | 회의테이블, 회의용테이블, 회의탁자
       파티션 | Office partition | 칸막이, 칸막이판넬, 칸막이패널, 책상칸막이
