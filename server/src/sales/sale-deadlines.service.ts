@@ -10,7 +10,7 @@ import { Clock } from '../clock/clock.ts';
 import { processInBatches } from '../database/batches.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
-import { StatusHistoryService, SYSTEM_ACTOR } from '../status-history/status-history.service.ts';
+import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { SaleListingEntity } from './sale-listing.entity.ts';
 import { ACCEPTANCE_DEADLINE_SQL } from './sale-sources.ts';
 
@@ -33,7 +33,7 @@ export class SaleDeadlinesService implements OnModuleInit {
     });
   }
 
-  /** `listings` are locked. */
+  /** `listings` are locked. The number of statements does not depend on their count. */
   async applyDeadlines(
     manager: EntityManager,
     listings: SaleListingEntity[],
@@ -91,14 +91,14 @@ export class SaleDeadlinesService implements OnModuleInit {
     }
     const ids = listings.map((listing) => listing.id);
     await manager.update(SaleListingEntity, { id: Any(ids) }, { status });
-    for (const { id, closesAt } of listings) {
-      const occurredAt = status === 'expired' ? getAcceptanceDeadline(closesAt) : closesAt;
-      await this.statusHistory.recordChange(manager, [id], {
-        status,
-        actor: SYSTEM_ACTOR,
-        occurredAt,
-      });
-    }
+    await this.statusHistory.recordDeadlines(
+      manager,
+      status,
+      listings.map(({ id, closesAt }) => ({
+        recordId: id,
+        occurredAt: status === 'expired' ? getAcceptanceDeadline(closesAt) : closesAt,
+      })),
+    );
     await this.notifySellers(manager, listings, `sale_${status}`);
   }
 

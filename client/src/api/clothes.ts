@@ -1,0 +1,50 @@
+import type {
+  ClothesJob,
+  ClothesPickupDetail,
+  CreateClothesPickupRequest,
+  ReschedulePickupRequest,
+  WeighClothesRequest,
+} from '@holgabun/contracts/clothes';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import { getJson, postJson } from './client';
+
+export function createClothesPickup(
+  request: CreateClothesPickupRequest,
+): Promise<ClothesPickupDetail> {
+  return postJson('/clothes-pickups', request);
+}
+
+export function getClothesPickup(id: string): Promise<ClothesPickupDetail> {
+  return getJson(`/clothes-pickups/${id}`);
+}
+
+export function rescheduleClothesPickup(
+  id: string,
+  request: ReschedulePickupRequest,
+): Promise<ClothesPickupDetail> {
+  return postJson(`/clothes-pickups/${id}/reschedule`, request);
+}
+
+export function cancelClothesPickup(id: string): Promise<ClothesPickupDetail> {
+  return postJson(`/clothes-pickups/${id}/cancel`);
+}
+
+export function reviewClothesPickup(id: string, request: CreateReviewRequest): Promise<Review> {
+  return postJson(`/clothes-pickups/${id}/review`, request);
+}
+
+export function getClothesJob(id: string): Promise<ClothesJob> {
+  return getJson(`/partner/clothes-pickups/${id}`);
+}
+
+export function claimClothesJob(id: string): Promise<ClothesJob> {
+  return postJson(`/clothes-pickups/${id}/claim`);
+}
+
+export function weighClothes(id: string, request: WeighClothesRequest): Promise<ClothesJob> {
+  return postJson(`/clothes-pickups/${id}/weigh`, request);
+}
+
+export function releaseClothesJob(id: string, reason: string): Promise<ClothesJob> {
+  return postJson(`/clothes-pickups/${id}/release`, { reason });
+}

@@ -1,0 +1,37 @@
+import type {
+  CreateDonationRequest,
+  Donation,
+  DonationDetail,
+  DonationYearTotal,
+  ReceiptLink,
+} from '@holgabun/contracts/donations';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getJson, postJson } from './client';
+
+export function createDonation(request: CreateDonationRequest): Promise<DonationDetail> {
+  return postJson('/donations', request);
+}
+
+export function listDonations(cursor: string | undefined): Promise<Page<Donation>> {
+  return getJson('/donations', { cursor });
+}
+
+export function listDonationYearTotals(): Promise<Page<DonationYearTotal>> {
+  return getJson('/donations/year-totals');
+}
+
+export function getDonation(id: string): Promise<DonationDetail> {
+  return getJson(`/donations/${id}`);
+}
+
+export function cancelDonation(id: string): Promise<DonationDetail> {
+  return postJson(`/donations/${id}/cancel`);
+}
+
+export function requestReceipt(id: string, donorName: string): Promise<DonationDetail> {
+  return postJson(`/donations/${id}/request-receipt`, { donorName });
+}
+
+export function getReceiptLink(id: string): Promise<ReceiptLink> {
+  return getJson(`/donations/${id}/receipt-link`);
+}

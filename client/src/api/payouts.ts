@@ -1,0 +1,24 @@
+import type { BankAccount } from '@holgabun/contracts/bank-account';
+import type { Payout, PayoutAccount } from '@holgabun/contracts/payouts';
+import type { User } from '@holgabun/contracts/users';
+import { deleteJson, getJson, postJson, putJson } from './client';
+
+export function saveBankAccount(bankAccount: BankAccount): Promise<User> {
+  return putJson('/me/bank-account', bankAccount);
+}
+
+export function deleteBankAccount(): Promise<User> {
+  return deleteJson('/me/bank-account');
+}
+
+export function getPayoutAccount(id: string): Promise<PayoutAccount> {
+  return getJson(`/payouts/${id}/account`);
+}
+
+export function recordTransfer(id: string): Promise<Payout> {
+  return postJson(`/payouts/${id}/transfer`);
+}
+
+export function reportMissingPayout(id: string): Promise<Payout> {
+  return postJson(`/payouts/${id}/report-missing`);
+}

@@ -1,0 +1,72 @@
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import type {
+  Bid,
+  CreateSaleListingRequest,
+  PlaceBidRequest,
+  ProposePriceRequest,
+  SaleJob,
+  SaleListingDetail,
+  ScheduleCollectionRequest,
+} from '@holgabun/contracts/sales';
+import { deleteJson, getJson, postJson } from './client';
+
+export type PriceAnswer = 'approve' | 'decline';
+
+export function createSaleListing(request: CreateSaleListingRequest): Promise<SaleListingDetail> {
+  return postJson('/sale-listings', request);
+}
+
+export function getSaleListing(id: string): Promise<SaleListingDetail> {
+  return getJson(`/sale-listings/${id}`);
+}
+
+export function cancelSaleListing(id: string): Promise<SaleListingDetail> {
+  return postJson(`/sale-listings/${id}/cancel`);
+}
+
+export function acceptBid({ id, amountKrw }: Bid): Promise<SaleListingDetail> {
+  return postJson(`/bids/${id}/accept`, { expectedAmountKrw: amountKrw });
+}
+
+export function answerPrice(
+  id: string,
+  answer: PriceAnswer,
+  expectedAmountKrw: number,
+): Promise<SaleListingDetail> {
+  return postJson(`/sale-listings/${id}/${answer}-price`, { expectedAmountKrw });
+}
+
+export function reviewSale(id: string, request: CreateReviewRequest): Promise<Review> {
+  return postJson(`/sale-listings/${id}/review`, request);
+}
+
+export function getSaleJob(id: string): Promise<SaleJob> {
+  return getJson(`/partner/sale-listings/${id}`);
+}
+
+export function placeBid(request: PlaceBidRequest): Promise<Bid> {
+  return postJson('/bids', request);
+}
+
+export function withdrawBid(id: string): Promise<void> {
+  return deleteJson(`/bids/${id}`);
+}
+
+export function scheduleCollection(
+  id: string,
+  request: ScheduleCollectionRequest,
+): Promise<SaleJob> {
+  return postJson(`/partner/sale-listings/${id}/schedule`, request);
+}
+
+export function proposePrice(id: string, request: ProposePriceRequest): Promise<SaleJob> {
+  return postJson(`/partner/sale-listings/${id}/propose-price`, request);
+}
+
+export function collectSaleItem(id: string): Promise<SaleJob> {
+  return postJson(`/partner/sale-listings/${id}/collect`);
+}
+
+export function releaseSaleJob(id: string, reason: string): Promise<SaleJob> {
+  return postJson(`/partner/sale-listings/${id}/release`, { reason });
+}

@@ -1,0 +1,6 @@
+import type { ServiceSettings } from '@holgabun/contracts/settings';
+import { getJson } from './client';
+
+export function getServiceSettings(): Promise<ServiceSettings> {
+  return getJson('/settings');
+}

@@ -1,0 +1,1 @@
+export { ClothesPickupScreen as default } from '../../screens/clothes/clothes-pickup-screen';

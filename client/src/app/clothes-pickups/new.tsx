@@ -1,0 +1,1 @@
+export { NewClothesPickupScreen as default } from '../../screens/clothes/new-clothes-pickup-screen';

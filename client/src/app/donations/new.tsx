@@ -1,0 +1,1 @@
+export { NewDonationScreen as default } from '../../screens/donations/new-donation-screen';

@@ -1,0 +1,1 @@
+export { ClothesJobScreen as default } from '../../../../screens/clothes/clothes-job-screen';

@@ -1,0 +1,1 @@
+export { SaleJobScreen as default } from '../../../screens/sales/sale-job-screen';

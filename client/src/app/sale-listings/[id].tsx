@@ -1,0 +1,1 @@
+export { SaleListingScreen as default } from '../../screens/sales/sale-listing-screen';

@@ -1,0 +1,1 @@
+export { NewSaleListingScreen as default } from '../../screens/sales/new-sale-listing-screen';

@@ -1,0 +1,1 @@
+export { PayoutAccountScreen as default } from '../../screens/account/payout-account-screen';

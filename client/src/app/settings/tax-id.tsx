@@ -1,0 +1,1 @@
+export { TaxIdScreen as default } from '../../screens/account/tax-id-screen';

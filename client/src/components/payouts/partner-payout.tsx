@@ -1,0 +1,64 @@
+import type { BankAccount } from '@holgabun/contracts/bank-account';
+import { isPayoutOutstanding, type Payout } from '@holgabun/contracts/payouts';
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePayoutAccount } from '../../hooks/use-payouts';
+import { showSuccessToast } from '../../services/feedback';
+import { Button, Card, IconCircle, Notice, QueryBoundary, Text } from '../ui';
+import { PayoutReportNotice } from './payout-report-notice';
+
+function AccountCard({ bank, accountNo, holderName }: BankAccount): ReactNode {
+  const { t } = useTranslation();
+
+  async function copyAccountNo(): Promise<void> {
+    await setStringAsync(accountNo);
+    showSuccessToast(t('common.copied'));
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconCircle icon="bank-outline" size="small" />
+        <Text variant="label" className="flex-1">
+          {t(`account.banks.${bank}`)} · {holderName}
+        </Text>
+      </View>
+      <Text variant="title">{accountNo}</Text>
+      <Button
+        variant="secondary"
+        size="small"
+        icon="content-copy"
+        label={t('account.transfer.copy')}
+        onPress={copyAccountNo}
+      />
+    </Card>
+  );
+}
+
+function SellerAccount({ payoutId }: { payoutId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = usePayoutAccount(payoutId);
+  return (
+    <QueryBoundary query={query}>
+      {({ bankAccount }) =>
+        bankAccount ? (
+          <AccountCard {...bankAccount} />
+        ) : (
+          <Notice tone="warning" icon="bank-outline" message={t('account.transfer.noAccount')} />
+        )
+      }
+    </QueryBoundary>
+  );
+}
+
+/** The account to pay into, for as long as the partner owes the payout. */
+export function PartnerPayout({ payout }: { payout: Payout }): ReactNode {
+  return (
+    <>
+      <PayoutReportNotice payout={payout} reader="partner" />
+      {isPayoutOutstanding(payout) && <SellerAccount payoutId={payout.id} />}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Card, QuantityStepper, Text } from '../ui';
+
+interface CountFieldProps<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+  name: Path<Input>;
+  label: string;
+  hint: string;
+  max: number;
+}
+
+/** The number of bags or boxes. */
+export function CountField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  max,
+}: CountFieldProps<Input, Output>): ReactNode {
+  const { field } = useController({ control, name });
+  return (
+    <Card className="flex-row items-center">
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">{label}</Text>
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      </View>
+      <QuantityStepper
+        label={label}
+        value={field.value}
+        onChange={field.onChange}
+        min={1}
+        max={max}
+      />
+    </Card>
+  );
+}

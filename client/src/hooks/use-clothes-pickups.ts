@@ -1,0 +1,63 @@
+import type {
+  ClothesPickupDetail,
+  CreateClothesPickupRequest,
+  ReschedulePickupRequest,
+} from '@holgabun/contracts/clothes';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import {
+  cancelClothesPickup,
+  createClothesPickup,
+  getClothesPickup,
+  rescheduleClothesPickup,
+  reviewClothesPickup,
+} from '../api/clothes';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+
+const invalidates = ['clothes_pickup'];
+
+export function useClothesPickup(id: string): UseQueryResult<ClothesPickupDetail> {
+  return useQuery({ queryKey: ['clothes_pickup', id], queryFn: () => getClothesPickup(id) });
+}
+
+export function useCreateClothesPickup(): ApiMutation<
+  ClothesPickupDetail,
+  CreateClothesPickupRequest
+> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: createClothesPickup,
+    successMessage: t('clothes.form.success'),
+    hasInlineError: true,
+  });
+}
+
+export function useRescheduleClothesPickup(
+  id: string,
+): ApiMutation<ClothesPickupDetail, ReschedulePickupRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (request) => rescheduleClothesPickup(id, request),
+    invalidates,
+    successMessage: t('clothes.reschedule.success'),
+    hasInlineError: true,
+  });
+}
+
+export function useCancelClothesPickup(id: string): ApiMutation<ClothesPickupDetail> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => cancelClothesPickup(id),
+    invalidates,
+    successMessage: t('clothes.cancel.success'),
+  });
+}
+
+export function useReviewClothesPickup(id: string): ApiMutation<Review, CreateReviewRequest> {
+  return useApiMutation({
+    mutationFn: (request) => reviewClothesPickup(id, request),
+    invalidates,
+    hasInlineError: true,
+  });
+}

@@ -1,0 +1,88 @@
+import type {
+  CreateDonationRequest,
+  Donation,
+  DonationDetail,
+  DonationYearTotal,
+  ReceiptLink,
+} from '@holgabun/contracts/donations';
+import type { User } from '@holgabun/contracts/users';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import {
+  cancelDonation,
+  createDonation,
+  getDonation,
+  getReceiptLink,
+  listDonations,
+  listDonationYearTotals,
+  requestReceipt,
+} from '../api/donations';
+import { updateCurrentUser } from '../api/users';
+import { resolveApiUrl } from '../config/api-url';
+import { useAuth } from '../context/auth-context';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type PagedQuery, usePagedQuery } from './use-paged-query';
+
+const invalidates = ['donation'];
+
+export function useDonations(): PagedQuery<Donation> {
+  return usePagedQuery({ queryKey: ['donation', 'list'], fetchPage: listDonations });
+}
+
+export function useDonationYearTotals(): UseQueryResult<DonationYearTotal[]> {
+  return useQuery({
+    queryKey: ['donation', 'year-totals'],
+    queryFn: listDonationYearTotals,
+    select: (page) => page.items,
+  });
+}
+
+export function useDonation(id: string): UseQueryResult<DonationDetail> {
+  return useQuery({ queryKey: ['donation', id], queryFn: () => getDonation(id) });
+}
+
+export function useCreateDonation(): ApiMutation<DonationDetail, CreateDonationRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: createDonation,
+    invalidates,
+    successMessage: t('donations.form.success'),
+    hasInlineError: true,
+  });
+}
+
+export function useCancelDonation(id: string): ApiMutation<DonationDetail> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => cancelDonation(id),
+    invalidates,
+    successMessage: t('donations.cancel.success'),
+  });
+}
+
+export function useRequestReceipt(id: string): ApiMutation<DonationDetail, string> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (donorName) => requestReceipt(id, donorName),
+    invalidates,
+    successMessage: t('donations.receipt.requestSuccess'),
+    hasInlineError: true,
+  });
+}
+
+/** Asks for a link each time, because the `receiptUrl` of a cached donation has expired. */
+export function useOpenReceipt(id: string): ApiMutation<ReceiptLink> {
+  return useApiMutation({
+    mutationFn: () => getReceiptLink(id),
+    onSuccess: ({ receiptUrl }) => openURL(resolveApiUrl(receiptUrl)),
+  });
+}
+
+export function useDeleteTaxId(): ApiMutation<User> {
+  const { setUser } = useAuth();
+  return useApiMutation({
+    mutationFn: () => updateCurrentUser({ taxId: null }),
+    onSuccess: setUser,
+  });
+}

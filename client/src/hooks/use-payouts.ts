@@ -1,0 +1,58 @@
+import type { BankAccount } from '@holgabun/contracts/bank-account';
+import type { Payout, PayoutAccount } from '@holgabun/contracts/payouts';
+import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import type { User } from '@holgabun/contracts/users';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import {
+  deleteBankAccount,
+  getPayoutAccount,
+  recordTransfer,
+  reportMissingPayout,
+  saveBankAccount,
+} from '../api/payouts';
+import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
+import { useAuth } from '../context/auth-context';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+
+// The seller often enters the account while the partner waits at the door.
+const ACCOUNT_POLL_INTERVAL_MS = 10 * SECOND_MS;
+
+export function useSaveBankAccount(): ApiMutation<User, BankAccount> {
+  const { setUser } = useAuth();
+  return useApiMutation({ mutationFn: saveBankAccount, onSuccess: setUser, hasInlineError: true });
+}
+
+export function useDeleteBankAccount(): ApiMutation<User> {
+  const { setUser } = useAuth();
+  return useApiMutation({ mutationFn: deleteBankAccount, onSuccess: setUser });
+}
+
+/** The seller's unmasked account is never persisted, and leaves memory with its screen. */
+export function usePayoutAccount(id: string): UseQueryResult<PayoutAccount> {
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: ['payout_account', id],
+    queryFn: () => getPayoutAccount(id),
+    gcTime: 0,
+    refetchInterval: ACCOUNT_POLL_INTERVAL_MS,
+  });
+}
+
+export function useRecordTransfer(id: string): ApiMutation<Payout> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => recordTransfer(id),
+    invalidates: ['sale_job', 'clothes_job', 'partner'],
+    successMessage: t('account.transfer.success'),
+  });
+}
+
+export function useReportMissingPayout({ id, recordType }: Payout): ApiMutation<Payout> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => reportMissingPayout(id),
+    invalidates: [recordType],
+    successMessage: t('account.report.success'),
+  });
+}

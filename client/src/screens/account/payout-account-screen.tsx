@@ -1,0 +1,108 @@
+import { bankAccountSchema, BANKS } from '@holgabun/contracts/bank-account';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ConfirmButton } from '../../components/confirm-button';
+import {
+  Button,
+  FormError,
+  FormTextField,
+  Notice,
+  Screen,
+  SelectField,
+  Text,
+} from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
+import { useDeleteBankAccount, useSaveBankAccount } from '../../hooks/use-payouts';
+import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { showSuccessToast } from '../../services/feedback';
+import { goBack } from '../../utils/navigation';
+import { SavedValuePanel } from './saved-value-panel';
+
+/** The form keeps no draft, because an account number must not be stored on the phone. */
+export function PayoutAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { bankAccount } = useCurrentUser();
+  const saveMutation = useSaveBankAccount();
+  const deleteMutation = useDeleteBankAccount();
+  const form = useZodForm({
+    schema: bankAccountSchema,
+    defaultValues: { accountNo: '', holderName: bankAccount?.holderName ?? '' },
+  });
+  const { control } = form;
+  const bankOptions = BANKS.map((bank) => ({ value: bank, label: t(`account.banks.${bank}`) }));
+
+  const saveAccount = createSubmitHandler(form, async (values) => {
+    await saveMutation.mutateAsync(values);
+    showSuccessToast(t('common.saved'));
+    goBack();
+  });
+
+  const footer = (
+    <>
+      <FormError control={control} />
+      <Button
+        label={t('common.save')}
+        isLoading={form.formState.isSubmitting}
+        requiresNetwork
+        onPress={saveAccount}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('account.payout.title')} footer={footer}>
+      {bankAccount && (
+        <SavedValuePanel
+          icon="bank-outline"
+          title={t(`account.banks.${bankAccount.bank}`)}
+          maskedValue={bankAccount.accountNo}
+          caption={bankAccount.holderName}
+        />
+      )}
+      <Text variant="heading" accessibilityRole="header">
+        {bankAccount ? t('account.payout.changeHeading') : t('account.payout.heading')}
+      </Text>
+      <Controller
+        control={control}
+        name="bank"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label={t('account.payout.bank')}
+            options={bankOptions}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error && t('account.payout.bankRequired')}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="accountNo"
+        label={t('account.payout.accountNo')}
+        placeholder={t('account.payout.accountNoPlaceholder')}
+        keyboardType="number-pad"
+        autoComplete="off"
+        importantForAutofill="no"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('holderName')}
+      />
+      <FormTextField
+        control={control}
+        name="holderName"
+        label={t('account.payout.holderName')}
+        autoComplete="name"
+      />
+      <Notice tone="neutral" icon="lock-outline" message={t('account.payout.privacy')} />
+      {bankAccount && (
+        <ConfirmButton
+          variant="destructive"
+          label={t('account.payout.delete')}
+          question={t('account.payout.deleteQuestion')}
+          message={t('account.payout.deleteMessage')}
+          mutation={deleteMutation}
+        />
+      )}
+    </Screen>
+  );
+}

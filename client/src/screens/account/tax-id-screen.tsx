@@ -1,0 +1,69 @@
+import { taxIdSchema } from '@holgabun/contracts/tax-id';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ConfirmButton } from '../../components/confirm-button';
+import { TaxIdField } from '../../components/tax-id-field';
+import { Button, FormError, Notice, Screen, Text } from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
+import { useDeleteTaxId } from '../../hooks/use-donations';
+import { useUpdateProfile } from '../../hooks/use-profile';
+import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { showSuccessToast } from '../../services/feedback';
+import { goBack } from '../../utils/navigation';
+import { SavedValuePanel } from './saved-value-panel';
+
+const taxIdFormSchema = z.object({ taxId: taxIdSchema });
+
+export function TaxIdScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { taxId } = useCurrentUser();
+  const saveMutation = useUpdateProfile();
+  const deleteMutation = useDeleteTaxId();
+  const form = useZodForm({ schema: taxIdFormSchema, defaultValues: { taxId: '' } });
+
+  const saveTaxId = createSubmitHandler(form, async (values) => {
+    await saveMutation.mutateAsync(values);
+    showSuccessToast(t('common.saved'));
+    goBack();
+  });
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      <Button
+        label={t('common.save')}
+        isLoading={form.formState.isSubmitting}
+        requiresNetwork
+        onPress={saveTaxId}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('account.taxId.title')} footer={footer}>
+      {taxId !== null && (
+        <SavedValuePanel
+          icon="shield-check-outline"
+          title={t('account.taxId.saved')}
+          maskedValue={taxId}
+          caption={t('account.taxId.savedCaption')}
+        />
+      )}
+      <Text variant="heading" accessibilityRole="header">
+        {taxId ? t('account.taxId.changeHeading') : t('account.taxId.heading')}
+      </Text>
+      <TaxIdField control={form.control} name="taxId" />
+      <Notice tone="neutral" icon="lock-outline" message={t('account.taxId.privacy')} />
+      {taxId !== null && (
+        <ConfirmButton
+          variant="destructive"
+          label={t('account.taxId.delete')}
+          question={t('account.taxId.deleteQuestion')}
+          message={t('account.taxId.deleteMessage')}
+          mutation={deleteMutation}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import type { ClothesJob } from '@holgabun/contracts/clothes';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmButton } from '../../components/confirm-button';
+import { CustomerCard } from '../../components/partners/customer-card';
+import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { PartnerPayout } from '../../components/payouts/partner-payout';
+import { RecordTransferButton } from '../../components/payouts/record-transfer-button';
+import { ProgressCard } from '../../components/pickups/progress-card';
+import { ReleaseJobButton } from '../../components/pickups/release-job-button';
+import { Button, QueryBoundary, Screen, SummaryRow } from '../../components/ui';
+import {
+  useClaimClothesJob,
+  useClothesJob,
+  useReleaseClothesJob,
+} from '../../hooks/use-clothes-jobs';
+import { useRouteId } from '../../hooks/use-route-id';
+import { formatDate } from '../../localization/formatters';
+import { CLOTHES_STAGE_ICONS, getExpectedClothesStatuses, getJobStage } from './clothes-stages';
+import { ClothesSummaryCard } from './clothes-summary-card';
+
+function ClaimButton({ job }: { job: ClothesJob }): ReactNode {
+  const { t } = useTranslation();
+  const claimMutation = useClaimClothesJob(job.id);
+  return (
+    <ConfirmButton
+      label={t('clothes.job.claim.action')}
+      question={t('clothes.job.claim.question', { date: formatDate(job.pickupDate) })}
+      message={t('clothes.job.claim.message')}
+      mutation={claimMutation}
+    />
+  );
+}
+
+function WeighButton({ jobId }: { jobId: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      label={t('clothes.job.weigh')}
+      icon="scale"
+      onPress={() => router.push(`/partner/clothes-pickups/${jobId}/weigh`)}
+    />
+  );
+}
+
+function renderNextAction(job: ClothesJob): ReactNode {
+  switch (getJobStage(job)) {
+    case 'open':
+      return <ClaimButton job={job} />;
+    case 'claimed':
+      return <WeighButton jobId={job.id} />;
+    case 'collected':
+      return job.assignment?.payout && <RecordTransferButton payout={job.assignment.payout} />;
+    default:
+      return null;
+  }
+}
+
+function JobDetails({ job }: { job: ClothesJob }): ReactNode {
+  const { t } = useTranslation();
+  const { assignment, status } = job;
+  const releaseMutation = useReleaseClothesJob(job.id);
+  const stage = getJobStage(job);
+  const params = { date: formatDate(job.pickupDate) };
+
+  return (
+    <>
+      <JobStatusPanel
+        icon={CLOTHES_STAGE_ICONS[stage]}
+        title={t(`clothes.job.stages.${stage}.title`, params)}
+        message={t(`clothes.job.stages.${stage}.message`)}
+        amountKrw={job.payoutKrw ?? undefined}
+      />
+      {assignment?.payout && <PartnerPayout payout={assignment.payout} />}
+      {assignment && <CustomerCard customer={assignment.customer} />}
+      <ClothesSummaryCard pickup={job} scalePhotos={assignment?.scalePhotos}>
+        <SummaryRow label={t('clothes.area')} value={`${job.districtName} ${job.neighborhood}`} />
+      </ClothesSummaryCard>
+      {assignment && (
+        <ProgressCard
+          recordType="clothes_job"
+          status={status}
+          history={assignment.history}
+          expectedStatuses={getExpectedClothesStatuses(status)}
+        />
+      )}
+      {stage === 'claimed' && (
+        <ReleaseJobButton
+          label={t('clothes.job.release.action')}
+          description={t('clothes.job.release.description')}
+          onSubmit={releaseMutation.mutateAsync}
+        />
+      )}
+    </>
+  );
+}
+
+export function ClothesJobScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useClothesJob(useRouteId());
+  return (
+    <Screen
+      title={t('clothes.job.title')}
+      onRefresh={query.refetch}
+      footer={query.data && renderNextAction(query.data)}
+    >
+      <QueryBoundary query={query}>{(job) => <JobDetails job={job} />}</QueryBoundary>
+    </Screen>
+  );
+}

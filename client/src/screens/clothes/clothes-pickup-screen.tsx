@@ -1,0 +1,97 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
+import type { ClothesPickupDetail } from '@holgabun/contracts/clothes';
+import { CLOTHES_STATUS_TRANSITIONS } from '@holgabun/contracts/clothes-rules';
+import { canTransition } from '@holgabun/contracts/status-history';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmButton } from '../../components/confirm-button';
+import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { PartnerCard } from '../../components/partners/partner-card';
+import { ReviewSection } from '../../components/partners/review-section';
+import { SellerPayout } from '../../components/payouts/seller-payout';
+import { ProgressCard } from '../../components/pickups/progress-card';
+import { QueryBoundary, Screen, SummaryRow } from '../../components/ui';
+import {
+  useCancelClothesPickup,
+  useClothesPickup,
+  useReviewClothesPickup,
+} from '../../hooks/use-clothes-pickups';
+import { useConfirm } from '../../hooks/use-confirm';
+import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
+import { useRouteId } from '../../hooks/use-route-id';
+import { formatDate } from '../../localization/formatters';
+import { CLOTHES_STAGE_ICONS, getExpectedClothesStatuses, getPickupStage } from './clothes-stages';
+import { ClothesSummaryCard } from './clothes-summary-card';
+import { OpenPickupOptions } from './open-pickup-options';
+
+function PickupDetails({ pickup }: { pickup: ClothesPickupDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { id, status, partner, payout, addressId } = pickup;
+  const confirm = useConfirm();
+  const openForm = useOpenPrefilledForm();
+  const cancelMutation = useCancelClothesPickup(id);
+  const reviewMutation = useReviewClothesPickup(id);
+  const stage = getPickupStage(pickup);
+  const params = { date: formatDate(pickup.pickupDate) };
+
+  async function replaceWithDonation(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('clothes.donate.question'),
+      message: t('clothes.donate.message'),
+      confirmLabel: t('clothes.donate.action'),
+    });
+    if (isConfirmed) {
+      cancelMutation.mutate(undefined, {
+        onSuccess: () => openForm('donation', { donationKind: 'clothes', addressId }),
+      });
+    }
+  }
+
+  return (
+    <>
+      <JobStatusPanel
+        icon={CLOTHES_STAGE_ICONS[stage]}
+        title={t(`clothes.stages.${stage}.title`, params)}
+        message={t(`clothes.stages.${stage}.message`, params)}
+      />
+      {status === 'booked' && !partner && (
+        <OpenPickupOptions pickup={pickup} onDonate={replaceWithDonation} />
+      )}
+      <ClothesSummaryCard pickup={pickup} scalePhotos={pickup.scalePhotos}>
+        <SummaryRow label={t('clothes.address')} value={formatFullAddress(pickup.address)} />
+      </ClothesSummaryCard>
+      {status !== 'cancelled' && (
+        <>
+          {partner && <PartnerCard partner={partner} />}
+          <SellerPayout payout={payout} />
+        </>
+      )}
+      {payout && <ReviewSection review={pickup.review} onSubmit={reviewMutation.mutateAsync} />}
+      <ProgressCard
+        recordType="clothes_pickup"
+        status={status}
+        history={pickup.history}
+        expectedStatuses={getExpectedClothesStatuses(status)}
+      />
+      {canTransition(CLOTHES_STATUS_TRANSITIONS, status, 'cancelled') && (
+        <ConfirmButton
+          variant="destructive"
+          label={t('clothes.cancel.action')}
+          question={t('clothes.cancel.question')}
+          message={t('clothes.cancel.message')}
+          mutation={cancelMutation}
+        />
+      )}
+    </>
+  );
+}
+
+export function ClothesPickupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useClothesPickup(useRouteId());
+  return (
+    <Screen title={t('clothes.title')} onRefresh={query.refetch}>
+      <QueryBoundary query={query}>{(pickup) => <PickupDetails pickup={pickup} />}</QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import { createClothesPickupRequestSchema } from '@holgabun/contracts/clothes';
+import { MAX_BAG_COUNT } from '@holgabun/contracts/clothes-rules';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { AddressField } from '../../components/addresses/address-field';
+import { IntermediaryNotice } from '../../components/partners/intermediary-notice';
+import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { AcceptedItems } from '../../components/pickups/accepted-items';
+import { CountField } from '../../components/pickups/count-field';
+import { PickupDateField } from '../../components/pickups/pickup-date-field';
+import {
+  Button,
+  FormError,
+  FormTextField,
+  Notice,
+  QueryBoundary,
+  Screen,
+  StepIndicator,
+  Text,
+} from '../../components/ui';
+import { useCreateClothesPickup } from '../../hooks/use-clothes-pickups';
+import { useDraftForm } from '../../hooks/use-draft-form';
+import { useFormSteps } from '../../hooks/use-form-steps';
+import { useServiceSettings } from '../../hooks/use-service-settings';
+import { createSubmitHandler } from '../../hooks/use-zod-form';
+import { formatMoney } from '../../localization/formatters';
+import { PayoutEstimate } from './payout-estimate';
+
+const draftSchema = z.object({
+  bags: z.number(),
+  estKg: z.string(),
+  addressId: z.string(),
+  pickupDate: z.string(),
+});
+
+const STEP_FIELDS = [
+  ['bags', 'estKg'],
+  ['addressId', 'pickupDate'],
+] as const;
+
+export function NewClothesPickupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const settingsQuery = useServiceSettings();
+  const createMutation = useCreateClothesPickup();
+  const { form, clearDraft } = useDraftForm({
+    name: 'clothes_pickup',
+    version: 1,
+    draftSchema,
+    schema: createClothesPickupRequestSchema,
+    defaultValues: { bags: 1, estKg: '', addressId: '', pickupDate: '' },
+    applyPrefill: ({ addressId, date }) => ({ addressId, pickupDate: date }),
+  });
+  const { control } = form;
+  const steps = useFormSteps(form, STEP_FIELDS);
+  const estKg = useWatch({ control, name: 'estKg' });
+  const stepLabels = [t('clothes.form.steps.amount'), t('clothes.form.steps.pickup')];
+
+  const submitPickup = createSubmitHandler(form, async (values) => {
+    const pickup = await createMutation.mutateAsync(values);
+    clearDraft();
+    router.replace(`/clothes-pickups/${pickup.id}`);
+  });
+
+  const footer = (
+    <>
+      <FormError control={control} />
+      {settingsQuery.data && (
+        <PayoutEstimate
+          label={t('clothes.estimatedPayout')}
+          kilograms={estKg}
+          ratePerKg={settingsQuery.data.clothesRatePerKg}
+        />
+      )}
+      {steps.isLast ? (
+        <Button
+          label={t('clothes.form.submit')}
+          isLoading={form.formState.isSubmitting}
+          requiresNetwork
+          onPress={submitPickup}
+        />
+      ) : (
+        <Button label={t('common.next')} onPress={steps.goNext} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('clothes.title')}
+      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
+      onBack={steps.goBack}
+      scrollResetKey={steps.index}
+      footer={footer}
+    >
+      {steps.index === 0 && (
+        <>
+          <QueryBoundary query={settingsQuery}>
+            {({ clothesRatePerKg }) => (
+              <JobStatusPanel
+                icon="tshirt-crew-outline"
+                title={t('clothes.form.rateTitle', { rate: formatMoney(clothesRatePerKg) })}
+                message={t('clothes.form.rateMessage')}
+              />
+            )}
+          </QueryBoundary>
+          <CountField
+            control={control}
+            name="bags"
+            label={t('clothes.bags')}
+            hint={t('clothes.form.bagsHint')}
+            max={MAX_BAG_COUNT}
+          />
+          <FormTextField
+            control={control}
+            name="estKg"
+            label={t('clothes.estimatedWeight')}
+            hint={t('clothes.form.weightHint')}
+            suffix="kg"
+            keyboardType="decimal-pad"
+          />
+          <AcceptedItems
+            acceptedText={t('clothes.form.acceptedItems')}
+            refusedText={t('clothes.form.refusedItems')}
+          />
+        </>
+      )}
+      {steps.isLast && (
+        <>
+          <Text variant="title" accessibilityRole="header">
+            {t('clothes.pickupHeading')}
+          </Text>
+          <AddressField control={control} name="addressId" label={t('clothes.address')} />
+          <PickupDateField control={control} name="pickupDate" />
+          <Notice tone="primary" message={t('clothes.form.accountHint')} />
+          <IntermediaryNotice />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,108 @@
+import { weighClothesRequestSchema } from '@holgabun/contracts/clothes';
+import { parseGrams, toKilograms } from '@holgabun/contracts/weight';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { PhotoField } from '../../components/photos/photo-field';
+import { Button, FormError, FormTextField, QueryBoundary, Screen } from '../../components/ui';
+import { useClothesJob, useWeighClothes } from '../../hooks/use-clothes-jobs';
+import { useConfirm } from '../../hooks/use-confirm';
+import { useDraftForm } from '../../hooks/use-draft-form';
+import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
+import { useRouteId } from '../../hooks/use-route-id';
+import { createSubmitHandler } from '../../hooks/use-zod-form';
+import { formatMoney, formatWeight } from '../../localization/formatters';
+import { draftPhotosSchema } from '../../store/draft-photos';
+import { PayoutEstimate } from './payout-estimate';
+
+const schema = weighClothesRequestSchema
+  .omit({ photoIds: true })
+  .extend({ photos: draftPhotosSchema });
+const draftSchema = z.object({ actualKg: z.string(), photos: draftPhotosSchema });
+
+export function WeighingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const id = useRouteId();
+  const query = useClothesJob(id);
+  const weighMutation = useWeighClothes(id);
+  const confirm = useConfirm();
+  const submitWithPhotos = useSubmitWithPhotos();
+  const { form, clearDraft } = useDraftForm({
+    name: `weighing/${id}`,
+    version: 1,
+    draftSchema,
+    schema,
+    defaultValues: { actualKg: '', photos: [] },
+  });
+  const { control } = form;
+  const typedKg = useWatch({ control, name: 'actualKg' });
+
+  const submitWeight = createSubmitHandler(form, async ({ actualKg, photos }) => {
+    const weight = formatWeight(toKilograms(parseGrams(actualKg)));
+    const isConfirmed = await confirm({
+      title: t('clothes.weighing.question', { weight }),
+      message: t('clothes.weighing.message'),
+      confirmLabel: t('clothes.weighing.submit'),
+    });
+    if (isConfirmed) {
+      await submitWithPhotos(photos, (getPhotoIds) =>
+        weighMutation.mutateAsync({ actualKg, photoIds: getPhotoIds(photos) }),
+      );
+      clearDraft();
+      router.dismissTo(`/partner/clothes-pickups/${id}`);
+    }
+  });
+
+  const footer = query.data && (
+    <>
+      <FormError control={control} />
+      <PayoutEstimate
+        label={t('clothes.weighing.payout')}
+        kilograms={typedKg}
+        ratePerKg={query.data.ratePerKg}
+      />
+      <Button
+        label={t('clothes.weighing.submit')}
+        isLoading={form.formState.isSubmitting}
+        requiresNetwork
+        onPress={submitWeight}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('clothes.weighing.title')} footer={footer}>
+      <QueryBoundary query={query}>
+        {(job) => (
+          <>
+            <JobStatusPanel
+              icon="scale"
+              title={t('clothes.weighing.rate', { rate: formatMoney(job.ratePerKg) })}
+              message={t('clothes.weighing.estimate', {
+                bags: t('clothes.bagCount', { count: job.bags }),
+                weight: formatWeight(job.estKg),
+              })}
+            />
+            <FormTextField
+              control={control}
+              name="actualKg"
+              label={t('clothes.weighing.weight')}
+              hint={t('clothes.weighing.weightHint')}
+              suffix="kg"
+              keyboardType="decimal-pad"
+            />
+            <PhotoField
+              control={control}
+              name="photos"
+              label={t('clothes.weighing.photo')}
+              hint={t('clothes.weighing.photoHint')}
+            />
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

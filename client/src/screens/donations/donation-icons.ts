@@ -1,0 +1,7 @@
+import type { DonationKind } from '@holgabun/contracts/donation-rules';
+import type { IconName } from '../../components/ui';
+
+export const DONATION_KIND_ICONS: Record<DonationKind, IconName> = {
+  clothes: 'tshirt-crew-outline',
+  books: 'book-open-page-variant-outline',
+};

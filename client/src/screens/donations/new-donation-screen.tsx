@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, FormError, IconButton, Screen, StepIndicator } from '../../components/ui';
+import { useCreateDonation } from '../../hooks/use-donations';
+import { useFormSteps } from '../../hooks/use-form-steps';
+import { createSubmitHandler } from '../../hooks/use-zod-form';
+import { DONATION_STEP_FIELDS, useDonationForm } from './donation-form';
+import { GoodsStep, PickupStep } from './donation-form-steps';
+import { ReceiptDetailsSheet } from './receipt-details-sheet';
+
+export function NewDonationScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { form, clearDraft } = useDonationForm();
+  const steps = useFormSteps(form, DONATION_STEP_FIELDS);
+  const createMutation = useCreateDonation();
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const stepLabels = [t('donations.goods'), t('clothes.form.steps.pickup')];
+  const openReceiptPrompt = createSubmitHandler(form, () => setIsPromptOpen(true));
+
+  /** Without `donorName` the donation is booked without a receipt. */
+  function bookDonation(donorName?: string): Promise<void> {
+    const submitDonation = createSubmitHandler(form, async (values) => {
+      const isReceiptRequested = donorName !== undefined;
+      const { id } = await createMutation.mutateAsync({ ...values, isReceiptRequested, donorName });
+      clearDraft();
+      router.replace(`/donations/${id}`);
+    });
+    setIsPromptOpen(false);
+    return submitDonation();
+  }
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      {steps.isLast ? (
+        <Button
+          label={t('donations.form.submit')}
+          isLoading={form.formState.isSubmitting}
+          requiresNetwork
+          onPress={openReceiptPrompt}
+        />
+      ) : (
+        <Button label={t('common.next')} onPress={steps.goNext} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('donations.title')}
+      headerRight={
+        <IconButton
+          icon="receipt-text-outline"
+          accessibilityLabel={t('donations.list.title')}
+          onPress={() => router.push('/donations')}
+        />
+      }
+      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
+      onBack={steps.goBack}
+      scrollResetKey={steps.index}
+      footer={footer}
+    >
+      {steps.isLast ? <PickupStep form={form} /> : <GoodsStep form={form} />}
+      <ReceiptDetailsSheet
+        isVisible={isPromptOpen}
+        submitLabel={t('donations.form.withReceipt')}
+        onSubmit={bookDonation}
+        onClose={() => setIsPromptOpen(false)}
+        secondaryButton={
+          <Button
+            variant="ghost"
+            size="small"
+            label={t('donations.form.withoutReceipt')}
+            requiresNetwork
+            onPress={() => bookDonation()}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Donation } from '@holgabun/contracts/donations';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice } from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
+import { useOpenReceipt, useRequestReceipt } from '../../hooks/use-donations';
+import { ReceiptDetailsSheet } from './receipt-details-sheet';
+
+export function OpenReceiptButton({ donationId }: { donationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const openMutation = useOpenReceipt(donationId);
+  return (
+    <Button
+      label={t('donations.receipt.open')}
+      icon="file-pdf-box"
+      isLoading={openMutation.isPending}
+      requiresNetwork
+      onPress={() => openMutation.mutate()}
+    />
+  );
+}
+
+/** Shows while something that the donor can supply stands between the donation and its receipt. */
+export function ReceiptRequestNotice({ donation }: { donation: Donation }): ReactNode {
+  const { t } = useTranslation();
+  const { taxId } = useCurrentUser();
+  const [isOpen, setIsOpen] = useState(false);
+  const requestMutation = useRequestReceipt(donation.id);
+  const { isReceiptRequested } = donation;
+
+  return (
+    <>
+      {(!isReceiptRequested || !taxId) && (
+        <Notice
+          tone={isReceiptRequested ? 'warning' : 'info'}
+          icon="receipt-text-outline"
+          message={
+            isReceiptRequested
+              ? t('donations.errors.TAX_ID_REQUIRED')
+              : t('donations.receipt.notRequested')
+          }
+          action={{ label: t('donations.receipt.request'), onPress: () => setIsOpen(true) }}
+        />
+      )}
+      <ReceiptDetailsSheet
+        isVisible={isOpen}
+        submitLabel={t('donations.receipt.submit')}
+        onSubmit={requestMutation.mutateAsync}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

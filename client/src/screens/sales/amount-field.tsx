@@ -1,0 +1,32 @@
+import { parseInteger } from '@holgabun/contracts/fields';
+import type { ReactNode } from 'react';
+import { type Control, type FieldValues, type Path, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../components/ui';
+import { formatMoney } from '../../localization/formatters';
+
+interface AmountFieldProps<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+  name: Path<Input>;
+  label: string;
+}
+
+/** Repeats the typed amount with separators, where a missing or extra zero is easy to see. */
+export function AmountField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: AmountFieldProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const amountKrw = parseInteger(useWatch({ control, name }));
+  return (
+    <FormTextField
+      control={control}
+      name={name}
+      label={label}
+      hint={amountKrw > 0 ? formatMoney(amountKrw) : undefined}
+      suffix={t('sales.job.currencyUnit')}
+      keyboardType="number-pad"
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, FormError, Screen, StepIndicator } from '../../components/ui';
+import { useFormSteps } from '../../hooks/use-form-steps';
+import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
+import { useCreateSaleListing } from '../../hooks/use-sale-listings';
+import { createSubmitHandler } from '../../hooks/use-zod-form';
+import { SALE_STEP_FIELDS, useSaleForm } from './sale-form';
+import { AddressStep, ConditionStep, ItemStep } from './sale-form-steps';
+
+export function NewSaleListingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { form, clearDraft } = useSaleForm();
+  const steps = useFormSteps(form, SALE_STEP_FIELDS);
+  const createMutation = useCreateSaleListing();
+  const submitWithPhotos = useSubmitWithPhotos();
+  const stepLabels = [
+    t('sales.form.steps.item'),
+    t('sales.form.steps.condition'),
+    t('sales.form.steps.address'),
+  ];
+
+  const submitListing = createSubmitHandler(form, async ({ photos, ...fields }) => {
+    const listing = await submitWithPhotos(photos, (getPhotoIds) =>
+      createMutation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
+    );
+    clearDraft();
+    router.replace(`/sale-listings/${listing.id}`);
+  });
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      {steps.isLast ? (
+        <Button
+          label={t('sales.form.submit')}
+          isLoading={form.formState.isSubmitting}
+          requiresNetwork
+          onPress={submitListing}
+        />
+      ) : (
+        <Button label={t('common.next')} onPress={steps.goNext} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('sales.title')}
+      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
+      onBack={steps.goBack}
+      scrollResetKey={steps.index}
+      footer={footer}
+    >
+      {steps.index === 0 && <ItemStep form={form} />}
+      {steps.index === 1 && <ConditionStep form={form} />}
+      {steps.isLast && <AddressStep form={form} />}
+    </Screen>
+  );
+}

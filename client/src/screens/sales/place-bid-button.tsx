@@ -1,0 +1,36 @@
+import { placeBidRequestSchema, type SaleJob } from '@holgabun/contracts/sales';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../components/form-sheet';
+import { Button } from '../../components/ui';
+import { usePlaceBid } from '../../hooks/use-sale-jobs';
+import { useZodForm } from '../../hooks/use-zod-form';
+import { AmountField } from './amount-field';
+
+export function PlaceBidButton({ job }: { job: SaleJob }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const bidMutation = usePlaceBid();
+  const form = useZodForm({
+    schema: placeBidRequestSchema,
+    defaultValues: { listingId: job.id, amountKrw: job.ownBid?.amountKrw ?? '' },
+  });
+  const label = job.ownBid ? t('sales.job.bid.change') : t('sales.job.bid.action');
+
+  return (
+    <>
+      <Button label={label} onPress={() => setIsOpen(true)} />
+      <FormSheet
+        form={form}
+        isVisible={isOpen}
+        title={label}
+        description={t('sales.job.bid.description')}
+        submitLabel={t('sales.job.bid.submit')}
+        onSubmit={bidMutation.mutateAsync}
+        onClose={() => setIsOpen(false)}
+      >
+        <AmountField control={form.control} name="amountKrw" label={t('sales.job.bid.amount')} />
+      </FormSheet>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { SaleListingDetail } from '@holgabun/contracts/sales';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, Notice, SummaryRow } from '../../components/ui';
+import { useAnswerPrice } from '../../hooks/use-sale-listings';
+import { formatMoney } from '../../localization/formatters';
+
+interface PriceProposalCardProps {
+  listing: SaleListingDetail;
+  proposedPriceKrw: number;
+}
+
+export function PriceProposalCard({
+  listing,
+  proposedPriceKrw,
+}: PriceProposalCardProps): ReactNode {
+  const { t } = useTranslation();
+  const answerMutation = useAnswerPrice(listing.id, proposedPriceKrw);
+  const pendingAnswer = answerMutation.isPending ? answerMutation.variables : null;
+  const reason = listing.history.findLast((change) => change.status === 'price_proposed')?.reason;
+
+  return (
+    <Card>
+      {listing.priceKrw !== null && (
+        <SummaryRow label={t('sales.proposal.agreedPrice')} value={formatMoney(listing.priceKrw)} />
+      )}
+      <SummaryRow
+        label={t('sales.proposal.proposedPrice')}
+        value={formatMoney(proposedPriceKrw)}
+        isEmphasized
+      />
+      {reason ? <Notice tone="neutral" icon="message-text-outline" message={reason} /> : null}
+      <View className="flex-row gap-2.5">
+        <Button
+          className="flex-1"
+          variant="outline"
+          label={t('sales.proposal.decline')}
+          isLoading={pendingAnswer === 'decline'}
+          requiresNetwork
+          onPress={() => answerMutation.mutate('decline')}
+        />
+        <Button
+          className="flex-1"
+          label={t('sales.proposal.approve')}
+          isLoading={pendingAnswer === 'approve'}
+          requiresNetwork
+          onPress={() => answerMutation.mutate('approve')}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { MAX_REASON_LENGTH } from '@holgabun/contracts/fields';
+import { proposePriceRequestSchema } from '@holgabun/contracts/sales';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../components/form-sheet';
+import { Button, FormTextField } from '../../components/ui';
+import { useProposePrice } from '../../hooks/use-sale-jobs';
+import { useZodForm } from '../../hooks/use-zod-form';
+import { AmountField } from './amount-field';
+
+export function ProposePriceButton({ jobId }: { jobId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const proposeMutation = useProposePrice(jobId);
+  const form = useZodForm({
+    schema: proposePriceRequestSchema,
+    defaultValues: { amountKrw: '', reason: '' },
+  });
+
+  return (
+    <>
+      <Button
+        label={t('sales.job.propose.action')}
+        variant="outline"
+        onPress={() => setIsOpen(true)}
+      />
+      <FormSheet
+        form={form}
+        isVisible={isOpen}
+        title={t('sales.job.propose.action')}
+        description={t('sales.job.propose.description')}
+        submitLabel={t('sales.job.propose.submit')}
+        onSubmit={proposeMutation.mutateAsync}
+        onClose={() => setIsOpen(false)}
+      >
+        <AmountField
+          control={form.control}
+          name="amountKrw"
+          label={t('sales.proposal.proposedPrice')}
+        />
+        <FormTextField
+          control={form.control}
+          name="reason"
+          label={t('sales.job.propose.reason')}
+          placeholder={t('sales.job.propose.reasonPlaceholder')}
+          maxCharacters={MAX_REASON_LENGTH}
+          multiline
+        />
+      </FormSheet>
+    </>
+  );
+}

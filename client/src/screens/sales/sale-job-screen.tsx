@@ -1,0 +1,99 @@
+import type { SaleJob, SaleTerms } from '@holgabun/contracts/sales';
+import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmButton } from '../../components/confirm-button';
+import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { RecordTransferButton } from '../../components/payouts/record-transfer-button';
+import { QueryBoundary, Screen } from '../../components/ui';
+import { useRouteId } from '../../hooks/use-route-id';
+import { useCollectSaleItem, useSaleJob } from '../../hooks/use-sale-jobs';
+import { useServerNow } from '../../hooks/use-server-now';
+import { PlaceBidButton } from './place-bid-button';
+import { AssignedSaleDetails, UnassignedSaleDetails } from './sale-job-details';
+import { getStageParams } from './sale-stage-params';
+import { getJobStage, SALE_STAGE_ICONS } from './sale-stages';
+import { ScheduleCollectionButton } from './schedule-collection-button';
+
+function CollectButton({ jobId, terms }: { jobId: string; terms: SaleTerms }): ReactNode {
+  const { t } = useTranslation();
+  const collectMutation = useCollectSaleItem(jobId);
+  return (
+    <ConfirmButton
+      label={t('sales.job.collect.action')}
+      question={t('sales.job.collect.question')}
+      message={t('sales.job.collect.message')}
+      disabledReason={terms.proposedPriceKrw ? t('sales.errors.PRICE_APPROVAL_PENDING') : undefined}
+      mutation={collectMutation}
+    />
+  );
+}
+
+function renderNextAction(job: SaleJob, now: Date): ReactNode {
+  const { id, assignment } = job;
+  switch (getJobStage(job, now)) {
+    case 'bidding':
+      return <PlaceBidButton job={job} />;
+    case 'scheduling':
+      return assignment && <ScheduleCollectionButton jobId={id} terms={assignment} />;
+    case 'repricing':
+    case 'collecting':
+      return assignment && <CollectButton jobId={id} terms={assignment} />;
+    case 'paying':
+      return assignment?.payout && <RecordTransferButton payout={assignment.payout} />;
+    default:
+      return null;
+  }
+}
+
+function StagePanel({ job, now }: { job: SaleJob; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const { assignment } = job;
+  const stage = getJobStage(job, now);
+  if (!stage) {
+    return (
+      <JobStatusPanel
+        icon="gavel"
+        title={t('sales.job.lost.title')}
+        message={t('sales.job.lost.message')}
+      />
+    );
+  }
+  const params = getStageParams(job, assignment, now, t);
+  const priceKrw = assignment?.proposedPriceKrw ?? assignment?.priceKrw ?? undefined;
+  return (
+    <JobStatusPanel
+      icon={SALE_STAGE_ICONS[stage]}
+      title={t(`sales.job.stages.${stage}.title`, params)}
+      message={t(`sales.job.stages.${stage}.message`, params)}
+      amountKrw={stage === 'cancelled' ? undefined : priceKrw}
+    />
+  );
+}
+
+export function SaleJobScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useSaleJob(useRouteId());
+  const now = useServerNow(query.data?.status === 'bidding' ? SECOND_MS : undefined);
+
+  return (
+    <Screen
+      title={t('sales.job.title')}
+      onRefresh={query.refetch}
+      footer={query.data && renderNextAction(query.data, now)}
+    >
+      <QueryBoundary query={query}>
+        {(job) => (
+          <>
+            <StagePanel job={job} now={now} />
+            {job.assignment ? (
+              <AssignedSaleDetails job={job} assignment={job.assignment} />
+            ) : (
+              <UnassignedSaleDetails job={job} />
+            )}
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
+import { SALE_STATUS_TRANSITIONS } from '@holgabun/contracts/sale-rules';
+import type { SaleListingDetail } from '@holgabun/contracts/sales';
+import { canTransition } from '@holgabun/contracts/status-history';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmButton } from '../../components/confirm-button';
+import { PartnerCard } from '../../components/partners/partner-card';
+import { ReviewSection } from '../../components/partners/review-section';
+import { SellerPayout } from '../../components/payouts/seller-payout';
+import { PhotoStrip } from '../../components/photos/photo-strip';
+import { ProgressCard } from '../../components/pickups/progress-card';
+import { Divider, SummaryRow } from '../../components/ui';
+import { useCancelSaleListing, useReviewSale } from '../../hooks/use-sale-listings';
+import { PriceProposalCard } from './price-proposal-card';
+import { SaleItemCard } from './sale-item-card';
+import { getExpectedSaleStatuses, isUnsold } from './sale-stages';
+import { UnsoldOptions } from './unsold-options';
+
+export function SaleListingDetails({ listing }: { listing: SaleListingDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { id, status, partner, proposedPriceKrw } = listing;
+  const cancelMutation = useCancelSaleListing(id);
+  const reviewMutation = useReviewSale(id);
+
+  return (
+    <>
+      {proposedPriceKrw !== null && (
+        <PriceProposalCard listing={listing} proposedPriceKrw={proposedPriceKrw} />
+      )}
+      {isUnsold(status) && <UnsoldOptions listing={listing} />}
+      {partner && !isUnsold(status) && (
+        <>
+          <PartnerCard partner={partner} />
+          <SellerPayout payout={listing.payout} />
+        </>
+      )}
+      {status === 'collected' && (
+        <ReviewSection review={listing.review} onSubmit={reviewMutation.mutateAsync} />
+      )}
+      <SaleItemCard item={listing}>
+        <PhotoStrip photos={listing.photos} />
+        <Divider />
+        <SummaryRow label={t('clothes.address')} value={formatFullAddress(listing.address)} />
+      </SaleItemCard>
+      <ProgressCard
+        recordType="sale_listing"
+        status={status}
+        history={listing.history}
+        expectedStatuses={getExpectedSaleStatuses(status)}
+      />
+      {canTransition(SALE_STATUS_TRANSITIONS, status, 'cancelled') && (
+        <ConfirmButton
+          variant="destructive"
+          label={t('sales.cancel.action')}
+          question={t('sales.cancel.question')}
+          message={t('sales.cancel.message')}
+          mutation={cancelMutation}
+        />
+      )}
+    </>
+  );
+}
