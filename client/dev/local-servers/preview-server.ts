@@ -1,27 +1,27 @@
+import { execFile } from 'node:child_process';
 import path from 'node:path';
-import { findFreePort, type LocalServer, startServerProcess } from './server-process';
+import { promisify } from 'node:util';
+import fastifyStatic from '@fastify/static';
+import createFastify from 'fastify';
+import type { LocalServer } from './server-process';
 
-/** Starts the browser preview's bundler on loopback, set to use the API at `apiUrl`. */
-export async function startPreviewServer(apiUrl: string): Promise<LocalServer> {
-  const port = await findFreePort();
-  const url = `http://localhost:${port}`;
-  const killProcess = await startServerProcess({
-    nodeArguments: [
-      require.resolve('expo/bin/cli'),
-      'start',
-      '--localhost',
-      '--port',
-      String(port),
-    ],
-    directory: path.resolve(__dirname, '..'),
-    // With CI set, Metro does not watch files.
-    environment: {
-      CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_PUBLIC_API_URL: apiUrl,
-    },
-    readinessUrl: `${url}/status`,
+const PREVIEW_DIRECTORY = path.resolve(__dirname, '..');
+
+/** A development export, since a release build refuses an http API. */
+async function exportPreview(apiUrl: string): Promise<void> {
+  const expoArguments = ['export', '--dev', '--platform', 'web', '--max-workers', '2'];
+  await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
+    cwd: PREVIEW_DIRECTORY,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: apiUrl },
   });
-  return { url, stop: async () => killProcess() };
+}
+
+/** Serves an export of the browser preview on loopback. Expo's dev server would advertise itself on the LAN. */
+export async function startPreviewServer(apiUrl: string): Promise<LocalServer> {
+  await exportPreview(apiUrl);
+  const server = createFastify({ forceCloseConnections: true });
+  await server.register(fastifyStatic, { root: path.join(PREVIEW_DIRECTORY, 'dist') });
+  server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  return { url, stop: () => server.close() };
 }

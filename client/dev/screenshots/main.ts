@@ -1,7 +1,7 @@
-import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { chromium } from '@playwright/test';
+import { findChromium } from '../local-servers/chromium';
 import { startPreviewServer } from '../local-servers/preview-server';
 import { startTemporaryApi } from '../local-servers/temporary-api';
 import { getVariantName, parseOptions } from './options';
@@ -10,17 +10,6 @@ import type { Scenario } from './scenario';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../../.data/screenshots');
-
-function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath = ['chromium', 'chromium-browser', 'google-chrome']
-    .flatMap((name) => directories.map((directory) => path.join(directory, name)))
-    .find(existsSync);
-  if (!executablePath) {
-    throw new Error('PATH has no chromium, chromium-browser or google-chrome');
-  }
-  return executablePath;
-}
 
 async function loadScenarios(namePrefixes: string[]): Promise<Scenario[]> {
   const scenarios: Scenario[] = [];

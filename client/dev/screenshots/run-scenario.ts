@@ -14,8 +14,7 @@ import type { ScreenshotOptions } from './options';
 import { capturePage, getViewport, trackRequests } from './page-capture';
 import type { Scenario } from './scenario';
 
-// The first page of a run waits for Metro to build the bundle.
-const BUNDLE_TIMEOUT_MS = 600_000;
+const PAGE_LOAD_TIMEOUT_MS = 60_000;
 const ACTION_TIMEOUT_MS = 15_000;
 
 export interface ScenarioContext {
@@ -90,7 +89,7 @@ export async function runScenario(scenario: Scenario, context: ScenarioContext):
 
   try {
     await interceptApi(page, context);
-    await page.goto(`${context.previewUrl}${route}`, { timeout: BUNDLE_TIMEOUT_MS });
+    await page.goto(`${context.previewUrl}${route}`, { timeout: PAGE_LOAD_TIMEOUT_MS });
     await page.getByRole('heading').first().waitFor();
     await scenario.runSteps?.({
       page,

@@ -58,7 +58,9 @@ function handleFailure(error: unknown): never {
   if (!isAxiosError(error) || error.code === 'ERR_CANCELED') {
     throw error;
   }
-  if (!error.response && error.config?.url !== '/health' && onlineManager.isOnline()) {
+  if (error.response) {
+    handleResponse(error.response);
+  } else if (error.config?.url !== '/health' && onlineManager.isOnline()) {
     void checkApiHealth();
   }
   const apiError = toApiError(error);

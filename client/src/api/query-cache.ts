@@ -87,7 +87,8 @@ export async function invalidateRecords(
   keyRoots: readonly string[],
 ): Promise<void> {
   const affectedRoots = new Set<unknown>([...keyRoots, 'home', 'activity']);
-  await queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => affectedRoots.has(queryKey[0]),
-  });
+  const filters = { predicate: ({ queryKey }: Query) => affectedRoots.has(queryKey[0]) };
+  // Invalidation alone would reuse a query's first request, which may predate the change.
+  await queryClient.cancelQueries({ ...filters, type: 'active' });
+  await queryClient.invalidateQueries(filters);
 }

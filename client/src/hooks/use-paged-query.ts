@@ -1,6 +1,7 @@
 import type { Page } from '@holgabun/contracts/pagination';
 import {
   type InfiniteData,
+  type keepPreviousData,
   type QueryKey,
   type QueryMeta,
   useInfiniteQuery,
@@ -15,6 +16,7 @@ interface PagedQueryOptions<Item> {
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
   refetchInterval?: number;
+  placeholderData?: typeof keepPreviousData;
   gcTime?: number;
   meta?: QueryMeta;
 }

@@ -21,6 +21,7 @@ export const profile: Translation<typeof korean> = {
   },
   addresses: 'Addresses',
   orders: 'Disposal stickers',
+  donations: 'Donations',
   payoutAccount: 'Payout account',
   taxId: 'Tax ID for receipts',
   registered: 'Added',

@@ -13,6 +13,7 @@ export const profile = {
   sections: { account: '계정', partner: '파트너', app: '앱 설정', privacy: '약관과 개인정보' },
   addresses: '주소 관리',
   orders: '신고필증 내역',
+  donations: '기부 내역',
   payoutAccount: '입금 계좌',
   taxId: '기부금 영수증 정보',
   registered: '등록됨',

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AddressSelector } from '../../components/addresses/address-selector';
 import { Logo } from '../../components/logo';
 import { GradientPanel, Icon, PressableArea, Text } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
@@ -15,6 +16,7 @@ export function HomeHeader(): ReactNode {
   return (
     <GradientPanel className="rounded-b-header" style={{ paddingTop: insets.top }}>
       <View className="gap-3 px-gutter pb-6 pt-2">
+        <AddressSelector tone="header" />
         <View className="flex-row items-center gap-2 pb-1">
           <Text variant="title" color="on-gradient" accessibilityRole="header" className="flex-1">
             {t(role === 'picker' ? 'home.pickerGreeting' : 'home.greeting', { name: displayName })}

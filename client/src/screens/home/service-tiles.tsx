@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { SERVICE_ICONS } from '../../components/activity-card';
 import { Card, IconCircle, Text } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
+import { useSelectedAddress } from '../../hooks/use-selected-address';
 
 const SERVICES = [
   { name: 'share', icon: SERVICE_ICONS.share_post, href: '/share-posts/new' },
@@ -21,13 +22,17 @@ const SERVICES = [
 
 export function ServiceTiles(): ReactNode {
   const { t } = useTranslation();
+  const { address } = useSelectedAddress();
   const isLargeText = useIsLargeText();
 
   return (
     <View className="flex-row flex-wrap gap-3">
       {SERVICES.map(({ name, icon, href }) => {
+        const isUnavailable = name === 'construction' && address?.isCapital === false;
         const title = t(`home.services.${name}.title`);
-        const description = t(`home.services.${name}.description`);
+        const description = isUnavailable
+          ? t('home.capitalOnly')
+          : t(`home.services.${name}.description`);
         return (
           <Card
             key={name}
@@ -35,7 +40,7 @@ export function ServiceTiles(): ReactNode {
             onPress={() => router.navigate(href)}
             className={isLargeText ? 'basis-full' : 'grow basis-2/5'}
           >
-            <IconCircle icon={icon} />
+            <IconCircle icon={icon} tone={isUnavailable ? 'neutral' : 'primary'} />
             <View className="gap-0.5">
               <Text weight="semibold">{title}</Text>
               <Text variant="caption" color="muted">

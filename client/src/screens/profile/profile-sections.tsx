@@ -24,6 +24,11 @@ export function AccountSection(): ReactNode {
           onPress={() => router.push('/orders')}
         />
         <ListRow
+          icon="hand-heart-outline"
+          title={t('profile.donations')}
+          onPress={() => router.push('/donations')}
+        />
+        <ListRow
           icon="bank-outline"
           title={t('profile.payoutAccount')}
           value={bankAccount ? t('profile.registered') : t('profile.notRegistered')}
@@ -34,6 +39,11 @@ export function AccountSection(): ReactNode {
           title={t('profile.taxId')}
           value={taxId ? t('profile.registered') : t('profile.notRegistered')}
           onPress={() => router.push('/settings/tax-id')}
+        />
+        <ListRow
+          icon="account-cancel-outline"
+          title={t('moderation.blockedUsers')}
+          onPress={() => router.push('/settings/blocked-users')}
         />
       </ListGroup>
     </Section>
