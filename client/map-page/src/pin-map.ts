@@ -1,4 +1,3 @@
-import { toCssVariables } from '@holgabun/contracts/design-tokens';
 import { getDistrict } from '@holgabun/contracts/districts';
 import type { GeoPoint } from '@holgabun/contracts/geo';
 import { control, type Control, map as createMap, type MapOptions } from 'leaflet';
@@ -71,8 +70,8 @@ export class PinMap {
   setAppearance(appearance: MapAppearance): void {
     this.language = appearance.language;
     document.documentElement.lang = appearance.language;
-    for (const [name, color] of Object.entries(toCssVariables(appearance.colors))) {
-      document.documentElement.style.setProperty(name, color);
+    for (const [token, color] of Object.entries(appearance.colors)) {
+      document.documentElement.style.setProperty(`--color-${token}`, color);
     }
     this.layer?.remove();
     this.layer = new BoundaryLayer(this.data, appearance).addTo(this.map);
