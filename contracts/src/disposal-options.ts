@@ -4,6 +4,9 @@ import { feeRowSchema } from './fees.ts';
 import { districtCodeSchema, idSchema } from './fields.ts';
 import { SALE_CATEGORIES } from './sale-rules.ts';
 
+/** The national e-waste service, which collects appliances free. */
+export const E_WASTE_PHONE = '1599-0903';
+
 export const disposalOptionsQuerySchema = z.object({ addressId: idSchema.optional() });
 export type DisposalOptionsQuery = z.infer<typeof disposalOptionsQuerySchema>;
 
@@ -16,6 +19,8 @@ const stickerOptionSchema = z.object({
   feeStatus: z.enum(['listed', 'item_unlisted', 'table_missing', 'address_missing']),
   /** The district's rows for the item, cheapest first. Empty unless `feeStatus` is `listed`. */
   feeItems: z.array(feeRowSchema),
+  /** The district lists more than one fee for the same size. */
+  hasSeveralFees: z.boolean(),
 });
 export type StickerOption = z.infer<typeof stickerOptionSchema>;
 

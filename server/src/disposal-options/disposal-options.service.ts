@@ -11,6 +11,7 @@ import { AddressesService } from '../addresses/addresses.service.ts';
 import { CarryOutPricesService } from '../carry-out/carry-out-prices.service.ts';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import type { FeeMatcher } from '../dictionary/fee-matching/fee-matcher.ts';
+import { findSeveralFeeGroups } from '../fees/fee-keys.ts';
 import { FeesService } from '../fees/fees.service.ts';
 import { SalePricesService } from '../sales/sale-prices.service.ts';
 import { SettingsService } from '../settings/settings.service.ts';
@@ -106,19 +107,21 @@ export class DisposalOptionsService {
     feeMatcher: FeeMatcher,
   ): Promise<StickerOption> {
     if (!address) {
-      return { type: 'sticker', feeStatus: 'address_missing', feeItems: [] };
+      return { type: 'sticker', feeStatus: 'address_missing', feeItems: [], hasSeveralFees: false };
     }
     const rows = await this.fees.listRows(this.dataSource.manager, address.districtCode);
     if (rows.length === 0) {
-      return { type: 'sticker', feeStatus: 'table_missing', feeItems: [] };
+      return { type: 'sticker', feeStatus: 'table_missing', feeItems: [], hasSeveralFees: false };
     }
     const feeItems = feeMatcher
       .findRows(entry, rows)
       .sort((left, right) => left.feeKrw - right.feeKrw);
+    const severalFeeGroups = await findSeveralFeeGroups(feeItems);
     return {
       type: 'sticker',
       feeStatus: feeItems.length > 0 ? 'listed' : 'item_unlisted',
       feeItems,
+      hasSeveralFees: severalFeeGroups.length > 0,
     };
   }
 }

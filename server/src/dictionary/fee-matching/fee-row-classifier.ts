@@ -37,10 +37,12 @@ export class FeeRowClassifier {
       size,
       remarkEntries?.map((entry) => normalizeName(entry.name)) ?? headings,
     );
+    const isCompound = name.remarks.some((phrase) => this.names.findCompound(phrase, headings));
+    const isAmbiguous = Boolean(remarkEntries?.length) && !isCompound && !sizeEntries;
     return {
       headingEntries,
       pricedEntries: [...new Set(sizeEntries ?? remarkEntries ?? headingEntries)],
-      ambiguousEntries: remarkEntries?.length && !sizeEntries ? headingEntries : [],
+      ambiguousEntries: isAmbiguous ? headingEntries : [],
     };
   }
 

@@ -21,7 +21,7 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
     method: 'heavyItem',
     items: `
       운동기구 | Exercise machine | 헬스기구, 홈짐, 헬스기계
-      실내 자전거 | Exercise bike | 헬스자전거, 헬스싸이클, 헬스사이클, 싸이클, 사이클, 스피닝, 운동용자전거, 헬스용자전거
+      실내 자전거 | Exercise bike | 헬스자전거, 헬스싸이클, 헬스사이클, 싸이클, 사이클, 스피닝, 운동용자전거, 헬스용자전거, 운동기구자전거, 실내운동기구자전거, 헬스운동기구자전거
       로잉 머신 | Rowing machine | 일립티컬
       거꾸리 | Inversion table
       벤치 프레스 | Weight bench | 윗몸일으키기기구, 싯업벤치

@@ -1,0 +1,37 @@
+import type { Scenario } from '../scenario';
+
+function createEntryScenario(
+  name: string,
+  searchText: string,
+  user: Scenario['user'] = 'resident',
+): Scenario {
+  return {
+    name: `dictionary-${name}`,
+    user,
+    route: async (api) => `/dictionary/${await api.findId(`/dictionary?q=${searchText}`)}`,
+  };
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'dictionary-search',
+    user: 'resident',
+    route: '/dictionary',
+    async runSteps({ page, t, typeText, capture }) {
+      await capture('empty');
+      await typeText(t('dictionary.search.label'), '다듬잇돌');
+      await page.getByText(t('dictionary.search.noMatch')).waitFor();
+      await capture('no-match');
+      await typeText(t('dictionary.search.label'), '나무 국자');
+      await page.getByText(t('dictionary.search.partialMatch')).waitFor();
+      await capture('partial-match');
+      await typeText(t('dictionary.search.label'), 'ㅅㅍ');
+      await page.getByText(t('dictionary.search.partialMatch')).waitFor({ state: 'hidden' });
+    },
+  },
+  createEntryScenario('sofa', 'sofa'),
+  createEntryScenario('refrigerator', 'refrigerator'),
+  createEntryScenario('clothes', 'clothes'),
+  createEntryScenario('conditions', 'ladle'),
+  createEntryScenario('no-address', 'desk', 'new'),
+];

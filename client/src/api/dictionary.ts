@@ -1,0 +1,32 @@
+import type {
+  DictionaryEntry,
+  DictionaryEntryDetail,
+  DictionarySearchResult,
+} from '@holgabun/contracts/dictionary';
+import type {
+  CreateSuggestionRequest,
+  Suggestion,
+} from '@holgabun/contracts/dictionary-suggestions';
+import type { DisposalOptions } from '@holgabun/contracts/disposal-options';
+import type { Page } from '@holgabun/contracts/pagination';
+import { getJson, postJson } from './client';
+
+export function searchEntries(q: string, cursor?: string): Promise<Page<DictionarySearchResult>> {
+  return getJson('/dictionary', { q, cursor });
+}
+
+export function listCommonEntries(): Promise<Page<DictionaryEntry>> {
+  return getJson('/dictionary/common');
+}
+
+export function getEntry(id: string): Promise<DictionaryEntryDetail> {
+  return getJson(`/dictionary/${id}`);
+}
+
+export function getDisposalOptions(entryId: string, addressId?: string): Promise<DisposalOptions> {
+  return getJson(`/dictionary/${entryId}/disposal-options`, { addressId });
+}
+
+export function createSuggestion(request: CreateSuggestionRequest): Promise<Suggestion> {
+  return postJson('/dictionary/suggestions', request);
+}

@@ -1,0 +1,59 @@
+import type { Address } from '@holgabun/contracts/addresses';
+import type {
+  DictionaryEntry,
+  DictionaryEntryDetail,
+  DictionarySearchResult,
+} from '@holgabun/contracts/dictionary';
+import type {
+  CreateSuggestionRequest,
+  Suggestion,
+} from '@holgabun/contracts/dictionary-suggestions';
+import type { DisposalOptions } from '@holgabun/contracts/disposal-options';
+import type { Page } from '@holgabun/contracts/pagination';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  createSuggestion,
+  getDisposalOptions,
+  getEntry,
+  listCommonEntries,
+  searchEntries,
+} from '../api/dictionary';
+import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type PagedQuery, usePagedQuery } from './use-paged-query';
+
+// The previous results stay while the next load, so the list does not flash on each keystroke.
+const SEARCH_QUERY_OPTIONS = { ...TRANSIENT_QUERY_OPTIONS, placeholderData: keepPreviousData };
+
+/** Each text has its own query key, so a slow response cannot replace the results of a later text. */
+export function useEntrySearch(searchText: string): PagedQuery<DictionarySearchResult> {
+  return usePagedQuery({
+    ...SEARCH_QUERY_OPTIONS,
+    queryKey: ['dictionary_entry', 'search', searchText],
+    fetchPage: (cursor) => searchEntries(searchText, cursor),
+  });
+}
+
+export function useCommonEntries(): UseQueryResult<Page<DictionaryEntry>> {
+  return useQuery({ queryKey: ['dictionary_entry', 'common'], queryFn: listCommonEntries });
+}
+
+export function useEntry(id: string): UseQueryResult<DictionaryEntryDetail> {
+  return useQuery({ queryKey: ['dictionary_entry', id], queryFn: () => getEntry(id) });
+}
+
+export function useDisposalOptions(
+  entryId: string,
+  { address, isPending }: { address: Address | undefined; isPending: boolean },
+): UseQueryResult<DisposalOptions> {
+  return useQuery({
+    // The district is in the key because editing an address can change it.
+    queryKey: ['dictionary_entry', entryId, 'options', address?.id, address?.districtCode],
+    queryFn: () => getDisposalOptions(entryId, address?.id),
+    enabled: !isPending,
+  });
+}
+
+export function useCreateSuggestion(): ApiMutation<Suggestion, CreateSuggestionRequest> {
+  return useApiMutation({ mutationFn: createSuggestion, hasInlineError: true });
+}

@@ -1,0 +1,139 @@
+import { type DisposalOption, E_WASTE_PHONE } from '@holgabun/contracts/disposal-options';
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
+import { formatMoney } from '../../localization/formatters';
+import { showErrorToast } from '../../services/feedback';
+import type { Prefill } from '../../store/drafts';
+import { PricedRow } from './priced-row';
+import { StickerOptionRow } from './sticker-option-row';
+
+interface DisposalOptionRowProps {
+  option: DisposalOption;
+  prefill: Prefill;
+  districtName: string;
+}
+
+export function DisposalOptionRow({
+  option,
+  prefill,
+  districtName,
+}: DisposalOptionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const openForm = useOpenPrefilledForm();
+
+  function callEWasteService(): Promise<unknown> {
+    return openURL(`tel:${E_WASTE_PHONE}`).catch(() =>
+      showErrorToast(t('dictionary.options.eWaste.callFailed', { phone: E_WASTE_PHONE })),
+    );
+  }
+
+  switch (option.type) {
+    case 'sale': {
+      const { saleCategory, typicalPrice } = option;
+      const typicalTexts = typicalPrice && {
+        description: t('dictionary.options.sale.typicalDescription', {
+          category: t(`sales.categories.${saleCategory}`),
+          count: typicalPrice.jobCount,
+        }),
+        price: t('dictionary.options.about', { amount: formatMoney(typicalPrice.medianKrw) }),
+      };
+      return (
+        <PricedRow
+          icon="cash-multiple"
+          tone="warning"
+          title={t('dictionary.options.sale.title')}
+          description={typicalTexts?.description ?? t('dictionary.options.sale.description')}
+          price={typicalTexts?.price ?? t('dictionary.options.sale.noPrice')}
+          onPress={() => openForm('sale_listing', { ...prefill, saleCategory })}
+        />
+      );
+    }
+    case 'clothes_sale':
+      return (
+        <PricedRow
+          icon="tshirt-crew-outline"
+          tone="warning"
+          title={t('dictionary.options.clothesSale.title')}
+          description={t('dictionary.options.clothesSale.description')}
+          price={t('dictionary.options.clothesSale.price', {
+            amount: formatMoney(option.ratePerKg),
+          })}
+          onPress={() => openForm('clothes_pickup', prefill)}
+        />
+      );
+    case 'e_waste': {
+      const descriptionKey = option.minItemCount === 1 ? 'singleDescription' : 'bundleDescription';
+      return (
+        <PricedRow
+          icon="phone-outline"
+          tone="primary"
+          title={t('dictionary.options.eWaste.title')}
+          description={t(`dictionary.options.eWaste.${descriptionKey}`, {
+            phone: E_WASTE_PHONE,
+            count: option.minItemCount,
+          })}
+          price={t('dictionary.options.free')}
+          onPress={callEWasteService}
+        />
+      );
+    }
+    case 'share':
+      return (
+        <PricedRow
+          icon="gift-outline"
+          tone="primary"
+          title={t('dictionary.options.share.title')}
+          description={t('dictionary.options.share.description')}
+          price={t('dictionary.options.free')}
+          onPress={() => openForm('share_post', prefill)}
+        />
+      );
+    case 'donation':
+      return (
+        <PricedRow
+          icon="hand-heart-outline"
+          tone="primary"
+          title={t('dictionary.options.donation.title')}
+          description={t('dictionary.options.donation.description')}
+          price={t('dictionary.options.free')}
+          onPress={() => openForm('donation', { ...prefill, donationKind: option.kind })}
+        />
+      );
+    case 'sticker':
+      return <StickerOptionRow option={option} prefill={prefill} districtName={districtName} />;
+    case 'carry_out': {
+      const { typicalPrice } = option;
+      const typicalTexts = typicalPrice && {
+        description: t('dictionary.options.carryOut.typicalDescription', {
+          district: districtName,
+          count: typicalPrice.jobCount,
+        }),
+        price: t('dictionary.options.about', { amount: formatMoney(typicalPrice.medianKrw) }),
+      };
+      return (
+        <PricedRow
+          icon="dolly"
+          tone="info"
+          title={t('dictionary.options.carryOut.title')}
+          description={typicalTexts?.description ?? t('dictionary.options.carryOut.description')}
+          price={typicalTexts?.price ?? t('dictionary.options.carryOut.noPrice')}
+          onPress={() => openForm('carry_out', prefill)}
+        />
+      );
+    }
+    case 'construction_report':
+      return (
+        <PricedRow
+          icon="hammer-wrench"
+          tone="info"
+          title={t('dictionary.options.constructionReport.title')}
+          description={t('dictionary.options.constructionReport.description')}
+          price={t('dictionary.options.constructionReport.noPrice')}
+          onPress={() => router.push('/construction-reports/new')}
+        />
+      );
+  }
+}

@@ -1,0 +1,66 @@
+import type { DisposalOption, DisposalOptions } from '@holgabun/contracts/disposal-options';
+import { findDistrict } from '@holgabun/contracts/districts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AddressSelector } from '../../components/addresses/address-selector';
+import { ListGroup, Section, Text } from '../../components/ui';
+import { getLanguage } from '../../localization/i18n';
+import type { Prefill } from '../../store/drafts';
+import { DisposalOptionRow } from './disposal-option-row';
+
+const OPTION_GROUPS = ['earning', 'free', 'charged'] as const;
+
+const GROUPS_BY_OPTION_TYPE: Record<DisposalOption['type'], (typeof OPTION_GROUPS)[number]> = {
+  sale: 'earning',
+  clothes_sale: 'earning',
+  e_waste: 'free',
+  share: 'free',
+  donation: 'free',
+  sticker: 'charged',
+  carry_out: 'charged',
+  construction_report: 'charged',
+};
+
+function getDistrictName(districtCode: string | null): string {
+  const district = districtCode ? findDistrict(districtCode) : undefined;
+  return (getLanguage() === 'ko' ? district?.name : district?.englishName) ?? '';
+}
+
+export function DisposalOptionsSection({
+  districtCode,
+  options,
+  prefill,
+}: DisposalOptions & { prefill: Prefill }): ReactNode {
+  const { t } = useTranslation();
+  const groups = OPTION_GROUPS.map((name) => ({
+    name,
+    options: options.filter((option) => GROUPS_BY_OPTION_TYPE[option.type] === name),
+  })).filter((group) => group.options.length > 0);
+
+  if (groups.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('dictionary.options.title')}>
+      <AddressSelector tone="surface" />
+      {groups.map((group) => (
+        <View key={group.name} className="gap-2">
+          <Text variant="label" color="muted" accessibilityRole="header">
+            {t(`dictionary.options.groups.${group.name}`)}
+          </Text>
+          <ListGroup>
+            {group.options.map((option, index) => (
+              <DisposalOptionRow
+                key={index}
+                option={option}
+                prefill={prefill}
+                districtName={getDistrictName(districtCode)}
+              />
+            ))}
+          </ListGroup>
+        </View>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,116 @@
+import type { DictionaryEntry } from '@holgabun/contracts/dictionary';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Card,
+  Icon,
+  IconCircle,
+  Notice,
+  PagedList,
+  PressableArea,
+  Sheet,
+  Text,
+} from '../../components/ui';
+import { useAnnouncement } from '../../hooks/use-announcement';
+import { useEntrySearch } from '../../hooks/use-dictionary';
+import { useRecentSearches } from '../../hooks/use-recent-searches';
+import { getRecordHref } from '../../utils/record-links';
+import { getEntryIcon, WASTE_TYPE_STYLES } from './entry-styles';
+import { SuggestionForm } from './suggestion-form';
+import { WasteTypeBadge } from './waste-type-badge';
+
+interface SearchProps {
+  searchText: string;
+}
+
+function ResultRow({ entry }: { entry: DictionaryEntry }): ReactNode {
+  const { t } = useTranslation();
+  const { addRecentSearch } = useRecentSearches();
+
+  function openEntry(): void {
+    addRecentSearch(entry.name);
+    router.push(getRecordHref('dictionary_entry', entry.id));
+  }
+
+  return (
+    <PressableArea
+      accessibilityLabel={entry.name}
+      accessibilityValue={{
+        text: `${t(`dictionary.wasteTypes.${entry.wasteType}`)}, ${entry.method}`,
+      }}
+      onPress={openEntry}
+    >
+      <Card className="flex-row items-center">
+        <IconCircle icon={getEntryIcon(entry)} tone={WASTE_TYPE_STYLES[entry.wasteType].tone} />
+        <View className="flex-1 gap-1">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text weight="bold" className="shrink">
+              {entry.name}
+            </Text>
+            <WasteTypeBadge wasteType={entry.wasteType} />
+          </View>
+          <Text variant="caption" color="muted">
+            {entry.method}
+          </Text>
+        </View>
+        <Icon name="chevron-right" size={20} color="border-strong" />
+      </Card>
+    </PressableArea>
+  );
+}
+
+function NoMatch({ searchText }: SearchProps): ReactNode {
+  const { t } = useTranslation();
+  useAnnouncement(t('dictionary.search.noMatch'));
+  return (
+    <View className="gap-4">
+      <View className="items-center gap-2 pt-3">
+        <IconCircle icon="text-box-search-outline" tone="neutral" />
+        <Text variant="heading" accessibilityRole="header">
+          {t('dictionary.search.noMatch')}
+        </Text>
+        <Text variant="label" weight="regular" color="muted" className="max-w-72 text-center">
+          {t('dictionary.search.noMatchMessage')}
+        </Text>
+      </View>
+      <Card>
+        <Text variant="heading" accessibilityRole="header">
+          {t('dictionary.suggestion.title')}
+        </Text>
+        <SuggestionForm key={searchText} initialName={searchText} />
+      </Card>
+    </View>
+  );
+}
+
+function PartialMatchNotice({ searchText }: SearchProps): ReactNode {
+  const { t } = useTranslation();
+  const [isFormVisible, setIsFormVisible] = useState(false);
+  const title = t('dictionary.suggestion.title');
+  return (
+    <>
+      <Notice
+        message={t('dictionary.search.partialMatch')}
+        action={{ label: title, onPress: () => setIsFormVisible(true) }}
+      />
+      <Sheet isVisible={isFormVisible} title={title} onClose={() => setIsFormVisible(false)}>
+        <SuggestionForm key={searchText} initialName={searchText} />
+      </Sheet>
+    </>
+  );
+}
+
+export function SearchResults({ searchText }: SearchProps): ReactNode {
+  const query = useEntrySearch(searchText);
+  const isPartialMatch = query.data?.some((entry) => entry.isPartialMatch);
+  return (
+    <PagedList
+      query={query}
+      header={isPartialMatch && <PartialMatchNotice searchText={searchText} />}
+      renderItem={(entry) => <ResultRow entry={entry} />}
+      emptyState={<NoMatch searchText={searchText} />}
+    />
+  );
+}

@@ -1,0 +1,155 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createResident, signInOperator } from '../support/accounts.ts';
+import { getSuccessBody } from '../support/api-client.ts';
+import { findEntry, searchEntryNames } from '../support/dictionary.ts';
+import { createTestContext, startReplica } from '../support/test-context.ts';
+
+const ENTRIES_PATH = '/operator/dictionary-entries';
+const ENTRY_FIELDS = { wasteType: 'bulky', method: '대형폐기물로 신고해요.' };
+
+const testContext = createTestContext();
+let operator;
+let resident;
+
+beforeEach(async () => {
+  operator = await signInOperator(testContext);
+  resident = await createResident(testContext);
+});
+
+function createEntry(name, apiClient = operator.apiClient) {
+  return apiClient.post(ENTRIES_PATH, { ...ENTRY_FIELDS, name });
+}
+
+async function updateEntry(name, fields) {
+  const { id } = await findEntry(resident.apiClient, name);
+  return operator.apiClient.patch(`${ENTRIES_PATH}/${id}`, fields);
+}
+
+async function deleteEntry(name) {
+  const { id } = await findEntry(resident.apiClient, name);
+  return getSuccessBody(operator.apiClient.delete(`${ENTRIES_PATH}/${id}`));
+}
+
+async function startReplicaClient() {
+  const replica = await startReplica(testContext);
+  return replica.apiClient.withHeaders(resident.apiClient.headers);
+}
+
+describe('operator entries', () => {
+  it('makes a new entry searchable at once', async () => {
+    await createEntry('다듬잇돌');
+
+    expect(await searchEntryNames(resident.apiClient, 'ㄷㄷㅇㄷ')).toEqual(['다듬잇돌']);
+  });
+
+  it('shows Korean text to English readers where the English is missing', async () => {
+    await createEntry('베틀');
+    const englishClient = resident.apiClient.withHeaders({ 'accept-language': 'en' });
+
+    expect(await findEntry(englishClient, '베틀')).toMatchObject({ name: '베틀', ...ENTRY_FIELDS });
+  });
+
+  it('returns the first entry for a repeated Idempotency-Key', async () => {
+    const apiClient = operator.apiClient.withHeaders({ 'idempotency-key': 'entry-1' });
+    const firstResponse = await createEntry('지게', apiClient);
+
+    const secondResponse = await createEntry('지게', apiClient);
+
+    expect(secondResponse.body).toEqual(firstResponse.body);
+  });
+
+  it('refuses the name of a starter entry in another spacing', async () => {
+    const response = await createEntry('김치 냉장고');
+
+    expect(response.body.fieldErrors.name.code).toBe('DICTIONARY_NAME_TAKEN');
+  });
+
+  it('creates one entry for concurrent requests with the same name', async () => {
+    const responses = await Promise.all([createEntry('멍석'), createEntry('멍석')]);
+
+    expect(responses.map((response) => response.status).sort()).toEqual([201, 422]);
+  });
+
+  it('refuses to rename an entry to a name that is taken', async () => {
+    const response = await updateEntry('문갑', { name: '소파' });
+
+    expect(response.body.code).toBe('DICTIONARY_NAME_TAKEN');
+  });
+
+  it('frees the name of a deleted entry', async () => {
+    await deleteEntry('벼루');
+
+    const response = await createEntry('벼루');
+
+    expect(response.status).toBe(201);
+  });
+
+  it('keeps the fields that an update leaves out', async () => {
+    const response = await updateEntry('족자', { wasteType: 'bulky' });
+
+    expect(response.body).toMatchObject({ wasteType: 'bulky', englishName: 'Hanging scroll' });
+  });
+
+  it('records a change in the audit log', async () => {
+    const { id } = await deleteEntry('주판');
+
+    const response = await operator.apiClient.get('/operator/audit-log', {
+      targetType: 'dictionary_entry',
+    });
+
+    expect(response.body.items).toContainEqual(
+      expect.objectContaining({ action: 'delete', targetId: id }),
+    );
+  });
+
+  it('filters the list by waste type', async () => {
+    const response = await operator.apiClient.get(ENTRIES_PATH, { wasteType: 'hazardous' });
+
+    expect(new Set(response.body.items.map((entry) => entry.wasteType))).toEqual(
+      new Set(['hazardous']),
+    );
+  });
+});
+
+describe('replicas', () => {
+  it('keeps an edit of a starter entry when a server starts', async () => {
+    await updateEntry('병풍', { method: '구청에 문의해요.' });
+
+    const replicaClient = await startReplicaClient();
+
+    expect(await findEntry(replicaClient, '병풍')).toMatchObject({ method: '구청에 문의해요.' });
+  });
+
+  it('keeps a starter entry deleted when a server starts', async () => {
+    const { id } = await deleteEntry('오르골');
+
+    const replicaClient = await startReplicaClient();
+
+    const response = await replicaClient.get(`/dictionary/${id}`);
+    expect(response.status).toBe(404);
+  });
+
+  it('shows an edit on a replica that is already running', async () => {
+    const replicaClient = await startReplicaClient();
+
+    await updateEntry('항아리', { aliases: ['오지그릇독'] });
+
+    await expect.poll(() => searchEntryNames(replicaClient, '오지그릇독')).toEqual(['항아리']);
+  });
+
+  it('shows an edit on a replica that lost its pooled database connections', async () => {
+    const databaseUrl = new URL(testContext.config.databaseUrl);
+    databaseUrl.searchParams.set('application_name', 'replica');
+    const replica = await startReplica(testContext, { databaseUrl: databaseUrl.href });
+    await testContext.dataSource.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND application_name = 'replica'
+         AND query NOT LIKE 'LISTEN%'`,
+    );
+
+    await createEntry('도리깨');
+
+    const replicaClient = replica.apiClient.withHeaders(resident.apiClient.headers);
+    await expect.poll(() => searchEntryNames(replicaClient, '도리깨')).toEqual(['도리깨']);
+  });
+});
