@@ -11,6 +11,7 @@ import { CompanyModule } from './company/company.module.ts';
 import { ConstructionModule } from './construction/construction.module.ts';
 import { DashboardModule } from './dashboard/dashboard.module.ts';
 import { DictionaryModule } from './dictionary/dictionary.module.ts';
+import { DisposalOptionsModule } from './disposal-options/disposal-options.module.ts';
 import { DonationsModule } from './donations/donations.module.ts';
 import { FeesModule } from './fees/fees.module.ts';
 import { GeoModule } from './geo/geo.module.ts';
@@ -43,6 +44,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     ConstructionModule,
     DashboardModule,
     DictionaryModule,
+    DisposalOptionsModule,
     DonationsModule,
     FeesModule,
     GeoModule,

@@ -21,7 +21,12 @@ async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<
   if (part?.fieldname !== 'file') {
     throw new Error('the field is missing');
   }
-  return { fileName: part.filename, bytes: await part.toBuffer() };
+  const bytes = await part.toBuffer();
+  // `toBuffer` misses a file that was cut off exactly at the end of a chunk.
+  if (part.file.truncated) {
+    throw new request.server.multipartErrors.RequestFileTooLargeError();
+  }
+  return { fileName: part.filename, bytes };
 }
 
 /** Reads the multipart field `file`. */
