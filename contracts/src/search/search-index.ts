@@ -31,6 +31,10 @@ const KEYWORD_PENALTY = 1e5;
 const SEPARATE_WORDS_PENALTY = 1e6;
 const CORRECTION_PENALTY = 1e7;
 
+// Each word costs one search, so a longer query is matched only as a whole.
+const MAX_SEPARATE_WORD_COUNT = 8;
+// A shorter word inside a name, such as the AAA of AAA건전지, is too vague to correct a query to.
+const MIN_VOCABULARY_WORD_LENGTH = 4;
 const INITIALS_PATTERN = /^\d*[ㄱ-ㅎ][ㄱ-ㅎ\d]*$/;
 
 function addMatch(matches: Matches, itemIndex: number, penalty: number): void {
@@ -64,7 +68,7 @@ export class SearchIndex<Item> {
     });
     const words = [...this.termsByText.values()].flatMap((term) => [
       term.keystrokes,
-      ...term.words,
+      ...term.words.filter((word) => word.length >= MIN_VOCABULARY_WORD_LENGTH),
     ]);
     this.spellingCorrector = new SpellingCorrector(new Set(words));
   }
@@ -72,8 +76,8 @@ export class SearchIndex<Item> {
   /** Returns the matching items, best first. Equally good matches keep their order in `items`. */
   findItems(query: string, limit = Infinity): Item[] {
     const matches = this.matchPhrase(query);
-    const words = query.split(/\s+/).filter((word) => getKeystrokes(word) !== '');
-    if (words.length > 1) {
+    const words = [...new Set(query.split(/\s+/))].filter((word) => getKeystrokes(word) !== '');
+    if (words.length > 1 && words.length <= MAX_SEPARATE_WORD_COUNT) {
       for (const [itemIndex, penalty] of this.matchEveryWord(words)) {
         addMatch(matches, itemIndex, SEPARATE_WORDS_PENALTY + penalty / words.length);
       }

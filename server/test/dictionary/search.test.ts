@@ -33,6 +33,7 @@ describe('GET /dictionary', () => {
     '_',
     '   ',
     'qzxqzx',
+    'aaaa',
     '뷁쉛뛝',
     '존재하지 않는 물건',
     '가나다라마바사',

@@ -109,7 +109,7 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
   {
     method: 'battery',
     items: `
-      건전지 | Battery | 폐건전지, 배터리, 밧데리, 알카라인건전지, 망간전지, 전지, AA건전지, AAA건전지, 9V건전지, 일차전지, 알칼리망간전지
+      건전지 | Battery | 폐건전지, 배터리, 밧데리, 알카라인건전지, 망간전지, 전지, AA건전지, AAA건전지, 9V건전지, 일차전지, 알칼리망간전지, batteries
       충전지 | Rechargeable battery | 니켈수소전지, 니켈카드뮴전지, 충전용건전지
     `,
   },
