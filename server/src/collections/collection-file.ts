@@ -29,7 +29,7 @@ export const COLLECTION_TABLE_DEFINITION: TableDefinition<CollectionImportField>
     ['date', /^(일자|일시|날짜|date)$/],
   ],
   ignoredHeaderPattern:
-    /^(no|id|index|연번|순번|비고|메모|notes?|품명|규격|수량|성명|이름)$|^(배출|신청|접수|신고)|(번호|품목|주소|장소|금액|수수료|담당자?|업체|연락처|예정일)$/,
+    /^(no|id|index|번호|연번|순번|품명|규격|수량|성명|이름)$|(배출|신청|접수|신고|예정)(일자?|인|자)$|(품목|주소|장소|금액|수수료|담당자?|업체|연락처|전화번호)$/,
   isDataRow: (cells) => cells.some((text) => normalizeReservationNo(text) !== null),
 };
 

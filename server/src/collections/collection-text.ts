@@ -30,5 +30,6 @@ export function parseCollectionResult(text: string): 'collected' | 'failed' | nu
   if (COLLECTED_PATTERN.test(normalizedText)) {
     return 'collected';
   }
-  return FAILED_PATTERN.test(normalizedText) || findFailureReason(text) ? 'failed' : null;
+  const isOnlyReason = !normalizedText.includes('완료') && findFailureReason(text) !== undefined;
+  return FAILED_PATTERN.test(normalizedText) || isOnlyReason ? 'failed' : null;
 }

@@ -69,6 +69,19 @@ export function countFilledCells(row: SheetRow): number {
   return row.cells.filter(Boolean).length;
 }
 
+/** A merged header leaves a blank above its second column. Either column may be the field. */
+function spansTwoColumns<Field extends string>(
+  header: TableHeader<Field>,
+  field: Field,
+  rows: readonly SheetRow[],
+): boolean {
+  const nextIndex = header.columns[field];
+  if (!nextIndex || header.cells[nextIndex] || nextIndex > header.cells.findLastIndex(Boolean)) {
+    return false;
+  }
+  return rows.some((row) => row.rowNumber > header.rowNumber && row.cells[nextIndex]);
+}
+
 /** Returns the first row that names every required field, or else the first of the widest rows. */
 export function findHeader<Field extends string>(
   rows: readonly SheetRow[],
@@ -76,10 +89,14 @@ export function findHeader<Field extends string>(
 ): TableHeader<Field> | undefined {
   const candidates = rows.map((row) => recognizeHeader(row, definition));
   const maxCellCount = Math.max(...rows.map(countFilledCells));
-  return (
+  const header =
     candidates.find(({ columns }) => definition.requiredFields.every((field) => columns[field])) ??
-    candidates.find((candidate) => countFilledCells(candidate) === maxCellCount)
-  );
+    candidates.find((candidate) => countFilledCells(candidate) === maxCellCount);
+  if (!header) {
+    return undefined;
+  }
+  const spanningFields = definition.fields.filter((field) => spansTwoColumns(header, field, rows));
+  return { ...header, unresolvedFields: [...header.unresolvedFields, ...spanningFields] };
 }
 
 export function applyMapping<Field extends string>(

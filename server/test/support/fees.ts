@@ -18,3 +18,8 @@ export async function createFeeItem(testContext, overrides = {}) {
   });
   return feeItem;
 }
+
+/** Each row as `category|itemName|sizeLabel|feeKrw`. */
+export function formatFeeRows(rows) {
+  return rows.map((row) => [row.category, row.itemName, row.sizeLabel, row.feeKrw].join('|'));
+}

@@ -1,0 +1,164 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { createResident, signInOperator } from '../support/accounts.ts';
+import { createFeeItem, formatFeeRows } from '../support/fees.ts';
+import { createTestContext } from '../support/test-context.ts';
+
+const testContext = createTestContext();
+const GANGNAM = { districtCode: '11680' };
+let resident;
+let operator;
+
+beforeEach(async () => {
+  await testContext.dataSource.query('DELETE FROM fee_items');
+  resident = await createResident(testContext);
+  operator = await signInOperator(testContext);
+});
+
+async function listGangnamItems() {
+  const response = await resident.apiClient.get('/fee-items', GANGNAM);
+  return response.body.items;
+}
+
+describe('GET /fee-items', () => {
+  it('lists only the district’s items, by name and then by fee', async () => {
+    await createFeeItem(testContext, { itemName: '의자', sizeLabel: '1인용', feeKrw: 2000 });
+    await createFeeItem(testContext);
+    await createFeeItem(testContext, { sizeLabel: '1인용', feeKrw: 3000 });
+    await createFeeItem(testContext, { districtCode: '11440' });
+
+    expect(formatFeeRows(await listGangnamItems())).toEqual([
+      '가구류|쇼파|1인용|3000',
+      '가구류|쇼파|3인용|7000',
+      '가구류|의자|1인용|2000',
+    ]);
+  });
+
+  it('marks the rows of an item that has several fees', async () => {
+    await createFeeItem(testContext, { sizeLabel: '1인용', feeKrw: 3000 });
+    await createFeeItem(testContext, { feeKrw: 7000 });
+    await createFeeItem(testContext, { feeKrw: 9000 });
+
+    const items = await listGangnamItems();
+
+    expect(items.map((item) => item.hasSeveralFees)).toEqual([false, true, true]);
+  });
+
+  it('adds what the dictionary knows about an item', async () => {
+    await createFeeItem(testContext, { itemName: '냉장고', sizeLabel: '500L 이상' });
+
+    expect(await listGangnamItems()).toMatchObject([
+      { englishName: 'Refrigerator', isAppliance: true },
+    ]);
+  });
+
+  it('answers 304 while the table is unchanged', async () => {
+    await createFeeItem(testContext);
+    const { headers } = await resident.apiClient.get('/fee-items', GANGNAM);
+
+    const response = await resident.apiClient
+      .withHeaders({ 'if-none-match': headers.get('etag') })
+      .get('/fee-items', GANGNAM);
+
+    expect(response.status).toBe(304);
+  });
+
+  it('sends the new table to the holder of an older ETag', async () => {
+    const feeItem = await createFeeItem(testContext);
+    const { headers } = await resident.apiClient.get('/fee-items', GANGNAM);
+    await operator.apiClient.patch(`/operator/fee-items/${feeItem.id}`, { feeKrw: '8,000' });
+
+    const response = await resident.apiClient
+      .withHeaders({ 'if-none-match': headers.get('etag') })
+      .get('/fee-items', GANGNAM);
+
+    expect(formatFeeRows(response.body.items)).toEqual(['가구류|쇼파|3인용|8000']);
+  });
+});
+
+describe('operator fee tables', () => {
+  const NEW_ITEM = {
+    ...GANGNAM,
+    category: '가구류',
+    itemName: '의자',
+    sizeLabel: '',
+    feeKrw: 2000,
+  };
+
+  it('shows a typed item to residents', async () => {
+    await operator.apiClient.post('/operator/fee-items', NEW_ITEM);
+
+    expect(formatFeeRows(await listGangnamItems())).toEqual(['가구류|의자||2000']);
+  });
+
+  it.each([
+    ['feeKrw', -1],
+    ['feeKrw', 1_000_001],
+    ['itemName', ' '],
+    ['districtCode', '41135'],
+  ])('refuses %s of %j', async (field, value) => {
+    const response = await operator.apiClient.post('/operator/fee-items', {
+      ...NEW_ITEM,
+      [field]: value,
+    });
+
+    expect(Object.keys(response.body.fieldErrors)).toEqual([field]);
+  });
+
+  it('removes a deleted item', async () => {
+    const feeItem = await createFeeItem(testContext);
+
+    await operator.apiClient.delete(`/operator/fee-items/${feeItem.id}`);
+
+    expect(await listGangnamItems()).toEqual([]);
+  });
+
+  it('audits an edit', async () => {
+    const feeItem = await createFeeItem(testContext);
+
+    await operator.apiClient.patch(`/operator/fee-items/${feeItem.id}`, { feeKrw: 8000 });
+
+    const { body } = await operator.apiClient.get('/operator/audit-log', {
+      targetType: 'fee_item',
+    });
+    expect(body.items.filter((entry) => entry.targetId === feeItem.id)).toMatchObject([
+      { action: 'update', details: { feeKrw: 8000 } },
+    ]);
+  });
+
+  it.each([
+    ['official', 1],
+    ['sample', 1],
+    ['missing', 228],
+  ])('filters districts by the status %s', async (status, districtCount) => {
+    await createFeeItem(testContext);
+    await createFeeItem(testContext, { districtCode: '11440', isSample: true });
+
+    const response = await operator.apiClient.get('/operator/fee-tables', { status });
+
+    expect(response.body.items).toHaveLength(districtCount);
+  });
+
+  it('exports UTF-8 with a byte order mark, and keeps a formula as text', async () => {
+    await createFeeItem(testContext, { sizeLabel: '=1+1' });
+
+    const response = await operator.apiClient.get('/operator/fee-tables/11680/export');
+
+    expect(response.body.toString()).toBe(
+      "\ufeff시도명,시군구명,대형폐기물구분명,대형폐기물명,대형폐기물규격,수수료\r\n서울특별시,강남구,가구류,쇼파,'=1+1,7000\r\n",
+    );
+  });
+
+  it('imports its own export without a change', async () => {
+    await createFeeItem(testContext, { sizeLabel: '=1+1' });
+    await createFeeItem(testContext, { itemName: '텔레비전, TV', sizeLabel: '42" 이상' });
+    const { body: bytes } = await operator.apiClient.get('/operator/fee-tables/11680/export');
+
+    const response = await operator.apiClient.uploadFile(
+      '/operator/fee-imports',
+      bytes,
+      'fees.csv',
+    );
+
+    expect(response.body.report.unchangedCount).toBe(2);
+  });
+});
