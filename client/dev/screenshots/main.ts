@@ -4,7 +4,7 @@ import { chromium } from '@playwright/test';
 import { findChromium } from '../local-servers/chromium';
 import { startPreviewServer } from '../local-servers/preview-server';
 import { startTemporaryApi } from '../local-servers/temporary-api';
-import { getVariantName, parseOptions } from './options';
+import { parseOptions } from './options';
 import { runScenario, type ScenarioContext } from './run-scenario';
 import type { Scenario } from './scenario';
 
@@ -30,7 +30,7 @@ async function loadScenarios(namePrefixes: string[]): Promise<Scenario[]> {
 }
 
 async function runScenarios(scenarios: Scenario[], context: ScenarioContext): Promise<void> {
-  const { state } = context.options;
+  const { state } = context.variant;
   // Steps need sample data on screen, and a route function needs it in the account.
   const applicableScenarios = scenarios.filter(({ route, runSteps }) => {
     const hasSampleData = state === 'default' || state === 'offline';
@@ -45,20 +45,22 @@ async function runScenarios(scenarios: Scenario[], context: ScenarioContext): Pr
 }
 
 async function captureScreenshots(): Promise<void> {
-  const options = parseOptions();
-  const scenarios = await loadScenarios(options.namePrefixes);
-  const outputDirectory = path.join(OUTPUT_DIRECTORY, getVariantName(options));
+  const { namePrefixes, variants } = parseOptions();
+  const scenarios = await loadScenarios(namePrefixes);
   const browser = await chromium.launch({ executablePath: findChromium() });
   const api = await startTemporaryApi();
   try {
     const preview = await startPreviewServer(api.url);
-    await runScenarios(scenarios, {
-      browser,
-      apiUrl: api.url,
-      previewUrl: preview.url,
-      outputDirectory,
-      options,
-    });
+    for (const variant of variants) {
+      const outputDirectory = path.join(OUTPUT_DIRECTORY, variant.name);
+      await runScenarios(scenarios, {
+        browser,
+        apiUrl: api.url,
+        previewUrl: preview.url,
+        outputDirectory,
+        variant,
+      });
+    }
     await preview.stop();
   } finally {
     await Promise.all([api.stop(), browser.close()]);

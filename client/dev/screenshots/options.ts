@@ -1,58 +1,46 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
-export const USAGE = `Usage: npm run screenshots -- [NAME_PREFIX...] [--language ko|en] [--theme light|dark]
-  [--width 390] [--text-scale 1] [--state default|empty|loading|error|offline] [--full-height]`;
+const USAGE = `Usage: npm run screenshots -- [NAME_PREFIX...] [--variant VARIANT]... [--full-height]
+VARIANT is LANGUAGE-THEME-WIDTH[-STATE][-xTEXT_SCALE], such as en-dark-320 or ko-light-390-offline-x2.
+STATE is empty, loading, error or offline.`;
 
-const optionsSchema = z.object({
-  namePrefixes: z.array(z.string()),
-  language: z.enum(['ko', 'en']).default('ko'),
-  theme: z.enum(['light', 'dark']).default('light'),
-  width: z.coerce.number().int().min(280).max(1024).default(390),
-  textScale: z.coerce.number().min(1).max(2).default(1),
+const VARIANT_PATTERN =
+  /^(?<language>\w+)-(?<theme>\w+)-(?<width>\d+)(-(?<state>[a-z]+))?(-x(?<textScale>[\d.]+))?$/;
+
+const variantSchema = z.object({
+  name: z.string(),
+  language: z.enum(['ko', 'en']),
+  theme: z.enum(['light', 'dark']),
+  width: z.coerce.number().min(280).max(1024),
   state: z.enum(['default', 'empty', 'loading', 'error', 'offline']).default('default'),
-  isFullHeight: z.boolean().default(false),
+  textScale: z.coerce.number().min(1).max(2).default(1),
+  isFullHeight: z.boolean(),
 });
-export type ScreenshotOptions = z.infer<typeof optionsSchema>;
+export type Variant = z.infer<typeof variantSchema>;
 
-export function parseOptions(): ScreenshotOptions {
-  const { values, positionals } = parseArgs({
-    allowPositionals: true,
-    options: {
-      language: { type: 'string' },
-      theme: { type: 'string' },
-      width: { type: 'string' },
-      state: { type: 'string' },
-      'text-scale': { type: 'string' },
-      'full-height': { type: 'boolean' },
-    },
-  });
-  const result = optionsSchema.safeParse({
-    ...values,
-    namePrefixes: positionals,
-    textScale: values['text-scale'],
-    isFullHeight: values['full-height'],
+function parseVariant(name: string, isFullHeight: boolean): Variant {
+  const result = variantSchema.safeParse({
+    ...VARIANT_PATTERN.exec(name)?.groups,
+    name,
+    isFullHeight,
   });
   if (!result.success) {
-    throw new Error(`${z.prettifyError(result.error)}\n${USAGE}`);
+    throw new Error(`--variant is invalid, received ${name}\n${USAGE}`);
   }
   return result.data;
 }
 
-/** Names the output directory of one combination of options, such as `ko-light-390`. */
-export function getVariantName({
-  language,
-  theme,
-  width,
-  state,
-  textScale,
-}: ScreenshotOptions): string {
-  const parts = [
-    language,
-    theme,
-    width,
-    state !== 'default' && state,
-    textScale !== 1 && `x${textScale}`,
-  ];
-  return parts.filter(Boolean).join('-');
+export function parseOptions(): { namePrefixes: string[]; variants: Variant[] } {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      variant: { type: 'string', multiple: true, default: ['ko-light-390'] },
+      'full-height': { type: 'boolean', default: false },
+    },
+  });
+  return {
+    namePrefixes: positionals,
+    variants: values.variant.map((name) => parseVariant(name, values['full-height'])),
+  };
 }

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page, Request } from '@playwright/test';
-import type { ScreenshotOptions } from './options';
+import type { Variant } from './options';
 
 // Longer than the search debounce and the sheet animation.
 const IDLE_DURATION_MS = 450;
@@ -55,20 +55,16 @@ function measureHiddenHeight(page: Page): Promise<number> {
   });
 }
 
-export function getViewport({ width }: ScreenshotOptions): { width: number; height: number } {
+export function getViewport({ width }: Variant): { width: number; height: number } {
   return { width, height: width <= 320 ? 640 : 844 };
 }
 
-export async function capturePage(
-  page: Page,
-  filePath: string,
-  options: ScreenshotOptions,
-): Promise<void> {
-  const viewport = getViewport(options);
-  if (options.textScale !== 1) {
-    await scaleText(page, options.textScale);
+export async function capturePage(page: Page, filePath: string, variant: Variant): Promise<void> {
+  const viewport = getViewport(variant);
+  if (variant.textScale !== 1) {
+    await scaleText(page, variant.textScale);
   }
-  if (options.isFullHeight) {
+  if (variant.isFullHeight) {
     const height = Math.min(MAX_PAGE_HEIGHT, viewport.height + (await measureHiddenHeight(page)));
     await page.setViewportSize({ ...viewport, height });
   }

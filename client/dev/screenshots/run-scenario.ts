@@ -10,7 +10,7 @@ import {
 import * as english from '../../src/localization/en';
 import * as korean from '../../src/localization/ko';
 import { createApiClient, SAMPLE_USERS, signInUser } from '../local-servers/api-client';
-import type { ScreenshotOptions } from './options';
+import type { Variant } from './options';
 import { capturePage, getViewport, trackRequests } from './page-capture';
 import type { Scenario } from './scenario';
 
@@ -22,14 +22,14 @@ export interface ScenarioContext {
   apiUrl: string;
   previewUrl: string;
   outputDirectory: string;
-  options: ScreenshotOptions;
+  variant: Variant;
 }
 
 async function openPage(
-  { browser, previewUrl, options }: ScenarioContext,
+  { browser, previewUrl, variant }: ScenarioContext,
   session: Session | undefined,
 ): Promise<Page> {
-  const { language, theme } = options;
+  const { language, theme } = variant;
   const storedValues = {
     [PREFERENCES_KEY]: JSON.stringify({ state: { language, theme } }),
     ...(session && {
@@ -39,16 +39,18 @@ async function openPage(
   };
   const localStorage = Object.entries(storedValues).map(([name, value]) => ({ name, value }));
   const page = await browser.newPage({
-    viewport: getViewport(options),
+    viewport: getViewport(variant),
     deviceScaleFactor: 2,
     locale: language,
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // A development bundle connects to Metro, which does not run here.
+  await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
   page.on('dialog', (dialog) => void dialog.accept());
   page.on('pageerror', (error) => console.error(`Page error: ${error.message}`));
   page.on('console', (message) => {
-    if (message.type() === 'error' && options.state === 'default') {
+    if (message.type() === 'error' && variant.state === 'default') {
       console.error(
         `Console error: ${message.text().slice(0, 300)} (${message.location().url.slice(0, 80)})`,
       );
@@ -57,23 +59,23 @@ async function openPage(
   return page;
 }
 
-async function interceptApi(page: Page, { apiUrl, options }: ScenarioContext): Promise<void> {
-  if (options.state === 'loading') {
+async function interceptApi(page: Page, { apiUrl, variant }: ScenarioContext): Promise<void> {
+  if (variant.state === 'loading') {
     await page.route(`${apiUrl}/**`, () => undefined);
-  } else if (options.state === 'error') {
+  } else if (variant.state === 'error') {
     const json = { code: 'INTERNAL_ERROR', message: 'simulated failure' };
     await page.route(`${apiUrl}/**`, (route) => route.fulfill({ status: 500, json }));
   }
 }
 
 export async function runScenario(scenario: Scenario, context: ScenarioContext): Promise<void> {
-  const { apiUrl, options } = context;
-  const user = scenario.user && options.state === 'empty' ? 'new' : scenario.user;
+  const { apiUrl, variant } = context;
+  const user = scenario.user && variant.state === 'empty' ? 'new' : scenario.user;
   const account = user && (await signInUser(apiUrl, user === 'new' ? {} : SAMPLE_USERS[user]));
   const api = account?.api ?? createApiClient(apiUrl);
   const route = typeof scenario.route === 'string' ? scenario.route : await scenario.route(api);
   const translate = await createInstance().init({
-    lng: options.language,
+    lng: variant.language,
     resources: { ko: { translation: { ...korean } }, en: { translation: { ...english } } },
     interpolation: { escapeValue: false },
   });
@@ -84,7 +86,7 @@ export async function runScenario(scenario: Scenario, context: ScenarioContext):
 
   async function captureFile(name: string): Promise<void> {
     await waitUntilIdle();
-    await capturePage(page, path.join(context.outputDirectory, `${name}.png`), options);
+    await capturePage(page, path.join(context.outputDirectory, `${name}.png`), variant);
   }
 
   try {
@@ -100,7 +102,7 @@ export async function runScenario(scenario: Scenario, context: ScenarioContext):
       typeText: (label, text) => findControl(label).fill(text),
       capture: (name) => captureFile(`${scenario.name}-${name}`),
     });
-    if (options.state === 'offline') {
+    if (variant.state === 'offline') {
       await waitUntilIdle();
       await page.context().setOffline(true);
     }

@@ -163,8 +163,9 @@ it('revokes the token on sign-out', async () => {
 it('returns to sign-in when the session is revoked elsewhere', async () => {
   const account = await createUser();
   await renderApp({ account, url: '/settings/profile' });
-
   await account.api.post('/auth/sign-out');
+
+  await restartApp('/settings/profile');
 
   expect(await screen.findByLabelText('인증번호 받기')).toBeOnTheScreen();
 });
