@@ -20,6 +20,8 @@ import { goBack } from '../utils/navigation';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
+const REFUND_POLL_INTERVAL_MS = 3000;
+
 export function useFeeItems(districtCode: string | undefined): UseQueryResult<FeeItem[]> {
   return useQuery({
     queryKey: ['fee-items', districtCode],
@@ -32,7 +34,12 @@ export function useOrders(): PagedQuery<Order> {
 }
 
 export function useOrder(id: string): UseQueryResult<OrderDetail> {
-  return useQuery({ queryKey: ['order', id], queryFn: () => getOrder(id) });
+  return useQuery({
+    queryKey: ['order', id],
+    queryFn: () => getOrder(id),
+    // The resident watches for the refund, and a network that blocks WebSockets delivers no event.
+    refetchInterval: ({ state }) => state.data?.status === 'cancelled' && REFUND_POLL_INTERVAL_MS,
+  });
 }
 
 export function useCreateOrder(): ApiMutation<Order, CreateOrderRequest> {

@@ -1,3 +1,4 @@
+import { E_WASTE_PHONE } from '@holgabun/contracts/disposal-options';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,6 @@ import { formatMoney } from '../../../localization/formatters';
 import { formatItemLabel } from '../order-text';
 import { type Cart, removeLines } from './cart';
 import type { OrderForm } from './order-draft';
-
-const E_WASTE_PHONE = '1599-0903';
 
 export function SampleFeesNotice(): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,47 @@
+import type { Scenario, ScenarioTools } from '../scenario';
+
+function getOrderRoute(status: string, suffix = ''): Scenario['route'] {
+  return async (api) => `/orders/${await api.findId('/orders', { status })}${suffix}`;
+}
+
+async function addItem({ press, typeText, t }: ScenarioTools, itemName: string, sizeLabel: string) {
+  await typeText(t('orders.form.search'), itemName);
+  await press(new RegExp(t('orders.form.add', { label: `.*${sizeLabel}` })));
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'orders-list', user: 'resident', route: '/orders' },
+  { name: 'orders-detail', user: 'resident', route: getOrderRoute('paid') },
+  { name: 'orders-refunded', user: 'resident', route: getOrderRoute('refunded') },
+  { name: 'orders-confirmation', user: 'resident', route: getOrderRoute('paid', '/confirmation') },
+  {
+    name: 'orders-not-collected',
+    user: 'neighbor',
+    route: async (api) => `/orders/${await api.findId('/orders', { totalKrw: 5000 })}`,
+    async runSteps({ capture, press, t }) {
+      await capture('notice');
+      await press(t('orders.reschedule.action'));
+    },
+  },
+  { name: 'orders-new-without-address', user: 'new', route: '/orders/new' },
+  {
+    name: 'orders-new',
+    user: 'resident',
+    route: '/orders/new',
+    async runSteps(tools) {
+      const { api, capture, page, press, t } = tools;
+      await capture('1-items');
+      await addItem(tools, '쇼파', '3인용');
+      await addItem(tools, '냉장고', '500L 이상');
+      await capture('2-search');
+      await press(t('common.next'));
+      await capture('3-put-out');
+      await press(t('common.next'));
+      await capture('4-review');
+      await api.put('/dev/payment-gateway', { paymentOutcome: 'failed' });
+      await press(/17,000/);
+      await page.getByText(t('payments.failed')).waitFor();
+      await api.put('/dev/payment-gateway', { paymentOutcome: 'paid' });
+    },
+  },
+];

@@ -1,0 +1,92 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createOperatorApi, press, renderApp, restartApp, typeText } from '../support';
+import { addItem, createResident, findFeeItem, importNowonFees, NOWON } from './order-support';
+
+async function renderLargeTable() {
+  const resident = await createResident(NOWON);
+  const otherRows = Array.from({ length: 767 }, (_, index) => `가구류,진열대 ${index},대형,1000`);
+  await importNowonFees([
+    '가구류,가림막,소형,1000',
+    '가구류,가림막,대형,2000',
+    '가구류,가림판,대형,3000',
+    ...otherRows,
+  ]);
+  await renderApp({ account: resident, url: '/orders/new' });
+  await screen.findByLabelText('가림막 소형 담기');
+}
+
+/** A row's button gets a new props object each time that the row renders. */
+function listRowProps() {
+  return screen.getAllByLabelText(/담기$/).map((button) => button.props);
+}
+
+function listRowsRenderedSince(earlierProps: ReturnType<typeof listRowProps>) {
+  const earlierLabels = earlierProps.map((props) => props.accessibilityLabel);
+  return listRowProps()
+    .filter(
+      (props) => earlierLabels.includes(props.accessibilityLabel) && !earlierProps.includes(props),
+    )
+    .map((props) => props.accessibilityLabel);
+}
+
+it('mounts only the first screen of a 770-row table', async () => {
+  await renderLargeTable();
+
+  expect(listRowProps()).toHaveLength(10);
+});
+
+it('renders no other row again when a quantity changes', async () => {
+  await renderLargeTable();
+  const earlierProps = listRowProps();
+
+  await press('가림막 소형 담기');
+  await press('가림막 소형 늘리기');
+
+  await screen.findByText('총 2개');
+  expect(listRowsRenderedSince(earlierProps)).toEqual([]);
+});
+
+it('renders no remaining row again when a keystroke narrows the list', async () => {
+  await renderLargeTable();
+  const earlierProps = listRowProps();
+
+  await typeText('품목 검색', '가림마');
+
+  await waitFor(() => expect(listRowProps()).toHaveLength(2));
+  expect(listRowsRenderedSince(earlierProps)).toEqual([]);
+});
+
+it('shows the English name above the district’s label', async () => {
+  await renderApp({ account: await createResident(), url: '/orders/new', language: 'en' });
+
+  await typeText('Search items', 'sofa');
+
+  expect(await screen.findByRole('header', { name: /쇼파/ })).toHaveTextContent('Sofa쇼파');
+});
+
+it('names a draft’s item that an import has removed', async () => {
+  const resident = await createResident(NOWON);
+  await importNowonFees(['가구류,쇼파,3인용,7000']);
+  await renderApp({ account: resident, url: '/orders/new' });
+  await addItem('쇼파 3인용');
+  await screen.findByText('총 1개');
+
+  await importNowonFees(['가구류,의자,1인용,2000']);
+  await restartApp('/orders/new');
+
+  expect(await screen.findByText(/현재 수수료표에 없는 품목이에요/)).toBeOnTheScreen();
+  expect(screen.getByText('쇼파 3인용')).toBeOnTheScreen();
+});
+
+it('offers the other services in a district without a table', async () => {
+  const resident = await createResident(NOWON);
+  await importNowonFees(['가구류,쇼파,3인용,7000']);
+  const onlyItem = await findFeeItem(resident, '쇼파 3인용');
+  const operatorApi = await createOperatorApi();
+  await operatorApi.delete(`/operator/fee-items/${onlyItem.id}`);
+
+  await renderApp({ account: resident, url: '/orders/new' });
+
+  expect(await screen.findByText('아직 수수료표가 없는 지역이에요')).toBeOnTheScreen();
+  expect(screen.getByLabelText('이웃에게 무료나눔하기')).toBeEnabled();
+});

@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+import { createUser, moveClock, pickDate, press, renderApp, typeText } from '../support';
+import {
+  addItem,
+  createResident,
+  goToPutOutStep,
+  goToReviewStep,
+  importNowonFees,
+  listOrders,
+  NOWON,
+  RESERVATION_NO_PATTERN,
+} from './order-support';
+
+it('acceptance 1: a new account adds an address, pays for a sofa and two chairs, and sees its number', async () => {
+  await renderApp({ account: await createUser(), url: '/orders/new' });
+  await press('주소 추가');
+  await typeText('주소 검색', '서울특별시 강남구 테헤란로 152');
+  await press('서울특별시 강남구 테헤란로 152');
+  await press('이 위치로 설정');
+  await press('저장');
+
+  await addItem('쇼파 3인용');
+  await addItem('의자 1인용');
+  await press('의자 1인용 늘리기');
+  await goToReviewStep();
+  await press('11,000원 결제하기');
+
+  expect(await screen.findByText('11,000원을 결제했어요')).toBeOnTheScreen();
+  expect(screen.getByText(RESERVATION_NO_PATTERN)).toBeOnTheScreen();
+});
+
+it('sells a returning resident a sticker in five taps from Home', async () => {
+  await renderApp({ account: await createResident() });
+
+  await press('대형폐기물 신고');
+  await press('쇼파 3인용 담기');
+  await goToReviewStep();
+  await press('7,000원 결제하기');
+
+  expect(await screen.findByText(RESERVATION_NO_PATTERN)).toBeOnTheScreen();
+});
+
+it('offers Seoul’s tomorrow at 00:10 in Seoul to a phone in London', async () => {
+  const resident = await createResident();
+  await moveClock('2027-01-08T00:10:00+09:00');
+  await renderApp({ account: resident, url: '/orders/new' });
+
+  await addItem('쇼파 3인용');
+  await goToPutOutStep();
+
+  expect(screen.getByHintText('내일')).toHaveAccessibleName('1월 9일 (토)');
+});
+
+it('stores the date that was picked in the calendar', async () => {
+  const resident = await createResident();
+  await renderApp({ account: resident, url: '/orders/new' });
+  await addItem('쇼파 3인용');
+  await goToPutOutStep();
+
+  await pickDate('배출일', '2027-04-01');
+  await press('다음');
+  await press('7,000원 결제하기');
+
+  await screen.findByText(RESERVATION_NO_PATTERN);
+  expect(await listOrders(resident)).toMatchObject([{ putOutDate: '2027-04-01' }]);
+});
+
+it('attaches a photo to its line', async () => {
+  const resident = await createResident();
+  await renderApp({ account: resident, url: '/orders/new' });
+  await addItem('쇼파 3인용');
+  await addItem('의자 1인용');
+  await goToPutOutStep();
+
+  await press('앨범에서 고르기');
+  await screen.findByLabelText('사진 1 삭제');
+  await press('다음');
+  await press('9,000원 결제하기');
+
+  await screen.findByText(RESERVATION_NO_PATTERN);
+  const [order] = await listOrders(resident);
+  expect(order?.items.map((line) => line.photoIds.length)).toEqual([0, 1]);
+});
+
+it('shows a fee that changed after the review, and creates no order at the old total', async () => {
+  const resident = await createResident(NOWON);
+  await importNowonFees(['가구류,쇼파,3인용,7000']);
+  await renderApp({ account: resident, url: '/orders/new' });
+  await addItem('쇼파 3인용');
+  await goToReviewStep();
+  await importNowonFees(['가구류,쇼파,3인용,9000']);
+
+  await press('7,000원 결제하기');
+
+  expect(await screen.findByText('쇼파 3인용: 7,000원 → 9,000원')).toBeOnTheScreen();
+  expect(await listOrders(resident)).toEqual([]);
+  await press('9,000원 결제하기');
+  expect(await screen.findByText('9,000원을 결제했어요')).toBeOnTheScreen();
+});
+
+it('names the free e-waste service before charging for an appliance', async () => {
+  await renderApp({ account: await createResident(), url: '/orders/new' });
+
+  await addItem('냉장고 500L 이상');
+  await goToReviewStep();
+
+  expect(screen.getByText('1599-0903 전화하기')).toBeOnTheScreen();
+});
+
+it('refuses a location with a NUL character beside its field, and keeps the text', async () => {
+  await renderApp({ account: await createResident(), url: '/orders/new' });
+  await addItem('쇼파 3인용');
+  await goToPutOutStep();
+
+  await press('직접 입력');
+  await typeText('자세한 장소', '주차장\u0000입구');
+  await press('다음');
+
+  expect(await screen.findByText('쓸 수 없는 문자가 들어 있어요.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('자세한 장소')).toHaveDisplayValue('주차장\u0000입구');
+});
