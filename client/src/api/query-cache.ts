@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@holgabun/contracts/seoul-time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, type Query, QueryClient } from '@tanstack/react-query';
 import {
+  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   removeOldestQuery,
@@ -10,7 +11,6 @@ import Constants from 'expo-constants';
 import { getQueryCacheKey } from '../config/storage-keys';
 import type { ClosableStorage } from '../store/account-store';
 import { hasErrorCode, isAccessError } from './api-error';
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 // Android cannot read an AsyncStorage value above 2 MB, and a Hangul character takes 3 bytes.
@@ -43,6 +43,15 @@ function serializeCache(client: PersistedClient): string {
   return json;
 }
 
+/** Unreadable text restores as a cache without a timestamp, which the library deletes. */
+function deserializeCache(json: string): PersistedClient {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return { timestamp: 0, buster: '', clientState: { queries: [], mutations: [] } };
+  }
+}
+
 export function createQueryClient(): QueryClient {
   // With `networkMode: 'always'` an offline request fails, where the default would leave it pending.
   return new QueryClient({
@@ -69,6 +78,7 @@ export async function loadQueryClient(
       storage,
       key: getQueryCacheKey(userId),
       serialize: serializeCache,
+      deserialize: deserializeCache,
       retry: removeOldestQuery,
     }),
     maxAge: MAX_CACHE_AGE_MS,

@@ -1,5 +1,4 @@
-import type { Photo } from '@holgabun/contracts/photos';
-import { photoSchema } from '@holgabun/contracts/photos';
+import { type Photo, photoSchema } from '@holgabun/contracts/photos';
 import { z } from 'zod';
 import { type AccountStore, readStoredValue, writeStoredValue } from './account-store';
 

@@ -34,6 +34,8 @@ export function TabLayout(): ReactNode {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: 'Inter', fontSize: 11, lineHeight: 16, fontWeight: '600' },
         tabBarBadgeStyle: {
+          end: -12,
+          fontFamily: 'Inter',
           backgroundColor: colors.error,
           color: colors.surface,
           fontSize: 11,
