@@ -17,7 +17,9 @@ import { buildTitleQuery } from './title-terms.ts';
 
 const METERS_PER_KILOMETER = 1000;
 const DISTANCE_STEP_METERS = 100;
-const MAX_RARE_KEYWORD_MATCH_COUNT = 2000;
+// A keyword is rare when it matches less than 1% of a sample of the open posts.
+const KEYWORD_SAMPLE_SIZE = 1000;
+const MIN_COMMON_KEYWORD_MATCH_COUNT = 10;
 
 /**
  * Reads the cells of $1 in order, each newest first, and stops when the page is full. The cost
@@ -37,6 +39,14 @@ const FEED_PAGE_SQL = `
     ORDER BY "createdAt" DESC, id DESC LIMIT $8
   ) post
   ORDER BY cell.rank, post."createdAt" DESC, post.id DESC LIMIT $8`;
+
+/** Selects the cells that hold a match for a rare keyword, and NULL for a common one. */
+const RARE_KEYWORD_CELLS_SQL = `
+  SELECT CASE WHEN count(*) < $3 THEN ARRAY(
+    SELECT "cellId" FROM share_posts WHERE status = 'open' AND "titleTerms" @@ $1::tsquery
+  ) END AS "matchingCellIds"
+  FROM (SELECT "titleTerms" FROM share_posts WHERE status = 'open' LIMIT $2) sample
+  WHERE "titleTerms" @@ $1::tsquery`;
 
 const feedCursorSchema = z.tuple([z.int32(), instantSchema, idSchema]);
 
@@ -103,14 +113,12 @@ export class FeedService {
    * first finds the cells that hold a match. A common keyword fills a page early without that.
    */
   private async filterCellsByKeyword(cellIds: number[], titleQuery: string): Promise<number[]> {
-    const { matchingCellIds } = await queryRow<{ matchingCellIds: number[] }>(
+    const { matchingCellIds } = await queryRow<{ matchingCellIds: number[] | null }>(
       this.dataSource.manager,
-      `SELECT ARRAY(
-         SELECT "cellId" FROM share_posts WHERE status = 'open' AND "titleTerms" @@ $1::tsquery LIMIT $2
-       ) AS "matchingCellIds"`,
-      [titleQuery, MAX_RARE_KEYWORD_MATCH_COUNT + 1],
+      RARE_KEYWORD_CELLS_SQL,
+      [titleQuery, KEYWORD_SAMPLE_SIZE, MIN_COMMON_KEYWORD_MATCH_COUNT],
     );
-    if (matchingCellIds.length > MAX_RARE_KEYWORD_MATCH_COUNT) {
+    if (!matchingCellIds) {
       return cellIds;
     }
     const matchingCellIdSet = new Set(matchingCellIds);

@@ -7,7 +7,7 @@ type PostDeadlines = Pick<SharePostEntity, 'status' | 'availableUntil' | 'comple
 type RequestState = Pick<PickupRequestEntity, 'status' | 'declineReason'>;
 
 /** Returns the deadline that has passed at `now` and that no job has applied yet, or null. */
-function findPassedDeadline(post: PostDeadlines, now: Date): Date | null {
+export function findPassedDeadline(post: PostDeadlines, now: Date): Date | null {
   const deadlines: Partial<Record<SharePostStatus, Date | null>> = {
     open: post.availableUntil,
     reserved: post.completesAt,

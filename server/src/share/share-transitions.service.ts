@@ -14,12 +14,13 @@ import { NotificationsService } from '../notifications/notifications.service.ts'
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import {
   type Actor,
+  type NewStatusChange,
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../status-history/status-history.service.ts';
 import { assertTransition } from '../status-history/transitions.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
-import { getPostStatus } from './share-deadlines.ts';
+import { findPassedDeadline, getPostStatus } from './share-deadlines.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 
@@ -115,7 +116,8 @@ export class ShareTransitionsService {
       { id: Any(getIds(posts)) },
       { status, pickedUpAt, completesAt: null },
     );
-    await this.statusHistory.recordChange(manager, getIds(posts), change);
+    const records = posts.map((post) => ({ id: post.id, post }));
+    await this.recordHistory(manager, records, change);
     const ownerIds = posts.map((post) => post.userId);
     this.realtime.publishChange(manager, ownerIds, { recordType: 'share_post', recordId: null });
   }
@@ -133,7 +135,7 @@ export class ShareTransitionsService {
       { id: Any(getIds(requests)) },
       { status, declineReason },
     );
-    await this.statusHistory.recordChange(manager, getIds(requests), {
+    await this.recordHistory(manager, requests, {
       status: declineReason ?? status,
       actor,
     });
@@ -196,5 +198,22 @@ export class ShareTransitionsService {
     const requests = await this.findActiveRequests(manager, posts);
     await this.changePostStatus(manager, posts, { status: 'deleted', actor, reason });
     await this.declineRequests(manager, requests, 'post_deleted', actor);
+  }
+
+  /** A change by the system is dated at the post's deadline, not at the time that a job ran. */
+  private recordHistory(
+    manager: EntityManager,
+    records: { id: string; post: SharePostEntity }[],
+    change: NewStatusChange,
+  ): Promise<void> {
+    if (change.actor.type !== 'system') {
+      return this.statusHistory.recordChange(manager, getIds(records), change);
+    }
+    const now = this.clock.now();
+    const deadlines = records.map(({ id, post }) => ({
+      recordId: id,
+      occurredAt: findPassedDeadline(post, now) ?? now,
+    }));
+    return this.statusHistory.recordDeadlines(manager, change.status, deadlines);
   }
 }
