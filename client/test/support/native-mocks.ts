@@ -9,6 +9,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 // Only the keyboard controller, which is mocked above, animates with it.
 jest.mock('react-native-reanimated', () => ({}));
 
