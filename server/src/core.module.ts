@@ -3,6 +3,7 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { Clock } from './clock/clock.ts';
 import { Config } from './config/config.ts';
 import { EncryptionService } from './crypto/encryption.service.ts';
+import { KeyRotationService } from './crypto/key-rotation.service.ts';
 import { UrlSigner } from './crypto/url-signer.service.ts';
 import { createTypeOrmOptions } from './database/database-options.ts';
 import { JobsService } from './jobs/jobs.service.ts';
@@ -33,6 +34,7 @@ export class CoreModule {
       { provide: Clock, useValue: clock },
       EncryptionService,
       JobsService,
+      KeyRotationService,
       MediaStorage,
       UrlSigner,
     ];

@@ -3,6 +3,7 @@ import { parseEnvironment, serverEnvironmentSchema } from './config/environment.
 import { createApplication } from './create-application.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { JobsService } from './jobs/jobs.service.ts';
+import { startMetricsServer } from './metrics/metrics-server.ts';
 import { createProductionDependencies } from './production-dependencies.ts';
 
 runCommand(async () => {
@@ -11,6 +12,12 @@ runCommand(async () => {
 
   const application = await createApplication(createProductionDependencies(environment));
   application.enableShutdownHooks();
+  if (environment.METRICS_PORT !== undefined) {
+    await startMetricsServer(application, {
+      host: environment.METRICS_HOST,
+      port: environment.METRICS_PORT,
+    });
+  }
   await application.listen(environment.PORT, environment.HOST);
   await application.get(JobsService).startWorker();
 });

@@ -17,6 +17,11 @@ function getKeyId(key: Buffer): Buffer {
 export class EncryptionService {
   constructor(private readonly config: Config) {}
 
+  /** The first bytes of every value that the current key encrypted. */
+  getCurrentKeyId(): Buffer {
+    return getKeyId(this.config.encryptionKeys[0]);
+  }
+
   encrypt(plaintext: Buffer | string): Buffer {
     const [key] = this.config.encryptionKeys;
     const iv = randomBytes(IV_BYTES);

@@ -42,3 +42,20 @@ export function createPool(databaseUrl: string, size: number): pg.Pool {
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
 }
+
+/**
+ * Releases a client whose connection ends while it is checked out. The socket.io adapter abandons
+ * its LISTEN client in that case, so each dropped connection would cost the pool one slot for good.
+ */
+export function releaseEndedClients(pool: pg.Pool): void {
+  const checkedOutClients = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => checkedOutClients.add(client));
+  pool.on('release', (_error, client) => checkedOutClients.delete(client));
+  pool.on('connect', (client) => {
+    client.once('end', () => {
+      if (checkedOutClients.has(client)) {
+        client.release(true);
+      }
+    });
+  });
+}

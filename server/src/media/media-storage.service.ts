@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Injectable } from '@nestjs/common';
 import { Config } from '../config/config.ts';
@@ -38,6 +38,17 @@ export class MediaStorage {
 
   async deleteFile(key: MediaKey): Promise<void> {
     await rm(this.getPath(key), { force: true });
+  }
+
+  async listFiles(extension: string): Promise<MediaKey[]> {
+    await mkdir(this.config.mediaDirectory, { recursive: true });
+    const relativePaths = await readdir(this.config.mediaDirectory, { recursive: true });
+    return relativePaths
+      .filter((relativePath) => relativePath.endsWith(extension))
+      .map((relativePath) => ({
+        collection: path.dirname(path.dirname(relativePath)),
+        fileName: path.basename(relativePath),
+      }));
   }
 
   /** The first two characters of the name pick a subdirectory, which keeps directories small. */

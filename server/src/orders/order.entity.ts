@@ -8,7 +8,8 @@ import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm
 @Index('orders_newest', ['createdAt', 'id'])
 @Index('orders_by_status', ['status', 'createdAt', 'id'])
 @Index('orders_by_district', ['districtCode', 'createdAt', 'id'])
-@Index('orders_by_put_out_date', ['putOutDate', 'districtCode', 'status', 'totalKrw'])
+@Index('orders_by_put_out_date', ['putOutDate', 'createdAt', 'id'])
+@Index('orders_district_totals', ['putOutDate', 'districtCode', 'status', 'totalKrw'])
 @Index('orders_awaiting_scheduling', ['putOutDate'], { where: `status = 'paid'` })
 @Index('orders_uncollected', ['putOutDate', 'districtCode'], {
   where: `status IN ('paid', 'scheduled')`,

@@ -14,7 +14,7 @@ import type { EntityManager } from 'typeorm';
 import { Config } from '../config/config.ts';
 import { hashToken } from '../crypto/tokens.ts';
 import { runAfterCommit } from '../database/after-commit.ts';
-import { createPool } from '../database/database-options.ts';
+import { createPool, releaseEndedClients } from '../database/database-options.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
 
 const ADAPTER_POOL_SIZE = 3;
@@ -50,6 +50,7 @@ export class RealtimeService
     private readonly sessions: SessionsService,
   ) {
     this.pool = createPool(config.databaseUrl, ADAPTER_POOL_SIZE);
+    releaseEndedClients(this.pool);
   }
 
   onModuleInit(): void {

@@ -26,7 +26,7 @@ export class FakePaymentGateway implements PaymentGateway {
   private outcomes: GatewayOutcomes = { paymentOutcome: 'paid', refundOutcome: 'refunded' };
   private readonly charges = new Map<string, StoredCharge>();
   private readonly refundIds = new Set<string>();
-  private readonly ledger: (GatewayTransaction & { orderRef?: string })[] = [];
+  readonly ledger: (GatewayTransaction & { orderRef?: string })[] = [];
 
   setOutcomes(outcomes: Partial<GatewayOutcomes>): void {
     this.outcomes = { ...this.outcomes, ...outcomes };

@@ -8,6 +8,7 @@ export async function connectSocket(testContext, user) {
     auth: { token: user.token },
     reconnection: false,
     forceNew: true,
+    ca: testContext.certificate,
   });
   onTestFinished(() => {
     socket.close();

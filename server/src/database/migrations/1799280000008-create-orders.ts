@@ -25,7 +25,8 @@ export class CreateOrders1799280000008 implements MigrationInterface {
       CREATE INDEX orders_newest ON orders ("createdAt", id);
       CREATE INDEX orders_by_status ON orders (status, "createdAt", id);
       CREATE INDEX orders_by_district ON orders ("districtCode", "createdAt", id);
-      CREATE INDEX orders_by_put_out_date ON orders ("putOutDate", "districtCode", status, "totalKrw");
+      CREATE INDEX orders_by_put_out_date ON orders ("putOutDate", "createdAt", id);
+      CREATE INDEX orders_district_totals ON orders ("putOutDate", "districtCode", status, "totalKrw");
       CREATE INDEX orders_awaiting_scheduling ON orders ("putOutDate") WHERE status = 'paid';
       CREATE INDEX orders_uncollected ON orders ("putOutDate", "districtCode")
         WHERE status IN ('paid', 'scheduled');

@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+import { parseEnvironment, serverEnvironmentSchema } from '../../src/config/environment.ts';
+import { createProductionVariables } from '../support/production-variables.ts';
+
+const VARIABLES = createProductionVariables({
+  databaseUrl: 'postgres://database.example/holgabun',
+  mediaDirectory: '/srv/media',
+  providerUrl: 'https://provider.example',
+});
+
+it('trusts no proxy by default', () => {
+  expect(parseEnvironment(serverEnvironmentSchema, VARIABLES).TRUSTED_PROXIES).toEqual([]);
+});
+
+it.each(Object.keys(VARIABLES))('has no default for %s', (name) => {
+  expect(() =>
+    parseEnvironment(serverEnvironmentSchema, { ...VARIABLES, [name]: undefined }),
+  ).toThrow(name);
+});
+
+it.each([
+  ['PAYMENT_GATEWAY_URL', 'http://provider.example'],
+  ['SIGNING_SECRET', 'short'],
+  ['ENCRYPTION_KEYS', 'c2hvcnQ='],
+  ['TRUSTED_PROXIES', 'everyone'],
+])('refuses %s=%s', (name, value) => {
+  expect(() => parseEnvironment(serverEnvironmentSchema, { ...VARIABLES, [name]: value })).toThrow(
+    name,
+  );
+});
