@@ -5,10 +5,14 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
 import type { Feature, Geometry, MultiPolygon, Polygon } from 'geojson';
 import { feature as decodeFeatures } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
+import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
 import { readBundledFile } from './bundled-files.ts';
 
 type Boundary = Feature<Polygon | MultiPolygon, Neighborhood>;
+
+interface NeighborhoodCollection extends GeometryCollection<Neighborhood> {
+  geometries: (GeometryObject<Neighborhood> & { properties: Neighborhood })[];
+}
 
 // The boundaries are simplified, and a building on a border road may lie just across the line.
 const LAND_TOLERANCE_METERS = 500;
@@ -20,35 +24,41 @@ function isBoundary(feature: Feature<Geometry, Neighborhood>): feature is Bounda
   return feature.geometry.type === 'Polygon' || feature.geometry.type === 'MultiPolygon';
 }
 
-function loadBoundaries(): Boundary[] {
-  const topology: Topology<{ neighborhoods: GeometryCollection<Neighborhood> }> = JSON.parse(
-    readBundledFile('boundaries.generated.topojson'),
-  );
-  const { features } = decodeFeatures(topology, topology.objects.neighborhoods);
-  // Turf tests a point against `bbox` before it walks the polygon.
-  return features.filter(isBoundary).map((boundary) => ({ ...boundary, bbox: bbox(boundary) }));
+function readTopology(): Topology<{ neighborhoods: NeighborhoodCollection }> {
+  return JSON.parse(readBundledFile('boundaries.generated.topojson'));
 }
 
-const BOUNDARIES = loadBoundaries();
+export const NEIGHBORHOODS = readTopology().objects.neighborhoods.geometries.map(
+  (geometry) => geometry.properties,
+);
 
-const BOUNDARIES_BY_DISTRICT_CODE = new Map<string, Boundary[]>();
-for (const boundary of BOUNDARIES) {
-  const { districtCode } = boundary.properties;
-  BOUNDARIES_BY_DISTRICT_CODE.set(districtCode, [...listBoundaries(districtCode), boundary]);
-}
+const NEIGHBORHOODS_BY_KEY = new Map(
+  NEIGHBORHOODS.map((neighborhood) => [
+    neighborhood.districtCode + neighborhood.name,
+    neighborhood,
+  ]),
+);
 
-export const NEIGHBORHOODS = BOUNDARIES.map((boundary) => boundary.properties);
+let decodedBoundaries: Boundary[] | undefined;
 
-function listBoundaries(districtCode: string): Boundary[] {
-  return BOUNDARIES_BY_DISTRICT_CODE.get(districtCode) ?? [];
+/** Decodes the polygons at first use, because they take ten times the memory of the file. */
+function getBoundaries(): Boundary[] {
+  if (!decodedBoundaries) {
+    const topology = readTopology();
+    const { features } = decodeFeatures<Neighborhood>(topology, topology.objects.neighborhoods);
+    // Turf tests a point against `bbox` before it walks the polygon.
+    decodedBoundaries = features
+      .filter(isBoundary)
+      .map((boundary) => ({ ...boundary, bbox: bbox(boundary) }));
+  }
+  return decodedBoundaries;
 }
 
 export function findNeighborhoodByName(
   districtCode: string,
   name: string,
 ): Neighborhood | undefined {
-  return listBoundaries(districtCode).find(({ properties }) => properties.name === name)
-    ?.properties;
+  return NEIGHBORHOODS_BY_KEY.get(districtCode + name);
 }
 
 /** A cheap test that spares measuring the distance to boundaries beyond either tolerance. */
@@ -63,7 +73,10 @@ export function findNeighborhoodAt(
   districts: District[],
 ): Neighborhood | undefined {
   const position = [lng, lat];
-  const candidates = districts.flatMap((district) => listBoundaries(district.code));
+  const districtCodes = new Set(districts.map((district) => district.code));
+  const candidates = getBoundaries().filter(({ properties }) =>
+    districtCodes.has(properties.districtCode),
+  );
   const enclosingBoundary = candidates.find((boundary) =>
     booleanPointInPolygon(position, boundary),
   );
@@ -71,7 +84,7 @@ export function findNeighborhoodAt(
     return enclosingBoundary.properties;
   }
 
-  const isOnLand = BOUNDARIES.some((boundary) => booleanPointInPolygon(position, boundary));
+  const isOnLand = getBoundaries().some((boundary) => booleanPointInPolygon(position, boundary));
   const toleranceMeters = isOnLand ? LAND_TOLERANCE_METERS : OFFSHORE_TOLERANCE_METERS;
   const [nearest] = candidates
     .filter((boundary) => isNearBoundingBox({ lat, lng }, boundary))

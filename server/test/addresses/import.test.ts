@@ -181,3 +181,11 @@ it('imports nothing when one of the files holds no address', async () => {
 
   expect(await searchAddresses('햇살똠타워')).toEqual([]);
 });
+
+it('imports nothing when a line late in the file is too long', async () => {
+  const rows = [...Array(1000).fill(formatRow()), 'x'.repeat(100_000)];
+
+  await expect(importRows(rows)).rejects.toThrow('Nothing was imported');
+
+  expect(await searchAddresses('햇살똠타워')).toEqual([]);
+});

@@ -1,13 +1,8 @@
 import type { DataSource, EntityManager } from 'typeorm';
-import type { BuildingEntity } from '../building.entity.ts';
 import { readAddressFile } from './address-file.ts';
-import {
-  createStagingTables,
-  type MergeCounts,
-  mergeStagedBuildings,
-  stageEntrances,
-} from './building-merge.ts';
-import { COLUMN_COUNT, parseEntranceRow, type SkipReason } from './entrance-row.ts';
+import { type MergeCounts, mergeStagedBuildings } from './building-merge.ts';
+import { COLUMN_COUNT, type Entrance, parseEntranceRow, type SkipReason } from './entrance-row.ts';
+import { createStagingTable, stageEntrances } from './entrance-staging.ts';
 
 export interface AddressFileReport {
   filePath: string;
@@ -23,37 +18,27 @@ export interface AddressImportReport extends MergeCounts {
 
 type ProgressListener = (byteCount: number) => void;
 
-const BATCH_SIZE = 1000;
 const MAX_LISTED_SKIP_COUNT = 20;
 
-async function stageRows(
-  manager: EntityManager,
+/** Yields the importable rows, and counts every row in `report`. */
+async function* parseEntrances(
   rows: AsyncIterable<string[]>,
   report: AddressFileReport,
-): Promise<void> {
-  let batch: BuildingEntity[] = [];
+): AsyncGenerator<Entrance> {
   let rowNumber = 0;
   for await (const cells of rows) {
     rowNumber += 1;
-    if (cells.every((cell) => cell.trim() === '')) {
-      continue;
-    }
     const result = parseEntranceRow(cells);
-    if (typeof result === 'string') {
+    if (typeof result !== 'string') {
+      report.entranceCount += 1;
+      yield result;
+    } else if (cells.some((cell) => cell.trim() !== '')) {
       report.skippedCount += 1;
       if (report.skippedCount <= MAX_LISTED_SKIP_COUNT) {
         report.skippedRows.push({ rowNumber, reason: result });
       }
-      continue;
-    }
-    report.entranceCount += 1;
-    batch.push(result);
-    if (batch.length === BATCH_SIZE) {
-      await stageEntrances(manager, batch);
-      batch = [];
     }
   }
-  await stageEntrances(manager, batch);
 }
 
 async function stageFile(
@@ -68,7 +53,9 @@ async function stageFile(
     skippedRows: [],
   };
   try {
-    await readAddressFile(filePath, onProgress, (rows) => stageRows(manager, rows, report));
+    await readAddressFile(filePath, onProgress, (rows) =>
+      stageEntrances(manager, parseEntrances(rows, report)),
+    );
     if (report.entranceCount === 0) {
       throw new Error(`no row is an address in the ${COLUMN_COUNT} columns of 위치정보요약DB`);
     }
@@ -87,7 +74,7 @@ export function importAddressFiles(
 ): Promise<AddressImportReport> {
   return dataSource.transaction(async (manager) => {
     await manager.query(`SELECT pg_advisory_xact_lock(hashtext('address import'))`);
-    await createStagingTables(manager);
+    await createStagingTable(manager);
     const files: AddressFileReport[] = [];
     for (const filePath of filePaths) {
       files.push(await stageFile(manager, filePath, onProgress));

@@ -5,11 +5,13 @@ import {
 } from '@holgabun/contracts/districts';
 import { parseInteger } from '@holgabun/contracts/fields';
 import type { GeoPoint } from '@holgabun/contracts/geo';
-import { getKeystrokes } from '@holgabun/contracts/search/normalization';
+import { getInitials, getKeystrokes } from '@holgabun/contracts/search/normalization';
 import proj4 from 'proj4';
 import { findNeighborhoodAt, findNeighborhoodByName } from '../boundaries.ts';
 import type { BuildingEntity } from '../building.entity.ts';
 import { formatAreaName } from '../place.ts';
+
+export type Entrance = BuildingEntity & { roadInitials: string };
 
 export type SkipReason =
   | 'column_count'
@@ -102,7 +104,7 @@ function isValidNumber(value: number): boolean {
 }
 
 /** Reads one entrance of a building, or returns why the row cannot be imported. */
-export function parseEntranceRow(cells: string[]): BuildingEntity | SkipReason {
+export function parseEntranceRow(cells: string[]): Entrance | SkipReason {
   if (cells.length < COLUMN_COUNT || cells.slice(COLUMN_COUNT).some((cell) => cell.trim() !== '')) {
     return 'column_count';
   }
@@ -133,6 +135,7 @@ export function parseEntranceRow(cells: string[]): BuildingEntity | SkipReason {
     isUnderground: levelCode === UNDERGROUND_LEVEL_CODE,
     areaName,
     roadName,
+    roadInitials: getInitials(roadName),
     buildingName,
     nameKey: getKeystrokes(buildingName) || null,
     ...location,
