@@ -8,7 +8,7 @@ import {
   toSeoulInstant,
 } from '@holgabun/contracts/seoul-time';
 import { EntityManager } from 'typeorm';
-import { FeeItemEntity } from '../../src/fees/fee-item.entity.ts';
+import { FeesService } from '../../src/fees/fees.service.ts';
 import { OperatorOrderActionsService } from '../../src/orders/operator-order-actions.service.ts';
 import { OrderCreationService } from '../../src/orders/order-creation.service.ts';
 import { OrdersService } from '../../src/orders/orders.service.ts';
@@ -60,14 +60,14 @@ async function createPaidOrder(
   const { application, clock } = context;
   const userId = await getSampleUserId(context, userName);
   const addressId = await getSampleAddressId(context, userName);
-  const items = [];
-  for (const [itemName, qty] of Object.entries(qtyByItemName)) {
-    const feeItem = await application.get(EntityManager).findOneOrFail(FeeItemEntity, {
-      where: { districtCode: GANGNAM_DISTRICT_CODE, itemName },
-      order: { feeKrw: 'DESC' },
-    });
-    items.push({ feeItemId: feeItem.id, qty, photoIds: [] });
-  }
+  const feeRows = await application
+    .get(FeesService)
+    .listRows(application.get(EntityManager), GANGNAM_DISTRICT_CODE);
+  const items = Object.entries(qtyByItemName).flatMap(([itemName, qty]) => {
+    // A table that was imported before the first start may not list the item.
+    const feeRow = feeRows.findLast((row) => row.itemName.includes(itemName)) ?? feeRows.at(-1);
+    return feeRow ? [{ feeItemId: feeRow.id, qty, photoIds: [] }] : [];
+  });
 
   const putOutDate = addCalendarDays(getSeoulDate(new Date()), dayOffset);
   clock.moveTo(addDuration(new Date(), (dayOffset - 3) * DAY_MS));

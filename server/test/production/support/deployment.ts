@@ -40,6 +40,8 @@ async function createCertificate(directory) {
 /** The compiled server as a child process. It keeps its ports across restarts. */
 class Replica {
   output = '';
+  /** A replica writes here only when it crashes or Node warns. */
+  errorOutput = '';
 
   constructor(variables) {
     this.variables = variables;
@@ -55,7 +57,7 @@ class Replica {
     });
     this.exited = once(this.process, 'exit');
     this.process.stdout.on('data', (chunk) => (this.output += chunk));
-    this.process.stderr.on('data', (chunk) => (this.output += chunk));
+    this.process.stderr.on('data', (chunk) => (this.errorOutput += chunk));
     await vi.waitFor(() => getSuccessBody(this.apiClient.get('/health')), {
       timeout: 60_000,
       interval: 100,
