@@ -1,8 +1,8 @@
 import type { ErrorCode } from '@holgabun/contracts/error-codes';
 import type { FieldError } from '@holgabun/contracts/errors';
 import type { TFunction } from 'i18next';
-import * as korean from '@/localization/ko';
-import type { OperatorErrorCode } from '@/localization/operator-error-code';
+import * as korean from '../localization/ko';
+import type { OperatorErrorCode } from '../localization/operator-error-code';
 import { RequestError } from './request-error';
 
 function isOperatorErrorCode(code: ErrorCode): code is OperatorErrorCode {

@@ -1,3 +1,3 @@
 'use client';
 
-export { RenderErrorScreen as default } from '@/screens/shell/render-error-screen';
+export { RenderErrorScreen as default } from '../screens/shell/render-error-screen';

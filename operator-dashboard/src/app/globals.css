@@ -23,7 +23,7 @@
 
 @layer components {
   .input {
-    @apply min-h-10 rounded-xl border border-border-strong bg-surface px-3 py-2 placeholder:text-placeholder aria-[invalid=true]:border-error;
+    @apply min-h-10 min-w-0 rounded-xl border border-border-strong bg-surface px-3 py-2 placeholder:text-placeholder focus-visible:-outline-offset-1 aria-[invalid=true]:border-error aria-[invalid=true]:outline-error;
   }
 
   .checkbox {

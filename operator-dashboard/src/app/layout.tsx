@@ -2,7 +2,7 @@ import '@fontsource-variable/inter/index.css';
 import './globals.css';
 import { ThemeProvider } from 'next-themes';
 import type { ReactNode } from 'react';
-import { BrowserRoot } from '@/screens/shell/browser-root';
+import { BrowserRoot } from '../screens/shell/browser-root';
 
 export default function RootLayout({ children }: { children: ReactNode }): ReactNode {
   return (

@@ -1,1 +1,1 @@
-export { OverviewScreen as default } from '@/screens/overview/overview-screen';
+export { OverviewScreen as default } from '../screens/overview/overview-screen';

@@ -3,7 +3,7 @@ import { DownloadIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
-import { translateError } from '@/api/error-messages';
+import { translateError } from '../api/error-messages';
 import { Button } from './button';
 
 interface DownloadButtonProps {

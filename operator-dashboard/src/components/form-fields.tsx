@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import { type ComponentProps, type ReactNode, useId } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import type { ChoiceOption } from '@/utils/choices';
+import type { ChoiceOption } from '../utils/choices';
+import { NativeSelect } from './native-select';
 
 interface FieldProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
@@ -99,13 +100,13 @@ export function SelectField<Input extends FieldValues, Output>({
   return (
     <FieldLayout label={label} hint={hint} errorMessage={getErrorMessage(fieldState.error)}>
       {(attributes) => (
-        <select {...attributes} {...field}>
+        <NativeSelect {...attributes} {...field}>
           {options.map((option) => (
             <option key={option.value} value={option.value}>
               {option.label}
             </option>
           ))}
-        </select>
+        </NativeSelect>
       )}
     </FieldLayout>
   );

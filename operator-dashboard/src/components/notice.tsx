@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { CircleAlertIcon, InfoIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { translateError } from '@/api/error-messages';
+import { translateError } from '../api/error-messages';
 import { type Tone, TONE_CLASSES } from './badge';
 
 export function Notice({ tone, children }: { tone: Tone; children: ReactNode }): ReactNode {

@@ -1,7 +1,7 @@
 import type { StatusChange } from '@holgabun/contracts/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '../hooks/use-formatters';
 import { DetailSection } from './details';
 
 interface TimelineProps {

@@ -23,7 +23,7 @@ import {
   UsersIcon,
   WalletIcon,
 } from 'lucide-react';
-import type * as korean from '@/localization/ko';
+import type * as korean from '../localization/ko';
 
 export interface NavigationItem {
   name: keyof typeof korean.navigation;
@@ -34,12 +34,12 @@ export interface NavigationItem {
 }
 
 interface NavigationGroup {
-  name: keyof typeof korean.navigationGroups;
+  name?: keyof typeof korean.navigationGroups;
   items: NavigationItem[];
 }
 
 export const NAVIGATION_GROUPS: NavigationGroup[] = [
-  { name: 'today', items: [{ name: 'overview', href: '/', icon: LayoutDashboardIcon }] },
+  { items: [{ name: 'overview', href: '/', icon: LayoutDashboardIcon }] },
   {
     name: 'disposal',
     items: [

@@ -1,8 +1,15 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  useIsMutating,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
-import { translateError } from '@/api/error-messages';
-import { hasErrorCode } from '@/api/request-error';
+import { translateError } from '../api/error-messages';
+import { hasErrorCode } from '../api/request-error';
+
+const ACTION_MUTATION_KEY = ['action'];
 
 /** A write. It refetches every query on screen, because one change can move several lists and counts. */
 export function useAction<Result, Variables = void>(
@@ -12,6 +19,7 @@ export function useAction<Result, Variables = void>(
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: ACTION_MUTATION_KEY,
     mutationFn,
     onSuccess: async () => {
       await queryClient.invalidateQueries();
@@ -27,4 +35,8 @@ export function useAction<Result, Variables = void>(
       }
     },
   });
+}
+
+export function useIsActionPending(): boolean {
+  return useIsMutating({ mutationKey: ACTION_MUTATION_KEY }) > 0;
 }

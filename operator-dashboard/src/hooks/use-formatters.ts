@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ENGLISH_FORMATTERS, type Formatters, KOREAN_FORMATTERS } from '@/localization/formatters';
+import { ENGLISH_FORMATTERS, type Formatters, KOREAN_FORMATTERS } from '../localization/formatters';
 
 export function useFormatters(): Formatters {
   const { i18n } = useTranslation();

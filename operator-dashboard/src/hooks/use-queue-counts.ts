@@ -1,7 +1,7 @@
 import type { QueueCounts } from '@holgabun/contracts/overview';
 import { SECOND_MS } from '@holgabun/contracts/seoul-time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getQueueCounts } from '@/api/overview';
+import { getQueueCounts } from '../api/overview';
 
 const REFETCH_INTERVAL_MS = 30 * SECOND_MS;
 

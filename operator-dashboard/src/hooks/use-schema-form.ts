@@ -11,8 +11,8 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { translateFieldError } from '@/api/error-messages';
-import { RequestError } from '@/api/request-error';
+import { translateFieldError } from '../api/error-messages';
+import { RequestError } from '../api/request-error';
 
 export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output>;
 

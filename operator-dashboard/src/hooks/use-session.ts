@@ -1,7 +1,7 @@
 import type { Operator } from '@holgabun/contracts/operators';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getCurrentOperator } from '@/api/operators';
-import { SESSION_QUERY_KEY } from '@/api/query-client';
+import { getCurrentOperator } from '../api/operators';
+import { SESSION_QUERY_KEY } from '../api/query-client';
 
 export function useSession(): UseQueryResult<Operator> {
   return useQuery({

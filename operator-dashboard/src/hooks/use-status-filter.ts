@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { ChoiceProps } from '@/utils/choices';
+import type { ChoiceProps } from '../utils/choices';
 import { useUrlParam } from './use-url-param';
 
 const ALL_STATUSES = 'all';

@@ -10,6 +10,7 @@ export interface Formatters {
   /** Takes `YYYY-MM-DD`. */
   formatDate: (date: string) => string;
   formatShortDate: (date: string) => string;
+  formatBirthDate: (date: string) => string;
   /** Takes `YYYY-MM`. */
   formatMonth: (month: string) => string;
   formatInstant: (instant: string) => string;
@@ -35,6 +36,7 @@ function createFormatters(locale: 'ko' | 'en'): Formatters {
   const wonFormat = new Intl.NumberFormat(locale, { style: 'currency', currency: 'KRW' });
   const dateFormat = createDateFormat({ year: 'numeric', day: 'numeric', weekday: 'short' });
   const shortDateFormat = createDateFormat({ day: 'numeric' });
+  const birthDateFormat = createDateFormat({ year: 'numeric', day: 'numeric' });
   const monthFormat = createDateFormat({ year: 'numeric', month: 'long' });
   const instantFormat = createDateFormat({
     year: 'numeric',
@@ -54,6 +56,7 @@ function createFormatters(locale: 'ko' | 'en'): Formatters {
       locale === 'ko' ? `${formatNumber(amountKrw)}원` : wonFormat.format(amountKrw),
     formatDate: (date) => dateFormat.format(toSeoulInstant(date, '12:00')),
     formatShortDate: (date) => shortDateFormat.format(toSeoulInstant(date, '12:00')),
+    formatBirthDate: (date) => birthDateFormat.format(toSeoulInstant(date, '12:00')),
     formatMonth: (month) => monthFormat.format(toSeoulInstant(`${month}-15`)),
     formatInstant: (instant) => instantFormat.format(new Date(instant)),
   };

@@ -25,12 +25,17 @@ export function registerDashboardFiles(fastify: FastifyInstance, exportDirectory
   if (!existsSync(exportDirectory)) {
     return;
   }
-  fastify.register(fastifyStatic, {
-    root: exportDirectory,
-    prefix: BASE_PATH,
-    redirect: true,
-    cacheControl: false,
-    decorateReply: false,
-    setHeaders: setFileHeaders,
-  });
+  fastify.get(BASE_PATH, (_request, reply) => reply.redirect(`${BASE_PATH}/`));
+  fastify.register(
+    async (dashboard) => {
+      await dashboard.register(fastifyStatic, {
+        root: exportDirectory,
+        redirect: true,
+        cacheControl: false,
+        setHeaders: setFileHeaders,
+      });
+      dashboard.setNotFoundHandler((_request, reply) => reply.status(404).sendFile('404.html'));
+    },
+    { prefix: BASE_PATH },
+  );
 }

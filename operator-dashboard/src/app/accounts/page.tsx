@@ -1,1 +1,1 @@
-export { AccountsScreen as default } from '@/screens/accounts/accounts-screen';
+export { AccountsScreen as default } from '../../screens/accounts/accounts-screen';

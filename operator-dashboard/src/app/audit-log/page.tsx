@@ -1,1 +1,1 @@
-export { AuditLogScreen as default } from '@/screens/audit-log/audit-log-screen';
+export { AuditLogScreen as default } from '../../screens/audit-log/audit-log-screen';

@@ -1,1 +1,1 @@
-export { CarryOutScreen as default } from '@/screens/carry-out/carry-out-screen';
+export { CarryOutScreen as default } from '../../screens/carry-out/carry-out-screen';

@@ -1,1 +1,1 @@
-export { ConstructionReportsScreen as default } from '@/screens/construction/construction-reports-screen';
+export { ConstructionReportsScreen as default } from '../../screens/construction/construction-reports-screen';

@@ -1,1 +1,1 @@
-export { ContentReportsScreen as default } from '@/screens/moderation/content-reports-screen';
+export { ContentReportsScreen as default } from '../../screens/moderation/content-reports-screen';

@@ -1,1 +1,1 @@
-export { DictionaryScreen as default } from '@/screens/dictionary/dictionary-screen';
+export { DictionaryScreen as default } from '../../screens/dictionary/dictionary-screen';

@@ -1,1 +1,1 @@
-export { DisputesScreen as default } from '@/screens/carry-out/claims-screen';
+export { DisputesScreen as default } from '../../screens/carry-out/claims-screen';

@@ -1,1 +1,1 @@
-export { DonationsScreen as default } from '@/screens/donations/donations-screen';
+export { DonationsScreen as default } from '../../screens/donations/donations-screen';

@@ -1,1 +1,1 @@
-export { FeesScreen as default } from '@/screens/fees/fees-screen';
+export { FeesScreen as default } from '../../screens/fees/fees-screen';

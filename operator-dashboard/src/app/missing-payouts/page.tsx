@@ -1,1 +1,1 @@
-export { MissingPayoutsScreen as default } from '@/screens/payouts/missing-payouts-screen';
+export { MissingPayoutsScreen as default } from '../../screens/payouts/missing-payouts-screen';

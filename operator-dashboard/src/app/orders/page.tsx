@@ -1,1 +1,1 @@
-export { OrdersScreen as default } from '@/screens/orders/orders-screen';
+export { OrdersScreen as default } from '../../screens/orders/orders-screen';

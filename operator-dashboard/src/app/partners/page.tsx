@@ -1,1 +1,1 @@
-export { PartnersScreen as default } from '@/screens/partners/partners-screen';
+export { PartnersScreen as default } from '../../screens/partners/partners-screen';

@@ -1,1 +1,1 @@
-export { PaymentsScreen as default } from '@/screens/payments/payments-screen';
+export { PaymentsScreen as default } from '../../screens/payments/payments-screen';

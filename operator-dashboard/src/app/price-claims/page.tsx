@@ -1,1 +1,1 @@
-export { PriceClaimsScreen as default } from '@/screens/carry-out/claims-screen';
+export { PriceClaimsScreen as default } from '../../screens/carry-out/claims-screen';

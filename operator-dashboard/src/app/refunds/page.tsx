@@ -1,1 +1,1 @@
-export { RefundsScreen as default } from '@/screens/payments/refunds-screen';
+export { RefundsScreen as default } from '../../screens/payments/refunds-screen';

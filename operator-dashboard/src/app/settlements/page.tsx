@@ -1,1 +1,1 @@
-export { SettlementsScreen as default } from '@/screens/settlements/settlements-screen';
+export { SettlementsScreen as default } from '../../screens/settlements/settlements-screen';

@@ -1,1 +1,1 @@
-export { SuggestionsScreen as default } from '@/screens/dictionary/suggestions-screen';
+export { SuggestionsScreen as default } from '../../screens/dictionary/suggestions-screen';

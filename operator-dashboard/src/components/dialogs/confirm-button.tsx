@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '@/components/button';
-import { ErrorNotice } from '@/components/notice';
-import { useAction } from '@/hooks/use-action';
+import { useAction } from '../../hooks/use-action';
+import { Button, type ButtonProps } from '../button';
+import { ErrorNotice } from '../notice';
 import { Dialog } from './dialog';
 import { DialogButton } from './dialog-button';
 
@@ -34,7 +34,7 @@ function ConfirmDialog({
       onClose={onClose}
       actions={
         <>
-          <Button variant="ghost" onClick={onClose}>
+          <Button variant="ghost" disabled={action.isPending} onClick={onClose}>
             {t('common.back')}
           </Button>
           <Button

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Button, type ButtonProps } from '@/components/button';
+import { Button, type ButtonProps } from '../button';
 
 interface DialogButtonProps extends Omit<ButtonProps, 'children'> {
   label: string;

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import { XIcon } from 'lucide-react';
 import { Dialog as RadixDialog } from 'radix-ui';
-import { type ReactNode, useId, useState } from 'react';
+import { type ReactNode, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
+import { useIsActionPending } from '../../hooks/use-action';
+import { Button } from '../button';
 
 const WIDTH_CLASSES = { small: 'max-w-md', medium: 'max-w-2xl', large: 'max-w-5xl' };
 
@@ -31,15 +32,32 @@ export function Dialog({
   const { t } = useTranslation();
   const [openerElement] = useState(document.activeElement);
   const descriptionId = useId();
+  const contentRef = useRef<HTMLDivElement>(null);
+  const isActionPending = useIsActionPending();
+
+  /** Radix would focus the first control, which can be a destructive action. */
+  function focusContent(event: Event): void {
+    event.preventDefault();
+    contentRef.current?.focus();
+  }
+
+  /** The dialog stays open during a write, because it is where a failure is shown. */
+  function requestClose(): void {
+    if (!isActionPending) {
+      onClose?.();
+    }
+  }
 
   return (
-    <RadixDialog.Root open onOpenChange={() => onClose?.()}>
+    <RadixDialog.Root open onOpenChange={requestClose}>
       <RadixDialog.Portal>
         <RadixDialog.Overlay
           className={clsx('fixed inset-0 z-30', onClose ? 'bg-scrim opacity-50' : 'bg-background')}
         />
         <RadixDialog.Content
           aria-describedby={description ? descriptionId : undefined}
+          ref={contentRef}
+          onOpenAutoFocus={focusContent}
           onCloseAutoFocus={() => openerElement instanceof HTMLElement && openerElement.focus()}
           className={clsx(
             'fixed inset-0 z-30 m-auto flex h-fit max-h-[92vh] w-[calc(100%-2rem)] flex-col rounded-action border bg-surface shadow-2xl outline-none',
@@ -67,7 +85,7 @@ export function Dialog({
               icon={XIcon}
               aria-label={t('common.close')}
               className="absolute right-3 top-3.5"
-              onClick={onClose}
+              onClick={requestClose}
             />
           )}
         </RadixDialog.Content>

@@ -1,10 +1,10 @@
 import { type ReactNode, useId, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '@/components/button';
-import { ErrorNotice } from '@/components/notice';
-import { useAction } from '@/hooks/use-action';
-import { type SchemaForm, showServerFieldErrors } from '@/hooks/use-schema-form';
+import { useAction } from '../../hooks/use-action';
+import { type SchemaForm, showServerFieldErrors } from '../../hooks/use-schema-form';
+import { Button, type ButtonProps } from '../button';
+import { ErrorNotice } from '../notice';
 import type { ActionTexts } from './confirm-button';
 import { Dialog, type DialogProps } from './dialog';
 
@@ -48,7 +48,7 @@ export function FormDialog<Input extends FieldValues, Output>({
             <ErrorNotice error={action.error} />
           </div>
           <div className="mr-auto">{secondaryAction}</div>
-          <Button variant="ghost" onClick={requestClose}>
+          <Button variant="ghost" disabled={action.isPending} onClick={requestClose}>
             {t('common.back')}
           </Button>
           <Button type="submit" form={formId} variant={variant} isPending={action.isPending}>

@@ -1,9 +1,9 @@
 import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ButtonProps } from '@/components/button';
-import { TextAreaField } from '@/components/form-fields';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import type { ButtonProps } from '../button';
+import { TextAreaField } from '../form-fields';
 import type { ActionTexts } from './confirm-button';
 import { DialogButton } from './dialog-button';
 import { FormDialog } from './form-dialog';

@@ -1,8 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '@/components/query-states';
-import { useOpenRecord } from '@/hooks/use-open-record';
+import { useOpenRecord } from '../../hooks/use-open-record';
+import { ErrorState } from '../query-states';
 import { Dialog } from './dialog';
 
 interface RecordDialogLoaderProps<Data> {
@@ -22,6 +22,8 @@ export function RecordDialogLoader<Data>({
   const { data, error, refetch } = useQuery({
     queryKey: [recordName, openId],
     queryFn: openId ? () => fetchRecord(openId) : skipToken,
+    // Not cached, because a form starts from the first result.
+    gcTime: 0,
   });
 
   if (!openId) {

@@ -1,7 +1,7 @@
 import { DISTRICTS } from '@holgabun/contracts/districts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '../../hooks/use-formatters';
 import { Select } from './select';
 
 interface DistrictSelectProps {

@@ -11,6 +11,7 @@ interface SearchFormProps {
 }
 
 export function SearchForm({ label, value, onSearch }: SearchFormProps): ReactNode {
+  const { t } = useTranslation();
   const { register, handleSubmit } = useForm({ values: { text: value } });
   const submitSearch = handleSubmit(({ text }) => onSearch(text.trim()));
   return (
@@ -29,20 +30,13 @@ export function SearchForm({ label, value, onSearch }: SearchFormProps): ReactNo
         className="input w-full pr-10"
         {...register('text')}
       />
-      <SubmitSearchButton />
+      <button
+        type="submit"
+        aria-label={t('common.search')}
+        className="absolute right-0 top-0 grid size-10 place-items-center rounded-xl text-muted"
+      >
+        <SearchIcon className="size-4" />
+      </button>
     </form>
-  );
-}
-
-function SubmitSearchButton(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <button
-      type="submit"
-      aria-label={t('common.search')}
-      className="absolute right-0 top-0 grid size-10 place-items-center rounded-xl text-muted"
-    >
-      <SearchIcon className="size-4" />
-    </button>
   );
 }

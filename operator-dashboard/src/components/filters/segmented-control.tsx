@@ -1,6 +1,6 @@
 import { ToggleGroup } from 'radix-ui';
 import type { ReactNode } from 'react';
-import type { ChoiceProps } from '@/utils/choices';
+import type { ChoiceProps } from '../../utils/choices';
 
 export function SegmentedControl({ label, value, options, onChange }: ChoiceProps): ReactNode {
   return (

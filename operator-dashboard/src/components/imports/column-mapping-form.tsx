@@ -2,11 +2,12 @@ import type { TableLayout } from '@holgabun/contracts/imports';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { FieldLayout } from '@/components/form-fields';
-import { Notice } from '@/components/notice';
-import { type Column, DataTable } from '@/components/tables/data-table';
+import { Button } from '../button';
+import { Card } from '../card';
+import { FieldLayout } from '../form-fields';
+import { NativeSelect } from '../native-select';
+import { Notice } from '../notice';
+import { type Column, DataTable } from '../tables/data-table';
 
 export interface ImportField {
   name: string;
@@ -67,7 +68,7 @@ export function ColumnMappingForm({ layout, fields, onSubmit }: ColumnMappingFor
             errorMessage={formState.errors[field.name]?.message}
           >
             {(attributes) => (
-              <select
+              <NativeSelect
                 {...attributes}
                 {...register(field.name, {
                   validate: (_value, values) => validateColumn(field, values),
@@ -81,7 +82,7 @@ export function ColumnMappingForm({ layout, fields, onSubmit }: ColumnMappingFor
                     {label}
                   </option>
                 ))}
-              </select>
+              </NativeSelect>
             )}
           </FieldLayout>
         ))}

@@ -3,9 +3,9 @@ import { clsx } from 'clsx';
 import { FileSpreadsheetIcon, UploadIcon } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CaptionedText } from '@/components/captioned-text';
-import { IconCircle } from '@/components/icon-circle';
-import { Notice } from '@/components/notice';
+import { CaptionedText } from '../captioned-text';
+import { IconCircle } from '../icon-circle';
+import { Notice } from '../notice';
 
 interface FilePickerProps {
   file: File | undefined;

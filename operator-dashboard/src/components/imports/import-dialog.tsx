@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ImportPreview, ImportRequest } from '@/api/imports';
-import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialogs/dialog';
-import { DistrictSelect } from '@/components/filters/district-select';
-import { ErrorNotice, Notice } from '@/components/notice';
-import { Skeleton } from '@/components/query-states';
-import { useAction } from '@/hooks/use-action';
+import type { ImportPreview, ImportRequest } from '../../api/imports';
+import { useAction } from '../../hooks/use-action';
+import { Button } from '../button';
+import { Dialog } from '../dialogs/dialog';
+import { DistrictSelect } from '../filters/district-select';
+import { ErrorNotice, Notice } from '../notice';
+import { Skeleton } from '../query-states';
 import { ColumnMappingForm, type ImportField } from './column-mapping-form';
 import { FilePicker } from './file-picker';
 

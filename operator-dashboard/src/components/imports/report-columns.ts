@@ -1,6 +1,6 @@
 import type { RowLocation } from '@holgabun/contracts/imports';
 import type { TFunction } from 'i18next';
-import type { Column } from '@/components/tables/data-table';
+import type { Column } from '../tables/data-table';
 
 export function createRowNumberColumn(t: TFunction): Column<RowLocation> {
   return {

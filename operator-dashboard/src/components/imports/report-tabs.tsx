@@ -2,8 +2,8 @@ import { MAX_LISTED_ROW_COUNT, type RowList } from '@holgabun/contracts/imports'
 import { Tabs } from 'radix-ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Column, DataTable } from '@/components/tables/data-table';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '../../hooks/use-formatters';
+import { type Column, DataTable } from '../tables/data-table';
 
 interface ReportTab {
   label: string;

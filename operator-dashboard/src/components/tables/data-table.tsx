@@ -8,14 +8,14 @@ import {
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/query-states';
+import { EmptyState } from '../query-states';
 
 const features = tableFeatures({ rowSelectionFeature });
 
 const COLUMN_CLASSES = {
   text: 'text-left',
   compact: 'whitespace-nowrap text-left',
-  number: 'whitespace-nowrap text-right tabular-nums',
+  number: 'whitespace-nowrap pr-7 text-right tabular-nums',
   printOnly: 'hidden text-left print:table-cell',
 };
 

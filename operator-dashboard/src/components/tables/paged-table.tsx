@@ -1,9 +1,9 @@
 import { ChevronDownIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
-import { QueryContent } from '@/components/query-states';
-import type { PagedList } from '@/hooks/use-paged-list';
+import type { PagedList } from '../../hooks/use-paged-list';
+import { Button } from '../button';
+import { QueryContent } from '../query-states';
 import { type Column, DataTable } from './data-table';
 
 interface PagedTableProps<Row> {

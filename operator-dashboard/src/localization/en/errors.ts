@@ -41,7 +41,6 @@ export const errorCodes: typeof korean.errorCodes = {
   CHARITY_DETAILS_REQUIRED: 'Enter the charity’s details in Settings first.',
   DICTIONARY_NAME_TAKEN: 'The dictionary already has an entry with this name.',
   PARTNER_CHECKS_INCOMPLETE: 'Approval needs all three checks.',
-  PAYMENT_IN_PROGRESS: 'A payment is in progress. Try again once it has a result.',
   RECEIPT_NOT_REQUESTED: 'The donor did not request a receipt.',
   REFUND_EXCEEDS_PAYMENT: 'At most ₩{{refundableKrw, number}} can be refunded.',
   TAX_ID_REQUIRED: 'The donor must enter a tax ID in the app first.',

@@ -20,6 +20,7 @@ export const partners: typeof korean.partners = {
   checks: 'Identity checks',
   passed: 'Passed',
   notPassed: 'Not passed',
+  checkNeeded: 'Needed',
   passCheck: 'Confirm match',
   revokeCheck: 'Revoke',
   result: 'Result',

@@ -18,7 +18,6 @@ export const shell: typeof korean.shell = {
 };
 
 export const navigationGroups: typeof korean.navigationGroups = {
-  today: 'Today',
   disposal: 'Disposal',
   review: 'Review',
   money: 'Money',

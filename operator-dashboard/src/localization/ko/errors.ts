@@ -39,7 +39,6 @@ export const errorCodes = {
   CHARITY_DETAILS_REQUIRED: '설정에서 기부 단체 정보를 먼저 입력해 주세요.',
   DICTIONARY_NAME_TAKEN: '같은 이름의 품목이 사전에 이미 있어요.',
   PARTNER_CHECKS_INCOMPLETE: '세 가지 확인을 모두 마쳐야 승인할 수 있어요.',
-  PAYMENT_IN_PROGRESS: '결제가 진행 중이에요. 결과가 나온 뒤 다시 시도해 주세요.',
   RECEIPT_NOT_REQUESTED: '기부자가 영수증을 신청하지 않았어요.',
   REFUND_EXCEEDS_PAYMENT: '{{refundableKrw, number}}원까지 환불할 수 있어요.',
   TAX_ID_REQUIRED: '기부자가 앱에서 주민등록번호를 입력해야 발급할 수 있어요.',

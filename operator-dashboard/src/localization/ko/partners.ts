@@ -18,6 +18,7 @@ export const partners = {
   checks: '신원 확인',
   passed: '통과',
   notPassed: '미통과',
+  checkNeeded: '확인 필요',
   passCheck: '일치 확인',
   revokeCheck: '확인 취소',
   result: '조회 결과',

@@ -16,7 +16,6 @@ export const shell = {
 };
 
 export const navigationGroups = {
-  today: '오늘',
   disposal: '배출과 수거',
   review: '심사',
   money: '결제와 정산',

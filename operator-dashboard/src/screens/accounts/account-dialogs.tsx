@@ -9,12 +9,12 @@ import { formatPhone } from '@holgabun/contracts/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { createOperator, updateOperator } from '@/api/operators';
-import { ConfirmButton } from '@/components/dialogs/confirm-button';
-import { FormDialog } from '@/components/dialogs/form-dialog';
-import { TextField } from '@/components/form-fields';
-import { useSchemaForm } from '@/hooks/use-schema-form';
-import { useSession } from '@/hooks/use-session';
+import { createOperator, updateOperator } from '../../api/operators';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { TextField } from '../../components/form-fields';
+import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useSession } from '../../hooks/use-session';
 
 /** An empty password keeps the current one. */
 const editAccountSchema = updateOperatorRequestSchema.extend({

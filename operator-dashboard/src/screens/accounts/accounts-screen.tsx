@@ -5,16 +5,16 @@ import { formatPhone } from '@holgabun/contracts/phone';
 import { PlusIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listOperators } from '@/api/operators';
-import { Badge } from '@/components/badge';
-import { Card } from '@/components/card';
-import { DialogButton } from '@/components/dialogs/dialog-button';
-import { Screen } from '@/components/screen';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useOpenRecord } from '@/hooks/use-open-record';
-import { usePagedList } from '@/hooks/use-paged-list';
+import { listOperators } from '../../api/operators';
+import { Badge } from '../../components/badge';
+import { Card } from '../../components/card';
+import { DialogButton } from '../../components/dialogs/dialog-button';
+import { Screen } from '../../components/screen';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useOpenRecord } from '../../hooks/use-open-record';
+import { usePagedList } from '../../hooks/use-paged-list';
 import { CreateAccountDialog, EditAccountDialog } from './account-dialogs';
 
 export function AccountsScreen(): ReactNode {

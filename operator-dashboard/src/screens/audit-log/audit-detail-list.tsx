@@ -2,7 +2,7 @@ import type { AuditDetails } from '@holgabun/contracts/audit-log';
 import { formatReservationNo } from '@holgabun/contracts/reservation-number';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '../../hooks/use-formatters';
 
 /** Shows the details that have a label. The others are ids. */
 export function AuditDetailList({ details }: { details: AuditDetails }): ReactNode {

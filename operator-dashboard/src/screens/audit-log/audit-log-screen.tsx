@@ -10,15 +10,15 @@ import { idSchema } from '@holgabun/contracts/fields';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listAuditEntries, listOperators } from '@/api/operators';
-import { Card } from '@/components/card';
-import { Select } from '@/components/filters/select';
-import { Screen } from '@/components/screen';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { usePagedList } from '@/hooks/use-paged-list';
-import { useUrlParam } from '@/hooks/use-url-param';
+import { listAuditEntries, listOperators } from '../../api/operators';
+import { Card } from '../../components/card';
+import { Select } from '../../components/filters/select';
+import { Screen } from '../../components/screen';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { usePagedList } from '../../hooks/use-paged-list';
+import { useUrlParam } from '../../hooks/use-url-param';
 import { AuditDetailList } from './audit-detail-list';
 
 /** The pages that can open a record by its id. */

@@ -3,12 +3,13 @@ import type { TFunction } from 'i18next';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CaptionedText } from '@/components/captioned-text';
-import { Contact } from '@/components/contact';
-import { Detail, DetailList } from '@/components/details';
-import { PhotoGallery } from '@/components/photo-gallery';
-import { useFormatters } from '@/hooks/use-formatters';
-import { formatAddress } from '@/utils/addresses';
+import { CaptionedText } from '../../components/captioned-text';
+import { Contact } from '../../components/contact';
+import { Detail, DetailList } from '../../components/details';
+import { PaidAmount } from '../../components/paid-amount';
+import { PhotoGallery } from '../../components/photo-gallery';
+import { useFormatters } from '../../hooks/use-formatters';
+import { formatAddress } from '../../utils/addresses';
 
 function formatFloor(t: TFunction, floor: number): string {
   if (floor === 0) {
@@ -48,7 +49,9 @@ export function CarryOutDetails({ request }: { request: OperatorCarryOut }): Rea
         {request.completedAt && formatInstant(request.completedAt)}
       </Detail>
       <Detail label={t('carryOut.price')}>
-        {request.priceKrw !== null && formatKrw(request.priceKrw)}
+        {request.priceKrw !== null && (
+          <PaidAmount orderRef={request.id} amountKrw={request.priceKrw} />
+        )}
       </Detail>
       <Detail label={t('payments.refundedAmount')}>
         {request.refundKrw > 0 && formatKrw(request.refundKrw)}

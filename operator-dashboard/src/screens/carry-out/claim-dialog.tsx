@@ -5,17 +5,17 @@ import {
 } from '@holgabun/contracts/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { approveClaim, rejectClaim } from '@/api/carry-out';
-import { Detail, DetailList, DetailSection } from '@/components/details';
-import { ConfirmButton } from '@/components/dialogs/confirm-button';
-import { Dialog } from '@/components/dialogs/dialog';
-import { DialogButton } from '@/components/dialogs/dialog-button';
-import { FormDialog } from '@/components/dialogs/form-dialog';
-import { ReasonButton } from '@/components/dialogs/reason-button';
-import { TextField } from '@/components/form-fields';
-import { PhotoGallery } from '@/components/photo-gallery';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { approveClaim, rejectClaim } from '../../api/carry-out';
+import { Detail, DetailList, DetailSection } from '../../components/details';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
+import { Dialog } from '../../components/dialogs/dialog';
+import { DialogButton } from '../../components/dialogs/dialog-button';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { ReasonButton } from '../../components/dialogs/reason-button';
+import { TextField } from '../../components/form-fields';
+import { PhotoGallery } from '../../components/photo-gallery';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 import { CarryOutDetails, CarryOutPhotos } from './carry-out-details';
 import { ClaimStatusBadge } from './status-badges';
 

@@ -4,17 +4,17 @@ import { CLAIM_STATUSES, type ClaimType } from '@holgabun/contracts/carry-out-cl
 import type { OperatorClaim } from '@holgabun/contracts/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listClaims } from '@/api/carry-out';
-import { Card } from '@/components/card';
-import { Contact } from '@/components/contact';
-import { SegmentedControl } from '@/components/filters/segmented-control';
-import { Screen } from '@/components/screen';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useOpenRecord } from '@/hooks/use-open-record';
-import { usePagedList } from '@/hooks/use-paged-list';
-import { useStatusFilter } from '@/hooks/use-status-filter';
+import { listClaims } from '../../api/carry-out';
+import { Card } from '../../components/card';
+import { Contact } from '../../components/contact';
+import { SegmentedControl } from '../../components/filters/segmented-control';
+import { Screen } from '../../components/screen';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useOpenRecord } from '../../hooks/use-open-record';
+import { usePagedList } from '../../hooks/use-paged-list';
+import { useStatusFilter } from '../../hooks/use-status-filter';
 import { ClaimDialog } from './claim-dialog';
 import { ClaimStatusBadge } from './status-badges';
 

@@ -2,7 +2,7 @@ import type { ClaimStatus } from '@holgabun/contracts/carry-out-claims';
 import type { CarryOutStatus } from '@holgabun/contracts/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, type Tone } from '@/components/badge';
+import { Badge, type Tone } from '../../components/badge';
 
 const CARRY_OUT_TONES: Record<CarryOutStatus, Tone> = {
   open: 'info',

@@ -1,13 +1,13 @@
 import type { OperatorConstructionReport } from '@holgabun/contracts/construction';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { acceptConstructionReport, rejectConstructionReport } from '@/api/construction';
-import { Contact } from '@/components/contact';
-import { Detail, DetailList } from '@/components/details';
-import { ConfirmButton } from '@/components/dialogs/confirm-button';
-import { Dialog } from '@/components/dialogs/dialog';
-import { ReasonButton } from '@/components/dialogs/reason-button';
-import { useFormatters } from '@/hooks/use-formatters';
+import { acceptConstructionReport, rejectConstructionReport } from '../../api/construction';
+import { Contact } from '../../components/contact';
+import { Detail, DetailList } from '../../components/details';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
+import { Dialog } from '../../components/dialogs/dialog';
+import { ReasonButton } from '../../components/dialogs/reason-button';
+import { useFormatters } from '../../hooks/use-formatters';
 import { ConstructionStatusBadge } from './construction-status-badge';
 
 export function ConstructionReportDialog({

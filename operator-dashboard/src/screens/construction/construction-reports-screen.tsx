@@ -4,17 +4,17 @@ import type { OperatorConstructionReport } from '@holgabun/contracts/constructio
 import { CONSTRUCTION_REPORT_STATUSES } from '@holgabun/contracts/construction-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listConstructionReports } from '@/api/construction';
-import { Card } from '@/components/card';
-import { Contact } from '@/components/contact';
-import { SegmentedControl } from '@/components/filters/segmented-control';
-import { Screen } from '@/components/screen';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useOpenRecord } from '@/hooks/use-open-record';
-import { usePagedList } from '@/hooks/use-paged-list';
-import { useStatusFilter } from '@/hooks/use-status-filter';
+import { listConstructionReports } from '../../api/construction';
+import { Card } from '../../components/card';
+import { Contact } from '../../components/contact';
+import { SegmentedControl } from '../../components/filters/segmented-control';
+import { Screen } from '../../components/screen';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useOpenRecord } from '../../hooks/use-open-record';
+import { usePagedList } from '../../hooks/use-paged-list';
+import { useStatusFilter } from '../../hooks/use-status-filter';
 import { ConstructionReportDialog } from './construction-report-dialog';
 import { ConstructionStatusBadge } from './construction-status-badge';
 

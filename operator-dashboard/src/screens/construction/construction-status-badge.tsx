@@ -1,7 +1,7 @@
 import type { ConstructionReportStatus } from '@holgabun/contracts/construction-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, type Tone } from '@/components/badge';
+import { Badge, type Tone } from '../../components/badge';
 
 const STATUS_TONES: Record<ConstructionReportStatus, Tone> = {
   submitted: 'warning',

@@ -3,8 +3,8 @@ import { PlusIcon, Trash2Icon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
-import { SelectField, TextField } from '@/components/form-fields';
+import { Button } from '../../components/button';
+import { SelectField, TextField } from '../../components/form-fields';
 import { type EntryFormControl, listWasteTypeOptions } from './entry-form-values';
 
 export function EntryConditions({ control }: { control: EntryFormControl }): ReactNode {

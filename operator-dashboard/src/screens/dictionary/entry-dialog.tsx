@@ -2,10 +2,10 @@ import { ENTRY_SERVICES, type EntryFields } from '@holgabun/contracts/dictionary
 import { SALE_CATEGORIES } from '@holgabun/contracts/sale-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ActionTexts } from '@/components/dialogs/confirm-button';
-import { FormDialog } from '@/components/dialogs/form-dialog';
-import { SelectField, TextAreaField, TextField } from '@/components/form-fields';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import type { ActionTexts } from '../../components/dialogs/confirm-button';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { SelectField, TextAreaField, TextField } from '../../components/form-fields';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 import { EntryConditions } from './entry-conditions';
 import { entryFormSchema, listWasteTypeOptions, toEntryFormValues } from './entry-form-values';
 

@@ -2,7 +2,7 @@ import { type EntryFields, entryFieldsSchema, WASTE_TYPES } from '@holgabun/cont
 import type { TFunction } from 'i18next';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import type { ChoiceOption } from '@/utils/choices';
+import type { ChoiceOption } from '../../utils/choices';
 
 function splitLines(text: string): string[] {
   return text.split('\n').filter((line) => line.trim() !== '');

@@ -1,12 +1,12 @@
 import type { OperatorEntry, WasteType } from '@holgabun/contracts/dictionary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listEntries } from '@/api/dictionary';
-import { Badge } from '@/components/badge';
-import { CaptionedText } from '@/components/captioned-text';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { usePagedList } from '@/hooks/use-paged-list';
+import { listEntries } from '../../api/dictionary';
+import { Badge } from '../../components/badge';
+import { CaptionedText } from '../../components/captioned-text';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { usePagedList } from '../../hooks/use-paged-list';
 
 interface EntryTableProps {
   q: string;

@@ -3,12 +3,17 @@ import type { Suggestion } from '@holgabun/contracts/dictionary-suggestions';
 import Link from 'next/link';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { acceptSuggestion, createEntry, dismissSuggestion, updateEntry } from '@/api/dictionary';
-import { Card } from '@/components/card';
-import { ConfirmButton } from '@/components/dialogs/confirm-button';
-import { Dialog } from '@/components/dialogs/dialog';
-import { DialogButton } from '@/components/dialogs/dialog-button';
-import { SearchForm } from '@/components/filters/search-form';
+import {
+  acceptSuggestion,
+  createEntry,
+  dismissSuggestion,
+  updateEntry,
+} from '../../api/dictionary';
+import { Card } from '../../components/card';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
+import { Dialog } from '../../components/dialogs/dialog';
+import { DialogButton } from '../../components/dialogs/dialog-button';
+import { SearchForm } from '../../components/filters/search-form';
 import { EntryDialog } from './entry-dialog';
 import { EMPTY_ENTRY } from './entry-form-values';
 import { EntryTable } from './entry-table';

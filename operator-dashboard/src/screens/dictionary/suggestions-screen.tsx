@@ -7,17 +7,17 @@ import {
 } from '@holgabun/contracts/dictionary-suggestions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listSuggestions } from '@/api/dictionary';
-import { Badge, type Tone } from '@/components/badge';
-import { Card } from '@/components/card';
-import { SegmentedControl } from '@/components/filters/segmented-control';
-import { Screen } from '@/components/screen';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useOpenRecord } from '@/hooks/use-open-record';
-import { usePagedList } from '@/hooks/use-paged-list';
-import { useStatusFilter } from '@/hooks/use-status-filter';
+import { listSuggestions } from '../../api/dictionary';
+import { Badge, type Tone } from '../../components/badge';
+import { Card } from '../../components/card';
+import { SegmentedControl } from '../../components/filters/segmented-control';
+import { Screen } from '../../components/screen';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useOpenRecord } from '../../hooks/use-open-record';
+import { usePagedList } from '../../hooks/use-paged-list';
+import { useStatusFilter } from '../../hooks/use-status-filter';
 import { SuggestionDialog } from './suggestion-dialog';
 
 const STATUS_TONES: Record<SuggestionStatus, Tone> = {

@@ -1,14 +1,14 @@
 import { collectDonationRequestSchema, type OperatorDonation } from '@holgabun/contracts/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cancelDonation, collectDonation, getReceiptFile } from '@/api/donations';
-import { getServerDate } from '@/api/server-time';
-import { DialogButton } from '@/components/dialogs/dialog-button';
-import { FormDialog } from '@/components/dialogs/form-dialog';
-import { ReasonButton } from '@/components/dialogs/reason-button';
-import { DownloadButton } from '@/components/download-button';
-import { TextField } from '@/components/form-fields';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { cancelDonation, collectDonation, getReceiptFile } from '../../api/donations';
+import { getServerDate } from '../../api/server-time';
+import { DialogButton } from '../../components/dialogs/dialog-button';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { ReasonButton } from '../../components/dialogs/reason-button';
+import { DownloadButton } from '../../components/download-button';
+import { TextField } from '../../components/form-fields';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 import { getDonationStage } from './donation-status-badge';
 import { ReceiptDialog } from './receipt-dialog';
 

@@ -1,14 +1,14 @@
 import type { OperatorDonationDetail, ValuationLine } from '@holgabun/contracts/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/card';
-import { Contact } from '@/components/contact';
-import { Detail, DetailList } from '@/components/details';
-import { Dialog } from '@/components/dialogs/dialog';
-import { type Column, DataTable } from '@/components/tables/data-table';
-import { Timeline } from '@/components/timeline';
-import { useFormatters } from '@/hooks/use-formatters';
-import { formatAddress } from '@/utils/addresses';
+import { Card } from '../../components/card';
+import { Contact } from '../../components/contact';
+import { Detail, DetailList } from '../../components/details';
+import { Dialog } from '../../components/dialogs/dialog';
+import { type Column, DataTable } from '../../components/tables/data-table';
+import { Timeline } from '../../components/timeline';
+import { useFormatters } from '../../hooks/use-formatters';
+import { formatAddress } from '../../utils/addresses';
 import { DonationActions } from './donation-actions';
 import { DonationStatusBadge } from './donation-status-badge';
 

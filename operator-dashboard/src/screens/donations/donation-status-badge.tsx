@@ -1,7 +1,7 @@
 import { DONATION_FILTERS, type OperatorDonation } from '@holgabun/contracts/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, type Tone } from '@/components/badge';
+import { Badge, type Tone } from '../../components/badge';
 
 type DonationStage = (typeof DONATION_FILTERS)[number];
 

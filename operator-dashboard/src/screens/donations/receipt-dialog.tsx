@@ -8,13 +8,13 @@ import { PlusIcon, Trash2Icon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { issueReceipt } from '@/api/donations';
-import { Button } from '@/components/button';
-import { FormDialog } from '@/components/dialogs/form-dialog';
-import { TextField } from '@/components/form-fields';
-import { Notice } from '@/components/notice';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { issueReceipt } from '../../api/donations';
+import { Button } from '../../components/button';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { TextField } from '../../components/form-fields';
+import { Notice } from '../../components/notice';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 
 const EMPTY_LINE = { itemName: '', qty: '', unitPriceKrw: '' };
 

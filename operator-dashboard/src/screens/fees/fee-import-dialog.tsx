@@ -2,9 +2,9 @@ import { FEE_IMPORT_FIELDS, REQUIRED_FEE_IMPORT_FIELDS } from '@holgabun/contrac
 import { UploadIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { applyFeeImport, previewFeeImport } from '@/api/imports';
-import { DialogButton } from '@/components/dialogs/dialog-button';
-import { ImportDialog } from '@/components/imports/import-dialog';
+import { applyFeeImport, previewFeeImport } from '../../api/imports';
+import { DialogButton } from '../../components/dialogs/dialog-button';
+import { ImportDialog } from '../../components/imports/import-dialog';
 import { FeeReport } from './fee-report';
 
 interface FeeImportDialogProps {

@@ -1,11 +1,11 @@
 import { type FeeItemFields, feeItemFieldsSchema, type FeeRow } from '@holgabun/contracts/fees';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createFeeItem, deleteFeeItem, updateFeeItem } from '@/api/fees';
-import { ConfirmButton } from '@/components/dialogs/confirm-button';
-import { FormDialog } from '@/components/dialogs/form-dialog';
-import { TextField } from '@/components/form-fields';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { createFeeItem, deleteFeeItem, updateFeeItem } from '../../api/fees';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { TextField } from '../../components/form-fields';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 
 interface FeeItemDialogProps {
   districtCode: string;

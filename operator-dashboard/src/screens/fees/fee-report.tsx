@@ -9,11 +9,11 @@ import { useTranslation } from 'react-i18next';
 import {
   createRowNumberColumn,
   createSkippedRowColumns,
-} from '@/components/imports/report-columns';
-import { createReportTab, ReportTabs } from '@/components/imports/report-tabs';
-import { Notice } from '@/components/notice';
-import type { Column } from '@/components/tables/data-table';
-import { useFormatters } from '@/hooks/use-formatters';
+} from '../../components/imports/report-columns';
+import { createReportTab, ReportTabs } from '../../components/imports/report-tabs';
+import { Notice } from '../../components/notice';
+import type { Column } from '../../components/tables/data-table';
+import { useFormatters } from '../../hooks/use-formatters';
 
 type FeeLabels = Pick<FeeRow, 'districtCode' | 'category' | 'itemName' | 'sizeLabel'>;
 
@@ -33,7 +33,11 @@ export function FeeReport({ report }: { report: FeeImportReport }): ReactNode {
 
   const rowNumberColumn = createRowNumberColumn(t);
   const labelColumns: Column<FeeLabels>[] = [
-    { header: t('common.district'), renderCell: (row) => formatRegion(row.districtCode) },
+    {
+      header: t('common.district'),
+      kind: 'compact',
+      renderCell: (row) => formatRegion(row.districtCode),
+    },
     { header: t('fees.fields.category'), renderCell: (row) => row.category },
     { header: t('fees.fields.itemName'), renderCell: (row) => row.itemName },
     { header: t('fees.fields.sizeLabel'), renderCell: (row) => row.sizeLabel },

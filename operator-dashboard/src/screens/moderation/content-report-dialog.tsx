@@ -1,14 +1,14 @@
 import type { OperatorContentReport } from '@holgabun/contracts/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dismissContentReport, removeSharePost, resolveContentReport } from '@/api/moderation';
-import { Contact } from '@/components/contact';
-import { Detail, DetailList, DetailSection } from '@/components/details';
-import { ConfirmButton } from '@/components/dialogs/confirm-button';
-import { Dialog } from '@/components/dialogs/dialog';
-import { ReasonButton } from '@/components/dialogs/reason-button';
-import { PhotoGallery } from '@/components/photo-gallery';
-import { useFormatters } from '@/hooks/use-formatters';
+import { dismissContentReport, removeSharePost, resolveContentReport } from '../../api/moderation';
+import { Contact } from '../../components/contact';
+import { Detail, DetailList, DetailSection } from '../../components/details';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
+import { Dialog } from '../../components/dialogs/dialog';
+import { ReasonButton } from '../../components/dialogs/reason-button';
+import { PhotoGallery } from '../../components/photo-gallery';
+import { useFormatters } from '../../hooks/use-formatters';
 import { ContentReportBadge } from './content-report-badge';
 
 export function ContentReportDialog({

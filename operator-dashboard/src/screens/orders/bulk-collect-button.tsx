@@ -2,8 +2,8 @@ import { MAX_BULK_COLLECTION_COUNT } from '@holgabun/contracts/operator-orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
-import { collectOrders } from '@/api/orders';
-import { ConfirmButton } from '@/components/dialogs/confirm-button';
+import { collectOrders } from '../../api/orders';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
 
 export function BulkCollectButton({ orderIds }: { orderIds: string[] }): ReactNode {
   const { t } = useTranslation();

@@ -8,15 +8,15 @@ import {
 import { formatReservationNo } from '@holgabun/contracts/reservation-number';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { applyCollectionImport, previewCollectionImport } from '@/api/imports';
-import { ImportDialog } from '@/components/imports/import-dialog';
+import { applyCollectionImport, previewCollectionImport } from '../../api/imports';
+import { ImportDialog } from '../../components/imports/import-dialog';
 import {
   createRowNumberColumn,
   createSkippedRowColumns,
-} from '@/components/imports/report-columns';
-import { createReportTab, ReportTabs } from '@/components/imports/report-tabs';
-import type { Column } from '@/components/tables/data-table';
-import { useFormatters } from '@/hooks/use-formatters';
+} from '../../components/imports/report-columns';
+import { createReportTab, ReportTabs } from '../../components/imports/report-tabs';
+import type { Column } from '../../components/tables/data-table';
+import { useFormatters } from '../../hooks/use-formatters';
 import { formatCollectionFailure } from './order-text';
 
 function CollectionReport({ report }: { report: CollectionImportReport }): ReactNode {

@@ -6,17 +6,17 @@ import { format, parseISO, subMonths } from 'date-fns';
 import { LandmarkIcon, TruckIcon, Undo2Icon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { exportDistrictTotals, listDistrictTotals } from '@/api/orders';
-import { getServerDate } from '@/api/server-time';
-import { Card } from '@/components/card';
-import { DownloadButton } from '@/components/download-button';
-import { Select } from '@/components/filters/select';
-import { QueryContent } from '@/components/query-states';
-import { Screen } from '@/components/screen';
-import { SummaryCard } from '@/components/summary-card';
-import { type Column, DataTable } from '@/components/tables/data-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useUrlParam } from '@/hooks/use-url-param';
+import { exportDistrictTotals, listDistrictTotals } from '../../api/orders';
+import { getServerDate } from '../../api/server-time';
+import { Card } from '../../components/card';
+import { DownloadButton } from '../../components/download-button';
+import { Select } from '../../components/filters/select';
+import { QueryContent } from '../../components/query-states';
+import { Screen } from '../../components/screen';
+import { SummaryCard } from '../../components/summary-card';
+import { type Column, DataTable } from '../../components/tables/data-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useUrlParam } from '../../hooks/use-url-param';
 
 // Payment records are kept for five years.
 const SELECTABLE_MONTH_COUNT = 60;

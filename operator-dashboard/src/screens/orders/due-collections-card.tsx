@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listDueCollections } from '@/api/overview';
-import { Card } from '@/components/card';
-import { QueryContent } from '@/components/query-states';
-import { type Column, DataTable } from '@/components/tables/data-table';
-import { useFormatters } from '@/hooks/use-formatters';
+import { listDueCollections } from '../../api/overview';
+import { Card } from '../../components/card';
+import { QueryContent } from '../../components/query-states';
+import { type Column, DataTable } from '../../components/tables/data-table';
+import { useFormatters } from '../../hooks/use-formatters';
 
 export function DueCollectionsCard(): ReactNode {
   const { t } = useTranslation();

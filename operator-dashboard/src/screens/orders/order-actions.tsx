@@ -7,13 +7,13 @@ import {
 import { canTransition } from '@holgabun/contracts/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { collectOrder, recordCollectionFailure, refundOrder } from '@/api/orders';
-import { ConfirmButton } from '@/components/dialogs/confirm-button';
-import { DialogButton } from '@/components/dialogs/dialog-button';
-import { FormDialog } from '@/components/dialogs/form-dialog';
-import { ReasonButton } from '@/components/dialogs/reason-button';
-import { SelectField, TextAreaField } from '@/components/form-fields';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { collectOrder, recordCollectionFailure, refundOrder } from '../../api/orders';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
+import { DialogButton } from '../../components/dialogs/dialog-button';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { ReasonButton } from '../../components/dialogs/reason-button';
+import { SelectField, TextAreaField } from '../../components/form-fields';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 
 function FailureDialog({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,22 +1,22 @@
 import type { OperatorOrderDetail } from '@holgabun/contracts/operator-orders';
 import { calculateOrderTotal } from '@holgabun/contracts/order-rules';
 import type { OrderLine } from '@holgabun/contracts/orders';
-import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getOrder } from '@/api/orders';
-import { CaptionedText } from '@/components/captioned-text';
-import { Card } from '@/components/card';
-import { Contact } from '@/components/contact';
-import { Detail, DetailList } from '@/components/details';
-import { Dialog } from '@/components/dialogs/dialog';
-import { RecordDialogLoader } from '@/components/dialogs/record-dialog-loader';
-import { Notice } from '@/components/notice';
-import { PhotoGallery } from '@/components/photo-gallery';
-import { type Column, DataTable } from '@/components/tables/data-table';
-import { Timeline } from '@/components/timeline';
-import { useFormatters } from '@/hooks/use-formatters';
-import { formatAddress } from '@/utils/addresses';
+import { getOrder } from '../../api/orders';
+import { CaptionedText } from '../../components/captioned-text';
+import { Card } from '../../components/card';
+import { Contact } from '../../components/contact';
+import { Detail, DetailList } from '../../components/details';
+import { Dialog } from '../../components/dialogs/dialog';
+import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loader';
+import { Notice } from '../../components/notice';
+import { PaidAmount } from '../../components/paid-amount';
+import { PhotoGallery } from '../../components/photo-gallery';
+import { type Column, DataTable } from '../../components/tables/data-table';
+import { Timeline } from '../../components/timeline';
+import { useFormatters } from '../../hooks/use-formatters';
+import { formatAddress } from '../../utils/addresses';
 import { OrderActions } from './order-actions';
 import { OrderStatusBadge } from './order-status-badge';
 import { formatCollectionFailure, formatOrderHistoryReason, formatOrderNo } from './order-text';
@@ -67,10 +67,7 @@ function OrderDialog({
         <Detail label={t('orders.putOutDate')}>{formatDate(order.putOutDate)}</Detail>
         <Detail label={t('orders.putOutLocation')}>{order.putOutLocation}</Detail>
         <Detail label={t('common.total')}>
-          <strong className="mr-3">{formatKrw(order.totalKrw)}</strong>
-          <Link href={`/payments/?orderRef=${order.id}`} className="link">
-            {t('orders.viewPayments')}
-          </Link>
+          <PaidAmount orderRef={order.id} amountKrw={order.totalKrw} />
         </Detail>
       </DetailList>
       <Card>

@@ -2,7 +2,7 @@ import type { OrderStatus } from '@holgabun/contracts/order-rules';
 import type { Order } from '@holgabun/contracts/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, type Tone } from '@/components/badge';
+import { Badge, type Tone } from '../../components/badge';
 
 const STATUS_TONES: Record<OrderStatus, Tone> = {
   pending_payment: 'neutral',

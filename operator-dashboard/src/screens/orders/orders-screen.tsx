@@ -6,21 +6,21 @@ import type { OperatorOrder } from '@holgabun/contracts/operator-orders';
 import { ORDER_STATUSES } from '@holgabun/contracts/order-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listOrders } from '@/api/orders';
-import { Card } from '@/components/card';
-import { Contact } from '@/components/contact';
-import { DateFilter } from '@/components/filters/date-filter';
-import { DistrictSelect } from '@/components/filters/district-select';
-import { SearchForm } from '@/components/filters/search-form';
-import { Select } from '@/components/filters/select';
-import { Screen } from '@/components/screen';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useOpenRecord } from '@/hooks/use-open-record';
-import { usePagedList } from '@/hooks/use-paged-list';
-import { useStatusFilter } from '@/hooks/use-status-filter';
-import { useUrlParam } from '@/hooks/use-url-param';
+import { listOrders } from '../../api/orders';
+import { Card } from '../../components/card';
+import { Contact } from '../../components/contact';
+import { DateFilter } from '../../components/filters/date-filter';
+import { DistrictSelect } from '../../components/filters/district-select';
+import { SearchForm } from '../../components/filters/search-form';
+import { SegmentedControl } from '../../components/filters/segmented-control';
+import { Screen } from '../../components/screen';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useOpenRecord } from '../../hooks/use-open-record';
+import { usePagedList } from '../../hooks/use-paged-list';
+import { useStatusFilter } from '../../hooks/use-status-filter';
+import { useUrlParam } from '../../hooks/use-url-param';
 import { OpenOrderDialog } from './order-dialog';
 import { OrderStatusBadge } from './order-status-badge';
 import { formatOrderNo, summarizeOrderItems } from './order-text';
@@ -74,7 +74,7 @@ export function OrdersScreen(): ReactNode {
         toolbar={
           <>
             <SearchForm label={t('shell.findOrder')} value={q ?? ''} onSearch={setQ} />
-            <Select {...controlProps} />
+
             <DistrictSelect
               value={districtCode}
               emptyLabel={t('common.allDistricts')}
@@ -85,6 +85,7 @@ export function OrdersScreen(): ReactNode {
               value={putOutDate}
               onChange={setPutOutDate}
             />
+            <SegmentedControl {...controlProps} />
           </>
         }
       >

@@ -3,7 +3,7 @@ import type { MetricName, Statistics } from '@holgabun/contracts/overview';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Bar, BarChart, CartesianGrid, Tooltip, XAxis, YAxis } from 'recharts';
-import { useFormatters } from '@/hooks/use-formatters';
+import { useFormatters } from '../../hooks/use-formatters';
 
 const { colors } = TAILWIND_THEME;
 const AXIS_PROPS = { axisLine: false, tickLine: false, tick: { fill: colors.muted, fontSize: 11 } };

@@ -2,8 +2,8 @@ import type { MetricName, Statistics } from '@holgabun/contracts/overview';
 import { CoinsIcon, type LucideIcon, RecycleIcon, TicketIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SummaryCard } from '@/components/summary-card';
-import { useFormatters } from '@/hooks/use-formatters';
+import { SummaryCard } from '../../components/summary-card';
+import { useFormatters } from '../../hooks/use-formatters';
 import { DailyChart } from './daily-chart';
 
 const METRIC_ICONS: Record<MetricName, LucideIcon> = {

@@ -10,12 +10,12 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getStatistics } from '@/api/overview';
-import { DistrictSelect } from '@/components/filters/district-select';
-import { SegmentedControl } from '@/components/filters/segmented-control';
-import { QueryContent } from '@/components/query-states';
-import { Screen } from '@/components/screen';
-import { useUrlParam } from '@/hooks/use-url-param';
+import { getStatistics } from '../../api/overview';
+import { DistrictSelect } from '../../components/filters/district-select';
+import { SegmentedControl } from '../../components/filters/segmented-control';
+import { QueryContent } from '../../components/query-states';
+import { Screen } from '../../components/screen';
+import { useUrlParam } from '../../hooks/use-url-param';
 import { MetricCard } from './metric-card';
 import { QueueCards } from './queue-cards';
 

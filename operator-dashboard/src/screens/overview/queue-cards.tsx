@@ -2,11 +2,11 @@ import { clsx } from 'clsx';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconCircle } from '@/components/icon-circle';
-import { QueryContent } from '@/components/query-states';
-import { NAVIGATION_GROUPS } from '@/config/navigation';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useQueueCounts } from '@/hooks/use-queue-counts';
+import { IconCircle } from '../../components/icon-circle';
+import { QueryContent } from '../../components/query-states';
+import { NAVIGATION_GROUPS } from '../../config/navigation';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useQueueCounts } from '../../hooks/use-queue-counts';
 
 const QUEUES = NAVIGATION_GROUPS.flatMap((group) => group.items).flatMap(
   ({ href, icon, queues = [] }) =>

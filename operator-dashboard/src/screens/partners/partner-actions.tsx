@@ -3,9 +3,14 @@ import type { Partner } from '@holgabun/contracts/partners';
 import { canTransition } from '@holgabun/contracts/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { approvePartner, reinstatePartner, rejectPartner, suspendPartner } from '@/api/partners';
-import { ConfirmButton } from '@/components/dialogs/confirm-button';
-import { ReasonButton } from '@/components/dialogs/reason-button';
+import {
+  approvePartner,
+  reinstatePartner,
+  rejectPartner,
+  suspendPartner,
+} from '../../api/partners';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
+import { ReasonButton } from '../../components/dialogs/reason-button';
 
 export function PartnerActions({ partner }: { partner: Partner }): ReactNode {
   const { t } = useTranslation();

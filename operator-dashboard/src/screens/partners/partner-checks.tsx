@@ -1,7 +1,6 @@
-import {
-  type OperatorPartnerDetail,
-  type RecordChecksRequest,
-  recordChecksRequestSchema,
+import type {
+  OperatorPartnerDetail,
+  RecordChecksRequest,
 } from '@holgabun/contracts/operator-partners';
 import {
   PARTNER_CHECKS,
@@ -12,64 +11,19 @@ import { formatPhone } from '@holgabun/contracts/phone';
 import { canTransition } from '@holgabun/contracts/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { recordPartnerChecks } from '@/api/partners';
-import { getServerDate } from '@/api/server-time';
-import { Badge } from '@/components/badge';
-import { Button } from '@/components/button';
-import { DetailSection } from '@/components/details';
-import { DialogButton } from '@/components/dialogs/dialog-button';
-import { FormDialog } from '@/components/dialogs/form-dialog';
-import { SelectField, TextField } from '@/components/form-fields';
-import { ErrorNotice } from '@/components/notice';
-import { useAction } from '@/hooks/use-action';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useSchemaForm } from '@/hooks/use-schema-form';
-
-const recordCheckSchema = recordChecksRequestSchema
-  .pick({ recordCheckDate: true })
-  .extend({ record: z.stringbool() });
-
-function RecordCheckDialog({
-  partner,
-  onClose,
-}: {
-  partner: OperatorPartnerDetail;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const form = useSchemaForm(recordCheckSchema, { record: '', recordCheckDate: getServerDate() });
-  const resultOptions = [
-    { value: '', label: t('common.select') },
-    { value: 'true', label: t('partners.recordClear') },
-    { value: 'false', label: t('partners.recordNotClear') },
-  ];
-  return (
-    <FormDialog
-      texts={t('partners.recordResult', { returnObjects: true })}
-      form={form}
-      onSubmit={(request) => recordPartnerChecks(partner.id, request)}
-      onClose={onClose}
-    >
-      <SelectField
-        control={form.control}
-        name="record"
-        label={t('partners.result')}
-        options={resultOptions}
-      />
-      <TextField
-        control={form.control}
-        name="recordCheckDate"
-        type="date"
-        label={t('partners.recordCheckDate')}
-      />
-    </FormDialog>
-  );
-}
+import { recordPartnerChecks } from '../../api/partners';
+import { Badge } from '../../components/badge';
+import { Button } from '../../components/button';
+import { DetailSection } from '../../components/details';
+import { DialogButton } from '../../components/dialogs/dialog-button';
+import { ErrorNotice } from '../../components/notice';
+import { useAction } from '../../hooks/use-action';
+import { useFormatters } from '../../hooks/use-formatters';
+import { RecordCheckDialog } from './record-check-dialog';
 
 export function PartnerChecks({ partner }: { partner: OperatorPartnerDetail }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatBirthDate, formatDate } = useFormatters();
   const checkAction = useAction((request: RecordChecksRequest) =>
     recordPartnerChecks(partner.id, request),
   );
@@ -79,7 +33,7 @@ export function PartnerChecks({ partner }: { partner: OperatorPartnerDetail }): 
   const factsByCheck: Record<PartnerCheck, string | null> = {
     phone: formatPhone(partner.phone),
     idDoc: birthDate
-      ? `${partner.representativeName} · ${formatDate(birthDate)}`
+      ? `${partner.representativeName} · ${formatBirthDate(birthDate)}`
       : partner.representativeName,
     record:
       recordCheckDate &&
@@ -113,7 +67,7 @@ export function PartnerChecks({ partner }: { partner: OperatorPartnerDetail }): 
               <p className="flex flex-wrap items-center gap-2 font-semibold">
                 {t(`partners.checkNames.${check}`)}
                 <Badge tone={verification[check] ? 'success' : 'warning'}>
-                  {t(verification[check] ? 'partners.passed' : 'partners.notPassed')}
+                  {t(verification[check] ? 'partners.passed' : 'partners.checkNeeded')}
                 </Badge>
               </p>
               <p className="empty:hidden">{factsByCheck[check]}</p>

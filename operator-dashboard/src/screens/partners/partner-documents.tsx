@@ -2,9 +2,9 @@ import type { OperatorPartnerDetail } from '@holgabun/contracts/operator-partner
 import { PARTNER_DOCUMENT_TYPES } from '@holgabun/contracts/partner-rules';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getPartnerDocumentUrl } from '@/api/partners';
-import { DetailSection } from '@/components/details';
-import { SegmentedControl } from '@/components/filters/segmented-control';
+import { getPartnerDocumentUrl } from '../../api/partners';
+import { DetailSection } from '../../components/details';
+import { SegmentedControl } from '../../components/filters/segmented-control';
 
 export function PartnerDocuments({ partner }: { partner: OperatorPartnerDetail }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { PartnerStatus } from '@holgabun/contracts/partner-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, type Tone } from '@/components/badge';
+import { Badge, type Tone } from '../../components/badge';
 
 const STATUS_TONES: Record<PartnerStatus, Tone> = {
   pending: 'warning',

@@ -1,7 +1,9 @@
-import type { Payment } from '@holgabun/contracts/payments';
+import type { PayableType, Payment } from '@holgabun/contracts/payments';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
+const RECORD_PATHS: Record<PayableType, string> = { order: '/orders/', carry_out: '/carry-out/' };
 
 /** Names what was paid for, and links to it. */
 export function PayableLink({
@@ -9,12 +11,9 @@ export function PayableLink({
   orderRef,
 }: Pick<Payment, 'payableType' | 'orderRef'>): ReactNode {
   const { t } = useTranslation();
-  const label = t(`payments.payableTypes.${payableType}`);
-  return payableType === 'order' ? (
-    <Link href={`/orders/?id=${orderRef}`} prefetch={false} className="link">
-      {label}
+  return (
+    <Link href={`${RECORD_PATHS[payableType]}?id=${orderRef}`} prefetch={false} className="link">
+      {t(`payments.payableTypes.${payableType}`)}
     </Link>
-  ) : (
-    label
   );
 }

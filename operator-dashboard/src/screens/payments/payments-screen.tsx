@@ -5,19 +5,19 @@ import { type Payment, PAYMENT_STATUSES, type PaymentStatus } from '@holgabun/co
 import { XIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listPayments } from '@/api/payments';
-import { Badge, type Tone } from '@/components/badge';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { CopyButton } from '@/components/copy-button';
-import { SegmentedControl } from '@/components/filters/segmented-control';
-import { Screen } from '@/components/screen';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { usePagedList } from '@/hooks/use-paged-list';
-import { useStatusFilter } from '@/hooks/use-status-filter';
-import { useUrlParam } from '@/hooks/use-url-param';
+import { listPayments } from '../../api/payments';
+import { Badge, type Tone } from '../../components/badge';
+import { Button } from '../../components/button';
+import { Card } from '../../components/card';
+import { CopyButton } from '../../components/copy-button';
+import { SegmentedControl } from '../../components/filters/segmented-control';
+import { Screen } from '../../components/screen';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { usePagedList } from '../../hooks/use-paged-list';
+import { useStatusFilter } from '../../hooks/use-status-filter';
+import { useUrlParam } from '../../hooks/use-url-param';
 import { PayableLink } from './payable-link';
 
 const STATUS_TONES: Record<PaymentStatus, Tone> = {

@@ -8,21 +8,21 @@ import {
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listPayouts, resolvePayout } from '@/api/payouts';
-import { Badge, type Tone } from '@/components/badge';
-import { Card } from '@/components/card';
-import { Contact } from '@/components/contact';
-import { Detail, DetailList } from '@/components/details';
-import { Dialog } from '@/components/dialogs/dialog';
-import { ReasonButton } from '@/components/dialogs/reason-button';
-import { SegmentedControl } from '@/components/filters/segmented-control';
-import { Screen } from '@/components/screen';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useOpenRecord } from '@/hooks/use-open-record';
-import { usePagedList } from '@/hooks/use-paged-list';
-import { useStatusFilter } from '@/hooks/use-status-filter';
+import { listPayouts, resolvePayout } from '../../api/payouts';
+import { Badge, type Tone } from '../../components/badge';
+import { Card } from '../../components/card';
+import { Contact } from '../../components/contact';
+import { Detail, DetailList } from '../../components/details';
+import { Dialog } from '../../components/dialogs/dialog';
+import { ReasonButton } from '../../components/dialogs/reason-button';
+import { SegmentedControl } from '../../components/filters/segmented-control';
+import { Screen } from '../../components/screen';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useOpenRecord } from '../../hooks/use-open-record';
+import { usePagedList } from '../../hooks/use-paged-list';
+import { useStatusFilter } from '../../hooks/use-status-filter';
 
 const STATUS_TONES: Record<PayoutStatus, Tone> = {
   due: 'info',

@@ -2,12 +2,12 @@ import type { UpdateSettingsRequest } from '@holgabun/contracts/settings';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { updateSettings } from '@/api/settings';
-import { Button } from '@/components/button';
-import { Card } from '@/components/card';
-import { ErrorNotice } from '@/components/notice';
-import { useAction } from '@/hooks/use-action';
-import type { SchemaForm } from '@/hooks/use-schema-form';
+import { updateSettings } from '../../api/settings';
+import { Button } from '../../components/button';
+import { Card } from '../../components/card';
+import { ErrorNotice } from '../../components/notice';
+import { useAction } from '../../hooks/use-action';
+import type { SchemaForm } from '../../hooks/use-schema-form';
 
 interface SettingsCardProps<Input extends FieldValues, Output> {
   title: string;

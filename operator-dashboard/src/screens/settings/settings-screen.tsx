@@ -8,12 +8,12 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getSettings } from '@/api/settings';
-import { TextField } from '@/components/form-fields';
-import { Notice } from '@/components/notice';
-import { QueryContent } from '@/components/query-states';
-import { Screen } from '@/components/screen';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { getSettings } from '../../api/settings';
+import { TextField } from '../../components/form-fields';
+import { Notice } from '../../components/notice';
+import { QueryContent } from '../../components/query-states';
+import { Screen } from '../../components/screen';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 import { SettingsCard } from './settings-card';
 
 const clothesRateSchema = updateSettingsRequestSchema.pick({ clothesRatePerKg: true });

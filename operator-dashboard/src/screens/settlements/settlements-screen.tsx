@@ -4,19 +4,24 @@ import { formatBusinessNo } from '@holgabun/contracts/business-number';
 import type { Settlement, SettlementBalance } from '@holgabun/contracts/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getServerDate } from '@/api/server-time';
-import { type BalanceRow, exportBalances, listBalances, listSettlements } from '@/api/settlements';
-import { Badge } from '@/components/badge';
-import { CaptionedText } from '@/components/captioned-text';
-import { Card } from '@/components/card';
-import { Contact } from '@/components/contact';
-import { DialogButton } from '@/components/dialogs/dialog-button';
-import { DownloadButton } from '@/components/download-button';
-import { Screen } from '@/components/screen';
-import type { Column } from '@/components/tables/data-table';
-import { PagedTable } from '@/components/tables/paged-table';
-import { useFormatters } from '@/hooks/use-formatters';
-import { usePagedList } from '@/hooks/use-paged-list';
+import { getServerDate } from '../../api/server-time';
+import {
+  type BalanceRow,
+  exportBalances,
+  listBalances,
+  listSettlements,
+} from '../../api/settlements';
+import { Badge } from '../../components/badge';
+import { CaptionedText } from '../../components/captioned-text';
+import { Card } from '../../components/card';
+import { Contact } from '../../components/contact';
+import { DialogButton } from '../../components/dialogs/dialog-button';
+import { DownloadButton } from '../../components/download-button';
+import { Screen } from '../../components/screen';
+import type { Column } from '../../components/tables/data-table';
+import { PagedTable } from '../../components/tables/paged-table';
+import { useFormatters } from '../../hooks/use-formatters';
+import { usePagedList } from '../../hooks/use-paged-list';
 import { TransferDialog } from './transfer-dialog';
 
 export function SettlementsScreen(): ReactNode {

@@ -4,10 +4,10 @@ import {
 } from '@holgabun/contracts/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createSettlement } from '@/api/settlements';
-import { FormDialog } from '@/components/dialogs/form-dialog';
-import { TextField } from '@/components/form-fields';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { createSettlement } from '../../api/settlements';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { TextField } from '../../components/form-fields';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 
 export function TransferDialog({
   balance,

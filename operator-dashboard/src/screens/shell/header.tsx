@@ -5,12 +5,12 @@ import { usePathname, useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
-import { translateError } from '@/api/error-messages';
-import { signOut } from '@/api/operators';
-import { Button } from '@/components/button';
-import { SearchForm } from '@/components/filters/search-form';
-import { IconCircle } from '@/components/icon-circle';
-import { PreferenceButtons } from '@/components/preference-buttons';
+import { translateError } from '../../api/error-messages';
+import { signOut } from '../../api/operators';
+import { Button } from '../../components/button';
+import { SearchForm } from '../../components/filters/search-form';
+import { IconCircle } from '../../components/icon-circle';
+import { PreferenceButtons } from '../../components/preference-buttons';
 
 export function Header({ operator }: { operator: Operator }): ReactNode {
   const { t } = useTranslation();

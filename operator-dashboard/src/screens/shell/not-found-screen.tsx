@@ -3,7 +3,7 @@
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/screen';
+import { Screen } from '../../components/screen';
 
 export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();

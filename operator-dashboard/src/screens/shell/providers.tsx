@@ -1,9 +1,9 @@
-import '@/localization/i18n';
+import '../../localization/i18n';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Toaster } from 'sonner';
-import { createQueryClient } from '@/api/query-client';
+import { createQueryClient } from '../../api/query-client';
 import { SessionGuard } from './session-guard';
 
 export function Providers({ children }: { children: ReactNode }): ReactNode {

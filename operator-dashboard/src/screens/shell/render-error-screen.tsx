@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Card } from '@/components/card';
-import { ErrorState } from '@/components/query-states';
+import { Card } from '../../components/card';
+import { ErrorState } from '../../components/query-states';
 
 export function RenderErrorScreen({ error }: { error: Error }): ReactNode {
   return (

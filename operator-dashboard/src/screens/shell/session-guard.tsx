@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '@/api/request-error';
-import { Dialog } from '@/components/dialogs/dialog';
-import { ErrorState, Skeleton } from '@/components/query-states';
-import { useSession } from '@/hooks/use-session';
-import { SignInForm } from '@/screens/sign-in/sign-in-form';
-import { SignInScreen } from '@/screens/sign-in/sign-in-screen';
+import { hasErrorCode } from '../../api/request-error';
+import { Dialog } from '../../components/dialogs/dialog';
+import { ErrorState, Skeleton } from '../../components/query-states';
+import { useSession } from '../../hooks/use-session';
+import { SignInForm } from '../sign-in/sign-in-form';
+import { SignInScreen } from '../sign-in/sign-in-screen';
 import { DashboardLayout } from './dashboard-layout';
 
 /** Sign-in replaces the requested page and keeps its URL, so that a shared link survives it. */

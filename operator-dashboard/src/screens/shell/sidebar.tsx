@@ -3,16 +3,17 @@ import Link from 'next/link';
 import { usePathname } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Logo } from '@/components/logo';
-import { NAVIGATION_GROUPS, type NavigationItem } from '@/config/navigation';
-import { useFormatters } from '@/hooks/use-formatters';
-import { useQueueCounts } from '@/hooks/use-queue-counts';
+import { Logo } from '../../components/logo';
+import { NAVIGATION_GROUPS, type NavigationItem } from '../../config/navigation';
+import { useFormatters } from '../../hooks/use-formatters';
+import { useQueueCounts } from '../../hooks/use-queue-counts';
 
 function SidebarLink({ item }: { item: NavigationItem }): ReactNode {
   const { t } = useTranslation();
   const { formatQueueCount } = useFormatters();
   const { data: queueCounts } = useQueueCounts();
-  const isCurrent = usePathname() === item.href;
+  const pathname = usePathname();
+  const isCurrent = item.href === '/' ? pathname === '/' : pathname.startsWith(item.href);
   const count = (item.queues ?? []).reduce((sum, { name }) => sum + (queueCounts?.[name] ?? 0), 0);
   const label = t(`navigation.${item.name}`);
 
@@ -23,7 +24,7 @@ function SidebarLink({ item }: { item: NavigationItem }): ReactNode {
       prefetch={false}
       aria-current={isCurrent ? 'page' : undefined}
       className={clsx(
-        'relative flex h-8 items-center gap-2.5 rounded-lg px-3',
+        'relative flex h-[30px] items-center gap-2.5 rounded-lg px-3',
         isCurrent ? 'bg-primary font-semibold text-on-primary' : 'hover:bg-background',
       )}
     >
@@ -51,11 +52,13 @@ export function Sidebar(): ReactNode {
         <span className="hidden text-xs text-muted lg:inline">{t('shell.product')}</span>
       </div>
       <div className="space-y-3 overflow-y-auto px-3 pb-4 pt-1">
-        {NAVIGATION_GROUPS.map((group) => (
-          <div key={group.name}>
-            <p className="hidden px-3 pb-1 text-xs font-semibold text-muted lg:block">
-              {t(`navigationGroups.${group.name}`)}
-            </p>
+        {NAVIGATION_GROUPS.map((group, index) => (
+          <div key={index}>
+            {group.name && (
+              <p className="hidden px-3 pb-1 text-xs text-muted lg:block">
+                {t(`navigationGroups.${group.name}`)}
+              </p>
+            )}
             <ul>
               {group.items.map((item) => (
                 <li key={item.name}>

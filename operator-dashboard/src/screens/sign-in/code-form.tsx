@@ -9,13 +9,13 @@ import { ArrowLeftIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
-import { translateError } from '@/api/error-messages';
-import { requestSignInCode, verifySignInCode } from '@/api/operators';
-import { Button } from '@/components/button';
-import { TextField } from '@/components/form-fields';
-import { ErrorNotice } from '@/components/notice';
-import { useAction } from '@/hooks/use-action';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { translateError } from '../../api/error-messages';
+import { requestSignInCode, verifySignInCode } from '../../api/operators';
+import { Button } from '../../components/button';
+import { TextField } from '../../components/form-fields';
+import { ErrorNotice } from '../../components/notice';
+import { useAction } from '../../hooks/use-action';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 
 const codeFormSchema = operatorVerifyRequestSchema.pick({ code: true });
 

@@ -2,11 +2,11 @@ import { operatorCredentialsSchema } from '@holgabun/contracts/operators';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestSignInCode } from '@/api/operators';
-import { Button } from '@/components/button';
-import { TextField } from '@/components/form-fields';
-import { ErrorNotice } from '@/components/notice';
-import { useSchemaForm } from '@/hooks/use-schema-form';
+import { requestSignInCode } from '../../api/operators';
+import { Button } from '../../components/button';
+import { TextField } from '../../components/form-fields';
+import { ErrorNotice } from '../../components/notice';
+import { useSchemaForm } from '../../hooks/use-schema-form';
 import { CodeForm } from './code-form';
 
 export function SignInForm(): ReactNode {

@@ -1,1 +1,1 @@
-export { FeeTableScreen as default } from '@/screens/fees/fee-table-screen';
+export { FeeTableScreen as default } from '../../../screens/fees/fee-table-screen';
