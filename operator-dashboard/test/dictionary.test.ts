@@ -1,0 +1,49 @@
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
+import {
+  clickDialogButton,
+  fillDialogFields,
+  getDialog,
+  openPage,
+  openRow,
+  waitForToast,
+} from './support/page-actions';
+
+test('finds an entry by an alias that an operator added', async ({ page, resident }) => {
+  await openPage(page, '/dictionary/?q=전기밥솥');
+  await openRow(page, '전기밥솥');
+  const aliasesField = getDialog(page).getByLabel('다른 이름');
+  await aliasesField.fill(`${await aliasesField.inputValue()}, 취사도우미`);
+
+  await clickDialogButton(page, '저장');
+
+  await waitForToast(page, '사전을 수정했어요.');
+  const { items } = await resident.get('/dictionary', { q: '취사도우미' });
+  expect(items[0].name).toBe('전기밥솥');
+});
+
+test('finds a suggested item after it is accepted as a new entry', async ({ page, resident }) => {
+  await resident.post('/dictionary/suggestions', { name: '석빙고모형' });
+  await openPage(page, '/suggestions/');
+  await openRow(page, '석빙고모형');
+  await clickDialogButton(page, '새 품목으로 추가');
+  await fillDialogFields(page, { '한 줄 안내': '대형폐기물로 신고해요.' });
+
+  await clickDialogButton(page, '저장하고 반영');
+
+  await waitForToast(page, '제안을 사전에 반영했어요.');
+  const { items } = await resident.get('/dictionary', { q: '석빙고모형' });
+  expect(items[0].method).toBe('대형폐기물로 신고해요.');
+});
+
+test('shows the error of one alias beside the list of aliases', async ({ page }) => {
+  await openPage(page, '/dictionary/');
+  await page.getByRole('button', { name: '품목 추가' }).click();
+  await fillDialogFields(page, { '다른 이름': `평상, ${'가'.repeat(61)}` });
+
+  await clickDialogButton(page, '추가');
+
+  await expect(getDialog(page).getByLabel('다른 이름')).toHaveAccessibleDescription(
+    '60자까지 입력할 수 있어요.',
+  );
+});

@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
+import { clickDialogButton, openPage, openRow, submitAction } from './support/page-actions';
+
+const REASON = { 사유: '확인 후 처리했어요' };
+
+// The sample data leaves at least one record in each of these queues.
+const DECISIONS = [
+  { queue: 'constructionReports', path: '/construction-reports/', action: '수리 기록' },
+  { queue: 'priceClaims', path: '/price-claims/', action: '차액 환불' },
+  { queue: 'disputes', path: '/disputes/', action: '환불 승인' },
+  {
+    queue: 'contentReports',
+    path: '/content-reports/',
+    rowText: '나눔 글',
+    action: '글 내리기',
+    fields: REASON,
+  },
+  { queue: 'missingPayouts', path: '/missing-payouts/', action: '처리 완료', fields: REASON },
+];
+
+async function getQueueCount(page, queue) {
+  const response = await page.request.get('/operator/overview/queue-counts');
+  return (await response.json())[queue];
+}
+
+for (const { queue, path, rowText, action, fields } of DECISIONS) {
+  test(`removes a decided record from the queue ${queue}`, async ({ page }) => {
+    const initialCount = await getQueueCount(page, queue);
+    await openPage(page, path);
+    await openRow(page, rowText);
+
+    await submitAction(page, action, fields);
+
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    expect(await getQueueCount(page, queue)).toBe(initialCount - 1);
+  });
+}
+
+test('removes a partner from the settlement queue once the transfer is recorded', async ({
+  page,
+}) => {
+  const initialCount = await getQueueCount(page, 'settlements');
+  await openPage(page, '/settlements/');
+  await openRow(page, '이체 기록');
+
+  await clickDialogButton(page, '이체 기록');
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await getQueueCount(page, 'settlements')).toBe(initialCount - 1);
+});
