@@ -153,6 +153,9 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       수건 건조기 | Towel warmer | 바디드라이어, 핸드드라이어
       산소 발생기 | Oxygen concentrator | 양압기, 음이온발생기
       의류 스티머 | Garment steamer | 스티머, 핸디스티머
+      미니 세탁기 | Mini washer | 아기세탁기, 소형세탁기 | 세탁기
+      미니 오븐 | Toaster oven | 오븐토스터
+      맥주 제조기 | Home brewing machine | 티메이커, 수소수제조기
     `,
   },
   {
@@ -207,6 +210,14 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       전동 콧물 흡입기 | Electric nasal aspirator | 베이비모니터, 백색소음기
       발열 조끼 | Heated vest | 발열장갑, 발열깔창, 선풍기조끼
       음주 측정기 | Handheld meter | 미세먼지측정기, 염도계, 당도계, 멀티미터, 측정기
+      배터리 충전기 | Battery charger | 건전지충전기
+      파워뱅크 | Portable power station | 점프스타터, UPS, 무정전전원장치
+      전동 청소솔 | Electric scrubber | 전동물걸레, 전동스크러버
+      레이저 측정기 | Laser measure | 레이저레벨기, 금속탐지기
+      LED 운동화 | Light-up shoes | 불빛신발, LED목걸이, LED머리띠
+      멜로디 카드 | Musical card | 전자호루라기, 호신용경보기
+      즉석카메라 | Instant camera | 일회용카메라, 폴라로이드카메라
+      태양광 정원등 | Solar garden light | 태양광조명, 태양광충전기
     `,
   },
   {

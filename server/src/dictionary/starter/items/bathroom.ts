@@ -23,6 +23,8 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       파운데이션 팩트 | Makeup compact | 쿠션팩트, 아이섀도, 파우더, 섀도팔레트
       펌프 마개 | Pump dispenser head | 샴푸펌프, 펌프
       손거울 | Hand mirror | 탁상거울
+      아이브로 펜슬 | Eyebrow pencil | 아이브로우, 립펜슬, 블러셔, 하이라이터
+      두피 브러시 | Scalp brush | 샴푸브러시, 바디브러시, 세안브러시
     `,
   },
   {
@@ -68,6 +70,8 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       마스크팩 | Sheet mask | 시트팩, 코팩
       콘돔 | Condom
       기름 제거 필름 | Blotting film | 여드름패치, 쌍꺼풀테이프, 왁싱스트립, 토너패드, 아이패치
+      일회용 변기 시트 | Disposable seat cover | 일회용수세미, 일회용행주, 일회용수건, 압축타월
+      땀 패드 | Sweat pad | 일회용속옷, 산모패드, 방수패드
     `,
   },
   {
@@ -122,6 +126,10 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       속눈썹 영양제 | Lash serum | 손톱영양제, 두피토닉, 아이크림, 메이크업리무버, 필링젤
       제모 크림 | Hair removal cream | 쉐이빙젤, 애프터쉐이브, 풋크림
       모기 기피제 | Insect repellent | 기피제
+      미용 오일 | Facial oil | 페이스오일, 마사지오일, 태닝오일, 큐티클오일
+      메이크업 베이스 | Makeup primer | 프라이머, 컨실러, 톤업크림, 메이크업픽서
+      두피 샴푸 | Scalp treatment | 두피스케일러, 헤어토닉, 헤어로션, 헤어미스트
+      입욕 거품 | Bubble bath | 버블바스, 배스솔트, 풋샴푸
     `,
   },
   {

@@ -27,6 +27,9 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
       넥타이 | Necktie | tie
       스키복 | Ski wear | 보드복, 골프웨어, 요가복, 도복, 태권도복
       임부복 | Maternity wear | 수유복
+      민소매 | Sleeveless top | 나시, 탱크톱
+      플리스 | Fleece | 후리스, 후드집업, 경량패딩
+      점프슈트 | Overalls | 멜빵바지, 우주복
     `,
   },
   {
@@ -86,6 +89,8 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
       부직포 | Non-woven fabric | 부직포가방, 옷커버, 더스트백
       안경닦이 | Lens cloth | 안경천
       군복 | Military uniform | 전투복
+      구두 닦는 천 | Polishing cloth | 융, 세차타월
+      와펜 | Fabric patch | 어깨패드, 완장
     `,
   },
   {
@@ -114,6 +119,8 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
       선글라스 | Sunglasses | 썬글라스
       머리끈 | Hair tie | 곱창밴드
       지퍼 | Zipper
+      학사모 | Graduation cap | 학사가운
+      덧버선 | Indoor slippers | 버선, 거실화, 털실내화
     `,
   },
   {

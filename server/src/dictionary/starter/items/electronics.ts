@@ -134,6 +134,10 @@ export const ELECTRONICS_ITEMS: ItemGroup[] = [
       태블릿 케이스 | Tablet case | 이어폰케이스, 에어팟케이스, 노트북케이스
       스마트폰 액세서리 | Phone accessory | 휴대폰액세서리, 스마트링, 폰스트랩
       키캡 | Keycap | 이어팁, 이어패드
+      전자담배 카트리지 | Vape pod | 전자담배팟, 전자담배스틱
+      케이블 정리 용품 | Cable organizer | 케이블보호캡, 전선몰딩, 멀티탭정리함, 콘센트안전커버
+      게임 팩 | Game cartridge | 게임칩, 게임CD
+      3D 안경 | 3D glasses | 렌즈캡
     `,
   },
   {

@@ -57,6 +57,12 @@ export const FOOD_ITEMS: ItemGroup[] = [
       도토리묵 | Acorn jelly | 곤약, 유부, 청포묵
       천혜향 껍질 | Citrus peel | 레드향껍질, 라임껍질, 유자껍질, 금귤
       엿기름 | Barley malt | 누룩, 이스트
+      찐빵 | Steamed bun | 호빵, 붕어빵, 핫도그, 어묵꼬치
+      계란말이 | Omelet | 계란찜, 달걀프라이
+      통조림 내용물 | Canned food | 참치살, 스팸, 황도
+      채소 자투리 | Vegetable trimmings | 브로콜리줄기, 배추겉잎, 채소껍질, 버섯밑동
+      톳 | Sea vegetables | 매생이, 미역줄기, 우뭇가사리
+      카레 가루 | Curry powder | 짜장가루, 핫케이크가루, 찹쌀가루, 쌀가루, 메밀가루
     `,
   },
   {
@@ -80,6 +86,8 @@ export const FOOD_ITEMS: ItemGroup[] = [
       파인애플 | Pineapple flesh | 석류, 무화과, 용과, 파파야, 모과, 두리안
       옥수수 | Corn kernels | 옥수수알, 팝콘, 뻥튀기
       담금주 건더기 | Fruit from homemade liquor | 매실주건더기, 매실청건더기, 과일청건더기, 술지게미, 건더기
+      민물고기 | Freshwater fish | 미꾸라지, 붕어, 송어, 전어, 임연수, 홍어, 아귀
+      홍시 | Soft persimmon | 단감
     `,
   },
   {

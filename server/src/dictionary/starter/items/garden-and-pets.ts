@@ -32,6 +32,7 @@ export const GARDEN_AND_PETS_ITEMS: ItemGroup[] = [
       잡초 | Weeds | 잔디, 볏짚, 짚
       나뭇가지 | Branches | 나무가지, 나무묶음, 전지목, 잔가지
       이끼 | Moss | 수초, 바크, 솔방울, 나무껍질, 코코피트
+      씨앗 | Seeds | 구근, 모종, 고구마줄기, 깻대
     `,
   },
   {
@@ -80,6 +81,8 @@ export const GARDEN_AND_PETS_ITEMS: ItemGroup[] = [
       반려동물 장난감 | Pet toy | 강아지장난감, 고양이장난감
       반려동물 방석 | Pet bed | 강아지방석, 강아지옷
       잠자리채 | Insect net | 매미채, 곤충채집망, 낚시뜰채
+      반려동물 급수기 | Pet water bottle | 노즈워크, 캣터널, 캣닢인형
+      어항 장식 | Aquarium ornament | 인조수초, 유목, 여과재, 여과솜
     `,
   },
   {

@@ -91,4 +91,17 @@ export const HEALTH_ITEMS: ItemGroup[] = [
     items: '스프레이 파스 | Pain relief spray | 뿌리는파스, 산소캔, 선스프레이',
   },
   { method: 'plasticFilm', items: '비닐 약봉지 | Empty medicine sachet | 약포지, 홍삼스틱봉지' },
+  {
+    method: 'mixedMaterial',
+    items: `
+      청진기 | Stethoscope | 약절단기, 코세척기
+      자세 교정 용품 | Posture aid | 자세교정밴드, 발가락교정기, 목견인기
+    `,
+  },
+  {
+    method: 'bulkyItem',
+    conditions: ['fitsInBag'],
+    items: '자세 교정 의자 | Posture seat | 커블체어, 허리받침대',
+  },
+  { method: 'chemical', items: '의료용 소독액 | Disinfectant concentrate | 포르말린, 크레졸' },
 ];

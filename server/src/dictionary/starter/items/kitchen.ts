@@ -96,6 +96,8 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       밀대 | Rolling pin | 홍두깨
       김발 | Bamboo rolling mat
       대바구니 | Wicker basket | 라탄바구니, 대나무바구니, 과일바구니
+      다식판 | Wooden mold | 떡살, 키, 함지박
+      대나무 찜기 | Bamboo steamer | 편백찜기, 차선
     `,
   },
   {
@@ -226,6 +228,15 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       반합 | Mess tin | 수통, 힙플라스크
       찜망 | Steamer basket | 찜판
       버터 케이스 | Butter dish | 잡곡통, 시리얼통, 오일병
+      냄비 손잡이 | Pot handle | 탈착손잡이
+      국자 받침 | Spoon rest | 조리도구통, 뚜껑거치대
+      워터 저그 | Drink dispenser | 음료디스펜서
+      프렌치 프레스 | French press | 탬퍼, 스팀피처, 핸드드립세트
+      와인 스토퍼 | Wine stopper | 디캔터, 와인랙
+      달고나 세트 | Candy-making kit | 호떡누르개, 붕어빵틀, 와플팬
+      생선 비늘 제거기 | Fish scaler | 씨제거기, 게포크
+      식힘망 | Cooling rack | 튀김망, 건지개
+      누름판 | Pickle press | 누름독, 김치누름이
     `,
   },
   {

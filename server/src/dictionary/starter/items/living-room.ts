@@ -77,6 +77,9 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       돗자리 | Straw mat | 대자리, 왕골자리, 대나무자리
       문발 | Bamboo blind | 대나무발, 문가림발, 구슬발
       죽부인 | Bamboo bolster
+      발 받침대 | Footrest | 발받침, 디딤대, 스텝스툴
+      베드 트레이 | Lap tray | 베드테이블, 노트북테이블
+      벽 장식 | Wall decoration | 웰컴보드, 우드사인, 문패, 현판
     `,
   },
   {
@@ -124,6 +127,8 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       의자 발 커버 | Chair leg cap | 소음방지패드, 모서리보호대
       생일 초 | Birthday candle | 티라이트, 파라핀양초
       부적 | Paper charm
+      창문 필름 | Window film | 암막시트, 단열필름, 썬팅필름
+      종이 방향제 | Hanging air freshener | 차량용방향제, 사셰, 포푸리
     `,
   },
   {
@@ -218,6 +223,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
     items: `
       캔들 워머 | Candle warmer | 아로마램프, 자동분사기
       전자 액자 | Digital photo frame | 디지털액자
+      네온사인 | Neon sign | LED간판, LED바, LED스트립, 미러볼
     `,
   },
   { method: 'fixture', items: '실링팬 | Ceiling fan | 천장선풍기' },

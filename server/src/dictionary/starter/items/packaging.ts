@@ -13,6 +13,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       과일 상자 | Fruit box | 사과상자, 과일박스
       종이 보냉 박스 | Insulated paper box | 보냉박스
       도넛 상자 | Bakery box | 햄버거상자, 빵상자, 라면박스, 세제상자, 커피상자, 치약상자
+      맥주 상자 | Drink multipack box | 음료박스, 멀티팩종이, 아이스크림상자, 선물세트상자
     `,
   },
   {
@@ -33,6 +34,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     items: `
       우유팩 | Milk carton | 우유갑, 종이팩, 우유곽, 살균팩, 우유
       멸균팩 | Aseptic carton | 두유팩, 주스팩, 테트라팩, 소주팩, 음료팩, 두유, 멸균우유
+      생크림 팩 | Cream carton | 요거트팩, 육수팩용기, 종이생수팩
     `,
   },
   {
@@ -81,6 +83,9 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       PCR 플라스틱 | Recycled plastic | 재생플라스틱, 바이오플라스틱, HDPE, 합성수지
       물티슈 캡 | Wipe pack lid | 물티슈통, 면봉통
       즉석밥 용기 | Instant rice bowl | 햇반용기, 햇반그릇
+      식초 병 | Vinegar bottle | 맛술병, 액젓통, 올리고당통, 후추통
+      죽 포장 용기 | Porridge tub | 국물용기, 소스컵, 빙수용기, 떡볶이용기
+      워셔액 통 | Washer fluid bottle | 요소수통, 제습제통, 방향제용기
     `,
   },
   {
@@ -154,6 +159,9 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       물티슈 포장지 | Wipe packet | 기저귀포장지, 휴지포장비닐, 마스크포장지, 마스크팩포장지
       은박 봉투 | Foil-lined bag | 은박비닐, 진공포장비닐, 스파우트파우치, OPP봉투
       일회용 식탁보 | Disposable table cover | 비닐식탁보, 김장비닐, 비닐앞치마
+      시리얼 속 봉지 | Cereal liner | 견과류봉지, 건어물봉지, 채소봉지, 콩나물봉지, 티백포장지
+      치즈 포장 비닐 | Cheese wrapper | 소시지비닐, 햄포장지, 빨대비닐
+      꽃 포장 비닐 | Bouquet wrap | 의류포장비닐, 수축필름, 묶음비닐
     `,
   },
   { method: 'gelPack', items: '아이스팩 | Gel ice pack | 젤아이스팩, 보냉제, 보냉팩' },
@@ -180,6 +188,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       드링크병 | Tonic bottle | 박카스병, 비타민음료병, 유리약병
       잼 병 | Glass jar | 소스병, 꿀병, 참기름병, 양념병
       향수병 | Perfume bottle | 화장품유리병, 디퓨저병
+      주스 유리병 | Glass juice bottle | 탄산수병, 올리브유병, 커피병, 전통주병
     `,
   },
   {
@@ -199,6 +208,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       틴 케이스 | Cookie tin | 쿠키통, 철제상자, 식용유캔
       알루미늄 용기 | Foil tray | 은박접시, 은박용기, 은박도시락
       금속 병뚜껑 | Metal cap | 캔뚜껑, 철뚜껑, 왕관뚜껑, 맥주병뚜껑, 소주병뚜껑, 유리병뚜껑, 잼뚜껑
+      분말 캔 | Powder tin | 차통, 커피통, 올리브유캔, 사탕캔
     `,
   },
   {
@@ -218,4 +228,5 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     conditions: ['tooLargeToRecycle'],
     items: '맥주 케그 | Beer keg | 생맥주통, 담금주통',
   },
+  { method: 'ceramic', items: '도자기 술병 | Ceramic liquor bottle | 도자기병, 유백색병' },
 ];

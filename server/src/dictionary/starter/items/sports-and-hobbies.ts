@@ -64,6 +64,8 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       가야금 | Gayageum | 거문고
       장구 | Janggu drum | 북, 장고
       악기 케이스 | Instrument case | 바이올린케이스, 기타케이스
+      뜀틀 | Vaulting box | 평균대, 체조매트
+      캠핑 박스 | Camping crate | 폴딩박스, 캠핑선반, 낚시가방
     `,
   },
   {
@@ -118,6 +120,8 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       망원경 | Binoculars | 쌍안경, 현미경, 천체망원경
       보호 장비 | Sports pads | 정강이보호대, 호구, 헤드기어
       응원 도구 | Cheering props | 막대풍선, 응원막대, 짝짝이
+      라켓 가방 | Racket bag | 골프채커버, 헤드커버, 볼링가방
+      테니스 그립 | Grip tape | 라켓줄, 거트
     `,
   },
   {

@@ -86,6 +86,9 @@ export const STUDY_ITEMS: ItemGroup[] = [
       가계부 | Ledger | 일기장, 장부, 단어장, 플래너
       돈 봉투 | Gift envelope | 축의금봉투, 종이약봉투
       전화번호부 | Phone book | 주보, 논문, 보고서
+      컬러링북 | Coloring book | 색칠공부, 독서록, 그림일기, 알림장
+      모눈종이 | Graph paper | 방안지, OMR카드, 전산용지
+      신문 광고지 | Newspaper insert | 마트전단, 무가지, 생활정보지
     `,
   },
   {
@@ -107,6 +110,8 @@ export const STUDY_ITEMS: ItemGroup[] = [
       트레이싱지 | Tracing paper | 이형지, 스티커뒷면, 방수종이, 합성지
       상품권 | Gift voucher | 쿠폰, 영화표, 항공권, 주차권
       보드북 | Board book | 헝겊책, 스티커북, 팝업북
+      종이접기 | Origami | 종이학, 학종이, 종이꽃, 주름지, 골판색지
+      스크래치 페이퍼 | Scratch paper | 홀로그램종이, 펄지, 벨벳지, 전사지
     `,
   },
   {
@@ -154,6 +159,9 @@ export const STUDY_ITEMS: ItemGroup[] = [
       3D 프린터 필라멘트 | 3D printer filament | 필라멘트
       골무 | Thimble | 연필그립, 연필캡
       제본 링 | Binding comb | 제본스프링, 카드링
+      마스킹 테이프 | Masking tape | 라벨테이프, 폼테이프, 테프론테이프
+      목공 풀 | Craft glue | 목공용풀, 고체풀, 점착제, 블루택
+      책 커버 | Book cover | 북커버, 책비닐, 다이어리커버
     `,
   },
   {
@@ -217,6 +225,8 @@ export const STUDY_ITEMS: ItemGroup[] = [
       독서대 | Book stand
       책상 책꽂이 | Desktop book rack | 탁상용책꽂이
       주판 | Abacus
+      명패 | Nameplate | 아크릴명패, 안내판, 표지판
+      실험 도구 | Science kit | 과학교구, 스포이트, 프리즘
     `,
   },
   { method: 'confidentialPaper', items: '통장 | Bankbook' },
@@ -226,4 +236,5 @@ export const STUDY_ITEMS: ItemGroup[] = [
       '클리어 파일 | Plastic folder | L자파일, 아코디언파일, 플라스틱파일, 파일케이스, 쫄대파일, 파일속지, 포켓홀더, 클리어홀더, 명함첩, 카드슬리브',
   },
   { method: 'personalRecord', items: '신분증 | ID card | 여권, 면허증, 학생증' },
+  { method: 'glassware', items: '비커 | Beaker | 시험관, 플라스크, 유리빨대' },
 ];

@@ -97,6 +97,8 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
       끈 | String | 노끈, 빨랫줄, 밧줄, 로프, rope, 비닐노끈, 나일론끈, 마끈, 전선정리끈
       캡슐 세제 | Detergent pod | 시트세제, 세탁조클리너, 식기세척기세제, 변기세정제
       일반 쓰레기 | General waste | 일반폐기물, 생활쓰레기, 종량제봉투, trash, 일반종량제폐기물, 가연성쓰레기
+      결로 방지 테이프 | Condensation tape | 방충망스티커, 물구멍방충망, 방풍비닐
+      숯 탈취제 | Charcoal deodorizer | 냉장고탈취제, 신발탈취제, 활성탄
     `,
   },
   { method: 'sharp', items: '바늘 | Sewing needle | 옷핀, 뜨개바늘' },
@@ -158,6 +160,13 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
       천장 빨래 건조대 | Ceiling drying rack | 베란다건조대 | 빨래 건조대
       세탁기 받침대 | Washer pedestal | 냉장고받침대, 실외기거치대
       넉가래 | Snow pusher | 제설삽
+    `,
+  },
+  {
+    method: 'houseware',
+    items: `
+      우편함 | Mailbox | 우체통, 택배보관함
+      신발 정리 도구 | Shoe organizer | 신발걸이, 가방걸이, 모자걸이, 넥타이걸이
     `,
   },
 ];

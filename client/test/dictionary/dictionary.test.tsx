@@ -1,0 +1,131 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  createOperatorApi,
+  createUser,
+  getPathname,
+  goOffline,
+  holdNextResponse,
+  press,
+  renderApp,
+  restartApp,
+  signInSampleUser,
+  typeText,
+} from '../support';
+
+const SEARCH_LABEL = '버릴 물건 검색';
+
+async function openDictionary(account) {
+  await renderApp({ account: account ?? (await createUser()), url: '/dictionary' });
+}
+
+async function openEntry(name, account) {
+  await openDictionary(account ?? (await signInSampleUser('resident')));
+  await typeText(SEARCH_LABEL, name);
+  await waitFor(() => expect(screen.queryByText('이사할 때 자주 버려요')).toBeNull());
+  await press(name);
+}
+
+describe('search', () => {
+  it('acceptance 10: finds " Rice cooker " despite the spaces and the case', async () => {
+    await renderApp({ account: await createUser(), url: '/dictionary', language: 'en' });
+
+    await typeText('Search for an item', ' Rice cooker ');
+
+    expect(await screen.findByRole('button', { name: 'Rice cooker' })).toHaveTextContent(/E-waste/);
+  });
+
+  it('keeps the later results when an earlier response arrives last', async () => {
+    await openDictionary();
+    const heldResponse = holdNextResponse('GET /dictionary');
+    await typeText(SEARCH_LABEL, '안마의자');
+    await waitFor(() => expect(screen.queryByText('이사할 때 자주 버려요')).toBeNull());
+    const deliverResponse = await act(() => heldResponse);
+    await typeText(SEARCH_LABEL, '뚝배기');
+    await screen.findByText('뚝배기');
+
+    await act(async () => deliverResponse());
+
+    expect(screen.getByText('뚝배기')).toBeOnTheScreen();
+    expect(screen.queryByText('안마의자')).toBeNull();
+  });
+
+  it('names the limit for a query of 101 characters', async () => {
+    await openDictionary();
+
+    await typeText(SEARCH_LABEL, '가'.repeat(101));
+
+    expect(await screen.findByText('검색어는 100자까지 입력할 수 있어요.')).toBeOnTheScreen();
+  });
+
+  it('shows "No match" for a percent sign', async () => {
+    await openDictionary();
+
+    await typeText(SEARCH_LABEL, '%');
+
+    expect(await screen.findByText('검색 결과가 없어요')).toBeOnTheScreen();
+  });
+
+  it('suggests the text that had no match', async () => {
+    await openDictionary();
+    await typeText(SEARCH_LABEL, '도리깨');
+
+    await press('제안 보내기');
+
+    await screen.findByText('제안을 보냈어요');
+    const operatorApi = await createOperatorApi();
+    const { items } = await operatorApi.get('/operator/dictionary-suggestions');
+    expect(items.map((suggestion) => suggestion.name)).toContain('도리깨');
+  });
+
+  it('keeps an opened entry in the recent searches after a restart', async () => {
+    await openEntry('뚝배기', await createUser());
+    await screen.findByText('버리는 순서');
+
+    await restartApp('/dictionary');
+
+    expect(await screen.findByLabelText('뚝배기 다시 검색')).toBeOnTheScreen();
+  });
+});
+
+describe('entry', () => {
+  it('shows the range of the fees at the selected address', async () => {
+    await openEntry('소파');
+
+    expect(await screen.findByLabelText('대형폐기물 신고')).toHaveTextContent(/3,000원~.*강남구/);
+  });
+
+  it('opens the order with the chosen size in it', async () => {
+    await openEntry('소파');
+
+    await press('쇼파 3인용, 7,000원');
+
+    expect(await screen.findByLabelText(/3인용.* 줄이기/)).toBeOnTheScreen();
+  });
+
+  it('opens the share form with the item as its title', async () => {
+    await openEntry('소파');
+
+    await press('무료나눔');
+
+    await waitFor(() => expect(getPathname()).toBe('/share-posts/new'));
+    expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
+  });
+
+  it('asks a resident without an address to add one for the fee', async () => {
+    await openEntry('소파', await createUser());
+
+    await press('대형폐기물 신고');
+
+    await waitFor(() => expect(getPathname()).toBe('/addresses/new'));
+  });
+
+  it('shows the options of an entry that was opened before when offline', async () => {
+    await openEntry('소파');
+    await screen.findByLabelText('쇼파 3인용, 7,000원');
+    await goOffline();
+
+    await restartApp(getPathname());
+
+    expect(await screen.findByLabelText('쇼파 3인용, 7,000원')).toBeOnTheScreen();
+  });
+});
