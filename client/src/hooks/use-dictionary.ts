@@ -22,13 +22,12 @@ import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
-// The previous results stay while the next load, so the list does not flash on each keystroke.
-const SEARCH_QUERY_OPTIONS = { ...TRANSIENT_QUERY_OPTIONS, placeholderData: keepPreviousData };
-
 /** Each text has its own query key, so a slow response cannot replace the results of a later text. */
 export function useEntrySearch(searchText: string): PagedQuery<DictionarySearchResult> {
   return usePagedQuery({
-    ...SEARCH_QUERY_OPTIONS,
+    ...TRANSIENT_QUERY_OPTIONS,
+    // Without the previous results the list would flash on each keystroke.
+    placeholderData: keepPreviousData,
     queryKey: ['dictionary_entry', 'search', searchText],
     fetchPage: (cursor) => searchEntries(searchText, cursor),
   });

@@ -47,13 +47,13 @@ export const dictionary = {
     disclaimer: '배출 기준과 요일은 지역마다 달라요. 주민센터나 관리사무소의 안내가 우선이에요.',
   },
   options: {
-    title: '우리 집에서 비우는 방법',
+    title: '비우는 방법',
     groups: { earning: '돈 받고 비우기', free: '무료로 비우기', charged: '비용 내고 버리기' },
     free: '무료',
     about: '약 {{amount}}',
     sale: {
       title: '중고로 팔기',
-      description: '매입 업체가 48시간 동안 입찰하고 직접 가져가요',
+      description: '매입 업체가 입찰하고 직접 가져가요',
       typicalDescription: '‘{{category}}’ 최근 거래 {{count}}건의 중간 가격이에요',
       noPrice: '입찰 받기',
     },
@@ -66,7 +66,7 @@ export const dictionary = {
     donation: { title: '기부하기', description: '방문 수거 후 기부금 영수증을 받을 수 있어요' },
     eWaste: {
       title: '폐가전 무상수거',
-      singleDescription: '{{phone}}에 전화하면 한 대도 집으로 와서 가져가요',
+      singleDescription: '{{phone}}에 전화하면 한 대도 가져가요',
       bundleDescription: '소형 가전 {{count}}개 이상을 모아 {{phone}}에 전화해요',
       callFailed: '전화를 걸 수 없어요. {{phone}}으로 직접 걸어 주세요.',
     },
@@ -76,7 +76,7 @@ export const dictionary = {
       item_unlisted: '{{district}} 수수료표에는 이 품목이 없어요. 가장 비슷한 품목을 골라 주세요',
       table_missing:
         '{{district}} 수수료표가 아직 없어요. 주민센터에 신고하거나 다른 방법을 이용해 주세요',
-      address_missing: '주소를 등록하면 우리 동네 수수료를 알려 드려요',
+      address_missing: '주소를 등록하면 수수료를 알려 드려요',
       openFeeList: '수수료표 보기',
       addAddress: '주소 등록',
       range: '{{min}}~{{max}}',

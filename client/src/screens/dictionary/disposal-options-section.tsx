@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressSelector } from '../../components/addresses/address-selector';
-import { ListGroup, Section, Text } from '../../components/ui';
+import { ListGroup, Text } from '../../components/ui';
 import { getLanguage } from '../../localization/i18n';
 import type { Prefill } from '../../store/drafts';
 import { DisposalOptionRow } from './disposal-option-row';
@@ -42,8 +42,13 @@ export function DisposalOptionsSection({
     return null;
   }
   return (
-    <Section title={t('dictionary.options.title')}>
-      <AddressSelector tone="surface" />
+    <View className="gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="heading" accessibilityRole="header">
+          {t('dictionary.options.title')}
+        </Text>
+        <AddressSelector tone="surface" />
+      </View>
       {groups.map((group) => (
         <View key={group.name} className="gap-2">
           <Text variant="label" color="muted" accessibilityRole="header">
@@ -61,6 +66,6 @@ export function DisposalOptionsSection({
           </ListGroup>
         </View>
       ))}
-    </Section>
+    </View>
   );
 }

@@ -1,8 +1,9 @@
 import type { DictionaryEntry } from '@holgabun/contracts/dictionary';
+import { SearchIndex } from '@holgabun/contracts/search/search-index';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import {
   Card,
   Icon,
@@ -25,11 +26,21 @@ interface SearchProps {
   searchText: string;
 }
 
-function ResultRow({ entry }: { entry: DictionaryEntry }): ReactNode {
+/** Returns the alias that explains a result whose own name does not match, such as 갈치 for 고등어. */
+function findMatchedAlias(entry: DictionaryEntry, searchText: string): string | undefined {
+  const names = [entry.name, entry.koreanName];
+  const index = new SearchIndex([...names, ...entry.aliases], (name) => ({ names: [name] }));
+  const matches = index.findItems(searchText);
+  return matches.some((match) => names.includes(match)) ? undefined : matches[0];
+}
+
+function ResultRow({ entry, searchText }: SearchProps & { entry: DictionaryEntry }): ReactNode {
   const { t } = useTranslation();
   const { addRecentSearch } = useRecentSearches();
+  const matchedAlias = useMemo(() => findMatchedAlias(entry, searchText), [entry, searchText]);
 
   function openEntry(): void {
+    Keyboard.dismiss();
     addRecentSearch(entry.name);
     router.push(getRecordHref('dictionary_entry', entry.id));
   }
@@ -49,6 +60,11 @@ function ResultRow({ entry }: { entry: DictionaryEntry }): ReactNode {
             <Text weight="bold" className="shrink">
               {entry.name}
             </Text>
+            {matchedAlias !== undefined && (
+              <Text variant="label" weight="regular" color="muted" className="shrink">
+                {matchedAlias}
+              </Text>
+            )}
             <WasteTypeBadge wasteType={entry.wasteType} />
           </View>
           <Text variant="caption" color="muted">
@@ -109,7 +125,7 @@ export function SearchResults({ searchText }: SearchProps): ReactNode {
     <PagedList
       query={query}
       header={isPartialMatch && <PartialMatchNotice searchText={searchText} />}
-      renderItem={(entry) => <ResultRow entry={entry} />}
+      renderItem={(entry) => <ResultRow entry={entry} searchText={searchText} />}
       emptyState={<NoMatch searchText={searchText} />}
     />
   );

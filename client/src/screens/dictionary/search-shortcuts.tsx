@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Card, Chip, IconCircle, Notice, QueryBoundary, Section, Text } from '../../components/ui';
 import { useCommonEntries } from '../../hooks/use-dictionary';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
@@ -13,11 +13,17 @@ import { getEntryIcon, WASTE_TYPE_STYLES } from './entry-styles';
 
 function EntryTile({ entry }: { entry: DictionaryEntry }): ReactNode {
   const isLargeText = useIsLargeText();
+
+  function openEntry(): void {
+    Keyboard.dismiss();
+    router.push(getRecordHref('dictionary_entry', entry.id));
+  }
+
   return (
     <Card
       isPadded={false}
       accessibilityLabel={entry.name}
-      onPress={() => router.push(getRecordHref('dictionary_entry', entry.id))}
+      onPress={openEntry}
       className={clsx('grow items-center gap-2 px-1 py-3', isLargeText ? 'basis-2/5' : 'basis-1/4')}
     >
       <IconCircle icon={getEntryIcon(entry)} tone={WASTE_TYPE_STYLES[entry.wasteType].tone} />
