@@ -25,8 +25,7 @@ export function useUpdateAddress(addressId: string): ApiMutation<Address, Update
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: (request) => updateAddress(addressId, request),
-    // Disposal options depend on the district of the address.
-    invalidates: ['addresses', 'dictionary_entry'],
+    invalidates: ['addresses'],
     successMessage: t('common.saved'),
     hasInlineError: true,
   });

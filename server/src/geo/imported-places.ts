@@ -1,6 +1,10 @@
 import type { BuildingNumber } from '@holgabun/contracts/address-text';
 import { type District, DISTRICTS } from '@holgabun/contracts/districts';
-import { getKeystrokes, switchKeyboardLayout } from '@holgabun/contracts/search/normalization';
+import {
+  getKeystrokes,
+  normalizeName,
+  switchKeyboardLayout,
+} from '@holgabun/contracts/search/normalization';
 import type { EntityManager } from 'typeorm';
 import { queryRows } from '../database/sql.ts';
 import type { BuildingEntity } from './building.entity.ts';
@@ -11,6 +15,9 @@ export interface SearchScope {
   districts: District[];
   limit: number;
 }
+
+// One character matches so many names that filtering them by district is slow.
+const MIN_BUILDING_NAME_LENGTH = 2;
 
 // Every statement takes the scope as $1 and $2, and reads an index in order up to the limit.
 // Keystrokes hold no punctuation, so they cannot act as LIKE wildcards.
@@ -84,6 +91,9 @@ export async function findBuildingsByName(
   text: string,
   scope: SearchScope,
 ): Promise<Place[]> {
+  if (normalizeName(text).length < MIN_BUILDING_NAME_LENGTH) {
+    return [];
+  }
   const buildings = await queryRows<BuildingEntity>(
     manager,
     `(SELECT * FROM buildings WHERE ${IN_SCOPE_SQL} AND "nameKey" LIKE $3 || '%'

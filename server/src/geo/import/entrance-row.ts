@@ -59,7 +59,7 @@ function convertPoint(x: number, y: number): GeoPoint | undefined {
   const { x: lng, y: lat } = projection.inverse({ x, y });
   const { south, north, west, east } = KOREA_BOUNDS;
   const isInKorea = lat > south && lat < north && lng > west && lng < east;
-  return isInKorea ? { lat: Number(lat.toFixed(6)), lng: Number(lng.toFixed(6)) } : undefined;
+  return isInKorea ? { lat, lng } : undefined;
 }
 
 /** Returns the row's district, or the successors of one that was abolished. */

@@ -8,6 +8,8 @@ import type { Entrance } from './entrance-row.ts';
 
 const STAGED_COLUMNS = [...BUILDING_COLUMNS, 'roadInitials'] as const;
 const BATCH_SIZE = 100;
+// A millionth of a degree is about 10 cm.
+const COORDINATE_DECIMAL_COUNT = 6;
 
 export async function createStagingTable(manager: EntityManager): Promise<void> {
   await manager.query(
@@ -15,10 +17,14 @@ export async function createStagingTable(manager: EntityManager): Promise<void> 
   );
 }
 
+function formatNumber(value: number): string {
+  return value.toFixed(Number.isInteger(value) ? 0 : COORDINATE_DECIMAL_COUNT);
+}
+
 function formatCsv(entrances: Entrance[]): string {
   const rows = entrances.map((entrance) => STAGED_COLUMNS.map((column) => entrance[column]));
   // COPY reads an empty field as NULL unless it is quoted.
-  return stringify(rows, { quoted_match: /^$/, cast: { boolean: String } });
+  return stringify(rows, { quoted_match: /^$/, cast: { boolean: String, number: formatNumber } });
 }
 
 /** Joins rows into chunks, because each chunk costs one write to the socket. */
