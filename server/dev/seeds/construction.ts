@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateConstructionReportRequest } from '@holgabun/contracts/construction';
-import {
-  addCalendarDays,
-  addDuration,
-  DAY_MS,
-  getSeoulDate,
-  HOUR_MS,
-} from '@holgabun/contracts/seoul-time';
+import { addCalendarDays, addDuration, DAY_MS, getSeoulDate } from '@holgabun/contracts/seoul-time';
 import { ConstructionReportsService } from '../../src/construction/construction-reports.service.ts';
 import { OperatorConstructionReportsService } from '../../src/construction/operator-construction-reports.service.ts';
 import { SAMPLE_OPERATOR, type SampleUserName } from '../sample-accounts.ts';
@@ -18,7 +12,7 @@ type SampleReport = Omit<CreateConstructionReportRequest, 'addressId' | 'startDa
   ageDays: number;
 };
 
-const DECISION_DELAY_MS = 20 * HOUR_MS;
+const DECISION_DELAY_MS = DAY_MS;
 
 /** Files a report `ageDays` ago, and leaves the clock at the time of the district's decision. */
 async function fileReport(

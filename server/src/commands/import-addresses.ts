@@ -4,8 +4,8 @@ import {
   type AddressFileReport,
   type AddressImportReport,
   importAddressFiles,
+  formatSkippedRow,
 } from '../geo/import/address-import.ts';
-import { COLUMN_COUNT, type SkipReason } from '../geo/import/entrance-row.ts';
 import { runWithProgressBar } from './progress-bar.ts';
 import { runCommand } from './run-command.ts';
 import { runWithDatabase } from './run-with-database.ts';
@@ -13,15 +13,6 @@ import { runWithDatabase } from './run-with-database.ts';
 const USAGE = 'Usage: npm run import:addresses -- FILE...';
 // After the last byte is read, PostgreSQL merges and indexes for about this share of the reading time.
 const MERGE_PROGRESS_RATIO = 0.5;
-
-const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
-  column_count: `the row does not have ${COLUMN_COUNT} columns`,
-  invalid_text: '도로명 is empty, or a name is too long or holds an invalid character',
-  unknown_district: '시도명 and 시군구명 name no district',
-  invalid_number: '지하여부, 건물본번 or 건물부번 is not a whole number',
-  invalid_point: 'X and Y are not EPSG:5179 coordinates in Korea',
-  missing_point: 'X and Y are empty, and 읍면동명 names no known neighbourhood',
-};
 
 const { format: formatCount } = new Intl.NumberFormat('en');
 
@@ -34,9 +25,7 @@ function formatFileReport({
   const unlistedCount = skippedCount - skippedRows.length;
   return [
     `${filePath}: ${formatCount(entranceCount)} entrances, ${formatCount(skippedCount)} rows skipped`,
-    ...skippedRows.map(
-      ({ rowNumber, reason }) => `  row ${rowNumber}: ${SKIP_REASON_TEXTS[reason]}`,
-    ),
+    ...skippedRows.map((row) => `  ${formatSkippedRow(row)}`),
     ...(unlistedCount > 0 ? [`  and ${formatCount(unlistedCount)} more`] : []),
   ];
 }

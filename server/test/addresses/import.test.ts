@@ -189,3 +189,17 @@ it('imports nothing when a line late in the file is too long', async () => {
 
   expect(await searchAddresses('햇살똠타워')).toEqual([]);
 });
+
+it.each(['|', ',', '\t'])('reads a file saved with %j between quoted cells', async (delimiter) => {
+  await importRows([
+    Object.values(ENTRANCE)
+      .map((cell) => `"${cell}"`)
+      .join(delimiter),
+  ]);
+
+  expect(await searchAddresses(ROAD_ADDRESS)).toMatchObject([{ buildingName: '햇살똠타워' }]);
+});
+
+it('names the cause when no row can be read', async () => {
+  await expect(importRows([formatRow({ x: '959032,5' })])).rejects.toThrow('row 1: X and Y');
+});

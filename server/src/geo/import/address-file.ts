@@ -16,14 +16,15 @@ export async function readAddressFile(
 ): Promise<void> {
   const sample = await buffer(createReadStream(filePath, { end: SAMPLE_BYTES - 1 }));
   const encoding = detectEncoding(sample);
-  const delimiter = detectDelimiter(iconv.decode(sample, encoding));
+  const sampleText = iconv.decode(sample, encoding);
+  const delimiter = detectDelimiter(sampleText);
   await pipeline(
     createReadStream(filePath).on('data', (chunk) => onProgress(chunk.length)),
     iconv.decodeStream(encoding),
     parse({
       delimiter,
       // The official files quote nothing, and a building's name may start with a quotation mark.
-      quote: delimiter !== OFFICIAL_DELIMITER,
+      quote: delimiter !== OFFICIAL_DELIMITER || sampleText.startsWith('"'),
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,

@@ -4,12 +4,17 @@ import { type MergeCounts, mergeStagedBuildings } from './building-merge.ts';
 import { COLUMN_COUNT, type Entrance, parseEntranceRow, type SkipReason } from './entrance-row.ts';
 import { createStagingTable, stageEntrances } from './entrance-staging.ts';
 
+interface SkippedRow {
+  rowNumber: number;
+  reason: SkipReason;
+}
+
 export interface AddressFileReport {
   filePath: string;
   entranceCount: number;
   skippedCount: number;
   /** The first of the skipped rows. */
-  skippedRows: { rowNumber: number; reason: SkipReason }[];
+  skippedRows: SkippedRow[];
 }
 
 export interface AddressImportReport extends MergeCounts {
@@ -19,6 +24,19 @@ export interface AddressImportReport extends MergeCounts {
 type ProgressListener = (byteCount: number) => void;
 
 const MAX_LISTED_SKIP_COUNT = 20;
+
+const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
+  column_count: `the row does not have ${COLUMN_COUNT} columns`,
+  invalid_text: '도로명 is empty, or a name is too long or holds an invalid character',
+  unknown_district: '시도명 and 시군구명 name no district',
+  invalid_number: '지하여부, 건물본번 or 건물부번 is not a whole number',
+  invalid_point: 'X and Y are not EPSG:5179 coordinates in Korea',
+  missing_point: 'X and Y are empty, and 읍면동명 names no known neighbourhood',
+};
+
+export function formatSkippedRow({ rowNumber, reason }: SkippedRow): string {
+  return `row ${rowNumber}: ${SKIP_REASON_TEXTS[reason]}`;
+}
 
 /** Yields the importable rows, and counts every row in `report`. */
 async function* parseEntrances(
@@ -57,7 +75,8 @@ async function stageFile(
       stageEntrances(manager, parseEntrances(rows, report)),
     );
     if (report.entranceCount === 0) {
-      throw new Error(`no row is an address in the ${COLUMN_COUNT} columns of 위치정보요약DB`);
+      const reasons = report.skippedRows.slice(0, 1).map(formatSkippedRow);
+      throw new Error(['no row is an address of 위치정보요약DB', ...reasons].join('; '));
     }
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error);
