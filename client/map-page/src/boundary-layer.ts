@@ -7,6 +7,7 @@ import type { MapData, Shape } from './map-data';
 const TILE_SIZE = 256;
 // A shape just outside a tile can reach into it with its stroke.
 const TILE_MARGIN = 4;
+const SHADE_OPACITY_STEP = 0.035;
 
 interface Tile {
   context: CanvasRenderingContext2D;
@@ -69,13 +70,18 @@ export class BoundaryLayer extends GridLayer {
   private drawAreas(tile: Tile): void {
     const { context } = tile;
     const { colors, districtCodes } = this.appearance;
+    const isDetailed = tile.zoom >= MIN_NEIGHBORHOOD_ZOOM;
     for (const area of this.data.areas.search(tile.box)) {
       const isHighlighted = districtCodes.includes(area.neighborhood.districtCode);
+      const accentColor = isHighlighted ? colors.primary : colors['border-strong'];
       traceShape(tile, area);
       context.fillStyle = isHighlighted ? colors['primary-tint'] : colors.surface;
       context.fill();
-      context.globalAlpha = tile.zoom >= MIN_NEIGHBORHOOD_ZOOM ? 0.45 : 0.1;
-      context.strokeStyle = isHighlighted ? colors.primary : colors['border-strong'];
+      context.globalAlpha = isDetailed ? area.shadeIndex * SHADE_OPACITY_STEP : 0;
+      context.fillStyle = accentColor;
+      context.fill();
+      context.globalAlpha = isDetailed ? 0.45 : 0.1;
+      context.strokeStyle = accentColor;
       context.stroke();
       context.globalAlpha = 1;
     }

@@ -13,6 +13,7 @@ export interface Label {
 
 interface NamedRegion {
   name: string;
+  shortName?: string;
   englishName: string;
 }
 
@@ -22,12 +23,14 @@ export const MIN_NEIGHBORHOOD_ZOOM = 11;
 const MAX_DISTRICT_ZOOM = 12;
 const LABEL_HEIGHT = 30;
 const LABEL_PADDING = 8;
+// A search result puts the pin on its neighbourhood's point, so the name goes below that point.
+const PIN_CLEARANCE = 16;
 
 export function getLocalName(
-  { name, englishName }: NamedRegion,
+  { name, shortName = name, englishName }: NamedRegion,
   language: MapAppearance['language'],
 ): string {
-  return language === 'ko' ? name : englishName;
+  return language === 'ko' ? shortName : englishName;
 }
 
 export function getLabelFont({ isMajor }: Label): string {
@@ -64,7 +67,7 @@ function listLabels(data: MapData, zoom: number, language: MapAppearance['langua
     .sort((left, right) => calculateBoxArea(right) - calculateBoxArea(left));
   const neighborhoodLabels = areas.map(({ neighborhood }) => ({
     text: getLocalName(neighborhood, language),
-    center: projectPoint(neighborhood),
+    center: projectPoint(neighborhood).add([0, PIN_CLEARANCE / 2 ** zoom]),
     isMajor: false,
   }));
   return [

@@ -3,7 +3,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { bounds, CRS, type LatLngLiteral, latLng, type Point } from 'leaflet';
 import RBush, { type BBox } from 'rbush';
-import { feature as decodeFeatures, mesh } from 'topojson-client';
+import { feature as decodeFeatures, mesh, neighbors } from 'topojson-client';
 import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
 
 /** Coordinates are pixels at zoom 0. */
@@ -14,6 +14,8 @@ export interface Shape extends BBox {
 export interface Area extends Shape {
   neighborhood: Neighborhood;
   geometry: Polygon | MultiPolygon;
+  /** A small integer that differs between adjacent areas. */
+  shadeIndex: number;
 }
 
 export interface MapData {
@@ -39,18 +41,40 @@ function getDistrictCode({ properties = {} }: GeometryObject): unknown {
   return 'districtCode' in properties && properties.districtCode;
 }
 
+/** Greedy graph colouring: each area takes the lowest index that no adjacent area has. */
+function assignShadeIndexes(adjacencyLists: number[][]): number[] {
+  const shadeIndexes: number[] = [];
+  for (const adjacentIndexes of adjacencyLists) {
+    const usedIndexes = new Set(adjacentIndexes.map((index) => shadeIndexes[index]));
+    let shadeIndex = 0;
+    while (usedIndexes.has(shadeIndex)) {
+      shadeIndex += 1;
+    }
+    shadeIndexes.push(shadeIndex);
+  }
+  return shadeIndexes;
+}
+
 export function parseMapData(topologyJson: string): MapData {
   const topology: Topology<{ neighborhoods: GeometryCollection<Neighborhood> }> =
     JSON.parse(topologyJson);
   const { neighborhoods } = topology.objects;
+  const shadeIndexes = assignShadeIndexes(neighbors(neighborhoods.geometries));
   const areas = decodeFeatures(topology, neighborhoods).features.flatMap(
-    ({ geometry, properties }): Area[] => {
+    ({ geometry, properties }, index): Area[] => {
       if (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon') {
         return [];
       }
       const rings =
         geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat();
-      return [{ ...createShape(rings), neighborhood: properties, geometry }];
+      return [
+        {
+          ...createShape(rings),
+          neighborhood: properties,
+          geometry,
+          shadeIndex: shadeIndexes[index] ?? 0,
+        },
+      ];
     },
   );
   const borders = mesh(

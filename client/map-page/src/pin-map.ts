@@ -8,7 +8,7 @@ import { type Area, findArea, type MapData } from './map-data';
 
 const MAX_INITIAL_ZOOM = 15;
 // The neighbourhood spans at most this many pixels at first, so that those around it show too.
-const MAX_INITIAL_AREA_SIZE = 340;
+const MAX_INITIAL_AREA_SIZE = 240;
 
 const MAP_OPTIONS: MapOptions = {
   minZoom: 7,
@@ -19,6 +19,7 @@ const MAP_OPTIONS: MapOptions = {
   ],
   attributionControl: false,
   zoomControl: false,
+  fadeAnimation: false,
   // Zooming about the centre leaves the pin on its point.
   touchZoom: 'center',
   scrollWheelZoom: 'center',
