@@ -68,11 +68,15 @@ async function bookQuote(
     .createPayment(userId, randomUUID(), { orderRef: id, amountKrw: quote.priceKrw });
 }
 
-async function completeJob(context: SeedContext, { id, date }: CarryOut): Promise<void> {
+async function startJob(context: SeedContext, id: string, startedAt: Date): Promise<void> {
+  const userId = await getSampleUserId(context, 'partner');
+  context.clock.moveTo(startedAt);
+  await context.application.get(JobProgressService).startJob(userId, id);
+}
+
+async function completeJob(context: SeedContext, id: string): Promise<void> {
   const jobProgress = context.application.get(JobProgressService);
   const userId = await getSampleUserId(context, 'partner');
-  context.clock.moveTo(toSeoulInstant(date, '10:05'));
-  await jobProgress.startJob(userId, id);
   context.clock.advanceBy(35 * MINUTE_MS);
   await jobProgress.completeJob(userId, id, [
     await uploadSamplePhoto(context, userId, 'empty-room'),
@@ -115,8 +119,12 @@ export async function seedCarryOut(context: SeedContext): Promise<void> {
     if (sample.isBooked && firstQuote) {
       await bookQuote(context, request, firstQuote);
     }
+    if (sample.isStarted) {
+      await startJob(context, request.id, new Date());
+    }
     if (sample.dayOffset < 0) {
-      await completeJob(context, request);
+      await startJob(context, request.id, toSeoulInstant(request.date, '10:05'));
+      await completeJob(context, request.id);
       await submitFeedback(context, request, sample);
     }
   }

@@ -13,6 +13,8 @@ export interface SampleCarryOut {
   /** One price for each of `SAMPLE_QUOTERS`, in its order. A booking takes the first. */
   pricesKrw: number[];
   isBooked?: boolean;
+  /** For a job today. */
+  isStarted?: boolean;
   review?: CreateReviewRequest;
   claimedPriceKrw?: number;
   disputeReason?: string;
@@ -68,6 +70,17 @@ export const SAMPLE_CARRY_OUTS: SampleCarryOut[] = [
     dayOffset: 0,
     pricesKrw: [30_000],
     isBooked: true,
+  },
+  {
+    userName: 'picker',
+    items: '통돌이 세탁기 1대',
+    drawingName: 'washer',
+    floor: 3,
+    hasLift: false,
+    dayOffset: 0,
+    pricesKrw: [45_000],
+    isBooked: true,
+    isStarted: true,
   },
   {
     userName: 'resident',

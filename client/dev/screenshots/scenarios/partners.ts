@@ -68,12 +68,13 @@ export const scenarios: Scenario[] = [
     route: (api) => getJobRoute(api, '/partner/jobs?state=finished', 'done'),
   },
   {
-    name: 'partner-job-active',
+    name: 'partner-job-booked',
     user: 'partner',
     route: (api) => getJobRoute(api, '/partner/jobs', 'booked'),
-    async runSteps({ t, press, capture }) {
-      await capture('booked');
-      await press(t('carryOut.job.start'));
-    },
+  },
+  {
+    name: 'partner-job-started',
+    user: 'partner',
+    route: (api) => getJobRoute(api, '/partner/jobs', 'started'),
   },
 ];
