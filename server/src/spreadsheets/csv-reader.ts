@@ -2,17 +2,20 @@ import { Readable } from 'node:stream';
 import { MAX_IMPORT_COLUMN_COUNT } from '@holgabun/contracts/imports';
 import { parse } from 'csv-parse';
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import { type Sheet, type SheetRow, UnreadableFileError } from './sheet.ts';
 
 const CHUNK_BYTES = 64 * 1024;
 export const MAX_ROW_BYTES = 64 * 1024;
-const ENCODINGS = ['UTF-8', 'CP949', 'UTF-16LE', 'UTF-16BE'];
+const ENCODINGS = ['utf-8', 'cp949', 'utf-16', 'utf-16-le'];
 // The comma is last and loses a tie, because amounts such as 7,000 put one on every line.
 const DELIMITERS = ['\t', ';', '|', ','];
 
 export function detectEncoding(sample: Buffer): string {
-  const { encoding } = detect(sample, { detectEncodings: ENCODINGS, minimumThreshold: 0 });
+  const { encoding } = chardet.detect(sample, {
+    includeEncodings: ENCODINGS,
+    noMatchEncoding: 'cp949',
+  });
   if (!encoding) {
     throw new UnreadableFileError('it is not text in CP949, UTF-8 or UTF-16');
   }

@@ -127,6 +127,12 @@ describe('fee rows', () => {
     expect(formatFeeRows(rows)).toEqual(['기타|난로|가스|2000', '기타|난로|석유|2000']);
   });
 
+  it('reads the rare syllables that CP949 adds to EUC-KR', async () => {
+    const { rows } = await readFile(iconv.encode('품목,수수료\n똠얌 냄비,1000', 'cp949'));
+
+    expect(rows).toMatchObject([{ itemName: '똠얌 냄비' }]);
+  });
+
   it('joins a name that wraps onto the next row', async () => {
     const { rows } = await readFile(
       createCsv(HEADER, '가구류,책 상,양수,8000', ',(유리별도),편수,5000'),
