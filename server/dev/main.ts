@@ -42,7 +42,7 @@ runCommand(async () => {
 
   // Every interface by default, so that a phone on the same network can connect.
   await application.listen(port, process.env.HOST || '0.0.0.0');
-  await application.get(JobsService).startWorker();
+  application.get(JobsService).startWorker();
   isListening = true;
   console.log(`API listening on ${await application.getUrl()}`);
 });

@@ -19,5 +19,5 @@ runCommand(async () => {
     });
   }
   await application.listen(environment.PORT, environment.HOST);
-  await application.get(JobsService).startWorker();
+  application.get(JobsService).startWorker();
 });

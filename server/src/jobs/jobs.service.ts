@@ -1,11 +1,5 @@
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
-import {
-  parseCronItems,
-  run,
-  type Runner,
-  type RunnerOptions,
-  type TaskList,
-} from 'graphile-worker';
+import { parseCronItems, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { EntityManager } from 'typeorm';
 import type { z } from 'zod';
@@ -13,6 +7,7 @@ import { Config } from '../config/config.ts';
 import { createPool } from '../database/database-options.ts';
 import { queryRows } from '../database/sql.ts';
 import { workerLogger } from '../logging/worker-logger.ts';
+import { runWorkerUntilAborted } from './worker.ts';
 
 const WORKER_CONCURRENCY = 4;
 const CRON_PATTERNS = { minutely: '* * * * *', hourly: '17 * * * *' };
@@ -34,7 +29,8 @@ export class JobsService implements OnModuleDestroy {
   readonly scheduledJobs: ScheduledJob[] = [];
   private readonly taskList: TaskList = {};
   private readonly pool: Pool;
-  private runner?: Runner;
+  private readonly shutdown = new AbortController();
+  private workerExit?: Promise<void>;
 
   constructor(config: Config) {
     // One connection listens for new jobs.
@@ -76,21 +72,20 @@ export class JobsService implements OnModuleDestroy {
     };
   }
 
-  async startWorker(): Promise<void> {
+  startWorker(): void {
     // A failed run of a scheduled job is not retried, because the next run does the same work.
     const cronItems = this.scheduledJobs.map((job) => ({
       task: job.name,
       match: CRON_PATTERNS[job.frequency],
       options: { maxAttempts: 1, backfillPeriod: 0, jobKey: job.name },
     }));
-    this.runner = await run({
-      ...this.getWorkerOptions(),
-      parsedCronItems: parseCronItems(cronItems),
-    });
+    const options = { ...this.getWorkerOptions(), parsedCronItems: parseCronItems(cronItems) };
+    this.workerExit = runWorkerUntilAborted(this.pool, options, this.shutdown.signal);
   }
 
   async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
+    this.shutdown.abort();
+    await this.workerExit;
     await this.pool.end();
   }
 }

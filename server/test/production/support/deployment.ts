@@ -40,8 +40,8 @@ async function createCertificate(directory) {
 /** The compiled server as a child process. It keeps its ports across restarts. */
 class Replica {
   output = '';
-  /** A replica writes here only when it crashes or Node warns. */
-  errorOutput = '';
+  /** The end of the output of each process that exited without a signal. */
+  crashOutputs = [];
 
   constructor(variables) {
     this.variables = variables;
@@ -57,7 +57,12 @@ class Replica {
     });
     this.exited = once(this.process, 'exit');
     this.process.stdout.on('data', (chunk) => (this.output += chunk));
-    this.process.stderr.on('data', (chunk) => (this.errorOutput += chunk));
+    this.process.stderr.on('data', (chunk) => (this.output += chunk));
+    this.process.once('close', (_exitCode, signal) => {
+      if (!signal) {
+        this.crashOutputs.push(this.output.slice(-2000));
+      }
+    });
     await vi.waitFor(() => getSuccessBody(this.apiClient.get('/health')), {
       timeout: 60_000,
       interval: 100,
