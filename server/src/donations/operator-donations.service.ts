@@ -1,3 +1,4 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
 import type { AuditAction } from '@holgabun/contracts/audit-log';
 import { calculateValuationTotal } from '@holgabun/contracts/donation-rules';
 import type {
@@ -137,7 +138,7 @@ export class OperatorDonationsService {
     return {
       name,
       taxId,
-      address: `${donation.address.roadAddress} ${donation.address.unitDetail}`,
+      address: formatFullAddress(donation.address),
     };
   }
 

@@ -133,6 +133,13 @@ it.each([
   expect((await resident.apiClient.get(pickupPath)).body.isUnclaimed).toBe(isUnclaimed);
 });
 
+it('shows an unclaimed pickup as such in Activity', async () => {
+  const { resident } = await createBookedPickup(testContext);
+  testContext.clock.freezeAt('2027-01-09T00:00:00+09:00');
+
+  expect((await resident.apiClient.get('/activity')).body.items[0].status).toBe('unclaimed');
+});
+
 it('tells the resident once that nobody claimed the pickup', async () => {
   const { resident } = await createBookedPickup(testContext);
   testContext.clock.moveTo('2027-01-09T00:00:00+09:00');

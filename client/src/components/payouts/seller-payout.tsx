@@ -50,7 +50,8 @@ function ReportButton({ payout }: { payout: Payout }): ReactNode {
   }
   return (
     <ConfirmButton
-      variant="outline"
+      variant="ghost"
+      icon="help-circle-outline"
       label={t('account.report.action')}
       question={t('account.report.question')}
       message={t('account.report.message')}

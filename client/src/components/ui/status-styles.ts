@@ -20,6 +20,7 @@ const STATUS_STYLES: Record<string, StatusStyle> = {
   reserved: { tone: 'warning', icon: 'bookmark-check-outline' },
   accepted: { tone: 'primary', icon: 'handshake-outline' },
   claimed: { tone: 'info', icon: 'account-check-outline' },
+  unclaimed: { tone: 'warning', icon: 'calendar-alert' },
   started: { tone: 'info', icon: 'truck-fast-outline' },
   approved: { tone: 'success', icon: 'check-decagram-outline' },
   collected: { tone: 'success', icon: 'truck-check-outline' },

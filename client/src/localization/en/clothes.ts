@@ -21,6 +21,7 @@ export const clothes: Translation<typeof korean> = {
       paid: 'Paid',
       cancelled: 'Cancelled',
       claimed: 'Partner assigned',
+      unclaimed: 'No partner',
       released: 'Partner withdrew',
       rescheduled: 'Date changed',
       payout_reported_missing: 'Payment reported missing',

@@ -19,6 +19,7 @@ export const clothes = {
       paid: '입금 완료',
       cancelled: '취소됨',
       claimed: '파트너 배정',
+      unclaimed: '파트너 없음',
       released: '배정 취소',
       rescheduled: '날짜 변경',
       payout_reported_missing: '미입금 신고',
@@ -42,7 +43,7 @@ export const clothes = {
   form: {
     steps: { amount: '옷의 양', pickup: '주소·날짜' },
     rateTitle: '1kg에 {{rate}} 드려요',
-    rateMessage: '문 앞에서 무게를 재요. 단가는 예약할 때 그대로예요.',
+    rateMessage: '문 앞에서 재고, 예약한 단가로 계산해요.',
     bagsHint: '큰 비닐봉투 기준',
     weightHint: '큰 봉투 하나가 5kg쯤이에요. 대략만 적어도 돼요.',
     acceptedItems: '옷, 짝이 맞는 신발, 가방, 모자',

@@ -38,7 +38,7 @@ function WeighButton({ jobId }: { jobId: string }): ReactNode {
   return (
     <Button
       label={t('clothes.job.weigh')}
-      icon="scale"
+      icon="weight-kilogram"
       onPress={() => router.push(`/partner/clothes-pickups/${jobId}/weigh`)}
     />
   );

@@ -69,7 +69,7 @@ function PickupDetails({ pickup }: { pickup: ClothesPickupDetail }): ReactNode {
       {payout && <ReviewSection review={pickup.review} onSubmit={reviewMutation.mutateAsync} />}
       <ProgressCard
         recordType="clothes_pickup"
-        status={status}
+        status={pickup.isUnclaimed ? 'unclaimed' : status}
         history={pickup.history}
         expectedStatuses={getExpectedClothesStatuses(status)}
       />

@@ -79,7 +79,7 @@ export function WeighingScreen(): ReactNode {
         {(job) => (
           <>
             <JobStatusPanel
-              icon="scale"
+              icon="weight-kilogram"
               title={t('clothes.weighing.rate', { rate: formatMoney(job.ratePerKg) })}
               message={t('clothes.weighing.estimate', {
                 bags: t('clothes.bagCount', { count: job.bags }),

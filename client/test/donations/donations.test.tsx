@@ -1,0 +1,90 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createOperatorApi, moveClock, pickDate, press, renderApp, typeText } from '../support';
+import { createSeller, PICKUP_DATE, readDeviceStorage } from '../sales/fixtures';
+
+async function openReceiptPrompt() {
+  const donor = await createSeller();
+  await renderApp({ account: donor, url: '/donations/new' });
+  await press('책');
+  await press('다음');
+  await screen.findByText(/테헤란로 152/);
+  await pickDate('수거일', PICKUP_DATE);
+  await press('기부 예약하기');
+  return donor;
+}
+
+async function createReceiptedDonation() {
+  await moveClock('2030-12-20T10:00:00+09:00');
+  const donor = await createSeller();
+  await donor.api.patch('/me', { taxId: '900101-2234567' });
+  const { id } = await donor.api.post('/donations', {
+    addressId: donor.addressId,
+    kind: 'clothes',
+    boxes: 2,
+    pickupDate: '2030-12-21',
+    isReceiptRequested: true,
+  });
+  const operatorApi = await createOperatorApi();
+  await operatorApi.post(`/operator/donations/${id}/collect`);
+  await operatorApi.post(`/operator/donations/${id}/receipt`, {
+    items: [{ itemName: '코트', qty: 2, unitPriceKrw: 18_000 }],
+  });
+  return { donor, id };
+}
+
+it("books with a foreign resident's tax ID from the prompt", async () => {
+  const donor = await openReceiptPrompt();
+
+  await typeText('기부자 실명', 'NGUYEN THI MAI');
+  await typeText('주민등록번호', '900101-6234567');
+  await press('영수증 신청하고 예약');
+
+  await screen.findByLabelText('예약 취소');
+  expect((await donor.api.get('/donations')).items).toMatchObject([
+    { kind: 'books', isReceiptRequested: true },
+  ]);
+});
+
+it('stores neither the tax ID nor the legal name on the phone', async () => {
+  await openReceiptPrompt();
+
+  await typeText('기부자 실명', '남궁하늘');
+  await typeText('주민등록번호', '9001012234567');
+  const storageBeforeBooking = await readDeviceStorage();
+  await press('영수증 신청하고 예약');
+  await screen.findByLabelText('예약 취소');
+
+  expect(storageBeforeBooking).toContain('draft/donation');
+  expect(storageBeforeBooking + (await readDeviceStorage())).not.toMatch(/9001012234567|남궁하늘/);
+});
+
+it('lets a donor without a tax ID go on without a receipt', async () => {
+  await openReceiptPrompt();
+
+  await press('영수증 없이 예약');
+
+  expect(await screen.findByText(/영수증 없이 예약한 기부예요/)).toBeOnTheScreen();
+});
+
+it('opens a working link after the one on screen has expired', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { donor, id } = await createReceiptedDonation();
+  await renderApp({ account: donor, url: `/donations/${id}` });
+  await screen.findByText('영수증이 나왔어요');
+  await moveClock('2030-12-20T11:00:00+09:00');
+
+  await press('영수증 열기');
+
+  await waitFor(() => expect(openUrl).toHaveBeenCalled());
+  const response = await fetch(String(openUrl.mock.lastCall?.[0]));
+  expect(response.headers.get('content-type')).toBe('application/pdf');
+});
+
+it('shows the total of each tax year', async () => {
+  const { donor } = await createReceiptedDonation();
+
+  await renderApp({ account: donor, url: '/donations' });
+
+  expect(await screen.findByText('2030년 · 영수증 1장')).toBeOnTheScreen();
+});

@@ -1,0 +1,128 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { device, moveClock, pickDate, press, renderApp, selectOption, typeText } from '../support';
+import {
+  addBankAccount,
+  createAcceptedListing,
+  createBuyer,
+  createListing,
+  createSeller,
+  PICKUP_DATE,
+} from './fixtures';
+
+async function completeItemStep() {
+  await selectOption('품목', '건조기');
+  await typeText('사용 기간', '4');
+  await press('다음');
+}
+
+it('acceptance 7: a listing without bids closes after 48 hours and suggests free share or a sticker', async () => {
+  const { seller, listing, path } = await createListing();
+  await moveClock(new Date(Date.parse(listing.createdAt) + 48 * 3_600_000));
+
+  await renderApp({ account: seller, url: path });
+
+  expect(await screen.findByText('입찰 없이 마감됐어요')).toBeOnTheScreen();
+  expect(screen.getByText('무료나눔 올리기')).toBeOnTheScreen();
+  expect(screen.getByText('스티커로 배출하기')).toBeOnTheScreen();
+  expect((await seller.api.get(path)).status).toBe('closed_no_bid');
+});
+
+it('opens free share with the item and the photo of an unsold listing', async () => {
+  const { seller, listing, path } = await createListing();
+  await moveClock(listing.closesAt);
+  await renderApp({ account: seller, url: path });
+
+  await press('무료나눔 올리기');
+
+  expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
+  expect(screen.getByLabelText('사진 1 삭제')).toBeOnTheScreen();
+});
+
+it('lists an item through the form', async () => {
+  const seller = await createSeller();
+  await renderApp({ account: seller, url: '/sale-listings/new' });
+
+  await completeItemStep();
+  await press('앨범에서 고르기');
+  await screen.findByLabelText('사진 1 삭제');
+  await press(/^B급/);
+  await press('다음');
+  await screen.findByText(/테헤란로 152/);
+  await press('입찰 받기 시작');
+
+  await screen.findByText('아직 입찰이 없어요');
+  expect((await seller.api.get('/sale-listings')).items).toMatchObject([
+    { category: 'dryer', ageYears: 4, condition: 'B' },
+  ]);
+});
+
+it('explains that a listing needs a photo and links to Settings when both permissions are denied', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  device.photoPicker.permissions.camera = 'denied';
+  device.photoPicker.permissions.gallery = 'denied';
+  await renderApp({ account: await createSeller(), url: '/sale-listings/new' });
+
+  await completeItemStep();
+  await press('설정에서 켜기');
+
+  expect(screen.getByText(/사진이 1장 이상 필요해요/)).toBeOnTheScreen();
+  await waitFor(() => expect(openSettings).toHaveBeenCalled());
+});
+
+it('sells to the highest bidder by default', async () => {
+  const { seller, listing, path } = await createListing();
+  const [lowBidder, highBidder] = await Promise.all([createBuyer(), createBuyer('으뜸매입')]);
+  await lowBidder.api.post('/bids', { listingId: listing.id, amountKrw: 70_000 });
+  await highBidder.api.post('/bids', { listingId: listing.id, amountKrw: 90_000 });
+  await renderApp({ account: seller, url: path });
+
+  await press('90,000원에 팔기');
+
+  await screen.findByText('판매가 확정됐어요');
+  expect(screen.getByText('으뜸매입')).toBeOnTheScreen();
+});
+
+it('takes the lower price that the seller agrees to', async () => {
+  const { seller, buyer, path } = await createAcceptedListing();
+  await buyer.api.post(`/partner${path}/propose-price`, {
+    amountKrw: 75_000,
+    reason: '팔걸이 얼룩',
+  });
+  await renderApp({ account: seller, url: path });
+
+  await press('동의');
+
+  await screen.findByText('판매가 확정됐어요');
+  expect(screen.getByText('75,000원')).toBeOnTheScreen();
+});
+
+it("shows a partner's bid after they place it", async () => {
+  const { path } = await createListing();
+  await renderApp({ account: await createBuyer(), url: `/partner${path}` });
+
+  await press('입찰하기');
+  await typeText('입찰가', '30,000');
+  await press('이 가격으로 입찰');
+
+  await screen.findByText('내 입찰가');
+  await waitFor(() => expect(screen.getByText('30,000원')).toBeOnTheScreen());
+});
+
+it('leads the partner from scheduling to the recorded payout', async () => {
+  const { seller, buyer, path } = await createAcceptedListing();
+  await addBankAccount(seller);
+  await renderApp({ account: buyer, url: `/partner${path}` });
+
+  await press('수거 일정 잡기');
+  await pickDate('수거일', PICKUP_DATE);
+  await press('이 일정으로 확정');
+  await press('수거 완료');
+  await press('입금 완료');
+
+  await screen.findByText('매입을 마쳤어요');
+  expect((await seller.api.get(path)).payout).toMatchObject({
+    status: 'transferred',
+    amountKrw: 90_000,
+  });
+});
