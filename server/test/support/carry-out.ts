@@ -5,10 +5,10 @@ import { createPartner } from './partners.ts';
 import { uploadPhoto } from './photos.ts';
 
 /** Posts a request in 강남구 for the day on which the test clock starts. */
-export async function postRequest(resident, overrides = {}) {
-  const address = await createAddress(resident);
+export async function postRequest(resident, { address, ...overrides } = {}) {
+  const { id: addressId } = await createAddress(resident, address);
   return resident.apiClient.post('/carry-out', {
-    addressId: address.id,
+    addressId,
     items: '3인용 소파',
     photoIds: [],
     floor: 3,
@@ -70,10 +70,13 @@ export async function createOpenRequest(testContext, { partner, ...overrides } =
   };
 }
 
-/** Adds the partner's `quote` of 50,000 KRW to the fixture. */
-export async function createQuotedRequest(testContext, overrides) {
+/** Adds the partner's `quote`, by default of 50,000 KRW, to the fixture. */
+export async function createQuotedRequest(testContext, { priceKrw, ...overrides } = {}) {
   const fixture = await createOpenRequest(testContext, overrides);
-  return { ...fixture, quote: await getSuccessBody(postQuote(fixture.partner, fixture.request)) };
+  return {
+    ...fixture,
+    quote: await getSuccessBody(postQuote(fixture.partner, fixture.request, priceKrw)),
+  };
 }
 
 export async function createBookedJob(testContext, overrides) {

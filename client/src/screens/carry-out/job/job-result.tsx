@@ -2,7 +2,7 @@ import type { JobBooking } from '@holgabun/contracts/carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReviewCard } from '../../../components/partners/review-card';
-import { PhotoStrip } from '../../../components/photos/photo-strip';
+import { PhotoCarousel } from '../../../components/photos/photo-carousel';
 import { Notice, Section } from '../../../components/ui';
 import { useServerNow } from '../../../hooks/use-server-now';
 import { formatDateTime } from '../../../localization/formatters';
@@ -35,7 +35,7 @@ export function JobResult({ booking }: { booking: JobBooking }): ReactNode {
         </Section>
       )}
       <Section title={t('carryOut.fields.completionPhotos')}>
-        <PhotoStrip photos={booking.completionPhotos} />
+        <PhotoCarousel photos={booking.completionPhotos} />
       </Section>
     </>
   );

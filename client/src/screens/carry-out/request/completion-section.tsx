@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReviewSection } from '../../../components/partners/review-section';
-import { PhotoStrip } from '../../../components/photos/photo-strip';
+import { PhotoCarousel } from '../../../components/photos/photo-carousel';
 import { Button, Card, Text } from '../../../components/ui';
 import { useConfirmCarryOut, useReviewCarryOut } from '../../../hooks/use-carry-out';
 import { useServerNow } from '../../../hooks/use-server-now';
@@ -27,7 +27,7 @@ export function CompletionSection({ request }: { request: CarryOutDetail }): Rea
         <Text variant="heading" accessibilityRole="header">
           {t('carryOut.fields.completionPhotos')}
         </Text>
-        <PhotoStrip photos={request.completionPhotos} />
+        <PhotoCarousel photos={request.completionPhotos} />
         {canConfirmOrDispute && (
           <>
             <Text variant="caption" color="muted">
