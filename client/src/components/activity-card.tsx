@@ -16,7 +16,7 @@ export const SERVICE_ICONS: Record<ActivityRecordType, IconName> = {
   share_post: 'gift-outline',
   pickup_request: 'hand-extended-outline',
   carry_out: 'truck-outline',
-  sale_listing: 'fridge-outline',
+  sale_listing: 'tag-outline',
   clothes_pickup: 'tshirt-crew-outline',
   donation: 'hand-heart-outline',
   construction_report: 'hammer-wrench',

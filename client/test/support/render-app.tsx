@@ -1,9 +1,9 @@
 import path from 'node:path';
 import type { Session } from '@holgabun/contracts/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot, router, usePathname } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { PREFERENCES_KEY } from '../../src/config/storage-keys';
 import { DeviceServicesContext } from '../../src/context/device-services-context';
@@ -12,7 +12,7 @@ import { device } from './device';
 import { abortRequests } from './network';
 import { cancelQueryTimers, hasPendingCacheWrite } from './query-timers';
 
-const ROUTES_DIRECTORY = path.resolve(__dirname, '../../src/app');
+const routes = getMockContext(path.resolve(__dirname, '../../src/app'));
 
 interface RenderOptions {
   /** Without it the app starts signed out. */
@@ -21,10 +21,11 @@ interface RenderOptions {
   language?: 'ko' | 'en';
 }
 
-let currentApp: { getPathname(): string };
+let currentPathname = '';
 
-function DeviceServicesProvider({ children }: PropsWithChildren) {
-  return <DeviceServicesContext value={device}>{children}</DeviceServicesContext>;
+function PathnameRecorder({ children }: PropsWithChildren) {
+  currentPathname = usePathname();
+  return children;
 }
 
 /** Starts the app as a link to `url` would, and waits for its first screen. */
@@ -38,14 +39,17 @@ export async function renderApp({ account, url = '/', language }: RenderOptions 
       JSON.stringify({ state: { language, theme: 'system' } }),
     );
   }
-  currentApp = renderRouter(ROUTES_DIRECTORY, { initialUrl: url, wrapper: DeviceServicesProvider });
-  // `renderRouter` installs fake timers, under which no request completes.
-  jest.useRealTimers();
+  // Expo's `renderRouter` would install fake timers, under which no request completes.
+  render(
+    <DeviceServicesContext value={device}>
+      <ExpoRoot context={routes} location={url} wrapper={PathnameRecorder} />
+    </DeviceServicesContext>,
+  );
   await screen.findAllByText(/./);
 }
 
 export function getPathname() {
-  return currentApp.getPathname();
+  return currentPathname;
 }
 
 /** Closes the app once its cache is stored, and starts it again with what is on the device. */

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const auth: Translation<typeof korean> = {
   signIn: {
-    headline: 'Put the big things down.\nFeel lighter.',
+    headline: 'Let it go.\nFeel lighter.',
     tagline: 'Dispose of, give away, sell or donate bulky things',
     phone: 'Mobile number',
     phoneHint: 'New here? This number creates your account. Neighbours never see it.',

@@ -42,7 +42,7 @@ export function ServiceTiles(): ReactNode {
           >
             <IconCircle icon={icon} tone={isUnavailable ? 'neutral' : 'primary'} />
             <View className="gap-0.5">
-              <Text weight="semibold">{title}</Text>
+              <Text variant="label">{title}</Text>
               <Text variant="caption" color="muted">
                 {description}
               </Text>

@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { endOfDay } from 'date-fns/endOfDay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 /** Dates are calendar dates (`YYYY-MM-DD`). */
@@ -21,6 +21,16 @@ export interface DatePickerProps {
  * zone, so both conversions use that zone and the tapped day is the returned date.
  */
 export function DatePicker(props: DatePickerProps): ReactNode {
+  // Android resets its open dialog whenever a handler changes, so the handlers stay the same.
+  const propsRef = useRef(props);
+  useEffect(() => {
+    propsRef.current = props;
+  });
+  const handleDismiss = useCallback(() => propsRef.current.onDismiss(), []);
+  const handleValueChange = useCallback((_event: unknown, date: Date) => {
+    propsRef.current.onSelect(lightFormat(date, 'yyyy-MM-dd'));
+  }, []);
+
   return (
     <DateTimePicker
       mode="date"
@@ -30,8 +40,8 @@ export function DatePicker(props: DatePickerProps): ReactNode {
       maximumDate={endOfDay(parseISO(props.maximumDate))}
       locale={props.language}
       accentColor={props.accentColor}
-      onValueChange={(_event, date) => props.onSelect(lightFormat(date, 'yyyy-MM-dd'))}
-      onDismiss={props.onDismiss}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }

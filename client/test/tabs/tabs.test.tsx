@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createUser,
+  getPathname,
+  holdNextResponse,
+  press,
+  renderApp,
+  restartApp,
+  sentRequests,
+  setApiReachable,
+  typeText,
+} from '../support';
+import { bookClothesPickup } from '../support/clothes-pickups';
+
+describe('Home', () => {
+  it('opens with three requests', async () => {
+    const account = await createUser();
+    await bookClothesPickup(account, 3);
+
+    await renderApp({ account });
+    await screen.findByText('헌옷 3봉투');
+
+    expect([...sentRequests].sort()).toEqual(['GET /addresses', 'GET /home', 'GET /me']);
+  });
+
+  it('shows the cached records on its first render', async () => {
+    const account = await createUser();
+    await bookClothesPickup(account, 3);
+    await renderApp({ account });
+    await screen.findByText('헌옷 3봉투');
+    void holdNextResponse('GET /home');
+
+    await restartApp();
+
+    expect(screen.getByText('헌옷 3봉투')).toBeOnTheScreen();
+  });
+
+  it('loads by itself once an unreachable API answers again', async () => {
+    const account = await createUser();
+    await bookClothesPickup(account, 3);
+    setApiReachable(false);
+    await renderApp({ account });
+    await screen.findByText('진행 중인 내역을 불러오지 못했어요');
+
+    setApiReachable(true);
+
+    expect(await screen.findByText('헌옷 3봉투')).toBeOnTheScreen();
+  });
+
+  it('leads a picker to the share feed', async () => {
+    await renderApp({ account: await createUser({ role: 'picker' }) });
+
+    await press('우리 동네 무료나눔');
+
+    await waitFor(() => expect(getPathname()).toBe('/share'));
+  });
+});
+
+describe('Activity', () => {
+  it('lists only finished records under the past filter', async () => {
+    const account = await createUser();
+    await bookClothesPickup(account, 3);
+    const cancelledPickup = await bookClothesPickup(account, 5);
+    await account.api.post(`/clothes-pickups/${cancelledPickup.id}/cancel`);
+    await renderApp({ account, url: '/activity' });
+
+    await press('지난 내역');
+
+    expect(await screen.findByText('헌옷 5봉투')).toBeOnTheScreen();
+    expect(screen.queryByText('헌옷 3봉투')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Profile', () => {
+  it('keeps the chosen language across a restart', async () => {
+    await renderApp({ account: await createUser(), url: '/profile' });
+    await press('언어');
+    await press('English');
+
+    await restartApp('/profile');
+
+    expect(await screen.findByText('Sign out')).toBeOnTheScreen();
+  });
+
+  it('shows the new name after it is saved', async () => {
+    await renderApp({ account: await createUser(), url: '/profile' });
+    await press(/프로필 수정/);
+
+    await typeText('이름 또는 별명', '새 이름');
+    await press('저장');
+
+    expect(await screen.findByLabelText('새 이름, 프로필 수정')).toBeOnTheScreen();
+  });
+});
+
+it('leads from an unknown link to Home', async () => {
+  await renderApp({ account: await createUser(), url: '/no-such-page' });
+
+  await press('홈으로');
+
+  expect(await screen.findByText('큰 짐 버리기')).toBeOnTheScreen();
+});
