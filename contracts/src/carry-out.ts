@@ -78,7 +78,7 @@ export type CarryOutDetail = z.infer<typeof carryOutDetailSchema>;
 
 const jobBookingSchema = progressSchema.extend({
   priceKrw: z.int(),
-  /** Null once the job is cancelled. */
+  /** Null once the job is cancelled, and from 7 days after its completion. */
   customer: customerContactSchema.nullable(),
   /** Null before completion, and while a dispute is open. */
   settlementReadyAt: instantSchema.nullable(),

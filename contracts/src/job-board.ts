@@ -93,6 +93,7 @@ export const earningsQuerySchema = pageQuerySchema.extend(earningsPeriodSchema.s
 export type EarningsQuery = z.infer<typeof earningsQuerySchema>;
 
 export const earningTotalsSchema = z.object({
+  /** The jobs that earned income. */
   jobCount: z.int(),
   pendingKrw: z.int(),
   readyKrw: z.int(),

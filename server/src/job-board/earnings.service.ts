@@ -52,7 +52,7 @@ export class EarningsService {
 
   async getTotals(userId: string, period: EarningsPeriod): Promise<EarningTotals> {
     const [sql, parameters] = this.dataSource.driver.escapeQueryWithParameters(
-      `SELECT count(DISTINCT "jobId") AS "jobCount",
+      `SELECT count(DISTINCT "jobId") FILTER (WHERE status <> 'paid_out') AS "jobCount",
          ${buildTotalSql('pending')} AS "pendingKrw", ${buildTotalSql('ready')} AS "readyKrw",
          ${buildTotalSql('settled')} AS "settledKrw", ${buildTotalSql('paid_out')} AS "paidOutKrw"
        FROM (${this.buildMonthSqls().join(' UNION ALL ')}) earnings`,

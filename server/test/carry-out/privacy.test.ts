@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { getSuccessBody } from '../support/api-client.ts';
 import {
   createBookedJob,
+  createCompletedJob,
   createQuotedRequest,
   postQuote,
   selectAndPay,
@@ -51,6 +52,14 @@ describe('what a partner sees', () => {
     const { resident, partner, request } = await createBookedJob(testContext);
 
     await resident.apiClient.post(`/carry-out/${request.id}/cancel`);
+
+    expect(await readPartnerViews(partner, request)).not.toContain('테헤란로');
+  });
+
+  it('loses the address a week after completion', async () => {
+    const { partner, request } = await createCompletedJob(testContext);
+
+    testContext.clock.moveTo('2027-01-14T11:00:00+09:00');
 
     expect(await readPartnerViews(partner, request)).not.toContain('테헤란로');
   });

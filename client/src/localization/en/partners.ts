@@ -192,8 +192,8 @@ export const partners: Translation<typeof korean> = {
     month: '{{month}} {{year}}',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
-    jobCount: '{{count}} jobs',
-    jobCount_one: '1 job',
+    jobCount: '{{count}} carry-out jobs',
+    jobCount_one: '1 carry-out job',
     statuses: {
       pending: 'Awaiting customer',
       ready: 'To be transferred',

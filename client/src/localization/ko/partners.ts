@@ -180,7 +180,7 @@ export const partners = {
     month: '{{year}}년 {{month}}',
     previousMonth: '이전 달',
     nextMonth: '다음 달',
-    jobCount: '작업 {{count}}건',
+    jobCount: '내려드림 {{count}}건',
     statuses: {
       pending: '고객 확인 대기',
       ready: '정산 예정',

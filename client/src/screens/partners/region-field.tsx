@@ -7,6 +7,22 @@ import type { Option } from '../../components/ui/field';
 import { getLanguage } from '../../localization/i18n';
 import { formatProvince, formatRegions } from '../../localization/partner-text';
 
+// Seoul, Incheon and Gyeonggi hold half of the population, so they show without scrolling.
+const CAPITAL_AREA_CODES = ['11', '28', '41'];
+const ORDERED_PROVINCES = [
+  ...PROVINCES.filter(({ code }) => CAPITAL_AREA_CODES.includes(code)),
+  ...PROVINCES.filter(({ code }) => !CAPITAL_AREA_CODES.includes(code)),
+];
+
+function listDistrictOptions(provinceCode: string): Option<string>[] {
+  return listDistricts(provinceCode)
+    .map(({ code, name, englishName }) => ({
+      value: code,
+      label: getLanguage() === 'ko' ? name : englishName,
+    }))
+    .sort((first, second) => first.label.localeCompare(second.label));
+}
+
 interface RegionFieldProps {
   value: string[];
   onChange: (regions: string[]) => void;
@@ -19,7 +35,7 @@ export function RegionField({ value: regions, onChange, error }: RegionFieldProp
     regions[0]?.slice(0, 2) ?? PROVINCES[0]?.code ?? '',
   );
   const isWholeProvince = regions.includes(provinceCode);
-  const provinceOptions: Option<string>[] = PROVINCES.map((province) => ({
+  const provinceOptions: Option<string>[] = ORDERED_PROVINCES.map((province) => ({
     value: province.code,
     label: formatProvince(province),
     icon: regions.some((region) => region.startsWith(province.code)) ? 'check' : undefined,
@@ -60,10 +76,10 @@ export function RegionField({ value: regions, onChange, error }: RegionFieldProp
         />
         {!isWholeProvince && (
           <View className="flex-row flex-wrap gap-x-2">
-            {listDistricts(provinceCode).map(({ code, name, englishName }) => (
+            {listDistrictOptions(provinceCode).map(({ value: code, label }) => (
               <Chip
                 key={code}
-                label={getLanguage() === 'ko' ? name : englishName}
+                label={label}
                 isSelected={regions.includes(code)}
                 onPress={() => toggleDistrict(code)}
               />

@@ -1,4 +1,5 @@
 import type { CarryOutJob, JobBooking } from '@holgabun/contracts/carry-out';
+import { isPriceClaimPeriodOpen } from '@holgabun/contracts/carry-out-rules';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../clock/clock.ts';
@@ -63,7 +64,8 @@ export class PartnerJobsService {
   private async getBooking(request: PaidRequest): Promise<JobBooking> {
     const { manager } = this.dataSource;
     const { refundKrw, startedAt, completedAt, confirmedAt } = toCarryOut(request);
-    const isCancelled = request.status === 'cancelled';
+    const needsContact =
+      request.status === 'booked' || isPriceClaimPeriodOpen(request, this.clock.now());
     return {
       priceKrw: request.priceKrw,
       refundKrw,
@@ -71,7 +73,7 @@ export class PartnerJobsService {
       completedAt,
       confirmedAt,
       settlementReadyAt: request.settlementReadyAt?.toISOString() ?? null,
-      customer: isCancelled ? null : await this.partners.getCustomerContact(manager, request),
+      customer: needsContact ? await this.partners.getCustomerContact(manager, request) : null,
       completionPhotos: await this.photos.findPhotos(manager, request.completionPhotoIds),
       history: await this.statusHistory.listChanges(manager, request.id),
       review: await this.reviews.findReview(manager, request.id),

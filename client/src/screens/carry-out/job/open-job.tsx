@@ -14,7 +14,7 @@ import { useSaveQuote, useWithdrawQuote } from '../../../hooks/use-carry-out-job
 import { useConfirm } from '../../../hooks/use-confirm';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
-import { formatMoney } from '../../../localization/formatters';
+import { formatMoney, formatNumber } from '../../../localization/formatters';
 import { WorkSummary } from '../work-summary';
 
 const draftSchema = z.object({ priceKrw: z.string(), note: z.string() });
@@ -35,7 +35,7 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
     version: 1,
     draftSchema,
     schema: quoteTermsSchema,
-    defaultValues: { priceKrw: String(quote?.priceKrw ?? ''), note: quote?.note ?? '' },
+    defaultValues: { priceKrw: quote ? formatNumber(quote.priceKrw) : '', note: quote?.note ?? '' },
   });
   const quoteState = quote?.isChosen ? 'chosen' : 'waiting';
 
