@@ -69,6 +69,7 @@ it('adds a new job to the open board', async () => {
   await createOpenRequest('안마의자');
   await renderApp({ account: await createPartner(), url: '/partner' });
   await screen.findAllByText('안마의자');
+  // The run for the other platform may have left its job on the same server.
   const items = `돌침대 ${Date.now()}`;
 
   await createOpenRequest(items);
