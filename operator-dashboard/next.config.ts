@@ -1,8 +1,8 @@
 import type { NextConfig } from 'next';
 import { PHASE_DEVELOPMENT_SERVER } from 'next/constants.js';
 
-/** The operator routes, and the routes of signed photo and receipt URLs. */
-const API_PATH_PREFIXES = ['operator', 'photos', 'donations'];
+/** The operator routes, and the route of signed photo URLs. */
+const API_PATH_PREFIXES = ['operator', 'photos'];
 
 const SHARED_CONFIG: NextConfig = {
   basePath: '/dashboard',
@@ -22,6 +22,8 @@ export default function createConfig(phase: string): NextConfig {
   const apiUrl = process.env.API_URL || 'http://127.0.0.1:3000';
   return {
     ...SHARED_CONFIG,
+    // Otherwise each API request would be redirected to a path with a trailing slash.
+    skipTrailingSlashRedirect: true,
     // The proxy's defaults would cut off a 20 MB import.
     experimental: {
       ...SHARED_CONFIG.experimental,

@@ -47,3 +47,15 @@ test('shows the error of one alias beside the list of aliases', async ({ page })
     '60자까지 입력할 수 있어요.',
   );
 });
+
+test('keeps every field of an entry that is saved without an edit', async ({ page }) => {
+  const listResponse = await page.request.get('/operator/dictionary-entries?q=김치냉장고');
+  const [entry] = (await listResponse.json()).items;
+  await openPage(page, `/dictionary/?id=${entry.id}`);
+
+  await clickDialogButton(page, '저장');
+
+  await waitForToast(page, '사전을 수정했어요.');
+  const entryResponse = await page.request.get(`/operator/dictionary-entries/${entry.id}`);
+  expect(await entryResponse.json()).toEqual({ ...entry, source: 'operator' });
+});

@@ -42,3 +42,11 @@ test('keeps a saved clothes rate after a reload', async ({ page }) => {
 
   await expect(page.getByLabel('1kg당 매입 단가')).toHaveValue('1200');
 });
+
+test('appends the next page to a list', async ({ page }) => {
+  await openPage(page, '/dictionary/');
+
+  await page.getByRole('button', { name: '더 보기' }).click();
+
+  await expect(page.locator('tbody tr')).toHaveCount(100);
+});

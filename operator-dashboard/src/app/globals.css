@@ -8,7 +8,7 @@
   }
 
   body {
-    @apply break-keep bg-background text-sm text-foreground antialiased print:bg-transparent;
+    @apply text-pretty break-keep bg-background text-sm text-foreground antialiased print:bg-transparent;
     overflow-wrap: break-word;
   }
 

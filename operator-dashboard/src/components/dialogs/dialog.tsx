@@ -38,7 +38,8 @@ export function Dialog({
   /** Radix would focus the first control, which can be a destructive action. */
   function focusContent(event: Event): void {
     event.preventDefault();
-    contentRef.current?.focus();
+    const firstField = contentRef.current?.querySelector<HTMLElement>('input, select, textarea');
+    (firstField ?? contentRef.current)?.focus();
   }
 
   /** The dialog stays open during a write, because it is where a failure is shown. */

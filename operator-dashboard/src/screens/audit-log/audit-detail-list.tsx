@@ -17,7 +17,6 @@ export function AuditDetailList({ details }: { details: AuditDetails }): ReactNo
     districtCode: formatRegion,
     month: formatMonth,
     putOutDate: formatDate,
-    collectedDate: formatDate,
     reservationNo: formatReservationNo,
     type: (type) => documentTypes[type],
     fields: (fields) =>

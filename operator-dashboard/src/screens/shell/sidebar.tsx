@@ -29,7 +29,7 @@ function SidebarLink({ item }: { item: NavigationItem }): ReactNode {
       )}
     >
       <item.icon className={clsx('size-4 shrink-0', !isCurrent && 'text-muted')} />
-      <span className="sr-only flex-1 lg:not-sr-only">{label}</span>
+      <span className="sr-only flex-1 lg:not-sr-only lg:truncate">{label}</span>
       {count > 0 && (
         <span className="absolute -right-2 -top-1 min-w-5 rounded-full bg-warning-tint px-1.5 text-center text-xs font-bold leading-5 text-warning lg:static">
           {formatQueueCount(count)}
@@ -44,7 +44,7 @@ export function Sidebar(): ReactNode {
   return (
     <nav
       aria-label={t('shell.menu')}
-      className="sticky top-0 flex h-screen w-16 shrink-0 flex-col border-r bg-surface lg:w-60 print:hidden"
+      className="sticky top-0 flex h-screen w-16 shrink-0 flex-col border-r bg-surface lg:w-64 print:hidden"
     >
       <div className="flex h-16 shrink-0 items-center gap-2.5 px-4 lg:px-5">
         <Logo />

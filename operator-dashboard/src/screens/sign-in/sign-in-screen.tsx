@@ -15,7 +15,7 @@ export function SignInScreen(): ReactNode {
         <p className="max-w-md text-balance text-4xl font-bold leading-tight">
           {t('signIn.headline')}
         </p>
-        <p className="mt-4 max-w-md text-base">{t('signIn.tagline')}</p>
+        <p className="mt-4 text-base">{t('signIn.tagline')}</p>
       </div>
       <div className="flex flex-col bg-surface p-6">
         <div className="flex justify-end gap-1">
