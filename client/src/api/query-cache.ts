@@ -91,14 +91,20 @@ export async function loadQueryClient(
   return options.queryClient;
 }
 
+export async function refetchMatchingQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+): Promise<void> {
+  // Invalidation alone would reuse a query's first request, which may predate the change.
+  await queryClient.cancelQueries({ predicate, type: 'active' });
+  await queryClient.invalidateQueries({ predicate });
+}
+
 /** Refetches the queries whose key starts with one of `keyRoots`, and the lists of all records. */
-export async function invalidateRecords(
+export function invalidateRecords(
   queryClient: QueryClient,
   keyRoots: readonly string[],
 ): Promise<void> {
   const affectedRoots = new Set<unknown>([...keyRoots, 'home', 'activity']);
-  const filters = { predicate: ({ queryKey }: Query) => affectedRoots.has(queryKey[0]) };
-  // Invalidation alone would reuse a query's first request, which may predate the change.
-  await queryClient.cancelQueries({ ...filters, type: 'active' });
-  await queryClient.invalidateQueries(filters);
+  return refetchMatchingQueries(queryClient, ({ queryKey }) => affectedRoots.has(queryKey[0]));
 }

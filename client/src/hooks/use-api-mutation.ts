@@ -36,7 +36,15 @@ export function useApiMutation<Result, Variables = void>(
         showErrorToast(getErrorMessage(error));
       }
       // These errors mean that the record on screen may be out of date.
-      if (hasErrorCode(error, 'INVALID_STATUS_TRANSITION', 'NOT_FOUND', 'REQUEST_TIMEOUT')) {
+      if (
+        hasErrorCode(
+          error,
+          'INVALID_STATUS_TRANSITION',
+          'NOT_FOUND',
+          'OFFER_CHANGED',
+          'REQUEST_TIMEOUT',
+        )
+      ) {
         void invalidateRecords(queryClient, invalidates);
       }
     },

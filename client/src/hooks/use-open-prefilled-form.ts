@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useAccountStore } from '../context/auth-context';
-import { hasDraft, type Prefill, writePrefill } from '../store/drafts';
-import { useConfirm } from './use-confirm';
+import { type Prefill, writePrefill } from '../store/drafts';
+import { useConfirmDraftReplacement } from './use-confirm-draft-replacement';
 
 /** Each key is the draft name of its form. */
 const FORM_ROUTES = {
@@ -20,22 +19,11 @@ export function useOpenPrefilledForm(): (
   name: PrefilledFormName,
   prefill: Prefill,
 ) => Promise<void> {
-  const { t } = useTranslation();
   const store = useAccountStore();
-  const confirm = useConfirm();
-
-  function confirmReplacement(): Promise<boolean> {
-    return confirm({
-      title: t('common.draftConflict.title'),
-      message: t('common.draftConflict.message'),
-      confirmLabel: t('common.draftConflict.replace'),
-      cancelLabel: t('common.draftConflict.keep'),
-      isDestructive: true,
-    });
-  }
+  const confirmReplacement = useConfirmDraftReplacement();
 
   return async (name, prefill) => {
-    if (!hasDraft(store, name) || (await confirmReplacement())) {
+    if (await confirmReplacement(name)) {
       writePrefill(store, name, prefill);
     }
     router.push(FORM_ROUTES[name]);

@@ -1,6 +1,8 @@
+import { idSchema } from '@holgabun/contracts/fields';
 import type { RecordType } from '@holgabun/contracts/records';
+import type { Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { invalidateRecords } from '../api/query-cache';
+import { invalidateRecords, refetchMatchingQueries } from '../api/query-cache';
 import { useAccount } from '../context/auth-context';
 import { connectSocket } from '../services/socket';
 
@@ -12,6 +14,10 @@ const DEPENDENT_KEY_ROOTS: Partial<Record<RecordType, string[]>> = {
   clothes_job: ['partner'],
 };
 
+function isRecordQuery({ queryKey }: Query): boolean {
+  return queryKey.some((part) => idSchema.safeParse(part).success);
+}
+
 export function useRealtimeUpdates(): void {
   const { token, queryClient } = useAccount();
 
@@ -22,6 +28,8 @@ export function useRealtimeUpdates(): void {
           const dependentRoots = DEPENDENT_KEY_ROOTS[recordType] ?? [];
           void invalidateRecords(queryClient, [recordType, 'notifications', ...dependentRoots]);
         },
+        // Only a record that a link opened is refetched, which keeps the start of Home cheap.
+        onFirstConnect: () => void refetchMatchingQueries(queryClient, isRecordQuery),
         onReconnect: () => void queryClient.invalidateQueries(),
         // If the session was revoked, this request gets a 401, which signs the app out.
         onRefused: () => void invalidateRecords(queryClient, ['me']),

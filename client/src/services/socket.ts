@@ -6,6 +6,8 @@ const REFUSED_CONNECTION_RETRY_MS = 10_000;
 
 interface SocketHandlers {
   onRecordChanged: (change: RecordChange) => void;
+  /** Events may have been lost between the first screen's requests and this moment. */
+  onFirstConnect: () => void;
   /** Events may have been lost while the socket was disconnected. */
   onReconnect: () => void;
   /** The server closed or refused the connection, which it does when a session is revoked. */
@@ -37,6 +39,8 @@ export function connectSocket(token: string, handlers: SocketHandlers): () => vo
   socket.on('connect', () => {
     if (wasInterrupted) {
       handlers.onReconnect();
+    } else {
+      handlers.onFirstConnect();
     }
   });
 

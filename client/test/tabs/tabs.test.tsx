@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   createUser,
+  devApi,
   getPathname,
   holdNextResponse,
   press,
@@ -54,6 +55,24 @@ describe('Home', () => {
 
     await waitFor(() => expect(getPathname()).toBe('/share'));
   });
+});
+
+it('counts a notification on the Inbox tab as it arrives over the socket', async () => {
+  const account = await createUser();
+  const partner = await createUser();
+  await devApi.post('/dev/partners', {
+    userId: partner.user.id,
+    kinds: ['clothes'],
+    regions: ['11680'],
+    status: 'approved',
+  });
+  const pickup = await bookClothesPickup(account, 3);
+  await renderApp({ account });
+  await screen.findByText('헌옷 3봉투');
+
+  await partner.api.post(`/clothes-pickups/${pickup.id}/claim`);
+
+  expect(await screen.findByLabelText('소식, 읽지 않은 소식 1개')).toBeOnTheScreen();
 });
 
 describe('Activity', () => {

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
 import { useAccountStore } from '../../context/auth-context';
 import { useAddresses } from '../../hooks/use-addresses';
-import { useConfirm } from '../../hooks/use-confirm';
-import { hasDraft, writeDraft } from '../../store/drafts';
+import { useConfirmDraftReplacement } from '../../hooks/use-confirm-draft-replacement';
+import { writeDraft } from '../../store/drafts';
 import { REPORT_DRAFT, type ReportFormValues } from './report-form';
 
 function toFormValues(report: ConstructionReport, addressId: string): ReportFormValues {
@@ -27,23 +27,13 @@ function toFormValues(report: ConstructionReport, addressId: string): ReportForm
 export function RefileButton({ report }: { report: ConstructionReport }): ReactNode {
   const { t } = useTranslation();
   const store = useAccountStore();
-  const confirm = useConfirm();
+  const confirmReplacement = useConfirmDraftReplacement();
   const { data: addresses = [] } = useAddresses();
   const site = addresses.find((address) => formatFullAddress(address) === report.siteAddress);
 
-  function confirmReplacement(): Promise<boolean> {
-    return confirm({
-      title: t('common.draftConflict.title'),
-      message: t('common.draftConflict.message'),
-      confirmLabel: t('common.draftConflict.replace'),
-      cancelLabel: t('common.draftConflict.keep'),
-      isDestructive: true,
-    });
-  }
-
   async function openForm(): Promise<void> {
     const { name, version } = REPORT_DRAFT;
-    if (!hasDraft(store, name) || (await confirmReplacement())) {
+    if (await confirmReplacement(name)) {
       writeDraft(store, name, version, toFormValues(report, site?.id ?? ''));
     }
     router.push('/construction-reports/new');
