@@ -30,7 +30,7 @@ export const dictionary: Translation<typeof korean> = {
     clearRecent: 'Clear all',
     searchAgain: 'Search for {{text}} again',
     common: 'Common when moving',
-    tip: 'Search in English or Korean. Each item shows its Korean name too.',
+    tip: 'Search in English or Korean. Open an item to see its Korean name.',
     partialMatch:
       'No exact match. This item has a similar name, but yours may be handled differently.',
     noMatch: 'No match',

@@ -50,12 +50,14 @@ function SizeChoices({ option, onChoose }: SizeChoicesProps): ReactNode {
             onPress={() => onChoose(feeItem)}
             className="min-h-touch flex-row items-center gap-2 rounded-xl bg-background py-2 pl-3.5 pr-2"
           >
-            <Text variant="label" weight="regular" className="flex-1">
-              {label}
-            </Text>
-            <Text variant="label" weight="bold">
-              {fee}
-            </Text>
+            <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+              <Text variant="label" weight="regular" className="shrink">
+                {label}
+              </Text>
+              <Text variant="label" weight="bold">
+                {fee}
+              </Text>
+            </View>
             <Icon name="chevron-right" size={18} color="border-strong" />
           </PressableArea>
         );
