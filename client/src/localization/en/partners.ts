@@ -66,9 +66,9 @@ export const partners: Translation<typeof korean> = {
     title: 'Business details',
     name: 'Business name',
     representative: 'Representative',
-    number: 'Business number',
+    number: 'Business no.',
     numberPlaceholder: '10 digits',
-    address: 'Business address',
+    address: 'Address',
     kinds: 'Services',
     introduction: 'Introduction (optional)',
     introductionPlaceholder: 'Your experience and what you do best',
@@ -156,7 +156,7 @@ export const partners: Translation<typeof korean> = {
       message: 'Your offers and upcoming jobs were cancelled. Contact support to appeal.',
     },
   },
-  coverage: { title: 'Service area and introduction' },
+  coverage: { title: 'Area and introduction' },
   board: {
     title: 'Open jobs',
     allRegions: 'All areas',
@@ -179,9 +179,9 @@ export const partners: Translation<typeof korean> = {
   },
   ownJobs: {
     title: 'My jobs',
-    states: { active: 'Upcoming', offered: 'Offers', finished: 'Past' },
+    states: { active: 'Active', offered: 'Offers', finished: 'Past' },
     empty: {
-      active: 'No upcoming jobs',
+      active: 'No active jobs',
       offered: 'No offers awaiting an answer',
       finished: 'No past jobs',
     },

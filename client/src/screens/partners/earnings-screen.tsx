@@ -35,16 +35,18 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
           size="small"
         />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={1}>
-            {title}
-          </Text>
+          <View className="flex-row items-center gap-2">
+            <Text variant="label" numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            <Text weight="bold" color={isIncome ? 'primary' : 'muted'}>
+              {formatMoney(amountKrw)}
+            </Text>
+          </View>
           <Text variant="caption" color="muted">
             {detail}
           </Text>
         </View>
-        <Text weight="bold" color={isIncome ? 'primary' : 'muted'}>
-          {formatMoney(amountKrw)}
-        </Text>
       </View>
     </Card>
   );

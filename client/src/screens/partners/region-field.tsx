@@ -68,14 +68,14 @@ export function RegionField({ value: regions, onChange, error }: RegionFieldProp
           isScrollable
         />
       </Field>
-      <Card isPadded={false} className="px-4 py-2">
+      <Card isPadded={false} className="px-3 py-2">
         <Checkbox
           label={t('partners.regions.wholeProvince', { province: provinceName })}
           value={isWholeProvince}
           onChange={setWholeProvince}
         />
         {!isWholeProvince && (
-          <View className="flex-row flex-wrap gap-x-2">
+          <View className="flex-row flex-wrap gap-x-1.5">
             {listDistrictOptions(provinceCode).map(({ value: code, label }) => (
               <Chip
                 key={code}
