@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { activityItemSchema } from './activity.ts';
+import { userSchema } from './users.ts';
 
 /** What Home and the tab bar show, in one response. */
 export const homeSummarySchema = z.object({
+  user: userSchema,
   activeItems: z.array(activityItemSchema),
   unreadNotificationCount: z.int(),
   unreadMessageCount: z.int(),

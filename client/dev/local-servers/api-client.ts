@@ -4,6 +4,8 @@ import { SAMPLE_USERS, type SampleUserName } from '../../../server/dev/sample-ac
 
 export { SAMPLE_USERS, type SampleUserName };
 
+type ParsedJson = ReturnType<typeof JSON.parse>;
+
 // Tests replace the global `fetch` to take the app offline. This client stays online.
 const sendHttpRequest = globalThis.fetch;
 
@@ -29,8 +31,9 @@ export function createApiClient(apiUrl: string, headers: Record<string, string> 
 
   return {
     sendRequest,
-    get: (path: string) => requestBody('GET', path),
-    post: (path: string, body: object = {}) => requestBody('POST', path, body),
+    get: <Body = ParsedJson>(path: string): Promise<Body> => requestBody('GET', path),
+    post: <Body = ParsedJson>(path: string, body: object = {}): Promise<Body> =>
+      requestBody('POST', path, body),
     put: (path: string, body: object = {}) => requestBody('PUT', path, body),
     patch: (path: string, body: object) => requestBody('PATCH', path, body),
     delete: (path: string) => requestBody('DELETE', path),

@@ -6,9 +6,8 @@ import { invalidateRecords, refetchMatchingQueries } from '../api/query-cache';
 import { useAccount } from '../context/auth-context';
 import { connectSocket } from '../services/socket';
 
-/** A decision on a partner changes the user's role, and a partner's lists merge all kinds of job. */
+/** A partner's lists merge all kinds of job under one key. */
 const DEPENDENT_KEY_ROOTS: Partial<Record<RecordType, string[]>> = {
-  partner: ['me'],
   carry_out_job: ['partner'],
   sale_job: ['partner'],
   clothes_job: ['partner'],
@@ -32,7 +31,7 @@ export function useRealtimeUpdates(): void {
         onFirstConnect: () => void refetchMatchingQueries(queryClient, isRecordQuery),
         onReconnect: () => void queryClient.invalidateQueries(),
         // If the session was revoked, this request gets a 401, which signs the app out.
-        onRefused: () => void invalidateRecords(queryClient, ['me']),
+        onRefused: () => void invalidateRecords(queryClient, ['home']),
       }),
     [queryClient, token],
   );

@@ -1,21 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
-import { getCurrentUser } from '../api/users';
 import { useAuth } from '../context/auth-context';
+import { useHomeSummary } from './use-home-summary';
 
 /** Keeps the session's user in step with changes made on another phone or by an operator. */
 export function useUserRefresh(): void {
   const { setUser } = useAuth();
-  const { data: user, dataUpdatedAt } = useQuery({
-    queryKey: ['me'],
-    queryFn: getCurrentUser,
-    ...TRANSIENT_QUERY_OPTIONS,
-  });
+  const { data: summary, isFetchedAfterMount, isSuccess } = useHomeSummary();
+  // A summary from the stored cache can be older than the session's user.
+  const user = isFetchedAfterMount && isSuccess ? summary.user : undefined;
 
   useEffect(() => {
     if (user) {
       setUser(user);
     }
-  }, [setUser, user, dataUpdatedAt]);
+  }, [setUser, user]);
 }

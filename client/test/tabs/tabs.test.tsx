@@ -21,7 +21,7 @@ describe('Home', () => {
     await renderApp({ account });
     await screen.findByText('헌옷 3봉투');
 
-    expect([...sentRequests].sort()).toEqual(['GET /addresses', 'GET /home', 'GET /me']);
+    expect([...sentRequests].sort()).toEqual(['GET /activity', 'GET /addresses', 'GET /home']);
   });
 
   it('shows the cached records on its first render', async () => {

@@ -1,29 +1,35 @@
 import type { HomeSummary } from '@holgabun/contracts/home';
 import { DEFAULT_PAGE_SIZE } from '@holgabun/contracts/pagination';
 import { Injectable } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
 import { ActivityService } from '../activity/activity.service.ts';
 import { ChatService } from '../chat/chat.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { PartnersService } from '../partners/partners.service.ts';
+import { UsersService } from '../users/users.service.ts';
 
 @Injectable()
 export class HomeService {
   constructor(
+    private readonly manager: EntityManager,
     private readonly activity: ActivityService,
     private readonly chat: ChatService,
     private readonly notifications: NotificationsService,
     private readonly partners: PartnersService,
+    private readonly users: UsersService,
   ) {}
 
   async getSummary(userId: string): Promise<HomeSummary> {
-    const [activePage, unreadNotificationCount, unreadMessageCount, partnerStatus] =
+    const [user, activePage, unreadNotificationCount, unreadMessageCount, partnerStatus] =
       await Promise.all([
+        this.users.getUser(this.manager, userId),
         this.activity.listActivity(userId, { state: 'active', limit: DEFAULT_PAGE_SIZE }),
         this.notifications.countUnreadNotifications(userId),
         this.chat.countUnreadMessages(userId),
         this.partners.findPartnerStatus(userId),
       ]);
     return {
+      user,
       activeItems: activePage.items,
       unreadNotificationCount,
       unreadMessageCount,
