@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import type { TestAccount } from '../../dev/local-servers/api-client';
 import {
   createOperatorApi,
   createUser,
@@ -14,11 +15,11 @@ import {
 
 const SEARCH_LABEL = '버릴 물건 검색';
 
-async function openDictionary(account) {
+async function openDictionary(account?: TestAccount) {
   await renderApp({ account: account ?? (await createUser()), url: '/dictionary' });
 }
 
-async function openEntry(name, account) {
+async function openEntry(name: string, account?: TestAccount) {
   await openDictionary(account ?? (await signInSampleUser('resident')));
   await typeText(SEARCH_LABEL, name);
   await waitFor(() => expect(screen.queryByText('이사할 때 자주 버려요')).toBeNull());
@@ -74,7 +75,7 @@ describe('search', () => {
     await screen.findByText('제안을 보냈어요');
     const operatorApi = await createOperatorApi();
     const { items } = await operatorApi.get('/operator/dictionary-suggestions');
-    expect(items.map((suggestion) => suggestion.name)).toContain('도리깨');
+    expect(items).toContainEqual(expect.objectContaining({ name: '도리깨' }));
   });
 
   it('keeps an opened entry in the recent searches after a restart', async () => {
