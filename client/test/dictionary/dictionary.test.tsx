@@ -1,5 +1,4 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import type { TestAccount } from '../../dev/local-servers/api-client';
 import {
   createOperatorApi,
   createUser,
@@ -10,6 +9,7 @@ import {
   renderApp,
   restartApp,
   signInSampleUser,
+  type TestAccount,
   typeText,
 } from '../support';
 
