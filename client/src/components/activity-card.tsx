@@ -59,7 +59,7 @@ export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
       <IconCircle icon={SERVICE_ICONS[recordType]} tone={item.isActive ? 'primary' : 'neutral'} />
       <View className="flex-1 gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text weight="semibold" numberOfLines={1} className="shrink">
+          <Text weight="semibold" numberOfLines={2} className="shrink">
             {title}
           </Text>
           <StatusChip recordType={recordType} status={status} />

@@ -36,6 +36,7 @@ export function SegmentedControl<const Value>({
                 variant="label"
                 weight={isSelected ? 'bold' : 'regular'}
                 color={isSelected ? 'foreground' : 'neutral'}
+                maxFontSizeMultiplier={1.5}
                 className="text-center"
               >
                 {option.label}
