@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { translateSizeLabel } from '../../src/screens/orders/size-translation';
 import { createOperatorApi, press, renderApp, restartApp, typeText } from '../support';
 import { addItem, createResident, findFeeItem, importNowonFees, NOWON } from './order-support';
 
@@ -62,6 +63,16 @@ it('shows the English name above the district’s label', async () => {
   await typeText('Search items', 'sofa');
 
   expect(await screen.findByRole('header', { name: /쇼파/ })).toHaveTextContent('Sofa쇼파');
+});
+
+it.each([
+  ['3인용', '3-person'],
+  ['500L 미만', 'Under 500L'],
+  ['높이 1m이상', 'Height 1m or more'],
+  ['모든 규격', 'Any size'],
+  ['1m 이상 2m 미만', undefined],
+])('translates the size %s as %s', (sizeLabel, expectedText) => {
+  expect(translateSizeLabel(sizeLabel)).toBe(expectedText);
 });
 
 it('names a draft’s item that an import has removed', async () => {

@@ -1,4 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { apiClient } from '../../src/api/client';
+import { redirectSystemPath } from '../../src/app/+native-intent';
 import {
   createOperatorApi,
   device,
@@ -20,6 +23,10 @@ import {
   goToReviewStep,
   RESERVATION_NO_PATTERN,
 } from './order-support';
+
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: jest.fn(async () => ({ type: 'success' })),
+}));
 
 describe('order detail', () => {
   it('acceptance 2: cancelling a scheduled order shows cancelled, then refunded', async () => {
@@ -112,6 +119,34 @@ describe('payment', () => {
     await setPaymentOutcomes({ paymentOutcome: 'paid' });
 
     expect(await screen.findByText('배출 신청이 끝났어요')).toBeOnTheScreen();
+  });
+
+  it('opens the gateway’s checkout page in the system browser', async () => {
+    const resident = await createResident();
+    const order = await createUnpaidOrder(resident);
+    await setPaymentOutcomes({ paymentOutcome: 'slow' });
+    await renderApp({ account: resident, url: `/orders/${order.id}` });
+    // The fake gateway has no checkout page.
+    const interceptorId = apiClient.interceptors.response.use((response) => {
+      if (response.config.url === '/payments') {
+        response.data.checkoutUrl = 'https://gateway.example/checkout';
+        apiClient.interceptors.response.eject(interceptorId);
+      }
+      return response;
+    });
+
+    await press('7,000원 결제하기');
+
+    await screen.findByText('결제창 다시 열기');
+    expect(openAuthSessionAsync).toHaveBeenCalledWith(
+      'https://gateway.example/checkout',
+      'holgabun://payment-return',
+      expect.anything(),
+    );
+  });
+
+  it('opens no route for the gateway’s return link', () => {
+    expect(redirectSystemPath({ path: 'holgabun://payment-return?result=ok' })).toBeNull();
   });
 
   it('shows the reservation number when the payment’s response is lost', async () => {

@@ -4,9 +4,13 @@ function getOrderRoute(status: string, suffix = ''): Scenario['route'] {
   return async (api) => `/orders/${await api.findId('/orders', { status })}${suffix}`;
 }
 
-async function addItem({ press, typeText, t }: ScenarioTools, itemName: string, sizeLabel: string) {
+async function addItem(
+  { press, typeText, t }: ScenarioTools,
+  itemName: string,
+  sizePattern: string,
+) {
   await typeText(t('orders.form.search'), itemName);
-  await press(new RegExp(t('orders.form.add', { label: `.*${sizeLabel}` })));
+  await press(new RegExp(t('orders.form.add', { label: `.*${sizePattern}` })));
 }
 
 export const scenarios: Scenario[] = [
@@ -31,8 +35,8 @@ export const scenarios: Scenario[] = [
     async runSteps(tools) {
       const { api, capture, page, press, t } = tools;
       await capture('1-items');
-      await addItem(tools, '쇼파', '3인용');
-      await addItem(tools, '냉장고', '500L 이상');
+      await addItem(tools, '쇼파', '3(인용|-person)');
+      await addItem(tools, '냉장고', '500L (이상|or more)');
       await capture('2-search');
       await press(t('common.next'));
       await capture('3-put-out');

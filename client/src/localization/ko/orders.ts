@@ -32,6 +32,7 @@ export const orders = {
   putOutDate: '배출일',
   putOutLocation: '배출 장소',
   reservationNo: '예약번호',
+  reservationNoShort: '예약번호',
   writeHint: '번호를 적어 물건마다 붙여 주세요',
   itemAndMore: '{{itemName}} 외 {{count}}건',
   feeTimesQty: '{{fee}} × {{qty}}개',

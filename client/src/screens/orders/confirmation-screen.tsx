@@ -3,6 +3,7 @@ import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { hasErrorCode } from '../../api/api-error';
 import {
   Button,
   IconCircle,
@@ -103,6 +104,10 @@ export function ConfirmationScreen(): ReactNode {
     return query.isFetching ? <SkeletonList /> : <Redirect href={detailHref} />;
   }
 
+  // The detail screen explains an order that was deleted before its payment settled.
+  if (hasErrorCode(query.error, 'NOT_FOUND')) {
+    return <Redirect href={detailHref} />;
+  }
   return (
     <Screen
       title={t('orders.confirmation.title')}

@@ -14,7 +14,6 @@ import {
   Text,
   Timeline,
 } from '../../components/ui';
-import { useFeeItems } from '../../hooks/use-orders';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { OrderActions } from './order-actions';
@@ -22,6 +21,7 @@ import { getActiveReservationNo, getDisplayStatus, UPCOMING_STATUSES } from './o
 import { OrderLineRow, PutOutCard } from './order-summary';
 import { formatTimelineReason } from './order-text';
 import { ReservationCard } from './reservation-card';
+import { useNamedLines } from './use-named-lines';
 
 interface OrderProps {
   order: OrderDetail;
@@ -67,15 +67,8 @@ function FailureNotice({ failure }: { failure: CollectionFailure }): ReactNode {
 }
 
 function LinesCard({ order }: OrderProps): ReactNode {
-  const { t, i18n } = useTranslation();
-  // Only the fee table has the English names.
-  const { data: feeItems } = useFeeItems(
-    i18n.language === 'en' ? order.address.districtCode : undefined,
-  );
-  const lines = order.items.map((line) => ({
-    ...line,
-    englishName: feeItems?.find((item) => item.id === line.feeItemId)?.englishName,
-  }));
+  const { t } = useTranslation();
+  const lines = useNamedLines(order);
   return (
     <Card>
       {lines.map((line, index) => (
@@ -86,7 +79,7 @@ function LinesCard({ order }: OrderProps): ReactNode {
       <Divider />
       {order.reservationNo !== null && !getActiveReservationNo(order) && (
         <SummaryRow
-          label={t('orders.reservationNo')}
+          label={t('orders.reservationNoShort')}
           value={formatReservationNo(order.reservationNo)}
         />
       )}

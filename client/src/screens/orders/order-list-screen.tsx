@@ -23,11 +23,13 @@ import { getRecordHref } from '../../utils/record-links';
 import { getItemIcon } from './item-icons';
 import { getActiveReservationNo, getDisplayStatus } from './order-status';
 import { formatOrderTitle } from './order-text';
+import { useNamedLines } from './use-named-lines';
 
 function OrderCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const [firstLine] = order.items;
-  const title = formatOrderTitle(order);
+  const lines = useNamedLines(order);
+  const [firstLine] = lines;
+  const title = formatOrderTitle(lines);
   const status = getDisplayStatus(order);
   const dateText = t('orders.list.putOutOn', { date: formatDate(order.putOutDate) });
   const total = formatMoney(order.totalKrw);
@@ -55,7 +57,7 @@ function OrderCard({ order }: { order: Order }): ReactNode {
         <>
           <Divider />
           <SummaryRow
-            label={t('orders.reservationNo')}
+            label={t('orders.reservationNoShort')}
             value={formatReservationNo(reservationNo)}
           />
         </>

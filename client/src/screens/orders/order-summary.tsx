@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card, IconCircle, SummaryRow, Text } from '../../components/ui';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { getItemIcon } from './item-icons';
-import { formatItemLabel, formatPutOutLocation, getTranslatedName } from './order-text';
+import { formatItemLabel, formatLocalItemLabel, formatPutOutLocation } from './order-text';
 
 interface OrderLineRowProps extends PropsWithChildren {
   line: Omit<OrderLine, 'feeItemId' | 'photoIds'> & { englishName?: string | null };
@@ -15,15 +15,15 @@ interface OrderLineRowProps extends PropsWithChildren {
 export function OrderLineRow({ line, children }: OrderLineRowProps): ReactNode {
   const { t } = useTranslation();
   const label = formatItemLabel(line);
-  const translatedName = getTranslatedName(line);
+  const localLabel = formatLocalItemLabel(line);
 
   return (
     <View className="gap-2">
       <View accessible className="flex-row items-center gap-3">
         <IconCircle icon={getItemIcon(line)} size="small" />
         <View className="flex-1">
-          <Text variant="label">{translatedName ?? label}</Text>
-          {Boolean(translatedName) && <Text variant="caption">{label}</Text>}
+          <Text variant="label">{localLabel}</Text>
+          {localLabel !== label && <Text variant="caption">{label}</Text>}
           <Text variant="caption" color="muted">
             {t('orders.feeTimesQty', { fee: formatMoney(line.feeKrw), qty: line.qty })}
           </Text>

@@ -1,9 +1,6 @@
-import {
-  COLLECTION_FAILURE_REASONS,
-  type Order,
-  PUT_OUT_LOCATION_PRESETS,
-} from '@holgabun/contracts/orders';
+import { COLLECTION_FAILURE_REASONS, PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders';
 import { getLanguage, i18n } from '../../localization/i18n';
+import { translateSizeLabel } from './size-translation';
 
 /** Districts name their categories freely. These are the usual names. */
 const CATEGORY_PATTERNS = [
@@ -45,12 +42,20 @@ export function getTranslatedName({ englishName }: NamedItem): string | undefine
   return getLanguage() === 'en' && englishName ? englishName : undefined;
 }
 
-export function formatLocalItemLabel(item: NamedItem): string {
-  return formatItemLabel({ ...item, itemName: getTranslatedName(item) ?? item.itemName });
+export function getTranslatedSize({ sizeLabel }: NamedItem): string | undefined {
+  return getLanguage() === 'en' ? translateSizeLabel(sizeLabel) : undefined;
 }
 
-export function formatOrderTitle({ items }: Order): string {
-  const itemName = items[0]?.itemName ?? '';
+export function formatLocalItemLabel(item: NamedItem): string {
+  return formatItemLabel({
+    itemName: getTranslatedName(item) ?? item.itemName,
+    sizeLabel: getTranslatedSize(item) ?? item.sizeLabel,
+  });
+}
+
+export function formatOrderTitle(items: readonly NamedItem[]): string {
+  const [firstItem] = items;
+  const itemName = firstItem ? (getTranslatedName(firstItem) ?? firstItem.itemName) : '';
   return items.length > 1
     ? i18n.t('orders.itemAndMore', { itemName, count: items.length - 1 })
     : itemName;

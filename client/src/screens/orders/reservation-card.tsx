@@ -13,7 +13,7 @@ import { formatOrderTitle, formatPutOutLocation } from './order-text';
 // The screen's gutters and the card's padding.
 const HORIZONTAL_INSETS = 66;
 // The width of four capitals, eight digits and two spaces.
-const NUMBER_WIDTH_EM = 8.7;
+const NUMBER_WIDTH_EM = 9.1;
 const MAX_FONT_SIZE = 64;
 
 interface ReservationCardProps extends PropsWithChildren {
@@ -44,7 +44,7 @@ export function ReservationCard({
     return shareText(
       t('orders.shareText', {
         reservationNo: formatReservationNo(reservationNo),
-        items: formatOrderTitle(order),
+        items: formatOrderTitle(order.items),
         date: formatDate(order.putOutDate),
         location: formatPutOutLocation(order.putOutLocation),
       }),

@@ -2,7 +2,7 @@ import { E_WASTE_PHONE } from '@holgabun/contracts/disposal-options';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/ui';
+import { Badge, Notice } from '../../../components/ui';
 import { formatMoney } from '../../../localization/formatters';
 import { formatItemLabel } from '../order-text';
 import { type Cart, removeLines } from './cart';
@@ -10,7 +10,7 @@ import type { OrderForm } from './order-draft';
 
 export function SampleFeesNotice(): ReactNode {
   const { t } = useTranslation();
-  return <Notice tone="warning" icon="flask-outline" message={t('orders.form.sampleFees')} />;
+  return <Badge tone="warning" icon="flask-outline" label={t('orders.form.sampleFees')} />;
 }
 
 export function UnavailableLinesNotice({ form, cart }: { form: OrderForm; cart: Cart }): ReactNode {

@@ -14,7 +14,7 @@ import {
 } from '../../../components/ui';
 import { formatMoney } from '../../../localization/formatters';
 import { getItemIcon } from '../item-icons';
-import { formatLocalItemLabel, getTranslatedName } from '../order-text';
+import { formatLocalItemLabel, getTranslatedName, getTranslatedSize } from '../order-text';
 
 function ItemHeading({ item }: { item: FeeItem }): ReactNode {
   const { t } = useTranslation();
@@ -46,6 +46,9 @@ interface SizeRowProps {
 function SizeRow({ item, qty, onChangeQty }: SizeRowProps): ReactNode {
   const { t } = useTranslation();
   const label = formatLocalItemLabel(item);
+  const sizeText = [...new Set([getTranslatedSize(item) ?? item.sizeLabel, item.sizeLabel])].join(
+    ' · ',
+  );
   const fee = item.feeKrw === 0 ? t('orders.form.free') : formatMoney(item.feeKrw);
   const note = item.hasSeveralFees ? t('orders.form.severalFees') : undefined;
   const rowClass = 'mx-4 min-h-[68px] flex-row items-center gap-3 border-t border-border py-2';
@@ -53,7 +56,7 @@ function SizeRow({ item, qty, onChangeQty }: SizeRowProps): ReactNode {
   const description = (
     <View className="flex-1">
       <Text variant="label" weight="regular">
-        {item.sizeLabel || t('orders.form.noSize')}
+        {sizeText || t('orders.form.noSize')}
       </Text>
       <Text variant="label" weight="bold" color={qty > 0 ? 'primary' : 'foreground'}>
         {fee}

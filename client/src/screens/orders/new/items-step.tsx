@@ -58,7 +58,10 @@ export function ItemsStep({
 
   const header = (
     <View className={clsx('gap-3 pt-2', isSearching && 'hidden')}>
-      <AddressField control={form.control} name="addressId" label={t('orders.address')} />
+      {/* Hidden and not unmounted, because the field fills in the address. */}
+      <View className={clsx(query !== '' && feeItems.length > 0 && 'hidden')}>
+        <AddressField control={form.control} name="addressId" label={t('orders.address')} />
+      </View>
       {feeItems.some((item) => item.isSample) && <SampleFeesNotice />}
       {feeItems.length > 0 && <UnavailableLinesNotice form={form} cart={cart} />}
       {tabs.length > 0 && (
