@@ -14,6 +14,7 @@ import { queryRows } from '../database/sql.ts';
 import { locateAddress } from '../geo/locate-address.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
+import { lockActiveUser } from '../users/active-user-lock.ts';
 import { AddressEntity } from './address.entity.ts';
 
 function toAddress(address: AddressEntity): Address {
@@ -58,7 +59,17 @@ export class AddressesService {
     });
   }
 
+  /** For a record that the transaction opens. It fails if the user has requested deletion meanwhile. */
   async getSnapshot(
+    manager: EntityManager,
+    userId: string,
+    addressId: string,
+  ): Promise<AddressSnapshot> {
+    await lockActiveUser(manager, userId);
+    return this.getLocation(manager, userId, addressId);
+  }
+
+  async getLocation(
     manager: EntityManager,
     userId: string,
     addressId: string,

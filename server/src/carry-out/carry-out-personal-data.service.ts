@@ -1,4 +1,4 @@
-import { canResidentCancel } from '@holgabun/contracts/carry-out-rules';
+import { canReportNoShow, canResidentCancel } from '@holgabun/contracts/carry-out-rules';
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
@@ -9,6 +9,7 @@ import type {
   OpenRecordSummary,
   PersonalDataProvider,
 } from '../personal-data/personal-data-provider.ts';
+import { PhotosService } from '../photos/photos.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { CancellationsService } from './bookings/cancellations.service.ts';
 import { toCarryOut, toClaim } from './carry-out-responses.ts';
@@ -18,6 +19,12 @@ import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
 import { applyDeadline, isPaid } from './requests/request-state.ts';
 import { RequestStatusService } from './requests/request-status.service.ts';
 import { LedgerEntryEntity } from './settlements/ledger-entry.entity.ts';
+import { SettlementEntity } from './settlements/settlement.entity.ts';
+
+/** A job that has started is left for the partner to complete, until it counts as a no-show. */
+function isCancelledByDeletion(request: CarryOutRequestEntity, now: Date): boolean {
+  return canResidentCancel(applyDeadline(request, now)) || canReportNoShow(request, now);
+}
 
 @Injectable()
 export class CarryOutPersonalDataService implements PersonalDataProvider {
@@ -26,6 +33,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
     private readonly cancellations: CancellationsService,
     private readonly notifications: NotificationsService,
     private readonly partners: PartnersService,
+    private readonly photos: PhotosService,
     private readonly requestStatus: RequestStatusService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
@@ -33,7 +41,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
   async summarizeOpenRecords(manager: EntityManager, userId: string): Promise<OpenRecordSummary[]> {
     const requests = await manager.findBy(CarryOutRequestEntity, { userId });
     const openRequests = requests.filter((request) =>
-      canResidentCancel(applyDeadline(request, this.clock.now())),
+      isCancelledByDeletion(request, this.clock.now()),
     );
     const refundKrw = openRequests.reduce(
       (totalKrw, request) => totalKrw + (request.priceKrw ?? 0),
@@ -44,10 +52,12 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
       : [];
   }
 
-  /** A job that has started is left for the partner to complete. */
   async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
     const requests = await this.requestStatus.lockRequests(manager, { userId });
-    for (const request of requests.filter(canResidentCancel)) {
+    const openRequests = requests.filter((request) =>
+      isCancelledByDeletion(request, this.clock.now()),
+    );
+    for (const request of openRequests) {
       await this.cancellations.cancelRequest(manager, request, { type: 'resident', id: userId });
     }
   }
@@ -55,7 +65,10 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
   /** A paid request stays without its personal values, because the partner's earnings refer to it. */
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     const requests = await manager.findBy(CarryOutRequestEntity, { userId });
-    for (const { id, address } of requests.filter(isPaid)) {
+    for (const { id, address, completionPhotoIds } of requests.filter(isPaid)) {
+      // The partner owns the completion photos, but they show the user's home.
+      await this.photos.deletePhotos(manager, completionPhotoIds);
+      await this.statusHistory.eraseReasons(manager, [id]);
       await manager.update(
         ClaimEntity,
         { requestId: id },
@@ -65,6 +78,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
         address: anonymizeAddress(address),
         items: '',
         photoIds: [],
+        completionPhotoIds: [],
       });
     }
     const unpaidIds = requests.filter((request) => !isPaid(request)).map((request) => request.id);
@@ -75,6 +89,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
     const partner = await this.partners.findPartner(manager, userId);
     if (partner) {
       await manager.update(QuoteEntity, { partnerId: partner.id }, { note: '' });
+      await manager.update(SettlementEntity, { partnerId: partner.id }, { note: '' });
     }
   }
 

@@ -49,7 +49,7 @@ export class DisposalOptionsService {
     const dictionary = await this.dictionaryCache.getDictionary();
     const entry = dictionary.getEntry(entryId);
     const address = addressId
-      ? await this.addresses.getSnapshot(this.dataSource.manager, userId, addressId)
+      ? await this.addresses.getLocation(this.dataSource.manager, userId, addressId)
       : null;
     const options = [
       ...(await this.listSellingOptions(entry)),

@@ -14,6 +14,7 @@ import { FieldRuleError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { OneTimeCodesService } from '../one-time-codes/one-time-codes.service.ts';
 import { type Actor, StatusHistoryService } from '../status-history/status-history.service.ts';
+import { lockActiveUser } from '../users/active-user-lock.ts';
 import { UsersService } from '../users/users.service.ts';
 import { PartnerEntity } from './partner.entity.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
@@ -99,6 +100,7 @@ export class PartnerApplicationsService {
       createdAt: this.clock.now(),
     };
     const actor: Actor = { type: 'partner', id: userId };
+    await lockActiveUser(manager, userId);
     const existingPartner = await this.partnerStatus.lockPartner(manager, { userId });
     if (existingPartner) {
       await this.partnerStatus.changeStatus(manager, existingPartner, { status: 'pending', actor });

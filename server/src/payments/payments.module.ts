@@ -11,6 +11,7 @@ import { PayableRegistry } from './payable-registry.service.ts';
 import { PaymentEntity } from './payment.entity.ts';
 import { PaymentsController } from './payments.controller.ts';
 import { PaymentsJobs } from './payments.jobs.ts';
+import { PaymentsPersonalDataService } from './payments-personal-data.service.ts';
 import { PaymentsService } from './payments.service.ts';
 import { RefundEntity } from './refund.entity.ts';
 import { RefundsService } from './refunds.service.ts';
@@ -24,7 +25,14 @@ import { RefundsService } from './refunds.service.ts';
     SmsModule,
   ],
   controllers: [OperatorPaymentsController, OperatorRefundsController, PaymentsController],
-  providers: [ChargesService, PayableRegistry, PaymentsJobs, PaymentsService, RefundsService],
-  exports: [PayableRegistry, PaymentsService, RefundsService],
+  providers: [
+    ChargesService,
+    PayableRegistry,
+    PaymentsJobs,
+    PaymentsPersonalDataService,
+    PaymentsService,
+    RefundsService,
+  ],
+  exports: [PayableRegistry, PaymentsPersonalDataService, PaymentsService, RefundsService],
 })
 export class PaymentsModule {}

@@ -5,12 +5,13 @@ import { Clock } from '../clock/clock.ts';
 import { generateToken, hashToken } from '../crypto/tokens.ts';
 import { queryRows } from '../database/sql.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
+import type { PersonalDataProvider } from '../personal-data/personal-data-provider.ts';
 import { SessionEntity } from './session.entity.ts';
 
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
 
 @Injectable()
-export class SessionsService implements OnModuleInit {
+export class SessionsService implements OnModuleInit, PersonalDataProvider {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -47,8 +48,17 @@ export class SessionsService implements OnModuleInit {
     await this.dataSource.manager.delete(SessionEntity, { tokenHash: hashToken(token) });
   }
 
-  async deleteUserSessions(manager: EntityManager, userId: string): Promise<void> {
+  closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
+    return this.purgeRecords(manager, userId);
+  }
+
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     await manager.delete(SessionEntity, { userId });
+  }
+
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    const sessions = await manager.findBy(SessionEntity, { userId });
+    return { sessions: sessions.map(({ expiresAt }) => ({ expiresAt })) };
   }
 
   private async deleteExpiredSessions(): Promise<void> {

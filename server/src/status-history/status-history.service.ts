@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, IsNull, Not } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { queryRows } from '../database/sql.ts';
+import type { PersonalDataProvider } from '../personal-data/personal-data-provider.ts';
 import { StatusChangeEntity } from './status-change.entity.ts';
 
 export interface Actor {
@@ -22,7 +23,7 @@ export interface NewStatusChange {
 }
 
 @Injectable()
-export class StatusHistoryService {
+export class StatusHistoryService implements PersonalDataProvider {
   constructor(private readonly clock: Clock) {}
 
   /** Adds the same timeline row to each of `recordIds`. */
@@ -73,12 +74,21 @@ export class StatusHistoryService {
     await manager.delete(StatusChangeEntity, { recordId: Any(recordIds) });
   }
 
+  /** For records that outlive their owner's account: a partner's or an operator's reason can name the owner. */
+  async eraseReasons(manager: EntityManager, recordIds: string[]): Promise<void> {
+    await manager.update(StatusChangeEntity, { recordId: Any(recordIds) }, { reason: null });
+  }
+
   /** Removes what a user typed as a reason from the timelines that other people keep. */
-  async eraseReasons(manager: EntityManager, userId: string): Promise<void> {
-    await manager.update(
-      StatusChangeEntity,
-      { actorId: userId, reason: Not(IsNull()) },
-      { reason: null },
-    );
+  async purgeRecords(manager: EntityManager, actorId: string): Promise<void> {
+    await manager.update(StatusChangeEntity, { actorId, reason: Not(IsNull()) }, { reason: null });
+  }
+
+  async exportRecords(manager: EntityManager, actorId: string): Promise<Record<string, unknown>> {
+    const statusReasons = await manager.find(StatusChangeEntity, {
+      select: { recordId: true, status: true, reason: true, createdAt: true },
+      where: { actorId, reason: Not(IsNull()) },
+    });
+    return { statusReasons };
   }
 }

@@ -2,12 +2,13 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { UserEntity } from './user.entity.ts';
 import { UsersController } from './users.controller.ts';
+import { UsersPersonalDataService } from './users-personal-data.service.ts';
 import { UsersService } from './users.service.ts';
 
 @Module({
   imports: [TypeOrmModule.forFeature([UserEntity])],
   controllers: [UsersController],
-  providers: [UsersService],
-  exports: [UsersService],
+  providers: [UsersPersonalDataService, UsersService],
+  exports: [UsersPersonalDataService, UsersService],
 })
 export class UsersModule {}

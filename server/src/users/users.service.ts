@@ -16,7 +16,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, IsNull } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { EncryptionService } from '../crypto/encryption.service.ts';
-import { queryRows } from '../database/sql.ts';
+import { queryRow, queryRows } from '../database/sql.ts';
 import { UserEntity } from './user.entity.ts';
 
 type Contact = Pick<UserEntity, 'displayName' | 'phone'>;
@@ -29,23 +29,17 @@ export class UsersService {
     private readonly encryption: EncryptionService,
   ) {}
 
+  /** The upsert locks the row, so that a concurrent deletion request also ends the new session. */
   async findOrCreateUser(manager: EntityManager, phone: string): Promise<User> {
-    await manager
-      .createQueryBuilder()
-      .insert()
-      .into(UserEntity)
-      .values({
-        id: randomUUID(),
-        phone,
-        role: 'resident',
-        displayName: '',
-        createdAt: this.clock.now(),
-      })
-      .orIgnore()
-      .execute();
-    return this.toUser(
-      await manager.findOneByOrFail(UserEntity, { phone, deletionRequestedAt: IsNull() }),
+    const user = await queryRow<UserEntity>(
+      manager,
+      `INSERT INTO users (id, phone, role, "displayName", "createdAt")
+       VALUES ($1, $2, 'resident', '', $3)
+       ON CONFLICT (phone) WHERE "deletionRequestedAt" IS NULL DO UPDATE SET phone = $2
+       RETURNING *`,
+      [randomUUID(), phone, this.clock.now()],
     );
+    return this.toUser(user);
   }
 
   async getUser(manager: EntityManager, userId: string): Promise<User> {

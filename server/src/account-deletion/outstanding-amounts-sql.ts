@@ -1,0 +1,11 @@
+const OUTSTANDING_PAYOUTS_SQL = `
+  SELECT coalesce(sum("amountKrw"), 0) FROM payouts WHERE status IN ('due', 'missing')`;
+const PARTNER_ID_SQL = 'SELECT id FROM partners WHERE "userId" = users.id';
+
+/** The columns of `OutstandingAmounts`, for a query that reads `users`. */
+export const OUTSTANDING_AMOUNT_COLUMNS = `
+  (${OUTSTANDING_PAYOUTS_SQL} AND "userId" = users.id) + (
+    SELECT greatest(sum("amountKrw"), 0) FROM ledger_entries
+    WHERE "partnerId" = (${PARTNER_ID_SQL}) AND "settlementId" IS NULL
+  ) AS "receivableKrw",
+  (${OUTSTANDING_PAYOUTS_SQL} AND "partnerId" = (${PARTNER_ID_SQL})) AS "payableKrw"`;

@@ -1,0 +1,51 @@
+import { type DeletionSummary, deletionSummarySchema } from '@holgabun/contracts/account-deletion';
+import {
+  type CodeDelivery,
+  codeDeliverySchema,
+  type CodeRequest,
+  codeRequestSchema,
+  type VerifyRequest,
+  verifyRequestSchema,
+} from '@holgabun/contracts/auth';
+import { Body, Controller, HttpCode, HttpStatus, Ip, Post } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
+import { ApiError } from '../http/api-error.ts';
+import { Access, Returns } from '../http/route-decorators.ts';
+import { OneTimeCodesService } from '../one-time-codes/one-time-codes.service.ts';
+import { UsersService } from '../users/users.service.ts';
+import { AccountDeletionService } from './account-deletion.service.ts';
+
+/** Takes a deletion request without the app. Only the holder of a code learns whether its number has an account. */
+@Controller('account-deletion')
+@Access('public')
+export class PublicDeletionController {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly accountDeletion: AccountDeletionService,
+    private readonly oneTimeCodes: OneTimeCodesService,
+    private readonly users: UsersService,
+  ) {}
+
+  @Post('request-code')
+  @Returns(codeDeliverySchema)
+  requestDeletionCode(
+    @Body({ schema: codeRequestSchema }) { phone }: CodeRequest,
+    @Ip() ip: string,
+  ): Promise<CodeDelivery> {
+    return this.oneTimeCodes.sendCode({ phone, purpose: 'account_deletion' }, ip);
+  }
+
+  @Post('confirm')
+  @HttpCode(HttpStatus.OK)
+  @Returns(deletionSummarySchema)
+  async confirmDeletion(
+    @Body({ schema: verifyRequestSchema }) { phone, code }: VerifyRequest,
+  ): Promise<DeletionSummary> {
+    await this.oneTimeCodes.verifyCode({ phone, purpose: 'account_deletion' }, code);
+    const userId = await this.users.findUserIdByPhone(this.manager, phone);
+    if (!userId) {
+      throw new ApiError('NOT_FOUND', 'phone has no account');
+    }
+    return this.accountDeletion.requestDeletion(userId, 'web');
+  }
+}
