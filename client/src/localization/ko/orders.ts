@@ -48,7 +48,7 @@ export const orders = {
   form: {
     review: '확인·결제',
     search: '품목 검색',
-    searchPlaceholder: '어떤 물건을 버리시나요?',
+    searchPlaceholder: '버릴 물건 검색',
     category: '품목 분류',
     commonItems: '자주 찾는',
     allItems: '전체',
