@@ -11,14 +11,6 @@ const TRANSFER_PERIOD_MS = DAY_MS;
 export const PAYOUT_STATUSES = ['due', 'transferred', 'missing', 'resolved'] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
 
-/** Rows that a payout adds to the timeline of its record. */
-export const PAYOUT_EVENTS = [
-  'payout_transferred',
-  'payout_reported_missing',
-  'payout_resolved',
-] as const;
-export type PayoutEvent = (typeof PAYOUT_EVENTS)[number];
-
 export const PAYOUT_RECORD_TYPES = ['sale_listing', 'clothes_pickup'] as const;
 export type PayoutRecordType = (typeof PAYOUT_RECORD_TYPES)[number];
 

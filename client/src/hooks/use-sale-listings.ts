@@ -1,5 +1,7 @@
 import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import { getCurrentSaleStatus } from '@holgabun/contracts/sale-rules';
 import type { Bid, CreateSaleListingRequest, SaleListingDetail } from '@holgabun/contracts/sales';
+import { SECOND_MS } from '@holgabun/contracts/seoul-time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,12 +13,26 @@ import {
   type PriceAnswer,
   reviewSale,
 } from '../api/sales';
+import { getServerNow } from '../store/server-time';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
 const invalidates = ['sale_listing'];
 
+const DEADLINE_POLL_INTERVAL_MS = 2 * SECOND_MS;
+
+/** Only the server can tell how a listing ended, because a cached copy may lack the last bids. */
+function hasPassedDeadline(listing: SaleListingDetail): boolean {
+  const closesAt = new Date(listing.closesAt);
+  return getCurrentSaleStatus({ ...listing, closesAt }, getServerNow()) !== listing.status;
+}
+
 export function useSaleListing(id: string): UseQueryResult<SaleListingDetail> {
-  return useQuery({ queryKey: ['sale_listing', id], queryFn: () => getSaleListing(id) });
+  return useQuery({
+    queryKey: ['sale_listing', id],
+    queryFn: () => getSaleListing(id),
+    refetchInterval: ({ state }) =>
+      state.data && hasPassedDeadline(state.data) ? DEADLINE_POLL_INTERVAL_MS : false,
+  });
 }
 
 export function useCreateSaleListing(): ApiMutation<SaleListingDetail, CreateSaleListingRequest> {

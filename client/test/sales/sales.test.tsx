@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { useServerClock } from '../../src/store/server-time';
 import { device, moveClock, pickDate, press, renderApp, selectOption, typeText } from '../support';
 import {
   addBankAccount,
@@ -37,6 +38,27 @@ it('opens free share with the item and the photo of an unsold listing', async ()
 
   expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
   expect(screen.getByLabelText('사진 1 삭제')).toBeOnTheScreen();
+});
+
+it('opens the sticker form with a search for the item of an unsold listing', async () => {
+  const { seller, listing, path } = await createListing();
+  await moveClock(listing.closesAt);
+  await renderApp({ account: seller, url: path });
+
+  await press('스티커로 배출하기');
+
+  expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
+});
+
+it('shows the closing when the countdown ends on an open screen', async () => {
+  const { seller, listing, path } = await createListing();
+  await renderApp({ account: seller, url: path });
+  await screen.findByText(/^마감까지 [12]일/);
+
+  await moveClock(listing.closesAt);
+  useServerClock.setState({ offsetMs: Date.parse(listing.closesAt) - Date.now() });
+
+  expect(await screen.findByText('입찰 없이 마감됐어요')).toBeOnTheScreen();
 });
 
 it('lists an item through the form', async () => {

@@ -57,9 +57,9 @@ export const account: Translation<typeof korean> = {
     question: 'Report a missing payment?',
     message: 'Check your bank statement first. Holgabun will then contact the partner.',
     success: 'Report sent',
-    openTitle: 'A missing payment is under review',
+    openTitle: 'The payment was reported missing',
     open: {
-      seller: 'Holgabun is checking with the partner and will get back to you.',
+      seller: 'Holgabun is contacting the partner. Please also check that your account is correct.',
       partner:
         'The customer has not received the money. Check your transfer and the account number.',
     },

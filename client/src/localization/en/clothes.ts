@@ -61,11 +61,12 @@ export const clothes: Translation<typeof korean> = {
       title: 'No partner is available',
       message: 'Nobody has taken {{date}}. Choose a new date, or donate the clothes.',
     },
-    claimed: { title: 'Pickup on {{date}}', message: 'Have the clothes ready in tied bags.' },
+    claimed: { title: 'Pickup {{date}}', message: 'Have the clothes ready in tied bags.' },
     collected: {
       title: 'Waiting for your payment',
       message: 'The clothes are weighed. We will tell you when the partner pays.',
     },
+    reported: { title: 'Checking the payment', message: 'We will tell you the result.' },
     paid: {
       title: 'Sale complete',
       message: 'The partner has sent the money. Check your account.',
@@ -94,7 +95,7 @@ export const clothes: Translation<typeof korean> = {
     title: 'Clothes pickup',
     stages: {
       open: {
-        title: 'Pickup on {{date}}',
+        title: 'Pickup {{date}}',
         message: 'The first partner to take it gets the address and phone number.',
       },
       unavailable: {
@@ -109,6 +110,7 @@ export const clothes: Translation<typeof korean> = {
         title: 'Pay the customer',
         message: 'Transfer to the account below, then record it.',
       },
+      reported: { title: 'Checking the payment', message: 'We will tell you the result.' },
       paid: { title: 'Pickup complete', message: 'Thank you.' },
       cancelled: { title: 'Pickup cancelled', message: 'There is nothing to collect.' },
     },

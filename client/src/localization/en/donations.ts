@@ -44,7 +44,7 @@ export const donations: Translation<typeof korean> = {
   },
   stages: {
     booked: {
-      title: 'Pickup on {{date}}',
+      title: 'Pickup {{date}}',
       message: 'Write “기부” on the boxes and leave them at your door.',
     },
     inspecting: {

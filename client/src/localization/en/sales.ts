@@ -121,7 +121,7 @@ export const sales: Translation<typeof korean> = {
       message: 'We will tell you when the buyer schedules the collection.',
     },
     repricing: {
-      title: 'The buyer proposes a lower price',
+      title: 'New price offer',
       message: 'If you decline, they pay the agreed price or withdraw.',
     },
     collecting: {
@@ -132,6 +132,7 @@ export const sales: Translation<typeof korean> = {
       title: 'Waiting for your payment',
       message: 'It has been collected. We will tell you when the buyer pays.',
     },
+    reported: { title: 'Checking the payment', message: 'We will tell you the result.' },
     paid: { title: 'Sale complete', message: 'The buyer has sent the money. Check your account.' },
     closed_no_bid: { title: 'No bids came in', message: 'No partner made an offer this time.' },
     expired: {
@@ -198,6 +199,7 @@ export const sales: Translation<typeof korean> = {
         title: 'Pay the seller',
         message: 'Transfer to the account below, then record it.',
       },
+      reported: { title: 'Checking the payment', message: 'We will tell you the result.' },
       paid: { title: 'Purchase complete', message: 'Thank you.' },
       closed_no_bid: { title: 'Bidding has closed', message: 'This listing ended without bids.' },
       expired: { title: 'No bid was chosen', message: 'The seller did not choose in time.' },

@@ -131,6 +131,7 @@ export const sales = {
       title: '입금을 기다리고 있어요',
       message: '수거가 끝났어요. 파트너가 입금하면 알려 드릴게요.',
     },
+    reported: { title: '입금을 확인하고 있어요', message: '확인이 끝나면 알려 드릴게요.' },
     paid: { title: '판매가 끝났어요', message: '파트너가 입금을 마쳤어요. 계좌를 확인해 보세요.' },
     closed_no_bid: {
       title: '입찰 없이 마감됐어요',
@@ -196,6 +197,7 @@ export const sales = {
         title: '판매자에게 입금해 주세요',
         message: '아래 계좌로 보낸 뒤 입금 완료를 눌러 주세요.',
       },
+      reported: { title: '입금을 확인하고 있어요', message: '확인이 끝나면 알려 드릴게요.' },
       paid: { title: '매입을 마쳤어요', message: '수고하셨어요.' },
       closed_no_bid: { title: '입찰이 마감됐어요', message: '입찰 없이 끝난 물건이에요.' },
       expired: { title: '낙찰 없이 끝났어요', message: '판매자가 기간 안에 고르지 않았어요.' },

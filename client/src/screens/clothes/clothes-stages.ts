@@ -2,7 +2,7 @@ import type { ClothesJob, ClothesPickupDetail } from '@holgabun/contracts/clothe
 import type { ClothesStatus } from '@holgabun/contracts/clothes-rules';
 import type { IconName } from '../../components/ui';
 
-/** A stage splits the status `booked` by whether a partner has claimed the pickup. */
+/** A stage is finer than a status: it says whose turn it is. */
 export const CLOTHES_STAGE_ICONS = {
   open: 'account-search-outline',
   unclaimed: 'calendar-alert',
@@ -10,6 +10,7 @@ export const CLOTHES_STAGE_ICONS = {
   claimed: 'truck-outline',
   collected: 'bank-transfer',
   paid: 'bank-check',
+  reported: 'alert-outline',
   cancelled: 'close-circle-outline',
 } satisfies Record<string, IconName>;
 type ClothesStage = keyof typeof CLOTHES_STAGE_ICONS;
@@ -17,8 +18,12 @@ type ClothesStage = keyof typeof CLOTHES_STAGE_ICONS;
 export function getPickupStage({
   status,
   partner,
+  payout,
   isUnclaimed,
 }: ClothesPickupDetail): Exclude<ClothesStage, 'unavailable'> {
+  if (status === 'paid' && payout?.status === 'missing') {
+    return 'reported';
+  }
   if (status !== 'booked') {
     return status;
   }
@@ -35,6 +40,9 @@ export function getJobStage({
 }: ClothesJob): Exclude<ClothesStage, 'unclaimed'> {
   if (!assignment) {
     return isClaimable ? 'open' : 'unavailable';
+  }
+  if (status === 'paid' && assignment.payout?.status === 'missing') {
+    return 'reported';
   }
   return status === 'booked' ? 'claimed' : status;
 }

@@ -1,4 +1,3 @@
-import { getCurrentSaleStatus } from '@holgabun/contracts/sale-rules';
 import type { SaleListingDetail } from '@holgabun/contracts/sales';
 import { SECOND_MS } from '@holgabun/contracts/seoul-time';
 import { type ReactNode, useState } from 'react';
@@ -13,12 +12,6 @@ import { BidList } from './bid-list';
 import { SaleListingDetails } from './sale-listing-details';
 import { getStageParams } from './sale-stage-params';
 import { getListingStage, isUnsold, SALE_STAGE_ICONS } from './sale-stages';
-
-/** A deadline can pass while the screen is open, or while its cached copy waits for a network. */
-function applyDeadlines(listing: SaleListingDetail, now: Date): SaleListingDetail {
-  const closesAt = new Date(listing.closesAt);
-  return { ...listing, status: getCurrentSaleStatus({ ...listing, closesAt }, now) };
-}
 
 function StagePanel({ listing, now }: { listing: SaleListingDetail; now: Date }): ReactNode {
   const { t } = useTranslation();
@@ -37,20 +30,19 @@ function StagePanel({ listing, now }: { listing: SaleListingDetail; now: Date })
 
 export function SaleListingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { data, error, refetch } = useSaleListing(useRouteId());
-  const now = useServerNow(data?.status === 'bidding' ? SECOND_MS : undefined);
+  const query = useSaleListing(useRouteId());
+  const now = useServerNow(query.data?.status === 'bidding' ? SECOND_MS : undefined);
   const [selectedBidId, setSelectedBidId] = useState<string>();
-  const currentListing = data && applyDeadlines(data, now);
-  const bids = currentListing?.status === 'bidding' ? currentListing.bids : [];
+  const bids = query.data?.status === 'bidding' ? query.data.bids : [];
   const selectedBid = bids.find((bid) => bid.id === selectedBidId) ?? bids[0];
 
   return (
     <Screen
       title={t('sales.title')}
-      onRefresh={refetch}
+      onRefresh={query.refetch}
       footer={selectedBid && <AcceptBidButton bid={selectedBid} />}
     >
-      <QueryBoundary query={{ data: currentListing, error, refetch }}>
+      <QueryBoundary query={query}>
         {(listing) => (
           <>
             <StagePanel listing={listing} now={now} />

@@ -17,6 +17,7 @@ export const SALE_STAGE_ICONS = {
   collecting: 'truck-outline',
   paying: 'bank-transfer',
   paid: 'bank-check',
+  reported: 'alert-outline',
   closed_no_bid: 'timer-off-outline',
   expired: 'timer-off-outline',
   cancelled: 'close-circle-outline',
@@ -39,7 +40,10 @@ function getSaleStage(
       }
       return progress?.collectionDate ? 'collecting' : 'scheduling';
     case 'collected':
-      return progress?.payout && canRecordTransfer(progress.payout) ? 'paying' : 'paid';
+      if (progress?.payout && canRecordTransfer(progress.payout)) {
+        return 'paying';
+      }
+      return progress?.payout?.status === 'missing' ? 'reported' : 'paid';
     default:
       return status;
   }
