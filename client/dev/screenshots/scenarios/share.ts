@@ -83,8 +83,10 @@ export const scenarios: Scenario[] = [
     name: 'share-blocked-users',
     user: 'thirdPartner',
     route: async (api) => {
-      const { userId } = await api.get(await getNeighborPostRoute(api));
-      await api.post('/blocks', { userId });
+      if ((await api.get('/blocks')).items.length === 0) {
+        const { userId } = await api.get(await getNeighborPostRoute(api));
+        await api.post('/blocks', { userId });
+      }
       return '/settings/blocked-users';
     },
   },

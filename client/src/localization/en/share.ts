@@ -129,7 +129,7 @@ export const share: Translation<typeof korean> = {
     submit: 'Send request',
     success: 'Request sent',
   },
-  request: { title: 'Pickup request', chat: 'Chat', copyAddress: 'Pickup address · Tap to copy' },
+  request: { title: 'Pickup request', chat: 'Chat', copyAddress: 'Tap to copy' },
   stages: {
     pendingForPicker: {
       title: 'Waiting for an answer',

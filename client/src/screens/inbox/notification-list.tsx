@@ -35,6 +35,7 @@ function NotificationCard({
   const { id, recordType, recordId } = notification;
   const isUnread = notification.readAt === null;
   const text = getNotificationText(notification);
+  const serviceName = t(`activity.types.${recordType}`, { defaultValue: '' });
   const age = formatRelativeTime(notification.createdAt, now);
   // A failure leaves the entry unread, which needs no message.
   const markReadMutation = useApiMutation({
@@ -66,7 +67,7 @@ function NotificationCard({
           {text}
         </Text>
         <Text variant="caption" color="muted">
-          {age}
+          {[serviceName, age].filter(Boolean).join(' · ')}
         </Text>
       </View>
       {isUnread && <View className="mt-1.5 h-2 w-2 rounded-full bg-primary" />}

@@ -1,7 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TRANSIENT_QUERY_OPTIONS } from '../../api/query-cache';
 import { PHOTO_SOURCE_ICONS } from '../../components/photos/photo-source-buttons';
 import {
   Badge,
@@ -13,6 +15,7 @@ import {
   Text,
   type Tone,
 } from '../../components/ui';
+import { useDeviceServices } from '../../context/device-services-context';
 import { usePhotoPermission } from '../../hooks/use-photo-permission';
 import type { PermissionState } from '../../services/device/photo-picker';
 
@@ -25,7 +28,7 @@ const STATE_TONES: Record<PermissionState, Tone> = {
 
 interface PermissionCardProps {
   name: keyof typeof PERMISSION_ICONS;
-  state?: PermissionState;
+  state: PermissionState | undefined;
   onEnable?: () => unknown;
 }
 
@@ -64,6 +67,12 @@ export function PermissionsScreen(): ReactNode {
   const { t } = useTranslation();
   const camera = usePhotoPermission('camera');
   const gallery = usePhotoPermission('gallery');
+  const { reminders } = useDeviceServices();
+  const { data: notificationState } = useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: ['permission', 'notifications'],
+    queryFn: () => reminders.getPermission(),
+  });
 
   return (
     <Screen
@@ -82,7 +91,7 @@ export function PermissionsScreen(): ReactNode {
       </View>
       <PermissionCard name="camera" state={camera.state} onEnable={camera.enableAccess} />
       <PermissionCard name="gallery" state={gallery.state} onEnable={gallery.enableAccess} />
-      <PermissionCard name="notifications" />
+      <PermissionCard name="notifications" state={notificationState} />
       <Notice
         tone="neutral"
         icon="map-marker-off-outline"

@@ -9,6 +9,7 @@ import { ChipGroup, EmptyState, PagedList, SearchField } from '../../components/
 import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { useFeed } from '../../hooks/use-share';
 import { useStoredValue } from '../../hooks/use-stored-value';
+import { NewPostButton } from './new-post-button';
 import { PostCard } from './post-card';
 
 const DEFAULT_RADIUS_KM = 3;
@@ -27,40 +28,48 @@ export function FeedList({ address: { lat, lng } }: { address: Address }): React
   }));
 
   return (
-    <PagedList
-      query={query}
-      renderItem={(post) => <PostCard post={post} />}
-      header={
-        <View className="-mb-1 -mt-2 gap-1">
-          <AddressSelector tone="surface" />
-          <SearchField
-            label={t('share.feed.search')}
-            placeholder={t('share.feed.searchPlaceholder')}
-            value={searchText}
-            onChange={setSearchText}
-          />
-          <ChipGroup
-            label={t('share.feed.radius')}
-            options={radiusOptions}
-            value={radius}
-            onChange={setRadius}
-            isScrollable
-          />
-        </View>
-      }
-      emptyState={
-        <EmptyState
-          illustration={keyword ? 'search' : 'box'}
-          title={keyword ? t('share.feed.noMatchTitle') : t('share.feed.emptyTitle', { radius })}
-          message={keyword ? t('share.feed.noMatchMessage') : t('share.feed.emptyMessage')}
-          action={
-            widerRadius && {
-              label: t('share.feed.widen', { radius: widerRadius }),
-              onPress: () => setRadius(widerRadius),
-            }
-          }
-        />
-      }
-    />
+    <>
+      <PagedList
+        query={query}
+        renderItem={(post) => <PostCard post={post} />}
+        header={
+          <View className="-mb-1 -mt-2 gap-1">
+            <AddressSelector tone="surface" />
+            <SearchField
+              label={t('share.feed.search')}
+              placeholder={t('share.feed.searchPlaceholder')}
+              value={searchText}
+              onChange={setSearchText}
+            />
+            <ChipGroup
+              label={t('share.feed.radius')}
+              options={radiusOptions}
+              value={radius}
+              onChange={setRadius}
+              isScrollable
+            />
+          </View>
+        }
+        emptyState={
+          <>
+            <EmptyState
+              illustration={keyword ? 'search' : 'box'}
+              title={
+                keyword ? t('share.feed.noMatchTitle') : t('share.feed.emptyTitle', { radius })
+              }
+              message={keyword ? t('share.feed.noMatchMessage') : t('share.feed.emptyMessage')}
+              action={
+                widerRadius && {
+                  label: t('share.feed.widen', { radius: widerRadius }),
+                  onPress: () => setRadius(widerRadius),
+                }
+              }
+            />
+            {keyword === '' && <NewPostButton isFloating={false} />}
+          </>
+        }
+      />
+      {Boolean(query.data?.length) && <NewPostButton isFloating />}
+    </>
   );
 }

@@ -2,15 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Button,
-  EmptyState,
-  Icon,
-  PressableArea,
-  QueryBoundary,
-  Screen,
-  Text,
-} from '../../components/ui';
+import { Button, EmptyState, QueryBoundary, Screen } from '../../components/ui';
 import { useAddresses } from '../../hooks/use-addresses';
 import { useSelectedAddress } from '../../hooks/use-selected-address';
 import { FeedList } from './feed-list';
@@ -50,22 +42,11 @@ export function FeedScreen(): ReactNode {
           label={t('share.mine.title')}
           variant="ghost"
           size="small"
-          icon="clipboard-list-outline"
           onPress={() => router.push('/share-posts/mine')}
         />
       }
     >
       {address ? <FeedList address={address} /> : <MissingAddress />}
-      <PressableArea
-        accessibilityLabel={t('share.give')}
-        onPress={() => router.push('/share-posts/new')}
-        className="absolute bottom-4 right-gutter min-h-14 flex-row items-center gap-1.5 rounded-full bg-primary pl-4 pr-5 shadow-lg"
-      >
-        <Icon name="plus" size={22} color="on-primary" />
-        <Text weight="bold" color="on-primary" maxFontSizeMultiplier={1.4}>
-          {t('share.give')}
-        </Text>
-      </PressableArea>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PagedList, Screen, SegmentedControl } from '../../components/ui';
 import { useOwnPosts, useOwnRequests } from '../../hooks/use-share';
+import { openPostForm } from './new-post-button';
 import { PostCard } from './post-card';
 
 function OwnPostList(): ReactNode {
@@ -18,7 +19,7 @@ function OwnPostList(): ReactNode {
           illustration="box"
           title={t('share.mine.noPostsTitle')}
           message={t('share.mine.noPostsMessage')}
-          action={{ label: t('share.give'), onPress: () => router.push('/share-posts/new') }}
+          action={{ label: t('share.give'), onPress: openPostForm }}
         />
       }
     />

@@ -66,7 +66,7 @@ function RequestContent({ request }: { request: PickupRequestDetail }): ReactNod
     <>
       <PickupStatusPanel request={request} />
       {request.address && <PickupAddress address={request.address} />}
-      <PostCard post={post} />
+      <PostCard post={post} record={{ type: 'share_post', id: post.id, status: post.status }} />
       <Card>
         <UserRow name={request.pickerName} caption={formatPickerRecord(request.pickerRecord)} />
         {request.message !== '' && <Text>{request.message}</Text>}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Card, Icon, StatusChip, Text } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { getStatusLabel } from '../../localization/messages';
 import { getRecordHref } from '../../utils/record-links';
@@ -18,6 +19,7 @@ interface PostCardProps {
 
 export function PostCard({ post, record }: PostCardProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const today = useSeoulToday();
   const { distanceMeters, neighborhood, pendingRequestCount } = post;
   const title = post.title || t('share.deletedPost');
@@ -37,9 +39,9 @@ export function PostCard({ post, record }: PostCardProps): ReactNode {
       accessibilityLabel={[title, location, pickupWindow, statusLabel].filter(Boolean).join(', ')}
       onPress={() => router.push(href)}
     >
-      <PhotoThumbnail photo={post.coverPhoto} size={100} icon="sofa-outline" />
+      <PhotoThumbnail photo={post.coverPhoto} size={isLargeText ? 64 : 100} icon="sofa-outline" />
       <View className="flex-1 gap-0.5">
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={isLargeText ? undefined : 2}>
           {title}
         </Text>
         <Text variant="caption" color="muted">
@@ -54,7 +56,7 @@ export function PostCard({ post, record }: PostCardProps): ReactNode {
           {record && <StatusChip recordType={record.type} status={record.status} />}
           {pendingRequestCount > 0 && (
             <View className="ml-auto flex-row items-center gap-1">
-              <Icon name="hand-wave-outline" size={15} color="muted" />
+              <Icon name="account-multiple-outline" size={16} color="muted" />
               <Text variant="caption" color="muted">
                 {t('share.requestCount', { count: pendingRequestCount })}
               </Text>

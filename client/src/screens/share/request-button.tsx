@@ -48,7 +48,7 @@ export function RequestButton({ postId }: { postId: string }): ReactNode {
     <>
       <Button
         label={t('share.requestForm.open')}
-        icon="hand-wave-outline"
+
         requiresNetwork
         onPress={() => setIsOpen(true)}
       />
