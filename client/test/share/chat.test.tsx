@@ -1,0 +1,68 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  dropNextResponse,
+  goOffline,
+  goOnline,
+  press,
+  renderApp,
+  restartApp,
+  setApiReachable,
+  typeText,
+} from '../support';
+import { createReservation } from './fixtures';
+
+async function openChat() {
+  const fixture = await createReservation();
+  await renderApp({ account: fixture.picker, url: fixture.chatPath });
+  await screen.findByPlaceholderText('메시지 보내기');
+  return fixture;
+}
+
+async function sendMessage(text: string) {
+  await typeText('메시지', text);
+  await press('보내기');
+}
+
+it('marks a message that arrives in the open chat as read', async () => {
+  const { owner, chatPath, messagesPath } = await openChat();
+
+  await owner.api.post(messagesPath, { text: '언제 오세요?' });
+  await screen.findByText('언제 오세요?');
+
+  await waitFor(async () => expect((await owner.api.get(chatPath)).otherReadSequenceNo).toBe(1));
+});
+
+it('shows a message once, as sent, when the server stored it and the response was lost', async () => {
+  const { messagesPath } = await openChat();
+  dropNextResponse(`POST ${messagesPath}`);
+
+  await sendMessage('7시에 갈게요');
+
+  await screen.findByLabelText(/^나, 7시에 갈게요, 오[전후]/);
+  expect(screen.getAllByText('7시에 갈게요')).toHaveLength(1);
+});
+
+it('keeps an unsent message across a restart and delivers it on resend', async () => {
+  const { owner, chatPath, messagesPath } = await openChat();
+  setApiReachable(false);
+  await sendMessage('7시에 갈게요');
+  await screen.findByText('보내지 못했어요');
+  setApiReachable(true);
+  await restartApp(chatPath);
+
+  await press('다시 보내기');
+
+  await waitFor(async () =>
+    expect((await owner.api.get(messagesPath)).items).toMatchObject([{ text: '7시에 갈게요' }]),
+  );
+});
+
+it('catches up on messages that were sent while offline', async () => {
+  const { owner, messagesPath } = await openChat();
+  goOffline();
+  await owner.api.post(messagesPath, { text: '문 앞에 두었어요' });
+
+  goOnline();
+
+  expect(await screen.findByText('문 앞에 두었어요')).toBeOnTheScreen();
+});

@@ -1,0 +1,135 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { writeSession } from '../../src/services/session-storage';
+import {
+  getPathname,
+  moveClock,
+  press,
+  renderApp,
+  typeText,
+  uploadPhoto,
+  createOperatorApi,
+  device,
+  restartApp,
+} from '../support';
+import { createResident, goToPutOutStep } from '../orders/order-support';
+import {
+  createNeighbor,
+  createPendingRequest,
+  createPost,
+  createReservation,
+  generateUniqueTitle,
+} from './fixtures';
+
+it('acceptance 4: accepting a request reserves the post, opens a chat and declines the others', async () => {
+  const title = generateUniqueTitle();
+  const { owner, post, request: otherRequest } = await createPendingRequest({ title });
+  await renderApp({ account: await createNeighbor('박서연'), url: '/share' });
+  await press(new RegExp(title));
+  await press('나눔 신청하기');
+  await typeText('메시지 (선택)', '저녁에 갈게요.');
+  await press('신청 보내기');
+  await screen.findByLabelText('신청 내역 보기');
+  await writeSession(device.secureStore, owner);
+  await restartApp(`/share-posts/${post.id}`);
+
+  await press('박서연 님의 신청 수락하기');
+
+  expect(await screen.findByPlaceholderText('메시지 보내기')).toBeOnTheScreen();
+  expect(await owner.api.get(`/share-posts/${post.id}`)).toMatchObject({ status: 'reserved' });
+  expect(await owner.api.get(`/pickup-requests/${otherRequest.id}`)).toMatchObject({
+    status: 'declined',
+  });
+});
+
+it('shows the picker the address as soon as the owner accepts', async () => {
+  const { owner, picker, request } = await createPendingRequest();
+  await renderApp({ account: picker, url: `/pickup-requests/${request.id}` });
+  await screen.findByText('수락을 기다리고 있어요');
+
+  await owner.api.post(`/pickup-requests/${request.id}/accept`);
+
+  expect(await screen.findByText(/중동2로 11.*302호/)).toBeOnTheScreen();
+});
+
+it('completes the pickup when the second side marks Picked up', async () => {
+  const { owner, picker, request } = await createReservation();
+  await picker.api.post(`/pickup-requests/${request.id}/picked-up`);
+  await renderApp({ account: owner, url: `/pickup-requests/${request.id}` });
+
+  await press('전달 완료');
+
+  expect(await screen.findByText('나눔을 마쳤어요')).toBeOnTheScreen();
+});
+
+it('posts an expired item again with its text and photo', async () => {
+  const owner = await createNeighbor();
+  const photo = await uploadPhoto(owner);
+  const post = await createPost(owner, { photoIds: [photo.id] });
+  await moveClock(post.availableUntil);
+  await renderApp({ account: owner, url: `/share-posts/${post.id}` });
+
+  await press('다시 나눔하기');
+  await press('나눔 올리기');
+  await screen.findByText('받고 싶은 이웃');
+
+  const { items } = await owner.api.get('/share-posts/mine');
+  expect(items[0]).toMatchObject({ status: 'open', title: '3인용 소파', photoIds: [photo.id] });
+});
+
+it('moves an untaken post to a sticker with its title and photo', async () => {
+  const owner = await createResident();
+  const photo = await uploadPhoto(owner);
+  const post = await createPost(
+    { ...owner, addressId: owner.address.id },
+    { photoIds: [photo.id], availableUntil: '2027-01-08T12:00:00+09:00' },
+  );
+  await moveClock(post.availableUntil);
+  await renderApp({ account: owner, url: `/share-posts/${post.id}` });
+
+  await press('스티커로 배출하기');
+  await screen.findByDisplayValue('3인용 소파');
+  await press('쇼파 3인용 담기');
+  await goToPutOutStep();
+
+  expect(await screen.findByLabelText('사진 1 삭제')).toBeOnTheScreen();
+});
+
+it("removes a blocked user's post from the feed", async () => {
+  const title = generateUniqueTitle();
+  await createPost(await createNeighbor(), { title });
+  await renderApp({ account: await createNeighbor('박서연'), url: '/share' });
+  await typeText('나눔 검색', title);
+  await press(new RegExp(title));
+
+  await press('신고 및 차단');
+  await press('차단하기');
+
+  expect(await screen.findByText('찾는 물건이 아직 없어요')).toBeOnTheScreen();
+});
+
+it("puts a reported post in the operators' queue", async () => {
+  const { picker, post } = await createPendingRequest();
+  await renderApp({ account: picker, url: `/share-posts/${post.id}` });
+
+  await press('신고 및 차단');
+  await press('글 신고');
+  await press('돈을 요구해요');
+  await press('신고하기');
+  await screen.findByLabelText('신청 내역 보기');
+
+  const { items } = await (await createOperatorApi()).get('/operator/content-reports');
+  expect(items).toContainEqual(
+    expect.objectContaining({ targetId: post.id, reason: 'payment_demanded' }),
+  );
+});
+
+it('opens the record of a notification, which then counts as read', async () => {
+  const { owner, post } = await createPendingRequest();
+  await renderApp({ account: owner, url: '/inbox' });
+
+  await press(/^읽지 않음, ‘3인용 소파’ 나눔에 새 신청이 왔어요/);
+  await waitFor(() => expect(getPathname()).toBe(`/share-posts/${post.id}`));
+  await press('뒤로');
+
+  expect(await screen.findByLabelText(/^‘3인용 소파’ 나눔에 새 신청/)).toBeOnTheScreen();
+});

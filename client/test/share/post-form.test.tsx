@@ -1,0 +1,123 @@
+import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  device,
+  goOffline,
+  goOnline,
+  moveClock,
+  press,
+  renderApp,
+  restartApp,
+  runJobs,
+  sentRequests,
+  type TestAccount,
+  typeText,
+} from '../support';
+import { createNeighbor } from './fixtures';
+
+async function openPostForm() {
+  const owner = await createNeighbor();
+  await renderApp({ account: owner, url: '/share-posts/new' });
+  await typeText('제목', '원목 의자');
+  await screen.findByText(/중동2로 11/);
+  return owner;
+}
+
+async function submitPost(owner: TestAccount) {
+  await press('나눔 올리기');
+  await screen.findByText('받고 싶은 이웃');
+  const { items } = await owner.api.get('/share-posts/mine');
+  return items[0];
+}
+
+async function waitForUpload() {
+  await screen.findByLabelText('사진 1 삭제');
+  await waitFor(() => expect(sentRequests).toContain('POST /photos'));
+  // A count keeps each failed attempt cheap, where a matcher on the element would print its tree.
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText(/사진 1 (올리는 중|다시 올리기)/).length).toBe(0),
+  );
+}
+
+it('acceptance 3: with the camera denied, offers only the gallery and submits the post', async () => {
+  device.photoPicker.permissions.camera = 'denied';
+  const owner = await openPostForm();
+
+  await press('앨범에서 고르기');
+  await waitForUpload();
+
+  expect(screen.queryByLabelText('사진 찍기')).toBeNull();
+  expect((await submitPost(owner)).photoIds).toHaveLength(1);
+});
+
+it('submits without photos when both permissions are denied', async () => {
+  Object.assign(device.photoPicker.permissions, { camera: 'denied', gallery: 'denied' });
+  const owner = await openPostForm();
+  await screen.findByText(/카메라와 사진 권한이 꺼져 있어요/);
+
+  expect(await submitPost(owner)).toMatchObject({ title: '원목 의자', photoIds: [] });
+});
+
+it('lets the last syllable of a 40-character title be composed', async () => {
+  const owner = await openPostForm();
+  await typeText('제목', '가'.repeat(39));
+
+  // A 10-key keyboard shows 41 characters on the way from 안 to 않.
+  await userEvent.type(screen.getByLabelText('제목'), '안ㅅ', { skipBlur: true });
+  expect(screen.getByText('41/40')).toBeOnTheScreen();
+  await typeText('제목', `${'가'.repeat(39)}않`);
+
+  expect((await submitPost(owner)).title).toBe(`${'가'.repeat(39)}않`);
+});
+
+it('reopens the draft with its photo after Android killed the app behind the camera', async () => {
+  const owner = await openPostForm();
+  device.photoPicker.pickPhotos.mockReturnValue(new Promise(() => undefined));
+  device.photoPicker.getPendingPhotos.mockResolvedValueOnce(['file:///camera.jpg']);
+  await press('사진 찍기');
+  await waitFor(() => expect(device.photoPicker.pickPhotos).toHaveBeenCalled());
+
+  await restartApp('/');
+  await waitForUpload();
+
+  expect(await submitPost(owner)).toMatchObject({
+    title: '원목 의자',
+    photoIds: [expect.any(String)],
+  });
+});
+
+it('resumes a failed upload after a restart, once the connection returns', async () => {
+  const owner = await openPostForm();
+  goOffline();
+  await press('앨범에서 고르기');
+  await screen.findByLabelText('사진 1 다시 올리기');
+  await restartApp('/share-posts/new');
+  await screen.findByLabelText('사진 1 다시 올리기');
+
+  goOnline();
+  await waitForUpload();
+
+  expect((await submitPost(owner)).photoIds).toHaveLength(1);
+});
+
+it('uploads a photo again when the server has deleted the unattached upload', async () => {
+  const owner = await openPostForm();
+  await press('앨범에서 고르기');
+  await waitForUpload();
+
+  await moveClock(new Date(Date.now() + 8 * DAY_MS));
+  await runJobs();
+  await moveClock(new Date());
+
+  expect((await submitPost(owner)).coverPhoto).toMatchObject({ width: 8 });
+});
+
+it('deletes the local file once the post is submitted', async () => {
+  const owner = await openPostForm();
+  await press('앨범에서 고르기');
+  await waitFor(() => expect(device.photoStorage.listPhotoKeys()).toHaveLength(1));
+
+  await submitPost(owner);
+
+  expect(device.photoStorage.listPhotoKeys()).toEqual([]);
+});
