@@ -8,7 +8,7 @@ const RESTART_DELAY_MS = 1000;
 
 // With these settings, a connection that drops while a job's result is saved stops the worker.
 // Without them it is an unhandled rejection, which ends the process.
-const WORKER_PRESET = { worker: { completeJobBatchDelay: 50, failJobBatchDelay: 50 } };
+export const WORKER_PRESET = { worker: { completeJobBatchDelay: 50, failJobBatchDelay: 50 } };
 
 /** Runs graphile-worker, and restarts it after a database error, with the jobs that it held unlocked. */
 export async function runWorkerUntilAborted(
