@@ -46,13 +46,13 @@ export const orderLineRequestSchema = z.object({
 });
 export type OrderLineRequest = z.infer<typeof orderLineRequestSchema>;
 
+export const putOutLocationSchema = createTextSchema({ min: 1, max: MAX_PUT_OUT_LOCATION_LENGTH });
+
 export const createOrderRequestSchema = z.object({
   addressId: idSchema,
   items: z.array(orderLineRequestSchema).min(1).max(MAX_ORDER_LINE_COUNT),
   putOutDate: calendarDateSchema,
-  putOutLocation: createTextSchema({ min: 1, max: MAX_PUT_OUT_LOCATION_LENGTH }).default(
-    PUT_OUT_LOCATION_PRESETS.frontDoor,
-  ),
+  putOutLocation: putOutLocationSchema.default(PUT_OUT_LOCATION_PRESETS.frontDoor),
   /** The total on the review screen. The order is refused when the current fees give another. */
   expectedTotalKrw: z.int().nonnegative().optional(),
 });

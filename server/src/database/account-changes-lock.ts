@@ -1,0 +1,10 @@
+import type { EntityManager } from 'typeorm';
+
+/**
+ * Serializes the transactions that change a whole account: a partner's application, an operator's
+ * decision, the deletion of documents, and account deletion. Each locks rows of several tables and
+ * of other people, so no common row order exists. Call it before any other lock.
+ */
+export async function lockAccountChanges(manager: EntityManager): Promise<void> {
+  await manager.query(`SELECT pg_advisory_xact_lock(hashtext('account_changes'))`);
+}
