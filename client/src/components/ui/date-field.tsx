@@ -1,8 +1,8 @@
 import { addCalendarDays } from '@holgabun/contracts/seoul-time';
 import { clsx } from 'clsx';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { type LayoutChangeEvent, ScrollView } from 'react-native';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatDatePart } from '../../localization/formatters';
 import { CalendarDialog } from './calendar-dialog';
@@ -18,9 +18,10 @@ interface DateCardProps {
   today: string;
   isSelected: boolean;
   onPress: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
-function DateCard({ date, today, isSelected, onPress }: DateCardProps): ReactNode {
+function DateCard({ date, today, isSelected, onPress, onLayout }: DateCardProps): ReactNode {
   const { t } = useTranslation();
   const dayNames = {
     [today]: t('common.today'),
@@ -35,6 +36,7 @@ function DateCard({ date, today, isSelected, onPress }: DateCardProps): ReactNod
       accessibilityHint={dayNames[date]}
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onLayout}
       className={clsx(
         'min-w-[68px] items-center rounded-card border px-2 py-2.5',
         isSelected ? 'border-primary bg-primary' : 'border-border bg-surface',
@@ -71,12 +73,22 @@ export function DateField({
   const { t } = useTranslation();
   const today = useSeoulToday();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const isInRange = (date: string): boolean => date >= minimumDate && date <= maximumDate;
   const firstDate = isInRange(today) ? today : minimumDate;
   const dates = Array.from({ length: DATE_CARD_COUNT }, (_, index) =>
     addCalendarDays(firstDate, index),
   ).filter(isInRange);
   const calendarText = value ? formatDate(value) : t('common.input.calendar');
+
+  function revealSelectedCard(date: string, { nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (date === value) {
+      scrollRef.current?.scrollTo({
+        x: Math.max(0, layout.x - 1.5 * layout.width),
+        animated: false,
+      });
+    }
+  }
 
   const calendarButton = (
     <PressableArea
@@ -95,6 +107,7 @@ export function DateField({
   return (
     <Field {...fieldProps} labelAccessory={calendarButton}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -107,6 +120,7 @@ export function DateField({
             today={today}
             isSelected={date === value}
             onPress={() => onChange(date)}
+            onLayout={(event) => revealSelectedCard(date, event)}
           />
         ))}
       </ScrollView>
