@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
-import { RECORD_TYPES } from './records.ts';
+import { ACTIVITY_RECORD_TYPES } from './records.ts';
 import { DAY_MS } from './seoul-time.ts';
 
 /**
@@ -19,9 +19,15 @@ const outstandingAmountsSchema = z.object({
 });
 export type OutstandingAmounts = z.infer<typeof outstandingAmountsSchema>;
 
+const openRecordCountSchema = z.object({
+  recordType: z.enum([...ACTIVITY_RECORD_TYPES, 'partner']),
+  count: z.int(),
+});
+export type OpenRecordCount = z.infer<typeof openRecordCountSchema>;
+
 export const deletionSummarySchema = outstandingAmountsSchema.extend({
   /** What the request cancels. A type without open records is left out. */
-  openRecords: z.array(z.object({ recordType: z.enum(RECORD_TYPES), count: z.int() })),
+  openRecords: z.array(openRecordCountSchema),
   refundKrw: z.int(),
 });
 export type DeletionSummary = z.infer<typeof deletionSummarySchema>;
@@ -31,6 +37,10 @@ export const personalDataExportSchema = z.object({
   sections: z.record(z.string(), z.unknown()),
 });
 export type PersonalDataExport = z.infer<typeof personalDataExportSchema>;
+
+/** Without `language`, the public page follows `Accept-Language`. */
+export const deletionPageQuerySchema = z.object({ language: z.enum(['ko', 'en']).optional() });
+export type DeletionPageQuery = z.infer<typeof deletionPageQuerySchema>;
 
 export const DELETION_SOURCES = ['app', 'web'] as const;
 export type DeletionSource = (typeof DELETION_SOURCES)[number];

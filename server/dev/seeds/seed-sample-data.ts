@@ -5,6 +5,7 @@ import type { AdjustableClock } from '../adjustable-clock.ts';
 import { runAllJobs } from '../run-jobs.ts';
 import { SAMPLE_USERS } from '../sample-accounts.ts';
 import { signInSampleOperator, signInUser } from '../sample-sessions.ts';
+import { seedAccountDeletion } from './account-deletion.ts';
 import { seedAddresses } from './addresses.ts';
 import { seedCarryOut } from './carry-out.ts';
 import { seedConstruction } from './construction.ts';
@@ -30,6 +31,7 @@ const SEEDS = [
   seedDonations,
   seedConstruction,
   seedDictionary,
+  seedAccountDeletion,
 ];
 
 /** Fills a database that has no users. Any other database is left as it is. */

@@ -1,4 +1,9 @@
-import { type DeletionSummary, deletionSummarySchema } from '@holgabun/contracts/account-deletion';
+import {
+  type DeletionPageQuery,
+  deletionPageQuerySchema,
+  type DeletionSummary,
+  deletionSummarySchema,
+} from '@holgabun/contracts/account-deletion';
 import {
   type CodeDelivery,
   codeDeliverySchema,
@@ -7,13 +12,26 @@ import {
   type VerifyRequest,
   verifyRequestSchema,
 } from '@holgabun/contracts/auth';
-import { Body, Controller, HttpCode, HttpStatus, Ip, Post } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  Header,
+  HttpCode,
+  HttpStatus,
+  Ip,
+  Post,
+  Query,
+} from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import { Config } from '../config/config.ts';
 import { ApiError } from '../http/api-error.ts';
+import { type Language, RequestLanguage } from '../http/request-language.ts';
 import { Access, Returns } from '../http/route-decorators.ts';
 import { OneTimeCodesService } from '../one-time-codes/one-time-codes.service.ts';
 import { UsersService } from '../users/users.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
+import { PAGE_SECURITY_POLICY, renderDeletionPage } from './page/deletion-page.ts';
 
 /** Takes a deletion request without the app. Only the holder of a code learns whether its number has an account. */
 @Controller('account-deletion')
@@ -21,10 +39,22 @@ import { AccountDeletionService } from './account-deletion.service.ts';
 export class PublicDeletionController {
   constructor(
     private readonly manager: EntityManager,
+    private readonly config: Config,
     private readonly accountDeletion: AccountDeletionService,
     private readonly oneTimeCodes: OneTimeCodesService,
     private readonly users: UsersService,
   ) {}
+
+  @Get()
+  @Header('content-type', 'text/html; charset=utf-8')
+  @Header('content-security-policy', PAGE_SECURITY_POLICY)
+  @Returns('text/html')
+  getDeletionPage(
+    @Query({ schema: deletionPageQuerySchema }) { language }: DeletionPageQuery,
+    @RequestLanguage() browserLanguage: Language,
+  ): string {
+    return renderDeletionPage(language ?? browserLanguage, this.config.company);
+  }
 
   @Post('request-code')
   @Returns(codeDeliverySchema)

@@ -88,6 +88,9 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
 
     const partner = await this.partners.findPartner(manager, userId);
     if (partner) {
+      const jobs = await manager.findBy(CarryOutRequestEntity, { partnerId: partner.id });
+      const jobIds = jobs.map((job) => job.id);
+      await this.statusHistory.eraseReasons(manager, jobIds);
       await manager.update(QuoteEntity, { partnerId: partner.id }, { note: '' });
       await manager.update(SettlementEntity, { partnerId: partner.id }, { note: '' });
     }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, IsNull } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
+import { PartnersService } from '../partners/partners.service.ts';
 import { anonymizeAddress } from '../personal-data/anonymize-address.ts';
 import type {
   OpenRecordSummary,
@@ -20,6 +21,7 @@ export class ClothesPersonalDataService implements PersonalDataProvider {
     private readonly clock: Clock,
     private readonly clothesStatus: ClothesStatusService,
     private readonly notifications: NotificationsService,
+    private readonly partners: PartnersService,
     private readonly photos: PhotosService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
@@ -52,10 +54,18 @@ export class ClothesPersonalDataService implements PersonalDataProvider {
 
     for (const pickup of await manager.findBy(ClothesPickupEntity, { userId })) {
       await this.photos.deletePhotos(manager, pickup.scalePhotoIds);
+      await this.statusHistory.eraseReasons(manager, [pickup.id]);
       await manager.update(ClothesPickupEntity, pickup.id, {
         address: anonymizeAddress(pickup.address),
         scalePhotoIds: [],
       });
+    }
+
+    const partner = await this.partners.findPartner(manager, userId);
+    if (partner) {
+      const jobs = await manager.findBy(ClothesPickupEntity, { partnerId: partner.id });
+      const jobIds = jobs.map((job) => job.id);
+      await this.statusHistory.eraseReasons(manager, jobIds);
     }
   }
 

@@ -6,7 +6,7 @@ import type {
 } from '@holgabun/contracts/dictionary';
 import type { Suggestion } from '@holgabun/contracts/dictionary-suggestions';
 import type { DictionarySuggestionEntity } from './dictionary-suggestion.entity.ts';
-import type { Language } from './request-language.ts';
+import type { Language } from '../http/request-language.ts';
 
 function selectText<Text extends string | string[]>(
   language: Language,

@@ -24,7 +24,7 @@ import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../http/idempotency.ts';
 import { IdParam, Returns, UserId } from '../http/route-decorators.ts';
 import { DictionaryService } from './dictionary.service.ts';
-import { type Language, RequestLanguage } from './request-language.ts';
+import { type Language, RequestLanguage } from '../http/request-language.ts';
 import { SuggestionsService } from './suggestions.service.ts';
 
 @Controller('dictionary')

@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { decodeCursor, mapPage, toPage } from '../database/pagination.ts';
 import { DictionaryCache } from './dictionary-cache.service.ts';
 import { toDictionaryEntry, toEntryDetail } from './dictionary-responses.ts';
-import type { Language } from './request-language.ts';
+import type { Language } from '../http/request-language.ts';
 
 const offsetCursorSchema = z.tuple([z.int().nonnegative()]);
 const koreanCollator = new Intl.Collator('ko');

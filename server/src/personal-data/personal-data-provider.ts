@@ -1,10 +1,8 @@
-import type { RecordType } from '@holgabun/contracts/records';
+import type { OpenRecordCount } from '@holgabun/contracts/account-deletion';
 import type { EntityManager } from 'typeorm';
 
 /** Records of one type that a deletion request cancels, and the money that comes back. */
-export interface OpenRecordSummary {
-  recordType: RecordType;
-  count: number;
+export interface OpenRecordSummary extends OpenRecordCount {
   refundKrw: number;
 }
 

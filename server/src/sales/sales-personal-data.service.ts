@@ -47,12 +47,20 @@ export class SalesPersonalDataService implements PersonalDataProvider {
     await manager.delete(SaleListingEntity, { id: Any(unsoldIds) });
 
     for (const { id, address } of await manager.findBy(SaleListingEntity, { userId })) {
+      await this.statusHistory.eraseReasons(manager, [id]);
       await manager.update(SaleListingEntity, id, {
         address: anonymizeAddress(address),
         brand: '',
         description: '',
         photoIds: [],
       });
+    }
+
+    const partner = await this.partners.findPartner(manager, userId);
+    if (partner) {
+      const jobs = await manager.findBy(SaleListingEntity, { partnerId: partner.id });
+      const jobIds = jobs.map((job) => job.id);
+      await this.statusHistory.eraseReasons(manager, jobIds);
     }
   }
 

@@ -74,7 +74,7 @@ export class StatusHistoryService implements PersonalDataProvider {
     await manager.delete(StatusChangeEntity, { recordId: Any(recordIds) });
   }
 
-  /** For records that outlive their owner's account: a partner's or an operator's reason can name the owner. */
+  /** For records that outlive a party's account, because anyone's reason can name that party. */
   async eraseReasons(manager: EntityManager, recordIds: string[]): Promise<void> {
     await manager.update(StatusChangeEntity, { recordId: Any(recordIds) }, { reason: null });
   }
