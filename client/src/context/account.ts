@@ -34,7 +34,7 @@ export async function openAccount(
   return account;
 }
 
-/** Removes the session, the cache and the reminders from the phone. Drafts stay. */
+/** Removes the session, the caches and the reminders from the phone. Drafts stay. */
 export async function closeAccount(
   account: Account,
   deviceServices: DeviceServices,
@@ -44,6 +44,7 @@ export async function closeAccount(
   await Promise.all([
     deleteSession(deviceServices.secureStore),
     AsyncStorage.removeItem(getQueryCacheKey(account.user.id)),
+    deviceServices.fileSharing.deleteSharedFiles(),
     deviceServices.reminders.cancelAllReminders(),
   ]);
 }

@@ -5,6 +5,7 @@ import type { DeviceServices } from '../../src/services/device/device-services';
 import { readAssetText } from './fakes/asset-text';
 import { createFakeDocumentPicker } from './fakes/document-picker';
 import { appendFilePart } from './fakes/file-part';
+import { createFakeFileSharing } from './fakes/file-sharing';
 import { createFakePhotoPicker } from './fakes/photo-picker';
 import { createFakePhotoStorage } from './fakes/photo-storage';
 import { createFakeReminders } from './fakes/reminders';
@@ -16,6 +17,7 @@ function createDeviceServices() {
     appendFilePart,
     confirmAction: jest.fn<Promise<boolean>, [Confirmation]>().mockResolvedValue(true),
     DatePicker,
+    fileSharing: createFakeFileSharing(),
     photoPicker: createFakePhotoPicker(),
     photoStorage: createFakePhotoStorage(),
     pickDocument: createFakeDocumentPicker(),

@@ -12,9 +12,9 @@ interface SampleRequest {
 }
 
 const SAMPLE_REQUESTS: SampleRequest[] = [
-  { phone: '01000009001', displayName: '문서아', source: 'app', ageInDays: 29 },
-  { phone: '01000009002', displayName: '배준호', source: 'web', ageInDays: 9 },
-  { phone: '01000009003', displayName: '송예린', source: 'app', ageInDays: 2 },
+  { phone: '01020000901', displayName: '문서아', source: 'app', ageInDays: 29 },
+  { phone: '01020000902', displayName: '배준호', source: 'web', ageInDays: 9 },
+  { phone: '01020000903', displayName: '송예린', source: 'app', ageInDays: 2 },
 ];
 
 export async function seedAccountDeletion({ application, clock }: SeedContext): Promise<void> {

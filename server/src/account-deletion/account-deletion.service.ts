@@ -6,6 +6,7 @@ import type {
 import { Inject, Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
+import { lockAccountChanges } from '../database/account-changes-lock.ts';
 import { runAfterCommit } from '../database/after-commit.ts';
 import { queryRow } from '../database/sql.ts';
 import type {
@@ -50,6 +51,7 @@ export class AccountDeletionService {
   /** Returns what the request cancelled. A concurrent second request changes nothing. */
   requestDeletion(userId: string, source: DeletionSource): Promise<DeletionSummary> {
     return this.dataSource.transaction(async (manager) => {
+      await lockAccountChanges(manager);
       const createdAt = this.clock.now();
       const isFirstRequest = await this.usersPersonalData.markDeletionRequested(
         manager,

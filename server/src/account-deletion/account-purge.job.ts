@@ -3,6 +3,7 @@ import { addDuration } from '@holgabun/contracts/seoul-time';
 import { Inject, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager, In, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
+import { lockAccountChanges } from '../database/account-changes-lock.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import type { PersonalDataProvider } from '../personal-data/personal-data-provider.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
@@ -55,6 +56,7 @@ export class AccountPurgeJob implements OnModuleInit {
   }
 
   private async purgeAccount(manager: EntityManager, userId: string): Promise<void> {
+    await lockAccountChanges(manager);
     const request = await manager.findOne(DeletionRequestEntity, {
       where: { id: userId, status: In(UNPURGED_STATUSES) },
       lock: { mode: 'pessimistic_write', onLocked: 'skip_locked' },

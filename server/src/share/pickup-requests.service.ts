@@ -8,6 +8,7 @@ import { ApiError, InvalidStatusError, NotFoundError } from '../http/api-error.t
 import { createOnce } from '../http/idempotency.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { type Actor, StatusHistoryService } from '../status-history/status-history.service.ts';
+import { lockActiveUser } from '../users/active-user-lock.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
 import type { SharePostEntity } from './share-post.entity.ts';
@@ -83,6 +84,7 @@ export class PickupRequestsService {
     id: string,
     { postId, message }: CreatePickupRequest,
   ): Promise<void> {
+    await lockActiveUser(manager, pickerId);
     const post = await this.transitions.lockPost(manager, postId);
     await this.assertRequestable(manager, post, pickerId);
     await manager.insert(PickupRequestEntity, {

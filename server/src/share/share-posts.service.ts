@@ -12,6 +12,7 @@ import { createOnce } from '../http/idempotency.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
+import { lockActiveUser } from '../users/active-user-lock.ts';
 import { getCellId } from './grid.ts';
 import { buildPostNotification } from './share-notifications.ts';
 import { SharePostEntity } from './share-post.entity.ts';
@@ -42,6 +43,7 @@ export class SharePostsService {
   /** A field that `changes` leaves out keeps its value. */
   updatePost(userId: string, id: string, changes: UpdateSharePostRequest): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
+      await lockActiveUser(manager, userId);
       const post = await this.lockOwnPost(manager, userId, id);
       if (post.status !== 'open') {
         throw new InvalidStatusError(`post status must be open, received ${post.status}`);

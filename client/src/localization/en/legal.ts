@@ -82,6 +82,8 @@ To prevent abuse: your IP address and a record of requests.`,
         title: 'How long we keep it',
         body: `When you ask to delete your account, we hide your profile and posts at once and erase your personal information and files within 30 days.
 Payment records (under the E-Commerce Act) and issued donation receipts (under the Income Tax Act) are kept for five years, apart from the account.
+The dates, amounts, item categories, districts and ratings that the other party's records and the districts' accounts need are kept, without your name, contact, address, photos or text.
+The record of a request for a code is deleted after a day.
 A partner's ID photo and consent form are deleted 30 days after the decision.`,
       },
       disclosure: {
@@ -106,7 +108,7 @@ The charity: what it needs to collect the goods and issue the receipt.`,
       },
       rights: {
         title: 'Your rights',
-        body: 'From Profile or through customer support, you may at any time ask to see, correct or erase your personal information, or to stop its processing. Children under 14 may not join.',
+        body: 'From Profile or through customer support, you may at any time ask to see, correct or erase your personal information, or to stop its processing. You can download a copy in the app, and delete your account on our web page without the app. Children under 14 may not join.',
       },
       contact: {
         title: 'Privacy officer and remedies',

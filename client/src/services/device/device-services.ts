@@ -3,6 +3,7 @@ import { confirmAction } from './confirm-dialog';
 import { DatePicker } from './date-picker';
 import { pickDocument } from './document-picker';
 import { appendFilePart } from './file-part';
+import { fileSharing } from './file-sharing';
 import { photoPicker } from './photo-picker';
 import { photoStorage } from './photo-storage';
 import { reminders } from './reminders';
@@ -15,6 +16,7 @@ export const NATIVE_DEVICE_SERVICES = {
   appendFilePart,
   confirmAction,
   DatePicker,
+  fileSharing,
   photoPicker,
   photoStorage,
   pickDocument,

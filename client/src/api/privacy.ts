@@ -1,0 +1,15 @@
+import type { DeletionSummary, PersonalDataExport } from '@holgabun/contracts/account-deletion';
+import type { User } from '@holgabun/contracts/users';
+import { deleteJson, getJson } from './client';
+
+export function getDeletionSummary(): Promise<DeletionSummary> {
+  return getJson('/me/deletion-summary');
+}
+
+export function deleteAccount(): Promise<User> {
+  return deleteJson('/me');
+}
+
+export function exportPersonalData(): Promise<PersonalDataExport> {
+  return getJson('/me/export');
+}

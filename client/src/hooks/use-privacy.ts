@@ -1,0 +1,47 @@
+import type { DeletionSummary } from '@holgabun/contracts/account-deletion';
+import type { User } from '@holgabun/contracts/users';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../api/api-error';
+import { deleteAccount, exportPersonalData, getDeletionSummary } from '../api/privacy';
+import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
+import { useAuth } from '../context/auth-context';
+import { useDeviceServices } from '../context/device-services-context';
+import { showErrorToast, showSuccessToast } from '../services/feedback';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+
+const EXPORT_FILE_NAME = 'holgabun-my-data.json';
+
+/** It is never cached, so that the user does not confirm an earlier visit's refund. */
+export function useDeletionSummary(): UseQueryResult<DeletionSummary> {
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: ['deletion-summary'],
+    queryFn: getDeletionSummary,
+    gcTime: 0,
+  });
+}
+
+/** Unlike `useApiMutation`, it refetches nothing, because the session has ended. */
+export function useDeleteAccount(): ApiMutation<User> {
+  const { t } = useTranslation();
+  const { signOut } = useAuth();
+  return useMutation({
+    mutationFn: deleteAccount,
+    async onSuccess() {
+      await signOut();
+      showSuccessToast(t('privacy.deletion.success'));
+    },
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+}
+
+export function useDownloadPersonalData(): ApiMutation<void> {
+  const { fileSharing } = useDeviceServices();
+  return useApiMutation({
+    async mutationFn() {
+      const personalData = await exportPersonalData();
+      await fileSharing.shareJsonFile(EXPORT_FILE_NAME, JSON.stringify(personalData, null, 2));
+    },
+  });
+}

@@ -1,0 +1,60 @@
+/**
+ * What the purge does with each table. A table with user data also needs a row from
+ * `useEveryFeature`, so that the purge tests cover it.
+ */
+export const TABLES_BY_DELETION_RULE = {
+  /** No row of the user remains. */
+  deleted: [
+    'addresses',
+    'construction_reports',
+    'dictionary_suggestions',
+    'donations',
+    'notifications',
+    'partner_documents',
+    'photos',
+    'sessions',
+    'user_blocks',
+  ],
+  /** Rows that another party needs remain, without personal values. */
+  anonymized: [
+    'bids',
+    'carry_out_claims',
+    'carry_out_requests',
+    'chat_messages',
+    'chat_participants',
+    'chat_threads',
+    'clothes_pickups',
+    'content_reports',
+    'deletion_requests',
+    'ledger_entries',
+    'orders',
+    'partners',
+    'payouts',
+    'pickup_requests',
+    'quotes',
+    'reviews',
+    'sale_listings',
+    'settlements',
+    'share_posts',
+    'status_changes',
+    'users',
+  ],
+  /** Rows remain for five years, without a reference to the user. */
+  retained: ['donation_receipts', 'payments', 'refunds'],
+  /** Rows hold keyed hashes, and are deleted after a day. */
+  expiring: ['one_time_codes', 'phone_lockouts'],
+  /** The table holds no user data. */
+  impersonal: [
+    'audit_entries',
+    'buildings',
+    'dictionary_entries',
+    'fee_items',
+    'migrations',
+    'operator_sessions',
+    'operators',
+    'receipt_counters',
+    'roads',
+    'settings',
+    'socket_io_attachments',
+  ],
+};
