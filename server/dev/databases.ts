@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { getErrorMessage } from '../src/logging/error-message.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/holgabun';
 const MISSING_DATABASE_CODE = '3D000';
@@ -31,8 +32,7 @@ async function runStatement(databaseUrl: string, sql: string): Promise<void> {
 /** One line that names the address and the fix, without the password. */
 function createConnectionError(databaseUrl: string, error: unknown): Error {
   const { username, host } = new URL(databaseUrl);
-  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
-  const reason = cause instanceof Error ? cause.message : String(cause);
+  const reason = getErrorMessage(error);
   return new Error(
     `Cannot use PostgreSQL at ${username}@${host} (${reason}). ` +
       'Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/holgabun.',

@@ -5,14 +5,14 @@ import {
 } from '@holgabun/contracts/clothes-rules';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { lockRecord } from '../database/locks.ts';
 import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
 import {
   type Actor,
   type NewStatusChange,
   StatusHistoryService,
 } from '../status-history/status-history.service.ts';
-import { assertTransition } from '../status-history/transitions.ts';
+import { assertStatus, assertTransition } from '../status-history/transitions.ts';
 import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
 
 /** The status changes that residents, partners and the system share. Each takes a locked pickup. */
@@ -23,18 +23,11 @@ export class ClothesStatusService {
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
-  async lockPickup(
+  lockPickup(
     manager: EntityManager,
     where: { id: string; userId?: string; partnerId?: string },
   ): Promise<ClothesPickupEntity> {
-    const pickup = await manager.findOne(ClothesPickupEntity, {
-      where,
-      lock: { mode: 'pessimistic_write' },
-    });
-    if (!pickup) {
-      throw new NotFoundError('clothes pickup', where.id);
-    }
-    return pickup;
+    return lockRecord(manager, ClothesPickupEntity, where, 'clothes pickup');
   }
 
   async changeStatus(
@@ -55,9 +48,7 @@ export class ClothesStatusService {
     event: NewStatusChange & { status: ClothesEvent },
     fields: Partial<ClothesPickupEntity>,
   ): Promise<void> {
-    if (pickup.status !== 'booked') {
-      throw new InvalidStatusError(`status must be booked, received ${pickup.status}`);
-    }
+    assertStatus(pickup.status, 'booked');
     await manager.update(ClothesPickupEntity, pickup.id, {
       ...fields,
       isUnclaimedNoticeSent: false,

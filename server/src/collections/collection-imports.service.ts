@@ -8,6 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../clock/clock.ts';
+import { acquireAdvisoryLock } from '../database/locks.ts';
 import { queryRows } from '../database/sql.ts';
 import { ApiError } from '../http/api-error.ts';
 import { OrderCollectionService } from '../orders/order-collection.service.ts';
@@ -94,7 +95,7 @@ export class CollectionImportsService {
 
   private async planImport(manager: EntityManager, file: CollectionFile): Promise<CollectionPlan> {
     // Batches lock orders in file order, so two imports at once could deadlock.
-    await manager.query(`SELECT pg_advisory_xact_lock(hashtext('collection_imports'))`);
+    await acquireAdvisoryLock(manager, 'collection_imports');
     const plan: CollectionPlan = { visits: [], skippedRows: [...file.skippedRows] };
     for (let offset = 0; offset < file.rows.length; offset += ORDERS_PER_STATEMENT) {
       await this.addRowsToPlan(

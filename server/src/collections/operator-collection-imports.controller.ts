@@ -24,7 +24,7 @@ export class OperatorCollectionImportsController {
     @Query({ schema: collectionImportQuerySchema }) query: CollectionImportQuery,
     @Req() request: FastifyRequest,
   ): Promise<CollectionImportPreview> {
-    const { bytes } = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
+    const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
     return this.collectionImports.previewImport(bytes, query);
   }
 
@@ -36,7 +36,7 @@ export class OperatorCollectionImportsController {
     @Query({ schema: collectionImportQuerySchema }) query: CollectionImportQuery,
     @Req() request: FastifyRequest,
   ): Promise<CollectionImportResult> {
-    const { bytes } = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
+    const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
     return this.collectionImports.applyImport(operatorId, bytes, query);
   }
 }

@@ -8,9 +8,9 @@ import {
 import { readFeeFile } from '../fees/import/fee-file.ts';
 import { applyFeeFile, previewFeeFile } from '../fees/import/fee-import.ts';
 import { FEE_TABLE_DEFINITION } from '../fees/import/fee-table-definition.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiError, PayloadTooLargeError } from '../http/api-error.ts';
+import { BYTES_PER_MEGABYTE } from '../http/uploaded-file.ts';
 import { parseInput } from '../http/validation.ts';
-import { BYTES_PER_MEGABYTE, FileLimitError } from '../spreadsheets/sheet.ts';
 import { openTable } from '../spreadsheets/table-reader.ts';
 import { formatFeeReport } from './fee-report-text.ts';
 import { runWithProgressBar } from './progress-bar.ts';
@@ -51,7 +51,7 @@ async function importFees({ filePath, query, isDryRun }: Arguments): Promise<voi
   const { districtCode, ...mapping } = query;
   const { size } = await stat(filePath);
   if (size > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
-    throw new FileLimitError('file', `${MAX_FILE_MEGABYTES} MB`);
+    throw new PayloadTooLargeError('file', `${MAX_FILE_MEGABYTES} MB`);
   }
   const table = await openTable(await readFile(filePath), FEE_TABLE_DEFINITION, mapping);
   const file = await readFeeFile(table, districtCode);

@@ -7,6 +7,7 @@ import type { Page } from '@holgabun/contracts/pagination';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
+import { lockRecord } from '../database/locks.ts';
 import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database/pagination.ts';
 import { queryRows } from '../database/sql.ts';
 import { NotFoundError } from '../http/api-error.ts';
@@ -80,13 +81,12 @@ export class OperatorConstructionReportsService {
     { status, reason }: Decision,
   ): Promise<OperatorConstructionReport> {
     return this.dataSource.transaction(async (manager) => {
-      const report = await manager.findOne(ConstructionReportEntity, {
-        where: { id },
-        lock: { mode: 'for_no_key_update' },
-      });
-      if (!report) {
-        throw new NotFoundError('construction report', id);
-      }
+      const report = await lockRecord(
+        manager,
+        ConstructionReportEntity,
+        { id },
+        'construction report',
+      );
       assertTransition(CONSTRUCTION_REPORT_STATUS_TRANSITIONS, report.status, status);
       await manager.update(ConstructionReportEntity, id, {
         status,

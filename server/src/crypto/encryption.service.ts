@@ -52,4 +52,9 @@ export class EncryptionService {
       decipher.final(),
     ]);
   }
+
+  /** Reads a nullable column that holds encrypted text. */
+  decryptText(encrypted: Buffer | null): string | null {
+    return encrypted && this.decrypt(encrypted).toString();
+  }
 }

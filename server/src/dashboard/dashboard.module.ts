@@ -11,9 +11,6 @@ export class DashboardModule implements OnModuleInit {
   constructor(private readonly adapterHost: HttpAdapterHost) {}
 
   onModuleInit(): void {
-    // A command runs the modules without an HTTP server.
-    if (this.adapterHost.httpAdapter) {
-      registerDashboardFiles(this.adapterHost.httpAdapter.getInstance(), EXPORT_DIRECTORY);
-    }
+    registerDashboardFiles(this.adapterHost.httpAdapter.getInstance(), EXPORT_DIRECTORY);
   }
 }

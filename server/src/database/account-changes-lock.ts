@@ -1,4 +1,5 @@
 import type { EntityManager } from 'typeorm';
+import { acquireAdvisoryLock } from './locks.ts';
 
 /**
  * Serializes the transactions that change a whole account: a partner's application, an operator's
@@ -6,5 +7,5 @@ import type { EntityManager } from 'typeorm';
  * of other people, so no common row order exists. Call it before any other lock.
  */
 export async function lockAccountChanges(manager: EntityManager): Promise<void> {
-  await manager.query(`SELECT pg_advisory_xact_lock(hashtext('account_changes'))`);
+  await acquireAdvisoryLock(manager, 'account_changes');
 }

@@ -3,7 +3,7 @@ import { DataSource } from 'typeorm';
 import { workerLogger } from '../logging/worker-logger.ts';
 import { MIGRATIONS } from './migrations/index.ts';
 
-/** Applies pending migrations. An advisory lock makes replicas that start together take turns. */
+/** Applies pending migrations. An advisory lock serializes replicas that start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const dataSource = new DataSource({ type: 'postgres', url: databaseUrl, migrations: MIGRATIONS });
   await dataSource.initialize();

@@ -10,7 +10,8 @@ interface CreatedRow {
   createdAt: Date;
 }
 
-const newestFirstCursorSchema = z.tuple([instantSchema, idSchema]);
+export const cursorInstantSchema = instantSchema.transform((text) => new Date(text));
+const newestFirstCursorSchema = z.tuple([cursorInstantSchema, idSchema]);
 
 /** Reads a cursor that `toPage` wrote. `schema` describes its sort key. */
 export function decodeCursor<SortKey>(cursor: string, schema: z.ZodType<SortKey>): SortKey {
@@ -50,7 +51,7 @@ export function decodeNewestFirstCursor(
     return ['infinity', MAX_UUID];
   }
   const [createdAt, id] = decodeCursor(cursor, newestFirstCursorSchema);
-  return [new Date(createdAt).toISOString(), id];
+  return [createdAt.toISOString(), id];
 }
 
 export function toNewestFirstPage<Row extends CreatedRow>(rows: Row[], limit: number): Page<Row> {

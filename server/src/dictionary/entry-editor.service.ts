@@ -8,6 +8,7 @@ import { normalizeName } from '@holgabun/contracts/search/normalization';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
+import { acquireAdvisoryLock } from '../database/locks.ts';
 import { FieldRuleError, NotFoundError } from '../http/api-error.ts';
 import { DictionaryCache } from './dictionary-cache.service.ts';
 import { DictionaryEntryEntity } from './dictionary-entry.entity.ts';
@@ -89,7 +90,7 @@ export class EntryEditorService {
     edit: (manager: EntityManager) => Promise<OperatorEntry>,
   ): Promise<OperatorEntry> {
     const entry = await this.dataSource.transaction(async (manager) => {
-      await manager.query(`SELECT pg_advisory_xact_lock(hashtext('dictionary_entries'))`);
+      await acquireAdvisoryLock(manager, 'dictionary_entries');
       return edit(manager);
     });
     this.cache.markStale();

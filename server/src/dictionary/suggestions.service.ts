@@ -11,8 +11,9 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, MoreThan } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../clock/clock.ts';
+import { acquireAdvisoryLock, lockRecord } from '../database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
-import { ApiError, NotFoundError } from '../http/api-error.ts';
+import { ApiError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { assertTransition } from '../status-history/transitions.ts';
@@ -84,10 +85,7 @@ export class SuggestionsService {
   ): Promise<DictionarySuggestionEntity> {
     return this.dataSource.transaction(async (manager) => {
       // The lock keeps concurrent requests of one user from passing the limit together.
-      await manager.query(
-        `SELECT pg_advisory_xact_lock(hashtext('dictionary_suggestions'), hashtext($1))`,
-        [userId],
-      );
+      await acquireAdvisoryLock(manager, `dictionary_suggestions ${userId}`);
       const createdAt = this.clock.now();
       const recentCount = await manager.countBy(DictionarySuggestionEntity, {
         userId,
@@ -119,13 +117,12 @@ export class SuggestionsService {
     id: string,
     decision: Decision,
   ): Promise<DictionarySuggestionEntity> {
-    const suggestion = await manager.findOne(DictionarySuggestionEntity, {
-      where: { id },
-      lock: { mode: 'pessimistic_write' },
-    });
-    if (!suggestion) {
-      throw new NotFoundError('dictionary suggestion', id);
-    }
+    const suggestion = await lockRecord(
+      manager,
+      DictionarySuggestionEntity,
+      { id },
+      'dictionary suggestion',
+    );
     assertTransition(SUGGESTION_STATUS_TRANSITIONS, suggestion.status, decision.status);
     await manager.update(DictionarySuggestionEntity, { id }, decision);
     await this.auditLog.recordAction(manager, {

@@ -4,7 +4,7 @@ import {
 } from '@holgabun/contracts/donation-rules';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import { NotFoundError } from '../http/api-error.ts';
+import { lockRecord } from '../database/locks.ts';
 import {
   type NewStatusChange,
   StatusHistoryService,
@@ -16,18 +16,11 @@ import { DonationEntity } from './donation.entity.ts';
 export class DonationStatusService {
   constructor(private readonly statusHistory: StatusHistoryService) {}
 
-  async lockDonation(
+  lockDonation(
     manager: EntityManager,
     where: { id: string; userId?: string },
   ): Promise<DonationEntity> {
-    const donation = await manager.findOne(DonationEntity, {
-      where,
-      lock: { mode: 'pessimistic_write' },
-    });
-    if (!donation) {
-      throw new NotFoundError('donation', where.id);
-    }
-    return donation;
+    return lockRecord(manager, DonationEntity, where, 'donation');
   }
 
   /** Writes the status, `fields` and the timeline row of a locked donation. */

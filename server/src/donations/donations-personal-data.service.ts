@@ -6,9 +6,9 @@ import type {
   PersonalDataProvider,
 } from '../personal-data/personal-data-provider.ts';
 import { StatusHistoryService, SYSTEM_ACTOR } from '../status-history/status-history.service.ts';
-import { DonationEntity } from './donation.entity.ts';
 import { toDonationFields } from './donation-responses.ts';
 import { DonationStatusService } from './donation-status.service.ts';
+import { DonationEntity } from './donation.entity.ts';
 
 @Injectable()
 export class DonationsPersonalDataService implements PersonalDataProvider {
@@ -57,9 +57,7 @@ export class DonationsPersonalDataService implements PersonalDataProvider {
     return {
       donations: donations.map((donation) => ({
         ...toDonationFields(donation),
-        donorName:
-          donation.encryptedDonorName &&
-          this.encryption.decrypt(donation.encryptedDonorName).toString(),
+        donorName: this.encryption.decryptText(donation.encryptedDonorName),
       })),
     };
   }

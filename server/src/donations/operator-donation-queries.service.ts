@@ -11,8 +11,8 @@ import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database
 import { queryRows } from '../database/sql.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
-import { AWAITING_VALUATION_SQL, type DonationEntity } from './donation.entity.ts';
 import { toDonationFields } from './donation-responses.ts';
+import { AWAITING_VALUATION_SQL, type DonationEntity } from './donation.entity.ts';
 
 interface DonationRow extends DonationEntity {
   displayName: string | null;
@@ -72,7 +72,7 @@ export class OperatorDonationQueriesService {
   }: DonationRow): OperatorDonation {
     const { encryptedDonorName } = donation;
     const isDonorDeleted = displayName === null;
-    const legalName = encryptedDonorName && this.encryption.decrypt(encryptedDonorName).toString();
+    const legalName = this.encryption.decryptText(encryptedDonorName);
     const donorName = isDonorDeleted ? null : (legalName ?? displayName);
     return { ...toDonationFields(donation), donorName, donorPhone, hasTaxId };
   }

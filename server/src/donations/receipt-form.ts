@@ -1,3 +1,4 @@
+import { formatBusinessNo } from '@holgabun/contracts/business-number';
 import { calculateValuationTotal } from '@holgabun/contracts/donation-rules';
 import type { ValuationLine } from '@holgabun/contracts/donations';
 import type { Charity } from '@holgabun/contracts/settings';
@@ -70,7 +71,7 @@ function buildItemRows({ items, collectedDate }: ReceiptContent): ReceiptCell[][
 export function buildReceiptSections(content: ReceiptContent): ReceiptSection[] {
   const { donor, charity } = content;
   const taxId = donor.taxId.replace(/^(\d{6})/, '$1-');
-  const registrationNo = charity.registrationNo.replace(/^(\d{3})(\d{2})/, '$1-$2-');
+  const registrationNo = formatBusinessNo(charity.registrationNo);
   return [
     {
       title: '① 기부자',

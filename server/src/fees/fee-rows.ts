@@ -1,5 +1,6 @@
 import type { FeeRow } from '@holgabun/contracts/fees';
 import type { EntityManager } from 'typeorm';
+import { acquireAdvisoryLock } from '../database/locks.ts';
 import { queryRows } from '../database/sql.ts';
 
 /** The whole table of a district, by item name and then by fee. */
@@ -14,7 +15,7 @@ export function selectFeeRows(manager: EntityManager, districtCode: string): Pro
   );
 }
 
-/** Makes imports and edits take turns until the transaction ends. Readers are not blocked. */
+/** Serializes imports and edits until the transaction ends. Readers are not blocked. */
 export async function lockFeeTables(manager: EntityManager): Promise<void> {
-  await manager.query(`SELECT pg_advisory_xact_lock(hashtext('fee_items'))`);
+  await acquireAdvisoryLock(manager, 'fee_items');
 }

@@ -24,7 +24,7 @@ export class OperatorFeeImportsController {
     @Query({ schema: feeImportQuerySchema }) query: FeeImportQuery,
     @Req() request: FastifyRequest,
   ): Promise<FeeImportPreview> {
-    const { bytes } = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
+    const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
     return this.feeImports.previewImport(bytes, query);
   }
 
@@ -36,7 +36,7 @@ export class OperatorFeeImportsController {
     @Query({ schema: feeImportQuerySchema }) query: FeeImportQuery,
     @Req() request: FastifyRequest,
   ): Promise<FeeImportResult> {
-    const { bytes } = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
+    const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
     return this.feeImports.applyImport(operatorId, bytes, query);
   }
 }

@@ -22,7 +22,7 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, HttpStatus>> = {
   SMS_UNAVAILABLE: HttpStatus.SERVICE_UNAVAILABLE,
 };
 
-/** A refusal that the client receives as `{code, message}`. */
+/** An error that the client receives as `{code, message}`. */
 export class ApiError extends Error {
   readonly status: HttpStatus;
 
@@ -58,5 +58,11 @@ export class NotFoundError extends ApiError {
 export class InvalidStatusError extends ApiError {
   constructor(message: string) {
     super('INVALID_STATUS_TRANSITION', message);
+  }
+}
+
+export class PayloadTooLargeError extends ApiError {
+  constructor(subject: string, limit: string) {
+    super('PAYLOAD_TOO_LARGE', `${subject} must be at most ${limit}`, { params: { limit } });
   }
 }

@@ -6,7 +6,7 @@ import {
   HttpStatus,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { ApiError } from './api-error.ts';
+import { ApiError, PayloadTooLargeError } from './api-error.ts';
 
 export const MAX_JSON_BODY_BYTES = 100 * 1024;
 
@@ -27,9 +27,7 @@ function toApiError(error: Error): ApiError {
     return new ApiError('NOT_FOUND', 'route was not found');
   }
   if (status === HttpStatus.PAYLOAD_TOO_LARGE) {
-    return new ApiError('PAYLOAD_TOO_LARGE', 'JSON body must be at most 100 KB', {
-      params: { limit: '100 KB' },
-    });
+    return new PayloadTooLargeError('JSON body', `${MAX_JSON_BODY_BYTES / 1024} KB`);
   }
   if (status < HttpStatus.INTERNAL_SERVER_ERROR) {
     return new ApiError('VALIDATION_FAILED', error.message);

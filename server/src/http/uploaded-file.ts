@@ -1,22 +1,16 @@
 import '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
-import { ApiError } from './api-error.ts';
+import { ApiError, PayloadTooLargeError } from './api-error.ts';
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 // The boundaries and part headers around the file.
 const MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
-export interface UploadedFile {
-  fileName: string;
-  bytes: Buffer;
-}
-
 function createFileTooLargeError(maxBytes: number): ApiError {
-  const limit = `${maxBytes / BYTES_PER_MEGABYTE} MB`;
-  return new ApiError('PAYLOAD_TOO_LARGE', `file must be at most ${limit}`, { params: { limit } });
+  return new PayloadTooLargeError('file', `${maxBytes / BYTES_PER_MEGABYTE} MB`);
 }
 
-async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<UploadedFile> {
+async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
   const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
   if (part?.fieldname !== 'file') {
     throw new Error('the field is missing');
@@ -26,14 +20,11 @@ async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<
   if (part.file.truncated) {
     throw new request.server.multipartErrors.RequestFileTooLargeError();
   }
-  return { fileName: part.filename, bytes };
+  return bytes;
 }
 
 /** Reads the multipart field `file`. */
-export async function readUploadedFile(
-  request: FastifyRequest,
-  maxBytes: number,
-): Promise<UploadedFile> {
+export async function readUploadedFile(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
   if (Number(request.headers['content-length']) > maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) {
     throw createFileTooLargeError(maxBytes);
   }

@@ -1,4 +1,4 @@
-import { calendarDateSchema, idSchema, instantSchema } from '@holgabun/contracts/fields';
+import { calendarDateSchema, idSchema } from '@holgabun/contracts/fields';
 import type { Job, JobBoardQuery, OwnJobsQuery } from '@holgabun/contracts/job-board';
 import type { Page } from '@holgabun/contracts/pagination';
 import { listCoveredDistricts, type PartnerKind } from '@holgabun/contracts/partner-rules';
@@ -7,7 +7,7 @@ import { DataSource } from 'typeorm';
 import { MAX as MAX_UUID } from 'uuid';
 import { z } from 'zod';
 import { Clock } from '../clock/clock.ts';
-import { decodeCursor, mapPage, toPage } from '../database/pagination.ts';
+import { cursorInstantSchema, decodeCursor, mapPage, toPage } from '../database/pagination.ts';
 import { PartnersService } from '../partners/partners.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { JobSourceRegistry } from './job-source-registry.service.ts';
@@ -20,11 +20,7 @@ interface JobRow extends Omit<Job, 'photo' | 'closesAt' | 'createdAt'> {
   sortDate: string;
 }
 
-const boardCursorSchema = z.tuple([
-  z.boolean(),
-  instantSchema.transform((text) => new Date(text)),
-  idSchema,
-]);
+const boardCursorSchema = z.tuple([z.boolean(), cursorInstantSchema, idSchema]);
 const ownJobsCursorSchema = z.tuple([calendarDateSchema, idSchema]);
 
 // A sale has no date until its collection is scheduled.

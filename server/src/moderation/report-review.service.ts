@@ -8,6 +8,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../clock/clock.ts';
+import { lockRecord } from '../database/locks.ts';
 import { findNewestFirstPage } from '../database/pagination.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { PhotosService, selectPhotos } from '../photos/photos.service.ts';
@@ -58,13 +59,7 @@ export class ReportReviewService {
     action: keyof typeof STATUS_BY_ACTION,
   ): Promise<OperatorContentReport> {
     await this.dataSource.transaction(async (manager) => {
-      const report = await manager.findOne(ContentReportEntity, {
-        where: { id },
-        lock: { mode: 'for_no_key_update' },
-      });
-      if (!report) {
-        throw new NotFoundError('content report', id);
-      }
+      const report = await lockRecord(manager, ContentReportEntity, { id }, 'content report');
       const status = STATUS_BY_ACTION[action];
       assertTransition(CONTENT_REPORT_STATUS_TRANSITIONS, report.status, status);
       await manager.update(ContentReportEntity, id, { status, reviewedAt: this.clock.now() });

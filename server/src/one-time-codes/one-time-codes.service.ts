@@ -14,6 +14,7 @@ import { DataSource, type EntityManager, type FindOptionsWhere, LessThan, MoreTh
 import { Clock } from '../clock/clock.ts';
 import { Config } from '../config/config.ts';
 import { isValidSignature, signMessage } from '../crypto/signatures.ts';
+import { acquireAdvisoryLock } from '../database/locks.ts';
 import { queryRow } from '../database/sql.ts';
 import { ApiError } from '../http/api-error.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
@@ -146,7 +147,7 @@ export class OneTimeCodesService implements OnModuleInit {
         { params: { limit } },
       );
     }
-    await manager.query('SELECT pg_advisory_xact_lock(hashtext($1))', [ipHash]);
+    await acquireAdvisoryLock(manager, `one_time_codes ${ipHash}`);
     const { codesPerHourPerIp } = this.config.requestLimits;
     if ((await this.countRecentCodes(manager, { ipHash }, HOUR_MS)) >= codesPerHourPerIp) {
       throw new ApiError(

@@ -9,13 +9,14 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../clock/clock.ts';
+import { lockRecord } from '../database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
 import { isUniqueViolation } from '../database/sql.ts';
-import { ApiError, FieldRuleError, NotFoundError } from '../http/api-error.ts';
+import { ApiError, FieldRuleError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { RequestRateLimiter } from '../http/request-rate-limiter.ts';
-import { OperatorEntity } from './operator.entity.ts';
 import { OperatorSessionsService } from './operator-sessions.service.ts';
+import { OperatorEntity } from './operator.entity.ts';
 import { hashPassword, isCorrectPassword, UNMATCHABLE_PASSWORD_HASH } from './passwords.ts';
 
 const PASSWORD_ATTEMPTS_PER_MINUTE_PER_IP = 30;
@@ -88,13 +89,7 @@ export class OperatorsService {
     const passwordHash = password === undefined ? undefined : await hashPassword(password);
 
     return this.dataSource.transaction(async (manager) => {
-      const operator = await manager.findOne(OperatorEntity, {
-        where: { id },
-        lock: { mode: 'for_no_key_update' },
-      });
-      if (!operator) {
-        throw new NotFoundError('operator', id);
-      }
+      const operator = await lockRecord(manager, OperatorEntity, { id }, 'operator');
       await manager.save(manager.merge(OperatorEntity, operator, { ...fields, passwordHash }));
       if (passwordHash || !operator.isEnabled) {
         await this.sessions.deleteOperatorSessions(manager, id);

@@ -1,10 +1,10 @@
 import type { CollectionFailure } from '@holgabun/contracts/orders';
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, IsNull, Not } from 'typeorm';
-import { InvalidStatusError } from '../http/api-error.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
-import { OrderEntity } from './order.entity.ts';
+import { assertStatus } from '../status-history/transitions.ts';
 import { OrderStatusService } from './order-status.service.ts';
+import { OrderEntity } from './order.entity.ts';
 
 export interface CollectionReport {
   operatorId: string;
@@ -54,12 +54,7 @@ export class OrderCollectionService {
     failure: CollectionFailure,
     { operatorId, occurredAt }: CollectionReport,
   ): Promise<void> {
-    const unscheduledOrder = orders.find((order) => order.status !== 'scheduled');
-    if (unscheduledOrder) {
-      throw new InvalidStatusError(
-        `a failed collection needs status scheduled, received ${unscheduledOrder.status}`,
-      );
-    }
+    orders.forEach((order) => assertStatus(order.status, 'scheduled'));
     const orderIds = orders.map((order) => order.id);
     await manager.update(OrderEntity, { id: Any(orderIds) }, { collectionFailure: failure });
     await this.statusHistory.recordChange(manager, orderIds, {

@@ -9,7 +9,7 @@ import { Injectable } from '@nestjs/common';
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { queryRows } from '../database/sql.ts';
-import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { NotFoundError } from '../http/api-error.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { RefundsService } from '../payments/refunds.service.ts';
 import {
@@ -18,7 +18,7 @@ import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../status-history/status-history.service.ts';
-import { assertTransition } from '../status-history/transitions.ts';
+import { assertStatus, assertTransition } from '../status-history/transitions.ts';
 import { isDueForScheduling, isExpired } from './order-deadlines.ts';
 import { OrderEntity } from './order.entity.ts';
 
@@ -116,11 +116,7 @@ export class OrderStatusService {
 
   /** Money that still arrives for the order is refunded by the payments module. */
   async deleteUnpaidOrder(manager: EntityManager, order: OrderEntity): Promise<void> {
-    if (order.status !== 'pending_payment') {
-      throw new InvalidStatusError(
-        `only an unpaid order can be deleted; status is ${order.status}`,
-      );
-    }
+    assertStatus(order.status, 'pending_payment');
     await manager.delete(OrderEntity, order.id);
     await this.statusHistory.deleteChanges(manager, [order.id]);
   }

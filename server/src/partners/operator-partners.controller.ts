@@ -45,7 +45,7 @@ export class OperatorPartnersController {
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<Buffer> {
     const { mediaType, bytes } = await this.documents.readDocument(operatorId, id, documentId);
-    reply.type(mediaType).header('cache-control', 'no-store');
+    reply.type(mediaType);
     return bytes;
   }
 

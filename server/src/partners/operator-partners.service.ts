@@ -20,11 +20,12 @@ import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
+import { assertStatus } from '../status-history/transitions.ts';
 import { UsersService } from '../users/users.service.ts';
-import { PartnerEntity } from './partner.entity.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
 import { toPartner } from './partner-responses.ts';
 import { PartnerStatusService } from './partner-status.service.ts';
+import { PartnerEntity } from './partner.entity.ts';
 
 type DecisionAction = Extract<AuditAction, 'approve' | 'reject' | 'suspend' | 'reinstate'>;
 
@@ -85,7 +86,7 @@ export class OperatorPartnersService {
     return {
       ...toPartner(partner),
       phone,
-      birthDate: encryptedBirthDate && this.encryption.decrypt(encryptedBirthDate).toString(),
+      birthDate: this.encryption.decryptText(encryptedBirthDate),
       recordCheckDate,
       documents: await this.documents.listDocuments(manager, id),
       history: await this.statusHistory.listChanges(manager, id),
@@ -131,11 +132,7 @@ export class OperatorPartnersService {
     const { from, to, notificationType } = DECISION_RULES[action];
     await this.dataSource.transaction(async (manager) => {
       const partner = await this.lockPartner(manager, id);
-      if (partner.status !== from) {
-        throw new InvalidStatusError(
-          `${action} requires status ${from}, received ${partner.status}`,
-        );
-      }
+      assertStatus(partner.status, from);
       await this.partnerStatus.changeStatus(manager, partner, {
         status: to,
         actor: { type: 'operator', id: operatorId },

@@ -43,7 +43,7 @@ export class PartnerAccountController {
     @Param('type', { schema: partnerDocumentTypeSchema }) type: PartnerDocumentType,
     @Req() request: FastifyRequest,
   ): Promise<PartnerDocument> {
-    const { bytes } = await readUploadedFile(request, MAX_DOCUMENT_BYTES);
+    const bytes = await readUploadedFile(request, MAX_DOCUMENT_BYTES);
     return this.documents.createDocument(userId, id, type, bytes);
   }
 

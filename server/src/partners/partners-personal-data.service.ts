@@ -6,11 +6,11 @@ import type {
   PersonalDataProvider,
 } from '../personal-data/personal-data-provider.ts';
 import { StatusHistoryService, SYSTEM_ACTOR } from '../status-history/status-history.service.ts';
-import { PartnerEntity } from './partner.entity.ts';
 import { PartnerDocumentEntity } from './partner-document.entity.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
 import { toPartner } from './partner-responses.ts';
 import { PartnerStatusService } from './partner-status.service.ts';
+import { PartnerEntity } from './partner.entity.ts';
 import { ReviewEntity } from './review.entity.ts';
 
 @Injectable()
@@ -65,8 +65,7 @@ export class PartnersPersonalDataService implements PersonalDataProvider {
 
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
     const partner = await manager.findOneBy(PartnerEntity, { userId });
-    const birthDate =
-      partner?.encryptedBirthDate && this.encryption.decrypt(partner.encryptedBirthDate).toString();
+    const birthDate = partner && this.encryption.decryptText(partner.encryptedBirthDate);
     return {
       partner: partner && { ...toPartner(partner), birthDate },
       reviews: await manager.findBy(ReviewEntity, { userId }),

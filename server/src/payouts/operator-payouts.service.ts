@@ -5,10 +5,11 @@ import { DataSource } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database/pagination.ts';
 import { queryRows } from '../database/sql.ts';
-import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { NotFoundError } from '../http/api-error.ts';
 import { type Actor, StatusHistoryService } from '../status-history/status-history.service.ts';
-import { PayoutEntity } from './payout.entity.ts';
+import { assertStatus } from '../status-history/transitions.ts';
 import { toPayout } from './payout-responses.ts';
+import { PayoutEntity } from './payout.entity.ts';
 import { PayoutsService } from './payouts.service.ts';
 import { TradeNotificationsService } from './trade-notifications.service.ts';
 
@@ -65,9 +66,7 @@ export class OperatorPayoutsService {
   async resolveReport(operatorId: string, id: string, resolution: string): Promise<OperatorPayout> {
     await this.dataSource.transaction(async (manager) => {
       const payout = await this.payouts.lockPayout(manager, { id });
-      if (payout.status !== 'missing') {
-        throw new InvalidStatusError(`status must be missing, received ${payout.status}`);
-      }
+      assertStatus(payout.status, 'missing');
       const actor: Actor = { type: 'operator', id: operatorId };
       await manager.update(PayoutEntity, id, { status: 'resolved', resolution });
       if (!payout.transferredAt) {

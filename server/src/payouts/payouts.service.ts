@@ -9,12 +9,13 @@ import {
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
+import { lockRecord } from '../database/locks.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../http/api-error.ts';
 import { PartnersService } from '../partners/partners.service.ts';
 import { type Actor, StatusHistoryService } from '../status-history/status-history.service.ts';
 import { UsersService } from '../users/users.service.ts';
-import { PayoutEntity } from './payout.entity.ts';
 import { toPayout } from './payout-responses.ts';
+import { PayoutEntity } from './payout.entity.ts';
 import { TradeNotificationsService } from './trade-notifications.service.ts';
 
 type NewPayout = Pick<PayoutEntity, 'id' | 'recordType' | 'userId' | 'partnerId' | 'amountKrw'>;
@@ -107,18 +108,11 @@ export class PayoutsService {
     });
   }
 
-  async lockPayout(
+  lockPayout(
     manager: EntityManager,
     where: { id: string; userId?: string; partnerId?: string },
   ): Promise<PayoutEntity> {
-    const payout = await manager.findOne(PayoutEntity, {
-      where,
-      lock: { mode: 'pessimistic_write' },
-    });
-    if (!payout) {
-      throw new NotFoundError('payout', where.id);
-    }
-    return payout;
+    return lockRecord(manager, PayoutEntity, where, 'payout');
   }
 
   async markTransferred(manager: EntityManager, payout: PayoutEntity, actor: Actor): Promise<void> {

@@ -35,7 +35,7 @@ export class PhotosController {
     @NewRecordId() id: string,
     @Req() request: FastifyRequest,
   ): Promise<Photo> {
-    const { bytes } = await readUploadedFile(request, MAX_PHOTO_BYTES);
+    const bytes = await readUploadedFile(request, MAX_PHOTO_BYTES);
     return this.photos.createPhoto(userId, id, bytes);
   }
 

@@ -1,17 +1,17 @@
-import { idSchema, instantSchema } from '@holgabun/contracts/fields';
+import { idSchema } from '@holgabun/contracts/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/pagination';
 import type { Bid, BidQuery } from '@holgabun/contracts/sales';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { z } from 'zod';
-import { decodeCursor, toPage } from '../database/pagination.ts';
+import { cursorInstantSchema, decodeCursor, toPage } from '../database/pagination.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { assertJobVisible } from '../partners/job-visibility.ts';
 import { PartnersService } from '../partners/partners.service.ts';
 import { BidEntity } from './bid.entity.ts';
 import { SaleListingEntity } from './sale-listing.entity.ts';
 
-const bidCursorSchema = z.tuple([z.int32(), instantSchema, idSchema]);
+const bidCursorSchema = z.tuple([z.int32(), cursorInstantSchema, idSchema]);
 
 @Injectable()
 export class BidQueriesService {
@@ -49,7 +49,7 @@ export class BidQueriesService {
       const [amountKrw, createdAt, id] = decodeCursor(cursor, bidCursorSchema);
       queryBuilder.andWhere(
         '(bid.amountKrw < :amountKrw OR (bid.amountKrw = :amountKrw AND (bid.createdAt, bid.id) > (:createdAt, :id)))',
-        { amountKrw, createdAt: new Date(createdAt), id },
+        { amountKrw, createdAt, id },
       );
     }
     const page = toPage(await queryBuilder.getMany(), limit, (bid) => [

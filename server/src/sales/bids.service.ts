@@ -4,14 +4,15 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { queryRows } from '../database/sql.ts';
-import { ApiError, InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { assertJobVisible } from '../partners/job-visibility.ts';
 import { PartnersService } from '../partners/partners.service.ts';
 import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
-import { SmsService } from '../sms/sms.service.ts';
 import { formatSmsAmount } from '../sms/sms-text.ts';
-import { BidEntity } from './bid.entity.ts';
+import { SmsService } from '../sms/sms.service.ts';
+import { assertStatus } from '../status-history/transitions.ts';
 import { BidQueriesService } from './bid-queries.service.ts';
+import { BidEntity } from './bid.entity.ts';
 import { assertOfferUnchanged } from './offer-decision.ts';
 import { SaleDeadlinesService } from './sale-deadlines.service.ts';
 import { SaleListingEntity } from './sale-listing.entity.ts';
@@ -26,9 +27,7 @@ function assertBiddingOpen({ closesAt, status }: SaleListingEntity, now: Date): 
   if (now >= closesAt) {
     throw new ApiError('BIDDING_CLOSED', `bidding closed at ${closesAt.toISOString()}`);
   }
-  if (status !== 'bidding') {
-    throw new InvalidStatusError(`status must be bidding, received ${status}`);
-  }
+  assertStatus(status, 'bidding');
 }
 
 @Injectable()
@@ -119,9 +118,7 @@ export class BidsService {
         throw new NotFoundError('bid', id);
       }
       const status = getCurrentSaleStatus(listing, this.clock.now());
-      if (status !== 'bidding') {
-        throw new InvalidStatusError(`status must be bidding, received ${status}`);
-      }
+      assertStatus(status, 'bidding');
       await this.removeBid(manager, listing, partner.id);
     });
   }

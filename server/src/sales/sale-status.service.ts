@@ -9,7 +9,7 @@ import { addDuration } from '@holgabun/contracts/seoul-time';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
-import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { lockRecord } from '../database/locks.ts';
 import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
 import {
   type Actor,
@@ -17,7 +17,7 @@ import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../status-history/status-history.service.ts';
-import { assertTransition } from '../status-history/transitions.ts';
+import { assertStatus, assertTransition } from '../status-history/transitions.ts';
 import { BidEntity } from './bid.entity.ts';
 import { SaleListingEntity } from './sale-listing.entity.ts';
 
@@ -30,18 +30,11 @@ export class SaleStatusService {
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
-  async lockListing(
+  lockListing(
     manager: EntityManager,
     where: { id: string; userId?: string; partnerId?: string },
   ): Promise<SaleListingEntity> {
-    const listing = await manager.findOne(SaleListingEntity, {
-      where,
-      lock: { mode: 'pessimistic_write' },
-    });
-    if (!listing) {
-      throw new NotFoundError('sale listing', where.id);
-    }
-    return listing;
+    return lockRecord(manager, SaleListingEntity, where, 'sale listing');
   }
 
   async changeStatus(
@@ -63,9 +56,7 @@ export class SaleStatusService {
     event: NewStatusChange & { status: SaleEvent },
     fields: Partial<SaleListingEntity>,
   ): Promise<void> {
-    if (listing.status !== 'accepted') {
-      throw new InvalidStatusError(`status must be accepted, received ${listing.status}`);
-    }
+    assertStatus(listing.status, 'accepted');
     await manager.update(SaleListingEntity, listing.id, fields);
     await this.statusHistory.recordChange(manager, [listing.id], event);
   }

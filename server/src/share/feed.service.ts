@@ -1,4 +1,4 @@
-import { idSchema, instantSchema } from '@holgabun/contracts/fields';
+import { idSchema } from '@holgabun/contracts/fields';
 import type { Page } from '@holgabun/contracts/pagination';
 import type { FeedPost, FeedQuery } from '@holgabun/contracts/share-posts';
 import { Injectable } from '@nestjs/common';
@@ -7,7 +7,7 @@ import { MAX as MAX_UUID } from 'uuid';
 import { z } from 'zod';
 import { BlocksService } from '../blocks/blocks.service.ts';
 import { Clock } from '../clock/clock.ts';
-import { decodeCursor, mapPage, toPage } from '../database/pagination.ts';
+import { cursorInstantSchema, decodeCursor, mapPage, toPage } from '../database/pagination.ts';
 import { queryRow, queryRows } from '../database/sql.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getCellDistanceMeters, listCellIdsByDistance } from './grid.ts';
@@ -48,7 +48,7 @@ const RARE_KEYWORD_CELLS_SQL = `
   FROM (SELECT "titleTerms" FROM share_posts WHERE status = 'open' LIMIT $2) sample
   WHERE "titleTerms" @@ $1::tsquery`;
 
-const feedCursorSchema = z.tuple([z.int32(), instantSchema, idSchema]);
+const feedCursorSchema = z.tuple([z.int32(), cursorInstantSchema, idSchema]);
 
 interface FeedRange {
   /** The cells that earlier pages have not finished, nearest first. */
@@ -66,7 +66,7 @@ function getFeedRange(query: FeedQuery): FeedRange {
   if (cellIndex === -1) {
     throw new ApiError('VALIDATION_FAILED', 'cursor must come from the same lat, lng and radius');
   }
-  return { cellIds: cellIds.slice(cellIndex), sortKey: [cellId, new Date(createdAt), id] };
+  return { cellIds: cellIds.slice(cellIndex), sortKey: [cellId, createdAt, id] };
 }
 
 /** The feed reads a post's grid cell and never its address, so no query can locate a home. */

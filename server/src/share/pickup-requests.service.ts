@@ -4,10 +4,11 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { BlocksService } from '../blocks/blocks.service.ts';
 import { ChatService } from '../chat/chat.service.ts';
 import { Clock } from '../clock/clock.ts';
-import { ApiError, InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { type Actor, StatusHistoryService } from '../status-history/status-history.service.ts';
+import { assertStatus } from '../status-history/transitions.ts';
 import { lockActiveUser } from '../users/active-user-lock.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
@@ -41,9 +42,7 @@ export class PickupRequestsService {
       if (request.pickerId !== pickerId) {
         throw new NotFoundError('pickup request', id);
       }
-      if (request.status !== 'pending') {
-        throw new InvalidStatusError(`request status must be pending, received ${request.status}`);
-      }
+      assertStatus(request.status, 'pending');
       await this.transitions.declineRequests(manager, [request], 'withdrawn', {
         type: 'resident',
         id: pickerId,
@@ -118,9 +117,7 @@ export class PickupRequestsService {
     ) {
       throw new NotFoundError('share post', post.id);
     }
-    if (post.status !== 'open') {
-      throw new InvalidStatusError(`post status must be open, received ${post.status}`);
-    }
+    assertStatus(post.status, 'open');
     if (
       await manager.existsBy(PickupRequestEntity, { postId: post.id, pickerId, status: 'pending' })
     ) {

@@ -4,9 +4,10 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, Not } from 'typeorm';
 import { BlocksService } from '../blocks/blocks.service.ts';
 import { Clock } from '../clock/clock.ts';
-import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { NotFoundError } from '../http/api-error.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import type { Actor } from '../status-history/status-history.service.ts';
+import { assertStatus } from '../status-history/transitions.ts';
 import { UsersService } from '../users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
@@ -104,9 +105,7 @@ export class ReservationsService {
     requestId: string,
   ): Promise<PickupRequestEntity> {
     const request = await this.transitions.lockRequest(manager, userId, requestId);
-    if (request.status !== 'accepted') {
-      throw new InvalidStatusError(`request status must be accepted, received ${request.status}`);
-    }
+    assertStatus(request.status, 'accepted');
     return request;
   }
 

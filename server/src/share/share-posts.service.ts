@@ -7,11 +7,12 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../addresses/addresses.service.ts';
 import { Clock } from '../clock/clock.ts';
-import { FieldRuleError, InvalidStatusError, NotFoundError } from '../http/api-error.ts';
+import { FieldRuleError, NotFoundError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
+import { assertStatus } from '../status-history/transitions.ts';
 import { lockActiveUser } from '../users/active-user-lock.ts';
 import { getCellId } from './grid.ts';
 import { buildPostNotification } from './share-notifications.ts';
@@ -45,9 +46,7 @@ export class SharePostsService {
     return this.dataSource.transaction(async (manager) => {
       await lockActiveUser(manager, userId);
       const post = await this.lockOwnPost(manager, userId, id);
-      if (post.status !== 'open') {
-        throw new InvalidStatusError(`post status must be open, received ${post.status}`);
-      }
+      assertStatus(post.status, 'open');
       if (changes.availableUntil) {
         this.assertAvailableUntil(changes.availableUntil);
       }

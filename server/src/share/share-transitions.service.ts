@@ -9,6 +9,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
+import { lockRecord } from '../database/locks.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
@@ -61,13 +62,7 @@ export class ShareTransitionsService {
 
   /** Locks the post and applies a passed deadline, so that the caller reads the current status. */
   async lockPost(manager: EntityManager, id: string): Promise<SharePostEntity> {
-    const post = await manager.findOne(SharePostEntity, {
-      where: { id },
-      lock: { mode: 'for_no_key_update' },
-    });
-    if (!post) {
-      throw new NotFoundError('share post', id);
-    }
+    const post = await lockRecord(manager, SharePostEntity, { id }, 'share post');
     const status = getPostStatus(post, this.clock.now());
     if (post.status === 'open' && status === 'expired') {
       await this.expirePosts(manager, [post]);

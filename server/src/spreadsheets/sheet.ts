@@ -1,6 +1,5 @@
 import { ApiError } from '../http/api-error.ts';
-
-export const BYTES_PER_MEGABYTE = 1024 * 1024;
+import { getErrorMessage } from '../logging/error-message.ts';
 
 export interface SheetRow {
   /** The number that a spreadsheet program shows beside the row. */
@@ -17,13 +16,6 @@ export interface Sheet {
 
 export class UnreadableFileError extends ApiError {
   constructor(cause: unknown) {
-    const reason = cause instanceof Error ? cause.message : String(cause);
-    super('IMPORT_FILE_UNREADABLE', `file must be CSV or xlsx: ${reason}`);
-  }
-}
-
-export class FileLimitError extends ApiError {
-  constructor(subject: string, limit: string) {
-    super('PAYLOAD_TOO_LARGE', `${subject} must be at most ${limit}`, { params: { limit } });
+    super('IMPORT_FILE_UNREADABLE', `file must be CSV or xlsx: ${getErrorMessage(cause)}`);
   }
 }

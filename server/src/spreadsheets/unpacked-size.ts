@@ -1,6 +1,7 @@
 import { finished } from 'node:stream/promises';
 import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
-import { BYTES_PER_MEGABYTE, FileLimitError } from './sheet.ts';
+import { PayloadTooLargeError } from '../http/api-error.ts';
+import { BYTES_PER_MEGABYTE } from '../http/uploaded-file.ts';
 
 // 300,000 rows of the national standard's 11 columns unpack to about 220 MB.
 const MAX_UNPACKED_MEGABYTES = 300;
@@ -13,7 +14,7 @@ const SHEET_PART_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 
 function assertSize(subject: string, byteCount: number, maxMegabytes: number): void {
   if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) {
-    throw new FileLimitError(subject, `${maxMegabytes} MB`);
+    throw new PayloadTooLargeError(subject, `${maxMegabytes} MB`);
   }
 }
 
@@ -32,7 +33,7 @@ async function verifyDeclaredSize(archive: ZipFile, part: Entry): Promise<void> 
 export async function measureUnpackedSize(bytes: Buffer): Promise<number> {
   const archive = await fromBufferPromise(bytes, { validateEntrySizes: true });
   if (archive.entryCount > MAX_PART_COUNT) {
-    throw new FileLimitError('the workbook', `${MAX_PART_COUNT} parts`);
+    throw new PayloadTooLargeError('the workbook', `${MAX_PART_COUNT} parts`);
   }
   let byteCount = 0;
   for await (const part of archive.eachEntry()) {

@@ -2,7 +2,8 @@ import { MAX_IMPORT_COLUMN_COUNT } from '@holgabun/contracts/imports';
 import type { CellValue, MergeRange } from 'hucre';
 import { readXlsx, streamXlsxRows } from 'hucre/xlsx';
 import { ApiError } from '../http/api-error.ts';
-import { BYTES_PER_MEGABYTE, type Sheet, type SheetRow, UnreadableFileError } from './sheet.ts';
+import { BYTES_PER_MEGABYTE } from '../http/uploaded-file.ts';
+import { type Sheet, type SheetRow, UnreadableFileError } from './sheet.ts';
 import { measureUnpackedSize } from './unpacked-size.ts';
 
 // Merged ranges are stored after the rows, and reading them loads the whole sheet.

@@ -10,3 +10,12 @@ export function assertTransition<Status extends string>(
     throw new InvalidStatusError(`status cannot change from ${currentStatus} to ${nextStatus}`);
   }
 }
+
+export function assertStatus<Status extends string>(
+  currentStatus: Status,
+  expectedStatus: NoInfer<Status>,
+): void {
+  if (currentStatus !== expectedStatus) {
+    throw new InvalidStatusError(`status must be ${expectedStatus}, received ${currentStatus}`);
+  }
+}

@@ -11,8 +11,9 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../audit-log/audit-log.service.ts';
 import { Clock } from '../../clock/clock.ts';
+import { lockRecord } from '../../database/locks.ts';
 import { findNewestFirstPage } from '../../database/pagination.ts';
-import { ApiError, InvalidStatusError, NotFoundError } from '../../http/api-error.ts';
+import { ApiError, InvalidStatusError } from '../../http/api-error.ts';
 import { PhotosService, selectPhotos } from '../../photos/photos.service.ts';
 import { BookingPaymentsService } from '../bookings/booking-payments.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
@@ -122,13 +123,7 @@ export class OperatorClaimsService {
     manager: EntityManager,
     id: string,
   ): Promise<{ claim: ClaimEntity; request: PaidRequest }> {
-    const claim = await manager.findOne(ClaimEntity, {
-      where: { id },
-      lock: { mode: 'for_no_key_update' },
-    });
-    if (!claim) {
-      throw new NotFoundError('claim', id);
-    }
+    const claim = await lockRecord(manager, ClaimEntity, { id }, 'claim');
     if (claim.status !== 'pending') {
       throw new InvalidStatusError(`claim ${id} is already ${claim.status}`);
     }

@@ -1,11 +1,11 @@
-import { idSchema, instantSchema } from '@holgabun/contracts/fields';
+import { idSchema } from '@holgabun/contracts/fields';
 import type { Page } from '@holgabun/contracts/pagination';
 import type { Quote, QuoteQuery } from '@holgabun/contracts/quotes';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { NIL as NIL_UUID } from 'uuid';
 import { z } from 'zod';
-import { decodeCursor, toPage } from '../../database/pagination.ts';
+import { cursorInstantSchema, decodeCursor, toPage } from '../../database/pagination.ts';
 import { queryRows } from '../../database/sql.ts';
 import { ApiError, NotFoundError } from '../../http/api-error.ts';
 import { PartnersService } from '../../partners/partners.service.ts';
@@ -17,11 +17,7 @@ import { RequestStatusService } from '../requests/request-status.service.ts';
 import { RequestsService } from '../requests/requests.service.ts';
 import { QuoteEntity } from './quote.entity.ts';
 
-const priceCursorSchema = z.tuple([
-  z.int32(),
-  instantSchema.transform((text) => new Date(text)),
-  idSchema,
-]);
+const priceCursorSchema = z.tuple([z.int32(), cursorInstantSchema, idSchema]);
 
 /** The resident's side of quotes. */
 @Injectable()

@@ -3,7 +3,8 @@ import type { CreateQuoteRequest, Quote, QuoteTerms } from '@holgabun/contracts/
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../clock/clock.ts';
-import { ApiError, InvalidStatusError, NotFoundError } from '../../http/api-error.ts';
+import { lockRecord } from '../../database/locks.ts';
+import { ApiError, InvalidStatusError } from '../../http/api-error.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { assertJobVisible } from '../../partners/job-visibility.ts';
 import { PartnersService } from '../../partners/partners.service.ts';
@@ -122,13 +123,7 @@ export class QuotesService {
     id: string,
   ): Promise<{ request: CarryOutRequestEntity; quote: QuoteEntity }> {
     const partner = await this.partners.lockApprovedPartner(manager, userId, 'carry_out');
-    const quote = await manager.findOne(QuoteEntity, {
-      where: { id, partnerId: partner.id },
-      lock: { mode: 'pessimistic_write' },
-    });
-    if (!quote) {
-      throw new NotFoundError('quote', id);
-    }
+    const quote = await lockRecord(manager, QuoteEntity, { id, partnerId: partner.id }, 'quote');
     const request = await this.requestStatus.lockRequest(manager, { id: quote.requestId });
     assertAcceptingQuotes(request);
     return { request, quote };

@@ -1,5 +1,6 @@
 import { isAcceptingQuotes } from '@holgabun/contracts/carry-out-rules';
 import { InvalidStatusError } from '../../http/api-error.ts';
+import { assertStatus } from '../../status-history/transitions.ts';
 import type { CarryOutRequestEntity } from './carry-out-request.entity.ts';
 
 export interface PaidRequest extends CarryOutRequestEntity {
@@ -27,9 +28,7 @@ export function assertPaidStatus(
   request: CarryOutRequestEntity,
   expectedStatus: 'booked' | 'done',
 ): asserts request is PaidRequest {
-  if (request.status !== expectedStatus) {
-    throw new InvalidStatusError(`status must be ${expectedStatus}, received ${request.status}`);
-  }
+  assertStatus(request.status, expectedStatus);
 }
 
 export function assertAcceptingQuotes({ status }: CarryOutRequestEntity): void {

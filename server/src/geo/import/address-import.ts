@@ -1,4 +1,6 @@
 import type { DataSource, EntityManager } from 'typeorm';
+import { acquireAdvisoryLock } from '../../database/locks.ts';
+import { getErrorMessage } from '../../logging/error-message.ts';
 import { readAddressFile } from './address-file.ts';
 import { type MergeCounts, mergeStagedBuildings } from './building-merge.ts';
 import { COLUMN_COUNT, type Entrance, parseEntranceRow, type SkipReason } from './entrance-row.ts';
@@ -79,7 +81,7 @@ async function stageFile(
       throw new Error(['no row is an address of 위치정보요약DB', ...reasons].join('; '));
     }
   } catch (error) {
-    const reason = error instanceof Error ? error.message : String(error);
+    const reason = getErrorMessage(error);
     throw new Error(`Nothing was imported: ${filePath}: ${reason}`, { cause: error });
   }
   return report;
@@ -92,7 +94,7 @@ export function importAddressFiles(
   onProgress: ProgressListener,
 ): Promise<AddressImportReport> {
   return dataSource.transaction(async (manager) => {
-    await manager.query(`SELECT pg_advisory_xact_lock(hashtext('address import'))`);
+    await acquireAdvisoryLock(manager, 'address_import');
     await createStagingTable(manager);
     const files: AddressFileReport[] = [];
     for (const filePath of filePaths) {
