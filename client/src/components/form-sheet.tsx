@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { createSubmitHandler, type ZodForm } from '../hooks/use-zod-form';
-import { Button, FormError, Sheet, Text } from './ui';
+import { type ButtonVariant, Sheet, SubmitButton, Text } from './ui';
 
 interface FormSheetProps<Input extends FieldValues, Output> {
   form: ZodForm<Input, Output>;
@@ -9,6 +9,8 @@ interface FormSheetProps<Input extends FieldValues, Output> {
   title: string;
   description?: string;
   submitLabel: string;
+  submitVariant?: ButtonVariant;
+  disabledReason?: string;
   /** The sheet closes when the result resolves, and shows the error when it rejects. */
   onSubmit: (values: Output) => unknown;
   onClose: () => void;
@@ -28,11 +30,11 @@ export function FormSheet<Input extends FieldValues, Output>(
 
   const footer = (
     <>
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={props.submitLabel}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
+        variant={props.submitVariant}
+        disabledReason={props.disabledReason}
         onPress={submitForm}
       />
       {props.secondaryButton}

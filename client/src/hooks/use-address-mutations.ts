@@ -31,10 +31,10 @@ export function useUpdateAddress(addressId: string): ApiMutation<Address, Update
   });
 }
 
-export function useDeleteAddress(): ApiMutation<Address, string> {
+export function useDeleteAddress(id: string): ApiMutation<Address> {
   const { t } = useTranslation();
   return useApiMutation({
-    mutationFn: deleteAddress,
+    mutationFn: () => deleteAddress(id),
     invalidates: ['addresses'],
     successMessage: t('addresses.deleted'),
   });

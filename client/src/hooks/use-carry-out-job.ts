@@ -13,8 +13,7 @@ import {
 } from '../api/carry-out';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
-const ACTION_OPTIONS = { invalidates: ['carry_out_job', 'partner'] };
-const FORM_OPTIONS = { ...ACTION_OPTIONS, hasInlineError: true };
+const invalidates = ['carry_out_job', 'partner'];
 
 export function useCarryOutJob(id: string): UseQueryResult<CarryOutJob> {
   return useQuery({ queryKey: ['carry_out_job', id], queryFn: () => getCarryOutJob(id) });
@@ -23,27 +22,28 @@ export function useCarryOutJob(id: string): UseQueryResult<CarryOutJob> {
 export function useSaveQuote({ id, quote }: CarryOutJob): ApiMutation<Quote, QuoteTerms> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...FORM_OPTIONS,
     mutationFn: (terms) =>
       quote ? updateQuote(quote.id, terms) : createQuote({ ...terms, requestId: id }),
+    invalidates,
     successMessage: t('carryOut.quote.sent'),
+    hasInlineError: true,
   });
 }
 
-export function useWithdrawQuote(): ApiMutation<unknown, string> {
+export function useWithdrawQuote(id: string): ApiMutation<unknown> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...ACTION_OPTIONS,
-    mutationFn: withdrawQuote,
+    mutationFn: () => withdrawQuote(id),
+    invalidates,
     successMessage: t('carryOut.quote.withdrawn'),
   });
 }
 
-export function useStartJob(): ApiMutation<CarryOutJob, string> {
+export function useStartJob(id: string): ApiMutation<CarryOutJob> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...ACTION_OPTIONS,
-    mutationFn: startJob,
+    mutationFn: () => startJob(id),
+    invalidates,
     successMessage: t('carryOut.job.startSucceeded'),
   });
 }
@@ -51,17 +51,19 @@ export function useStartJob(): ApiMutation<CarryOutJob, string> {
 export function useCompleteJob(id: string): ApiMutation<CarryOutJob, string[]> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...FORM_OPTIONS,
     mutationFn: (photoIds) => completeJob(id, photoIds),
+    invalidates,
     successMessage: t('carryOut.job.completeSucceeded'),
+    hasInlineError: true,
   });
 }
 
 export function useCancelJob(id: string): ApiMutation<CarryOutJob, string> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...FORM_OPTIONS,
     mutationFn: (reason) => cancelJob(id, reason),
+    invalidates,
     successMessage: t('carryOut.cancel.succeeded'),
+    hasInlineError: true,
   });
 }

@@ -30,8 +30,7 @@ import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 // A payment that fails raises no event, so the request is polled while one is pending.
 const PENDING_PAYMENT_POLL_INTERVAL_MS = 5 * SECOND_MS;
-const ACTION_OPTIONS = { invalidates: ['carry_out'] };
-const FORM_OPTIONS = { ...ACTION_OPTIONS, hasInlineError: true };
+const invalidates = ['carry_out'];
 
 export function useCarryOut(id: string): UseQueryResult<CarryOutDetail> {
   return useQuery({
@@ -52,61 +51,68 @@ export function useQuotes(requestId: string): PagedQuery<Quote> {
 export function useCreateCarryOut(): ApiMutation<CarryOut, CreateCarryOutRequest> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...FORM_OPTIONS,
     mutationFn: createCarryOut,
+    invalidates,
     successMessage: t('carryOut.form.submitted'),
+    hasInlineError: true,
   });
 }
 
 export function useSelectQuote(): ApiMutation<Quote, string> {
-  return useApiMutation({ ...ACTION_OPTIONS, mutationFn: selectQuote });
+  return useApiMutation({ mutationFn: selectQuote, invalidates });
 }
 
-export function useCancelCarryOut(): ApiMutation<CarryOutDetail, string> {
+export function useCancelCarryOut(id: string): ApiMutation<CarryOutDetail> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...ACTION_OPTIONS,
-    mutationFn: cancelCarryOut,
+    mutationFn: () => cancelCarryOut(id),
+    invalidates,
     successMessage: t('carryOut.cancel.succeeded'),
   });
 }
 
-export function useReportNoShow(): ApiMutation<CarryOutDetail, string> {
+export function useReportNoShow(id: string): ApiMutation<CarryOutDetail> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...ACTION_OPTIONS,
-    mutationFn: reportNoShow,
+    mutationFn: () => reportNoShow(id),
+    invalidates,
     successMessage: t('carryOut.cancel.succeeded'),
   });
 }
 
-export function useConfirmCarryOut(): ApiMutation<CarryOutDetail, string> {
+export function useConfirmCarryOut(id: string): ApiMutation<CarryOutDetail> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...ACTION_OPTIONS,
-    mutationFn: confirmCarryOut,
+    mutationFn: () => confirmCarryOut(id),
+    invalidates,
     successMessage: t('carryOut.confirm.succeeded'),
   });
 }
 
 export function useReviewCarryOut(id: string): ApiMutation<Review, CreateReviewRequest> {
-  return useApiMutation({ ...FORM_OPTIONS, mutationFn: (review) => reviewCarryOut(id, review) });
+  return useApiMutation({
+    mutationFn: (review) => reviewCarryOut(id, review),
+    invalidates,
+    hasInlineError: true,
+  });
 }
 
 export function useCreatePriceClaim(id: string): ApiMutation<Claim, PriceClaimRequest> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...FORM_OPTIONS,
     mutationFn: (claim) => createPriceClaim(id, claim),
+    invalidates,
     successMessage: t('carryOut.claims.submitted'),
+    hasInlineError: true,
   });
 }
 
 export function useCreateDispute(id: string): ApiMutation<Claim, DisputeRequest> {
   const { t } = useTranslation();
   return useApiMutation({
-    ...FORM_OPTIONS,
     mutationFn: (dispute) => createDispute(id, dispute),
+    invalidates,
     successMessage: t('carryOut.claims.submitted'),
+    hasInlineError: true,
   });
 }

@@ -5,7 +5,6 @@ import type {
   DonationYearTotal,
   ReceiptLink,
 } from '@holgabun/contracts/donations';
-import type { User } from '@holgabun/contracts/users';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
@@ -18,9 +17,7 @@ import {
   listDonationYearTotals,
   requestReceipt,
 } from '../api/donations';
-import { updateCurrentUser } from '../api/users';
 import { resolveApiUrl } from '../config/api-url';
-import { useAuth } from '../context/auth-context';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
@@ -76,13 +73,5 @@ export function useOpenReceipt(id: string): ApiMutation<ReceiptLink> {
   return useApiMutation({
     mutationFn: () => getReceiptLink(id),
     onSuccess: ({ receiptUrl }) => openURL(resolveApiUrl(receiptUrl)),
-  });
-}
-
-export function useDeleteTaxId(): ApiMutation<User> {
-  const { setUser } = useAuth();
-  return useApiMutation({
-    mutationFn: () => updateCurrentUser({ taxId: null }),
-    onSuccess: setUser,
   });
 }

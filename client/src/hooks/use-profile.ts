@@ -20,3 +20,11 @@ export function useUpdateProfile(): ApiMutation<User, UpdateUserRequest> {
     hasInlineError: true,
   });
 }
+
+export function useDeleteTaxId(): ApiMutation<User> {
+  const { setUser } = useAuth();
+  return useApiMutation({
+    mutationFn: () => updateCurrentUser({ taxId: null }),
+    onSuccess: setUser,
+  });
+}

@@ -1,15 +1,26 @@
-import type { PickupRequest, PickupRequestDetail } from '@holgabun/contracts/pickup-requests';
+import type {
+  CreatePickupRequest,
+  PickupRequest,
+  PickupRequestDetail,
+} from '@holgabun/contracts/pickup-requests';
 import type { FeedPost, SharePost, SharePostDetail } from '@holgabun/contracts/share-posts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import {
+  createPickupRequest,
+  deleteSharePost,
   type FeedFilter,
   getPickupRequest,
   getSharePost,
   listNearbyPosts,
   listOwnPosts,
   listPickupRequests,
+  type PickupAction,
+  sendPickupAction,
 } from '../api/share';
+import { goBack } from '../utils/navigation';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 /** Posts, requests and chats show one another's state, so a change refetches all three. */
@@ -47,4 +58,41 @@ export function useOwnRequests(): PagedQuery<PickupRequest> {
 
 export function usePickupRequest(id: string): UseQueryResult<PickupRequestDetail> {
   return useQuery({ queryKey: ['pickup_request', id], queryFn: () => getPickupRequest(id) });
+}
+
+export function useDeleteSharePost(id: string): ApiMutation<SharePostDetail> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => deleteSharePost(id),
+    invalidates: SHARE_QUERY_ROOTS,
+    successMessage: t('share.post.deleted'),
+    onSuccess: goBack,
+  });
+}
+
+export function useCreatePickupRequest(
+  onSuccess: () => void,
+): ApiMutation<PickupRequestDetail, CreatePickupRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: createPickupRequest,
+    invalidates: SHARE_QUERY_ROOTS,
+    successMessage: t('share.requestForm.success'),
+    onSuccess,
+    hasInlineError: true,
+  });
+}
+
+export function usePickupAction(
+  id: string,
+  action: PickupAction,
+  onSuccess?: (request: PickupRequest) => void,
+): ApiMutation<PickupRequestDetail> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => sendPickupAction(id, action),
+    invalidates: SHARE_QUERY_ROOTS,
+    successMessage: t(`share.actions.${action}.success`),
+    onSuccess,
+  });
 }

@@ -1,17 +1,18 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses';
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAddressChoice } from '../../hooks/use-address-choice';
 import { useAddress, useAddresses } from '../../hooks/use-addresses';
-import { Field, IconCircle, PressableArea, Skeleton, Text } from '../ui';
+import { Field, type FormFieldProps, IconCircle, PressableArea, Skeleton, Text } from '../ui';
 import { AddressSheet } from './address-sheet';
 import { AddressSummary } from './address-summary';
 
-interface AddressFieldProps<Input extends FieldValues, Output> {
-  control: Control<Input, unknown, Output>;
-  name: Path<Input>;
+interface AddressFieldProps<Input extends FieldValues, Output> extends FormFieldProps<
+  Input,
+  Output
+> {
   label: string;
   hint?: string;
 }

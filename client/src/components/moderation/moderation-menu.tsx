@@ -2,10 +2,8 @@ import type { ReportTarget } from '@holgabun/contracts/moderation';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { blockUser } from '../../api/moderation';
-import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useConfirm } from '../../hooks/use-confirm';
-import { SHARE_QUERY_ROOTS } from '../../hooks/use-share';
+import { useBlockUser } from '../../hooks/use-moderation';
 import { IconButton, ListGroup, ListRow, Sheet } from '../ui';
 
 interface ModerationMenuProps {
@@ -26,12 +24,7 @@ export function ModerationMenu({
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [isOpen, setIsOpen] = useState(false);
-  const blockMutation = useApiMutation({
-    mutationFn: blockUser,
-    invalidates: ['blocks', ...SHARE_QUERY_ROOTS],
-    successMessage: t('moderation.blocked'),
-    onSuccess: onBlocked,
-  });
+  const blockMutation = useBlockUser(userId, onBlocked);
 
   function openReport(target: ReportTarget): void {
     setIsOpen(false);
@@ -47,7 +40,7 @@ export function ModerationMenu({
     });
     if (isConfirmed) {
       setIsOpen(false);
-      blockMutation.mutate(userId);
+      blockMutation.mutate();
     }
   }
 

@@ -1,11 +1,10 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses';
 import type { CustomerContact } from '@holgabun/contracts/partners';
 import { formatPhone } from '@holgabun/contracts/phone';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { showSuccessToast } from '../../services/feedback';
+import { copyText } from '../../services/clipboard';
 import { Card, Icon, IconButton, IconCircle, Text } from '../ui';
 import { CallButton } from './call-button';
 
@@ -15,8 +14,7 @@ export function CustomerCard({ customer }: { customer: CustomerContact }): React
 
   /** A navigation app finds the road address only without the unit. */
   async function copyRoadAddress(): Promise<void> {
-    await setStringAsync(address.roadAddress);
-    showSuccessToast(t('common.copied'));
+    await copyText(address.roadAddress);
   }
 
   return (

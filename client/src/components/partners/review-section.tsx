@@ -8,9 +8,10 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 import { showSuccessToast } from '../../services/feedback';
-import { Button, Card, FormError, FormTextField, Section, Sheet, Text } from '../ui';
+import { FormSheet } from '../form-sheet';
+import { Card, FormTextField, Section, Text } from '../ui';
 import { RatingInput } from './rating-stars';
 import { ReviewCard } from './review-card';
 
@@ -28,28 +29,15 @@ export function ReviewSection({ review, onSubmit }: ReviewSectionProps): ReactNo
     defaultValues: { rating: MAX_RATING, text: '' },
   });
   const { field: ratingField } = useController({ control: form.control, name: 'rating' });
-  const submitReview = createSubmitHandler(form, async (request) => {
+  async function submitReview(request: CreateReviewRequest): Promise<void> {
     await onSubmit(request);
-    setIsSheetVisible(false);
     showSuccessToast(t('partners.review.submitted'));
-  });
+  }
 
   function openSheet(rating: number): void {
     ratingField.onChange(rating);
     setIsSheetVisible(true);
   }
-
-  const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t('partners.review.submit')}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={submitReview}
-      />
-    </>
-  );
 
   return (
     <>
@@ -65,11 +53,13 @@ export function ReviewSection({ review, onSubmit }: ReviewSectionProps): ReactNo
           <RatingInput value={0} onChange={openSheet} />
         </Card>
       )}
-      <Sheet
+      <FormSheet
+        form={form}
         isVisible={isSheetVisible}
         title={t('partners.review.prompt')}
         onClose={() => setIsSheetVisible(false)}
-        footer={footer}
+        submitLabel={t('partners.review.submit')}
+        onSubmit={submitReview}
       >
         <RatingInput value={Number(ratingField.value)} onChange={ratingField.onChange} />
         <FormTextField
@@ -80,7 +70,7 @@ export function ReviewSection({ review, onSubmit }: ReviewSectionProps): ReactNo
           maxCharacters={MAX_REVIEW_LENGTH}
           multiline
         />
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

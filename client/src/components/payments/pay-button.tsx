@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage, hasErrorCode } from '../../api/api-error';
+import { getErrorMessage, isConnectionError } from '../../api/api-error';
 import type { PaymentFlow } from '../../hooks/use-payment';
 import { formatMoney } from '../../localization/formatters';
 import { Button, Notice } from '../ui';
@@ -19,7 +19,7 @@ function PaymentNotice({ payment }: { payment: PaymentFlow }): ReactNode {
   if (phase === 'failed') {
     return <Notice tone="error" message={t('payments.failed')} />;
   }
-  if (hasErrorCode(requestError, 'REQUEST_TIMEOUT', 'NETWORK_UNAVAILABLE')) {
+  if (isConnectionError(requestError)) {
     return <Notice tone="error" message={t('payments.unknownResult')} />;
   }
   return requestError && <Notice tone="error" message={getErrorMessage(requestError)} />;

@@ -1,21 +1,15 @@
 import type { BankAccount } from '@holgabun/contracts/bank-account';
 import { isPayoutOutstanding, type Payout } from '@holgabun/contracts/payouts';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePayoutAccount } from '../../hooks/use-payouts';
-import { showSuccessToast } from '../../services/feedback';
+import { copyText } from '../../services/clipboard';
 import { Button, Card, IconCircle, Notice, QueryBoundary, Text } from '../ui';
 import { PayoutReportNotice } from './payout-report-notice';
 
 function AccountCard({ bank, accountNo, holderName }: BankAccount): ReactNode {
   const { t } = useTranslation();
-
-  async function copyAccountNo(): Promise<void> {
-    await setStringAsync(accountNo);
-    showSuccessToast(t('common.copied'));
-  }
 
   return (
     <Card>
@@ -31,7 +25,7 @@ function AccountCard({ bank, accountNo, holderName }: BankAccount): ReactNode {
         size="small"
         icon="content-copy"
         label={t('account.transfer.copy')}
-        onPress={copyAccountNo}
+        onPress={() => copyText(accountNo)}
       />
     </Card>
   );

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { Card, QuantityStepper, Text } from '../ui';
+import { Card, type FormFieldProps, QuantityStepper, Text } from '../ui';
 
-interface CountFieldProps<Input extends FieldValues, Output> {
-  control: Control<Input, unknown, Output>;
-  name: Path<Input>;
+interface CountFieldProps<Input extends FieldValues, Output> extends FormFieldProps<Input, Output> {
   label: string;
   hint: string;
   max: number;

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ReasonSheet } from '../ui';
+import { ReasonButton } from '../reason-button';
 
 interface ReleaseJobButtonProps {
   label: string;
@@ -15,20 +15,14 @@ export function ReleaseJobButton({
   onSubmit,
 }: ReleaseJobButtonProps): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <Button label={label} variant="destructive" onPress={() => setIsOpen(true)} />
-      <ReasonSheet
-        isVisible={isOpen}
-        title={label}
-        description={description}
-        label={t('clothes.job.release.reason')}
-        submitLabel={t('clothes.job.release.submit')}
-        isDestructive
-        onSubmit={onSubmit}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <ReasonButton
+      label={label}
+      title={label}
+      description={description}
+      reasonLabel={t('clothes.job.release.reason')}
+      submitLabel={t('clothes.job.release.submit')}
+      onSubmit={onSubmit}
+    />
   );
 }

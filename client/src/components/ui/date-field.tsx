@@ -56,7 +56,7 @@ function DateCard({ date, today, isSelected, onPress, onLayout }: DateCardProps)
 }
 
 /** Dates are calendar dates (`YYYY-MM-DD`). An empty `value` selects nothing. */
-interface DateFieldProps extends FieldProps {
+export interface DateFieldProps extends FieldProps {
   value: string;
   onChange: (date: string) => void;
   minimumDate: string;

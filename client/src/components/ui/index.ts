@@ -18,7 +18,6 @@ export * from './paged-list';
 export * from './pressable-area';
 export * from './quantity-stepper';
 export * from './query-boundary';
-export * from './reason-sheet';
 export * from './screen';
 export * from './search-field';
 export * from './section';

@@ -2,10 +2,13 @@ import type { RecordType } from '@holgabun/contracts/records';
 import type { StatusChange } from '@holgabun/contracts/status-history';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDateTime } from '../../localization/formatters';
 import { getStatusLabel } from '../../localization/messages';
+import { Card } from './card';
 import { Icon, IconCircle } from './icon';
+import { Section } from './section';
 import { getStatusStyle } from './status-styles';
 import { Text } from './text';
 
@@ -102,5 +105,16 @@ export function Timeline({
         />
       ))}
     </View>
+  );
+}
+
+export function TimelineSection(props: TimelineProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('common.progress')}>
+      <Card>
+        <Timeline {...props} />
+      </Card>
+    </Section>
   );
 }

@@ -4,12 +4,11 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';
 import {
-  Button,
-  FormError,
   FormTextField,
   Notice,
   Screen,
   SelectField,
+  SubmitButton,
   Text,
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
@@ -38,17 +37,7 @@ export function PayoutAccountScreen(): ReactNode {
     goBack();
   });
 
-  const footer = (
-    <>
-      <FormError control={control} />
-      <Button
-        label={t('common.save')}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={saveAccount}
-      />
-    </>
-  );
+  const footer = <SubmitButton control={control} label={t('common.save')} onPress={saveAccount} />;
 
   return (
     <Screen title={t('account.payout.title')} footer={footer}>

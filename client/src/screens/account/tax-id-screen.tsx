@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ConfirmButton } from '../../components/confirm-button';
 import { TaxIdField } from '../../components/tax-id-field';
-import { Button, FormError, Notice, Screen, Text } from '../../components/ui';
+import { Notice, Screen, SubmitButton, Text } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
-import { useDeleteTaxId } from '../../hooks/use-donations';
-import { useUpdateProfile } from '../../hooks/use-profile';
+import { useDeleteTaxId, useUpdateProfile } from '../../hooks/use-profile';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
 import { showSuccessToast } from '../../services/feedback';
 import { goBack } from '../../utils/navigation';
@@ -29,15 +28,7 @@ export function TaxIdScreen(): ReactNode {
   });
 
   const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t('common.save')}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={saveTaxId}
-      />
-    </>
+    <SubmitButton control={form.control} label={t('common.save')} onPress={saveTaxId} />
   );
 
   return (

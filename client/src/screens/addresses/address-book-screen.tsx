@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddAddressButton } from '../../components/addresses/add-address-button';
 import { AddressSummary } from '../../components/addresses/address-summary';
+import { ConfirmButton } from '../../components/confirm-button';
 import {
   Badge,
   Button,
@@ -18,28 +19,14 @@ import {
 } from '../../components/ui';
 import { useDeleteAddress } from '../../hooks/use-address-mutations';
 import { useAddresses } from '../../hooks/use-addresses';
-import { useConfirm } from '../../hooks/use-confirm';
 import { useSelectedAddress } from '../../hooks/use-selected-address';
 
 function AddressCard({ address }: { address: Address }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const deletion = useDeleteAddress();
+  const deletion = useDeleteAddress(address.id);
   const { address: selectedAddress, selectAddress } = useSelectedAddress();
   const { id, label } = address;
   const isSelected = id === selectedAddress?.id;
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('addresses.deleteTitle', { label }),
-      message: t('addresses.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate(id);
-    }
-  }
 
   return (
     <Card isPadded={false}>
@@ -70,16 +57,17 @@ function AddressCard({ address }: { address: Address }): ReactNode {
           onPress={() => router.push(`/addresses/${id}`)}
         />
         <View className="w-px bg-border" />
-        <Button
+        <ConfirmButton
           label={t('common.delete')}
           accessibilityLabel={t('addresses.deleteNamed', { label })}
           icon="trash-can-outline"
           variant="ghost"
           size="small"
           className="flex-1"
-          requiresNetwork
-          isLoading={deletion.isPending}
-          onPress={confirmDeletion}
+          question={t('addresses.deleteTitle', { label })}
+          message={t('addresses.deleteMessage')}
+          isDestructive
+          mutation={deletion}
         />
       </View>
     </Card>

@@ -5,13 +5,12 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RoleField } from '../../components/role-field';
 import {
-  Button,
   Checkbox,
-  FormError,
   FormTextField,
   ListGroup,
   ListRow,
   Screen,
+  SubmitButton,
   Text,
 } from '../../components/ui';
 import { useAuth } from '../../context/auth-context';
@@ -43,11 +42,9 @@ export function OnboardingScreen(): ReactNode {
           />
         )}
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={t('auth.onboarding.submit')}
-        isLoading={onboarding.isPending}
-        requiresNetwork
         onPress={submitProfile}
       />
     </>

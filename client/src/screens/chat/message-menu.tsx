@@ -1,11 +1,10 @@
 import type { ChatMessage } from '@holgabun/contracts/chat';
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Sheet } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
-import { showSuccessToast } from '../../services/feedback';
+import { copyText } from '../../services/clipboard';
 
 interface MessageMenuProps {
   message: ChatMessage;
@@ -18,8 +17,7 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactNode {
 
   async function copyMessage(): Promise<void> {
     onClose();
-    await setStringAsync(message.text);
-    showSuccessToast(t('common.copied'));
+    await copyText(message.text);
   }
 
   function reportMessage(): void {

@@ -11,16 +11,8 @@ import { JobStatusPanel } from '../../components/partners/job-status-panel';
 import { AcceptedItems } from '../../components/pickups/accepted-items';
 import { CountField } from '../../components/pickups/count-field';
 import { PickupDateField } from '../../components/pickups/pickup-date-field';
-import {
-  Button,
-  FormError,
-  FormTextField,
-  Notice,
-  QueryBoundary,
-  Screen,
-  StepIndicator,
-  Text,
-} from '../../components/ui';
+import { StepFormScreen } from '../../components/step-form-screen';
+import { FormTextField, Notice, QueryBoundary, Text } from '../../components/ui';
 import { useCreateClothesPickup } from '../../hooks/use-clothes-pickups';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useFormSteps } from '../../hooks/use-form-steps';
@@ -64,36 +56,23 @@ export function NewClothesPickupScreen(): ReactNode {
     router.replace(`/clothes-pickups/${pickup.id}`);
   });
 
-  const footer = (
-    <>
-      <FormError control={control} />
-      {settingsQuery.data && (
-        <PayoutEstimate
-          label={t('clothes.estimatedPayout')}
-          kilograms={estKg}
-          ratePerKg={settingsQuery.data.clothesRatePerKg}
-        />
-      )}
-      {steps.isLast ? (
-        <Button
-          label={t('clothes.form.submit')}
-          isLoading={form.formState.isSubmitting}
-          requiresNetwork
-          onPress={submitPickup}
-        />
-      ) : (
-        <Button label={t('common.next')} onPress={steps.goNext} />
-      )}
-    </>
+  const estimate = settingsQuery.data && (
+    <PayoutEstimate
+      label={t('clothes.estimatedPayout')}
+      kilograms={estKg}
+      ratePerKg={settingsQuery.data.clothesRatePerKg}
+    />
   );
 
   return (
-    <Screen
+    <StepFormScreen
       title={t('clothes.title')}
-      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
-      onBack={steps.goBack}
-      scrollResetKey={steps.index}
-      footer={footer}
+      control={control}
+      steps={steps}
+      stepLabels={stepLabels}
+      summary={estimate}
+      submitLabel={t('clothes.form.submit')}
+      onSubmit={submitPickup}
     >
       {steps.index === 0 && (
         <>
@@ -138,6 +117,6 @@ export function NewClothesPickupScreen(): ReactNode {
           <IntermediaryNotice />
         </>
       )}
-    </Screen>
+    </StepFormScreen>
   );
 }

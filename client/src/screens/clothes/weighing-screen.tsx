@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { JobStatusPanel } from '../../components/partners/job-status-panel';
 import { PhotoField } from '../../components/photos/photo-field';
-import { Button, FormError, FormTextField, QueryBoundary, Screen } from '../../components/ui';
+import { FormTextField, QueryBoundary, Screen, SubmitButton } from '../../components/ui';
 import { useClothesJob, useWeighClothes } from '../../hooks/use-clothes-jobs';
 import { useConfirm } from '../../hooks/use-confirm';
 import { useDraftForm } from '../../hooks/use-draft-form';
@@ -57,20 +57,18 @@ export function WeighingScreen(): ReactNode {
   });
 
   const footer = query.data && (
-    <>
-      <FormError control={control} />
-      <PayoutEstimate
-        label={t('clothes.weighing.payout')}
-        kilograms={typedKg}
-        ratePerKg={query.data.ratePerKg}
-      />
-      <Button
-        label={t('clothes.weighing.submit')}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={submitWeight}
-      />
-    </>
+    <SubmitButton
+      control={control}
+      summary={
+        <PayoutEstimate
+          label={t('clothes.weighing.payout')}
+          kilograms={typedKg}
+          ratePerKg={query.data.ratePerKg}
+        />
+      }
+      label={t('clothes.weighing.submit')}
+      onPress={submitWeight}
+    />
   );
 
   return (

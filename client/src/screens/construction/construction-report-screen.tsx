@@ -1,24 +1,20 @@
 import type { ConstructionReportDetail } from '@holgabun/contracts/construction';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CopyShareButtons } from '../../components/copy-share-buttons';
 import {
-  Button,
   Card,
   Notice,
   QueryBoundary,
   Screen,
-  Section,
   StatusChip,
   SummaryRow,
   Text,
-  Timeline,
+  TimelineSection,
 } from '../../components/ui';
-import { useDeviceServices } from '../../context/device-services-context';
 import { useConstructionReport } from '../../hooks/use-construction-reports';
 import { useRouteId } from '../../hooks/use-route-id';
-import { showSuccessToast } from '../../services/feedback';
 import { RefileButton } from './refile-button';
 import { ReportSummary } from './report-summary';
 
@@ -30,13 +26,7 @@ interface ReportProps {
 
 function ReportNumberCard({ report }: ReportProps): ReactNode {
   const { t } = useTranslation();
-  const { shareText } = useDeviceServices();
   const { reportNo, siteAddress, status } = report;
-
-  async function copyReportNo(): Promise<void> {
-    await setStringAsync(reportNo);
-    showSuccessToast(t('common.copied'));
-  }
 
   return (
     <Card>
@@ -49,24 +39,10 @@ function ReportNumberCard({ report }: ReportProps): ReactNode {
       <Text variant="title" selectable className="py-3 text-center tracking-wider">
         {reportNo}
       </Text>
-      <View className="flex-row gap-2">
-        <Button
-          label={t('common.copy')}
-          icon="content-copy"
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          onPress={copyReportNo}
-        />
-        <Button
-          label={t('common.share')}
-          icon="share-variant-outline"
-          variant="secondary"
-          size="small"
-          className="flex-1"
-          onPress={() => shareText(t('construction.shareText', { reportNo, siteAddress }))}
-        />
-      </View>
+      <CopyShareButtons
+        copiedText={reportNo}
+        sharedText={t('construction.shareText', { reportNo, siteAddress })}
+      />
     </Card>
   );
 }
@@ -82,16 +58,12 @@ function ReportDetails({ report }: ReportProps): ReactNode {
         title={t(`construction.statusTitles.${status}`)}
         message={report.rejectionReason ?? t(`construction.nextSteps.${transportMethod}`)}
       />
-      <Section title={t('common.progress')}>
-        <Card>
-          <Timeline
-            recordType="construction_report"
-            history={report.history}
-            upcomingStatuses={status === 'submitted' ? ['accepted'] : []}
-            formatReason={() => null}
-          />
-        </Card>
-      </Section>
+      <TimelineSection
+        recordType="construction_report"
+        history={report.history}
+        upcomingStatuses={status === 'submitted' ? ['accepted'] : []}
+        formatReason={() => null}
+      />
       <ReportSummary report={report}>
         <SummaryRow
           label={t('construction.transport')}

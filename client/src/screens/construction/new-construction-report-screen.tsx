@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, Screen, StepIndicator } from '../../components/ui';
+import { StepFormScreen } from '../../components/step-form-screen';
 import { useAddress } from '../../hooks/use-addresses';
 import { useCreateConstructionReport } from '../../hooks/use-construction-reports';
 import { useDraftForm } from '../../hooks/use-draft-form';
@@ -45,33 +45,20 @@ export function NewConstructionReportScreen(): ReactNode {
     t('construction.steps.waste'),
     t('construction.steps.transport'),
   ];
-  const footer = (
-    <>
-      <FormError control={control} />
-      {steps.isLast ? (
-        <Button
-          label={t('construction.submit')}
-          requiresNetwork
-          isLoading={creation.isPending}
-          onPress={submit}
-        />
-      ) : (
-        <Button label={t('common.next')} disabledReason={disabledReason} onPress={steps.goNext} />
-      )}
-    </>
-  );
 
   return (
-    <Screen
+    <StepFormScreen
       title={t('construction.title')}
-      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
-      footer={footer}
-      onBack={steps.goBack}
-      scrollResetKey={steps.index}
+      control={control}
+      steps={steps}
+      stepLabels={stepLabels}
+      nextDisabledReason={disabledReason}
+      submitLabel={t('construction.submit')}
+      onSubmit={submit}
     >
       {steps.index === 0 && <SiteStep control={control} address={address} />}
       {steps.index === 1 && <WasteStep control={control} />}
       {steps.index === 2 && <TransportStep control={control} address={address} />}
-    </Screen>
+    </StepFormScreen>
   );
 }

@@ -4,7 +4,7 @@ import {
 } from '@holgabun/contracts/dictionary-suggestions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, FormTextField, Notice } from '../../components/ui';
+import { FormTextField, Notice, SubmitButton } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useCreateSuggestion } from '../../hooks/use-dictionary';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
@@ -49,11 +49,9 @@ export function SuggestionForm({ initialName }: { initialName: string }): ReactN
         maxCharacters={MAX_SUGGESTION_NOTE_LENGTH}
         multiline
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={t('dictionary.suggestion.submit')}
-        isLoading={mutation.isPending}
-        requiresNetwork
         onPress={submitSuggestion}
       />
     </>

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, IconButton, Screen, StepIndicator } from '../../components/ui';
+import { StepFormScreen } from '../../components/step-form-screen';
+import { Button, IconButton } from '../../components/ui';
 import { useCreateDonation } from '../../hooks/use-donations';
 import { useFormSteps } from '../../hooks/use-form-steps';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
@@ -30,24 +31,8 @@ export function NewDonationScreen(): ReactNode {
     return submitDonation();
   }
 
-  const footer = (
-    <>
-      <FormError control={form.control} />
-      {steps.isLast ? (
-        <Button
-          label={t('donations.form.submit')}
-          isLoading={form.formState.isSubmitting}
-          requiresNetwork
-          onPress={openReceiptPrompt}
-        />
-      ) : (
-        <Button label={t('common.next')} onPress={steps.goNext} />
-      )}
-    </>
-  );
-
   return (
-    <Screen
+    <StepFormScreen
       title={t('donations.title')}
       headerRight={
         <IconButton
@@ -56,10 +41,11 @@ export function NewDonationScreen(): ReactNode {
           onPress={() => router.push('/donations')}
         />
       }
-      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
-      onBack={steps.goBack}
-      scrollResetKey={steps.index}
-      footer={footer}
+      control={form.control}
+      steps={steps}
+      stepLabels={stepLabels}
+      submitLabel={t('donations.form.submit')}
+      onSubmit={openReceiptPrompt}
     >
       {steps.isLast ? <PickupStep form={form} /> : <GoodsStep form={form} />}
       <ReceiptDetailsSheet
@@ -77,6 +63,6 @@ export function NewDonationScreen(): ReactNode {
           />
         }
       />
-    </Screen>
+    </StepFormScreen>
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { markAllNotificationsRead } from '../../api/notifications';
 import {
   Button,
   formatBadgeCount,
@@ -8,8 +7,8 @@ import {
   Screen,
   SegmentedControl,
 } from '../../components/ui';
-import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useHomeSummary } from '../../hooks/use-home-summary';
+import { useMarkAllNotificationsRead } from '../../hooks/use-notifications';
 import { NotificationList } from './notification-list';
 import { ThreadList } from './thread-list';
 
@@ -19,10 +18,7 @@ export function InboxScreen(): ReactNode {
   const { t } = useTranslation();
   const { unreadMessageCount = 0, unreadNotificationCount = 0 } = useHomeSummary().data ?? {};
   const [segment, setSegment] = useState<Segment>(unreadMessageCount > 0 ? 'chats' : 'updates');
-  const markAllReadMutation = useApiMutation({
-    mutationFn: markAllNotificationsRead,
-    invalidates: ['notifications'],
-  });
+  const markAllReadMutation = useMarkAllNotificationsRead();
 
   function buildOption(value: Segment, unreadCount: number): Option<Segment> {
     const label = t(`inbox.segments.${value}`);

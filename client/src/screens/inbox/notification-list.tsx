@@ -4,11 +4,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { listNotifications, markNotificationRead } from '../../api/notifications';
 import { SERVICE_ICONS } from '../../components/activity-card';
 import { Card, EmptyState, IconCircle, type IconName, PagedList, Text } from '../../components/ui';
-import { useApiMutation } from '../../hooks/use-api-mutation';
-import { usePagedQuery } from '../../hooks/use-paged-query';
+import { useMarkNotificationRead, useNotifications } from '../../hooks/use-notifications';
 import { useServerNow } from '../../hooks/use-server-now';
 import { formatRelativeTime } from '../../localization/formatters';
 import { getNotificationText } from '../../localization/messages';
@@ -37,16 +35,11 @@ function NotificationCard({
   const text = getNotificationText(notification);
   const serviceName = t(`activity.types.${recordType}`, { defaultValue: '' });
   const age = formatRelativeTime(notification.createdAt, now);
-  // A failure leaves the entry unread, which needs no message.
-  const markReadMutation = useApiMutation({
-    mutationFn: markNotificationRead,
-    invalidates: ['notifications'],
-    hasInlineError: true,
-  });
+  const markReadMutation = useMarkNotificationRead(id);
 
   function openRecord(): void {
     if (isUnread) {
-      markReadMutation.mutate(id);
+      markReadMutation.mutate();
     }
     router.push(getRecordHref(recordType, recordId));
   }
@@ -78,7 +71,7 @@ function NotificationCard({
 export function NotificationList(): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow();
-  const query = usePagedQuery({ queryKey: ['notifications'], fetchPage: listNotifications });
+  const query = useNotifications();
   return (
     <PagedList
       query={query}

@@ -2,21 +2,14 @@ import type { BlockedUser } from '@holgabun/contracts/moderation';
 import { getSeoulDate } from '@holgabun/contracts/seoul-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listBlockedUsers, unblockUser } from '../../api/moderation';
 import { UserRow } from '../../components/share/user-row';
 import { Button, Card, EmptyState, PagedList, Screen } from '../../components/ui';
-import { useApiMutation } from '../../hooks/use-api-mutation';
-import { usePagedQuery } from '../../hooks/use-paged-query';
-import { SHARE_QUERY_ROOTS } from '../../hooks/use-share';
+import { useBlockedUsers, useUnblockUser } from '../../hooks/use-moderation';
 import { formatLongDate } from '../../localization/formatters';
 
 function BlockedUserCard({ user }: { user: BlockedUser }): ReactNode {
   const { t } = useTranslation();
-  const mutation = useApiMutation({
-    mutationFn: unblockUser,
-    invalidates: ['blocks', ...SHARE_QUERY_ROOTS],
-    successMessage: t('moderation.unblocked'),
-  });
+  const unblockMutation = useUnblockUser(user.id);
   const name = user.displayName ?? t('common.deletedUser');
   return (
     <Card>
@@ -29,8 +22,8 @@ function BlockedUserCard({ user }: { user: BlockedUser }): ReactNode {
             accessibilityLabel={t('moderation.unblockUser', { name })}
             variant="outline"
             size="small"
-            isLoading={mutation.isPending}
-            onPress={() => mutation.mutate(user.id)}
+            isLoading={unblockMutation.isPending}
+            onPress={() => unblockMutation.mutate()}
           />
         }
       />
@@ -40,7 +33,7 @@ function BlockedUserCard({ user }: { user: BlockedUser }): ReactNode {
 
 export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = usePagedQuery({ queryKey: ['blocks'], fetchPage: listBlockedUsers });
+  const query = useBlockedUsers();
   return (
     <Screen title={t('moderation.blockedUsers')} isScrollable={false}>
       <PagedList

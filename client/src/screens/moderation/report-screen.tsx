@@ -10,18 +10,15 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { createContentReport } from '../../api/moderation';
 import {
-  Button,
   ChoiceCards,
-  FormError,
   FormTextField,
   type IconName,
   Screen,
+  SubmitButton,
 } from '../../components/ui';
-import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useCreateContentReport } from '../../hooks/use-moderation';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
-import { goBack } from '../../utils/navigation';
 
 const REASON_ICONS: Record<ReportReason, IconName> = {
   payment_demanded: 'cash-remove',
@@ -38,12 +35,7 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
     defaultValues: { ...target, note: '' },
   });
   const { field: reason } = useController({ control: form.control, name: 'reason' });
-  const mutation = useApiMutation({
-    mutationFn: createContentReport,
-    successMessage: t('moderation.reported'),
-    onSuccess: goBack,
-    hasInlineError: true,
-  });
+  const createMutation = useCreateContentReport();
   const reasonOptions = REPORT_REASONS.map((value) => ({
     value,
     label: t(`moderation.reasons.${value}`),
@@ -54,16 +46,12 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
     <Screen
       title={t(`moderation.report.${target.targetType}`)}
       footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label={t('moderation.submit')}
-            isLoading={form.formState.isSubmitting}
-            disabledReason={reason.value ? undefined : t('moderation.reasonRequired')}
-            requiresNetwork
-            onPress={createSubmitHandler(form, mutation.mutateAsync)}
-          />
-        </>
+        <SubmitButton
+          control={form.control}
+          label={t('moderation.submit')}
+          disabledReason={reason.value ? undefined : t('moderation.reasonRequired')}
+          onPress={createSubmitHandler(form, createMutation.mutateAsync)}
+        />
       }
     >
       <ChoiceCards

@@ -4,8 +4,8 @@ import { canTransition } from '@holgabun/contracts/status-history';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ConfirmButton } from '../../components/confirm-button';
 import { Button } from '../../components/ui';
-import { useConfirm } from '../../hooks/use-confirm';
 import { useCancelOrder, useDeleteUnpaidOrder } from '../../hooks/use-orders';
 import { formatMoney } from '../../localization/formatters';
 import { RescheduleSheet } from './reschedule-sheet';
@@ -34,62 +34,36 @@ function RescheduleButton({ order }: OrderProps): ReactNode {
 
 function CancelButton({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const cancellation = useCancelOrder(order.id);
-
-  async function confirmCancellation(): Promise<void> {
-    const amount = formatMoney(order.totalKrw);
-    const isConfirmed = await confirm({
-      title: t('orders.cancel.title'),
-      message:
-        order.totalKrw > 0
-          ? t('orders.cancel.message', { amount })
-          : t('orders.cancel.freeMessage'),
-      confirmLabel: t('orders.cancel.action'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      cancellation.mutate();
-    }
-  }
+  const amount = formatMoney(order.totalKrw);
 
   return (
-    <Button
+    <ConfirmButton
       label={t('orders.cancel.action')}
       variant="destructive"
       size="small"
-      requiresNetwork
-      isLoading={cancellation.isPending}
-      onPress={confirmCancellation}
+      question={t('orders.cancel.title')}
+      message={
+        order.totalKrw > 0 ? t('orders.cancel.message', { amount }) : t('orders.cancel.freeMessage')
+      }
+      mutation={cancellation}
     />
   );
 }
 
 function DeleteButton({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const deletion = useDeleteUnpaidOrder(order.id);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('orders.unpaid.deleteTitle'),
-      message: t('orders.unpaid.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      deletion.mutate();
-    }
-  }
-
   return (
-    <Button
+    <ConfirmButton
       label={t('orders.unpaid.delete')}
       variant="destructive"
       size="small"
-      requiresNetwork
-      isLoading={deletion.isPending}
-      onPress={confirmDeletion}
+      question={t('orders.unpaid.deleteTitle')}
+      message={t('orders.unpaid.deleteMessage')}
+      confirmLabel={t('common.delete')}
+      mutation={deletion}
     />
   );
 }

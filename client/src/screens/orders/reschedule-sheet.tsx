@@ -3,9 +3,9 @@ import { type Order, rescheduleOrderRequestSchema } from '@holgabun/contracts/or
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, Sheet, Text } from '../../components/ui';
+import { FormSheet } from '../../components/form-sheet';
 import { useRescheduleOrder } from '../../hooks/use-orders';
-import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 import { getServerNow } from '../../store/server-time';
 import { PutOutDateField } from './put-out-date-field';
 
@@ -26,33 +26,20 @@ export function RescheduleSheet({
     },
   });
   const putOutDate = useWatch({ control: form.control, name: 'putOutDate' });
-  const submit = createSubmitHandler(form, async (request) => {
-    await rescheduling.mutateAsync(request);
-    onClose();
-  });
+  const isDateUnchanged = putOutDate === order.putOutDate && !rescheduling.isPending;
 
-  const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t('orders.reschedule.submit')}
-        requiresNetwork
-        isLoading={rescheduling.isPending}
-        disabledReason={
-          putOutDate === order.putOutDate && !rescheduling.isPending
-            ? t('orders.reschedule.sameDate')
-            : undefined
-        }
-        onPress={submit}
-      />
-    </>
-  );
   return (
-    <Sheet isVisible title={t('orders.reschedule.action')} onClose={onClose} footer={footer}>
-      <Text variant="label" weight="regular" color="muted">
-        {t('orders.reschedule.message')}
-      </Text>
+    <FormSheet
+      form={form}
+      isVisible
+      title={t('orders.reschedule.action')}
+      description={t('orders.reschedule.message')}
+      submitLabel={t('orders.reschedule.submit')}
+      disabledReason={isDateUnchanged ? t('orders.reschedule.sameDate') : undefined}
+      onSubmit={rescheduling.mutateAsync}
+      onClose={onClose}
+    >
       <PutOutDateField control={form.control} name="putOutDate" />
-    </Sheet>
+    </FormSheet>
   );
 }

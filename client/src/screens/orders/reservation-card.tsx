@@ -1,13 +1,11 @@
 import { formatReservationNo } from '@holgabun/contracts/reservation-number';
 import type { Order } from '@holgabun/contracts/orders';
-import { setStringAsync } from 'expo-clipboard';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, Card, GradientPanel, Text } from '../../components/ui';
-import { useDeviceServices } from '../../context/device-services-context';
+import { CopyShareButtons } from '../../components/copy-share-buttons';
+import { Card, GradientPanel, Text } from '../../components/ui';
 import { formatDate } from '../../localization/formatters';
-import { showSuccessToast } from '../../services/feedback';
 import { formatOrderTitle, formatPutOutLocation } from './order-text';
 
 // The screen's gutters and the card's padding.
@@ -28,28 +26,18 @@ export function ReservationCard({
   children,
 }: ReservationCardProps): ReactNode {
   const { t } = useTranslation();
-  const { shareText } = useDeviceServices();
   const { width } = useWindowDimensions();
   const fontSize = Math.min(
     MAX_FONT_SIZE,
     Math.floor((width - HORIZONTAL_INSETS) / NUMBER_WIDTH_EM),
   );
 
-  async function copyNumber(): Promise<void> {
-    await setStringAsync(reservationNo);
-    showSuccessToast(t('common.copied'));
-  }
-
-  function shareNumber(): Promise<void> {
-    return shareText(
-      t('orders.shareText', {
-        reservationNo: formatReservationNo(reservationNo),
-        items: formatOrderTitle(order.items),
-        date: formatDate(order.putOutDate),
-        location: formatPutOutLocation(order.putOutLocation),
-      }),
-    );
-  }
+  const sharedText = t('orders.shareText', {
+    reservationNo: formatReservationNo(reservationNo),
+    items: formatOrderTitle(order.items),
+    date: formatDate(order.putOutDate),
+    location: formatPutOutLocation(order.putOutLocation),
+  });
 
   return (
     <Card isPadded={false}>
@@ -72,24 +60,7 @@ export function ReservationCard({
       </GradientPanel>
       <View className="gap-4 p-4">
         {children}
-        <View className="flex-row gap-2.5">
-          <Button
-            label={t('common.copy')}
-            icon="content-copy"
-            variant="secondary"
-            size="small"
-            className="flex-1"
-            onPress={copyNumber}
-          />
-          <Button
-            label={t('common.share')}
-            icon="share-variant-outline"
-            variant="secondary"
-            size="small"
-            className="flex-1"
-            onPress={shareNumber}
-          />
-        </View>
+        <CopyShareButtons copiedText={reservationNo} sharedText={sharedText} />
       </View>
     </Card>
   );

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, FormError, FormTextField, QueryBoundary, Screen } from '../../components/ui';
+import { FormTextField, QueryBoundary, Screen, SubmitButton } from '../../components/ui';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { usePartnerAccount, useUpdateCoverage } from '../../hooks/use-partners';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
@@ -32,15 +32,7 @@ function CoverageForm({ partner }: { partner: Partner }): ReactNode {
   });
 
   const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t('common.save')}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={saveCoverage}
-      />
-    </>
+    <SubmitButton control={form.control} label={t('common.save')} onPress={saveCoverage} />
   );
 
   return (

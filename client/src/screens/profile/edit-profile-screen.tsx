@@ -4,7 +4,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { RoleField } from '../../components/role-field';
-import { Button, FormError, FormTextField, Screen } from '../../components/ui';
+import { FormTextField, Screen, SubmitButton } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useUpdateProfile } from '../../hooks/use-profile';
@@ -35,15 +35,7 @@ export function EditProfileScreen(): ReactNode {
   });
 
   const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t('common.save')}
-        isLoading={update.isPending}
-        requiresNetwork
-        onPress={submitProfile}
-      />
-    </>
+    <SubmitButton control={form.control} label={t('common.save')} onPress={submitProfile} />
   );
 
   return (

@@ -1,13 +1,14 @@
 import { parseInteger } from '@holgabun/contracts/fields';
 import type { ReactNode } from 'react';
-import { type Control, type FieldValues, type Path, useWatch } from 'react-hook-form';
+import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../components/ui';
+import { type FormFieldProps, FormTextField } from '../../components/ui';
 import { formatMoney } from '../../localization/formatters';
 
-interface AmountFieldProps<Input extends FieldValues, Output> {
-  control: Control<Input, unknown, Output>;
-  name: Path<Input>;
+interface AmountFieldProps<Input extends FieldValues, Output> extends FormFieldProps<
+  Input,
+  Output
+> {
   label: string;
 }
 

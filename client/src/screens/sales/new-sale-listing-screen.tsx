@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, Screen, StepIndicator } from '../../components/ui';
+import { StepFormScreen } from '../../components/step-form-screen';
 import { useFormSteps } from '../../hooks/use-form-steps';
 import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
 import { useCreateSaleListing } from '../../hooks/use-sale-listings';
@@ -29,33 +29,18 @@ export function NewSaleListingScreen(): ReactNode {
     router.replace(`/sale-listings/${listing.id}`);
   });
 
-  const footer = (
-    <>
-      <FormError control={form.control} />
-      {steps.isLast ? (
-        <Button
-          label={t('sales.form.submit')}
-          isLoading={form.formState.isSubmitting}
-          requiresNetwork
-          onPress={submitListing}
-        />
-      ) : (
-        <Button label={t('common.next')} onPress={steps.goNext} />
-      )}
-    </>
-  );
-
   return (
-    <Screen
+    <StepFormScreen
       title={t('sales.title')}
-      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
-      onBack={steps.goBack}
-      scrollResetKey={steps.index}
-      footer={footer}
+      control={form.control}
+      steps={steps}
+      stepLabels={stepLabels}
+      submitLabel={t('sales.form.submit')}
+      onSubmit={submitListing}
     >
       {steps.index === 0 && <ItemStep form={form} />}
       {steps.index === 1 && <ConditionStep form={form} />}
       {steps.isLast && <AddressStep form={form} />}
-    </Screen>
+    </StepFormScreen>
   );
 }

@@ -2,23 +2,15 @@ import type { SharePostDetail } from '@holgabun/contracts/share-posts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteSharePost } from '../../api/share';
 import { Button, IconButton } from '../../components/ui';
-import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useConfirm } from '../../hooks/use-confirm';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
-import { SHARE_QUERY_ROOTS } from '../../hooks/use-share';
-import { goBack } from '../../utils/navigation';
+import { useDeleteSharePost } from '../../hooks/use-share';
 
 export function OwnerHeaderActions({ post }: { post: SharePostDetail }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const deleteMutation = useApiMutation({
-    mutationFn: deleteSharePost,
-    invalidates: SHARE_QUERY_ROOTS,
-    successMessage: t('share.post.deleted'),
-    onSuccess: goBack,
-  });
+  const deleteMutation = useDeleteSharePost(post.id);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -31,7 +23,7 @@ export function OwnerHeaderActions({ post }: { post: SharePostDetail }): ReactNo
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteMutation.mutate(post.id);
+      deleteMutation.mutate();
     }
   }
 

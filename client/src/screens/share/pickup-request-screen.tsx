@@ -2,7 +2,6 @@ import type { AddressSnapshot } from '@holgabun/contracts/address-snapshot';
 import { formatFullAddress } from '@holgabun/contracts/addresses';
 import type { PickupRequestDetail } from '@holgabun/contracts/pickup-requests';
 import type { PickupRequestStatus } from '@holgabun/contracts/share-rules';
-import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +15,13 @@ import {
   ListRow,
   QueryBoundary,
   Screen,
-  Section,
   Text,
-  Timeline,
+  TimelineSection,
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useRouteId } from '../../hooks/use-route-id';
 import { usePickupRequest } from '../../hooks/use-share';
-import { showSuccessToast } from '../../services/feedback';
+import { copyText } from '../../services/clipboard';
 import { openChat } from './open-chat';
 import { PickupActionButton } from './pickup-action-button';
 import { PickupStatusPanel } from './pickup-status-panel';
@@ -38,11 +36,6 @@ const UPCOMING_STATUSES: Partial<Record<PickupRequestStatus, PickupRequestStatus
 function PickupAddress({ address }: { address: AddressSnapshot }): ReactNode {
   const { t } = useTranslation();
 
-  async function copyAddress(): Promise<void> {
-    await setStringAsync(formatFullAddress(address));
-    showSuccessToast(t('common.copied'));
-  }
-
   return (
     <ListGroup>
       <ListRow
@@ -50,7 +43,7 @@ function PickupAddress({ address }: { address: AddressSnapshot }): ReactNode {
         title={formatFullAddress(address)}
         subtitle={t('share.request.copyAddress')}
         trailing={<Icon name="content-copy" size={20} color="muted" />}
-        onPress={copyAddress}
+        onPress={() => copyText(formatFullAddress(address))}
       />
     </ListGroup>
   );
@@ -71,15 +64,11 @@ function RequestContent({ request }: { request: PickupRequestDetail }): ReactNod
         <UserRow name={request.pickerName} caption={formatPickerRecord(request.pickerRecord)} />
         {request.message !== '' && <Text>{request.message}</Text>}
       </Card>
-      <Section title={t('common.progress')}>
-        <Card>
-          <Timeline
-            recordType="pickup_request"
-            history={request.history}
-            upcomingStatuses={UPCOMING_STATUSES[status]}
-          />
-        </Card>
-      </Section>
+      <TimelineSection
+        recordType="pickup_request"
+        history={request.history}
+        upcomingStatuses={UPCOMING_STATUSES[status]}
+      />
       {status === 'pending' && isPicker && (
         <PickupActionButton {...secondaryProps} action="withdraw" />
       )}

@@ -3,11 +3,10 @@ import { MAX_PICKUP_MESSAGE_LENGTH } from '@holgabun/contracts/share-rules';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createPickupRequest } from '../../api/share';
-import { Button, Chip, FormError, FormTextField, Sheet } from '../../components/ui';
-import { useApiMutation } from '../../hooks/use-api-mutation';
-import { SHARE_QUERY_ROOTS } from '../../hooks/use-share';
-import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { FormSheet } from '../../components/form-sheet';
+import { Button, Chip, FormTextField } from '../../components/ui';
+import { useCreatePickupRequest } from '../../hooks/use-share';
+import { useZodForm } from '../../hooks/use-zod-form';
 
 const SUGGESTION_KEYS = ['today', 'weekend', 'flexible'] as const;
 
@@ -19,30 +18,12 @@ export function RequestButton({ postId }: { postId: string }): ReactNode {
     schema: createPickupRequestSchema,
     defaultValues: { postId, message: '' },
   });
-  const mutation = useApiMutation({
-    mutationFn: createPickupRequest,
-    invalidates: SHARE_QUERY_ROOTS,
-    successMessage: t('share.requestForm.success'),
-    onSuccess: () => setIsOpen(false),
-    hasInlineError: true,
-  });
+  const createMutation = useCreatePickupRequest(() => setIsOpen(false));
   const suggestions = SUGGESTION_KEYS.map((key) => t(`share.requestForm.suggestions.${key}`));
 
   function appendSuggestion(suggestion: string): void {
     form.setValue('message', `${form.getValues('message')} ${suggestion}`.trim());
   }
-
-  const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t('share.requestForm.submit')}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={createSubmitHandler(form, mutation.mutateAsync)}
-      />
-    </>
-  );
 
   return (
     <>
@@ -52,11 +33,13 @@ export function RequestButton({ postId }: { postId: string }): ReactNode {
         requiresNetwork
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
+      <FormSheet
+        form={form}
         isVisible={isOpen}
         title={t('share.requestForm.title')}
         onClose={() => setIsOpen(false)}
-        footer={footer}
+        submitLabel={t('share.requestForm.submit')}
+        onSubmit={createMutation.mutateAsync}
       >
         <FormTextField
           control={form.control}
@@ -75,7 +58,7 @@ export function RequestButton({ postId }: { postId: string }): ReactNode {
             />
           ))}
         </View>
-      </Sheet>
+      </FormSheet>
     </>
   );
 }

@@ -9,12 +9,11 @@ import { PhotoCarousel } from '../../components/photos/photo-carousel';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import {
   Button,
-  Card,
   Notice,
   QueryBoundary,
   Screen,
   Section,
-  Timeline,
+  TimelineSection,
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useRouteId } from '../../hooks/use-route-id';
@@ -45,15 +44,11 @@ function OwnerContent({ post }: { post: SharePostDetail }): ReactNode {
       <Section title={t('share.post.details')}>
         <PostSummary post={post} />
       </Section>
-      <Section title={t('common.progress')}>
-        <Card>
-          <Timeline
-            recordType="share_post"
-            history={post.history}
-            upcomingStatuses={UPCOMING_STATUSES[post.status]}
-          />
-        </Card>
-      </Section>
+      <TimelineSection
+        recordType="share_post"
+        history={post.history}
+        upcomingStatuses={UPCOMING_STATUSES[post.status]}
+      />
     </>
   );
 }

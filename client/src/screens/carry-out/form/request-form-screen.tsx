@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FormError, Screen, StepIndicator } from '../../../components/ui';
+import { StepFormScreen } from '../../../components/step-form-screen';
 import { useCreateCarryOut } from '../../../hooks/use-carry-out';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useFormSteps } from '../../../hooks/use-form-steps';
@@ -41,7 +41,6 @@ export function RequestFormScreen(): ReactNode {
   });
   const steps = useFormSteps(form, REQUEST_STEP_FIELDS);
   const stepName = STEP_NAMES[steps.index];
-  const { isSubmitting } = form.formState;
 
   const submitRequest = createSubmitHandler(form, async ({ photos, isBasement, ...values }) => {
     const fields = {
@@ -57,31 +56,19 @@ export function RequestFormScreen(): ReactNode {
   });
 
   const stepLabels = STEP_NAMES.map((name) => t(`carryOut.form.steps.${name}`));
-  const footer = steps.isLast ? (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t('carryOut.form.submit')}
-        isLoading={isSubmitting}
-        requiresNetwork
-        onPress={submitRequest}
-      />
-    </>
-  ) : (
-    <Button label={t('common.next')} onPress={steps.goNext} />
-  );
 
   return (
-    <Screen
+    <StepFormScreen
       title={t('carryOut.form.title')}
-      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
-      footer={footer}
-      onBack={steps.goBack}
-      scrollResetKey={steps.index}
+      control={form.control}
+      steps={steps}
+      stepLabels={stepLabels}
+      submitLabel={t('carryOut.form.submit')}
+      onSubmit={submitRequest}
     >
       {stepName === 'items' && <ItemsStep form={form} />}
       {stepName === 'location' && <LocationStep form={form} />}
       {stepName === 'date' && <DateStep form={form} />}
-    </Screen>
+    </StepFormScreen>
   );
 }

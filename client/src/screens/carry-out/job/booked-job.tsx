@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { CustomerCard } from '../../../components/partners/customer-card';
 import { JobStatusPanel } from '../../../components/partners/job-status-panel';
 import { PhotoField } from '../../../components/photos/photo-field';
-import { Button, Card, FormError, Notice, Screen, Section, Timeline } from '../../../components/ui';
+import { Button, Notice, Screen, SubmitButton, TimelineSection } from '../../../components/ui';
 import { getStatusStyle } from '../../../components/ui/status-styles';
 import { useCompleteJob, useStartJob } from '../../../hooks/use-carry-out-job';
 import { useDraftForm } from '../../../hooks/use-draft-form';
@@ -31,7 +31,7 @@ interface BookedJobProps {
 export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulToday();
-  const start = useStartJob();
+  const start = useStartJob(job.id);
   const completion = useCompleteJob(job.id);
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
@@ -41,7 +41,6 @@ export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNod
     schema,
     defaultValues: { photos: [] },
   });
-  const { isSubmitting } = form.formState;
   const stage = findBookingStage(job.status, booking.startedAt);
 
   const submitCompletion = createSubmitHandler(form, async ({ photos }) => {
@@ -50,22 +49,18 @@ export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNod
   });
 
   const nextAction = booking.startedAt ? (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t('carryOut.job.complete')}
-        isLoading={isSubmitting}
-        requiresNetwork
-        onPress={submitCompletion}
-      />
-    </>
+    <SubmitButton
+      control={form.control}
+      label={t('carryOut.job.complete')}
+      onPress={submitCompletion}
+    />
   ) : (
     <Button
       label={t('carryOut.job.start')}
       disabledReason={job.date > today ? t('carryOut.errors.JOB_DATE_NOT_REACHED') : undefined}
       isLoading={start.isPending}
       requiresNetwork
-      onPress={() => start.mutate(job.id)}
+      onPress={() => start.mutate()}
     />
   );
 
@@ -103,15 +98,11 @@ export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNod
       {stage?.name === 'done' && <JobResult booking={booking} />}
       {booking.customer && <CustomerCard customer={booking.customer} />}
       <WorkSummary work={job} location={`${job.districtName} ${job.neighborhood}`} />
-      <Section title={t('common.progress')}>
-        <Card>
-          <Timeline
-            recordType="carry_out"
-            history={booking.history}
-            upcomingStatuses={stage?.upcomingStatuses}
-          />
-        </Card>
-      </Section>
+      <TimelineSection
+        recordType="carry_out"
+        history={booking.history}
+        upcomingStatuses={stage?.upcomingStatuses}
+      />
       {job.status === 'booked' && <CancelJobButton jobId={job.id} priceKrw={booking.priceKrw} />}
     </Screen>
   );

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ReasonSheet } from '../../../components/ui';
+import { ReasonButton } from '../../../components/reason-button';
 import { useCancelJob } from '../../../hooks/use-carry-out-job';
 import { formatMoney } from '../../../localization/formatters';
 
@@ -12,26 +12,16 @@ export function CancelJobButton({
   priceKrw: number;
 }): ReactNode {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const cancellation = useCancelJob(jobId);
   return (
-    <>
-      <Button
-        label={t('carryOut.job.cancel')}
-        variant="destructive"
-        size="small"
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <ReasonSheet
-        isVisible={isSheetVisible}
-        title={t('carryOut.cancel.title')}
-        description={t('carryOut.job.cancelDescription', { amount: formatMoney(priceKrw) })}
-        label={t('carryOut.job.cancelReason')}
-        submitLabel={t('carryOut.cancel.booking')}
-        isDestructive
-        onSubmit={cancellation.mutateAsync}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
+    <ReasonButton
+      label={t('carryOut.job.cancel')}
+      size="small"
+      title={t('carryOut.cancel.title')}
+      description={t('carryOut.job.cancelDescription', { amount: formatMoney(priceKrw) })}
+      reasonLabel={t('carryOut.job.cancelReason')}
+      submitLabel={t('carryOut.cancel.booking')}
+      onSubmit={cancellation.mutateAsync}
+    />
   );
 }

@@ -8,16 +8,31 @@ import { quoteTermsSchema } from '@holgabun/contracts/quotes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { ConfirmButton } from '../../../components/confirm-button';
 import { JobStatusPanel } from '../../../components/partners/job-status-panel';
-import { Button, FormError, FormTextField, Screen, Section } from '../../../components/ui';
+import { FormTextField, Screen, Section, SubmitButton } from '../../../components/ui';
 import { useSaveQuote, useWithdrawQuote } from '../../../hooks/use-carry-out-job';
-import { useConfirm } from '../../../hooks/use-confirm';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { formatMoney, formatNumber } from '../../../localization/formatters';
 import { WorkSummary } from '../work-summary';
 
 const draftSchema = z.object({ priceKrw: z.string(), note: z.string() });
+
+function WithdrawQuoteButton({ quoteId }: { quoteId: string }): ReactNode {
+  const { t } = useTranslation();
+  const withdrawMutation = useWithdrawQuote(quoteId);
+  return (
+    <ConfirmButton
+      label={t('carryOut.quote.withdraw')}
+      variant="destructive"
+      size="small"
+      question={t('carryOut.quote.withdrawTitle')}
+      message={t('carryOut.quote.withdrawMessage')}
+      mutation={withdrawMutation}
+    />
+  );
+}
 
 interface OpenJobProps {
   job: CarryOutJob;
@@ -27,9 +42,7 @@ interface OpenJobProps {
 export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
   const { t } = useTranslation();
   const { quote } = job;
-  const confirm = useConfirm();
   const quoteSaving = useSaveQuote(job);
-  const withdrawal = useWithdrawQuote();
   const { form, clearDraft } = useDraftForm({
     name: `quote/${job.id}`,
     version: 1,
@@ -44,28 +57,12 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
     clearDraft();
   });
 
-  async function withdrawQuote(quoteId: string): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('carryOut.quote.withdrawTitle'),
-      message: t('carryOut.quote.withdrawMessage'),
-      confirmLabel: t('carryOut.quote.withdraw'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      withdrawal.mutate(quoteId);
-    }
-  }
-
   const footer = !quote?.isChosen && (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t(quote ? 'carryOut.quote.update' : 'carryOut.quote.send')}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={submitQuote}
-      />
-    </>
+    <SubmitButton
+      control={form.control}
+      label={t(quote ? 'carryOut.quote.update' : 'carryOut.quote.send')}
+      onPress={submitQuote}
+    />
   );
 
   return (
@@ -99,16 +96,7 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
           />
         </Section>
       )}
-      {quote && (
-        <Button
-          label={t('carryOut.quote.withdraw')}
-          variant="destructive"
-          size="small"
-          isLoading={withdrawal.isPending}
-          requiresNetwork
-          onPress={() => withdrawQuote(quote.id)}
-        />
-      )}
+      {quote && <WithdrawQuoteButton quoteId={quote.id} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IntermediaryNotice } from '../../../components/partners/intermediary-notice';
 import { JobStatusPanel } from '../../../components/partners/job-status-panel';
 import { PartnerCard } from '../../../components/partners/partner-card';
-import { Card, Section, Timeline } from '../../../components/ui';
+import { Section, TimelineSection } from '../../../components/ui';
 import { getStatusStyle } from '../../../components/ui/status-styles';
 import { formatDate } from '../../../localization/formatters';
 import { AmountSummary } from '../amount-summary';
@@ -46,15 +46,11 @@ export function BookingDetails({ request }: { request: CarryOutDetail }): ReactN
           />
         )}
       </Section>
-      <Section title={t('common.progress')}>
-        <Card>
-          <Timeline
-            recordType="carry_out"
-            history={request.history}
-            upcomingStatuses={stage?.upcomingStatuses}
-          />
-        </Card>
-      </Section>
+      <TimelineSection
+        recordType="carry_out"
+        history={request.history}
+        upcomingStatuses={stage?.upcomingStatuses}
+      />
       <CancelActions request={request} />
       <IntermediaryNotice />
     </>

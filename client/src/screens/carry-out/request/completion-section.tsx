@@ -15,7 +15,7 @@ export function CompletionSection({ request }: { request: CarryOutDetail }): Rea
   const { t } = useTranslation();
   const { id, claims } = request;
   const now = useServerNow();
-  const confirmation = useConfirmCarryOut();
+  const confirmation = useConfirmCarryOut(id);
   const reviewSubmission = useReviewCarryOut(id);
   const claimTypes = claims.map((claim) => claim.type);
   const canConfirmOrDispute = isDisputePeriodOpen(request, now) && !claimTypes.includes('dispute');
@@ -37,7 +37,7 @@ export function CompletionSection({ request }: { request: CarryOutDetail }): Rea
               label={t('carryOut.confirm.submit')}
               isLoading={confirmation.isPending}
               requiresNetwork
-              onPress={() => confirmation.mutate(id)}
+              onPress={() => confirmation.mutate()}
             />
             <Button
               label={t('carryOut.dispute.open')}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { PhotoField } from '../../../components/photos/photo-field';
-import { Button, FormError, FormTextField, Notice, Screen } from '../../../components/ui';
+import { FormTextField, Notice, Screen, SubmitButton } from '../../../components/ui';
 import { useCreateDispute } from '../../../hooks/use-carry-out';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
@@ -38,15 +38,11 @@ export function DisputeScreen(): ReactNode {
   });
 
   const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button
-        label={t('carryOut.dispute.submit')}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={submitDispute}
-      />
-    </>
+    <SubmitButton
+      control={form.control}
+      label={t('carryOut.dispute.submit')}
+      onPress={submitDispute}
+    />
   );
 
   return (

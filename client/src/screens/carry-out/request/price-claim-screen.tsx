@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { PhotoField } from '../../../components/photos/photo-field';
-import { Button, FormError, FormTextField, Screen, SummaryRow } from '../../../components/ui';
+import { FormTextField, Screen, SubmitButton, SummaryRow } from '../../../components/ui';
 import { useCarryOut, useCreatePriceClaim } from '../../../hooks/use-carry-out';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
@@ -52,23 +52,20 @@ export function PriceClaimScreen(): ReactNode {
     goBack();
   });
 
+  const summary = expectedRefundKrw > 0 && (
+    <SummaryRow
+      label={t('carryOut.priceClaim.expectedRefund')}
+      value={formatMoney(expectedRefundKrw)}
+      isEmphasized
+    />
+  );
   const footer = (
-    <>
-      <FormError control={control} />
-      {expectedRefundKrw > 0 && (
-        <SummaryRow
-          label={t('carryOut.priceClaim.expectedRefund')}
-          value={formatMoney(expectedRefundKrw)}
-          isEmphasized
-        />
-      )}
-      <Button
-        label={t('carryOut.priceClaim.submit')}
-        isLoading={form.formState.isSubmitting}
-        requiresNetwork
-        onPress={submitClaim}
-      />
-    </>
+    <SubmitButton
+      control={control}
+      summary={summary}
+      label={t('carryOut.priceClaim.submit')}
+      onPress={submitClaim}
+    />
   );
 
   return (

@@ -3,7 +3,8 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage, hasErrorCode } from '../../../api/api-error';
-import { Button, FormError, QueryBoundary, Screen, StepIndicator } from '../../../components/ui';
+import { StepFormScreen } from '../../../components/step-form-screen';
+import { QueryBoundary, Screen } from '../../../components/ui';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useFormSteps } from '../../../hooks/use-form-steps';
 import { usePartnerAccount, useSubmitApplication } from '../../../hooks/use-partners';
@@ -39,7 +40,6 @@ function ApplicationForm({ partner }: { partner: Partner | null }): ReactNode {
   });
   const steps = useFormSteps(form, BUSINESS_STEP_FIELDS);
   const stepName = STEP_NAMES[steps.index];
-  const { isSubmitting } = identityForm.formState;
 
   const submitApplication = createSubmitHandler(identityForm, async (identity) => {
     try {
@@ -58,33 +58,21 @@ function ApplicationForm({ partner }: { partner: Partner | null }): ReactNode {
   });
 
   const stepLabels = STEP_NAMES.map((name) => t(`partners.application.steps.${name}`));
-  const footer = steps.isLast ? (
-    <>
-      <FormError control={identityForm.control} />
-      <Button
-        label={t('partners.application.submit')}
-        isLoading={isSubmitting}
-        requiresNetwork
-        onPress={submitApplication}
-      />
-    </>
-  ) : (
-    <Button label={t('common.next')} onPress={steps.goNext} />
-  );
 
   return (
-    <Screen
+    <StepFormScreen
       title={t('partners.application.title')}
-      subheader={<StepIndicator labels={stepLabels} currentIndex={steps.index} />}
-      footer={footer}
-      onBack={steps.goBack}
-      scrollResetKey={steps.index}
+      control={identityForm.control}
+      steps={steps}
+      stepLabels={stepLabels}
+      submitLabel={t('partners.application.submit')}
+      onSubmit={submitApplication}
     >
       {stepName === 'business' && <BusinessStep form={form} />}
       {stepName === 'services' && <ServicesStep form={form} />}
       {stepName === 'documents' && <DocumentsStep form={form} />}
       {stepName === 'identity' && <IdentityStep form={identityForm} />}
-    </Screen>
+    </StepFormScreen>
   );
 }
 

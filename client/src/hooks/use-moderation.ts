@@ -1,0 +1,46 @@
+import type {
+  BlockedUser,
+  ContentReport,
+  CreateContentReportRequest,
+} from '@holgabun/contracts/moderation';
+import { useTranslation } from 'react-i18next';
+import { blockUser, createContentReport, listBlockedUsers, unblockUser } from '../api/moderation';
+import { goBack } from '../utils/navigation';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type PagedQuery, usePagedQuery } from './use-paged-query';
+import { SHARE_QUERY_ROOTS } from './use-share';
+
+const invalidates = ['blocks', ...SHARE_QUERY_ROOTS];
+
+export function useBlockedUsers(): PagedQuery<BlockedUser> {
+  return usePagedQuery({ queryKey: ['blocks'], fetchPage: listBlockedUsers });
+}
+
+export function useBlockUser(userId: string, onSuccess?: () => void): ApiMutation<BlockedUser> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => blockUser(userId),
+    invalidates,
+    successMessage: t('moderation.blocked'),
+    onSuccess,
+  });
+}
+
+export function useUnblockUser(userId: string): ApiMutation<void> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => unblockUser(userId),
+    invalidates,
+    successMessage: t('moderation.unblocked'),
+  });
+}
+
+export function useCreateContentReport(): ApiMutation<ContentReport, CreateContentReportRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: createContentReport,
+    successMessage: t('moderation.reported'),
+    onSuccess: goBack,
+    hasInlineError: true,
+  });
+}

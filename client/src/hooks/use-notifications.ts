@@ -1,0 +1,27 @@
+import type { Notification } from '@holgabun/contracts/notifications';
+import {
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from '../api/notifications';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type PagedQuery, usePagedQuery } from './use-paged-query';
+
+const invalidates = ['notifications'];
+
+export function useNotifications(): PagedQuery<Notification> {
+  return usePagedQuery({ queryKey: ['notifications'], fetchPage: listNotifications });
+}
+
+/** A failure leaves the notification unread, which needs no message. */
+export function useMarkNotificationRead(id: string): ApiMutation<Notification> {
+  return useApiMutation({
+    mutationFn: () => markNotificationRead(id),
+    invalidates,
+    hasInlineError: true,
+  });
+}
+
+export function useMarkAllNotificationsRead(): ApiMutation<void> {
+  return useApiMutation({ mutationFn: markAllNotificationsRead, invalidates });
+}
