@@ -12,8 +12,9 @@ type Label = string | RegExp;
 /** Waits until the control is enabled. Of several matches it takes the last, which an open sheet has. */
 function findControl(label: Label) {
   return waitFor(() => {
-    const control = screen.getAllByLabelText(label).at(-1);
-    assert(control);
+    // `getAllByLabelText` would print the whole tree on each failed attempt.
+    const control = screen.queryAllByLabelText(label).at(-1);
+    assert(control, `no control has the label ${label}`);
     expect(control).toBeEnabled();
     return control;
   });

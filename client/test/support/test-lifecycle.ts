@@ -8,6 +8,9 @@ import { cancelQueryTimers } from './query-timers';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 8;
+
 beforeEach(async () => {
   // Responses from the real API arrive between a test's steps, as they do on a phone. React's
   // setting for end-to-end tests lets it render them without `act`.
