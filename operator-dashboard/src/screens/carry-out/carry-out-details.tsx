@@ -1,3 +1,4 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
 import type { OperatorCarryOut } from '@holgabun/contracts/operator-carry-out';
 import type { TFunction } from 'i18next';
 import Link from 'next/link';
@@ -9,7 +10,6 @@ import { Detail, DetailList } from '../../components/details';
 import { PaidAmount } from '../../components/paid-amount';
 import { PhotoGallery } from '../../components/photo-gallery';
 import { useFormatters } from '../../hooks/use-formatters';
-import { formatAddress } from '../../utils/addresses';
 
 function formatFloor(t: TFunction, floor: number): string {
   if (floor === 0) {
@@ -38,7 +38,7 @@ export function CarryOutDetails({ request }: { request: OperatorCarryOut }): Rea
         <CaptionedText
           caption={`${formatFloor(t, request.floor)} · ${t(request.hasLift ? 'carryOut.hasLift' : 'carryOut.noLift')}`}
         >
-          {formatAddress(request.address)}
+          {formatFullAddress(request.address)}
         </CaptionedText>
       </Detail>
       <Detail label={t('carryOut.date')}>{formatDate(request.date)}</Detail>

@@ -1,3 +1,4 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
 import type { OperatorDonationDetail, ValuationLine } from '@holgabun/contracts/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Dialog } from '../../components/dialogs/dialog';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { Timeline } from '../../components/timeline';
 import { useFormatters } from '../../hooks/use-formatters';
-import { formatAddress } from '../../utils/addresses';
 import { DonationActions } from './donation-actions';
 import { DonationStatusBadge } from './donation-status-badge';
 
@@ -43,7 +43,7 @@ export function DonationDialog({
         <Detail label={t('donations.donor')}>
           <Contact name={donation.donorName} phone={donation.donorPhone} />
         </Detail>
-        <Detail label={t('common.address')}>{formatAddress(donation.address)}</Detail>
+        <Detail label={t('common.address')}>{formatFullAddress(donation.address)}</Detail>
         <Detail label={t('donations.boxes')}>{donation.boxes}</Detail>
         <Detail label={t('donations.pickupDate')}>{formatDate(donation.pickupDate)}</Detail>
         <Detail label={t('donations.collectedDate')}>

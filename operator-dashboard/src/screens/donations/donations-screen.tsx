@@ -1,5 +1,6 @@
 'use client';
 
+import { formatFullAddress } from '@holgabun/contracts/addresses';
 import type { OperatorDonation } from '@holgabun/contracts/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,6 @@ import { useOpenRecord } from '../../hooks/use-open-record';
 import { usePagedList } from '../../hooks/use-paged-list';
 import { useQueueCounts } from '../../hooks/use-queue-counts';
 import { useStatusFilter } from '../../hooks/use-status-filter';
-import { formatAddress } from '../../utils/addresses';
 import { DonationDialog } from './donation-dialog';
 import { DonationStatusBadge } from './donation-status-badge';
 
@@ -56,7 +56,7 @@ export function DonationsScreen(): ReactNode {
     },
     { header: t('common.item'), renderCell: ({ kind }) => t(`donations.kinds.${kind}`) },
     { header: t('donations.boxes'), kind: 'number', renderCell: (donation) => donation.boxes },
-    { header: t('common.address'), renderCell: (donation) => formatAddress(donation.address) },
+    { header: t('common.address'), renderCell: (donation) => formatFullAddress(donation.address) },
     {
       header: t('donations.pickupDate'),
       kind: 'compact',

@@ -1,3 +1,4 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
 import type { CollectionListQuery, OperatorOrder } from '@holgabun/contracts/operator-orders';
 import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/order-rules';
 import type { Order } from '@holgabun/contracts/orders';
@@ -16,7 +17,6 @@ import { QueryContent } from '../../components/query-states';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { formatAddress } from '../../utils/addresses';
 import { BulkCollectButton } from './bulk-collect-button';
 import { OrderStatusBadge } from './order-status-badge';
 import { formatOrderNo } from './order-text';
@@ -60,7 +60,9 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
     {
       header: t('common.address'),
       renderCell: (order) => (
-        <CaptionedText caption={order.putOutLocation}>{formatAddress(order.address)}</CaptionedText>
+        <CaptionedText caption={order.putOutLocation}>
+          {formatFullAddress(order.address)}
+        </CaptionedText>
       ),
     },
     { header: t('common.item'), renderCell: renderLines },

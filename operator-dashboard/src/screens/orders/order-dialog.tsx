@@ -1,3 +1,4 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses';
 import type { OperatorOrderDetail } from '@holgabun/contracts/operator-orders';
 import { calculateOrderTotal } from '@holgabun/contracts/order-rules';
 import type { OrderLine } from '@holgabun/contracts/orders';
@@ -16,7 +17,6 @@ import { PhotoGallery } from '../../components/photo-gallery';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { Timeline } from '../../components/timeline';
 import { useFormatters } from '../../hooks/use-formatters';
-import { formatAddress } from '../../utils/addresses';
 import { OrderActions } from './order-actions';
 import { OrderStatusBadge } from './order-status-badge';
 import { formatCollectionFailure, formatOrderHistoryReason, formatOrderNo } from './order-text';
@@ -63,7 +63,7 @@ function OrderDialog({
         <Detail label={t('common.resident')}>
           <Contact name={order.resident?.displayName} phone={order.resident?.phone} />
         </Detail>
-        <Detail label={t('common.address')}>{formatAddress(order.address)}</Detail>
+        <Detail label={t('common.address')}>{formatFullAddress(order.address)}</Detail>
         <Detail label={t('orders.putOutDate')}>{formatDate(order.putOutDate)}</Detail>
         <Detail label={t('orders.putOutLocation')}>{order.putOutLocation}</Detail>
         <Detail label={t('common.total')}>
