@@ -76,6 +76,12 @@ export async function signInUser(apiUrl: string, profile: TestProfile): Promise<
   return { ...session, api: createApiClient(apiUrl, { authorization: `Bearer ${session.token}` }) };
 }
 
+export async function signInOperator(apiUrl: string): Promise<ApiClient> {
+  const response = await createApiClient(apiUrl).sendRequest('POST', '/dev/operator-sign-in');
+  const [cookie = ''] = String(response.headers.get('set-cookie')).split(';');
+  return createApiClient(apiUrl, { cookie });
+}
+
 export async function readSmsCode(api: ApiClient, phone: string): Promise<string> {
   const { items } = await api.get(`/dev/sms-messages?phone=${phone}`);
   return items[0].text.match(/\d{6}/)[0];

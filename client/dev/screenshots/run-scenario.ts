@@ -9,7 +9,12 @@ import {
 } from '../../src/config/storage-keys';
 import * as english from '../../src/localization/en';
 import * as korean from '../../src/localization/ko';
-import { createApiClient, SAMPLE_USERS, signInUser } from '../local-servers/api-client';
+import {
+  createApiClient,
+  SAMPLE_USERS,
+  signInOperator,
+  signInUser,
+} from '../local-servers/api-client';
 import type { Variant } from './options';
 import { capturePage, getViewport, trackRequests } from './page-capture';
 import type { Scenario } from './scenario';
@@ -96,7 +101,7 @@ export async function runScenario(scenario: Scenario, context: ScenarioContext):
     await scenario.runSteps?.({
       page,
       api,
-      signInApi: async (name) => (await signInUser(apiUrl, SAMPLE_USERS[name])).api,
+      signInOperator: () => signInOperator(apiUrl),
       t: (key, params) => translate(key, { ...params, defaultValue: key }),
       press: (label) => findControl(label).click(),
       typeText: (label, text) => findControl(label).fill(text),

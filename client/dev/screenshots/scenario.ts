@@ -6,8 +6,8 @@ export interface ScenarioTools {
   page: Page;
   /** Calls the API as the scenario's user. */
   api: ApiClient;
-  /** Returns a client that calls the API as another sample user. */
-  signInApi(user: SampleUserName): Promise<ApiClient>;
+  /** Returns a client that calls the API as the sample operator. */
+  signInOperator(): Promise<ApiClient>;
   /** Translates a key into the language of this run. */
   t(key: string, params?: Record<string, string | number>): string;
   press(label: string | RegExp): Promise<void>;

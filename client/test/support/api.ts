@@ -5,6 +5,7 @@ import {
   readSmsCode,
   SAMPLE_USERS,
   type SampleUserName,
+  signInOperator,
   signInUser,
   type TestAccount,
   type TestProfile,
@@ -28,10 +29,8 @@ export function signInSampleUser(name: SampleUserName) {
   return createUser(SAMPLE_USERS[name]);
 }
 
-export async function createOperatorApi() {
-  const response = await devApi.sendRequest('POST', '/dev/operator-sign-in');
-  const [cookie = ''] = String(response.headers.get('set-cookie')).split(';');
-  return createApiClient(API_URL, { cookie });
+export function createOperatorApi() {
+  return signInOperator(API_URL);
 }
 
 export async function uploadPhoto(account: TestAccount): Promise<Photo> {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Scenario, ScenarioTools } from '../scenario';
 
 function getOrderRoute(status: string, suffix = ''): Scenario['route'] {
@@ -27,6 +28,7 @@ export const scenarios: Scenario[] = [
       await press(t('orders.reschedule.action'));
     },
   },
+  { name: 'orders-deleted', user: 'resident', route: `/orders/${randomUUID()}` },
   { name: 'orders-new-without-address', user: 'new', route: '/orders/new' },
   {
     name: 'orders-new',

@@ -1,0 +1,67 @@
+import type { ApiClient } from '../../local-servers/api-client';
+import type { Scenario } from '../scenario';
+
+// Each scenario replaces the fee table of a district that no other scenario uses.
+const LOCATIONS = {
+  '11305': { roadAddress: '서울특별시 강북구 도봉로89길 13', lat: 37.6397, lng: 127.0255 },
+  '11320': { roadAddress: '서울특별시 도봉구 마들로 656', lat: 37.6688, lng: 127.0471 },
+  '11350': { roadAddress: '서울특별시 노원구 노해로 437', lat: 37.6542, lng: 127.0568 },
+};
+type DistrictCode = keyof typeof LOCATIONS;
+
+function createHomeRoute(districtCode: DistrictCode): Scenario['route'] {
+  return async (api) => {
+    await api.post('/addresses', { label: '우리 집', ...LOCATIONS[districtCode] });
+    return '/';
+  };
+}
+
+async function importFees(operatorApi: ApiClient, districtCode: DistrictCode, rows: string[]) {
+  const formData = new FormData();
+  formData.append('file', new Blob([['분류,품목,규격,수수료', ...rows].join('\n')]), 'fees.csv');
+  await operatorApi.post(`/operator/fee-imports?districtCode=${districtCode}`, formData);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'fees-no-table',
+    user: 'new',
+    route: createHomeRoute('11305'),
+    async runSteps({ api, signInOperator, press, t }) {
+      const operatorApi = await signInOperator();
+      await importFees(operatorApi, '11305', ['가구류,소파,3인용,7000']);
+      const feeItemId = await api.findId('/fee-items?districtCode=11305');
+      await operatorApi.delete(`/operator/fee-items/${feeItemId}`);
+      await press(t('home.sticker.title'));
+    },
+  },
+  {
+    name: 'fees-removed-item',
+    user: 'new',
+    route: createHomeRoute('11320'),
+    async runSteps({ page, signInOperator, press, t }) {
+      const operatorApi = await signInOperator();
+      await importFees(operatorApi, '11320', ['가구류,소파,3인용,7000']);
+      await press(t('home.sticker.title'));
+      await press(new RegExp(t('orders.form.add', { label: '.*3.*' })));
+      await importFees(operatorApi, '11320', ['가구류,의자,1인용,2000']);
+      await page.reload();
+      await page.getByText(t('orders.form.unavailable')).waitFor();
+    },
+  },
+  {
+    name: 'fees-several',
+    user: 'new',
+    route: createHomeRoute('11350'),
+    async runSteps({ signInOperator, press, capture, t }) {
+      const rows = ['가구류,소파,3인용,7000', '가구류,소파,3인용,10000'];
+      await importFees(await signInOperator(), '11350', rows);
+      await press(t('home.sticker.title'));
+      await press(new RegExp(t('orders.form.add', { label: '.*3.*' })));
+      await capture('items');
+      await press(t('common.next'));
+      await capture('put-out');
+      await press(t('common.next'));
+    },
+  },
+];
