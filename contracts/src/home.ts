@@ -5,6 +5,7 @@ import { userSchema } from './users.ts';
 /** What Home and the tab bar show, in one response. */
 export const homeSummarySchema = z.object({
   user: userSchema,
+  /** Records with a `pendingAction` come first. Each group is ordered newest first. */
   activeItems: z.array(activityItemSchema),
   unreadNotificationCount: z.int(),
   unreadMessageCount: z.int(),

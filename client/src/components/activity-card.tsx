@@ -6,10 +6,11 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/use-is-large-text';
 import { formatDate, formatMoney } from '../localization/formatters';
-import { getStatusLabel } from '../localization/messages';
+import { getLocalTitle, getStatusLabel } from '../localization/messages';
 import { getRecordHref } from '../utils/record-links';
-import { Card, IconCircle, type IconName, StatusChip, Text } from './ui';
+import { Card, Icon, IconCircle, type IconName, StatusChip, Text } from './ui';
 
 export const SERVICE_ICONS: Record<ActivityRecordType, IconName> = {
   order: 'sofa-outline',
@@ -22,9 +23,10 @@ export const SERVICE_ICONS: Record<ActivityRecordType, IconName> = {
   construction_report: 'hammer-wrench',
 };
 
-function getTitle({ recordType, title, itemCount }: ActivityItem, t: TFunction): string {
-  const count = itemCount ?? 1;
-  switch (recordType) {
+function getTitle(item: ActivityItem, t: TFunction): string {
+  const title = getLocalTitle(item);
+  const count = item.itemCount ?? 1;
+  switch (item.recordType) {
     case 'order':
       return count > 1 ? t('activity.orderTitle', { title, count: count - 1 }) : title;
     case 'sale_listing':
@@ -41,40 +43,60 @@ function getTitle({ recordType, title, itemCount }: ActivityItem, t: TFunction):
   }
 }
 
+function ActionPrompt({ text }: { text: string }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2 rounded-xl bg-primary-tint py-2 pl-3 pr-2">
+      <Text variant="caption" weight="semibold" color="on-primary-tint" className="flex-1">
+        {text}
+      </Text>
+      <Icon name="chevron-right" size={18} color="on-primary-tint" />
+    </View>
+  );
+}
+
 export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { recordType, status } = item;
   const title = getTitle(item, t);
   const typeLabel = t(`activity.types.${recordType}`);
   const date = formatDate(item.date ?? getSeoulDate(new Date(item.createdAt)));
   const amount = item.amountKrw === null ? null : formatMoney(item.amountKrw);
-  const spokenParts = [typeLabel, title, getStatusLabel(recordType, status), date, amount];
+  const prompt = item.pendingAction && t(`activity.pendingActions.${item.pendingAction}`);
+  const spokenParts = [typeLabel, title, getStatusLabel(recordType, status), date, amount, prompt];
 
   return (
     <Card
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={() => router.push(getRecordHref(recordType, item.id))}
-      className="flex-row items-center"
     >
-      <IconCircle icon={SERVICE_ICONS[recordType]} tone={item.isActive ? 'primary' : 'neutral'} />
-      <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text weight="semibold" numberOfLines={2} className="shrink">
-            {title}
-          </Text>
-          <StatusChip recordType={recordType} status={status} />
-        </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="caption" color="muted" className="shrink">
-            {typeLabel} · {date}
-          </Text>
-          {amount !== null && (
-            <Text variant="label" weight="bold">
-              {amount}
+      <View className="flex-row items-center gap-3">
+        {!isLargeText && (
+          <IconCircle
+            icon={SERVICE_ICONS[recordType]}
+            tone={item.isActive ? 'primary' : 'neutral'}
+          />
+        )}
+        <View className="flex-1 gap-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <Text weight="semibold" numberOfLines={2} className="shrink">
+              {title}
             </Text>
-          )}
+            <StatusChip recordType={recordType} status={status} />
+          </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="caption" color="muted" className="shrink">
+              {typeLabel} · {date}
+            </Text>
+            {amount !== null && (
+              <Text variant="label" weight="bold">
+                {amount}
+              </Text>
+            )}
+          </View>
         </View>
       </View>
+      {prompt && <ActionPrompt text={prompt} />}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listActiveOrders } from '../api/orders';
 import { useDeviceServices } from '../context/device-services-context';
+import { getLocalTitle } from '../localization/messages';
 import type { Reminder } from '../services/device/reminders';
 import { getServerNow } from '../store/server-time';
 import { getRecordHref } from '../utils/record-links';
@@ -19,12 +20,13 @@ function getReminderInstant(putOutDate: string): Date {
 }
 
 function listReminders(activeOrders: ActivityItem[], t: TFunction): Reminder[] {
-  return activeOrders.flatMap(({ id, status, title: itemName, date: putOutDate }) => {
+  return activeOrders.flatMap((order) => {
+    const { id, status, date: putOutDate } = order;
     if (status === 'pending_payment' || status === 'cancelled' || !putOutDate) {
       return [];
     }
     const date = getReminderInstant(putOutDate);
-    const title = t('orders.reminder.title', { itemName });
+    const title = t('orders.reminder.title', { itemName: getLocalTitle(order) });
     return date > getServerNow() ? { id, date, title, body: t('orders.reminder.body') } : [];
   });
 }

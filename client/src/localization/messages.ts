@@ -1,9 +1,10 @@
+import type { ActivityItem } from '@holgabun/contracts/activity';
 import type { MessageParams } from '@holgabun/contracts/errors';
 import { calendarDateSchema, instantSchema } from '@holgabun/contracts/fields';
 import type { Notification } from '@holgabun/contracts/notifications';
 import type { RecordType } from '@holgabun/contracts/records';
 import { formatDate, formatDateTime, formatMoney, formatNumber } from './formatters';
-import { i18n } from './i18n';
+import { getLanguage, i18n } from './i18n';
 import * as korean from './ko';
 
 const RESIDENT_RECORD_TYPES: Partial<Record<RecordType, RecordType>> = {
@@ -51,6 +52,10 @@ export function getNotificationText({
   params,
 }: Pick<Notification, 'type' | 'params'>): string {
   return findDomainText(`notifications.${type}`, params) ?? i18n.t('common.updated');
+}
+
+export function getLocalTitle({ title, englishTitle }: ActivityItem): string {
+  return getLanguage() === 'en' && englishTitle ? englishTitle : title;
 }
 
 export function getStatusLabel(recordType: RecordType, status: string): string {

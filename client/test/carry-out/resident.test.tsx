@@ -102,7 +102,7 @@ it("opens the sticker form with the booking's address", async () => {
   });
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
 
-  await press('신고필증 구매하기');
+  await press('배출 신청하기');
 
   await screen.findByLabelText('다음');
   expect(await screen.findByText(/광양9길/)).toBeOnTheScreen();

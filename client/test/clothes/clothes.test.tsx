@@ -86,7 +86,7 @@ it('replaces an unclaimed pickup with a donation', async () => {
 
   await press('기부로 바꾸기');
 
-  await screen.findByText('무엇을 나누시나요?');
+  await screen.findByText('무엇을 기부하시나요?');
   expect((await seller.api.get(path)).status).toBe('cancelled');
 });
 

@@ -92,7 +92,7 @@ describe('entry', () => {
   it('shows the range of the fees at the selected address', async () => {
     await openEntry('소파');
 
-    expect(await screen.findByLabelText('대형폐기물 신고')).toHaveTextContent(/3,000원~.*강남구/);
+    expect(await screen.findByLabelText('대형폐기물 배출')).toHaveTextContent(/3,000원~.*강남구/);
   });
 
   it('opens the order with the chosen size in it', async () => {
@@ -115,7 +115,7 @@ describe('entry', () => {
   it('asks a resident without an address to add one for the fee', async () => {
     await openEntry('소파', await createUser());
 
-    await press('대형폐기물 신고');
+    await press('대형폐기물 배출');
 
     await waitFor(() => expect(getPathname()).toBe('/addresses/new'));
   });

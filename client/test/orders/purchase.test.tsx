@@ -32,7 +32,7 @@ it('acceptance 1: a new account adds an address, pays for a sofa and two chairs,
 it('sells a returning resident a sticker in five taps from Home', async () => {
   await renderApp({ account: await createResident() });
 
-  await press('대형폐기물 신고');
+  await press('대형폐기물 배출');
   await press('쇼파 3인용 담기');
   await goToReviewStep();
   await press('7,000원 결제하기');

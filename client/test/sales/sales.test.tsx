@@ -25,7 +25,7 @@ it('acceptance 7: a listing without bids closes after 48 hours and suggests free
 
   expect(await screen.findByText('입찰 없이 마감됐어요')).toBeOnTheScreen();
   expect(screen.getByText('무료나눔 올리기')).toBeOnTheScreen();
-  expect(screen.getByText('스티커로 배출하기')).toBeOnTheScreen();
+  expect(screen.getByText('대형폐기물로 배출하기')).toBeOnTheScreen();
   expect((await seller.api.get(path)).status).toBe('closed_no_bid');
 });
 
@@ -45,7 +45,7 @@ it('opens the sticker form with a search for the item of an unsold listing', asy
   await moveClock(listing.closesAt);
   await renderApp({ account: seller, url: path });
 
-  await press('스티커로 배출하기');
+  await press('대형폐기물로 배출하기');
 
   expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
 });
@@ -71,7 +71,7 @@ it('lists an item through the form', async () => {
   await press(/^B급/);
   await press('다음');
   await screen.findByText(/테헤란로 152/);
-  await press('입찰 받기 시작');
+  await press('입찰 받기');
 
   await screen.findByText('아직 입찰이 없어요');
   expect((await seller.api.get('/sale-listings')).items).toMatchObject([

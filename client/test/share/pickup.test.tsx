@@ -32,7 +32,7 @@ it('acceptance 4: accepting a request reserves the post, opens a chat and declin
   await writeSession(device.secureStore, owner);
   await restartApp(`/share-posts/${post.id}`);
 
-  await press('박서연 님의 신청 수락하기');
+  await press('박서연님의 신청 수락하기');
 
   expect(await screen.findByPlaceholderText('메시지 보내기')).toBeOnTheScreen();
   expect(await owner.api.get(`/share-posts/${post.id}`)).toMatchObject({ status: 'reserved' });
@@ -86,7 +86,7 @@ it('moves an untaken post to a sticker with its title and photo', async () => {
   await moveClock(post.availableUntil);
   await renderApp({ account: owner, url: `/share-posts/${post.id}` });
 
-  await press('스티커로 배출하기');
+  await press('대형폐기물로 배출하기');
   await screen.findByDisplayValue('3인용 소파');
   await press('쇼파 3인용 담기');
   await goToPutOutStep();

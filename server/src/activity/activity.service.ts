@@ -11,10 +11,12 @@ import { queryRows } from '../database/sql.ts';
 export interface ActivitySource {
   recordType: ActivityRecordType;
   /**
-   * Selects the records of `:userId` with the columns id, status, "isActive", title, "itemCount",
-   * date, "amountKrw" and "createdAt". The status takes deadlines at `:now` into account.
+   * Selects the records of `:userId` with the columns id, status, "isActive", "pendingAction",
+   * title, "itemCount", date, "amountKrw" and "createdAt", with the deadlines at `:now` applied.
    */
   selectSql: string;
+  /** True when `selectSql` also has the column "englishTitle". */
+  hasEnglishTitle?: boolean;
   /** Values for further named parameters in `selectSql`. The names must be unique across sources. */
   getParameters?: (now: Date) => Record<string, unknown>;
 }
@@ -23,9 +25,10 @@ type ActivityRow = Omit<ActivityItem, 'createdAt'> & { createdAt: Date };
 
 const NEWEST_FIRST_SQL = 'ORDER BY "createdAt" DESC, id DESC LIMIT :rowLimit';
 
-function buildSourcePageSql({ recordType, selectSql }: ActivitySource): string {
+function buildSourcePageSql({ recordType, selectSql, hasEnglishTitle }: ActivitySource): string {
   return `(
-    SELECT id, '${recordType}' AS "recordType", status, "isActive", title,
+    SELECT id, '${recordType}' AS "recordType", status, "isActive", "pendingAction"::text, title,
+      ${hasEnglishTitle ? '"englishTitle"' : 'NULL::text'} AS "englishTitle",
       "itemCount"::integer, date::date, "amountKrw"::integer, "createdAt"
     FROM (${selectSql}) source
     WHERE "isActive" = ANY(:activeValues) AND ("createdAt", id) < (:cursorCreatedAt, :cursorId)

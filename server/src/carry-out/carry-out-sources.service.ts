@@ -30,12 +30,18 @@ const EARNINGS_SQL = `
   FROM ledger_entries entry JOIN carry_out_requests request ON request.id = entry."requestId"
   WHERE entry."partnerId" = :partnerId`;
 
+const PENDING_ACTION_SQL = `CASE
+  WHEN ${CURRENT_STATUS_SQL} = 'quoted' THEN 'choose_quote'
+  WHEN status = 'done' AND "settlementReadyAt" > :now THEN 'confirm_completion'
+  END`;
+
 // A completed job stays active while it awaits the resident's confirmation or a dispute's decision.
 const ACTIVITY_SQL = `
   SELECT id, ${CURRENT_STATUS_SQL} AS status,
     (${IS_OPEN_SQL}) OR status = 'booked'
       OR (status = 'done' AND coalesce("settlementReadyAt" > :now, true)) AS "isActive",
-    items AS title, NULL AS "itemCount", date, "priceKrw" AS "amountKrw", "createdAt"
+    items AS title, NULL AS "itemCount", date, "priceKrw" AS "amountKrw", "createdAt",
+    ${PENDING_ACTION_SQL} AS "pendingAction"
   FROM carry_out_requests request WHERE "userId" = :userId`;
 
 /** Adds carry-out to the lists that merge several domains. */

@@ -1,13 +1,12 @@
 import { GRAMS_PER_KG } from '@holgabun/contracts/weight';
 import type { ActivitySource } from '../activity/activity.service.ts';
+import { SEOUL_TODAY_SQL } from '../database/sql.ts';
 import type { JobSource } from '../job-board/job-source-registry.service.ts';
 import { buildOutstandingPayoutSql } from '../payouts/payout-sql.ts';
 import { OPEN_PICKUP_SQL } from './clothes-pickup.entity.ts';
 
-const TODAY_SQL = `(CAST(:now AS timestamptz) AT TIME ZONE 'Asia/Seoul')::date`;
-
 /** Home must not call a pickup booked when nobody is coming. See `isPickupUnclaimed`. */
-const ACTIVITY_STATUS_SQL = `CASE WHEN ${OPEN_PICKUP_SQL} AND "pickupDate" <= ${TODAY_SQL}
+const ACTIVITY_STATUS_SQL = `CASE WHEN ${OPEN_PICKUP_SQL} AND "pickupDate" <= ${SEOUL_TODAY_SQL}
   THEN 'unclaimed' ELSE status END`;
 
 const IS_ACTIVE_SQL = `(status = 'booked' OR ${buildOutstandingPayoutSql('pickup.id')})`;
@@ -22,7 +21,8 @@ export const CLOTHES_ACTIVITY_SOURCE: ActivitySource = {
   recordType: 'clothes_pickup',
   selectSql: `
     SELECT id, ${ACTIVITY_STATUS_SQL} AS status, ${IS_ACTIVE_SQL} AS "isActive", '' AS title,
-      bags AS "itemCount", "pickupDate" AS date, "payoutKrw" AS "amountKrw", "createdAt"
+      bags AS "itemCount", "pickupDate" AS date, "payoutKrw" AS "amountKrw", "createdAt",
+      CASE WHEN ${ACTIVITY_STATUS_SQL} = 'unclaimed' THEN 'reschedule' END AS "pendingAction"
     FROM clothes_pickups pickup WHERE "userId" = :userId`,
 };
 
@@ -31,7 +31,7 @@ export const CLOTHES_JOB_SOURCE: JobSource = {
   openJobsSql: `
     SELECT ${JOB_COLUMNS_SQL}, "userId", "districtCode" FROM clothes_pickups
     WHERE ${OPEN_PICKUP_SQL}
-      AND "pickupDate" >= ${TODAY_SQL}`,
+      AND "pickupDate" >= ${SEOUL_TODAY_SQL}`,
   ownJobsSql: `
     SELECT ${JOB_COLUMNS_SQL}, CASE WHEN ${IS_ACTIVE_SQL} THEN 'active' ELSE 'finished' END AS state
     FROM clothes_pickups pickup WHERE "partnerId" = :partnerId`,

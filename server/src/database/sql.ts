@@ -38,3 +38,6 @@ export async function queryRow<Row>(
 export function isUniqueViolation(error: unknown): boolean {
   return error instanceof QueryFailedError && error.driverError.code === UNIQUE_VIOLATION_CODE;
 }
+
+/** The calendar date in Seoul at the named parameter `:now`. */
+export const SEOUL_TODAY_SQL = `(CAST(:now AS timestamptz) AT TIME ZONE 'Asia/Seoul')::date`;

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { queryRows } from '../database/sql.ts';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
+import type { FeeMatcher } from '../dictionary/fee-matching/fee-matcher.ts';
 import { findSeveralFeeGroups } from './fee-keys.ts';
 import { selectFeeRows } from './fee-rows.ts';
 
@@ -22,9 +23,15 @@ export class FeesService {
     return selectFeeRows(manager, districtCode);
   }
 
+  /** Can query the database on its own connection, so call it outside a transaction. */
+  async getFeeMatcher(): Promise<FeeMatcher> {
+    const { feeMatcher } = await this.dictionaryCache.getDictionary();
+    return feeMatcher;
+  }
+
   async listItems(districtCode: string): Promise<FeeItem[]> {
     const rows = await this.listRows(this.dataSource.manager, districtCode);
-    const { feeMatcher } = await this.dictionaryCache.getDictionary();
+    const feeMatcher = await this.getFeeMatcher();
     const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(rows)).flat());
     return rows.map((row) => ({
       ...row,

@@ -30,7 +30,10 @@ export class HomeService {
       ]);
     return {
       user,
-      activeItems: activePage.items,
+      activeItems: [
+        ...activePage.items.filter((item) => item.pendingAction !== null),
+        ...activePage.items.filter((item) => item.pendingAction === null),
+      ],
       unreadNotificationCount,
       unreadMessageCount,
       partnerStatus,

@@ -10,6 +10,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../addresses/addresses.service.ts';
 import { Clock } from '../clock/clock.ts';
 import { queryRow } from '../database/sql.ts';
+import type { FeeMatcher } from '../dictionary/fee-matching/fee-matcher.ts';
 import { FeesService } from '../fees/fees.service.ts';
 import { ApiError, FieldRuleError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
@@ -31,9 +32,12 @@ export class OrderCreationService {
   ) {}
 
   async createOrder(userId: string, id: string, request: CreateOrderRequest): Promise<Order> {
+    const feeMatcher = await this.fees.getFeeMatcher();
     const order = await createOnce(
       () =>
-        this.dataSource.transaction((manager) => this.insertOrder(manager, userId, id, request)),
+        this.dataSource.transaction((manager) =>
+          this.insertOrder(manager, userId, id, request, feeMatcher),
+        ),
       () => this.dataSource.manager.findOneBy(OrderEntity, { id }),
     );
     return toOrder(order, this.clock.now());
@@ -44,12 +48,13 @@ export class OrderCreationService {
     userId: string,
     id: string,
     request: CreateOrderRequest,
+    feeMatcher: FeeMatcher,
   ): Promise<OrderEntity> {
     const { addressId, putOutDate, putOutLocation, expectedTotalKrw } = request;
     const now = this.clock.now();
     assertPutOutDate(putOutDate, now);
     const address = await this.addresses.getSnapshot(manager, userId, addressId);
-    const items = await this.priceLines(manager, address.districtCode, request.items);
+    const items = await this.priceLines(manager, address.districtCode, request.items, feeMatcher);
     const totalKrw = calculateOrderTotal(items);
     if (expectedTotalKrw !== undefined && expectedTotalKrw !== totalKrw) {
       const message = `expectedTotalKrw is ${expectedTotalKrw}, but the current fees total ${totalKrw}`;
@@ -91,6 +96,7 @@ export class OrderCreationService {
     manager: EntityManager,
     districtCode: string,
     lines: OrderLineRequest[],
+    feeMatcher: FeeMatcher,
   ): Promise<OrderLine[]> {
     const feeItemsById = await this.fees.findItemsById(
       manager,
@@ -104,7 +110,8 @@ export class OrderCreationService {
         throw new FieldRuleError(`items.${index}.feeItemId`, 'FEE_ITEM_UNAVAILABLE', message);
       }
       const { category, itemName, sizeLabel, feeKrw } = feeItem;
-      return { feeItemId, category, itemName, sizeLabel, feeKrw, qty, photoIds };
+      const { englishName } = feeMatcher.describeRow(feeItem);
+      return { feeItemId, category, itemName, englishName, sizeLabel, feeKrw, qty, photoIds };
     });
   }
 }

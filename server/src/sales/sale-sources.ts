@@ -15,6 +15,11 @@ const CURRENT_STATUS_SQL = `CASE
 const IS_ACTIVE_SQL = `(${CURRENT_STATUS_SQL} IN ('bidding', 'accepted')
   OR ${buildOutstandingPayoutSql('listing.id')})`;
 
+const PENDING_ACTION_SQL = `CASE
+  WHEN ${CURRENT_STATUS_SQL} = 'bidding' AND "bidCount" > 0 THEN 'choose_bid'
+  WHEN listing.status = 'accepted' AND "proposedPriceKrw" IS NOT NULL THEN 'answer_price'
+  END`;
+
 const SUMMARY_SQL = `jsonb_build_object(
   'category', category, 'brand', brand, 'ageYears', "ageYears", 'condition', condition) AS summary`;
 
@@ -25,7 +30,8 @@ export const SALE_ACTIVITY_SOURCE: ActivitySource = {
   recordType: 'sale_listing',
   selectSql: `
     SELECT id, ${CURRENT_STATUS_SQL} AS status, ${IS_ACTIVE_SQL} AS "isActive", category AS title,
-      NULL AS "itemCount", "collectionDate" AS date, "priceKrw" AS "amountKrw", "createdAt"
+      NULL AS "itemCount", "collectionDate" AS date, "priceKrw" AS "amountKrw", "createdAt",
+      ${PENDING_ACTION_SQL} AS "pendingAction"
     FROM sale_listings listing WHERE "userId" = :userId`,
 };
 

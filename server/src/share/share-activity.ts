@@ -10,12 +10,25 @@ const REQUEST_STATUS_SQL = `CASE
   WHEN request.status = 'accepted' AND post."completesAt" <= :now THEN 'done'
   ELSE request.status END`;
 
+const POST_ACTION_SQL = `CASE
+  WHEN ${POST_STATUS_SQL} = 'open' AND EXISTS (
+    SELECT FROM pickup_requests WHERE "postId" = share_posts.id AND status = 'pending'
+  ) THEN 'choose_picker'
+  WHEN ${POST_STATUS_SQL} = 'reserved' AND EXISTS (
+    SELECT FROM pickup_requests
+    WHERE "postId" = share_posts.id AND status = 'accepted' AND "confirmedById" <> :userId
+  ) THEN 'confirm_pickup'
+  END`;
+const REQUEST_ACTION_SQL = `CASE
+  WHEN ${REQUEST_STATUS_SQL} = 'accepted' AND "confirmedById" <> :userId THEN 'confirm_pickup'
+  END`;
+
 export const SHARE_POST_ACTIVITY_SOURCE: ActivitySource = {
   recordType: 'share_post',
   selectSql: `
     SELECT id, ${POST_STATUS_SQL} AS status, ${POST_STATUS_SQL} IN ('open', 'reserved') AS "isActive",
       title, NULL AS "itemCount", "availableUntil" AT TIME ZONE 'Asia/Seoul' AS date,
-      NULL AS "amountKrw", "createdAt"
+      NULL AS "amountKrw", "createdAt", ${POST_ACTION_SQL} AS "pendingAction"
     FROM share_posts WHERE "userId" = :userId AND status <> 'deleted'`,
 };
 
@@ -25,7 +38,7 @@ export const PICKUP_REQUEST_ACTIVITY_SOURCE: ActivitySource = {
     SELECT request.id, ${REQUEST_STATUS_SQL} AS status,
       ${REQUEST_STATUS_SQL} IN ('pending', 'accepted') AS "isActive",
       post.title, NULL AS "itemCount", post."availableUntil" AT TIME ZONE 'Asia/Seoul' AS date,
-      NULL AS "amountKrw", request."createdAt"
+      NULL AS "amountKrw", request."createdAt", ${REQUEST_ACTION_SQL} AS "pendingAction"
     FROM pickup_requests request JOIN share_posts post ON post.id = request."postId"
     WHERE request."pickerId" = :userId`,
 };

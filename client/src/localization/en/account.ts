@@ -50,7 +50,7 @@ export const account: Translation<typeof korean> = {
     register: 'Add an account',
     delete: 'Delete account number',
     deleteQuestion: 'Delete your payout account?',
-    deleteMessage: 'You cannot be paid until you add one again.',
+    deleteMessage: 'You can’t be paid until you add one again.',
   },
   report: {
     action: 'The money did not arrive',

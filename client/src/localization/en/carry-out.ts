@@ -78,13 +78,13 @@ export const carryOut: Translation<typeof korean> = {
   },
   verifiedPartners: {
     title: 'Only verified partners visit',
-    message: 'Each has passed a mobile identity check, an ID check and a sex-offense record check.',
+    message: 'Each has passed a mobile identity check, an ID check and a sex-offence record check.',
   },
   form: {
     title: 'Request a carry-out',
     steps: { items: 'Items', location: 'Location', date: 'Date' },
     itemsTitle: 'What needs carrying out?',
-    itemsPlaceholder: 'For example: a 3-seat sofa and a wardrobe to take apart',
+    itemsPlaceholder: 'e.g. a 3-seat sofa and a wardrobe to take apart',
     itemsHint: 'Several partners read this, so leave out your phone number and unit.',
     photosHint: 'Photos get you more accurate quotes.',
     locationTitle: 'Where is it?',
@@ -101,8 +101,7 @@ export const carryOut: Translation<typeof korean> = {
   },
   comparison: {
     title: 'Choose a quote',
-    description:
-      'Lowest price first, without the disposal sticker. Find a lower quote and we refund the difference after the job.',
+    description: 'The sticker is extra. Find a lower quote and we refund the difference.',
     lowestPrice: 'Lowest price',
     showRequest: 'View or cancel',
     hideRequest: 'Hide details',
@@ -175,7 +174,7 @@ export const carryOut: Translation<typeof korean> = {
     explanation:
       'We hold the partner’s payment while we review this. If we confirm the problem, you get a partial or full refund.',
     reason: 'What went wrong?',
-    reasonPlaceholder: 'For example: some items were left behind',
+    reasonPlaceholder: 'e.g. some items were left behind',
     submit: 'Submit report',
   },
   quote: {

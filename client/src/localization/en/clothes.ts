@@ -9,7 +9,7 @@ export const clothes: Translation<typeof korean> = {
   },
   notifications: {
     clothes_claimed: 'A partner will collect your clothes on {{date}}.',
-    clothes_released: 'Your partner cannot come, so we are looking for another.',
+    clothes_released: 'Your partner can’t come, so we are looking for another.',
     clothes_unclaimed: 'No partner has taken your pickup on {{date}}. Choose a new date or donate.',
     clothes_weighed: 'Your clothes weighed {{actualKg}} kg. {{amountKrw}} is on its way.',
     clothes_cancelled: 'The clothes pickup on {{date}} was cancelled.',
@@ -56,7 +56,7 @@ export const clothes: Translation<typeof korean> = {
     success: 'Pickup booked',
   },
   stages: {
-    open: { title: 'Finding a partner', message: 'We will tell you who is coming on {{date}}.' },
+    open: { title: 'Finding a partner', message: 'We’ll tell you who is coming on {{date}}.' },
     unclaimed: {
       title: 'No partner is available',
       message: 'Nobody has taken {{date}}. Choose a new date, or donate the clothes.',
@@ -64,9 +64,9 @@ export const clothes: Translation<typeof korean> = {
     claimed: { title: 'Pickup {{date}}', message: 'Have the clothes ready in tied bags.' },
     collected: {
       title: 'Waiting for your payment',
-      message: 'The clothes are weighed. We will tell you when the partner pays.',
+      message: 'The clothes are weighed. We’ll tell you when the partner pays.',
     },
-    reported: { title: 'Checking the payment', message: 'We will tell you the result.' },
+    reported: { title: 'Checking the payment', message: 'We’ll tell you the result.' },
     paid: {
       title: 'Sale complete',
       message: 'The partner has sent the money. Check your account.',
@@ -110,7 +110,7 @@ export const clothes: Translation<typeof korean> = {
         title: 'Pay the customer',
         message: 'Transfer to the account below, then record it.',
       },
-      reported: { title: 'Checking the payment', message: 'We will tell you the result.' },
+      reported: { title: 'Checking the payment', message: 'We’ll tell you the result.' },
       paid: { title: 'Pickup complete', message: 'Thank you.' },
       cancelled: { title: 'Pickup cancelled', message: 'There is nothing to collect.' },
     },
@@ -140,7 +140,7 @@ export const clothes: Translation<typeof korean> = {
     payout: 'You pay',
     submit: 'Confirm weight',
     question: 'Is {{weight}} correct?',
-    message: 'The weight cannot be changed afterwards.',
+    message: 'The weight can’t be changed afterwards.',
     success: 'Weight recorded',
   },
 };

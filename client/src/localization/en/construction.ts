@@ -4,9 +4,9 @@ import type { Translation } from '../translation';
 export const construction: Translation<typeof korean> = {
   errors: {
     WEIGHT_LIMIT_EXCEEDED:
-      'Only waste under 5 tons (5,000 kg) can be reported here. For more, file a construction waste plan with your district office.',
+      'Only waste under 5 tonnes (5,000 kg) can be reported here. For more, file a construction waste plan with your district office.',
     OUTSIDE_CAPITAL: 'Choose a site address in Seoul.',
-    END_DATE_BEFORE_START: 'The end date cannot be before the start date.',
+    END_DATE_BEFORE_START: 'The end date can’t be before the start date.',
     INVALID_VEHICLE_NO: 'Check the plate number, e.g. 80바1234.',
   },
   notifications: {
@@ -18,7 +18,7 @@ export const construction: Translation<typeof korean> = {
   },
   title: 'Construction waste',
   introduction:
-    'Report waste under 5 tons from renovation or repairs to the district office before you put it out.',
+    'Report waste under 5 tonnes from renovation or repairs to the district office before you put it out.',
   steps: { site: 'Site', waste: 'Waste', transport: 'Transport' },
   site: 'Work site',
   startDate: 'Work starts',
@@ -45,7 +45,7 @@ export const construction: Translation<typeof korean> = {
     other: 'Other',
   },
   weight: 'Estimated weight',
-  weightLimit: 'Under 5 tons',
+  weightLimit: 'Under 5 tonnes',
   wholeProject: {
     title: 'The limit covers the whole project',
     message: 'Add up all waste from start to finish, even if it goes out in several loads.',

@@ -40,16 +40,16 @@ export const dictionary: Translation<typeof korean> = {
     title: 'Suggest an item',
     name: 'Item name',
     note: 'Size or material (optional)',
-    notePlaceholder: 'For example: wood and steel, about 1 m tall',
+    notePlaceholder: 'e.g. wood and steel, about 1 m tall',
     submit: 'Send suggestion',
     sent: 'Suggestion sent',
-    sentMessage: 'We will let you know when it is in the dictionary.',
+    sentMessage: 'We’ll let you know when it is in the dictionary.',
   },
   entry: {
     steps: 'How to throw it away',
     conditions: 'When the answer changes',
     disclaimer:
-      'Rules and collection days differ by district. Your community center or building office has the final word.',
+      'Rules and collection days differ by district. Your community centre or building office has the final word.',
   },
   options: {
     title: 'Your options',
@@ -67,7 +67,7 @@ export const dictionary: Translation<typeof korean> = {
       description: 'Weighed at your door and paid to your account',
       price: '{{amount}} per kg',
     },
-    share: { title: 'Give it away', description: 'A neighbor who needs it picks it up' },
+    share: { title: 'Give it away', description: 'A neighbour who needs it picks it up' },
     donation: { title: 'Donate', description: 'Collected from your home, with a tax receipt' },
     eWaste: {
       title: 'E-waste pickup',
@@ -80,14 +80,14 @@ export const dictionary: Translation<typeof korean> = {
       listed: 'The fee in {{district}}. You put it outside yourself',
       item_unlisted: '{{district}} does not list this item. Choose the closest one',
       table_missing:
-        'We have no fee list for {{district}} yet. Report it at your community center, or use another option',
+        'We have no fee table for {{district}} yet. Report it at your community centre, or use another option',
       address_missing: 'Add your address to see your district’s fee',
-      openFeeList: 'See fee list',
+      openFeeList: 'See fee table',
       addAddress: 'Add address',
       range: '{{min}}–{{max}}',
       sample: 'Sample fees',
       severalFees:
-        'The district lists several fees for the same size. Ask your community center which applies.',
+        'The district lists several fees for the same size. Ask your community centre which applies.',
       showAll: 'Show all {{count}} sizes',
     },
     carryOut: {
@@ -98,7 +98,7 @@ export const dictionary: Translation<typeof korean> = {
     },
     constructionReport: {
       title: 'Construction waste report',
-      description: 'For under 5 tons in Seoul. Sacks and hauling are extra',
+      description: 'For under 5 tonnes in Seoul. Sacks and hauling are extra',
       noPrice: 'File a report',
     },
   },

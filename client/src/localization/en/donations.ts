@@ -49,7 +49,7 @@ export const donations: Translation<typeof korean> = {
     },
     inspecting: {
       title: 'The goods are being valued',
-      message: 'We will tell you when your receipt is ready.',
+      message: 'We’ll tell you when your receipt is ready.',
     },
     collected: { title: 'Donation received', message: 'Thank you for giving.' },
     receipted: {

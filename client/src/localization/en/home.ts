@@ -20,7 +20,7 @@ export const home: Translation<typeof korean> = {
     sale: { title: 'Sell goods', description: 'Get bids from buyers' },
     clothes: { title: 'Sell clothes', description: 'Paid by weight' },
     donation: { title: 'Donate', description: 'With a tax receipt' },
-    construction: { title: 'Construction waste', description: 'Report under 5 tons' },
+    construction: { title: 'Construction waste', description: 'Report under 5 tonnes' },
     dictionary: { title: 'Disposal dictionary', description: 'Look up any item' },
   },
   capitalOnly: 'Available only in Seoul',

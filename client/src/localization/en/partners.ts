@@ -86,7 +86,7 @@ export const partners: Translation<typeof korean> = {
     notPassed: 'Not passed',
     phone: { title: 'Mobile identity', description: 'Confirmed by SMS code' },
     idDoc: { title: 'ID document', description: 'Name and birth date compared' },
-    record: { title: 'Sex-offense record', description: 'Checked with signed consent' },
+    record: { title: 'Sex-offence record', description: 'Checked with signed consent' },
   },
   introduction: {
     title: 'Get jobs near you',
@@ -122,7 +122,7 @@ export const partners: Translation<typeof korean> = {
       hint: 'A resident card, driver’s licence or residence card. Cover the last 7 digits of the number.',
     },
     record_consent: {
-      title: 'Consent to the sex-offense record check',
+      title: 'Consent to the sex-offence record check',
       hint: 'The consent form signed by the representative. We don’t accept a criminal-record certificate.',
     },
     file: 'Choose a file',

@@ -5,7 +5,7 @@ export const payments: Translation<typeof korean> = {
   errors: {
     AMOUNT_MISMATCH: 'The amount has changed. Please check the new amount.',
     PAYMENT_IN_PROGRESS: 'An earlier payment is still being confirmed. Try again shortly.',
-    REFUND_EXCEEDS_PAYMENT: 'A refund cannot be more than the amount paid.',
+    REFUND_EXCEEDS_PAYMENT: 'A refund can’t be more than the amount paid.',
   },
   notifications: {
     payment_returned: 'We refunded {{amountKrw}} that arrived after your request had closed.',

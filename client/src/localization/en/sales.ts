@@ -69,7 +69,7 @@ export const sales: Translation<typeof korean> = {
     B: { label: 'B · Used', description: 'Small marks, but works as it should' },
     C: { label: 'C · Needs repair', description: 'Visible damage, or something does not work' },
   },
-  slots: { morning: '9 am–noon', afternoon: 'Noon–5 pm', evening: '5–8 pm' },
+  slots: { morning: '9 AM–noon', afternoon: 'Noon–5 PM', evening: '5–8 PM' },
   item: {
     category: 'Category',
     brand: 'Brand and model (optional)',
@@ -118,7 +118,7 @@ export const sales: Translation<typeof korean> = {
     },
     scheduling: {
       title: 'Sold',
-      message: 'We will tell you when the buyer schedules the collection.',
+      message: 'We’ll tell you when the buyer schedules the collection.',
     },
     repricing: {
       title: 'New price offer',
@@ -130,9 +130,9 @@ export const sales: Translation<typeof korean> = {
     },
     paying: {
       title: 'Waiting for your payment',
-      message: 'It has been collected. We will tell you when the buyer pays.',
+      message: 'It has been collected. We’ll tell you when the buyer pays.',
     },
-    reported: { title: 'Checking the payment', message: 'We will tell you the result.' },
+    reported: { title: 'Checking the payment', message: 'We’ll tell you the result.' },
     paid: { title: 'Sale complete', message: 'The buyer has sent the money. Check your account.' },
     closed_no_bid: { title: 'No bids came in', message: 'No partner made an offer this time.' },
     expired: {
@@ -146,7 +146,7 @@ export const sales: Translation<typeof korean> = {
     title_one: '1 bid',
     highest: 'Highest',
     emptyTitle: 'No bids yet',
-    emptyMessage: 'We will tell you as soon as one arrives.',
+    emptyMessage: 'We’ll tell you as soon as one arrives.',
     accept: 'Sell for {{amount}}',
     question: 'Sell for {{amount}}?',
     message: '{{name}} gets your address and phone number, and the other bids end.',
@@ -199,13 +199,13 @@ export const sales: Translation<typeof korean> = {
         title: 'Pay the seller',
         message: 'Transfer to the account below, then record it.',
       },
-      reported: { title: 'Checking the payment', message: 'We will tell you the result.' },
+      reported: { title: 'Checking the payment', message: 'We’ll tell you the result.' },
       paid: { title: 'Purchase complete', message: 'Thank you.' },
       closed_no_bid: { title: 'Bidding has closed', message: 'This listing ended without bids.' },
       expired: { title: 'No bid was chosen', message: 'The seller did not choose in time.' },
       cancelled: { title: 'Listing cancelled', message: 'There is nothing to collect.' },
     },
-    lost: { title: 'Sold to another partner', message: 'We will tell you about new listings.' },
+    lost: { title: 'Sold to another partner', message: 'We’ll tell you about new listings.' },
     bid: {
       action: 'Place a bid',
       change: 'Change your bid',

@@ -39,7 +39,7 @@ export const addresses = {
     noMatch: '검색 결과가 없어요',
     notListed: '찾는 주소가 없나요?',
     fullAddressHint:
-      '시·군·구부터 건물 번호까지 모두 입력하면 그대로 등록할 수 있어요. 예) 마포구 성미산로 55',
+      '시·군·구부터 건물 번호까지 모두 입력하면 그대로 추가할 수 있어요. 예) 마포구 성미산로 55',
   },
   map: {
     title: '위치 확인',
@@ -61,7 +61,7 @@ export const addresses = {
     unitDetailHint: '동·호수가 없으면 비워 두세요.',
     label: '주소 이름',
     labelSuggestions: '추천 이름',
-    privacy: '예약이 확정되기 전까지 이웃과 업체에는 동네 이름만 보여요.',
+    privacy: '예약이 확정되기 전까지 이웃과 파트너에게는 동네 이름만 보여요.',
   },
   discard: {
     title: '저장하지 않고 나갈까요?',

@@ -1,7 +1,7 @@
 export const auth = {
   signIn: {
     headline: '큰 짐은 내려놓고\n홀가분하게',
-    tagline: '대형폐기물 신고부터 나눔, 판매, 기부까지',
+    tagline: '대형폐기물 배출부터 나눔, 판매, 기부까지',
     phone: '휴대폰 번호',
     phoneHint: '처음이라면 이 번호로 가입돼요. 이웃에게는 공개되지 않아요.',
     submit: '인증번호 받기',

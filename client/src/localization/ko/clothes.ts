@@ -1,6 +1,6 @@
 export const clothes = {
   errors: {
-    INVALID_WEIGHT: '0보다 큰 무게를 숫자로 입력해 주세요. (예: 12.5)',
+    INVALID_WEIGHT: '0보다 큰 무게를 숫자로 입력해 주세요. 예) 12.5',
     PICKUP_DATE_TOO_EARLY: '예약할 수 없는 날짜예요. 더 늦은 날짜를 골라 주세요.',
     PICKUP_DATE_TOO_LATE: '90일 안의 날짜를 골라 주세요.',
   },
@@ -32,14 +32,14 @@ export const clothes = {
   address: '수거 주소',
   area: '동네',
   accepted: '받아요',
-  refused: '받지 못해요',
+  refused: '받지 않아요',
   bags: '봉투 수',
   bagCount: '{{count}}봉투',
   estimatedWeight: '예상 무게',
   estimatedFormula: '예상 무게 × 단가',
   actualFormula: '실제 무게 × 단가',
   estimatedPayout: '예상 금액',
-  payout: '정산 금액',
+  payout: '판매 금액',
   form: {
     steps: { amount: '옷의 양', pickup: '주소·날짜' },
     rateTitle: '1kg에 {{rate}} 드려요',
@@ -67,7 +67,7 @@ export const clothes = {
       message: '무게를 쟀어요. 파트너가 입금하면 알려 드릴게요.',
     },
     reported: { title: '입금을 확인하고 있어요', message: '확인이 끝나면 알려 드릴게요.' },
-    paid: { title: '정산이 끝났어요', message: '파트너가 입금을 마쳤어요. 계좌를 확인해 보세요.' },
+    paid: { title: '판매가 끝났어요', message: '파트너가 입금을 마쳤어요. 계좌를 확인해 보세요.' },
     cancelled: { title: '취소한 예약이에요', message: '필요할 때 언제든 다시 예약해 주세요.' },
   },
   reschedule: {
@@ -120,8 +120,8 @@ export const clothes = {
     weigh: '무게 입력하기',
     release: {
       action: '수거 포기',
-      description: '고객에게 이유가 전달되고, 다른 파트너가 맡을 수 있어요.',
-      reason: '포기 이유',
+      description: '고객에게 사유가 전달되고, 다른 파트너가 맡을 수 있어요.',
+      reason: '포기 사유',
       submit: '포기하기',
       success: '수거를 포기했어요',
     },

@@ -16,7 +16,7 @@ export const dictionary = {
     food: '음식물쓰레기',
     hazardous: '유해폐기물',
     non_combustible: '불연성 쓰레기',
-    construction: '공사장 생활폐기물',
+    construction: '공사장 폐기물',
   },
   search: {
     label: '버릴 물건 검색',
@@ -27,8 +27,7 @@ export const dictionary = {
     searchAgain: '{{text}} 다시 검색',
     common: '이사할 때 자주 버려요',
     tip: 'ㅅㅍ처럼 초성만 입력해도 찾을 수 있어요.',
-    partialMatch:
-      '딱 맞는 품목이 없어 이름이 비슷한 품목을 보여 드려요. 버리는 방법이 다를 수 있어요.',
+    partialMatch: '딱 맞는 품목이 없어 비슷한 이름으로 찾았어요. 버리는 방법이 다를 수 있어요.',
     noMatch: '검색 결과가 없어요',
     noMatchMessage: '다른 이름으로 찾아보거나, 사전에 넣을 품목을 알려 주세요.',
   },
@@ -36,7 +35,7 @@ export const dictionary = {
     title: '품목 제안하기',
     name: '품목 이름',
     note: '크기나 재질 (선택)',
-    notePlaceholder: '예: 나무와 쇠로 되어 있고 높이는 1m쯤이에요',
+    notePlaceholder: '예) 나무와 쇠로 되어 있고 높이는 1m쯤이에요',
     submit: '제안 보내기',
     sent: '제안을 보냈어요',
     sentMessage: '사전에 추가되면 알림으로 알려 드릴게요.',
@@ -52,18 +51,18 @@ export const dictionary = {
     free: '무료',
     about: '약 {{amount}}',
     sale: {
-      title: '중고로 팔기',
-      description: '매입 업체가 입찰하고 직접 가져가요',
+      title: '중고 판매',
+      description: '파트너가 입찰하고 직접 가져가요',
       typicalDescription: '‘{{category}}’ 최근 거래 {{count}}건의 중간 가격이에요',
       noPrice: '입찰 받기',
     },
     clothesSale: {
-      title: '헌 옷 팔기',
+      title: '헌옷 판매',
       description: '집에서 무게를 재고 계좌로 보내 드려요',
       price: 'kg당 {{amount}}',
     },
     share: { title: '무료나눔', description: '필요한 이웃이 와서 가져가요' },
-    donation: { title: '기부하기', description: '방문 수거 후 기부금 영수증을 받을 수 있어요' },
+    donation: { title: '기부', description: '방문 수거 후 기부금 영수증을 받을 수 있어요' },
     eWaste: {
       title: '폐가전 무상수거',
       singleDescription: '{{phone}}에 전화하면 한 대도 가져가요',
@@ -71,14 +70,14 @@ export const dictionary = {
       callFailed: '전화를 걸 수 없어요. {{phone}}으로 직접 걸어 주세요.',
     },
     sticker: {
-      title: '대형폐기물 신고',
+      title: '대형폐기물 배출',
       listed: '{{district}} 수수료예요. 건물 밖에 직접 내놓아요',
       item_unlisted: '{{district}} 수수료표에는 이 품목이 없어요. 가장 비슷한 품목을 골라 주세요',
       table_missing:
-        '{{district}} 수수료표가 아직 없어요. 주민센터에 신고하거나 다른 방법을 이용해 주세요',
-      address_missing: '주소를 등록하면 수수료를 알려 드려요',
+        '{{district}} 수수료표가 아직 없어요. 주민센터에서 신청하거나 다른 방법을 이용해 주세요',
+      address_missing: '주소를 추가하면 수수료를 알려 드려요',
       openFeeList: '수수료표 보기',
-      addAddress: '주소 등록',
+      addAddress: '주소 추가',
       range: '{{min}}~{{max}}',
       sample: '예시 수수료',
       severalFees:
@@ -87,14 +86,14 @@ export const dictionary = {
     },
     carryOut: {
       title: '내려드림',
-      description: '집 안에서 밖까지 옮겨 드려요. 신고 수수료는 별도예요',
+      description: '집 안에서 밖까지 옮겨 드려요. 배출 수수료는 별도예요',
       typicalDescription:
-        '{{district}} 최근 작업 {{count}}건의 중간 가격이에요. 신고 수수료는 별도예요',
+        '{{district}} 최근 작업 {{count}}건의 중간 가격이에요. 배출 수수료는 별도예요',
       noPrice: '견적 받기',
     },
     constructionReport: {
-      title: '공사장 생활폐기물 신고',
-      description: '서울에서 5톤 미만이면 앱에서 신고해요. 마대와 운반 비용은 별도예요',
+      title: '공사장 폐기물 신고',
+      description: '서울에서 5톤 미만이면 앱에서 신고해요. 봉투와 운반 비용은 별도예요',
       noPrice: '신고하기',
     },
   },

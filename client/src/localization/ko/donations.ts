@@ -5,9 +5,9 @@ export const donations = {
     CHARITY_DETAILS_REQUIRED: '기부 단체 정보가 아직 등록되지 않았어요.',
   },
   notifications: {
-    donation_collected: '기부 물품을 잘 받았어요. 고맙습니다.',
+    donation_collected: '기부 물품을 잘 받았어요. 고마워요.',
     donation_receipted: '{{amountKrw}} 기부금 영수증이 나왔어요.',
-    donation_cancelled: '기부 수거가 취소됐어요. 이유를 확인해 주세요.',
+    donation_cancelled: '기부 수거가 취소됐어요. 사유를 확인해 주세요.',
   },
   statuses: {
     donation: {
@@ -29,7 +29,7 @@ export const donations = {
     books: '잡지, 다 푼 문제집, 젖거나 찢어진 책',
   },
   form: {
-    goodsHeading: '무엇을 나누시나요?',
+    goodsHeading: '무엇을 기부하시나요?',
     boxes: '상자 수',
     boxesHint: '혼자 들 수 있는 크기',
     charityHint: '무료로 가지러 가요. 단체가 물품을 살펴보고 가치를 매기면 기부금 영수증이 나와요.',
@@ -44,10 +44,10 @@ export const donations = {
       message: '상자에 ‘기부’라고 적어 문 앞에 놓아 주세요.',
     },
     inspecting: { title: '물품을 살펴보고 있어요', message: '영수증이 나오면 알려 드릴게요.' },
-    collected: { title: '잘 받았어요', message: '나눠 주셔서 고맙습니다.' },
+    collected: { title: '잘 받았어요', message: '나눠 주셔서 고마워요.' },
     receipted: {
       title: '영수증이 나왔어요',
-      message: '{{year}}년 귀속 연말정산이나 종합소득세 신고에 내세요.',
+      message: '{{year}}년 귀속 연말정산이나 종합소득세 신고에 쓸 수 있어요.',
     },
     cancelled: { title: '취소된 기부예요', message: '필요할 때 언제든 다시 예약해 주세요.' },
   },

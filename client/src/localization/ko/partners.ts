@@ -13,7 +13,7 @@ export const partners = {
     partner_reinstated: '파트너 활동을 다시 시작할 수 있어요.',
     review_received: '고객이 별점 {{rating}}점 후기를 남겼어요.',
     carry_out_job_posted: '활동 지역에 새 내려드림 요청이 올라왔어요.',
-    purchase_job_posted: '활동 지역에 새 매입 물품이 올라왔어요.',
+    purchase_job_posted: '활동 지역에 새 중고 물건이 올라왔어요.',
     clothes_job_posted: '활동 지역에 새 헌옷 수거 요청이 올라왔어요.',
   },
   statuses: {
@@ -38,7 +38,7 @@ export const partners = {
   },
   contact: {
     call: '전화 걸기',
-    callUnavailable: '이 기기에서는 전화를 걸 수 없어요. 번호는 {{phone}}이에요.',
+    callUnavailable: '전화를 걸 수 없어요. {{phone}} 번호로 직접 걸어 주세요.',
     copyAddress: '주소 복사',
   },
   review: {
@@ -99,7 +99,7 @@ export const partners = {
     identityDescription: '신분증과 같게 적어 주세요. 생년월일은 심사에만 쓰고 공개하지 않아요.',
     legalName: '대표자 이름',
     birthDate: '생년월일',
-    birthDatePlaceholder: '8자리 (예: 19800131)',
+    birthDatePlaceholder: '예) 19800131',
     phone: '휴대폰 번호',
     sendCode: '인증번호 받기',
     resendCode: '인증번호 다시 받기',
@@ -112,7 +112,7 @@ export const partners = {
   documents: {
     id_photo: {
       title: '대표자 신분증',
-      hint: '주민등록증, 운전면허증, 외국인등록증 중 하나예요. 등록번호 뒷자리는 가려 주세요.',
+      hint: '주민등록증, 운전면허증, 외국인등록증 중 하나를 올려 주세요. 등록번호 뒷자리는 가려 주세요.',
     },
     record_consent: {
       title: '성범죄 경력 조회 동의서',
@@ -189,7 +189,7 @@ export const partners = {
     },
     refund: '환불 차감 · {{title}}',
     explanation: '고객이 완료를 확인하거나 완료 후 72시간이 지나면 정산 예정으로 바뀌어요.',
-    empty: '이 달에 완료한 작업이 없어요.',
+    empty: '이달에 완료한 작업이 없어요.',
     accountMissing: '정산받을 계좌가 아직 없어요.',
     addAccount: '계좌 등록하기',
   },

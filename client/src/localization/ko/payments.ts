@@ -5,7 +5,7 @@ export const payments = {
     REFUND_EXCEEDS_PAYMENT: '결제한 금액보다 많이 환불할 수 없어요.',
   },
   notifications: {
-    payment_returned: '신청이 끝난 뒤에 결제된 {{amountKrw}}을 환불했어요.',
+    payment_returned: '마감된 신청에 뒤늦게 결제된 {{amountKrw}}을 환불했어요.',
   },
   statuses: {},
   pay: '{{amount}} 결제하기',

@@ -12,7 +12,7 @@ export const profile = {
   roles: { resident: '비우는 이웃', picker: '나눔 받는 이웃', partner: '파트너' },
   sections: { account: '계정', partner: '파트너', app: '앱 설정', privacy: '약관과 개인정보' },
   addresses: '주소 관리',
-  orders: '신고필증 내역',
+  orders: '배출 신청 내역',
   donations: '기부 내역',
   payoutAccount: '입금 계좌',
   taxId: '기부금 영수증 정보',
@@ -22,13 +22,13 @@ export const profile = {
   partnerApplyDescription: '운반·매입 사업을 하고 계신가요?',
   partnerBoard: '일감 보기',
   partnerJobs: '내 작업',
-  partnerEarnings: '수입과 정산',
-  partnerStatus: '파트너 심사 현황',
+  partnerEarnings: '수입',
+  partnerStatus: '내 파트너 정보',
   language: '언어',
   languages: { system: '기기 설정', ko: '한국어', en: 'English' },
   theme: '화면 모드',
   themes: { system: '기기 설정', light: '밝게', dark: '어둡게' },
-  permissions: '앱 권한 안내',
+  permissions: '앱 권한',
   privacySettings: '내 개인정보 관리',
   deleteAccount: '회원 탈퇴',
   signOut: {
@@ -43,6 +43,6 @@ export const profile = {
     contact: '고객센터 {{phone}} · {{email}}',
   },
   intermediaryNotice:
-    '홀가분은 내려드림, 중고 매입, 헌옷 판매의 통신판매중개자로서 거래 당사자가 아니에요. 각 거래의 책임은 해당 파트너에게 있어요.',
+    '홀가분은 내려드림, 중고 판매, 헌옷 판매의 통신판매중개자로서 거래 당사자가 아니에요. 각 거래의 책임은 해당 파트너에게 있어요.',
   version: '버전 {{version}}',
 };

@@ -9,8 +9,8 @@ export const sales = {
     sale_bid_received: '내 물건에 {{amountKrw}} 입찰이 들어왔어요.',
     sale_bid_withdrawn: '받은 입찰 하나가 철회됐어요.',
     sale_bidding_closed: '입찰이 마감됐어요. 72시간 안에 판매할 곳을 골라 주세요.',
-    sale_closed_no_bid: '입찰 없이 마감됐어요. 무료나눔이나 스티커 배출은 어떠세요?',
-    sale_expired: '고르는 기간이 지나 판매가 끝났어요.',
+    sale_closed_no_bid: '입찰 없이 마감됐어요. 무료나눔이나 대형폐기물 배출은 어떠세요?',
+    sale_expired: '선택 기간이 지나 입찰이 모두 만료됐어요.',
     sale_bid_accepted: '{{amountKrw}}에 낙찰됐어요. 수거 일정을 잡아 주세요.',
     sale_bid_not_accepted: '입찰한 물건이 다른 파트너에게 낙찰됐어요.',
     sale_collection_scheduled: '{{date}}에 판매한 물건을 가지러 가요.',
@@ -83,7 +83,7 @@ export const sales = {
     itemHeading: '어떤 물건을 파시나요?',
     categoryPlaceholder: '전체 품목에서 고르기',
     categoryRequired: '품목을 골라 주세요.',
-    brandPlaceholder: '예: LG 디오스, 한샘',
+    brandPlaceholder: '예) LG 디오스, 한샘',
     ageHint: '1년이 안 됐다면 0을 입력해 주세요.',
     ageUnit: '년',
     conditionHeading: '상태를 보여 주세요',
@@ -92,8 +92,8 @@ export const sales = {
     description: '덧붙일 말 (선택)',
     descriptionPlaceholder: '크기, 고장 난 곳, 층수와 엘리베이터 여부',
     addressHeading: '어디로 가지러 갈까요?',
-    submit: '입찰 받기 시작',
-    success: '입찰 받기를 시작했어요',
+    submit: '입찰 받기',
+    success: '지금부터 입찰을 받아요',
   },
   guide: {
     bid: {
@@ -125,7 +125,7 @@ export const sales = {
     },
     collecting: {
       title: '수거 일정이 잡혔어요',
-      message: '{{visit}}에 가요. 안에 든 물건은 미리 비워 주세요.',
+      message: '{{visit}}에 방문해요. 안에 든 물건은 미리 비워 주세요.',
     },
     paying: {
       title: '입금을 기다리고 있어요',
@@ -138,7 +138,7 @@ export const sales = {
       message: '이번에는 사겠다는 파트너가 없었어요.',
     },
     expired: {
-      title: '고르는 기간이 지났어요',
+      title: '선택 기간이 지났어요',
       message: '입찰은 마감 후 72시간까지만 고를 수 있어요.',
     },
     cancelled: { title: '취소한 판매예요', message: '받은 입찰도 모두 취소됐어요.' },
@@ -166,7 +166,7 @@ export const sales = {
     description: '품목과 사진은 그대로 옮겨 드려요.',
     share: '무료나눔 올리기',
     shareHint: '필요한 이웃이 직접 가져가요',
-    sticker: '스티커로 배출하기',
+    sticker: '대형폐기물로 배출하기',
     stickerHint: '수수료를 내고 집 앞에 내놓아요',
   },
   cancel: {
@@ -229,8 +229,8 @@ export const sales = {
     propose: {
       action: '가격 조정 요청',
       description: '물건이 설명과 다를 때만 요청해 주세요. 판매자가 동의해야 바뀌어요.',
-      reason: '조정 이유',
-      reasonPlaceholder: '예: 사진에 없던 찌그러짐이 있어요',
+      reason: '조정 사유',
+      reasonPlaceholder: '예) 사진에 없던 찌그러짐이 있어요',
       submit: '요청 보내기',
       success: '조정 요청을 보냈어요',
     },
@@ -242,7 +242,7 @@ export const sales = {
     },
     release: {
       action: '매입 포기',
-      description: '판매자에게 이유가 전달되고, 입찰을 새로 받아요.',
+      description: '판매자에게 사유가 전달되고, 입찰을 새로 받아요.',
       success: '매입을 포기했어요',
     },
   },

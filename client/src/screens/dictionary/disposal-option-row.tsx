@@ -3,6 +3,7 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SERVICE_ICONS } from '../../components/activity-card';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import { formatMoney } from '../../localization/formatters';
 import { showErrorToast } from '../../services/feedback';
@@ -42,7 +43,7 @@ export function DisposalOptionRow({
       };
       return (
         <PricedRow
-          icon="cash-multiple"
+          icon={SERVICE_ICONS.sale_listing}
           tone="warning"
           title={t('dictionary.options.sale.title')}
           description={typicalTexts?.description ?? t('dictionary.options.sale.description')}
@@ -54,7 +55,7 @@ export function DisposalOptionRow({
     case 'clothes_sale':
       return (
         <PricedRow
-          icon="tshirt-crew-outline"
+          icon={SERVICE_ICONS.clothes_pickup}
           tone="warning"
           title={t('dictionary.options.clothesSale.title')}
           description={t('dictionary.options.clothesSale.description')}
@@ -83,7 +84,7 @@ export function DisposalOptionRow({
     case 'share':
       return (
         <PricedRow
-          icon="gift-outline"
+          icon={SERVICE_ICONS.share_post}
           tone="primary"
           title={t('dictionary.options.share.title')}
           description={t('dictionary.options.share.description')}
@@ -94,7 +95,7 @@ export function DisposalOptionRow({
     case 'donation':
       return (
         <PricedRow
-          icon="hand-heart-outline"
+          icon={SERVICE_ICONS.donation}
           tone="primary"
           title={t('dictionary.options.donation.title')}
           description={t('dictionary.options.donation.description')}
@@ -115,7 +116,7 @@ export function DisposalOptionRow({
       };
       return (
         <PricedRow
-          icon="dolly"
+          icon={SERVICE_ICONS.carry_out}
           tone="info"
           title={t('dictionary.options.carryOut.title')}
           description={typicalTexts?.description ?? t('dictionary.options.carryOut.description')}
@@ -127,7 +128,7 @@ export function DisposalOptionRow({
     case 'construction_report':
       return (
         <PricedRow
-          icon="hammer-wrench"
+          icon={SERVICE_ICONS.construction_report}
           tone="info"
           title={t('dictionary.options.constructionReport.title')}
           description={t('dictionary.options.constructionReport.description')}

@@ -5,10 +5,12 @@ import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SERVICE_ICONS } from '../../components/activity-card';
 import { Badge, Button, Icon, Notice, PressableArea, Text } from '../../components/ui';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import { formatMoney } from '../../localization/formatters';
 import type { Prefill } from '../../store/drafts';
+import { formatItemLabel, getTranslatedSize } from '../orders/order-text';
 import { PricedRow } from './priced-row';
 
 const COLLAPSED_SIZE_COUNT = 4;
@@ -41,7 +43,9 @@ function SizeChoices({ option, onChoose }: SizeChoicesProps): ReactNode {
         <Badge tone="warning" label={t('dictionary.options.sticker.sample')} />
       )}
       {visibleItems.map((feeItem) => {
-        const label = `${feeItem.itemName} ${feeItem.sizeLabel}`.trim();
+        const officialLabel = formatItemLabel(feeItem);
+        const translatedSize = getTranslatedSize(feeItem);
+        const label = translatedSize ? `${translatedSize} (${feeItem.itemName})` : officialLabel;
         const fee = formatFee(t, feeItem.feeKrw);
         return (
           <PressableArea
@@ -99,7 +103,7 @@ export function StickerOptionRow({
   }
 
   const rowProps = {
-    icon: 'sticker-text-outline',
+    icon: SERVICE_ICONS.order,
     tone: 'info',
     title: t('dictionary.options.sticker.title'),
     description: t(`dictionary.options.sticker.${feeStatus}`, { district: districtName }),

@@ -1,4 +1,4 @@
-import type { FeeItem } from '@holgabun/contracts/fees';
+import type { FeeItem, FeeRow } from '@holgabun/contracts/fees';
 import { calculateOrderTotal, MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/order-rules';
 import { i18n } from '../../../localization/i18n';
 import { showErrorToast } from '../../../services/feedback';
@@ -31,6 +31,16 @@ export function priceCart(draftLines: DraftLine[], feeItems: FeeItem[]): Cart {
   return { lines, unavailableLines, itemCount, totalKrw: calculateOrderTotal(lines) };
 }
 
+export function createDraftLine(item: FeeRow, photos: DraftLine['photos']): DraftLine {
+  return {
+    feeItemId: item.id,
+    qty: 1,
+    photos,
+    label: formatItemLabel(item),
+    addedFeeKrw: item.feeKrw,
+  };
+}
+
 function setLines(form: OrderForm, lines: DraftLine[]): void {
   form.clearErrors(['items', 'root']);
   form.setValue('items', lines);
@@ -42,14 +52,7 @@ function addLine(form: OrderForm, item: FeeItem): void {
     showErrorToast(i18n.t('orders.form.tooManyLines', { limit: MAX_ORDER_LINE_COUNT }));
     return;
   }
-  const line = {
-    feeItemId: item.id,
-    qty: 1,
-    photos,
-    label: formatItemLabel(item),
-    addedFeeKrw: item.feeKrw,
-  };
-  setLines(form, [...lines, line]);
+  setLines(form, [...lines, createDraftLine(item, photos)]);
   form.setValue('unassignedPhotos', []);
 }
 
