@@ -5,6 +5,7 @@ import iconv from 'iconv-lite';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { importAddressFiles } from '../../src/geo/import/address-import.ts';
 import { createResident } from '../support/accounts.ts';
+import { searchAddresses } from '../support/addresses.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -56,10 +57,6 @@ async function importRows(rows, encoding) {
   return importFiles([await writeAddressFile(rows, encoding)]);
 }
 
-async function searchAddresses(q) {
-  return (await resident.apiClient.get('/geo/search', { q })).body.items;
-}
-
 it.each([
   '새봄로7길 22',
   '서울 강남구 새봄로 7길22',
@@ -72,7 +69,7 @@ it.each([
 ])('finds an imported building for "%s"', async (query) => {
   await importRows([formatRow()]);
 
-  const [result] = await searchAddresses(query);
+  const [result] = await searchAddresses(resident, query);
 
   expect(result).toMatchObject({ roadAddress: ROAD_ADDRESS, isApproximate: false });
 });
@@ -80,7 +77,9 @@ it.each([
 it.each(['cp949', 'utf-8', 'utf-16'])('reads %s', async (encoding) => {
   await importRows([formatRow()], encoding);
 
-  expect(await searchAddresses(ROAD_ADDRESS)).toMatchObject([{ buildingName: '햇살똠타워' }]);
+  expect(await searchAddresses(resident, ROAD_ADDRESS)).toMatchObject([
+    { buildingName: '햇살똠타워' },
+  ]);
 });
 
 it('converts the origin of EPSG:5179 to 38 N, 127.5 E', async () => {
@@ -88,7 +87,7 @@ it('converts the origin of EPSG:5179 to 38 N, 127.5 E', async () => {
     formatRow({ province: '경기도', district: '가평군', x: '1000000', y: '2000000' }),
   ]);
 
-  expect(await searchAddresses('새봄로7길 22')).toMatchObject([{ lat: 38, lng: 127.5 }]);
+  expect(await searchAddresses(resident, '새봄로7길 22')).toMatchObject([{ lat: 38, lng: 127.5 }]);
 });
 
 it.each([
@@ -109,25 +108,27 @@ it.each([
 ])('imports %j as %s', async (overrides, roadAddress) => {
   await importRows([formatRow(overrides)]);
 
-  expect(await searchAddresses(roadAddress)).toMatchObject([{ kind: 'building', roadAddress }]);
+  expect(await searchAddresses(resident, roadAddress)).toMatchObject([
+    { kind: 'building', roadAddress },
+  ]);
 });
 
 it('keeps a quotation mark at the start of a building name', async () => {
   await importRows([formatRow({ building: '"가동' }), formatRow({ mainNo: '24' })]);
 
-  expect(await searchAddresses(ROAD_ADDRESS)).toMatchObject([{ buildingName: '"가동' }]);
+  expect(await searchAddresses(resident, ROAD_ADDRESS)).toMatchObject([{ buildingName: '"가동' }]);
 });
 
 it('lists a building once, at an entrance that has coordinates', async () => {
   await importRows([formatRow({ x: '', y: '' }), formatRow({ serial: '2' })]);
 
-  expect(await searchAddresses(ROAD_ADDRESS)).toMatchObject([{ isApproximate: false }]);
+  expect(await searchAddresses(resident, ROAD_ADDRESS)).toMatchObject([{ isApproximate: false }]);
 });
 
 it('marks a building without coordinates as approximate', async () => {
   await importRows([formatRow({ x: '', y: '' })]);
 
-  expect(await searchAddresses(ROAD_ADDRESS)).toMatchObject([
+  expect(await searchAddresses(resident, ROAD_ADDRESS)).toMatchObject([
     { kind: 'building', isApproximate: true },
   ]);
 });
@@ -160,7 +161,9 @@ it("replaces a district's buildings with those of a newer file", async () => {
 
   await importRows([formatRow({ building: '새이름빌딩' })]);
 
-  expect(await searchAddresses(ROAD_ADDRESS)).toMatchObject([{ buildingName: '새이름빌딩' }]);
+  expect(await searchAddresses(resident, ROAD_ADDRESS)).toMatchObject([
+    { buildingName: '새이름빌딩' },
+  ]);
 });
 
 it('keeps the buildings of a district that the file does not have', async () => {
@@ -168,7 +171,7 @@ it('keeps the buildings of a district that the file does not have', async () => 
 
   await importRows([formatRow({ district: '서초구' })]);
 
-  expect(await searchAddresses('햇살똠타워')).toHaveLength(2);
+  expect(await searchAddresses(resident, '햇살똠타워')).toHaveLength(2);
 });
 
 it('imports nothing when one of the files holds no address', async () => {
@@ -179,7 +182,7 @@ it('imports nothing when one of the files holds no address', async () => {
 
   await expect(importFiles(filePaths)).rejects.toThrow('Nothing was imported');
 
-  expect(await searchAddresses('햇살똠타워')).toEqual([]);
+  expect(await searchAddresses(resident, '햇살똠타워')).toEqual([]);
 });
 
 it('imports nothing when a line late in the file is too long', async () => {
@@ -187,7 +190,7 @@ it('imports nothing when a line late in the file is too long', async () => {
 
   await expect(importRows(rows)).rejects.toThrow('Nothing was imported');
 
-  expect(await searchAddresses('햇살똠타워')).toEqual([]);
+  expect(await searchAddresses(resident, '햇살똠타워')).toEqual([]);
 });
 
 it.each(['|', ',', '\t'])('reads a file saved with %j between quoted cells', async (delimiter) => {
@@ -197,7 +200,9 @@ it.each(['|', ',', '\t'])('reads a file saved with %j between quoted cells', asy
       .join(delimiter),
   ]);
 
-  expect(await searchAddresses(ROAD_ADDRESS)).toMatchObject([{ buildingName: '햇살똠타워' }]);
+  expect(await searchAddresses(resident, ROAD_ADDRESS)).toMatchObject([
+    { buildingName: '햇살똠타워' },
+  ]);
 });
 
 it('names the cause when no row can be read', async () => {

@@ -4,6 +4,7 @@ import { loadBundledPlaces } from '../../src/geo/bundled-places.ts';
 import { locateAddress } from '../../src/geo/locate-address.ts';
 import { toSearchResult } from '../../src/geo/place.ts';
 import { createResident } from '../support/accounts.ts';
+import { searchAddresses } from '../support/addresses.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -12,10 +13,6 @@ let resident;
 beforeEach(async () => {
   resident = await createResident(testContext);
 });
-
-async function searchAddresses(q) {
-  return (await resident.apiClient.get('/geo/search', { q })).body.items;
-}
 
 it.each([
   '테헤란로 152',
@@ -27,7 +24,7 @@ it.each([
   '152 Teheran-ro',
   '강남 파이낸스센터',
 ])('finds 테헤란로 152 first for "%s"', async (query) => {
-  const [result] = await searchAddresses(query);
+  const [result] = await searchAddresses(resident, query);
 
   expect(result).toMatchObject({
     roadAddress: '서울특별시 강남구 테헤란로 152',
@@ -48,7 +45,7 @@ it.each([
   ['전라남도 목포시 양을로 203', '전남광주통합특별시 목포시 양을로 203'],
   ['인천 중구 신포로27번길 80', '인천광역시 제물포구 신포로27번길 80'],
 ])('finds "%s" as %s', async (query, expectedAddress) => {
-  const [result] = await searchAddresses(query);
+  const [result] = await searchAddresses(resident, query);
 
   expect(result.roadAddress).toBe(expectedAddress);
 });
@@ -58,31 +55,31 @@ it.each([
   ['테헤란로 7길 22', '서울특별시 강남구 테헤란로7길 22'],
   ['제주 애월읍 애월해안로 272', '제주특별자치도 제주시 애월읍 애월해안로 272'],
 ])('offers the unlisted "%s" as typed, at an approximate point', async (query, roadAddress) => {
-  expect(await searchAddresses(query)).toMatchObject([
+  expect(await searchAddresses(resident, query)).toMatchObject([
     { kind: 'typed', roadAddress, isApproximate: true },
   ]);
 });
 
 it('offers a typed address in each district of a repeated name', async () => {
-  const results = await searchAddresses('강서구 새봄로 5');
+  const results = await searchAddresses(resident, '강서구 새봄로 5');
 
   expect(results.map((result) => result.districtCode)).toEqual(['11500', '26440']);
 });
 
 it('spells an address in English as road signs do', async () => {
-  const [result] = await searchAddresses('테헤란로7길 22');
+  const [result] = await searchAddresses(resident, '테헤란로7길 22');
 
   expect(result.englishAddress).toBe('22 Teheran-ro 7-gil, Gangnam-gu, Seoul');
 });
 
 it.each(['%', '_', '   ', '% 987', 'zzqqxx'])('finds nothing for "%s"', async (query) => {
-  expect(await searchAddresses(query)).toEqual([]);
+  expect(await searchAddresses(resident, query)).toEqual([]);
 });
 
 it.each([
   ['a NUL character', '역삼\u0000'],
   ['101 characters', '가'.repeat(101)],
-])('refuses a query with %s', async (_description, q) => {
+])('rejects a query with %s', async (_description, q) => {
   expect((await resident.apiClient.get('/geo/search', { q })).status).toBe(400);
 });
 

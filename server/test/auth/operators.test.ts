@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { generatePhone, readLatestCode, signInOperator } from '../support/accounts.ts';
+import {
+  generatePhone,
+  listAuditEntries,
+  readLatestCode,
+  signInOperator,
+} from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
 import { createTestContext } from '../support/test-context.ts';
 
@@ -48,7 +53,7 @@ describe('operator sign-in', () => {
     expect((await signIn(account)).setCookie).toContain('HttpOnly; SameSite=Strict');
   });
 
-  it('refuses a wrong password', async () => {
+  it('rejects a wrong password', async () => {
     const { account } = await createAccount();
 
     const response = await testContext.apiClient.post('/operator/auth/request-code', {
@@ -59,7 +64,7 @@ describe('operator sign-in', () => {
     expect(response.body.code).toBe('CREDENTIALS_INCORRECT');
   });
 
-  it("refuses a code that the app's sign-in sent to the same number", async () => {
+  it("rejects a code that the app's sign-in sent to the same number", async () => {
     const { account } = await createAccount();
     await testContext.apiClient.post('/auth/request-code', { phone: account.phone });
     const code = readLatestCode(testContext, account.phone);
@@ -76,7 +81,7 @@ describe('operator sign-in', () => {
     { 'sec-fetch-site': 'cross-site' },
     { 'sec-fetch-site': 'same-site' },
     { origin: 'https://other.example' },
-  ])('refuses a valid cookie with the header %j', async (headers) => {
+  ])('rejects a valid cookie with the header %j', async (headers) => {
     const operator = await signInOperator(testContext);
 
     expect(
@@ -98,7 +103,7 @@ describe('operator accounts', () => {
     },
   );
 
-  it('refuses an email that is in use', async () => {
+  it('rejects an email that is in use', async () => {
     const { creator, account } = await createAccount();
 
     const response = await creator.apiClient.post('/operator/accounts', account);
@@ -106,7 +111,7 @@ describe('operator accounts', () => {
     expect(response.body.fieldErrors.email.code).toBe('ALREADY_EXISTS');
   });
 
-  it('refuses to let an operator disable their own account', async () => {
+  it('rejects an operator who disables their own account', async () => {
     const operator = await signInOperator(testContext);
 
     const response = await operator.apiClient.patch(`/operator/accounts/${operator.id}`, {
@@ -119,12 +124,9 @@ describe('operator accounts', () => {
   it('records a new account in the audit log', async () => {
     const { creator, account } = await createAccount();
 
-    const response = await creator.apiClient.get('/operator/audit-log', {
-      targetType: 'operator',
-      limit: 100,
-    });
+    const entries = await listAuditEntries(creator, 'operator');
 
-    expect(response.body.items).toContainEqual(
+    expect(entries).toContainEqual(
       expect.objectContaining({
         action: 'create',
         targetId: account.id,

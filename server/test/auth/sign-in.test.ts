@@ -86,7 +86,7 @@ describe('lockout', () => {
     expect((await verifyCode(phone, code)).status).toBe(201);
   });
 
-  it('refuses the correct code after five wrong ones', async () => {
+  it('rejects the correct code after five wrong ones', async () => {
     const { phone, code, wrongCode } = await receiveCode();
     await runConcurrently(5, () => verifyCode(phone, wrongCode));
 
@@ -99,7 +99,7 @@ describe('lockout', () => {
   it.each([
     [14, 429],
     [15, 201],
-  ])('answers a code request %i minutes later with status %i', async (minutes, status) => {
+  ])('responds to a code request %i minutes later with status %i', async (minutes, status) => {
     const { phone, wrongCode } = await receiveCode();
     await runConcurrently(5, () => verifyCode(phone, wrongCode));
     testContext.clock.advanceBy(minutes * MINUTE_MS);
@@ -138,7 +138,7 @@ describe('SMS limits', () => {
     expect(testContext.smsSender.listMessages(phone)).toHaveLength(1);
   });
 
-  it('refuses the eleventh code of a day', async () => {
+  it('rejects the eleventh code of a day', async () => {
     const phone = generatePhone();
     for (let index = 0; index < 10; index++) {
       await requestCode(phone);

@@ -47,7 +47,7 @@ describe('booking', () => {
     });
   });
 
-  it('tells the other partners', async () => {
+  it('notifies the other partners', async () => {
     const fixture = await createQuotedRequest(testContext);
     const rival = await createPartner(testContext);
     await postQuote(rival, fixture.request, 60_000);
@@ -67,7 +67,7 @@ describe('booking', () => {
     ]);
   });
 
-  it('refuses a payment before a quote is chosen', async () => {
+  it('rejects a payment before a quote is chosen', async () => {
     const { resident, request } = await createQuotedRequest(testContext);
 
     const response = await resident.apiClient.post('/payments', {
@@ -78,7 +78,7 @@ describe('booking', () => {
     expect(response.status).toBe(409);
   });
 
-  it('refuses the old price of a quote that was edited before it was chosen', async () => {
+  it('rejects the old price of a quote that was edited before it was chosen', async () => {
     const { resident, partner, request, quote } = await createQuotedRequest(testContext);
     await partner.apiClient.put(`/quotes/${quote.id}`, { priceKrw: 80_000 });
     await resident.apiClient.post(`/quotes/${quote.id}/select`);
@@ -114,7 +114,7 @@ describe('booking', () => {
 });
 
 describe('while a payment is pending', () => {
-  it('refuses a switch of quotes', async () => {
+  it('rejects a switch of quotes', async () => {
     const { resident, rivalQuote } = await createPendingPayment();
 
     const response = await resident.apiClient.post(`/quotes/${rivalQuote.id}/select`);
@@ -122,7 +122,7 @@ describe('while a payment is pending', () => {
     expect(response.body.code).toBe('PAYMENT_IN_PROGRESS');
   });
 
-  it('refuses an edit of the price', async () => {
+  it('rejects an edit of the price', async () => {
     const { partner, quote } = await createPendingPayment();
 
     const response = await partner.apiClient.put(`/quotes/${quote.id}`, { priceKrw: 80_000 });

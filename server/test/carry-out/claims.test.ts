@@ -68,7 +68,7 @@ describe('lowest-price claim', () => {
     expect(response.body.fieldErrors.lowerPriceKrw.code).toBe('CLAIM_PRICE_NOT_LOWER');
   });
 
-  it('is refused before completion', async () => {
+  it('is rejected before completion', async () => {
     const response = await postPriceClaim(await createBookedJob(testContext));
 
     expect(response.status).toBe(409);
@@ -109,13 +109,13 @@ describe('lowest-price claim', () => {
 });
 
 describe('dispute', () => {
-  it('is refused after confirmation', async () => {
+  it('is rejected after confirmation', async () => {
     const response = await postDispute(await createConfirmedJob(testContext));
 
     expect(response.body.code).toBe('CLAIM_PERIOD_ENDED');
   });
 
-  it('is refused 72 hours after completion', async () => {
+  it('is rejected 72 hours after completion', async () => {
     testContext.clock.freezeAt(TEST_START_INSTANT);
     const fixture = await createCompletedJob(testContext);
     testContext.clock.freezeAt('2027-01-10T10:00:00+09:00');
@@ -127,7 +127,7 @@ describe('dispute', () => {
 });
 
 describe('a price claim and a dispute on one payment', () => {
-  it('refuses a dispute refund above the remainder', async () => {
+  it('rejects a dispute refund above the remainder', async () => {
     const { priceClaim, dispute } = await createJobWithBothClaims();
     await postDecision(priceClaim, 'approve');
 
@@ -146,7 +146,7 @@ describe('a price claim and a dispute on one payment', () => {
     expect(await listRefundedAmounts(fixture)).toEqual([45_000, 5_000]);
   });
 
-  it('refuses the price claim after a full refund', async () => {
+  it('rejects the price claim after a full refund', async () => {
     const { priceClaim, dispute } = await createJobWithBothClaims();
     await postDecision(dispute, 'approve');
 

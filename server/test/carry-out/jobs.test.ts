@@ -6,6 +6,7 @@ import {
   createStartedJob,
   getRequest,
 } from '../support/carry-out.ts';
+import { getSortedStatuses } from '../support/concurrency.ts';
 import { createPartner, suspendPartner } from '../support/partners.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
@@ -46,7 +47,7 @@ describe('cancellation', () => {
     expect(response.body).toMatchObject({ status: 'refunded', refundedKrw: 50_000 });
   });
 
-  it('is refused to the resident once the partner has started', async () => {
+  it('is rejected for the resident once the partner has started', async () => {
     const response = await postResidentAction(await createStartedJob(testContext), 'cancel');
 
     expect(response.status).toBe(409);
@@ -60,10 +61,10 @@ describe('cancellation', () => {
       postPartnerAction(fixture, 'start'),
     ]);
 
-    expect(responses.map((response) => response.status).sort()).toEqual([201, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 409]);
   });
 
-  it('refuses a no-show report before the date', async () => {
+  it('rejects a no-show report before the date', async () => {
     const response = await postResidentAction(
       await createBookedJob(testContext, { date: '2027-01-09' }),
       'no-show',

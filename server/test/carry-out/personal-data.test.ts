@@ -9,24 +9,18 @@ import {
   postDispute,
 } from '../support/carry-out.ts';
 import { createApplicant } from '../support/partners.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
-
-function callProvider(providerClass, methodName, user) {
-  const provider = testContext.application.get(providerClass);
-  return testContext.dataSource.transaction((manager) => provider[methodName](manager, user.id));
-}
+const carryOutData = bindDataProvider(testContext, CarryOutPersonalDataService);
+const partnersData = bindDataProvider(testContext, PartnersPersonalDataService);
 
 describe("a resident's carry-out data", () => {
   it('summarizes the refund that deletion causes', async () => {
     const { resident } = await createBookedJob(testContext);
 
-    const summaries = await callProvider(
-      CarryOutPersonalDataService,
-      'summarizeOpenRecords',
-      resident,
-    );
+    const summaries = await carryOutData.summarizeOpenRecords(resident);
 
     expect(summaries).toEqual([{ recordType: 'carry_out', count: 1, refundKrw: 50_000 }]);
   });
@@ -34,7 +28,7 @@ describe("a resident's carry-out data", () => {
   it('cancels and refunds a booking', async () => {
     const fixture = await createBookedJob(testContext);
 
-    await callProvider(CarryOutPersonalDataService, 'closeOpenRecords', fixture.resident);
+    await carryOutData.closeOpenRecords(fixture.resident);
 
     expect(await getRequest(fixture)).toMatchObject({ status: 'cancelled', refundKrw: 50_000 });
   });
@@ -42,9 +36,9 @@ describe("a resident's carry-out data", () => {
   it('deletes an unpaid request', async () => {
     const { resident } = await createQuotedRequest(testContext);
 
-    await callProvider(CarryOutPersonalDataService, 'purgeRecords', resident);
+    await carryOutData.purgeRecords(resident);
 
-    const records = await callProvider(CarryOutPersonalDataService, 'exportRecords', resident);
+    const records = await carryOutData.exportRecords(resident);
     expect(records.carryOutRequests).toEqual([]);
   });
 
@@ -52,11 +46,9 @@ describe("a resident's carry-out data", () => {
     const fixture = await createCompletedJob(testContext);
     await postDispute(fixture);
 
-    await callProvider(CarryOutPersonalDataService, 'purgeRecords', fixture.resident);
+    await carryOutData.purgeRecords(fixture.resident);
 
-    expect(
-      await callProvider(CarryOutPersonalDataService, 'exportRecords', fixture.resident),
-    ).toMatchObject({
+    expect(await carryOutData.exportRecords(fixture.resident)).toMatchObject({
       carryOutRequests: [
         { priceKrw: 50_000, items: '', address: { roadAddress: '', unitDetail: '', lat: 0 } },
       ],
@@ -69,7 +61,7 @@ describe("a partner's data", () => {
   it('cancels and refunds their bookings', async () => {
     const fixture = await createBookedJob(testContext);
 
-    await callProvider(PartnersPersonalDataService, 'closeOpenRecords', fixture.partner);
+    await partnersData.closeOpenRecords(fixture.partner);
 
     expect(await getRequest(fixture)).toMatchObject({ status: 'cancelled', refundKrw: 50_000 });
   });
@@ -77,7 +69,7 @@ describe("a partner's data", () => {
   it('hides their profile at once', async () => {
     const { resident, partner } = await createCompletedJob(testContext);
 
-    await callProvider(PartnersPersonalDataService, 'closeOpenRecords', partner);
+    await partnersData.closeOpenRecords(partner);
 
     const response = await resident.apiClient.get(`/partners/${partner.partnerId}`);
     expect(response.status).toBe(404);
@@ -86,9 +78,9 @@ describe("a partner's data", () => {
   it('erases their business details and birth date', async () => {
     const applicant = await createApplicant(testContext);
 
-    await callProvider(PartnersPersonalDataService, 'purgeRecords', applicant);
+    await partnersData.purgeRecords(applicant);
 
-    const { partner } = await callProvider(PartnersPersonalDataService, 'exportRecords', applicant);
+    const { partner } = await partnersData.exportRecords(applicant);
     expect(partner).toMatchObject({
       businessName: '',
       businessNo: '',

@@ -9,7 +9,7 @@ import {
   postQuote,
   postRequest,
 } from '../support/carry-out.ts';
-import { runConcurrently } from '../support/concurrency.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPartner, suspendPartner } from '../support/partners.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { createTestContext } from '../support/test-context.ts';
@@ -53,7 +53,7 @@ describe('quotes', () => {
     expect(quotes).toMatchObject([{ partner: { rating: 0, reviewCount: 0, isVerified: true } }]);
   });
 
-  it("tells the resident's open app about a new quote", async () => {
+  it("notifies the resident's open app about a new quote", async () => {
     const { resident, partner, request } = await createOpenRequest(testContext);
     const { changes } = await connectSocket(testContext, resident);
 
@@ -62,7 +62,7 @@ describe('quotes', () => {
     await expect.poll(() => changes).toEqual([{ recordType: 'carry_out', recordId: request.id }]);
   });
 
-  it("refuses a quote on the partner's own request", async () => {
+  it("rejects a quote on the partner's own request", async () => {
     const partner = await createPartner(testContext);
     const request = await getSuccessBody(postRequest(partner));
 
@@ -76,7 +76,7 @@ describe('quotes', () => {
 
     const responses = await runConcurrently(3, () => postQuote(partner, request));
 
-    expect(responses.map((response) => response.status).sort()).toEqual([201, 409, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 409, 409]);
   });
 
   it('shows the resident an edited price', async () => {
@@ -87,7 +87,7 @@ describe('quotes', () => {
     expect(await listQuotes(fixture)).toMatchObject([{ priceKrw: 45_000 }]);
   });
 
-  it("refuses an edit of a rival's quote", async () => {
+  it("rejects an edit of a rival's quote", async () => {
     const { quote } = await createQuotedRequest(testContext);
     const rival = await createPartner(testContext);
 
@@ -96,7 +96,7 @@ describe('quotes', () => {
     expect(response.status).toBe(404);
   });
 
-  it('refuses a selection by another resident', async () => {
+  it('rejects a selection by another resident', async () => {
     const { quote } = await createQuotedRequest(testContext);
     const otherResident = await createResident(testContext);
 

@@ -20,7 +20,7 @@ describe('carry-out request', () => {
     expect(response.body).toMatchObject({ status: 'open', sameDay: true });
   });
 
-  it.each([true, false])("refuses today's date at 14:00:00 with sameDay %s", async (sameDay) => {
+  it.each([true, false])("rejects today's date at 14:00:00 with sameDay %s", async (sameDay) => {
     testContext.clock.freezeAt('2027-01-07T14:00:00+09:00');
 
     const response = await postRequest(await createResident(testContext), { sameDay });
@@ -38,7 +38,7 @@ describe('carry-out request', () => {
     [{ date: '2027-01-06' }, 'CARRY_OUT_DATE_PASSED'],
     [{ date: '2027-04-08' }, 'CARRY_OUT_DATE_TOO_LATE'],
     [{ date: '2027-01-08', sameDay: true }, 'SAME_DAY_REQUIRES_TODAY'],
-  ])('refuses %o with %s', async (overrides, expectedCode) => {
+  ])('rejects %o with %s', async (overrides, expectedCode) => {
     const response = await postRequest(await createResident(testContext), overrides);
 
     expect(response.body.fieldErrors.date.code).toBe(expectedCode);
@@ -96,7 +96,7 @@ describe('request expiry', () => {
     expect(await getRequest(fixture)).toMatchObject({ status: expectedStatus });
   });
 
-  it('refuses a late quote before the expiry job has run', async () => {
+  it('rejects a late quote before the expiry job has run', async () => {
     const { partner, request } = await createOpenRequest(testContext, { date: '2027-01-10' });
     testContext.clock.moveTo('2027-01-08T11:00:00+09:00');
 

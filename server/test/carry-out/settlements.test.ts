@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { signInOperator } from '../support/accounts.ts';
-import { getSuccessBody } from '../support/api-client.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
 import {
   createCompletedJob,
   createConfirmedJob,
   postDispute,
   postPriceClaim,
 } from '../support/carry-out.ts';
-import { runConcurrently } from '../support/concurrency.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPartner } from '../support/partners.ts';
 import { createTestContext, TEST_START_INSTANT } from '../support/test-context.ts';
 
@@ -15,9 +15,7 @@ const testContext = createTestContext();
 
 async function getBalanceKrw({ partnerId }) {
   const operator = await signInOperator(testContext);
-  const { items } = await getSuccessBody(
-    operator.apiClient.get('/operator/settlements/balances', { limit: 100 }),
-  );
+  const items = await listItems(operator, '/operator/settlements/balances', { limit: 100 });
   return items.find((balance) => balance.partnerId === partnerId)?.amountKrw ?? 0;
 }
 
@@ -90,10 +88,10 @@ describe('recording a transfer', () => {
 
     const responses = await runConcurrently(3, () => postSettlement(partner, 50_000));
 
-    expect(responses.map((response) => response.status).sort()).toEqual([201, 422, 422]);
+    expect(getSortedStatuses(responses)).toEqual([201, 422, 422]);
   });
 
-  it('refuses an amount that was never the balance', async () => {
+  it('rejects an amount that was never the balance', async () => {
     const { partner } = await createConfirmedJob(testContext);
 
     const response = await postSettlement(partner, 49_000);

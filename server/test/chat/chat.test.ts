@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { ChatService } from '../../src/chat/chat.service.ts';
 import { createResident } from '../support/accounts.ts';
+import { listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { createReservation, sendChatMessage } from '../support/share.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { createTestContext } from '../support/test-context.ts';
-import { ChatService } from '../../src/chat/chat.service.ts';
 
 const testContext = createTestContext();
 
@@ -37,7 +38,7 @@ describe('messages', () => {
     );
 
     expect(responses.map((response) => response.body.sequenceNo)).toEqual([1, 1, 1, 1]);
-    expect((await picker.apiClient.get(`/chat/${threadId}/messages`)).body.items).toHaveLength(1);
+    expect(await listItems(picker, `/chat/${threadId}/messages`)).toHaveLength(1);
   });
 
   it('numbers concurrent messages without a gap', async () => {
@@ -53,7 +54,7 @@ describe('messages', () => {
   it.each([
     ['blank', ' \n', 'REQUIRED'],
     ['1,001-character', '가'.repeat(1001), 'TOO_LONG'],
-  ])('refuses a %s message', async (_description, text, errorCode) => {
+  ])('rejects a %s message', async (_description, text, errorCode) => {
     const { owner, threadId } = await createReservation(testContext);
 
     const response = await sendChatMessage(owner, threadId, text);
@@ -77,7 +78,7 @@ describe('threads', () => {
   it('lists a thread with its post, last message and unread count', async () => {
     const { picker } = await createThreadWithMessages(['안녕하세요', '언제 오세요?']);
 
-    expect((await picker.apiClient.get('/chat')).body.items).toMatchObject([
+    expect(await listItems(picker, '/chat')).toMatchObject([
       {
         postTitle: '3인용 소파',
         otherUserName: '김하늘',

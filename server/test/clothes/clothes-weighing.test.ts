@@ -33,7 +33,7 @@ it('keeps the rate of the booking after the operator changes it', async () => {
   expect(response.body).toMatchObject({ ratePerKg: 300, payoutKrw: 3750 });
 });
 
-it.each([0, -1, 'abc'])('refuses the weight %j with an error on its field', async (actualKg) => {
+it.each([0, -1, 'abc'])('rejects the weight %j with an error on its field', async (actualKg) => {
   const { partner, pickupPath } = await createClaimedPickup(testContext);
 
   const response = await partner.apiClient.post(`${pickupPath}/weigh`, { actualKg });
@@ -55,7 +55,7 @@ it('shows the resident the photo of the scale', async () => {
   ]);
 });
 
-it('refuses a weight from a partner who did not claim the pickup', async () => {
+it('rejects a weight from a partner who did not claim the pickup', async () => {
   const { pickupPath } = await createClaimedPickup(testContext);
   const otherPartner = await createPartner(testContext);
 
@@ -64,7 +64,7 @@ it('refuses a weight from a partner who did not claim the pickup', async () => {
   );
 });
 
-it('refuses a second weight', async () => {
+it('rejects a second weight', async () => {
   const { partner, pickupPath } = await createWeighedPickup(testContext);
 
   expect((await partner.apiClient.post(`${pickupPath}/weigh`, { actualKg: 1 })).status).toBe(409);

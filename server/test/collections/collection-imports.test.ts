@@ -15,7 +15,7 @@ beforeEach(async () => {
   testContext.clock.moveTo('2027-01-09T10:00:00+09:00');
 });
 
-async function sendRows(path, lines) {
+async function uploadRows(path, lines) {
   const operator = await signInOperator(testContext);
   const bytes = createCsv('예약번호,수거결과,수거일,사유', ...lines);
   const { report } = await getSuccessBody(
@@ -25,7 +25,7 @@ async function sendRows(path, lines) {
 }
 
 function importRows(...lines) {
-  return sendRows('/operator/collection-imports', lines);
+  return uploadRows('/operator/collection-imports', lines);
 }
 
 it('shows the resident a collected order at the time in the file', async () => {
@@ -48,7 +48,7 @@ it('keeps an order scheduled with the reason of a failed collection', async () =
 });
 
 it('collects no order in a preview', async () => {
-  const report = await sendRows('/operator/collection-imports/preview', [
+  const report = await uploadRows('/operator/collection-imports/preview', [
     `${order.reservationNo},수거완료,,`,
   ]);
 

@@ -1,5 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
-import { createResident, listNotificationTypes, signInOperator } from '../support/accounts.ts';
+import {
+  createResident,
+  listAuditEntries,
+  listNotificationTypes,
+  signInOperator,
+} from '../support/accounts.ts';
+import { listItems } from '../support/api-client.ts';
+import { getSortedStatuses } from '../support/concurrency.ts';
 import { createConstructionReport } from '../support/construction.ts';
 import { createTestContext } from '../support/test-context.ts';
 
@@ -19,10 +26,10 @@ function postDecision(action, body) {
 }
 
 async function findQueuedReport() {
-  const response = await operator.apiClient.get('/operator/construction-reports', {
+  const items = await listItems(operator, '/operator/construction-reports', {
     status: 'submitted',
   });
-  return response.body.items.find(({ id }) => id === report.id);
+  return items.find(({ id }) => id === report.id);
 }
 
 it('queues a filed report with the name of its reporter', async () => {
@@ -51,7 +58,7 @@ it('shows the resident why a report was rejected', async () => {
   });
 });
 
-it('refuses a rejection without a reason', async () => {
+it('rejects a rejection without a reason', async () => {
   expect((await postDecision('reject', {})).status).toBe(400);
 });
 
@@ -61,16 +68,14 @@ it('records one of two concurrent decisions', async () => {
     postDecision('reject', { reason: '중복' }),
   ]);
 
-  expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+  expect(getSortedStatuses(responses)).toEqual([200, 409]);
 });
 
 it('audits a decision', async () => {
   await postDecision('accept');
 
-  const response = await operator.apiClient.get('/operator/audit-log', {
-    targetType: 'construction_report',
-  });
-  expect(response.body.items).toContainEqual(
+  const entries = await listAuditEntries(operator, 'construction_report');
+  expect(entries).toContainEqual(
     expect.objectContaining({ action: 'approve', targetId: report.id }),
   );
 });

@@ -2,19 +2,22 @@ import { beforeEach, expect, it } from 'vitest';
 import { ConstructionPersonalDataService } from '../../src/construction/construction-personal-data.service.ts';
 import { createResident } from '../support/accounts.ts';
 import { BUNDANG_ADDRESS, createAddress } from '../support/addresses.ts';
+import { listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { createConstructionReport, postConstructionReport } from '../support/construction.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
+const personalData = bindDataProvider(testContext, ConstructionPersonalDataService);
 let resident;
 
 beforeEach(async () => {
   resident = await createResident(testContext);
 });
 
-async function listReports() {
-  return (await resident.apiClient.get('/construction-reports')).body.items;
+function listReports() {
+  return listItems(resident, '/construction-reports');
 }
 
 it('issues a report number for 4,999 kg', async () => {
@@ -26,7 +29,7 @@ it('issues a report number for 4,999 kg', async () => {
 });
 
 it.each([5000, 6000, '5,000', 10_000_000_000])(
-  'refuses %s kg with the 5-ton limit',
+  'rejects %s kg with the 5-ton limit',
   async (weightKg) => {
     expect(await postConstructionReport(resident, { weightKg })).toMatchObject({
       status: 422,
@@ -39,7 +42,7 @@ it('reads 4,000 as 4000 kg', async () => {
   expect((await createConstructionReport(resident, { weightKg: '4,000' })).weightKg).toBe(4000);
 });
 
-it('refuses a site outside Seoul', async () => {
+it('rejects a site outside Seoul', async () => {
   const address = await createAddress(resident, BUNDANG_ADDRESS);
 
   expect(await postConstructionReport(resident, { addressId: address.id })).toMatchObject({
@@ -56,7 +59,7 @@ it.each([
   ['weightKg', 1.5, 'INVALID_NUMBER'],
   ['vehicleNo', undefined, 'INVALID_VEHICLE_NO'],
   ['vehicleNo', '트럭', 'INVALID_VEHICLE_NO'],
-])('refuses %s %j with %s', async (field, value, code) => {
+])('rejects %s %j with %s', async (field, value, code) => {
   expect(await postConstructionReport(resident, { [field]: value })).toMatchObject({
     status: 400,
     body: { fieldErrors: { [field]: { code } } },
@@ -101,7 +104,7 @@ it('keeps the site address after the address is deleted', async () => {
   expect(await listReports()).toMatchObject([{ siteAddress: '서울특별시 강남구 테헤란로 152' }]);
 });
 
-it("refuses another user's address", async () => {
+it("rejects another user's address", async () => {
   const address = await createAddress(await createResident(testContext));
 
   expect((await postConstructionReport(resident, { addressId: address.id })).status).toBe(404);
@@ -125,18 +128,16 @@ it('lists a filed report in Activity as under way', async () => {
 
 it("exports a user's reports", async () => {
   await createConstructionReport(resident);
-  const personalData = testContext.application.get(ConstructionPersonalDataService);
 
-  const records = await personalData.exportRecords(testContext.dataSource.manager, resident.id);
+  const records = await personalData.exportRecords(resident);
 
   expect(records).toMatchObject({ constructionReports: [{ vehicleNo: '80바1234' }] });
 });
 
 it("purges a user's reports", async () => {
   await createConstructionReport(resident);
-  const personalData = testContext.application.get(ConstructionPersonalDataService);
 
-  await personalData.purgeRecords(testContext.dataSource.manager, resident.id);
+  await personalData.purgeRecords(resident);
 
   expect(await listReports()).toEqual([]);
 });

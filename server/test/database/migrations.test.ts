@@ -1,13 +1,8 @@
-import { randomBytes } from 'node:crypto';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import {
-  createDatabase,
-  dropDatabase,
-  getDatabaseUrl,
-  replaceDatabaseName,
-} from '../../dev/databases.ts';
+import { createDatabase, dropDatabase } from '../../dev/databases.ts';
 import { migrateDatabase } from '../../src/database/migrate.ts';
 import { runConcurrently } from '../support/concurrency.ts';
+import { generateDatabaseUrl } from '../support/databases.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -22,10 +17,7 @@ it('builds the schema that the entities describe', async () => {
 });
 
 it('migrates an empty database when several replicas start together', async () => {
-  const databaseUrl = replaceDatabaseName(
-    getDatabaseUrl(),
-    `holgabun_test_${randomBytes(6).toString('hex')}`,
-  );
+  const databaseUrl = generateDatabaseUrl();
   await createDatabase(databaseUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
 

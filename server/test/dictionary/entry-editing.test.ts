@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createResident, signInOperator } from '../support/accounts.ts';
+import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
+import { getSortedStatuses } from '../support/concurrency.ts';
 import { findEntry, searchEntryNames } from '../support/dictionary.ts';
 import { createTestContext, startReplica } from '../support/test-context.ts';
 
@@ -58,7 +59,7 @@ describe('operator entries', () => {
     expect(secondResponse.body).toEqual(firstResponse.body);
   });
 
-  it('refuses the name of a starter entry in another spacing', async () => {
+  it('rejects the name of a starter entry in another spacing', async () => {
     const response = await createEntry('김치 냉장고');
 
     expect(response.body.fieldErrors.name.code).toBe('DICTIONARY_NAME_TAKEN');
@@ -67,10 +68,10 @@ describe('operator entries', () => {
   it('creates one entry for concurrent requests with the same name', async () => {
     const responses = await Promise.all([createEntry('멍석'), createEntry('멍석')]);
 
-    expect(responses.map((response) => response.status).sort()).toEqual([201, 422]);
+    expect(getSortedStatuses(responses)).toEqual([201, 422]);
   });
 
-  it('refuses to rename an entry to a name that is taken', async () => {
+  it('does not rename an entry to a name that is taken', async () => {
     const response = await updateEntry('문갑', { name: '소파' });
 
     expect(response.body.code).toBe('DICTIONARY_NAME_TAKEN');
@@ -93,13 +94,9 @@ describe('operator entries', () => {
   it('records a change in the audit log', async () => {
     const { id } = await deleteEntry('주판');
 
-    const response = await operator.apiClient.get('/operator/audit-log', {
-      targetType: 'dictionary_entry',
-    });
+    const entries = await listAuditEntries(operator, 'dictionary_entry');
 
-    expect(response.body.items).toContainEqual(
-      expect.objectContaining({ action: 'delete', targetId: id }),
-    );
+    expect(entries).toContainEqual(expect.objectContaining({ action: 'delete', targetId: id }));
   });
 
   it('filters the list by waste type', async () => {

@@ -58,11 +58,11 @@ describe('GET /dictionary', () => {
     ['국자(금속)', 'recyclable'],
     ['나무 국자', 'general'],
     ['도자기 국자', 'non_combustible'],
-  ])('answers %s with the condition for its material', async (query, expected) => {
+  ])('responds to %s with the condition for its material', async (query, expected) => {
     expect(await findEntry(apiClient, query)).toMatchObject({ name: '국자', wasteType: expected });
   });
 
-  it('refuses a NUL character', async () => {
+  it('rejects a NUL character', async () => {
     const response = await apiClient.get('/dictionary', { q: '소파\0' });
 
     expect(response.status).toBe(400);
@@ -75,7 +75,7 @@ describe('GET /dictionary', () => {
     expect(response.status).toBe(200);
   });
 
-  it('refuses 101 characters and names the limit', async () => {
+  it('rejects 101 characters and names the limit', async () => {
     const response = await apiClient.get('/dictionary', { q: '가'.repeat(101) });
 
     expect(response.status).toBe(400);

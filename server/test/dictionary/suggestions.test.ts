@@ -1,13 +1,16 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DictionaryPersonalDataService } from '../../src/dictionary/dictionary-personal-data.service.ts';
 import { createResident, signInOperator } from '../support/accounts.ts';
-import { getSuccessBody } from '../support/api-client.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
+import { runConcurrently } from '../support/concurrency.ts';
 import { findEntry } from '../support/dictionary.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const SUGGESTIONS_PATH = '/operator/dictionary-suggestions';
 
 const testContext = createTestContext();
+const personalData = bindDataProvider(testContext, DictionaryPersonalDataService);
 let operator;
 let resident;
 
@@ -21,11 +24,11 @@ function postSuggestion(name = '다듬잇돌') {
 }
 
 async function listPendingIds() {
-  const response = await operator.apiClient.get(SUGGESTIONS_PATH, {
+  const items = await listItems(operator, SUGGESTIONS_PATH, {
     status: 'pending',
     limit: 100,
   });
-  return response.body.items.map((suggestion) => suggestion.id);
+  return items.map((suggestion) => suggestion.id);
 }
 
 describe('suggestions', () => {
@@ -35,14 +38,14 @@ describe('suggestions', () => {
     expect(await listPendingIds()).toContain(suggestion.id);
   });
 
-  it('refuses a blank name', async () => {
+  it('rejects a blank name', async () => {
     const response = await postSuggestion('  ');
 
     expect(response.body.fieldErrors.name.code).toBe('REQUIRED');
   });
 
   it('accepts 20 of 21 concurrent suggestions', async () => {
-    const responses = await Promise.all(Array.from({ length: 21 }, () => postSuggestion()));
+    const responses = await runConcurrently(21, () => postSuggestion());
 
     expect(responses.flatMap((response) => response.body.code ?? [])).toEqual([
       'SUGGESTION_LIMIT_REACHED',
@@ -63,7 +66,7 @@ describe('suggestions', () => {
     ]);
   });
 
-  it('refuses to accept a suggestion with an unknown entry', async () => {
+  it('does not accept a suggestion with an unknown entry', async () => {
     const suggestion = await getSuccessBody(postSuggestion());
 
     const response = await operator.apiClient.post(`${SUGGESTIONS_PATH}/${suggestion.id}/accept`, {
@@ -81,7 +84,7 @@ describe('suggestions', () => {
     expect(await listPendingIds()).not.toContain(suggestion.id);
   });
 
-  it('refuses a second decision', async () => {
+  it('rejects a second decision', async () => {
     const suggestion = await getSuccessBody(postSuggestion());
     await operator.apiClient.post(`${SUGGESTIONS_PATH}/${suggestion.id}/dismiss`);
 
@@ -94,18 +97,16 @@ describe('suggestions', () => {
 describe('personal data', () => {
   it('exports the suggestions of the user', async () => {
     await postSuggestion();
-    const personalData = testContext.application.get(DictionaryPersonalDataService);
 
-    const records = await personalData.exportRecords(testContext.dataSource.manager, resident.id);
+    const records = await personalData.exportRecords(resident);
 
     expect(records).toMatchObject({ dictionarySuggestions: [{ name: '다듬잇돌' }] });
   });
 
   it('purges the suggestions of the user', async () => {
     const suggestion = await getSuccessBody(postSuggestion());
-    const personalData = testContext.application.get(DictionaryPersonalDataService);
 
-    await personalData.purgeRecords(testContext.dataSource.manager, resident.id);
+    await personalData.purgeRecords(resident);
 
     expect(await listPendingIds()).not.toContain(suggestion.id);
   });

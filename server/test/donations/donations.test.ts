@@ -1,26 +1,26 @@
 import { expect, it } from 'vitest';
 import { DonationsPersonalDataService } from '../../src/donations/donations-personal-data.service.ts';
 import { createResident, signInOperator } from '../support/accounts.ts';
-import { getSuccessBody } from '../support/api-client.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
 import {
   bookDonation,
   createCollectedDonation,
   createDonor,
   createReceiptedDonation,
 } from '../support/donations.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
+const personalData = bindDataProvider(testContext, DonationsPersonalDataService);
 
 async function listValuationQueueIds() {
   const operator = await signInOperator(testContext);
-  const { items } = await getSuccessBody(
-    operator.apiClient.get('/operator/donations', { status: 'awaiting_valuation' }),
-  );
+  const items = await listItems(operator, '/operator/donations', { status: 'awaiting_valuation' });
   return items.map((donation) => donation.id);
 }
 
-it('refuses a booking with a receipt from a donor without a tax ID', async () => {
+it('rejects a booking with a receipt from a donor without a tax ID', async () => {
   const response = await bookDonation(await createResident(testContext));
 
   expect(response).toMatchObject({ status: 422, body: { code: 'TAX_ID_REQUIRED' } });
@@ -47,7 +47,7 @@ it('cancels a booked donation', async () => {
   expect((await donor.apiClient.post(`/donations/${id}/cancel`)).body.status).toBe('cancelled');
 });
 
-it('refuses to cancel a collected donation', async () => {
+it('does not cancel a collected donation', async () => {
   const donor = await createDonor(testContext);
   const { id } = await createCollectedDonation(testContext, donor);
 
@@ -66,7 +66,7 @@ it("shows the donor the reason for an operator's cancellation", async () => {
 });
 
 it.each(['2027-01-06', '2027-01-08'])(
-  'refuses the collection date %s, which is before the booking or after today',
+  'rejects the collection date %s, which is before the booking or after today',
   async (collectedDate) => {
     const { id } = await getSuccessBody(bookDonation(await createDonor(testContext)));
     const operator = await signInOperator(testContext);
@@ -117,13 +117,8 @@ it('totals the receipts by the Seoul year of their collection', async () => {
 it('cancels a booked donation at the deletion request', async () => {
   const donor = await createDonor(testContext);
   await bookDonation(donor);
-  const provider = testContext.application.get(DonationsPersonalDataService);
 
-  await testContext.dataSource.transaction((manager) =>
-    provider.closeOpenRecords(manager, donor.id),
-  );
+  await personalData.closeOpenRecords(donor);
 
-  expect((await donor.apiClient.get('/donations')).body.items).toMatchObject([
-    { status: 'cancelled' },
-  ]);
+  expect(await listItems(donor, '/donations')).toMatchObject([{ status: 'cancelled' }]);
 });

@@ -78,7 +78,7 @@ it('repeats the column labels on the second page', async () => {
 });
 
 it.each(['王小明', '하늘😀'])(
-  'refuses the name %s, which the font cannot print',
+  'rejects the name %s, which the font cannot print',
   async (donorName) => {
     const response = await bookDonation(await createDonor(testContext), { donorName });
 

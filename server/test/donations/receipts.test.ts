@@ -3,19 +3,22 @@ import { SAMPLE_CHARITY } from '../../dev/seeds/settings.ts';
 import { AuditLogService } from '../../src/audit-log/audit-log.service.ts';
 import { DonationsPersonalDataService } from '../../src/donations/donations-personal-data.service.ts';
 import { ApiError } from '../../src/http/api-error.ts';
-import { createResident, signInOperator } from '../support/accounts.ts';
-import { runConcurrently } from '../support/concurrency.ts';
+import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
+import { listItems } from '../support/api-client.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import {
   createCollectedDonation,
   createDonor,
   createReceiptedDonation,
   issueReceipt,
 } from '../support/donations.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import { addBankAccount } from '../support/sales.ts';
 import { updateSettings } from '../support/settings.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
 const testContext = createTestContext();
+const personalData = bindDataProvider(testContext, DonationsPersonalDataService);
 let donor;
 
 beforeEach(async () => {
@@ -46,27 +49,27 @@ async function dumpDatabase() {
     .join('\n');
 }
 
-it("refuses a receipt until the charity's details are entered", async () => {
+it("rejects a receipt until the charity's details are entered", async () => {
   await testContext.dataSource.query('UPDATE settings SET charity = NULL');
   const donation = await createCollectedDonation(testContext, donor);
 
   expect((await issueReceipt(testContext, donation)).body.code).toBe('CHARITY_DETAILS_REQUIRED');
 });
 
-it('refuses a receipt after the donor removed their tax ID', async () => {
+it('rejects a receipt after the donor removed their tax ID', async () => {
   const donation = await createCollectedDonation(testContext, donor);
   await donor.apiClient.patch('/me', { taxId: null });
 
   expect((await issueReceipt(testContext, donation)).body.code).toBe('TAX_ID_REQUIRED');
 });
 
-it('refuses a receipt that the donor did not request', async () => {
+it('rejects a receipt that the donor did not request', async () => {
   const donation = await createCollectedDonation(testContext, donor, { isReceiptRequested: false });
 
   expect((await issueReceipt(testContext, donation)).body.code).toBe('RECEIPT_NOT_REQUESTED');
 });
 
-it('refuses a valuation above the limit', async () => {
+it('rejects a valuation above the limit', async () => {
   const donation = await createCollectedDonation(testContext, donor);
   const items = [{ itemName: '코트', qty: 9999, unitPriceKrw: 10_000_000 }];
 
@@ -78,7 +81,7 @@ it('issues one receipt for two concurrent valuations', async () => {
 
   const responses = await runConcurrently(2, () => issueReceipt(testContext, donation));
 
-  expect(responses.map((response) => response.status).sort()).toEqual([201, 409]);
+  expect(getSortedStatuses(responses)).toEqual([201, 409]);
 });
 
 it('numbers the concurrent receipts of a new year from 1', async () => {
@@ -118,7 +121,7 @@ it('serves the PDF at receiptUrl without a bearer token', async () => {
 });
 
 it.each(['', '/receipt-link', '/receipt'])(
-  "answers another user's GET /donations/:id%s with 404",
+  "responds to another user's GET /donations/:id%s with 404",
   async (suffix) => {
     const { id } = await createReceiptedDonation(testContext, donor);
     const otherUser = await createResident(testContext);
@@ -127,7 +130,7 @@ it.each(['', '/receipt-link', '/receipt'])(
   },
 );
 
-it("refuses the signature of one receipt on another's path", async () => {
+it("rejects the signature of one receipt on another's path", async () => {
   const donation = await createReceiptedDonation(testContext, donor);
   const otherDonation = await createReceiptedDonation(testContext, await createDonor(testContext));
 
@@ -138,7 +141,7 @@ it("refuses the signature of one receipt on another's path", async () => {
   expect(response.status).toBe(404);
 });
 
-it('refuses a link after five minutes', async () => {
+it('rejects a link after five minutes', async () => {
   const { receiptUrl } = await createReceiptedDonation(testContext, donor);
   testContext.clock.advanceBy(5 * 60_000);
 
@@ -160,11 +163,8 @@ it("audits an operator's view of a receipt", async () => {
 
   await operator.apiClient.get(`/operator/donations/${id}/receipt`);
 
-  const { body } = await operator.apiClient.get('/operator/audit-log', {
-    targetType: 'donation',
-    limit: 100,
-  });
-  expect(body.items).toContainEqual(expect.objectContaining({ action: 'view', targetId: id }));
+  const entries = await listAuditEntries(operator, 'donation');
+  expect(entries).toContainEqual(expect.objectContaining({ action: 'view', targetId: id }));
 });
 
 it('stores no tax ID, account number, legal name or receipt in plain form', async () => {
@@ -179,11 +179,10 @@ it('stores no tax ID, account number, legal name or receipt in plain form', asyn
 
 it("keeps the receipt when the donor's records are purged", async () => {
   const donation = await createReceiptedDonation(testContext, donor);
-  const provider = testContext.application.get(DonationsPersonalDataService);
 
-  await provider.purgeRecords(testContext.dataSource.manager, donor.id);
+  await personalData.purgeRecords(donor);
 
-  expect((await donor.apiClient.get('/donations')).body.items).toEqual([]);
+  expect(await listItems(donor, '/donations')).toEqual([]);
   expect(await isReceiptStored(donation)).toBe(true);
 });
 

@@ -1,6 +1,8 @@
 import { unzipSync, zipSync } from 'fflate';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createResident, signInOperator } from '../support/accounts.ts';
+import { listItems } from '../support/api-client.ts';
+import { runConcurrently } from '../support/concurrency.ts';
 import { createFeeItem, formatFeeRows } from '../support/fees.ts';
 import { createPaidOrder, getOrder } from '../support/orders.ts';
 import { createCsv, createXlsx } from '../support/spreadsheets.ts';
@@ -28,9 +30,8 @@ function previewFile(bytes) {
   );
 }
 
-async function listRows(districtCode = '11680') {
-  const response = await operator.apiClient.get(`/operator/fee-tables/${districtCode}`);
-  return response.body.items;
+function listRows(districtCode = '11680') {
+  return listItems(operator, `/operator/fee-tables/${districtCode}`);
 }
 
 describe('preview', () => {
@@ -114,7 +115,7 @@ describe('import', () => {
   it('stores each row once when five imports run at the same time', async () => {
     const bytes = createCsv(HEADER, '가구류,의자,1인용,2000');
 
-    await Promise.all(Array.from({ length: 5 }, () => importFile(bytes)));
+    await runConcurrently(5, () => importFile(bytes));
 
     expect(await listRows()).toHaveLength(1);
   });
@@ -163,7 +164,7 @@ describe('import', () => {
   });
 });
 
-describe('a refused file', () => {
+describe('a rejected file', () => {
   async function createZipBomb() {
     const parts = unzipSync(await createXlsx({ rows: [['품목', '수수료']] }));
     return Buffer.from(

@@ -1,17 +1,14 @@
 import { spawnSync } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, expect, it } from 'vitest';
-import { dropDatabase, getDatabaseUrl, replaceDatabaseName } from '../../dev/databases.ts';
+import { dropDatabase } from '../../dev/databases.ts';
+import { generateDatabaseUrl } from '../support/databases.ts';
 
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
 const inputDirectory = mkdtempSync(path.join(tmpdir(), 'holgabun-fees-'));
-const databaseUrl = replaceDatabaseName(
-  getDatabaseUrl(),
-  `holgabun_test_${randomBytes(6).toString('hex')}`,
-);
+const databaseUrl = generateDatabaseUrl();
 
 afterAll(async () => {
   rmSync(inputDirectory, { recursive: true });

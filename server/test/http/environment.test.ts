@@ -23,7 +23,7 @@ it.each([
   ['SIGNING_SECRET', 'short'],
   ['ENCRYPTION_KEYS', 'c2hvcnQ='],
   ['TRUSTED_PROXIES', 'everyone'],
-])('refuses %s=%s', (name, value) => {
+])('rejects %s=%s', (name, value) => {
   expect(() => parseEnvironment(serverEnvironmentSchema, { ...VARIABLES, [name]: value })).toThrow(
     name,
   );

@@ -83,7 +83,7 @@ describe('HttpPaymentGateway', () => {
     ).rejects.toThrow('timeout');
   });
 
-  it('refuses a checkout URL that is not https', async () => {
+  it('rejects a checkout URL that is not https', async () => {
     vi.spyOn(provider.paymentGateway, 'createCharge').mockResolvedValue({
       status: 'pending',
       providerRef: '1',

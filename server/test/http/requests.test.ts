@@ -12,7 +12,7 @@ function startLimitedReplica(limits, configOverrides) {
 }
 
 describe('request body', () => {
-  it('refuses JSON over 100 KB and names the limit', async () => {
+  it('rejects JSON over 100 KB and names the limit', async () => {
     const response = await testContext.apiClient.post('/auth/request-code', {
       phone: '0'.repeat(100 * 1024),
     });
@@ -61,11 +61,11 @@ describe('request limits', () => {
   });
 });
 
-it('forbids caching and framing of a response', async () => {
+it.each([
+  ['cache-control', 'no-store'],
+  ['content-security-policy', "default-src 'none'; frame-ancestors 'none'"],
+])('sets %s to %s by default', async (headerName, expectedValue) => {
   const { headers } = await testContext.apiClient.get('/me');
 
-  expect(Object.fromEntries(headers)).toMatchObject({
-    'cache-control': 'no-store',
-    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  });
+  expect(headers.get(headerName)).toBe(expectedValue);
 });

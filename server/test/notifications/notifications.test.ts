@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { NotificationsService } from '../../src/notifications/notifications.service.ts';
 import { createResident } from '../support/accounts.ts';
+import { listItems } from '../support/api-client.ts';
 import { createScheduledOrder } from '../support/orders.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { createTestContext, startReplica } from '../support/test-context.ts';
@@ -12,8 +13,8 @@ beforeEach(async () => {
   resident = await createResident(testContext);
 });
 
-async function listNotifications() {
-  return (await resident.apiClient.get('/notifications')).body.items;
+function listNotifications() {
+  return listItems(resident, '/notifications');
 }
 
 it('links an entry to its record', async () => {

@@ -46,7 +46,7 @@ describe('pricing', () => {
     expect(response.body.totalKrw).toBe(11_000);
   });
 
-  it('refuses the order when a fee changed after the review', async () => {
+  it('rejects the order when a fee changed after the review', async () => {
     await changeSofaFee(9000);
 
     const response = await postOrder({
@@ -87,7 +87,7 @@ describe('put-out date at 00:10 in Seoul', () => {
     ['2027-01-08', 'PUT_OUT_DATE_TOO_EARLY'],
     ['2027-04-09', 'PUT_OUT_DATE_TOO_LATE'],
     ['2027-02-30', 'INVALID_DATE'],
-  ])('refuses %s with %s', async (putOutDate, errorCode) => {
+  ])('rejects %s with %s', async (putOutDate, errorCode) => {
     expect((await postOrder({ putOutDate })).body.fieldErrors.putOutDate.code).toBe(errorCode);
   });
 });
@@ -97,7 +97,7 @@ describe('invalid input', () => {
     [0, 'TOO_SMALL'],
     [21, 'TOO_LARGE'],
     [1.5, 'INVALID_NUMBER'],
-  ])('refuses qty %d with %s', async (qty, errorCode) => {
+  ])('rejects qty %d with %s', async (qty, errorCode) => {
     const response = await postOrder({ items: [{ feeItemId: sofa.id, qty }] });
 
     expect(response.body.fieldErrors['items.0.qty'].code).toBe(errorCode);
@@ -107,17 +107,17 @@ describe('invalid input', () => {
     ['addressId', 'not-a-uuid', 'INVALID_VALUE'],
     ['putOutLocation', '집\u0000앞', 'INVALID_CHARACTER'],
     ['items', [], 'TOO_FEW'],
-  ])('refuses %s %j with %s', async (field, value, errorCode) => {
+  ])('rejects %s %j with %s', async (field, value, errorCode) => {
     expect((await postOrder({ [field]: value })).body.fieldErrors[field].code).toBe(errorCode);
   });
 
-  it('refuses 51 lines and names the limit', async () => {
+  it('rejects 51 lines and names the limit', async () => {
     const response = await postOrder({ items: Array(51).fill({ feeItemId: sofa.id, qty: 1 }) });
 
     expect(response.body.fieldErrors.items).toMatchObject({ code: 'TOO_MANY', limit: 50 });
   });
 
-  it("refuses another district's fee item", async () => {
+  it("rejects another district's fee item", async () => {
     const feeItem = await createFeeItem(testContext, { districtCode: '11710' });
 
     expect((await postOrder({ items: [{ feeItemId: feeItem.id, qty: 1 }] })).body.code).toBe(
@@ -125,13 +125,13 @@ describe('invalid input', () => {
     );
   });
 
-  it("refuses another resident's address", async () => {
+  it("rejects another resident's address", async () => {
     const address = await createAddress(await createResident(testContext));
 
     expect((await postOrder({ addressId: address.id })).status).toBe(404);
   });
 
-  it("refuses another resident's photo", async () => {
+  it("rejects another resident's photo", async () => {
     const photo = await uploadPhoto(await createResident(testContext));
 
     const response = await postOrder({

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createResident, listNotificationTypes } from '../support/accounts.ts';
+import { listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import {
   createPaidOrder,
@@ -27,7 +28,7 @@ describe('scheduling', () => {
     await createPaidOrder(testContext, resident);
     testContext.clock.freezeAt(`2027-01-07T${time}+09:00`);
 
-    expect((await resident.apiClient.get(path)).body.items).toMatchObject([{ status }]);
+    expect(await listItems(resident, path)).toMatchObject([{ status }]);
   });
 
   it('shows the same timeline before and after the job runs', async () => {
@@ -79,7 +80,7 @@ describe('unpaid order', () => {
   it.each([
     ['10:29:59', 201],
     ['10:30:00', 404],
-  ])('answers a payment at %s with status %i before any job has run', async (time, status) => {
+  ])('responds to a payment at %s with status %i before any job has run', async (time, status) => {
     testContext.clock.freezeAt(`2027-01-07T${time}+09:00`);
 
     expect((await payOrder(resident, order)).status).toBe(status);
@@ -88,7 +89,7 @@ describe('unpaid order', () => {
   it.each(['/orders', '/activity'])('leaves %s after 30 minutes', async (path) => {
     testContext.clock.freezeAt('2027-01-07T10:30:00+09:00');
 
-    expect((await resident.apiClient.get(path)).body.items).toEqual([]);
+    expect(await listItems(resident, path)).toEqual([]);
   });
 
   it('is deleted by the job after 30 minutes', async () => {
@@ -127,7 +128,7 @@ describe('moving the put-out date', () => {
     expect((await getOrder(resident, order)).putOutDate).toBe('2027-01-12');
   });
 
-  it('is refused from 18:00, before any job has run', async () => {
+  it('is rejected from 18:00, before any job has run', async () => {
     const order = await createPaidOrder(testContext, resident);
     testContext.clock.freezeAt('2027-01-07T18:00:00+09:00');
 
@@ -154,7 +155,7 @@ describe.each(['/orders', '/activity'])('paging of %s', (path) => {
     expect(secondPage.nextCursor).toBeNull();
   });
 
-  it.each([{ cursor: 'abcd' }, { limit: 101 }])('refuses %j', async (query) => {
+  it.each([{ cursor: 'abcd' }, { limit: 101 }])('rejects %j', async (query) => {
     expect((await resident.apiClient.get(path, query)).status).toBe(400);
   });
 });

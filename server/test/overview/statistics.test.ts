@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { createAddress, MAPO_ADDRESS } from '../support/addresses.ts';
-import { getSuccessBody } from '../support/api-client.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { createCompletedJob, postPriceClaim } from '../support/carry-out.ts';
 import { createWeighedPickup } from '../support/clothes.ts';
 import { createCollectedDonation, createDonor } from '../support/donations.ts';
@@ -101,7 +101,7 @@ describe('orders and revenue', () => {
     const job = await createCompletedJob(testContext);
     await getSuccessBody(postPriceClaim(job, 42_000));
     const operator = await signInOperator(testContext);
-    const { items } = await getSuccessBody(operator.apiClient.get('/operator/claims'));
+    const items = await listItems(operator, '/operator/claims');
     await getSuccessBody(operator.apiClient.post(`/operator/claims/${items[0].id}/approve`, {}));
 
     const { districts } = await getStatistics();
@@ -137,7 +137,7 @@ describe('items reused', () => {
   });
 });
 
-it('refuses a period of more than 90 days', async () => {
+it('rejects a period of more than 90 days', async () => {
   const response = await requestStatistics({ dayCount: 91 });
 
   expect(response.body.fieldErrors.dayCount).toMatchObject({ code: 'TOO_LARGE', limit: 90 });

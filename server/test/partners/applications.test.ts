@@ -50,7 +50,7 @@ describe('partner application', () => {
     expect(response.body.fieldErrors[field].code).toBe(expectedCode);
   });
 
-  it('refuses an SMS code that is older than five minutes', async () => {
+  it('rejects an SMS code that is older than five minutes', async () => {
     const user = await createResident(testContext);
     const application = await prepareApplication(testContext, user);
     testContext.clock.moveTo('2027-01-07T10:06:00+09:00');
@@ -87,7 +87,7 @@ describe('partner application', () => {
     });
   });
 
-  it('refuses a new application from a suspended partner', async () => {
+  it('rejects a new application from a suspended partner', async () => {
     const response = await postApplication(
       await createPartner(testContext, { status: 'suspended' }),
     );
@@ -106,7 +106,7 @@ describe('partner application', () => {
 });
 
 describe('operator decisions', () => {
-  it.each(['phone', 'idDoc', 'record'])('refuses approval without the %s check', async (check) => {
+  it.each(['phone', 'idDoc', 'record'])('rejects approval without the %s check', async (check) => {
     const applicant = await createApplicant(testContext);
     await recordChecks(applicant, { idDoc: true, record: true, [check]: false });
 
@@ -163,7 +163,7 @@ describe('operator decisions', () => {
     expect(response.status).toBe(200);
   });
 
-  it('refuses to revoke a check of an approved partner', async () => {
+  it('does not revoke a check of an approved partner', async () => {
     const response = await recordChecks(await createPartner(testContext), { record: false });
 
     expect(response.status).toBe(409);

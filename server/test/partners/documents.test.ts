@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { MediaStorage } from '../../src/media/media-storage.service.ts';
 import { PartnersPersonalDataService } from '../../src/partners/partners-personal-data.service.ts';
-import { createResident, signInOperator } from '../support/accounts.ts';
+import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { createApplicant, PDF_BYTES, prepareApplication } from '../support/partners.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
 const testContext = createTestContext();
+const personalData = bindDataProvider(testContext, PartnersPersonalDataService);
 
 function getConsentPath({ partnerId, application }) {
   return `/operator/partners/${partnerId}/documents/${application.recordConsentId}`;
@@ -53,10 +55,8 @@ describe('identity documents', () => {
 
     await operator.apiClient.get(getConsentPath(applicant));
 
-    const response = await operator.apiClient.get('/operator/audit-log', {
-      targetType: 'partner_document',
-    });
-    expect(response.body.items).toContainEqual(
+    const entries = await listAuditEntries(operator, 'partner_document');
+    expect(entries).toContainEqual(
       expect.objectContaining({ action: 'view', targetId: applicant.application.recordConsentId }),
     );
   });
@@ -71,7 +71,7 @@ describe('identity documents', () => {
     ['HTML', '<html>consent</html>'],
     ['a truncated PDF', '%PDF-1.7\n1 0 obj'],
     ['nothing', ''],
-  ])('refuses a .pdf file that holds %s', async (_description, content) => {
+  ])('rejects a .pdf file that holds %s', async (_description, content) => {
     const user = await createResident(testContext);
 
     const response = await user.apiClient.uploadFile(
@@ -83,7 +83,7 @@ describe('identity documents', () => {
     expect(response.body.code).toBe('DOCUMENT_UNREADABLE');
   });
 
-  it("refuses an application with another user's document", async () => {
+  it("rejects an application with another user's document", async () => {
     const { application } = await createApplicant(testContext);
     const user = await createResident(testContext);
     const body = await prepareApplication(testContext, user, { idPhotoId: application.idPhotoId });
@@ -126,11 +126,8 @@ describe('identity documents', () => {
 
   it('is deleted when the account is purged', async () => {
     const applicant = await createApplicant(testContext);
-    const personalData = testContext.application.get(PartnersPersonalDataService);
 
-    await testContext.dataSource.transaction((manager) =>
-      personalData.purgeRecords(manager, applicant.id),
-    );
+    await personalData.purgeRecords(applicant);
 
     expect(await readStoredConsent(applicant)).toBeNull();
   });

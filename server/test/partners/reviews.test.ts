@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createResident } from '../support/accounts.ts';
 import { createBookedJob, createCompletedJob } from '../support/carry-out.ts';
-import { runConcurrently } from '../support/concurrency.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPartner } from '../support/partners.ts';
 import { createTestContext } from '../support/test-context.ts';
 
@@ -38,16 +38,16 @@ describe('reviews', () => {
 
     const responses = await runConcurrently(3, () => postReview(fixture));
 
-    expect(responses.map((response) => response.status).sort()).toEqual([201, 409, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 409, 409]);
   });
 
-  it('refuses a review before completion', async () => {
+  it('rejects a review before completion', async () => {
     const response = await postReview(await createBookedJob(testContext));
 
     expect(response.status).toBe(409);
   });
 
-  it("refuses a review of another resident's job", async () => {
+  it("rejects a review of another resident's job", async () => {
     const { request } = await createCompletedJob(testContext);
 
     const response = await postReview({ request, resident: await createResident(testContext) });

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createResident, signInOperator } from '../support/accounts.ts';
+import { listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { createFeeItem } from '../support/fees.ts';
 import { createPaidOrder, createScheduledOrder, getOrder, payOrder } from '../support/orders.ts';
@@ -56,7 +57,7 @@ describe('cancellation', () => {
     expect(testContext.smsSender.listMessages(resident.phone)[0].text).toContain('7,000원을 환불');
   });
 
-  it('refuses a new payment for the cancelled order', async () => {
+  it('rejects a new payment for the cancelled order', async () => {
     const order = await createPaidOrder(testContext, resident);
     await cancelOrder(order);
 
@@ -102,8 +103,8 @@ describe('failed refund', () => {
   });
 
   async function findPendingRefund(operator) {
-    const response = await operator.apiClient.get('/operator/refunds', { status: 'pending' });
-    return response.body.items.find((refund) => refund.orderRef === order.id);
+    const items = await listItems(operator, '/operator/refunds', { status: 'pending' });
+    return items.find((refund) => refund.orderRef === order.id);
   }
 
   it('does not show as refunded', async () => {

@@ -1,14 +1,16 @@
 import { expect, it } from 'vitest';
 import { PayoutsPersonalDataService } from '../../src/payouts/payouts-personal-data.service.ts';
 import { listNotificationTypes, signInOperator } from '../support/accounts.ts';
-import { getSuccessBody } from '../support/api-client.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { createWeighedPickup } from '../support/clothes.ts';
-import { runConcurrently } from '../support/concurrency.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPartner } from '../support/partners.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import { addBankAccount, createCollectedSale, getListing } from '../support/sales.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
+const personalData = bindDataProvider(testContext, PayoutsPersonalDataService);
 
 async function createDuePayout() {
   const sale = await createCollectedSale(testContext);
@@ -62,7 +64,7 @@ it('asks a seller without an account for one at collection', async () => {
   expect(await listNotificationTypes(seller)).toContain('payout_account_needed');
 });
 
-it('refuses to record a transfer to a seller without an account', async () => {
+it('does not record a transfer to a seller without an account', async () => {
   const { partner, payoutPath } = await createCollectedSale(testContext);
 
   const response = await partner.apiClient.post(`${payoutPath}/transfer`);
@@ -77,7 +79,7 @@ it('records one of several concurrent transfers', async () => {
     partner.apiClient.post(`${payoutPath}/transfer`),
   );
 
-  expect(responses.map((response) => response.status).sort()).toEqual([201, 409, 409]);
+  expect(getSortedStatuses(responses)).toEqual([201, 409, 409]);
 });
 
 it.each([
@@ -87,7 +89,7 @@ it.each([
 ])('gives a sale with a %s payout isActive %s', async (_status, isActive, createPayout) => {
   const { seller } = await createPayout();
 
-  expect((await seller.apiClient.get('/activity')).body.items).toMatchObject([{ isActive }]);
+  expect(await listItems(seller, '/activity')).toMatchObject([{ isActive }]);
 });
 
 it("lists a recorded transfer in the partner's earnings", async () => {
@@ -103,7 +105,7 @@ it("lists a recorded transfer in the partner's earnings", async () => {
 it.each([
   ['2027-01-08T00:59:59.999Z', 409],
   ['2027-01-08T01:00:00.000Z', 201],
-])('answers a report of an unrecorded transfer at %s with %i', async (now, expectedStatus) => {
+])('responds to a report of an unrecorded transfer at %s with %i', async (now, expectedStatus) => {
   testContext.clock.freezeAt('2027-01-07T01:00:00Z');
   const { seller, payoutPath } = await createDuePayout();
   testContext.clock.freezeAt(now);
@@ -143,7 +145,7 @@ it("shows the seller the operator's resolution", async () => {
   });
 });
 
-it('refuses to resolve a payout that nobody reported', async () => {
+it('does not resolve a payout that nobody reported', async () => {
   const { listing } = await createDuePayout();
 
   expect((await resolveReport(listing.id)).status).toBe(409);
@@ -162,11 +164,8 @@ it('marks a pickup paid when the operator resolves its unrecorded transfer', asy
 
 it("ends the partner's job when an unpaid seller is purged", async () => {
   const { seller, partner } = await createDuePayout();
-  const provider = testContext.application.get(PayoutsPersonalDataService);
 
-  await provider.purgeRecords(testContext.dataSource.manager, seller.id);
+  await personalData.purgeRecords(seller);
 
-  expect((await partner.apiClient.get('/partner/jobs', { state: 'active' })).body.items).toEqual(
-    [],
-  );
+  expect(await listItems(partner, '/partner/jobs', { state: 'active' })).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'v
 import { createStandIns } from '../../dev/stand-ins.ts';
 import { SystemClock } from '../../src/clock/clock.ts';
 import { createAddress } from '../support/addresses.ts';
-import { getSuccessBody } from '../support/api-client.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { getOrder, payOrder } from '../support/orders.ts';
 import { uploadPhoto } from '../support/photos.ts';
 import {
@@ -74,7 +74,7 @@ describe('behind nginx', () => {
   it.each([
     ['on the other replica', () => replicas[1]],
     ['through the proxy', () => proxy],
-  ])('delivers a chat message to a socket %s', async (_name, getServer) => {
+  ])('delivers a chat message to a socket %s', async (_description, getServer) => {
     const { owner, picker, threadId } = await openChat();
     const { changes } = await connectSocket(getServer(), picker);
 
@@ -119,9 +119,7 @@ describe('production build', () => {
   it('has no sample fees', async () => {
     const resident = await signUpResident(deployment, proxy.apiClient);
 
-    expect(
-      (await resident.apiClient.get('/fee-items', { districtCode: '11710' })).body.items,
-    ).toEqual([]);
+    expect(await listItems(resident, '/fee-items', { districtCode: '11710' })).toEqual([]);
   });
 
   it.each([
@@ -130,7 +128,7 @@ describe('production build', () => {
   ])('has the bundled data of %s', async (route, q) => {
     const resident = await signUpResident(deployment, proxy.apiClient);
 
-    expect(JSON.stringify((await resident.apiClient.get(route, { q })).body.items)).toContain(q);
+    expect(JSON.stringify(await listItems(resident, route, { q }))).toContain(q);
   });
 
   it('serves metrics on their own port', async () => {

@@ -11,20 +11,20 @@ const STATUSES_BY_ACKNOWLEDGED_STEP = {
 };
 
 const faultRun = new FaultRun();
-let books;
+let records;
 
 beforeAll(async () => {
   await faultRun.start();
   await faultRun.runCheckouts(CHECKOUT_COUNT);
   await faultRun.waitUntilSettled();
-  books = {
+  records = {
     orders: (await faultRun.database.query('SELECT * FROM orders')).rows,
     payments: (await faultRun.database.query('SELECT * FROM payments')).rows,
     ledger: faultRun.gateway.ledger,
   };
   console.info({
     checkouts: CHECKOUT_COUNT,
-    gatewayTransactions: books.ledger.length,
+    gatewayTransactions: records.ledger.length,
     ...faultRun.counts,
   });
 });
@@ -33,15 +33,15 @@ afterAll(() => faultRun.deployment.stop());
 
 describe('after the faults', () => {
   it("matches the gateway's ledger to the won", () => {
-    expect(findLedgerDifferences(books)).toEqual([]);
+    expect(findLedgerDifferences(records)).toEqual([]);
   });
 
   it('has one order for each checkout', () => {
-    expect(books.orders).toHaveLength(CHECKOUT_COUNT);
+    expect(records.orders).toHaveLength(CHECKOUT_COUNT);
   });
 
   it('has lost no acknowledged order, payment or cancellation', () => {
-    const statusesById = new Map(books.orders.map((order) => [order.id, order.status]));
+    const statusesById = new Map(records.orders.map((order) => [order.id, order.status]));
 
     const lostSteps = [...faultRun.acknowledgedSteps].filter(
       ([id, step]) => !STATUSES_BY_ACKNOWLEDGED_STEP[step].includes(statusesById.get(id)),
@@ -51,7 +51,7 @@ describe('after the faults', () => {
   });
 
   it('has no duplicate reservation number', () => {
-    const reservationNos = books.orders.flatMap((order) => order.reservationNo ?? []);
+    const reservationNos = records.orders.flatMap((order) => order.reservationNo ?? []);
 
     expect(new Set(reservationNos).size).toBe(reservationNos.length);
   });
@@ -63,20 +63,20 @@ describe('after the faults', () => {
 
 describe('the ledger check', () => {
   function findTransaction(type) {
-    return books.ledger.find((transaction) => transaction.type === type);
+    return records.ledger.find((transaction) => transaction.type === type);
   }
 
   it.each([
-    ['a double charge', () => [...books.ledger, findTransaction('charge')]],
+    ['a double charge', () => [...records.ledger, findTransaction('charge')]],
     [
       'a charge without an order',
-      () => [...books.ledger, { type: 'charge', amountKrw: 1, orderRef: 'unknown' }],
+      () => [...records.ledger, { type: 'charge', amountKrw: 1, orderRef: 'unknown' }],
     ],
     [
       'a missing refund',
-      () => books.ledger.toSpliced(books.ledger.indexOf(findTransaction('refund')), 1),
+      () => records.ledger.toSpliced(records.ledger.indexOf(findTransaction('refund')), 1),
     ],
-  ])('detects %s', (_name, createCorruptedLedger) => {
-    expect(findLedgerDifferences({ ...books, ledger: createCorruptedLedger() })).toHaveLength(1);
+  ])('detects %s', (_description, createCorruptedLedger) => {
+    expect(findLedgerDifferences({ ...records, ledger: createCorruptedLedger() })).toHaveLength(1);
   });
 });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { createResident, listNotificationTypes } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
-import { runConcurrently } from '../support/concurrency.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPartner, suspendPartner } from '../support/partners.ts';
 import {
   buildListingRequest,
@@ -96,14 +96,14 @@ it.each([
   [{ status: 'pending' }, 403],
   [{ kinds: ['carry_out'] }, 403],
   [{ regions: ['26'] }, 404],
-])('refuses a bid from a partner with %j', async (overrides, expectedStatus) => {
+])('rejects a bid from a partner with %j', async (overrides, expectedStatus) => {
   const { listing } = await createOpenSale(testContext);
   const partner = await createPartner(testContext, overrides);
 
   expect((await placeBid(partner, listing)).status).toBe(expectedStatus);
 });
 
-it("refuses a bid on the partner's own listing", async () => {
+it("rejects a bid on the partner's own listing", async () => {
   const partner = await createPartner(testContext);
   const { body: listing } = await partner.apiClient.post(
     '/sale-listings',
@@ -121,7 +121,7 @@ it('accepts one of two bids that are accepted at once', async () => {
     [bid, rivalBid].map(({ id }) => seller.apiClient.post(`/bids/${id}/accept`)),
   );
 
-  expect(responses.map((response) => response.status).sort()).toEqual([201, 409]);
+  expect(getSortedStatuses(responses)).toEqual([201, 409]);
 });
 
 it('lets only the seller accept a bid', async () => {
@@ -130,7 +130,7 @@ it('lets only the seller accept a bid', async () => {
   expect((await partner.apiClient.post(`/bids/${bid.id}/accept`)).status).toBe(404);
 });
 
-it('refuses to accept a bid that changed after the seller saw it', async () => {
+it('does not accept a bid that changed after the seller saw it', async () => {
   const { seller, listing, partner, bid } = await createSaleWithBid(testContext);
   await placeBid(partner, listing, 20_000);
 
@@ -141,7 +141,7 @@ it('refuses to accept a bid that changed after the seller saw it', async () => {
   expect(response.body.code).toBe('OFFER_CHANGED');
 });
 
-it('tells the other bidders that they were not chosen', async () => {
+it('notifies the other bidders that they were not chosen', async () => {
   const { seller, listing, bid } = await createSaleWithBid(testContext);
   const { rival } = await placeRivalBid(listing, 100_000);
 
@@ -158,14 +158,14 @@ it('removes a bid that its partner withdraws', async () => {
   expect(await getListing(sale)).toMatchObject({ bidCount: 0, bids: [] });
 });
 
-it("refuses to withdraw a rival's bid", async () => {
+it("does not withdraw a rival's bid", async () => {
   const { bid } = await createSaleWithBid(testContext);
   const rival = await createPartner(testContext);
 
   expect((await rival.apiClient.delete(`/bids/${bid.id}`)).status).toBe(404);
 });
 
-it('refuses to withdraw an accepted bid', async () => {
+it('does not withdraw an accepted bid', async () => {
   const { partner, bid } = await createAcceptedSale(testContext);
 
   expect((await partner.apiClient.delete(`/bids/${bid.id}`)).status).toBe(409);

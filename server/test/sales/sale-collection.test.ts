@@ -50,19 +50,19 @@ it('shows the seller the scheduled collection', async () => {
   });
 });
 
-it('refuses a collection date in the past', async () => {
+it('rejects a collection date in the past', async () => {
   const sale = await createAcceptedSale(testContext);
 
   expect((await scheduleCollection(sale, '2027-01-06')).body.code).toBe('PICKUP_DATE_TOO_EARLY');
 });
 
-it('refuses collection by a partner whose bid is not accepted', async () => {
+it('rejects collection by a partner whose bid is not accepted', async () => {
   const { partner, jobPath } = await createSaleWithBid(testContext);
 
   expect((await partner.apiClient.post(`${jobPath}/collect`)).status).toBe(404);
 });
 
-it('refuses collection while a lower price awaits approval', async () => {
+it('rejects collection while a lower price awaits approval', async () => {
   const sale = await createAcceptedSale(testContext);
   await proposePrice(sale, 90_000);
 
@@ -95,7 +95,7 @@ it('lets only the seller approve a lower price', async () => {
   expect(response.status).toBe(404);
 });
 
-it('refuses the approval of a price that the partner lowered again', async () => {
+it('rejects the approval of a price that the partner lowered again', async () => {
   const sale = await createAcceptedSale(testContext);
   await proposePrice(sale, 90_000);
   await proposePrice(sale, 9000);
@@ -108,7 +108,7 @@ it('refuses the approval of a price that the partner lowered again', async () =>
   expect(response.body.code).toBe('OFFER_CHANGED');
 });
 
-it('refuses a proposed price that is not lower', async () => {
+it('rejects a proposed price that is not lower', async () => {
   const sale = await createAcceptedSale(testContext);
 
   expect((await proposePrice(sale, 120_000)).body.code).toBe('PRICE_NOT_LOWER');

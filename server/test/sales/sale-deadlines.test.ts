@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { listNotificationTypes } from '../support/accounts.ts';
+import { listItems } from '../support/api-client.ts';
 import { createPartner, suspendPartner } from '../support/partners.ts';
 import { createOpenSale, createSaleWithBid, getListing, placeBid } from '../support/sales.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
@@ -19,7 +20,7 @@ it('takes a bid one millisecond before closesAt', async () => {
 });
 
 it.each([CLOSES_AT, '2027-01-10T00:00:00Z'])(
-  'refuses a bid at %s before any job has run',
+  'rejects a bid at %s before any job has run',
   async (now) => {
     const { listing } = await createSaleWithBid(testContext);
     const partner = await createPartner(testContext);
@@ -62,10 +63,10 @@ it('removes a listing from the job board at closesAt', async () => {
   const { partner } = await createSaleWithBid(testContext);
   testContext.clock.freezeAt(CLOSES_AT);
 
-  expect((await partner.apiClient.get('/partner/job-board')).body.items).toEqual([]);
+  expect(await listItems(partner, '/partner/job-board')).toEqual([]);
 });
 
-it('tells the seller once that no bid came', async () => {
+it('notifies the seller once that no bid came', async () => {
   const { seller } = await createOpenSale(testContext);
   testContext.clock.freezeAt(CLOSES_AT);
 
@@ -75,7 +76,7 @@ it('tells the seller once that no bid came', async () => {
   expect(await listNotificationTypes(seller)).toEqual(['sale_closed_no_bid']);
 });
 
-it('tells the seller of each deadline of a listing with bids once', async () => {
+it('notifies the seller of each deadline of a listing with bids once', async () => {
   const { seller } = await createSaleWithBid(testContext);
 
   for (const now of [CLOSES_AT, '2027-01-10T00:00:00Z', ACCEPTANCE_DEADLINE]) {
@@ -93,7 +94,7 @@ it('tells the seller of each deadline of a listing with bids once', async () => 
 it.each([
   ['2027-01-12T00:59:59.999Z', 201],
   [ACCEPTANCE_DEADLINE, 409],
-])('answers an acceptance at %s with %i', async (now, expectedStatus) => {
+])('responds to an acceptance at %s with %i', async (now, expectedStatus) => {
   const { seller, bid } = await createSaleWithBid(testContext);
   testContext.clock.freezeAt(now);
 

@@ -28,7 +28,7 @@ it('opens bidding for 48 hours', async () => {
   expect(listing).toMatchObject({ status: 'bidding', closesAt: '2027-01-09T01:00:00.000Z' });
 });
 
-it('refuses a listing without a photo', async () => {
+it('rejects a listing without a photo', async () => {
   const seller = await createResident(testContext);
   const request = await buildListingRequest(seller, { photoIds: [] });
 
@@ -37,7 +37,7 @@ it('refuses a listing without a photo', async () => {
   expect(response.body.fieldErrors.photoIds.code).toBe('TOO_FEW');
 });
 
-it("refuses a listing with another user's photo", async () => {
+it("rejects a listing with another user's photo", async () => {
   const seller = await createResident(testContext);
   const photo = await uploadPhoto(await createResident(testContext));
   const request = await buildListingRequest(seller, { photoIds: [photo.id] });
@@ -66,7 +66,7 @@ it('hides a listing from another resident', async () => {
   expect((await otherResident.apiClient.get(`/sale-listings/${listing.id}`)).status).toBe(404);
 });
 
-it('tells a bidder that the listing was cancelled', async () => {
+it('notifies a bidder that the listing was cancelled', async () => {
   const { seller, listing, partner } = await createSaleWithBid(testContext);
 
   await seller.apiClient.post(`/sale-listings/${listing.id}/cancel`);
@@ -74,7 +74,7 @@ it('tells a bidder that the listing was cancelled', async () => {
   expect(await listNotificationTypes(partner)).toContain('sale_cancelled');
 });
 
-it('refuses to cancel a collected listing', async () => {
+it('does not cancel a collected listing', async () => {
   const { seller, listing } = await createCollectedSale(testContext);
 
   expect((await seller.apiClient.post(`/sale-listings/${listing.id}/cancel`)).status).toBe(409);
@@ -88,7 +88,7 @@ it('rates the partner after collection', async () => {
   expect((await getListing(sale)).partner).toMatchObject({ rating: 4, reviewCount: 1 });
 });
 
-it('refuses a review before collection', async () => {
+it('rejects a review before collection', async () => {
   const { seller, listing } = await createAcceptedSale(testContext);
 
   const response = await seller.apiClient.post(`/sale-listings/${listing.id}/review`, {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { SAMPLE_CHARITY } from '../../dev/seeds/settings.ts';
-import { createResident, signInOperator } from '../support/accounts.ts';
+import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { updateSettings } from '../support/settings.ts';
 import { createTestContext } from '../support/test-context.ts';
 
@@ -28,7 +28,7 @@ it.each([{}, { charity: SAMPLE_CHARITY }])(
   },
 );
 
-it('refuses a rate of 0', async () => {
+it('rejects a rate of 0', async () => {
   const operator = await signInOperator(testContext);
 
   expect(
@@ -40,7 +40,7 @@ it('records a new rate in the audit log', async () => {
   await updateSettings(testContext, { clothesRatePerKg: 275 });
   const operator = await signInOperator(testContext);
 
-  const { body } = await operator.apiClient.get('/operator/audit-log', { targetType: 'settings' });
+  const entries = await listAuditEntries(operator, 'settings');
 
-  expect(body.items.map((entry) => entry.details.clothesRatePerKg)).toContain(275);
+  expect(entries.map((entry) => entry.details.clothesRatePerKg)).toContain(275);
 });

@@ -79,7 +79,7 @@ describe('listing', () => {
     { lat: 90 },
     { lng: 'east' },
     { cursor: 'abcd' },
-  ])('refuses the query %o', async (query) => {
+  ])('rejects the query %o', async (query) => {
     expect((await getFeed(reader, query)).body.code).toBe('VALIDATION_FAILED');
   });
 });
@@ -94,7 +94,7 @@ describe('the keyword filter', () => {
     ['책상 원목', ['원목 책상 1200']],
     ['책상 냉장고', []],
     ["':*&!%\\", []],
-  ])('answers %j with %j', async (q, expectedTitles) => {
+  ])('responds to %j with %j', async (q, expectedTitles) => {
     await createOpenPost(testContext, { title: 'LG 김치냉장고' });
     await createOpenPost(testContext, { title: '원목 책상 1200' });
 

@@ -3,6 +3,7 @@ import { ChatPersonalDataService } from '../../src/chat/chat-personal-data.servi
 import { ModerationPersonalDataService } from '../../src/moderation/moderation-personal-data.service.ts';
 import { SharePersonalDataService } from '../../src/share/share-personal-data.service.ts';
 import { listNotificationTypes } from '../support/accounts.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import {
   createPendingRequest,
   createReservation,
@@ -13,21 +14,14 @@ import {
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
-
-function callProvider(Provider, methodName, user) {
-  return testContext.dataSource.transaction((manager) =>
-    testContext.application.get(Provider)[methodName](manager, user.id),
-  );
-}
+const chatData = bindDataProvider(testContext, ChatPersonalDataService);
+const moderationData = bindDataProvider(testContext, ModerationPersonalDataService);
+const shareData = bindDataProvider(testContext, SharePersonalDataService);
 
 async function purgeUser(user) {
-  await callProvider(SharePersonalDataService, 'closeOpenRecords', user);
-  for (const Provider of [
-    SharePersonalDataService,
-    ChatPersonalDataService,
-    ModerationPersonalDataService,
-  ]) {
-    await callProvider(Provider, 'purgeRecords', user);
+  await shareData.closeOpenRecords(user);
+  for (const personalData of [shareData, chatData, moderationData]) {
+    await personalData.purgeRecords(user);
   }
 }
 
@@ -37,11 +31,7 @@ it.each([
 ])("summarizes the %s's open records", async (role, recordType) => {
   const fixture = await createReservation(testContext);
 
-  const summaries = await callProvider(
-    SharePersonalDataService,
-    'summarizeOpenRecords',
-    fixture[role],
-  );
+  const summaries = await shareData.summarizeOpenRecords(fixture[role]);
 
   expect(summaries).toEqual([{ recordType, count: 1, refundKrw: 0 }]);
 });
@@ -49,7 +39,7 @@ it.each([
 it("notifies the picker when the owner's records are closed", async () => {
   const { owner, picker } = await createReservation(testContext);
 
-  await callProvider(SharePersonalDataService, 'closeOpenRecords', owner);
+  await shareData.closeOpenRecords(owner);
 
   expect(await listNotificationTypes(picker)).toContain('share_post_deleted');
 });
@@ -57,7 +47,7 @@ it("notifies the picker when the owner's records are closed", async () => {
 it("reopens the post when the picker's records are closed", async () => {
   const { owner, picker, post } = await createReservation(testContext);
 
-  await callProvider(SharePersonalDataService, 'closeOpenRecords', picker);
+  await shareData.closeOpenRecords(picker);
 
   expect((await getPost(owner, post)).status).toBe('open');
 });
@@ -92,7 +82,7 @@ it("keeps a purged picker's request readable for the owner, without its message"
 it("exports a picker's request without the owner's address", async () => {
   const { picker } = await createPendingRequest(testContext);
 
-  const records = await callProvider(SharePersonalDataService, 'exportRecords', picker);
+  const records = await shareData.exportRecords(picker);
 
   expect(records.pickupRequests).toMatchObject([{ message: '오늘 갈게요.' }]);
   expect(JSON.stringify(records)).not.toContain('테헤란로');

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createResident, listNotificationTypes } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
-import { runConcurrently } from '../support/concurrency.ts';
+import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import {
   createOpenPost,
   createPendingRequest,
@@ -27,13 +27,13 @@ describe('requesting', () => {
     expect(await listNotificationTypes(owner)).toEqual(['pickup_requested']);
   });
 
-  it("refuses the user's own post", async () => {
+  it("rejects the user's own post", async () => {
     const { owner, post } = await createOpenPost(testContext);
 
     expect((await sendPickupRequest(owner, post)).body.code).toBe('CANNOT_REQUEST_OWN_POST');
   });
 
-  it('refuses a second pending request', async () => {
+  it('rejects a second pending request', async () => {
     const { picker, post } = await createPendingRequest(testContext);
 
     expect((await sendPickupRequest(picker, post)).body.code).toBe('ALREADY_EXISTS');
@@ -95,14 +95,14 @@ describe('accepting', () => {
     );
 
     const { body } = await owner.apiClient.get('/pickup-requests', { postId: post.id });
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409, 409, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 409, 409, 409, 409, 409]);
     expect(body.items.map(({ status }) => status).sort()).toEqual([
       'accepted',
       ...Array(5).fill('declined'),
     ]);
   });
 
-  it('answers 404 to the picker', async () => {
+  it('responds with 404 to the picker', async () => {
     const { picker, request } = await createPendingRequest(testContext);
 
     expect((await sendRequestAction(picker, request, 'accept')).status).toBe(404);
@@ -174,7 +174,7 @@ describe('marking Picked up', () => {
     },
   );
 
-  it('refuses a no-show after the 48 hours, before any job has run', async () => {
+  it('rejects a no-show after the 48 hours, before any job has run', async () => {
     const { owner, request } = await createConfirmedReservation();
     testContext.clock.freezeAt('2027-01-11T12:00:00+09:00');
 
@@ -219,7 +219,7 @@ describe('releasing', () => {
     expect((await sendRequestAction(owner, request, 'release')).body.post.status).toBe('expired');
   });
 
-  it('tells a declined picker that the post is open again', async () => {
+  it('notifies a declined picker that the post is open again', async () => {
     const { owner, post, request } = await createPendingRequest(testContext);
     const other = await addPicker(post);
     await sendRequestAction(owner, request, 'accept');
@@ -255,7 +255,7 @@ describe('reporting a no-show', () => {
     expect(response.body.pickerRecord).toEqual({ completedCount: 0, noShowCount: 1 });
   });
 
-  it('answers 404 to the picker', async () => {
+  it('responds with 404 to the picker', async () => {
     const { picker, request } = await createReservation(testContext);
 
     expect((await sendRequestAction(picker, request, 'no-show')).status).toBe(404);

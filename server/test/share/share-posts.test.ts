@@ -2,6 +2,7 @@ import { DAY_MS } from '@holgabun/contracts/seoul-time';
 import { describe, expect, it } from 'vitest';
 import { createResident, listNotificationTypes } from '../support/accounts.ts';
 import { createAddress, MAPO_ADDRESS } from '../support/addresses.ts';
+import { listItems } from '../support/api-client.ts';
 import { uploadPhoto } from '../support/photos.ts';
 import {
   createOpenPost,
@@ -30,7 +31,7 @@ describe('creating a post', () => {
     expect(post.title).toBe(title.normalize('NFC'));
   });
 
-  it('refuses a title of 41 characters and names the limit', async () => {
+  it('rejects a title of 41 characters and names the limit', async () => {
     const owner = await createResident(testContext);
 
     const response = await sendSharePost(testContext, owner, { title: '쇼'.repeat(41) });
@@ -42,7 +43,7 @@ describe('creating a post', () => {
     ['2027-01-07T10:00:00+09:00', 422, 'AVAILABLE_UNTIL_PASSED'],
     ['2027-01-21T10:00:00+09:00', 201, undefined],
     ['2027-01-21T10:00:01+09:00', 422, 'AVAILABLE_UNTIL_TOO_LATE'],
-  ])('answers availableUntil %s with status %i', async (availableUntil, status, errorCode) => {
+  ])('responds to availableUntil %s with status %i', async (availableUntil, status, errorCode) => {
     const owner = await createResident(testContext);
     testContext.clock.freezeAt('2027-01-07T10:00:00+09:00');
 
@@ -51,7 +52,7 @@ describe('creating a post', () => {
     expect([response.status, response.body.code]).toEqual([status, errorCode]);
   });
 
-  it("refuses another user's photo", async () => {
+  it("rejects another user's photo", async () => {
     const photo = await uploadPhoto(await createResident(testContext));
     const owner = await createResident(testContext);
 
@@ -79,7 +80,7 @@ describe('creating a post', () => {
     await createSharePost(testContext, retryingOwner, { addressId });
     await createSharePost(testContext, retryingOwner, { addressId });
 
-    expect((await owner.apiClient.get('/share-posts/mine')).body.items).toHaveLength(1);
+    expect(await listItems(owner, '/share-posts/mine')).toHaveLength(1);
   });
 });
 
@@ -101,7 +102,7 @@ describe('editing a post', () => {
     expect(await listFeedTitles(picker, { lat, lng, q: '의자' })).toEqual(['흔들의자']);
   });
 
-  it('refuses a reserved post', async () => {
+  it('rejects a reserved post', async () => {
     const { owner, post } = await createReservation(testContext);
 
     const response = await owner.apiClient.patch(`/share-posts/${post.id}`, { title: '의자' });
@@ -109,13 +110,16 @@ describe('editing a post', () => {
     expect(response.status).toBe(409);
   });
 
-  it.each(['patch', 'delete'])("answers 404 to a %s of another user's post", async (method) => {
-    const { picker, post } = await createOpenPost(testContext);
+  it.each(['patch', 'delete'])(
+    "responds with 404 to a %s of another user's post",
+    async (method) => {
+      const { picker, post } = await createOpenPost(testContext);
 
-    const response = await picker.apiClient[method](`/share-posts/${post.id}`, {});
+      const response = await picker.apiClient[method](`/share-posts/${post.id}`, {});
 
-    expect(response.status).toBe(404);
-  });
+      expect(response.status).toBe(404);
+    },
+  );
 });
 
 describe('deleting a post', () => {
@@ -149,7 +153,7 @@ describe('deleting a post', () => {
 });
 
 describe('a post at its availableUntil, before any job has run', () => {
-  it('refuses a request', async () => {
+  it('rejects a request', async () => {
     const { picker, post } = await createOpenPost(testContext);
     testContext.clock.freezeAt(post.availableUntil);
 
@@ -158,7 +162,7 @@ describe('a post at its availableUntil, before any job has run', () => {
     expect(response.body.code).toBe('INVALID_STATUS_TRANSITION');
   });
 
-  it('refuses an acceptance', async () => {
+  it('rejects an acceptance', async () => {
     const { owner, post, request } = await createPendingRequest(testContext);
     testContext.clock.freezeAt(post.availableUntil);
 

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { getSuccessBody } from './api-client.ts';
+import { getSuccessBody, listItems } from './api-client.ts';
 
 let phoneCount = randomInt(10_000_000);
 
@@ -34,6 +34,10 @@ export function readLatestCode(testContext, phone) {
 
 /** Newest first. */
 export async function listNotificationTypes(user) {
-  const { items } = await getSuccessBody(user.apiClient.get('/notifications'));
+  const items = await listItems(user, '/notifications');
   return items.map((notification) => notification.type);
+}
+
+export function listAuditEntries(operator, targetType) {
+  return listItems(operator, '/operator/audit-log', { targetType, limit: 100 });
 }

@@ -1,4 +1,4 @@
-import { getSuccessBody } from './api-client.ts';
+import { getSuccessBody, listItems } from './api-client.ts';
 
 /** District 11680, 역삼동. */
 export const GANGNAM_ADDRESS = {
@@ -34,4 +34,8 @@ export function createAddress(user, overrides = {}) {
       ...overrides,
     }),
   );
+}
+
+export function searchAddresses(user, q) {
+  return listItems(user, '/geo/search', { q });
 }

@@ -1,4 +1,4 @@
-/** Calls the API over HTTP. It returns every status, so that a test can assert on a refusal. */
+/** Calls the API over HTTP. It returns every status, so that a test can assert on an error. */
 export class ApiClient {
   constructor(
     readonly baseUrl,
@@ -54,11 +54,17 @@ export class ApiClient {
   }
 }
 
-/** Returns the body of a request that arranges a test, and throws if the request was refused. */
+/** Returns the body of a request that arranges a test, and throws for an error status. */
 export async function getSuccessBody(responsePromise) {
   const { status, body } = await responsePromise;
   if (status >= 400) {
     throw new Error(`expected a successful response, received ${status}: ${JSON.stringify(body)}`);
   }
   return body;
+}
+
+/** Returns the items of the first page that `account` reads from a list route. */
+export async function listItems(account, path, query) {
+  const { items } = await getSuccessBody(account.apiClient.get(path, query));
+  return items;
 }

@@ -1,6 +1,6 @@
 import { createResident } from './accounts.ts';
 import { createAddress } from './addresses.ts';
-import { getSuccessBody } from './api-client.ts';
+import { getSuccessBody, listItems } from './api-client.ts';
 import { createPartner } from './partners.ts';
 import { uploadPhoto } from './photos.ts';
 
@@ -27,17 +27,12 @@ export function getRequest({ resident, request }) {
   return getSuccessBody(resident.apiClient.get(`/carry-out/${request.id}`));
 }
 
-export async function listQuotes({ resident, request }) {
-  const { items } = await getSuccessBody(
-    resident.apiClient.get('/quotes', { requestId: request.id }),
-  );
-  return items;
+export function listQuotes({ resident, request }) {
+  return listItems(resident, '/quotes', { requestId: request.id });
 }
 
 export async function listBoardJobIds(partner, query = {}) {
-  const { items } = await getSuccessBody(
-    partner.apiClient.get('/partner/job-board', { limit: 100, ...query }),
-  );
+  const items = await listItems(partner, '/partner/job-board', { limit: 100, ...query });
   return items.map((job) => job.id);
 }
 

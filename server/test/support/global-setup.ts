@@ -1,21 +1,13 @@
-import { randomBytes } from 'node:crypto';
-import {
-  createDatabase,
-  dropDatabase,
-  getDatabaseUrl,
-  replaceDatabaseName,
-} from '../../dev/databases.ts';
+import { createDatabase, dropDatabase } from '../../dev/databases.ts';
 import { migrateDatabase } from '../../src/database/migrate.ts';
+import { generateDatabaseUrl } from './databases.ts';
 
 /** Migrates one template database, which each test file clones. */
 export default async function createTemplateDatabase({ provide }) {
   // A rule that used the host's time zone in place of Seoul's would fail in this one.
   process.env.TZ = 'America/Los_Angeles';
 
-  const templateUrl = replaceDatabaseName(
-    getDatabaseUrl(),
-    `holgabun_template_${randomBytes(6).toString('hex')}`,
-  );
+  const templateUrl = generateDatabaseUrl();
   await createDatabase(templateUrl);
   await migrateDatabase(templateUrl);
   provide('templateUrl', templateUrl);

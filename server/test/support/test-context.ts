@@ -1,21 +1,16 @@
-import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DataSource } from 'typeorm';
 import { afterAll, beforeAll, beforeEach, inject, onTestFinished, vi } from 'vitest';
-import {
-  createDatabase,
-  dropDatabase,
-  getDatabaseUrl,
-  replaceDatabaseName,
-} from '../../dev/databases.ts';
+import { createDatabase, dropDatabase } from '../../dev/databases.ts';
 import { registerDevRoutes } from '../../dev/dev-routes.ts';
 import { createDevelopmentConfig } from '../../dev/development-config.ts';
 import { runAllJobs } from '../../dev/run-jobs.ts';
 import { createStandIns } from '../../dev/stand-ins.ts';
 import { createApplication } from '../../src/create-application.ts';
 import { ApiClient } from './api-client.ts';
+import { generateDatabaseUrl } from './databases.ts';
 
 /** A Thursday morning in Seoul. The clock restarts from here before each test. */
 export const TEST_START_INSTANT = '2027-01-07T10:00:00+09:00';
@@ -43,10 +38,7 @@ async function startApplication({ config, clock, paymentGateway, smsSender }) {
  */
 export function createTestContext() {
   const testContext = {};
-  const databaseUrl = replaceDatabaseName(
-    getDatabaseUrl(),
-    `holgabun_test_${randomBytes(6).toString('hex')}`,
-  );
+  const databaseUrl = generateDatabaseUrl();
 
   beforeAll(async () => {
     await createDatabase(databaseUrl, inject('templateUrl'));

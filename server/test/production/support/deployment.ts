@@ -1,5 +1,4 @@
 import { execFile, spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -7,13 +6,9 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import getPort from 'get-port';
 import { vi } from 'vitest';
-import {
-  createDatabase,
-  dropDatabase,
-  getDatabaseUrl,
-  replaceDatabaseName,
-} from '../../../dev/databases.ts';
+import { createDatabase, dropDatabase } from '../../../dev/databases.ts';
 import { ApiClient, getSuccessBody } from '../../support/api-client.ts';
+import { generateDatabaseUrl } from '../../support/databases.ts';
 import { createProductionVariables } from '../../support/production-variables.ts';
 import { startProviderServer } from '../../support/provider-server.ts';
 
@@ -105,10 +100,7 @@ export class Deployment {
   }
 
   async createEmptyDatabase() {
-    const databaseUrl = replaceDatabaseName(
-      getDatabaseUrl(),
-      `holgabun_test_${randomBytes(6).toString('hex')}`,
-    );
+    const databaseUrl = generateDatabaseUrl();
     await createDatabase(databaseUrl);
     this.cleanupSteps.push(() => dropDatabase(databaseUrl));
     return databaseUrl;

@@ -10,7 +10,7 @@ function groupByOrderRef(rows) {
   return groups;
 }
 
-function findProblem(order, payments, transactions) {
+function findDiscrepancy(order, payments, transactions) {
   const charges = transactions.filter((transaction) => transaction.type === 'charge');
   const refunds = transactions.filter((transaction) => transaction.type === 'refund');
   const chargedKrw = sumAmounts(charges, 'amountKrw');
@@ -44,11 +44,11 @@ export function findLedgerDifferences({ orders, payments, ledger }) {
   ]);
 
   return [...orderRefs].flatMap((orderRef) => {
-    const problem = findProblem(
+    const discrepancy = findDiscrepancy(
       ordersById.get(orderRef),
       paymentsByOrderRef.get(orderRef) ?? [],
       transactionsByOrderRef.get(orderRef) ?? [],
     );
-    return problem ? [{ orderRef, problem }] : [];
+    return discrepancy ? [{ orderRef, discrepancy }] : [];
   });
 }

@@ -5,19 +5,16 @@ import {
   createClaimedPickup,
   createWeighedPickup,
 } from '../support/clothes.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
-
-function callProvider(methodName, user) {
-  const provider = testContext.application.get(ClothesPersonalDataService);
-  return testContext.dataSource.transaction((manager) => provider[methodName](manager, user.id));
-}
+const personalData = bindDataProvider(testContext, ClothesPersonalDataService);
 
 it('cancels a claimed pickup at the deletion request', async () => {
   const { resident, pickupPath } = await createClaimedPickup(testContext);
 
-  await callProvider('closeOpenRecords', resident);
+  await personalData.closeOpenRecords(resident);
 
   expect((await resident.apiClient.get(pickupPath)).body.status).toBe('cancelled');
 });
@@ -25,15 +22,15 @@ it('cancels a claimed pickup at the deletion request', async () => {
 it('deletes a pickup that nobody claimed in the purge', async () => {
   const { resident } = await createBookedPickup(testContext);
 
-  await callProvider('purgeRecords', resident);
+  await personalData.purgeRecords(resident);
 
-  expect(await callProvider('exportRecords', resident)).toEqual({ clothesPickups: [] });
+  expect(await personalData.exportRecords(resident)).toEqual({ clothesPickups: [] });
 });
 
 it("keeps the partner's job without the resident's address", async () => {
   const { resident, partner, pickupPath } = await createWeighedPickup(testContext);
 
-  await callProvider('purgeRecords', resident);
+  await personalData.purgeRecords(resident);
 
   expect((await partner.apiClient.get(`/partner${pickupPath}`)).body).toMatchObject({
     payoutKrw: 3750,

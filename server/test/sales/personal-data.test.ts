@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
 import { SalesPersonalDataService } from '../../src/sales/sales-personal-data.service.ts';
+import { listItems } from '../support/api-client.ts';
+import { bindDataProvider } from '../support/personal-data.ts';
 import {
   createAcceptedSale,
   createCollectedSale,
@@ -10,16 +12,12 @@ import {
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
-
-function callProvider(methodName, user) {
-  const provider = testContext.application.get(SalesPersonalDataService);
-  return testContext.dataSource.transaction((manager) => provider[methodName](manager, user.id));
-}
+const personalData = bindDataProvider(testContext, SalesPersonalDataService);
 
 it('counts the listings that a deletion request would cancel', async () => {
   const { seller } = await createOpenSale(testContext);
 
-  expect(await callProvider('summarizeOpenRecords', seller)).toEqual([
+  expect(await personalData.summarizeOpenRecords(seller)).toEqual([
     { recordType: 'sale_listing', count: 1, refundKrw: 0 },
   ]);
 });
@@ -27,7 +25,7 @@ it('counts the listings that a deletion request would cancel', async () => {
 it('cancels an accepted listing at the deletion request', async () => {
   const sale = await createAcceptedSale(testContext);
 
-  await callProvider('closeOpenRecords', sale.seller);
+  await personalData.closeOpenRecords(sale.seller);
 
   expect((await getListing(sale)).status).toBe('cancelled');
 });
@@ -35,9 +33,9 @@ it('cancels an accepted listing at the deletion request', async () => {
 it('deletes an unsold listing in the purge', async () => {
   const { seller } = await createSaleWithBid(testContext);
 
-  await callProvider('purgeRecords', seller);
+  await personalData.purgeRecords(seller);
 
-  expect((await seller.apiClient.get('/sale-listings')).body.items).toEqual([]);
+  expect(await listItems(seller, '/sale-listings')).toEqual([]);
 });
 
 it("keeps the partner's job without the seller's personal data", async () => {
@@ -45,7 +43,7 @@ it("keeps the partner's job without the seller's personal data", async () => {
     description: '1203호로 오세요',
   });
 
-  await callProvider('purgeRecords', seller);
+  await personalData.purgeRecords(seller);
 
   expect((await partner.apiClient.get(jobPath)).body).toMatchObject({
     description: '',
@@ -57,7 +55,7 @@ it("keeps the partner's job without the seller's personal data", async () => {
 it("exports a partner's bids", async () => {
   const { partner } = await createSaleWithBid(testContext);
 
-  expect(await callProvider('exportRecords', partner)).toMatchObject({
+  expect(await personalData.exportRecords(partner)).toMatchObject({
     saleListings: [],
     bids: [{ amountKrw: 120_000 }],
   });
