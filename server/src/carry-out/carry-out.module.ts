@@ -22,6 +22,7 @@ import { CarryOutPersonalDataService } from './carry-out-personal-data.service.t
 import { CarryOutPricesService } from './carry-out-prices.service.ts';
 import { CarryOutSources } from './carry-out-sources.service.ts';
 import { CarryOutSuspensionService } from './carry-out-suspension.service.ts';
+import { CarryOutScheduler } from './carry-out.scheduler.ts';
 import { ClaimEntity } from './claims/claim.entity.ts';
 import { ClaimsController } from './claims/claims.controller.ts';
 import { ClaimsService } from './claims/claims.service.ts';
@@ -34,7 +35,6 @@ import { QuotesService } from './quotes/quotes.service.ts';
 import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
 import { OperatorRequestsController } from './requests/operator-requests.controller.ts';
 import { OperatorRequestsService } from './requests/operator-requests.service.ts';
-import { RequestExpiryJob } from './requests/request-expiry.job.ts';
 import { RequestStatusService } from './requests/request-status.service.ts';
 import { RequestsController } from './requests/requests.controller.ts';
 import { RequestsService } from './requests/requests.service.ts';
@@ -80,6 +80,7 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     CarryOutNotifier,
     CarryOutPersonalDataService,
     CarryOutPricesService,
+    CarryOutScheduler,
     CarryOutSources,
     CarryOutSuspensionService,
     ClaimsService,
@@ -89,9 +90,8 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     PartnerJobsService,
     QuoteSelectionService,
     QuotesService,
-    RequestExpiryJob,
-    RequestStatusService,
     RequestsService,
+    RequestStatusService,
     SettlementsService,
   ],
   exports: [CarryOutPersonalDataService, CarryOutPricesService],

@@ -21,7 +21,7 @@ import { ClothesPickupsService } from './clothes-pickups.service.ts';
 import { ClothesQueriesService } from './clothes-queries.service.ts';
 import { CLOTHES_ACTIVITY_SOURCE, CLOTHES_JOB_SOURCE } from './clothes-sources.ts';
 import { ClothesStatusService } from './clothes-status.service.ts';
-import { UnclaimedPickupsService } from './unclaimed-pickups.service.ts';
+import { ClothesScheduler } from './clothes.scheduler.ts';
 
 @Module({
   imports: [
@@ -43,8 +43,8 @@ import { UnclaimedPickupsService } from './unclaimed-pickups.service.ts';
     ClothesPersonalDataService,
     ClothesPickupsService,
     ClothesQueriesService,
+    ClothesScheduler,
     ClothesStatusService,
-    UnclaimedPickupsService,
   ],
   exports: [ClothesPersonalDataService],
 })

@@ -102,7 +102,7 @@ export async function readCollectionFile(
   for await (const record of table.readRecords()) {
     const row = readRow(record, hasResultColumn);
     if (typeof row === 'string') {
-      skippedRows.push({ ...record.location, reason: row, text: record.describe() });
+      skippedRows.push({ ...record.location, reason: row, text: record.getExcerpt() });
       continue;
     }
     const earlierRow = rowsByReservationNo.get(row.reservationNo);

@@ -48,11 +48,15 @@ runCommand(async () => {
   const mergeProgress = Math.ceil(byteCount * MERGE_PROGRESS_RATIO);
 
   const report = await runWithDatabase((dataSource) =>
-    runWithProgressBar('Importing addresses', byteCount + mergeProgress, async (advance) => {
-      const result = await importAddressFiles(dataSource, filePaths, advance);
-      advance(mergeProgress);
-      return result;
-    }),
+    runWithProgressBar(
+      'Importing addresses',
+      byteCount + mergeProgress,
+      async (incrementProgress) => {
+        const result = await importAddressFiles(dataSource, filePaths, incrementProgress);
+        incrementProgress(mergeProgress);
+        return result;
+      },
+    ),
   );
   console.log(formatReport(report));
 });

@@ -4,7 +4,7 @@ import { Presets, SingleBar } from 'cli-progress';
 export async function runWithProgressBar<Result>(
   label: string,
   total: number,
-  action: (advance: (amount: number) => void) => Promise<Result>,
+  action: (incrementProgress: (amount: number) => void) => Promise<Result>,
 ): Promise<Result> {
   const format = `${label} {bar} {percentage}% | {duration_formatted}`;
   const progressBar = new SingleBar({ format, noTTYOutput: true }, Presets.shades_classic);

@@ -1,3 +1,4 @@
+import type { AddressSnapshot } from '@holgabun/contracts/address-snapshot';
 import type {
   ConstructionReport,
   ConstructionReportDetail,
@@ -7,7 +8,6 @@ import {
   CONSTRUCTION_WEIGHT_LIMIT_KG,
   isReportableWeight,
 } from '@holgabun/contracts/construction-rules';
-import type { AddressSnapshot } from '@holgabun/contracts/address-snapshot';
 import type { Page, PageQuery } from '@holgabun/contracts/pagination';
 import { getSeoulDate } from '@holgabun/contracts/seoul-time';
 import { Injectable } from '@nestjs/common';
@@ -42,7 +42,7 @@ function assertReportable({ isCapital, districtCode }: AddressSnapshot, weightKg
   }
 }
 
-async function issueReportNo(manager: EntityManager, now: Date): Promise<string> {
+async function allocateReportNo(manager: EntityManager, now: Date): Promise<string> {
   const { serial } = await queryRow<{ serial: number }>(
     manager,
     `SELECT nextval('construction_report_serial') AS serial`,
@@ -101,7 +101,7 @@ export class ConstructionReportsService {
       id,
       userId,
       address,
-      reportNo: await issueReportNo(manager, now),
+      reportNo: await allocateReportNo(manager, now),
       vehicleNo: fields.transportMethod === 'hauler' ? vehicleNo : null,
       status: 'submitted',
       rejectionReason: null,
@@ -112,16 +112,16 @@ export class ConstructionReportsService {
       status: 'submitted',
       actor: { type: 'resident', id: userId },
     });
-    return this.toDetail(manager, report);
+    return this.buildDetail(manager, report);
   }
 
   private async findReport(userId: string, id: string): Promise<ConstructionReportDetail | null> {
     const { manager } = this.dataSource;
     const report = await manager.findOneBy(ConstructionReportEntity, { id, userId });
-    return report && this.toDetail(manager, report);
+    return report && this.buildDetail(manager, report);
   }
 
-  private async toDetail(
+  private async buildDetail(
     manager: EntityManager,
     report: ConstructionReportEntity,
   ): Promise<ConstructionReportDetail> {

@@ -57,11 +57,11 @@ export class EntryEditorService {
 
   createEntry(operatorId: string, id: string, request: CreateEntryRequest): Promise<OperatorEntry> {
     return this.runEdit(async (manager) => {
-      const rowOfEarlierRequest = await manager.findOneBy(DictionaryEntryEntity, { id });
-      if (rowOfEarlierRequest) {
-        return toOperatorEntry(rowOfEarlierRequest);
+      const existingRow = await manager.findOneBy(DictionaryEntryEntity, { id });
+      if (existingRow) {
+        return toOperatorEntry(existingRow);
       }
-      await this.assertNameIsFree(manager, request.name);
+      await this.assertUniqueName(manager, request.name);
       const entry = toOperatorEntry({ id, fields: { ...DEFAULT_FIELDS, ...request } });
       return this.saveChange(manager, { operatorId, action: 'create', entry });
     });
@@ -72,7 +72,7 @@ export class EntryEditorService {
       const previousEntry = await this.getEntry(manager, id);
       const entry = { ...previousEntry, ...request };
       if (normalizeName(entry.name) !== normalizeName(previousEntry.name)) {
-        await this.assertNameIsFree(manager, entry.name);
+        await this.assertUniqueName(manager, entry.name);
       }
       return this.saveChange(manager, { operatorId, action: 'update', entry });
     });
@@ -97,7 +97,7 @@ export class EntryEditorService {
     return entry;
   }
 
-  private async assertNameIsFree(manager: EntityManager, name: string): Promise<void> {
+  private async assertUniqueName(manager: EntityManager, name: string): Promise<void> {
     const starterId = getStarterEntryId(name);
     const isStarterName =
       STARTER_ENTRIES.has(starterId) &&

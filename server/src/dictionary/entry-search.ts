@@ -50,8 +50,8 @@ export class EntrySearch {
     }));
     for (const entry of entries) {
       for (const name of [entry.name, entry.englishName, ...entry.aliases].map(normalizeName)) {
-        const namesakes = this.entriesByName.get(name) ?? new Set();
-        this.entriesByName.set(name, namesakes.add(entry));
+        const entriesWithName = this.entriesByName.get(name) ?? new Set();
+        this.entriesByName.set(name, entriesWithName.add(entry));
       }
     }
   }

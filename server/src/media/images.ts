@@ -14,20 +14,20 @@ export interface JpegImage {
   height: number;
 }
 
-function rejectUnreadableImage(): never {
+function throwUnreadableError(): never {
   throw new ApiError('PHOTO_UNREADABLE', 'file must be a complete JPEG, PNG or WebP image');
 }
 
 /** Reads only the header, so that an oversized image is refused before it is decoded. */
-async function checkImageHeader(bytes: Buffer): Promise<void> {
+async function assertImageHeader(bytes: Buffer): Promise<void> {
   if (bytes.length === 0) {
-    rejectUnreadableImage();
+    throwUnreadableError();
   }
   const { format, width, height } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
-    .catch(rejectUnreadableImage);
+    .catch(throwUnreadableError);
   if (!ACCEPTED_FORMATS.includes(format)) {
-    rejectUnreadableImage();
+    throwUnreadableError();
   }
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
     const message = `image must be at most ${MAX_PHOTO_MEGAPIXELS} megapixels, received ${width}x${height}`;
@@ -39,12 +39,12 @@ async function checkImageHeader(bytes: Buffer): Promise<void> {
 
 /** Validates an image by its content, and returns it as an upright JPEG without EXIF data. */
 export async function convertToJpeg(bytes: Buffer, longEdgePx: number): Promise<JpegImage> {
-  await checkImageHeader(bytes);
+  await assertImageHeader(bytes);
   const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer({ resolveWithObject: true })
-    .catch(rejectUnreadableImage);
+    .catch(throwUnreadableError);
   return { bytes: data, width: info.width, height: info.height };
 }

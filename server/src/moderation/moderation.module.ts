@@ -11,8 +11,8 @@ import { ContentReportsController } from './content-reports.controller.ts';
 import { ContentReportsService } from './content-reports.service.ts';
 import { ModerationPersonalDataService } from './moderation-personal-data.service.ts';
 import { OperatorContentReportsController } from './operator-content-reports.controller.ts';
+import { OperatorContentReportsService } from './operator-content-reports.service.ts';
 import { OperatorSharePostsController } from './operator-share-posts.controller.ts';
-import { ReportReviewService } from './report-review.service.ts';
 
 @Module({
   imports: [
@@ -29,7 +29,7 @@ import { ReportReviewService } from './report-review.service.ts';
     OperatorContentReportsController,
     OperatorSharePostsController,
   ],
-  providers: [ContentReportsService, ModerationPersonalDataService, ReportReviewService],
+  providers: [ContentReportsService, ModerationPersonalDataService, OperatorContentReportsService],
   exports: [ModerationPersonalDataService],
 })
 export class ModerationModule {}

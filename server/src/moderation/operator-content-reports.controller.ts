@@ -7,24 +7,24 @@ import {
 import { createPageSchema, type Page } from '@holgabun/contracts/pagination';
 import { Get, Post, Query } from '@nestjs/common';
 import { IdParam, OperatorController, OperatorId, Returns } from '../http/route-decorators.ts';
-import { ReportReviewService } from './report-review.service.ts';
+import { OperatorContentReportsService } from './operator-content-reports.service.ts';
 
 @OperatorController('content-reports')
 export class OperatorContentReportsController {
-  constructor(private readonly review: ReportReviewService) {}
+  constructor(private readonly reports: OperatorContentReportsService) {}
 
   @Get()
   @Returns(createPageSchema(operatorContentReportSchema))
   listReports(
     @Query({ schema: operatorContentReportQuerySchema }) query: OperatorContentReportQuery,
   ): Promise<Page<OperatorContentReport>> {
-    return this.review.listReports(query);
+    return this.reports.listReports(query);
   }
 
   @Get(':id')
   @Returns(operatorContentReportSchema)
   getReport(@IdParam() id: string): Promise<OperatorContentReport> {
-    return this.review.getReport(id);
+    return this.reports.getReport(id);
   }
 
   @Post(':id/resolve')
@@ -33,7 +33,7 @@ export class OperatorContentReportsController {
     @OperatorId() operatorId: string,
     @IdParam() id: string,
   ): Promise<OperatorContentReport> {
-    return this.review.closeReport(operatorId, id, 'resolve');
+    return this.reports.closeReport(operatorId, id, 'resolve');
   }
 
   @Post(':id/dismiss')
@@ -42,6 +42,6 @@ export class OperatorContentReportsController {
     @OperatorId() operatorId: string,
     @IdParam() id: string,
   ): Promise<OperatorContentReport> {
-    return this.review.closeReport(operatorId, id, 'dismiss');
+    return this.reports.closeReport(operatorId, id, 'dismiss');
   }
 }

@@ -1,11 +1,11 @@
 import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/fields';
 import { Body, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { IdParam, OperatorController, OperatorId } from '../http/route-decorators.ts';
-import { ReportReviewService } from './report-review.service.ts';
+import { OperatorContentReportsService } from './operator-content-reports.service.ts';
 
 @OperatorController('share-posts')
 export class OperatorSharePostsController {
-  constructor(private readonly review: ReportReviewService) {}
+  constructor(private readonly reports: OperatorContentReportsService) {}
 
   @Post(':id/remove')
   @HttpCode(HttpStatus.NO_CONTENT)
@@ -14,6 +14,6 @@ export class OperatorSharePostsController {
     @IdParam() id: string,
     @Body({ schema: reasonRequestSchema }) body: ReasonRequest,
   ): Promise<void> {
-    return this.review.removePost(operatorId, id, body.reason);
+    return this.reports.removePost(operatorId, id, body.reason);
   }
 }

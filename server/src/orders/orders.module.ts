@@ -17,12 +17,12 @@ import { OperatorOrdersController } from './operator-orders.controller.ts';
 import { OperatorOrdersService } from './operator-orders.service.ts';
 import { OrderCollectionService } from './order-collection.service.ts';
 import { OrderCreationService } from './order-creation.service.ts';
-import { OrderPayableHandler } from './order-payable.handler.ts';
+import { OrderPaymentsService } from './order-payments.service.ts';
 import { OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
 import { OrdersPersonalDataService } from './orders-personal-data.service.ts';
 import { OrdersController } from './orders.controller.ts';
-import { OrdersJobs } from './orders.jobs.ts';
+import { OrdersScheduler } from './orders.scheduler.ts';
 import { OrdersService } from './orders.service.ts';
 
 @Module({
@@ -46,11 +46,11 @@ import { OrdersService } from './orders.service.ts';
     OperatorOrdersService,
     OrderCollectionService,
     OrderCreationService,
-    OrderPayableHandler,
-    OrderStatusService,
+    OrderPaymentsService,
     OrdersPersonalDataService,
-    OrdersJobs,
+    OrdersScheduler,
     OrdersService,
+    OrderStatusService,
   ],
   exports: [OrderCollectionService, OrdersPersonalDataService],
 })

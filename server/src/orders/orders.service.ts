@@ -12,9 +12,9 @@ import { PhotosService } from '../photos/photos.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { ORDER_ACTIVITY_SOURCE } from './order-activity.ts';
 import { getUnpaidCutoff, isDueForScheduling, isExpired } from './order-deadlines.ts';
-import { OrderEntity } from './order.entity.ts';
 import { toOrder } from './order-responses.ts';
 import { OrderStatusService } from './order-status.service.ts';
+import { OrderEntity } from './order.entity.ts';
 import { assertPutOutDate } from './put-out-date.ts';
 
 /** What a resident does with their existing orders. */
@@ -53,14 +53,14 @@ export class OrdersService implements OnModuleInit {
     if (!order || isExpired(order, this.clock.now())) {
       throw new NotFoundError('order', where.id);
     }
-    return this.toOrderDetail(manager, order);
+    return this.buildDetail(manager, order);
   }
 
   cancelOrder(userId: string, id: string): Promise<OrderDetail> {
     return this.dataSource.transaction(async (manager) => {
       const order = await this.orderStatus.lockOrder(manager, { id, userId });
       await this.orderStatus.cancelOrder(manager, order, { type: 'resident', id: userId });
-      return this.toOrderDetail(manager, order);
+      return this.buildDetail(manager, order);
     });
   }
 
@@ -82,7 +82,7 @@ export class OrdersService implements OnModuleInit {
         actor: { type: 'resident', id: userId },
       });
       await this.orderStatus.scheduleIfDue(manager, movedOrder);
-      return this.toOrderDetail(manager, movedOrder);
+      return this.buildDetail(manager, movedOrder);
     });
   }
 
@@ -93,7 +93,7 @@ export class OrdersService implements OnModuleInit {
     });
   }
 
-  private async toOrderDetail(manager: EntityManager, order: OrderEntity): Promise<OrderDetail> {
+  private async buildDetail(manager: EntityManager, order: OrderEntity): Promise<OrderDetail> {
     const now = this.clock.now();
     const history = await this.statusHistory.listChanges(manager, order.id);
     const isSchedulingRecorded = history.some((change) => change.status === 'scheduled');

@@ -9,9 +9,9 @@ import { OperatorPaymentsController } from './operator-payments.controller.ts';
 import { OperatorRefundsController } from './operator-refunds.controller.ts';
 import { PayableRegistry } from './payable-registry.service.ts';
 import { PaymentEntity } from './payment.entity.ts';
-import { PaymentsController } from './payments.controller.ts';
-import { PaymentsJobs } from './payments.jobs.ts';
 import { PaymentsPersonalDataService } from './payments-personal-data.service.ts';
+import { PaymentsController } from './payments.controller.ts';
+import { PaymentsScheduler } from './payments.scheduler.ts';
 import { PaymentsService } from './payments.service.ts';
 import { RefundEntity } from './refund.entity.ts';
 import { RefundsService } from './refunds.service.ts';
@@ -28,8 +28,8 @@ import { RefundsService } from './refunds.service.ts';
   providers: [
     ChargesService,
     PayableRegistry,
-    PaymentsJobs,
     PaymentsPersonalDataService,
+    PaymentsScheduler,
     PaymentsService,
     RefundsService,
   ],

@@ -13,7 +13,7 @@ import { lockActiveUser } from '../users/active-user-lock.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
 import type { SharePostEntity } from './share-post.entity.ts';
-import { ShareTransitionsService } from './share-transitions.service.ts';
+import { ShareStatusService } from './share-status.service.ts';
 
 /** A request from its creation until it is accepted or withdrawn. */
 @Injectable()
@@ -25,7 +25,7 @@ export class PickupRequestsService {
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
     private readonly statusHistory: StatusHistoryService,
-    private readonly transitions: ShareTransitionsService,
+    private readonly shareStatus: ShareStatusService,
   ) {}
 
   async createRequest(pickerId: string, id: string, body: CreatePickupRequest): Promise<void> {
@@ -38,12 +38,12 @@ export class PickupRequestsService {
 
   withdrawRequest(pickerId: string, id: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
-      const request = await this.transitions.lockRequest(manager, pickerId, id);
+      const request = await this.shareStatus.lockRequest(manager, pickerId, id);
       if (request.pickerId !== pickerId) {
         throw new NotFoundError('pickup request', id);
       }
       assertStatus(request.status, 'pending');
-      await this.transitions.declineRequests(manager, [request], 'withdrawn', {
+      await this.shareStatus.declineRequests(manager, [request], 'withdrawn', {
         type: 'resident',
         id: pickerId,
       });
@@ -53,7 +53,7 @@ export class PickupRequestsService {
   /** Reserves the post, declines the other requests and opens a chat. */
   acceptRequest(ownerId: string, id: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
-      const request = await this.transitions.lockRequest(manager, ownerId, id);
+      const request = await this.shareStatus.lockRequest(manager, ownerId, id);
       const { post, pickerId } = request;
       if (
         post.userId !== ownerId ||
@@ -62,12 +62,12 @@ export class PickupRequestsService {
         throw new NotFoundError('pickup request', id);
       }
       const actor: Actor = { type: 'resident', id: ownerId };
-      await this.transitions.changeRequestStatus(manager, [request], { status: 'accepted', actor });
-      await this.transitions.changePostStatus(manager, [post], { status: 'reserved', actor });
+      await this.shareStatus.changeRequestStatus(manager, [request], { status: 'accepted', actor });
+      await this.shareStatus.changePostStatus(manager, [post], { status: 'reserved', actor });
 
-      const activeRequests = await this.transitions.findActiveRequests(manager, [post]);
+      const activeRequests = await this.shareStatus.findActiveRequests(manager, [post]);
       const otherRequests = activeRequests.filter((activeRequest) => activeRequest.id !== id);
-      await this.transitions.declineRequests(manager, otherRequests, 'other_accepted', actor);
+      await this.shareStatus.declineRequests(manager, otherRequests, 'other_accepted', actor);
 
       const threadId = await this.chat.createThread(manager, ownerId, pickerId);
       await manager.update(PickupRequestEntity, id, { threadId });
@@ -84,7 +84,7 @@ export class PickupRequestsService {
     { postId, message }: CreatePickupRequest,
   ): Promise<void> {
     await lockActiveUser(manager, pickerId);
-    const post = await this.transitions.lockPost(manager, postId);
+    const post = await this.shareStatus.lockPost(manager, postId);
     await this.assertRequestable(manager, post, pickerId);
     await manager.insert(PickupRequestEntity, {
       id,

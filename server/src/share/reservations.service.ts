@@ -12,7 +12,7 @@ import { UsersService } from '../users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
 import { SharePostEntity } from './share-post.entity.ts';
-import { ShareTransitionsService } from './share-transitions.service.ts';
+import { ShareStatusService } from './share-status.service.ts';
 
 /** What the owner and the picker can do with an accepted request. */
 @Injectable()
@@ -22,7 +22,7 @@ export class ReservationsService {
     private readonly blocks: BlocksService,
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
-    private readonly transitions: ShareTransitionsService,
+    private readonly shareStatus: ShareStatusService,
     private readonly users: UsersService,
   ) {}
 
@@ -33,7 +33,7 @@ export class ReservationsService {
       if (request.confirmedById === null) {
         await this.recordFirstConfirmation(manager, request, userId);
       } else if (request.confirmedById !== userId) {
-        await this.transitions.completePickups(manager, [request.post], {
+        await this.shareStatus.completePickups(manager, [request.post], {
           type: 'resident',
           id: userId,
         });
@@ -66,11 +66,11 @@ export class ReservationsService {
     actor: Actor,
   ): Promise<void> {
     const { post } = request;
-    await this.transitions.declineRequests(manager, [request], declineReason, actor);
+    await this.shareStatus.declineRequests(manager, [request], declineReason, actor);
     if (post.availableUntil <= this.clock.now()) {
-      await this.transitions.expirePosts(manager, [post]);
+      await this.shareStatus.expirePosts(manager, [post]);
     } else {
-      await this.transitions.changePostStatus(manager, [post], { status: 'open', actor });
+      await this.shareStatus.changePostStatus(manager, [post], { status: 'open', actor });
       await this.notifyDeclinedPickers(manager, request);
     }
   }
@@ -104,7 +104,7 @@ export class ReservationsService {
     userId: string,
     requestId: string,
   ): Promise<PickupRequestEntity> {
-    const request = await this.transitions.lockRequest(manager, userId, requestId);
+    const request = await this.shareStatus.lockRequest(manager, userId, requestId);
     assertStatus(request.status, 'accepted');
     return request;
   }

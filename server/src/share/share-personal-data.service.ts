@@ -11,7 +11,7 @@ import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { ReservationsService } from './reservations.service.ts';
 import { getPostStatus } from './share-deadlines.ts';
 import { SharePostEntity } from './share-post.entity.ts';
-import { ShareTransitionsService } from './share-transitions.service.ts';
+import { ShareStatusService } from './share-status.service.ts';
 
 const PURGED_POST_FIELDS = {
   title: '',
@@ -30,7 +30,7 @@ export class SharePersonalDataService implements PersonalDataProvider {
     private readonly notifications: NotificationsService,
     private readonly reservations: ReservationsService,
     private readonly statusHistory: StatusHistoryService,
-    private readonly transitions: ShareTransitionsService,
+    private readonly shareStatus: ShareStatusService,
   ) {}
 
   async summarizeOpenRecords(manager: EntityManager, userId: string): Promise<OpenRecordSummary[]> {
@@ -48,13 +48,13 @@ export class SharePersonalDataService implements PersonalDataProvider {
     const actor: Actor = { type: 'resident', id: userId };
     const posts = await manager.findBy(SharePostEntity, { userId, status: Not('deleted') });
     for (const { id } of posts) {
-      const post = await this.transitions.lockPost(manager, id);
-      await this.transitions.deletePosts(manager, [post], actor);
+      const post = await this.shareStatus.lockPost(manager, id);
+      await this.shareStatus.deletePosts(manager, [post], actor);
     }
     for (const { id } of await this.findActiveRequests(manager, userId)) {
-      const request = await this.transitions.lockRequest(manager, userId, id);
+      const request = await this.shareStatus.lockRequest(manager, userId, id);
       if (request.status === 'pending') {
-        await this.transitions.declineRequests(manager, [request], 'withdrawn', actor);
+        await this.shareStatus.declineRequests(manager, [request], 'withdrawn', actor);
       } else if (request.status === 'accepted') {
         await this.reservations.cancelReservation(manager, request, 'released', actor);
       }

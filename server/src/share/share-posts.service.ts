@@ -17,7 +17,7 @@ import { lockActiveUser } from '../users/active-user-lock.ts';
 import { getCellId } from './grid.ts';
 import { buildPostNotification } from './share-notifications.ts';
 import { SharePostEntity } from './share-post.entity.ts';
-import { ShareTransitionsService } from './share-transitions.service.ts';
+import { ShareStatusService } from './share-status.service.ts';
 import { buildTitleTerms } from './title-terms.ts';
 
 type PostLocation = Pick<SharePostEntity, 'address' | 'districtCode' | 'neighborhood' | 'cellId'>;
@@ -31,7 +31,7 @@ export class SharePostsService {
     private readonly notifications: NotificationsService,
     private readonly photos: PhotosService,
     private readonly statusHistory: StatusHistoryService,
-    private readonly transitions: ShareTransitionsService,
+    private readonly shareStatus: ShareStatusService,
   ) {}
 
   async createPost(userId: string, id: string, request: CreateSharePostRequest): Promise<void> {
@@ -62,7 +62,7 @@ export class SharePostsService {
   deletePost(userId: string, id: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       const post = await this.lockOwnPost(manager, userId, id);
-      await this.transitions.deletePosts(manager, [post], { type: 'resident', id: userId });
+      await this.shareStatus.deletePosts(manager, [post], { type: 'resident', id: userId });
     });
   }
 
@@ -73,11 +73,11 @@ export class SharePostsService {
     id: string,
     reason: string,
   ): Promise<void> {
-    const post = await this.transitions.lockPost(manager, id);
+    const post = await this.shareStatus.lockPost(manager, id);
     if (post.status === 'deleted') {
       return;
     }
-    await this.transitions.deletePosts(
+    await this.shareStatus.deletePosts(
       manager,
       [post],
       { type: 'operator', id: operatorId },
@@ -117,7 +117,7 @@ export class SharePostsService {
     userId: string,
     id: string,
   ): Promise<SharePostEntity> {
-    const post = await this.transitions.lockPost(manager, id);
+    const post = await this.shareStatus.lockPost(manager, id);
     if (post.userId !== userId) {
       throw new NotFoundError('share post', id);
     }

@@ -22,8 +22,8 @@ import { SharePostQueriesService } from './share-post-queries.service.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import { SharePostsController } from './share-posts.controller.ts';
 import { SharePostsService } from './share-posts.service.ts';
-import { ShareTransitionsService } from './share-transitions.service.ts';
-import { ShareJobs } from './share.jobs.ts';
+import { ShareStatusService } from './share-status.service.ts';
+import { ShareScheduler } from './share.scheduler.ts';
 
 @Module({
   imports: [
@@ -44,11 +44,11 @@ import { ShareJobs } from './share.jobs.ts';
     PickupRequestQueriesService,
     PickupRequestsService,
     ReservationsService,
-    ShareJobs,
     SharePersonalDataService,
     SharePostQueriesService,
     SharePostsService,
-    ShareTransitionsService,
+    ShareScheduler,
+    ShareStatusService,
   ],
   exports: [SharePersonalDataService, SharePostQueriesService, SharePostsService],
 })

@@ -25,7 +25,7 @@ export interface TableRecord<Field extends string> {
   /** Empty for a blank cell and for a field without a column. */
   getText: (field: Field) => string;
   /** The start of the row's text, for a report. */
-  describe: () => string;
+  getExcerpt: () => string;
   /** The row is longer than the header, as when an unquoted comma splits a cell. */
   hasExtraCells: boolean;
   /** The row starts with a word such as 합계, and sums the rows above it. */
@@ -145,7 +145,7 @@ async function* readRecords<Field extends string>(
       yield {
         location: { sheetName, rowNumber: row.rowNumber },
         getText,
-        describe: () => truncateText(row.cells.filter(Boolean).join(' | ')),
+        getExcerpt: () => truncateText(row.cells.filter(Boolean).join(' | ')),
         hasExtraCells: row.cells.slice(header.cells.length).some(Boolean),
         isTotal: TOTAL_LABEL_PATTERN.test(row.cells.find(Boolean) ?? ''),
       };

@@ -45,7 +45,7 @@ export class FeeRowCollector {
     }
     const row = this.readRecord(record);
     if (typeof row === 'string') {
-      this.skippedRows.push({ ...record.location, reason: row, text: record.describe() });
+      this.skippedRows.push({ ...record.location, reason: row, text: record.getExcerpt() });
     } else {
       this.rows.push(row);
     }

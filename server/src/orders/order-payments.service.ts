@@ -1,8 +1,8 @@
+import type { Refund } from '@holgabun/contracts/payments';
 import {
   getDistrictPrefix,
   RESERVATION_SERIAL_LENGTH,
 } from '@holgabun/contracts/reservation-number';
-import type { Refund } from '@holgabun/contracts/payments';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
@@ -16,8 +16,8 @@ import { formatSmsDate } from '../sms/sms-text.ts';
 import { SmsService } from '../sms/sms.service.ts';
 import { StatusHistoryService, SYSTEM_ACTOR } from '../status-history/status-history.service.ts';
 import { isExpired } from './order-deadlines.ts';
-import type { OrderEntity } from './order.entity.ts';
 import { OrderStatusService } from './order-status.service.ts';
+import type { OrderEntity } from './order.entity.ts';
 
 // The multiplier is coprime with 10, so the first 10^8 sequence values give distinct serials,
 // and neighbouring orders differ in many digits: a miswritten digit does not name the next order.
@@ -26,7 +26,7 @@ const NEXT_SERIAL_SQL = `lpad(
   ${RESERVATION_SERIAL_LENGTH}, '0')`;
 
 @Injectable()
-export class OrderPayableHandler implements PayableHandler, OnModuleInit {
+export class OrderPaymentsService implements PayableHandler, OnModuleInit {
   readonly payableType = 'order';
   readonly description = '대형폐기물 신고필증';
 

@@ -10,7 +10,7 @@ import { type ClothesPickupEntity, OPEN_PICKUP_SQL } from './clothes-pickup.enti
 
 /** Tells a resident, once for each date, that no partner has claimed their pickup. */
 @Injectable()
-export class UnclaimedPickupsService implements OnModuleInit {
+export class ClothesScheduler implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,

@@ -1,17 +1,17 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { Clock } from '../../clock/clock.ts';
-import { processInBatches } from '../../database/batches.ts';
-import { queryRows } from '../../database/sql.ts';
-import { JobsService } from '../../jobs/jobs.service.ts';
-import { NotificationsService } from '../../notifications/notifications.service.ts';
-import { StatusHistoryService } from '../../status-history/status-history.service.ts';
-import type { CarryOutRequestEntity } from './carry-out-request.entity.ts';
+import { Clock } from '../clock/clock.ts';
+import { processInBatches } from '../database/batches.ts';
+import { queryRows } from '../database/sql.ts';
+import { JobsService } from '../jobs/jobs.service.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
+import { StatusHistoryService } from '../status-history/status-history.service.ts';
+import type { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
 
 type ExpiredRow = Pick<CarryOutRequestEntity, 'id' | 'userId' | 'date' | 'expiresAt'>;
 
 @Injectable()
-export class RequestExpiryJob implements OnModuleInit {
+export class CarryOutScheduler implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,

@@ -22,7 +22,7 @@ const STATUS_BY_ACTION = { resolve: 'resolved', dismiss: 'dismissed' } as const;
 
 /** The operator's side of moderation. */
 @Injectable()
-export class ReportReviewService {
+export class OperatorContentReportsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly auditLog: AuditLogService,

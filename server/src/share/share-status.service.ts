@@ -52,7 +52,7 @@ function getIds(records: { id: string }[]): string[] {
 
 /** The status changes that routes and jobs share. The caller holds the lock of each post. */
 @Injectable()
-export class ShareTransitionsService {
+export class ShareStatusService {
   constructor(
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,

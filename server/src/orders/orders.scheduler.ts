@@ -7,11 +7,11 @@ import { queryRows } from '../database/sql.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { getUnpaidCutoff } from './order-deadlines.ts';
-import type { OrderEntity } from './order.entity.ts';
 import { OrderStatusService } from './order-status.service.ts';
+import type { OrderEntity } from './order.entity.ts';
 
 @Injectable()
-export class OrdersJobs implements OnModuleInit {
+export class OrdersScheduler implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,

@@ -15,7 +15,7 @@ const GATEWAY_CALL_OPTIONS = { concurrency: 4, stopOnError: false };
  * that held the request or the queued job was killed.
  */
 @Injectable()
-export class PaymentsJobs implements OnModuleInit {
+export class PaymentsScheduler implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly charges: ChargesService,

@@ -5,15 +5,15 @@ import { processInBatches } from '../database/batches.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import { SYSTEM_ACTOR } from '../status-history/status-history.service.ts';
 import { SharePostEntity } from './share-post.entity.ts';
-import { ShareTransitionsService } from './share-transitions.service.ts';
+import { ShareStatusService } from './share-status.service.ts';
 
 @Injectable()
-export class ShareJobs implements OnModuleInit {
+export class ShareScheduler implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
-    private readonly transitions: ShareTransitionsService,
+    private readonly shareStatus: ShareStatusService,
   ) {}
 
   onModuleInit(): void {
@@ -32,14 +32,14 @@ export class ShareJobs implements OnModuleInit {
   private expireSharePosts(): Promise<void> {
     return this.processPosts(
       { status: 'open', availableUntil: LessThanOrEqual(this.clock.now()) },
-      (manager, posts) => this.transitions.expirePosts(manager, posts),
+      (manager, posts) => this.shareStatus.expirePosts(manager, posts),
     );
   }
 
   private completeUnconfirmedPickups(): Promise<void> {
     return this.processPosts(
       { status: 'reserved', completesAt: LessThanOrEqual(this.clock.now()) },
-      (manager, posts) => this.transitions.completePickups(manager, posts, SYSTEM_ACTOR),
+      (manager, posts) => this.shareStatus.completePickups(manager, posts, SYSTEM_ACTOR),
     );
   }
 
