@@ -8,7 +8,6 @@ import { SaleListingsService } from '../../src/sales/sale-listings.service.ts';
 import { UsersService } from '../../src/users/users.service.ts';
 import { SAMPLE_USERS, type SampleUserName } from '../sample-accounts.ts';
 import { getSampleAddressId } from './addresses.ts';
-import { seedClothes } from './clothes.ts';
 import { uploadSamplePhoto } from './sample-photos.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';
 
@@ -131,6 +130,4 @@ export async function seedSales(context: SeedContext): Promise<void> {
   await placeBid(buyerId, biddingId, 320_000);
   await placeBid(await getSampleUserId(context, 'secondPartner'), biddingId, 350_000);
   await placeBid(await getSampleUserId(context, 'thirdPartner'), biddingId, 285_000);
-
-  await seedClothes(context);
 }

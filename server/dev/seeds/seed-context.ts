@@ -1,7 +1,8 @@
 import type { INestApplicationContext } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
+import { UserEntity } from '../../src/users/user.entity.ts';
 import type { AdjustableClock } from '../adjustable-clock.ts';
 import { SAMPLE_USERS, type SampleUserName } from '../sample-accounts.ts';
-import { signInUser } from '../sample-sessions.ts';
 
 /** A seed calls the real services. It may move the clock back to create finished records. */
 export interface SeedContext {
@@ -13,6 +14,7 @@ export async function getSampleUserId(
   { application }: SeedContext,
   name: SampleUserName,
 ): Promise<string> {
-  const { user } = await signInUser(application, SAMPLE_USERS[name]);
+  const { phone } = SAMPLE_USERS[name];
+  const user = await application.get(EntityManager).findOneByOrFail(UserEntity, { phone });
   return user.id;
 }

@@ -8,6 +8,7 @@ import { signInSampleOperator, signInUser } from '../sample-sessions.ts';
 import { seedAccountDeletion } from './account-deletion.ts';
 import { seedAddresses } from './addresses.ts';
 import { seedCarryOut } from './carry-out.ts';
+import { seedClothes } from './clothes.ts';
 import { seedConstruction } from './construction.ts';
 import { seedDictionary } from './dictionary.ts';
 import { seedDonations } from './donations.ts';
@@ -28,6 +29,7 @@ const SEEDS = [
   seedShare,
   seedCarryOut,
   seedSales,
+  seedClothes,
   seedDonations,
   seedConstruction,
   seedDictionary,

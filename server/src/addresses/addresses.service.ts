@@ -9,6 +9,7 @@ import type { Page, PageQuery } from '@holgabun/contracts/pagination';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
+import { acquireAdvisoryLock, lockRecord } from '../database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
 import { queryRows } from '../database/sql.ts';
 import { locateAddress } from '../geo/locate-address.ts';
@@ -44,7 +45,8 @@ export class AddressesService {
 
   updateAddress(userId: string, id: string, request: UpdateAddressRequest): Promise<Address> {
     return this.dataSource.transaction(async (manager) => {
-      const address = { ...(await this.lockAddress(manager, userId, id)), ...request };
+      const storedAddress = await lockRecord(manager, AddressEntity, { id, userId }, 'address');
+      const address = { ...storedAddress, ...request };
       const area = locateAddress(address);
       await manager.update(AddressEntity, id, { ...request, ...area });
       return toAddress({ ...address, ...area });
@@ -53,7 +55,7 @@ export class AddressesService {
 
   deleteAddress(userId: string, id: string): Promise<Address> {
     return this.dataSource.transaction(async (manager) => {
-      const address = await this.lockAddress(manager, userId, id);
+      const address = await lockRecord(manager, AddressEntity, { id, userId }, 'address');
       await manager.delete(AddressEntity, id);
       return toAddress(address);
     });
@@ -102,11 +104,7 @@ export class AddressesService {
     };
     await this.dataSource.transaction(async (manager) => {
       // Serializes one user's inserts, so that concurrent requests cannot pass the count together.
-      await queryRows(
-        manager,
-        `SELECT pg_advisory_xact_lock(hashtext('addresses'), hashtext($1))`,
-        [userId],
-      );
+      await acquireAdvisoryLock(manager, `addresses ${userId}`);
       if ((await manager.countBy(AddressEntity, { userId })) >= MAX_ADDRESS_COUNT) {
         throw new ApiError(
           'ADDRESS_LIMIT_REACHED',
@@ -122,20 +120,5 @@ export class AddressesService {
   private async findAddress(userId: string, id: string): Promise<Address | null> {
     const address = await this.dataSource.manager.findOneBy(AddressEntity, { id, userId });
     return address && toAddress(address);
-  }
-
-  private async lockAddress(
-    manager: EntityManager,
-    userId: string,
-    id: string,
-  ): Promise<AddressEntity> {
-    const address = await manager.findOne(AddressEntity, {
-      where: { id, userId },
-      lock: { mode: 'pessimistic_write' },
-    });
-    if (!address) {
-      throw new NotFoundError('address', id);
-    }
-    return address;
   }
 }

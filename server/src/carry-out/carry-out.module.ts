@@ -19,7 +19,6 @@ import { PartnerJobsController } from './bookings/partner-jobs.controller.ts';
 import { PartnerJobsService } from './bookings/partner-jobs.service.ts';
 import { CarryOutNotifier } from './carry-out-notifier.service.ts';
 import { CarryOutPersonalDataService } from './carry-out-personal-data.service.ts';
-import { CarryOutPricesService } from './carry-out-prices.service.ts';
 import { CarryOutSources } from './carry-out-sources.service.ts';
 import { CarryOutSuspensionService } from './carry-out-suspension.service.ts';
 import { CarryOutScheduler } from './carry-out.scheduler.ts';
@@ -79,7 +78,6 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     CancellationsService,
     CarryOutNotifier,
     CarryOutPersonalDataService,
-    CarryOutPricesService,
     CarryOutScheduler,
     CarryOutSources,
     CarryOutSuspensionService,
@@ -94,6 +92,6 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     RequestStatusService,
     SettlementsService,
   ],
-  exports: [CarryOutPersonalDataService, CarryOutPricesService],
+  exports: [CarryOutPersonalDataService],
 })
 export class CarryOutModule {}

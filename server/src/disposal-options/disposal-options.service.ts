@@ -8,13 +8,12 @@ import type {
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { AddressesService } from '../addresses/addresses.service.ts';
-import { CarryOutPricesService } from '../carry-out/carry-out-prices.service.ts';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import type { FeeMatcher } from '../dictionary/fee-matching/fee-matcher.ts';
 import { findSeveralFeeGroups } from '../fees/fee-keys.ts';
 import { FeesService } from '../fees/fees.service.ts';
-import { SalePricesService } from '../sales/sale-prices.service.ts';
 import { SettingsService } from '../settings/settings.service.ts';
+import { findTypicalCarryOutPrice, findTypicalSalePrice } from './typical-prices.ts';
 
 /** The national e-waste service visits for one large appliance or for five small ones. */
 const FREE_OPTIONS: [EntryService, DisposalOption][] = [
@@ -41,8 +40,6 @@ export class DisposalOptionsService {
     private readonly addresses: AddressesService,
     private readonly fees: FeesService,
     private readonly settings: SettingsService,
-    private readonly salePrices: SalePricesService,
-    private readonly carryOutPrices: CarryOutPricesService,
   ) {}
 
   async listOptions(userId: string, entryId: string, addressId?: string): Promise<DisposalOptions> {
@@ -66,8 +63,7 @@ export class DisposalOptionsService {
     const { manager } = this.dataSource;
     const options: DisposalOption[] = [];
     if (saleCategory) {
-      const price = await this.salePrices.findTypicalPrice(manager, saleCategory);
-      const typicalPrice = price && { medianKrw: price.medianKrw, jobCount: price.saleCount };
+      const typicalPrice = await findTypicalSalePrice(manager, saleCategory);
       options.push({ type: 'sale', saleCategory, typicalPrice });
     }
     if (services.includes('clothes_sale')) {
@@ -92,7 +88,7 @@ export class DisposalOptionsService {
     }
     if (entry.services.includes('carry_out')) {
       const typicalPrice =
-        address && (await this.carryOutPrices.findTypicalPrice(manager, address.districtCode));
+        address && (await findTypicalCarryOutPrice(manager, address.districtCode));
       options.push({ type: 'carry_out', typicalPrice });
     }
     if (entry.wasteType === 'construction' && (!address || address.isCapital)) {

@@ -1,4 +1,4 @@
-import type { District } from '@holgabun/contracts/districts';
+import { type District, DISTRICTS } from '@holgabun/contracts/districts';
 import type { GeoPoint, Neighborhood } from '@holgabun/contracts/geo';
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
@@ -39,19 +39,23 @@ const NEIGHBORHOODS_BY_KEY = new Map(
   ]),
 );
 
-let decodedBoundaries: Boundary[] | undefined;
+function decodeBoundaries(): Map<string, Boundary[]> {
+  const topology = readTopology();
+  const { features } = decodeFeatures<Neighborhood>(topology, topology.objects.neighborhoods);
+  const boundaries = new Map<string, Boundary[]>(DISTRICTS.map(({ code }) => [code, []]));
+  for (const boundary of features.filter(isBoundary)) {
+    // Turf tests a point against `bbox` before it walks the polygon.
+    boundaries.get(boundary.properties.districtCode)?.push({ ...boundary, bbox: bbox(boundary) });
+  }
+  return boundaries;
+}
+
+let boundariesByDistrictCode: Map<string, Boundary[]> | undefined;
 
 /** Decodes the polygons at first use, because they take ten times the memory of the file. */
-function getBoundaries(): Boundary[] {
-  if (!decodedBoundaries) {
-    const topology = readTopology();
-    const { features } = decodeFeatures<Neighborhood>(topology, topology.objects.neighborhoods);
-    // Turf tests a point against `bbox` before it walks the polygon.
-    decodedBoundaries = features
-      .filter(isBoundary)
-      .map((boundary) => ({ ...boundary, bbox: bbox(boundary) }));
-  }
-  return decodedBoundaries;
+function listBoundaries({ code }: District): Boundary[] {
+  boundariesByDistrictCode ??= decodeBoundaries();
+  return boundariesByDistrictCode.get(code) ?? [];
 }
 
 export function findNeighborhoodByName(
@@ -61,7 +65,7 @@ export function findNeighborhoodByName(
   return NEIGHBORHOODS_BY_KEY.get(districtCode + name);
 }
 
-/** A cheap test that spares measuring the distance to boundaries beyond either tolerance. */
+/** Excludes the boundaries beyond either tolerance before their distance is measured. */
 function isNearBoundingBox({ lat, lng }: GeoPoint, boundary: Boundary): boolean {
   const [west, south, east, north] = bbox(boundary);
   return Math.max(west - lng, lng - east, south - lat, lat - north) < SEARCH_MARGIN_DEGREES;
@@ -73,10 +77,7 @@ export function findNeighborhoodAt(
   districts: District[],
 ): Neighborhood | undefined {
   const position = [lng, lat];
-  const districtCodes = new Set(districts.map((district) => district.code));
-  const candidates = getBoundaries().filter(({ properties }) =>
-    districtCodes.has(properties.districtCode),
-  );
+  const candidates = districts.flatMap(listBoundaries);
   const enclosingBoundary = candidates.find((boundary) =>
     booleanPointInPolygon(position, boundary),
   );
@@ -84,7 +85,9 @@ export function findNeighborhoodAt(
     return enclosingBoundary.properties;
   }
 
-  const isOnLand = getBoundaries().some((boundary) => booleanPointInPolygon(position, boundary));
+  const isOnLand = DISTRICTS.flatMap(listBoundaries).some((boundary) =>
+    booleanPointInPolygon(position, boundary),
+  );
   const toleranceMeters = isOnLand ? LAND_TOLERANCE_METERS : OFFSHORE_TOLERANCE_METERS;
   const [nearest] = candidates
     .filter((boundary) => isNearBoundingBox({ lat, lng }, boundary))

@@ -3,6 +3,7 @@ import createFastify, { type FastifyListenOptions } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { EntityManager } from 'typeorm';
 import { queryRow } from '../database/sql.ts';
+import { STUCK_REFUND_SQL } from '../payments/refund.entity.ts';
 
 const DATABASE_GAUGES = [
   {
@@ -13,7 +14,7 @@ const DATABASE_GAUGES = [
   {
     name: 'holgabun_stuck_refunds',
     help: 'Pending refunds with a failed attempt.',
-    sql: `SELECT count(*) FROM refunds WHERE status = 'pending' AND "failedAttemptCount" > 0`,
+    sql: `SELECT count(*) FROM refunds WHERE ${STUCK_REFUND_SQL}`,
   },
   {
     name: 'holgabun_queued_jobs',

@@ -11,6 +11,8 @@ import { EntityManager } from 'typeorm';
 import { BALANCES_SQL } from '../carry-out/settlements/settlement-sql.ts';
 import { Clock } from '../clock/clock.ts';
 import { queryRow, queryRows } from '../database/sql.ts';
+import { AWAITING_VALUATION_SQL } from '../donations/donation.entity.ts';
+import { STUCK_REFUND_SQL } from '../payments/refund.entity.ts';
 
 // By its put-out date a paid order is scheduled, whether or not the scheduling job has run.
 const UNCOLLECTED_ORDERS_SQL = `orders WHERE status IN ('paid', 'scheduled')`;
@@ -20,12 +22,12 @@ const QUEUE_ROWS_SQL: Record<QueueName, string> = {
   dueCollections: `${UNCOLLECTED_ORDERS_SQL} AND "putOutDate" <= $2 ORDER BY "putOutDate"`,
   constructionReports: `construction_reports WHERE status = 'submitted'`,
   donationPickups: `donations WHERE status = 'booked'`,
-  donationValuations: `donations WHERE status = 'collected' AND "isReceiptRequested"`,
+  donationValuations: `donations WHERE ${AWAITING_VALUATION_SQL}`,
   partnerApplications: `partners WHERE status = 'pending' AND NOT "isClosed"`,
   priceClaims: `carry_out_claims WHERE status = 'pending' AND type = 'price_claim'`,
   disputes: `carry_out_claims WHERE status = 'pending' AND type = 'dispute'`,
   contentReports: `content_reports WHERE status = 'open'`,
-  stuckRefunds: `refunds WHERE status = 'pending' AND "failedAttemptCount" > 0`,
+  stuckRefunds: `refunds WHERE ${STUCK_REFUND_SQL}`,
   settlements: `(${BALANCES_SQL}) balances WHERE "amountKrw" > 0`,
   missingPayouts: `payouts WHERE status = 'missing'`,
   dictionarySuggestions: `dictionary_suggestions WHERE status = 'pending'`,

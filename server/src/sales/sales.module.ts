@@ -21,7 +21,6 @@ import { SaleJobsService } from './sale-jobs.service.ts';
 import { SaleListingEntity } from './sale-listing.entity.ts';
 import { SaleListingsController } from './sale-listings.controller.ts';
 import { SaleListingsService } from './sale-listings.service.ts';
-import { SalePricesService } from './sale-prices.service.ts';
 import { SaleQueriesService } from './sale-queries.service.ts';
 import { SALE_ACTIVITY_SOURCE, SALE_JOB_SOURCE } from './sale-sources.ts';
 import { SaleStatusService } from './sale-status.service.ts';
@@ -47,12 +46,11 @@ import { SalesPersonalDataService } from './sales-personal-data.service.ts';
     SaleDeadlinesService,
     SaleJobsService,
     SaleListingsService,
-    SalePricesService,
     SaleQueriesService,
     SaleStatusService,
     SalesPersonalDataService,
   ],
-  exports: [SalePricesService, SalesPersonalDataService],
+  exports: [SalesPersonalDataService],
 })
 export class SalesModule implements OnModuleInit {
   constructor(

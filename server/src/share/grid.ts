@@ -1,3 +1,5 @@
+import type { GeoPoint } from '@holgabun/contracts/geo';
+
 const METERS_PER_LAT_DEGREE = 111_195;
 // Both steps are about 300 m at the latitudes of Korea.
 const LAT_STEP_DEGREES = 0.0027;
@@ -5,16 +7,11 @@ const LNG_STEP_DEGREES = 0.0034;
 const COLUMNS_PER_ROW = 100_000;
 const COORDINATE_DECIMALS = 5;
 
-interface Point {
-  lat: number;
-  lng: number;
-}
-
-export function getCellId({ lat, lng }: Point): number {
+export function getCellId({ lat, lng }: GeoPoint): number {
   return Math.floor(lat / LAT_STEP_DEGREES) * COLUMNS_PER_ROW + Math.floor(lng / LNG_STEP_DEGREES);
 }
 
-function getCellCenter(cellId: number): Point {
+function getCellCenter(cellId: number): GeoPoint {
   return {
     lat: (Math.floor(cellId / COLUMNS_PER_ROW) + 0.5) * LAT_STEP_DEGREES,
     lng: ((cellId % COLUMNS_PER_ROW) + 0.5) * LNG_STEP_DEGREES,
@@ -22,7 +19,7 @@ function getCellCenter(cellId: number): Point {
 }
 
 /** The coordinates that a response shows for every address in the cell. */
-export function getSnappedPoint(cellId: number): Point {
+export function getSnappedPoint(cellId: number): GeoPoint {
   const { lat, lng } = getCellCenter(cellId);
   return {
     lat: Number(lat.toFixed(COORDINATE_DECIMALS)),
@@ -35,7 +32,7 @@ function getMetersPerLngDegree(lat: number): number {
 }
 
 /** A planar approximation, which is within 5 m of the great-circle distance at 10 km. */
-export function getCellDistanceMeters(origin: Point, cellId: number): number {
+export function getCellDistanceMeters(origin: GeoPoint, cellId: number): number {
   const { lat, lng } = getCellCenter(cellId);
   return Math.hypot(
     (lat - origin.lat) * METERS_PER_LAT_DEGREE,
@@ -44,7 +41,7 @@ export function getCellDistanceMeters(origin: Point, cellId: number): number {
 }
 
 /** Returns the ids of the cells whose center is within `radiusMeters` of `origin`, nearest first. */
-export function listCellIdsByDistance(origin: Point, radiusMeters: number): number[] {
+export function listCellIdsByDistance(origin: GeoPoint, radiusMeters: number): number[] {
   const originCellId = getCellId(origin);
   const maxRowOffset = Math.ceil(radiusMeters / (LAT_STEP_DEGREES * METERS_PER_LAT_DEGREE));
   const maxColumnOffset = Math.ceil(

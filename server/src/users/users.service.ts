@@ -68,7 +68,8 @@ export class UsersService {
   }
 
   async findUnmaskedTaxId(manager: EntityManager, userId: string): Promise<string | null> {
-    return this.decryptTaxId(await manager.findOneByOrFail(UserEntity, { id: userId }));
+    const { encryptedTaxId } = await manager.findOneByOrFail(UserEntity, { id: userId });
+    return this.encryption.decryptText(encryptedTaxId);
   }
 
   async findUnmaskedBankAccount(
@@ -115,21 +116,13 @@ export class UsersService {
     });
   }
 
-  private decryptTaxId({ encryptedTaxId }: UserEntity): string | null {
-    return encryptedTaxId && this.encryption.decrypt(encryptedTaxId).toString();
-  }
-
   private decryptBankAccount({ encryptedBankAccount }: UserEntity): BankAccount | null {
-    if (!encryptedBankAccount) {
-      return null;
-    }
-    return bankAccountSchema.parse(
-      JSON.parse(this.encryption.decrypt(encryptedBankAccount).toString()),
-    );
+    const json = this.encryption.decryptText(encryptedBankAccount);
+    return json === null ? null : bankAccountSchema.parse(JSON.parse(json));
   }
 
   private toUser(user: UserEntity): User {
-    const taxId = this.decryptTaxId(user);
+    const taxId = this.encryption.decryptText(user.encryptedTaxId);
     const bankAccount = this.decryptBankAccount(user);
     return {
       id: user.id,

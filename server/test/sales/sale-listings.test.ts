@@ -1,5 +1,4 @@
 import { expect, it } from 'vitest';
-import { SalePricesService } from '../../src/sales/sale-prices.service.ts';
 import { createResident, listNotificationTypes } from '../support/accounts.ts';
 import { uploadPhoto } from '../support/photos.ts';
 import {
@@ -13,12 +12,6 @@ import {
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
-
-function findTypicalPrice(category) {
-  return testContext.application
-    .get(SalePricesService)
-    .findTypicalPrice(testContext.dataSource.manager, category);
-}
 
 it('opens bidding for 48 hours', async () => {
   testContext.clock.freezeAt('2027-01-07T01:00:00Z');
@@ -96,19 +89,4 @@ it('rejects a review before collection', async () => {
   });
 
   expect(response.status).toBe(409);
-});
-
-it('gives the median of the completed sales as the typical price', async () => {
-  for (const amountKrw of [30_000, 900_000, 50_000]) {
-    await createCollectedSale(testContext, { category: 'sofa', amountKrw });
-  }
-  await createAcceptedSale(testContext, { category: 'sofa', amountKrw: 1000 });
-
-  expect(await findTypicalPrice('sofa')).toEqual({ medianKrw: 50_000, saleCount: 3 });
-});
-
-it('gives no typical price from a single sale', async () => {
-  await createCollectedSale(testContext, { category: 'bed' });
-
-  expect(await findTypicalPrice('bed')).toBeNull();
 });
