@@ -13,7 +13,7 @@ const REVISION_CHECK_INTERVAL_MS = 250;
  */
 @Injectable()
 export class DictionaryCache implements OnModuleInit {
-  private loaded?: { revision: number | null; dictionary: Dictionary };
+  private dictionary?: Dictionary;
   private latestCheck?: { startedAtMs: number; result: Promise<Dictionary> };
 
   constructor(private readonly dataSource: DataSource) {}
@@ -40,8 +40,8 @@ export class DictionaryCache implements OnModuleInit {
   private async loadLatestRevision(): Promise<Dictionary> {
     const { manager } = this.dataSource;
     const revision = await manager.maximum(DictionaryEntryEntity, 'revision');
-    if (this.loaded?.revision === revision) {
-      return this.loaded.dictionary;
+    if (this.dictionary?.revision === revision) {
+      return this.dictionary;
     }
     const entriesById = new Map(STARTER_ENTRIES);
     for (const row of await manager.find(DictionaryEntryEntity, { order: { revision: 'ASC' } })) {
@@ -51,7 +51,7 @@ export class DictionaryCache implements OnModuleInit {
         entriesById.set(row.id, toOperatorEntry(row));
       }
     }
-    this.loaded = { revision, dictionary: new Dictionary(entriesById) };
-    return this.loaded.dictionary;
+    this.dictionary = new Dictionary(entriesById, revision);
+    return this.dictionary;
   }
 }

@@ -15,7 +15,6 @@ import { toDictionaryEntry, toEntryDetail } from './dictionary-responses.ts';
 import type { Language } from '../http/request-language.ts';
 
 const offsetCursorSchema = z.tuple([z.int().nonnegative()]);
-const koreanCollator = new Intl.Collator('ko');
 
 /** A rank is no stable sort key, so the cursor holds an offset into the in-memory list. */
 function slicePage<Item>(items: Item[], { cursor, limit }: PageQuery): Page<Item> {
@@ -56,7 +55,7 @@ export class DictionaryService {
     const dictionary = await this.cache.getDictionary();
     const entries = query.q
       ? dictionary.search.findWholeMatches(query.q)
-      : dictionary.entries.toSorted((left, right) => koreanCollator.compare(left.name, right.name));
+      : dictionary.listEntriesByName();
     return slicePage(
       entries.filter((entry) => !query.wasteType || entry.wasteType === query.wasteType),
       query,

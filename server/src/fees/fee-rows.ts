@@ -1,7 +1,7 @@
 import type { FeeRow } from '@holgabun/contracts/fees';
 import type { EntityManager } from 'typeorm';
 import { acquireAdvisoryLock } from '../database/locks.ts';
-import { queryRows } from '../database/sql.ts';
+import { queryRow, queryRows } from '../database/sql.ts';
 
 /** The whole table of a district, by item name and then by fee. */
 export function selectFeeRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
@@ -13,6 +13,20 @@ export function selectFeeRows(manager: EntityManager, districtCode: string): Pro
      ORDER BY "itemName" COLLATE "C", "feeKrw", "sizeLabel" COLLATE "C", id`,
     [districtCode],
   );
+}
+
+/** Changes with every insert, update and delete, because `xmin` is the transaction that wrote a row. */
+export async function getFeeTableHash(
+  manager: EntityManager,
+  districtCode: string,
+): Promise<string | null> {
+  const { tableHash } = await queryRow<{ tableHash: string | null }>(
+    manager,
+    `SELECT md5(string_agg(id || xmin::text, '' ORDER BY id)) AS "tableHash"
+     FROM fee_items WHERE "districtCode" = $1`,
+    [districtCode],
+  );
+  return tableHash;
 }
 
 /** Serializes imports and edits until the transaction ends. Readers are not blocked. */

@@ -1,14 +1,13 @@
-import { createHash } from 'node:crypto';
 import { type FeeItemQuery, feeItemQuerySchema, feeItemSchema } from '@holgabun/contracts/fees';
 import { createPageSchema } from '@holgabun/contracts/pagination';
 import { Controller, Get, HttpStatus, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { Returns } from '../http/route-decorators.ts';
-import { FeesService } from './fees.service.ts';
+import { FeeListCache } from './fee-list-cache.service.ts';
 
 @Controller('fee-items')
 export class FeesController {
-  constructor(private readonly fees: FeesService) {}
+  constructor(private readonly feeListCache: FeeListCache) {}
 
   /** The ETag is a hash of the response, so no edit of a fee or of the dictionary can leave it stale. */
   @Get()
@@ -17,15 +16,13 @@ export class FeesController {
     @Query({ schema: feeItemQuerySchema }) { districtCode }: FeeItemQuery,
     @Res() reply: FastifyReply,
   ): Promise<void> {
-    const items = await this.fees.listItems(districtCode);
-    const body = JSON.stringify({ items, nextCursor: null });
-    const etag = `"${createHash('sha256').update(body).digest('base64url')}"`;
+    const { body, etag } = await this.feeListCache.getResponse(districtCode);
     reply.headers({ etag, 'cache-control': 'private, no-cache' });
     // A compressing proxy prefixes the tag with W/, and a client may send several tags.
     if (reply.request.headers['if-none-match']?.includes(etag)) {
       await reply.status(HttpStatus.NOT_MODIFIED).send();
       return;
     }
-    await reply.type('application/json').send(body);
+    await reply.type('application/json; charset=utf-8').send(body);
   }
 }

@@ -4,6 +4,7 @@ import { AuditLogModule } from '../audit-log/audit-log.module.ts';
 import { DictionaryModule } from '../dictionary/dictionary.module.ts';
 import { FeeImportsService } from './fee-imports.service.ts';
 import { FeeItemEntity } from './fee-item.entity.ts';
+import { FeeListCache } from './fee-list-cache.service.ts';
 import { FeeTablesService } from './fee-tables.service.ts';
 import { FeesController } from './fees.controller.ts';
 import { FeesService } from './fees.service.ts';
@@ -19,7 +20,7 @@ import { OperatorFeeTablesController } from './operator-fee-tables.controller.ts
     OperatorFeeItemsController,
     OperatorFeeTablesController,
   ],
-  providers: [FeeImportsService, FeesService, FeeTablesService],
+  providers: [FeeImportsService, FeeListCache, FeesService, FeeTablesService],
   exports: [FeesService],
 })
 export class FeesModule {}
