@@ -2,6 +2,7 @@ import { runCommand } from './commands/run-command.ts';
 import { parseEnvironment, serverEnvironmentSchema } from './config/environment.ts';
 import { createApplication } from './create-application.ts';
 import { migrateDatabase } from './database/migrate.ts';
+import { GeoSearchService } from './geo/geo-search.service.ts';
 import { JobsService } from './jobs/jobs.service.ts';
 import { startMetricsServer } from './metrics/metrics-server.ts';
 import { createProductionDependencies } from './production-dependencies.ts';
@@ -18,6 +19,7 @@ runCommand(async () => {
       port: environment.METRICS_PORT,
     });
   }
+  application.get(GeoSearchService).getBundledIndex();
   await application.listen(environment.PORT, environment.HOST);
   application.get(JobsService).startWorker();
 });

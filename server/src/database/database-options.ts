@@ -26,7 +26,8 @@ export function createTypeOrmOptions(config: Config): TypeOrmModuleOptions {
     poolSize: config.databasePoolSize,
     connectTimeoutMS: CONNECTION_TIMEOUT_MS,
     poolErrorHandler: logConnectionError,
-    extra: { types: createTypeParsers() },
+    // Compiling a report's statement takes longer than running it.
+    extra: { types: createTypeParsers(), options: '-c jit=off' },
     namingStrategy: new PostgresNamingStrategy(),
     subscribers: [AfterCommitSubscriber],
     autoLoadEntities: true,

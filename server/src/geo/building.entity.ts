@@ -4,6 +4,10 @@ import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 @Entity('buildings')
 @Index('buildings_by_name', ['nameKey', 'districtCode'], { where: `"nameKey" IS NOT NULL` })
 @Index('buildings_by_name_suffix', { synchronize: false })
+@Index('buildings_by_district_name', ['districtCode', 'nameKey'], {
+  where: `"nameKey" IS NOT NULL`,
+})
+@Index('buildings_by_district_name_suffix', { synchronize: false })
 export class BuildingEntity {
   // The C collation lets an index answer a prefix search, whatever the database's locale.
   @PrimaryColumn('text', { collation: 'C' }) roadKey: string;

@@ -49,14 +49,14 @@ function isUnlistedSection(typedPlace: Place, listedRoads: Place[]): boolean {
 
 @Injectable()
 export class GeoSearchService {
-  private builtIndex?: BundledPlaceIndex;
+  private bundledIndex?: BundledPlaceIndex;
 
   constructor(private readonly manager: EntityManager) {}
 
-  /** Built at the first search, so that a server or a test that never searches does not pay for it. */
-  private get bundledIndex(): BundledPlaceIndex {
-    this.builtIndex ??= new BundledPlaceIndex();
-    return this.builtIndex;
+  /** Builds the index at the first call. A server calls it before listening, and a test only if it searches. */
+  getBundledIndex(): BundledPlaceIndex {
+    this.bundledIndex ??= new BundledPlaceIndex();
+    return this.bundledIndex;
   }
 
   /** Returns one page of the best matches. Someone who needs more narrows the query. */
@@ -81,7 +81,7 @@ export class GeoSearchService {
 
   private async findPlacesInRegion(scope: RegionScope): Promise<Place[]> {
     if (normalizeName(scope.remainder) === '') {
-      return this.bundledIndex.listRegionPlaces(scope);
+      return this.getBundledIndex().listRegionPlaces(scope);
     }
     const street = parseStreetAddress(scope.remainder);
     const numberedPlaces =
@@ -105,10 +105,13 @@ export class GeoSearchService {
     const importedRoads = await findImportedRoads(this.manager, street.name, scope);
     const exactRoads = [
       ...importedRoads.filter((road) => normalizeName(road.name) === normalizeName(street.name)),
-      ...this.bundledIndex.findRoads(street.name, scope),
+      ...this.getBundledIndex().findRoads(street.name, scope),
     ];
     // A neighbourhood with a number is a lot address: 역삼동 737.
-    const similarPlaces = [...this.bundledIndex.findPlaces(street.name, scope), ...importedRoads];
+    const similarPlaces = [
+      ...this.getBundledIndex().findPlaces(street.name, scope),
+      ...importedRoads,
+    ];
     const candidates = (exactRoads.length > 0 ? exactRoads : similarPlaces)
       .filter((place) => place.kind !== 'building')
       .slice(0, scope.limit);
@@ -123,13 +126,13 @@ export class GeoSearchService {
     if (importedBuildings.length > 0 && exactRoads.length > 0) {
       return importedBuildings;
     }
-    const bundledBuildings = this.bundledIndex
+    const bundledBuildings = this.getBundledIndex()
       .listPlaces('building', scope)
       .filter(
         (place) =>
           roadNames.includes(place.name) && isDeepStrictEqual(place.buildingNumber, buildingNumber),
       );
-    const typedPlaces = createTypedPlaces(this.bundledIndex, scope, street).filter(
+    const typedPlaces = createTypedPlaces(this.getBundledIndex(), scope, street).filter(
       (typedPlace) => exactRoads.length === 0 || isUnlistedSection(typedPlace, exactRoads),
     );
     const estimatedPlaces = candidates.map((place) => ({ ...place, buildingNumber }));
@@ -143,7 +146,7 @@ export class GeoSearchService {
     ];
     const places = [
       ...importedPlaces,
-      ...this.bundledIndex.findPlaces(text, scope).slice(0, scope.limit),
+      ...this.getBundledIndex().findPlaces(text, scope).slice(0, scope.limit),
     ];
     const exactPlaces = places.filter(
       (place) => normalizeName(place.buildingName ?? place.name) === normalizeName(text),

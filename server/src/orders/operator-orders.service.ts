@@ -25,10 +25,21 @@ import { OrdersService } from './orders.service.ts';
 
 const ADDRESS_COLLATOR = new Intl.Collator('ko', { numeric: true });
 
+// No index lists both kinds of scheduled order. This bound lets the scan skip the newer paid orders.
+const NEWEST_SCHEDULED_SQL = `
+  SELECT max("createdAt") FROM (
+    SELECT max("createdAt") AS "createdAt" FROM orders WHERE status = 'scheduled'
+    UNION ALL SELECT max("createdAt") FROM orders WHERE ${DUE_FOR_SCHEDULING_SQL} GROUP BY "putOutDate"
+  ) newest`;
+
 function filterByStatus(queryBuilder: SelectQueryBuilder<OrderEntity>, status: OrderStatus): void {
-  const deadlineSql =
-    status === 'scheduled' ? `OR ${DUE_FOR_SCHEDULING_SQL}` : `AND NOT ${DUE_FOR_SCHEDULING_SQL}`;
-  queryBuilder.andWhere(`(status = :status ${deadlineSql})`, { status });
+  if (status === 'scheduled') {
+    queryBuilder
+      .andWhere(`(status = 'scheduled' OR ${DUE_FOR_SCHEDULING_SQL})`)
+      .andWhere(`"createdAt" <= (${NEWEST_SCHEDULED_SQL})`);
+  } else {
+    queryBuilder.andWhere(`status = :status AND NOT ${DUE_FOR_SCHEDULING_SQL}`, { status });
+  }
 }
 
 /** The operator's view of orders. */

@@ -6,6 +6,9 @@ import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm
 @Index('payments_by_order', ['orderRef'])
 @Index('payments_by_user', ['userId'])
 @Index('payments_newest', ['createdAt', 'id'])
+@Index('payments_by_rare_status', ['status', 'createdAt', 'id'], {
+  where: `status IN ('failed', 'refunded')`,
+})
 @Check(
   'payments_refund_limit',
   '"refundedKrw" <= "refundRequestedKrw" AND "refundRequestedKrw" <= "amountKrw"',

@@ -3,6 +3,7 @@ import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 
 @Entity('payouts')
 @Index('payouts_by_user', ['userId'])
+@Index('payouts_outstanding_by_partner', ['partnerId'], { where: `status IN ('due', 'missing')` })
 @Index('payouts_by_status', ['status', 'createdAt', 'id'])
 @Index('payouts_newest', ['createdAt', 'id'])
 export class PayoutEntity {

@@ -22,6 +22,8 @@ export class CreatePayments1799280000005 implements MigrationInterface {
       CREATE INDEX payments_by_order ON payments ("orderRef");
       CREATE INDEX payments_by_user ON payments ("userId");
       CREATE INDEX payments_newest ON payments ("createdAt", id);
+      CREATE INDEX payments_by_rare_status ON payments (status, "createdAt", id)
+        WHERE status IN ('failed', 'refunded');
 
       CREATE TABLE refunds (
         id uuid PRIMARY KEY,

@@ -38,6 +38,10 @@ export class CreateAddresses1799280000006 implements MigrationInterface {
         WHERE "nameKey" IS NOT NULL;
       CREATE INDEX buildings_by_name_suffix ON buildings (reverse("nameKey"), "districtCode")
         WHERE "nameKey" IS NOT NULL;
+      CREATE INDEX buildings_by_district_name ON buildings ("districtCode", "nameKey")
+        WHERE "nameKey" IS NOT NULL;
+      CREATE INDEX buildings_by_district_name_suffix ON buildings ("districtCode", reverse("nameKey"))
+        WHERE "nameKey" IS NOT NULL;
 
       CREATE TABLE roads (
         "roadKey" text COLLATE "C" NOT NULL,

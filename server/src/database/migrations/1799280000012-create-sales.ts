@@ -99,6 +99,8 @@ export class CreateSales1799280000012 implements MigrationInterface {
         "createdAt" timestamptz NOT NULL
       );
       CREATE INDEX payouts_by_user ON payouts ("userId");
+      CREATE INDEX payouts_outstanding_by_partner ON payouts ("partnerId")
+        WHERE status IN ('due', 'missing');
       CREATE INDEX payouts_by_status ON payouts (status, "createdAt", id);
       CREATE INDEX payouts_newest ON payouts ("createdAt", id);
     `);
