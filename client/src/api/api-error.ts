@@ -38,10 +38,17 @@ export class ApiError extends Error {
   }
 }
 
-export function toApiError({ code, message, response }: AxiosError): ApiError {
+/** React Native on Android reports an elapsed `timeout` as a network error. */
+function hasTimedOut({ code, config }: AxiosError): boolean {
+  const isPastDeadline = config?.timeout && Date.now() - config.startTimeMs >= config.timeout;
+  return code === AxiosError.ETIMEDOUT || Boolean(isPastDeadline);
+}
+
+export function toApiError(error: AxiosError): ApiError {
+  const { message, response } = error;
   if (!response) {
-    const isTimeout = code === AxiosError.ETIMEDOUT;
-    return new ApiError({ code: isTimeout ? 'REQUEST_TIMEOUT' : 'NETWORK_UNAVAILABLE', message });
+    const code = hasTimedOut(error) ? 'REQUEST_TIMEOUT' : 'NETWORK_UNAVAILABLE';
+    return new ApiError({ code, message });
   }
   const body = errorResponseSchema.safeParse(response.data).data;
   return new ApiError(
