@@ -5,7 +5,6 @@ import {
   type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
-  removeOldestQuery,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { getQueryCacheKey } from '../config/storage-keys';
@@ -33,14 +32,21 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
   return state.data !== undefined && isRecent && !meta?.isTransient && !isAccessError(state.error);
 }
 
+/** Keeps the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
 function serializeCache(client: PersistedClient): string {
-  const json = JSON.stringify(client);
-  if (json.length > MAX_CACHE_LENGTH) {
-    throw new RangeError(
-      `query cache must be at most ${MAX_CACHE_LENGTH} characters, received ${json.length}`,
-    );
+  const newestFirst = [...client.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+  for (const query of newestFirst) {
+    const queryLength = JSON.stringify(query).length;
+    if (queryLength <= remainingLength) {
+      queries.push(query);
+      remainingLength -= queryLength;
+    }
   }
-  return json;
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
 /** Unreadable text restores as a cache without a timestamp, which the library deletes. */
@@ -79,7 +85,6 @@ export async function loadQueryClient(
       key: getQueryCacheKey(userId),
       serialize: serializeCache,
       deserialize: deserializeCache,
-      retry: removeOldestQuery,
     }),
     maxAge: MAX_CACHE_AGE_MS,
     // Another release may expect other response fields.
