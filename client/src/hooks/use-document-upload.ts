@@ -1,21 +1,20 @@
 import type { PartnerDocumentType } from '@holgabun/contracts/partner-rules';
 import type { PartnerDocument } from '@holgabun/contracts/partners';
-import { randomUUID } from 'expo-crypto';
 import { uploadPartnerDocument } from '../api/partners';
 import { useDeviceServices } from '../context/device-services-context';
 import type { LocalFile } from '../services/device/file-part';
-import type { PhotoSource } from '../services/device/photo-picker';
+import type { LocalPhoto } from '../store/draft-photos';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
 /**
- * Opens a picker and uploads the identity document. The result is null when the user cancels.
- * The app's copies are deleted whether or not the upload succeeds.
+ * Uploads an identity document: a picked photo, or with `'file'` the file that the user then picks.
+ * The result is null when the user cancels. The app's copies are deleted even if the upload fails.
  */
 export function useDocumentUpload(
   type: PartnerDocumentType,
   onUploaded: (documentId: string) => void,
-): ApiMutation<PartnerDocument | null, PhotoSource | 'file'> {
-  const { appendFilePart, photoPicker, photoStorage, pickDocument } = useDeviceServices();
+): ApiMutation<PartnerDocument | null, LocalPhoto | 'file'> {
+  const { appendFilePart, photoStorage, pickDocument } = useDeviceServices();
 
   async function uploadFile(file: LocalFile): Promise<PartnerDocument> {
     const formData = new FormData();
@@ -28,23 +27,18 @@ export function useDocumentUpload(
     return file && uploadFile(file).finally(() => photoStorage.deletePickedFile(file.uri));
   }
 
-  async function uploadPickedPhoto(source: PhotoSource): Promise<PartnerDocument | null> {
-    const [pickedUri] = await photoPicker.pickPhotos(source, 1);
-    if (!pickedUri) {
-      return null;
-    }
-    const photoKey = randomUUID();
+  async function uploadPickedPhoto({ key, pickedUri }: LocalPhoto): Promise<PartnerDocument> {
     try {
-      const uri = await photoStorage.savePhoto(photoKey, pickedUri);
+      const uri = await photoStorage.savePhoto(key, pickedUri);
       return await uploadFile({ uri, name: `${type}.jpg`, mimeType: 'image/jpeg' });
     } finally {
-      photoStorage.deletePhoto(photoKey);
+      photoStorage.deletePhoto(key);
       photoStorage.deletePickedFile(pickedUri);
     }
   }
 
   return useApiMutation({
-    mutationFn: (source: PhotoSource | 'file') =>
+    mutationFn: (source: LocalPhoto | 'file') =>
       source === 'file' ? uploadPickedFile() : uploadPickedPhoto(source),
     onSuccess: (document) => document && onUploaded(document.id),
     hasInlineError: true,

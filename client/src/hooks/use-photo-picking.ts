@@ -25,17 +25,32 @@ function reportPickerFailure(): string[] {
   return [];
 }
 
+/** `usePathname` follows the topmost screen, so only its first value is the caller's screen. */
+function useScreenPathname(): string {
+  const [pathname] = useState(usePathname());
+  return pathname;
+}
+
+/** Returns the picker of this screen whose photos a restart recovered, until its field takes them. */
+export function useRecoveredPicker(): z.infer<typeof activePickerSchema> | undefined {
+  const pathname = useScreenPathname();
+  const [activePicker] = useStoredValue(ACTIVE_PICKER_KEY, activePickerSchema);
+  return activePicker?.recoveredPhotos && activePicker.pathname === pathname
+    ? activePicker
+    : undefined;
+}
+
 /** Returns a function that opens a picker. `onPicked` also gets the photos that a restart recovered. */
 export function usePhotoPicking(
   fieldName: string,
   onPicked: (photos: LocalPhoto[]) => void,
 ): (source: PhotoSource, limit: number) => Promise<void> {
   const { photoPicker } = useDeviceServices();
-  // `usePathname` follows the topmost screen, so only its first value is this field's screen.
-  const [pathname] = useState(usePathname());
-  const [activePicker, setActivePicker] = useStoredValue(ACTIVE_PICKER_KEY, activePickerSchema);
-  const isOwnPicker = activePicker?.pathname === pathname && activePicker.fieldName === fieldName;
-  const recoveredPhotos = isOwnPicker ? activePicker.recoveredPhotos : undefined;
+  const pathname = useScreenPathname();
+  const [, setActivePicker] = useStoredValue(ACTIVE_PICKER_KEY, activePickerSchema);
+  const recoveredPicker = useRecoveredPicker();
+  const recoveredPhotos =
+    recoveredPicker?.fieldName === fieldName ? recoveredPicker.recoveredPhotos : undefined;
 
   function finishPicking(photos: LocalPhoto[]): void {
     onPicked(photos);

@@ -1,4 +1,5 @@
 import type { RecordChange, ServerEvents } from '@holgabun/contracts/records';
+import { AppState, type AppStateStatus } from 'react-native';
 import { io, type Socket } from 'socket.io-client';
 import { getApiUrl } from '../config/api-url';
 
@@ -14,7 +15,7 @@ interface SocketHandlers {
   onRefused: () => void;
 }
 
-/** Returns a function that closes the connection. */
+/** Keeps a connection while the app is in the foreground. Returns a function that closes it. */
 export function connectSocket(token: string, handlers: SocketHandlers): () => void {
   const socket: Socket<ServerEvents> = io(getApiUrl(), {
     transports: ['websocket'],
@@ -22,17 +23,31 @@ export function connectSocket(token: string, handlers: SocketHandlers): () => vo
     forceNew: true,
   });
   let wasInterrupted = false;
+  let isInBackground = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleInterruption(): void {
     wasInterrupted = true;
     // socket.io reconnects by itself only after a transport failure.
-    if (!socket.active) {
+    if (!socket.active && !isInBackground) {
       handlers.onRefused();
       retryTimer = setTimeout(() => socket.connect(), REFUSED_CONNECTION_RETRY_MS);
     }
   }
 
+  // The system drops a suspended app's connection silently, which only a missed ping would reveal.
+  function handleAppStateChange(status: AppStateStatus): void {
+    isInBackground = status === 'background';
+    if (isInBackground) {
+      clearTimeout(retryTimer);
+      socket.disconnect();
+    } else if (!socket.active) {
+      clearTimeout(retryTimer);
+      socket.connect();
+    }
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
   socket.on('recordChanged', handlers.onRecordChanged);
   socket.on('disconnect', handleInterruption);
   socket.on('connect_error', handleInterruption);
@@ -45,6 +60,7 @@ export function connectSocket(token: string, handlers: SocketHandlers): () => vo
   });
 
   return () => {
+    appStateSubscription.remove();
     clearTimeout(retryTimer);
     socket.off().disconnect();
   };

@@ -18,12 +18,16 @@ export async function fillBusinessStep(businessNo = '123-45-67891') {
   await press('다음');
 }
 
-export async function fillApplication(applicant: TestAccount) {
-  await fillBusinessStep();
+export async function fillServicesStep() {
   await press('내려드림');
   await press('제주');
   await press('제주 전체');
   await press('다음');
+}
+
+export async function fillApplication(applicant: TestAccount) {
+  await fillBusinessStep();
+  await fillServicesStep();
   await press('성범죄 경력 조회 동의서 파일에서 고르기');
   await screen.findByText('첨부했어요');
   await press('사진 찍기');

@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useDocumentUpload } from '../../../hooks/use-document-upload';
+import { usePhotoPicking } from '../../../hooks/use-photo-picking';
 import type { BusinessForm } from './application-form';
 
 interface DocumentFieldProps {
@@ -29,6 +30,7 @@ export function DocumentField({ form, name, type, icon }: DocumentFieldProps): R
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const upload = useDocumentUpload(type, field.onChange);
+  const pickPhotos = usePhotoPicking(name, ([photo]) => photo && upload.mutate(photo));
   const title = t(`partners.documents.${type}.title`);
 
   return (
@@ -51,7 +53,7 @@ export function DocumentField({ form, name, type, icon }: DocumentFieldProps): R
       ) : (
         <>
           {!upload.isPending && (
-            <PhotoSourceButtons isRequired onSelect={async (source) => upload.mutate(source)} />
+            <PhotoSourceButtons isRequired onSelect={(source) => pickPhotos(source, 1)} />
           )}
           <Button
             label={t(upload.isPending ? 'partners.documents.uploading' : 'partners.documents.file')}
