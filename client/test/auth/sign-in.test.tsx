@@ -129,6 +129,15 @@ it('opens a link that arrived before sign-in', async () => {
   await waitFor(() => expect(getPathname()).toBe('/settings/profile'));
 });
 
+it('keeps the query string of a link that arrived before sign-in', async () => {
+  const { user } = await createUser();
+  await renderApp({ url: `/report?targetType=user&targetId=${user.id}` });
+
+  await signIn(user.phone);
+
+  expect(await screen.findByText('사용자 신고')).toBeOnTheScreen();
+});
+
 it('stays signed in across a restart', async () => {
   const { user } = await createUser({ displayName: '단골' });
   await renderApp();

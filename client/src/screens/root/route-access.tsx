@@ -1,5 +1,5 @@
-import { router, usePathname, useSegments } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type Href, router, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useAuth } from '../../context/auth-context';
 
 type AuthStage = 'signedOut' | 'onboarding' | 'signedIn';
@@ -50,23 +50,28 @@ export function RouteGuard({
 export function useAccessRedirect(): void {
   const stage = useAuthStage();
   const pathname = usePathname();
+  const params = useGlobalSearchParams();
   const routeName = useSegments().join('/');
   const previousStageRef = useRef(stage);
-  const deferredPathRef = useRef('/');
+  const deferredHrefRef = useRef<Href>(null);
+
+  const deferCurrentLink = useEffectEvent(() => {
+    deferredHrefRef.current = pathname === '/' ? null : { pathname, params };
+  });
 
   useEffect(() => {
     const hasStageChanged = previousStageRef.current !== stage;
     previousStageRef.current = stage;
     if (canOpenRoute(stage, routeName)) {
-      if (stage === 'signedIn' && deferredPathRef.current !== '/') {
-        router.navigate(deferredPathRef.current);
-        deferredPathRef.current = '/';
+      if (stage === 'signedIn' && deferredHrefRef.current) {
+        router.navigate(deferredHrefRef.current);
+        deferredHrefRef.current = null;
       }
       return;
     }
     // The screen on which an account signed out is not a link for the next account to resume.
     if (!hasStageChanged && canOpenRoute('signedIn', routeName)) {
-      deferredPathRef.current = pathname;
+      deferCurrentLink();
     }
     if (router.canDismiss()) {
       router.dismissAll();
