@@ -10,16 +10,8 @@ module.exports = {
     extend: {
       ...TAILWIND_THEME,
       fontFamily: { sans: ['Inter', 'sans-serif'] },
-      fontSize: {
-        display: ['28px', '38px'],
-        title: ['22px', '30px'],
-        heading: ['17px', '24px'],
-        body: ['16px', '24px'],
-        label: ['15px', '21px'],
-        caption: ['13px', '19px'],
-        // A line height shifts the text of an iOS TextInput off centre.
-        input: '16px',
-      },
+      // A line height shifts the text of an iOS TextInput off centre.
+      fontSize: { input: '16px' },
     },
   },
 };

@@ -1,19 +1,28 @@
 import type { ColorToken } from '@holgabun/contracts/design-tokens';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { useTheme } from '../../context/theme-context';
 
 const WEIGHT_CLASSES = { regular: 'font-normal', semibold: 'font-semibold', bold: 'font-bold' };
 
 const VARIANTS = {
-  display: { sizeClass: 'text-display', weight: 'bold', maxScale: 1.5 },
-  title: { sizeClass: 'text-title', weight: 'bold', maxScale: 1.7 },
-  heading: { sizeClass: 'text-heading', weight: 'bold', maxScale: 2 },
-  body: { sizeClass: 'text-body', weight: 'regular', maxScale: 2 },
-  label: { sizeClass: 'text-label', weight: 'semibold', maxScale: 2 },
-  caption: { sizeClass: 'text-caption', weight: 'regular', maxScale: 2 },
+  display: { fontSize: 28, lineHeight: 38, weight: 'bold', maxScale: 1.5 },
+  title: { fontSize: 22, lineHeight: 30, weight: 'bold', maxScale: 1.7 },
+  heading: { fontSize: 17, lineHeight: 24, weight: 'bold', maxScale: 2 },
+  body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 2 },
+  label: { fontSize: 15, lineHeight: 21, weight: 'semibold', maxScale: 2 },
+  caption: { fontSize: 13, lineHeight: 19, weight: 'regular', maxScale: 2 },
 } as const;
+
+// Android scales `lineHeight` without `maxFontSizeMultiplier`, and from Android 14 by less than
+// `fontSize`, which clips large text. There this component scales both by the same factor.
+const HAS_NATIVE_SCALING = Platform.OS !== 'android';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -27,16 +36,23 @@ export function Text({
   weight,
   className,
   style,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const { sizeClass, weight: defaultWeight, maxScale } = VARIANTS[variant];
+  const { fontSize, lineHeight, ...defaults } = VARIANTS[variant];
+  const maxScale = maxFontSizeMultiplier ?? defaults.maxScale;
+  const scale =
+    allowFontScaling && !HAS_NATIVE_SCALING ? Math.min(PixelRatio.getFontScale(), maxScale) : 1;
+  const sizeStyle = { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
     <NativeText
+      allowFontScaling={allowFontScaling && HAS_NATIVE_SCALING}
       maxFontSizeMultiplier={maxScale}
       lineBreakStrategyIOS="hangul-word"
-      className={clsx('font-sans', sizeClass, WEIGHT_CLASSES[weight ?? defaultWeight], className)}
-      style={[{ color: colors[color] }, style]}
+      className={clsx('font-sans', WEIGHT_CLASSES[weight ?? defaults.weight], className)}
+      style={[{ color: colors[color] }, sizeStyle, style]}
       {...props}
     />
   );
