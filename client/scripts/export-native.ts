@@ -3,6 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const PLATFORMS = ['android', 'ios'];
+const MAX_BUNDLE_SIZE_MB = 8;
 const CLIENT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(CLIENT_DIRECTORY, 'dist');
 
@@ -39,8 +40,20 @@ function checkBundle(platform: string): void {
       `the ${platform} bundle contains development files: ${developmentSources.join(', ')}`,
     );
   }
-  const sizeMb = (statSync(bundlePath).size / 1e6).toFixed(1);
-  console.log(`${platform}: ${sizeMb} MB, ${sources.length} modules, none from dev/ or test/`);
+  // Inter is linked by the native build, so the icon set is the only font that a bundle needs.
+  const fonts = sources.filter((source) => /\.[ot]tf$/.test(source));
+  if (fonts.length !== 1) {
+    throw new Error(`the ${platform} bundle must contain 1 font, received [${fonts.join(', ')}]`);
+  }
+  const sizeMb = statSync(bundlePath).size / 1e6;
+  if (sizeMb >= MAX_BUNDLE_SIZE_MB) {
+    throw new Error(
+      `the ${platform} bundle must be under ${MAX_BUNDLE_SIZE_MB} MB, received ${sizeMb}`,
+    );
+  }
+  console.log(
+    `${platform}: ${sizeMb.toFixed(1)} MB, ${sources.length} modules, none from dev/ or test/`,
+  );
 }
 
 exportBundles();
