@@ -32,6 +32,21 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
+    files: ['{client,contracts}/src/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Copy the array and call sort.' },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes lacks it.',
+        },
+        { object: 'crypto', message: 'Hermes lacks it. Use expo-crypto.' },
+      ],
+    },
+  },
+  {
     // Metro, Babel and Jest load their configuration and mock factories as CommonJS.
     files: ['client/**/*.js', 'client/test/**', '**/*.cjs'],
     languageOptions: { globals: globals.jest },

@@ -14,7 +14,11 @@ function createProject(platform) {
       ...preset.transform,
       '\\.topojson$': '<rootDir>/test/support/asset-transformer.js',
     },
-    setupFiles: [...preset.setupFiles, '<rootDir>/test/support/native-mocks.ts'],
+    setupFiles: [
+      ...preset.setupFiles,
+      '<rootDir>/test/support/hermes-globals.ts',
+      '<rootDir>/test/support/native-mocks.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/test-lifecycle.ts'],
   };
 }
