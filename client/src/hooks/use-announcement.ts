@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceText } from '../services/feedback';
 
 /** Has the screen reader speak `text` whenever it changes. iOS has no live regions. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
     if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
+      announceText(text);
     }
   }, [text]);
 }

@@ -12,6 +12,8 @@ import { z } from 'zod';
 import { sendChatMessage } from '../api/chat';
 import { invalidateRecords } from '../api/query-cache';
 import { getMessagesQueryKey } from './use-chat';
+import { i18n } from '../localization/i18n';
+import { announceText } from '../services/feedback';
 import { useStoredValue } from './use-stored-value';
 
 const outboxEntrySchema = z.object({ clientMessageId: z.string(), text: z.string() });
@@ -68,6 +70,7 @@ export function useChatOutbox(threadId: string, history: ChatMessage[] | undefin
         (data) => data && prependMessage(data, message),
       );
     },
+    onError: () => announceText(i18n.t('chat.sendFailed')),
     onSettled: () => void invalidateRecords(queryClient, ['chat_thread']),
   });
   const sendingIds = useMutationState({

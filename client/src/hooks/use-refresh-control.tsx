@@ -5,6 +5,7 @@ import { useTheme } from '../context/theme-context';
 /** The spinner shows only for a pull, and not for a refetch in the background. */
 export function useRefreshControl(
   onRefresh: (() => unknown) | undefined,
+  topOffset = 0,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -23,6 +24,7 @@ export function useRefreshControl(
       <RefreshControl
         refreshing={isRefreshing}
         onRefresh={handleRefresh}
+        progressViewOffset={topOffset}
         tintColor={colors.primary}
         colors={[colors.primary]}
         progressBackgroundColor={colors.surface}

@@ -1,9 +1,18 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const SUCCESS_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
+
+/** Has the screen reader speak `text`. VoiceOver cuts off an announcement unless the next is queued. */
+export function announceText(text: string): void {
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  } else {
+    AccessibilityInfo.announceForAccessibility(text);
+  }
+}
 
 export function playSuccessHaptic(): void {
   void notificationAsync(NotificationFeedbackType.Success);
@@ -11,11 +20,11 @@ export function playSuccessHaptic(): void {
 
 export function showSuccessToast(text: string): void {
   playSuccessHaptic();
-  AccessibilityInfo.announceForAccessibility(text);
+  announceText(text);
   Toast.show({ type: 'success', text1: text, visibilityTime: SUCCESS_DURATION_MS });
 }
 
 export function showErrorToast(text: string): void {
-  AccessibilityInfo.announceForAccessibility(text);
+  announceText(text);
   Toast.show({ type: 'error', text1: text, visibilityTime: ERROR_DURATION_MS });
 }

@@ -19,7 +19,6 @@ export function OfflineBanner({ className }: { className?: string }): ReactNode 
     <View
       accessible
       accessibilityRole="alert"
-      accessibilityLiveRegion="polite"
       className={clsx('flex-row items-center gap-2 bg-warning-tint px-gutter py-2', className)}
     >
       <Icon name="cloud-off-outline" size={18} color="warning" />

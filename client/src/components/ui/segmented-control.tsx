@@ -30,6 +30,8 @@ export function SegmentedControl<const Value>({
             className="min-h-touch flex-1 p-1"
           >
             <View
+              // Android drops the radius of a flattened view that later gains a background.
+              collapsable={false}
               className={clsx('grow justify-center rounded-xl p-1', isSelected && 'bg-surface')}
             >
               <Text

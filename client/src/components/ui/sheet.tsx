@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/theme-context';
 import { IconButton } from './button';
+import { SheetContent } from './sheet-content';
 import { Text } from './text';
 
 interface SheetProps {
@@ -31,7 +32,11 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
     >
       <View className="flex-1" style={colorVariables}>
         <Pressable aria-hidden onPress={onClose} className="absolute inset-0 bg-scrim opacity-50" />
-        <KeyboardAvoidingView behavior="padding" style={{ marginTop: 'auto', maxHeight: '92%' }}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={{ marginTop: 'auto', maxHeight: '92%' }}
+        >
           <View
             onAccessibilityEscape={onClose}
             className="shrink rounded-t-header bg-surface"
@@ -48,13 +53,7 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
                 onPress={onClose}
               />
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerClassName="gap-4 px-gutter pb-4"
-            >
-              {children}
-            </ScrollView>
+            <SheetContent>{children}</SheetContent>
             {Boolean(footer) && <View className="gap-2.5 px-gutter pb-3">{footer}</View>}
           </View>
         </KeyboardAvoidingView>

@@ -1,6 +1,7 @@
 import { countCharacters } from '@holgabun/contracts/fields';
 import { clsx } from 'clsx';
 import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '../../context/theme-context';
 import { Field, type FieldProps } from './field';
@@ -34,8 +35,10 @@ export function TextField({
   suffix,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const hasNextField = inputProps.returnKeyType === 'next';
   const validBorderClass = isFocused ? 'border-primary' : 'border-border-strong';
 
   return (
@@ -63,6 +66,9 @@ export function TextField({
           cursorColor={colors.primary}
           maxFontSizeMultiplier={2}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          submitBehavior={hasNextField ? 'submit' : undefined}
+          // iOS adds this button above a number pad, with an English label by default.
+          inputAccessoryViewButtonLabel={hasNextField ? t('common.next') : t('common.done')}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...inputProps}
           onChangeText={onChange}

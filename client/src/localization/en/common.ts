@@ -15,6 +15,7 @@ export const common: Translation<typeof korean> = {
   retry: 'Try again',
   done: 'Done',
   copy: 'Copy',
+  callNotStarted: 'The call didn’t start. The number is {{phone}}.',
   copied: 'Copied',
   share: 'Share',
   optional: 'Optional',

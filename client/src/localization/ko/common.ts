@@ -12,6 +12,7 @@ export const common = {
   retry: '다시 시도',
   done: '완료',
   copy: '복사',
+  callNotStarted: '전화를 걸지 못했어요. 전화번호: {{phone}}',
   copied: '복사했어요',
   share: '공유',
   optional: '선택',

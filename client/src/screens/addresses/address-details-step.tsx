@@ -60,7 +60,6 @@ export function AddressDetailsStep({
           label={t('addresses.details.roadAddress')}
           autoComplete="street-address"
           returnKeyType="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('unitDetail')}
         />
         <View className="flex-row flex-wrap gap-x-2">
@@ -82,7 +81,6 @@ export function AddressDetailsStep({
         hint={t('addresses.details.unitDetailHint')}
         autoComplete="address-line2"
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('label')}
       />
       <View className="gap-1">

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useConfirm } from '../../hooks/use-confirm';
@@ -25,6 +25,13 @@ export function useEditorSteps(initialStep: EditorStep, hasChanges: boolean): Ed
   const [history, setHistory] = useState([initialStep]);
   const isClosingRef = useRef(false);
 
+  // From iOS 26 the back swipe starts anywhere on the screen, where it would compete with the map.
+  const isFirstStep = history.length === 1;
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: isFirstStep }),
+    [isFirstStep, navigation],
+  );
+
   function confirmDiscard(): Promise<boolean> {
     return confirm({
       title: t('addresses.discard.title'),
@@ -34,8 +41,8 @@ export function useEditorSteps(initialStep: EditorStep, hasChanges: boolean): Ed
     });
   }
 
-  usePreventRemove(history.length > 1 || hasChanges, async ({ data }) => {
-    if (!isClosingRef.current && history.length > 1) {
+  usePreventRemove(!isFirstStep || hasChanges, async ({ data }) => {
+    if (!isClosingRef.current && !isFirstStep) {
       setHistory(history.slice(0, -1));
     } else if (isClosingRef.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);

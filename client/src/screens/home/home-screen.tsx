@@ -20,8 +20,8 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
   const { data: summary, refetch } = useHomeSummary();
-  const refreshControl = useRefreshControl(refetch);
   const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(refetch, insets.top);
   const isFocused = useIsFocused();
   const isLargeText = useIsLargeText();
   const [isScrolled, setIsScrolled] = useState(false);

@@ -85,7 +85,6 @@ export function PostForm({
         placeholder={t('share.form.titlePlaceholder')}
         maxCharacters={MAX_POST_TITLE_LENGTH}
         returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('description')}
       />
       <FormTextField

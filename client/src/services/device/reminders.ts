@@ -61,7 +61,8 @@ Notifications.setNotificationHandler({
 export const reminders: Reminders = {
   async getPermission() {
     const permission = await Notifications.getPermissionsAsync();
-    return permission.status;
+    // Android 13 reports `denied` before it has asked.
+    return !permission.granted && permission.canAskAgain ? 'undetermined' : permission.status;
   },
 
   async requestPermission(channelName) {

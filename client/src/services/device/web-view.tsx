@@ -34,6 +34,8 @@ export function WebView({ ref, ...props }: WebViewProps): ReactNode {
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
       scrollEnabled={false}
       setBuiltInZoomControls={false}
+      // Android would otherwise enlarge the text of fixed-size controls with the phone's text size.
+      textZoom={100}
       onContentProcessDidTerminate={remountWebView}
       onRenderProcessGone={remountWebView}
     />

@@ -1,8 +1,8 @@
 import { E_WASTE_PHONE } from '@holgabun/contracts/disposal-options';
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Notice } from '../../../components/ui';
+import { usePhoneCall } from '../../../hooks/use-phone-call';
 import { formatMoney } from '../../../localization/formatters';
 import { formatItemLabel } from '../order-text';
 import { type Cart, removeLines } from './cart';
@@ -50,6 +50,7 @@ export function ChangedFeesNotice({ cart }: { cart: Cart }): ReactNode {
 
 export function EWasteNotice({ cart }: { cart: Cart }): ReactNode {
   const { t } = useTranslation();
+  const callPhone = usePhoneCall();
   if (!cart.lines.some((line) => line.isAppliance && line.feeKrw > 0)) {
     return null;
   }
@@ -60,7 +61,7 @@ export function EWasteNotice({ cart }: { cart: Cart }): ReactNode {
       message={t('orders.eWaste.message')}
       action={{
         label: t('orders.eWaste.call', { phone: E_WASTE_PHONE }),
-        onPress: () => openURL(`tel:${E_WASTE_PHONE}`),
+        onPress: () => callPhone(E_WASTE_PHONE),
       }}
     />
   );

@@ -1,0 +1,38 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+
+const FIELD_LABEL_HEIGHT = 32;
+
+/** The scrolling part of a sheet. It is mounted only while the sheet is open. */
+export function SheetContent({ children }: PropsWithChildren): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  // A field of the screen behind would keep its keyboard open over the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // The sheet shrinks above the keyboard, and iOS does not scroll the focused field back into view.
+  useEffect(() => {
+    function scrollToFocusedField(): void {
+      if (contentRef.current) {
+        TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+          scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FIELD_LABEL_HEIGHT) }),
+        );
+      }
+    }
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedField);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+    >
+      <View ref={contentRef} className="gap-4 px-gutter pb-4">
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
