@@ -1,0 +1,92 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createPaidOrder, createResident } from '../orders/order-support';
+import {
+  createUser,
+  device,
+  openUrl,
+  press,
+  renderApp,
+  setApiReachable,
+  typeText,
+} from '../support';
+
+async function confirmDeletion() {
+  await press('되돌릴 수 없다는 것을 확인했어요');
+  await press('탈퇴하기');
+}
+
+async function downloadData() {
+  await press('내 정보 내려받기');
+  await waitFor(() => expect(device.fileSharing.jsonByFileName.size).toBe(1));
+}
+
+it('passes the downloaded data to the share sheet', async () => {
+  const account = await createUser();
+  await renderApp({ account, url: '/settings/privacy' });
+
+  await downloadData();
+
+  expect(device.fileSharing.jsonByFileName.get('holgabun-my-data.json')).toContain(
+    account.user.phone,
+  );
+});
+
+it('lists the open order and its refund before deletion is enabled', async () => {
+  const account = await createResident();
+  await createPaidOrder(account);
+
+  await renderApp({ account, url: '/settings/delete-account' });
+
+  expect(await screen.findByText('7,000원')).toBeOnTheScreen();
+  expect(screen.getByText('대형폐기물')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '탈퇴하기' })).toBeDisabled();
+});
+
+it('deletes the account and returns to sign-in', async () => {
+  const account = await createUser();
+  await renderApp({ account, url: '/profile' });
+  await press('회원 탈퇴');
+
+  await confirmDeletion();
+
+  expect(await screen.findByText('탈퇴가 끝났어요. 그동안 고마웠어요.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('휴대폰 번호')).toBeOnTheScreen();
+  await expect(account.api.get('/me')).rejects.toThrow('401');
+});
+
+it('leaves no cache, draft or downloaded file on the phone', async () => {
+  const account = await createUser();
+  await renderApp({ account, url: '/settings/profile' });
+  await typeText('이름 또는 별명', '쓰다 만 이름');
+  await openUrl('/settings/delete-account');
+  await downloadData();
+
+  await confirmDeletion();
+  await screen.findByText('탈퇴가 끝났어요. 그동안 고마웠어요.');
+
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedEntries)).not.toContain(account.user.id);
+  expect(device.fileSharing.jsonByFileName.size).toBe(0);
+});
+
+it('keeps the account when the dialog is declined', async () => {
+  const account = await createUser();
+  device.confirmAction.mockResolvedValue(false);
+  await renderApp({ account, url: '/settings/delete-account' });
+
+  await confirmDeletion();
+
+  expect(await account.api.get('/me')).toMatchObject({ deletionRequestedAt: null });
+});
+
+it('stays signed in when the request does not reach the server', async () => {
+  await renderApp({ account: await createUser(), url: '/settings/delete-account' });
+  await screen.findByText('계정은 이렇게 돼요');
+  setApiReachable(false);
+
+  await confirmDeletion();
+
+  await screen.findByText('오프라인이에요. 저장된 내용을 보여 드려요.');
+  expect(screen.getByText('탈퇴하기 전에 확인해 주세요')).toBeOnTheScreen();
+});
