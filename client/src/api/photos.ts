@@ -1,6 +1,7 @@
 import type { Photo } from '@holgabun/contracts/photos';
 import type { DeviceServices } from '../services/device/device-services';
-import { type LocalPhoto, useUploadProgress } from '../store/draft-photos';
+import type { LocalPhoto } from '../store/draft-photos';
+import { useUploadProgress } from '../store/upload-progress';
 import { ApiError } from './api-error';
 import { postForm } from './client';
 

@@ -2,7 +2,6 @@ import { MAX_PHOTO_COUNT } from '@holgabun/contracts/fields';
 import { photoSchema } from '@holgabun/contracts/photos';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import { create } from 'zustand';
 
 /** `key` names the file in `PhotoStorage`, and is the upload's idempotency key. */
 export const localPhotoSchema = z.object({ key: z.string(), pickedUri: z.string() });
@@ -22,6 +21,3 @@ export function createLocalPhoto(pickedUri: string): LocalPhoto {
 export function isLocalPhoto(photo: DraftPhoto): photo is LocalPhoto {
   return 'key' in photo;
 }
-
-/** The sent fraction of each upload, by the photo's key. */
-export const useUploadProgress = create<Record<string, number>>(() => ({}));

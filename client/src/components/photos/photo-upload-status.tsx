@@ -4,7 +4,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { hasErrorCode } from '../../api/api-error';
 import { useTheme } from '../../context/theme-context';
 import { usePhotoUpload } from '../../hooks/use-photo-uploads';
-import { type LocalPhoto, useUploadProgress } from '../../store/draft-photos';
+import type { LocalPhoto } from '../../store/draft-photos';
+import { useUploadProgress } from '../../store/upload-progress';
 import { Icon, PressableArea, Text } from '../ui';
 
 const OVERLAY_CLASS = 'absolute inset-0 items-center justify-end gap-1 p-2';

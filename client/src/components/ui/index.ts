@@ -18,6 +18,7 @@ export * from './paged-list';
 export * from './pressable-area';
 export * from './quantity-stepper';
 export * from './query-boundary';
+export * from './query-screen';
 export * from './screen';
 export * from './search-field';
 export * from './section';

@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { type FlatList, View } from 'react-native';
 import { ModerationMenu } from '../../components/moderation/moderation-menu';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
-import { Card, Icon, Notice, QueryBoundary, Screen, Text } from '../../components/ui';
+import {
+  Card,
+  getAccessibleData,
+  Icon,
+  Notice,
+  QueryBoundary,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { useChatMessages, useChatThread } from '../../hooks/use-chat';
 import { useChatOutbox } from '../../hooks/use-chat-outbox';
 import { useRouteId } from '../../hooks/use-route-id';
@@ -52,7 +60,7 @@ export function ChatScreen(): ReactNode {
   const messagesQuery = useChatMessages(threadId);
   const outbox = useChatOutbox(threadId, messagesQuery.data);
   const listRef = useRef<FlatList<ChatMessage>>(null);
-  const thread = threadQuery.data;
+  const thread = getAccessibleData(threadQuery);
 
   function sendText(text: string): void {
     outbox.sendText(text);

@@ -10,7 +10,7 @@ import { PartnerCard } from '../../components/partners/partner-card';
 import { ReviewSection } from '../../components/partners/review-section';
 import { SellerPayout } from '../../components/payouts/seller-payout';
 import { ProgressCard } from '../../components/pickups/progress-card';
-import { QueryBoundary, Screen, SummaryRow } from '../../components/ui';
+import { QueryScreen, SummaryRow } from '../../components/ui';
 import {
   useCancelClothesPickup,
   useClothesPickup,
@@ -90,8 +90,8 @@ export function ClothesPickupScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useClothesPickup(useRouteId());
   return (
-    <Screen title={t('clothes.title')} onRefresh={query.refetch}>
-      <QueryBoundary query={query}>{(pickup) => <PickupDetails pickup={pickup} />}</QueryBoundary>
-    </Screen>
+    <QueryScreen title={t('clothes.title')} query={query}>
+      {(pickup) => <PickupDetails pickup={pickup} />}
+    </QueryScreen>
   );
 }

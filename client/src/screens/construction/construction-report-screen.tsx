@@ -6,8 +6,7 @@ import { CopyShareButtons } from '../../components/copy-share-buttons';
 import {
   Card,
   Notice,
-  QueryBoundary,
-  Screen,
+  QueryScreen,
   StatusChip,
   SummaryRow,
   Text,
@@ -79,14 +78,12 @@ export function ConstructionReportScreen(): ReactNode {
   const { t } = useTranslation();
   const reportQuery = useConstructionReport(useRouteId());
   return (
-    <Screen
+    <QueryScreen
       title={t('construction.title')}
-      onRefresh={reportQuery.refetch}
-      footer={reportQuery.data?.status === 'rejected' && <RefileButton report={reportQuery.data} />}
+      query={reportQuery}
+      renderFooter={(report) => report.status === 'rejected' && <RefileButton report={report} />}
     >
-      <QueryBoundary query={reportQuery}>
-        {(report) => <ReportDetails report={report} />}
-      </QueryBoundary>
-    </Screen>
+      {(report) => <ReportDetails report={report} />}
+    </QueryScreen>
   );
 }

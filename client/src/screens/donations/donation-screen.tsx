@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';
 import { JobStatusPanel } from '../../components/partners/job-status-panel';
 import { ProgressCard } from '../../components/pickups/progress-card';
-import { Card, Divider, QueryBoundary, Screen, SummaryRow, Text } from '../../components/ui';
+import { Card, Divider, QueryScreen, SummaryRow, Text } from '../../components/ui';
 import { useCancelDonation, useDonation } from '../../hooks/use-donations';
 import { useRouteId } from '../../hooks/use-route-id';
 import { formatDate, formatLongDate, formatMoney } from '../../localization/formatters';
@@ -102,14 +102,12 @@ export function DonationScreen(): ReactNode {
   const id = useRouteId();
   const query = useDonation(id);
   return (
-    <Screen
+    <QueryScreen
       title={t('donations.title')}
-      onRefresh={query.refetch}
-      footer={query.data?.receiptNo ? <OpenReceiptButton donationId={id} /> : null}
+      query={query}
+      renderFooter={({ receiptNo }) => receiptNo !== null && <OpenReceiptButton donationId={id} />}
     >
-      <QueryBoundary query={query}>
-        {(donation) => <DonationDetails donation={donation} />}
-      </QueryBoundary>
-    </Screen>
+      {(donation) => <DonationDetails donation={donation} />}
+    </QueryScreen>
   );
 }

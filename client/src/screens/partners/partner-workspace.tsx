@@ -2,13 +2,7 @@ import type { Partner } from '@holgabun/contracts/partners';
 import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  IconButton,
-  QueryBoundary,
-  Screen,
-  SegmentedControl,
-} from '../../components/ui';
+import { EmptyState, IconButton, QueryScreen, Screen, SegmentedControl } from '../../components/ui';
 import { usePartnerAccount } from '../../hooks/use-partners';
 import { PartnerIntroduction } from './partner-introduction';
 
@@ -33,20 +27,18 @@ export function PartnerWorkspace({ href, children }: PartnerWorkspaceProps): Rea
   }
   if (partner?.status !== 'approved') {
     return (
-      <Screen title={t('partners.title')} onRefresh={query.refetch}>
-        <QueryBoundary query={query}>
-          {() =>
-            partner && (
-              <EmptyState
-                illustration="truck"
-                title={t(`partners.status.${partner.status}.title`)}
-                message={t(`partners.status.${partner.status}.message`)}
-                action={{ label: t('partners.status.open'), onPress: openStatus }}
-              />
-            )
-          }
-        </QueryBoundary>
-      </Screen>
+      <QueryScreen title={t('partners.title')} query={query}>
+        {() =>
+          partner && (
+            <EmptyState
+              illustration="truck"
+              title={t(`partners.status.${partner.status}.title`)}
+              message={t(`partners.status.${partner.status}.message`)}
+              action={{ label: t('partners.status.open'), onPress: openStatus }}
+            />
+          )
+        }
+      </QueryScreen>
     );
   }
 

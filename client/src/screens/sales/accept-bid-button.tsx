@@ -12,6 +12,7 @@ export function AcceptBidButton({ bid }: { bid: Bid }): ReactNode {
   const acceptMutation = useAcceptBid();
   const amount = formatMoney(bid.amountKrw);
 
+  /** Sends the bid that the dialog named, even if `bid` changes while the dialog is open. */
   async function acceptBid(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('sales.bids.question', { amount }),

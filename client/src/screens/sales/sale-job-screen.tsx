@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';
 import { JobStatusPanel } from '../../components/partners/job-status-panel';
 import { RecordTransferButton } from '../../components/payouts/record-transfer-button';
-import { QueryBoundary, Screen } from '../../components/ui';
+import { QueryScreen } from '../../components/ui';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useCollectSaleItem, useSaleJob } from '../../hooks/use-sale-jobs';
 import { useServerNow } from '../../hooks/use-server-now';
@@ -77,23 +77,21 @@ export function SaleJobScreen(): ReactNode {
   const now = useServerNow(query.data?.status === 'bidding' ? SECOND_MS : undefined);
 
   return (
-    <Screen
+    <QueryScreen
       title={t('sales.job.title')}
-      onRefresh={query.refetch}
-      footer={query.data && renderNextAction(query.data, now)}
+      query={query}
+      renderFooter={(job) => renderNextAction(job, now)}
     >
-      <QueryBoundary query={query}>
-        {(job) => (
-          <>
-            <StagePanel job={job} now={now} />
-            {job.assignment ? (
-              <AssignedSaleDetails job={job} assignment={job.assignment} />
-            ) : (
-              <UnassignedSaleDetails job={job} />
-            )}
-          </>
-        )}
-      </QueryBoundary>
-    </Screen>
+      {(job) => (
+        <>
+          <StagePanel job={job} now={now} />
+          {job.assignment ? (
+            <AssignedSaleDetails job={job} assignment={job.assignment} />
+          ) : (
+            <UnassignedSaleDetails job={job} />
+          )}
+        </>
+      )}
+    </QueryScreen>
   );
 }

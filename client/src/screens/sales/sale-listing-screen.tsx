@@ -3,7 +3,7 @@ import { SECOND_MS } from '@holgabun/contracts/seoul-time';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobStatusPanel } from '../../components/partners/job-status-panel';
-import { QueryBoundary, Screen } from '../../components/ui';
+import { QueryScreen } from '../../components/ui';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useSaleListing } from '../../hooks/use-sale-listings';
 import { useServerNow } from '../../hooks/use-server-now';
@@ -37,22 +37,20 @@ export function SaleListingScreen(): ReactNode {
   const selectedBid = bids.find((bid) => bid.id === selectedBidId) ?? bids[0];
 
   return (
-    <Screen
+    <QueryScreen
       title={t('sales.title')}
-      onRefresh={query.refetch}
-      footer={selectedBid && <AcceptBidButton bid={selectedBid} />}
+      query={query}
+      renderFooter={() => selectedBid && <AcceptBidButton bid={selectedBid} />}
     >
-      <QueryBoundary query={query}>
-        {(listing) => (
-          <>
-            <StagePanel listing={listing} now={now} />
-            {listing.status === 'bidding' && (
-              <BidList bids={bids} selectedBid={selectedBid} onSelect={setSelectedBidId} />
-            )}
-            <SaleListingDetails listing={listing} />
-          </>
-        )}
-      </QueryBoundary>
-    </Screen>
+      {(listing) => (
+        <>
+          <StagePanel listing={listing} now={now} />
+          {listing.status === 'bidding' && (
+            <BidList bids={bids} selectedBid={selectedBid} onSelect={setSelectedBidId} />
+          )}
+          <SaleListingDetails listing={listing} />
+        </>
+      )}
+    </QueryScreen>
   );
 }

@@ -32,7 +32,7 @@ export function getStageParams(
   const deadline = now < closesAt ? closesAt : getAcceptanceDeadline(closesAt);
   return {
     timeLeft: formatTimeLeft(deadline, now),
-    deadline: formatDateTime(deadline.toISOString()),
+    deadline: formatDateTime(deadline),
     visit: formatVisit(terms, t),
   };
 }

@@ -2,9 +2,8 @@ import type { SharePostDetail } from '@holgabun/contracts/share-posts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '../../components/ui';
+import { IconButton } from '../../components/ui';
 import { useConfirm } from '../../hooks/use-confirm';
-import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import { useDeleteSharePost } from '../../hooks/use-share';
 
 export function OwnerHeaderActions({ post }: { post: SharePostDetail }): ReactNode {
@@ -44,29 +43,6 @@ export function OwnerHeaderActions({ post }: { post: SharePostDetail }): ReactNo
           onPress={confirmDeletion}
         />
       )}
-    </>
-  );
-}
-
-/** The next steps for an item that nobody took. Both keep its photos and text. */
-export function ExpiredPostActions({ post }: { post: SharePostDetail }): ReactNode {
-  const { t } = useTranslation();
-  const openForm = useOpenPrefilledForm();
-  const prefill = {
-    itemName: post.title,
-    description: post.description,
-    photos: post.photos,
-    addressId: post.addressId ?? undefined,
-  };
-  return (
-    <>
-      <Button label={t('share.post.buySticker')} onPress={() => openForm('order', prefill)} />
-      <Button
-        label={t('share.post.repost')}
-        variant="outline"
-        size="small"
-        onPress={() => openForm('share_post', prefill)}
-      />
     </>
   );
 }

@@ -13,8 +13,7 @@ import {
   Icon,
   ListGroup,
   ListRow,
-  QueryBoundary,
-  Screen,
+  QueryScreen,
   Text,
   TimelineSection,
 } from '../../components/ui';
@@ -116,14 +115,12 @@ export function PickupRequestScreen(): ReactNode {
   const { t } = useTranslation();
   const query = usePickupRequest(useRouteId());
   return (
-    <Screen
+    <QueryScreen
       title={t('share.request.title')}
-      onRefresh={query.refetch}
-      footer={query.data && <RequestFooter request={query.data} />}
+      query={query}
+      renderFooter={(request) => <RequestFooter request={request} />}
     >
-      <QueryBoundary query={query}>
-        {(request) => <RequestContent request={request} />}
-      </QueryBoundary>
-    </Screen>
+      {(request) => <RequestContent request={request} />}
+    </QueryScreen>
   );
 }

@@ -3,24 +3,17 @@ import type { SharePostStatus } from '@holgabun/contracts/share-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAccessError } from '../../api/api-error';
 import { ModerationMenu } from '../../components/moderation/moderation-menu';
 import { PhotoCarousel } from '../../components/photos/photo-carousel';
 import { PhotoStrip } from '../../components/photos/photo-strip';
-import {
-  Button,
-  Notice,
-  QueryBoundary,
-  Screen,
-  Section,
-  TimelineSection,
-} from '../../components/ui';
+import { Button, Notice, QueryScreen, Section, TimelineSection } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useSharePost } from '../../hooks/use-share';
 import { goBack } from '../../utils/navigation';
 import { getRecordHref } from '../../utils/record-links';
-import { ExpiredPostActions, OwnerHeaderActions } from './owner-actions';
+import { ExpiredPostActions } from './expired-post-actions';
+import { OwnerHeaderActions } from './owner-actions';
 import { PendingRequests } from './pending-requests';
 import { PostHeading, PostSummary } from './post-summary';
 import { RequestButton } from './request-button';
@@ -66,8 +59,7 @@ function PickerContent({ post }: { post: SharePostDetail }): ReactNode {
 export function SharePostScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useSharePost(useRouteId());
-  const visiblePost = isAccessError(query.error) ? undefined : query.data;
-  const isOwner = useCurrentUser().id === visiblePost?.userId;
+  const isOwner = useCurrentUser().id === query.data?.userId;
 
   function renderHeaderActions(post: SharePostDetail): ReactNode {
     if (isOwner) {
@@ -114,15 +106,13 @@ export function SharePostScreen(): ReactNode {
   }
 
   return (
-    <Screen
+    <QueryScreen
       title={t('share.title')}
-      onRefresh={query.refetch}
-      headerRight={visiblePost && renderHeaderActions(visiblePost)}
-      footer={visiblePost && renderFooter(visiblePost)}
+      query={query}
+      renderHeaderRight={renderHeaderActions}
+      renderFooter={renderFooter}
     >
-      <QueryBoundary query={query}>
-        {(post) => (isOwner ? <OwnerContent post={post} /> : <PickerContent post={post} />)}
-      </QueryBoundary>
-    </Screen>
+      {(post) => (isOwner ? <OwnerContent post={post} /> : <PickerContent post={post} />)}
+    </QueryScreen>
   );
 }

@@ -2,8 +2,7 @@ import { isAcceptingQuotes } from '@holgabun/contracts/carry-out-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAccessError } from '../../../api/api-error';
-import { EmptyState, QueryBoundary, Screen } from '../../../components/ui';
+import { EmptyState, getAccessibleData, QueryScreen } from '../../../components/ui';
 import { useCarryOutJob } from '../../../hooks/use-carry-out-job';
 import { useRouteId } from '../../../hooks/use-route-id';
 import { BookedJob } from './booked-job';
@@ -12,7 +11,7 @@ import { OpenJob } from './open-job';
 export function JobScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useCarryOutJob(useRouteId());
-  const job = isAccessError(query.error) ? undefined : query.data;
+  const job = getAccessibleData(query);
 
   if (job?.booking) {
     return <BookedJob job={job} booking={job.booking} onRefresh={query.refetch} />;
@@ -23,24 +22,22 @@ export function JobScreen(): ReactNode {
     return <OpenJob key={formKey} job={job} onRefresh={query.refetch} />;
   }
   return (
-    <Screen title={t('carryOut.title')} onRefresh={query.refetch}>
-      <QueryBoundary query={query}>
-        {({ status }) => (
-          <EmptyState
-            illustration="truck"
-            title={t('carryOut.job.closedTitle')}
-            message={t(
-              status === 'booked' || status === 'done'
-                ? 'carryOut.job.bookedByRival'
-                : 'carryOut.job.closedMessage',
-            )}
-            action={{
-              label: t('partners.status.openBoard'),
-              onPress: () => router.dismissTo('/partner'),
-            }}
-          />
-        )}
-      </QueryBoundary>
-    </Screen>
+    <QueryScreen title={t('carryOut.title')} query={query}>
+      {({ status }) => (
+        <EmptyState
+          illustration="truck"
+          title={t('carryOut.job.closedTitle')}
+          message={t(
+            status === 'booked' || status === 'done'
+              ? 'carryOut.job.bookedByRival'
+              : 'carryOut.job.closedMessage',
+          )}
+          action={{
+            label: t('partners.status.openBoard'),
+            onPress: () => router.dismissTo('/partner'),
+          }}
+        />
+      )}
+    </QueryScreen>
   );
 }

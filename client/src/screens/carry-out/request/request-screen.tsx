@@ -1,8 +1,7 @@
 import { isAcceptingQuotes } from '@holgabun/contracts/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAccessError } from '../../../api/api-error';
-import { QueryBoundary, Screen } from '../../../components/ui';
+import { getAccessibleData, QueryScreen } from '../../../components/ui';
 import { useCarryOut } from '../../../hooks/use-carry-out';
 import { useRouteId } from '../../../hooks/use-route-id';
 import { BookingDetails } from './booking-details';
@@ -11,14 +10,13 @@ import { QuoteComparison } from './quote-comparison';
 export function RequestScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useCarryOut(useRouteId());
-  if (query.data && isAcceptingQuotes(query.data.status) && !isAccessError(query.error)) {
-    return <QuoteComparison request={query.data} />;
+  const loadedRequest = getAccessibleData(query);
+  if (loadedRequest && isAcceptingQuotes(loadedRequest.status)) {
+    return <QuoteComparison request={loadedRequest} />;
   }
   return (
-    <Screen title={t('carryOut.title')} onRefresh={query.refetch}>
-      <QueryBoundary query={query}>
-        {(request) => <BookingDetails request={request} />}
-      </QueryBoundary>
-    </Screen>
+    <QueryScreen title={t('carryOut.title')} query={query}>
+      {(request) => <BookingDetails request={request} />}
+    </QueryScreen>
   );
 }

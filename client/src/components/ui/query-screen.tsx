@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { getAccessibleData, QueryBoundary, type QueryState } from './query-boundary';
+import { Screen } from './screen';
+
+interface QueryScreenProps<Data> {
+  title: string;
+  query: QueryState<Data>;
+  renderHeaderRight?: (data: Data) => ReactNode;
+  renderFooter?: (data: Data) => ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** A screen for one record. Its actions show only while its content does. */
+export function QueryScreen<Data extends object>({
+  title,
+  query,
+  renderHeaderRight,
+  renderFooter,
+  children,
+}: QueryScreenProps<Data>): ReactNode {
+  const data = getAccessibleData(query);
+  return (
+    <Screen
+      title={title}
+      onRefresh={query.refetch}
+      headerRight={data && renderHeaderRight?.(data)}
+      footer={data && renderFooter?.(data)}
+    >
+      <QueryBoundary query={query}>{children}</QueryBoundary>
+    </Screen>
+  );
+}
