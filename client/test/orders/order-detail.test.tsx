@@ -146,7 +146,13 @@ describe('payment', () => {
   });
 
   it('opens no route for the gateway’s return link', () => {
-    expect(redirectSystemPath({ path: 'holgabun://payment-return?result=ok' })).toBeNull();
+    expect(
+      redirectSystemPath({ path: 'holgabun://payment-return?result=ok', initial: false }),
+    ).toBeNull();
+  });
+
+  it('opens Home when the gateway’s return link starts the app', () => {
+    expect(redirectSystemPath({ path: 'holgabun://payment-return', initial: true })).toBe('/');
   });
 
   it('shows the reservation number when the payment’s response is lost', async () => {

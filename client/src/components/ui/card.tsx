@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type AccessibilityValue, View } from 'react-native';
 import { PressableArea } from './pressable-area';
 
 interface BaseCardProps {
@@ -10,7 +10,14 @@ interface BaseCardProps {
 }
 
 type CardProps = BaseCardProps &
-  ({ onPress: () => unknown; accessibilityLabel: string } | { onPress?: undefined });
+  (
+    | {
+        onPress: () => unknown;
+        accessibilityLabel: string;
+        accessibilityValue?: AccessibilityValue;
+      }
+    | { onPress?: undefined }
+  );
 
 export function Card(props: CardProps): ReactNode {
   const { children, isPadded = true } = props;
@@ -26,6 +33,7 @@ export function Card(props: CardProps): ReactNode {
   return (
     <PressableArea
       accessibilityLabel={props.accessibilityLabel}
+      accessibilityValue={props.accessibilityValue}
       onPress={props.onPress}
       className={className}
     >

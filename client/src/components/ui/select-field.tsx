@@ -24,6 +24,8 @@ function NativePicker<Value extends string | number>({
 }: SelectFieldProps<Value>): ReactNode {
   const { colors } = useTheme();
   const hasSelection = options.some((option) => option.value === value);
+  // Android's dialog would take its colours from the native theme and not from the app's.
+  const itemStyle = { color: colors.foreground, backgroundColor: colors.surface };
 
   function selectValue(selectedValue: string): void {
     const option = options.find((candidate) => String(candidate.value) === selectedValue);
@@ -46,9 +48,14 @@ function NativePicker<Value extends string | number>({
         backgroundColor: colors.surface,
       }}
     >
-      <Picker.Item label={placeholder} value="" enabled={false} />
+      <Picker.Item label={placeholder} value="" enabled={false} style={itemStyle} />
       {options.map((option) => (
-        <Picker.Item key={option.value} label={option.label} value={String(option.value)} />
+        <Picker.Item
+          key={option.value}
+          label={option.label}
+          value={String(option.value)}
+          style={itemStyle}
+        />
       ))}
     </Picker>
   );

@@ -73,7 +73,6 @@ export const dictionary: Translation<typeof korean> = {
       title: 'E-waste pickup',
       singleDescription: 'Call {{phone}} and they collect even one from your home',
       bundleDescription: 'Gather {{count}} or more small appliances and call {{phone}}',
-      callFailed: 'The call could not start. Please dial {{phone}} yourself.',
     },
     sticker: {
       title: 'Disposal sticker',

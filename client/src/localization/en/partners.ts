@@ -42,7 +42,6 @@ export const partners: Translation<typeof korean> = {
   },
   contact: {
     call: 'Call',
-    callUnavailable: 'This device can’t make calls. The number is {{phone}}.',
     copyAddress: 'Copy address',
   },
   review: {

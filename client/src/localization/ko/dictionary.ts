@@ -67,7 +67,6 @@ export const dictionary = {
       title: '폐가전 무상수거',
       singleDescription: '{{phone}}에 전화하면 한 대도 가져가요',
       bundleDescription: '소형 가전 {{count}}개 이상을 모아 {{phone}}에 전화해요',
-      callFailed: '전화를 걸 수 없어요. {{phone}}으로 직접 걸어 주세요.',
     },
     sticker: {
       title: '대형폐기물 배출',

@@ -38,7 +38,6 @@ export const partners = {
   },
   contact: {
     call: '전화 걸기',
-    callUnavailable: '전화를 걸 수 없어요. {{phone}} 번호로 직접 걸어 주세요.',
     copyAddress: '주소 복사',
   },
   review: {

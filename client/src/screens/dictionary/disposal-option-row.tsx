@@ -1,12 +1,11 @@
 import { type DisposalOption, E_WASTE_PHONE } from '@holgabun/contracts/disposal-options';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SERVICE_ICONS } from '../../components/activity-card';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
+import { usePhoneCall } from '../../hooks/use-phone-call';
 import { formatMoney } from '../../localization/formatters';
-import { showErrorToast } from '../../services/feedback';
 import type { Prefill } from '../../store/drafts';
 import { PricedRow } from './priced-row';
 import { StickerOptionRow } from './sticker-option-row';
@@ -24,12 +23,7 @@ export function DisposalOptionRow({
 }: DisposalOptionRowProps): ReactNode {
   const { t } = useTranslation();
   const openForm = useOpenPrefilledForm();
-
-  function callEWasteService(): Promise<unknown> {
-    return openURL(`tel:${E_WASTE_PHONE}`).catch(() =>
-      showErrorToast(t('dictionary.options.eWaste.callFailed', { phone: E_WASTE_PHONE })),
-    );
-  }
+  const callPhone = usePhoneCall();
 
   switch (option.type) {
     case 'sale': {
@@ -77,7 +71,7 @@ export function DisposalOptionRow({
             count: option.minItemCount,
           })}
           price={t('dictionary.options.free')}
-          onPress={callEWasteService}
+          onPress={() => callPhone(E_WASTE_PHONE)}
         />
       );
     }

@@ -38,6 +38,7 @@ function OrderCard({ order }: { order: Order }): ReactNode {
   return (
     <Card
       accessibilityLabel={[title, getStatusLabel('order', status), dateText, total].join(', ')}
+      accessibilityValue={{ text: reservationNo?.split('').join(' ') }}
       onPress={() => router.push(getRecordHref('order', order.id))}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Badge, Card, Divider, Icon, StatusChip, Text } from '../../components/ui';
 import { formatDate, formatDuration, formatMoney } from '../../localization/formatters';
+import { getStatusLabel } from '../../localization/messages';
 import { describeJob } from '../../localization/partner-text';
 import { getRecordHref } from '../../utils/record-links';
 import { KIND_ICONS } from './kind-icons';
@@ -32,6 +33,7 @@ export function JobCard({ job, now, hasStatus }: JobCardProps): ReactNode {
   return (
     <Card
       accessibilityLabel={[title, detail, location, schedule, amount].filter(Boolean).join(', ')}
+      accessibilityValue={{ text: hasStatus ? getStatusLabel(recordType, job.status) : undefined }}
       onPress={() => router.push(getRecordHref(recordType, job.id))}
     >
       <View className="flex-row gap-3">

@@ -18,7 +18,11 @@ export function RequestOverview({ request }: { request: CarryOutDetail }): React
   );
   return (
     <>
-      <Card accessibilityLabel={toggleLabel} onPress={() => setIsExpanded(!isExpanded)}>
+      <Card
+        accessibilityLabel={toggleLabel}
+        accessibilityValue={{ text: `${request.items}, ${formatDate(request.date)}` }}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
         <View className="flex-row items-center gap-3">
           <PhotoThumbnail photo={request.photos[0]} size={64} icon="truck-outline" />
           <View className="flex-1 gap-0.5">
