@@ -4,8 +4,8 @@ import type { ActivityRecordType } from '@holgabun/contracts/records';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
+import { queryMergedRows } from '../database/merged-rows.ts';
 import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database/pagination.ts';
-import { queryRows } from '../database/sql.ts';
 
 /** How one domain's records appear on Home and in Activity. */
 export interface ActivitySource {
@@ -23,17 +23,13 @@ export interface ActivitySource {
 
 type ActivityRow = Omit<ActivityItem, 'createdAt'> & { createdAt: Date };
 
-const NEWEST_FIRST_SQL = 'ORDER BY "createdAt" DESC, id DESC LIMIT :rowLimit';
-
-function buildSourcePageSql({ recordType, selectSql, hasEnglishTitle }: ActivitySource): string {
-  return `(
+function buildSourceSql({ recordType, selectSql, hasEnglishTitle }: ActivitySource): string {
+  return `
     SELECT id, '${recordType}' AS "recordType", status, "isActive", "pendingAction"::text, title,
       ${hasEnglishTitle ? '"englishTitle"' : 'NULL::text'} AS "englishTitle",
       "itemCount"::integer, date::date, "amountKrw"::integer, "createdAt"
     FROM (${selectSql}) source
-    WHERE "isActive" = ANY(:activeValues) AND ("createdAt", id) < (:cursorCreatedAt, :cursorId)
-    ${NEWEST_FIRST_SQL}
-  )`;
+    WHERE "isActive" = ANY(:activeValues) AND ("createdAt", id) < (:...cursorValues)`;
 }
 
 /** Merges every domain's records in one statement. Each domain registers its source in `onModuleInit`. */
@@ -58,25 +54,19 @@ export class ActivityService {
     const sources = this.sources.filter(
       (source) => !recordType || source.recordType === recordType,
     );
-    const [cursorCreatedAt, cursorId] = decodeNewestFirstCursor(cursor);
+    const cursorValues = decodeNewestFirstCursor(cursor);
     const activeValues = state ? [state === 'active'] : [true, false];
-    const namedParameters = {
-      userId,
-      now,
-      activeValues,
-      cursorCreatedAt,
-      cursorId,
-      rowLimit: limit + 1,
-    };
+    const parameters = { userId, now, activeValues, cursorValues };
     for (const source of sources) {
-      Object.assign(namedParameters, source.getParameters?.(now));
+      Object.assign(parameters, source.getParameters?.(now));
     }
 
-    const [sql, parameters] = this.dataSource.driver.escapeQueryWithParameters(
-      `SELECT * FROM (${sources.map(buildSourcePageSql).join(' UNION ALL ')}) activity ${NEWEST_FIRST_SQL}`,
-      namedParameters,
-    );
-    const rows = await queryRows<ActivityRow>(this.dataSource.manager, sql, parameters);
+    const rows = await queryMergedRows<ActivityRow>(this.dataSource, {
+      selectSqls: sources.map(buildSourceSql),
+      orderSql: '"createdAt" DESC, id DESC',
+      limit,
+      parameters,
+    });
     return mapPage(toNewestFirstPage(rows, limit), (row) => ({
       ...row,
       createdAt: row.createdAt.toISOString(),

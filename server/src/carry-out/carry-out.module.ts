@@ -1,9 +1,11 @@
-import { Module } from '@nestjs/common';
+import { Module, type OnModuleInit } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { ActivityModule } from '../activity/activity.module.ts';
+import { ActivityService } from '../activity/activity.service.ts';
 import { AddressesModule } from '../addresses/addresses.module.ts';
 import { AuditLogModule } from '../audit-log/audit-log.module.ts';
 import { JobBoardModule } from '../job-board/job-board.module.ts';
+import { JobSourceRegistry } from '../job-board/job-source-registry.service.ts';
 import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { PartnersModule } from '../partners/partners.module.ts';
 import { PaymentsModule } from '../payments/payments.module.ts';
@@ -19,7 +21,7 @@ import { PartnerJobsController } from './bookings/partner-jobs.controller.ts';
 import { PartnerJobsService } from './bookings/partner-jobs.service.ts';
 import { CarryOutNotifier } from './carry-out-notifier.service.ts';
 import { CarryOutPersonalDataService } from './carry-out-personal-data.service.ts';
-import { CarryOutSources } from './carry-out-sources.service.ts';
+import { CARRY_OUT_ACTIVITY_SOURCE, CARRY_OUT_JOB_SOURCE } from './carry-out-sources.ts';
 import { CarryOutSuspensionService } from './carry-out-suspension.service.ts';
 import { CarryOutScheduler } from './carry-out.scheduler.ts';
 import { ClaimEntity } from './claims/claim.entity.ts';
@@ -79,7 +81,6 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     CarryOutNotifier,
     CarryOutPersonalDataService,
     CarryOutScheduler,
-    CarryOutSources,
     CarryOutSuspensionService,
     ClaimsService,
     JobProgressService,
@@ -94,4 +95,14 @@ import { SettlementsService } from './settlements/settlements.service.ts';
   ],
   exports: [CarryOutPersonalDataService],
 })
-export class CarryOutModule {}
+export class CarryOutModule implements OnModuleInit {
+  constructor(
+    private readonly activity: ActivityService,
+    private readonly jobSources: JobSourceRegistry,
+  ) {}
+
+  onModuleInit(): void {
+    this.activity.registerSource(CARRY_OUT_ACTIVITY_SOURCE);
+    this.jobSources.registerSource(CARRY_OUT_JOB_SOURCE);
+  }
+}

@@ -18,12 +18,12 @@ import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../http/idempotency.ts';
 import { IdParam, Returns, UserId } from '../http/route-decorators.ts';
 import { ChatMessagesService } from './chat-messages.service.ts';
-import { ChatService } from './chat.service.ts';
+import { ChatThreadsService } from './chat-threads.service.ts';
 
 @Controller('chat')
 export class ChatController {
   constructor(
-    private readonly chat: ChatService,
+    private readonly threads: ChatThreadsService,
     private readonly messages: ChatMessagesService,
   ) {}
 
@@ -33,13 +33,13 @@ export class ChatController {
     @UserId() userId: string,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<ChatThread>> {
-    return this.chat.listThreads(userId, query);
+    return this.threads.listThreads(userId, query);
   }
 
   @Get(':threadId')
   @Returns(chatThreadSchema)
   getThread(@UserId() userId: string, @IdParam('threadId') threadId: string): Promise<ChatThread> {
-    return this.chat.getThread(userId, threadId);
+    return this.threads.getThread(userId, threadId);
   }
 
   @Post(':threadId/read')
@@ -49,7 +49,7 @@ export class ChatController {
     @IdParam('threadId') threadId: string,
     @Body({ schema: markThreadReadRequestSchema }) body: MarkThreadReadRequest,
   ): Promise<ChatThread> {
-    return this.chat.markThreadRead(userId, threadId, body.sequenceNo);
+    return this.threads.markThreadRead(userId, threadId, body.sequenceNo);
   }
 
   @Get(':threadId/messages')

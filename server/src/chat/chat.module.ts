@@ -8,8 +8,8 @@ import { ChatMessagesService } from './chat-messages.service.ts';
 import { ChatParticipantEntity } from './chat-participant.entity.ts';
 import { ChatPersonalDataService } from './chat-personal-data.service.ts';
 import { ChatThreadEntity } from './chat-thread.entity.ts';
+import { ChatThreadsService } from './chat-threads.service.ts';
 import { ChatController } from './chat.controller.ts';
-import { ChatService } from './chat.service.ts';
 
 @Module({
   imports: [
@@ -19,7 +19,7 @@ import { ChatService } from './chat.service.ts';
     RealtimeModule,
   ],
   controllers: [ChatController],
-  providers: [ChatMessagesService, ChatPersonalDataService, ChatService],
-  exports: [ChatMessagesService, ChatPersonalDataService, ChatService],
+  providers: [ChatMessagesService, ChatPersonalDataService, ChatThreadsService],
+  exports: [ChatMessagesService, ChatPersonalDataService, ChatThreadsService],
 })
 export class ChatModule {}

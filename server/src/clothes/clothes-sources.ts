@@ -2,7 +2,7 @@ import { GRAMS_PER_KG } from '@holgabun/contracts/weight';
 import type { ActivitySource } from '../activity/activity.service.ts';
 import { SEOUL_TODAY_SQL } from '../database/sql.ts';
 import type { JobSource } from '../job-board/job-source-registry.service.ts';
-import { buildOutstandingPayoutSql } from '../payouts/payout-sql.ts';
+import { buildOutstandingPayoutSql, buildPayoutEarningsSql } from '../payouts/payout-sql.ts';
 import { OPEN_PICKUP_SQL } from './clothes-pickup.entity.ts';
 
 /** Home must not call a pickup booked when nobody is coming. See `isPickupUnclaimed`. */
@@ -35,10 +35,5 @@ export const CLOTHES_JOB_SOURCE: JobSource = {
   ownJobsSql: `
     SELECT ${JOB_COLUMNS_SQL}, CASE WHEN ${IS_ACTIVE_SQL} THEN 'active' ELSE 'finished' END AS state
     FROM clothes_pickups pickup WHERE "partnerId" = :partnerId`,
-  earningsSql: `
-    SELECT id, id AS "jobId", ${SUMMARY_SQL},
-      ("transferredAt" AT TIME ZONE 'Asia/Seoul')::date AS date,
-      "amountKrw", 'paid_out' AS status
-    FROM clothes_pickups pickup JOIN payouts USING (id)
-    WHERE pickup."partnerId" = :partnerId AND "transferredAt" IS NOT NULL`,
+  earningsSql: buildPayoutEarningsSql('clothes_pickups', SUMMARY_SQL),
 };

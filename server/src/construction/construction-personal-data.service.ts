@@ -5,8 +5,8 @@ import type {
   PersonalDataProvider,
 } from '../personal-data/personal-data-provider.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
-import { toConstructionReport } from './construction-report-responses.ts';
 import { ConstructionReportEntity } from './construction-report.entity.ts';
+import { toConstructionReport } from './construction-responses.ts';
 
 @Injectable()
 export class ConstructionPersonalDataService implements PersonalDataProvider {

@@ -19,8 +19,8 @@ import { queryRow } from '../database/sql.ts';
 import { FieldRuleError, NotFoundError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
-import { toConstructionReport } from './construction-report-responses.ts';
 import { ConstructionReportEntity } from './construction-report.entity.ts';
+import { toConstructionReport } from './construction-responses.ts';
 
 const REPORT_SERIAL_LENGTH = 6;
 

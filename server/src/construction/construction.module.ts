@@ -6,11 +6,11 @@ import { AddressesModule } from '../addresses/addresses.module.ts';
 import { AuditLogModule } from '../audit-log/audit-log.module.ts';
 import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { StatusHistoryModule } from '../status-history/status-history.module.ts';
-import { CONSTRUCTION_ACTIVITY_SOURCE } from './construction-activity-source.ts';
 import { ConstructionPersonalDataService } from './construction-personal-data.service.ts';
 import { ConstructionReportEntity } from './construction-report.entity.ts';
 import { ConstructionReportsController } from './construction-reports.controller.ts';
 import { ConstructionReportsService } from './construction-reports.service.ts';
+import { CONSTRUCTION_ACTIVITY_SOURCE } from './construction-sources.ts';
 import { OperatorConstructionReportsController } from './operator-construction-reports.controller.ts';
 import { OperatorConstructionReportsService } from './operator-construction-reports.service.ts';
 
@@ -25,9 +25,9 @@ import { OperatorConstructionReportsService } from './operator-construction-repo
   ],
   controllers: [ConstructionReportsController, OperatorConstructionReportsController],
   providers: [
+    ConstructionPersonalDataService,
     ConstructionReportsService,
     OperatorConstructionReportsService,
-    ConstructionPersonalDataService,
   ],
   exports: [ConstructionPersonalDataService],
 })

@@ -14,8 +14,8 @@ import { NotFoundError } from '../http/api-error.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { assertTransition } from '../status-history/transitions.ts';
-import { toConstructionReport } from './construction-report-responses.ts';
 import { ConstructionReportEntity } from './construction-report.entity.ts';
+import { toConstructionReport } from './construction-responses.ts';
 
 type ReportRow = ConstructionReportEntity &
   Pick<OperatorConstructionReport, 'displayName' | 'phone'>;

@@ -39,5 +39,10 @@ export function isUniqueViolation(error: unknown): boolean {
   return error instanceof QueryFailedError && error.driverError.code === UNIQUE_VIOLATION_CODE;
 }
 
+/** The SQL form of `getSeoulDate`. */
+export function buildSeoulDateSql(instantSql: string): string {
+  return `(${instantSql} AT TIME ZONE 'Asia/Seoul')::date`;
+}
+
 /** The calendar date in Seoul at the named parameter `:now`. */
-export const SEOUL_TODAY_SQL = `(CAST(:now AS timestamptz) AT TIME ZONE 'Asia/Seoul')::date`;
+export const SEOUL_TODAY_SQL = buildSeoulDateSql('CAST(:now AS timestamptz)');

@@ -3,7 +3,7 @@ import { DEFAULT_PAGE_SIZE } from '@holgabun/contracts/pagination';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { ActivityService } from '../activity/activity.service.ts';
-import { ChatService } from '../chat/chat.service.ts';
+import { ChatThreadsService } from '../chat/chat-threads.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { PartnersService } from '../partners/partners.service.ts';
 import { UsersService } from '../users/users.service.ts';
@@ -13,7 +13,7 @@ export class HomeService {
   constructor(
     private readonly manager: EntityManager,
     private readonly activity: ActivityService,
-    private readonly chat: ChatService,
+    private readonly chatThreads: ChatThreadsService,
     private readonly notifications: NotificationsService,
     private readonly partners: PartnersService,
     private readonly users: UsersService,
@@ -25,7 +25,7 @@ export class HomeService {
         this.users.getUser(this.manager, userId),
         this.activity.listActivity(userId, { state: 'active', limit: DEFAULT_PAGE_SIZE }),
         this.notifications.countUnreadNotifications(userId),
-        this.chat.countUnreadMessages(userId),
+        this.chatThreads.countUnreadMessages(userId),
         this.partners.findPartnerStatus(userId),
       ]);
     return {

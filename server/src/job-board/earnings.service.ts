@@ -14,11 +14,11 @@ import { DataSource } from 'typeorm';
 import { MAX as MAX_UUID } from 'uuid';
 import { z } from 'zod';
 import { Clock } from '../clock/clock.ts';
+import { queryMergedRows } from '../database/merged-rows.ts';
 import { decodeCursor, toPage } from '../database/pagination.ts';
 import { queryRow } from '../database/sql.ts';
 import { PartnersService } from '../partners/partners.service.ts';
-import { JobSourceRegistry } from './job-source-registry.service.ts';
-import { buildKindColumnsSql, queryMergedRows } from './source-queries.ts';
+import { buildKindColumnsSql, JobSourceRegistry } from './job-source-registry.service.ts';
 
 const earningsCursorSchema = z.tuple([calendarDateSchema, idSchema]);
 

@@ -7,11 +7,12 @@ import { DataSource } from 'typeorm';
 import { MAX as MAX_UUID } from 'uuid';
 import { z } from 'zod';
 import { Clock } from '../clock/clock.ts';
+import { queryMergedRows } from '../database/merged-rows.ts';
 import { cursorInstantSchema, decodeCursor, mapPage, toPage } from '../database/pagination.ts';
+import { buildSeoulDateSql } from '../database/sql.ts';
 import { PartnersService } from '../partners/partners.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
-import { JobSourceRegistry } from './job-source-registry.service.ts';
-import { buildKindColumnsSql, queryMergedRows } from './source-queries.ts';
+import { buildKindColumnsSql, JobSourceRegistry } from './job-source-registry.service.ts';
 
 interface JobRow extends Omit<Job, 'photo' | 'closesAt' | 'createdAt'> {
   photoId: string | null;
@@ -24,7 +25,7 @@ const boardCursorSchema = z.tuple([z.boolean(), cursorInstantSchema, idSchema]);
 const ownJobsCursorSchema = z.tuple([calendarDateSchema, idSchema]);
 
 // A sale has no date until its collection is scheduled.
-const SORT_DATE_SQL = `coalesce(date::date, ("createdAt" AT TIME ZONE 'Asia/Seoul')::date)`;
+const SORT_DATE_SQL = `coalesce(date::date, ${buildSeoulDateSql('"createdAt"')})`;
 
 // For `IS NULL` the planner expects few rows, and sorts the whole region in place of using the index.
 const HAS_NO_OFFER_SQL = 'num_nulls("amountKrw") > 0';

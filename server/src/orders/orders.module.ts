@@ -1,6 +1,7 @@
-import { Module } from '@nestjs/common';
+import { Module, type OnModuleInit } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { ActivityModule } from '../activity/activity.module.ts';
+import { ActivityService } from '../activity/activity.service.ts';
 import { AddressesModule } from '../addresses/addresses.module.ts';
 import { AuditLogModule } from '../audit-log/audit-log.module.ts';
 import { FeesModule } from '../fees/fees.module.ts';
@@ -18,6 +19,7 @@ import { OperatorOrdersService } from './operator-orders.service.ts';
 import { OrderCollectionService } from './order-collection.service.ts';
 import { OrderCreationService } from './order-creation.service.ts';
 import { OrderPaymentsService } from './order-payments.service.ts';
+import { ORDER_ACTIVITY_SOURCE } from './order-sources.ts';
 import { OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
 import { OrdersPersonalDataService } from './orders-personal-data.service.ts';
@@ -54,4 +56,10 @@ import { OrdersService } from './orders.service.ts';
   ],
   exports: [OrderCollectionService, OrdersPersonalDataService],
 })
-export class OrdersModule {}
+export class OrdersModule implements OnModuleInit {
+  constructor(private readonly activity: ActivityService) {}
+
+  onModuleInit(): void {
+    this.activity.registerSource(ORDER_ACTIVITY_SOURCE);
+  }
+}

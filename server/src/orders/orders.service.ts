@@ -1,16 +1,14 @@
 import { getSchedulingInstant } from '@holgabun/contracts/order-rules';
 import { canRescheduleOrder, type Order, type OrderDetail } from '@holgabun/contracts/orders';
 import type { Page, PageQuery } from '@holgabun/contracts/pagination';
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { ActivityService } from '../activity/activity.service.ts';
 import { Clock } from '../clock/clock.ts';
 import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database/pagination.ts';
 import { queryRows } from '../database/sql.ts';
 import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
-import { ORDER_ACTIVITY_SOURCE } from './order-activity.ts';
 import { getUnpaidCutoff, isDueForScheduling, isExpired } from './order-deadlines.ts';
 import { toOrder } from './order-responses.ts';
 import { OrderStatusService } from './order-status.service.ts';
@@ -19,19 +17,14 @@ import { assertPutOutDate } from './put-out-date.ts';
 
 /** What a resident does with their existing orders. */
 @Injectable()
-export class OrdersService implements OnModuleInit {
+export class OrdersService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
-    private readonly activity: ActivityService,
     private readonly orderStatus: OrderStatusService,
     private readonly photos: PhotosService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
-
-  onModuleInit(): void {
-    this.activity.registerSource(ORDER_ACTIVITY_SOURCE);
-  }
 
   async listOrders(userId: string, { cursor, limit }: PageQuery): Promise<Page<Order>> {
     const now = this.clock.now();

@@ -1,7 +1,7 @@
 import { ACCEPTANCE_DURATION_MS } from '@holgabun/contracts/sale-rules';
 import type { ActivitySource } from '../activity/activity.service.ts';
 import type { JobSource } from '../job-board/job-source-registry.service.ts';
-import { buildOutstandingPayoutSql } from '../payouts/payout-sql.ts';
+import { buildOutstandingPayoutSql, buildPayoutEarningsSql } from '../payouts/payout-sql.ts';
 
 export const ACCEPTANCE_DEADLINE_SQL = `"closesAt" + interval '${ACCEPTANCE_DURATION_MS} milliseconds'`;
 
@@ -51,10 +51,5 @@ export const SALE_JOB_SOURCE: JobSource = {
     SELECT ${JOB_COLUMNS_SQL}, "priceKrw", NULL,
       CASE WHEN ${IS_ACTIVE_SQL} THEN 'active' ELSE 'finished' END
     FROM sale_listings listing WHERE "partnerId" = :partnerId`,
-  earningsSql: `
-    SELECT id, id AS "jobId", ${SUMMARY_SQL},
-      ("transferredAt" AT TIME ZONE 'Asia/Seoul')::date AS date,
-      "amountKrw", 'paid_out' AS status
-    FROM sale_listings listing JOIN payouts USING (id)
-    WHERE listing."partnerId" = :partnerId AND "transferredAt" IS NOT NULL`,
+  earningsSql: buildPayoutEarningsSql('sale_listings', SUMMARY_SQL),
 };

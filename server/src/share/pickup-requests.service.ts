@@ -2,7 +2,7 @@ import type { CreatePickupRequest } from '@holgabun/contracts/pickup-requests';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { BlocksService } from '../blocks/blocks.service.ts';
-import { ChatService } from '../chat/chat.service.ts';
+import { ChatThreadsService } from '../chat/chat-threads.service.ts';
 import { Clock } from '../clock/clock.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
@@ -21,7 +21,7 @@ export class PickupRequestsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly blocks: BlocksService,
-    private readonly chat: ChatService,
+    private readonly chatThreads: ChatThreadsService,
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
     private readonly statusHistory: StatusHistoryService,
@@ -69,7 +69,7 @@ export class PickupRequestsService {
       const otherRequests = activeRequests.filter((activeRequest) => activeRequest.id !== id);
       await this.shareStatus.declineRequests(manager, otherRequests, 'other_accepted', actor);
 
-      const threadId = await this.chat.createThread(manager, ownerId, pickerId);
+      const threadId = await this.chatThreads.createThread(manager, ownerId, pickerId);
       await manager.update(PickupRequestEntity, id, { threadId });
       await this.notifications.notifyUsers(manager, [
         buildRequestNotification('pickup_accepted', pickerId, request),

@@ -17,18 +17,18 @@ export function findPassedDeadline(post: PostDeadlines, now: Date): Date | null 
 }
 
 /** The status at `now`, whether or not a job has stored it. */
-export function getPostStatus(post: PostDeadlines, now: Date): SharePostStatus {
+export function getCurrentPostStatus(post: PostDeadlines, now: Date): SharePostStatus {
   if (!findPassedDeadline(post, now)) {
     return post.status;
   }
   return post.status === 'open' ? 'expired' : 'picked_up';
 }
 
-export function getRequestState(
+export function getCurrentRequestState(
   { post, status, declineReason }: PickupRequestEntity,
   now: Date,
 ): RequestState {
-  const postStatus = getPostStatus(post, now);
+  const postStatus = getCurrentPostStatus(post, now);
   if (status === 'pending' && postStatus === 'expired') {
     return { status: 'declined', declineReason: 'post_expired' };
   }

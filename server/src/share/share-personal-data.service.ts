@@ -9,7 +9,7 @@ import type {
 import { type Actor, StatusHistoryService } from '../status-history/status-history.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { ReservationsService } from './reservations.service.ts';
-import { getPostStatus } from './share-deadlines.ts';
+import { getCurrentPostStatus } from './share-deadlines.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import { ShareStatusService } from './share-status.service.ts';
 
@@ -93,6 +93,7 @@ export class SharePersonalDataService implements PersonalDataProvider {
 
   private countActivePosts(posts: SharePostEntity[]): number {
     const now = this.clock.now();
-    return posts.filter((post) => ['open', 'reserved'].includes(getPostStatus(post, now))).length;
+    return posts.filter((post) => ['open', 'reserved'].includes(getCurrentPostStatus(post, now)))
+      .length;
   }
 }

@@ -11,7 +11,7 @@ import { PhotosService } from '../photos/photos.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { UsersService } from '../users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
-import { appendDeadlineChange, getPostStatus } from './share-deadlines.ts';
+import { appendDeadlineChange, getCurrentPostStatus } from './share-deadlines.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import {
   getRevealedAddress,
@@ -95,7 +95,7 @@ export class SharePostQueriesService {
       addressId: post.addressId,
       address: post.address,
       pickupRequestId: request?.id ?? null,
-      history: appendDeadlineChange(history, getPostStatus(post, now), post, now),
+      history: appendDeadlineChange(history, getCurrentPostStatus(post, now), post, now),
     };
   }
 

@@ -6,7 +6,7 @@ import type { PickupRequestStatus } from '@holgabun/contracts/share-rules';
 import { selectPhotos } from '../photos/photos.service.ts';
 import { getSnappedPoint } from './grid.ts';
 import type { PickupRequestEntity } from './pickup-request.entity.ts';
-import { getPostStatus, getRequestState } from './share-deadlines.ts';
+import { getCurrentPostStatus, getCurrentRequestState } from './share-deadlines.ts';
 import type { SharePostEntity } from './share-post.entity.ts';
 
 export type PublicPostRow = Omit<
@@ -35,7 +35,7 @@ export function getRevealedAddress(
 
 export function toSharePost(post: PublicPostRow, context: PostContext): SharePost {
   const [coverPhoto = null] = selectPhotos(context.photosById, post.photoIds.slice(0, 1));
-  const status = getPostStatus(post, context.now);
+  const status = getCurrentPostStatus(post, context.now);
   return {
     id: post.id,
     userId: post.userId,
@@ -57,7 +57,7 @@ export function toPickupRequest(
   context: RequestContext,
 ): PickupRequest {
   const { post, pickerId } = request;
-  const state = getRequestState(request, context.now);
+  const state = getCurrentRequestState(request, context.now);
   // A request outlives its post, and then shows only the title.
   const visiblePost = post.status === 'deleted' ? { ...post, description: '', photoIds: [] } : post;
   return {

@@ -21,7 +21,7 @@ import {
 } from '../status-history/status-history.service.ts';
 import { assertTransition } from '../status-history/transitions.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
-import { findPassedDeadline, getPostStatus } from './share-deadlines.ts';
+import { findPassedDeadline, getCurrentPostStatus } from './share-deadlines.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 
@@ -63,7 +63,7 @@ export class ShareStatusService {
   /** Locks the post and applies a passed deadline, so that the caller reads the current status. */
   async lockPost(manager: EntityManager, id: string): Promise<SharePostEntity> {
     const post = await lockRecord(manager, SharePostEntity, { id }, 'share post');
-    const status = getPostStatus(post, this.clock.now());
+    const status = getCurrentPostStatus(post, this.clock.now());
     if (post.status === 'open' && status === 'expired') {
       await this.expirePosts(manager, [post]);
     } else if (post.status === 'reserved' && status === 'picked_up') {

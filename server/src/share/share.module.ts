@@ -16,12 +16,12 @@ import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { PickupRequestsController } from './pickup-requests.controller.ts';
 import { PickupRequestsService } from './pickup-requests.service.ts';
 import { ReservationsService } from './reservations.service.ts';
-import { PICKUP_REQUEST_ACTIVITY_SOURCE, SHARE_POST_ACTIVITY_SOURCE } from './share-activity.ts';
 import { SharePersonalDataService } from './share-personal-data.service.ts';
 import { SharePostQueriesService } from './share-post-queries.service.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import { SharePostsController } from './share-posts.controller.ts';
 import { SharePostsService } from './share-posts.service.ts';
+import { PICKUP_REQUEST_ACTIVITY_SOURCE, SHARE_POST_ACTIVITY_SOURCE } from './share-sources.ts';
 import { ShareStatusService } from './share-status.service.ts';
 import { ShareScheduler } from './share.scheduler.ts';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { ChatService } from '../../src/chat/chat.service.ts';
+import { ChatThreadsService } from '../../src/chat/chat-threads.service.ts';
 import { createResident } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';
@@ -108,7 +108,7 @@ describe('threads', () => {
   ])("counts the owner's two messages for the %s as %i unread", async (role, unreadCount) => {
     const fixture = await createThreadWithMessages(['하나', '둘']);
 
-    const chat = testContext.application.get(ChatService);
+    const chat = testContext.application.get(ChatThreadsService);
 
     expect(await chat.countUnreadMessages(fixture[role].id)).toBe(unreadCount);
   });

@@ -1,6 +1,6 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { ActivityService } from '../activity/activity.service.ts';
-import { JobSourceRegistry } from '../job-board/job-source-registry.service.ts';
+import type { ActivitySource } from '../activity/activity.service.ts';
+import { buildSeoulDateSql } from '../database/sql.ts';
+import type { JobSource } from '../job-board/job-source-registry.service.ts';
 import { CURRENT_STATUS_SQL } from './requests/request-state.ts';
 
 const IS_OPEN_SQL = `request.status IN ('open', 'quoted') AND request."expiresAt" > :now`;
@@ -24,7 +24,7 @@ const OWN_JOBS_SQL = `
 
 const EARNINGS_SQL = `
   SELECT entry.id, request.id AS "jobId", ${SUMMARY_SQL}, entry."amountKrw",
-    (entry."createdAt" AT TIME ZONE 'Asia/Seoul')::date AS date,
+    ${buildSeoulDateSql('entry."createdAt"')} AS date,
     CASE WHEN "settlementId" IS NOT NULL THEN 'settled'
       WHEN "settlementReadyAt" <= :now THEN 'ready' ELSE 'pending' END AS status
   FROM ledger_entries entry JOIN carry_out_requests request ON request.id = entry."requestId"
@@ -44,21 +44,14 @@ const ACTIVITY_SQL = `
     ${PENDING_ACTION_SQL} AS "pendingAction"
   FROM carry_out_requests request WHERE "userId" = :userId`;
 
-/** Adds carry-out to the lists that merge several domains. */
-@Injectable()
-export class CarryOutSources implements OnModuleInit {
-  constructor(
-    private readonly activity: ActivityService,
-    private readonly jobSources: JobSourceRegistry,
-  ) {}
+export const CARRY_OUT_ACTIVITY_SOURCE: ActivitySource = {
+  recordType: 'carry_out',
+  selectSql: ACTIVITY_SQL,
+};
 
-  onModuleInit(): void {
-    this.activity.registerSource({ recordType: 'carry_out', selectSql: ACTIVITY_SQL });
-    this.jobSources.registerSource({
-      kind: 'carry_out',
-      openJobsSql: OPEN_JOBS_SQL,
-      ownJobsSql: OWN_JOBS_SQL,
-      earningsSql: EARNINGS_SQL,
-    });
-  }
-}
+export const CARRY_OUT_JOB_SOURCE: JobSource = {
+  kind: 'carry_out',
+  openJobsSql: OPEN_JOBS_SQL,
+  ownJobsSql: OWN_JOBS_SQL,
+  earningsSql: EARNINGS_SQL,
+};

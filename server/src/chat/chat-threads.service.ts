@@ -48,7 +48,7 @@ function toChatThread(
 
 /** Threads and their read state. */
 @Injectable()
-export class ChatService {
+export class ChatThreadsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,

@@ -1,10 +1,5 @@
-import type { PartnerKind } from '@holgabun/contracts/partner-rules';
 import type { DataSource } from 'typeorm';
-import { queryRows } from '../database/sql.ts';
-
-export function buildKindColumnsSql(kind: PartnerKind): string {
-  return `'${kind}' AS kind, summary || '{"kind": "${kind}"}' AS summary`;
-}
+import { queryRows } from './sql.ts';
 
 interface MergedQuery {
   selectSqls: string[];

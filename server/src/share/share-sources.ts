@@ -1,6 +1,7 @@
 import type { ActivitySource } from '../activity/activity.service.ts';
+import { buildSeoulDateSql } from '../database/sql.ts';
 
-// The SQL forms of `getPostStatus` and `getRequestState`.
+// The SQL forms of `getCurrentPostStatus` and `getCurrentRequestState`.
 const POST_STATUS_SQL = `CASE
   WHEN status = 'open' AND "availableUntil" <= :now THEN 'expired'
   WHEN status = 'reserved' AND "completesAt" <= :now THEN 'picked_up'
@@ -27,7 +28,7 @@ export const SHARE_POST_ACTIVITY_SOURCE: ActivitySource = {
   recordType: 'share_post',
   selectSql: `
     SELECT id, ${POST_STATUS_SQL} AS status, ${POST_STATUS_SQL} IN ('open', 'reserved') AS "isActive",
-      title, NULL AS "itemCount", "availableUntil" AT TIME ZONE 'Asia/Seoul' AS date,
+      title, NULL AS "itemCount", ${buildSeoulDateSql('"availableUntil"')} AS date,
       NULL AS "amountKrw", "createdAt", ${POST_ACTION_SQL} AS "pendingAction"
     FROM share_posts WHERE "userId" = :userId AND status <> 'deleted'`,
 };
@@ -37,7 +38,7 @@ export const PICKUP_REQUEST_ACTIVITY_SOURCE: ActivitySource = {
   selectSql: `
     SELECT request.id, ${REQUEST_STATUS_SQL} AS status,
       ${REQUEST_STATUS_SQL} IN ('pending', 'accepted') AS "isActive",
-      post.title, NULL AS "itemCount", post."availableUntil" AT TIME ZONE 'Asia/Seoul' AS date,
+      post.title, NULL AS "itemCount", ${buildSeoulDateSql('post."availableUntil"')} AS date,
       NULL AS "amountKrw", request."createdAt", ${REQUEST_ACTION_SQL} AS "pendingAction"
     FROM pickup_requests request JOIN share_posts post ON post.id = request."postId"
     WHERE request."pickerId" = :userId`,
