@@ -4,15 +4,7 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  FormError,
-  FormTextField,
-  Notice,
-  Screen,
-} from '../../components/ui';
+import { Chip, ChipGroup, FormTextField, Notice, Screen, SubmitButton } from '../../components/ui';
 import type { ZodForm } from '../../hooks/use-zod-form';
 
 const LABEL_SUGGESTIONS = ['home', 'work', 'parents', 'newHome'] as const;
@@ -34,22 +26,12 @@ export function AddressDetailsStep({
 }: AddressDetailsStepProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
-  const { errors, isSubmitting } = useFormState({ control });
+  const { errors } = useFormState({ control });
   const [label, roadAddress] = useWatch({ control, name: ['label', 'roadAddress'] });
   const { buildingNumber } = parseStreetAddress(parseRegion(roadAddress).remainder);
   const labelTexts: string[] = LABEL_SUGGESTIONS.map((key) => t(`addresses.labels.${key}`));
 
-  const footer = (
-    <>
-      <FormError control={control} />
-      <Button
-        label={t('common.save')}
-        requiresNetwork
-        isLoading={isSubmitting}
-        onPress={onSubmit}
-      />
-    </>
-  );
+  const footer = <SubmitButton control={control} label={t('common.save')} onPress={onSubmit} />;
 
   return (
     <Screen title={title} footer={footer}>

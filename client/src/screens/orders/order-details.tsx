@@ -12,7 +12,7 @@ import {
   StatusChip,
   SummaryRow,
   Text,
-  Timeline,
+  TimelineSection,
 } from '../../components/ui';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
@@ -105,16 +105,12 @@ export function OrderDetails({ order }: OrderProps): ReactNode {
           </Text>
         </ReservationCard>
       )}
-      <Section title={t('common.progress')}>
-        <Card>
-          <Timeline
-            recordType="order"
-            history={order.history}
-            upcomingStatuses={UPCOMING_STATUSES[order.status]}
-            formatReason={formatTimelineReason}
-          />
-        </Card>
-      </Section>
+      <TimelineSection
+        recordType="order"
+        history={order.history}
+        upcomingStatuses={UPCOMING_STATUSES[order.status]}
+        formatReason={formatTimelineReason}
+      />
       <Section title={t('orders.items')}>
         <LinesCard order={order} />
       </Section>

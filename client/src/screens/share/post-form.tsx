@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../components/addresses/address-field';
 import { PhotoField } from '../../components/photos/photo-field';
-import { Button, FormError, FormTextField, Notice, Screen } from '../../components/ui';
+import { FormTextField, Notice, Screen, SubmitButton } from '../../components/ui';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
@@ -66,15 +66,11 @@ export function PostForm({
     <Screen
       title={t(`share.form.${mode}.title`)}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={t(`share.form.${mode}.submit`)}
-            isLoading={form.formState.isSubmitting}
-            requiresNetwork
-            onPress={submitPost}
-          />
-        </>
+        <SubmitButton
+          control={control}
+          label={t(`share.form.${mode}.submit`)}
+          onPress={submitPost}
+        />
       }
     >
       <PhotoField control={control} name="photos" />
