@@ -7,6 +7,7 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
 import { Clock } from '../src/clock/clock.ts';
+import { lockAccountChanges } from '../src/database/account-changes-lock.ts';
 import { NotFoundError } from '../src/http/api-error.ts';
 import { parseInput } from '../src/http/validation.ts';
 import { PartnerEntity } from '../src/partners/partner.entity.ts';
@@ -29,6 +30,7 @@ function savePartner(
   const users = application.get(UsersService);
   const isChecked = status === 'approved' || status === 'suspended';
   return application.get(DataSource).transaction(async (manager) => {
+    await lockAccountChanges(manager);
     const representativeName = (await users.findDisplayNames(manager, [userId])).get(userId);
     if (representativeName === undefined) {
       throw new NotFoundError('user', userId);

@@ -15,6 +15,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../clock/clock.ts';
 import { EncryptionService } from '../crypto/encryption.service.ts';
+import { lockAccountChanges } from '../database/account-changes-lock.ts';
 import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
 import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
@@ -131,6 +132,7 @@ export class OperatorPartnersService {
   ): Promise<OperatorPartnerDetail> {
     const { from, to, notificationType } = DECISION_RULES[action];
     await this.dataSource.transaction(async (manager) => {
+      await lockAccountChanges(manager);
       const partner = await this.lockPartner(manager, id);
       assertStatus(partner.status, from);
       await this.partnerStatus.changeStatus(manager, partner, {

@@ -1,4 +1,5 @@
 import type { CodeDelivery } from '@holgabun/contracts/auth';
+import { PARTNER_STATUS_TRANSITIONS } from '@holgabun/contracts/partner-rules';
 import type {
   Partner,
   PartnerAccount,
@@ -10,10 +11,12 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { EncryptionService } from '../crypto/encryption.service.ts';
+import { lockAccountChanges } from '../database/account-changes-lock.ts';
 import { FieldRuleError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { OneTimeCodesService } from '../one-time-codes/one-time-codes.service.ts';
 import { type Actor, StatusHistoryService } from '../status-history/status-history.service.ts';
+import { assertTransition } from '../status-history/transitions.ts';
 import { lockActiveUser } from '../users/active-user-lock.ts';
 import { UsersService } from '../users/users.service.ts';
 import { PartnerEntity } from './partner.entity.ts';
@@ -55,7 +58,8 @@ export class PartnerApplicationsService {
     const { code, ...details } = application;
     const partner = await createOnce(
       async () => {
-        await this.verifyIdentity(userId, application);
+        await this.assertSubmittable(userId, application);
+        await this.verifyIdentity(userId, code);
         return this.dataSource.transaction((manager) =>
           this.saveApplication(manager, userId, applicationId, details),
         );
@@ -72,13 +76,20 @@ export class PartnerApplicationsService {
     return toPartner({ ...partner, ...coverage });
   }
 
-  private async verifyIdentity(
-    userId: string,
-    { birthDate, code }: PartnerApplication,
-  ): Promise<void> {
-    if (birthDate >= getSeoulDate(this.clock.now())) {
+  /** Runs before the SMS code is used up, so that a refused applicant needs no new one. */
+  private async assertSubmittable(userId: string, application: PartnerApplication): Promise<void> {
+    const { manager } = this.dataSource;
+    if (application.birthDate >= getSeoulDate(this.clock.now())) {
       throw new FieldRuleError('birthDate', 'INVALID_DATE', 'birthDate must be in the past');
     }
+    const partner = await this.partners.findPartner(manager, userId);
+    if (partner) {
+      assertTransition(PARTNER_STATUS_TRANSITIONS, partner.status, 'pending');
+    }
+    await this.documents.assertDocumentsAvailable(manager, userId, application);
+  }
+
+  private async verifyIdentity(userId: string, code: string): Promise<void> {
     const { phone } = await this.users.getUser(this.dataSource.manager, userId);
     await this.oneTimeCodes.verifyCode({ phone, purpose: 'partner_identity' }, code);
   }
@@ -100,6 +111,7 @@ export class PartnerApplicationsService {
       createdAt: this.clock.now(),
     };
     const actor: Actor = { type: 'partner', id: userId };
+    await lockAccountChanges(manager);
     await lockActiveUser(manager, userId);
     const existingPartner = await this.partnerStatus.lockPartner(manager, { userId });
     if (existingPartner) {

@@ -14,6 +14,7 @@ import {
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../clock/clock.ts';
 import { EncryptionService } from '../crypto/encryption.service.ts';
+import { lockAccountChanges } from '../database/account-changes-lock.ts';
 import { processInBatches } from '../database/batches.ts';
 import { FieldRuleError, NotFoundError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
@@ -29,6 +30,8 @@ const DOCUMENT_FIELDS = [
   { field: 'idPhotoId', type: 'id_photo' },
   { field: 'recordConsentId', type: 'record_consent' },
 ] as const;
+
+type DocumentIds = Pick<PartnerApplication, 'idPhotoId' | 'recordConsentId'>;
 
 function getMediaKey(documentId: string): MediaKey {
   return { collection: 'partner-documents', fileName: `${documentId}.enc` };
@@ -84,20 +87,14 @@ export class PartnerDocumentsService implements OnModuleInit {
     );
   }
 
-  /** The documents of an earlier application keep their deletion date. */
-  async attachDocuments(
+  async assertDocumentsAvailable(
     manager: EntityManager,
-    partner: PartnerEntity,
-    documentIds: Pick<PartnerApplication, 'idPhotoId' | 'recordConsentId'>,
+    userId: string,
+    documentIds: DocumentIds,
   ): Promise<void> {
-    await manager.update(PartnerDocumentEntity, { partnerId: partner.id }, { partnerId: null });
     for (const { field, type } of DOCUMENT_FIELDS) {
-      const { affected } = await manager.update(
-        PartnerDocumentEntity,
-        { id: documentIds[field], userId: partner.userId, type, expiresAt: this.matchUnexpired() },
-        { partnerId: partner.id, expiresAt: null },
-      );
-      if (affected === 0) {
+      const where = { id: documentIds[field], userId, type, expiresAt: this.matchUnexpired() };
+      if (!(await manager.existsBy(PartnerDocumentEntity, where))) {
         throw new FieldRuleError(
           field,
           'DOCUMENT_UNAVAILABLE',
@@ -105,6 +102,21 @@ export class PartnerDocumentsService implements OnModuleInit {
         );
       }
     }
+  }
+
+  /** The caller holds `lockAccountChanges`. The documents of an earlier application keep their deletion date. */
+  async attachDocuments(
+    manager: EntityManager,
+    partner: PartnerEntity,
+    documentIds: DocumentIds,
+  ): Promise<void> {
+    await this.assertDocumentsAvailable(manager, partner.userId, documentIds);
+    await manager.update(PartnerDocumentEntity, { partnerId: partner.id }, { partnerId: null });
+    await manager.update(
+      PartnerDocumentEntity,
+      [documentIds.idPhotoId, documentIds.recordConsentId],
+      { partnerId: partner.id, expiresAt: null },
+    );
   }
 
   async scheduleDeletion(manager: EntityManager, partnerId: string): Promise<void> {
@@ -165,6 +177,7 @@ export class PartnerDocumentsService implements OnModuleInit {
 
   private deleteExpiredDocuments(): Promise<void> {
     return processInBatches(this.dataSource, async (manager, batchSize) => {
+      await lockAccountChanges(manager);
       const documents = await manager.find(PartnerDocumentEntity, {
         where: { expiresAt: LessThanOrEqual(this.clock.now()) },
         take: batchSize,

@@ -181,3 +181,16 @@ describe('operator decisions', () => {
     expect(response.body.items).toMatchObject([{ businessName: '번개용달' }]);
   });
 });
+
+it('keeps the SMS code usable after a refusal of the documents', async () => {
+  const user = await createResident(testContext);
+  const application = await prepareApplication(testContext, user);
+  await user.apiClient.post('/partner/application', {
+    ...application,
+    idPhotoId: application.recordConsentId,
+  });
+
+  const response = await user.apiClient.post('/partner/application', application);
+
+  expect(response.status).toBe(201);
+});

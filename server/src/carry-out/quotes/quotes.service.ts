@@ -3,8 +3,7 @@ import type { CreateQuoteRequest, Quote, QuoteTerms } from '@holgabun/contracts/
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../clock/clock.ts';
-import { lockRecord } from '../../database/locks.ts';
-import { ApiError, InvalidStatusError } from '../../http/api-error.ts';
+import { ApiError, InvalidStatusError, NotFoundError } from '../../http/api-error.ts';
 import { createOnce } from '../../http/idempotency.ts';
 import { assertJobVisible } from '../../partners/job-visibility.ts';
 import { PartnersService } from '../../partners/partners.service.ts';
@@ -123,8 +122,14 @@ export class QuotesService {
     id: string,
   ): Promise<{ request: CarryOutRequestEntity; quote: QuoteEntity }> {
     const partner = await this.partners.lockApprovedPartner(manager, userId, 'carry_out');
-    const quote = await lockRecord(manager, QuoteEntity, { id, partnerId: partner.id }, 'quote');
-    const request = await this.requestStatus.lockRequest(manager, { id: quote.requestId });
+    const reference = await manager.findOneBy(QuoteEntity, { id, partnerId: partner.id });
+    const request =
+      reference && (await this.requestStatus.lockRequest(manager, { id: reference.requestId }));
+    // The quote can change or disappear while the lock is awaited.
+    const quote = await manager.findOneBy(QuoteEntity, { id });
+    if (!request || !quote) {
+      throw new NotFoundError('quote', id);
+    }
     assertAcceptingQuotes(request);
     return { request, quote };
   }
