@@ -72,12 +72,20 @@ export const clothesPickupDetailSchema = clothesPickupSchema.extend({
 });
 export type ClothesPickupDetail = z.infer<typeof clothesPickupDetailSchema>;
 
+const clothesAssignmentSchema = clothesProgressSchema.extend({
+  /** Null once the pickup is cancelled or its payout is transferred. */
+  customer: customerContactSchema.nullable(),
+});
+
 /** A pickup as a partner sees it. */
 export const clothesJobSchema = clothesSummarySchema.extend({
+  /** Null, like `addressId`, unless this partner claimed the pickup. */
+  userId: idSchema.nullable(),
+  addressId: idSchema.nullable(),
   districtName: z.string(),
   neighborhood: z.string(),
   isClaimable: z.boolean(),
   /** Null unless this partner claimed the pickup. */
-  assignment: clothesProgressSchema.extend({ customer: customerContactSchema }).nullable(),
+  assignment: clothesAssignmentSchema.nullable(),
 });
 export type ClothesJob = z.infer<typeof clothesJobSchema>;

@@ -46,13 +46,16 @@ export const orderLineRequestSchema = z.object({
 });
 export type OrderLineRequest = z.infer<typeof orderLineRequestSchema>;
 
+/** The form requires a location. A request may leave it out or empty, which means the front door. */
 export const putOutLocationSchema = createTextSchema({ min: 1, max: MAX_PUT_OUT_LOCATION_LENGTH });
 
 export const createOrderRequestSchema = z.object({
   addressId: idSchema,
   items: z.array(orderLineRequestSchema).min(1).max(MAX_ORDER_LINE_COUNT),
   putOutDate: calendarDateSchema,
-  putOutLocation: putOutLocationSchema.default(PUT_OUT_LOCATION_PRESETS.frontDoor),
+  putOutLocation: createTextSchema({ min: 0, max: MAX_PUT_OUT_LOCATION_LENGTH })
+    .overwrite((text) => text || PUT_OUT_LOCATION_PRESETS.frontDoor)
+    .default(PUT_OUT_LOCATION_PRESETS.frontDoor),
   /** The total on the review screen. The order is refused when the current fees give another. */
   expectedTotalKrw: z.int().nonnegative().optional(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './fields.ts';
+import { idSchema, instantSchema } from './fields.ts';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_MEGAPIXELS = 50;
@@ -14,3 +14,9 @@ export const photoSchema = z.object({
   height: z.int(),
 });
 export type Photo = z.infer<typeof photoSchema>;
+
+export const uploadedPhotoSchema = photoSchema.extend({
+  ownerId: idSchema,
+  createdAt: instantSchema,
+});
+export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;

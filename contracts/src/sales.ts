@@ -127,7 +127,8 @@ export const saleListingDetailSchema = saleListingSchema.extend({
 export type SaleListingDetail = z.infer<typeof saleListingDetailSchema>;
 
 const saleAssignmentSchema = saleTermsSchema.extend({
-  customer: customerContactSchema,
+  /** Null once the listing is cancelled or its payout is transferred. */
+  customer: customerContactSchema.nullable(),
   payout: payoutSchema.nullable(),
   history: z.array(statusChangeSchema),
 });

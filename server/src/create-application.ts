@@ -4,10 +4,10 @@ import fastifyCookie from '@fastify/cookie';
 import fastifyMultipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import { LogController } from 'fastify';
+import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 import { AppModule } from './app.module.ts';
 import type { ApplicationDependencies } from './core.module.ts';
-import { ErrorFilter, MAX_JSON_BODY_BYTES } from './http/error.filter.ts';
+import { ErrorFilter, MAX_JSON_BODY_BYTES, sendError } from './http/error.filter.ts';
 import { registerJsonBodyParser } from './http/json-body.ts';
 import { registerRequestHooks } from './http/request-hooks.ts';
 import { SchemaValidationPipe } from './http/validation.ts';
@@ -24,6 +24,9 @@ export async function createApplication(
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    // The router refuses a malformed URL before Nest's filter can run.
+    frameworkErrors: (error: Error, _request: FastifyRequest, reply: FastifyReply) =>
+      sendError(reply, error),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
   });
   const application = await NestFactory.create<NestFastifyApplication>(

@@ -92,7 +92,9 @@ async function submitFeedback(
   const claims = context.application.get(ClaimsService);
   context.clock.advanceBy(2 * HOUR_MS);
   if (review) {
-    await context.application.get(JobProgressService).reviewJob(userId, requestId, review);
+    await context.application
+      .get(JobProgressService)
+      .reviewJob(userId, requestId, { ...review, id: randomUUID() });
   }
   if (claimedPriceKrw) {
     const photoIds = [await uploadSamplePhoto(context, userId, 'paper-quote')];

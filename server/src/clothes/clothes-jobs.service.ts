@@ -111,7 +111,7 @@ export class ClothesJobsService implements OnModuleInit {
         reason,
       );
     });
-    return this.queries.getJob(userId, id);
+    return this.queries.getReleasedJob(id);
   }
 
   private async releasePartnerJobs(manager: EntityManager, partnerId: string): Promise<void> {

@@ -79,8 +79,9 @@ export class ClothesPickupsController {
   reviewPartner(
     @UserId() userId: string,
     @IdParam() id: string,
+    @NewRecordId() reviewId: string,
     @Body({ schema: createReviewRequestSchema }) request: CreateReviewRequest,
   ): Promise<Review> {
-    return this.pickups.reviewPartner(userId, id, request);
+    return this.pickups.reviewPartner(userId, id, { ...request, id: reviewId });
   }
 }

@@ -1,6 +1,6 @@
 import type { ClothesPickupDetail, CreateClothesPickupRequest } from '@holgabun/contracts/clothes';
 import { getPickupDateRange } from '@holgabun/contracts/pickup-dates';
-import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import type { Review } from '@holgabun/contracts/reviews';
 import { parseGrams } from '@holgabun/contracts/weight';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
@@ -9,7 +9,7 @@ import { Clock } from '../clock/clock.ts';
 import { InvalidStatusError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { NewJobAlertsService } from '../job-board/new-job-alerts.service.ts';
-import { ReviewsService } from '../partners/reviews.service.ts';
+import { ReviewsService, type ReviewSubmission } from '../partners/reviews.service.ts';
 import { assertPickupDate } from '../pickups/pickup-dates.ts';
 import { SettingsService } from '../settings/settings.service.ts';
 import { SmsService } from '../sms/sms.service.ts';
@@ -78,7 +78,7 @@ export class ClothesPickupsService {
     return this.queries.getPickup(userId, id);
   }
 
-  async reviewPartner(userId: string, id: string, request: CreateReviewRequest): Promise<Review> {
+  async reviewPartner(userId: string, id: string, request: ReviewSubmission): Promise<Review> {
     const { status, partner, payout } = await this.queries.getPickup(userId, id);
     if (!payout || !partner) {
       throw new InvalidStatusError(`status must be collected or paid, received ${status}`);

@@ -6,6 +6,7 @@ import type {
 } from '@holgabun/contracts/clothes';
 import { isPickupClaimable } from '@holgabun/contracts/clothes-rules';
 import type { Page, PageQuery } from '@holgabun/contracts/pagination';
+import { isPayoutOutstanding } from '@holgabun/contracts/payouts';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
@@ -62,20 +63,42 @@ export class ClothesQueriesService {
     if (!pickup) {
       throw new NotFoundError('job', id);
     }
-    const job = {
+    const job = this.toJob(pickup);
+    if (pickup.partnerId !== partner.id) {
+      assertJobVisible(partner, pickup);
+      return { ...job, actualKg: null, payoutKrw: null };
+    }
+    const progress = await this.loadProgress(pickup);
+    const history = selectAssignmentHistory(progress.history, 'claimed');
+    const { payout } = progress;
+    const needsContact = payout ? isPayoutOutstanding(payout) : pickup.status === 'booked';
+    const customer = needsContact
+      ? await this.partners.getCustomerContact(this.manager, pickup)
+      : null;
+    return {
+      ...job,
+      userId: pickup.userId,
+      addressId: pickup.addressId,
+      assignment: { ...progress, history, customer },
+    };
+  }
+
+  /** The response to a release. The partner may no longer cover the pickup's region. */
+  async getReleasedJob(id: string): Promise<ClothesJob> {
+    const pickup = await this.manager.findOneByOrFail(ClothesPickupEntity, { id });
+    return this.toJob(pickup);
+  }
+
+  private toJob(pickup: ClothesPickupEntity): ClothesJob {
+    return {
       ...toClothesSummary(pickup),
       districtName: pickup.address.districtName,
       neighborhood: pickup.address.neighborhood,
       isClaimable: isPickupClaimable(pickup, this.clock.now()),
+      userId: null,
+      addressId: null,
+      assignment: null,
     };
-    if (pickup.partnerId !== partner.id) {
-      assertJobVisible(partner, pickup);
-      return { ...job, actualKg: null, payoutKrw: null, assignment: null };
-    }
-    const progress = await this.loadProgress(pickup);
-    const history = selectAssignmentHistory(progress.history, 'claimed');
-    const customer = await this.partners.getCustomerContact(this.manager, pickup);
-    return { ...job, assignment: { ...progress, history, customer } };
   }
 
   private async loadProgress({

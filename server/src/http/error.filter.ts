@@ -35,14 +35,17 @@ function toApiError(error: Error): ApiError {
   return new ApiError('INTERNAL_ERROR', 'the server could not complete the request');
 }
 
+export function sendError(reply: FastifyReply, error: Error): void {
+  const apiError = toApiError(error);
+  if (apiError.code === 'INTERNAL_ERROR') {
+    reply.log.error({ err: error }, 'request failed');
+  }
+  void reply.status(apiError.status).type('application/json').send(apiError.toResponse());
+}
+
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
   catch(error: Error, host: ArgumentsHost): void {
-    const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const apiError = toApiError(error);
-    if (apiError.code === 'INTERNAL_ERROR') {
-      reply.log.error({ err: error }, 'request failed');
-    }
-    void reply.status(apiError.status).type('application/json').send(apiError.toResponse());
+    sendError(host.switchToHttp().getResponse<FastifyReply>(), error);
   }
 }

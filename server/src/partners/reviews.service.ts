@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { JOB_RECORD_TYPES } from '@holgabun/contracts/job-board';
 import type { Page, PageQuery } from '@holgabun/contracts/pagination';
 import type { Review } from '@holgabun/contracts/reviews';
@@ -8,13 +7,15 @@ import { Clock } from '../clock/clock.ts';
 import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
 import { isUniqueViolation } from '../database/sql.ts';
 import { ApiError } from '../http/api-error.ts';
+import { createOnce } from '../http/idempotency.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { UsersService } from '../users/users.service.ts';
 import { PartnerEntity } from './partner.entity.ts';
 import { PartnersService } from './partners.service.ts';
 import { ReviewEntity } from './review.entity.ts';
 
-export type NewReview = Omit<ReviewEntity, 'id' | 'createdAt'>;
+export type ReviewSubmission = Pick<ReviewEntity, 'id' | 'rating' | 'text'>;
+export type NewReview = Omit<ReviewEntity, 'createdAt'>;
 
 /** The text of an author who requested deletion is hidden. Their rating still counts. */
 function toReview(review: ReviewEntity, displayNames: Map<string, string>): Review {
@@ -44,14 +45,10 @@ export class ReviewsService {
    * lock on the job, because every other transaction locks the partner first.
    */
   async createReview(newReview: NewReview): Promise<Review> {
-    const review = { ...newReview, id: randomUUID(), createdAt: this.clock.now() };
-    try {
-      await this.dataSource.transaction((manager) => this.insertReview(manager, review));
-    } catch (error) {
-      throw isUniqueViolation(error)
-        ? new ApiError('ALREADY_EXISTS', `job ${review.jobId} already has a review`)
-        : error;
-    }
+    const review = await createOnce(
+      () => this.storeReview(newReview),
+      () => this.dataSource.manager.findOneBy(ReviewEntity, { id: newReview.id }),
+    );
     return toReview(
       review,
       await this.users.findDisplayNames(this.dataSource.manager, [review.userId]),
@@ -71,6 +68,18 @@ export class ReviewsService {
     const authorIds = page.items.map((review) => review.userId);
     const displayNames = await this.users.findDisplayNames(this.dataSource.manager, authorIds);
     return mapPage(page, (review) => toReview(review, displayNames));
+  }
+
+  private async storeReview(newReview: NewReview): Promise<ReviewEntity> {
+    const review = { ...newReview, createdAt: this.clock.now() };
+    try {
+      await this.dataSource.transaction((manager) => this.insertReview(manager, review));
+    } catch (error) {
+      throw isUniqueViolation(error)
+        ? new ApiError('ALREADY_EXISTS', `job ${review.jobId} already has a review`)
+        : error;
+    }
+    return review;
   }
 
   private async insertReview(manager: EntityManager, review: ReviewEntity): Promise<void> {

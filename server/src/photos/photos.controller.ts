@@ -1,4 +1,8 @@
-import { MAX_PHOTO_BYTES, type Photo, photoSchema } from '@holgabun/contracts/photos';
+import {
+  MAX_PHOTO_BYTES,
+  type UploadedPhoto,
+  uploadedPhotoSchema,
+} from '@holgabun/contracts/photos';
 import { Controller, Get, Param, Post, Query, Req, Res } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import {
@@ -29,12 +33,12 @@ export class PhotosController {
 
   @Post()
   @AcceptsFile()
-  @Returns(photoSchema)
+  @Returns(uploadedPhotoSchema)
   async uploadPhoto(
     @UserId() userId: string,
     @NewRecordId() id: string,
     @Req() request: FastifyRequest,
-  ): Promise<Photo> {
+  ): Promise<UploadedPhoto> {
     const bytes = await readUploadedFile(request, MAX_PHOTO_BYTES);
     return this.photos.createPhoto(userId, id, bytes);
   }

@@ -1,4 +1,4 @@
-import { type Photo, PHOTO_LONG_EDGE_PX } from '@holgabun/contracts/photos';
+import { type Photo, PHOTO_LONG_EDGE_PX, type UploadedPhoto } from '@holgabun/contracts/photos';
 import { addDuration, DAY_MS } from '@holgabun/contracts/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, LessThan } from 'typeorm';
@@ -47,12 +47,12 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
     });
   }
 
-  async createPhoto(ownerId: string, id: string, bytes: Buffer): Promise<Photo> {
+  async createPhoto(ownerId: string, id: string, bytes: Buffer): Promise<UploadedPhoto> {
     const photo = await createOnce(
       () => this.storePhoto(ownerId, id, bytes),
       () => this.dataSource.manager.findOneBy(PhotoEntity, { id }),
     );
-    return this.toPhoto(photo);
+    return { ...this.toPhoto(photo), ownerId, createdAt: photo.createdAt.toISOString() };
   }
 
   /** Marks the photos as used by a record. Throws unless `ownerId` uploaded every one. */

@@ -133,19 +133,24 @@ export class SaleJobsService implements OnModuleInit {
     });
   }
 
-  releaseJob(userId: string, id: string, reason: string): Promise<SaleJob> {
-    return this.changeJob(userId, id, (manager, listing, actor) =>
+  async releaseJob(userId: string, id: string, reason: string): Promise<SaleJob> {
+    await this.commitChange(userId, id, (manager, listing, actor) =>
       this.saleStatus.reopenListing(manager, listing, actor, reason),
     );
+    return this.queries.getReleasedJob(id);
   }
 
   private async changeJob(userId: string, id: string, applyChange: JobChange): Promise<SaleJob> {
+    await this.commitChange(userId, id, applyChange);
+    return this.queries.getJob(userId, id);
+  }
+
+  private async commitChange(userId: string, id: string, applyChange: JobChange): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
       const partner = await this.partners.lockApprovedPartner(manager, userId, 'purchase');
       const listing = await this.saleStatus.lockListing(manager, { id, partnerId: partner.id });
       await applyChange(manager, listing, { type: 'partner', id: userId });
     });
-    return this.queries.getJob(userId, id);
   }
 
   /** Removes a suspended partner's open bids, and reopens the listings that they won. */

@@ -89,8 +89,9 @@ export class SaleListingsController {
   reviewPartner(
     @UserId() userId: string,
     @IdParam() id: string,
+    @NewRecordId() reviewId: string,
     @Body({ schema: createReviewRequestSchema }) request: CreateReviewRequest,
   ): Promise<Review> {
-    return this.listings.reviewPartner(userId, id, request);
+    return this.listings.reviewPartner(userId, id, { ...request, id: reviewId });
   }
 }

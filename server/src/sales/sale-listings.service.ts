@@ -1,4 +1,4 @@
-import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import type { Review } from '@holgabun/contracts/reviews';
 import { BIDDING_DURATION_MS } from '@holgabun/contracts/sale-rules';
 import type {
   CreateSaleListingRequest,
@@ -13,7 +13,7 @@ import { Clock } from '../clock/clock.ts';
 import { InvalidStatusError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { NewJobAlertsService } from '../job-board/new-job-alerts.service.ts';
-import { ReviewsService } from '../partners/reviews.service.ts';
+import { ReviewsService, type ReviewSubmission } from '../partners/reviews.service.ts';
 import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
@@ -88,7 +88,7 @@ export class SaleListingsService {
     return this.queries.getListing(userId, id);
   }
 
-  async reviewPartner(userId: string, id: string, request: CreateReviewRequest): Promise<Review> {
+  async reviewPartner(userId: string, id: string, request: ReviewSubmission): Promise<Review> {
     const { status, partner } = await this.queries.getListing(userId, id);
     if (status !== 'collected' || !partner) {
       throw new InvalidStatusError(`status must be collected, received ${status}`);

@@ -1,4 +1,5 @@
 import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@holgabun/contracts/pagination';
+import { isPayoutOutstanding } from '@holgabun/contracts/payouts';
 import { getCurrentSaleStatus } from '@holgabun/contracts/sale-rules';
 import type {
   SaleAssignment,
@@ -95,15 +96,30 @@ export class SaleQueriesService {
     if (!isAssigned && !ownBid) {
       assertJobVisible(partner, listing);
     }
-    const photos = await this.photos.findPhotos(manager, listing.photoIds);
+    return {
+      ...(await this.buildJob(listing, isAssigned)),
+      ownBid: ownBid && { id: ownBid.id, amountKrw: ownBid.amountKrw },
+    };
+  }
+
+  /** The response to a release. The partner may no longer cover the listing's region. */
+  async getReleasedJob(id: string): Promise<SaleJob> {
+    const listing = await this.dataSource.manager.findOneByOrFail(SaleListingEntity, { id });
+    return { ...(await this.buildJob(listing, false)), ownBid: null };
+  }
+
+  private async buildJob(
+    listing: SaleListingEntity,
+    isAssigned: boolean,
+  ): Promise<Omit<SaleJob, 'ownBid'>> {
+    const photos = await this.photos.findPhotos(this.dataSource.manager, listing.photoIds);
     const item = toSaleItem(listing, photos, this.clock.now());
     // Photos show the seller's home, so other partners see them only while the listing is open.
-    const isContentVisible = isAssigned || item.status === 'bidding';
+    const isContentVisible = isAssigned ? item.status !== 'cancelled' : item.status === 'bidding';
     return {
       ...(isContentVisible ? item : { ...item, description: '', photos: [] }),
       districtName: listing.address.districtName,
       neighborhood: listing.address.neighborhood,
-      ownBid: ownBid && { id: ownBid.id, amountKrw: ownBid.amountKrw },
       assignment: isAssigned ? await this.buildAssignment(listing) : null,
     };
   }
@@ -111,10 +127,12 @@ export class SaleQueriesService {
   private async buildAssignment(listing: SaleListingEntity): Promise<SaleAssignment> {
     const { manager } = this.dataSource;
     const history = await this.statusHistory.listChanges(manager, listing.id);
+    const payout = await this.payouts.findPayout(manager, listing.id);
+    const needsContact = payout ? isPayoutOutstanding(payout) : listing.status === 'accepted';
     return {
       ...toSaleTerms(listing),
-      customer: await this.partners.getCustomerContact(manager, listing),
-      payout: await this.payouts.findPayout(manager, listing.id),
+      customer: needsContact ? await this.partners.getCustomerContact(manager, listing) : null,
+      payout,
       history: selectAssignmentHistory(history, 'accepted'),
     };
   }

@@ -76,7 +76,7 @@ describe('quotes', () => {
 
     const responses = await runConcurrently(3, () => postQuote(partner, request));
 
-    expect(getSortedStatuses(responses)).toEqual([201, 409, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 422, 422]);
   });
 
   it('shows the resident an edited price', async () => {

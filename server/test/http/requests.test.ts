@@ -69,3 +69,12 @@ it.each([
 
   expect(headers.get(headerName)).toBe(expectedValue);
 });
+
+it.each([
+  ['an invalid percent-encoding', '/orders/%E0%A4%A'],
+  ['a path parameter of 101 characters', `/orders/${'a'.repeat(101)}`],
+])('rejects a URL with %s as VALIDATION_FAILED', async (_description, path) => {
+  const response = await testContext.apiClient.get(path);
+
+  expect(response).toMatchObject({ status: 400, body: { code: 'VALIDATION_FAILED' } });
+});

@@ -31,6 +31,12 @@ function changeSofaFee(feeKrw) {
   ]);
 }
 
+it('reads an empty putOutLocation as the front door', async () => {
+  const response = await postOrder({ putOutLocation: '' });
+
+  expect(response.body.putOutLocation).toBe('집 앞');
+});
+
 describe('pricing', () => {
   it('totals fee times quantity, whatever total the client sends', async () => {
     const chair = await createFeeItem(testContext, { itemName: '의자', feeKrw: 2000 });

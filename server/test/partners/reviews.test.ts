@@ -38,7 +38,17 @@ describe('reviews', () => {
 
     const responses = await runConcurrently(3, () => postReview(fixture));
 
-    expect(getSortedStatuses(responses)).toEqual([201, 409, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 422, 422]);
+  });
+
+  it('returns the first review for a repeated Idempotency-Key', async () => {
+    const { resident, request } = await createCompletedJob(testContext);
+    const apiClient = resident.apiClient.withHeaders({ 'idempotency-key': 'review-1' });
+    const firstResponse = await postReview({ resident: { apiClient }, request });
+
+    const secondResponse = await postReview({ resident: { apiClient }, request });
+
+    expect(secondResponse).toMatchObject({ status: 201, body: firstResponse.body });
   });
 
   it('rejects a review before completion', async () => {

@@ -73,7 +73,7 @@ function JobDetails({ job }: { job: ClothesJob }): ReactNode {
         amountKrw={job.payoutKrw ?? undefined}
       />
       {assignment?.payout && <PartnerPayout payout={assignment.payout} />}
-      {assignment && <CustomerCard customer={assignment.customer} />}
+      {assignment?.customer && <CustomerCard customer={assignment.customer} />}
       <ClothesSummaryCard pickup={job} scalePhotos={assignment?.scalePhotos}>
         <SummaryRow label={t('clothes.area')} value={`${job.districtName} ${job.neighborhood}`} />
       </ClothesSummaryCard>

@@ -71,7 +71,7 @@ export function AssignedSaleDetails({
   return (
     <>
       {assignment.payout && <PartnerPayout payout={assignment.payout} />}
-      <CustomerCard customer={assignment.customer} />
+      {assignment.customer && <CustomerCard customer={assignment.customer} />}
       <SaleItemCard item={job}>
         <PhotoStrip photos={job.photos} />
       </SaleItemCard>

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DISPUTE_PERIOD_MS, isDisputePeriodOpen } from '@holgabun/contracts/carry-out-rules';
-import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import type { Review } from '@holgabun/contracts/reviews';
 import { addDuration, getSeoulDate } from '@holgabun/contracts/seoul-time';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../clock/clock.ts';
 import { ApiError, InvalidStatusError } from '../../http/api-error.ts';
 import { PartnersService } from '../../partners/partners.service.ts';
-import { ReviewsService } from '../../partners/reviews.service.ts';
+import { ReviewsService, type ReviewSubmission } from '../../partners/reviews.service.ts';
 import { PhotosService } from '../../photos/photos.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
 import { ClaimEntity } from '../claims/claim.entity.ts';
@@ -99,7 +99,7 @@ export class JobProgressService {
     });
   }
 
-  async reviewJob(userId: string, id: string, review: CreateReviewRequest): Promise<Review> {
+  async reviewJob(userId: string, id: string, review: ReviewSubmission): Promise<Review> {
     const request = await this.requests.getOwnRequest(userId, id);
     assertPaidStatus(request, 'done');
     return this.reviews.createReview({

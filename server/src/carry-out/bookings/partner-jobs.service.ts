@@ -1,5 +1,5 @@
 import type { CarryOutJob, JobBooking } from '@holgabun/contracts/carry-out';
-import { isPriceClaimPeriodOpen } from '@holgabun/contracts/carry-out-rules';
+import { isAcceptingQuotes, isPriceClaimPeriodOpen } from '@holgabun/contracts/carry-out-rules';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../clock/clock.ts';
@@ -43,6 +43,8 @@ export class PartnerJobsService {
       applyDeadline(request, this.clock.now()),
     );
     const isOwnBooking = isPaid(request) && request.partnerId === partner.id;
+    // Photos show the resident's home, so other partners see them only while they can quote.
+    const arePhotosVisible = isOwnBooking ? status !== 'cancelled' : isAcceptingQuotes(status);
     return {
       id,
       items,
@@ -55,7 +57,7 @@ export class PartnerJobsService {
       createdAt,
       districtName: request.address.districtName,
       neighborhood: request.address.neighborhood,
-      photos: status === 'cancelled' ? [] : await this.photos.findPhotos(manager, request.photoIds),
+      photos: arePhotosVisible ? await this.photos.findPhotos(manager, request.photoIds) : [],
       quote: quote && toQuote(quote, toPartnerSummary(partner), request.chosenQuoteId),
       booking: isOwnBooking ? await this.getBooking(request) : null,
     };

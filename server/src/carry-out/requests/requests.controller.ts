@@ -84,8 +84,9 @@ export class RequestsController {
   reviewJob(
     @UserId() userId: string,
     @IdParam() id: string,
+    @NewRecordId() reviewId: string,
     @Body({ schema: createReviewRequestSchema }) review: CreateReviewRequest,
   ): Promise<Review> {
-    return this.jobProgress.reviewJob(userId, id, review);
+    return this.jobProgress.reviewJob(userId, id, { ...review, id: reviewId });
   }
 }

@@ -1,6 +1,10 @@
 import { describeIssue } from '@holgabun/contracts/errors';
 import { getEarliestPutOutDate } from '@holgabun/contracts/order-rules';
-import { createOrderRequestSchema, PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders';
+import {
+  createOrderRequestSchema,
+  PUT_OUT_LOCATION_PRESETS,
+  putOutLocationSchema,
+} from '@holgabun/contracts/orders';
 import { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../../hooks/use-draft-form';
 import type { ZodForm } from '../../../hooks/use-zod-form';
@@ -36,7 +40,7 @@ const schema = draftSchema.extend({
     (date) => date >= getEarliestPutOutDate(getServerNow()),
     describeIssue('PUT_OUT_DATE_TOO_EARLY', 'must be tomorrow or later in Seoul'),
   ),
-  putOutLocation: requestFields.putOutLocation.unwrap(),
+  putOutLocation: putOutLocationSchema,
 });
 
 function applyPrefill({
