@@ -36,14 +36,19 @@ async function startApplication({ config, clock, paymentGateway, smsSender }) {
  * Gives the calling test file its own database and server. The result is filled before the first
  * test with: application, baseUrl, apiClient (anonymous), dataSource, config, clock, paymentGateway, smsSender.
  */
-export function createTestContext() {
+export function createTestContext(configOverrides = {}) {
   const testContext = {};
   const databaseUrl = generateDatabaseUrl();
 
   beforeAll(async () => {
     await createDatabase(databaseUrl, inject('templateUrl'));
     const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'holgabun-media-'));
-    const config = createDevelopmentConfig({ databaseUrl, mediaDirectory, logLevel: 'error' });
+    const config = createDevelopmentConfig({
+      databaseUrl,
+      mediaDirectory,
+      logLevel: 'error',
+      ...configOverrides,
+    });
     Object.assign(testContext, await startApplication({ config, ...createStandIns() }));
   });
 

@@ -1,0 +1,112 @@
+import { readdir } from 'node:fs/promises';
+import { errorResponseSchema } from '@holgabun/contracts/errors';
+import fc from 'fast-check';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createTestContext } from '../support/test-context.ts';
+import { drainWriteLog, installWriteLog } from '../support/write-log.ts';
+import { applyMutation, listMutationArbitraries } from './request-mutations.ts';
+import { buildUrl, sendRouteRequest } from './route-case.ts';
+import { ROUTE_CASES } from './route-table.ts';
+
+const VALUES_PER_FIELD = Number(process.env.FUZZ_VALUES_PER_FIELD || 3);
+const MAX_FIELDS_PER_ROUTE = 100;
+
+const testContext = createTestContext();
+
+beforeAll(() => installWriteLog(testContext));
+
+function listNamedCases(isIncluded) {
+  return ROUTE_CASES.filter(({ route }) => isIncluded(route)).map((routeCase, index) => [
+    routeCase.name,
+    routeCase,
+    index,
+  ]);
+}
+
+async function createValidRequest({ createRequest }) {
+  const request = await createRequest(testContext);
+  await drainWriteLog(testContext);
+  return { ...request, ...request.signature };
+}
+
+function expectCleanResponse(route, response, writtenTables) {
+  expect(response.status).toBeLessThan(500);
+  if (response.status >= 400) {
+    expect(response.body).toEqual(errorResponseSchema.parse(response.body));
+    expect(writtenTables).toEqual([]);
+  } else if (typeof route.response === 'object') {
+    expect(response.body).toEqual(route.response.parse(response.body));
+  }
+}
+
+it.each(
+  listNamedCases((route) => route.bodySchema || route.querySchema || route.path.includes(':')),
+)(
+  '%s accepts a malformed field, or rejects it without a write',
+  async (_name, routeCase, routeIndex) => {
+    const { route } = routeCase;
+    let request = await createValidRequest(routeCase);
+
+    async function checkMutation(mutation) {
+      const response = await sendRouteRequest(route, applyMutation(request, mutation));
+      expectCleanResponse(route, response, await drainWriteLog(testContext));
+      // A successful write changes the record, so the next value needs a new one.
+      if (response.status < 400 && route.method !== 'GET') {
+        request = await createValidRequest(routeCase);
+      }
+    }
+
+    for (const [fieldIndex, mutation] of listMutationArbitraries(route, request).entries()) {
+      await fc.assert(fc.asyncProperty(fc.noBias(mutation), checkMutation), {
+        seed: routeIndex * MAX_FIELDS_PER_ROUTE + fieldIndex,
+        numRuns: VALUES_PER_FIELD,
+        endOnFailure: true,
+      });
+    }
+  },
+);
+
+describe.each(listNamedCases((route) => route.acceptsFile))('%s', (_name, routeCase) => {
+  const multipartType = 'multipart/form-data; boundary=b';
+  const partStart = '--b\r\nContent-Disposition: form-data; ';
+  const fileStart = `${partStart}name="file"; filename="a.jpg"\r\n\r\n`;
+  const bodyEnd = '\r\n--b--\r\n';
+
+  function listMediaFiles() {
+    return readdir(testContext.config.mediaDirectory, { recursive: true });
+  }
+
+  it.each([
+    ['no boundary', 'multipart/form-data', `${fileStart}text${bodyEnd}`],
+    ['another boundary', 'multipart/form-data; boundary=c', `${fileStart}text${bodyEnd}`],
+    ['no body', multipartType, ''],
+    ['no part', multipartType, '--b--\r\n'],
+    ['a truncated header', multipartType, partStart],
+    ['a truncated file', multipartType, `${fileStart}text`],
+    ['an empty file', multipartType, `${fileStart}${bodyEnd}`],
+    [
+      'a text field in place of the file',
+      multipartType,
+      `${partStart}name="file"\r\n\r\ntext${bodyEnd}`,
+    ],
+    [
+      'a field named __proto__',
+      multipartType,
+      `${partStart}name="__proto__"; filename="a"\r\n\r\ntext${bodyEnd}`,
+    ],
+    ['an unknown media type', 'application/xml', '<file/>'],
+  ])('rejects an upload with %s and stores nothing', async (_description, contentType, body) => {
+    const request = await createValidRequest(routeCase);
+    const mediaFiles = await listMediaFiles();
+
+    const response = await fetch(new URL(buildUrl(routeCase.route, request), testContext.baseUrl), {
+      method: 'POST',
+      headers: { ...request.caller.apiClient.headers, 'content-type': contentType },
+      body,
+    });
+
+    expect(response.status).toBeOneOf([400, 422]);
+    expect(await drainWriteLog(testContext)).toEqual([]);
+    expect(await listMediaFiles()).toEqual(mediaFiles);
+  });
+});

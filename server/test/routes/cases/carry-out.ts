@@ -1,0 +1,130 @@
+import { createResident, signInOperator } from '../../support/accounts.ts';
+import { createAddress } from '../../support/addresses.ts';
+import { getSuccessBody } from '../../support/api-client.ts';
+import {
+  createBookedJob,
+  createCompletedJob,
+  createConfirmedJob,
+  createOpenRequest,
+  createQuotedRequest,
+  createStartedJob,
+  postDispute,
+} from '../../support/carry-out.ts';
+import { uploadPhoto } from '../../support/photos.ts';
+import { ANY_USER, APPROVED_PARTNER, ASSIGNED_PARTNER, OPERATOR, OWNER } from '../access-rules.ts';
+import { defineCases } from '../route-case.ts';
+
+const REASON_BODY = { reason: '일정이 바뀌었어요' };
+
+function buildResidentRequest({ resident, request }, body) {
+  return { caller: resident, id: request.id, body };
+}
+
+function buildPartnerRequest({ partner, request }, body) {
+  return { caller: partner, id: request.id, body };
+}
+
+async function uploadPhotoIds(user) {
+  return [(await uploadPhoto(user)).id];
+}
+
+async function createDispute(testContext) {
+  return getSuccessBody(postDispute(await createCompletedJob(testContext)));
+}
+
+function buildSettlementBody({ partner }) {
+  return { partnerId: partner.partnerId, amountKrw: 50_000, note: '1월 정산' };
+}
+
+export const CARRY_OUT_CASES = [
+  ...defineCases(APPROVED_PARTNER, createOpenRequest, {
+    'POST /quotes': ({ partner, request }) => ({
+      caller: partner,
+      body: { requestId: request.id, priceKrw: 50_000, note: '2명 방문' },
+    }),
+  }),
+  ...defineCases(ANY_USER, createOpenRequest, {
+    'GET /carry-out': ({ resident, request }) => ({ caller: resident, privateText: request.id }),
+  }),
+  ...defineCases(OWNER, createResident, {
+    'POST /carry-out': async (caller) => ({
+      caller,
+      body: {
+        addressId: (await createAddress(caller)).id,
+        items: '장롱',
+        photoIds: await uploadPhotoIds(caller),
+        floor: 3,
+        hasLift: false,
+        date: '2027-01-08',
+        sameDay: false,
+      },
+    }),
+  }),
+  ...defineCases(OWNER, createQuotedRequest, {
+    'GET /quotes': ({ resident, request }) => ({
+      caller: resident,
+      query: { requestId: request.id },
+    }),
+    'POST /quotes/:id/select': ({ resident, quote }) => ({ caller: resident, id: quote.id }),
+  }),
+  ...defineCases(ASSIGNED_PARTNER, createQuotedRequest, {
+    'PUT /quotes/:id': ({ partner, quote }) => ({
+      caller: partner,
+      id: quote.id,
+      body: { priceKrw: 45_000, note: '할인' },
+    }),
+    'DELETE /quotes/:id': ({ partner, quote }) => ({ caller: partner, id: quote.id }),
+  }),
+  ...defineCases(OWNER, createBookedJob, {
+    'POST /carry-out/:id/cancel': (job) => buildResidentRequest(job),
+    'POST /carry-out/:id/no-show': (job) => buildResidentRequest(job),
+  }),
+  ...defineCases(APPROVED_PARTNER, createBookedJob, {
+    'GET /partner/carry-out/:id': (job) => ({
+      ...buildPartnerRequest(job),
+      privateText: '"priceKrw":50000',
+    }),
+  }),
+  ...defineCases(ASSIGNED_PARTNER, createBookedJob, {
+    'POST /partner/carry-out/:id/start': (job) => buildPartnerRequest(job),
+    'POST /partner/carry-out/:id/cancel': (job) => buildPartnerRequest(job, REASON_BODY),
+  }),
+  ...defineCases(ASSIGNED_PARTNER, createStartedJob, {
+    'POST /partner/carry-out/:id/complete': async (job) =>
+      buildPartnerRequest(job, { photoIds: await uploadPhotoIds(job.partner) }),
+  }),
+  ...defineCases(OWNER, createCompletedJob, {
+    'GET /carry-out/:id': (job) => buildResidentRequest(job),
+    'POST /carry-out/:id/confirm': (job) => buildResidentRequest(job),
+    'POST /carry-out/:id/dispute': (job) => buildResidentRequest(job, REASON_BODY),
+    'POST /carry-out/:id/review': (job) =>
+      buildResidentRequest(job, { rating: 5, text: '친절해요' }),
+    'POST /carry-out/:id/price-claim': async (job) =>
+      buildResidentRequest(job, {
+        lowerPriceKrw: 42_000,
+        photoIds: await uploadPhotoIds(job.resident),
+      }),
+  }),
+  ...defineCases(OPERATOR, createBookedJob, {
+    'GET /operator/carry-out': () => ({}),
+    'GET /operator/carry-out/:id': ({ request }) => ({ id: request.id }),
+    'POST /operator/carry-out/:id/cancel': ({ request }) => ({ id: request.id, body: REASON_BODY }),
+  }),
+  ...defineCases(OPERATOR, createDispute, {
+    'GET /operator/claims': () => ({}),
+    'POST /operator/claims/:id/approve': ({ id }) => ({ id, body: { refundKrw: 10_000 } }),
+    'POST /operator/claims/:id/reject': ({ id }) => ({ id, body: REASON_BODY }),
+  }),
+  ...defineCases(OPERATOR, createConfirmedJob, {
+    'GET /operator/settlements/balances': () => ({}),
+    'GET /operator/settlements/export': () => ({}),
+    'POST /operator/settlements': (job) => ({ body: buildSettlementBody(job) }),
+    'GET /operator/settlements': async (job, testContext) => {
+      const caller = await signInOperator(testContext);
+      await getSuccessBody(
+        caller.apiClient.post('/operator/settlements', buildSettlementBody(job)),
+      );
+      return { caller };
+    },
+  }),
+];

@@ -1,0 +1,26 @@
+/**
+ * Makes the database log every row that a committed transaction inserts, updates or deletes.
+ * `phone_lockouts` is left out, because it exists to count refused SMS codes.
+ */
+export async function installWriteLog({ dataSource }) {
+  const tables = await dataSource.query(
+    `SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
+     WHERE schemaname IN ('public', 'graphile_worker') AND tablename <> 'phone_lockouts'`,
+  );
+  await dataSource.query(`
+    CREATE UNLOGGED TABLE write_log ("tableName" text);
+    CREATE FUNCTION log_write() RETURNS trigger LANGUAGE plpgsql
+      AS 'BEGIN INSERT INTO public.write_log VALUES (TG_TABLE_NAME); RETURN NULL; END'`);
+  for (const { name } of tables) {
+    await dataSource.query(
+      `CREATE TRIGGER log_write AFTER INSERT OR UPDATE OR DELETE ON ${name}
+       FOR EACH ROW EXECUTE FUNCTION log_write()`,
+    );
+  }
+}
+
+/** Empties the log, and returns the names of the tables that it held. */
+export async function drainWriteLog({ dataSource }) {
+  const [rows] = await dataSource.query('DELETE FROM write_log RETURNING "tableName"');
+  return [...new Set(rows.map((row) => row.tableName))];
+}
