@@ -7,7 +7,7 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       욕조 | Bathtub | 목욕통, 이동식욕조, 반신욕조, 성인욕조
       변기 | Toilet | 양변기, 좌변기, 변기통, 소변기, 수세식양변기
       세면대 | Washbasin | 세면기
-      욕실장 | Bathroom cabinet | 욕실수납장, 욕실장식장, 화장실장식장, 목욕탕수건함, 수건함, 수건장
+      욕실장 | Bathroom cabinet | 욕실수납장, 욕실장식장, 화장실장식장, 목욕탕수건함, 수건함, 수건장, 욕실수건함
       샤워 부스 | Shower screen | 샤워파티션
     `,
   },
@@ -15,15 +15,15 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
   {
     method: 'mixedMaterial',
     items: `
-      칫솔 | Toothbrush | 대나무칫솔, 치간칫솔, 혀클리너
+      칫솔 | Toothbrush | 대나무칫솔, 치간칫솔, 혀클리너, 칫솔모, 어금니칫솔, 혀크리너, 손가락칫솔
       변기 솔 | Toilet brush | 청소솔, 솔, 세척솔, 구둣솔
       뚫어뻥 | Plunger | 뚜러뻥, 압축기
-      화장 브러시 | Makeup brush | 메이크업브러시, 화장붓
+      화장 브러시 | Makeup brush | 메이크업브러시, 화장붓, 립브러시, 브러시, 브러쉬, 면도솔, 염색빗
       마스카라 | Mascara | 아이라이너
-      파운데이션 팩트 | Makeup compact | 쿠션팩트, 아이섀도, 파우더, 섀도팔레트
+      파운데이션 팩트 | Makeup compact | 쿠션팩트, 아이섀도, 파우더, 섀도팔레트, 팩트, 아이섀도우, 아이쉐도우, 섀도, 쉐도우, 콤팩트, 쿠션리필, 색조화장품
       펌프 마개 | Pump dispenser head | 샴푸펌프, 펌프
       손거울 | Hand mirror | 탁상거울
-      아이브로 펜슬 | Eyebrow pencil | 아이브로우, 립펜슬, 블러셔, 하이라이터
+      아이브로 펜슬 | Eyebrow pencil | 아이브로우, 립펜슬, 블러셔, 하이라이터, 눈썹연필, 쉐딩, 볼터치
       두피 브러시 | Scalp brush | 샴푸브러시, 바디브러시, 세안브러시
     `,
   },
@@ -31,14 +31,14 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
     method: 'mixedMaterial',
     conditions: ['allMetal'],
     items: `
-      샤워기 | Shower head | 샤워헤드, 샤워호스, 샤워기헤드
-      손톱깎이 | Nail clipper | 손톱깍이, 족집게, 핀셋, 귀이개
+      샤워기 | Shower head | 샤워헤드, 샤워호스, 샤워기헤드, 해바라기샤워기, 샤워줄
+      손톱깎이 | Nail clipper | 손톱깍이, 족집게, 핀셋, 귀이개, 쪽집게, 큐티클니퍼, 코털가위, 여드름압출기, 귀후비개
     `,
   },
   {
     method: 'sharp',
     items: `
-      면도기 | Razor | 일회용면도기
+      면도기 | Razor | 일회용면도기, 면도기날, 카트리지면도날
       면도날 | Razor blade | 면도칼, 눈썹칼
     `,
   },
@@ -46,16 +46,16 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
     method: 'general',
     items: `
       치약 | Toothpaste
-      치실 | Dental floss
+      치실 | Dental floss | 치실픽
       비누 | Soap | 세숫비누, 빨랫비누, 입욕제
       면봉 | Cotton swab
       머리카락 | Hair | 털
       손톱 | Nail clippings | 발톱, 인조손톱, 네일팁
-      인조 속눈썹 | False eyelashes
-      콘택트렌즈 | Contact lens | 렌즈, 일회용렌즈
-      샤워기 필터 | Shower filter
+      인조 속눈썹 | False eyelashes | 속눈썹, 속눈썹풀
+      콘택트렌즈 | Contact lens | 렌즈, 일회용렌즈, 소프트렌즈, 하드렌즈, 컬러렌즈, 서클렌즈, 드림렌즈
+      샤워기 필터 | Shower filter | 녹물필터, 수전필터, 비데필터, 연수기필터
       화장품 샘플 | Cosmetic sachet | 샘플지
-      틀니 | Dentures | 교정기, 마우스피스
+      틀니 | Dentures | 교정기, 마우스피스, 의치, 인공치아, 치아, 유지장치
       치아 미백 패치 | Whitening strip | 고체치약, 샴푸바, 종이비누
       타투 스티커 | Temporary tattoo | 네일스티커
     `,
@@ -63,11 +63,11 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
   {
     method: 'hygiene',
     items: `
-      휴지 | Tissue | 화장지, 티슈, 두루마리휴지, toilet paper
+      휴지 | Tissue | 화장지, 티슈, 두루마리휴지, toilet paper, 미용티슈, 곽티슈, 여행용티슈
       물티슈 | Wet wipe | 물휴지, 클렌징티슈
-      생리대 | Sanitary pad | 탐폰, 팬티라이너
+      생리대 | Sanitary pad | 탐폰, 팬티라이너, 면생리대, 오버나이트
       화장솜 | Cotton pad | 탈지면
-      마스크팩 | Sheet mask | 시트팩, 코팩
+      마스크팩 | Sheet mask | 시트팩, 코팩, 모델링팩, 마스크시트, 발팩
       콘돔 | Condom
       기름 제거 필름 | Blotting film | 여드름패치, 쌍꺼풀테이프, 왁싱스트립, 토너패드, 아이패치
       일회용 변기 시트 | Disposable seat cover | 일회용수세미, 일회용행주, 일회용수건, 압축타월
@@ -78,45 +78,58 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
     method: 'rubber',
     items: `
       화장 퍼프 | Makeup sponge | 퍼프, 메이크업스펀지
-      샤워볼 | Bath puff | 샤워타월, 목욕스펀지
+      샤워볼 | Bath puff | 샤워타월, 목욕스펀지, 거품망, 해면, 샤워타올, 바디타월
       욕실 매트 | Non-slip bath mat | 미끄럼방지매트
       물막이 | Shower water dam | 워터댐, 싱크대물막이, 배수구실리콘덮개
       생리컵 | Menstrual cup
       흡착판 | Suction cup | 빨판, 미끄럼방지패드
     `,
   },
-  { method: 'fabric', conditions: ['wearable'], items: '수건 | Towel | 타월, 타올, 목욕가운' },
+  {
+    method: 'fabric',
+    conditions: ['wearable'],
+    items: '수건 | Towel | 타월, 타올, 목욕가운, 비치타월, 바스타월, 샤워가운, 발수건, 헤어터번',
+  },
   { method: 'fabric', items: '때수건 | Exfoliating mitt | 때타월, 이태리타월, 때밀이' },
   {
     method: 'plasticContainer',
     items: `
-      샴푸 통 | Shampoo bottle | 샴푸용기, 린스통, 바디워시통, 린스용기
+      샴푸 통 | Shampoo bottle | 샴푸용기, 린스통, 바디워시통, 린스용기, 샴푸병
       화장품 용기 | Cosmetic container | 로션통, 화장품통, 크림통, 화장품공병
       가글 병 | Mouthwash bottle | 구강청결제용기, 렌즈세척액통
       손 세정제 용기 | Hand soap bottle | 핸드워시통, 손소독제용기
       염색약 용기 | Hair dye bottle | 염색약통
       인공눈물 용기 | Empty eye drop vial | 일회용인공눈물용기, 렌즈케이스, 렌즈통
-      립스틱 | Lipstick | 립밤, 틴트, 립글로스
-      치약 용기 | Toothpaste tube | 치약튜브, 튜브용기, 폼클렌징튜브
+      립스틱 | Lipstick | 립밤, 틴트, 립글로스, 립틴트, 챕스틱, 립라이너
+      치약 용기 | Toothpaste tube | 치약튜브, 튜브용기, 폼클렌징튜브, 치약통, 화장품튜브, 핸드크림튜브, 선크림튜브
       선스틱 | Sun stick | 멀티밤, 스틱화장품
     `,
   },
   {
     method: 'plasticGoods',
     items: `
-      세숫대야 | Wash bowl | 대야, 세수대야, 플라스틱대야
+      세숫대야 | Wash bowl | 대야, 세수대야, 플라스틱대야, 족욕통, 좌욕대야, 목욕바구니
       목욕 의자 | Bath stool | 욕실의자
     `,
   },
-  { method: 'liquid', items: '염색약 | Hair dye | 파마약, 헤어왁스' },
-  { method: 'ceramic', items: '규조토 발매트 | Diatomite bath mat | 규조토, 규조토매트' },
+  {
+    method: 'liquid',
+    items: '염색약 | Hair dye | 파마약, 헤어왁스, 탈색약, 염모제, 헤나, 포마드, 중화제',
+  },
+  {
+    method: 'ceramic',
+    items: `
+      규조토 발매트 | Diatomite bath mat | 규조토, 규조토매트
+      각질 돌 | Pumice stone | 부석, 경석
+    `,
+  },
   {
     method: 'bottledProduct',
     items: `
-      화장품 | Cosmetics | 로션, 스킨, 크림, 선크림, 핸드크림, 클렌징오일, 에센스, 세럼, 앰플, 미스트, 스킨토너, 수분크림, 파운데이션, 비비크림, 클렌징워터
+      화장품 | Cosmetics | 로션, 스킨, 크림, 선크림, 핸드크림, 클렌징오일, 에센스, 세럼, 앰플, 미스트, 스킨토너, 수분크림, 파운데이션, 비비크림, 클렌징워터, 에멀전, 에멀젼, 선블록, 선블럭, 썬크림, 자외선차단제, 클렌저, 클렌징밤, 클렌징크림, 스크럽, 수면팩
       향수 | Perfume
-      샴푸 | Shampoo | 린스, 바디워시, 트리트먼트, 폼클렌징, 컨디셔너, 헤어팩, 헤어에센스, 헤어오일, 헤어젤
-      매니큐어 | Nail polish | 메니큐어, 네일리무버, 아세톤
+      샴푸 | Shampoo | 린스, 바디워시, 트리트먼트, 폼클렌징, 컨디셔너, 헤어팩, 헤어에센스, 헤어오일, 헤어젤, 클렌징폼, 바디클렌저, 샤워젤, 세안제, 헤어트리트먼트
+      매니큐어 | Nail polish | 메니큐어, 네일리무버, 아세톤, 젤네일, 탑코트, 베이스코트, 네일폴리시, 리무버
       손 소독제 | Hand sanitizer | 소독용알코올
       바디로션 | Body lotion | 바디오일, 바디크림, 바디스크럽, 베이비오일
       바셀린 | Petroleum jelly | 바세린, 알로에젤, 수딩젤
@@ -136,7 +149,7 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
     method: 'mixedMaterial',
     conditions: ['allMetal', 'allPlastic'],
     items: `
-      빗 | Comb | 머리빗, 헤어브러시
+      빗 | Comb | 머리빗, 헤어브러시, 꼬리빗, 롤빗, 참빗, 헤어브러쉬
       헤어롤 | Hair roller | 구르프
       뷰러 | Eyelash curler
       각질 제거기 | Foot file | 네일파일, 손톱줄, 버퍼, 발각질제거기
@@ -147,9 +160,9 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
   {
     method: 'houseware',
     items: `
-      비누 받침 | Soap dish | 비눗갑, 비누곽, 칫솔꽂이, 양치컵
+      비누 받침 | Soap dish | 비눗갑, 비누곽, 칫솔꽂이, 양치컵, 비누통, 비누케이스, 비누받침대, 칫솔걸이, 칫솔거치대, 면도기걸이
       수건걸이 | Towel rail | 욕실선반, 샤워기걸이, 코너선반
-      배수구 덮개 | Drain cover | 배수구마개, 배수구트랩, 욕조마개
+      배수구 덮개 | Drain cover | 배수구마개, 배수구트랩, 욕조마개, 하수구덮개, 하수구트랩, 배수구거름망, 유가, 세면대팝업
       디스펜서 | Soap dispenser | 소분용기, 리필용기
     `,
   },

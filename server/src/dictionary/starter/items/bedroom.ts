@@ -9,10 +9,10 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
       싱글 침대 | Single bed | 슈퍼싱글침대 | 침대
       더블 침대 | Double bed | 퀸침대, 킹침대 | 침대
       수납 침대 | Storage bed | 서랍침대 | 침대
-      침대 프레임 | Bed frame | 침대틀, 침대받침대, 침대받침, 침대깔판, 매트리스받침대, 침대프래임, 침대구조물 | 침대
+      침대 프레임 | Bed frame | 침대틀, 침대받침대, 침대받침, 침대깔판, 매트리스받침대, 침대프래임, 침대구조물, 침대갈빗살, 평상형침대 | 침대
       침대 헤드 | Headboard | 침대머리, 침대머리판, 헤드보드
-      이층 침대 | Bunk bed | 2층침대, 벙커침대
-      접이식 침대 | Folding bed | 간이침대, 라꾸라꾸, 라꾸라꾸침대
+      이층 침대 | Bunk bed | 2층침대, 벙커침대, 어린이2층침대
+      접이식 침대 | Folding bed | 간이침대, 라꾸라꾸, 라꾸라꾸침대, 접이식간이침대
     `,
   },
   {
@@ -26,8 +26,8 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     method: 'heavyItem',
     saleCategory: 'bed',
     items: `
-      돌침대 | Stone bed | 흙침대, 옥침대, 황토침대, 흙돌침대, 돌흙침대, 돌옥황토침대, 온돌침대
-      전동 침대 | Adjustable bed | 모션베드, 의료용침대, 환자용침대, 의료기침대
+      돌침대 | Stone bed | 흙침대, 옥침대, 황토침대, 흙돌침대, 돌흙침대, 돌옥황토침대, 온돌침대, 옥돌황토침대
+      전동 침대 | Adjustable bed | 모션베드, 의료용침대, 환자용침대, 의료기침대, 병원침대
     `,
   },
   {
@@ -37,6 +37,8 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
       장롱 | Wardrobe | 장농, 옷장, 이불장, 농, closet
       붙박이장 | Built-in wardrobe | 붙박이옷장
       주니어장 | Child’s wardrobe | 아기옷장, 어린이옷장, 유아용옷장, 주니어옷장, 쥬니어장 | 장롱
+      자개장 | Mother-of-pearl wardrobe | 자개농, 삼층장 | 장롱
+      시스템 옷장 | Modular wardrobe | 드레스룸장, 시스템장
     `,
   },
   {
@@ -45,7 +47,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     items: `
       서랍장 | Chest of drawers | 옷서랍장, 단스, dresser, drawers
       플라스틱 서랍장 | Plastic drawers | | 서랍장
-      화장대 | Dressing table | 경대, vanity, 화장대수납장
+      화장대 | Dressing table | 경대, vanity, 화장대수납장, 파우더장, 좌식화장대
     `,
   },
   {
@@ -72,11 +74,11 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'bedding',
     items: `
-      이불 | Duvet | comforter, quilt
+      이불 | Duvet | comforter, quilt, 양모이불, 명주이불, 헌이불, 밍크이불
       솜이불 | Cotton-filled duvet | 목화솜이불, 겨울이불, 차렵이불 | 이불
       오리털 이불 | Down duvet | 거위털이불, 구스이불 | 이불
       극세사 이불 | Microfiber duvet | | 이불
-      요 | Floor mattress | 솜요, 보료
+      요 | Floor mattress | 솜요, 보료, 목화솜요, 이부자리
       토퍼 | Mattress topper | 토퍼매트리스, 매트리스토퍼, 접이식매트리스
       고무 매트 | Rubber mat | 매트, 바닥매트, 코일매트, 의자매트
       침구 | Bedding | 침구류
@@ -86,7 +88,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     method: 'fabric',
     conditions: ['tooLarge'],
     items: `
-      베개 | Pillow | 배게, 베게, 배개
+      베개 | Pillow | 배게, 베게, 배개, 경추베개, 메밀베개, 목침, 필로우
       라텍스 베개 | Latex pillow | 메모리폼베개 | 베개
       바디필로우 | Body pillow
       목베개 | Neck pillow | 목쿠션
@@ -112,7 +114,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'heatedBedding',
     items: `
-      전기장판 | Electric heating mat | 전기매트, 온열매트, 탄소매트, 카본매트
+      전기장판 | Electric heating mat | 전기매트, 온열매트, 탄소매트, 카본매트, 전기온돌, 전기온돌매트, 전기카펫, 온열시트
       전기담요 | Electric blanket | 전기요
       온수매트 | Heated water mat | 온수장판, 온수매트보일러
       옥매트 | Jade heating mat | 옥장판, 황토매트, 옥돌매트, 황토장판, 숯장판, 자석요
@@ -128,7 +130,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'general',
     items: `
-      습기 제거제 | Moisture absorber | 제습제, 물먹는하마, 염화칼슘
+      습기 제거제 | Moisture absorber | 제습제, 물먹는하마, 염화칼슘, 제설제, 옷장제습제
       좀약 | Mothballs | 나프탈렌, 방충제
       귀마개 | Earplugs | 이어플러그
     `,
@@ -140,6 +142,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'houseware',
     conditions: ['tooLargeToRecycle'],
-    items: '리빙박스 | Storage box | 수납함, 정리함, 수납박스, 플라스틱상자',
+    items:
+      '리빙박스 | Storage box | 수납함, 정리함, 수납박스, 플라스틱상자, 플라스틱박스, 정리박스, 옷정리함, 장난감정리함',
   },
 ];

@@ -12,6 +12,7 @@ import { KITCHEN_ITEMS } from './kitchen.ts';
 import { LIVING_ROOM_ITEMS } from './living-room.ts';
 import { PACKAGING_ITEMS } from './packaging.ts';
 import { REPAIRS_AND_CAR_ITEMS } from './repairs-and-car.ts';
+import { SEASONINGS_AND_DRINKS_ITEMS } from './seasonings-and-drinks.ts';
 import { SPORTS_AND_HOBBIES_ITEMS } from './sports-and-hobbies.ts';
 import { STUDY_ITEMS } from './study.ts';
 import { UTILITY_ROOM_ITEMS } from './utility-room.ts';
@@ -33,4 +34,5 @@ export const ITEM_GROUPS: ItemGroup[] = [
   ...REPAIRS_AND_CAR_ITEMS,
   ...PACKAGING_ITEMS,
   ...FOOD_ITEMS,
+  ...SEASONINGS_AND_DRINKS_ITEMS,
 ];

@@ -25,25 +25,33 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       흔들의자 | Rocking chair | | 의자
       안락의자 | Armchair | 암체어 | 의자
       좌식 의자 | Floor chair | 앉은뱅이의자 | 의자
-      스툴 | Stool | 보조의자, 바의자, 소파스툴, 소파용스툴, 쇼파스툴, ottoman
+      스툴 | Stool | 보조의자, 바의자, 소파스툴, 소파용스툴, 쇼파스툴, ottoman, 스툴의자, 오토만, 화장대의자
       벤치 | Bench | 장의자, 긴의자
       피아노 의자 | Piano bench | | 의자
+      미용 의자 | Salon chair | 미용실의자, 이발의자, 샴푸의자, 미용실샴푸의자
     `,
   },
   {
     method: 'furniture',
     saleCategory: 'other_furniture',
     items: `
-      거실장 | TV stand | TV장, 티비장, TV받침대, TV받침, TV다이, 티비다이, TV장식장, TV거실장, TV대, 텔레비전받침대, 텔레비전받침, 텔레비전대, 거실장식장
-      장식장 | Display cabinet | 진열장, 진열대, 그릇장, 장식대, 쇼케이스
+      거실장 | TV stand | TV장, 티비장, TV받침대, TV받침, TV다이, 티비다이, TV장식장, TV거실장, TV대, 텔레비전받침대, 텔레비전받침, 텔레비전대, 거실장식장, 티비진열장, TV진열대, 텔레비전장, 텔레비전장식장, 티비받침대
+      장식장 | Display cabinet | 진열장, 진열대, 그릇장, 장식대, 쇼케이스, 유리진열장, 유리장식장, 영업용진열장, 와인장
       문갑 | Low chest
       탁자 | Table | 테이블
       소파 테이블 | Coffee table | 거실테이블, 거실용탁자, 응접탁자, 응접테이블, 티테이블, 차탁자, 쇼파테이블, 쇼파탁자, 소파탁자, 응접소파테이블 | 탁자
       콘솔 | Console table | 콘솔테이블
-      오디오장 | Audio rack | 오디오장식장, 오디오케이스, 오디오받침대
+      오디오장 | Audio rack | 오디오장식장, 오디오케이스, 오디오받침대, 전축케이스, 전축함
       수납장 | Storage cabinet | 다용도장, 틈새장
       선반 | Shelving unit | 선반장, 벽선반, 앵글, 철제선반, 렉, rack
       공간박스 | Cube shelf | 칼라박스, 컬러박스
+      코너장 | Corner cabinet | | 장식장
+      CD장 | CD rack | CD장식장, 시디장
+      좌탁 | Low table | 좌식탁자, 좌식테이블, 거실좌탁 | 탁자
+      카운터 | Counter | 계산대, 안내데스크, 안내카운터
+      교탁 | Lectern | 강대상, 강연대, 연설대, 학교교탁
+      매대 | Sales stand | 행사매대, 가판대
+      작업대 | Workbench | 공구대, 제도대, 제도판
     `,
   },
   {
@@ -62,10 +70,12 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       병풍 | Folding screen
       괘종시계 | Grandfather clock | 스탠드시계
       블라인드 | Window blind | 버티컬, 롤스크린, 블라인더, 버티칼
-      커튼봉 | Curtain rod | 커튼레일, 커텐봉
-      조명기구 | Light fixture | 전등, 등기구, 거실등, 천장등, 샹들리에, 형광등틀, 형광등기구, 전등틀
+      커튼봉 | Curtain rod | 커튼레일, 커텐봉, 커튼지지대
+      조명기구 | Light fixture | 전등, 등기구, 거실등, 천장등, 샹들리에, 형광등틀, 형광등기구, 전등틀, 조명, 일반조명, 펜던트조명, 레일조명, 식탁등, 방등, 형광등케이스, 실내조명등기구
       인공 폭포 | Indoor fountain | 실내분수, 물레방아
       제기함 | Ancestral rite chest | 목기함
+      대형 인형 | Large stuffed toy | 대형곰인형 | 인형
+      TV 거치대 | TV mount | TV스탠드, 티비거치대, 벽걸이브라켓
     `,
   },
   {
@@ -115,15 +125,15 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
   {
     method: 'general',
     items: `
-      양초 | Candle | 초, 향초, 캔들
+      양초 | Candle | 초, 향초, 캔들, 소이캔들, 밀랍초
       향 | Incense | 인센스, 모기향
-      조화 | Artificial flower | 인조꽃, 가짜꽃
-      디퓨저 스틱 | Diffuser reed | 리드스틱
+      조화 | Artificial flower | 인조꽃, 가짜꽃, 비누꽃, 인조식물, 조화화분
+      디퓨저 스틱 | Diffuser reed | 리드스틱, 디퓨저막대, 디퓨저리드
       고체 방향제 | Solid air freshener | 방향제, 탈취제, 석고방향제
-      풍선 | Balloon | 고무풍선, 은박풍선
+      풍선 | Balloon | 고무풍선, 은박풍선, 헬륨풍선, 호일풍선
       리본 | Ribbon | 포장끈, 선물끈
-      파티 용품 | Party decorations | 가랜드, 고깔모자, 파티커튼, 반짝이, 글리터
-      리스 | Wreath | 크리스마스장식, 트리장식
+      파티 용품 | Party decorations | 가랜드, 고깔모자, 파티커튼, 반짝이, 글리터, 인공눈
+      리스 | Wreath | 크리스마스장식, 트리장식, 오너먼트볼, 크리스마스리스, 산타모자
       의자 발 커버 | Chair leg cap | 소음방지패드, 모서리보호대
       생일 초 | Birthday candle | 티라이트, 파라핀양초
       부적 | Paper charm
@@ -149,7 +159,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
     method: 'ceramic',
     conditions: ['tooLargeForSack'],
     items: `
-      도자기 | Pottery | 도자기류, 사기, ceramics
+      도자기 | Pottery | 도자기류, 사기, ceramics, 사기인형, 도자기인형, 청자, 백자, 유골함
       꽃병 | Vase | 화병
       석고상 | Plaster figure | 석고, 조각상
       재떨이 | Ashtray
@@ -160,7 +170,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
     items: `
       스노볼 | Snow globe | 스노우볼
       모래시계 | Hourglass
-      백열전구 | Incandescent bulb | 백열등, 전구, 꼬마전구, light bulb
+      백열전구 | Incandescent bulb | 백열등, 전구, 꼬마전구, light bulb, 필라멘트전구, 에디슨전구, 크립톤전구, 점등관
       할로겐 전구 | Halogen bulb | 할로겐램프
       깨진 형광등 | Broken fluorescent lamp
     `,
@@ -168,9 +178,10 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
   {
     method: 'lamp',
     items: `
-      형광등 | Fluorescent lamp | 폐형광등, 직관형형광등, 환형형광등, 원형형광등, 조명제품, 폐조명
+      형광등 | Fluorescent lamp | 폐형광등, 직관형형광등, 환형형광등, 원형형광등, 조명제품, 폐조명, 형광램프, 형광전구, 자외선램프, 살균램프
       삼파장 전구 | Compact fluorescent bulb | 삼파장램프, 콤팩트형형광등, 안정기내장형램프
       LED 전구 | LED bulb | 엘이디전구, LED램프, LED등, LED형광등, LED조명
+      수은등 | Mercury vapor lamp | 나트륨등, 메탈할라이드램프, HID램프
     `,
   },
   { method: 'liquid', items: '디퓨저 | Reed diffuser | 디퓨저액, 아로마오일' },
@@ -178,28 +189,28 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
     method: 'flammable',
     items: `
       라이터 | Lighter | 일회용라이터, 가스라이터
-      성냥 | Matches
-      담배꽁초 | Cigarette butt | 담배, 꽁초, 담뱃재
-      폭죽 | Fireworks | 불꽃놀이, 스파클라
+      성냥 | Matches | 성냥갑
+      담배꽁초 | Cigarette butt | 담배, 꽁초, 담뱃재, 담배필터, 담뱃잎
+      폭죽 | Fireworks | 불꽃놀이, 스파클라, 파티폭죽
     `,
   },
   {
     method: 'reusableGoods',
     conditions: ['allMetal', 'allPlastic', 'ceramicOrGlass'],
     items: `
-      장식품 | Ornament | 인테리어소품, 기념품, 오너먼트
+      장식품 | Ornament | 인테리어소품, 기념품, 오너먼트, 조개장식, 목각인형, 장식, 하회탈, 마그네틱장식
       트로피 | Trophy | 상패, 감사패
       저금통 | Piggy bank | 돼지저금통
       촛대 | Candle holder | 캔들홀더, 향꽂이, 향로
       탁상 액자 | Desk photo frame | 미니액자, 아크릴액자
       풍경 | Wind chime | 도어벨, 드림캐처, 썬캐처
-      종교 용품 | Religious item | 십자가, 불상, 묵주, 염주, 성모상
+      종교 용품 | Religious item | 십자가, 불상, 묵주, 염주, 성모상, 연등, 위패, 미사보
     `,
   },
   {
     method: 'bulkyItem',
     conditions: ['fitsInBag', 'allMetal', 'allPlastic', 'mixedMaterials'],
-    items: '액자 | Picture frame | 사진액자, 그림액자, 결혼액자, 표구',
+    items: '액자 | Picture frame | 사진액자, 그림액자, 결혼액자, 표구, 사진틀, 영정사진, 가족사진',
   },
   {
     method: 'houseware',

@@ -5,7 +5,7 @@ export const STUDY_ITEMS: ItemGroup[] = [
     method: 'furniture',
     saleCategory: 'desk',
     items: `
-      책상 | Desk | 사무용책상, 학생책상
+      책상 | Desk | 사무용책상, 학생책상, 책상세트, 일체형책상, 데스크
       컴퓨터 책상 | Computer desk | 컴퓨터용책상 | 책상
       좌식 책상 | Floor desk | 앉은뱅이책상 | 책상
       독서실 책상 | Study carrel | | 책상
@@ -31,9 +31,9 @@ export const STUDY_ITEMS: ItemGroup[] = [
     saleCategory: 'other_furniture',
     items: `
       캐비닛 | Metal cabinet | 캐비넷, 케비넷, 케비닛, 철제캐비닛, 사무용캐비닛, 철제캐비넷
-      파일 캐비닛 | Filing cabinet | 파일캐비넷, 화일캐비닛, 화일캐비넷, 서류함 | 캐비닛
+      파일 캐비닛 | Filing cabinet | 파일캐비넷, 화일캐비닛, 화일캐비넷, 서류함, 파일케비넷, 화일케비넷, 서류캐비넷 | 캐비닛
       사물함 | Locker | 락커, 로커
-      회의용 탁자 | Conference table | 회의테이블, 회의용테이블, 회의탁자
+      회의용 탁자 | Conference table | 회의테이블, 회의용테이블, 회의탁자, 회의실탁자, 회의용책상
       파티션 | Office partition | 칸막이, 칸막이판넬, 칸막이패널, 책상칸막이
       책상 상판 | Desktop board
       책상 서랍 | Desk pedestal | 이동식서랍, 이동서랍
@@ -45,15 +45,15 @@ export const STUDY_ITEMS: ItemGroup[] = [
     conditions: ['fitsInBag'],
     items: `
       칠판 | Blackboard | 흑판
-      화이트보드 | Whiteboard | 백판 | 칠판
+      화이트보드 | Whiteboard | 백판, 화이트칠판, 화이트보드판 | 칠판
       게시판 | Notice board | 코르크보드, 타공판
     `,
   },
   {
     method: 'book',
     items: `
-      책 | Book | 도서, 헌책, 서적, 소설책, 책자
-      교과서 | Textbook | 참고서, 문제집, 전공책, 학습지
+      책 | Book | 도서, 헌책, 서적, 소설책, 책자, 양장본, 단행본, 시집, 문고본, 족보, 요리책
+      교과서 | Textbook | 참고서, 문제집, 전공책, 학습지, 수험서, 자습서, 교재, 워크북
       동화책 | Children’s book | 그림책, 전집
       만화책 | Comic book
       사전 | Dictionary | 백과사전
@@ -65,15 +65,15 @@ export const STUDY_ITEMS: ItemGroup[] = [
     items: `
       종이 | Paper | 폐지, 종이류
       신문 | Newspaper | 신문지
-      잡지 | Magazine | 카탈로그, 잡지책
-      복사 용지 | Printer paper | A4용지, 이면지, 서류, 복사지, 인쇄용지, 문서
-      공책 | Notebook | 노트, 스프링노트, 연습장
+      잡지 | Magazine | 카탈로그, 잡지책, 카탈록, 월간지, 사보, 도록
+      복사 용지 | Printer paper | A4용지, 이면지, 서류, 복사지, 인쇄용지, 문서, A4, 프린트물, 인쇄물, 유인물, 프린터용지, 백상지, 재생지, 팩스용지
+      공책 | Notebook | 노트, 스프링노트, 연습장, 스프링공책, 필기노트, 오답노트
       수첩 | Pocket notebook | 다이어리
       스케치북 | Sketchbook | 도화지
-      달력 | Calendar | 탁상달력, 캘린더
-      전단지 | Flyer | 광고지, 팸플릿, 팜플렛, 리플릿, 브로슈어
-      편지 봉투 | Envelope | 서류봉투, 우편물, 우편봉투
-      편지지 | Letter paper | 엽서, 메모지, 편지
+      달력 | Calendar | 탁상달력, 캘린더, 벽걸이달력, 카렌다, 일력
+      전단지 | Flyer | 광고지, 팸플릿, 팜플렛, 리플릿, 브로슈어, 전단, 팜플릿, 리플렛, 찌라시, 카달로그, 광고전단
+      편지 봉투 | Envelope | 서류봉투, 우편물, 우편봉투, 대봉투, 각대봉투, 창봉투
+      편지지 | Letter paper | 엽서, 메모지, 편지, 쪽지, 메모장, 메모패드
       설명서 | Instruction manual | 사용설명서
       종이 그림 | Drawing on paper | 그림, 습작
       상장 | Certificate | 졸업장, 시험지, 원고지, 악보, 지도
@@ -94,17 +94,17 @@ export const STUDY_ITEMS: ItemGroup[] = [
   {
     method: 'treatedPaper',
     items: `
-      영수증 | Receipt | 감열지, 카드전표, 번호표
-      사진 | Photograph | 인화지, 폴라로이드
-      코팅지 | Laminated paper | 코팅종이, 코팅된종이
+      영수증 | Receipt | 감열지, 카드전표, 번호표, 전표, 대기표, 순번대기표, ATM명세표
+      사진 | Photograph | 인화지, 폴라로이드, 증명사진, 초음파사진, 즉석사진
+      코팅지 | Laminated paper | 코팅종이, 코팅된종이, 코팅전단지, 아트지, 유광지
       명함 | Business card
       포스트잇 | Sticky note | 접착메모지, 점착식메모지, 점착메모지, 인덱스
-      스티커 | Sticker | 라벨지, 시트지
+      스티커 | Sticker | 라벨지, 시트지, 우표, 띠부씰, 견출지
       색종이 | Colored paper | 색지
-      한지 | Korean paper | 화선지, 창호지, 습자지
-      먹지 | Carbon paper
+      한지 | Korean paper | 화선지, 창호지, 습자지, 닥종이, 지방, 문종이, 순지
+      먹지 | Carbon paper | 카본지, 감압지, 등사지
       파쇄지 | Shredded paper | 파쇄종이, 세단지
-      청첩장 | Greeting card | 연하장, 축하카드
+      청첩장 | Greeting card | 연하장, 축하카드, 초대장, 크리스마스카드, 생일카드
       복권 | Lottery ticket | 로또용지, 티켓, 승차권
       포토 카드 | Photo card | 트레이딩카드, 포켓몬카드, 스티커사진
       트레이싱지 | Tracing paper | 이형지, 스티커뒷면, 방수종이, 합성지
@@ -117,13 +117,13 @@ export const STUDY_ITEMS: ItemGroup[] = [
   {
     method: 'mixedMaterial',
     items: `
-      볼펜 | Ballpoint pen | 펜, 볼펜심, 필기구
-      샤프 | Mechanical pencil | 샤프펜슬, 샤프심
-      사인펜 | Felt-tip pen | 싸인펜, 매직, 네임펜, 보드마카, 마커, 유성펜, 마커펜, 마카펜, 유성매직, 수성펜, 붓펜
+      볼펜 | Ballpoint pen | 펜, 볼펜심, 필기구, 젤펜, 중성펜, 리필심, 펜촉, 펜뚜껑
+      샤프 | Mechanical pencil | 샤프펜슬, 샤프심, 샤프심통
+      사인펜 | Felt-tip pen | 싸인펜, 매직, 네임펜, 보드마카, 마커, 유성펜, 마커펜, 마카펜, 유성매직, 수성펜, 붓펜, 마카, 보드마커, 플러스펜, 컴퓨터용사인펜
       형광펜 | Highlighter
       만년필 | Fountain pen
-      수정 테이프 | Correction tape | 수정액, 화이트
-      도장 | Name stamp | 인주, 스탬프
+      수정 테이프 | Correction tape | 수정액, 화이트, 수정펜
+      도장 | Name stamp | 인주, 스탬프, 스탬프패드, 고무인, 인감, 잉크패드, 도장케이스, 도장집
       붓 | Paintbrush | 페인트붓, 서예붓, 페인트롤러
       돋보기 | Magnifying glass | 확대경
     `,
@@ -132,30 +132,31 @@ export const STUDY_ITEMS: ItemGroup[] = [
     method: 'mixedMaterial',
     conditions: ['allPaper'],
     items: `
-      앨범 | Photo album | 사진첩, 졸업앨범
-      바인더 | Ring binder | 파일, 서류철, 클립보드
+      앨범 | Photo album | 사진첩, 졸업앨범, 포토북, 포토앨범, 우표첩, 콜렉트북
+      바인더 | Ring binder | 파일, 서류철, 클립보드, 화일, 링바인더, 스크랩북
       상장 케이스 | Certificate holder | 결재판, 상장커버, 메뉴판, 하드커버
     `,
   },
   {
     method: 'mixedMaterial',
     conditions: ['allMetal'],
-    items: '스테이플러 | Stapler | 호치키스, 호치케스, 펀치',
+    items:
+      '스테이플러 | Stapler | 호치키스, 호치케스, 펀치, 스템플러, 스태플러, 제침기, 타카, 펀칭기',
   },
   {
     method: 'general',
     items: `
-      연필 | Pencil | 색연필
-      크레파스 | Crayon | 크레용, 파스텔
+      연필 | Pencil | 색연필, 몽당연필, 연필밥
+      크레파스 | Crayon | 크레용, 파스텔, 오일파스텔, 파스넷
       분필 | Chalk
-      물감 | Art paint | 수채화물감, 아크릴물감, 포스터물감
+      물감 | Art paint | 수채화물감, 아크릴물감, 포스터물감, 유화물감, 물감튜브, 과슈, 글라스데코, 젯소
       딱풀 | Glue stick | 풀, 물풀, 글루건심
-      테이프 | Adhesive tape | 박스테이프, 스카치테이프, 투명테이프, 양면테이프, 청테이프, 종이테이프, 절연테이프
-      자석 | Magnet | 냉장고자석, 마그넷
+      테이프 | Adhesive tape | 박스테이프, 스카치테이프, 투명테이프, 양면테이프, 청테이프, 종이테이프, 절연테이프, 셀로판테이프, OPP테이프, 덕트테이프, 전기테이프
+      자석 | Magnet | 냉장고자석, 마그넷, 자석홀더
       셀로판지 | Cellophane | OHP필름, 코팅필름
       레진 | Cured resin | 레진공예품, 실링왁스, 파라핀
-      공예 재료 | Craft supplies | 펠트, 모루, 수수깡, 폼폼이, 스팽글
-      목탄 | Drawing charcoal | 콩테, 연필심
+      공예 재료 | Craft supplies | 펠트, 모루, 수수깡, 폼폼이, 스팽글, 폼클레이, 솜방울, 눈알스티커, EVA폼, 매듭끈, 라탄줄
+      목탄 | Drawing charcoal | 콩테, 연필심, 먹
       3D 프린터 필라멘트 | 3D printer filament | 필라멘트
       골무 | Thimble | 연필그립, 연필캡
       제본 링 | Binding comb | 제본스프링, 카드링
@@ -183,7 +184,7 @@ export const STUDY_ITEMS: ItemGroup[] = [
   {
     method: 'sharp',
     items: `
-      커터칼 | Box cutter | 칼날, 커터날, 조각칼, 문구용칼
+      커터칼 | Box cutter | 칼날, 커터날, 조각칼, 문구용칼, 커터, 컷터칼, 아트나이프, 종이재단기, 재단기
       압정 | Thumbtack | 압핀, 핀, 시침핀
       송곳 | Awl
     `,
@@ -191,18 +192,18 @@ export const STUDY_ITEMS: ItemGroup[] = [
   {
     method: 'metal',
     items: `
-      클립 | Paper clip | 더블클립, 집게클립, 스테이플러심
+      클립 | Paper clip | 더블클립, 집게클립, 스테이플러심, 호치키스심, 스템플러심, 철심, 할핀, 바인더클립
       북엔드 | Bookend | 책받침대
     `,
   },
   { method: 'reusableGoods', items: '지구본 | Globe' },
   { method: 'liquid', items: '잉크 | Ink | 먹물' },
-  { method: 'ceramic', items: '벼루 | Inkstone | 문진' },
+  { method: 'ceramic', items: '벼루 | Inkstone | 문진, 연적' },
   {
     method: 'houseware',
     items: `
       연필꽂이 | Pen holder | 펜꽂이, 명함꽂이
-      화구통 | Drawing tube | 도면통, 미술팔레트, 물감팔레트
+      화구통 | Drawing tube | 도면통, 미술팔레트, 물감팔레트, 붓통, 유화나이프, 페인팅나이프
     `,
   },
   {
@@ -210,10 +211,10 @@ export const STUDY_ITEMS: ItemGroup[] = [
     conditions: ['allMetal', 'allPlastic'],
     items: `
       필통 | Pencil case
-      자 | Ruler | 플라스틱자, 삼각자, 각도기
+      자 | Ruler | 플라스틱자, 삼각자, 각도기, 쇠자, 모양자, T자, 분도기
       책갈피 | Bookmark | 책받침
       연필깎이 | Pencil sharpener
-      명찰 | Name tag | 사원증, 배지, 뱃지
+      명찰 | Name tag | 사원증, 배지, 뱃지, 이름표, 네임택, 목걸이명찰, 핀버튼
       컴퍼스 | Drawing compass | 콤파스, 나침반
       테이프 디스펜서 | Tape dispenser | 테이프커터
     `,
@@ -233,8 +234,11 @@ export const STUDY_ITEMS: ItemGroup[] = [
   {
     method: 'plasticGoods',
     items:
-      '클리어 파일 | Plastic folder | L자파일, 아코디언파일, 플라스틱파일, 파일케이스, 쫄대파일, 파일속지, 포켓홀더, 클리어홀더, 명함첩, 카드슬리브',
+      '클리어 파일 | Plastic folder | L자파일, 아코디언파일, 플라스틱파일, 파일케이스, 쫄대파일, 파일속지, 포켓홀더, 클리어홀더, 명함첩, 카드슬리브, 클리어화일, 투명파일, 비닐파일, 엘홀더, 포토카드홀더, 탑로더, 카드홀더',
   },
-  { method: 'personalRecord', items: '신분증 | ID card | 여권, 면허증, 학생증' },
+  {
+    method: 'personalRecord',
+    items: '신분증 | ID card | 여권, 면허증, 학생증, 주민등록증, 운전면허증',
+  },
   { method: 'glassware', items: '비커 | Beaker | 시험관, 플라스크, 유리빨대' },
 ];

@@ -71,4 +71,21 @@ export const FOOD_METHODS = {
       FOOD_BIN_STEP,
     ],
   },
+  liquidFood: {
+    wasteType: 'food',
+    summary: [
+      '건더기만 음식물쓰레기로 버리고, 액체는 물과 함께 조금씩 흘려보내요.',
+      'Put the solids in food waste, and rinse the liquid down the sink a little at a time.',
+    ],
+    steps: [
+      [
+        '위에 뜬 기름은 휴지로 걷어 종량제봉투에 버려요.',
+        'Skim off any oil with tissue and put that in a standard trash bag.',
+      ],
+      [
+        '체에 거른 건더기는 음식물로, 빈 용기는 헹궈서 재질에 맞게 버려요.',
+        'Strain the solids into food waste. Rinse and recycle the container.',
+      ],
+    ],
+  },
 } satisfies Record<string, DisposalMethod>;

@@ -212,6 +212,19 @@ export const GENERAL_METHODS = {
       BAG_STEP,
     ],
   },
+  dryIce: {
+    wasteType: 'general',
+    summary: [
+      '바람이 통하는 곳에 두면 저절로 사라져요. 포장만 종량제봉투에 버려요.',
+      'Let it evaporate in a ventilated place, then put only its wrapper in a standard trash bag.',
+    ],
+    steps: [
+      [
+        '맨손으로 만지거나 밀폐 용기, 변기, 싱크대에 넣지 않아요.',
+        'Never touch it with bare hands, or put it in a sealed container, toilet or sink.',
+      ],
+    ],
+  },
   flammable: {
     wasteType: 'general',
     summary: [

@@ -77,4 +77,21 @@ export const HAZARDOUS_METHODS = {
       ],
     ],
   },
+  asbestos: {
+    wasteType: 'hazardous',
+    summary: [
+      '석면이 들어 있을 수 있어요. 직접 뜯지 말고 시·군·구청 환경 부서에 문의해요.',
+      'It may contain asbestos. Leave it in place and ask your district’s environment office.',
+    ],
+    steps: [
+      [
+        '자르거나 부수지 않아요. 종량제봉투나 마대, 공사장 생활폐기물로는 버릴 수 없어요.',
+        'Do not cut or break it. It cannot go in a trash bag, a sack or construction waste.',
+      ],
+      [
+        '석면 해체·제거 업체에 맡겨요. 주택 슬레이트는 철거비를 지원하는 지역이 많아요.',
+        'Hire a registered asbestos contractor. Many districts subsidize removal from homes.',
+      ],
+    ],
+  },
 } satisfies Record<string, DisposalMethod>;

@@ -155,6 +155,20 @@ export const RECYCLABLE_METHODS = {
     ],
     conditions: ['soiled', 'mixedMaterials'],
   },
+  drink: {
+    wasteType: 'recyclable',
+    summary: [
+      '남은 음료는 싱크대에 비우고 용기를 재질에 맞게 분리배출해요.',
+      'Pour what is left down the sink, and recycle the container by its material.',
+    ],
+    steps: [
+      RINSE_STEP,
+      [
+        '라벨과 빨대를 떼고 캔, 유리병, 페트병, 비닐로 나눠 내놓아요.',
+        'Remove the label and straw, and sort it as a can, glass, PET or film.',
+      ],
+    ],
+  },
   houseware: {
     wasteType: 'recyclable',
     summary: [
