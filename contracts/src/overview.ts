@@ -20,6 +20,7 @@ export const QUEUE_NAMES = [
   'settlements',
   'missingPayouts',
   'dictionarySuggestions',
+  'deletionRequests',
 ] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
 

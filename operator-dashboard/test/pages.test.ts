@@ -12,6 +12,7 @@ const PAGES_WITHOUT_DIALOG = [
   '/settlements/',
   '/district-totals/',
   '/fees/?q=서울',
+  '/deletion-requests/',
   '/audit-log/',
   '/settings/',
 ];

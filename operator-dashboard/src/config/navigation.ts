@@ -21,6 +21,7 @@ import {
   TruckIcon,
   Undo2Icon,
   UsersIcon,
+  UserXIcon,
   WalletIcon,
 } from 'lucide-react';
 import type * as korean from '../localization/ko';
@@ -125,6 +126,12 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
   {
     name: 'administration',
     items: [
+      {
+        name: 'deletionRequests',
+        href: '/deletion-requests/',
+        icon: UserXIcon,
+        queues: [{ name: 'deletionRequests' }],
+      },
       { name: 'accounts', href: '/accounts/', icon: UsersIcon },
       { name: 'auditLog', href: '/audit-log/', icon: ScrollTextIcon },
       { name: 'settings', href: '/settings/', icon: SettingsIcon },

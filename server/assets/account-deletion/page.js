@@ -5,10 +5,7 @@ const REQUEST_TIMEOUT_MS = 20_000;
 const errorMessages = JSON.parse(document.querySelector('[data-errors]').dataset.errors);
 const phoneInput = document.querySelector('#phone');
 const codeInput = document.querySelector('#code');
-const amountFormat = new Intl.NumberFormat(document.documentElement.lang, {
-  style: 'currency',
-  currency: 'KRW',
-});
+const numberFormat = new Intl.NumberFormat(document.documentElement.lang);
 
 /** Throws an error whose message is the API's error code. */
 async function postJson(path, body) {
@@ -66,7 +63,7 @@ async function confirmDeletion() {
   for (const row of document.querySelectorAll('[data-amount]')) {
     const amountKrw = summary[row.dataset.amount];
     row.hidden = amountKrw === 0;
-    row.querySelector('strong').textContent = amountFormat.format(amountKrw);
+    row.querySelector('span').textContent = numberFormat.format(amountKrw);
   }
   const result = document.querySelector('#result');
   document.querySelector('#request').remove();

@@ -1,10 +1,6 @@
-import { createHash } from 'node:crypto';
+import { toHashSource } from '../http/hash-source.ts';
 
 const INLINE_SCRIPT_PATTERN = /<script[^>]*>(.*?)<\/script>/gs;
-
-function toHashSource(script: string): string {
-  return `'sha256-${createHash('sha256').update(script).digest('base64')}'`;
-}
 
 /** A static page cannot carry a nonce, so the policy lists the hash of each of its inline scripts. */
 export function createContentSecurityPolicy(html: string): string {

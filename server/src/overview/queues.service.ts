@@ -31,6 +31,7 @@ const QUEUE_ROWS_SQL: Record<QueueName, string> = {
   settlements: `(${BALANCES_SQL}) balances WHERE "amountKrw" > 0`,
   missingPayouts: `payouts WHERE status = 'missing'`,
   dictionarySuggestions: `dictionary_suggestions WHERE status = 'pending'`,
+  deletionRequests: `deletion_requests WHERE status IN ('pending', 'failed')`,
 };
 
 const QUEUE_COUNT_COLUMNS = Object.entries(QUEUE_ROWS_SQL).map(

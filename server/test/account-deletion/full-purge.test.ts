@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { purgeAccount, requestDeletion } from '../support/account-deletion.ts';
 import { signInOperator } from '../support/accounts.ts';
-import { getSuccessBody } from '../support/api-client.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 import { TABLES_BY_DELETION_RULE } from './deletion-rules.ts';
 import { useEveryFeature } from './every-feature.ts';
@@ -19,11 +19,6 @@ const JOB_PATHS = {
   purchase: '/sale-listings',
   clothes: '/clothes-pickups',
 };
-
-async function listItems(user, path, query) {
-  const { items } = await getSuccessBody(user.apiClient.get(path, query));
-  return items;
-}
 
 /** Opens every record of a list, and returns the distinct response statuses. */
 async function openEveryRecord(user, path) {
@@ -58,6 +53,15 @@ describe('accounts that used every feature', () => {
       expect(await readRows(testContext, tableName)).not.toEqual([]);
     },
   );
+
+  it('queues jobs whose payloads hold the user id and no personal value', async () => {
+    const { resident, partner } = fixture;
+    const personalValues = [...resident.personalValues, ...partner.personalValues];
+    const payloadColumn = 'graphile_worker._private_jobs.payload';
+
+    expect(await findMatchingColumns(testContext, [resident.id])).toContain(payloadColumn);
+    expect(await findMatchingColumns(testContext, personalValues)).not.toContain(payloadColumn);
+  });
 
   it('stores each personal value where the search finds it', async () => {
     for (const value of [...fixture.resident.personalValues, ...fixture.partner.personalValues]) {

@@ -65,6 +65,7 @@ const RECORD_FACTORIES_BY_QUEUE = {
   },
   dictionarySuggestions: () =>
     resident.apiClient.post('/dictionary/suggestions', { name: '다듬잇돌' }),
+  deletionRequests: () => resident.apiClient.delete('/me'),
   stuckRefunds: async () => {
     const order = await createPaidOrder(testContext, resident);
     testContext.paymentGateway.setOutcomes({ refundOutcome: 'failed' });

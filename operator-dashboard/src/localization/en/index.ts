@@ -3,6 +3,7 @@ export * from './audit-log';
 export * from './carry-out';
 export * from './common';
 export * from './construction';
+export * from './deletion-requests';
 export * from './dictionary';
 export * from './donations';
 export * from './errors';

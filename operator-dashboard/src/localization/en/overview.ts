@@ -16,6 +16,7 @@ export const overview: typeof korean.overview = {
     settlements: 'Partners to pay',
     missingPayouts: 'Missing payouts',
     dictionarySuggestions: 'Item suggestions',
+    deletionRequests: 'Deletion requests',
   },
   statistics: 'Recent activity',
   period: 'Period',

@@ -44,6 +44,7 @@ export const navigation: typeof korean.navigation = {
   fees: 'Fee tables',
   dictionary: 'Dictionary',
   suggestions: 'Suggestions',
+  deletionRequests: 'Deletion requests',
   accounts: 'Operators',
   auditLog: 'Audit log',
   settings: 'Settings',

@@ -14,6 +14,7 @@ export const overview = {
     settlements: '정산할 파트너',
     missingPayouts: '미입금 신고',
     dictionarySuggestions: '품목 제안',
+    deletionRequests: '탈퇴 요청',
   },
   statistics: '최근 실적',
   period: '기간',

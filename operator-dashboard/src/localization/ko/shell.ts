@@ -42,6 +42,7 @@ export const navigation = {
   fees: '수수료표',
   dictionary: '분리배출 사전',
   suggestions: '품목 제안',
+  deletionRequests: '탈퇴 요청',
   accounts: '운영자 계정',
   auditLog: '감사 기록',
   settings: '설정',

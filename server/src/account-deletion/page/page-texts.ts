@@ -15,13 +15,13 @@ const KOREAN_TEXTS = {
         '결제한 금액은 결제한 수단으로 환불돼요. 아직 받지 못한 판매 대금이나 정산금이 있다면 받은 뒤에 탈퇴해 주세요.',
     },
     {
-      heading: '30일 안에 모두 지워요',
+      heading: '30일 안에 개인정보를 지워요',
       detail:
         '휴대폰 번호, 주소, 사진, 채팅을 삭제해요. 같은 번호로 새로 가입할 수는 있지만 복구할 수는 없어요.',
     },
     {
-      heading: '법이 정한 기록만 남아요',
-      detail: '결제 기록과 발급한 기부금 영수증은 계정과 분리해 5년간 보관해요.',
+      heading: '결제 기록과 영수증은 5년간 남아요',
+      detail: '법에 따라 계정과 분리해 보관해요.',
     },
   ],
   formTitle: '본인 확인',
@@ -40,6 +40,7 @@ const KOREAN_TEXTS = {
     { field: 'receivableKrw', label: '아직 받지 못한 대금' },
     { field: 'payableKrw', label: '고객에게 보내야 할 대금' },
   ],
+  currency: { prefix: '', suffix: '원' },
   support: '번호가 바뀌었거나 도움이 필요하면 고객센터로 연락해 주세요.',
   errors: {
     INVALID_PHONE: '휴대폰 번호를 확인해 주세요.',
@@ -77,9 +78,8 @@ const ENGLISH_TEXTS: typeof KOREAN_TEXTS = {
         'That includes your number, addresses, photos and chats. You can join again with the same number, but nothing can be restored.',
     },
     {
-      heading: 'Only what the law requires stays',
-      detail:
-        'Payment records and issued donation receipts are kept for five years, apart from the account.',
+      heading: 'Payments and receipts stay five years',
+      detail: 'The law requires it. They are kept apart from your account.',
     },
   ],
   formTitle: 'Confirm it’s you',
@@ -98,6 +98,7 @@ const ENGLISH_TEXTS: typeof KOREAN_TEXTS = {
     { field: 'receivableKrw', label: 'Still due to you' },
     { field: 'payableKrw', label: 'Still due to your customers' },
   ],
+  currency: { prefix: '₩', suffix: '' },
   support: 'If your number has changed or you need help, contact customer support.',
   errors: {
     INVALID_PHONE: 'Enter a Korean mobile number.',

@@ -1,0 +1,1 @@
+export { DeletionRequestsScreen as default } from '../../screens/deletion-requests/deletion-requests-screen';
