@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 // Jest's workers inherit these. The phone is in another time zone than Seoul and the API.
 process.env.TZ = 'Europe/London';
 // Without this, jest-expo replaces `fetch` with a mock that returns no body.
@@ -28,7 +32,7 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/global-setup.ts',
   globalTeardown: '<rootDir>/test/support/global-teardown.ts',
   // Each worker has its own API process and database.
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // The first test of a file also loads, and on a cold cache compiles, the app.
   testTimeout: 180_000,
 };

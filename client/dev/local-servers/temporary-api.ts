@@ -2,16 +2,17 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import getPort from 'get-port';
 import {
   dropDatabase,
   getDatabaseUrl,
   replaceDatabaseName,
 } from '../../../server/dev/databases.ts';
-import { findFreePort, type LocalServer, startServerProcess } from './server-process';
+import { type LocalServer, startServerProcess } from './server-process';
 
 /** Starts the development API on loopback, with sample data in a database that `stop` drops. */
 export async function startTemporaryApi(): Promise<LocalServer> {
-  const port = await findFreePort();
+  const port = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
   const databaseName = `holgabun_app_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);

@@ -1,14 +1,8 @@
 import { postJson, setApiSession } from '../../src/api/client';
 import { createClosableStorage, loadAccountStore } from '../../src/store/account-store';
+import { GANGNAM_ADDRESS } from '../support';
 import { createUser, type TestAccount } from '../support/api';
 import { dropNextResponse } from '../support/network';
-
-const ADDRESS = {
-  label: '집',
-  roadAddress: '서울특별시 강남구 테헤란로 152',
-  lat: 37.5,
-  lng: 127.0365,
-};
 
 /** Loads the account's stored values, as the app does when it starts. */
 async function startSession({ token, user }: TestAccount) {
@@ -18,7 +12,7 @@ async function startSession({ token, user }: TestAccount) {
 
 async function postWithLostResponse() {
   dropNextResponse('POST /addresses');
-  await expect(postJson('/addresses', ADDRESS)).rejects.toMatchObject({
+  await expect(postJson('/addresses', GANGNAM_ADDRESS)).rejects.toMatchObject({
     code: 'NETWORK_UNAVAILABLE',
   });
 }
@@ -34,7 +28,7 @@ it('creates one record when a submission is retried after a lost response and a 
   await postWithLostResponse();
   await startSession(account);
 
-  await postJson('/addresses', ADDRESS);
+  await postJson('/addresses', GANGNAM_ADDRESS);
 
   expect((await account.api.get('/addresses')).items).toHaveLength(1);
 });
@@ -42,15 +36,15 @@ it('creates one record when a submission is retried after a lost response and a 
 it('treats changed input as a new submission', async () => {
   await postWithLostResponse();
 
-  const address = await postJson('/addresses', { ...ADDRESS, label: '회사' });
+  const address = await postJson('/addresses', { ...GANGNAM_ADDRESS, label: '회사' });
 
   expect(address).toMatchObject({ label: '회사' });
 });
 
 it('treats the same input after a success as a new submission', async () => {
-  await postJson('/addresses', ADDRESS);
+  await postJson('/addresses', GANGNAM_ADDRESS);
 
-  await postJson('/addresses', ADDRESS);
+  await postJson('/addresses', GANGNAM_ADDRESS);
 
   expect((await account.api.get('/addresses')).items).toHaveLength(2);
 });

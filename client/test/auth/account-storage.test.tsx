@@ -1,41 +1,31 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { bookClothesPickup } from '../clothes/fixtures';
 import {
+  createResident,
   createUser,
-  getLatestSmsCode,
+  GANGNAM_ADDRESS,
   goOffline,
   holdNextResponse,
-  press,
+  pressControl,
+  readDeviceStorage,
   renderApp,
   restartApp,
   setApiReachable,
-  type TestAccount,
   typeText,
 } from '../support';
-import { bookClothesPickup } from '../support/clothes-pickups';
+import { signIn } from './form-steps';
 
 const OFFLINE_BANNER = '오프라인이에요. 저장된 내용을 보여 드려요.';
 
 async function signOut() {
-  await press('내 정보');
-  await press('로그아웃');
+  await pressControl('내 정보');
+  await pressControl('로그아웃');
   await screen.findByLabelText('휴대폰 번호');
 }
 
-async function signIn({ user }: TestAccount) {
-  await typeText('휴대폰 번호', user.phone);
-  await press('인증번호 받기');
-  await screen.findByLabelText('인증번호');
-  await typeText('인증번호', await getLatestSmsCode(user.phone));
-  await screen.findByText(new RegExp(`${user.displayName}님`));
-}
-
-async function readAllStoredText() {
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
-
 it('keeps a cached list across a restart after its refetch failed', async () => {
-  const account = await createUser();
+  const account = await createResident();
   await bookClothesPickup(account, 3);
   await renderApp({ account, url: '/activity' });
   await screen.findByText('헌옷 3봉투');
@@ -49,22 +39,23 @@ it('keeps a cached list across a restart after its refetch failed', async () => 
 });
 
 it("stores a response that arrives after sign-out in no account's cache", async () => {
-  const firstAccount = await createUser();
-  const secondAccount = await createUser({ displayName: '다음 사람' });
+  const firstAccount = await createResident();
+  const secondAccount = await createResident(GANGNAM_ADDRESS, { displayName: '다음 사람' });
   const firstPickup = await bookClothesPickup(firstAccount, 3);
   const secondPickup = await bookClothesPickup(secondAccount, 5);
   const heldResponse = holdNextResponse('GET /home');
   await renderApp({ account: firstAccount });
   const deliverResponse = await heldResponse;
   await signOut();
-  await signIn(secondAccount);
+  await signIn(secondAccount.user.phone);
+  await screen.findByText(/다음 사람님/);
   await screen.findByText('헌옷 5봉투');
 
   deliverResponse();
   goOffline();
   await restartApp();
 
-  const storedText = await readAllStoredText();
+  const storedText = await readDeviceStorage();
   expect(storedText).toContain(secondPickup.id);
   expect(storedText).not.toContain(firstPickup.id);
 });
@@ -82,15 +73,15 @@ it('leaves nothing of the account on the phone after sign-out', async () => {
   const account = await createUser();
   await renderApp({ account, url: '/settings/profile' });
   await typeText('이름 또는 별명', '쓰다 만 이름');
-  await press('뒤로');
+  await pressControl('뒤로');
 
   await signOut();
 
-  await waitFor(async () => expect(await readAllStoredText()).not.toContain(account.user.id));
+  await waitFor(async () => expect(await readDeviceStorage()).not.toContain(account.user.id));
 });
 
 it('starts with an empty cache when the stored data is corrupt', async () => {
-  const account = await createUser();
+  const account = await createResident();
   await bookClothesPickup(account, 3);
   await AsyncStorage.setItem(`account/${account.user.id}/query-cache`, '{"truncated');
   await AsyncStorage.setItem(`account/${account.user.id}/values`, '{"truncated');

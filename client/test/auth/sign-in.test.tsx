@@ -10,22 +10,12 @@ import {
   goOffline,
   holdNextResponse,
   moveClock,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   typeText,
 } from '../support';
-
-async function requestCode(phone: string) {
-  await typeText('휴대폰 번호', phone);
-  await press('인증번호 받기');
-  await screen.findByLabelText('인증번호');
-  return getLatestSmsCode(phone);
-}
-
-async function signIn(phone: string) {
-  await typeText('인증번호', await requestCode(phone));
-}
+import { requestCode, signIn } from './form-steps';
 
 function getIncorrectCode(code: string) {
   return code === '000000' ? '000001' : '000000';
@@ -36,8 +26,8 @@ it('takes a new user through the code and onboarding to Home', async () => {
 
   await signIn(createPhoneNumber());
   await typeText('이름 또는 별명', '새이웃');
-  await press(/만 14세 이상/);
-  await press('시작하기');
+  await pressControl(/만 14세 이상/);
+  await pressControl('시작하기');
 
   expect(await screen.findByText(/새이웃님/)).toBeOnTheScreen();
 });
@@ -47,7 +37,7 @@ it('does not finish onboarding without consent', async () => {
   await signIn(createPhoneNumber());
 
   await typeText('이름 또는 별명', '새이웃');
-  await press('시작하기');
+  await pressControl('시작하기');
 
   expect(await screen.findByText('꼭 필요한 항목이에요.')).toBeOnTheScreen();
   expect(getPathname()).toBe('/onboarding');
@@ -57,7 +47,7 @@ it('shows an error beside a landline number and keeps it, formatted', async () =
   await renderApp();
 
   await typeText('휴대폰 번호', '0212345678');
-  await press('인증번호 받기');
+  await pressControl('인증번호 받기');
 
   expect(await screen.findByText('휴대폰 번호를 다시 확인해 주세요.')).toBeOnTheScreen();
   expect(screen.getByLabelText('휴대폰 번호')).toHaveDisplayValue('02-1234-5678');
@@ -93,7 +83,7 @@ it('signs in with a new code after the first one expired', async () => {
   await typeText('인증번호', expiredCode);
   await screen.findByText('인증번호가 만료됐어요. 새 인증번호를 받아 주세요.');
 
-  await press('인증번호 다시 받기');
+  await pressControl('인증번호 다시 받기');
   await screen.findByText('새 인증번호를 보냈어요');
   await typeText('인증번호', await getLatestSmsCode(user.phone));
 
@@ -105,7 +95,7 @@ it('offers a retry when the code request times out', async () => {
   void holdNextResponse('POST /auth/request-code');
 
   await typeText('휴대폰 번호', createPhoneNumber());
-  await press('인증번호 받기');
+  await pressControl('인증번호 받기');
 
   expect(await screen.findByText('응답이 늦어지고 있어요. 다시 시도해 주세요.')).toBeOnTheScreen();
   expect(await screen.findByLabelText('다시 시도')).toBeEnabled();
@@ -163,7 +153,7 @@ it('revokes the token on sign-out', async () => {
   const account = await createUser();
   await renderApp({ account, url: '/profile' });
 
-  await press('로그아웃');
+  await pressControl('로그아웃');
 
   expect(await screen.findByLabelText('인증번호 받기')).toBeOnTheScreen();
   await waitFor(() => expect(account.api.get('/me')).rejects.toThrow('returned 401'));
@@ -182,7 +172,7 @@ it('returns to sign-in when the session is revoked elsewhere', async () => {
 it('shows the terms with the company details to a signed-out user', async () => {
   await renderApp();
 
-  await press('이용약관');
+  await pressControl('이용약관');
 
   expect(await screen.findByText('제1조 목적')).toBeOnTheScreen();
   expect(await screen.findByText('홀가분 주식회사 (예시)')).toBeOnTheScreen();

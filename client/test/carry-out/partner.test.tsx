@@ -1,19 +1,19 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import {
   createOperatorApi,
   createUser,
   device,
   moveClock,
-  press,
+  pressControl,
+  readDeviceStorage,
   renderApp,
   runJobs,
   typeText,
 } from '../support';
 import {
   createBookedJob,
+  createCarryOutPartner,
   createOpenRequest,
-  createPartner,
   JOB_DATE,
   sendQuote,
   START_INSTANT,
@@ -25,7 +25,7 @@ beforeEach(() => moveClock(START_INSTANT));
 it('acceptance 6: a pending partner sees the awaiting-approval message and no jobs', async () => {
   await createOpenRequest('업라이트 피아노');
 
-  await renderApp({ account: await createPartner({ status: 'pending' }), url: '/partner' });
+  await renderApp({ account: await createCarryOutPartner({ status: 'pending' }), url: '/partner' });
 
   expect(await screen.findByText('승인을 기다리고 있어요')).toBeOnTheScreen();
   expect(screen.queryByText('업라이트 피아노')).not.toBeOnTheScreen();
@@ -46,14 +46,14 @@ it('stores no identity data on the phone', async () => {
 
   await fillApplication(applicant);
 
-  const storedText = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const storedText = await readDeviceStorage();
   expect(storedText).toContain('한결운반');
   expect(storedText).not.toMatch(/박한결|19800131|file:/);
   expect(device.photoStorage.listPhotoKeys()).toEqual([]);
 });
 
 it('shows the reason for a rejection', async () => {
-  const applicant = await createPartner({ status: 'pending' });
+  const applicant = await createCarryOutPartner({ status: 'pending' });
   const { partner } = await applicant.api.get('/partner');
   const operatorApi = await createOperatorApi();
   await operatorApi.post(`/operator/partners/${partner.id}/reject`, {
@@ -67,7 +67,7 @@ it('shows the reason for a rejection', async () => {
 
 it('adds a new job to the open board', async () => {
   await createOpenRequest('안마의자');
-  await renderApp({ account: await createPartner(), url: '/partner' });
+  await renderApp({ account: await createCarryOutPartner(), url: '/partner' });
   await screen.findAllByText('안마의자');
   // The run for the other platform may have left its job on the same server.
   const items = `돌침대 ${Date.now()}`;
@@ -84,7 +84,7 @@ it('edits a quote', async () => {
   await renderApp({ account: partner, url: `/partner/carry-out/${request.id}` });
 
   await typeText('견적 금액', '45,000');
-  await press('견적 수정하기');
+  await pressControl('견적 수정하기');
 
   expect(await screen.findByText('45,000원')).toBeOnTheScreen();
 });
@@ -93,14 +93,14 @@ it('starts a booked job and completes it with a photo', async () => {
   const { partner } = await createBookedJob();
   await moveClock(`${JOB_DATE}T10:00:00+09:00`);
   await renderApp({ account: partner, url: '/partner' });
-  await press('내 작업');
+  await pressControl('내 작업');
   await screen.findByText('오늘');
 
-  await press(/^3인용 소파/);
-  await press('작업 시작하기');
-  await press('사진 찍기');
+  await pressControl(/^3인용 소파/);
+  await pressControl('작업 시작하기');
+  await pressControl('사진 찍기');
   await screen.findByLabelText('사진 1 삭제');
-  await press('작업 완료하기');
+  await pressControl('작업 완료하기');
 
   expect(await screen.findByText('작업이 끝났어요')).toBeOnTheScreen();
 });

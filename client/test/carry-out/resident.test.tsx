@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import {
+  createResident,
   device,
+  GANGNAM_ADDRESS,
   goOffline,
+  JEJU_ADDRESS,
   moveClock,
-  press,
+  pressControl,
   renderApp,
   runJobs,
   setPaymentOutcomes,
@@ -12,9 +15,8 @@ import {
 import {
   completeJob,
   createBookedJob,
+  createCarryOutPartner,
   createOpenRequest,
-  createPartner,
-  createResident,
   sendQuote,
   START_INSTANT,
 } from './fixtures';
@@ -26,7 +28,7 @@ beforeEach(() => moveClock(START_INSTANT));
 
 it('acceptance 5: a request at 15:00 cannot be flagged same day', async () => {
   await moveClock('2030-05-01T15:00:00+09:00');
-  await renderApp({ account: await createResident(), url: '/carry-out/new' });
+  await renderApp({ account: await createResident(JEJU_ADDRESS), url: '/carry-out/new' });
 
   await fillRequestUntilDate();
 
@@ -35,12 +37,12 @@ it('acceptance 5: a request at 15:00 cannot be flagged same day', async () => {
 });
 
 it('posts a same-day request for a basement before 14:00', async () => {
-  const resident = await createResident();
+  const resident = await createResident(JEJU_ADDRESS);
   await renderApp({ account: resident, url: '/carry-out/new' });
   await fillRequestUntilDate();
 
-  await press('오늘 바로 내리기');
-  await press('무료로 견적 받기');
+  await pressControl('오늘 바로 내리기');
+  await pressControl('무료로 견적 받기');
 
   await screen.findByText('견적을 기다리고 있어요');
   const { items } = await resident.api.get('/carry-out');
@@ -53,7 +55,7 @@ it('lists quotes by price as they arrive', async () => {
   await screen.findByText('견적을 기다리고 있어요');
 
   await sendQuote(partner, request, 60_000);
-  await sendQuote(await createPartner({ businessName: '한라용달' }), request, 45_000);
+  await sendQuote(await createCarryOutPartner({ businessName: '한라용달' }), request, 45_000);
 
   await screen.findByText('45,000원');
   const labels = screen.getAllByRole('radio').map((row) => row.props.accessibilityLabel);
@@ -63,18 +65,18 @@ it('lists quotes by price as they arrive', async () => {
 it('books another quote after the one being paid for is withdrawn', async () => {
   const { resident, partner, request } = await createOpenRequest();
   const quote = await sendQuote(partner, request, 50_000);
-  await sendQuote(await createPartner({ businessName: '한라용달' }), request, 55_000);
+  await sendQuote(await createCarryOutPartner({ businessName: '한라용달' }), request, 55_000);
   await setPaymentOutcomes({ paymentOutcome: 'slow', refundOutcome: 'failed' });
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
-  await press('튼튼운반 50,000원');
-  await press('50,000원 결제하기');
+  await pressControl('튼튼운반 50,000원');
+  await pressControl('50,000원 결제하기');
   await screen.findByText(/결제 결과를/);
   await partner.api.delete(`/quotes/${quote.id}`);
   await setPaymentOutcomes({ paymentOutcome: 'paid' });
   await screen.findByText(/결제한 견적이 철회돼/);
 
-  await press('한라용달 55,000원');
-  await press('55,000원 결제하기');
+  await pressControl('한라용달 55,000원');
+  await pressControl('55,000원 결제하기');
 
   expect(await screen.findByText('예약이 확정됐어요')).toBeOnTheScreen();
 });
@@ -83,9 +85,9 @@ it('disables paying while offline', async () => {
   const { resident, partner, request } = await createOpenRequest();
   await sendQuote(partner, request, 50_000);
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
-  await press('튼튼운반 50,000원');
+  await pressControl('튼튼운반 50,000원');
 
-  await goOffline();
+  goOffline();
 
   expect(
     await screen.findByRole('button', { name: '50,000원 결제하기', disabled: true }),
@@ -94,31 +96,34 @@ it('disables paying while offline', async () => {
 
 it("opens the sticker form with the booking's address", async () => {
   const { resident, request } = await createBookedJob();
-  await resident.api.post('/addresses', {
-    label: '회사',
-    roadAddress: '서울특별시 강남구 테헤란로 152',
-    lat: 37.5,
-    lng: 127.0365,
-  });
+  await resident.api.post('/addresses', GANGNAM_ADDRESS);
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
 
-  await press('배출 신청하기');
+  await pressControl('배출 신청하기');
 
   await screen.findByLabelText('다음');
   expect(await screen.findByText(/광양9길/)).toBeOnTheScreen();
 });
 
-it('states and then shows the refund of a cancelled booking', async () => {
+it('states the refund before a booking is cancelled', async () => {
   const { resident, request } = await createBookedJob();
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
 
-  await press('예약 취소');
-  await screen.findByText('취소된 내려드림이에요');
-  await runJobs();
+  await pressControl('예약 취소');
 
   expect(device.confirmAction).toHaveBeenCalledWith(
     expect.objectContaining({ message: expect.stringContaining('50,000원') }),
   );
+});
+
+it('shows the refund of a cancelled booking', async () => {
+  const { resident, request } = await createBookedJob();
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+
+  await pressControl('예약 취소');
+  await screen.findByText('취소된 내려드림이에요');
+  await runJobs();
+
   expect(await screen.findByText('50,000원을 모두 환불했어요.')).toBeOnTheScreen();
 });
 
@@ -127,9 +132,9 @@ it('reports a problem with a completed job', async () => {
   await completeJob(partner, request);
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
 
-  await press('문제가 있어요');
+  await pressControl('문제가 있어요');
   await typeText('어떤 문제가 있었나요?', '벽이 긁혔어요');
-  await press('신고 접수하기');
+  await pressControl('신고 접수하기');
 
   expect(await screen.findByText('검토 중')).toBeOnTheScreen();
 });

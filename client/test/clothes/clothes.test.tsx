@@ -1,31 +1,24 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  createOperatorApi,
+  createResident,
   getPathname,
   moveClock,
   pickDate,
-  press,
+  PICKUP_DATE,
+  pressControl,
+  readDeviceStorage,
   renderApp,
   restartApp,
   selectOption,
   typeText,
 } from '../support';
-import {
-  ACCOUNT_NO,
-  addBankAccount,
-  createBuyer,
-  createSeller,
-  PICKUP_DATE,
-  readDeviceStorage,
-} from '../sales/fixtures';
+import { ACCOUNT_NO, addBankAccount, createBuyer } from '../sales/fixtures';
+import { bookClothesPickup } from './fixtures';
 
 async function createPickup() {
-  const seller = await createSeller();
-  const pickup = await seller.api.post('/clothes-pickups', {
-    addressId: seller.addressId,
-    bags: 3,
-    estKg: 15,
-    pickupDate: PICKUP_DATE,
-  });
+  const seller = await createResident();
+  const pickup = await bookClothesPickup(seller, 3);
   return { seller, path: `/clothes-pickups/${pickup.id}` };
 }
 
@@ -38,12 +31,12 @@ async function createClaimedPickup() {
 
 it('acceptance 12: a pickup of 12.5 kg at 300 KRW per kg shows a payout of 3,750 KRW', async () => {
   const buyer = await createBuyer();
-  await renderApp({ account: await createSeller(), url: '/clothes-pickups/new' });
+  await renderApp({ account: await createResident(), url: '/clothes-pickups/new' });
   await typeText('예상 무게', '15');
-  await press('다음');
+  await pressControl('다음');
   await screen.findByText(/테헤란로 152/);
   await pickDate('수거일', PICKUP_DATE);
-  await press('수거 예약하기');
+  await pressControl('수거 예약하기');
   await screen.findByText('파트너를 찾고 있어요');
 
   await buyer.api.post(`${getPathname()}/claim`);
@@ -59,11 +52,11 @@ it('leads the partner from the claim to the recorded payout', async () => {
   await addBankAccount(seller);
   await renderApp({ account: await createBuyer(), url: `/partner${path}` });
 
-  await press('이 수거 맡기');
-  await press('무게 입력하기');
+  await pressControl('이 수거 맡기');
+  await pressControl('무게 입력하기');
   await typeText('실제 무게', '8.04');
-  await press('무게 확정');
-  await press('입금 완료');
+  await pressControl('무게 확정');
+  await pressControl('입금 완료');
 
   await screen.findByText('수거를 마쳤어요');
   expect(await seller.api.get(path)).toMatchObject({ status: 'paid', payoutKrw: 2412 });
@@ -74,7 +67,7 @@ it.each(['0', '-3', 'abc'])('refuses the weight %s beside its field', async (wei
   await renderApp({ account: buyer, url: `/partner${path}/weigh` });
 
   await typeText('실제 무게', weight);
-  await press('무게 확정');
+  await pressControl('무게 확정');
 
   expect(await screen.findByHintText(/0보다 큰 무게/)).toHaveAccessibleName('실제 무게');
 });
@@ -84,21 +77,21 @@ it('replaces an unclaimed pickup with a donation', async () => {
   await moveClock(`${PICKUP_DATE}T09:00:00+09:00`);
   await renderApp({ account: seller, url: path });
 
-  await press('기부로 바꾸기');
+  await pressControl('기부로 바꾸기');
 
   await screen.findByText('무엇을 기부하시나요?');
   expect((await seller.api.get(path)).status).toBe('cancelled');
 });
 
 it("stores no account number on the seller's phone", async () => {
-  const seller = await createSeller();
+  const seller = await createResident();
   await renderApp({ account: seller, url: '/settings/payout-account' });
 
   await selectOption('은행', 'KB국민은행');
   await typeText('계좌번호', ACCOUNT_NO);
   await typeText('예금주', '김하늘');
   const storageBeforeSaving = await readDeviceStorage();
-  await press('저장');
+  await pressControl('저장');
   await waitFor(() => expect(getPathname()).toBe('/'));
 
   expect((await seller.api.get('/me')).bankAccount.accountNo).toBe('**********1234');
@@ -116,4 +109,19 @@ it("caches the job without the account number on the partner's phone", async () 
   const storage = await readDeviceStorage();
   expect(storage).toContain('clothes_job');
   expect(storage).not.toContain(ACCOUNT_NO);
+});
+
+it('offers no action on a cached job after the partner is suspended', async () => {
+  const { path } = await createPickup();
+  const buyer = await createBuyer();
+  const { partner } = await buyer.api.get('/partner');
+  const operatorApi = await createOperatorApi();
+  await renderApp({ account: buyer, url: `/partner${path}` });
+  await screen.findByLabelText('이 수거 맡기');
+  await operatorApi.post(`/operator/partners/${partner.id}/suspend`, { reason: '서류 만료' });
+
+  await restartApp(`/partner${path}`);
+
+  await screen.findByLabelText('돌아가기');
+  expect(screen.queryByLabelText('이 수거 맡기')).not.toBeOnTheScreen();
 });

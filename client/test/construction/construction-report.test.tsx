@@ -1,8 +1,15 @@
-import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/seoul-time';
 import { screen } from '@testing-library/react-native';
-import { getServerNow } from '../../src/store/server-time';
-import { createOperatorApi, pickDate, press, renderApp, restartApp, typeText } from '../support';
-import { BUNDANG_ADDRESS, createUserWithAddress } from '../support/addresses';
+import {
+  createOperatorApi,
+  createResident,
+  getDateFromToday,
+  pickDate,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../support';
+import { BUNDANG_ADDRESS } from '../support/addresses';
 
 const FORM_URL = '/construction-reports/new';
 const WEIGHT_LIMIT_MESSAGE = /5톤\(5,000kg\) 미만만 신고할 수 있어요/;
@@ -10,20 +17,16 @@ const WEIGHT_LIMIT_MESSAGE = /5톤\(5,000kg\) 미만만 신고할 수 있어요/
 async function enterWorkPeriod(startDayOffset: number, endDayOffset: number) {
   await pickDate('공사 시작일', getDateFromToday(startDayOffset));
   await pickDate('공사 종료일', getDateFromToday(endDayOffset));
-  await press('다음');
-}
-
-function getDateFromToday(dayOffset: number) {
-  return addCalendarDays(getSeoulDate(getServerNow()), dayOffset);
+  await pressControl('다음');
 }
 
 async function enterWaste(weightText: string) {
-  await renderApp({ account: await createUserWithAddress(), url: FORM_URL });
+  await renderApp({ account: await createResident(), url: FORM_URL });
   await screen.findByText('우리 집');
   await enterWorkPeriod(3, 7);
-  await press('목재');
+  await pressControl('목재');
   await typeText('예상 배출량', weightText);
-  await press('다음');
+  await pressControl('다음');
 }
 
 it('acceptance 8: blocks 6,000 kg with the 5-ton message and numbers the same report at 4,000 kg', async () => {
@@ -31,17 +34,17 @@ it('acceptance 8: blocks 6,000 kg with the 5-ton message and numbers the same re
   expect(await screen.findByText(WEIGHT_LIMIT_MESSAGE)).toBeOnTheScreen();
 
   await typeText('예상 배출량', '4,000');
-  await press('다음');
+  await pressControl('다음');
   await typeText('차량 번호', '80바 1234');
-  await press('신고하기');
+  await pressControl('신고하기');
 
   expect(await screen.findByText(/^CW-\d{4}-\d{6}$/)).toBeOnTheScreen();
 });
 
 it('acceptance 9: explains that the report is unavailable outside Seoul', async () => {
-  await renderApp({ account: await createUserWithAddress(BUNDANG_ADDRESS) });
+  await renderApp({ account: await createResident(BUNDANG_ADDRESS) });
 
-  await press('공사장 폐기물, 서울에서만 신고할 수 있어요');
+  await pressControl('공사장 폐기물, 서울에서만 신고할 수 있어요');
 
   expect(await screen.findByText(/경기도 성남시의 배출 방법은/)).toBeOnTheScreen();
   expect(screen.getByLabelText('다음')).toBeDisabled();
@@ -56,14 +59,14 @@ it('blocks exactly 5,000 kg', async () => {
 it('files 4,999 kg in special bags without a vehicle number', async () => {
   await enterWaste('4999');
 
-  await press('특수규격봉투');
-  await press('신고하기');
+  await pressControl('특수규격봉투');
+  await pressControl('신고하기');
 
   expect(await screen.findByText(/^CW-/)).toBeOnTheScreen();
 });
 
 it('refuses an end date before the start and keeps the dates', async () => {
-  await renderApp({ account: await createUserWithAddress(), url: FORM_URL });
+  await renderApp({ account: await createResident(), url: FORM_URL });
   await screen.findByText('우리 집');
 
   await enterWorkPeriod(7, 3);
@@ -77,13 +80,13 @@ it('restores the draft after a restart', async () => {
   await screen.findByLabelText('신고하기');
 
   await restartApp(FORM_URL);
-  await press('다음');
+  await pressControl('다음');
 
   expect(await screen.findByDisplayValue('1200')).toBeOnTheScreen();
 });
 
 it('opens a rejected report in the form with its values', async () => {
-  const resident = await createUserWithAddress();
+  const resident = await createResident();
   const { items: addresses } = await resident.api.get('/addresses');
   const report = await resident.api.post('/construction-reports', {
     addressId: addresses[0].id,
@@ -99,9 +102,9 @@ it('opens a rejected report in the form with its values', async () => {
   });
   await renderApp({ account: resident, url: `/construction-reports/${report.id}` });
 
-  await press('고쳐서 다시 신고하기');
+  await pressControl('고쳐서 다시 신고하기');
   await screen.findByText('우리 집');
-  await press('다음');
+  await pressControl('다음');
 
   expect(await screen.findByDisplayValue('900')).toBeOnTheScreen();
 });

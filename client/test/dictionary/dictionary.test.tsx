@@ -5,12 +5,13 @@ import {
   getPathname,
   goOffline,
   holdNextResponse,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   signInSampleUser,
   type TestAccount,
   typeText,
+  waitForTextCount,
 } from '../support';
 
 const SEARCH_LABEL = '버릴 물건 검색';
@@ -22,8 +23,8 @@ async function openDictionary(account?: TestAccount) {
 async function openEntry(name: string, account?: TestAccount) {
   await openDictionary(account ?? (await signInSampleUser('resident')));
   await typeText(SEARCH_LABEL, name);
-  await waitFor(() => expect(screen.queryByText('이사할 때 자주 버려요')).toBeNull());
-  await press(name);
+  await waitForTextCount('이사할 때 자주 버려요', 0);
+  await pressControl(name);
 }
 
 describe('search', () => {
@@ -39,7 +40,7 @@ describe('search', () => {
     await openDictionary();
     const heldResponse = holdNextResponse('GET /dictionary');
     await typeText(SEARCH_LABEL, '안마의자');
-    await waitFor(() => expect(screen.queryByText('이사할 때 자주 버려요')).toBeNull());
+    await waitForTextCount('이사할 때 자주 버려요', 0);
     const deliverResponse = await act(() => heldResponse);
     await typeText(SEARCH_LABEL, '뚝배기');
     await screen.findByText('뚝배기');
@@ -70,7 +71,7 @@ describe('search', () => {
     await openDictionary();
     await typeText(SEARCH_LABEL, '도리깨');
 
-    await press('제안 보내기');
+    await pressControl('제안 보내기');
 
     await screen.findByText('제안을 보냈어요');
     const operatorApi = await createOperatorApi();
@@ -98,7 +99,7 @@ describe('entry', () => {
   it('opens the order with the chosen size in it', async () => {
     await openEntry('소파');
 
-    await press('쇼파 3인용, 7,000원');
+    await pressControl('쇼파 3인용, 7,000원');
 
     expect(await screen.findByLabelText(/3인용.* 줄이기/)).toBeOnTheScreen();
   });
@@ -106,7 +107,7 @@ describe('entry', () => {
   it('opens the share form with the item as its title', async () => {
     await openEntry('소파');
 
-    await press('무료나눔');
+    await pressControl('무료나눔');
 
     await waitFor(() => expect(getPathname()).toBe('/share-posts/new'));
     expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
@@ -115,7 +116,7 @@ describe('entry', () => {
   it('asks a resident without an address to add one for the fee', async () => {
     await openEntry('소파', await createUser());
 
-    await press('대형폐기물 배출');
+    await pressControl('대형폐기물 배출');
 
     await waitFor(() => expect(getPathname()).toBe('/addresses/new'));
   });
@@ -123,7 +124,7 @@ describe('entry', () => {
   it('shows the options of an entry that was opened before when offline', async () => {
     await openEntry('소파');
     await screen.findByLabelText('쇼파 3인용, 7,000원');
-    await goOffline();
+    goOffline();
 
     await restartApp(getPathname());
 

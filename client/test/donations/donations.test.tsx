@@ -1,25 +1,34 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createOperatorApi, moveClock, pickDate, press, renderApp, typeText } from '../support';
-import { createSeller, PICKUP_DATE, readDeviceStorage } from '../sales/fixtures';
+import {
+  createOperatorApi,
+  createResident,
+  moveClock,
+  pickDate,
+  PICKUP_DATE,
+  pressControl,
+  readDeviceStorage,
+  renderApp,
+  typeText,
+} from '../support';
 
 async function openReceiptPrompt() {
-  const donor = await createSeller();
+  const donor = await createResident();
   await renderApp({ account: donor, url: '/donations/new' });
-  await press('책');
-  await press('다음');
+  await pressControl('책');
+  await pressControl('다음');
   await screen.findByText(/테헤란로 152/);
   await pickDate('수거일', PICKUP_DATE);
-  await press('기부 예약하기');
+  await pressControl('기부 예약하기');
   return donor;
 }
 
 async function createReceiptedDonation() {
   await moveClock('2030-12-20T10:00:00+09:00');
-  const donor = await createSeller();
+  const donor = await createResident();
   await donor.api.patch('/me', { taxId: '900101-2234567' });
   const { id } = await donor.api.post('/donations', {
-    addressId: donor.addressId,
+    addressId: donor.address.id,
     kind: 'clothes',
     boxes: 2,
     pickupDate: '2030-12-21',
@@ -38,7 +47,7 @@ it("books with a foreign resident's tax ID from the prompt", async () => {
 
   await typeText('기부자 실명', 'NGUYEN THI MAI');
   await typeText('주민등록번호', '900101-6234567');
-  await press('영수증 신청하고 예약');
+  await pressControl('영수증 신청하고 예약');
 
   await screen.findByLabelText('예약 취소');
   expect((await donor.api.get('/donations')).items).toMatchObject([
@@ -52,7 +61,7 @@ it('stores neither the tax ID nor the legal name on the phone', async () => {
   await typeText('기부자 실명', '남궁하늘');
   await typeText('주민등록번호', '9001012234567');
   const storageBeforeBooking = await readDeviceStorage();
-  await press('영수증 신청하고 예약');
+  await pressControl('영수증 신청하고 예약');
   await screen.findByLabelText('예약 취소');
 
   expect(storageBeforeBooking).toContain('draft/donation');
@@ -62,7 +71,7 @@ it('stores neither the tax ID nor the legal name on the phone', async () => {
 it('lets a donor without a tax ID go on without a receipt', async () => {
   await openReceiptPrompt();
 
-  await press('영수증 없이 예약');
+  await pressControl('영수증 없이 예약');
 
   expect(await screen.findByText(/영수증 없이 예약한 기부예요/)).toBeOnTheScreen();
 });
@@ -74,7 +83,7 @@ it('opens a working link after the one on screen has expired', async () => {
   await screen.findByText('영수증이 나왔어요');
   await moveClock('2030-12-20T11:00:00+09:00');
 
-  await press('영수증 열기');
+  await pressControl('영수증 열기');
 
   await waitFor(() => expect(openUrl).toHaveBeenCalled());
   const response = await fetch(String(openUrl.mock.lastCall?.[0]));

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { device, openUrl, press, pressAndroidBack, renderApp, typeText } from '../support';
-import { addItem, createResident, goToPutOutStep } from '../orders/order-support';
+import { addItem, goToPutOutStep } from '../orders/form-steps';
+import {
+  createResident,
+  device,
+  openUrl,
+  pressAndroidBack,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support';
 
 it("returns to the previous step, with its input, on Android's back button", async () => {
   await renderApp({ account: await createResident(), url: '/orders/new' });
@@ -22,11 +30,11 @@ it.each([
     const entryId = await account.api.findId('/dictionary?q=소파');
     await renderApp({ account, url: '/share-posts/new' });
     await typeText('제목', '쓰다 만 글');
-    await press('뒤로');
+    await pressControl('뒤로');
     openUrl(`/dictionary/${entryId}`);
     device.confirmAction.mockResolvedValue(isReplacementConfirmed);
 
-    await press('무료나눔');
+    await pressControl('무료나눔');
 
     expect(await screen.findByLabelText('제목')).toHaveDisplayValue(expectedTitle);
   },

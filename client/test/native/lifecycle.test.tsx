@@ -2,10 +2,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { connectSocket } from '../../src/services/socket';
 import { fillBusinessStep, fillServicesStep } from '../carry-out/form-steps';
-import { createUser, device, press, renderApp, restartApp } from '../support';
+import {
+  createUser,
+  device,
+  pressControl,
+  renderApp,
+  restartApp,
+  waitForTextCount,
+} from '../support';
 
 describe('the socket', () => {
-  async function suspendAndResume() {
+  async function suspendAndResumeApp() {
     const handlers = {
       onRecordChanged: jest.fn(),
       onFirstConnect: jest.fn(),
@@ -23,13 +30,13 @@ describe('the socket', () => {
   }
 
   it('opens one new connection when the app returns from the background', async () => {
-    const { onReconnect } = await suspendAndResume();
+    const { onReconnect } = await suspendAndResumeApp();
 
     expect(onReconnect).toHaveBeenCalledTimes(1);
   });
 
   it('does not report its own disconnection as a refusal', async () => {
-    const { onRefused } = await suspendAndResume();
+    const { onRefused } = await suspendAndResumeApp();
 
     expect(onRefused).not.toHaveBeenCalled();
   });
@@ -39,14 +46,14 @@ it('attaches an ID photo after Android killed the app behind the camera', async 
   await renderApp({ account: await createUser(), url: '/partner/apply' });
   await fillBusinessStep();
   await fillServicesStep();
-  await press('성범죄 경력 조회 동의서 파일에서 고르기');
+  await pressControl('성범죄 경력 조회 동의서 파일에서 고르기');
   await screen.findByText('첨부했어요');
   device.photoPicker.pickPhotos.mockReturnValue(new Promise(() => undefined));
   device.photoPicker.getPendingPhotos.mockResolvedValueOnce(['file:///camera.jpg']);
-  await press('사진 찍기');
+  await pressControl('사진 찍기');
   await waitFor(() => expect(device.photoPicker.pickPhotos).toHaveBeenCalled());
 
   await restartApp('/');
 
-  await waitFor(() => expect(screen.getAllByText('첨부했어요')).toHaveLength(2));
+  await waitForTextCount('첨부했어요', 2);
 });

@@ -4,8 +4,8 @@ import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { Text } from '../../src/components/ui';
 import { usePreferences } from '../../src/store/preferences';
-import { createUser, press, renderApp } from '../support';
-import { bookClothesPickup } from '../support/clothes-pickups';
+import { bookClothesPickup } from '../clothes/fixtures';
+import { createResident, createUser, pressControl, renderApp } from '../support';
 import { compileStyles } from './compile-styles';
 import { listClassNames } from './list-class-names';
 
@@ -43,11 +43,11 @@ it('recolours a mounted screen when the theme changes', async () => {
 });
 
 it('resolves colour variables inside a sheet', async () => {
-  const account = await createUser();
+  const account = await createResident();
   const pickup = await bookClothesPickup(account, 3);
   await renderApp({ account, url: `/clothes-pickups/${pickup.id}` });
 
-  await press('날짜 바꾸기');
+  await pressControl('날짜 바꾸기');
 
   expect(await screen.findByLabelText('이 날짜로 변경')).toHaveStyle({
     backgroundColor: '#15803d',

@@ -1,10 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { translateSizeLabel } from '../../src/screens/orders/size-translation';
-import { createOperatorApi, press, renderApp, restartApp, typeText } from '../support';
-import { addItem, createResident, findFeeItem, importNowonFees, NOWON } from './order-support';
+import {
+  createOperatorApi,
+  createResident,
+  NOWON_ADDRESS,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../support';
+import { findFeeItem, importNowonFees } from './fixtures';
+import { addItem } from './form-steps';
 
 async function renderLargeTable() {
-  const resident = await createResident(NOWON);
+  const resident = await createResident(NOWON_ADDRESS);
   const otherRows = Array.from({ length: 767 }, (_, index) => `가구류,진열대 ${index},대형,1000`);
   await importNowonFees([
     '가구류,가림막,소형,1000',
@@ -40,8 +48,8 @@ it('renders no other row again when a quantity changes', async () => {
   await renderLargeTable();
   const earlierProps = listRowProps();
 
-  await press('가림막 소형 담기');
-  await press('가림막 소형 늘리기');
+  await pressControl('가림막 소형 담기');
+  await pressControl('가림막 소형 늘리기');
 
   await screen.findByText('총 2개');
   expect(listRowsRenderedSince(earlierProps)).toEqual([]);
@@ -65,18 +73,8 @@ it('shows the English name above the district’s label', async () => {
   expect(await screen.findByRole('header', { name: /쇼파/ })).toHaveTextContent('Sofa쇼파');
 });
 
-it.each([
-  ['3인용', '3-person'],
-  ['500L 미만', 'Under 500L'],
-  ['높이 1m이상', 'Height 1m or more'],
-  ['모든 규격', 'Any size'],
-  ['1m 이상 2m 미만', undefined],
-])('translates the size %s as %s', (sizeLabel, expectedText) => {
-  expect(translateSizeLabel(sizeLabel)).toBe(expectedText);
-});
-
 it('names a draft’s item that an import has removed', async () => {
-  const resident = await createResident(NOWON);
+  const resident = await createResident(NOWON_ADDRESS);
   await importNowonFees(['가구류,쇼파,3인용,7000']);
   await renderApp({ account: resident, url: '/orders/new' });
   await addItem('쇼파 3인용');
@@ -90,7 +88,7 @@ it('names a draft’s item that an import has removed', async () => {
 });
 
 it('offers the other services in a district without a table', async () => {
-  const resident = await createResident(NOWON);
+  const resident = await createResident(NOWON_ADDRESS);
   await importNowonFees(['가구류,쇼파,3인용,7000']);
   const onlyItem = await findFeeItem(resident, '쇼파 3인용');
   const operatorApi = await createOperatorApi();

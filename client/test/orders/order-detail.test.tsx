@@ -1,32 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAuthSessionAsync } from 'expo-web-browser';
-import { apiClient } from '../../src/api/client';
-import { redirectSystemPath } from '../../src/app/+native-intent';
 import {
   createOperatorApi,
+  createResident,
   device,
-  dropNextResponse,
   goOffline,
   moveClock,
   openUrl,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   runJobs,
   setPaymentOutcomes,
 } from '../support';
-import {
-  addItem,
-  createPaidOrder,
-  createResident,
-  createUnpaidOrder,
-  goToReviewStep,
-  RESERVATION_NO_PATTERN,
-} from './order-support';
-
-jest.mock('expo-web-browser', () => ({
-  openAuthSessionAsync: jest.fn(async () => ({ type: 'success' })),
-}));
+import { createPaidOrder, createUnpaidOrder } from './fixtures';
 
 describe('order detail', () => {
   it('acceptance 2: cancelling a scheduled order shows cancelled, then refunded', async () => {
@@ -36,7 +22,7 @@ describe('order detail', () => {
     await setPaymentOutcomes({ refundOutcome: 'failed' });
     await renderApp({ account: resident, url: `/orders/${order.id}` });
 
-    await press('신청 취소');
+    await pressControl('신청 취소');
     expect(await screen.findByText('7,000원을 환불하고 있어요')).toBeOnTheScreen();
     await setPaymentOutcomes({ refundOutcome: 'refunded' });
 
@@ -54,14 +40,14 @@ describe('order detail', () => {
     const resident = await createResident();
     await createUnpaidOrder(resident);
     await renderApp({ account: resident, url: '/orders' });
-    await press(/^쇼파, 결제 대기/);
+    await pressControl(/^쇼파, 결제 대기/);
     await screen.findByLabelText('7,000원 결제하기');
 
     goOffline();
     await restartApp('/orders');
 
     expect(await screen.findByText(/^오프라인이에요/)).toBeOnTheScreen();
-    await press(/^쇼파, 결제 대기/);
+    await pressControl(/^쇼파, 결제 대기/);
     expect(await screen.findByLabelText('7,000원 결제하기')).toBeDisabled();
   });
 
@@ -75,9 +61,9 @@ describe('order detail', () => {
     });
     await renderApp({ account: resident, url: `/orders/${order.id}` });
 
-    await press('배출일 변경');
-    await press('1월 12일 (화)');
-    await press('이 날짜로 변경');
+    await pressControl('배출일 변경');
+    await pressControl('1월 12일 (화)');
+    await pressControl('이 날짜로 변경');
 
     expect(await screen.findByText('1월 12일 (화)에 내놓아 주세요')).toBeOnTheScreen();
   });
@@ -90,80 +76,6 @@ describe('order detail', () => {
     await renderApp({ account: resident, url: `/orders/${order.id}` });
 
     expect(await screen.findByText('삭제된 신청이에요')).toBeOnTheScreen();
-  });
-});
-
-describe('payment', () => {
-  it('pays on a retry after the gateway declines', async () => {
-    await setPaymentOutcomes({ paymentOutcome: 'failed' });
-    await renderApp({ account: await createResident(), url: '/orders/new' });
-    await addItem('쇼파 3인용');
-    await goToReviewStep();
-    await press('7,000원 결제하기');
-    await screen.findByText(/^결제가 완료되지 않았어요/);
-
-    await setPaymentOutcomes({ paymentOutcome: 'paid' });
-    await press('7,000원 다시 결제하기');
-
-    expect(await screen.findByText('배출 신청이 끝났어요')).toBeOnTheScreen();
-  });
-
-  it('confirms a slow payment once it settles', async () => {
-    const resident = await createResident();
-    const order = await createUnpaidOrder(resident);
-    await setPaymentOutcomes({ paymentOutcome: 'slow' });
-    await renderApp({ account: resident, url: `/orders/${order.id}` });
-    await press('7,000원 결제하기');
-    await screen.findByText(/^결제 결과를 확인하고 있어요/);
-
-    await setPaymentOutcomes({ paymentOutcome: 'paid' });
-
-    expect(await screen.findByText('배출 신청이 끝났어요')).toBeOnTheScreen();
-  });
-
-  it('opens the gateway’s checkout page in the system browser', async () => {
-    const resident = await createResident();
-    const order = await createUnpaidOrder(resident);
-    await setPaymentOutcomes({ paymentOutcome: 'slow' });
-    await renderApp({ account: resident, url: `/orders/${order.id}` });
-    // The fake gateway has no checkout page.
-    const interceptorId = apiClient.interceptors.response.use((response) => {
-      if (response.config.url === '/payments') {
-        response.data.checkoutUrl = 'https://gateway.example/checkout';
-        apiClient.interceptors.response.eject(interceptorId);
-      }
-      return response;
-    });
-
-    await press('7,000원 결제하기');
-
-    await screen.findByText('결제창 다시 열기');
-    expect(openAuthSessionAsync).toHaveBeenCalledWith(
-      'https://gateway.example/checkout',
-      'holgabun://payment-return',
-      expect.anything(),
-    );
-  });
-
-  it('opens no route for the gateway’s return link', () => {
-    expect(
-      redirectSystemPath({ path: 'holgabun://payment-return?result=ok', initial: false }),
-    ).toBeNull();
-  });
-
-  it('opens Home when the gateway’s return link starts the app', () => {
-    expect(redirectSystemPath({ path: 'holgabun://payment-return', initial: true })).toBe('/');
-  });
-
-  it('shows the reservation number when the payment’s response is lost', async () => {
-    const resident = await createResident();
-    const order = await createUnpaidOrder(resident);
-    await renderApp({ account: resident, url: `/orders/${order.id}` });
-    dropNextResponse('POST /payments');
-
-    await press('7,000원 결제하기');
-
-    expect(await screen.findByText(RESERVATION_NO_PATTERN)).toBeOnTheScreen();
   });
 });
 
@@ -182,9 +94,9 @@ describe('put-out reminder', () => {
   it('moves to 19:00 in Seoul on the evening before a new date', async () => {
     await renderOrderWithReminder();
 
-    await press('배출일 변경');
-    await press('1월 12일 (화)');
-    await press('이 날짜로 변경');
+    await pressControl('배출일 변경');
+    await pressControl('1월 12일 (화)');
+    await pressControl('이 날짜로 변경');
 
     await waitFor(() => expect(listReminderInstants()).toEqual(['2027-01-11T10:00:00.000Z']));
   });
@@ -192,7 +104,7 @@ describe('put-out reminder', () => {
   it('is removed when the order is cancelled', async () => {
     await renderOrderWithReminder();
 
-    await press('신청 취소');
+    await pressControl('신청 취소');
 
     await waitFor(() => expect(listReminderInstants()).toEqual([]));
   });
@@ -201,7 +113,7 @@ describe('put-out reminder', () => {
     await renderOrderWithReminder();
 
     openUrl('/profile');
-    await press('로그아웃');
+    await pressControl('로그아웃');
 
     await waitFor(() => expect(listReminderInstants()).toEqual([]));
   });

@@ -1,29 +1,32 @@
 import { screen } from '@testing-library/react-native';
-import { createUser, moveClock, pickDate, press, renderApp, typeText } from '../support';
 import {
-  addItem,
   createResident,
-  goToPutOutStep,
-  goToReviewStep,
-  importNowonFees,
-  listOrders,
-  NOWON,
-  RESERVATION_NO_PATTERN,
-} from './order-support';
+  createUser,
+  moveClock,
+  NOWON_ADDRESS,
+  pickDate,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support';
+import { importNowonFees, listOrders, ORDER_INSTANT, RESERVATION_NO_PATTERN } from './fixtures';
+import { addItem, goToPutOutStep, goToReviewStep } from './form-steps';
+
+beforeEach(() => moveClock(ORDER_INSTANT));
 
 it('acceptance 1: a new account adds an address, pays for a sofa and two chairs, and sees its number', async () => {
   await renderApp({ account: await createUser(), url: '/orders/new' });
-  await press('주소 추가');
+  await pressControl('주소 추가');
   await typeText('주소 검색', '서울특별시 강남구 테헤란로 152');
-  await press('서울특별시 강남구 테헤란로 152');
-  await press('이 위치로 설정');
-  await press('저장');
+  await pressControl('서울특별시 강남구 테헤란로 152');
+  await pressControl('이 위치로 설정');
+  await pressControl('저장');
 
   await addItem('쇼파 3인용');
   await addItem('의자 1인용');
-  await press('의자 1인용 늘리기');
+  await pressControl('의자 1인용 늘리기');
   await goToReviewStep();
-  await press('11,000원 결제하기');
+  await pressControl('11,000원 결제하기');
 
   expect(await screen.findByText('11,000원을 결제했어요')).toBeOnTheScreen();
   expect(screen.getByText(RESERVATION_NO_PATTERN)).toBeOnTheScreen();
@@ -32,10 +35,10 @@ it('acceptance 1: a new account adds an address, pays for a sofa and two chairs,
 it('sells a returning resident a sticker in five taps from Home', async () => {
   await renderApp({ account: await createResident() });
 
-  await press('대형폐기물 배출');
-  await press('쇼파 3인용 담기');
+  await pressControl('대형폐기물 배출');
+  await pressControl('쇼파 3인용 담기');
   await goToReviewStep();
-  await press('7,000원 결제하기');
+  await pressControl('7,000원 결제하기');
 
   expect(await screen.findByText(RESERVATION_NO_PATTERN)).toBeOnTheScreen();
 });
@@ -58,8 +61,8 @@ it('stores the date that was picked in the calendar', async () => {
   await goToPutOutStep();
 
   await pickDate('배출일', '2027-04-01');
-  await press('다음');
-  await press('7,000원 결제하기');
+  await pressControl('다음');
+  await pressControl('7,000원 결제하기');
 
   await screen.findByText(RESERVATION_NO_PATTERN);
   expect(await listOrders(resident)).toMatchObject([{ putOutDate: '2027-04-01' }]);
@@ -72,30 +75,42 @@ it('attaches a photo to its line', async () => {
   await addItem('의자 1인용');
   await goToPutOutStep();
 
-  await press('앨범에서 고르기');
+  await pressControl('앨범에서 고르기');
   await screen.findByLabelText('사진 1 삭제');
-  await press('다음');
-  await press('9,000원 결제하기');
+  await pressControl('다음');
+  await pressControl('9,000원 결제하기');
 
   await screen.findByText(RESERVATION_NO_PATTERN);
   const [order] = await listOrders(resident);
   expect(order?.items.map((line) => line.photoIds.length)).toEqual([0, 1]);
 });
 
-it('shows a fee that changed after the review, and creates no order at the old total', async () => {
-  const resident = await createResident(NOWON);
-  await importNowonFees(['가구류,쇼파,3인용,7000']);
-  await renderApp({ account: resident, url: '/orders/new' });
-  await addItem('쇼파 3인용');
-  await goToReviewStep();
-  await importNowonFees(['가구류,쇼파,3인용,9000']);
+describe('a fee that changes after the review', () => {
+  async function submitAtOldFee() {
+    const resident = await createResident(NOWON_ADDRESS);
+    await importNowonFees(['가구류,쇼파,3인용,7000']);
+    await renderApp({ account: resident, url: '/orders/new' });
+    await addItem('쇼파 3인용');
+    await goToReviewStep();
+    await importNowonFees(['가구류,쇼파,3인용,9000']);
+    await pressControl('7,000원 결제하기');
+    await screen.findByText('쇼파 3인용: 7,000원 → 9,000원');
+    return resident;
+  }
 
-  await press('7,000원 결제하기');
+  it('creates no order at the old total', async () => {
+    const resident = await submitAtOldFee();
 
-  expect(await screen.findByText('쇼파 3인용: 7,000원 → 9,000원')).toBeOnTheScreen();
-  expect(await listOrders(resident)).toEqual([]);
-  await press('9,000원 결제하기');
-  expect(await screen.findByText('9,000원을 결제했어요')).toBeOnTheScreen();
+    expect(await listOrders(resident)).toEqual([]);
+  });
+
+  it('is charged once the resident pays the new total', async () => {
+    await submitAtOldFee();
+
+    await pressControl('9,000원 결제하기');
+
+    expect(await screen.findByText('9,000원을 결제했어요')).toBeOnTheScreen();
+  });
 });
 
 it('names the free e-waste service before charging for an appliance', async () => {
@@ -112,9 +127,9 @@ it('refuses a location with a NUL character beside its field, and keeps the text
   await addItem('쇼파 3인용');
   await goToPutOutStep();
 
-  await press('직접 입력');
+  await pressControl('직접 입력');
   await typeText('자세한 장소', '주차장\u0000입구');
-  await press('다음');
+  await pressControl('다음');
 
   expect(await screen.findByText('쓸 수 없는 문자가 들어 있어요.')).toBeOnTheScreen();
   expect(screen.getByLabelText('자세한 장소')).toHaveDisplayValue('주차장\u0000입구');

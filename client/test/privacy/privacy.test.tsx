@@ -1,23 +1,24 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createPaidOrder, createResident } from '../orders/order-support';
+import { createPaidOrder } from '../orders/fixtures';
 import {
+  createResident,
   createUser,
   device,
   openUrl,
-  press,
+  pressControl,
+  readDeviceStorage,
   renderApp,
   setApiReachable,
   typeText,
 } from '../support';
 
 async function confirmDeletion() {
-  await press('되돌릴 수 없다는 것을 확인했어요');
-  await press('탈퇴하기');
+  await pressControl('되돌릴 수 없다는 것을 확인했어요');
+  await pressControl('탈퇴하기');
 }
 
 async function downloadData() {
-  await press('내 정보 내려받기');
+  await pressControl('내 정보 내려받기');
   await waitFor(() => expect(device.fileSharing.jsonByFileName.size).toBe(1));
 }
 
@@ -46,7 +47,7 @@ it('lists the open order and its refund before deletion is enabled', async () =>
 it('deletes the account and returns to sign-in', async () => {
   const account = await createUser();
   await renderApp({ account, url: '/profile' });
-  await press('회원 탈퇴');
+  await pressControl('회원 탈퇴');
 
   await confirmDeletion();
 
@@ -59,14 +60,13 @@ it('leaves no cache, draft or downloaded file on the phone', async () => {
   const account = await createUser();
   await renderApp({ account, url: '/settings/profile' });
   await typeText('이름 또는 별명', '쓰다 만 이름');
-  await openUrl('/settings/delete-account');
+  openUrl('/settings/delete-account');
   await downloadData();
 
   await confirmDeletion();
   await screen.findByText('탈퇴가 끝났어요. 그동안 고마웠어요.');
 
-  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify(storedEntries)).not.toContain(account.user.id);
+  expect(await readDeviceStorage()).not.toContain(account.user.id);
   expect(device.fileSharing.jsonByFileName.size).toBe(0);
 });
 

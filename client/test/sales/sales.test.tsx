@@ -1,20 +1,23 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { useServerClock } from '../../src/store/server-time';
-import { device, moveClock, pickDate, press, renderApp, selectOption, typeText } from '../support';
 import {
-  addBankAccount,
-  createAcceptedListing,
-  createBuyer,
-  createListing,
-  createSeller,
+  createResident,
+  device,
+  moveClock,
+  pickDate,
   PICKUP_DATE,
-} from './fixtures';
+  pressControl,
+  renderApp,
+  selectOption,
+  typeText,
+} from '../support';
+import { addBankAccount, createAcceptedListing, createBuyer, createListing } from './fixtures';
 
 async function completeItemStep() {
   await selectOption('품목', '건조기');
   await typeText('사용 기간', '4');
-  await press('다음');
+  await pressControl('다음');
 }
 
 it('acceptance 7: a listing without bids closes after 48 hours and suggests free share or a sticker', async () => {
@@ -34,7 +37,7 @@ it('opens free share with the item and the photo of an unsold listing', async ()
   await moveClock(listing.closesAt);
   await renderApp({ account: seller, url: path });
 
-  await press('무료나눔 올리기');
+  await pressControl('무료나눔 올리기');
 
   expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
   expect(screen.getByLabelText('사진 1 삭제')).toBeOnTheScreen();
@@ -45,7 +48,7 @@ it('opens the sticker form with a search for the item of an unsold listing', asy
   await moveClock(listing.closesAt);
   await renderApp({ account: seller, url: path });
 
-  await press('대형폐기물로 배출하기');
+  await pressControl('대형폐기물로 배출하기');
 
   expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
 });
@@ -62,16 +65,16 @@ it('shows the closing when the countdown ends on an open screen', async () => {
 });
 
 it('lists an item through the form', async () => {
-  const seller = await createSeller();
+  const seller = await createResident();
   await renderApp({ account: seller, url: '/sale-listings/new' });
 
   await completeItemStep();
-  await press('앨범에서 고르기');
+  await pressControl('앨범에서 고르기');
   await screen.findByLabelText('사진 1 삭제');
-  await press(/^B급/);
-  await press('다음');
+  await pressControl(/^B급/);
+  await pressControl('다음');
   await screen.findByText(/테헤란로 152/);
-  await press('입찰 받기');
+  await pressControl('입찰 받기');
 
   await screen.findByText('아직 입찰이 없어요');
   expect((await seller.api.get('/sale-listings')).items).toMatchObject([
@@ -83,10 +86,10 @@ it('explains that a listing needs a photo and links to Settings when both permis
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   device.photoPicker.permissions.camera = 'denied';
   device.photoPicker.permissions.gallery = 'denied';
-  await renderApp({ account: await createSeller(), url: '/sale-listings/new' });
+  await renderApp({ account: await createResident(), url: '/sale-listings/new' });
 
   await completeItemStep();
-  await press('설정에서 켜기');
+  await pressControl('설정에서 켜기');
 
   expect(screen.getByText(/사진이 1장 이상 필요해요/)).toBeOnTheScreen();
   await waitFor(() => expect(openSettings).toHaveBeenCalled());
@@ -99,7 +102,7 @@ it('sells to the highest bidder by default', async () => {
   await highBidder.api.post('/bids', { listingId: listing.id, amountKrw: 90_000 });
   await renderApp({ account: seller, url: path });
 
-  await press('90,000원에 팔기');
+  await pressControl('90,000원에 팔기');
 
   await screen.findByText('판매가 확정됐어요');
   expect(screen.getByText('으뜸매입')).toBeOnTheScreen();
@@ -113,7 +116,7 @@ it('takes the lower price that the seller agrees to', async () => {
   });
   await renderApp({ account: seller, url: path });
 
-  await press('동의');
+  await pressControl('동의');
 
   await screen.findByText('판매가 확정됐어요');
   expect(screen.getByText('75,000원')).toBeOnTheScreen();
@@ -123,12 +126,12 @@ it("shows a partner's bid after they place it", async () => {
   const { path } = await createListing();
   await renderApp({ account: await createBuyer(), url: `/partner${path}` });
 
-  await press('입찰하기');
+  await pressControl('입찰하기');
   await typeText('입찰가', '30,000');
-  await press('이 가격으로 입찰');
+  await pressControl('이 가격으로 입찰');
 
   await screen.findByText('내 입찰가');
-  await waitFor(() => expect(screen.getByText('30,000원')).toBeOnTheScreen());
+  expect(await screen.findByText('30,000원')).toBeOnTheScreen();
 });
 
 it('leads the partner from scheduling to the recorded payout', async () => {
@@ -136,11 +139,11 @@ it('leads the partner from scheduling to the recorded payout', async () => {
   await addBankAccount(seller);
   await renderApp({ account: buyer, url: `/partner${path}` });
 
-  await press('수거 일정 잡기');
+  await pressControl('수거 일정 잡기');
   await pickDate('수거일', PICKUP_DATE);
-  await press('이 일정으로 확정');
-  await press('수거 완료');
-  await press('입금 완료');
+  await pressControl('이 일정으로 확정');
+  await pressControl('수거 완료');
+  await pressControl('입금 완료');
 
   await screen.findByText('매입을 마쳤어요');
   expect((await seller.api.get(path)).payout).toMatchObject({

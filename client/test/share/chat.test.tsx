@@ -3,7 +3,7 @@ import {
   dropNextResponse,
   goOffline,
   goOnline,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   setApiReachable,
@@ -20,7 +20,7 @@ async function openChat() {
 
 async function sendMessage(text: string) {
   await typeText('메시지', text);
-  await press('보내기');
+  await pressControl('보내기');
 }
 
 it('marks a message that arrives in the open chat as read', async () => {
@@ -50,7 +50,7 @@ it('keeps an unsent message across a restart and delivers it on resend', async (
   setApiReachable(true);
   await restartApp(chatPath);
 
-  await press('다시 보내기');
+  await pressControl('다시 보내기');
 
   await waitFor(async () =>
     expect((await owner.api.get(messagesPath)).items).toMatchObject([{ text: '7시에 갈게요' }]),

@@ -1,18 +1,9 @@
 import { randomInt } from 'node:crypto';
 import { DAY_MS } from '@holgabun/contracts/seoul-time';
-import { createUser, type TestAccount } from '../support';
+import { BUSAN_ADDRESS, createResident, type Resident } from '../support';
 
-/** Lives in Busan, where the sample data has no posts. */
-export async function createNeighbor(displayName = '김하늘') {
-  const account = await createUser({ displayName });
-  const address = await account.api.post('/addresses', {
-    label: '우리 집',
-    roadAddress: '부산광역시 해운대구 중동2로 11',
-    unitDetail: '302호',
-    lat: 35.1631,
-    lng: 129.1636,
-  });
-  return { ...account, addressId: address.id };
+export function createNeighbor(displayName = '김하늘') {
+  return createResident(BUSAN_ADDRESS, { displayName });
 }
 
 /** The feed also holds the posts of other tests. */
@@ -20,10 +11,10 @@ export function generateUniqueTitle() {
   return `의자 ${randomInt(10_000_000, 100_000_000)}`;
 }
 
-export function createPost(owner: TestAccount & { addressId: string }, overrides = {}) {
+export function createPost(owner: Resident, overrides = {}) {
   return owner.api.post('/share-posts', {
     title: '3인용 소파',
-    addressId: owner.addressId,
+    addressId: owner.address.id,
     availableUntil: new Date(Date.now() + DAY_MS),
     ...overrides,
   });

@@ -1,17 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { writeSession } from '../../src/services/session-storage';
+import { goToPutOutStep } from '../orders/form-steps';
 import {
+  createOperatorApi,
+  createResident,
   getPathname,
   moveClock,
-  press,
+  pressControl,
   renderApp,
+  switchAccount,
   typeText,
   uploadPhoto,
-  createOperatorApi,
-  device,
-  restartApp,
 } from '../support';
-import { createResident, goToPutOutStep } from '../orders/order-support';
 import {
   createNeighbor,
   createPendingRequest,
@@ -24,15 +23,14 @@ it('acceptance 4: accepting a request reserves the post, opens a chat and declin
   const title = generateUniqueTitle();
   const { owner, post, request: otherRequest } = await createPendingRequest({ title });
   await renderApp({ account: await createNeighbor('박서연'), url: '/share' });
-  await press(new RegExp(title));
-  await press('나눔 신청하기');
+  await pressControl(new RegExp(title));
+  await pressControl('나눔 신청하기');
   await typeText('메시지 (선택)', '저녁에 갈게요.');
-  await press('신청 보내기');
+  await pressControl('신청 보내기');
   await screen.findByLabelText('신청 내역 보기');
-  await writeSession(device.secureStore, owner);
-  await restartApp(`/share-posts/${post.id}`);
+  await switchAccount(owner, `/share-posts/${post.id}`);
 
-  await press('박서연님의 신청 수락하기');
+  await pressControl('박서연님의 신청 수락하기');
 
   expect(await screen.findByPlaceholderText('메시지 보내기')).toBeOnTheScreen();
   expect(await owner.api.get(`/share-posts/${post.id}`)).toMatchObject({ status: 'reserved' });
@@ -56,7 +54,7 @@ it('completes the pickup when the second side marks Picked up', async () => {
   await picker.api.post(`/pickup-requests/${request.id}/picked-up`);
   await renderApp({ account: owner, url: `/pickup-requests/${request.id}` });
 
-  await press('전달 완료');
+  await pressControl('전달 완료');
 
   expect(await screen.findByText('나눔을 마쳤어요')).toBeOnTheScreen();
 });
@@ -68,8 +66,8 @@ it('posts an expired item again with its text and photo', async () => {
   await moveClock(post.availableUntil);
   await renderApp({ account: owner, url: `/share-posts/${post.id}` });
 
-  await press('다시 나눔하기');
-  await press('나눔 올리기');
+  await pressControl('다시 나눔하기');
+  await pressControl('나눔 올리기');
   await screen.findByText('받고 싶은 이웃');
 
   const { items } = await owner.api.get('/share-posts/mine');
@@ -79,16 +77,13 @@ it('posts an expired item again with its text and photo', async () => {
 it('moves an untaken post to a sticker with its title and photo', async () => {
   const owner = await createResident();
   const photo = await uploadPhoto(owner);
-  const post = await createPost(
-    { ...owner, addressId: owner.address.id },
-    { photoIds: [photo.id], availableUntil: '2027-01-08T12:00:00+09:00' },
-  );
+  const post = await createPost(owner, { photoIds: [photo.id] });
   await moveClock(post.availableUntil);
   await renderApp({ account: owner, url: `/share-posts/${post.id}` });
 
-  await press('대형폐기물로 배출하기');
+  await pressControl('대형폐기물로 배출하기');
   await screen.findByDisplayValue('3인용 소파');
-  await press('쇼파 3인용 담기');
+  await pressControl('쇼파 3인용 담기');
   await goToPutOutStep();
 
   expect(await screen.findByLabelText('사진 1 삭제')).toBeOnTheScreen();
@@ -99,10 +94,10 @@ it("removes a blocked user's post from the feed", async () => {
   await createPost(await createNeighbor(), { title });
   await renderApp({ account: await createNeighbor('박서연'), url: '/share' });
   await typeText('나눔 검색', title);
-  await press(new RegExp(title));
+  await pressControl(new RegExp(title));
 
-  await press('신고 및 차단');
-  await press('차단하기');
+  await pressControl('신고 및 차단');
+  await pressControl('차단하기');
 
   expect(await screen.findByText('찾는 물건이 아직 없어요')).toBeOnTheScreen();
 });
@@ -111,10 +106,10 @@ it("puts a reported post in the operators' queue", async () => {
   const { picker, post } = await createPendingRequest();
   await renderApp({ account: picker, url: `/share-posts/${post.id}` });
 
-  await press('신고 및 차단');
-  await press('글 신고');
-  await press('돈을 요구해요');
-  await press('신고하기');
+  await pressControl('신고 및 차단');
+  await pressControl('글 신고');
+  await pressControl('돈을 요구해요');
+  await pressControl('신고하기');
   await screen.findByLabelText('신청 내역 보기');
 
   const { items } = await (await createOperatorApi()).get('/operator/content-reports');
@@ -127,9 +122,9 @@ it('opens the record of a notification, which then counts as read', async () => 
   const { owner, post } = await createPendingRequest();
   await renderApp({ account: owner, url: '/inbox' });
 
-  await press(/^읽지 않음, ‘3인용 소파’ 나눔에 새 신청이 왔어요/);
+  await pressControl(/^읽지 않음, ‘3인용 소파’ 나눔에 새 신청이 왔어요/);
   await waitFor(() => expect(getPathname()).toBe(`/share-posts/${post.id}`));
-  await press('뒤로');
+  await pressControl('뒤로');
 
   expect(await screen.findByLabelText(/^‘3인용 소파’ 나눔에 새 신청/)).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import {
   goOffline,
   goOnline,
   moveClock,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   runJobs,
@@ -24,7 +24,7 @@ async function openPostForm() {
 }
 
 async function submitPost(owner: TestAccount) {
-  await press('나눔 올리기');
+  await pressControl('나눔 올리기');
   await screen.findByText('받고 싶은 이웃');
   const { items } = await owner.api.get('/share-posts/mine');
   return items[0];
@@ -43,7 +43,7 @@ it('acceptance 3: with the camera denied, offers only the gallery and submits th
   device.photoPicker.permissions.camera = 'denied';
   const owner = await openPostForm();
 
-  await press('앨범에서 고르기');
+  await pressControl('앨범에서 고르기');
   await waitForUpload();
 
   expect(screen.queryByLabelText('사진 찍기')).toBeNull();
@@ -74,7 +74,7 @@ it('reopens the draft with its photo after Android killed the app behind the cam
   const owner = await openPostForm();
   device.photoPicker.pickPhotos.mockReturnValue(new Promise(() => undefined));
   device.photoPicker.getPendingPhotos.mockResolvedValueOnce(['file:///camera.jpg']);
-  await press('사진 찍기');
+  await pressControl('사진 찍기');
   await waitFor(() => expect(device.photoPicker.pickPhotos).toHaveBeenCalled());
 
   await restartApp('/');
@@ -89,7 +89,7 @@ it('reopens the draft with its photo after Android killed the app behind the cam
 it('resumes a failed upload after a restart, once the connection returns', async () => {
   const owner = await openPostForm();
   goOffline();
-  await press('앨범에서 고르기');
+  await pressControl('앨범에서 고르기');
   await screen.findByLabelText('사진 1 다시 올리기');
   await restartApp('/share-posts/new');
   await screen.findByLabelText('사진 1 다시 올리기');
@@ -102,7 +102,7 @@ it('resumes a failed upload after a restart, once the connection returns', async
 
 it('uploads a photo again when the server has deleted the unattached upload', async () => {
   const owner = await openPostForm();
-  await press('앨범에서 고르기');
+  await pressControl('앨범에서 고르기');
   await waitForUpload();
 
   await moveClock(new Date(Date.now() + 8 * DAY_MS));
@@ -114,7 +114,7 @@ it('uploads a photo again when the server has deleted the unattached upload', as
 
 it('deletes the local file once the post is submitted', async () => {
   const owner = await openPostForm();
-  await press('앨범에서 고르기');
+  await pressControl('앨범에서 고르기');
   await waitFor(() => expect(device.photoStorage.listPhotoKeys()).toHaveLength(1));
 
   await submitPost(owner);

@@ -1,5 +1,9 @@
+export * from './accounts';
+export * from './addresses';
 export * from './api';
+export * from './dates';
 export { device } from './device';
 export * from './interactions';
 export * from './network';
 export * from './render-app';
+export * from './storage';

@@ -8,38 +8,43 @@ import { i18n } from '../../src/localization/i18n';
 import { backListeners } from './device';
 
 type Label = string | RegExp;
+type Control = ReturnType<typeof screen.getByLabelText>;
 
-/** Waits until the control is enabled. Of several matches it takes the last, which an open sheet has. */
-function findControl(label: Label) {
+/**
+ * Waits until the control is enabled, and calls `action` in the same tick, before a response can
+ * unmount it. Of several matches it takes the last, which an open sheet has.
+ */
+function actOnControl(label: Label, action: (control: Control) => void) {
   return waitFor(() => {
     // `getAllByLabelText` would print the whole tree on each failed attempt.
     const control = screen.queryAllByLabelText(label).at(-1);
     assert(control, `no control has the label ${label}`);
     expect(control).toBeEnabled();
-    return control;
+    action(control);
   });
 }
 
 /** Taps a button, a choice or a switch. */
-export async function press(label: Label) {
-  const control = await findControl(label);
-  if (control.props.accessibilityRole === 'switch') {
-    fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
-  } else {
-    fireEvent.press(control);
-  }
+export function pressControl(label: Label) {
+  return actOnControl(label, (control) => {
+    if (control.props.accessibilityRole === 'switch') {
+      fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
+    } else {
+      fireEvent.press(control);
+    }
+  });
 }
 
 /** Replaces the text of a field. */
-export async function typeText(label: Label, text: string) {
-  fireEvent.changeText(await findControl(label), text);
+export function typeText(label: Label, text: string) {
+  return actOnControl(label, (control) => fireEvent.changeText(control, text));
 }
 
 export async function selectOption(label: string, optionLabel: string) {
   if (Platform.OS === 'ios') {
-    await press(label);
+    await pressControl(label);
   }
-  await findControl(label);
+  await screen.findAllByLabelText(label);
   const picker = screen
     .UNSAFE_getAllByType(Picker)
     .find(({ props }) => props.accessibilityLabel === label);
@@ -50,20 +55,25 @@ export async function selectOption(label: string, optionLabel: string) {
   assert(option, `select field "${label}" has no option "${optionLabel}"`);
   fireEvent(picker, 'valueChange', option.props.value);
   if (Platform.OS === 'ios') {
-    await press(i18n.t('common.done'));
+    await pressControl(i18n.t('common.done'));
   }
 }
 
 /** Picks `date` in the native picker, which reports an instant of that day in the phone's zone. */
 export async function pickDate(label: string, date: string) {
-  await press(i18n.t('common.input.openCalendar', { label }));
+  await pressControl(i18n.t('common.input.openCalendar', { label }));
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(`${date}T00:00`));
   if (Platform.OS === 'ios') {
-    await press(i18n.t('common.done'));
+    await pressControl(i18n.t('common.done'));
   }
 }
 
 export function pressAndroidBack() {
   const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
   act(() => void [...backListeners].reverse().some((listener) => listener(event)));
+}
+
+/** Compares a count, because a failed matcher on the elements would print their trees. */
+export function waitForTextCount(text: string, expectedCount: number) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(expectedCount));
 }

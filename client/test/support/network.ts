@@ -30,7 +30,7 @@ async function receiveResponse(request: Request, route: string) {
   return handleResponse ? handleResponse(response) : response;
 }
 
-let appExit = waitForAbort(requestsController.signal);
+let appClosure = waitForAbort(requestsController.signal);
 
 globalThis.fetch = async (input, init) => {
   const request = new Request(input, init);
@@ -39,7 +39,7 @@ globalThis.fetch = async (input, init) => {
   if (!isConnected || !isApiReachable) {
     throw new TypeError('fetch failed');
   }
-  return Promise.race([receiveResponse(request, route), waitForAbort(request.signal), appExit]);
+  return Promise.race([receiveResponse(request, route), waitForAbort(request.signal), appClosure]);
 };
 
 function notifyListener(listener: NetInfoChangeHandler) {
@@ -63,9 +63,9 @@ export async function abortRequests() {
   const wasApiReachable = isApiReachable;
   isApiReachable = false;
   requestsController.abort();
-  await Promise.allSettled([appExit, waitForEventLoop()]);
+  await Promise.allSettled([appClosure, waitForEventLoop()]);
   requestsController = new AbortController();
-  appExit = waitForAbort(requestsController.signal);
+  appClosure = waitForAbort(requestsController.signal);
   isApiReachable = wasApiReachable;
 }
 

@@ -1,4 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
 
 // The persister throttles its writes to one a second. Longer timers are polling and garbage collection.
 const MAX_CACHE_WRITE_DELAY_MS = 1000;
@@ -26,8 +27,12 @@ timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-export function hasPendingCacheWrite() {
+function hasPendingCacheWrite() {
   return [...delaysByTimer.values()].some((delayMs) => delayMs <= MAX_CACHE_WRITE_DELAY_MS);
+}
+
+export function waitForCacheWrites() {
+  return waitFor(() => expect(hasPendingCacheWrite()).toBe(false));
 }
 
 /** Stops an unmounted app from writing its cache, as the end of its process would. */

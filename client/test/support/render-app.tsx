@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Session } from '@holgabun/contracts/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, usePathname } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
@@ -10,7 +10,7 @@ import { DeviceServicesContext } from '../../src/context/device-services-context
 import { writeSession } from '../../src/services/session-storage';
 import { device } from './device';
 import { abortRequests } from './network';
-import { cancelQueryTimers, hasPendingCacheWrite } from './query-timers';
+import { cancelQueryTimers, waitForCacheWrites } from './query-timers';
 
 const routes = getMockContext(path.resolve(__dirname, '../../src/app'));
 
@@ -52,13 +52,22 @@ export function getPathname() {
   return currentPathname;
 }
 
-/** Closes the app once its cache is stored, and starts it again with what is on the device. */
-export async function restartApp(url = '/') {
-  await waitFor(() => expect(hasPendingCacheWrite()).toBe(false));
-  screen.unmount();
+export async function closeApp() {
+  cleanup();
   await abortRequests();
   cancelQueryTimers();
+}
+
+/** Closes the app once its cache is stored, and starts it again with what is on the device. */
+export async function restartApp(url = '/') {
+  await waitForCacheWrites();
+  await closeApp();
   await renderApp({ url });
+}
+
+export async function switchAccount(account: Session, url: string) {
+  await closeApp();
+  await renderApp({ account, url });
 }
 
 export function openUrl(url: string) {

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { useServerClock } from '../../src/store/server-time';
 import { resetServer } from './api';
 import { resetDevice } from './device';
-import { abortRequests, resetNetwork } from './network';
-import { cancelQueryTimers } from './query-timers';
+import { resetNetwork } from './network';
+import { closeApp } from './render-app';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -22,8 +22,6 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  cleanup();
-  await abortRequests();
-  cancelQueryTimers();
+  await closeApp();
   await resetServer();
 });

@@ -1,21 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { bookClothesPickup } from '../clothes/fixtures';
 import {
+  createPartner,
+  createResident,
   createUser,
-  devApi,
   getPathname,
   holdNextResponse,
-  press,
+  pressControl,
   renderApp,
   restartApp,
   sentRequests,
   setApiReachable,
   typeText,
 } from '../support';
-import { bookClothesPickup } from '../support/clothes-pickups';
 
 describe('Home', () => {
   it('opens with three requests', async () => {
-    const account = await createUser();
+    const account = await createResident();
     await bookClothesPickup(account, 3);
 
     await renderApp({ account });
@@ -25,7 +26,7 @@ describe('Home', () => {
   });
 
   it('shows the cached records on its first render', async () => {
-    const account = await createUser();
+    const account = await createResident();
     await bookClothesPickup(account, 3);
     await renderApp({ account });
     await screen.findByText('헌옷 3봉투');
@@ -37,7 +38,7 @@ describe('Home', () => {
   });
 
   it('loads by itself once an unreachable API answers again', async () => {
-    const account = await createUser();
+    const account = await createResident();
     await bookClothesPickup(account, 3);
     setApiReachable(false);
     await renderApp({ account });
@@ -51,21 +52,15 @@ describe('Home', () => {
   it('leads a picker to the share feed', async () => {
     await renderApp({ account: await createUser({ role: 'picker' }) });
 
-    await press('우리 동네 무료나눔');
+    await pressControl('우리 동네 무료나눔');
 
     await waitFor(() => expect(getPathname()).toBe('/share'));
   });
 });
 
 it('counts a notification on the Inbox tab as it arrives over the socket', async () => {
-  const account = await createUser();
-  const partner = await createUser();
-  await devApi.post('/dev/partners', {
-    userId: partner.user.id,
-    kinds: ['clothes'],
-    regions: ['11680'],
-    status: 'approved',
-  });
+  const account = await createResident();
+  const partner = await createPartner({ kinds: ['clothes'], regions: ['11680'] });
   const pickup = await bookClothesPickup(account, 3);
   await renderApp({ account });
   await screen.findByText('헌옷 3봉투');
@@ -77,13 +72,13 @@ it('counts a notification on the Inbox tab as it arrives over the socket', async
 
 describe('Activity', () => {
   it('lists only finished records under the past filter', async () => {
-    const account = await createUser();
+    const account = await createResident();
     await bookClothesPickup(account, 3);
     const cancelledPickup = await bookClothesPickup(account, 5);
     await account.api.post(`/clothes-pickups/${cancelledPickup.id}/cancel`);
     await renderApp({ account, url: '/activity' });
 
-    await press('지난 내역');
+    await pressControl('지난 내역');
 
     expect(await screen.findByText('헌옷 5봉투')).toBeOnTheScreen();
     expect(screen.queryByText('헌옷 3봉투')).not.toBeOnTheScreen();
@@ -93,8 +88,8 @@ describe('Activity', () => {
 describe('Profile', () => {
   it('keeps the chosen language across a restart', async () => {
     await renderApp({ account: await createUser(), url: '/profile' });
-    await press('언어');
-    await press('English');
+    await pressControl('언어');
+    await pressControl('English');
 
     await restartApp('/profile');
 
@@ -103,10 +98,10 @@ describe('Profile', () => {
 
   it('shows the new name after it is saved', async () => {
     await renderApp({ account: await createUser(), url: '/profile' });
-    await press(/프로필 수정/);
+    await pressControl(/프로필 수정/);
 
     await typeText('이름 또는 별명', '새 이름');
-    await press('저장');
+    await pressControl('저장');
 
     expect(await screen.findByLabelText('새 이름, 프로필 수정')).toBeOnTheScreen();
   });
@@ -115,7 +110,7 @@ describe('Profile', () => {
 it('leads from an unknown link to Home', async () => {
   await renderApp({ account: await createUser(), url: '/no-such-page' });
 
-  await press('홈으로');
+  await pressControl('홈으로');
 
   expect(await screen.findByText('큰 짐 버리기')).toBeOnTheScreen();
 });

@@ -1,0 +1,11 @@
+import { PICKUP_DATE, type Resident } from '../support';
+
+/** Home and Activity list the pickup as `헌옷 <bags>봉투`. */
+export function bookClothesPickup({ api, address }: Resident, bags: number) {
+  return api.post('/clothes-pickups', {
+    addressId: address.id,
+    bags,
+    estKg: 15,
+    pickupDate: PICKUP_DATE,
+  });
+}
