@@ -69,6 +69,8 @@ export const orderLineSchema = z.object({
   feeItemId: idSchema,
   category: z.string(),
   itemName: z.string(),
+  /** The dictionary's English name for the item at the time of the order. */
+  englishName: z.string().nullish(),
   sizeLabel: z.string(),
   feeKrw: z.int(),
   qty: z.int(),

@@ -121,7 +121,7 @@ export class OrderStatusService {
     await this.statusHistory.deleteChanges(manager, [order.id]);
   }
 
-  /** Each entry has the parameters `itemName`, `date` and `amountKrw`, and also `extraParams`. */
+  /** Each entry has the parameters `itemName`, `englishName`, `date`, `amountKrw` and `extraParams`. */
   async notifyResidents(
     manager: EntityManager,
     orders: OrderEntity[],
@@ -137,6 +137,7 @@ export class OrderStatusService {
         recordId: id,
         params: {
           itemName: items[0]?.itemName ?? '',
+          englishName: items[0]?.englishName ?? items[0]?.itemName ?? '',
           date: putOutDate,
           amountKrw: totalKrw,
           ...extraParams,

@@ -9,11 +9,11 @@ export const orders: Translation<typeof korean> = {
     ORDER_TOTAL_CHANGED: 'A fee changed, so you were not charged. The new total is {{totalKrw}}.',
   },
   notifications: {
-    order_scheduled: 'Put out {{itemName}} on {{date}}, with the reservation number on it.',
-    order_collected: '{{itemName}} has been collected.',
-    order_collection_failed: '{{itemName}} could not be collected. Change the date or cancel.',
-    order_cancelled: 'Your sticker for {{itemName}} was cancelled.',
-    order_refunded: 'We refunded {{amountKrw}} for {{itemName}}.',
+    order_scheduled: 'Put out {{englishName}} on {{date}}, with the reservation number on it.',
+    order_collected: '{{englishName}} has been collected.',
+    order_collection_failed: '{{englishName}} could not be collected. Change the date or cancel.',
+    order_cancelled: 'Your sticker for {{englishName}} was cancelled.',
+    order_refunded: 'We refunded {{amountKrw}} for {{englishName}}.',
   },
   statuses: {
     order: {

@@ -21,7 +21,6 @@ import { getActiveReservationNo, getDisplayStatus, UPCOMING_STATUSES } from './o
 import { OrderLineRow, PutOutCard } from './order-summary';
 import { formatTimelineReason } from './order-text';
 import { ReservationCard } from './reservation-card';
-import { useNamedLines } from './use-named-lines';
 
 interface OrderProps {
   order: OrderDetail;
@@ -68,10 +67,9 @@ function FailureNotice({ failure }: { failure: CollectionFailure }): ReactNode {
 
 function LinesCard({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
-  const lines = useNamedLines(order);
   return (
     <Card>
-      {lines.map((line, index) => (
+      {order.items.map((line, index) => (
         <OrderLineRow key={index} line={line}>
           <PhotoStrip photos={order.photos.filter((photo) => line.photoIds.includes(photo.id))} />
         </OrderLineRow>
