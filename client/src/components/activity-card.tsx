@@ -6,11 +6,10 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsLargeText } from '../hooks/use-is-large-text';
 import { formatDate, formatMoney } from '../localization/formatters';
 import { getLocalTitle, getStatusLabel } from '../localization/messages';
 import { getRecordHref } from '../utils/record-links';
-import { Card, Icon, IconCircle, type IconName, StatusChip, Text } from './ui';
+import { Card, Icon, type IconName, RowIcon, StatusChip, Text } from './ui';
 
 export const SERVICE_ICONS: Record<ActivityRecordType, IconName> = {
   order: 'sofa-outline',
@@ -56,7 +55,6 @@ function ActionPrompt({ text }: { text: string }): ReactNode {
 
 export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const { recordType, status } = item;
   const title = getTitle(item, t);
   const typeLabel = t(`activity.types.${recordType}`);
@@ -71,12 +69,7 @@ export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
       onPress={() => router.push(getRecordHref(recordType, item.id))}
     >
       <View className="flex-row items-center gap-3">
-        {!isLargeText && (
-          <IconCircle
-            icon={SERVICE_ICONS[recordType]}
-            tone={item.isActive ? 'primary' : 'neutral'}
-          />
-        )}
+        <RowIcon icon={SERVICE_ICONS[recordType]} tone={item.isActive ? 'primary' : 'neutral'} />
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text weight="semibold" numberOfLines={2} className="shrink">

@@ -2,9 +2,10 @@ import { MAX_REASON_LENGTH, reasonRequestSchema } from '@holgabun/contracts/fiel
 import { type ReactNode, useState } from 'react';
 import { useZodForm } from '../hooks/use-zod-form';
 import { FormSheet } from './form-sheet';
-import { Button, type ButtonProps, FormTextField } from './ui';
+import { Button, FormTextField } from './ui';
 
-interface ReasonButtonProps extends Pick<ButtonProps, 'label' | 'size'> {
+interface ReasonButtonProps {
+  label: string;
   title: string;
   description: string;
   reasonLabel: string;
@@ -15,7 +16,6 @@ interface ReasonButtonProps extends Pick<ButtonProps, 'label' | 'size'> {
 /** Asks for the reason for a destructive action. Typed text stays when the sheet is closed. */
 export function ReasonButton({
   label,
-  size,
   reasonLabel,
   onSubmit,
   ...sheetProps
@@ -33,7 +33,7 @@ export function ReasonButton({
       <Button
         label={label}
         variant="destructive"
-        size={size}
+        size="small"
         onPress={() => setIsSheetVisible(true)}
       />
       <FormSheet

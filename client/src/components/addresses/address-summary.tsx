@@ -1,7 +1,7 @@
 import { type Address, formatFullAddress } from '@holgabun/contracts/addresses';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconCircle, Text } from '../ui';
+import { RowIcon, Text } from '../ui';
 
 export function AddressSummary({
   address,
@@ -12,7 +12,7 @@ export function AddressSummary({
 }): ReactNode {
   return (
     <View className="flex-1 flex-row items-center gap-3">
-      <IconCircle icon="map-marker-outline" />
+      <RowIcon icon="map-marker-outline" />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text weight="semibold">{address.label}</Text>

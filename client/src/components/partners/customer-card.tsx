@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { copyText } from '../../services/clipboard';
-import { Card, Icon, IconButton, IconCircle, Text } from '../ui';
+import { Card, Icon, IconButton, RowIcon, Text } from '../ui';
 import { CallButton } from './call-button';
 
 export function CustomerCard({ customer }: { customer: CustomerContact }): ReactNode {
@@ -20,7 +20,7 @@ export function CustomerCard({ customer }: { customer: CustomerContact }): React
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconCircle icon="account-outline" />
+        <RowIcon icon="account-outline" />
         <View className="flex-1">
           <Text weight="bold">{displayName ?? t('common.deletedUser')}</Text>
           {phone ? (

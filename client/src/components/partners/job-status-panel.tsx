@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { formatMoney } from '../../localization/formatters';
 import { GradientPanel, Icon, type IconName, Text } from '../ui';
 
@@ -20,10 +21,11 @@ export function JobStatusPanel({
   progress,
   amountKrw,
 }: JobStatusPanelProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <GradientPanel accessible className="gap-3 rounded-card p-5">
       <View className="flex-row items-center gap-2.5">
-        <Icon name={icon} size={28} color="on-gradient" />
+        {!isLargeText && <Icon name={icon} size={28} color="on-gradient" />}
         <Text variant="title" color="on-gradient" className="flex-1">
           {title}
         </Text>

@@ -1,7 +1,7 @@
 import type { PartnerContact } from '@holgabun/contracts/partners';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, IconCircle } from '../ui';
+import { Card, RowIcon } from '../ui';
 import { CallButton } from './call-button';
 import { PartnerIdentity } from './partner-identity';
 import { ProfileLink } from './profile-link';
@@ -11,7 +11,7 @@ export function PartnerCard({ partner }: { partner: PartnerContact }): ReactNode
   return (
     <Card isPadded={false}>
       <View className="flex-row items-center gap-3 p-4">
-        <IconCircle icon="truck-outline" />
+        <RowIcon icon="truck-outline" />
         <PartnerIdentity partner={partner} />
         <CallButton phone={partner.phone} />
       </View>

@@ -1,9 +1,7 @@
 import type { RecordType } from '@holgabun/contracts/records';
 import type { StatusChange } from '@holgabun/contracts/status-history';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, StatusChip, Text, Timeline } from '../ui';
+import { TimelineSection } from '../ui';
 
 interface ProgressCardProps {
   recordType: RecordType;
@@ -19,7 +17,6 @@ export function ProgressCard({
   history,
   expectedStatuses,
 }: ProgressCardProps): ReactNode {
-  const { t } = useTranslation();
   // A release takes the record back to its first status.
   const currentHistory = history.slice(
     history.findLastIndex((change) => change.status === 'released') + 1,
@@ -30,18 +27,11 @@ export function ProgressCard({
   );
 
   return (
-    <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text variant="heading" accessibilityRole="header">
-          {t('common.progress')}
-        </Text>
-        <StatusChip recordType={recordType} status={status} />
-      </View>
-      <Timeline
-        recordType={recordType}
-        history={history}
-        upcomingStatuses={expectedStatuses.slice(currentIndex + 1)}
-      />
-    </Card>
+    <TimelineSection
+      recordType={recordType}
+      status={status}
+      history={history}
+      upcomingStatuses={expectedStatuses.slice(currentIndex + 1)}
+    />
   );
 }

@@ -27,7 +27,7 @@ export function Chip({
       accessibilityLabel={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-h-touch max-w-full justify-center"
+      className="min-h-touch max-w-full justify-center py-1"
     >
       <View
         className={clsx(

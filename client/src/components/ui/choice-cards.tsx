@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { type ChoiceProps, Field, type FieldProps, type Option } from './field';
-import { Icon, IconCircle } from './icon';
+import { Icon, RowIcon } from './icon';
 import { PressableArea } from './pressable-area';
 import { Text } from './text';
 
@@ -29,7 +30,7 @@ function ChoiceCard({ option, isSelected, isHalfWidth, onPress }: ChoiceCardProp
         !isStacked && 'flex-row items-center',
       )}
     >
-      {option.icon && <IconCircle icon={option.icon} tone={isSelected ? 'primary' : 'neutral'} />}
+      {option.icon && <RowIcon icon={option.icon} tone={isSelected ? 'primary' : 'neutral'} />}
       <View className={clsx('gap-0.5', !isStacked && 'flex-1')}>
         <Text weight="semibold">{option.label}</Text>
         {Boolean(option.description) && (
@@ -59,18 +60,20 @@ export function ChoiceCards<const Value>({
   columnCount = 1,
   ...fieldProps
 }: ChoiceCardsProps<Value>): ReactNode {
+  const isLargeText = useIsLargeText();
+  const hasTwoColumns = columnCount === 2 && !isLargeText;
   return (
     <Field {...fieldProps}>
       <View
         accessibilityRole="radiogroup"
-        className={clsx('gap-2.5', columnCount === 2 && 'flex-row flex-wrap')}
+        className={clsx('gap-2.5', hasTwoColumns && 'flex-row flex-wrap')}
       >
         {options.map((option) => (
           <ChoiceCard
             key={String(option.value)}
             option={option}
             isSelected={option.value === value}
-            isHalfWidth={columnCount === 2}
+            isHalfWidth={hasTwoColumns}
             onPress={() => onChange(option.value)}
           />
         ))}

@@ -49,7 +49,7 @@ export function Field({
 }: FieldProps & { labelAccessory?: ReactNode; children: ReactNode }): ReactNode {
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
         <Text variant="label" className="shrink">
           {label}
         </Text>

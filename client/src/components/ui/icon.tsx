@@ -4,6 +4,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/theme-context';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { type Tone, TONE_STYLES } from './tones';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -44,4 +45,9 @@ export function IconCircle({
       <Icon name={icon} size={iconSize} color={color} />
     </View>
   );
+}
+
+/** The icon at the start of a row. With large text it leaves its width to the text. */
+export function RowIcon(props: IconCircleProps): ReactNode {
+  return useIsLargeText() ? null : <IconCircle {...props} />;
 }

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Divider } from './card';
-import { Icon, IconCircle, type IconName } from './icon';
+import { Icon, type IconName, RowIcon } from './icon';
 import { PressableArea } from './pressable-area';
 import { Text } from './text';
 import type { Tone } from './tones';
@@ -30,7 +30,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const content = (
     <>
-      {icon && <IconCircle icon={icon} tone={tone} size="small" />}
+      {icon && <RowIcon icon={icon} tone={tone} size="small" />}
       <View className="flex-1 gap-0.5">
         <Text variant="label">{title}</Text>
         {Boolean(subtitle) && (

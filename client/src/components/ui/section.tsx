@@ -7,10 +7,18 @@ interface SectionProps {
   title: string;
   description?: string;
   action?: Action;
+  /** Shows at the end of the title row. */
+  accessory?: ReactNode;
   children: ReactNode;
 }
 
-export function Section({ title, description, action, children }: SectionProps): ReactNode {
+export function Section({
+  title,
+  description,
+  action,
+  accessory,
+  children,
+}: SectionProps): ReactNode {
   return (
     <View className="gap-3 pt-2">
       <View className="gap-1">
@@ -19,6 +27,7 @@ export function Section({ title, description, action, children }: SectionProps):
             {title}
           </Text>
           {action && <TextLink {...action} />}
+          {accessory}
         </View>
         {Boolean(description) && (
           <Text variant="label" weight="regular" color="muted">
@@ -27,6 +36,25 @@ export function Section({ title, description, action, children }: SectionProps):
         )}
       </View>
       {children}
+    </View>
+  );
+}
+
+/** The question that opens a step of a form. */
+export function StepHeading({
+  title,
+  description,
+}: Pick<SectionProps, 'title' | 'description'>): ReactNode {
+  return (
+    <View className="gap-1">
+      <Text variant="title" accessibilityRole="header">
+        {title}
+      </Text>
+      {Boolean(description) && (
+        <Text variant="label" weight="regular" color="muted">
+          {description}
+        </Text>
+      )}
     </View>
   );
 }

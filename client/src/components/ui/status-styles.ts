@@ -46,6 +46,7 @@ const STATUS_STYLES: Record<string, StatusStyle> = {
   price_proposed: { tone: 'warning', icon: 'tag-arrow-down-outline' },
   price_approved: { tone: 'success', icon: 'check-circle-outline' },
   price_declined: { tone: 'neutral', icon: 'close-circle-outline' },
+  payout_due: { tone: 'warning', icon: 'bank-transfer' },
   payout_transferred: { tone: 'success', icon: 'bank-check' },
   payout_reported_missing: { tone: 'error', icon: 'alert-outline' },
   payout_resolved: { tone: 'success', icon: 'check-circle-outline' },

@@ -19,7 +19,7 @@ export function TextLink({
     <PressableArea
       accessibilityLabel={label}
       onPress={onPress}
-      className="-my-3 min-h-touch shrink flex-row items-center"
+      className="-my-3 min-h-touch shrink flex-row items-center py-3"
     >
       <Text variant="label" color={color} className="shrink">
         {label}

@@ -9,6 +9,7 @@ import { getStatusLabel } from '../../localization/messages';
 import { Card } from './card';
 import { Icon, IconCircle } from './icon';
 import { Section } from './section';
+import { StatusChip } from './status-chip';
 import { getStatusStyle } from './status-styles';
 import { Text } from './text';
 
@@ -108,10 +109,15 @@ export function Timeline({
   );
 }
 
-export function TimelineSection(props: TimelineProps): ReactNode {
+/** `status` adds a chip to the title row, for a screen that shows none elsewhere. */
+export function TimelineSection({
+  status,
+  ...props
+}: TimelineProps & { status?: string }): ReactNode {
   const { t } = useTranslation();
+  const chip = status ? <StatusChip recordType={props.recordType} status={status} /> : null;
   return (
-    <Section title={t('common.progress')}>
+    <Section title={t('common.progress')} accessory={chip}>
       <Card>
         <Timeline {...props} />
       </Card>

@@ -127,6 +127,8 @@ export const carryOut: Translation<typeof korean> = {
     earliestDate:
       'The quote covers carrying only. The earliest put-out date for a new sticker is {{date}}.',
     buy: 'Buy the sticker',
+    bought: 'You have a sticker for that day',
+    buyAnother: 'Buy a sticker for other items',
   },
   cancel: {
     request: 'Cancel request',

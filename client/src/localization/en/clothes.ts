@@ -27,6 +27,7 @@ export const clothes: Translation<typeof korean> = {
       payout_reported_missing: 'Payment reported missing',
       payout_resolved: 'Payment resolved',
     },
+    clothes_job: { payout_due: 'Check payout' },
   },
   title: 'Sell clothes',
   pickupHeading: 'When and where?',

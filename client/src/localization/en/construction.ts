@@ -20,6 +20,11 @@ export const construction: Translation<typeof korean> = {
   introduction:
     'Report waste under 5 tonnes from renovation or repairs to the district office before you put it out.',
   steps: { site: 'Site', waste: 'Waste', transport: 'Transport' },
+  headings: {
+    site: 'Where is the work?',
+    waste: 'What waste will there be?',
+    transport: 'How will it be moved?',
+  },
   site: 'Work site',
   startDate: 'Work starts',
   endDate: 'Work ends',

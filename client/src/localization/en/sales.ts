@@ -41,7 +41,7 @@ export const sales: Translation<typeof korean> = {
       payout_reported_missing: 'Payment reported missing',
       payout_resolved: 'Payment resolved',
     },
-    sale_job: { accepted: 'Bid won' },
+    sale_job: { accepted: 'Bid won', payout_due: 'Check payout' },
   },
   title: 'Sell goods',
   categories: {

@@ -19,7 +19,8 @@ export const account = {
     accountNo: '계좌번호',
     accountNoPlaceholder: '숫자만 입력',
     holderName: '예금주',
-    privacy: '계좌번호는 암호화해 보관해요. 내 물건을 수거한 파트너에게 입금할 때까지만 보여요.',
+    privacy:
+      '계좌번호는 암호화해 보관해요. 물건을 수거한 파트너만 입금을 마칠 때까지 볼 수 있어요.',
     needed: '돈을 받으려면 입금 계좌가 필요해요.',
     register: '계좌 등록하기',
     delete: '계좌 삭제',

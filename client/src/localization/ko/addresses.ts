@@ -7,7 +7,7 @@ export const addresses = {
   notifications: {},
   statuses: {},
   title: '주소 관리',
-  description: '선택한 주소를 기준으로 수수료와 근처 나눔을 보여 드려요.',
+  description: '수수료와 근처 나눔은 현재 주소 기준이에요.',
   savedAddresses: '저장한 주소',
   choose: '주소 선택',
   change: '변경',

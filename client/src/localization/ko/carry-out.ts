@@ -89,7 +89,7 @@ export const carryOut = {
     lift: '엘리베이터',
     dateTitle: '언제 방문할까요?',
     sameDay: '오늘 바로 내리기',
-    sameDayDescription: '파트너가 준비할 수 있도록 오후 2시 전까지만 받아요.',
+    sameDayDescription: '오후 2시 전까지 신청할 수 있어요.',
     submit: '무료로 견적 받기',
     submitted: '견적을 요청했어요',
   },
@@ -115,7 +115,7 @@ export const carryOut = {
     started: { title: '작업 중이에요', message: '작업이 끝나면 완료 사진을 보내 드릴게요.' },
     done: {
       title: '작업이 끝났어요',
-      message: '무거운 짐을 내려놓았어요. 이제 홀가분하게 지내세요.',
+      message: '큰 짐을 덜었어요. 홀가분하게 지내세요.',
     },
   },
   sticker: {
@@ -123,6 +123,8 @@ export const carryOut = {
     sameDate: '견적은 운반 비용이에요. {{date}} 배출로 바로 신청할 수 있어요.',
     earliestDate: '견적은 운반 비용이에요. 지금 신청하면 {{date}}부터 내놓을 수 있어요.',
     buy: '배출 신청하기',
+    bought: '같은 날 배출 신청이 있어요',
+    buyAnother: '다른 물건도 배출 신청하기',
   },
   cancel: {
     request: '요청 취소',
@@ -162,7 +164,7 @@ export const carryOut = {
     photos: '견적서 사진',
     photosHint: '업체 이름, 품목, 금액이 보이게 올려 주세요. 문자 캡처도 괜찮아요.',
     reason: '덧붙일 내용 (선택)',
-    expectedRefund: '승인되면 돌려받는 금액',
+    expectedRefund: '예상 환불 금액',
     submit: '보상 신청하기',
   },
   dispute: {

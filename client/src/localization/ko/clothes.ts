@@ -25,6 +25,7 @@ export const clothes = {
       payout_reported_missing: '미입금 신고',
       payout_resolved: '미입금 해결',
     },
+    clothes_job: { payout_due: '입금 확인 필요' },
   },
   title: '헌옷 판매',
   pickupHeading: '언제, 어디로 갈까요?',

@@ -59,7 +59,7 @@ export const common = {
   notFound: {
     title: '찾을 수 없어요',
     heading: '없는 페이지예요',
-    message: '주소가 바뀌었거나 잘못된 링크예요.',
+    message: '링크가 잘못됐거나 더 이상 없는 화면이에요.',
   },
   crash: {
     title: '화면을 여는 중에 문제가 생겼어요',

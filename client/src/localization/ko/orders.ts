@@ -95,7 +95,7 @@ export const orders = {
   noTable: {
     title: '아직 수수료표가 없는 지역이에요',
     message:
-      '{{district}} 신고필증은 주민센터나 시·군·구청 누리집에서 살 수 있어요. 아래 서비스는 바로 이용할 수 있어요.',
+      '{{district}} 누리집이나 주민센터에서 배출을 신청해 주세요. 아래 서비스는 바로 이용할 수 있어요.',
     services: {
       share_post: '이웃에게 무료나눔하기',
       sale_listing: '가전·가구 팔기',

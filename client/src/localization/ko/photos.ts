@@ -39,7 +39,7 @@ export const photos = {
     },
     notifications: {
       title: '알림',
-      purpose: '배출일 전날 저녁에 알려 드려요. 다른 소식은 소식 탭에서 볼 수 있어요.',
+      purpose: '배출일 전날 저녁에 알려 드려요. 다른 알림은 소식 탭에서 볼 수 있어요.',
     },
     noLocation: '위치 권한은 쓰지 않아요. 가까운 나눔은 저장한 주소를 기준으로 찾아요.',
   },

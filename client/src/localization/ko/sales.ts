@@ -38,7 +38,7 @@ export const sales = {
       payout_reported_missing: '미입금 신고',
       payout_resolved: '미입금 해결',
     },
-    sale_job: { accepted: '낙찰' },
+    sale_job: { accepted: '낙찰', payout_due: '입금 확인 필요' },
   },
   title: '중고 판매',
   categories: {
@@ -109,7 +109,7 @@ export const sales = {
   stages: {
     bidding: {
       title: '마감까지 {{timeLeft}}',
-      message: '{{deadline}}까지 입찰을 받아요. 그 전에 골라도 돼요.',
+      message: '{{deadline}}까지 입찰을 받아요. 마감 전에 골라도 돼요.',
     },
     choosing: {
       title: '선택 마감까지 {{timeLeft}}',
@@ -181,7 +181,7 @@ export const sales = {
     stages: {
       bidding: {
         title: '마감까지 {{timeLeft}}',
-        message: '입찰가는 판매자만 볼 수 있고, 마감 전까지 바꿀 수 있어요.',
+        message: '입찰가는 판매자에게만 보여요. 마감 전에는 언제든 바꿀 수 있어요.',
       },
       choosing: {
         title: '입찰이 마감됐어요',

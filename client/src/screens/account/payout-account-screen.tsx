@@ -86,6 +86,7 @@ export function PayoutAccountScreen(): ReactNode {
       {bankAccount && (
         <ConfirmButton
           variant="destructive"
+          size="small"
           label={t('account.payout.delete')}
           question={t('account.payout.deleteQuestion')}
           message={t('account.payout.deleteMessage')}

@@ -49,6 +49,7 @@ export function TaxIdScreen(): ReactNode {
       {taxId !== null && (
         <ConfirmButton
           variant="destructive"
+          size="small"
           label={t('account.taxId.delete')}
           question={t('account.taxId.deleteQuestion')}
           message={t('account.taxId.deleteMessage')}

@@ -76,6 +76,7 @@ function PickupDetails({ pickup }: { pickup: ClothesPickupDetail }): ReactNode {
       {canTransition(CLOTHES_STATUS_TRANSITIONS, status, 'cancelled') && (
         <ConfirmButton
           variant="destructive"
+          size="small"
           label={t('clothes.cancel.action')}
           question={t('clothes.cancel.question')}
           message={t('clothes.cancel.message')}

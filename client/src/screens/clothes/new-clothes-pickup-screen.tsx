@@ -12,7 +12,7 @@ import { AcceptedItems } from '../../components/pickups/accepted-items';
 import { CountField } from '../../components/pickups/count-field';
 import { PickupDateField } from '../../components/pickups/pickup-date-field';
 import { StepFormScreen } from '../../components/step-form-screen';
-import { FormTextField, Notice, QueryBoundary, Text } from '../../components/ui';
+import { FormTextField, Notice, QueryBoundary, StepHeading } from '../../components/ui';
 import { useCreateClothesPickup } from '../../hooks/use-clothes-pickups';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useFormSteps } from '../../hooks/use-form-steps';
@@ -108,9 +108,7 @@ export function NewClothesPickupScreen(): ReactNode {
       )}
       {steps.isLast && (
         <>
-          <Text variant="title" accessibilityRole="header">
-            {t('clothes.pickupHeading')}
-          </Text>
+          <StepHeading title={t('clothes.pickupHeading')} />
           <AddressField control={control} name="addressId" label={t('clothes.address')} />
           <PickupDateField control={control} name="pickupDate" />
           <Notice tone="primary" message={t('clothes.form.accountHint')} />

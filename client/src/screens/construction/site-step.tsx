@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../components/addresses/address-field';
-import { DateField, EmptyState, Notice } from '../../components/ui';
+import { DateField, EmptyState, Notice, StepHeading } from '../../components/ui';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { getLanguage } from '../../localization/i18n';
 import type { ReportStepProps } from './report-form';
@@ -39,6 +39,7 @@ export function SiteStep({ control, address }: ReportStepProps & { address?: Add
   const { t } = useTranslation();
   return (
     <>
+      <StepHeading title={t('construction.headings.site')} />
       <AddressField control={control} name="addressId" label={t('construction.site')} />
       {address?.isCapital === false ? (
         <EmptyState

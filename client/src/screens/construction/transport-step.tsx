@@ -4,7 +4,7 @@ import { parseInteger } from '@holgabun/contracts/fields';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceCards, FormTextField, type IconName } from '../../components/ui';
+import { ChoiceCards, FormTextField, type IconName, StepHeading } from '../../components/ui';
 import type { ReportStepProps } from './report-form';
 import { ReportSummary } from './report-summary';
 
@@ -33,6 +33,7 @@ export function TransportStep({
 
   return (
     <>
+      <StepHeading title={t('construction.headings.transport')} />
       <ChoiceCards
         label={t('construction.transport')}
         options={options}

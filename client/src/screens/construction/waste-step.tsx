@@ -10,7 +10,15 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, Field, FormTextField, type IconName, Notice, Text } from '../../components/ui';
+import {
+  Chip,
+  Field,
+  FormTextField,
+  type IconName,
+  Notice,
+  StepHeading,
+  Text,
+} from '../../components/ui';
 import { formatWeight } from '../../localization/formatters';
 import type { ReportStepProps } from './report-form';
 
@@ -88,6 +96,7 @@ export function WasteStep({ control }: ReportStepProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
+      <StepHeading title={t('construction.headings.waste')} />
       <WasteTypesField control={control} />
       <FormTextField
         control={control}

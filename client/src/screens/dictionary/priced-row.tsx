@@ -1,13 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Icon,
-  IconCircle,
-  type IconName,
-  PressableArea,
-  Text,
-  type Tone,
-} from '../../components/ui';
+import { Icon, type IconName, PressableArea, RowIcon, Text, type Tone } from '../../components/ui';
 
 interface PricedRowProps {
   icon: IconName;
@@ -36,7 +29,7 @@ export function PricedRow({
       onPress={() => onPress?.()}
       className="flex-row items-center gap-3 py-3.5 pl-4 pr-2.5"
     >
-      <IconCircle icon={icon} tone={onPress ? tone : 'neutral'} size="small" />
+      <RowIcon icon={icon} tone={onPress ? tone : 'neutral'} size="small" />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text weight="semibold" className="shrink">

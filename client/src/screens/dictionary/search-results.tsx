@@ -11,6 +11,7 @@ import {
   Notice,
   PagedList,
   PressableArea,
+  RowIcon,
   Sheet,
   Text,
 } from '../../components/ui';
@@ -54,7 +55,7 @@ function ResultRow({ entry, searchText }: SearchProps & { entry: DictionaryEntry
       onPress={openEntry}
     >
       <Card className="flex-row items-center">
-        <IconCircle icon={getEntryIcon(entry)} tone={WASTE_TYPE_STYLES[entry.wasteType].tone} />
+        <RowIcon icon={getEntryIcon(entry)} tone={WASTE_TYPE_STYLES[entry.wasteType].tone} />
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Text weight="bold" className="shrink">

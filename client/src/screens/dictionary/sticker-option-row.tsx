@@ -10,6 +10,7 @@ import { Badge, Button, Icon, Notice, PressableArea, Text } from '../../componen
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import { formatMoney } from '../../localization/formatters';
 import type { Prefill } from '../../store/drafts';
+import { useAddToOrder } from '../orders/new/use-add-to-order';
 import { formatItemLabel, getTranslatedSize } from '../orders/order-text';
 import { PricedRow } from './priced-row';
 
@@ -97,10 +98,7 @@ export function StickerOptionRow({
   const { feeStatus, feeItems } = option;
   const { addressId } = prefill;
   const onlyFeeItem = feeItems.length === 1 ? feeItems[0] : undefined;
-
-  function openOrder(feeItem: FeeRow): Promise<void> {
-    return openForm('order', { addressId, feeItemId: feeItem.id });
-  }
+  const addToOrder = useAddToOrder(addressId);
 
   const rowProps = {
     icon: SERVICE_ICONS.order,
@@ -116,9 +114,9 @@ export function StickerOptionRow({
           <PricedRow
             {...rowProps}
             price={formatFeeRange(t, feeItems)}
-            onPress={() => (onlyFeeItem ? openOrder(onlyFeeItem) : openForm('order', prefill))}
+            onPress={() => (onlyFeeItem ? addToOrder(onlyFeeItem) : openForm('order', prefill))}
           />
-          <SizeChoices option={option} onChoose={openOrder} />
+          <SizeChoices option={option} onChoose={addToOrder} />
         </>
       );
     case 'item_unlisted':

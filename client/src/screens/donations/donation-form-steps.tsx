@@ -6,7 +6,7 @@ import { AddressField } from '../../components/addresses/address-field';
 import { AcceptedItems } from '../../components/pickups/accepted-items';
 import { CountField } from '../../components/pickups/count-field';
 import { PickupDateField } from '../../components/pickups/pickup-date-field';
-import { ChoiceCards, Notice, Text } from '../../components/ui';
+import { ChoiceCards, Notice, StepHeading } from '../../components/ui';
 import { useServiceSettings } from '../../hooks/use-service-settings';
 import type { DonationForm } from './donation-form';
 import { DONATION_KIND_ICONS } from './donation-icons';
@@ -22,9 +22,7 @@ export function GoodsStep({ form }: { form: DonationForm }): ReactNode {
 
   return (
     <>
-      <Text variant="title" accessibilityRole="header">
-        {t('donations.form.goodsHeading')}
-      </Text>
+      <StepHeading title={t('donations.form.goodsHeading')} />
       <ChoiceCards
         label={t('donations.goods')}
         options={options}
@@ -52,9 +50,7 @@ export function PickupStep({ form }: { form: DonationForm }): ReactNode {
   const charityName = useServiceSettings().data?.charityName;
   return (
     <>
-      <Text variant="title" accessibilityRole="header">
-        {t('clothes.pickupHeading')}
-      </Text>
+      <StepHeading title={t('clothes.pickupHeading')} />
       <AddressField control={form.control} name="addressId" label={t('clothes.address')} />
       <PickupDateField control={form.control} name="pickupDate" />
       <Notice

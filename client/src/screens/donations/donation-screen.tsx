@@ -87,6 +87,7 @@ function DonationDetails({ donation }: { donation: DonationDetail }): ReactNode 
       {canTransition(DONATION_STATUS_TRANSITIONS, status, 'cancelled') && (
         <ConfirmButton
           variant="destructive"
+          size="small"
           label={t('donations.cancel.action')}
           question={t('donations.cancel.question')}
           message={t('donations.cancel.message')}

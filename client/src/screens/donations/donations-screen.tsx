@@ -8,8 +8,8 @@ import {
   Card,
   EmptyState,
   GradientPanel,
-  IconCircle,
   PagedList,
+  RowIcon,
   Screen,
   StatusChip,
   Text,
@@ -57,7 +57,7 @@ function DonationCard({ donation }: { donation: Donation }): ReactNode {
       onPress={() => router.push(`/donations/${id}`)}
       className="flex-row items-center"
     >
-      <IconCircle
+      <RowIcon
         icon={DONATION_KIND_ICONS[kind]}
         tone={status === 'cancelled' ? 'neutral' : 'primary'}
       />

@@ -7,11 +7,13 @@ import { AddressSelector } from '../../components/addresses/address-selector';
 import { Logo } from '../../components/logo';
 import { GradientPanel, Icon, PressableArea, Text } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const { displayName, role } = useCurrentUser();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   return (
     <GradientPanel className="rounded-b-header" style={{ paddingTop: insets.top }}>
@@ -21,7 +23,7 @@ export function HomeHeader(): ReactNode {
           <Text variant="title" color="on-gradient" accessibilityRole="header" className="flex-1">
             {t(role === 'picker' ? 'home.pickerGreeting' : 'home.greeting', { name: displayName })}
           </Text>
-          <Logo size={60} />
+          {!isLargeText && <Logo size={60} />}
         </View>
         <PressableArea
           accessibilityLabel={t('home.search')}

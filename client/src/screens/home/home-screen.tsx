@@ -14,6 +14,7 @@ import { ActionCard } from './action-card';
 import { ActiveRecords } from './active-records';
 import { HomeHeader } from './home-header';
 import { PartnerCard } from './partner-card';
+import { PartnerJobs } from './partner-jobs';
 import { ServiceTiles } from './service-tiles';
 
 export function HomeScreen(): ReactNode {
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactNode {
         <View className="gap-4 px-gutter pb-8 pt-4">
           <OfflineBanner className="rounded-card" />
           {summary?.partnerStatus && <PartnerCard status={summary.partnerStatus} />}
+          {summary?.partnerStatus === 'approved' && <PartnerJobs />}
           {role === 'picker' && <ActionCard name="nearby" isFullWidth />}
           <ActiveRecords />
           <Section title={t('home.dispose')}>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SERVICE_ICONS } from '../../components/activity-card';
-import { Card, EmptyState, IconCircle, type IconName, PagedList, Text } from '../../components/ui';
+import { Card, EmptyState, type IconName, PagedList, RowIcon, Text } from '../../components/ui';
 import { useMarkNotificationRead, useNotifications } from '../../hooks/use-notifications';
 import { useServerNow } from '../../hooks/use-server-now';
 import { formatRelativeTime } from '../../localization/formatters';
@@ -50,7 +50,7 @@ function NotificationCard({
       accessibilityLabel={[isUnread && t('inbox.unread'), text, age].filter(Boolean).join(', ')}
       onPress={openRecord}
     >
-      <IconCircle
+      <RowIcon
         icon={RECORD_ICONS[recordType]}
         tone={isUnread ? 'primary' : 'neutral'}
         size="small"

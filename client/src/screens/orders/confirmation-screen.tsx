@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { hasErrorCode } from '../../api/api-error';
 import {
   Button,
-  IconCircle,
   ListGroup,
   ListRow,
   QueryBoundary,
+  RowIcon,
   Screen,
   SkeletonList,
   Text,
@@ -41,7 +41,7 @@ function Confirmation({
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <IconCircle icon="check-bold" />
+        <RowIcon icon="check-bold" />
         <View className="flex-1">
           <Text variant="title" accessibilityRole="header">
             {t('orders.confirmation.heading')}

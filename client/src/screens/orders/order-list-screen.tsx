@@ -9,8 +9,8 @@ import {
   Card,
   Divider,
   EmptyState,
-  IconCircle,
   PagedList,
+  RowIcon,
   Screen,
   StatusChip,
   SummaryRow,
@@ -23,13 +23,11 @@ import { getRecordHref } from '../../utils/record-links';
 import { getItemIcon } from './item-icons';
 import { getActiveReservationNo, getDisplayStatus } from './order-status';
 import { formatOrderTitle } from './order-text';
-import { useNamedLines } from './use-named-lines';
 
 function OrderCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
-  const lines = useNamedLines(order);
-  const [firstLine] = lines;
-  const title = formatOrderTitle(lines);
+  const [firstLine] = order.items;
+  const title = formatOrderTitle(order.items);
   const status = getDisplayStatus(order);
   const dateText = t('orders.list.putOutOn', { date: formatDate(order.putOutDate) });
   const total = formatMoney(order.totalKrw);
@@ -48,11 +46,13 @@ function OrderCard({ order }: { order: Order }): ReactNode {
         </Text>
       </View>
       <View className="flex-row items-center gap-3">
-        {firstLine && <IconCircle icon={getItemIcon(firstLine)} />}
-        <Text variant="heading" numberOfLines={2} className="flex-1">
-          {title}
-        </Text>
-        <Text variant="heading">{total}</Text>
+        {firstLine && <RowIcon icon={getItemIcon(firstLine)} />}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="heading" numberOfLines={2} className="shrink">
+            {title}
+          </Text>
+          <Text variant="heading">{total}</Text>
+        </View>
       </View>
       {reservationNo !== null && (
         <>

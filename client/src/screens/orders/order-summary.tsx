@@ -3,13 +3,13 @@ import type { OrderLine } from '@holgabun/contracts/orders';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconCircle, SummaryRow, Text } from '../../components/ui';
+import { Card, RowIcon, SummaryRow, Text } from '../../components/ui';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { getItemIcon } from './item-icons';
 import { formatItemLabel, formatLocalItemLabel, formatPutOutLocation } from './order-text';
 
 interface OrderLineRowProps extends PropsWithChildren {
-  line: Omit<OrderLine, 'feeItemId' | 'photoIds'> & { englishName?: string | null };
+  line: Omit<OrderLine, 'feeItemId' | 'photoIds'>;
 }
 
 export function OrderLineRow({ line, children }: OrderLineRowProps): ReactNode {
@@ -20,13 +20,15 @@ export function OrderLineRow({ line, children }: OrderLineRowProps): ReactNode {
   return (
     <View className="gap-2">
       <View accessible className="flex-row items-center gap-3">
-        <IconCircle icon={getItemIcon(line)} size="small" />
+        <RowIcon icon={getItemIcon(line)} size="small" />
         <View className="flex-1">
           <Text variant="label">{localLabel}</Text>
           {localLabel !== label && <Text variant="caption">{label}</Text>}
-          <Text variant="caption" color="muted">
-            {t('orders.feeTimesQty', { fee: formatMoney(line.feeKrw), qty: line.qty })}
-          </Text>
+          {line.qty > 1 && (
+            <Text variant="caption" color="muted">
+              {t('orders.feeTimesQty', { fee: formatMoney(line.feeKrw), qty: line.qty })}
+            </Text>
+          )}
         </View>
         <Text variant="label">{formatMoney(line.feeKrw * line.qty)}</Text>
       </View>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconCircle, Notice, PagedList, Text } from '../../components/ui';
+import { Card, Notice, PagedList, RowIcon, Text } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useEarnings } from '../../hooks/use-partners';
 import { useSeoulToday } from '../../hooks/use-server-now';
@@ -29,14 +29,14 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
       onPress={() => router.push(getRecordHref(JOB_RECORD_TYPES[kind], earning.jobId))}
     >
       <View className="flex-row items-center gap-3">
-        <IconCircle
+        <RowIcon
           icon={isRefund ? 'cash-refund' : KIND_ICONS[kind]}
           tone={isIncome ? 'primary' : 'neutral'}
           size="small"
         />
         <View className="flex-1">
-          <View className="flex-row items-center gap-2">
-            <Text variant="label" numberOfLines={2} className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="label" numberOfLines={2} className="shrink">
               {title}
             </Text>
             <Text weight="bold" color={isIncome ? 'primary' : 'muted'}>

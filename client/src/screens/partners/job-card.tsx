@@ -1,4 +1,4 @@
-import { type Job, JOB_RECORD_TYPES } from '@holgabun/contracts/job-board';
+import { type Job, JOB_RECORD_TYPES, type OwnJobState } from '@holgabun/contracts/job-board';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +14,11 @@ import { KIND_ICONS } from './kind-icons';
 interface JobCardProps {
   job: Job;
   now: Date;
-  hasStatus?: boolean;
+  /** The list of own jobs that the card is in. A job on the board has none. */
+  state?: OwnJobState;
 }
 
-export function JobCard({ job, now, hasStatus }: JobCardProps): ReactNode {
+export function JobCard({ job, now, state }: JobCardProps): ReactNode {
   const { t } = useTranslation();
   const recordType = JOB_RECORD_TYPES[job.kind];
   const { title, detail } = describeJob(job.summary);
@@ -29,20 +30,27 @@ export function JobCard({ job, now, hasStatus }: JobCardProps): ReactNode {
       : t('partners.job.dateUnset');
   const schedule = job.date ? formatDate(job.date) : deadline;
   const amount = job.amountKrw === null ? '' : formatMoney(job.amountKrw);
+  // Only an outstanding payout keeps a job active after the collection.
+  const isPayoutDue = state === 'active' && ['collected', 'paid'].includes(job.status);
 
   return (
     <Card
       accessibilityLabel={[title, detail, location, schedule, amount].filter(Boolean).join(', ')}
-      accessibilityValue={{ text: hasStatus ? getStatusLabel(recordType, job.status) : undefined }}
+      accessibilityValue={{ text: state ? getStatusLabel(recordType, job.status) : undefined }}
       onPress={() => router.push(getRecordHref(recordType, job.id))}
     >
       <View className="flex-row gap-3">
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap gap-1.5 pb-0.5">
-            {job.isSameDay && !hasStatus && (
+            {job.isSameDay && !state && (
               <Badge label={t('partners.job.sameDay')} tone="error" icon="flash-outline" />
             )}
-            {hasStatus && <StatusChip recordType={recordType} status={job.status} />}
+            {state && (
+              <StatusChip
+                recordType={recordType}
+                status={isPayoutDue ? 'payout_due' : job.status}
+              />
+            )}
             <Badge label={t(`partners.kinds.${job.kind}`)} tone="neutral" />
           </View>
           <Text variant="heading" numberOfLines={2}>
@@ -65,7 +73,7 @@ export function JobCard({ job, now, hasStatus }: JobCardProps): ReactNode {
         </Text>
         {Boolean(amount) && (
           <Text weight="bold" color="primary">
-            {hasStatus ? amount : t('partners.job.ownOffer', { amount })}
+            {state ? amount : t('partners.job.ownOffer', { amount })}
           </Text>
         )}
       </View>

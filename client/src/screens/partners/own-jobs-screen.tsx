@@ -37,7 +37,7 @@ function OwnJobList(): ReactNode {
             {formatDateHeading(job.date)}
           </Text>
         )}
-        <JobCard job={job} now={now} hasStatus />
+        <JobCard job={job} now={now} state={state} />
       </View>
     );
   }

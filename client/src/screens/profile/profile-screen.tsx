@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CompanyDetails } from '../../components/company-details';
-import { Badge, Button, Card, Icon, IconCircle, Screen, Text } from '../../components/ui';
+import { Badge, Button, Card, Icon, RowIcon, Screen, Text } from '../../components/ui';
 import { useAuth, useCurrentUser } from '../../context/auth-context';
 import { useConfirm } from '../../hooks/use-confirm';
 import {
@@ -24,7 +24,7 @@ function ProfileCard(): ReactNode {
       onPress={() => router.push('/settings/profile')}
       className="flex-row items-center"
     >
-      <IconCircle icon="account-outline" size="large" />
+      <RowIcon icon="account-outline" size="large" />
       <View className="flex-1 gap-0.5 pl-1">
         <Badge label={t(`profile.roles.${role}`)} />
         <Text variant="title">{displayName}</Text>

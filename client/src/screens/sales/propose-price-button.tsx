@@ -22,6 +22,7 @@ export function ProposePriceButton({ jobId }: { jobId: string }): ReactNode {
       <Button
         label={t('sales.job.propose.action')}
         variant="outline"
+        size="small"
         onPress={() => setIsOpen(true)}
       />
       <FormSheet

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../components/addresses/address-field';
 import { IntermediaryNotice } from '../../components/partners/intermediary-notice';
 import { PhotoField } from '../../components/photos/photo-field';
-import { ChoiceCards, FormTextField, ListGroup, ListRow, Text } from '../../components/ui';
+import { ChoiceCards, FormTextField, ListGroup, ListRow, StepHeading } from '../../components/ui';
 import { CategoryField } from './category-field';
 import type { SaleForm } from './sale-form';
 import { SaleItemCard } from './sale-item-card';
@@ -23,9 +23,7 @@ export function ItemStep({ form }: StepProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="title" accessibilityRole="header">
-        {t('sales.form.itemHeading')}
-      </Text>
+      <StepHeading title={t('sales.form.itemHeading')} />
       <CategoryField form={form} />
       <FormTextField
         control={form.control}
@@ -59,9 +57,7 @@ export function ConditionStep({ form }: StepProps): ReactNode {
 
   return (
     <>
-      <Text variant="title" accessibilityRole="header">
-        {t('sales.form.conditionHeading')}
-      </Text>
+      <StepHeading title={t('sales.form.conditionHeading')} />
       <PhotoField
         control={form.control}
         name="photos"
@@ -92,9 +88,7 @@ export function AddressStep({ form }: StepProps): ReactNode {
   const { ageYears, description = '', ...values } = form.getValues();
   return (
     <>
-      <Text variant="title" accessibilityRole="header">
-        {t('sales.form.addressHeading')}
-      </Text>
+      <StepHeading title={t('sales.form.addressHeading')} />
       <AddressField control={form.control} name="addressId" label={t('clothes.address')} />
       <SaleItemCard item={{ ...values, description, ageYears: parseInteger(ageYears) }} />
       <ListGroup>

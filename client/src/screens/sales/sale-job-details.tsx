@@ -23,6 +23,7 @@ function WithdrawBidButton({ bidId }: { bidId: string }): ReactNode {
   return (
     <ConfirmButton
       variant="destructive"
+      size="small"
       label={t('sales.job.withdraw.action')}
       question={t('sales.job.withdraw.question')}
       message={t('sales.job.withdraw.message')}

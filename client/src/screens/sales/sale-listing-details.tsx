@@ -52,6 +52,7 @@ export function SaleListingDetails({ listing }: { listing: SaleListingDetail }):
       {canTransition(SALE_STATUS_TRANSITIONS, status, 'cancelled') && (
         <ConfirmButton
           variant="destructive"
+          size="small"
           label={t('sales.cancel.action')}
           question={t('sales.cancel.question')}
           message={t('sales.cancel.message')}

@@ -43,6 +43,7 @@ export function ScheduleCollectionButton({
       <Button
         label={label}
         variant={terms.collectionDate ? 'outline' : 'primary'}
+        size={terms.collectionDate ? 'small' : 'large'}
         onPress={() => setIsOpen(true)}
       />
       <FormSheet

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IntermediaryNotice } from '../../../components/partners/intermediary-notice';
-import { Card, DateField, Section, SwitchRow } from '../../../components/ui';
+import { Card, DateField, StepHeading, SwitchRow } from '../../../components/ui';
 import { useServerNow } from '../../../hooks/use-server-now';
 import { PricePromise } from '../price-promise';
 import type { RequestForm } from './request-form';
@@ -21,7 +21,8 @@ export function DateStep({ form }: { form: RequestForm }): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'date' });
 
   return (
-    <Section title={t('carryOut.form.dateTitle')}>
+    <>
+      <StepHeading title={t('carryOut.form.dateTitle')} />
       <Card>
         <SwitchRow
           label={t('carryOut.form.sameDay')}
@@ -41,6 +42,6 @@ export function DateStep({ form }: { form: RequestForm }): ReactNode {
       />
       <PricePromise />
       <IntermediaryNotice />
-    </Section>
+    </>
   );
 }

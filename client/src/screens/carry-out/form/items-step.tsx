@@ -2,13 +2,14 @@ import { MAX_ITEMS_LENGTH } from '@holgabun/contracts/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '../../../components/photos/photo-field';
-import { FormTextField, Notice, Section } from '../../../components/ui';
+import { FormTextField, Notice, StepHeading } from '../../../components/ui';
 import type { RequestForm } from './request-form';
 
 export function ItemsStep({ form }: { form: RequestForm }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section title={t('carryOut.form.itemsTitle')}>
+    <>
+      <StepHeading title={t('carryOut.form.itemsTitle')} />
       <FormTextField
         control={form.control}
         name="items"
@@ -24,6 +25,6 @@ export function ItemsStep({ form }: { form: RequestForm }): ReactNode {
         title={t('carryOut.verifiedPartners.title')}
         message={t('carryOut.verifiedPartners.message')}
       />
-    </Section>
+    </>
   );
 }

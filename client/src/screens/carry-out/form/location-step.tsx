@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../../components/addresses/address-field';
-import { Checkbox, ChoiceCards, FormTextField, Section } from '../../../components/ui';
+import { Checkbox, ChoiceCards, FormTextField, StepHeading } from '../../../components/ui';
 import type { RequestForm } from './request-form';
 
 export function LocationStep({ form }: { form: RequestForm }): ReactNode {
@@ -12,10 +12,11 @@ export function LocationStep({ form }: { form: RequestForm }): ReactNode {
   const { field: liftField } = useController({ control, name: 'hasLift' });
 
   return (
-    <Section
-      title={t('carryOut.form.locationTitle')}
-      description={t('carryOut.form.locationDescription')}
-    >
+    <>
+      <StepHeading
+        title={t('carryOut.form.locationTitle')}
+        description={t('carryOut.form.locationDescription')}
+      />
       <AddressField control={control} name="addressId" label={t('carryOut.fields.address')} />
       <FormTextField
         control={control}
@@ -39,6 +40,6 @@ export function LocationStep({ form }: { form: RequestForm }): ReactNode {
         value={liftField.value}
         onChange={liftField.onChange}
       />
-    </Section>
+    </>
   );
 }

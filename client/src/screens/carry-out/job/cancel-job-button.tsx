@@ -16,7 +16,6 @@ export function CancelJobButton({
   return (
     <ReasonButton
       label={t('carryOut.job.cancel')}
-      size="small"
       title={t('carryOut.cancel.title')}
       description={t('carryOut.job.cancelDescription', { amount: formatMoney(priceKrw) })}
       reasonLabel={t('carryOut.job.cancelReason')}

@@ -33,6 +33,8 @@ const draftSchema = z.object({
 export type OrderDraft = z.infer<typeof draftSchema>;
 export type OrderForm = ZodForm<OrderDraft>;
 
+export const ORDER_DRAFT = { name: 'order', version: 1, draftSchema };
+
 const requestFields = createOrderRequestSchema.shape;
 const schema = draftSchema.extend({
   addressId: requestFields.addressId,
@@ -67,12 +69,5 @@ export function useOrderDraft(): DraftForm<OrderDraft, OrderDraft> {
     putOutLocation: PUT_OUT_LOCATION_PRESETS.frontDoor,
     unassignedPhotos: [],
   };
-  return useDraftForm({
-    name: 'order',
-    version: 1,
-    draftSchema,
-    schema,
-    defaultValues,
-    applyPrefill,
-  });
+  return useDraftForm({ ...ORDER_DRAFT, schema, defaultValues, applyPrefill });
 }

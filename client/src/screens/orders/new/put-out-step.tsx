@@ -10,7 +10,7 @@ import {
   Field,
   type Option,
   Section,
-  Text,
+  StepHeading,
   TextField,
 } from '../../../components/ui';
 import { formatLocalItemLabel } from '../order-text';
@@ -81,9 +81,7 @@ export function PutOutStep({ form, cart }: { form: OrderForm; cart: Cart }): Rea
   return (
     <>
       <UnavailableLinesNotice form={form} cart={cart} />
-      <Text variant="title" accessibilityRole="header">
-        {t('orders.form.putOutHeading')}
-      </Text>
+      <StepHeading title={t('orders.form.putOutHeading')} />
       <PutOutDateField control={form.control} name="putOutDate" />
       <LocationField form={form} />
       {/* Only then is a cart line's index also its index in the form. */}

@@ -1,17 +1,18 @@
 import { MAX_INTRODUCTION_LENGTH } from '@holgabun/contracts/partner-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, Section } from '../../../components/ui';
+import { FormTextField, StepHeading } from '../../../components/ui';
 import type { BusinessForm } from './application-form';
 
 export function BusinessStep({ form }: { form: BusinessForm }): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
   return (
-    <Section
-      title={t('partners.application.businessTitle')}
-      description={t('partners.application.businessDescription')}
-    >
+    <>
+      <StepHeading
+        title={t('partners.application.businessTitle')}
+        description={t('partners.application.businessDescription')}
+      />
       <FormTextField
         control={control}
         name="businessName"
@@ -45,6 +46,6 @@ export function BusinessStep({ form }: { form: BusinessForm }): ReactNode {
         maxCharacters={MAX_INTRODUCTION_LENGTH}
         multiline
       />
-    </Section>
+    </>
   );
 }

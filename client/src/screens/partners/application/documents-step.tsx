@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Section } from '../../../components/ui';
+import { Notice, StepHeading } from '../../../components/ui';
 import type { BusinessForm } from './application-form';
 import { DocumentField } from './document-field';
 
 export function DocumentsStep({ form }: { form: BusinessForm }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section title={t('partners.application.documentsTitle')}>
+    <>
+      <StepHeading title={t('partners.application.documentsTitle')} />
       <DocumentField
         form={form}
         name="idPhotoId"
@@ -16,6 +17,6 @@ export function DocumentsStep({ form }: { form: BusinessForm }): ReactNode {
       />
       <DocumentField form={form} name="recordConsentId" type="record_consent" icon="file-sign" />
       <Notice icon="lock-outline" message={t('partners.documents.privacy')} />
-    </Section>
+    </>
   );
 }

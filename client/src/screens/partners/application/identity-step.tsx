@@ -1,7 +1,7 @@
 import { formatPhone } from '@holgabun/contracts/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormTextField, Section, SummaryRow } from '../../../components/ui';
+import { Button, Card, FormTextField, StepHeading, SummaryRow } from '../../../components/ui';
 import { useCurrentUser } from '../../../context/auth-context';
 import { useRequestIdentityCode } from '../../../hooks/use-partners';
 import type { IdentityForm } from './application-form';
@@ -13,10 +13,11 @@ export function IdentityStep({ form }: { form: IdentityForm }): ReactNode {
   const { control } = form;
 
   return (
-    <Section
-      title={t('partners.application.identityTitle')}
-      description={t('partners.application.identityDescription')}
-    >
+    <>
+      <StepHeading
+        title={t('partners.application.identityTitle')}
+        description={t('partners.application.identityDescription')}
+      />
       <FormTextField
         control={control}
         name="representativeName"
@@ -55,6 +56,6 @@ export function IdentityStep({ form }: { form: IdentityForm }): ReactNode {
           autoComplete="one-time-code"
         />
       </Card>
-    </Section>
+    </>
   );
 }

@@ -2,7 +2,7 @@ import { PARTNER_KINDS, type PartnerKind } from '@holgabun/contracts/partner-rul
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Checkbox, Field, Section } from '../../../components/ui';
+import { Card, Checkbox, Field, StepHeading } from '../../../components/ui';
 import { RegionField } from '../region-field';
 import type { BusinessForm } from './application-form';
 
@@ -17,7 +17,8 @@ export function ServicesStep({ form }: { form: BusinessForm }): ReactNode {
   }
 
   return (
-    <Section title={t('partners.application.servicesTitle')}>
+    <>
+      <StepHeading title={t('partners.application.servicesTitle')} />
       <Field label={t('partners.business.kinds')} error={kinds.fieldState.error?.message}>
         <Card>
           {PARTNER_KINDS.map((kind) => (
@@ -36,6 +37,6 @@ export function ServicesStep({ form }: { form: BusinessForm }): ReactNode {
         onChange={regions.field.onChange}
         error={regions.fieldState.error?.message}
       />
-    </Section>
+    </>
   );
 }

@@ -1,0 +1,27 @@
+import type { FeeRow } from '@holgabun/contracts/fees';
+import { MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/order-rules';
+import { router } from 'expo-router';
+import { useAccountStore } from '../../../context/auth-context';
+import { useOpenPrefilledForm } from '../../../hooks/use-open-prefilled-form';
+import { readDraft, writeDraft } from '../../../store/drafts';
+import { createDraftLine } from './cart';
+import { ORDER_DRAFT } from './order-draft';
+
+/** Opens the order form with `item` in it. An unfinished order for the same address keeps its lines. */
+export function useAddToOrder(addressId: string | undefined): (item: FeeRow) => Promise<void> {
+  const store = useAccountStore();
+  const openForm = useOpenPrefilledForm();
+
+  return async (item) => {
+    const draft = readDraft(store, ORDER_DRAFT);
+    if (!draft || draft.addressId !== addressId || draft.items.length >= MAX_ORDER_LINE_COUNT) {
+      await openForm('order', { addressId, feeItemId: item.id });
+      return;
+    }
+    if (!draft.items.some((line) => line.feeItemId === item.id)) {
+      const items = [...draft.items, createDraftLine(item, [])];
+      writeDraft(store, ORDER_DRAFT.name, ORDER_DRAFT.version, { ...draft, items });
+    }
+    router.push('/orders/new');
+  };
+}
