@@ -1,9 +1,5 @@
 import type { OnboardingRequest, UpdateUserRequest, User } from '@holgabun/contracts/users';
-import { getJson, patchJson, postJson } from './client';
-
-export function getCurrentUser(): Promise<User> {
-  return getJson('/me');
-}
+import { patchJson, postJson } from './client';
 
 export function updateCurrentUser(request: UpdateUserRequest): Promise<User> {
   return patchJson('/me', request);

@@ -50,7 +50,7 @@ function openCheckout(checkoutUrl: string): void {
 /** Pays for an order or a carry-out request, and follows the payment until it has a result. */
 export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow {
   const queryClient = useQueryClient();
-  const attempt = useMutation({
+  const paymentMutation = useMutation({
     mutationFn: createPayment,
     onSuccess(payment) {
       if (payment.status === 'pending' && payment.checkoutUrl) {
@@ -59,7 +59,8 @@ export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow 
     },
     onError: () => void invalidateRecords(queryClient, [recordType]),
   });
-  const pendingId = attempt.data?.status === 'pending' ? attempt.data.id : undefined;
+  const pendingId =
+    paymentMutation.data?.status === 'pending' ? paymentMutation.data.id : undefined;
   const { data: polledPayment } = useQuery({
     queryKey: ['payment', pendingId],
     queryFn: pendingId ? () => getPayment(pendingId) : skipToken,
@@ -67,8 +68,8 @@ export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow 
       (state.data?.status ?? 'pending') === 'pending' && POLL_INTERVAL_MS,
     ...TRANSIENT_QUERY_OPTIONS,
   });
-  const payment = polledPayment ?? attempt.data;
-  const idlePhase = attempt.isPending ? 'submitting' : 'idle';
+  const payment = polledPayment ?? paymentMutation.data;
+  const idlePhase = paymentMutation.isPending ? 'submitting' : 'idle';
   const phase = payment ? PHASES_BY_STATUS[payment.status] : idlePhase;
 
   const reportPaid = useEffectEvent(() => payment && onPaid?.(payment));
@@ -86,8 +87,8 @@ export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow 
   return {
     phase,
     isBusy: phase === 'submitting' || phase === 'pending',
-    requestError: attempt.error,
-    pay: (request) => attempt.mutate(request),
+    requestError: paymentMutation.error,
+    pay: (request) => paymentMutation.mutate(request),
     reopenCheckout: checkoutUrl ? () => openCheckout(checkoutUrl) : undefined,
   };
 }

@@ -31,7 +31,7 @@ function formatParam(name: string, value: string | number): string | number {
 }
 
 /** Translates a key that is built from a server value, and that any one domain's file may hold. */
-export function findDomainText(key: string, params: MessageParams = {}): string | undefined {
+function findDomainText(key: string, params: MessageParams = {}): string | undefined {
   const domainKeys = Object.keys(korean).map((domain) => `${domain}.${key}`);
   const replace = Object.fromEntries(
     Object.entries(params).map(([name, value]) => [name, formatParam(name, value)]),
@@ -64,4 +64,9 @@ export function getStatusLabel(recordType: RecordType, status: string): string {
     findDomainText(`statuses.${RESIDENT_RECORD_TYPES[recordType] ?? recordType}.${status}`) ??
     i18n.t('common.updated')
   );
+}
+
+/** The name of a deleted account is null. */
+export function formatUserName(name: string | null): string {
+  return name ?? i18n.t('common.deletedUser');
 }

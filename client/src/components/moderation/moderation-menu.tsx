@@ -23,11 +23,11 @@ export function ModerationMenu({
 }: ModerationMenuProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const blockMutation = useBlockUser(userId, onBlocked);
 
   function openReport(target: ReportTarget): void {
-    setIsOpen(false);
+    setIsSheetVisible(false);
     router.push({ pathname: '/report', params: target });
   }
 
@@ -39,7 +39,7 @@ export function ModerationMenu({
       isDestructive: true,
     });
     if (isConfirmed) {
-      setIsOpen(false);
+      setIsSheetVisible(false);
       blockMutation.mutate();
     }
   }
@@ -49,9 +49,13 @@ export function ModerationMenu({
       <IconButton
         icon="dots-vertical"
         accessibilityLabel={t('moderation.menu')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet isVisible={isOpen} title={t('moderation.menu')} onClose={() => setIsOpen(false)}>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('moderation.menu')}
+        onClose={() => setIsSheetVisible(false)}
+      >
         <ListGroup>
           {postId && (
             <ListRow

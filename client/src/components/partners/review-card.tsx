@@ -3,13 +3,14 @@ import { getSeoulDate } from '@holgabun/contracts/seoul-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatLongDate } from '../../localization/formatters';
+import { formatUserName } from '../../localization/messages';
 import { Card, Text } from '../ui';
 import { RatingStars } from './rating-stars';
 
 export function ReviewCard({ review }: { review: Review }): ReactNode {
   const { t } = useTranslation();
   const details = [
-    review.authorName ?? t('common.deletedUser'),
+    formatUserName(review.authorName),
     t(`partners.kinds.${review.kind}`),
     formatLongDate(getSeoulDate(new Date(review.createdAt))),
   ];

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatUserName } from '../../localization/messages';
 import { Text } from '../ui';
 import { UserAvatar } from './user-avatar';
 
@@ -11,12 +11,11 @@ interface UserRowProps {
 }
 
 export function UserRow({ name, caption, trailing }: UserRowProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-3">
       <UserAvatar name={name} />
       <View className="flex-1">
-        <Text variant="label">{name ?? t('common.deletedUser')}</Text>
+        <Text variant="label">{formatUserName(name)}</Text>
         <Text variant="caption" color="muted">
           {caption}
         </Text>

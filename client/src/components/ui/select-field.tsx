@@ -66,7 +66,7 @@ function WheelPickerButton<Value extends string | number>(
   props: SelectFieldProps<Value>,
 ): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedOption = props.options.find((option) => option.value === props.value);
   const text = selectedOption?.label ?? props.placeholder;
 
@@ -75,7 +75,7 @@ function WheelPickerButton<Value extends string | number>(
       <PressableArea
         accessibilityLabel={props.label}
         accessibilityValue={{ text }}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
         className="min-h-[54px] flex-row items-center gap-2 px-2"
       >
         <Text color={selectedOption ? 'foreground' : 'placeholder'} className="flex-1">
@@ -84,10 +84,10 @@ function WheelPickerButton<Value extends string | number>(
         <Icon name="chevron-down" color="muted" />
       </PressableArea>
       <Sheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={props.label}
-        onClose={() => setIsOpen(false)}
-        footer={<Button label={t('common.done')} onPress={() => setIsOpen(false)} />}
+        onClose={() => setIsSheetVisible(false)}
+        footer={<Button label={t('common.done')} onPress={() => setIsSheetVisible(false)} />}
       >
         <NativePicker {...props} />
       </Sheet>

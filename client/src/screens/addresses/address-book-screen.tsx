@@ -23,7 +23,7 @@ import { useSelectedAddress } from '../../hooks/use-selected-address';
 
 function AddressCard({ address }: { address: Address }): ReactNode {
   const { t } = useTranslation();
-  const deletion = useDeleteAddress(address.id);
+  const deleteMutation = useDeleteAddress(address.id);
   const { address: selectedAddress, selectAddress } = useSelectedAddress();
   const { id, label } = address;
   const isSelected = id === selectedAddress?.id;
@@ -67,7 +67,7 @@ function AddressCard({ address }: { address: Address }): ReactNode {
           question={t('addresses.deleteTitle', { label })}
           message={t('addresses.deleteMessage')}
           isDestructive
-          mutation={deletion}
+          mutation={deleteMutation}
         />
       </View>
     </Card>

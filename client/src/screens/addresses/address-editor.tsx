@@ -41,7 +41,7 @@ export function AddressEditor({
     openStep('details');
   }
 
-  const submit = createSubmitHandler(form, async (request) => {
+  const submitAddress = createSubmitHandler(form, async (request) => {
     await onSave(request);
     closeEditor();
   });
@@ -60,7 +60,7 @@ export function AddressEditor({
           form={form}
           onOpenSearch={() => openStep('search')}
           onOpenMap={() => openMap(form.getValues())}
-          onSubmit={submit}
+          onSubmit={submitAddress}
         />
       );
   }

@@ -12,13 +12,13 @@ import { AddressEditor } from './address-editor';
 function SavedAddressEditor({ address }: { address: Address }): ReactNode {
   const { t } = useTranslation();
   const { id, label, roadAddress, unitDetail, lat, lng } = address;
-  const update = useUpdateAddress(id);
+  const updateMutation = useUpdateAddress(id);
   return (
     <AddressEditor
       title={t('addresses.edit')}
       initialStep="details"
       initialValues={{ label, roadAddress, unitDetail, lat, lng }}
-      onSave={update.mutateAsync}
+      onSave={updateMutation.mutateAsync}
     />
   );
 }

@@ -6,7 +6,7 @@ import { AddressEditor } from './address-editor';
 
 export function NewAddressScreen(): ReactNode {
   const { t } = useTranslation();
-  const creation = useCreateAddress();
+  const createMutation = useCreateAddress();
   const { data: addresses = [] } = useAddresses();
   const label = addresses.length === 0 ? t('addresses.labels.home') : '';
   return (
@@ -14,7 +14,7 @@ export function NewAddressScreen(): ReactNode {
       title={t('addresses.add')}
       initialStep="search"
       initialValues={{ label, roadAddress: '', unitDetail: '', lat: 0, lng: 0 }}
-      onSave={creation.mutateAsync}
+      onSave={createMutation.mutateAsync}
     />
   );
 }

@@ -20,12 +20,12 @@ import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const { signOut } = useAuth();
-  const onboarding = useCompleteOnboarding();
+  const onboardingMutation = useCompleteOnboarding();
   const form = useZodForm({
     schema: onboardingRequestSchema,
     defaultValues: { displayName: '', role: 'resident', hasAcceptedTerms: false },
   });
-  const submitProfile = createSubmitHandler(form, onboarding.mutateAsync);
+  const submitProfile = createSubmitHandler(form, onboardingMutation.mutateAsync);
 
   // The consent is in the footer, so that its error is never scrolled out of view.
   const footer = (

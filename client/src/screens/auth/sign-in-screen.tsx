@@ -38,13 +38,13 @@ function LanguageButton(): ReactNode {
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm({ schema: codeRequestSchema, defaultValues: { phone: '' } });
-  const codeRequest = useRequestCode();
+  const codeMutation = useRequestCode();
 
   const submitPhone = createSubmitHandler(form, async ({ phone }) => {
     // Someone who went back to check the number continues with the code that is already on its way.
-    const isCodeSent = codeRequest.isSuccess && codeRequest.variables.phone === phone;
+    const isCodeSent = codeMutation.isSuccess && codeMutation.variables.phone === phone;
     if (!isCodeSent) {
-      await codeRequest.mutateAsync({ phone });
+      await codeMutation.mutateAsync({ phone });
     }
     router.navigate('/verify-code');
   });
@@ -53,8 +53,8 @@ export function SignInScreen(): ReactNode {
     <>
       <FormError control={form.control} />
       <Button
-        label={isConnectionError(codeRequest.error) ? t('common.retry') : t('auth.signIn.submit')}
-        isLoading={codeRequest.isPending}
+        label={isConnectionError(codeMutation.error) ? t('common.retry') : t('auth.signIn.submit')}
+        isLoading={codeMutation.isPending}
         requiresNetwork
         onPress={submitPhone}
       />

@@ -17,17 +17,17 @@ import { type PendingCode, usePendingCode } from '../../store/pending-code';
 function VerifyCodeForm({ phone, expiresAt, resendAt }: PendingCode): ReactNode {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
-  const verification = useVerifyCode();
-  const codeRequest = useRequestCode();
+  const verifyMutation = useVerifyCode();
+  const codeMutation = useRequestCode();
   const now = useServerNow(SECOND_MS);
   const remainingMs = expiresAt.getTime() - now.getTime();
   const resendInSeconds = Math.ceil((resendAt.getTime() - now.getTime()) / SECOND_MS);
-  const error = codeRequest.error ?? verification.error;
+  const error = codeMutation.error ?? verifyMutation.error;
   const expiryMessage = remainingMs <= 0 ? t('common.errors.CODE_EXPIRED') : undefined;
 
   function submitCode(completeCode: string): void {
-    codeRequest.reset();
-    verification.mutate(
+    codeMutation.reset();
+    verifyMutation.mutate(
       { phone, code: completeCode },
       {
         onError(verificationError) {
@@ -41,22 +41,22 @@ function VerifyCodeForm({ phone, expiresAt, resendAt }: PendingCode): ReactNode 
 
   function changeCode(newCode: string): void {
     setCode(newCode);
-    if (newCode.length === OTP_LENGTH && newCode !== code && !verification.isPending) {
+    if (newCode.length === OTP_LENGTH && newCode !== code && !verifyMutation.isPending) {
       submitCode(newCode);
     }
   }
 
   function resendCode(): void {
-    verification.reset();
+    verifyMutation.reset();
     setCode('');
-    codeRequest.mutate({ phone }, { onSuccess: () => showSuccessToast(t('auth.verify.resent')) });
+    codeMutation.mutate({ phone }, { onSuccess: () => showSuccessToast(t('auth.verify.resent')) });
   }
 
   const footer = (
     <Button
-      label={isConnectionError(verification.error) ? t('common.retry') : t('common.confirm')}
+      label={isConnectionError(verifyMutation.error) ? t('common.retry') : t('common.confirm')}
       disabledReason={code.length < OTP_LENGTH ? t('auth.verify.incomplete') : undefined}
-      isLoading={verification.isPending}
+      isLoading={verifyMutation.isPending}
       requiresNetwork
       onPress={() => submitCode(code)}
     />
@@ -72,7 +72,7 @@ function VerifyCodeForm({ phone, expiresAt, resendAt }: PendingCode): ReactNode 
         label={t('auth.verify.code')}
         value={code}
         onChange={changeCode}
-        hasError={verification.isError && code === ''}
+        hasError={verifyMutation.isError && code === ''}
       />
       <FieldErrorText error={error ? getErrorMessage(error) : expiryMessage} />
       {remainingMs > 0 && (
@@ -88,7 +88,7 @@ function VerifyCodeForm({ phone, expiresAt, resendAt }: PendingCode): ReactNode 
         disabledReason={
           resendInSeconds > 0 ? t('auth.verify.resendIn', { count: resendInSeconds }) : undefined
         }
-        isLoading={codeRequest.isPending}
+        isLoading={codeMutation.isPending}
         requiresNetwork
         onPress={resendCode}
       />

@@ -18,7 +18,7 @@ import { useChatMessages, useChatThread } from '../../hooks/use-chat';
 import { useChatOutbox } from '../../hooks/use-chat-outbox';
 import { useRouteId } from '../../hooks/use-route-id';
 import { usePickupRequest } from '../../hooks/use-share';
-import { getStatusLabel } from '../../localization/messages';
+import { formatUserName, getStatusLabel } from '../../localization/messages';
 import { getRecordHref } from '../../utils/record-links';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
@@ -78,7 +78,7 @@ export function ChatScreen(): ReactNode {
   }
   return (
     <Screen
-      title={thread.otherUserName ?? t('common.deletedUser')}
+      title={formatUserName(thread.otherUserName)}
       isScrollable={false}
       headerRight={
         thread.otherUserName !== null && (

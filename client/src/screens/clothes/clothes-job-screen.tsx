@@ -9,13 +9,14 @@ import { PartnerPayout } from '../../components/payouts/partner-payout';
 import { RecordTransferButton } from '../../components/payouts/record-transfer-button';
 import { ProgressCard } from '../../components/pickups/progress-card';
 import { ReleaseJobButton } from '../../components/pickups/release-job-button';
-import { Button, QueryBoundary, Screen, SummaryRow } from '../../components/ui';
+import { Button, QueryScreen, SummaryRow } from '../../components/ui';
 import {
   useClaimClothesJob,
   useClothesJob,
   useReleaseClothesJob,
 } from '../../hooks/use-clothes-jobs';
 import { useRouteId } from '../../hooks/use-route-id';
+import { formatNeighborhood } from '../../localization/area-names';
 import { formatDate } from '../../localization/formatters';
 import { CLOTHES_STAGE_ICONS, getExpectedClothesStatuses, getJobStage } from './clothes-stages';
 import { ClothesSummaryCard } from './clothes-summary-card';
@@ -75,7 +76,7 @@ function JobDetails({ job }: { job: ClothesJob }): ReactNode {
       {assignment?.payout && <PartnerPayout payout={assignment.payout} />}
       {assignment?.customer && <CustomerCard customer={assignment.customer} />}
       <ClothesSummaryCard pickup={job} scalePhotos={assignment?.scalePhotos}>
-        <SummaryRow label={t('clothes.area')} value={`${job.districtName} ${job.neighborhood}`} />
+        <SummaryRow label={t('clothes.area')} value={formatNeighborhood(job)} />
       </ClothesSummaryCard>
       {assignment && (
         <ProgressCard
@@ -100,12 +101,8 @@ export function ClothesJobScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useClothesJob(useRouteId());
   return (
-    <Screen
-      title={t('clothes.job.title')}
-      onRefresh={query.refetch}
-      footer={query.data && renderNextAction(query.data)}
-    >
-      <QueryBoundary query={query}>{(job) => <JobDetails job={job} />}</QueryBoundary>
-    </Screen>
+    <QueryScreen title={t('clothes.job.title')} query={query} renderFooter={renderNextAction}>
+      {(job) => <JobDetails job={job} />}
+    </QueryScreen>
   );
 }

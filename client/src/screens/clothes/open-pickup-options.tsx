@@ -15,7 +15,7 @@ interface OpenPickupOptionsProps {
 /** What a resident can do while no partner has claimed the pickup. */
 export function OpenPickupOptions({ pickup, onDonate }: OpenPickupOptionsProps): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const rescheduleMutation = useRescheduleClothesPickup(pickup.id);
   const form = useZodForm({
     schema: reschedulePickupRequestSchema,
@@ -29,7 +29,7 @@ export function OpenPickupOptions({ pickup, onDonate }: OpenPickupOptionsProps):
           icon="calendar-refresh-outline"
           title={t('clothes.reschedule.action')}
           subtitle={t('clothes.reschedule.hint')}
-          onPress={() => setIsOpen(true)}
+          onPress={() => setIsSheetVisible(true)}
         />
         {pickup.isUnclaimed && (
           <ListRow
@@ -42,11 +42,11 @@ export function OpenPickupOptions({ pickup, onDonate }: OpenPickupOptionsProps):
       </ListGroup>
       <FormSheet
         form={form}
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={t('clothes.reschedule.action')}
         submitLabel={t('clothes.reschedule.submit')}
         onSubmit={rescheduleMutation.mutateAsync}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         <PickupDateField control={form.control} name="pickupDate" />
       </FormSheet>

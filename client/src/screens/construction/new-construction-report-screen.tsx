@@ -29,13 +29,13 @@ export function NewConstructionReportScreen(): ReactNode {
   });
   const { control } = form;
   const steps = useFormSteps(form, STEP_FIELDS);
-  const creation = useCreateConstructionReport();
+  const createMutation = useCreateConstructionReport();
   const address = useAddress(useWatch({ control, name: 'addressId' }));
   const disabledReason =
     address?.isCapital === false ? getErrorCodeText('OUTSIDE_CAPITAL') : undefined;
 
-  const submit = createSubmitHandler(form, async (request) => {
-    const report = await creation.mutateAsync(request);
+  const submitReport = createSubmitHandler(form, async (request) => {
+    const report = await createMutation.mutateAsync(request);
     clearDraft();
     router.replace(`/construction-reports/${report.id}`);
   });
@@ -54,7 +54,7 @@ export function NewConstructionReportScreen(): ReactNode {
       stepLabels={stepLabels}
       nextDisabledReason={disabledReason}
       submitLabel={t('construction.submit')}
-      onSubmit={submit}
+      onSubmit={submitReport}
     >
       {steps.index === 0 && <SiteStep control={control} address={address} />}
       {steps.index === 1 && <WasteStep control={control} />}

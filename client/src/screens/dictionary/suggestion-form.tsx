@@ -12,18 +12,18 @@ import { playSuccessHaptic } from '../../services/feedback';
 
 export function SuggestionForm({ initialName }: { initialName: string }): ReactNode {
   const { t } = useTranslation();
-  const mutation = useCreateSuggestion();
+  const createMutation = useCreateSuggestion();
   const form = useZodForm({
     schema: createSuggestionRequestSchema,
     defaultValues: { name: initialName, note: '' },
   });
   const submitSuggestion = createSubmitHandler(form, async (request) => {
-    await mutation.mutateAsync(request);
+    await createMutation.mutateAsync(request);
     playSuccessHaptic();
   });
-  useAnnouncement(mutation.isSuccess ? t('dictionary.suggestion.sent') : undefined);
+  useAnnouncement(createMutation.isSuccess ? t('dictionary.suggestion.sent') : undefined);
 
-  if (mutation.isSuccess) {
+  if (createMutation.isSuccess) {
     return (
       <Notice
         tone="success"

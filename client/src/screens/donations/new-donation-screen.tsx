@@ -15,9 +15,9 @@ export function NewDonationScreen(): ReactNode {
   const { form, clearDraft } = useDonationForm();
   const steps = useFormSteps(form, DONATION_STEP_FIELDS);
   const createMutation = useCreateDonation();
-  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const stepLabels = [t('donations.goods'), t('clothes.form.steps.pickup')];
-  const openReceiptPrompt = createSubmitHandler(form, () => setIsPromptOpen(true));
+  const openReceiptPrompt = createSubmitHandler(form, () => setIsSheetVisible(true));
 
   /** Without `donorName` the donation is booked without a receipt. */
   function bookDonation(donorName?: string): Promise<void> {
@@ -27,7 +27,7 @@ export function NewDonationScreen(): ReactNode {
       clearDraft();
       router.replace(`/donations/${id}`);
     });
-    setIsPromptOpen(false);
+    setIsSheetVisible(false);
     return submitDonation();
   }
 
@@ -49,10 +49,10 @@ export function NewDonationScreen(): ReactNode {
     >
       {steps.isLast ? <PickupStep form={form} /> : <GoodsStep form={form} />}
       <ReceiptDetailsSheet
-        isVisible={isPromptOpen}
+        isVisible={isSheetVisible}
         submitLabel={t('donations.form.withReceipt')}
         onSubmit={bookDonation}
-        onClose={() => setIsPromptOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
         secondaryButton={
           <Button
             variant="ghost"

@@ -24,7 +24,7 @@ export function OpenReceiptButton({ donationId }: { donationId: string }): React
 export function ReceiptRequestNotice({ donation }: { donation: Donation }): ReactNode {
   const { t } = useTranslation();
   const { taxId } = useCurrentUser();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const requestMutation = useRequestReceipt(donation.id);
   const { isReceiptRequested } = donation;
 
@@ -39,14 +39,14 @@ export function ReceiptRequestNotice({ donation }: { donation: Donation }): Reac
               ? t('donations.errors.TAX_ID_REQUIRED')
               : t('donations.receipt.notRequested')
           }
-          action={{ label: t('donations.receipt.request'), onPress: () => setIsOpen(true) }}
+          action={{ label: t('donations.receipt.request'), onPress: () => setIsSheetVisible(true) }}
         />
       )}
       <ReceiptDetailsSheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         submitLabel={t('donations.receipt.submit')}
         onSubmit={requestMutation.mutateAsync}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

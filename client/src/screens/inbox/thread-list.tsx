@@ -8,12 +8,13 @@ import { Card, CountBadge, EmptyState, PagedList, Text } from '../../components/
 import { useChatThreads } from '../../hooks/use-chat';
 import { useServerNow } from '../../hooks/use-server-now';
 import { formatRelativeTime } from '../../localization/formatters';
+import { formatUserName } from '../../localization/messages';
 import { getRecordHref } from '../../utils/record-links';
 
 function ThreadCard({ thread, now }: { thread: ChatThread; now: Date }): ReactNode {
   const { t } = useTranslation();
   const { lastMessageText, unreadCount } = thread;
-  const name = thread.otherUserName ?? t('common.deletedUser');
+  const name = formatUserName(thread.otherUserName);
   const postTitle = thread.postTitle || t('share.deletedPost');
   const preview =
     lastMessageText === null ? t('inbox.noMessages') : lastMessageText || t('chat.deletedMessage');

@@ -6,11 +6,12 @@ import { UserRow } from '../../components/share/user-row';
 import { Button, Card, EmptyState, PagedList, Screen } from '../../components/ui';
 import { useBlockedUsers, useUnblockUser } from '../../hooks/use-moderation';
 import { formatLongDate } from '../../localization/formatters';
+import { formatUserName } from '../../localization/messages';
 
 function BlockedUserCard({ user }: { user: BlockedUser }): ReactNode {
   const { t } = useTranslation();
   const unblockMutation = useUnblockUser(user.id);
-  const name = user.displayName ?? t('common.deletedUser');
+  const name = formatUserName(user.displayName);
   return (
     <Card>
       <UserRow

@@ -16,7 +16,7 @@ interface OrderProps {
 
 function RescheduleButton({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
       <Button
@@ -25,16 +25,16 @@ function RescheduleButton({ order }: OrderProps): ReactNode {
         size="small"
         icon="calendar-edit-outline"
         requiresNetwork
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
-      {isSheetOpen && <RescheduleSheet order={order} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetVisible && <RescheduleSheet order={order} onClose={() => setIsSheetVisible(false)} />}
     </>
   );
 }
 
 function CancelButton({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
-  const cancellation = useCancelOrder(order.id);
+  const cancelMutation = useCancelOrder(order.id);
   const amount = formatMoney(order.totalKrw);
 
   return (
@@ -46,14 +46,14 @@ function CancelButton({ order }: OrderProps): ReactNode {
       message={
         order.totalKrw > 0 ? t('orders.cancel.message', { amount }) : t('orders.cancel.freeMessage')
       }
-      mutation={cancellation}
+      mutation={cancelMutation}
     />
   );
 }
 
 function DeleteButton({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
-  const deletion = useDeleteUnpaidOrder(order.id);
+  const deleteMutation = useDeleteUnpaidOrder(order.id);
 
   return (
     <ConfirmButton
@@ -63,7 +63,7 @@ function DeleteButton({ order }: OrderProps): ReactNode {
       question={t('orders.unpaid.deleteTitle')}
       message={t('orders.unpaid.deleteMessage')}
       confirmLabel={t('common.delete')}
-      mutation={deletion}
+      mutation={deleteMutation}
     />
   );
 }

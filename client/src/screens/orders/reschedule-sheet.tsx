@@ -17,7 +17,7 @@ export function RescheduleSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const rescheduling = useRescheduleOrder(order.id);
+  const rescheduleMutation = useRescheduleOrder(order.id);
   const earliestDate = getEarliestPutOutDate(getServerNow());
   const form = useZodForm({
     schema: rescheduleOrderRequestSchema,
@@ -26,7 +26,7 @@ export function RescheduleSheet({
     },
   });
   const putOutDate = useWatch({ control: form.control, name: 'putOutDate' });
-  const isDateUnchanged = putOutDate === order.putOutDate && !rescheduling.isPending;
+  const isDateUnchanged = putOutDate === order.putOutDate && !rescheduleMutation.isPending;
 
   return (
     <FormSheet
@@ -36,7 +36,7 @@ export function RescheduleSheet({
       description={t('orders.reschedule.message')}
       submitLabel={t('orders.reschedule.submit')}
       disabledReason={isDateUnchanged ? t('orders.reschedule.sameDate') : undefined}
-      onSubmit={rescheduling.mutateAsync}
+      onSubmit={rescheduleMutation.mutateAsync}
       onClose={onClose}
     >
       <PutOutDateField control={form.control} name="putOutDate" />

@@ -16,7 +16,7 @@ const draftSchema = z.object({ regions: z.array(z.string()), introduction: z.str
 
 function CoverageForm({ partner }: { partner: Partner }): ReactNode {
   const { t } = useTranslation();
-  const updateCoverage = useUpdateCoverage();
+  const updateMutation = useUpdateCoverage();
   const { form, clearDraft } = useDraftForm({
     name: 'partner_coverage',
     version: 1,
@@ -26,7 +26,7 @@ function CoverageForm({ partner }: { partner: Partner }): ReactNode {
   });
   const { field, fieldState } = useController({ control: form.control, name: 'regions' });
   const saveCoverage = createSubmitHandler(form, async (coverage) => {
-    await updateCoverage.mutateAsync(coverage);
+    await updateMutation.mutateAsync(coverage);
     clearDraft();
     goBack();
   });

@@ -18,7 +18,7 @@ const draftSchema = profileSchema.extend({ displayName: z.string() });
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { displayName, role } = useCurrentUser();
-  const update = useUpdateProfile();
+  const updateMutation = useUpdateProfile();
   const { form, clearDraft } = useDraftForm({
     name: 'profile',
     version: 1,
@@ -28,7 +28,7 @@ export function EditProfileScreen(): ReactNode {
   });
 
   const submitProfile = createSubmitHandler(form, async (values) => {
-    await update.mutateAsync(values);
+    await updateMutation.mutateAsync(values);
     clearDraft();
     showSuccessToast(t('common.saved'));
     goBack();

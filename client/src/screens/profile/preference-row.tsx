@@ -22,10 +22,10 @@ export function PreferenceRow<Value extends string>({
   value,
   onChange,
 }: PreferenceRowProps<Value>): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectValue(newValue: Value): void {
-    setIsOpen(false);
+    setIsSheetVisible(false);
     onChange(newValue);
   }
 
@@ -35,9 +35,9 @@ export function PreferenceRow<Value extends string>({
         title={title}
         icon={icon}
         value={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+      <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
         <View accessibilityRole="radiogroup">
           {options.map((option) => {
             const isSelected = option.value === value;

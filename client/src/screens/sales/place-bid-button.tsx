@@ -9,7 +9,7 @@ import { AmountField } from './amount-field';
 
 export function PlaceBidButton({ job }: { job: SaleJob }): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const bidMutation = usePlaceBid();
   const form = useZodForm({
     schema: placeBidRequestSchema,
@@ -19,15 +19,15 @@ export function PlaceBidButton({ job }: { job: SaleJob }): ReactNode {
 
   return (
     <>
-      <Button label={label} onPress={() => setIsOpen(true)} />
+      <Button label={label} onPress={() => setIsSheetVisible(true)} />
       <FormSheet
         form={form}
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={label}
         description={t('sales.job.bid.description')}
         submitLabel={t('sales.job.bid.submit')}
         onSubmit={bidMutation.mutateAsync}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         <AmountField control={form.control} name="amountKrw" label={t('sales.job.bid.amount')} />
       </FormSheet>

@@ -5,6 +5,7 @@ import type { PickupAction } from '../../api/share';
 import { ConfirmButton } from '../../components/confirm-button';
 import type { ButtonProps } from '../../components/ui';
 import { usePickupAction } from '../../hooks/use-share';
+import { formatUserName } from '../../localization/messages';
 
 const DESTRUCTIVE_ACTIONS: PickupAction[] = ['withdraw', 'release', 'no-show'];
 
@@ -26,7 +27,7 @@ export function PickupActionButton({
 }: PickupActionButtonProps): ReactNode {
   const { t } = useTranslation();
   const actionMutation = usePickupAction(request.id, action, onSuccess);
-  const name = request.pickerName ?? t('common.deletedUser');
+  const name = formatUserName(request.pickerName);
 
   return (
     <ConfirmButton

@@ -13,12 +13,12 @@ const SUGGESTION_KEYS = ['today', 'weekend', 'flexible'] as const;
 /** Opens a sheet in which the picker writes to the owner and sends the request. */
 export function RequestButton({ postId }: { postId: string }): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const form = useZodForm({
     schema: createPickupRequestSchema,
     defaultValues: { postId, message: '' },
   });
-  const createMutation = useCreatePickupRequest(() => setIsOpen(false));
+  const createMutation = useCreatePickupRequest(() => setIsSheetVisible(false));
   const suggestions = SUGGESTION_KEYS.map((key) => t(`share.requestForm.suggestions.${key}`));
 
   function appendSuggestion(suggestion: string): void {
@@ -31,13 +31,13 @@ export function RequestButton({ postId }: { postId: string }): ReactNode {
         label={t('share.requestForm.open')}
 
         requiresNetwork
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <FormSheet
         form={form}
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={t('share.requestForm.title')}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
         submitLabel={t('share.requestForm.submit')}
         onSubmit={createMutation.mutateAsync}
       >

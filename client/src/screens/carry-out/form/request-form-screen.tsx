@@ -24,7 +24,7 @@ const STEP_NAMES = ['items', 'location', 'date'] as const;
 export function RequestFormScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulToday();
-  const creation = useCreateCarryOut();
+  const createMutation = useCreateCarryOut();
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
     name: 'carry_out',
@@ -49,7 +49,7 @@ export function RequestFormScreen(): ReactNode {
       sameDay: values.date === today,
     };
     const request = await submitWithPhotos(photos, (getPhotoIds) =>
-      creation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
+      createMutation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
     );
     clearDraft();
     router.replace(getRecordHref('carry_out', request.id));

@@ -12,6 +12,7 @@ import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { useSeoulToday } from '../../../hooks/use-server-now';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { formatNeighborhood } from '../../../localization/area-names';
 import { formatDate } from '../../../localization/formatters';
 import { draftPhotosSchema, requiredDraftPhotosSchema } from '../../../store/draft-photos';
 import { findBookingStage } from '../booking-stage';
@@ -31,8 +32,8 @@ interface BookedJobProps {
 export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulToday();
-  const start = useStartJob(job.id);
-  const completion = useCompleteJob(job.id);
+  const startMutation = useStartJob(job.id);
+  const completeMutation = useCompleteJob(job.id);
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
     name: `job_completion/${job.id}`,
@@ -44,7 +45,9 @@ export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNod
   const stage = findBookingStage(job.status, booking.startedAt);
 
   const submitCompletion = createSubmitHandler(form, async ({ photos }) => {
-    await submitWithPhotos(photos, (getPhotoIds) => completion.mutateAsync(getPhotoIds(photos)));
+    await submitWithPhotos(photos, (getPhotoIds) =>
+      completeMutation.mutateAsync(getPhotoIds(photos)),
+    );
     clearDraft();
   });
 
@@ -58,9 +61,9 @@ export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNod
     <Button
       label={t('carryOut.job.start')}
       disabledReason={job.date > today ? t('carryOut.errors.JOB_DATE_NOT_REACHED') : undefined}
-      isLoading={start.isPending}
+      isLoading={startMutation.isPending}
       requiresNetwork
-      onPress={() => start.mutate()}
+      onPress={() => startMutation.mutate()}
     />
   );
 
@@ -97,7 +100,7 @@ export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNod
       )}
       {stage?.name === 'done' && <JobResult booking={booking} />}
       {booking.customer && <CustomerCard customer={booking.customer} />}
-      <WorkSummary work={job} location={`${job.districtName} ${job.neighborhood}`} />
+      <WorkSummary work={job} location={formatNeighborhood(job)} />
       <TimelineSection
         recordType="carry_out"
         history={booking.history}

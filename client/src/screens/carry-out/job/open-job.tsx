@@ -14,6 +14,7 @@ import { FormTextField, Screen, Section, SubmitButton } from '../../../component
 import { useSaveQuote, useWithdrawQuote } from '../../../hooks/use-carry-out-job';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { formatNeighborhood } from '../../../localization/area-names';
 import { formatMoney, formatNumber } from '../../../localization/formatters';
 import { WorkSummary } from '../work-summary';
 
@@ -42,7 +43,7 @@ interface OpenJobProps {
 export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
   const { t } = useTranslation();
   const { quote } = job;
-  const quoteSaving = useSaveQuote(job);
+  const saveMutation = useSaveQuote(job);
   const { form, clearDraft } = useDraftForm({
     name: `quote/${job.id}`,
     version: 1,
@@ -53,7 +54,7 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
   const quoteState = quote?.isChosen ? 'chosen' : 'waiting';
 
   const submitQuote = createSubmitHandler(form, async (terms) => {
-    await quoteSaving.mutateAsync(terms);
+    await saveMutation.mutateAsync(terms);
     clearDraft();
   });
 
@@ -75,7 +76,7 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
           amountKrw={quote.priceKrw}
         />
       )}
-      <WorkSummary work={job} location={`${job.districtName} ${job.neighborhood}`} />
+      <WorkSummary work={job} location={formatNeighborhood(job)} />
       {!quote?.isChosen && (
         <Section title={t('carryOut.quote.title')} description={t('carryOut.quote.description')}>
           <FormTextField

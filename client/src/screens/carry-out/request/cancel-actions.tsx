@@ -11,8 +11,8 @@ export function CancelActions({ request }: { request: CarryOutDetail }): ReactNo
   const { t } = useTranslation();
   const now = useServerNow();
   const { id, priceKrw } = request;
-  const cancellation = useCancelCarryOut(id);
-  const noShowReport = useReportNoShow(id);
+  const cancelMutation = useCancelCarryOut(id);
+  const noShowMutation = useReportNoShow(id);
   const cancelLabel = t(priceKrw === null ? 'carryOut.cancel.request' : 'carryOut.cancel.booking');
   const message =
     priceKrw === null
@@ -30,7 +30,7 @@ export function CancelActions({ request }: { request: CarryOutDetail }): ReactNo
           message={message}
           confirmLabel={cancelLabel}
           isDestructive
-          mutation={noShowReport}
+          mutation={noShowMutation}
         />
       )}
       {canResidentCancel(request) && (
@@ -40,7 +40,7 @@ export function CancelActions({ request }: { request: CarryOutDetail }): ReactNo
           size="small"
           question={t('carryOut.cancel.title')}
           message={message}
-          mutation={cancellation}
+          mutation={cancelMutation}
         />
       )}
     </>

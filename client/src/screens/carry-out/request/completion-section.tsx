@@ -15,8 +15,8 @@ export function CompletionSection({ request }: { request: CarryOutDetail }): Rea
   const { t } = useTranslation();
   const { id, claims } = request;
   const now = useServerNow();
-  const confirmation = useConfirmCarryOut(id);
-  const reviewSubmission = useReviewCarryOut(id);
+  const confirmMutation = useConfirmCarryOut(id);
+  const reviewMutation = useReviewCarryOut(id);
   const claimTypes = claims.map((claim) => claim.type);
   const canConfirmOrDispute = isDisputePeriodOpen(request, now) && !claimTypes.includes('dispute');
   const canClaimPrice = isPriceClaimPeriodOpen(request, now) && !claimTypes.includes('price_claim');
@@ -35,9 +35,9 @@ export function CompletionSection({ request }: { request: CarryOutDetail }): Rea
             </Text>
             <Button
               label={t('carryOut.confirm.submit')}
-              isLoading={confirmation.isPending}
+              isLoading={confirmMutation.isPending}
               requiresNetwork
-              onPress={() => confirmation.mutate()}
+              onPress={() => confirmMutation.mutate()}
             />
             <Button
               label={t('carryOut.dispute.open')}
@@ -51,7 +51,7 @@ export function CompletionSection({ request }: { request: CarryOutDetail }): Rea
       {claims.map((claim) => (
         <ClaimCard key={claim.id} claim={claim} />
       ))}
-      <ReviewSection review={request.review} onSubmit={reviewSubmission.mutateAsync} />
+      <ReviewSection review={request.review} onSubmit={reviewMutation.mutateAsync} />
       {canClaimPrice && (
         <PricePromise
           action={{

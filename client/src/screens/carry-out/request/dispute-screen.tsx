@@ -19,7 +19,7 @@ const draftSchema = z.object({ reason: z.string(), photos: draftPhotosSchema });
 export function DisputeScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useRouteId();
-  const creation = useCreateDispute(id);
+  const createMutation = useCreateDispute(id);
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
     name: `dispute/${id}`,
@@ -31,7 +31,7 @@ export function DisputeScreen(): ReactNode {
 
   const submitDispute = createSubmitHandler(form, async ({ photos, reason }) => {
     await submitWithPhotos(photos, (getPhotoIds) =>
-      creation.mutateAsync({ reason, photoIds: getPhotoIds(photos) }),
+      createMutation.mutateAsync({ reason, photoIds: getPhotoIds(photos) }),
     );
     clearDraft();
     goBack();

@@ -30,7 +30,7 @@ export function PriceClaimScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useRouteId();
   const request = useCarryOut(id).data;
-  const creation = useCreatePriceClaim(id);
+  const createMutation = useCreatePriceClaim(id);
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
     name: `price_claim/${id}`,
@@ -46,7 +46,7 @@ export function PriceClaimScreen(): ReactNode {
 
   const submitClaim = createSubmitHandler(form, async ({ photos, ...fields }) => {
     await submitWithPhotos(photos, (getPhotoIds) =>
-      creation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
+      createMutation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
     );
     clearDraft();
     goBack();

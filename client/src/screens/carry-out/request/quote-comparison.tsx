@@ -22,12 +22,12 @@ interface QuoteListProps {
 function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): ReactNode {
   const { t } = useTranslation();
   const quotesQuery = useQuotes(request.id);
-  const selection = useSelectQuote();
+  const selectMutation = useSelectQuote();
   const payment = usePayment({ recordType: 'carry_out', onPaid });
   const [selectedId, setSelectedId] = useState(request.chosenQuoteId);
   const quotes = quotesQuery.data ?? [];
   const selectedQuote = quotes.find((quote) => quote.id === (selectedId ?? request.chosenQuoteId));
-  const isPaying = request.hasPendingPayment || payment.isBusy || selection.isPending;
+  const isPaying = request.hasPendingPayment || payment.isBusy || selectMutation.isPending;
 
   function changeSelection(quote: Quote): void {
     if (isPaying && !quote.isChosen) {
@@ -39,7 +39,7 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
 
   /** Pays only the price that was on screen, because the partner can edit it until the selection. */
   function payQuote({ id, priceKrw }: Quote): void {
-    selection.mutate(id, {
+    selectMutation.mutate(id, {
       onSuccess(chosenQuote) {
         if (chosenQuote.priceKrw === priceKrw) {
           void payment.pay({ orderRef: request.id, amountKrw: priceKrw });
@@ -74,7 +74,7 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
       <PayButton
         payment={payment}
         amountKrw={selectedQuote.priceKrw}
-        isPreparing={selection.isPending}
+        isPreparing={selectMutation.isPending}
         onPress={() => payQuote(selectedQuote)}
       />
     </>

@@ -43,14 +43,14 @@ export function CheckoutButton({
   onFeesChanged,
 }: CheckoutButtonProps): ReactNode {
   const { isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
-  const creation = useCreateOrder();
+  const createMutation = useCreateOrder();
   const submitWithPhotos = useSubmitWithPhotos();
 
-  const submit = createSubmitHandler(form, async (draft) => {
+  const submitOrder = createSubmitHandler(form, async (draft) => {
     const photos = draft.items.flatMap((line) => line.photos);
     try {
       const order = await submitWithPhotos(photos, (getPhotoIds) =>
-        creation.mutateAsync(toRequest(draft, totalKrw, getPhotoIds)),
+        createMutation.mutateAsync(toRequest(draft, totalKrw, getPhotoIds)),
       );
       onCreated(order);
     } catch (error) {
@@ -69,7 +69,7 @@ export function CheckoutButton({
         amountKrw={totalKrw}
         isPreparing={isSubmitting || isSubmitSuccessful}
         disabledReason={disabledReason}
-        onPress={submit}
+        onPress={submitOrder}
       />
     </>
   );

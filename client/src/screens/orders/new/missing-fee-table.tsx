@@ -1,11 +1,10 @@
 import type { Address } from '@holgabun/contracts/addresses';
-import { formatDistrictName, getDistrict } from '@holgabun/contracts/districts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, ListGroup, ListRow } from '../../../components/ui';
 import { useOpenPrefilledForm } from '../../../hooks/use-open-prefilled-form';
-import { getLanguage } from '../../../localization/i18n';
+import { formatDistrict } from '../../../localization/area-names';
 
 const OTHER_SERVICES = [
   { formName: 'share_post', icon: 'gift-outline' },
@@ -16,7 +15,7 @@ const OTHER_SERVICES = [
 export function MissingFeeTable({ address }: { address: Address }): ReactNode {
   const { t } = useTranslation();
   const openForm = useOpenPrefilledForm();
-  const district = formatDistrictName(getDistrict(address.districtCode), getLanguage());
+  const district = formatDistrict(address.districtCode);
   return (
     <View>
       <EmptyState

@@ -26,7 +26,7 @@ const STEP_NAMES = ['business', 'services', 'documents', 'identity'] as const;
 
 function ApplicationForm({ partner }: { partner: Partner | null }): ReactNode {
   const { t } = useTranslation();
-  const submission = useSubmitApplication();
+  const submitMutation = useSubmitApplication();
   const { form, clearDraft } = useDraftForm({
     name: 'partner_application',
     version: 1,
@@ -43,7 +43,7 @@ function ApplicationForm({ partner }: { partner: Partner | null }): ReactNode {
 
   const submitApplication = createSubmitHandler(identityForm, async (identity) => {
     try {
-      await submission.mutateAsync({ ...businessSchema.parse(form.getValues()), ...identity });
+      await submitMutation.mutateAsync({ ...businessSchema.parse(form.getValues()), ...identity });
       clearDraft();
     } catch (error) {
       if (!hasErrorCode(error, 'DOCUMENT_UNAVAILABLE')) {
