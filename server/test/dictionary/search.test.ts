@@ -34,6 +34,7 @@ describe('GET /dictionary', () => {
     '   ',
     'qzxqzx',
     'aaaa',
+    '방송국',
     '뷁쉛뛝',
     '존재하지 않는 물건',
     '가나다라마바사',
@@ -46,6 +47,9 @@ describe('GET /dictionary', () => {
     ['오래된 소파', '소파'],
     ['소파 버리는 법', '소파'],
     ['old sofa', '소파'],
+    ['소파 3인용', '소파'],
+    ['현미밥', '밥'],
+    ['소파 폐기 비용', '소파'],
     ['자개장롱', '장롱'],
   ])('falls back to the main noun of %s and marks the result', async (query, expected) => {
     expect(await findEntry(apiClient, query)).toMatchObject({
@@ -57,10 +61,18 @@ describe('GET /dictionary', () => {
   it.each([
     ['국자(금속)', 'recyclable'],
     ['나무 국자', 'general'],
+    ['원목 국자', 'general'],
     ['도자기 국자', 'non_combustible'],
   ])('responds to %s with the condition for its material', async (query, expected) => {
     expect(await findEntry(apiClient, query)).toMatchObject({ name: '국자', wasteType: expected });
   });
+
+  it.each(['전동 빗자루', '실리콘 쓰레받기'])(
+    'finds nothing for %s, whose material rules out the answer',
+    async (query) => {
+      expect(await searchEntryNames(apiClient, query)).toEqual([]);
+    },
+  );
 
   it('rejects a NUL character', async () => {
     const response = await apiClient.get('/dictionary', { q: '소파\0' });

@@ -133,7 +133,7 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       비데 | Electric bidet | 전기비데
       연수기 | Water softener
       족욕기 | Foot spa | 좌욕기
-      안마기 | Massager | 마사지기, 발마사지기, 어깨안마기, 안마매트, 마사지쿠션, 공기압마사지기
+      안마기 | Massager | 마사지기, 발마사지기, 어깨안마기, 안마매트, 마사지쿠션, 공기압마사지기, 마사지기계, 맛사지기
       신발 건조기 | Shoe dryer
       살균기 | UV sterilizer | 소독기, 젖병소독기, 자외선소독기
       전기스탠드 | Lamp | 스탠드, 스탠드조명, 책상스탠드, 장스탠드, desk lamp, 스텐드, 램프, 플로어램프, 탁상조명, LED스탠드
@@ -193,10 +193,10 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
     items: `
       휴대용 선풍기 | Handheld fan | 손선풍기, 손풍기, 미니선풍기, 넥밴드선풍기
       전기면도기 | Electric shaver | 전동면도기
-      이발기 | Hair clipper | 바리깡, 제모기, 코털제거기
+      이발기 | Hair clipper | 바리깡, 제모기, 코털제거기, 코털정리기, 트리머
       전동 칫솔 | Electric toothbrush
       구강 세정기 | Water flosser | 워터픽
-      피부 관리기 | Beauty device | LED마스크, 미용기기, 진동클렌저
+      피부 관리기 | Beauty device | LED마스크, 미용기기, 진동클렌저, 두피관리기, 관리기, 갈바닉
       마사지 건 | Massage gun
       보풀 제거기 | Lint shaver
       전기 모기채 | Electric fly swatter | 전기파리채, 전자모기채
@@ -242,6 +242,6 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
   {
     method: 'houseware',
     items:
-      '가전 부속품 | Appliance part | 선풍기날개, 선풍기망, 냉장고선반, 냉장고서랍, 에어프라이어바스켓, 청소기헤드, 청소기노즐, 청소기먼지통, 믹서기컵',
+      '가전 부속품 | Appliance part | 선풍기망, 냉장고선반, 냉장고서랍, 에어프라이어바스켓, 청소기헤드, 청소기노즐, 청소기먼지통, 믹서기컵, 선풍기부품',
   },
 ];

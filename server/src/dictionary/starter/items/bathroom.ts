@@ -19,11 +19,11 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
       변기 솔 | Toilet brush | 청소솔, 솔, 세척솔, 구둣솔
       뚫어뻥 | Plunger | 뚜러뻥, 압축기
       화장 브러시 | Makeup brush | 메이크업브러시, 화장붓, 립브러시, 브러시, 브러쉬, 면도솔, 염색빗
-      마스카라 | Mascara | 아이라이너
+      마스카라 | Mascara | 아이라이너, 아이라인펜슬
       파운데이션 팩트 | Makeup compact | 쿠션팩트, 아이섀도, 파우더, 섀도팔레트, 팩트, 아이섀도우, 아이쉐도우, 섀도, 쉐도우, 콤팩트, 쿠션리필, 색조화장품
       펌프 마개 | Pump dispenser head | 샴푸펌프, 펌프
       손거울 | Hand mirror | 탁상거울
-      아이브로 펜슬 | Eyebrow pencil | 아이브로우, 립펜슬, 블러셔, 하이라이터, 눈썹연필, 쉐딩, 볼터치
+      아이브로 펜슬 | Eyebrow pencil | 아이브로우, 립펜슬, 블러셔, 하이라이터, 눈썹연필, 쉐딩, 볼터치, 펜슬
       두피 브러시 | Scalp brush | 샴푸브러시, 바디브러시, 세안브러시
     `,
   },
@@ -39,7 +39,7 @@ export const BATHROOM_ITEMS: ItemGroup[] = [
     method: 'sharp',
     items: `
       면도기 | Razor | 일회용면도기, 면도기날, 카트리지면도날
-      면도날 | Razor blade | 면도칼, 눈썹칼
+      면도날 | Razor blade | 면도칼, 눈썹칼, 눈썹정리기
     `,
   },
   {

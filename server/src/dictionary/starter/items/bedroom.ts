@@ -9,7 +9,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
       싱글 침대 | Single bed | 슈퍼싱글침대 | 침대
       더블 침대 | Double bed | 퀸침대, 킹침대 | 침대
       수납 침대 | Storage bed | 서랍침대 | 침대
-      침대 프레임 | Bed frame | 침대틀, 침대받침대, 침대받침, 침대깔판, 매트리스받침대, 침대프래임, 침대구조물, 침대갈빗살, 평상형침대 | 침대
+      침대 프레임 | Bed frame | 침대틀, 침대받침대, 침대받침, 침대깔판, 매트리스받침대, 침대프래임, 침대구조물, 침대갈빗살 | 침대
       침대 헤드 | Headboard | 침대머리, 침대머리판, 헤드보드
       이층 침대 | Bunk bed | 2층침대, 벙커침대, 어린이2층침대
       접이식 침대 | Folding bed | 간이침대, 라꾸라꾸, 라꾸라꾸침대, 접이식간이침대
@@ -27,7 +27,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     saleCategory: 'bed',
     items: `
       돌침대 | Stone bed | 흙침대, 옥침대, 황토침대, 흙돌침대, 돌흙침대, 돌옥황토침대, 온돌침대, 옥돌황토침대
-      전동 침대 | Adjustable bed | 모션베드, 의료용침대, 환자용침대, 의료기침대, 병원침대
+      전동 침대 | Adjustable bed | 모션베드, 의료용침대, 환자용침대, 의료기침대
     `,
   },
   {
@@ -130,7 +130,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'general',
     items: `
-      습기 제거제 | Moisture absorber | 제습제, 물먹는하마, 염화칼슘, 제설제, 옷장제습제
+      습기 제거제 | Moisture absorber | 제습제, 물먹는하마, 염화칼슘, 제설제, 옷장제습제, 제습봉투
       좀약 | Mothballs | 나프탈렌, 방충제
       귀마개 | Earplugs | 이어플러그
     `,

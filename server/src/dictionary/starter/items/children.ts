@@ -44,7 +44,7 @@ export const CHILDREN_ITEMS: ItemGroup[] = [
     method: 'reusableGoods',
     conditions: ['allPlastic', 'batteryInside'],
     items: `
-      장난감 | Toy | 완구, 완구류, 플라스틱장난감, 소꿉장난감, 변신로봇, 장난감칼, 기차놀이, 놀잇감, 어린이장난감
+      장난감 | Toy | 완구, 완구류, 플라스틱장난감, 소꿉장난감, 변신로봇, 장난감칼, 기차놀이, 놀잇감
       블록 | Building blocks | 레고, 블럭, lego, 듀플로, 나노블록
       미니카 | Toy car | 장난감자동차
       피규어 | Figurine | 프라모델, 모형, 건담, 미니어처, 피겨

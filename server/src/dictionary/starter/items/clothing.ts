@@ -80,7 +80,7 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
     items: `
       속옷 | Underwear | 팬티, 러닝셔츠, 드로즈, 속바지, 속치마, 슬립, 메리야스
       브래지어 | Bra | 브라
-      스타킹 | Stockings | 타이츠
+      스타킹 | Stockings | 타이츠, 압박스타킹, 판타롱
       수영복 | Swimsuit | 래시가드, 잠수복
       작업복 | Work clothes | 방진복, 가운, 실험복, 조리복, 환자복, 방호복, 위생복
       앞치마 | Apron
@@ -105,7 +105,7 @@ export const CLOTHING_ITEMS: ItemGroup[] = [
     method: 'general',
     items: `
       우비 | Raincoat | 비옷, 우의, 레인코트, 판초
-      가발 | Wig | 붙임머리, 헤어피스
+      가발 | Wig | 붙임머리, 헤어피스, 가발망
       신발끈 | Shoelace | 운동화끈
       가죽 | Leather scraps | 인조가죽, 가죽제품
       옷 태그 | Clothing tag | 가격표, 택, 케어라벨

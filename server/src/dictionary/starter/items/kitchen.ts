@@ -18,7 +18,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     method: 'furniture',
     saleCategory: 'other_furniture',
     items: `
-      찬장 | Kitchen cupboard | 주방수납장, 싱크찬장, 씽크찬장, 싱크대찬장, 씽크대찬장, 상부장, 싱크대상부장
+      찬장 | Kitchen cupboard | 주방수납장, 싱크찬장, 씽크찬장, 싱크대찬장, 씽크대찬장, 상부장
       레인지대 | Microwave stand | 렌지대, 전자레인지대, 전자렌지대, 전자레인지받침대, 가스레인지대, 가스렌지대, 전자레인지장, 레인지수납장, 렌지장, 밥솥장
     `,
   },
@@ -51,7 +51,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     conditions: ['ceramicOrGlass'],
     items: `
       냄비 | Pot | 스테인리스냄비, 양은냄비, 스텐냄비, 곰솥, 들통, saucepan, 법랑냄비, 편수냄비, 양수냄비, 전골냄비, 밀크팬, 삶통, 빨래삶통, 삼숙이
-      프라이팬 | Frying pan | 후라이팬, 웍, 궁중팬, 코팅팬, 팬, 후라이펜, 프라이펜, 계란말이팬, 무쇠팬, 주물팬
+      프라이팬 | Frying pan | 후라이팬, 웍, 궁중팬, 코팅팬, 후라이펜, 프라이펜, 계란말이팬, 무쇠팬, 주물팬, 그리들
       주전자 | Kettle | 양은주전자
       압력솥 | Pressure cooker | 압력밥솥, 압력냄비
       무쇠솥 | Cast-iron pot | 가마솥, 솥, 주물냄비, 더치오븐, 솥뚜껑, 내솥, 밥솥내솥
@@ -111,14 +111,8 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
   {
     method: 'ceramic',
     items: `
-      그릇 | Ceramic bowl | 사기그릇, 도자기그릇, 밥그릇, 식기, 깨진그릇, dishes, 국그릇, 대접, 사발, 본차이나, 도기, 질그릇, 코렐
-      접시 | Plate | 도자기접시, 사기접시
-      머그컵 | Mug | 머그잔, 컵, 도자기컵, 찻잔, 커피잔, cup
       뚝배기 | Earthenware pot | 돌솥, 도자기냄비
-      절구 | Mortar | 맷돌, 돌절구, 다듬잇돌, 누름돌, 돌판
       숫돌 | Whetstone | 칼갈이
-      찻주전자 | Teapot | 티포트, 다기, 다관
-      종지 | Sauce dish | 수저받침, 술잔
       내열 냄비 | Ceramic cookware | 내열도자기, 내열그릇, 오븐용기, 시루
     `,
   },
@@ -134,7 +128,6 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       와인잔 | Wine glass | 크리스탈잔, 크리스탈
       유리 그릇 | Glass dish | 유리접시
       내열유리 용기 | Heat-resistant glassware | 내열유리, 유리반찬통, 유리밀폐용기, 글라스락, 내열식기, 유리냄비, 파이렉스, 유리용기, 유리주전자, 유리포트, 유리물병, 유리도마, 커피서버, 유리젖병
-      유리 냄비 뚜껑 | Glass pot lid | 냄비뚜껑, 유리뚜껑
       깨진 유리 | Broken glass | 유리조각, 깨진병, 깨진컵, 파유리, 거울조각, 깨진거울, 유리파편, 깨진유리병
       전자레인지 회전판 | Microwave turntable
     `,
@@ -169,7 +162,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
   {
     method: 'treatedPaper',
     items: `
-      종이 포일 | Baking paper | 종이호일, 유산지, 기름종이, 에어프라이어종이, 베이킹페이퍼, 테프론시트, 찜시트
+      종이 포일 | Baking paper | 종이호일, 유산지, 기름종이, 에어프라이어종이, 베이킹페이퍼, 테프론시트, 찜시트, 기름흡수지, 흡유지
       키친타월 | Paper towel | 키친타올, 핸드타월, 종이타월
       커피 필터 | Coffee filter | 여과지, 드립백
       냅킨 | Napkin
@@ -280,4 +273,21 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     `,
   },
   { method: 'flammable', conditions: ['allMetal'], items: '가스 토치 | Gas torch | 토치, 점화기' },
+  {
+    method: 'glassware',
+    conditions: ['allMetal'],
+    items: '유리 냄비 뚜껑 | Glass pot lid | 냄비뚜껑, 유리뚜껑',
+  },
+  {
+    method: 'ceramic',
+    conditions: ['allMetal', 'allPlastic', 'woodOrSilicone'],
+    items: `
+      그릇 | Ceramic bowl | 사기그릇, 도자기그릇, 밥그릇, 식기, 깨진그릇, dishes, 국그릇, 대접, 사발, 본차이나, 도기, 질그릇, 코렐
+      접시 | Plate | 도자기접시, 사기접시
+      머그컵 | Mug | 머그잔, 컵, 도자기컵, 찻잔, 커피잔, cup
+      절구 | Mortar | 맷돌, 돌절구, 다듬잇돌, 누름돌, 돌판
+      찻주전자 | Teapot | 티포트, 다기, 다관
+      종지 | Sauce dish | 수저받침, 술잔
+    `,
+  },
 ];

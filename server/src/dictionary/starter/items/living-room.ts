@@ -48,7 +48,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       코너장 | Corner cabinet | | 장식장
       CD장 | CD rack | CD장식장, 시디장
       좌탁 | Low table | 좌식탁자, 좌식테이블, 거실좌탁 | 탁자
-      카운터 | Counter | 계산대, 안내데스크, 안내카운터
+      카운터 | Counter | 계산대, 안내데스크
       교탁 | Lectern | 강대상, 강연대, 연설대, 학교교탁
       매대 | Sales stand | 행사매대, 가판대
       작업대 | Workbench | 공구대, 제도대, 제도판
@@ -110,7 +110,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
       식탁보 | Tablecloth | 테이블보
       태극기 | Flag | 국기, 깃발
       가림막 | Doorway curtain | 바란스, 태피스트리, 패브릭포스터
-      가전 덮개 | Appliance cover | 선풍기커버, 에어컨커버, 세탁기커버, 의자커버, 덮개
+      가전 덮개 | Appliance cover | 선풍기커버, 에어컨커버, 세탁기커버, 의자커버, 덮개, 커버, 카바, 안장커버
     `,
   },
   {
@@ -188,7 +188,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
   {
     method: 'flammable',
     items: `
-      라이터 | Lighter | 일회용라이터, 가스라이터
+      라이터 | Lighter | 일회용라이터, 가스라이터, 부싯돌, 파이어스틸, 지포라이터
       성냥 | Matches | 성냥갑
       담배꽁초 | Cigarette butt | 담배, 꽁초, 담뱃재, 담배필터, 담뱃잎
       폭죽 | Fireworks | 불꽃놀이, 스파클라, 파티폭죽
@@ -234,7 +234,7 @@ export const LIVING_ROOM_ITEMS: ItemGroup[] = [
     items: `
       캔들 워머 | Candle warmer | 아로마램프, 자동분사기
       전자 액자 | Digital photo frame | 디지털액자
-      네온사인 | Neon sign | LED간판, LED바, LED스트립, 미러볼
+      네온사인 | Neon sign | LED간판, LED바, LED스트립, 미러볼, LED모듈
     `,
   },
   { method: 'fixture', items: '실링팬 | Ceiling fan | 천장선풍기' },

@@ -34,7 +34,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     items: `
       우유팩 | Milk carton | 우유갑, 종이팩, 우유곽, 살균팩, 우유, 종이우유팩, 일반팩
       멸균팩 | Aseptic carton | 두유팩, 주스팩, 테트라팩, 소주팩, 음료팩, 두유, 멸균우유, 두유곽, 쥬스팩
-      생크림 팩 | Cream carton | 요거트팩, 육수팩용기, 종이생수팩
+      생크림 팩 | Cream carton | 요거트팩, 육수팩용기, 종이생수팩, 요구르트팩
     `,
   },
   {
@@ -80,7 +80,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       쭈쭈바 | Ice pop tube | 쭈쭈바용기, 젤리컵, 푸딩컵
       껌 통 | Gum tub | 사탕통, 견과류통, 단백질보충제통, 프로틴통, 과자통, 젤리통, 캔디통
       샐러드 용기 | Salad box | 반찬용기, 초밥용기, 샌드위치케이스, 케이크돔, 김트레이, 과자트레이
-      PCR 플라스틱 | Recycled plastic | 재생플라스틱, 바이오플라스틱, HDPE, 합성수지, PP, PE, PS, LDPE, ABS, 폴리에틸렌, 폴리프로필렌, 폴리스티렌, OTHER, 폐플라스틱, 폐합성수지
+      PCR 플라스틱 | Recycled plastic | 재생플라스틱, 바이오플라스틱, HDPE, 합성수지, PP, PE, PS, LDPE, ABS, 폴리에틸렌, 폴리프로필렌, 폴리스티렌, OTHER
       물티슈 캡 | Wipe pack lid | 물티슈통, 면봉통
       즉석밥 용기 | Instant rice bowl | 햇반용기, 햇반그릇
       식초 병 | Vinegar bottle | 맛술병, 액젓통, 올리고당통, 후추통
@@ -132,7 +132,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     method: 'smallPlastic',
     items: `
       빨대 | Straw | 플라스틱빨대, 일회용빨대, 주름빨대
-      일회용 수저 | Disposable cutlery | 일회용숟가락, 플라스틱숟가락, 일회용포크, 플라스틱포크, 케이크칼, 일회용스푼, 일회용나이프, 빵칼, 아이스크림스푼, 요거트스푼
+      일회용 수저 | Disposable cutlery | 일회용숟가락, 플라스틱숟가락, 일회용포크, 플라스틱포크, 케이크칼, 일회용스푼, 일회용나이프, 빵칼, 요거트스푼
     `,
   },
   {
@@ -145,7 +145,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
   {
     method: 'plasticFilm',
     items: `
-      비닐봉지 | Plastic bag | 비닐, 비닐봉투, 검은봉지, 폐비닐, 위생백, 일회용봉투, 필름류, 비닐류, 비닐백, 비닐팩, 롤백, 크린백, 크린팩, 속비닐, 마트봉투, 비닐쇼핑백, 필름포장재
+      비닐봉지 | Plastic bag | 비닐, 비닐봉투, 검은봉지, 폐비닐, 위생백, 일회용봉투, 필름류, 비닐류, 비닐백, 비닐팩, 롤백, 크린백, 크린팩, 속비닐, 마트봉투, 비닐쇼핑백, 필름포장재, 봉투
       과자 봉지 | Snack bag | 과자봉투, 빵봉지, 사탕껍질, 아이스크림봉지, 사탕봉지, 젤리봉지, 초콜릿포장지, 과자포장지, 시리얼봉지, 과자껍질, 사탕포장지, 아이스크림포장지, 아이스크림껍질, 빵포장지, 빵비닐
       라면 봉지 | Ramen packet | 라면봉투, 스프봉지, 라면포장지, 스프봉투
       커피믹스 봉지 | Instant coffee stick | 믹스커피봉지, 원두봉투, 커피믹스, 믹스커피, 커피스틱봉지
@@ -176,7 +176,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     method: 'styrofoam',
     conditions: ['tooLargeToRecycle'],
     items: `
-      스티로폼 | Styrofoam | 스치로폼, 스티로폴, 발포스티렌, 스티로폼완충재, EPS, 발포합성수지, 스치로폴, 스티로폼조각, 스티로폼포장재
+      스티로폼 | Styrofoam | 스치로폼, 스티로폴, 발포스티렌, 스티로폼완충재, EPS, 발포합성수지, 스치로폴, 스티로폼조각, 스티로폼포장재, 스티로폼판
       스티로폼 상자 | Foam box | 스티로폼박스, 스티로폼아이스박스, 생선상자
     `,
   },
@@ -221,7 +221,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
   {
     method: 'houseware',
     items: `
-      빈 용기 | Empty container | 용기, 케이스, 빈통
+      빈 용기 | Empty container | 용기, 케이스, 빈통, 통
       뚜껑 | Lid | 마개
     `,
   },

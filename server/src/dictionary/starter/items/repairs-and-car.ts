@@ -13,14 +13,14 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
       보일러 | Boiler | 가스보일러, 기름보일러, 연탄보일러, 보일러기
       온수기 | Water heater | 전기온수기, 순간온수기, 가스온수기
       기름 탱크 | Oil tank | 보일러기름탱크, 보일러기름통, 보일러통, 보일러탱크, 기름통
-      물탱크 | Water tank | 저수조, FRP물탱크, FRP탱크
+      물탱크 | Water tank | 저수조, FRP탱크
       정화조 | Septic tank | 정화조통
-      간판 | Signboard | 입간판, 광고판, 돌출간판, 광고용간판, 풍선간판, 에어간판, 에어풍선, 배너거치대
+      간판 | Signboard | 입간판, 광고판, 돌출간판, 광고용간판, 풍선간판, 에어풍선, 배너거치대
       전기 패널 | Underfloor heating panel | 전기판넬, 난방필름
       합판 | Plywood | MDF, 판자, 나무판자, 널빤지, 나무합판, 파티클보드, 베니어판, 송판
       목재 | Lumber | 폐목재, 각목, 나무, 원목, 통나무, 방부목, 각재
       팔레트 | Pallet | 파렛트, 파레트, 빠레트
-      대리석 상판 | Stone countertop | 대리석, 인조대리석, 싱크대대리석, 씽크대대리석상판, 화강암, 석재
+      대리석 상판 | Stone countertop | 대리석, 인조대리석, 씽크대대리석상판, 화강암, 석재
       단열 스티로폼 | Foam insulation board | 건축용스티로폼, 스티로폼단열재
       흡음재 | Acoustic panel | 방음재, 방음판, 방음부스
       폴리카보네이트 판 | Plastic roofing sheet | 렉산, 썬라이트, 차양
@@ -42,7 +42,7 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
     method: 'debris',
     conditions: ['singlePiece'],
     items: `
-      석고보드 | Drywall | 텍스, 천장재, plasterboard, 폐석고, 석고텍스, 시멘트보드
+      석고보드 | Drywall | 텍스, 천장재, plasterboard, 폐석고, 석고텍스, 시멘트보드, 석고판
       단열재 | Insulation | 아이소핑크, 유리섬유, 우레탄폼, 보온재, 유리솜, 글라스울, 암면, 미네랄울
       마루 | Wood flooring | 강화마루, 데코타일, 바닥재, 데크, 강마루, 원목마루, 마룻바닥, 마루판
       몰딩 | Molding | 걸레받이
@@ -71,7 +71,7 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
       고철 | Scrap metal | 쇠붙이, 철근, 쇠파이프, 철판, 비철금속, 알루미늄, 스테인리스, 놋쇠, 구리, 황동, 철, 쇠, 양은, 함석, 아연, 금속, 쇳조각, 철사망, 베어링, 톱니바퀴
       쇠사슬 | Chain | 체인, 스프링, 용수철, 스노우체인, 스노체인
       연결관 | Pipe fitting | 배관부속, 연통, 동파이프, 브래킷, 꺾쇠, 와셔
-      자전거 부품 | Bicycle parts | 자전거체인, 자전거자물쇠, 자전거바구니, 자전거휠, 흙받이, 짐받이, 킥스탠드, 자전거페달
+      자전거 부품 | Bicycle parts | 자전거체인, 자전거자물쇠, 자전거바구니, 자전거휠, 흙받이, 짐받이, 킥스탠드, 자전거페달, 자전거벨
     `,
   },
   {
@@ -96,7 +96,7 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
     method: 'mixedMaterial',
     items: `
       줄자 | Tape measure | 수평계
-      와이퍼 | Wiper blade | 자동차와이퍼, 와이퍼고무, 윈도브러시
+      와이퍼 | Wiper blade | 자동차와이퍼, 와이퍼고무, 윈도브러시, 와이퍼블레이드
       자전거 펌프 | Bicycle pump | 공기주입기, 에어펌프
       퓨즈 | Fuse | 전구소켓, 소켓
       세차 용품 | Car wash tools | 세차스펀지, 세차솔, 성에제거기
@@ -113,7 +113,7 @@ export const REPAIRS_AND_CAR_ITEMS: ItemGroup[] = [
       사포 | Sandpaper | 샌드페이퍼, 빼빠, 연마지
       문풍지 | Weather strip | 틈막이
       케이블 타이 | Cable tie
-      실리콘 실란트 | Cured sealant | 코킹제, 실리콘건, 실란트, 퍼티, 메꾸미, 줄눈보수제, 칼블럭
+      실리콘 실란트 | Cured sealant | 코킹제, 실리콘건, 실란트, 퍼티, 메꾸미, 줄눈보수제, 칼블럭, 실리콘노즐
     `,
   },
   {

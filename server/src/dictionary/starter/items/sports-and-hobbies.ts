@@ -69,8 +69,8 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       하프 | Harp
       아코디언 | Accordion | 아코디온
       해금 | Haegeum | 아쟁, 양금
-      만돌린 | Mandolin | 밴조, 현악기
-      젬베 | Hand drum | 카혼, 봉고, 타악기
+      만돌린 | Mandolin | 밴조
+      젬베 | Hand drum | 카혼, 봉고
       자전거 거치대 | Bicycle rack | 자전거캐리어, 자전거스탠드
       자전거 트레일러 | Bicycle trailer
       테이블 축구 | Table football | 에어하키
@@ -109,7 +109,7 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       폼롤러 | Foam roller | 요가블록
       짐볼 | Exercise ball
       튜브 | Swim ring | 물놀이튜브, 비치볼, 구명환, 보행기튜브
-      오리발 | Swim fins | 수영모, 수모, 킥판
+      오리발 | Swim fins | 수영모, 수모, 킥판, 스노클링핀, 수영핀
       운동 밴드 | Resistance band | 라텍스밴드
       은박 돗자리 | Picnic mat | 피크닉매트, 은박매트, 발포매트, 등산방석, 그라운드시트
       아쿠아 덤벨 | Aqua dumbbell | 아쿠아봉, 풀부이, 암튜브
@@ -123,7 +123,7 @@ export const SPORTS_AND_HOBBIES_ITEMS: ItemGroup[] = [
       농구공 | Basketball | 배구공, 럭비공
       야구 글러브 | Baseball glove | 글러브, 권투글러브
       헬멧 | Helmet | 안전모, 자전거헬멧, 오토바이헬멧
-      구명조끼 | Life jacket
+      구명조끼 | Life jacket | 물놀이조끼, 부력조끼
       물안경 | Swimming goggles | 수경, 고글, 스노클, 스노클링마스크, 스키고글, 코마개
       망원경 | Binoculars | 쌍안경, 현미경, 천체망원경
       보호 장비 | Sports pads | 정강이보호대, 호구, 헤드기어

@@ -148,7 +148,7 @@ export const STUDY_ITEMS: ItemGroup[] = [
     items: `
       연필 | Pencil | 색연필, 몽당연필, 연필밥
       크레파스 | Crayon | 크레용, 파스텔, 오일파스텔, 파스넷
-      분필 | Chalk
+      분필 | Chalk | 초크, 쵸크
       물감 | Art paint | 수채화물감, 아크릴물감, 포스터물감, 유화물감, 물감튜브, 과슈, 글라스데코, 젯소
       딱풀 | Glue stick | 풀, 물풀, 글루건심
       테이프 | Adhesive tape | 박스테이프, 스카치테이프, 투명테이프, 양면테이프, 청테이프, 종이테이프, 절연테이프, 셀로판테이프, OPP테이프, 덕트테이프, 전기테이프

@@ -69,7 +69,7 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
       바구니 | Plastic basket | 빨래바구니, 플라스틱바구니
       양동이 | Bucket | 버킷, 바케스
       빨래판 | Washboard
-      말통 | Jerry can | 약수통, 생수통, PE물통, 석유통
+      말통 | Jerry can | 약수통, 생수통, 석유통
     `,
   },
   {
@@ -98,9 +98,9 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
       청소포 | Cleaning wipe | 물걸레청소포, 정전기포, 건조기시트, 드라이시트, 이염방지시트, 부직포청소포
       먼지 | Dust | 보풀, 청소기먼지
       가루 세제 | Powder detergent | 베이킹소다, 과탄산소다, 구연산, 세탁가루, 분말세제, 워싱소다
-      끈 | String | 노끈, 빨랫줄, 밧줄, 로프, rope, 비닐노끈, 나일론끈, 마끈, 전선정리끈, 포장노끈, 면끈, 고무끈, 지끈, 짐끈, 비닐끈
+      끈 | String | 노끈, 빨랫줄, 밧줄, 로프, rope, 비닐노끈, 나일론끈, 마끈, 전선정리끈, 포장노끈, 면끈, 고무끈, 지끈, 짐끈, 비닐끈, 스트랩, 줄
       캡슐 세제 | Detergent pod | 시트세제, 세탁조클리너, 식기세척기세제, 변기세정제, 변기세정볼, 변기볼
-      일반 쓰레기 | General waste | 일반폐기물, 생활쓰레기, 종량제봉투, trash, 일반종량제폐기물, 가연성쓰레기
+      일반 쓰레기 | General waste | 일반폐기물, 생활쓰레기, 종량제봉투, trash, 일반종량제폐기물, 가연성쓰레기, 쓰레기봉투, 음식물쓰레기봉투, 재사용봉투
       결로 방지 테이프 | Condensation tape | 방충망스티커, 물구멍방충망, 방풍비닐
       숯 탈취제 | Charcoal deodorizer | 냉장고탈취제, 신발탈취제, 활성탄
     `,
@@ -114,7 +114,7 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
     items: `
       락스 | Bleach | 표백제, 곰팡이제거제
       배수구 세정제 | Drain cleaner | 배관세척제, 염산, 양잿물, 녹제거제, 빙초산, 가성소다, 수산화나트륨, 황산, 암모니아, 트래펑, 뚫어뻥액
-      살충제 | Liquid insecticide | 바퀴벌레약, 개미약, 쥐약, 살서제, 붕산, 모기약, 진드기약, 해충약, 액상모기향
+      살충제 | Liquid insecticide | 바퀴벌레약, 개미약, 쥐약, 살서제, 붕산, 모기약, 진드기약, 해충약, 액상모기향, 바퀴약
       생활계 유해폐기물 | Household hazardous waste | 유해폐기물, 화학약품, 시약
     `,
   },
@@ -157,7 +157,7 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
   {
     method: 'smallAppliance',
     items:
-      '소형 가전 | Small appliance | 폐가전, 가전제품, 전자제품, 전기전자제품, 소형가전제품, 기타소형가전, 가전, 소형폐가전, 전자기기, 주방가전, 생활가전',
+      '소형 가전 | Small appliance | 폐가전, 가전제품, 전자제품, 전기전자제품, 소형가전제품, 기타소형가전, 소형폐가전, 전자기기, 주방가전, 생활가전',
   },
   {
     method: 'bulkyItem',
