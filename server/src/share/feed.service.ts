@@ -9,6 +9,7 @@ import { BlocksService } from '../blocks/blocks.service.ts';
 import { Clock } from '../clock/clock.ts';
 import { cursorInstantSchema, decodeCursor, mapPage, toPage } from '../database/pagination.ts';
 import { queryRow, queryRows } from '../database/sql.ts';
+import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import { ApiError } from '../http/api-error.ts';
 import { getCellDistanceMeters, listCellIdsByDistance } from './grid.ts';
 import { SharePostQueriesService } from './share-post-queries.service.ts';
@@ -76,6 +77,7 @@ export class FeedService {
     private readonly dataSource: DataSource,
     private readonly blocks: BlocksService,
     private readonly clock: Clock,
+    private readonly dictionaryCache: DictionaryCache,
     private readonly postQueries: SharePostQueriesService,
   ) {}
 
@@ -93,7 +95,7 @@ export class FeedService {
   private async findRows(userId: string, query: FeedQuery): Promise<PublicPostRow[]> {
     const { manager } = this.dataSource;
     const { cellIds, sortKey } = getFeedRange(query);
-    const titleQuery = query.q ? buildTitleQuery(query.q) : null;
+    const titleQuery = query.q ? await this.buildKeywordQuery(query.q) : null;
     // A keyword of punctuation only has no word to match.
     if (titleQuery === '') {
       return [];
@@ -106,6 +108,11 @@ export class FeedService {
       titleQuery,
       query.limit + 1,
     ]);
+  }
+
+  private async buildKeywordQuery(keyword: string): Promise<string> {
+    const { search } = await this.dictionaryCache.getDictionary();
+    return buildTitleQuery(keyword, (name) => search.listSynonyms(name));
   }
 
   /**

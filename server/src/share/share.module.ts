@@ -5,6 +5,7 @@ import { ActivityService } from '../activity/activity.service.ts';
 import { AddressesModule } from '../addresses/addresses.module.ts';
 import { BlocksModule } from '../blocks/blocks.module.ts';
 import { ChatModule } from '../chat/chat.module.ts';
+import { DictionaryModule } from '../dictionary/dictionary.module.ts';
 import { NotificationsModule } from '../notifications/notifications.module.ts';
 import { PhotosModule } from '../photos/photos.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';
@@ -32,6 +33,7 @@ import { ShareScheduler } from './share.scheduler.ts';
     AddressesModule,
     BlocksModule,
     ChatModule,
+    DictionaryModule,
     NotificationsModule,
     PhotosModule,
     RealtimeModule,

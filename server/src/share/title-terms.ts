@@ -20,9 +20,29 @@ export function buildTitleTerms(title: string): string {
   return characters.map((_character, index) => toTerm(characters.slice(index))).join(' ');
 }
 
-/** Returns a tsquery literal for the titles that contain every word of `keyword`. */
-export function buildTitleQuery(keyword: string): string {
-  return splitWords(keyword)
-    .map((word) => `${toTerm([...word])}:*`)
+type SynonymLookup = (name: string) => string[];
+
+function toPrefixQuery(name: string): string {
+  return `${toTerm([...name])}:*`;
+}
+
+/** Leaves out a synonym that other items' titles contain: one syllable, or 시계 for 벽시계. */
+function listSynonymQueries(name: string, listSynonyms: SynonymLookup): string[] {
+  return listSynonyms(name)
+    .filter((synonym) => synonym.length > 1 && !name.includes(synonym))
+    .map(toPrefixQuery);
+}
+
+/**
+ * Returns a tsquery literal for the titles that contain every word of `keyword`. A synonym may
+ * replace one word or the whole keyword.
+ */
+export function buildTitleQuery(keyword: string, listSynonyms: SynonymLookup): string {
+  const words = splitWords(keyword);
+  const everyWordQuery = words
+    .map((word) => [toPrefixQuery(word), ...listSynonymQueries(word, listSynonyms)])
+    .map((alternatives) => `(${alternatives.join(' | ')})`)
     .join(' & ');
+  const phraseQueries = words.length > 1 ? listSynonymQueries(words.join(''), listSynonyms) : [];
+  return [everyWordQuery, ...phraseQueries].join(' | ');
 }

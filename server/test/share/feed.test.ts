@@ -101,6 +101,26 @@ describe('the keyword filter', () => {
     expect(await listFeedTitles(reader, { q })).toEqual(expectedTitles);
   });
 
+  it.each([
+    ['소파', '가죽 쇼파'],
+    ['sofa', '가죽 쇼파'],
+    ['가죽 쇼파', '소파 (가죽)'],
+    ['여행 가방', '28인치 캐리어'],
+  ])('finds by the dictionary’s aliases that %s is %s', async (q, title) => {
+    await createOpenPost(testContext, { title });
+
+    expect(await listFeedTitles(reader, { q })).toEqual([title]);
+  });
+
+  it.each([
+    ['장롱', '농구공'],
+    ['벽시계', '손목시계'],
+  ])('does not take a short alias of %s for %s', async (q, title) => {
+    await createOpenPost(testContext, { title });
+
+    expect(await listFeedTitles(reader, { q })).toEqual([]);
+  });
+
   it('finds the nearby matches of a keyword that most posts match', async () => {
     await createOpenPost(testContext, { title: '소파' });
     await testContext.dataSource.query(`
