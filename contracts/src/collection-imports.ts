@@ -38,6 +38,7 @@ export const COLLECTION_SKIP_REASONS = [
   'not_scheduled',
   'already_collected',
   'already_recorded',
+  'undated_repeat_failure',
 ] as const;
 export type CollectionSkipReason = (typeof COLLECTION_SKIP_REASONS)[number];
 

@@ -117,7 +117,6 @@ export class CollectionImportsService {
     const ordersByReservationNo = new Map(orders.map((order) => [order.reservationNo, order]));
     const orderIds = orders.map((order) => order.id);
     const failedOrderIds = await findFailedOrderIds(manager, orderIds);
-    const now = this.clock.now();
     for (const row of rows) {
       const order = ordersByReservationNo.get(row.reservationNo);
       if (!order) {
@@ -125,7 +124,7 @@ export class CollectionImportsService {
         continue;
       }
       const hasFailedBefore = failedOrderIds.has(order.id);
-      const skipReason = findSkipReason({ row, order }, { hasFailedBefore, now });
+      const skipReason = findSkipReason({ row, order }, { hasFailedBefore });
       if (skipReason) {
         plan.skippedRows.push(toSkippedRow(row, skipReason));
       } else {

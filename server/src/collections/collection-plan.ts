@@ -6,7 +6,7 @@ import type {
 } from '@holgabun/contracts/collection-imports';
 import { compareRowLocations, toRowList } from '@holgabun/contracts/imports';
 import type { OrderStatus } from '@holgabun/contracts/order-rules';
-import { getSeoulDate, toSeoulInstant } from '@holgabun/contracts/seoul-time';
+import { toSeoulInstant } from '@holgabun/contracts/seoul-time';
 import type { OrderEntity } from '../orders/order.entity.ts';
 
 const DEFAULT_VISIT_TIME = '12:00';
@@ -32,15 +32,23 @@ export interface CollectionPlan {
 
 export function findSkipReason(
   { row, order }: OrderVisit,
-  { hasFailedBefore, now }: { hasFailedBefore: boolean; now: Date },
+  { hasFailedBefore }: { hasFailedBefore: boolean },
 ): CollectionSkipReason | null {
   const statusReason = SKIP_REASONS_BY_STATUS[order.status];
   if (statusReason || !row.failure) {
     return statusReason;
   }
-  // Moving the date clears the failure, and the same file must not bring it back.
-  const wasMovedSince = hasFailedBefore && (row.date ?? getSeoulDate(now)) < order.putOutDate;
-  return order.collectionFailure || wasMovedSince ? 'already_recorded' : null;
+  if (order.collectionFailure) {
+    return 'already_recorded';
+  }
+  if (!hasFailedBefore) {
+    return null;
+  }
+  // Moving the date has cleared the earlier failure, and only a date tells a new one from it.
+  if (!row.date) {
+    return 'undated_repeat_failure';
+  }
+  return row.date < order.putOutDate ? 'already_recorded' : null;
 }
 
 /** Returns the time for the order's timeline, which stays between the order's creation and `now`. */

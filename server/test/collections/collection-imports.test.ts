@@ -77,6 +77,29 @@ it('does not record a failure again after the resident has moved the date', asyn
   expect(report.skipped.rows).toMatchObject([{ reason: 'already_recorded' }]);
 });
 
+async function moveDateAfterFailure(line) {
+  await importRows(line);
+  await resident.apiClient.post(`/orders/${order.id}/reschedule`, { putOutDate: '2027-01-12' });
+  testContext.clock.moveTo('2027-01-12T15:00:00+09:00');
+}
+
+it('does not record an undated failure again once the moved date has arrived', async () => {
+  const line = `${order.reservationNo},미수거,,물건 없음`;
+  await moveDateAfterFailure(line);
+
+  const report = await importRows(line);
+
+  expect(report.skipped.rows).toMatchObject([{ reason: 'undated_repeat_failure' }]);
+});
+
+it('records a second failure on the moved date', async () => {
+  await moveDateAfterFailure(`${order.reservationNo},미수거,,물건 없음`);
+
+  const report = await importRows(`${order.reservationNo},미수거,2027.1.12,물건 없음`);
+
+  expect(report.failed.count).toBe(1);
+});
+
 it('reports an order that is already collected', async () => {
   await importRows(`${order.reservationNo},수거완료,,`);
 

@@ -78,5 +78,6 @@ export const collectionImport: typeof korean.collectionImport = {
     not_scheduled: 'Not scheduled yet',
     already_collected: 'Already collected',
     already_recorded: 'Failure already recorded',
+    undated_repeat_failure: 'A second failure needs a collection date',
   },
 };

@@ -76,5 +76,6 @@ export const collectionImport = {
     not_scheduled: '아직 수거 예정이 아님',
     already_collected: '이미 수거 완료',
     already_recorded: '이미 기록한 미수거',
+    undated_repeat_failure: '두 번째 미수거는 수거일이 필요함',
   },
 };
