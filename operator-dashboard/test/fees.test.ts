@@ -54,6 +54,14 @@ test('previews a skipped row with its row number and reason', async ({ page }) =
   ]);
 });
 
+test('names the row limit in Korean', async ({ page }) => {
+  await openImportDialog(page, '51130');
+
+  await uploadCsv(page, ['품목,수수료', 'a,1\n'.repeat(300_001)]);
+
+  await expect(getDialog(page)).toContainText('한 번에 300,000행까지 가져올 수 있어요.');
+});
+
 test('imports unknown columns through the mapping step', async ({ page, resident }) => {
   await openImportDialog(page, '51150');
   await uploadCsv(page, ['갑,을', '4000,책상', '2000,의자']);

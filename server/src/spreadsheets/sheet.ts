@@ -19,3 +19,10 @@ export class UnreadableFileError extends ApiError {
     super('IMPORT_FILE_UNREADABLE', `file must be CSV or xlsx: ${getErrorMessage(cause)}`);
   }
 }
+
+export class TooManyRowsError extends ApiError {
+  constructor(subject: string, limit: number) {
+    const message = `${subject} must have at most ${limit.toLocaleString('en')} rows`;
+    super('IMPORT_TOO_MANY_ROWS', message, { params: { limit } });
+  }
+}

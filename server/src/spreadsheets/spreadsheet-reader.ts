@@ -1,8 +1,7 @@
-import { PayloadTooLargeError } from '../http/api-error.ts';
 import { cleanCellText } from './cell-text.ts';
 import { openCsvSheet } from './csv-reader.ts';
 import { iterateWithoutBlocking } from './row-iteration.ts';
-import { type Sheet, type SheetRow, UnreadableFileError } from './sheet.ts';
+import { type Sheet, type SheetRow, TooManyRowsError, UnreadableFileError } from './sheet.ts';
 import { openXlsxSheets } from './xlsx-reader.ts';
 
 const ZIP_SIGNATURE = '504b0304';
@@ -13,7 +12,7 @@ const MAX_ROW_NUMBER = 1_048_576;
 async function* readNonBlankRows(sheet: Sheet): AsyncGenerator<SheetRow> {
   for await (const row of iterateWithoutBlocking(sheet.readRows())) {
     if (row.rowNumber > MAX_ROW_NUMBER) {
-      throw new PayloadTooLargeError('a sheet with its blank rows', `${MAX_ROW_NUMBER} rows`);
+      throw new TooManyRowsError('a sheet with its blank rows', MAX_ROW_NUMBER);
     }
     const cells = row.cells.map((text) => text && cleanCellText(text));
     if (cells.some(Boolean)) {

@@ -3,8 +3,8 @@ import {
   type RowLocation,
   type TableLayout,
 } from '@holgabun/contracts/imports';
-import { ApiError, PayloadTooLargeError } from '../http/api-error.ts';
-import type { Sheet, SheetRow } from './sheet.ts';
+import { ApiError } from '../http/api-error.ts';
+import { type Sheet, type SheetRow, TooManyRowsError } from './sheet.ts';
 import { openSpreadsheet } from './spreadsheet-reader.ts';
 import {
   applyMapping,
@@ -136,7 +136,7 @@ async function* readRecords<Field extends string>(
       }
       recordCount += 1;
       if (recordCount > MAX_IMPORT_ROW_COUNT) {
-        throw new PayloadTooLargeError('file', `${MAX_IMPORT_ROW_COUNT.toLocaleString('en')} rows`);
+        throw new TooManyRowsError('file', MAX_IMPORT_ROW_COUNT);
       }
       const getText = (field: Field): string => {
         const columnNumber = header.columns[field];

@@ -1,6 +1,6 @@
 import { finished } from 'node:stream/promises';
 import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
-import { PayloadTooLargeError } from '../http/api-error.ts';
+import { ApiError, PayloadTooLargeError } from '../http/api-error.ts';
 import { BYTES_PER_MEGABYTE } from '../http/uploaded-file.ts';
 
 // 300,000 rows of the national standard's 11 columns unpack to about 220 MB.
@@ -33,7 +33,11 @@ async function verifyDeclaredSize(archive: ZipFile, part: Entry): Promise<void> 
 export async function measureUnpackedSize(bytes: Buffer): Promise<number> {
   const archive = await fromBufferPromise(bytes, { validateEntrySizes: true });
   if (archive.entryCount > MAX_PART_COUNT) {
-    throw new PayloadTooLargeError('the workbook', `${MAX_PART_COUNT} parts`);
+    throw new ApiError(
+      'IMPORT_TOO_MANY_PARTS',
+      `the workbook must have at most ${MAX_PART_COUNT} parts`,
+      { params: { limit: MAX_PART_COUNT } },
+    );
   }
   let byteCount = 0;
   for await (const part of archive.eachEntry()) {

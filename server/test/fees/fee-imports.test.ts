@@ -203,7 +203,7 @@ describe('a rejected file', () => {
     [
       'of 300,001 rows',
       () => createCsv('품목,수수료', 'a,1\n'.repeat(300_001)),
-      'PAYLOAD_TOO_LARGE',
+      'IMPORT_TOO_MANY_ROWS',
     ],
     ['that unpacks to a huge size', createZipBomb, 'PAYLOAD_TOO_LARGE'],
     ['that hides its unpacked size', createZipBombWithFalseSize, 'IMPORT_FILE_UNREADABLE'],

@@ -37,6 +37,9 @@ export const errorCodes: typeof korean.errorCodes = {
   IMPORT_COLUMNS_UNKNOWN: 'Required columns were not found. Map the columns.',
   IMPORT_DISTRICT_REQUIRED: 'The file names no district. Select one above.',
   IMPORT_HAS_NO_ROWS: 'The file has no rows that can be imported.',
+  IMPORT_TOO_MANY_ROWS: 'The limit is {{limit, number}} rows. Upload the file in parts.',
+  IMPORT_TOO_MANY_PARTS:
+    'The file holds over {{limit, number}} sheets, pictures and other parts. Save the table as CSV.',
   AMOUNT_MISMATCH: 'The amount matches neither the current balance nor an exported one.',
   CHARITY_DETAILS_REQUIRED: 'Enter the charity’s details in Settings first.',
   DICTIONARY_NAME_TAKEN: 'The dictionary already has an entry with this name.',

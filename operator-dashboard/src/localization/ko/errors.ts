@@ -35,6 +35,9 @@ export const errorCodes = {
   IMPORT_COLUMNS_UNKNOWN: '필요한 열을 찾지 못했어요. 열을 직접 지정해 주세요.',
   IMPORT_DISTRICT_REQUIRED: '파일에 지역이 적혀 있지 않아요. 위에서 지역을 선택해 주세요.',
   IMPORT_HAS_NO_ROWS: '파일에 가져올 수 있는 행이 없어요.',
+  IMPORT_TOO_MANY_ROWS: '한 번에 {{limit, number}}행까지 가져올 수 있어요. 나누어서 올려 주세요.',
+  IMPORT_TOO_MANY_PARTS:
+    '파일에 든 시트와 그림 등이 {{limit, number}}개를 넘어요. 표만 CSV로 저장해서 올려 주세요.',
   AMOUNT_MISMATCH: '정산할 금액과 맞지 않아요. 현재 금액이나 내려받은 파일의 금액을 입력해 주세요.',
   CHARITY_DETAILS_REQUIRED: '설정에서 기부 단체 정보를 먼저 입력해 주세요.',
   DICTIONARY_NAME_TAKEN: '같은 이름의 품목이 사전에 이미 있어요.',
