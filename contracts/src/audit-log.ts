@@ -52,6 +52,7 @@ export const AUDIT_TARGET_TYPES = [
   'construction_report',
   'content_report',
   'share_post',
+  'chat_message',
   'settings',
 ] as const;
 export type AuditTargetType = (typeof AUDIT_TARGET_TYPES)[number];

@@ -22,7 +22,7 @@ export const chatMessageSchema = z.object({
   id: idSchema,
   threadId: idSchema,
   senderId: idSchema,
-  /** Empty once the sender's account is purged. */
+  /** Empty once an operator has removed the message, or the sender's account is purged. */
   text: z.string(),
   sequenceNo: sequenceNoSchema,
   clientMessageId: idSchema.nullable(),

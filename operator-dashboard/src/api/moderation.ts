@@ -23,3 +23,7 @@ export function dismissContentReport(id: string): Promise<OperatorContentReport>
 export function removeSharePost(id: string, request: ReasonRequest): Promise<void> {
   return sendPost(`/share-posts/${id}/remove`, request);
 }
+
+export function removeChatMessage(id: string): Promise<void> {
+  return sendPost(`/chat-messages/${id}/remove`);
+}

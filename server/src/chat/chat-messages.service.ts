@@ -9,6 +9,7 @@ import { DataSource, type EntityManager, LessThan } from 'typeorm';
 import { z } from 'zod';
 import { BlocksService } from '../blocks/blocks.service.ts';
 import { Clock } from '../clock/clock.ts';
+import { lockRecord } from '../database/locks.ts';
 import { decodeCursor, mapPage, toPage } from '../database/pagination.ts';
 import { queryRow, queryRows } from '../database/sql.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
@@ -77,6 +78,22 @@ export class ChatMessagesService {
       () => this.dataSource.manager.findOneBy(ChatMessageEntity, { id }),
     );
     return toChatMessage(message);
+  }
+
+  /** The row stays without its text, so that the thread keeps its order. */
+  async removeMessage(manager: EntityManager, id: string): Promise<void> {
+    const { threadId, senderId } = await lockRecord(
+      manager,
+      ChatMessageEntity,
+      { id },
+      'chat message',
+    );
+    const { otherUserId } = await this.getParticipant(manager, senderId, threadId);
+    await manager.update(ChatMessageEntity, id, { text: '' });
+    this.realtime.publishChange(manager, [senderId, otherUserId], {
+      recordType: 'chat_thread',
+      recordId: threadId,
+    });
   }
 
   private async insertMessage(

@@ -10,6 +10,7 @@ import { ContentReportEntity } from './content-report.entity.ts';
 import { ContentReportsController } from './content-reports.controller.ts';
 import { ContentReportsService } from './content-reports.service.ts';
 import { ModerationPersonalDataService } from './moderation-personal-data.service.ts';
+import { OperatorChatMessagesController } from './operator-chat-messages.controller.ts';
 import { OperatorContentReportsController } from './operator-content-reports.controller.ts';
 import { OperatorContentReportsService } from './operator-content-reports.service.ts';
 import { OperatorSharePostsController } from './operator-share-posts.controller.ts';
@@ -26,6 +27,7 @@ import { OperatorSharePostsController } from './operator-share-posts.controller.
   ],
   controllers: [
     ContentReportsController,
+    OperatorChatMessagesController,
     OperatorContentReportsController,
     OperatorSharePostsController,
   ],

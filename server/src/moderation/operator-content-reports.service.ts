@@ -2,11 +2,13 @@ import {
   CONTENT_REPORT_STATUS_TRANSITIONS,
   type OperatorContentReport,
   type OperatorContentReportQuery,
+  type ReportTarget,
 } from '@holgabun/contracts/moderation';
 import type { Page } from '@holgabun/contracts/pagination';
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
+import { ChatMessagesService } from '../chat/chat-messages.service.ts';
 import { Clock } from '../clock/clock.ts';
 import { lockRecord } from '../database/locks.ts';
 import { findNewestFirstPage } from '../database/pagination.ts';
@@ -27,6 +29,7 @@ export class OperatorContentReportsService {
     private readonly dataSource: DataSource,
     private readonly auditLog: AuditLogService,
     private readonly clock: Clock,
+    private readonly messages: ChatMessagesService,
     private readonly photos: PhotosService,
     private readonly posts: SharePostsService,
     private readonly users: UsersService,
@@ -73,22 +76,37 @@ export class OperatorContentReportsService {
     return this.getReport(id);
   }
 
-  /** Also resolves every open report of the post. */
   removePost(operatorId: string, postId: string, reason: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       await this.posts.removePost(manager, operatorId, postId, reason);
-      await manager.update(
-        ContentReportEntity,
-        { targetId: postId, status: 'open' },
-        { status: 'resolved', reviewedAt: this.clock.now() },
-      );
-      await this.auditLog.recordAction(manager, {
-        operatorId,
-        action: 'delete',
-        targetType: 'share_post',
-        targetId: postId,
-      });
+      await this.recordRemoval(manager, operatorId, { targetType: 'share_post', targetId: postId });
     });
+  }
+
+  /** Chats are private, so only a message with an open report can be removed. */
+  removeMessage(operatorId: string, messageId: string): Promise<void> {
+    const target: ReportTarget = { targetType: 'chat_message', targetId: messageId };
+    return this.dataSource.transaction(async (manager) => {
+      if (!(await manager.existsBy(ContentReportEntity, { ...target, status: 'open' }))) {
+        throw new NotFoundError('open report of chat message', messageId);
+      }
+      await this.messages.removeMessage(manager, messageId);
+      await this.recordRemoval(manager, operatorId, target);
+    });
+  }
+
+  /** Resolves every open report of `target`, and writes the audit entry. */
+  private async recordRemoval(
+    manager: EntityManager,
+    operatorId: string,
+    target: ReportTarget,
+  ): Promise<void> {
+    await manager.update(
+      ContentReportEntity,
+      { ...target, status: 'open' },
+      { status: 'resolved', reviewedAt: this.clock.now() },
+    );
+    await this.auditLog.recordAction(manager, { operatorId, action: 'delete', ...target });
   }
 
   private async toOperatorReports(

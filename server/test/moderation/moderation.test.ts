@@ -188,3 +188,51 @@ describe("an operator's removal of a post", () => {
     );
   });
 });
+
+describe("an operator's removal of a message", () => {
+  async function createMessage() {
+    const fixture = await createReservation(testContext);
+    const message = await getSuccessBody(
+      sendChatMessage(fixture.owner, fixture.threadId, '3만 원 주세요'),
+    );
+    const operator = await signInOperator(testContext);
+    return { ...fixture, message, operator, path: `/operator/chat-messages/${message.id}/remove` };
+  }
+
+  async function createRemovedMessage() {
+    const fixture = await createMessage();
+    const report = await getSuccessBody(
+      postReport(fixture.picker, 'chat_message', fixture.message),
+    );
+    await getSuccessBody(fixture.operator.apiClient.post(fixture.path));
+    return { ...fixture, report };
+  }
+
+  it('leaves the message in its thread without text', async () => {
+    const { picker, threadId } = await createRemovedMessage();
+
+    expect(await listItems(picker, `/chat/${threadId}/messages`)).toMatchObject([{ text: '' }]);
+  });
+
+  it('resolves the report, which keeps the text', async () => {
+    const { operator, report } = await createRemovedMessage();
+
+    const response = await operator.apiClient.get(`/operator/content-reports/${report.id}`);
+
+    expect(response.body).toMatchObject({ status: 'resolved', content: '3만 원 주세요' });
+  });
+
+  it('is in the audit log', async () => {
+    const { operator, message } = await createRemovedMessage();
+
+    expect(await listAuditEntries(operator, 'chat_message')).toContainEqual(
+      expect.objectContaining({ action: 'delete', targetId: message.id }),
+    );
+  });
+
+  it('is rejected when nobody has reported the message', async () => {
+    const { operator, path } = await createMessage();
+
+    expect((await operator.apiClient.post(path)).status).toBe(404);
+  });
+});

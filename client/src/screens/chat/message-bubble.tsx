@@ -45,6 +45,20 @@ function Bubble({ text, isOwn, caption, senderName, onLongPress }: BubbleProps):
   );
 }
 
+function DeletedMessageBubble({ isOwn }: { isOwn: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View
+      className={clsx(
+        'max-w-[74%] rounded-action border border-border px-3.5 py-2',
+        isOwn ? 'self-end' : 'self-start',
+      )}
+    >
+      <Text color="muted">{t('chat.deletedMessage')}</Text>
+    </View>
+  );
+}
+
 interface MessageBubbleProps {
   message: ChatMessage;
   thread: ChatThread;
@@ -61,10 +75,13 @@ export function MessageBubble({
 }: MessageBubbleProps): ReactNode {
   const { t } = useTranslation();
   const isOwn = message.senderId !== thread.otherUserId;
+  if (message.text === '') {
+    return <DeletedMessageBubble isOwn={isOwn} />;
+  }
   const time = formatTime(message.sentAt);
   return (
     <Bubble
-      text={message.text || t('chat.deletedMessage')}
+      text={message.text}
       isOwn={isOwn}
       caption={hasReadReceipt ? `${t('chat.read')}\n${time}` : time}
       senderName={isOwn ? t('chat.me') : (thread.otherUserName ?? t('common.deletedUser'))}

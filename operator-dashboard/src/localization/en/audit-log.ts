@@ -57,6 +57,7 @@ export const auditLog: typeof korean.auditLog = {
     construction_report: 'Construction report',
     content_report: 'Content report',
     share_post: 'Share post',
+    chat_message: 'Chat message',
     settings: 'Settings',
   },
   detailLabels: {

@@ -30,6 +30,12 @@ export const moderation: typeof korean.moderation = {
     description: 'It disappears at once, and every report on it is resolved.',
     success: 'The post was removed.',
   },
+  removeMessage: {
+    label: 'Remove the message',
+    title: 'Remove this message?',
+    description: 'Both users see it as deleted, and the report is resolved. This cannot be undone.',
+    success: 'The message was removed.',
+  },
   resolve: {
     label: 'Resolve',
     title: 'Mark this report resolved?',

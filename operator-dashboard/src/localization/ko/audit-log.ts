@@ -55,6 +55,7 @@ export const auditLog = {
     construction_report: '공사장 폐기물 신고',
     content_report: '콘텐츠 신고',
     share_post: '나눔 글',
+    chat_message: '채팅 메시지',
     settings: '설정',
   },
   detailLabels: {

@@ -28,6 +28,12 @@ export const moderation = {
     description: '글이 바로 사라지고, 이 글의 신고가 모두 처리돼요.',
     success: '글을 내렸어요.',
   },
+  removeMessage: {
+    label: '메시지 삭제',
+    title: '이 메시지를 삭제할까요?',
+    description: '두 사람의 채팅에 삭제된 메시지로 표시되고, 신고가 처리돼요. 되돌릴 수 없어요.',
+    success: '메시지를 삭제했어요.',
+  },
   resolve: {
     label: '처리 완료',
     title: '처리 완료로 기록할까요?',

@@ -1,7 +1,12 @@
 import type { OperatorContentReport } from '@holgabun/contracts/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dismissContentReport, removeSharePost, resolveContentReport } from '../../api/moderation';
+import {
+  dismissContentReport,
+  removeChatMessage,
+  removeSharePost,
+  resolveContentReport,
+} from '../../api/moderation';
 import { Contact } from '../../components/contact';
 import { Detail, DetailList, DetailSection } from '../../components/details';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
@@ -27,6 +32,13 @@ export function ContentReportDialog({
           variant="danger"
           texts={t('moderation.removePost', { returnObjects: true })}
           onConfirm={(request) => removeSharePost(report.targetId, request)}
+        />
+      )}
+      {report.targetType === 'chat_message' && (
+        <ConfirmButton
+          variant="danger"
+          texts={t('moderation.removeMessage', { returnObjects: true })}
+          onConfirm={() => removeChatMessage(report.targetId)}
         />
       )}
       <ConfirmButton

@@ -35,6 +35,12 @@ async function createContentReport(testContext) {
   return getSuccessBody(picker.apiClient.post('/content-reports', body));
 }
 
+async function createMessageReport(testContext) {
+  const { caller, messageId } = await createChat(testContext);
+  const body = { targetType: 'chat_message', targetId: messageId, reason: 'abuse' };
+  return getSuccessBody(caller.apiClient.post('/content-reports', body));
+}
+
 export const SHARE_CASES = [
   ...defineCases(OWNER, createResident, {
     'POST /share-posts': async (caller) => ({
@@ -112,6 +118,9 @@ export const SHARE_CASES = [
   ...defineCases(ANY_USER, createBlock, {
     'GET /blocks': ({ caller, id }) => ({ caller, privateText: id }),
     'DELETE /blocks/:id': (block) => block,
+  }),
+  ...defineCases(OPERATOR, createMessageReport, {
+    'POST /operator/chat-messages/:id/remove': ({ targetId }) => ({ id: targetId }),
   }),
   ...defineCases(OPERATOR, createContentReport, {
     'GET /operator/content-reports': () => ({}),

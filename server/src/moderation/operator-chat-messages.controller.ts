@@ -1,0 +1,14 @@
+import { HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { IdParam, OperatorController, OperatorId } from '../http/route-decorators.ts';
+import { OperatorContentReportsService } from './operator-content-reports.service.ts';
+
+@OperatorController('chat-messages')
+export class OperatorChatMessagesController {
+  constructor(private readonly reports: OperatorContentReportsService) {}
+
+  @Post(':id/remove')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  removeMessage(@OperatorId() operatorId: string, @IdParam() id: string): Promise<void> {
+    return this.reports.removeMessage(operatorId, id);
+  }
+}
