@@ -76,7 +76,7 @@ export function getLatestCarryOutDate(now: Date): string {
 }
 
 /** A request for today is a same-day request, whatever its `sameDay` flag says. */
-export function findDateErrorCode(
+export function findCarryOutDateErrorCode(
   { date, sameDay }: { date: string; sameDay: boolean },
   now: Date,
 ): AppErrorCode | null {

@@ -15,8 +15,7 @@ export const CLOTHES_STATUS_TRANSITIONS: StatusTransitions<ClothesStatus> = {
 };
 
 /** Timeline rows that leave the status as it is. */
-export const CLOTHES_EVENTS = ['claimed', 'released', 'rescheduled'] as const;
-export type ClothesEvent = (typeof CLOTHES_EVENTS)[number];
+export type ClothesEvent = 'claimed' | 'released' | 'rescheduled';
 
 export function calculateClothesPayout(grams: number, ratePerKg: number): number {
   return Math.floor((grams * ratePerKg) / GRAMS_PER_KG);

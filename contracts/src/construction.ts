@@ -12,6 +12,7 @@ import {
   createIntegerSchema,
   idSchema,
   instantSchema,
+  removeDuplicates,
   removeSeparators,
 } from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
@@ -27,10 +28,7 @@ export const workPeriodSchema = z
 export const createConstructionReportRequestSchema = workPeriodSchema
   .safeExtend({
     addressId: idSchema,
-    wasteTypes: z
-      .array(z.enum(CONSTRUCTION_WASTE_TYPES))
-      .min(1)
-      .overwrite((wasteTypes) => [...new Set(wasteTypes)]),
+    wasteTypes: z.array(z.enum(CONSTRUCTION_WASTE_TYPES)).min(1).overwrite(removeDuplicates),
     // The 5-ton limit is a business rule with its own code: see `isReportableWeight`.
     weightKg: createIntegerSchema({ min: 1, max: Number.MAX_SAFE_INTEGER }),
     transportMethod: z.enum(TRANSPORT_METHODS),

@@ -89,7 +89,7 @@ export const DISTRICTS: District[] = PROVINCES.flatMap((province) =>
   ),
 );
 
-function normalizeName(name: string): string {
+function normalizeRegionName(name: string): string {
   return name.normalize('NFC').replace(/\s/g, '').toLowerCase();
 }
 
@@ -101,7 +101,7 @@ const DISTRICTS_BY_CODE = new Map(DISTRICTS.map((district) => [district.code, di
 
 const PROVINCES_BY_SPELLING = new Map(
   PROVINCES.flatMap((province) =>
-    listProvinceSpellings(province).map((name) => [normalizeName(name), province] as const),
+    listProvinceSpellings(province).map((name) => [normalizeRegionName(name), province] as const),
   ),
 );
 
@@ -123,7 +123,7 @@ export function listDistricts(provinceCode: string): District[] {
 }
 
 export function findProvinceByName(provinceName: string): Province | undefined {
-  return PROVINCES_BY_SPELLING.get(normalizeName(provinceName));
+  return PROVINCES_BY_SPELLING.get(normalizeRegionName(provinceName));
 }
 
 function listDistrictSpellings({ name, wardNames }: District): string[] {
@@ -142,7 +142,7 @@ export function findDistrictByName(
   if (!province) {
     return undefined;
   }
-  const name = normalizeName(districtName);
+  const name = normalizeRegionName(districtName);
   return listDistricts(province.code).find(
     (district) =>
       province.code === SEJONG_PROVINCE_CODE || listDistrictSpellings(district).includes(name),
@@ -154,7 +154,7 @@ export function findSuccessorDistricts(provinceName: string, districtName: strin
   const province = findProvinceByName(provinceName);
   const abolishedDistrict = ABOLISHED_DISTRICTS.find(
     ({ provinceCode, name }) =>
-      provinceCode === province?.code && name === normalizeName(districtName),
+      provinceCode === province?.code && name === normalizeRegionName(districtName),
   );
   return abolishedDistrict?.successorCodes.map(getDistrict) ?? [];
 }

@@ -53,6 +53,10 @@ export function removeSeparators(text: string): string {
   return text.normalize('NFKC').replace(/[\s-]/g, '');
 }
 
+export function removeDuplicates<Item>(items: Item[]): Item[] {
+  return [...new Set(items)];
+}
+
 /** Reads `30000`, `30,000` and full-width digits. Returns NaN for any other text. */
 export function parseInteger(value: number | string): number {
   if (typeof value === 'number') {
@@ -89,13 +93,13 @@ export const calendarDateSchema = z.iso
 export const instantSchema = z.iso
   .datetime({ offset: true })
   .refine(hasSupportedYear, describeIssue('INVALID_DATE', UNSUPPORTED_YEAR_MESSAGE));
+/** `YYYY-MM`. */
+export const monthSchema = z.string().regex(/^20\d{2}-(0[1-9]|1[0-2])$/);
+
 export const districtCodeSchema = z.string().regex(/^\d{5}$/);
 export const searchQuerySchema = createTextSchema({ min: 0, max: MAX_SEARCH_QUERY_LENGTH });
 export const reasonSchema = createTextSchema({ min: 1, max: MAX_REASON_LENGTH });
-export const photoIdsSchema = z
-  .array(idSchema)
-  .max(MAX_PHOTO_COUNT)
-  .overwrite((photoIds) => [...new Set(photoIds)]);
+export const photoIdsSchema = z.array(idSchema).max(MAX_PHOTO_COUNT).overwrite(removeDuplicates);
 
 /** The body of an action that records why it was taken, such as a rejection. */
 export const reasonRequestSchema = z.object({ reason: reasonSchema });

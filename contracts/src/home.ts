@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { activityItemSchema } from './activity.ts';
+import { PARTNER_STATUSES } from './partner-rules.ts';
 import { userSchema } from './users.ts';
 
 /** What Home and the tab bar show, in one response. */
@@ -9,6 +10,6 @@ export const homeSummarySchema = z.object({
   activeItems: z.array(activityItemSchema),
   unreadNotificationCount: z.int(),
   unreadMessageCount: z.int(),
-  partnerStatus: z.enum(['pending', 'approved', 'rejected', 'suspended']).nullable(),
+  partnerStatus: z.enum(PARTNER_STATUSES).nullable(),
 });
 export type HomeSummary = z.infer<typeof homeSummarySchema>;

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { calendarDateSchema, districtCodeSchema, idSchema, instantSchema } from './fields.ts';
+import {
+  calendarDateSchema,
+  districtCodeSchema,
+  idSchema,
+  instantSchema,
+  monthSchema,
+} from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
 import { PARTNER_KINDS, type PartnerKind } from './partner-rules.ts';
 import { photoSchema } from './photos.ts';
@@ -81,11 +87,8 @@ export const earningSchema = z.object({
 export type Earning = z.infer<typeof earningSchema>;
 
 export const earningsPeriodSchema = z.object({
-  /** `YYYY-MM`. Defaults to the current month. */
-  month: z
-    .string()
-    .regex(/^20\d{2}-(0[1-9]|1[0-2])$/)
-    .optional(),
+  /** Defaults to the current month. */
+  month: monthSchema.optional(),
 });
 export type EarningsPeriod = z.infer<typeof earningsPeriodSchema>;
 

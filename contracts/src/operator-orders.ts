@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { calendarDateSchema, districtCodeSchema, idSchema, searchQuerySchema } from './fields.ts';
+import {
+  calendarDateSchema,
+  districtCodeSchema,
+  idSchema,
+  monthSchema,
+  searchQuerySchema,
+} from './fields.ts';
 import { ORDER_STATUSES } from './order-rules.ts';
 import { orderDetailSchema, orderSchema } from './orders.ts';
 import { pageQuerySchema } from './pagination.ts';
@@ -45,7 +51,7 @@ export const bulkCollectionResultSchema = z.object({
 export type BulkCollectionResult = z.infer<typeof bulkCollectionResultSchema>;
 
 export const districtTotalsQuerySchema = z.object({
-  month: z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/),
+  month: monthSchema,
 });
 export type DistrictTotalsQuery = z.infer<typeof districtTotalsQuerySchema>;
 

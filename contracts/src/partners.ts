@@ -3,7 +3,13 @@ import { addressSnapshotSchema } from './address-snapshot.ts';
 import { oneTimeCodeSchema } from './auth.ts';
 import { businessNoSchema } from './business-number.ts';
 import { DISTRICTS, PROVINCES } from './districts.ts';
-import { calendarDateSchema, createTextSchema, idSchema, instantSchema } from './fields.ts';
+import {
+  calendarDateSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  removeDuplicates,
+} from './fields.ts';
 import {
   MAX_BUSINESS_NAME_LENGTH,
   MAX_INTRODUCTION_LENGTH,
@@ -12,10 +18,6 @@ import {
   PARTNER_KINDS,
   PARTNER_STATUSES,
 } from './partner-rules.ts';
-
-function removeDuplicates<Item>(items: Item[]): Item[] {
-  return [...new Set(items)];
-}
 
 const regionSchema = z.enum([...PROVINCES, ...DISTRICTS].map((region) => region.code));
 

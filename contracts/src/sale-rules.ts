@@ -64,14 +64,8 @@ export const SALE_STATUS_TRANSITIONS: StatusTransitions<SaleStatus> = {
 };
 
 /** Timeline rows that leave the status as it is. */
-export const SALE_EVENTS = [
-  'collection_scheduled',
-  'price_proposed',
-  'price_approved',
-  'price_declined',
-  'released',
-] as const;
-export type SaleEvent = (typeof SALE_EVENTS)[number];
+export type SaleEvent =
+  'collection_scheduled' | 'price_proposed' | 'price_approved' | 'price_declined' | 'released';
 
 export function getAcceptanceDeadline(closesAt: Date): Date {
   return addDuration(closesAt, ACCEPTANCE_DURATION_MS);

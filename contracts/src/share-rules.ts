@@ -6,7 +6,6 @@ export const MAX_POST_DESCRIPTION_LENGTH = 500;
 export const MAX_PICKUP_MESSAGE_LENGTH = 300;
 export const MAX_AVAILABLE_DAYS = 14;
 export const FEED_RADII_KM = [1, 3, 5, 10] as const;
-export type FeedRadiusKm = (typeof FEED_RADII_KM)[number];
 
 /** A pickup that only one side has confirmed completes after this time. */
 export const PICKUP_CONFIRMATION_TIMEOUT_MS = 48 * HOUR_MS;
@@ -49,7 +48,7 @@ export function getLatestAvailableUntil(now: Date): Date {
 }
 
 /** Returns the code of the rule that `availableUntil` breaks, or null. */
-export function findAvailableUntilError(
+export function findAvailableUntilErrorCode(
   availableUntil: Date,
   now: Date,
 ): 'AVAILABLE_UNTIL_PASSED' | 'AVAILABLE_UNTIL_TOO_LATE' | null {

@@ -12,7 +12,7 @@ describe('businessNoSchema', () => {
   });
 
   it.each(['124-81-00999', '124-81-0099', '124-81-009980', '000-00-00000', 'abcdefghij', ''])(
-    'refuses "%s"',
+    'rejects "%s"',
     (text) => {
       expect(businessNoSchema.safeParse(text).success).toBe(false);
     },

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   calculatePriceClaimRefund,
-  findDateErrorCode,
+  findCarryOutDateErrorCode,
   getEarliestCarryOutDate,
   getUnquotedExpiry,
 } from '../src/carry-out-rules.ts';
@@ -18,16 +18,16 @@ describe('carry-out dates', () => {
   it('accepts the earliest date that the form offers', () => {
     const property = fc.property(instants, (now) => {
       expect(
-        findDateErrorCode({ date: getEarliestCarryOutDate(now), sameDay: false }, now),
+        findCarryOutDateErrorCode({ date: getEarliestCarryOutDate(now), sameDay: false }, now),
       ).toBeNull();
     });
     fc.assert(property, { seed: 4 });
   });
 
-  it('refuses the day before the earliest date', () => {
+  it('rejects the day before the earliest date', () => {
     const property = fc.property(instants, fc.boolean(), (now, sameDay) => {
       const date = addCalendarDays(getEarliestCarryOutDate(now), -1);
-      expect(findDateErrorCode({ date, sameDay }, now)).not.toBeNull();
+      expect(findCarryOutDateErrorCode({ date, sameDay }, now)).not.toBeNull();
     });
     fc.assert(property, { seed: 4 });
   });

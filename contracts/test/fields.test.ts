@@ -24,7 +24,7 @@ describe('createTextSchema', () => {
     ['a NUL character', 'a\u0000b', 'INVALID_CHARACTER'],
     ['an unpaired surrogate', 'a\ud800', 'INVALID_CHARACTER'],
     ['a thousand combining marks', `a${'\u0301'.repeat(1000)}`, 'TOO_LONG'],
-  ])('refuses %s', (_name, text, errorCode) => {
+  ])('rejects %s', (_description, text, errorCode) => {
     expect(getErrorCode(titleSchema, text)).toBe(errorCode);
   });
 });
@@ -43,7 +43,7 @@ describe('createIntegerSchema', () => {
     expect(amountSchema.parse('３０，０００')).toBe(30_000);
   });
 
-  it.each(['3,00', '1.5', '1e3', 'abc', '0x10'])('refuses %j', (text) => {
+  it.each(['3,00', '1.5', '1e3', 'abc', '0x10'])('rejects %j', (text) => {
     expect(getErrorCode(amountSchema, text)).toBe('INVALID_NUMBER');
   });
 });

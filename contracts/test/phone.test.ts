@@ -14,7 +14,7 @@ it.each([
 });
 
 it.each(['', '02-123-4567', '010-1234-567', '+1 202 555 0100', 'call 01012345678'])(
-  'refuses %j',
+  'rejects %j',
   (text) => {
     expect(normalizePhone(text)).toBeNull();
   },

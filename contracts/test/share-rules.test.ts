@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { findAvailableUntilError } from '../src/share-rules.ts';
+import { findAvailableUntilErrorCode } from '../src/share-rules.ts';
 
 const FOURTEEN_DAYS_MS = 1_209_600_000;
 
@@ -11,7 +11,7 @@ it.each([
 ])('for an availableUntil %i to %i ms ahead, finds the error %s', (min, max, expectedCode) => {
   const now = new Date('2027-01-07T10:00:00+09:00');
   const property = fc.property(fc.integer({ min, max }), (offsetMs) => {
-    expect(findAvailableUntilError(new Date(now.getTime() + offsetMs), now)).toBe(expectedCode);
+    expect(findAvailableUntilErrorCode(new Date(now.getTime() + offsetMs), now)).toBe(expectedCode);
   });
   fc.assert(property, { seed: 3, examples: [[min], [max]] });
 });

@@ -48,7 +48,7 @@ it.each([
 });
 
 it.each([0, -1, 'abc', '', '.', '1e2', '1,000', '1.2.3', 0.0001, 1000.001, 1e21])(
-  'refuses the weight %j',
+  'rejects the weight %j',
   (value) => {
     expect(kilogramsSchema.safeParse(value).success).toBe(false);
   },

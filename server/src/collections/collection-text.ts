@@ -15,18 +15,18 @@ const FAILURE_REASON_PATTERNS: [CollectionFailureReason, RegExp][] = [
   ['not_accepted', /불가(품목|물품)|대상(이?아[님닌]|외|제외)|비대상|제외품목|notaccepted/],
 ];
 
-function normalizeText(text: string): string {
+function normalizeResultText(text: string): string {
   return toComparableText(text).replace(/[_-]/g, '');
 }
 
 export function findFailureReason(text: string): CollectionFailureReason | undefined {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeResultText(text);
   return FAILURE_REASON_PATTERNS.find(([, pattern]) => pattern.test(normalizedText))?.[0];
 }
 
 /** Returns null for any other text, such as 수거예정 or 일부 수거. */
 export function parseCollectionResult(text: string): 'collected' | 'failed' | null {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeResultText(text);
   if (COLLECTED_PATTERN.test(normalizedText)) {
     return 'collected';
   }

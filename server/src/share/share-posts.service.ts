@@ -2,7 +2,7 @@ import type {
   CreateSharePostRequest,
   UpdateSharePostRequest,
 } from '@holgabun/contracts/share-posts';
-import { findAvailableUntilError, MAX_AVAILABLE_DAYS } from '@holgabun/contracts/share-rules';
+import { findAvailableUntilErrorCode, MAX_AVAILABLE_DAYS } from '@holgabun/contracts/share-rules';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../addresses/addresses.service.ts';
@@ -135,7 +135,7 @@ export class SharePostsService {
   }
 
   private assertAvailableUntil(availableUntil: string): void {
-    const errorCode = findAvailableUntilError(new Date(availableUntil), this.clock.now());
+    const errorCode = findAvailableUntilErrorCode(new Date(availableUntil), this.clock.now());
     if (errorCode) {
       const message = `availableUntil must be within the next ${MAX_AVAILABLE_DAYS} days, received ${availableUntil}`;
       throw new FieldRuleError('availableUntil', errorCode, message, MAX_AVAILABLE_DAYS);

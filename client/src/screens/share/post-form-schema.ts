@@ -2,7 +2,7 @@ import { describeIssue } from '@holgabun/contracts/errors';
 import { calendarDateSchema } from '@holgabun/contracts/fields';
 import { toSeoulInstant } from '@holgabun/contracts/seoul-time';
 import { createSharePostRequestSchema } from '@holgabun/contracts/share-posts';
-import { findAvailableUntilError, MAX_AVAILABLE_DAYS } from '@holgabun/contracts/share-rules';
+import { findAvailableUntilErrorCode, MAX_AVAILABLE_DAYS } from '@holgabun/contracts/share-rules';
 import { z } from 'zod';
 import { draftPhotosSchema } from '../../store/draft-photos';
 import { getServerNow } from '../../store/server-time';
@@ -23,7 +23,7 @@ export const postFormSchema = postDraftSchema
   .extend({ title, description: description.unwrap(), addressId })
   .transform(({ endDate, endTime, ...fields }, context) => {
     const availableUntil = toSeoulInstant(endDate, endTime);
-    const errorCode = findAvailableUntilError(availableUntil, getServerNow());
+    const errorCode = findAvailableUntilErrorCode(availableUntil, getServerNow());
     if (errorCode) {
       const message = `must be within the next ${MAX_AVAILABLE_DAYS} days`;
       context.addIssue({

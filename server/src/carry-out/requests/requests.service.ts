@@ -4,7 +4,7 @@ import type {
   CreateCarryOutRequest,
 } from '@holgabun/contracts/carry-out';
 import {
-  findDateErrorCode,
+  findCarryOutDateErrorCode,
   getEarliestCarryOutDate,
   getLatestCarryOutDate,
   getUnquotedExpiry,
@@ -118,7 +118,7 @@ export class RequestsService {
     values: CreateCarryOutRequest,
   ): Promise<CarryOutRequestEntity> {
     const now = this.clock.now();
-    const dateErrorCode = findDateErrorCode(values, now);
+    const dateErrorCode = findCarryOutDateErrorCode(values, now);
     if (dateErrorCode) {
       const dateRange = `${getEarliestCarryOutDate(now)} and ${getLatestCarryOutDate(now)}`;
       const message = `date must be between ${dateRange}; sameDay requires today's date and a time before 14:00 in Seoul`;
