@@ -4,6 +4,7 @@ import { formatPhone } from '@holgabun/contracts/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatUserName } from '../../localization/messages';
 import { copyText } from '../../services/clipboard';
 import { Card, Icon, IconButton, RowIcon, Text } from '../ui';
 import { CallButton } from './call-button';
@@ -22,7 +23,7 @@ export function CustomerCard({ customer }: { customer: CustomerContact }): React
       <View className="flex-row items-center gap-3">
         <RowIcon icon="account-outline" />
         <View className="flex-1">
-          <Text weight="bold">{displayName ?? t('common.deletedUser')}</Text>
+          <Text weight="bold">{formatUserName(displayName)}</Text>
           {phone ? (
             <Text variant="label" weight="regular" color="muted">
               {formatPhone(phone)}

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Button, IconButton, Text } from '../../components/ui';
 import type { ChatOutbox, OutboxEntry } from '../../hooks/use-chat-outbox';
 import { formatTime } from '../../localization/formatters';
+import { formatUserName } from '../../localization/messages';
 
 interface BubbleProps {
   text: string;
@@ -84,7 +85,7 @@ export function MessageBubble({
       text={message.text}
       isOwn={isOwn}
       caption={hasReadReceipt ? `${t('chat.read')}\n${time}` : time}
-      senderName={isOwn ? t('chat.me') : (thread.otherUserName ?? t('common.deletedUser'))}
+      senderName={isOwn ? t('chat.me') : formatUserName(thread.otherUserName)}
       onLongPress={onLongPress}
     />
   );

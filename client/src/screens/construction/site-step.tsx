@@ -1,5 +1,4 @@
 import type { Address } from '@holgabun/contracts/addresses';
-import { formatDistrictName, getDistrict } from '@holgabun/contracts/districts';
 import { addCalendarDays } from '@holgabun/contracts/seoul-time';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../components/addresses/address-field';
 import { DateField, EmptyState, Notice, StepHeading } from '../../components/ui';
 import { useSeoulToday } from '../../hooks/use-server-now';
-import { getLanguage } from '../../localization/i18n';
+import { formatDistrict } from '../../localization/area-names';
 import type { ReportStepProps } from './report-form';
 
 // The range of the calendar. Work may have begun before its waste is reported.
@@ -46,7 +45,7 @@ export function SiteStep({ control, address }: ReportStepProps & { address?: Add
           illustration="location"
           title={t('construction.outsideCapital.title')}
           message={t('construction.outsideCapital.message', {
-            district: formatDistrictName(getDistrict(address.districtCode), getLanguage()),
+            district: formatDistrict(address.districtCode),
           })}
         />
       ) : (

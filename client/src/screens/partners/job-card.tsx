@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Badge, Card, Divider, Icon, StatusChip, Text } from '../../components/ui';
+import { formatNeighborhood } from '../../localization/area-names';
 import { formatDate, formatDuration, formatMoney } from '../../localization/formatters';
 import { getStatusLabel } from '../../localization/messages';
 import { describeJob } from '../../localization/partner-text';
@@ -22,7 +23,7 @@ export function JobCard({ job, now, state }: JobCardProps): ReactNode {
   const { t } = useTranslation();
   const recordType = JOB_RECORD_TYPES[job.kind];
   const { title, detail } = describeJob(job.summary);
-  const location = `${job.districtName} ${job.neighborhood}`;
+  const location = formatNeighborhood(job);
   const remainingMs = job.closesAt ? Date.parse(job.closesAt) - now.getTime() : 0;
   const deadline =
     remainingMs > 0

@@ -10,7 +10,7 @@ import { AmountField } from './amount-field';
 
 export function ProposePriceButton({ jobId }: { jobId: string }): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const proposeMutation = useProposePrice(jobId);
   const form = useZodForm({
     schema: proposePriceRequestSchema,
@@ -23,16 +23,16 @@ export function ProposePriceButton({ jobId }: { jobId: string }): ReactNode {
         label={t('sales.job.propose.action')}
         variant="outline"
         size="small"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <FormSheet
         form={form}
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={t('sales.job.propose.action')}
         description={t('sales.job.propose.description')}
         submitLabel={t('sales.job.propose.submit')}
         onSubmit={proposeMutation.mutateAsync}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         <AmountField
           control={form.control}

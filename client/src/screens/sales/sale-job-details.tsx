@@ -11,6 +11,7 @@ import { ProgressCard } from '../../components/pickups/progress-card';
 import { ReleaseJobButton } from '../../components/pickups/release-job-button';
 import { Card, Divider, SummaryRow } from '../../components/ui';
 import { useReleaseSaleJob, useWithdrawBid } from '../../hooks/use-sale-jobs';
+import { formatNeighborhood } from '../../localization/area-names';
 import { formatMoney } from '../../localization/formatters';
 import { ProposePriceButton } from './propose-price-button';
 import { SaleItemCard } from './sale-item-card';
@@ -46,14 +47,14 @@ export function UnassignedSaleDetails({ job }: { job: SaleJob }): ReactNode {
           />
         </Card>
       )}
-      {job.photos.length > 0 && <PhotoCarousel photos={job.photos} />}
+      <PhotoCarousel photos={job.photos} />
       <SaleItemCard item={job}>
         <Divider />
         <SummaryRow
           label={t('sales.item.condition')}
           value={t(`sales.conditions.${job.condition}.description`)}
         />
-        <SummaryRow label={t('clothes.area')} value={`${job.districtName} ${job.neighborhood}`} />
+        <SummaryRow label={t('clothes.area')} value={formatNeighborhood(job)} />
       </SaleItemCard>
       {ownBid && job.status === 'bidding' && <WithdrawBidButton bidId={ownBid.id} />}
     </>

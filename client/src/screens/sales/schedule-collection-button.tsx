@@ -20,7 +20,7 @@ export function ScheduleCollectionButton({
   terms,
 }: ScheduleCollectionButtonProps): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const scheduleMutation = useScheduleCollection(jobId);
   const form = useZodForm({
     schema: scheduleCollectionRequestSchema,
@@ -44,15 +44,15 @@ export function ScheduleCollectionButton({
         label={label}
         variant={terms.collectionDate ? 'outline' : 'primary'}
         size={terms.collectionDate ? 'small' : 'large'}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <FormSheet
         form={form}
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={label}
         submitLabel={t('sales.job.schedule.submit')}
         onSubmit={scheduleMutation.mutateAsync}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         <PickupDateField
           control={form.control}

@@ -12,7 +12,7 @@ export function CancelJobButton({
   priceKrw: number;
 }): ReactNode {
   const { t } = useTranslation();
-  const cancellation = useCancelJob(jobId);
+  const cancelMutation = useCancelJob(jobId);
   return (
     <ReasonButton
       label={t('carryOut.job.cancel')}
@@ -20,7 +20,7 @@ export function CancelJobButton({
       description={t('carryOut.job.cancelDescription', { amount: formatMoney(priceKrw) })}
       reasonLabel={t('carryOut.job.cancelReason')}
       submitLabel={t('carryOut.cancel.booking')}
-      onSubmit={cancellation.mutateAsync}
+      onSubmit={cancelMutation.mutateAsync}
     />
   );
 }

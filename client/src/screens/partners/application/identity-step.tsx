@@ -9,7 +9,7 @@ import type { IdentityForm } from './application-form';
 export function IdentityStep({ form }: { form: IdentityForm }): ReactNode {
   const { t } = useTranslation();
   const { phone } = useCurrentUser();
-  const requestCode = useRequestIdentityCode();
+  const codeMutation = useRequestIdentityCode();
   const { control } = form;
 
   return (
@@ -37,15 +37,15 @@ export function IdentityStep({ form }: { form: IdentityForm }): ReactNode {
         <SummaryRow label={t('partners.application.phone')} value={formatPhone(phone)} />
         <Button
           label={t(
-            requestCode.isSuccess
+            codeMutation.isSuccess
               ? 'partners.application.resendCode'
               : 'partners.application.sendCode',
           )}
           variant="secondary"
           size="small"
-          isLoading={requestCode.isPending}
+          isLoading={codeMutation.isPending}
           requiresNetwork
-          onPress={() => requestCode.mutate(undefined, { onSuccess: () => form.setFocus('code') })}
+          onPress={() => codeMutation.mutate(undefined, { onSuccess: () => form.setFocus('code') })}
         />
         <FormTextField
           control={control}
