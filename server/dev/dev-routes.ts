@@ -7,9 +7,9 @@ import { Config } from '../src/config/config.ts';
 import { parseInput } from '../src/http/validation.ts';
 import { setOperatorCookie } from '../src/operators/operator-cookie.ts';
 import { OperatorsService } from '../src/operators/operators.service.ts';
-import { registerPartnerRoute } from './partner-route.ts';
 import { runAllJobs } from './run-jobs.ts';
 import { SAMPLE_OPERATOR } from './sample-accounts.ts';
+import { samplePartnerSchema, saveSamplePartner } from './sample-partners.ts';
 import { signInSampleOperator, signInUser } from './sample-sessions.ts';
 import type { StandIns } from './stand-ins.ts';
 
@@ -66,5 +66,7 @@ export function registerDevRoutes(
     return application.get(OperatorsService).getOperator(SAMPLE_OPERATOR.id);
   });
 
-  registerPartnerRoute(application);
+  fastify.post('/dev/partners', async (request) =>
+    saveSamplePartner(application, parseInput(samplePartnerSchema, request.body)),
+  );
 }

@@ -12,8 +12,8 @@ import { NewJobAlertsService } from '../job-board/new-job-alerts.service.ts';
 import { ReviewsService, type ReviewSubmission } from '../partners/reviews.service.ts';
 import { assertPickupDate } from '../pickups/pickup-dates.ts';
 import { SettingsService } from '../settings/settings.service.ts';
-import { SmsService } from '../sms/sms.service.ts';
 import { formatSmsAmount, formatSmsDate } from '../sms/sms-text.ts';
+import { SmsService } from '../sms/sms.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
 import { ClothesQueriesService } from './clothes-queries.service.ts';
@@ -27,7 +27,7 @@ export class ClothesPickupsService {
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
     private readonly clothesStatus: ClothesStatusService,
-    private readonly jobAlerts: NewJobAlertsService,
+    private readonly newJobAlerts: NewJobAlertsService,
     private readonly queries: ClothesQueriesService,
     private readonly reviews: ReviewsService,
     private readonly settings: SettingsService,
@@ -121,7 +121,7 @@ export class ClothesPickupsService {
       status: 'booked',
       actor: { type: 'resident', id: userId },
     });
-    await this.jobAlerts.enqueueAlerts(manager, {
+    await this.newJobAlerts.enqueueAlerts(manager, {
       kind: 'clothes',
       jobId: id,
       userId,

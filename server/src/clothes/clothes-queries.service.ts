@@ -17,7 +17,7 @@ import { PartnersService } from '../partners/partners.service.ts';
 import { ReviewsService } from '../partners/reviews.service.ts';
 import { PayoutsService } from '../payouts/payouts.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
-import { selectAssignmentHistory } from '../pickups/assignment-history.ts';
+import { selectAssignmentHistory } from '../status-history/assignment-history.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
 import { toClothesPickup, toClothesSummary } from './clothes-responses.ts';

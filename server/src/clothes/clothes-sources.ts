@@ -5,7 +5,7 @@ import type { JobSource } from '../job-board/job-source-registry.service.ts';
 import { buildOutstandingPayoutSql, buildPayoutEarningsSql } from '../payouts/payout-sql.ts';
 import { OPEN_PICKUP_SQL } from './clothes-pickup.entity.ts';
 
-/** Home must not call a pickup booked when nobody is coming. See `isPickupUnclaimed`. */
+/** The SQL form of `isPickupUnclaimed`. */
 const ACTIVITY_STATUS_SQL = `CASE WHEN ${OPEN_PICKUP_SQL} AND "pickupDate" <= ${SEOUL_TODAY_SQL}
   THEN 'unclaimed' ELSE status END`;
 

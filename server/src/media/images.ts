@@ -18,7 +18,7 @@ function throwUnreadableError(): never {
   throw new ApiError('PHOTO_UNREADABLE', 'file must be a complete JPEG, PNG or WebP image');
 }
 
-/** Reads only the header, so that an oversized image is refused before it is decoded. */
+/** Reads only the header, so that an oversized image is rejected before it is decoded. */
 async function assertImageHeader(bytes: Buffer): Promise<void> {
   if (bytes.length === 0) {
     throwUnreadableError();

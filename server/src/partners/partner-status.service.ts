@@ -6,18 +6,15 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import { ApiError } from '../http/api-error.ts';
-import { type Actor, StatusHistoryService } from '../status-history/status-history.service.ts';
+import {
+  type NewStatusChange,
+  StatusHistoryService,
+} from '../status-history/status-history.service.ts';
 import { assertTransition } from '../status-history/transitions.ts';
 import { UsersService } from '../users/users.service.ts';
-import { PartnerEntity } from './partner.entity.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
+import { PartnerEntity } from './partner.entity.ts';
 import { SuspensionRegistry } from './suspension-registry.service.ts';
-
-interface PartnerStatusChange {
-  status: PartnerStatus;
-  actor: Actor;
-  reason?: string;
-}
 
 @Injectable()
 export class PartnerStatusService {
@@ -39,7 +36,7 @@ export class PartnerStatusService {
   async changeStatus(
     manager: EntityManager,
     partner: PartnerEntity,
-    change: PartnerStatusChange,
+    change: NewStatusChange & { status: PartnerStatus },
   ): Promise<void> {
     const { status, reason } = change;
     assertTransition(PARTNER_STATUS_TRANSITIONS, partner.status, status);

@@ -7,7 +7,7 @@ import { PaymentEntity } from './payment.entity.ts';
 import { RefundEntity } from './refund.entity.ts';
 import { RefundsService, SEND_REFUND_JOB } from './refunds.service.ts';
 
-// One row that fails must not keep the others from their result.
+// An error in one row must not stop the processing of the others.
 const GATEWAY_CALL_OPTIONS = { concurrency: 4, stopOnError: false };
 
 /**

@@ -29,7 +29,7 @@ export class SaleListingsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
-    private readonly jobAlerts: NewJobAlertsService,
+    private readonly newJobAlerts: NewJobAlertsService,
     private readonly notifications: TradeNotificationsService,
     private readonly photos: PhotosService,
     private readonly queries: SaleQueriesService,
@@ -128,7 +128,7 @@ export class SaleListingsService {
       status: 'bidding',
       actor: { type: 'resident', id: userId },
     });
-    await this.jobAlerts.enqueueAlerts(manager, {
+    await this.newJobAlerts.enqueueAlerts(manager, {
       kind: 'purchase',
       jobId: id,
       userId,

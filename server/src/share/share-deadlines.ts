@@ -1,5 +1,6 @@
 import type { SharePostStatus } from '@holgabun/contracts/share-rules';
 import type { StatusChange } from '@holgabun/contracts/status-history';
+import { buildDeadlineChange } from '../status-history/deadline-change.ts';
 import type { PickupRequestEntity } from './pickup-request.entity.ts';
 import type { SharePostEntity } from './share-post.entity.ts';
 
@@ -49,8 +50,5 @@ export function appendDeadlineChange(
   if (!deadline || history.at(-1)?.status === currentStatus) {
     return history;
   }
-  return [
-    ...history,
-    { status: currentStatus, actorType: 'system', reason: null, createdAt: deadline.toISOString() },
-  ];
+  return [...history, buildDeadlineChange(currentStatus, deadline)];
 }

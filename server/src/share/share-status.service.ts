@@ -25,12 +25,6 @@ import { findPassedDeadline, getCurrentPostStatus } from './share-deadlines.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 
-interface PostChange {
-  status: SharePostStatus;
-  actor: Actor;
-  reason?: string;
-}
-
 interface RequestChange {
   status: PickupRequestStatus;
   actor: Actor;
@@ -101,7 +95,7 @@ export class ShareStatusService {
   async changePostStatus(
     manager: EntityManager,
     posts: SharePostEntity[],
-    change: PostChange,
+    change: NewStatusChange & { status: SharePostStatus },
   ): Promise<void> {
     const { status } = change;
     posts.forEach((post) => assertTransition(SHARE_POST_STATUS_TRANSITIONS, post.status, status));

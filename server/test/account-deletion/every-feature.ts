@@ -1,8 +1,8 @@
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { createAddress } from '../support/addresses.ts';
 import { getSuccessBody } from '../support/api-client.ts';
-import { postRequest, selectAndPay } from '../support/carry-out.ts';
-import { buildPickupRequest } from '../support/clothes.ts';
+import { postCarryOut, selectAndPay } from '../support/carry-out.ts';
+import { buildClothesPickupRequest } from '../support/clothes.ts';
 import { createConstructionReport } from '../support/construction.ts';
 import { bookDonation, createReceiptedDonation } from '../support/donations.ts';
 import { createPaidOrder, createScheduledOrder, createUnpaidOrder } from '../support/orders.ts';
@@ -97,7 +97,7 @@ async function createQuotedCarryOut({ resident, partner, addressId }) {
     date: '2027-01-08',
     photoIds: await uploadPhotoIds(resident),
   };
-  const request = await getSuccessBody(postRequest(resident, fields));
+  const request = await getSuccessBody(postCarryOut(resident, fields));
   const quote = await post(partner, '/quotes', {
     requestId: request.id,
     priceKrw: 50_000,
@@ -175,7 +175,7 @@ async function resolveMissingPayout({ resident, partner, operator }, id) {
 }
 
 async function useClothes({ resident, partner, operator, addressId }) {
-  const request = await buildPickupRequest(resident, { addressId });
+  const request = await buildClothesPickupRequest(resident, { addressId });
   await post(resident, '/clothes-pickups', request);
 
   const { id } = await post(resident, '/clothes-pickups', request);

@@ -4,7 +4,7 @@ import { getSuccessBody } from '../support/api-client.ts';
 import {
   createBookedJob,
   createQuotedRequest,
-  getRequest,
+  getCarryOut,
   postQuote,
   selectAndPay,
 } from '../support/carry-out.ts';
@@ -40,7 +40,7 @@ describe('booking', () => {
   it('books the chosen quote when its price is paid', async () => {
     const fixture = await createBookedJob(testContext);
 
-    expect(await getRequest(fixture)).toMatchObject({
+    expect(await getCarryOut(fixture)).toMatchObject({
       status: 'booked',
       chosenQuoteId: fixture.quote.id,
       priceKrw: 50_000,
@@ -140,7 +140,7 @@ describe('while a payment is pending', () => {
       resolvePayments('paid'),
     ]);
 
-    expect(await getRequest(fixture)).toMatchObject({
+    expect(await getCarryOut(fixture)).toMatchObject({
       status: 'booked',
       chosenQuoteId: quote.id,
       priceKrw: 50_000,
@@ -164,7 +164,7 @@ describe('while a payment is pending', () => {
 
     await resolvePayments('paid');
 
-    expect(await getRequest(fixture)).toMatchObject({ paymentId: null, partner: null });
+    expect(await getCarryOut(fixture)).toMatchObject({ paymentId: null, partner: null });
     expect(listTransactions(fixture)).toEqual([CHARGE, REFUND]);
   });
 

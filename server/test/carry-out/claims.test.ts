@@ -5,7 +5,7 @@ import {
   createBookedJob,
   createCompletedJob,
   createConfirmedJob,
-  getRequest,
+  getCarryOut,
   postDispute,
   postPriceClaim,
 } from '../support/carry-out.ts';
@@ -47,7 +47,7 @@ describe('lowest-price claim', () => {
 
     await postDecision(claim, 'reject', { reason: '품목이 달라요' });
 
-    expect(await getRequest(fixture)).toMatchObject({
+    expect(await getCarryOut(fixture)).toMatchObject({
       refundKrw: 0,
       claims: [{ status: 'rejected', rejectionReason: '품목이 달라요' }],
     });

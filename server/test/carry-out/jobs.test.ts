@@ -4,7 +4,7 @@ import {
   createBookedJob,
   createCompletedJob,
   createStartedJob,
-  getRequest,
+  getCarryOut,
 } from '../support/carry-out.ts';
 import { getSortedStatuses } from '../support/concurrency.ts';
 import { createPartner, suspendPartner } from '../support/partners.ts';
@@ -121,7 +121,7 @@ describe('job progress', () => {
   it('shows the resident the completion photo', async () => {
     const fixture = await createCompletedJob(testContext);
 
-    expect(await getRequest(fixture)).toMatchObject({
+    expect(await getCarryOut(fixture)).toMatchObject({
       status: 'done',
       completionPhotos: [{ id: fixture.completionPhoto.id }],
     });

@@ -5,7 +5,7 @@ import {
   createBookedJob,
   createCompletedJob,
   createQuotedRequest,
-  getRequest,
+  getCarryOut,
   postDispute,
 } from '../support/carry-out.ts';
 import { createApplicant } from '../support/partners.ts';
@@ -30,7 +30,7 @@ describe("a resident's carry-out data", () => {
 
     await carryOutData.closeOpenRecords(fixture.resident);
 
-    expect(await getRequest(fixture)).toMatchObject({ status: 'cancelled', refundKrw: 50_000 });
+    expect(await getCarryOut(fixture)).toMatchObject({ status: 'cancelled', refundKrw: 50_000 });
   });
 
   it('deletes an unpaid request', async () => {
@@ -63,7 +63,7 @@ describe("a partner's data", () => {
 
     await partnersData.closeOpenRecords(fixture.partner);
 
-    expect(await getRequest(fixture)).toMatchObject({ status: 'cancelled', refundKrw: 50_000 });
+    expect(await getCarryOut(fixture)).toMatchObject({ status: 'cancelled', refundKrw: 50_000 });
   });
 
   it('hides their profile at once', async () => {

@@ -4,10 +4,10 @@ import { getSuccessBody } from '../support/api-client.ts';
 import {
   createOpenRequest,
   createQuotedRequest,
-  getRequest,
+  getCarryOut,
   listQuotes,
   postQuote,
-  postRequest,
+  postCarryOut,
 } from '../support/carry-out.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPartner, suspendPartner } from '../support/partners.ts';
@@ -64,7 +64,7 @@ describe('quotes', () => {
 
   it("rejects a quote on the partner's own request", async () => {
     const partner = await createPartner(testContext);
-    const request = await getSuccessBody(postRequest(partner));
+    const request = await getSuccessBody(postCarryOut(partner));
 
     const response = await postQuote(partner, request);
 
@@ -110,7 +110,7 @@ describe('quotes', () => {
 
     await fixture.partner.apiClient.delete(`/quotes/${fixture.quote.id}`);
 
-    expect(await getRequest(fixture)).toMatchObject({ status: 'open' });
+    expect(await getCarryOut(fixture)).toMatchObject({ status: 'open' });
   });
 
   it('expires the request when its last quote is withdrawn after 24 hours', async () => {
@@ -119,7 +119,7 @@ describe('quotes', () => {
 
     await fixture.partner.apiClient.delete(`/quotes/${fixture.quote.id}`);
 
-    expect(await getRequest(fixture)).toMatchObject({ status: 'expired' });
+    expect(await getCarryOut(fixture)).toMatchObject({ status: 'expired' });
   });
 
   it('leaves no quote from a partner who is suspended while quoting', async () => {

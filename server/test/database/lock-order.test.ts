@@ -4,7 +4,7 @@ import { signInOperator } from '../support/accounts.ts';
 import { createQuotedRequest } from '../support/carry-out.ts';
 import { createApplicant, createPartner, prepareApplication } from '../support/partners.ts';
 import { runBehindRowLock } from '../support/row-locks.ts';
-import { createPendingRequest, createSharePost, sendPickupRequest } from '../support/share.ts';
+import { createPendingRequest, createSharePost, postPickupRequest } from '../support/share.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -51,7 +51,7 @@ it('deletes the account of a partner during their reinstatement', async () => {
 it("deletes two accounts at once that requested each other's posts", async () => {
   const { owner, picker, post } = await createPendingRequest(testContext);
   const pickerPost = await createSharePost(testContext, picker);
-  await sendPickupRequest(owner, pickerPost);
+  await postPickupRequest(owner, pickerPost);
 
   const responses = await runBehindRowLock(
     testContext,

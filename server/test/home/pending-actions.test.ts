@@ -8,7 +8,7 @@ import {
 } from '../support/carry-out.ts';
 import { createPaidOrder, createScheduledOrder, createUnpaidOrder } from '../support/orders.ts';
 import { createAcceptedSale, createOpenSale, createSaleWithBid } from '../support/sales.ts';
-import { createPendingRequest, createReservation, sendRequestAction } from '../support/share.ts';
+import { createPendingRequest, createReservation, postPickupAction } from '../support/share.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -64,7 +64,7 @@ describe('pendingAction', () => {
   ])('asks only the %s to confirm a pickup that the %s marked', async (otherRole, role) => {
     const reservation = await createReservation(testContext);
 
-    await sendRequestAction(reservation[role], reservation.request, 'picked-up');
+    await postPickupAction(reservation[role], reservation.request, 'picked-up');
 
     expect(await listPendingActions(reservation[otherRole])).toEqual(['confirm_pickup']);
     expect(await listPendingActions(reservation[role])).toEqual([null]);

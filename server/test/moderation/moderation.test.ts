@@ -12,7 +12,7 @@ import {
   createReservation,
   listFeedTitles,
   sendChatMessage,
-  sendPickupRequest,
+  postPickupRequest,
 } from '../support/share.ts';
 import { createTestContext } from '../support/test-context.ts';
 
@@ -54,7 +54,7 @@ describe.each([
 
     await blockUser(fixture[blockerRole], fixture[blockedRole]);
 
-    expect((await sendPickupRequest(fixture.picker, fixture.post)).status).toBe(404);
+    expect((await postPickupRequest(fixture.picker, fixture.post)).status).toBe(404);
   });
 
   it('hides a pending request from the owner', async () => {

@@ -8,7 +8,7 @@ import { createCollectedDonation, createDonor } from '../support/donations.ts';
 import { createFeeItem } from '../support/fees.ts';
 import { createPaidOrder, createUnpaidOrder } from '../support/orders.ts';
 import { createAcceptedSale, createCollectedSale } from '../support/sales.ts';
-import { createReservation, sendRequestAction } from '../support/share.ts';
+import { createReservation, postPickupAction } from '../support/share.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -45,8 +45,8 @@ async function createMapoOrder() {
 
 async function createPickedUpPost() {
   const { owner, picker, request } = await createReservation(testContext);
-  await getSuccessBody(sendRequestAction(owner, request, 'picked-up'));
-  await getSuccessBody(sendRequestAction(picker, request, 'picked-up'));
+  await getSuccessBody(postPickupAction(owner, request, 'picked-up'));
+  await getSuccessBody(postPickupAction(picker, request, 'picked-up'));
 }
 
 describe('orders and revenue', () => {

@@ -11,8 +11,8 @@ import { uploadPhoto } from '../support/photos.ts';
 import {
   createSharePost,
   sendChatMessage,
-  sendPickupRequest,
-  sendRequestAction,
+  postPickupRequest,
+  postPickupAction,
 } from '../support/share.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { createFirstOperator, createSofaFee, signUpResident } from './support/accounts.ts';
@@ -51,8 +51,8 @@ async function openChat() {
   const owner = await signUpResident(deployment, replicas[0].apiClient);
   const picker = await signUpResident(deployment, proxy.apiClient);
   const post = await createSharePost({ clock: new SystemClock() }, owner);
-  const request = await getSuccessBody(sendPickupRequest(picker, post));
-  const { threadId } = await getSuccessBody(sendRequestAction(owner, request, 'accept'));
+  const request = await getSuccessBody(postPickupRequest(picker, post));
+  const { threadId } = await getSuccessBody(postPickupAction(owner, request, 'accept'));
   return { owner, picker, threadId };
 }
 

@@ -8,7 +8,7 @@ import {
   createPendingRequest,
   createReservation,
   getPost,
-  getRequest,
+  getPickupRequest,
   sendChatMessage,
 } from '../support/share.ts';
 import { createTestContext } from '../support/test-context.ts';
@@ -76,7 +76,7 @@ it("keeps a purged picker's request readable for the owner, without its message"
 
   await purgeUser(picker);
 
-  expect((await getRequest(owner, request)).message).toBe('');
+  expect((await getPickupRequest(owner, request)).message).toBe('');
 });
 
 it("exports a picker's request without the owner's address", async () => {

@@ -7,9 +7,9 @@ import {
   createPendingRequest,
   createReservation,
   getPost,
-  getRequest,
-  sendPickupRequest,
-  sendRequestAction,
+  getPickupRequest,
+  postPickupRequest,
+  postPickupAction,
 } from '../support/share.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
@@ -17,7 +17,7 @@ const testContext = createTestContext();
 
 async function addPicker(post) {
   const picker = await createResident(testContext);
-  return { picker, request: await getSuccessBody(sendPickupRequest(picker, post)) };
+  return { picker, request: await getSuccessBody(postPickupRequest(picker, post)) };
 }
 
 describe('requesting', () => {
@@ -30,21 +30,21 @@ describe('requesting', () => {
   it("rejects the user's own post", async () => {
     const { owner, post } = await createOpenPost(testContext);
 
-    expect((await sendPickupRequest(owner, post)).body.code).toBe('CANNOT_REQUEST_OWN_POST');
+    expect((await postPickupRequest(owner, post)).body.code).toBe('CANNOT_REQUEST_OWN_POST');
   });
 
   it('rejects a second pending request', async () => {
     const { picker, post } = await createPendingRequest(testContext);
 
-    expect((await sendPickupRequest(picker, post)).body.code).toBe('ALREADY_EXISTS');
+    expect((await postPickupRequest(picker, post)).body.code).toBe('ALREADY_EXISTS');
   });
 
   it('accepts a new request after a withdrawal', async () => {
     const { picker, post, request } = await createPendingRequest(testContext);
 
-    await sendRequestAction(picker, request, 'withdraw');
+    await postPickupAction(picker, request, 'withdraw');
 
-    expect((await sendPickupRequest(picker, post)).body.status).toBe('pending');
+    expect((await postPickupRequest(picker, post)).body.status).toBe('pending');
   });
 
   it("shows a picker no other picker's request", async () => {
@@ -67,7 +67,7 @@ describe('accepting', () => {
   it('reveals the address to the accepted picker', async () => {
     const { picker, request } = await createReservation(testContext);
 
-    expect((await getRequest(picker, request)).address).toMatchObject({
+    expect((await getPickupRequest(picker, request)).address).toMatchObject({
       roadAddress: '서울특별시 강남구 테헤란로 152',
       unitDetail: '101동 1203호',
     });
@@ -77,9 +77,9 @@ describe('accepting', () => {
     const { owner, post, request } = await createPendingRequest(testContext);
     const other = await addPicker(post);
 
-    await sendRequestAction(owner, request, 'accept');
+    await postPickupAction(owner, request, 'accept');
 
-    expect(await getRequest(other.picker, other.request)).toMatchObject({
+    expect(await getPickupRequest(other.picker, other.request)).toMatchObject({
       status: 'declined',
       declineReason: 'other_accepted',
       address: null,
@@ -91,7 +91,7 @@ describe('accepting', () => {
     const pickers = await runConcurrently(6, () => addPicker(post));
 
     const responses = await runConcurrently(6, (index) =>
-      sendRequestAction(owner, pickers[index].request, 'accept'),
+      postPickupAction(owner, pickers[index].request, 'accept'),
     );
 
     const { body } = await owner.apiClient.get('/pickup-requests', { postId: post.id });
@@ -105,7 +105,7 @@ describe('accepting', () => {
   it('responds with 404 to the picker', async () => {
     const { picker, request } = await createPendingRequest(testContext);
 
-    expect((await sendRequestAction(picker, request, 'accept')).status).toBe(404);
+    expect((await postPickupAction(picker, request, 'accept')).status).toBe(404);
   });
 });
 
@@ -129,7 +129,7 @@ describe('a third user', () => {
       const { request } = await createReservation(testContext);
       const thirdUser = await createResident(testContext);
 
-      expect((await sendRequestAction(thirdUser, request, action)).status).toBe(404);
+      expect((await postPickupAction(thirdUser, request, action)).status).toBe(404);
     },
   );
 });
@@ -138,14 +138,14 @@ describe('marking Picked up', () => {
   async function createConfirmedReservation() {
     const fixture = await createReservation(testContext);
     testContext.clock.freezeAt('2027-01-09T12:00:00+09:00');
-    await sendRequestAction(fixture.picker, fixture.request, 'picked-up');
+    await postPickupAction(fixture.picker, fixture.request, 'picked-up');
     return fixture;
   }
 
   it('completes the pickup when both sides have marked it', async () => {
     const { owner, request } = await createConfirmedReservation();
 
-    const response = await sendRequestAction(owner, request, 'picked-up');
+    const response = await postPickupAction(owner, request, 'picked-up');
 
     expect(response.body).toMatchObject({ status: 'done', post: { status: 'picked_up' } });
   });
@@ -153,7 +153,7 @@ describe('marking Picked up', () => {
   it('does not complete when one side marks it twice', async () => {
     const { picker, request } = await createConfirmedReservation();
 
-    expect((await sendRequestAction(picker, request, 'picked-up')).body.status).toBe('accepted');
+    expect((await postPickupAction(picker, request, 'picked-up')).body.status).toBe('accepted');
   });
 
   it.each([
@@ -166,7 +166,7 @@ describe('marking Picked up', () => {
 
       testContext.clock.freezeAt(now);
 
-      expect(await getRequest(owner, request)).toMatchObject({
+      expect(await getPickupRequest(owner, request)).toMatchObject({
         status,
         post: { status: postStatus },
         pickerRecord: { completedCount },
@@ -178,7 +178,7 @@ describe('marking Picked up', () => {
     const { owner, request } = await createConfirmedReservation();
     testContext.clock.freezeAt('2027-01-11T12:00:00+09:00');
 
-    expect((await sendRequestAction(owner, request, 'no-show')).status).toBe(409);
+    expect((await postPickupAction(owner, request, 'no-show')).status).toBe(409);
   });
 
   it('notifies the silent side when the job completes the pickup', async () => {
@@ -199,7 +199,7 @@ describe('releasing', () => {
   it.each(['owner', 'picker'])('reopens the post when the %s releases', async (role) => {
     const fixture = await createReservation(testContext);
 
-    const response = await sendRequestAction(fixture[role], fixture.request, 'release');
+    const response = await postPickupAction(fixture[role], fixture.request, 'release');
 
     expect(response.body).toMatchObject({ declineReason: 'released', post: { status: 'open' } });
   });
@@ -207,7 +207,7 @@ describe('releasing', () => {
   it('hides the address again', async () => {
     const { owner, picker, post, request } = await createReservation(testContext);
 
-    await sendRequestAction(owner, request, 'release');
+    await postPickupAction(owner, request, 'release');
 
     expect((await getPost(picker, post)).address).toBeNull();
   });
@@ -216,15 +216,15 @@ describe('releasing', () => {
     const { owner, post, request } = await createReservation(testContext);
     testContext.clock.moveTo(post.availableUntil);
 
-    expect((await sendRequestAction(owner, request, 'release')).body.post.status).toBe('expired');
+    expect((await postPickupAction(owner, request, 'release')).body.post.status).toBe('expired');
   });
 
   it('notifies a declined picker that the post is open again', async () => {
     const { owner, post, request } = await createPendingRequest(testContext);
     const other = await addPicker(post);
-    await sendRequestAction(owner, request, 'accept');
+    await postPickupAction(owner, request, 'accept');
 
-    await sendRequestAction(owner, request, 'release');
+    await postPickupAction(owner, request, 'release');
 
     expect(await listNotificationTypes(other.picker)).toEqual([
       'share_post_reopened',
@@ -234,11 +234,11 @@ describe('releasing', () => {
 
   it('does not carry a Picked up mark over to the next reservation', async () => {
     const { owner, picker, post, request } = await createReservation(testContext);
-    await sendRequestAction(picker, request, 'picked-up');
-    await sendRequestAction(owner, request, 'release');
+    await postPickupAction(picker, request, 'picked-up');
+    await postPickupAction(owner, request, 'release');
     const next = await addPicker(post);
 
-    const response = await sendRequestAction(owner, next.request, 'accept');
+    const response = await postPickupAction(owner, next.request, 'accept');
 
     expect(response.body).toMatchObject({ confirmedById: null, completesAt: null });
   });
@@ -249,15 +249,15 @@ describe('reporting a no-show', () => {
     const { owner, picker, request } = await createReservation(testContext);
     const { post: nextPost } = await createOpenPost(testContext);
 
-    await sendRequestAction(owner, request, 'no-show');
+    await postPickupAction(owner, request, 'no-show');
 
-    const response = await sendPickupRequest(picker, nextPost);
+    const response = await postPickupRequest(picker, nextPost);
     expect(response.body.pickerRecord).toEqual({ completedCount: 0, noShowCount: 1 });
   });
 
   it('responds with 404 to the picker', async () => {
     const { picker, request } = await createReservation(testContext);
 
-    expect((await sendRequestAction(picker, request, 'no-show')).status).toBe(404);
+    expect((await postPickupAction(picker, request, 'no-show')).status).toBe(404);
   });
 });

@@ -10,11 +10,11 @@ import {
   createReservation,
   createSharePost,
   getPost,
-  getRequest,
+  getPickupRequest,
   listFeedTitles,
-  sendPickupRequest,
-  sendRequestAction,
-  sendSharePost,
+  postPickupRequest,
+  postPickupAction,
+  postSharePost,
 } from '../support/share.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
@@ -34,7 +34,7 @@ describe('creating a post', () => {
   it('rejects a title of 41 characters and names the limit', async () => {
     const owner = await createResident(testContext);
 
-    const response = await sendSharePost(testContext, owner, { title: '쇼'.repeat(41) });
+    const response = await postSharePost(testContext, owner, { title: '쇼'.repeat(41) });
 
     expect(response.body.fieldErrors.title).toMatchObject({ code: 'TOO_LONG', limit: 40 });
   });
@@ -47,7 +47,7 @@ describe('creating a post', () => {
     const owner = await createResident(testContext);
     testContext.clock.freezeAt('2027-01-07T10:00:00+09:00');
 
-    const response = await sendSharePost(testContext, owner, { availableUntil });
+    const response = await postSharePost(testContext, owner, { availableUntil });
 
     expect([response.status, response.body.code]).toEqual([status, errorCode]);
   });
@@ -56,7 +56,7 @@ describe('creating a post', () => {
     const photo = await uploadPhoto(await createResident(testContext));
     const owner = await createResident(testContext);
 
-    const response = await sendSharePost(testContext, owner, { photoIds: [photo.id] });
+    const response = await postSharePost(testContext, owner, { photoIds: [photo.id] });
 
     expect(response.body.code).toBe('PHOTO_UNAVAILABLE');
   });
@@ -144,7 +144,7 @@ describe('deleting a post', () => {
 
     await owner.apiClient.delete(`/share-posts/${post.id}`);
 
-    expect(await getRequest(picker, request)).toMatchObject({
+    expect(await getPickupRequest(picker, request)).toMatchObject({
       status: 'declined',
       declineReason: 'post_deleted',
       address: null,
@@ -157,7 +157,7 @@ describe('a post at its availableUntil, before any job has run', () => {
     const { picker, post } = await createOpenPost(testContext);
     testContext.clock.freezeAt(post.availableUntil);
 
-    const response = await sendPickupRequest(picker, post);
+    const response = await postPickupRequest(picker, post);
 
     expect(response.body.code).toBe('INVALID_STATUS_TRANSITION');
   });
@@ -166,7 +166,7 @@ describe('a post at its availableUntil, before any job has run', () => {
     const { owner, post, request } = await createPendingRequest(testContext);
     testContext.clock.freezeAt(post.availableUntil);
 
-    expect((await sendRequestAction(owner, request, 'accept')).status).toBe(409);
+    expect((await postPickupAction(owner, request, 'accept')).status).toBe(409);
   });
 
   it('reads as expired', async () => {
@@ -183,7 +183,7 @@ describe('a post at its availableUntil, before any job has run', () => {
     const { picker, post, request } = await createPendingRequest(testContext);
     testContext.clock.freezeAt(post.availableUntil);
 
-    expect(await getRequest(picker, request)).toMatchObject({
+    expect(await getPickupRequest(picker, request)).toMatchObject({
       status: 'declined',
       declineReason: 'post_expired',
     });

@@ -5,7 +5,7 @@ import { createPartner } from './partners.ts';
 import { uploadPhoto } from './photos.ts';
 
 /** Posts a request in 강남구 for the day on which the test clock starts. */
-export async function postRequest(resident, { address, ...overrides } = {}) {
+export async function postCarryOut(resident, { address, ...overrides } = {}) {
   const { id: addressId } = await createAddress(resident, address);
   return resident.apiClient.post('/carry-out', {
     addressId,
@@ -23,7 +23,7 @@ export function postQuote(partner, request, priceKrw = 50_000) {
   return partner.apiClient.post('/quotes', { requestId: request.id, priceKrw, note: '2명 방문' });
 }
 
-export function getRequest({ resident, request }) {
+export function getCarryOut({ resident, request }) {
   return getSuccessBody(resident.apiClient.get(`/carry-out/${request.id}`));
 }
 
@@ -61,7 +61,7 @@ export async function createOpenRequest(testContext, { partner, ...overrides } =
   return {
     resident,
     partner: partner ?? (await createPartner(testContext)),
-    request: await getSuccessBody(postRequest(resident, overrides)),
+    request: await getSuccessBody(postCarryOut(resident, overrides)),
   };
 }
 

@@ -4,7 +4,7 @@ import { createAddress } from './addresses.ts';
 import { getSuccessBody } from './api-client.ts';
 
 /** Sends a valid post, available for 3 days, with `overrides`. `address` overrides the address. */
-export async function sendSharePost(testContext, owner, { address, ...overrides } = {}) {
+export async function postSharePost(testContext, owner, { address, ...overrides } = {}) {
   const { id: addressId } = overrides.addressId ? {} : await createAddress(owner, address);
   return owner.apiClient.post('/share-posts', {
     title: '3인용 소파',
@@ -17,10 +17,10 @@ export async function sendSharePost(testContext, owner, { address, ...overrides 
 }
 
 export function createSharePost(testContext, owner, overrides) {
-  return getSuccessBody(sendSharePost(testContext, owner, overrides));
+  return getSuccessBody(postSharePost(testContext, owner, overrides));
 }
 
-export function sendPickupRequest(picker, post) {
+export function postPickupRequest(picker, post) {
   return picker.apiClient.post('/pickup-requests', { postId: post.id, message: '오늘 갈게요.' });
 }
 
@@ -34,17 +34,17 @@ export async function createPendingRequest(testContext, overrides) {
   const fixture = await createOpenPost(testContext, overrides);
   return {
     ...fixture,
-    request: await getSuccessBody(sendPickupRequest(fixture.picker, fixture.post)),
+    request: await getSuccessBody(postPickupRequest(fixture.picker, fixture.post)),
   };
 }
 
 export async function createReservation(testContext, overrides) {
   const fixture = await createPendingRequest(testContext, overrides);
-  const request = await getSuccessBody(sendRequestAction(fixture.owner, fixture.request, 'accept'));
+  const request = await getSuccessBody(postPickupAction(fixture.owner, fixture.request, 'accept'));
   return { ...fixture, request, threadId: request.threadId };
 }
 
-export function sendRequestAction(user, request, action) {
+export function postPickupAction(user, request, action) {
   return user.apiClient.post(`/pickup-requests/${request.id}/${action}`);
 }
 
@@ -56,7 +56,7 @@ export function getPost(user, post) {
   return getSuccessBody(user.apiClient.get(`/share-posts/${post.id}`));
 }
 
-export function getRequest(user, request) {
+export function getPickupRequest(user, request) {
   return getSuccessBody(user.apiClient.get(`/pickup-requests/${request.id}`));
 }
 

@@ -7,15 +7,17 @@ import { Injectable } from '@nestjs/common';
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import { Clock } from '../../clock/clock.ts';
 import { NotFoundError } from '../../http/api-error.ts';
-import { type Actor, StatusHistoryService } from '../../status-history/status-history.service.ts';
+import {
+  type Actor,
+  type NewStatusChange,
+  StatusHistoryService,
+} from '../../status-history/status-history.service.ts';
 import { assertTransition } from '../../status-history/transitions.ts';
 import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
 import { applyDeadline } from './request-state.ts';
 
-interface RequestStatusChange {
+interface RequestStatusChange extends NewStatusChange {
   status: CarryOutStatus;
-  actor: Actor;
-  reason?: string;
   /** Other columns that change with the status. */
   values?: Partial<CarryOutRequestEntity>;
 }

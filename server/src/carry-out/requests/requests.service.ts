@@ -24,11 +24,21 @@ import { PartnersService } from '../../partners/partners.service.ts';
 import { ReviewsService } from '../../partners/reviews.service.ts';
 import { PaymentsService } from '../../payments/payments.service.ts';
 import { PhotosService } from '../../photos/photos.service.ts';
+import { buildDeadlineChange } from '../../status-history/deadline-change.ts';
 import { StatusHistoryService } from '../../status-history/status-history.service.ts';
 import { toCarryOut, toClaim } from '../carry-out-responses.ts';
 import { ClaimEntity } from '../claims/claim.entity.ts';
 import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
 import { applyDeadline } from './request-state.ts';
+
+function assertRequestDate(values: CreateCarryOutRequest, now: Date): void {
+  const dateErrorCode = findCarryOutDateErrorCode(values, now);
+  if (dateErrorCode) {
+    const dateRange = `${getEarliestCarryOutDate(now)} and ${getLatestCarryOutDate(now)}`;
+    const message = `date must be between ${dateRange}; sameDay requires today's date and a time before 14:00 in Seoul`;
+    throw new FieldRuleError('date', dateErrorCode, message);
+  }
+}
 
 @Injectable()
 export class RequestsService {
@@ -105,10 +115,7 @@ export class RequestsService {
       return history;
     }
     const earlierChanges = history.filter((change) => change.status !== status);
-    return [
-      ...earlierChanges,
-      { status, actorType: 'system', reason: null, createdAt: expiresAt.toISOString() },
-    ];
+    return [...earlierChanges, buildDeadlineChange(status, expiresAt)];
   }
 
   private async insertRequest(
@@ -118,12 +125,7 @@ export class RequestsService {
     values: CreateCarryOutRequest,
   ): Promise<CarryOutRequestEntity> {
     const now = this.clock.now();
-    const dateErrorCode = findCarryOutDateErrorCode(values, now);
-    if (dateErrorCode) {
-      const dateRange = `${getEarliestCarryOutDate(now)} and ${getLatestCarryOutDate(now)}`;
-      const message = `date must be between ${dateRange}; sameDay requires today's date and a time before 14:00 in Seoul`;
-      throw new FieldRuleError('date', dateErrorCode, message);
-    }
+    assertRequestDate(values, now);
     const address = await this.addresses.getSnapshot(manager, userId, values.addressId);
     const { districtCode } = address;
     await this.photos.attachPhotos(manager, userId, values.photoIds);

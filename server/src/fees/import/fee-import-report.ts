@@ -31,7 +31,7 @@ function toSkippedDuplicate(row: ImportedFeeRow): SkippedFeeRow {
   return { sheetName, rowNumber, reason: 'duplicate', text: describeFeeRow(row) };
 }
 
-/** Rows of other districts go last, so that they cannot crowd the rest out of a shortened list. */
+/** Rows of other districts go last, so that a truncated list keeps the other reasons. */
 function compareSkippedRows(first: SkippedFeeRow, second: SkippedFeeRow): number {
   const getRank = (row: SkippedFeeRow): number => (row.reason === 'other_district' ? 1 : 0);
   return getRank(first) - getRank(second) || compareRowLocations(first, second);

@@ -1,6 +1,6 @@
 import { createResident } from '../../support/accounts.ts';
 import {
-  buildPickupRequest,
+  buildClothesPickupRequest,
   createBookedPickup,
   createClaimedPickup,
   createWeighedPickup,
@@ -19,7 +19,10 @@ function buildPartnerRequest({ partner, pickup }, body) {
 
 export const CLOTHES_CASES = [
   ...defineCases(OWNER, createResident, {
-    'POST /clothes-pickups': async (caller) => ({ caller, body: await buildPickupRequest(caller) }),
+    'POST /clothes-pickups': async (caller) => ({
+      caller,
+      body: await buildClothesPickupRequest(caller),
+    }),
   }),
   ...defineCases(ANY_USER, createBookedPickup, {
     'GET /clothes-pickups': ({ resident, pickup }) => ({

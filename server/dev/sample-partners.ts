@@ -3,29 +3,29 @@ import { idSchema } from '@holgabun/contracts/fields';
 import { PARTNER_STATUSES } from '@holgabun/contracts/partner-rules';
 import { type Partner, partnerApplicationSchema } from '@holgabun/contracts/partners';
 import type { INestApplicationContext } from '@nestjs/common';
-import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
 import { Clock } from '../src/clock/clock.ts';
 import { lockAccountChanges } from '../src/database/account-changes-lock.ts';
 import { NotFoundError } from '../src/http/api-error.ts';
-import { parseInput } from '../src/http/validation.ts';
-import { PartnerEntity } from '../src/partners/partner.entity.ts';
 import { toPartner } from '../src/partners/partner-responses.ts';
 import { PartnerStatusService } from '../src/partners/partner-status.service.ts';
+import { PartnerEntity } from '../src/partners/partner.entity.ts';
 import { SuspensionRegistry } from '../src/partners/suspension-registry.service.ts';
 import { UsersService } from '../src/users/users.service.ts';
 
-const devPartnerSchema = partnerApplicationSchema.pick({ kinds: true, regions: true }).extend({
-  userId: idSchema,
-  status: z.enum(PARTNER_STATUSES),
-  businessName: partnerApplicationSchema.shape.businessName.optional(),
-});
+export const samplePartnerSchema = partnerApplicationSchema
+  .pick({ kinds: true, regions: true })
+  .extend({
+    userId: idSchema,
+    status: z.enum(PARTNER_STATUSES),
+    businessName: partnerApplicationSchema.shape.businessName.optional(),
+  });
 
 /** Creates or overwrites the user's partner record, without an application or a decision. */
-function savePartner(
+export function saveSamplePartner(
   application: INestApplicationContext,
-  { userId, kinds, regions, status, businessName }: z.infer<typeof devPartnerSchema>,
+  { userId, kinds, regions, status, businessName }: z.infer<typeof samplePartnerSchema>,
 ): Promise<Partner> {
   const users = application.get(UsersService);
   const isChecked = status === 'approved' || status === 'suspended';
@@ -62,11 +62,4 @@ function savePartner(
     }
     return toPartner(await manager.findOneByOrFail(PartnerEntity, { id }));
   });
-}
-
-export function registerPartnerRoute(application: NestFastifyApplication): void {
-  const fastify = application.getHttpAdapter().getInstance();
-  fastify.post('/dev/partners', async (request) =>
-    savePartner(application, parseInput(devPartnerSchema, request.body)),
-  );
 }
