@@ -66,6 +66,7 @@ export class ActivityService {
       orderSql: '"createdAt" DESC, id DESC',
       limit,
       parameters,
+      isPrepared: true,
     });
     return mapPage(toNewestFirstPage(rows, limit), (row) => ({
       ...row,

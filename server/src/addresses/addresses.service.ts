@@ -11,7 +11,7 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { acquireAdvisoryLock, lockRecord } from '../database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
-import { queryRows } from '../database/sql.ts';
+import { prepareStatement, queryRows } from '../database/sql.ts';
 import { locateAddress } from '../geo/locate-address.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
@@ -78,9 +78,9 @@ export class AddressesService {
   ): Promise<AddressSnapshot> {
     const [snapshot] = await queryRows<AddressSnapshot>(
       manager,
-      `SELECT "roadAddress", "unitDetail", lat, lng, "districtCode", "districtName", neighborhood,
+      prepareStatement(`SELECT "roadAddress", "unitDetail", lat, lng, "districtCode", "districtName", neighborhood,
          "isCapital"
-       FROM addresses WHERE id = $1 AND "userId" = $2`,
+       FROM addresses WHERE id = $1 AND "userId" = $2`),
       [addressId, userId],
     );
     if (!snapshot) {

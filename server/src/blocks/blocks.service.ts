@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database/pagination.ts';
-import { queryRows } from '../database/sql.ts';
+import { prepareStatement, queryRows } from '../database/sql.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { UsersService } from '../users/users.service.ts';
 import { UserBlockEntity } from './user-block.entity.ts';
@@ -22,8 +22,8 @@ export class BlocksService {
   async findHiddenUserIds(manager: EntityManager, userId: string): Promise<string[]> {
     const rows = await queryRows<{ id: string }>(
       manager,
-      `SELECT "blockedId" AS id FROM user_blocks WHERE "blockerId" = $1
-       UNION ALL SELECT "blockerId" FROM user_blocks WHERE "blockedId" = $1`,
+      prepareStatement(`SELECT "blockedId" AS id FROM user_blocks WHERE "blockerId" = $1
+       UNION ALL SELECT "blockerId" FROM user_blocks WHERE "blockedId" = $1`),
       [userId],
     );
     return rows.map((row) => row.id);

@@ -17,10 +17,12 @@ const OPEN_JOBS_SQL = `
   FROM carry_out_requests request WHERE ${IS_OPEN_SQL}`;
 
 const OWN_JOBS_SQL = `
-  SELECT ${JOB_COLUMNS_SQL}, quotes."priceKrw" AS "amountKrw",
-    CASE status WHEN 'quoted' THEN 'offered' WHEN 'booked' THEN 'active' ELSE 'finished' END AS state
+  SELECT ${JOB_COLUMNS_SQL}, quotes."priceKrw" AS "amountKrw", 'offered' AS state
   FROM quotes JOIN carry_out_requests request ON request.id = quotes."requestId"
-  WHERE quotes."partnerId" = :partnerId AND (request."partnerId" = :partnerId OR (${IS_OPEN_SQL}))`;
+  WHERE quotes."partnerId" = :partnerId AND ${IS_OPEN_SQL}
+  UNION ALL
+  SELECT ${JOB_COLUMNS_SQL}, "priceKrw", CASE status WHEN 'booked' THEN 'active' ELSE 'finished' END
+  FROM carry_out_requests request WHERE "partnerId" = :partnerId`;
 
 const EARNINGS_SQL = `
   SELECT entry.id, request.id AS "jobId", ${SUMMARY_SQL}, entry."amountKrw",

@@ -7,7 +7,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { decodeNewestFirstCursor, mapPage, toPage } from '../database/pagination.ts';
-import { queryRow, queryRows } from '../database/sql.ts';
+import { prepareStatement, queryRow, queryRows } from '../database/sql.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { PhotosService, selectPhotos } from '../photos/photos.service.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
@@ -127,8 +127,8 @@ export class ChatThreadsService {
   async countUnreadMessages(userId: string): Promise<number> {
     const { count } = await queryRow<{ count: number }>(
       this.dataSource.manager,
-      `SELECT coalesce(sum("lastSequenceNo" - "readSequenceNo"), 0) AS count
-       FROM chat_participants WHERE "userId" = $1 AND "readSequenceNo" < "lastSequenceNo"`,
+      prepareStatement(`SELECT coalesce(sum("lastSequenceNo" - "readSequenceNo"), 0) AS count
+       FROM chat_participants WHERE "userId" = $1 AND "readSequenceNo" < "lastSequenceNo"`),
       [userId],
     );
     return Math.min(count, MAX_UNREAD_COUNT);

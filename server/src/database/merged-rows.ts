@@ -1,17 +1,19 @@
 import type { DataSource } from 'typeorm';
-import { queryRows } from './sql.ts';
+import { prepareStatement, queryRows } from './sql.ts';
 
 interface MergedQuery {
   selectSqls: string[];
   orderSql: string;
   limit: number;
   parameters: Record<string, unknown>;
+  /** See `prepareStatement`. */
+  isPrepared?: boolean;
 }
 
 /** Returns the first `limit + 1` rows of several statements. Each is limited first, so that it can use its index. */
 export async function queryMergedRows<Row>(
   dataSource: DataSource,
-  { selectSqls, orderSql, limit, parameters }: MergedQuery,
+  { selectSqls, orderSql, limit, parameters, isPrepared }: MergedQuery,
 ): Promise<Row[]> {
   if (selectSqls.length === 0) {
     return [];
@@ -22,5 +24,5 @@ export async function queryMergedRows<Row>(
     `SELECT * FROM (${unionSql}) merged ${pageSql}`,
     { ...parameters, rowLimit: limit + 1 },
   );
-  return queryRows<Row>(dataSource.manager, sql, values);
+  return queryRows<Row>(dataSource.manager, isPrepared ? prepareStatement(sql) : sql, values);
 }

@@ -1,6 +1,34 @@
-import { type EntityManager, QueryFailedError } from 'typeorm';
+import type { PoolClient } from 'pg';
+import { type EntityManager, type EntityTarget, QueryFailedError } from 'typeorm';
 
 const UNIQUE_VIOLATION_CODE = '23505';
+
+interface PreparedStatement {
+  name: string;
+  text: string;
+}
+
+const statementsByText = new Map<string, PreparedStatement>();
+
+/**
+ * Makes each connection parse `text` once, and lets it reuse the plan. It suits a hot statement
+ * with few variants of its text and the same best plan for all values. `text` must name its result
+ * columns: with `*`, it would fail after a migration adds a column under a running replica.
+ */
+export function prepareStatement(text: string): PreparedStatement {
+  const statement = statementsByText.get(text) ?? {
+    name: `statement_${statementsByText.size}`,
+    text,
+  };
+  statementsByText.set(text, statement);
+  return statement;
+}
+
+/** The columns of `entity`, in place of `*` in a prepared statement. */
+export function buildColumnsSql(manager: EntityManager, entity: EntityTarget<object>): string {
+  const { columns } = manager.dataSource.getMetadata(entity);
+  return columns.map((column) => `"${column.databaseName}"`).join(', ');
+}
 
 /**
  * Runs one SQL statement and returns its rows. Unlike `manager.query`, it has the same result
@@ -8,13 +36,20 @@ const UNIQUE_VIOLATION_CODE = '23505';
  */
 export async function queryRows<Row>(
   manager: EntityManager,
-  sql: string,
+  sql: string | PreparedStatement,
   parameters: unknown[] = [],
 ): Promise<Row[]> {
   const queryRunner = manager.queryRunner ?? manager.dataSource.createQueryRunner();
   try {
-    const result = await queryRunner.query(sql, parameters, true);
-    return result.records;
+    if (typeof sql === 'string') {
+      return (await queryRunner.query(sql, parameters, true)).records;
+    }
+    // TypeORM cannot name a statement, so this one goes to the driver's connection.
+    const client: PoolClient = await queryRunner.connect();
+    const result = await client.query({ ...sql, values: parameters }).catch((error: Error) => {
+      throw new QueryFailedError(sql.text, parameters, error);
+    });
+    return result.rows;
   } finally {
     if (!manager.queryRunner) {
       await queryRunner.release();
@@ -25,12 +60,14 @@ export async function queryRows<Row>(
 /** Runs a statement that always returns one row, such as an aggregate or INSERT with RETURNING. */
 export async function queryRow<Row>(
   manager: EntityManager,
-  sql: string,
+  sql: string | PreparedStatement,
   parameters: unknown[] = [],
 ): Promise<Row> {
   const [row] = await queryRows<Row>(manager, sql, parameters);
   if (!row) {
-    throw new Error(`expected one row, received none from: ${sql}`);
+    throw new Error(
+      `expected one row, received none from: ${typeof sql === 'string' ? sql : sql.text}`,
+    );
   }
   return row;
 }

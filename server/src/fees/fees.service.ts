@@ -1,10 +1,9 @@
-import type { FeeItem, FeeItemFields, FeeRow } from '@holgabun/contracts/fees';
+import type { FeeItemFields, FeeRow } from '@holgabun/contracts/fees';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
-import { queryRows } from '../database/sql.ts';
+import type { EntityManager } from 'typeorm';
+import { prepareStatement, queryRows } from '../database/sql.ts';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import type { FeeMatcher } from '../dictionary/fee-matching/fee-matcher.ts';
-import { findSeveralFeeGroups } from './fee-keys.ts';
 import { selectFeeRows } from './fee-rows.ts';
 
 export interface FeeItemSnapshot extends FeeItemFields {
@@ -13,10 +12,7 @@ export interface FeeItemSnapshot extends FeeItemFields {
 
 @Injectable()
 export class FeesService {
-  constructor(
-    private readonly dataSource: DataSource,
-    private readonly dictionaryCache: DictionaryCache,
-  ) {}
+  constructor(private readonly dictionaryCache: DictionaryCache) {}
 
   /** The whole table of a district, by item name and then by fee. */
   listRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
@@ -29,17 +25,6 @@ export class FeesService {
     return feeMatcher;
   }
 
-  async listItems(districtCode: string): Promise<FeeItem[]> {
-    const rows = await this.listRows(this.dataSource.manager, districtCode);
-    const feeMatcher = await this.getFeeMatcher();
-    const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(rows)).flat());
-    return rows.map((row) => ({
-      ...row,
-      hasSeveralFees: rowsWithSeveralFees.has(row),
-      ...feeMatcher.describeRow(row),
-    }));
-  }
-
   /** An id that is unknown or belongs to another district is missing from the result. */
   async findItemsById(
     manager: EntityManager,
@@ -48,8 +33,8 @@ export class FeesService {
   ): Promise<Map<string, FeeItemSnapshot>> {
     const items = await queryRows<FeeItemSnapshot>(
       manager,
-      `SELECT id, category, "itemName", "sizeLabel", "feeKrw"
-       FROM fee_items WHERE id = ANY($1) AND "districtCode" = $2`,
+      prepareStatement(`SELECT id, category, "itemName", "sizeLabel", "feeKrw"
+       FROM fee_items WHERE id = ANY($1) AND "districtCode" = $2`),
       [feeItemIds, districtCode],
     );
     return new Map(items.map((item) => [item.id, item]));

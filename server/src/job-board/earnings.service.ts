@@ -46,6 +46,7 @@ export class EarningsService {
       orderSql: 'date DESC, id DESC',
       limit,
       parameters: { ...parameters, cursorValues },
+      isPrepared: true,
     });
     return toPage(rows, limit, (row) => [row.date, row.id]);
   }

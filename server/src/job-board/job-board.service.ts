@@ -101,6 +101,7 @@ export class JobBoardService {
       orderSql: `"sortDate" ${direction}, id ${direction}`,
       limit,
       parameters: { partnerId: partner.id, now: this.clock.now(), state, cursorValues },
+      isPrepared: true,
     });
     return this.toJobPage(toPage(rows, limit, (row) => [row.sortDate, row.id]));
   }

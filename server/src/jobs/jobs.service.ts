@@ -5,7 +5,7 @@ import type { EntityManager } from 'typeorm';
 import type { z } from 'zod';
 import { Config } from '../config/config.ts';
 import { createPool } from '../database/database-options.ts';
-import { queryRows } from '../database/sql.ts';
+import { prepareStatement, queryRows } from '../database/sql.ts';
 import { workerLogger } from '../logging/worker-logger.ts';
 import { runWorkerUntilAborted } from './worker.ts';
 
@@ -56,10 +56,11 @@ export class JobsService implements OnModuleDestroy {
     job: QueuedJob<Payload>,
     payload: Payload,
   ): Promise<void> {
-    await queryRows(manager, 'SELECT id FROM graphile_worker.add_job($1, $2::json)', [
-      job.name,
-      JSON.stringify(payload),
-    ]);
+    await queryRows(
+      manager,
+      prepareStatement('SELECT id FROM graphile_worker.add_job($1, $2::json)'),
+      [job.name, JSON.stringify(payload)],
+    );
   }
 
   getWorkerOptions(): RunnerOptions {

@@ -10,7 +10,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
-import { queryRow, queryRows } from '../database/sql.ts';
+import { prepareStatement, queryRow, queryRows } from '../database/sql.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import type { PersonalDataProvider } from '../personal-data/personal-data-provider.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
@@ -65,9 +65,9 @@ export class NotificationsService implements PersonalDataProvider {
   async countUnreadNotifications(userId: string): Promise<number> {
     const { count } = await queryRow<{ count: number }>(
       this.dataSource.manager,
-      `SELECT count(*) FROM (
+      prepareStatement(`SELECT count(*) FROM (
          SELECT 1 FROM notifications WHERE "userId" = $1 AND "readAt" IS NULL LIMIT $2
-       ) unread`,
+       ) unread`),
       [userId, MAX_UNREAD_COUNT],
     );
     return count;

@@ -9,7 +9,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../addresses/addresses.service.ts';
 import { Clock } from '../clock/clock.ts';
-import { queryRow } from '../database/sql.ts';
+import { buildColumnsSql, prepareStatement, queryRow } from '../database/sql.ts';
 import type { FeeMatcher } from '../dictionary/fee-matching/fee-matcher.ts';
 import { FeesService } from '../fees/fees.service.ts';
 import { ApiError, FieldRuleError } from '../http/api-error.ts';
@@ -68,10 +68,10 @@ export class OrderCreationService {
 
     const order = await queryRow<OrderEntity>(
       manager,
-      `INSERT INTO orders (id, "userId", "addressId", address, "districtCode", items, "totalKrw",
+      prepareStatement(`INSERT INTO orders (id, "userId", "addressId", address, "districtCode", items, "totalKrw",
          "putOutDate", "putOutLocation", status, "createdAt")
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, 'pending_payment', $10)
-       RETURNING *`,
+       RETURNING ${buildColumnsSql(manager, OrderEntity)}`),
       [
         id,
         userId,

@@ -6,7 +6,7 @@ import {
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
-import { queryRow, queryRows } from '../database/sql.ts';
+import { buildColumnsSql, prepareStatement, queryRow, queryRows } from '../database/sql.ts';
 import {
   type Payable,
   type PayableHandler,
@@ -17,7 +17,7 @@ import { SmsService } from '../sms/sms.service.ts';
 import { StatusHistoryService, SYSTEM_ACTOR } from '../status-history/status-history.service.ts';
 import { isExpired } from './order-deadlines.ts';
 import { OrderStatusService } from './order-status.service.ts';
-import type { OrderEntity } from './order.entity.ts';
+import { OrderEntity } from './order.entity.ts';
 
 // The multiplier is coprime with 10, so the first 10^8 sequence values give distinct serials,
 // and neighbouring orders differ in many digits: a miswritten digit does not name the next order.
@@ -45,7 +45,9 @@ export class OrderPaymentsService implements PayableHandler, OnModuleInit {
   async lockPayable(manager: EntityManager, orderRef: string): Promise<Payable | null> {
     const [order] = await queryRows<OrderEntity>(
       manager,
-      'SELECT * FROM orders WHERE id = $1 FOR UPDATE',
+      prepareStatement(
+        `SELECT ${buildColumnsSql(manager, OrderEntity)} FROM orders WHERE id = $1 FOR UPDATE`,
+      ),
       [orderRef],
     );
     if (!order || isExpired(order, this.clock.now())) {
@@ -74,8 +76,8 @@ export class OrderPaymentsService implements PayableHandler, OnModuleInit {
   ): Promise<void> {
     const { reservationNo } = await queryRow<{ reservationNo: string }>(
       manager,
-      `UPDATE orders SET status = 'paid', "paymentId" = $2, "reservationNo" = $3 || ${NEXT_SERIAL_SQL}
-       WHERE id = $1 RETURNING "reservationNo"`,
+      prepareStatement(`UPDATE orders SET status = 'paid', "paymentId" = $2, "reservationNo" = $3 || ${NEXT_SERIAL_SQL}
+       WHERE id = $1 RETURNING "reservationNo"`),
       [order.id, paymentId, getDistrictPrefix(order.districtCode)],
     );
     await this.statusHistory.recordChange(manager, [order.id], {

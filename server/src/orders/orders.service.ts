@@ -5,7 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database/pagination.ts';
-import { queryRows } from '../database/sql.ts';
+import { buildColumnsSql, prepareStatement, queryRows } from '../database/sql.ts';
 import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
@@ -28,12 +28,13 @@ export class OrdersService {
 
   async listOrders(userId: string, { cursor, limit }: PageQuery): Promise<Page<Order>> {
     const now = this.clock.now();
+    const { manager } = this.dataSource;
     const rows = await queryRows<OrderEntity>(
-      this.dataSource.manager,
-      `SELECT * FROM orders
+      manager,
+      prepareStatement(`SELECT ${buildColumnsSql(manager, OrderEntity)} FROM orders
        WHERE "userId" = $1 AND (status <> 'pending_payment' OR "createdAt" > $2)
          AND ("createdAt", id) < ($3, $4)
-       ORDER BY "createdAt" DESC, id DESC LIMIT $5`,
+       ORDER BY "createdAt" DESC, id DESC LIMIT $5`),
       [userId, getUnpaidCutoff(now), ...decodeNewestFirstCursor(cursor), limit + 1],
     );
     return mapPage(toNewestFirstPage(rows, limit), (order) => toOrder(order, now));

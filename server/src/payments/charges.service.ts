@@ -1,7 +1,7 @@
 import { addDuration, MINUTE_MS } from '@holgabun/contracts/seoul-time';
 import { Injectable, Logger } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { queryRows } from '../database/sql.ts';
+import { buildColumnsSql, prepareStatement, queryRows } from '../database/sql.ts';
 import { RealtimeService } from '../realtime/realtime.service.ts';
 import { PayableRegistry } from './payable-registry.service.ts';
 import { PaymentEntity } from './payment.entity.ts';
@@ -93,8 +93,8 @@ export class ChargesService {
     // The status condition lets only one of several concurrent results take effect.
     const [payment] = await queryRows<PaymentEntity>(
       manager,
-      `UPDATE payments SET status = $2, "providerRef" = $3, "checkoutUrl" = $4
-       WHERE id = $1 AND status = 'pending' RETURNING *`,
+      prepareStatement(`UPDATE payments SET status = $2, "providerRef" = $3, "checkoutUrl" = $4
+       WHERE id = $1 AND status = 'pending' RETURNING ${buildColumnsSql(manager, PaymentEntity)}`),
       [
         id,
         charge.status,

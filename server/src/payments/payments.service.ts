@@ -10,7 +10,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { findNewestFirstPage, mapPage } from '../database/pagination.ts';
-import { queryRows } from '../database/sql.ts';
+import { buildColumnsSql, prepareStatement, queryRows } from '../database/sql.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { ChargesService } from './charges.service.ts';
@@ -82,10 +82,10 @@ export class PaymentsService {
     }
     const [payment] = await queryRows<PaymentEntity>(
       manager,
-      `INSERT INTO payments (id, "userId", "orderRef", "payableType", "amountKrw", status, "createdAt")
+      prepareStatement(`INSERT INTO payments (id, "userId", "orderRef", "payableType", "amountKrw", status, "createdAt")
        VALUES ($1, $2, $3, $4, $5, 'pending', $6)
        ON CONFLICT ("orderRef") WHERE status = 'pending' DO NOTHING
-       RETURNING *`,
+       RETURNING ${buildColumnsSql(manager, PaymentEntity)}`),
       [id, userId, orderRef, payableType, amountKrw, this.clock.now()],
     );
     return payment ?? this.getPendingPayment(manager, request);

@@ -64,7 +64,8 @@ export class PayoutsService {
     if (!payout || !isPayoutOutstanding(payout)) {
       throw new NotFoundError('outstanding payout', id);
     }
-    return { bankAccount: await this.users.findUnmaskedBankAccount(manager, payout.userId) };
+    const bankAccounts = await this.users.findUnmaskedBankAccounts(manager, [payout.userId]);
+    return { bankAccount: bankAccounts.get(payout.userId) ?? null };
   }
 
   recordTransfer(userId: string, id: string): Promise<Payout> {

@@ -3,7 +3,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { generateToken, hashToken } from '../crypto/tokens.ts';
-import { queryRows } from '../database/sql.ts';
+import { prepareStatement, queryRows } from '../database/sql.ts';
 import { JobsService } from '../jobs/jobs.service.ts';
 import type { PersonalDataProvider } from '../personal-data/personal-data-provider.ts';
 import { SessionEntity } from './session.entity.ts';
@@ -38,7 +38,7 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
   async findUserId(token: string): Promise<string | null> {
     const [session] = await queryRows<Pick<SessionEntity, 'userId'>>(
       this.dataSource.manager,
-      'SELECT "userId" FROM sessions WHERE "tokenHash" = $1 AND "expiresAt" > $2',
+      prepareStatement('SELECT "userId" FROM sessions WHERE "tokenHash" = $1 AND "expiresAt" > $2'),
       [hashToken(token), this.clock.now()],
     );
     return session?.userId ?? null;

@@ -34,10 +34,9 @@ function getMetersPerLngDegree(lat: number): number {
 /** A planar approximation, which is within 5 m of the great-circle distance at 10 km. */
 export function getCellDistanceMeters(origin: GeoPoint, cellId: number): number {
   const { lat, lng } = getCellCenter(cellId);
-  return Math.hypot(
-    (lat - origin.lat) * METERS_PER_LAT_DEGREE,
-    (lng - origin.lng) * getMetersPerLngDegree(origin.lat),
-  );
+  const northMeters = (lat - origin.lat) * METERS_PER_LAT_DEGREE;
+  const eastMeters = (lng - origin.lng) * getMetersPerLngDegree(origin.lat);
+  return Math.sqrt(northMeters * northMeters + eastMeters * eastMeters);
 }
 
 /** Returns the ids of the cells whose center is within `radiusMeters` of `origin`, nearest first. */

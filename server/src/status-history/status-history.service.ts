@@ -2,7 +2,7 @@ import type { ActorType, StatusChange } from '@holgabun/contracts/status-history
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, IsNull, Not } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
-import { queryRows } from '../database/sql.ts';
+import { prepareStatement, queryRows } from '../database/sql.ts';
 import type { PersonalDataProvider } from '../personal-data/personal-data-provider.ts';
 import { StatusChangeEntity } from './status-change.entity.ts';
 
@@ -35,8 +35,8 @@ export class StatusHistoryService implements PersonalDataProvider {
     const { status, actor, reason, occurredAt = this.clock.now() } = change;
     await queryRows(
       manager,
-      `INSERT INTO status_changes ("recordId", status, "actorType", "actorId", reason, "createdAt")
-       SELECT unnest($1::uuid[]), $2, $3, $4, $5, $6`,
+      prepareStatement(`INSERT INTO status_changes ("recordId", status, "actorType", "actorId", reason, "createdAt")
+       SELECT unnest($1::uuid[]), $2, $3, $4, $5, $6`),
       [recordIds, status, actor.type, actor.id, reason, occurredAt],
     );
   }

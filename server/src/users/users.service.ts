@@ -13,10 +13,10 @@ import {
   type UserRole,
 } from '@holgabun/contracts/users';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, IsNull } from 'typeorm';
+import { Any, DataSource, type EntityManager, IsNull, Not } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { EncryptionService } from '../crypto/encryption.service.ts';
-import { queryRow, queryRows } from '../database/sql.ts';
+import { buildColumnsSql, prepareStatement, queryRow, queryRows } from '../database/sql.ts';
 import { UserEntity } from './user.entity.ts';
 
 type Contact = Pick<UserEntity, 'displayName' | 'phone'>;
@@ -43,7 +43,10 @@ export class UsersService {
   }
 
   async getUser(manager: EntityManager, userId: string): Promise<User> {
-    return this.toUser(await manager.findOneByOrFail(UserEntity, { id: userId }));
+    const statement = prepareStatement(
+      `SELECT ${buildColumnsSql(manager, UserEntity)} FROM users WHERE id = $1`,
+    );
+    return this.toUser(await queryRow<UserEntity>(manager, statement, [userId]));
   }
 
   async findUserIdByPhone(manager: EntityManager, phone: string): Promise<string | null> {
@@ -72,11 +75,16 @@ export class UsersService {
     return this.encryption.decryptText(encryptedTaxId);
   }
 
-  async findUnmaskedBankAccount(
+  /** A user without a bank account is left out. */
+  async findUnmaskedBankAccounts(
     manager: EntityManager,
-    userId: string,
-  ): Promise<BankAccount | null> {
-    return this.decryptBankAccount(await manager.findOneByOrFail(UserEntity, { id: userId }));
+    userIds: string[],
+  ): Promise<Map<string, BankAccount | null>> {
+    const users = await manager.findBy(UserEntity, {
+      id: Any(userIds),
+      encryptedBankAccount: Not(IsNull()),
+    });
+    return new Map(users.map((user) => [user.id, this.decryptBankAccount(user)]));
   }
 
   completeOnboarding(userId: string, { displayName, role }: OnboardingRequest): Promise<User> {

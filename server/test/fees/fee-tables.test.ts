@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { createFeeItem, formatFeeRows } from '../support/fees.ts';
-import { createTestContext } from '../support/test-context.ts';
+import { createTestContext, startReplica } from '../support/test-context.ts';
 
 const testContext = createTestContext();
 const GANGNAM = { districtCode: '11680' };
@@ -72,6 +72,41 @@ describe('GET /fee-items', () => {
       .get('/fee-items', GANGNAM);
 
     expect(formatFeeRows(response.body.items)).toEqual(['가구류|쇼파|3인용|8000']);
+  });
+
+  it('shows an edit at once on a replica that has served the table', async () => {
+    const feeItem = await createFeeItem(testContext);
+    const replicaResident = await createResident(await startReplica(testContext));
+    await listItems(replicaResident, '/fee-items', GANGNAM);
+
+    await operator.apiClient.patch(`/operator/fee-items/${feeItem.id}`, { feeKrw: 8000 });
+
+    const items = await listItems(replicaResident, '/fee-items', GANGNAM);
+    expect(formatFeeRows(items)).toEqual(['가구류|쇼파|3인용|8000']);
+  });
+
+  it('drops a deleted item from a table that it has served', async () => {
+    await createFeeItem(testContext, { itemName: '의자' });
+    const feeItem = await createFeeItem(testContext);
+    await listGangnamItems();
+
+    await operator.apiClient.delete(`/operator/fee-items/${feeItem.id}`);
+
+    expect(await listGangnamItems()).toMatchObject([{ itemName: '의자' }]);
+  });
+
+  it('applies a dictionary edit to a table that it has served', async () => {
+    await createFeeItem(testContext, { itemName: '똠방틀' });
+    await listGangnamItems();
+
+    await operator.apiClient.post('/operator/dictionary-entries', {
+      name: '똠방틀',
+      englishName: 'Drying frame',
+      wasteType: 'bulky',
+      method: '신고 후 내놓아요.',
+    });
+
+    expect(await listGangnamItems()).toMatchObject([{ englishName: 'Drying frame' }]);
   });
 });
 

@@ -60,20 +60,20 @@ export class SettlementsService {
       `${BALANCES_SQL} WHERE "amountKrw" > 0 ORDER BY "businessName"`,
       [this.clock.now()],
     );
-    const transfers: Transfer[] = [];
-    for (const { userId, ...balance } of rows) {
-      transfers.push({
-        ...balance,
-        bankAccount: await this.users.findUnmaskedBankAccount(manager, userId),
-      });
-    }
+    const bankAccounts = await this.users.findUnmaskedBankAccounts(
+      manager,
+      rows.map((row) => row.userId),
+    );
     await this.auditLog.recordAction(manager, {
       operatorId,
       action: 'export',
       targetType: 'settlement',
       details: { rowCount: rows.length },
     });
-    return transfers;
+    return rows.map(({ userId, ...balance }) => ({
+      ...balance,
+      bankAccount: bankAccounts.get(userId) ?? null,
+    }));
   }
 
   async listSettlements(query: PageQuery): Promise<Page<Settlement>> {
