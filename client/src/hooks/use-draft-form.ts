@@ -13,8 +13,11 @@ import {
 } from '../store/drafts';
 import { useZodForm, type ZodForm, type ZodFormOptions } from './use-zod-form';
 
-interface DraftFormOptions<Input extends FieldValues, Output>
-  extends ZodFormOptions<Input, Output>, DraftDefinition<NoInfer<Partial<Input>>> {
+interface DraftFormOptions<Input extends FieldValues, Output> extends ZodFormOptions<
+  Input,
+  Output
+> {
+  draft: DraftDefinition<NoInfer<Partial<Input>>>;
   /** Maps what `useOpenPrefilledForm` was given to this form's fields. Undefined values are ignored. */
   applyPrefill?: (prefill: Prefill) => NoInfer<Partial<Input>>;
 }
@@ -41,13 +44,14 @@ function hasUserInput(values: FieldValues, defaultValues: FieldValues): boolean 
 export function useDraftForm<Input extends FieldValues, Output>(
   options: DraftFormOptions<Input, Output>,
 ): DraftForm<Input, Output> {
-  const { name, version, schema, applyPrefill } = options;
+  const { schema, applyPrefill } = options;
   const store = useAccountStore();
   const isClearedRef = useRef(false);
+  const [draft] = useState(options.draft);
   const [defaultValues] = useState(() => options.defaultValues);
-  const [prefill] = useState(() => readPrefill(store, name));
+  const [prefill] = useState(() => readPrefill(store, draft.name));
   const [initialValues] = useState(() =>
-    prefill ? omitUndefined(applyPrefill?.(prefill)) : readDraft(store, options),
+    prefill ? omitUndefined(applyPrefill?.(prefill)) : readDraft(store, draft),
   );
   const form = useZodForm({ schema, defaultValues: { ...defaultValues, ...initialValues } });
   const { getValues, subscribe } = form;
@@ -55,19 +59,19 @@ export function useDraftForm<Input extends FieldValues, Output>(
   useEffect(() => {
     function saveDraft(): void {
       if (!isClearedRef.current && hasUserInput(getValues(), defaultValues)) {
-        writeDraft(store, name, version, getValues());
+        writeDraft(store, draft, getValues());
       } else {
-        deleteDraft(store, name);
+        deleteDraft(store, draft.name);
       }
     }
     saveDraft();
-    writePrefill(store, name, undefined);
+    writePrefill(store, draft.name, undefined);
     return subscribe({ formState: { values: true }, callback: saveDraft });
-  }, [defaultValues, getValues, name, store, subscribe, version]);
+  }, [defaultValues, draft, getValues, store, subscribe]);
 
   function clearDraft(): void {
     isClearedRef.current = true;
-    deleteDraft(store, name);
+    deleteDraft(store, draft.name);
   }
 
   return { form, clearDraft, prefill };

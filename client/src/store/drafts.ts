@@ -2,13 +2,20 @@ import { type Photo, photoSchema } from '@holgabun/contracts/photos';
 import { z } from 'zod';
 import { type AccountStore, readStoredValue, writeStoredValue } from './account-store';
 
+type DraftMigration = (values: Record<string, unknown>) => Record<string, unknown>;
+
 export interface DraftDefinition<Values> {
   name: string;
-  /** Raise it when a field changes its meaning. A draft of another version is ignored. */
-  version: number;
   /** The shape of unfinished values, without the rules that a submission must pass. */
-  draftSchema: z.ZodType<Values>;
+  schema: z.ZodType<Values>;
+  /** The first converts version 1 to 2, the second 2 to 3. Adding one raises the version. */
+  migrations?: readonly DraftMigration[];
 }
+
+const storedDraftSchema = z.object({
+  version: z.int().positive(),
+  values: z.record(z.string(), z.unknown()),
+});
 
 /** What one screen knows about an item when it opens another service's form. */
 export interface Prefill {
@@ -35,12 +42,26 @@ const prefillSchema: z.ZodType<Prefill> = z
   })
   .partial();
 
+/** For a form that keeps a separate draft for each record. */
+export function getRecordDraft<Values>(
+  definition: DraftDefinition<Values>,
+  recordId: string,
+): DraftDefinition<Values> {
+  return { ...definition, name: `${definition.name}/${recordId}` };
+}
+
 export function readDraft<Values>(
   store: AccountStore,
-  { name, version, draftSchema }: DraftDefinition<Values>,
+  { name, schema, migrations = [] }: DraftDefinition<Values>,
 ): Values | undefined {
-  const schema = z.object({ version: z.literal(version), values: draftSchema });
-  return readStoredValue(store, `draft/${name}`, schema)?.values;
+  const storedDraft = readStoredValue(store, `draft/${name}`, storedDraftSchema);
+  if (!storedDraft) {
+    return undefined;
+  }
+  const migratedValues = migrations
+    .slice(storedDraft.version - 1)
+    .reduce((values, migrateValues) => migrateValues(values), storedDraft.values);
+  return schema.safeParse(migratedValues).data;
 }
 
 export function hasDraft(store: AccountStore, name: string): boolean {
@@ -49,11 +70,10 @@ export function hasDraft(store: AccountStore, name: string): boolean {
 
 export function writeDraft(
   store: AccountStore,
-  name: string,
-  version: number,
+  { name, migrations = [] }: DraftDefinition<unknown>,
   values: unknown,
 ): void {
-  writeStoredValue(store, `draft/${name}`, { version, values });
+  writeStoredValue(store, `draft/${name}`, { version: migrations.length + 1, values });
 }
 
 export function deleteDraft(store: AccountStore, name: string): void {

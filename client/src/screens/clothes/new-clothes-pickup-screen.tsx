@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { AddressField } from '../../components/addresses/address-field';
 import { IntermediaryNotice } from '../../components/partners/intermediary-notice';
 import { JobStatusPanel } from '../../components/partners/job-status-panel';
@@ -19,14 +18,8 @@ import { useFormSteps } from '../../hooks/use-form-steps';
 import { useServiceSettings } from '../../hooks/use-service-settings';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { formatMoney } from '../../localization/formatters';
+import { CLOTHES_PICKUP_DRAFT } from '../../store/draft-definitions';
 import { PayoutEstimate } from './payout-estimate';
-
-const draftSchema = z.object({
-  bags: z.number(),
-  estKg: z.string(),
-  addressId: z.string(),
-  pickupDate: z.string(),
-});
 
 const STEP_FIELDS = [
   ['bags', 'estKg'],
@@ -38,9 +31,7 @@ export function NewClothesPickupScreen(): ReactNode {
   const settingsQuery = useServiceSettings();
   const createMutation = useCreateClothesPickup();
   const { form, clearDraft } = useDraftForm({
-    name: 'clothes_pickup',
-    version: 1,
-    draftSchema,
+    draft: CLOTHES_PICKUP_DRAFT,
     schema: createClothesPickupRequestSchema,
     defaultValues: { bags: 1, estKg: '', addressId: '', pickupDate: '' },
     applyPrefill: ({ addressId, date }) => ({ addressId, pickupDate: date }),

@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { JobStatusPanel } from '../../components/partners/job-status-panel';
 import { PhotoField } from '../../components/photos/photo-field';
 import { FormTextField, QueryBoundary, Screen, SubmitButton } from '../../components/ui';
@@ -15,13 +14,14 @@ import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
 import { useRouteId } from '../../hooks/use-route-id';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { formatMoney, formatWeight } from '../../localization/formatters';
+import { WEIGHING_DRAFT } from '../../store/draft-definitions';
 import { draftPhotosSchema } from '../../store/draft-photos';
+import { getRecordDraft } from '../../store/drafts';
 import { PayoutEstimate } from './payout-estimate';
 
 const schema = weighClothesRequestSchema
   .omit({ photoIds: true })
   .extend({ photos: draftPhotosSchema });
-const draftSchema = z.object({ actualKg: z.string(), photos: draftPhotosSchema });
 
 export function WeighingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,9 +31,7 @@ export function WeighingScreen(): ReactNode {
   const confirm = useConfirm();
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
-    name: `weighing/${id}`,
-    version: 1,
-    draftSchema,
+    draft: getRecordDraft(WEIGHING_DRAFT, id),
     schema,
     defaultValues: { actualKg: '', photos: [] },
   });

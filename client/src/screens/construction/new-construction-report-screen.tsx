@@ -9,7 +9,8 @@ import { useDraftForm } from '../../hooks/use-draft-form';
 import { useFormSteps } from '../../hooks/use-form-steps';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { getErrorCodeText } from '../../localization/messages';
-import { EMPTY_REPORT, REPORT_DRAFT, reportFormSchema } from './report-form';
+import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions';
+import { EMPTY_REPORT, reportFormSchema } from './report-form';
 import { SiteStep } from './site-step';
 import { TransportStep } from './transport-step';
 import { WasteStep } from './waste-step';
@@ -23,7 +24,7 @@ const STEP_FIELDS = [
 export function NewConstructionReportScreen(): ReactNode {
   const { t } = useTranslation();
   const { form, clearDraft } = useDraftForm({
-    ...REPORT_DRAFT,
+    draft: CONSTRUCTION_REPORT_DRAFT,
     schema: reportFormSchema,
     defaultValues: EMPTY_REPORT,
   });

@@ -7,8 +7,9 @@ import { Button } from '../../components/ui';
 import { useAccountStore } from '../../context/auth-context';
 import { useAddresses } from '../../hooks/use-addresses';
 import { useConfirmDraftReplacement } from '../../hooks/use-confirm-draft-replacement';
+import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions';
 import { writeDraft } from '../../store/drafts';
-import { REPORT_DRAFT, type ReportFormValues } from './report-form';
+import type { ReportFormValues } from './report-form';
 
 function toFormValues(report: ConstructionReport, addressId: string): ReportFormValues {
   const { startDate, endDate, wasteTypes, transportMethod } = report;
@@ -32,9 +33,8 @@ export function RefileButton({ report }: { report: ConstructionReport }): ReactN
   const site = addresses.find((address) => formatFullAddress(address) === report.siteAddress);
 
   async function openForm(): Promise<void> {
-    const { name, version } = REPORT_DRAFT;
-    if (await confirmReplacement(name)) {
-      writeDraft(store, name, version, toFormValues(report, site?.id ?? ''));
+    if (await confirmReplacement(CONSTRUCTION_REPORT_DRAFT.name)) {
+      writeDraft(store, CONSTRUCTION_REPORT_DRAFT, toFormValues(report, site?.id ?? ''));
     }
     router.push('/construction-reports/new');
   }

@@ -3,15 +3,10 @@ import {
   createConstructionReportRequestSchema,
   workPeriodSchema,
 } from '@holgabun/contracts/construction';
-import {
-  CONSTRUCTION_WASTE_TYPES,
-  isReportableWeight,
-  TRANSPORT_METHODS,
-} from '@holgabun/contracts/construction-rules';
+import { isReportableWeight } from '@holgabun/contracts/construction-rules';
 import { describeIssue } from '@holgabun/contracts/errors';
 import { z } from 'zod';
 import type { ZodForm } from '../../hooks/use-zod-form';
-import type { DraftDefinition } from '../../store/drafts';
 
 export type ReportFormValues = z.input<typeof createConstructionReportRequestSchema>;
 
@@ -38,18 +33,4 @@ export const EMPTY_REPORT: ReportFormValues = {
   weightKg: '',
   transportMethod: 'hauler',
   vehicleNo: '',
-};
-
-export const REPORT_DRAFT: DraftDefinition<ReportFormValues> = {
-  name: 'construction_report',
-  version: 1,
-  draftSchema: z.object({
-    addressId: z.string(),
-    startDate: z.string(),
-    endDate: z.string(),
-    wasteTypes: z.array(z.enum(CONSTRUCTION_WASTE_TYPES)),
-    weightKg: z.string(),
-    transportMethod: z.enum(TRANSPORT_METHODS),
-    vehicleNo: z.string(),
-  }),
 };

@@ -3,15 +3,9 @@ import { createDonationRequestSchema } from '@holgabun/contracts/donations';
 import { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../hooks/use-draft-form';
 import type { ZodForm } from '../../hooks/use-zod-form';
+import { DONATION_DRAFT } from '../../store/draft-definitions';
 
 const schema = createDonationRequestSchema.omit({ isReceiptRequested: true, donorName: true });
-
-const draftSchema = z.object({
-  kind: z.enum(DONATION_KINDS),
-  boxes: z.number(),
-  addressId: z.string(),
-  pickupDate: z.string(),
-});
 
 type DonationFormInput = z.input<typeof schema>;
 type DonationFormOutput = z.output<typeof schema>;
@@ -24,9 +18,7 @@ export const DONATION_STEP_FIELDS = [
 
 export function useDonationForm(): DraftForm<DonationFormInput, DonationFormOutput> {
   return useDraftForm({
-    name: 'donation',
-    version: 1,
-    draftSchema,
+    draft: DONATION_DRAFT,
     schema,
     defaultValues: { kind: 'clothes', boxes: 1, addressId: '', pickupDate: '' },
     applyPrefill: ({ donationKind, addressId, date }) => ({

@@ -4,23 +4,19 @@ import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { FormTextField, QueryBoundary, Screen, SubmitButton } from '../../components/ui';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { usePartnerAccount, useUpdateCoverage } from '../../hooks/use-partners';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
+import { PARTNER_COVERAGE_DRAFT } from '../../store/draft-definitions';
 import { goBack } from '../../utils/navigation';
 import { RegionField } from './region-field';
-
-const draftSchema = z.object({ regions: z.array(z.string()), introduction: z.string() });
 
 function CoverageForm({ partner }: { partner: Partner }): ReactNode {
   const { t } = useTranslation();
   const updateMutation = useUpdateCoverage();
   const { form, clearDraft } = useDraftForm({
-    name: 'partner_coverage',
-    version: 1,
-    draftSchema,
+    draft: PARTNER_COVERAGE_DRAFT,
     schema: partnerCoverageSchema,
     defaultValues: { regions: partner.regions, introduction: partner.introduction },
   });

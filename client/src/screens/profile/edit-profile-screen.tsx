@@ -2,7 +2,6 @@ import { MAX_DISPLAY_NAME_LENGTH, updateUserRequestSchema } from '@holgabun/cont
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { RoleField } from '../../components/role-field';
 import { FormTextField, Screen, SubmitButton } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
@@ -10,19 +9,17 @@ import { useDraftForm } from '../../hooks/use-draft-form';
 import { useUpdateProfile } from '../../hooks/use-profile';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { showSuccessToast } from '../../services/feedback';
+import { PROFILE_DRAFT } from '../../store/draft-definitions';
 import { goBack } from '../../utils/navigation';
 
 const profileSchema = updateUserRequestSchema.pick({ displayName: true, role: true });
-const draftSchema = profileSchema.extend({ displayName: z.string() });
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { displayName, role } = useCurrentUser();
   const updateMutation = useUpdateProfile();
   const { form, clearDraft } = useDraftForm({
-    name: 'profile',
-    version: 1,
-    draftSchema,
+    draft: PROFILE_DRAFT,
     schema: profileSchema,
     defaultValues: { displayName, role: role === 'partner' ? undefined : role },
   });

@@ -1,23 +1,14 @@
-import { SALE_CATEGORIES, SALE_CONDITIONS } from '@holgabun/contracts/sale-rules';
+import { SALE_CATEGORIES } from '@holgabun/contracts/sale-rules';
 import { createSaleListingRequestSchema } from '@holgabun/contracts/sales';
 import { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../hooks/use-draft-form';
 import type { ZodForm } from '../../hooks/use-zod-form';
-import { draftPhotosSchema, requiredDraftPhotosSchema } from '../../store/draft-photos';
+import { SALE_LISTING_DRAFT } from '../../store/draft-definitions';
+import { requiredDraftPhotosSchema } from '../../store/draft-photos';
 
 const schema = createSaleListingRequestSchema
   .omit({ photoIds: true })
   .extend({ photos: requiredDraftPhotosSchema });
-
-const draftSchema = z.object({
-  category: z.enum(SALE_CATEGORIES).optional(),
-  brand: z.string(),
-  ageYears: z.string(),
-  condition: z.enum(SALE_CONDITIONS).optional(),
-  description: z.string(),
-  photos: draftPhotosSchema,
-  addressId: z.string(),
-});
 
 type SaleFormInput = z.input<typeof schema>;
 type SaleFormOutput = z.output<typeof schema>;
@@ -31,9 +22,7 @@ export const SALE_STEP_FIELDS: (keyof SaleFormInput)[][] = [
 
 export function useSaleForm(): DraftForm<SaleFormInput, SaleFormOutput> {
   return useDraftForm({
-    name: 'sale_listing',
-    version: 1,
-    draftSchema,
+    draft: SALE_LISTING_DRAFT,
     schema,
     defaultValues: { brand: '', ageYears: '', description: '', photos: [], addressId: '' },
     applyPrefill: ({ saleCategory, description, photos, addressId }) => ({

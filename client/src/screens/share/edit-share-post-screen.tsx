@@ -6,6 +6,8 @@ import { updateSharePost } from '../../api/share';
 import { QueryBoundary, Screen } from '../../components/ui';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useSharePost } from '../../hooks/use-share';
+import { SHARE_POST_DRAFT } from '../../store/draft-definitions';
+import { getRecordDraft } from '../../store/drafts';
 import { goBack } from '../../utils/navigation';
 import { PostForm } from './post-form';
 import type { PostDraft } from './post-form-schema';
@@ -37,7 +39,7 @@ export function EditSharePostScreen(): ReactNode {
   return (
     <PostForm
       mode="edit"
-      draftName={`share_post/${id}`}
+      draft={getRecordDraft(SHARE_POST_DRAFT, id)}
       defaultValues={toPostDraft(query.data)}
       savePost={(changes) => updateSharePost(id, changes)}
       onSaved={goBack}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { createSharePost } from '../../api/share';
 import { useSeoulToday } from '../../hooks/use-server-now';
+import { SHARE_POST_DRAFT } from '../../store/draft-definitions';
 import { getRecordHref } from '../../utils/record-links';
 import { PostForm } from './post-form';
 
@@ -13,7 +14,7 @@ export function NewSharePostScreen(): ReactNode {
   return (
     <PostForm
       mode="create"
-      draftName="share_post"
+      draft={SHARE_POST_DRAFT}
       defaultValues={{
         photos: [],
         title: '',

@@ -1,25 +1,16 @@
 import { describeIssue } from '@holgabun/contracts/errors';
-import { calendarDateSchema } from '@holgabun/contracts/fields';
 import { toSeoulInstant } from '@holgabun/contracts/seoul-time';
 import { createSharePostRequestSchema } from '@holgabun/contracts/share-posts';
 import { findAvailableUntilErrorCode, MAX_AVAILABLE_DAYS } from '@holgabun/contracts/share-rules';
 import { z } from 'zod';
-import { draftPhotosSchema } from '../../store/draft-photos';
+import { SHARE_POST_DRAFT } from '../../store/draft-definitions';
 import { getServerNow } from '../../store/server-time';
 
 const { title, description, addressId } = createSharePostRequestSchema.shape;
 
-export const postDraftSchema = z.object({
-  photos: draftPhotosSchema,
-  title: z.string(),
-  description: z.string(),
-  addressId: z.string(),
-  endDate: calendarDateSchema,
-  endTime: z.iso.time(),
-});
-export type PostDraft = z.infer<typeof postDraftSchema>;
+export type PostDraft = z.infer<typeof SHARE_POST_DRAFT.schema>;
 
-export const postFormSchema = postDraftSchema
+export const postFormSchema = SHARE_POST_DRAFT.schema
   .extend({ title, description: description.unwrap(), addressId })
   .transform(({ endDate, endTime, ...fields }, context) => {
     const availableUntil = toSeoulInstant(endDate, endTime);

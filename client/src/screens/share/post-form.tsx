@@ -13,12 +13,13 @@ import { useDraftForm } from '../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
 import { SHARE_QUERY_ROOTS } from '../../hooks/use-share';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
+import type { DraftDefinition } from '../../store/drafts';
 import { PickupWindowFields } from './pickup-window-fields';
-import { type PostDraft, postDraftSchema, postFormSchema } from './post-form-schema';
+import { type PostDraft, postFormSchema } from './post-form-schema';
 
 interface PostFormProps {
   mode: 'create' | 'edit';
-  draftName: string;
+  draft: DraftDefinition<PostDraft>;
   defaultValues: PostDraft;
   savePost: (request: CreateSharePostRequest) => Promise<SharePostDetail>;
   onSaved: (post: SharePostDetail) => void;
@@ -26,7 +27,7 @@ interface PostFormProps {
 
 export function PostForm({
   mode,
-  draftName,
+  draft,
   defaultValues,
   savePost,
   onSaved,
@@ -34,9 +35,7 @@ export function PostForm({
   const { t } = useTranslation();
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
-    name: draftName,
-    version: 1,
-    draftSchema: postDraftSchema,
+    draft,
     schema: postFormSchema,
     defaultValues,
     applyPrefill: ({ itemName, description, photos, addressId }) => ({

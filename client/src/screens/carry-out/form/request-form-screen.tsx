@@ -8,16 +8,12 @@ import { useFormSteps } from '../../../hooks/use-form-steps';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { useSeoulToday } from '../../../hooks/use-server-now';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { CARRY_OUT_DRAFT } from '../../../store/draft-definitions';
 import { getRecordHref } from '../../../utils/record-links';
 import { DateStep } from './date-step';
 import { ItemsStep } from './items-step';
 import { LocationStep } from './location-step';
-import {
-  REQUEST_DEFAULTS,
-  REQUEST_STEP_FIELDS,
-  requestDraftSchema,
-  requestFormSchema,
-} from './request-form';
+import { REQUEST_DEFAULTS, REQUEST_STEP_FIELDS, requestFormSchema } from './request-form';
 
 const STEP_NAMES = ['items', 'location', 'date'] as const;
 
@@ -27,9 +23,7 @@ export function RequestFormScreen(): ReactNode {
   const createMutation = useCreateCarryOut();
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
-    name: 'carry_out',
-    version: 1,
-    draftSchema: requestDraftSchema,
+    draft: CARRY_OUT_DRAFT,
     schema: requestFormSchema,
     defaultValues: REQUEST_DEFAULTS,
     applyPrefill: ({ itemName, photos, addressId, date }) => ({

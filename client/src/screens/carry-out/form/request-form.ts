@@ -21,16 +21,6 @@ export const requestFormSchema = createCarryOutRequestSchema
 type RequestValues = z.input<typeof requestFormSchema>;
 export type RequestForm = ZodForm<RequestValues, z.output<typeof requestFormSchema>>;
 
-export const requestDraftSchema = z.object({
-  items: z.string(),
-  photos: draftPhotosSchema,
-  addressId: z.string(),
-  isBasement: z.boolean(),
-  floor: z.string(),
-  hasLift: z.boolean(),
-  date: z.string(),
-});
-
 export const REQUEST_DEFAULTS: RequestValues = {
   items: '',
   photos: [],

@@ -14,14 +14,15 @@ import { useSeoulToday } from '../../../hooks/use-server-now';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { formatNeighborhood } from '../../../localization/area-names';
 import { formatDate } from '../../../localization/formatters';
-import { draftPhotosSchema, requiredDraftPhotosSchema } from '../../../store/draft-photos';
+import { JOB_COMPLETION_DRAFT } from '../../../store/draft-definitions';
+import { requiredDraftPhotosSchema } from '../../../store/draft-photos';
+import { getRecordDraft } from '../../../store/drafts';
 import { findBookingStage } from '../booking-stage';
 import { WorkSummary } from '../work-summary';
 import { CancelJobButton } from './cancel-job-button';
 import { JobResult } from './job-result';
 
 const schema = z.object({ photos: requiredDraftPhotosSchema });
-const draftSchema = z.object({ photos: draftPhotosSchema });
 
 interface BookedJobProps {
   job: CarryOutJob;
@@ -36,9 +37,7 @@ export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNod
   const completeMutation = useCompleteJob(job.id);
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
-    name: `job_completion/${job.id}`,
-    version: 1,
-    draftSchema,
+    draft: getRecordDraft(JOB_COMPLETION_DRAFT, job.id),
     schema,
     defaultValues: { photos: [] },
   });

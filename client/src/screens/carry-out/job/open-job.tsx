@@ -7,7 +7,6 @@ import {
 import { quoteTermsSchema } from '@holgabun/contracts/quotes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { ConfirmButton } from '../../../components/confirm-button';
 import { JobStatusPanel } from '../../../components/partners/job-status-panel';
 import { FormTextField, Screen, Section, SubmitButton } from '../../../components/ui';
@@ -16,9 +15,9 @@ import { useDraftForm } from '../../../hooks/use-draft-form';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { formatNeighborhood } from '../../../localization/area-names';
 import { formatMoney, formatNumber } from '../../../localization/formatters';
+import { QUOTE_DRAFT } from '../../../store/draft-definitions';
+import { getRecordDraft } from '../../../store/drafts';
 import { WorkSummary } from '../work-summary';
-
-const draftSchema = z.object({ priceKrw: z.string(), note: z.string() });
 
 function WithdrawQuoteButton({ quoteId }: { quoteId: string }): ReactNode {
   const { t } = useTranslation();
@@ -45,9 +44,7 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
   const { quote } = job;
   const saveMutation = useSaveQuote(job);
   const { form, clearDraft } = useDraftForm({
-    name: `quote/${job.id}`,
-    version: 1,
-    draftSchema,
+    draft: getRecordDraft(QUOTE_DRAFT, job.id),
     schema: quoteTermsSchema,
     defaultValues: { priceKrw: quote ? formatNumber(quote.priceKrw) : '', note: quote?.note ?? '' },
   });

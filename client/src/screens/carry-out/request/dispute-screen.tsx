@@ -2,7 +2,6 @@ import { disputeRequestSchema } from '@holgabun/contracts/carry-out-claims';
 import { MAX_REASON_LENGTH } from '@holgabun/contracts/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { PhotoField } from '../../../components/photos/photo-field';
 import { FormTextField, Notice, Screen, SubmitButton } from '../../../components/ui';
 import { useCreateDispute } from '../../../hooks/use-carry-out';
@@ -10,11 +9,12 @@ import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { useRouteId } from '../../../hooks/use-route-id';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { DISPUTE_DRAFT } from '../../../store/draft-definitions';
 import { draftPhotosSchema } from '../../../store/draft-photos';
+import { getRecordDraft } from '../../../store/drafts';
 import { goBack } from '../../../utils/navigation';
 
 const schema = disputeRequestSchema.omit({ photoIds: true }).extend({ photos: draftPhotosSchema });
-const draftSchema = z.object({ reason: z.string(), photos: draftPhotosSchema });
 
 export function DisputeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -22,9 +22,7 @@ export function DisputeScreen(): ReactNode {
   const createMutation = useCreateDispute(id);
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
-    name: `dispute/${id}`,
-    version: 1,
-    draftSchema,
+    draft: getRecordDraft(DISPUTE_DRAFT, id),
     schema,
     defaultValues: { reason: '', photos: [] },
   });

@@ -4,7 +4,6 @@ import { MAX_REASON_LENGTH, parseInteger } from '@holgabun/contracts/fields';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { PhotoField } from '../../../components/photos/photo-field';
 import { FormTextField, Screen, SubmitButton, SummaryRow } from '../../../components/ui';
 import { useCarryOut, useCreatePriceClaim } from '../../../hooks/use-carry-out';
@@ -13,18 +12,15 @@ import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { useRouteId } from '../../../hooks/use-route-id';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { formatMoney } from '../../../localization/formatters';
-import { draftPhotosSchema, requiredDraftPhotosSchema } from '../../../store/draft-photos';
+import { PRICE_CLAIM_DRAFT } from '../../../store/draft-definitions';
+import { requiredDraftPhotosSchema } from '../../../store/draft-photos';
+import { getRecordDraft } from '../../../store/drafts';
 import { goBack } from '../../../utils/navigation';
 import { PricePromise } from '../price-promise';
 
 const schema = priceClaimRequestSchema
   .omit({ photoIds: true })
   .extend({ photos: requiredDraftPhotosSchema });
-const draftSchema = z.object({
-  lowerPriceKrw: z.string(),
-  reason: z.string(),
-  photos: draftPhotosSchema,
-});
 
 export function PriceClaimScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,9 +29,7 @@ export function PriceClaimScreen(): ReactNode {
   const createMutation = useCreatePriceClaim(id);
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
-    name: `price_claim/${id}`,
-    version: 1,
-    draftSchema,
+    draft: getRecordDraft(PRICE_CLAIM_DRAFT, id),
     schema,
     defaultValues: { lowerPriceKrw: '', reason: '', photos: [] },
   });

@@ -8,35 +8,16 @@ import {
 import { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../../hooks/use-draft-form';
 import type { ZodForm } from '../../../hooks/use-zod-form';
-import { draftPhotosSchema } from '../../../store/draft-photos';
+import { ORDER_DRAFT } from '../../../store/draft-definitions';
 import type { Prefill } from '../../../store/drafts';
 import { getServerNow } from '../../../store/server-time';
 
-const draftLineSchema = z.object({
-  feeItemId: z.string(),
-  qty: z.number(),
-  photos: draftPhotosSchema,
-  /** What the resident saw when adding the line, to explain a later change of the fee table. */
-  label: z.string(),
-  addedFeeKrw: z.number().nullable(),
-});
-export type DraftLine = z.infer<typeof draftLineSchema>;
-
-const draftSchema = z.object({
-  addressId: z.string(),
-  items: z.array(draftLineSchema),
-  putOutDate: z.string(),
-  putOutLocation: z.string(),
-  /** Photos from another service's record. The first line that is added takes them. */
-  unassignedPhotos: draftPhotosSchema,
-});
-export type OrderDraft = z.infer<typeof draftSchema>;
+export type OrderDraft = z.infer<typeof ORDER_DRAFT.schema>;
+export type DraftLine = OrderDraft['items'][number];
 export type OrderForm = ZodForm<OrderDraft>;
 
-export const ORDER_DRAFT = { name: 'order', version: 1, draftSchema };
-
 const requestFields = createOrderRequestSchema.shape;
-const schema = draftSchema.extend({
+const schema = ORDER_DRAFT.schema.extend({
   addressId: requestFields.addressId,
   putOutDate: requestFields.putOutDate.refine(
     (date) => date >= getEarliestPutOutDate(getServerNow()),
@@ -69,5 +50,10 @@ export function useOrderDraft(): DraftForm<OrderDraft, OrderDraft> {
     putOutLocation: PUT_OUT_LOCATION_PRESETS.frontDoor,
     unassignedPhotos: [],
   };
-  return useDraftForm({ ...ORDER_DRAFT, schema, defaultValues, applyPrefill });
+  return useDraftForm({
+    draft: ORDER_DRAFT,
+    schema,
+    defaultValues,
+    applyPrefill,
+  });
 }

@@ -3,9 +3,9 @@ import { MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/order-rules';
 import { router } from 'expo-router';
 import { useAccountStore } from '../../../context/auth-context';
 import { useOpenPrefilledForm } from '../../../hooks/use-open-prefilled-form';
+import { ORDER_DRAFT } from '../../../store/draft-definitions';
 import { readDraft, writeDraft } from '../../../store/drafts';
 import { createDraftLine } from './cart';
-import { ORDER_DRAFT } from './order-draft';
 
 /** Opens the order form with `item` in it. An unfinished order for the same address keeps its lines. */
 export function useAddToOrder(addressId: string | undefined): (item: FeeRow) => Promise<void> {
@@ -20,7 +20,7 @@ export function useAddToOrder(addressId: string | undefined): (item: FeeRow) => 
     }
     if (!draft.items.some((line) => line.feeItemId === item.id)) {
       const items = [...draft.items, createDraftLine(item, [])];
-      writeDraft(store, ORDER_DRAFT.name, ORDER_DRAFT.version, { ...draft, items });
+      writeDraft(store, ORDER_DRAFT, { ...draft, items });
     }
     router.push('/orders/new');
   };

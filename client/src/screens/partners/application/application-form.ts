@@ -1,5 +1,4 @@
 import { describeIssue } from '@holgabun/contracts/errors';
-import { PARTNER_KINDS } from '@holgabun/contracts/partner-rules';
 import { type Partner, partnerApplicationSchema } from '@holgabun/contracts/partners';
 import { z } from 'zod';
 import type { ZodForm } from '../../../hooks/use-zod-form';
@@ -16,17 +15,6 @@ export const businessSchema = partnerApplicationSchema
   .extend({ idPhotoId: documentIdSchema, recordConsentId: documentIdSchema });
 type BusinessValues = z.input<typeof businessSchema>;
 export type BusinessForm = ZodForm<BusinessValues, z.output<typeof businessSchema>>;
-
-export const businessDraftSchema = z.object({
-  businessName: z.string(),
-  businessNo: z.string(),
-  businessAddress: z.string(),
-  introduction: z.string(),
-  kinds: z.array(z.enum(PARTNER_KINDS)),
-  regions: z.array(z.string()),
-  idPhotoId: z.string(),
-  recordConsentId: z.string(),
-});
 
 export const BUSINESS_STEP_FIELDS = [
   ['businessName', 'businessNo', 'businessAddress', 'introduction'],

@@ -10,9 +10,9 @@ import { useFormSteps } from '../../../hooks/use-form-steps';
 import { usePartnerAccount, useSubmitApplication } from '../../../hooks/use-partners';
 import { createSubmitHandler, useZodForm } from '../../../hooks/use-zod-form';
 import { showErrorToast } from '../../../services/feedback';
+import { PARTNER_APPLICATION_DRAFT } from '../../../store/draft-definitions';
 import {
   BUSINESS_STEP_FIELDS,
-  businessDraftSchema,
   businessSchema,
   getBusinessDefaults,
   identitySchema,
@@ -28,9 +28,7 @@ function ApplicationForm({ partner }: { partner: Partner | null }): ReactNode {
   const { t } = useTranslation();
   const submitMutation = useSubmitApplication();
   const { form, clearDraft } = useDraftForm({
-    name: 'partner_application',
-    version: 1,
-    draftSchema: businessDraftSchema,
+    draft: PARTNER_APPLICATION_DRAFT,
     schema: businessSchema,
     defaultValues: getBusinessDefaults(partner),
   });
