@@ -10,7 +10,7 @@ import type {
 } from '@holgabun/contracts/sales';
 import { deleteJson, getJson, postJson } from './client';
 
-export type PriceAnswer = 'approve' | 'decline';
+export type PriceDecision = 'approve' | 'decline';
 
 export function createSaleListing(request: CreateSaleListingRequest): Promise<SaleListingDetail> {
   return postJson('/sale-listings', request);
@@ -28,12 +28,12 @@ export function acceptBid({ id, amountKrw }: Bid): Promise<SaleListingDetail> {
   return postJson(`/bids/${id}/accept`, { expectedAmountKrw: amountKrw });
 }
 
-export function answerPrice(
+export function sendPriceDecision(
   id: string,
-  answer: PriceAnswer,
+  decision: PriceDecision,
   expectedAmountKrw: number,
 ): Promise<SaleListingDetail> {
-  return postJson(`/sale-listings/${id}/${answer}-price`, { expectedAmountKrw });
+  return postJson(`/sale-listings/${id}/${decision}-price`, { expectedAmountKrw });
 }
 
 export function reviewSale(id: string, request: CreateReviewRequest): Promise<Review> {

@@ -38,7 +38,7 @@ export function StepFormScreen<Input extends FieldValues, Output>(
       <Button
         label={t('common.next')}
         disabledReason={props.nextDisabledReason}
-        onPress={steps.goNext}
+        onPress={steps.goToNextStep}
       />
     </>
   );
@@ -49,7 +49,7 @@ export function StepFormScreen<Input extends FieldValues, Output>(
       headerRight={props.headerRight}
       subheader={<StepIndicator labels={props.stepLabels} currentIndex={steps.index} />}
       footer={footer}
-      onBack={steps.goBack}
+      onBack={steps.goToPreviousStep}
       scrollResetKey={steps.index}
     >
       {props.children}

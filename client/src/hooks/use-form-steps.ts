@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { type FieldValues, type Path, useFormState } from 'react-hook-form';
 import { BackHandler, Keyboard } from 'react-native';
-import { goBack as leaveScreen } from '../utils/navigation';
+import { goBack } from '../utils/navigation';
 import { useRecoveredPicker } from './use-photo-picking';
 import type { ZodForm } from './use-zod-form';
 
@@ -10,10 +10,10 @@ export interface FormSteps {
   index: number;
   isLast: boolean;
   /** Advances only if the fields of the current step are valid. */
-  goNext: () => Promise<void>;
+  goToNextStep: () => Promise<void>;
   /** Leaves the screen from the first step. */
-  goBack: () => void;
-  goTo: (index: number) => void;
+  goToPreviousStep: () => void;
+  goToStep: (index: number) => void;
 }
 
 /** `stepFields` lists the fields of each step. */
@@ -46,7 +46,7 @@ export function useFormSteps<Input extends FieldValues, Output>(
   });
   useEffect(() => showFirstInvalidStep(), [submitCount]);
 
-  // react-hook-form revalidates on change only after a submit, and `goNext` is not a submit.
+  // react-hook-form revalidates on change only after a submit, and `goToNextStep` is not a submit.
   const revalidateStep = useEffectEvent(() => {
     const invalidFields = listInvalidFields(index);
     if (submitCount === 0 && invalidFields.length > 0) {
@@ -79,18 +79,24 @@ export function useFormSteps<Input extends FieldValues, Output>(
     }, [index]),
   );
 
-  function goTo(newIndex: number): void {
+  function goToStep(newIndex: number): void {
     Keyboard.dismiss();
     setIndex(newIndex);
   }
 
-  async function goNext(): Promise<void> {
+  async function goToNextStep(): Promise<void> {
     const fields = stepFields[index] ?? [];
     const isValid = fields.length === 0 || (await form.trigger(fields, { shouldFocus: true }));
     if (isValid && !isLast) {
-      goTo(index + 1);
+      goToStep(index + 1);
     }
   }
 
-  return { index, isLast, goNext, goTo, goBack: index > 0 ? () => goTo(index - 1) : leaveScreen };
+  return {
+    index,
+    isLast,
+    goToNextStep,
+    goToStep,
+    goToPreviousStep: index > 0 ? () => goToStep(index - 1) : goBack,
+  };
 }

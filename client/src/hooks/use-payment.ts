@@ -29,7 +29,7 @@ export interface PaymentFlow {
   isBusy: boolean;
   /** Why the last request had no result. The payment itself may have been made. */
   requestError: Error | null;
-  pay: (request: CreatePaymentRequest) => void;
+  startPayment: (request: CreatePaymentRequest) => void;
   /** Set while the gateway's page can be opened again. */
   reopenCheckout?: () => void;
 }
@@ -88,7 +88,7 @@ export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow 
     phase,
     isBusy: phase === 'submitting' || phase === 'pending',
     requestError: paymentMutation.error,
-    pay: (request) => paymentMutation.mutate(request),
+    startPayment: (request) => paymentMutation.mutate(request),
     reopenCheckout: checkoutUrl ? () => openCheckout(checkoutUrl) : undefined,
   };
 }

@@ -6,12 +6,12 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   acceptBid,
-  answerPrice,
   cancelSaleListing,
   createSaleListing,
   getSaleListing,
-  type PriceAnswer,
+  type PriceDecision,
   reviewSale,
+  sendPriceDecision,
 } from '../api/sales';
 import { getServerNow } from '../store/server-time';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
@@ -62,13 +62,13 @@ export function useAcceptBid(): ApiMutation<SaleListingDetail, Bid> {
   });
 }
 
-export function useAnswerPrice(
+export function useSendPriceDecision(
   id: string,
   amountKrw: number,
-): ApiMutation<SaleListingDetail, PriceAnswer> {
+): ApiMutation<SaleListingDetail, PriceDecision> {
   const { t } = useTranslation();
   return useApiMutation({
-    mutationFn: (answer) => answerPrice(id, answer, amountKrw),
+    mutationFn: (decision) => sendPriceDecision(id, decision, amountKrw),
     invalidates,
     successMessage: t('sales.proposal.success'),
   });

@@ -1,1 +1,1 @@
-export { RequestFormScreen as default } from '../../screens/carry-out/form/request-form-screen';
+export { NewCarryOutScreen as default } from '../../screens/carry-out/form/new-carry-out-screen';

@@ -1,1 +1,1 @@
-export { MySharesScreen as default } from '../../screens/share/my-shares-screen';
+export { OwnSharesScreen as default } from '../../screens/share/own-shares-screen';

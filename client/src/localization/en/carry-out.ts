@@ -225,6 +225,6 @@ export const carryOut: Translation<typeof korean> = {
     cancelled: 'The customer is refunded in full. You don’t need to visit.',
     closedTitle: 'This request is closed',
     closedMessage: 'The customer cancelled it, or it expired.',
-    bookedByRival: 'The customer booked another partner.',
+    bookedByOther: 'The customer booked another partner.',
   },
 };

@@ -219,6 +219,6 @@ export const carryOut = {
     cancelled: '결제 금액은 고객에게 모두 환불돼요. 방문하지 않으셔도 돼요.',
     closedTitle: '마감된 요청이에요',
     closedMessage: '고객이 취소했거나 기간이 지났어요.',
-    bookedByRival: '고객이 다른 파트너와 예약했어요.',
+    bookedByOther: '고객이 다른 파트너와 예약했어요.',
   },
 };

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';
 import { CustomerCard } from '../../components/partners/customer-card';
-import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { StatusPanel } from '../../components/status-panel';
 import { PartnerPayout } from '../../components/payouts/partner-payout';
 import { RecordTransferButton } from '../../components/payouts/record-transfer-button';
 import { ProgressCard } from '../../components/pickups/progress-card';
@@ -67,7 +67,7 @@ function JobDetails({ job }: { job: ClothesJob }): ReactNode {
 
   return (
     <>
-      <JobStatusPanel
+      <StatusPanel
         icon={CLOTHES_STAGE_ICONS[stage]}
         title={t(`clothes.job.stages.${stage}.title`, params)}
         message={t(`clothes.job.stages.${stage}.message`)}

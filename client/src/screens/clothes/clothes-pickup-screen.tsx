@@ -5,7 +5,7 @@ import { canTransition } from '@holgabun/contracts/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';
-import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { StatusPanel } from '../../components/status-panel';
 import { PartnerCard } from '../../components/partners/partner-card';
 import { ReviewSection } from '../../components/partners/review-section';
 import { SellerPayout } from '../../components/payouts/seller-payout';
@@ -49,7 +49,7 @@ function PickupDetails({ pickup }: { pickup: ClothesPickupDetail }): ReactNode {
 
   return (
     <>
-      <JobStatusPanel
+      <StatusPanel
         icon={CLOTHES_STAGE_ICONS[stage]}
         title={t(`clothes.stages.${stage}.title`, params)}
         message={t(`clothes.stages.${stage}.message`, params)}

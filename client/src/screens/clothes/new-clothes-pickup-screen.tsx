@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../components/addresses/address-field';
 import { IntermediaryNotice } from '../../components/partners/intermediary-notice';
-import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { StatusPanel } from '../../components/status-panel';
 import { AcceptedItems } from '../../components/pickups/accepted-items';
 import { CountField } from '../../components/pickups/count-field';
 import { PickupDateField } from '../../components/pickups/pickup-date-field';
@@ -69,7 +69,7 @@ export function NewClothesPickupScreen(): ReactNode {
         <>
           <QueryBoundary query={settingsQuery}>
             {({ clothesRatePerKg }) => (
-              <JobStatusPanel
+              <StatusPanel
                 icon="tshirt-crew-outline"
                 title={t('clothes.form.rateTitle', { rate: formatMoney(clothesRatePerKg) })}
                 message={t('clothes.form.rateMessage')}

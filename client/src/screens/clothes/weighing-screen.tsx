@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { StatusPanel } from '../../components/status-panel';
 import { PhotoField } from '../../components/photos/photo-field';
 import { FormTextField, QueryBoundary, Screen, SubmitButton } from '../../components/ui';
 import { useClothesJob, useWeighClothes } from '../../hooks/use-clothes-jobs';
@@ -74,7 +74,7 @@ export function WeighingScreen(): ReactNode {
       <QueryBoundary query={query}>
         {(job) => (
           <>
-            <JobStatusPanel
+            <StatusPanel
               icon="weight-kilogram"
               title={t('clothes.weighing.rate', { rate: formatMoney(job.ratePerKg) })}
               message={t('clothes.weighing.estimate', {

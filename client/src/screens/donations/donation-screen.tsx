@@ -8,7 +8,7 @@ import { canTransition } from '@holgabun/contracts/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';
-import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { StatusPanel } from '../../components/status-panel';
 import { ProgressCard } from '../../components/pickups/progress-card';
 import { Card, Divider, QueryScreen, SummaryRow, Text } from '../../components/ui';
 import { useCancelDonation, useDonation } from '../../hooks/use-donations';
@@ -58,7 +58,7 @@ function DonationDetails({ donation }: { donation: DonationDetail }): ReactNode 
 
   return (
     <>
-      <JobStatusPanel
+      <StatusPanel
         icon={DONATION_KIND_ICONS[kind]}
         title={t(`donations.stages.${stage}.title`, params)}
         message={t(`donations.stages.${stage}.message`, params)}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 // The cards are dark in both themes, so the drawings keep one palette.
-const WHITE = LIGHT_COLORS['on-gradient'];
-const INK = LIGHT_COLORS['gradient-end'];
-const PAPER = LIGHT_COLORS.highlight;
+const FILL_COLOR = LIGHT_COLORS['on-gradient'];
+const OUTLINE_COLOR = LIGHT_COLORS['gradient-end'];
+const ACCENT_COLOR = LIGHT_COLORS.highlight;
 
 const DRAWINGS = {
   sofa: (
@@ -14,11 +14,11 @@ const DRAWINGS = {
       <Rect x={14} y={14} width={68} height={32} rx={10} opacity={0.7} />
       <Path d="M4 36a8 8 0 0 1 16 0v6h56v-6a8 8 0 0 1 16 0v16a6 6 0 0 1-6 6H10a6 6 0 0 1-6-6zM14 57h6l-1 7h-4zM76 57h6l-1 7h-4z" />
       <G transform="rotate(10 63 18)">
-        <Rect x={49} y={6} width={28} height={22} rx={4} fill={PAPER} />
+        <Rect x={49} y={6} width={28} height={22} rx={4} fill={ACCENT_COLOR} />
         <Path
           d="m57 17 4 4 8-8"
           fill="none"
-          stroke={INK}
+          stroke={OUTLINE_COLOR}
           strokeWidth={3}
           strokeLinecap="round"
           strokeLinejoin="round"
@@ -29,25 +29,25 @@ const DRAWINGS = {
   truck: (
     <>
       <Rect x={10} y={2} width={23} height={36} rx={4} opacity={0.7} />
-      <Path d="M10 15h23M15 7v4M15 20v7" stroke={INK} strokeWidth={1.5} />
-      <Rect x={36} y={19} width={20} height={19} rx={2} fill={PAPER} />
+      <Path d="M10 15h23M15 7v4M15 20v7" stroke={OUTLINE_COLOR} strokeWidth={1.5} />
+      <Rect x={36} y={19} width={20} height={19} rx={2} fill={ACCENT_COLOR} />
       <Path
         fillRule="evenodd"
         d="M4 36h56V20a4 4 0 0 1 4-4h14l14 18v17a4 4 0 0 1-4 4H8a4 4 0 0 1-4-4zM66 22v12h19l-10-12z"
       />
-      <Circle cx={23} cy={55} r={6.5} fill={INK} stroke={WHITE} strokeWidth={4} />
-      <Circle cx={74} cy={55} r={6.5} fill={INK} stroke={WHITE} strokeWidth={4} />
+      <Circle cx={23} cy={55} r={6.5} fill={OUTLINE_COLOR} stroke={FILL_COLOR} strokeWidth={4} />
+      <Circle cx={74} cy={55} r={6.5} fill={OUTLINE_COLOR} stroke={FILL_COLOR} strokeWidth={4} />
     </>
   ),
   gift: (
     <>
       <Rect x={38} y={30} width={48} height={34} rx={5} opacity={0.7} />
       <Rect x={33} y={19} width={58} height={14} rx={4} />
-      <Rect x={57} y={19} width={10} height={45} fill={PAPER} />
+      <Rect x={57} y={19} width={10} height={45} fill={ACCENT_COLOR} />
       <Path
         d="M62 18C58 2 44 2 46 11c1 5 9 7 16 7s15-2 16-7c2-9-12-9-16 7z"
         fill="none"
-        stroke={PAPER}
+        stroke={ACCENT_COLOR}
         strokeWidth={4}
         strokeLinejoin="round"
       />
@@ -59,7 +59,7 @@ export function ActionDrawing({ name }: { name: keyof typeof DRAWINGS }): ReactN
   return (
     <View aria-hidden>
       <Svg width={87} height={58} viewBox="0 0 96 64">
-        <G fill={WHITE}>{DRAWINGS[name]}</G>
+        <G fill={FILL_COLOR}>{DRAWINGS[name]}</G>
       </Svg>
     </View>
   );

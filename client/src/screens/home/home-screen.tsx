@@ -13,7 +13,7 @@ import { useRefreshControl } from '../../hooks/use-refresh-control';
 import { ActionCard } from './action-card';
 import { ActiveRecords } from './active-records';
 import { HomeHeader } from './home-header';
-import { PartnerCard } from './partner-card';
+import { PartnerStatusCard } from './partner-status-card';
 import { PartnerJobs } from './partner-jobs';
 import { ServiceTiles } from './service-tiles';
 
@@ -38,7 +38,7 @@ export function HomeScreen(): ReactNode {
         <HomeHeader />
         <View className="gap-4 px-gutter pb-8 pt-4">
           <OfflineBanner className="rounded-card" />
-          {summary?.partnerStatus && <PartnerCard status={summary.partnerStatus} />}
+          {summary?.partnerStatus && <PartnerStatusCard status={summary.partnerStatus} />}
           {summary?.partnerStatus === 'approved' && <PartnerJobs />}
           {role === 'picker' && <ActionCard name="nearby" isFullWidth />}
           <ActiveRecords />

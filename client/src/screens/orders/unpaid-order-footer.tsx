@@ -38,7 +38,7 @@ export function UnpaidOrderFooter({
         payment={payment}
         amountKrw={order.totalKrw}
         disabledReason={isExpired ? t('orders.unpaid.expired') : undefined}
-        onPress={() => payment.pay({ orderRef: order.id, amountKrw: order.totalKrw })}
+        onPress={() => payment.startPayment({ orderRef: order.id, amountKrw: order.totalKrw })}
       />
     </>
   );

@@ -2,9 +2,9 @@ import { PARTNER_KINDS } from '@holgabun/contracts/partner-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { StatusPanel } from '../../components/status-panel';
 import { Button, ListGroup, ListRow, Screen, Section } from '../../components/ui';
-import { CheckList } from './check-list';
+import { VerificationList } from './verification-list';
 import { KIND_ICONS } from './kind-icons';
 
 /** What the partner routes show to a user who has not applied. */
@@ -18,7 +18,7 @@ export function PartnerIntroduction(): ReactNode {
   );
   return (
     <Screen title={t('partners.title')} footer={footer}>
-      <JobStatusPanel
+      <StatusPanel
         icon="truck-outline"
         title={t('partners.introduction.title')}
         message={t('partners.introduction.message')}
@@ -34,7 +34,7 @@ export function PartnerIntroduction(): ReactNode {
         ))}
       </ListGroup>
       <Section title={t('partners.checks.title')}>
-        <CheckList />
+        <VerificationList />
       </Section>
     </Screen>
   );

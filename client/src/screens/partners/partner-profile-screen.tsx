@@ -17,7 +17,7 @@ import {
 import { usePartnerProfile, useReviews } from '../../hooks/use-partners';
 import { useRouteId } from '../../hooks/use-route-id';
 import { BusinessDetails } from './business-details';
-import { CheckList } from './check-list';
+import { VerificationList } from './verification-list';
 
 function ProfileHeader({ partner }: { partner: PartnerProfile }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ function ProfileHeader({ partner }: { partner: PartnerProfile }): ReactNode {
         {Boolean(partner.introduction) && <Text>{partner.introduction}</Text>}
       </Card>
       {partner.isVerified ? (
-        <CheckList verification={partner.verification} />
+        <VerificationList verification={partner.verification} />
       ) : (
         <Notice tone="warning" message={t('partners.profile.inactive')} />
       )}

@@ -18,7 +18,7 @@ import {
 import { getStatusStyle } from '../../components/ui/status-styles';
 import { usePartnerAccount } from '../../hooks/use-partners';
 import { BusinessDetails } from './business-details';
-import { CheckList } from './check-list';
+import { VerificationList } from './verification-list';
 import { PartnerIntroduction } from './partner-introduction';
 
 const NEXT_ACTIONS = {
@@ -60,7 +60,10 @@ function StatusDetails({ partner }: { partner: Partner }): ReactNode {
         </ListGroup>
       )}
       <Section title={t('partners.checks.title')}>
-        <CheckList verification={partner.verification} isUnderReview={status === 'pending'} />
+        <VerificationList
+          verification={partner.verification}
+          isUnderReview={status === 'pending'}
+        />
       </Section>
       <BusinessDetails partner={partner} />
     </>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Notice, SummaryRow } from '../../components/ui';
-import { useAnswerPrice } from '../../hooks/use-sale-listings';
+import { useSendPriceDecision } from '../../hooks/use-sale-listings';
 import { formatMoney } from '../../localization/formatters';
 
 interface PriceProposalCardProps {
@@ -16,8 +16,8 @@ export function PriceProposalCard({
   proposedPriceKrw,
 }: PriceProposalCardProps): ReactNode {
   const { t } = useTranslation();
-  const answerMutation = useAnswerPrice(listing.id, proposedPriceKrw);
-  const pendingAnswer = answerMutation.isPending ? answerMutation.variables : null;
+  const decisionMutation = useSendPriceDecision(listing.id, proposedPriceKrw);
+  const pendingDecision = decisionMutation.isPending ? decisionMutation.variables : null;
   const reason = listing.history.findLast((change) => change.status === 'price_proposed')?.reason;
 
   return (
@@ -36,16 +36,16 @@ export function PriceProposalCard({
           className="flex-1"
           variant="outline"
           label={t('sales.proposal.decline')}
-          isLoading={pendingAnswer === 'decline'}
+          isLoading={pendingDecision === 'decline'}
           requiresNetwork
-          onPress={() => answerMutation.mutate('decline')}
+          onPress={() => decisionMutation.mutate('decline')}
         />
         <Button
           className="flex-1"
           label={t('sales.proposal.approve')}
-          isLoading={pendingAnswer === 'approve'}
+          isLoading={pendingDecision === 'approve'}
           requiresNetwork
-          onPress={() => answerMutation.mutate('approve')}
+          onPress={() => decisionMutation.mutate('approve')}
         />
       </View>
     </Card>

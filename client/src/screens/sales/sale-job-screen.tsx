@@ -3,7 +3,7 @@ import { SECOND_MS } from '@holgabun/contracts/seoul-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';
-import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { StatusPanel } from '../../components/status-panel';
 import { RecordTransferButton } from '../../components/payouts/record-transfer-button';
 import { QueryScreen } from '../../components/ui';
 import { useRouteId } from '../../hooks/use-route-id';
@@ -52,7 +52,7 @@ function StagePanel({ job, now }: { job: SaleJob; now: Date }): ReactNode {
   const stage = getJobStage(job, now);
   if (!stage) {
     return (
-      <JobStatusPanel
+      <StatusPanel
         icon="gavel"
         title={t('sales.job.lost.title')}
         message={t('sales.job.lost.message')}
@@ -62,7 +62,7 @@ function StagePanel({ job, now }: { job: SaleJob; now: Date }): ReactNode {
   const params = getStageParams(job, assignment, now, t);
   const priceKrw = assignment?.proposedPriceKrw ?? assignment?.priceKrw ?? undefined;
   return (
-    <JobStatusPanel
+    <StatusPanel
       icon={SALE_STAGE_ICONS[stage]}
       title={t(`sales.job.stages.${stage}.title`, params)}
       message={t(`sales.job.stages.${stage}.message`, params)}

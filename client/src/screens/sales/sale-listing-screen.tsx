@@ -2,7 +2,7 @@ import type { SaleListingDetail } from '@holgabun/contracts/sales';
 import { SECOND_MS } from '@holgabun/contracts/seoul-time';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { JobStatusPanel } from '../../components/partners/job-status-panel';
+import { StatusPanel } from '../../components/status-panel';
 import { QueryScreen } from '../../components/ui';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useSaleListing } from '../../hooks/use-sale-listings';
@@ -19,7 +19,7 @@ function StagePanel({ listing, now }: { listing: SaleListingDetail; now: Date })
   const params = getStageParams(listing, listing, now, t);
   const isPriceSettled = !isUnsold(listing.status) && stage !== 'repricing';
   return (
-    <JobStatusPanel
+    <StatusPanel
       icon={SALE_STAGE_ICONS[stage]}
       title={t(`sales.stages.${stage}.title`, params)}
       message={t(`sales.stages.${stage}.message`, params)}

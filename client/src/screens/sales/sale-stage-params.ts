@@ -9,7 +9,7 @@ import {
   formatDuration,
 } from '../../localization/formatters';
 
-function formatTimeLeft(deadline: Date, now: Date): string {
+function formatRemainingTime(deadline: Date, now: Date): string {
   const remainingMs = Math.max(0, deadline.getTime() - now.getTime());
   return remainingMs < HOUR_MS ? formatCountdown(remainingMs) : formatDuration(remainingMs);
 }
@@ -31,7 +31,7 @@ export function getStageParams(
   const closesAt = new Date(item.closesAt);
   const deadline = now < closesAt ? closesAt : getAcceptanceDeadline(closesAt);
   return {
-    timeLeft: formatTimeLeft(deadline, now),
+    timeLeft: formatRemainingTime(deadline, now),
     deadline: formatDateTime(deadline),
     visit: formatVisit(terms, t),
   };

@@ -1,1 +1,1 @@
-export { RequestScreen as default } from '../../../screens/carry-out/request/request-screen';
+export { CarryOutScreen as default } from '../../../screens/carry-out/request/carry-out-screen';

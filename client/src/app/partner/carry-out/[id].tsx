@@ -1,1 +1,1 @@
-export { JobScreen as default } from '../../../screens/carry-out/job/job-screen';
+export { CarryOutJobScreen as default } from '../../../screens/carry-out/job/carry-out-job-screen';

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { IntermediaryNotice } from '../../../components/partners/intermediary-notice';
 import { Card, DateField, StepHeading, SwitchRow } from '../../../components/ui';
 import { useServerNow } from '../../../hooks/use-server-now';
-import { PricePromise } from '../price-promise';
+import { LowestPriceNotice } from '../lowest-price-notice';
 import type { RequestForm } from './request-form';
 
 export function DateStep({ form }: { form: RequestForm }): ReactNode {
@@ -40,7 +40,7 @@ export function DateStep({ form }: { form: RequestForm }): ReactNode {
         onChange={field.onChange}
         error={fieldState.error?.message}
       />
-      <PricePromise />
+      <LowestPriceNotice />
       <IntermediaryNotice />
     </>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { CustomerCard } from '../../../components/partners/customer-card';
-import { JobStatusPanel } from '../../../components/partners/job-status-panel';
+import { StatusPanel } from '../../../components/status-panel';
 import { PhotoField } from '../../../components/photos/photo-field';
 import { Button, Notice, Screen, SubmitButton, TimelineSection } from '../../../components/ui';
 import { getStatusStyle } from '../../../components/ui/status-styles';
@@ -74,7 +74,7 @@ export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNod
       scrollResetKey={stage?.name}
     >
       {stage ? (
-        <JobStatusPanel
+        <StatusPanel
           icon={getStatusStyle(stage.name).icon}
           title={t(`carryOut.stages.${stage.name}.title`)}
           message={t(`carryOut.job.stages.${stage.name}`, { date: formatDate(job.date) })}

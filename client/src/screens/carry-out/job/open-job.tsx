@@ -8,7 +8,7 @@ import { quoteTermsSchema } from '@holgabun/contracts/quotes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../../components/confirm-button';
-import { JobStatusPanel } from '../../../components/partners/job-status-panel';
+import { StatusPanel } from '../../../components/status-panel';
 import { FormTextField, Screen, Section, SubmitButton } from '../../../components/ui';
 import { useSaveQuote, useWithdrawQuote } from '../../../hooks/use-carry-out-job';
 import { useDraftForm } from '../../../hooks/use-draft-form';
@@ -66,7 +66,7 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
   return (
     <Screen title={t('carryOut.title')} footer={footer} onRefresh={onRefresh}>
       {quote && (
-        <JobStatusPanel
+        <StatusPanel
           icon="file-send-outline"
           title={t(`carryOut.quote.${quoteState}.title`)}
           message={t(`carryOut.quote.${quoteState}.message`)}

@@ -3,7 +3,7 @@ import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IntermediaryNotice } from '../../../components/partners/intermediary-notice';
-import { JobStatusPanel } from '../../../components/partners/job-status-panel';
+import { StatusPanel } from '../../../components/status-panel';
 import { PartnerCard } from '../../../components/partners/partner-card';
 import { Section, TimelineSection } from '../../../components/ui';
 import { getStatusStyle } from '../../../components/ui/status-styles';
@@ -24,7 +24,7 @@ export function BookingDetails({ request }: { request: CarryOutDetail }): ReactN
   return (
     <>
       {stage ? (
-        <JobStatusPanel
+        <StatusPanel
           icon={getStatusStyle(stage.name).icon}
           title={t(`carryOut.stages.${stage.name}.title`)}
           message={t(`carryOut.stages.${stage.name}.message`, { date: formatDate(request.date) })}

@@ -8,7 +8,7 @@ import { PhotoCarousel } from '../../../components/photos/photo-carousel';
 import { Button, Card, Text } from '../../../components/ui';
 import { useConfirmCarryOut, useReviewCarryOut } from '../../../hooks/use-carry-out';
 import { useServerNow } from '../../../hooks/use-server-now';
-import { PricePromise } from '../price-promise';
+import { LowestPriceNotice } from '../lowest-price-notice';
 import { ClaimCard } from './claim-card';
 
 export function CompletionSection({ request }: { request: CarryOutDetail }): ReactNode {
@@ -53,7 +53,7 @@ export function CompletionSection({ request }: { request: CarryOutDetail }): Rea
       ))}
       <ReviewSection review={request.review} onSubmit={reviewMutation.mutateAsync} />
       {canClaimPrice && (
-        <PricePromise
+        <LowestPriceNotice
           action={{
             label: t('carryOut.priceClaim.open'),
             onPress: () => router.push(`/carry-out/${id}/price-claim`),

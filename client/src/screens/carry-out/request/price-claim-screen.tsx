@@ -16,7 +16,7 @@ import { PRICE_CLAIM_DRAFT } from '../../../store/draft-definitions';
 import { requiredDraftPhotosSchema } from '../../../store/draft-photos';
 import { getRecordDraft } from '../../../store/drafts';
 import { goBack } from '../../../utils/navigation';
-import { PricePromise } from '../price-promise';
+import { LowestPriceNotice } from '../lowest-price-notice';
 
 const schema = priceClaimRequestSchema
   .omit({ photoIds: true })
@@ -64,7 +64,7 @@ export function PriceClaimScreen(): ReactNode {
 
   return (
     <Screen title={t('carryOut.claims.types.price_claim')} footer={footer}>
-      <PricePromise />
+      <LowestPriceNotice />
       <FormTextField
         control={control}
         name="lowerPriceKrw"

@@ -42,7 +42,7 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
     selectMutation.mutate(id, {
       onSuccess(chosenQuote) {
         if (chosenQuote.priceKrw === priceKrw) {
-          void payment.pay({ orderRef: request.id, amountKrw: priceKrw });
+          payment.startPayment({ orderRef: request.id, amountKrw: priceKrw });
         } else {
           showErrorToast(t('carryOut.comparison.priceChanged'));
         }

@@ -40,12 +40,12 @@ export function ItemsStep({
   const addressQuery = useAddresses();
   const refreshControl = useRefreshControl(address ? feeQuery.refetch : addressQuery.refetch);
   const feeItems = feeQuery.data ?? NO_ITEMS;
-  const startsOnCart = form.getValues('items').length > 0;
+  const isCartInitiallySelected = form.getValues('items').length > 0;
   const { query, setQuery, tabs, tabValue, setTabValue, visibleItems } = useFeeFilter({
     feeItems,
     cart,
     initialQuery,
-    startsOnCart,
+    isCartInitiallySelected,
   });
   const changeQty = useCallback(
     (item: FeeItem, qty: number) => setItemQty(form, item, qty),

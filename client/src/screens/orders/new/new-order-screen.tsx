@@ -18,7 +18,7 @@ export function NewOrderScreen(): ReactNode {
 
   function payOrder(order: Order): void {
     setOrderId(order.id);
-    payment.pay({ orderRef: order.id, amountKrw: order.totalKrw });
+    payment.startPayment({ orderRef: order.id, amountKrw: order.totalKrw });
   }
 
   return orderId && isFormClosed ? (

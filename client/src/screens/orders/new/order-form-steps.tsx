@@ -78,7 +78,11 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
             isEmphasized
           />
         )}
-        <Button label={t('common.next')} disabledReason={disabledReason} onPress={steps.goNext} />
+        <Button
+          label={t('common.next')}
+          disabledReason={disabledReason}
+          onPress={steps.goToNextStep}
+        />
       </>
     );
   }
@@ -87,7 +91,7 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
   return (
     <Screen
       title={t('orders.title')}
-      onBack={steps.goBack}
+      onBack={steps.goToPreviousStep}
       isScrollable={steps.index !== ITEMS_STEP}
       scrollResetKey={steps.index}
       subheader={!isSearching && <StepIndicator labels={stepLabels} currentIndex={steps.index} />}
@@ -109,8 +113,8 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
           form={form}
           cart={cart}
           address={address}
-          onEditItems={() => steps.goTo(ITEMS_STEP)}
-          onEditPutOut={() => steps.goTo(PUT_OUT_STEP)}
+          onEditItems={() => steps.goToStep(ITEMS_STEP)}
+          onEditPutOut={() => steps.goToStep(PUT_OUT_STEP)}
         />
       )}
     </Screen>

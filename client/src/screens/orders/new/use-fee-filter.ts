@@ -15,7 +15,7 @@ interface FeeFilterOptions {
   feeItems: FeeItem[];
   cart: Cart;
   initialQuery: string;
-  startsOnCart: boolean;
+  isCartInitiallySelected: boolean;
 }
 
 interface FeeFilter {
@@ -32,12 +32,12 @@ export function useFeeFilter({
   feeItems,
   cart,
   initialQuery,
-  startsOnCart,
+  isCartInitiallySelected,
 }: FeeFilterOptions): FeeFilter {
   const { t } = useTranslation();
   const [prefilledQuery] = useState(initialQuery);
   const [query, setQuery] = useState(initialQuery);
-  const [chosenTabValue, setTabValue] = useState(startsOnCart ? 'cart' : 'common');
+  const [chosenTabValue, setTabValue] = useState(isCartInitiallySelected ? 'cart' : 'common');
   const catalog = useMemo(() => createFeeCatalog(feeItems), [feeItems]);
   const searchText = useDeferredValue(query.trim().slice(0, MAX_SEARCH_QUERY_LENGTH));
   const results = useMemo(() => {

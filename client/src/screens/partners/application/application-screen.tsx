@@ -50,7 +50,7 @@ function ApplicationForm({ partner }: { partner: Partner | null }): ReactNode {
       // The server deletes an unused document after a day, and a draft can be older.
       form.setValue('idPhotoId', '');
       form.setValue('recordConsentId', '');
-      steps.goTo(STEP_NAMES.indexOf('documents'));
+      steps.goToStep(STEP_NAMES.indexOf('documents'));
       showErrorToast(getErrorMessage(error));
     }
   });

@@ -7,7 +7,7 @@ import { useRouteId } from '../../../hooks/use-route-id';
 import { BookingDetails } from './booking-details';
 import { QuoteComparison } from './quote-comparison';
 
-export function RequestScreen(): ReactNode {
+export function CarryOutScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useCarryOut(useRouteId());
   const loadedRequest = getAccessibleData(query);

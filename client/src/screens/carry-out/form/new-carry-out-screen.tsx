@@ -17,7 +17,7 @@ import { REQUEST_DEFAULTS, REQUEST_STEP_FIELDS, requestFormSchema } from './requ
 
 const STEP_NAMES = ['items', 'location', 'date'] as const;
 
-export function RequestFormScreen(): ReactNode {
+export function NewCarryOutScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulToday();
   const createMutation = useCreateCarryOut();

@@ -13,13 +13,16 @@ const CHECK_ICONS: Record<PartnerCheck, IconName> = {
   record: 'shield-search',
 };
 
-interface CheckListProps {
+interface VerificationListProps {
   /** Without it, the list only explains the checks. */
   verification?: PartnerVerification;
   isUnderReview?: boolean;
 }
 
-export function CheckList({ verification, isUnderReview }: CheckListProps): ReactNode {
+export function VerificationList({
+  verification,
+  isUnderReview,
+}: VerificationListProps): ReactNode {
   const { t } = useTranslation();
   const passedBadge = <Badge label={t('partners.checks.passed')} tone="success" />;
   const openBadge = (

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsLargeText } from '../../hooks/use-is-large-text';
-import { formatMoney } from '../../localization/formatters';
-import { GradientPanel, Icon, type IconName, Text } from '../ui';
+import { useIsLargeText } from '../hooks/use-is-large-text';
+import { formatMoney } from '../localization/formatters';
+import { GradientPanel, Icon, type IconName, Text } from './ui';
 
-interface JobStatusPanelProps {
+interface StatusPanelProps {
   icon: IconName;
   title: string;
   message: string;
@@ -14,13 +14,13 @@ interface JobStatusPanelProps {
   amountKrw?: number;
 }
 
-export function JobStatusPanel({
+export function StatusPanel({
   icon,
   title,
   message,
   progress,
   amountKrw,
-}: JobStatusPanelProps): ReactNode {
+}: StatusPanelProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <GradientPanel accessible className="gap-3 rounded-card p-5">

@@ -8,7 +8,7 @@ import { useRouteId } from '../../../hooks/use-route-id';
 import { BookedJob } from './booked-job';
 import { OpenJob } from './open-job';
 
-export function JobScreen(): ReactNode {
+export function CarryOutJobScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useCarryOutJob(useRouteId());
   const job = getAccessibleData(query);
@@ -29,7 +29,7 @@ export function JobScreen(): ReactNode {
           title={t('carryOut.job.closedTitle')}
           message={t(
             status === 'booked' || status === 'done'
-              ? 'carryOut.job.bookedByRival'
+              ? 'carryOut.job.bookedByOther'
               : 'carryOut.job.closedMessage',
           )}
           action={{

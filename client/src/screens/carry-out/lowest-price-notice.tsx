@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/ui';
 import type { Action } from '../../components/ui/text-link';
 
-export function PricePromise({ action }: { action?: Action }): ReactNode {
+export function LowestPriceNotice({ action }: { action?: Action }): ReactNode {
   const { t } = useTranslation();
   return (
     <Notice

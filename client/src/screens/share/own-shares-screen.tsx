@@ -49,7 +49,7 @@ function OwnRequestList(): ReactNode {
   );
 }
 
-export function MySharesScreen(): ReactNode {
+export function OwnSharesScreen(): ReactNode {
   const { t } = useTranslation();
   const [segment, setSegment] = useState<'posts' | 'requests'>('posts');
   return (

@@ -11,7 +11,7 @@ const STATUS_CARDS = {
   suspended: { icon: 'briefcase-off-outline', tone: 'error', href: '/partner/status' },
 } as const;
 
-export function PartnerCard({
+export function PartnerStatusCard({
   status,
 }: {
   status: NonNullable<HomeSummary['partnerStatus']>;
