@@ -5,8 +5,8 @@ import { createTextSchema, idSchema, instantSchema } from './fields.ts';
 /** The whole address book fits in one page of the default size. */
 export const MAX_ADDRESS_COUNT = 20;
 export const MAX_ADDRESS_LABEL_LENGTH = 20;
-export const MAX_ROAD_ADDRESS_LENGTH = 150;
-export const MAX_UNIT_DETAIL_LENGTH = 50;
+const MAX_ROAD_ADDRESS_LENGTH = 150;
+const MAX_UNIT_DETAIL_LENGTH = 50;
 
 const addressFieldsSchema = z.object({
   label: createTextSchema({ min: 1, max: MAX_ADDRESS_LABEL_LENGTH }),

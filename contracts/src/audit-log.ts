@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
 
-export const AUDIT_ACTIONS = [
+const AUDIT_ACTIONS = [
   'sign_in',
   'create',
   'update',
@@ -58,10 +58,7 @@ export const AUDIT_TARGET_TYPES = [
 export type AuditTargetType = (typeof AUDIT_TARGET_TYPES)[number];
 
 /** Counts, amounts, codes and field names. The log outlives accounts, so it holds no personal data. */
-export const auditDetailsSchema = z.record(
-  z.string(),
-  z.union([z.string(), z.number(), z.boolean()]),
-);
+const auditDetailsSchema = z.record(z.string(), z.union([z.string(), z.number(), z.boolean()]));
 export type AuditDetails = z.infer<typeof auditDetailsSchema>;
 
 export const auditEntrySchema = z.object({

@@ -16,7 +16,7 @@ export const MIN_FLOOR = -9;
 export const MAX_FLOOR = 123;
 export const MAX_ITEMS_LENGTH = 500;
 export const MAX_QUOTE_NOTE_LENGTH = 200;
-export const MAX_CARRY_OUT_DAYS_AHEAD = 90;
+const MAX_CARRY_OUT_DAYS_AHEAD = 90;
 export const DISPUTE_PERIOD_MS = 72 * HOUR_MS;
 
 const SAME_DAY_CUTOFF_TIME = '14:00';

@@ -25,7 +25,7 @@ export const REQUIRED_COLLECTION_IMPORT_FIELDS: readonly CollectionImportField[]
   'reservationNo',
 ];
 
-export const COLLECTION_SKIP_REASONS = [
+const COLLECTION_SKIP_REASONS = [
   'invalid_reservation_no',
   'missing_result',
   'unreadable_result',
@@ -42,14 +42,14 @@ export const COLLECTION_SKIP_REASONS = [
 ] as const;
 export type CollectionSkipReason = (typeof COLLECTION_SKIP_REASONS)[number];
 
-export const skippedCollectionRowSchema = rowLocationSchema.extend({
+const skippedCollectionRowSchema = rowLocationSchema.extend({
   reason: z.enum(COLLECTION_SKIP_REASONS),
   /** The start of the row's text. */
   text: z.string(),
 });
 export type SkippedCollectionRow = z.infer<typeof skippedCollectionRowSchema>;
 
-export const collectionRowSchema = rowLocationSchema.extend({
+const collectionRowSchema = rowLocationSchema.extend({
   reservationNo: z.string(),
   date: calendarDateSchema.nullable(),
   /** `HH:mm` in Seoul. */
@@ -59,7 +59,7 @@ export const collectionRowSchema = rowLocationSchema.extend({
 });
 export type CollectionRow = z.infer<typeof collectionRowSchema>;
 
-export const collectionImportReportSchema = z.object({
+const collectionImportReportSchema = z.object({
   collected: createRowListSchema(collectionRowSchema),
   failed: createRowListSchema(collectionRowSchema),
   skipped: createRowListSchema(skippedCollectionRowSchema),

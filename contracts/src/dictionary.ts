@@ -4,10 +4,10 @@ import { createTextSchema, idSchema, searchQuerySchema } from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
 import { SALE_CATEGORIES } from './sale-rules.ts';
 
-export const MAX_ENTRY_NAME_LENGTH = 60;
-export const MAX_ENTRY_TEXT_LENGTH = 300;
-export const MAX_ALIAS_COUNT = 40;
-export const MAX_STEP_COUNT = 10;
+const MAX_ENTRY_NAME_LENGTH = 60;
+const MAX_ENTRY_TEXT_LENGTH = 300;
+const MAX_ALIAS_COUNT = 40;
+const MAX_STEP_COUNT = 10;
 export const MAX_CONDITION_COUNT = 10;
 
 export const WASTE_TYPES = [

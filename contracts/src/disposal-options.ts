@@ -24,7 +24,7 @@ const stickerOptionSchema = z.object({
 });
 export type StickerOption = z.infer<typeof stickerOptionSchema>;
 
-export const disposalOptionSchema = z.discriminatedUnion('type', [
+const disposalOptionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('sale'),
     saleCategory: z.enum(SALE_CATEGORIES),

@@ -33,7 +33,7 @@ export type CreateDonationRequest = z.infer<typeof createDonationRequestSchema>;
 export const receiptRequestSchema = z.object({ donorName: donorNameSchema });
 export type ReceiptRequest = z.infer<typeof receiptRequestSchema>;
 
-export const valuationLineSchema = z.object({
+const valuationLineSchema = z.object({
   itemName: z.string(),
   qty: z.int(),
   unitPriceKrw: z.int(),

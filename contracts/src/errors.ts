@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ERROR_CODES, type ErrorCode } from './error-codes.ts';
 
-export const fieldErrorSchema = z.object({
+const fieldErrorSchema = z.object({
   code: z.enum(ERROR_CODES),
   message: z.string(),
   limit: z.number().optional(),

@@ -31,7 +31,7 @@ export const feeImportQuerySchema = feeColumnMappingSchema.extend({
 });
 export type FeeImportQuery = z.infer<typeof feeImportQuerySchema>;
 
-export const FEE_SKIP_REASONS = [
+const FEE_SKIP_REASONS = [
   'heading_or_note',
   'missing_item_name',
   'missing_fee',
@@ -45,22 +45,22 @@ export const FEE_SKIP_REASONS = [
 ] as const;
 export type FeeSkipReason = (typeof FEE_SKIP_REASONS)[number];
 
-export const skippedFeeRowSchema = rowLocationSchema.extend({
+const skippedFeeRowSchema = rowLocationSchema.extend({
   reason: z.enum(FEE_SKIP_REASONS),
   /** The start of the row's text. */
   text: z.string(),
 });
 export type SkippedFeeRow = z.infer<typeof skippedFeeRowSchema>;
 
-export const importedFeeRowSchema = feeRowSchema
+const importedFeeRowSchema = feeRowSchema
   .omit({ id: true, isSample: true })
   .extend(rowLocationSchema.shape);
 export type ImportedFeeRow = z.infer<typeof importedFeeRowSchema>;
 
-export const changedFeeRowSchema = importedFeeRowSchema.extend({ previous: feeRowSchema });
+const changedFeeRowSchema = importedFeeRowSchema.extend({ previous: feeRowSchema });
 export type ChangedFeeRow = z.infer<typeof changedFeeRowSchema>;
 
-export const feeImportReportSchema = z.object({
+const feeImportReportSchema = z.object({
   /** Each table as it is after the import. */
   districts: z.array(
     z.object({

@@ -10,8 +10,8 @@ import {
 } from './fields.ts';
 
 export const MAX_FEE_KRW = 1_000_000;
-export const MAX_FEE_CATEGORY_LENGTH = 50;
-export const MAX_FEE_LABEL_LENGTH = 200;
+const MAX_FEE_CATEGORY_LENGTH = 50;
+const MAX_FEE_LABEL_LENGTH = 200;
 
 /** The code of a municipality that sets fees. The code of a ward inside a city is not one. */
 export const feeDistrictCodeSchema = districtCodeSchema.refine(

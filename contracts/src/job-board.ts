@@ -71,7 +71,7 @@ export const ownJobsQuerySchema = pageQuerySchema.extend({
 export type OwnJobsQuery = z.infer<typeof ownJobsQuerySchema>;
 
 /** `pending` awaits the customer, `ready` awaits the transfer, and `paid_out` is money that the partner paid. */
-export const EARNING_STATUSES = ['pending', 'ready', 'settled', 'paid_out'] as const;
+const EARNING_STATUSES = ['pending', 'ready', 'settled', 'paid_out'] as const;
 export type EarningStatus = (typeof EARNING_STATUSES)[number];
 
 /** A job can have several rows: a refund has a negative `amountKrw`. */

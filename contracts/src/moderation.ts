@@ -4,7 +4,7 @@ import { pageQuerySchema } from './pagination.ts';
 import { photoSchema } from './photos.ts';
 import type { StatusTransitions } from './status-history.ts';
 
-export const REPORT_TARGET_TYPES = ['share_post', 'chat_message', 'user'] as const;
+const REPORT_TARGET_TYPES = ['share_post', 'chat_message', 'user'] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
 export const REPORT_REASONS = [

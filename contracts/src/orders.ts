@@ -39,7 +39,7 @@ export const collectionFailureSchema = z.object({
 });
 export type CollectionFailure = z.infer<typeof collectionFailureSchema>;
 
-export const orderLineRequestSchema = z.object({
+const orderLineRequestSchema = z.object({
   feeItemId: idSchema,
   qty: createIntegerSchema({ min: MIN_LINE_QTY, max: MAX_LINE_QTY }),
   photoIds: photoIdsSchema.default([]),

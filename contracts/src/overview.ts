@@ -7,7 +7,7 @@ export const MAX_DUE_COLLECTION_COUNT = 500;
 export const DEFAULT_STATISTICS_DAY_COUNT = 30;
 export const MAX_STATISTICS_DAY_COUNT = 90;
 
-export const QUEUE_NAMES = [
+const QUEUE_NAMES = [
   'dueCollections',
   'constructionReports',
   'donationPickups',

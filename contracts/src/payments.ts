@@ -44,12 +44,7 @@ export const REFUND_STATUSES = ['pending', 'refunded'] as const;
 export type RefundStatus = (typeof REFUND_STATUSES)[number];
 
 /** `unmatched_payment` is money that arrived for a record that was deleted or no longer payable. */
-export const REFUND_CAUSES = [
-  'cancellation',
-  'unmatched_payment',
-  'price_claim',
-  'dispute',
-] as const;
+const REFUND_CAUSES = ['cancellation', 'unmatched_payment', 'price_claim', 'dispute'] as const;
 export type RefundCause = (typeof REFUND_CAUSES)[number];
 
 export const refundSchema = z.object({

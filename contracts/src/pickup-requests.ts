@@ -20,7 +20,7 @@ export type CreatePickupRequest = z.infer<typeof createPickupRequestSchema>;
 export const pickupRequestQuerySchema = pageQuerySchema.extend({ postId: idSchema.optional() });
 export type PickupRequestQuery = z.infer<typeof pickupRequestQuerySchema>;
 
-export const pickerRecordSchema = z.object({ completedCount: z.int(), noShowCount: z.int() });
+const pickerRecordSchema = z.object({ completedCount: z.int(), noShowCount: z.int() });
 export type PickerRecord = z.infer<typeof pickerRecordSchema>;
 
 export const pickupRequestSchema = z.object({

@@ -9,7 +9,7 @@ export const MAX_AGE_YEARS = 50;
 export const MAX_BRAND_LENGTH = 40;
 export const MAX_SALE_DESCRIPTION_LENGTH = 300;
 
-export const APPLIANCE_CATEGORIES = [
+const APPLIANCE_CATEGORIES = [
   'refrigerator',
   'kimchi_refrigerator',
   'washing_machine',
@@ -21,7 +21,7 @@ export const APPLIANCE_CATEGORIES = [
   'other_appliance',
 ] as const;
 
-export const FURNITURE_CATEGORIES = [
+const FURNITURE_CATEGORIES = [
   'sofa',
   'bed',
   'wardrobe',

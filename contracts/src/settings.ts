@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { createIntegerSchema, removeSeparators } from './fields.ts';
 import { createReceiptTextSchema } from './receipt-text.ts';
 
-export const MAX_CLOTHES_RATE_PER_KG = 10_000;
+const MAX_CLOTHES_RATE_PER_KG = 10_000;
 
 /** What the statutory donation receipt says about the charity. */
-export const charitySchema = z.object({
+const charitySchema = z.object({
   name: createReceiptTextSchema(60),
   /** The 사업자등록번호 or 고유번호, as ten digits. */
   registrationNo: z

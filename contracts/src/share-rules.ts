@@ -43,7 +43,7 @@ export const DECLINE_REASONS = [
 ] as const;
 export type DeclineReason = (typeof DECLINE_REASONS)[number];
 
-export function getLatestAvailableUntil(now: Date): Date {
+function getLatestAvailableUntil(now: Date): Date {
   return addDuration(now, MAX_AVAILABLE_DAYS * DAY_MS);
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from './fields.ts';
 
-export const ACTOR_TYPES = ['resident', 'partner', 'operator', 'system'] as const;
+const ACTOR_TYPES = ['resident', 'partner', 'operator', 'system'] as const;
 export type ActorType = (typeof ACTOR_TYPES)[number];
 
 /** One timeline row. `status` is a status of the record, or an event such as `collection_failed`. */

@@ -9,7 +9,7 @@ export const MAX_DISPLAY_NAME_LENGTH = 20;
 /** The effective date of the terms and the privacy policy. It is stored with each consent. */
 export const TERMS_VERSION = '2027-01-07';
 
-export const USER_ROLES = ['resident', 'picker', 'partner'] as const;
+const USER_ROLES = ['resident', 'picker', 'partner'] as const;
 export type UserRole = (typeof USER_ROLES)[number];
 
 const displayNameSchema = createTextSchema({ min: 1, max: MAX_DISPLAY_NAME_LENGTH });

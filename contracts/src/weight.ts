@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { describeIssue } from './errors.ts';
 
 export const GRAMS_PER_KG = 1000;
-export const MAX_WEIGHT_KG = 1000;
+const MAX_WEIGHT_KG = 1000;
 
 // Some keypads have a decimal comma. With three digits after it, a comma would separate thousands.
 const DECIMAL_COMMA_PATTERN = /,(?=\d{1,2}$)/;

@@ -4,7 +4,7 @@ import { BigramIndex } from './bigram-index.ts';
 const MIN_CORRECTED_LENGTH = 4;
 
 /** An edit is one inserted, deleted or replaced character, or two adjacent characters swapped. */
-export function isWithinOneEdit(left: string, right: string): boolean {
+function isWithinOneEdit(left: string, right: string): boolean {
   if (Math.abs(left.length - right.length) > 1) {
     return false;
   }

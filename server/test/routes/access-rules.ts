@@ -10,7 +10,7 @@ export const OTHER_CALLER_FACTORIES = {
   operator: (testContext) => signInOperator(testContext),
 };
 
-// An access rule gives the status of each caller that is refused. The other callers are admitted.
+// An access rule gives the status of each caller that is rejected. The other callers are admitted.
 
 export const PUBLIC = {};
 export const ANY_USER = { anonymous: 401, operator: 401 };
@@ -24,7 +24,7 @@ export const OPERATOR = {
   rivalPartner: 401,
 };
 
-/** The body names the rightful caller's documents, and a partner cannot apply again. */
+/** The body names the authorized caller's documents, and a partner cannot apply again. */
 export const APPLICANT = {
   ...ANY_USER,
   otherResident: 422,

@@ -42,9 +42,9 @@ describe.each(ROUTE_CASES.map((routeCase) => [routeCase.name, routeCase]))(
     const statusesByCaller = {};
     let request;
     let writtenTables;
-    let rightfulResponse;
+    let authorizedResponse;
 
-    // The rightful request comes last, so that its success shows that the refused ones were valid.
+    // The authorized request comes last, so that its success shows that the rejected ones were valid.
     beforeAll(async () => {
       request = await createRequest(testContext);
       await drainWriteLog(testContext);
@@ -53,16 +53,19 @@ describe.each(ROUTE_CASES.map((routeCase) => [routeCase.name, routeCase]))(
         statusesByCaller[name] = response.status;
       }
       writtenTables = await drainWriteLog(testContext);
-      rightfulResponse = await sendRouteRequest(route, { ...request, ...request.signature });
+      authorizedResponse = await sendRouteRequest(route, { ...request, ...request.signature });
     });
 
-    it('admits the rightful caller', () => {
-      expect(rightfulResponse.status, rightfulResponse.body.message).toBe(route.successStatus);
+    it('admits the authorized caller', () => {
+      expect(authorizedResponse.status, authorizedResponse.body.message).toBe(route.successStatus);
     });
 
     if (accessRule !== PUBLIC) {
-      it('rejects the other callers without a write', () => {
+      it('rejects the other callers', () => {
         expect(statusesByCaller).toEqual(accessRule);
+      });
+
+      it('writes nothing for a rejected caller', () => {
         expect(writtenTables).toEqual([]);
       });
     }
@@ -70,7 +73,7 @@ describe.each(ROUTE_CASES.map((routeCase) => [routeCase.name, routeCase]))(
     if (typeof route.response === 'object') {
       // Parsing drops unknown fields, so the result differs from a body that has one.
       it('returns exactly the fields of its schema', () => {
-        const { body } = rightfulResponse;
+        const { body } = authorizedResponse;
 
         expect(body).not.toEqual({ items: [], nextCursor: null });
         expect(body).toEqual(route.response.parse(body));
@@ -85,7 +88,7 @@ describe.each(ROUTE_CASES.map((routeCase) => [routeCase.name, routeCase]))(
 
         expect(response.status).toBe(200);
         expect(listPrivateValues(response, caller, request)).toEqual([]);
-        expect(JSON.stringify(rightfulResponse.body)).toContain(request.privateText ?? '');
+        expect(JSON.stringify(authorizedResponse.body)).toContain(request.privateText ?? '');
       });
     } else {
       it.each(admittedUserNames)('admits %s', async (name) => {

@@ -5,11 +5,11 @@ import { OPERATOR } from './access-rules.ts';
  * Declares the routes that share an access rule and a fixture. Each builder receives a new fixture
  * and the test context, and returns a valid request with any of these fields:
  *
- * - `caller`: the rightful caller. The default is an operator under `OPERATOR`, and else anonymous.
+ * - `caller`: the authorized caller. The default is an operator under `OPERATOR`, and else anonymous.
  * - `id`, `params`: the path parameter `:id`, and any others.
  * - `query`, `body`, `file`, `headers`.
- * - `signature`: the `query` or `headers` that only the rightful caller sends.
- * - `privateText`: text that is in the rightful caller's response and in nobody else's.
+ * - `signature`: the `query` or `headers` that only the authorized caller sends.
+ * - `privateText`: text that is in the authorized caller's response and in nobody else's.
  */
 export function defineCases(accessRule, createFixture, buildersByRoute) {
   return Object.entries(buildersByRoute).map(([name, buildRequest]) => ({

@@ -5,7 +5,7 @@ import { getSuccessBody } from './api-client.ts';
 import { updateSettings } from './settings.ts';
 
 /** The total is 63,000 KRW. */
-export const VALUATION_ITEMS = [
+const VALUATION_ITEMS = [
   { itemName: '겨울 코트', qty: 2, unitPriceKrw: 18_000 },
   { itemName: '니트', qty: 6, unitPriceKrw: 4500 },
 ];

@@ -1,6 +1,6 @@
 /**
  * Makes the database log every row that a committed transaction inserts, updates or deletes.
- * `phone_lockouts` is left out, because it exists to count refused SMS codes.
+ * `phone_lockouts` is left out, because it exists to count rejected SMS codes.
  */
 export async function installWriteLog({ dataSource }) {
   const tables = await dataSource.query(
