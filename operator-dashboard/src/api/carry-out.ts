@@ -7,7 +7,7 @@ import type {
   OperatorClaimQuery,
 } from '@holgabun/contracts/operator-carry-out';
 import type { Page } from '@holgabun/contracts/pagination';
-import { getJson, sendPost } from './http-client';
+import { getJson, postJson } from './http-client';
 
 export function listCarryOuts(query: OperatorCarryOutQuery): Promise<Page<OperatorCarryOut>> {
   return getJson('/carry-out', query);
@@ -18,7 +18,7 @@ export function getCarryOut(id: string): Promise<OperatorCarryOut> {
 }
 
 export function cancelCarryOut(id: string, request: ReasonRequest): Promise<OperatorCarryOut> {
-  return sendPost(`/carry-out/${id}/cancel`, request);
+  return postJson(`/carry-out/${id}/cancel`, request);
 }
 
 export function listClaims(query: OperatorClaimQuery): Promise<Page<OperatorClaim>> {
@@ -26,9 +26,9 @@ export function listClaims(query: OperatorClaimQuery): Promise<Page<OperatorClai
 }
 
 export function approveClaim(id: string, request: ApproveClaimRequest): Promise<OperatorClaim> {
-  return sendPost(`/claims/${id}/approve`, request);
+  return postJson(`/claims/${id}/approve`, request);
 }
 
 export function rejectClaim(id: string, request: ReasonRequest): Promise<OperatorClaim> {
-  return sendPost(`/claims/${id}/reject`, request);
+  return postJson(`/claims/${id}/reject`, request);
 }

@@ -4,7 +4,7 @@ import type {
 } from '@holgabun/contracts/construction';
 import type { ReasonRequest } from '@holgabun/contracts/fields';
 import type { Page } from '@holgabun/contracts/pagination';
-import { getJson, sendPost } from './http-client';
+import { getJson, postJson } from './http-client';
 
 export function listConstructionReports(
   query: OperatorConstructionReportQuery,
@@ -13,12 +13,12 @@ export function listConstructionReports(
 }
 
 export function acceptConstructionReport(id: string): Promise<OperatorConstructionReport> {
-  return sendPost(`/construction-reports/${id}/accept`);
+  return postJson(`/construction-reports/${id}/accept`);
 }
 
 export function rejectConstructionReport(
   id: string,
   request: ReasonRequest,
 ): Promise<OperatorConstructionReport> {
-  return sendPost(`/construction-reports/${id}/reject`, request);
+  return postJson(`/construction-reports/${id}/reject`, request);
 }

@@ -6,7 +6,7 @@ import type {
 } from '@holgabun/contracts/dictionary';
 import type { Suggestion, SuggestionQuery } from '@holgabun/contracts/dictionary-suggestions';
 import type { Page } from '@holgabun/contracts/pagination';
-import { getJson, sendCreate, sendDelete, sendPatch, sendPost } from './http-client';
+import { deleteJson, getJson, patchJson, postJson, postJsonOnce } from './http-client';
 
 export function listEntries(query: OperatorEntryQuery): Promise<Page<OperatorEntry>> {
   return getJson('/dictionary-entries', query);
@@ -17,15 +17,15 @@ export function getEntry(id: string): Promise<OperatorEntry> {
 }
 
 export function createEntry(request: EntryFields, idempotencyKey: string): Promise<OperatorEntry> {
-  return sendCreate('/dictionary-entries', request, idempotencyKey);
+  return postJsonOnce('/dictionary-entries', request, idempotencyKey);
 }
 
 export function updateEntry(id: string, request: UpdateEntryRequest): Promise<OperatorEntry> {
-  return sendPatch(`/dictionary-entries/${id}`, request);
+  return patchJson(`/dictionary-entries/${id}`, request);
 }
 
 export function deleteEntry(id: string): Promise<void> {
-  return sendDelete(`/dictionary-entries/${id}`);
+  return deleteJson(`/dictionary-entries/${id}`);
 }
 
 export function listSuggestions(query: SuggestionQuery): Promise<Page<Suggestion>> {
@@ -33,9 +33,9 @@ export function listSuggestions(query: SuggestionQuery): Promise<Page<Suggestion
 }
 
 export function acceptSuggestion(id: string, entryId: string): Promise<Suggestion> {
-  return sendPost(`/dictionary-suggestions/${id}/accept`, { entryId });
+  return postJson(`/dictionary-suggestions/${id}/accept`, { entryId });
 }
 
 export function dismissSuggestion(id: string): Promise<Suggestion> {
-  return sendPost(`/dictionary-suggestions/${id}/dismiss`);
+  return postJson(`/dictionary-suggestions/${id}/dismiss`);
 }

@@ -7,7 +7,7 @@ import type {
 } from '@holgabun/contracts/donations';
 import type { ReasonRequest } from '@holgabun/contracts/fields';
 import type { Page } from '@holgabun/contracts/pagination';
-import { getFile, getJson, sendPost } from './http-client';
+import { getFile, getJson, postJson } from './http-client';
 
 export function listDonations(query: OperatorDonationQuery): Promise<Page<OperatorDonation>> {
   return getJson('/donations', query);
@@ -21,21 +21,21 @@ export function collectDonation(
   id: string,
   request: CollectDonationRequest,
 ): Promise<OperatorDonationDetail> {
-  return sendPost(`/donations/${id}/collect`, request);
+  return postJson(`/donations/${id}/collect`, request);
 }
 
 export function cancelDonation(
   id: string,
   request: ReasonRequest,
 ): Promise<OperatorDonationDetail> {
-  return sendPost(`/donations/${id}/cancel`, request);
+  return postJson(`/donations/${id}/cancel`, request);
 }
 
 export function issueReceipt(
   id: string,
   request: IssueReceiptRequest,
 ): Promise<OperatorDonationDetail> {
-  return sendPost(`/donations/${id}/receipt`, request);
+  return postJson(`/donations/${id}/receipt`, request);
 }
 
 export function getReceiptFile(id: string): Promise<Blob> {

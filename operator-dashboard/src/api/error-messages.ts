@@ -3,7 +3,7 @@ import type { FieldError } from '@holgabun/contracts/errors';
 import type { TFunction } from 'i18next';
 import * as korean from '../localization/ko';
 import type { OperatorErrorCode } from '../localization/operator-error-code';
-import { RequestError } from './request-error';
+import { ApiError } from './api-error';
 
 function isOperatorErrorCode(code: ErrorCode): code is OperatorErrorCode {
   return code in korean.errorCodes;
@@ -20,7 +20,7 @@ export function translateFieldError(t: TFunction, { code, limit }: FieldError): 
 }
 
 export function translateError(t: TFunction, error: Error): string {
-  if (!(error instanceof RequestError)) {
+  if (!(error instanceof ApiError)) {
     return t('errorCodes.INTERNAL_ERROR');
   }
   const { response } = error;

@@ -5,7 +5,7 @@ import type {
   UpdateFeeItemRequest,
 } from '@holgabun/contracts/fees';
 import type { Page } from '@holgabun/contracts/pagination';
-import { getFile, getJson, sendCreate, sendDelete, sendPatch } from './http-client';
+import { deleteJson, getFile, getJson, patchJson, postJsonOnce } from './http-client';
 
 export function listFeeTables(): Promise<Page<FeeTableSummary>> {
   return getJson('/fee-tables');
@@ -23,13 +23,13 @@ export function createFeeItem(
   request: CreateFeeItemRequest,
   idempotencyKey: string,
 ): Promise<FeeRow> {
-  return sendCreate('/fee-items', request, idempotencyKey);
+  return postJsonOnce('/fee-items', request, idempotencyKey);
 }
 
 export function updateFeeItem(id: string, request: UpdateFeeItemRequest): Promise<FeeRow> {
-  return sendPatch(`/fee-items/${id}`, request);
+  return patchJson(`/fee-items/${id}`, request);
 }
 
 export function deleteFeeItem(id: string): Promise<void> {
-  return sendDelete(`/fee-items/${id}`);
+  return deleteJson(`/fee-items/${id}`);
 }

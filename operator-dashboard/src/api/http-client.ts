@@ -1,5 +1,5 @@
 import axios, { type AxiosRequestConfig } from 'axios';
-import { toRequestError } from './request-error';
+import { toApiError } from './api-error';
 import { recordServerTime } from './server-time';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -13,7 +13,7 @@ httpClient.interceptors.response.use(
     return response;
   },
   async (error: unknown) => {
-    throw await toRequestError(error);
+    throw await toApiError(error);
   },
 );
 
@@ -21,7 +21,7 @@ export async function getJson<Result>(path: string, params?: object): Promise<Re
   return (await httpClient.get<Result>(path, { params })).data;
 }
 
-export async function sendPost<Result>(
+export async function postJson<Result>(
   path: string,
   body?: object,
   config?: AxiosRequestConfig,
@@ -30,23 +30,19 @@ export async function sendPost<Result>(
 }
 
 /** A repeat with the same `idempotencyKey` returns the first result. */
-export function sendCreate<Result>(
+export function postJsonOnce<Result>(
   path: string,
   body: object,
   idempotencyKey: string,
 ): Promise<Result> {
-  return sendPost(path, body, { headers: { 'Idempotency-Key': idempotencyKey } });
+  return postJson(path, body, { headers: { 'Idempotency-Key': idempotencyKey } });
 }
 
-export async function sendPatch<Result>(path: string, body: object): Promise<Result> {
+export async function patchJson<Result>(path: string, body: object): Promise<Result> {
   return (await httpClient.patch<Result>(path, body)).data;
 }
 
-export async function sendPut<Result>(path: string, body: object): Promise<Result> {
-  return (await httpClient.put<Result>(path, body)).data;
-}
-
-export async function sendDelete(path: string): Promise<void> {
+export async function deleteJson(path: string): Promise<void> {
   await httpClient.delete(path);
 }
 

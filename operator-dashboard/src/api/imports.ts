@@ -4,7 +4,7 @@ import type {
 } from '@holgabun/contracts/collection-imports';
 import type { FeeImportPreview, FeeImportResult } from '@holgabun/contracts/fee-imports';
 import type { TableLayout } from '@holgabun/contracts/imports';
-import { FILE_TIMEOUT_MS, sendPost } from './http-client';
+import { FILE_TIMEOUT_MS, postJson } from './http-client';
 
 /** The server keeps nothing between the preview and the import, so both send the same request. */
 export interface ImportRequest {
@@ -26,7 +26,7 @@ function uploadTable<Result>(
 ): Promise<Result> {
   const body = new FormData();
   body.set('file', file);
-  return sendPost(path, body, { params: { ...columns, districtCode }, timeout: FILE_TIMEOUT_MS });
+  return postJson(path, body, { params: { ...columns, districtCode }, timeout: FILE_TIMEOUT_MS });
 }
 
 export function previewFeeImport(request: ImportRequest): Promise<FeeImportPreview> {

@@ -4,7 +4,7 @@ import type {
   OperatorContentReportQuery,
 } from '@holgabun/contracts/moderation';
 import type { Page } from '@holgabun/contracts/pagination';
-import { getJson, sendPost } from './http-client';
+import { getJson, postJson } from './http-client';
 
 export function listContentReports(
   query: OperatorContentReportQuery,
@@ -13,17 +13,17 @@ export function listContentReports(
 }
 
 export function resolveContentReport(id: string): Promise<OperatorContentReport> {
-  return sendPost(`/content-reports/${id}/resolve`);
+  return postJson(`/content-reports/${id}/resolve`);
 }
 
 export function dismissContentReport(id: string): Promise<OperatorContentReport> {
-  return sendPost(`/content-reports/${id}/dismiss`);
+  return postJson(`/content-reports/${id}/dismiss`);
 }
 
 export function removeSharePost(id: string, request: ReasonRequest): Promise<void> {
-  return sendPost(`/share-posts/${id}/remove`, request);
+  return postJson(`/share-posts/${id}/remove`, request);
 }
 
 export function removeChatMessage(id: string): Promise<void> {
-  return sendPost(`/chat-messages/${id}/remove`);
+  return postJson(`/chat-messages/${id}/remove`);
 }

@@ -8,14 +8,14 @@ import type {
   UpdateOperatorRequest,
 } from '@holgabun/contracts/operators';
 import type { Page, PageQuery } from '@holgabun/contracts/pagination';
-import { getJson, sendCreate, sendPatch, sendPost } from './http-client';
+import { getJson, patchJson, postJson, postJsonOnce } from './http-client';
 
 export function requestSignInCode(credentials: OperatorCredentials): Promise<CodeDelivery> {
-  return sendPost('/auth/request-code', credentials);
+  return postJson('/auth/request-code', credentials);
 }
 
 export function verifySignInCode(request: OperatorVerifyRequest): Promise<Operator> {
-  return sendPost('/auth/verify', request);
+  return postJson('/auth/verify', request);
 }
 
 export function getCurrentOperator(): Promise<Operator> {
@@ -23,7 +23,7 @@ export function getCurrentOperator(): Promise<Operator> {
 }
 
 export function signOut(): Promise<void> {
-  return sendPost('/auth/sign-out');
+  return postJson('/auth/sign-out');
 }
 
 export function listOperators(query: PageQuery): Promise<Page<Operator>> {
@@ -34,11 +34,11 @@ export function createOperator(
   request: CreateOperatorRequest,
   idempotencyKey: string,
 ): Promise<Operator> {
-  return sendCreate('/accounts', request, idempotencyKey);
+  return postJsonOnce('/accounts', request, idempotencyKey);
 }
 
 export function updateOperator(id: string, request: UpdateOperatorRequest): Promise<Operator> {
-  return sendPatch(`/accounts/${id}`, request);
+  return patchJson(`/accounts/${id}`, request);
 }
 
 export function listAuditEntries(query: AuditLogQuery): Promise<Page<AuditEntry>> {

@@ -9,7 +9,7 @@ import type {
 } from '@holgabun/contracts/operator-orders';
 import type { CollectionFailure } from '@holgabun/contracts/orders';
 import type { Page } from '@holgabun/contracts/pagination';
-import { getFile, getJson, sendPost } from './http-client';
+import { getFile, getJson, postJson } from './http-client';
 
 export function listOrders(query: OperatorOrderQuery): Promise<Page<OperatorOrder>> {
   return getJson('/orders', query);
@@ -20,18 +20,18 @@ export function getOrder(id: string): Promise<OperatorOrderDetail> {
 }
 
 export function collectOrder(id: string): Promise<OperatorOrderDetail> {
-  return sendPost(`/orders/${id}/collect`);
+  return postJson(`/orders/${id}/collect`);
 }
 
 export function recordCollectionFailure(
   id: string,
   failure: CollectionFailure,
 ): Promise<OperatorOrderDetail> {
-  return sendPost(`/orders/${id}/collection-failure`, failure);
+  return postJson(`/orders/${id}/collection-failure`, failure);
 }
 
 export function refundOrder(id: string, request: ReasonRequest): Promise<OperatorOrderDetail> {
-  return sendPost(`/orders/${id}/refund`, request);
+  return postJson(`/orders/${id}/refund`, request);
 }
 
 export function getCollectionList(query: CollectionListQuery): Promise<Page<OperatorOrder>> {
@@ -39,7 +39,7 @@ export function getCollectionList(query: CollectionListQuery): Promise<Page<Oper
 }
 
 export function collectOrders(orderIds: string[]): Promise<BulkCollectionResult> {
-  return sendPost('/orders/collect', { orderIds });
+  return postJson('/orders/collect', { orderIds });
 }
 
 export function listDistrictTotals(month: string): Promise<Page<DistrictTotal>> {

@@ -6,7 +6,7 @@ import type {
 } from '@holgabun/contracts/operator-partners';
 import type { Page } from '@holgabun/contracts/pagination';
 import type { Partner } from '@holgabun/contracts/partners';
-import { getJson, sendPatch, sendPost } from './http-client';
+import { getJson, patchJson, postJson } from './http-client';
 
 export function listPartners(query: OperatorPartnerQuery): Promise<Page<Partner>> {
   return getJson('/partners', query);
@@ -25,21 +25,21 @@ export function recordPartnerChecks(
   id: string,
   request: RecordChecksRequest,
 ): Promise<OperatorPartnerDetail> {
-  return sendPatch(`/partners/${id}/verification`, request);
+  return patchJson(`/partners/${id}/verification`, request);
 }
 
 export function approvePartner(id: string): Promise<OperatorPartnerDetail> {
-  return sendPost(`/partners/${id}/approve`);
+  return postJson(`/partners/${id}/approve`);
 }
 
 export function rejectPartner(id: string, request: ReasonRequest): Promise<OperatorPartnerDetail> {
-  return sendPost(`/partners/${id}/reject`, request);
+  return postJson(`/partners/${id}/reject`, request);
 }
 
 export function suspendPartner(id: string, request: ReasonRequest): Promise<OperatorPartnerDetail> {
-  return sendPost(`/partners/${id}/suspend`, request);
+  return postJson(`/partners/${id}/suspend`, request);
 }
 
 export function reinstatePartner(id: string): Promise<OperatorPartnerDetail> {
-  return sendPost(`/partners/${id}/reinstate`);
+  return postJson(`/partners/${id}/reinstate`);
 }

@@ -5,7 +5,7 @@ import type {
   Payment,
   Refund,
 } from '@holgabun/contracts/payments';
-import { getJson, sendPost } from './http-client';
+import { getJson, postJson } from './http-client';
 
 export function listPayments(query: OperatorPaymentQuery): Promise<Page<Payment>> {
   return getJson('/payments', query);
@@ -16,5 +16,5 @@ export function listRefunds(query: OperatorRefundQuery): Promise<Page<Refund>> {
 }
 
 export function retryRefund(id: string): Promise<Refund> {
-  return sendPost(`/refunds/${id}/retry`);
+  return postJson(`/refunds/${id}/retry`);
 }

@@ -1,12 +1,12 @@
 import type { ReasonRequest } from '@holgabun/contracts/fields';
 import type { Page } from '@holgabun/contracts/pagination';
 import type { OperatorPayout, OperatorPayoutQuery } from '@holgabun/contracts/payouts';
-import { getJson, sendPost } from './http-client';
+import { getJson, postJson } from './http-client';
 
 export function listPayouts(query: OperatorPayoutQuery): Promise<Page<OperatorPayout>> {
   return getJson('/payouts', query);
 }
 
 export function resolvePayout(id: string, request: ReasonRequest): Promise<OperatorPayout> {
-  return sendPost(`/payouts/${id}/resolve`, request);
+  return postJson(`/payouts/${id}/resolve`, request);
 }

@@ -1,5 +1,5 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { hasErrorCode } from './request-error';
+import { hasErrorCode } from './api-error';
 
 export const SESSION_QUERY_KEY = ['session'];
 

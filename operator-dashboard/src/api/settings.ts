@@ -1,10 +1,10 @@
 import type { OperatorSettings, UpdateSettingsRequest } from '@holgabun/contracts/settings';
-import { getJson, sendPatch } from './http-client';
+import { getJson, patchJson } from './http-client';
 
 export function getSettings(): Promise<OperatorSettings> {
   return getJson('/settings');
 }
 
 export function updateSettings(request: UpdateSettingsRequest): Promise<OperatorSettings> {
-  return sendPatch('/settings', request);
+  return patchJson('/settings', request);
 }

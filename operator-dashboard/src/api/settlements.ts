@@ -4,7 +4,7 @@ import type {
   SettlementBalance,
 } from '@holgabun/contracts/operator-carry-out';
 import type { Page, PageQuery } from '@holgabun/contracts/pagination';
-import { getFile, getJson, sendCreate } from './http-client';
+import { getFile, getJson, postJsonOnce } from './http-client';
 
 export type BalanceRow = SettlementBalance & { id: string };
 
@@ -25,5 +25,5 @@ export function createSettlement(
   request: CreateSettlementRequest,
   idempotencyKey: string,
 ): Promise<Settlement> {
-  return sendCreate('/settlements', request, idempotencyKey);
+  return postJsonOnce('/settlements', request, idempotencyKey);
 }

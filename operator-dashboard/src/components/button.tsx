@@ -5,7 +5,7 @@ import type { ComponentProps, ReactNode } from 'react';
 const VARIANT_CLASSES = {
   primary: 'bg-primary text-on-primary enabled:hover:brightness-95',
   secondary: 'border border-border-strong bg-surface enabled:hover:bg-background',
-  danger: 'bg-error-tint text-error enabled:hover:underline',
+  destructive: 'bg-error-tint text-error enabled:hover:underline',
   ghost: 'text-muted enabled:hover:bg-background',
 };
 

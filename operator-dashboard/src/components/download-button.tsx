@@ -23,13 +23,17 @@ function saveFile(file: Blob, fileName: string): void {
 /** Fetches the file first, because a plain link would save an error response as the file. */
 export function DownloadButton({ label, fileName, fetchFile }: DownloadButtonProps): ReactNode {
   const { t } = useTranslation();
-  const download = useMutation({
+  const downloadMutation = useMutation({
     mutationFn: fetchFile,
     onSuccess: (file) => saveFile(file, fileName),
     onError: (error) => toast.error(translateError(t, error)),
   });
   return (
-    <Button icon={DownloadIcon} isPending={download.isPending} onClick={() => download.mutate()}>
+    <Button
+      icon={DownloadIcon}
+      isPending={downloadMutation.isPending}
+      onClick={() => downloadMutation.mutate()}
+    >
       {label}
     </Button>
   );

@@ -9,10 +9,10 @@ export function PaidAmount({
   amountKrw,
 }: Pick<Payment, 'orderRef' | 'amountKrw'>): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw } = useFormatters();
+  const { formatMoney } = useFormatters();
   return (
     <>
-      <strong className="mr-3">{formatKrw(amountKrw)}</strong>
+      <strong className="mr-3">{formatMoney(amountKrw)}</strong>
       <Link href={`/payments/?orderRef=${orderRef}`} className="link">
         {t('orders.viewPayments')}
       </Link>

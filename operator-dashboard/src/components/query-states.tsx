@@ -48,13 +48,13 @@ export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => vo
   );
 }
 
-interface QueryContentProps<Data> {
+interface QueryBoundaryProps<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => void };
   children: (data: Data) => ReactNode;
 }
 
 /** Loaded data stays below the error of a failed refetch, so that an open form keeps its text. */
-export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
+export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
   const { data, error, refetch } = query;
   return (
     <>

@@ -17,7 +17,7 @@ export function Timeline({
   formatReason = String,
 }: TimelineProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatDateTime } = useFormatters();
   return (
     <DetailSection title={t('common.history')}>
       <ol className="ml-1.5 space-y-3 border-l pl-5">
@@ -26,7 +26,7 @@ export function Timeline({
             <span className="absolute -left-[25px] top-1.5 size-[9px] rounded-full bg-border-strong group-last:bg-primary" />
             <span className="mr-2 font-semibold">{statusLabels[change.status]}</span>
             <span className="text-xs text-muted">
-              {formatInstant(change.createdAt)} · {t(`common.actors.${change.actorType}`)}
+              {formatDateTime(change.createdAt)} · {t(`common.actors.${change.actorType}`)}
             </span>
             {change.reason && <p className="whitespace-pre-line">{formatReason(change.reason)}</p>}
           </li>

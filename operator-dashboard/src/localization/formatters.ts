@@ -6,14 +6,14 @@ export interface Formatters {
   formatNumber: (value: number) => string;
   formatCompactNumber: (value: number) => string;
   formatQueueCount: (count: number) => string;
-  formatKrw: (amountKrw: number) => string;
+  formatMoney: (amountKrw: number) => string;
   /** Takes `YYYY-MM-DD`. */
   formatDate: (date: string) => string;
   formatShortDate: (date: string) => string;
   formatBirthDate: (date: string) => string;
   /** Takes `YYYY-MM`. */
   formatMonth: (month: string) => string;
-  formatInstant: (instant: string) => string;
+  formatDateTime: (instant: string) => string;
   /** Takes the code of a district or a province. */
   formatRegion: (code: string) => string;
 }
@@ -52,13 +52,13 @@ function createFormatters(locale: 'ko' | 'en'): Formatters {
     formatCompactNumber: new Intl.NumberFormat(locale, { notation: 'compact' }).format,
     formatQueueCount: (count) =>
       count < MAX_QUEUE_COUNT ? String(count) : `${MAX_QUEUE_COUNT - 1}+`,
-    formatKrw: (amountKrw) =>
+    formatMoney: (amountKrw) =>
       locale === 'ko' ? `${formatNumber(amountKrw)}원` : wonFormat.format(amountKrw),
     formatDate: (date) => dateFormat.format(toSeoulInstant(date, '12:00')),
     formatShortDate: (date) => shortDateFormat.format(toSeoulInstant(date, '12:00')),
     formatBirthDate: (date) => birthDateFormat.format(toSeoulInstant(date, '12:00')),
     formatMonth: (month) => monthFormat.format(toSeoulInstant(`${month}-15`)),
-    formatInstant: (instant) => instantFormat.format(new Date(instant)),
+    formatDateTime: (instant) => instantFormat.format(new Date(instant)),
   };
 }
 

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { test as baseTest } from '@playwright/test';
 
-/** A new resident with an address in 강남구. `get` and `post` return the body and throw on a refusal. */
+/** A new resident with an address in 강남구. `get` and `post` return the body and throw on an error status. */
 async function createResident(request) {
   const phone = `010${randomInt(30_000_000, 100_000_000)}`;
   const signInResponse = await request.post('/dev/sign-in', { data: { phone } });

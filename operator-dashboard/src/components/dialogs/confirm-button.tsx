@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/use-action';
+import { useApiMutation } from '../../hooks/use-api-mutation';
 import { Button, type ButtonProps } from '../button';
 import { ErrorNotice } from '../notice';
 import { Dialog } from './dialog';
@@ -26,7 +26,7 @@ function ConfirmDialog({
   onClose,
 }: ConfirmButtonProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const action = useAction(onConfirm, texts.success);
+  const mutation = useApiMutation(onConfirm, texts.success);
   return (
     <Dialog
       title={texts.title}
@@ -34,20 +34,20 @@ function ConfirmDialog({
       onClose={onClose}
       actions={
         <>
-          <Button variant="ghost" disabled={action.isPending} onClick={onClose}>
+          <Button variant="ghost" disabled={mutation.isPending} onClick={onClose}>
             {t('common.back')}
           </Button>
           <Button
             variant={variant ?? 'primary'}
-            isPending={action.isPending}
-            onClick={() => action.mutate(undefined, { onSuccess: onClose })}
+            isPending={mutation.isPending}
+            onClick={() => mutation.mutate(undefined, { onSuccess: onClose })}
           >
             {texts.label}
           </Button>
         </>
       }
     >
-      <ErrorNotice error={action.error} />
+      <ErrorNotice error={mutation.error} />
     </Dialog>
   );
 }

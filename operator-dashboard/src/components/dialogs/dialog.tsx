@@ -3,7 +3,7 @@ import { XIcon } from 'lucide-react';
 import { Dialog as RadixDialog } from 'radix-ui';
 import { type ReactNode, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsActionPending } from '../../hooks/use-action';
+import { useIsMutationPending } from '../../hooks/use-api-mutation';
 import { Button } from '../button';
 
 const WIDTH_CLASSES = { small: 'max-w-md', medium: 'max-w-2xl', large: 'max-w-5xl' };
@@ -33,7 +33,7 @@ export function Dialog({
   const [openerElement] = useState(document.activeElement);
   const descriptionId = useId();
   const contentRef = useRef<HTMLDivElement>(null);
-  const isActionPending = useIsActionPending();
+  const isMutationPending = useIsMutationPending();
 
   /** Radix would focus the first control, which can be a destructive action. */
   function focusContent(event: Event): void {
@@ -44,7 +44,7 @@ export function Dialog({
 
   /** The dialog stays open during a write, because it is where a failure is shown. */
   function requestClose(): void {
-    if (!isActionPending) {
+    if (!isMutationPending) {
       onClose?.();
     }
   }

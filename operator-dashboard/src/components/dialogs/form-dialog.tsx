@@ -1,8 +1,8 @@
 import { type ReactNode, useId, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/use-action';
-import { type SchemaForm, showServerFieldErrors } from '../../hooks/use-schema-form';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { showServerFieldErrors, type ZodForm } from '../../hooks/use-zod-form';
 import { Button, type ButtonProps } from '../button';
 import { ErrorNotice } from '../notice';
 import type { ActionTexts } from './confirm-button';
@@ -11,7 +11,7 @@ import { Dialog, type DialogProps } from './dialog';
 interface FormDialogProps<Input extends FieldValues, Output>
   extends Pick<ButtonProps, 'variant'>, Pick<DialogProps, 'width'> {
   texts: ActionTexts;
-  form: SchemaForm<Input, Output>;
+  form: ZodForm<Input, Output>;
   /** `idempotencyKey` stays the same while the dialog is open, so that a retry creates one record. */
   onSubmit: (values: Output, idempotencyKey: string) => Promise<unknown>;
   onClose: () => void;
@@ -33,7 +33,10 @@ export function FormDialog<Input extends FieldValues, Output>({
   const formId = useId();
   const [idempotencyKey] = useState(() => crypto.randomUUID());
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const action = useAction((values: Output) => onSubmit(values, idempotencyKey), texts.success);
+  const mutation = useApiMutation(
+    (values: Output) => onSubmit(values, idempotencyKey),
+    texts.success,
+  );
   const requestClose = form.formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose;
 
   return (
@@ -45,13 +48,13 @@ export function FormDialog<Input extends FieldValues, Output>({
       actions={
         <>
           <div className="w-full pb-2 empty:hidden">
-            <ErrorNotice error={action.error} />
+            <ErrorNotice error={mutation.error} />
           </div>
           <div className="mr-auto">{secondaryAction}</div>
-          <Button variant="ghost" disabled={action.isPending} onClick={requestClose}>
+          <Button variant="ghost" disabled={mutation.isPending} onClick={requestClose}>
             {t('common.back')}
           </Button>
-          <Button type="submit" form={formId} variant={variant} isPending={action.isPending}>
+          <Button type="submit" form={formId} variant={variant} isPending={mutation.isPending}>
             {texts.label}
           </Button>
         </>
@@ -62,7 +65,7 @@ export function FormDialog<Input extends FieldValues, Output>({
         noValidate
         className="grid gap-4"
         onSubmit={form.handleSubmit((values) =>
-          action.mutate(values, {
+          mutation.mutate(values, {
             onSuccess: onClose,
             onError: (error) => showServerFieldErrors(t, form, error),
           }),
@@ -79,7 +82,7 @@ export function FormDialog<Input extends FieldValues, Output>({
               <Button onClick={() => setIsConfirmingDiscard(false)}>
                 {t('common.keepEditing')}
               </Button>
-              <Button variant="danger" onClick={onClose}>
+              <Button variant="destructive" onClick={onClose}>
                 {t('common.discard')}
               </Button>
             </>

@@ -1,7 +1,7 @@
 import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 import type { ButtonProps } from '../button';
 import { TextAreaField } from '../form-fields';
 import type { ActionTexts } from './confirm-button';
@@ -20,7 +20,7 @@ function ReasonDialog({
   onClose,
 }: ReasonButtonProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(reasonRequestSchema, { reason: '' });
+  const form = useZodForm(reasonRequestSchema, { reason: '' });
   return (
     <FormDialog texts={texts} variant={variant} form={form} onSubmit={onConfirm} onClose={onClose}>
       <TextAreaField control={form.control} name="reason" label={t('common.reason')} />

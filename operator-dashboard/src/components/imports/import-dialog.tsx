@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportPreview, ImportRequest } from '../../api/imports';
-import { useAction } from '../../hooks/use-action';
+import { useApiMutation } from '../../hooks/use-api-mutation';
 import { Button } from '../button';
 import { Dialog } from '../dialogs/dialog';
 import { DistrictSelect } from '../filters/district-select';
@@ -39,19 +39,19 @@ export function ImportDialog<Report>({
   const { t } = useTranslation();
   const [districtCode, setDistrictCode] = useState(districtOption?.initialCode);
   const [isRemapping, setIsRemapping] = useState(false);
-  const preview = useMutation({ mutationFn: previewImport });
-  const importAction = useAction(applyImport, t('imports.applied'));
+  const previewMutation = useMutation({ mutationFn: previewImport });
+  const importMutation = useApiMutation(applyImport, t('imports.applied'));
 
   // Apply sends the request of the preview on screen, so the two cannot differ.
-  const request = preview.variables;
-  const layout = preview.data?.layout;
-  const report = isRemapping ? null : preview.data?.report;
+  const request = previewMutation.variables;
+  const layout = previewMutation.data?.layout;
+  const report = isRemapping ? null : previewMutation.data?.report;
   const changeCount = report ? countChanges(report) : 0;
 
   function loadPreview(nextRequest: ImportRequest): void {
     setIsRemapping(false);
-    importAction.reset();
-    preview.mutate(nextRequest);
+    importMutation.reset();
+    previewMutation.mutate(nextRequest);
   }
 
   function selectDistrict(code: string | undefined): void {
@@ -64,19 +64,19 @@ export function ImportDialog<Report>({
   const actions = request && report && (
     <>
       <div className="w-full pb-2 empty:hidden">
-        <ErrorNotice error={importAction.error} />
+        <ErrorNotice error={importMutation.error} />
       </div>
       <p className="mr-auto text-muted">
         {t(changeCount > 0 ? 'imports.notAppliedYet' : 'imports.noChanges')}
       </p>
-      <Button disabled={importAction.isPending} onClick={() => setIsRemapping(true)}>
+      <Button disabled={importMutation.isPending} onClick={() => setIsRemapping(true)}>
         {t('imports.editMapping')}
       </Button>
       <Button
         variant="primary"
         disabled={changeCount === 0}
-        isPending={importAction.isPending}
-        onClick={() => importAction.mutate(request, { onSuccess: onClose })}
+        isPending={importMutation.isPending}
+        onClick={() => importMutation.mutate(request, { onSuccess: onClose })}
       >
         {t('imports.apply')}
       </Button>
@@ -91,7 +91,7 @@ export function ImportDialog<Report>({
       actions={actions}
       onClose={onClose}
     >
-      <fieldset disabled={importAction.isPending} className="min-w-0 space-y-3">
+      <fieldset disabled={importMutation.isPending} className="min-w-0 space-y-3">
         {districtOption && (
           <DistrictSelect
             value={districtCode}
@@ -101,8 +101,8 @@ export function ImportDialog<Report>({
         )}
         <FilePicker file={request?.file} onChange={(file) => loadPreview({ file, districtCode })} />
       </fieldset>
-      {preview.isPending && <Skeleton />}
-      <ErrorNotice error={preview.error} />
+      {previewMutation.isPending && <Skeleton />}
+      <ErrorNotice error={previewMutation.error} />
       {layout && layout.ignoredSheetNames.length > 0 && (
         <Notice tone="warning">
           {t('imports.ignoredSheets', { sheetNames: layout.ignoredSheetNames.join(', ') })}

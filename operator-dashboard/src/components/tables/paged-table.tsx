@@ -1,13 +1,13 @@
 import { ChevronDownIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PagedList } from '../../hooks/use-paged-list';
+import type { PagedQuery } from '../../hooks/use-paged-query';
 import { Button } from '../button';
-import { QueryContent } from '../query-states';
+import { QueryBoundary } from '../query-states';
 import { type Column, DataTable } from './data-table';
 
 interface PagedTableProps<Row> {
-  list: PagedList<Row>;
+  list: PagedQuery<Row>;
   columns: Column<Row>[];
   emptyMessage: string;
   onOpenRow?: (row: Row) => void;
@@ -20,9 +20,9 @@ export function PagedTable<Row extends { id: string }>({
   const { t } = useTranslation();
   return (
     <>
-      <QueryContent query={list}>
+      <QueryBoundary query={list}>
         {(rows) => <DataTable rows={rows} getRowId={(row) => row.id} {...tableProps} />}
-      </QueryContent>
+      </QueryBoundary>
       {list.hasNextPage && (
         <div className="grid border-t p-2">
           <Button

@@ -13,7 +13,7 @@ import { createOperator, updateOperator } from '../../api/operators';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 import { useSession } from '../../hooks/use-session';
 
 /** An empty password keeps the current one. */
@@ -26,7 +26,7 @@ const editAccountSchema = updateOperatorRequestSchema.extend({
 
 export function CreateAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(createOperatorRequestSchema, {
+  const form = useZodForm(createOperatorRequestSchema, {
     name: '',
     email: '',
     phone: '',
@@ -70,7 +70,7 @@ export function EditAccountDialog({
   const { t } = useTranslation();
   const { id, name, email, phone, isEnabled } = operator;
   const isOwnAccount = useSession().data?.id === id;
-  const form = useSchemaForm(editAccountSchema, { name, phone: formatPhone(phone), password: '' });
+  const form = useZodForm(editAccountSchema, { name, phone: formatPhone(phone), password: '' });
 
   /** Sends only the changed fields, which are what the audit log names. */
   function saveChanges(request: UpdateOperatorRequest): Promise<Operator> {
@@ -91,7 +91,7 @@ export function EditAccountDialog({
         !isOwnAccount && (
           <ConfirmButton
             key={String(isEnabled)}
-            variant={isEnabled ? 'danger' : undefined}
+            variant={isEnabled ? 'destructive' : undefined}
             texts={t(isEnabled ? 'accounts.disable' : 'accounts.enable', { returnObjects: true })}
             onConfirm={() => updateOperator(id, { isEnabled: !isEnabled })}
           />

@@ -14,14 +14,14 @@ import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { CreateAccountDialog, EditAccountDialog } from './account-dialogs';
 
 export function AccountsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { openId, openRecord, closeRecord } = useOpenRecord();
-  const operators = usePagedList('operators', listOperators, {});
+  const operators = usePagedQuery('operators', listOperators, {});
   const openOperator = operators.data?.find(({ id }) => id === openId);
 
   const columns: Column<Operator>[] = [
@@ -35,7 +35,7 @@ export function AccountsScreen(): ReactNode {
     {
       header: t('accounts.createdAt'),
       kind: 'compact',
-      renderCell: (operator) => formatInstant(operator.createdAt),
+      renderCell: (operator) => formatDateTime(operator.createdAt),
     },
     {
       header: t('common.status'),

@@ -7,7 +7,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 /** Shows the details that have a label. The others are ids. */
 export function AuditDetailList({ details }: { details: AuditDetails }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatKrw, formatMonth, formatNumber, formatRegion } = useFormatters();
+  const { formatDate, formatMoney, formatMonth, formatNumber, formatRegion } = useFormatters();
   const labels: Record<string, string> = t('auditLog.detailLabels', { returnObjects: true });
   const documentTypes: Record<string, string> = t('partners.documentTypes', {
     returnObjects: true,
@@ -32,7 +32,7 @@ export function AuditDetailList({ details }: { details: AuditDetails }): ReactNo
       return t(value ? 'partners.passed' : 'partners.notPassed');
     }
     if (typeof value === 'number') {
-      return name.endsWith('Krw') ? formatKrw(value) : formatNumber(value);
+      return name.endsWith('Krw') ? formatMoney(value) : formatNumber(value);
     }
     return textFormatters[name]?.(value) ?? value;
   }

@@ -17,7 +17,7 @@ import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { AuditDetailList } from './audit-detail-list';
 
@@ -41,14 +41,14 @@ function findTargetHref({ targetType, targetId, details }: AuditEntry): string |
 
 export function AuditLogScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const [operatorId, setOperatorId] = useUrlParam('operatorId', idSchema);
   const [targetType, setTargetType] = useUrlParam(
     'targetType',
     auditLogQuerySchema.shape.targetType,
   );
-  const entries = usePagedList('auditEntries', listAuditEntries, { operatorId, targetType });
-  const { data: operators = [] } = usePagedList('operators', listOperators, {});
+  const entries = usePagedQuery('auditEntries', listAuditEntries, { operatorId, targetType });
+  const { data: operators = [] } = usePagedQuery('operators', listOperators, {});
 
   const operatorOptions = [
     { value: '', label: t('auditLog.allOperators') },
@@ -75,7 +75,7 @@ export function AuditLogScreen(): ReactNode {
     {
       header: t('auditLog.time'),
       kind: 'compact',
-      renderCell: (entry) => formatInstant(entry.createdAt),
+      renderCell: (entry) => formatDateTime(entry.createdAt),
     },
     {
       header: t('common.actors.operator'),

@@ -20,7 +20,7 @@ function formatFloor(t: TFunction, floor: number): string {
 
 export function CarryOutDetails({ request }: { request: OperatorCarryOut }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatInstant, formatKrw } = useFormatters();
+  const { formatDate, formatDateTime, formatMoney } = useFormatters();
   return (
     <DetailList>
       <Detail label={t('common.resident')}>
@@ -43,10 +43,10 @@ export function CarryOutDetails({ request }: { request: OperatorCarryOut }): Rea
       </Detail>
       <Detail label={t('carryOut.date')}>{formatDate(request.date)}</Detail>
       <Detail label={t('carryOut.startedAt')}>
-        {request.startedAt && formatInstant(request.startedAt)}
+        {request.startedAt && formatDateTime(request.startedAt)}
       </Detail>
       <Detail label={t('carryOut.completedAt')}>
-        {request.completedAt && formatInstant(request.completedAt)}
+        {request.completedAt && formatDateTime(request.completedAt)}
       </Detail>
       <Detail label={t('carryOut.price')}>
         {request.priceKrw !== null && (
@@ -54,7 +54,7 @@ export function CarryOutDetails({ request }: { request: OperatorCarryOut }): Rea
         )}
       </Detail>
       <Detail label={t('payments.refundedAmount')}>
-        {request.refundKrw > 0 && formatKrw(request.refundKrw)}
+        {request.refundKrw > 0 && formatMoney(request.refundKrw)}
       </Detail>
     </DetailList>
   );

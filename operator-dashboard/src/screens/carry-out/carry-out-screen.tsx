@@ -21,7 +21,7 @@ import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { CarryOutDetails, CarryOutPhotos } from './carry-out-details';
 import { CarryOutStatusBadge } from './status-badges';
@@ -36,7 +36,7 @@ function CarryOutDialog({
   const { t } = useTranslation();
   const actions = canTransition(CARRY_OUT_STATUS_TRANSITIONS, request.status, 'cancelled') && (
     <ReasonButton
-      variant="danger"
+      variant="destructive"
       texts={t('carryOut.cancel', { returnObjects: true })}
       onConfirm={(reasonRequest) => cancelCarryOut(request.id, reasonRequest)}
     />
@@ -57,12 +57,12 @@ function CarryOutDialog({
 
 export function CarryOutScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatKrw, formatRegion } = useFormatters();
+  const { formatDate, formatMoney, formatRegion } = useFormatters();
   const { status, controlProps } = useStatusFilter(CARRY_OUT_STATUSES, (value) =>
     t(`carryOut.statuses.${value}`),
   );
   const { openRecord } = useOpenRecord();
-  const requests = usePagedList('carryOuts', listCarryOuts, { status });
+  const requests = usePagedQuery('carryOuts', listCarryOuts, { status });
 
   const columns: Column<OperatorCarryOut>[] = [
     {
@@ -89,7 +89,7 @@ export function CarryOutScreen(): ReactNode {
     {
       header: t('carryOut.price'),
       kind: 'number',
-      renderCell: ({ priceKrw }) => (priceKrw === null ? '–' : formatKrw(priceKrw)),
+      renderCell: ({ priceKrw }) => (priceKrw === null ? '–' : formatMoney(priceKrw)),
     },
     {
       header: t('common.status'),

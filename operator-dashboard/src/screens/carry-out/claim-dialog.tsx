@@ -15,7 +15,7 @@ import { ReasonButton } from '../../components/dialogs/reason-button';
 import { TextField } from '../../components/form-fields';
 import { PhotoGallery } from '../../components/photo-gallery';
 import { useFormatters } from '../../hooks/use-formatters';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 import { CarryOutDetails, CarryOutPhotos } from './carry-out-details';
 import { ClaimStatusBadge } from './status-badges';
 
@@ -27,7 +27,7 @@ interface ClaimDialogProps {
 function DisputeRefundDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
   const { t } = useTranslation();
   const refundableKrw = (claim.request.priceKrw ?? 0) - claim.request.refundKrw;
-  const form = useSchemaForm(approveClaimRequestSchema, { refundKrw: refundableKrw });
+  const form = useZodForm(approveClaimRequestSchema, { refundKrw: refundableKrw });
   return (
     <FormDialog
       texts={t('claims.refundDispute', { returnObjects: true, refundableKrw })}
@@ -70,11 +70,11 @@ function ApproveClaimButton({ claim }: { claim: OperatorClaim }): ReactNode {
 
 export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatKrw } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
   const actions = claim.status === 'pending' && (
     <>
       <ReasonButton
-        variant="danger"
+        variant="destructive"
         texts={t('claims.reject', { returnObjects: true })}
         onConfirm={(request) => rejectClaim(claim.id, request)}
       />
@@ -95,12 +95,12 @@ export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
           <DetailSection title={t('claims.statement')}>
             <DetailList>
               <Detail label={t('claims.lowerPrice')}>
-                {claim.lowerPriceKrw !== null && formatKrw(claim.lowerPriceKrw)}
+                {claim.lowerPriceKrw !== null && formatMoney(claim.lowerPriceKrw)}
               </Detail>
               <Detail label={t('common.reason')}>{claim.reason}</Detail>
-              <Detail label={t('common.submittedAt')}>{formatInstant(claim.createdAt)}</Detail>
+              <Detail label={t('common.submittedAt')}>{formatDateTime(claim.createdAt)}</Detail>
               <Detail label={t('claims.refund')}>
-                {claim.refundKrw !== null && formatKrw(claim.refundKrw)}
+                {claim.refundKrw !== null && formatMoney(claim.refundKrw)}
               </Detail>
               <Detail label={t('common.rejectionReason')}>{claim.rejectionReason}</Detail>
             </DetailList>

@@ -13,24 +13,24 @@ import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { ClaimDialog } from './claim-dialog';
 import { ClaimStatusBadge } from './status-badges';
 
 function ClaimsScreen({ type, title }: { type: ClaimType; title: string }): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatKrw } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
   const { status, controlProps } = useStatusFilter(
     CLAIM_STATUSES,
     (value) => t(`claims.statuses.${value}`),
     'pending',
   );
   const { openId, openRecord, closeRecord } = useOpenRecord();
-  const claims = usePagedList('claims', listClaims, { type, status });
+  const claims = usePagedQuery('claims', listClaims, { type, status });
   const openClaim = claims.data?.find(({ id }) => id === openId);
 
-  const groundsColumn: Column<OperatorClaim> =
+  const reasonColumn: Column<OperatorClaim> =
     type === 'dispute'
       ? {
           header: t('common.reason'),
@@ -39,7 +39,7 @@ function ClaimsScreen({ type, title }: { type: ClaimType; title: string }): Reac
       : {
           header: t('claims.lowerPrice'),
           kind: 'number',
-          renderCell: (claim) => formatKrw(claim.lowerPriceKrw ?? 0),
+          renderCell: (claim) => formatMoney(claim.lowerPriceKrw ?? 0),
         };
   const columns: Column<OperatorClaim>[] = [
     {
@@ -56,13 +56,13 @@ function ClaimsScreen({ type, title }: { type: ClaimType; title: string }): Reac
     {
       header: t('carryOut.price'),
       kind: 'number',
-      renderCell: ({ request }) => formatKrw(request.priceKrw ?? 0),
+      renderCell: ({ request }) => formatMoney(request.priceKrw ?? 0),
     },
-    groundsColumn,
+    reasonColumn,
     {
       header: t('common.submittedAt'),
       kind: 'compact',
-      renderCell: (claim) => formatInstant(claim.createdAt),
+      renderCell: (claim) => formatDateTime(claim.createdAt),
     },
     {
       header: t('common.status'),

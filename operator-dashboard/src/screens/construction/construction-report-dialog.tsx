@@ -18,11 +18,11 @@ export function ConstructionReportDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatInstant } = useFormatters();
+  const { formatDate, formatDateTime } = useFormatters();
   const actions = report.status === 'submitted' && (
     <>
       <ReasonButton
-        variant="danger"
+        variant="destructive"
         texts={t('construction.reject', { returnObjects: true })}
         onConfirm={(request) => rejectConstructionReport(report.id, request)}
       />
@@ -62,7 +62,7 @@ export function ConstructionReportDialog({
           {t(`construction.transportMethods.${report.transportMethod}`)}
         </Detail>
         <Detail label={t('construction.vehicleNo')}>{report.vehicleNo}</Detail>
-        <Detail label={t('common.submittedAt')}>{formatInstant(report.createdAt)}</Detail>
+        <Detail label={t('common.submittedAt')}>{formatDateTime(report.createdAt)}</Detail>
         <Detail label={t('common.rejectionReason')}>{report.rejectionReason}</Detail>
       </DetailList>
     </Dialog>

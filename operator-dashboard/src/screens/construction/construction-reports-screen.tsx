@@ -13,7 +13,7 @@ import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { ConstructionReportDialog } from './construction-report-dialog';
 import { ConstructionStatusBadge } from './construction-status-badge';
@@ -27,7 +27,7 @@ export function ConstructionReportsScreen(): ReactNode {
     'submitted',
   );
   const { openId, openRecord, closeRecord } = useOpenRecord();
-  const reports = usePagedList('constructionReports', listConstructionReports, { status });
+  const reports = usePagedQuery('constructionReports', listConstructionReports, { status });
   const openReport = reports.data?.find(({ id }) => id === openId);
 
   const columns: Column<OperatorConstructionReport>[] = [

@@ -17,7 +17,7 @@ import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 
 const STATUS_TONES: Record<DeletionStatus, Tone> = {
@@ -28,11 +28,11 @@ const STATUS_TONES: Record<DeletionStatus, Tone> = {
 
 export function DeletionRequestsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatKrw } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
   const { status, controlProps } = useStatusFilter(DELETION_STATUSES, (value) =>
     t(`deletionRequests.statuses.${value}`),
   );
-  const requests = usePagedList('deletionRequests', listDeletionRequests, { status });
+  const requests = usePagedQuery('deletionRequests', listDeletionRequests, { status });
 
   const columns: Column<DeletionRequest>[] = [
     {
@@ -43,23 +43,23 @@ export function DeletionRequestsScreen(): ReactNode {
       header: t('deletionRequests.createdAt'),
       renderCell: (request) => (
         <CaptionedText caption={t(`deletionRequests.sources.${request.source}`)}>
-          {formatInstant(request.createdAt)}
+          {formatDateTime(request.createdAt)}
         </CaptionedText>
       ),
     },
     {
       header: t('deletionRequests.purgedAt'),
-      renderCell: (request) => formatInstant(request.purgedAt ?? request.purgeDueAt),
+      renderCell: (request) => formatDateTime(request.purgedAt ?? request.purgeDueAt),
     },
     {
       header: t('deletionRequests.receivable'),
       kind: 'number',
-      renderCell: (request) => formatKrw(request.receivableKrw),
+      renderCell: (request) => formatMoney(request.receivableKrw),
     },
     {
       header: t('deletionRequests.payable'),
       kind: 'number',
-      renderCell: (request) => formatKrw(request.payableKrw),
+      renderCell: (request) => formatMoney(request.payableKrw),
     },
     {
       header: t('common.status'),

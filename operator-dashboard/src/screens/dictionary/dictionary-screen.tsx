@@ -21,7 +21,7 @@ import { EntryTable } from './entry-table';
 
 export function DictionaryScreen(): ReactNode {
   const { t } = useTranslation();
-  const [q = '', setQ] = useUrlParam('q', searchQuerySchema);
+  const [searchText = '', setSearchText] = useUrlParam('q', searchQuerySchema);
   const [wasteType, setWasteType] = useUrlParam(
     'wasteType',
     operatorEntryQuerySchema.shape.wasteType,
@@ -52,7 +52,7 @@ export function DictionaryScreen(): ReactNode {
       <Card
         toolbar={
           <>
-            <SearchForm label={t('dictionary.find')} value={q} onSearch={setQ} />
+            <SearchForm label={t('dictionary.find')} value={searchText} onSearch={setSearchText} />
             <Select
               label={t('dictionary.wasteType')}
               value={wasteType ?? ''}
@@ -62,7 +62,7 @@ export function DictionaryScreen(): ReactNode {
           </>
         }
       >
-        <EntryTable q={q} wasteType={wasteType} onOpenRow={openRecord} />
+        <EntryTable q={searchText} wasteType={wasteType} onOpenRow={openRecord} />
       </Card>
       <RecordDialogLoader recordName="dictionaryEntry" fetchRecord={getEntry}>
         {(entry, closeDialog) => (
@@ -73,7 +73,7 @@ export function DictionaryScreen(): ReactNode {
             onClose={closeDialog}
             secondaryAction={
               <ConfirmButton
-                variant="danger"
+                variant="destructive"
                 texts={t('dictionary.delete', { returnObjects: true })}
                 onConfirm={() => deleteEntry(entry.id).then(closeDialog)}
               />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ActionTexts } from '../../components/dialogs/confirm-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { SelectField, TextAreaField, TextField } from '../../components/form-fields';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 import { EntryConditions } from './entry-conditions';
 import { entryFormSchema, listWasteTypeOptions, toEntryFormValues } from './entry-form-values';
 
@@ -19,7 +19,7 @@ interface EntryDialogProps {
 
 export function EntryDialog({ initialFields, ...dialogProps }: EntryDialogProps): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(entryFormSchema, toEntryFormValues(initialFields));
+  const form = useZodForm(entryFormSchema, toEntryFormValues(initialFields));
   const { control } = form;
   const saleCategoryOptions = [
     { value: '', label: t('dictionary.notForSale') },

@@ -6,7 +6,7 @@ import { Badge } from '../../components/badge';
 import { CaptionedText } from '../../components/captioned-text';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 
 interface EntryTableProps {
   q: string;
@@ -16,7 +16,7 @@ interface EntryTableProps {
 
 export function EntryTable({ q, wasteType, onOpenRow }: EntryTableProps): ReactNode {
   const { t } = useTranslation();
-  const entries = usePagedList('dictionaryEntries', listEntries, { q, wasteType });
+  const entries = usePagedQuery('dictionaryEntries', listEntries, { q, wasteType });
   const columns: Column<OperatorEntry>[] = [
     {
       header: t('dictionary.name'),

@@ -27,7 +27,7 @@ interface SuggestionDialogProps {
 /** A suggestion becomes a new entry, or an alias of the existing entry that the operator picks. */
 export function SuggestionDialog({ suggestion, badge, onClose }: SuggestionDialogProps): ReactNode {
   const { t } = useTranslation();
-  const [q, setQ] = useState(suggestion.name);
+  const [searchText, setSearchText] = useState(suggestion.name);
   const [selectedEntry, setSelectedEntry] = useState<OperatorEntry>();
   const acceptTexts = t('suggestions.accept', { returnObjects: true });
 
@@ -81,12 +81,12 @@ export function SuggestionDialog({ suggestion, badge, onClose }: SuggestionDialo
       <Card
         toolbar={
           <>
-            <SearchForm label={t('dictionary.find')} value={q} onSearch={setQ} />
+            <SearchForm label={t('dictionary.find')} value={searchText} onSearch={setSearchText} />
             <p className="text-muted">{t('suggestions.aliasHint')}</p>
           </>
         }
       >
-        <EntryTable q={q} onOpenRow={setSelectedEntry} />
+        <EntryTable q={searchText} onOpenRow={setSelectedEntry} />
       </Card>
       {selectedEntry && (
         <EntryDialog

@@ -16,7 +16,7 @@ import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { SuggestionDialog } from './suggestion-dialog';
 
@@ -28,14 +28,14 @@ const STATUS_TONES: Record<SuggestionStatus, Tone> = {
 
 export function SuggestionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { status, controlProps } = useStatusFilter(
     SUGGESTION_STATUSES,
     (value) => t(`suggestions.statuses.${value}`),
     'pending',
   );
   const { openId, openRecord, closeRecord } = useOpenRecord();
-  const suggestions = usePagedList('suggestions', listSuggestions, { status });
+  const suggestions = usePagedQuery('suggestions', listSuggestions, { status });
   const openSuggestion = suggestions.data?.find(({ id }) => id === openId);
 
   function renderBadge(suggestion: Suggestion): ReactNode {
@@ -52,7 +52,7 @@ export function SuggestionsScreen(): ReactNode {
     {
       header: t('common.submittedAt'),
       kind: 'compact',
-      renderCell: (suggestion) => formatInstant(suggestion.createdAt),
+      renderCell: (suggestion) => formatDateTime(suggestion.createdAt),
     },
     { header: t('common.status'), renderCell: renderBadge },
   ];

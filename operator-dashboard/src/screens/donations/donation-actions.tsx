@@ -8,7 +8,7 @@ import { FormDialog } from '../../components/dialogs/form-dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { DownloadButton } from '../../components/download-button';
 import { TextField } from '../../components/form-fields';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 import { getDonationStage } from './donation-status-badge';
 import { ReceiptDialog } from './receipt-dialog';
 
@@ -20,7 +20,7 @@ function CollectDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(collectDonationRequestSchema, { collectedDate: getServerDate() });
+  const form = useZodForm(collectDonationRequestSchema, { collectedDate: getServerDate() });
   return (
     <FormDialog
       texts={t('donations.collect', { returnObjects: true })}
@@ -45,7 +45,7 @@ export function DonationActions({ donation }: { donation: OperatorDonation }): R
       return (
         <>
           <ReasonButton
-            variant="danger"
+            variant="destructive"
             texts={t('donations.cancel', { returnObjects: true })}
             onConfirm={(request) => cancelDonation(donation.id, request)}
           />

@@ -20,14 +20,14 @@ export function DonationDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatKrw } = useFormatters();
+  const { formatDate, formatMoney } = useFormatters();
   const valuationColumns: Column<ValuationLine>[] = [
     { header: t('common.item'), renderCell: (line) => line.itemName },
     { header: t('common.quantity'), kind: 'number', renderCell: (line) => line.qty },
     {
       header: t('donations.unitPrice'),
       kind: 'number',
-      renderCell: (line) => formatKrw(line.unitPriceKrw),
+      renderCell: (line) => formatMoney(line.unitPriceKrw),
     },
   ];
 
@@ -58,7 +58,7 @@ export function DonationDialog({
             )}
         </Detail>
         <Detail label={t('donations.valuation')}>
-          {donation.amountKrw !== null && formatKrw(donation.amountKrw)}
+          {donation.amountKrw !== null && formatMoney(donation.amountKrw)}
         </Detail>
       </DetailList>
       {donation.items.length > 0 && (

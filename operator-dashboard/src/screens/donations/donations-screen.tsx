@@ -14,7 +14,7 @@ import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useQueueCounts } from '../../hooks/use-queue-counts';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { DonationDialog } from './donation-dialog';
@@ -30,7 +30,7 @@ const FILTERS_IN_WORK_ORDER = [
 
 export function DonationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatKrw, formatQueueCount } = useFormatters();
+  const { formatDate, formatMoney, formatQueueCount } = useFormatters();
   const { data: queueCounts } = useQueueCounts();
   const countsByFilter: Record<string, number | undefined> = {
     booked: queueCounts?.donationPickups,
@@ -46,7 +46,7 @@ export function DonationsScreen(): ReactNode {
     'awaiting_valuation',
   );
   const { openRecord } = useOpenRecord();
-  const donations = usePagedList('donations', listDonations, { status });
+  const donations = usePagedQuery('donations', listDonations, { status });
 
   const columns: Column<OperatorDonation>[] = [
     {
@@ -65,7 +65,7 @@ export function DonationsScreen(): ReactNode {
     {
       header: t('donations.valuation'),
       kind: 'number',
-      renderCell: ({ amountKrw }) => (amountKrw === null ? '–' : formatKrw(amountKrw)),
+      renderCell: ({ amountKrw }) => (amountKrw === null ? '–' : formatMoney(amountKrw)),
     },
     {
       header: t('common.status'),

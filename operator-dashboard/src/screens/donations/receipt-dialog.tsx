@@ -14,7 +14,7 @@ import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
 import { Notice } from '../../components/notice';
 import { useFormatters } from '../../hooks/use-formatters';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 
 const EMPTY_LINE = { itemName: '', qty: '', unitPriceKrw: '' };
 
@@ -26,8 +26,8 @@ export function ReceiptDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw } = useFormatters();
-  const form = useSchemaForm(issueReceiptRequestSchema, {
+  const { formatMoney } = useFormatters();
+  const form = useZodForm(issueReceiptRequestSchema, {
     donorName: donation.donorName ?? '',
     items: [EMPTY_LINE],
   });
@@ -84,7 +84,7 @@ export function ReceiptDialog({
         )}
         <p className="ml-auto text-muted">
           {t('common.total')}{' '}
-          <strong className="ml-2 text-xl text-foreground">{formatKrw(totalKrw)}</strong>
+          <strong className="ml-2 text-xl text-foreground">{formatMoney(totalKrw)}</strong>
         </p>
       </div>
       {totalErrorMessage && <Notice tone="error">{totalErrorMessage}</Notice>}

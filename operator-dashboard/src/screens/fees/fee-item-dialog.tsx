@@ -5,7 +5,7 @@ import { createFeeItem, deleteFeeItem, updateFeeItem } from '../../api/fees';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 
 interface FeeItemDialogProps {
   districtCode: string;
@@ -16,7 +16,7 @@ interface FeeItemDialogProps {
 
 export function FeeItemDialog({ districtCode, row, onClose }: FeeItemDialogProps): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(
+  const form = useZodForm(
     feeItemFieldsSchema,
     row ?? { category: '', itemName: '', sizeLabel: '', feeKrw: '' },
   );
@@ -36,7 +36,7 @@ export function FeeItemDialog({ districtCode, row, onClose }: FeeItemDialogProps
       secondaryAction={
         row && (
           <ConfirmButton
-            variant="danger"
+            variant="destructive"
             texts={t('fees.delete', { returnObjects: true })}
             onConfirm={() => deleteFeeItem(row.id)}
           />

@@ -19,7 +19,7 @@ type FeeLabels = Pick<FeeRow, 'districtCode' | 'category' | 'itemName' | 'sizeLa
 
 export function FeeReport({ report }: { report: FeeImportReport }): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw, formatNumber, formatRegion } = useFormatters();
+  const { formatMoney, formatNumber, formatRegion } = useFormatters();
 
   /** The old values of the fields that the file changes. */
   function formatPreviousValues({ previous, ...row }: ChangedFeeRow): string {
@@ -27,7 +27,7 @@ export function FeeReport({ report }: { report: FeeImportReport }): ReactNode {
     const labels = labelFields
       .filter((field) => previous[field] !== row[field])
       .map((field) => previous[field]);
-    const fees = previous.feeKrw === row.feeKrw ? [] : [formatKrw(previous.feeKrw)];
+    const fees = previous.feeKrw === row.feeKrw ? [] : [formatMoney(previous.feeKrw)];
     return [...labels, ...fees].join(' · ');
   }
 
@@ -45,7 +45,7 @@ export function FeeReport({ report }: { report: FeeImportReport }): ReactNode {
   const feeColumn: Column<{ feeKrw: number }> = {
     header: t('fees.fields.feeKrw'),
     kind: 'number',
-    renderCell: (row) => formatKrw(row.feeKrw),
+    renderCell: (row) => formatMoney(row.feeKrw),
   };
   const skippedColumns = createSkippedRowColumns<SkippedFeeRow>(t, ({ reason }) =>
     t(`feeImport.skipReasons.${reason}`),
@@ -71,7 +71,7 @@ export function FeeReport({ report }: { report: FeeImportReport }): ReactNode {
       ...labelColumns,
       {
         header: t('fees.fields.feeKrw'),
-        renderCell: (row) => row.feesKrw.map(formatKrw).join(' / '),
+        renderCell: (row) => row.feesKrw.map(formatMoney).join(' / '),
       },
     ]),
     createReportTab(t('feeImport.districts'), districtList, [
@@ -84,7 +84,7 @@ export function FeeReport({ report }: { report: FeeImportReport }): ReactNode {
       {
         header: t('feeImport.feeSum'),
         kind: 'number',
-        renderCell: (row) => formatKrw(row.feeSumKrw),
+        renderCell: (row) => formatMoney(row.feeSumKrw),
       },
     ]),
   ];

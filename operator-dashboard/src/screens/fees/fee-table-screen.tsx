@@ -14,7 +14,7 @@ import { DialogButton } from '../../components/dialogs/dialog-button';
 import { DownloadButton } from '../../components/download-button';
 import { SearchForm } from '../../components/filters/search-form';
 import { Notice } from '../../components/notice';
-import { QueryContent } from '../../components/query-states';
+import { QueryBoundary } from '../../components/query-states';
 import { Screen } from '../../components/screen';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
@@ -26,8 +26,8 @@ import { FeeItemDialog } from './fee-item-dialog';
 
 function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw, formatRegion } = useFormatters();
-  const [q = '', setQ] = useUrlParam('q', searchQuerySchema);
+  const { formatMoney, formatRegion } = useFormatters();
+  const [searchText = '', setSearchText] = useUrlParam('q', searchQuerySchema);
   const { openId, openRecord, closeRecord } = useOpenRecord();
   const feeTable = useQuery({
     queryKey: ['feeTable', districtCode],
@@ -41,7 +41,11 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
     { header: t('fees.fields.itemName'), renderCell: (row) => row.itemName },
     { header: t('fees.fields.sizeLabel'), renderCell: (row) => row.sizeLabel },
     { header: t('fees.fields.category'), renderCell: (row) => row.category },
-    { header: t('fees.fields.feeKrw'), kind: 'number', renderCell: (row) => formatKrw(row.feeKrw) },
+    {
+      header: t('fees.fields.feeKrw'),
+      kind: 'number',
+      renderCell: (row) => formatMoney(row.feeKrw),
+    },
   ];
 
   return (
@@ -68,25 +72,25 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
       <Card
         toolbar={
           <>
-            <SearchForm label={t('fees.findItem')} value={q} onSearch={setQ} />
+            <SearchForm label={t('fees.findItem')} value={searchText} onSearch={setSearchText} />
             <Link href="/fees/" className="link ml-auto">
               {t('common.allDistricts')}
             </Link>
           </>
         }
       >
-        <QueryContent query={feeTable}>
+        <QueryBoundary query={feeTable}>
           {({ items }) => (
             <DataTable
               rows={items.filter((row) =>
-                containsText([row.category, row.itemName, row.sizeLabel], q),
+                containsText([row.category, row.itemName, row.sizeLabel], searchText),
               )}
               columns={columns}
               emptyMessage={t(items.length > 0 ? 'fees.noMatchingItems' : 'fees.noItems')}
               onOpenRow={openRecord}
             />
           )}
-        </QueryContent>
+        </QueryBoundary>
       </Card>
       {openRow && (
         <FeeItemDialog

@@ -15,7 +15,7 @@ import { Badge, type Tone } from '../../components/badge';
 import { Card } from '../../components/card';
 import { SearchForm } from '../../components/filters/search-form';
 import { SegmentedControl } from '../../components/filters/segmented-control';
-import { QueryContent } from '../../components/query-states';
+import { QueryBoundary } from '../../components/query-states';
 import { Screen } from '../../components/screen';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
@@ -32,10 +32,10 @@ const STATUS_TONES: Record<FeeTableStatus, Tone> = {
 
 export function FeesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatNumber, formatRegion } = useFormatters();
+  const { formatDateTime, formatNumber, formatRegion } = useFormatters();
   const router = useRouter();
   const feeTables = useQuery({ queryKey: ['feeTables'], queryFn: listFeeTables });
-  const [q = '', setQ] = useUrlParam('q', searchQuerySchema);
+  const [searchText = '', setSearchText] = useUrlParam('q', searchQuerySchema);
   const { status, controlProps } = useStatusFilter(FEE_TABLE_STATUSES, (value) => {
     const districtCount = feeTables.data?.items.filter((table) => table.status === value).length;
     return `${t(`fees.statuses.${value}`)} ${districtCount ?? ''}`;
@@ -44,7 +44,7 @@ export function FeesScreen(): ReactNode {
   function matchesFilters(table: FeeTableSummary): boolean {
     return (
       (!status || table.status === status) &&
-      containsText([table.districtName, formatRegion(table.districtCode)], q)
+      containsText([table.districtName, formatRegion(table.districtCode)], searchText)
     );
   }
 
@@ -58,7 +58,7 @@ export function FeesScreen(): ReactNode {
     },
     {
       header: t('fees.updatedAt'),
-      renderCell: (table) => table.updatedAt && formatInstant(table.updatedAt),
+      renderCell: (table) => table.updatedAt && formatDateTime(table.updatedAt),
     },
     {
       header: t('fees.itemCount'),
@@ -77,11 +77,15 @@ export function FeesScreen(): ReactNode {
         toolbar={
           <>
             <SegmentedControl {...controlProps} />
-            <SearchForm label={t('fees.findDistrict')} value={q} onSearch={setQ} />
+            <SearchForm
+              label={t('fees.findDistrict')}
+              value={searchText}
+              onSearch={setSearchText}
+            />
           </>
         }
       >
-        <QueryContent query={feeTables}>
+        <QueryBoundary query={feeTables}>
           {({ items }) => (
             <DataTable
               rows={items.filter(matchesFilters)}
@@ -90,7 +94,7 @@ export function FeesScreen(): ReactNode {
               onOpenRow={(table) => router.push(`/fees/table/?districtCode=${table.districtCode}`)}
             />
           )}
-        </QueryContent>
+        </QueryBoundary>
       </Card>
     </Screen>
   );

@@ -14,7 +14,7 @@ import { Dialog } from '../../components/dialogs/dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { PhotoGallery } from '../../components/photo-gallery';
 import { useFormatters } from '../../hooks/use-formatters';
-import { ContentReportBadge } from './content-report-badge';
+import { ContentReportStatusBadge } from './content-report-status-badge';
 
 export function ContentReportDialog({
   report,
@@ -24,19 +24,19 @@ export function ContentReportDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const actions = report.status === 'open' && (
     <>
       {report.targetType === 'share_post' && (
         <ReasonButton
-          variant="danger"
+          variant="destructive"
           texts={t('moderation.removePost', { returnObjects: true })}
           onConfirm={(request) => removeSharePost(report.targetId, request)}
         />
       )}
       {report.targetType === 'chat_message' && (
         <ConfirmButton
-          variant="danger"
+          variant="destructive"
           texts={t('moderation.removeMessage', { returnObjects: true })}
           onConfirm={() => removeChatMessage(report.targetId)}
         />
@@ -56,7 +56,7 @@ export function ContentReportDialog({
   return (
     <Dialog
       title={t(`moderation.reasons.${report.reason}`)}
-      badge={<ContentReportBadge status={report.status} />}
+      badge={<ContentReportStatusBadge status={report.status} />}
       width="medium"
       actions={actions}
       onClose={onClose}
@@ -75,9 +75,9 @@ export function ContentReportDialog({
           <Contact name={report.reporterName} />
         </Detail>
         <Detail label={t('moderation.note')}>{report.note}</Detail>
-        <Detail label={t('common.submittedAt')}>{formatInstant(report.createdAt)}</Detail>
+        <Detail label={t('common.submittedAt')}>{formatDateTime(report.createdAt)}</Detail>
         <Detail label={t('moderation.reviewedAt')}>
-          {report.reviewedAt && formatInstant(report.reviewedAt)}
+          {report.reviewedAt && formatDateTime(report.reviewedAt)}
         </Detail>
       </DetailList>
     </Dialog>

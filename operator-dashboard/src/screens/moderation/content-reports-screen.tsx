@@ -16,21 +16,21 @@ import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
-import { ContentReportBadge } from './content-report-badge';
+import { ContentReportStatusBadge } from './content-report-status-badge';
 import { ContentReportDialog } from './content-report-dialog';
 
 export function ContentReportsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { status, controlProps } = useStatusFilter(
     CONTENT_REPORT_STATUSES,
     (value) => t(`moderation.statuses.${value}`),
     'open',
   );
   const { openId, openRecord, closeRecord } = useOpenRecord();
-  const reports = usePagedList('contentReports', listContentReports, { status });
+  const reports = usePagedQuery('contentReports', listContentReports, { status });
   const openReport = reports.data?.find(({ id }) => id === openId);
 
   const columns: Column<OperatorContentReport>[] = [
@@ -54,11 +54,11 @@ export function ContentReportsScreen(): ReactNode {
     {
       header: t('common.submittedAt'),
       kind: 'compact',
-      renderCell: (report) => formatInstant(report.createdAt),
+      renderCell: (report) => formatDateTime(report.createdAt),
     },
     {
       header: t('common.status'),
-      renderCell: (report) => <ContentReportBadge status={report.status} />,
+      renderCell: (report) => <ContentReportStatusBadge status={report.status} />,
     },
   ];
 

@@ -13,7 +13,7 @@ import { Button } from '../../components/button';
 import { CaptionedText } from '../../components/captioned-text';
 import { Card } from '../../components/card';
 import { Contact } from '../../components/contact';
-import { QueryContent } from '../../components/query-states';
+import { QueryBoundary } from '../../components/query-states';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
@@ -98,7 +98,7 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
         </Button>
       </div>
       <Card>
-        <QueryContent query={collectionList}>
+        <QueryBoundary query={collectionList}>
           {({ items }) => (
             <DataTable
               rows={items}
@@ -114,7 +114,7 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
               }}
             />
           )}
-        </QueryContent>
+        </QueryBoundary>
       </Card>
     </>
   );

@@ -11,7 +11,7 @@ import { getServerDate } from '../../api/server-time';
 import { Card } from '../../components/card';
 import { DownloadButton } from '../../components/download-button';
 import { Select } from '../../components/filters/select';
-import { QueryContent } from '../../components/query-states';
+import { QueryBoundary } from '../../components/query-states';
 import { Screen } from '../../components/screen';
 import { SummaryCard } from '../../components/summary-card';
 import { type Column, DataTable } from '../../components/tables/data-table';
@@ -29,7 +29,7 @@ function listRecentMonths(currentMonth: string): string[] {
 
 export function DistrictTotalsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw, formatMonth, formatNumber, formatRegion } = useFormatters();
+  const { formatMoney, formatMonth, formatNumber, formatRegion } = useFormatters();
   const currentMonth = getServerDate().slice(0, 7);
   const [month = currentMonth, setMonth] = useUrlParam(
     'month',
@@ -46,7 +46,7 @@ export function DistrictTotalsScreen(): ReactNode {
 
   function formatSum(field: 'owedKrw' | 'collectedKrw' | 'cancelledKrw'): string {
     return totals.data
-      ? formatKrw(totals.data.items.reduce((sum, row) => sum + row[field], 0))
+      ? formatMoney(totals.data.items.reduce((sum, row) => sum + row[field], 0))
       : '–';
   }
 
@@ -60,17 +60,17 @@ export function DistrictTotalsScreen(): ReactNode {
     {
       header: t('districtTotals.owed'),
       kind: 'number',
-      renderCell: (row) => <strong>{formatKrw(row.owedKrw)}</strong>,
+      renderCell: (row) => <strong>{formatMoney(row.owedKrw)}</strong>,
     },
     {
       header: t('districtTotals.collected'),
       kind: 'number',
-      renderCell: (row) => formatKrw(row.collectedKrw),
+      renderCell: (row) => formatMoney(row.collectedKrw),
     },
     {
       header: t('districtTotals.cancelled'),
       kind: 'number',
-      renderCell: (row) => formatKrw(row.cancelledKrw),
+      renderCell: (row) => formatMoney(row.cancelledKrw),
     },
   ];
 
@@ -112,11 +112,11 @@ export function DistrictTotalsScreen(): ReactNode {
         />
       </div>
       <Card>
-        <QueryContent query={totals}>
+        <QueryBoundary query={totals}>
           {({ items }) => (
             <DataTable rows={items} columns={columns} emptyMessage={t('districtTotals.empty')} />
           )}
-        </QueryContent>
+        </QueryBoundary>
       </Card>
     </Screen>
   );

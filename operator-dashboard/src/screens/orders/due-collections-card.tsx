@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listDueCollections } from '../../api/overview';
 import { Card } from '../../components/card';
-import { QueryContent } from '../../components/query-states';
+import { QueryBoundary } from '../../components/query-states';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
 
@@ -37,7 +37,7 @@ export function DueCollectionsCard(): ReactNode {
         </p>
       }
     >
-      <QueryContent query={dueCollections}>
+      <QueryBoundary query={dueCollections}>
         {({ items }) => (
           <DataTable
             rows={items}
@@ -46,7 +46,7 @@ export function DueCollectionsCard(): ReactNode {
             onOpenRow={openCollectionList}
           />
         )}
-      </QueryContent>
+      </QueryBoundary>
     </Card>
   );
 }

@@ -13,11 +13,11 @@ import { DialogButton } from '../../components/dialogs/dialog-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { SelectField, TextAreaField } from '../../components/form-fields';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 
 function FailureDialog({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(collectionFailureSchema, { reason: 'not_found', note: '' });
+  const form = useZodForm(collectionFailureSchema, { reason: 'not_found', note: '' });
   const reasonOptions = COLLECTION_FAILURE_REASONS.map((value) => ({
     value,
     label: t(`orders.failureReasons.${value}`),
@@ -46,7 +46,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
     <>
       {canTransition(ORDER_STATUS_TRANSITIONS, order.status, 'cancelled') && (
         <ReasonButton
-          variant="danger"
+          variant="destructive"
           texts={t('orders.refund', { returnObjects: true, amountKrw: order.totalKrw })}
           onConfirm={(request) => refundOrder(order.id, request)}
         />

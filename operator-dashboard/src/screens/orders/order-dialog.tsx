@@ -29,7 +29,7 @@ function OrderDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatKrw } = useFormatters();
+  const { formatDate, formatMoney } = useFormatters();
   const lineColumns: Column<OrderLine>[] = [
     {
       header: t('common.item'),
@@ -38,13 +38,13 @@ function OrderDialog({
     {
       header: t('fees.fields.feeKrw'),
       kind: 'number',
-      renderCell: (line) => formatKrw(line.feeKrw),
+      renderCell: (line) => formatMoney(line.feeKrw),
     },
     { header: t('common.quantity'), kind: 'number', renderCell: (line) => line.qty },
     {
       header: t('common.amount'),
       kind: 'number',
-      renderCell: (line) => formatKrw(calculateOrderTotal([line])),
+      renderCell: (line) => formatMoney(calculateOrderTotal([line])),
     },
   ];
 

@@ -18,7 +18,7 @@ import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { OpenOrderDialog } from './order-dialog';
@@ -27,15 +27,20 @@ import { formatOrderNo, summarizeOrderItems } from './order-text';
 
 export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatKrw, formatRegion } = useFormatters();
-  const [q, setQ] = useUrlParam('q', searchQuerySchema);
+  const { formatDate, formatMoney, formatRegion } = useFormatters();
+  const [searchText, setSearchText] = useUrlParam('q', searchQuerySchema);
   const [districtCode, setDistrictCode] = useUrlParam('districtCode', feeDistrictCodeSchema);
   const [putOutDate, setPutOutDate] = useUrlParam('putOutDate', calendarDateSchema);
   const { status, controlProps } = useStatusFilter(ORDER_STATUSES, (value) =>
     t(`orders.statuses.${value}`),
   );
   const { openRecord } = useOpenRecord();
-  const orders = usePagedList('orders', listOrders, { q, status, districtCode, putOutDate });
+  const orders = usePagedQuery('orders', listOrders, {
+    q: searchText,
+    status,
+    districtCode,
+    putOutDate,
+  });
 
   const columns: Column<OperatorOrder>[] = [
     {
@@ -63,7 +68,7 @@ export function OrdersScreen(): ReactNode {
     {
       header: t('common.amount'),
       kind: 'number',
-      renderCell: (order) => formatKrw(order.totalKrw),
+      renderCell: (order) => formatMoney(order.totalKrw),
     },
     { header: t('common.status'), renderCell: (order) => <OrderStatusBadge order={order} /> },
   ];
@@ -73,7 +78,11 @@ export function OrdersScreen(): ReactNode {
       <Card
         toolbar={
           <>
-            <SearchForm label={t('shell.findOrder')} value={q ?? ''} onSearch={setQ} />
+            <SearchForm
+              label={t('shell.findOrder')}
+              value={searchText ?? ''}
+              onSearch={setSearchText}
+            />
 
             <DistrictSelect
               value={districtCode}

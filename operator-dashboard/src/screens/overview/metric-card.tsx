@@ -21,8 +21,8 @@ export function MetricCard({
   statistics: Statistics;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw, formatNumber, formatRegion } = useFormatters();
-  const formatValue = metric === 'revenueKrw' ? formatKrw : formatNumber;
+  const { formatMoney, formatNumber, formatRegion } = useFormatters();
+  const formatValue = metric === 'revenueKrw' ? formatMoney : formatNumber;
   const total = statistics.days.reduce((sum, day) => sum + day[metric], 0);
   const topDistricts = statistics.districts
     .filter((district) => district[metric] > 0)

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { getStatistics } from '../../api/overview';
 import { DistrictSelect } from '../../components/filters/district-select';
 import { SegmentedControl } from '../../components/filters/segmented-control';
-import { QueryContent } from '../../components/query-states';
+import { QueryBoundary } from '../../components/query-states';
 import { Screen } from '../../components/screen';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { MetricCard } from './metric-card';
@@ -54,7 +54,7 @@ export function OverviewScreen(): ReactNode {
           onChange={setDistrictCode}
         />
       </div>
-      <QueryContent query={statistics}>
+      <QueryBoundary query={statistics}>
         {(data) => (
           <div className="grid gap-4 xl:grid-cols-3">
             {METRIC_NAMES.map((metric) => (
@@ -62,7 +62,7 @@ export function OverviewScreen(): ReactNode {
             ))}
           </div>
         )}
-      </QueryContent>
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconCircle } from '../../components/icon-circle';
-import { QueryContent } from '../../components/query-states';
+import { QueryBoundary } from '../../components/query-states';
 import { NAVIGATION_GROUPS } from '../../config/navigation';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useQueueCounts } from '../../hooks/use-queue-counts';
@@ -22,7 +22,7 @@ export function QueueCards(): ReactNode {
   const { formatQueueCount } = useFormatters();
   const queueCounts = useQueueCounts();
   return (
-    <QueryContent query={queueCounts}>
+    <QueryBoundary query={queueCounts}>
       {(counts) => (
         <ul
           aria-label={t('overview.queueList')}
@@ -45,6 +45,6 @@ export function QueueCards(): ReactNode {
           ))}
         </ul>
       )}
-    </QueryContent>
+    </QueryBoundary>
   );
 }

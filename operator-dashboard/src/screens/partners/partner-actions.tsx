@@ -24,7 +24,7 @@ export function PartnerActions({ partner }: { partner: Partner }): ReactNode {
       {status === 'pending' && (
         <>
           <ReasonButton
-            variant="danger"
+            variant="destructive"
             texts={t('partners.reject', { returnObjects: true })}
             onConfirm={(request) => rejectPartner(id, request)}
           />
@@ -38,7 +38,7 @@ export function PartnerActions({ partner }: { partner: Partner }): ReactNode {
       )}
       {status === 'approved' && (
         <ReasonButton
-          variant="danger"
+          variant="destructive"
           texts={t('partners.suspend', { returnObjects: true })}
           onConfirm={(request) => suspendPartner(id, request)}
         />

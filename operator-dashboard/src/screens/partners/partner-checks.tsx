@@ -17,20 +17,20 @@ import { Button } from '../../components/button';
 import { DetailSection } from '../../components/details';
 import { DialogButton } from '../../components/dialogs/dialog-button';
 import { ErrorNotice } from '../../components/notice';
-import { useAction } from '../../hooks/use-action';
+import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useFormatters } from '../../hooks/use-formatters';
 import { RecordCheckDialog } from './record-check-dialog';
 
 export function PartnerChecks({ partner }: { partner: OperatorPartnerDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatBirthDate, formatDate } = useFormatters();
-  const checkAction = useAction((request: RecordChecksRequest) =>
+  const checkMutation = useApiMutation((request: RecordChecksRequest) =>
     recordPartnerChecks(partner.id, request),
   );
   const { verification, birthDate, recordCheckDate } = partner;
   const isEditable = canTransition(PARTNER_STATUS_TRANSITIONS, partner.status, 'approved');
 
-  const factsByCheck: Record<PartnerCheck, string | null> = {
+  const detailsByCheck: Record<PartnerCheck, string | null> = {
     phone: formatPhone(partner.phone),
     idDoc: birthDate
       ? `${partner.representativeName} · ${formatBirthDate(birthDate)}`
@@ -50,8 +50,8 @@ export function PartnerChecks({ partner }: { partner: OperatorPartnerDetail }): 
     }
     return (
       <Button
-        disabled={checkAction.isPending}
-        onClick={() => checkAction.mutate({ [check]: !verification[check] })}
+        disabled={checkMutation.isPending}
+        onClick={() => checkMutation.mutate({ [check]: !verification[check] })}
       >
         {t(verification[check] ? 'partners.revokeCheck' : 'partners.passCheck')}
       </Button>
@@ -70,14 +70,14 @@ export function PartnerChecks({ partner }: { partner: OperatorPartnerDetail }): 
                   {t(verification[check] ? 'partners.passed' : 'partners.checkNeeded')}
                 </Badge>
               </p>
-              <p className="empty:hidden">{factsByCheck[check]}</p>
+              <p className="empty:hidden">{detailsByCheck[check]}</p>
               <p className="text-xs text-muted">{t(`partners.checkHints.${check}`)}</p>
             </div>
             {isEditable && renderAction(check)}
           </li>
         ))}
       </ul>
-      <ErrorNotice error={checkAction.error} />
+      <ErrorNotice error={checkMutation.error} />
     </DetailSection>
   );
 }

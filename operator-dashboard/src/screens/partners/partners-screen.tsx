@@ -17,7 +17,7 @@ import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { PartnerDialog } from './partner-dialog';
@@ -30,16 +30,16 @@ function formatCheckProgress({ verification }: Partner): string {
 
 export function PartnersScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant } = useFormatters();
-  const [q, setQ] = useUrlParam('q', searchQuerySchema);
+  const { formatDateTime } = useFormatters();
+  const [searchText, setSearchText] = useUrlParam('q', searchQuerySchema);
   // A search looks through every status unless the operator picked one.
   const { status, controlProps } = useStatusFilter(
     PARTNER_STATUSES,
     (value) => t(`partners.statuses.${value}`),
-    q ? undefined : 'pending',
+    searchText ? undefined : 'pending',
   );
   const { openRecord } = useOpenRecord();
-  const partners = usePagedList('partners', listPartners, { q, status });
+  const partners = usePagedQuery('partners', listPartners, { q: searchText, status });
 
   const columns: Column<Partner>[] = [
     {
@@ -65,7 +65,7 @@ export function PartnersScreen(): ReactNode {
     {
       header: t('common.submittedAt'),
       kind: 'compact',
-      renderCell: (partner) => formatInstant(partner.createdAt),
+      renderCell: (partner) => formatDateTime(partner.createdAt),
     },
     {
       header: t('common.status'),
@@ -79,7 +79,11 @@ export function PartnersScreen(): ReactNode {
         toolbar={
           <>
             <SegmentedControl {...controlProps} />
-            <SearchForm label={t('partners.find')} value={q ?? ''} onSearch={setQ} />
+            <SearchForm
+              label={t('partners.find')}
+              value={searchText ?? ''}
+              onSearch={setSearchText}
+            />
           </>
         }
       >

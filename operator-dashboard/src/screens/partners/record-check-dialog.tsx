@@ -9,7 +9,7 @@ import { recordPartnerChecks } from '../../api/partners';
 import { getServerDate } from '../../api/server-time';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { SelectField, TextField } from '../../components/form-fields';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 
 const recordCheckSchema = recordChecksRequestSchema
   .pick({ recordCheckDate: true })
@@ -23,7 +23,7 @@ export function RecordCheckDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(recordCheckSchema, { record: '', recordCheckDate: getServerDate() });
+  const form = useZodForm(recordCheckSchema, { record: '', recordCheckDate: getServerDate() });
   const resultOptions = [
     { value: '', label: t('common.select') },
     { value: 'true', label: t('partners.recordClear') },

@@ -15,7 +15,7 @@ import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { PayableLink } from './payable-link';
@@ -29,18 +29,18 @@ const STATUS_TONES: Record<PaymentStatus, Tone> = {
 
 export function PaymentsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatKrw } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
   const [orderRef, setOrderRef] = useUrlParam('orderRef', idSchema);
   const { status, controlProps } = useStatusFilter(PAYMENT_STATUSES, (value) =>
     t(`payments.statuses.${value}`),
   );
-  const payments = usePagedList('payments', listPayments, { status, orderRef });
+  const payments = usePagedQuery('payments', listPayments, { status, orderRef });
 
   const columns: Column<Payment>[] = [
     {
       header: t('payments.requestedAt'),
       kind: 'compact',
-      renderCell: (payment) => formatInstant(payment.createdAt),
+      renderCell: (payment) => formatDateTime(payment.createdAt),
     },
     { header: t('common.service'), renderCell: (payment) => <PayableLink {...payment} /> },
     {
@@ -51,12 +51,12 @@ export function PaymentsScreen(): ReactNode {
     {
       header: t('common.amount'),
       kind: 'number',
-      renderCell: (payment) => <strong>{formatKrw(payment.amountKrw)}</strong>,
+      renderCell: (payment) => <strong>{formatMoney(payment.amountKrw)}</strong>,
     },
     {
       header: t('payments.refundedAmount'),
       kind: 'number',
-      renderCell: ({ refundedKrw }) => (refundedKrw > 0 ? formatKrw(refundedKrw) : '–'),
+      renderCell: ({ refundedKrw }) => (refundedKrw > 0 ? formatMoney(refundedKrw) : '–'),
     },
     {
       header: t('common.status'),

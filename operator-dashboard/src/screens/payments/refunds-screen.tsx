@@ -14,20 +14,20 @@ import { ErrorNotice } from '../../components/notice';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
-import { useAction } from '../../hooks/use-action';
+import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useFormatters } from '../../hooks/use-formatters';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { PayableLink } from './payable-link';
 
-function isStuck({ status, failedAttemptCount }: Refund): boolean {
+function isFailedRefund({ status, failedAttemptCount }: Refund): boolean {
   return status === 'pending' && failedAttemptCount > 0;
 }
 
 function RefundStatusCell({ refund }: { refund: Refund }): ReactNode {
   const { t } = useTranslation();
 
-  async function retryAndReport(): Promise<void> {
+  async function retryRefundWithToast(): Promise<void> {
     const { status } = await retryRefund(refund.id);
     if (status === 'refunded') {
       toast.success(t('refunds.retrySucceeded'));
@@ -36,8 +36,8 @@ function RefundStatusCell({ refund }: { refund: Refund }): ReactNode {
     }
   }
 
-  const retryAction = useAction(retryAndReport);
-  if (!isStuck(refund)) {
+  const retryMutation = useApiMutation(retryRefundWithToast);
+  if (!isFailedRefund(refund)) {
     return (
       <Badge tone={refund.status === 'pending' ? 'warning' : 'success'}>
         {t(`refunds.statuses.${refund.status}`)}
@@ -49,43 +49,43 @@ function RefundStatusCell({ refund }: { refund: Refund }): ReactNode {
       <Badge tone="error">{t('refunds.stuck', { attemptCount: refund.failedAttemptCount })}</Badge>
       <Button
         icon={RotateCwIcon}
-        isPending={retryAction.isPending}
-        onClick={() => retryAction.mutate()}
+        isPending={retryMutation.isPending}
+        onClick={() => retryMutation.mutate()}
       >
         {t('common.retry')}
       </Button>
-      <ErrorNotice error={retryAction.error} />
+      <ErrorNotice error={retryMutation.error} />
     </div>
   );
 }
 
 export function RefundsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatKrw } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
   const { status, controlProps } = useStatusFilter(
     REFUND_STATUSES,
     (value) => t(`refunds.statuses.${value}`),
     'pending',
   );
-  const refunds = usePagedList('refunds', listRefunds, { status });
+  const refunds = usePagedQuery('refunds', listRefunds, { status });
 
   const columns: Column<Refund>[] = [
     {
       header: t('payments.requestedAt'),
       kind: 'compact',
-      renderCell: (refund) => formatInstant(refund.createdAt),
+      renderCell: (refund) => formatDateTime(refund.createdAt),
     },
     { header: t('common.service'), renderCell: (refund) => <PayableLink {...refund} /> },
     { header: t('common.reason'), renderCell: (refund) => t(`refunds.causes.${refund.cause}`) },
     {
       header: t('refunds.lastAttemptAt'),
       kind: 'compact',
-      renderCell: ({ lastAttemptAt }) => lastAttemptAt && formatInstant(lastAttemptAt),
+      renderCell: ({ lastAttemptAt }) => lastAttemptAt && formatDateTime(lastAttemptAt),
     },
     {
       header: t('common.amount'),
       kind: 'number',
-      renderCell: (refund) => <strong>{formatKrw(refund.amountKrw)}</strong>,
+      renderCell: (refund) => <strong>{formatMoney(refund.amountKrw)}</strong>,
     },
     { header: t('common.status'), renderCell: (refund) => <RefundStatusCell refund={refund} /> },
   ];

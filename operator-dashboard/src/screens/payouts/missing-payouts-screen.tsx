@@ -1,101 +1,32 @@
 'use client';
 
-import {
-  type OperatorPayout,
-  PAYOUT_STATUSES,
-  type PayoutStatus,
-} from '@holgabun/contracts/payouts';
-import Link from 'next/link';
+import { type OperatorPayout, PAYOUT_STATUSES } from '@holgabun/contracts/payouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listPayouts, resolvePayout } from '../../api/payouts';
-import { Badge, type Tone } from '../../components/badge';
+import { listPayouts } from '../../api/payouts';
 import { Card } from '../../components/card';
 import { Contact } from '../../components/contact';
-import { Detail, DetailList } from '../../components/details';
-import { Dialog } from '../../components/dialogs/dialog';
-import { ReasonButton } from '../../components/dialogs/reason-button';
 import { SegmentedControl } from '../../components/filters/segmented-control';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
-
-const STATUS_TONES: Record<PayoutStatus, Tone> = {
-  due: 'info',
-  transferred: 'success',
-  missing: 'error',
-  resolved: 'neutral',
-};
-
-function PayoutBadge({ status }: { status: PayoutStatus }): ReactNode {
-  const { t } = useTranslation();
-  return <Badge tone={STATUS_TONES[status]}>{t(`payouts.statuses.${status}`)}</Badge>;
-}
-
-function PayoutDialog({
-  payout,
-  onClose,
-}: {
-  payout: OperatorPayout;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { formatInstant, formatKrw } = useFormatters();
-  return (
-    <Dialog
-      title={`${t(`payouts.recordTypes.${payout.recordType}`)} · ${formatKrw(payout.amountKrw)}`}
-      badge={<PayoutBadge status={payout.status} />}
-      width="medium"
-      onClose={onClose}
-      actions={
-        <>
-          <Link href={`/partners/?id=${payout.partnerId}`} className="link mr-auto">
-            {t('common.viewPartner')}
-          </Link>
-          {payout.status === 'missing' && (
-            <ReasonButton
-              variant="primary"
-              texts={t('payouts.resolve', { returnObjects: true })}
-              onConfirm={(request) => resolvePayout(payout.id, request)}
-            />
-          )}
-        </>
-      }
-    >
-      <DetailList>
-        <Detail label={t('payouts.seller')}>
-          <Contact name={payout.sellerName} phone={payout.sellerPhone} />
-        </Detail>
-        <Detail label={t('common.partner')}>
-          <Contact name={payout.partnerName} phone={payout.partnerPhone} />
-        </Detail>
-        <Detail label={t('payouts.collectedAt')}>{formatInstant(payout.createdAt)}</Detail>
-        <Detail label={t('payouts.transferredAt')}>
-          {payout.transferredAt ? formatInstant(payout.transferredAt) : t('payouts.notTransferred')}
-        </Detail>
-        <Detail label={t('payouts.reportedAt')}>
-          {payout.reportedAt && formatInstant(payout.reportedAt)}
-        </Detail>
-        <Detail label={t('common.resolution')}>{payout.resolution}</Detail>
-      </DetailList>
-    </Dialog>
-  );
-}
+import { PayoutDialog } from './payout-dialog';
+import { PayoutStatusBadge } from './payout-status-badge';
 
 export function MissingPayoutsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatKrw } = useFormatters();
+  const { formatDateTime, formatMoney } = useFormatters();
   const { status, controlProps } = useStatusFilter(
     PAYOUT_STATUSES,
     (value) => t(`payouts.statuses.${value}`),
     'missing',
   );
   const { openId, openRecord, closeRecord } = useOpenRecord();
-  const payouts = usePagedList('payouts', listPayouts, { status });
+  const payouts = usePagedQuery('payouts', listPayouts, { status });
   const openPayout = payouts.data?.find(({ id }) => id === openId);
 
   const columns: Column<OperatorPayout>[] = [
@@ -114,14 +45,17 @@ export function MissingPayoutsScreen(): ReactNode {
     {
       header: t('payouts.collectedAt'),
       kind: 'compact',
-      renderCell: (payout) => formatInstant(payout.createdAt),
+      renderCell: (payout) => formatDateTime(payout.createdAt),
     },
     {
       header: t('common.amount'),
       kind: 'number',
-      renderCell: (payout) => formatKrw(payout.amountKrw),
+      renderCell: (payout) => formatMoney(payout.amountKrw),
     },
-    { header: t('common.status'), renderCell: (payout) => <PayoutBadge status={payout.status} /> },
+    {
+      header: t('common.status'),
+      renderCell: (payout) => <PayoutStatusBadge status={payout.status} />,
+    },
   ];
 
   return (

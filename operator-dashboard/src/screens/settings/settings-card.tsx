@@ -6,12 +6,12 @@ import { updateSettings } from '../../api/settings';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { ErrorNotice } from '../../components/notice';
-import { useAction } from '../../hooks/use-action';
-import type { SchemaForm } from '../../hooks/use-schema-form';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import type { ZodForm } from '../../hooks/use-zod-form';
 
 interface SettingsCardProps<Input extends FieldValues, Output> {
   title: string;
-  form: SchemaForm<Input, Output>;
+  form: ZodForm<Input, Output>;
   children: ReactNode;
 }
 
@@ -21,22 +21,22 @@ export function SettingsCard<Input extends FieldValues, Output extends UpdateSet
   children,
 }: SettingsCardProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
-  const saveAction = useAction(updateSettings, t('settings.saved'));
+  const saveMutation = useApiMutation(updateSettings, t('settings.saved'));
   return (
     <Card title={title}>
       <form
         noValidate
         aria-label={title}
         className="grid gap-4 p-5"
-        onSubmit={form.handleSubmit((request) => saveAction.mutate(request))}
+        onSubmit={form.handleSubmit((request) => saveMutation.mutate(request))}
       >
         {children}
-        <ErrorNotice error={saveAction.error} />
+        <ErrorNotice error={saveMutation.error} />
         <Button
           type="submit"
           variant="primary"
           className="justify-self-end"
-          isPending={saveAction.isPending}
+          isPending={saveMutation.isPending}
         >
           {t('common.save')}
         </Button>

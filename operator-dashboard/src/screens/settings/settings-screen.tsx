@@ -11,9 +11,9 @@ import { useTranslation } from 'react-i18next';
 import { getSettings } from '../../api/settings';
 import { TextField } from '../../components/form-fields';
 import { Notice } from '../../components/notice';
-import { QueryContent } from '../../components/query-states';
+import { QueryBoundary } from '../../components/query-states';
 import { Screen } from '../../components/screen';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 import { SettingsCard } from './settings-card';
 
 const clothesRateSchema = updateSettingsRequestSchema.pick({ clothesRatePerKg: true });
@@ -22,10 +22,10 @@ const EMPTY_CHARITY: Charity = { name: '', registrationNo: '', address: '', lega
 
 function SettingsForms({ settings }: { settings: OperatorSettings }): ReactNode {
   const { t } = useTranslation();
-  const rateForm = useSchemaForm(clothesRateSchema, {
+  const rateForm = useZodForm(clothesRateSchema, {
     clothesRatePerKg: settings.clothesRatePerKg,
   });
-  const charityForm = useSchemaForm(charitySettingsSchema, {
+  const charityForm = useZodForm(charitySettingsSchema, {
     charity: settings.charity ?? EMPTY_CHARITY,
   });
   const { control } = charityForm;
@@ -69,7 +69,7 @@ export function SettingsScreen(): ReactNode {
   const settings = useQuery({ queryKey: ['settings'], queryFn: getSettings, gcTime: 0 });
   return (
     <Screen title={t('navigation.settings')} description={t('settings.description')}>
-      <QueryContent query={settings}>{(data) => <SettingsForms settings={data} />}</QueryContent>
+      <QueryBoundary query={settings}>{(data) => <SettingsForms settings={data} />}</QueryBoundary>
     </Screen>
   );
 }

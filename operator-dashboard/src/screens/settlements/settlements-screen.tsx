@@ -21,14 +21,14 @@ import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
-import { usePagedList } from '../../hooks/use-paged-list';
+import { usePagedQuery } from '../../hooks/use-paged-query';
 import { TransferDialog } from './transfer-dialog';
 
 export function SettlementsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInstant, formatKrw, formatNumber } = useFormatters();
-  const balances = usePagedList('settlementBalances', listBalances, {});
-  const settlements = usePagedList('settlements', listSettlements, {});
+  const { formatDateTime, formatMoney, formatNumber } = useFormatters();
+  const balances = usePagedQuery('settlementBalances', listBalances, {});
+  const settlements = usePagedQuery('settlements', listSettlements, {});
 
   function renderTransferAction(balance: SettlementBalance): ReactNode {
     if (balance.amountKrw < 0) {
@@ -66,12 +66,12 @@ export function SettlementsScreen(): ReactNode {
     {
       header: t('settlements.refunds'),
       kind: 'number',
-      renderCell: (balance) => formatKrw(balance.refundKrw),
+      renderCell: (balance) => formatMoney(balance.refundKrw),
     },
     {
       header: t('settlements.balance'),
       kind: 'number',
-      renderCell: (balance) => <strong>{formatKrw(balance.amountKrw)}</strong>,
+      renderCell: (balance) => <strong>{formatMoney(balance.amountKrw)}</strong>,
     },
     { header: t('settlements.transfer'), kind: 'number', renderCell: renderTransferAction },
   ];
@@ -79,7 +79,7 @@ export function SettlementsScreen(): ReactNode {
     {
       header: t('settlements.recordedAt'),
       kind: 'compact',
-      renderCell: (settlement) => formatInstant(settlement.createdAt),
+      renderCell: (settlement) => formatDateTime(settlement.createdAt),
     },
     {
       header: t('common.partner'),
@@ -89,7 +89,7 @@ export function SettlementsScreen(): ReactNode {
     {
       header: t('settlements.amount'),
       kind: 'number',
-      renderCell: (settlement) => formatKrw(settlement.amountKrw),
+      renderCell: (settlement) => formatMoney(settlement.amountKrw),
     },
   ];
 

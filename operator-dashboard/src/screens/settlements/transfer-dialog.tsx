@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { createSettlement } from '../../api/settlements';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 
 export function TransferDialog({
   balance,
@@ -18,7 +18,7 @@ export function TransferDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const { partnerId, businessName, amountKrw } = balance;
-  const form = useSchemaForm(createSettlementRequestSchema, { partnerId, amountKrw, note: '' });
+  const form = useZodForm(createSettlementRequestSchema, { partnerId, amountKrw, note: '' });
   return (
     <FormDialog
       texts={t('settlements.record', { returnObjects: true, businessName })}

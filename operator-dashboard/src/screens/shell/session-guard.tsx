@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../api/request-error';
+import { hasErrorCode } from '../../api/api-error';
 import { Dialog } from '../../components/dialogs/dialog';
 import { ErrorState, Skeleton } from '../../components/query-states';
 import { useSession } from '../../hooks/use-session';

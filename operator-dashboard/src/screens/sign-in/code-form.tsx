@@ -14,8 +14,8 @@ import { requestSignInCode, verifySignInCode } from '../../api/operators';
 import { Button } from '../../components/button';
 import { TextField } from '../../components/form-fields';
 import { ErrorNotice } from '../../components/notice';
-import { useAction } from '../../hooks/use-action';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useZodForm } from '../../hooks/use-zod-form';
 
 const codeFormSchema = operatorVerifyRequestSchema.pick({ code: true });
 
@@ -26,9 +26,9 @@ interface CodeFormProps {
 
 export function CodeForm({ credentials, onBack }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(codeFormSchema, { code: '' });
-  const verification = useAction(verifySignInCode);
-  const resend = useMutation({
+  const form = useZodForm(codeFormSchema, { code: '' });
+  const verifyMutation = useApiMutation(verifySignInCode);
+  const resendMutation = useMutation({
     mutationFn: requestSignInCode,
     onSuccess: () => toast.success(t('signIn.codeResent')),
     onError: (error) => toast.error(translateError(t, error)),
@@ -38,7 +38,7 @@ export function CodeForm({ credentials, onBack }: CodeFormProps): ReactNode {
     <form
       noValidate
       className="grid gap-4"
-      onSubmit={form.handleSubmit(({ code }) => verification.mutate({ ...credentials, code }))}
+      onSubmit={form.handleSubmit(({ code }) => verifyMutation.mutate({ ...credentials, code }))}
     >
       <TextField
         control={form.control}
@@ -49,8 +49,8 @@ export function CodeForm({ credentials, onBack }: CodeFormProps): ReactNode {
         autoComplete="one-time-code"
         autoFocus
       />
-      <ErrorNotice error={verification.error} />
-      <Button type="submit" variant="primary" isPending={verification.isPending}>
+      <ErrorNotice error={verifyMutation.error} />
+      <Button type="submit" variant="primary" isPending={verifyMutation.isPending}>
         {t('signIn.submit')}
       </Button>
       <div className="flex justify-between">
@@ -59,8 +59,8 @@ export function CodeForm({ credentials, onBack }: CodeFormProps): ReactNode {
         </Button>
         <Button
           variant="ghost"
-          isPending={resend.isPending}
-          onClick={() => resend.mutate(credentials)}
+          isPending={resendMutation.isPending}
+          onClick={() => resendMutation.mutate(credentials)}
         >
           {t('signIn.resendCode')}
         </Button>

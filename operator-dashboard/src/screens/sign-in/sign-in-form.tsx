@@ -6,22 +6,22 @@ import { requestSignInCode } from '../../api/operators';
 import { Button } from '../../components/button';
 import { TextField } from '../../components/form-fields';
 import { ErrorNotice } from '../../components/notice';
-import { useSchemaForm } from '../../hooks/use-schema-form';
+import { useZodForm } from '../../hooks/use-zod-form';
 import { CodeForm } from './code-form';
 
 export function SignInForm(): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(operatorCredentialsSchema, { email: '', password: '' });
-  const codeRequest = useMutation({ mutationFn: requestSignInCode });
+  const form = useZodForm(operatorCredentialsSchema, { email: '', password: '' });
+  const codeMutation = useMutation({ mutationFn: requestSignInCode });
 
-  if (codeRequest.isSuccess) {
-    return <CodeForm credentials={codeRequest.variables} onBack={codeRequest.reset} />;
+  if (codeMutation.isSuccess) {
+    return <CodeForm credentials={codeMutation.variables} onBack={codeMutation.reset} />;
   }
   return (
     <form
       noValidate
       className="grid gap-4"
-      onSubmit={form.handleSubmit((credentials) => codeRequest.mutate(credentials))}
+      onSubmit={form.handleSubmit((credentials) => codeMutation.mutate(credentials))}
     >
       <TextField
         control={form.control}
@@ -37,8 +37,8 @@ export function SignInForm(): ReactNode {
         type="password"
         autoComplete="current-password"
       />
-      <ErrorNotice error={codeRequest.error} />
-      <Button type="submit" variant="primary" isPending={codeRequest.isPending}>
+      <ErrorNotice error={codeMutation.error} />
+      <Button type="submit" variant="primary" isPending={codeMutation.isPending}>
         {t('signIn.requestCode')}
       </Button>
       <p className="text-muted">{t('signIn.forgottenPassword')}</p>

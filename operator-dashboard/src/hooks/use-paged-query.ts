@@ -7,14 +7,14 @@ import {
 
 const PAGE_SIZE = 50;
 
-export type PagedList<Item> = UseInfiniteQueryResult<Item[]>;
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 /** Loads a keyset-paged list. `data` holds the items of every page loaded so far. */
-export function usePagedList<Item, Filters extends object>(
+export function usePagedQuery<Item, Filters extends object>(
   listName: string,
   fetchPage: (query: NoInfer<Filters> & PageQuery) => Promise<Page<Item>>,
   filters: Filters,
-): PagedList<Item> {
+): PagedQuery<Item> {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | undefined>({
     queryKey: [listName, filters],
     queryFn: ({ pageParam }) => fetchPage({ ...filters, cursor: pageParam, limit: PAGE_SIZE }),

@@ -7,19 +7,19 @@ import {
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import { translateError } from '../api/error-messages';
-import { hasErrorCode } from '../api/request-error';
+import { hasErrorCode } from '../api/api-error';
 
-const ACTION_MUTATION_KEY = ['action'];
+const API_MUTATION_KEY = ['api'];
 
 /** A write. It refetches every query on screen, because one change can move several lists and counts. */
-export function useAction<Result, Variables = void>(
+export function useApiMutation<Result, Variables = void>(
   mutationFn: (variables: Variables) => Promise<Result>,
   successMessage?: string,
 ): UseMutationResult<Result, Error, Variables> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationKey: ACTION_MUTATION_KEY,
+    mutationKey: API_MUTATION_KEY,
     mutationFn,
     onSuccess: async () => {
       await queryClient.invalidateQueries();
@@ -37,6 +37,6 @@ export function useAction<Result, Variables = void>(
   });
 }
 
-export function useIsActionPending(): boolean {
-  return useIsMutating({ mutationKey: ACTION_MUTATION_KEY }) > 0;
+export function useIsMutationPending(): boolean {
+  return useIsMutating({ mutationKey: API_MUTATION_KEY }) > 0;
 }

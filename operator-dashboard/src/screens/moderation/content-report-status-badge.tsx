@@ -9,7 +9,7 @@ const STATUS_TONES: Record<ContentReportStatus, Tone> = {
   dismissed: 'neutral',
 };
 
-export function ContentReportBadge({ status }: { status: ContentReportStatus }): ReactNode {
+export function ContentReportStatusBadge({ status }: { status: ContentReportStatus }): ReactNode {
   const { t } = useTranslation();
   return <Badge tone={STATUS_TONES[status]}>{t(`moderation.statuses.${status}`)}</Badge>;
 }

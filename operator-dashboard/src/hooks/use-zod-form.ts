@@ -12,15 +12,15 @@ import {
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { translateFieldError } from '../api/error-messages';
-import { RequestError } from '../api/request-error';
+import { ApiError } from '../api/api-error';
 
-export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output>;
+export type ZodForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output>;
 
 /** A form that validates with a schema of the contracts and translates its errors by code. */
-export function useSchemaForm<Input extends FieldValues, Output>(
+export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
-): SchemaForm<Input, Output> {
+): ZodForm<Input, Output> {
   const { t } = useTranslation();
   return useForm<Input, unknown, Output>({
     defaultValues,
@@ -50,10 +50,10 @@ function isFieldPath<Input extends FieldValues>(
 /** Shows the field errors of a refused request beside their fields. */
 export function showServerFieldErrors<Input extends FieldValues, Output>(
   t: TFunction,
-  form: SchemaForm<Input, Output>,
+  form: ZodForm<Input, Output>,
   error: Error,
 ): void {
-  const fieldErrors = error instanceof RequestError ? error.response?.fieldErrors : undefined;
+  const fieldErrors = error instanceof ApiError ? error.response?.fieldErrors : undefined;
   for (const [path, fieldError] of Object.entries(fieldErrors ?? {})) {
     if (isFieldPath(form.getValues(), path)) {
       form.setError(path, { message: translateFieldError(t, fieldError) }, { shouldFocus: true });
