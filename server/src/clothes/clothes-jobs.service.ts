@@ -9,7 +9,7 @@ import { assertJobVisible } from '../partners/job-visibility.ts';
 import { PartnersService } from '../partners/partners.service.ts';
 import { SuspensionRegistry } from '../partners/suspension-registry.service.ts';
 import { PayoutsService } from '../payouts/payouts.service.ts';
-import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
+import { TradeNotifier } from '../payouts/trade-notifier.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { SYSTEM_ACTOR } from '../status-history/status-history.service.ts';
 import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
@@ -23,7 +23,7 @@ export class ClothesJobsService implements OnModuleInit {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly clothesStatus: ClothesStatusService,
-    private readonly notifications: TradeNotificationsService,
+    private readonly notifier: TradeNotifier,
     private readonly partners: PartnersService,
     private readonly payouts: PayoutsService,
     private readonly photos: PhotosService,
@@ -55,7 +55,7 @@ export class ClothesJobsService implements OnModuleInit {
         { status: 'claimed', actor: { type: 'partner', id: userId } },
         { partnerId: partner.id },
       );
-      await this.notifications.notifySeller(manager, pickup, {
+      await this.notifier.notifySeller(manager, pickup, {
         type: 'clothes_claimed',
         params: { date: pickup.pickupDate },
       });
@@ -85,7 +85,7 @@ export class ClothesJobsService implements OnModuleInit {
         },
       );
       await this.photos.attachPhotos(manager, userId, photoIds);
-      await this.notifications.notifySeller(manager, pickup, {
+      await this.notifier.notifySeller(manager, pickup, {
         type: 'clothes_weighed',
         params: { actualKg: toKilograms(actualGrams), amountKrw },
       });

@@ -6,7 +6,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { lockRecord } from '../database/locks.ts';
-import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
+import { TradeNotifier } from '../payouts/trade-notifier.service.ts';
 import {
   type Actor,
   type NewStatusChange,
@@ -19,7 +19,7 @@ import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
 @Injectable()
 export class ClothesStatusService {
   constructor(
-    private readonly notifications: TradeNotificationsService,
+    private readonly notifier: TradeNotifier,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -33,7 +33,7 @@ export class ClothesStatusService {
   async changeStatus(
     manager: EntityManager,
     pickup: ClothesPickupEntity,
-    change: NewStatusChange & { status: ClothesStatus },
+    change: NewStatusChange<ClothesStatus>,
     fields: Partial<ClothesPickupEntity> = {},
   ): Promise<void> {
     assertTransition(CLOTHES_STATUS_TRANSITIONS, pickup.status, change.status);
@@ -45,7 +45,7 @@ export class ClothesStatusService {
   async changeBooking(
     manager: EntityManager,
     pickup: ClothesPickupEntity,
-    event: NewStatusChange & { status: ClothesEvent },
+    event: NewStatusChange<ClothesEvent>,
     fields: Partial<ClothesPickupEntity>,
   ): Promise<void> {
     assertStatus(pickup.status, 'booked');
@@ -62,7 +62,7 @@ export class ClothesStatusService {
     actor: Actor,
   ): Promise<void> {
     await this.changeStatus(manager, pickup, { status: 'cancelled', actor });
-    await this.notifications.notifyBuyer(manager, pickup, {
+    await this.notifier.notifyBuyer(manager, pickup, {
       type: 'clothes_cancelled',
       params: { date: pickup.pickupDate },
     });
@@ -81,6 +81,6 @@ export class ClothesStatusService {
       { status: 'released', actor, reason },
       { partnerId: null },
     );
-    await this.notifications.notifySeller(manager, pickup, { type: 'clothes_released' });
+    await this.notifier.notifySeller(manager, pickup, { type: 'clothes_released' });
   }
 }

@@ -27,7 +27,7 @@ export class DonationStatusService {
   async changeStatus(
     manager: EntityManager,
     donation: DonationEntity,
-    change: NewStatusChange & { status: DonationStatus },
+    change: NewStatusChange<DonationStatus>,
     fields: Partial<DonationEntity> = {},
   ): Promise<void> {
     assertTransition(DONATION_STATUS_TRANSITIONS, donation.status, change.status);

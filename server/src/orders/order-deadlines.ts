@@ -11,7 +11,7 @@ export function getUnpaidCutoff(now: Date): Date {
   return addDuration(now, -UNPAID_ORDER_LIFETIME_MS);
 }
 
-export function isExpired(order: OrderEntity, now: Date): boolean {
+export function isOrderExpired(order: OrderEntity, now: Date): boolean {
   return order.status === 'pending_payment' && order.createdAt <= getUnpaidCutoff(now);
 }
 
@@ -19,7 +19,7 @@ export function isDueForScheduling(order: OrderEntity, now: Date): boolean {
   return order.status === 'paid' && order.putOutDate <= getLatestScheduledDate(now);
 }
 
-export function getCurrentStatus(order: OrderEntity, now: Date): OrderStatus {
+export function getCurrentOrderStatus(order: OrderEntity, now: Date): OrderStatus {
   return isDueForScheduling(order, now) ? 'scheduled' : order.status;
 }
 

@@ -15,7 +15,7 @@ import {
 import { formatSmsDate } from '../sms/sms-text.ts';
 import { SmsService } from '../sms/sms.service.ts';
 import { StatusHistoryService, SYSTEM_ACTOR } from '../status-history/status-history.service.ts';
-import { isExpired } from './order-deadlines.ts';
+import { isOrderExpired } from './order-deadlines.ts';
 import { OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
 
@@ -50,7 +50,7 @@ export class OrderPaymentsService implements PayableHandler, OnModuleInit {
       ),
       [orderRef],
     );
-    if (!order || isExpired(order, this.clock.now())) {
+    if (!order || isOrderExpired(order, this.clock.now())) {
       return null;
     }
     return {

@@ -1,7 +1,7 @@
 import { UNPAID_ORDER_LIFETIME_MS } from '@holgabun/contracts/order-rules';
 import type { Order } from '@holgabun/contracts/orders';
 import { addDuration } from '@holgabun/contracts/seoul-time';
-import { getCurrentStatus } from './order-deadlines.ts';
+import { getCurrentOrderStatus } from './order-deadlines.ts';
 import type { OrderEntity } from './order.entity.ts';
 
 export function toOrder(order: OrderEntity, now: Date): Order {
@@ -16,7 +16,7 @@ export function toOrder(order: OrderEntity, now: Date): Order {
     totalKrw: order.totalKrw,
     putOutDate: order.putOutDate,
     putOutLocation: order.putOutLocation,
-    status: getCurrentStatus(order, now),
+    status: getCurrentOrderStatus(order, now),
     paymentId: order.paymentId,
     paymentDueAt: isUnpaid
       ? addDuration(order.createdAt, UNPAID_ORDER_LIFETIME_MS).toISOString()

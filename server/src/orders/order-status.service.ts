@@ -19,7 +19,7 @@ import {
   SYSTEM_ACTOR,
 } from '../status-history/status-history.service.ts';
 import { assertStatus, assertTransition } from '../status-history/transitions.ts';
-import { isDueForScheduling, isExpired } from './order-deadlines.ts';
+import { isDueForScheduling, isOrderExpired } from './order-deadlines.ts';
 import { OrderEntity } from './order.entity.ts';
 
 /** Status changes of locked orders. Each method also updates the entities that it is given. */
@@ -43,7 +43,7 @@ export class OrderStatusService {
       lock: { mode: 'pessimistic_write' },
     });
     const now = this.clock.now();
-    const orders = rows.filter((order) => !isExpired(order, now));
+    const orders = rows.filter((order) => !isOrderExpired(order, now));
     await this.scheduleAtDeadline(
       manager,
       orders.filter((order) => isDueForScheduling(order, now)),
@@ -65,7 +65,7 @@ export class OrderStatusService {
   async changeStatus(
     manager: EntityManager,
     orders: OrderEntity[],
-    change: NewStatusChange & { status: OrderStatus },
+    change: NewStatusChange<OrderStatus>,
   ): Promise<void> {
     for (const order of orders) {
       assertTransition(ORDER_STATUS_TRANSITIONS, order.status, change.status);

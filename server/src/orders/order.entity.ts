@@ -29,7 +29,7 @@ export class OrderEntity {
   @Column('integer') totalKrw: number;
   @Column('date') putOutDate: string;
   @Column('text') putOutLocation: string;
-  /** Can lag behind a deadline until a job runs. `getCurrentStatus` gives the status in force. */
+  /** Can lag behind a deadline until a job runs. `getCurrentOrderStatus` gives the status in force. */
   @Column('text') status: OrderStatus;
   @Column('uuid', { nullable: true }) paymentId: string | null;
   @Column('jsonb', { nullable: true }) collectionFailure: CollectionFailure | null;

@@ -8,8 +8,9 @@ import { decodeNewestFirstCursor, mapPage, toNewestFirstPage } from '../database
 import { buildColumnsSql, prepareStatement, queryRows } from '../database/sql.ts';
 import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
 import { PhotosService } from '../photos/photos.service.ts';
+import { buildDeadlineChange } from '../status-history/deadline-change.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
-import { getUnpaidCutoff, isDueForScheduling, isExpired } from './order-deadlines.ts';
+import { getUnpaidCutoff, isDueForScheduling, isOrderExpired } from './order-deadlines.ts';
 import { toOrder } from './order-responses.ts';
 import { OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
@@ -44,7 +45,7 @@ export class OrdersService {
   async getOrder(where: { id: string; userId?: string }): Promise<OrderDetail> {
     const { manager } = this.dataSource;
     const order = await manager.findOneBy(OrderEntity, where);
-    if (!order || isExpired(order, this.clock.now())) {
+    if (!order || isOrderExpired(order, this.clock.now())) {
       throw new NotFoundError('order', where.id);
     }
     return this.buildDetail(manager, order);
@@ -92,8 +93,7 @@ export class OrdersService {
     const history = await this.statusHistory.listChanges(manager, order.id);
     const isSchedulingRecorded = history.some((change) => change.status === 'scheduled');
     if (isDueForScheduling(order, now) && !isSchedulingRecorded) {
-      const createdAt = getSchedulingInstant(order.putOutDate).toISOString();
-      history.push({ status: 'scheduled', actorType: 'system', reason: null, createdAt });
+      history.push(buildDeadlineChange('scheduled', getSchedulingInstant(order.putOutDate)));
     }
     const photos = await this.photos.findPhotos(manager, [
       ...new Set(order.items.flatMap((line) => line.photoIds)),

@@ -36,7 +36,7 @@ export class PartnerStatusService {
   async changeStatus(
     manager: EntityManager,
     partner: PartnerEntity,
-    change: NewStatusChange & { status: PartnerStatus },
+    change: NewStatusChange<PartnerStatus>,
   ): Promise<void> {
     const { status, reason } = change;
     assertTransition(PARTNER_STATUS_TRANSITIONS, partner.status, status);

@@ -11,7 +11,7 @@ import { assertStatus } from '../status-history/transitions.ts';
 import { toPayout } from './payout-responses.ts';
 import { PayoutEntity } from './payout.entity.ts';
 import { PayoutsService } from './payouts.service.ts';
-import { TradeNotificationsService } from './trade-notifications.service.ts';
+import { TradeNotifier } from './trade-notifier.service.ts';
 
 type PayoutRow = PayoutEntity &
   Pick<OperatorPayout, 'sellerName' | 'sellerPhone' | 'partnerName' | 'partnerPhone'>;
@@ -34,7 +34,7 @@ export class OperatorPayoutsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly auditLog: AuditLogService,
-    private readonly notifications: TradeNotificationsService,
+    private readonly notifier: TradeNotifier,
     private readonly payouts: PayoutsService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
@@ -73,8 +73,8 @@ export class OperatorPayoutsService {
         await this.payouts.markTransferred(manager, payout, actor);
       }
       await this.statusHistory.recordChange(manager, [id], { status: 'payout_resolved', actor });
-      await this.notifications.notifySeller(manager, payout, { type: 'payout_resolved' });
-      await this.notifications.notifyBuyer(manager, payout, { type: 'payout_resolved' });
+      await this.notifier.notifySeller(manager, payout, { type: 'payout_resolved' });
+      await this.notifier.notifyBuyer(manager, payout, { type: 'payout_resolved' });
       await this.auditLog.recordAction(manager, {
         operatorId,
         action: 'resolve',

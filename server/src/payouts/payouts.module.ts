@@ -11,7 +11,7 @@ import { PayoutEntity } from './payout.entity.ts';
 import { PayoutsPersonalDataService } from './payouts-personal-data.service.ts';
 import { PayoutsController } from './payouts.controller.ts';
 import { PayoutsService } from './payouts.service.ts';
-import { TradeNotificationsService } from './trade-notifications.service.ts';
+import { TradeNotifier } from './trade-notifier.service.ts';
 
 @Module({
   imports: [
@@ -23,12 +23,7 @@ import { TradeNotificationsService } from './trade-notifications.service.ts';
     UsersModule,
   ],
   controllers: [OperatorPayoutsController, PayoutsController],
-  providers: [
-    OperatorPayoutsService,
-    PayoutsPersonalDataService,
-    PayoutsService,
-    TradeNotificationsService,
-  ],
-  exports: [PayoutsPersonalDataService, PayoutsService, TradeNotificationsService],
+  providers: [OperatorPayoutsService, PayoutsPersonalDataService, PayoutsService, TradeNotifier],
+  exports: [PayoutsPersonalDataService, PayoutsService, TradeNotifier],
 })
 export class PayoutsModule {}

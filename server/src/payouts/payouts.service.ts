@@ -16,7 +16,7 @@ import { type Actor, StatusHistoryService } from '../status-history/status-histo
 import { UsersService } from '../users/users.service.ts';
 import { toPayout } from './payout-responses.ts';
 import { PayoutEntity } from './payout.entity.ts';
-import { TradeNotificationsService } from './trade-notifications.service.ts';
+import { TradeNotifier } from './trade-notifier.service.ts';
 
 type NewPayout = Pick<PayoutEntity, 'id' | 'recordType' | 'userId' | 'partnerId' | 'amountKrw'>;
 
@@ -31,7 +31,7 @@ export class PayoutsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
-    private readonly notifications: TradeNotificationsService,
+    private readonly notifier: TradeNotifier,
     private readonly partners: PartnersService,
     private readonly statusHistory: StatusHistoryService,
     private readonly users: UsersService,
@@ -44,7 +44,7 @@ export class PayoutsService {
   async createPayout(manager: EntityManager, payout: NewPayout): Promise<void> {
     await manager.insert(PayoutEntity, { ...payout, status: 'due', createdAt: this.clock.now() });
     if (!(await this.hasBankAccount(manager, payout.userId))) {
-      await this.notifications.notifySeller(manager, payout, {
+      await this.notifier.notifySeller(manager, payout, {
         type: 'payout_account_needed',
         params: { amountKrw: payout.amountKrw },
       });
@@ -78,7 +78,7 @@ export class PayoutsService {
       await this.assertBankAccount(manager, payout);
       await manager.update(PayoutEntity, id, { status: 'transferred' });
       await this.markTransferred(manager, payout, { type: 'partner', id: userId });
-      await this.notifications.notifySeller(manager, payout, {
+      await this.notifier.notifySeller(manager, payout, {
         type: 'payout_transferred',
         params: { amountKrw: payout.amountKrw },
       });
@@ -101,7 +101,7 @@ export class PayoutsService {
         status: 'payout_reported_missing',
         actor: { type: 'resident', id: userId },
       });
-      await this.notifications.notifyBuyer(manager, payout, {
+      await this.notifier.notifyBuyer(manager, payout, {
         type: 'payout_reported_missing',
         params: { amountKrw: payout.amountKrw },
       });

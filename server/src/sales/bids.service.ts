@@ -7,7 +7,7 @@ import { queryRows } from '../database/sql.ts';
 import { ApiError, NotFoundError } from '../http/api-error.ts';
 import { assertJobVisible } from '../partners/job-visibility.ts';
 import { PartnersService } from '../partners/partners.service.ts';
-import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
+import { TradeNotifier } from '../payouts/trade-notifier.service.ts';
 import { formatSmsAmount } from '../sms/sms-text.ts';
 import { SmsService } from '../sms/sms.service.ts';
 import { assertStatus } from '../status-history/transitions.ts';
@@ -37,7 +37,7 @@ export class BidsService {
     private readonly clock: Clock,
     private readonly bidQueries: BidQueriesService,
     private readonly deadlines: SaleDeadlinesService,
-    private readonly notifications: TradeNotificationsService,
+    private readonly notifier: TradeNotifier,
     private readonly partners: PartnersService,
     private readonly saleStatus: SaleStatusService,
     private readonly sms: SmsService,
@@ -68,7 +68,7 @@ export class BidsService {
         await manager.increment(SaleListingEntity, { id: listingId }, 'bidCount', 1);
       }
       if (earlierBid?.amountKrw !== amountKrw) {
-        await this.notifications.notifySeller(manager, listing, {
+        await this.notifier.notifySeller(manager, listing, {
           type: 'sale_bid_received',
           params: { amountKrw },
         });
@@ -94,11 +94,11 @@ export class BidsService {
       );
       const bidderIds = await this.saleStatus.findBidderIds(manager, listing.id);
       const rivalIds = bidderIds.filter((bidderId) => bidderId !== partnerId);
-      await this.notifications.notifyPartners(manager, listing, [partnerId], {
+      await this.notifier.notifyPartners(manager, listing, [partnerId], {
         type: 'sale_bid_accepted',
         params: { amountKrw },
       });
-      await this.notifications.notifyPartners(manager, listing, rivalIds, {
+      await this.notifier.notifyPartners(manager, listing, rivalIds, {
         type: 'sale_bid_not_accepted',
       });
       await this.sms.enqueueMessage(
@@ -132,7 +132,7 @@ export class BidsService {
     await manager.delete(BidEntity, { listingId: listing.id, partnerId });
     const bidCount = await manager.countBy(BidEntity, { listingId: listing.id });
     await manager.update(SaleListingEntity, listing.id, { bidCount });
-    await this.notifications.notifySeller(manager, listing, { type: 'sale_bid_withdrawn' });
+    await this.notifier.notifySeller(manager, listing, { type: 'sale_bid_withdrawn' });
     await this.deadlines.applyDeadlines(manager, [{ ...listing, bidCount }], this.clock.now());
   }
 

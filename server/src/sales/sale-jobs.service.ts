@@ -13,7 +13,7 @@ import { ApiError, FieldRuleError, InvalidStatusError } from '../http/api-error.
 import { PartnersService } from '../partners/partners.service.ts';
 import { SuspensionRegistry } from '../partners/suspension-registry.service.ts';
 import { PayoutsService } from '../payouts/payouts.service.ts';
-import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
+import { TradeNotifier } from '../payouts/trade-notifier.service.ts';
 import { assertPickupDate } from '../pickups/pickup-dates.ts';
 import {
   type Actor,
@@ -38,7 +38,7 @@ export class SaleJobsService implements OnModuleInit {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly bids: BidsService,
-    private readonly notifications: TradeNotificationsService,
+    private readonly notifier: TradeNotifier,
     private readonly partners: PartnersService,
     private readonly payouts: PayoutsService,
     private readonly queries: SaleQueriesService,
@@ -70,7 +70,7 @@ export class SaleJobsService implements OnModuleInit {
         { status: 'collection_scheduled', actor },
         request,
       );
-      await this.notifications.notifySeller(manager, listing, {
+      await this.notifier.notifySeller(manager, listing, {
         type: 'sale_collection_scheduled',
         params: { date },
       });
@@ -93,7 +93,7 @@ export class SaleJobsService implements OnModuleInit {
         { status: 'price_proposed', actor, reason },
         { proposedPriceKrw: amountKrw },
       );
-      await this.notifications.notifySeller(manager, listing, {
+      await this.notifier.notifySeller(manager, listing, {
         type: 'sale_price_proposed',
         params: { amountKrw },
       });
@@ -119,7 +119,7 @@ export class SaleJobsService implements OnModuleInit {
         { status: 'collected', actor },
         { collectedAt, collectionDate: getSeoulDate(collectedAt), collectionSlot: null },
       );
-      await this.notifications.notifySeller(manager, listing, {
+      await this.notifier.notifySeller(manager, listing, {
         type: 'sale_collected',
         params: { amountKrw },
       });

@@ -14,7 +14,7 @@ import { InvalidStatusError } from '../http/api-error.ts';
 import { createOnce } from '../http/idempotency.ts';
 import { NewJobAlertsService } from '../job-board/new-job-alerts.service.ts';
 import { ReviewsService, type ReviewSubmission } from '../partners/reviews.service.ts';
-import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
+import { TradeNotifier } from '../payouts/trade-notifier.service.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { assertOfferUnchanged } from './offer-decision.ts';
@@ -30,7 +30,7 @@ export class SaleListingsService {
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
     private readonly newJobAlerts: NewJobAlertsService,
-    private readonly notifications: TradeNotificationsService,
+    private readonly notifier: TradeNotifier,
     private readonly photos: PhotosService,
     private readonly queries: SaleQueriesService,
     private readonly reviews: ReviewsService,
@@ -80,7 +80,7 @@ export class SaleListingsService {
         { status: event, actor: { type: 'resident', id: userId } },
         { priceKrw, proposedPriceKrw: null },
       );
-      await this.notifications.notifyBuyer(manager, listing, {
+      await this.notifier.notifyBuyer(manager, listing, {
         type: `sale_${event}`,
         params: { amountKrw },
       });

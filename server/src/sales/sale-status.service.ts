@@ -10,7 +10,7 @@ import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { lockRecord } from '../database/locks.ts';
-import { TradeNotificationsService } from '../payouts/trade-notifications.service.ts';
+import { TradeNotifier } from '../payouts/trade-notifier.service.ts';
 import {
   type Actor,
   type NewStatusChange,
@@ -26,7 +26,7 @@ import { SaleListingEntity } from './sale-listing.entity.ts';
 export class SaleStatusService {
   constructor(
     private readonly clock: Clock,
-    private readonly notifications: TradeNotificationsService,
+    private readonly notifier: TradeNotifier,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -40,7 +40,7 @@ export class SaleStatusService {
   async changeStatus(
     manager: EntityManager,
     listing: SaleListingEntity,
-    change: NewStatusChange & { status: SaleStatus },
+    change: NewStatusChange<SaleStatus>,
     fields: Partial<SaleListingEntity>,
   ): Promise<void> {
     const currentStatus = getCurrentSaleStatus(listing, this.clock.now());
@@ -53,7 +53,7 @@ export class SaleStatusService {
   async changeTerms(
     manager: EntityManager,
     listing: SaleListingEntity,
-    event: NewStatusChange & { status: SaleEvent },
+    event: NewStatusChange<SaleEvent>,
     fields: Partial<SaleListingEntity>,
   ): Promise<void> {
     assertStatus(listing.status, 'accepted');
@@ -75,7 +75,7 @@ export class SaleStatusService {
     const partnerIds = listing.partnerId
       ? [listing.partnerId]
       : await this.findBidderIds(manager, listing.id);
-    await this.notifications.notifyPartners(manager, listing, partnerIds, {
+    await this.notifier.notifyPartners(manager, listing, partnerIds, {
       type: 'sale_cancelled',
     });
   }
@@ -109,8 +109,8 @@ export class SaleStatusService {
     const bidderIds = await this.findBidderIds(manager, listing.id);
     const rivalIds = bidderIds.filter((partnerId) => partnerId !== listing.partnerId);
     await manager.delete(BidEntity, { listingId: listing.id });
-    await this.notifications.notifySeller(manager, listing, { type: 'sale_reopened' });
-    await this.notifications.notifyPartners(manager, listing, rivalIds, { type: 'sale_reopened' });
+    await this.notifier.notifySeller(manager, listing, { type: 'sale_reopened' });
+    await this.notifier.notifyPartners(manager, listing, rivalIds, { type: 'sale_reopened' });
   }
 
   async findBidderIds(manager: EntityManager, listingId: string): Promise<string[]> {

@@ -95,7 +95,7 @@ export class ShareStatusService {
   async changePostStatus(
     manager: EntityManager,
     posts: SharePostEntity[],
-    change: NewStatusChange & { status: SharePostStatus },
+    change: NewStatusChange<SharePostStatus>,
   ): Promise<void> {
     const { status } = change;
     posts.forEach((post) => assertTransition(SHARE_POST_STATUS_TRANSITIONS, post.status, status));

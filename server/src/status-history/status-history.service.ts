@@ -14,8 +14,8 @@ export interface Actor {
 
 export const SYSTEM_ACTOR: Actor = { type: 'system', id: null };
 
-export interface NewStatusChange {
-  status: string;
+export interface NewStatusChange<Status extends string = string> {
+  status: Status;
   actor: Actor;
   reason?: string;
   /** A job passes the deadline, so that the timeline does not show when the job happened to run. */

@@ -16,8 +16,7 @@ import { assertTransition } from '../../status-history/transitions.ts';
 import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
 import { applyDeadline } from './request-state.ts';
 
-interface RequestStatusChange extends NewStatusChange {
-  status: CarryOutStatus;
+interface RequestStatusChange extends NewStatusChange<CarryOutStatus> {
   /** Other columns that change with the status. */
   values?: Partial<CarryOutRequestEntity>;
 }

@@ -27,7 +27,7 @@ const PARTNER_RECORD_TYPES: Record<PayoutRecordType, RecordType> = {
 
 /** Notifies one side of a trade, with a link to that side's view of it. */
 @Injectable()
-export class TradeNotificationsService {
+export class TradeNotifier {
   constructor(
     private readonly notifications: NotificationsService,
     private readonly partners: PartnersService,
