@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { formatPhone } from '@holgabun/contracts/phone';
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
+import { createScheduledOrder } from './support/orders';
 import { getRow, openPage } from './support/page-actions';
 
 /** Opens the public page, and returns the code that it sends to `phone`. */
@@ -29,6 +30,14 @@ test.describe('the public page', () => {
 
     await expect(page.getByText('탈퇴가 끝났어요')).toBeVisible();
     await expect(resident.get('/me')).rejects.toThrow('401');
+  });
+
+  test('shows the refund of a cancelled order', async ({ page, request, resident }) => {
+    const { totalKrw } = await createScheduledOrder(request, resident);
+
+    await submitCode(page, await requestCode(page, resident.phone));
+
+    await expect(page.getByText(`환불 예정 금액 ${totalKrw.toLocaleString('ko')}원`)).toBeVisible();
   });
 
   test('shows the error of a wrong code beside its field', async ({ page, resident }) => {
