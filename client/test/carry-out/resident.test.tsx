@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { findFeeItem } from '../orders/fixtures';
 import {
   createResident,
   device,
@@ -92,6 +93,22 @@ it('disables paying while offline', async () => {
   expect(
     await screen.findByRole('button', { name: '50,000원 결제하기', disabled: true }),
   ).toBeOnTheScreen();
+});
+
+it('links to the sticker that is already paid for the date of the booking', async () => {
+  const { resident, request } = await createBookedJob();
+  const feeItem = await findFeeItem(resident, '쇼파 3인용');
+  const order = await resident.api.post('/orders', {
+    addressId: request.addressId,
+    items: [{ feeItemId: feeItem.id, qty: 1 }],
+    putOutDate: request.date,
+  });
+  await resident.api.post('/payments', { orderRef: order.id, amountKrw: 7000 });
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+
+  await pressControl('같은 날 배출 신청이 있어요');
+
+  expect(await screen.findByText('쇼파 3인용')).toBeOnTheScreen();
 });
 
 it("opens the sticker form with the booking's address", async () => {

@@ -91,6 +91,14 @@ describe('failed collection', () => {
     expect(await listNotificationTypes(resident)).toContain('order_collection_failed');
   });
 
+  it('shows on Home as needing a new date', async () => {
+    const response = await resident.apiClient.get('/home');
+
+    expect(response.body.activeItems).toMatchObject([
+      { status: 'collection_failed', pendingAction: 'reschedule' },
+    ]);
+  });
+
   it('lets the resident move the date', async () => {
     await resident.apiClient.post(`/orders/${order.id}/reschedule`, { putOutDate: '2027-01-11' });
 

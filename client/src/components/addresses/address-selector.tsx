@@ -30,7 +30,7 @@ export function AddressSelector({ tone = 'surface' }: { tone?: 'header' | 'surfa
         className="min-h-touch max-w-full shrink flex-row items-center gap-1.5 self-start"
       >
         <Icon name="map-marker" size={20} color={tone === 'header' ? color : 'primary'} />
-        <Text weight="bold" color={color} numberOfLines={1} className="shrink">
+        <Text weight="bold" color={color} numberOfLines={2} className="shrink">
           {text}
         </Text>
         <Icon

@@ -19,7 +19,9 @@ function AccountCard({ bank, accountNo, holderName }: BankAccount): ReactNode {
           {t(`account.banks.${bank}`)} · {holderName}
         </Text>
       </View>
-      <Text variant="title">{accountNo}</Text>
+      <Text variant="title" maxFontSizeMultiplier={1.3}>
+        {accountNo}
+      </Text>
       <Button
         variant="secondary"
         size="small"

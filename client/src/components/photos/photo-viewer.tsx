@@ -75,25 +75,27 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
               renderItem={(photo) => <FittedPhoto url={photo.url} />}
             />
           </GestureHandlerRootView>
-          <View className="flex-row items-center justify-center gap-4">
-            <IconButton
-              icon="chevron-left"
-              color="on-gradient"
-              accessibilityLabel={t('photos.previous')}
-              isDisabled={index === 0}
-              onPress={() => galleryRef.current?.setIndex(index - 1)}
-            />
-            <Text variant="label" color="on-gradient" aria-live="polite">
-              {index + 1} / {photos.length}
-            </Text>
-            <IconButton
-              icon="chevron-right"
-              color="on-gradient"
-              accessibilityLabel={t('photos.next')}
-              isDisabled={index === photos.length - 1}
-              onPress={() => galleryRef.current?.setIndex(index + 1)}
-            />
-          </View>
+          {photos.length > 1 && (
+            <View className="flex-row items-center justify-center gap-4">
+              <IconButton
+                icon="chevron-left"
+                color="on-gradient"
+                accessibilityLabel={t('photos.previous')}
+                isDisabled={index === 0}
+                onPress={() => galleryRef.current?.setIndex(index - 1)}
+              />
+              <Text variant="label" color="on-gradient" aria-live="polite">
+                {index + 1} / {photos.length}
+              </Text>
+              <IconButton
+                icon="chevron-right"
+                color="on-gradient"
+                accessibilityLabel={t('photos.next')}
+                isDisabled={index === photos.length - 1}
+                onPress={() => galleryRef.current?.setIndex(index + 1)}
+              />
+            </View>
+          )}
         </View>
       </View>
     </Modal>

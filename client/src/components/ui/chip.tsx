@@ -31,7 +31,7 @@ export function Chip({
     >
       <View
         className={clsx(
-          'min-w-touch flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-2',
+          'min-w-touch flex-row items-center justify-center gap-1.5 rounded-3xl border px-3.5 py-2',
           isSelected ? 'border-primary bg-primary' : 'border-border bg-surface',
         )}
       >

@@ -32,7 +32,7 @@ export const privacy = {
     },
     payableKrw: {
       title: '고객에게 보낼 {{amount}}이 남아 있어요',
-      detail: '탈퇴하면 고객의 계좌를 볼 수 없어요. 송금을 마친 뒤에 탈퇴해 주세요.',
+      detail: '탈퇴하면 고객의 계좌를 볼 수 없어요. 입금을 마친 뒤에 탈퇴해 주세요.',
     },
     openRecordsTitle: '진행 중인 내역이 취소돼요',
     recordCount: '{{count}}건',

@@ -45,7 +45,7 @@ export const share = {
   give: '나눔하기',
   browse: '나눔 둘러보기',
   deletedPost: '삭제된 글',
-  pickupLocation: '받는 곳',
+  pickupLocation: '나눔 장소',
   requestCount: '신청 {{count}}',
   distance: { near: '바로 근처', meters: '{{value}}m', kilometers: '{{value}}km' },
   window: { today: '오늘 {{time}}까지', tomorrow: '내일 {{time}}까지', until: '{{deadline}}까지' },
@@ -79,16 +79,15 @@ export const share = {
     titlePlaceholder: '예) 3인용 패브릭 소파',
     description: '설명 (선택)',
     descriptionPlaceholder: '크기와 상태, 엘리베이터가 있는지 알려 주세요.',
-    privacy:
-      '글에는 동네 이름만 보여요. 주소는 수락한 이웃에게만 알려 주고, 전화번호는 공개하지 않아요.',
+    privacy: '주소는 내가 수락한 이웃에게만 보여요. 전화번호는 공개하지 않아요.',
     endDate: '나눔 마감일',
     endTime: '마감 시간',
-    endHint: '마감까지 가져갈 이웃이 없으면 배출 신청으로 바로 이어 드려요.',
+    endHint: '마감까지 가져갈 이웃이 없으면 바로 배출을 신청할 수 있어요.',
   },
   post: {
     addressPrivacy: '정확한 주소는 예약한 이웃에게만 보여요.',
     details: '올린 내용',
-    requests: '받고 싶은 이웃',
+    requests: '신청한 이웃',
     noRequests: '아직 신청이 없어요. 신청이 오면 소식 탭에서 알려 드려요.',
     acceptRequestOf: '{{name}}님의 신청 수락하기',
     openRequest: '신청 내역 보기',
@@ -117,14 +116,14 @@ export const share = {
     submit: '신청 보내기',
     success: '신청을 보냈어요',
   },
-  request: { title: '나눔 신청', chat: '채팅', copyAddress: '받는 곳 · 누르면 복사돼요' },
+  request: { title: '나눔 신청', chat: '채팅', copyAddress: '나눔 장소 · 누르면 복사돼요' },
   stages: {
     pendingForPicker: {
       title: '수락을 기다리고 있어요',
       message: '이웃이 수락하면 주소가 보이고 채팅이 열려요.',
     },
     pendingForOwner: {
-      title: '받고 싶은 이웃이 있어요',
+      title: '이웃이 나눔을 신청했어요',
       message: '수락하면 주소를 알려 주고 채팅이 열려요.',
     },
     acceptedForPicker: {

@@ -24,7 +24,7 @@ export function SavedValuePanel({
         </Text>
       </View>
       <View className="gap-1">
-        <Text variant="title" color="on-gradient">
+        <Text variant="title" color="on-gradient" maxFontSizeMultiplier={1.3}>
           {maskedValue}
         </Text>
         <Text color="on-gradient">{caption}</Text>
