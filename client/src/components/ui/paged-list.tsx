@@ -13,6 +13,8 @@ interface PagedListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   emptyState: ReactNode;
   header?: ReactNode;
+  /** Shows after the last page. */
+  footer?: ReactElement;
   /** By default the key is the item's `id`. */
   getKey?: (item: Item) => string;
 }
@@ -22,6 +24,7 @@ export function PagedList<Item>({
   renderItem,
   emptyState,
   header,
+  footer,
   getKey,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -58,7 +61,7 @@ export function PagedList<Item>({
           <QueryBoundary query={query}>{() => emptyState}</QueryBoundary>
         </View>
       }
-      ListFooterComponent={hasNextPage ? nextPageControl : null}
+      ListFooterComponent={hasNextPage ? nextPageControl : footer}
       onEndReached={loadNextPage}
       onEndReachedThreshold={0.5}
       refreshControl={refreshControl}

@@ -5,12 +5,12 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
-// A toast sits under the header, so that it does not cover the back button.
-const HEADER_HEIGHT = 56;
+const TOP_MARGIN = 4;
 
+/** Covers the header's title instead of the content. Its margins leave the header's buttons free. */
 function ToastMessage({ icon, text }: { icon: IconName; text: string | undefined }): ReactNode {
   return (
-    <View className="mx-gutter flex-row items-center gap-2.5 rounded-card bg-foreground px-4 py-3">
+    <View className="mx-14 flex-row items-center gap-2.5 rounded-card bg-foreground px-4 py-3">
       <Icon name={icon} color="background" />
       <Text variant="label" color="background" className="shrink">
         {text}
@@ -27,5 +27,5 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_MARGIN} />;
 }

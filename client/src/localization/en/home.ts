@@ -12,7 +12,7 @@ export const home: Translation<typeof korean> = {
   showMore: 'Show {{count}} more',
   dispose: 'Get rid of something big',
   sticker: { title: 'Disposal sticker', description: 'Pay the fee, then put it outside' },
-  carryOut: { title: 'Carry-out service', description: 'Compare quotes from movers' },
+  carryOut: { title: 'Carry-out', description: 'Compare quotes from movers' },
   nearby: { title: 'Free near you', description: 'Browse what your neighbours are giving away' },
   otherServices: 'Other ways to let go',
   services: {

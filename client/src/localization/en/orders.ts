@@ -77,7 +77,7 @@ export const orders: Translation<typeof korean> = {
     noMatchTitle: 'No match',
     noMatchMessage: 'For an item that is not listed, choose the closest one in kind and size.',
     browse: 'Browse categories',
-    putOutHeading: 'When and where will you put it out?',
+    putOutHeading: 'When and where?',
     locationHint: 'Choose a spot outdoors that a truck can reach.',
     customLocation: 'Describe the spot',
     customLocationPlaceholder: 'In Korean if you can',

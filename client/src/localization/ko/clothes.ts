@@ -101,7 +101,7 @@ export const clothes = {
         message: '다른 파트너가 맡았거나, 취소됐거나, 날짜가 지났어요.',
       },
       claimed: {
-        title: '{{date}}에 방문하세요',
+        title: '{{date}} 방문 예정',
         message: '가기 전에 전화하고, 문 앞에서 무게를 재 주세요.',
       },
       collected: {

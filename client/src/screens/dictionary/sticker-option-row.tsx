@@ -5,7 +5,6 @@ import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SERVICE_ICONS } from '../../components/activity-card';
 import { Badge, Button, Icon, Notice, PressableArea, Text } from '../../components/ui';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import { formatMoney } from '../../localization/formatters';
@@ -101,7 +100,7 @@ export function StickerOptionRow({
   const addToOrder = useAddToOrder(addressId);
 
   const rowProps = {
-    icon: SERVICE_ICONS.order,
+    icon: 'sticker-text-outline',
     tone: 'info',
     title: t('dictionary.options.sticker.title'),
     description: t(`dictionary.options.sticker.${feeStatus}`, { district: districtName }),

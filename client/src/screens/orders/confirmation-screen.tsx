@@ -1,4 +1,5 @@
-import type { Order } from '@holgabun/contracts/orders';
+import { MAX_PHOTO_COUNT } from '@holgabun/contracts/fields';
+import type { OrderDetail } from '@holgabun/contracts/orders';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,21 +23,26 @@ import { formatDate, formatDateTime, formatMoney } from '../../localization/form
 import { getRecordHref } from '../../utils/record-links';
 import { LabelDrawing } from './label-drawing';
 import { getActiveReservationNo } from './order-status';
-import { formatPutOutLocation } from './order-text';
+import { formatLinesForPartner, formatPutOutLocation } from './order-text';
 import { ReservationCard } from './reservation-card';
 
 function Confirmation({
   order,
   reservationNo,
 }: {
-  order: Order;
+  order: OrderDetail;
   reservationNo: string;
 }): ReactNode {
   const { t } = useTranslation();
   const openForm = useOpenPrefilledForm();
   const { addressId, putOutDate } = order;
   const reminderInstant = useReminderPermission(putOutDate);
-  const itemName = order.items.map((line) => line.itemName).join(', ');
+  const carryOutPrefill = {
+    addressId,
+    date: putOutDate,
+    itemName: formatLinesForPartner(order.items),
+    photos: order.photos.slice(0, MAX_PHOTO_COUNT),
+  };
 
   return (
     <>
@@ -82,7 +88,7 @@ function Confirmation({
           tone="info"
           title={t('orders.confirmation.carryOut')}
           subtitle={t('orders.confirmation.carryOutHint')}
-          onPress={() => openForm('carry_out', { addressId, date: putOutDate, itemName })}
+          onPress={() => openForm('carry_out', carryOutPrefill)}
         />
       </ListGroup>
     </>
@@ -95,7 +101,7 @@ export function ConfirmationScreen(): ReactNode {
   const query = useOrder(id);
   const detailHref = getRecordHref('order', id);
 
-  function renderOrder(order: Order): ReactNode {
+  function renderOrder(order: OrderDetail): ReactNode {
     const reservationNo = getActiveReservationNo(order);
     if (reservationNo) {
       return <Confirmation order={order} reservationNo={reservationNo} />;

@@ -1,4 +1,8 @@
-import { COLLECTION_FAILURE_REASONS, PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders';
+import {
+  COLLECTION_FAILURE_REASONS,
+  type OrderLine,
+  PUT_OUT_LOCATION_PRESETS,
+} from '@holgabun/contracts/orders';
 import { getLanguage, i18n } from '../../localization/i18n';
 import { translateSizeLabel } from './size-translation';
 
@@ -47,10 +51,22 @@ export function getTranslatedSize({ sizeLabel }: NamedItem): string | undefined 
 }
 
 export function formatLocalItemLabel(item: NamedItem): string {
-  return formatItemLabel({
-    itemName: getTranslatedName(item) ?? item.itemName,
-    sizeLabel: getTranslatedSize(item) ?? item.sizeLabel,
-  });
+  const itemName = getTranslatedName(item) ?? item.itemName;
+  const translatedSize = getTranslatedSize(item);
+  return translatedSize
+    ? `${itemName} · ${translatedSize}`
+    : formatItemLabel({ ...item, itemName });
+}
+
+/** Lists what a partner prices. A partner reads Korean, so an English name is only added. */
+export function formatLinesForPartner(lines: readonly OrderLine[]): string {
+  return lines
+    .map((line) => {
+      const translatedName = getTranslatedName(line);
+      const suffix = translatedName ? ` (${translatedName})` : '';
+      return `${formatItemLabel(line)}${suffix} × ${line.qty}`;
+    })
+    .join(', ');
 }
 
 export function formatOrderTitle(items: readonly NamedItem[]): string {

@@ -34,7 +34,9 @@ export function BidList({ bids, selectedBid, onSelect }: BidListProps): ReactNod
             partner={bid.partner}
             amountKrw={bid.amountKrw}
             highlightLabel={
-              bid.amountKrw === highestBid.amountKrw ? t('sales.bids.highest') : undefined
+              bids.length > 1 && bid.amountKrw === highestBid.amountKrw
+                ? t('sales.bids.highest')
+                : undefined
             }
             isSelected={bid === selectedBid}
             onSelect={() => onSelect(bid.id)}

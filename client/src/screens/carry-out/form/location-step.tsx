@@ -1,15 +1,25 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../../components/addresses/address-field';
 import { Checkbox, ChoiceCards, FormTextField, StepHeading } from '../../../components/ui';
 import type { RequestForm } from './request-form';
+import { useSavedAccess } from './use-saved-access';
 
 export function LocationStep({ form }: { form: RequestForm }): ReactNode {
   const { t } = useTranslation();
-  const { control } = form;
+  const { control, getValues, setValue } = form;
   const { field: basementField } = useController({ control, name: 'isBasement' });
   const { field: liftField } = useController({ control, name: 'hasLift' });
+  const [savedAccess] = useSavedAccess(form);
+
+  useEffect(() => {
+    if (savedAccess && getValues('floor') === '') {
+      setValue('floor', savedAccess.floor);
+      setValue('isBasement', savedAccess.isBasement);
+      setValue('hasLift', savedAccess.hasLift);
+    }
+  }, [getValues, savedAccess, setValue]);
 
   return (
     <>

@@ -14,6 +14,7 @@ import { DateStep } from './date-step';
 import { ItemsStep } from './items-step';
 import { LocationStep } from './location-step';
 import { REQUEST_DEFAULTS, REQUEST_STEP_FIELDS, requestFormSchema } from './request-form';
+import { useSavedAccess } from './use-saved-access';
 
 const STEP_NAMES = ['items', 'location', 'date'] as const;
 
@@ -34,6 +35,7 @@ export function NewCarryOutScreen(): ReactNode {
     }),
   });
   const steps = useFormSteps(form, REQUEST_STEP_FIELDS);
+  const [, saveAccess] = useSavedAccess(form);
   const stepName = STEP_NAMES[steps.index];
 
   const submitRequest = createSubmitHandler(form, async ({ photos, isBasement, ...values }) => {
@@ -46,6 +48,7 @@ export function NewCarryOutScreen(): ReactNode {
       createMutation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
     );
     clearDraft();
+    saveAccess({ floor: String(values.floor), isBasement, hasLift: values.hasLift });
     router.replace(getRecordHref('carry_out', request.id));
   });
 

@@ -69,15 +69,12 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
     </>
   );
   const footer = selectedQuote && (
-    <>
-      <IntermediaryNotice />
-      <PayButton
-        payment={payment}
-        amountKrw={selectedQuote.priceKrw}
-        isPreparing={selectMutation.isPending}
-        onPress={() => payQuote(selectedQuote)}
-      />
-    </>
+    <PayButton
+      payment={payment}
+      amountKrw={selectedQuote.priceKrw}
+      isPreparing={selectMutation.isPending}
+      onPress={() => payQuote(selectedQuote)}
+    />
   );
   const emptyMessage = t('carryOut.comparison.emptyMessage', {
     deadline: formatDateTime(request.expiresAt),
@@ -88,13 +85,14 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
       <PagedList
         query={quotesQuery}
         header={header}
+        footer={quotes.length > 0 ? <IntermediaryNotice /> : undefined}
         renderItem={(quote) => (
           <OfferRow
             partner={quote.partner}
             amountKrw={quote.priceKrw}
             note={quote.note}
             highlightLabel={
-              quote.priceKrw === quotes[0]?.priceKrw
+              quotes.length > 1 && quote.priceKrw === quotes[0]?.priceKrw
                 ? t('carryOut.comparison.lowestPrice')
                 : undefined
             }
