@@ -54,7 +54,7 @@ export function AddressField<Input extends FieldValues, Output>({
           ) : (
             <IconCircle icon="map-marker-plus-outline" />
           )}
-          <Text variant="label" color="primary">
+          <Text variant="label" color="primary" className="shrink">
             {address ? t('addresses.change') : prompt}
           </Text>
         </PressableArea>

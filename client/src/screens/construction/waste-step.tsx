@@ -84,7 +84,7 @@ function WeightGauge({ control }: ReportStepProps): ReactNode {
         <Text variant="caption" color="muted">
           {formatWeight(0)}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" className="shrink">
           {t('construction.weightLimit')}
         </Text>
       </View>

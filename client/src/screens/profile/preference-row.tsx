@@ -53,6 +53,7 @@ export function PreferenceRow<Value extends string>({
                 <Text
                   weight={isSelected ? 'bold' : 'regular'}
                   color={isSelected ? 'primary' : 'foreground'}
+                  className="shrink"
                 >
                   {option.label}
                 </Text>
