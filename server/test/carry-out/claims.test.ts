@@ -109,6 +109,15 @@ describe('lowest-price claim', () => {
 });
 
 describe('dispute', () => {
+  it('blocks a confirmation, which would release the settlement', async () => {
+    const job = await createCompletedJob(testContext);
+    await postDispute(job);
+
+    const response = await job.resident.apiClient.post(`/carry-out/${job.request.id}/confirm`);
+
+    expect(response.body.code).toBe('INVALID_STATUS_TRANSITION');
+  });
+
   it('is rejected after confirmation', async () => {
     const response = await postDispute(await createConfirmedJob(testContext));
 

@@ -122,3 +122,14 @@ it('cancels a booked donation at the deletion request', async () => {
 
   expect(await listItems(donor, '/donations')).toMatchObject([{ status: 'cancelled' }]);
 });
+
+it('rejects a later request for a receipt without a tax ID', async () => {
+  const donor = await createResident(testContext);
+  const { id } = await getSuccessBody(bookDonation(donor, { isReceiptRequested: false }));
+
+  const response = await donor.apiClient.post(`/donations/${id}/request-receipt`, {
+    donorName: '김하늘',
+  });
+
+  expect(response.body.code).toBe('TAX_ID_REQUIRED');
+});
