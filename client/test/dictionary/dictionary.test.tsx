@@ -131,3 +131,15 @@ describe('entry', () => {
     expect(await screen.findByLabelText('쇼파 3인용, 7,000원')).toBeOnTheScreen();
   });
 });
+
+it('leads the entry with the answer that the result showed for a material', async () => {
+  await openDictionary();
+  await typeText(SEARCH_LABEL, '나무 국자');
+
+  await pressControl('국자');
+
+  await screen.findByText('이럴 땐 달라요');
+  expect(screen.getAllByText(/버려요|분리배출해요/)[0]).toHaveTextContent(
+    '나무, 실리콘, 고무, 섬유, 가죽으로 된 것은 종량제봉투에 버려요.',
+  );
+});

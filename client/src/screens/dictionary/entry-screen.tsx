@@ -1,4 +1,5 @@
 import type { DictionaryEntryDetail } from '@holgabun/contracts/dictionary';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ import {
 import { useDisposalOptions, useEntry } from '../../hooks/use-dictionary';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useSelectedAddress } from '../../hooks/use-selected-address';
+import { applyCondition } from './apply-condition';
 import { DisposalOptionsSection } from './disposal-options-section';
 import { getEntryIcon } from './entry-styles';
 import { WasteTypeBadge } from './waste-type-badge';
@@ -84,6 +86,7 @@ function ConditionsSection({ entry }: EntryProps): ReactNode {
 export function EntryScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useRouteId();
+  const { method } = useLocalSearchParams();
   const selection = useSelectedAddress();
   const entryQuery = useEntry(id);
   const optionsQuery = useDisposalOptions(id, selection);
@@ -94,24 +97,27 @@ export function EntryScreen(): ReactNode {
       onRefresh={() => Promise.all([entryQuery.refetch(), optionsQuery.refetch()])}
     >
       <QueryBoundary query={entryQuery}>
-        {(entry) => (
-          <>
-            <EntrySummary entry={entry} />
-            <QueryBoundary query={optionsQuery}>
-              {(disposalOptions) => (
-                <DisposalOptionsSection
-                  {...disposalOptions}
-                  prefill={{ itemName: entry.koreanName, addressId: selection.address?.id }}
-                />
-              )}
-            </QueryBoundary>
-            {entry.steps.length > 0 && <StepsSection entry={entry} />}
-            {entry.conditions.length > 0 && <ConditionsSection entry={entry} />}
-            <Text variant="caption" color="muted">
-              {t('dictionary.entry.disclaimer')}
-            </Text>
-          </>
-        )}
+        {(detail) => {
+          const entry = applyCondition(detail, method);
+          return (
+            <>
+              <EntrySummary entry={entry} />
+              <QueryBoundary query={optionsQuery}>
+                {(disposalOptions) => (
+                  <DisposalOptionsSection
+                    {...disposalOptions}
+                    prefill={{ itemName: entry.koreanName, addressId: selection.address?.id }}
+                  />
+                )}
+              </QueryBoundary>
+              {entry.steps.length > 0 && <StepsSection entry={entry} />}
+              {entry.conditions.length > 0 && <ConditionsSection entry={entry} />}
+              <Text variant="caption" color="muted">
+                {t('dictionary.entry.disclaimer')}
+              </Text>
+            </>
+          );
+        }}
       </QueryBoundary>
     </Screen>
   );

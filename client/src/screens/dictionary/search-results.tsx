@@ -1,4 +1,4 @@
-import type { DictionaryEntry } from '@holgabun/contracts/dictionary';
+import type { DictionaryEntry, DictionarySearchResult } from '@holgabun/contracts/dictionary';
 import { SearchIndex } from '@holgabun/contracts/search/search-index';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -35,7 +35,10 @@ function findMatchedAlias(entry: DictionaryEntry, searchText: string): string | 
   return matches.some((match) => names.includes(match)) ? undefined : matches[0];
 }
 
-function ResultRow({ entry, searchText }: SearchProps & { entry: DictionaryEntry }): ReactNode {
+function ResultRow({
+  entry,
+  searchText,
+}: SearchProps & { entry: DictionarySearchResult }): ReactNode {
   const { t } = useTranslation();
   const { addRecentSearch } = useRecentSearches();
   const matchedAlias = useMemo(() => findMatchedAlias(entry, searchText), [entry, searchText]);
@@ -43,7 +46,10 @@ function ResultRow({ entry, searchText }: SearchProps & { entry: DictionaryEntry
   function openEntry(): void {
     Keyboard.dismiss();
     addRecentSearch(entry.name);
-    router.push(getRecordHref('dictionary_entry', entry.id));
+    router.push({
+      pathname: getRecordHref('dictionary_entry', entry.id),
+      params: entry.isPartialMatch ? { method: entry.method } : {},
+    });
   }
 
   return (
