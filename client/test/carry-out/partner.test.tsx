@@ -18,7 +18,7 @@ import {
   sendQuote,
   START_INSTANT,
 } from './fixtures';
-import { fillApplication, fillBusinessStep } from './form-steps';
+import { fillApplication, fillBusinessStep, fillServicesStep } from './form-steps';
 
 beforeEach(() => moveClock(START_INSTANT));
 
@@ -38,6 +38,19 @@ it('refuses a mistyped business number beside its field and keeps the form', asy
 
   expect(await screen.findByText('사업자등록번호 10자리를 다시 확인해 주세요.')).toBeOnTheScreen();
   expect(screen.getByLabelText('상호')).toHaveDisplayValue('한결운반');
+});
+
+it('shares the consent form that the applicant must sign', async () => {
+  await renderApp({ account: await createUser(), url: '/partner/apply' });
+  await fillBusinessStep();
+  await fillServicesStep();
+  await pressControl('동의서 양식 보기');
+
+  await pressControl('양식 공유하기');
+
+  expect(device.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('성범죄 경력 조회를 요청하고'),
+  );
 });
 
 it('stores no identity data on the phone', async () => {

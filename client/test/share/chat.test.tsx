@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  createOperatorApi,
   dropNextResponse,
   goOffline,
   goOnline,
@@ -65,4 +66,21 @@ it('catches up on messages that were sent while offline', async () => {
   goOnline();
 
   expect(await screen.findByText('문 앞에 두었어요')).toBeOnTheScreen();
+});
+
+it('replaces a message in the open chat when an operator removes it', async () => {
+  const { owner, picker, messagesPath } = await openChat();
+  const { id } = await owner.api.post(messagesPath, { text: '3만 원 주세요' });
+  await screen.findByText('3만 원 주세요');
+  await picker.api.post('/content-reports', {
+    targetType: 'chat_message',
+    targetId: id,
+    reason: 'payment_demanded',
+  });
+  const operatorApi = await createOperatorApi();
+
+  await operatorApi.post(`/operator/chat-messages/${id}/remove`);
+
+  expect(await screen.findByText('삭제된 메시지예요.')).toBeOnTheScreen();
+  expect(screen.queryByText('3만 원 주세요')).toBeNull();
 });

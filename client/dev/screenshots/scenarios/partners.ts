@@ -32,6 +32,9 @@ async function fillApplication(tools: ScenarioTools): Promise<void> {
   await press(t('common.next'));
   await attachDocument(tools, 'id_photo');
   await capture('documents');
+  await press(t('partners.documents.consentForm.open'));
+  await capture('consent-form');
+  await press(t('common.close'));
   await attachDocument(tools, 'record_consent');
   await tools.page.getByText(t('partners.documents.uploaded')).nth(1).waitFor();
   await press(t('common.next'));

@@ -122,7 +122,28 @@ export const partners: Translation<typeof korean> = {
     },
     record_consent: {
       title: 'Consent to the sex-offence record check',
-      hint: 'The consent form signed by the representative. We don’t accept a criminal-record certificate.',
+      hint: 'Holgabun’s form below, signed by the representative. We don’t accept a criminal-record certificate from the police.',
+    },
+    consentForm: {
+      title: 'Consent form',
+      open: 'View the consent form',
+      share: 'Share the form',
+      summary:
+        'No government office issues this form. Print ours or copy it by hand, fill in the blanks and sign it.',
+      text: `Consent to the sex-offense record check
+
+Business name:
+Business number:
+Representative’s name:
+Date of birth:
+Mobile number:
+
+For my review as a Holgabun partner, I agree that {{companyName}} may request a check of my sex-offense record, and record its result and date.
+
+This form is deleted 30 days after the decision. I may refuse, but then cannot work as a partner.
+
+Date:
+Representative’s signature:`,
     },
     file: 'Choose a file',
     replace: 'Replace',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, StepHeading } from '../../../components/ui';
 import type { BusinessForm } from './application-form';
+import { ConsentFormNotice } from './consent-form-notice';
 import { DocumentField } from './document-field';
 
 export function DocumentsStep({ form }: { form: BusinessForm }): ReactNode {
@@ -16,6 +17,7 @@ export function DocumentsStep({ form }: { form: BusinessForm }): ReactNode {
         icon="card-account-details-outline"
       />
       <DocumentField form={form} name="recordConsentId" type="record_consent" icon="file-sign" />
+      <ConsentFormNotice />
       <Notice icon="lock-outline" message={t('partners.documents.privacy')} />
     </>
   );
