@@ -14,13 +14,13 @@ const QUALIFIER_PATTERN = new RegExp(
     '\\([^)]*\\)?',
     '(?:버리|버릴|분리 ?(?:배출|수거)|어떻게| (?:폐기|처리|배출|수거)(?![가-힣])).*',
     '\\d+ ?(?:인용|인치|리터|단|kg|cm|l)(?!\\p{L})',
-    '(?:류|세트|덩어리|부스러기|과육)$',
+    '(?:류|세트|덩어리|부스러기|뭉치|과육)$',
   ].join('|'),
   'gu',
 );
 const KOREAN_NOUN_PATTERN = /^[가-힣]{2,}$/;
 // Most one-syllable nouns also end unrelated words. These do not when they follow an item's name.
-const SHORT_NOUN_PATTERN = /[밥죽국탕빵떡면뼈캔병통솔칼펜못옷]$/;
+const SHORT_NOUN_PATTERN = /[밥죽국탕빵떡면전찜뼈캔병컵통솔칼펜못옷]$/;
 
 /**
  * Returns the endings of `query` that could be its main noun, longest first. An ending starts at a

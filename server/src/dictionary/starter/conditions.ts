@@ -123,6 +123,12 @@ export const CONDITIONS = {
     text: '마대에 들어가지 않는 자재가 한두 개뿐이라면 대형폐기물로 받는 지역도 있어요.',
     englishText: 'Some districts take one or two pieces that do not fit in a sack as bulky waste.',
   },
+  asbestos: {
+    wasteType: 'hazardous',
+    text: '2009년 이전에 시공한 천장재와 벽재에는 석면이 있을 수 있어요. 뜯기 전에 시·군·구청에 문의해요.',
+    englishText:
+      'Ceiling and wall boards fitted before 2009 may contain asbestos. Ask your district before removing them.',
+  },
   emptyContainer: {
     wasteType: 'general',
     text: '다 써서 굳은 찌꺼기만 남은 용기는 종량제봉투에 버려요.',

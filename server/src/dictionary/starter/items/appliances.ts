@@ -89,35 +89,35 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
     method: 'smallAppliance',
     saleCategory: 'other_appliance',
     items: `
-      전기밥솥 | Rice cooker | 밥솥, 밥통, 전기밥통, 전기압력밥솥, 보온밥통, 쿠쿠, 전자밥솥, 전기보온밥솥
+      전기밥솥 | Rice cooker | 밥솥, 밥통, 전기밥통, 전기압력밥솥, 보온밥통, 쿠쿠, 전자밥솥, 전기보온밥솥, 전기압력솥
       청소기 | Vacuum cleaner | 진공청소기, 전기청소기
       에어프라이어 | Air fryer | 에어후라이어, 에어프라이기
       전기레인지 | Electric cooktop | 인덕션, 하이라이트, 전기렌지, 핫플레이트, induction
-      커피 머신 | Coffee machine | 커피메이커, 에스프레소머신, 캡슐커피머신
-      음식물 처리기 | Food waste processor | 음식물건조기, 음식물분쇄기
+      커피 머신 | Coffee machine | 커피메이커, 에스프레소머신, 캡슐커피머신, 커피추출기, 커피메이트
+      음식물 처리기 | Food waste processor | 음식물건조기, 음식물분쇄기, 미생물처리기, 디스포저
       재봉틀 | Sewing machine | 미싱, 전기재봉틀
     `,
   },
   {
     method: 'smallAppliance',
     items: `
-      선풍기 | Electric fan | fan, 스탠드선풍기
+      선풍기 | Electric fan | fan, 스탠드선풍기, 타워팬, 벽걸이선풍기
       서큘레이터 | Air circulator | 써큘레이터, 에어서큘레이터
       냉풍기 | Evaporative cooler
-      가습기 | Humidifier
-      전기난로 | Electric heater | 전기히터, 히터, 전기스토브, 라디에이터, 전열기, 온열히터, 컨벡터, 라지에이터, 할로겐히터, 카본히터
+      가습기 | Humidifier | 에어워셔
+      전기난로 | Electric heater | 전기히터, 히터, 전기스토브, 라디에이터, 전열기, 온열히터, 컨벡터, 라지에이터, 할로겐히터, 카본히터, 전기벽난로
       온풍기 | Fan heater | 팬히터, 전기온풍기
       환풍기 | Extractor fan
       다리미 | Iron | 전기다리미, 스팀다리미
       스팀 청소기 | Steam mop | 물걸레청소기 | 청소기
       믹서기 | Blender | 믹서, 블렌더, 핸드블렌더, 분쇄기, 도깨비방망이, 블랜더, 핸드블랜더, 믹써기
       녹즙기 | Juicer | 착즙기, 원액기, 주서기, 쥬서기, 휴롬
-      전기 주전자 | Electric kettle | 전기포트, 커피포트, 무선주전자, 분유포트, 무선포트
-      토스터 | Toaster | 토스터기, 토스트기
+      전기 주전자 | Electric kettle | 전기포트, 커피포트, 무선주전자, 분유포트, 무선포트, 온수포트, 전기티포트
+      토스터 | Toaster | 토스터기, 토스트기, 토스터오븐
       전기 그릴 | Electric grill | 전기프라이팬, 전기후라이팬, 전자후라이팬, 전기팬
       전기 냄비 | Electric pot | 멀티쿠커, 슬로우쿠커, 전기찜기, 전기뚝배기, 인스턴트팟, 전기쿠커, 쿠커, 죽제조기
       튀김기 | Deep fryer | 전기튀김기
-      와플 메이커 | Waffle maker | 와플기계, 샌드위치메이커
+      와플 메이커 | Waffle maker | 와플기계, 샌드위치메이커, 와플기, 파니니그릴
       제빵기 | Bread maker
       반죽기 | Stand mixer | 전동거품기, 핸드믹서
       약탕기 | Herb boiler | 홍삼제조기, 중탕기, 전기약탕관, 오쿠
@@ -130,7 +130,7 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       탄산수 제조기 | Soda maker
       온장고 | Warming cabinet
       화장품 냉장고 | Cosmetics fridge | 차량용냉장고, 화장품용냉장고
-      비데 | Electric bidet | 전기비데
+      비데 | Electric bidet | 전기비데, 휴대용비데
       연수기 | Water softener
       족욕기 | Foot spa | 좌욕기
       안마기 | Massager | 마사지기, 발마사지기, 어깨안마기, 안마매트, 마사지쿠션, 공기압마사지기, 마사지기계, 맛사지기
@@ -170,9 +170,9 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
     items: `
       헤어드라이어 | Hair dryer | 드라이기, 헤어드라이기, 드라이어
       고데기 | Hair iron | 매직기, 헤어아이론, 에어랩, 헤어스타일러, 속눈썹고데기
-      전기 찜질기 | Electric heating pad | 찜질기
+      전기 찜질기 | Electric heating pad | 찜질기, 전기찜질팩
       칫솔 살균기 | Toothbrush sterilizer
-      장식 전구 | String lights | 트리전구, 줄조명
+      장식 전구 | String lights | 트리전구, 줄조명, 크리스마스전구
       확성기 | Megaphone | 메가폰
       USB 가습기 | USB humidifier | 미니가습기, USB선풍기, 탁상용선풍기
       스마트 플러그 | Smart plug | 멀티어댑터, 돼지코, 타이머콘센트
@@ -192,9 +192,9 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
     method: 'batteryDevice',
     items: `
       휴대용 선풍기 | Handheld fan | 손선풍기, 손풍기, 미니선풍기, 넥밴드선풍기
-      전기면도기 | Electric shaver | 전동면도기
+      전기면도기 | Electric shaver | 전동면도기, 전기제모기
       이발기 | Hair clipper | 바리깡, 제모기, 코털제거기, 코털정리기, 트리머
-      전동 칫솔 | Electric toothbrush
+      전동 칫솔 | Electric toothbrush | 음파칫솔
       구강 세정기 | Water flosser | 워터픽
       피부 관리기 | Beauty device | LED마스크, 미용기기, 진동클렌저, 두피관리기, 관리기, 갈바닉
       마사지 건 | Massage gun
@@ -202,11 +202,11 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       전기 모기채 | Electric fly swatter | 전기파리채, 전자모기채
       손전등 | Flashlight | 후레쉬, 플래시, 랜턴, 헤드랜턴, 플래쉬, 후레시, 캠핑랜턴, 작업등
       무드등 | Night light | 수면등, 센서등, 취침등, 수유등
-      충전식 손난로 | Rechargeable hand warmer | 전기손난로
-      전자담배 | E-cigarette | 전담, vape
+      충전식 손난로 | Rechargeable hand warmer | 전기손난로, USB손난로
+      전자담배 | E-cigarette | 전담, vape, 아이코스, 궐련형전자담배, 전자담배기기
       체중계 | Bathroom scale | 전자체중계, 체지방계, 디지털체중계, 인바디
       전자저울 | Kitchen scale | 저울, 주방저울
-      디지털 도어록 | Digital door lock | 도어락, 도어록
+      디지털 도어록 | Digital door lock | 도어락, 도어록, 전자도어락, 번호키
       전자시계 | Digital clock | LED시계, 타이머
       온습도계 | Digital hygrometer | 습도계, 디지털온도계, 전자온도계, 요리용온도계, 탕온계
       눈 마사지기 | Eye massager | 목마사지기, 두피마사지기, 손마사지기, 종아리마사지기
@@ -216,7 +216,7 @@ export const APPLIANCES_ITEMS: ItemGroup[] = [
       전동 에어 펌프 | Electric air pump | 에어건, 송풍기
       전동 콧물 흡입기 | Electric nasal aspirator | 베이비모니터, 백색소음기
       발열 조끼 | Heated vest | 발열장갑, 발열깔창, 선풍기조끼
-      음주 측정기 | Handheld meter | 미세먼지측정기, 염도계, 당도계, 멀티미터, 측정기
+      음주 측정기 | Handheld meter | 미세먼지측정기, 염도계, 당도계, 멀티미터, 측정기, 전기계량기
       배터리 충전기 | Battery charger | 건전지충전기
       파워뱅크 | Portable power station | 점프스타터, UPS, 무정전전원장치
       전동 청소솔 | Electric scrubber | 전동물걸레, 전동스크러버

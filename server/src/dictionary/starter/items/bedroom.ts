@@ -28,6 +28,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     items: `
       돌침대 | Stone bed | 흙침대, 옥침대, 황토침대, 흙돌침대, 돌흙침대, 돌옥황토침대, 온돌침대, 옥돌황토침대
       전동 침대 | Adjustable bed | 모션베드, 의료용침대, 환자용침대, 의료기침대
+      마사지 베드 | Massage table | 안마베드, 안마침대, 마사지침대
     `,
   },
   {
@@ -62,7 +63,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     method: 'bulkyItem',
     conditions: ['allMetal'],
     items:
-      '행거 | Clothes rack | 헹거, 스탠드옷걸이, 옷걸이행거, 행어, 스탠드형옷걸이, 입식옷걸이, 옷걸이대',
+      '행거 | Clothes rack | 헹거, 스탠드옷걸이, 옷걸이행거, 행어, 스탠드형옷걸이, 입식옷걸이, 옷걸이대, 이동식옷걸이',
   },
   {
     method: 'bulkyItem',
@@ -74,7 +75,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'bedding',
     items: `
-      이불 | Duvet | comforter, quilt, 양모이불, 명주이불, 헌이불, 밍크이불
+      이불 | Duvet | comforter, quilt, 양모이불, 명주이불, 헌이불, 밍크이불, 누빔이불, 침구세트
       솜이불 | Cotton-filled duvet | 목화솜이불, 겨울이불, 차렵이불 | 이불
       오리털 이불 | Down duvet | 거위털이불, 구스이불 | 이불
       극세사 이불 | Microfiber duvet | | 이불
@@ -92,7 +93,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
       라텍스 베개 | Latex pillow | 메모리폼베개 | 베개
       바디필로우 | Body pillow
       목베개 | Neck pillow | 목쿠션
-      침대 패드 | Mattress pad | 매트리스커버, 침대커버, 방수커버
+      침대 패드 | Mattress pad | 매트리스커버, 침대커버, 방수커버, 침대스커트, 요커버
       모기장 | Mosquito net | 난방텐트
       솜 | Cotton filling | 충전재, 이불솜
       쿨매트 | Cooling mat | 냉감패드, 젤매트
@@ -104,7 +105,7 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     method: 'fabric',
     conditions: ['wearable', 'tooLarge'],
     items: `
-      담요 | Blanket | 무릎담요, 모포
+      담요 | Blanket | 무릎담요, 모포, 극세사담요
       홑이불 | Thin summer blanket | 여름이불, 누비이불
       이불 커버 | Duvet cover | 침대시트, bed sheet
       베갯잇 | Pillowcase | 베개커버
@@ -124,14 +125,14 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
   {
     method: 'metal',
     conditions: ['woodOrSilicone', 'tooLargeToRecycle'],
-    items: '옷걸이 | Clothes hanger | 철사옷걸이, 세탁소옷걸이, 바지걸이',
+    items: '옷걸이 | Clothes hanger | 철사옷걸이, 세탁소옷걸이, 바지걸이, 치마걸이',
   },
   { method: 'plasticGoods', items: '플라스틱 옷걸이 | Plastic hanger' },
   {
     method: 'general',
     items: `
       습기 제거제 | Moisture absorber | 제습제, 물먹는하마, 염화칼슘, 제설제, 옷장제습제, 제습봉투
-      좀약 | Mothballs | 나프탈렌, 방충제
+      좀약 | Mothballs | 나프탈렌, 방충제, 방충시트
       귀마개 | Earplugs | 이어플러그
     `,
   },
@@ -143,6 +144,6 @@ export const BEDROOM_ITEMS: ItemGroup[] = [
     method: 'houseware',
     conditions: ['tooLargeToRecycle'],
     items:
-      '리빙박스 | Storage box | 수납함, 정리함, 수납박스, 플라스틱상자, 플라스틱박스, 정리박스, 옷정리함, 장난감정리함',
+      '리빙박스 | Storage box | 수납함, 정리함, 수납박스, 플라스틱상자, 플라스틱박스, 정리박스, 옷정리함, 장난감정리함, 플라스틱서랍',
   },
 ];

@@ -28,20 +28,20 @@ export const HEALTH_ITEMS: ItemGroup[] = [
   {
     method: 'batteryDevice',
     items: `
-      전자 체온계 | Digital thermometer | 체온계, 귀체온계, 디지털체온계
+      전자 체온계 | Digital thermometer | 체온계, 귀체온계, 디지털체온계, 비접촉체온계, 적외선체온계
       전자 혈압계 | Blood pressure monitor | 혈압계
       혈당 측정기 | Glucose meter | 혈당계
-      보청기 | Hearing aid
+      보청기 | Hearing aid | 음성증폭기
       저주파 치료기 | TENS unit | 저주파마사지기, 네블라이저, 네뷸라이저, 산소포화도측정기, 연속혈당측정기, 심박계
     `,
   },
   {
     method: 'hygiene',
     items: `
-      마스크 | Face mask | 일회용마스크, KF94, 황사마스크, 면마스크, 방진마스크, 덴탈마스크, 보건용마스크, 마스크필터
-      반창고 | Adhesive bandage | 밴드, 대일밴드, 일회용밴드, 습윤밴드, 듀오덤, 의료용테이프, 밴드에이드
+      마스크 | Face mask | 일회용마스크, KF94, 황사마스크, 면마스크, 방진마스크, 덴탈마스크, 보건용마스크, 마스크필터, 비말마스크
+      반창고 | Adhesive bandage | 밴드, 대일밴드, 일회용밴드, 습윤밴드, 듀오덤, 의료용테이프, 밴드에이드, 티눈밴드, 코밴드
       붕대 | Bandage | 거즈, 압박붕대, 알코올솜, 알콜솜, 알콜스왑, 소독솜, 삼각건
-      파스 | Used pain relief patch
+      파스 | Used pain relief patch | 동전파스
       성인용 기저귀 | Adult diaper | 요실금패드
     `,
   },
@@ -49,7 +49,7 @@ export const HEALTH_ITEMS: ItemGroup[] = [
     method: 'general',
     items: `
       영양제 | Dietary supplement | 비타민, 건강기능식품, 건강보조식품, 유산균, 단백질가루, 콜라겐가루, 콜라겐, 오메가3, 다이어트보조제, 홍삼정, 루테인, 칼슘제, 철분제, 마그네슘, 프로폴리스, 효소, 보충제, 밀크씨슬, 비타민제, 홍삼스틱
-      자가 검사 키트 | Home test kit | 코로나키트, 자가진단키트, 임신테스트기, 배란테스트기, 임테기, 진단키트, 검사키트, 테스트기, 소변검사지
+      자가 검사 키트 | Home test kit | 코로나키트, 자가진단키트, 임신테스트기, 배란테스트기, 임테기, 진단키트, 검사키트, 테스트기, 소변검사지, 소변컵
       약 포장재 | Empty blister pack | 약봉지, 알약포장, 블리스터, 약껍질, PTP, 알약껍질, 약포장지, 알약포장지
       보호대 | Joint brace | 무릎보호대, 복대, 손목보호대, 깁스, 부목, 보조기, 의수, 의족, 석고붕대, 아대
       수액 세트 | IV tubing | 소변줄, 카테터, 장루주머니, 혈당시험지, 수액팩, 링거, 링거줄, 수액백, 소변백, 콧줄, 투석액백
@@ -87,7 +87,7 @@ export const HEALTH_ITEMS: ItemGroup[] = [
     `,
   },
   { method: 'electricVehicle', items: '전동 휠체어 | Power wheelchair | 전동스쿠터, 의료용스쿠터' },
-  { method: 'heavyItem', items: '반신욕기 | Home sauna | 건식사우나, 사우나기' },
+  { method: 'heavyItem', items: '반신욕기 | Home sauna | 건식사우나, 사우나기, 좌훈기' },
   {
     method: 'pressurizedCan',
     items: '스프레이 파스 | Pain relief spray | 뿌리는파스, 산소캔, 선스프레이',
@@ -96,7 +96,7 @@ export const HEALTH_ITEMS: ItemGroup[] = [
   {
     method: 'mixedMaterial',
     items: `
-      청진기 | Stethoscope | 약절단기, 코세척기
+      청진기 | Stethoscope | 약절단기, 코세척기, 코세정기
       자세 교정 용품 | Posture aid | 자세교정밴드, 발가락교정기, 목견인기
       구급함 | First aid box | 구급상자, 구급약통
       환자용 소변통 | Urinal bottle | 소변통, 간이변기

@@ -50,7 +50,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     method: 'metal',
     conditions: ['ceramicOrGlass'],
     items: `
-      냄비 | Pot | 스테인리스냄비, 양은냄비, 스텐냄비, 곰솥, 들통, saucepan, 법랑냄비, 편수냄비, 양수냄비, 전골냄비, 밀크팬, 삶통, 빨래삶통, 삼숙이
+      냄비 | Pot | 스테인리스냄비, 양은냄비, 스텐냄비, 곰솥, 들통, saucepan, 법랑냄비, 편수냄비, 양수냄비, 전골냄비, 밀크팬, 삶통, 빨래삶통, 삼숙이, 스튜팟, 솥단지
       프라이팬 | Frying pan | 후라이팬, 웍, 궁중팬, 코팅팬, 후라이펜, 프라이펜, 계란말이팬, 무쇠팬, 주물팬, 그리들
       주전자 | Kettle | 양은주전자
       압력솥 | Pressure cooker | 압력밥솥, 압력냄비
@@ -65,7 +65,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     method: 'mixedMaterial',
     conditions: ['allMetal', 'allPlastic'],
     items: `
-      보온병 | Vacuum flask | 보온도시락, thermos
+      보온병 | Vacuum flask | 보온도시락, thermos, 마호병, 죽통
       후추 그라인더 | Pepper mill | 핸드밀
     `,
   },
@@ -75,8 +75,8 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     items: `
       밀폐 용기 | Food storage container | 반찬통, 락앤락, 플라스틱반찬통, 타파웨어, 보관용기, 찬합, 찬통
       김치통 | Kimchi container
-      도시락통 | Lunch box
-      물병 | Water bottle | 물통, 플라스틱물병, 쉐이커, 보틀, 물주머니
+      도시락통 | Lunch box | 도시락, 양은도시락
+      물병 | Water bottle | 물통, 플라스틱물병, 쉐이커, 보틀, 물주머니, 피처
       양념통 | Spice container | 조미료통
     `,
   },
@@ -95,7 +95,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       나무 그릇 | Wooden bowl | 목기, 제기, 나무수저, 나무숟가락, 나무도시락, 나무접시, 우드볼, 발우, 옻칠그릇
       밀대 | Rolling pin | 홍두깨, 절굿공이, 절구공이, 방망이
       김발 | Bamboo rolling mat
-      대바구니 | Wicker basket | 라탄바구니, 대나무바구니, 과일바구니, 복조리, 광주리, 대소쿠리
+      대바구니 | Wicker basket | 라탄바구니, 대나무바구니, 과일바구니, 복조리, 광주리, 대소쿠리, 왕골바구니
       다식판 | Wooden mold | 떡살, 키, 함지박
       대나무 찜기 | Bamboo steamer | 편백찜기, 차선
     `,
@@ -103,15 +103,15 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
   {
     method: 'sharp',
     items: `
-      칼 | Knife | 식칼, 부엌칼, 과도, 주방칼, 세라믹칼, 회칼, 중식도, 식도, 맥가이버칼, 주머니칼, 작두
-      이쑤시개 | Toothpick
+      칼 | Knife | 식칼, 부엌칼, 과도, 주방칼, 세라믹칼, 회칼, 중식도, 식도, 맥가이버칼, 주머니칼, 작두, 빵나이프, 스테이크칼
+      이쑤시개 | Toothpick | 요지
       믹서기 칼날 | Blender blade
     `,
   },
   {
     method: 'ceramic',
     items: `
-      뚝배기 | Earthenware pot | 돌솥, 도자기냄비
+      뚝배기 | Earthenware pot | 돌솥, 도자기냄비, 뚝배기뚜껑
       숫돌 | Whetstone | 칼갈이
       내열 냄비 | Ceramic cookware | 내열도자기, 내열그릇, 오븐용기, 시루
     `,
@@ -124,7 +124,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
   {
     method: 'glassware',
     items: `
-      유리컵 | Drinking glass | 유리잔, 소주잔, 맥주잔, 양주잔, 글라스, 위스키잔, 샴페인잔
+      유리컵 | Drinking glass | 유리잔, 소주잔, 맥주잔, 양주잔, 글라스, 위스키잔, 샴페인잔, 크리스털컵, 크리스탈컵
       와인잔 | Wine glass | 크리스탈잔, 크리스탈
       유리 그릇 | Glass dish | 유리접시
       내열유리 용기 | Heat-resistant glassware | 내열유리, 유리반찬통, 유리밀폐용기, 글라스락, 내열식기, 유리냄비, 파이렉스, 유리용기, 유리주전자, 유리포트, 유리물병, 유리도마, 커피서버, 유리젖병
@@ -136,8 +136,8 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     method: 'rubber',
     items: `
       고무장갑 | Rubber gloves | 설거지장갑, 라텍스장갑, 니트릴장갑
-      수세미 | Dish scrubber | 아크릴수세미
-      스펀지 | Sponge | 스폰지, 매직블럭, 멜라민스펀지, 매직스펀지, 매직블록, 메모리폼
+      수세미 | Dish scrubber | 아크릴수세미, 수세미망, 망사수세미, 천연수세미
+      스펀지 | Sponge | 스폰지, 매직블럭, 멜라민스펀지, 매직스펀지, 매직블록
       실리콘 조리도구 | Silicone utensil | 실리콘, 실리콘주걱, 실리콘용기, 실리콘뚜껑, 실리콘빨대, 실리콘매트, 실리콘몰드, 실리콘지퍼백, 실리콘도마, 실리콘장갑, 실리콘찜기
       고무 패킹 | Rubber seal | 고무마개, 가스켓, 고무, 패킹, 오링, 바킹, 실리콘패킹
       고무줄 | Rubber band | 고무밴드
@@ -148,7 +148,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     items: `
       철수세미 | Steel wool | 쇠수세미
       멜라민 그릇 | Melamine dish | 멜라민식기
-      알루미늄 포일 | Aluminum foil | 호일, 은박지, 쿠킹호일, 알루미늄호일, 포일, 쿠킹포일, 은박호일
+      알루미늄 포일 | Aluminum foil | 호일, 은박지, 쿠킹호일, 알루미늄호일, 포일, 쿠킹포일, 은박호일, 호일받침
       랩 | Cling film | 비닐랩, 주방랩, 식품포장랩, plastic wrap, 밀랍랩, 크린랩, 매직랩
       코르크 마개 | Cork | 코르크, 와인마개
       정수기 필터 | Water filter cartridge | 브리타필터, 정수필터, 필터카트리지
@@ -171,7 +171,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
   {
     method: 'fabric',
     items: `
-      행주 | Dishcloth | 면보, 키친크로스, 면포, 삼베보, 거름천
+      행주 | Dishcloth | 면보, 키친크로스, 면포, 삼베보, 거름천, 티타월
       오븐 장갑 | Oven mitt | 주방장갑
       보냉백 | Cooler bag | 보냉가방, 은박보냉백, 보온가방, 쿨러백, 보온백, 도시락가방, 아이스백
     `,
@@ -187,15 +187,15 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       숟가락 | Spoon | 수저, 스푼, 티스푼
       젓가락 | Chopsticks | 쇠젓가락
       포크 | Fork
-      국자 | Ladle
+      국자 | Ladle | 건지기
       뒤집개 | Spatula | 뒤지개
-      집게 | Tongs | 주방집게
+      집게 | Tongs | 주방집게, 얼음집게
       거품기 | Whisk
       체 | Sieve | 채망, 거름망, 뜰채, 채반, 뜰망, 체망, 밀가루체
       병따개 | Bottle opener | 오프너, 와인오프너, 캔따개, 코르크따개, 따개, 와인따개
       베이킹 틀 | Baking pan | 빵틀, 오븐팬, 쿠키틀, 케이크틀
       수저통 | Cutlery holder
-      쟁반 | Tray | 트레이, 오봉
+      쟁반 | Tray | 트레이, 오봉, 플래터
       식판 | Meal tray
       계량컵 | Measuring cup | 계량스푼
       깔때기 | Funnel | 깔대기
@@ -206,7 +206,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       조리 도구 | Cooking utensil | 주방도구, 주방용품, 매셔, 마늘다지기, 레몬즙짜개
       커피 드리퍼 | Coffee dripper | 모카포트, 드립포트, 차거름망, 티스트레이너
       양식 나이프 | Table knife | 버터나이프, 나이프, 커트러리
-      칼꽂이 | Knife holder | 도마꽂이, 접시꽂이, 컵걸이, 냄비정리대
+      칼꽂이 | Knife holder | 도마꽂이, 접시꽂이, 컵걸이, 냄비정리대, 칼집
       믹싱 볼 | Mixing bowl | 설거지통, 쌀함박
       강판 | Grater | 그레이터, 치즈강판
       스쿱 | Scoop | 아이스크림스쿱, 화채스쿱, 얼음삽
@@ -214,7 +214,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       고기 망치 | Meat tenderizer | 호두까기, 누르개
       모양틀 | Food mold | 주먹밥틀, 김밥틀, 계란틀, 초콜릿몰드, 몰드
       다회용 빨대 | Reusable straw | 스테인리스빨대, 스텐빨대
-      다회용 컵 | Reusable cup | 리유저블컵
+      다회용 컵 | Reusable cup | 리유저블컵, 물컵
       음식 덮개 | Food cover | 전자레인지덮개, 기름튐방지망, 밥상보
       위생 도마 | Hygienic cutting board | 항균도마
       계란 보관함 | Fridge organizer | 냉장고정리함, 냉장고트레이, 에그트레이
@@ -242,8 +242,8 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     conditions: ['allPlastic', 'allMetal'],
     items: `
       주걱 | Rice paddle | 밥주걱, 나무주걱
-      도마 | Cutting board | 나무도마
-      냄비 받침 | Trivet | 컵받침, 코스터
+      도마 | Cutting board | 나무도마, 플레이팅보드
+      냄비 받침 | Trivet | 컵받침, 코스터, 돌솥받침, 뚝배기받침, 코르크매트
     `,
   },
   {
@@ -251,8 +251,8 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     conditions: ['allMetal'],
     items: `
       채칼 | Vegetable slicer | 감자칼, 필러
-      가위 | Scissors | 주방가위
-      꼬치 | Skewer | 꼬챙이, 산적꽂이, 나무꼬치, 대나무꼬치, 꼬지
+      가위 | Scissors | 주방가위, 핑킹가위, 쪽가위
+      꼬치 | Skewer | 꼬챙이, 산적꽂이, 나무꼬치, 대나무꼬치, 꼬지, 어묵꼬치
     `,
   },
   {
@@ -269,7 +269,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       슬라이서 | Slicer | 스팸슬라이서, 계란슬라이서, 치즈슬라이서, 피자커터, 사과커터
       수동 다지기 | Manual chopper | 야채다지기
       짤주머니 | Piping bag | 깍지, 요리붓
-      빨대 솔 | Bottle brush | 젖병솔, 병솔
+      빨대 솔 | Bottle brush | 젖병솔, 병솔, 텀블러솔
     `,
   },
   { method: 'flammable', conditions: ['allMetal'], items: '가스 토치 | Gas torch | 토치, 점화기' },
@@ -282,10 +282,10 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
     method: 'ceramic',
     conditions: ['allMetal', 'allPlastic', 'woodOrSilicone'],
     items: `
-      그릇 | Ceramic bowl | 사기그릇, 도자기그릇, 밥그릇, 식기, 깨진그릇, dishes, 국그릇, 대접, 사발, 본차이나, 도기, 질그릇, 코렐
+      그릇 | Ceramic bowl | 사기그릇, 도자기그릇, 밥그릇, 식기, 깨진그릇, dishes, 국그릇, 대접, 사발, 본차이나, 도기, 질그릇, 코렐, 밥공기
       접시 | Plate | 도자기접시, 사기접시
       머그컵 | Mug | 머그잔, 컵, 도자기컵, 찻잔, 커피잔, cup
-      절구 | Mortar | 맷돌, 돌절구, 다듬잇돌, 누름돌, 돌판
+      절구 | Mortar | 맷돌, 돌절구, 다듬잇돌, 누름돌, 돌판, 돌불판
       찻주전자 | Teapot | 티포트, 다기, 다관
       종지 | Sauce dish | 수저받침, 술잔
     `,

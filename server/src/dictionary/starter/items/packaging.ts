@@ -20,8 +20,8 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     method: 'paper',
     items: `
       쇼핑백 | Paper bag | 종이가방, 종이봉투, 종이쇼핑백, 크라프트봉투, 종이백
-      휴지심 | Toilet roll tube | 키친타월심, 랩심, 지관, 지관통, 키친타올심, 테이프심, 종이심, 화장지심, 호일심, 휴지속심, 키친타월속심
-      종이 계란판 | Paper egg tray | 계란판, 달걀판, 난좌, 계란트레이, 달걀트레이, 계란곽
+      휴지심 | Toilet roll tube | 키친타월심, 랩심, 지관, 지관통, 키친타올심, 테이프심, 종이심, 화장지심, 호일심, 휴지속심, 키친타월속심, 휴지속대
+      종이 계란판 | Paper egg tray | 계란판, 달걀판, 난좌, 계란트레이, 달걀트레이, 계란곽, 계란종이판
       포장지 | Wrapping paper | 선물포장지, 크라프트지, 종이완충재
       컵 홀더 | Cup sleeve | 컵슬리브, 컵캐리어, 커피캐리어, 음료캐리어, 종이홀더
       담뱃갑 | Cigarette pack | 담배갑
@@ -32,7 +32,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
   {
     method: 'carton',
     items: `
-      우유팩 | Milk carton | 우유갑, 종이팩, 우유곽, 살균팩, 우유, 종이우유팩, 일반팩
+      우유팩 | Milk carton | 우유갑, 종이팩, 우유곽, 살균팩, 우유, 종이우유팩, 일반팩, 딸기우유팩, 초코우유팩
       멸균팩 | Aseptic carton | 두유팩, 주스팩, 테트라팩, 소주팩, 음료팩, 두유, 멸균우유, 두유곽, 쥬스팩
       생크림 팩 | Cream carton | 요거트팩, 육수팩용기, 종이생수팩, 요구르트팩
     `,
@@ -53,14 +53,14 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       택배 송장 | Shipping label | 운송장, 송장, 택배스티커, 바코드스티커
       종이 빨대 | Paper straw
       햄버거 포장지 | Food wrapper | 기름묻은종이, 오염된종이
-      금박지 | Foil paper | 껌종이, 은박종이
+      금박지 | Foil paper | 껌종이, 은박종이, 알루미늄코팅지
       감자칩 통 | Chip tube | 프링글스통, 프링글스
     `,
   },
   {
     method: 'clearBottle',
     items:
-      '페트병 | PET bottle | 투명페트병, 생수병, 음료수병, 패트병, 무색페트병, PET병, plastic bottle, 생수, 이온음료병, 탄산음료병, 주스병, 페트, PET, 펫트병, 삼다수병, 투명페트, 생수페트병',
+      '페트병 | PET bottle | 투명페트병, 생수병, 음료수병, 패트병, 무색페트병, PET병, plastic bottle, 생수, 이온음료병, 탄산음료병, 주스병, 페트, PET, 펫트병, 삼다수병, 투명페트, 생수페트병, PET용기',
   },
   {
     method: 'plasticContainer',
@@ -76,7 +76,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       고추장 통 | Paste tub | 된장통, 쌈장통
       식용유 통 | Cooking oil bottle | 식용유병, 식용유용기
       우유 통 | Plastic milk jug | 플라스틱우유병, 바나나우유, 바나나우유통, 커피우유컵, 컵커피
-      꿀 용기 | Honey bottle | 꿀통, 잼통, 땅콩버터통
+      꿀 용기 | Honey bottle | 꿀통, 잼통, 땅콩버터통, 꿀튜브
       쭈쭈바 | Ice pop tube | 쭈쭈바용기, 젤리컵, 푸딩컵
       껌 통 | Gum tub | 사탕통, 견과류통, 단백질보충제통, 프로틴통, 과자통, 젤리통, 캔디통
       샐러드 용기 | Salad box | 반찬용기, 초밥용기, 샌드위치케이스, 케이크돔, 김트레이, 과자트레이
@@ -108,10 +108,10 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
     items: `
       실리카겔 | Silica gel | 방습제, 건조제, 탈산소제, 김방부제, 방부제, 산소흡수제, 선도유지제, 흡습제
       과일 포장망 | Foam fruit net | 과일망, 과일완충재, 과일포장재, 과일그물망, 팬캡, 과일받침, 과일캡, 배포장재, 과일싸개, 스티로폼과일망
-      흡수 패드 | Meat tray pad | 고기패드, 핏물패드
+      흡수 패드 | Meat tray pad | 고기패드, 핏물패드, 미트패드, 드립시트
       빵 끈 | Twist tie | 빵클립, 철끈, 칼라타이, 컬러타이, 트위스트타이
       포장 밴드 | Packing strap | 밴딩끈, PP밴드
-      껌 | Chewing gum
+      껌 | Chewing gum | 풍선껌, 씹던껌
       발포 완충재 | Foam padding | PE폼, 발포지, 스펀지완충재, 옥수수완충재, 은박완충재, EPE, EPP, 폼시트, 은박보냉재, 은박단열재, 은박스티로폼
       일회용 소스 봉지 | Sauce sachet | 일회용케첩, 소스봉지
       케이크 받침 | Cake board | 초밥장식, 머핀컵
@@ -156,10 +156,10 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       페트병 라벨 | Bottle label | 라벨, 비닐라벨
       리필 파우치 | Refill pouch | 리필팩, 레토르트파우치, 한약팩, 즙봉지, 음료파우치, 샴푸리필, 세제리필, 리필봉투, 세제리필팩, 파우치팩, 즙파우치, 한약파우치, 한약봉지, 이유식파우치, 리필
       포장 비닐 | Plastic wrapping | 비닐포장재, 세탁소비닐, 우산비닐, 스트레치필름, 김봉지, 포장필름, 김포장지, 옷비닐
-      양파망 | Onion net | 채소망, 배추망, 마늘망, 양배추망, 귤망, 밤망, 옥수수망
+      양파망 | Onion net | 채소망, 배추망, 마늘망, 양배추망, 귤망, 양파자루
       물 아이스팩 | Water ice pack | 친환경아이스팩
       냉동식품 봉지 | Frozen food bag | 만두봉지, 식품포장지, 식품포장비닐, 봉지, 삼각김밥포장지
-      사료 봉투 | Pet food bag | 사료포대, 쌀봉투, 설탕봉지
+      사료 봉투 | Pet food bag | 사료포대, 쌀봉투, 설탕봉지, 비닐포대
       물티슈 포장지 | Wipe packet | 기저귀포장지, 휴지포장비닐, 마스크포장지, 마스크팩포장지
       은박 봉투 | Foil-lined bag | 은박비닐, 진공포장비닐, 스파우트파우치, OPP봉투
       일회용 식탁보 | Disposable table cover | 비닐식탁보, 김장비닐, 비닐앞치마
@@ -170,7 +170,8 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
   },
   {
     method: 'gelPack',
-    items: '아이스팩 | Gel ice pack | 젤아이스팩, 보냉제, 보냉팩, 아이스머플러, 넥쿨러, 쿨팩',
+    items:
+      '아이스팩 | Gel ice pack | 젤아이스팩, 보냉제, 보냉팩, 아이스머플러, 넥쿨러, 쿨팩, 아이스조끼, 쿨스카프',
   },
   {
     method: 'styrofoam',
@@ -212,7 +213,7 @@ export const PACKAGING_ITEMS: ItemGroup[] = [
       음료수 캔 | Drink can | 캔, 알루미늄캔, 맥주캔, 콜라캔, 커피캔, 음료캔, 캔커피, 캔맥주, 캔음료, 탄산음료캔, 금속캔, 스틸캔, 빈캔, 폐캔, 사이다캔, 주스캔
       통조림 캔 | Food can | 참치캔, 깡통, 철캔, 스팸캔, 통조림, 사료캔, 애완동물음식캔, 황도캔, 꽁치캔, 옥수수캔, 골뱅이캔, 햄캔, 과일캔, 고양이캔, 간식캔
       분유통 | Formula tin | 분유캔
-      틴 케이스 | Cookie tin | 쿠키통, 철제상자, 식용유캔, 쿠키캔, 과자캔, 참기름캔, 사각캔
+      틴 케이스 | Cookie tin | 쿠키통, 철제상자, 식용유캔, 쿠키캔, 과자캔, 참기름캔, 사각캔, 양철통
       알루미늄 용기 | Foil tray | 은박접시, 은박용기, 은박도시락
       금속 병뚜껑 | Metal cap | 캔뚜껑, 철뚜껑, 왕관뚜껑, 맥주병뚜껑, 소주병뚜껑, 유리병뚜껑, 잼뚜껑, 캔고리, 캔꼭지, 통조림뚜껑
       분말 캔 | Powder tin | 차통, 커피통, 올리브유캔, 사탕캔

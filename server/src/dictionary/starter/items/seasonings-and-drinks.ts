@@ -13,16 +13,16 @@ export const SEASONINGS_AND_DRINKS_ITEMS: ItemGroup[] = [
   {
     method: 'saltyPaste',
     items: `
-      된장 | Soybean paste | 쌈장, 청국장, 장류, 메주
+      된장 | Soybean paste | 쌈장, 청국장, 장류, 메주, 미소된장, 막장, 강된장, 두반장
       고추장 | Chili paste | 초고추장, 춘장
     `,
   },
   {
     method: 'sauce',
     items: `
-      마요네즈 | Mayonnaise | 드레싱, 머스터드
-      케첩 | Ketchup | 케찹, 소스, 파스타소스, 굴소스, 돈가스소스, 겨자, 와사비, 고추냉이, 머스타드, 페스토, 양념, 양념장, 다대기, 케챱
-      잼 | Jam | 꿀, 과일청, 딸기잼, 쨈, 유자청, 매실청, 벌꿀, 메이플시럽, 마멀레이드
+      마요네즈 | Mayonnaise | 드레싱, 머스터드, 참치마요, 마요
+      케첩 | Ketchup | 케찹, 소스, 파스타소스, 굴소스, 돈가스소스, 겨자, 와사비, 고추냉이, 머스타드, 페스토, 양념, 양념장, 다대기, 케챱, 칠리소스, 데리야끼, 살사, 스리라차, 핫소스
+      잼 | Jam | 꿀, 과일청, 딸기잼, 쨈, 유자청, 매실청, 벌꿀, 메이플시럽, 마멀레이드, 콩포트, 도라지청, 생강청
       땅콩버터 | Peanut butter | 마가린, 생크림, 크림치즈, 누텔라, 연유, 휘핑크림, 사워크림, 앙금
     `,
   },
@@ -40,7 +40,7 @@ export const SEASONINGS_AND_DRINKS_ITEMS: ItemGroup[] = [
       식초 | Vinegar | 발사믹, 홍초
       액젓 | Fish sauce | 까나리액젓, 멸치액젓, 참치액
       맛술 | Cooking wine | 미림, 매실액
-      국물 | Broth | 라면국물, 김치국물, 김칫국물, 육수, 쌀뜨물
+      국물 | Broth | 라면국물, 김치국물, 김칫국물, 육수, 쌀뜨물, 콩물
       식혜 | Sweet rice drink | 수정과
     `,
   },

@@ -42,14 +42,14 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
     method: 'mixedMaterial',
     conditions: ['allMetal', 'tooLarge'],
     items:
-      '우산 | Umbrella | 양산, 장우산, 비닐우산, 접이식우산, 우산살, 우산천, 우산커버, 골프우산',
+      '우산 | Umbrella | 양산, 장우산, 비닐우산, 접이식우산, 우산살, 우산천, 우산커버, 골프우산, 우산손잡이',
   },
   {
     method: 'mixedMaterial',
     conditions: ['tooLarge'],
     items: `
       빗자루 | Broom | 비짜루, 싸리비
-      먼지떨이 | Duster | 먼지털이, 총채
+      먼지떨이 | Duster | 먼지털이, 총채, 먼지털이개, 먼지솔
       압축봉 | Tension rod
     `,
   },
@@ -64,11 +64,7 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
     method: 'plasticGoods',
     conditions: ['tooLargeToRecycle'],
     items: `
-      쓰레기통 | Trash can | 휴지통, 분리수거함
       음식물 쓰레기통 | Food waste bin | 음식물통, 음식물수거통, 음식물류폐기물수거용기
-      바구니 | Plastic basket | 빨래바구니, 플라스틱바구니
-      양동이 | Bucket | 버킷, 바케스
-      빨래판 | Washboard
       말통 | Jerry can | 약수통, 생수통, 석유통
     `,
   },
@@ -76,7 +72,8 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
     method: 'plasticGoods',
     items: `
       쓰레받기 | Dustpan | 쓰레받이
-      분무기 | Spray bottle | 스프레이통
+      분무기 | Spray bottle | 스프레이용기
+      석유 펌프 | Siphon pump | 자바라펌프
     `,
   },
   {
@@ -96,12 +93,12 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
     method: 'general',
     items: `
       청소포 | Cleaning wipe | 물걸레청소포, 정전기포, 건조기시트, 드라이시트, 이염방지시트, 부직포청소포
-      먼지 | Dust | 보풀, 청소기먼지
+      먼지 | Dust | 보풀, 청소기먼지, 머리카락뭉치, 건조기먼지
       가루 세제 | Powder detergent | 베이킹소다, 과탄산소다, 구연산, 세탁가루, 분말세제, 워싱소다
-      끈 | String | 노끈, 빨랫줄, 밧줄, 로프, rope, 비닐노끈, 나일론끈, 마끈, 전선정리끈, 포장노끈, 면끈, 고무끈, 지끈, 짐끈, 비닐끈, 스트랩, 줄
+      끈 | String | 노끈, 빨랫줄, 밧줄, 로프, rope, 비닐노끈, 나일론끈, 마끈, 전선정리끈, 포장노끈, 면끈, 고무끈, 지끈, 짐끈, 비닐끈, 스트랩, 줄, 스트링
       캡슐 세제 | Detergent pod | 시트세제, 세탁조클리너, 식기세척기세제, 변기세정제, 변기세정볼, 변기볼
       일반 쓰레기 | General waste | 일반폐기물, 생활쓰레기, 종량제봉투, trash, 일반종량제폐기물, 가연성쓰레기, 쓰레기봉투, 음식물쓰레기봉투, 재사용봉투
-      결로 방지 테이프 | Condensation tape | 방충망스티커, 물구멍방충망, 방풍비닐
+      결로 방지 테이프 | Condensation tape | 방충망스티커, 물구멍방충망, 방풍비닐, 방충망보수패치
       숯 탈취제 | Charcoal deodorizer | 냉장고탈취제, 신발탈취제, 활성탄
     `,
   },
@@ -112,21 +109,22 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
   {
     method: 'chemical',
     items: `
-      락스 | Bleach | 표백제, 곰팡이제거제
+      락스 | Bleach | 표백제, 곰팡이제거제, 살균소독제, 소독제
       배수구 세정제 | Drain cleaner | 배관세척제, 염산, 양잿물, 녹제거제, 빙초산, 가성소다, 수산화나트륨, 황산, 암모니아, 트래펑, 뚫어뻥액
       살충제 | Liquid insecticide | 바퀴벌레약, 개미약, 쥐약, 살서제, 붕산, 모기약, 진드기약, 해충약, 액상모기향, 바퀴약
       생활계 유해폐기물 | Household hazardous waste | 유해폐기물, 화학약품, 시약
+      전자담배 액상 | Vape liquid | 니코틴액상
     `,
   },
   {
     method: 'pressurizedCan',
     items: `
       부탄가스 | Butane canister | 부탄가스통, 부탄캔, 이소가스, 가스캔, 이소부탄, 라이터가스, 캠핑가스, 휴대용가스
-      스프레이 캔 | Aerosol can | 스프레이, 에어로졸, 헤어스프레이, 쉐이빙폼, 헤어무스, 무스, 면도크림, 면도거품, 쉐이빙크림, 드라이샴푸, 에어졸, 에어로졸캔, 정전기방지스프레이
+      스프레이 캔 | Aerosol can | 스프레이, 에어로졸, 헤어스프레이, 쉐이빙폼, 헤어무스, 무스, 면도크림, 면도거품, 쉐이빙크림, 드라이샴푸, 에어졸, 에어로졸캔, 정전기방지스프레이, 스프레이통
       살충제 캔 | Insect spray can | 에프킬라, 모기약스프레이, 살충제용기, 살충제스프레이, 살충제통
     `,
   },
-  { method: 'briquetteAsh', items: '연탄재 | Briquette ash | 연탄' },
+  { method: 'briquetteAsh', items: '연탄재 | Briquette ash | 연탄, 폐연탄' },
   {
     method: 'bottledProduct',
     items: `
@@ -143,7 +141,7 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
     method: 'mixedMaterial',
     conditions: ['allMetal', 'allPlastic'],
     items: `
-      빨래집게 | Clothes peg
+      빨래집게 | Clothes peg | 양말집게, 빨래건조망
       파리채 | Fly swatter
       유리 닦이 | Squeegee | 스퀴지, 물기제거기, 스크래퍼, 헤라
       세탁 볼 | Laundry ball | 건조기볼, 세탁기거름망
@@ -172,8 +170,18 @@ export const UTILITY_ROOM_ITEMS: ItemGroup[] = [
   {
     method: 'houseware',
     items: `
-      우편함 | Mailbox | 우체통, 택배보관함
+      우편함 | Mailbox | 우체통, 택배보관함, 우유주머니
       신발 정리 도구 | Shoe organizer | 신발걸이, 가방걸이, 모자걸이, 넥타이걸이
+    `,
+  },
+  {
+    method: 'plasticGoods',
+    conditions: ['tooLargeToRecycle', 'woodOrSilicone', 'allMetal'],
+    items: `
+      빨래판 | Washboard
+      바구니 | Plastic basket | 빨래바구니, 플라스틱바구니, 시장바구니, 수납바구니
+      쓰레기통 | Trash can | 휴지통, 분리수거함, 기저귀쓰레기통
+      양동이 | Bucket | 버킷, 바케스, 물양동이, 바께쓰
     `,
   },
 ];
