@@ -90,14 +90,18 @@ export class SearchIndex<Item> {
   }
 
   private addTerm(text: string, itemIndex: number, fieldPenalty: number): void {
-    let term = this.termsByText.get(text);
-    if (!term) {
-      term = { ...createTerm(text), occurrences: [] };
-      this.termsByText.set(text, term);
-      this.keystrokeIndex.addValue(term.keystrokes, term);
-      this.initialsIndex.addValue(term.initials, term);
+    const occurrence = { itemIndex, fieldPenalty };
+    const knownTerm = this.termsByText.get(text);
+    if (knownTerm) {
+      knownTerm.occurrences.push(occurrence);
+      return;
     }
-    term.occurrences.push({ itemIndex, fieldPenalty });
+    // With a spread, V8 gives each term its own hidden class, which slows every search.
+    const { keystrokes, initials, words } = createTerm(text);
+    const term = { keystrokes, initials, words, occurrences: [occurrence] };
+    this.termsByText.set(text, term);
+    this.keystrokeIndex.addValue(keystrokes, term);
+    this.initialsIndex.addValue(initials, term);
   }
 
   /** Returns the items that match every word in any order, with the sum of the words' penalties. */

@@ -100,8 +100,12 @@ export class FeedService {
     if (titleQuery === '') {
       return [];
     }
+    const candidateCellIds = titleQuery
+      ? await this.filterCellsByKeyword(cellIds, titleQuery)
+      : cellIds;
     return queryRows<PublicPostRow>(manager, FEED_PAGE_SQL, [
-      titleQuery ? await this.filterCellsByKeyword(cellIds, titleQuery) : cellIds,
+      // An array literal, because pg would quote and escape each of up to 3,500 numbers.
+      `{${candidateCellIds.join()}}`,
       ...sortKey,
       this.clock.now(),
       await this.blocks.findHiddenUserIds(manager, userId),
