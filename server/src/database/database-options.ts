@@ -19,6 +19,11 @@ function logConnectionError(error: Error): void {
   Logger.warn(`database connection failed: ${error.message}`, 'Database');
 }
 
+/** PostgreSQL would compile the dashboard's statistics on every request. */
+async function disableJit(client: pg.ClientBase): Promise<void> {
+  await client.query('SET jit = off');
+}
+
 export function createTypeOrmOptions(config: Config): TypeOrmModuleOptions {
   return {
     type: 'postgres',
@@ -26,8 +31,7 @@ export function createTypeOrmOptions(config: Config): TypeOrmModuleOptions {
     poolSize: config.databasePoolSize,
     connectTimeoutMS: CONNECTION_TIMEOUT_MS,
     poolErrorHandler: logConnectionError,
-    // Compiling a report's statement takes longer than running it.
-    extra: { types: createTypeParsers(), options: '-c jit=off' },
+    extra: { types: createTypeParsers(), onConnect: disableJit },
     namingStrategy: new PostgresNamingStrategy(),
     subscribers: [AfterCommitSubscriber],
     autoLoadEntities: true,
