@@ -51,7 +51,10 @@ export function getNotificationText({
   type,
   params,
 }: Pick<Notification, 'type' | 'params'>): string {
-  return findDomainText(`notifications.${type}`, params) ?? i18n.t('common.updated');
+  const { englishName } = params;
+  const localParams =
+    getLanguage() === 'en' && englishName ? { ...params, itemName: englishName } : params;
+  return findDomainText(`notifications.${type}`, localParams) ?? i18n.t('common.updated');
 }
 
 export function getLocalTitle({ title, englishTitle }: ActivityItem): string {

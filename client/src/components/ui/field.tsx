@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -47,9 +49,15 @@ export function Field({
   labelAccessory,
   children,
 }: FieldProps & { labelAccessory?: ReactNode; children: ReactNode }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
+      <View
+        className={clsx(
+          'flex-row items-center justify-between gap-x-3 gap-y-2',
+          isLargeText && 'flex-wrap',
+        )}
+      >
         <Text variant="label" className="shrink">
           {label}
         </Text>

@@ -17,7 +17,7 @@ export const auth: Translation<typeof korean> = {
     remaining: '{{time}} left',
     incomplete: 'Enter all 6 digits.',
     resend: 'Get a new code',
-    resendIn: 'No message? You can get a new code in {{count}} s.',
+    resendIn: 'You can get a new code in {{count}} s.',
     resent: 'We sent a new code',
   },
   onboarding: {

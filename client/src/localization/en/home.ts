@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export const home: Translation<typeof korean> = {
   tabs: { home: 'Home', share: 'Share', activity: 'Activity', inbox: 'Inbox', profile: 'Profile' },
   unreadTab: '{{label}}, {{count}} unread',
-  greeting: 'Hi {{name}},\nwhat needs to go today?',
-  pickerGreeting: 'Hi {{name}},\nsee what’s free today',
+  greeting: 'Hi {{name}},\nwhat needs to go?',
+  pickerGreeting: 'Hi {{name}},\nsee what’s free',
   search: 'How do I get rid of…',
   active: 'In progress',
   activeLoadFailed: 'Couldn’t load what’s in progress',

@@ -9,11 +9,11 @@ export const orders: Translation<typeof korean> = {
     ORDER_TOTAL_CHANGED: 'A fee changed, so you were not charged. The new total is {{totalKrw}}.',
   },
   notifications: {
-    order_scheduled: 'Put out {{englishName}} on {{date}}, with the reservation number on it.',
-    order_collected: '{{englishName}} has been collected.',
-    order_collection_failed: '{{englishName}} could not be collected. Change the date or cancel.',
-    order_cancelled: 'Your sticker for {{englishName}} was cancelled.',
-    order_refunded: 'We refunded {{amountKrw}} for {{englishName}}.',
+    order_scheduled: 'Put out {{itemName}} on {{date}}, with the reservation number on it.',
+    order_collected: '{{itemName}} has been collected.',
+    order_collection_failed: '{{itemName}} could not be collected. Change the date or cancel.',
+    order_cancelled: 'Your sticker for {{itemName}} was cancelled.',
+    order_refunded: 'We refunded {{amountKrw}} for {{itemName}}.',
   },
   statuses: {
     order: {
@@ -61,9 +61,9 @@ export const orders: Translation<typeof korean> = {
     itemCount: '{{count}} items',
     itemCount_one: '1 item',
     sampleFees: 'Sample fees, not the district’s',
-    severalFees: 'Several fees are listed for this size',
+    severalFees: 'One of several fees',
     severalFeesAdvice:
-      'The district lists several fees for this item. Ask the district office which one applies.',
+      'The district lists several fees for this item. Ask your community centre which one applies.',
     chosenItem: 'Your item',
     unavailable: 'This is not in the district’s current fee table. Remove it and choose again.',
     removeUnavailable: 'Remove from order',

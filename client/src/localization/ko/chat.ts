@@ -4,7 +4,7 @@ export const chat = {
   statuses: {},
   title: '채팅',
   introduction: '가지러 갈 시간을 함께 정해 보세요. 무료나눔이니 돈을 요구하면 신고해 주세요.',
-  reservationHint: '예약 확정 · 예약 보기',
+  reservationHint: '예약 확정 · 자세히 보기',
   message: '메시지',
   placeholder: '메시지 보내기',
   send: '보내기',

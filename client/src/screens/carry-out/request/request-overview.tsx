@@ -27,7 +27,7 @@ export function RequestOverview({ request }: { request: CarryOutDetail }): React
           <PhotoThumbnail photo={request.photos[0]} size={64} icon="truck-outline" />
           <View className="flex-1 gap-0.5">
             <StatusChip recordType="carry_out" status={request.status} />
-            <Text weight="bold" numberOfLines={1}>
+            <Text weight="bold" numberOfLines={2}>
               {request.items}
             </Text>
             <Text variant="caption" color="muted">
