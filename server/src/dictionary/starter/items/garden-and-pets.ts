@@ -54,7 +54,7 @@ export const GARDEN_AND_PETS_ITEMS: ItemGroup[] = [
       닭장 | Chicken coop
       벌통 | Beehive
       지게 | A-frame carrier
-      탈곡기 | Thresher | 풍구, 물레, 베틀
+      탈곡기 | Thresher | 풍구
       선베드 | Sun lounger | 썬베드, 비치의자
       그네 의자 | Swing chair | 행잉체어
       수족관 받침대 | Aquarium stand | 어항받침대, 축양장

@@ -285,7 +285,7 @@ export const KITCHEN_ITEMS: ItemGroup[] = [
       그릇 | Ceramic bowl | 사기그릇, 도자기그릇, 밥그릇, 식기, 깨진그릇, dishes, 국그릇, 대접, 사발, 본차이나, 도기, 질그릇, 코렐, 밥공기
       접시 | Plate | 도자기접시, 사기접시
       머그컵 | Mug | 머그잔, 컵, 도자기컵, 찻잔, 커피잔, cup
-      절구 | Mortar | 맷돌, 돌절구, 다듬잇돌, 누름돌, 돌판, 돌불판
+      절구 | Mortar | 맷돌, 돌절구, 누름돌, 돌판, 돌불판
       찻주전자 | Teapot | 티포트, 다기, 다관
       종지 | Sauce dish | 수저받침, 술잔
     `,
