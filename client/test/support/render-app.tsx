@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Session } from '@holgabun/contracts/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, usePathname } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
@@ -53,7 +53,7 @@ export function getPathname() {
 }
 
 export async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await abortRequests();
   cancelQueryTimers();
 }
