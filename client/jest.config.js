@@ -1,14 +1,18 @@
 const { availableParallelism } = require('node:os');
 
 const MAX_WORKER_COUNT = 4;
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 // Jest's workers inherit these. The phone is in another time zone than Seoul and the API.
 process.env.TZ = 'Europe/London';
 // Without this, jest-expo replaces `fetch` with a mock that returns no body.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+// Babel and React allocate many short-lived objects. A larger young generation collects less often.
+process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, { caller }] = preset.transform[SCRIPT_PATTERN];
   return {
     ...preset,
     displayName: platform,
@@ -16,8 +20,12 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     transform: {
       ...preset.transform,
+      // Compiles as for the release bundles, which takes fewer Babel plugins than the default.
+      [SCRIPT_PATTERN]: ['babel-jest', { caller: { ...caller, engine: 'hermes' } }],
       '\\.topojson$': '<rootDir>/test/support/asset-transformer.js',
     },
+    // React reads these for each element, and a global lookup is slow in Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     setupFiles: [
       ...preset.setupFiles,
       '<rootDir>/test/support/hermes-globals.ts',
