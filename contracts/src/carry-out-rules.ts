@@ -109,11 +109,15 @@ export function canResidentCancel({ status, startedAt }: JobProgress): boolean {
   return canTransition(CARRY_OUT_STATUS_TRANSITIONS, status, 'cancelled') && startedAt === null;
 }
 
+export function isJobDateReached(date: string, now: Date): boolean {
+  return date <= getSeoulDate(now);
+}
+
 /** A job that was started a day ago and never completed also counts as a no-show. */
 export function canReportNoShow({ status, date, startedAt }: JobProgress, now: Date): boolean {
   return (
     status === 'booked' &&
-    date <= getSeoulDate(now) &&
+    isJobDateReached(date, now) &&
     !isWithinPeriod(startedAt, STARTED_JOB_TIMEOUT_MS, now)
   );
 }

@@ -103,9 +103,9 @@ export async function runScenario(scenario: Scenario, context: ScenarioContext):
       api,
       signInOperator: () => signInOperator(apiUrl),
       t: (key, params) => translate(key, { ...params, defaultValue: key }),
-      press: (label) => findControl(label).click(),
+      pressControl: (label) => findControl(label).click(),
       typeText: (label, text) => findControl(label).fill(text),
-      capture: (name) => captureFile(`${scenario.name}-${name}`),
+      captureScreenshot: (name) => captureFile(`${scenario.name}-${name}`),
     });
     if (variant.state === 'offline') {
       await waitUntilIdle();

@@ -10,10 +10,10 @@ export interface ScenarioTools {
   signInOperator(): Promise<ApiClient>;
   /** Translates a key into the language of this run. */
   t(key: string, params?: Record<string, string | number>): string;
-  press(label: string | RegExp): Promise<void>;
+  pressControl(label: string | RegExp): Promise<void>;
   typeText(label: string | RegExp, text: string): Promise<void>;
-  /** Takes a further picture, named `<scenario>-<name>`. */
-  capture(name: string): Promise<void>;
+  /** Takes a further screenshot, named `<scenario>-<name>`. */
+  captureScreenshot(name: string): Promise<void>;
 }
 
 export interface Scenario {
@@ -21,6 +21,6 @@ export interface Scenario {
   /** `new` is an account with no records. Without a user the app starts signed out. */
   user?: SampleUserName | 'new';
   route: string | ((api: ApiClient) => Promise<string>);
-  /** Runs before the picture is taken. Confirmation dialogs are accepted. */
+  /** Runs before the screenshot is taken. Confirmation dialogs are accepted. */
   runSteps?: (tools: ScenarioTools) => Promise<void>;
 }

@@ -7,21 +7,21 @@ export const scenarios: Scenario[] = [
     name: 'addresses-selector',
     user: 'resident',
     route: '/',
-    runSteps: ({ press, t }) => press(t('addresses.choose')),
+    runSteps: ({ pressControl, t }) => pressControl(t('addresses.choose')),
   },
   {
     name: 'addresses-new',
     user: 'new',
     route: '/addresses/new',
-    async runSteps({ page, press, typeText, capture, t }) {
-      await capture('tips');
+    async runSteps({ page, pressControl, typeText, captureScreenshot, t }) {
+      await captureScreenshot('tips');
       await typeText(t('addresses.search.label'), '강남구');
       await page.getByText('서울특별시 강남구 테헤란로 152').waitFor();
-      await capture('results');
-      await press('서울특별시 강남구 테헤란로 152');
+      await captureScreenshot('results');
+      await pressControl('서울특별시 강남구 테헤란로 152');
       await page.frameLocator('iframe').locator('canvas').first().waitFor();
-      await capture('map');
-      await press(t('addresses.map.confirm'));
+      await captureScreenshot('map');
+      await pressControl(t('addresses.map.confirm'));
     },
   },
   {

@@ -8,17 +8,17 @@ export const scenarios: Scenario[] = [
   {
     name: 'auth-sign-up',
     route: '/',
-    async runSteps({ api, t, press, typeText, capture }) {
+    async runSteps({ api, t, pressControl, typeText, captureScreenshot }) {
       const phone = createPhoneNumber();
       await typeText(t('auth.signIn.phone'), phone);
-      await press(t('auth.signIn.submit'));
+      await pressControl(t('auth.signIn.submit'));
       await typeText(t('auth.verify.code'), '204');
-      await capture('code');
+      await captureScreenshot('code');
       await typeText(t('auth.verify.code'), await readSmsCode(api, phone));
       await typeText(t('profile.displayName'), '새이웃');
-      await press(t('auth.onboarding.consent'));
-      await capture('onboarding');
-      await press(t('auth.onboarding.submit'));
+      await pressControl(t('auth.onboarding.consent'));
+      await captureScreenshot('onboarding');
+      await pressControl(t('auth.onboarding.submit'));
     },
   },
 ];

@@ -10,29 +10,29 @@ export const scenarios: Scenario[] = [
     name: 'carry-out-form',
     user: 'resident',
     route: '/carry-out/new',
-    async runSteps({ t, press, typeText, capture }) {
-      await capture('items');
+    async runSteps({ t, pressControl, typeText, captureScreenshot }) {
+      await captureScreenshot('items');
       await typeText(t('carryOut.fields.items'), '3인용 소파 1개');
-      await press(t('common.next'));
+      await pressControl(t('common.next'));
       await typeText(t('carryOut.form.floor'), '12');
-      await capture('location');
-      await press(t('common.next'));
+      await captureScreenshot('location');
+      await pressControl(t('common.next'));
     },
   },
   {
     name: 'carry-out-open',
     user: 'neighbor',
     route: (api) => getRequestRoute(api, 'open'),
-    async runSteps({ t, press, capture }) {
-      await capture('collapsed');
-      await press(t('carryOut.comparison.showRequest'));
+    async runSteps({ t, pressControl, captureScreenshot }) {
+      await captureScreenshot('collapsed');
+      await pressControl(t('carryOut.comparison.showRequest'));
     },
   },
   {
     name: 'carry-out-quotes',
     user: 'resident',
     route: (api) => getRequestRoute(api, 'quoted'),
-    runSteps: ({ press }) => press(/45,000/),
+    runSteps: ({ pressControl }) => pressControl(/45,000/),
   },
   { name: 'carry-out-booked', user: 'resident', route: (api) => getRequestRoute(api, 'booked') },
   { name: 'carry-out-done', user: 'resident', route: (api) => getRequestRoute(api, 'done') },

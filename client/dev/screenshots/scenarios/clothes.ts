@@ -1,12 +1,12 @@
 import type { ApiClient } from '../../local-servers/api-client';
 import type { Scenario } from '../scenario';
 
-function routeToPickup(fields: Record<string, unknown>) {
+function createPickupRoute(fields: Record<string, unknown>) {
   return async (api: ApiClient) =>
     `/clothes-pickups/${await api.findId('/clothes-pickups', fields)}`;
 }
 
-function routeToJob(listPath: string) {
+function createJobRoute(listPath: string) {
   return async (api: ApiClient) =>
     `/partner/clothes-pickups/${await api.findId(listPath, { kind: 'clothes' })}`;
 }
@@ -16,22 +16,22 @@ export const scenarios: Scenario[] = [
     name: 'clothes-new',
     user: 'resident',
     route: '/clothes-pickups/new',
-    async runSteps({ t, press, typeText, capture }) {
+    async runSteps({ t, pressControl, typeText, captureScreenshot }) {
       await typeText(t('clothes.estimatedWeight'), '12.5');
-      await capture('amount');
-      await press(t('common.next'));
+      await captureScreenshot('amount');
+      await pressControl(t('common.next'));
     },
   },
-  { name: 'clothes-paid', user: 'resident', route: routeToPickup({ status: 'paid' }) },
-  { name: 'clothes-unclaimed', user: 'resident', route: routeToPickup({ isUnclaimed: true }) },
-  { name: 'clothes-job-open', user: 'partner', route: routeToJob('/partner/job-board') },
+  { name: 'clothes-paid', user: 'resident', route: createPickupRoute({ status: 'paid' }) },
+  { name: 'clothes-unclaimed', user: 'resident', route: createPickupRoute({ isUnclaimed: true }) },
+  { name: 'clothes-job-open', user: 'partner', route: createJobRoute('/partner/job-board') },
   {
     name: 'clothes-job-weighing',
     user: 'partner',
-    route: routeToJob('/partner/jobs'),
-    async runSteps({ t, press, typeText, capture }) {
-      await capture('claimed');
-      await press(t('clothes.job.weigh'));
+    route: createJobRoute('/partner/jobs'),
+    async runSteps({ t, pressControl, typeText, captureScreenshot }) {
+      await captureScreenshot('claimed');
+      await pressControl(t('clothes.job.weigh'));
       await typeText(t('clothes.weighing.weight'), '18.4');
     },
   },

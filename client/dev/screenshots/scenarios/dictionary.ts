@@ -17,14 +17,14 @@ export const scenarios: Scenario[] = [
     name: 'dictionary-search',
     user: 'resident',
     route: '/dictionary',
-    async runSteps({ page, t, typeText, capture }) {
-      await capture('empty');
+    async runSteps({ page, t, typeText, captureScreenshot }) {
+      await captureScreenshot('empty');
       await typeText(t('dictionary.search.label'), '다듬잇돌');
       await page.getByText(t('dictionary.search.noMatch')).waitFor();
-      await capture('no-match');
+      await captureScreenshot('no-match');
       await typeText(t('dictionary.search.label'), '나무 국자');
       await page.getByText(t('dictionary.search.partialMatch')).waitFor();
-      await capture('partial-match');
+      await captureScreenshot('partial-match');
       await typeText(t('dictionary.search.label'), 'ㅅㅍ');
       await page.getByText(t('dictionary.search.partialMatch')).waitFor({ state: 'hidden' });
     },

@@ -27,23 +27,23 @@ export const scenarios: Scenario[] = [
     name: 'fees-no-table',
     user: 'new',
     route: createHomeRoute('11305'),
-    async runSteps({ api, signInOperator, press, t }) {
+    async runSteps({ api, signInOperator, pressControl, t }) {
       const operatorApi = await signInOperator();
       await importFees(operatorApi, '11305', ['가구류,소파,3인용,7000']);
       const feeItemId = await api.findId('/fee-items?districtCode=11305');
       await operatorApi.delete(`/operator/fee-items/${feeItemId}`);
-      await press(t('home.sticker.title'));
+      await pressControl(t('home.sticker.title'));
     },
   },
   {
     name: 'fees-removed-item',
     user: 'new',
     route: createHomeRoute('11320'),
-    async runSteps({ page, signInOperator, press, t }) {
+    async runSteps({ page, signInOperator, pressControl, t }) {
       const operatorApi = await signInOperator();
       await importFees(operatorApi, '11320', ['가구류,소파,3인용,7000']);
-      await press(t('home.sticker.title'));
-      await press(new RegExp(t('orders.form.add', { label: '.*3.*' })));
+      await pressControl(t('home.sticker.title'));
+      await pressControl(new RegExp(t('orders.form.add', { label: '.*3.*' })));
       await importFees(operatorApi, '11320', ['가구류,의자,1인용,2000']);
       await page.reload();
       await page.getByText(t('orders.form.unavailable')).waitFor();
@@ -53,15 +53,15 @@ export const scenarios: Scenario[] = [
     name: 'fees-several',
     user: 'new',
     route: createHomeRoute('11350'),
-    async runSteps({ signInOperator, press, capture, t }) {
+    async runSteps({ signInOperator, pressControl, captureScreenshot, t }) {
       const rows = ['가구류,소파,3인용,7000', '가구류,소파,3인용,10000'];
       await importFees(await signInOperator(), '11350', rows);
-      await press(t('home.sticker.title'));
-      await press(new RegExp(t('orders.form.add', { label: '.*3.*' })));
-      await capture('items');
-      await press(t('common.next'));
-      await capture('put-out');
-      await press(t('common.next'));
+      await pressControl(t('home.sticker.title'));
+      await pressControl(new RegExp(t('orders.form.add', { label: '.*3.*' })));
+      await captureScreenshot('items');
+      await pressControl(t('common.next'));
+      await captureScreenshot('put-out');
+      await pressControl(t('common.next'));
     },
   },
 ];

@@ -1,31 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import type { Scenario, ScenarioTools } from '../scenario';
 
-function getOrderRoute(status: string, suffix = ''): Scenario['route'] {
+function createOrderRoute(status: string, suffix = ''): Scenario['route'] {
   return async (api) => `/orders/${await api.findId('/orders', { status })}${suffix}`;
 }
 
 async function addItem(
-  { press, typeText, t }: ScenarioTools,
+  { pressControl, typeText, t }: ScenarioTools,
   itemName: string,
   sizePattern: string,
 ) {
   await typeText(t('orders.form.search'), itemName);
-  await press(new RegExp(t('orders.form.add', { label: `.*${sizePattern}` })));
+  await pressControl(new RegExp(t('orders.form.add', { label: `.*${sizePattern}` })));
 }
 
 export const scenarios: Scenario[] = [
   { name: 'orders-list', user: 'resident', route: '/orders' },
-  { name: 'orders-detail', user: 'resident', route: getOrderRoute('paid') },
-  { name: 'orders-refunded', user: 'resident', route: getOrderRoute('refunded') },
-  { name: 'orders-confirmation', user: 'resident', route: getOrderRoute('paid', '/confirmation') },
+  { name: 'orders-detail', user: 'resident', route: createOrderRoute('paid') },
+  { name: 'orders-refunded', user: 'resident', route: createOrderRoute('refunded') },
+  {
+    name: 'orders-confirmation',
+    user: 'resident',
+    route: createOrderRoute('paid', '/confirmation'),
+  },
   {
     name: 'orders-not-collected',
     user: 'neighbor',
     route: async (api) => `/orders/${await api.findId('/orders', { totalKrw: 5000 })}`,
-    async runSteps({ capture, press, t }) {
-      await capture('notice');
-      await press(t('orders.reschedule.action'));
+    async runSteps({ captureScreenshot, pressControl, t }) {
+      await captureScreenshot('notice');
+      await pressControl(t('orders.reschedule.action'));
     },
   },
   { name: 'orders-deleted', user: 'resident', route: `/orders/${randomUUID()}` },
@@ -35,17 +39,17 @@ export const scenarios: Scenario[] = [
     user: 'resident',
     route: '/orders/new',
     async runSteps(tools) {
-      const { api, capture, page, press, t } = tools;
-      await capture('1-items');
+      const { api, captureScreenshot, page, pressControl, t } = tools;
+      await captureScreenshot('1-items');
       await addItem(tools, '쇼파', '3(인용|-person)');
       await addItem(tools, '냉장고', '500L (이상|or more)');
-      await capture('2-search');
-      await press(t('common.next'));
-      await capture('3-put-out');
-      await press(t('common.next'));
-      await capture('4-review');
+      await captureScreenshot('2-search');
+      await pressControl(t('common.next'));
+      await captureScreenshot('3-put-out');
+      await pressControl(t('common.next'));
+      await captureScreenshot('4-review');
       await api.put('/dev/payment-gateway', { paymentOutcome: 'failed' });
-      await press(/17,000/);
+      await pressControl(/17,000/);
       await page.getByText(t('payments.failed')).waitFor();
       await api.put('/dev/payment-gateway', { paymentOutcome: 'paid' });
     },

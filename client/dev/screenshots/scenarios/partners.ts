@@ -11,33 +11,36 @@ async function getJobRoute(api: ApiClient, listPath: string, status: string): Pr
   return `/partner/carry-out/${await api.findId(listPath, { kind: 'carry_out', status })}`;
 }
 
-async function attachDocument({ page, t, press }: ScenarioTools, type: string): Promise<void> {
+async function attachDocument(
+  { page, t, pressControl }: ScenarioTools,
+  type: string,
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await press(`${t(`partners.documents.${type}.title`)} ${t('partners.documents.file')}`);
+  await pressControl(`${t(`partners.documents.${type}.title`)} ${t('partners.documents.file')}`);
   await (await fileChooser).setFiles(SAMPLE_PDF);
 }
 
 async function fillApplication(tools: ScenarioTools): Promise<void> {
-  const { t, press, typeText, capture } = tools;
+  const { t, pressControl, typeText, captureScreenshot } = tools;
   await typeText(t('partners.business.name'), '한결운반');
   await typeText(t('partners.business.number'), '1234567890');
   await typeText(t('partners.business.address'), '서울특별시 송파구 올림픽로 300');
-  await press(t('common.next'));
-  await capture('business');
+  await pressControl(t('common.next'));
+  await captureScreenshot('business');
   await typeText(t('partners.business.number'), '1234567891');
-  await press(t('common.next'));
-  await press(t('partners.kinds.carry_out'));
-  await press(/^(용산구|Yongsan-gu)$/);
-  await capture('services');
-  await press(t('common.next'));
+  await pressControl(t('common.next'));
+  await pressControl(t('partners.kinds.carry_out'));
+  await pressControl(/^(용산구|Yongsan-gu)$/);
+  await captureScreenshot('services');
+  await pressControl(t('common.next'));
   await attachDocument(tools, 'id_photo');
-  await capture('documents');
-  await press(t('partners.documents.consentForm.open'));
-  await capture('consent-form');
-  await press(t('common.close'));
+  await captureScreenshot('documents');
+  await pressControl(t('partners.documents.consentForm.open'));
+  await captureScreenshot('consent-form');
+  await pressControl(t('common.close'));
   await attachDocument(tools, 'record_consent');
   await tools.page.getByText(t('partners.documents.uploaded')).nth(1).waitFor();
-  await press(t('common.next'));
+  await pressControl(t('common.next'));
 }
 
 export const scenarios: Scenario[] = [

@@ -19,9 +19,9 @@ async function getNeighborPostRoute(api: ApiClient) {
   return `/share-posts/${await api.findId(feedPath, { title: '2인용 패브릭 소파' })}`;
 }
 
-async function attachPhotos({ page, press, t }: ScenarioTools) {
+async function attachPhotos({ page, pressControl, t }: ScenarioTools) {
   const fileChooser = page.waitForEvent('filechooser');
-  await press(t('photos.sources.gallery'));
+  await pressControl(t('photos.sources.gallery'));
   const filePaths = ['sofa.svg', 'lamp.svg'].map((name) => path.join(DRAWINGS_DIRECTORY, name));
   await (await fileChooser).setFiles(filePaths);
 }
@@ -45,22 +45,22 @@ export const scenarios: Scenario[] = [
     name: 'share-post-viewer',
     user: 'picker',
     route: getNeighborPostRoute,
-    runSteps: ({ press, t }) => press(t('photos.open', { number: 1 })),
+    runSteps: ({ pressControl, t }) => pressControl(t('photos.open', { number: 1 })),
   },
   {
     name: 'share-post-request',
     user: 'picker',
     route: getNeighborPostRoute,
-    runSteps: ({ press, t }) => press(t('share.requestForm.open')),
+    runSteps: ({ pressControl, t }) => pressControl(t('share.requestForm.open')),
   },
   {
     name: 'share-report',
     user: 'picker',
     route: getNeighborPostRoute,
-    runSteps: async ({ capture, press, t }) => {
-      await press(t('moderation.menu'));
-      await capture('menu');
-      await press(t('moderation.report.share_post'));
+    runSteps: async ({ captureScreenshot, pressControl, t }) => {
+      await pressControl(t('moderation.menu'));
+      await captureScreenshot('menu');
+      await pressControl(t('moderation.report.share_post'));
     },
   },
   { name: 'share-own-post', user: 'resident', route: createOwnPostRoute('open') },
@@ -70,7 +70,7 @@ export const scenarios: Scenario[] = [
     name: 'share-my-requests',
     user: 'picker',
     route: '/share-posts/mine',
-    runSteps: ({ press, t }) => press(t('share.mine.requests')),
+    runSteps: ({ pressControl, t }) => pressControl(t('share.mine.requests')),
   },
   { name: 'share-request-pending', user: 'picker', route: createRequestRoute('pending') },
   { name: 'share-request-accepted', user: 'picker', route: createRequestRoute('accepted') },
@@ -94,10 +94,10 @@ export const scenarios: Scenario[] = [
     name: 'inbox',
     user: 'resident',
     route: '/inbox',
-    runSteps: async ({ capture, press, t }) => {
-      await press(new RegExp(`^${t('inbox.segments.chats')}`));
-      await capture('chats');
-      await press(new RegExp(`^${t('inbox.segments.updates')}`));
+    runSteps: async ({ captureScreenshot, pressControl, t }) => {
+      await pressControl(new RegExp(`^${t('inbox.segments.chats')}`));
+      await captureScreenshot('chats');
+      await pressControl(new RegExp(`^${t('inbox.segments.updates')}`));
     },
   },
   { name: 'permissions', user: 'resident', route: '/settings/permissions' },

@@ -11,7 +11,7 @@ export const scenarios: Scenario[] = [
     name: 'profile-language',
     user: 'resident',
     route: '/profile',
-    runSteps: ({ t, press }) => press(t('profile.language')),
+    runSteps: ({ t, pressControl }) => pressControl(t('profile.language')),
   },
   { name: 'not-found', user: 'resident', route: '/no-such-page' },
 ];

@@ -110,15 +110,15 @@ function NoMatch({ searchText }: SearchProps): ReactNode {
 
 function PartialMatchNotice({ searchText }: SearchProps): ReactNode {
   const { t } = useTranslation();
-  const [isFormVisible, setIsFormVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const title = t('dictionary.suggestion.title');
   return (
     <>
       <Notice
         message={t('dictionary.search.partialMatch')}
-        action={{ label: title, onPress: () => setIsFormVisible(true) }}
+        action={{ label: title, onPress: () => setIsSheetVisible(true) }}
       />
-      <Sheet isVisible={isFormVisible} title={title} onClose={() => setIsFormVisible(false)}>
+      <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
         <SuggestionForm key={searchText} initialName={searchText} />
       </Sheet>
     </>

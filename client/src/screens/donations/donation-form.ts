@@ -1,6 +1,6 @@
 import { DONATION_KINDS } from '@holgabun/contracts/donation-rules';
 import { createDonationRequestSchema } from '@holgabun/contracts/donations';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../hooks/use-draft-form';
 import type { ZodForm } from '../../hooks/use-zod-form';
 import { DONATION_DRAFT } from '../../store/draft-definitions';

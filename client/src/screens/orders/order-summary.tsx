@@ -1,4 +1,5 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses';
+import { calculateOrderTotal } from '@holgabun/contracts/order-rules';
 import type { OrderLine } from '@holgabun/contracts/orders';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,7 @@ export function OrderLineRow({ line, children }: OrderLineRowProps): ReactNode {
             </Text>
           )}
         </View>
-        <Text variant="label">{formatMoney(line.feeKrw * line.qty)}</Text>
+        <Text variant="label">{formatMoney(calculateOrderTotal([line]))}</Text>
       </View>
       {children}
     </View>

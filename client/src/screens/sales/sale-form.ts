@@ -1,6 +1,6 @@
 import { SALE_CATEGORIES } from '@holgabun/contracts/sale-rules';
 import { createSaleListingRequestSchema } from '@holgabun/contracts/sales';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../hooks/use-draft-form';
 import type { ZodForm } from '../../hooks/use-zod-form';
 import { SALE_LISTING_DRAFT } from '../../store/draft-definitions';

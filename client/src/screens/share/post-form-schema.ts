@@ -2,7 +2,7 @@ import { describeIssue } from '@holgabun/contracts/errors';
 import { toSeoulInstant } from '@holgabun/contracts/seoul-time';
 import { createSharePostRequestSchema } from '@holgabun/contracts/share-posts';
 import { findAvailableUntilErrorCode, MAX_AVAILABLE_DAYS } from '@holgabun/contracts/share-rules';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { SHARE_POST_DRAFT } from '../../store/draft-definitions';
 import { getServerNow } from '../../store/server-time';
 

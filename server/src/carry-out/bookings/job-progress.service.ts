@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DISPUTE_PERIOD_MS, isDisputePeriodOpen } from '@holgabun/contracts/carry-out-rules';
+import {
+  DISPUTE_PERIOD_MS,
+  isDisputePeriodOpen,
+  isJobDateReached,
+} from '@holgabun/contracts/carry-out-rules';
 import type { Review } from '@holgabun/contracts/reviews';
-import { addDuration, getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { addDuration } from '@holgabun/contracts/seoul-time';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../clock/clock.ts';
@@ -39,7 +43,7 @@ export class JobProgressService {
       if (request.startedAt) {
         throw new InvalidStatusError(`job ${id} has already started`);
       }
-      if (request.date > getSeoulDate(now)) {
+      if (!isJobDateReached(request.date, now)) {
         throw new ApiError('JOB_DATE_NOT_REACHED', `job ${id} cannot start before ${request.date}`);
       }
       await manager.update(CarryOutRequestEntity, id, { startedAt: now });

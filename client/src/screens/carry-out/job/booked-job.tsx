@@ -1,4 +1,5 @@
 import type { CarryOutJob, JobBooking } from '@holgabun/contracts/carry-out';
+import { isJobDateReached } from '@holgabun/contracts/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,7 +11,7 @@ import { getStatusStyle } from '../../../components/ui/status-styles';
 import { useCompleteJob, useStartJob } from '../../../hooks/use-carry-out-job';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
-import { useSeoulToday } from '../../../hooks/use-server-now';
+import { useServerNow } from '../../../hooks/use-server-now';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { formatNeighborhood } from '../../../localization/area-names';
 import { formatDate } from '../../../localization/formatters';
@@ -32,7 +33,7 @@ interface BookedJobProps {
 
 export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNode {
   const { t } = useTranslation();
-  const today = useSeoulToday();
+  const now = useServerNow();
   const startMutation = useStartJob(job.id);
   const completeMutation = useCompleteJob(job.id);
   const submitWithPhotos = useSubmitWithPhotos();
@@ -59,7 +60,9 @@ export function BookedJob({ job, booking, onRefresh }: BookedJobProps): ReactNod
   ) : (
     <Button
       label={t('carryOut.job.start')}
-      disabledReason={job.date > today ? t('carryOut.errors.JOB_DATE_NOT_REACHED') : undefined}
+      disabledReason={
+        isJobDateReached(job.date, now) ? undefined : t('carryOut.errors.JOB_DATE_NOT_REACHED')
+      }
       isLoading={startMutation.isPending}
       requiresNetwork
       onPress={() => startMutation.mutate()}

@@ -5,7 +5,7 @@ import {
   PUT_OUT_LOCATION_PRESETS,
   putOutLocationSchema,
 } from '@holgabun/contracts/orders';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../../hooks/use-draft-form';
 import type { ZodForm } from '../../../hooks/use-zod-form';
 import { ORDER_DRAFT } from '../../../store/draft-definitions';
@@ -50,10 +50,5 @@ export function useOrderDraft(): DraftForm<OrderDraft, OrderDraft> {
     putOutLocation: PUT_OUT_LOCATION_PRESETS.frontDoor,
     unassignedPhotos: [],
   };
-  return useDraftForm({
-    draft: ORDER_DRAFT,
-    schema,
-    defaultValues,
-    applyPrefill,
-  });
+  return useDraftForm({ draft: ORDER_DRAFT, schema, defaultValues, applyPrefill });
 }
