@@ -64,7 +64,7 @@ function handleFailure(error: unknown): never {
     void checkApiHealth();
   }
   const apiError = toApiError(error);
-  // A late refusal of an earlier account's token must not end the current session.
+  // A late 401 for an earlier account's token must not end the current session.
   const isCurrentSession = error.config?.headers.Authorization === `Bearer ${session?.token}`;
   if (apiError.code === 'UNAUTHENTICATED' && isCurrentSession) {
     session?.onExpired();
@@ -74,7 +74,7 @@ function handleFailure(error: unknown): never {
 
 apiClient.interceptors.response.use(handleResponse, handleFailure);
 
-/** Sets the app's online state from whether the API answers. */
+/** Sets the app's online state from whether the API responds. */
 export async function checkApiHealth(): Promise<void> {
   const isReachable = await apiClient.get('/health', { timeout: HEALTH_CHECK_TIMEOUT_MS }).then(
     () => true,

@@ -7,7 +7,7 @@ const HEALTH_CHECK_INTERVAL_MS = 5000;
 
 /**
  * Tells react-query when the app is in the foreground and when it is online. Online means that the
- * phone has a network and the API answers. Returns a function that stops the monitoring.
+ * phone has a network and the API responds. Returns a function that stops the monitoring.
  */
 export function monitorConnectivity(): () => void {
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {

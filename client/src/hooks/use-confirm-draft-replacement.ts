@@ -3,7 +3,7 @@ import { useAccountStore } from '../context/auth-context';
 import { hasDraft } from '../store/drafts';
 import { useConfirm } from './use-confirm';
 
-/** The returned function resolves to true if the form has no draft or the user gives it up. */
+/** The returned function resolves to true if the form has no draft or the user discards it. */
 export function useConfirmDraftReplacement(): (draftName: string) => Promise<boolean> {
   const { t } = useTranslation();
   const store = useAccountStore();

@@ -5,7 +5,7 @@ import { useDeviceServices } from '../context/device-services-context';
 import type { PermissionState, PhotoSource } from '../services/device/photo-picker';
 
 export interface PhotoPermission {
-  /** Undefined until the system has answered. */
+  /** Undefined until the first read completes. */
   state: PermissionState | undefined;
   /** Resolves to true when the permission is granted. */
   requestAccess: () => Promise<boolean>;

@@ -37,7 +37,7 @@ describe('Home', () => {
     expect(screen.getByText('헌옷 3봉투')).toBeOnTheScreen();
   });
 
-  it('loads by itself once an unreachable API answers again', async () => {
+  it('loads by itself once an unreachable API responds again', async () => {
     const account = await createResident();
     await bookClothesPickup(account, 3);
     setApiReachable(false);

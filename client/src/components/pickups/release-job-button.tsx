@@ -8,7 +8,7 @@ interface ReleaseJobButtonProps {
   onSubmit: (reason: string) => Promise<unknown>;
 }
 
-/** A partner gives a job back, with a reason that the resident reads. */
+/** A partner releases a job, with a reason that the resident reads. */
 export function ReleaseJobButton({
   label,
   description,

@@ -41,7 +41,7 @@ export function SignInScreen(): ReactNode {
   const codeMutation = useRequestCode();
 
   const submitPhone = createSubmitHandler(form, async ({ phone }) => {
-    // Someone who went back to check the number continues with the code that is already on its way.
+    // Someone who went back to check the number continues with the code that was already sent.
     const isCodeSent = codeMutation.isSuccess && codeMutation.variables.phone === phone;
     if (!isCodeSent) {
       await codeMutation.mutateAsync({ phone });

@@ -2,7 +2,7 @@ import type { ClothesJob, ClothesPickupDetail } from '@holgabun/contracts/clothe
 import type { ClothesStatus } from '@holgabun/contracts/clothes-rules';
 import type { IconName } from '../../components/ui';
 
-/** A stage is finer than a status: it says whose turn it is. */
+/** A stage is finer than a status: it also identifies who acts next. */
 export const CLOTHES_STAGE_ICONS = {
   open: 'account-search-outline',
   unclaimed: 'calendar-alert',

@@ -20,7 +20,7 @@ export function OpenReceiptButton({ donationId }: { donationId: string }): React
   );
 }
 
-/** Shows while something that the donor can supply stands between the donation and its receipt. */
+/** Shows while no receipt is requested or the account has no tax ID. */
 export function ReceiptRequestNotice({ donation }: { donation: Donation }): ReactNode {
   const { t } = useTranslation();
   const { taxId } = useCurrentUser();

@@ -19,7 +19,7 @@ interface ReservationCardProps extends PropsWithChildren {
   reservationNo: string;
 }
 
-/** The number that stands in for the sticker. `children` go between it and its actions. */
+/** The number that replaces the sticker. `children` go between it and its actions. */
 export function ReservationCard({
   order,
   reservationNo,

@@ -8,12 +8,10 @@ import { CompanyDetails } from '../../components/company-details';
 import { Badge, Button, Card, Icon, RowIcon, Screen, Text } from '../../components/ui';
 import { useAuth, useCurrentUser } from '../../context/auth-context';
 import { useConfirm } from '../../hooks/use-confirm';
-import {
-  AccountSection,
-  AppSettingsSection,
-  PartnerSection,
-  PrivacySection,
-} from './profile-sections';
+import { AccountSection } from './account-section';
+import { AppSettingsSection } from './app-settings-section';
+import { PartnerSection } from './partner-section';
+import { PrivacySection } from './privacy-section';
 
 function ProfileCard(): ReactNode {
   const { t } = useTranslation();

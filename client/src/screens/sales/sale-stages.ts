@@ -1,14 +1,14 @@
 import { canRecordTransfer } from '@holgabun/contracts/payouts';
 import type { SaleStatus } from '@holgabun/contracts/sale-rules';
 import type {
-  SaleJob,
-  SaleListingDetail,
   SaleAssignment,
   SaleItem,
+  SaleJob,
+  SaleListingDetail,
 } from '@holgabun/contracts/sales';
 import type { IconName } from '../../components/ui';
 
-/** A stage is finer than a status: it says whose turn it is. */
+/** A stage is finer than a status: it also identifies who acts next. */
 export const SALE_STAGE_ICONS = {
   bidding: 'gavel',
   choosing: 'timer-sand',

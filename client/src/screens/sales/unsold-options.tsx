@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Section } from '../../components/ui';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 
-/** The other ways to be rid of an item that did not sell. Each opens its form filled in. */
+/** The other ways to dispose of an item that did not sell. Each opens its form filled in. */
 export function UnsoldOptions({ listing }: { listing: SaleListing }): ReactNode {
   const { t } = useTranslation();
   const openForm = useOpenPrefilledForm();

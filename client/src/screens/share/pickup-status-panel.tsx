@@ -26,7 +26,7 @@ function getPickupStage(request: PickupRequest, userId: string): PickupStage {
   return isPicker ? 'acceptedForPicker' : 'acceptedForOwner';
 }
 
-/** Says where the request stands and what the reader does next. */
+/** Shows the request's stage and the user's next action. */
 export function PickupStatusPanel({ request }: { request: PickupRequest }): ReactNode {
   const { t } = useTranslation();
   const stage = getPickupStage(request, useCurrentUser().id);

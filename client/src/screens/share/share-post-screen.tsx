@@ -23,7 +23,7 @@ const UPCOMING_STATUSES: Partial<Record<SharePostStatus, SharePostStatus[]>> = {
   reserved: ['picked_up'],
 };
 
-/** The owner comes for the requests, so they stand above the description. */
+/** The owner comes for the requests, so they precede the description. */
 function OwnerContent({ post }: { post: SharePostDetail }): ReactNode {
   const { t } = useTranslation();
   return (
