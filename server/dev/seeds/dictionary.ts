@@ -3,7 +3,7 @@ import { SuggestionsService } from '../../src/dictionary/suggestions.service.ts'
 import { getSampleUserId, type SeedContext } from './seed-context.ts';
 
 const SAMPLE_SUGGESTIONS = [
-  { name: '다듬잇돌', note: '할머니 댁을 정리하다 나왔어요. 20kg쯤 돼요.' },
+  { name: '디딜방아', note: '할머니 댁을 정리하다 나왔어요. 20kg쯤 돼요.' },
   { name: '도예 물레', note: '' },
 ];
 

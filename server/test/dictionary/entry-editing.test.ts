@@ -38,9 +38,9 @@ async function startReplicaClient() {
 
 describe('operator entries', () => {
   it('makes a new entry searchable at once', async () => {
-    await createEntry('다듬잇돌');
+    await createEntry('디딜방아');
 
-    expect(await searchEntryNames(resident.apiClient, 'ㄷㄷㅇㄷ')).toEqual(['다듬잇돌']);
+    expect(await searchEntryNames(resident.apiClient, 'ㄷㄷㅂㅇ')).toEqual(['디딜방아']);
   });
 
   it('shows Korean text to English readers where the English is missing', async () => {
