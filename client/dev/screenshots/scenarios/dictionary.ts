@@ -19,7 +19,7 @@ export const scenarios: Scenario[] = [
     route: '/dictionary',
     async runSteps({ page, t, typeText, captureScreenshot }) {
       await captureScreenshot('empty');
-      await typeText(t('dictionary.search.label'), '다듬잇돌');
+      await typeText(t('dictionary.search.label'), '타임머신');
       await page.getByText(t('dictionary.search.noMatch')).waitFor();
       await captureScreenshot('no-match');
       await typeText(t('dictionary.search.label'), '나무 국자');
