@@ -130,7 +130,7 @@ export const partners: Translation<typeof korean> = {
       share: 'Share the form',
       summary:
         'No government office issues this form. Print ours or copy it by hand, fill in the blanks and sign it.',
-      text: `Consent to the sex-offense record check
+      text: `Consent to the sex-offence record check
 
 Business name:
 Business number:
@@ -138,7 +138,7 @@ Representative’s name:
 Date of birth:
 Mobile number:
 
-For my review as a Holgabun partner, I agree that {{companyName}} may request a check of my sex-offense record, and record its result and date.
+For my review as a Holgabun partner, I agree that {{companyName}} may request a check of my sex-offence record, and record its result and date.
 
 This form is deleted 30 days after the decision. I may refuse, but then cannot work as a partner.
 
