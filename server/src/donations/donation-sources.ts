@@ -1,5 +1,5 @@
 import type { ActivitySource } from '../activity/activity.service.ts';
-import { AWAITING_VALUATION_SQL } from './donation.entity.ts';
+import { AWAITING_VALUATION_SQL } from './donation-sql.ts';
 
 export const DONATION_ACTIVITY_SOURCE: ActivitySource = {
   recordType: 'donation',

@@ -2,8 +2,7 @@ import type { AddressSnapshot } from '@holgabun/contracts/address-snapshot';
 import type { DonationKind, DonationStatus } from '@holgabun/contracts/donation-rules';
 import type { ValuationLine } from '@holgabun/contracts/donations';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-
-export const AWAITING_VALUATION_SQL = `status = 'collected' AND "isReceiptRequested"`;
+import { AWAITING_VALUATION_SQL } from './donation-sql.ts';
 
 @Entity('donations')
 @Index('donations_by_user', ['userId', 'createdAt', 'id'])

@@ -12,7 +12,8 @@ import { queryRows } from '../database/sql.ts';
 import { NotFoundError } from '../http/api-error.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
 import { toDonationFields } from './donation-responses.ts';
-import { AWAITING_VALUATION_SQL, type DonationEntity } from './donation.entity.ts';
+import { AWAITING_VALUATION_SQL } from './donation-sql.ts';
+import type { DonationEntity } from './donation.entity.ts';
 
 interface DonationRow extends DonationEntity {
   displayName: string | null;

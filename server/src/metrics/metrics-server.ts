@@ -3,7 +3,7 @@ import createFastify, { type FastifyListenOptions } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { EntityManager } from 'typeorm';
 import { queryRow } from '../database/sql.ts';
-import { STUCK_REFUND_SQL } from '../payments/refund.entity.ts';
+import { STUCK_REFUND_SQL } from '../payments/refund-sql.ts';
 
 const DATABASE_GAUGES = [
   {

@@ -11,8 +11,8 @@ import { EntityManager } from 'typeorm';
 import { BALANCES_SQL } from '../carry-out/settlements/settlement-sql.ts';
 import { Clock } from '../clock/clock.ts';
 import { queryRow, queryRows } from '../database/sql.ts';
-import { AWAITING_VALUATION_SQL } from '../donations/donation.entity.ts';
-import { STUCK_REFUND_SQL } from '../payments/refund.entity.ts';
+import { AWAITING_VALUATION_SQL } from '../donations/donation-sql.ts';
+import { STUCK_REFUND_SQL } from '../payments/refund-sql.ts';
 
 // By its put-out date a paid order is scheduled, whether or not the scheduling job has run.
 const UNCOLLECTED_ORDERS_SQL = `orders WHERE status IN ('paid', 'scheduled')`;

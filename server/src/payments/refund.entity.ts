@@ -1,8 +1,6 @@
 import type { PayableType, RefundCause, RefundStatus } from '@holgabun/contracts/payments';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 
-export const STUCK_REFUND_SQL = `status = 'pending' AND "failedAttemptCount" > 0`;
-
 @Entity('refunds')
 @Index('refunds_by_payment', ['paymentId'])
 @Index('refunds_newest', ['createdAt', 'id'])

@@ -1,0 +1,2 @@
+/** A condition on `donations`. */
+export const AWAITING_VALUATION_SQL = `status = 'collected' AND "isReceiptRequested"`;
