@@ -1,4 +1,5 @@
 import type { ActivityItem } from '@holgabun/contracts/activity';
+import { DEFAULT_PAGE_SIZE } from '@holgabun/contracts/pagination';
 import { addCalendarDays, toSeoulInstant } from '@holgabun/contracts/seoul-time';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -11,15 +12,16 @@ import { getLocalTitle } from '../localization/messages';
 import type { Reminder } from '../services/device/reminders';
 import { getServerNow } from '../store/server-time';
 import { getRecordHref } from '../utils/record-links';
+import { useHomeSummary } from './use-home-summary';
 
 const REMINDER_TIME = '19:00';
-const ACTIVE_ORDERS_KEY = ['order', 'active'];
 
 function getReminderInstant(putOutDate: string): Date {
   return toSeoulInstant(addCalendarDays(putOutDate, -1), REMINDER_TIME);
 }
 
-function listReminders(activeOrders: ActivityItem[], t: TFunction): Reminder[] {
+function listReminders(activeItems: ActivityItem[], t: TFunction): Reminder[] {
+  const activeOrders = activeItems.filter((item) => item.recordType === 'order');
   return activeOrders.flatMap((order) => {
     const { id, status, date: putOutDate } = order;
     if (status === 'pending_payment' || status === 'cancelled' || !putOutDate) {
@@ -35,17 +37,22 @@ function listReminders(activeOrders: ActivityItem[], t: TFunction): Reminder[] {
 export function usePutOutReminders(): void {
   const { t } = useTranslation();
   const { reminders } = useDeviceServices();
-  const { data: activeOrders, dataUpdatedAt } = useQuery({
-    queryKey: ACTIVE_ORDERS_KEY,
+  const { data: summary, dataUpdatedAt } = useHomeSummary();
+  // Home lists one page of active records, so only a full page needs a request for the orders.
+  const isPageFull = summary?.activeItems.length === DEFAULT_PAGE_SIZE;
+  const { data: activeOrders } = useQuery({
+    queryKey: ['order', 'active'],
     queryFn: listActiveOrders,
+    enabled: isPageFull,
   });
+  const activeItems = isPageFull ? activeOrders : summary?.activeItems;
 
   // `dataUpdatedAt` repeats this after each fetch, because the permission may have changed.
   useEffect(() => {
-    if (activeOrders) {
-      void reminders.replaceReminders(t('orders.reminder.channel'), listReminders(activeOrders, t));
+    if (activeItems) {
+      void reminders.replaceReminders(t('orders.reminder.channel'), listReminders(activeItems, t));
     }
-  }, [activeOrders, dataUpdatedAt, reminders, t]);
+  }, [activeItems, dataUpdatedAt, reminders, t]);
 
   useEffect(
     () => reminders.subscribeToPresses((id) => router.navigate(getRecordHref('order', id))),
@@ -63,7 +70,7 @@ export function useReminderPermission(putOutDate: string): Date | undefined {
   useEffect(() => {
     async function requestPermission(): Promise<void> {
       setIsGranted(await reminders.requestPermission(t('orders.reminder.channel')));
-      await queryClient.invalidateQueries({ queryKey: ACTIVE_ORDERS_KEY });
+      await queryClient.invalidateQueries({ queryKey: ['home'] });
     }
     if (getReminderInstant(putOutDate) > getServerNow()) {
       void requestPermission();

@@ -15,14 +15,14 @@ import {
 } from '../support';
 
 describe('Home', () => {
-  it('opens with three requests', async () => {
+  it('opens with two requests', async () => {
     const account = await createResident();
     await bookClothesPickup(account, 3);
 
     await renderApp({ account });
     await screen.findByText('헌옷 3봉투');
 
-    expect([...sentRequests].sort()).toEqual(['GET /activity', 'GET /addresses', 'GET /home']);
+    expect([...sentRequests].sort()).toEqual(['GET /addresses', 'GET /home']);
   });
 
   it('shows the cached records on its first render', async () => {
