@@ -37,7 +37,7 @@ function SellerAccount({ payoutId }: { payoutId: string }): ReactNode {
   const { t } = useTranslation();
   const query = usePayoutAccount(payoutId);
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={query} isInline>
       {({ bankAccount }) =>
         bankAccount ? (
           <AccountCard {...bankAccount} />

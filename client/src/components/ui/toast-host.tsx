@@ -10,7 +10,7 @@ const TOP_MARGIN = 4;
 /** Covers the header's title instead of the content. Its margins leave the header's buttons free. */
 function ToastMessage({ icon, text }: { icon: IconName; text: string | undefined }): ReactNode {
   return (
-    <View className="mx-14 flex-row items-center gap-2.5 rounded-card bg-foreground px-4 py-3">
+    <View className="mx-[52px] flex-row items-center justify-center gap-2.5 self-stretch rounded-card bg-foreground px-4 py-3">
       <Icon name={icon} color="background" />
       <Text variant="label" color="background" className="shrink">
         {text}

@@ -70,6 +70,7 @@ export const orders: Translation<typeof korean> = {
     feesChanged: 'A fee changed after you added it',
     tooManyLines: 'One order holds up to {{limit}} kinds of item.',
     needsAddress: 'Add an address first.',
+    needsAddressBook: 'Available once your addresses load.',
     needsItem: 'Add an item to continue.',
     needsRemoval: 'Remove the unlisted item first.',
     noAddressTitle: 'Where are the items?',

@@ -91,8 +91,7 @@ export const share: Translation<typeof korean> = {
     titlePlaceholder: 'e.g. Three-seat fabric sofa',
     description: 'Description (optional)',
     descriptionPlaceholder: 'Its size and condition, and whether there is a lift.',
-    privacy:
-      'The post shows only your neighbourhood. The person you accept gets the address, and nobody sees your phone number.',
+    privacy: 'Only the neighbour you accept sees the address. Nobody sees your phone number.',
     endDate: 'Available until',
     endTime: 'Closing time',
     endHint: 'If nobody takes it by then, you can move straight on to a sticker.',

@@ -67,6 +67,7 @@ export const orders = {
     feesChanged: '담은 뒤에 수수료가 바뀌었어요',
     tooManyLines: '한 번에 {{limit}}가지까지 신청할 수 있어요.',
     needsAddress: '배출할 주소를 먼저 추가해 주세요.',
+    needsAddressBook: '주소를 불러오면 계속할 수 있어요.',
     needsItem: '버릴 품목을 담아 주세요.',
     needsRemoval: '수수료표에 없는 품목을 먼저 빼 주세요.',
     noAddressTitle: '어디에서 버리시나요?',

@@ -67,7 +67,7 @@ export function NewClothesPickupScreen(): ReactNode {
     >
       {steps.index === 0 && (
         <>
-          <QueryBoundary query={settingsQuery}>
+          <QueryBoundary query={settingsQuery} isInline>
             {({ clothesRatePerKg }) => (
               <StatusPanel
                 icon="tshirt-crew-outline"

@@ -61,7 +61,9 @@ export function PendingRequests({ postId }: { postId: string }): ReactNode {
 
   return (
     <Section title={t('share.post.requests')}>
-      <QueryBoundary query={query}>{renderRequests}</QueryBoundary>
+      <QueryBoundary query={query} isInline>
+        {renderRequests}
+      </QueryBoundary>
       {query.hasNextPage && (
         <Button
           label={t('common.loadMore')}

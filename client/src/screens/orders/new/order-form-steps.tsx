@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, Screen, StepIndicator, SummaryRow } from '../../../components/ui';
-import { useAddress } from '../../../hooks/use-addresses';
+import { useAddress, useAddresses } from '../../../hooks/use-addresses';
 import { useFormSteps } from '../../../hooks/use-form-steps';
 import { useFeeItems } from '../../../hooks/use-orders';
 import type { PaymentFlow } from '../../../hooks/use-payment';
@@ -30,6 +30,7 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
   const { form, clearDraft, prefill } = useOrderDraft();
   const steps = useFormSteps(form, STEP_FIELDS);
   const [addressId, draftLines] = useWatch({ control: form.control, name: ['addressId', 'items'] });
+  const { data: addresses } = useAddresses();
   const address = useAddress(addressId);
   const feeQuery = useFeeItems(address?.districtCode);
   const cart = priceCart(feeQuery.data ? draftLines : [], feeQuery.data ?? []);
@@ -39,7 +40,7 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
 
   function findDisabledReason(): string | undefined {
     if (!address) {
-      return t('orders.form.needsAddress');
+      return t(addresses ? 'orders.form.needsAddress' : 'orders.form.needsAddressBook');
     }
     if (cart.unavailableLines.length > 0) {
       return t('orders.form.needsRemoval');
