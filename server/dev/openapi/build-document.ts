@@ -1,8 +1,7 @@
 import { errorResponseSchema } from '@holgabun/contracts/errors';
 import { z } from 'zod';
+import { JsonSchemaConverter } from './json-schemas.ts';
 import { listRoutes, type RouteDescription } from './list-routes.ts';
-
-type JsonSchema = z.core.JSONSchema.JSONSchema;
 
 const SECURITY_BY_ACCESS_LEVEL = {
   public: [],
@@ -15,35 +14,16 @@ const FILE_BODY_SCHEMA = {
   properties: { file: { type: 'string', contentMediaType: 'application/octet-stream' } },
 };
 
-/** Drops the regular expressions and safe-integer bounds that only restate a format or a type. */
-function removeRedundantKeywords({ jsonSchema }: { jsonSchema: JsonSchema }): void {
-  if (jsonSchema.format) {
-    delete jsonSchema.pattern;
-  }
-  if (jsonSchema.minimum === Number.MIN_SAFE_INTEGER) {
-    delete jsonSchema.minimum;
-  }
-  if (jsonSchema.maximum === Number.MAX_SAFE_INTEGER) {
-    delete jsonSchema.maximum;
-  }
-}
-
-function toJsonSchema(schema: z.ZodType): JsonSchema {
-  const { $schema, ...jsonSchema } = z.toJSONSchema(schema, {
-    io: 'input',
-    override: removeRedundantKeywords,
-  });
-  return jsonSchema;
-}
+const converter = new JsonSchemaConverter();
 
 function buildParameters({ parameterSchemas, querySchema }: RouteDescription): object[] {
-  const { properties = {}, required = [] } = querySchema ? toJsonSchema(querySchema) : {};
+  const { properties = {}, required = [] } = querySchema ? converter.expandSchema(querySchema) : {};
   return [
     ...Object.entries(parameterSchemas).map(([name, schema]) => ({
       name,
       in: 'path',
       required: true,
-      schema: toJsonSchema(schema ?? z.string()),
+      schema: converter.convertSchema(schema ?? z.string()),
     })),
     ...Object.entries(properties).map(([name, schema]) => ({
       name,
@@ -57,7 +37,7 @@ function buildParameters({ parameterSchemas, querySchema }: RouteDescription): o
 function buildContent(body: z.ZodType | string): object {
   return typeof body === 'string'
     ? { [body]: {} }
-    : { 'application/json': { schema: toJsonSchema(body) } };
+    : { 'application/json': { schema: converter.convertSchema(body) } };
 }
 
 function buildRequestBody({ acceptsFile, bodySchema }: RouteDescription): object | undefined {
@@ -102,6 +82,7 @@ export function buildOpenApiDocument(): object {
     paths,
     components: {
       responses: { Error: { description: 'Error', content: buildContent(errorResponseSchema) } },
+      schemas: converter.components,
       securitySchemes: {
         bearerToken: { type: 'http', scheme: 'bearer' },
         operatorCookie: { type: 'apiKey', in: 'cookie', name: 'operator_session' },

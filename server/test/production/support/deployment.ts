@@ -6,6 +6,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import getPort from 'get-port';
 import { vi } from 'vitest';
+import rootPackage from '../../../../package.json';
 import { createDatabase, dropDatabase } from '../../../dev/databases.ts';
 import { ApiClient, getSuccessBody } from '../../support/api-client.ts';
 import { generateDatabaseUrl } from '../../support/databases.ts';
@@ -46,7 +47,7 @@ class Replica {
   }
 
   async start() {
-    this.process = spawn(process.execPath, ['--conditions=compiled', 'server/dist/main.js'], {
+    this.process = spawn('sh', ['-c', `exec ${rootPackage.scripts.start}`], {
       cwd: RELEASE_DIRECTORY,
       env: this.variables,
     });
