@@ -115,11 +115,13 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
 /** A payment that leaves the request unbooked is refunded. The list then mounts again, ready for a new one. */
 export function QuoteComparison({ request }: { request: CarryOutDetail }): ReactNode {
   const [paymentCount, setPaymentCount] = useState(0);
+  // The payment can settle before the request is refetched, and the selection is locked until then.
+  const canSelectQuote = request.chosenQuoteId === null && !request.hasPendingPayment;
   return (
     <QuoteList
       key={paymentCount}
       request={request}
-      hasReturnedPayment={paymentCount > 0 && request.chosenQuoteId === null}
+      hasReturnedPayment={paymentCount > 0 && canSelectQuote}
       onPaid={() => setPaymentCount(paymentCount + 1)}
     />
   );
