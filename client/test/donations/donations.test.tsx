@@ -88,6 +88,7 @@ it('opens a working link after the one on screen has expired', async () => {
   await waitFor(() => expect(openUrl).toHaveBeenCalled());
   const response = await fetch(String(openUrl.mock.lastCall?.[0]));
   expect(response.headers.get('content-type')).toBe('application/pdf');
+  expect(await response.text()).toMatch(/^%PDF/);
 });
 
 it('shows the total of each tax year', async () => {

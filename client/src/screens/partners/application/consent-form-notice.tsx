@@ -25,7 +25,7 @@ function ConsentForm({ companyName }: { companyName: string }): ReactNode {
 export function ConsentFormNotice(): ReactNode {
   const { t } = useTranslation();
   const companyQuery = useCompany();
-  const [isFormVisible, setIsFormVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
       <Notice
@@ -34,13 +34,13 @@ export function ConsentFormNotice(): ReactNode {
         message={t('partners.documents.consentForm.summary')}
         action={{
           label: t('partners.documents.consentForm.open'),
-          onPress: () => setIsFormVisible(true),
+          onPress: () => setIsSheetVisible(true),
         }}
       />
       <Sheet
-        isVisible={isFormVisible}
+        isVisible={isSheetVisible}
         title={t('partners.documents.consentForm.title')}
-        onClose={() => setIsFormVisible(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         <QueryBoundary query={companyQuery}>
           {(company) => <ConsentForm companyName={company.name} />}
