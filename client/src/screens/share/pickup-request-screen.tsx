@@ -49,7 +49,6 @@ function PickupAddress({ address }: { address: AddressSnapshot }): ReactNode {
 }
 
 function RequestContent({ request }: { request: PickupRequestDetail }): ReactNode {
-  const { t } = useTranslation();
   const isPicker = useCurrentUser().id === request.pickerId;
   const { post, status } = request;
   const secondaryProps = { request, variant: 'outline', size: 'small' } as const;
