@@ -44,6 +44,8 @@ export async function createApplication(
   await application.register(fastifyMultipart);
   registerJsonBodyParser(adapter.getInstance());
   registerRequestHooks(adapter.getInstance(), config, clock);
+  // A flush ends with fsync, which fails on a pipe after the lines are written.
+  adapter.getInstance().addHook('onClose', (_instance, done) => logger.flush(() => done()));
   application.useGlobalPipes(new SchemaValidationPipe());
   application.useGlobalFilters(new ErrorFilter());
   return application;

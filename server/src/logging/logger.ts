@@ -1,5 +1,8 @@
 import type { LoggerService } from '@nestjs/common';
-import { type LevelWithSilent, type Logger, pino } from 'pino';
+import pino, { type LevelWithSilent, type Logger } from 'pino';
+
+// One write for many lines. A process that is killed with SIGKILL loses the last 100 ms of them.
+const DESTINATION_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 100 };
 
 /** Database errors carry their query parameters, so only these fields of an error are logged. */
 function serializeError(error: unknown): object {
@@ -10,7 +13,10 @@ function serializeError(error: unknown): object {
 }
 
 export function createLogger(level: LevelWithSilent): Logger {
-  return pino({ level, serializers: { err: serializeError } });
+  return pino(
+    { level, serializers: { err: serializeError } },
+    pino.destination(DESTINATION_OPTIONS),
+  );
 }
 
 /** Sends the output of Nest's `Logger` to pino, so that every line is JSON. */

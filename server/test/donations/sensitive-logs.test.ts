@@ -1,3 +1,4 @@
+import pino from 'pino';
 import { expect, it, vi } from 'vitest';
 import { createDonor, createReceiptedDonation } from '../support/donations.ts';
 import { addBankAccount, createCollectedSale } from '../support/sales.ts';
@@ -6,7 +7,8 @@ import { createTestContext, startReplica } from '../support/test-context.ts';
 const testContext = createTestContext();
 
 it('logs no tax ID, account number, legal name or receipt signature', async () => {
-  const writeSpy = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
+  const writeSpy = vi.fn();
+  vi.spyOn(pino, 'destination').mockReturnValue({ write: writeSpy });
   const replica = await startReplica(testContext, { logLevel: 'trace' });
 
   const donor = await createDonor(replica);
