@@ -8,7 +8,9 @@ export const OPEN_PICKUP_SQL = `status = 'booked' AND "partnerId" IS NULL`;
 @Index('clothes_pickups_by_user', ['userId', 'createdAt', 'id'])
 @Index('clothes_pickups_by_partner', ['partnerId'])
 @Index('clothes_pickups_open', ['createdAt', 'id'], { where: OPEN_PICKUP_SQL })
-@Index('clothes_pickups_open_by_district', ['districtCode'], { where: OPEN_PICKUP_SQL })
+@Index('clothes_pickups_open_by_district', ['districtCode', 'createdAt', 'id'], {
+  where: OPEN_PICKUP_SQL,
+})
 @Index('clothes_pickups_open_by_date', ['isUnclaimedNoticeSent', 'pickupDate'], {
   where: OPEN_PICKUP_SQL,
 })

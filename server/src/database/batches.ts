@@ -1,6 +1,7 @@
 import type { DataSource, EntityManager } from 'typeorm';
 
-const BATCH_SIZE = 500;
+// Requests wait while the event loop handles a batch's rows.
+const BATCH_SIZE = 200;
 
 /**
  * Calls `processBatch`, each time in a new transaction, until it returns a row count below

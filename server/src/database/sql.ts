@@ -46,11 +46,9 @@ export async function queryRows<Row>(
     }
     // TypeORM cannot name a statement, so this one goes to the driver's connection.
     const client: PoolClient = await queryRunner.connect();
-    const result = await client
-      .query({ name: sql.name, text: sql.text, values: parameters })
-      .catch((error: Error) => {
-        throw new QueryFailedError(sql.text, parameters, error);
-      });
+    const result = await client.query(sql, parameters).catch((error: Error) => {
+      throw new QueryFailedError(sql.text, parameters, error);
+    });
     return result.rows;
   } finally {
     if (!manager.queryRunner) {

@@ -24,19 +24,28 @@ function getSearchFields(place: Place): SearchFields {
   return { names, aliases, keywords };
 }
 
-function isInRegion(place: Place, { districts }: RegionMatch): boolean {
-  return districts.includes(getDistrict(place.districtCode));
+function filterByRegion(places: Place[], { districts }: RegionMatch): Place[] {
+  const districtCodes = new Set(districts.map((district) => district.code));
+  return places.filter((place) => districtCodes.has(place.districtCode));
 }
 
 /** The bundled address table, in memory. */
 export class BundledPlaceIndex {
   private readonly places = loadBundledPlaces();
   private readonly searchIndex = new SearchIndex(this.places, getSearchFields);
+  private readonly placesByDistrictCode = new Map<string, Place[]>();
+
+  constructor() {
+    for (const place of this.places) {
+      const districtPlaces = this.placesByDistrictCode.get(place.districtCode) ?? [];
+      this.placesByDistrictCode.set(place.districtCode, [...districtPlaces, place]);
+    }
+  }
 
   /** Returns the places that match `text`, best first. */
   findPlaces(text: string, region: RegionMatch): Place[] {
     const places = this.searchIndex.findItems(toLegalNeighborhoodName(text));
-    return places.filter((place) => isInRegion(place, region));
+    return filterByRegion(places, region);
   }
 
   /** Returns the roads whose whole name is `name`, in Korean or English. */
@@ -49,7 +58,9 @@ export class BundledPlaceIndex {
   }
 
   listPlaces(kind: Place['kind'], region: RegionMatch): Place[] {
-    return this.places.filter((place) => place.kind === kind && isInRegion(place, region));
+    return region.districts
+      .flatMap(({ code }) => this.placesByDistrictCode.get(code) ?? [])
+      .filter((place) => place.kind === kind);
   }
 
   /** Lists the public buildings and then the neighbourhoods of a region, or of the ward that it names. */

@@ -57,12 +57,15 @@ export class JobBoardService {
     const districtCodes = listCoveredDistricts(partner.regions)
       .map((district) => district.code)
       .filter((code) => !districtCode || code === districtCode);
+    if (districtCodes.length === 0) {
+      return { items: [], nextCursor: null };
+    }
     const cursorValues = cursor
       ? decodeCursor(cursor, boardCursorSchema)
       : [true, 'infinity', MAX_UUID];
     const selectSqls = this.sources.getSources(kinds).map(
       (source) => `${buildJobSelectSql(source.kind, source.openJobsSql)}
-        WHERE "districtCode" = ANY(:districtCodes) AND "userId" <> :userId
+        WHERE "districtCode" IN (:...districtCodes) AND "userId" <> :userId
           AND (CAST(:isSameDay AS boolean) IS NULL OR "isSameDay" = :isSameDay)
           AND (NOT :excludeOffered OR ${HAS_NO_OFFER_SQL})
           AND ("isSameDay", "createdAt", id) < (:...cursorValues)`,

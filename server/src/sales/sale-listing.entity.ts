@@ -13,7 +13,7 @@ const BIDDING_ROWS = { where: `status = 'bidding'` };
 @Index('sale_listings_by_user', ['userId', 'createdAt', 'id'])
 @Index('sale_listings_by_partner', ['partnerId'])
 @Index('sale_listings_open', ['createdAt', 'id'], BIDDING_ROWS)
-@Index('sale_listings_open_by_district', ['districtCode'], BIDDING_ROWS)
+@Index('sale_listings_open_by_district', ['districtCode', 'createdAt', 'id'], BIDDING_ROWS)
 @Index('sale_listings_due', ['nextDeadlineAt'], BIDDING_ROWS)
 @Index('sale_listings_collected', ['collectedAt'], { where: '"collectedAt" IS NOT NULL' })
 @Index('sale_listings_sold_by_category', ['category', 'collectedAt'], {

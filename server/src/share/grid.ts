@@ -5,6 +5,7 @@ const METERS_PER_LAT_DEGREE = 111_195;
 const LAT_STEP_DEGREES = 0.0027;
 const LNG_STEP_DEGREES = 0.0034;
 const COLUMNS_PER_ROW = 100_000;
+const CELL_ID_RANGE = 2 ** 31;
 const COORDINATE_DECIMALS = 5;
 
 export function getCellId({ lat, lng }: GeoPoint): number {
@@ -47,15 +48,16 @@ export function listCellIdsByDistance(origin: GeoPoint, radiusMeters: number): n
     radiusMeters / (LNG_STEP_DEGREES * getMetersPerLngDegree(origin.lat)),
   );
 
-  const cells = [];
+  // A key holds the distance in centimetres and then the id, so the sort needs no comparator.
+  const sortKeys: number[] = [];
   for (let rowOffset = -maxRowOffset; rowOffset <= maxRowOffset; rowOffset += 1) {
     for (let columnOffset = -maxColumnOffset; columnOffset <= maxColumnOffset; columnOffset += 1) {
       const id = originCellId + rowOffset * COLUMNS_PER_ROW + columnOffset;
-      cells.push({ id, distanceMeters: getCellDistanceMeters(origin, id) });
+      const distanceMeters = getCellDistanceMeters(origin, id);
+      if (distanceMeters <= radiusMeters) {
+        sortKeys.push(Math.round(distanceMeters * 100) * CELL_ID_RANGE + id);
+      }
     }
   }
-  return cells
-    .filter((cell) => cell.distanceMeters <= radiusMeters)
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
-    .map((cell) => cell.id);
+  return [...new Float64Array(sortKeys).sort()].map((sortKey) => sortKey & (CELL_ID_RANGE - 1));
 }

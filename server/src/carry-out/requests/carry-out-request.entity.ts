@@ -10,7 +10,11 @@ const WHILE_ACCEPTING_QUOTES = { where: `status IN ('open', 'quoted')` };
 @Index('carry_out_requests_by_status', ['status', 'createdAt', 'id'])
 @Index('carry_out_requests_newest', ['createdAt', 'id'])
 @Index('carry_out_requests_board', ['sameDay', 'createdAt', 'id'], WHILE_ACCEPTING_QUOTES)
-@Index('carry_out_requests_open_by_district', ['districtCode'], WHILE_ACCEPTING_QUOTES)
+@Index(
+  'carry_out_requests_open_by_district',
+  ['districtCode', 'sameDay', 'createdAt', 'id'],
+  WHILE_ACCEPTING_QUOTES,
+)
 @Index('carry_out_requests_by_expiry', ['expiresAt'], WHILE_ACCEPTING_QUOTES)
 @Index('carry_out_requests_done_by_district', ['districtCode', 'completedAt'], {
   where: `status = 'done'`,

@@ -38,7 +38,7 @@ export class CreateCarryOut1799280000011 implements MigrationInterface {
       CREATE INDEX carry_out_requests_newest ON carry_out_requests ("createdAt", id);
       CREATE INDEX carry_out_requests_board ON carry_out_requests ("sameDay", "createdAt", id)
         WHERE status IN ('open', 'quoted');
-      CREATE INDEX carry_out_requests_open_by_district ON carry_out_requests ("districtCode")
+      CREATE INDEX carry_out_requests_open_by_district ON carry_out_requests ("districtCode", "sameDay", "createdAt", id)
         WHERE status IN ('open', 'quoted');
       CREATE INDEX carry_out_requests_done_by_district
         ON carry_out_requests ("districtCode", "completedAt") WHERE status = 'done';

@@ -38,7 +38,7 @@ export class CreateSales1799280000012 implements MigrationInterface {
       CREATE INDEX sale_listings_by_user ON sale_listings ("userId", "createdAt", id);
       CREATE INDEX sale_listings_by_partner ON sale_listings ("partnerId");
       CREATE INDEX sale_listings_open ON sale_listings ("createdAt", id) WHERE status = 'bidding';
-      CREATE INDEX sale_listings_open_by_district ON sale_listings ("districtCode")
+      CREATE INDEX sale_listings_open_by_district ON sale_listings ("districtCode", "createdAt", id)
         WHERE status = 'bidding';
       CREATE INDEX sale_listings_due ON sale_listings ("nextDeadlineAt") WHERE status = 'bidding';
       CREATE INDEX sale_listings_collected ON sale_listings ("collectedAt")
@@ -79,7 +79,7 @@ export class CreateSales1799280000012 implements MigrationInterface {
       CREATE INDEX clothes_pickups_by_partner ON clothes_pickups ("partnerId");
       CREATE INDEX clothes_pickups_open ON clothes_pickups ("createdAt", id)
         WHERE status = 'booked' AND "partnerId" IS NULL;
-      CREATE INDEX clothes_pickups_open_by_district ON clothes_pickups ("districtCode")
+      CREATE INDEX clothes_pickups_open_by_district ON clothes_pickups ("districtCode", "createdAt", id)
         WHERE status = 'booked' AND "partnerId" IS NULL;
       CREATE INDEX clothes_pickups_open_by_date ON clothes_pickups ("isUnclaimedNoticeSent", "pickupDate")
         WHERE status = 'booked' AND "partnerId" IS NULL;
