@@ -1,5 +1,6 @@
 import { addDuration, DAY_MS } from '@holgabun/contracts/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../clock/clock.ts';
 import { generateToken, hashToken } from '../crypto/tokens.ts';
@@ -12,6 +13,12 @@ const SESSION_LIFETIME_MS = 365 * DAY_MS;
 
 @Injectable()
 export class SessionsService implements OnModuleInit, PersonalDataProvider {
+  // Requests that arrive in one turn of the event loop share a statement. No result is kept.
+  private readonly userIdLoader = new DataLoader(
+    (tokenHashes: readonly string[]) => this.findUserIds(tokenHashes),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -35,13 +42,8 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
   }
 
   /** Reads the database on every call, so that a revoked token fails at once on every replica. */
-  async findUserId(token: string): Promise<string | null> {
-    const [session] = await queryRows<Pick<SessionEntity, 'userId'>>(
-      this.dataSource.manager,
-      prepareStatement('SELECT "userId" FROM sessions WHERE "tokenHash" = $1 AND "expiresAt" > $2'),
-      [hashToken(token), this.clock.now()],
-    );
-    return session?.userId ?? null;
+  findUserId(token: string): Promise<string | null> {
+    return this.userIdLoader.load(hashToken(token));
   }
 
   async deleteSession(token: string): Promise<void> {
@@ -59,6 +61,20 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
     const sessions = await manager.findBy(SessionEntity, { userId });
     return { sessions: sessions.map(({ expiresAt }) => ({ expiresAt })) };
+  }
+
+  private async findUserIds(tokenHashes: readonly string[]): Promise<(string | null)[]> {
+    const sessions = await queryRows<Pick<SessionEntity, 'tokenHash' | 'userId'>>(
+      this.dataSource.manager,
+      prepareStatement(
+        'SELECT "tokenHash", "userId" FROM sessions WHERE "tokenHash" = ANY($1) AND "expiresAt" > $2',
+      ),
+      [tokenHashes, this.clock.now()],
+    );
+    const userIdsByTokenHash = new Map(
+      sessions.map(({ tokenHash, userId }) => [tokenHash, userId]),
+    );
+    return tokenHashes.map((tokenHash) => userIdsByTokenHash.get(tokenHash) ?? null);
   }
 
   private async deleteExpiredSessions(): Promise<void> {

@@ -53,3 +53,20 @@ it('stores only the hash of a token', async () => {
 
   expect(JSON.stringify(sessions)).not.toContain(resident.token);
 });
+
+it('authenticates each of several concurrent requests by its own token', async () => {
+  const users = await Promise.all(
+    ['김하늘', '이도윤', '박서연'].map((displayName) =>
+      createResident(testContext, { displayName }),
+    ),
+  );
+  await users[1].apiClient.post('/auth/sign-out');
+
+  const responses = await Promise.all(users.map((user) => user.apiClient.get('/me')));
+
+  expect(responses.map(({ body }) => body.displayName ?? body.code)).toEqual([
+    '김하늘',
+    'UNAUTHENTICATED',
+    '박서연',
+  ]);
+});
