@@ -68,7 +68,7 @@ it('posts an expired item again with its text and photo', async () => {
 
   await pressControl('다시 나눔하기');
   await pressControl('나눔 올리기');
-  await screen.findByText('받고 싶은 이웃');
+  await screen.findByText('신청한 이웃');
 
   const { items } = await owner.api.get('/share-posts/mine');
   expect(items[0]).toMatchObject({ status: 'open', title: '3인용 소파', photoIds: [photo.id] });

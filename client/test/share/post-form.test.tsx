@@ -25,7 +25,7 @@ async function openPostForm() {
 
 async function submitPost(owner: TestAccount) {
   await pressControl('나눔 올리기');
-  await screen.findByText('받고 싶은 이웃');
+  await screen.findByText('신청한 이웃');
   const { items } = await owner.api.get('/share-posts/mine');
   return items[0];
 }
