@@ -46,28 +46,35 @@ it('confirms a slow payment once it settles', async () => {
   expect(await screen.findByText('배출 신청이 끝났어요')).toBeOnTheScreen();
 });
 
-it('opens the gateway’s checkout page in the system browser', async () => {
-  const resident = await createResident();
-  const order = await createUnpaidOrder(resident);
-  await setPaymentOutcomes({ paymentOutcome: 'slow' });
-  await renderApp({ account: resident, url: `/orders/${order.id}` });
-  // The fake gateway has no checkout page.
-  const interceptorId = apiClient.interceptors.response.use((response) => {
-    if (response.config.url === '/payments') {
-      response.data.checkoutUrl = 'https://gateway.example/checkout';
-      apiClient.interceptors.response.eject(interceptorId);
-    }
-    return response;
+describe('with a checkout page, which the fake gateway lacks', () => {
+  let interceptorId;
+
+  beforeEach(() => {
+    interceptorId = apiClient.interceptors.response.use((response) => {
+      if (response.config.url.startsWith('/payments')) {
+        response.data.checkoutUrl = 'https://gateway.example/checkout';
+      }
+      return response;
+    });
   });
 
-  await pressControl('7,000원 결제하기');
+  afterEach(() => apiClient.interceptors.response.eject(interceptorId));
 
-  await screen.findByText('결제창 다시 열기');
-  expect(openAuthSessionAsync).toHaveBeenCalledWith(
-    'https://gateway.example/checkout',
-    'holgabun://payment-return',
-    expect.anything(),
-  );
+  it('opens the gateway’s checkout page in the system browser', async () => {
+    const resident = await createResident();
+    const order = await createUnpaidOrder(resident);
+    await setPaymentOutcomes({ paymentOutcome: 'slow' });
+    await renderApp({ account: resident, url: `/orders/${order.id}` });
+
+    await pressControl('7,000원 결제하기');
+
+    await screen.findByText('결제창 다시 열기');
+    expect(openAuthSessionAsync).toHaveBeenCalledWith(
+      'https://gateway.example/checkout',
+      'holgabun://payment-return',
+      expect.anything(),
+    );
+  });
 });
 
 it('opens no route for the gateway’s return link', () => {

@@ -86,7 +86,7 @@ export class ChargesService {
 
   private async applyCharge(
     manager: EntityManager,
-    { id, payableType, orderRef }: PaymentEntity,
+    { id, payableType, orderRef, checkoutUrl }: PaymentEntity,
     charge: Charge,
   ): Promise<PaymentEntity> {
     const payable = await this.payables.lockPayable(manager, payableType, orderRef);
@@ -99,7 +99,7 @@ export class ChargesService {
         id,
         charge.status,
         charge.providerRef,
-        charge.status === 'pending' ? charge.checkoutUrl : null,
+        charge.status === 'pending' ? (charge.checkoutUrl ?? checkoutUrl) : null,
       ],
     );
     if (!payment) {

@@ -179,3 +179,17 @@ it('pays the order once when a webhook arrives before the synchronous result', a
   expect(history.map((change) => change.status)).toEqual(['pending_payment', 'paid']);
   expect(gateway.listTransactions(order.id)).toEqual([CHARGE]);
 });
+
+it('keeps the checkout URL when a later status query omits it', async () => {
+  const pendingCharge = { status: 'pending', providerRef: 'reference' };
+  vi.spyOn(gateway, 'createCharge').mockResolvedValue({
+    ...pendingCharge,
+    checkoutUrl: 'https://gateway.example/checkout',
+  });
+  vi.spyOn(gateway, 'findCharge').mockResolvedValue(pendingCharge);
+  const payment = (await payOrder(resident, order)).body;
+
+  const response = await resident.apiClient.get(`/payments/${payment.id}`);
+
+  expect(response.body.checkoutUrl).toBe('https://gateway.example/checkout');
+});
