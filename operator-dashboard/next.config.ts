@@ -24,6 +24,8 @@ export default function createConfig(phase: string): NextConfig {
     ...SHARED_CONFIG,
     // Otherwise each API request would be redirected to a path with a trailing slash.
     skipTrailingSlashRedirect: true,
+    // The indicator would cover the end of the sidebar.
+    devIndicators: false,
     // The proxy's defaults would cut off a 20 MB import.
     experimental: {
       ...SHARED_CONFIG.experimental,
