@@ -15,6 +15,11 @@ export function isOrderExpired(order: OrderEntity, now: Date): boolean {
   return order.status === 'pending_payment' && order.createdAt <= getUnpaidCutoff(now);
 }
 
+/** `cutoffParameter` is the placeholder that holds `getUnpaidCutoff`, such as `$2`. */
+export function buildNotExpiredSql(cutoffParameter: string): string {
+  return `(status <> 'pending_payment' OR "createdAt" > ${cutoffParameter})`;
+}
+
 export function isDueForScheduling(order: OrderEntity, now: Date): boolean {
   return order.status === 'paid' && order.putOutDate <= getLatestScheduledDate(now);
 }
@@ -24,7 +29,7 @@ export function getCurrentOrderStatus(order: OrderEntity, now: Date): OrderStatu
 }
 
 /** The same deadlines for queries that filter on them. `getDeadlineParameters` binds both. */
-export const NOT_EXPIRED_SQL = `(status <> 'pending_payment' OR "createdAt" > :unpaidCutoff)`;
+export const NOT_EXPIRED_SQL = buildNotExpiredSql(':unpaidCutoff');
 export const DUE_FOR_SCHEDULING_SQL = `(status = 'paid' AND "putOutDate" <= :latestScheduledDate)`;
 
 export function getDeadlineParameters(now: Date): Record<string, unknown> {

@@ -10,7 +10,12 @@ import { InvalidStatusError, NotFoundError } from '../http/api-error.ts';
 import { PhotosService } from '../photos/photos.service.ts';
 import { buildDeadlineChange } from '../status-history/deadline-change.ts';
 import { StatusHistoryService } from '../status-history/status-history.service.ts';
-import { getUnpaidCutoff, isDueForScheduling, isOrderExpired } from './order-deadlines.ts';
+import {
+  buildNotExpiredSql,
+  getUnpaidCutoff,
+  isDueForScheduling,
+  isOrderExpired,
+} from './order-deadlines.ts';
 import { toOrder } from './order-responses.ts';
 import { OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
@@ -33,7 +38,7 @@ export class OrdersService {
     const rows = await queryRows<OrderEntity>(
       manager,
       prepareStatement(`SELECT ${buildColumnsSql(manager, OrderEntity)} FROM orders
-       WHERE "userId" = $1 AND (status <> 'pending_payment' OR "createdAt" > $2)
+       WHERE "userId" = $1 AND ${buildNotExpiredSql('$2')}
          AND ("createdAt", id) < ($3, $4)
        ORDER BY "createdAt" DESC, id DESC LIMIT $5`),
       [userId, getUnpaidCutoff(now), ...decodeNewestFirstCursor(cursor), limit + 1],
