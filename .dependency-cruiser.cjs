@@ -1,4 +1,4 @@
-/** The app's directories from top to bottom. A directory imports only its own layer and those below. */
+/** The app's directories from top to bottom. */
 const CLIENT_LAYERS = [
   'app',
   'screens',
@@ -9,11 +9,27 @@ const CLIENT_LAYERS = [
   'config|utils',
 ];
 
-const clientLayerRules = CLIENT_LAYERS.slice(1).map((layer, index) => ({
-  name: 'client-imports-point-down',
-  from: { path: `^client/src/(${layer})/` },
-  to: { path: `^client/src/(${CLIENT_LAYERS.slice(0, index + 1).join('|')})/` },
-}));
+/** The server's groups from top to bottom. */
+const SERVER_GROUPS = [
+  'commands',
+  'aggregation',
+  'services',
+  'partners',
+  'billing',
+  'catalog',
+  'messaging',
+  'identity',
+  'platform',
+];
+
+/** Forbids each of `layers` under `rootPath` to import a layer that precedes it. */
+function buildLayerRules(name, rootPath, layers) {
+  return layers.slice(1).map((layer, index) => ({
+    name,
+    from: { path: `^${rootPath}/(${layer})/` },
+    to: { path: `^${rootPath}/(${layers.slice(0, index + 1).join('|')})/` },
+  }));
+}
 
 const rules = [
   { name: 'no-cycles', from: {}, to: { circular: true } },
@@ -27,7 +43,8 @@ const rules = [
     from: { path: '^[^/]+/src/|^client/index' },
     to: { path: '(^|/)(dev|test|benchmark)/' },
   },
-  ...clientLayerRules,
+  ...buildLayerRules('client-imports-point-down', 'client/src', CLIENT_LAYERS),
+  ...buildLayerRules('server-imports-point-down', 'server/src', SERVER_GROUPS),
   {
     name: 'only-modules-import-controllers',
     from: { path: '^server/src/', pathNot: '\\.module\\.ts$' },
@@ -40,18 +57,13 @@ const rules = [
   },
   {
     name: 'modules-use-only-their-own-entities',
-    from: { path: '^server/src/([^/]+)/' },
+    from: { path: '^server/src/([^/]+/[^/]+)/' },
     to: { path: '\\.entity\\.ts$', pathNot: '^server/src/$1/', dependencyTypesNot: ['type-only'] },
   },
   {
-    name: 'payments-imports-nothing-payable',
-    from: { path: '^server/src/payments/' },
-    to: { path: '^server/src/(orders|carry-out)/' },
-  },
-  {
     name: 'no-domain-imports-account-deletion',
-    from: { path: '^server/src/[^/]+/', pathNot: '^server/src/account-deletion/' },
-    to: { path: '^server/src/account-deletion/' },
+    from: { path: '^server/src/[^/]+/', pathNot: '^server/src/aggregation/account-deletion/' },
+    to: { path: '^server/src/aggregation/account-deletion/' },
   },
 ];
 

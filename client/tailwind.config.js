@@ -1,4 +1,4 @@
-const { TAILWIND_THEME } = require('@holgabun/contracts/design-tokens');
+const { TAILWIND_THEME } = require('@holgabun/contracts/common/design-tokens');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {

@@ -1,5 +1,5 @@
 import { networkInterfaces } from 'node:os';
-import { formatPhone } from '@holgabun/contracts/phone';
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import { renderUnicodeCompact } from 'uqr';
 import { SAMPLE_OPERATOR, SAMPLE_USERS } from '../server/dev/sample-accounts.ts';
 

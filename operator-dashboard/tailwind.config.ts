@@ -3,7 +3,7 @@ import {
   LIGHT_COLORS,
   TAILWIND_THEME,
   toCssVariables,
-} from '@holgabun/contracts/design-tokens';
+} from '@holgabun/contracts/common/design-tokens';
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 

@@ -1,6 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { LIGHT_COLORS } from '@holgabun/contracts/design-tokens';
+import { LIGHT_COLORS } from '@holgabun/contracts/common/design-tokens';
 import sharp from 'sharp';
 import { LOGO_PATHS, LOGO_VIEW_BOX } from '../src/config/logo-shapes';
 

@@ -10,8 +10,8 @@ import {
   findSuccessorDistricts,
   getDistrict,
   PROVINCES,
-} from '../src/districts.ts';
-import type { Neighborhood } from '../src/geo.ts';
+} from '../src/addresses/districts.ts';
+import type { Neighborhood } from '../src/addresses/geo.ts';
 
 interface SourceProperties {
   CODE: string;

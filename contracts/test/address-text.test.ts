@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { formatBuildingNumber, parseRegion, parseStreetAddress } from '../src/address-text.ts';
-import { DISTRICTS, formatDistrictName } from '../src/districts.ts';
+import {
+  formatBuildingNumber,
+  parseRegion,
+  parseStreetAddress,
+} from '../src/addresses/address-text.ts';
+import { DISTRICTS, formatDistrictName } from '../src/addresses/districts.ts';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 

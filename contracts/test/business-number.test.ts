@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { businessNoSchema } from '../src/business-number.ts';
+import { businessNoSchema } from '../src/partners/business-number.ts';
 
 describe('businessNoSchema', () => {
   it.each([

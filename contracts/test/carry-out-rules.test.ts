@@ -5,8 +5,8 @@ import {
   findCarryOutDateErrorCode,
   getEarliestCarryOutDate,
   getUnquotedExpiry,
-} from '../src/carry-out-rules.ts';
-import { addCalendarDays } from '../src/seoul-time.ts';
+} from '../src/carry-out/carry-out-rules.ts';
+import { addCalendarDays } from '../src/common/seoul-time.ts';
 
 const instants = fc.date({
   min: new Date('2027-01-01'),

@@ -7,7 +7,7 @@ import {
   formatDistrictName,
   getDistrict,
   listProvinceSpellings,
-} from '../src/districts.ts';
+} from '../src/addresses/districts.ts';
 
 it('lists 230 districts with distinct codes', () => {
   expect(new Set(DISTRICTS.map((district) => district.code)).size).toBe(230);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { toFieldErrors } from '../src/errors.ts';
-import { createIntegerSchema, createTextSchema } from '../src/fields.ts';
+import { toFieldErrors } from '../src/common/errors.ts';
+import { createIntegerSchema, createTextSchema } from '../src/common/fields.ts';
 
 function getErrorCode(schema, value) {
   return toFieldErrors(schema.safeParse(value).error.issues)[''].code;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { getLatestScheduledDate, getSchedulingInstant } from '../src/order-rules.ts';
-import { getDistrictPrefix } from '../src/reservation-number.ts';
-import { addCalendarDays, getSeoulDate } from '../src/seoul-time.ts';
+import { getLatestScheduledDate, getSchedulingInstant } from '../src/orders/order-rules.ts';
+import { getDistrictPrefix } from '../src/orders/reservation-number.ts';
+import { addCalendarDays, getSeoulDate } from '../src/common/seoul-time.ts';
 
 const instantArbitrary = fc.date({
   min: new Date('2020-01-01'),

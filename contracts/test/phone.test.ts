@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { formatPhone, normalizePhone } from '../src/phone.ts';
+import { formatPhone, normalizePhone } from '../src/common/phone.ts';
 
 it.each([
   '010-1234-5678',

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getCurrentSaleStatus } from '../src/sale-rules.ts';
+import { getCurrentSaleStatus } from '../src/sales/sale-rules.ts';
 
 const closesAt = new Date('2027-01-09T01:00:00Z');
 

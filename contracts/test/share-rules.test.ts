@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { findAvailableUntilErrorCode } from '../src/share-rules.ts';
+import { findAvailableUntilErrorCode } from '../src/share/share-rules.ts';
 
 const FOURTEEN_DAYS_MS = 1_209_600_000;
 

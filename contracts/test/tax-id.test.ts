@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { taxIdSchema } from '../src/tax-id.ts';
+import { taxIdSchema } from '../src/identity/tax-id.ts';
 
 it.each([
   ['a citizen', '900101-1234567', '9001011234567'],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { calculateClothesPayout } from '../src/clothes-rules.ts';
-import { kilogramsSchema, parseGrams, toKilograms } from '../src/weight.ts';
+import { calculateClothesPayout } from '../src/clothes/clothes-rules.ts';
+import { kilogramsSchema, parseGrams, toKilograms } from '../src/common/weight.ts';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 2000 };
 const gramsArbitrary = fc.integer({ min: 1, max: 1_000_000 });

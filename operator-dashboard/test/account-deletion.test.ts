@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { formatPhone } from '@holgabun/contracts/phone';
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { createScheduledOrder } from './support/orders';

@@ -1,4 +1,4 @@
-import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { openPage, submitAction, waitForToast } from './support/page-actions';

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { test } from './support/fixtures';
 import { openPage, openRow, submitAction, waitForToast } from './support/page-actions';
 

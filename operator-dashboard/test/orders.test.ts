@@ -1,4 +1,4 @@
-import { formatReservationNo } from '@holgabun/contracts/reservation-number';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { createScheduledOrder, getOrderStatus } from './support/orders';

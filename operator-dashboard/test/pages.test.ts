@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { openPage, openRow, uploadCsv, waitUntilLoaded } from './support/page-actions';

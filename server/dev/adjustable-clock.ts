@@ -1,4 +1,4 @@
-import type { Clock } from '../src/clock/clock.ts';
+import type { Clock } from '../src/platform/clock.ts';
 
 export class AdjustableClock implements Clock {
   private offsetMs = 0;

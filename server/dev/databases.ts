@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { getErrorMessage } from '../src/logging/error-message.ts';
+import { getErrorMessage } from '../src/platform/logging/error-message.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/holgabun';
 const MISSING_DATABASE_CODE = '3D000';

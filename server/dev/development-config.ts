@@ -1,4 +1,4 @@
-import type { Config } from '../src/config/config.ts';
+import type { Config } from '../src/platform/config/config.ts';
 
 // High enough for a local load test. The SMS limits for a phone number are not configurable.
 const RAISED_REQUEST_LIMIT = 100_000_000;

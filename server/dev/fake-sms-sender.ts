@@ -1,4 +1,4 @@
-import type { SmsMessage, SmsSender } from '../src/sms/sms-sender.ts';
+import type { SmsMessage, SmsSender } from '../src/platform/providers/sms-sender.ts';
 
 const MAX_MESSAGES_PER_PHONE = 50;
 

@@ -1,7 +1,7 @@
 import { runCommand } from '../src/commands/run-command.ts';
 import { createApplication } from '../src/create-application.ts';
-import { migrateDatabase } from '../src/database/migrate.ts';
-import { JobsService } from '../src/jobs/jobs.service.ts';
+import { migrateDatabase } from '../src/platform/database/migrate.ts';
+import { JobsService } from '../src/platform/queue/jobs.service.ts';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databases.ts';
 import { registerDevRoutes } from './dev-routes.ts';
 import { createDevelopmentConfig } from './development-config.ts';

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { INestApplicationContext } from '@nestjs/common';
 import { runOnce } from 'graphile-worker';
 import { DataSource } from 'typeorm';
-import { JobsService } from '../src/jobs/jobs.service.ts';
+import { JobsService } from '../src/platform/queue/jobs.service.ts';
 
 const POLL_INTERVAL_MS = 10;
 

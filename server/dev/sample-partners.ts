@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { idSchema } from '@holgabun/contracts/fields';
-import { PARTNER_STATUSES } from '@holgabun/contracts/partner-rules';
-import { type Partner, partnerApplicationSchema } from '@holgabun/contracts/partners';
+import { idSchema } from '@holgabun/contracts/common/fields';
+import { PARTNER_STATUSES } from '@holgabun/contracts/partners/partner-rules';
+import { type Partner, partnerApplicationSchema } from '@holgabun/contracts/partners/partners';
 import type { INestApplicationContext } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
-import { Clock } from '../src/clock/clock.ts';
-import { lockAccountChanges } from '../src/database/account-changes-lock.ts';
-import { NotFoundError } from '../src/http/api-error.ts';
-import { toPartner } from '../src/partners/partner-responses.ts';
-import { PartnerStatusService } from '../src/partners/partner-status.service.ts';
-import { PartnerEntity } from '../src/partners/partner.entity.ts';
-import { SuspensionRegistry } from '../src/partners/suspension-registry.service.ts';
-import { UsersService } from '../src/users/users.service.ts';
+import { Clock } from '../src/platform/clock.ts';
+import { lockAccountChanges } from '../src/platform/database/account-changes-lock.ts';
+import { NotFoundError } from '../src/platform/http/api-error.ts';
+import { toPartner } from '../src/partners/accounts/partner-responses.ts';
+import { PartnerStatusService } from '../src/partners/accounts/partner-status.service.ts';
+import { PartnerEntity } from '../src/partners/accounts/partner.entity.ts';
+import { SuspensionRegistry } from '../src/partners/accounts/suspension-registry.service.ts';
+import { UsersService } from '../src/identity/users/users.service.ts';
 
 export const samplePartnerSchema = partnerApplicationSchema
   .pick({ kinds: true, regions: true })

@@ -1,12 +1,12 @@
-import type { Session } from '@holgabun/contracts/auth';
-import type { OnboardingRequest } from '@holgabun/contracts/users';
+import type { Session } from '@holgabun/contracts/identity/auth';
+import type { OnboardingRequest } from '@holgabun/contracts/identity/users';
 import type { INestApplicationContext } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
-import { AuthService } from '../src/auth/auth.service.ts';
-import { OperatorEntity } from '../src/operators/operator.entity.ts';
-import { OperatorSessionsService } from '../src/operators/operator-sessions.service.ts';
-import { OperatorsService } from '../src/operators/operators.service.ts';
-import { UsersService } from '../src/users/users.service.ts';
+import { AuthService } from '../src/identity/auth/auth.service.ts';
+import { OperatorEntity } from '../src/identity/operators/operator.entity.ts';
+import { OperatorSessionsService } from '../src/identity/operators/operator-sessions.service.ts';
+import { OperatorsService } from '../src/identity/operators/operators.service.ts';
+import { UsersService } from '../src/identity/users/users.service.ts';
 import { SAMPLE_OPERATOR } from './sample-accounts.ts';
 
 export interface UserProfile extends Omit<OnboardingRequest, 'hasAcceptedTerms'> {

@@ -1,4 +1,4 @@
-import type { SmsMessage } from '../src/sms/sms-sender.ts';
+import type { SmsMessage } from '../src/platform/providers/sms-sender.ts';
 import { FakePaymentGateway } from '../test/support/fake-payment-gateway.ts';
 import { AdjustableClock } from './adjustable-clock.ts';
 import { FakeSmsSender } from './fake-sms-sender.ts';

@@ -1,15 +1,15 @@
 import { type DynamicModule, Module, type Provider } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
-import { Clock } from './clock/clock.ts';
-import { Config } from './config/config.ts';
-import { EncryptionService } from './crypto/encryption.service.ts';
-import { KeyRotationService } from './crypto/key-rotation.service.ts';
-import { UrlSigner } from './crypto/url-signer.service.ts';
-import { createTypeOrmOptions } from './database/database-options.ts';
-import { JobsService } from './jobs/jobs.service.ts';
-import { MediaStorage } from './media/media-storage.service.ts';
-import { PaymentGateway } from './payments/payment-gateway.ts';
-import { SmsSender } from './sms/sms-sender.ts';
+import { Clock } from './platform/clock.ts';
+import { Config } from './platform/config/config.ts';
+import { EncryptionService } from './platform/crypto/encryption.service.ts';
+import { KeyRotationService } from './platform/crypto/key-rotation.service.ts';
+import { UrlSigner } from './platform/crypto/url-signer.service.ts';
+import { createTypeOrmOptions } from './platform/database/database-options.ts';
+import { JobsService } from './platform/queue/jobs.service.ts';
+import { MediaStorage } from './platform/media/media-storage.service.ts';
+import { PaymentGateway } from './billing/payments/payment-gateway.ts';
+import { SmsSender } from './platform/providers/sms-sender.ts';
 
 export interface ApplicationDependencies {
   config: Config;

@@ -7,11 +7,11 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 import { AppModule } from './app.module.ts';
 import type { ApplicationDependencies } from './core.module.ts';
-import { ErrorFilter, MAX_JSON_BODY_BYTES, sendError } from './http/error.filter.ts';
-import { registerJsonBodyParser } from './http/json-body.ts';
-import { registerRequestHooks } from './http/request-hooks.ts';
-import { SchemaValidationPipe } from './http/validation.ts';
-import { createLogger, NestLoggerAdapter } from './logging/logger.ts';
+import { ErrorFilter, MAX_JSON_BODY_BYTES, sendError } from './platform/http/error.filter.ts';
+import { registerJsonBodyParser } from './platform/http/json-body.ts';
+import { registerRequestHooks } from './platform/http/request-hooks.ts';
+import { SchemaValidationPipe } from './platform/http/validation.ts';
+import { createLogger, NestLoggerAdapter } from './platform/logging/logger.ts';
 
 /** Builds the application. Production, development and tests differ only in `dependencies`. */
 export async function createApplication(

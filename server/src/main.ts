@@ -1,10 +1,10 @@
 import { runCommand } from './commands/run-command.ts';
-import { parseEnvironment, serverEnvironmentSchema } from './config/environment.ts';
+import { parseEnvironment, serverEnvironmentSchema } from './platform/config/environment.ts';
 import { createApplication } from './create-application.ts';
-import { migrateDatabase } from './database/migrate.ts';
-import { GeoSearchService } from './geo/geo-search.service.ts';
-import { JobsService } from './jobs/jobs.service.ts';
-import { startMetricsServer } from './metrics/metrics-server.ts';
+import { migrateDatabase } from './platform/database/migrate.ts';
+import { GeoSearchService } from './catalog/geo/geo-search.service.ts';
+import { JobsService } from './platform/queue/jobs.service.ts';
+import { startMetricsServer } from './aggregation/monitoring/metrics-server.ts';
 import { createProductionDependencies } from './production-dependencies.ts';
 
 runCommand(async () => {

@@ -1,9 +1,9 @@
-import { SystemClock } from './clock/clock.ts';
-import { type ServerEnvironment, toConfig } from './config/environment.ts';
+import { SystemClock } from './platform/clock.ts';
+import { type ServerEnvironment, toConfig } from './platform/config/environment.ts';
 import type { ApplicationDependencies } from './core.module.ts';
-import { ProviderClient } from './http/provider-client.ts';
-import { HttpPaymentGateway } from './payments/http-payment-gateway.ts';
-import { HttpSmsSender } from './sms/http-sms-sender.ts';
+import { ProviderClient } from './platform/providers/provider-client.ts';
+import { HttpPaymentGateway } from './billing/payments/http-payment-gateway.ts';
+import { HttpSmsSender } from './platform/providers/http-sms-sender.ts';
 
 export function createProductionDependencies(
   environment: ServerEnvironment,

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { Session } from '@holgabun/contracts/auth';
+import type { Session } from '@holgabun/contracts/identity/auth';
 import { SAMPLE_USERS, type SampleUserName } from '../../../server/dev/sample-accounts.ts';
 
 export { SAMPLE_USERS, type SampleUserName };

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { Session } from '@holgabun/contracts/auth';
+import type { Session } from '@holgabun/contracts/identity/auth';
 import type { Browser, Page } from '@playwright/test';
 import { createInstance } from 'i18next';
 import {

@@ -1,4 +1,4 @@
-import { getDistrict } from '@holgabun/contracts/districts';
+import { getDistrict } from '@holgabun/contracts/addresses/districts';
 import { point, type Point } from 'leaflet';
 import RBush, { type BBox } from 'rbush';
 import type { MapAppearance } from '../../src/screens/addresses/map-messages';

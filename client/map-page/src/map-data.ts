@@ -1,4 +1,4 @@
-import type { Neighborhood } from '@holgabun/contracts/geo';
+import type { Neighborhood } from '@holgabun/contracts/addresses/geo';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { bounds, CRS, type LatLngLiteral, latLng, type Point } from 'leaflet';

@@ -1,5 +1,5 @@
-import { getDistrict } from '@holgabun/contracts/districts';
-import type { GeoPoint } from '@holgabun/contracts/geo';
+import { getDistrict } from '@holgabun/contracts/addresses/districts';
+import type { GeoPoint } from '@holgabun/contracts/addresses/geo';
 import { control, type Control, map as createMap, type MapOptions } from 'leaflet';
 import type { MapAppearance, MapPin } from '../../src/screens/addresses/map-messages';
 import { BoundaryLayer } from './boundary-layer';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { DARK_COLORS, LIGHT_COLORS } from '@holgabun/contracts/design-tokens';
+import { DARK_COLORS, LIGHT_COLORS } from '@holgabun/contracts/common/design-tokens';
 import { expect, type Page, test } from '@playwright/test';
 import type { MapAppearance, MapCommand, MapEvent } from '../../src/screens/addresses/map-messages';
 import { buildMapPage, MAP_PAGE_PATH } from '../build-map-page';

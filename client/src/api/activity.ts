@@ -1,5 +1,5 @@
-import type { ActivityItem, ActivityQuery } from '@holgabun/contracts/activity';
-import type { Page } from '@holgabun/contracts/pagination';
+import type { ActivityItem, ActivityQuery } from '@holgabun/contracts/aggregation/activity';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson } from './client';
 
 export function listActivity(query: Partial<ActivityQuery>): Promise<Page<ActivityItem>> {

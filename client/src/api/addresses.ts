@@ -2,9 +2,9 @@ import type {
   Address,
   CreateAddressRequest,
   UpdateAddressRequest,
-} from '@holgabun/contracts/addresses';
-import type { GeoSearchResult } from '@holgabun/contracts/geo';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/addresses/addresses';
+import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getJson, patchJson, postJson } from './client';
 
 export async function listAddresses(): Promise<Address[]> {

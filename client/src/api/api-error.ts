@@ -1,9 +1,9 @@
-import type { ErrorCode } from '@holgabun/contracts/error-codes';
+import type { ErrorCode } from '@holgabun/contracts/common/error-codes';
 import {
   errorResponseSchema,
   type FieldErrors,
   type MessageParams,
-} from '@holgabun/contracts/errors';
+} from '@holgabun/contracts/common/errors';
 import { AxiosError } from 'axios';
 import { getErrorCodeText } from '../localization/messages';
 

@@ -1,4 +1,9 @@
-import type { CodeDelivery, CodeRequest, Session, VerifyRequest } from '@holgabun/contracts/auth';
+import type {
+  CodeDelivery,
+  CodeRequest,
+  Session,
+  VerifyRequest,
+} from '@holgabun/contracts/identity/auth';
 import { postJson } from './client';
 
 export function requestCode(request: CodeRequest): Promise<CodeDelivery> {

@@ -1,17 +1,17 @@
 import type {
   CarryOut,
   CarryOutDetail,
-  CarryOutJob,
+  CarryOutAssignment,
   CreateCarryOutRequest,
-} from '@holgabun/contracts/carry-out';
+} from '@holgabun/contracts/carry-out/carry-out';
 import type {
   Claim,
   DisputeRequest,
   PriceClaimRequest,
-} from '@holgabun/contracts/carry-out-claims';
-import type { Page } from '@holgabun/contracts/pagination';
-import type { CreateQuoteRequest, Quote, QuoteTerms } from '@holgabun/contracts/quotes';
-import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+} from '@holgabun/contracts/carry-out/carry-out-claims';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import type { CreateQuoteRequest, Quote, QuoteTerms } from '@holgabun/contracts/carry-out/quotes';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
 import { deleteJson, getJson, postJson, putJson } from './client';
 
 export function createCarryOut(request: CreateCarryOutRequest): Promise<CarryOut> {
@@ -66,18 +66,18 @@ export function withdrawQuote(id: string): Promise<unknown> {
   return deleteJson(`/quotes/${id}`);
 }
 
-export function getCarryOutJob(id: string): Promise<CarryOutJob> {
+export function getCarryOutAssignment(id: string): Promise<CarryOutAssignment> {
   return getJson(`/partner/carry-out/${id}`);
 }
 
-export function startJob(id: string): Promise<CarryOutJob> {
+export function startAssignment(id: string): Promise<CarryOutAssignment> {
   return postJson(`/partner/carry-out/${id}/start`);
 }
 
-export function completeJob(id: string, photoIds: string[]): Promise<CarryOutJob> {
+export function completeAssignment(id: string, photoIds: string[]): Promise<CarryOutAssignment> {
   return postJson(`/partner/carry-out/${id}/complete`, { photoIds });
 }
 
-export function cancelJob(id: string, reason: string): Promise<CarryOutJob> {
+export function cancelAssignment(id: string, reason: string): Promise<CarryOutAssignment> {
   return postJson(`/partner/carry-out/${id}/cancel`, { reason });
 }

@@ -1,5 +1,9 @@
-import type { ChatMessage, ChatThread, SendMessageRequest } from '@holgabun/contracts/chat';
-import type { Page } from '@holgabun/contracts/pagination';
+import type {
+  ChatMessage,
+  ChatThread,
+  SendMessageRequest,
+} from '@holgabun/contracts/messaging/chat';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './client';
 
 const MESSAGE_PAGE_SIZE = 40;

@@ -1,11 +1,11 @@
 import type {
-  ClothesJob,
+  ClothesAssignment,
   ClothesPickupDetail,
   CreateClothesPickupRequest,
   ReschedulePickupRequest,
   WeighClothesRequest,
-} from '@holgabun/contracts/clothes';
-import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+} from '@holgabun/contracts/clothes/clothes';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
 import { getJson, postJson } from './client';
 
 export function createClothesPickup(
@@ -33,18 +33,18 @@ export function reviewClothesPickup(id: string, request: CreateReviewRequest): P
   return postJson(`/clothes-pickups/${id}/review`, request);
 }
 
-export function getClothesJob(id: string): Promise<ClothesJob> {
+export function getClothesAssignment(id: string): Promise<ClothesAssignment> {
   return getJson(`/partner/clothes-pickups/${id}`);
 }
 
-export function claimClothesJob(id: string): Promise<ClothesJob> {
+export function claimClothesAssignment(id: string): Promise<ClothesAssignment> {
   return postJson(`/clothes-pickups/${id}/claim`);
 }
 
-export function weighClothes(id: string, request: WeighClothesRequest): Promise<ClothesJob> {
+export function weighClothes(id: string, request: WeighClothesRequest): Promise<ClothesAssignment> {
   return postJson(`/clothes-pickups/${id}/weigh`, request);
 }
 
-export function releaseClothesJob(id: string, reason: string): Promise<ClothesJob> {
+export function releaseClothesAssignment(id: string, reason: string): Promise<ClothesAssignment> {
   return postJson(`/clothes-pickups/${id}/release`, { reason });
 }

@@ -1,4 +1,4 @@
-import type { Company } from '@holgabun/contracts/company';
+import type { Company } from '@holgabun/contracts/common/company';
 import { getJson } from './client';
 
 export function getCompany(): Promise<Company> {

@@ -1,7 +1,7 @@
 import type {
   ConstructionReportDetail,
   CreateConstructionReportRequest,
-} from '@holgabun/contracts/construction';
+} from '@holgabun/contracts/construction/construction';
 import { getJson, postJson } from './client';
 
 export function createConstructionReport(

@@ -2,13 +2,13 @@ import type {
   DictionaryEntry,
   DictionaryEntryDetail,
   DictionarySearchResult,
-} from '@holgabun/contracts/dictionary';
+} from '@holgabun/contracts/catalog/dictionary';
 import type {
   CreateSuggestionRequest,
   Suggestion,
-} from '@holgabun/contracts/dictionary-suggestions';
-import type { DisposalOptions } from '@holgabun/contracts/disposal-options';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/catalog/dictionary-suggestions';
+import type { DisposalOptions } from '@holgabun/contracts/catalog/disposal-options';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './client';
 
 export function searchEntries(q: string, cursor?: string): Promise<Page<DictionarySearchResult>> {

@@ -4,8 +4,8 @@ import type {
   DonationDetail,
   DonationYearTotal,
   ReceiptLink,
-} from '@holgabun/contracts/donations';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/donations/donations';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './client';
 
 export function createDonation(request: CreateDonationRequest): Promise<DonationDetail> {

@@ -1,4 +1,4 @@
-import type { HomeSummary } from '@holgabun/contracts/home';
+import type { HomeSummary } from '@holgabun/contracts/aggregation/home';
 import { getJson } from './client';
 
 export function getHomeSummary(): Promise<HomeSummary> {

@@ -2,8 +2,8 @@ import type {
   BlockedUser,
   ContentReport,
   CreateContentReportRequest,
-} from '@holgabun/contracts/moderation';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/aggregation/moderation';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getJson, postJson } from './client';
 
 export function createContentReport(request: CreateContentReportRequest): Promise<ContentReport> {

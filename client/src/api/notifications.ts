@@ -1,5 +1,5 @@
-import type { Notification } from '@holgabun/contracts/notifications';
-import type { Page } from '@holgabun/contracts/pagination';
+import type { Notification } from '@holgabun/contracts/messaging/notifications';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './client';
 
 export function listNotifications(cursor?: string): Promise<Page<Notification>> {

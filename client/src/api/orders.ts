@@ -1,12 +1,12 @@
-import type { ActivityItem } from '@holgabun/contracts/activity';
-import type { FeeItem } from '@holgabun/contracts/fees';
+import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
+import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import type {
   CreateOrderRequest,
   Order,
   OrderDetail,
   RescheduleOrderRequest,
-} from '@holgabun/contracts/orders';
-import { MAX_PAGE_SIZE, type Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/orders/orders';
+import { MAX_PAGE_SIZE, type Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getJson, postJson } from './client';
 
 export async function listFeeItems(districtCode: string): Promise<FeeItem[]> {

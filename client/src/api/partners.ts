@@ -1,13 +1,13 @@
-import type { CodeDelivery } from '@holgabun/contracts/auth';
+import type { CodeDelivery } from '@holgabun/contracts/identity/auth';
 import type {
   Earning,
   EarningTotals,
   Job,
   JobBoardQuery,
-  OwnJobState,
-} from '@holgabun/contracts/job-board';
-import type { Page } from '@holgabun/contracts/pagination';
-import type { PartnerDocumentType } from '@holgabun/contracts/partner-rules';
+  AssignmentState,
+} from '@holgabun/contracts/partners/job-board';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import type { PartnerDocumentType } from '@holgabun/contracts/partners/partner-rules';
 import type {
   Partner,
   PartnerAccount,
@@ -15,8 +15,8 @@ import type {
   PartnerCoverage,
   PartnerDocument,
   PartnerProfile,
-} from '@holgabun/contracts/partners';
-import type { Review } from '@holgabun/contracts/reviews';
+} from '@holgabun/contracts/partners/partners';
+import type { Review } from '@holgabun/contracts/partners/reviews';
 import { getJson, postForm, postJson, putJson } from './client';
 
 export type JobFilters = Omit<JobBoardQuery, 'cursor' | 'limit'>;
@@ -56,7 +56,7 @@ export function listOpenJobs(filters: JobFilters, cursor?: string): Promise<Page
   return getJson('/partner/job-board', { ...filters, cursor });
 }
 
-export function listOwnJobs(state: OwnJobState, cursor?: string): Promise<Page<Job>> {
+export function listAssignments(state: AssignmentState, cursor?: string): Promise<Page<Job>> {
   return getJson('/partner/jobs', { state, cursor });
 }
 

@@ -1,4 +1,4 @@
-import type { CreatePaymentRequest, Payment } from '@holgabun/contracts/payments';
+import type { CreatePaymentRequest, Payment } from '@holgabun/contracts/billing/payments';
 import { randomUUID } from 'expo-crypto';
 import { getJson, postJson } from './client';
 

@@ -1,6 +1,6 @@
-import type { BankAccount } from '@holgabun/contracts/bank-account';
-import type { Payout, PayoutAccount } from '@holgabun/contracts/payouts';
-import type { User } from '@holgabun/contracts/users';
+import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
+import type { Payout, PayoutAccount } from '@holgabun/contracts/billing/payouts';
+import type { User } from '@holgabun/contracts/identity/users';
 import { deleteJson, getJson, postJson, putJson } from './client';
 
 export function saveBankAccount(bankAccount: BankAccount): Promise<User> {

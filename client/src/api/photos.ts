@@ -1,4 +1,4 @@
-import type { Photo } from '@holgabun/contracts/photos';
+import type { Photo } from '@holgabun/contracts/common/photos';
 import type { DeviceServices } from '../services/device/device-services';
 import type { LocalPhoto } from '../store/draft-photos';
 import { useUploadProgress } from '../store/upload-progress';

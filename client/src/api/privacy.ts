@@ -1,5 +1,8 @@
-import type { DeletionSummary, PersonalDataExport } from '@holgabun/contracts/account-deletion';
-import type { User } from '@holgabun/contracts/users';
+import type {
+  DeletionSummary,
+  PersonalDataExport,
+} from '@holgabun/contracts/aggregation/account-deletion';
+import type { User } from '@holgabun/contracts/identity/users';
 import { deleteJson, getJson } from './client';
 
 export function getDeletionSummary(): Promise<DeletionSummary> {

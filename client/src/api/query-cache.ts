@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS, MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, type Query, QueryClient } from '@tanstack/react-query';
 import {

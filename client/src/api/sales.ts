@@ -1,13 +1,13 @@
-import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
 import type {
   Bid,
   CreateSaleListingRequest,
   PlaceBidRequest,
   ProposePriceRequest,
-  SaleJob,
+  SaleAssignment,
   SaleListingDetail,
   ScheduleCollectionRequest,
-} from '@holgabun/contracts/sales';
+} from '@holgabun/contracts/sales/sales';
 import { deleteJson, getJson, postJson } from './client';
 
 export type PriceDecision = 'approve' | 'decline';
@@ -40,7 +40,7 @@ export function reviewSale(id: string, request: CreateReviewRequest): Promise<Re
   return postJson(`/sale-listings/${id}/review`, request);
 }
 
-export function getSaleJob(id: string): Promise<SaleJob> {
+export function getSaleAssignment(id: string): Promise<SaleAssignment> {
   return getJson(`/partner/sale-listings/${id}`);
 }
 
@@ -55,18 +55,18 @@ export function withdrawBid(id: string): Promise<void> {
 export function scheduleCollection(
   id: string,
   request: ScheduleCollectionRequest,
-): Promise<SaleJob> {
+): Promise<SaleAssignment> {
   return postJson(`/partner/sale-listings/${id}/schedule`, request);
 }
 
-export function proposePrice(id: string, request: ProposePriceRequest): Promise<SaleJob> {
+export function proposePrice(id: string, request: ProposePriceRequest): Promise<SaleAssignment> {
   return postJson(`/partner/sale-listings/${id}/propose-price`, request);
 }
 
-export function collectSaleItem(id: string): Promise<SaleJob> {
+export function collectSaleItem(id: string): Promise<SaleAssignment> {
   return postJson(`/partner/sale-listings/${id}/collect`);
 }
 
-export function releaseSaleJob(id: string, reason: string): Promise<SaleJob> {
+export function releaseSaleAssignment(id: string, reason: string): Promise<SaleAssignment> {
   return postJson(`/partner/sale-listings/${id}/release`, { reason });
 }

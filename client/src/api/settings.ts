@@ -1,4 +1,4 @@
-import type { ServiceSettings } from '@holgabun/contracts/settings';
+import type { ServiceSettings } from '@holgabun/contracts/common/settings';
 import { getJson } from './client';
 
 export function getServiceSettings(): Promise<ServiceSettings> {

@@ -1,9 +1,9 @@
-import type { Page } from '@holgabun/contracts/pagination';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import type {
   CreatePickupRequest,
   PickupRequest,
   PickupRequestDetail,
-} from '@holgabun/contracts/pickup-requests';
+} from '@holgabun/contracts/share/pickup-requests';
 import type {
   CreateSharePostRequest,
   FeedPost,
@@ -11,7 +11,7 @@ import type {
   SharePost,
   SharePostDetail,
   UpdateSharePostRequest,
-} from '@holgabun/contracts/share-posts';
+} from '@holgabun/contracts/share/share-posts';
 import { deleteJson, getJson, patchJson, postJson } from './client';
 
 export type FeedFilter = Pick<FeedQuery, 'lat' | 'lng' | 'radius' | 'q'>;

@@ -1,4 +1,8 @@
-import type { OnboardingRequest, UpdateUserRequest, User } from '@holgabun/contracts/users';
+import type {
+  OnboardingRequest,
+  UpdateUserRequest,
+  User,
+} from '@holgabun/contracts/identity/users';
 import { patchJson, postJson } from './client';
 
 export function updateCurrentUser(request: UpdateUserRequest): Promise<User> {

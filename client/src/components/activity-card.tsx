@@ -1,6 +1,6 @@
-import type { ActivityItem } from '@holgabun/contracts/activity';
-import type { ActivityRecordType } from '@holgabun/contracts/records';
-import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
+import type { ActivityRecordType } from '@holgabun/contracts/common/records';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';

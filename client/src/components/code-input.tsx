@@ -1,4 +1,4 @@
-import { OTP_LENGTH } from '@holgabun/contracts/auth';
+import { OTP_LENGTH } from '@holgabun/contracts/identity/auth';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Platform, TextInput, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { MAX_REASON_LENGTH, reasonRequestSchema } from '@holgabun/contracts/fields';
+import { MAX_REASON_LENGTH, reasonRequestSchema } from '@holgabun/contracts/common/fields';
 import { type ReactNode, useState } from 'react';
 import { useZodForm } from '../hooks/use-zod-form';
 import { FormSheet } from './form-sheet';

@@ -1,4 +1,4 @@
-import type { OnboardingRequest } from '@holgabun/contracts/users';
+import type { OnboardingRequest } from '@holgabun/contracts/identity/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceCards } from './ui';

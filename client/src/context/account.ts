@@ -1,4 +1,4 @@
-import type { Session } from '@holgabun/contracts/auth';
+import type { Session } from '@holgabun/contracts/identity/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { setApiSession } from '../api/client';

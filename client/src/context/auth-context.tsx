@@ -1,5 +1,5 @@
-import type { Session } from '@holgabun/contracts/auth';
-import type { User } from '@holgabun/contracts/users';
+import type { Session } from '@holgabun/contracts/identity/auth';
+import type { User } from '@holgabun/contracts/identity/users';
 import { QueryClientProvider } from '@tanstack/react-query';
 import {
   createContext,

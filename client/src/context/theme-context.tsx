@@ -3,7 +3,7 @@ import {
   DARK_COLORS,
   LIGHT_COLORS,
   toCssVariables,
-} from '@holgabun/contracts/design-tokens';
+} from '@holgabun/contracts/common/design-tokens';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorScheme as nativeColorScheme, vars } from 'nativewind';
 import { createContext, type PropsWithChildren, type ReactNode, use, useEffect } from 'react';

@@ -1,4 +1,4 @@
-import type { ActivityItem, ActivityQuery } from '@holgabun/contracts/activity';
+import type { ActivityItem, ActivityQuery } from '@holgabun/contracts/aggregation/activity';
 import { listActivity } from '../api/activity';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 

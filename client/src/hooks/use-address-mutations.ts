@@ -2,7 +2,7 @@ import type {
   Address,
   CreateAddressRequest,
   UpdateAddressRequest,
-} from '@holgabun/contracts/addresses';
+} from '@holgabun/contracts/addresses/addresses';
 import { useTranslation } from 'react-i18next';
 import { createAddress, deleteAddress, updateAddress } from '../api/addresses';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';

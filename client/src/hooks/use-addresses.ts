@@ -1,5 +1,5 @@
-import type { Address } from '@holgabun/contracts/addresses';
-import type { GeoSearchResult } from '@holgabun/contracts/geo';
+import type { Address } from '@holgabun/contracts/addresses/addresses';
+import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { listAddresses, searchAddresses } from '../api/addresses';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';

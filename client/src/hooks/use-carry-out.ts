@@ -2,15 +2,15 @@ import type {
   CarryOut,
   CarryOutDetail,
   CreateCarryOutRequest,
-} from '@holgabun/contracts/carry-out';
+} from '@holgabun/contracts/carry-out/carry-out';
 import type {
   Claim,
   DisputeRequest,
   PriceClaimRequest,
-} from '@holgabun/contracts/carry-out-claims';
-import type { Quote } from '@holgabun/contracts/quotes';
-import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
-import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+} from '@holgabun/contracts/carry-out/carry-out-claims';
+import type { Quote } from '@holgabun/contracts/carry-out/quotes';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {

@@ -1,5 +1,5 @@
-import type { ChatMessage } from '@holgabun/contracts/chat';
-import type { Page } from '@holgabun/contracts/pagination';
+import type { ChatMessage } from '@holgabun/contracts/messaging/chat';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import {
   type InfiniteData,
   useMutation,

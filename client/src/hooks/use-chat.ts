@@ -1,4 +1,4 @@
-import type { ChatMessage, ChatThread } from '@holgabun/contracts/chat';
+import type { ChatMessage, ChatThread } from '@holgabun/contracts/messaging/chat';
 import { focusManager, type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';

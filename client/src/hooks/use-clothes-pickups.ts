@@ -2,8 +2,8 @@ import type {
   ClothesPickupDetail,
   CreateClothesPickupRequest,
   ReschedulePickupRequest,
-} from '@holgabun/contracts/clothes';
-import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
+} from '@holgabun/contracts/clothes/clothes';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {

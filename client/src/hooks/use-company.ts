@@ -1,5 +1,5 @@
-import type { Company } from '@holgabun/contracts/company';
-import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import type { Company } from '@holgabun/contracts/common/company';
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getCompany } from '../api/company';
 

@@ -1,7 +1,7 @@
 import type {
   ConstructionReportDetail,
   CreateConstructionReportRequest,
-} from '@holgabun/contracts/construction';
+} from '@holgabun/contracts/construction/construction';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { createConstructionReport, getConstructionReport } from '../api/construction';

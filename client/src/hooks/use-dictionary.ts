@@ -1,15 +1,15 @@
-import type { Address } from '@holgabun/contracts/addresses';
+import type { Address } from '@holgabun/contracts/addresses/addresses';
 import type {
   DictionaryEntry,
   DictionaryEntryDetail,
   DictionarySearchResult,
-} from '@holgabun/contracts/dictionary';
+} from '@holgabun/contracts/catalog/dictionary';
 import type {
   CreateSuggestionRequest,
   Suggestion,
-} from '@holgabun/contracts/dictionary-suggestions';
-import type { DisposalOptions } from '@holgabun/contracts/disposal-options';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/catalog/dictionary-suggestions';
+import type { DisposalOptions } from '@holgabun/contracts/catalog/disposal-options';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   createSuggestion,

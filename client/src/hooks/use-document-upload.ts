@@ -1,5 +1,5 @@
-import type { PartnerDocumentType } from '@holgabun/contracts/partner-rules';
-import type { PartnerDocument } from '@holgabun/contracts/partners';
+import type { PartnerDocumentType } from '@holgabun/contracts/partners/partner-rules';
+import type { PartnerDocument } from '@holgabun/contracts/partners/partners';
 import { uploadPartnerDocument } from '../api/partners';
 import { useDeviceServices } from '../context/device-services-context';
 import type { LocalFile } from '../services/device/file-part';

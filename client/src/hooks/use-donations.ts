@@ -4,7 +4,7 @@ import type {
   DonationDetail,
   DonationYearTotal,
   ReceiptLink,
-} from '@holgabun/contracts/donations';
+} from '@holgabun/contracts/donations/donations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { HomeSummary } from '@holgabun/contracts/home';
+import type { HomeSummary } from '@holgabun/contracts/aggregation/home';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getHomeSummary } from '../api/home';
 

@@ -2,7 +2,7 @@ import type {
   BlockedUser,
   ContentReport,
   CreateContentReportRequest,
-} from '@holgabun/contracts/moderation';
+} from '@holgabun/contracts/aggregation/moderation';
 import { useTranslation } from 'react-i18next';
 import { blockUser, createContentReport, listBlockedUsers, unblockUser } from '../api/moderation';
 import { goBack } from '../utils/navigation';

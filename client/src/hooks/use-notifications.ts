@@ -1,4 +1,4 @@
-import type { Notification } from '@holgabun/contracts/notifications';
+import type { Notification } from '@holgabun/contracts/messaging/notifications';
 import {
   listNotifications,
   markAllNotificationsRead,

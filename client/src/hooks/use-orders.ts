@@ -1,10 +1,10 @@
-import type { FeeItem } from '@holgabun/contracts/fees';
+import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import type {
   CreateOrderRequest,
   Order,
   OrderDetail,
   RescheduleOrderRequest,
-} from '@holgabun/contracts/orders';
+} from '@holgabun/contracts/orders/orders';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {

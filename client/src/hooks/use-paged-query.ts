@@ -1,4 +1,4 @@
-import type { Page } from '@holgabun/contracts/pagination';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import {
   type InfiniteData,
   type keepPreviousData,

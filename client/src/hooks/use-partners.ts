@@ -1,13 +1,18 @@
-import type { CodeDelivery } from '@holgabun/contracts/auth';
-import type { Earning, EarningTotals, Job, OwnJobState } from '@holgabun/contracts/job-board';
+import type { CodeDelivery } from '@holgabun/contracts/identity/auth';
+import type {
+  Earning,
+  EarningTotals,
+  Job,
+  AssignmentState,
+} from '@holgabun/contracts/partners/job-board';
 import type {
   Partner,
   PartnerAccount,
   PartnerApplication,
   PartnerCoverage,
   PartnerProfile,
-} from '@holgabun/contracts/partners';
-import type { Review } from '@holgabun/contracts/reviews';
+} from '@holgabun/contracts/partners/partners';
+import type { Review } from '@holgabun/contracts/partners/reviews';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,7 +22,7 @@ import {
   type JobFilters,
   listEarnings,
   listOpenJobs,
-  listOwnJobs,
+  listAssignments,
   listReviews,
   requestIdentityCode,
   submitApplication,
@@ -48,10 +53,10 @@ export function useOpenJobs(filters: JobFilters): PagedQuery<Job> {
   });
 }
 
-export function useOwnJobs(state: OwnJobState): PagedQuery<Job> {
+export function useAssignments(state: AssignmentState): PagedQuery<Job> {
   return usePagedQuery({
     queryKey: ['partner', 'jobs', state],
-    fetchPage: (cursor) => listOwnJobs(state, cursor),
+    fetchPage: (cursor) => listAssignments(state, cursor),
   });
 }
 

@@ -3,7 +3,7 @@ import {
   type PayableType,
   type Payment,
   PAYMENT_RETURN_URL,
-} from '@holgabun/contracts/payments';
+} from '@holgabun/contracts/billing/payments';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { useEffect, useEffectEvent } from 'react';

@@ -1,7 +1,7 @@
-import type { BankAccount } from '@holgabun/contracts/bank-account';
-import type { Payout, PayoutAccount } from '@holgabun/contracts/payouts';
-import { SECOND_MS } from '@holgabun/contracts/seoul-time';
-import type { User } from '@holgabun/contracts/users';
+import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
+import type { Payout, PayoutAccount } from '@holgabun/contracts/billing/payouts';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
+import type { User } from '@holgabun/contracts/identity/users';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {

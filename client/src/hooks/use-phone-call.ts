@@ -1,4 +1,4 @@
-import { formatPhone } from '@holgabun/contracts/phone';
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast } from '../services/feedback';

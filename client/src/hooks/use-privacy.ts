@@ -1,5 +1,5 @@
-import type { DeletionSummary } from '@holgabun/contracts/account-deletion';
-import type { User } from '@holgabun/contracts/users';
+import type { DeletionSummary } from '@holgabun/contracts/aggregation/account-deletion';
+import type { User } from '@holgabun/contracts/identity/users';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../api/api-error';

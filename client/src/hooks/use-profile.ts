@@ -1,4 +1,8 @@
-import type { OnboardingRequest, UpdateUserRequest, User } from '@holgabun/contracts/users';
+import type {
+  OnboardingRequest,
+  UpdateUserRequest,
+  User,
+} from '@holgabun/contracts/identity/users';
 import { completeOnboarding, updateCurrentUser } from '../api/users';
 import { useAuth } from '../context/auth-context';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';

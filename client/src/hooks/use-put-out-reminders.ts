@@ -1,6 +1,6 @@
-import type { ActivityItem } from '@holgabun/contracts/activity';
-import { DEFAULT_PAGE_SIZE } from '@holgabun/contracts/pagination';
-import { addCalendarDays, toSeoulInstant } from '@holgabun/contracts/seoul-time';
+import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
+import { DEFAULT_PAGE_SIZE } from '@holgabun/contracts/common/pagination';
+import { addCalendarDays, toSeoulInstant } from '@holgabun/contracts/common/seoul-time';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';

@@ -1,5 +1,5 @@
-import { idSchema } from '@holgabun/contracts/fields';
-import type { RecordType } from '@holgabun/contracts/records';
+import { idSchema } from '@holgabun/contracts/common/fields';
+import type { RecordType } from '@holgabun/contracts/common/records';
 import type { Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { invalidateRecords, refetchMatchingQueries } from '../api/query-cache';

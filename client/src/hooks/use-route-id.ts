@@ -1,4 +1,4 @@
-import { idSchema } from '@holgabun/contracts/fields';
+import { idSchema } from '@holgabun/contracts/common/fields';
 import { useLocalSearchParams } from 'expo-router';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';

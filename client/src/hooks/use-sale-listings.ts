@@ -1,7 +1,11 @@
-import type { CreateReviewRequest, Review } from '@holgabun/contracts/reviews';
-import { getCurrentSaleStatus } from '@holgabun/contracts/sale-rules';
-import type { Bid, CreateSaleListingRequest, SaleListingDetail } from '@holgabun/contracts/sales';
-import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
+import { getCurrentSaleStatus } from '@holgabun/contracts/sales/sale-rules';
+import type {
+  Bid,
+  CreateSaleListingRequest,
+  SaleListingDetail,
+} from '@holgabun/contracts/sales/sales';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {

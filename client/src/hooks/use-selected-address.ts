@@ -1,5 +1,5 @@
-import type { Address } from '@holgabun/contracts/addresses';
-import { idSchema } from '@holgabun/contracts/fields';
+import type { Address } from '@holgabun/contracts/addresses/addresses';
+import { idSchema } from '@holgabun/contracts/common/fields';
 import { useAddresses } from './use-addresses';
 import { useStoredValue } from './use-stored-value';
 

@@ -1,4 +1,4 @@
-import { getSeoulDate, SECOND_MS } from '@holgabun/contracts/seoul-time';
+import { getSeoulDate, SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { useEffect, useState } from 'react';
 import { getServerNow, useServerClock } from '../store/server-time';
 

@@ -1,4 +1,4 @@
-import type { ServiceSettings } from '@holgabun/contracts/settings';
+import type { ServiceSettings } from '@holgabun/contracts/common/settings';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getServiceSettings } from '../api/settings';
 

@@ -2,8 +2,8 @@ import type {
   CreatePickupRequest,
   PickupRequest,
   PickupRequestDetail,
-} from '@holgabun/contracts/pickup-requests';
-import type { FeedPost, SharePost, SharePostDetail } from '@holgabun/contracts/share-posts';
+} from '@holgabun/contracts/share/pickup-requests';
+import type { FeedPost, SharePost, SharePostDetail } from '@holgabun/contracts/share/share-posts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';

@@ -1,5 +1,10 @@
-import type { CodeDelivery, CodeRequest, Session, VerifyRequest } from '@holgabun/contracts/auth';
-import { addDuration, SECOND_MS } from '@holgabun/contracts/seoul-time';
+import type {
+  CodeDelivery,
+  CodeRequest,
+  Session,
+  VerifyRequest,
+} from '@holgabun/contracts/identity/auth';
+import { addDuration, SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { useMutation } from '@tanstack/react-query';
 import { requestCode, verifyCode } from '../api/auth';
 import { useAuth } from '../context/auth-context';

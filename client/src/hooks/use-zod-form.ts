@@ -1,4 +1,8 @@
-import { type FieldError, type MessageParams, toFieldErrors } from '@holgabun/contracts/errors';
+import {
+  type FieldError,
+  type MessageParams,
+  toFieldErrors,
+} from '@holgabun/contracts/common/errors';
 import { toNestErrors } from '@hookform/resolvers';
 import {
   type DefaultValues,

@@ -1,5 +1,9 @@
-import type { AddressSnapshot } from '@holgabun/contracts/address-snapshot';
-import { findDistrict, formatDistrictName, getDistrict } from '@holgabun/contracts/districts';
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
+import {
+  findDistrict,
+  formatDistrictName,
+  getDistrict,
+} from '@holgabun/contracts/addresses/districts';
 import { getLanguage } from './i18n';
 
 /** `강남구 역삼동` or `Gangnam-gu`. */

@@ -5,7 +5,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
-} from '@holgabun/contracts/seoul-time';
+} from '@holgabun/contracts/common/seoul-time';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';

@@ -1,8 +1,8 @@
-import type { ActivityItem } from '@holgabun/contracts/activity';
-import type { MessageParams } from '@holgabun/contracts/errors';
-import { calendarDateSchema, instantSchema } from '@holgabun/contracts/fields';
-import type { Notification } from '@holgabun/contracts/notifications';
-import type { RecordType } from '@holgabun/contracts/records';
+import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
+import type { MessageParams } from '@holgabun/contracts/common/errors';
+import { calendarDateSchema, instantSchema } from '@holgabun/contracts/common/fields';
+import type { Notification } from '@holgabun/contracts/messaging/notifications';
+import type { RecordType } from '@holgabun/contracts/common/records';
 import { formatDate, formatDateTime, formatMoney, formatNumber } from './formatters';
 import { getLanguage, i18n } from './i18n';
 import * as korean from './ko';

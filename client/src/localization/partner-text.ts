@@ -3,8 +3,8 @@ import {
   formatDistrictName,
   type Province,
   PROVINCES,
-} from '@holgabun/contracts/districts';
-import type { JobSummary } from '@holgabun/contracts/job-board';
+} from '@holgabun/contracts/addresses/districts';
+import type { JobSummary } from '@holgabun/contracts/partners/job-board';
 import { formatWeight } from './formatters';
 import { getLanguage, i18n } from './i18n';
 

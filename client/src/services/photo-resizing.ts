@@ -1,4 +1,4 @@
-import { PHOTO_LONG_EDGE_PX } from '@holgabun/contracts/photos';
+import { PHOTO_LONG_EDGE_PX } from '@holgabun/contracts/common/photos';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const JPEG_QUALITY = 0.8;

@@ -1,5 +1,5 @@
-import type { Session } from '@holgabun/contracts/auth';
-import { type User, userSchema } from '@holgabun/contracts/users';
+import type { Session } from '@holgabun/contracts/identity/auth';
+import { type User, userSchema } from '@holgabun/contracts/identity/users';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SESSION_TOKEN_KEY, SESSION_USER_KEY } from '../config/storage-keys';
 import type { SecureStore } from './device/secure-store';

@@ -1,4 +1,4 @@
-import type { RecordChange, ServerEvents } from '@holgabun/contracts/records';
+import type { RecordChange, ServerEvents } from '@holgabun/contracts/common/records';
 import { AppState, type AppStateStatus } from 'react-native';
 import { io, type Socket } from 'socket.io-client';
 import { getApiUrl } from '../config/api-url';

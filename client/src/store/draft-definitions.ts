@@ -1,12 +1,12 @@
 import {
   CONSTRUCTION_WASTE_TYPES,
   TRANSPORT_METHODS,
-} from '@holgabun/contracts/construction-rules';
-import { DONATION_KINDS } from '@holgabun/contracts/donation-rules';
-import { calendarDateSchema } from '@holgabun/contracts/fields';
-import { PARTNER_KINDS } from '@holgabun/contracts/partner-rules';
-import { SALE_CATEGORIES, SALE_CONDITIONS } from '@holgabun/contracts/sale-rules';
-import { updateUserRequestSchema } from '@holgabun/contracts/users';
+} from '@holgabun/contracts/construction/construction-rules';
+import { DONATION_KINDS } from '@holgabun/contracts/donations/donation-rules';
+import { calendarDateSchema } from '@holgabun/contracts/common/fields';
+import { PARTNER_KINDS } from '@holgabun/contracts/partners/partner-rules';
+import { SALE_CATEGORIES, SALE_CONDITIONS } from '@holgabun/contracts/sales/sale-rules';
+import { updateUserRequestSchema } from '@holgabun/contracts/identity/users';
 import { z } from 'zod';
 import { draftPhotosSchema } from './draft-photos';
 
@@ -63,7 +63,7 @@ export const QUOTE_DRAFT = {
   schema: z.object({ priceKrw: z.string(), note: z.string() }),
 };
 
-export const JOB_COMPLETION_DRAFT = {
+export const ASSIGNMENT_COMPLETION_DRAFT = {
   name: 'job_completion',
   schema: z.object({ photos: draftPhotosSchema }),
 };

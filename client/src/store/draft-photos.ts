@@ -1,5 +1,5 @@
-import { MAX_PHOTO_COUNT } from '@holgabun/contracts/fields';
-import { photoSchema } from '@holgabun/contracts/photos';
+import { MAX_PHOTO_COUNT } from '@holgabun/contracts/common/fields';
+import { photoSchema } from '@holgabun/contracts/common/photos';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { type Photo, photoSchema } from '@holgabun/contracts/photos';
+import { type Photo, photoSchema } from '@holgabun/contracts/common/photos';
 import { z } from 'zod';
 import { type AccountStore, readStoredValue, writeStoredValue } from './account-store';
 

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { create } from 'zustand';
 
 // A smaller difference is within the precision that a countdown shows.

@@ -1,4 +1,4 @@
-import type { RecordType } from '@holgabun/contracts/records';
+import type { RecordType } from '@holgabun/contracts/common/records';
 
 const RECORD_ROUTES: Record<RecordType, string> = {
   order: '/orders/[id]',

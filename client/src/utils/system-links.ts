@@ -1,4 +1,4 @@
-import { PAYMENT_RETURN_URL } from '@holgabun/contracts/payments';
+import { PAYMENT_RETURN_URL } from '@holgabun/contracts/billing/payments';
 
 /**
  * The payment return link only brings the app forward, where the paying screen polls. If the system

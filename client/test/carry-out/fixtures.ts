@@ -1,5 +1,5 @@
-import type { CarryOut } from '@holgabun/contracts/carry-out';
-import type { Quote } from '@holgabun/contracts/quotes';
+import type { CarryOut } from '@holgabun/contracts/carry-out/carry-out';
+import type { Quote } from '@holgabun/contracts/carry-out/quotes';
 import {
   createPartner,
   createResident,
@@ -11,7 +11,7 @@ import {
 
 /** A Wednesday morning in Seoul. Jobs are for the Friday after it. */
 export const START_INSTANT = '2030-05-01T10:00:00+09:00';
-export const JOB_DATE = '2030-05-03';
+export const ASSIGNMENT_DATE = '2030-05-03';
 
 export function createCarryOutPartner(overrides = {}) {
   return createPartner({
@@ -37,12 +37,12 @@ export async function createOpenRequest(items = '3인용 소파') {
     items,
     floor: 3,
     hasLift: false,
-    date: JOB_DATE,
+    date: ASSIGNMENT_DATE,
   });
   return { resident, request, partner: await createCarryOutPartner() };
 }
 
-export async function createBookedJob() {
+export async function createBookedAssignment() {
   const fixture = await createOpenRequest();
   const { resident, partner, request } = fixture;
   const quote = await sendQuote(partner, request, 50_000);
@@ -51,8 +51,8 @@ export async function createBookedJob() {
   return fixture;
 }
 
-export async function completeJob(partner: TestAccount, request: CarryOut) {
-  await moveClock(`${JOB_DATE}T10:00:00+09:00`);
+export async function completeAssignment(partner: TestAccount, request: CarryOut) {
+  await moveClock(`${ASSIGNMENT_DATE}T10:00:00+09:00`);
   const photo = await uploadPhoto(partner);
   await partner.api.post(`/partner/carry-out/${request.id}/start`);
   await partner.api.post(`/partner/carry-out/${request.id}/complete`, { photoIds: [photo.id] });

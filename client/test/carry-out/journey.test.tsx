@@ -13,7 +13,13 @@ import {
   type TestAccount,
   typeText,
 } from '../support';
-import { completeJob, createCarryOutPartner, JOB_DATE, sendQuote, START_INSTANT } from './fixtures';
+import {
+  completeAssignment,
+  createCarryOutPartner,
+  ASSIGNMENT_DATE,
+  sendQuote,
+  START_INSTANT,
+} from './fixtures';
 import { fillApplication, fillRequestUntilDate } from './form-steps';
 
 async function createApprovedPartner() {
@@ -38,7 +44,7 @@ async function createApprovedPartner() {
 async function postRequest(resident: TestAccount) {
   await switchAccount(resident, '/carry-out/new');
   await fillRequestUntilDate();
-  await pickDate('작업일', JOB_DATE);
+  await pickDate('작업일', ASSIGNMENT_DATE);
   await pressControl('무료로 견적 받기');
   await screen.findByText('견적을 기다리고 있어요');
   const { items } = await resident.api.get('/carry-out');
@@ -77,7 +83,7 @@ it("leads from a partner's application to a refunded lowest-price claim", async 
   await pressControl('한결운반 45,000원');
   await pressControl('45,000원 결제하기');
   await screen.findByText('예약이 확정됐어요');
-  await completeJob(partner, request);
+  await completeAssignment(partner, request);
   await screen.findByLabelText('사진 1 크게 보기');
   await submitReviewAndClaim();
 

@@ -11,10 +11,10 @@ import {
   typeText,
 } from '../support';
 import {
-  createBookedJob,
+  createBookedAssignment,
   createCarryOutPartner,
   createOpenRequest,
-  JOB_DATE,
+  ASSIGNMENT_DATE,
   sendQuote,
   START_INSTANT,
 } from './fixtures';
@@ -103,8 +103,8 @@ it('edits a quote', async () => {
 });
 
 it('starts a booked job and completes it with a photo', async () => {
-  const { partner } = await createBookedJob();
-  await moveClock(`${JOB_DATE}T10:00:00+09:00`);
+  const { partner } = await createBookedAssignment();
+  await moveClock(`${ASSIGNMENT_DATE}T10:00:00+09:00`);
   await renderApp({ account: partner, url: '/partner' });
   await pressControl('내 작업');
   await screen.findByText('오늘');

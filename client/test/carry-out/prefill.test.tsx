@@ -10,7 +10,7 @@ import {
   restartApp,
   typeText,
 } from '../support';
-import { JOB_DATE, START_INSTANT } from './fixtures';
+import { ASSIGNMENT_DATE, START_INSTANT } from './fixtures';
 import { fillRequestUntilDate } from './form-steps';
 
 it.each([
@@ -33,7 +33,7 @@ it('takes the floor of the latest request for the same address', async () => {
   await moveClock(START_INSTANT);
   await renderApp({ account: await createResident(JEJU_ADDRESS), url: '/carry-out/new' });
   await fillRequestUntilDate();
-  await pickDate('작업일', JOB_DATE);
+  await pickDate('작업일', ASSIGNMENT_DATE);
   await pressControl('무료로 견적 받기');
   await screen.findByText('견적을 기다리고 있어요');
   await restartApp('/carry-out/new');

@@ -14,8 +14,8 @@ import {
   typeText,
 } from '../support';
 import {
-  completeJob,
-  createBookedJob,
+  completeAssignment,
+  createBookedAssignment,
   createCarryOutPartner,
   createOpenRequest,
   sendQuote,
@@ -96,7 +96,7 @@ it('disables paying while offline', async () => {
 });
 
 it('links to the sticker that is already paid for the date of the booking', async () => {
-  const { resident, request } = await createBookedJob();
+  const { resident, request } = await createBookedAssignment();
   const feeItem = await findFeeItem(resident, '쇼파 3인용');
   const order = await resident.api.post('/orders', {
     addressId: request.addressId,
@@ -112,7 +112,7 @@ it('links to the sticker that is already paid for the date of the booking', asyn
 });
 
 it("opens the sticker form with the booking's address", async () => {
-  const { resident, request } = await createBookedJob();
+  const { resident, request } = await createBookedAssignment();
   await resident.api.post('/addresses', GANGNAM_ADDRESS);
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
 
@@ -123,7 +123,7 @@ it("opens the sticker form with the booking's address", async () => {
 });
 
 it('states the refund before a booking is cancelled', async () => {
-  const { resident, request } = await createBookedJob();
+  const { resident, request } = await createBookedAssignment();
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
 
   await pressControl('예약 취소');
@@ -134,7 +134,7 @@ it('states the refund before a booking is cancelled', async () => {
 });
 
 it('shows the refund of a cancelled booking', async () => {
-  const { resident, request } = await createBookedJob();
+  const { resident, request } = await createBookedAssignment();
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
 
   await pressControl('예약 취소');
@@ -145,8 +145,8 @@ it('shows the refund of a cancelled booking', async () => {
 });
 
 it('reports a problem with a completed job', async () => {
-  const { resident, partner, request } = await createBookedJob();
-  await completeJob(partner, request);
+  const { resident, partner, request } = await createBookedAssignment();
+  await completeAssignment(partner, request);
   await renderApp({ account: resident, url: `/carry-out/${request.id}` });
 
   await pressControl('문제가 있어요');

@@ -1,5 +1,5 @@
-import { APP_ERROR_CODES } from '@holgabun/contracts/error-codes';
-import { NOTIFICATION_TYPES } from '@holgabun/contracts/notifications';
+import { APP_ERROR_CODES } from '@holgabun/contracts/common/error-codes';
+import { NOTIFICATION_TYPES } from '@holgabun/contracts/messaging/notifications';
 import * as english from '../../src/localization/en';
 import * as korean from '../../src/localization/ko';
 

@@ -1,6 +1,6 @@
-import type { FeeItem } from '@holgabun/contracts/fees';
-import type { Order } from '@holgabun/contracts/orders';
-import type { Page } from '@holgabun/contracts/pagination';
+import type { FeeItem } from '@holgabun/contracts/catalog/fees';
+import type { Order } from '@holgabun/contracts/orders/orders';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import assert from 'node:assert';
 import { createOperatorApi, moveClock, type Resident, type TestAccount } from '../support';
 

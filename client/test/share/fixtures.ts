@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { BUSAN_ADDRESS, createResident, type Resident } from '../support';
 
 export function createNeighbor(displayName = '김하늘') {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
   device,

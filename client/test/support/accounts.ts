@@ -1,5 +1,5 @@
-import type { Address } from '@holgabun/contracts/addresses';
-import type { PartnerKind, PartnerStatus } from '@holgabun/contracts/partner-rules';
+import type { Address } from '@holgabun/contracts/addresses/addresses';
+import type { PartnerKind, PartnerStatus } from '@holgabun/contracts/partners/partner-rules';
 import { GANGNAM_ADDRESS } from './addresses';
 import { createUser, devApi, type TestAccount } from './api';
 

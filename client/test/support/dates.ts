@@ -1,4 +1,4 @@
-import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 
 export function getDateFromToday(dayOffset: number) {
   return addCalendarDays(getSeoulDate(new Date()), dayOffset);

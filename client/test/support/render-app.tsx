@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { Session } from '@holgabun/contracts/auth';
+import type { Session } from '@holgabun/contracts/identity/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, usePathname } from 'expo-router';

@@ -1,5 +1,5 @@
-import type { ErrorCode } from '@holgabun/contracts/error-codes';
-import { type ErrorResponse, errorResponseSchema } from '@holgabun/contracts/errors';
+import type { ErrorCode } from '@holgabun/contracts/common/error-codes';
+import { type ErrorResponse, errorResponseSchema } from '@holgabun/contracts/common/errors';
 import { isAxiosError } from 'axios';
 
 /** `response` is undefined when the request did not reach the API or timed out. */

@@ -1,12 +1,12 @@
-import type { ReasonRequest } from '@holgabun/contracts/fields';
+import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type {
   ApproveClaimRequest,
   OperatorCarryOut,
   OperatorCarryOutQuery,
   OperatorClaim,
   OperatorClaimQuery,
-} from '@holgabun/contracts/operator-carry-out';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/carry-out/operator-carry-out';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './http-client';
 
 export function listCarryOuts(query: OperatorCarryOutQuery): Promise<Page<OperatorCarryOut>> {

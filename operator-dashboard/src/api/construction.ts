@@ -1,9 +1,9 @@
 import type {
   OperatorConstructionReport,
   OperatorConstructionReportQuery,
-} from '@holgabun/contracts/construction';
-import type { ReasonRequest } from '@holgabun/contracts/fields';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/construction/construction';
+import type { ReasonRequest } from '@holgabun/contracts/common/fields';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './http-client';
 
 export function listConstructionReports(

@@ -1,5 +1,8 @@
-import type { DeletionRequest, DeletionRequestQuery } from '@holgabun/contracts/account-deletion';
-import type { Page } from '@holgabun/contracts/pagination';
+import type {
+  DeletionRequest,
+  DeletionRequestQuery,
+} from '@holgabun/contracts/aggregation/account-deletion';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson } from './http-client';
 
 export function listDeletionRequests(query: DeletionRequestQuery): Promise<Page<DeletionRequest>> {

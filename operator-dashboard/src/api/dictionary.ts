@@ -3,9 +3,12 @@ import type {
   OperatorEntry,
   OperatorEntryQuery,
   UpdateEntryRequest,
-} from '@holgabun/contracts/dictionary';
-import type { Suggestion, SuggestionQuery } from '@holgabun/contracts/dictionary-suggestions';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/catalog/dictionary';
+import type {
+  Suggestion,
+  SuggestionQuery,
+} from '@holgabun/contracts/catalog/dictionary-suggestions';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getJson, patchJson, postJson, postJsonOnce } from './http-client';
 
 export function listEntries(query: OperatorEntryQuery): Promise<Page<OperatorEntry>> {

@@ -4,9 +4,9 @@ import type {
   OperatorDonation,
   OperatorDonationDetail,
   OperatorDonationQuery,
-} from '@holgabun/contracts/donations';
-import type { ReasonRequest } from '@holgabun/contracts/fields';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/donations/donations';
+import type { ReasonRequest } from '@holgabun/contracts/common/fields';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getFile, getJson, postJson } from './http-client';
 
 export function listDonations(query: OperatorDonationQuery): Promise<Page<OperatorDonation>> {

@@ -1,5 +1,5 @@
-import type { ErrorCode } from '@holgabun/contracts/error-codes';
-import type { FieldError } from '@holgabun/contracts/errors';
+import type { ErrorCode } from '@holgabun/contracts/common/error-codes';
+import type { FieldError } from '@holgabun/contracts/common/errors';
 import type { TFunction } from 'i18next';
 import * as korean from '../localization/ko';
 import type { OperatorErrorCode } from '../localization/operator-error-code';

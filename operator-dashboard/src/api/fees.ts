@@ -3,8 +3,8 @@ import type {
   FeeRow,
   FeeTableSummary,
   UpdateFeeItemRequest,
-} from '@holgabun/contracts/fees';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/catalog/fees';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getFile, getJson, patchJson, postJsonOnce } from './http-client';
 
 export function listFeeTables(): Promise<Page<FeeTableSummary>> {

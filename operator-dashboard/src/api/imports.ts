@@ -1,9 +1,9 @@
 import type {
   CollectionImportPreview,
   CollectionImportResult,
-} from '@holgabun/contracts/collection-imports';
-import type { FeeImportPreview, FeeImportResult } from '@holgabun/contracts/fee-imports';
-import type { TableLayout } from '@holgabun/contracts/imports';
+} from '@holgabun/contracts/orders/collection-imports';
+import type { FeeImportPreview, FeeImportResult } from '@holgabun/contracts/catalog/fee-imports';
+import type { TableLayout } from '@holgabun/contracts/common/imports';
 import { FILE_TIMEOUT_MS, postJson } from './http-client';
 
 /** The server keeps nothing between the preview and the import, so both send the same request. */

@@ -1,9 +1,9 @@
-import type { ReasonRequest } from '@holgabun/contracts/fields';
+import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type {
   OperatorContentReport,
   OperatorContentReportQuery,
-} from '@holgabun/contracts/moderation';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/aggregation/moderation';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './http-client';
 
 export function listContentReports(

@@ -1,13 +1,13 @@
-import type { AuditEntry, AuditLogQuery } from '@holgabun/contracts/audit-log';
-import type { CodeDelivery } from '@holgabun/contracts/auth';
+import type { AuditEntry, AuditLogQuery } from '@holgabun/contracts/identity/audit-log';
+import type { CodeDelivery } from '@holgabun/contracts/identity/auth';
 import type {
   CreateOperatorRequest,
   Operator,
   OperatorCredentials,
   OperatorVerifyRequest,
   UpdateOperatorRequest,
-} from '@holgabun/contracts/operators';
-import type { Page, PageQuery } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/identity/operators';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { getJson, patchJson, postJson, postJsonOnce } from './http-client';
 
 export function requestSignInCode(credentials: OperatorCredentials): Promise<CodeDelivery> {

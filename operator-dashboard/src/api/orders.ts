@@ -1,4 +1,4 @@
-import type { ReasonRequest } from '@holgabun/contracts/fields';
+import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type {
   BulkCollectionResult,
   CollectionListQuery,
@@ -6,9 +6,9 @@ import type {
   OperatorOrder,
   OperatorOrderDetail,
   OperatorOrderQuery,
-} from '@holgabun/contracts/operator-orders';
-import type { CollectionFailure } from '@holgabun/contracts/orders';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/orders/operator-orders';
+import type { CollectionFailure } from '@holgabun/contracts/orders/orders';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getFile, getJson, postJson } from './http-client';
 
 export function listOrders(query: OperatorOrderQuery): Promise<Page<OperatorOrder>> {

@@ -3,8 +3,8 @@ import type {
   QueueCounts,
   Statistics,
   StatisticsQuery,
-} from '@holgabun/contracts/overview';
-import type { Page } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/aggregation/overview';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson } from './http-client';
 
 export function getQueueCounts(): Promise<QueueCounts> {

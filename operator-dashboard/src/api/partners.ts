@@ -1,11 +1,11 @@
-import type { ReasonRequest } from '@holgabun/contracts/fields';
+import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type {
   OperatorPartnerDetail,
   OperatorPartnerQuery,
   RecordChecksRequest,
-} from '@holgabun/contracts/operator-partners';
-import type { Page } from '@holgabun/contracts/pagination';
-import type { Partner } from '@holgabun/contracts/partners';
+} from '@holgabun/contracts/partners/operator-partners';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import type { Partner } from '@holgabun/contracts/partners/partners';
 import { getJson, patchJson, postJson } from './http-client';
 
 export function listPartners(query: OperatorPartnerQuery): Promise<Page<Partner>> {

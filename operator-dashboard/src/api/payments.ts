@@ -1,10 +1,10 @@
-import type { Page } from '@holgabun/contracts/pagination';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import type {
   OperatorPaymentQuery,
   OperatorRefundQuery,
   Payment,
   Refund,
-} from '@holgabun/contracts/payments';
+} from '@holgabun/contracts/billing/payments';
 import { getJson, postJson } from './http-client';
 
 export function listPayments(query: OperatorPaymentQuery): Promise<Page<Payment>> {

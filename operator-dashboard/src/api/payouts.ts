@@ -1,6 +1,6 @@
-import type { ReasonRequest } from '@holgabun/contracts/fields';
-import type { Page } from '@holgabun/contracts/pagination';
-import type { OperatorPayout, OperatorPayoutQuery } from '@holgabun/contracts/payouts';
+import type { ReasonRequest } from '@holgabun/contracts/common/fields';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import type { OperatorPayout, OperatorPayoutQuery } from '@holgabun/contracts/billing/payouts';
 import { getJson, postJson } from './http-client';
 
 export function listPayouts(query: OperatorPayoutQuery): Promise<Page<OperatorPayout>> {

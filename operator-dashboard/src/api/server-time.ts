@@ -1,4 +1,4 @@
-import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 
 let clockOffsetMs = 0;
 

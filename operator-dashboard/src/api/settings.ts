@@ -1,4 +1,4 @@
-import type { OperatorSettings, UpdateSettingsRequest } from '@holgabun/contracts/settings';
+import type { OperatorSettings, UpdateSettingsRequest } from '@holgabun/contracts/common/settings';
 import { getJson, patchJson } from './http-client';
 
 export function getSettings(): Promise<OperatorSettings> {

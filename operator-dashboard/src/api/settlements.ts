@@ -2,8 +2,8 @@ import type {
   CreateSettlementRequest,
   Settlement,
   SettlementBalance,
-} from '@holgabun/contracts/operator-carry-out';
-import type { Page, PageQuery } from '@holgabun/contracts/pagination';
+} from '@holgabun/contracts/carry-out/operator-carry-out';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { getFile, getJson, postJsonOnce } from './http-client';
 
 export type BalanceRow = SettlementBalance & { id: string };

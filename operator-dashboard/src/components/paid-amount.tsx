@@ -1,4 +1,4 @@
-import type { Payment } from '@holgabun/contracts/payments';
+import type { Payment } from '@holgabun/contracts/billing/payments';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

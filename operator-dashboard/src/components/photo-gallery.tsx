@@ -1,4 +1,4 @@
-import type { Photo } from '@holgabun/contracts/photos';
+import type { Photo } from '@holgabun/contracts/common/photos';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailSection } from './details';

@@ -1,4 +1,4 @@
-import type { StatusChange } from '@holgabun/contracts/status-history';
+import type { StatusChange } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../hooks/use-formatters';

@@ -1,4 +1,4 @@
-import type { QueueName } from '@holgabun/contracts/overview';
+import type { QueueName } from '@holgabun/contracts/aggregation/overview';
 import {
   BadgeCheckIcon,
   BadgePercentIcon,

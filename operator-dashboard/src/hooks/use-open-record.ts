@@ -1,4 +1,4 @@
-import { idSchema } from '@holgabun/contracts/fields';
+import { idSchema } from '@holgabun/contracts/common/fields';
 import { useUrlParam } from './use-url-param';
 
 interface OpenRecord {

@@ -1,4 +1,4 @@
-import type { Page, PageQuery } from '@holgabun/contracts/pagination';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import {
   type QueryKey,
   useInfiniteQuery,

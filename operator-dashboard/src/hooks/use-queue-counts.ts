@@ -1,5 +1,5 @@
-import type { QueueCounts } from '@holgabun/contracts/overview';
-import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import type { QueueCounts } from '@holgabun/contracts/aggregation/overview';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getQueueCounts } from '../api/overview';
 

@@ -1,4 +1,4 @@
-import type { Operator } from '@holgabun/contracts/operators';
+import type { Operator } from '@holgabun/contracts/identity/operators';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getCurrentOperator } from '../api/operators';
 import { SESSION_QUERY_KEY } from '../api/query-client';

@@ -1,4 +1,4 @@
-import { toFieldErrors } from '@holgabun/contracts/errors';
+import { toFieldErrors } from '@holgabun/contracts/common/errors';
 import { toNestErrors } from '@hookform/resolvers';
 import type { TFunction } from 'i18next';
 import {

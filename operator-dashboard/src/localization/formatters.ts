@@ -1,6 +1,10 @@
-import { findDistrict, formatDistrictName, PROVINCES } from '@holgabun/contracts/districts';
-import { MAX_QUEUE_COUNT } from '@holgabun/contracts/overview';
-import { toSeoulInstant } from '@holgabun/contracts/seoul-time';
+import {
+  findDistrict,
+  formatDistrictName,
+  PROVINCES,
+} from '@holgabun/contracts/addresses/districts';
+import { MAX_QUEUE_COUNT } from '@holgabun/contracts/aggregation/overview';
+import { toSeoulInstant } from '@holgabun/contracts/common/seoul-time';
 
 export interface Formatters {
   formatNumber: (value: number) => string;

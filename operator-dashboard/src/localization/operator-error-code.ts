@@ -3,9 +3,9 @@ import {
   FIELD_ERROR_CODES,
   OPERATOR_ACCOUNT_ERROR_CODES,
   REQUEST_ERROR_CODES,
-} from '@holgabun/contracts/codes/common';
-import { IMPORT_ERROR_CODES } from '@holgabun/contracts/codes/imports';
-import type { ErrorCode } from '@holgabun/contracts/error-codes';
+} from '@holgabun/contracts/common/codes';
+import { IMPORT_ERROR_CODES } from '@holgabun/contracts/common/import-codes';
+import type { ErrorCode } from '@holgabun/contracts/common/error-codes';
 
 type CodeGroup =
   | typeof REQUEST_ERROR_CODES

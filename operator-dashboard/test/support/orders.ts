@@ -1,4 +1,9 @@
-import { addCalendarDays, addDuration, DAY_MS, getSeoulDate } from '@holgabun/contracts/seoul-time';
+import {
+  addCalendarDays,
+  addDuration,
+  DAY_MS,
+  getSeoulDate,
+} from '@holgabun/contracts/common/seoul-time';
 
 function moveClock(request, now) {
   return request.put('/dev/clock', { data: { now }, failOnStatusCode: true });

@@ -1,4 +1,4 @@
-import { errorResponseSchema } from '@holgabun/contracts/errors';
+import { errorResponseSchema } from '@holgabun/contracts/common/errors';
 import { z } from 'zod';
 import { JsonSchemaConverter } from './json-schemas.ts';
 import { listRoutes, type RouteDescription } from './list-routes.ts';

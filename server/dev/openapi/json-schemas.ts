@@ -8,7 +8,9 @@ const CONTRACTS_URL = new URL('../../../contracts/src/', import.meta.url);
 /** Names each object and enum that contracts exports: `orderLineSchema` becomes `OrderLine`. */
 async function loadSchemaNames(): Promise<Map<z.core.$ZodType, string>> {
   const names = new Map<z.core.$ZodType, string>();
-  const fileNames = (await readdir(CONTRACTS_URL)).filter((fileName) => fileName.endsWith('.ts'));
+  const fileNames = (await readdir(CONTRACTS_URL, { recursive: true })).filter((fileName) =>
+    fileName.endsWith('.ts'),
+  );
   for (const fileName of fileNames.sort()) {
     const moduleExports: object = await import(new URL(fileName, CONTRACTS_URL).href);
     for (const [exportName, schema] of Object.entries(moduleExports)) {

@@ -12,7 +12,12 @@ import { RouteParamtypes } from '@nestjs/common/enums/route-paramtypes.enum.js';
 import { MetadataScanner, Reflector } from '@nestjs/core';
 import type { z } from 'zod';
 import { AppModule } from '../../src/app.module.ts';
-import { AcceptsFile, Access, type AccessLevel, Returns } from '../../src/http/route-decorators.ts';
+import {
+  AcceptsFile,
+  Access,
+  type AccessLevel,
+  Returns,
+} from '../../src/platform/http/route-decorators.ts';
 
 export interface RouteDescription {
   method: string;

@@ -3,12 +3,12 @@ import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { normalizeName } from '@holgabun/contracts/search/normalization';
 import { runCommand } from '../../src/commands/run-command.ts';
-import { Dictionary } from '../../src/dictionary/dictionary.ts';
-import type { FeeLabel } from '../../src/dictionary/fee-matching/fee-labels.ts';
-import { STARTER_ENTRIES } from '../../src/dictionary/starter/starter-entries.ts';
-import { readFeeFile } from '../../src/fees/import/fee-file.ts';
-import { FEE_TABLE_DEFINITION } from '../../src/fees/import/fee-table-definition.ts';
-import { openTable } from '../../src/spreadsheets/table-reader.ts';
+import { Dictionary } from '../../src/catalog/dictionary/dictionary.ts';
+import type { FeeLabel } from '../../src/catalog/dictionary/fee-matching/fee-labels.ts';
+import { STARTER_ENTRIES } from '../../src/catalog/dictionary/starter/starter-entries.ts';
+import { readFeeFile } from '../../src/catalog/fees/import/fee-file.ts';
+import { FEE_TABLE_DEFINITION } from '../../src/catalog/fees/import/fee-table-definition.ts';
+import { openTable } from '../../src/platform/spreadsheets/table-reader.ts';
 
 const COMMON_ITEM_COUNT = 50;
 const SAMPLE_SIZE = 100;

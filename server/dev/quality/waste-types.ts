@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { WASTE_TYPES, type WasteType } from '@holgabun/contracts/dictionary';
+import { WASTE_TYPES, type WasteType } from '@holgabun/contracts/catalog/dictionary';
 import { parse } from 'csv-parse/sync';
 import { runCommand } from '../../src/commands/run-command.ts';
-import { Dictionary } from '../../src/dictionary/dictionary.ts';
-import { STARTER_ENTRIES } from '../../src/dictionary/starter/starter-entries.ts';
+import { Dictionary } from '../../src/catalog/dictionary/dictionary.ts';
+import { STARTER_ENTRIES } from '../../src/catalog/dictionary/starter/starter-entries.ts';
 
 const RESULT_COUNT = 3;
 

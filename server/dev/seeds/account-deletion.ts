@@ -1,6 +1,6 @@
-import type { DeletionSource } from '@holgabun/contracts/account-deletion';
-import { addDuration, DAY_MS } from '@holgabun/contracts/seoul-time';
-import { AccountDeletionService } from '../../src/account-deletion/account-deletion.service.ts';
+import type { DeletionSource } from '@holgabun/contracts/aggregation/account-deletion';
+import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
+import { AccountDeletionService } from '../../src/aggregation/account-deletion/account-deletion.service.ts';
 import { signInUser } from '../sample-sessions.ts';
 import type { SeedContext } from './seed-context.ts';
 

@@ -1,8 +1,8 @@
-import type { CreateAddressRequest } from '@holgabun/contracts/addresses';
+import type { CreateAddressRequest } from '@holgabun/contracts/addresses/addresses';
 import { randomUUID } from 'node:crypto';
 import { EntityManager } from 'typeorm';
-import { AddressEntity } from '../../src/addresses/address.entity.ts';
-import { AddressesService } from '../../src/addresses/addresses.service.ts';
+import { AddressEntity } from '../../src/catalog/addresses/address.entity.ts';
+import { AddressesService } from '../../src/catalog/addresses/addresses.service.ts';
 import type { SampleUserName } from '../sample-accounts.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';
 

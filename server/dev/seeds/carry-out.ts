@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import type { CarryOut } from '@holgabun/contracts/carry-out';
-import type { Quote } from '@holgabun/contracts/quotes';
+import type { CarryOut } from '@holgabun/contracts/carry-out/carry-out';
+import type { Quote } from '@holgabun/contracts/carry-out/quotes';
 import {
   addCalendarDays,
   getSeoulDate,
   HOUR_MS,
   MINUTE_MS,
   toSeoulInstant,
-} from '@holgabun/contracts/seoul-time';
-import { JobProgressService } from '../../src/carry-out/bookings/job-progress.service.ts';
-import { ClaimsService } from '../../src/carry-out/claims/claims.service.ts';
-import { QuoteSelectionService } from '../../src/carry-out/quotes/quote-selection.service.ts';
-import { QuotesService } from '../../src/carry-out/quotes/quotes.service.ts';
-import { RequestsService } from '../../src/carry-out/requests/requests.service.ts';
-import { PaymentsService } from '../../src/payments/payments.service.ts';
+} from '@holgabun/contracts/common/seoul-time';
+import { AssignmentProgressService } from '../../src/services/carry-out/bookings/assignment-progress.service.ts';
+import { ClaimsService } from '../../src/services/carry-out/claims/claims.service.ts';
+import { QuoteSelectionService } from '../../src/services/carry-out/quotes/quote-selection.service.ts';
+import { QuotesService } from '../../src/services/carry-out/quotes/quotes.service.ts';
+import { RequestsService } from '../../src/services/carry-out/requests/requests.service.ts';
+import { PaymentsService } from '../../src/billing/payments/payments.service.ts';
 import { getSampleAddressId } from './addresses.ts';
 import { SAMPLE_CARRY_OUTS, SAMPLE_QUOTERS, type SampleCarryOut } from './sample-carry-outs.ts';
 import { uploadSamplePhoto } from './sample-photos.ts';
@@ -68,17 +68,17 @@ async function bookQuote(
     .createPayment(userId, randomUUID(), { orderRef: id, amountKrw: quote.priceKrw });
 }
 
-async function startJob(context: SeedContext, id: string, startedAt: Date): Promise<void> {
+async function startAssignment(context: SeedContext, id: string, startedAt: Date): Promise<void> {
   const userId = await getSampleUserId(context, 'partner');
   context.clock.moveTo(startedAt);
-  await context.application.get(JobProgressService).startJob(userId, id);
+  await context.application.get(AssignmentProgressService).startAssignment(userId, id);
 }
 
-async function completeJob(context: SeedContext, id: string): Promise<void> {
-  const jobProgress = context.application.get(JobProgressService);
+async function completeAssignment(context: SeedContext, id: string): Promise<void> {
+  const assignmentProgress = context.application.get(AssignmentProgressService);
   const userId = await getSampleUserId(context, 'partner');
   context.clock.advanceBy(35 * MINUTE_MS);
-  await jobProgress.completeJob(userId, id, [
+  await assignmentProgress.completeAssignment(userId, id, [
     await uploadSamplePhoto(context, userId, 'empty-room'),
   ]);
 }
@@ -93,8 +93,8 @@ async function submitFeedback(
   context.clock.advanceBy(2 * HOUR_MS);
   if (review) {
     await context.application
-      .get(JobProgressService)
-      .reviewJob(userId, requestId, { ...review, id: randomUUID() });
+      .get(AssignmentProgressService)
+      .reviewAssignment(userId, requestId, { ...review, id: randomUUID() });
   }
   if (claimedPriceKrw) {
     const photoIds = [await uploadSamplePhoto(context, userId, 'paper-quote')];
@@ -122,11 +122,11 @@ export async function seedCarryOut(context: SeedContext): Promise<void> {
       await bookQuote(context, request, firstQuote);
     }
     if (sample.isStarted) {
-      await startJob(context, request.id, new Date());
+      await startAssignment(context, request.id, new Date());
     }
     if (sample.dayOffset < 0) {
-      await startJob(context, request.id, toSeoulInstant(request.date, '10:05'));
-      await completeJob(context, request.id);
+      await startAssignment(context, request.id, toSeoulInstant(request.date, '10:05'));
+      await completeAssignment(context, request.id);
       await submitFeedback(context, request, sample);
     }
   }

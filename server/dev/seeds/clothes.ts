@@ -5,10 +5,10 @@ import {
   DAY_MS,
   getSeoulDate,
   HOUR_MS,
-} from '@holgabun/contracts/seoul-time';
-import { ClothesJobsService } from '../../src/clothes/clothes-jobs.service.ts';
-import { ClothesPickupsService } from '../../src/clothes/clothes-pickups.service.ts';
-import { PayoutsService } from '../../src/payouts/payouts.service.ts';
+} from '@holgabun/contracts/common/seoul-time';
+import { ClothesAssignmentsService } from '../../src/services/clothes/clothes-assignments.service.ts';
+import { ClothesPickupsService } from '../../src/services/clothes/clothes-pickups.service.ts';
+import { PayoutsService } from '../../src/partners/payouts/payouts.service.ts';
 import { getSampleAddressId } from './addresses.ts';
 import { uploadSamplePhoto } from './sample-photos.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';
@@ -17,7 +17,7 @@ const BOOKING_DAYS_AHEAD = 2;
 
 export async function seedClothes(context: SeedContext): Promise<void> {
   const { application, clock } = context;
-  const jobs = application.get(ClothesJobsService);
+  const jobs = application.get(ClothesAssignmentsService);
   const userId = await getSampleUserId(context, 'resident');
   const partnerUserId = await getSampleUserId(context, 'partner');
   const addressId = await getSampleAddressId(context, 'resident');
@@ -34,12 +34,12 @@ export async function seedClothes(context: SeedContext): Promise<void> {
 
   const photoIds = [await uploadSamplePhoto(context, partnerUserId, 'scale')];
   const paidId = await bookPickup(5, 3, 15);
-  await jobs.claimJob(partnerUserId, paidId);
+  await jobs.claimAssignment(partnerUserId, paidId);
   clock.advanceBy(BOOKING_DAYS_AHEAD * DAY_MS);
   await jobs.weighClothes(partnerUserId, paidId, { actualKg: 12.5, photoIds });
   await application.get(PayoutsService).recordTransfer(partnerUserId, paidId);
 
   await bookPickup(3, 1, 4);
-  await jobs.claimJob(partnerUserId, await bookPickup(2, 4, 20));
+  await jobs.claimAssignment(partnerUserId, await bookPickup(2, 4, 20));
   await bookPickup(1, 2, 10);
 }

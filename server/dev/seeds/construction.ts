@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type { CreateConstructionReportRequest } from '@holgabun/contracts/construction';
-import { addCalendarDays, addDuration, DAY_MS, getSeoulDate } from '@holgabun/contracts/seoul-time';
-import { ConstructionReportsService } from '../../src/construction/construction-reports.service.ts';
-import { OperatorConstructionReportsService } from '../../src/construction/operator-construction-reports.service.ts';
+import type { CreateConstructionReportRequest } from '@holgabun/contracts/construction/construction';
+import {
+  addCalendarDays,
+  addDuration,
+  DAY_MS,
+  getSeoulDate,
+} from '@holgabun/contracts/common/seoul-time';
+import { ConstructionReportsService } from '../../src/services/construction/construction-reports.service.ts';
+import { OperatorConstructionReportsService } from '../../src/services/construction/operator-construction-reports.service.ts';
 import { SAMPLE_OPERATOR, type SampleUserName } from '../sample-accounts.ts';
 import { getSampleAddressId } from './addresses.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';

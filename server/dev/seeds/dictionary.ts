@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SuggestionsService } from '../../src/dictionary/suggestions.service.ts';
+import { SuggestionsService } from '../../src/catalog/dictionary/suggestions.service.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';
 
 const SAMPLE_SUGGESTIONS = [

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { DonationKind } from '@holgabun/contracts/donation-rules';
-import { addCalendarDays, addDuration, DAY_MS, getSeoulDate } from '@holgabun/contracts/seoul-time';
-import { DonationsService } from '../../src/donations/donations.service.ts';
-import { OperatorDonationsService } from '../../src/donations/operator-donations.service.ts';
-import { UsersService } from '../../src/users/users.service.ts';
+import type { DonationKind } from '@holgabun/contracts/donations/donation-rules';
+import {
+  addCalendarDays,
+  addDuration,
+  DAY_MS,
+  getSeoulDate,
+} from '@holgabun/contracts/common/seoul-time';
+import { DonationsService } from '../../src/services/donations/donations.service.ts';
+import { OperatorDonationsService } from '../../src/services/donations/operator-donations.service.ts';
+import { UsersService } from '../../src/identity/users/users.service.ts';
 import { SAMPLE_OPERATOR, SAMPLE_USERS } from '../sample-accounts.ts';
 import { getSampleAddressId } from './addresses.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';

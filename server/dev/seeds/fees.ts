@@ -1,4 +1,4 @@
-import { DISTRICTS } from '@holgabun/contracts/districts';
+import { DISTRICTS } from '@holgabun/contracts/addresses/districts';
 import { EntityManager } from 'typeorm';
 import type { SeedContext } from './seed-context.ts';
 

@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { type Order, PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders';
+import { type Order, PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders/orders';
 import {
   addCalendarDays,
   addDuration,
   DAY_MS,
   getSeoulDate,
   toSeoulInstant,
-} from '@holgabun/contracts/seoul-time';
+} from '@holgabun/contracts/common/seoul-time';
 import { EntityManager } from 'typeorm';
-import { FeesService } from '../../src/fees/fees.service.ts';
-import { OperatorOrderActionsService } from '../../src/orders/operator-order-actions.service.ts';
-import { OrderCreationService } from '../../src/orders/order-creation.service.ts';
-import { OrdersService } from '../../src/orders/orders.service.ts';
-import { PaymentsService } from '../../src/payments/payments.service.ts';
+import { FeesService } from '../../src/catalog/fees/fees.service.ts';
+import { OperatorOrderActionsService } from '../../src/services/orders/operator-order-actions.service.ts';
+import { OrderCreationService } from '../../src/services/orders/order-creation.service.ts';
+import { OrdersService } from '../../src/services/orders/orders.service.ts';
+import { PaymentsService } from '../../src/billing/payments/payments.service.ts';
 import { SAMPLE_OPERATOR, type SampleUserName } from '../sample-accounts.ts';
 import { getSampleAddressId } from './addresses.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import { PARTNER_KINDS, type PartnerDocumentType } from '@holgabun/contracts/partner-rules';
-import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import {
+  PARTNER_KINDS,
+  type PartnerDocumentType,
+} from '@holgabun/contracts/partners/partner-rules';
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import sharp from 'sharp';
 import { DataSource } from 'typeorm';
-import { OperatorPartnersService } from '../../src/partners/operator-partners.service.ts';
-import { PartnerApplicationsService } from '../../src/partners/partner-applications.service.ts';
-import { PartnerDocumentsService } from '../../src/partners/partner-documents.service.ts';
-import { UsersService } from '../../src/users/users.service.ts';
+import { OperatorPartnersService } from '../../src/partners/accounts/operator-partners.service.ts';
+import { PartnerApplicationsService } from '../../src/partners/accounts/partner-applications.service.ts';
+import { PartnerDocumentsService } from '../../src/partners/accounts/partner-documents.service.ts';
+import { UsersService } from '../../src/identity/users/users.service.ts';
 import { SAMPLE_OPERATOR, SAMPLE_USERS } from '../sample-accounts.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';
 

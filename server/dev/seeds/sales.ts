@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { CreateSaleListingRequest } from '@holgabun/contracts/sales';
-import { addDuration, getSeoulDate, HOUR_MS } from '@holgabun/contracts/seoul-time';
-import { PayoutsService } from '../../src/payouts/payouts.service.ts';
-import { BidsService } from '../../src/sales/bids.service.ts';
-import { SaleJobsService } from '../../src/sales/sale-jobs.service.ts';
-import { SaleListingsService } from '../../src/sales/sale-listings.service.ts';
-import { UsersService } from '../../src/users/users.service.ts';
+import type { CreateSaleListingRequest } from '@holgabun/contracts/sales/sales';
+import { addDuration, getSeoulDate, HOUR_MS } from '@holgabun/contracts/common/seoul-time';
+import { PayoutsService } from '../../src/partners/payouts/payouts.service.ts';
+import { BidsService } from '../../src/services/sales/bids.service.ts';
+import { SaleAssignmentsService } from '../../src/services/sales/sale-assignments.service.ts';
+import { SaleListingsService } from '../../src/services/sales/sale-listings.service.ts';
+import { UsersService } from '../../src/identity/users/users.service.ts';
 import { SAMPLE_USERS, type SampleUserName } from '../sample-accounts.ts';
 import { getSampleAddressId } from './addresses.ts';
 import { uploadSamplePhoto } from './sample-photos.ts';
@@ -76,7 +76,7 @@ async function addBankAccount(context: SeedContext, userName: SampleUserName): P
 export async function seedSales(context: SeedContext): Promise<void> {
   const { application, clock } = context;
   const bids = application.get(BidsService);
-  const jobs = application.get(SaleJobsService);
+  const jobs = application.get(SaleAssignmentsService);
   const payouts = application.get(PayoutsService);
   const residentId = await getSampleUserId(context, 'resident');
   const neighborId = await getSampleUserId(context, 'neighbor');

@@ -1,4 +1,4 @@
-import type { CreateReviewRequest } from '@holgabun/contracts/reviews';
+import type { CreateReviewRequest } from '@holgabun/contracts/partners/reviews';
 import type { SampleUserName } from '../sample-accounts.ts';
 import type { SampleDrawingName } from './sample-photos.ts';
 

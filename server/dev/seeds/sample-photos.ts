@@ -2,8 +2,8 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import { EntityManager } from 'typeorm';
 import { v5 as createNameBasedUuid } from 'uuid';
-import { PhotoEntity } from '../../src/photos/photo.entity.ts';
-import { PhotosService } from '../../src/photos/photos.service.ts';
+import { PhotoEntity } from '../../src/platform/media/photo.entity.ts';
+import { PhotosService } from '../../src/platform/media/photos.service.ts';
 import type { SeedContext } from './seed-context.ts';
 
 /** The files in `drawings/`. */

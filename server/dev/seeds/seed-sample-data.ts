@@ -1,6 +1,6 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
-import { UserEntity } from '../../src/users/user.entity.ts';
+import { UserEntity } from '../../src/identity/users/user.entity.ts';
 import type { AdjustableClock } from '../adjustable-clock.ts';
 import { runAllJobs } from '../run-jobs.ts';
 import { SAMPLE_USERS } from '../sample-accounts.ts';

@@ -1,4 +1,4 @@
-import { SettingsService } from '../../src/settings/settings.service.ts';
+import { SettingsService } from '../../src/catalog/settings/settings.service.ts';
 import { SAMPLE_OPERATOR } from '../sample-accounts.ts';
 import type { SeedContext } from './seed-context.ts';
 

@@ -6,13 +6,13 @@ import {
   getSeoulDate,
   MINUTE_MS,
   toSeoulInstant,
-} from '@holgabun/contracts/seoul-time';
-import { ChatMessagesService } from '../../src/chat/chat-messages.service.ts';
-import { ContentReportsService } from '../../src/moderation/content-reports.service.ts';
-import { PickupRequestQueriesService } from '../../src/share/pickup-request-queries.service.ts';
-import { PickupRequestsService } from '../../src/share/pickup-requests.service.ts';
-import { ReservationsService } from '../../src/share/reservations.service.ts';
-import { SharePostsService } from '../../src/share/share-posts.service.ts';
+} from '@holgabun/contracts/common/seoul-time';
+import { ChatMessagesService } from '../../src/messaging/chat/chat-messages.service.ts';
+import { ContentReportsService } from '../../src/aggregation/moderation/content-reports.service.ts';
+import { PickupRequestQueriesService } from '../../src/services/share/pickup-request-queries.service.ts';
+import { PickupRequestsService } from '../../src/services/share/pickup-requests.service.ts';
+import { ReservationsService } from '../../src/services/share/reservations.service.ts';
+import { SharePostsService } from '../../src/services/share/share-posts.service.ts';
 import type { SampleUserName } from '../sample-accounts.ts';
 import { getSampleAddressId } from './addresses.ts';
 import { uploadSamplePhoto } from './sample-photos.ts';

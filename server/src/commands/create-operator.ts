@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
-import { createOperatorRequestSchema } from '@holgabun/contracts/operators';
-import { generateToken } from '../crypto/tokens.ts';
-import { parseInput } from '../http/validation.ts';
-import { OperatorsService } from '../operators/operators.service.ts';
+import { createOperatorRequestSchema } from '@holgabun/contracts/identity/operators';
+import { generateToken } from '../platform/crypto/tokens.ts';
+import { parseInput } from '../platform/http/validation.ts';
+import { OperatorsService } from '../identity/operators/operators.service.ts';
 import { runCommand } from './run-command.ts';
 import { runWithApplication } from './run-with-application.ts';
 

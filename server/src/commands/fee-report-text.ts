@@ -1,7 +1,7 @@
-import { getDistrict } from '@holgabun/contracts/districts';
-import type { FeeImportResult, FeeSkipReason } from '@holgabun/contracts/fee-imports';
-import type { RowList, RowLocation, TableLayout } from '@holgabun/contracts/imports';
-import { describeFeeRow } from '../fees/import/fee-import-report.ts';
+import { getDistrict } from '@holgabun/contracts/addresses/districts';
+import type { FeeImportResult, FeeSkipReason } from '@holgabun/contracts/catalog/fee-imports';
+import type { RowList, RowLocation, TableLayout } from '@holgabun/contracts/common/imports';
+import { describeFeeRow } from '../catalog/fees/import/fee-import-report.ts';
 
 const SKIP_REASON_TEXTS: Record<FeeSkipReason, string> = {
   heading_or_note: 'a heading, note or total without a fee of its own',

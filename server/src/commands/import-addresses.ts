@@ -5,7 +5,7 @@ import {
   type AddressImportReport,
   importAddressFiles,
   formatSkippedRow,
-} from '../geo/import/address-import.ts';
+} from '../catalog/geo/import/address-import.ts';
 import { runWithProgressBar } from './progress-bar.ts';
 import { runCommand } from './run-command.ts';
 import { runWithDatabase } from './run-with-database.ts';

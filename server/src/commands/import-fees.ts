@@ -4,14 +4,14 @@ import {
   FEE_IMPORT_FIELDS,
   type FeeImportQuery,
   feeImportQuerySchema,
-} from '@holgabun/contracts/fee-imports';
-import { readFeeFile } from '../fees/import/fee-file.ts';
-import { applyFeeFile, previewFeeFile } from '../fees/import/fee-import.ts';
-import { FEE_TABLE_DEFINITION } from '../fees/import/fee-table-definition.ts';
-import { ApiError, PayloadTooLargeError } from '../http/api-error.ts';
-import { BYTES_PER_MEGABYTE } from '../http/uploaded-file.ts';
-import { parseInput } from '../http/validation.ts';
-import { openTable } from '../spreadsheets/table-reader.ts';
+} from '@holgabun/contracts/catalog/fee-imports';
+import { readFeeFile } from '../catalog/fees/import/fee-file.ts';
+import { applyFeeFile, previewFeeFile } from '../catalog/fees/import/fee-import.ts';
+import { FEE_TABLE_DEFINITION } from '../catalog/fees/import/fee-table-definition.ts';
+import { ApiError, PayloadTooLargeError } from '../platform/http/api-error.ts';
+import { BYTES_PER_MEGABYTE } from '../platform/http/uploaded-file.ts';
+import { parseInput } from '../platform/http/validation.ts';
+import { openTable } from '../platform/spreadsheets/table-reader.ts';
 import { formatFeeReport } from './fee-report-text.ts';
 import { runWithProgressBar } from './progress-bar.ts';
 import { runCommand } from './run-command.ts';

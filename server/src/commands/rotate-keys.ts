@@ -1,4 +1,4 @@
-import { KeyRotationService } from '../crypto/key-rotation.service.ts';
+import { KeyRotationService } from '../platform/crypto/key-rotation.service.ts';
 import { runCommand } from './run-command.ts';
 import { runWithApplication } from './run-with-application.ts';
 

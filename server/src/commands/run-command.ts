@@ -1,4 +1,4 @@
-import { getErrorMessage } from '../logging/error-message.ts';
+import { getErrorMessage } from '../platform/logging/error-message.ts';
 
 /** Runs an entry point. A failure prints its message without a stack trace and exits with status 1. */
 export function runCommand(command: () => Promise<void>): void {

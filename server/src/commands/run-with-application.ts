@@ -1,7 +1,7 @@
 import type { INestApplicationContext } from '@nestjs/common';
-import { parseEnvironment, serverEnvironmentSchema } from '../config/environment.ts';
+import { parseEnvironment, serverEnvironmentSchema } from '../platform/config/environment.ts';
 import { createApplication } from '../create-application.ts';
-import { migrateDatabase } from '../database/migrate.ts';
+import { migrateDatabase } from '../platform/database/migrate.ts';
 import { createProductionDependencies } from '../production-dependencies.ts';
 
 /** Runs `action` on the production application, which neither listens nor runs jobs. */

@@ -1,6 +1,6 @@
 import { DataSource } from 'typeorm';
-import { databaseEnvironmentSchema, parseEnvironment } from '../config/environment.ts';
-import { migrateDatabase } from '../database/migrate.ts';
+import { databaseEnvironmentSchema, parseEnvironment } from '../platform/config/environment.ts';
+import { migrateDatabase } from '../platform/database/migrate.ts';
 
 /** Migrates the database at `DATABASE_URL` and runs `action` on it. The data source runs SQL only. */
 export async function runWithDatabase<Result>(

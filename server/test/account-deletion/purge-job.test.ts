@@ -1,5 +1,5 @@
 import { beforeEach, expect, it, vi } from 'vitest';
-import { UsersPersonalDataService } from '../../src/users/users-personal-data.service.ts';
+import { UsersPersonalDataService } from '../../src/identity/users/users-personal-data.service.ts';
 import {
   listPaymentStatuses,
   purgeAccount,
@@ -8,7 +8,7 @@ import {
 } from '../support/account-deletion.ts';
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
-import { createStartedJob } from '../support/carry-out.ts';
+import { createStartedAssignment } from '../support/carry-out.ts';
 import { createPaidOrder } from '../support/orders.ts';
 import { createCollectedSale } from '../support/sales.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
@@ -83,7 +83,7 @@ it('leaves a new account with the same phone number untouched', async () => {
 });
 
 it('refunds a carry-out that was started and never completed', async () => {
-  const { resident, request } = await createStartedJob(testContext);
+  const { resident, request } = await createStartedAssignment(testContext);
 
   await purgeAccount(testContext, resident);
 

@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { EncryptionService } from '../../src/crypto/encryption.service.ts';
+import { EncryptionService } from '../../src/platform/crypto/encryption.service.ts';
 
 export async function listTableNames({ dataSource }, schemaName = 'public') {
   const tables = await dataSource.query('SELECT tablename FROM pg_tables WHERE schemaname = $1', [

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { AddressesPersonalDataService } from '../../src/addresses/addresses-personal-data.service.ts';
+import { AddressesPersonalDataService } from '../../src/catalog/addresses/addresses-personal-data.service.ts';
 import { createResident } from '../support/accounts.ts';
 import {
   BUNDANG_ADDRESS,

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import iconv from 'iconv-lite';
 import { beforeEach, expect, it, vi } from 'vitest';
-import { importAddressFiles } from '../../src/geo/import/address-import.ts';
+import { importAddressFiles } from '../../src/catalog/geo/import/address-import.ts';
 import { createResident } from '../support/accounts.ts';
 import { searchAddresses } from '../support/addresses.ts';
 import { createTestContext } from '../support/test-context.ts';

@@ -1,8 +1,8 @@
-import { DISTRICTS } from '@holgabun/contracts/districts';
+import { DISTRICTS } from '@holgabun/contracts/addresses/districts';
 import { beforeEach, expect, it } from 'vitest';
-import { loadBundledPlaces } from '../../src/geo/bundled-places.ts';
-import { locateAddress } from '../../src/geo/locate-address.ts';
-import { toSearchResult } from '../../src/geo/place.ts';
+import { loadBundledPlaces } from '../../src/catalog/geo/bundled-places.ts';
+import { locateAddress } from '../../src/catalog/geo/locate-address.ts';
+import { toSearchResult } from '../../src/catalog/geo/place.ts';
 import { createResident } from '../support/accounts.ts';
 import { searchAddresses } from '../support/addresses.ts';
 import { createTestContext } from '../support/test-context.ts';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { expect, it } from 'vitest';
 import { createResident } from '../support/accounts.ts';
 import { connectSocket } from '../support/sockets.ts';

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { describe, expect, it, vi } from 'vitest';
 import { generatePhone, readLatestCode } from '../support/accounts.ts';
 import { runConcurrently } from '../support/concurrency.ts';

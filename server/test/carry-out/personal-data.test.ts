@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { CarryOutPersonalDataService } from '../../src/carry-out/carry-out-personal-data.service.ts';
-import { PartnersPersonalDataService } from '../../src/partners/partners-personal-data.service.ts';
+import { CarryOutPersonalDataService } from '../../src/services/carry-out/carry-out-personal-data.service.ts';
+import { PartnersPersonalDataService } from '../../src/partners/accounts/partners-personal-data.service.ts';
 import {
-  createBookedJob,
-  createCompletedJob,
+  createBookedAssignment,
+  createCompletedAssignment,
   createQuotedRequest,
   getCarryOut,
   postDispute,
@@ -18,7 +18,7 @@ const partnersData = bindDataProvider(testContext, PartnersPersonalDataService);
 
 describe("a resident's carry-out data", () => {
   it('summarizes the refund that deletion causes', async () => {
-    const { resident } = await createBookedJob(testContext);
+    const { resident } = await createBookedAssignment(testContext);
 
     const summaries = await carryOutData.summarizeOpenRecords(resident);
 
@@ -26,7 +26,7 @@ describe("a resident's carry-out data", () => {
   });
 
   it('cancels and refunds a booking', async () => {
-    const fixture = await createBookedJob(testContext);
+    const fixture = await createBookedAssignment(testContext);
 
     await carryOutData.closeOpenRecords(fixture.resident);
 
@@ -43,7 +43,7 @@ describe("a resident's carry-out data", () => {
   });
 
   it('keeps a paid request without its address and texts', async () => {
-    const fixture = await createCompletedJob(testContext);
+    const fixture = await createCompletedAssignment(testContext);
     await postDispute(fixture);
 
     await carryOutData.purgeRecords(fixture.resident);
@@ -59,7 +59,7 @@ describe("a resident's carry-out data", () => {
 
 describe("a partner's data", () => {
   it('cancels and refunds their bookings', async () => {
-    const fixture = await createBookedJob(testContext);
+    const fixture = await createBookedAssignment(testContext);
 
     await partnersData.closeOpenRecords(fixture.partner);
 
@@ -67,7 +67,7 @@ describe("a partner's data", () => {
   });
 
   it('hides their profile at once', async () => {
-    const { resident, partner } = await createCompletedJob(testContext);
+    const { resident, partner } = await createCompletedAssignment(testContext);
 
     await partnersData.closeOpenRecords(partner);
 

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { getSuccessBody } from '../support/api-client.ts';
 import {
-  createBookedJob,
-  createCompletedJob,
+  createBookedAssignment,
+  createCompletedAssignment,
   createQuotedRequest,
   postQuote,
   selectAndPay,
@@ -38,7 +38,7 @@ describe('what a partner sees', () => {
   });
 
   it('has the address and phone number once the job is theirs', async () => {
-    const { resident, partner, request } = await createBookedJob(testContext);
+    const { resident, partner, request } = await createBookedAssignment(testContext);
 
     const response = await partner.apiClient.get(`/partner/carry-out/${request.id}`);
 
@@ -49,7 +49,7 @@ describe('what a partner sees', () => {
   });
 
   it('loses the address when the booking is cancelled', async () => {
-    const { resident, partner, request } = await createBookedJob(testContext);
+    const { resident, partner, request } = await createBookedAssignment(testContext);
 
     await resident.apiClient.post(`/carry-out/${request.id}/cancel`);
 
@@ -57,7 +57,7 @@ describe('what a partner sees', () => {
   });
 
   it('loses the address a week after completion', async () => {
-    const { partner, request } = await createCompletedJob(testContext);
+    const { partner, request } = await createCompletedAssignment(testContext);
 
     testContext.clock.moveTo('2027-01-14T11:00:00+09:00');
 

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 import { signInOperator } from '../support/accounts.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import {
-  createCompletedJob,
-  createConfirmedJob,
+  createCompletedAssignment,
+  createConfirmedAssignment,
   postDispute,
   postPriceClaim,
 } from '../support/carry-out.ts';
@@ -31,7 +31,7 @@ async function approveClaim(claim, body) {
 
 /** The partner was paid 50,000 KRW for a job, of which 8,000 KRW was then refunded. */
 async function createOverpaidPartner() {
-  const fixture = await createConfirmedJob(testContext);
+  const fixture = await createConfirmedAssignment(testContext);
   await getSuccessBody(postSettlement(fixture.partner, 50_000));
   await approveClaim(await getSuccessBody(postPriceClaim(fixture, 42_000)));
   return fixture.partner;
@@ -39,7 +39,7 @@ async function createOverpaidPartner() {
 
 describe('settlement balance', () => {
   it('includes a job as soon as the resident confirms it', async () => {
-    const { partner } = await createConfirmedJob(testContext);
+    const { partner } = await createConfirmedAssignment(testContext);
 
     expect(await getBalanceKrw(partner)).toBe(50_000);
   });
@@ -49,7 +49,7 @@ describe('settlement balance', () => {
     ['2027-01-10T10:00:00+09:00', 50_000],
   ])('at %s, 72 hours after an unconfirmed completion, is %i', async (instant, expectedKrw) => {
     testContext.clock.freezeAt(TEST_START_INSTANT);
-    const { partner } = await createCompletedJob(testContext);
+    const { partner } = await createCompletedAssignment(testContext);
 
     testContext.clock.freezeAt(instant);
 
@@ -57,7 +57,7 @@ describe('settlement balance', () => {
   });
 
   it('excludes a job with an open dispute', async () => {
-    const fixture = await createCompletedJob(testContext);
+    const fixture = await createCompletedAssignment(testContext);
     await postDispute(fixture);
 
     testContext.clock.moveTo('2027-01-20T10:00:00+09:00');
@@ -66,7 +66,7 @@ describe('settlement balance', () => {
   });
 
   it('includes the remainder of a decided dispute', async () => {
-    const fixture = await createCompletedJob(testContext);
+    const fixture = await createCompletedAssignment(testContext);
 
     await approveClaim(await getSuccessBody(postDispute(fixture)), { refundKrw: 20_000 });
 
@@ -76,7 +76,7 @@ describe('settlement balance', () => {
   it('deducts a refund that followed a settlement from the next one', async () => {
     const partner = await createOverpaidPartner();
 
-    await createConfirmedJob(testContext, { partner });
+    await createConfirmedAssignment(testContext, { partner });
 
     expect(await getBalanceKrw(partner)).toBe(42_000);
   });
@@ -84,7 +84,7 @@ describe('settlement balance', () => {
 
 describe('recording a transfer', () => {
   it('settles a balance once for concurrent requests', async () => {
-    const { partner } = await createConfirmedJob(testContext);
+    const { partner } = await createConfirmedAssignment(testContext);
 
     const responses = await runConcurrently(3, () => postSettlement(partner, 50_000));
 
@@ -92,7 +92,7 @@ describe('recording a transfer', () => {
   });
 
   it('rejects an amount that was never the balance', async () => {
-    const { partner } = await createConfirmedJob(testContext);
+    const { partner } = await createConfirmedAssignment(testContext);
 
     const response = await postSettlement(partner, 49_000);
 
@@ -100,8 +100,8 @@ describe('recording a transfer', () => {
   });
 
   it('leaves a job that became ready after the export for the next transfer', async () => {
-    const { partner } = await createConfirmedJob(testContext);
-    await createConfirmedJob(testContext, { partner });
+    const { partner } = await createConfirmedAssignment(testContext);
+    await createConfirmedAssignment(testContext, { partner });
 
     await postSettlement(partner, 50_000);
 
@@ -109,7 +109,7 @@ describe('recording a transfer', () => {
   });
 
   it('adds the transfer to the history', async () => {
-    const { partner } = await createConfirmedJob(testContext);
+    const { partner } = await createConfirmedAssignment(testContext);
     const settlement = await getSuccessBody(postSettlement(partner, 50_000));
     const operator = await signInOperator(testContext);
 
@@ -127,7 +127,7 @@ describe('settlement export', () => {
       accountNo: '001234567890',
       holderName: '박한결',
     });
-    await createConfirmedJob(testContext, { partner });
+    await createConfirmedAssignment(testContext, { partner });
     const operator = await signInOperator(testContext);
 
     const response = await operator.apiClient.get('/operator/settlements/export');
@@ -150,7 +150,7 @@ describe("a partner's earnings", () => {
 
   it('totals the month by status', async () => {
     const partner = await createOverpaidPartner();
-    await createCompletedJob(testContext, { partner });
+    await createCompletedAssignment(testContext, { partner });
 
     const response = await partner.apiClient.get('/partner/earnings/totals');
 
@@ -164,7 +164,7 @@ describe("a partner's earnings", () => {
   });
 
   it('leaves out other months', async () => {
-    const { partner } = await createCompletedJob(testContext);
+    const { partner } = await createCompletedAssignment(testContext);
 
     const response = await partner.apiClient.get('/partner/earnings', { month: '2026-12' });
 

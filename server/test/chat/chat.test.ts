@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { ChatThreadsService } from '../../src/chat/chat-threads.service.ts';
+import { ChatThreadsService } from '../../src/messaging/chat/chat-threads.service.ts';
 import { createResident } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { ClothesPersonalDataService } from '../../src/clothes/clothes-personal-data.service.ts';
+import { ClothesPersonalDataService } from '../../src/services/clothes/clothes-personal-data.service.ts';
 import {
   createBookedPickup,
   createClaimedPickup,

@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 import {
   COLLECTION_TABLE_DEFINITION,
   readCollectionFile,
-} from '../../src/collections/collection-file.ts';
-import { openTable } from '../../src/spreadsheets/table-reader.ts';
+} from '../../src/services/collections/collection-file.ts';
+import { openTable } from '../../src/platform/spreadsheets/table-reader.ts';
 import { createCsv, createXlsx } from '../support/spreadsheets.ts';
 
 const HEADER = '예약번호,수거결과,수거일,사유';

@@ -1,5 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
-import { ConstructionPersonalDataService } from '../../src/construction/construction-personal-data.service.ts';
+import { ConstructionPersonalDataService } from '../../src/services/construction/construction-personal-data.service.ts';
 import { createResident } from '../support/accounts.ts';
 import { BUNDANG_ADDRESS, createAddress } from '../support/addresses.ts';
 import { listItems } from '../support/api-client.ts';

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { EncryptionService } from '../../src/crypto/encryption.service.ts';
-import { KeyRotationService } from '../../src/crypto/key-rotation.service.ts';
-import { MediaStorage } from '../../src/media/media-storage.service.ts';
+import { EncryptionService } from '../../src/platform/crypto/encryption.service.ts';
+import { KeyRotationService } from '../../src/platform/crypto/key-rotation.service.ts';
+import { MediaStorage } from '../../src/platform/media/media-storage.service.ts';
 import { createResident } from '../support/accounts.ts';
 import { createTestContext, startReplica } from '../support/test-context.ts';
 

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import createFastify from 'fastify';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { registerDashboardFiles } from '../../src/dashboard/dashboard-files.ts';
+import { registerDashboardFiles } from '../../src/platform/dashboard/dashboard-files.ts';
 
 const FILE_CONTENTS = {
   'index.html': '<script src="/dashboard/app.js"></script><script>alert(1)</script>',

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { expect, it } from 'vitest';
 import { signInOperator } from '../support/accounts.ts';
 import { createQuotedRequest } from '../support/carry-out.ts';

@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createDatabase, dropDatabase } from '../../dev/databases.ts';
-import { migrateDatabase } from '../../src/database/migrate.ts';
+import { migrateDatabase } from '../../src/platform/database/migrate.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { generateDatabaseUrl } from '../support/databases.ts';
 import { createTestContext } from '../support/test-context.ts';

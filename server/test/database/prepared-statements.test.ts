@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { isUniqueViolation, prepareStatement, queryRows } from '../../src/database/sql.ts';
+import { isUniqueViolation, prepareStatement, queryRows } from '../../src/platform/database/sql.ts';
 import { createResident } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { createPaidOrder } from '../support/orders.ts';

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { Dictionary } from '../../src/dictionary/dictionary.ts';
+import { Dictionary } from '../../src/catalog/dictionary/dictionary.ts';
 import {
   getStarterEntryId,
   STARTER_ENTRIES,
-} from '../../src/dictionary/starter/starter-entries.ts';
+} from '../../src/catalog/dictionary/starter/starter-entries.ts';
 
 const dictionary = new Dictionary(STARTER_ENTRIES);
 

@@ -1,10 +1,10 @@
-import { operatorEntrySchema } from '@holgabun/contracts/dictionary';
+import { operatorEntrySchema } from '@holgabun/contracts/catalog/dictionary';
 import { normalizeName } from '@holgabun/contracts/search/normalization';
 import { describe, expect, it } from 'vitest';
-import { Dictionary } from '../../src/dictionary/dictionary.ts';
-import { ITEM_GROUPS } from '../../src/dictionary/starter/items/index.ts';
-import { METHODS } from '../../src/dictionary/starter/methods/index.ts';
-import { STARTER_ENTRIES } from '../../src/dictionary/starter/starter-entries.ts';
+import { Dictionary } from '../../src/catalog/dictionary/dictionary.ts';
+import { ITEM_GROUPS } from '../../src/catalog/dictionary/starter/items/index.ts';
+import { METHODS } from '../../src/catalog/dictionary/starter/methods/index.ts';
+import { STARTER_ENTRIES } from '../../src/catalog/dictionary/starter/starter-entries.ts';
 
 const { entries, commonEntries, search } = new Dictionary(STARTER_ENTRIES);
 

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DictionaryPersonalDataService } from '../../src/dictionary/dictionary-personal-data.service.ts';
+import { DictionaryPersonalDataService } from '../../src/catalog/dictionary/dictionary-personal-data.service.ts';
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';

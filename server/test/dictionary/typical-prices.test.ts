@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 import {
   findTypicalCarryOutPrice,
   findTypicalSalePrice,
-} from '../../src/disposal-options/typical-prices.ts';
+} from '../../src/aggregation/disposal-options/typical-prices.ts';
 import { MAPO_ADDRESS } from '../support/addresses.ts';
-import { createCompletedJob } from '../support/carry-out.ts';
+import { createCompletedAssignment } from '../support/carry-out.ts';
 import { createAcceptedSale, createCollectedSale } from '../support/sales.ts';
 import { createTestContext } from '../support/test-context.ts';
 
@@ -13,7 +13,7 @@ const testContext = createTestContext();
 describe('typical carry-out price', () => {
   it('is the median of three completed jobs', async () => {
     for (const priceKrw of [30_000, 200_000, 40_000]) {
-      await createCompletedJob(testContext, { priceKrw });
+      await createCompletedAssignment(testContext, { priceKrw });
     }
 
     const typicalPrice = await findTypicalCarryOutPrice(testContext.dataSource.manager, '11680');
@@ -22,8 +22,8 @@ describe('typical carry-out price', () => {
   });
 
   it('is null for a district with two completed jobs', async () => {
-    await createCompletedJob(testContext, { address: MAPO_ADDRESS });
-    await createCompletedJob(testContext, { address: MAPO_ADDRESS });
+    await createCompletedAssignment(testContext, { address: MAPO_ADDRESS });
+    await createCompletedAssignment(testContext, { address: MAPO_ADDRESS });
 
     expect(await findTypicalCarryOutPrice(testContext.dataSource.manager, '11440')).toBeNull();
   });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { DonationsPersonalDataService } from '../../src/donations/donations-personal-data.service.ts';
+import { DonationsPersonalDataService } from '../../src/services/donations/donations-personal-data.service.ts';
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import {

@@ -1,8 +1,8 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { SAMPLE_CHARITY } from '../../dev/seeds/settings.ts';
-import { AuditLogService } from '../../src/audit-log/audit-log.service.ts';
-import { DonationsPersonalDataService } from '../../src/donations/donations-personal-data.service.ts';
-import { ApiError } from '../../src/http/api-error.ts';
+import { AuditLogService } from '../../src/identity/audit-log/audit-log.service.ts';
+import { DonationsPersonalDataService } from '../../src/services/donations/donations-personal-data.service.ts';
+import { ApiError } from '../../src/platform/http/api-error.ts';
 import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';

@@ -1,8 +1,8 @@
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
-import { readFeeFile } from '../../src/fees/import/fee-file.ts';
-import { FEE_TABLE_DEFINITION } from '../../src/fees/import/fee-table-definition.ts';
-import { openTable } from '../../src/spreadsheets/table-reader.ts';
+import { readFeeFile } from '../../src/catalog/fees/import/fee-file.ts';
+import { FEE_TABLE_DEFINITION } from '../../src/catalog/fees/import/fee-table-definition.ts';
+import { openTable } from '../../src/platform/spreadsheets/table-reader.ts';
 import { formatFeeRows } from '../support/fees.ts';
 import { createCsv, createXlsx } from '../support/spreadsheets.ts';
 

@@ -4,7 +4,7 @@ import {
   parseFee,
   removeNameLetterSpacing,
   removeSizeLetterSpacing,
-} from '../../src/fees/import/fee-text.ts';
+} from '../../src/catalog/fees/import/fee-text.ts';
 
 const PROPERTY_OPTIONS = { seed: 20270107 };
 const feeArbitrary = fc.integer({ min: 0, max: 1_000_000 });

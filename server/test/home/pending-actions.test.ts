@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createResident } from '../support/accounts.ts';
 import {
-  createCompletedJob,
-  createConfirmedJob,
+  createCompletedAssignment,
+  createConfirmedAssignment,
   createOpenRequest,
   createQuotedRequest,
 } from '../support/carry-out.ts';
@@ -34,8 +34,8 @@ describe('pendingAction', () => {
   it.each([
     ['an open', null, createOpenRequest],
     ['a quoted', 'choose_quote', createQuotedRequest],
-    ['a completed', 'confirm_completion', createCompletedJob],
-    ['a confirmed', null, createConfirmedJob],
+    ['a completed', 'confirm_completion', createCompletedAssignment],
+    ['a confirmed', null, createConfirmedAssignment],
   ])('of %s carry-out is %s', async (_state, expectedAction, createRequest) => {
     const { resident } = await createRequest(testContext);
 

@@ -1,5 +1,8 @@
 import { expect, it } from 'vitest';
-import { parseEnvironment, serverEnvironmentSchema } from '../../src/config/environment.ts';
+import {
+  parseEnvironment,
+  serverEnvironmentSchema,
+} from '../../src/platform/config/environment.ts';
 import { createProductionVariables } from '../support/production-variables.ts';
 
 const VARIABLES = createProductionVariables({

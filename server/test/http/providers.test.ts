@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStandIns } from '../../dev/stand-ins.ts';
-import { ProviderClient } from '../../src/http/provider-client.ts';
-import { HttpPaymentGateway } from '../../src/payments/http-payment-gateway.ts';
-import { HttpSmsSender } from '../../src/sms/http-sms-sender.ts';
+import { ProviderClient } from '../../src/platform/providers/provider-client.ts';
+import { HttpPaymentGateway } from '../../src/billing/payments/http-payment-gateway.ts';
+import { HttpSmsSender } from '../../src/platform/providers/http-sms-sender.ts';
 import { PROVIDER_SECRET, startProviderServer } from '../support/provider-server.ts';
 
 let provider;

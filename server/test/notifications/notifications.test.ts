@@ -1,5 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
-import { NotificationsService } from '../../src/notifications/notifications.service.ts';
+import { NotificationsService } from '../../src/messaging/notifications/notifications.service.ts';
 import { createResident } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { createScheduledOrder } from '../support/orders.ts';

@@ -1,4 +1,4 @@
-import { formatReservationNo } from '@holgabun/contracts/reservation-number';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createResident,

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createResident } from '../support/accounts.ts';
 import { createAddress } from '../support/addresses.ts';

@@ -2,8 +2,8 @@ import { beforeEach, expect, it } from 'vitest';
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
 import {
-  createCompletedJob,
-  createConfirmedJob,
+  createCompletedAssignment,
+  createConfirmedAssignment,
   postDispute,
   postPriceClaim,
 } from '../support/carry-out.ts';
@@ -46,9 +46,9 @@ const RECORD_FACTORIES_BY_QUEUE = {
   donationValuations: async () =>
     createCollectedDonation(testContext, await createDonor(testContext)),
   partnerApplications: () => createApplicant(testContext),
-  priceClaims: async () => postPriceClaim(await createCompletedJob(testContext)),
-  disputes: async () => postDispute(await createCompletedJob(testContext)),
-  settlements: () => createConfirmedJob(testContext),
+  priceClaims: async () => postPriceClaim(await createCompletedAssignment(testContext)),
+  disputes: async () => postDispute(await createCompletedAssignment(testContext)),
+  settlements: () => createConfirmedAssignment(testContext),
   contentReports: async () => {
     const { post } = await createOpenPost(testContext);
     await resident.apiClient.post('/content-reports', {

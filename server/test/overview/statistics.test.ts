@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { createAddress, MAPO_ADDRESS } from '../support/addresses.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
-import { createCompletedJob, postPriceClaim } from '../support/carry-out.ts';
+import { createCompletedAssignment, postPriceClaim } from '../support/carry-out.ts';
 import { createWeighedPickup } from '../support/clothes.ts';
 import { createCollectedDonation, createDonor } from '../support/donations.ts';
 import { createFeeItem } from '../support/fees.ts';
@@ -98,7 +98,7 @@ describe('orders and revenue', () => {
   });
 
   it('counts a carry-out at its price less its refunds', async () => {
-    const job = await createCompletedJob(testContext);
+    const job = await createCompletedAssignment(testContext);
     await getSuccessBody(postPriceClaim(job, 42_000));
     const operator = await signInOperator(testContext);
     const items = await listItems(operator, '/operator/claims');

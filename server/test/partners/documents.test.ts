@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { MediaStorage } from '../../src/media/media-storage.service.ts';
-import { PartnersPersonalDataService } from '../../src/partners/partners-personal-data.service.ts';
+import { MediaStorage } from '../../src/platform/media/media-storage.service.ts';
+import { PartnersPersonalDataService } from '../../src/partners/accounts/partners-personal-data.service.ts';
 import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { createApplicant, PDF_BYTES, prepareApplication } from '../support/partners.ts';
 import { bindDataProvider } from '../support/personal-data.ts';

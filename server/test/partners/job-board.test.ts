@@ -3,7 +3,7 @@ import { createResident, listNotificationTypes } from '../support/accounts.ts';
 import { BUSAN_ADDRESS, createAddress } from '../support/addresses.ts';
 import { getSuccessBody } from '../support/api-client.ts';
 import {
-  createBookedJob,
+  createBookedAssignment,
   createOpenRequest,
   createQuotedRequest,
   listBoardJobIds,
@@ -138,8 +138,8 @@ describe('job board', () => {
 
 describe("a partner's own jobs", () => {
   it('pages through bookings by date', async () => {
-    const { partner } = await createBookedJob(testContext, { date: '2027-01-12' });
-    await createBookedJob(testContext, { partner, date: '2027-01-09' });
+    const { partner } = await createBookedAssignment(testContext, { date: '2027-01-12' });
+    await createBookedAssignment(testContext, { partner, date: '2027-01-09' });
 
     const firstPage = await getSuccessBody(partner.apiClient.get('/partner/jobs', { limit: 1 }));
     const secondPage = await getSuccessBody(

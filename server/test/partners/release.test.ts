@@ -6,7 +6,7 @@ import { createTestContext } from '../support/test-context.ts';
 const testContext = createTestContext();
 
 it.each([
-  ['a sale', createAcceptedSale, ({ jobPath }) => `${jobPath}/release`],
+  ['a sale', createAcceptedSale, ({ assignmentPath }) => `${assignmentPath}/release`],
   ['a clothes pickup', createClaimedPickup, ({ pickupPath }) => `${pickupPath}/release`],
 ])('releases %s for a partner who has left its region', async (_name, createJob, getPath) => {
   const job = await createJob(testContext);

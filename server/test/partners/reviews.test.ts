@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createResident } from '../support/accounts.ts';
-import { createBookedJob, createCompletedJob } from '../support/carry-out.ts';
+import { createBookedAssignment, createCompletedAssignment } from '../support/carry-out.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPartner } from '../support/partners.ts';
 import { createTestContext } from '../support/test-context.ts';
@@ -14,8 +14,8 @@ function postReview({ resident, request }, rating = 5) {
 describe('reviews', () => {
   it('rates a partner by the mean of their reviews', async () => {
     const partner = await createPartner(testContext);
-    await postReview(await createCompletedJob(testContext, { partner }), 5);
-    await postReview(await createCompletedJob(testContext, { partner }), 4);
+    await postReview(await createCompletedAssignment(testContext, { partner }), 5);
+    await postReview(await createCompletedAssignment(testContext, { partner }), 4);
 
     const response = await partner.apiClient.get(`/partners/${partner.partnerId}`);
 
@@ -23,7 +23,7 @@ describe('reviews', () => {
   });
 
   it("lists a review on the partner's profile", async () => {
-    const fixture = await createCompletedJob(testContext);
+    const fixture = await createCompletedAssignment(testContext);
     await postReview(fixture);
 
     const response = await fixture.resident.apiClient.get(
@@ -34,7 +34,7 @@ describe('reviews', () => {
   });
 
   it('accepts one of several concurrent reviews of a job', async () => {
-    const fixture = await createCompletedJob(testContext);
+    const fixture = await createCompletedAssignment(testContext);
 
     const responses = await runConcurrently(3, () => postReview(fixture));
 
@@ -42,7 +42,7 @@ describe('reviews', () => {
   });
 
   it('returns the first review for a repeated Idempotency-Key', async () => {
-    const { resident, request } = await createCompletedJob(testContext);
+    const { resident, request } = await createCompletedAssignment(testContext);
     const apiClient = resident.apiClient.withHeaders({ 'idempotency-key': 'review-1' });
     const firstResponse = await postReview({ resident: { apiClient }, request });
 
@@ -52,13 +52,13 @@ describe('reviews', () => {
   });
 
   it('rejects a review before completion', async () => {
-    const response = await postReview(await createBookedJob(testContext));
+    const response = await postReview(await createBookedAssignment(testContext));
 
     expect(response.status).toBe(409);
   });
 
   it("rejects a review of another resident's job", async () => {
-    const { request } = await createCompletedJob(testContext);
+    const { request } = await createCompletedAssignment(testContext);
 
     const response = await postReview({ request, resident: await createResident(testContext) });
 

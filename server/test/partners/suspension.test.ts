@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { getSuccessBody } from '../support/api-client.ts';
-import { createBookedJob } from '../support/carry-out.ts';
+import { createBookedAssignment } from '../support/carry-out.ts';
 import { createPartner, suspendPartner } from '../support/partners.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { createTestContext, startReplica } from '../support/test-context.ts';
@@ -9,7 +9,7 @@ const testContext = createTestContext();
 
 it('rejects a suspended partner at once on another replica', async () => {
   const replica = await startReplica(testContext);
-  const { partner, request } = await createBookedJob(replica);
+  const { partner, request } = await createBookedAssignment(replica);
   await getSuccessBody(partner.apiClient.get(`/partner/carry-out/${request.id}`));
 
   await suspendPartner(testContext, partner);

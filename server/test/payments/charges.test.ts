@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { MINUTE_MS } from '@holgabun/contracts/seoul-time';
+import { MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createResident } from '../support/accounts.ts';
 import { runConcurrently } from '../support/concurrency.ts';

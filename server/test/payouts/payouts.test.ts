@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { PayoutsPersonalDataService } from '../../src/payouts/payouts-personal-data.service.ts';
+import { PayoutsPersonalDataService } from '../../src/partners/payouts/payouts-personal-data.service.ts';
 import { listNotificationTypes, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { createWeighedPickup } from '../support/clothes.ts';

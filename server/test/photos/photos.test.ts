@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, MINUTE_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS, MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createResident } from '../support/accounts.ts';

@@ -1,9 +1,9 @@
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
-import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createStandIns } from '../../dev/stand-ins.ts';
-import { SystemClock } from '../../src/clock/clock.ts';
+import { SystemClock } from '../../src/platform/clock.ts';
 import { createAddress } from '../support/addresses.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { getOrder, payOrder } from '../support/orders.ts';

@@ -6,7 +6,7 @@ export const OTHER_CALLER_FACTORIES = {
   anonymous: (testContext) => ({ apiClient: testContext.apiClient }),
   otherResident: (testContext) => createResident(testContext),
   pendingPartner: (testContext) => createPartner(testContext, { status: 'pending' }),
-  rivalPartner: (testContext) => createPartner(testContext),
+  otherPartner: (testContext) => createPartner(testContext),
   operator: (testContext) => signInOperator(testContext),
 };
 
@@ -14,14 +14,14 @@ export const OTHER_CALLER_FACTORIES = {
 
 export const PUBLIC = {};
 export const ANY_USER = { anonymous: 401, operator: 401 };
-export const OWNER = { ...ANY_USER, otherResident: 404, pendingPartner: 404, rivalPartner: 404 };
+export const OWNER = { ...ANY_USER, otherResident: 404, pendingPartner: 404, otherPartner: 404 };
 export const APPROVED_PARTNER = { ...ANY_USER, otherResident: 403, pendingPartner: 403 };
-export const ASSIGNED_PARTNER = { ...APPROVED_PARTNER, rivalPartner: 404 };
+export const ASSIGNED_PARTNER = { ...APPROVED_PARTNER, otherPartner: 404 };
 export const OPERATOR = {
   anonymous: 401,
   otherResident: 401,
   pendingPartner: 401,
-  rivalPartner: 401,
+  otherPartner: 401,
 };
 
 /** The body names the authorized caller's documents, and a partner cannot apply again. */
@@ -29,7 +29,7 @@ export const APPLICANT = {
   ...ANY_USER,
   otherResident: 422,
   pendingPartner: 409,
-  rivalPartner: 409,
+  otherPartner: 409,
 };
 
 // No session replaces a signature.

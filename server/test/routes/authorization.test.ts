@@ -6,7 +6,7 @@ import { OTHER_CALLER_FACTORIES, PUBLIC } from './access-rules.ts';
 import { sendRouteRequest } from './route-case.ts';
 import { ROUTE_CASES, ROUTES_BY_NAME } from './route-table.ts';
 
-const USER_CALLER_NAMES = ['otherResident', 'pendingPartner', 'rivalPartner'];
+const USER_CALLER_NAMES = ['otherResident', 'pendingPartner', 'otherPartner'];
 const JSON_PHONE_PATTERN = /(?<=")010\d{8}(?=")/g;
 
 // With one connection, a route that takes a second one inside its transaction times out.

@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { errorResponseSchema } from '@holgabun/contracts/errors';
+import { errorResponseSchema } from '@holgabun/contracts/common/errors';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createTestContext } from '../support/test-context.ts';

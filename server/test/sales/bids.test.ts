@@ -58,11 +58,11 @@ it('hides the bids from another resident', async () => {
 });
 
 it('shows a losing bidder neither the winning price nor the address', async () => {
-  const { seller, listing, partner, jobPath } = await createSaleWithBid(testContext);
+  const { seller, listing, partner, assignmentPath } = await createSaleWithBid(testContext);
   const { rivalBid } = await placeRivalBid(listing, 7_654_321);
   await seller.apiClient.post(`/bids/${rivalBid.id}/accept`);
 
-  const job = await getSuccessBody(partner.apiClient.get(jobPath));
+  const job = await getSuccessBody(partner.apiClient.get(assignmentPath));
 
   expect(JSON.stringify(job)).not.toMatch(/7654321|테헤란로/);
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { SalesPersonalDataService } from '../../src/sales/sales-personal-data.service.ts';
+import { SalesPersonalDataService } from '../../src/services/sales/sales-personal-data.service.ts';
 import { listItems } from '../support/api-client.ts';
 import { bindDataProvider } from '../support/personal-data.ts';
 import {
@@ -39,13 +39,13 @@ it('deletes an unsold listing in the purge', async () => {
 });
 
 it("keeps the partner's job without the seller's personal data", async () => {
-  const { seller, partner, jobPath } = await createCollectedSale(testContext, {
+  const { seller, partner, assignmentPath } = await createCollectedSale(testContext, {
     description: '1203호로 오세요',
   });
 
   await personalData.purgeRecords(seller);
 
-  expect((await partner.apiClient.get(jobPath)).body).toMatchObject({
+  expect((await partner.apiClient.get(assignmentPath)).body).toMatchObject({
     description: '',
     photos: [],
     assignment: { priceKrw: 120_000, customer: { address: { roadAddress: '', unitDetail: '' } } },

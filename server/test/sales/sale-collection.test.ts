@@ -6,21 +6,24 @@ import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
 
-function proposePrice({ partner, jobPath }, amountKrw) {
-  return partner.apiClient.post(`${jobPath}/propose-price`, { amountKrw, reason: '문 찌그러짐' });
+function proposePrice({ partner, assignmentPath }, amountKrw) {
+  return partner.apiClient.post(`${assignmentPath}/propose-price`, {
+    amountKrw,
+    reason: '문 찌그러짐',
+  });
 }
 
-function scheduleCollection({ partner, jobPath }, collectionDate) {
-  return partner.apiClient.post(`${jobPath}/schedule`, {
+function scheduleCollection({ partner, assignmentPath }, collectionDate) {
+  return partner.apiClient.post(`${assignmentPath}/schedule`, {
     collectionDate,
     collectionSlot: 'morning',
   });
 }
 
 it('gives the accepted partner the address and the phone number', async () => {
-  const { seller, partner, jobPath } = await createAcceptedSale(testContext);
+  const { seller, partner, assignmentPath } = await createAcceptedSale(testContext);
 
-  const { body } = await partner.apiClient.get(jobPath);
+  const { body } = await partner.apiClient.get(assignmentPath);
 
   expect(body.assignment.customer).toMatchObject({
     phone: seller.phone,
@@ -57,16 +60,16 @@ it('rejects a collection date in the past', async () => {
 });
 
 it('rejects collection by a partner whose bid is not accepted', async () => {
-  const { partner, jobPath } = await createSaleWithBid(testContext);
+  const { partner, assignmentPath } = await createSaleWithBid(testContext);
 
-  expect((await partner.apiClient.post(`${jobPath}/collect`)).status).toBe(404);
+  expect((await partner.apiClient.post(`${assignmentPath}/collect`)).status).toBe(404);
 });
 
 it('rejects collection while a lower price awaits approval', async () => {
   const sale = await createAcceptedSale(testContext);
   await proposePrice(sale, 90_000);
 
-  const response = await sale.partner.apiClient.post(`${sale.jobPath}/collect`);
+  const response = await sale.partner.apiClient.post(`${sale.assignmentPath}/collect`);
 
   expect(response.body.code).toBe('PRICE_APPROVAL_PENDING');
 });
@@ -79,7 +82,7 @@ it.each([
   await proposePrice(sale, 90_000);
 
   await sale.seller.apiClient.post(`/sale-listings/${sale.listing.id}/${action}`);
-  await sale.partner.apiClient.post(`${sale.jobPath}/collect`);
+  await sale.partner.apiClient.post(`${sale.assignmentPath}/collect`);
 
   expect((await getListing(sale)).payout).toMatchObject({ status: 'due', amountKrw: expectedKrw });
 });
@@ -118,7 +121,7 @@ it('reopens bidding for 48 hours when the accepted partner withdraws', async () 
   const sale = await createAcceptedSale(testContext);
   testContext.clock.freezeAt('2027-01-15T01:00:00Z');
 
-  await sale.partner.apiClient.post(`${sale.jobPath}/release`, { reason: '차량 고장' });
+  await sale.partner.apiClient.post(`${sale.assignmentPath}/release`, { reason: '차량 고장' });
 
   expect(await getListing(sale)).toMatchObject({
     status: 'bidding',
@@ -137,13 +140,13 @@ it('reopens bidding when the accepted partner is suspended', async () => {
 });
 
 it("hides an earlier partner's timeline from the next one", async () => {
-  const { seller, listing, partner, jobPath } = await createAcceptedSale(testContext);
-  await partner.apiClient.post(`${jobPath}/release`, { reason: '12만 원은 어려워요' });
+  const { seller, listing, partner, assignmentPath } = await createAcceptedSale(testContext);
+  await partner.apiClient.post(`${assignmentPath}/release`, { reason: '12만 원은 어려워요' });
   const nextPartner = await createPartner(testContext);
   const bid = await getSuccessBody(placeBid(nextPartner, listing));
   await seller.apiClient.post(`/bids/${bid.id}/accept`);
 
-  const { body } = await nextPartner.apiClient.get(jobPath);
+  const { body } = await nextPartner.apiClient.get(assignmentPath);
 
   expect(body.assignment.history).toMatchObject([{ status: 'accepted' }]);
 });

@@ -5,7 +5,7 @@ import {
   getCellId,
   getSnappedPoint,
   listCellIdsByDistance,
-} from '../../src/share/grid.ts';
+} from '../../src/services/share/grid.ts';
 
 const PROPERTY_OPTIONS = { seed: 3, numRuns: 300 };
 

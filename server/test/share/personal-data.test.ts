@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { ChatPersonalDataService } from '../../src/chat/chat-personal-data.service.ts';
-import { ModerationPersonalDataService } from '../../src/moderation/moderation-personal-data.service.ts';
-import { SharePersonalDataService } from '../../src/share/share-personal-data.service.ts';
+import { ChatPersonalDataService } from '../../src/messaging/chat/chat-personal-data.service.ts';
+import { ModerationPersonalDataService } from '../../src/aggregation/moderation/moderation-personal-data.service.ts';
+import { SharePersonalDataService } from '../../src/services/share/share-personal-data.service.ts';
 import { listNotificationTypes } from '../support/accounts.ts';
 import { bindDataProvider } from '../support/personal-data.ts';
 import {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@holgabun/contracts/seoul-time';
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { describe, expect, it } from 'vitest';
 import { createResident, listNotificationTypes } from '../support/accounts.ts';
 import { createAddress, MAPO_ADDRESS } from '../support/addresses.ts';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { parseCellDate } from '../../src/spreadsheets/cell-date.ts';
+import { parseCellDate } from '../../src/platform/spreadsheets/cell-date.ts';
 
 it.each([
   '2027-01-09',

@@ -1,4 +1,4 @@
-import { addDuration, DAY_MS } from '@holgabun/contracts/seoul-time';
+import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { signInOperator } from './accounts.ts';
 import { getSuccessBody } from './api-client.ts';
 import { runDueJobs } from './test-context.ts';

@@ -74,21 +74,21 @@ export async function createQuotedRequest(testContext, { priceKrw, ...overrides 
   };
 }
 
-export async function createBookedJob(testContext, overrides) {
+export async function createBookedAssignment(testContext, overrides) {
   const fixture = await createQuotedRequest(testContext, overrides);
   return { ...fixture, payment: await selectAndPay(fixture) };
 }
 
-export async function createStartedJob(testContext, overrides) {
-  const fixture = await createBookedJob(testContext, overrides);
+export async function createStartedAssignment(testContext, overrides) {
+  const fixture = await createBookedAssignment(testContext, overrides);
   await getSuccessBody(
     fixture.partner.apiClient.post(`/partner/carry-out/${fixture.request.id}/start`),
   );
   return fixture;
 }
 
-export async function createCompletedJob(testContext, overrides) {
-  const fixture = await createStartedJob(testContext, overrides);
+export async function createCompletedAssignment(testContext, overrides) {
+  const fixture = await createStartedAssignment(testContext, overrides);
   const { partner, request } = fixture;
   const completionPhoto = await uploadPhoto(partner);
   await getSuccessBody(
@@ -99,8 +99,8 @@ export async function createCompletedJob(testContext, overrides) {
   return { ...fixture, completionPhoto };
 }
 
-export async function createConfirmedJob(testContext, overrides) {
-  const fixture = await createCompletedJob(testContext, overrides);
+export async function createConfirmedAssignment(testContext, overrides) {
+  const fixture = await createCompletedAssignment(testContext, overrides);
   await getSuccessBody(fixture.resident.apiClient.post(`/carry-out/${fixture.request.id}/confirm`));
   return fixture;
 }

@@ -4,7 +4,7 @@ import type {
   PaymentGateway,
   RefundOutcome,
   RefundRequest,
-} from '../../src/payments/payment-gateway.ts';
+} from '../../src/billing/payments/payment-gateway.ts';
 
 export interface GatewayOutcomes {
   /** A slow charge stays pending until another outcome is set, and then takes that outcome. */

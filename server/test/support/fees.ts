@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { FeeItemEntity } from '../../src/fees/fee-item.entity.ts';
+import { FeeItemEntity } from '../../src/catalog/fees/fee-item.entity.ts';
 
 export async function createFeeItem(testContext, overrides = {}) {
   const feeItem = {

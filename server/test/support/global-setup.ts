@@ -1,5 +1,5 @@
 import { createDatabase, dropDatabase } from '../../dev/databases.ts';
-import { migrateDatabase } from '../../src/database/migrate.ts';
+import { migrateDatabase } from '../../src/platform/database/migrate.ts';
 import { generateDatabaseUrl } from './databases.ts';
 
 /** Migrates one template database, which each test file clones. */

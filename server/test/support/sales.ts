@@ -29,7 +29,7 @@ export async function createOpenSale(testContext, overrides = {}) {
   const seller = await createResident(testContext);
   const request = await buildListingRequest(seller, overrides);
   const listing = await getSuccessBody(seller.apiClient.post('/sale-listings', request));
-  return { seller, listing, jobPath: `/partner/sale-listings/${listing.id}` };
+  return { seller, listing, assignmentPath: `/partner/sale-listings/${listing.id}` };
 }
 
 /** The bid is 120,000 KRW unless `amountKrw` is given. */
@@ -48,7 +48,7 @@ export async function createAcceptedSale(testContext, overrides) {
 
 export async function createCollectedSale(testContext, overrides) {
   const sale = await createAcceptedSale(testContext, overrides);
-  await getSuccessBody(sale.partner.apiClient.post(`${sale.jobPath}/collect`));
+  await getSuccessBody(sale.partner.apiClient.post(`${sale.assignmentPath}/collect`));
   return { ...sale, payoutPath: `/payouts/${sale.listing.id}` };
 }
 

@@ -1,4 +1,4 @@
-import { addDuration, DAY_MS } from '@holgabun/contracts/seoul-time';
+import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { createResident } from './accounts.ts';
 import { createAddress } from './addresses.ts';
 import { getSuccessBody } from './api-client.ts';

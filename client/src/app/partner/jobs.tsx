@@ -1,1 +1,1 @@
-export { OwnJobsScreen as default } from '../../screens/partners/own-jobs-screen';
+export { AssignmentsScreen as default } from '../../screens/partners/assignments-screen';

@@ -1,4 +1,4 @@
-import { MAX_ADDRESS_COUNT } from '@holgabun/contracts/addresses';
+import { MAX_ADDRESS_COUNT } from '@holgabun/contracts/addresses/addresses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddresses } from '../../hooks/use-addresses';

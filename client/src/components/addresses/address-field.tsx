@@ -1,4 +1,4 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';

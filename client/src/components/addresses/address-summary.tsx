@@ -1,4 +1,4 @@
-import { type Address, formatFullAddress } from '@holgabun/contracts/addresses';
+import { type Address, formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RowIcon, Text } from '../ui';

@@ -1,4 +1,4 @@
-import type { ReportTarget } from '@holgabun/contracts/moderation';
+import type { ReportTarget } from '@holgabun/contracts/aggregation/moderation';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { CustomerContact } from '@holgabun/contracts/partners';
-import { formatPhone } from '@holgabun/contracts/phone';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type { CustomerContact } from '@holgabun/contracts/partners/partners';
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { PartnerContact } from '@holgabun/contracts/partners';
+import type { PartnerContact } from '@holgabun/contracts/partners/partners';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, RowIcon } from '../ui';

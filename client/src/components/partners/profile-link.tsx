@@ -1,4 +1,4 @@
-import type { PartnerSummary } from '@holgabun/contracts/partners';
+import type { PartnerSummary } from '@holgabun/contracts/partners/partners';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { MAX_RATING } from '@holgabun/contracts/reviews';
+import { MAX_RATING } from '@holgabun/contracts/partners/reviews';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
-import type { Review } from '@holgabun/contracts/reviews';
-import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import type { Review } from '@holgabun/contracts/partners/reviews';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatLongDate } from '../../localization/formatters';

@@ -4,7 +4,7 @@ import {
   MAX_RATING,
   MAX_REVIEW_LENGTH,
   type Review,
-} from '@holgabun/contracts/reviews';
+} from '@holgabun/contracts/partners/reviews';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

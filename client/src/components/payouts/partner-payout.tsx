@@ -1,5 +1,5 @@
-import type { BankAccount } from '@holgabun/contracts/bank-account';
-import { isPayoutOutstanding, type Payout } from '@holgabun/contracts/payouts';
+import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
+import { isPayoutOutstanding, type Payout } from '@holgabun/contracts/billing/payouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Payout } from '@holgabun/contracts/payouts';
+import type { Payout } from '@holgabun/contracts/billing/payouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../ui';

@@ -2,7 +2,7 @@ import {
   canReportMissingPayout,
   isPayoutOutstanding,
   type Payout,
-} from '@holgabun/contracts/payouts';
+} from '@holgabun/contracts/billing/payouts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_COUNT } from '@holgabun/contracts/fields';
+import { MAX_PHOTO_COUNT } from '@holgabun/contracts/common/fields';
 import type { ReactNode } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Photo } from '@holgabun/contracts/photos';
+import type { Photo } from '@holgabun/contracts/common/photos';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { getPickupDateRange, type PickupDateRange } from '@holgabun/contracts/pickup-dates';
+import { getPickupDateRange, type PickupDateRange } from '@holgabun/contracts/common/pickup-dates';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import type { RecordType } from '@holgabun/contracts/records';
-import type { StatusChange } from '@holgabun/contracts/status-history';
+import type { RecordType } from '@holgabun/contracts/common/records';
+import type { StatusChange } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { TimelineSection } from '../ui';
 

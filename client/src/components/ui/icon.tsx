@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ColorToken } from '@holgabun/contracts/design-tokens';
+import type { ColorToken } from '@holgabun/contracts/common/design-tokens';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { ColorPalette } from '@holgabun/contracts/design-tokens';
+import type { ColorPalette } from '@holgabun/contracts/common/design-tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';

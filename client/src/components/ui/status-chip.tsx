@@ -1,4 +1,4 @@
-import type { RecordType } from '@holgabun/contracts/records';
+import type { RecordType } from '@holgabun/contracts/common/records';
 import type { ReactNode } from 'react';
 import { getStatusLabel } from '../../localization/messages';
 import { Badge } from './badge';

@@ -1,4 +1,4 @@
-import { countCharacters } from '@holgabun/contracts/fields';
+import { countCharacters } from '@holgabun/contracts/common/fields';
 import { clsx } from 'clsx';
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';

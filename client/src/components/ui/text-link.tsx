@@ -1,4 +1,4 @@
-import type { ColorToken } from '@holgabun/contracts/design-tokens';
+import type { ColorToken } from '@holgabun/contracts/common/design-tokens';
 import type { ReactNode } from 'react';
 import { Icon } from './icon';
 import { PressableArea } from './pressable-area';

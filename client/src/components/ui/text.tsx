@@ -1,4 +1,4 @@
-import type { ColorToken } from '@holgabun/contracts/design-tokens';
+import type { ColorToken } from '@holgabun/contracts/common/design-tokens';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import {

@@ -1,4 +1,4 @@
-import type { ColorToken } from '@holgabun/contracts/design-tokens';
+import type { ColorToken } from '@holgabun/contracts/common/design-tokens';
 
 export type Tone = 'primary' | 'neutral' | 'success' | 'warning' | 'error' | 'info';
 

@@ -1,4 +1,4 @@
-import { KOREAN_BANK_NAMES } from '@holgabun/contracts/bank-names';
+import { KOREAN_BANK_NAMES } from '@holgabun/contracts/identity/bank-names';
 
 export const account = {
   errors: { PAYOUT_ACCOUNT_REQUIRED: '입금 계좌가 아직 등록되지 않았어요.' },

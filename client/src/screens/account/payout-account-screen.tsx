@@ -1,4 +1,4 @@
-import { bankAccountSchema, BANKS } from '@holgabun/contracts/bank-account';
+import { bankAccountSchema, BANKS } from '@holgabun/contracts/identity/bank-account';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

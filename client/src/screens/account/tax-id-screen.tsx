@@ -1,4 +1,4 @@
-import { taxIdSchema } from '@holgabun/contracts/tax-id';
+import { taxIdSchema } from '@holgabun/contracts/identity/tax-id';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

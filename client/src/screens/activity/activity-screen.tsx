@@ -1,4 +1,4 @@
-import { ACTIVITY_RECORD_TYPES } from '@holgabun/contracts/records';
+import { ACTIVITY_RECORD_TYPES } from '@holgabun/contracts/common/records';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

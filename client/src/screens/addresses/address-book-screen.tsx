@@ -1,4 +1,4 @@
-import type { Address } from '@holgabun/contracts/addresses';
+import type { Address } from '@holgabun/contracts/addresses/addresses';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

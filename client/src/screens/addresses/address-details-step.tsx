@@ -1,5 +1,8 @@
-import { parseRegion, parseStreetAddress } from '@holgabun/contracts/address-text';
-import { type CreateAddressRequest, MAX_ADDRESS_LABEL_LENGTH } from '@holgabun/contracts/addresses';
+import { parseRegion, parseStreetAddress } from '@holgabun/contracts/addresses/address-text';
+import {
+  type CreateAddressRequest,
+  MAX_ADDRESS_LABEL_LENGTH,
+} from '@holgabun/contracts/addresses/addresses';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

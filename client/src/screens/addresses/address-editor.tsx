@@ -1,8 +1,8 @@
 import {
   type CreateAddressRequest,
   createAddressRequestSchema,
-} from '@holgabun/contracts/addresses';
-import type { GeoPoint } from '@holgabun/contracts/geo';
+} from '@holgabun/contracts/addresses/addresses';
+import type { GeoPoint } from '@holgabun/contracts/addresses/geo';
 import { type ReactNode, useState } from 'react';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
 import { AddressDetailsStep } from './address-details-step';

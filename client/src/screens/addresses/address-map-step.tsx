@@ -1,5 +1,5 @@
-import { parseRegion } from '@holgabun/contracts/address-text';
-import type { GeoPoint } from '@holgabun/contracts/geo';
+import { parseRegion } from '@holgabun/contracts/addresses/address-text';
+import type { GeoPoint } from '@holgabun/contracts/addresses/geo';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';

@@ -1,4 +1,4 @@
-import type { GeoSearchResult } from '@holgabun/contracts/geo';
+import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

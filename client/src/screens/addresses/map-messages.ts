@@ -1,5 +1,5 @@
-import type { ColorPalette } from '@holgabun/contracts/design-tokens';
-import { type GeoPoint, geoPointSchema } from '@holgabun/contracts/geo';
+import type { ColorPalette } from '@holgabun/contracts/common/design-tokens';
+import { type GeoPoint, geoPointSchema } from '@holgabun/contracts/addresses/geo';
 import { z } from 'zod';
 
 export interface MapAppearance {

@@ -1,5 +1,5 @@
 import boundariesAsset from '@holgabun/contracts/data/boundaries.generated.topojson';
-import type { GeoPoint } from '@holgabun/contracts/geo';
+import type { GeoPoint } from '@holgabun/contracts/addresses/geo';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,7 @@
-import { MAX_DISPLAY_NAME_LENGTH, onboardingRequestSchema } from '@holgabun/contracts/users';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  onboardingRequestSchema,
+} from '@holgabun/contracts/identity/users';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';

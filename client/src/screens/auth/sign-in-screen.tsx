@@ -1,5 +1,5 @@
-import { codeRequestSchema } from '@holgabun/contracts/auth';
-import { formatPhone } from '@holgabun/contracts/phone';
+import { codeRequestSchema } from '@holgabun/contracts/identity/auth';
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';

@@ -1,6 +1,6 @@
-import { OTP_LENGTH } from '@holgabun/contracts/auth';
-import { formatPhone } from '@holgabun/contracts/phone';
-import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import { OTP_LENGTH } from '@holgabun/contracts/identity/auth';
+import { formatPhone } from '@holgabun/contracts/common/phone';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { CarryOutStatus } from '@holgabun/contracts/carry-out-rules';
+import type { CarryOutStatus } from '@holgabun/contracts/carry-out/carry-out-rules';
 
 const BOOKING_STAGES = ['booked', 'started', 'done'] as const;
 

@@ -1,4 +1,4 @@
-import type { CarryOutJob } from '@holgabun/contracts/carry-out';
+import type { CarryOutAssignment } from '@holgabun/contracts/carry-out/carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoStrip } from '../../components/photos/photo-strip';
@@ -7,7 +7,7 @@ import { formatDate } from '../../localization/formatters';
 import { formatAccess } from '../../localization/partner-text';
 
 interface WorkSummaryProps {
-  work: Pick<CarryOutJob, 'items' | 'photos' | 'floor' | 'hasLift' | 'date' | 'sameDay'>;
+  work: Pick<CarryOutAssignment, 'items' | 'photos' | 'floor' | 'hasLift' | 'date' | 'sameDay'>;
   location: string;
 }
 

@@ -1,4 +1,4 @@
-import type { ChatMessage, ChatThread } from '@holgabun/contracts/chat';
+import type { ChatMessage, ChatThread } from '@holgabun/contracts/messaging/chat';
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { ChatMessage, ChatThread } from '@holgabun/contracts/chat';
+import type { ChatMessage, ChatThread } from '@holgabun/contracts/messaging/chat';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,8 @@
-import { MAX_CHAT_MESSAGE_LENGTH, sendMessageRequestSchema } from '@holgabun/contracts/chat';
-import { toFieldErrors } from '@holgabun/contracts/errors';
+import {
+  MAX_CHAT_MESSAGE_LENGTH,
+  sendMessageRequestSchema,
+} from '@holgabun/contracts/messaging/chat';
+import { toFieldErrors } from '@holgabun/contracts/common/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';

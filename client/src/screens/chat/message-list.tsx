@@ -1,5 +1,5 @@
-import type { ChatMessage, ChatThread } from '@holgabun/contracts/chat';
-import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import type { ChatMessage, ChatThread } from '@holgabun/contracts/messaging/chat';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@holgabun/contracts/chat';
+import type { ChatMessage } from '@holgabun/contracts/messaging/chat';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { ClothesPickupDetail } from '@holgabun/contracts/clothes';
-import { CLOTHES_STATUS_TRANSITIONS } from '@holgabun/contracts/clothes-rules';
-import { canTransition } from '@holgabun/contracts/status-history';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type { ClothesPickupDetail } from '@holgabun/contracts/clothes/clothes';
+import { CLOTHES_STATUS_TRANSITIONS } from '@holgabun/contracts/clothes/clothes-rules';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';

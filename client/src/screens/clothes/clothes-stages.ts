@@ -1,5 +1,5 @@
-import type { ClothesJob, ClothesPickupDetail } from '@holgabun/contracts/clothes';
-import type { ClothesStatus } from '@holgabun/contracts/clothes-rules';
+import type { ClothesAssignment, ClothesPickupDetail } from '@holgabun/contracts/clothes/clothes';
+import type { ClothesStatus } from '@holgabun/contracts/clothes/clothes-rules';
 import type { IconName } from '../../components/ui';
 
 /** A stage is finer than a status: it also identifies who acts next. */
@@ -33,11 +33,11 @@ export function getPickupStage({
   return isUnclaimed ? 'unclaimed' : 'open';
 }
 
-export function getJobStage({
+export function getAssignmentStage({
   status,
   assignment,
   isClaimable,
-}: ClothesJob): Exclude<ClothesStage, 'unclaimed'> {
+}: ClothesAssignment): Exclude<ClothesStage, 'unclaimed'> {
   if (!assignment) {
     return isClaimable ? 'open' : 'unavailable';
   }

@@ -1,5 +1,5 @@
-import type { ClothesSummary } from '@holgabun/contracts/clothes';
-import type { Photo } from '@holgabun/contracts/photos';
+import type { ClothesSummary } from '@holgabun/contracts/clothes/clothes';
+import type { Photo } from '@holgabun/contracts/common/photos';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoStrip } from '../../components/photos/photo-strip';

@@ -1,5 +1,5 @@
-import { createClothesPickupRequestSchema } from '@holgabun/contracts/clothes';
-import { MAX_BAG_COUNT } from '@holgabun/contracts/clothes-rules';
+import { createClothesPickupRequestSchema } from '@holgabun/contracts/clothes/clothes';
+import { MAX_BAG_COUNT } from '@holgabun/contracts/clothes/clothes-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,4 +1,7 @@
-import { type ClothesPickup, reschedulePickupRequestSchema } from '@holgabun/contracts/clothes';
+import {
+  type ClothesPickup,
+  reschedulePickupRequestSchema,
+} from '@holgabun/contracts/clothes/clothes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../components/form-sheet';

@@ -1,5 +1,5 @@
-import { calculateClothesPayout } from '@holgabun/contracts/clothes-rules';
-import { kilogramsSchema, parseGrams } from '@holgabun/contracts/weight';
+import { calculateClothesPayout } from '@holgabun/contracts/clothes/clothes-rules';
+import { kilogramsSchema, parseGrams } from '@holgabun/contracts/common/weight';
 import type { ReactNode } from 'react';
 import { SummaryRow } from '../../components/ui';
 import { formatMoney } from '../../localization/formatters';

@@ -1,5 +1,5 @@
-import { weighClothesRequestSchema } from '@holgabun/contracts/clothes';
-import { parseGrams, toKilograms } from '@holgabun/contracts/weight';
+import { weighClothesRequestSchema } from '@holgabun/contracts/clothes/clothes';
+import { parseGrams, toKilograms } from '@holgabun/contracts/common/weight';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusPanel } from '../../components/status-panel';
 import { PhotoField } from '../../components/photos/photo-field';
 import { FormTextField, QueryBoundary, Screen, SubmitButton } from '../../components/ui';
-import { useClothesJob, useWeighClothes } from '../../hooks/use-clothes-jobs';
+import { useClothesAssignment, useWeighClothes } from '../../hooks/use-clothes-assignments';
 import { useConfirm } from '../../hooks/use-confirm';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
@@ -26,7 +26,7 @@ const schema = weighClothesRequestSchema
 export function WeighingScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useRouteId();
-  const query = useClothesJob(id);
+  const query = useClothesAssignment(id);
   const weighMutation = useWeighClothes(id);
   const confirm = useConfirm();
   const submitWithPhotos = useSubmitWithPhotos();

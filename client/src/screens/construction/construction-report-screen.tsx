@@ -1,4 +1,4 @@
-import type { ConstructionReportDetail } from '@holgabun/contracts/construction';
+import type { ConstructionReportDetail } from '@holgabun/contracts/construction/construction';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { ConstructionReport } from '@holgabun/contracts/construction';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type { ConstructionReport } from '@holgabun/contracts/construction/construction';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -2,9 +2,9 @@ import {
   type CreateConstructionReportRequest,
   createConstructionReportRequestSchema,
   workPeriodSchema,
-} from '@holgabun/contracts/construction';
-import { isReportableWeight } from '@holgabun/contracts/construction-rules';
-import { describeIssue } from '@holgabun/contracts/errors';
+} from '@holgabun/contracts/construction/construction';
+import { isReportableWeight } from '@holgabun/contracts/construction/construction-rules';
+import { describeIssue } from '@holgabun/contracts/common/errors';
 import { z } from 'zod';
 import type { ZodForm } from '../../hooks/use-zod-form';
 

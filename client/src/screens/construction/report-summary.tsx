@@ -1,4 +1,4 @@
-import type { ConstructionReport } from '@holgabun/contracts/construction';
+import type { ConstructionReport } from '@holgabun/contracts/construction/construction';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section, SummaryRow } from '../../components/ui';

@@ -1,5 +1,5 @@
-import type { Address } from '@holgabun/contracts/addresses';
-import { addCalendarDays } from '@holgabun/contracts/seoul-time';
+import type { Address } from '@holgabun/contracts/addresses/addresses';
+import { addCalendarDays } from '@holgabun/contracts/common/seoul-time';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,9 @@
-import { type Address, formatFullAddress } from '@holgabun/contracts/addresses';
-import { TRANSPORT_METHODS, type TransportMethod } from '@holgabun/contracts/construction-rules';
-import { parseInteger } from '@holgabun/contracts/fields';
+import { type Address, formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import {
+  TRANSPORT_METHODS,
+  type TransportMethod,
+} from '@holgabun/contracts/construction/construction-rules';
+import { parseInteger } from '@holgabun/contracts/common/fields';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -3,8 +3,8 @@ import {
   CONSTRUCTION_WEIGHT_LIMIT_KG,
   type ConstructionWasteType,
   isReportableWeight,
-} from '@holgabun/contracts/construction-rules';
-import { parseInteger } from '@holgabun/contracts/fields';
+} from '@holgabun/contracts/construction/construction-rules';
+import { parseInteger } from '@holgabun/contracts/common/fields';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';

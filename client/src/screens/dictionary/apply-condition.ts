@@ -1,4 +1,4 @@
-import type { DictionaryEntryDetail } from '@holgabun/contracts/dictionary';
+import type { DictionaryEntryDetail } from '@holgabun/contracts/catalog/dictionary';
 
 /**
  * When `method`, the text that a search result showed, is that of a condition, it becomes the main

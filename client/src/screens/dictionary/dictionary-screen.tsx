@@ -1,4 +1,4 @@
-import { countCharacters, MAX_SEARCH_QUERY_LENGTH } from '@holgabun/contracts/fields';
+import { countCharacters, MAX_SEARCH_QUERY_LENGTH } from '@holgabun/contracts/common/fields';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Screen, SearchField } from '../../components/ui';

@@ -1,4 +1,4 @@
-import { type DisposalOption, E_WASTE_PHONE } from '@holgabun/contracts/disposal-options';
+import { type DisposalOption, E_WASTE_PHONE } from '@holgabun/contracts/catalog/disposal-options';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import type { DisposalOption, DisposalOptions } from '@holgabun/contracts/disposal-options';
-import { findDistrict } from '@holgabun/contracts/districts';
+import type { DisposalOption, DisposalOptions } from '@holgabun/contracts/catalog/disposal-options';
+import { findDistrict } from '@holgabun/contracts/addresses/districts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

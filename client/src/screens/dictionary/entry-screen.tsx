@@ -1,4 +1,4 @@
-import type { DictionaryEntryDetail } from '@holgabun/contracts/dictionary';
+import type { DictionaryEntryDetail } from '@holgabun/contracts/catalog/dictionary';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

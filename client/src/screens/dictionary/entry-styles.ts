@@ -1,4 +1,4 @@
-import type { DictionaryEntry, WasteType } from '@holgabun/contracts/dictionary';
+import type { DictionaryEntry, WasteType } from '@holgabun/contracts/catalog/dictionary';
 import type { IconName, Tone } from '../../components/ui';
 
 export const WASTE_TYPE_STYLES: Record<WasteType, { icon: IconName; tone: Tone }> = {

@@ -1,4 +1,7 @@
-import type { DictionaryEntry, DictionarySearchResult } from '@holgabun/contracts/dictionary';
+import type {
+  DictionaryEntry,
+  DictionarySearchResult,
+} from '@holgabun/contracts/catalog/dictionary';
 import { SearchIndex } from '@holgabun/contracts/search/search-index';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';

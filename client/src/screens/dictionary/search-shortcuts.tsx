@@ -1,4 +1,4 @@
-import type { DictionaryEntry } from '@holgabun/contracts/dictionary';
+import type { DictionaryEntry } from '@holgabun/contracts/catalog/dictionary';
 import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
-import type { StickerOption } from '@holgabun/contracts/disposal-options';
-import type { FeeRow } from '@holgabun/contracts/fees';
+import type { StickerOption } from '@holgabun/contracts/catalog/disposal-options';
+import type { FeeRow } from '@holgabun/contracts/catalog/fees';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';

@@ -1,7 +1,7 @@
 import {
   createSuggestionRequestSchema,
   MAX_SUGGESTION_NOTE_LENGTH,
-} from '@holgabun/contracts/dictionary-suggestions';
+} from '@holgabun/contracts/catalog/dictionary-suggestions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, Notice, SubmitButton } from '../../components/ui';

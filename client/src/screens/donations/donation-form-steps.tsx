@@ -1,4 +1,4 @@
-import { DONATION_KINDS, MAX_BOX_COUNT } from '@holgabun/contracts/donation-rules';
+import { DONATION_KINDS, MAX_BOX_COUNT } from '@holgabun/contracts/donations/donation-rules';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import { DONATION_KINDS } from '@holgabun/contracts/donation-rules';
-import { createDonationRequestSchema } from '@holgabun/contracts/donations';
+import { DONATION_KINDS } from '@holgabun/contracts/donations/donation-rules';
+import { createDonationRequestSchema } from '@holgabun/contracts/donations/donations';
 import type { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../hooks/use-draft-form';
 import type { ZodForm } from '../../hooks/use-zod-form';

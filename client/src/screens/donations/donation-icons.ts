@@ -1,4 +1,4 @@
-import type { DonationKind } from '@holgabun/contracts/donation-rules';
+import type { DonationKind } from '@holgabun/contracts/donations/donation-rules';
 import type { IconName } from '../../components/ui';
 
 export const DONATION_KIND_ICONS: Record<DonationKind, IconName> = {

@@ -1,10 +1,10 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import {
   calculateValuationTotal,
   DONATION_STATUS_TRANSITIONS,
-} from '@holgabun/contracts/donation-rules';
-import type { Donation, DonationDetail } from '@holgabun/contracts/donations';
-import { canTransition } from '@holgabun/contracts/status-history';
+} from '@holgabun/contracts/donations/donation-rules';
+import type { Donation, DonationDetail } from '@holgabun/contracts/donations/donations';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';

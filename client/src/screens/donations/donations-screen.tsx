@@ -1,4 +1,4 @@
-import type { Donation, DonationYearTotal } from '@holgabun/contracts/donations';
+import type { Donation, DonationYearTotal } from '@holgabun/contracts/donations/donations';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Donation } from '@holgabun/contracts/donations';
+import type { Donation } from '@holgabun/contracts/donations/donations';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../components/ui';

@@ -1,5 +1,5 @@
-import { donorNameSchema } from '@holgabun/contracts/donations';
-import { taxIdSchema } from '@holgabun/contracts/tax-id';
+import { donorNameSchema } from '@holgabun/contracts/donations/donations';
+import { taxIdSchema } from '@holgabun/contracts/identity/tax-id';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import { LIGHT_COLORS } from '@holgabun/contracts/design-tokens';
+import { LIGHT_COLORS } from '@holgabun/contracts/common/design-tokens';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';

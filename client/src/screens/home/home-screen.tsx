@@ -14,7 +14,7 @@ import { ActionCard } from './action-card';
 import { ActiveRecords } from './active-records';
 import { HomeHeader } from './home-header';
 import { PartnerStatusCard } from './partner-status-card';
-import { PartnerJobs } from './partner-jobs';
+import { PartnerAssignments } from './partner-assignments';
 import { ServiceTiles } from './service-tiles';
 
 export function HomeScreen(): ReactNode {
@@ -39,7 +39,7 @@ export function HomeScreen(): ReactNode {
         <View className="gap-4 px-gutter pb-8 pt-4">
           <OfflineBanner className="rounded-card" />
           {summary?.partnerStatus && <PartnerStatusCard status={summary.partnerStatus} />}
-          {summary?.partnerStatus === 'approved' && <PartnerJobs />}
+          {summary?.partnerStatus === 'approved' && <PartnerAssignments />}
           {role === 'picker' && <ActionCard name="nearby" isFullWidth />}
           <ActiveRecords />
           <Section title={t('home.dispose')}>

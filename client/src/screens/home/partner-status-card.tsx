@@ -1,4 +1,4 @@
-import type { HomeSummary } from '@holgabun/contracts/home';
+import type { HomeSummary } from '@holgabun/contracts/aggregation/home';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import type { Notification } from '@holgabun/contracts/notifications';
-import type { RecordType } from '@holgabun/contracts/records';
+import type { Notification } from '@holgabun/contracts/messaging/notifications';
+import type { RecordType } from '@holgabun/contracts/common/records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

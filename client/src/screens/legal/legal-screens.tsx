@@ -1,4 +1,4 @@
-import { TERMS_VERSION } from '@holgabun/contracts/users';
+import { TERMS_VERSION } from '@holgabun/contracts/identity/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompanyDetails } from '../../components/company-details';

@@ -1,5 +1,5 @@
-import type { BlockedUser } from '@holgabun/contracts/moderation';
-import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+import type { BlockedUser } from '@holgabun/contracts/aggregation/moderation';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UserRow } from '../../components/share/user-row';

@@ -1,11 +1,11 @@
-import { MAX_REASON_LENGTH } from '@holgabun/contracts/fields';
+import { MAX_REASON_LENGTH } from '@holgabun/contracts/common/fields';
 import {
   createContentReportRequestSchema,
   REPORT_REASONS,
   type ReportReason,
   type ReportTarget,
   reportTargetSchema,
-} from '@holgabun/contracts/moderation';
+} from '@holgabun/contracts/aggregation/moderation';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';

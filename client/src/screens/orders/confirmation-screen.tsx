@@ -1,5 +1,5 @@
-import { MAX_PHOTO_COUNT } from '@holgabun/contracts/fields';
-import type { OrderDetail } from '@holgabun/contracts/orders';
+import { MAX_PHOTO_COUNT } from '@holgabun/contracts/common/fields';
+import type { OrderDetail } from '@holgabun/contracts/orders/orders';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

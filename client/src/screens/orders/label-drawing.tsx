@@ -1,4 +1,4 @@
-import { formatReservationNo } from '@holgabun/contracts/reservation-number';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

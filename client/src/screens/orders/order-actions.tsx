@@ -1,6 +1,6 @@
-import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/order-rules';
-import { canRescheduleOrder, type Order } from '@holgabun/contracts/orders';
-import { canTransition } from '@holgabun/contracts/status-history';
+import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/orders/order-rules';
+import { canRescheduleOrder, type Order } from '@holgabun/contracts/orders/orders';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

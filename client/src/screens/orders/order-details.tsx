@@ -1,5 +1,5 @@
-import type { CollectionFailure, OrderDetail } from '@holgabun/contracts/orders';
-import { formatReservationNo } from '@holgabun/contracts/reservation-number';
+import type { CollectionFailure, OrderDetail } from '@holgabun/contracts/orders/orders';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

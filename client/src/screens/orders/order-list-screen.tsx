@@ -1,5 +1,5 @@
-import type { Order } from '@holgabun/contracts/orders';
-import { formatReservationNo } from '@holgabun/contracts/reservation-number';
+import type { Order } from '@holgabun/contracts/orders/orders';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

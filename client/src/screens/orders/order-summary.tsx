@@ -1,6 +1,6 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import { calculateOrderTotal } from '@holgabun/contracts/order-rules';
-import type { OrderLine } from '@holgabun/contracts/orders';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
+import type { OrderLine } from '@holgabun/contracts/orders/orders';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -2,7 +2,7 @@ import {
   COLLECTION_FAILURE_REASONS,
   type OrderLine,
   PUT_OUT_LOCATION_PRESETS,
-} from '@holgabun/contracts/orders';
+} from '@holgabun/contracts/orders/orders';
 import { getLanguage, i18n } from '../../localization/i18n';
 import { translateSizeLabel } from './size-translation';
 

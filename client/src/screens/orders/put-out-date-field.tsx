@@ -1,4 +1,4 @@
-import { getEarliestPutOutDate, getLatestPutOutDate } from '@holgabun/contracts/order-rules';
+import { getEarliestPutOutDate, getLatestPutOutDate } from '@holgabun/contracts/orders/order-rules';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import { getEarliestPutOutDate } from '@holgabun/contracts/order-rules';
-import { type Order, rescheduleOrderRequestSchema } from '@holgabun/contracts/orders';
+import { getEarliestPutOutDate } from '@holgabun/contracts/orders/order-rules';
+import { type Order, rescheduleOrderRequestSchema } from '@holgabun/contracts/orders/orders';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import { formatReservationNo } from '@holgabun/contracts/reservation-number';
-import type { Order } from '@holgabun/contracts/orders';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
+import type { Order } from '@holgabun/contracts/orders/orders';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';

@@ -1,5 +1,5 @@
-import type { Order } from '@holgabun/contracts/orders';
-import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import type { Order } from '@holgabun/contracts/orders/orders';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PayButton } from '../../components/payments/pay-button';

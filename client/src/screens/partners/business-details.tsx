@@ -1,5 +1,5 @@
-import { formatBusinessNo } from '@holgabun/contracts/business-number';
-import type { PartnerProfile } from '@holgabun/contracts/partners';
+import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
+import type { PartnerProfile } from '@holgabun/contracts/partners/partners';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section, SummaryRow } from '../../components/ui';

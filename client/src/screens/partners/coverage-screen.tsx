@@ -1,5 +1,5 @@
-import { MAX_INTRODUCTION_LENGTH } from '@holgabun/contracts/partner-rules';
-import { type Partner, partnerCoverageSchema } from '@holgabun/contracts/partners';
+import { MAX_INTRODUCTION_LENGTH } from '@holgabun/contracts/partners/partner-rules';
+import { type Partner, partnerCoverageSchema } from '@holgabun/contracts/partners/partners';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { type Earning, JOB_RECORD_TYPES } from '@holgabun/contracts/job-board';
+import { type Earning, JOB_RECORD_TYPES } from '@holgabun/contracts/partners/job-board';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

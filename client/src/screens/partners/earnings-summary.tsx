@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@holgabun/contracts/seoul-time';
+import { addCalendarDays } from '@holgabun/contracts/common/seoul-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

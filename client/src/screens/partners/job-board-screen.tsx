@@ -1,4 +1,4 @@
-import type { Partner } from '@holgabun/contracts/partners';
+import type { Partner } from '@holgabun/contracts/partners/partners';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

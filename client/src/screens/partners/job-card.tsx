@@ -1,4 +1,8 @@
-import { type Job, JOB_RECORD_TYPES, type OwnJobState } from '@holgabun/contracts/job-board';
+import {
+  type Job,
+  JOB_RECORD_TYPES,
+  type AssignmentState,
+} from '@holgabun/contracts/partners/job-board';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +20,7 @@ interface JobCardProps {
   job: Job;
   now: Date;
   /** The list of own jobs that the card is in. A job on the board has none. */
-  state?: OwnJobState;
+  state?: AssignmentState;
 }
 
 export function JobCard({ job, now, state }: JobCardProps): ReactNode {

@@ -1,6 +1,6 @@
-import { findDistrict, formatDistrictName } from '@holgabun/contracts/districts';
-import { listCoveredDistricts } from '@holgabun/contracts/partner-rules';
-import type { Partner } from '@holgabun/contracts/partners';
+import { findDistrict, formatDistrictName } from '@holgabun/contracts/addresses/districts';
+import { listCoveredDistricts } from '@holgabun/contracts/partners/partner-rules';
+import type { Partner } from '@holgabun/contracts/partners/partners';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';

@@ -1,4 +1,4 @@
-import type { PartnerKind } from '@holgabun/contracts/partner-rules';
+import type { PartnerKind } from '@holgabun/contracts/partners/partner-rules';
 import type { IconName } from '../../components/ui';
 
 export const KIND_ICONS: Record<PartnerKind, IconName> = {

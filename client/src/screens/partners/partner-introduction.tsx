@@ -1,4 +1,4 @@
-import { PARTNER_KINDS } from '@holgabun/contracts/partner-rules';
+import { PARTNER_KINDS } from '@holgabun/contracts/partners/partner-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

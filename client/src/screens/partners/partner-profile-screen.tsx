@@ -1,4 +1,4 @@
-import type { PartnerProfile } from '@holgabun/contracts/partners';
+import type { PartnerProfile } from '@holgabun/contracts/partners/partners';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
-import type { PartnerStatus } from '@holgabun/contracts/partner-rules';
-import type { Partner } from '@holgabun/contracts/partners';
+import type { PartnerStatus } from '@holgabun/contracts/partners/partner-rules';
+import type { Partner } from '@holgabun/contracts/partners/partners';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

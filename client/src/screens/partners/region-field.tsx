@@ -1,4 +1,4 @@
-import { listDistricts, PROVINCES } from '@holgabun/contracts/districts';
+import { listDistricts, PROVINCES } from '@holgabun/contracts/addresses/districts';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -2,7 +2,7 @@ import {
   PARTNER_CHECKS,
   type PartnerCheck,
   type PartnerVerification,
-} from '@holgabun/contracts/partner-rules';
+} from '@holgabun/contracts/partners/partner-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type IconName, ListGroup, ListRow } from '../../components/ui';

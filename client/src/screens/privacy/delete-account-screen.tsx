@@ -1,4 +1,4 @@
-import type { DeletionSummary } from '@holgabun/contracts/account-deletion';
+import type { DeletionSummary } from '@holgabun/contracts/aggregation/account-deletion';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';

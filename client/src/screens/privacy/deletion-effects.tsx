@@ -1,4 +1,7 @@
-import type { DeletionSummary, OpenRecordCount } from '@holgabun/contracts/account-deletion';
+import type {
+  DeletionSummary,
+  OpenRecordCount,
+} from '@holgabun/contracts/aggregation/account-deletion';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,7 @@
-import { MAX_DISPLAY_NAME_LENGTH, updateUserRequestSchema } from '@holgabun/contracts/users';
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  updateUserRequestSchema,
+} from '@holgabun/contracts/identity/users';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { formatPhone } from '@holgabun/contracts/phone';
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { parseInteger } from '@holgabun/contracts/fields';
+import { parseInteger } from '@holgabun/contracts/common/fields';
 import type { ReactNode } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { SALE_CATEGORIES, type SaleCategory } from '@holgabun/contracts/sale-rules';
+import { SALE_CATEGORIES, type SaleCategory } from '@holgabun/contracts/sales/sale-rules';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';

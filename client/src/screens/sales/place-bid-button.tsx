@@ -1,13 +1,13 @@
-import { placeBidRequestSchema, type SaleJob } from '@holgabun/contracts/sales';
+import { placeBidRequestSchema, type SaleAssignment } from '@holgabun/contracts/sales/sales';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../components/form-sheet';
 import { Button } from '../../components/ui';
-import { usePlaceBid } from '../../hooks/use-sale-jobs';
+import { usePlaceBid } from '../../hooks/use-sale-assignments';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { AmountField } from './amount-field';
 
-export function PlaceBidButton({ job }: { job: SaleJob }): ReactNode {
+export function PlaceBidButton({ job }: { job: SaleAssignment }): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const bidMutation = usePlaceBid();

@@ -1,4 +1,4 @@
-import type { SaleListingDetail } from '@holgabun/contracts/sales';
+import type { SaleListingDetail } from '@holgabun/contracts/sales/sales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,10 +1,10 @@
-import { MAX_REASON_LENGTH } from '@holgabun/contracts/fields';
-import { proposePriceRequestSchema } from '@holgabun/contracts/sales';
+import { MAX_REASON_LENGTH } from '@holgabun/contracts/common/fields';
+import { proposePriceRequestSchema } from '@holgabun/contracts/sales/sales';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../components/form-sheet';
 import { Button, FormTextField } from '../../components/ui';
-import { useProposePrice } from '../../hooks/use-sale-jobs';
+import { useProposePrice } from '../../hooks/use-sale-assignments';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { AmountField } from './amount-field';
 

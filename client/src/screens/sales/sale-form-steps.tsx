@@ -1,9 +1,9 @@
-import { parseInteger } from '@holgabun/contracts/fields';
+import { parseInteger } from '@holgabun/contracts/common/fields';
 import {
   MAX_BRAND_LENGTH,
   MAX_SALE_DESCRIPTION_LENGTH,
   SALE_CONDITIONS,
-} from '@holgabun/contracts/sale-rules';
+} from '@holgabun/contracts/sales/sale-rules';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

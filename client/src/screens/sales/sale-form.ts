@@ -1,5 +1,5 @@
-import { SALE_CATEGORIES } from '@holgabun/contracts/sale-rules';
-import { createSaleListingRequestSchema } from '@holgabun/contracts/sales';
+import { SALE_CATEGORIES } from '@holgabun/contracts/sales/sale-rules';
+import { createSaleListingRequestSchema } from '@holgabun/contracts/sales/sales';
 import type { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../hooks/use-draft-form';
 import type { ZodForm } from '../../hooks/use-zod-form';

@@ -1,7 +1,7 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import { SALE_STATUS_TRANSITIONS } from '@holgabun/contracts/sale-rules';
-import type { SaleListingDetail } from '@holgabun/contracts/sales';
-import { canTransition } from '@holgabun/contracts/status-history';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import { SALE_STATUS_TRANSITIONS } from '@holgabun/contracts/sales/sale-rules';
+import type { SaleListingDetail } from '@holgabun/contracts/sales/sales';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';

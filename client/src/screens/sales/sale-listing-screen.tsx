@@ -1,5 +1,5 @@
-import type { SaleListingDetail } from '@holgabun/contracts/sales';
-import { SECOND_MS } from '@holgabun/contracts/seoul-time';
+import type { SaleListingDetail } from '@holgabun/contracts/sales/sales';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPanel } from '../../components/status-panel';

@@ -1,6 +1,6 @@
-import { getAcceptanceDeadline } from '@holgabun/contracts/sale-rules';
-import type { SaleItem, SaleTerms } from '@holgabun/contracts/sales';
-import { HOUR_MS } from '@holgabun/contracts/seoul-time';
+import { getAcceptanceDeadline } from '@holgabun/contracts/sales/sale-rules';
+import type { SaleItem, SaleTerms } from '@holgabun/contracts/sales/sales';
+import { HOUR_MS } from '@holgabun/contracts/common/seoul-time';
 import type { TFunction } from 'i18next';
 import {
   formatCountdown,

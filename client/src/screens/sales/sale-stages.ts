@@ -1,11 +1,11 @@
-import { canRecordTransfer } from '@holgabun/contracts/payouts';
-import type { SaleStatus } from '@holgabun/contracts/sale-rules';
+import { canRecordTransfer } from '@holgabun/contracts/billing/payouts';
+import type { SaleStatus } from '@holgabun/contracts/sales/sale-rules';
 import type {
-  SaleAssignment,
+  SaleBooking,
   SaleItem,
-  SaleJob,
+  SaleAssignment,
   SaleListingDetail,
-} from '@holgabun/contracts/sales';
+} from '@holgabun/contracts/sales/sales';
 import type { IconName } from '../../components/ui';
 
 /** A stage is finer than a status: it also identifies who acts next. */
@@ -24,7 +24,7 @@ export const SALE_STAGE_ICONS = {
 } satisfies Record<string, IconName>;
 export type SaleStage = keyof typeof SALE_STAGE_ICONS;
 
-type SaleProgress = Pick<SaleAssignment, 'proposedPriceKrw' | 'collectionDate' | 'payout'>;
+type SaleProgress = Pick<SaleBooking, 'proposedPriceKrw' | 'collectionDate' | 'payout'>;
 
 function getSaleStage(
   { status, closesAt }: SaleItem,
@@ -54,7 +54,7 @@ export function getListingStage(listing: SaleListingDetail, now: Date): SaleStag
 }
 
 /** Returns null when the seller accepted another partner's bid. */
-export function getJobStage(job: SaleJob, now: Date): SaleStage | null {
+export function getAssignmentStage(job: SaleAssignment, now: Date): SaleStage | null {
   const isSold = job.status === 'accepted' || job.status === 'collected';
   return isSold && !job.assignment ? null : getSaleStage(job, job.assignment, now);
 }

@@ -1,13 +1,13 @@
-import { getCollectionDateRange } from '@holgabun/contracts/pickup-dates';
-import { COLLECTION_SLOTS } from '@holgabun/contracts/sale-rules';
-import { type SaleTerms, scheduleCollectionRequestSchema } from '@holgabun/contracts/sales';
+import { getCollectionDateRange } from '@holgabun/contracts/common/pickup-dates';
+import { COLLECTION_SLOTS } from '@holgabun/contracts/sales/sale-rules';
+import { type SaleTerms, scheduleCollectionRequestSchema } from '@holgabun/contracts/sales/sales';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../components/form-sheet';
 import { PickupDateField } from '../../components/pickups/pickup-date-field';
 import { Button, ChoiceCards } from '../../components/ui';
-import { useScheduleCollection } from '../../hooks/use-sale-jobs';
+import { useScheduleCollection } from '../../hooks/use-sale-assignments';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 interface ScheduleCollectionButtonProps {

@@ -1,4 +1,4 @@
-import type { SaleListing } from '@holgabun/contracts/sales';
+import type { SaleListing } from '@holgabun/contracts/sales/sales';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Section } from '../../components/ui';

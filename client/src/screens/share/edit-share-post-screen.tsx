@@ -1,5 +1,5 @@
-import { getSeoulDate, getSeoulTime } from '@holgabun/contracts/seoul-time';
-import type { SharePostDetail } from '@holgabun/contracts/share-posts';
+import { getSeoulDate, getSeoulTime } from '@holgabun/contracts/common/seoul-time';
+import type { SharePostDetail } from '@holgabun/contracts/share/share-posts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateSharePost } from '../../api/share';

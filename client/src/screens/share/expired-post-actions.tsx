@@ -1,4 +1,4 @@
-import type { SharePostDetail } from '@holgabun/contracts/share-posts';
+import type { SharePostDetail } from '@holgabun/contracts/share/share-posts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';

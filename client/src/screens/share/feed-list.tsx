@@ -1,5 +1,5 @@
-import type { Address } from '@holgabun/contracts/addresses';
-import { FEED_RADII_KM } from '@holgabun/contracts/share-rules';
+import type { Address } from '@holgabun/contracts/addresses/addresses';
+import { FEED_RADII_KM } from '@holgabun/contracts/share/share-rules';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@holgabun/contracts/seoul-time';
+import { addCalendarDays } from '@holgabun/contracts/common/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { createSharePost } from '../../api/share';

@@ -1,4 +1,4 @@
-import type { PickupRequest } from '@holgabun/contracts/pickup-requests';
+import type { PickupRequest } from '@holgabun/contracts/share/pickup-requests';
 import { router } from 'expo-router';
 import { getRecordHref } from '../../utils/record-links';
 

@@ -1,4 +1,4 @@
-import type { PickupRequest } from '@holgabun/contracts/pickup-requests';
+import type { PickupRequest } from '@holgabun/contracts/share/pickup-requests';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,7 +1,7 @@
-import type { AddressSnapshot } from '@holgabun/contracts/address-snapshot';
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { PickupRequestDetail } from '@holgabun/contracts/pickup-requests';
-import type { PickupRequestStatus } from '@holgabun/contracts/share-rules';
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type { PickupRequestDetail } from '@holgabun/contracts/share/pickup-requests';
+import type { PickupRequestStatus } from '@holgabun/contracts/share/share-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

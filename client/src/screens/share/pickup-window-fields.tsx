@@ -1,5 +1,5 @@
-import { addCalendarDays, toSeoulInstant } from '@holgabun/contracts/seoul-time';
-import { MAX_AVAILABLE_DAYS } from '@holgabun/contracts/share-rules';
+import { addCalendarDays, toSeoulInstant } from '@holgabun/contracts/common/seoul-time';
+import { MAX_AVAILABLE_DAYS } from '@holgabun/contracts/share/share-rules';
 import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

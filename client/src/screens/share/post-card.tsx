@@ -1,4 +1,4 @@
-import type { SharePost } from '@holgabun/contracts/share-posts';
+import type { SharePost } from '@holgabun/contracts/share/share-posts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

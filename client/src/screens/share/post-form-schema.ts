@@ -1,7 +1,10 @@
-import { describeIssue } from '@holgabun/contracts/errors';
-import { toSeoulInstant } from '@holgabun/contracts/seoul-time';
-import { createSharePostRequestSchema } from '@holgabun/contracts/share-posts';
-import { findAvailableUntilErrorCode, MAX_AVAILABLE_DAYS } from '@holgabun/contracts/share-rules';
+import { describeIssue } from '@holgabun/contracts/common/errors';
+import { toSeoulInstant } from '@holgabun/contracts/common/seoul-time';
+import { createSharePostRequestSchema } from '@holgabun/contracts/share/share-posts';
+import {
+  findAvailableUntilErrorCode,
+  MAX_AVAILABLE_DAYS,
+} from '@holgabun/contracts/share/share-rules';
 import type { z } from 'zod';
 import { SHARE_POST_DRAFT } from '../../store/draft-definitions';
 import { getServerNow } from '../../store/server-time';

@@ -1,8 +1,11 @@
-import type { CreateSharePostRequest, SharePostDetail } from '@holgabun/contracts/share-posts';
+import type {
+  CreateSharePostRequest,
+  SharePostDetail,
+} from '@holgabun/contracts/share/share-posts';
 import {
   MAX_POST_DESCRIPTION_LENGTH,
   MAX_POST_TITLE_LENGTH,
-} from '@holgabun/contracts/share-rules';
+} from '@holgabun/contracts/share/share-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../components/addresses/address-field';

@@ -1,5 +1,5 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { SharePostDetail } from '@holgabun/contracts/share-posts';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type { SharePostDetail } from '@holgabun/contracts/share/share-posts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
-import { createPickupRequestSchema } from '@holgabun/contracts/pickup-requests';
-import { MAX_PICKUP_MESSAGE_LENGTH } from '@holgabun/contracts/share-rules';
+import { createPickupRequestSchema } from '@holgabun/contracts/share/pickup-requests';
+import { MAX_PICKUP_MESSAGE_LENGTH } from '@holgabun/contracts/share/share-rules';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
-import type { SharePostDetail } from '@holgabun/contracts/share-posts';
-import type { SharePostStatus } from '@holgabun/contracts/share-rules';
+import type { SharePostDetail } from '@holgabun/contracts/share/share-posts';
+import type { SharePostStatus } from '@holgabun/contracts/share/share-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

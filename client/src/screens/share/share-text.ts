@@ -1,5 +1,5 @@
-import type { PickerRecord } from '@holgabun/contracts/pickup-requests';
-import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/seoul-time';
+import type { PickerRecord } from '@holgabun/contracts/share/pickup-requests';
+import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { formatDate, formatNumber, formatTime } from '../../localization/formatters';
 import { i18n } from '../../localization/i18n';
 

@@ -1,4 +1,4 @@
-import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/fields';
+import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useZodForm } from '../../hooks/use-zod-form';

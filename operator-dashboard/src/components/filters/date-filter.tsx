@@ -1,4 +1,4 @@
-import { calendarDateSchema } from '@holgabun/contracts/fields';
+import { calendarDateSchema } from '@holgabun/contracts/common/fields';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 

@@ -1,4 +1,4 @@
-import { DISTRICTS } from '@holgabun/contracts/districts';
+import { DISTRICTS } from '@holgabun/contracts/addresses/districts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/use-formatters';

@@ -1,4 +1,4 @@
-import { MAX_SEARCH_QUERY_LENGTH } from '@holgabun/contracts/fields';
+import { MAX_SEARCH_QUERY_LENGTH } from '@holgabun/contracts/common/fields';
 import { SearchIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import type { TableLayout } from '@holgabun/contracts/imports';
+import type { TableLayout } from '@holgabun/contracts/common/imports';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

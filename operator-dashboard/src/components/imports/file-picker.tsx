@@ -1,4 +1,4 @@
-import { MAX_IMPORT_ROW_COUNT, MAX_IMPORT_UPLOAD_BYTES } from '@holgabun/contracts/imports';
+import { MAX_IMPORT_ROW_COUNT, MAX_IMPORT_UPLOAD_BYTES } from '@holgabun/contracts/common/imports';
 import { clsx } from 'clsx';
 import { FileSpreadsheetIcon, UploadIcon } from 'lucide-react';
 import { type ReactNode, useState } from 'react';

@@ -1,4 +1,4 @@
-import type { RowLocation } from '@holgabun/contracts/imports';
+import type { RowLocation } from '@holgabun/contracts/common/imports';
 import type { TFunction } from 'i18next';
 import type { Column } from '../tables/data-table';
 

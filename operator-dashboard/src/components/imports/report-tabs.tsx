@@ -1,4 +1,4 @@
-import { MAX_LISTED_ROW_COUNT, type RowList } from '@holgabun/contracts/imports';
+import { MAX_LISTED_ROW_COUNT, type RowList } from '@holgabun/contracts/common/imports';
 import { Tabs } from 'radix-ui';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -4,8 +4,8 @@ import {
   type Operator,
   type UpdateOperatorRequest,
   updateOperatorRequestSchema,
-} from '@holgabun/contracts/operators';
-import { formatPhone } from '@holgabun/contracts/phone';
+} from '@holgabun/contracts/identity/operators';
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,7 +1,7 @@
 'use client';
 
-import type { Operator } from '@holgabun/contracts/operators';
-import { formatPhone } from '@holgabun/contracts/phone';
+import type { Operator } from '@holgabun/contracts/identity/operators';
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import { PlusIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import type { AuditDetails } from '@holgabun/contracts/audit-log';
-import { formatReservationNo } from '@holgabun/contracts/reservation-number';
+import type { AuditDetails } from '@holgabun/contracts/identity/audit-log';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/use-formatters';

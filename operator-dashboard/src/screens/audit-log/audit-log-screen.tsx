@@ -5,8 +5,8 @@ import {
   type AuditEntry,
   auditLogQuerySchema,
   type AuditTargetType,
-} from '@holgabun/contracts/audit-log';
-import { idSchema } from '@holgabun/contracts/fields';
+} from '@holgabun/contracts/identity/audit-log';
+import { idSchema } from '@holgabun/contracts/common/fields';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { OperatorCarryOut } from '@holgabun/contracts/operator-carry-out';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type { OperatorCarryOut } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { TFunction } from 'i18next';
 import Link from 'next/link';
 import type { ReactNode } from 'react';

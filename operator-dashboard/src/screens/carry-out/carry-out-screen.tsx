@@ -3,9 +3,9 @@
 import {
   CARRY_OUT_STATUS_TRANSITIONS,
   CARRY_OUT_STATUSES,
-} from '@holgabun/contracts/carry-out-rules';
-import type { OperatorCarryOut } from '@holgabun/contracts/operator-carry-out';
-import { canTransition } from '@holgabun/contracts/status-history';
+} from '@holgabun/contracts/carry-out/carry-out-rules';
+import type { OperatorCarryOut } from '@holgabun/contracts/carry-out/operator-carry-out';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelCarryOut, getCarryOut, listCarryOuts } from '../../api/carry-out';

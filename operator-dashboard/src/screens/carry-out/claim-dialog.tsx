@@ -1,8 +1,8 @@
-import { calculatePriceClaimRefund } from '@holgabun/contracts/carry-out-rules';
+import { calculatePriceClaimRefund } from '@holgabun/contracts/carry-out/carry-out-rules';
 import {
   approveClaimRequestSchema,
   type OperatorClaim,
-} from '@holgabun/contracts/operator-carry-out';
+} from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { approveClaim, rejectClaim } from '../../api/carry-out';

@@ -1,7 +1,7 @@
 'use client';
 
-import { CLAIM_STATUSES, type ClaimType } from '@holgabun/contracts/carry-out-claims';
-import type { OperatorClaim } from '@holgabun/contracts/operator-carry-out';
+import { CLAIM_STATUSES, type ClaimType } from '@holgabun/contracts/carry-out/carry-out-claims';
+import type { OperatorClaim } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listClaims } from '../../api/carry-out';

@@ -1,5 +1,5 @@
-import type { ClaimStatus } from '@holgabun/contracts/carry-out-claims';
-import type { CarryOutStatus } from '@holgabun/contracts/carry-out-rules';
+import type { ClaimStatus } from '@holgabun/contracts/carry-out/carry-out-claims';
+import type { CarryOutStatus } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '../../components/badge';

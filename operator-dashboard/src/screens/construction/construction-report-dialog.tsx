@@ -1,4 +1,4 @@
-import type { OperatorConstructionReport } from '@holgabun/contracts/construction';
+import type { OperatorConstructionReport } from '@holgabun/contracts/construction/construction';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { acceptConstructionReport, rejectConstructionReport } from '../../api/construction';

@@ -1,7 +1,7 @@
 'use client';
 
-import type { OperatorConstructionReport } from '@holgabun/contracts/construction';
-import { CONSTRUCTION_REPORT_STATUSES } from '@holgabun/contracts/construction-rules';
+import type { OperatorConstructionReport } from '@holgabun/contracts/construction/construction';
+import { CONSTRUCTION_REPORT_STATUSES } from '@holgabun/contracts/construction/construction-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listConstructionReports } from '../../api/construction';

@@ -1,4 +1,4 @@
-import type { ConstructionReportStatus } from '@holgabun/contracts/construction-rules';
+import type { ConstructionReportStatus } from '@holgabun/contracts/construction/construction-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '../../components/badge';

@@ -4,7 +4,7 @@ import {
   DELETION_STATUSES,
   type DeletionRequest,
   type DeletionStatus,
-} from '@holgabun/contracts/account-deletion';
+} from '@holgabun/contracts/aggregation/account-deletion';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listDeletionRequests } from '../../api/deletion-requests';

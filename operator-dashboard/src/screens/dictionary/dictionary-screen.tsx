@@ -1,7 +1,7 @@
 'use client';
 
-import { operatorEntryQuerySchema } from '@holgabun/contracts/dictionary';
-import { searchQuerySchema } from '@holgabun/contracts/fields';
+import { operatorEntryQuerySchema } from '@holgabun/contracts/catalog/dictionary';
+import { searchQuerySchema } from '@holgabun/contracts/common/fields';
 import { PlusIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { MAX_CONDITION_COUNT } from '@holgabun/contracts/dictionary';
+import { MAX_CONDITION_COUNT } from '@holgabun/contracts/catalog/dictionary';
 import { PlusIcon, Trash2Icon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';

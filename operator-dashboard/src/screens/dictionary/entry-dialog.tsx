@@ -1,5 +1,5 @@
-import { ENTRY_SERVICES, type EntryFields } from '@holgabun/contracts/dictionary';
-import { SALE_CATEGORIES } from '@holgabun/contracts/sale-rules';
+import { ENTRY_SERVICES, type EntryFields } from '@holgabun/contracts/catalog/dictionary';
+import { SALE_CATEGORIES } from '@holgabun/contracts/sales/sale-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ActionTexts } from '../../components/dialogs/confirm-button';

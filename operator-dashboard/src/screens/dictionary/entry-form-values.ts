@@ -1,4 +1,8 @@
-import { type EntryFields, entryFieldsSchema, WASTE_TYPES } from '@holgabun/contracts/dictionary';
+import {
+  type EntryFields,
+  entryFieldsSchema,
+  WASTE_TYPES,
+} from '@holgabun/contracts/catalog/dictionary';
 import type { TFunction } from 'i18next';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import type { OperatorEntry, WasteType } from '@holgabun/contracts/dictionary';
+import type { OperatorEntry, WasteType } from '@holgabun/contracts/catalog/dictionary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listEntries } from '../../api/dictionary';

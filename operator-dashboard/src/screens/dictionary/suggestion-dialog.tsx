@@ -1,5 +1,5 @@
-import type { EntryFields, OperatorEntry } from '@holgabun/contracts/dictionary';
-import type { Suggestion } from '@holgabun/contracts/dictionary-suggestions';
+import type { EntryFields, OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+import type { Suggestion } from '@holgabun/contracts/catalog/dictionary-suggestions';
 import Link from 'next/link';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -4,7 +4,7 @@ import {
   type Suggestion,
   SUGGESTION_STATUSES,
   type SuggestionStatus,
-} from '@holgabun/contracts/dictionary-suggestions';
+} from '@holgabun/contracts/catalog/dictionary-suggestions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listSuggestions } from '../../api/dictionary';

@@ -1,4 +1,7 @@
-import { collectDonationRequestSchema, type OperatorDonation } from '@holgabun/contracts/donations';
+import {
+  collectDonationRequestSchema,
+  type OperatorDonation,
+} from '@holgabun/contracts/donations/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { cancelDonation, collectDonation, getReceiptFile } from '../../api/donations';

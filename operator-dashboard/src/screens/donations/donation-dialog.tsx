@@ -1,5 +1,8 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { OperatorDonationDetail, ValuationLine } from '@holgabun/contracts/donations';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type {
+  OperatorDonationDetail,
+  ValuationLine,
+} from '@holgabun/contracts/donations/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/card';

@@ -1,4 +1,4 @@
-import { DONATION_FILTERS, type OperatorDonation } from '@holgabun/contracts/donations';
+import { DONATION_FILTERS, type OperatorDonation } from '@holgabun/contracts/donations/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '../../components/badge';

@@ -1,7 +1,7 @@
 'use client';
 
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { OperatorDonation } from '@holgabun/contracts/donations';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type { OperatorDonation } from '@holgabun/contracts/donations/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDonation, listDonations } from '../../api/donations';

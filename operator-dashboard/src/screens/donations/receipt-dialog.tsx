@@ -1,9 +1,12 @@
 import {
   calculateValuationTotal,
   MAX_VALUATION_LINE_COUNT,
-} from '@holgabun/contracts/donation-rules';
-import { issueReceiptRequestSchema, type OperatorDonation } from '@holgabun/contracts/donations';
-import { parseInteger } from '@holgabun/contracts/fields';
+} from '@holgabun/contracts/donations/donation-rules';
+import {
+  issueReceiptRequestSchema,
+  type OperatorDonation,
+} from '@holgabun/contracts/donations/donations';
+import { parseInteger } from '@holgabun/contracts/common/fields';
 import { PlusIcon, Trash2Icon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';

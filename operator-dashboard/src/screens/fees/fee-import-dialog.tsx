@@ -1,4 +1,7 @@
-import { FEE_IMPORT_FIELDS, REQUIRED_FEE_IMPORT_FIELDS } from '@holgabun/contracts/fee-imports';
+import {
+  FEE_IMPORT_FIELDS,
+  REQUIRED_FEE_IMPORT_FIELDS,
+} from '@holgabun/contracts/catalog/fee-imports';
 import { UploadIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,8 @@
-import { type FeeItemFields, feeItemFieldsSchema, type FeeRow } from '@holgabun/contracts/fees';
+import {
+  type FeeItemFields,
+  feeItemFieldsSchema,
+  type FeeRow,
+} from '@holgabun/contracts/catalog/fees';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFeeItem, deleteFeeItem, updateFeeItem } from '../../api/fees';

@@ -2,8 +2,8 @@ import type {
   ChangedFeeRow,
   FeeImportReport,
   SkippedFeeRow,
-} from '@holgabun/contracts/fee-imports';
-import type { FeeRow } from '@holgabun/contracts/fees';
+} from '@holgabun/contracts/catalog/fee-imports';
+import type { FeeRow } from '@holgabun/contracts/catalog/fees';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

@@ -1,7 +1,7 @@
 'use client';
 
-import { feeDistrictCodeSchema, type FeeRow } from '@holgabun/contracts/fees';
-import { searchQuerySchema } from '@holgabun/contracts/fields';
+import { feeDistrictCodeSchema, type FeeRow } from '@holgabun/contracts/catalog/fees';
+import { searchQuerySchema } from '@holgabun/contracts/common/fields';
 import { useQuery } from '@tanstack/react-query';
 import { PlusIcon } from 'lucide-react';
 import Link from 'next/link';

@@ -4,8 +4,8 @@ import {
   FEE_TABLE_STATUSES,
   type FeeTableStatus,
   type FeeTableSummary,
-} from '@holgabun/contracts/fees';
-import { searchQuerySchema } from '@holgabun/contracts/fields';
+} from '@holgabun/contracts/catalog/fees';
+import { searchQuerySchema } from '@holgabun/contracts/common/fields';
 import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';

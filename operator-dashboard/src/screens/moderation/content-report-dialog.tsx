@@ -1,4 +1,4 @@
-import type { OperatorContentReport } from '@holgabun/contracts/moderation';
+import type { OperatorContentReport } from '@holgabun/contracts/aggregation/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

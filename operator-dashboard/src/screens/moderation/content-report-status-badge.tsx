@@ -1,4 +1,4 @@
-import type { ContentReportStatus } from '@holgabun/contracts/moderation';
+import type { ContentReportStatus } from '@holgabun/contracts/aggregation/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '../../components/badge';

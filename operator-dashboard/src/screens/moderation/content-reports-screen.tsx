@@ -3,7 +3,7 @@
 import {
   CONTENT_REPORT_STATUSES,
   type OperatorContentReport,
-} from '@holgabun/contracts/moderation';
+} from '@holgabun/contracts/aggregation/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listContentReports } from '../../api/moderation';

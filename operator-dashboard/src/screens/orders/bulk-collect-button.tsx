@@ -1,4 +1,4 @@
-import { MAX_BULK_COLLECTION_COUNT } from '@holgabun/contracts/operator-orders';
+import { MAX_BULK_COLLECTION_COUNT } from '@holgabun/contracts/orders/operator-orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';

@@ -4,8 +4,8 @@ import {
   type CollectionRow,
   REQUIRED_COLLECTION_IMPORT_FIELDS,
   type SkippedCollectionRow,
-} from '@holgabun/contracts/collection-imports';
-import { formatReservationNo } from '@holgabun/contracts/reservation-number';
+} from '@holgabun/contracts/orders/collection-imports';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { applyCollectionImport, previewCollectionImport } from '../../api/imports';

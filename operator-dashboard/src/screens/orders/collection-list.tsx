@@ -1,8 +1,11 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { CollectionListQuery, OperatorOrder } from '@holgabun/contracts/operator-orders';
-import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/order-rules';
-import type { Order } from '@holgabun/contracts/orders';
-import { canTransition } from '@holgabun/contracts/status-history';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type {
+  CollectionListQuery,
+  OperatorOrder,
+} from '@holgabun/contracts/orders/operator-orders';
+import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/orders/order-rules';
+import type { Order } from '@holgabun/contracts/orders/orders';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import { useQuery } from '@tanstack/react-query';
 import type { RowSelectionState } from '@tanstack/react-table';
 import { PrinterIcon, SquareIcon } from 'lucide-react';

@@ -1,7 +1,7 @@
 'use client';
 
-import { feeDistrictCodeSchema } from '@holgabun/contracts/fees';
-import { calendarDateSchema } from '@holgabun/contracts/fields';
+import { feeDistrictCodeSchema } from '@holgabun/contracts/catalog/fees';
+import { calendarDateSchema } from '@holgabun/contracts/common/fields';
 import { UploadIcon } from 'lucide-react';
 import Link from 'next/link';
 import type { ReactNode } from 'react';

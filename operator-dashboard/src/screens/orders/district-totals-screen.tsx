@@ -1,6 +1,9 @@
 'use client';
 
-import { type DistrictTotal, districtTotalsQuerySchema } from '@holgabun/contracts/operator-orders';
+import {
+  type DistrictTotal,
+  districtTotalsQuerySchema,
+} from '@holgabun/contracts/orders/operator-orders';
 import { useQuery } from '@tanstack/react-query';
 import { format, parseISO, subMonths } from 'date-fns';
 import { LandmarkIcon, TruckIcon, Undo2Icon } from 'lucide-react';

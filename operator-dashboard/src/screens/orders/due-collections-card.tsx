@@ -1,4 +1,7 @@
-import { type DueCollection, MAX_DUE_COLLECTION_COUNT } from '@holgabun/contracts/overview';
+import {
+  type DueCollection,
+  MAX_DUE_COLLECTION_COUNT,
+} from '@holgabun/contracts/aggregation/overview';
 import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';

@@ -1,10 +1,10 @@
-import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/order-rules';
+import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/orders/order-rules';
 import {
   COLLECTION_FAILURE_REASONS,
   collectionFailureSchema,
   type Order,
-} from '@holgabun/contracts/orders';
-import { canTransition } from '@holgabun/contracts/status-history';
+} from '@holgabun/contracts/orders/orders';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { collectOrder, recordCollectionFailure, refundOrder } from '../../api/orders';

@@ -1,7 +1,7 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { OperatorOrderDetail } from '@holgabun/contracts/operator-orders';
-import { calculateOrderTotal } from '@holgabun/contracts/order-rules';
-import type { OrderLine } from '@holgabun/contracts/orders';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type { OperatorOrderDetail } from '@holgabun/contracts/orders/operator-orders';
+import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
+import type { OrderLine } from '@holgabun/contracts/orders/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOrder } from '../../api/orders';

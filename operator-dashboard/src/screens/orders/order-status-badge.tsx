@@ -1,5 +1,5 @@
-import type { OrderStatus } from '@holgabun/contracts/order-rules';
-import type { Order } from '@holgabun/contracts/orders';
+import type { OrderStatus } from '@holgabun/contracts/orders/order-rules';
+import type { Order } from '@holgabun/contracts/orders/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '../../components/badge';

@@ -2,8 +2,8 @@ import {
   COLLECTION_FAILURE_REASONS,
   type CollectionFailure,
   type Order,
-} from '@holgabun/contracts/orders';
-import { formatReservationNo } from '@holgabun/contracts/reservation-number';
+} from '@holgabun/contracts/orders/orders';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import type { TFunction } from 'i18next';
 
 export function formatOrderNo(t: TFunction, { reservationNo }: Order): string {

@@ -1,9 +1,9 @@
 'use client';
 
-import { feeDistrictCodeSchema } from '@holgabun/contracts/fees';
-import { calendarDateSchema, searchQuerySchema } from '@holgabun/contracts/fields';
-import type { OperatorOrder } from '@holgabun/contracts/operator-orders';
-import { ORDER_STATUSES } from '@holgabun/contracts/order-rules';
+import { feeDistrictCodeSchema } from '@holgabun/contracts/catalog/fees';
+import { calendarDateSchema, searchQuerySchema } from '@holgabun/contracts/common/fields';
+import type { OperatorOrder } from '@holgabun/contracts/orders/operator-orders';
+import { ORDER_STATUSES } from '@holgabun/contracts/orders/order-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listOrders } from '../../api/orders';

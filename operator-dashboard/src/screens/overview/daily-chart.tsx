@@ -1,5 +1,5 @@
-import { TAILWIND_THEME } from '@holgabun/contracts/design-tokens';
-import type { MetricName, Statistics } from '@holgabun/contracts/overview';
+import { TAILWIND_THEME } from '@holgabun/contracts/common/design-tokens';
+import type { MetricName, Statistics } from '@holgabun/contracts/aggregation/overview';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Bar, BarChart, CartesianGrid, Tooltip, XAxis, YAxis } from 'recharts';

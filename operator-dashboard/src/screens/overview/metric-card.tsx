@@ -1,4 +1,4 @@
-import type { MetricName, Statistics } from '@holgabun/contracts/overview';
+import type { MetricName, Statistics } from '@holgabun/contracts/aggregation/overview';
 import { CoinsIcon, type LucideIcon, RecycleIcon, TicketIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,12 +1,12 @@
 'use client';
 
-import { feeDistrictCodeSchema } from '@holgabun/contracts/fees';
+import { feeDistrictCodeSchema } from '@holgabun/contracts/catalog/fees';
 import {
   DEFAULT_STATISTICS_DAY_COUNT,
   MAX_STATISTICS_DAY_COUNT,
   METRIC_NAMES,
   statisticsQuerySchema,
-} from '@holgabun/contracts/overview';
+} from '@holgabun/contracts/aggregation/overview';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,9 @@
-import { hasPassedAllChecks, PARTNER_STATUS_TRANSITIONS } from '@holgabun/contracts/partner-rules';
-import type { Partner } from '@holgabun/contracts/partners';
-import { canTransition } from '@holgabun/contracts/status-history';
+import {
+  hasPassedAllChecks,
+  PARTNER_STATUS_TRANSITIONS,
+} from '@holgabun/contracts/partners/partner-rules';
+import type { Partner } from '@holgabun/contracts/partners/partners';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

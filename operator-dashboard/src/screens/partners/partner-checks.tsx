@@ -1,14 +1,14 @@
 import type {
   OperatorPartnerDetail,
   RecordChecksRequest,
-} from '@holgabun/contracts/operator-partners';
+} from '@holgabun/contracts/partners/operator-partners';
 import {
   PARTNER_CHECKS,
   PARTNER_STATUS_TRANSITIONS,
   type PartnerCheck,
-} from '@holgabun/contracts/partner-rules';
-import { formatPhone } from '@holgabun/contracts/phone';
-import { canTransition } from '@holgabun/contracts/status-history';
+} from '@holgabun/contracts/partners/partner-rules';
+import { formatPhone } from '@holgabun/contracts/common/phone';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { recordPartnerChecks } from '../../api/partners';

@@ -1,5 +1,5 @@
-import { formatBusinessNo } from '@holgabun/contracts/business-number';
-import type { OperatorPartnerDetail } from '@holgabun/contracts/operator-partners';
+import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
+import type { OperatorPartnerDetail } from '@holgabun/contracts/partners/operator-partners';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Detail, DetailList, DetailSection } from '../../components/details';

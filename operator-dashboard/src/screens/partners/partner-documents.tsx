@@ -1,5 +1,5 @@
-import type { OperatorPartnerDetail } from '@holgabun/contracts/operator-partners';
-import { PARTNER_DOCUMENT_TYPES } from '@holgabun/contracts/partner-rules';
+import type { OperatorPartnerDetail } from '@holgabun/contracts/partners/operator-partners';
+import { PARTNER_DOCUMENT_TYPES } from '@holgabun/contracts/partners/partner-rules';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPartnerDocumentUrl } from '../../api/partners';

@@ -1,4 +1,4 @@
-import type { PartnerStatus } from '@holgabun/contracts/partner-rules';
+import type { PartnerStatus } from '@holgabun/contracts/partners/partner-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '../../components/badge';

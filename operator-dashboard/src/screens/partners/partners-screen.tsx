@@ -1,9 +1,9 @@
 'use client';
 
-import { formatBusinessNo } from '@holgabun/contracts/business-number';
-import { searchQuerySchema } from '@holgabun/contracts/fields';
-import { PARTNER_CHECKS, PARTNER_STATUSES } from '@holgabun/contracts/partner-rules';
-import type { Partner } from '@holgabun/contracts/partners';
+import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
+import { searchQuerySchema } from '@holgabun/contracts/common/fields';
+import { PARTNER_CHECKS, PARTNER_STATUSES } from '@holgabun/contracts/partners/partner-rules';
+import type { Partner } from '@holgabun/contracts/partners/partners';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPartner, listPartners } from '../../api/partners';

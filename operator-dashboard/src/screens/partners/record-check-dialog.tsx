@@ -1,7 +1,7 @@
 import {
   type OperatorPartnerDetail,
   recordChecksRequestSchema,
-} from '@holgabun/contracts/operator-partners';
+} from '@holgabun/contracts/partners/operator-partners';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

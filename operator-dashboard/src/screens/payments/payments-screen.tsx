@@ -1,7 +1,11 @@
 'use client';
 
-import { idSchema } from '@holgabun/contracts/fields';
-import { type Payment, PAYMENT_STATUSES, type PaymentStatus } from '@holgabun/contracts/payments';
+import { idSchema } from '@holgabun/contracts/common/fields';
+import {
+  type Payment,
+  PAYMENT_STATUSES,
+  type PaymentStatus,
+} from '@holgabun/contracts/billing/payments';
 import { XIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 'use client';
 
-import { type Refund, REFUND_STATUSES } from '@holgabun/contracts/payments';
+import { type Refund, REFUND_STATUSES } from '@holgabun/contracts/billing/payments';
 import { RotateCwIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 'use client';
 
-import { type OperatorPayout, PAYOUT_STATUSES } from '@holgabun/contracts/payouts';
+import { type OperatorPayout, PAYOUT_STATUSES } from '@holgabun/contracts/billing/payouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listPayouts } from '../../api/payouts';

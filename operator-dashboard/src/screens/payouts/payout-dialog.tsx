@@ -1,4 +1,4 @@
-import type { OperatorPayout } from '@holgabun/contracts/payouts';
+import type { OperatorPayout } from '@holgabun/contracts/billing/payouts';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

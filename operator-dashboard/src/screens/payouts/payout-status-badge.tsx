@@ -1,4 +1,4 @@
-import type { PayoutStatus } from '@holgabun/contracts/payouts';
+import type { PayoutStatus } from '@holgabun/contracts/billing/payouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '../../components/badge';

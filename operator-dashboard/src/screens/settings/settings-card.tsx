@@ -1,4 +1,4 @@
-import type { UpdateSettingsRequest } from '@holgabun/contracts/settings';
+import type { UpdateSettingsRequest } from '@holgabun/contracts/common/settings';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -4,7 +4,7 @@ import {
   type Charity,
   type OperatorSettings,
   updateSettingsRequestSchema,
-} from '@holgabun/contracts/settings';
+} from '@holgabun/contracts/common/settings';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,10 @@
 'use client';
 
-import { formatBusinessNo } from '@holgabun/contracts/business-number';
-import type { Settlement, SettlementBalance } from '@holgabun/contracts/operator-carry-out';
+import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
+import type {
+  Settlement,
+  SettlementBalance,
+} from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getServerDate } from '../../api/server-time';

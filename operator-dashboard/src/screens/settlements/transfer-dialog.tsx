@@ -1,7 +1,7 @@
 import {
   createSettlementRequestSchema,
   type SettlementBalance,
-} from '@holgabun/contracts/operator-carry-out';
+} from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createSettlement } from '../../api/settlements';

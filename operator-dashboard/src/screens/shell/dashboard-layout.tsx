@@ -1,4 +1,4 @@
-import type { Operator } from '@holgabun/contracts/operators';
+import type { Operator } from '@holgabun/contracts/identity/operators';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from './header';

@@ -1,4 +1,4 @@
-import type { Operator } from '@holgabun/contracts/operators';
+import type { Operator } from '@holgabun/contracts/identity/operators';
 import { useMutation } from '@tanstack/react-query';
 import { LogOutIcon, UserIcon } from 'lucide-react';
 import { usePathname, useRouter } from 'next/navigation';

@@ -1,9 +1,9 @@
-import { OTP_LIFETIME_MS } from '@holgabun/contracts/auth';
+import { OTP_LIFETIME_MS } from '@holgabun/contracts/identity/auth';
 import {
   type OperatorCredentials,
   operatorVerifyRequestSchema,
-} from '@holgabun/contracts/operators';
-import { MINUTE_MS } from '@holgabun/contracts/seoul-time';
+} from '@holgabun/contracts/identity/operators';
+import { MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import { useMutation } from '@tanstack/react-query';
 import { ArrowLeftIcon } from 'lucide-react';
 import type { ReactNode } from 'react';

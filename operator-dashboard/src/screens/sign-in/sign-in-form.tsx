@@ -1,4 +1,4 @@
-import { operatorCredentialsSchema } from '@holgabun/contracts/operators';
+import { operatorCredentialsSchema } from '@holgabun/contracts/identity/operators';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/seoul-time';
+import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import pMap from 'p-map';
 import pg from 'pg';
 import { vi } from 'vitest';

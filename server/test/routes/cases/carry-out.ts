@@ -2,12 +2,12 @@ import { createResident, signInOperator } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
 import {
-  createBookedJob,
-  createCompletedJob,
-  createConfirmedJob,
+  createBookedAssignment,
+  createCompletedAssignment,
+  createConfirmedAssignment,
   createOpenRequest,
   createQuotedRequest,
-  createStartedJob,
+  createStartedAssignment,
   postDispute,
 } from '../../support/carry-out.ts';
 import { uploadPhoto } from '../../support/photos.ts';
@@ -29,7 +29,7 @@ async function uploadPhotoIds(user) {
 }
 
 async function createDispute(testContext) {
-  return getSuccessBody(postDispute(await createCompletedJob(testContext)));
+  return getSuccessBody(postDispute(await createCompletedAssignment(testContext)));
 }
 
 function buildSettlementBody({ partner }) {
@@ -75,25 +75,25 @@ export const CARRY_OUT_CASES = [
     }),
     'DELETE /quotes/:id': ({ partner, quote }) => ({ caller: partner, id: quote.id }),
   }),
-  ...defineCases(OWNER, createBookedJob, {
+  ...defineCases(OWNER, createBookedAssignment, {
     'POST /carry-out/:id/cancel': (job) => buildResidentRequest(job),
     'POST /carry-out/:id/no-show': (job) => buildResidentRequest(job),
   }),
-  ...defineCases(APPROVED_PARTNER, createBookedJob, {
+  ...defineCases(APPROVED_PARTNER, createBookedAssignment, {
     'GET /partner/carry-out/:id': (job) => ({
       ...buildPartnerRequest(job),
       privateText: '"priceKrw":50000',
     }),
   }),
-  ...defineCases(ASSIGNED_PARTNER, createBookedJob, {
+  ...defineCases(ASSIGNED_PARTNER, createBookedAssignment, {
     'POST /partner/carry-out/:id/start': (job) => buildPartnerRequest(job),
     'POST /partner/carry-out/:id/cancel': (job) => buildPartnerRequest(job, REASON_BODY),
   }),
-  ...defineCases(ASSIGNED_PARTNER, createStartedJob, {
+  ...defineCases(ASSIGNED_PARTNER, createStartedAssignment, {
     'POST /partner/carry-out/:id/complete': async (job) =>
       buildPartnerRequest(job, { photoIds: await uploadPhotoIds(job.partner) }),
   }),
-  ...defineCases(OWNER, createCompletedJob, {
+  ...defineCases(OWNER, createCompletedAssignment, {
     'GET /carry-out/:id': (job) => buildResidentRequest(job),
     'POST /carry-out/:id/confirm': (job) => buildResidentRequest(job),
     'POST /carry-out/:id/dispute': (job) => buildResidentRequest(job, REASON_BODY),
@@ -105,7 +105,7 @@ export const CARRY_OUT_CASES = [
         photoIds: await uploadPhotoIds(job.resident),
       }),
   }),
-  ...defineCases(OPERATOR, createBookedJob, {
+  ...defineCases(OPERATOR, createBookedAssignment, {
     'GET /operator/carry-out': () => ({}),
     'GET /operator/carry-out/:id': ({ request }) => ({ id: request.id }),
     'POST /operator/carry-out/:id/cancel': ({ request }) => ({ id: request.id, body: REASON_BODY }),
@@ -115,7 +115,7 @@ export const CARRY_OUT_CASES = [
     'POST /operator/claims/:id/approve': ({ id }) => ({ id, body: { refundKrw: 10_000 } }),
     'POST /operator/claims/:id/reject': ({ id }) => ({ id, body: REASON_BODY }),
   }),
-  ...defineCases(OPERATOR, createConfirmedJob, {
+  ...defineCases(OPERATOR, createConfirmedAssignment, {
     'GET /operator/settlements/balances': () => ({}),
     'GET /operator/settlements/export': () => ({}),
     'POST /operator/settlements': (job) => ({ body: buildSettlementBody(job) }),

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { SAMPLE_CHARITY } from '../../../dev/seeds/settings.ts';
-import { OneTimeCodesService } from '../../../src/one-time-codes/one-time-codes.service.ts';
-import { OperatorEntity } from '../../../src/operators/operator.entity.ts';
-import { hashPassword } from '../../../src/operators/passwords.ts';
+import { OneTimeCodesService } from '../../../src/identity/one-time-codes/one-time-codes.service.ts';
+import { OperatorEntity } from '../../../src/identity/operators/operator.entity.ts';
+import { hashPassword } from '../../../src/identity/operators/passwords.ts';
 import { createResident, generatePhone, readLatestCode } from '../../support/accounts.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
 import { OPERATOR, PUBLIC } from '../access-rules.ts';

@@ -1,5 +1,5 @@
-import { signMessage } from '../../../src/crypto/signatures.ts';
-import { RefundEntity } from '../../../src/payments/refund.entity.ts';
+import { signMessage } from '../../../src/platform/crypto/signatures.ts';
+import { RefundEntity } from '../../../src/billing/payments/refund.entity.ts';
 import { createResident } from '../../support/accounts.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
 import { buildOrderRequest, createPaidOrder, createUnpaidOrder } from '../../support/orders.ts';

@@ -1,6 +1,6 @@
 import { createResident, signInOperator } from '../../support/accounts.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
-import { createCompletedJob, createQuotedRequest } from '../../support/carry-out.ts';
+import { createCompletedAssignment, createQuotedRequest } from '../../support/carry-out.ts';
 import {
   createApplicant,
   createPartner,
@@ -14,7 +14,7 @@ import { defineCases } from '../route-case.ts';
 const PASSED_CHECKS = { idDoc: true, record: true, recordCheckDate: '2027-01-07' };
 
 async function createReviewedPartner(testContext) {
-  const { resident, partner, request } = await createCompletedJob(testContext);
+  const { resident, partner, request } = await createCompletedAssignment(testContext);
   await getSuccessBody(resident.apiClient.post(`/carry-out/${request.id}/review`, { rating: 5 }));
   return { caller: resident, id: partner.partnerId };
 }
@@ -55,7 +55,7 @@ export const PARTNER_CASES = [
       privateText: request.id,
     }),
   }),
-  ...defineCases(APPROVED_PARTNER, createCompletedJob, {
+  ...defineCases(APPROVED_PARTNER, createCompletedAssignment, {
     'GET /partner/earnings': ({ partner, request }) => ({
       caller: partner,
       query: { month: '2027-01' },

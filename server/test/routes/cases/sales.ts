@@ -25,7 +25,7 @@ function buildPartnerRequest({ partner, listing }, body) {
 async function createSaleWithProposal(testContext) {
   const sale = await createAcceptedSale(testContext);
   await getSuccessBody(
-    sale.partner.apiClient.post(`${sale.jobPath}/propose-price`, PRICE_PROPOSAL),
+    sale.partner.apiClient.post(`${sale.assignmentPath}/propose-price`, PRICE_PROPOSAL),
   );
   return sale;
 }

@@ -1,1 +1,1 @@
-export { CarryOutJobScreen as default } from '../../../screens/carry-out/job/carry-out-job-screen';
+export { CarryOutAssignmentScreen as default } from '../../../screens/carry-out/assignment/carry-out-assignment-screen';

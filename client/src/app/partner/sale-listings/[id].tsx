@@ -1,1 +1,1 @@
-export { SaleJobScreen as default } from '../../../screens/sales/sale-job-screen';
+export { SaleAssignmentScreen as default } from '../../../screens/sales/sale-assignment-screen';

@@ -2,8 +2,8 @@ import {
   getEarliestCarryOutDate,
   getLatestCarryOutDate,
   isSameDayAvailable,
-} from '@holgabun/contracts/carry-out-rules';
-import { getSeoulDate } from '@holgabun/contracts/seoul-time';
+} from '@holgabun/contracts/carry-out/carry-out-rules';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { MAX_ITEMS_LENGTH } from '@holgabun/contracts/carry-out-rules';
+import { MAX_ITEMS_LENGTH } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '../../../components/photos/photo-field';

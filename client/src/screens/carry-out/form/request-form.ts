@@ -1,7 +1,7 @@
-import { createCarryOutRequestSchema } from '@holgabun/contracts/carry-out';
-import { MAX_FLOOR, MIN_FLOOR } from '@holgabun/contracts/carry-out-rules';
-import { describeIssue } from '@holgabun/contracts/errors';
-import { createIntegerSchema } from '@holgabun/contracts/fields';
+import { createCarryOutRequestSchema } from '@holgabun/contracts/carry-out/carry-out';
+import { MAX_FLOOR, MIN_FLOOR } from '@holgabun/contracts/carry-out/carry-out-rules';
+import { describeIssue } from '@holgabun/contracts/common/errors';
+import { createIntegerSchema } from '@holgabun/contracts/common/fields';
 import { z } from 'zod';
 import type { ZodForm } from '../../../hooks/use-zod-form';
 import { draftPhotosSchema } from '../../../store/draft-photos';

@@ -1,5 +1,5 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses';
-import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IntermediaryNotice } from '../../../components/partners/intermediary-notice';

@@ -1,5 +1,5 @@
-import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
-import { canReportNoShow, canResidentCancel } from '@holgabun/contracts/carry-out-rules';
+import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
+import { canReportNoShow, canResidentCancel } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../../components/confirm-button';

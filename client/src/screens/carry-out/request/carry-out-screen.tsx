@@ -1,4 +1,4 @@
-import { isAcceptingQuotes } from '@holgabun/contracts/carry-out-rules';
+import { isAcceptingQuotes } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAccessibleData, QueryScreen } from '../../../components/ui';

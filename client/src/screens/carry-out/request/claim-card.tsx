@@ -1,4 +1,4 @@
-import type { Claim } from '@holgabun/contracts/carry-out-claims';
+import type { Claim } from '@holgabun/contracts/carry-out/carry-out-claims';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
+import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,8 @@
-import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
-import { isDisputePeriodOpen, isPriceClaimPeriodOpen } from '@holgabun/contracts/carry-out-rules';
+import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
+import {
+  isDisputePeriodOpen,
+  isPriceClaimPeriodOpen,
+} from '@holgabun/contracts/carry-out/carry-out-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

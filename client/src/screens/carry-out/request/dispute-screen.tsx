@@ -1,5 +1,5 @@
-import { disputeRequestSchema } from '@holgabun/contracts/carry-out-claims';
-import { MAX_REASON_LENGTH } from '@holgabun/contracts/fields';
+import { disputeRequestSchema } from '@holgabun/contracts/carry-out/carry-out-claims';
+import { MAX_REASON_LENGTH } from '@holgabun/contracts/common/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '../../../components/photos/photo-field';

@@ -1,6 +1,6 @@
-import { priceClaimRequestSchema } from '@holgabun/contracts/carry-out-claims';
-import { calculatePriceClaimRefund } from '@holgabun/contracts/carry-out-rules';
-import { MAX_REASON_LENGTH, parseInteger } from '@holgabun/contracts/fields';
+import { priceClaimRequestSchema } from '@holgabun/contracts/carry-out/carry-out-claims';
+import { calculatePriceClaimRefund } from '@holgabun/contracts/carry-out/carry-out-rules';
+import { MAX_REASON_LENGTH, parseInteger } from '@holgabun/contracts/common/fields';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
-import type { Quote } from '@holgabun/contracts/quotes';
+import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
+import type { Quote } from '@holgabun/contracts/carry-out/quotes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

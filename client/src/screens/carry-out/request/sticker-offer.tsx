@@ -1,6 +1,6 @@
-import type { ActivityItem } from '@holgabun/contracts/activity';
-import type { CarryOutDetail } from '@holgabun/contracts/carry-out';
-import { getEarliestPutOutDate } from '@holgabun/contracts/order-rules';
+import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
+import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
+import { getEarliestPutOutDate } from '@holgabun/contracts/orders/order-rules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { E_WASTE_PHONE } from '@holgabun/contracts/disposal-options';
+import { E_WASTE_PHONE } from '@holgabun/contracts/catalog/disposal-options';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Notice } from '../../../components/ui';

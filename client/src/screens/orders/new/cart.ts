@@ -1,5 +1,5 @@
-import type { FeeItem, FeeRow } from '@holgabun/contracts/fees';
-import { calculateOrderTotal, MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/order-rules';
+import type { FeeItem, FeeRow } from '@holgabun/contracts/catalog/fees';
+import { calculateOrderTotal, MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/orders/order-rules';
 import { i18n } from '../../../localization/i18n';
 import { showErrorToast } from '../../../services/feedback';
 import { formatItemLabel } from '../order-text';

@@ -1,4 +1,4 @@
-import type { CreateOrderRequest, Order } from '@holgabun/contracts/orders';
+import type { CreateOrderRequest, Order } from '@holgabun/contracts/orders/orders';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { hasErrorCode } from '../../../api/api-error';

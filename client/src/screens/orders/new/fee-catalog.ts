@@ -1,4 +1,4 @@
-import type { FeeItem } from '@holgabun/contracts/fees';
+import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { SearchIndex } from '@holgabun/contracts/search/search-index';
 
 /** The dictionary's names for what people put out most, in the order of the list. */

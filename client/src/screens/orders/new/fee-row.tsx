@@ -1,5 +1,5 @@
-import type { FeeItem } from '@holgabun/contracts/fees';
-import { MAX_LINE_QTY } from '@holgabun/contracts/order-rules';
+import type { FeeItem } from '@holgabun/contracts/catalog/fees';
+import { MAX_LINE_QTY } from '@holgabun/contracts/orders/order-rules';
 import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

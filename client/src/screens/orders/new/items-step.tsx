@@ -1,5 +1,5 @@
-import type { Address } from '@holgabun/contracts/addresses';
-import type { FeeItem } from '@holgabun/contracts/fees';
+import type { Address } from '@holgabun/contracts/addresses/addresses';
+import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';

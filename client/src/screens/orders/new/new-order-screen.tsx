@@ -1,4 +1,4 @@
-import type { Order } from '@holgabun/contracts/orders';
+import type { Order } from '@holgabun/contracts/orders/orders';
 import { type ReactNode, useState } from 'react';
 import { OrderView } from '../order-screen';
 import { useOrderPayment } from '../use-order-payment';

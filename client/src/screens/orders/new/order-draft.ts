@@ -1,10 +1,10 @@
-import { describeIssue } from '@holgabun/contracts/errors';
-import { getEarliestPutOutDate } from '@holgabun/contracts/order-rules';
+import { describeIssue } from '@holgabun/contracts/common/errors';
+import { getEarliestPutOutDate } from '@holgabun/contracts/orders/order-rules';
 import {
   createOrderRequestSchema,
   PUT_OUT_LOCATION_PRESETS,
   putOutLocationSchema,
-} from '@holgabun/contracts/orders';
+} from '@holgabun/contracts/orders/orders';
 import type { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../../hooks/use-draft-form';
 import type { ZodForm } from '../../../hooks/use-zod-form';

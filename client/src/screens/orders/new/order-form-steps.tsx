@@ -1,4 +1,4 @@
-import type { Order } from '@holgabun/contracts/orders';
+import type { Order } from '@holgabun/contracts/orders/orders';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import { MAX_PUT_OUT_LOCATION_LENGTH } from '@holgabun/contracts/order-rules';
-import { PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders';
+import { MAX_PUT_OUT_LOCATION_LENGTH } from '@holgabun/contracts/orders/order-rules';
+import { PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders/orders';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

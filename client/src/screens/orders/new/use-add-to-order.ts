@@ -1,5 +1,5 @@
-import type { FeeRow } from '@holgabun/contracts/fees';
-import { MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/order-rules';
+import type { FeeRow } from '@holgabun/contracts/catalog/fees';
+import { MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/orders/order-rules';
 import { router } from 'expo-router';
 import { useAccountStore } from '../../../context/auth-context';
 import { useOpenPrefilledForm } from '../../../hooks/use-open-prefilled-form';

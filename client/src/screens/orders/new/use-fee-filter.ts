@@ -1,5 +1,5 @@
-import type { FeeItem } from '@holgabun/contracts/fees';
-import { MAX_SEARCH_QUERY_LENGTH } from '@holgabun/contracts/fields';
+import type { FeeItem } from '@holgabun/contracts/catalog/fees';
+import { MAX_SEARCH_QUERY_LENGTH } from '@holgabun/contracts/common/fields';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../../../components/ui';

@@ -1,5 +1,5 @@
-import { describeIssue } from '@holgabun/contracts/errors';
-import { type Partner, partnerApplicationSchema } from '@holgabun/contracts/partners';
+import { describeIssue } from '@holgabun/contracts/common/errors';
+import { type Partner, partnerApplicationSchema } from '@holgabun/contracts/partners/partners';
 import { z } from 'zod';
 import type { ZodForm } from '../../../hooks/use-zod-form';
 

@@ -1,4 +1,4 @@
-import { MAX_INTRODUCTION_LENGTH } from '@holgabun/contracts/partner-rules';
+import { MAX_INTRODUCTION_LENGTH } from '@holgabun/contracts/partners/partner-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, StepHeading } from '../../../components/ui';

@@ -1,4 +1,4 @@
-import type { PartnerDocumentType } from '@holgabun/contracts/partner-rules';
+import type { PartnerDocumentType } from '@holgabun/contracts/partners/partner-rules';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { formatPhone } from '@holgabun/contracts/phone';
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, FormTextField, StepHeading, SummaryRow } from '../../../components/ui';

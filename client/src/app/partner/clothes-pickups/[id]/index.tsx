@@ -1,1 +1,1 @@
-export { ClothesJobScreen as default } from '../../../../screens/clothes/clothes-job-screen';
+export { ClothesAssignmentScreen as default } from '../../../../screens/clothes/clothes-assignment-screen';

@@ -1,0 +1,69 @@
+import type { CarryOutAssignment } from '@holgabun/contracts/carry-out/carry-out';
+import type { Quote, QuoteTerms } from '@holgabun/contracts/carry-out/quotes';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import {
+  cancelAssignment,
+  completeAssignment,
+  createQuote,
+  getCarryOutAssignment,
+  startAssignment,
+  updateQuote,
+  withdrawQuote,
+} from '../api/carry-out';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+
+const invalidates = ['carry_out_job', 'partner'];
+
+export function useCarryOutAssignment(id: string): UseQueryResult<CarryOutAssignment> {
+  return useQuery({ queryKey: ['carry_out_job', id], queryFn: () => getCarryOutAssignment(id) });
+}
+
+export function useSaveQuote({ id, quote }: CarryOutAssignment): ApiMutation<Quote, QuoteTerms> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (terms) =>
+      quote ? updateQuote(quote.id, terms) : createQuote({ ...terms, requestId: id }),
+    invalidates,
+    successMessage: t('carryOut.quote.sent'),
+    hasInlineError: true,
+  });
+}
+
+export function useWithdrawQuote(id: string): ApiMutation<unknown> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => withdrawQuote(id),
+    invalidates,
+    successMessage: t('carryOut.quote.withdrawn'),
+  });
+}
+
+export function useStartAssignment(id: string): ApiMutation<CarryOutAssignment> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => startAssignment(id),
+    invalidates,
+    successMessage: t('carryOut.job.startSucceeded'),
+  });
+}
+
+export function useCompleteAssignment(id: string): ApiMutation<CarryOutAssignment, string[]> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (photoIds) => completeAssignment(id, photoIds),
+    invalidates,
+    successMessage: t('carryOut.job.completeSucceeded'),
+    hasInlineError: true,
+  });
+}
+
+export function useCancelAssignment(id: string): ApiMutation<CarryOutAssignment, string> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (reason) => cancelAssignment(id, reason),
+    invalidates,
+    successMessage: t('carryOut.cancel.succeeded'),
+    hasInlineError: true,
+  });
+}

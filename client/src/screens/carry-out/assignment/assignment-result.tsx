@@ -1,0 +1,42 @@
+import type { AssignmentBooking } from '@holgabun/contracts/carry-out/carry-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReviewCard } from '../../../components/partners/review-card';
+import { PhotoCarousel } from '../../../components/photos/photo-carousel';
+import { Notice, Section } from '../../../components/ui';
+import { useServerNow } from '../../../hooks/use-server-now';
+import { formatDateTime } from '../../../localization/formatters';
+import { AmountSummary } from '../amount-summary';
+
+export function AssignmentResult({ booking }: { booking: AssignmentBooking }): ReactNode {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const { settlementReadyAt, priceKrw, refundKrw, review } = booking;
+  return (
+    <>
+      {settlementReadyAt === null && <Notice tone="warning" message={t('carryOut.job.disputed')} />}
+      {settlementReadyAt !== null && new Date(settlementReadyAt) > now && (
+        <Notice
+          message={t('carryOut.job.awaitingConfirmation', {
+            deadline: formatDateTime(settlementReadyAt),
+          })}
+        />
+      )}
+      {refundKrw > 0 && (
+        <AmountSummary
+          totalLabel={t('carryOut.job.earned')}
+          priceKrw={priceKrw}
+          refundKrw={refundKrw}
+        />
+      )}
+      {review && (
+        <Section title={t('carryOut.job.review')}>
+          <ReviewCard review={review} />
+        </Section>
+      )}
+      <Section title={t('carryOut.fields.completionPhotos')}>
+        <PhotoCarousel photos={booking.completionPhotos} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { SaleAssignment, SaleTerms } from '@holgabun/contracts/sales/sales';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmButton } from '../../components/confirm-button';
+import { StatusPanel } from '../../components/status-panel';
+import { RecordTransferButton } from '../../components/payouts/record-transfer-button';
+import { QueryScreen } from '../../components/ui';
+import { useRouteId } from '../../hooks/use-route-id';
+import { useCollectSaleItem, useSaleAssignment } from '../../hooks/use-sale-assignments';
+import { useServerNow } from '../../hooks/use-server-now';
+import { PlaceBidButton } from './place-bid-button';
+import { AssignedSaleDetails, UnassignedSaleDetails } from './sale-assignment-details';
+import { getStageParams } from './sale-stage-params';
+import { getAssignmentStage, SALE_STAGE_ICONS } from './sale-stages';
+import { ScheduleCollectionButton } from './schedule-collection-button';
+
+function CollectButton({ jobId, terms }: { jobId: string; terms: SaleTerms }): ReactNode {
+  const { t } = useTranslation();
+  const collectMutation = useCollectSaleItem(jobId);
+  return (
+    <ConfirmButton
+      label={t('sales.job.collect.action')}
+      question={t('sales.job.collect.question')}
+      message={t('sales.job.collect.message')}
+      disabledReason={terms.proposedPriceKrw ? t('sales.errors.PRICE_APPROVAL_PENDING') : undefined}
+      mutation={collectMutation}
+    />
+  );
+}
+
+function renderNextAction(job: SaleAssignment, now: Date): ReactNode {
+  const { id, assignment } = job;
+  switch (getAssignmentStage(job, now)) {
+    case 'bidding':
+      return <PlaceBidButton job={job} />;
+    case 'scheduling':
+      return assignment && <ScheduleCollectionButton jobId={id} terms={assignment} />;
+    case 'repricing':
+    case 'collecting':
+      return assignment && <CollectButton jobId={id} terms={assignment} />;
+    case 'paying':
+      return assignment?.payout && <RecordTransferButton payout={assignment.payout} />;
+    default:
+      return null;
+  }
+}
+
+function StagePanel({ job, now }: { job: SaleAssignment; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const { assignment } = job;
+  const stage = getAssignmentStage(job, now);
+  if (!stage) {
+    return (
+      <StatusPanel
+        icon="gavel"
+        title={t('sales.job.lost.title')}
+        message={t('sales.job.lost.message')}
+      />
+    );
+  }
+  const params = getStageParams(job, assignment, now, t);
+  const priceKrw = assignment?.proposedPriceKrw ?? assignment?.priceKrw ?? undefined;
+  return (
+    <StatusPanel
+      icon={SALE_STAGE_ICONS[stage]}
+      title={t(`sales.job.stages.${stage}.title`, params)}
+      message={t(`sales.job.stages.${stage}.message`, params)}
+      amountKrw={stage === 'cancelled' ? undefined : priceKrw}
+    />
+  );
+}
+
+export function SaleAssignmentScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useSaleAssignment(useRouteId());
+  const now = useServerNow(query.data?.status === 'bidding' ? SECOND_MS : undefined);
+
+  return (
+    <QueryScreen
+      title={t('sales.job.title')}
+      query={query}
+      renderFooter={(job) => renderNextAction(job, now)}
+    >
+      {(job) => (
+        <>
+          <StagePanel job={job} now={now} />
+          {job.assignment ? (
+            <AssignedSaleDetails job={job} assignment={job.assignment} />
+          ) : (
+            <UnassignedSaleDetails job={job} />
+          )}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { calendarDateSchema, createIntegerSchema, districtCodeSchema } from '../common/fields.ts';
+
+/** Counting stops here; the dashboard shows `999+`. */
+export const MAX_QUEUE_COUNT = 1000;
+export const MAX_DUE_COLLECTION_COUNT = 500;
+export const DEFAULT_STATISTICS_DAY_COUNT = 30;
+export const MAX_STATISTICS_DAY_COUNT = 90;
+
+const QUEUE_NAMES = [
+  'dueCollections',
+  'constructionReports',
+  'donationPickups',
+  'donationValuations',
+  'partnerApplications',
+  'priceClaims',
+  'disputes',
+  'contentReports',
+  'stuckRefunds',
+  'settlements',
+  'missingPayouts',
+  'dictionarySuggestions',
+  'deletionRequests',
+] as const;
+export type QueueName = (typeof QUEUE_NAMES)[number];
+
+export const queueCountsSchema = z.record(z.enum(QUEUE_NAMES), z.int());
+export type QueueCounts = z.infer<typeof queueCountsSchema>;
+
+/** The orders of one district and put-out date, up to today, that are not collected yet. */
+export const dueCollectionSchema = z.object({
+  districtCode: districtCodeSchema,
+  putOutDate: calendarDateSchema,
+  orderCount: z.int(),
+});
+export type DueCollection = z.infer<typeof dueCollectionSchema>;
+
+export const statisticsQuerySchema = z.object({
+  /** The length of the period, which ends today. */
+  dayCount: createIntegerSchema({ min: 1, max: MAX_STATISTICS_DAY_COUNT }).default(
+    DEFAULT_STATISTICS_DAY_COUNT,
+  ),
+  districtCode: districtCodeSchema.optional(),
+});
+export type StatisticsQuery = z.infer<typeof statisticsQuerySchema>;
+
+const metricsSchema = z.object({
+  /** Sticker orders and carry-outs that are paid and not cancelled, by the day of their creation. */
+  orderCount: z.int(),
+  /** What those orders paid, less refunds. */
+  revenueKrw: z.int(),
+  /** Free shares, sales, clothes pickups and donations, by the day of their collection. */
+  reusedCount: z.int(),
+});
+export type Metrics = z.infer<typeof metricsSchema>;
+
+export const METRIC_NAMES = metricsSchema.keyof().options;
+export type MetricName = keyof Metrics;
+
+export const statisticsSchema = z.object({
+  /** Every day of the period, oldest first. */
+  days: z.array(metricsSchema.extend({ date: calendarDateSchema })),
+  districts: z.array(metricsSchema.extend({ districtCode: districtCodeSchema })),
+});
+export type Statistics = z.infer<typeof statisticsSchema>;

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { createIntegerSchema, idSchema, instantSchema } from '../common/fields.ts';
+import { pageQuerySchema } from '../common/pagination.ts';
+
+export const MAX_PAYMENT_KRW = 2_000_000_000;
+
+/** The deep link to which the gateway's checkout page returns the payer. */
+export const PAYMENT_RETURN_URL = 'holgabun://payment-return';
+
+export const PAYMENT_STATUSES = ['pending', 'paid', 'failed', 'refunded'] as const;
+export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+export const PAYABLE_TYPES = ['order', 'carry_out'] as const;
+export type PayableType = (typeof PAYABLE_TYPES)[number];
+
+export const createPaymentRequestSchema = z.object({
+  orderRef: idSchema,
+  amountKrw: createIntegerSchema({ min: 0, max: MAX_PAYMENT_KRW }),
+});
+export type CreatePaymentRequest = z.infer<typeof createPaymentRequestSchema>;
+
+export const paymentSchema = z.object({
+  id: idSchema,
+  orderRef: idSchema,
+  payableType: z.enum(PAYABLE_TYPES),
+  amountKrw: z.int(),
+  /** The sum that the gateway has confirmed as refunded. A partly refunded payment stays `paid`. */
+  refundedKrw: z.int(),
+  status: z.enum(PAYMENT_STATUSES),
+  providerRef: z.string().nullable(),
+  /** The gateway's payment page, while the payment is pending. */
+  checkoutUrl: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+export const operatorPaymentQuerySchema = pageQuerySchema.extend({
+  status: z.enum(PAYMENT_STATUSES).optional(),
+  orderRef: idSchema.optional(),
+});
+export type OperatorPaymentQuery = z.infer<typeof operatorPaymentQuerySchema>;
+
+export const REFUND_STATUSES = ['pending', 'refunded'] as const;
+export type RefundStatus = (typeof REFUND_STATUSES)[number];
+
+/** `unmatched_payment` is money that arrived for a record that was deleted or no longer payable. */
+const REFUND_CAUSES = ['cancellation', 'unmatched_payment', 'price_claim', 'dispute'] as const;
+export type RefundCause = (typeof REFUND_CAUSES)[number];
+
+export const refundSchema = z.object({
+  id: idSchema,
+  paymentId: idSchema,
+  orderRef: idSchema,
+  payableType: z.enum(PAYABLE_TYPES),
+  amountKrw: z.int(),
+  cause: z.enum(REFUND_CAUSES),
+  status: z.enum(REFUND_STATUSES),
+  /** A pending refund with a failed attempt is stuck. */
+  failedAttemptCount: z.int(),
+  lastAttemptAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type Refund = z.infer<typeof refundSchema>;
+
+export const operatorRefundQuerySchema = pageQuerySchema.extend({
+  status: z.enum(REFUND_STATUSES).optional(),
+});
+export type OperatorRefundQuery = z.infer<typeof operatorRefundQuerySchema>;
+
+export const paymentWebhookSchema = z.object({ paymentId: idSchema });
+export type PaymentWebhook = z.infer<typeof paymentWebhookSchema>;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { MAX_QUOTE_KRW } from './carry-out-rules.ts';
+import {
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_REASON_LENGTH,
+  photoIdsSchema,
+  reasonSchema,
+} from '../common/fields.ts';
+
+/** A claim asks an operator for a refund on a completed job. A job has at most one of each type. */
+export const CLAIM_TYPES = ['price_claim', 'dispute'] as const;
+export type ClaimType = (typeof CLAIM_TYPES)[number];
+
+export const CLAIM_STATUSES = ['pending', 'approved', 'rejected'] as const;
+export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
+
+export const priceClaimRequestSchema = z.object({
+  lowerPriceKrw: createIntegerSchema({ min: 1, max: MAX_QUOTE_KRW }),
+  photoIds: photoIdsSchema.min(1),
+  reason: createTextSchema({ min: 0, max: MAX_REASON_LENGTH }).default(''),
+});
+export type PriceClaimRequest = z.infer<typeof priceClaimRequestSchema>;
+
+export const disputeRequestSchema = z.object({
+  reason: reasonSchema,
+  photoIds: photoIdsSchema.default([]),
+});
+export type DisputeRequest = z.infer<typeof disputeRequestSchema>;
+
+export const claimSchema = z.object({
+  id: idSchema,
+  requestId: idSchema,
+  type: z.enum(CLAIM_TYPES),
+  status: z.enum(CLAIM_STATUSES),
+  reason: z.string(),
+  /** Null for a dispute. */
+  lowerPriceKrw: z.int().nullable(),
+  /** Set on approval. */
+  refundKrw: z.int().nullable(),
+  rejectionReason: z.string().nullable(),
+  createdAt: instantSchema,
+});
+export type Claim = z.infer<typeof claimSchema>;

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { carryOutSchema } from './carry-out.ts';
+import { CLAIM_STATUSES, CLAIM_TYPES, claimSchema } from './carry-out-claims.ts';
+import { CARRY_OUT_STATUSES, MAX_QUOTE_KRW } from './carry-out-rules.ts';
+import {
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+} from '../common/fields.ts';
+import { pageQuerySchema } from '../common/pagination.ts';
+import { MAX_PAYMENT_KRW } from '../billing/payments.ts';
+import { photoSchema } from '../common/photos.ts';
+
+export const operatorCarryOutQuerySchema = pageQuerySchema.extend({
+  status: z.enum(CARRY_OUT_STATUSES).optional(),
+});
+export type OperatorCarryOutQuery = z.infer<typeof operatorCarryOutQuerySchema>;
+
+export const operatorCarryOutSchema = carryOutSchema.extend({
+  customerName: z.string().nullable(),
+  customerPhone: z.string().nullable(),
+  partnerId: idSchema.nullable(),
+  businessName: z.string().nullable(),
+  photos: z.array(photoSchema),
+  completionPhotos: z.array(photoSchema),
+});
+export type OperatorCarryOut = z.infer<typeof operatorCarryOutSchema>;
+
+export const operatorClaimQuerySchema = pageQuerySchema.extend({
+  type: z.enum(CLAIM_TYPES).optional(),
+  status: z.enum(CLAIM_STATUSES).optional(),
+});
+export type OperatorClaimQuery = z.infer<typeof operatorClaimQuerySchema>;
+
+export const operatorClaimSchema = claimSchema.extend({
+  photos: z.array(photoSchema),
+  request: operatorCarryOutSchema,
+});
+export type OperatorClaim = z.infer<typeof operatorClaimSchema>;
+
+export const approveClaimRequestSchema = z.object({
+  /** For a dispute; defaults to all that is not yet refunded. A price claim always refunds the difference. */
+  refundKrw: createIntegerSchema({ min: 1, max: MAX_QUOTE_KRW }).optional(),
+});
+export type ApproveClaimRequest = z.infer<typeof approveClaimRequestSchema>;
+
+/** What is ready to transfer to one partner. It is negative when refunds followed the last transfer. */
+export const settlementBalanceSchema = z.object({
+  partnerId: idSchema,
+  businessName: z.string(),
+  businessNo: z.string(),
+  hasBankAccount: z.boolean(),
+  jobCount: z.int(),
+  refundKrw: z.int(),
+  amountKrw: z.int(),
+});
+export type SettlementBalance = z.infer<typeof settlementBalanceSchema>;
+
+export const createSettlementRequestSchema = z.object({
+  partnerId: idSchema,
+  /** The amount transferred: the current balance, or the balance in an earlier export. */
+  amountKrw: createIntegerSchema({ min: 1, max: MAX_PAYMENT_KRW }),
+  note: createTextSchema({ min: 0, max: 100 }).default(''),
+});
+export type CreateSettlementRequest = z.infer<typeof createSettlementRequestSchema>;
+
+export const settlementSchema = z.object({
+  id: idSchema,
+  partnerId: idSchema,
+  businessName: z.string(),
+  amountKrw: z.int(),
+  note: z.string(),
+  createdAt: instantSchema,
+});
+export type Settlement = z.infer<typeof settlementSchema>;

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+import { addressSnapshotSchema } from '../addresses/address-snapshot.ts';
+import {
+  calendarDateSchema,
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  MAX_REASON_LENGTH,
+  photoIdsSchema,
+} from '../common/fields.ts';
+import {
+  MAX_LINE_QTY,
+  MAX_ORDER_LINE_COUNT,
+  MAX_PUT_OUT_LOCATION_LENGTH,
+  MIN_LINE_QTY,
+  ORDER_STATUSES,
+} from './order-rules.ts';
+import { photoSchema } from '../common/photos.ts';
+import { statusChangeSchema } from '../common/status-history.ts';
+
+/** Stored in Korean, because the district's crew reads the location. Any other text is allowed. */
+export const PUT_OUT_LOCATION_PRESETS = {
+  frontDoor: '집 앞',
+  recyclingArea: '분리수거장',
+} as const;
+
+export const COLLECTION_FAILURE_REASONS = [
+  'not_found',
+  'wrong_size',
+  'not_accepted',
+  'other',
+] as const;
+export type CollectionFailureReason = (typeof COLLECTION_FAILURE_REASONS)[number];
+
+export const collectionFailureSchema = z.object({
+  reason: z.enum(COLLECTION_FAILURE_REASONS),
+  note: createTextSchema({ min: 0, max: MAX_REASON_LENGTH }).default(''),
+});
+export type CollectionFailure = z.infer<typeof collectionFailureSchema>;
+
+const orderLineRequestSchema = z.object({
+  feeItemId: idSchema,
+  qty: createIntegerSchema({ min: MIN_LINE_QTY, max: MAX_LINE_QTY }),
+  photoIds: photoIdsSchema.default([]),
+});
+export type OrderLineRequest = z.infer<typeof orderLineRequestSchema>;
+
+/** The form requires a location. A request may leave it out or empty, which means the front door. */
+export const putOutLocationSchema = createTextSchema({ min: 1, max: MAX_PUT_OUT_LOCATION_LENGTH });
+
+export const createOrderRequestSchema = z.object({
+  addressId: idSchema,
+  items: z.array(orderLineRequestSchema).min(1).max(MAX_ORDER_LINE_COUNT),
+  putOutDate: calendarDateSchema,
+  putOutLocation: createTextSchema({ min: 0, max: MAX_PUT_OUT_LOCATION_LENGTH })
+    .overwrite((text) => text || PUT_OUT_LOCATION_PRESETS.frontDoor)
+    .default(PUT_OUT_LOCATION_PRESETS.frontDoor),
+  /** The total on the review screen. The order is refused when the current fees give another. */
+  expectedTotalKrw: z.int().nonnegative().optional(),
+});
+export type CreateOrderRequest = z.infer<typeof createOrderRequestSchema>;
+
+export const rescheduleOrderRequestSchema = z.object({ putOutDate: calendarDateSchema });
+export type RescheduleOrderRequest = z.infer<typeof rescheduleOrderRequestSchema>;
+
+/** A snapshot of the fee item at the time of the order. */
+export const orderLineSchema = z.object({
+  feeItemId: idSchema,
+  category: z.string(),
+  itemName: z.string(),
+  /** The dictionary's English name for the item at the time of the order. */
+  englishName: z.string().nullish(),
+  sizeLabel: z.string(),
+  feeKrw: z.int(),
+  qty: z.int(),
+  photoIds: z.array(idSchema),
+});
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+export const orderSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  addressId: idSchema,
+  address: addressSnapshotSchema,
+  reservationNo: z.string().nullable(),
+  items: z.array(orderLineSchema),
+  totalKrw: z.int(),
+  putOutDate: calendarDateSchema,
+  putOutLocation: z.string(),
+  status: z.enum(ORDER_STATUSES),
+  /** The payment that paid the order. */
+  paymentId: idSchema.nullable(),
+  /** When an unpaid order is deleted. */
+  paymentDueAt: instantSchema.nullable(),
+  /** The last failed collection, until the order is moved to a new date or collected. */
+  collectionFailure: collectionFailureSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type Order = z.infer<typeof orderSchema>;
+
+export const orderDetailSchema = orderSchema.extend({
+  history: z.array(statusChangeSchema),
+  photos: z.array(photoSchema),
+});
+export type OrderDetail = z.infer<typeof orderDetailSchema>;
+
+/** The date can move until the crew's list is fixed, and again after a failed collection. */
+export function canRescheduleOrder({
+  status,
+  collectionFailure,
+}: Pick<Order, 'status' | 'collectionFailure'>): boolean {
+  return status === 'paid' || (status === 'scheduled' && collectionFailure !== null);
+}

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import {
+  calendarDateSchema,
+  districtCodeSchema,
+  idSchema,
+  instantSchema,
+  monthSchema,
+} from '../common/fields.ts';
+import { pageQuerySchema } from '../common/pagination.ts';
+import { PARTNER_KINDS, type PartnerKind } from './partner-rules.ts';
+import { photoSchema } from '../common/photos.ts';
+import type { RecordType } from '../common/records.ts';
+
+export const JOB_RECORD_TYPES: Record<PartnerKind, RecordType> = {
+  carry_out: 'carry_out_job',
+  purchase: 'sale_job',
+  clothes: 'clothes_job',
+};
+
+export const jobSummarySchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('carry_out'),
+    items: z.string(),
+    floor: z.int(),
+    hasLift: z.boolean(),
+  }),
+  z.object({
+    kind: z.literal('purchase'),
+    category: z.string(),
+    brand: z.string(),
+    ageYears: z.int(),
+    condition: z.string(),
+  }),
+  z.object({ kind: z.literal('clothes'), bags: z.int(), estKg: z.number() }),
+]);
+export type JobSummary = z.infer<typeof jobSummarySchema>;
+
+/** A row of the board or of a partner's own jobs. It never holds the address or a rival's price. */
+export const jobSchema = z.object({
+  id: idSchema,
+  kind: z.enum(PARTNER_KINDS),
+  status: z.string(),
+  summary: jobSummarySchema,
+  date: calendarDateSchema.nullable(),
+  isSameDay: z.boolean(),
+  districtName: z.string(),
+  neighborhood: z.string(),
+  photo: photoSchema.nullable(),
+  /** The reader's own offer, or the agreed amount. */
+  amountKrw: z.int().nullable(),
+  closesAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type Job = z.infer<typeof jobSchema>;
+
+export const jobBoardQuerySchema = pageQuerySchema.extend({
+  kind: z.enum(PARTNER_KINDS).optional(),
+  districtCode: districtCodeSchema.optional(),
+  isSameDay: z.stringbool().optional(),
+  /** Leaves out the jobs on which the partner has a quote or a bid. */
+  excludeOffered: z.stringbool().optional(),
+});
+export type JobBoardQuery = z.infer<typeof jobBoardQuerySchema>;
+
+export const ASSIGNMENT_STATES = ['active', 'offered', 'finished'] as const;
+export type AssignmentState = (typeof ASSIGNMENT_STATES)[number];
+
+export const assignmentsQuerySchema = pageQuerySchema.extend({
+  state: z.enum(ASSIGNMENT_STATES).default('active'),
+});
+export type AssignmentsQuery = z.infer<typeof assignmentsQuerySchema>;
+
+/** `pending` awaits the customer, `ready` awaits the transfer, and `paid_out` is money that the partner paid. */
+const EARNING_STATUSES = ['pending', 'ready', 'settled', 'paid_out'] as const;
+export type EarningStatus = (typeof EARNING_STATUSES)[number];
+
+/** A job can have several rows: a refund has a negative `amountKrw`. */
+export const earningSchema = z.object({
+  id: idSchema,
+  jobId: idSchema,
+  kind: z.enum(PARTNER_KINDS),
+  summary: jobSummarySchema,
+  date: calendarDateSchema,
+  amountKrw: z.int(),
+  status: z.enum(EARNING_STATUSES),
+});
+export type Earning = z.infer<typeof earningSchema>;
+
+export const earningsPeriodSchema = z.object({
+  /** Defaults to the current month. */
+  month: monthSchema.optional(),
+});
+export type EarningsPeriod = z.infer<typeof earningsPeriodSchema>;
+
+export const earningsQuerySchema = pageQuerySchema.extend(earningsPeriodSchema.shape);
+export type EarningsQuery = z.infer<typeof earningsQuerySchema>;
+
+export const earningTotalsSchema = z.object({
+  /** The jobs that earned income. */
+  jobCount: z.int(),
+  pendingKrw: z.int(),
+  readyKrw: z.int(),
+  settledKrw: z.int(),
+  paidOutKrw: z.int(),
+});
+export type EarningTotals = z.infer<typeof earningTotalsSchema>;

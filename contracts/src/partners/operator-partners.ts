@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { calendarDateSchema, searchQuerySchema } from '../common/fields.ts';
+import { pageQuerySchema } from '../common/pagination.ts';
+import { PARTNER_STATUSES } from './partner-rules.ts';
+import { partnerDocumentSchema, partnerSchema, partnerVerificationSchema } from './partners.ts';
+import { statusChangeSchema } from '../common/status-history.ts';
+
+export const operatorPartnerQuerySchema = pageQuerySchema.extend({
+  status: z.enum(PARTNER_STATUSES).optional(),
+  /** Part of a business name, or a whole business number. */
+  q: searchQuerySchema.optional(),
+});
+export type OperatorPartnerQuery = z.infer<typeof operatorPartnerQuerySchema>;
+
+export const operatorPartnerDetailSchema = partnerSchema.extend({
+  phone: z.string(),
+  /** Erased together with the documents. */
+  birthDate: calendarDateSchema.nullable(),
+  recordCheckDate: calendarDateSchema.nullable(),
+  documents: z.array(partnerDocumentSchema),
+  history: z.array(statusChangeSchema),
+});
+export type OperatorPartnerDetail = z.infer<typeof operatorPartnerDetailSchema>;
+
+/** A check that is left out keeps its result. `recordCheckDate` accompanies `record` and defaults to today. */
+export const recordChecksRequestSchema = partnerVerificationSchema
+  .extend({ recordCheckDate: calendarDateSchema })
+  .partial();
+export type RecordChecksRequest = z.infer<typeof recordChecksRequestSchema>;

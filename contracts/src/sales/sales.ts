@@ -1,0 +1,149 @@
+import { z } from 'zod';
+import { addressSnapshotSchema } from '../addresses/address-snapshot.ts';
+import {
+  calendarDateSchema,
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  photoIdsSchema,
+  reasonSchema,
+} from '../common/fields.ts';
+import { pageQuerySchema } from '../common/pagination.ts';
+import {
+  customerContactSchema,
+  partnerContactSchema,
+  partnerSummarySchema,
+} from '../partners/partners.ts';
+import { payoutSchema } from '../billing/payouts.ts';
+import { photoSchema } from '../common/photos.ts';
+import { reviewSchema } from '../partners/reviews.ts';
+import {
+  COLLECTION_SLOTS,
+  MAX_AGE_YEARS,
+  MAX_BID_KRW,
+  MAX_BRAND_LENGTH,
+  MAX_SALE_DESCRIPTION_LENGTH,
+  MIN_BID_KRW,
+  SALE_CATEGORIES,
+  SALE_CONDITIONS,
+  SALE_STATUSES,
+} from './sale-rules.ts';
+import { statusChangeSchema } from '../common/status-history.ts';
+
+const offerAmountSchema = createIntegerSchema({ min: MIN_BID_KRW, max: MAX_BID_KRW });
+
+export const createSaleListingRequestSchema = z.object({
+  category: z.enum(SALE_CATEGORIES),
+  /** Empty when the seller does not know it. */
+  brand: createTextSchema({ min: 0, max: MAX_BRAND_LENGTH }),
+  ageYears: createIntegerSchema({ min: 0, max: MAX_AGE_YEARS }),
+  condition: z.enum(SALE_CONDITIONS),
+  description: createTextSchema({ min: 0, max: MAX_SALE_DESCRIPTION_LENGTH }).default(''),
+  photoIds: photoIdsSchema.min(1),
+  addressId: idSchema,
+});
+export type CreateSaleListingRequest = z.infer<typeof createSaleListingRequestSchema>;
+
+/** A partner's second request for one listing replaces the amount of their bid. */
+export const placeBidRequestSchema = z.object({
+  listingId: idSchema,
+  amountKrw: offerAmountSchema,
+});
+export type PlaceBidRequest = z.infer<typeof placeBidRequestSchema>;
+
+export const bidQuerySchema = pageQuerySchema.extend({ listingId: idSchema });
+export type BidQuery = z.infer<typeof bidQuerySchema>;
+
+/** The seller's answer to a bid or to a lower price. */
+export const offerDecisionSchema = z.object({
+  /** The amount on the seller's screen. The request is refused when the partner has changed it. */
+  expectedAmountKrw: z.int().optional(),
+});
+export type OfferDecision = z.infer<typeof offerDecisionSchema>;
+
+export const scheduleCollectionRequestSchema = z.object({
+  collectionDate: calendarDateSchema,
+  collectionSlot: z.enum(COLLECTION_SLOTS),
+});
+export type ScheduleCollectionRequest = z.infer<typeof scheduleCollectionRequestSchema>;
+
+export const proposePriceRequestSchema = z.object({
+  amountKrw: offerAmountSchema,
+  reason: reasonSchema,
+});
+export type ProposePriceRequest = z.infer<typeof proposePriceRequestSchema>;
+
+export const bidSchema = z.object({
+  id: idSchema,
+  listingId: idSchema,
+  partnerId: idSchema,
+  partner: partnerSummarySchema,
+  amountKrw: z.int(),
+  createdAt: instantSchema,
+});
+export type Bid = z.infer<typeof bidSchema>;
+
+/** What the seller and every partner in the region see. */
+const saleItemSchema = z.object({
+  id: idSchema,
+  category: z.enum(SALE_CATEGORIES),
+  brand: z.string(),
+  ageYears: z.int(),
+  condition: z.enum(SALE_CONDITIONS),
+  description: z.string(),
+  photos: z.array(photoSchema),
+  status: z.enum(SALE_STATUSES),
+  closesAt: instantSchema,
+  createdAt: instantSchema,
+});
+export type SaleItem = z.infer<typeof saleItemSchema>;
+
+/** What only the seller and the accepted partner see. */
+const saleTermsSchema = z.object({
+  /** The accepted bid, or the lower price that the seller approved. */
+  priceKrw: z.int().nullable(),
+  /** A lower price that awaits the seller's answer. */
+  proposedPriceKrw: z.int().nullable(),
+  collectionDate: calendarDateSchema.nullable(),
+  collectionSlot: z.enum(COLLECTION_SLOTS).nullable(),
+});
+export type SaleTerms = z.infer<typeof saleTermsSchema>;
+
+export const saleListingSchema = saleItemSchema.extend({
+  ...saleTermsSchema.shape,
+  userId: idSchema,
+  addressId: idSchema,
+  address: addressSnapshotSchema,
+  photoIds: z.array(idSchema),
+  bidCount: z.int(),
+});
+export type SaleListing = z.infer<typeof saleListingSchema>;
+
+export const saleListingDetailSchema = saleListingSchema.extend({
+  /** The highest bids, while the seller can accept one. */
+  bids: z.array(bidSchema),
+  partner: partnerContactSchema.nullable(),
+  payout: payoutSchema.nullable(),
+  review: reviewSchema.nullable(),
+  history: z.array(statusChangeSchema),
+});
+export type SaleListingDetail = z.infer<typeof saleListingDetailSchema>;
+
+const saleBookingSchema = saleTermsSchema.extend({
+  /** Null once the listing is cancelled or its payout is transferred. */
+  customer: customerContactSchema.nullable(),
+  payout: payoutSchema.nullable(),
+  history: z.array(statusChangeSchema),
+});
+export type SaleBooking = z.infer<typeof saleBookingSchema>;
+
+/** A listing as a partner sees it. It never holds a rival's bid. */
+export const saleAssignmentSchema = saleItemSchema.extend({
+  districtName: z.string(),
+  neighborhood: z.string(),
+  ownBid: bidSchema.pick({ id: true, amountKrw: true }).nullable(),
+  /** Null unless the seller accepted this partner's bid. */
+  assignment: saleBookingSchema.nullable(),
+});
+export type SaleAssignment = z.infer<typeof saleAssignmentSchema>;

@@ -1,0 +1,42 @@
+import {
+  type DeletionSummary,
+  deletionSummarySchema,
+  type PersonalDataExport,
+  personalDataExportSchema,
+} from '@holgabun/contracts/aggregation/account-deletion';
+import { type User, userSchema } from '@holgabun/contracts/identity/users';
+import { Controller, Delete, Get } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
+import { Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
+import { AccountDeletionService } from './account-deletion.service.ts';
+import { DataExportService } from './data-export.service.ts';
+
+@Controller('me')
+export class AccountDeletionController {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly accountDeletion: AccountDeletionService,
+    private readonly dataExport: DataExportService,
+    private readonly users: UsersService,
+  ) {}
+
+  @Get('deletion-summary')
+  @Operation('Get the effects of deleting the account', deletionSummarySchema)
+  getDeletionSummary(@UserId() userId: string): Promise<DeletionSummary> {
+    return this.accountDeletion.summarizeEffects(this.manager, userId);
+  }
+
+  @Delete()
+  @Operation('Request deletion of the account', userSchema)
+  async deleteAccount(@UserId() userId: string): Promise<User> {
+    await this.accountDeletion.requestDeletion(userId, 'app');
+    return this.users.getUser(this.manager, userId);
+  }
+
+  @Get('export')
+  @Operation('Export the personal data of the account', personalDataExportSchema)
+  exportPersonalData(@UserId() userId: string): Promise<PersonalDataExport> {
+    return this.dataExport.exportPersonalData(userId);
+  }
+}

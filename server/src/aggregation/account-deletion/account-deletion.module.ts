@@ -1,0 +1,72 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
+import { CarryOutModule } from '../../services/carry-out/carry-out.module.ts';
+import { ChatModule } from '../../messaging/chat/chat.module.ts';
+import { ClothesModule } from '../../services/clothes/clothes.module.ts';
+import { ConstructionModule } from '../../services/construction/construction.module.ts';
+import { DictionaryModule } from '../../catalog/dictionary/dictionary.module.ts';
+import { DonationsModule } from '../../services/donations/donations.module.ts';
+import { ModerationModule } from '../moderation/moderation.module.ts';
+import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
+import { OneTimeCodesModule } from '../../identity/one-time-codes/one-time-codes.module.ts';
+import { OrdersModule } from '../../services/orders/orders.module.ts';
+import { PartnersModule } from '../../partners/accounts/partners.module.ts';
+import { PaymentsModule } from '../../billing/payments/payments.module.ts';
+import { PayoutsModule } from '../../partners/payouts/payouts.module.ts';
+import { PhotosModule } from '../../platform/media/photos.module.ts';
+import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
+import { SalesModule } from '../../services/sales/sales.module.ts';
+import { SessionsModule } from '../../identity/sessions/sessions.module.ts';
+import { ShareModule } from '../../services/share/share.module.ts';
+import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
+import { UsersModule } from '../../identity/users/users.module.ts';
+import { AccountDeletionController } from './account-deletion.controller.ts';
+import { AccountDeletionService } from './account-deletion.service.ts';
+import { AccountPurgeJob } from './account-purge.job.ts';
+import { DataExportService } from './data-export.service.ts';
+import { DeletionRequestEntity } from './deletion-request.entity.ts';
+import { OperatorDeletionRequestsController } from './operator-deletion-requests.controller.ts';
+import { OperatorDeletionRequestsService } from './operator-deletion-requests.service.ts';
+import { personalDataProviderList } from './personal-data-providers.ts';
+import { PublicDeletionController } from './public-deletion.controller.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([DeletionRequestEntity]),
+    AddressesModule,
+    CarryOutModule,
+    ChatModule,
+    ClothesModule,
+    ConstructionModule,
+    DictionaryModule,
+    DonationsModule,
+    ModerationModule,
+    NotificationsModule,
+    OneTimeCodesModule,
+    OrdersModule,
+    PartnersModule,
+    PaymentsModule,
+    PayoutsModule,
+    PhotosModule,
+    RealtimeModule,
+    SalesModule,
+    SessionsModule,
+    ShareModule,
+    StatusHistoryModule,
+    UsersModule,
+  ],
+  controllers: [
+    AccountDeletionController,
+    OperatorDeletionRequestsController,
+    PublicDeletionController,
+  ],
+  providers: [
+    AccountDeletionService,
+    AccountPurgeJob,
+    DataExportService,
+    OperatorDeletionRequestsService,
+    personalDataProviderList,
+  ],
+})
+export class AccountDeletionModule {}

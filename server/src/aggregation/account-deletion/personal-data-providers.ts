@@ -1,0 +1,55 @@
+import type { Provider, Type } from '@nestjs/common';
+import { AddressesPersonalDataService } from '../../catalog/addresses/addresses-personal-data.service.ts';
+import { CarryOutPersonalDataService } from '../../services/carry-out/carry-out-personal-data.service.ts';
+import { ChatPersonalDataService } from '../../messaging/chat/chat-personal-data.service.ts';
+import { ClothesPersonalDataService } from '../../services/clothes/clothes-personal-data.service.ts';
+import { ConstructionPersonalDataService } from '../../services/construction/construction-personal-data.service.ts';
+import { DictionaryPersonalDataService } from '../../catalog/dictionary/dictionary-personal-data.service.ts';
+import { DonationsPersonalDataService } from '../../services/donations/donations-personal-data.service.ts';
+import { ModerationPersonalDataService } from '../moderation/moderation-personal-data.service.ts';
+import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import { OrdersPersonalDataService } from '../../services/orders/orders-personal-data.service.ts';
+import { PartnersPersonalDataService } from '../../partners/accounts/partners-personal-data.service.ts';
+import { PaymentsPersonalDataService } from '../../billing/payments/payments-personal-data.service.ts';
+import { PayoutsPersonalDataService } from '../../partners/payouts/payouts-personal-data.service.ts';
+import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
+import { PhotosService } from '../../platform/media/photos.service.ts';
+import { SalesPersonalDataService } from '../../services/sales/sales-personal-data.service.ts';
+import { SessionsService } from '../../identity/sessions/sessions.service.ts';
+import { SharePersonalDataService } from '../../services/share/share-personal-data.service.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import { UsersPersonalDataService } from '../../identity/users/users-personal-data.service.ts';
+
+export const PERSONAL_DATA_PROVIDERS = Symbol('PERSONAL_DATA_PROVIDERS');
+
+/**
+ * In the order of their calls. A partner is locked before their jobs, and the shared tables follow
+ * the domains that write to them.
+ */
+const PROVIDER_CLASSES: Type<PersonalDataProvider>[] = [
+  SessionsService,
+  PartnersPersonalDataService,
+  OrdersPersonalDataService,
+  CarryOutPersonalDataService,
+  SalesPersonalDataService,
+  ClothesPersonalDataService,
+  PayoutsPersonalDataService,
+  DonationsPersonalDataService,
+  ConstructionPersonalDataService,
+  SharePersonalDataService,
+  ChatPersonalDataService,
+  ModerationPersonalDataService,
+  DictionaryPersonalDataService,
+  AddressesPersonalDataService,
+  PaymentsPersonalDataService,
+  StatusHistoryService,
+  NotificationsService,
+  PhotosService,
+  UsersPersonalDataService,
+];
+
+export const personalDataProviderList: Provider = {
+  provide: PERSONAL_DATA_PROVIDERS,
+  inject: PROVIDER_CLASSES,
+  useFactory: (...providers: PersonalDataProvider[]) => providers,
+};

@@ -1,0 +1,23 @@
+import type { ActivityRecordType } from '@holgabun/contracts/common/records';
+import type { ActivitySource } from '../../services/activity-source.ts';
+import { CARRY_OUT_ACTIVITY_SOURCE } from '../../services/carry-out/carry-out-sources.ts';
+import { CLOTHES_ACTIVITY_SOURCE } from '../../services/clothes/clothes-sources.ts';
+import { CONSTRUCTION_ACTIVITY_SOURCE } from '../../services/construction/construction-sources.ts';
+import { DONATION_ACTIVITY_SOURCE } from '../../services/donations/donation-sources.ts';
+import { ORDER_ACTIVITY_SOURCE } from '../../services/orders/order-sources.ts';
+import { SALE_ACTIVITY_SOURCE } from '../../services/sales/sale-sources.ts';
+import {
+  PICKUP_REQUEST_ACTIVITY_SOURCE,
+  SHARE_POST_ACTIVITY_SOURCE,
+} from '../../services/share/share-sources.ts';
+
+export const ACTIVITY_SOURCES: Record<ActivityRecordType, ActivitySource> = {
+  order: ORDER_ACTIVITY_SOURCE,
+  share_post: SHARE_POST_ACTIVITY_SOURCE,
+  pickup_request: PICKUP_REQUEST_ACTIVITY_SOURCE,
+  carry_out: CARRY_OUT_ACTIVITY_SOURCE,
+  sale_listing: SALE_ACTIVITY_SOURCE,
+  clothes_pickup: CLOTHES_ACTIVITY_SOURCE,
+  donation: DONATION_ACTIVITY_SOURCE,
+  construction_report: CONSTRUCTION_ACTIVITY_SOURCE,
+};

@@ -1,0 +1,37 @@
+import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
+import {
+  type OperatorRefundQuery,
+  operatorRefundQuerySchema,
+  type Refund,
+  refundSchema,
+} from '@holgabun/contracts/billing/payments';
+import { Get, Post, Query } from '@nestjs/common';
+import {
+  IdParam,
+  Operation,
+  OperatorController,
+  OperatorId,
+  RequiresPermission,
+} from '../../platform/http/route-decorators.ts';
+import { RefundsService } from './refunds.service.ts';
+
+@OperatorController('refunds')
+export class OperatorRefundsController {
+  constructor(private readonly refunds: RefundsService) {}
+
+  @Get()
+  @RequiresPermission('manage_refunds')
+  @Operation('List refunds', createPageSchema(refundSchema))
+  listRefunds(
+    @Query({ schema: operatorRefundQuerySchema }) query: OperatorRefundQuery,
+  ): Promise<Page<Refund>> {
+    return this.refunds.listRefunds(query);
+  }
+
+  @Post(':id/retry')
+  @RequiresPermission('manage_refunds')
+  @Operation('Retry a refund', refundSchema)
+  retryRefund(@OperatorId() operatorId: string, @IdParam() id: string): Promise<Refund> {
+    return this.refunds.retryRefund(operatorId, id);
+  }
+}

@@ -1,0 +1,38 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
+import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
+import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
+import { SmsModule } from '../../messaging/sms/sms.module.ts';
+import { ChargesService } from './charges.service.ts';
+import { OperatorPaymentsController } from './operator-payments.controller.ts';
+import { OperatorRefundsController } from './operator-refunds.controller.ts';
+import { PayableRegistry } from './payable-registry.service.ts';
+import { PaymentEntity } from './payment.entity.ts';
+import { PaymentsPersonalDataService } from './payments-personal-data.service.ts';
+import { PaymentsController } from './payments.controller.ts';
+import { PaymentsScheduler } from './payments.scheduler.ts';
+import { PaymentsService } from './payments.service.ts';
+import { RefundEntity } from './refund.entity.ts';
+import { RefundsService } from './refunds.service.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([PaymentEntity, RefundEntity]),
+    AuditLogModule,
+    NotificationsModule,
+    RealtimeModule,
+    SmsModule,
+  ],
+  controllers: [OperatorPaymentsController, OperatorRefundsController, PaymentsController],
+  providers: [
+    ChargesService,
+    PayableRegistry,
+    PaymentsPersonalDataService,
+    PaymentsScheduler,
+    PaymentsService,
+    RefundsService,
+  ],
+  exports: [PayableRegistry, PaymentsPersonalDataService, PaymentsService, RefundsService],
+})
+export class PaymentsModule {}

@@ -1,0 +1,17 @@
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
+import { toSuggestion } from './dictionary-responses.ts';
+import { DictionarySuggestionEntity } from './dictionary-suggestion.entity.ts';
+
+@Injectable()
+export class DictionaryPersonalDataService implements PersonalDataProvider {
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(DictionarySuggestionEntity, { userId });
+  }
+
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    const suggestions = await manager.findBy(DictionarySuggestionEntity, { userId });
+    return { dictionarySuggestions: suggestions.map(toSuggestion) };
+  }
+}

@@ -1,0 +1,17 @@
+import type { SuggestionStatus } from '@holgabun/contracts/catalog/dictionary-suggestions';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+
+@Entity('dictionary_suggestions')
+@Index('dictionary_suggestions_newest', ['createdAt', 'id'])
+@Index('dictionary_suggestions_by_status', ['status', 'createdAt', 'id'])
+@Index('dictionary_suggestions_by_user', ['userId', 'createdAt'])
+export class DictionarySuggestionEntity {
+  @PrimaryColumn('uuid') id: string;
+  @Column('uuid') @ForeignKey('users') userId: string;
+  @Column('text') name: string;
+  @Column('text') note: string;
+  @Column('text') status: SuggestionStatus;
+  /** Not a foreign key, because a starter entry has no row. */
+  @Column('uuid', { nullable: true }) entryId: string | null;
+  @Column('timestamptz') createdAt: Date;
+}

@@ -1,0 +1,64 @@
+import type {
+  DictionaryEntry,
+  DictionaryEntryDetail,
+  DictionaryQuery,
+  DictionarySearchResult,
+  OperatorEntry,
+  OperatorEntryQuery,
+} from '@holgabun/contracts/catalog/dictionary';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
+import { Injectable } from '@nestjs/common';
+import { z } from 'zod';
+import { decodeCursor, mapPage, toPage } from '../../platform/database/pagination.ts';
+import { DictionaryCache } from './dictionary-cache.service.ts';
+import { toDictionaryEntry, toEntryDetail } from './dictionary-responses.ts';
+import type { Language } from '../../platform/http/request-language.ts';
+
+const offsetCursorSchema = z.tuple([z.int().nonnegative()]);
+
+/** A rank is no stable sort key, so the cursor holds an offset into the in-memory list. */
+function slicePage<Item>(items: Item[], { cursor, limit }: PageQuery): Page<Item> {
+  const [offset] = cursor ? decodeCursor(cursor, offsetCursorSchema) : [0];
+  return toPage(items.slice(offset, offset + limit + 1), limit, () => [offset + limit]);
+}
+
+@Injectable()
+export class DictionaryService {
+  constructor(private readonly cache: DictionaryCache) {}
+
+  async searchEntries(
+    query: DictionaryQuery,
+    language: Language,
+  ): Promise<Page<DictionarySearchResult>> {
+    const { search } = await this.cache.getDictionary();
+    const { entries, isPartialMatch } = search.findEntries(query.q);
+    return mapPage(slicePage(entries, query), (entry) => ({
+      ...toDictionaryEntry(entry, language),
+      isPartialMatch,
+    }));
+  }
+
+  async listCommonEntries(query: PageQuery, language: Language): Promise<Page<DictionaryEntry>> {
+    const { commonEntries } = await this.cache.getDictionary();
+    return mapPage(slicePage(commonEntries, query), (entry) => toDictionaryEntry(entry, language));
+  }
+
+  async getEntry(id: string, language: Language): Promise<DictionaryEntryDetail> {
+    const dictionary = await this.cache.getDictionary();
+    return toEntryDetail(dictionary.getEntry(id), language);
+  }
+
+  /** Without `q`, lists every entry by name. */
+  async listOperatorEntries(query: OperatorEntryQuery): Promise<Page<OperatorEntry>> {
+    // The operator's own edit may have gone through another replica a moment ago.
+    this.cache.markStale();
+    const dictionary = await this.cache.getDictionary();
+    const entries = query.q
+      ? dictionary.search.findWholeMatches(query.q)
+      : dictionary.listEntriesByName();
+    return slicePage(
+      entries.filter((entry) => !query.wasteType || entry.wasteType === query.wasteType),
+      query,
+    );
+  }
+}

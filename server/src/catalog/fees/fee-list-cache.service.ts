@@ -1,0 +1,70 @@
+import { hash } from 'node:crypto';
+import type { FeeItem, FeeRow } from '@holgabun/contracts/catalog/fees';
+import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
+import { DataSource } from 'typeorm';
+import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
+import type { Dictionary } from '../dictionary/dictionary.ts';
+import { findSeveralFeeGroups } from './fee-keys.ts';
+import { getFeeTableHash, selectFeeRows } from './fee-rows.ts';
+
+const MAX_CACHED_BYTES = 16 * 2 ** 20;
+
+interface FeeListResponse {
+  body: Buffer;
+  etag: string;
+}
+
+async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promise<FeeListResponse> {
+  const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(rows)).flat());
+  const items: FeeItem[] = rows.map((row) => ({
+    ...row,
+    hasSeveralFees: rowsWithSeveralFees.has(row),
+    ...feeMatcher.describeRow(row),
+  }));
+  const body = Buffer.from(JSON.stringify({ items, nextCursor: null }));
+  return { body, etag: `"${hash('sha256', body, 'base64url')}"` };
+}
+
+/**
+ * Keeps serialized fee lists under a hash of their rows. Every request reads that hash from the
+ * database, so an edit on any replica, or by the importer, shows at once.
+ */
+@Injectable()
+export class FeeListCache {
+  private readonly responses = new LRUCache<string, FeeListResponse>({
+    maxSize: MAX_CACHED_BYTES,
+    sizeCalculation: ({ body }) => body.length,
+  });
+
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly dictionaryCache: DictionaryCache,
+  ) {}
+
+  async getResponse(districtCode: string): Promise<FeeListResponse> {
+    const dictionary = await this.dictionaryCache.getDictionary();
+    const tableHash = await getFeeTableHash(this.dataSource.manager, districtCode);
+    return (
+      this.responses.get(`${dictionary.revision} ${tableHash}`) ??
+      this.loadResponse(districtCode, dictionary)
+    );
+  }
+
+  private async loadResponse(
+    districtCode: string,
+    dictionary: Dictionary,
+  ): Promise<FeeListResponse> {
+    // One snapshot, so that the hash is that of the rows.
+    const { tableHash, rows } = await this.dataSource.transaction(
+      'REPEATABLE READ',
+      async (manager) => ({
+        tableHash: await getFeeTableHash(manager, districtCode),
+        rows: await selectFeeRows(manager, districtCode),
+      }),
+    );
+    const response = await buildResponse(rows, dictionary);
+    this.responses.set(`${dictionary.revision} ${tableHash}`, response);
+    return response;
+  }
+}

@@ -1,0 +1,101 @@
+import { type District, DISTRICTS } from '@holgabun/contracts/addresses/districts';
+import type { GeoPoint, Neighborhood } from '@holgabun/contracts/addresses/geo';
+import { bbox } from '@turf/bbox';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
+import type { Feature, Geometry, MultiPolygon, Polygon } from 'geojson';
+import { feature as decodeFeatures } from 'topojson-client';
+import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
+import { readBundledFile } from './bundled-files.ts';
+
+type Boundary = Feature<Polygon | MultiPolygon, Neighborhood>;
+
+interface NeighborhoodCollection extends GeometryCollection<Neighborhood> {
+  geometries: (GeometryObject<Neighborhood> & { properties: Neighborhood })[];
+}
+
+// The boundaries are simplified, and a building on a border road may lie just across the line.
+const LAND_TOLERANCE_METERS = 500;
+// The boundaries leave out small islands and recently reclaimed land.
+const OFFSHORE_TOLERANCE_METERS = 10_000;
+const SEARCH_MARGIN_DEGREES = 0.12;
+
+function isBoundary(feature: Feature<Geometry, Neighborhood>): feature is Boundary {
+  return feature.geometry.type === 'Polygon' || feature.geometry.type === 'MultiPolygon';
+}
+
+function readTopology(): Topology<{ neighborhoods: NeighborhoodCollection }> {
+  return JSON.parse(readBundledFile('boundaries.generated.topojson'));
+}
+
+export const NEIGHBORHOODS = readTopology().objects.neighborhoods.geometries.map(
+  (geometry) => geometry.properties,
+);
+
+const NEIGHBORHOODS_BY_KEY = new Map(
+  NEIGHBORHOODS.map((neighborhood) => [
+    neighborhood.districtCode + neighborhood.name,
+    neighborhood,
+  ]),
+);
+
+function decodeBoundaries(): Map<string, Boundary[]> {
+  const topology = readTopology();
+  const { features } = decodeFeatures<Neighborhood>(topology, topology.objects.neighborhoods);
+  const boundaries = new Map<string, Boundary[]>(DISTRICTS.map(({ code }) => [code, []]));
+  for (const boundary of features.filter(isBoundary)) {
+    // Turf tests a point against `bbox` before it walks the polygon.
+    boundaries.get(boundary.properties.districtCode)?.push({ ...boundary, bbox: bbox(boundary) });
+  }
+  return boundaries;
+}
+
+let boundariesByDistrictCode: Map<string, Boundary[]> | undefined;
+
+/** Decodes the polygons at first use, because they take ten times the memory of the file. */
+function listBoundaries({ code }: District): Boundary[] {
+  boundariesByDistrictCode ??= decodeBoundaries();
+  return boundariesByDistrictCode.get(code) ?? [];
+}
+
+export function findNeighborhoodByName(
+  districtCode: string,
+  name: string,
+): Neighborhood | undefined {
+  return NEIGHBORHOODS_BY_KEY.get(districtCode + name);
+}
+
+/** Excludes the boundaries beyond either tolerance before their distance is measured. */
+function isNearBoundingBox({ lat, lng }: GeoPoint, boundary: Boundary): boolean {
+  const [west, south, east, north] = bbox(boundary);
+  return Math.max(west - lng, lng - east, south - lat, lat - north) < SEARCH_MARGIN_DEGREES;
+}
+
+/** Returns the neighbourhood of `districts` at or nearest to `point`, unless the point is far outside. */
+export function findNeighborhoodAt(
+  { lat, lng }: GeoPoint,
+  districts: District[],
+): Neighborhood | undefined {
+  const position = [lng, lat];
+  const candidates = districts.flatMap(listBoundaries);
+  const enclosingBoundary = candidates.find((boundary) =>
+    booleanPointInPolygon(position, boundary),
+  );
+  if (enclosingBoundary) {
+    return enclosingBoundary.properties;
+  }
+
+  const isOnLand = DISTRICTS.flatMap(listBoundaries).some((boundary) =>
+    booleanPointInPolygon(position, boundary),
+  );
+  const toleranceMeters = isOnLand ? LAND_TOLERANCE_METERS : OFFSHORE_TOLERANCE_METERS;
+  const [nearest] = candidates
+    .filter((boundary) => isNearBoundingBox({ lat, lng }, boundary))
+    .map((boundary) => ({
+      boundary,
+      distanceMeters: pointToPolygonDistance(position, boundary, { units: 'meters' }),
+    }))
+    .filter(({ distanceMeters }) => distanceMeters <= toleranceMeters)
+    .sort((left, right) => left.distanceMeters - right.distanceMeters);
+  return nearest?.boundary.properties;
+}

@@ -1,0 +1,86 @@
+import type { EntityManager } from 'typeorm';
+import { queryRow } from '../../../platform/database/sql.ts';
+import {
+  BUILDING_COLUMNS,
+  KEY_COLUMNS,
+  qualifyColumns,
+  quoteColumns,
+  VALUE_COLUMNS,
+} from './building-columns.ts';
+
+export interface MergeCounts {
+  districtCount: number;
+  buildingCount: number;
+  approximateCount: number;
+  addedCount: number;
+  changedCount: number;
+  removedCount: number;
+}
+
+const SAME_BUILDING_SQL = `(${qualifyColumns('buildings', KEY_COLUMNS)}) = (${qualifyColumns('staged_buildings', KEY_COLUMNS)})`;
+const IN_STAGED_DISTRICT_SQL = '"districtCode" IN (SELECT "districtCode" FROM staged_buildings)';
+
+async function countAffectedRows(manager: EntityManager, sql: string): Promise<number> {
+  const { count } = await queryRow<{ count: number }>(
+    manager,
+    `WITH affected AS (${sql} RETURNING 1) SELECT count(*)::integer FROM affected`,
+  );
+  return count;
+}
+
+/** Keeps one entrance of each building, preferring one with coordinates and then one with a name. */
+async function stageBuildings(manager: EntityManager): Promise<void> {
+  const keyColumns = qualifyColumns('staged_entrances', KEY_COLUMNS);
+  await manager.query(`
+    CREATE TEMPORARY TABLE staged_buildings ON COMMIT DROP AS
+      SELECT DISTINCT ON (${keyColumns}) * FROM staged_entrances
+      ORDER BY ${keyColumns}, "isApproximate", "nameKey", lat, lng;
+    ANALYZE staged_buildings;
+  `);
+}
+
+async function replaceRoads(manager: EntityManager): Promise<void> {
+  await manager.query(`
+    DELETE FROM roads WHERE ${IN_STAGED_DISTRICT_SQL};
+    INSERT INTO roads ("roadKey", "districtCode", "areaName", "roadName", "roadInitials", lat, lng)
+      SELECT DISTINCT ON ("roadKey", "districtCode", "areaName")
+        "roadKey", "districtCode", "areaName", "roadName", "roadInitials", lat, lng
+      FROM staged_buildings
+      ORDER BY "roadKey", "districtCode", "areaName", "isApproximate", "mainNo", "subNo";
+  `);
+}
+
+/** Makes the buildings of each staged district equal to the staged ones. Equal rows are not written. */
+export async function mergeStagedBuildings(manager: EntityManager): Promise<MergeCounts> {
+  await stageBuildings(manager);
+  const stagedValues = qualifyColumns('staged_buildings', VALUE_COLUMNS);
+  const removedCount = await countAffectedRows(
+    manager,
+    `DELETE FROM buildings WHERE ${IN_STAGED_DISTRICT_SQL}
+       AND NOT EXISTS (SELECT FROM staged_buildings WHERE ${SAME_BUILDING_SQL})`,
+  );
+  const changedCount = await countAffectedRows(
+    manager,
+    `UPDATE buildings SET (${quoteColumns(VALUE_COLUMNS)}) = (${stagedValues})
+     FROM staged_buildings
+     WHERE ${SAME_BUILDING_SQL}
+       AND (${qualifyColumns('buildings', VALUE_COLUMNS)}) IS DISTINCT FROM (${stagedValues})`,
+  );
+  const addedCount = await countAffectedRows(
+    manager,
+    `INSERT INTO buildings (${quoteColumns(BUILDING_COLUMNS)})
+     SELECT ${quoteColumns(BUILDING_COLUMNS)} FROM staged_buildings ON CONFLICT DO NOTHING`,
+  );
+  await replaceRoads(manager);
+  await manager.query('ANALYZE buildings, roads');
+  const totals = await queryRow<
+    Pick<MergeCounts, 'districtCount' | 'buildingCount' | 'approximateCount'>
+  >(
+    manager,
+    `SELECT count(DISTINCT "districtCode")::integer AS "districtCount",
+       count(*)::integer AS "buildingCount",
+       count(*) FILTER (WHERE "isApproximate")::integer AS "approximateCount"
+     FROM staged_buildings`,
+  );
+  return { ...totals, addedCount, changedCount, removedCount };
+}

@@ -1,0 +1,58 @@
+import { addDuration, HOUR_MS } from '@holgabun/contracts/common/seoul-time';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
+import { AuditLogService } from '../audit-log/audit-log.service.ts';
+import { Clock } from '../../platform/clock.ts';
+import { generateToken, hashToken } from '../../platform/crypto/tokens.ts';
+import { queryRows } from '../../platform/database/sql.ts';
+import { OperatorSessionEntity } from './operator-session.entity.ts';
+
+const SESSION_LIFETIME_MS = 12 * HOUR_MS;
+
+@Injectable()
+export class OperatorSessionsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly auditLog: AuditLogService,
+  ) {}
+
+  /** Returns the value for the cookie. */
+  async createSession(operatorId: string): Promise<string> {
+    const token = generateToken();
+    const now = this.clock.now();
+    await this.dataSource.transaction(async (manager) => {
+      await manager.delete(OperatorSessionEntity, { operatorId, expiresAt: LessThanOrEqual(now) });
+      await manager.insert(OperatorSessionEntity, {
+        tokenHash: hashToken(token),
+        operatorId,
+        expiresAt: addDuration(now, SESSION_LIFETIME_MS),
+      });
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action: 'sign_in',
+        targetType: 'operator',
+        targetId: operatorId,
+      });
+    });
+    return token;
+  }
+
+  async findOperatorId(token: string): Promise<string | null> {
+    const [session] = await queryRows<Pick<OperatorSessionEntity, 'operatorId'>>(
+      this.dataSource.manager,
+      `SELECT "operatorId" FROM operator_sessions JOIN operators ON operators.id = "operatorId"
+       WHERE "tokenHash" = $1 AND "expiresAt" > $2 AND "isEnabled"`,
+      [hashToken(token), this.clock.now()],
+    );
+    return session?.operatorId ?? null;
+  }
+
+  async deleteSession(token: string): Promise<void> {
+    await this.dataSource.manager.delete(OperatorSessionEntity, { tokenHash: hashToken(token) });
+  }
+
+  async deleteOperatorSessions(manager: EntityManager, operatorId: string): Promise<void> {
+    await manager.delete(OperatorSessionEntity, { operatorId });
+  }
+}

@@ -1,0 +1,47 @@
+import { Injectable } from '@nestjs/common';
+import { type EntityManager, IsNull } from 'typeorm';
+import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
+import { UserEntity } from './user.entity.ts';
+import { UsersService } from './users.service.ts';
+
+@Injectable()
+export class UsersPersonalDataService implements PersonalDataProvider {
+  constructor(private readonly users: UsersService) {}
+
+  /**
+   * Hides the profile and frees the phone number. It waits for every transaction that called
+   * `lockActiveUser`. Returns false if deletion was already requested.
+   */
+  async markDeletionRequested(
+    manager: EntityManager,
+    id: string,
+    deletionRequestedAt: Date,
+  ): Promise<boolean> {
+    const { affected } = await manager.update(
+      UserEntity,
+      { id, deletionRequestedAt: IsNull() },
+      { deletionRequestedAt },
+    );
+    return affected === 1;
+  }
+
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    await manager.update(UserEntity, userId, {
+      phone: '',
+      displayName: '',
+      acceptedTermsVersion: null,
+      acceptedTermsAt: null,
+      encryptedTaxId: null,
+      encryptedBankAccount: null,
+    });
+  }
+
+  /** The tax ID and the account number stay masked, because the download is an unencrypted file. */
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    const user = await this.users.getUser(manager, userId);
+    const { acceptedTermsVersion, acceptedTermsAt } = await manager.findOneByOrFail(UserEntity, {
+      id: userId,
+    });
+    return { account: { ...user, acceptedTermsVersion, acceptedTermsAt } };
+  }
+}

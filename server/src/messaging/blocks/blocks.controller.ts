@@ -1,0 +1,45 @@
+import {
+  type BlockedUser,
+  blockedUserSchema,
+  type CreateBlockRequest,
+  createBlockRequestSchema,
+} from '@holgabun/contracts/aggregation/moderation';
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@holgabun/contracts/common/pagination';
+import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
+import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { BlocksService } from './blocks.service.ts';
+
+@Controller('blocks')
+export class BlocksController {
+  constructor(private readonly blocks: BlocksService) {}
+
+  @Get()
+  @Operation('List blocked users', createPageSchema(blockedUserSchema))
+  listBlockedUsers(
+    @UserId() userId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<BlockedUser>> {
+    return this.blocks.listBlockedUsers(userId, query);
+  }
+
+  @Post()
+  @Operation('Block a user', blockedUserSchema)
+  blockUser(
+    @UserId() userId: string,
+    @Body({ schema: createBlockRequestSchema }) body: CreateBlockRequest,
+  ): Promise<BlockedUser> {
+    return this.blocks.blockUser(userId, body.userId);
+  }
+
+  @Delete(':id')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @Operation('Unblock a user')
+  unblockUser(@UserId() userId: string, @IdParam() blockedId: string): Promise<void> {
+    return this.blocks.unblockUser(userId, blockedId);
+  }
+}

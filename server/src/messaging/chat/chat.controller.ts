@@ -1,0 +1,75 @@
+import {
+  type ChatMessage,
+  chatMessageSchema,
+  type ChatThread,
+  chatThreadSchema,
+  type MarkThreadReadRequest,
+  markThreadReadRequestSchema,
+  type SendMessageRequest,
+  sendMessageRequestSchema,
+} from '@holgabun/contracts/messaging/chat';
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@holgabun/contracts/common/pagination';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { NewRecordId } from '../../platform/http/idempotency.ts';
+import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { ChatMessagesService } from './chat-messages.service.ts';
+import { ChatThreadsService } from './chat-threads.service.ts';
+
+@Controller('chat')
+export class ChatController {
+  constructor(
+    private readonly threads: ChatThreadsService,
+    private readonly messages: ChatMessagesService,
+  ) {}
+
+  @Get()
+  @Operation('List chat threads', createPageSchema(chatThreadSchema))
+  listThreads(
+    @UserId() userId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<ChatThread>> {
+    return this.threads.listThreads(userId, query);
+  }
+
+  @Get(':threadId')
+  @Operation('Get a chat thread', chatThreadSchema)
+  getThread(@UserId() userId: string, @IdParam('threadId') threadId: string): Promise<ChatThread> {
+    return this.threads.getThread(userId, threadId);
+  }
+
+  @Post(':threadId/read')
+  @Operation('Mark a chat thread as read', chatThreadSchema)
+  markThreadRead(
+    @UserId() userId: string,
+    @IdParam('threadId') threadId: string,
+    @Body({ schema: markThreadReadRequestSchema }) body: MarkThreadReadRequest,
+  ): Promise<ChatThread> {
+    return this.threads.markThreadRead(userId, threadId, body.sequenceNo);
+  }
+
+  @Get(':threadId/messages')
+  @Operation('List chat messages', createPageSchema(chatMessageSchema))
+  listMessages(
+    @UserId() userId: string,
+    @IdParam('threadId') threadId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<ChatMessage>> {
+    return this.messages.listMessages(userId, threadId, query);
+  }
+
+  @Post(':threadId/messages')
+  @Operation('Send a chat message', chatMessageSchema)
+  sendMessage(
+    @UserId() userId: string,
+    @IdParam('threadId') threadId: string,
+    @NewRecordId() id: string,
+    @Body({ schema: sendMessageRequestSchema }) body: SendMessageRequest,
+  ): Promise<ChatMessage> {
+    return this.messages.sendMessage(userId, threadId, id, body);
+  }
+}

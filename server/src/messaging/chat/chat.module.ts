@@ -1,0 +1,25 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { BlocksModule } from '../blocks/blocks.module.ts';
+import { PhotosModule } from '../../platform/media/photos.module.ts';
+import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
+import { ChatMessageEntity } from './chat-message.entity.ts';
+import { ChatMessagesService } from './chat-messages.service.ts';
+import { ChatParticipantEntity } from './chat-participant.entity.ts';
+import { ChatPersonalDataService } from './chat-personal-data.service.ts';
+import { ChatThreadEntity } from './chat-thread.entity.ts';
+import { ChatThreadsService } from './chat-threads.service.ts';
+import { ChatController } from './chat.controller.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([ChatMessageEntity, ChatParticipantEntity, ChatThreadEntity]),
+    BlocksModule,
+    PhotosModule,
+    RealtimeModule,
+  ],
+  controllers: [ChatController],
+  providers: [ChatMessagesService, ChatPersonalDataService, ChatThreadsService],
+  exports: [ChatMessagesService, ChatPersonalDataService, ChatThreadsService],
+})
+export class ChatModule {}

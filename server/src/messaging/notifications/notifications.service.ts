@@ -1,0 +1,128 @@
+import type { MessageParams } from '@holgabun/contracts/common/errors';
+import {
+  MAX_UNREAD_COUNT,
+  type Notification,
+  type NotificationType,
+} from '@holgabun/contracts/messaging/notifications';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
+import type { RecordReference } from '@holgabun/contracts/common/records';
+import { Injectable } from '@nestjs/common';
+import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
+import { Clock } from '../../platform/clock.ts';
+import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { prepareStatement, queryRow, queryRows } from '../../platform/database/sql.ts';
+import { NotFoundError } from '../../platform/http/api-error.ts';
+import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
+import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
+import { NotificationEntity } from './notification.entity.ts';
+
+export interface NewNotification extends RecordReference {
+  userId: string;
+  type: NotificationType;
+  /** Amounts, dates and item titles. Never a person's name, address or message. */
+  params?: MessageParams;
+}
+
+function toNotification({
+  userId,
+  readAt,
+  createdAt,
+  ...fields
+}: NotificationEntity): Notification {
+  return { ...fields, readAt: readAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
+}
+
+@Injectable()
+export class NotificationsService implements PersonalDataProvider {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly realtime: RealtimeService,
+  ) {}
+
+  /** Adds inbox entries in one statement, and tells the recipients' open apps after the commit. */
+  async notifyUsers(manager: EntityManager, notifications: NewNotification[]): Promise<void> {
+    if (notifications.length === 0) {
+      return;
+    }
+    await queryRows(
+      manager,
+      `INSERT INTO notifications (id, "userId", type, "recordType", "recordId", params, "createdAt")
+       SELECT gen_random_uuid(), "userId", type, "recordType", "recordId", coalesce(params, '{}'), $2
+       FROM jsonb_populate_recordset(NULL::notifications, $1)`,
+      [JSON.stringify(notifications), this.clock.now()],
+    );
+    this.publishChanges(manager, notifications);
+  }
+
+  async listNotifications(userId: string, query: PageQuery): Promise<Page<Notification>> {
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(NotificationEntity, 'notification')
+      .where({ userId });
+    return mapPage(await findNewestFirstPage(queryBuilder, query), toNotification);
+  }
+
+  async countUnreadNotifications(userId: string): Promise<number> {
+    const { count } = await queryRow<{ count: number }>(
+      this.dataSource.manager,
+      prepareStatement(`SELECT count(*) FROM (
+         SELECT 1 FROM notifications WHERE "userId" = $1 AND "readAt" IS NULL LIMIT $2
+       ) unread`),
+      [userId, MAX_UNREAD_COUNT],
+    );
+    return count;
+  }
+
+  async markRead(userId: string, id: string): Promise<Notification> {
+    const { manager } = this.dataSource;
+    await manager.update(
+      NotificationEntity,
+      { id, userId, readAt: IsNull() },
+      { readAt: this.clock.now() },
+    );
+    const notification = await manager.findOneBy(NotificationEntity, { id, userId });
+    if (!notification) {
+      throw new NotFoundError('notification', id);
+    }
+    return toNotification(notification);
+  }
+
+  async markAllRead(userId: string): Promise<void> {
+    await this.dataSource.manager.update(
+      NotificationEntity,
+      { userId, readAt: IsNull() },
+      { readAt: this.clock.now() },
+    );
+  }
+
+  /** Deletes everyone's entries about `recordIds`, for records that are purged. */
+  async deleteNotifications(manager: EntityManager, recordIds: string[]): Promise<void> {
+    await manager.delete(NotificationEntity, { recordId: Any(recordIds) });
+  }
+
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(NotificationEntity, { userId });
+  }
+
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    const notifications = await manager.findBy(NotificationEntity, { userId });
+    return { notifications: notifications.map(toNotification) };
+  }
+
+  /** Sends one event for each record type, so that a large batch costs one broadcast. */
+  private publishChanges(manager: EntityManager, notifications: NewNotification[]): void {
+    for (const recordType of new Set(
+      notifications.map((notification) => notification.recordType),
+    )) {
+      const group = notifications.filter((notification) => notification.recordType === recordType);
+      const [recordId = null, ...otherRecordIds] = new Set(
+        group.map((notification) => notification.recordId),
+      );
+      const userIds = group.map((notification) => notification.userId);
+      this.realtime.publishChange(manager, userIds, {
+        recordType,
+        recordId: otherRecordIds.length > 0 ? null : recordId,
+      });
+    }
+  }
+}

@@ -1,0 +1,163 @@
+import type { AuditAction } from '@holgabun/contracts/identity/audit-log';
+import { removeSeparators } from '@holgabun/contracts/common/fields';
+import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
+import type {
+  OperatorPartnerDetail,
+  OperatorPartnerQuery,
+  RecordChecksRequest,
+} from '@holgabun/contracts/partners/operator-partners';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import { hasPassedAllChecks, type PartnerStatus } from '@holgabun/contracts/partners/partner-rules';
+import type { Partner } from '@holgabun/contracts/partners/partners';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
+import { Clock } from '../../platform/clock.ts';
+import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
+import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
+import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
+import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import { assertStatus } from '../../platform/status-history/transitions.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
+import { PartnerDocumentsService } from './partner-documents.service.ts';
+import { toPartner } from './partner-responses.ts';
+import { PartnerStatusService } from './partner-status.service.ts';
+import { PartnerEntity } from './partner.entity.ts';
+
+type DecisionAction = Extract<AuditAction, 'approve' | 'reject' | 'suspend' | 'reinstate'>;
+
+interface DecisionRule {
+  from: PartnerStatus;
+  to: PartnerStatus;
+  notificationType: NotificationType;
+}
+
+const DECISION_RULES: Record<DecisionAction, DecisionRule> = {
+  approve: { from: 'pending', to: 'approved', notificationType: 'partner_approved' },
+  reject: { from: 'pending', to: 'rejected', notificationType: 'partner_rejected' },
+  suspend: { from: 'approved', to: 'suspended', notificationType: 'partner_suspended' },
+  reinstate: { from: 'suspended', to: 'approved', notificationType: 'partner_reinstated' },
+};
+
+@Injectable()
+export class OperatorPartnersService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly auditLog: AuditLogService,
+    private readonly documents: PartnerDocumentsService,
+    private readonly encryption: EncryptionService,
+    private readonly notifications: NotificationsService,
+    private readonly partnerStatus: PartnerStatusService,
+    private readonly realtime: RealtimeService,
+    private readonly statusHistory: StatusHistoryService,
+    private readonly users: UsersService,
+  ) {}
+
+  async listPartners({
+    cursor,
+    limit,
+    q,
+    ...filters
+  }: OperatorPartnerQuery): Promise<Page<Partner>> {
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(PartnerEntity, 'partner')
+      .where({ ...filters, isClosed: false });
+    if (q) {
+      queryBuilder.andWhere(
+        '(strpos(lower(partner.businessName), lower(:q)) > 0 OR partner.businessNo = :businessNo)',
+        { q, businessNo: removeSeparators(q) },
+      );
+    }
+    return mapPage(await findNewestFirstPage(queryBuilder, { cursor, limit }), toPartner);
+  }
+
+  async getPartner(id: string): Promise<OperatorPartnerDetail> {
+    const { manager } = this.dataSource;
+    const partner = await manager.findOneBy(PartnerEntity, { id, isClosed: false });
+    if (!partner) {
+      throw new NotFoundError('partner', id);
+    }
+    const { encryptedBirthDate, recordCheckDate } = partner;
+    const { phone } = await this.users.getUser(manager, partner.userId);
+    return {
+      ...toPartner(partner),
+      phone,
+      birthDate: this.encryption.decryptText(encryptedBirthDate),
+      recordCheckDate,
+      documents: await this.documents.listDocuments(manager, id),
+      history: await this.statusHistory.listChanges(manager, id),
+    };
+  }
+
+  async recordChecks(
+    operatorId: string,
+    id: string,
+    request: RecordChecksRequest,
+  ): Promise<OperatorPartnerDetail> {
+    const { recordCheckDate = getSeoulDate(this.clock.now()), ...results } = request;
+    await this.dataSource.transaction(async (manager) => {
+      const partner = await this.lockPartner(manager, id);
+      const verification = { ...partner.verification, ...results };
+      if (partner.status === 'approved' && !hasPassedAllChecks(verification)) {
+        throw new InvalidStatusError(`partner ${id} must be suspended before a check is revoked`);
+      }
+      await manager.update(PartnerEntity, id, {
+        verification,
+        recordCheckDate: results.record === undefined ? partner.recordCheckDate : recordCheckDate,
+      });
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action: 'verify',
+        targetType: 'partner',
+        targetId: id,
+        details: results,
+      });
+      this.realtime.publishChange(manager, [partner.userId], {
+        recordType: 'partner',
+        recordId: id,
+      });
+    });
+    return this.getPartner(id);
+  }
+
+  async applyDecision(
+    operatorId: string,
+    id: string,
+    { action, reason }: { action: DecisionAction; reason?: string },
+  ): Promise<OperatorPartnerDetail> {
+    const { from, to, notificationType } = DECISION_RULES[action];
+    await this.dataSource.transaction(async (manager) => {
+      await lockAccountChanges(manager);
+      const partner = await this.lockPartner(manager, id);
+      assertStatus(partner.status, from);
+      await this.partnerStatus.changeStatus(manager, partner, {
+        status: to,
+        actor: { type: 'operator', id: operatorId },
+        reason,
+      });
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action,
+        targetType: 'partner',
+        targetId: id,
+      });
+      await this.notifications.notifyUsers(manager, [
+        { userId: partner.userId, type: notificationType, recordType: 'partner', recordId: id },
+      ]);
+    });
+    return this.getPartner(id);
+  }
+
+  private async lockPartner(manager: EntityManager, id: string): Promise<PartnerEntity> {
+    const partner = await this.partnerStatus.lockPartner(manager, { id, isClosed: false });
+    if (!partner) {
+      throw new NotFoundError('partner', id);
+    }
+    return partner;
+  }
+}

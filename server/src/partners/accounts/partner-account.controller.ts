@@ -1,0 +1,77 @@
+import { type CodeDelivery, codeDeliverySchema } from '@holgabun/contracts/identity/auth';
+import {
+  MAX_DOCUMENT_BYTES,
+  type PartnerDocumentType,
+} from '@holgabun/contracts/partners/partner-rules';
+import {
+  type Partner,
+  type PartnerAccount,
+  partnerAccountSchema,
+  type PartnerApplication,
+  partnerApplicationSchema,
+  type PartnerCoverage,
+  partnerCoverageSchema,
+  type PartnerDocument,
+  partnerDocumentSchema,
+  partnerDocumentTypeSchema,
+  partnerSchema,
+} from '@holgabun/contracts/partners/partners';
+import { Body, Controller, Get, Ip, Param, Post, Put, Req } from '@nestjs/common';
+import type { FastifyRequest } from 'fastify';
+import { NewRecordId } from '../../platform/http/idempotency.ts';
+import { AcceptsFile, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { readUploadedFile } from '../../platform/http/uploaded-file.ts';
+import { PartnerApplicationsService } from './partner-applications.service.ts';
+import { PartnerDocumentsService } from './partner-documents.service.ts';
+
+@Controller('partner')
+export class PartnerAccountController {
+  constructor(
+    private readonly applications: PartnerApplicationsService,
+    private readonly documents: PartnerDocumentsService,
+  ) {}
+
+  @Get()
+  @Operation('Get the partner account', partnerAccountSchema)
+  getAccount(@UserId() userId: string): Promise<PartnerAccount> {
+    return this.applications.getAccount(userId);
+  }
+
+  @Post('documents/:type')
+  @AcceptsFile()
+  @Operation('Upload a document', partnerDocumentSchema)
+  async uploadDocument(
+    @UserId() userId: string,
+    @NewRecordId() id: string,
+    @Param('type', { schema: partnerDocumentTypeSchema }) type: PartnerDocumentType,
+    @Req() request: FastifyRequest,
+  ): Promise<PartnerDocument> {
+    const bytes = await readUploadedFile(request, MAX_DOCUMENT_BYTES);
+    return this.documents.createDocument(userId, id, type, bytes);
+  }
+
+  @Post('identity-code')
+  @Operation('Send an identity code', codeDeliverySchema)
+  sendIdentityCode(@UserId() userId: string, @Ip() ip: string): Promise<CodeDelivery> {
+    return this.applications.sendIdentityCode(userId, ip);
+  }
+
+  @Post('application')
+  @Operation('Submit a partner application', partnerSchema)
+  submitApplication(
+    @UserId() userId: string,
+    @NewRecordId() applicationId: string,
+    @Body({ schema: partnerApplicationSchema }) application: PartnerApplication,
+  ): Promise<Partner> {
+    return this.applications.submitApplication(userId, applicationId, application);
+  }
+
+  @Put('coverage')
+  @Operation('Update the service regions', partnerSchema)
+  updateCoverage(
+    @UserId() userId: string,
+    @Body({ schema: partnerCoverageSchema }) coverage: PartnerCoverage,
+  ): Promise<Partner> {
+    return this.applications.updateCoverage(userId, coverage);
+  }
+}

@@ -1,0 +1,39 @@
+import type {
+  PartnerKind,
+  PartnerStatus,
+  PartnerVerification,
+} from '@holgabun/contracts/partners/partner-rules';
+import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+
+@Entity('partners')
+@Index('partners_newest', ['createdAt', 'id'])
+@Index('partners_by_status', ['status', 'createdAt', 'id'])
+@Index('partners_by_region', ['regions'], { type: 'gin' })
+@Check(
+  'partners_approval_needs_checks',
+  `status <> 'approved' OR verification @> '{"phone": true, "idDoc": true, "record": true}'`,
+)
+export class PartnerEntity {
+  @PrimaryColumn('uuid') id: string;
+  @Column('uuid', { unique: true }) @ForeignKey('users') userId: string;
+  /** Identifies the latest application, so that a repeated request finds its result. */
+  @Column('uuid') applicationId: string;
+  @Column('text') businessName: string;
+  @Column('text') businessNo: string;
+  @Column('text') businessAddress: string;
+  @Column('text') representativeName: string;
+  @Column('bytea', { nullable: true }) encryptedBirthDate: Buffer | null;
+  @Column('text') introduction: string;
+  @Column('text', { array: true }) regions: string[];
+  @Column('text', { array: true }) kinds: PartnerKind[];
+  @Column('jsonb') verification: PartnerVerification;
+  @Column('date', { nullable: true }) recordCheckDate: string | null;
+  @Column('text') status: PartnerStatus;
+  @Column('text', { nullable: true }) statusReason: string | null;
+  @Column('integer', { default: 0 }) ratingSum: number;
+  @Column('integer', { default: 0 }) reviewCount: number;
+  /** The user deleted their account. The row stays, because customers' records refer to it. */
+  @Column('boolean', { default: false }) isClosed: boolean;
+  /** When the latest application was submitted. */
+  @Column('timestamptz') createdAt: Date;
+}

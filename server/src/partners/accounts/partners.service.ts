@@ -1,0 +1,121 @@
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
+import type { PartnerKind, PartnerStatus } from '@holgabun/contracts/partners/partner-rules';
+import type {
+  CustomerContact,
+  PartnerContact,
+  PartnerProfile,
+  PartnerSummary,
+} from '@holgabun/contracts/partners/partners';
+import { Injectable } from '@nestjs/common';
+import { Any, DataSource, type EntityManager } from 'typeorm';
+import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
+import { anonymizeAddress } from '../../catalog/addresses/anonymize-address.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
+import { PartnerEntity } from './partner.entity.ts';
+import { toPartnerProfile, toPartnerSummary } from './partner-responses.ts';
+
+function requireApprovedPartner(partner: PartnerEntity | null, kind?: PartnerKind): PartnerEntity {
+  if (partner?.status !== 'approved') {
+    const status = partner?.status ?? 'none';
+    throw new ApiError(
+      'PARTNER_NOT_APPROVED',
+      `partner status must be approved, received ${status}`,
+    );
+  }
+  if (kind && !partner.kinds.includes(kind)) {
+    throw new ApiError('PARTNER_NOT_APPROVED', `partner kinds must include ${kind}`);
+  }
+  return partner;
+}
+
+/** What the domains that partners work in need to know about them. */
+@Injectable()
+export class PartnersService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly users: UsersService,
+  ) {}
+
+  findPartner(manager: EntityManager, userId: string): Promise<PartnerEntity | null> {
+    return manager.findOneBy(PartnerEntity, { userId });
+  }
+
+  async findPartnerStatus(userId: string): Promise<PartnerStatus | null> {
+    const partner = await this.findPartner(this.dataSource.manager, userId);
+    return partner?.status ?? null;
+  }
+
+  async getApprovedPartner(
+    manager: EntityManager,
+    userId: string,
+    kind?: PartnerKind,
+  ): Promise<PartnerEntity> {
+    return requireApprovedPartner(await this.findPartner(manager, userId), kind);
+  }
+
+  /**
+   * A concurrent suspension waits for this transaction, and then withdraws what it wrote.
+   * Call it before locking the job, which is the order in which a suspension locks them.
+   */
+  async lockApprovedPartner(
+    manager: EntityManager,
+    userId: string,
+    kind: PartnerKind,
+  ): Promise<PartnerEntity> {
+    const partner = await manager.findOne(PartnerEntity, {
+      where: { userId },
+      lock: { mode: 'pessimistic_read' },
+    });
+    return requireApprovedPartner(partner, kind);
+  }
+
+  async getSummary(manager: EntityManager, partnerId: string): Promise<PartnerSummary> {
+    return toPartnerSummary(await manager.findOneByOrFail(PartnerEntity, { id: partnerId }));
+  }
+
+  async findSummaries(
+    manager: EntityManager,
+    partnerIds: string[],
+  ): Promise<Map<string, PartnerSummary>> {
+    const partners = await manager.findBy(PartnerEntity, { id: Any(partnerIds) });
+    return new Map(partners.map((partner) => [partner.id, toPartnerSummary(partner)]));
+  }
+
+  async findUserIds(manager: EntityManager, partnerIds: string[]): Promise<string[]> {
+    const partners = await manager.find(PartnerEntity, {
+      select: { userId: true },
+      where: { id: Any(partnerIds), isClosed: false },
+    });
+    return partners.map((partner) => partner.userId);
+  }
+
+  async getProfile(id: string): Promise<PartnerProfile> {
+    const partner = await this.dataSource.manager.findOneBy(PartnerEntity, {
+      id,
+      status: Any(['approved', 'suspended']),
+      isClosed: false,
+    });
+    if (!partner) {
+      throw new NotFoundError('partner', id);
+    }
+    return toPartnerProfile(partner);
+  }
+
+  /** Only for the customer of a job that is this partner's. */
+  async getContact(manager: EntityManager, partnerId: string): Promise<PartnerContact> {
+    const partner = await manager.findOneByOrFail(PartnerEntity, { id: partnerId });
+    const user = await this.users.getUser(manager, partner.userId);
+    return { ...toPartnerSummary(partner), phone: user.deletionRequestedAt ? null : user.phone };
+  }
+
+  /** Only for the partner whose job it is. */
+  async getCustomerContact(
+    manager: EntityManager,
+    { userId, address }: { userId: string; address: AddressSnapshot },
+  ): Promise<CustomerContact> {
+    const { displayName, phone, deletionRequestedAt } = await this.users.getUser(manager, userId);
+    return deletionRequestedAt
+      ? { displayName: null, phone: null, address: anonymizeAddress(address) }
+      : { displayName, phone, address };
+  }
+}

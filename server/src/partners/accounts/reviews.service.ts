@@ -1,0 +1,102 @@
+import { JOB_RECORD_TYPES } from '@holgabun/contracts/partners/job-board';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
+import type { Review } from '@holgabun/contracts/partners/reviews';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { Clock } from '../../platform/clock.ts';
+import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { isUniqueViolation } from '../../platform/database/sql.ts';
+import { ApiError } from '../../platform/http/api-error.ts';
+import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
+import { PartnerEntity } from './partner.entity.ts';
+import { PartnersService } from './partners.service.ts';
+import { ReviewEntity } from './review.entity.ts';
+
+export type ReviewSubmission = Pick<ReviewEntity, 'id' | 'rating' | 'text'>;
+export type NewReview = Omit<ReviewEntity, 'createdAt'>;
+
+/** The text of an author who requested deletion is hidden. Their rating still counts. */
+function toReview(review: ReviewEntity, displayNames: Map<string, string>): Review {
+  const authorName = displayNames.get(review.userId) ?? null;
+  return {
+    id: review.id,
+    kind: review.kind,
+    rating: review.rating,
+    text: authorName === null ? '' : review.text,
+    authorName,
+    createdAt: review.createdAt.toISOString(),
+  };
+}
+
+@Injectable()
+export class ReviewsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly notifications: NotificationsService,
+    private readonly partners: PartnersService,
+    private readonly users: UsersService,
+  ) {}
+
+  /**
+   * The caller has checked that the job is complete and belongs to `userId`. It must not hold a
+   * lock on the job, because every other transaction locks the partner first.
+   */
+  async createReview(newReview: NewReview): Promise<Review> {
+    const review = await createIdempotentRecord(
+      () => this.storeReview(newReview),
+      () => this.dataSource.manager.findOneBy(ReviewEntity, { id: newReview.id }),
+    );
+    return toReview(
+      review,
+      await this.users.findDisplayNames(this.dataSource.manager, [review.userId]),
+    );
+  }
+
+  async findReview(manager: EntityManager, jobId: string): Promise<Review | null> {
+    const review = await manager.findOneBy(ReviewEntity, { jobId });
+    return review && toReview(review, await this.users.findDisplayNames(manager, [review.userId]));
+  }
+
+  async listReviews(partnerId: string, query: PageQuery): Promise<Page<Review>> {
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(ReviewEntity, 'review')
+      .where({ partnerId });
+    const page = await findNewestFirstPage(queryBuilder, query);
+    const authorIds = page.items.map((review) => review.userId);
+    const displayNames = await this.users.findDisplayNames(this.dataSource.manager, authorIds);
+    return mapPage(page, (review) => toReview(review, displayNames));
+  }
+
+  private async storeReview(newReview: NewReview): Promise<ReviewEntity> {
+    const review = { ...newReview, createdAt: this.clock.now() };
+    try {
+      await this.dataSource.transaction((manager) => this.insertReview(manager, review));
+    } catch (error) {
+      throw isUniqueViolation(error)
+        ? new ApiError('ALREADY_EXISTS', `job ${review.jobId} already has a review`)
+        : error;
+    }
+    return review;
+  }
+
+  private async insertReview(manager: EntityManager, review: ReviewEntity): Promise<void> {
+    const { partnerId, jobId, kind, rating } = review;
+    await manager.insert(ReviewEntity, review);
+    await manager.increment(PartnerEntity, { id: partnerId }, 'ratingSum', rating);
+    await manager.increment(PartnerEntity, { id: partnerId }, 'reviewCount', 1);
+    const userIds = await this.partners.findUserIds(manager, [partnerId]);
+    await this.notifications.notifyUsers(
+      manager,
+      userIds.map((userId) => ({
+        userId,
+        type: 'review_received',
+        recordType: JOB_RECORD_TYPES[kind],
+        recordId: jobId,
+        params: { rating },
+      })),
+    );
+  }
+}

@@ -1,0 +1,130 @@
+import { calendarDateSchema, idSchema } from '@holgabun/contracts/common/fields';
+import type { Job, JobBoardQuery, AssignmentsQuery } from '@holgabun/contracts/partners/job-board';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import { listCoveredDistricts, type PartnerKind } from '@holgabun/contracts/partners/partner-rules';
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { MAX as MAX_UUID } from 'uuid';
+import { z } from 'zod';
+import { Clock } from '../../platform/clock.ts';
+import { queryMergedRows } from '../../platform/database/merged-rows.ts';
+import {
+  cursorInstantSchema,
+  decodeCursor,
+  mapPage,
+  toPage,
+} from '../../platform/database/pagination.ts';
+import { buildSeoulDateSql } from '../../platform/database/sql.ts';
+import { PartnersService } from '../accounts/partners.service.ts';
+import { PhotosService } from '../../platform/media/photos.service.ts';
+import { buildKindColumnsSql, JobSourceRegistry } from './job-source-registry.service.ts';
+
+interface JobRow extends Omit<Job, 'photo' | 'closesAt' | 'createdAt'> {
+  photoId: string | null;
+  closesAt: Date | null;
+  createdAt: Date;
+  sortDate: string;
+}
+
+const boardCursorSchema = z.tuple([z.boolean(), cursorInstantSchema, idSchema]);
+const assignmentsCursorSchema = z.tuple([calendarDateSchema, idSchema]);
+
+// A sale has no date until its collection is scheduled.
+const SORT_DATE_SQL = `coalesce(date::date, ${buildSeoulDateSql('"createdAt"')})`;
+
+// For `IS NULL` the planner expects few rows, and sorts the whole region in place of using the index.
+const HAS_NO_OFFER_SQL = 'num_nulls("amountKrw") > 0';
+
+function buildJobSelectSql(kind: PartnerKind, sourceSql: string): string {
+  return `
+    SELECT id, ${buildKindColumnsSql(kind)}, status, date::date, "isSameDay",
+      address->>'districtName' AS "districtName", address->>'neighborhood' AS neighborhood,
+      ("photoIds"::uuid[])[1] AS "photoId", "amountKrw"::integer, "closesAt"::timestamptz,
+      "createdAt", ${SORT_DATE_SQL} AS "sortDate"
+    FROM (${sourceSql}) source`;
+}
+
+@Injectable()
+export class JobBoardService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly partners: PartnersService,
+    private readonly photos: PhotosService,
+    private readonly sources: JobSourceRegistry,
+  ) {}
+
+  /** Same-day jobs come first, then the newest. */
+  async listOpenJobs(userId: string, query: JobBoardQuery): Promise<Page<Job>> {
+    const { kind, districtCode, isSameDay = null, excludeOffered = false, cursor, limit } = query;
+    const partner = await this.partners.getApprovedPartner(this.dataSource.manager, userId);
+    const kinds = partner.kinds.filter((partnerKind) => !kind || partnerKind === kind);
+    const districtCodes = listCoveredDistricts(partner.regions)
+      .map((district) => district.code)
+      .filter((code) => !districtCode || code === districtCode);
+    if (districtCodes.length === 0) {
+      return { items: [], nextCursor: null };
+    }
+    const cursorValues = cursor
+      ? decodeCursor(cursor, boardCursorSchema)
+      : [true, 'infinity', MAX_UUID];
+    const selectSqls = this.sources.getSources(kinds).map(
+      (source) => `${buildJobSelectSql(source.kind, source.openJobsSql)}
+        WHERE "districtCode" IN (:...districtCodes) AND "userId" <> :userId
+          AND (CAST(:isSameDay AS boolean) IS NULL OR "isSameDay" = :isSameDay)
+          AND (NOT :excludeOffered OR ${HAS_NO_OFFER_SQL})
+          AND ("isSameDay", "createdAt", id) < (:...cursorValues)`,
+    );
+    const rows = await queryMergedRows<JobRow>(this.dataSource, {
+      selectSqls,
+      orderSql: '"isSameDay" DESC, "createdAt" DESC, id DESC',
+      limit,
+      parameters: {
+        partnerId: partner.id,
+        now: this.clock.now(),
+        districtCodes,
+        userId,
+        isSameDay,
+        excludeOffered,
+        cursorValues,
+      },
+    });
+    return this.toJobPage(toPage(rows, limit, (row) => [row.isSameDay, row.createdAt, row.id]));
+  }
+
+  /** Jobs that lie ahead are listed earliest first, and finished ones latest first. */
+  async listAssignments(
+    userId: string,
+    { state, cursor, limit }: AssignmentsQuery,
+  ): Promise<Page<Job>> {
+    const partner = await this.partners.getApprovedPartner(this.dataSource.manager, userId);
+    const [direction, comparison] = state === 'finished' ? ['DESC', '<'] : ['ASC', '>'];
+    const cursorValues = cursor && decodeCursor(cursor, assignmentsCursorSchema);
+    const cursorSql = cursor ? `AND (${SORT_DATE_SQL}, id) ${comparison} (:...cursorValues)` : '';
+    const selectSqls = this.sources
+      .getSources(partner.kinds)
+      .map(
+        (source) =>
+          `${buildJobSelectSql(source.kind, source.assignmentsSql)} WHERE state = :state ${cursorSql}`,
+      );
+    const rows = await queryMergedRows<JobRow>(this.dataSource, {
+      selectSqls,
+      orderSql: `"sortDate" ${direction}, id ${direction}`,
+      limit,
+      parameters: { partnerId: partner.id, now: this.clock.now(), state, cursorValues },
+      isPrepared: true,
+    });
+    return this.toJobPage(toPage(rows, limit, (row) => [row.sortDate, row.id]));
+  }
+
+  private async toJobPage(page: Page<JobRow>): Promise<Page<Job>> {
+    const photoIds = page.items.flatMap((row) => row.photoId ?? []);
+    const photosById = await this.photos.findPhotosById(this.dataSource.manager, photoIds);
+    return mapPage(page, ({ photoId, sortDate, closesAt, createdAt, ...fields }) => ({
+      ...fields,
+      photo: photosById.get(photoId ?? '') ?? null,
+      closesAt: closesAt?.toISOString() ?? null,
+      createdAt: createdAt.toISOString(),
+    }));
+  }
+}

@@ -1,0 +1,36 @@
+import type { PartnerKind } from '@holgabun/contracts/partners/partner-rules';
+import { Injectable } from '@nestjs/common';
+
+/**
+ * How one domain's records appear to partners. Each statement may use `:partnerId` and `:now`.
+ * The job columns are id, status, summary (the fields of `jobSummarySchema` as jsonb), date,
+ * "isSameDay", address, "photoIds", "amountKrw", "closesAt" and "createdAt".
+ */
+export interface JobSource {
+  kind: PartnerKind;
+  /** Every job that is open at `:now`: the job columns, "userId" and "districtCode". */
+  openJobsSql: string;
+  /** The jobs of `:partnerId`: the job columns and state (`offered`, `active` or `finished`). */
+  assignmentsSql: string;
+  /** The earnings of `:partnerId`: id, "jobId", summary, date, "amountKrw" and status. */
+  earningsSql: string;
+}
+
+/** Selects the columns kind and summary of a source's row. */
+export function buildKindColumnsSql(kind: PartnerKind): string {
+  return `'${kind}' AS kind, summary || '{"kind": "${kind}"}' AS summary`;
+}
+
+/** Domains register here in `onModuleInit`, so that this module imports none of them. */
+@Injectable()
+export class JobSourceRegistry {
+  private readonly sources: JobSource[] = [];
+
+  registerSource(source: JobSource): void {
+    this.sources.push(source);
+  }
+
+  getSources(kinds: readonly PartnerKind[]): JobSource[] {
+    return this.sources.filter((source) => kinds.includes(source.kind));
+  }
+}

@@ -1,0 +1,17 @@
+import { buildSeoulDateSql } from '../../platform/database/sql.ts';
+
+/** A condition that holds while the record with the id `idSql` still waits for its money. */
+export function buildOutstandingPayoutSql(idSql: string): string {
+  return `EXISTS (
+    SELECT FROM payouts WHERE payouts.id = ${idSql} AND payouts.status IN ('due', 'missing')
+  )`;
+}
+
+/** The `earningsSql` of a job source whose partners pay for the records in `tableName`. */
+export function buildPayoutEarningsSql(tableName: string, summarySql: string): string {
+  return `
+    SELECT id, id AS "jobId", ${summarySql}, ${buildSeoulDateSql('"transferredAt"')} AS date,
+      "amountKrw", 'paid_out' AS status
+    FROM ${tableName} job JOIN payouts USING (id)
+    WHERE job."partnerId" = :partnerId AND "transferredAt" IS NOT NULL`;
+}

@@ -1,0 +1,22 @@
+import type { PayoutRecordType, PayoutStatus } from '@holgabun/contracts/billing/payouts';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+
+@Entity('payouts')
+@Index('payouts_by_user', ['userId'])
+@Index('payouts_outstanding_by_partner', ['partnerId'], { where: `status IN ('due', 'missing')` })
+@Index('payouts_by_status', ['status', 'createdAt', 'id'])
+@Index('payouts_newest', ['createdAt', 'id'])
+export class PayoutEntity {
+  /** The id of the listing or the pickup, so that each has at most one payout. */
+  @PrimaryColumn('uuid') id: string;
+  @Column('text') recordType: PayoutRecordType;
+  /** The seller. */
+  @Column('uuid') @ForeignKey('users') userId: string;
+  @Column('uuid') @ForeignKey('partners') partnerId: string;
+  @Column('integer') amountKrw: number;
+  @Column('text') status: PayoutStatus;
+  @Column('timestamptz', { nullable: true }) transferredAt: Date | null;
+  @Column('timestamptz', { nullable: true }) reportedAt: Date | null;
+  @Column('text', { nullable: true }) resolution: string | null;
+  @Column('timestamptz') createdAt: Date;
+}

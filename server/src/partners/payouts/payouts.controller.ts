@@ -1,0 +1,32 @@
+import {
+  type Payout,
+  type PayoutAccount,
+  payoutAccountSchema,
+  payoutSchema,
+} from '@holgabun/contracts/billing/payouts';
+import { Controller, Get, Post } from '@nestjs/common';
+import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { PayoutsService } from './payouts.service.ts';
+
+@Controller('payouts')
+export class PayoutsController {
+  constructor(private readonly payouts: PayoutsService) {}
+
+  @Get(':id/account')
+  @Operation('Get a payout account', payoutAccountSchema)
+  getPayoutAccount(@UserId() userId: string, @IdParam() id: string): Promise<PayoutAccount> {
+    return this.payouts.getPayoutAccount(userId, id);
+  }
+
+  @Post(':id/transfer')
+  @Operation('Record a transfer', payoutSchema)
+  recordTransfer(@UserId() userId: string, @IdParam() id: string): Promise<Payout> {
+    return this.payouts.recordTransfer(userId, id);
+  }
+
+  @Post(':id/report-missing')
+  @Operation('Report a missing payout', payoutSchema)
+  reportMissingPayout(@UserId() userId: string, @IdParam() id: string): Promise<Payout> {
+    return this.payouts.reportMissingPayout(userId, id);
+  }
+}

@@ -1,0 +1,29 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
+import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
+import { PartnersModule } from '../accounts/partners.module.ts';
+import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
+import { UsersModule } from '../../identity/users/users.module.ts';
+import { OperatorPayoutsController } from './operator-payouts.controller.ts';
+import { OperatorPayoutsService } from './operator-payouts.service.ts';
+import { PayoutEntity } from './payout.entity.ts';
+import { PayoutsPersonalDataService } from './payouts-personal-data.service.ts';
+import { PayoutsController } from './payouts.controller.ts';
+import { PayoutsService } from './payouts.service.ts';
+import { TradeNotifier } from './trade-notifier.service.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([PayoutEntity]),
+    AuditLogModule,
+    NotificationsModule,
+    PartnersModule,
+    StatusHistoryModule,
+    UsersModule,
+  ],
+  controllers: [OperatorPayoutsController, PayoutsController],
+  providers: [OperatorPayoutsService, PayoutsPersonalDataService, PayoutsService, TradeNotifier],
+  exports: [PayoutsPersonalDataService, PayoutsService, TradeNotifier],
+})
+export class PayoutsModule {}

@@ -1,0 +1,54 @@
+import { idSchema } from '@holgabun/contracts/common/fields';
+import type { Permission } from '@holgabun/contracts/identity/permissions';
+import {
+  applyDecorators,
+  Controller,
+  createParamDecorator,
+  type ExecutionContext,
+  Param,
+} from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { ApiOperation } from '@nestjs/swagger';
+import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** The id of the user or the operator that `AccessGuard` authenticated. */
+    accountId: string;
+  }
+}
+
+export type AccessLevel = 'public' | 'user' | 'operator';
+
+/** Routes are closed by default: one without `@Access` needs a user's bearer token. */
+export const Access = Reflector.createDecorator<AccessLevel>();
+
+/** The permission that the operator's role needs. Every operator route declares one. */
+export const RequiresPermission = Reflector.createDecorator<Permission>();
+
+export const Returns = Reflector.createDecorator<z.ZodType | string>();
+
+/** Describes a route in the OpenAPI document. `response` is a schema for JSON, or else a media type. */
+export function Operation(summary: string, response?: z.ZodType | string): MethodDecorator {
+  return applyDecorators(ApiOperation({ summary }), ...(response ? [Returns(response)] : []));
+}
+
+/** Declares that the body is multipart, with the field `file`. */
+export const AcceptsFile = Reflector.createDecorator<undefined>();
+
+/** A controller under `/operator` whose routes need an operator's cookie. */
+export function OperatorController(path: string): ClassDecorator {
+  return applyDecorators(Controller(`operator/${path}`), Access('operator'));
+}
+
+export function IdParam(name = 'id'): ParameterDecorator {
+  return Param(name, { schema: idSchema });
+}
+
+function getAccountId(_data: unknown, context: ExecutionContext): string {
+  return context.switchToHttp().getRequest<FastifyRequest>().accountId;
+}
+
+export const UserId = createParamDecorator(getAccountId);
+export const OperatorId = createParamDecorator(getAccountId);

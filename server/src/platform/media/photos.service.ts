@@ -1,0 +1,166 @@
+import {
+  type Photo,
+  PHOTO_LONG_EDGE_PX,
+  type UploadedPhoto,
+} from '@holgabun/contracts/common/photos';
+import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Any, DataSource, type EntityManager, LessThan } from 'typeorm';
+import { Clock } from '../clock.ts';
+import { Config } from '../config/config.ts';
+import { UrlSigner } from '../crypto/url-signer.service.ts';
+import { processInBatches } from '../database/batches.ts';
+import { queryRows } from '../database/sql.ts';
+import { FieldRuleError } from '../http/api-error.ts';
+import { createIdempotentRecord } from '../http/idempotency.ts';
+import { JobsService } from '../queue/jobs.service.ts';
+import { convertToJpeg } from './images.ts';
+import { MediaStorage } from './media-storage.service.ts';
+import type { PersonalDataProvider } from '../personal-data-provider.ts';
+import { PhotoEntity } from './photo.entity.ts';
+import { getPhotoMediaKey, getPhotoPath } from './photo-files.ts';
+
+const THUMBNAIL_LONG_EDGE_PX = 400;
+const UNATTACHED_PHOTO_LIFETIME_MS = 7 * DAY_MS;
+// A URL stays the same for one period, so that the phone can cache the image, and is valid for one more.
+const URL_PERIOD_MS = 7 * DAY_MS;
+
+type PhotoRow = Pick<PhotoEntity, 'id' | 'width' | 'height'>;
+
+/** Returns the photos of one record, in its order, from the result of `findPhotosById`. */
+export function selectPhotos(photosById: Map<string, Photo>, photoIds: string[]): Photo[] {
+  return photoIds.flatMap((photoId) => photosById.get(photoId) ?? []);
+}
+
+@Injectable()
+export class PhotosService implements OnModuleInit, PersonalDataProvider {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly config: Config,
+    private readonly jobs: JobsService,
+    private readonly mediaStorage: MediaStorage,
+    private readonly urlSigner: UrlSigner,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.registerScheduledJob({
+      name: 'delete_unattached_photos',
+      frequency: 'hourly',
+      run: () => this.deleteUnattachedPhotos(),
+    });
+  }
+
+  async createPhoto(ownerId: string, id: string, bytes: Buffer): Promise<UploadedPhoto> {
+    const photo = await createIdempotentRecord(
+      () => this.storePhoto(ownerId, id, bytes),
+      () => this.dataSource.manager.findOneBy(PhotoEntity, { id }),
+    );
+    return { ...this.toPhoto(photo), ownerId, createdAt: photo.createdAt.toISOString() };
+  }
+
+  /** Marks the photos as used by a record. Throws unless `ownerId` uploaded every one. */
+  async attachPhotos(manager: EntityManager, ownerId: string, photoIds: string[]): Promise<void> {
+    if (photoIds.length === 0) {
+      return;
+    }
+    const { affected } = await manager.update(
+      PhotoEntity,
+      { id: Any(photoIds), ownerId },
+      { isAttached: true },
+    );
+    if (affected !== new Set(photoIds).size) {
+      throw new FieldRuleError(
+        'photoIds',
+        'PHOTO_UNAVAILABLE',
+        'photoIds must name photos that this user uploaded',
+      );
+    }
+  }
+
+  /** Loads the photos of a whole page of records in one statement. */
+  async findPhotosById(manager: EntityManager, photoIds: string[]): Promise<Map<string, Photo>> {
+    const rows = await queryRows<PhotoRow>(
+      manager,
+      'SELECT id, width, height FROM photos WHERE id = ANY($1)',
+      [photoIds],
+    );
+    return new Map(rows.map((row) => [row.id, this.toPhoto(row)]));
+  }
+
+  async findPhotos(manager: EntityManager, photoIds: string[]): Promise<Photo[]> {
+    return photoIds.length === 0
+      ? []
+      : selectPhotos(await this.findPhotosById(manager, photoIds), photoIds);
+  }
+
+  async deletePhotos(manager: EntityManager, photoIds: string[]): Promise<void> {
+    for (const photoId of photoIds) {
+      await this.mediaStorage.deleteFile(getPhotoMediaKey(photoId, 'full'));
+      await this.mediaStorage.deleteFile(getPhotoMediaKey(photoId, 'thumbnail'));
+    }
+    await manager.delete(PhotoEntity, { id: Any(photoIds) });
+  }
+
+  async purgeRecords(manager: EntityManager, ownerId: string): Promise<void> {
+    const photos = await manager.findBy(PhotoEntity, { ownerId });
+    await this.deletePhotos(
+      manager,
+      photos.map((photo) => photo.id),
+    );
+  }
+
+  async exportRecords(manager: EntityManager, ownerId: string): Promise<Record<string, unknown>> {
+    const photos = await manager.findBy(PhotoEntity, { ownerId });
+    return {
+      photos: photos.map((photo) => ({
+        id: photo.id,
+        url: new URL(this.toPhoto(photo).url, this.config.publicUrl).href,
+      })),
+    };
+  }
+
+  private async storePhoto(ownerId: string, id: string, bytes: Buffer): Promise<PhotoEntity> {
+    const image = await convertToJpeg(bytes, PHOTO_LONG_EDGE_PX);
+    const thumbnail = await convertToJpeg(image.bytes, THUMBNAIL_LONG_EDGE_PX);
+    const photo = {
+      id,
+      ownerId,
+      width: image.width,
+      height: image.height,
+      isAttached: false,
+      createdAt: this.clock.now(),
+    };
+    // The row commits only after both files are written, and a repeated request overwrites neither.
+    await this.dataSource.transaction(async (manager) => {
+      await manager.insert(PhotoEntity, photo);
+      await this.mediaStorage.writeFile(getPhotoMediaKey(id, 'full'), image.bytes);
+      await this.mediaStorage.writeFile(getPhotoMediaKey(id, 'thumbnail'), thumbnail.bytes);
+    });
+    return photo;
+  }
+
+  private deleteUnattachedPhotos(): Promise<void> {
+    const createdAt = LessThan(addDuration(this.clock.now(), -UNATTACHED_PHOTO_LIFETIME_MS));
+    return processInBatches(this.dataSource, async (manager, batchSize) => {
+      const photos = await manager.find(PhotoEntity, {
+        where: { isAttached: false, createdAt },
+        take: batchSize,
+        lock: { mode: 'pessimistic_write', onLocked: 'skip_locked' },
+      });
+      await this.deletePhotos(
+        manager,
+        photos.map((photo) => photo.id),
+      );
+      return photos.length;
+    });
+  }
+
+  private toPhoto({ id, width, height }: PhotoRow): Photo {
+    const periodIndex = Math.floor(this.clock.now().getTime() / URL_PERIOD_MS);
+    const expiresAt = new Date((periodIndex + 2) * URL_PERIOD_MS);
+    const url = this.urlSigner.signPath(getPhotoPath(id, 'full'), expiresAt);
+    const thumbnailUrl = this.urlSigner.signPath(getPhotoPath(id, 'thumbnail'), expiresAt);
+    return { id, url, thumbnailUrl, width, height };
+  }
+}

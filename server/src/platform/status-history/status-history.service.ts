@@ -1,0 +1,144 @@
+import type {
+  ActorType,
+  StatusChange,
+  StatusTransitions,
+} from '@holgabun/contracts/common/status-history';
+import { Injectable } from '@nestjs/common';
+import { Any, type EntityManager, IsNull, Not } from 'typeorm';
+import { Clock } from '../clock.ts';
+import { queryRows } from '../database/sql.ts';
+import type { PersonalDataProvider } from '../personal-data-provider.ts';
+import { StatusChangeEntity } from './status-change.entity.ts';
+import { assertTransition } from './transitions.ts';
+
+export interface Actor {
+  type: ActorType;
+  /** The id of the user or the operator. */
+  id: string | null;
+}
+
+export const SYSTEM_ACTOR: Actor = { type: 'system', id: null };
+
+export interface NewStatusChange<Status extends string = string> {
+  status: Status;
+  actor: Actor;
+  reason?: string;
+  /** A job passes the deadline, so that the timeline does not show when the job happened to run. */
+  occurredAt?: Date;
+}
+
+interface StatusRecord {
+  id: string;
+  status: string;
+}
+
+/** An entity and the table of its allowed status changes. */
+export interface Lifecycle<Entity extends StatusRecord> {
+  entity: new () => Entity;
+  transitions: StatusTransitions<Entity['status']>;
+}
+
+export interface StatusUpdate<Entity extends StatusRecord> extends NewStatusChange<
+  Entity['status']
+> {
+  /** Other columns that change together with the status. */
+  fields?: Partial<Omit<Entity, 'id' | 'status'>>;
+}
+
+@Injectable()
+export class StatusHistoryService implements PersonalDataProvider {
+  constructor(private readonly clock: Clock) {}
+
+  /**
+   * Checks the transition table, then writes the status and a timeline row for each of `records`.
+   * The caller holds their row locks. The given entities receive the new values.
+   */
+  async changeStatus<Entity extends StatusRecord>(
+    manager: EntityManager,
+    { entity, transitions }: Lifecycle<Entity>,
+    records: Entity[],
+    { fields, ...change }: StatusUpdate<Entity>,
+  ): Promise<void> {
+    if (records.length === 0) {
+      return;
+    }
+    for (const record of records) {
+      assertTransition<Entity['status']>(transitions, record.status, change.status);
+    }
+    const recordIds = records.map((record) => record.id);
+    const values = { ...fields, status: change.status };
+    await manager.update<StatusRecord>(entity, { id: Any(recordIds) }, values);
+    await this.recordChange(manager, recordIds, change);
+    for (const record of records) {
+      Object.assign(record, values);
+    }
+  }
+
+  /** Adds a timeline row to each of `recordIds`, for an initial status or an event. */
+  async recordChange(
+    manager: EntityManager,
+    recordIds: string[],
+    { status, actor, reason, occurredAt = this.clock.now() }: NewStatusChange,
+  ): Promise<void> {
+    const changes = recordIds.map((recordId) => ({
+      recordId,
+      status,
+      actorType: actor.type,
+      actorId: actor.id,
+      reason,
+      createdAt: occurredAt,
+    }));
+    await manager.insert(StatusChangeEntity, changes);
+  }
+
+  /** Adds a system row to each record at its own deadline, in one statement. */
+  async recordDeadlines(
+    manager: EntityManager,
+    status: string,
+    deadlines: { recordId: string; occurredAt: Date }[],
+  ): Promise<void> {
+    const recordIds = deadlines.map((deadline) => deadline.recordId);
+    const instants = deadlines.map((deadline) => deadline.occurredAt);
+    await queryRows(
+      manager,
+      `INSERT INTO status_changes ("recordId", status, "actorType", "createdAt")
+       SELECT unnest($1::uuid[]), $2, 'system', unnest($3::timestamptz[])`,
+      [recordIds, status, instants],
+    );
+  }
+
+  async listChanges(manager: EntityManager, recordId: string): Promise<StatusChange[]> {
+    const changes = await manager.find(StatusChangeEntity, {
+      where: { recordId },
+      order: { id: 'ASC' },
+    });
+    return changes.map(({ status, actorType, reason, createdAt }) => ({
+      status,
+      actorType,
+      reason,
+      createdAt: createdAt.toISOString(),
+    }));
+  }
+
+  async deleteChanges(manager: EntityManager, recordIds: string[]): Promise<void> {
+    await manager.delete(StatusChangeEntity, { recordId: Any(recordIds) });
+  }
+
+  /** For records that outlive a party's account, because anyone's reason can name that party. */
+  async eraseReasons(manager: EntityManager, recordIds: string[]): Promise<void> {
+    await manager.update(StatusChangeEntity, { recordId: Any(recordIds) }, { reason: null });
+  }
+
+  /** Removes what a user typed as a reason from the timelines that other people keep. */
+  async purgeRecords(manager: EntityManager, actorId: string): Promise<void> {
+    await manager.update(StatusChangeEntity, { actorId, reason: Not(IsNull()) }, { reason: null });
+  }
+
+  async exportRecords(manager: EntityManager, actorId: string): Promise<Record<string, unknown>> {
+    const statusReasons = await manager.find(StatusChangeEntity, {
+      select: { recordId: true, status: true, reason: true, createdAt: true },
+      where: { actorId, reason: Not(IsNull()) },
+    });
+    return { statusReasons };
+  }
+}

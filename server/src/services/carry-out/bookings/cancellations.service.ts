@@ -1,0 +1,109 @@
+import type { CarryOut } from '@holgabun/contracts/carry-out/carry-out';
+import { canReportNoShow, canResidentCancel } from '@holgabun/contracts/carry-out/carry-out-rules';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
+import { Clock } from '../../../platform/clock.ts';
+import { InvalidStatusError } from '../../../platform/http/api-error.ts';
+import { PartnersService } from '../../../partners/accounts/partners.service.ts';
+import type { Actor } from '../../../platform/status-history/status-history.service.ts';
+import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
+import { toCarryOut } from '../carry-out-responses.ts';
+import { QuoteEntity } from '../quotes/quote.entity.ts';
+import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
+import { isPaid } from '../requests/request-state.ts';
+import { RequestStatusService } from '../requests/request-status.service.ts';
+import { BookingPaymentsService } from './booking-payments.service.ts';
+
+@Injectable()
+export class CancellationsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly auditLog: AuditLogService,
+    private readonly bookingPayments: BookingPaymentsService,
+    private readonly notifier: CarryOutNotifier,
+    private readonly partners: PartnersService,
+    private readonly requestStatus: RequestStatusService,
+  ) {}
+
+  cancelAsResident(userId: string, id: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.requestStatus.lockRequest(manager, { id, userId });
+      if (!canResidentCancel(request)) {
+        throw new InvalidStatusError(
+          `request ${id} has started or ended; its status is ${request.status}`,
+        );
+      }
+      await this.cancelRequest(manager, request, { type: 'resident', id: userId });
+    });
+  }
+
+  reportNoShow(userId: string, id: string): Promise<void> {
+    const actor: Actor = { type: 'resident', id: userId };
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.requestStatus.lockRequest(manager, { id, userId });
+      if (!canReportNoShow(request, this.clock.now())) {
+        throw new InvalidStatusError(`request ${id} must be booked, due, and not in progress`);
+      }
+      await this.requestStatus.recordEvent(manager, id, 'no_show', actor);
+      await this.cancelRequest(manager, request, actor);
+    });
+  }
+
+  cancelAsPartner(userId: string, id: string, reason: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const partner = await this.partners.lockApprovedPartner(manager, userId, 'carry_out');
+      const request = await this.requestStatus.lockRequest(manager, { id, partnerId: partner.id });
+      await this.cancelRequest(manager, request, { type: 'partner', id: userId }, reason);
+    });
+  }
+
+  cancelAsOperator(operatorId: string, id: string, reason: string): Promise<CarryOut> {
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.requestStatus.lockRequest(manager, { id });
+      await this.cancelRequest(manager, request, { type: 'operator', id: operatorId }, reason);
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action: 'cancel',
+        targetType: 'carry_out',
+        targetId: id,
+      });
+      return toCarryOut(await manager.findOneByOrFail(CarryOutRequestEntity, { id }));
+    });
+  }
+
+  /** `request` is locked. A paid request is refunded in full, and everyone but `actor` is told. */
+  async cancelRequest(
+    manager: EntityManager,
+    request: CarryOutRequestEntity,
+    actor: Actor,
+    reason?: string,
+  ): Promise<void> {
+    await this.requestStatus.changeStatus(manager, request, { status: 'cancelled', actor, reason });
+    if (isPaid(request)) {
+      await this.bookingPayments.requestRefund(manager, request, 'cancellation', request.priceKrw);
+    }
+    if (actor.type !== 'resident') {
+      await this.notifier.notifyResident(manager, request, 'carry_out_cancelled');
+    }
+    if (actor.type !== 'partner') {
+      const partnerIds = await this.listInvolvedPartnerIds(manager, request);
+      await this.notifier.notifyPartners(manager, request, {
+        partnerIds,
+        type: 'carry_out_job_cancelled',
+      });
+    }
+  }
+
+  private async listInvolvedPartnerIds(
+    manager: EntityManager,
+    request: CarryOutRequestEntity,
+  ): Promise<string[]> {
+    if (isPaid(request)) {
+      return [request.partnerId];
+    }
+    const quotes = await manager.findBy(QuoteEntity, { requestId: request.id });
+    return quotes.map((quote) => quote.partnerId);
+  }
+}

@@ -1,0 +1,59 @@
+import {
+  type CarryOutAssignment,
+  carryOutAssignmentSchema,
+  type CompleteAssignmentRequest,
+  completeAssignmentRequestSchema,
+} from '@holgabun/contracts/carry-out/carry-out';
+import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
+import { Body, Controller, Get, Post } from '@nestjs/common';
+import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { CancellationsService } from './cancellations.service.ts';
+import { AssignmentProgressService } from './assignment-progress.service.ts';
+import { CarryOutAssignmentsService } from './carry-out-assignments.service.ts';
+
+@Controller('partner/carry-out')
+export class CarryOutAssignmentsController {
+  constructor(
+    private readonly cancellations: CancellationsService,
+    private readonly assignmentProgress: AssignmentProgressService,
+    private readonly assignments: CarryOutAssignmentsService,
+  ) {}
+
+  @Get(':id')
+  @Operation('Get a carry-out assignment', carryOutAssignmentSchema)
+  getAssignment(@UserId() userId: string, @IdParam() id: string): Promise<CarryOutAssignment> {
+    return this.assignments.getAssignment(userId, id);
+  }
+
+  @Post(':id/start')
+  @Operation('Start a carry-out assignment', carryOutAssignmentSchema)
+  async startAssignment(
+    @UserId() userId: string,
+    @IdParam() id: string,
+  ): Promise<CarryOutAssignment> {
+    await this.assignmentProgress.startAssignment(userId, id);
+    return this.assignments.getAssignment(userId, id);
+  }
+
+  @Post(':id/complete')
+  @Operation('Complete a carry-out assignment', carryOutAssignmentSchema)
+  async completeAssignment(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: completeAssignmentRequestSchema }) { photoIds }: CompleteAssignmentRequest,
+  ): Promise<CarryOutAssignment> {
+    await this.assignmentProgress.completeAssignment(userId, id, photoIds);
+    return this.assignments.getAssignment(userId, id);
+  }
+
+  @Post(':id/cancel')
+  @Operation('Cancel a carry-out assignment', carryOutAssignmentSchema)
+  async cancelAssignment(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<CarryOutAssignment> {
+    await this.cancellations.cancelAsPartner(userId, id, reason);
+    return this.assignments.getAssignment(userId, id);
+  }
+}

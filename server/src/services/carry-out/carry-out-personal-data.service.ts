@@ -1,0 +1,114 @@
+import { canReportNoShow, canResidentCancel } from '@holgabun/contracts/carry-out/carry-out-rules';
+import { Injectable } from '@nestjs/common';
+import { Any, type EntityManager } from 'typeorm';
+import { Clock } from '../../platform/clock.ts';
+import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import { PartnersService } from '../../partners/accounts/partners.service.ts';
+import { anonymizeAddress } from '../../catalog/addresses/anonymize-address.ts';
+import type {
+  OpenRecordSummary,
+  PersonalDataProvider,
+} from '../../platform/personal-data-provider.ts';
+import { PhotosService } from '../../platform/media/photos.service.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import { CancellationsService } from './bookings/cancellations.service.ts';
+import { toCarryOut, toClaim } from './carry-out-responses.ts';
+import { ClaimEntity } from './claims/claim.entity.ts';
+import { QuoteEntity } from './quotes/quote.entity.ts';
+import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
+import { applyDeadline, isPaid } from './requests/request-state.ts';
+import { RequestStatusService } from './requests/request-status.service.ts';
+import { LedgerEntryEntity } from './settlements/ledger-entry.entity.ts';
+import { SettlementEntity } from './settlements/settlement.entity.ts';
+
+/** A job that has started is left for the partner to complete, until it counts as a no-show. */
+function isCancelledByDeletion(request: CarryOutRequestEntity, now: Date): boolean {
+  return canResidentCancel(applyDeadline(request, now)) || canReportNoShow(request, now);
+}
+
+@Injectable()
+export class CarryOutPersonalDataService implements PersonalDataProvider {
+  constructor(
+    private readonly clock: Clock,
+    private readonly cancellations: CancellationsService,
+    private readonly notifications: NotificationsService,
+    private readonly partners: PartnersService,
+    private readonly photos: PhotosService,
+    private readonly requestStatus: RequestStatusService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async summarizeOpenRecords(manager: EntityManager, userId: string): Promise<OpenRecordSummary[]> {
+    const requests = await manager.findBy(CarryOutRequestEntity, { userId });
+    const openRequests = requests.filter((request) =>
+      isCancelledByDeletion(request, this.clock.now()),
+    );
+    const refundKrw = openRequests.reduce(
+      (totalKrw, request) => totalKrw + (request.priceKrw ?? 0),
+      0,
+    );
+    return openRequests.length > 0
+      ? [{ recordType: 'carry_out', count: openRequests.length, refundKrw }]
+      : [];
+  }
+
+  async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
+    const requests = await this.requestStatus.lockRequests(manager, { userId });
+    const openRequests = requests.filter((request) =>
+      isCancelledByDeletion(request, this.clock.now()),
+    );
+    for (const request of openRequests) {
+      await this.cancellations.cancelRequest(manager, request, { type: 'resident', id: userId });
+    }
+  }
+
+  /** A paid request stays without its personal values, because the partner's earnings refer to it. */
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    const requests = await manager.findBy(CarryOutRequestEntity, { userId });
+    for (const { id, address, completionPhotoIds } of requests.filter(isPaid)) {
+      // The partner owns the completion photos, but they show the user's home.
+      await this.photos.deletePhotos(manager, completionPhotoIds);
+      await this.statusHistory.eraseReasons(manager, [id]);
+      await manager.update(
+        ClaimEntity,
+        { requestId: id },
+        { reason: '', rejectionReason: null, photoIds: [] },
+      );
+      await manager.update(CarryOutRequestEntity, id, {
+        address: anonymizeAddress(address),
+        items: '',
+        photoIds: [],
+        completionPhotoIds: [],
+      });
+    }
+    const unpaidIds = requests.filter((request) => !isPaid(request)).map((request) => request.id);
+    await this.statusHistory.deleteChanges(manager, unpaidIds);
+    await this.notifications.deleteNotifications(manager, unpaidIds);
+    await manager.delete(CarryOutRequestEntity, { id: Any(unpaidIds) });
+
+    const partner = await this.partners.findPartner(manager, userId);
+    if (partner) {
+      const jobs = await manager.findBy(CarryOutRequestEntity, { partnerId: partner.id });
+      const jobIds = jobs.map((job) => job.id);
+      await this.statusHistory.eraseReasons(manager, jobIds);
+      await manager.update(QuoteEntity, { partnerId: partner.id }, { note: '' });
+      await manager.update(SettlementEntity, { partnerId: partner.id }, { note: '' });
+    }
+  }
+
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    const requests = await manager.findBy(CarryOutRequestEntity, { userId });
+    const claims = await manager.findBy(ClaimEntity, {
+      requestId: Any(requests.map((request) => request.id)),
+    });
+    const partner = await this.partners.findPartner(manager, userId);
+    return {
+      carryOutRequests: requests.map(toCarryOut),
+      carryOutClaims: claims.map(toClaim),
+      quotes: partner ? await manager.findBy(QuoteEntity, { partnerId: partner.id }) : [],
+      carryOutEarnings: partner
+        ? await manager.findBy(LedgerEntryEntity, { partnerId: partner.id })
+        : [],
+    };
+  }
+}

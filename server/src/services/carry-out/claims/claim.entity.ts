@@ -1,0 +1,19 @@
+import type { ClaimStatus, ClaimType } from '@holgabun/contracts/carry-out/carry-out-claims';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn, Unique } from 'typeorm';
+
+@Entity('carry_out_claims')
+@Unique(['requestId', 'type'])
+@Index('carry_out_claims_newest', ['createdAt', 'id'])
+@Index('carry_out_claims_pending', ['type', 'createdAt', 'id'], { where: `status = 'pending'` })
+export class ClaimEntity {
+  @PrimaryColumn('uuid') id: string;
+  @Column('uuid') @ForeignKey('carry_out_requests') requestId: string;
+  @Column('text') type: ClaimType;
+  @Column('text') status: ClaimStatus;
+  @Column('text') reason: string;
+  @Column('uuid', { array: true }) photoIds: string[];
+  @Column('integer', { nullable: true }) lowerPriceKrw: number | null;
+  @Column('integer', { nullable: true }) refundKrw: number | null;
+  @Column('text', { nullable: true }) rejectionReason: string | null;
+  @Column('timestamptz') createdAt: Date;
+}

@@ -1,0 +1,56 @@
+import { type Claim, claimSchema } from '@holgabun/contracts/carry-out/carry-out-claims';
+import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
+import {
+  type ApproveClaimRequest,
+  approveClaimRequestSchema,
+  type OperatorClaim,
+  type OperatorClaimQuery,
+  operatorClaimQuerySchema,
+  operatorClaimSchema,
+} from '@holgabun/contracts/carry-out/operator-carry-out';
+import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
+import { Body, Get, Post, Query } from '@nestjs/common';
+import {
+  IdParam,
+  Operation,
+  OperatorController,
+  OperatorId,
+  RequiresPermission,
+} from '../../../platform/http/route-decorators.ts';
+import { OperatorClaimsService } from './operator-claims.service.ts';
+
+@OperatorController('claims')
+export class OperatorClaimsController {
+  constructor(private readonly claims: OperatorClaimsService) {}
+
+  @Get()
+  @RequiresPermission('read_records')
+  @Operation('List disputes and price claims', createPageSchema(operatorClaimSchema))
+  listClaims(
+    @Query({ schema: operatorClaimQuerySchema }) query: OperatorClaimQuery,
+  ): Promise<Page<OperatorClaim>> {
+    return this.claims.listClaims(query);
+  }
+
+  @Post(':id/approve')
+  @RequiresPermission('correct_records')
+  @Operation('Approve a claim', claimSchema)
+  approveClaim(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: approveClaimRequestSchema }) approval: ApproveClaimRequest,
+  ): Promise<Claim> {
+    return this.claims.approveClaim(operatorId, id, approval);
+  }
+
+  @Post(':id/reject')
+  @RequiresPermission('correct_records')
+  @Operation('Reject a claim', claimSchema)
+  rejectClaim(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<Claim> {
+    return this.claims.rejectClaim(operatorId, id, reason);
+  }
+}

@@ -1,0 +1,81 @@
+import { isAcceptingQuotes } from '@holgabun/contracts/carry-out/carry-out-rules';
+import type {
+  OperatorCarryOut,
+  OperatorCarryOutQuery,
+} from '@holgabun/contracts/carry-out/operator-carry-out';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type FindOptionsWhere, In, LessThanOrEqual, MoreThan } from 'typeorm';
+import { Clock } from '../../../platform/clock.ts';
+import { findNewestFirstPage } from '../../../platform/database/pagination.ts';
+import { NotFoundError } from '../../../platform/http/api-error.ts';
+import { PartnersService } from '../../../partners/accounts/partners.service.ts';
+import { PhotosService, selectPhotos } from '../../../platform/media/photos.service.ts';
+import { UsersService } from '../../../identity/users/users.service.ts';
+import { toCarryOut } from '../carry-out-responses.ts';
+import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
+import { applyDeadline } from './request-state.ts';
+
+/** Returns alternatives that together match the requests whose status at `now` is `status`. */
+function buildStatusFilters(
+  status: CarryOutRequestEntity['status'],
+  now: Date,
+): FindOptionsWhere<CarryOutRequestEntity>[] {
+  if (status === 'expired') {
+    return [{ status }, { status: In(['open', 'quoted']), expiresAt: LessThanOrEqual(now) }];
+  }
+  return [isAcceptingQuotes(status) ? { status, expiresAt: MoreThan(now) } : { status }];
+}
+
+@Injectable()
+export class OperatorRequestsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly partners: PartnersService,
+    private readonly photos: PhotosService,
+    private readonly users: UsersService,
+  ) {}
+
+  async listRequests({ status, ...query }: OperatorCarryOutQuery): Promise<Page<OperatorCarryOut>> {
+    const queryBuilder = this.dataSource.createQueryBuilder(CarryOutRequestEntity, 'request');
+    if (status) {
+      queryBuilder.where(buildStatusFilters(status, this.clock.now()));
+    }
+    const page = await findNewestFirstPage(queryBuilder, query);
+    return { ...page, items: await this.describeRequests(page.items) };
+  }
+
+  async getRequest(id: string): Promise<OperatorCarryOut> {
+    const [request] = await this.describeRequests(
+      await this.dataSource.manager.findBy(CarryOutRequestEntity, { id }),
+    );
+    if (!request) {
+      throw new NotFoundError('carry-out request', id);
+    }
+    return request;
+  }
+
+  /** Adds both parties and the photos, with one statement for each. */
+  async describeRequests(requests: CarryOutRequestEntity[]): Promise<OperatorCarryOut[]> {
+    const { manager } = this.dataSource;
+    const userIds = requests.map((request) => request.userId);
+    const partnerIds = requests.flatMap((request) => request.partnerId ?? []);
+    const photoIds = requests.flatMap((request) => [
+      ...request.photoIds,
+      ...request.completionPhotoIds,
+    ]);
+    const customers = await this.users.findContacts(manager, userIds);
+    const partners = await this.partners.findSummaries(manager, partnerIds);
+    const photosById = await this.photos.findPhotosById(manager, photoIds);
+    return requests.map((request) => ({
+      ...toCarryOut(applyDeadline(request, this.clock.now())),
+      customerName: customers.get(request.userId)?.displayName ?? null,
+      customerPhone: customers.get(request.userId)?.phone ?? null,
+      partnerId: request.partnerId,
+      businessName: partners.get(request.partnerId ?? '')?.businessName ?? null,
+      photos: selectPhotos(photosById, request.photoIds),
+      completionPhotos: selectPhotos(photosById, request.completionPhotoIds),
+    }));
+  }
+}

@@ -1,0 +1,51 @@
+import {
+  type ClothesAssignment,
+  clothesAssignmentSchema,
+  type WeighClothesRequest,
+  weighClothesRequestSchema,
+} from '@holgabun/contracts/clothes/clothes';
+import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
+import { Body, Controller, Get, Post } from '@nestjs/common';
+import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { ClothesAssignmentsService } from './clothes-assignments.service.ts';
+import { ClothesQueriesService } from './clothes-queries.service.ts';
+
+@Controller()
+export class ClothesAssignmentsController {
+  constructor(
+    private readonly jobs: ClothesAssignmentsService,
+    private readonly queries: ClothesQueriesService,
+  ) {}
+
+  @Get('partner/clothes-pickups/:id')
+  @Operation('Get a clothes assignment', clothesAssignmentSchema)
+  getAssignment(@UserId() userId: string, @IdParam() id: string): Promise<ClothesAssignment> {
+    return this.queries.getAssignment(userId, id);
+  }
+
+  @Post('clothes-pickups/:id/claim')
+  @Operation('Claim a clothes assignment', clothesAssignmentSchema)
+  claimAssignment(@UserId() userId: string, @IdParam() id: string): Promise<ClothesAssignment> {
+    return this.jobs.claimAssignment(userId, id);
+  }
+
+  @Post('clothes-pickups/:id/weigh')
+  @Operation('Record the weight of a clothes pickup', clothesAssignmentSchema)
+  weighClothes(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: weighClothesRequestSchema }) request: WeighClothesRequest,
+  ): Promise<ClothesAssignment> {
+    return this.jobs.weighClothes(userId, id, request);
+  }
+
+  @Post('clothes-pickups/:id/release')
+  @Operation('Release a clothes assignment', clothesAssignmentSchema)
+  releaseAssignment(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<ClothesAssignment> {
+    return this.jobs.releaseAssignment(userId, id, reason);
+  }
+}

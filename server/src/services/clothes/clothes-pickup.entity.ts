@@ -1,0 +1,38 @@
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
+import type { ClothesStatus } from '@holgabun/contracts/clothes/clothes-rules';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+
+export const OPEN_PICKUP_SQL = `status = 'booked' AND "partnerId" IS NULL`;
+
+@Entity('clothes_pickups')
+@Index('clothes_pickups_by_user', ['userId', 'createdAt', 'id'])
+@Index('clothes_pickups_by_partner', ['partnerId'])
+@Index('clothes_pickups_open', ['createdAt', 'id'], { where: OPEN_PICKUP_SQL })
+@Index('clothes_pickups_open_by_district', ['districtCode', 'createdAt', 'id'], {
+  where: OPEN_PICKUP_SQL,
+})
+@Index('clothes_pickups_open_by_date', ['isUnclaimedNoticeSent', 'pickupDate'], {
+  where: OPEN_PICKUP_SQL,
+})
+@Index('clothes_pickups_collected', ['collectedAt'], { where: '"collectedAt" IS NOT NULL' })
+export class ClothesPickupEntity {
+  readonly recordType = 'clothes_pickup';
+
+  @PrimaryColumn('uuid') id: string;
+  @Column('uuid') @ForeignKey('users') userId: string;
+  @Column('uuid') addressId: string;
+  @Column('jsonb') address: AddressSnapshot;
+  @Column('text') districtCode: string;
+  @Column('integer') bags: number;
+  @Column('integer') estimatedGrams: number;
+  @Column('integer') ratePerKg: number;
+  @Column('date') pickupDate: string;
+  @Column('text') status: ClothesStatus;
+  @Column('boolean', { default: false }) isUnclaimedNoticeSent: boolean;
+  @Column('uuid', { nullable: true }) @ForeignKey('partners') partnerId: string | null;
+  @Column('integer', { nullable: true }) actualGrams: number | null;
+  @Column('integer', { nullable: true }) payoutKrw: number | null;
+  @Column('uuid', { array: true }) scalePhotoIds: string[];
+  @Column('timestamptz', { nullable: true }) collectedAt: Date | null;
+  @Column('timestamptz') createdAt: Date;
+}

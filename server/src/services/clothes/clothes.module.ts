@@ -1,0 +1,54 @@
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
+import { JobBoardModule } from '../../partners/job-board/job-board.module.ts';
+import { JobSourceRegistry } from '../../partners/job-board/job-source-registry.service.ts';
+import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
+import { PartnersModule } from '../../partners/accounts/partners.module.ts';
+import { PayoutsModule } from '../../partners/payouts/payouts.module.ts';
+import { PhotosModule } from '../../platform/media/photos.module.ts';
+import { SettingsModule } from '../../catalog/settings/settings.module.ts';
+import { SmsModule } from '../../messaging/sms/sms.module.ts';
+import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
+import { ClothesAssignmentsController } from './clothes-assignments.controller.ts';
+import { ClothesAssignmentsService } from './clothes-assignments.service.ts';
+import { ClothesPersonalDataService } from './clothes-personal-data.service.ts';
+import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
+import { ClothesPickupsController } from './clothes-pickups.controller.ts';
+import { ClothesPickupsService } from './clothes-pickups.service.ts';
+import { ClothesQueriesService } from './clothes-queries.service.ts';
+import { CLOTHES_JOB_SOURCE } from './clothes-sources.ts';
+import { ClothesStatusService } from './clothes-status.service.ts';
+import { ClothesScheduler } from './clothes.scheduler.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([ClothesPickupEntity]),
+    AddressesModule,
+    JobBoardModule,
+    NotificationsModule,
+    PartnersModule,
+    PayoutsModule,
+    PhotosModule,
+    SettingsModule,
+    SmsModule,
+    StatusHistoryModule,
+  ],
+  controllers: [ClothesAssignmentsController, ClothesPickupsController],
+  providers: [
+    ClothesAssignmentsService,
+    ClothesPersonalDataService,
+    ClothesPickupsService,
+    ClothesQueriesService,
+    ClothesScheduler,
+    ClothesStatusService,
+  ],
+  exports: [ClothesPersonalDataService],
+})
+export class ClothesModule implements OnModuleInit {
+  constructor(private readonly jobSources: JobSourceRegistry) {}
+
+  onModuleInit(): void {
+    this.jobSources.registerSource(CLOTHES_JOB_SOURCE);
+  }
+}

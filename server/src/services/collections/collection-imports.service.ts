@@ -1,0 +1,156 @@
+import type {
+  CollectionImportPreview,
+  CollectionImportQuery,
+  CollectionImportResult,
+  CollectionRow,
+} from '@holgabun/contracts/orders/collection-imports';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
+import { Clock } from '../../platform/clock.ts';
+import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
+import { queryRows } from '../../platform/database/sql.ts';
+import { ApiError } from '../../platform/http/api-error.ts';
+import { OrderCollectionService } from '../orders/order-collection.service.ts';
+import { groupRows } from '../../platform/spreadsheets/row-iteration.ts';
+import { openTable } from '../../platform/spreadsheets/table-reader.ts';
+import {
+  COLLECTION_TABLE_DEFINITION,
+  type CollectionFile,
+  readCollectionFile,
+  toSkippedRow,
+} from './collection-file.ts';
+import {
+  type CollectionPlan,
+  createCollectionReport,
+  findSkipReason,
+  getVisitInstant,
+  type OrderVisit,
+} from './collection-plan.ts';
+
+const ORDERS_PER_STATEMENT = 2000;
+
+async function findFailedOrderIds(
+  manager: EntityManager,
+  orderIds: string[],
+): Promise<Set<string>> {
+  const changes = await queryRows<{ recordId: string }>(
+    manager,
+    `SELECT "recordId" FROM status_changes WHERE "recordId" = ANY($1) AND status = 'collection_failed'`,
+    [orderIds],
+  );
+  return new Set(changes.map((change) => change.recordId));
+}
+
+@Injectable()
+export class CollectionImportsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly auditLog: AuditLogService,
+    private readonly orderCollection: OrderCollectionService,
+  ) {}
+
+  async previewImport(
+    bytes: Buffer,
+    mapping: CollectionImportQuery,
+  ): Promise<CollectionImportPreview> {
+    const table = await openTable(bytes, COLLECTION_TABLE_DEFINITION, mapping);
+    const { layout } = table;
+    if (layout.unresolvedFields.length > 0) {
+      return { layout, report: null };
+    }
+    const file = await readCollectionFile(table);
+    const plan = await this.dataSource.transaction((manager) => this.planImport(manager, file));
+    return { layout, report: createCollectionReport(plan) };
+  }
+
+  async applyImport(
+    operatorId: string,
+    bytes: Buffer,
+    mapping: CollectionImportQuery,
+  ): Promise<CollectionImportResult> {
+    const table = await openTable(bytes, COLLECTION_TABLE_DEFINITION, mapping);
+    const file = await readCollectionFile(table);
+    if (file.rows.length === 0) {
+      throw new ApiError('IMPORT_HAS_NO_ROWS', 'file has no readable collection row');
+    }
+    return this.dataSource.transaction(async (manager) => {
+      const plan = await this.planImport(manager, file);
+      await this.recordVisits(manager, operatorId, plan.visits);
+      const report = createCollectionReport(plan);
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action: 'import',
+        targetType: 'collection_list',
+        details: {
+          collectedCount: report.collected.count,
+          failedCount: report.failed.count,
+          skippedCount: report.skipped.count,
+        },
+      });
+      return { layout: table.layout, report };
+    });
+  }
+
+  private async planImport(manager: EntityManager, file: CollectionFile): Promise<CollectionPlan> {
+    // Batches lock orders in file order, so two imports at once could deadlock.
+    await acquireAdvisoryLock(manager, 'collection_imports');
+    const plan: CollectionPlan = { visits: [], skippedRows: [...file.skippedRows] };
+    for (let offset = 0; offset < file.rows.length; offset += ORDERS_PER_STATEMENT) {
+      await this.addRowsToPlan(
+        manager,
+        plan,
+        file.rows.slice(offset, offset + ORDERS_PER_STATEMENT),
+      );
+    }
+    return plan;
+  }
+
+  private async addRowsToPlan(
+    manager: EntityManager,
+    plan: CollectionPlan,
+    rows: CollectionRow[],
+  ): Promise<void> {
+    const reservationNos = rows.map((row) => row.reservationNo);
+    const orders = await this.orderCollection.lockOrdersByReservationNo(manager, reservationNos);
+    const ordersByReservationNo = new Map(orders.map((order) => [order.reservationNo, order]));
+    const orderIds = orders.map((order) => order.id);
+    const failedOrderIds = await findFailedOrderIds(manager, orderIds);
+    for (const row of rows) {
+      const order = ordersByReservationNo.get(row.reservationNo);
+      if (!order) {
+        plan.skippedRows.push(toSkippedRow(row, 'unknown_order'));
+        continue;
+      }
+      const hasFailedBefore = failedOrderIds.has(order.id);
+      const skipReason = findSkipReason({ row, order }, { hasFailedBefore });
+      if (skipReason) {
+        plan.skippedRows.push(toSkippedRow(row, skipReason));
+      } else {
+        plan.visits.push({ row, order });
+      }
+    }
+  }
+
+  private async recordVisits(
+    manager: EntityManager,
+    operatorId: string,
+    visits: OrderVisit[],
+  ): Promise<void> {
+    const now = this.clock.now();
+    const equalVisitGroups = await groupRows(visits, (visit) =>
+      JSON.stringify([getVisitInstant(visit, now), visit.row.failure]),
+    );
+    for (const group of equalVisitGroups.values()) {
+      const [{ row }] = group;
+      const orders = group.map((visit) => visit.order);
+      const report = { operatorId, occurredAt: getVisitInstant(group[0], now) };
+      if (row.failure) {
+        await this.orderCollection.recordFailure(manager, orders, row.failure, report);
+      } else {
+        await this.orderCollection.markCollected(manager, orders, report);
+      }
+    }
+  }
+}

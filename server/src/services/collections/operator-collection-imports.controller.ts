@@ -1,0 +1,50 @@
+import {
+  type CollectionImportPreview,
+  collectionImportPreviewSchema,
+  type CollectionImportQuery,
+  collectionImportQuerySchema,
+  type CollectionImportResult,
+  collectionImportResultSchema,
+} from '@holgabun/contracts/orders/collection-imports';
+import { MAX_IMPORT_UPLOAD_BYTES } from '@holgabun/contracts/common/imports';
+import { Post, Query, Req } from '@nestjs/common';
+import type { FastifyRequest } from 'fastify';
+import {
+  AcceptsFile,
+  Operation,
+  OperatorController,
+  OperatorId,
+  RequiresPermission,
+} from '../../platform/http/route-decorators.ts';
+import { readUploadedFile } from '../../platform/http/uploaded-file.ts';
+import { CollectionImportsService } from './collection-imports.service.ts';
+
+@OperatorController('collection-imports')
+export class OperatorCollectionImportsController {
+  constructor(private readonly collectionImports: CollectionImportsService) {}
+
+  @Post('preview')
+  @AcceptsFile()
+  @RequiresPermission('manage_collections')
+  @Operation('Preview a collection import', collectionImportPreviewSchema)
+  async previewCollectionImport(
+    @Query({ schema: collectionImportQuerySchema }) query: CollectionImportQuery,
+    @Req() request: FastifyRequest,
+  ): Promise<CollectionImportPreview> {
+    const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
+    return this.collectionImports.previewImport(bytes, query);
+  }
+
+  @Post()
+  @AcceptsFile()
+  @RequiresPermission('manage_collections')
+  @Operation('Apply a collection import', collectionImportResultSchema)
+  async applyCollectionImport(
+    @OperatorId() operatorId: string,
+    @Query({ schema: collectionImportQuerySchema }) query: CollectionImportQuery,
+    @Req() request: FastifyRequest,
+  ): Promise<CollectionImportResult> {
+    const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
+    return this.collectionImports.applyImport(operatorId, bytes, query);
+  }
+}

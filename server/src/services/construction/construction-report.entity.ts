@@ -1,0 +1,27 @@
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
+import type {
+  ConstructionReportStatus,
+  ConstructionWasteType,
+  TransportMethod,
+} from '@holgabun/contracts/construction/construction-rules';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+
+@Entity('construction_reports')
+@Index('construction_reports_by_user', ['userId', 'createdAt', 'id'])
+@Index('construction_reports_by_status', ['status', 'createdAt', 'id'])
+@Index('construction_reports_by_creation', ['createdAt', 'id'])
+export class ConstructionReportEntity {
+  @PrimaryColumn('uuid') id: string;
+  @Column('uuid') @ForeignKey('users') userId: string;
+  @Column('text', { unique: true }) reportNo: string;
+  @Column('jsonb') address: AddressSnapshot;
+  @Column('date') startDate: string;
+  @Column('date') endDate: string;
+  @Column('text', { array: true }) wasteTypes: ConstructionWasteType[];
+  @Column('integer') weightKg: number;
+  @Column('text') transportMethod: TransportMethod;
+  @Column('text', { nullable: true }) vehicleNo: string | null;
+  @Column('text') status: ConstructionReportStatus;
+  @Column('text', { nullable: true }) rejectionReason: string | null;
+  @Column('timestamptz') createdAt: Date;
+}

@@ -1,0 +1,133 @@
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
+import type {
+  ConstructionReport,
+  ConstructionReportDetail,
+  CreateConstructionReportRequest,
+} from '@holgabun/contracts/construction/construction';
+import {
+  CONSTRUCTION_WEIGHT_LIMIT_KG,
+  isReportableWeight,
+} from '@holgabun/contracts/construction/construction-rules';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
+import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { Clock } from '../../platform/clock.ts';
+import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { queryRow } from '../../platform/database/sql.ts';
+import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
+import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import { ConstructionReportEntity } from './construction-report.entity.ts';
+import { toConstructionReport } from './construction-responses.ts';
+
+const REPORT_SERIAL_LENGTH = 6;
+
+function assertReportable({ isCapital, districtCode }: AddressSnapshot, weightKg: number): void {
+  if (!isCapital) {
+    throw new FieldRuleError(
+      'addressId',
+      'OUTSIDE_CAPITAL',
+      `addressId must be an address in Seoul, received one in district ${districtCode}`,
+    );
+  }
+  if (!isReportableWeight(weightKg)) {
+    throw new FieldRuleError(
+      'weightKg',
+      'WEIGHT_LIMIT_EXCEEDED',
+      `weightKg must be less than ${CONSTRUCTION_WEIGHT_LIMIT_KG} (5 tons), received ${weightKg}`,
+      CONSTRUCTION_WEIGHT_LIMIT_KG,
+    );
+  }
+}
+
+async function allocateReportNo(manager: EntityManager, now: Date): Promise<string> {
+  const { serial } = await queryRow<{ serial: number }>(
+    manager,
+    `SELECT nextval('construction_report_serial') AS serial`,
+  );
+  const year = getSeoulDate(now).slice(0, 4);
+  return `CW-${year}-${String(serial).padStart(REPORT_SERIAL_LENGTH, '0')}`;
+}
+
+@Injectable()
+export class ConstructionReportsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly addresses: AddressesService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  createReport(
+    userId: string,
+    id: string,
+    request: CreateConstructionReportRequest,
+  ): Promise<ConstructionReportDetail> {
+    return createIdempotentRecord(
+      () =>
+        this.dataSource.transaction((manager) => this.insertReport(manager, userId, id, request)),
+      () => this.findReport(userId, id),
+    );
+  }
+
+  async listReports(userId: string, query: PageQuery): Promise<Page<ConstructionReport>> {
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(ConstructionReportEntity, 'report')
+      .where({ userId });
+    return mapPage(await findNewestFirstPage(queryBuilder, query), toConstructionReport);
+  }
+
+  async getReport(userId: string, id: string): Promise<ConstructionReportDetail> {
+    const report = await this.findReport(userId, id);
+    if (!report) {
+      throw new NotFoundError('construction report', id);
+    }
+    return report;
+  }
+
+  private async insertReport(
+    manager: EntityManager,
+    userId: string,
+    id: string,
+    { addressId, vehicleNo = null, ...fields }: CreateConstructionReportRequest,
+  ): Promise<ConstructionReportDetail> {
+    await lockActiveUser(manager, userId);
+    const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
+    assertReportable(address, fields.weightKg);
+    const now = this.clock.now();
+    const report: ConstructionReportEntity = {
+      ...fields,
+      id,
+      userId,
+      address,
+      reportNo: await allocateReportNo(manager, now),
+      vehicleNo: fields.transportMethod === 'hauler' ? vehicleNo : null,
+      status: 'submitted',
+      rejectionReason: null,
+      createdAt: now,
+    };
+    await manager.insert(ConstructionReportEntity, report);
+    await this.statusHistory.recordChange(manager, [id], {
+      status: 'submitted',
+      actor: { type: 'resident', id: userId },
+    });
+    return this.buildDetail(manager, report);
+  }
+
+  private async findReport(userId: string, id: string): Promise<ConstructionReportDetail | null> {
+    const { manager } = this.dataSource;
+    const report = await manager.findOneBy(ConstructionReportEntity, { id, userId });
+    return report && this.buildDetail(manager, report);
+  }
+
+  private async buildDetail(
+    manager: EntityManager,
+    report: ConstructionReportEntity,
+  ): Promise<ConstructionReportDetail> {
+    const history = await this.statusHistory.listChanges(manager, report.id);
+    return { ...toConstructionReport(report), history };
+  }
+}

@@ -1,0 +1,66 @@
+import {
+  type OperatorConstructionReport,
+  type OperatorConstructionReportQuery,
+  operatorConstructionReportQuerySchema,
+  operatorConstructionReportSchema,
+} from '@holgabun/contracts/construction/construction';
+import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
+import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
+import { Body, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
+import {
+  IdParam,
+  Operation,
+  OperatorController,
+  OperatorId,
+  RequiresPermission,
+} from '../../platform/http/route-decorators.ts';
+import { OperatorConstructionReportsService } from './operator-construction-reports.service.ts';
+
+@OperatorController('construction-reports')
+export class OperatorConstructionReportsController {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly reports: OperatorConstructionReportsService,
+  ) {}
+
+  @Get()
+  @RequiresPermission('manage_construction_reports')
+  @Operation('List construction reports', createPageSchema(operatorConstructionReportSchema))
+  listReports(
+    @Query({ schema: operatorConstructionReportQuerySchema })
+    query: OperatorConstructionReportQuery,
+  ): Promise<Page<OperatorConstructionReport>> {
+    return this.reports.listReports(query);
+  }
+
+  @Get(':id')
+  @RequiresPermission('manage_construction_reports')
+  @Operation('Get a construction report', operatorConstructionReportSchema)
+  getReport(@IdParam() id: string): Promise<OperatorConstructionReport> {
+    return this.reports.getReport(this.manager, id);
+  }
+
+  @Post(':id/accept')
+  @HttpCode(HttpStatus.OK)
+  @RequiresPermission('manage_construction_reports')
+  @Operation('Accept a construction report', operatorConstructionReportSchema)
+  acceptReport(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+  ): Promise<OperatorConstructionReport> {
+    return this.reports.recordDecision(operatorId, id, { status: 'accepted' });
+  }
+
+  @Post(':id/reject')
+  @HttpCode(HttpStatus.OK)
+  @RequiresPermission('manage_construction_reports')
+  @Operation('Reject a construction report', operatorConstructionReportSchema)
+  rejectReport(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<OperatorConstructionReport> {
+    return this.reports.recordDecision(operatorId, id, { status: 'rejected', reason });
+  }
+}

@@ -1,0 +1,10 @@
+import type { ActivitySource } from '../activity-source.ts';
+import { AWAITING_VALUATION_SQL } from './donation-sql.ts';
+
+export const DONATION_ACTIVITY_SOURCE: ActivitySource = {
+  selectSql: `
+    SELECT id, status, status = 'booked' OR (${AWAITING_VALUATION_SQL}) AS "isActive",
+      kind AS title, boxes AS "itemCount", coalesce("collectedDate", "pickupDate") AS date,
+      "amountKrw", "createdAt", NULL AS "pendingAction"
+    FROM donations WHERE "userId" = :userId`,
+};

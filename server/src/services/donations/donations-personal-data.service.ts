@@ -1,0 +1,67 @@
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
+import type {
+  OpenRecordSummary,
+  PersonalDataProvider,
+} from '../../platform/personal-data-provider.ts';
+import {
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../../platform/status-history/status-history.service.ts';
+import { toDonationFields } from './donation-responses.ts';
+import { DonationStatusService } from './donation-status.service.ts';
+import { DonationEntity } from './donation.entity.ts';
+
+@Injectable()
+export class DonationsPersonalDataService implements PersonalDataProvider {
+  constructor(
+    private readonly donationStatus: DonationStatusService,
+    private readonly encryption: EncryptionService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async summarizeOpenRecords(manager: EntityManager, userId: string): Promise<OpenRecordSummary[]> {
+    const count = await manager.countBy(DonationEntity, { userId, status: 'booked' });
+    return [{ recordType: 'donation', count, refundKrw: 0 }];
+  }
+
+  async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
+    const donations = await manager.find(DonationEntity, {
+      where: { userId, status: 'booked' },
+      lock: { mode: 'pessimistic_write' },
+    });
+    for (const donation of donations) {
+      await this.donationStatus.changeStatus(manager, donation, {
+        status: 'cancelled',
+        actor: SYSTEM_ACTOR,
+      });
+    }
+    // Nobody could open these receipts, so the donations leave the valuation queue.
+    await manager.update(
+      DonationEntity,
+      { userId, status: 'collected' },
+      { isReceiptRequested: false },
+    );
+  }
+
+  /** Issued receipts stay for their retention period. */
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    const donations = await manager.findBy(DonationEntity, { userId });
+    await this.statusHistory.deleteChanges(
+      manager,
+      donations.map((donation) => donation.id),
+    );
+    await manager.delete(DonationEntity, { userId });
+  }
+
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    const donations = await manager.findBy(DonationEntity, { userId });
+    return {
+      donations: donations.map((donation) => ({
+        ...toDonationFields(donation),
+        donorName: this.encryption.decryptText(donation.encryptedDonorName),
+      })),
+    };
+  }
+}

@@ -1,0 +1,180 @@
+import type {
+  CreateDonationRequest,
+  Donation,
+  DonationDetail,
+  DonationYearTotal,
+  ReceiptLink,
+  ReceiptRequest,
+} from '@holgabun/contracts/donations/donations';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
+import { getPickupDateRange } from '@holgabun/contracts/common/pickup-dates';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
+import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { Clock } from '../../platform/clock.ts';
+import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
+import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { queryRows } from '../../platform/database/sql.ts';
+import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
+import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { assertPickupDate } from '../pickup-dates.ts';
+import { formatSmsDate } from '../../messaging/sms/sms-text.ts';
+import { SmsService } from '../../messaging/sms/sms.service.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
+import { DonationEntity } from './donation.entity.ts';
+import { toDonationFields } from './donation-responses.ts';
+import { DonationStatusService } from './donation-status.service.ts';
+import { ReceiptsService } from './receipts.service.ts';
+
+@Injectable()
+export class DonationsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly addresses: AddressesService,
+    private readonly donationStatus: DonationStatusService,
+    private readonly encryption: EncryptionService,
+    private readonly receipts: ReceiptsService,
+    private readonly sms: SmsService,
+    private readonly statusHistory: StatusHistoryService,
+    private readonly users: UsersService,
+  ) {}
+
+  async createDonation(
+    userId: string,
+    id: string,
+    request: CreateDonationRequest,
+  ): Promise<DonationDetail> {
+    const donation = await createIdempotentRecord(
+      () =>
+        this.dataSource.transaction((manager) => this.insertDonation(manager, userId, id, request)),
+      () => this.dataSource.manager.findOneBy(DonationEntity, { id, userId }),
+    );
+    return this.buildDetail(donation);
+  }
+
+  async getDonation(userId: string, id: string): Promise<DonationDetail> {
+    const donation = await this.dataSource.manager.findOneBy(DonationEntity, { id, userId });
+    if (!donation) {
+      throw new NotFoundError('donation', id);
+    }
+    return this.buildDetail(donation);
+  }
+
+  async listDonations(userId: string, query: PageQuery): Promise<Page<Donation>> {
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(DonationEntity, 'donation')
+      .where({ userId });
+    const page = await findNewestFirstPage(queryBuilder, query);
+    return mapPage(page, (donation) => this.toDonation(donation));
+  }
+
+  async listYearTotals(userId: string): Promise<Page<DonationYearTotal>> {
+    const items = await queryRows<DonationYearTotal>(
+      this.dataSource.manager,
+      `SELECT extract(year FROM "collectedDate")::integer AS year,
+         count(*) AS "receiptCount", sum("amountKrw") AS "amountKrw"
+       FROM donations WHERE "userId" = $1 AND status = 'receipted'
+       GROUP BY year ORDER BY year DESC`,
+      [userId],
+    );
+    return { items, nextCursor: null };
+  }
+
+  async getReceiptLink(userId: string, id: string): Promise<ReceiptLink> {
+    const { receiptUrl } = await this.getDonation(userId, id);
+    if (!receiptUrl) {
+      throw new NotFoundError('receipt of donation', id);
+    }
+    return { receiptUrl };
+  }
+
+  async requestReceipt(
+    userId: string,
+    id: string,
+    { donorName }: ReceiptRequest,
+  ): Promise<DonationDetail> {
+    await this.dataSource.transaction(async (manager) => {
+      const { status } = await this.donationStatus.lockDonation(manager, { id, userId });
+      if (status !== 'booked' && status !== 'collected') {
+        throw new InvalidStatusError(`a receipt cannot be requested for a ${status} donation`);
+      }
+      await this.assertTaxId(manager, userId);
+      await manager.update(DonationEntity, id, {
+        isReceiptRequested: true,
+        encryptedDonorName: this.encryption.encrypt(donorName),
+      });
+    });
+    return this.getDonation(userId, id);
+  }
+
+  async cancelDonation(userId: string, id: string): Promise<DonationDetail> {
+    await this.dataSource.transaction(async (manager) => {
+      const donation = await this.donationStatus.lockDonation(manager, { id, userId });
+      await this.donationStatus.changeStatus(manager, donation, {
+        status: 'cancelled',
+        actor: { type: 'resident', id: userId },
+      });
+    });
+    return this.getDonation(userId, id);
+  }
+
+  private async insertDonation(
+    manager: EntityManager,
+    userId: string,
+    id: string,
+    { donorName, ...request }: CreateDonationRequest,
+  ): Promise<DonationEntity> {
+    const now = this.clock.now();
+    await lockActiveUser(manager, userId);
+    const address = await this.addresses.getAddressSnapshot(manager, userId, request.addressId);
+    assertPickupDate('pickupDate', request.pickupDate, getPickupDateRange(now));
+    if (request.isReceiptRequested) {
+      await this.assertTaxId(manager, userId);
+    }
+    const donation: DonationEntity = {
+      ...request,
+      id,
+      userId,
+      address,
+      encryptedDonorName:
+        request.isReceiptRequested && donorName ? this.encryption.encrypt(donorName) : null,
+      status: 'booked',
+      collectedDate: null,
+      items: [],
+      amountKrw: null,
+      receiptNo: null,
+      createdAt: now,
+    };
+    await manager.insert(DonationEntity, donation);
+    await this.statusHistory.recordChange(manager, [id], {
+      status: 'booked',
+      actor: { type: 'resident', id: userId },
+    });
+    await this.sms.enqueueMessage(
+      manager,
+      userId,
+      `${formatSmsDate(request.pickupDate)} 기부 물품 ${request.boxes}상자 수거를 예약했어요.`,
+    );
+    return donation;
+  }
+
+  private async assertTaxId(manager: EntityManager, userId: string): Promise<void> {
+    const { taxId } = await this.users.getUser(manager, userId);
+    if (!taxId) {
+      throw new ApiError('TAX_ID_REQUIRED', 'a receipt needs the taxId of the user');
+    }
+  }
+
+  private async buildDetail(donation: DonationEntity): Promise<DonationDetail> {
+    const history = await this.statusHistory.listChanges(this.dataSource.manager, donation.id);
+    return { ...this.toDonation(donation), history };
+  }
+
+  private toDonation(donation: DonationEntity): Donation {
+    const receiptUrl = donation.receiptNo && this.receipts.signReceiptUrl(donation.id);
+    return { ...toDonationFields(donation), receiptUrl };
+  }
+}

@@ -1,0 +1,40 @@
+import {
+  type DistrictTotal,
+  districtTotalSchema,
+  type DistrictTotalsQuery,
+  districtTotalsQuerySchema,
+} from '@holgabun/contracts/orders/operator-orders';
+import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
+import { Get, Query, type StreamableFile } from '@nestjs/common';
+import {
+  Operation,
+  OperatorController,
+  OperatorId,
+  RequiresPermission,
+} from '../../platform/http/route-decorators.ts';
+import { CSV_MEDIA_TYPE } from '../../platform/spreadsheets/csv-export.ts';
+import { DistrictTotalsService } from './district-totals.service.ts';
+
+@OperatorController('district-totals')
+export class OperatorDistrictTotalsController {
+  constructor(private readonly districtTotals: DistrictTotalsService) {}
+
+  @Get()
+  @RequiresPermission('read_statements')
+  @Operation('List a the district totals of a month', createPageSchema(districtTotalSchema))
+  async listTotals(
+    @Query({ schema: districtTotalsQuerySchema }) { month }: DistrictTotalsQuery,
+  ): Promise<Page<DistrictTotal>> {
+    return { items: await this.districtTotals.listTotals(month), nextCursor: null };
+  }
+
+  @Get('export')
+  @RequiresPermission('read_statements')
+  @Operation('Export a the district totals of a month', CSV_MEDIA_TYPE)
+  exportTotals(
+    @OperatorId() operatorId: string,
+    @Query({ schema: districtTotalsQuerySchema }) { month }: DistrictTotalsQuery,
+  ): Promise<StreamableFile> {
+    return this.districtTotals.exportTotals(operatorId, month);
+  }
+}

@@ -1,0 +1,97 @@
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@holgabun/contracts/common/pagination';
+import {
+  type CreateReviewRequest,
+  createReviewRequestSchema,
+  type Review,
+  reviewSchema,
+} from '@holgabun/contracts/partners/reviews';
+import {
+  type CreateSaleListingRequest,
+  createSaleListingRequestSchema,
+  type OfferDecision,
+  offerDecisionSchema,
+  type SaleListing,
+  type SaleListingDetail,
+  saleListingDetailSchema,
+  saleListingSchema,
+} from '@holgabun/contracts/sales/sales';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { NewRecordId } from '../../platform/http/idempotency.ts';
+import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { SaleListingsService } from './sale-listings.service.ts';
+import { SaleQueriesService } from './sale-queries.service.ts';
+
+@Controller('sale-listings')
+export class SaleListingsController {
+  constructor(
+    private readonly listings: SaleListingsService,
+    private readonly queries: SaleQueriesService,
+  ) {}
+
+  @Post()
+  @Operation('Create a sale listing', saleListingDetailSchema)
+  createListing(
+    @UserId() userId: string,
+    @NewRecordId() id: string,
+    @Body({ schema: createSaleListingRequestSchema }) request: CreateSaleListingRequest,
+  ): Promise<SaleListingDetail> {
+    return this.listings.createListing(userId, id, request);
+  }
+
+  @Get()
+  @Operation('List sale listings', createPageSchema(saleListingSchema))
+  listListings(
+    @UserId() userId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<SaleListing>> {
+    return this.queries.listListings(userId, query);
+  }
+
+  @Get(':id')
+  @Operation('Get a sale listing', saleListingDetailSchema)
+  getListing(@UserId() userId: string, @IdParam() id: string): Promise<SaleListingDetail> {
+    return this.queries.getListing(userId, id);
+  }
+
+  @Post(':id/cancel')
+  @Operation('Cancel a sale listing', saleListingDetailSchema)
+  cancelListing(@UserId() userId: string, @IdParam() id: string): Promise<SaleListingDetail> {
+    return this.listings.cancelListing(userId, id);
+  }
+
+  @Post(':id/approve-price')
+  @Operation('Approve a price', saleListingDetailSchema)
+  approvePrice(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: offerDecisionSchema }) decision: OfferDecision,
+  ): Promise<SaleListingDetail> {
+    return this.listings.decidePrice(userId, id, 'price_approved', decision);
+  }
+
+  @Post(':id/decline-price')
+  @Operation('Decline a price', saleListingDetailSchema)
+  declinePrice(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: offerDecisionSchema }) decision: OfferDecision,
+  ): Promise<SaleListingDetail> {
+    return this.listings.decidePrice(userId, id, 'price_declined', decision);
+  }
+
+  @Post(':id/review')
+  @Operation('Review the partner', reviewSchema)
+  reviewPartner(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @NewRecordId() reviewId: string,
+    @Body({ schema: createReviewRequestSchema }) request: CreateReviewRequest,
+  ): Promise<Review> {
+    return this.listings.reviewPartner(userId, id, { ...request, id: reviewId });
+  }
+}

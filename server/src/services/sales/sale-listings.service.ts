@@ -1,0 +1,140 @@
+import type { Review } from '@holgabun/contracts/partners/reviews';
+import { BIDDING_DURATION_MS } from '@holgabun/contracts/sales/sale-rules';
+import type {
+  CreateSaleListingRequest,
+  OfferDecision,
+  SaleListingDetail,
+} from '@holgabun/contracts/sales/sales';
+import { addDuration } from '@holgabun/contracts/common/seoul-time';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
+import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { Clock } from '../../platform/clock.ts';
+import { InvalidStatusError } from '../../platform/http/api-error.ts';
+import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { NewJobAlertsService } from '../../partners/job-board/new-job-alerts.service.ts';
+import { ReviewsService, type ReviewSubmission } from '../../partners/accounts/reviews.service.ts';
+import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
+import { PhotosService } from '../../platform/media/photos.service.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import { assertOfferUnchanged } from './offer-decision.ts';
+import { SaleListingEntity } from './sale-listing.entity.ts';
+import { SaleQueriesService } from './sale-queries.service.ts';
+import { SaleStatusService } from './sale-status.service.ts';
+
+/** The seller's actions. */
+@Injectable()
+export class SaleListingsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly addresses: AddressesService,
+    private readonly newJobAlerts: NewJobAlertsService,
+    private readonly notifier: TradeNotifier,
+    private readonly photos: PhotosService,
+    private readonly queries: SaleQueriesService,
+    private readonly reviews: ReviewsService,
+    private readonly saleStatus: SaleStatusService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async createListing(
+    userId: string,
+    id: string,
+    request: CreateSaleListingRequest,
+  ): Promise<SaleListingDetail> {
+    await createIdempotentRecord<unknown>(
+      () =>
+        this.dataSource.transaction((manager) => this.insertListing(manager, userId, id, request)),
+      () => this.dataSource.manager.findOneBy(SaleListingEntity, { id, userId }),
+    );
+    return this.queries.getListing(userId, id);
+  }
+
+  async cancelListing(userId: string, id: string): Promise<SaleListingDetail> {
+    await this.dataSource.transaction(async (manager) => {
+      const listing = await this.saleStatus.lockListing(manager, { id, userId });
+      await this.saleStatus.cancelListing(manager, listing, { type: 'resident', id: userId });
+    });
+    return this.queries.getListing(userId, id);
+  }
+
+  /** A declined price leaves the agreed one. The partner then pays that or withdraws. */
+  async decidePrice(
+    userId: string,
+    id: string,
+    event: 'price_approved' | 'price_declined',
+    decision: OfferDecision,
+  ): Promise<SaleListingDetail> {
+    await this.dataSource.transaction(async (manager) => {
+      const listing = await this.saleStatus.lockListing(manager, { id, userId });
+      const amountKrw = listing.proposedPriceKrw;
+      if (amountKrw === null) {
+        throw new InvalidStatusError(`sale listing ${id} has no proposedPriceKrw`);
+      }
+      assertOfferUnchanged(decision, amountKrw);
+      const priceKrw = event === 'price_approved' ? amountKrw : listing.priceKrw;
+      await this.saleStatus.changeTerms(
+        manager,
+        listing,
+        { status: event, actor: { type: 'resident', id: userId } },
+        { priceKrw, proposedPriceKrw: null },
+      );
+      await this.notifier.notifyBuyer(manager, listing, {
+        type: `sale_${event}`,
+        params: { amountKrw },
+      });
+    });
+    return this.queries.getListing(userId, id);
+  }
+
+  async reviewPartner(userId: string, id: string, request: ReviewSubmission): Promise<Review> {
+    const { status, partner } = await this.queries.getListing(userId, id);
+    if (status !== 'collected' || !partner) {
+      throw new InvalidStatusError(`status must be collected, received ${status}`);
+    }
+    return this.reviews.createReview({
+      ...request,
+      jobId: id,
+      kind: 'purchase',
+      partnerId: partner.id,
+      userId,
+    });
+  }
+
+  private async insertListing(
+    manager: EntityManager,
+    userId: string,
+    id: string,
+    request: CreateSaleListingRequest,
+  ): Promise<void> {
+    const createdAt = this.clock.now();
+    const closesAt = addDuration(createdAt, BIDDING_DURATION_MS);
+    await lockActiveUser(manager, userId);
+    const address = await this.addresses.getAddressSnapshot(manager, userId, request.addressId);
+    const { districtCode } = address;
+    await this.photos.attachPhotos(manager, userId, request.photoIds);
+    await manager.insert(SaleListingEntity, {
+      ...request,
+      id,
+      userId,
+      address,
+      districtCode,
+      status: 'bidding',
+      closesAt,
+      nextDeadlineAt: closesAt,
+      createdAt,
+    });
+    await this.statusHistory.recordChange(manager, [id], {
+      status: 'bidding',
+      actor: { type: 'resident', id: userId },
+    });
+    await this.newJobAlerts.enqueueAlerts(manager, {
+      kind: 'purchase',
+      jobId: id,
+      userId,
+      districtCode,
+    });
+  }
+}

@@ -1,0 +1,120 @@
+import {
+  BIDDING_DURATION_MS,
+  getCurrentSaleStatus,
+  SALE_STATUS_TRANSITIONS,
+  type SaleEvent,
+  type SaleStatus,
+} from '@holgabun/contracts/sales/sale-rules';
+import { addDuration } from '@holgabun/contracts/common/seoul-time';
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { Clock } from '../../platform/clock.ts';
+import { lockRecord } from '../../platform/database/locks.ts';
+import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
+import {
+  type Actor,
+  type NewStatusChange,
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../../platform/status-history/status-history.service.ts';
+import { assertStatus, assertTransition } from '../../platform/status-history/transitions.ts';
+import { BidEntity } from './bid.entity.ts';
+import { SaleListingEntity } from './sale-listing.entity.ts';
+
+/** The status changes that sellers, partners and the system share. Each takes a locked listing. */
+@Injectable()
+export class SaleStatusService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly notifier: TradeNotifier,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  lockListing(
+    manager: EntityManager,
+    where: { id: string; userId?: string; partnerId?: string },
+  ): Promise<SaleListingEntity> {
+    return lockRecord(manager, SaleListingEntity, where, 'sale listing');
+  }
+
+  async changeStatus(
+    manager: EntityManager,
+    listing: SaleListingEntity,
+    change: NewStatusChange<SaleStatus>,
+    fields: Partial<SaleListingEntity>,
+  ): Promise<void> {
+    const currentStatus = getCurrentSaleStatus(listing, this.clock.now());
+    assertTransition(SALE_STATUS_TRANSITIONS, currentStatus, change.status);
+    await manager.update(SaleListingEntity, listing.id, { ...fields, status: change.status });
+    await this.statusHistory.recordChange(manager, [listing.id], change);
+  }
+
+  /** Changes the terms of an accepted listing, and adds `event` to its timeline. */
+  async changeTerms(
+    manager: EntityManager,
+    listing: SaleListingEntity,
+    event: NewStatusChange<SaleEvent>,
+    fields: Partial<SaleListingEntity>,
+  ): Promise<void> {
+    assertStatus(listing.status, 'accepted');
+    await manager.update(SaleListingEntity, listing.id, fields);
+    await this.statusHistory.recordChange(manager, [listing.id], event);
+  }
+
+  async cancelListing(
+    manager: EntityManager,
+    listing: SaleListingEntity,
+    actor: Actor,
+  ): Promise<void> {
+    await this.changeStatus(
+      manager,
+      listing,
+      { status: 'cancelled', actor },
+      { proposedPriceKrw: null },
+    );
+    const partnerIds = listing.partnerId
+      ? [listing.partnerId]
+      : await this.findBidderIds(manager, listing.id);
+    await this.notifier.notifyPartners(manager, listing, partnerIds, {
+      type: 'sale_cancelled',
+    });
+  }
+
+  /** Starts a new round without the old bids, because their partners were told that they lost. */
+  async reopenListing(
+    manager: EntityManager,
+    listing: SaleListingEntity,
+    actor: Actor,
+    reason?: string,
+  ): Promise<void> {
+    const closesAt = addDuration(this.clock.now(), BIDDING_DURATION_MS);
+    await this.changeTerms(
+      manager,
+      listing,
+      { status: 'released', actor, reason },
+      {
+        partnerId: null,
+        priceKrw: null,
+        proposedPriceKrw: null,
+        collectionDate: null,
+        collectionSlot: null,
+      },
+    );
+    await this.changeStatus(
+      manager,
+      listing,
+      { status: 'bidding', actor: SYSTEM_ACTOR },
+      { closesAt, nextDeadlineAt: closesAt, bidCount: 0 },
+    );
+    const bidderIds = await this.findBidderIds(manager, listing.id);
+    const otherBidderIds = bidderIds.filter((partnerId) => partnerId !== listing.partnerId);
+    await manager.delete(BidEntity, { listingId: listing.id });
+    await this.notifier.notifySeller(manager, listing, { type: 'sale_reopened' });
+    await this.notifier.notifyPartners(manager, listing, otherBidderIds, { type: 'sale_reopened' });
+  }
+
+  async findBidderIds(manager: EntityManager, listingId: string): Promise<string[]> {
+    const bids = await manager.findBy(BidEntity, { listingId });
+    return bids.map((bid) => bid.partnerId);
+  }
+}

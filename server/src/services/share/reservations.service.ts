@@ -1,0 +1,125 @@
+import { addDuration } from '@holgabun/contracts/common/seoul-time';
+import { PICKUP_CONFIRMATION_TIMEOUT_MS } from '@holgabun/contracts/share/share-rules';
+import { Injectable } from '@nestjs/common';
+import { Any, DataSource, type EntityManager, Not } from 'typeorm';
+import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
+import { Clock } from '../../platform/clock.ts';
+import { NotFoundError } from '../../platform/http/api-error.ts';
+import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import type { Actor } from '../../platform/status-history/status-history.service.ts';
+import { assertStatus } from '../../platform/status-history/transitions.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
+import { PickupRequestEntity } from './pickup-request.entity.ts';
+import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
+import { SharePostEntity } from './share-post.entity.ts';
+import { ShareStatusService } from './share-status.service.ts';
+
+/** What the owner and the picker can do with an accepted request. */
+@Injectable()
+export class ReservationsService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly blocks: BlocksService,
+    private readonly clock: Clock,
+    private readonly notifications: NotificationsService,
+    private readonly shareStatus: ShareStatusService,
+    private readonly users: UsersService,
+  ) {}
+
+  /** The second side's confirmation completes the pickup. A repeat by the first changes nothing. */
+  confirmPickup(userId: string, requestId: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.lockAcceptedRequest(manager, userId, requestId);
+      if (request.confirmedById === null) {
+        await this.recordFirstConfirmation(manager, request, userId);
+      } else if (request.confirmedById !== userId) {
+        await this.shareStatus.completePickups(manager, [request.post], {
+          type: 'resident',
+          id: userId,
+        });
+      }
+    });
+  }
+
+  releaseReservation(userId: string, requestId: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.lockAcceptedRequest(manager, userId, requestId);
+      await this.cancelReservation(manager, request, 'released', { type: 'resident', id: userId });
+    });
+  }
+
+  reportNoShow(ownerId: string, requestId: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.lockAcceptedRequest(manager, ownerId, requestId);
+      if (request.post.userId !== ownerId) {
+        throw new NotFoundError('pickup request', requestId);
+      }
+      await this.cancelReservation(manager, request, 'no_show', { type: 'resident', id: ownerId });
+    });
+  }
+
+  /** Ends an accepted request. The post reopens, unless its `availableUntil` has passed. */
+  async cancelReservation(
+    manager: EntityManager,
+    request: PickupRequestEntity,
+    declineReason: 'released' | 'no_show',
+    actor: Actor,
+  ): Promise<void> {
+    const { post } = request;
+    await this.shareStatus.declineRequests(manager, [request], declineReason, actor);
+    if (post.availableUntil <= this.clock.now()) {
+      await this.shareStatus.expirePosts(manager, [post]);
+    } else {
+      await this.shareStatus.changePostStatus(manager, [post], { status: 'open', actor });
+      await this.notifyDeclinedPickers(manager, request);
+    }
+  }
+
+  /** Tells those who were declined in favor of another picker that they can ask again. */
+  private async notifyDeclinedPickers(
+    manager: EntityManager,
+    { post, pickerId }: PickupRequestEntity,
+  ): Promise<void> {
+    const hiddenUserIds = await this.blocks.findHiddenUserIds(manager, post.userId);
+    const requests = await manager.findBy(PickupRequestEntity, {
+      postId: post.id,
+      declineReason: 'other_accepted',
+      pickerId: Not(Any([pickerId, ...hiddenUserIds])),
+    });
+    // The map has each picker once, and leaves out deleted accounts.
+    const displayNames = await this.users.findDisplayNames(
+      manager,
+      requests.map((request) => request.pickerId),
+    );
+    await this.notifications.notifyUsers(
+      manager,
+      [...displayNames.keys()].map((userId) =>
+        buildPostNotification('share_post_reopened', userId, post),
+      ),
+    );
+  }
+
+  private async lockAcceptedRequest(
+    manager: EntityManager,
+    userId: string,
+    requestId: string,
+  ): Promise<PickupRequestEntity> {
+    const request = await this.shareStatus.lockRequest(manager, userId, requestId);
+    assertStatus(request.status, 'accepted');
+    return request;
+  }
+
+  private async recordFirstConfirmation(
+    manager: EntityManager,
+    request: PickupRequestEntity,
+    userId: string,
+  ): Promise<void> {
+    const completesAt = addDuration(this.clock.now(), PICKUP_CONFIRMATION_TIMEOUT_MS);
+    const otherUserId = userId === request.pickerId ? request.post.userId : request.pickerId;
+    await manager.update(PickupRequestEntity, request.id, { confirmedById: userId });
+    await manager.update(SharePostEntity, request.postId, { completesAt });
+    await this.notifications.notifyUsers(manager, [
+      buildRequestNotification('pickup_confirmation_requested', otherUserId, request),
+    ]);
+  }
+}

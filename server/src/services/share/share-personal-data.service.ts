@@ -1,0 +1,102 @@
+import { Injectable } from '@nestjs/common';
+import { Any, type EntityManager, Not } from 'typeorm';
+import { Clock } from '../../platform/clock.ts';
+import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import type {
+  OpenRecordSummary,
+  PersonalDataProvider,
+} from '../../platform/personal-data-provider.ts';
+import {
+  type Actor,
+  StatusHistoryService,
+} from '../../platform/status-history/status-history.service.ts';
+import { PickupRequestEntity } from './pickup-request.entity.ts';
+import { ReservationsService } from './reservations.service.ts';
+import { getCurrentPostStatus } from './share-deadlines.ts';
+import { SharePostEntity } from './share-post.entity.ts';
+import { ShareStatusService } from './share-status.service.ts';
+
+const PURGED_POST_FIELDS = {
+  title: '',
+  titleTerms: '',
+  description: '',
+  photoIds: [],
+  address: null,
+  neighborhood: '',
+  cellId: 0,
+};
+
+@Injectable()
+export class SharePersonalDataService implements PersonalDataProvider {
+  constructor(
+    private readonly clock: Clock,
+    private readonly notifications: NotificationsService,
+    private readonly reservations: ReservationsService,
+    private readonly statusHistory: StatusHistoryService,
+    private readonly shareStatus: ShareStatusService,
+  ) {}
+
+  async summarizeOpenRecords(manager: EntityManager, userId: string): Promise<OpenRecordSummary[]> {
+    const ownPosts = await manager.findBy(SharePostEntity, { userId });
+    const requests = await this.findActiveRequests(manager, userId);
+    const requestedPosts = requests.map((request) => request.post);
+    const summaries: OpenRecordSummary[] = [
+      { recordType: 'share_post', count: this.countActivePosts(ownPosts), refundKrw: 0 },
+      { recordType: 'pickup_request', count: this.countActivePosts(requestedPosts), refundKrw: 0 },
+    ];
+    return summaries.filter((summary) => summary.count > 0);
+  }
+
+  async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
+    const actor: Actor = { type: 'resident', id: userId };
+    const posts = await manager.findBy(SharePostEntity, { userId, status: Not('deleted') });
+    for (const { id } of posts) {
+      const post = await this.shareStatus.lockPost(manager, id);
+      await this.shareStatus.deletePosts(manager, [post], actor);
+    }
+    for (const { id } of await this.findActiveRequests(manager, userId)) {
+      const request = await this.shareStatus.lockRequest(manager, userId, id);
+      if (request.status === 'pending') {
+        await this.shareStatus.declineRequests(manager, [request], 'withdrawn', actor);
+      } else if (request.status === 'accepted') {
+        await this.reservations.cancelReservation(manager, request, 'released', actor);
+      }
+    }
+  }
+
+  /** The rows stay without their content, so that the other party's requests and chats still open. */
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    const posts = await manager.findBy(SharePostEntity, { userId });
+    const postIds = posts.map((post) => post.id);
+    const receivedRequests = await manager.findBy(PickupRequestEntity, { postId: Any(postIds) });
+    const requestIds = receivedRequests.map((request) => request.id);
+    // These notifications hold the titles of the posts.
+    await this.notifications.deleteNotifications(manager, [...postIds, ...requestIds]);
+    await this.statusHistory.deleteChanges(manager, postIds);
+    await manager.update(SharePostEntity, { userId }, PURGED_POST_FIELDS);
+    await manager.update(PickupRequestEntity, { pickerId: userId }, { message: '' });
+  }
+
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    return {
+      sharePosts: await manager.findBy(SharePostEntity, { userId }),
+      pickupRequests: await manager.findBy(PickupRequestEntity, { pickerId: userId }),
+    };
+  }
+
+  private findActiveRequests(
+    manager: EntityManager,
+    pickerId: string,
+  ): Promise<PickupRequestEntity[]> {
+    return manager.find(PickupRequestEntity, {
+      where: { pickerId, status: Any(['pending', 'accepted']) },
+      relations: { post: true },
+    });
+  }
+
+  private countActivePosts(posts: SharePostEntity[]): number {
+    const now = this.clock.now();
+    return posts.filter((post) => ['open', 'reserved'].includes(getCurrentPostStatus(post, now)))
+      .length;
+  }
+}

@@ -1,9 +1,0 @@
-import type { StatusChange } from '@holgabun/contracts/status-history';
-
-/** Returns the timeline from the last `assignmentStatus` on. Earlier rows can hold a rival's reasons. */
-export function selectAssignmentHistory(
-  history: StatusChange[],
-  assignmentStatus: string,
-): StatusChange[] {
-  return history.slice(history.findLastIndex((change) => change.status === assignmentStatus));
-}
