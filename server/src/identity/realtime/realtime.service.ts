@@ -8,16 +8,14 @@ import {
 } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import type { Pool } from 'pg';
 import { Server, type Socket } from 'socket.io';
 import type { EntityManager } from 'typeorm';
 import { Config } from '../../platform/config/config.ts';
 import { hashToken } from '../../platform/crypto/tokens.ts';
 import { runAfterCommit } from '../../platform/database/after-commit.ts';
-import { createPool, releaseEndedClients } from '../../platform/database/database-options.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
+import { AdapterPool } from './adapter-pool.ts';
 
-const ADAPTER_POOL_SIZE = 3;
 // A client sends only its handshake.
 const MAX_CLIENT_MESSAGE_BYTES = 1024;
 
@@ -37,7 +35,7 @@ export class RealtimeService
   implements OnModuleInit, BeforeApplicationShutdown, OnApplicationShutdown
 {
   private readonly logger = new Logger(RealtimeService.name);
-  private readonly pool: Pool;
+  private readonly pool: AdapterPool;
   private readonly server = new Server<ClientEvents, ServerEvents>({
     transports: ['websocket'],
     serveClient: false,
@@ -49,8 +47,7 @@ export class RealtimeService
     private readonly httpAdapterHost: HttpAdapterHost,
     private readonly sessions: SessionsService,
   ) {
-    this.pool = createPool(config.databaseUrl, ADAPTER_POOL_SIZE);
-    releaseEndedClients(this.pool);
+    this.pool = new AdapterPool(config.databaseUrl);
   }
 
   onModuleInit(): void {
@@ -90,6 +87,7 @@ export class RealtimeService
   }
 
   async onApplicationShutdown(): Promise<void> {
+    await this.pool.waitForListener();
     await this.server.sockets.adapter.close();
     await this.pool.end();
   }

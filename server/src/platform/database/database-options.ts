@@ -5,7 +5,7 @@ import type { Config } from '../config/config.ts';
 import { AfterCommitSubscriber } from './after-commit.ts';
 import { PostgresNamingStrategy } from './naming-strategy.ts';
 
-const CONNECTION_TIMEOUT_MS = 8000;
+export const CONNECTION_TIMEOUT_MS = 8000;
 
 function createTypeParsers(): pg.TypeOverrides {
   const typeParsers = new pg.TypeOverrides();
@@ -40,27 +40,15 @@ export function createTypeOrmOptions(config: Config): TypeOrmModuleOptions {
   };
 }
 
-/** A pool for a library that talks to PostgreSQL itself. A dropped connection is logged and replaced. */
-export function createPool(databaseUrl: string, size: number): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: size });
+/** Without these listeners, a dropped connection is an uncaught error. */
+export function logPoolErrors(pool: pg.Pool): void {
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return pool;
 }
 
-/**
- * Releases a client whose connection ends while it is checked out. The socket.io adapter abandons
- * its LISTEN client in that case, so each dropped connection would cost the pool one slot for good.
- */
-export function releaseEndedClients(pool: pg.Pool): void {
-  const checkedOutClients = new Set<pg.PoolClient>();
-  pool.on('acquire', (client) => checkedOutClients.add(client));
-  pool.on('release', (_error, client) => checkedOutClients.delete(client));
-  pool.on('connect', (client) => {
-    client.once('end', () => {
-      if (checkedOutClients.has(client)) {
-        client.release(true);
-      }
-    });
-  });
+/** Creates a pool for a library that queries PostgreSQL itself. */
+export function createPool(databaseUrl: string, size: number): pg.Pool {
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: size });
+  logPoolErrors(pool);
+  return pool;
 }
