@@ -7,6 +7,13 @@ import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getJson, patchJson, postJson } from './client';
 
+export const addressKeys = {
+  root: 'addresses',
+  list: ['addresses'],
+  mapAssets: ['map-assets'],
+  getSearchKey: (query: string) => ['address-search', query],
+};
+
 export async function listAddresses(): Promise<Address[]> {
   const page = await getJson<Page<Address>>('/addresses');
   return page.items;

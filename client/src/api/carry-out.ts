@@ -14,6 +14,17 @@ import type { CreateQuoteRequest, Quote, QuoteTerms } from '@holgabun/contracts/
 import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
 import { deleteJson, getJson, postJson, putJson } from './client';
 
+export const carryOutAssignmentKeys = {
+  root: 'carry_out_job',
+  getDetailKey: (id: string) => ['carry_out_job', id],
+};
+
+export const carryOutKeys = {
+  root: 'carry_out',
+  getDetailKey: (id: string) => ['carry_out', id],
+  getQuotesKey: (requestId: string) => ['carry_out', requestId, 'quotes'],
+};
+
 export function createCarryOut(request: CreateCarryOutRequest): Promise<CarryOut> {
   return postJson('/carry-out', request);
 }

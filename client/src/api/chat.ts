@@ -6,6 +6,13 @@ import type {
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './client';
 
+export const chatKeys = {
+  root: 'chat_thread',
+  list: ['chat_thread', 'list'],
+  getMessagesKey: (threadId: string) => ['chat_thread', threadId, 'messages'],
+  getDetailKey: (threadId: string) => ['chat_thread', threadId],
+};
+
 const MESSAGE_PAGE_SIZE = 40;
 
 export function listChatThreads(cursor?: string): Promise<Page<ChatThread>> {

@@ -8,6 +8,16 @@ import type {
 import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
 import { getJson, postJson } from './client';
 
+export const clothesAssignmentKeys = {
+  root: 'clothes_job',
+  getDetailKey: (id: string) => ['clothes_job', id],
+};
+
+export const clothesPickupKeys = {
+  root: 'clothes_pickup',
+  getDetailKey: (id: string) => ['clothes_pickup', id],
+};
+
 export function createClothesPickup(
   request: CreateClothesPickupRequest,
 ): Promise<ClothesPickupDetail> {

@@ -4,6 +4,10 @@ import type {
 } from '@holgabun/contracts/construction/construction';
 import { getJson, postJson } from './client';
 
+export const constructionReportKeys = {
+  getDetailKey: (id: string) => ['construction_report', id],
+};
+
 export function createConstructionReport(
   request: CreateConstructionReportRequest,
 ): Promise<ConstructionReportDetail> {

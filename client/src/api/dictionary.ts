@@ -11,6 +11,19 @@ import type { DisposalOptions } from '@holgabun/contracts/catalog/disposal-optio
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './client';
 
+export const dictionaryKeys = {
+  common: ['dictionary_entry', 'common'],
+  getSearchKey: (searchText: string) => ['dictionary_entry', 'search', searchText],
+  getDetailKey: (id: string) => ['dictionary_entry', id],
+  getOptionsKey: (entryId: string, addressId?: string, districtCode?: string) => [
+    'dictionary_entry',
+    entryId,
+    'options',
+    addressId,
+    districtCode,
+  ],
+};
+
 export function searchEntries(q: string, cursor?: string): Promise<Page<DictionarySearchResult>> {
   return getJson('/dictionary', { q, cursor });
 }

@@ -8,6 +8,13 @@ import type {
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './client';
 
+export const donationKeys = {
+  root: 'donation',
+  list: ['donation', 'list'],
+  yearTotals: ['donation', 'year-totals'],
+  getDetailKey: (id: string) => ['donation', id],
+};
+
 export function createDonation(request: CreateDonationRequest): Promise<DonationDetail> {
   return postJson('/donations', request);
 }

@@ -6,6 +6,11 @@ import type {
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getJson, postJson } from './client';
 
+export const blockKeys = {
+  root: 'blocks',
+  list: ['blocks'],
+};
+
 export function createContentReport(request: CreateContentReportRequest): Promise<ContentReport> {
   return postJson('/content-reports', request);
 }

@@ -1,5 +1,4 @@
 import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
-import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import type {
   CreateOrderRequest,
   Order,
@@ -9,10 +8,12 @@ import type {
 import { MAX_PAGE_SIZE, type Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getJson, postJson } from './client';
 
-export async function listFeeItems(districtCode: string): Promise<FeeItem[]> {
-  const { items } = await getJson<Page<FeeItem>>('/fee-items', { districtCode });
-  return items;
-}
+export const orderKeys = {
+  root: 'order',
+  list: ['order', 'list'],
+  active: ['order', 'active'],
+  getDetailKey: (id: string) => ['order', id],
+};
 
 export function listOrders(cursor: string | undefined): Promise<Page<Order>> {
   return getJson('/orders', { cursor });

@@ -19,6 +19,17 @@ import type {
 import type { Review } from '@holgabun/contracts/partners/reviews';
 import { getJson, postForm, postJson, putJson } from './client';
 
+export const partnerKeys = {
+  root: 'partner',
+  account: ['partner', 'account'],
+  getProfileKey: (id: string) => ['partner', 'profile', id],
+  getReviewsKey: (partnerId: string) => ['partner', 'reviews', partnerId],
+  getJobBoardKey: (filters: object) => ['partner', 'job-board', filters],
+  getAssignmentsKey: (state: string) => ['partner', 'jobs', state],
+  getEarningsKey: (month: string) => ['partner', 'earnings', month],
+  getEarningTotalsKey: (month: string) => ['partner', 'earning-totals', month],
+};
+
 export type JobFilters = Omit<JobBoardQuery, 'cursor' | 'limit'>;
 
 export function getPartnerAccount(): Promise<PartnerAccount> {

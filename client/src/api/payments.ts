@@ -2,6 +2,10 @@ import type { CreatePaymentRequest, Payment } from '@holgabun/contracts/billing/
 import { randomUUID } from 'expo-crypto';
 import { getJson, postJson } from './client';
 
+export const paymentKeys = {
+  getDetailKey: (id: string) => ['payment', id],
+};
+
 /**
  * Each attempt has a new key, because a repeated key would return a payment that has failed. The
  * server still charges a record once: it returns the pending or paid payment if there is one.

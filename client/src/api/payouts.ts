@@ -3,6 +3,10 @@ import type { Payout, PayoutAccount } from '@holgabun/contracts/billing/payouts'
 import type { User } from '@holgabun/contracts/identity/users';
 import { deleteJson, getJson, postJson, putJson } from './client';
 
+export const payoutAccountKeys = {
+  getDetailKey: (id: string) => ['payout_account', id],
+};
+
 export function saveBankAccount(bankAccount: BankAccount): Promise<User> {
   return putJson('/me/bank-account', bankAccount);
 }

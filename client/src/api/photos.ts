@@ -5,6 +5,10 @@ import { useUploadProgress } from '../store/upload-progress';
 import { ApiError } from './api-error';
 import { postForm } from './client';
 
+export const photoUploadKeys = {
+  getDetailKey: (photoKey: string) => ['photo_upload', photoKey],
+};
+
 function rejectUnreadablePhoto(error: unknown): never {
   throw new ApiError({ code: 'PHOTO_UNREADABLE', message: String(error) });
 }

@@ -5,6 +5,10 @@ import type {
 import type { User } from '@holgabun/contracts/identity/users';
 import { deleteJson, getJson } from './client';
 
+export const deletionSummaryKeys = {
+  detail: ['deletion-summary'],
+};
+
 export function getDeletionSummary(): Promise<DeletionSummary> {
   return getJson('/me/deletion-summary');
 }

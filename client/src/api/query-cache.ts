@@ -9,7 +9,9 @@ import {
 import Constants from 'expo-constants';
 import { getQueryCacheKey } from '../config/storage-keys';
 import type { ClosableStorage } from '../store/account-store';
+import { activityKeys } from './activity';
 import { hasErrorCode, isAccessError } from './api-error';
+import { homeKeys } from './home';
 
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 // Android cannot read an AsyncStorage value above 2 MB, and a Hangul character takes 3 bytes.
@@ -110,6 +112,6 @@ export function invalidateRecords(
   queryClient: QueryClient,
   keyRoots: readonly string[],
 ): Promise<void> {
-  const affectedRoots = new Set<unknown>([...keyRoots, 'home', 'activity']);
+  const affectedRoots = new Set<unknown>([...keyRoots, homeKeys.root, activityKeys.root]);
   return refetchMatchingQueries(queryClient, ({ queryKey }) => affectedRoots.has(queryKey[0]));
 }

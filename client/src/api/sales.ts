@@ -10,6 +10,16 @@ import type {
 } from '@holgabun/contracts/sales/sales';
 import { deleteJson, getJson, postJson } from './client';
 
+export const saleAssignmentKeys = {
+  root: 'sale_job',
+  getDetailKey: (id: string) => ['sale_job', id],
+};
+
+export const saleListingKeys = {
+  root: 'sale_listing',
+  getDetailKey: (id: string) => ['sale_listing', id],
+};
+
 export type PriceDecision = 'approve' | 'decline';
 
 export function createSaleListing(request: CreateSaleListingRequest): Promise<SaleListingDetail> {

@@ -14,6 +14,20 @@ import type {
 } from '@holgabun/contracts/share/share-posts';
 import { deleteJson, getJson, patchJson, postJson } from './client';
 
+export const sharePostKeys = {
+  root: 'share_post',
+  list: ['share_post', 'list'],
+  getFeedKey: (filter: object) => ['share_post', 'feed', filter],
+  getDetailKey: (id: string) => ['share_post', id],
+  getRequestsKey: (postId: string) => ['share_post', postId, 'requests'],
+};
+
+export const pickupRequestKeys = {
+  root: 'pickup_request',
+  list: ['pickup_request', 'list'],
+  getDetailKey: (id: string) => ['pickup_request', id],
+};
+
 export type FeedFilter = Pick<FeedQuery, 'lat' | 'lng' | 'radius' | 'q'>;
 export type PickupAction = 'accept' | 'withdraw' | 'picked-up' | 'release' | 'no-show';
 

@@ -4,7 +4,7 @@ import type {
   UpdateAddressRequest,
 } from '@holgabun/contracts/addresses/addresses';
 import { useTranslation } from 'react-i18next';
-import { createAddress, deleteAddress, updateAddress } from '../api/addresses';
+import { addressKeys, createAddress, deleteAddress, updateAddress } from '../api/addresses';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { useSelectedAddress } from './use-selected-address';
 
@@ -14,7 +14,7 @@ export function useCreateAddress(): ApiMutation<Address, CreateAddressRequest> {
   const { selectAddress } = useSelectedAddress();
   return useApiMutation({
     mutationFn: createAddress,
-    invalidates: ['addresses'],
+    invalidates: [addressKeys.root],
     successMessage: t('addresses.added'),
     hasInlineError: true,
     onSuccess: (address) => selectAddress(address.id),
@@ -25,7 +25,7 @@ export function useUpdateAddress(addressId: string): ApiMutation<Address, Update
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: (request) => updateAddress(addressId, request),
-    invalidates: ['addresses'],
+    invalidates: [addressKeys.root],
     successMessage: t('common.saved'),
     hasInlineError: true,
   });
@@ -35,7 +35,7 @@ export function useDeleteAddress(id: string): ApiMutation<Address> {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: () => deleteAddress(id),
-    invalidates: ['addresses'],
+    invalidates: [addressKeys.root],
     successMessage: t('addresses.deleted'),
   });
 }

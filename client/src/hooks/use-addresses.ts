@@ -1,13 +1,13 @@
 import type { Address } from '@holgabun/contracts/addresses/addresses';
 import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { listAddresses, searchAddresses } from '../api/addresses';
+import { addressKeys, listAddresses, searchAddresses } from '../api/addresses';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { useDebouncedValue } from './use-debounced-value';
 
 /** Newest first. */
 export function useAddresses(): UseQueryResult<Address[]> {
-  return useQuery({ queryKey: ['addresses'], queryFn: listAddresses });
+  return useQuery({ queryKey: addressKeys.list, queryFn: listAddresses });
 }
 
 export function useAddress(addressId: string | undefined): Address | undefined {
@@ -18,7 +18,7 @@ export function useAddressSearch(text: string): UseQueryResult<GeoSearchResult[]
   const query = useDebouncedValue(text.trim());
   return useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: ['address-search', query],
+    queryKey: addressKeys.getSearchKey(query),
     queryFn: () => searchAddresses(query),
     enabled: query !== '',
     placeholderData: keepPreviousData,

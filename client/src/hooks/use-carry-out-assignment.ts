@@ -4,6 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   cancelAssignment,
+  carryOutAssignmentKeys,
   completeAssignment,
   createQuote,
   getCarryOutAssignment,
@@ -11,12 +12,16 @@ import {
   updateQuote,
   withdrawQuote,
 } from '../api/carry-out';
+import { partnerKeys } from '../api/partners';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
-const invalidates = ['carry_out_job', 'partner'];
+const invalidates = [carryOutAssignmentKeys.root, partnerKeys.root];
 
 export function useCarryOutAssignment(id: string): UseQueryResult<CarryOutAssignment> {
-  return useQuery({ queryKey: ['carry_out_job', id], queryFn: () => getCarryOutAssignment(id) });
+  return useQuery({
+    queryKey: carryOutAssignmentKeys.getDetailKey(id),
+    queryFn: () => getCarryOutAssignment(id),
+  });
 }
 
 export function useSaveQuote({ id, quote }: CarryOutAssignment): ApiMutation<Quote, QuoteTerms> {

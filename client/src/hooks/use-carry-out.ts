@@ -15,6 +15,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   cancelCarryOut,
+  carryOutKeys,
   confirmCarryOut,
   createCarryOut,
   createDispute,
@@ -30,11 +31,11 @@ import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 // A payment that fails raises no event, so the request is polled while one is pending.
 const PENDING_PAYMENT_POLL_INTERVAL_MS = 5 * SECOND_MS;
-const invalidates = ['carry_out'];
+const invalidates = [carryOutKeys.root];
 
 export function useCarryOut(id: string): UseQueryResult<CarryOutDetail> {
   return useQuery({
-    queryKey: ['carry_out', id],
+    queryKey: carryOutKeys.getDetailKey(id),
     queryFn: () => getCarryOut(id),
     refetchInterval: ({ state }) =>
       state.data?.hasPendingPayment && PENDING_PAYMENT_POLL_INTERVAL_MS,
@@ -43,7 +44,7 @@ export function useCarryOut(id: string): UseQueryResult<CarryOutDetail> {
 
 export function useQuotes(requestId: string): PagedQuery<Quote> {
   return usePagedQuery({
-    queryKey: ['carry_out', requestId, 'quotes'],
+    queryKey: carryOutKeys.getQuotesKey(requestId),
     fetchPage: (cursor) => listQuotes(requestId, cursor),
   });
 }

@@ -9,9 +9,8 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
-import { sendChatMessage } from '../api/chat';
+import { chatKeys, sendChatMessage } from '../api/chat';
 import { invalidateRecords } from '../api/query-cache';
-import { getMessagesQueryKey } from './use-chat';
 import { i18n } from '../localization/i18n';
 import { announceText } from '../services/feedback';
 import { useStoredValue } from './use-stored-value';
@@ -66,12 +65,12 @@ export function useChatOutbox(threadId: string, history: ChatMessage[] | undefin
     mutationFn: (entry: OutboxEntry) => sendChatMessage(threadId, entry),
     onSuccess(message) {
       queryClient.setQueryData<MessagePages>(
-        getMessagesQueryKey(threadId),
+        chatKeys.getMessagesKey(threadId),
         (data) => data && prependMessage(data, message),
       );
     },
     onError: () => announceText(i18n.t('chat.sendFailed')),
-    onSettled: () => void invalidateRecords(queryClient, ['chat_thread']),
+    onSettled: () => void invalidateRecords(queryClient, [chatKeys.root]),
   });
   const sendingIds = useMutationState({
     filters: { mutationKey, status: 'pending' },

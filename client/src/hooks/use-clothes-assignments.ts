@@ -3,16 +3,21 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   claimClothesAssignment,
+  clothesAssignmentKeys,
   getClothesAssignment,
   releaseClothesAssignment,
   weighClothes,
 } from '../api/clothes';
+import { partnerKeys } from '../api/partners';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
-const invalidates = ['clothes_job', 'partner'];
+const invalidates = [clothesAssignmentKeys.root, partnerKeys.root];
 
 export function useClothesAssignment(id: string): UseQueryResult<ClothesAssignment> {
-  return useQuery({ queryKey: ['clothes_job', id], queryFn: () => getClothesAssignment(id) });
+  return useQuery({
+    queryKey: clothesAssignmentKeys.getDetailKey(id),
+    queryFn: () => getClothesAssignment(id),
+  });
 }
 
 export function useClaimClothesAssignment(id: string): ApiMutation<ClothesAssignment> {

@@ -8,6 +8,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   cancelClothesPickup,
+  clothesPickupKeys,
   createClothesPickup,
   getClothesPickup,
   rescheduleClothesPickup,
@@ -15,10 +16,13 @@ import {
 } from '../api/clothes';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
-const invalidates = ['clothes_pickup'];
+const invalidates = [clothesPickupKeys.root];
 
 export function useClothesPickup(id: string): UseQueryResult<ClothesPickupDetail> {
-  return useQuery({ queryKey: ['clothes_pickup', id], queryFn: () => getClothesPickup(id) });
+  return useQuery({
+    queryKey: clothesPickupKeys.getDetailKey(id),
+    queryFn: () => getClothesPickup(id),
+  });
 }
 
 export function useCreateClothesPickup(): ApiMutation<

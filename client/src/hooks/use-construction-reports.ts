@@ -4,12 +4,16 @@ import type {
 } from '@holgabun/contracts/construction/construction';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { createConstructionReport, getConstructionReport } from '../api/construction';
+import {
+  constructionReportKeys,
+  createConstructionReport,
+  getConstructionReport,
+} from '../api/construction';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
 export function useConstructionReport(id: string): UseQueryResult<ConstructionReportDetail> {
   return useQuery({
-    queryKey: ['construction_report', id],
+    queryKey: constructionReportKeys.getDetailKey(id),
     queryFn: () => getConstructionReport(id),
   });
 }
@@ -24,6 +28,7 @@ export function useCreateConstructionReport(): ApiMutation<
     mutationFn: createConstructionReport,
     successMessage: t('construction.filed'),
     hasInlineError: true,
-    onSuccess: (report) => queryClient.setQueryData(['construction_report', report.id], report),
+    onSuccess: (report) =>
+      queryClient.setQueryData(constructionReportKeys.getDetailKey(report.id), report),
   });
 }

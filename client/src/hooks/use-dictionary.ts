@@ -13,6 +13,7 @@ import type { Page } from '@holgabun/contracts/common/pagination';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   createSuggestion,
+  dictionaryKeys,
   getDisposalOptions,
   getEntry,
   listCommonEntries,
@@ -28,17 +29,17 @@ export function useEntrySearch(searchText: string): PagedQuery<DictionarySearchR
     ...TRANSIENT_QUERY_OPTIONS,
     // Without the previous results the list would flash on each keystroke.
     placeholderData: keepPreviousData,
-    queryKey: ['dictionary_entry', 'search', searchText],
+    queryKey: dictionaryKeys.getSearchKey(searchText),
     fetchPage: (cursor) => searchEntries(searchText, cursor),
   });
 }
 
 export function useCommonEntries(): UseQueryResult<Page<DictionaryEntry>> {
-  return useQuery({ queryKey: ['dictionary_entry', 'common'], queryFn: listCommonEntries });
+  return useQuery({ queryKey: dictionaryKeys.common, queryFn: listCommonEntries });
 }
 
 export function useEntry(id: string): UseQueryResult<DictionaryEntryDetail> {
-  return useQuery({ queryKey: ['dictionary_entry', id], queryFn: () => getEntry(id) });
+  return useQuery({ queryKey: dictionaryKeys.getDetailKey(id), queryFn: () => getEntry(id) });
 }
 
 export function useDisposalOptions(
@@ -47,7 +48,7 @@ export function useDisposalOptions(
 ): UseQueryResult<DisposalOptions> {
   return useQuery({
     // The district is in the key because editing an address can change it.
-    queryKey: ['dictionary_entry', entryId, 'options', address?.id, address?.districtCode],
+    queryKey: dictionaryKeys.getOptionsKey(entryId, address?.id, address?.districtCode),
     queryFn: () => getDisposalOptions(entryId, address?.id),
     enabled: !isPending,
   });

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import {
   cancelDonation,
   createDonation,
+  donationKeys,
   getDonation,
   getReceiptLink,
   listDonations,
@@ -21,22 +22,22 @@ import { resolveApiUrl } from '../config/api-url';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
-const invalidates = ['donation'];
+const invalidates = [donationKeys.root];
 
 export function useDonations(): PagedQuery<Donation> {
-  return usePagedQuery({ queryKey: ['donation', 'list'], fetchPage: listDonations });
+  return usePagedQuery({ queryKey: donationKeys.list, fetchPage: listDonations });
 }
 
 export function useDonationYearTotals(): UseQueryResult<DonationYearTotal[]> {
   return useQuery({
-    queryKey: ['donation', 'year-totals'],
+    queryKey: donationKeys.yearTotals,
     queryFn: listDonationYearTotals,
     select: (page) => page.items,
   });
 }
 
 export function useDonation(id: string): UseQueryResult<DonationDetail> {
-  return useQuery({ queryKey: ['donation', id], queryFn: () => getDonation(id) });
+  return useQuery({ queryKey: donationKeys.getDetailKey(id), queryFn: () => getDonation(id) });
 }
 
 export function useCreateDonation(): ApiMutation<DonationDetail, CreateDonationRequest> {

@@ -4,16 +4,22 @@ import type {
   CreateContentReportRequest,
 } from '@holgabun/contracts/aggregation/moderation';
 import { useTranslation } from 'react-i18next';
-import { blockUser, createContentReport, listBlockedUsers, unblockUser } from '../api/moderation';
+import {
+  blockKeys,
+  blockUser,
+  createContentReport,
+  listBlockedUsers,
+  unblockUser,
+} from '../api/moderation';
 import { goBack } from '../utils/navigation';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 import { SHARE_QUERY_ROOTS } from './use-share';
 
-const invalidates = ['blocks', ...SHARE_QUERY_ROOTS];
+const invalidates = [blockKeys.root, ...SHARE_QUERY_ROOTS];
 
 export function useBlockedUsers(): PagedQuery<BlockedUser> {
-  return usePagedQuery({ queryKey: ['blocks'], fetchPage: listBlockedUsers });
+  return usePagedQuery({ queryKey: blockKeys.list, fetchPage: listBlockedUsers });
 }
 
 export function useBlockUser(userId: string, onSuccess?: () => void): ApiMutation<BlockedUser> {

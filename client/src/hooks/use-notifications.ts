@@ -3,14 +3,15 @@ import {
   listNotifications,
   markAllNotificationsRead,
   markNotificationRead,
+  notificationKeys,
 } from '../api/notifications';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
-const invalidates = ['notifications'];
+const invalidates = [notificationKeys.root];
 
 export function useNotifications(): PagedQuery<Notification> {
-  return usePagedQuery({ queryKey: ['notifications'], fetchPage: listNotifications });
+  return usePagedQuery({ queryKey: notificationKeys.list, fetchPage: listNotifications });
 }
 
 /** A failure leaves the notification unread, which needs no message. */

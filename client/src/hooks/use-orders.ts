@@ -1,19 +1,18 @@
-import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import type {
   CreateOrderRequest,
   Order,
   OrderDetail,
   RescheduleOrderRequest,
 } from '@holgabun/contracts/orders/orders';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   cancelOrder,
   createOrder,
   deleteUnpaidOrder,
   getOrder,
-  listFeeItems,
   listOrders,
+  orderKeys,
   rescheduleOrder,
 } from '../api/orders';
 import { goBack } from '../utils/navigation';
@@ -22,20 +21,13 @@ import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 const REFUND_POLL_INTERVAL_MS = 3000;
 
-export function useFeeItems(districtCode: string | undefined): UseQueryResult<FeeItem[]> {
-  return useQuery({
-    queryKey: ['fee-items', districtCode],
-    queryFn: districtCode ? () => listFeeItems(districtCode) : skipToken,
-  });
-}
-
 export function useOrders(): PagedQuery<Order> {
-  return usePagedQuery({ queryKey: ['order', 'list'], fetchPage: listOrders });
+  return usePagedQuery({ queryKey: orderKeys.list, fetchPage: listOrders });
 }
 
 export function useOrder(id: string): UseQueryResult<OrderDetail> {
   return useQuery({
-    queryKey: ['order', id],
+    queryKey: orderKeys.getDetailKey(id),
     queryFn: () => getOrder(id),
     // The resident watches for the refund, and a network that blocks WebSockets delivers no event.
     refetchInterval: ({ state }) => state.data?.status === 'cancelled' && REFUND_POLL_INTERVAL_MS,
@@ -43,14 +35,18 @@ export function useOrder(id: string): UseQueryResult<OrderDetail> {
 }
 
 export function useCreateOrder(): ApiMutation<Order, CreateOrderRequest> {
-  return useApiMutation({ mutationFn: createOrder, invalidates: ['order'], hasInlineError: true });
+  return useApiMutation({
+    mutationFn: createOrder,
+    invalidates: [orderKeys.root],
+    hasInlineError: true,
+  });
 }
 
 export function useCancelOrder(id: string): ApiMutation<OrderDetail> {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: () => cancelOrder(id),
-    invalidates: ['order'],
+    invalidates: [orderKeys.root],
     successMessage: t('orders.cancel.done'),
   });
 }
@@ -59,7 +55,7 @@ export function useRescheduleOrder(id: string): ApiMutation<OrderDetail, Resched
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: (request: RescheduleOrderRequest) => rescheduleOrder(id, request),
-    invalidates: ['order'],
+    invalidates: [orderKeys.root],
     successMessage: t('orders.reschedule.done'),
     hasInlineError: true,
   });
@@ -69,7 +65,7 @@ export function useDeleteUnpaidOrder(id: string): ApiMutation<void> {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: () => deleteUnpaidOrder(id),
-    invalidates: ['order'],
+    invalidates: [orderKeys.root],
     successMessage: t('orders.unpaid.deleted'),
     onSuccess: goBack,
   });

@@ -20,10 +20,11 @@ import {
   getPartnerAccount,
   getPartnerProfile,
   type JobFilters,
+  listAssignments,
   listEarnings,
   listOpenJobs,
-  listAssignments,
   listReviews,
+  partnerKeys,
   requestIdentityCode,
   submitApplication,
   updateCoverage,
@@ -32,44 +33,47 @@ import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 export function usePartnerAccount(): UseQueryResult<PartnerAccount> {
-  return useQuery({ queryKey: ['partner', 'account'], queryFn: getPartnerAccount });
+  return useQuery({ queryKey: partnerKeys.account, queryFn: getPartnerAccount });
 }
 
 export function usePartnerProfile(id: string): UseQueryResult<PartnerProfile> {
-  return useQuery({ queryKey: ['partner', 'profile', id], queryFn: () => getPartnerProfile(id) });
+  return useQuery({
+    queryKey: partnerKeys.getProfileKey(id),
+    queryFn: () => getPartnerProfile(id),
+  });
 }
 
 export function useReviews(partnerId: string): PagedQuery<Review> {
   return usePagedQuery({
-    queryKey: ['partner', 'reviews', partnerId],
+    queryKey: partnerKeys.getReviewsKey(partnerId),
     fetchPage: (cursor) => listReviews(partnerId, cursor),
   });
 }
 
 export function useOpenJobs(filters: JobFilters): PagedQuery<Job> {
   return usePagedQuery({
-    queryKey: ['partner', 'job-board', filters],
+    queryKey: partnerKeys.getJobBoardKey(filters),
     fetchPage: (cursor) => listOpenJobs(filters, cursor),
   });
 }
 
 export function useAssignments(state: AssignmentState): PagedQuery<Job> {
   return usePagedQuery({
-    queryKey: ['partner', 'jobs', state],
+    queryKey: partnerKeys.getAssignmentsKey(state),
     fetchPage: (cursor) => listAssignments(state, cursor),
   });
 }
 
 export function useEarnings(month: string): PagedQuery<Earning> {
   return usePagedQuery({
-    queryKey: ['partner', 'earnings', month],
+    queryKey: partnerKeys.getEarningsKey(month),
     fetchPage: (cursor) => listEarnings(month, cursor),
   });
 }
 
 export function useEarningTotals(month: string): UseQueryResult<EarningTotals> {
   return useQuery({
-    queryKey: ['partner', 'earning-totals', month],
+    queryKey: partnerKeys.getEarningTotalsKey(month),
     queryFn: () => getEarningTotals(month),
   });
 }
@@ -86,7 +90,7 @@ export function useSubmitApplication(): ApiMutation<Partner, PartnerApplication>
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: submitApplication,
-    invalidates: ['partner'],
+    invalidates: [partnerKeys.root],
     successMessage: t('partners.application.submitted'),
     hasInlineError: true,
   });
@@ -96,7 +100,7 @@ export function useUpdateCoverage(): ApiMutation<Partner, PartnerCoverage> {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: updateCoverage,
-    invalidates: ['partner'],
+    invalidates: [partnerKeys.root],
     successMessage: t('common.saved'),
     hasInlineError: true,
   });

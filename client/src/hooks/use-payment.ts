@@ -7,7 +7,7 @@ import {
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { useEffect, useEffectEvent } from 'react';
-import { createPayment, getPayment } from '../api/payments';
+import { createPayment, getPayment, paymentKeys } from '../api/payments';
 import { invalidateRecords, TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { i18n } from '../localization/i18n';
 import { showErrorToast } from '../services/feedback';
@@ -62,7 +62,7 @@ export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow 
   const pendingId =
     paymentMutation.data?.status === 'pending' ? paymentMutation.data.id : undefined;
   const { data: polledPayment } = useQuery({
-    queryKey: ['payment', pendingId],
+    queryKey: paymentKeys.getDetailKey(pendingId),
     queryFn: pendingId ? () => getPayment(pendingId) : skipToken,
     refetchInterval: ({ state }) =>
       (state.data?.status ?? 'pending') === 'pending' && POLL_INTERVAL_MS,

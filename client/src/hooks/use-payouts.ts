@@ -4,14 +4,18 @@ import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import type { User } from '@holgabun/contracts/identity/users';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { clothesAssignmentKeys } from '../api/clothes';
+import { partnerKeys } from '../api/partners';
 import {
   deleteBankAccount,
   getPayoutAccount,
+  payoutAccountKeys,
   recordTransfer,
   reportMissingPayout,
   saveBankAccount,
 } from '../api/payouts';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
+import { saleAssignmentKeys } from '../api/sales';
 import { useAuth } from '../context/auth-context';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
@@ -32,7 +36,7 @@ export function useDeleteBankAccount(): ApiMutation<User> {
 export function usePayoutAccount(id: string): UseQueryResult<PayoutAccount> {
   return useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: ['payout_account', id],
+    queryKey: payoutAccountKeys.getDetailKey(id),
     queryFn: () => getPayoutAccount(id),
     gcTime: 0,
     refetchInterval: ACCOUNT_POLL_INTERVAL_MS,
@@ -43,7 +47,7 @@ export function useRecordTransfer(id: string): ApiMutation<Payout> {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: () => recordTransfer(id),
-    invalidates: ['sale_job', 'clothes_job', 'partner'],
+    invalidates: [saleAssignmentKeys.root, clothesAssignmentKeys.root, partnerKeys.root],
     successMessage: t('account.transfer.success'),
   });
 }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { openSettings } from 'expo-linking';
+import { permissionKeys } from '../api/permission-keys';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { useDeviceServices } from '../context/device-services-context';
 import type { PermissionState, PhotoSource } from '../services/device/photo-picker';
@@ -18,7 +19,7 @@ export function usePhotoPermission(source: PhotoSource): PhotoPermission {
   const { photoPicker } = useDeviceServices();
   const { data: state, refetch } = useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: ['permission', source],
+    queryKey: permissionKeys.getDetailKey(source),
     queryFn: () => photoPicker.getPermission(source),
   });
 

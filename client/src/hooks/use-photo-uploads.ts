@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { hasErrorCode } from '../api/api-error';
-import { uploadPhoto } from '../api/photos';
+import { photoUploadKeys, uploadPhoto } from '../api/photos';
 import { useDeviceServices } from '../context/device-services-context';
 import type { DeviceServices } from '../services/device/device-services';
 import { type DraftPhoto, isLocalPhoto, type LocalPhoto } from '../store/draft-photos';
@@ -25,7 +25,7 @@ function getUploadOptions(
   photo: LocalPhoto,
 ): FetchQueryOptions<string> {
   return {
-    queryKey: ['photo_upload', photo.key],
+    queryKey: photoUploadKeys.getDetailKey(photo.key),
     queryFn: async () => (await uploadPhoto(deviceServices, photo)).id,
     staleTime: ({ state }) => (state.data ? 'static' : 0),
   };

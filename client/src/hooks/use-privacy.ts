@@ -3,7 +3,12 @@ import type { User } from '@holgabun/contracts/identity/users';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../api/api-error';
-import { deleteAccount, exportPersonalData, getDeletionSummary } from '../api/privacy';
+import {
+  deleteAccount,
+  deletionSummaryKeys,
+  exportPersonalData,
+  getDeletionSummary,
+} from '../api/privacy';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { useAuth } from '../context/auth-context';
 import { useDeviceServices } from '../context/device-services-context';
@@ -16,7 +21,7 @@ const EXPORT_FILE_NAME = 'holgabun-my-data.json';
 export function useDeletionSummary(): UseQueryResult<DeletionSummary> {
   return useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: ['deletion-summary'],
+    queryKey: deletionSummaryKeys.detail,
     queryFn: getDeletionSummary,
     gcTime: 0,
   });

@@ -6,7 +6,8 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listActiveOrders } from '../api/orders';
+import { homeKeys } from '../api/home';
+import { listActiveOrders, orderKeys } from '../api/orders';
 import { useDeviceServices } from '../context/device-services-context';
 import { getLocalTitle } from '../localization/messages';
 import type { Reminder } from '../services/device/reminders';
@@ -41,7 +42,7 @@ export function usePutOutReminders(): void {
   // Home lists one page of active records, so only a full page needs a request for the orders.
   const isPageFull = summary?.activeItems.length === DEFAULT_PAGE_SIZE;
   const { data: activeOrders } = useQuery({
-    queryKey: ['order', 'active'],
+    queryKey: orderKeys.active,
     queryFn: listActiveOrders,
     enabled: isPageFull,
   });
@@ -70,7 +71,7 @@ export function useReminderPermission(putOutDate: string): Date | undefined {
   useEffect(() => {
     async function requestPermission(): Promise<void> {
       setIsGranted(await reminders.requestPermission(t('orders.reminder.channel')));
-      await queryClient.invalidateQueries({ queryKey: ['home'] });
+      await queryClient.invalidateQueries({ queryKey: homeKeys.summary });
     }
     if (getReminderInstant(putOutDate) > getServerNow()) {
       void requestPermission();

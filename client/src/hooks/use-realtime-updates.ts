@@ -2,15 +2,18 @@ import { idSchema } from '@holgabun/contracts/common/fields';
 import type { RecordType } from '@holgabun/contracts/common/records';
 import type { Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { homeKeys } from '../api/home';
+import { notificationKeys } from '../api/notifications';
+import { partnerKeys } from '../api/partners';
 import { invalidateRecords, refetchMatchingQueries } from '../api/query-cache';
 import { useAccount } from '../context/auth-context';
 import { connectSocket } from '../services/socket';
 
 /** A partner's lists merge all kinds of job under one key. */
 const DEPENDENT_KEY_ROOTS: Partial<Record<RecordType, string[]>> = {
-  carry_out_job: ['partner'],
-  sale_job: ['partner'],
-  clothes_job: ['partner'],
+  carry_out_job: [partnerKeys.root],
+  sale_job: [partnerKeys.root],
+  clothes_job: [partnerKeys.root],
 };
 
 function isRecordQuery({ queryKey }: Query): boolean {
@@ -25,13 +28,17 @@ export function useRealtimeUpdates(): void {
       connectSocket(token, {
         onRecordChanged({ recordType }) {
           const dependentRoots = DEPENDENT_KEY_ROOTS[recordType] ?? [];
-          void invalidateRecords(queryClient, [recordType, 'notifications', ...dependentRoots]);
+          void invalidateRecords(queryClient, [
+            recordType,
+            notificationKeys.root,
+            ...dependentRoots,
+          ]);
         },
         // Only a record that a link opened is refetched, which keeps the start of Home cheap.
         onFirstConnect: () => void refetchMatchingQueries(queryClient, isRecordQuery),
         onReconnect: () => void queryClient.invalidateQueries(),
         // If the session was revoked, this request gets a 401, which signs the app out.
-        onRefused: () => void invalidateRecords(queryClient, ['home']),
+        onRefused: () => void invalidateRecords(queryClient, [homeKeys.root]),
       }),
     [queryClient, token],
   );

@@ -7,21 +7,26 @@ import type {
 } from '@holgabun/contracts/sales/sales';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { partnerKeys } from '../api/partners';
 import {
   collectSaleItem,
   getSaleAssignment,
   placeBid,
   proposePrice,
   releaseSaleAssignment,
+  saleAssignmentKeys,
   scheduleCollection,
   withdrawBid,
 } from '../api/sales';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
-const invalidates = ['sale_job', 'partner'];
+const invalidates = [saleAssignmentKeys.root, partnerKeys.root];
 
 export function useSaleAssignment(id: string): UseQueryResult<SaleAssignment> {
-  return useQuery({ queryKey: ['sale_job', id], queryFn: () => getSaleAssignment(id) });
+  return useQuery({
+    queryKey: saleAssignmentKeys.getDetailKey(id),
+    queryFn: () => getSaleAssignment(id),
+  });
 }
 
 export function usePlaceBid(): ApiMutation<Bid, PlaceBidRequest> {

@@ -15,12 +15,13 @@ import {
   getSaleListing,
   type PriceDecision,
   reviewSale,
+  saleListingKeys,
   sendPriceDecision,
 } from '../api/sales';
 import { getServerNow } from '../store/server-time';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
-const invalidates = ['sale_listing'];
+const invalidates = [saleListingKeys.root];
 
 const DEADLINE_POLL_INTERVAL_MS = 2 * SECOND_MS;
 
@@ -32,7 +33,7 @@ function hasPassedDeadline(listing: SaleListingDetail): boolean {
 
 export function useSaleListing(id: string): UseQueryResult<SaleListingDetail> {
   return useQuery({
-    queryKey: ['sale_listing', id],
+    queryKey: saleListingKeys.getDetailKey(id),
     queryFn: () => getSaleListing(id),
     refetchInterval: ({ state }) =>
       state.data && hasPassedDeadline(state.data) ? DEADLINE_POLL_INTERVAL_MS : false,

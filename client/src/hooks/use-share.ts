@@ -6,6 +6,7 @@ import type {
 import type { FeedPost, SharePost, SharePostDetail } from '@holgabun/contracts/share/share-posts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { chatKeys } from '../api/chat';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import {
   createPickupRequest,
@@ -17,47 +18,52 @@ import {
   listOwnPosts,
   listPickupRequests,
   type PickupAction,
+  pickupRequestKeys,
   sendPickupAction,
+  sharePostKeys,
 } from '../api/share';
 import { goBack } from '../utils/navigation';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 /** Posts, requests and chats show one another's state, so a change refetches all three. */
-export const SHARE_QUERY_ROOTS = ['share_post', 'pickup_request', 'chat_thread'];
+export const SHARE_QUERY_ROOTS = [sharePostKeys.root, pickupRequestKeys.root, chatKeys.root];
 
 export function useFeed(filter: FeedFilter): PagedQuery<FeedPost> {
   return usePagedQuery({
     ...(filter.q ? TRANSIENT_QUERY_OPTIONS : {}),
-    queryKey: ['share_post', 'feed', filter],
+    queryKey: sharePostKeys.getFeedKey(filter),
     fetchPage: (cursor) => listNearbyPosts(filter, cursor),
   });
 }
 
 export function useOwnPosts(): PagedQuery<SharePost> {
-  return usePagedQuery({ queryKey: ['share_post', 'list'], fetchPage: listOwnPosts });
+  return usePagedQuery({ queryKey: sharePostKeys.list, fetchPage: listOwnPosts });
 }
 
 export function useSharePost(id: string): UseQueryResult<SharePostDetail> {
-  return useQuery({ queryKey: ['share_post', id], queryFn: () => getSharePost(id) });
+  return useQuery({ queryKey: sharePostKeys.getDetailKey(id), queryFn: () => getSharePost(id) });
 }
 
 export function usePostRequests(postId: string): PagedQuery<PickupRequest> {
   return usePagedQuery({
-    queryKey: ['share_post', postId, 'requests'],
+    queryKey: sharePostKeys.getRequestsKey(postId),
     fetchPage: (cursor) => listPickupRequests({ postId, cursor }),
   });
 }
 
 export function useOwnRequests(): PagedQuery<PickupRequest> {
   return usePagedQuery({
-    queryKey: ['pickup_request', 'list'],
+    queryKey: pickupRequestKeys.list,
     fetchPage: (cursor) => listPickupRequests({ cursor }),
   });
 }
 
 export function usePickupRequest(id: string): UseQueryResult<PickupRequestDetail> {
-  return useQuery({ queryKey: ['pickup_request', id], queryFn: () => getPickupRequest(id) });
+  return useQuery({
+    queryKey: pickupRequestKeys.getDetailKey(id),
+    queryFn: () => getPickupRequest(id),
+  });
 }
 
 export function useDeleteSharePost(id: string): ApiMutation<SharePostDetail> {

@@ -1,8 +1,14 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { z } from 'zod';
 import { createStore } from 'zustand';
-import * as draftDefinitions from '../../src/store/draft-definitions';
 import { readDraft, writeDraft } from '../../src/store/drafts';
 import version1Drafts from './version-1-drafts.json';
+
+const DEFINITIONS_DIRECTORY = path.join(__dirname, '../../src/store/draft-definitions');
+const DRAFT_DEFINITIONS = readdirSync(DEFINITIONS_DIRECTORY).flatMap((fileName) =>
+  Object.values(require(path.join(DEFINITIONS_DIRECTORY, fileName))),
+);
 
 const VERSION_3_DRAFT = {
   name: 'note',
@@ -18,8 +24,8 @@ function createStoreWithDraft(name: string, version: number, values: object) {
 }
 
 // The samples are what phones have stored. If one stops opening, its form needs a migration.
-it.each(Object.values(draftDefinitions))('opens a version 1 draft of $name whole', (definition) => {
-  const values = version1Drafts[definition.name];
+it.each(Object.entries(version1Drafts))('opens a version 1 draft of %s whole', (name, values) => {
+  const definition = DRAFT_DEFINITIONS.find((candidate) => candidate.name === name);
   const store = createStoreWithDraft(definition.name, 1, values);
 
   expect(readDraft(store, definition)).toMatchObject(values);

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import mapPageAsset from '../../../assets/map-page.generated.html';
+import { addressKeys } from '../../api/addresses';
 import { TRANSIENT_QUERY_OPTIONS } from '../../api/query-cache';
 import { ErrorState } from '../../components/ui';
 import { useDeviceServices } from '../../context/device-services-context';
@@ -34,7 +35,7 @@ export function PointPicker({ point, districtCodes, onChange }: PointPickerProps
   // Both files are assets and not modules, which keeps them out of the Hermes bundle.
   const assetsQuery = useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: ['map-assets'],
+    queryKey: addressKeys.mapAssets,
     queryFn: () => Promise.all([readAssetText(mapPageAsset), readAssetText(boundariesAsset)]),
     staleTime: Infinity,
   });

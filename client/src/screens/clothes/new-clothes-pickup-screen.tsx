@@ -18,7 +18,7 @@ import { useFormSteps } from '../../hooks/use-form-steps';
 import { useServiceSettings } from '../../hooks/use-service-settings';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { formatMoney } from '../../localization/formatters';
-import { CLOTHES_PICKUP_DRAFT } from '../../store/draft-definitions';
+import { CLOTHES_PICKUP_DRAFT } from '../../store/draft-definitions/clothes';
 import { PayoutEstimate } from './payout-estimate';
 
 const STEP_FIELDS = [

@@ -14,7 +14,7 @@ import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
 import { useRouteId } from '../../hooks/use-route-id';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { formatMoney, formatWeight } from '../../localization/formatters';
-import { WEIGHING_DRAFT } from '../../store/draft-definitions';
+import { WEIGHING_DRAFT } from '../../store/draft-definitions/clothes';
 import { draftPhotosSchema } from '../../store/draft-photos';
 import { getRecordDraft } from '../../store/drafts';
 import { PayoutEstimate } from './payout-estimate';

@@ -9,7 +9,7 @@ import { useDraftForm } from '../../hooks/use-draft-form';
 import { useFormSteps } from '../../hooks/use-form-steps';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { getErrorCodeText } from '../../localization/messages';
-import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions';
+import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions/construction';
 import { EMPTY_REPORT, reportFormSchema } from './report-form';
 import { SiteStep } from './site-step';
 import { TransportStep } from './transport-step';

@@ -7,7 +7,7 @@ import { Button } from '../../components/ui';
 import { useAccountStore } from '../../context/auth-context';
 import { useAddresses } from '../../hooks/use-addresses';
 import { useConfirmDraftReplacement } from '../../hooks/use-confirm-draft-replacement';
-import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions';
+import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions/construction';
 import { writeDraft } from '../../store/drafts';
 import type { ReportFormValues } from './report-form';
 

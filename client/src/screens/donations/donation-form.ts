@@ -3,7 +3,7 @@ import { createDonationRequestSchema } from '@holgabun/contracts/donations/donat
 import type { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../hooks/use-draft-form';
 import type { ZodForm } from '../../hooks/use-zod-form';
-import { DONATION_DRAFT } from '../../store/draft-definitions';
+import { DONATION_DRAFT } from '../../store/draft-definitions/donations';
 
 const schema = createDonationRequestSchema.omit({ isReceiptRequested: true, donorName: true });
 

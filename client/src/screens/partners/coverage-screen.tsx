@@ -8,7 +8,7 @@ import { FormTextField, QueryBoundary, Screen, SubmitButton } from '../../compon
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { usePartnerAccount, useUpdateCoverage } from '../../hooks/use-partners';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
-import { PARTNER_COVERAGE_DRAFT } from '../../store/draft-definitions';
+import { PARTNER_COVERAGE_DRAFT } from '../../store/draft-definitions/partners';
 import { goBack } from '../../utils/navigation';
 import { RegionField } from './region-field';
 

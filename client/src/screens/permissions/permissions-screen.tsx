@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { permissionKeys } from '../../api/permission-keys';
 import { TRANSIENT_QUERY_OPTIONS } from '../../api/query-cache';
 import { PHOTO_SOURCE_ICONS } from '../../components/photos/photo-source-buttons';
 import {
@@ -70,7 +71,7 @@ export function PermissionsScreen(): ReactNode {
   const { reminders } = useDeviceServices();
   const { data: notificationState } = useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: ['permission', 'notifications'],
+    queryKey: permissionKeys.getDetailKey('notifications'),
     queryFn: () => reminders.getPermission(),
   });
 

@@ -12,7 +12,7 @@ import { useDraftForm } from '../../hooks/use-draft-form';
 import { useUpdateProfile } from '../../hooks/use-profile';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { showSuccessToast } from '../../services/feedback';
-import { PROFILE_DRAFT } from '../../store/draft-definitions';
+import { PROFILE_DRAFT } from '../../store/draft-definitions/profile';
 import { goBack } from '../../utils/navigation';
 
 const profileSchema = updateUserRequestSchema.pick({ displayName: true, role: true });

@@ -3,7 +3,7 @@ import { createSaleListingRequestSchema } from '@holgabun/contracts/sales/sales'
 import type { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../hooks/use-draft-form';
 import type { ZodForm } from '../../hooks/use-zod-form';
-import { SALE_LISTING_DRAFT } from '../../store/draft-definitions';
+import { SALE_LISTING_DRAFT } from '../../store/draft-definitions/sales';
 import { requiredDraftPhotosSchema } from '../../store/draft-photos';
 
 const schema = createSaleListingRequestSchema

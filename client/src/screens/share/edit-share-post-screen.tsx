@@ -6,7 +6,7 @@ import { updateSharePost } from '../../api/share';
 import { QueryBoundary, Screen } from '../../components/ui';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useSharePost } from '../../hooks/use-share';
-import { SHARE_POST_DRAFT } from '../../store/draft-definitions';
+import { SHARE_POST_DRAFT } from '../../store/draft-definitions/share';
 import { getRecordDraft } from '../../store/drafts';
 import { goBack } from '../../utils/navigation';
 import { PostForm } from './post-form';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { createSharePost } from '../../api/share';
 import { useSeoulToday } from '../../hooks/use-server-now';
-import { SHARE_POST_DRAFT } from '../../store/draft-definitions';
+import { SHARE_POST_DRAFT } from '../../store/draft-definitions/share';
 import { getRecordHref } from '../../utils/record-links';
 import { PostForm } from './post-form';
 

@@ -6,7 +6,7 @@ import {
   MAX_AVAILABLE_DAYS,
 } from '@holgabun/contracts/share/share-rules';
 import type { z } from 'zod';
-import { SHARE_POST_DRAFT } from '../../store/draft-definitions';
+import { SHARE_POST_DRAFT } from '../../store/draft-definitions/share';
 import { getServerNow } from '../../store/server-time';
 
 const { title, description, addressId } = createSharePostRequestSchema.shape;

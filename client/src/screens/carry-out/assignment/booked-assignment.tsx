@@ -18,7 +18,7 @@ import { useServerNow } from '../../../hooks/use-server-now';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { formatNeighborhood } from '../../../localization/area-names';
 import { formatDate } from '../../../localization/formatters';
-import { ASSIGNMENT_COMPLETION_DRAFT } from '../../../store/draft-definitions';
+import { ASSIGNMENT_COMPLETION_DRAFT } from '../../../store/draft-definitions/carry-out';
 import { requiredDraftPhotosSchema } from '../../../store/draft-photos';
 import { getRecordDraft } from '../../../store/drafts';
 import { findBookingStage } from '../booking-stage';

@@ -15,7 +15,7 @@ import { useDraftForm } from '../../../hooks/use-draft-form';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { formatNeighborhood } from '../../../localization/area-names';
 import { formatMoney, formatNumber } from '../../../localization/formatters';
-import { QUOTE_DRAFT } from '../../../store/draft-definitions';
+import { QUOTE_DRAFT } from '../../../store/draft-definitions/carry-out';
 import { getRecordDraft } from '../../../store/drafts';
 import { WorkSummary } from '../work-summary';
 

@@ -8,7 +8,7 @@ import { useFormSteps } from '../../../hooks/use-form-steps';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { useSeoulToday } from '../../../hooks/use-server-now';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
-import { CARRY_OUT_DRAFT } from '../../../store/draft-definitions';
+import { CARRY_OUT_DRAFT } from '../../../store/draft-definitions/carry-out';
 import { getRecordHref } from '../../../utils/record-links';
 import { DateStep } from './date-step';
 import { ItemsStep } from './items-step';

@@ -9,7 +9,7 @@ import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { useRouteId } from '../../../hooks/use-route-id';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
-import { DISPUTE_DRAFT } from '../../../store/draft-definitions';
+import { DISPUTE_DRAFT } from '../../../store/draft-definitions/carry-out';
 import { draftPhotosSchema } from '../../../store/draft-photos';
 import { getRecordDraft } from '../../../store/drafts';
 import { goBack } from '../../../utils/navigation';

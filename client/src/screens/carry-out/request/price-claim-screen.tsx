@@ -12,7 +12,7 @@ import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { useRouteId } from '../../../hooks/use-route-id';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { formatMoney } from '../../../localization/formatters';
-import { PRICE_CLAIM_DRAFT } from '../../../store/draft-definitions';
+import { PRICE_CLAIM_DRAFT } from '../../../store/draft-definitions/carry-out';
 import { requiredDraftPhotosSchema } from '../../../store/draft-photos';
 import { getRecordDraft } from '../../../store/drafts';
 import { goBack } from '../../../utils/navigation';

@@ -8,7 +8,7 @@ import {
 import type { z } from 'zod';
 import { type DraftForm, useDraftForm } from '../../../hooks/use-draft-form';
 import type { ZodForm } from '../../../hooks/use-zod-form';
-import { ORDER_DRAFT } from '../../../store/draft-definitions';
+import { ORDER_DRAFT } from '../../../store/draft-definitions/orders';
 import type { Prefill } from '../../../store/drafts';
 import { getServerNow } from '../../../store/server-time';
 

@@ -3,7 +3,7 @@ import { MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/orders/order-rules';
 import { router } from 'expo-router';
 import { useAccountStore } from '../../../context/auth-context';
 import { useOpenPrefilledForm } from '../../../hooks/use-open-prefilled-form';
-import { ORDER_DRAFT } from '../../../store/draft-definitions';
+import { ORDER_DRAFT } from '../../../store/draft-definitions/orders';
 import { readDraft, writeDraft } from '../../../store/drafts';
 import { createDraftLine } from './cart';
 

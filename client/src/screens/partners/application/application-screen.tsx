@@ -10,7 +10,7 @@ import { useFormSteps } from '../../../hooks/use-form-steps';
 import { usePartnerAccount, useSubmitApplication } from '../../../hooks/use-partners';
 import { createSubmitHandler, useZodForm } from '../../../hooks/use-zod-form';
 import { showErrorToast } from '../../../services/feedback';
-import { PARTNER_APPLICATION_DRAFT } from '../../../store/draft-definitions';
+import { PARTNER_APPLICATION_DRAFT } from '../../../store/draft-definitions/partners';
 import {
   BUSINESS_STEP_FIELDS,
   businessSchema,

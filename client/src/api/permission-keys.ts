@@ -1,0 +1,3 @@
+export const permissionKeys = {
+  getDetailKey: (name: string) => ['permission', name],
+};

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { draftPhotosSchema } from '../draft-photos';
+
+export const CLOTHES_PICKUP_DRAFT = {
+  name: 'clothes_pickup',
+  schema: z.object({
+    bags: z.number(),
+    estKg: z.string(),
+    addressId: z.string(),
+    pickupDate: z.string(),
+  }),
+};
+
+export const WEIGHING_DRAFT = {
+  name: 'weighing',
+  schema: z.object({ actualKg: z.string(), photos: draftPhotosSchema }),
+};

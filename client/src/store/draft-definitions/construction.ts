@@ -1,0 +1,18 @@
+import {
+  CONSTRUCTION_WASTE_TYPES,
+  TRANSPORT_METHODS,
+} from '@holgabun/contracts/construction/construction-rules';
+import { z } from 'zod';
+
+export const CONSTRUCTION_REPORT_DRAFT = {
+  name: 'construction_report',
+  schema: z.object({
+    addressId: z.string(),
+    startDate: z.string(),
+    endDate: z.string(),
+    wasteTypes: z.array(z.enum(CONSTRUCTION_WASTE_TYPES)),
+    weightKg: z.string(),
+    transportMethod: z.enum(TRANSPORT_METHODS),
+    vehicleNo: z.string(),
+  }),
+};
