@@ -58,7 +58,9 @@ export function saveSamplePartner(
     if (status === 'approved') {
       await users.setRole(manager, userId, 'partner');
     } else {
-      await application.get(SuspensionRegistry).runHandlers(manager, id);
+      for (const releaseAssignments of application.get(SuspensionRegistry).listHandlers()) {
+        await releaseAssignments(manager, id);
+      }
     }
     return toPartner(await manager.findOneByOrFail(PartnerEntity, { id }));
   });

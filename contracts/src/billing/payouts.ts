@@ -11,7 +11,7 @@ const TRANSFER_PERIOD_MS = DAY_MS;
 export const PAYOUT_STATUSES = ['due', 'transferred', 'missing', 'resolved'] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
 
-const PAYOUT_RECORD_TYPES = ['sale_listing', 'clothes_pickup'] as const;
+export const PAYOUT_RECORD_TYPES = ['sale_listing', 'clothes_pickup'] as const;
 export type PayoutRecordType = (typeof PAYOUT_RECORD_TYPES)[number];
 
 /** What a partner owes a seller after collection. Its id is that of the listing or the pickup. */

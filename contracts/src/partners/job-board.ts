@@ -35,7 +35,7 @@ export const jobSummarySchema = z.discriminatedUnion('kind', [
 ]);
 export type JobSummary = z.infer<typeof jobSummarySchema>;
 
-/** A row of the board or of a partner's own jobs. It never holds the address or a rival's price. */
+/** A row of the board or of a partner's own jobs. It never holds the address or another partner's price. */
 export const jobSchema = z.object({
   id: idSchema,
   kind: z.enum(PARTNER_KINDS),

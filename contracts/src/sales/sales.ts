@@ -138,7 +138,7 @@ const saleBookingSchema = saleTermsSchema.extend({
 });
 export type SaleBooking = z.infer<typeof saleBookingSchema>;
 
-/** A listing as a partner sees it. It never holds a rival's bid. */
+/** A listing as a partner sees it. It never holds another partner's bid. */
 export const saleAssignmentSchema = saleItemSchema.extend({
   districtName: z.string(),
   neighborhood: z.string(),

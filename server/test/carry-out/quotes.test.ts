@@ -87,7 +87,7 @@ describe('quotes', () => {
     expect(await listQuotes(fixture)).toMatchObject([{ priceKrw: 45_000 }]);
   });
 
-  it("rejects an edit of a rival's quote", async () => {
+  it("rejects an edit of another partner's quote", async () => {
     const { quote } = await createQuotedRequest(testContext);
     const rival = await createPartner(testContext);
 

@@ -158,7 +158,7 @@ it('removes a bid that its partner withdraws', async () => {
   expect(await getListing(sale)).toMatchObject({ bidCount: 0, bids: [] });
 });
 
-it("does not withdraw a rival's bid", async () => {
+it("does not withdraw another partner's bid", async () => {
   const { bid } = await createSaleWithBid(testContext);
   const rival = await createPartner(testContext);
 

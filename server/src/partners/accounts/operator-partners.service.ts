@@ -135,7 +135,7 @@ export class OperatorPartnersService {
       await lockAccountChanges(manager);
       const partner = await this.lockPartner(manager, id);
       assertStatus(partner.status, from);
-      await this.partnerStatus.changeStatus(manager, partner, {
+      await this.partnerStatus.applyStatusChange(manager, partner, {
         status: to,
         actor: { type: 'operator', id: operatorId },
         reason,

@@ -118,7 +118,10 @@ export class PartnerApplicationsService {
     await lockActiveUser(manager, userId);
     const existingPartner = await this.partnerStatus.lockPartner(manager, { userId });
     if (existingPartner) {
-      await this.partnerStatus.changeStatus(manager, existingPartner, { status: 'pending', actor });
+      await this.partnerStatus.applyStatusChange(manager, existingPartner, {
+        status: 'pending',
+        actor,
+      });
       await manager.update(PartnerEntity, existingPartner.id, values);
     } else {
       await manager.insert(PartnerEntity, {

@@ -1,8 +1,4 @@
-import {
-  hasPassedAllChecks,
-  PARTNER_STATUS_TRANSITIONS,
-  type PartnerStatus,
-} from '@holgabun/contracts/partners/partner-rules';
+import { hasPassedAllChecks, type PartnerStatus } from '@holgabun/contracts/partners/partner-rules';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
 import { ApiError } from '../../platform/http/api-error.ts';
@@ -10,10 +6,9 @@ import {
   type NewStatusChange,
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
-import { assertTransition } from '../../platform/status-history/transitions.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
-import { PartnerEntity } from './partner.entity.ts';
+import { PARTNER_LIFECYCLE, PartnerEntity } from './partner.entity.ts';
 import { SuspensionRegistry } from './suspension-registry.service.ts';
 
 @Injectable()
@@ -32,30 +27,34 @@ export class PartnerStatusService {
     return manager.findOne(PartnerEntity, { where, lock: { mode: 'for_no_key_update' } });
   }
 
-  /** The caller holds the lock from `lockPartner`. */
-  async changeStatus(
+  /** Changes the status of a locked partner, with its effects on documents, role and assignments. */
+  async applyStatusChange(
     manager: EntityManager,
     partner: PartnerEntity,
     change: NewStatusChange<PartnerStatus>,
   ): Promise<void> {
     const { status, reason } = change;
-    assertTransition(PARTNER_STATUS_TRANSITIONS, partner.status, status);
+    const wasPending = partner.status === 'pending';
+    await this.statusHistory.changeStatus(manager, PARTNER_LIFECYCLE, [partner], {
+      ...change,
+      fields: { statusReason: reason ?? null },
+    });
     if (status === 'approved' && !hasPassedAllChecks(partner.verification)) {
       throw new ApiError(
         'PARTNER_CHECKS_INCOMPLETE',
         'verification.phone, idDoc and record must all be true',
       );
     }
-    await manager.update(PartnerEntity, partner.id, { status, statusReason: reason ?? null });
-    await this.statusHistory.recordChange(manager, [partner.id], change);
-    if (partner.status === 'pending') {
+    if (wasPending) {
       await this.documents.scheduleDeletion(manager, partner.id);
     }
     if (status === 'approved') {
       await this.users.setRole(manager, partner.userId, 'partner');
     }
     if (status === 'suspended') {
-      await this.suspensions.runHandlers(manager, partner.id);
+      for (const releaseAssignments of this.suspensions.listHandlers()) {
+        await releaseAssignments(manager, partner.id);
+      }
     }
   }
 }

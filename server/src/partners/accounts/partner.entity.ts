@@ -1,9 +1,11 @@
-import type {
-  PartnerKind,
-  PartnerStatus,
-  PartnerVerification,
+import {
+  PARTNER_STATUS_TRANSITIONS,
+  type PartnerKind,
+  type PartnerStatus,
+  type PartnerVerification,
 } from '@holgabun/contracts/partners/partner-rules';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 
 @Entity('partners')
 @Index('partners_newest', ['createdAt', 'id'])
@@ -37,3 +39,8 @@ export class PartnerEntity {
   /** When the latest application was submitted. */
   @Column('timestamptz') createdAt: Date;
 }
+
+export const PARTNER_LIFECYCLE: Lifecycle<PartnerEntity> = {
+  entity: PartnerEntity,
+  transitions: PARTNER_STATUS_TRANSITIONS,
+};

@@ -38,7 +38,7 @@ export class PartnersPersonalDataService implements PersonalDataProvider {
     await manager.update(PartnerEntity, partner.id, { isClosed: true });
     if (partner.status === 'approved' || partner.status === 'pending') {
       const status = partner.status === 'approved' ? 'suspended' : 'rejected';
-      await this.partnerStatus.changeStatus(manager, partner, { status, actor: SYSTEM_ACTOR });
+      await this.partnerStatus.applyStatusChange(manager, partner, { status, actor: SYSTEM_ACTOR });
     }
   }
 

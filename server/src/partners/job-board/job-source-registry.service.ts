@@ -1,5 +1,6 @@
-import type { PartnerKind } from '@holgabun/contracts/partners/partner-rules';
+import { PARTNER_KINDS, type PartnerKind } from '@holgabun/contracts/partners/partner-rules';
 import { Injectable } from '@nestjs/common';
+import { HandlerRegistry } from '../../platform/handler-registry.ts';
 
 /**
  * How one domain's records appear to partners. Each statement may use `:partnerId` and `:now`.
@@ -23,14 +24,12 @@ export function buildKindColumnsSql(kind: PartnerKind): string {
 
 /** Domains register here in `onModuleInit`, so that this module imports none of them. */
 @Injectable()
-export class JobSourceRegistry {
-  private readonly sources: JobSource[] = [];
-
-  registerSource(source: JobSource): void {
-    this.sources.push(source);
+export class JobSourceRegistry extends HandlerRegistry<PartnerKind, JobSource> {
+  constructor() {
+    super(PARTNER_KINDS);
   }
 
   getSources(kinds: readonly PartnerKind[]): JobSource[] {
-    return this.sources.filter((source) => kinds.includes(source.kind));
+    return this.listHandlers().filter((source) => kinds.includes(source.kind));
   }
 }

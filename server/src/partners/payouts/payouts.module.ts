@@ -12,6 +12,7 @@ import { PayoutsPersonalDataService } from './payouts-personal-data.service.ts';
 import { PayoutsController } from './payouts.controller.ts';
 import { PayoutsService } from './payouts.service.ts';
 import { TradeNotifier } from './trade-notifier.service.ts';
+import { TransferRegistry } from './transfer-registry.service.ts';
 
 @Module({
   imports: [
@@ -23,7 +24,13 @@ import { TradeNotifier } from './trade-notifier.service.ts';
     UsersModule,
   ],
   controllers: [OperatorPayoutsController, PayoutsController],
-  providers: [OperatorPayoutsService, PayoutsPersonalDataService, PayoutsService, TradeNotifier],
-  exports: [PayoutsPersonalDataService, PayoutsService, TradeNotifier],
+  providers: [
+    OperatorPayoutsService,
+    PayoutsPersonalDataService,
+    PayoutsService,
+    TradeNotifier,
+    TransferRegistry,
+  ],
+  exports: [PayoutsPersonalDataService, PayoutsService, TradeNotifier, TransferRegistry],
 })
 export class PayoutsModule {}

@@ -20,29 +20,22 @@ import { UsersService } from '../../identity/users/users.service.ts';
 import { toPayout } from './payout-responses.ts';
 import { PayoutEntity } from './payout.entity.ts';
 import { TradeNotifier } from './trade-notifier.service.ts';
+import { TransferRegistry } from './transfer-registry.service.ts';
 
 type NewPayout = Pick<PayoutEntity, 'id' | 'recordType' | 'userId' | 'partnerId' | 'amountKrw'>;
-
-/** Marks the listing or the pickup as paid. It runs once for a payout. */
-type TransferHandler = (manager: EntityManager, recordId: string, actor: Actor) => Promise<void>;
 
 /** The partner pays by bank transfer outside the app. This service keeps the record of it. */
 @Injectable()
 export class PayoutsService {
-  private readonly transferHandlers = new Map<PayoutRecordType, TransferHandler>();
-
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly notifier: TradeNotifier,
     private readonly partners: PartnersService,
     private readonly statusHistory: StatusHistoryService,
+    private readonly transfers: TransferRegistry,
     private readonly users: UsersService,
   ) {}
-
-  registerTransferHandler(recordType: PayoutRecordType, handler: TransferHandler): void {
-    this.transferHandlers.set(recordType, handler);
-  }
 
   async createPayout(manager: EntityManager, payout: NewPayout): Promise<void> {
     await manager.insert(PayoutEntity, { ...payout, status: 'due', createdAt: this.clock.now() });
@@ -121,7 +114,7 @@ export class PayoutsService {
 
   async markTransferred(manager: EntityManager, payout: PayoutEntity, actor: Actor): Promise<void> {
     await manager.update(PayoutEntity, payout.id, { transferredAt: this.clock.now() });
-    await this.transferHandlers.get(payout.recordType)?.(manager, payout.id, actor);
+    await this.transfers.getHandler(payout.recordType)(manager, payout.id, actor);
   }
 
   private async hasBankAccount(manager: EntityManager, userId: string): Promise<boolean> {

@@ -18,7 +18,7 @@ export class CarryOutSuspensionService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.suspensions.registerHandler((manager, partnerId) =>
+    this.suspensions.registerHandler('carry_out', (manager, partnerId) =>
       this.releaseRequests(manager, partnerId),
     );
   }

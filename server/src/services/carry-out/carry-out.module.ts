@@ -96,6 +96,6 @@ export class CarryOutModule implements OnModuleInit {
   constructor(private readonly jobSources: JobSourceRegistry) {}
 
   onModuleInit(): void {
-    this.jobSources.registerSource(CARRY_OUT_JOB_SOURCE);
+    this.jobSources.registerHandler('carry_out', CARRY_OUT_JOB_SOURCE);
   }
 }

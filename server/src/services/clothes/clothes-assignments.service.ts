@@ -6,6 +6,7 @@ import {
 import { parseGrams, toKilograms } from '@holgabun/contracts/common/weight';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { TransferRegistry } from '../../partners/payouts/transfer-registry.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { InvalidStatusError } from '../../platform/http/api-error.ts';
 import { assertJobVisible } from '../../partners/accounts/job-visibility.ts';
@@ -14,8 +15,11 @@ import { SuspensionRegistry } from '../../partners/accounts/suspension-registry.
 import { PayoutsService } from '../../partners/payouts/payouts.service.ts';
 import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
-import { SYSTEM_ACTOR } from '../../platform/status-history/status-history.service.ts';
-import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
+import {
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../../platform/status-history/status-history.service.ts';
+import { CLOTHES_LIFECYCLE, ClothesPickupEntity } from './clothes-pickup.entity.ts';
 import { ClothesQueriesService } from './clothes-queries.service.ts';
 import { ClothesStatusService } from './clothes-status.service.ts';
 
@@ -32,15 +36,20 @@ export class ClothesAssignmentsService implements OnModuleInit {
     private readonly photos: PhotosService,
     private readonly queries: ClothesQueriesService,
     private readonly suspensions: SuspensionRegistry,
+    private readonly statusHistory: StatusHistoryService,
+    private readonly transfers: TransferRegistry,
   ) {}
 
   onModuleInit(): void {
-    this.suspensions.registerHandler((manager, partnerId) =>
+    this.suspensions.registerHandler('clothes', (manager, partnerId) =>
       this.releasePartnerAssignments(manager, partnerId),
     );
-    this.payouts.registerTransferHandler('clothes_pickup', async (manager, id, actor) => {
+    this.transfers.registerHandler('clothes_pickup', async (manager, id, actor) => {
       const pickup = await this.clothesStatus.lockPickup(manager, { id });
-      await this.clothesStatus.changeStatus(manager, pickup, { status: 'paid', actor });
+      await this.statusHistory.changeStatus(manager, CLOTHES_LIFECYCLE, [pickup], {
+        status: 'paid',
+        actor,
+      });
     });
   }
 
@@ -76,17 +85,16 @@ export class ClothesAssignmentsService implements OnModuleInit {
       const pickup = await this.clothesStatus.lockPickup(manager, { id, partnerId: partner.id });
       const actualGrams = parseGrams(actualKg);
       const amountKrw = calculateClothesPayout(actualGrams, pickup.ratePerKg);
-      await this.clothesStatus.changeStatus(
-        manager,
-        pickup,
-        { status: 'collected', actor: { type: 'partner', id: userId } },
-        {
+      await this.statusHistory.changeStatus(manager, CLOTHES_LIFECYCLE, [pickup], {
+        status: 'collected',
+        actor: { type: 'partner', id: userId },
+        fields: {
           actualGrams,
           payoutKrw: amountKrw,
           scalePhotoIds: photoIds,
           collectedAt: this.clock.now(),
         },
-      );
+      });
       await this.photos.attachPhotos(manager, userId, photoIds);
       await this.notifier.notifySeller(manager, pickup, {
         type: 'clothes_weighed',

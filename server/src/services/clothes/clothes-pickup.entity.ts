@@ -1,6 +1,10 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import type { ClothesStatus } from '@holgabun/contracts/clothes/clothes-rules';
+import {
+  CLOTHES_STATUS_TRANSITIONS,
+  type ClothesStatus,
+} from '@holgabun/contracts/clothes/clothes-rules';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 
 export const OPEN_PICKUP_SQL = `status = 'booked' AND "partnerId" IS NULL`;
 
@@ -36,3 +40,8 @@ export class ClothesPickupEntity {
   @Column('timestamptz', { nullable: true }) collectedAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }
+
+export const CLOTHES_LIFECYCLE: Lifecycle<ClothesPickupEntity> = {
+  entity: ClothesPickupEntity,
+  transitions: CLOTHES_STATUS_TRANSITIONS,
+};

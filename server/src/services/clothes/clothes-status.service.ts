@@ -1,8 +1,4 @@
-import {
-  CLOTHES_STATUS_TRANSITIONS,
-  type ClothesEvent,
-  type ClothesStatus,
-} from '@holgabun/contracts/clothes/clothes-rules';
+import { type ClothesEvent } from '@holgabun/contracts/clothes/clothes-rules';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { lockRecord } from '../../platform/database/locks.ts';
@@ -12,8 +8,8 @@ import {
   type NewStatusChange,
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
-import { assertStatus, assertTransition } from '../../platform/status-history/transitions.ts';
-import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
+import { assertStatus } from '../../platform/status-history/transitions.ts';
+import { CLOTHES_LIFECYCLE, ClothesPickupEntity } from './clothes-pickup.entity.ts';
 
 /** The status changes that residents, partners and the system share. Each takes a locked pickup. */
 @Injectable()
@@ -28,17 +24,6 @@ export class ClothesStatusService {
     where: { id: string; userId?: string; partnerId?: string },
   ): Promise<ClothesPickupEntity> {
     return lockRecord(manager, ClothesPickupEntity, where, 'clothes pickup');
-  }
-
-  async changeStatus(
-    manager: EntityManager,
-    pickup: ClothesPickupEntity,
-    change: NewStatusChange<ClothesStatus>,
-    fields: Partial<ClothesPickupEntity> = {},
-  ): Promise<void> {
-    assertTransition(CLOTHES_STATUS_TRANSITIONS, pickup.status, change.status);
-    await manager.update(ClothesPickupEntity, pickup.id, { ...fields, status: change.status });
-    await this.statusHistory.recordChange(manager, [pickup.id], change);
   }
 
   /** Changes the partner or the date of a booked pickup, after which it can be unclaimed again. */
@@ -61,7 +46,10 @@ export class ClothesStatusService {
     pickup: ClothesPickupEntity,
     actor: Actor,
   ): Promise<void> {
-    await this.changeStatus(manager, pickup, { status: 'cancelled', actor });
+    await this.statusHistory.changeStatus(manager, CLOTHES_LIFECYCLE, [pickup], {
+      status: 'cancelled',
+      actor,
+    });
     await this.notifier.notifyBuyer(manager, pickup, {
       type: 'clothes_cancelled',
       params: { date: pickup.pickupDate },

@@ -49,6 +49,6 @@ export class ClothesModule implements OnModuleInit {
   constructor(private readonly jobSources: JobSourceRegistry) {}
 
   onModuleInit(): void {
-    this.jobSources.registerSource(CLOTHES_JOB_SOURCE);
+    this.jobSources.registerHandler('clothes', CLOTHES_JOB_SOURCE);
   }
 }

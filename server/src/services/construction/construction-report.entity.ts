@@ -1,10 +1,12 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import type {
-  ConstructionReportStatus,
-  ConstructionWasteType,
-  TransportMethod,
+import {
+  CONSTRUCTION_REPORT_STATUS_TRANSITIONS,
+  type ConstructionReportStatus,
+  type ConstructionWasteType,
+  type TransportMethod,
 } from '@holgabun/contracts/construction/construction-rules';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 
 @Entity('construction_reports')
 @Index('construction_reports_by_user', ['userId', 'createdAt', 'id'])
@@ -25,3 +27,8 @@ export class ConstructionReportEntity {
   @Column('text', { nullable: true }) rejectionReason: string | null;
   @Column('timestamptz') createdAt: Date;
 }
+
+export const CONSTRUCTION_REPORT_LIFECYCLE: Lifecycle<ConstructionReportEntity> = {
+  entity: ConstructionReportEntity,
+  transitions: CONSTRUCTION_REPORT_STATUS_TRANSITIONS,
+};

@@ -2,7 +2,6 @@ import type {
   OperatorConstructionReport,
   OperatorConstructionReportQuery,
 } from '@holgabun/contracts/construction/construction';
-import { CONSTRUCTION_REPORT_STATUS_TRANSITIONS } from '@holgabun/contracts/construction/construction-rules';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
@@ -17,8 +16,10 @@ import { queryRows } from '../../platform/database/sql.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
-import { assertTransition } from '../../platform/status-history/transitions.ts';
-import { ConstructionReportEntity } from './construction-report.entity.ts';
+import {
+  CONSTRUCTION_REPORT_LIFECYCLE,
+  ConstructionReportEntity,
+} from './construction-report.entity.ts';
 import { toConstructionReport } from './construction-responses.ts';
 
 type ReportRow = ConstructionReportEntity &
@@ -91,15 +92,11 @@ export class OperatorConstructionReportsService {
         { id },
         'construction report',
       );
-      assertTransition(CONSTRUCTION_REPORT_STATUS_TRANSITIONS, report.status, status);
-      await manager.update(ConstructionReportEntity, id, {
-        status,
-        rejectionReason: reason ?? null,
-      });
-      await this.statusHistory.recordChange(manager, [id], {
+      await this.statusHistory.changeStatus(manager, CONSTRUCTION_REPORT_LIFECYCLE, [report], {
         status,
         reason,
         actor: { type: 'operator', id: operatorId },
+        fields: { rejectionReason: reason ?? null },
       });
       await this.notifications.notifyUsers(manager, [
         {

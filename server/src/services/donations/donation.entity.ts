@@ -1,7 +1,12 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import type { DonationKind, DonationStatus } from '@holgabun/contracts/donations/donation-rules';
+import {
+  DONATION_STATUS_TRANSITIONS,
+  type DonationKind,
+  type DonationStatus,
+} from '@holgabun/contracts/donations/donation-rules';
 import type { ValuationLine } from '@holgabun/contracts/donations/donations';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 import { AWAITING_VALUATION_SQL } from './donation-sql.ts';
 
 @Entity('donations')
@@ -30,3 +35,8 @@ export class DonationEntity {
   receiptNo: string | null;
   @Column('timestamptz') createdAt: Date;
 }
+
+export const DONATION_LIFECYCLE: Lifecycle<DonationEntity> = {
+  entity: DonationEntity,
+  transitions: DONATION_STATUS_TRANSITIONS,
+};

@@ -10,13 +10,11 @@ import {
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
 import { toDonationFields } from './donation-responses.ts';
-import { DonationStatusService } from './donation-status.service.ts';
-import { DonationEntity } from './donation.entity.ts';
+import { DONATION_LIFECYCLE, DonationEntity } from './donation.entity.ts';
 
 @Injectable()
 export class DonationsPersonalDataService implements PersonalDataProvider {
   constructor(
-    private readonly donationStatus: DonationStatusService,
     private readonly encryption: EncryptionService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
@@ -32,7 +30,7 @@ export class DonationsPersonalDataService implements PersonalDataProvider {
       lock: { mode: 'pessimistic_write' },
     });
     for (const donation of donations) {
-      await this.donationStatus.changeStatus(manager, donation, {
+      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
         status: 'cancelled',
         actor: SYSTEM_ACTOR,
       });

@@ -8,7 +8,6 @@ import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { DonationReceiptEntity } from './donation-receipt.entity.ts';
-import { DonationStatusService } from './donation-status.service.ts';
 import { DonationEntity } from './donation.entity.ts';
 import { DonationsPersonalDataService } from './donations-personal-data.service.ts';
 import { DonationsController } from './donations.controller.ts';
@@ -34,7 +33,6 @@ import { ReceiptsService } from './receipts.service.ts';
   providers: [
     DonationsPersonalDataService,
     DonationsService,
-    DonationStatusService,
     OperatorDonationQueriesService,
     OperatorDonationsService,
     ReceiptsService,

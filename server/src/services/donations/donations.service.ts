@@ -14,6 +14,7 @@ import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
+import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { queryRows } from '../../platform/database/sql.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
@@ -23,9 +24,8 @@ import { formatSmsDate } from '../../messaging/sms/sms-text.ts';
 import { SmsService } from '../../messaging/sms/sms.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
-import { DonationEntity } from './donation.entity.ts';
+import { DONATION_LIFECYCLE, DonationEntity } from './donation.entity.ts';
 import { toDonationFields } from './donation-responses.ts';
-import { DonationStatusService } from './donation-status.service.ts';
 import { ReceiptsService } from './receipts.service.ts';
 
 @Injectable()
@@ -34,7 +34,6 @@ export class DonationsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
-    private readonly donationStatus: DonationStatusService,
     private readonly encryption: EncryptionService,
     private readonly receipts: ReceiptsService,
     private readonly sms: SmsService,
@@ -97,7 +96,7 @@ export class DonationsService {
     { donorName }: ReceiptRequest,
   ): Promise<DonationDetail> {
     await this.dataSource.transaction(async (manager) => {
-      const { status } = await this.donationStatus.lockDonation(manager, { id, userId });
+      const { status } = await lockRecord(manager, DonationEntity, { id, userId }, 'donation');
       if (status !== 'booked' && status !== 'collected') {
         throw new InvalidStatusError(`a receipt cannot be requested for a ${status} donation`);
       }
@@ -112,8 +111,8 @@ export class DonationsService {
 
   async cancelDonation(userId: string, id: string): Promise<DonationDetail> {
     await this.dataSource.transaction(async (manager) => {
-      const donation = await this.donationStatus.lockDonation(manager, { id, userId });
-      await this.donationStatus.changeStatus(manager, donation, {
+      const donation = await lockRecord(manager, DonationEntity, { id, userId }, 'donation');
+      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
         status: 'cancelled',
         actor: { type: 'resident', id: userId },
       });

@@ -14,13 +14,14 @@ import { Injectable, type StreamableFile } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
+import { lockRecord } from '../../platform/database/locks.ts';
 import { ApiError, FieldRuleError, InvalidStatusError } from '../../platform/http/api-error.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { assertPickupDate } from '../pickup-dates.ts';
 import { SettingsService } from '../../catalog/settings/settings.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
-import type { DonationEntity } from './donation.entity.ts';
-import { DonationStatusService } from './donation-status.service.ts';
+import { DONATION_LIFECYCLE, type DonationEntity } from './donation.entity.ts';
 import { OperatorDonationQueriesService } from './operator-donation-queries.service.ts';
 import type { ReceiptContent } from './receipt-form.ts';
 import { ReceiptsService } from './receipts.service.ts';
@@ -31,12 +32,12 @@ export class OperatorDonationsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
-    private readonly donationStatus: DonationStatusService,
     private readonly notifications: NotificationsService,
     private readonly queries: OperatorDonationQueriesService,
     private readonly receipts: ReceiptsService,
     private readonly settings: SettingsService,
     private readonly users: UsersService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   collectDonation(
@@ -45,17 +46,16 @@ export class OperatorDonationsService {
     request: CollectDonationRequest,
   ): Promise<OperatorDonationDetail> {
     return this.dataSource.transaction(async (manager) => {
-      const donation = await this.donationStatus.lockDonation(manager, { id });
+      const donation = await lockRecord(manager, DonationEntity, { id }, 'donation');
       const today = getSeoulDate(this.clock.now());
       const { collectedDate = today } = request;
       const bookingDate = getSeoulDate(donation.createdAt);
       assertPickupDate('collectedDate', collectedDate, { minDate: bookingDate, maxDate: today });
-      await this.donationStatus.changeStatus(
-        manager,
-        donation,
-        { status: 'collected', actor: { type: 'operator', id: operatorId } },
-        { collectedDate },
-      );
+      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
+        status: 'collected',
+        actor: { type: 'operator', id: operatorId },
+        fields: { collectedDate },
+      });
       await this.notifyDonor(manager, donation, 'donation_collected');
       await this.recordAction(manager, operatorId, 'collect', id);
       return this.queries.getDonation(manager, id);
@@ -64,8 +64,8 @@ export class OperatorDonationsService {
 
   cancelDonation(operatorId: string, id: string, reason: string): Promise<OperatorDonationDetail> {
     return this.dataSource.transaction(async (manager) => {
-      const donation = await this.donationStatus.lockDonation(manager, { id });
-      await this.donationStatus.changeStatus(manager, donation, {
+      const donation = await lockRecord(manager, DonationEntity, { id }, 'donation');
+      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
         status: 'cancelled',
         actor: { type: 'operator', id: operatorId },
         reason,
@@ -82,7 +82,7 @@ export class OperatorDonationsService {
     { items, donorName }: IssueReceiptRequest,
   ): Promise<OperatorDonationDetail> {
     return this.dataSource.transaction(async (manager) => {
-      const donation = await this.donationStatus.lockDonation(manager, { id });
+      const donation = await lockRecord(manager, DonationEntity, { id }, 'donation');
       const { status, collectedDate } = donation;
       if (status !== 'collected' || !collectedDate) {
         throw new InvalidStatusError(`a receipt cannot be issued for a ${status} donation`);
@@ -99,12 +99,11 @@ export class OperatorDonationsService {
         items,
       });
       const amountKrw = calculateValuationTotal(items);
-      await this.donationStatus.changeStatus(
-        manager,
-        donation,
-        { status: 'receipted', actor: { type: 'operator', id: operatorId } },
-        { items, amountKrw, receiptNo },
-      );
+      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
+        status: 'receipted',
+        actor: { type: 'operator', id: operatorId },
+        fields: { items, amountKrw, receiptNo },
+      });
       await this.notifyDonor(manager, donation, 'donation_receipted', { amountKrw });
       await this.recordAction(manager, operatorId, 'issue_receipt', id);
       return this.queries.getDonation(manager, id);

@@ -10,12 +10,13 @@ import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
 import { formatSmsAmount } from '../../messaging/sms/sms-text.ts';
 import { SmsService } from '../../messaging/sms/sms.service.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { BidQueriesService } from './bid-queries.service.ts';
 import { BidEntity } from './bid.entity.ts';
 import { assertOfferUnchanged } from './offer-decision.ts';
 import { SaleDeadlinesService } from './sale-deadlines.service.ts';
-import { SaleListingEntity } from './sale-listing.entity.ts';
+import { SALE_LIFECYCLE, SaleListingEntity } from './sale-listing.entity.ts';
 import { SaleStatusService } from './sale-status.service.ts';
 
 interface LockedBid {
@@ -41,6 +42,7 @@ export class BidsService {
     private readonly partners: PartnersService,
     private readonly saleStatus: SaleStatusService,
     private readonly sms: SmsService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   placeBid(userId: string, id: string, { listingId, amountKrw }: PlaceBidRequest): Promise<Bid> {
@@ -86,12 +88,11 @@ export class BidsService {
       }
       const { partnerId, amountKrw } = bid;
       assertOfferUnchanged(decision, amountKrw);
-      await this.saleStatus.changeStatus(
-        manager,
-        listing,
-        { status: 'accepted', actor: { type: 'resident', id: userId } },
-        { partnerId, priceKrw: amountKrw },
-      );
+      await this.statusHistory.changeStatus(manager, SALE_LIFECYCLE, [listing], {
+        status: 'accepted',
+        actor: { type: 'resident', id: userId },
+        fields: { partnerId, priceKrw: amountKrw },
+      });
       const bidderIds = await this.saleStatus.findBidderIds(manager, listing.id);
       const otherBidderIds = bidderIds.filter((bidderId) => bidderId !== partnerId);
       await this.notifier.notifyPartners(manager, listing, [partnerId], {

@@ -8,6 +8,7 @@ import type {
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { TransferRegistry } from '../../partners/payouts/transfer-registry.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { ApiError, FieldRuleError, InvalidStatusError } from '../../platform/http/api-error.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
@@ -21,7 +22,7 @@ import {
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
 import { BidsService } from './bids.service.ts';
-import { SaleListingEntity } from './sale-listing.entity.ts';
+import { SALE_LIFECYCLE, SaleListingEntity } from './sale-listing.entity.ts';
 import { SaleQueriesService } from './sale-queries.service.ts';
 import { SaleStatusService } from './sale-status.service.ts';
 
@@ -45,13 +46,14 @@ export class SaleAssignmentsService implements OnModuleInit {
     private readonly saleStatus: SaleStatusService,
     private readonly statusHistory: StatusHistoryService,
     private readonly suspensions: SuspensionRegistry,
+    private readonly transfers: TransferRegistry,
   ) {}
 
   onModuleInit(): void {
-    this.suspensions.registerHandler((manager, partnerId) =>
+    this.suspensions.registerHandler('purchase', (manager, partnerId) =>
       this.withdrawPartner(manager, partnerId),
     );
-    this.payouts.registerTransferHandler('sale_listing', (manager, id, actor) =>
+    this.transfers.registerHandler('sale_listing', (manager, id, actor) =>
       this.statusHistory.recordChange(manager, [id], { status: 'payout_transferred', actor }),
     );
   }
@@ -113,12 +115,11 @@ export class SaleAssignmentsService implements OnModuleInit {
         );
       }
       const collectedAt = this.clock.now();
-      await this.saleStatus.changeStatus(
-        manager,
-        listing,
-        { status: 'collected', actor },
-        { collectedAt, collectionDate: getSeoulDate(collectedAt), collectionSlot: null },
-      );
+      await this.statusHistory.changeStatus(manager, SALE_LIFECYCLE, [listing], {
+        status: 'collected',
+        actor,
+        fields: { collectedAt, collectionDate: getSeoulDate(collectedAt), collectionSlot: null },
+      });
       await this.notifier.notifySeller(manager, listing, {
         type: 'sale_collected',
         params: { amountKrw },

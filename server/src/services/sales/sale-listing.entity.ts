@@ -1,11 +1,13 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import type {
-  CollectionSlot,
-  SaleCategory,
-  SaleCondition,
-  SaleStatus,
+import {
+  type CollectionSlot,
+  SALE_STATUS_TRANSITIONS,
+  type SaleCategory,
+  type SaleCondition,
+  type SaleStatus,
 } from '@holgabun/contracts/sales/sale-rules';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 
 const BIDDING_ROWS = { where: `status = 'bidding'` };
 
@@ -47,3 +49,8 @@ export class SaleListingEntity {
   @Column('timestamptz', { nullable: true }) collectedAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }
+
+export const SALE_LIFECYCLE: Lifecycle<SaleListingEntity> = {
+  entity: SaleListingEntity,
+  transitions: SALE_STATUS_TRANSITIONS,
+};

@@ -10,6 +10,7 @@ import type {
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
+import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { assertJobVisible } from '../../partners/accounts/job-visibility.ts';
@@ -24,7 +25,6 @@ import { BidEntity } from './bid.entity.ts';
 import { SaleDeadlinesService } from './sale-deadlines.service.ts';
 import { SaleListingEntity } from './sale-listing.entity.ts';
 import { toSaleItem, toSaleListing, toSaleTerms } from './sale-responses.ts';
-import { SaleStatusService } from './sale-status.service.ts';
 
 /** A listing as its seller sees it, and as a partner does. */
 @Injectable()
@@ -38,7 +38,6 @@ export class SaleQueriesService {
     private readonly payouts: PayoutsService,
     private readonly photos: PhotosService,
     private readonly reviews: ReviewsService,
-    private readonly saleStatus: SaleStatusService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -140,7 +139,7 @@ export class SaleQueriesService {
   /** Puts a passed deadline on the timeline before the closing job has reached it. */
   private storeDeadline(id: string, now: Date): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
-      const listing = await this.saleStatus.lockListing(manager, { id });
+      const listing = await lockRecord(manager, SaleListingEntity, { id }, 'sale listing');
       await this.deadlines.applyDeadlines(manager, [listing], now);
     });
   }

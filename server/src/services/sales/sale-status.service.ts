@@ -1,9 +1,7 @@
 import {
   BIDDING_DURATION_MS,
   getCurrentSaleStatus,
-  SALE_STATUS_TRANSITIONS,
   type SaleEvent,
-  type SaleStatus,
 } from '@holgabun/contracts/sales/sale-rules';
 import { addDuration } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
@@ -17,9 +15,9 @@ import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
-import { assertStatus, assertTransition } from '../../platform/status-history/transitions.ts';
+import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { BidEntity } from './bid.entity.ts';
-import { SaleListingEntity } from './sale-listing.entity.ts';
+import { SALE_LIFECYCLE, SaleListingEntity } from './sale-listing.entity.ts';
 
 /** The status changes that sellers, partners and the system share. Each takes a locked listing. */
 @Injectable()
@@ -30,23 +28,14 @@ export class SaleStatusService {
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
-  lockListing(
+  /** Returns the listing with its deadlines applied to `status`. */
+  async lockListing(
     manager: EntityManager,
     where: { id: string; userId?: string; partnerId?: string },
   ): Promise<SaleListingEntity> {
-    return lockRecord(manager, SaleListingEntity, where, 'sale listing');
-  }
-
-  async changeStatus(
-    manager: EntityManager,
-    listing: SaleListingEntity,
-    change: NewStatusChange<SaleStatus>,
-    fields: Partial<SaleListingEntity>,
-  ): Promise<void> {
-    const currentStatus = getCurrentSaleStatus(listing, this.clock.now());
-    assertTransition(SALE_STATUS_TRANSITIONS, currentStatus, change.status);
-    await manager.update(SaleListingEntity, listing.id, { ...fields, status: change.status });
-    await this.statusHistory.recordChange(manager, [listing.id], change);
+    const listing = await lockRecord(manager, SaleListingEntity, where, 'sale listing');
+    listing.status = getCurrentSaleStatus(listing, this.clock.now());
+    return listing;
   }
 
   /** Changes the terms of an accepted listing, and adds `event` to its timeline. */
@@ -66,12 +55,11 @@ export class SaleStatusService {
     listing: SaleListingEntity,
     actor: Actor,
   ): Promise<void> {
-    await this.changeStatus(
-      manager,
-      listing,
-      { status: 'cancelled', actor },
-      { proposedPriceKrw: null },
-    );
+    await this.statusHistory.changeStatus(manager, SALE_LIFECYCLE, [listing], {
+      status: 'cancelled',
+      actor,
+      fields: { proposedPriceKrw: null },
+    });
     const partnerIds = listing.partnerId
       ? [listing.partnerId]
       : await this.findBidderIds(manager, listing.id);
@@ -80,13 +68,14 @@ export class SaleStatusService {
     });
   }
 
-  /** Starts a new round without the old bids, because their partners were told that they lost. */
+  /** Starts a new round without the old bids, because their partners received a rejection notice. */
   async reopenListing(
     manager: EntityManager,
     listing: SaleListingEntity,
     actor: Actor,
     reason?: string,
   ): Promise<void> {
+    const releasedPartnerId = listing.partnerId;
     const closesAt = addDuration(this.clock.now(), BIDDING_DURATION_MS);
     await this.changeTerms(
       manager,
@@ -100,14 +89,13 @@ export class SaleStatusService {
         collectionSlot: null,
       },
     );
-    await this.changeStatus(
-      manager,
-      listing,
-      { status: 'bidding', actor: SYSTEM_ACTOR },
-      { closesAt, nextDeadlineAt: closesAt, bidCount: 0 },
-    );
+    await this.statusHistory.changeStatus(manager, SALE_LIFECYCLE, [listing], {
+      status: 'bidding',
+      actor: SYSTEM_ACTOR,
+      fields: { closesAt, nextDeadlineAt: closesAt, bidCount: 0 },
+    });
     const bidderIds = await this.findBidderIds(manager, listing.id);
-    const otherBidderIds = bidderIds.filter((partnerId) => partnerId !== listing.partnerId);
+    const otherBidderIds = bidderIds.filter((partnerId) => partnerId !== releasedPartnerId);
     await manager.delete(BidEntity, { listingId: listing.id });
     await this.notifier.notifySeller(manager, listing, { type: 'sale_reopened' });
     await this.notifier.notifyPartners(manager, listing, otherBidderIds, { type: 'sale_reopened' });

@@ -53,6 +53,6 @@ export class SalesModule implements OnModuleInit {
   constructor(private readonly jobSources: JobSourceRegistry) {}
 
   onModuleInit(): void {
-    this.jobSources.registerSource(SALE_JOB_SOURCE);
+    this.jobSources.registerHandler('purchase', SALE_JOB_SOURCE);
   }
 }

@@ -16,9 +16,13 @@ import {
   type ReviewSubmission,
 } from '../../../partners/accounts/reviews.service.ts';
 import { PhotosService } from '../../../platform/media/photos.service.ts';
+import { StatusHistoryService } from '../../../platform/status-history/status-history.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
 import { ClaimEntity } from '../claims/claim.entity.ts';
-import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
+import {
+  CARRY_OUT_LIFECYCLE,
+  CarryOutRequestEntity,
+} from '../requests/carry-out-request.entity.ts';
 import { assertPaidStatus, type PaidRequest } from '../requests/request-state.ts';
 import { RequestStatusService } from '../requests/request-status.service.ts';
 import { RequestsService } from '../requests/requests.service.ts';
@@ -36,6 +40,7 @@ export class AssignmentProgressService {
     private readonly requests: RequestsService,
     private readonly requestStatus: RequestStatusService,
     private readonly reviews: ReviewsService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   /** Starting ends the resident's right to cancel, so it is refused before the job's date. */
@@ -63,10 +68,10 @@ export class AssignmentProgressService {
         throw new InvalidStatusError(`job ${id} must be started before it is completed`);
       }
       await this.photos.attachPhotos(manager, userId, completionPhotoIds);
-      await this.requestStatus.changeStatus(manager, request, {
+      await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
         status: 'done',
         actor: { type: 'partner', id: userId },
-        values: {
+        fields: {
           completionPhotoIds,
           completedAt: now,
           settlementReadyAt: addDuration(now, DISPUTE_PERIOD_MS),

@@ -10,10 +10,16 @@ import {
 import { RefundsService } from '../../../billing/payments/refunds.service.ts';
 import { SmsService } from '../../../messaging/sms/sms.service.ts';
 import { formatSmsAmount, formatSmsDate } from '../../../messaging/sms/sms-text.ts';
-import { SYSTEM_ACTOR } from '../../../platform/status-history/status-history.service.ts';
+import {
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../../../platform/status-history/status-history.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
 import { QuoteEntity } from '../quotes/quote.entity.ts';
-import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
+import {
+  CARRY_OUT_LIFECYCLE,
+  CarryOutRequestEntity,
+} from '../requests/carry-out-request.entity.ts';
 import type { PaidRequest } from '../requests/request-state.ts';
 import { RequestStatusService } from '../requests/request-status.service.ts';
 
@@ -30,6 +36,7 @@ export class BookingPaymentsService implements OnModuleInit, PayableHandler {
     private readonly refunds: RefundsService,
     private readonly requestStatus: RequestStatusService,
     private readonly sms: SmsService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   onModuleInit(): void {
@@ -80,12 +87,12 @@ export class BookingPaymentsService implements OnModuleInit, PayableHandler {
     { partnerId, priceKrw }: QuoteEntity,
     paymentId: string,
   ): Promise<void> {
-    await this.requestStatus.changeStatus(manager, request, {
+    await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
       status: 'booked',
       actor: { type: 'resident', id: request.userId },
-      values: { partnerId, priceKrw, paymentId },
+      fields: { partnerId, priceKrw, paymentId },
     });
-    const rivalQuotes = await manager.findBy(QuoteEntity, {
+    const otherQuotes = await manager.findBy(QuoteEntity, {
       requestId: request.id,
       partnerId: Not(partnerId),
     });
@@ -95,7 +102,7 @@ export class BookingPaymentsService implements OnModuleInit, PayableHandler {
       params: { priceKrw },
     });
     await this.notifier.notifyPartners(manager, request, {
-      partnerIds: rivalQuotes.map((quote) => quote.partnerId),
+      partnerIds: otherQuotes.map((quote) => quote.partnerId),
       type: 'quote_not_chosen',
     });
     this.notifier.publishToResident(manager, request);

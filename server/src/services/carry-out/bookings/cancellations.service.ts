@@ -6,11 +6,17 @@ import { AuditLogService } from '../../../identity/audit-log/audit-log.service.t
 import { Clock } from '../../../platform/clock.ts';
 import { InvalidStatusError } from '../../../platform/http/api-error.ts';
 import { PartnersService } from '../../../partners/accounts/partners.service.ts';
-import type { Actor } from '../../../platform/status-history/status-history.service.ts';
+import {
+  type Actor,
+  StatusHistoryService,
+} from '../../../platform/status-history/status-history.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
 import { toCarryOut } from '../carry-out-responses.ts';
 import { QuoteEntity } from '../quotes/quote.entity.ts';
-import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
+import {
+  CARRY_OUT_LIFECYCLE,
+  CarryOutRequestEntity,
+} from '../requests/carry-out-request.entity.ts';
 import { isPaid } from '../requests/request-state.ts';
 import { RequestStatusService } from '../requests/request-status.service.ts';
 import { BookingPaymentsService } from './booking-payments.service.ts';
@@ -25,6 +31,7 @@ export class CancellationsService {
     private readonly notifier: CarryOutNotifier,
     private readonly partners: PartnersService,
     private readonly requestStatus: RequestStatusService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   cancelAsResident(userId: string, id: string): Promise<void> {
@@ -80,7 +87,11 @@ export class CancellationsService {
     actor: Actor,
     reason?: string,
   ): Promise<void> {
-    await this.requestStatus.changeStatus(manager, request, { status: 'cancelled', actor, reason });
+    await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
+      status: 'cancelled',
+      actor,
+      reason,
+    });
     if (isPaid(request)) {
       await this.bookingPayments.requestRefund(manager, request, 'cancellation', request.priceKrw);
     }

@@ -21,7 +21,7 @@ import { QuoteEntity } from '../quotes/quote.entity.ts';
 import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
 import { applyDeadline, isPaid, type PaidRequest } from '../requests/request-state.ts';
 
-/** Builds a partner's view field by field, because a request holds the address and a rival's price. */
+/** Builds a partner's view field by field, because a request holds the address and another partner's price. */
 @Injectable()
 export class CarryOutAssignmentsService {
   constructor(

@@ -7,10 +7,16 @@ import { ApiError, InvalidStatusError, NotFoundError } from '../../../platform/h
 import { createIdempotentRecord } from '../../../platform/http/idempotency.ts';
 import { assertJobVisible } from '../../../partners/accounts/job-visibility.ts';
 import { PartnersService } from '../../../partners/accounts/partners.service.ts';
-import { SYSTEM_ACTOR } from '../../../platform/status-history/status-history.service.ts';
+import {
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../../../platform/status-history/status-history.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
 import { toQuote } from '../carry-out-responses.ts';
-import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
+import {
+  CARRY_OUT_LIFECYCLE,
+  CarryOutRequestEntity,
+} from '../requests/carry-out-request.entity.ts';
 import { assertAcceptingQuotes } from '../requests/request-state.ts';
 import { RequestStatusService } from '../requests/request-status.service.ts';
 import { QuoteEntity } from './quote.entity.ts';
@@ -24,6 +30,7 @@ export class QuotesService {
     private readonly notifier: CarryOutNotifier,
     private readonly partners: PartnersService,
     private readonly requestStatus: RequestStatusService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   async createQuote(userId: string, id: string, values: CreateQuoteRequest): Promise<Quote> {
@@ -79,10 +86,10 @@ export class QuotesService {
     }
     const now = this.clock.now();
     const unquotedExpiry = getUnquotedExpiry(request.date, request.createdAt);
-    await this.requestStatus.changeStatus(manager, request, {
+    await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
       status: 'open',
       actor: SYSTEM_ACTOR,
-      values: { expiresAt: unquotedExpiry > now ? unquotedExpiry : now },
+      fields: { expiresAt: unquotedExpiry > now ? unquotedExpiry : now },
     });
   }
 
@@ -106,10 +113,10 @@ export class QuotesService {
     const quote = { ...values, id, partnerId: partner.id, createdAt: this.clock.now() };
     await manager.insert(QuoteEntity, quote);
     if (request.status === 'open') {
-      await this.requestStatus.changeStatus(manager, request, {
+      await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
         status: 'quoted',
         actor: { type: 'partner', id: userId },
-        values: { expiresAt: getQuotedExpiry(request.date) },
+        fields: { expiresAt: getQuotedExpiry(request.date) },
       });
     }
     await this.notifier.notifyResident(manager, request, 'quote_received', { priceKrw });

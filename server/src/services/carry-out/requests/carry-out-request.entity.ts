@@ -1,6 +1,10 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import type { CarryOutStatus } from '@holgabun/contracts/carry-out/carry-out-rules';
+import {
+  CARRY_OUT_STATUS_TRANSITIONS,
+  type CarryOutStatus,
+} from '@holgabun/contracts/carry-out/carry-out-rules';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import type { Lifecycle } from '../../../platform/status-history/status-history.service.ts';
 
 const WHILE_ACCEPTING_QUOTES = { where: `status IN ('open', 'quoted')` };
 
@@ -51,3 +55,8 @@ export class CarryOutRequestEntity {
   @Column('timestamptz', { nullable: true }) settlementReadyAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }
+
+export const CARRY_OUT_LIFECYCLE: Lifecycle<CarryOutRequestEntity> = {
+  entity: CarryOutRequestEntity,
+  transitions: CARRY_OUT_STATUS_TRANSITIONS,
+};

@@ -1,5 +1,4 @@
 import {
-  CARRY_OUT_STATUS_TRANSITIONS,
   type CarryOutEvent,
   type CarryOutStatus,
 } from '@holgabun/contracts/carry-out/carry-out-rules';
@@ -12,7 +11,6 @@ import {
   type NewStatusChange,
   StatusHistoryService,
 } from '../../../platform/status-history/status-history.service.ts';
-import { assertTransition } from '../../../platform/status-history/transitions.ts';
 import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
 import { applyDeadline } from './request-state.ts';
 
@@ -51,16 +49,6 @@ export class RequestStatusService {
       throw new NotFoundError('carry-out request', where.id);
     }
     return request;
-  }
-
-  async changeStatus(
-    manager: EntityManager,
-    request: CarryOutRequestEntity,
-    { values, ...change }: RequestStatusChange,
-  ): Promise<void> {
-    assertTransition(CARRY_OUT_STATUS_TRANSITIONS, request.status, change.status);
-    await manager.update(CarryOutRequestEntity, request.id, { ...values, status: change.status });
-    await this.statusHistory.recordChange(manager, [request.id], change);
   }
 
   recordEvent(
