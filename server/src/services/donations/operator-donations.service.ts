@@ -21,7 +21,7 @@ import { StatusHistoryService } from '../../platform/status-history/status-histo
 import { assertPickupDate } from '../pickup-dates.ts';
 import { SettingsService } from '../../catalog/settings/settings.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
-import { DONATION_LIFECYCLE, type DonationEntity } from './donation.entity.ts';
+import { DONATION_LIFECYCLE, DonationEntity } from './donation.entity.ts';
 import { OperatorDonationQueriesService } from './operator-donation-queries.service.ts';
 import type { ReceiptContent } from './receipt-form.ts';
 import { ReceiptsService } from './receipts.service.ts';
