@@ -3,7 +3,7 @@ import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson } from './client';
 
 export const feeKeys = {
-  getListKey: (districtCode: string) => ['fee-items', districtCode],
+  getListKey: (districtCode?: string) => ['fee-items', districtCode],
 };
 
 export async function listFeeItems(districtCode: string): Promise<FeeItem[]> {

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getJson, postJson } from './client';
 
 export const paymentKeys = {
-  getDetailKey: (id: string) => ['payment', id],
+  getDetailKey: (id?: string) => ['payment', id],
 };
 
 /**
