@@ -28,6 +28,13 @@ export const common: Translation<typeof korean> = {
   goBack: 'Go back',
   loadMore: 'Show more',
   updated: 'Updated',
+  alreadySaved: {
+    title: 'What you sent earlier was saved',
+    message:
+      'The connection dropped, but it reached us. Your later changes are not in it, and are discarded if you open it.',
+    showSaved: 'See what was saved',
+    keepEditing: 'Keep editing',
+  },
   input: {
     choose: 'Choose one',
     clearSearch: 'Clear search',
@@ -76,6 +83,8 @@ export const common: Translation<typeof korean> = {
     NOT_FOUND: 'This was deleted or isn’t available to you.',
     INVALID_STATUS_TRANSITION: 'The status has changed, so this can’t be done now.',
     ALREADY_EXISTS: 'This has already been added.',
+    IDEMPOTENCY_KEY_REUSED:
+      'What you sent earlier may have been saved. Check it before you send this again.',
     PAYLOAD_TOO_LARGE: 'This is too large to send.',
     RATE_LIMITED: 'Too many requests. Try again in a moment.',
     INTERNAL_ERROR: 'Something went wrong. Try again in a moment.',

@@ -25,6 +25,13 @@ export const common = {
   goBack: '돌아가기',
   loadMore: '더 보기',
   updated: '새 소식',
+  alreadySaved: {
+    title: '앞서 보낸 내용이 이미 저장됐어요',
+    message:
+      '연결이 끊겼지만 접수는 됐어요. 그 뒤에 고친 내용은 반영되지 않았고, 저장된 내용을 열면 사라져요.',
+    showSaved: '저장된 내용 보기',
+    keepEditing: '계속 작성',
+  },
   input: {
     choose: '선택해 주세요',
     clearSearch: '검색어 지우기',
@@ -72,6 +79,7 @@ export const common = {
     NOT_FOUND: '삭제되었거나 볼 수 없는 내용이에요.',
     INVALID_STATUS_TRANSITION: '그사이 상태가 바뀌어서 처리하지 못했어요.',
     ALREADY_EXISTS: '이미 등록되어 있어요.',
+    IDEMPOTENCY_KEY_REUSED: '앞서 보낸 내용이 저장됐을 수 있어요. 확인한 뒤 다시 보내 주세요.',
     PAYLOAD_TOO_LARGE: '용량이 너무 커서 보낼 수 없어요.',
     RATE_LIMITED: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.',
     INTERNAL_ERROR: '문제가 생겼어요. 잠시 후 다시 시도해 주세요.',

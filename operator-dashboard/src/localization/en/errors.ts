@@ -7,6 +7,8 @@ export const errorCodes: typeof korean.errorCodes = {
   NOT_FOUND: 'The record was not found. It may have been deleted.',
   INVALID_STATUS_TRANSITION: 'The status changed in the meantime. Check the current status.',
   ALREADY_EXISTS: 'This is already registered.',
+  IDEMPOTENCY_KEY_REUSED:
+    'Your earlier attempt reached the server, so these changes were not saved. Close this form, then check and correct the record in the list.',
   PAYLOAD_TOO_LARGE: 'The limit is {{limit}}. Upload it in parts.',
   RATE_LIMITED: 'Too many requests. Try again shortly.',
   INTERNAL_ERROR: 'Something went wrong. Try again.',

@@ -5,6 +5,8 @@ export const errorCodes = {
   NOT_FOUND: '찾을 수 없어요. 이미 삭제됐을 수 있어요.',
   INVALID_STATUS_TRANSITION: '그사이 상태가 바뀌어 처리할 수 없어요. 최신 상태를 확인해 주세요.',
   ALREADY_EXISTS: '같은 내용이 이미 등록되어 있어요.',
+  IDEMPOTENCY_KEY_REUSED:
+    '앞서 보낸 내용이 이미 접수되어, 고친 내용은 저장하지 않았어요. 이 창을 닫고 목록에서 확인한 뒤 수정해 주세요.',
   PAYLOAD_TOO_LARGE: '한도({{limit}})를 넘었어요. 나누어서 올려 주세요.',
   RATE_LIMITED: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.',
   INTERNAL_ERROR: '문제가 생겨 처리하지 못했어요. 다시 시도해 주세요.',
