@@ -32,16 +32,22 @@ async function startApplication({ config, clock, paymentGateway, smsSender }) {
   };
 }
 
+function cloneTemplateDatabase({ databaseUrl }) {
+  return createDatabase(databaseUrl, inject('templateUrl'));
+}
+
 /**
  * Gives the calling test file its own database and server. The result is filled before the first
  * test with: application, baseUrl, apiClient (anonymous), dataSource, config, clock, paymentGateway, smsSender.
  */
-export function createTestContext(configOverrides = {}) {
+export function createTestContext(
+  configOverrides = {},
+  { createStorage = cloneTemplateDatabase, startInstant = TEST_START_INSTANT } = {},
+) {
   const testContext = {};
   const databaseUrl = generateDatabaseUrl();
 
   beforeAll(async () => {
-    await createDatabase(databaseUrl, inject('templateUrl'));
     const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'holgabun-media-'));
     const config = createDevelopmentConfig({
       databaseUrl,
@@ -49,12 +55,13 @@ export function createTestContext(configOverrides = {}) {
       logLevel: 'error',
       ...configOverrides,
     });
+    await createStorage({ databaseUrl, mediaDirectory });
     Object.assign(testContext, await startApplication({ config, ...createStandIns() }));
   });
 
   beforeEach(() => {
     vi.restoreAllMocks();
-    testContext.clock.moveTo(TEST_START_INSTANT);
+    testContext.clock.moveTo(startInstant);
     testContext.paymentGateway.setOutcomes({ paymentOutcome: 'paid', refundOutcome: 'refunded' });
   });
 
