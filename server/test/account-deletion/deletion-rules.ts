@@ -11,6 +11,7 @@ export const TABLES_BY_DELETION_RULE = {
     'donations',
     'notifications',
     'partner_documents',
+    'photo_attachments',
     'photos',
     'sessions',
     'user_blocks',

@@ -4,6 +4,7 @@ import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { EntityManager } from 'typeorm';
 import { queryRow } from '../../platform/database/sql.ts';
 import { OVERDUE_REFUND_SQL } from '../../billing/payments/refund-sql.ts';
+import { providerFailureCounter } from '../../platform/providers/provider-client.ts';
 
 const DATABASE_GAUGES = [
   {
@@ -26,6 +27,7 @@ const DATABASE_GAUGES = [
 function createRegistry(application: NestFastifyApplication): Registry {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
+  registry.registerMetric(providerFailureCounter);
 
   for (const { name, help, sql } of DATABASE_GAUGES) {
     const gauge: Gauge = new Gauge({

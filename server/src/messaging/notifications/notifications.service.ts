@@ -10,10 +10,10 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
-import { prepareStatement, queryRow, queryRows } from '../../platform/database/sql.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
+import { insertNotifications } from './notification-queries.ts';
 import { NotificationEntity } from './notification.entity.ts';
 
 export interface NewNotification extends RecordReference {
@@ -45,13 +45,7 @@ export class NotificationsService implements PersonalDataProvider {
     if (notifications.length === 0) {
       return;
     }
-    await queryRows(
-      manager,
-      `INSERT INTO notifications (id, "userId", type, "recordType", "recordId", params, "createdAt")
-       SELECT gen_random_uuid(), "userId", type, "recordType", "recordId", coalesce(params, '{}'), $2
-       FROM jsonb_populate_recordset(NULL::notifications, $1)`,
-      [JSON.stringify(notifications), this.clock.now()],
-    );
+    await insertNotifications(manager, notifications, this.clock.now());
     this.publishChanges(manager, notifications);
   }
 
@@ -63,14 +57,12 @@ export class NotificationsService implements PersonalDataProvider {
   }
 
   async countUnreadNotifications(userId: string): Promise<number> {
-    const { count } = await queryRow<{ count: number }>(
-      this.dataSource.manager,
-      prepareStatement(`SELECT count(*) FROM (
-         SELECT 1 FROM notifications WHERE "userId" = $1 AND "readAt" IS NULL LIMIT $2
-       ) unread`),
-      [userId, MAX_UNREAD_COUNT],
-    );
-    return count;
+    const unread = await this.dataSource.manager.find(NotificationEntity, {
+      select: { id: true },
+      where: { userId, readAt: IsNull() },
+      take: MAX_UNREAD_COUNT,
+    });
+    return unread.length;
   }
 
   async markRead(userId: string, id: string): Promise<Notification> {

@@ -8,8 +8,9 @@ import { SmsSender } from '../../platform/providers/sms-sender.ts';
 
 const SEND_SMS_JOB = {
   name: 'send_sms',
+  workerPool: 'sms',
   payloadSchema: z.object({ idempotencyKey: z.string(), userId: z.string(), text: z.string() }),
-};
+} as const;
 
 @Injectable()
 export class SmsService implements OnModuleInit {

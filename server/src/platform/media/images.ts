@@ -1,9 +1,16 @@
 import { MAX_PHOTO_MEGAPIXELS } from '@holgabun/contracts/common/photos';
+import PQueue from 'p-queue';
 import sharp from 'sharp';
 import { ApiError } from '../http/api-error.ts';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 80;
+const MAX_SMALL_IMAGE_PIXEL_COUNT = 6_000_000;
+
+// A progressive 50-megapixel JPEG takes up to 300 MB to decode. Together these queues also leave one
+// of libuv's four threads free for file reads.
+const largeImageQueue = new PQueue({ concurrency: 1 });
+const smallImageQueue = new PQueue({ concurrency: 2 });
 
 // Each upload is decoded once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
@@ -19,7 +26,7 @@ function throwUnreadableError(): never {
 }
 
 /** Reads only the header, so that an oversized image is rejected before it is decoded. */
-async function assertImageHeader(bytes: Buffer): Promise<void> {
+async function readPixelCount(bytes: Buffer): Promise<number> {
   if (bytes.length === 0) {
     throwUnreadableError();
   }
@@ -35,16 +42,19 @@ async function assertImageHeader(bytes: Buffer): Promise<void> {
       params: { limit: MAX_PHOTO_MEGAPIXELS },
     });
   }
+  return width * height;
 }
 
 /** Validates an image by its content, and returns it as an upright JPEG without EXIF data. */
 export async function convertToJpeg(bytes: Buffer, longEdgePx: number): Promise<JpegImage> {
-  await assertImageHeader(bytes);
-  const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+  const pixelCount = await readPixelCount(bytes);
+  const queue = pixelCount > MAX_SMALL_IMAGE_PIXEL_COUNT ? largeImageQueue : smallImageQueue;
+  const pipeline = sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize(longEdgePx, longEdgePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer({ resolveWithObject: true })
+    .jpeg({ quality: JPEG_QUALITY });
+  const { data, info } = await queue
+    .add(() => pipeline.toBuffer({ resolveWithObject: true }), { throwOnTimeout: true })
     .catch(throwUnreadableError);
   return { bytes: data, width: info.width, height: info.height };
 }

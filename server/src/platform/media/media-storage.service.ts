@@ -1,8 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { DataSource } from 'typeorm';
 import { Config } from '../config/config.ts';
+import { ApiError } from '../http/api-error.ts';
 
 /** The server builds both parts from ids and constants, never from a request's text. */
 export interface MediaKey {
@@ -12,11 +23,33 @@ export interface MediaKey {
 
 /** Files under `MEDIA_DIRECTORY`, which all replicas share. */
 @Injectable()
-export class MediaStorage {
-  constructor(private readonly config: Config) {}
+export class MediaStorage implements OnModuleInit {
+  constructor(
+    private readonly config: Config,
+    private readonly dataSource: DataSource,
+  ) {}
+
+  /** Once a file is stored, a missing directory is a lost volume, and a new one would hide that. */
+  async onModuleInit(): Promise<void> {
+    const { manager } = this.dataSource;
+    const hasStoredFiles =
+      (await manager.exists('photos')) || (await manager.exists('partner_documents'));
+    if (!hasStoredFiles) {
+      await mkdir(this.config.mediaDirectory, { recursive: true });
+    }
+  }
+
+  async assertAvailable(): Promise<void> {
+    try {
+      await access(this.config.mediaDirectory, constants.R_OK | constants.W_OK);
+    } catch {
+      throw new ApiError('SERVICE_UNAVAILABLE', 'MEDIA_DIRECTORY is missing or not writable');
+    }
+  }
 
   /** Writes through a temporary file, so that a crash never leaves half of a file. */
   async writeFile(key: MediaKey, bytes: Buffer): Promise<void> {
+    await this.assertAvailable();
     const filePath = this.getPath(key);
     const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
     await mkdir(path.dirname(filePath), { recursive: true });
@@ -30,6 +63,7 @@ export class MediaStorage {
       return await readFile(this.getPath(key));
     } catch (error) {
       if (error instanceof Error && 'code' in error && error.code === 'ENOENT') {
+        await this.assertAvailable();
         return null;
       }
       throw error;
@@ -37,11 +71,12 @@ export class MediaStorage {
   }
 
   async deleteFile(key: MediaKey): Promise<void> {
+    await this.assertAvailable();
     await rm(this.getPath(key), { force: true });
   }
 
   async listFiles(extension: string): Promise<MediaKey[]> {
-    await mkdir(this.config.mediaDirectory, { recursive: true });
+    await this.assertAvailable();
     const relativePaths = await readdir(this.config.mediaDirectory, { recursive: true });
     return relativePaths
       .filter((relativePath) => relativePath.endsWith(extension))

@@ -8,7 +8,7 @@ export class PhotoEntity {
   @Column('uuid') @ForeignKey('users') ownerId: string;
   @Column('integer') width: number;
   @Column('integer') height: number;
-  /** Several records can use one photo, as when an unsold listing becomes a share post. */
+  /** True while an attachment exists. The partial index on it finds the photos to delete. */
   @Column('boolean') isAttached: boolean;
   @Column('timestamptz') createdAt: Date;
 }

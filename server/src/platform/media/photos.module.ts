@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { PhotoAttachmentEntity } from './photo-attachment.entity.ts';
 import { PhotoEntity } from './photo.entity.ts';
 import { PhotosController } from './photos.controller.ts';
 import { PhotosService } from './photos.service.ts';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([PhotoEntity])],
+  imports: [TypeOrmModule.forFeature([PhotoAttachmentEntity, PhotoEntity])],
   controllers: [PhotosController],
   providers: [PhotosService],
   exports: [PhotosService],

@@ -10,22 +10,22 @@ import { Clock } from '../clock.ts';
 import { Config } from '../config/config.ts';
 import { UrlSigner } from '../crypto/url-signer.service.ts';
 import { processInBatches } from '../database/batches.ts';
-import { queryRows } from '../database/sql.ts';
 import { FieldRuleError } from '../http/api-error.ts';
 import { createIdempotentRecord } from '../http/idempotency.ts';
 import { JobsService } from '../queue/jobs.service.ts';
+import { AccountQueues } from './account-queues.ts';
 import { convertToJpeg } from './images.ts';
 import { MediaStorage } from './media-storage.service.ts';
 import type { PersonalDataProvider } from '../personal-data-provider.ts';
+import { PhotoAttachmentEntity } from './photo-attachment.entity.ts';
 import { PhotoEntity } from './photo.entity.ts';
 import { getPhotoMediaKey, getPhotoPath } from './photo-files.ts';
 
 const THUMBNAIL_LONG_EDGE_PX = 400;
+const MAX_WAITING_UPLOAD_COUNT = 60;
 const UNATTACHED_PHOTO_LIFETIME_MS = 7 * DAY_MS;
 // A URL stays the same for one period, so that the phone can cache the image, and is valid for one more.
 const URL_PERIOD_MS = 7 * DAY_MS;
-
-type PhotoRow = Pick<PhotoEntity, 'id' | 'width' | 'height'>;
 
 /** Returns the photos of one record, in its order, from the result of `findPhotosById`. */
 export function selectPhotos(photosById: Map<string, Photo>, photoIds: string[]): Photo[] {
@@ -34,6 +34,8 @@ export function selectPhotos(photosById: Map<string, Photo>, photoIds: string[])
 
 @Injectable()
 export class PhotosService implements OnModuleInit, PersonalDataProvider {
+  private readonly uploadQueues = new AccountQueues(MAX_WAITING_UPLOAD_COUNT);
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -53,14 +55,19 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
 
   async createPhoto(ownerId: string, id: string, bytes: Buffer): Promise<UploadedPhoto> {
     const photo = await createIdempotentRecord(
-      () => this.storePhoto(ownerId, id, bytes),
+      () => this.uploadQueues.runTask(ownerId, () => this.storePhoto(ownerId, id, bytes)),
       () => this.dataSource.manager.findOneBy(PhotoEntity, { id }),
     );
     return { ...this.toPhoto(photo), ownerId, createdAt: photo.createdAt.toISOString() };
   }
 
-  /** Marks the photos as used by a record. Throws unless `ownerId` uploaded every one. */
-  async attachPhotos(manager: EntityManager, ownerId: string, photoIds: string[]): Promise<void> {
+  /** Adds the photos to `recordId`. Throws unless `ownerId` uploaded every one. */
+  async attachPhotos(
+    manager: EntityManager,
+    ownerId: string,
+    photoIds: string[],
+    recordId = ownerId,
+  ): Promise<void> {
     if (photoIds.length === 0) {
       return;
     }
@@ -76,15 +83,40 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
         'photoIds must name photos that this user uploaded',
       );
     }
+    await manager
+      .createQueryBuilder()
+      .insert()
+      .into(PhotoAttachmentEntity)
+      .values(photoIds.map((photoId) => ({ photoId, recordId })))
+      .orIgnore()
+      .execute();
+  }
+
+  /** Removes all photos from `recordIds`. The hourly job deletes those that no other record uses. */
+  async detachPhotos(manager: EntityManager, recordIds: string[]): Promise<void> {
+    const attachments = await manager.findBy(PhotoAttachmentEntity, { recordId: Any(recordIds) });
+    if (attachments.length === 0) {
+      return;
+    }
+    const photoIds = attachments.map(({ photoId }) => photoId);
+    // The row locks serialize this with a concurrent `attachPhotos` of another record.
+    await manager.find(PhotoEntity, {
+      where: { id: Any(photoIds) },
+      order: { id: 'ASC' },
+      lock: { mode: 'for_no_key_update' },
+    });
+    await manager.delete(PhotoAttachmentEntity, { recordId: Any(recordIds) });
+    const otherAttachments = await manager.findBy(PhotoAttachmentEntity, {
+      photoId: Any(photoIds),
+    });
+    const attachedIds = new Set(otherAttachments.map(({ photoId }) => photoId));
+    const unattachedIds = photoIds.filter((photoId) => !attachedIds.has(photoId));
+    await manager.update(PhotoEntity, { id: Any(unattachedIds) }, { isAttached: false });
   }
 
   /** Loads the photos of a whole page of records in one statement. */
   async findPhotosById(manager: EntityManager, photoIds: string[]): Promise<Map<string, Photo>> {
-    const rows = await queryRows<PhotoRow>(
-      manager,
-      'SELECT id, width, height FROM photos WHERE id = ANY($1)',
-      [photoIds],
-    );
+    const rows = await manager.findBy(PhotoEntity, { id: Any(photoIds) });
     return new Map(rows.map((row) => [row.id, this.toPhoto(row)]));
   }
 
@@ -156,7 +188,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
     });
   }
 
-  private toPhoto({ id, width, height }: PhotoRow): Photo {
+  private toPhoto({ id, width, height }: PhotoEntity): Photo {
     const periodIndex = Math.floor(this.clock.now().getTime() / URL_PERIOD_MS);
     const expiresAt = new Date((periodIndex + 2) * URL_PERIOD_MS);
     const url = this.urlSigner.signPath(getPhotoPath(id, 'full'), expiresAt);

@@ -1,5 +1,14 @@
+import { Counter } from 'prom-client';
+
 // Shorter than the app's 10 s request timeout, so that the app receives the server's own response.
 const DEFAULT_TIMEOUT_MS = 7000;
+
+export const providerFailureCounter = new Counter({
+  name: 'holgabun_provider_failures_total',
+  help: 'Requests to the SMS provider or the payment gateway that timed out or failed.',
+  labelNames: ['base_url'],
+  registers: [],
+});
 
 export interface ProviderOptions {
   baseUrl: string;
@@ -38,14 +47,19 @@ export class ProviderClient {
       headers: { ...request.headers, authorization: `Bearer ${secret}` },
       redirect: 'error',
       signal: AbortSignal.timeout(timeoutMs),
-    });
+    }).catch((error: Error) => this.throwFailure(error));
   }
 
   private async readBody(response: Response): Promise<unknown> {
     const text = await response.text();
     if (!response.ok) {
-      throw new Error(`${response.url} responded with status ${response.status}`);
+      this.throwFailure(new Error(`${response.url} responded with status ${response.status}`));
     }
     return text ? JSON.parse(text) : undefined;
+  }
+
+  private throwFailure(error: Error): never {
+    providerFailureCounter.inc({ base_url: this.options.baseUrl });
+    throw error;
   }
 }

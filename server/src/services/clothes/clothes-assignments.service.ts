@@ -95,7 +95,7 @@ export class ClothesAssignmentsService implements OnModuleInit {
           collectedAt: this.clock.now(),
         },
       });
-      await this.photos.attachPhotos(manager, userId, photoIds);
+      await this.photos.attachPhotos(manager, userId, photoIds, id);
       await this.notifier.notifySeller(manager, pickup, {
         type: 'clothes_weighed',
         params: { actualKg: toKilograms(actualGrams), amountKrw },

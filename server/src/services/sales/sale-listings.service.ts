@@ -114,7 +114,7 @@ export class SaleListingsService {
     await lockActiveUser(manager, userId);
     const address = await this.addresses.getAddressSnapshot(manager, userId, request.addressId);
     const { districtCode } = address;
-    await this.photos.attachPhotos(manager, userId, request.photoIds);
+    await this.photos.attachPhotos(manager, userId, request.photoIds, id);
     await manager.insert(SaleListingEntity, {
       ...request,
       id,

@@ -67,7 +67,7 @@ export class AssignmentProgressService {
       if (!request.startedAt) {
         throw new InvalidStatusError(`job ${id} must be started before it is completed`);
       }
-      await this.photos.attachPhotos(manager, userId, completionPhotoIds);
+      await this.photos.attachPhotos(manager, userId, completionPhotoIds, id);
       await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
         status: 'done',
         actor: { type: 'partner', id: userId },

@@ -109,11 +109,11 @@ export class ClaimsService {
     userId: string,
     newClaim: NewClaim,
   ): Promise<ClaimEntity> {
-    const { requestId, type, photoIds } = newClaim;
+    const { id, requestId, type, photoIds } = newClaim;
     if (await manager.existsBy(ClaimEntity, { requestId, type })) {
       throw new ApiError('ALREADY_EXISTS', `request ${requestId} already has a ${type}`);
     }
-    await this.photos.attachPhotos(manager, userId, photoIds);
+    await this.photos.attachPhotos(manager, userId, photoIds, id);
     const claim: ClaimEntity = {
       ...newClaim,
       status: 'pending',

@@ -130,7 +130,7 @@ export class RequestsService {
     await lockActiveUser(manager, userId);
     const address = await this.addresses.getAddressSnapshot(manager, userId, values.addressId);
     const { districtCode } = address;
-    await this.photos.attachPhotos(manager, userId, values.photoIds);
+    await this.photos.attachPhotos(manager, userId, values.photoIds, id);
     await manager.insert(CarryOutRequestEntity, {
       ...values,
       id,

@@ -1,0 +1,62 @@
+import { existsSync } from 'node:fs';
+import { readdir, rename } from 'node:fs/promises';
+import { Logger } from '@nestjs/common';
+import { expect, it, vi } from 'vitest';
+import { purgeAccount, runJobsAfterDays } from '../support/account-deletion.ts';
+import { createResident } from '../support/accounts.ts';
+import { createApplicant } from '../support/partners.ts';
+import { createImage, uploadPhoto } from '../support/photos.ts';
+import { createTestContext, startReplica } from '../support/test-context.ts';
+
+const testContext = createTestContext({ logLevel: 'silent' });
+
+async function runWithoutMediaDirectory(action) {
+  const { mediaDirectory } = testContext.config;
+  await rename(mediaDirectory, `${mediaDirectory}-moved`);
+  try {
+    return await action();
+  } finally {
+    await rename(`${mediaDirectory}-moved`, mediaDirectory);
+  }
+}
+
+it('creates the media directory on the first start', async () => {
+  const mediaDirectory = `${testContext.config.mediaDirectory}/first-start`;
+
+  await startReplica(testContext, { mediaDirectory });
+
+  expect(existsSync(mediaDirectory)).toBe(true);
+});
+
+it('retries a purge that ran while the media directory was missing', async () => {
+  vi.spyOn(Logger.prototype, 'error').mockReturnValue();
+  const applicant = await createApplicant(testContext);
+  await runWithoutMediaDirectory(() => purgeAccount(testContext, applicant));
+
+  await runJobsAfterDays(testContext, 1);
+
+  const fileNames = await readdir(testContext.config.mediaDirectory, { recursive: true });
+  expect(fileNames.filter((fileName) => fileName.endsWith('.enc'))).toEqual([]);
+});
+
+it('fails readiness when it starts without the directory of stored photos', async () => {
+  await uploadPhoto(await createResident(testContext));
+
+  const response = await runWithoutMediaDirectory(async () => {
+    const replica = await startReplica(testContext);
+    return replica.apiClient.get('/health');
+  });
+
+  expect(response.status).toBe(503);
+});
+
+it('refuses an upload while the media directory is missing', async () => {
+  const { apiClient } = await createResident(testContext);
+  const bytes = await createImage().jpeg().toBuffer();
+
+  const response = await runWithoutMediaDirectory(() =>
+    apiClient.uploadFile('/photos', bytes, 'sofa.jpg'),
+  );
+
+  expect(response.body.code).toBe('SERVICE_UNAVAILABLE');
+});
