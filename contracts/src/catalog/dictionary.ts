@@ -70,10 +70,13 @@ export const entryFieldsSchema = z.object({
 });
 export type EntryFields = z.infer<typeof entryFieldsSchema>;
 
-export const updateEntryRequestSchema = entryFieldsSchema.partial();
+export const updateEntryRequestSchema = entryFieldsSchema.partial().extend({
+  /** The `revision` that the operator read. If the entry has another, the result is STALE_WRITE. */
+  expectedRevision: z.int().nonnegative().optional(),
+});
 export type UpdateEntryRequest = z.infer<typeof updateEntryRequestSchema>;
 
-export const createEntryRequestSchema = updateEntryRequestSchema.required({
+export const createEntryRequestSchema = entryFieldsSchema.partial().required({
   name: true,
   wasteType: true,
   method: true,
@@ -84,6 +87,8 @@ export const operatorEntrySchema = entryFieldsSchema.extend({
   id: idSchema,
   /** An upgrade may change a `starter` entry. It never changes one that an operator saved. */
   source: z.enum(['starter', 'operator']),
+  /** Increases with each change. A starter entry has 0. */
+  revision: z.int(),
 });
 export type OperatorEntry = z.infer<typeof operatorEntrySchema>;
 

@@ -48,29 +48,29 @@ function addTermMatch(matches: Matches, term: IndexedTerm, penalty: number): voi
 }
 
 /**
- * An immutable in-memory index. Beyond case and spacing, a query may be decomposed (NFD), end in a
+ * An in-memory index. Beyond case and spacing, a query may be decomposed (NFD), end in a
  * half-typed syllable, consist of initial consonants, use the wrong keyboard layout or have one typo.
  */
 export class SearchIndex<Item> {
-  private readonly items: readonly Item[];
+  private readonly items: Item[] = [];
   private readonly termsByText = new Map<string, IndexedTerm>();
   private readonly keystrokeIndex = new BigramIndex<IndexedTerm>();
   private readonly initialsIndex = new BigramIndex<IndexedTerm>();
-  private readonly spellingCorrector: SpellingCorrector;
+  private readonly spellingCorrector = new SpellingCorrector();
+  private readonly getFields: (item: Item) => SearchFields;
 
   constructor(items: readonly Item[], getFields: (item: Item) => SearchFields) {
-    this.items = items;
-    items.forEach((item, itemIndex) => {
-      const { names, aliases = [], keywords = [] } = getFields(item);
-      names.forEach((name) => this.addTerm(name, itemIndex, 0));
-      aliases.forEach((alias) => this.addTerm(alias, itemIndex, ALIAS_PENALTY));
-      keywords.forEach((keyword) => this.addTerm(keyword, itemIndex, KEYWORD_PENALTY));
-    });
-    const words = [...this.termsByText.values()].flatMap((term) => [
-      term.keystrokes,
-      ...term.words.filter((word) => word.length >= MIN_VOCABULARY_WORD_LENGTH),
-    ]);
-    this.spellingCorrector = new SpellingCorrector(new Set(words));
+    this.getFields = getFields;
+    items.forEach((item) => this.addItem(item));
+  }
+
+  addItem(item: Item): void {
+    const itemIndex = this.items.length;
+    const { names, aliases = [], keywords = [] } = this.getFields(item);
+    this.items.push(item);
+    names.forEach((name) => this.addTerm(name, itemIndex, 0));
+    aliases.forEach((alias) => this.addTerm(alias, itemIndex, ALIAS_PENALTY));
+    keywords.forEach((keyword) => this.addTerm(keyword, itemIndex, KEYWORD_PENALTY));
   }
 
   /** Returns the matching items, best first. Equally good matches keep their order in `items`. */
@@ -102,6 +102,10 @@ export class SearchIndex<Item> {
     this.termsByText.set(text, term);
     this.keystrokeIndex.addValue(keystrokes, term);
     this.initialsIndex.addValue(initials, term);
+    this.spellingCorrector.addWord(keystrokes);
+    words
+      .filter((word) => word.length >= MIN_VOCABULARY_WORD_LENGTH)
+      .forEach((word) => this.spellingCorrector.addWord(word));
   }
 
   /** Returns the items that match every word in any order, with the sum of the words' penalties. */

@@ -28,9 +28,11 @@ function hasSameDigits(left: string, right: string): boolean {
 
 export class SpellingCorrector {
   private readonly wordIndex = new BigramIndex<string>();
+  private readonly words = new Set<string>();
 
-  constructor(words: ReadonlySet<string>) {
-    for (const word of words) {
+  addWord(word: string): void {
+    if (!this.words.has(word)) {
+      this.words.add(word);
       this.wordIndex.addValue(word, word);
     }
   }

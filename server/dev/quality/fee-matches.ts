@@ -57,7 +57,7 @@ runCommand(async () => {
     throw new Error('Usage: tsx server/dev/quality/fee-matches.ts FILE [--sample-seed TEXT]');
   }
   const tables = await readFeeTables(filePath);
-  const { search, feeMatcher } = new Dictionary(STARTER_ENTRIES);
+  const { search, feeMatcher } = await Dictionary.fromEntries(STARTER_ENTRIES);
   const commonNames = listCommonNames([...tables.values()]);
 
   const matchLines = commonNames.flatMap(([name]) => {

@@ -34,7 +34,7 @@ runCommand(async () => {
     throw new Error('Usage: tsx server/dev/quality/waste-types.ts FILE [--misses]');
   }
   const items = parse<MinistryItem>(await readFile(filePath), { columns: true, bom: true });
-  const { search } = new Dictionary(STARTER_ENTRIES);
+  const { search } = await Dictionary.fromEntries(STARTER_ENTRIES);
 
   let agreementCount = 0;
   let partialMatchCount = 0;

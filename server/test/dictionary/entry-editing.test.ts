@@ -108,7 +108,88 @@ describe('operator entries', () => {
   });
 });
 
+describe('concurrent edits', () => {
+  it('refuses an update of a revision that another operator replaced', async () => {
+    await updateEntry('금고', { expectedRevision: 0, method: '문을 열어 두세요.' });
+
+    const response = await updateEntry('금고', { expectedRevision: 0, method: '비워 주세요.' });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'STALE_WRITE' } });
+    expect((await findEntry(resident.apiClient, '금고')).method).toBe('문을 열어 두세요.');
+  });
+
+  it('accepts an update of the current revision', async () => {
+    const { revision } = await getSuccessBody(updateEntry('평상', { method: '닦아 주세요.' }));
+
+    const response = await updateEntry('평상', { expectedRevision: revision, aliases: [] });
+
+    expect(response.status).toBe(200);
+  });
+
+  it('returns the first result for a repeated update', async () => {
+    const request = { expectedRevision: 0, method: '접어서 내놓아요.' };
+    const firstResponse = await updateEntry('탁구대', request);
+
+    const secondResponse = await updateEntry('탁구대', request);
+
+    expect(secondResponse.body).toEqual(firstResponse.body);
+  });
+});
+
+describe('broader items', () => {
+  async function getParentName(name) {
+    const { id } = await findEntry(resident.apiClient, name);
+    const entry = await getSuccessBody(operator.apiClient.get(`${ENTRIES_PATH}/${id}`));
+    return entry.parentName;
+  }
+
+  it('rejects a new entry whose parent does not exist', async () => {
+    const request = { ...ENTRY_FIELDS, name: '연자방아', parentName: '없는 품목' };
+
+    const response = await operator.apiClient.post(ENTRIES_PATH, request);
+
+    expect(response.body.fieldErrors.parentName.code).toBe('DICTIONARY_PARENT_INVALID');
+  });
+
+  it.each(['없는 품목', '의자', '식탁 의자'])(
+    'rejects %s as the parent of 의자',
+    async (parentName) => {
+      const response = await updateEntry('의자', { parentName });
+
+      expect(response.body.fieldErrors.parentName.code).toBe('DICTIONARY_PARENT_INVALID');
+    },
+  );
+
+  it('stores the name of a parent that is given by its alias', async () => {
+    const response = await updateEntry('빈백', { parentName: '쇼파' });
+
+    expect(response.body.parentName).toBe('소파');
+  });
+
+  it('follows a renamed parent', async () => {
+    await updateEntry('캐비닛', { name: '보관용 캐비닛' });
+
+    expect(await getParentName('파일 캐비닛')).toBe('보관용 캐비닛');
+  });
+
+  it('removes a deleted parent from its kinds', async () => {
+    await deleteEntry('도마');
+
+    expect(await getParentName('플라스틱 도마')).toBeNull();
+  });
+});
+
 describe('replicas', () => {
+  it("lists an operator's edit at once on another replica", async () => {
+    const replica = await startReplica(testContext);
+    const replicaClient = replica.apiClient.withHeaders(operator.apiClient.headers);
+    await createEntry('써레');
+
+    const response = await replicaClient.get(ENTRIES_PATH, { q: '써레' });
+
+    expect(response.body.items[0].name).toBe('써레');
+  });
+
   it('keeps an edit of a starter entry when a server starts', async () => {
     await updateEntry('병풍', { method: '구청에 문의해요.' });
 

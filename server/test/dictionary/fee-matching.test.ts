@@ -1,11 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { Dictionary } from '../../src/catalog/dictionary/dictionary.ts';
-import {
-  getStarterEntryId,
-  STARTER_ENTRIES,
-} from '../../src/catalog/dictionary/starter/starter-entries.ts';
+import { STARTER_ENTRIES } from '../../src/catalog/dictionary/starter/starter-entries.ts';
 
-const dictionary = new Dictionary(STARTER_ENTRIES);
+const dictionary = await Dictionary.fromEntries(STARTER_ENTRIES);
 
 function createRow(label) {
   const [itemName, sizeLabel = ''] = label.split(' | ');
@@ -13,7 +10,7 @@ function createRow(label) {
 }
 
 function findLabels(entryName, labels) {
-  const entry = dictionary.getEntry(getStarterEntryId(entryName));
+  const entry = dictionary.entries.find(({ name }) => name === entryName);
   return dictionary.feeMatcher.findRows(entry, labels.map(createRow)).map((row) => row.label);
 }
 

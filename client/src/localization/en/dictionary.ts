@@ -4,6 +4,8 @@ import type { Translation } from '../translation';
 export const dictionary: Translation<typeof korean> = {
   errors: {
     DICTIONARY_NAME_TAKEN: 'An item with this name already exists.',
+    DICTIONARY_PARENT_INVALID: 'This item cannot be the broader item.',
+    STALE_WRITE: 'Someone else changed this first. Open it again.',
     SUGGESTION_LIMIT_REACHED: 'You can suggest up to {{limit}} items a day.',
   },
   notifications: {

@@ -1,9 +1,12 @@
 'use client';
 
-import { operatorEntryQuerySchema } from '@holgabun/contracts/catalog/dictionary';
+import {
+  type OperatorEntry,
+  operatorEntryQuerySchema,
+} from '@holgabun/contracts/catalog/dictionary';
 import { searchQuerySchema } from '@holgabun/contracts/common/fields';
 import { PlusIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createEntry, deleteEntry, getEntry, updateEntry } from '../../api/dictionary';
 import { Card } from '../../components/card';
@@ -18,6 +21,32 @@ import { useUrlParam } from '../../hooks/use-url-param';
 import { EntryDialog } from './entry-dialog';
 import { EMPTY_ENTRY, listWasteTypeOptions } from './entry-form-values';
 import { EntryTable } from './entry-table';
+
+interface EditEntryDialogProps {
+  entry: OperatorEntry;
+  onClose: () => void;
+}
+
+function EditEntryDialog({ entry, onClose }: EditEntryDialogProps): ReactNode {
+  const { t } = useTranslation();
+  // A refetch can replace `entry`, but the form keeps the values that it opened with.
+  const [expectedRevision] = useState(entry.revision);
+  return (
+    <EntryDialog
+      texts={t('dictionary.update', { returnObjects: true })}
+      initialFields={entry}
+      onSubmit={(fields) => updateEntry(entry.id, { ...fields, expectedRevision })}
+      onClose={onClose}
+      secondaryAction={
+        <ConfirmButton
+          variant="destructive"
+          texts={t('dictionary.delete', { returnObjects: true })}
+          onConfirm={() => deleteEntry(entry.id).then(onClose)}
+        />
+      }
+    />
+  );
+}
 
 export function DictionaryScreen(): ReactNode {
   const { t } = useTranslation();
@@ -65,21 +94,7 @@ export function DictionaryScreen(): ReactNode {
         <EntryTable q={searchText} wasteType={wasteType} onOpenRow={openRecord} />
       </Card>
       <RecordDialogLoader recordName="dictionaryEntry" fetchRecord={getEntry}>
-        {(entry, closeDialog) => (
-          <EntryDialog
-            texts={t('dictionary.update', { returnObjects: true })}
-            initialFields={entry}
-            onSubmit={(fields) => updateEntry(entry.id, fields)}
-            onClose={closeDialog}
-            secondaryAction={
-              <ConfirmButton
-                variant="destructive"
-                texts={t('dictionary.delete', { returnObjects: true })}
-                onConfirm={() => deleteEntry(entry.id).then(closeDialog)}
-              />
-            }
-          />
-        )}
+        {(entry, closeDialog) => <EditEntryDialog entry={entry} onClose={closeDialog} />}
       </RecordDialogLoader>
     </Screen>
   );

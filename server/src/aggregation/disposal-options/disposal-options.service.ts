@@ -43,7 +43,7 @@ export class DisposalOptionsService {
   ) {}
 
   async listOptions(userId: string, entryId: string, addressId?: string): Promise<DisposalOptions> {
-    const dictionary = await this.dictionaryCache.getDictionary();
+    const dictionary = this.dictionaryCache.getDictionary();
     const entry = dictionary.getEntry(entryId);
     const address = addressId
       ? await this.addresses.getAddressSnapshot(this.dataSource.manager, userId, addressId)

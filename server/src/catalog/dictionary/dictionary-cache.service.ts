@@ -1,57 +1,76 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import PQueue from 'p-queue';
 import { DataSource } from 'typeorm';
-import { DictionaryEntryEntity } from './dictionary-entry.entity.ts';
-import { toOperatorEntry } from './dictionary-responses.ts';
+import { getErrorMessage } from '../../platform/logging/error-message.ts';
+import { getLatestRevision, loadCurrentEntries } from './current-entries.ts';
 import { Dictionary } from './dictionary.ts';
-import { STARTER_ENTRIES } from './starter/starter-entries.ts';
+import type { FeeLabel } from './fee-matching/fee-labels.ts';
 
 const REVISION_CHECK_INTERVAL_MS = 250;
 
 /**
- * Keeps the dictionary in memory. A read compares revisions with the database at most once per
- * interval, so a replica sees every edit without a notification that a lost connection could drop.
+ * Keeps the dictionary in memory. A timer compares revisions with the database, so a replica sees
+ * every edit without a notification that a lost connection could drop. Requests read the previous
+ * revision until the next one is indexed.
  */
 @Injectable()
-export class DictionaryCache implements OnModuleInit {
+export class DictionaryCache implements OnModuleInit, OnModuleDestroy {
+  private readonly logger = new Logger(DictionaryCache.name);
+  private readonly refreshQueue = new PQueue({ concurrency: 1 });
   private dictionary?: Dictionary;
-  private latestCheck?: { startedAtMs: number; result: Promise<Dictionary> };
+  private revisionCheckTimer?: NodeJS.Timeout;
+  private hasRefreshFailed = false;
 
   constructor(private readonly dataSource: DataSource) {}
 
   async onModuleInit(): Promise<void> {
-    await this.getDictionary();
-  }
-
-  /** It may use a database connection, so call it outside a transaction. */
-  getDictionary(): Promise<Dictionary> {
-    // The age of a cache needs a monotonic timer, which Clock is not.
-    const nowMs = performance.now();
-    if (!this.latestCheck || nowMs - this.latestCheck.startedAtMs > REVISION_CHECK_INTERVAL_MS) {
-      this.latestCheck = { startedAtMs: nowMs, result: this.loadLatestRevision() };
-    }
-    return this.latestCheck.result;
-  }
-
-  /** Makes the next read on this replica check the revision. */
-  markStale(): void {
-    this.latestCheck = undefined;
-  }
-
-  private async loadLatestRevision(): Promise<Dictionary> {
-    const { manager } = this.dataSource;
-    const revision = await manager.maximum(DictionaryEntryEntity, 'revision');
-    if (this.dictionary?.revision === revision) {
-      return this.dictionary;
-    }
-    const entriesById = new Map(STARTER_ENTRIES);
-    for (const row of await manager.find(DictionaryEntryEntity, { order: { revision: 'ASC' } })) {
-      if (row.isDeleted) {
-        entriesById.delete(row.id);
-      } else {
-        entriesById.set(row.id, toOperatorEntry(row));
+    await this.loadLatestRevision();
+    this.revisionCheckTimer = setInterval(() => {
+      if (this.refreshQueue.pending === 0) {
+        void this.refreshDictionary();
       }
+    }, REVISION_CHECK_INTERVAL_MS).unref();
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    clearInterval(this.revisionCheckTimer);
+    await this.refreshQueue.onIdle();
+  }
+
+  getDictionary(): Dictionary {
+    if (!this.dictionary) {
+      throw new Error('DictionaryCache was read before onModuleInit completed');
     }
-    this.dictionary = new Dictionary(entriesById, revision);
     return this.dictionary;
+  }
+
+  /** Returns null when the dictionary does not know the item of the fee row. */
+  getEnglishName(row: FeeLabel): string | null {
+    return this.getDictionary().feeMatcher.describeRow(row).englishName;
+  }
+
+  /**
+   * Resolves when this replica has every edit that was committed before the call. After a database
+   * error it keeps the previous revision, and the timer retries.
+   */
+  async refreshDictionary(): Promise<void> {
+    try {
+      await this.refreshQueue.add(() => this.loadLatestRevision());
+      this.hasRefreshFailed = false;
+    } catch (error) {
+      // One line for an outage, not one for each interval.
+      if (!this.hasRefreshFailed) {
+        this.logger.warn(`dictionary refresh failed: ${getErrorMessage(error)}`);
+      }
+      this.hasRefreshFailed = true;
+    }
+  }
+
+  private async loadLatestRevision(): Promise<void> {
+    const { manager } = this.dataSource;
+    const revision = await getLatestRevision(manager);
+    if (this.dictionary?.revision !== revision) {
+      this.dictionary = await Dictionary.fromEntries(await loadCurrentEntries(manager), revision);
+    }
   }
 }

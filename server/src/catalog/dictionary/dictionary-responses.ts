@@ -16,8 +16,12 @@ function selectText<Text extends string | string[]>(
   return language === 'en' && english.length > 0 ? english : korean;
 }
 
-export function toOperatorEntry(row: { id: string; fields: EntryFields }): OperatorEntry {
-  return { ...row.fields, id: row.id, source: 'operator' };
+export function toOperatorEntry(row: {
+  id: string;
+  revision: number;
+  fields: EntryFields;
+}): OperatorEntry {
+  return { ...row.fields, id: row.id, source: 'operator', revision: row.revision };
 }
 
 export function toDictionaryEntry(entry: OperatorEntry, language: Language): DictionaryEntry {

@@ -39,7 +39,7 @@ export class DictionaryController {
   searchEntries(
     @Query({ schema: dictionaryQuerySchema }) query: DictionaryQuery,
     @RequestLanguage() language: Language,
-  ): Promise<Page<DictionarySearchResult>> {
+  ): Page<DictionarySearchResult> {
     return this.dictionary.searchEntries(query, language);
   }
 
@@ -48,16 +48,13 @@ export class DictionaryController {
   listCommonEntries(
     @Query({ schema: pageQuerySchema }) query: PageQuery,
     @RequestLanguage() language: Language,
-  ): Promise<Page<DictionaryEntry>> {
+  ): Page<DictionaryEntry> {
     return this.dictionary.listCommonEntries(query, language);
   }
 
   @Get(':id')
   @Operation('Get a dictionary entry', dictionaryEntryDetailSchema)
-  getEntry(
-    @IdParam() id: string,
-    @RequestLanguage() language: Language,
-  ): Promise<DictionaryEntryDetail> {
+  getEntry(@IdParam() id: string, @RequestLanguage() language: Language): DictionaryEntryDetail {
     return this.dictionary.getEntry(id, language);
   }
 

@@ -26,11 +26,8 @@ function slicePage<Item>(items: Item[], { cursor, limit }: PageQuery): Page<Item
 export class DictionaryService {
   constructor(private readonly cache: DictionaryCache) {}
 
-  async searchEntries(
-    query: DictionaryQuery,
-    language: Language,
-  ): Promise<Page<DictionarySearchResult>> {
-    const { search } = await this.cache.getDictionary();
+  searchEntries(query: DictionaryQuery, language: Language): Page<DictionarySearchResult> {
+    const { search } = this.cache.getDictionary();
     const { entries, isPartialMatch } = search.findEntries(query.q);
     return mapPage(slicePage(entries, query), (entry) => ({
       ...toDictionaryEntry(entry, language),
@@ -38,21 +35,21 @@ export class DictionaryService {
     }));
   }
 
-  async listCommonEntries(query: PageQuery, language: Language): Promise<Page<DictionaryEntry>> {
-    const { commonEntries } = await this.cache.getDictionary();
+  listCommonEntries(query: PageQuery, language: Language): Page<DictionaryEntry> {
+    const { commonEntries } = this.cache.getDictionary();
     return mapPage(slicePage(commonEntries, query), (entry) => toDictionaryEntry(entry, language));
   }
 
-  async getEntry(id: string, language: Language): Promise<DictionaryEntryDetail> {
-    const dictionary = await this.cache.getDictionary();
+  getEntry(id: string, language: Language): DictionaryEntryDetail {
+    const dictionary = this.cache.getDictionary();
     return toEntryDetail(dictionary.getEntry(id), language);
   }
 
   /** Without `q`, lists every entry by name. */
   async listOperatorEntries(query: OperatorEntryQuery): Promise<Page<OperatorEntry>> {
     // The operator's own edit may have gone through another replica a moment ago.
-    this.cache.markStale();
-    const dictionary = await this.cache.getDictionary();
+    await this.cache.refreshDictionary();
+    const dictionary = this.cache.getDictionary();
     const entries = query.q
       ? dictionary.search.findWholeMatches(query.q)
       : dictionary.listEntriesByName();

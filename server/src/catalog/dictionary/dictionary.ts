@@ -1,27 +1,45 @@
+import { setImmediate } from 'node:timers/promises';
 import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+import { normalizeName } from '@holgabun/contracts/search/normalization';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { EntrySearch } from './entry-search.ts';
+import type { FeeLabel } from './fee-matching/fee-labels.ts';
 import { FeeMatcher } from './fee-matching/fee-matcher.ts';
 import { COMMON_ENTRY_IDS } from './starter/starter-entries.ts';
 
 const KOREAN_COLLATOR = new Intl.Collator('ko');
+const ENTRIES_PER_EVENT_LOOP_TURN = 10;
 
 /** Every entry at one revision, with its indexes. */
 export class Dictionary {
   readonly entries: OperatorEntry[];
   readonly commonEntries: OperatorEntry[];
-  readonly search: EntrySearch;
-  readonly feeMatcher: FeeMatcher;
+  readonly search = new EntrySearch();
+  readonly feeMatcher = new FeeMatcher();
   private sortedEntries?: OperatorEntry[];
 
-  constructor(
+  private constructor(
     private readonly entriesById: ReadonlyMap<string, OperatorEntry>,
-    readonly revision: number | null = null,
+    readonly revision: number,
   ) {
     this.commonEntries = COMMON_ENTRY_IDS.flatMap((id) => entriesById.get(id) ?? []);
     this.entries = [...new Set([...this.commonEntries, ...entriesById.values()])];
-    this.search = new EntrySearch(this.entries);
-    this.feeMatcher = new FeeMatcher(this.entries);
+  }
+
+  /** Yields to the event loop while it indexes, so that requests are answered meanwhile. */
+  static async fromEntries(
+    entriesById: ReadonlyMap<string, OperatorEntry>,
+    revision = 0,
+  ): Promise<Dictionary> {
+    const dictionary = new Dictionary(entriesById, revision);
+    for (const [index, entry] of dictionary.entries.entries()) {
+      if (index % ENTRIES_PER_EVENT_LOOP_TURN === 0) {
+        await setImmediate();
+      }
+      dictionary.search.addEntry(entry);
+      dictionary.feeMatcher.addEntry(entry);
+    }
+    return dictionary;
   }
 
   listEntriesByName(): OperatorEntry[] {
@@ -29,6 +47,21 @@ export class Dictionary {
       KOREAN_COLLATOR.compare(left.name, right.name),
     );
     return this.sortedEntries;
+  }
+
+  /** Returns the rows of the entry that `query` names, then those whose text has its words. */
+  searchFeeRows<Row extends FeeLabel & { category: string }>(
+    query: string,
+    rows: readonly Row[],
+  ): Row[] {
+    const [entry] = this.search.findEntries(query).entries;
+    const entryRows = entry ? this.feeMatcher.findRows(entry, rows) : [];
+    const words = query.split(/\s+/).map(normalizeName);
+    const textRows = rows.filter(({ category, itemName, sizeLabel }) => {
+      const text = normalizeName(`${category} ${itemName} ${sizeLabel}`);
+      return words.every((word) => text.includes(word));
+    });
+    return [...new Set([...entryRows, ...textRows])];
   }
 
   getEntry(id: string): OperatorEntry {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type {
   CreateEntryRequest,
   EntryFields,
@@ -9,11 +10,13 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
-import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
+import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
+import { getLatestRevision, loadCurrentEntries } from './current-entries.ts';
 import { DictionaryCache } from './dictionary-cache.service.ts';
 import { DictionaryEntryEntity } from './dictionary-entry.entity.ts';
 import { toOperatorEntry } from './dictionary-responses.ts';
-import { getStarterEntryId, STARTER_ENTRIES } from './starter/starter-entries.ts';
+import { assertUniqueName, listChildEntries, resolveParentName } from './entry-rules.ts';
+import { STARTER_ENTRIES } from './starter/starter-entries.ts';
 
 const DEFAULT_FIELDS: Omit<EntryFields, 'name' | 'wasteType' | 'method'> = {
   englishName: '',
@@ -31,6 +34,37 @@ interface EntryChange {
   operatorId: string;
   action: 'create' | 'update' | 'delete';
   entry: OperatorEntry;
+}
+
+async function loadOtherEntries(manager: EntityManager, id: string): Promise<OperatorEntry[]> {
+  const entriesById = await loadCurrentEntries(manager);
+  return [...entriesById.values()].filter((entry) => entry.id !== id);
+}
+
+async function saveEntry(
+  manager: EntityManager,
+  { id, source, revision, ...fields }: OperatorEntry,
+  { isDeleted }: { isDeleted: boolean },
+): Promise<OperatorEntry> {
+  const row = {
+    id,
+    fields,
+    normalizedName: normalizeName(fields.name),
+    isDeleted,
+    revision: (await getLatestRevision(manager)) + 1,
+  };
+  await manager.save(DictionaryEntryEntity, row);
+  return toOperatorEntry(row);
+}
+
+async function saveParentName(
+  manager: EntityManager,
+  entries: OperatorEntry[],
+  parentName: string | null,
+): Promise<void> {
+  for (const entry of entries) {
+    await saveEntry(manager, { ...entry, parentName }, { isDeleted: false });
+  }
 }
 
 @Injectable()
@@ -61,18 +95,39 @@ export class EntryEditorService {
       if (existingRow) {
         return toOperatorEntry(existingRow);
       }
-      await this.assertUniqueName(manager, request.name);
-      const entry = toOperatorEntry({ id, fields: { ...DEFAULT_FIELDS, ...request } });
+      const otherEntries = await loadOtherEntries(manager, id);
+      const entry = toOperatorEntry({ id, revision: 0, fields: { ...DEFAULT_FIELDS, ...request } });
+      assertUniqueName(otherEntries, entry.name);
+      entry.parentName &&= resolveParentName(otherEntries, entry, entry.parentName);
       return this.saveChange(manager, { operatorId, action: 'create', entry });
     });
   }
 
-  updateEntry(operatorId: string, id: string, request: UpdateEntryRequest): Promise<OperatorEntry> {
+  updateEntry(
+    operatorId: string,
+    id: string,
+    { expectedRevision, ...changes }: UpdateEntryRequest,
+  ): Promise<OperatorEntry> {
     return this.runEdit(async (manager) => {
       const previousEntry = await this.getEntry(manager, id);
-      const entry = { ...previousEntry, ...request };
+      const otherEntries = await loadOtherEntries(manager, id);
+      const entry = { ...previousEntry, ...changes };
+      if (changes.parentName) {
+        entry.parentName = resolveParentName(otherEntries, previousEntry, changes.parentName);
+      }
+      if (expectedRevision !== undefined && expectedRevision !== previousEntry.revision) {
+        // The retry of a request whose response was lost changes nothing.
+        if (isDeepStrictEqual(entry, previousEntry)) {
+          return previousEntry;
+        }
+        throw new ApiError(
+          'STALE_WRITE',
+          `expectedRevision must be ${previousEntry.revision}, received ${expectedRevision}`,
+        );
+      }
       if (normalizeName(entry.name) !== normalizeName(previousEntry.name)) {
-        await this.assertUniqueName(manager, entry.name);
+        assertUniqueName(otherEntries, entry.name);
+        await saveParentName(manager, listChildEntries(otherEntries, previousEntry), entry.name);
       }
       return this.saveChange(manager, { operatorId, action: 'update', entry });
     });
@@ -81,6 +136,8 @@ export class EntryEditorService {
   deleteEntry(operatorId: string, id: string): Promise<OperatorEntry> {
     return this.runEdit(async (manager) => {
       const entry = await this.getEntry(manager, id);
+      const childEntries = listChildEntries(await loadOtherEntries(manager, id), entry);
+      await saveParentName(manager, childEntries, entry.parentName);
       return this.saveChange(manager, { operatorId, action: 'delete', entry });
     });
   }
@@ -93,44 +150,21 @@ export class EntryEditorService {
       await acquireAdvisoryLock(manager, 'dictionary_entries');
       return edit(manager);
     });
-    this.cache.markStale();
+    await this.cache.refreshDictionary();
     return entry;
-  }
-
-  private async assertUniqueName(manager: EntityManager, name: string): Promise<void> {
-    const starterId = getStarterEntryId(name);
-    const isStarterName =
-      STARTER_ENTRIES.has(starterId) &&
-      !(await manager.existsBy(DictionaryEntryEntity, { id: starterId }));
-    const isOperatorName = await manager.existsBy(DictionaryEntryEntity, {
-      normalizedName: normalizeName(name),
-      isDeleted: false,
-    });
-    if (isStarterName || isOperatorName) {
-      throw new FieldRuleError('name', 'DICTIONARY_NAME_TAKEN', `an entry named ${name} exists`);
-    }
   }
 
   private async saveChange(
     manager: EntityManager,
     { operatorId, action, entry }: EntryChange,
   ): Promise<OperatorEntry> {
-    const { id, source, ...fields } = entry;
-    const latestRevision = await manager.maximum(DictionaryEntryEntity, 'revision');
-    await manager.save(DictionaryEntryEntity, {
-      id,
-      fields,
-      normalizedName: normalizeName(fields.name),
-      isDeleted: action === 'delete',
-      revision: (latestRevision ?? 0) + 1,
-    });
     await this.auditLog.recordAction(manager, {
       operatorId,
       action,
       targetType: 'dictionary_entry',
-      targetId: id,
-      details: { name: fields.name },
+      targetId: entry.id,
+      details: { name: entry.name },
     });
-    return toOperatorEntry({ id, fields });
+    return saveEntry(manager, entry, { isDeleted: action === 'delete' });
   }
 }

@@ -43,19 +43,17 @@ function listNormalizedNames(entry: OperatorEntry): string[] {
 
 /** The shared search, with a fallback for a query that describes an item, such as `오래된 소파`. */
 export class EntrySearch {
-  private readonly index: SearchIndex<OperatorEntry>;
+  private readonly index = new SearchIndex<OperatorEntry>([], (entry) => ({
+    names: [entry.name, entry.englishName],
+    aliases: entry.aliases,
+  }));
   private readonly entriesByName = new Map<string, Set<OperatorEntry>>();
 
-  constructor(entries: readonly OperatorEntry[]) {
-    this.index = new SearchIndex(entries, (entry) => ({
-      names: [entry.name, entry.englishName],
-      aliases: entry.aliases,
-    }));
-    for (const entry of entries) {
-      for (const name of listNormalizedNames(entry)) {
-        const entriesWithName = this.entriesByName.get(name) ?? new Set();
-        this.entriesByName.set(name, entriesWithName.add(entry));
-      }
+  addEntry(entry: OperatorEntry): void {
+    this.index.addItem(entry);
+    for (const name of listNormalizedNames(entry)) {
+      const entriesWithName = this.entriesByName.get(name) ?? new Set();
+      this.entriesByName.set(name, entriesWithName.add(entry));
     }
   }
 

@@ -27,12 +27,15 @@ export function isAccessory(word: string): boolean {
 export class EntryNames {
   private readonly entriesByName = new Map<string, OperatorEntry>();
 
-  constructor(entries: readonly OperatorEntry[]) {
-    // Names are added last, so that a name wins over another entry's alias.
-    for (const entry of entries) {
-      entry.aliases.forEach((alias) => this.entriesByName.set(normalizeName(alias), entry));
+  /** A name wins over another entry's alias. */
+  addEntry(entry: OperatorEntry): void {
+    for (const alias of entry.aliases.map(normalizeName)) {
+      const otherEntry = this.entriesByName.get(alias);
+      if (!otherEntry || normalizeName(otherEntry.name) !== alias) {
+        this.entriesByName.set(alias, entry);
+      }
     }
-    entries.forEach((entry) => this.entriesByName.set(normalizeName(entry.name), entry));
+    this.entriesByName.set(normalizeName(entry.name), entry);
   }
 
   findParent({ parentName }: OperatorEntry): OperatorEntry | undefined {

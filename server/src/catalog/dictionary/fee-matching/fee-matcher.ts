@@ -12,14 +12,15 @@ function isCollectedAsEWaste({ services }: OperatorEntry): boolean {
 
 /** Connects dictionary entries with the rows of a district's fee table. */
 export class FeeMatcher {
-  private readonly names: EntryNames;
-  private readonly classifier: FeeRowClassifier;
+  private readonly names = new EntryNames();
+  private readonly classifier = new FeeRowClassifier(this.names);
   // Bounded by the labels that operators have imported, and dropped with the dictionary.
   private readonly classificationsByLabel = new Map<string, FeeRowClassification>();
 
-  constructor(entries: readonly OperatorEntry[]) {
-    this.names = new EntryNames(entries.filter((entry) => entry.wasteType !== 'food'));
-    this.classifier = new FeeRowClassifier(this.names);
+  addEntry(entry: OperatorEntry): void {
+    if (entry.wasteType !== 'food') {
+      this.names.addEntry(entry);
+    }
   }
 
   /**

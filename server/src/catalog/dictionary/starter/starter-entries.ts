@@ -1,64 +1,61 @@
+import { fileURLToPath } from 'node:url';
 import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
-import { normalizeName } from '@holgabun/contracts/search/normalization';
-import { v5 as createNameBasedUuid } from 'uuid';
-import { CONDITIONS } from './conditions.ts';
-import { ITEM_GROUPS } from './items/index.ts';
-import type { ItemGroup } from './items/item-group.ts';
-import type { DisposalMethod } from './methods/disposal-method.ts';
-import { METHODS } from './methods/index.ts';
+import { readStarterContent } from './content-files.ts';
+import type { StarterContent } from './content-schemas.ts';
 
-const STARTER_ID_NAMESPACE = '5d1c7a0e-3b52-4c8f-9a46-7e0f2b6d9c13';
+export const CONTENT_DIRECTORY = fileURLToPath(
+  new URL('../../../../assets/dictionary/', import.meta.url),
+);
 
-/** The same on every replica and in every release, so an operator's change can refer to it. */
-export function getStarterEntryId(name: string): string {
-  return createNameBasedUuid(normalizeName(name), STARTER_ID_NAMESPACE);
-}
-
-function parseItemLine(line: string, group: ItemGroup): OperatorEntry {
-  const [name, englishName, aliases, parentName] = line.split('|').map((cell) => cell.trim());
-  if (!name || !englishName) {
-    throw new Error(`an item line needs a Korean and an English name, received "${line}"`);
+function resolveKey<Value>(fieldName: string, values: Record<string, Value>, key: string): Value {
+  const value = values[key];
+  if (value === undefined) {
+    throw new Error(`dictionary ${fieldName} ${key} is not defined`);
   }
-  const method: DisposalMethod = METHODS[group.method];
-  const conditionKeys = [...(group.conditions ?? []), ...(method.conditions ?? [])];
-  return {
-    id: getStarterEntryId(name),
-    source: 'starter',
-    name,
-    englishName,
-    aliases: aliases ? aliases.split(', ') : [],
-    wasteType: method.wasteType,
-    method: method.summary[0],
-    englishMethod: method.summary[1],
-    steps: method.steps.map(([korean]) => korean),
-    englishSteps: method.steps.map(([, english]) => english),
-    conditions: conditionKeys.map((key) => CONDITIONS[key]),
-    parentName: parentName ?? null,
-    saleCategory: group.saleCategory ?? null,
-    services: method.services ?? [],
-  };
+  return value;
 }
+
+/** Throws when an item refers to a method, condition or parent that `content` does not define. */
+export function buildStarterEntries(content: StarterContent): OperatorEntry[] {
+  const itemsByName = Object.fromEntries(
+    content.itemGroups.flatMap((group) => group.items).map((item) => [item.name, item]),
+  );
+  return content.itemGroups.flatMap((group) => {
+    const method = resolveKey('method', content.methods, group.method);
+    const conditions = [...group.conditions, ...method.conditions].map((key) => {
+      const { wasteType, text } = resolveKey('condition', content.conditions, key);
+      return { wasteType, text: text.ko, englishText: text.en };
+    });
+    return group.items.map(({ id, name, englishName, aliases, parentName }) => ({
+      id,
+      source: 'starter',
+      revision: 0,
+      name,
+      englishName,
+      aliases,
+      wasteType: method.wasteType,
+      method: method.summary.ko,
+      englishMethod: method.summary.en,
+      steps: method.steps.map((step) => step.ko),
+      englishSteps: method.steps.map((step) => step.en),
+      conditions,
+      parentName: parentName && resolveKey('parent', itemsByName, parentName).name,
+      saleCategory: group.saleCategory,
+      services: method.services,
+    }));
+  });
+}
+
+const STARTER_CONTENT = readStarterContent(CONTENT_DIRECTORY);
 
 /** The model-labelled entries that ship with the server, by id. */
 export const STARTER_ENTRIES: ReadonlyMap<string, OperatorEntry> = new Map(
-  ITEM_GROUPS.flatMap((group) => {
-    const lines = group.items.trim().split('\n');
-    return lines.map((line) => parseItemLine(line, group));
-  }).map((entry) => [entry.id, entry]),
+  buildStarterEntries(STARTER_CONTENT).map((entry) => [entry.id, entry]),
 );
 
 /** Shown before the resident types, and ranked first among equally good matches. */
-export const COMMON_ENTRY_IDS = [
-  '소파',
-  '침대',
-  '매트리스',
-  '책상',
-  '의자',
-  '장롱',
-  '냉장고',
-  '세탁기',
-  '텔레비전',
-  '이불',
-  '헌 옷',
-  '책',
-].map(getStarterEntryId);
+export const COMMON_ENTRY_IDS = STARTER_CONTENT.itemGroups
+  .flatMap((group) => group.items)
+  .flatMap(({ id, commonRank }) => (commonRank ? { id, commonRank } : []))
+  .sort((left, right) => left.commonRank - right.commonRank)
+  .map(({ id }) => id);
