@@ -43,6 +43,8 @@ export interface StatusUpdate<Entity extends StatusRecord> extends NewStatusChan
 > {
   /** Other columns that change together with the status. */
   fields?: Partial<Omit<Entity, 'id' | 'status'>>;
+  /** Replaces `occurredAt` for a batch in which each record has its own deadline. */
+  getOccurredAt?: (record: Entity) => Date;
 }
 
 @Injectable()
@@ -57,7 +59,7 @@ export class StatusHistoryService implements PersonalDataProvider {
     manager: EntityManager,
     { entity, transitions }: Lifecycle<Entity>,
     records: Entity[],
-    { fields, ...change }: StatusUpdate<Entity>,
+    { fields, getOccurredAt, ...change }: StatusUpdate<Entity>,
   ): Promise<void> {
     if (records.length === 0) {
       return;
@@ -68,7 +70,13 @@ export class StatusHistoryService implements PersonalDataProvider {
     const recordIds = records.map((record) => record.id);
     const values = { ...fields, status: change.status };
     await manager.update<StatusRecord>(entity, { id: Any(recordIds) }, values);
-    await this.recordChange(manager, recordIds, change);
+    const rows = records.map((record) =>
+      this.buildChange(record.id, {
+        ...change,
+        occurredAt: getOccurredAt?.(record) ?? change.occurredAt,
+      }),
+    );
+    await manager.insert(StatusChangeEntity, rows);
     for (const record of records) {
       Object.assign(record, values);
     }
@@ -78,17 +86,10 @@ export class StatusHistoryService implements PersonalDataProvider {
   async recordChange(
     manager: EntityManager,
     recordIds: string[],
-    { status, actor, reason, occurredAt = this.clock.now() }: NewStatusChange,
+    change: NewStatusChange,
   ): Promise<void> {
-    const changes = recordIds.map((recordId) => ({
-      recordId,
-      status,
-      actorType: actor.type,
-      actorId: actor.id,
-      reason,
-      createdAt: occurredAt,
-    }));
-    await manager.insert(StatusChangeEntity, changes);
+    const rows = recordIds.map((recordId) => this.buildChange(recordId, change));
+    await manager.insert(StatusChangeEntity, rows);
   }
 
   /** Adds a system row to each record at its own deadline, in one statement. */
@@ -140,5 +141,16 @@ export class StatusHistoryService implements PersonalDataProvider {
       where: { actorId, reason: Not(IsNull()) },
     });
     return { statusReasons };
+  }
+
+  private buildChange(recordId: string, change: NewStatusChange): Omit<StatusChangeEntity, 'id'> {
+    return {
+      recordId,
+      status: change.status,
+      actorType: change.actor.type,
+      actorId: change.actor.id,
+      reason: change.reason ?? null,
+      createdAt: change.occurredAt ?? this.clock.now(),
+    };
   }
 }
