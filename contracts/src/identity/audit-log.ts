@@ -53,6 +53,8 @@ export const AUDIT_TARGET_TYPES = [
   'content_report',
   'share_post',
   'chat_message',
+  'review',
+  'prohibited_term',
   'settings',
 ] as const;
 export type AuditTargetType = (typeof AUDIT_TARGET_TYPES)[number];

@@ -58,6 +58,8 @@ export const auditLog: typeof korean.auditLog = {
     content_report: 'Content report',
     share_post: 'Share post',
     chat_message: 'Chat message',
+    review: 'Review',
+    prohibited_term: 'Prohibited term',
     settings: 'Settings',
   },
   detailLabels: {

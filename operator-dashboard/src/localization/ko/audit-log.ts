@@ -56,6 +56,8 @@ export const auditLog = {
     content_report: '콘텐츠 신고',
     share_post: '나눔 글',
     chat_message: '채팅 메시지',
+    review: '후기',
+    prohibited_term: '금지어',
     settings: '설정',
   },
   detailLabels: {
