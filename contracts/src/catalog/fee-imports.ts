@@ -73,6 +73,8 @@ const feeImportReportSchema = z.object({
   added: createRowListSchema(importedFeeRowSchema),
   changed: createRowListSchema(changedFeeRowSchema),
   removed: createRowListSchema(feeRowSchema),
+  /** Stored fees that stay, because the file lists their item without a readable fee. */
+  kept: createRowListSchema(importedFeeRowSchema),
   skipped: createRowListSchema(skippedFeeRowSchema),
   /** One entry for each item and size that has more than one fee. Every fee is imported. */
   severalFees: createRowListSchema(

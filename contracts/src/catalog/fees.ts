@@ -7,7 +7,9 @@ import {
   districtCodeSchema,
   idSchema,
   instantSchema,
+  searchQuerySchema,
 } from '../common/fields.ts';
+import { sizeFieldsSchema } from './fee-sizes/size-fields.ts';
 
 export const MAX_FEE_KRW = 1_000_000;
 const MAX_FEE_CATEGORY_LENGTH = 50;
@@ -33,7 +35,10 @@ export const createFeeItemRequestSchema = feeItemFieldsSchema.extend({
 });
 export type CreateFeeItemRequest = z.infer<typeof createFeeItemRequestSchema>;
 
-export const updateFeeItemRequestSchema = feeItemFieldsSchema.partial();
+export const updateFeeItemRequestSchema = feeItemFieldsSchema.partial().extend({
+  /** The row as the operator saw it. The update fails with `STALE_WRITE` if it has changed since. */
+  expectedFields: feeItemFieldsSchema.optional(),
+});
 export type UpdateFeeItemRequest = z.infer<typeof updateFeeItemRequestSchema>;
 
 export const feeItemQuerySchema = z.object({ districtCode: districtCodeSchema });
@@ -53,8 +58,9 @@ export const feeRowSchema = z.object({
 });
 export type FeeRow = z.infer<typeof feeRowSchema>;
 
-/** A row with what the dictionary knows about its item. */
+/** A row with its parsed size and what the dictionary knows about its item. */
 export const feeItemSchema = feeRowSchema.extend({
+  ...sizeFieldsSchema.shape,
   /** The district lists another fee for the same item and size. */
   hasSeveralFees: z.boolean(),
   englishName: z.string().nullable(),
@@ -79,3 +85,6 @@ export type FeeTableSummary = z.infer<typeof feeTableSummarySchema>;
 
 export const feeTableQuerySchema = z.object({ status: z.enum(FEE_TABLE_STATUSES).optional() });
 export type FeeTableQuery = z.infer<typeof feeTableQuerySchema>;
+
+export const feeRowQuerySchema = z.object({ q: searchQuerySchema.optional() });
+export type FeeRowQuery = z.infer<typeof feeRowQuerySchema>;

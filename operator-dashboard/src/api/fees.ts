@@ -4,6 +4,7 @@ import type {
   FeeTableSummary,
   UpdateFeeItemRequest,
 } from '@holgabun/contracts/catalog/fees';
+import type { ExportFormat } from '@holgabun/contracts/common/exports';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getFile, getJson, patchJson, postJsonOnce } from './http-client';
 
@@ -11,12 +12,12 @@ export function listFeeTables(): Promise<Page<FeeTableSummary>> {
   return getJson('/fee-tables');
 }
 
-export function getFeeTable(districtCode: string): Promise<Page<FeeRow>> {
-  return getJson(`/fee-tables/${districtCode}`);
+export function getFeeTable(districtCode: string, q?: string): Promise<Page<FeeRow>> {
+  return getJson(`/fee-tables/${districtCode}`, { q });
 }
 
-export function exportFeeTable(districtCode: string): Promise<Blob> {
-  return getFile(`/fee-tables/${districtCode}/export`);
+export function exportFeeTable(districtCode: string, format: ExportFormat): Promise<Blob> {
+  return getFile(`/fee-tables/${districtCode}/export`, { format });
 }
 
 export function createFeeItem(

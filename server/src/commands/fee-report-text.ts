@@ -88,6 +88,11 @@ export function formatFeeReport({ layout, report }: FeeImportResult): string {
       (row) => `${getDistrict(row.districtCode).name}: ${describeFeeRow(row)}`,
     ),
     ...formatSection(
+      'Stored fees kept, because the file has no readable fee',
+      report.kept,
+      (row) => `${formatLocation(row)}: ${describeFeeRow(row)}`,
+    ),
+    ...formatSection(
       'Skipped',
       { count: skipped.count, rows: listedSkips },
       (row) => `${formatLocation(row)}: ${SKIP_REASON_TEXTS[row.reason]}: ${row.text}`,

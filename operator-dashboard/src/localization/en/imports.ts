@@ -32,12 +32,14 @@ export const feeImport: typeof korean.feeImport = {
   added: 'Added',
   changed: 'Changed',
   removed: 'Removed',
+  kept: 'Fee kept',
+  keptWarning:
+    'Items whose fee in the file cannot be read keep their current fee: {{keptCount, number}}.',
   severalFees: 'Several fees',
   districts: 'Districts',
   previous: 'Before',
   feeSum: 'Sum of fees',
-  removalWarning:
-    'Existing items that the file lacks or skips will be removed: {{removedCount, number}}.',
+  removalWarning: 'Existing items that the file lacks will be removed: {{removedCount, number}}.',
   footnote:
     'Unchanged items: {{unchangedCount, number}}. Where a size has several fees, all are kept. Past orders keep their fees.',
   skipReasons: {
@@ -49,7 +51,7 @@ export const feeImport: typeof korean.feeImport = {
     extra_cells: 'More cells than the header',
     unknown_district: 'Unknown district',
     abolished_district: 'District no longer exists',
-    other_district: 'Not the selected district',
+    other_district: 'Not the selected district, or not one of yours',
     duplicate: 'Repeats an earlier row',
   },
 };

@@ -31,11 +31,13 @@ export const feeImport = {
   added: '추가',
   changed: '변경',
   removed: '삭제',
+  kept: '기존 금액 유지',
+  keptWarning: '파일의 금액을 읽을 수 없는 품목 {{keptCount, number}}개는 기존 금액을 그대로 둬요.',
   severalFees: '수수료가 여럿',
   districts: '지역',
   previous: '변경 전',
   feeSum: '수수료 합계',
-  removalWarning: '파일에 없거나 건너뛴 기존 품목 {{removedCount, number}}개가 삭제돼요.',
+  removalWarning: '파일에 없는 기존 품목 {{removedCount, number}}개가 삭제돼요.',
   footnote:
     '그대로인 품목은 {{unchangedCount, number}}개예요. 같은 규격에 수수료가 여럿이면 모두 등록하고, 이미 접수된 신청의 금액은 바뀌지 않아요.',
   skipReasons: {
@@ -47,7 +49,7 @@ export const feeImport = {
     extra_cells: '제목 행보다 칸이 많음',
     unknown_district: '알 수 없는 지역',
     abolished_district: '개편으로 없어진 지역',
-    other_district: '선택하지 않은 지역',
+    other_district: '선택하지 않았거나 담당이 아닌 지역',
     duplicate: '앞의 행과 중복',
   },
 };

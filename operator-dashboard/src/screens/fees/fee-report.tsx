@@ -65,6 +65,11 @@ export function FeeReport({ report }: { report: FeeImportReport }): ReactNode {
       feeColumn,
     ]),
     createReportTab(t('feeImport.removed'), report.removed, [...labelColumns, feeColumn]),
+    createReportTab(t('feeImport.kept'), report.kept, [
+      rowNumberColumn,
+      ...labelColumns,
+      feeColumn,
+    ]),
     createReportTab(t('imports.skipped'), report.skipped, skippedColumns),
     createReportTab(t('feeImport.severalFees'), report.severalFees, [
       rowNumberColumn,
@@ -94,6 +99,11 @@ export function FeeReport({ report }: { report: FeeImportReport }): ReactNode {
       {report.removed.count > 0 && (
         <Notice tone="warning">
           {t('feeImport.removalWarning', { removedCount: report.removed.count })}
+        </Notice>
+      )}
+      {report.kept.count > 0 && (
+        <Notice tone="warning">
+          {t('feeImport.keptWarning', { keptCount: report.kept.count })}
         </Notice>
       )}
       <ReportTabs tabs={tabs} />

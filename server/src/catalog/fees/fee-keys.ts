@@ -12,8 +12,17 @@ export function getRowKey(row: FeeItemFields): string {
 }
 
 /** Stays the same when the district changes the fee or the category of a row. */
-export function getItemKey(row: FeeItemFields): string {
+export function getItemKey(row: Pick<FeeItemFields, 'itemName' | 'sizeLabel'>): string {
   return createKey(row.itemName, row.sizeLabel);
+}
+
+export function hasSameFields(first: FeeItemFields, second: FeeItemFields): boolean {
+  return (
+    first.category === second.category &&
+    first.itemName === second.itemName &&
+    first.sizeLabel === second.sizeLabel &&
+    first.feeKrw === second.feeKrw
+  );
 }
 
 /** Returns each group of a district's rows that differ only in their fee. */

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { addSizeFields } from '@holgabun/contracts/catalog/fee-lines';
 import type { FeeItem, FeeRow } from '@holgabun/contracts/catalog/fees';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
@@ -6,24 +7,26 @@ import { DataSource } from 'typeorm';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import type { Dictionary } from '../dictionary/dictionary.ts';
 import { findSeveralFeeGroups } from './fee-keys.ts';
-import { getFeeTableHash, selectFeeRows } from './fee-rows.ts';
+import { getFeeTableHash, selectFeeRows } from './fee-queries.ts';
 
 const MAX_CACHED_BYTES = 16 * 2 ** 20;
 
 interface FeeListResponse {
+  items: FeeItem[];
   body: Buffer;
   etag: string;
 }
 
 async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promise<FeeListResponse> {
-  const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(rows)).flat());
-  const items: FeeItem[] = rows.map((row) => ({
+  const sizedRows = addSizeFields(rows);
+  const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(sizedRows)).flat());
+  const items: FeeItem[] = sizedRows.map((row) => ({
     ...row,
     hasSeveralFees: rowsWithSeveralFees.has(row),
     ...feeMatcher.describeRow(row),
   }));
   const body = Buffer.from(JSON.stringify({ items, nextCursor: null }));
-  return { body, etag: `"${hash('sha256', body, 'base64url')}"` };
+  return { items, body, etag: `"${hash('sha256', body, 'base64url')}"` };
 }
 
 /**
@@ -43,7 +46,7 @@ export class FeeListCache {
   ) {}
 
   async getResponse(districtCode: string): Promise<FeeListResponse> {
-    const dictionary = await this.dictionaryCache.getDictionary();
+    const dictionary = this.dictionaryCache.getDictionary();
     const tableHash = await getFeeTableHash(this.dataSource.manager, districtCode);
     return (
       this.responses.get(`${dictionary.revision} ${tableHash}`) ??

@@ -2,8 +2,8 @@ import { DISTRICTS, formatDistrictName } from '@holgabun/contracts/addresses/dis
 import type {
   CreateFeeItemRequest,
   FeeRow,
+  FeeRowQuery,
   FeeTableQuery,
-  FeeTableStatus,
   FeeTableSummary,
   UpdateFeeItemRequest,
 } from '@holgabun/contracts/catalog/fees';
@@ -12,18 +12,13 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { queryRows } from '../../platform/database/sql.ts';
-import { NotFoundError } from '../../platform/http/api-error.ts';
+import { ApiError, FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
+import { type DistrictScope, isDistrictInScope } from '../../platform/http/district-scope.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import { FeeItemEntity } from './fee-item.entity.ts';
-import { lockFeeTables, selectFeeRows } from './fee-rows.ts';
-
-interface TableStatistics {
-  districtCode: string;
-  status: FeeTableStatus;
-  itemCount: number;
-  updatedAt: Date;
-}
+import { getRowKey, hasSameFields } from './fee-keys.ts';
+import { lockFeeTables, selectFeeRows, selectFeeTableStatistics } from './fee-queries.ts';
 
 async function findRow(manager: EntityManager, id: string): Promise<FeeRow | null> {
   const entity = await manager.findOneBy(FeeItemEntity, { id });
@@ -34,34 +29,41 @@ async function findRow(manager: EntityManager, id: string): Promise<FeeRow | nul
   return row;
 }
 
-async function lockRow(manager: EntityManager, id: string): Promise<FeeRow> {
+async function lockRow(manager: EntityManager, scope: DistrictScope, id: string): Promise<FeeRow> {
   await lockFeeTables(manager);
   const row = await findRow(manager, id);
-  if (!row) {
+  if (!row || !isDistrictInScope(scope, row.districtCode)) {
     throw new NotFoundError('fee item', id);
   }
   return row;
 }
 
-/** What operators do with fee tables, apart from importing them. */
+async function assertNoDuplicate(manager: EntityManager, row: FeeRow): Promise<void> {
+  const rowKey = getRowKey(row);
+  const tableRows = await manager.findBy(FeeItemEntity, { districtCode: row.districtCode });
+  const duplicate = tableRows.find((other) => other.id !== row.id && getRowKey(other) === rowKey);
+  if (duplicate) {
+    const message = `fee item ${duplicate.id} has the same category, itemName, sizeLabel and feeKrw`;
+    throw new FieldRuleError('itemName', 'ALREADY_EXISTS', message);
+  }
+}
+
+/** Lists, exports and edits fee tables for operators. */
 @Injectable()
 export class FeeTablesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
+    private readonly dictionaryCache: DictionaryCache,
   ) {}
 
-  /** Every district, with or without a table. */
-  async listTables({ status }: FeeTableQuery): Promise<FeeTableSummary[]> {
-    const rows = await queryRows<TableStatistics>(
-      this.dataSource.manager,
-      `SELECT "districtCode", count(*) AS "itemCount", max("updatedAt") AS "updatedAt",
-         CASE WHEN bool_or("isSample") THEN 'sample' ELSE 'official' END AS status
-       FROM fee_items GROUP BY "districtCode"`,
-    );
+  /** Every district in `scope`, with or without a table. */
+  async listTables(scope: DistrictScope, { status }: FeeTableQuery): Promise<FeeTableSummary[]> {
+    const rows = await selectFeeTableStatistics(this.dataSource.manager);
     const statisticsByCode = new Map(rows.map((row) => [row.districtCode, row]));
-    const tables = DISTRICTS.map((district): FeeTableSummary => {
+    const districts = DISTRICTS.filter((district) => isDistrictInScope(scope, district.code));
+    const tables = districts.map((district): FeeTableSummary => {
       const statistics = statisticsByCode.get(district.code);
       return {
         districtCode: district.code,
@@ -74,8 +76,9 @@ export class FeeTablesService {
     return tables.filter((table) => !status || table.status === status);
   }
 
-  listRows(districtCode: string): Promise<FeeRow[]> {
-    return selectFeeRows(this.dataSource.manager, districtCode);
+  async listRows(districtCode: string, { q }: FeeRowQuery): Promise<FeeRow[]> {
+    const rows = await selectFeeRows(this.dataSource.manager, districtCode);
+    return q ? this.dictionaryCache.getDictionary().searchFeeRows(q, rows) : rows;
   }
 
   async exportRows(operatorId: string, districtCode: string): Promise<FeeRow[]> {
@@ -85,7 +88,7 @@ export class FeeTablesService {
       targetType: 'fee_table',
       targetId: districtCode,
     });
-    return this.listRows(districtCode);
+    return selectFeeRows(this.dataSource.manager, districtCode);
   }
 
   createItem(operatorId: string, id: string, request: CreateFeeItemRequest): Promise<FeeRow> {
@@ -94,6 +97,7 @@ export class FeeTablesService {
       () =>
         this.dataSource.transaction(async (manager) => {
           await lockFeeTables(manager);
+          await assertNoDuplicate(manager, row);
           await manager.insert(FeeItemEntity, { ...row, updatedAt: this.clock.now() });
           await this.recordEdit(manager, operatorId, 'create', row);
           return row;
@@ -102,18 +106,32 @@ export class FeeTablesService {
     );
   }
 
-  updateItem(operatorId: string, id: string, changes: UpdateFeeItemRequest): Promise<FeeRow> {
+  updateItem(
+    operatorId: string,
+    scope: DistrictScope,
+    id: string,
+    { expectedFields, ...changes }: UpdateFeeItemRequest,
+  ): Promise<FeeRow> {
     return this.dataSource.transaction(async (manager) => {
-      const row = { ...(await lockRow(manager, id)), ...changes };
+      const storedRow = await lockRow(manager, scope, id);
+      const row = { ...storedRow, ...changes };
+      // Covers the repeat of an update whose response was lost.
+      if (hasSameFields(storedRow, row)) {
+        return storedRow;
+      }
+      if (expectedFields && !hasSameFields(storedRow, expectedFields)) {
+        throw new ApiError('STALE_WRITE', `fee item ${id} no longer equals expectedFields`);
+      }
+      await assertNoDuplicate(manager, row);
       await manager.update(FeeItemEntity, id, { ...changes, updatedAt: this.clock.now() });
       await this.recordEdit(manager, operatorId, 'update', row);
       return row;
     });
   }
 
-  deleteItem(operatorId: string, id: string): Promise<void> {
+  deleteItem(operatorId: string, scope: DistrictScope, id: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
-      const row = await lockRow(manager, id);
+      const row = await lockRow(manager, scope, id);
       await manager.delete(FeeItemEntity, id);
       await this.recordEdit(manager, operatorId, 'delete', row);
     });

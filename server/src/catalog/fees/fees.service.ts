@@ -1,18 +1,31 @@
-import type { FeeItemFields, FeeRow } from '@holgabun/contracts/catalog/fees';
+import { listSurcharges } from '@holgabun/contracts/catalog/fee-lines';
+import { isSurchargeLabel } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
+import type { FeeItem, FeeItemFields, FeeRow } from '@holgabun/contracts/catalog/fees';
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
-import { prepareStatement, queryRows } from '../../platform/database/sql.ts';
+import { type EntityManager, In } from 'typeorm';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import type { FeeMatcher } from '../dictionary/fee-matching/fee-matcher.ts';
-import { selectFeeRows } from './fee-rows.ts';
+import { FeeItemEntity } from './fee-item.entity.ts';
+import { FeeListCache } from './fee-list-cache.service.ts';
+import { selectFeeRows } from './fee-queries.ts';
 
 export interface FeeItemSnapshot extends FeeItemFields {
   id: string;
+  isSurcharge: boolean;
 }
 
 @Injectable()
 export class FeesService {
-  constructor(private readonly dictionaryCache: DictionaryCache) {}
+  constructor(
+    private readonly dictionaryCache: DictionaryCache,
+    private readonly feeListCache: FeeListCache,
+  ) {}
+
+  /** The cached table as the app receives it. Uses its own connection, so call it outside a transaction. */
+  async listItems(districtCode: string): Promise<FeeItem[]> {
+    const { items } = await this.feeListCache.getResponse(districtCode);
+    return [...items];
+  }
 
   /** The whole table of a district, by item name and then by fee. */
   listRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
@@ -31,12 +44,17 @@ export class FeesService {
     districtCode: string,
     feeItemIds: readonly string[],
   ): Promise<Map<string, FeeItemSnapshot>> {
-    const items = await queryRows<FeeItemSnapshot>(
-      manager,
-      prepareStatement(`SELECT id, category, "itemName", "sizeLabel", "feeKrw"
-       FROM fee_items WHERE id = ANY($1) AND "districtCode" = $2`),
-      [feeItemIds, districtCode],
+    const rows = await manager.findBy(FeeItemEntity, { id: In(feeItemIds), districtCode });
+    // Whether such a label is a surcharge depends on the other rows of the table.
+    const tableRows = rows.some((row) => isSurchargeLabel(row.sizeLabel))
+      ? await manager.findBy(FeeItemEntity, { districtCode })
+      : [];
+    const surchargeIds = new Set(listSurcharges(tableRows).map((row) => row.id));
+    return new Map(
+      rows.map(({ id, category, itemName, sizeLabel, feeKrw }) => [
+        id,
+        { id, category, itemName, sizeLabel, feeKrw, isSurcharge: surchargeIds.has(id) },
+      ]),
     );
-    return new Map(items.map((item) => [item.id, item]));
   }
 }

@@ -9,6 +9,7 @@ import {
 import { MAX_IMPORT_UPLOAD_BYTES } from '@holgabun/contracts/common/imports';
 import { Post, Query, Req } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
+import { type DistrictScope, OperatorScope } from '../../platform/http/district-scope.ts';
 import {
   AcceptsFile,
   Operation,
@@ -28,11 +29,12 @@ export class OperatorFeeImportsController {
   @RequiresPermission('manage_fees')
   @Operation('Preview a fee import', feeImportPreviewSchema)
   async previewFeeImport(
+    @OperatorScope() scope: DistrictScope,
     @Query({ schema: feeImportQuerySchema }) query: FeeImportQuery,
     @Req() request: FastifyRequest,
   ): Promise<FeeImportPreview> {
     const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
-    return this.feeImports.previewImport(bytes, query);
+    return this.feeImports.previewImport(scope, bytes, query);
   }
 
   @Post()
@@ -41,10 +43,11 @@ export class OperatorFeeImportsController {
   @Operation('Apply a fee import', feeImportResultSchema)
   async applyFeeImport(
     @OperatorId() operatorId: string,
+    @OperatorScope() scope: DistrictScope,
     @Query({ schema: feeImportQuerySchema }) query: FeeImportQuery,
     @Req() request: FastifyRequest,
   ): Promise<FeeImportResult> {
     const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
-    return this.feeImports.applyImport(operatorId, bytes, query);
+    return this.feeImports.applyImport(operatorId, scope, bytes, query);
   }
 }

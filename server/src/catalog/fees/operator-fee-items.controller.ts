@@ -7,6 +7,11 @@ import {
   updateFeeItemRequestSchema,
 } from '@holgabun/contracts/catalog/fees';
 import { Body, Delete, HttpCode, HttpStatus, Patch, Post } from '@nestjs/common';
+import {
+  assertDistrictInScope,
+  type DistrictScope,
+  OperatorScope,
+} from '../../platform/http/district-scope.ts';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import {
   IdParam,
@@ -26,9 +31,11 @@ export class OperatorFeeItemsController {
   @Operation('Create a fee item', feeRowSchema)
   createFeeItem(
     @OperatorId() operatorId: string,
+    @OperatorScope() scope: DistrictScope,
     @NewRecordId() id: string,
     @Body({ schema: createFeeItemRequestSchema }) request: CreateFeeItemRequest,
   ): Promise<FeeRow> {
+    assertDistrictInScope(scope, request.districtCode);
     return this.feeTables.createItem(operatorId, id, request);
   }
 
@@ -37,17 +44,22 @@ export class OperatorFeeItemsController {
   @Operation('Update a fee item', feeRowSchema)
   updateFeeItem(
     @OperatorId() operatorId: string,
+    @OperatorScope() scope: DistrictScope,
     @IdParam() id: string,
     @Body({ schema: updateFeeItemRequestSchema }) request: UpdateFeeItemRequest,
   ): Promise<FeeRow> {
-    return this.feeTables.updateItem(operatorId, id, request);
+    return this.feeTables.updateItem(operatorId, scope, id, request);
   }
 
   @Delete(':id')
   @HttpCode(HttpStatus.NO_CONTENT)
   @RequiresPermission('manage_fees')
   @Operation('Delete a fee item')
-  deleteFeeItem(@OperatorId() operatorId: string, @IdParam() id: string): Promise<void> {
-    return this.feeTables.deleteItem(operatorId, id);
+  deleteFeeItem(
+    @OperatorId() operatorId: string,
+    @OperatorScope() scope: DistrictScope,
+    @IdParam() id: string,
+  ): Promise<void> {
+    return this.feeTables.deleteItem(operatorId, scope, id);
   }
 }

@@ -5,6 +5,7 @@ import {
 } from '@holgabun/contracts/common/imports';
 import { ApiError } from '../http/api-error.ts';
 import { type Sheet, type SheetRow, TooManyRowsError } from './sheet.ts';
+import { stackSideBySideTables } from './side-by-side-tables.ts';
 import { openSpreadsheet } from './spreadsheet-reader.ts';
 import {
   applyMapping,
@@ -22,6 +23,8 @@ const TOTAL_LABEL_PATTERN = /^([합소총] ?계|계|(sub|grand )?total)$/i;
 
 export interface TableRecord<Field extends string> {
   location: RowLocation;
+  /** The name of the row's sheet, and the texts above its header. */
+  sheetTitles: string[];
   /** Empty for a blank cell and for a field without a column. */
   getText: (field: Field) => string;
   /** The start of the row's text, for a report. */
@@ -54,6 +57,11 @@ function hasSameCells(first: SheetRow, second: SheetRow): boolean {
   return first.cells.every((text, index) => text === (second.cells[index] ?? ''));
 }
 
+function listTitles(firstRows: SheetRow[], header: SheetRow): string[] {
+  const titleRows = firstRows.filter((row) => row.rowNumber < header.rowNumber);
+  return titleRows.flatMap((row) => row.cells.filter(Boolean));
+}
+
 async function findSheetTable<Field extends string>(
   sheet: Sheet,
   definition: TableDefinition<Field>,
@@ -66,7 +74,11 @@ async function findSheetTable<Field extends string>(
     }
   }
   const header = findHeader(firstRows, definition);
-  return header && { sheet, header, firstRows };
+  if (!header) {
+    return undefined;
+  }
+  const stackedSheet = stackSideBySideTables(sheet, header, listTitles(firstRows, header));
+  return stackedSheet ? findSheetTable(stackedSheet, definition) : { sheet, header, firstRows };
 }
 
 function isResolved({ header }: SheetTable<string>): boolean {
@@ -82,10 +94,6 @@ function chooseMainTable<Field extends string>(tables: SheetTable<Field>[]): She
     throw new ApiError('IMPORT_HAS_NO_ROWS', 'file is empty');
   }
   return tables.find(isResolved) ?? widestTable;
-}
-
-function listCaptions({ header, firstRows }: SheetTable<string>): string[] {
-  return firstRows.filter((row) => row.rowNumber <= header.rowNumber).flatMap((row) => row.cells);
 }
 
 function toLayout({ header, firstRows }: SheetTable<string>, ignoredSheets: Sheet[]): TableLayout {
@@ -126,7 +134,8 @@ async function* readRecords<Field extends string>(
 ): AsyncGenerator<TableRecord<Field>> {
   assertResolved(layout);
   let recordCount = 0;
-  for (const { sheet, header } of tables) {
+  for (const { sheet, header, firstRows } of tables) {
+    const sheetTitles = [sheet.name, ...listTitles(firstRows, header)];
     const sheetName = tables.length > 1 ? sheet.name : null;
     const hasHeaderRow = !definition.isDataRow(header.cells);
     for await (const row of sheet.readRows()) {
@@ -144,6 +153,7 @@ async function* readRecords<Field extends string>(
       };
       yield {
         location: { sheetName, rowNumber: row.rowNumber },
+        sheetTitles,
         getText,
         getExcerpt: () => truncateText(row.cells.filter(Boolean).join(' | ')),
         hasExtraCells: row.cells.slice(header.cells.length).some(Boolean),
@@ -180,7 +190,7 @@ export async function openTable<Field extends string>(
   const layout = toLayout(mainTable, ignoredSheets);
   return {
     layout,
-    captions: listCaptions(mainTable),
+    captions: [...listTitles(mainTable.firstRows, mainTable.header), ...mainTable.header.cells],
     readRecords: () => readRecords(layout, tables.filter(isResolved), definition),
   };
 }

@@ -11,7 +11,7 @@ import type { FeeTableDiff } from './fee-table-diff.ts';
 /** What an import does to the table of one district. */
 export interface DistrictPlan extends FeeTableDiff {
   districtCode: string;
-  /** The table after the import. */
+  /** With `kept`, the table after the import. */
   rows: ImportedFeeRow[];
   duplicateRows: ImportedFeeRow[];
   sampleRows: FeeRow[];
@@ -49,15 +49,16 @@ export function createFeeImportReport(
       return { ...item, feesKrw: group.map((row) => row.feeKrw) };
     });
   return {
-    districts: plans.map(({ districtCode, rows }) => ({
+    districts: plans.map(({ districtCode, rows, kept }) => ({
       districtCode,
       districtName: formatDistrictName(getDistrict(districtCode)),
-      itemCount: rows.length,
-      feeSumKrw: sumBy(rows, (row) => row.feeKrw),
+      itemCount: rows.length + kept.length,
+      feeSumKrw: sumBy([...rows, ...kept], (row) => row.feeKrw),
     })),
     added: toRowList(plans.flatMap((plan) => plan.added)),
     changed: toRowList(plans.flatMap((plan) => plan.changed)),
     removed: toRowList(plans.flatMap((plan) => plan.removed)),
+    kept: toRowList(plans.flatMap((plan) => plan.kept)),
     skipped: toRowList([...skippedRows, ...duplicates].sort(compareSkippedRows)),
     severalFees: toRowList(severalFees),
     unchangedCount: sumBy(

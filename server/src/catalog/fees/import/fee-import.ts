@@ -1,13 +1,13 @@
 import type { FeeImportReport, ImportedFeeRow } from '@holgabun/contracts/catalog/fee-imports';
-import type { EntityManager } from 'typeorm';
+import { Any, type EntityManager } from 'typeorm';
 import { groupRows } from '../../../platform/spreadsheets/row-iteration.ts';
+import { FeeItemEntity } from '../fee-item.entity.ts';
 import { findSeveralFeeGroups, getRowKey } from '../fee-keys.ts';
-import { lockFeeTables, selectFeeRows } from '../fee-rows.ts';
+import { lockFeeTables, selectFeeRows, upsertFeeRows } from '../fee-queries.ts';
 import { assertHasRows, type FeeFile } from './fee-file.ts';
 import { createFeeImportReport, type DistrictPlan } from './fee-import-report.ts';
+import type { UnpricedRow } from './fee-row-collector.ts';
 import { diffFeeTable } from './fee-table-diff.ts';
-
-const ROWS_PER_STATEMENT = 2000;
 
 interface ApplyOptions {
   now: Date;
@@ -19,6 +19,7 @@ async function planDistrict(
   manager: EntityManager,
   districtCode: string,
   fileRows: ImportedFeeRow[],
+  unpricedRows: UnpricedRow[],
 ): Promise<DistrictPlan> {
   const equalRowGroups = [...(await groupRows(fileRows, getRowKey)).values()];
   const rows = equalRowGroups.map(([firstRow]) => firstRow);
@@ -30,44 +31,25 @@ async function planDistrict(
     duplicateRows: equalRowGroups.flatMap((group) => group.slice(1)),
     sampleRows: storedRows.filter((row) => row.isSample),
     severalFeeGroups: await findSeveralFeeGroups(rows),
-    ...(await diffFeeTable(officialRows, rows)),
+    ...(await diffFeeTable(officialRows, rows, unpricedRows)),
   };
 }
 
 async function planDistricts(manager: EntityManager, file: FeeFile): Promise<DistrictPlan[]> {
   const plans: DistrictPlan[] = [];
+  const unpricedRowsByDistrict = await groupRows(file.unpricedRows, (row) => row.districtCode);
   for (const [districtCode, rows] of await groupRows(file.rows, (row) => row.districtCode)) {
-    plans.push(await planDistrict(manager, districtCode, rows));
+    const unpricedRows = unpricedRowsByDistrict.get(districtCode) ?? [];
+    plans.push(await planDistrict(manager, districtCode, rows, unpricedRows));
   }
   return plans;
-}
-
-/** Updates each row that has an id, and inserts the others. */
-async function upsertRows(
-  manager: EntityManager,
-  rows: readonly (ImportedFeeRow & { id?: string })[],
-  now: Date,
-): Promise<void> {
-  for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
-    await manager.query(
-      `INSERT INTO fee_items
-         (id, "districtCode", category, "itemName", "sizeLabel", "feeKrw", "updatedAt")
-       SELECT coalesce(id, gen_random_uuid()), "districtCode", category, "itemName", "sizeLabel",
-         "feeKrw", $2
-       FROM json_populate_recordset(NULL::fee_items, $1)
-       ON CONFLICT (id) DO UPDATE SET
-         category = excluded.category, "itemName" = excluded."itemName",
-         "sizeLabel" = excluded."sizeLabel", "feeKrw" = excluded."feeKrw", "updatedAt" = $2`,
-      [JSON.stringify(rows.slice(offset, offset + ROWS_PER_STATEMENT)), now],
-    );
-  }
 }
 
 async function applyPlan(manager: EntityManager, plan: DistrictPlan, now: Date): Promise<void> {
   const removedIds = [...plan.sampleRows, ...plan.removed].map((row) => row.id);
   const changedRows = plan.changed.map(({ previous, ...row }) => ({ ...row, id: previous.id }));
-  await manager.query('DELETE FROM fee_items WHERE id = ANY($1)', [removedIds]);
-  await upsertRows(manager, [...plan.added, ...changedRows], now);
+  await manager.delete(FeeItemEntity, { id: Any(removedIds) });
+  await upsertFeeRows(manager, [...plan.added, ...changedRows], now);
 }
 
 /** Reports what `applyFeeFile` would do, and changes nothing. */

@@ -6,17 +6,19 @@ import type {
   SkippedFeeRow,
 } from '@holgabun/contracts/catalog/fee-imports';
 import { feeItemFieldsSchema, MAX_FEE_KRW } from '@holgabun/contracts/catalog/fees';
+import { type DistrictScope, isDistrictInScope } from '../../../platform/http/district-scope.ts';
 import type { TableRecord } from '../../../platform/spreadsheets/table-reader.ts';
-import { isFreeText, parseFee, removeNameLetterSpacing } from './fee-text.ts';
+import { isFreeText, parseCategoryHeading, parseFee } from './fee-text.ts';
 import { resolveRowDistrict } from './row-district.ts';
 import { EMPTY_LABELS, readRowLabels, type RowLabels } from './row-labels.ts';
+import { PARENTHESIZED_PATTERN } from './wrapped-sizes.ts';
 
 const DEFAULT_CATEGORY = '기타';
-const CATEGORY_HEADING_PATTERN =
-  /^(?:[가-하]\.)?[^가-힣]*([가-힣 ·]{0,10}(?:류|제품|용품|가구|가전|기타))[^가-힣]*$/;
-const NAME_SUFFIX_PATTERN = /^\([^()]+\)$/;
-// What a decoder writes for bytes that are invalid in the file's encoding.
-const REPLACEMENT_CHARACTER = '\ufffd';
+// A spreadsheet's error value, or what a decoder writes for bytes that are invalid in its encoding.
+const DAMAGED_TEXT_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$|\ufffd/;
+
+/** A skipped row that still names an item. The stored fee of that item stays. */
+export type UnpricedRow = Omit<ImportedFeeRow, 'category' | 'feeKrw'>;
 
 type FeeRecord = TableRecord<FeeImportField>;
 
@@ -24,8 +26,10 @@ type FeeRecord = TableRecord<FeeImportField>;
 export class FeeRowCollector {
   readonly rows: ImportedFeeRow[] = [];
   readonly skippedRows: SkippedFeeRow[] = [];
+  readonly unpricedRows: UnpricedRow[] = [];
 
-  private sheetName: string | null = null;
+  private sheetName?: string | null;
+
   private labels = EMPTY_LABELS;
   /** With its suffix, which `labels.itemName` lacks. */
   private itemName = '';
@@ -36,34 +40,49 @@ export class FeeRowCollector {
 
   constructor(
     private readonly unitKrw: number,
-    private readonly selectedDistrict?: District,
+    private readonly selectedDistrict: District | undefined,
+    private readonly scope: DistrictScope,
   ) {}
 
   addRecord(record: FeeRecord): void {
     if (record.location.sheetName !== this.sheetName) {
-      this.startSheet(record.location.sheetName);
+      this.startSheet(record);
     }
-    const row = this.readRecord(record);
+    if (record.isTotal) {
+      this.skipRecord(record, 'heading_or_note');
+      return;
+    }
+    this.updateLabels(record);
+    const row = this.isHeadingOrNote(record) ? this.readHeading(record) : this.readRow(record);
     if (typeof row === 'string') {
-      this.skippedRows.push({ ...record.location, reason: row, text: record.getExcerpt() });
+      this.skipRecord(record, row);
+      this.addUnpricedRow(record);
     } else {
       this.rows.push(row);
     }
   }
 
-  private readRecord(record: FeeRecord): ImportedFeeRow | FeeSkipReason {
-    if (record.isTotal) {
-      return 'heading_or_note';
-    }
-    this.updateLabels(record);
-    return this.isHeadingOrNote(record) ? this.readHeading(record) : this.readRow(record);
+  private skipRecord(record: FeeRecord, reason: FeeSkipReason): void {
+    this.skippedRows.push({ ...record.location, reason, text: record.getExcerpt() });
   }
 
-  private startSheet(sheetName: string | null): void {
-    this.sheetName = sheetName;
+  private addUnpricedRow({ location }: FeeRecord): void {
+    const district = this.resolveDistrict();
+    if (typeof district !== 'string') {
+      const { itemName, labels } = this;
+      const districtCode = district.code;
+      this.unpricedRows.push({ ...location, districtCode, itemName, sizeLabel: labels.sizeLabel });
+    }
+  }
+
+  private startSheet({ location, sheetTitles }: FeeRecord): void {
+    const [category = '', otherCategory] = new Set(
+      sheetTitles.flatMap((title) => parseCategoryHeading(title) ?? []),
+    );
+    this.sheetName = location.sheetName;
     this.labels = EMPTY_LABELS;
     this.itemName = '';
-    this.headingCategory = CATEGORY_HEADING_PATTERN.exec(sheetName ?? '')?.[1] ?? '';
+    this.headingCategory = otherCategory ? '' : category;
   }
 
   /** A printed table wraps a name over two rows: `쇼파`, then `(안락의자)`. */
@@ -91,7 +110,7 @@ export class FeeRowCollector {
 
   /** Rows that name their district come from a database in any order, so each stands alone. */
   private isNameSuffix({ districtName, itemName }: RowLabels): boolean {
-    return !districtName && NAME_SUFFIX_PATTERN.test(itemName);
+    return !districtName && PARENTHESIZED_PATTERN.test(itemName);
   }
 
   private isHeadingOrNote({ getText }: FeeRecord): boolean {
@@ -106,10 +125,9 @@ export class FeeRowCollector {
 
   /** A heading is the category of the rows below it. Consecutive headings are only a list of categories. */
   private readHeading({ getText }: FeeRecord): FeeSkipReason {
-    const text = removeNameLetterSpacing(getText('itemName'));
-    const category = CATEGORY_HEADING_PATTERN.exec(text)?.[1];
+    const category = parseCategoryHeading(getText('itemName'));
     if (category) {
-      this.headingCategory = this.followsHeading ? '' : category.trim();
+      this.headingCategory = this.followsHeading ? '' : category;
       this.followsHeading = true;
     }
     return 'heading_or_note';
@@ -128,7 +146,9 @@ export class FeeRowCollector {
     const district =
       this.districtsByName.get(name) ?? resolveRowDistrict(this.labels, this.selectedDistrict);
     this.districtsByName.set(name, district);
-    return district;
+    const isOutsideScope =
+      typeof district !== 'string' && !isDistrictInScope(this.scope, district.code);
+    return isOutsideScope ? 'other_district' : district;
   }
 
   private readRow(record: FeeRecord): ImportedFeeRow | FeeSkipReason {
@@ -153,7 +173,10 @@ export class FeeRowCollector {
       sizeLabel: this.labels.sizeLabel,
       feeKrw,
     });
-    if (!fields || Object.values(fields).join().includes(REPLACEMENT_CHARACTER)) {
+    if (
+      !fields ||
+      Object.values(fields).some((value) => DAMAGED_TEXT_PATTERN.test(String(value)))
+    ) {
       return 'invalid_text';
     }
     const { category, itemName, sizeLabel } = fields;

@@ -1,21 +1,15 @@
 import type { ChangedFeeRow, ImportedFeeRow } from '@holgabun/contracts/catalog/fee-imports';
 import type { FeeItemFields, FeeRow } from '@holgabun/contracts/catalog/fees';
 import { groupRows, iterateWithoutBlocking } from '../../../platform/spreadsheets/row-iteration.ts';
-import { getItemKey, getRowKey } from '../fee-keys.ts';
+import { getItemKey, getRowKey, hasSameFields } from '../fee-keys.ts';
+import type { UnpricedRow } from './fee-row-collector.ts';
 
 export interface FeeTableDiff {
   added: ImportedFeeRow[];
   changed: ChangedFeeRow[];
   removed: FeeRow[];
-}
-
-function hasSameFields(first: FeeItemFields, second: FeeItemFields): boolean {
-  return (
-    first.category === second.category &&
-    first.itemName === second.itemName &&
-    first.sizeLabel === second.sizeLabel &&
-    first.feeKrw === second.feeKrw
-  );
+  /** Stored rows that the file lists without a readable fee, at their location in the file. */
+  kept: ImportedFeeRow[];
 }
 
 /** Pairs each added row with a removed row of the same key. A pair is a changed or an unchanged row. */
@@ -37,7 +31,22 @@ async function pairRows(
       changed.push({ ...row, previous });
     }
   }
-  return { added, changed, removed: [...removedByKey.values()].flat() };
+  return { ...diff, added, changed, removed: [...removedByKey.values()].flat() };
+}
+
+async function keepUnpricedRows(
+  diff: FeeTableDiff,
+  unpricedRows: UnpricedRow[],
+): Promise<FeeTableDiff> {
+  const removedByKey = await groupRows(diff.removed, getItemKey);
+  const kept: ImportedFeeRow[] = [];
+  for await (const row of iterateWithoutBlocking(unpricedRows)) {
+    const storedRow = removedByKey.get(getItemKey(row))?.shift();
+    if (storedRow) {
+      kept.push({ ...row, category: storedRow.category, feeKrw: storedRow.feeKrw });
+    }
+  }
+  return { ...diff, kept, removed: [...removedByKey.values()].flat() };
 }
 
 /**
@@ -47,7 +56,9 @@ async function pairRows(
 export async function diffFeeTable(
   storedRows: FeeRow[],
   importedRows: ImportedFeeRow[],
+  unpricedRows: UnpricedRow[],
 ): Promise<FeeTableDiff> {
-  const diff = await pairRows({ added: importedRows, changed: [], removed: storedRows }, getRowKey);
-  return pairRows(diff, getItemKey);
+  const unpairedDiff = { added: importedRows, changed: [], removed: storedRows, kept: [] };
+  const diffByRow = await pairRows(unpairedDiff, getRowKey);
+  return keepUnpricedRows(await pairRows(diffByRow, getItemKey), unpricedRows);
 }

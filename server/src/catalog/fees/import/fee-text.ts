@@ -9,6 +9,14 @@ const THOUSANDS_UNIT_PATTERN = /(\(|단위 ?:?) ?천 ?원/;
 const SPACED_LETTERS_PATTERN = /(?<![\p{L}\d])(?!및)[가-힣A-Z]( (?!및)[가-힣A-Z](?![\p{L}\d]))+/gu;
 const ONLY_SPACED_LETTERS_PATTERN = /^[가-힣]( [가-힣])+$/;
 
+const CATEGORY_HEADING_PATTERN =
+  /^(?:[가-하]\.)?[^가-힣]*([가-힣 ·]{0,10}(?:(?<![종분])류|제품|용품|가구|가전|기타))[^가-힣]*$/;
+
+/** Returns 가구류 for a heading such as `1. 가 구 류`. */
+export function parseCategoryHeading(text: string): string | undefined {
+  return CATEGORY_HEADING_PATTERN.exec(removeNameLetterSpacing(text))?.[1]?.trim();
+}
+
 export function isFreeText(text: string): boolean {
   return FREE_PATTERN.test(text);
 }

@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { translateSizeLabel } from './english-size-label.ts';
+import {
+  convertAmount,
+  type Measure,
+  normalizeSizeLabel,
+  type Quantity,
+  splitSizeLabel,
+} from './size-segments.ts';
+import { SIZE_DIMENSIONS, SIZE_UNITS, type SizeDimension } from './size-terms.ts';
+
+/** What is measured. `dimension` is null where the label names none. */
+const sizeAxisSchema = z.object({
+  unit: z.enum(SIZE_UNITS),
+  dimension: z.enum(SIZE_DIMENSIONS).nullable(),
+});
+export type SizeAxis = z.infer<typeof sizeAxisSchema>;
+
+/** An open end is null. An amount without a comparator, such as `3인용`, is both ends. */
+const sizeRangeSchema = sizeAxisSchema.extend({
+  min: z.number().nullable(),
+  max: z.number().nullable(),
+  isMinInclusive: z.boolean(),
+  isMaxInclusive: z.boolean(),
+});
+export type SizeRange = z.infer<typeof sizeRangeSchema>;
+
+const sizeRateSchema = sizeAxisSchema.extend({ amount: z.number() });
+export type SizeRate = z.infer<typeof sizeRateSchema>;
+
+export const sizeFieldsSchema = z.object({
+  sizeRanges: z.array(sizeRangeSchema),
+  /** The fee is for each started `amount`, as in `폭30㎝당`. Null for a fee for each piece. */
+  sizeRate: sizeRateSchema.nullable(),
+  /** The row only adds to another row of its item. */
+  isSurcharge: z.boolean(),
+  /** Null where the label cannot be translated whole. */
+  englishSizeLabel: z.string().nullable(),
+});
+export type SizeFields = z.infer<typeof sizeFieldsSchema>;
+
+const SURCHARGE_PATTERN =
+  /추가(?!접수|신청|신고)|가산|초과시?마다|초과(시매|\()?[\d.]+[^\d()]*마다|초과시매/;
+const PARENTHESES_PATTERN = /\([^()]*\)/g;
+const BOX_DIMENSIONS = ['width', 'depth', 'height'] as const;
+
+/** `가로2m(1m 추가 1000)` is a base row that only mentions its surcharge. */
+export function isSurchargeLabel(sizeLabel: string): boolean {
+  const text = normalizeSizeLabel(sizeLabel);
+  const hasOwnSize = /\d|규격/.test(text.replace(PARENTHESES_PATTERN, ''));
+  const ownText = text.replace(PARENTHESES_PATTERN, (note) =>
+    /추가|가산/.test(note) && (hasOwnSize || /\d00|천원/.test(note)) ? '' : note,
+  );
+  return SURCHARGE_PATTERN.test(ownText);
+}
+
+/** Two unnamed sides, as in `60×180cm`, apply whichever way the item is turned. */
+function getDimension(side: Quantity, sides: Quantity[]): SizeDimension | null {
+  const dimension = side.dimensionTerm?.dimension ?? side.unitTerm.dimension;
+  if (dimension || sides.length === 1 || side.unitTerm.unit !== 'cm') {
+    return dimension ?? null;
+  }
+  if (sides.length > 2 || sides.some((other) => other.dimensionTerm?.dimension)) {
+    return BOX_DIMENSIONS[sides.indexOf(side)] ?? null;
+  }
+  const [shortSide] = [...sides].sort(
+    (first, second) => convertAmount(first) - convertAmount(second),
+  );
+  return side === shortSide ? 'short_side' : 'longest_side';
+}
+
+/** `1쪽` and `1개당` name what the fee is for, and not a size. */
+function isOnePiece({ amount, unitTerm, comparator }: Quantity): boolean {
+  const isPiece = !unitTerm.dimension || unitTerm.dimension === 'sections';
+  return unitTerm.unit === 'count' && isPiece && amount === 1 && !comparator;
+}
+
+function listRanges({ sides, upperSides, isRate }: Measure): SizeRange[] {
+  return sides.flatMap((side, index) => {
+    const { unit } = side.unitTerm;
+    const upperSide = upperSides[index] ?? side;
+    if (!unit || isRate || isOnePiece(upperSide)) {
+      return [];
+    }
+    const min = side.comparator?.end === 'max' ? null : convertAmount(side);
+    const max = upperSide.comparator?.end === 'min' ? null : convertAmount(upperSide);
+    return {
+      unit,
+      dimension: getDimension(side, sides),
+      min,
+      max,
+      isMinInclusive: min !== null && (side.comparator?.isInclusive ?? true),
+      isMaxInclusive: max !== null && (upperSide.comparator?.isInclusive ?? true),
+    };
+  });
+}
+
+/** The rates that depend on a measurement. */
+export function listRateMeasures(measures: Measure[]): Measure[] {
+  return measures.filter(({ isRate, sides }) => isRate && !sides.every(isOnePiece));
+}
+
+/** Two rates, or one for two sides such as `0.9m×1.8m당`, give no single quantity. */
+function findRate(measures: Measure[]): SizeRate | null {
+  const sides = listRateMeasures(measures).flatMap((rate) => [...rate.sides, ...rate.upperSides]);
+  const [side] = sides;
+  if (!side?.unitTerm.unit || sides.length > 1 || convertAmount(side) === 0) {
+    return null;
+  }
+  const { unit } = side.unitTerm;
+  return { unit, dimension: getDimension(side, sides), amount: convertAmount(side) };
+}
+
+export function getSizeFields(sizeLabel: string): SizeFields {
+  const measures = splitSizeLabel(sizeLabel).filter((segment) => typeof segment !== 'string');
+  const isSurcharge = isSurchargeLabel(sizeLabel);
+  // The last amount of a surcharge, as in `1인 추가 시`, is a rate even without 당.
+  const increments = measures.slice(-1).map((measure) => ({ ...measure, isRate: true }));
+  return {
+    sizeRanges: isSurcharge ? [] : measures.flatMap(listRanges),
+    sizeRate: findRate(isSurcharge ? increments : measures),
+    isSurcharge,
+    englishSizeLabel: translateSizeLabel(sizeLabel),
+  };
+}
