@@ -44,6 +44,9 @@ export const errorCodes: typeof korean.errorCodes = {
     'The file holds over {{limit, number}} sheets, pictures and other parts. Save the table as CSV.',
   AMOUNT_MISMATCH: 'The amount matches neither the current balance nor an exported one.',
   CHARITY_DETAILS_REQUIRED: 'Enter the charity’s details in Settings first.',
+  STALE_WRITE:
+    'Another operator changed this after you opened it, so nothing was saved. Copy what you typed, then open it again.',
+  DICTIONARY_PARENT_INVALID: 'Enter another dictionary entry that is not a kind of this one.',
   DICTIONARY_NAME_TAKEN: 'The dictionary already has an entry with this name.',
   PARTNER_CHECKS_INCOMPLETE: 'Approval needs all three checks.',
   RECEIPT_NOT_REQUESTED: 'The donor did not request a receipt.',

@@ -42,6 +42,9 @@ export const errorCodes = {
     '파일에 든 시트와 그림 등이 {{limit, number}}개를 넘어요. 표만 CSV로 저장해서 올려 주세요.',
   AMOUNT_MISMATCH: '정산할 금액과 맞지 않아요. 현재 금액이나 내려받은 파일의 금액을 입력해 주세요.',
   CHARITY_DETAILS_REQUIRED: '설정에서 기부 단체 정보를 먼저 입력해 주세요.',
+  STALE_WRITE:
+    '다른 운영자가 먼저 수정해서 저장하지 않았어요. 입력한 내용을 복사해 두고 다시 열어 주세요.',
+  DICTIONARY_PARENT_INVALID: '사전에 있는 다른 품목을 입력해 주세요. 하위 품목은 쓸 수 없어요.',
   DICTIONARY_NAME_TAKEN: '같은 이름의 품목이 사전에 이미 있어요.',
   PARTNER_CHECKS_INCOMPLETE: '세 가지 확인을 모두 마쳐야 승인할 수 있어요.',
   RECEIPT_NOT_REQUESTED: '기부자가 영수증을 신청하지 않았어요.',
