@@ -64,6 +64,16 @@ export const common: Translation<typeof korean> = {
     replace: 'Start over',
     keep: 'Continue draft',
   },
+  unsavedEdit: {
+    leave: { title: 'Leave without saving?', message: 'Your changes will be lost.' },
+    restored: {
+      title: 'You have unsaved changes',
+      message: 'They are from your last edit. Discard them to go back to what is saved.',
+    },
+    discard: 'Discard changes',
+    keep: 'Keep editing',
+  },
+  missingAddress: 'The address you used before isn’t in your address book. Choose one again.',
   loadFailed: 'Couldn’t load this',
   notFound: {
     title: 'Not found',

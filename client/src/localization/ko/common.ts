@@ -60,6 +60,16 @@ export const common = {
     replace: '새로 시작',
     keep: '이어서 작성',
   },
+  unsavedEdit: {
+    leave: { title: '저장하지 않고 나갈까요?', message: '수정한 내용은 사라져요.' },
+    restored: {
+      title: '저장하지 않은 수정이 있어요',
+      message: '지난번에 수정하던 내용이에요. 버리면 저장된 내용으로 돌아가요.',
+    },
+    discard: '수정 내용 버리기',
+    keep: '이어서 수정',
+  },
+  missingAddress: '전에 쓰던 주소가 주소록에 없어요. 주소를 다시 선택해 주세요.',
   loadFailed: '불러오지 못했어요',
   notFound: {
     title: '찾을 수 없어요',
