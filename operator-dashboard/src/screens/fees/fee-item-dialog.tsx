@@ -3,8 +3,10 @@ import {
   feeItemFieldsSchema,
   type FeeRow,
 } from '@holgabun/contracts/catalog/fees';
-import type { ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/api-error';
 import { createFeeItem, deleteFeeItem, updateFeeItem } from '../../api/fees';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
@@ -20,15 +22,26 @@ interface FeeItemDialogProps {
 
 export function FeeItemDialog({ districtCode, row, onClose }: FeeItemDialogProps): ReactNode {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  // A refetch changes `row`, but not the values in the form.
+  const [expectedFields] = useState(row);
   const form = useZodForm(
     feeItemFieldsSchema,
     row ?? { category: '', itemName: '', sizeLabel: '', feeKrw: '' },
   );
 
-  function saveFeeItem(fields: FeeItemFields, idempotencyKey: string): Promise<FeeRow> {
-    return row
-      ? updateFeeItem(row.id, fields)
-      : createFeeItem({ ...fields, districtCode }, idempotencyKey);
+  async function saveFeeItem(fields: FeeItemFields, idempotencyKey: string): Promise<FeeRow> {
+    if (!row) {
+      return createFeeItem({ ...fields, districtCode }, idempotencyKey);
+    }
+    try {
+      return await updateFeeItem(row.id, { ...fields, expectedFields });
+    } catch (error) {
+      if (hasErrorCode(error, 'STALE_WRITE')) {
+        await queryClient.invalidateQueries();
+      }
+      throw error;
+    }
   }
 
   return (

@@ -20,7 +20,6 @@ import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
 import { useUrlParam } from '../../hooks/use-url-param';
-import { containsText } from '../../utils/text-search';
 import { FeeImportButton } from './fee-import-dialog';
 import { FeeItemDialog } from './fee-item-dialog';
 
@@ -30,8 +29,8 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
   const [searchText = '', setSearchText] = useUrlParam('q', searchQuerySchema);
   const { openId, openRecord, closeRecord } = useOpenRecord();
   const feeTable = useQuery({
-    queryKey: ['feeTable', districtCode],
-    queryFn: () => getFeeTable(districtCode),
+    queryKey: ['feeTable', districtCode, searchText],
+    queryFn: () => getFeeTable(districtCode, searchText || undefined),
   });
   const rows = feeTable.data?.items ?? [];
   const openRow = rows.find((row) => row.id === openId);
@@ -54,12 +53,19 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
       description={t('fees.tableDescription')}
       actions={
         <>
-          {rows.length > 0 && (
-            <DownloadButton
-              label={t('common.export')}
-              fileName={`${title}.csv`}
-              fetchFile={() => exportFeeTable(districtCode)}
-            />
+          {(rows.length > 0 || searchText !== '') && (
+            <>
+              <DownloadButton
+                label={t('common.export')}
+                fileName={`${title}.csv`}
+                fetchFile={() => exportFeeTable(districtCode, 'csv')}
+              />
+              <DownloadButton
+                label={t('fees.exportXlsx')}
+                fileName={`${title}.xlsx`}
+                fetchFile={() => exportFeeTable(districtCode, 'xlsx')}
+              />
+            </>
           )}
           <DialogButton label={t('fees.create.title')} icon={PlusIcon}>
             {(closeDialog) => <FeeItemDialog districtCode={districtCode} onClose={closeDialog} />}
@@ -82,11 +88,9 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
         <QueryBoundary query={feeTable}>
           {({ items }) => (
             <DataTable
-              rows={items.filter((row) =>
-                containsText([row.category, row.itemName, row.sizeLabel], searchText),
-              )}
+              rows={items}
               columns={columns}
-              emptyMessage={t(items.length > 0 ? 'fees.noMatchingItems' : 'fees.noItems')}
+              emptyMessage={t(searchText ? 'fees.noMatchingItems' : 'fees.noItems')}
               onOpenRow={openRecord}
             />
           )}
