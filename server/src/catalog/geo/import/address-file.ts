@@ -1,15 +1,10 @@
 import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { parse } from 'csv-parse';
-import iconv from 'iconv-lite';
-import {
-  detectDelimiter,
-  detectEncoding,
-  MAX_ROW_BYTES,
-} from '../../../platform/spreadsheets/csv-reader.ts';
+import { detectDelimiter, MAX_ROW_BYTES } from '../../../platform/spreadsheets/csv-reader.ts';
+import { createTextDecoder, SAMPLE_BYTES } from '../../../platform/spreadsheets/text-decoding.ts';
 
-const SAMPLE_BYTES = 64 * 1024;
 const OFFICIAL_DELIMITER = '|';
 
 /** Streams the cells of each line to `consumeRows`, in constant memory. */
@@ -19,12 +14,11 @@ export async function readAddressFile(
   consumeRows: (rows: AsyncIterable<string[]>) => Promise<void>,
 ): Promise<void> {
   const sample = await buffer(createReadStream(filePath, { end: SAMPLE_BYTES - 1 }));
-  const encoding = detectEncoding(sample);
-  const sampleText = iconv.decode(sample, encoding);
+  const sampleText = await text(createTextDecoder(sample).end(sample));
   const delimiter = detectDelimiter(sampleText);
   await pipeline(
     createReadStream(filePath).on('data', (chunk) => onProgress(chunk.length)),
-    iconv.decodeStream(encoding),
+    createTextDecoder(sample),
     parse({
       delimiter,
       // The official files quote nothing, and a building's name may start with a quotation mark.
