@@ -33,6 +33,7 @@ export const AUDIT_TARGET_TYPES = [
   'order',
   'payment',
   'refund',
+  'district',
   'fee_item',
   'fee_table',
   'collection_list',
