@@ -4,7 +4,11 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createTestContext } from '../support/test-context.ts';
 import { drainWriteLog, installWriteLog } from '../support/write-log.ts';
-import { applyMutation, listMutationArbitraries } from './request-mutations.ts';
+import {
+  applyMutation,
+  listInvalidMutations,
+  listMutationArbitraries,
+} from './request-mutations.ts';
 import { buildUrl, sendRouteRequest } from './route-case.ts';
 import { ROUTE_CASES } from './route-table.ts';
 
@@ -39,10 +43,27 @@ function expectCleanResponse(route, response, writtenTables) {
   }
 }
 
-it.each(
-  listNamedCases((route) => route.bodySchema || route.querySchema || route.path.includes(':')),
-)(
-  '%s accepts a malformed field, or rejects it without a write',
+const INPUT_CASES = listNamedCases(
+  (route) => route.bodySchema || route.querySchema || route.path.includes(':'),
+);
+
+it.each(INPUT_CASES)(
+  '%s refuses each malformed field without a write',
+  async (_name, routeCase) => {
+    const { route } = routeCase;
+    const request = await createValidRequest(routeCase);
+
+    for (const mutation of listInvalidMutations(route, request)) {
+      const response = await sendRouteRequest(route, applyMutation(request, mutation));
+
+      expect.soft(response.body.code, JSON.stringify(mutation)).toBe('VALIDATION_FAILED');
+    }
+    expect(await drainWriteLog(testContext)).toEqual([]);
+  },
+);
+
+it.each(INPUT_CASES)(
+  '%s responds to a boundary value with its schema, or with a 4xx and no write',
   async (_name, routeCase, routeIndex) => {
     const { route } = routeCase;
     let request = await createValidRequest(routeCase);

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
 const UNKNOWN_ID = '11111111-1111-4111-8111-111111111111';
+const ID_PATTERN = /^[\da-f-]{36}$/;
+const DATE_PATTERN = /^\d{4}-\d\d/;
 const PROTOTYPE_NAMES = ['__proto__', 'constructor', 'prototype', 'toString', 'hasOwnProperty'];
 
 const wrongType = fc.constantFrom(
@@ -124,13 +126,25 @@ function getSameKindArbitrary(fieldName, validValue) {
   if (typeof validValue === 'number' || fieldName === 'limit') {
     return number;
   }
-  if (/^[\da-f-]{36}$/.test(validValue)) {
+  if (ID_PATTERN.test(validValue)) {
     return id;
   }
   if (/^\d{4}-\d\d-\d\dT/.test(validValue)) {
     return instant;
   }
-  return /^\d{4}-\d\d/.test(validValue) ? calendarDate : text;
+  return DATE_PATTERN.test(validValue) ? calendarDate : text;
+}
+
+/** Returns values that no field which holds `validValue` may accept. */
+export function listInvalidValues(validValue) {
+  const wrongShape = [[[]]];
+  if (typeof validValue === 'number') {
+    return [wrongShape, 'text', 1e21];
+  }
+  if (ID_PATTERN.test(validValue)) {
+    return [wrongShape, 'not-an-id'];
+  }
+  return DATE_PATTERN.test(validValue) ? [wrongShape, '2027-02-30'] : [wrongShape];
 }
 
 export function createBodyValueArbitrary(fieldName, validValue) {

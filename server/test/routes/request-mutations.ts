@@ -3,6 +3,7 @@ import {
   createBodyValueArbitrary,
   createPathValueArbitrary,
   createQueryValueArbitrary,
+  listInvalidValues,
   prototypeNameArbitrary,
 } from './malformed-values.ts';
 
@@ -31,42 +32,40 @@ function createPrototypeKeyMutation(part) {
   return prototypeNameArbitrary.map((name) => ({ path: [part, name], value: 'text' }));
 }
 
-function listPathMutations({ id, params }) {
+function listPathFields({ id, params }) {
   const fields = [{ path: ['id'], value: id }, ...listNestedFields(params, ['params']).slice(1)];
-  return toMutationArbitraries(
-    fields.filter((field) => field.value),
-    createPathValueArbitrary,
-  );
+  return fields.filter((field) => field.value);
 }
 
-function listQueryMutations({ querySchema }, { query }) {
-  if (!querySchema) {
-    return [];
-  }
-  const fields = listNestedFields(addOptionalFields(querySchema, query), ['query']).slice(1);
-  return [
-    ...toMutationArbitraries(fields, createQueryValueArbitrary),
-    createPrototypeKeyMutation('query'),
-  ];
+function listQueryFields({ querySchema }, { query }) {
+  return querySchema
+    ? listNestedFields(addOptionalFields(querySchema, query), ['query']).slice(1)
+    : [];
 }
 
-function listBodyMutations({ bodySchema }, { body }) {
-  if (!bodySchema) {
-    return [];
-  }
-  const fields = listNestedFields(addOptionalFields(bodySchema, body), ['body']);
-  return [
-    ...toMutationArbitraries(fields, createBodyValueArbitrary),
-    createPrototypeKeyMutation('body'),
-  ];
+function listBodyFields({ bodySchema }, { body }) {
+  return bodySchema ? listNestedFields(addOptionalFields(bodySchema, body), ['body']) : [];
 }
 
 /** Returns an arbitrary of `{path, value}` for each field of a valid request. */
 export function listMutationArbitraries(route, request) {
   return [
-    ...listPathMutations(request),
-    ...listQueryMutations(route, request),
-    ...listBodyMutations(route, request),
+    ...toMutationArbitraries(listPathFields(request), createPathValueArbitrary),
+    ...toMutationArbitraries(listQueryFields(route, request), createQueryValueArbitrary),
+    ...toMutationArbitraries(listBodyFields(route, request), createBodyValueArbitrary),
+    ...(route.querySchema ? [createPrototypeKeyMutation('query')] : []),
+    ...(route.bodySchema ? [createPrototypeKeyMutation('body')] : []),
+  ];
+}
+
+/** Returns each `{path, value}` that the route must refuse, judged without its schemas. */
+export function listInvalidMutations(route, request) {
+  return [
+    ...listPathFields(request).map(({ path }) => ({ path, value: '!' })),
+    ...listQueryFields(route, request).map(({ path }) => ({ path, value: ['duplicate', 'key'] })),
+    ...listBodyFields(route, request).flatMap(({ path, value: validValue }) =>
+      listInvalidValues(validValue).map((value) => ({ path, value })),
+    ),
   ];
 }
 

@@ -8,7 +8,7 @@ import {
   Param,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiBody, ApiConsumes, ApiOperation } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
@@ -35,7 +35,13 @@ export function Operation(summary: string, response?: z.ZodType | string): Metho
 }
 
 /** Declares that the body is multipart, with the field `file`. */
-export const AcceptsFile = Reflector.createDecorator<undefined>();
+export function AcceptsFile(): MethodDecorator {
+  const file = { type: 'string', format: 'binary' };
+  return applyDecorators(
+    ApiConsumes('multipart/form-data'),
+    ApiBody({ schema: { type: 'object', required: ['file'], properties: { file } } }),
+  );
+}
 
 /** A controller under `/operator` whose routes need an operator's cookie. */
 export function OperatorController(path: string): ClassDecorator {
