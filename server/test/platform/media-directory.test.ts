@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import { readdir, rename } from 'node:fs/promises';
 import { Logger } from '@nestjs/common';
 import { expect, it, vi } from 'vitest';
-import { purgeAccount, runJobsAfterDays } from '../support/account-deletion.ts';
+import { JobsService } from '../../src/platform/queue/jobs.service.ts';
+import { requestDeletion, runJobsAfterDays } from '../support/account-deletion.ts';
 import { createResident } from '../support/accounts.ts';
 import { createApplicant } from '../support/partners.ts';
 import { createImage, uploadPhoto } from '../support/photos.ts';
@@ -31,7 +32,12 @@ it('creates the media directory on the first start', async () => {
 it('retries a purge that ran while the media directory was missing', async () => {
   vi.spyOn(Logger.prototype, 'error').mockReturnValue();
   const applicant = await createApplicant(testContext);
-  await runWithoutMediaDirectory(() => purgeAccount(testContext, applicant));
+  await requestDeletion(applicant);
+  testContext.clock.moveTo('2027-02-06T10:00:00+09:00');
+  const { scheduledJobs } = testContext.application.get(JobsService);
+  await runWithoutMediaDirectory(
+    scheduledJobs.find(({ name }) => name === 'purge_deleted_accounts').run,
+  );
 
   await runJobsAfterDays(testContext, 1);
 
