@@ -1,17 +1,20 @@
-import { idSchema, instantSchema } from '@holgabun/contracts/common/fields';
+import { districtCodeSchema, idSchema, instantSchema } from '@holgabun/contracts/common/fields';
 import { phoneSchema } from '@holgabun/contracts/common/phone';
+import { isDistrictRole, OPERATOR_ROLES } from '@holgabun/contracts/identity/permissions';
 import { onboardingRequestSchema } from '@holgabun/contracts/identity/users';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { z } from 'zod';
 import { Config } from '../src/platform/config/config.ts';
 import { parseInput } from '../src/platform/http/validation.ts';
 import { setOperatorCookie } from '../src/identity/operators/operator-cookie.ts';
-import { OperatorsService } from '../src/identity/operators/operators.service.ts';
+import { assertLoopbackCaller } from './loopback.ts';
 import { runAllJobs } from './run-jobs.ts';
-import { SAMPLE_OPERATOR } from './sample-accounts.ts';
 import { samplePartnerSchema, saveSamplePartner } from './sample-partners.ts';
 import { signInSampleOperator, signInUser } from './sample-sessions.ts';
 import type { StandIns } from './stand-ins.ts';
+
+const GANGNAM_DISTRICT_CODE = '11680';
+const LOOPBACK_ONLY = { onRequest: assertLoopbackCaller };
 
 const gatewayOutcomesSchema = z.object({
   paymentOutcome: z.enum(['paid', 'failed', 'slow']).optional(),
@@ -24,49 +27,59 @@ const signInRequestSchema = z.object({
   role: onboardingRequestSchema.shape.role.default('resident'),
 });
 
+const operatorSignInRequestSchema = z.object({
+  role: z.enum(OPERATOR_ROLES).default('admin'),
+  districtCodes: z.array(districtCodeSchema).default([GANGNAM_DISTRICT_CODE]),
+});
+
 export function registerDevRoutes(
   application: NestFastifyApplication,
   { clock, paymentGateway, smsSender }: StandIns,
 ): void {
   const fastify = application.getHttpAdapter().getInstance();
 
-  fastify.get('/dev/sms-messages', async (request) => {
+  fastify.get('/dev/sms-messages', LOOPBACK_ONLY, async (request) => {
     const query = parseInput(z.object({ phone: phoneSchema }), request.query);
     const items = smsSender.listMessages(query.phone).map(({ phone, text }) => ({ phone, text }));
     return { items, nextCursor: null };
   });
 
-  fastify.put('/dev/clock', async (request) => {
+  fastify.put('/dev/clock', LOOPBACK_ONLY, async (request) => {
     clock.moveTo(parseInput(z.object({ now: instantSchema }), request.body).now);
     return { now: clock.now() };
   });
 
-  fastify.post('/dev/jobs/run', async () => {
+  fastify.post('/dev/jobs/run', LOOPBACK_ONLY, async () => {
     await runAllJobs(application);
     return {};
   });
 
-  fastify.put('/dev/payment-gateway', async (request) => {
+  fastify.put('/dev/payment-gateway', LOOPBACK_ONLY, async (request) => {
     const outcomes = parseInput(gatewayOutcomesSchema, request.body);
     paymentGateway.setOutcomes(outcomes);
     return outcomes;
   });
 
-  fastify.get('/dev/payment-gateway/transactions', async (request) => {
+  fastify.get('/dev/payment-gateway/transactions', LOOPBACK_ONLY, async (request) => {
     const { orderRef } = parseInput(z.object({ orderRef: idSchema.optional() }), request.query);
     return { items: paymentGateway.listTransactions(orderRef), nextCursor: null };
   });
 
-  fastify.post('/dev/sign-in', async (request) =>
+  fastify.post('/dev/sign-in', LOOPBACK_ONLY, async (request) =>
     signInUser(application, parseInput(signInRequestSchema, request.body)),
   );
 
-  fastify.post('/dev/operator-sign-in', async (_request, reply) => {
-    setOperatorCookie(reply, await signInSampleOperator(application), application.get(Config));
-    return application.get(OperatorsService).getOperator(SAMPLE_OPERATOR.id);
+  fastify.post('/dev/operator-sign-in', LOOPBACK_ONLY, async (request, reply) => {
+    const { role, districtCodes } = parseInput(operatorSignInRequestSchema, request.body ?? {});
+    const { operator, token } = await signInSampleOperator(application, {
+      role,
+      districtCodes: isDistrictRole(role) ? districtCodes : [],
+    });
+    setOperatorCookie(reply, token, application.get(Config));
+    return operator;
   });
 
-  fastify.post('/dev/partners', async (request) =>
+  fastify.post('/dev/partners', LOOPBACK_ONLY, async (request) =>
     saveSamplePartner(application, parseInput(samplePartnerSchema, request.body)),
   );
 }

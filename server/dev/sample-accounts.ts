@@ -17,3 +17,11 @@ export const SAMPLE_OPERATOR = {
   name: '윤지안',
   phone: '01020000009',
 };
+
+/** The other roles share the password and the phone number of `SAMPLE_OPERATOR`. */
+export const SAMPLE_OPERATOR_NAMES = {
+  support: '서다온',
+  finance: '문재희',
+  district_clerk: '강민서',
+  crew: '배한결',
+};

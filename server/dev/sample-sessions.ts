@@ -1,13 +1,17 @@
 import type { Session } from '@holgabun/contracts/identity/auth';
+import type { Operator } from '@holgabun/contracts/identity/operators';
 import type { OnboardingRequest } from '@holgabun/contracts/identity/users';
 import type { INestApplicationContext } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import { v5 as createNameBasedUuid } from 'uuid';
 import { AuthService } from '../src/identity/auth/auth.service.ts';
 import { OperatorEntity } from '../src/identity/operators/operator.entity.ts';
 import { OperatorSessionsService } from '../src/identity/operators/operator-sessions.service.ts';
 import { OperatorsService } from '../src/identity/operators/operators.service.ts';
+import { hashPassword } from '../src/identity/operators/passwords.ts';
 import { UsersService } from '../src/identity/users/users.service.ts';
-import { SAMPLE_OPERATOR } from './sample-accounts.ts';
+import { Clock } from '../src/platform/clock.ts';
+import { SAMPLE_OPERATOR, SAMPLE_OPERATOR_NAMES } from './sample-accounts.ts';
 
 export interface UserProfile extends Omit<OnboardingRequest, 'hasAcceptedTerms'> {
   phone: string;
@@ -30,11 +34,59 @@ export async function signInUser(
   };
 }
 
-/** Creates the sample operator if necessary, and returns the value for their cookie. */
-export async function signInSampleOperator(application: INestApplicationContext): Promise<string> {
-  const { id, ...account } = SAMPLE_OPERATOR;
-  if (!(await application.get(EntityManager).existsBy(OperatorEntity, { id }))) {
-    await application.get(OperatorsService).createOperator(id, id, account);
+type OperatorAccess = Pick<Operator, 'role' | 'districtCodes'>;
+
+const ADMIN_ACCESS: OperatorAccess = { role: 'admin', districtCodes: [] };
+
+// Hashing is slow by design, so the sample operators share one hash.
+let passwordHashPromise: Promise<string> | undefined;
+
+/** Each combination of a role and districts has its own account. */
+function describeSampleOperator({
+  role,
+  districtCodes,
+}: OperatorAccess): Pick<Operator, 'id' | 'email' | 'name'> {
+  if (role === 'admin') {
+    return { id: SAMPLE_OPERATOR.id, email: SAMPLE_OPERATOR.email, name: SAMPLE_OPERATOR.name };
   }
-  return application.get(OperatorSessionsService).createSession(id);
+  const email = `${[role, ...districtCodes].join('-')}@holgabun.example`;
+  const id = createNameBasedUuid(`mailto:${email}`, createNameBasedUuid.URL);
+  return { id, email, name: SAMPLE_OPERATOR_NAMES[role] };
+}
+
+/** Creates the sample operator with `access` unless it exists, and returns its id. */
+async function saveSampleOperator(
+  application: INestApplicationContext,
+  access: OperatorAccess,
+): Promise<string> {
+  const account = describeSampleOperator(access);
+  passwordHashPromise ??= hashPassword(SAMPLE_OPERATOR.password);
+  await application
+    .get(EntityManager)
+    .createQueryBuilder()
+    .insert()
+    .into(OperatorEntity)
+    .values({
+      ...account,
+      ...access,
+      phone: SAMPLE_OPERATOR.phone,
+      passwordHash: await passwordHashPromise,
+      isEnabled: true,
+      createdAt: application.get(Clock).now(),
+    })
+    .orIgnore()
+    .execute();
+  return account.id;
+}
+
+/** Returns the sample operator with `access` and the value for their cookie. */
+export async function signInSampleOperator(
+  application: INestApplicationContext,
+  access = ADMIN_ACCESS,
+): Promise<{ operator: Operator; token: string }> {
+  const id = await saveSampleOperator(application, access);
+  return {
+    operator: await application.get(OperatorsService).getOperator(id),
+    token: await application.get(OperatorSessionsService).createSession(id),
+  };
 }

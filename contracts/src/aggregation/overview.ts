@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, createIntegerSchema, districtCodeSchema } from '../common/fields.ts';
+import type { Permission } from '../identity/permissions.ts';
 
 /** Counting stops here; the dashboard shows `999+`. */
 export const MAX_QUEUE_COUNT = 1000;
@@ -7,7 +8,7 @@ export const MAX_DUE_COLLECTION_COUNT = 500;
 export const DEFAULT_STATISTICS_DAY_COUNT = 30;
 export const MAX_STATISTICS_DAY_COUNT = 90;
 
-const QUEUE_NAMES = [
+export const QUEUE_NAMES = [
   'dueCollections',
   'constructionReports',
   'donationPickups',
@@ -24,7 +25,24 @@ const QUEUE_NAMES = [
 ] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
 
-export const queueCountsSchema = z.record(z.enum(QUEUE_NAMES), z.int());
+/** The permission that an operator needs to work on a queue, and so to see its count. */
+export const QUEUE_PERMISSIONS: Record<QueueName, Permission> = {
+  dueCollections: 'record_collections',
+  constructionReports: 'manage_construction_reports',
+  donationPickups: 'read_records',
+  donationValuations: 'read_records',
+  partnerApplications: 'manage_partners',
+  priceClaims: 'read_records',
+  disputes: 'read_records',
+  contentReports: 'moderate_content',
+  stuckRefunds: 'manage_refunds',
+  settlements: 'manage_settlements',
+  missingPayouts: 'manage_payouts',
+  dictionarySuggestions: 'manage_dictionary',
+  deletionRequests: 'manage_users',
+};
+
+export const queueCountsSchema = z.partialRecord(z.enum(QUEUE_NAMES), z.int());
 export type QueueCounts = z.infer<typeof queueCountsSchema>;
 
 /** The orders of one district and put-out date, up to today, that are not collected yet. */

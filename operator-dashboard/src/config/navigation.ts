@@ -1,5 +1,10 @@
 import type { QueueName } from '@holgabun/contracts/aggregation/overview';
 import {
+  hasPermission,
+  type OperatorRole,
+  type Permission,
+} from '@holgabun/contracts/identity/permissions';
+import {
   BadgeCheckIcon,
   BadgePercentIcon,
   BanknoteIcon,
@@ -29,6 +34,8 @@ import type * as korean from '../localization/ko';
 export interface NavigationItem {
   name: keyof typeof korean.navigation;
   href: string;
+  /** Without it the item is hidden, and the pages under `href` are closed. */
+  permission: Permission;
   icon: LucideIcon;
   /** Counted in the sidebar and on the overview. `status` selects a queue that is not the default. */
   queues?: { name: QueueName; status?: string }[];
@@ -40,27 +47,32 @@ interface NavigationGroup {
 }
 
 export const NAVIGATION_GROUPS: NavigationGroup[] = [
-  { items: [{ name: 'overview', href: '/', icon: LayoutDashboardIcon }] },
+  {
+    items: [{ name: 'overview', href: '/', permission: 'read_queues', icon: LayoutDashboardIcon }],
+  },
   {
     name: 'disposal',
     items: [
-      { name: 'orders', href: '/orders/', icon: TicketIcon },
+      { name: 'orders', href: '/orders/', permission: 'read_orders', icon: TicketIcon },
       {
         name: 'collections',
         href: '/collections/',
+        permission: 'record_collections',
         icon: TruckIcon,
         queues: [{ name: 'dueCollections' }],
       },
-      { name: 'carryOut', href: '/carry-out/', icon: SofaIcon },
+      { name: 'carryOut', href: '/carry-out/', permission: 'read_records', icon: SofaIcon },
       {
         name: 'construction',
         href: '/construction-reports/',
+        permission: 'manage_construction_reports',
         icon: HardHatIcon,
         queues: [{ name: 'constructionReports' }],
       },
       {
         name: 'donations',
         href: '/donations/',
+        permission: 'read_records',
         icon: HandHeartIcon,
         queues: [{ name: 'donationPickups', status: 'booked' }, { name: 'donationValuations' }],
       },
@@ -72,19 +84,28 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
       {
         name: 'partners',
         href: '/partners/',
+        permission: 'manage_partners',
         icon: BadgeCheckIcon,
         queues: [{ name: 'partnerApplications' }],
       },
       {
         name: 'priceClaims',
         href: '/price-claims/',
+        permission: 'read_records',
         icon: BadgePercentIcon,
         queues: [{ name: 'priceClaims' }],
       },
-      { name: 'disputes', href: '/disputes/', icon: ScaleIcon, queues: [{ name: 'disputes' }] },
+      {
+        name: 'disputes',
+        href: '/disputes/',
+        permission: 'read_records',
+        icon: ScaleIcon,
+        queues: [{ name: 'disputes' }],
+      },
       {
         name: 'contentReports',
         href: '/content-reports/',
+        permission: 'moderate_content',
         icon: FlagIcon,
         queues: [{ name: 'contentReports' }],
       },
@@ -93,31 +114,50 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
   {
     name: 'money',
     items: [
-      { name: 'payments', href: '/payments/', icon: CreditCardIcon },
-      { name: 'refunds', href: '/refunds/', icon: Undo2Icon, queues: [{ name: 'stuckRefunds' }] },
+      { name: 'payments', href: '/payments/', permission: 'read_payments', icon: CreditCardIcon },
+      {
+        name: 'refunds',
+        href: '/refunds/',
+        permission: 'manage_refunds',
+        icon: Undo2Icon,
+        queues: [{ name: 'stuckRefunds' }],
+      },
       {
         name: 'settlements',
         href: '/settlements/',
+        permission: 'manage_settlements',
         icon: WalletIcon,
         queues: [{ name: 'settlements' }],
       },
       {
         name: 'missingPayouts',
         href: '/missing-payouts/',
+        permission: 'manage_payouts',
         icon: BanknoteIcon,
         queues: [{ name: 'missingPayouts' }],
       },
-      { name: 'districtTotals', href: '/district-totals/', icon: LandmarkIcon },
+      {
+        name: 'districtTotals',
+        href: '/district-totals/',
+        permission: 'read_statements',
+        icon: LandmarkIcon,
+      },
     ],
   },
   {
     name: 'data',
     items: [
-      { name: 'fees', href: '/fees/', icon: TableIcon },
-      { name: 'dictionary', href: '/dictionary/', icon: BookOpenIcon },
+      { name: 'fees', href: '/fees/', permission: 'manage_fees', icon: TableIcon },
+      {
+        name: 'dictionary',
+        href: '/dictionary/',
+        permission: 'manage_dictionary',
+        icon: BookOpenIcon,
+      },
       {
         name: 'suggestions',
         href: '/suggestions/',
+        permission: 'manage_dictionary',
         icon: LightbulbIcon,
         queues: [{ name: 'dictionarySuggestions' }],
       },
@@ -129,12 +169,27 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
       {
         name: 'deletionRequests',
         href: '/deletion-requests/',
+        permission: 'manage_users',
         icon: UserXIcon,
         queues: [{ name: 'deletionRequests' }],
       },
-      { name: 'accounts', href: '/accounts/', icon: UsersIcon },
-      { name: 'auditLog', href: '/audit-log/', icon: ScrollTextIcon },
-      { name: 'settings', href: '/settings/', icon: SettingsIcon },
+      { name: 'accounts', href: '/accounts/', permission: 'manage_operators', icon: UsersIcon },
+      { name: 'auditLog', href: '/audit-log/', permission: 'read_audit_log', icon: ScrollTextIcon },
+      { name: 'settings', href: '/settings/', permission: 'manage_settings', icon: SettingsIcon },
     ],
   },
 ];
+
+export function findNavigationItem(pathname: string): NavigationItem | undefined {
+  return NAVIGATION_GROUPS.flatMap((group) => group.items).find(({ href }) =>
+    href === '/' ? pathname === '/' : pathname.startsWith(href),
+  );
+}
+
+/** A group without a permitted item is left out. */
+export function listPermittedGroups(role: OperatorRole): NavigationGroup[] {
+  return NAVIGATION_GROUPS.map((group) => ({
+    ...group,
+    items: group.items.filter((item) => hasPermission(role, item.permission)),
+  })).filter((group) => group.items.length > 0);
+}

@@ -9,5 +9,7 @@ export function useSession(): UseQueryResult<Operator> {
     queryFn: getCurrentOperator,
     // A refetch would unmount the sign-in form while the operator reads the SMS in another window.
     refetchOnWindowFocus: false,
+    // Every permission check mounts this query.
+    refetchOnMount: false,
   });
 }

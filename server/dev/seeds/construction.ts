@@ -47,7 +47,9 @@ export async function seedConstruction(context: SeedContext): Promise<void> {
     transportMethod: 'hauler',
     vehicleNo: '서울80바1234',
   });
-  await operatorReports.recordDecision(SAMPLE_OPERATOR.id, acceptedId, { status: 'accepted' });
+  await operatorReports.recordDecision(SAMPLE_OPERATOR.id, null, acceptedId, {
+    status: 'accepted',
+  });
 
   const rejectedId = await fileReport(context, {
     userName: 'neighbor',
@@ -56,7 +58,7 @@ export async function seedConstruction(context: SeedContext): Promise<void> {
     weightKg: 900,
     transportMethod: 'special_bags',
   });
-  await operatorReports.recordDecision(SAMPLE_OPERATOR.id, rejectedId, {
+  await operatorReports.recordDecision(SAMPLE_OPERATOR.id, null, rejectedId, {
     status: 'rejected',
     reason:
       '특수규격봉투 10장 미만으로는 담을 수 없는 양이에요. 운반 업체를 정해 다시 신고해 주세요.',

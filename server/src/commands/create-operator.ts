@@ -18,5 +18,5 @@ runCommand(async () => {
     const id = randomUUID();
     await application.get(OperatorsService).createOperator(id, id, request);
   });
-  console.log(`Created the operator ${request.email} with the password ${request.password}`);
+  console.log(`Created the admin ${request.email} with the password ${request.password}`);
 });

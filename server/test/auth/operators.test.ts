@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { SAMPLE_OPERATOR } from '../../dev/sample-accounts.ts';
 import {
   generatePhone,
   listAuditEntries,
@@ -11,13 +12,14 @@ import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
 
-async function createAccount() {
+async function createAccount(fields = {}) {
   const creator = await signInOperator(testContext);
   const account = {
     email: `${randomUUID()}@holgabun.example`,
     name: '새 운영자',
     phone: generatePhone(),
     password: 'a-long-test-password',
+    ...fields,
   };
   const { id } = await getSuccessBody(creator.apiClient.post('/operator/accounts', account));
   return { creator, account: { ...account, id } };
@@ -91,17 +93,17 @@ describe('operator sign-in', () => {
 });
 
 describe('operator accounts', () => {
-  it.each([{ isEnabled: false }, { password: 'another-long-password' }])(
-    'ends the sessions of an account at the update %j',
-    async (update) => {
-      const { creator, account } = await createAccount();
-      const { apiClient } = await signIn(account);
+  it.each([
+    { isEnabled: false },
+    { password: 'another-long-password', editorPassword: SAMPLE_OPERATOR.password },
+  ])('ends the sessions of an account at the update %j', async (update) => {
+    const { creator, account } = await createAccount();
+    const { apiClient } = await signIn(account);
 
-      await creator.apiClient.patch(`/operator/accounts/${account.id}`, update);
+    await creator.apiClient.patch(`/operator/accounts/${account.id}`, update);
 
-      expect((await apiClient.get('/operator/auth/me')).status).toBe(401);
-    },
-  );
+    expect((await apiClient.get('/operator/auth/me')).status).toBe(401);
+  });
 
   it('rejects an email that is in use', async () => {
     const { creator, account } = await createAccount();
@@ -119,6 +121,107 @@ describe('operator accounts', () => {
     });
 
     expect(response.body.code).toBe('CANNOT_DISABLE_SELF');
+  });
+
+  it('rejects an operator who changes their own role', async () => {
+    const operator = await signInOperator(testContext);
+
+    const response = await operator.apiClient.patch(`/operator/accounts/${operator.id}`, {
+      role: 'support',
+    });
+
+    expect(response.body.code).toBe('CANNOT_CHANGE_OWN_ROLE');
+  });
+
+  it.each([{ isEnabled: false }, { role: 'support' }])(
+    'applies only one of two concurrent updates %j that admins make to each other',
+    async (update) => {
+      const { account: firstAccount } = await createAccount();
+      const { account: secondAccount } = await createAccount();
+      const firstAdmin = await signIn(firstAccount);
+      const secondAdmin = await signIn(secondAccount);
+
+      const responses = await Promise.all([
+        firstAdmin.apiClient.patch(`/operator/accounts/${secondAccount.id}`, update),
+        secondAdmin.apiClient.patch(`/operator/accounts/${firstAccount.id}`, update),
+      ]);
+
+      expect(responses.filter((response) => response.status === 200)).toHaveLength(1);
+    },
+  );
+
+  it.each([
+    { phone: '010-2222-3333' },
+    { password: 'another-long-password' },
+    { password: 'another-long-password', editorPassword: 'a-long-test-password' },
+  ])('rejects the update %j without the editor’s own password', async (update) => {
+    const { creator, account } = await createAccount();
+
+    const response = await creator.apiClient.patch(`/operator/accounts/${account.id}`, update);
+
+    expect(response.body.code).toBe('EDITOR_PASSWORD_INCORRECT');
+  });
+
+  it.each([
+    'aaaaaaaaaaaa',
+    '123456789012',
+    'qwertyuiop12',
+    'password1234',
+    'clerk@holgabun.example',
+  ])('rejects a new account with the password %s', async (password) => {
+    const admin = await signInOperator(testContext);
+    const account = {
+      email: 'clerk@holgabun.example',
+      name: '새 운영자',
+      phone: generatePhone(),
+      password,
+    };
+
+    const response = await admin.apiClient.post('/operator/accounts', account);
+
+    expect(response.body.fieldErrors.password.code).toBe('PASSWORD_TOO_WEAK');
+  });
+
+  it('rejects a change to a weak password', async () => {
+    const admin = await signInOperator(testContext);
+
+    const response = await admin.apiClient.patch(`/operator/accounts/${admin.id}`, {
+      password: 'aaaaaaaaaaaa',
+      editorPassword: SAMPLE_OPERATOR.password,
+    });
+
+    expect(response.body.code).toBe('PASSWORD_TOO_WEAK');
+  });
+
+  it('rejects a district role without a district', async () => {
+    const { creator, account } = await createAccount();
+
+    const response = await creator.apiClient.patch(`/operator/accounts/${account.id}`, {
+      role: 'crew',
+    });
+
+    expect(response.body.fieldErrors.districtCodes.code).toBe('TOO_FEW');
+  });
+
+  it('replaces the districts of an account', async () => {
+    const { creator, account } = await createAccount({
+      role: 'crew',
+      districtCodes: ['11680', '11440'],
+    });
+    const { apiClient } = await signIn(account);
+
+    await creator.apiClient.patch(`/operator/accounts/${account.id}`, { districtCodes: ['41130'] });
+
+    expect((await apiClient.get('/operator/auth/me')).body.districtCodes).toEqual(['41130']);
+  });
+
+  it('applies a new role to an open session', async () => {
+    const { creator, account } = await createAccount();
+    const { apiClient } = await signIn(account);
+
+    await creator.apiClient.patch(`/operator/accounts/${account.id}`, { role: 'finance' });
+
+    expect((await apiClient.get('/operator/accounts')).status).toBe(403);
   });
 
   it('records a new account in the audit log', async () => {

@@ -20,9 +20,12 @@ export async function createResident(testContext, profile = {}) {
   };
 }
 
-/** The session lasts 12 hours on the test clock, so call this after a longer move of the clock. */
-export async function signInOperator(testContext) {
-  const response = await testContext.apiClient.post('/dev/operator-sign-in');
+/**
+ * `access` is `{role, districtCodes}`: by default an admin, and 강남구 for a district role. The
+ * session lasts 12 hours on the test clock, so call this after a longer move of the clock.
+ */
+export async function signInOperator(testContext, access = {}) {
+  const response = await testContext.apiClient.post('/dev/operator-sign-in', access);
   const [cookie] = response.headers.get('set-cookie').split(';');
   return { ...response.body, apiClient: testContext.apiClient.withHeaders({ cookie }) };
 }

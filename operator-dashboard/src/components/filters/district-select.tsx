@@ -2,6 +2,7 @@ import { DISTRICTS } from '@holgabun/contracts/addresses/districts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useDistrictScope } from '../../hooks/use-permission';
 import { Select } from './select';
 
 interface DistrictSelectProps {
@@ -18,9 +19,10 @@ export function DistrictSelect({
 }: DistrictSelectProps): ReactNode {
   const { t } = useTranslation();
   const { formatRegion } = useFormatters();
+  const districtCodes = useDistrictScope() ?? DISTRICTS.map(({ code }) => code);
   const options = [
     { value: '', label: emptyLabel },
-    ...DISTRICTS.map(({ code }) => ({ value: code, label: formatRegion(code) })),
+    ...districtCodes.map((code) => ({ value: code, label: formatRegion(code) })),
   ];
   return (
     <Select

@@ -1,12 +1,34 @@
 import type * as korean from '../ko/administration';
 
 export const accounts: typeof korean.accounts = {
-  description: 'Operators sign in with a password and an SMS code, and can use every page.',
+  description:
+    'Operators sign in with a password and an SMS code. Their role decides what they can use.',
+  role: 'Role',
+  roles: {
+    admin: 'Administrator',
+    support: 'Support',
+    finance: 'Finance',
+    district_clerk: 'District clerk',
+    crew: 'Collection crew',
+  },
+  roleHints: {
+    admin: 'Everything, including operators and settings.',
+    support: 'Users, tickets, records, refunds, reported content, partners and the dictionary.',
+    finance: 'Payments, refunds, payouts, settlements and statements.',
+    district_clerk:
+      'Orders, collections, fees, construction waste and statements of their districts.',
+    crew: 'The collection lists of their districts, without names or phone numbers.',
+  },
+  districts: 'Districts',
+  addDistrict: 'Add a district',
+  removeDistrict: 'Remove {{district}}',
+  editorPassword: 'Your own password',
+  editorPasswordHint: 'Needed to change a phone number or a password.',
   createdAt: 'Added',
   enabled: 'Active',
   disabled: 'Disabled',
   phoneHint: 'Sign-in codes go to this number.',
-  passwordHint: 'At least {{limit}} characters.',
+  passwordHint: 'At least {{limit}} characters, and hard to guess.',
   newPassword: 'New password',
   newPasswordHint: 'Leave empty to keep the current one.',
   create: {

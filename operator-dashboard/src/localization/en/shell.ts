@@ -14,6 +14,9 @@ export const shell: typeof korean.shell = {
   signOut: 'Sign out',
   notFoundTitle: 'Page not found',
   notFoundDescription: 'Check the address, or pick a page from the menu.',
+  forbiddenTitle: 'Your role cannot open this page',
+  forbiddenDescription: 'If your work needs it, ask an administrator.',
+  goToStart: 'Go to your start page',
   goToOverview: 'Go to the overview',
 };
 
@@ -60,7 +63,7 @@ export const signIn: typeof korean.signIn = {
   submit: 'Sign in',
   resendCode: 'Send a new code',
   codeResent: 'A new code was sent.',
-  forgottenPassword: 'If you forgot your password, ask another operator to reset it.',
+  forgottenPassword: 'If you forgot your password, ask an administrator to reset it.',
   expiredTitle: 'Your session has expired',
   expiredDescription: 'Sign in again to continue where you were.',
 };

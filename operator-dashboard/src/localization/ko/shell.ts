@@ -12,6 +12,9 @@ export const shell = {
   signOut: '로그아웃',
   notFoundTitle: '페이지를 찾을 수 없어요',
   notFoundDescription: '주소가 맞는지 확인하거나 메뉴에서 다시 찾아 주세요.',
+  forbiddenTitle: '내 역할로는 열 수 없는 페이지예요',
+  forbiddenDescription: '업무에 필요하다면 관리자에게 요청해 주세요.',
+  goToStart: '첫 화면으로 가기',
   goToOverview: '운영 현황으로 가기',
 };
 
@@ -58,7 +61,7 @@ export const signIn = {
   submit: '로그인',
   resendCode: '인증번호 다시 받기',
   codeResent: '인증번호를 다시 보냈어요.',
-  forgottenPassword: '비밀번호를 잊었다면 다른 운영자에게 재설정을 요청해 주세요.',
+  forgottenPassword: '비밀번호를 잊었다면 관리자에게 재설정을 요청해 주세요.',
   expiredTitle: '로그인이 만료됐어요',
   expiredDescription: '다시 로그인하면 하던 작업을 이어서 할 수 있어요.',
 };

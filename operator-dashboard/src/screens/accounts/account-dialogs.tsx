@@ -7,6 +7,7 @@ import {
 } from '@holgabun/contracts/identity/operators';
 import { formatPhone } from '@holgabun/contracts/common/phone';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { createOperator, updateOperator } from '../../api/operators';
@@ -15,6 +16,7 @@ import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { useSession } from '../../hooks/use-session';
+import { RoleFields } from './role-fields';
 
 /** An empty password keeps the current one. */
 const editAccountSchema = updateOperatorRequestSchema.extend({
@@ -22,6 +24,7 @@ const editAccountSchema = updateOperatorRequestSchema.extend({
     .string()
     .transform((password) => password || undefined)
     .pipe(updateOperatorRequestSchema.shape.password),
+  editorPassword: z.string().transform((password) => password || undefined),
 });
 
 export function CreateAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -31,6 +34,8 @@ export function CreateAccountDialog({ onClose }: { onClose: () => void }): React
     email: '',
     phone: '',
     password: '',
+    role: 'support',
+    districtCodes: [],
   });
   return (
     <FormDialog
@@ -41,6 +46,9 @@ export function CreateAccountDialog({ onClose }: { onClose: () => void }): React
     >
       <TextField control={form.control} name="name" label={t('common.name')} />
       <TextField control={form.control} name="email" type="email" label={t('common.email')} />
+      <FormProvider {...form}>
+        <RoleFields />
+      </FormProvider>
       <TextField
         control={form.control}
         name="phone"
@@ -68,16 +76,28 @@ export function EditAccountDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { id, name, email, phone, isEnabled } = operator;
+  const { id, name, email, phone, role, districtCodes, isEnabled } = operator;
   const isOwnAccount = useSession().data?.id === id;
-  const form = useZodForm(editAccountSchema, { name, phone: formatPhone(phone), password: '' });
+  const form = useZodForm(editAccountSchema, {
+    name,
+    phone: formatPhone(phone),
+    role,
+    districtCodes,
+    password: '',
+    editorPassword: '',
+  });
+  const { dirtyFields } = form.formState;
 
   /** Sends only the changed fields, which are what the audit log names. */
   function saveChanges(request: UpdateOperatorRequest): Promise<Operator> {
+    const hasNewDistricts = request.districtCodes?.join() !== districtCodes.join();
     return updateOperator(id, {
       name: request.name === name ? undefined : request.name,
       phone: request.phone === phone ? undefined : request.phone,
+      role: request.role === role ? undefined : request.role,
+      districtCodes: hasNewDistricts ? request.districtCodes : undefined,
       password: request.password,
+      editorPassword: request.editorPassword,
     });
   }
 
@@ -99,6 +119,11 @@ export function EditAccountDialog({
       }
     >
       <TextField control={form.control} name="name" label={t('common.name')} />
+      {!isOwnAccount && (
+        <FormProvider {...form}>
+          <RoleFields />
+        </FormProvider>
+      )}
       <TextField
         control={form.control}
         name="phone"
@@ -114,6 +139,16 @@ export function EditAccountDialog({
         label={t('accounts.newPassword')}
         hint={t('accounts.newPasswordHint')}
       />
+      {(dirtyFields.phone || dirtyFields.password) && (
+        <TextField
+          control={form.control}
+          name="editorPassword"
+          type="password"
+          autoComplete="current-password"
+          label={t('accounts.editorPassword')}
+          hint={t('accounts.editorPasswordHint')}
+        />
+      )}
     </FormDialog>
   );
 }

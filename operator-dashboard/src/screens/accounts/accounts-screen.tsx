@@ -19,7 +19,7 @@ import { CreateAccountDialog, EditAccountDialog } from './account-dialogs';
 
 export function AccountsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatRegion } = useFormatters();
   const { openId, openRecord, closeRecord } = useOpenRecord();
   const operators = usePagedQuery('operators', listOperators, {});
   const openOperator = operators.data?.find(({ id }) => id === openId);
@@ -27,6 +27,16 @@ export function AccountsScreen(): ReactNode {
   const columns: Column<Operator>[] = [
     { header: t('common.name'), renderCell: (operator) => operator.name },
     { header: t('common.email'), renderCell: (operator) => operator.email },
+    {
+      header: t('accounts.role'),
+      kind: 'compact',
+      renderCell: ({ role }) => t(`accounts.roles.${role}`),
+    },
+    {
+      header: t('accounts.districts'),
+      renderCell: ({ districtCodes }) =>
+        districtCodes.map((code) => formatRegion(code)).join(', ') || t('common.allDistricts'),
+    },
     {
       header: t('common.phone'),
       kind: 'compact',

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { getStatistics } from '../../api/overview';
 import { DistrictSelect } from '../../components/filters/district-select';
 import { SegmentedControl } from '../../components/filters/segmented-control';
+import { PermissionGuard } from '../../components/permission-guard';
 import { QueryBoundary } from '../../components/query-states';
 import { Screen } from '../../components/screen';
 import { useUrlParam } from '../../hooks/use-url-param';
@@ -21,7 +22,7 @@ import { QueueCards } from './queue-cards';
 
 const PERIOD_DAY_COUNTS = [7, DEFAULT_STATISTICS_DAY_COUNT, MAX_STATISTICS_DAY_COUNT];
 
-export function OverviewScreen(): ReactNode {
+function StatisticsSection(): ReactNode {
   const { t } = useTranslation();
   const [dayCount = DEFAULT_STATISTICS_DAY_COUNT, setDayCount] = useUrlParam(
     'dayCount',
@@ -38,8 +39,7 @@ export function OverviewScreen(): ReactNode {
   }));
 
   return (
-    <Screen title={t('navigation.overview')} description={t('overview.description')}>
-      <QueueCards />
+    <>
       <div className="mt-2 flex flex-wrap items-center gap-3">
         <h2 className="mr-auto text-[17px] font-bold">{t('overview.statistics')}</h2>
         <SegmentedControl
@@ -63,6 +63,18 @@ export function OverviewScreen(): ReactNode {
           </div>
         )}
       </QueryBoundary>
+    </>
+  );
+}
+
+export function OverviewScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('navigation.overview')} description={t('overview.description')}>
+      <QueueCards />
+      <PermissionGuard permission="read_statistics">
+        <StatisticsSection />
+      </PermissionGuard>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { QueueCounts } from '@holgabun/contracts/aggregation/overview';
 import { clsx } from 'clsx';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
@@ -17,6 +18,14 @@ const QUEUES = NAVIGATION_GROUPS.flatMap((group) => group.items).flatMap(
     })),
 );
 
+/** The server counts only the queues that the operator's role may work on. */
+function listCountedQueues(counts: QueueCounts): ((typeof QUEUES)[number] & { count: number })[] {
+  return QUEUES.flatMap((queue) => {
+    const count = counts[queue.name];
+    return count === undefined ? [] : { ...queue, count };
+  });
+}
+
 export function QueueCards(): ReactNode {
   const { t } = useTranslation();
   const { formatQueueCount } = useFormatters();
@@ -28,7 +37,7 @@ export function QueueCards(): ReactNode {
           aria-label={t('overview.queueList')}
           className="grid gap-3 sm:grid-cols-2 xl:grid-cols-4"
         >
-          {QUEUES.map(({ name, icon, href }) => (
+          {listCountedQueues(counts).map(({ name, icon, href, count }) => (
             <li key={name}>
               <Link
                 href={href}
@@ -37,8 +46,8 @@ export function QueueCards(): ReactNode {
               >
                 <IconCircle icon={icon} />
                 <span className="flex-1 font-medium">{t(`overview.queues.${name}`)}</span>
-                <span className={clsx('text-xl', counts[name] > 0 ? 'font-bold' : 'text-muted')}>
-                  {formatQueueCount(counts[name])}
+                <span className={clsx('text-xl', count > 0 ? 'font-bold' : 'text-muted')}>
+                  {formatQueueCount(count)}
                 </span>
               </Link>
             </li>

@@ -2,6 +2,7 @@ import type { Operator } from '@holgabun/contracts/identity/operators';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header } from './header';
+import { PageGuard } from './page-guard';
 import { Sidebar } from './sidebar';
 
 interface DashboardLayoutProps {
@@ -19,11 +20,11 @@ export function DashboardLayout({ operator, children }: DashboardLayoutProps): R
       >
         {t('shell.skipToContent')}
       </a>
-      <Sidebar />
+      <Sidebar operator={operator} />
       <div className="min-w-0 flex-1">
         <Header operator={operator} />
         <main id="main" className="mx-auto max-w-[1400px] p-4 lg:p-8 print:p-0">
-          {children}
+          <PageGuard operator={operator}>{children}</PageGuard>
         </main>
       </div>
     </div>

@@ -1,4 +1,5 @@
 import type { Operator } from '@holgabun/contracts/identity/operators';
+import { hasPermission } from '@holgabun/contracts/identity/permissions';
 import { useMutation } from '@tanstack/react-query';
 import { LogOutIcon, UserIcon } from 'lucide-react';
 import { usePathname, useRouter } from 'next/navigation';
@@ -25,7 +26,7 @@ export function Header({ operator }: { operator: Operator }): ReactNode {
 
   return (
     <header className="flex min-h-16 flex-wrap items-center gap-2 border-b bg-surface px-4 py-2 lg:px-8 print:hidden">
-      {pathname !== '/orders/' && (
+      {hasPermission(operator.role, 'read_orders') && pathname !== '/orders/' && (
         <SearchForm
           label={t('shell.findOrder')}
           value=""
@@ -36,7 +37,10 @@ export function Header({ operator }: { operator: Operator }): ReactNode {
         <PreferenceButtons />
         <span className="mx-2 flex items-center gap-2 border-l pl-4 font-semibold">
           <IconCircle icon={UserIcon} />
-          {operator.name}
+          <span>{operator.name}</span>
+          <span className="text-xs font-normal text-muted">
+            {t(`accounts.roles.${operator.role}`)}
+          </span>
         </span>
         <Button
           variant="ghost"

@@ -1,10 +1,15 @@
+import type { Operator } from '@holgabun/contracts/identity/operators';
 import { clsx } from 'clsx';
 import Link from 'next/link';
 import { usePathname } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Logo } from '../../components/logo';
-import { NAVIGATION_GROUPS, type NavigationItem } from '../../config/navigation';
+import {
+  findNavigationItem,
+  listPermittedGroups,
+  type NavigationItem,
+} from '../../config/navigation';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useQueueCounts } from '../../hooks/use-queue-counts';
 
@@ -13,7 +18,7 @@ function SidebarLink({ item }: { item: NavigationItem }): ReactNode {
   const { formatQueueCount } = useFormatters();
   const { data: queueCounts } = useQueueCounts();
   const pathname = usePathname();
-  const isCurrent = item.href === '/' ? pathname === '/' : pathname.startsWith(item.href);
+  const isCurrent = findNavigationItem(pathname) === item;
   const count = (item.queues ?? []).reduce((sum, { name }) => sum + (queueCounts?.[name] ?? 0), 0);
   const label = t(`navigation.${item.name}`);
 
@@ -39,7 +44,7 @@ function SidebarLink({ item }: { item: NavigationItem }): ReactNode {
   );
 }
 
-export function Sidebar(): ReactNode {
+export function Sidebar({ operator }: { operator: Operator }): ReactNode {
   const { t } = useTranslation();
   return (
     <nav
@@ -52,7 +57,7 @@ export function Sidebar(): ReactNode {
         <span className="hidden text-xs text-muted lg:inline">{t('shell.product')}</span>
       </div>
       <div className="space-y-3 overflow-y-auto px-3 pb-4 pt-1">
-        {NAVIGATION_GROUPS.map((group, index) => (
+        {listPermittedGroups(operator.role).map((group, index) => (
           <div key={index}>
             {group.name && (
               <p className="hidden px-3 pb-1 text-xs text-muted lg:block">

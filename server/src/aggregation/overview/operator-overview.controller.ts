@@ -9,34 +9,40 @@ import {
   statisticsSchema,
 } from '@holgabun/contracts/aggregation/overview';
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
+import type { OperatorRole } from '@holgabun/contracts/identity/permissions';
 import { Get, Query } from '@nestjs/common';
+import { CurrentRole } from '../../identity/operators/current-role.ts';
+import { type DistrictScope, OperatorScope } from '../../platform/http/district-scope.ts';
 import {
   Operation,
   OperatorController,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
-import { QueuesService } from './queues.service.ts';
-import { StatisticsService } from './statistics.service.ts';
+import { QueueQueriesService } from './queue-queries.service.ts';
+import { StatisticsQueriesService } from './statistics-queries.service.ts';
 
 @OperatorController('overview')
 export class OperatorOverviewController {
   constructor(
-    private readonly queues: QueuesService,
-    private readonly statistics: StatisticsService,
+    private readonly queues: QueueQueriesService,
+    private readonly statistics: StatisticsQueriesService,
   ) {}
 
   @Get('queue-counts')
   @RequiresPermission('read_queues')
-  @Operation('Count the entries of each work queue', queueCountsSchema)
-  countQueues(): Promise<QueueCounts> {
-    return this.queues.countQueues();
+  @Operation('Count the entries of each work queue of the role', queueCountsSchema)
+  countQueues(
+    @CurrentRole() role: OperatorRole,
+    @OperatorScope() scope: DistrictScope,
+  ): Promise<QueueCounts> {
+    return this.queues.countQueues(role, scope);
   }
 
   @Get('due-collections')
-  @RequiresPermission('manage_collections')
+  @RequiresPermission('record_collections')
   @Operation('List due collections', createPageSchema(dueCollectionSchema))
-  async listDueCollections(): Promise<Page<DueCollection>> {
-    return { items: await this.queues.listDueCollections(), nextCursor: null };
+  async listDueCollections(@OperatorScope() scope: DistrictScope): Promise<Page<DueCollection>> {
+    return { items: await this.queues.listDueCollections(scope), nextCursor: null };
   }
 
   @Get('statistics')

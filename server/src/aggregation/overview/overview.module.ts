@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
 import { OperatorOverviewController } from './operator-overview.controller.ts';
-import { QueuesService } from './queues.service.ts';
-import { StatisticsService } from './statistics.service.ts';
+import { QueueQueriesService } from './queue-queries.service.ts';
+import { StatisticsQueriesService } from './statistics-queries.service.ts';
 
 /** Read-only reports over the tables of the other modules. */
 @Module({
   controllers: [OperatorOverviewController],
-  providers: [QueuesService, StatisticsService],
+  providers: [QueueQueriesService, StatisticsQueriesService],
 })
 export class OverviewModule {}

@@ -1,17 +1,25 @@
+import {
+  hasPermission,
+  isDistrictRole,
+  type Permission,
+} from '@holgabun/contracts/identity/permissions';
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
 import { Config } from '../../platform/config/config.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
 import { RequestRateLimiter } from '../../platform/http/request-rate-limiter.ts';
-import { Access } from '../../platform/http/route-decorators.ts';
+import { Access, RequiresPermission } from '../../platform/http/route-decorators.ts';
 import { assertSameOrigin } from '../../platform/http/same-origin.ts';
 import { getOperatorToken } from '../operators/operator-cookie.ts';
 import { OperatorSessionsService } from '../operators/operator-sessions.service.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
 import { getBearerToken } from './bearer-token.ts';
 
-/** Authenticates every route that is not marked `@Access('public')`. */
+/**
+ * Authenticates every route that is not marked `@Access('public')`. An operator route without
+ * `@RequiresPermission` admits nobody.
+ */
 @Injectable()
 export class AccessGuard implements CanActivate {
   private readonly rateLimiter: RequestRateLimiter;
@@ -26,29 +34,47 @@ export class AccessGuard implements CanActivate {
   }
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const accessLevel = this.reflector.getAllAndOverride(Access, [
-      context.getHandler(),
-      context.getClass(),
-    ]);
+    const targets = [context.getHandler(), context.getClass()];
+    const accessLevel = this.reflector.getAllAndOverride(Access, targets);
     if (accessLevel === 'public') {
       return true;
     }
     const request = context.switchToHttp().getRequest<FastifyRequest>();
-    const accountId =
-      accessLevel === 'operator'
-        ? await this.findOperatorId(request)
-        : await this.sessions.findUserId(getBearerToken(request));
-    if (!accountId) {
-      throw new ApiError('UNAUTHENTICATED', 'the session is expired or revoked');
+    if (accessLevel === 'operator') {
+      const permission = this.reflector.getAllAndOverride(RequiresPermission, targets);
+      await this.authorizeOperator(request, permission);
+    } else {
+      await this.authenticateUser(request);
     }
-    await this.rateLimiter.countRequest(accountId);
-    request.accountId = accountId;
-    request.districtScope = null;
+    await this.rateLimiter.countRequest(request.accountId);
     return true;
   }
 
-  private findOperatorId(request: FastifyRequest): Promise<string | null> {
+  private async authenticateUser(request: FastifyRequest): Promise<void> {
+    const userId = await this.sessions.findUserId(getBearerToken(request));
+    if (!userId) {
+      throw new ApiError('UNAUTHENTICATED', 'the session is expired or revoked');
+    }
+    request.accountId = userId;
+  }
+
+  private async authorizeOperator(
+    request: FastifyRequest,
+    permission: Permission | undefined,
+  ): Promise<void> {
     assertSameOrigin(request);
-    return this.operatorSessions.findOperatorId(getOperatorToken(request));
+    const operator = await this.operatorSessions.findOperator(getOperatorToken(request));
+    if (!operator) {
+      throw new ApiError('UNAUTHENTICATED', 'the session is expired or revoked');
+    }
+    if (!permission) {
+      throw new ApiError('FORBIDDEN', 'the route declares no permission');
+    }
+    if (!hasPermission(operator.role, permission)) {
+      throw new ApiError('FORBIDDEN', `role ${operator.role} lacks the permission ${permission}`);
+    }
+    request.accountId = operator.id;
+    request.operatorRole = operator.role;
+    request.districtScope = isDistrictRole(operator.role) ? operator.districtCodes : null;
   }
 }

@@ -4,8 +4,8 @@ import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { generateToken, hashToken } from '../../platform/crypto/tokens.ts';
-import { queryRows } from '../../platform/database/sql.ts';
 import { OperatorSessionEntity } from './operator-session.entity.ts';
+import { OperatorEntity } from './operator.entity.ts';
 
 const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
@@ -38,14 +38,15 @@ export class OperatorSessionsService {
     return token;
   }
 
-  async findOperatorId(token: string): Promise<string | null> {
-    const [session] = await queryRows<Pick<OperatorSessionEntity, 'operatorId'>>(
-      this.dataSource.manager,
-      `SELECT "operatorId" FROM operator_sessions JOIN operators ON operators.id = "operatorId"
-       WHERE "tokenHash" = $1 AND "expiresAt" > $2 AND "isEnabled"`,
-      [hashToken(token), this.clock.now()],
-    );
-    return session?.operatorId ?? null;
+  /** Reads the account on every call, so that a change of its role applies to open sessions. */
+  findOperator(token: string): Promise<OperatorEntity | null> {
+    return this.dataSource
+      .createQueryBuilder(OperatorEntity, 'operator')
+      .innerJoin(OperatorSessionEntity, 'session', 'session.operatorId = operator.id')
+      .where({ isEnabled: true })
+      .andWhere('session.tokenHash = :tokenHash', { tokenHash: hashToken(token) })
+      .andWhere('session.expiresAt > :now', { now: this.clock.now() })
+      .getOne();
   }
 
   async deleteSession(token: string): Promise<void> {

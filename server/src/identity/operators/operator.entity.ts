@@ -1,3 +1,4 @@
+import type { OperatorRole } from '@holgabun/contracts/identity/permissions';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 @Entity('operators')
@@ -7,6 +8,9 @@ export class OperatorEntity {
   @Column('text') name: string;
   @Column('text') phone: string;
   @Column('text') passwordHash: string;
+  @Column('text') role: OperatorRole;
+  /** Empty unless the role is limited to districts. */
+  @Column('text', { array: true }) districtCodes: string[];
   @Column('boolean') isEnabled: boolean;
   @Column('timestamptz') createdAt: Date;
 }

@@ -5,11 +5,16 @@ import type {
   UpdateOperatorRequest,
 } from '@holgabun/contracts/identity/operators';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
+import {
+  hasPermission,
+  isDistrictRole,
+  type OperatorRole,
+} from '@holgabun/contracts/identity/permissions';
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { lockRecord } from '../../platform/database/locks.ts';
+import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { isUniqueViolation } from '../../platform/database/sql.ts';
 import { ApiError, FieldRuleError } from '../../platform/http/api-error.ts';
@@ -17,19 +22,49 @@ import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { RequestRateLimiter } from '../../platform/http/request-rate-limiter.ts';
 import { OperatorSessionsService } from './operator-sessions.service.ts';
 import { OperatorEntity } from './operator.entity.ts';
+import { assertStrongPassword } from './password-strength.ts';
 import { hashPassword, isCorrectPassword, UNMATCHABLE_PASSWORD_HASH } from './passwords.ts';
 
-const PASSWORD_ATTEMPTS_PER_MINUTE_PER_IP = 30;
+const PASSWORD_ATTEMPTS_PER_MINUTE = 30;
 
-function toOperator({ id, email, name, phone, isEnabled, createdAt }: OperatorEntity): Operator {
-  return { id, email, name, phone, isEnabled, createdAt: createdAt.toISOString() };
+function toOperator({ passwordHash, createdAt, ...fields }: OperatorEntity): Operator {
+  return { ...fields, createdAt: createdAt.toISOString() };
+}
+
+/** Returns the districts to store for `role`: at least one for a district role, and else none. */
+function resolveDistrictCodes(role: OperatorRole, districtCodes: string[]): string[] {
+  if (!isDistrictRole(role)) {
+    return [];
+  }
+  if (districtCodes.length === 0) {
+    throw new FieldRuleError('districtCodes', 'TOO_FEW', `role ${role} needs districtCodes`, 1);
+  }
+  return districtCodes;
+}
+
+/** An editor keeps their own access, so at least one enabled admin always remains. */
+function assertOwnAccessKept(editor: OperatorEntity, request: UpdateOperatorRequest): void {
+  if (request.isEnabled === false) {
+    throw new ApiError('CANNOT_DISABLE_SELF', 'an operator cannot disable their own account');
+  }
+  if (request.role !== undefined && request.role !== editor.role) {
+    throw new ApiError('CANNOT_CHANGE_OWN_ROLE', 'an operator cannot change their own role');
+  }
+}
+
+/** Serializes account edits, and rejects an editor whom a concurrent edit disabled or demoted. */
+async function lockEditor(manager: EntityManager, editorId: string): Promise<OperatorEntity> {
+  await acquireAdvisoryLock(manager, 'operator_accounts');
+  const editor = await manager.findOneByOrFail(OperatorEntity, { id: editorId });
+  if (!editor.isEnabled || !hasPermission(editor.role, 'manage_operators')) {
+    throw new ApiError('FORBIDDEN', `operator ${editorId} lost the permission manage_operators`);
+  }
+  return editor;
 }
 
 @Injectable()
 export class OperatorsService {
-  private readonly passwordRateLimiter = new RequestRateLimiter(
-    PASSWORD_ATTEMPTS_PER_MINUTE_PER_IP,
-  );
+  private readonly passwordRateLimiter = new RequestRateLimiter(PASSWORD_ATTEMPTS_PER_MINUTE);
 
   constructor(
     private readonly dataSource: DataSource,
@@ -82,15 +117,25 @@ export class OperatorsService {
     id: string,
     request: UpdateOperatorRequest,
   ): Promise<Operator> {
-    const { password, ...fields } = request;
-    if (id === editorId && fields.isEnabled === false) {
-      throw new ApiError('CANNOT_DISABLE_SELF', 'an operator cannot disable their own account');
+    const { editorPassword, ...changes } = request;
+    const { password, ...fields } = changes;
+    if (password !== undefined || fields.phone !== undefined) {
+      await this.verifyEditorPassword(editorId, editorPassword);
     }
     const passwordHash = password === undefined ? undefined : await hashPassword(password);
 
     return this.dataSource.transaction(async (manager) => {
+      const editor = await lockEditor(manager, editorId);
+      if (id === editorId) {
+        assertOwnAccessKept(editor, request);
+      }
       const operator = await lockRecord(manager, OperatorEntity, { id }, 'operator');
-      await manager.save(manager.merge(OperatorEntity, operator, { ...fields, passwordHash }));
+      manager.merge(OperatorEntity, operator, { ...fields, passwordHash });
+      operator.districtCodes = resolveDistrictCodes(operator.role, operator.districtCodes);
+      if (password !== undefined) {
+        await assertStrongPassword(password, [operator.email, operator.name, operator.phone]);
+      }
+      await manager.save(operator);
       if (passwordHash || !operator.isEnabled) {
         await this.sessions.deleteOperatorSessions(manager, id);
       }
@@ -99,10 +144,22 @@ export class OperatorsService {
         action: 'update',
         targetType: 'operator',
         targetId: id,
-        details: { fields: Object.keys(request).join(', ') },
+        details: { fields: Object.keys(changes).join(', ') },
       });
       return toOperator(operator);
     });
+  }
+
+  private async verifyEditorPassword(editorId: string, editorPassword = ''): Promise<void> {
+    await this.passwordRateLimiter.countRequest(editorId);
+    const editor = await this.dataSource.manager.findOneByOrFail(OperatorEntity, { id: editorId });
+    if (!(await isCorrectPassword(editorPassword, editor.passwordHash))) {
+      throw new FieldRuleError(
+        'editorPassword',
+        'EDITOR_PASSWORD_INCORRECT',
+        'editorPassword must be the password of the signed-in operator',
+      );
+    }
   }
 
   private async insertOperator(
@@ -110,9 +167,11 @@ export class OperatorsService {
     id: string,
     { password, ...fields }: CreateOperatorRequest,
   ): Promise<OperatorEntity> {
+    await assertStrongPassword(password, [fields.email, fields.name, fields.phone]);
     const operator = {
       ...fields,
       id,
+      districtCodes: resolveDistrictCodes(fields.role, fields.districtCodes),
       passwordHash: await hashPassword(password),
       isEnabled: true,
       createdAt: this.clock.now(),

@@ -24,7 +24,7 @@ import {
 } from '../../platform/database/sql.ts';
 import { UserEntity } from './user.entity.ts';
 
-type Contact = Pick<UserEntity, 'displayName' | 'phone'>;
+export type Contact = Pick<UserEntity, 'displayName' | 'phone'>;
 
 @Injectable()
 export class UsersService {

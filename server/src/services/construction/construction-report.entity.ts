@@ -12,11 +12,13 @@ import type { Lifecycle } from '../../platform/status-history/status-history.ser
 @Index('construction_reports_by_user', ['userId', 'createdAt', 'id'])
 @Index('construction_reports_by_status', ['status', 'createdAt', 'id'])
 @Index('construction_reports_by_creation', ['createdAt', 'id'])
+@Index('construction_reports_by_district', ['districtCode', 'createdAt', 'id'])
 export class ConstructionReportEntity {
   @PrimaryColumn('uuid') id: string;
   @Column('uuid') @ForeignKey('users') userId: string;
   @Column('text', { unique: true }) reportNo: string;
   @Column('jsonb') address: AddressSnapshot;
+  @Column('text') districtCode: string;
   @Column('date') startDate: string;
   @Column('date') endDate: string;
   @Column('text', { array: true }) wasteTypes: ConstructionWasteType[];

@@ -103,6 +103,7 @@ export class ConstructionReportsService {
       id,
       userId,
       address,
+      districtCode: address.districtCode,
       reportNo: await allocateReportNo(manager, now),
       vehicleNo: fields.transportMethod === 'hauler' ? vehicleNo : null,
       status: 'submitted',

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
+import { UsersModule } from '../../identity/users/users.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { ConstructionPersonalDataService } from './construction-personal-data.service.ts';
@@ -18,6 +19,7 @@ import { OperatorConstructionReportsService } from './operator-construction-repo
     AuditLogModule,
     NotificationsModule,
     StatusHistoryModule,
+    UsersModule,
   ],
   controllers: [ConstructionReportsController, OperatorConstructionReportsController],
   providers: [

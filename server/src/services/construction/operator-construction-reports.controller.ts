@@ -8,6 +8,7 @@ import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/com
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
 import { Body, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import { type DistrictScope, OperatorScope } from '../../platform/http/district-scope.ts';
 import {
   IdParam,
   Operation,
@@ -28,17 +29,21 @@ export class OperatorConstructionReportsController {
   @RequiresPermission('manage_construction_reports')
   @Operation('List construction reports', createPageSchema(operatorConstructionReportSchema))
   listReports(
+    @OperatorScope() scope: DistrictScope,
     @Query({ schema: operatorConstructionReportQuerySchema })
     query: OperatorConstructionReportQuery,
   ): Promise<Page<OperatorConstructionReport>> {
-    return this.reports.listReports(query);
+    return this.reports.listReports(scope, query);
   }
 
   @Get(':id')
   @RequiresPermission('manage_construction_reports')
   @Operation('Get a construction report', operatorConstructionReportSchema)
-  getReport(@IdParam() id: string): Promise<OperatorConstructionReport> {
-    return this.reports.getReport(this.manager, id);
+  getReport(
+    @OperatorScope() scope: DistrictScope,
+    @IdParam() id: string,
+  ): Promise<OperatorConstructionReport> {
+    return this.reports.getReport(this.manager, scope, id);
   }
 
   @Post(':id/accept')
@@ -47,9 +52,10 @@ export class OperatorConstructionReportsController {
   @Operation('Accept a construction report', operatorConstructionReportSchema)
   acceptReport(
     @OperatorId() operatorId: string,
+    @OperatorScope() scope: DistrictScope,
     @IdParam() id: string,
   ): Promise<OperatorConstructionReport> {
-    return this.reports.recordDecision(operatorId, id, { status: 'accepted' });
+    return this.reports.recordDecision(operatorId, scope, id, { status: 'accepted' });
   }
 
   @Post(':id/reject')
@@ -58,9 +64,10 @@ export class OperatorConstructionReportsController {
   @Operation('Reject a construction report', operatorConstructionReportSchema)
   rejectReport(
     @OperatorId() operatorId: string,
+    @OperatorScope() scope: DistrictScope,
     @IdParam() id: string,
     @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
   ): Promise<OperatorConstructionReport> {
-    return this.reports.recordDecision(operatorId, id, { status: 'rejected', reason });
+    return this.reports.recordDecision(operatorId, scope, id, { status: 'rejected', reason });
   }
 }

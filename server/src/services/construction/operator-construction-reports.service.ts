@@ -4,17 +4,14 @@ import type {
 } from '@holgabun/contracts/construction/construction';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { Any, DataSource, type EntityManager, type FindOptionsWhere } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
+import { type Contact, UsersService } from '../../identity/users/users.service.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
-import {
-  decodeNewestFirstCursor,
-  mapPage,
-  toNewestFirstPage,
-} from '../../platform/database/pagination.ts';
-import { queryRows } from '../../platform/database/sql.ts';
+import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import type { DistrictScope } from '../../platform/http/district-scope.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import {
   CONSTRUCTION_REPORT_LIFECYCLE,
@@ -22,26 +19,22 @@ import {
 } from './construction-report.entity.ts';
 import { toConstructionReport } from './construction-responses.ts';
 
-type ReportRow = ConstructionReportEntity &
-  Pick<OperatorConstructionReport, 'displayName' | 'phone'>;
-
 /** What the district office decided. */
 interface Decision {
   status: 'accepted' | 'rejected';
   reason?: string;
 }
 
-const SELECT_REPORTS_SQL = `
-  SELECT report.*, users."displayName", users.phone
-  FROM construction_reports report
-  LEFT JOIN users ON users.id = report."userId" AND users."deletionRequestedAt" IS NULL`;
+function buildScopeCondition(scope: DistrictScope): FindOptionsWhere<ConstructionReportEntity> {
+  return scope ? { districtCode: Any(scope) } : {};
+}
 
-function toOperatorReport({
-  displayName,
-  phone,
-  ...report
-}: ReportRow): OperatorConstructionReport {
-  return { ...toConstructionReport(report), displayName, phone };
+function toOperatorReport(
+  report: ConstructionReportEntity,
+  contactsByUserId: Map<string, Contact>,
+): OperatorConstructionReport {
+  const contact = contactsByUserId.get(report.userId) ?? { displayName: null, phone: null };
+  return { ...toConstructionReport(report), ...contact };
 }
 
 @Injectable()
@@ -51,37 +44,45 @@ export class OperatorConstructionReportsService {
     private readonly auditLog: AuditLogService,
     private readonly notifications: NotificationsService,
     private readonly statusHistory: StatusHistoryService,
+    private readonly users: UsersService,
   ) {}
 
-  async listReports({
-    status,
-    cursor,
-    limit,
-  }: OperatorConstructionReportQuery): Promise<Page<OperatorConstructionReport>> {
-    const rows = await queryRows<ReportRow>(
-      this.dataSource.manager,
-      `${SELECT_REPORTS_SQL}
-       WHERE ($1::text IS NULL OR report.status = $1) AND (report."createdAt", report.id) < ($2, $3)
-       ORDER BY report."createdAt" DESC, report.id DESC LIMIT $4`,
-      [status, ...decodeNewestFirstCursor(cursor), limit + 1],
-    );
-    return mapPage(toNewestFirstPage(rows, limit), toOperatorReport);
+  async listReports(
+    scope: DistrictScope,
+    { status, ...pageQuery }: OperatorConstructionReportQuery,
+  ): Promise<Page<OperatorConstructionReport>> {
+    const { manager } = this.dataSource;
+    const queryBuilder = manager.createQueryBuilder(ConstructionReportEntity, 'report');
+    if (scope) {
+      queryBuilder.andWhere({ districtCode: Any(scope) });
+    }
+    if (status) {
+      queryBuilder.andWhere({ status });
+    }
+    const page = await findNewestFirstPage(queryBuilder, pageQuery);
+    const userIds = page.items.map((report) => report.userId);
+    const contactsByUserId = await this.users.findContacts(manager, userIds);
+    return mapPage(page, (report) => toOperatorReport(report, contactsByUserId));
   }
 
-  async getReport(manager: EntityManager, id: string): Promise<OperatorConstructionReport> {
-    const [row] = await queryRows<ReportRow>(
-      manager,
-      `${SELECT_REPORTS_SQL} WHERE report.id = $1`,
-      [id],
-    );
-    if (!row) {
+  async getReport(
+    manager: EntityManager,
+    scope: DistrictScope,
+    id: string,
+  ): Promise<OperatorConstructionReport> {
+    const report = await manager.findOneBy(ConstructionReportEntity, {
+      ...buildScopeCondition(scope),
+      id,
+    });
+    if (!report) {
       throw new NotFoundError('construction report', id);
     }
-    return toOperatorReport(row);
+    return toOperatorReport(report, await this.users.findContacts(manager, [report.userId]));
   }
 
   recordDecision(
     operatorId: string,
+    scope: DistrictScope,
     id: string,
     { status, reason }: Decision,
   ): Promise<OperatorConstructionReport> {
@@ -89,7 +90,7 @@ export class OperatorConstructionReportsService {
       const report = await lockRecord(
         manager,
         ConstructionReportEntity,
-        { id },
+        { ...buildScopeCondition(scope), id },
         'construction report',
       );
       await this.statusHistory.changeStatus(manager, CONSTRUCTION_REPORT_LIFECYCLE, [report], {
@@ -114,7 +115,7 @@ export class OperatorConstructionReportsService {
         targetId: id,
         details: { reportNo: report.reportNo },
       });
-      return this.getReport(manager, id);
+      return this.getReport(manager, scope, id);
     });
   }
 }

@@ -21,6 +21,8 @@ async function createOperatorAccount({ dataSource, clock }) {
   await dataSource.manager.insert(OperatorEntity, {
     ...account,
     passwordHash: PASSWORD_HASH,
+    role: 'support',
+    districtCodes: [],
     isEnabled: true,
     createdAt: clock.now(),
   });

@@ -2,25 +2,32 @@ import {
   type DueCollection,
   MAX_DUE_COLLECTION_COUNT,
   MAX_QUEUE_COUNT,
+  QUEUE_NAMES,
+  QUEUE_PERMISSIONS,
   type QueueCounts,
   type QueueName,
 } from '@holgabun/contracts/aggregation/overview';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
+import { hasPermission, type OperatorRole } from '@holgabun/contracts/identity/permissions';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import type { DistrictScope } from '../../platform/http/district-scope.ts';
 import { BALANCES_SQL } from '../../services/carry-out/settlements/settlement-sql.ts';
 import { Clock } from '../../platform/clock.ts';
 import { queryRow, queryRows } from '../../platform/database/sql.ts';
 import { AWAITING_VALUATION_SQL } from '../../services/donations/donation-sql.ts';
 import { OVERDUE_REFUND_SQL } from '../../billing/payments/refund-sql.ts';
 
+/** `$3` is the operator's district scope. */
+const IN_SCOPE_SQL = `($3::text[] IS NULL OR "districtCode" = ANY($3))`;
+
 // By its put-out date a paid order is scheduled, whether or not the scheduling job has run.
-const UNCOLLECTED_ORDERS_SQL = `orders WHERE status IN ('paid', 'scheduled')`;
+const UNCOLLECTED_ORDERS_SQL = `orders WHERE status IN ('paid', 'scheduled') AND ${IN_SCOPE_SQL}`;
 
 /** The rows of each queue. `$1` is the current instant and `$2` is today's date. */
 const QUEUE_ROWS_SQL: Record<QueueName, string> = {
   dueCollections: `${UNCOLLECTED_ORDERS_SQL} AND "putOutDate" <= $2 ORDER BY "putOutDate"`,
-  constructionReports: `construction_reports WHERE status = 'submitted'`,
+  constructionReports: `construction_reports WHERE status = 'submitted' AND ${IN_SCOPE_SQL}`,
   donationPickups: `donations WHERE status = 'booked'`,
   donationValuations: `donations WHERE ${AWAITING_VALUATION_SQL}`,
   partnerApplications: `partners WHERE status = 'pending' AND NOT "isClosed"`,
@@ -34,34 +41,38 @@ const QUEUE_ROWS_SQL: Record<QueueName, string> = {
   deletionRequests: `deletion_requests WHERE status IN ('pending', 'failed')`,
 };
 
-const QUEUE_COUNT_COLUMNS = Object.entries(QUEUE_ROWS_SQL).map(
-  ([name, rowsSql]) =>
-    `(SELECT count(*) FROM (SELECT 1 FROM ${rowsSql} LIMIT ${MAX_QUEUE_COUNT}) queue) AS "${name}"`,
-);
+function buildCountColumnSql(name: QueueName): string {
+  const rowsSql = `SELECT 1 FROM ${QUEUE_ROWS_SQL[name]} LIMIT ${MAX_QUEUE_COUNT}`;
+  return `(SELECT count(*) FROM (${rowsSql}) queue) AS "${name}"`;
+}
 
 @Injectable()
-export class QueuesService {
+export class QueueQueriesService {
   constructor(
     private readonly manager: EntityManager,
     private readonly clock: Clock,
   ) {}
 
-  countQueues(): Promise<QueueCounts> {
+  countQueues(role: OperatorRole, scope: DistrictScope): Promise<QueueCounts> {
     const now = this.clock.now();
-    return queryRow(this.manager, `SELECT ${QUEUE_COUNT_COLUMNS.join(', ')}`, [
-      now,
-      getSeoulDate(now),
-    ]);
+    const names = QUEUE_NAMES.filter((name) => hasPermission(role, QUEUE_PERMISSIONS[name]));
+    // The FROM clause gives a type to each parameter that none of the selected queues uses.
+    return queryRow(
+      this.manager,
+      `SELECT ${names.map(buildCountColumnSql).join(', ')}
+       FROM (SELECT $1::timestamptz, $2::date, $3::text[]) parameters`,
+      [now, getSeoulDate(now), scope],
+    );
   }
 
-  listDueCollections(): Promise<DueCollection[]> {
+  listDueCollections(scope: DistrictScope): Promise<DueCollection[]> {
     return queryRows(
       this.manager,
       `SELECT "putOutDate", "districtCode", count(*) AS "orderCount"
        FROM ${UNCOLLECTED_ORDERS_SQL} AND "putOutDate" <= $1
        GROUP BY "putOutDate", "districtCode"
        ORDER BY "putOutDate" DESC, "districtCode" LIMIT $2`,
-      [getSeoulDate(this.clock.now()), MAX_DUE_COLLECTION_COUNT],
+      [getSeoulDate(this.clock.now()), MAX_DUE_COLLECTION_COUNT, scope],
     );
   }
 }

@@ -64,7 +64,7 @@ const STATISTICS_SQL = `
     (SELECT coalesce(json_agg(by_district ORDER BY "districtCode"), '[]') FROM by_district) AS districts`;
 
 @Injectable()
-export class StatisticsService {
+export class StatisticsQueriesService {
   constructor(
     private readonly manager: EntityManager,
     private readonly clock: Clock,
