@@ -17,6 +17,7 @@ const AUDIT_ACTIONS = [
   'reinstate',
   'collect',
   'fail_collection',
+  'reopen',
   'cancel',
   'refund',
   'retry',

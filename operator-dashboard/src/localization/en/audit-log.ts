@@ -23,6 +23,7 @@ export const auditLog: typeof korean.auditLog = {
     suspend: 'Suspended',
     reinstate: 'Reinstated',
     collect: 'Marked collected',
+    reopen: 'Reopened',
     fail_collection: 'Marked not collected',
     cancel: 'Cancelled',
     refund: 'Refunded',

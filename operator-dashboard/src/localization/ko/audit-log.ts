@@ -21,6 +21,7 @@ export const auditLog = {
     suspend: '활동 정지',
     reinstate: '정지 해제',
     collect: '수거 완료',
+    reopen: '완료 처리 되돌림',
     fail_collection: '미수거 기록',
     cancel: '취소',
     refund: '환불',
