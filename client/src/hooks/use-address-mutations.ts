@@ -5,6 +5,7 @@ import type {
 } from '@holgabun/contracts/addresses/addresses';
 import { useTranslation } from 'react-i18next';
 import { addressKeys, createAddress, deleteAddress, updateAddress } from '../api/addresses';
+import { districtKeys } from '../api/districts';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { useSelectedAddress } from './use-selected-address';
 
@@ -25,7 +26,7 @@ export function useUpdateAddress(addressId: string): ApiMutation<Address, Update
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: (request) => updateAddress(addressId, request),
-    invalidates: [addressKeys.root],
+    invalidates: [addressKeys.root, districtKeys.root],
     successMessage: t('common.saved'),
     hasInlineError: true,
   });

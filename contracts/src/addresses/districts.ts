@@ -1,3 +1,5 @@
+import { describeIssue } from '../common/errors.ts';
+import { districtCodeSchema } from '../common/fields.ts';
 import {
   ABOLISHED_DISTRICTS,
   DISTRICT_ROWS,
@@ -108,6 +110,12 @@ const PROVINCES_BY_SPELLING = new Map(
 export function findDistrict(code: string): District | undefined {
   return DISTRICTS_BY_CODE.get(code);
 }
+
+/** The code of a municipality that sets fees. The code of a ward inside a city is not one. */
+export const knownDistrictCodeSchema = districtCodeSchema.refine(
+  (code) => findDistrict(code) !== undefined,
+  describeIssue('INVALID_VALUE', 'must be the code of a municipality, such as 11680'),
+);
 
 /** For a code that the server derived or validated. */
 export function getDistrict(code: string): District {

@@ -22,10 +22,11 @@ export const geoSearchResultSchema = geoPointSchema.extend({
 export type GeoSearchResult = z.infer<typeof geoSearchResultSchema>;
 
 /** The properties of each 읍면동 in `boundaries.generated.topojson`. The point lies inside it. */
-export interface Neighborhood extends GeoPoint {
-  districtCode: string;
+export const neighborhoodSchema = geoPointSchema.extend({
+  districtCode: districtCodeSchema,
   /** The ward (일반구), or an empty string outside the cities that have wards. */
-  wardName: string;
-  name: string;
-  englishName: string;
-}
+  wardName: z.string(),
+  name: z.string(),
+  englishName: z.string(),
+});
+export type Neighborhood = z.infer<typeof neighborhoodSchema>;

@@ -39,3 +39,10 @@ export function createAddress(user, overrides = {}) {
 export function searchAddresses(user, q) {
   return listItems(user, '/geo/search', { q });
 }
+
+/** District 36110, 연동면. */
+export const SEJONG_ADDRESS = {
+  roadAddress: '세종특별자치시 연동면 청연로 570',
+  lat: 36.5585,
+  lng: 127.327,
+};

@@ -11,17 +11,22 @@ import { Icon } from './icon';
 import { PressableArea } from './pressable-area';
 import { Text } from './text';
 
-const DATE_CARD_COUNT = 14;
+export const DATE_CARD_COUNT = 14;
 
-interface DateCardProps {
+interface DateOption {
   date: string;
+  /** Shows on the card, such as the name of a holiday. */
+  note?: string;
+}
+
+interface DateCardProps extends DateOption {
   today: string;
   isSelected: boolean;
   onPress: () => void;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
-function DateCard({ date, today, isSelected, onPress, onLayout }: DateCardProps): ReactNode {
+function DateCard({ date, note, today, isSelected, onPress, onLayout }: DateCardProps): ReactNode {
   const { t } = useTranslation();
   const dayNames = {
     [today]: t('common.today'),
@@ -33,7 +38,7 @@ function DateCard({ date, today, isSelected, onPress, onLayout }: DateCardProps)
     <PressableArea
       accessibilityRole="radio"
       accessibilityLabel={formatDate(date)}
-      accessibilityHint={dayNames[date]}
+      accessibilityHint={note ?? dayNames[date]}
       aria-checked={isSelected}
       onPress={onPress}
       onLayout={onLayout}
@@ -50,6 +55,7 @@ function DateCard({ date, today, isSelected, onPress, onLayout }: DateCardProps)
       </Text>
       <Text variant="caption" color={captionColor}>
         {formatDatePart(date, 'month')}
+        {note && ` · ${note}`}
       </Text>
     </PressableArea>
   );
@@ -61,6 +67,8 @@ export interface DateFieldProps extends FieldProps {
   onChange: (date: string) => void;
   minimumDate: string;
   maximumDate: string;
+  /** The dates of the cards, in order. The default is every date of the range. */
+  options?: DateOption[];
 }
 
 export function DateField({
@@ -68,6 +76,7 @@ export function DateField({
   onChange,
   minimumDate,
   maximumDate,
+  options,
   ...fieldProps
 }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -79,6 +88,7 @@ export function DateField({
   const dates = Array.from({ length: DATE_CARD_COUNT }, (_, index) =>
     addCalendarDays(firstDate, index),
   ).filter(isInRange);
+  const cards = options?.slice(0, DATE_CARD_COUNT) ?? dates.map((date): DateOption => ({ date }));
   const calendarText = value ? formatDate(value) : t('common.input.calendar');
 
   function revealSelectedCard(date: string, { nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -113,10 +123,11 @@ export function DateField({
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2"
       >
-        {dates.map((date) => (
+        {cards.map(({ date, note }) => (
           <DateCard
             key={date}
             date={date}
+            note={note}
             today={today}
             isSelected={date === value}
             onPress={() => onChange(date)}

@@ -7,8 +7,14 @@ export const addresses: Translation<typeof korean> = {
       'The pin is outside the district of this address. Check the pin or the address.',
     DISTRICT_NOT_RECOGNIZED: 'Include the district, as in 152 Teheran-ro, Gangnam-gu, Seoul.',
     ADDRESS_LIMIT_REACHED: 'You can save up to {{limit}} addresses.',
+    ADDRESS_INCOMPLETE: 'Add a building or lot number to the address so that it can be found.',
+    PUT_OUT_DATE_UNAVAILABLE: 'Nothing can be put out here on that date. Choose another date.',
+    STICKERS_NOT_ON_SALE: 'This district is not selling stickers in the app at the moment.',
   },
-  notifications: {},
+  notifications: {
+    order_date_moved:
+      'The district changed its calendar. Put out {{title}} in {{neighborhood}} on {{date}} instead of {{previousDate}}.',
+  },
   statuses: {},
   title: 'Address book',
   description: 'Fees and nearby free items follow the address you select.',
@@ -70,6 +76,19 @@ export const addresses: Translation<typeof korean> = {
     label: 'Name of this address',
     labelSuggestions: 'Suggested names',
     privacy: 'Neighbours and partners see only your neighbourhood until a booking is confirmed.',
+  },
+  district: {
+    call: 'Call {{phone}}',
+    website: 'Open the district’s website',
+    websiteNotOpened: 'The website could not be opened.',
+    notice: 'Notice from the district',
+  },
+  putOutDates: {
+    expectedCollection: 'Collection is expected by {{date}}.',
+    hours: 'Put-out hours: {{hours}}',
+    closedHolidays: 'Closed on public holidays',
+    replaced: '{{closedDate}} is not a put-out day here, so {{date}} is selected.',
+    none: 'No put-out date is on offer at the moment. Please ask the district.',
   },
   discard: {
     title: 'Leave without saving?',

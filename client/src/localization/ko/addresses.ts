@@ -3,8 +3,14 @@ export const addresses = {
     POINT_OUTSIDE_DISTRICT: '핀이 주소의 시·군·구 밖에 있어요. 핀 위치나 주소를 확인해 주세요.',
     DISTRICT_NOT_RECOGNIZED: '시·군·구부터 입력해 주세요. 예) 서울 강남구 테헤란로 152',
     ADDRESS_LIMIT_REACHED: '주소는 {{limit}}개까지 저장할 수 있어요.',
+    ADDRESS_INCOMPLETE: '찾아갈 수 있도록 주소에 건물 번호나 번지를 넣어 주세요.',
+    PUT_OUT_DATE_UNAVAILABLE: '이 동네에서는 배출할 수 없는 날이에요. 다른 날짜를 골라 주세요.',
+    STICKERS_NOT_ON_SALE: '이 지역은 지금 앱에서 배출 신고를 받지 않아요.',
   },
-  notifications: {},
+  notifications: {
+    order_date_moved:
+      '지자체 일정이 바뀌어 {{neighborhood}} {{title}} 배출일을 옮겼어요. {{previousDate}} 대신 {{date}}에 내놓아 주세요.',
+  },
   statuses: {},
   title: '주소 관리',
   description: '수수료와 근처 나눔은 현재 주소 기준이에요.',
@@ -62,6 +68,19 @@ export const addresses = {
     label: '주소 이름',
     labelSuggestions: '추천 이름',
     privacy: '예약이 확정되기 전까지 이웃과 파트너에게는 동네 이름만 보여요.',
+  },
+  district: {
+    call: '{{phone}} 전화하기',
+    website: '지자체 누리집 열기',
+    websiteNotOpened: '누리집을 열지 못했어요.',
+    notice: '지자체 안내',
+  },
+  putOutDates: {
+    expectedCollection: '{{date}}까지 수거될 예정이에요.',
+    hours: '배출 시간 {{hours}}',
+    closedHolidays: '공휴일에는 배출할 수 없어요',
+    replaced: '{{closedDate}}에는 배출할 수 없어서 가까운 배출일을 골랐어요: {{date}}',
+    none: '지금은 고를 수 있는 배출일이 없어요. 지자체에 문의해 주세요.',
   },
   discard: {
     title: '저장하지 않고 나갈까요?',

@@ -12,14 +12,24 @@ import {
   type PageQuery,
   pageQuerySchema,
 } from '@holgabun/contracts/common/pagination';
+import {
+  type PutOutDateList,
+  putOutDateListSchema,
+} from '@holgabun/contracts/districts/put-out-dates';
 import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
+import { EntityManager } from 'typeorm';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { PutOutDatesService } from '../districts/put-out-dates.service.ts';
 import { AddressesService } from './addresses.service.ts';
 
 @Controller('addresses')
 export class AddressesController {
-  constructor(private readonly addresses: AddressesService) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly addresses: AddressesService,
+    private readonly putOutDates: PutOutDatesService,
+  ) {}
 
   @Get()
   @Operation('List addresses', createPageSchema(addressSchema))
@@ -28,6 +38,16 @@ export class AddressesController {
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<Address>> {
     return this.addresses.listAddresses(userId, query);
+  }
+
+  @Get(':id/put-out-dates')
+  @Operation('List the put-out dates of an address', putOutDateListSchema)
+  async listAddressPutOutDates(
+    @UserId() userId: string,
+    @IdParam() id: string,
+  ): Promise<PutOutDateList> {
+    const address = await this.addresses.getAddress(this.manager, userId, id);
+    return this.putOutDates.listPutOutDates(this.manager, address);
   }
 
   @Post()

@@ -1,19 +1,22 @@
-import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
+import {
+  type AddressSnapshot,
+  addressSnapshotSchema,
+} from '@holgabun/contracts/addresses/address-snapshot';
 import {
   type Address,
   type CreateAddressRequest,
   MAX_ADDRESS_COUNT,
   type UpdateAddressRequest,
 } from '@holgabun/contracts/addresses/addresses';
+import { isAddressComplete } from '@holgabun/contracts/addresses/street-address';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
-import { prepareStatement, queryRows } from '../../platform/database/sql.ts';
 import { locateAddress } from '../geo/locate-address.ts';
-import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
+import { ApiError, FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { AddressEntity } from './address.entity.ts';
 
@@ -60,22 +63,28 @@ export class AddressesService {
     });
   }
 
+  /** For browsing, where a neighbourhood alone is enough. */
+  async getAddress(manager: EntityManager, userId: string, id: string): Promise<Address> {
+    const address = await manager.findOneBy(AddressEntity, { id, userId });
+    if (!address) {
+      throw new NotFoundError('address', id);
+    }
+    return toAddress(address);
+  }
+
+  /** For a record that somebody must visit. Throws `ADDRESS_INCOMPLETE` for an address without a number. */
   async getAddressSnapshot(
     manager: EntityManager,
     userId: string,
     addressId: string,
   ): Promise<AddressSnapshot> {
-    const [snapshot] = await queryRows<AddressSnapshot>(
-      manager,
-      prepareStatement(`SELECT "roadAddress", "unitDetail", lat, lng, "districtCode", "districtName", neighborhood,
-         "isCapital"
-       FROM addresses WHERE id = $1 AND "userId" = $2`),
-      [addressId, userId],
-    );
-    if (!snapshot) {
-      throw new NotFoundError('address', addressId);
+    const address = await this.getAddress(manager, userId, addressId);
+    if (!isAddressComplete(address.roadAddress)) {
+      const message = `roadAddress of address ${addressId} must have a building number or a lot number`;
+      throw new FieldRuleError('addressId', 'ADDRESS_INCOMPLETE', message);
     }
-    return snapshot;
+    // The schema omits the fields of the address book, such as the label.
+    return addressSnapshotSchema.parse(address);
   }
 
   private async insertAddress(

@@ -58,6 +58,13 @@ function listBoundaries({ code }: District): Boundary[] {
   return boundariesByDistrictCode.get(code) ?? [];
 }
 
+/** Returns the neighbourhoods of a district in the order of their names. */
+export function listNeighborhoods(districtCode: string): Neighborhood[] {
+  return NEIGHBORHOODS.filter((neighborhood) => neighborhood.districtCode === districtCode).sort(
+    (left, right) => left.name.localeCompare(right.name, 'ko'),
+  );
+}
+
 export function findNeighborhoodByName(
   districtCode: string,
   name: string,

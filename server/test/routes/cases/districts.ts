@@ -1,0 +1,45 @@
+import { createResident } from '../../support/accounts.ts';
+import { createAddress } from '../../support/addresses.ts';
+import { createCsv } from '../../support/spreadsheets.ts';
+import { ANY_USER, OPERATOR, OWNER } from '../access-rules.ts';
+import { createEmptyFixture, defineCases } from '../route-case.ts';
+
+// No other case orders in this district, so its calendar can change.
+const params = { districtCode: '36110' };
+const IMPORT_REQUEST = {
+  query: { districtName: 1, departmentName: 2, departmentPhone: 3 },
+  file: { name: 'rules.csv', bytes: createCsv('시군구,부서,전화', '세종시,청소과,044-555-0100') },
+};
+
+export const DISTRICT_CASES = [
+  ...defineCases(ANY_USER, createResident, {
+    'GET /districts/:districtCode': (caller) => ({ caller, params }),
+  }),
+  ...defineCases(OWNER, createResident, {
+    'GET /addresses/:id/put-out-dates': async (caller) => ({
+      caller,
+      id: (await createAddress(caller)).id,
+    }),
+  }),
+  ...defineCases(OPERATOR, createEmptyFixture, {
+    'GET /operator/districts': () => ({}),
+    'GET /operator/districts/:districtCode': () => ({ params }),
+    'GET /operator/districts/:districtCode/neighborhoods': () => ({ params }),
+    'PATCH /operator/districts/:districtCode': () => ({
+      params,
+      body: { departmentPhone: '044-555-0100', websiteUrl: 'https://example.com', notice: '안내' },
+    }),
+    'PUT /operator/districts/:districtCode/calendar': () => ({
+      params,
+      body: {
+        putOutWeekdays: [1],
+        isClosedOnHolidays: true,
+        neighborhoodOverrides: [{ neighborhoods: ['연동면'], putOutWeekdays: [3] }],
+        closedDates: ['2027-01-20'],
+        leadDayCount: 2,
+      },
+    }),
+    'POST /operator/district-imports/preview': () => IMPORT_REQUEST,
+    'POST /operator/district-imports': () => IMPORT_REQUEST,
+  }),
+];
