@@ -49,6 +49,7 @@ export const TABLES_BY_DELETION_RULE = {
     'audit_entries',
     'buildings',
     'dictionary_entries',
+    'district_profiles',
     'fee_items',
     'migrations',
     'operator_sessions',
