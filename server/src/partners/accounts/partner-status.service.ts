@@ -34,17 +34,17 @@ export class PartnerStatusService {
     change: NewStatusChange<PartnerStatus>,
   ): Promise<void> {
     const { status, reason } = change;
-    const wasPending = partner.status === 'pending';
-    await this.statusHistory.changeStatus(manager, PARTNER_LIFECYCLE, [partner], {
-      ...change,
-      fields: { statusReason: reason ?? null },
-    });
     if (status === 'approved' && !hasPassedAllChecks(partner.verification)) {
       throw new ApiError(
         'PARTNER_CHECKS_INCOMPLETE',
         'verification.phone, idDoc and record must all be true',
       );
     }
+    const wasPending = partner.status === 'pending';
+    await this.statusHistory.changeStatus(manager, PARTNER_LIFECYCLE, [partner], {
+      ...change,
+      fields: { statusReason: reason ?? null },
+    });
     if (wasPending) {
       await this.documents.scheduleDeletion(manager, partner.id);
     }
