@@ -1,6 +1,8 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AccountDeletionModule } from './aggregation/account-deletion/account-deletion.module.ts';
+import { AccountSecurityModule } from './aggregation/account-security/account-security.module.ts';
 import { ActivityModule } from './aggregation/activity/activity.module.ts';
+import { UserSanctionsModule } from './aggregation/user-sanctions/user-sanctions.module.ts';
 import { AddressesModule } from './catalog/addresses/addresses.module.ts';
 import { AuthModule } from './identity/auth/auth.module.ts';
 import { CarryOutModule } from './services/carry-out/carry-out.module.ts';
@@ -33,6 +35,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
 @Module({
   imports: [
     AccountDeletionModule,
+    AccountSecurityModule,
     ActivityModule,
     AddressesModule,
     AuthModule,
@@ -61,6 +64,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     SalesModule,
     SettingsModule,
     ShareModule,
+    UserSanctionsModule,
   ],
 })
 export class AppModule {

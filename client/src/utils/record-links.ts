@@ -15,6 +15,7 @@ const RECORD_ROUTES: Record<RecordType, string> = {
   sale_job: '/partner/sale-listings/[id]',
   clothes_job: '/partner/clothes-pickups/[id]',
   dictionary_entry: '/dictionary/[id]',
+  account: '/profile',
 };
 
 export function getRecordHref(recordType: RecordType, id: string): string {

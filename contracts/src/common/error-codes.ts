@@ -1,12 +1,7 @@
 import { ADDRESS_ERROR_CODES } from '../addresses/codes.ts';
 import { CARRY_OUT_ERROR_CODES } from '../carry-out/codes.ts';
 import { CLOTHES_ERROR_CODES } from '../clothes/codes.ts';
-import {
-  AUTH_ERROR_CODES,
-  FIELD_ERROR_CODES,
-  OPERATOR_ACCOUNT_ERROR_CODES,
-  REQUEST_ERROR_CODES,
-} from './codes.ts';
+import { ACCOUNT_ERROR_CODES, AUTH_ERROR_CODES, FIELD_ERROR_CODES, OPERATOR_ACCOUNT_ERROR_CODES, REQUEST_ERROR_CODES } from './codes.ts';
 import { CONSTRUCTION_ERROR_CODES } from '../construction/codes.ts';
 import { DICTIONARY_ERROR_CODES } from '../catalog/codes.ts';
 import { DONATION_ERROR_CODES } from '../donations/codes.ts';
@@ -22,6 +17,7 @@ export const APP_ERROR_CODES = [
   ...REQUEST_ERROR_CODES,
   ...FIELD_ERROR_CODES,
   ...AUTH_ERROR_CODES,
+  ...ACCOUNT_ERROR_CODES,
   ...ADDRESS_ERROR_CODES,
   ...PHOTO_ERROR_CODES,
   ...ORDER_ERROR_CODES,

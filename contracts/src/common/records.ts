@@ -23,6 +23,7 @@ export const RECORD_TYPES = [
   'sale_job',
   'clothes_job',
   'dictionary_entry',
+  'account',
 ] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
 

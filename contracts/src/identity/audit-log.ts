@@ -13,6 +13,7 @@ const AUDIT_ACTIONS = [
   'verify',
   'approve',
   'reject',
+  'warn',
   'suspend',
   'reinstate',
   'collect',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CARRY_OUT_NOTIFICATION_TYPES } from '../carry-out/codes.ts';
 import { CLOTHES_NOTIFICATION_TYPES } from '../clothes/codes.ts';
+import { ACCOUNT_NOTIFICATION_TYPES } from '../common/codes.ts';
 import { CONSTRUCTION_NOTIFICATION_TYPES } from '../construction/codes.ts';
 import { DICTIONARY_NOTIFICATION_TYPES } from '../catalog/codes.ts';
 import { DONATION_NOTIFICATION_TYPES } from '../donations/codes.ts';
@@ -13,6 +14,7 @@ import { idSchema, instantSchema } from '../common/fields.ts';
 import { recordReferenceSchema } from '../common/records.ts';
 
 export const NOTIFICATION_TYPES = [
+  ...ACCOUNT_NOTIFICATION_TYPES,
   ...ORDER_NOTIFICATION_TYPES,
   ...SHARE_NOTIFICATION_TYPES,
   ...PARTNER_NOTIFICATION_TYPES,

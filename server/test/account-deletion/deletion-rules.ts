@@ -5,6 +5,7 @@
 export const TABLES_BY_DELETION_RULE = {
   /** No row of the user remains. */
   deleted: [
+    'account_confirmations',
     'addresses',
     'construction_reports',
     'dictionary_suggestions',
@@ -13,8 +14,10 @@ export const TABLES_BY_DELETION_RULE = {
     'partner_documents',
     'photo_attachments',
     'photos',
+    'quota_usages',
     'sessions',
     'user_blocks',
+    'user_sanctions',
   ],
   /** Rows that another party needs remain, without personal values. */
   anonymized: [

@@ -20,4 +20,5 @@ export { photos } from './photos';
 export { privacy } from './privacy';
 export { profile } from './profile';
 export { sales } from './sales';
+export { security } from './security';
 export { share } from './share';

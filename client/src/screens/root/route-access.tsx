@@ -14,6 +14,7 @@ const START_ROUTES: Record<AuthStage, string> = {
 const ROUTE_STAGES: Record<string, AuthStage | 'any'> = {
   '(auth)/sign-in': 'signedOut',
   '(auth)/verify-code': 'signedOut',
+  '(auth)/confirm-account': 'signedOut',
   '(auth)/onboarding': 'onboarding',
   'legal/terms': 'any',
   'legal/privacy': 'any',

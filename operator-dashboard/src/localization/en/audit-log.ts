@@ -20,6 +20,7 @@ export const auditLog: typeof korean.auditLog = {
     verify: 'Recorded a check',
     approve: 'Approved',
     reject: 'Rejected',
+    warn: 'Warned',
     suspend: 'Suspended',
     reinstate: 'Reinstated',
     collect: 'Marked collected',

@@ -18,6 +18,7 @@ export const auditLog = {
     verify: '신원 확인',
     approve: '승인',
     reject: '반려',
+    warn: '경고',
     suspend: '활동 정지',
     reinstate: '정지 해제',
     collect: '수거 완료',

@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
+import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { CarryOutModule } from '../../services/carry-out/carry-out.module.ts';
 import { ChatModule } from '../../messaging/chat/chat.module.ts';
 import { ClothesModule } from '../../services/clothes/clothes.module.ts';
 import { ConstructionModule } from '../../services/construction/construction.module.ts';
 import { DictionaryModule } from '../../catalog/dictionary/dictionary.module.ts';
 import { DonationsModule } from '../../services/donations/donations.module.ts';
+import { AccountSecurityModule } from '../account-security/account-security.module.ts';
 import { ModerationModule } from '../moderation/moderation.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { OneTimeCodesModule } from '../../identity/one-time-codes/one-time-codes.module.ts';
@@ -21,11 +23,13 @@ import { SessionsModule } from '../../identity/sessions/sessions.module.ts';
 import { ShareModule } from '../../services/share/share.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
+import { UserSanctionsModule } from '../user-sanctions/user-sanctions.module.ts';
 import { AccountDeletionController } from './account-deletion.controller.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { AccountPurgeJob } from './account-purge.job.ts';
 import { DataExportService } from './data-export.service.ts';
 import { DeletionRequestEntity } from './deletion-request.entity.ts';
+import { DetachedAccountsJob } from './detached-accounts.job.ts';
 import { OperatorDeletionRequestsController } from './operator-deletion-requests.controller.ts';
 import { OperatorDeletionRequestsService } from './operator-deletion-requests.service.ts';
 import { personalDataProviderList } from './personal-data-providers.ts';
@@ -34,6 +38,7 @@ import { PublicDeletionController } from './public-deletion.controller.ts';
 @Module({
   imports: [
     TypeOrmModule.forFeature([DeletionRequestEntity]),
+    AccountSecurityModule,
     AddressesModule,
     CarryOutModule,
     ChatModule,
@@ -49,11 +54,13 @@ import { PublicDeletionController } from './public-deletion.controller.ts';
     PaymentsModule,
     PayoutsModule,
     PhotosModule,
+    QuotasModule,
     RealtimeModule,
     SalesModule,
     SessionsModule,
     ShareModule,
     StatusHistoryModule,
+    UserSanctionsModule,
     UsersModule,
   ],
   controllers: [
@@ -65,6 +72,7 @@ import { PublicDeletionController } from './public-deletion.controller.ts';
     AccountDeletionService,
     AccountPurgeJob,
     DataExportService,
+    DetachedAccountsJob,
     OperatorDeletionRequestsService,
     personalDataProviderList,
   ],

@@ -6,6 +6,7 @@ import { ClothesPersonalDataService } from '../../services/clothes/clothes-perso
 import { ConstructionPersonalDataService } from '../../services/construction/construction-personal-data.service.ts';
 import { DictionaryPersonalDataService } from '../../catalog/dictionary/dictionary-personal-data.service.ts';
 import { DonationsPersonalDataService } from '../../services/donations/donations-personal-data.service.ts';
+import { AccountConfirmationsService } from '../account-security/account-confirmations.service.ts';
 import { ModerationPersonalDataService } from '../moderation/moderation-personal-data.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { OrdersPersonalDataService } from '../../services/orders/orders-personal-data.service.ts';
@@ -19,6 +20,7 @@ import { SessionsService } from '../../identity/sessions/sessions.service.ts';
 import { SharePersonalDataService } from '../../services/share/share-personal-data.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { UsersPersonalDataService } from '../../identity/users/users-personal-data.service.ts';
+import { UserSanctionsService } from '../user-sanctions/user-sanctions.service.ts';
 
 export const PERSONAL_DATA_PROVIDERS = Symbol('PERSONAL_DATA_PROVIDERS');
 
@@ -28,6 +30,8 @@ export const PERSONAL_DATA_PROVIDERS = Symbol('PERSONAL_DATA_PROVIDERS');
  */
 const PROVIDER_CLASSES: Type<PersonalDataProvider>[] = [
   SessionsService,
+  AccountConfirmationsService,
+  UserSanctionsService,
   PartnersPersonalDataService,
   OrdersPersonalDataService,
   CarryOutPersonalDataService,

@@ -13,6 +13,7 @@ import { processInBatches } from '../database/batches.ts';
 import { FieldRuleError } from '../http/api-error.ts';
 import { createIdempotentRecord } from '../http/idempotency.ts';
 import { JobsService } from '../queue/jobs.service.ts';
+import { QuotasService } from '../quotas/quotas.service.ts';
 import { AccountQueues } from './account-queues.ts';
 import { convertToJpeg } from './images.ts';
 import { MediaStorage } from './media-storage.service.ts';
@@ -42,6 +43,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
     private readonly config: Config,
     private readonly jobs: JobsService,
     private readonly mediaStorage: MediaStorage,
+    private readonly quotas: QuotasService,
     private readonly urlSigner: UrlSigner,
   ) {}
 
@@ -153,6 +155,8 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
   }
 
   private async storePhoto(ownerId: string, id: string, bytes: Buffer): Promise<PhotoEntity> {
+    // Checked before the conversion too, so that a refusal costs no decoding.
+    await this.quotas.assertBelowDailyLimit(this.dataSource.manager, ownerId, 'photo');
     const image = await convertToJpeg(bytes, PHOTO_LONG_EDGE_PX);
     const thumbnail = await convertToJpeg(image.bytes, THUMBNAIL_LONG_EDGE_PX);
     const photo = {
@@ -165,6 +169,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
     };
     // The row commits only after both files are written, and a repeated request overwrites neither.
     await this.dataSource.transaction(async (manager) => {
+      await this.quotas.consumeQuota(manager, ownerId, 'photo');
       await manager.insert(PhotoEntity, photo);
       await this.mediaStorage.writeFile(getPhotoMediaKey(id, 'full'), image.bytes);
       await this.mediaStorage.writeFile(getPhotoMediaKey(id, 'thumbnail'), thumbnail.bytes);

@@ -6,6 +6,7 @@ import {
 import { parseGrams, toKilograms } from '@holgabun/contracts/common/weight';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { TransferRegistry } from '../../partners/payouts/transfer-registry.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { InvalidStatusError } from '../../platform/http/api-error.ts';
@@ -55,7 +56,8 @@ export class ClothesAssignmentsService implements OnModuleInit {
 
   async claimAssignment(userId: string, id: string): Promise<ClothesAssignment> {
     await this.dataSource.transaction(async (manager) => {
-      const partner = await this.partners.lockApprovedPartner(manager, userId, 'clothes');
+      await lockUnsuspendedUser(manager, userId);
+const partner = await this.partners.lockApprovedPartner(manager, userId, 'clothes');
       const pickup = await this.clothesStatus.lockPickup(manager, { id });
       assertJobVisible(partner, pickup);
       if (!isPickupClaimable(pickup, this.clock.now())) {

@@ -1,5 +1,5 @@
 import type { Review } from '@holgabun/contracts/partners/reviews';
-import { BIDDING_DURATION_MS } from '@holgabun/contracts/sales/sale-rules';
+import { ACCEPTANCE_DURATION_MS, BIDDING_DURATION_MS } from '@holgabun/contracts/sales/sale-rules';
 import type {
   CreateSaleListingRequest,
   OfferDecision,
@@ -7,9 +7,9 @@ import type {
 } from '@holgabun/contracts/sales/sales';
 import { addDuration } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, MoreThan } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
-import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
 import { InvalidStatusError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
@@ -17,6 +17,7 @@ import { NewJobAlertsService } from '../../partners/job-board/new-job-alerts.ser
 import { ReviewsService, type ReviewSubmission } from '../../partners/accounts/reviews.service.ts';
 import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { assertOfferUnchanged } from './offer-decision.ts';
 import { SaleListingEntity } from './sale-listing.entity.ts';
@@ -24,6 +25,16 @@ import { SaleQueriesService } from './sale-queries.service.ts';
 import { SaleStatusService } from './sale-status.service.ts';
 
 /** The seller's actions. */
+/** A listing past its deadline is closed, whether or not the closing job has run. */
+function countOpenListings(manager: EntityManager, userId: string, now: Date): Promise<number> {
+  const withinAcceptancePeriod = MoreThan(addDuration(now, -ACCEPTANCE_DURATION_MS));
+  return manager.countBy(SaleListingEntity, [
+    { userId, status: 'bidding', closesAt: MoreThan(now) },
+    { userId, status: 'bidding', closesAt: withinAcceptancePeriod, bidCount: MoreThan(0) },
+    { userId, status: 'accepted' },
+  ]);
+}
+
 @Injectable()
 export class SaleListingsService {
   constructor(
@@ -34,6 +45,7 @@ export class SaleListingsService {
     private readonly notifier: TradeNotifier,
     private readonly photos: PhotosService,
     private readonly queries: SaleQueriesService,
+    private readonly quotas: QuotasService,
     private readonly reviews: ReviewsService,
     private readonly saleStatus: SaleStatusService,
     private readonly statusHistory: StatusHistoryService,
@@ -111,7 +123,8 @@ export class SaleListingsService {
   ): Promise<void> {
     const createdAt = this.clock.now();
     const closesAt = addDuration(createdAt, BIDDING_DURATION_MS);
-    await lockActiveUser(manager, userId);
+    await lockUnsuspendedUser(manager, userId);
+    await this.quotas.consumeQuota(manager, userId, 'sale_listing', () => countOpenListings(manager, userId, createdAt));
     const address = await this.addresses.getAddressSnapshot(manager, userId, request.addressId);
     const { districtCode } = address;
     await this.photos.attachPhotos(manager, userId, request.photoIds, id);

@@ -13,9 +13,9 @@ import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import type { StatusChange } from '@holgabun/contracts/common/status-history';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, In, MoreThan } from 'typeorm';
 import { AddressesService } from '../../../catalog/addresses/addresses.service.ts';
-import { lockActiveUser } from '../../../identity/users/active-user-lock.ts';
+import { lockUnsuspendedUser } from '../../../identity/users/active-user-lock.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../../platform/database/pagination.ts';
 import { FieldRuleError, NotFoundError } from '../../../platform/http/api-error.ts';
@@ -25,6 +25,7 @@ import { PartnersService } from '../../../partners/accounts/partners.service.ts'
 import { ReviewsService } from '../../../partners/accounts/reviews.service.ts';
 import { PaymentsService } from '../../../billing/payments/payments.service.ts';
 import { PhotosService } from '../../../platform/media/photos.service.ts';
+import { QuotasService } from '../../../platform/quotas/quotas.service.ts';
 import { buildDeadlineChange } from '../../../platform/status-history/deadline-change.ts';
 import { StatusHistoryService } from '../../../platform/status-history/status-history.service.ts';
 import { toCarryOut, toClaim } from '../carry-out-responses.ts';
@@ -51,6 +52,7 @@ export class RequestsService {
     private readonly partners: PartnersService,
     private readonly payments: PaymentsService,
     private readonly photos: PhotosService,
+    private readonly quotas: QuotasService,
     private readonly reviews: ReviewsService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
@@ -127,7 +129,8 @@ export class RequestsService {
   ): Promise<CarryOutRequestEntity> {
     const now = this.clock.now();
     assertRequestDate(values, now);
-    await lockActiveUser(manager, userId);
+    await lockUnsuspendedUser(manager, userId);
+    await this.quotas.consumeQuota(manager, userId, 'carry_out', () => manager.countBy(CarryOutRequestEntity, [{ userId, status: In(['open', 'quoted']), expiresAt: MoreThan(now) }, { userId, status: 'booked' }]));
     const address = await this.addresses.getAddressSnapshot(manager, userId, values.addressId);
     const { districtCode } = address;
     await this.photos.attachPhotos(manager, userId, values.photoIds, id);
