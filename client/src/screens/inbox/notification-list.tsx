@@ -1,18 +1,17 @@
 import type { Notification } from '@holgabun/contracts/messaging/notifications';
-import type { RecordType } from '@holgabun/contracts/common/records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SERVICE_ICONS } from '../../components/activity-card';
-import { Card, EmptyState, type IconName, PagedList, RowIcon, Text } from '../../components/ui';
+import { Card, EmptyState, PagedList, RowIcon, Text } from '../../components/ui';
 import { useMarkNotificationRead, useNotifications } from '../../hooks/use-notifications';
 import { useServerNow } from '../../hooks/use-server-now';
 import { formatRelativeTime } from '../../localization/formatters';
 import { getNotificationText } from '../../localization/messages';
 import { getRecordHref } from '../../utils/record-links';
 
-const RECORD_ICONS: Record<RecordType, IconName> = {
+const RECORD_ICONS = {
   ...SERVICE_ICONS,
   chat_thread: 'chat-outline',
   partner: 'check-decagram-outline',
@@ -20,7 +19,8 @@ const RECORD_ICONS: Record<RecordType, IconName> = {
   sale_job: 'briefcase-outline',
   clothes_job: 'briefcase-outline',
   dictionary_entry: 'book-search-outline',
-};
+  account: 'shield-account-outline',
+} as const;
 
 function NotificationCard({
   notification,
