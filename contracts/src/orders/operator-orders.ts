@@ -12,7 +12,7 @@ import { pageQuerySchema } from '../common/pagination.ts';
 
 export const MAX_BULK_COLLECTION_COUNT = 1000;
 
-/** Null once the resident has requested deletion. */
+/** Null once the resident has requested deletion, and for a role without `read_orders`. */
 const residentShape = {
   resident: z.object({ displayName: z.string(), phone: z.string() }).nullable(),
 };

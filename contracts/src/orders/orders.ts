@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { addressSnapshotSchema } from '../addresses/address-snapshot.ts';
+import { paymentSchema, transactionSchema } from '../billing/payments.ts';
+import { lineMeasurementSchema } from '../catalog/fee-lines.ts';
 import {
   calendarDateSchema,
   createIntegerSchema,
@@ -39,9 +41,10 @@ export const collectionFailureSchema = z.object({
 });
 export type CollectionFailure = z.infer<typeof collectionFailureSchema>;
 
-const orderLineRequestSchema = z.object({
+export const orderLineRequestSchema = z.object({
   feeItemId: idSchema,
   qty: createIntegerSchema({ min: MIN_LINE_QTY, max: MAX_LINE_QTY }),
+  measurement: lineMeasurementSchema.nullish(),
   photoIds: photoIdsSchema.default([]),
 });
 export type OrderLineRequest = z.infer<typeof orderLineRequestSchema>;
@@ -64,8 +67,8 @@ export type CreateOrderRequest = z.infer<typeof createOrderRequestSchema>;
 export const rescheduleOrderRequestSchema = z.object({ putOutDate: calendarDateSchema });
 export type RescheduleOrderRequest = z.infer<typeof rescheduleOrderRequestSchema>;
 
-/** A snapshot of the fee item at the time of the order. */
-export const orderLineSchema = z.object({
+/** A snapshot of the fee item at the time of its purchase. */
+const pricedItemSchema = z.object({
   feeItemId: idSchema,
   category: z.string(),
   itemName: z.string(),
@@ -74,9 +77,41 @@ export const orderLineSchema = z.object({
   sizeLabel: z.string(),
   feeKrw: z.int(),
   qty: z.int(),
+  measurement: lineMeasurementSchema.nullish(),
+});
+export type PricedItem = z.infer<typeof pricedItemSchema>;
+
+export const orderLineSchema = pricedItemSchema.extend({
+  id: idSchema,
   photoIds: z.array(idSchema),
+  collectedAt: instantSchema.nullable(),
+  /** The last failed collection, until the order is moved to a new date or the line is collected. */
+  collectionFailure: collectionFailureSchema.nullable(),
+  /** What the crew found in place of this line, after a `wrong_size` failure. */
+  sizeCorrection: pricedItemSchema.nullable(),
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
+
+/** `qty` is the quantity after the change: 0 for a removed line. A new line has `previousQty` 0. */
+const lineChangeSchema = pricedItemSchema.extend({ previousQty: z.int() });
+export type LineChange = z.infer<typeof lineChangeSchema>;
+
+export const orderAmendmentSchema = z.object({
+  id: idSchema,
+  orderId: idSchema,
+  amountDueKrw: z.int(),
+  refundKrw: z.int(),
+  lineChanges: z.array(lineChangeSchema),
+  /** Null when the date does not change. */
+  putOutDate: calendarDateSchema.nullable(),
+  /** Null when the location does not change. */
+  putOutLocation: z.string().nullable(),
+  /** When an unpaid increase lapses. */
+  paymentDueAt: instantSchema.nullable(),
+  appliedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type OrderAmendment = z.infer<typeof orderAmendmentSchema>;
 
 export const orderSchema = z.object({
   id: idSchema,
@@ -89,12 +124,14 @@ export const orderSchema = z.object({
   putOutDate: calendarDateSchema,
   putOutLocation: z.string(),
   status: z.enum(ORDER_STATUSES),
-  /** The payment that paid the order. */
+  /** The first payment. Each paid amendment adds another. */
   paymentId: idSchema.nullable(),
   /** When an unpaid order is deleted. */
   paymentDueAt: instantSchema.nullable(),
-  /** The last failed collection, until the order is moved to a new date or collected. */
+  /** The `collectionFailure` of the first line that has one. */
   collectionFailure: collectionFailureSchema.nullable(),
+  /** Increases with each change to the lines, the date or the location of an open order. */
+  revision: z.int(),
   createdAt: instantSchema,
 });
 export type Order = z.infer<typeof orderSchema>;
@@ -102,6 +139,13 @@ export type Order = z.infer<typeof orderSchema>;
 export const orderDetailSchema = orderSchema.extend({
   history: z.array(statusChangeSchema),
   photos: z.array(photoSchema),
+  /** The applied amendments, one for each `amended` row of `history` and in the same order. */
+  amendments: z.array(orderAmendmentSchema),
+  /** An increase that can still be paid. */
+  pendingAmendment: orderAmendmentSchema.nullable(),
+  /** The latest payment of the order or of an amendment that has no result yet. */
+  pendingPayment: paymentSchema.nullable(),
+  transactions: z.array(transactionSchema),
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
 

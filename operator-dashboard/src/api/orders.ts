@@ -34,6 +34,10 @@ export function refundOrder(id: string, request: ReasonRequest): Promise<Operato
   return postJson(`/orders/${id}/refund`, request);
 }
 
+export function reopenOrder(id: string, request: ReasonRequest): Promise<OperatorOrderDetail> {
+  return postJson(`/orders/${id}/reopen`, request);
+}
+
 export function getCollectionList(query: CollectionListQuery): Promise<Page<OperatorOrder>> {
   return getJson('/orders/collection-list', query);
 }

@@ -89,6 +89,7 @@ async function createPaidOrder(
 export async function seedOrders(context: SeedContext): Promise<void> {
   const { application, clock } = context;
   const operatorActions = application.get(OperatorOrderActionsService);
+  const operator = { operatorId: SAMPLE_OPERATOR.id, scope: null };
 
   for (const sample of SAMPLE_ORDERS) {
     const order = await createPaidOrder(context, sample);
@@ -97,11 +98,11 @@ export async function seedOrders(context: SeedContext): Promise<void> {
     }
     clock.moveTo(toSeoulInstant(order.putOutDate, '10:20'));
     if (sample.outcome === 'collected') {
-      await operatorActions.collectOrder(SAMPLE_OPERATOR.id, order.id);
+      await operatorActions.collectOrder(operator, order.id);
     }
     if (sample.outcome === 'collection_failed') {
       const failure = { reason: 'not_found', note: '집 앞에서 물건을 찾지 못했어요.' } as const;
-      await operatorActions.recordFailure(SAMPLE_OPERATOR.id, order.id, failure);
+      await operatorActions.recordFailure(operator, order.id, failure);
     }
   }
 }

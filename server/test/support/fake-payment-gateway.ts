@@ -6,9 +6,14 @@ import type {
   RefundRequest,
 } from '../../src/billing/payments/payment-gateway.ts';
 
+export const CHECKOUT_PATH = '/fake-gateway/checkout';
+
 export interface GatewayOutcomes {
-  /** A slow charge stays pending until another outcome is set, and then takes that outcome. */
-  paymentOutcome: 'paid' | 'failed' | 'slow';
+  /**
+   * A `slow` or `checkout` charge stays pending until `paid` or `failed` is set, and then takes
+   * that outcome. A `checkout` charge also has a page on which the payer decides it.
+   */
+  paymentOutcome: 'paid' | 'failed' | 'slow' | 'checkout';
   refundOutcome: RefundOutcome;
 }
 
@@ -18,19 +23,17 @@ export interface GatewayTransaction {
   amountKrw: number;
 }
 
-interface StoredCharge extends ChargeRequest {
-  status: Charge['status'];
-}
-
 export class FakePaymentGateway implements PaymentGateway {
   private outcomes: GatewayOutcomes = { paymentOutcome: 'paid', refundOutcome: 'refunded' };
-  private readonly charges = new Map<string, StoredCharge>();
-  private readonly refundIds = new Set<string>();
+  private readonly chargeRequests = new Map<string, ChargeRequest>();
+  private readonly chargeResults = new Map<string, 'paid' | 'failed'>();
+  private readonly refundResults = new Map<string, RefundOutcome>();
   readonly ledger: (GatewayTransaction & { orderRef?: string })[] = [];
+  checkoutOrigin = '';
 
   setOutcomes(outcomes: Partial<GatewayOutcomes>): void {
     this.outcomes = { ...this.outcomes, ...outcomes };
-    this.charges.forEach((charge) => this.settleCharge(charge));
+    this.chargeRequests.forEach(({ paymentId }) => this.applyPaymentOutcome(paymentId));
   }
 
   listTransactions(orderRef?: string): GatewayTransaction[] {
@@ -39,42 +42,71 @@ export class FakePaymentGateway implements PaymentGateway {
       .map(({ type, amountKrw }) => ({ type, amountKrw }));
   }
 
+  findChargeRequest(paymentId: string): ChargeRequest | undefined {
+    return this.chargeRequests.get(paymentId);
+  }
+
+  /** The first result of a charge is final. */
+  settleCharge(paymentId: string, result: 'paid' | 'failed'): void {
+    if (this.chargeResults.has(paymentId)) {
+      return;
+    }
+    this.chargeResults.set(paymentId, result);
+    const request = this.chargeRequests.get(paymentId);
+    if (request && result === 'paid') {
+      this.ledger.push({
+        type: 'charge',
+        amountKrw: request.amountKrw,
+        orderRef: request.orderRef,
+      });
+    }
+  }
+
   async createCharge(request: ChargeRequest): Promise<Charge> {
-    const charge = this.charges.get(request.paymentId) ?? { ...request, status: 'pending' };
-    this.charges.set(request.paymentId, charge);
-    this.settleCharge(charge);
-    return this.toCharge(charge);
+    this.chargeRequests.set(request.paymentId, request);
+    this.applyPaymentOutcome(request.paymentId);
+    return this.toCharge(request.paymentId);
   }
 
   async findCharge(paymentId: string): Promise<Charge | null> {
-    const charge = this.charges.get(paymentId);
-    return charge ? this.toCharge(charge) : null;
+    return this.chargeRequests.has(paymentId) ? this.toCharge(paymentId) : null;
   }
 
-  /** Also refunds a charge from before a restart, which this gateway no longer has in memory. */
+  async cancelCharge(paymentId: string): Promise<Charge> {
+    this.settleCharge(paymentId, 'failed');
+    return this.toCharge(paymentId);
+  }
+
+  /**
+   * Replays the first result of `refundId`, including a failure. Also refunds a charge from before
+   * a restart, which this gateway no longer has in memory.
+   */
   async refundCharge({ refundId, paymentId, amountKrw }: RefundRequest): Promise<RefundOutcome> {
-    if (this.outcomes.refundOutcome === 'refunded' && !this.refundIds.has(refundId)) {
-      this.refundIds.add(refundId);
-      this.ledger.push({
-        type: 'refund',
-        amountKrw,
-        orderRef: this.charges.get(paymentId)?.orderRef,
-      });
+    const earlierResult = this.refundResults.get(refundId);
+    if (earlierResult) {
+      return earlierResult;
     }
-    return this.refundIds.has(refundId) ? 'refunded' : 'failed';
+    const { refundOutcome } = this.outcomes;
+    this.refundResults.set(refundId, refundOutcome);
+    if (refundOutcome === 'refunded') {
+      const orderRef = this.chargeRequests.get(paymentId)?.orderRef;
+      this.ledger.push({ type: 'refund', amountKrw, orderRef });
+    }
+    return refundOutcome;
   }
 
-  private settleCharge(charge: StoredCharge): void {
-    if (charge.status !== 'pending' || this.outcomes.paymentOutcome === 'slow') {
-      return;
-    }
-    charge.status = this.outcomes.paymentOutcome;
-    if (charge.status === 'paid') {
-      this.ledger.push({ type: 'charge', amountKrw: charge.amountKrw, orderRef: charge.orderRef });
+  private applyPaymentOutcome(paymentId: string): void {
+    const { paymentOutcome } = this.outcomes;
+    if (paymentOutcome === 'paid' || paymentOutcome === 'failed') {
+      this.settleCharge(paymentId, paymentOutcome);
     }
   }
 
-  private toCharge({ status, paymentId }: StoredCharge): Charge {
-    return { status, providerRef: `fake-${paymentId}` };
+  private toCharge(paymentId: string): Charge {
+    const status = this.chargeResults.get(paymentId) ?? 'pending';
+    const charge: Charge = { status, providerRef: `fake-${paymentId}` };
+    return status === 'pending' && this.outcomes.paymentOutcome === 'checkout'
+      ? { ...charge, checkoutUrl: `${this.checkoutOrigin}${CHECKOUT_PATH}/${paymentId}` }
+      : charge;
   }
 }

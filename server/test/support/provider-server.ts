@@ -23,6 +23,9 @@ export async function startProviderServer({ paymentGateway, smsSender, https }) 
     async ({ params }, reply) =>
       (await paymentGateway.findCharge(params.paymentId)) ?? reply.status(404).send(),
   );
+  server.post('/charges/:paymentId/cancel', ({ params }) =>
+    paymentGateway.cancelCharge(params.paymentId),
+  );
   server.post('/refunds', async ({ body, headers }) => ({
     status: await paymentGateway.refundCharge({ ...body, refundId: headers['idempotency-key'] }),
   }));

@@ -6,12 +6,26 @@ export const orders: Translation<typeof korean> = {
     FEE_ITEM_UNAVAILABLE: 'An item is no longer in the fee table. Please choose it again.',
     PUT_OUT_DATE_TOO_EARLY: 'Choose tomorrow or a later date.',
     PUT_OUT_DATE_TOO_LATE: 'Choose a date within {{limit}} days.',
+    SURCHARGE_WITHOUT_BASE: 'An extra charge needs the base fee of the same item in your order.',
+    ORDER_LINE_COLLECTED: 'An item that has been collected can’t be removed.',
     ORDER_TOTAL_CHANGED: 'A fee changed, so you were not charged. The new total is {{totalKrw}}.',
   },
   notifications: {
     order_scheduled: 'Put out {{itemName}} on {{date}}, with the reservation number on it.',
     order_collected: '{{itemName}} has been collected.',
-    order_collection_failed: '{{itemName}} could not be collected. Change the date or cancel.',
+    order_collection_failed:
+      '{{itemName}} could not be collected. Change the items or the date, or cancel.',
+    order_size_corrected:
+      '{{itemName}} is another size than ordered. Check the difference and choose a new date.',
+    order_reopened:
+      '{{itemName}} for {{date}} was marked collected by mistake. We reopened your order.',
+    order_rescheduled:
+      'Your payment arrived after midnight, so the date moved. Put out {{itemName}} on {{date}}.',
+    order_amended: 'Your order for {{itemName}} on {{date}} was changed.',
+    order_increased:
+      'Your order for {{itemName}} on {{date}} was changed. You paid {{amountKrw}} more.',
+    order_reduced:
+      'Your order for {{itemName}} on {{date}} was changed. We are refunding {{amountKrw}}.',
     order_cancelled: 'Your sticker for {{itemName}} was cancelled.',
     order_refunded: 'We refunded {{amountKrw}} for {{itemName}}.',
   },
@@ -25,6 +39,8 @@ export const orders: Translation<typeof korean> = {
       refunded: 'Refunded',
       collection_failed: 'Not collected',
       rescheduled: 'Date changed',
+      amended: 'Order changed',
+      reopened: 'Reopened',
     },
   },
   title: 'Buy a disposal sticker',

@@ -3,13 +3,25 @@ export const orders = {
     FEE_ITEM_UNAVAILABLE: '수수료표에서 빠진 품목이 있어요. 품목을 다시 골라 주세요.',
     PUT_OUT_DATE_TOO_EARLY: '배출일은 내일부터 고를 수 있어요.',
     PUT_OUT_DATE_TOO_LATE: '배출일은 {{limit}}일 안으로 골라 주세요.',
+    SURCHARGE_WITHOUT_BASE: '추가 요금 항목은 같은 품목의 기본 항목과 함께 신청해 주세요.',
+    ORDER_LINE_COLLECTED: '이미 수거한 품목은 뺄 수 없어요.',
     ORDER_TOTAL_CHANGED:
       '수수료가 바뀌어서 결제하지 않았어요. 새 합계 {{totalKrw}}을 확인해 주세요.',
   },
   notifications: {
     order_scheduled: '{{date}} {{itemName}} 배출 예정이에요. 예약번호를 적어 붙여 주세요.',
     order_collected: '{{itemName}} 수거가 끝났어요.',
-    order_collection_failed: '{{itemName}} 수거를 하지 못했어요. 배출일을 바꾸거나 취소해 주세요.',
+    order_collection_failed:
+      '{{itemName}} 수거를 하지 못했어요. 품목이나 배출일을 바꾸거나 취소해 주세요.',
+    order_size_corrected:
+      '{{itemName}} 규격이 신청과 달라요. 차액을 확인하고 새 배출일을 골라 주세요.',
+    order_reopened: '{{date}} {{itemName}} 수거 완료 처리가 잘못되어 되돌렸어요.',
+    order_rescheduled:
+      '자정이 지나 결제되어 {{itemName}} 배출일이 바뀌었어요. {{date}}에 내놓아 주세요.',
+    order_amended: '{{date}} {{itemName}} 배출 신청을 변경했어요.',
+    order_increased:
+      '{{date}} {{itemName}} 배출 신청을 변경하고 {{amountKrw}}을 추가로 결제했어요.',
+    order_reduced: '{{date}} {{itemName}} 배출 신청을 변경했어요. {{amountKrw}}을 환불해 드려요.',
     order_cancelled: '{{itemName}} 배출 신청이 취소됐어요.',
     order_refunded: '{{itemName}} 배출 수수료 {{amountKrw}}을 환불했어요.',
   },
@@ -23,6 +35,8 @@ export const orders = {
       refunded: '환불 완료',
       collection_failed: '미수거',
       rescheduled: '배출일 변경됨',
+      amended: '신청 변경됨',
+      reopened: '수거 완료 되돌림',
     },
   },
   title: '대형폐기물 배출 신청',

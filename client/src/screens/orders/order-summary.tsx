@@ -1,6 +1,6 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
-import type { OrderLine } from '@holgabun/contracts/orders/orders';
+import type { PricedItem } from '@holgabun/contracts/orders/orders';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { getItemIcon } from './item-icons';
 import { formatItemLabel, formatLocalItemLabel, formatPutOutLocation } from './order-text';
 
 interface OrderLineRowProps extends PropsWithChildren {
-  line: Omit<OrderLine, 'feeItemId' | 'photoIds'>;
+  line: Omit<PricedItem, 'feeItemId'>;
 }
 
 export function OrderLineRow({ line, children }: OrderLineRowProps): ReactNode {

@@ -19,6 +19,20 @@ export const orders: typeof korean.orders = {
     refunded: 'Refunded',
     collection_failed: 'Not collected',
     rescheduled: 'Date changed',
+    amended: 'Order changed',
+    reopened: 'Reopened',
+  },
+  amendment: {
+    charged: '₩{{amountKrw, number}} paid',
+    refunded: '₩{{amountKrw, number}} refund',
+  },
+  sizeCorrection: 'Found on site: {{item}}',
+  reopen: {
+    label: 'Reopen',
+    title: 'Reopen this order?',
+    description:
+      'The resident is notified and sees the reason. If the put-out date has passed, they can choose a new one or cancel.',
+    success: 'The order was reopened.',
   },
   failureReasons: {
     not_found: 'Item not found',
@@ -29,7 +43,8 @@ export const orders: typeof korean.orders = {
   collect: {
     label: 'Mark collected',
     title: 'Mark this order collected?',
-    description: 'The resident is notified. The order can no longer be cancelled or refunded.',
+    description:
+      'The resident is notified. The order cannot be cancelled or refunded unless reopened.',
     success: 'Marked collected.',
   },
   recordFailure: {
@@ -41,7 +56,8 @@ export const orders: typeof korean.orders = {
   refund: {
     label: 'Cancel and refund',
     title: 'Cancel and refund this order?',
-    description: 'The full ₩{{amountKrw, number}} is refunded. The resident sees the reason.',
+    description:
+      '₩{{amountKrw, number}} is refunded for the uncollected items. The resident sees the reason.',
     success: 'The order was cancelled and its refund requested.',
   },
 };
@@ -57,13 +73,15 @@ export const collections: typeof korean.collections = {
   orderCount: 'Orders: {{orderCount, number}}',
   empty: 'Nothing to collect on this day. Select another district or date.',
   print: 'Print',
+  result: 'Result',
   crewCheck: 'Done',
   bulkHint: 'Select up to {{limit, number}} scheduled orders to mark them collected.',
   skipped: 'Skipped {{skippedCount}} whose status had changed.',
   bulkCollect: {
     label: 'Mark {{orderCount}} collected',
     title: 'Mark the {{orderCount}} selected as collected?',
-    description: 'The residents are notified. The orders can no longer be cancelled or refunded.',
+    description:
+      'The residents are notified. The orders cannot be cancelled or refunded unless reopened.',
     success: 'Marked collected.',
   },
 };

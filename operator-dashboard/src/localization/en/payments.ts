@@ -10,6 +10,7 @@ export const payments: typeof korean.payments = {
   clearOrderFilter: 'Showing one order',
   payableTypes: {
     order: 'Sticker order',
+    order_amendment: 'Sticker top-up',
     carry_out: 'Carry-out',
   },
   statuses: {
@@ -34,6 +35,7 @@ export const refunds: typeof korean.refunds = {
   },
   causes: {
     cancellation: 'Cancellation',
+    amendment: 'Items changed',
     unmatched_payment: 'Late or duplicate payment',
     price_claim: 'Lowest-price claim',
     dispute: 'Dispute',

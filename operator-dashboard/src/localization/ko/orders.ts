@@ -18,6 +18,20 @@ export const orders = {
     refunded: '환불 완료',
     collection_failed: '미수거',
     rescheduled: '배출일 변경',
+    amended: '신청 변경',
+    reopened: '수거 완료 되돌림',
+  },
+  amendment: {
+    charged: '{{amountKrw, number}}원 추가 결제',
+    refunded: '{{amountKrw, number}}원 환불',
+  },
+  sizeCorrection: '현장 확인: {{item}}',
+  reopen: {
+    label: '수거 완료 되돌리기',
+    title: '수거 예정으로 되돌릴까요?',
+    description:
+      '신청자에게 알림이 가고 사유도 보여요. 배출일이 지났으면 신청자가 새 배출일을 고르거나 취소할 수 있어요.',
+    success: '수거 예정으로 되돌렸어요.',
   },
   failureReasons: {
     not_found: '현장에 물건 없음',
@@ -28,7 +42,7 @@ export const orders = {
   collect: {
     label: '수거 완료 처리',
     title: '수거 완료로 처리할까요?',
-    description: '신청자에게 알림이 가고, 이후에는 취소하거나 환불할 수 없어요.',
+    description: '신청자에게 알림이 가고, 되돌리기 전에는 취소하거나 환불할 수 없어요.',
     success: '수거 완료로 처리했어요.',
   },
   recordFailure: {
@@ -40,7 +54,8 @@ export const orders = {
   refund: {
     label: '취소하고 환불',
     title: '신청을 취소하고 환불할까요?',
-    description: '{{amountKrw, number}}원을 전액 환불해요. 사유는 신청자에게도 보여요.',
+    description:
+      '수거하지 않은 품목의 {{amountKrw, number}}원을 환불해요. 사유는 신청자에게도 보여요.',
     success: '신청을 취소하고 환불을 요청했어요.',
   },
 };
@@ -56,13 +71,14 @@ export const collections = {
   orderCount: '{{orderCount, number}}건',
   empty: '이날 수거할 신청이 없어요. 다른 지역이나 배출일을 골라 주세요.',
   print: '인쇄',
+  result: '수거 결과',
   crewCheck: '확인',
   bulkHint: '수거 예정인 신청을 {{limit, number}}건까지 골라 한꺼번에 처리할 수 있어요.',
   skipped: '{{skippedCount}}건은 그사이 상태가 바뀌어 건너뛰었어요.',
   bulkCollect: {
     label: '{{orderCount}}건 수거 완료 처리',
     title: '선택한 {{orderCount}}건을 수거 완료로 처리할까요?',
-    description: '신청자에게 알림이 가고, 이후에는 취소하거나 환불할 수 없어요.',
+    description: '신청자에게 알림이 가고, 되돌리기 전에는 취소하거나 환불할 수 없어요.',
     success: '수거 완료로 처리했어요.',
   },
 };

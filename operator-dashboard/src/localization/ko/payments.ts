@@ -8,6 +8,7 @@ export const payments = {
   clearOrderFilter: '신청 한 건만 보는 중',
   payableTypes: {
     order: '배출 신청',
+    order_amendment: '배출 추가 결제',
     carry_out: '내려드림',
   },
   statuses: {
@@ -32,6 +33,7 @@ export const refunds = {
   },
   causes: {
     cancellation: '신청 취소',
+    amendment: '품목 변경',
     unmatched_payment: '만료되거나 중복된 결제',
     price_claim: '최저가 보상',
     dispute: '분쟁',

@@ -1,4 +1,5 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import { countLineItems } from '@holgabun/contracts/catalog/fee-lines';
 import type {
   CollectionListQuery,
   OperatorOrder,
@@ -20,21 +21,30 @@ import { QueryBoundary } from '../../components/query-states';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
+import { useHasPermission } from '../../hooks/use-permission';
 import { BulkCollectButton } from './bulk-collect-button';
 import { OrderStatusBadge } from './order-status-badge';
-import { formatOrderNo } from './order-text';
+import { formatLineSize, formatOrderNo } from './order-text';
 
 function canCollect(order: Order): boolean {
   return canTransition(ORDER_STATUS_TRANSITIONS, order.status, 'collected');
 }
 
 function renderLines({ items }: Order): ReactNode {
-  return items.map((line, index) => (
-    <p key={index}>
-      {line.itemName} <span className="text-muted">{line.sizeLabel}</span>{' '}
-      <strong>×{line.qty}</strong>
+  return items.map((line) => (
+    <p key={line.id}>
+      {line.itemName} <span className="text-muted">{formatLineSize(line)}</span>{' '}
+      <strong>×{countLineItems(line)}</strong>
     </p>
   ));
+}
+
+function renderActions(order: Order): ReactNode {
+  return (
+    <div className="flex flex-wrap gap-2 print:hidden">
+      <OrderActions order={order} />
+    </div>
+  );
 }
 
 /** The crew's sheet for one district and day. It prints without the controls. */
@@ -42,6 +52,8 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
   const { t } = useTranslation();
   const { formatDate, formatRegion } = useFormatters();
   const { openRecord } = useOpenRecord();
+  const canReadOrders = useHasPermission('read_orders');
+  const canManageCollections = useHasPermission('manage_collections');
   const [rowSelection, setRowSelection] = useState<RowSelectionState>({});
   const collectionList = useQuery({
     queryKey: ['collectionList', districtCode, putOutDate],
@@ -69,13 +81,15 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
       ),
     },
     { header: t('common.item'), renderCell: renderLines },
-    {
-      header: t('common.resident'),
-      kind: 'compact',
-      renderCell: ({ resident }) => (
-        <Contact name={resident?.displayName} phone={resident?.phone} />
-      ),
-    },
+    canReadOrders
+      ? {
+          header: t('common.resident'),
+          kind: 'compact',
+          renderCell: ({ resident }) => (
+            <Contact name={resident?.displayName} phone={resident?.phone} />
+          ),
+        }
+      : { header: t('collections.result'), renderCell: renderActions },
     { header: t('common.status'), renderCell: (order) => <OrderStatusBadge order={order} /> },
     {
       header: t('collections.crewCheck'),
@@ -95,7 +109,7 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
             </span>
           )}
         </h2>
-        <BulkCollectButton orderIds={selectedIds} />
+        {canManageCollections && <BulkCollectButton orderIds={selectedIds} />}
         <Button icon={PrinterIcon} disabled={orders.length === 0} onClick={() => window.print()}>
           {t('collections.print')}
         </Button>
@@ -108,13 +122,17 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
               columns={columns}
               emptyMessage={t('collections.empty')}
               getRowId={(order) => order.id}
-              onOpenRow={openRecord}
-              selection={{
-                state: rowSelection,
-                onChange: setRowSelection,
-                canSelect: canCollect,
-                getLabel: (order) => formatOrderNo(t, order),
-              }}
+              onOpenRow={canReadOrders ? openRecord : undefined}
+              selection={
+                canManageCollections
+                  ? {
+                      state: rowSelection,
+                      onChange: setRowSelection,
+                      canSelect: canCollect,
+                      getLabel: (order) => formatOrderNo(t, order),
+                    }
+                  : undefined
+              }
             />
           )}
         </QueryBoundary>

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { DialogButton } from '../../components/dialogs/dialog-button';
 import { DateFilter } from '../../components/filters/date-filter';
 import { DistrictSelect } from '../../components/filters/district-select';
+import { PermissionGuard } from '../../components/permission-guard';
 import { Screen } from '../../components/screen';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { CollectionImportDialog } from './collection-import-dialog';
@@ -26,9 +27,11 @@ export function CollectionsScreen(): ReactNode {
       title={t('navigation.collections')}
       description={t('collections.description')}
       actions={
-        <DialogButton label={t('collectionImport.title')} icon={UploadIcon} variant="primary">
-          {(closeDialog) => <CollectionImportDialog onClose={closeDialog} />}
-        </DialogButton>
+        <PermissionGuard permission="manage_collections">
+          <DialogButton label={t('collectionImport.title')} icon={UploadIcon} variant="primary">
+            {(closeDialog) => <CollectionImportDialog onClose={closeDialog} />}
+          </DialogButton>
+        </PermissionGuard>
       }
     >
       <div className="flex flex-wrap items-center gap-3 print:hidden">
@@ -55,7 +58,9 @@ export function CollectionsScreen(): ReactNode {
       ) : (
         <DueCollectionsCard />
       )}
-      <OpenOrderDialog />
+      <PermissionGuard permission="read_orders">
+        <OpenOrderDialog />
+      </PermissionGuard>
     </Screen>
   );
 }

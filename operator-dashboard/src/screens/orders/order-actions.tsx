@@ -1,4 +1,8 @@
-import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/orders/order-rules';
+import {
+  calculateUncollectedTotal,
+  canReopenOrder,
+  ORDER_STATUS_TRANSITIONS,
+} from '@holgabun/contracts/orders/order-rules';
 import {
   COLLECTION_FAILURE_REASONS,
   collectionFailureSchema,
@@ -7,12 +11,13 @@ import {
 import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { collectOrder, recordCollectionFailure, refundOrder } from '../../api/orders';
+import { collectOrder, recordCollectionFailure, refundOrder, reopenOrder } from '../../api/orders';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { DialogButton } from '../../components/dialogs/dialog-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { SelectField, TextAreaField } from '../../components/form-fields';
+import { PermissionGuard } from '../../components/permission-guard';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 function FailureDialog({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
@@ -44,15 +49,26 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      {canTransition(ORDER_STATUS_TRANSITIONS, order.status, 'cancelled') && (
-        <ReasonButton
-          variant="destructive"
-          texts={t('orders.refund', { returnObjects: true, amountKrw: order.totalKrw })}
-          onConfirm={(request) => refundOrder(order.id, request)}
-        />
-      )}
+      <PermissionGuard permission="correct_orders">
+        {canReopenOrder(order.status, order.items) && (
+          <ReasonButton
+            texts={t('orders.reopen', { returnObjects: true })}
+            onConfirm={(request) => reopenOrder(order.id, request)}
+          />
+        )}
+        {canTransition(ORDER_STATUS_TRANSITIONS, order.status, 'cancelled') && (
+          <ReasonButton
+            variant="destructive"
+            texts={t('orders.refund', {
+              returnObjects: true,
+              amountKrw: calculateUncollectedTotal(order.items),
+            })}
+            onConfirm={(request) => refundOrder(order.id, request)}
+          />
+        )}
+      </PermissionGuard>
       {canTransition(ORDER_STATUS_TRANSITIONS, order.status, 'collected') && (
-        <>
+        <PermissionGuard permission="record_collections">
           <DialogButton label={t('orders.recordFailure.label')}>
             {(closeDialog) => <FailureDialog orderId={order.id} onClose={closeDialog} />}
           </DialogButton>
@@ -61,7 +77,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
             texts={t('orders.collect', { returnObjects: true })}
             onConfirm={() => collectOrder(order.id)}
           />
-        </>
+        </PermissionGuard>
       )}
     </>
   );

@@ -1,4 +1,6 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import { countLineItems } from '@holgabun/contracts/catalog/fee-lines';
+import { describeHistory } from '@holgabun/contracts/orders/amendments';
 import type { OperatorOrderDetail } from '@holgabun/contracts/orders/operator-orders';
 import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
 import type { OrderLine } from '@holgabun/contracts/orders/orders';
@@ -19,7 +21,31 @@ import { Timeline } from '../../components/timeline';
 import { useFormatters } from '../../hooks/use-formatters';
 import { OrderActions } from './order-actions';
 import { OrderStatusBadge } from './order-status-badge';
-import { formatCollectionFailure, formatOrderHistoryReason, formatOrderNo } from './order-text';
+import {
+  describeAmendment,
+  formatCollectionFailure,
+  formatLineSize,
+  formatOrderHistoryReason,
+  formatOrderNo,
+} from './order-text';
+
+function LineResult({ line }: { line: OrderLine }): ReactNode {
+  const { t } = useTranslation();
+  const { collectedAt, collectionFailure, sizeCorrection } = line;
+  if (!collectionFailure) {
+    return collectedAt && t('orders.statuses.collected');
+  }
+  const caption = sizeCorrection
+    ? t('orders.sizeCorrection', {
+        item: `${sizeCorrection.itemName} ${formatLineSize(sizeCorrection)}`,
+      })
+    : '';
+  return (
+    <CaptionedText caption={caption}>
+      {t(`orders.failureReasons.${collectionFailure.reason}`)}
+    </CaptionedText>
+  );
+}
 
 function OrderDialog({
   order,
@@ -33,20 +59,28 @@ function OrderDialog({
   const lineColumns: Column<OrderLine>[] = [
     {
       header: t('common.item'),
-      renderCell: (line) => <CaptionedText caption={line.sizeLabel}>{line.itemName}</CaptionedText>,
+      renderCell: (line) => (
+        <CaptionedText caption={formatLineSize(line)}>{line.itemName}</CaptionedText>
+      ),
     },
     {
       header: t('fees.fields.feeKrw'),
       kind: 'number',
       renderCell: (line) => formatMoney(line.feeKrw),
     },
-    { header: t('common.quantity'), kind: 'number', renderCell: (line) => line.qty },
+    { header: t('common.quantity'), kind: 'number', renderCell: countLineItems },
     {
       header: t('common.amount'),
       kind: 'number',
       renderCell: (line) => formatMoney(calculateOrderTotal([line])),
     },
   ];
+  if (order.items.some((line) => line.collectedAt || line.collectionFailure)) {
+    lineColumns.push({
+      header: t('common.status'),
+      renderCell: (line) => <LineResult line={line} />,
+    });
+  }
 
   return (
     <Dialog
@@ -75,7 +109,7 @@ function OrderDialog({
       </Card>
       <PhotoGallery title={t('common.photos')} photos={order.photos} />
       <Timeline
-        history={order.history}
+        history={describeHistory(order, (amendment) => describeAmendment(t, amendment, formatDate))}
         statusLabels={t('orders.statuses', { returnObjects: true })}
         formatReason={(reason) => formatOrderHistoryReason(t, reason)}
       />

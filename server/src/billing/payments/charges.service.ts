@@ -1,15 +1,24 @@
+import { RECORD_TYPES_BY_PAYABLE_TYPE } from '@holgabun/contracts/billing/payments';
 import { addDuration, MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, Logger } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { buildColumnsSql, prepareStatement, queryRows } from '../../platform/database/sql.ts';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
+import { Clock } from '../../platform/clock.ts';
+import { lockRecord } from '../../platform/database/locks.ts';
+import {
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../../platform/status-history/status-history.service.ts';
 import { PayableRegistry } from './payable-registry.service.ts';
-import { PaymentEntity } from './payment.entity.ts';
+import { PAYMENT_LIFECYCLE, PaymentEntity } from './payment.entity.ts';
 import { type Charge, PaymentGateway } from './payment-gateway.ts';
 import { RefundsService } from './refunds.service.ts';
 
 const CHARGE_LIFETIME_MS = 30 * MINUTE_MS;
 const ZERO_AMOUNT_CHARGE: Charge = { status: 'paid', providerRef: 'zero-amount' };
+// Gateways require a name, and an account has none before onboarding or after deletion.
+const DEFAULT_CUSTOMER_NAME = '홀가분 고객';
 
 /** Calls the gateway for pending payments and applies its results. No call happens inside a transaction. */
 @Injectable()
@@ -18,26 +27,32 @@ export class ChargesService {
 
   constructor(
     private readonly dataSource: DataSource,
+    private readonly clock: Clock,
     private readonly gateway: PaymentGateway,
     private readonly payables: PayableRegistry,
     private readonly realtime: RealtimeService,
     private readonly refunds: RefundsService,
+    private readonly statusHistory: StatusHistoryService,
+    private readonly users: UsersService,
   ) {}
 
-  sendCharge(payment: PaymentEntity): Promise<PaymentEntity> {
-    return this.settlePayment(payment, () => this.createCharge(payment));
+  /** Returns the updated payment, or null when the gateway's result is unknown. */
+  sendCharge(payment: PaymentEntity): Promise<PaymentEntity | null> {
+    return payment.isCancelRequested
+      ? this.refreshCharge(payment)
+      : this.settlePayment(payment, () => this.createCharge(payment));
   }
 
-  /** A charge that never reached the gateway is sent again, so that every payment gets a final result. */
-  async refreshCharge(pendingPayment: PaymentEntity): Promise<PaymentEntity> {
-    const payment = await this.settlePayment(
-      pendingPayment,
-      async () =>
-        (await this.gateway.findCharge(pendingPayment.id)) ?? this.createCharge(pendingPayment),
+  /** Returns the updated payment, or null when the gateway's result is unknown. */
+  async refreshCharge(pendingPayment: PaymentEntity): Promise<PaymentEntity | null> {
+    const payment = await this.settlePayment(pendingPayment, () =>
+      this.queryCharge(pendingPayment),
     );
-    if (payment.status !== 'pending' && payment.userId) {
-      const change = { recordType: payment.payableType, recordId: payment.orderRef };
-      this.realtime.publishChange(this.dataSource.manager, [payment.userId], change);
+    if (payment?.userId && payment.status !== 'pending') {
+      this.realtime.publishChange(this.dataSource.manager, [payment.userId], {
+        recordType: RECORD_TYPES_BY_PAYABLE_TYPE[payment.payableType],
+        recordId: payment.recordId,
+      });
     }
     return payment;
   }
@@ -52,65 +67,79 @@ export class ChargesService {
     }
   }
 
-  private createCharge({
-    id,
-    orderRef,
-    payableType,
-    amountKrw,
-    createdAt,
-  }: PaymentEntity): Promise<Charge> {
-    const { description } = this.payables.getHandler(payableType);
-    const expiresAt = addDuration(createdAt, CHARGE_LIFETIME_MS);
+  /** Repeats a charge or a cancellation that never reached the gateway, so that every payment ends. */
+  private async queryCharge(payment: PaymentEntity): Promise<Charge> {
+    if (payment.isCancelRequested) {
+      return this.gateway.cancelCharge(payment.id);
+    }
+    return (await this.gateway.findCharge(payment.id)) ?? this.createCharge(payment);
+  }
+
+  private async createCharge(payment: PaymentEntity): Promise<Charge> {
     return this.gateway.createCharge({
-      paymentId: id,
-      orderRef,
-      amountKrw,
-      description,
-      expiresAt,
+      paymentId: payment.id,
+      orderRef: payment.orderRef,
+      amountKrw: payment.amountKrw,
+      description: this.payables.getHandler(payment.payableType).description,
+      customerName: await this.getCustomerName(payment),
+      expiresAt: addDuration(payment.createdAt, CHARGE_LIFETIME_MS),
     });
+  }
+
+  private async getCustomerName({ userId }: PaymentEntity): Promise<string> {
+    if (!userId) {
+      return DEFAULT_CUSTOMER_NAME;
+    }
+    const displayNames = await this.users.findDisplayNames(this.dataSource.manager, [userId]);
+    return displayNames.get(userId) || DEFAULT_CUSTOMER_NAME;
   }
 
   private async settlePayment(
     payment: PaymentEntity,
     callGateway: () => Promise<Charge>,
-  ): Promise<PaymentEntity> {
+  ): Promise<PaymentEntity | null> {
     let charge: Charge;
     try {
       charge = payment.amountKrw === 0 ? ZERO_AMOUNT_CHARGE : await callGateway();
     } catch (error) {
       this.logger.warn(`result of payment ${payment.id} is unknown: ${String(error)}`);
-      return payment;
+      return null;
     }
     return this.dataSource.transaction((manager) => this.applyCharge(manager, payment, charge));
   }
 
   private async applyCharge(
     manager: EntityManager,
-    { id, payableType, orderRef, checkoutUrl }: PaymentEntity,
-    charge: Charge,
+    { id, payableType, orderRef }: PaymentEntity,
+    { status, providerRef, checkoutUrl }: Charge,
   ): Promise<PaymentEntity> {
-    const payable = await this.payables.lockPayable(manager, payableType, orderRef);
-    // The status condition lets only one of several concurrent results take effect.
-    const [payment] = await queryRows<PaymentEntity>(
-      manager,
-      prepareStatement(`UPDATE payments SET status = $2, "providerRef" = $3, "checkoutUrl" = $4
-       WHERE id = $1 AND status = 'pending' RETURNING ${buildColumnsSql(manager, PaymentEntity)}`),
-      [
-        id,
-        charge.status,
-        charge.providerRef,
-        charge.status === 'pending' ? (charge.checkoutUrl ?? checkoutUrl) : null,
-      ],
-    );
-    if (!payment) {
-      return manager.findOneByOrFail(PaymentEntity, { id });
-    }
-    if (payment.status !== 'paid') {
+    const payable = await this.payables.getHandler(payableType).lockPayable(manager, orderRef);
+    const payment = await lockRecord(manager, PaymentEntity, { id }, 'payment');
+    // Of several concurrent results, only the first takes effect.
+    if (payment.status !== 'pending') {
       return payment;
     }
-    if (payable?.amountDueKrw === payment.amountKrw) {
-      await payable.markPaid(id);
-    } else {
+    if (status === 'pending') {
+      const fields = { providerRef, checkoutUrl: checkoutUrl ?? payment.checkoutUrl };
+      await manager.update(PaymentEntity, id, fields);
+      return { ...payment, ...fields };
+    }
+
+    const duePayment = payable?.duePayment;
+    const isApplicable = status === 'paid' && duePayment?.amountKrw === payment.amountKrw;
+    await this.statusHistory.changeStatus(manager, PAYMENT_LIFECYCLE, [payment], {
+      status,
+      actor: SYSTEM_ACTOR,
+      fields: {
+        providerRef,
+        checkoutUrl: null,
+        paidAt: status === 'paid' ? this.clock.now() : null,
+        districtCode: isApplicable ? duePayment.districtCode : null,
+      },
+    });
+    if (isApplicable) {
+      await duePayment.markPaid(id);
+    } else if (status === 'paid') {
       await this.refunds.requestRefund(manager, { paymentId: id, cause: 'unmatched_payment' });
     }
     return payment;

@@ -17,7 +17,7 @@ const chargeSchema = z.object({
 
 const refundResponseSchema = z.object({ status: z.enum(['refunded', 'failed']) });
 
-/** Implements the gateway contract in docs/operations.md. */
+/** Implements the gateway contract in docs/payments.md. */
 export class HttpPaymentGateway implements PaymentGateway {
   constructor(private readonly client: ProviderClient) {}
 
@@ -28,6 +28,11 @@ export class HttpPaymentGateway implements PaymentGateway {
 
   async findCharge(paymentId: string): Promise<Charge | null> {
     return chargeSchema.nullable().parse(await this.client.get(`/charges/${paymentId}`));
+  }
+
+  async cancelCharge(paymentId: string): Promise<Charge> {
+    const path = `/charges/${paymentId}/cancel`;
+    return chargeSchema.parse(await this.client.post(path, `cancel-${paymentId}`, {}));
   }
 
   async refundCharge(request: RefundRequest): Promise<RefundOutcome> {

@@ -4,6 +4,7 @@ export interface ChargeRequest {
   orderRef: string;
   amountKrw: number;
   description: string;
+  customerName: string;
   /** The gateway fails a charge that the payer has not completed by this instant. */
   expiresAt: Date;
 }
@@ -15,7 +16,7 @@ export interface Charge {
 }
 
 export interface RefundRequest {
-  /** The idempotency key. A failed refund is retried with the same key. */
+  /** The idempotency key. A retry repeats it after an unknown result, and has a new one after `failed`. */
   refundId: string;
   paymentId: string;
   amountKrw: number;
@@ -29,6 +30,12 @@ export abstract class PaymentGateway {
 
   /** Returns null when the gateway has not received the charge. */
   abstract findCharge(paymentId: string): Promise<Charge | null>;
+
+  /**
+   * Fails a pending charge, and returns a finished one unchanged. A charge that the gateway has not
+   * received fails too, so that a delayed `createCharge` moves no money.
+   */
+  abstract cancelCharge(paymentId: string): Promise<Charge>;
 
   abstract refundCharge(request: RefundRequest): Promise<RefundOutcome>;
 }

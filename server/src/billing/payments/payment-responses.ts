@@ -1,4 +1,4 @@
-import type { Payment, Refund } from '@holgabun/contracts/billing/payments';
+import type { Payment, Refund, Transaction } from '@holgabun/contracts/billing/payments';
 import type { PaymentEntity } from './payment.entity.ts';
 import type { RefundEntity } from './refund.entity.ts';
 
@@ -7,6 +7,7 @@ export function toPayment(payment: PaymentEntity): Payment {
     id: payment.id,
     orderRef: payment.orderRef,
     payableType: payment.payableType,
+    recordId: payment.recordId,
     amountKrw: payment.amountKrw,
     refundedKrw: payment.refundedKrw,
     status: payment.status,
@@ -18,8 +19,29 @@ export function toPayment(payment: PaymentEntity): Payment {
 
 export function toRefund(refund: RefundEntity): Refund {
   return {
-    ...refund,
+    id: refund.id,
+    paymentId: refund.paymentId,
+    orderRef: refund.orderRef,
+    payableType: refund.payableType,
+    recordId: refund.recordId,
+    amountKrw: refund.amountKrw,
+    cause: refund.cause,
+    status: refund.status,
+    failedAttemptCount: refund.failedAttemptCount,
     lastAttemptAt: refund.lastAttemptAt?.toISOString() ?? null,
     createdAt: refund.createdAt.toISOString(),
   };
+}
+
+/** Leaves out what the gateway has not confirmed, and amounts of 0 KRW, which it never receives. */
+export function toTransactions(payments: PaymentEntity[], refunds: RefundEntity[]): Transaction[] {
+  const chargeTransactions = payments.flatMap<Transaction>(({ amountKrw, paidAt }) =>
+    paidAt ? { type: 'charge', amountKrw, occurredAt: paidAt.toISOString() } : [],
+  );
+  const refundTransactions = refunds.flatMap<Transaction>(({ amountKrw, refundedAt }) =>
+    refundedAt ? { type: 'refund', amountKrw, occurredAt: refundedAt.toISOString() } : [],
+  );
+  return [...chargeTransactions, ...refundTransactions]
+    .filter((transaction) => transaction.amountKrw > 0)
+    .sort((first, second) => first.occurredAt.localeCompare(second.occurredAt));
 }

@@ -39,6 +39,12 @@ export class PaymentsController {
     return this.payments.getPayment(userId, id);
   }
 
+  @Post(':id/cancel')
+  @Operation('Abandon a pending payment', paymentSchema)
+  cancelPayment(@UserId() userId: string, @IdParam() id: string): Promise<Payment> {
+    return this.payments.cancelPayment(userId, id);
+  }
+
   /** A webhook carries no result. It only triggers a query, so a repeated one is harmless. */
   @Post('webhook')
   @Access('public')

@@ -1,9 +1,11 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
+import { UsersModule } from '../../identity/users/users.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
+import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { ChargesService } from './charges.service.ts';
 import { OperatorPaymentsController } from './operator-payments.controller.ts';
 import { OperatorRefundsController } from './operator-refunds.controller.ts';
@@ -23,6 +25,8 @@ import { RefundsService } from './refunds.service.ts';
     NotificationsModule,
     RealtimeModule,
     SmsModule,
+    StatusHistoryModule,
+    UsersModule,
   ],
   controllers: [OperatorPaymentsController, OperatorRefundsController, PaymentsController],
   providers: [

@@ -1,22 +1,23 @@
-import type { Page } from '@holgabun/contracts/common/pagination';
 import {
   type CreatePaymentRequest,
   type OperatorPaymentQuery,
   PAYABLE_TYPES,
   type PayableType,
   type Payment,
+  type Transaction,
 } from '@holgabun/contracts/billing/payments';
+import type { Page } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
-import { buildColumnsSql, prepareStatement, queryRows } from '../../platform/database/sql.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { ChargesService } from './charges.service.ts';
 import { type Payable, PayableRegistry } from './payable-registry.service.ts';
 import { PaymentEntity } from './payment.entity.ts';
-import { toPayment } from './payment-responses.ts';
+import { toPayment, toTransactions } from './payment-responses.ts';
+import { RefundEntity } from './refund.entity.ts';
 
 @Injectable()
 export class PaymentsService {
@@ -27,7 +28,7 @@ export class PaymentsService {
     private readonly payables: PayableRegistry,
   ) {}
 
-  /** Commits the payment row, then calls the gateway. A record has one payment under way at a time. */
+  /** Commits the payment row, then calls the gateway. An `orderRef` has one pending payment at a time. */
   async createPayment(userId: string, id: string, request: CreatePaymentRequest): Promise<Payment> {
     const payment = await createIdempotentRecord(
       () =>
@@ -36,31 +37,82 @@ export class PaymentsService {
         ),
       () => this.dataSource.manager.findOneBy(PaymentEntity, { id }),
     );
-    return toPayment(
-      payment.status === 'pending' ? await this.charges.sendCharge(payment) : payment,
-    );
+    if (payment.status !== 'pending') {
+      return toPayment(payment);
+    }
+    return toPayment((await this.charges.sendCharge(payment)) ?? payment);
   }
 
   /** The app polls this while it waits, so a pending payment is checked with the gateway. */
   async getPayment(userId: string, id: string): Promise<Payment> {
-    const payment = await this.dataSource.manager.findOneBy(PaymentEntity, { id, userId });
-    if (!payment) {
-      throw new NotFoundError('payment', id);
-    }
-    return toPayment(
-      payment.status === 'pending' ? await this.charges.refreshCharge(payment) : payment,
+    return this.refreshPayment(await this.getOwnPayment(userId, id));
+  }
+
+  /** The result is `paid` when the payer completed the charge first, and `pending` after a gateway timeout. */
+  async cancelPayment(userId: string, id: string): Promise<Payment> {
+    await this.dataSource.manager.update(
+      PaymentEntity,
+      { id, userId, status: 'pending' },
+      { isCancelRequested: true },
     );
+    const payment = await this.getOwnPayment(userId, id);
+    if (payment.paidAt) {
+      throw new InvalidStatusError(`payment ${id} is ${payment.status} and cannot be cancelled`);
+    }
+    return this.refreshPayment(payment);
   }
 
   hasPendingPayment(manager: EntityManager, orderRef: string): Promise<boolean> {
     return manager.existsBy(PaymentEntity, { orderRef, status: 'pending' });
   }
 
-  async listPayments({ cursor, limit, ...filters }: OperatorPaymentQuery): Promise<Page<Payment>> {
+  /** Returns the latest pending payment of an order or a request. */
+  async findPendingPayment(manager: EntityManager, recordId: string): Promise<Payment | null> {
+    const payment = await manager.findOne(PaymentEntity, {
+      where: { recordId, status: 'pending' },
+      order: { createdAt: 'DESC' },
+    });
+    return payment && toPayment(payment);
+  }
+
+  /** Returns the confirmed charges and refunds of an order or a request, oldest first. */
+  async listTransactions(manager: EntityManager, recordId: string): Promise<Transaction[]> {
+    const payments = await manager.findBy(PaymentEntity, { recordId });
+    const hasRefunds = payments.some((payment) => payment.refundedKrw > 0);
+    return toTransactions(
+      payments,
+      hasRefunds ? await manager.findBy(RefundEntity, { recordId }) : [],
+    );
+  }
+
+  async listPayments({
+    cursor,
+    limit,
+    orderRef,
+    ...filters
+  }: OperatorPaymentQuery): Promise<Page<Payment>> {
     const queryBuilder = this.dataSource
       .createQueryBuilder(PaymentEntity, 'payment')
       .where(filters);
+    if (orderRef) {
+      queryBuilder.andWhere([{ orderRef }, { recordId: orderRef }]);
+    }
     return mapPage(await findNewestFirstPage(queryBuilder, { cursor, limit }), toPayment);
+  }
+
+  private async getOwnPayment(userId: string, id: string): Promise<PaymentEntity> {
+    const payment = await this.dataSource.manager.findOneBy(PaymentEntity, { id, userId });
+    if (!payment) {
+      throw new NotFoundError('payment', id);
+    }
+    return payment;
+  }
+
+  private async refreshPayment(payment: PaymentEntity): Promise<Payment> {
+    if (payment.status !== 'pending') {
+      return toPayment(payment);
+    }
+    return toPayment((await this.charges.refreshCharge(payment)) ?? payment);
   }
 
   private async findOrInsertPayment(
@@ -70,36 +122,57 @@ export class PaymentsService {
     request: CreatePaymentRequest,
   ): Promise<PaymentEntity> {
     const { orderRef, amountKrw } = request;
-    const { payableType, payable } = await this.lockOwnPayable(manager, userId, orderRef);
-    if (payable.amountDueKrw === null) {
+    const { payableType, recordId, duePayment } = await this.lockOwnPayable(
+      manager,
+      userId,
+      orderRef,
+    );
+    if (!duePayment) {
       return this.getCompletedPayment(manager, request);
     }
-    if (payable.amountDueKrw !== amountKrw) {
-      throw new ApiError(
-        'AMOUNT_MISMATCH',
-        `amountKrw must be ${payable.amountDueKrw}, received ${amountKrw}`,
-      );
+    if (duePayment.amountKrw !== amountKrw) {
+      const message = `amountKrw must be ${duePayment.amountKrw}, received ${amountKrw}`;
+      throw new ApiError('AMOUNT_MISMATCH', message);
     }
-    const [payment] = await queryRows<PaymentEntity>(
-      manager,
-      prepareStatement(`INSERT INTO payments (id, "userId", "orderRef", "payableType", "amountKrw", status, "createdAt")
-       VALUES ($1, $2, $3, $4, $5, 'pending', $6)
-       ON CONFLICT ("orderRef") WHERE status = 'pending' DO NOTHING
-       RETURNING ${buildColumnsSql(manager, PaymentEntity)}`),
-      [id, userId, orderRef, payableType, amountKrw, this.clock.now()],
-    );
-    return payment ?? this.getPendingPayment(manager, request);
+    const pendingPayment = await manager.findOneBy(PaymentEntity, { orderRef, status: 'pending' });
+    if (pendingPayment?.amountKrw === amountKrw) {
+      return pendingPayment;
+    }
+    if (pendingPayment) {
+      const message = `orderRef ${orderRef} has a pending payment of another amount`;
+      throw new ApiError('PAYMENT_IN_PROGRESS', message);
+    }
+    const payment: PaymentEntity = {
+      id,
+      userId,
+      orderRef,
+      payableType,
+      recordId,
+      districtCode: null,
+      amountKrw,
+      refundRequestedKrw: 0,
+      refundedKrw: 0,
+      status: 'pending',
+      providerRef: null,
+      checkoutUrl: null,
+      isCancelRequested: false,
+      lastPolledAt: null,
+      paidAt: null,
+      createdAt: this.clock.now(),
+    };
+    await manager.insert(PaymentEntity, payment);
+    return payment;
   }
 
   private async lockOwnPayable(
     manager: EntityManager,
     userId: string,
     orderRef: string,
-  ): Promise<{ payableType: PayableType; payable: Payable }> {
+  ): Promise<Payable & { payableType: PayableType }> {
     for (const payableType of PAYABLE_TYPES) {
-      const payable = await this.payables.lockPayable(manager, payableType, orderRef);
+      const payable = await this.payables.getHandler(payableType).lockPayable(manager, orderRef);
       if (payable?.userId === userId) {
-        return { payableType, payable };
+        return { ...payable, payableType };
       }
     }
     throw new NotFoundError('orderRef', orderRef);
@@ -117,20 +190,6 @@ export class PaymentsService {
     });
     if (!payment) {
       throw new InvalidStatusError(`orderRef ${request.orderRef} does not await a payment`);
-    }
-    return payment;
-  }
-
-  private async getPendingPayment(
-    manager: EntityManager,
-    request: CreatePaymentRequest,
-  ): Promise<PaymentEntity> {
-    const payment = await manager.findOneBy(PaymentEntity, { ...request, status: 'pending' });
-    if (!payment) {
-      throw new ApiError(
-        'PAYMENT_IN_PROGRESS',
-        `orderRef ${request.orderRef} has a pending payment of another amount`,
-      );
     }
     return payment;
   }

@@ -1,30 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import type {
-  OperatorRefundQuery,
-  Refund,
-  RefundCause,
+import {
+  type OperatorRefundQuery,
+  RECORD_TYPES_BY_PAYABLE_TYPE,
+  type Refund,
+  type RefundCause,
 } from '@holgabun/contracts/billing/payments';
 import { Injectable, Logger } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, Not } from 'typeorm';
 import { z } from 'zod';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
+import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
-import { queryRow, queryRows } from '../../platform/database/sql.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
-import { JobsService } from '../../platform/queue/jobs.service.ts';
+import { JobsService, type QueuedJob } from '../../platform/queue/jobs.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { formatSmsAmount } from '../../messaging/sms/sms-text.ts';
 import { SmsService } from '../../messaging/sms/sms.service.ts';
+import {
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../../platform/status-history/status-history.service.ts';
 import { PayableRegistry } from './payable-registry.service.ts';
-import { PaymentEntity } from './payment.entity.ts';
-import { PaymentGateway } from './payment-gateway.ts';
+import { PAYMENT_LIFECYCLE, PaymentEntity } from './payment.entity.ts';
+import { PaymentGateway, type RefundOutcome } from './payment-gateway.ts';
 import { toRefund } from './payment-responses.ts';
-import { RefundEntity } from './refund.entity.ts';
+import { REFUND_LIFECYCLE, RefundEntity } from './refund.entity.ts';
 
-export const SEND_REFUND_JOB = {
+export const SEND_REFUND_JOB: QueuedJob<{ refundId: string }> = {
   name: 'send_refund',
+  workerPool: 'gateway',
   payloadSchema: z.object({ refundId: z.string() }),
 };
 
@@ -33,6 +39,23 @@ export interface NewRefund {
   cause: RefundCause;
   /** Defaults to the whole amount that no earlier refund covers. */
   amountKrw?: number;
+}
+
+export interface NewRecordRefund {
+  recordId: string;
+  cause: RefundCause;
+  amountKrw: number;
+}
+
+function getRefundableKrw(payment: PaymentEntity): number {
+  return payment.amountKrw - payment.refundRequestedKrw;
+}
+
+function assertRefundAmount(amountKrw: number, refundableKrw: number): void {
+  if (amountKrw < 0 || amountKrw > refundableKrw) {
+    const message = `refund must be between 0 and ${refundableKrw} KRW, received ${amountKrw}`;
+    throw new ApiError('REFUND_EXCEEDS_PAYMENT', message, { params: { refundableKrw } });
+  }
 }
 
 @Injectable()
@@ -48,57 +71,81 @@ export class RefundsService {
     private readonly notifications: NotificationsService,
     private readonly payables: PayableRegistry,
     private readonly sms: SmsService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   /** Records the refund and queues the gateway call. The caller holds the lock on the paid record. */
   async requestRefund(manager: EntityManager, request: NewRefund): Promise<void> {
     const { paymentId, cause } = request;
-    const payment = await manager.findOneOrFail(PaymentEntity, {
-      where: { id: paymentId },
-      lock: { mode: 'for_no_key_update' },
-    });
+    const payment = await lockRecord(manager, PaymentEntity, { id: paymentId }, 'payment');
     if (payment.status === 'pending' || payment.status === 'failed') {
       throw new InvalidStatusError(
         `payment ${paymentId} is ${payment.status} and cannot be refunded`,
       );
     }
-    const refundableKrw = payment.amountKrw - payment.refundRequestedKrw;
-    const amountKrw = request.amountKrw ?? refundableKrw;
-    if (amountKrw > refundableKrw) {
-      const message = `refund must be at most ${refundableKrw} KRW, received ${amountKrw}`;
-      throw new ApiError('REFUND_EXCEEDS_PAYMENT', message, { params: { refundableKrw } });
-    }
-    const { orderRef, payableType } = payment;
-    const id = randomUUID();
-    await manager.increment(PaymentEntity, { id: paymentId }, 'refundRequestedKrw', amountKrw);
-    await manager.insert(RefundEntity, {
-      id,
-      paymentId,
-      orderRef,
-      payableType,
-      amountKrw,
-      cause,
-      status: 'pending',
-      createdAt: this.clock.now(),
-    });
-    await this.jobs.enqueueJob(manager, SEND_REFUND_JOB, { refundId: id });
+    const amountKrw = request.amountKrw ?? getRefundableKrw(payment);
+    assertRefundAmount(amountKrw, getRefundableKrw(payment));
+    await this.insertRefund(manager, payment, cause, amountKrw);
   }
 
-  /** Makes one attempt. A refund that the gateway does not confirm stays pending. */
-  async sendRefund(id: string): Promise<void> {
+  /** Splits a refund across the record's payments, newest first. The caller holds the record's lock. */
+  async requestRecordRefund(
+    manager: EntityManager,
+    { recordId, cause, amountKrw }: NewRecordRefund,
+  ): Promise<void> {
+    const payments = await manager.find(PaymentEntity, {
+      where: { recordId, status: 'paid' },
+      order: { paidAt: 'DESC', id: 'DESC' },
+      lock: { mode: 'for_no_key_update' },
+    });
+    const refundableKrw = payments.reduce(
+      (sumKrw, payment) => sumKrw + getRefundableKrw(payment),
+      0,
+    );
+    assertRefundAmount(amountKrw, refundableKrw);
+
+    let remainingKrw = amountKrw;
+    for (const payment of payments) {
+      const partKrw = Math.min(remainingKrw, getRefundableKrw(payment));
+      if (partKrw > 0) {
+        await this.insertRefund(manager, payment, cause, partKrw);
+        remainingKrw -= partKrw;
+      }
+    }
+  }
+
+  /** Ignores the refund of an unmatched payment, which was never applied to the record. */
+  hasPendingRefund(manager: EntityManager, recordId: string): Promise<boolean> {
+    return manager.existsBy(RefundEntity, {
+      recordId,
+      status: 'pending',
+      cause: Not('unmatched_payment'),
+    });
+  }
+
+  /** Makes one attempt, and returns null for an unknown result. An unconfirmed refund stays pending. */
+  async sendRefund(id: string): Promise<RefundOutcome | null> {
     const refund = await this.dataSource.manager.findOneBy(RefundEntity, { id, status: 'pending' });
     if (!refund) {
-      return;
+      return 'refunded';
     }
-    if (refund.amountKrw === 0 || (await this.isConfirmedByGateway(refund))) {
+    const outcome = refund.amountKrw === 0 ? 'refunded' : await this.callGateway(refund);
+    if (outcome === 'refunded') {
       await this.dataSource.transaction((manager) => this.completeRefund(manager, refund));
-      return;
+    } else {
+      await this.recordFailedAttempt(refund, outcome);
     }
-    await this.dataSource.manager.update(
-      RefundEntity,
-      { id, status: 'pending' },
-      { failedAttemptCount: () => '"failedAttemptCount" + 1', lastAttemptAt: this.clock.now() },
-    );
+    return outcome;
+  }
+
+  async enqueueRefundSms(
+    manager: EntityManager,
+    userId: string,
+    { payableType, amountKrw }: Pick<Refund, 'payableType' | 'amountKrw'>,
+  ): Promise<void> {
+    const { description } = this.payables.getHandler(payableType);
+    const text = `${description} ${formatSmsAmount(amountKrw)}을 환불했어요.`;
+    await this.sms.enqueueMessage(manager, userId, text);
   }
 
   async retryRefund(operatorId: string, id: string): Promise<Refund> {
@@ -121,44 +168,84 @@ export class RefundsService {
     return mapPage(await findNewestFirstPage(queryBuilder, { cursor, limit }), toRefund);
   }
 
-  private async isConfirmedByGateway({ id, paymentId, amountKrw }: RefundEntity): Promise<boolean> {
+  private async insertRefund(
+    manager: EntityManager,
+    { id: paymentId, orderRef, payableType, recordId, districtCode }: PaymentEntity,
+    cause: RefundCause,
+    amountKrw: number,
+  ): Promise<void> {
+    const id = randomUUID();
+    await manager.increment(PaymentEntity, { id: paymentId }, 'refundRequestedKrw', amountKrw);
+    await manager.insert(RefundEntity, {
+      id,
+      paymentId,
+      orderRef,
+      payableType,
+      recordId,
+      districtCode,
+      amountKrw,
+      cause,
+      status: 'pending',
+      idempotencyKey: id,
+      createdAt: this.clock.now(),
+    });
+    await this.jobs.enqueueJob(manager, SEND_REFUND_JOB, { refundId: id });
+  }
+
+  private async callGateway(refund: RefundEntity): Promise<RefundOutcome | null> {
+    const { id, idempotencyKey, paymentId, amountKrw } = refund;
     try {
-      return (
-        (await this.gateway.refundCharge({ refundId: id, paymentId, amountKrw })) === 'refunded'
-      );
+      return await this.gateway.refundCharge({ refundId: idempotencyKey, paymentId, amountKrw });
     } catch (error) {
       this.logger.warn(`result of refund ${id} is unknown: ${String(error)}`);
-      return false;
+      return null;
     }
+  }
+
+  private async recordFailedAttempt(
+    { id, idempotencyKey, failedAttemptCount }: RefundEntity,
+    outcome: 'failed' | null,
+  ): Promise<void> {
+    // The key condition stops a concurrent attempt from replacing a newer key that may have moved money.
+    await this.dataSource.manager.update(
+      RefundEntity,
+      { id, status: 'pending', idempotencyKey },
+      {
+        idempotencyKey: outcome === 'failed' ? randomUUID() : idempotencyKey,
+        failedAttemptCount: failedAttemptCount + 1,
+        lastAttemptAt: this.clock.now(),
+      },
+    );
   }
 
   private async completeRefund(
     manager: EntityManager,
-    { id, payableType, orderRef }: RefundEntity,
+    { id, paymentId, payableType, orderRef }: RefundEntity,
   ): Promise<void> {
-    const payable = await this.payables.lockPayable(manager, payableType, orderRef);
-    // The status condition lets only one of several concurrent attempts take effect.
-    const [refund] = await queryRows<RefundEntity>(
-      manager,
-      `UPDATE refunds SET status = 'refunded', "lastAttemptAt" = $2
-       WHERE id = $1 AND status = 'pending' RETURNING *`,
-      [id, this.clock.now()],
-    );
-    if (!refund) {
+    const handler = this.payables.getHandler(payableType);
+    const payable = await handler.lockPayable(manager, orderRef);
+    const payment = await lockRecord(manager, PaymentEntity, { id: paymentId }, 'payment');
+    const refund = await lockRecord(manager, RefundEntity, { id }, 'refund');
+    // Of several concurrent attempts, only the first takes effect.
+    if (refund.status !== 'pending') {
       return;
     }
-    const { userId } = await queryRow<Pick<PaymentEntity, 'userId'>>(
-      manager,
-      `UPDATE payments SET "refundedKrw" = "refundedKrw" + $2,
-         status = CASE WHEN "refundedKrw" + $2 = "amountKrw" THEN 'refunded' ELSE status END
-       WHERE id = $1 RETURNING "userId"`,
-      [refund.paymentId, refund.amountKrw],
-    );
-    if (payable && refund.cause !== 'unmatched_payment') {
-      await this.payables.getHandler(payableType).completeRefund(manager, toRefund(refund));
+    const now = this.clock.now();
+    const change = { status: 'refunded', actor: SYSTEM_ACTOR } as const;
+    await this.statusHistory.changeStatus(manager, REFUND_LIFECYCLE, [refund], {
+      ...change,
+      fields: { lastAttemptAt: now, refundedAt: now },
+    });
+    const refundedKrw = payment.refundedKrw + refund.amountKrw;
+    await manager.update(PaymentEntity, paymentId, { refundedKrw });
+    if (payment.status === 'paid' && refundedKrw === payment.amountKrw) {
+      await this.statusHistory.changeStatus(manager, PAYMENT_LIFECYCLE, [payment], change);
     }
-    if (userId && refund.amountKrw > 0) {
-      await this.notifyPayer(manager, userId, refund);
+
+    if (payable && refund.cause !== 'unmatched_payment') {
+      await handler.completeRefund(manager, toRefund(refund));
+    } else if (payment.userId && refund.amountKrw > 0) {
+      await this.notifyPayer(manager, payment.userId, refund);
     }
   }
 
@@ -167,23 +254,15 @@ export class RefundsService {
     userId: string,
     refund: RefundEntity,
   ): Promise<void> {
-    const { payableType, orderRef, amountKrw } = refund;
-    const { description } = this.payables.getHandler(payableType);
-    await this.sms.enqueueMessage(
-      manager,
-      userId,
-      `${description} ${formatSmsAmount(amountKrw)}을 환불했어요.`,
-    );
-    if (refund.cause === 'unmatched_payment') {
-      await this.notifications.notifyUsers(manager, [
-        {
-          userId,
-          type: 'payment_returned',
-          recordType: payableType,
-          recordId: orderRef,
-          params: { amountKrw },
-        },
-      ]);
-    }
+    await this.enqueueRefundSms(manager, userId, refund);
+    await this.notifications.notifyUsers(manager, [
+      {
+        userId,
+        type: 'payment_returned',
+        recordType: RECORD_TYPES_BY_PAYABLE_TYPE[refund.payableType],
+        recordId: refund.recordId,
+        params: { amountKrw: refund.amountKrw },
+      },
+    ]);
   }
 }

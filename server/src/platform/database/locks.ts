@@ -1,9 +1,26 @@
-import type { EntityManager, EntityTarget, FindOptionsWhere } from 'typeorm';
+import type { DataSource, EntityManager, EntityTarget, FindOptionsWhere } from 'typeorm';
 import { NotFoundError } from '../http/api-error.ts';
 
 /** Serializes the transactions that pass the same `lockName`, on every replica. */
 export async function acquireAdvisoryLock(manager: EntityManager, lockName: string): Promise<void> {
   await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [lockName]);
+}
+
+/** Serializes the calls that pass the same `lockName`, on every replica, without a transaction. */
+export async function runExclusively(
+  dataSource: DataSource,
+  lockName: string,
+  run: () => Promise<void>,
+): Promise<void> {
+  const queryRunner = dataSource.createQueryRunner();
+  try {
+    await queryRunner.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
+    await run().finally(() =>
+      queryRunner.query('SELECT pg_advisory_unlock(hashtextextended($1, 0))', [lockName]),
+    );
+  } finally {
+    await queryRunner.release();
+  }
 }
 
 /** Locks one row until the transaction ends. Throws a 404 that names `recordName` if none matches. */

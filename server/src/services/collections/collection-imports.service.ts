@@ -5,15 +5,19 @@ import type {
   CollectionRow,
 } from '@holgabun/contracts/orders/collection-imports';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { Any, DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
-import { queryRows } from '../../platform/database/sql.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
+import type { DistrictScope } from '../../platform/http/district-scope.ts';
+import { StatusChangeEntity } from '../../platform/status-history/status-change.entity.ts';
+import type { Actor } from '../../platform/status-history/status-history.service.ts';
 import { OrderCollectionService } from '../orders/order-collection.service.ts';
 import { groupRows } from '../../platform/spreadsheets/row-iteration.ts';
 import { openTable } from '../../platform/spreadsheets/table-reader.ts';
+import { buildScopeCondition, type ScopedOperator } from '../orders/order-scope.ts';
+import { OrderStatusService } from '../orders/order-status.service.ts';
 import {
   COLLECTION_TABLE_DEFINITION,
   type CollectionFile,
@@ -34,11 +38,10 @@ async function findFailedOrderIds(
   manager: EntityManager,
   orderIds: string[],
 ): Promise<Set<string>> {
-  const changes = await queryRows<{ recordId: string }>(
-    manager,
-    `SELECT "recordId" FROM status_changes WHERE "recordId" = ANY($1) AND status = 'collection_failed'`,
-    [orderIds],
-  );
+  const changes = await manager.findBy(StatusChangeEntity, {
+    recordId: Any(orderIds),
+    status: 'collection_failed',
+  });
   return new Set(changes.map((change) => change.recordId));
 }
 
@@ -49,9 +52,11 @@ export class CollectionImportsService {
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly orderCollection: OrderCollectionService,
+    private readonly orderStatus: OrderStatusService,
   ) {}
 
   async previewImport(
+    scope: DistrictScope,
     bytes: Buffer,
     mapping: CollectionImportQuery,
   ): Promise<CollectionImportPreview> {
@@ -61,12 +66,14 @@ export class CollectionImportsService {
       return { layout, report: null };
     }
     const file = await readCollectionFile(table);
-    const plan = await this.dataSource.transaction((manager) => this.planImport(manager, file));
+    const plan = await this.dataSource.transaction((manager) =>
+      this.planImport(manager, scope, file),
+    );
     return { layout, report: createCollectionReport(plan) };
   }
 
   async applyImport(
-    operatorId: string,
+    { operatorId, scope }: ScopedOperator,
     bytes: Buffer,
     mapping: CollectionImportQuery,
   ): Promise<CollectionImportResult> {
@@ -76,8 +83,11 @@ export class CollectionImportsService {
       throw new ApiError('IMPORT_HAS_NO_ROWS', 'file has no readable collection row');
     }
     return this.dataSource.transaction(async (manager) => {
-      const plan = await this.planImport(manager, file);
-      await this.recordVisits(manager, operatorId, plan.visits);
+      const plan = await this.planImport(manager, scope, file);
+      for (let offset = 0; offset < plan.visits.length; offset += ORDERS_PER_STATEMENT) {
+        const visits = plan.visits.slice(offset, offset + ORDERS_PER_STATEMENT);
+        await this.recordVisits(manager, { type: 'operator', id: operatorId }, visits);
+      }
       const report = createCollectionReport(plan);
       await this.auditLog.recordAction(manager, {
         operatorId,
@@ -93,13 +103,18 @@ export class CollectionImportsService {
     });
   }
 
-  private async planImport(manager: EntityManager, file: CollectionFile): Promise<CollectionPlan> {
+  private async planImport(
+    manager: EntityManager,
+    scope: DistrictScope,
+    file: CollectionFile,
+  ): Promise<CollectionPlan> {
     // Batches lock orders in file order, so two imports at once could deadlock.
     await acquireAdvisoryLock(manager, 'collection_imports');
     const plan: CollectionPlan = { visits: [], skippedRows: [...file.skippedRows] };
     for (let offset = 0; offset < file.rows.length; offset += ORDERS_PER_STATEMENT) {
       await this.addRowsToPlan(
         manager,
+        scope,
         plan,
         file.rows.slice(offset, offset + ORDERS_PER_STATEMENT),
       );
@@ -109,11 +124,15 @@ export class CollectionImportsService {
 
   private async addRowsToPlan(
     manager: EntityManager,
+    scope: DistrictScope,
     plan: CollectionPlan,
     rows: CollectionRow[],
   ): Promise<void> {
     const reservationNos = rows.map((row) => row.reservationNo);
-    const orders = await this.orderCollection.lockOrdersByReservationNo(manager, reservationNos);
+    const orders = await this.orderStatus.lockOrders(manager, {
+      reservationNo: Any(reservationNos),
+      ...buildScopeCondition(scope),
+    });
     const ordersByReservationNo = new Map(orders.map((order) => [order.reservationNo, order]));
     const orderIds = orders.map((order) => order.id);
     const failedOrderIds = await findFailedOrderIds(manager, orderIds);
@@ -135,7 +154,7 @@ export class CollectionImportsService {
 
   private async recordVisits(
     manager: EntityManager,
-    operatorId: string,
+    actor: Actor,
     visits: OrderVisit[],
   ): Promise<void> {
     const now = this.clock.now();
@@ -145,7 +164,7 @@ export class CollectionImportsService {
     for (const group of equalVisitGroups.values()) {
       const [{ row }] = group;
       const orders = group.map((visit) => visit.order);
-      const report = { operatorId, occurredAt: getVisitInstant(group[0], now) };
+      const report = { actor, occurredAt: getVisitInstant(group[0], now) };
       if (row.failure) {
         await this.orderCollection.recordFailure(manager, orders, row.failure, report);
       } else {

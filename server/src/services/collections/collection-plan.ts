@@ -7,6 +7,7 @@ import type {
 import { compareRowLocations, toRowList } from '@holgabun/contracts/common/imports';
 import type { OrderStatus } from '@holgabun/contracts/orders/order-rules';
 import { toSeoulInstant } from '@holgabun/contracts/common/seoul-time';
+import { findCollectionFailure } from '../orders/order-lines.ts';
 import type { OrderEntity } from '../orders/order.entity.ts';
 
 const DEFAULT_VISIT_TIME = '12:00';
@@ -38,7 +39,7 @@ export function findSkipReason(
   if (statusReason || !row.failure) {
     return statusReason;
   }
-  if (order.collectionFailure) {
+  if (findCollectionFailure(order)) {
     return 'already_recorded';
   }
   if (!hasFailedBefore) {

@@ -9,6 +9,7 @@ import {
 import { MAX_IMPORT_UPLOAD_BYTES } from '@holgabun/contracts/common/imports';
 import { Post, Query, Req } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
+import { type DistrictScope, OperatorScope } from '../../platform/http/district-scope.ts';
 import {
   AcceptsFile,
   Operation,
@@ -28,11 +29,12 @@ export class OperatorCollectionImportsController {
   @RequiresPermission('manage_collections')
   @Operation('Preview a collection import', collectionImportPreviewSchema)
   async previewCollectionImport(
+    @OperatorScope() scope: DistrictScope,
     @Query({ schema: collectionImportQuerySchema }) query: CollectionImportQuery,
     @Req() request: FastifyRequest,
   ): Promise<CollectionImportPreview> {
     const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
-    return this.collectionImports.previewImport(bytes, query);
+    return this.collectionImports.previewImport(scope, bytes, query);
   }
 
   @Post()
@@ -41,10 +43,11 @@ export class OperatorCollectionImportsController {
   @Operation('Apply a collection import', collectionImportResultSchema)
   async applyCollectionImport(
     @OperatorId() operatorId: string,
+    @OperatorScope() scope: DistrictScope,
     @Query({ schema: collectionImportQuerySchema }) query: CollectionImportQuery,
     @Req() request: FastifyRequest,
   ): Promise<CollectionImportResult> {
     const bytes = await readUploadedFile(request, MAX_IMPORT_UPLOAD_BYTES);
-    return this.collectionImports.applyImport(operatorId, bytes, query);
+    return this.collectionImports.applyImport({ operatorId, scope }, bytes, query);
   }
 }

@@ -2,6 +2,7 @@ import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
 import { calculateValuationTotal } from '@holgabun/contracts/donations/donation-rules';
 import type { ValuationLine } from '@holgabun/contracts/donations/donations';
 import type { Charity } from '@holgabun/contracts/common/settings';
+import { buildField, type ReceiptCell, type ReceiptSection } from '../receipt-document.ts';
 
 /** The code of a general gift to a charity that is not a religious body. */
 const DONATION_CODE = '40';
@@ -15,32 +16,6 @@ export interface ReceiptContent {
   collectedDate: string;
   issuedDate: string;
   items: ValuationLine[];
-}
-
-export interface ReceiptCell {
-  text: string;
-  isLabel?: boolean;
-  align?: 'center' | 'right';
-  colSpan?: number;
-}
-
-export interface ReceiptTable {
-  /** In points. `*` takes the remaining width. */
-  columnWidths: (number | string)[];
-  rows: ReceiptCell[][];
-  /** The leading rows that repeat on each page. */
-  headerRowCount?: number;
-}
-
-interface ReceiptSection extends ReceiptTable {
-  title: string;
-}
-
-function buildField(label: string, text: string, colSpan = 1): ReceiptCell[] {
-  return [
-    { text: label, isLabel: true },
-    { text, colSpan },
-  ];
 }
 
 function buildNumberCell(value: number): ReceiptCell {

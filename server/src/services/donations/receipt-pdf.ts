@@ -1,45 +1,15 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { toReceiptText } from '@holgabun/contracts/donations/receipt-text';
-import PDFDocument from 'pdfkit';
 import {
-  buildReceiptSections,
-  type ReceiptCell,
-  type ReceiptContent,
-  type ReceiptTable,
-} from './receipt-form.ts';
+  BOLD_TEXT_OPTIONS,
+  createReceiptDocument,
+  drawPageHeaders,
+  drawSection,
+  drawTable,
+} from '../receipt-document.ts';
+import { buildReceiptSections, type ReceiptContent } from './receipt-form.ts';
 
-const PAGE_MARGIN = 48;
-const BODY_FONT_SIZE = 9;
 const SIGNATURE_BLOCK_HEIGHT = 190;
-const RULE_COLOR = '#6b7280';
-const LABEL_BACKGROUND_COLOR = '#f1f2f4';
-
-const FONT_PATH = createRequire(import.meta.url).resolve(
-  'pretendard/dist/public/static/alternative/Pretendard-Regular.ttf',
-);
-
-// Parsing a font is most of the rendering time, so headings stroke the regular weight.
-const BOLD_TEXT_OPTIONS = { fill: true, stroke: true };
-
-function toCellOptions({ text, isLabel, align, colSpan }: ReceiptCell): PDFKit.Mixins.CellOptions {
-  return {
-    text: toReceiptText(text),
-    colSpan: colSpan ?? 1,
-    align: { x: align ?? (isLabel ? 'center' : 'left'), y: 'center' },
-    backgroundColor: isLabel ? LABEL_BACKGROUND_COLOR : 'white',
-  };
-}
-
-function drawTable(document: PDFKit.PDFDocument, table: ReceiptTable): void {
-  const options = {
-    columnStyles: table.columnWidths,
-    defaultStyle: { border: 0.5, borderColor: RULE_COLOR, padding: 6 },
-    headerRows: table.headerRowCount,
-    data: table.rows.map((row) => row.map(toCellOptions)),
-  };
-  document.fontSize(BODY_FONT_SIZE).table(options);
-}
 
 function drawTitle(document: PDFKit.PDFDocument, receiptNo: string): void {
   document.fontSize(8).text('■ 소득세법 시행규칙 [별지 제45호의2서식]').moveDown(1.5);
@@ -76,35 +46,15 @@ function drawSignatures(document: PDFKit.PDFDocument, content: ReceiptContent): 
   }
 }
 
-/** Every page names the receipt, so that a continuation page can be matched to the first. */
-function drawPageHeaders(document: PDFKit.PDFDocument, receiptNo: string): void {
-  const { count: pageCount } = document.bufferedPageRange();
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
-    const text = `${receiptNo}  (${pageIndex + 1}/${pageCount}쪽)`;
-    document.switchToPage(pageIndex);
-    document.fontSize(8).text(text, PAGE_MARGIN, PAGE_MARGIN / 2, { align: 'right' });
-  }
-}
-
 export function renderReceiptPdf(content: ReceiptContent): Promise<Buffer> {
-  const document = new PDFDocument({
-    size: 'A4',
-    margin: PAGE_MARGIN,
-    font: FONT_PATH,
-    lang: 'ko',
-    bufferPages: true,
-    info: { Title: `기부금 영수증 ${content.receiptNo}`, Author: content.charity.name },
-  });
+  const document = createReceiptDocument(
+    `기부금 영수증 ${content.receiptNo}`,
+    content.charity.name,
+  );
 
   drawTitle(document, content.receiptNo);
   for (const section of buildReceiptSections(content)) {
-    document
-      .fontSize(11)
-      .lineWidth(0.3)
-      .moveDown(1)
-      .text(section.title, BOLD_TEXT_OPTIONS)
-      .moveDown(0.4);
-    drawTable(document, section);
+    drawSection(document, section);
   }
   drawSignatures(document, content);
   drawPageHeaders(document, content.receiptNo);

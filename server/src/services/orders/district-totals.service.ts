@@ -4,6 +4,7 @@ import { findDistrict } from '@holgabun/contracts/addresses/districts';
 import { DataSource } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { queryRows } from '../../platform/database/sql.ts';
+import type { DistrictScope } from '../../platform/http/district-scope.ts';
 import { createCsvFile, type CsvColumn } from '../../platform/spreadsheets/csv-export.ts';
 
 const EXPORT_COLUMNS: CsvColumn<DistrictTotal>[] = [
@@ -28,7 +29,7 @@ export class DistrictTotalsService {
   ) {}
 
   /** Each day is summed first, in index order, which takes half the time of grouping the month's rows. */
-  listTotals(month: string): Promise<DistrictTotal[]> {
+  listTotals(scope: DistrictScope, month: string): Promise<DistrictTotal[]> {
     return queryRows<DistrictTotal>(
       this.dataSource.manager,
       `SELECT "districtCode",
@@ -40,14 +41,19 @@ export class DistrictTotalsService {
          LATERAL (
            SELECT "districtCode", status, count(*) AS "orderCount", sum("totalKrw") AS "totalKrw"
            FROM orders WHERE "putOutDate" = day::date AND status <> 'pending_payment'
+             AND ($3::text[] IS NULL OR "districtCode" = ANY($3))
            GROUP BY "districtCode", status
          ) day_totals
        GROUP BY "districtCode" ORDER BY "districtCode"`,
-      [`${month}-01`, ['cancelled', 'refunded']],
+      [`${month}-01`, ['cancelled', 'refunded'], scope],
     );
   }
 
-  async exportTotals(operatorId: string, month: string): Promise<StreamableFile> {
+  async exportTotals(
+    operatorId: string,
+    scope: DistrictScope,
+    month: string,
+  ): Promise<StreamableFile> {
     await this.auditLog.recordAction(this.dataSource.manager, {
       operatorId,
       action: 'export',
@@ -57,7 +63,7 @@ export class DistrictTotalsService {
     return createCsvFile(
       `district-totals-${month}.csv`,
       EXPORT_COLUMNS,
-      await this.listTotals(month),
+      await this.listTotals(scope, month),
     );
   }
 }

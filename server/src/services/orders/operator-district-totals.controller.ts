@@ -6,6 +6,7 @@ import {
 } from '@holgabun/contracts/orders/operator-orders';
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
 import { Get, Query, type StreamableFile } from '@nestjs/common';
+import { type DistrictScope, OperatorScope } from '../../platform/http/district-scope.ts';
 import {
   Operation,
   OperatorController,
@@ -21,20 +22,22 @@ export class OperatorDistrictTotalsController {
 
   @Get()
   @RequiresPermission('read_statements')
-  @Operation('List a the district totals of a month', createPageSchema(districtTotalSchema))
+  @Operation('List the district totals of a month', createPageSchema(districtTotalSchema))
   async listTotals(
+    @OperatorScope() scope: DistrictScope,
     @Query({ schema: districtTotalsQuerySchema }) { month }: DistrictTotalsQuery,
   ): Promise<Page<DistrictTotal>> {
-    return { items: await this.districtTotals.listTotals(month), nextCursor: null };
+    return { items: await this.districtTotals.listTotals(scope, month), nextCursor: null };
   }
 
   @Get('export')
   @RequiresPermission('read_statements')
-  @Operation('Export a the district totals of a month', CSV_MEDIA_TYPE)
+  @Operation('Export the district totals of a month', CSV_MEDIA_TYPE)
   exportTotals(
     @OperatorId() operatorId: string,
+    @OperatorScope() scope: DistrictScope,
     @Query({ schema: districtTotalsQuerySchema }) { month }: DistrictTotalsQuery,
   ): Promise<StreamableFile> {
-    return this.districtTotals.exportTotals(operatorId, month);
+    return this.districtTotals.exportTotals(operatorId, scope, month);
   }
 }

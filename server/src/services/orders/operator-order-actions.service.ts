@@ -4,7 +4,10 @@ import type { CollectionFailure } from '@holgabun/contracts/orders/orders';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
+import type { Actor } from '../../platform/status-history/status-history.service.ts';
 import { OrderCollectionService } from './order-collection.service.ts';
+import { OrderNotifier } from './order-notifier.service.ts';
+import { buildScopeCondition, type ScopedOperator } from './order-scope.ts';
 import type { OrderEntity } from './order.entity.ts';
 import { OrderStatusService } from './order-status.service.ts';
 
@@ -14,20 +17,29 @@ export class OperatorOrderActionsService {
     private readonly dataSource: DataSource,
     private readonly auditLog: AuditLogService,
     private readonly collection: OrderCollectionService,
+    private readonly notifier: OrderNotifier,
     private readonly orderStatus: OrderStatusService,
   ) {}
 
-  collectOrder(operatorId: string, id: string): Promise<void> {
-    return this.changeOrder(operatorId, id, 'collect', (manager, order) =>
-      this.collection.markCollected(manager, [order], { operatorId }),
+  collectOrder(operator: ScopedOperator, id: string): Promise<void> {
+    return this.changeOrder(operator, id, 'collect', (manager, order, actor) =>
+      this.collection.markCollected(manager, [order], { actor }),
     );
   }
 
-  collectOrders(operatorId: string, orderIds: string[]): Promise<BulkCollectionResult> {
+  collectOrders(
+    { operatorId, scope }: ScopedOperator,
+    orderIds: string[],
+  ): Promise<BulkCollectionResult> {
     return this.dataSource.transaction(async (manager) => {
-      const orders = await this.orderStatus.lockOrders(manager, { id: Any(orderIds) });
+      const orders = await this.orderStatus.lockOrders(manager, {
+        id: Any(orderIds),
+        ...buildScopeCondition(scope),
+      });
       const scheduledOrders = orders.filter((order) => order.status === 'scheduled');
-      await this.collection.markCollected(manager, scheduledOrders, { operatorId });
+      await this.collection.markCollected(manager, scheduledOrders, {
+        actor: { type: 'operator', id: operatorId },
+      });
 
       const collectedCount = scheduledOrders.length;
       const result = { collectedCount, skippedCount: new Set(orderIds).size - collectedCount };
@@ -41,33 +53,37 @@ export class OperatorOrderActionsService {
     });
   }
 
-  recordFailure(operatorId: string, id: string, failure: CollectionFailure): Promise<void> {
-    return this.changeOrder(operatorId, id, 'fail_collection', (manager, order) =>
-      this.collection.recordFailure(manager, [order], failure, { operatorId }),
+  recordFailure(operator: ScopedOperator, id: string, failure: CollectionFailure): Promise<void> {
+    return this.changeOrder(operator, id, 'fail_collection', (manager, order, actor) =>
+      this.collection.recordFailure(manager, [order], failure, { actor }),
     );
   }
 
-  refundOrder(operatorId: string, id: string, reason: string): Promise<void> {
-    return this.changeOrder(operatorId, id, 'refund', async (manager, order) => {
-      await this.orderStatus.cancelOrder(
-        manager,
-        order,
-        { type: 'operator', id: operatorId },
-        reason,
-      );
-      await this.orderStatus.notifyResidents(manager, [order], 'order_cancelled');
+  refundOrder(operator: ScopedOperator, id: string, reason: string): Promise<void> {
+    return this.changeOrder(operator, id, 'refund', async (manager, order, actor) => {
+      await this.orderStatus.cancelOrder(manager, order, actor, reason);
+      await this.notifier.notifyResidents(manager, [order], 'order_cancelled');
     });
   }
 
+  reopenOrder(operator: ScopedOperator, id: string, reason: string): Promise<void> {
+    return this.changeOrder(operator, id, 'reopen', (manager, order, actor) =>
+      this.collection.reopenOrder(manager, order, actor, reason),
+    );
+  }
+
   private changeOrder(
-    operatorId: string,
+    { operatorId, scope }: ScopedOperator,
     id: string,
     action: AuditAction,
-    applyChange: (manager: EntityManager, order: OrderEntity) => Promise<void>,
+    applyChange: (manager: EntityManager, order: OrderEntity, actor: Actor) => Promise<void>,
   ): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
-      const order = await this.orderStatus.lockOrder(manager, { id });
-      await applyChange(manager, order);
+      const order = await this.orderStatus.lockOrder(manager, {
+        id,
+        ...buildScopeCondition(scope),
+      });
+      await applyChange(manager, order, { type: 'operator', id: operatorId });
       const details = { reservationNo: order.reservationNo ?? '' };
       await this.auditLog.recordAction(manager, {
         operatorId,

@@ -1,70 +1,166 @@
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
+import { canReopenOrder } from '@holgabun/contracts/orders/order-rules';
 import type { CollectionFailure } from '@holgabun/contracts/orders/orders';
 import { Injectable } from '@nestjs/common';
-import { Any, type EntityManager, IsNull, Not } from 'typeorm';
-import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import type { EntityManager } from 'typeorm';
+import { Clock } from '../../platform/clock.ts';
+import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
+import {
+  type Actor,
+  StatusHistoryService,
+} from '../../platform/status-history/status-history.service.ts';
 import { assertStatus } from '../../platform/status-history/transitions.ts';
-import { OrderStatusService } from './order-status.service.ts';
-import { OrderEntity } from './order.entity.ts';
+import { incrementRevision, listUncollectedLines, setCollectionState } from './order-lines.ts';
+import { OrderNotifier } from './order-notifier.service.ts';
+import { OrderPricingService, priceItem, type RequestedItem } from './order-pricing.service.ts';
+import { ORDER_LIFECYCLE, type OrderEntity, type OrderLineEntity } from './order.entity.ts';
 
 export interface CollectionReport {
-  operatorId: string;
-  /** When the crew came. Defaults to now. */
+  actor: Actor;
+  /** The time of the crew's visit. Defaults to now. */
   occurredAt?: Date;
+  /** Defaults to every line that is not collected. */
+  lineIds?: string[];
 }
 
-/** Records what the district's crew did, for the operator routes and the collection import. */
+export interface SizeCorrectionReport {
+  lineId: string;
+  /** The fee item that the crew found. */
+  item: RequestedItem;
+  note: string;
+}
+
+/** Throws unless every order is scheduled and each of `lineIds` is one of their uncollected lines. */
+function selectReportedLines(orders: OrderEntity[], lineIds?: string[]): OrderLineEntity[] {
+  orders.forEach((order) => assertStatus(order.status, 'scheduled'));
+  if (!lineIds) {
+    return orders.flatMap(listUncollectedLines);
+  }
+  const linesById = new Map(orders.flatMap((order) => order.lines).map((line) => [line.id, line]));
+  return lineIds.map((lineId) => {
+    const line = linesById.get(lineId);
+    if (!line) {
+      throw new NotFoundError('order line', lineId);
+    }
+    if (line.collectedAt) {
+      throw new ApiError('ORDER_LINE_COLLECTED', `order line ${lineId} is already collected`);
+    }
+    return line;
+  });
+}
+
+/** Records collection results on locked orders. */
 @Injectable()
 export class OrderCollectionService {
   constructor(
-    private readonly orderStatus: OrderStatusService,
+    private readonly clock: Clock,
+    private readonly notifier: OrderNotifier,
+    private readonly pricing: OrderPricingService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
-  lockOrdersByReservationNo(
-    manager: EntityManager,
-    reservationNos: string[],
-  ): Promise<OrderEntity[]> {
-    return this.orderStatus.lockOrders(manager, { reservationNo: Any(reservationNos) });
-  }
-
-  /** Throws unless every order is scheduled. */
+  /** An order becomes collected with its last line. */
   async markCollected(
     manager: EntityManager,
     orders: OrderEntity[],
-    { operatorId, occurredAt }: CollectionReport,
+    { actor, occurredAt = this.clock.now(), lineIds }: CollectionReport,
   ): Promise<void> {
-    await this.orderStatus.changeStatus(manager, orders, {
+    await setCollectionState(manager, selectReportedLines(orders, lineIds), {
+      collectedAt: occurredAt,
+    });
+    const openOrders = orders.filter((order) => listUncollectedLines(order).length > 0);
+    await incrementRevision(manager, openOrders);
+
+    const collectedOrders = orders.filter((order) => listUncollectedLines(order).length === 0);
+    await this.statusHistory.changeStatus(manager, ORDER_LIFECYCLE, collectedOrders, {
       status: 'collected',
-      actor: { type: 'operator', id: operatorId },
+      actor,
       occurredAt,
     });
-    const orderIds = orders.map((order) => order.id);
-    await manager.update(
-      OrderEntity,
-      { id: Any(orderIds), collectionFailure: Not(IsNull()) },
-      { collectionFailure: null },
-    );
-    await this.orderStatus.notifyResidents(manager, orders, 'order_collected');
+    await this.notifier.notifyResidents(manager, collectedOrders, 'order_collected');
   }
 
-  /** The orders stay scheduled. The reason of the timeline row is the `CollectionFailureReason`. */
+  /** The orders stay scheduled. */
   async recordFailure(
     manager: EntityManager,
     orders: OrderEntity[],
-    failure: CollectionFailure,
-    { operatorId, occurredAt }: CollectionReport,
+    collectionFailure: CollectionFailure,
+    report: CollectionReport,
   ): Promise<void> {
-    orders.forEach((order) => assertStatus(order.status, 'scheduled'));
+    await setCollectionState(manager, selectReportedLines(orders, report.lineIds), {
+      collectionFailure,
+    });
+    await this.recordFailedVisit(manager, orders, collectionFailure, report);
+    await this.notifier.notifyResidents(manager, orders, 'order_collection_failed', {
+      reason: collectionFailure.reason,
+    });
+  }
+
+  /** Fails a line as `wrong_size` and stores the correct item, which prefills the resident's amendment. */
+  async prepareSizeCorrection(
+    manager: EntityManager,
+    order: OrderEntity,
+    { lineId, item, note }: SizeCorrectionReport,
+    actor: Actor,
+  ): Promise<void> {
+    const lines = selectReportedLines([order], [lineId]);
+    const priceList = await this.pricing.loadPriceList(manager, order.districtCode, [item]);
+    const sizeCorrection = priceItem(priceList, item, 0);
+    const collectionFailure: CollectionFailure = { reason: 'wrong_size', note };
+    await setCollectionState(manager, lines, { collectionFailure, sizeCorrection });
+    await this.recordFailedVisit(manager, [order], collectionFailure, { actor });
+    await this.notifier.notifyResidents(manager, [order], 'order_size_corrected');
+  }
+
+  /**
+   * Reverses the collection of every collected line. No crew lists a date that has passed, so after
+   * it the lines count as failed, which lets the resident choose a new date.
+   */
+  async reopenOrder(
+    manager: EntityManager,
+    order: OrderEntity,
+    actor: Actor,
+    reason: string,
+  ): Promise<void> {
+    const lines = order.lines.filter((line) => line.collectedAt);
+    if (!canReopenOrder(order.status, lines)) {
+      throw new InvalidStatusError(
+        `order ${order.id} is ${order.status} with ${lines.length} collected lines, and cannot be reopened`,
+      );
+    }
+    const hasDatePassed = order.putOutDate < getSeoulDate(this.clock.now());
+    await setCollectionState(manager, lines, {
+      collectionFailure: hasDatePassed ? { reason: 'other', note: '' } : null,
+    });
+    await incrementRevision(manager, [order]);
+    await this.statusHistory.recordChange(manager, [order.id], {
+      status: 'reopened',
+      actor,
+      reason,
+    });
+    if (order.status === 'collected') {
+      await this.statusHistory.changeStatus(manager, ORDER_LIFECYCLE, [order], {
+        status: 'scheduled',
+        actor,
+      });
+    }
+    await this.notifier.notifyResidents(manager, [order], 'order_reopened');
+  }
+
+  /** The reason of the timeline row is the `CollectionFailureReason`. */
+  private async recordFailedVisit(
+    manager: EntityManager,
+    orders: OrderEntity[],
+    { reason }: CollectionFailure,
+    { actor, occurredAt }: CollectionReport,
+  ): Promise<void> {
+    await incrementRevision(manager, orders);
     const orderIds = orders.map((order) => order.id);
-    await manager.update(OrderEntity, { id: Any(orderIds) }, { collectionFailure: failure });
     await this.statusHistory.recordChange(manager, orderIds, {
       status: 'collection_failed',
-      actor: { type: 'operator', id: operatorId },
-      reason: failure.reason,
+      actor,
+      reason,
       occurredAt,
-    });
-    await this.orderStatus.notifyResidents(manager, orders, 'order_collection_failed', {
-      reason: failure.reason,
     });
   }
 }

@@ -1,9 +1,12 @@
 import {
+  canAmendOrder,
   getLatestScheduledDate,
   type OrderStatus,
   UNPAID_ORDER_LIFETIME_MS,
 } from '@holgabun/contracts/orders/order-rules';
 import { addDuration } from '@holgabun/contracts/common/seoul-time';
+import { type FindOptionsWhere, MoreThan, Not } from 'typeorm';
+import type { OrderAmendmentEntity } from './amendments/order-amendment.entity.ts';
 import type { OrderEntity } from './order.entity.ts';
 
 /** An unpaid order that was created at or before this instant counts as deleted. */
@@ -15,9 +18,9 @@ export function isOrderExpired(order: OrderEntity, now: Date): boolean {
   return order.status === 'pending_payment' && order.createdAt <= getUnpaidCutoff(now);
 }
 
-/** `cutoffParameter` is the placeholder that holds `getUnpaidCutoff`, such as `$2`. */
-export function buildNotExpiredSql(cutoffParameter: string): string {
-  return `(status <> 'pending_payment' OR "createdAt" > ${cutoffParameter})`;
+/** The negation of `isOrderExpired`, as alternatives for a query. */
+export function buildUnexpiredConditions(now: Date): FindOptionsWhere<OrderEntity>[] {
+  return [{ status: Not('pending_payment') }, { createdAt: MoreThan(getUnpaidCutoff(now)) }];
 }
 
 export function isDueForScheduling(order: OrderEntity, now: Date): boolean {
@@ -28,8 +31,22 @@ export function getCurrentOrderStatus(order: OrderEntity, now: Date): OrderStatu
   return isDueForScheduling(order, now) ? 'scheduled' : order.status;
 }
 
-/** The same deadlines for queries that filter on them. `getDeadlineParameters` binds both. */
-export const NOT_EXPIRED_SQL = buildNotExpiredSql(':unpaidCutoff');
+/** An increase lapses at its deadline, and with any other change to the order. */
+export function isAmendmentPayable(
+  { paymentDueAt, baseRevision }: OrderAmendmentEntity,
+  order: OrderEntity,
+  now: Date,
+): boolean {
+  return (
+    paymentDueAt !== null &&
+    paymentDueAt > now &&
+    baseRevision === order.revision &&
+    canAmendOrder(order)
+  );
+}
+
+/** The order's deadlines for queries that filter on them. `getDeadlineParameters` binds both. */
+export const NOT_EXPIRED_SQL = `(status <> 'pending_payment' OR "createdAt" > :unpaidCutoff)`;
 export const DUE_FOR_SCHEDULING_SQL = `(status = 'paid' AND "putOutDate" <= :latestScheduledDate)`;
 
 export function getDeadlineParameters(now: Date): Record<string, unknown> {

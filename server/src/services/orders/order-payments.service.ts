@@ -1,80 +1,102 @@
+import { randomInt } from 'node:crypto';
 import type { Refund } from '@holgabun/contracts/billing/payments';
+import { calculateUncollectedTotal } from '@holgabun/contracts/orders/order-rules';
 import {
   getDistrictPrefix,
   RESERVATION_SERIAL_LENGTH,
 } from '@holgabun/contracts/orders/reservation-number';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import { Clock } from '../../platform/clock.ts';
-import {
-  buildColumnsSql,
-  prepareStatement,
-  queryRow,
-  queryRows,
-} from '../../platform/database/sql.ts';
 import {
   type Payable,
   type PayableHandler,
   PayableRegistry,
 } from '../../billing/payments/payable-registry.service.ts';
+import { RefundsService } from '../../billing/payments/refunds.service.ts';
 import { formatSmsDate } from '../../messaging/sms/sms-text.ts';
 import { SmsService } from '../../messaging/sms/sms.service.ts';
 import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
-import { isOrderExpired } from './order-deadlines.ts';
+import { OrderDatesService } from './order-dates.service.ts';
+import { OrderNotifier } from './order-notifier.service.ts';
 import { OrderStatusService } from './order-status.service.ts';
-import { OrderEntity } from './order.entity.ts';
+import { ORDER_LIFECYCLE, OrderEntity } from './order.entity.ts';
 
-// The multiplier is coprime with 10, so the first 10^8 sequence values give distinct serials,
-// and neighbouring orders differ in many digits: a miswritten digit does not name the next order.
-const NEXT_SERIAL_SQL = `lpad(
-  (nextval('reservation_serials') * 61803399 % ${10 ** RESERVATION_SERIAL_LENGTH})::text,
-  ${RESERVATION_SERIAL_LENGTH}, '0')`;
+/**
+ * The serial is random, so that no number can be derived from another. If two transactions pick the
+ * same one, the unique constraint fails one of them, and the next query of its payment repeats it.
+ */
+async function generateReservationNo(
+  manager: EntityManager,
+  districtCode: string,
+): Promise<string> {
+  let reservationNo: string;
+  do {
+    const serial = String(randomInt(10 ** RESERVATION_SERIAL_LENGTH));
+    reservationNo =
+      getDistrictPrefix(districtCode) + serial.padStart(RESERVATION_SERIAL_LENGTH, '0');
+  } while (await manager.existsBy(OrderEntity, { reservationNo }));
+  return reservationNo;
+}
 
 @Injectable()
 export class OrderPaymentsService implements PayableHandler, OnModuleInit {
-  readonly payableType = 'order';
   readonly description = '대형폐기물 신고필증';
 
   constructor(
-    private readonly clock: Clock,
+    private readonly notifier: OrderNotifier,
+    private readonly orderDates: OrderDatesService,
     private readonly orderStatus: OrderStatusService,
     private readonly payables: PayableRegistry,
+    private readonly refunds: RefundsService,
     private readonly sms: SmsService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
   onModuleInit(): void {
-    this.payables.registerHandler(this);
+    this.payables.registerHandler('order', this);
   }
 
   async lockPayable(manager: EntityManager, orderRef: string): Promise<Payable | null> {
-    const [order] = await queryRows<OrderEntity>(
-      manager,
-      prepareStatement(
-        `SELECT ${buildColumnsSql(manager, OrderEntity)} FROM orders WHERE id = $1 FOR UPDATE`,
-      ),
-      [orderRef],
-    );
-    if (!order || isOrderExpired(order, this.clock.now())) {
+    const [order] = await this.orderStatus.lockOrders(manager, { id: orderRef });
+    if (!order) {
       return null;
     }
+    const { id: recordId, userId, totalKrw, districtCode } = order;
+    if (order.status !== 'pending_payment') {
+      return { userId, recordId, duePayment: null };
+    }
     return {
-      userId: order.userId,
-      amountDueKrw: order.status === 'pending_payment' ? order.totalKrw : null,
-      markPaid: (paymentId) => this.markPaid(manager, order, paymentId),
+      userId,
+      recordId,
+      duePayment: {
+        amountKrw: totalKrw,
+        districtCode,
+        markPaid: (paymentId) => this.markPaid(manager, order, paymentId),
+      },
     };
   }
 
-  async completeRefund(manager: EntityManager, refund: Refund): Promise<void> {
-    const order = await this.orderStatus.lockOrder(manager, { id: refund.orderRef });
-    await this.orderStatus.changeStatus(manager, [order], {
+  /** Only the last refund of a cancelled order changes it. An amendment has reported its own refund. */
+  async completeRefund(manager: EntityManager, { recordId }: Refund): Promise<void> {
+    const order = await this.orderStatus.lockOrder(manager, { id: recordId });
+    if (order.status !== 'cancelled' || (await this.refunds.hasPendingRefund(manager, recordId))) {
+      return;
+    }
+    await this.statusHistory.changeStatus(manager, ORDER_LIFECYCLE, [order], {
       status: 'refunded',
       actor: SYSTEM_ACTOR,
     });
-    await this.orderStatus.notifyResidents(manager, [order], 'order_refunded');
+    const amountKrw = calculateUncollectedTotal(order.lines);
+    if (amountKrw > 0) {
+      await this.notifier.notifyResidents(manager, [order], 'order_refunded', { amountKrw });
+      await this.refunds.enqueueRefundSms(manager, order.userId, {
+        payableType: 'order',
+        amountKrw,
+      });
+    }
   }
 
   private async markPaid(
@@ -82,21 +104,21 @@ export class OrderPaymentsService implements PayableHandler, OnModuleInit {
     order: OrderEntity,
     paymentId: string,
   ): Promise<void> {
-    const { reservationNo } = await queryRow<{ reservationNo: string }>(
-      manager,
-      prepareStatement(`UPDATE orders SET status = 'paid', "paymentId" = $2, "reservationNo" = $3 || ${NEXT_SERIAL_SQL}
-       WHERE id = $1 RETURNING "reservationNo"`),
-      [order.id, paymentId, getDistrictPrefix(order.districtCode)],
-    );
-    await this.statusHistory.recordChange(manager, [order.id], {
+    const reservationNo = await generateReservationNo(manager, order.districtCode);
+    await this.statusHistory.changeStatus(manager, ORDER_LIFECYCLE, [order], {
       status: 'paid',
       actor: { type: 'resident', id: order.userId },
+      fields: { paymentId, reservationNo },
     });
-    await this.orderStatus.scheduleIfDue(manager, { ...order, status: 'paid' });
+    // An order for tomorrow can be created before midnight and paid after it.
+    const putOutDate = await this.orderDates.resolvePutOutDate(manager, order, order.putOutDate);
+    if (putOutDate !== order.putOutDate) {
+      await this.orderDates.rescheduleOrder(manager, order, putOutDate, SYSTEM_ACTOR);
+      await this.notifier.notifyResidents(manager, [order], 'order_rescheduled');
+    }
+    await this.orderStatus.scheduleIfDue(manager, order);
 
-    const text =
-      `대형폐기물 예약번호는 ${reservationNo}, 배출일은 ${formatSmsDate(order.putOutDate)}이에요. ` +
-      '번호를 품목마다 적어 붙여 주세요.';
+    const text = `예약번호 ${reservationNo}, 배출일 ${formatSmsDate(putOutDate)}. 번호를 품목마다 적어 붙여 주세요.`;
     await this.sms.enqueueMessage(manager, order.userId, text);
   }
 }

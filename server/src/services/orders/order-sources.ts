@@ -6,10 +6,19 @@ import {
   NOT_EXPIRED_SQL,
 } from './order-deadlines.ts';
 
-/** Home must not call an order scheduled after the crew has left it behind. */
+const LINES_SQL = `
+  SELECT count(*)::integer AS "lineCount",
+    (array_agg("itemName" ORDER BY position))[1] AS "firstItemName",
+    (array_agg("englishName" ORDER BY position))[1] AS "firstEnglishName",
+    bool_or("collectionFailure" IS NOT NULL) AS "hasFailure",
+    bool_or("collectedAt" IS NULL AND "feeKrw" > 0) AS "hasRefundableLine"
+  FROM order_lines WHERE "orderId" = orders.id`;
+
+/** A failed collection does not show as scheduled, nor a cancellation without money as refunded. */
 const ACTIVITY_STATUS_SQL = `CASE
   WHEN ${DUE_FOR_SCHEDULING_SQL} THEN 'scheduled'
-  WHEN status = 'scheduled' AND "collectionFailure" IS NOT NULL THEN 'collection_failed'
+  WHEN status = 'scheduled' AND "hasFailure" THEN 'collection_failed'
+  WHEN status = 'refunded' AND NOT "hasRefundableLine" THEN 'cancelled'
   ELSE status END`;
 
 const PENDING_ACTION_SQL = `CASE
@@ -24,13 +33,14 @@ export const ORDER_ACTIVITY_SOURCE: ActivitySource = {
       ${ACTIVITY_STATUS_SQL} AS status,
       ${PENDING_ACTION_SQL} AS "pendingAction",
       status NOT IN ('collected', 'refunded') AS "isActive",
-      items -> 0 ->> 'itemName' AS title,
-      items -> 0 ->> 'englishName' AS "englishTitle",
-      jsonb_array_length(items) AS "itemCount",
+      "firstItemName" AS title,
+      "firstEnglishName" AS "englishTitle",
+      "lineCount" AS "itemCount",
       "putOutDate" AS date,
       "totalKrw" AS "amountKrw",
       "createdAt"
-    FROM orders WHERE "userId" = :userId AND ${NOT_EXPIRED_SQL}`,
+    FROM orders, LATERAL (${LINES_SQL}) lines
+    WHERE "userId" = :userId AND ${NOT_EXPIRED_SQL}`,
   hasEnglishTitle: true,
   getParameters: getDeadlineParameters,
 };

@@ -1,7 +1,19 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import type { OrderStatus } from '@holgabun/contracts/orders/order-rules';
-import type { CollectionFailure, OrderLine } from '@holgabun/contracts/orders/orders';
-import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import type { LineMeasurement } from '@holgabun/contracts/catalog/fee-lines';
+import { ORDER_STATUS_TRANSITIONS, type OrderStatus } from '@holgabun/contracts/orders/order-rules';
+import type { CollectionFailure, PricedItem } from '@holgabun/contracts/orders/orders';
+import {
+  Check,
+  Column,
+  Entity,
+  ForeignKey,
+  Index,
+  ManyToOne,
+  OneToMany,
+  PrimaryColumn,
+  type Relation,
+} from 'typeorm';
+import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 
 @Entity('orders')
 @Index('orders_by_user', ['userId', 'createdAt', 'id'])
@@ -25,13 +37,43 @@ export class OrderEntity {
   @Column('jsonb') address: AddressSnapshot;
   @Column('text') districtCode: string;
   @Column('text', { nullable: true, unique: true }) reservationNo: string | null;
-  @Column('jsonb') items: OrderLine[];
+  /** Set by `loadLines`. */
+  @OneToMany(() => OrderLineEntity, (line) => line.order) lines: Relation<OrderLineEntity>[];
   @Column('integer') totalKrw: number;
   @Column('date') putOutDate: string;
   @Column('text') putOutLocation: string;
   /** Can lag behind a deadline until a job runs. `getCurrentOrderStatus` gives the status in force. */
   @Column('text') status: OrderStatus;
   @Column('uuid', { nullable: true }) paymentId: string | null;
-  @Column('jsonb', { nullable: true }) collectionFailure: CollectionFailure | null;
+  @Column('integer', { default: 0 }) revision: number;
   @Column('timestamptz') createdAt: Date;
 }
+
+@Entity('order_lines')
+@Index('order_lines_by_order', ['orderId', 'position'])
+@Check('order_lines_one_result', '"collectedAt" IS NULL OR "collectionFailure" IS NULL')
+export class OrderLineEntity {
+  @PrimaryColumn('uuid') id: string;
+  @Column('uuid') orderId: string;
+  @ManyToOne(() => OrderEntity, (order) => order.lines, { nullable: false, onDelete: 'CASCADE' })
+  order?: Relation<OrderEntity>;
+  @Column('integer') position: number;
+  /** No foreign key: the line is a snapshot, and outlives its fee item. */
+  @Column('uuid') feeItemId: string;
+  @Column('text') category: string;
+  @Column('text') itemName: string;
+  @Column('text', { nullable: true }) englishName?: string | null;
+  @Column('text') sizeLabel: string;
+  @Column('integer') feeKrw: number;
+  @Column('integer') qty: number;
+  @Column('jsonb', { nullable: true }) measurement?: LineMeasurement | null;
+  @Column('uuid', { array: true }) photoIds: string[];
+  @Column('timestamptz', { nullable: true }) collectedAt: Date | null;
+  @Column('jsonb', { nullable: true }) collectionFailure: CollectionFailure | null;
+  @Column('jsonb', { nullable: true }) sizeCorrection: PricedItem | null;
+}
+
+export const ORDER_LIFECYCLE: Lifecycle<OrderEntity> = {
+  entity: OrderEntity,
+  transitions: ORDER_STATUS_TRANSITIONS,
+};

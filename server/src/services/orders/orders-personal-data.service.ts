@@ -1,5 +1,6 @@
+import { calculateUncollectedTotal } from '@holgabun/contracts/orders/order-rules';
 import { Injectable } from '@nestjs/common';
-import { type EntityManager, In } from 'typeorm';
+import { Any, type EntityManager, In } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { anonymizeAddress } from '../../catalog/addresses/anonymize-address.ts';
 import type {
@@ -7,8 +8,10 @@ import type {
   PersonalDataProvider,
 } from '../../platform/personal-data-provider.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
-import { OrderEntity } from './order.entity.ts';
-import { toOrder } from './order-responses.ts';
+import { OrderAmendmentEntity } from './amendments/order-amendment.entity.ts';
+import { loadLines } from './order-lines.ts';
+import { OrderEntity, OrderLineEntity } from './order.entity.ts';
+import { toAmendment, toOrder } from './order-responses.ts';
 import { OrderStatusService } from './order-status.service.ts';
 
 const CANCELLABLE_STATUSES = ['paid', 'scheduled'] as const;
@@ -23,7 +26,8 @@ export class OrdersPersonalDataService implements PersonalDataProvider {
 
   async summarizeOpenRecords(manager: EntityManager, userId: string): Promise<OpenRecordSummary[]> {
     const orders = await manager.findBy(OrderEntity, { userId, status: In(CANCELLABLE_STATUSES) });
-    const refundKrw = orders.reduce((sumKrw, order) => sumKrw + order.totalKrw, 0);
+    await loadLines(manager, orders);
+    const refundKrw = calculateUncollectedTotal(orders.flatMap((order) => order.lines));
     return [{ recordType: 'order', count: orders.length, refundKrw }];
   }
 
@@ -34,7 +38,7 @@ export class OrdersPersonalDataService implements PersonalDataProvider {
     });
     for (const order of orders) {
       if (order.status === 'pending_payment') {
-        await this.orderStatus.deleteUnpaidOrder(manager, order);
+        await this.orderStatus.deleteUnpaidOrders(manager, [order]);
       } else {
         await this.orderStatus.cancelOrder(manager, order, { type: 'resident', id: userId });
       }
@@ -45,22 +49,32 @@ export class OrdersPersonalDataService implements PersonalDataProvider {
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     const orders = await manager.findBy(OrderEntity, { userId });
     for (const order of orders) {
-      const items = order.items.map((line) => ({ ...line, photoIds: [] }));
       await manager.update(OrderEntity, order.id, {
         address: anonymizeAddress(order.address),
-        items,
         putOutLocation: '',
-        collectionFailure: null,
       });
     }
-    await this.statusHistory.deleteChanges(
-      manager,
-      orders.map((order) => order.id),
+    const orderIds = orders.map((order) => order.id);
+    await manager.update(
+      OrderLineEntity,
+      { orderId: Any(orderIds) },
+      { photoIds: [], collectionFailure: null },
     );
+    await manager.update(
+      OrderAmendmentEntity,
+      { orderId: Any(orderIds) },
+      { lines: [], putOutLocation: null },
+    );
+    await this.statusHistory.deleteChanges(manager, orderIds);
   }
 
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
     const orders = await manager.findBy(OrderEntity, { userId });
-    return { orders: orders.map((order) => toOrder(order, this.clock.now())) };
+    await loadLines(manager, orders);
+    const amendments = await manager.findBy(OrderAmendmentEntity, { order: { userId } });
+    return {
+      orders: orders.map((order) => toOrder(order, this.clock.now())),
+      orderAmendments: amendments.map(toAmendment),
+    };
   }
 }

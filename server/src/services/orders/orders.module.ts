@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
+import { DictionaryModule } from '../../catalog/dictionary/dictionary.module.ts';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { FeesModule } from '../../catalog/fees/fees.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
@@ -9,26 +10,37 @@ import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
+import { AmendmentApplicationService } from './amendments/amendment-application.service.ts';
+import { AmendmentPaymentsService } from './amendments/amendment-payments.service.ts';
+import { AmendmentsController } from './amendments/amendments.controller.ts';
+import { AmendmentsService } from './amendments/amendments.service.ts';
+import { OrderAmendmentEntity } from './amendments/order-amendment.entity.ts';
 import { DistrictTotalsService } from './district-totals.service.ts';
 import { OperatorDistrictTotalsController } from './operator-district-totals.controller.ts';
 import { OperatorOrderActionsService } from './operator-order-actions.service.ts';
 import { OperatorOrdersController } from './operator-orders.controller.ts';
-import { OperatorOrdersService } from './operator-orders.service.ts';
+import { OperatorOrderQueriesService } from './operator-order-queries.service.ts';
 import { OrderCollectionService } from './order-collection.service.ts';
 import { OrderCreationService } from './order-creation.service.ts';
+import { OrderDatesService } from './order-dates.service.ts';
+import { OrderNotifier } from './order-notifier.service.ts';
 import { OrderPaymentsService } from './order-payments.service.ts';
+import { OrderPricingService } from './order-pricing.service.ts';
 import { OrderStatusService } from './order-status.service.ts';
-import { OrderEntity } from './order.entity.ts';
+import { OrderEntity, OrderLineEntity } from './order.entity.ts';
 import { OrdersPersonalDataService } from './orders-personal-data.service.ts';
 import { OrdersController } from './orders.controller.ts';
 import { OrdersScheduler } from './orders.scheduler.ts';
 import { OrdersService } from './orders.service.ts';
+import { OrderReceiptsController } from './receipts/order-receipts.controller.ts';
+import { OrderReceiptsService } from './receipts/order-receipts.service.ts';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([OrderEntity]),
+    TypeOrmModule.forFeature([OrderAmendmentEntity, OrderEntity, OrderLineEntity]),
     AddressesModule,
     AuditLogModule,
+    DictionaryModule,
     FeesModule,
     NotificationsModule,
     PaymentsModule,
@@ -37,19 +49,40 @@ import { OrdersService } from './orders.service.ts';
     StatusHistoryModule,
     UsersModule,
   ],
-  controllers: [OperatorDistrictTotalsController, OperatorOrdersController, OrdersController],
+  controllers: [
+    AmendmentsController,
+    OperatorDistrictTotalsController,
+    OperatorOrdersController,
+    OrderReceiptsController,
+    OrdersController,
+  ],
   providers: [
+    AmendmentApplicationService,
+    AmendmentPaymentsService,
+    AmendmentsService,
     DistrictTotalsService,
     OperatorOrderActionsService,
-    OperatorOrdersService,
+    OperatorOrderQueriesService,
     OrderCollectionService,
     OrderCreationService,
+    OrderDatesService,
+    OrderNotifier,
     OrderPaymentsService,
+    OrderPricingService,
+    OrderReceiptsService,
     OrdersPersonalDataService,
     OrdersScheduler,
     OrdersService,
     OrderStatusService,
   ],
-  exports: [OrderCollectionService, OrdersPersonalDataService],
+  exports: [
+    AmendmentsService,
+    OrderCollectionService,
+    OrderCreationService,
+    OrderDatesService,
+    OrderNotifier,
+    OrdersPersonalDataService,
+    OrderStatusService,
+  ],
 })
 export class OrdersModule {}

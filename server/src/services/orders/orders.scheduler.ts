@@ -1,14 +1,16 @@
 import { getLatestScheduledDate } from '@holgabun/contracts/orders/order-rules';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { processInBatches } from '../../platform/database/batches.ts';
-import { queryRows } from '../../platform/database/sql.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
-import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { getUnpaidCutoff } from './order-deadlines.ts';
+import { loadLines } from './order-lines.ts';
+import { OrderNotifier } from './order-notifier.service.ts';
 import { OrderStatusService } from './order-status.service.ts';
-import type { OrderEntity } from './order.entity.ts';
+import { OrderEntity } from './order.entity.ts';
+
+const SKIP_LOCKED = { mode: 'pessimistic_write', onLocked: 'skip_locked' } as const;
 
 @Injectable()
 export class OrdersScheduler implements OnModuleInit {
@@ -16,8 +18,8 @@ export class OrdersScheduler implements OnModuleInit {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
+    private readonly notifier: OrderNotifier,
     private readonly orderStatus: OrderStatusService,
-    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   onModuleInit(): void {
@@ -35,32 +37,33 @@ export class OrdersScheduler implements OnModuleInit {
 
   private scheduleDueOrders(): Promise<void> {
     return processInBatches(this.dataSource, async (manager, batchSize) => {
-      const orders = await queryRows<OrderEntity>(
-        manager,
-        `SELECT * FROM orders WHERE status = 'paid' AND "putOutDate" <= $1
-         ORDER BY "putOutDate" LIMIT $2 FOR UPDATE SKIP LOCKED`,
-        [getLatestScheduledDate(this.clock.now()), batchSize],
-      );
+      const orders = await manager.find(OrderEntity, {
+        where: {
+          status: 'paid',
+          putOutDate: LessThanOrEqual(getLatestScheduledDate(this.clock.now())),
+        },
+        order: { putOutDate: 'ASC' },
+        take: batchSize,
+        lock: SKIP_LOCKED,
+      });
+      await loadLines(manager, orders);
       await this.orderStatus.scheduleAtDeadline(manager, orders);
-      await this.orderStatus.notifyResidents(manager, orders, 'order_scheduled');
+      await this.notifier.notifyResidents(manager, orders, 'order_scheduled');
       return orders.length;
     });
   }
 
   private deleteUnpaidOrders(): Promise<void> {
     return processInBatches(this.dataSource, async (manager, batchSize) => {
-      const orders = await queryRows<Pick<OrderEntity, 'id'>>(
-        manager,
-        `DELETE FROM orders WHERE id IN (
-           SELECT id FROM orders WHERE status = 'pending_payment' AND "createdAt" <= $1
-           LIMIT $2 FOR UPDATE SKIP LOCKED
-         ) RETURNING id`,
-        [getUnpaidCutoff(this.clock.now()), batchSize],
-      );
-      await this.statusHistory.deleteChanges(
-        manager,
-        orders.map((order) => order.id),
-      );
+      const orders = await manager.find(OrderEntity, {
+        where: {
+          status: 'pending_payment',
+          createdAt: LessThanOrEqual(getUnpaidCutoff(this.clock.now())),
+        },
+        take: batchSize,
+        lock: SKIP_LOCKED,
+      });
+      await this.orderStatus.deleteUnpaidOrders(manager, orders);
       return orders.length;
     });
   }

@@ -1,67 +1,62 @@
 import { getSchedulingInstant } from '@holgabun/contracts/orders/order-rules';
-import {
-  canRescheduleOrder,
-  type Order,
-  type OrderDetail,
-} from '@holgabun/contracts/orders/orders';
+import { type Order, type OrderDetail } from '@holgabun/contracts/orders/orders';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
+import { PaymentsService } from '../../billing/payments/payments.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import {
-  decodeNewestFirstCursor,
-  mapPage,
-  toNewestFirstPage,
-} from '../../platform/database/pagination.ts';
-import { buildColumnsSql, prepareStatement, queryRows } from '../../platform/database/sql.ts';
-import { InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
+import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { NotFoundError } from '../../platform/http/api-error.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
 import { buildDeadlineChange } from '../../platform/status-history/deadline-change.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import { OrderAmendmentEntity } from './amendments/order-amendment.entity.ts';
+import { OrderDatesService } from './order-dates.service.ts';
 import {
-  buildNotExpiredSql,
-  getUnpaidCutoff,
+  buildUnexpiredConditions,
+  isAmendmentPayable,
   isDueForScheduling,
   isOrderExpired,
 } from './order-deadlines.ts';
-import { toOrder } from './order-responses.ts';
-import { OrderStatusService } from './order-status.service.ts';
+import { loadLines } from './order-lines.ts';
+import { toAmendment, toOrder } from './order-responses.ts';
+import { type OrderSelector, OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
-import { assertPutOutDate } from './put-out-date.ts';
 
-/** What a resident does with their existing orders. */
+/** Reads orders, and runs a resident's changes to one in a transaction. */
 @Injectable()
 export class OrdersService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly orderDates: OrderDatesService,
     private readonly orderStatus: OrderStatusService,
+    private readonly payments: PaymentsService,
     private readonly photos: PhotosService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
   async listOrders(userId: string, { cursor, limit }: PageQuery): Promise<Page<Order>> {
     const now = this.clock.now();
-    const { manager } = this.dataSource;
-    const rows = await queryRows<OrderEntity>(
-      manager,
-      prepareStatement(`SELECT ${buildColumnsSql(manager, OrderEntity)} FROM orders
-       WHERE "userId" = $1 AND ${buildNotExpiredSql('$2')}
-         AND ("createdAt", id) < ($3, $4)
-       ORDER BY "createdAt" DESC, id DESC LIMIT $5`),
-      [userId, getUnpaidCutoff(now), ...decodeNewestFirstCursor(cursor), limit + 1],
-    );
-    return mapPage(toNewestFirstPage(rows, limit), (order) => toOrder(order, now));
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(OrderEntity, 'orders')
+      .where({ userId })
+      .andWhere(buildUnexpiredConditions(now));
+    const page = await findNewestFirstPage(queryBuilder, { cursor, limit });
+    await loadLines(this.dataSource.manager, page.items);
+    return mapPage(page, (order) => toOrder(order, now));
   }
 
-  /** An operator's request has no `userId`. */
-  async getOrder(where: { id: string; userId?: string }): Promise<OrderDetail> {
-    const { manager } = this.dataSource;
-    const order = await manager.findOneBy(OrderEntity, where);
-    if (!order || isOrderExpired(order, this.clock.now())) {
-      throw new NotFoundError('order', where.id);
-    }
-    return this.buildDetail(manager, order);
+  /** Reads one snapshot, so that a concurrent amendment or payment shows in every field or in none. */
+  getOrder(where: OrderSelector): Promise<OrderDetail> {
+    return this.dataSource.transaction('REPEATABLE READ', async (manager) => {
+      const order = await manager.findOneBy(OrderEntity, where);
+      if (!order || isOrderExpired(order, this.clock.now())) {
+        throw new NotFoundError('order', where.id);
+      }
+      await loadLines(manager, [order]);
+      return this.buildDetail(manager, order);
+    });
   }
 
   cancelOrder(userId: string, id: string): Promise<OrderDetail> {
@@ -75,29 +70,18 @@ export class OrdersService {
   rescheduleOrder(userId: string, id: string, putOutDate: string): Promise<OrderDetail> {
     return this.dataSource.transaction(async (manager) => {
       const order = await this.orderStatus.lockOrder(manager, { id, userId });
-      if (!canRescheduleOrder(order)) {
-        throw new InvalidStatusError(
-          `putOutDate can change only before scheduling or after a failed collection; status is ${order.status}`,
-        );
-      }
-      assertPutOutDate(putOutDate, this.clock.now());
-
-      const changes = { putOutDate, collectionFailure: null };
-      const movedOrder = { ...order, ...changes };
-      await manager.update(OrderEntity, id, changes);
-      await this.statusHistory.recordChange(manager, [id], {
-        status: 'rescheduled',
-        actor: { type: 'resident', id: userId },
+      await this.orderDates.rescheduleOrder(manager, order, putOutDate, {
+        type: 'resident',
+        id: userId,
       });
-      await this.orderStatus.scheduleIfDue(manager, movedOrder);
-      return this.buildDetail(manager, movedOrder);
+      return this.buildDetail(manager, order);
     });
   }
 
   deleteUnpaidOrder(userId: string, id: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       const order = await this.orderStatus.lockOrder(manager, { id, userId });
-      await this.orderStatus.deleteUnpaidOrder(manager, order);
+      await this.orderStatus.deleteUnpaidOrders(manager, [order]);
     });
   }
 
@@ -109,8 +93,26 @@ export class OrdersService {
       history.push(buildDeadlineChange('scheduled', getSchedulingInstant(order.putOutDate)));
     }
     const photos = await this.photos.findPhotos(manager, [
-      ...new Set(order.items.flatMap((line) => line.photoIds)),
+      ...new Set(order.lines.flatMap((line) => line.photoIds)),
     ]);
-    return { ...toOrder(order, now), history, photos };
+    const amendments = await manager.find(OrderAmendmentEntity, {
+      where: [
+        { orderId: order.id, appliedAt: Not(IsNull()) },
+        { orderId: order.id, paymentDueAt: Not(IsNull()) },
+      ],
+      order: { baseRevision: 'ASC' },
+    });
+    const pendingAmendment = amendments.find((amendment) =>
+      isAmendmentPayable(amendment, order, now),
+    );
+    return {
+      ...toOrder(order, now),
+      history,
+      photos,
+      amendments: amendments.filter((amendment) => amendment.appliedAt).map(toAmendment),
+      pendingAmendment: pendingAmendment ? toAmendment(pendingAmendment) : null,
+      pendingPayment: await this.payments.findPendingPayment(manager, order.id),
+      transactions: await this.payments.listTransactions(manager, order.id),
+    };
   }
 }

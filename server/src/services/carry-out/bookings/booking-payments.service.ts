@@ -26,7 +26,6 @@ import { RequestStatusService } from '../requests/request-status.service.ts';
 /** A request is booked when the price of its chosen quote is paid. */
 @Injectable()
 export class BookingPaymentsService implements OnModuleInit, PayableHandler {
-  readonly payableType = 'carry_out';
   readonly description = '내려드림 이용료';
 
   constructor(
@@ -40,7 +39,7 @@ export class BookingPaymentsService implements OnModuleInit, PayableHandler {
   ) {}
 
   onModuleInit(): void {
-    this.payables.registerHandler(this);
+    this.payables.registerHandler('carry_out', this);
   }
 
   async lockPayable(manager: EntityManager, orderRef: string): Promise<Payable | null> {
@@ -50,17 +49,17 @@ export class BookingPaymentsService implements OnModuleInit, PayableHandler {
     }
     const { userId, status, chosenQuoteId } = request;
     if (status !== 'quoted' || !chosenQuoteId) {
-      return {
-        userId,
-        amountDueKrw: null,
-        markPaid: () => Promise.reject(new Error(`request ${orderRef} does not await a payment`)),
-      };
+      return { userId, recordId: orderRef, duePayment: null };
     }
     const quote = await manager.findOneByOrFail(QuoteEntity, { id: chosenQuoteId });
     return {
       userId,
-      amountDueKrw: quote.priceKrw,
-      markPaid: (paymentId) => this.bookQuote(manager, request, quote, paymentId),
+      recordId: orderRef,
+      duePayment: {
+        amountKrw: quote.priceKrw,
+        districtCode: null,
+        markPaid: (paymentId) => this.bookQuote(manager, request, quote, paymentId),
+      },
     };
   }
 
@@ -75,10 +74,12 @@ export class BookingPaymentsService implements OnModuleInit, PayableHandler {
     await manager.increment(CarryOutRequestEntity, { id: request.id }, 'refundKrw', amountKrw);
   }
 
-  async completeRefund(manager: EntityManager, { orderRef, amountKrw }: Refund): Promise<void> {
+  async completeRefund(manager: EntityManager, refund: Refund): Promise<void> {
+    const { orderRef, amountKrw } = refund;
     const request = await manager.findOneByOrFail(CarryOutRequestEntity, { id: orderRef });
     await this.requestStatus.recordEvent(manager, orderRef, 'refunded', SYSTEM_ACTOR);
     await this.notifier.notifyResident(manager, request, 'carry_out_refunded', { amountKrw });
+    await this.refunds.enqueueRefundSms(manager, request.userId, refund);
   }
 
   private async bookQuote(

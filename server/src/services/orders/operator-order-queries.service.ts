@@ -1,3 +1,4 @@
+import { hasPermission, type OperatorRole } from '@holgabun/contracts/identity/permissions';
 import type {
   CollectionListQuery,
   OperatorOrder,
@@ -14,11 +15,14 @@ import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage } from '../../platform/database/pagination.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
+import { assertDistrictInScope, type DistrictScope } from '../../platform/http/district-scope.ts';
 import {
   DUE_FOR_SCHEDULING_SQL,
   getDeadlineParameters,
   NOT_EXPIRED_SQL,
 } from './order-deadlines.ts';
+import { loadLines } from './order-lines.ts';
+import { buildScopeCondition } from './order-scope.ts';
 import { OrderEntity } from './order.entity.ts';
 import { toOrder } from './order-responses.ts';
 import { OrdersService } from './orders.service.ts';
@@ -42,9 +46,18 @@ function filterByStatus(queryBuilder: SelectQueryBuilder<OrderEntity>, status: O
   }
 }
 
-/** The operator's view of orders. */
+export interface OrderViewer {
+  role: OperatorRole;
+  scope: DistrictScope;
+}
+
+function canIdentifyResidents({ role }: OrderViewer): boolean {
+  return hasPermission(role, 'read_orders');
+}
+
+/** Reads orders for operators, within the viewer's districts. */
 @Injectable()
-export class OperatorOrdersService {
+export class OperatorOrderQueriesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -53,35 +66,44 @@ export class OperatorOrdersService {
     private readonly users: UsersService,
   ) {}
 
-  async listOrders({
-    cursor,
-    limit,
-    q,
-    status,
-    ...filters
-  }: OperatorOrderQuery): Promise<Page<OperatorOrder>> {
+  async listOrders(
+    viewer: OrderViewer,
+    { cursor, limit, q, status, ...filters }: OperatorOrderQuery,
+  ): Promise<Page<OperatorOrder>> {
     const queryBuilder = this.dataSource
       .createQueryBuilder(OrderEntity, 'orders')
       .where({ ...filters, ...(await this.getSearchFilter(q)) })
       .andWhere(NOT_EXPIRED_SQL, getDeadlineParameters(this.clock.now()));
+    if (viewer.scope) {
+      queryBuilder.andWhere(buildScopeCondition(viewer.scope));
+    }
     if (status) {
       filterByStatus(queryBuilder, status);
     }
     const page = await findNewestFirstPage(queryBuilder, { cursor, limit });
-    return { ...page, items: await this.toOperatorOrders(page.items) };
+    return { ...page, items: await this.toOperatorOrders(viewer, page.items) };
   }
 
-  async getOrder(id: string): Promise<OperatorOrderDetail> {
-    const order = await this.orders.getOrder({ id });
+  async getOrder(viewer: OrderViewer, id: string): Promise<OperatorOrderDetail> {
+    const order = await this.orders.getOrder({ id, ...buildScopeCondition(viewer.scope) });
+    if (!canIdentifyResidents(viewer)) {
+      // A reason is an operator's free text, which can name the resident.
+      const history = order.history.map((change) => ({ ...change, reason: null }));
+      return { ...order, history, pendingPayment: null, resident: null };
+    }
+    // The checkout page shows the payer's name and accepts the payment, so only the payer receives its URL.
+    const pendingPayment = order.pendingPayment && { ...order.pendingPayment, checkoutUrl: null };
     const contacts = await this.users.findContacts(this.dataSource.manager, [order.userId]);
-    return { ...order, resident: contacts.get(order.userId) ?? null };
+    return { ...order, pendingPayment, resident: contacts.get(order.userId) ?? null };
   }
 
-  /** Everything that a crew picks up in one district on one day, in address order. */
+  /** Lists the paid orders of one district and put-out date, in address order. */
   async getCollectionList(
     operatorId: string,
+    viewer: OrderViewer,
     query: CollectionListQuery,
   ): Promise<Page<OperatorOrder>> {
+    assertDistrictInScope(viewer.scope, query.districtCode);
     const { manager } = this.dataSource;
     const orders = await manager.findBy(OrderEntity, {
       ...query,
@@ -96,7 +118,7 @@ export class OperatorOrdersService {
       targetType: 'collection_list',
       details: query,
     });
-    return { items: await this.toOperatorOrders(orders), nextCursor: null };
+    return { items: await this.toOperatorOrders(viewer, orders), nextCursor: null };
   }
 
   private async getSearchFilter(
@@ -112,12 +134,15 @@ export class OperatorOrdersService {
       : { reservationNo: normalizeReservationNo(searchText) ?? searchText };
   }
 
-  private async toOperatorOrders(orders: OrderEntity[]): Promise<OperatorOrder[]> {
+  private async toOperatorOrders(
+    viewer: OrderViewer,
+    orders: OrderEntity[],
+  ): Promise<OperatorOrder[]> {
     const now = this.clock.now();
-    const contacts = await this.users.findContacts(
-      this.dataSource.manager,
-      orders.map((order) => order.userId),
-    );
+    const { manager } = this.dataSource;
+    await loadLines(manager, orders);
+    const userIds = canIdentifyResidents(viewer) ? orders.map((order) => order.userId) : [];
+    const contacts = await this.users.findContacts(manager, userIds);
     return orders.map((order) => ({
       ...toOrder(order, now),
       resident: contacts.get(order.userId) ?? null,

@@ -1,0 +1,79 @@
+import { getEarliestPutOutDate } from '@holgabun/contracts/orders/order-rules';
+import { canRescheduleOrder } from '@holgabun/contracts/orders/orders';
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { Clock } from '../../platform/clock.ts';
+import { InvalidStatusError } from '../../platform/http/api-error.ts';
+import {
+  type Actor,
+  StatusHistoryService,
+} from '../../platform/status-history/status-history.service.ts';
+import {
+  findCollectionFailure,
+  incrementRevision,
+  listUncollectedLines,
+  NO_COLLECTION_RESULT,
+  setCollectionState,
+} from './order-lines.ts';
+import { OrderStatusService } from './order-status.service.ts';
+import { OrderEntity } from './order.entity.ts';
+import { assertPutOutDate } from './put-out-date.ts';
+
+/** Changes the put-out date of locked orders. */
+@Injectable()
+export class OrderDatesService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly orderStatus: OrderStatusService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  async rescheduleOrder(
+    manager: EntityManager,
+    order: OrderEntity,
+    putOutDate: string,
+    actor: Actor,
+  ): Promise<void> {
+    await this.assertNewDate(manager, order, putOutDate);
+    await this.statusHistory.recordChange(manager, [order.id], { status: 'rescheduled', actor });
+    await incrementRevision(manager, [order]);
+    await this.setPutOutDate(manager, order, putOutDate);
+  }
+
+  async assertNewDate(
+    manager: EntityManager,
+    order: OrderEntity,
+    putOutDate: string,
+  ): Promise<void> {
+    if (
+      !canRescheduleOrder({ status: order.status, collectionFailure: findCollectionFailure(order) })
+    ) {
+      throw new InvalidStatusError(
+        `putOutDate can change only before scheduling or after a failed collection; status is ${order.status}`,
+      );
+    }
+    assertPutOutDate(putOutDate, this.clock.now());
+  }
+
+  /** Returns `putOutDate`, or the first date on offer when `putOutDate` is today or earlier. */
+  async resolvePutOutDate(
+    manager: EntityManager,
+    order: OrderEntity,
+    putOutDate: string,
+  ): Promise<string> {
+    const earliestDate = getEarliestPutOutDate(this.clock.now());
+    return putOutDate >= earliestDate ? putOutDate : earliestDate;
+  }
+
+  /** Writes a date that the caller has checked. The new date clears the failures of the old one. */
+  async setPutOutDate(
+    manager: EntityManager,
+    order: OrderEntity,
+    putOutDate: string,
+  ): Promise<void> {
+    await manager.update(OrderEntity, order.id, { putOutDate });
+    order.putOutDate = putOutDate;
+    await setCollectionState(manager, listUncollectedLines(order), NO_COLLECTION_RESULT);
+    await this.orderStatus.scheduleIfDue(manager, order);
+  }
+}
