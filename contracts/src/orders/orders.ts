@@ -122,6 +122,8 @@ export const orderSchema = z.object({
   items: z.array(orderLineSchema),
   totalKrw: z.int(),
   putOutDate: calendarDateSchema,
+  /** The date by which the district's calendar promised collection when `putOutDate` was set. */
+  expectedCollectionDate: calendarDateSchema,
   putOutLocation: z.string(),
   status: z.enum(ORDER_STATUSES),
   /** The first payment. Each paid amendment adds another. */

@@ -23,6 +23,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
 import { useHasPermission } from '../../hooks/use-permission';
 import { BulkCollectButton } from './bulk-collect-button';
+import { OrderActions } from './order-actions';
 import { OrderStatusBadge } from './order-status-badge';
 import { formatLineSize, formatOrderNo } from './order-text';
 

@@ -3,6 +3,8 @@ import type { CreateOrderRequest, Order } from '@holgabun/contracts/orders/order
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
+import { DistrictsService } from '../../catalog/districts/districts.service.ts';
+import { PutOutDatesService } from '../../catalog/districts/put-out-dates.service.ts';
 import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
@@ -20,7 +22,6 @@ import {
 } from './order-pricing.service.ts';
 import { OrderEntity, OrderLineEntity } from './order.entity.ts';
 import { toOrder } from './order-responses.ts';
-import { assertPutOutDate } from './put-out-date.ts';
 
 export interface NewOrder extends CreateOrderRequest {
   id: string;
@@ -33,8 +34,10 @@ export class OrderCreationService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
+    private readonly districts: DistrictsService,
     private readonly photos: PhotosService,
     private readonly pricing: OrderPricingService,
+    private readonly putOutDates: PutOutDatesService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -63,7 +66,12 @@ export class OrderCreationService {
     const { id, userId, addressId, items, putOutDate, putOutLocation } = newOrder;
     await lockActiveUser(manager, userId);
     const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
-    assertPutOutDate(putOutDate, this.clock.now());
+    await this.districts.assertStickersOnSale(manager, address.districtCode);
+    const { expectedCollectionDate } = await this.putOutDates.getPutOutDate(
+      manager,
+      address,
+      putOutDate,
+    );
 
     const priceList = await this.pricing.loadPriceList(manager, address.districtCode, items);
     const lines = items.map((item, index) =>
@@ -83,6 +91,7 @@ export class OrderCreationService {
       lines: toLineEntities(id, lines),
       totalKrw,
       putOutDate,
+      expectedCollectionDate,
       putOutLocation,
       status: 'pending_payment',
       paymentId: null,

@@ -1,7 +1,9 @@
+import { calculateExpectedCollectionDate } from '@holgabun/contracts/districts/calendar-rules';
 import { getEarliestPutOutDate } from '@holgabun/contracts/orders/order-rules';
 import { canRescheduleOrder } from '@holgabun/contracts/orders/orders';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { PutOutDatesService } from '../../catalog/districts/put-out-dates.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { InvalidStatusError } from '../../platform/http/api-error.ts';
 import {
@@ -17,7 +19,6 @@ import {
 } from './order-lines.ts';
 import { OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
-import { assertPutOutDate } from './put-out-date.ts';
 
 /** Changes the put-out date of locked orders. */
 @Injectable()
@@ -25,6 +26,7 @@ export class OrderDatesService {
   constructor(
     private readonly clock: Clock,
     private readonly orderStatus: OrderStatusService,
+    private readonly putOutDates: PutOutDatesService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -35,6 +37,16 @@ export class OrderDatesService {
     actor: Actor,
   ): Promise<void> {
     await this.assertNewDate(manager, order, putOutDate);
+    await this.moveOrder(manager, order, putOutDate, actor);
+  }
+
+  /** Unlike `rescheduleOrder`, it leaves the checks of the status and the date to the caller. */
+  async moveOrder(
+    manager: EntityManager,
+    order: OrderEntity,
+    putOutDate: string,
+    actor: Actor,
+  ): Promise<void> {
     await this.statusHistory.recordChange(manager, [order.id], { status: 'rescheduled', actor });
     await incrementRevision(manager, [order]);
     await this.setPutOutDate(manager, order, putOutDate);
@@ -52,7 +64,7 @@ export class OrderDatesService {
         `putOutDate can change only before scheduling or after a failed collection; status is ${order.status}`,
       );
     }
-    assertPutOutDate(putOutDate, this.clock.now());
+    await this.putOutDates.getPutOutDate(manager, order.address, putOutDate);
   }
 
   /** Returns `putOutDate`, or the first date on offer when `putOutDate` is today or earlier. */
@@ -62,7 +74,11 @@ export class OrderDatesService {
     putOutDate: string,
   ): Promise<string> {
     const earliestDate = getEarliestPutOutDate(this.clock.now());
-    return putOutDate >= earliestDate ? putOutDate : earliestDate;
+    if (putOutDate >= earliestDate) {
+      return putOutDate;
+    }
+    const { items } = await this.putOutDates.listPutOutDates(manager, order.address);
+    return items[0]?.date ?? earliestDate;
   }
 
   /** Writes a date that the caller has checked. The new date clears the failures of the old one. */
@@ -71,8 +87,13 @@ export class OrderDatesService {
     order: OrderEntity,
     putOutDate: string,
   ): Promise<void> {
-    await manager.update(OrderEntity, order.id, { putOutDate });
-    order.putOutDate = putOutDate;
+    const calendar = await this.putOutDates.getCalendar(manager, order.districtCode);
+    const fields = {
+      putOutDate,
+      expectedCollectionDate: calculateExpectedCollectionDate(calendar, putOutDate),
+    };
+    await manager.update(OrderEntity, order.id, fields);
+    Object.assign(order, fields);
     await setCollectionState(manager, listUncollectedLines(order), NO_COLLECTION_RESULT);
     await this.orderStatus.scheduleIfDue(manager, order);
   }

@@ -113,7 +113,7 @@ export class OrderPaymentsService implements PayableHandler, OnModuleInit {
     // An order for tomorrow can be created before midnight and paid after it.
     const putOutDate = await this.orderDates.resolvePutOutDate(manager, order, order.putOutDate);
     if (putOutDate !== order.putOutDate) {
-      await this.orderDates.rescheduleOrder(manager, order, putOutDate, SYSTEM_ACTOR);
+      await this.orderDates.moveOrder(manager, order, putOutDate, SYSTEM_ACTOR);
       await this.notifier.notifyResidents(manager, [order], 'order_rescheduled');
     }
     await this.orderStatus.scheduleIfDue(manager, order);

@@ -38,6 +38,7 @@ export function toOrder(order: OrderEntity, now: Date): Order {
     items: order.lines.map(toOrderLine),
     totalKrw: order.totalKrw,
     putOutDate: order.putOutDate,
+    expectedCollectionDate: order.expectedCollectionDate,
     putOutLocation: order.putOutLocation,
     status: getCurrentOrderStatus(order, now),
     paymentId: order.paymentId,

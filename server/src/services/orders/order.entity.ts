@@ -41,6 +41,7 @@ export class OrderEntity {
   @OneToMany(() => OrderLineEntity, (line) => line.order) lines: Relation<OrderLineEntity>[];
   @Column('integer') totalKrw: number;
   @Column('date') putOutDate: string;
+  @Column('date') expectedCollectionDate: string;
   @Column('text') putOutLocation: string;
   /** Can lag behind a deadline until a job runs. `getCurrentOrderStatus` gives the status in force. */
   @Column('text') status: OrderStatus;

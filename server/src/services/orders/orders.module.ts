@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
 import { DictionaryModule } from '../../catalog/dictionary/dictionary.module.ts';
+import { DistrictsModule } from '../../catalog/districts/districts.module.ts';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { FeesModule } from '../../catalog/fees/fees.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
@@ -41,6 +42,7 @@ import { OrderReceiptsService } from './receipts/order-receipts.service.ts';
     AddressesModule,
     AuditLogModule,
     DictionaryModule,
+    DistrictsModule,
     FeesModule,
     NotificationsModule,
     PaymentsModule,

@@ -38,7 +38,15 @@ export class AddOrderLinesAndAmendments1799376005679 implements MigrationInterfa
         jsonb_populate_record(NULL::order_lines, item) line;
       CREATE INDEX order_lines_by_order ON order_lines ("orderId", position);
 
-      ALTER TABLE orders DROP items, DROP "collectionFailure", ADD revision integer NOT NULL DEFAULT 0;
+      ALTER TABLE orders
+        DROP items,
+        DROP "collectionFailure",
+        ADD "expectedCollectionDate" date,
+        ADD revision integer NOT NULL DEFAULT 0;
+      -- The array holds the days to the third following weekday, from Monday to Sunday.
+      UPDATE orders SET "expectedCollectionDate" =
+        "putOutDate" + (ARRAY[3, 3, 5, 5, 5, 4, 3])[extract(isodow FROM "putOutDate")];
+      ALTER TABLE orders ALTER "expectedCollectionDate" SET NOT NULL;
       DROP SEQUENCE reservation_serials;
 
       CREATE TABLE order_amendments (
