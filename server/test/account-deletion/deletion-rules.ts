@@ -31,6 +31,8 @@ export const TABLES_BY_DELETION_RULE = {
     'content_reports',
     'deletion_requests',
     'ledger_entries',
+    'order_amendments',
+    'order_lines',
     'orders',
     'partners',
     'payouts',

@@ -93,6 +93,7 @@ export class RequestsService {
       where: { requestId: id },
       order: { createdAt: 'ASC' },
     });
+    const pendingPayment = await this.payments.findPendingPayment(manager, id);
     return {
       ...toCarryOut(request),
       photos: await this.photos.findPhotos(manager, request.photoIds),
@@ -101,7 +102,8 @@ export class RequestsService {
       partner: request.partnerId
         ? await this.partners.getContact(manager, request.partnerId)
         : null,
-      hasPendingPayment: await this.payments.hasPendingPayment(manager, id),
+      hasPendingPayment: pendingPayment !== null,
+      pendingPayment,
       claims: claims.map(toClaim),
       review: await this.reviews.findReview(manager, id),
     };
