@@ -4,7 +4,7 @@ import type { OnboardingRequest } from '@holgabun/contracts/identity/users';
 import type { INestApplicationContext } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { v5 as createNameBasedUuid } from 'uuid';
-import { AuthService } from '../src/identity/auth/auth.service.ts';
+import { SignInService } from '../src/aggregation/account-security/sign-in.service.ts';
 import { OperatorEntity } from '../src/identity/operators/operator.entity.ts';
 import { OperatorSessionsService } from '../src/identity/operators/operator-sessions.service.ts';
 import { OperatorsService } from '../src/identity/operators/operators.service.ts';
@@ -23,7 +23,7 @@ export async function signInUser(
   profile: UserProfile,
 ): Promise<Session> {
   const { phone, displayName, role } = profile;
-  const { token, user } = await application.get(AuthService).startSession(phone);
+  const { token, user } = await application.get(SignInService).signInWithPhone(phone);
   if (user.isOnboarded) {
     return { token, user };
   }

@@ -42,7 +42,8 @@ export type PersonalDataExport = z.infer<typeof personalDataExportSchema>;
 export const deletionPageQuerySchema = z.object({ language: z.enum(['ko', 'en']).optional() });
 export type DeletionPageQuery = z.infer<typeof deletionPageQuerySchema>;
 
-export const DELETION_SOURCES = ['app', 'web'] as const;
+/** `detached` is the automatic request for an account that has had no phone number for a year. */
+export const DELETION_SOURCES = ['app', 'web', 'detached'] as const;
 export type DeletionSource = (typeof DELETION_SOURCES)[number];
 
 /** A `failed` purge is retried every hour. */

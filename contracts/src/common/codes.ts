@@ -39,6 +39,28 @@ export const AUTH_ERROR_CODES = [
   'SMS_UNAVAILABLE',
 ] as const;
 
+export const ACCOUNT_ERROR_CODES = [
+  'ACCOUNT_CONFIRMATION_REQUIRED',
+  'CONFIRMATION_INCORRECT',
+  'CONFIRMATION_LOCKED',
+  'CONFIRMATION_EXPIRED',
+  'PHONE_IN_USE',
+  'PHONE_REQUIRED',
+  'PHONE_RECENTLY_CHANGED',
+  'CODE_REQUIRED',
+  'ACCOUNT_SUSPENDED',
+  'OPEN_LIMIT_REACHED',
+  'DAILY_LIMIT_REACHED',
+] as const;
+
+export const ACCOUNT_NOTIFICATION_TYPES = [
+  'account_warned',
+  'account_suspended',
+  'account_reinstated',
+  'phone_changed',
+  'payout_account_changed',
+] as const;
+
 export const OPERATOR_ACCOUNT_ERROR_CODES = [
   'CREDENTIALS_INCORRECT',
   'CANNOT_DISABLE_SELF',

@@ -14,16 +14,22 @@ export type UserRole = (typeof USER_ROLES)[number];
 
 const displayNameSchema = createTextSchema({ min: 1, max: MAX_DISPLAY_NAME_LENGTH });
 const selectableRoleSchema = z.enum(['resident', 'picker']);
+const languageSchema = z.enum(['ko', 'en']);
 
-/** `taxId` and `bankAccount` are masked. */
+/** `taxId` and `bankAccount` are masked. The defaults let a phone read an older stored session. */
 export const userSchema = z.object({
   id: idSchema,
+  /** Empty once a new holder of the number has started their own account. */
   phone: z.string(),
   role: z.enum(USER_ROLES),
   displayName: z.string(),
+  /** The language of text messages. */
+  language: languageSchema.default('ko'),
   isOnboarded: z.boolean(),
   taxId: z.string().nullable(),
   bankAccount: maskedBankAccountSchema.nullable(),
+  /** Null unless the account is suspended. */
+  suspensionReason: z.string().nullable().default(null),
   deletionRequestedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
@@ -41,5 +47,6 @@ export const updateUserRequestSchema = z.object({
   displayName: displayNameSchema.optional(),
   role: selectableRoleSchema.optional(),
   taxId: taxIdSchema.nullable().optional(),
+  language: languageSchema.optional(),
 });
 export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;

@@ -75,7 +75,11 @@ async function submitApplication(context: SeedContext, name: SamplePartnerName):
   };
   await application
     .get(UsersService)
-    .setBankAccount(userId, { bank: 'kookmin', accountNo: '000012345678', holderName });
+    .saveBankAccount(application.get(DataSource).manager, userId, {
+      bank: 'kookmin',
+      accountNo: '000012345678',
+      holderName,
+    });
   const partner = await application
     .get(DataSource)
     .transaction((manager) =>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateSaleListingRequest } from '@holgabun/contracts/sales/sales';
 import { addDuration, getSeoulDate, HOUR_MS } from '@holgabun/contracts/common/seoul-time';
+import { EntityManager } from 'typeorm';
 import { PayoutsService } from '../../src/partners/payouts/payouts.service.ts';
 import { BidsService } from '../../src/services/sales/bids.service.ts';
 import { SaleAssignmentsService } from '../../src/services/sales/sale-assignments.service.ts';
@@ -66,11 +67,15 @@ async function createListing(
 async function addBankAccount(context: SeedContext, userName: SampleUserName): Promise<void> {
   await context.application
     .get(UsersService)
-    .setBankAccount(await getSampleUserId(context, userName), {
-      bank: 'kookmin',
-      accountNo: '00000000001234',
-      holderName: SAMPLE_USERS[userName].displayName,
-    });
+    .saveBankAccount(
+      context.application.get(EntityManager),
+      await getSampleUserId(context, userName),
+      {
+        bank: 'kookmin',
+        accountNo: '00000000001234',
+        holderName: SAMPLE_USERS[userName].displayName,
+      },
+    );
 }
 
 export async function seedSales(context: SeedContext): Promise<void> {

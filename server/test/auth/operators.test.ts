@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { SAMPLE_OPERATOR } from '../../dev/sample-accounts.ts';
@@ -5,6 +6,7 @@ import {
   generatePhone,
   listAuditEntries,
   readLatestCode,
+  receiveCode,
   signInOperator,
 } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
@@ -77,6 +79,27 @@ describe('operator sign-in', () => {
     });
 
     expect(response.body.code).toBe('CODE_EXPIRED');
+  });
+
+  it("works after ten of the app's codes went to the same number", async () => {
+    const { account } = await createAccount();
+    for (let index = 0; index < 10; index += 1) {
+      testContext.clock.advanceBy(MINUTE_MS);
+      await testContext.apiClient.post('/auth/request-code', { phone: account.phone });
+    }
+
+    expect((await signIn(account)).setCookie).toContain('operator_session=');
+  });
+
+  it("works while the app's sign-in is locked for the same number", async () => {
+    const { account } = await createAccount();
+    const { phone, code } = await receiveCode(testContext, '/auth/request-code', account.phone);
+    const wrongCode = code === '000000' ? '111111' : '000000';
+    for (let index = 0; index < 5; index += 1) {
+      await testContext.apiClient.post('/auth/verify', { phone, code: wrongCode });
+    }
+
+    expect((await signIn(account)).setCookie).toContain('operator_session=');
   });
 
   it.each([

@@ -148,6 +148,37 @@ describe('SMS limits', () => {
     expect((await requestCode(phone)).body.code).toBe('CODE_DAILY_LIMIT_REACHED');
   });
 
+  it('does not count codes that the provider failed to send', async () => {
+    const phone = generatePhone();
+    const sendMessage = vi.spyOn(testContext.smsSender, 'sendMessage');
+    sendMessage.mockRejectedValue(new Error('provider unavailable'));
+    for (let index = 0; index < 10; index += 1) {
+      await requestCode(phone);
+    }
+    sendMessage.mockRestore();
+
+    expect((await requestCode(phone)).status).toBe(201);
+  });
+
+  it('keeps the earlier code valid when a new one fails to send', async () => {
+    const { phone, code } = await receiveCode();
+    testContext.clock.advanceBy(MINUTE_MS);
+    vi.spyOn(testContext.smsSender, 'sendMessage').mockRejectedValue(
+      new Error('provider unavailable'),
+    );
+    await requestCode(phone);
+
+    expect((await verifyCode(phone, code)).status).toBe(201);
+  });
+
+  it('does not revive the earlier code once the newest is used', async () => {
+    const { phone, code } = await receiveCode();
+    testContext.clock.advanceBy(MINUTE_MS);
+    await verifyCode(phone, (await receiveCode(phone)).code);
+
+    expect((await verifyCode(phone, code)).body.code).toBe('CODE_EXPIRED');
+  });
+
   it('limits the codes that one IP address requests for different numbers', async () => {
     const requestLimits = { ...testContext.config.requestLimits, codesPerHourPerIp: 3 };
     const replica = await startReplica(testContext, { requestLimits });

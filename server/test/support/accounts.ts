@@ -1,4 +1,6 @@
+import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { randomInt } from 'node:crypto';
+import { UserEntity } from '../../src/identity/users/user.entity.ts';
 import { getSuccessBody, listItems } from './api-client.ts';
 
 let phoneCount = randomInt(10_000_000);
@@ -33,6 +35,31 @@ export async function signInOperator(testContext, access = {}) {
 export function readLatestCode(testContext, phone) {
   const [message] = testContext.smsSender.listMessages(phone);
   return message.text.match(/\d{6}/)[0];
+}
+
+/** Returns the `{phone, code}` of a code that `caller` requests at `path`. */
+export async function receiveCode(testContext, path, phone, caller = testContext) {
+  await getSuccessBody(caller.apiClient.post(path, { phone }));
+  return { phone, code: readLatestCode(testContext, phone) };
+}
+
+/** Makes the account idle without moving the clock. */
+export async function markIdle({ dataSource, clock }, user) {
+  const lastActiveAt = addDuration(clock.now(), -300 * DAY_MS);
+  await dataSource.manager.update(UserEntity, user.id, { lastActiveAt });
+}
+
+/** Returns the response of `POST /auth/verify` to a correct code. */
+export async function signInWithCode(testContext, phone) {
+  return testContext.apiClient.post(
+    '/auth/verify',
+    await receiveCode(testContext, '/auth/request-code', phone),
+  );
+}
+
+export async function suspendUser(testContext, user, reason = '반복된 광고 글') {
+  const operator = await signInOperator(testContext);
+  await getSuccessBody(operator.apiClient.post(`/operator/users/${user.id}/suspend`, { reason }));
 }
 
 /** Newest first. */

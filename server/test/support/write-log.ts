@@ -1,6 +1,7 @@
 /**
  * Makes the database log every row that a committed transaction inserts, updates or deletes.
- * `phone_lockouts` is left out, because it exists to count rejected SMS codes.
+ * `phone_lockouts` is left out, because it exists to count rejected SMS codes. So is a change
+ * of only `users.lastActiveAt`, which any authenticated request can make.
  */
 export async function installWriteLog({ dataSource }) {
   const tables = await dataSource.query(
@@ -9,8 +10,14 @@ export async function installWriteLog({ dataSource }) {
   );
   await dataSource.query(`
     CREATE UNLOGGED TABLE write_log ("tableName" text);
-    CREATE FUNCTION log_write() RETURNS trigger LANGUAGE plpgsql
-      AS 'BEGIN INSERT INTO public.write_log VALUES (TG_TABLE_NAME); RETURN NULL; END'`);
+    CREATE FUNCTION log_write() RETURNS trigger LANGUAGE plpgsql AS $$
+    BEGIN
+      IF TG_TABLE_NAME <> 'users'
+        OR to_jsonb(OLD) - 'lastActiveAt' IS DISTINCT FROM to_jsonb(NEW) - 'lastActiveAt' THEN
+        INSERT INTO public.write_log VALUES (TG_TABLE_NAME);
+      END IF;
+      RETURN NULL;
+    END $$`);
   for (const { name } of tables) {
     await dataSource.query(
       `CREATE TRIGGER log_write AFTER INSERT OR UPDATE OR DELETE ON ${name}

@@ -9,6 +9,6 @@ export const deletionRequests: typeof korean.deletionRequests = {
   purgedAt: 'Purge date',
   receivable: 'Due to the user',
   payable: 'Due from the user',
-  sources: { app: 'In the app', web: 'On the web' },
+  sources: { app: 'In the app', web: 'On the web', detached: 'A year without a number' },
   statuses: { pending: 'Awaiting purge', failed: 'Purge failed', purged: 'Purged' },
 };

@@ -7,6 +7,6 @@ export const deletionRequests = {
   purgedAt: '파기(예정) 일시',
   receivable: '회원이 받을 대금',
   payable: '회원이 보낼 대금',
-  sources: { app: '앱에서 요청', web: '웹에서 요청' },
+  sources: { app: '앱에서 요청', web: '웹에서 요청', detached: '번호 없이 1년 경과' },
   statuses: { pending: '파기 대기', failed: '파기 실패', purged: '파기 완료' },
 };

@@ -5,6 +5,10 @@ import {
   deletionSummarySchema,
 } from '@holgabun/contracts/aggregation/account-deletion';
 import {
+  type ConfirmAccountRequest,
+  confirmAccountRequestSchema,
+} from '@holgabun/contracts/identity/account-security';
+import {
   type CodeDelivery,
   codeDeliverySchema,
   type CodeRequest,
@@ -30,6 +34,7 @@ import { type Language, RequestLanguage } from '../../platform/http/request-lang
 import { Access, Operation } from '../../platform/http/route-decorators.ts';
 import { OneTimeCodesService } from '../../identity/one-time-codes/one-time-codes.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
+import { AccountConfirmationsService } from '../account-security/account-confirmations.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { PAGE_SECURITY_POLICY, renderDeletionPage } from './page/deletion-page.ts';
 
@@ -41,6 +46,7 @@ export class PublicDeletionController {
     private readonly manager: EntityManager,
     private readonly config: Config,
     private readonly accountDeletion: AccountDeletionService,
+    private readonly confirmations: AccountConfirmationsService,
     private readonly oneTimeCodes: OneTimeCodesService,
     private readonly users: UsersService,
   ) {}
@@ -61,8 +67,9 @@ export class PublicDeletionController {
   requestDeletionCode(
     @Body({ schema: codeRequestSchema }) { phone }: CodeRequest,
     @Ip() ip: string,
+    @RequestLanguage() language: Language,
   ): Promise<CodeDelivery> {
-    return this.oneTimeCodes.sendCode({ phone, purpose: 'account_deletion' }, ip);
+    return this.oneTimeCodes.sendCode({ phone, purpose: 'account_deletion' }, ip, language);
   }
 
   @Post('confirm')
@@ -72,10 +79,21 @@ export class PublicDeletionController {
     @Body({ schema: verifyRequestSchema }) { phone, code }: VerifyRequest,
   ): Promise<DeletionSummary> {
     await this.oneTimeCodes.verifyCode({ phone, purpose: 'account_deletion' }, code);
+    await this.confirmations.assertNoConfirmationRequired(phone, 'account_deletion');
     const userId = await this.users.findUserIdByPhone(this.manager, phone);
     if (!userId) {
       throw new ApiError('NOT_FOUND', 'phone has no account');
     }
+    return this.accountDeletion.requestDeletion(userId, 'web');
+  }
+
+  @Post('confirm-account')
+  @HttpCode(HttpStatus.OK)
+  @Operation('Delete an idle account with its name or road', deletionSummarySchema)
+  async confirmIdleAccountDeletion(
+    @Body({ schema: confirmAccountRequestSchema }) request: ConfirmAccountRequest,
+  ): Promise<DeletionSummary> {
+    const userId = await this.confirmations.verifyAnswer(request, 'account_deletion');
     return this.accountDeletion.requestDeletion(userId, 'web');
   }
 }

@@ -51,7 +51,7 @@ export class AccessGuard implements CanActivate {
   }
 
   private async authenticateUser(request: FastifyRequest): Promise<void> {
-    const userId = await this.sessions.findUserId(getBearerToken(request));
+    const userId = await this.sessions.authenticateToken(getBearerToken(request));
     if (!userId) {
       throw new ApiError('UNAUTHENTICATED', 'the session is expired or revoked');
     }

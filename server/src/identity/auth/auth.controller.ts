@@ -3,14 +3,11 @@ import {
   codeDeliverySchema,
   type CodeRequest,
   codeRequestSchema,
-  type Session,
-  sessionSchema,
-  type VerifyRequest,
-  verifyRequestSchema,
 } from '@holgabun/contracts/identity/auth';
 import { Body, Controller, HttpCode, HttpStatus, Ip, Post, Req } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
-import { Access, Operation } from '../../platform/http/route-decorators.ts';
+import { type Language, RequestLanguage } from '../../platform/http/request-language.ts';
+import { Access, Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { OneTimeCodesService } from '../one-time-codes/one-time-codes.service.ts';
 import { AuthService } from './auth.service.ts';
 import { getBearerToken } from './bearer-token.ts';
@@ -28,18 +25,9 @@ export class AuthController {
   requestCode(
     @Body({ schema: codeRequestSchema }) { phone }: CodeRequest,
     @Ip() ip: string,
+    @RequestLanguage() language: Language,
   ): Promise<CodeDelivery> {
-    return this.oneTimeCodes.sendCode({ phone, purpose: 'sign_in' }, ip);
-  }
-
-  @Post('verify')
-  @Access('public')
-  @Operation('Sign in with an SMS code', sessionSchema)
-  async verifyCode(
-    @Body({ schema: verifyRequestSchema }) { phone, code }: VerifyRequest,
-  ): Promise<Session> {
-    await this.oneTimeCodes.verifyCode({ phone, purpose: 'sign_in' }, code);
-    return this.auth.startSession(phone);
+    return this.oneTimeCodes.sendCode({ phone, purpose: 'sign_in' }, ip, language);
   }
 
   @Post('sign-out')
@@ -47,5 +35,12 @@ export class AuthController {
   @Operation('End the current session')
   signOut(@Req() request: FastifyRequest): Promise<void> {
     return this.auth.endSession(getBearerToken(request));
+  }
+
+  @Post('sign-out-others')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @Operation('End the sessions of all other devices')
+  signOutOthers(@UserId() userId: string, @Req() request: FastifyRequest): Promise<void> {
+    return this.auth.endOtherSessions(userId, getBearerToken(request));
   }
 }

@@ -13,5 +13,6 @@ import { AuthService } from './auth.service.ts';
   imports: [OneTimeCodesModule, OperatorsModule, RealtimeModule, SessionsModule, UsersModule],
   controllers: [AuthController],
   providers: [AuthService, { provide: APP_GUARD, useClass: AccessGuard }],
+  exports: [AuthService],
 })
 export class AuthModule {}

@@ -1,6 +1,12 @@
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 
-export type CodePurpose = 'sign_in' | 'operator_sign_in' | 'partner_identity' | 'account_deletion';
+export type CodePurpose =
+  | 'sign_in'
+  | 'operator_sign_in'
+  | 'partner_identity'
+  | 'account_deletion'
+  | 'phone_change'
+  | 'payout_account';
 
 /** The phone number and the IP address are keyed hashes, so the table holds no personal value. */
 @Entity('one_time_codes')

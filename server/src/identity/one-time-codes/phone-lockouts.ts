@@ -5,7 +5,6 @@ import {
 import { addDuration, MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import type { EntityManager } from 'typeorm';
 import type { Clock } from '../../platform/clock.ts';
-import { queryRow } from '../../platform/database/sql.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
 import { PhoneLockoutEntity } from './phone-lockout.entity.ts';
 
@@ -22,13 +21,14 @@ export async function lockPhone(
   clock: Clock,
 ): Promise<PhoneLockoutEntity> {
   const now = clock.now();
-  const lockout = await queryRow<PhoneLockoutEntity>(
-    manager,
-    `INSERT INTO phone_lockouts ("phoneHash", "failedAttemptCount", "updatedAt") VALUES ($1, 0, $2)
-     ON CONFLICT ("phoneHash") DO UPDATE SET "updatedAt" = $2
-     RETURNING *`,
-    [phoneHash, now],
-  );
+  await manager
+    .createQueryBuilder()
+    .insert()
+    .into(PhoneLockoutEntity)
+    .values({ phoneHash, failedAttemptCount: 0, updatedAt: now })
+    .orUpdate(['updatedAt'], ['phoneHash'])
+    .execute();
+  const lockout = await manager.findOneByOrFail(PhoneLockoutEntity, { phoneHash });
   if (lockout.lockedUntil && lockout.lockedUntil > now) {
     throw createLockedError(lockout.lockedUntil, clock);
   }

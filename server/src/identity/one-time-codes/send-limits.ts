@@ -5,12 +5,12 @@ import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
 import { OneTimeCodeEntity } from './one-time-code.entity.ts';
 
-type NewCode = Pick<OneTimeCodeEntity, 'phoneHash' | 'ipHash' | 'createdAt'>;
+type NewCode = Pick<OneTimeCodeEntity, 'phoneHash' | 'ipHash' | 'purpose' | 'createdAt'>;
 
 /** The caller holds the lock from `lockPhone`. */
 export async function assertSendLimits(
   manager: EntityManager,
-  { phoneHash, ipHash, createdAt }: NewCode,
+  { phoneHash, ipHash, purpose, createdAt }: NewCode,
   codesPerHourPerIp: number,
 ): Promise<void> {
   const countRecentCodes = (
@@ -22,18 +22,18 @@ export async function assertSendLimits(
       createdAt: MoreThan(addDuration(createdAt, -periodMs)),
     });
 
-  if ((await countRecentCodes({ phoneHash }, DAY_MS)) >= OTP_DAILY_LIMIT) {
+  if ((await countRecentCodes({ phoneHash, purpose }, DAY_MS)) >= OTP_DAILY_LIMIT) {
     throw new ApiError(
       'CODE_DAILY_LIMIT_REACHED',
-      `the limit is ${OTP_DAILY_LIMIT} codes per day for a phone number`,
+      `the limit is ${OTP_DAILY_LIMIT} codes per day for a phone number and purpose`,
       { params: { limit: OTP_DAILY_LIMIT } },
     );
   }
-  if ((await countRecentCodes({ phoneHash }, OTP_RESEND_INTERVAL_MS)) > 0) {
+  if ((await countRecentCodes({ phoneHash, purpose }, OTP_RESEND_INTERVAL_MS)) > 0) {
     const limit = OTP_RESEND_INTERVAL_MS / SECOND_MS;
     throw new ApiError(
       'CODE_RESEND_TOO_SOON',
-      `the limit is 1 code per ${limit} seconds for a phone number`,
+      `the limit is 1 code per ${limit} seconds for a phone number and purpose`,
       { params: { limit } },
     );
   }

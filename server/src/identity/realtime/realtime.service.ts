@@ -77,6 +77,13 @@ export class RealtimeService
     this.server.in(getSessionRoom(token)).disconnectSockets(true);
   }
 
+  disconnectOtherSessions(userId: string, currentToken: string): void {
+    this.server
+      .in(getUserRoom(userId))
+      .except(getSessionRoom(currentToken))
+      .disconnectSockets(true);
+  }
+
   disconnectUser(userId: string): void {
     this.server.in(getUserRoom(userId)).disconnectSockets(true);
   }
@@ -97,7 +104,7 @@ export class RealtimeService
     if (typeof token !== 'string') {
       return false;
     }
-    const userId = await this.sessions.findUserId(token);
+    const userId = await this.sessions.authenticateToken(token);
     if (userId) {
       await socket.join([getUserRoom(userId), getSessionRoom(token)]);
     }

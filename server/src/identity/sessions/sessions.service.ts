@@ -1,24 +1,19 @@
 import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import DataLoader from 'dataloader';
-import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
+import { DataSource, type EntityManager, LessThanOrEqual, MoreThan, Not } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { generateToken, hashToken } from '../../platform/crypto/tokens.ts';
 import { prepareStatement, queryRows } from '../../platform/database/sql.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
+import { UserEntity } from '../users/user.entity.ts';
 import { SessionEntity } from './session.entity.ts';
 
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
+const ACTIVITY_WRITE_INTERVAL_MS = DAY_MS;
 
 @Injectable()
 export class SessionsService implements OnModuleInit, PersonalDataProvider {
-  // Requests that arrive in one turn of the event loop share a statement. No result is kept.
-  private readonly userIdLoader = new DataLoader(
-    (tokenHashes: readonly string[]) => this.findUserIds(tokenHashes),
-    { cache: false, batchScheduleFn: setImmediate },
-  );
-
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -38,43 +33,58 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
     const token = generateToken();
     const expiresAt = addDuration(this.clock.now(), SESSION_LIFETIME_MS);
     await manager.insert(SessionEntity, { tokenHash: hashToken(token), userId, expiresAt });
+    await this.recordActivity(manager, userId);
     return token;
   }
 
-  /** Reads the database on every call, so that a revoked token fails at once on every replica. */
-  findUserId(token: string): Promise<string | null> {
-    return this.userIdLoader.load(hashToken(token));
+  /**
+   * Returns the id of the token's user, and records their activity. It reads the database on every
+   * call, so that a revoked token fails at once on every replica.
+   */
+  async authenticateToken(token: string): Promise<string | null> {
+    const now = this.clock.now();
+    const session = await this.dataSource
+      .createQueryBuilder(SessionEntity, 'session')
+      .innerJoin('session.user', 'user')
+      .addSelect(['user.id', 'user.lastActiveAt'])
+      .where({ tokenHash: hashToken(token), expiresAt: MoreThan(now) })
+      .getOne();
+    if (session && session.user.lastActiveAt < addDuration(now, -ACTIVITY_WRITE_INTERVAL_MS)) {
+      await this.recordActivity(this.dataSource.manager, session.userId);
+    }
+    return session?.userId ?? null;
+  }
+
+  async deleteOtherSessions(userId: string, currentToken: string): Promise<void> {
+    await this.dataSource.manager.delete(SessionEntity, {
+      userId,
+      tokenHash: Not(hashToken(currentToken)),
+    });
   }
 
   async deleteSession(token: string): Promise<void> {
     await this.dataSource.manager.delete(SessionEntity, { tokenHash: hashToken(token) });
   }
 
-  closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
-    return this.purgeRecords(manager, userId);
+  async deleteUserSessions(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(SessionEntity, { userId });
   }
 
-  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
-    await manager.delete(SessionEntity, { userId });
+  async recordActivity(manager: EntityManager, userId: string): Promise<void> {
+    await manager.update(UserEntity, userId, { lastActiveAt: this.clock.now() });
+  }
+
+  closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
+    return this.deleteUserSessions(manager, userId);
+  }
+
+  purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    return this.deleteUserSessions(manager, userId);
   }
 
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
     const sessions = await manager.findBy(SessionEntity, { userId });
     return { sessions: sessions.map(({ expiresAt }) => ({ expiresAt })) };
-  }
-
-  private async findUserIds(tokenHashes: readonly string[]): Promise<(string | null)[]> {
-    const sessions = await queryRows<Pick<SessionEntity, 'tokenHash' | 'userId'>>(
-      this.dataSource.manager,
-      prepareStatement(
-        'SELECT "tokenHash", "userId" FROM sessions WHERE "tokenHash" = ANY($1) AND "expiresAt" > $2',
-      ),
-      [tokenHashes, this.clock.now()],
-    );
-    const userIdsByTokenHash = new Map(
-      sessions.map(({ tokenHash, userId }) => [tokenHash, userId]),
-    );
-    return tokenHashes.map((tokenHash) => userIdsByTokenHash.get(tokenHash) ?? null);
   }
 
   private async deleteExpiredSessions(): Promise<void> {

@@ -1,12 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { type EntityManager, IsNull } from 'typeorm';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { UserEntity } from './user.entity.ts';
 import { UsersService } from './users.service.ts';
 
 @Injectable()
 export class UsersPersonalDataService implements PersonalDataProvider {
-  constructor(private readonly users: UsersService) {}
+  constructor(
+    private readonly quotas: QuotasService,
+    private readonly users: UsersService,
+  ) {}
 
   /**
    * Hides the profile and frees the phone number. It waits for every transaction that called
@@ -28,20 +32,26 @@ export class UsersPersonalDataService implements PersonalDataProvider {
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     await manager.update(UserEntity, userId, {
       phone: '',
+      formerPhone: null,
       displayName: '',
       acceptedTermsVersion: null,
       acceptedTermsAt: null,
       encryptedTaxId: null,
       encryptedBankAccount: null,
+      suspensionReason: null,
     });
+    await this.quotas.deleteUsages(manager, userId);
   }
 
   /** The tax ID and the account number stay masked, because the download is an unencrypted file. */
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
     const user = await this.users.getUser(manager, userId);
-    const { acceptedTermsVersion, acceptedTermsAt } = await manager.findOneByOrFail(UserEntity, {
-      id: userId,
-    });
-    return { account: { ...user, acceptedTermsVersion, acceptedTermsAt } };
+    const { formerPhone, lastActiveAt, acceptedTermsVersion, acceptedTermsAt } =
+      await manager.findOneByOrFail(UserEntity, {
+        id: userId,
+      });
+    return {
+      account: { ...user, formerPhone, lastActiveAt, acceptedTermsVersion, acceptedTermsAt },
+    };
   }
 }

@@ -1,4 +1,3 @@
-import { type BankAccount, bankAccountSchema } from '@holgabun/contracts/identity/bank-account';
 import {
   type OnboardingRequest,
   onboardingRequestSchema,
@@ -7,7 +6,7 @@ import {
   type User,
   userSchema,
 } from '@holgabun/contracts/identity/users';
-import { Body, Controller, Delete, Get, Patch, Post, Put } from '@nestjs/common';
+import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { UsersService } from './users.service.ts';
@@ -41,20 +40,5 @@ export class UsersController {
     @Body({ schema: onboardingRequestSchema }) request: OnboardingRequest,
   ): Promise<User> {
     return this.users.completeOnboarding(userId, request);
-  }
-
-  @Put('bank-account')
-  @Operation('Set the payout account', userSchema)
-  setBankAccount(
-    @UserId() userId: string,
-    @Body({ schema: bankAccountSchema }) bankAccount: BankAccount,
-  ): Promise<User> {
-    return this.users.setBankAccount(userId, bankAccount);
-  }
-
-  @Delete('bank-account')
-  @Operation('Delete the payout account', userSchema)
-  deleteBankAccount(@UserId() userId: string): Promise<User> {
-    return this.users.setBankAccount(userId, null);
   }
 }

@@ -16,12 +16,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, IsNull, Not } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
-import {
-  buildColumnsSql,
-  prepareStatement,
-  queryRow,
-  queryRows,
-} from '../../platform/database/sql.ts';
+import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.ts';
 import { UserEntity } from './user.entity.ts';
 
 export type Contact = Pick<UserEntity, 'displayName' | 'phone'>;
@@ -34,24 +29,41 @@ export class UsersService {
     private readonly encryption: EncryptionService,
   ) {}
 
-  /** The upsert locks the row, so that a concurrent deletion request also ends the new session. */
-  async findOrCreateUser(manager: EntityManager, phone: string): Promise<User> {
-    const user = await queryRow<UserEntity>(
-      manager,
-      `INSERT INTO users (id, phone, role, "displayName", "createdAt")
-       VALUES ($1, $2, 'resident', '', $3)
-       ON CONFLICT (phone) WHERE "deletionRequestedAt" IS NULL DO UPDATE SET phone = $2
-       RETURNING *`,
-      [randomUUID(), phone, this.clock.now()],
-    );
-    return this.toUser(user);
+  /** The lock makes a concurrent deletion request wait, and then end the caller's new session. */
+  async lockOrCreateUser(manager: EntityManager, phone: string): Promise<UserEntity> {
+    const user = await this.lockUserByPhone(manager, phone);
+    if (user) {
+      return user;
+    }
+    const id = randomUUID();
+    const now = this.clock.now();
+    await manager.insert(UserEntity, {
+      id,
+      phone,
+      role: 'resident',
+      displayName: '',
+      lastActiveAt: now,
+      createdAt: now,
+    });
+    return manager.findOneByOrFail(UserEntity, { id });
+  }
+
+  /** Also locks a number without an account, so that only one transaction can give it one. */
+  async lockUserByPhone(manager: EntityManager, phone: string): Promise<UserEntity | null> {
+    await acquireAdvisoryLock(manager, `user_phone ${phone}`);
+    return manager.findOne(UserEntity, {
+      where: { phone, deletionRequestedAt: IsNull() },
+      lock: { mode: 'for_no_key_update' },
+    });
+  }
+
+  /** Locks a user for an update. Throws a 404 for one who requested deletion. */
+  lockUser(manager: EntityManager, id: string): Promise<UserEntity> {
+    return lockRecord(manager, UserEntity, { id, deletionRequestedAt: IsNull() }, 'user');
   }
 
   async getUser(manager: EntityManager, userId: string): Promise<User> {
-    const statement = prepareStatement(
-      `SELECT ${buildColumnsSql(manager, UserEntity)} FROM users WHERE id = $1`,
-    );
-    return this.toUser(await queryRow<UserEntity>(manager, statement, [userId]));
+    return this.toUser(await manager.findOneByOrFail(UserEntity, { id: userId }));
   }
 
   async findUserIdByPhone(manager: EntityManager, phone: string): Promise<string | null> {
@@ -61,12 +73,11 @@ export class UsersService {
 
   /** A user who requested deletion is left out. */
   async findContacts(manager: EntityManager, userIds: string[]): Promise<Map<string, Contact>> {
-    const rows = await queryRows<Contact & { id: string }>(
-      manager,
-      'SELECT id, "displayName", phone FROM users WHERE id = ANY($1) AND "deletionRequestedAt" IS NULL',
-      [userIds],
-    );
-    return new Map(rows.map(({ id, ...contact }) => [id, contact]));
+    const users = await manager.find(UserEntity, {
+      select: { id: true, displayName: true, phone: true },
+      where: { id: Any(userIds), deletionRequestedAt: IsNull() },
+    });
+    return new Map(users.map(({ id, displayName, phone }) => [id, { displayName, phone }]));
   }
 
   /** A user who requested deletion is left out, and the app shows them as 탈퇴한 사용자. */
@@ -101,19 +112,45 @@ export class UsersService {
     });
   }
 
-  updateUser(userId: string, { displayName, role, taxId }: UpdateUserRequest): Promise<User> {
+  updateUser(userId: string, { taxId, ...fields }: UpdateUserRequest): Promise<User> {
     const encryptedTaxId = typeof taxId === 'string' ? this.encryption.encrypt(taxId) : taxId;
-    return this.applyChanges(userId, { displayName, role, encryptedTaxId });
+    return this.applyChanges(userId, { ...fields, encryptedTaxId });
   }
 
-  setBankAccount(userId: string, bankAccount: BankAccount | null): Promise<User> {
-    const encryptedBankAccount =
-      bankAccount && this.encryption.encrypt(JSON.stringify(bankAccount));
-    return this.applyChanges(userId, { encryptedBankAccount });
+  async saveBankAccount(
+    manager: EntityManager,
+    userId: string,
+    bankAccount: BankAccount,
+  ): Promise<void> {
+    const encryptedBankAccount = this.encryption.encrypt(JSON.stringify(bankAccount));
+    await manager.update(UserEntity, userId, { encryptedBankAccount, hasSavedBankAccount: true });
+  }
+
+  deleteBankAccount(userId: string): Promise<User> {
+    return this.applyChanges(userId, { encryptedBankAccount: null });
   }
 
   async setRole(manager: EntityManager, userId: string, role: UserRole): Promise<void> {
     await manager.update(UserEntity, userId, { role });
+  }
+
+  /** A null `suspensionReason` reinstates the user. */
+  async setSuspension(
+    manager: EntityManager,
+    userId: string,
+    suspensionReason: string | null,
+  ): Promise<void> {
+    const suspendedAt = suspensionReason === null ? null : this.clock.now();
+    await manager.update(UserEntity, userId, { suspendedAt, suspensionReason });
+  }
+
+  /** Changes the number of a locked user. An empty `phone` detaches the account from its number. */
+  async setPhone(manager: EntityManager, user: UserEntity, phone: string): Promise<void> {
+    await manager.update(UserEntity, user.id, {
+      phone,
+      formerPhone: user.phone || user.formerPhone,
+      phoneChangedAt: this.clock.now(),
+    });
   }
 
   /** An undefined field keeps its value. Only an operator's decision changes a partner's role. */
@@ -142,9 +179,11 @@ export class UsersService {
       phone: user.phone,
       role: user.role,
       displayName: user.displayName,
+      language: user.language,
       isOnboarded: user.acceptedTermsAt !== null,
       taxId: taxId && maskTaxId(taxId),
       bankAccount: bankAccount && maskBankAccount(bankAccount),
+      suspensionReason: user.suspensionReason,
       deletionRequestedAt: user.deletionRequestedAt?.toISOString() ?? null,
       createdAt: user.createdAt.toISOString(),
     };

@@ -20,7 +20,7 @@ import {
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
 import { assertTransition } from '../../platform/status-history/transitions.ts';
-import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PartnerEntity } from './partner.entity.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
@@ -115,7 +115,7 @@ export class PartnerApplicationsService {
     };
     const actor: Actor = { type: 'partner', id: userId };
     await lockAccountChanges(manager);
-    await lockActiveUser(manager, userId);
+    await lockUnsuspendedUser(manager, userId);
     const existingPartner = await this.partnerStatus.lockPartner(manager, { userId });
     if (existingPartner) {
       await this.partnerStatus.applyStatusChange(manager, existingPartner, {

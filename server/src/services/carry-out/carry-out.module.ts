@@ -10,6 +10,7 @@ import { PaymentsModule } from '../../billing/payments/payments.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
+import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { BookingPaymentsService } from './bookings/booking-payments.service.ts';
@@ -58,6 +59,7 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     PartnersModule,
     PaymentsModule,
     PhotosModule,
+    QuotasModule,
     RealtimeModule,
     SmsModule,
     StatusHistoryModule,

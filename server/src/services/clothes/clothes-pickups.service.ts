@@ -8,12 +8,13 @@ import { parseGrams } from '@holgabun/contracts/common/weight';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
-import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
 import { InvalidStatusError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { NewJobAlertsService } from '../../partners/job-board/new-job-alerts.service.ts';
 import { ReviewsService, type ReviewSubmission } from '../../partners/accounts/reviews.service.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { assertPickupDate } from '../pickup-dates.ts';
 import { SettingsService } from '../../catalog/settings/settings.service.ts';
 import { formatSmsAmount, formatSmsDate } from '../../messaging/sms/sms-text.ts';
@@ -33,6 +34,7 @@ export class ClothesPickupsService {
     private readonly clothesStatus: ClothesStatusService,
     private readonly newJobAlerts: NewJobAlertsService,
     private readonly queries: ClothesQueriesService,
+    private readonly quotas: QuotasService,
     private readonly reviews: ReviewsService,
     private readonly settings: SettingsService,
     private readonly sms: SmsService,
@@ -103,7 +105,10 @@ export class ClothesPickupsService {
     { addressId, bags, estKg, pickupDate }: CreateClothesPickupRequest,
   ): Promise<void> {
     const createdAt = this.clock.now();
-    await lockActiveUser(manager, userId);
+    await lockUnsuspendedUser(manager, userId);
+    await this.quotas.consumeQuota(manager, userId, 'clothes_pickup', () =>
+      manager.countBy(ClothesPickupEntity, { userId, status: 'booked' }),
+    );
     const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
     const { districtCode } = address;
     assertPickupDate('pickupDate', pickupDate, getPickupDateRange(createdAt));

@@ -9,6 +9,7 @@ import { PayoutsModule } from '../../partners/payouts/payouts.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { SettingsModule } from '../../catalog/settings/settings.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
+import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { ClothesAssignmentsController } from './clothes-assignments.controller.ts';
 import { ClothesAssignmentsService } from './clothes-assignments.service.ts';
@@ -30,6 +31,7 @@ import { ClothesScheduler } from './clothes.scheduler.ts';
     PartnersModule,
     PayoutsModule,
     PhotosModule,
+    QuotasModule,
     SettingsModule,
     SmsModule,
     StatusHistoryModule,

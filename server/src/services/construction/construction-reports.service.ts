@@ -13,12 +13,13 @@ import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
-import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { queryRow } from '../../platform/database/sql.ts';
 import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { ConstructionReportEntity } from './construction-report.entity.ts';
 import { toConstructionReport } from './construction-responses.ts';
@@ -58,6 +59,7 @@ export class ConstructionReportsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
+    private readonly quotas: QuotasService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -94,7 +96,10 @@ export class ConstructionReportsService {
     id: string,
     { addressId, vehicleNo = null, ...fields }: CreateConstructionReportRequest,
   ): Promise<ConstructionReportDetail> {
-    await lockActiveUser(manager, userId);
+    await lockUnsuspendedUser(manager, userId);
+    await this.quotas.consumeQuota(manager, userId, 'construction_report', () =>
+      manager.countBy(ConstructionReportEntity, { userId, status: 'submitted' }),
+    );
     const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
     assertReportable(address, fields.weightKg);
     const now = this.clock.now();

@@ -5,6 +5,7 @@ import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { SettingsModule } from '../../catalog/settings/settings.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
+import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { DonationReceiptEntity } from './donation-receipt.entity.ts';
@@ -24,6 +25,7 @@ import { ReceiptsService } from './receipts.service.ts';
     AddressesModule,
     AuditLogModule,
     NotificationsModule,
+    QuotasModule,
     SettingsModule,
     SmsModule,
     StatusHistoryModule,

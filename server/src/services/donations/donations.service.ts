@@ -11,7 +11,7 @@ import { getPickupDateRange } from '@holgabun/contracts/common/pickup-dates';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
-import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
@@ -19,6 +19,7 @@ import { findNewestFirstPage, mapPage } from '../../platform/database/pagination
 import { queryRows } from '../../platform/database/sql.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { assertPickupDate } from '../pickup-dates.ts';
 import { formatSmsDate } from '../../messaging/sms/sms-text.ts';
 import { SmsService } from '../../messaging/sms/sms.service.ts';
@@ -35,6 +36,7 @@ export class DonationsService {
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
     private readonly encryption: EncryptionService,
+    private readonly quotas: QuotasService,
     private readonly receipts: ReceiptsService,
     private readonly sms: SmsService,
     private readonly statusHistory: StatusHistoryService,
@@ -127,7 +129,10 @@ export class DonationsService {
     { donorName, ...request }: CreateDonationRequest,
   ): Promise<DonationEntity> {
     const now = this.clock.now();
-    await lockActiveUser(manager, userId);
+    await lockUnsuspendedUser(manager, userId);
+    await this.quotas.consumeQuota(manager, userId, 'donation', () =>
+      manager.countBy(DonationEntity, { userId, status: 'booked' }),
+    );
     const address = await this.addresses.getAddressSnapshot(manager, userId, request.addressId);
     assertPickupDate('pickupDate', request.pickupDate, getPickupDateRange(now));
     if (request.isReceiptRequested) {

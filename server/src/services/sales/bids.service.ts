@@ -2,6 +2,7 @@ import { getCurrentSaleStatus } from '@holgabun/contracts/sales/sale-rules';
 import type { Bid, OfferDecision, PlaceBidRequest } from '@holgabun/contracts/sales/sales';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
 import { queryRows } from '../../platform/database/sql.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
@@ -47,6 +48,7 @@ export class BidsService {
 
   placeBid(userId: string, id: string, { listingId, amountKrw }: PlaceBidRequest): Promise<Bid> {
     return this.dataSource.transaction(async (manager) => {
+      await lockUnsuspendedUser(manager, userId);
       const partner = await this.partners.lockApprovedPartner(manager, userId, 'purchase');
       const listing = await this.saleStatus.lockListing(manager, { id: listingId });
       assertJobVisible(partner, listing);

@@ -8,6 +8,7 @@ import { PartnersModule } from '../../partners/accounts/partners.module.ts';
 import { PayoutsModule } from '../../partners/payouts/payouts.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
+import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { BidQueriesService } from './bid-queries.service.ts';
 import { BidEntity } from './bid.entity.ts';
@@ -33,6 +34,7 @@ import { SalesPersonalDataService } from './sales-personal-data.service.ts';
     PartnersModule,
     PayoutsModule,
     PhotosModule,
+    QuotasModule,
     SmsModule,
     StatusHistoryModule,
   ],

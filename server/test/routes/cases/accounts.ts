@@ -1,4 +1,4 @@
-import { createResident, readLatestCode } from '../../support/accounts.ts';
+import { createResident, receiveCode } from '../../support/accounts.ts';
 import { createAddress, MAPO_ADDRESS } from '../../support/addresses.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
 import { createImage, uploadPhoto } from '../../support/photos.ts';
@@ -17,11 +17,6 @@ async function createUserWithNotification(testContext) {
   return { caller: owner, id: items[0].id };
 }
 
-async function requestCode(testContext, path, phone) {
-  await getSuccessBody(testContext.apiClient.post(path, { phone }));
-  return { phone, code: readLatestCode(testContext, phone) };
-}
-
 const ADDRESS_BODY = { label: '회사', unitDetail: '3층', ...MAPO_ADDRESS };
 
 export const ACCOUNT_CASES = [
@@ -30,12 +25,12 @@ export const ACCOUNT_CASES = [
     'GET /company': () => ({}),
     'POST /auth/request-code': ({ phone }) => ({ body: { phone } }),
     'POST /auth/verify': async ({ phone }, testContext) => ({
-      body: await requestCode(testContext, '/auth/request-code', phone),
+      body: await receiveCode(testContext, '/auth/request-code', phone),
     }),
     'GET /account-deletion': () => ({}),
     'POST /account-deletion/request-code': ({ phone }) => ({ body: { phone } }),
     'POST /account-deletion/confirm': async ({ phone }, testContext) => ({
-      body: await requestCode(testContext, '/account-deletion/request-code', phone),
+      body: await receiveCode(testContext, '/account-deletion/request-code', phone),
     }),
   }),
   ...defineCases(ANY_USER, createResident, {

@@ -2,6 +2,7 @@ import { getQuotedExpiry, getUnquotedExpiry } from '@holgabun/contracts/carry-ou
 import type { CreateQuoteRequest, Quote, QuoteTerms } from '@holgabun/contracts/carry-out/quotes';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { lockUnsuspendedUser } from '../../../identity/users/active-user-lock.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../../platform/http/idempotency.ts';
@@ -100,6 +101,7 @@ export class QuotesService {
     values: CreateQuoteRequest,
   ): Promise<QuoteEntity> {
     const { requestId, priceKrw } = values;
+    await lockUnsuspendedUser(manager, userId);
     const partner = await this.partners.lockApprovedPartner(manager, userId, 'carry_out');
     const request = await this.requestStatus.lockRequest(manager, { id: requestId });
     assertJobVisible(partner, request);

@@ -1,0 +1,38 @@
+import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AuthModule } from '../../identity/auth/auth.module.ts';
+import { OneTimeCodesModule } from '../../identity/one-time-codes/one-time-codes.module.ts';
+import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
+import { SessionsModule } from '../../identity/sessions/sessions.module.ts';
+import { UsersModule } from '../../identity/users/users.module.ts';
+import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
+import { AccountConfirmationEntity } from './account-confirmation.entity.ts';
+import { AccountConfirmationsService } from './account-confirmations.service.ts';
+import { AccountSecurityController } from './account-security.controller.ts';
+import { FormerPhoneNoticeJob } from './former-phone-notice.job.ts';
+import { PayoutAccountsService } from './payout-accounts.service.ts';
+import { PhoneNumbersService } from './phone-numbers.service.ts';
+import { SignInController } from './sign-in.controller.ts';
+import { SignInService } from './sign-in.service.ts';
+
+@Module({
+  imports: [
+    TypeOrmModule.forFeature([AccountConfirmationEntity]),
+    AuthModule,
+    NotificationsModule,
+    OneTimeCodesModule,
+    RealtimeModule,
+    SessionsModule,
+    UsersModule,
+  ],
+  controllers: [AccountSecurityController, SignInController],
+  providers: [
+    AccountConfirmationsService,
+    FormerPhoneNoticeJob,
+    PayoutAccountsService,
+    PhoneNumbersService,
+    SignInService,
+  ],
+  exports: [AccountConfirmationsService, PhoneNumbersService],
+})
+export class AccountSecurityModule {}

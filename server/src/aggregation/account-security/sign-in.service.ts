@@ -1,0 +1,56 @@
+import type { ConfirmAccountRequest } from '@holgabun/contracts/identity/account-security';
+import type { Session, VerifyRequest } from '@holgabun/contracts/identity/auth';
+import { Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
+import { AuthService } from '../../identity/auth/auth.service.ts';
+import { OneTimeCodesService } from '../../identity/one-time-codes/one-time-codes.service.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
+import { AccountConfirmationsService } from './account-confirmations.service.ts';
+import { PhoneNumbersService } from './phone-numbers.service.ts';
+
+@Injectable()
+export class SignInService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly auth: AuthService,
+    private readonly confirmations: AccountConfirmationsService,
+    private readonly oneTimeCodes: OneTimeCodesService,
+    private readonly phoneNumbers: PhoneNumbersService,
+    private readonly users: UsersService,
+  ) {}
+
+  async signInWithCode({ phone, code }: VerifyRequest): Promise<Session> {
+    await this.oneTimeCodes.verifyCode({ phone, purpose: 'sign_in' }, code);
+    await this.confirmations.assertNoConfirmationRequired(phone, 'sign_in');
+    return this.signInWithPhone(phone);
+  }
+
+  async signInWithAnswer(request: ConfirmAccountRequest): Promise<Session> {
+    const userId = await this.confirmations.verifyAnswer(request, 'sign_in');
+    return this.dataSource.transaction(async (manager) => {
+      await this.users.lockUser(manager, userId);
+      return this.auth.startSession(manager, userId);
+    });
+  }
+
+  async startNewAccount(confirmationToken: string): Promise<Session> {
+    const phone = await this.dataSource.transaction(async (manager) => {
+      const { user } = await this.confirmations.lockConfirmation(
+        manager,
+        confirmationToken,
+        'sign_in',
+      );
+      await this.phoneNumbers.detachAccount(manager, user);
+      return user.phone;
+    });
+    return this.signInWithPhone(phone);
+  }
+
+  /** Starts a session without any check, and creates the number's account the first time. */
+  signInWithPhone(verifiedPhone: string): Promise<Session> {
+    return this.dataSource.transaction(async (manager) => {
+      const user = await this.users.lockOrCreateUser(manager, verifiedPhone);
+      return this.auth.startSession(manager, user.id);
+    });
+  }
+}
