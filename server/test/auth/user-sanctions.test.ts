@@ -61,9 +61,10 @@ describe('a suspended user', () => {
 
   it('cannot bid', async () => {
     const { listing } = await createOpenSale(testContext);
-    const partner = await createSuspendedUser(createPartner);
 
-    await expect(placeBid(partner, listing)).rejects.toThrow('ACCOUNT_SUSPENDED');
+    const response = await placeBid(await createSuspendedUser(createPartner), listing);
+
+    expect(response.body.code).toBe('ACCOUNT_SUSPENDED');
   });
 
   it('cannot claim a clothes pickup', async () => {
