@@ -50,6 +50,10 @@ async function becomePartner({ testContext, partner, operator }) {
 async function useOrders({ testContext, resident, operator, addressId }) {
   const fields = { addressId, putOutLocation: RESIDENT_TEXT };
   const order = await createScheduledOrder(testContext, resident, fields);
+  await post(resident, `/orders/${order.id}/amendments`, {
+    items: [{ feeItemId: order.items[0].feeItemId, qty: 1 }],
+    putOutLocation: `${RESIDENT_TEXT} 옆`,
+  });
   await post(operator, `/operator/orders/${order.id}/collection-failure`, {
     reason: 'other',
     note: RESIDENT_TEXT,
