@@ -112,9 +112,9 @@ export const dictionaryEntrySchema = z.object({
 });
 export type DictionaryEntry = z.infer<typeof dictionaryEntrySchema>;
 
-/** When the query names a material, `wasteType` and `method` are those of the matching condition. */
+/** When the query names a state or a material, `wasteType` and `method` are those of the matching condition. */
 export const dictionarySearchResultSchema = dictionaryEntrySchema.extend({
-  /** No entry matches the whole query, and this one matches its main noun. */
+  /** No entry matches the whole query, and this one matches its main noun or a corrected spelling. */
   isPartialMatch: z.boolean(),
 });
 export type DictionarySearchResult = z.infer<typeof dictionarySearchResultSchema>;

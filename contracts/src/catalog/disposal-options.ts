@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DONATION_KINDS } from '../donations/donation-rules.ts';
-import { feeRowSchema } from './fees.ts';
+import { feeItemSchema } from './fees.ts';
 import { districtCodeSchema, idSchema } from '../common/fields.ts';
 import { SALE_CATEGORIES } from '../sales/sale-rules.ts';
 
@@ -17,8 +17,10 @@ export type TypicalPrice = z.infer<typeof typicalPriceSchema>;
 const stickerOptionSchema = z.object({
   type: z.literal('sticker'),
   feeStatus: z.enum(['listed', 'item_unlisted', 'table_missing', 'address_missing']),
-  /** The district's rows for the item, cheapest first. Empty unless `feeStatus` is `listed`. */
-  feeItems: z.array(feeRowSchema),
+  /** The district's rows for the item, cheapest first and surcharges last. Empty unless `feeStatus` is `listed`. */
+  feeItems: z.array(feeItemSchema),
+  /** Its variants and parts, and every other row that the district files under its name. */
+  relatedFeeItems: z.array(feeItemSchema),
   /** The district lists more than one fee for the same size. */
   hasSeveralFees: z.boolean(),
 });
@@ -28,6 +30,8 @@ const disposalOptionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('sale'),
     saleCategory: z.enum(SALE_CATEGORIES),
+    /** An approved purchasing partner covers the district. Null without an address. */
+    hasPartner: z.boolean().nullable(),
     typicalPrice: typicalPriceSchema.nullable(),
   }),
   z.object({ type: z.literal('clothes_sale'), ratePerKg: z.int() }),

@@ -4,6 +4,7 @@ import {
   disassemble,
   getChoseong,
 } from 'es-hangul';
+import pluralize from 'pluralize';
 
 // A word is a run of one script. A number keeps its inner punctuation, so 12-3 differs from 123.
 const WORD_PATTERN = /[가-힣ㄱ-ㅣ]+|\d+(?:[-.]\d+)*|(?:(?![가-힣ㄱ-ㅣ])\p{L})+/gu;
@@ -23,6 +24,11 @@ export function splitWords(text: string): string[] {
 /** Returns the form in which two names are equal whatever their case, spacing and punctuation. */
 export function normalizeName(text: string): string {
   return splitWords(text).join('');
+}
+
+/** Makes a final English plural singular: `kitchen knives` gives `kitchen knife`. */
+export function toSingular(text: string): string {
+  return text.replace(/[a-z]{3,}(?=\W*$)/i, (word) => pluralize.singular(word));
 }
 
 /** Returns one character for each key that types `text`: 냉장 gives ㄴㅐㅇㅈㅏㅇ. */

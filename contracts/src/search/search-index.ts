@@ -1,5 +1,5 @@
 import { BigramIndex } from './bigram-index.ts';
-import { getKeystrokes, switchKeyboardLayout } from './normalization.ts';
+import { getKeystrokes, switchKeyboardLayout, toSingular } from './normalization.ts';
 import { SpellingCorrector } from './spelling-corrector.ts';
 import {
   createTerm,
@@ -26,6 +26,7 @@ type Matches = Map<number, number>;
 
 // Each penalty outweighs the sum of the smaller ones. The smallest is the length of the term.
 const ALIAS_PENALTY = 1e3;
+const SINGULAR_PENALTY = 2e3;
 const RANK_PENALTY = 1e4;
 const KEYWORD_PENALTY = 1e5;
 const SEPARATE_WORDS_PENALTY = 1e6;
@@ -49,7 +50,8 @@ function addTermMatch(matches: Matches, term: IndexedTerm, penalty: number): voi
 
 /**
  * An in-memory index. Beyond case and spacing, a query may be decomposed (NFD), end in a
- * half-typed syllable, consist of initial consonants, use the wrong keyboard layout or have one typo.
+ * half-typed syllable, consist of initial consonants, be an English plural, use the wrong keyboard
+ * layout or have one typo.
  */
 export class SearchIndex<Item> {
   private readonly items: Item[] = [];
@@ -82,6 +84,15 @@ export class SearchIndex<Item> {
         addMatch(matches, itemIndex, SEPARATE_WORDS_PENALTY + penalty / words.length);
       }
     }
+    return this.listRankedItems(matches, limit);
+  }
+
+  /** Like `findItems`, but the query must match as one phrase and without a typo. */
+  findLiteralItems(query: string): Item[] {
+    return this.listRankedItems(this.matchLiteralPhrase(query), Infinity);
+  }
+
+  private listRankedItems(matches: Matches, limit: number): Item[] {
     return Array.from(matches, ([itemIndex, penalty]) => ({ itemIndex, penalty }))
       .sort((left, right) => left.penalty - right.penalty || left.itemIndex - right.itemIndex)
       .slice(0, limit)
@@ -129,6 +140,16 @@ export class SearchIndex<Item> {
   }
 
   private matchPhrase(phrase: string): Matches {
+    const matches = this.matchLiteralPhrase(phrase);
+    if (matches.size === 0) {
+      for (const pattern of this.spellingCorrector.findCorrections(getKeystrokes(phrase))) {
+        this.addKeystrokeMatches(matches, pattern, { penalty: CORRECTION_PENALTY });
+      }
+    }
+    return matches;
+  }
+
+  private matchLiteralPhrase(phrase: string): Matches {
     const matches: Matches = new Map();
     const keystrokes = getKeystrokes(phrase);
     if (INITIALS_PATTERN.test(keystrokes)) {
@@ -136,19 +157,23 @@ export class SearchIndex<Item> {
     } else {
       this.addKeystrokeMatches(matches, keystrokes, { penalty: 0 });
     }
+    this.addSingularMatches(matches, phrase);
 
     // Text that matches as typed is read in the other layout only where that spells a whole term.
     const maxRank = matches.size > 0 ? MATCH_RANKS.exact : Infinity;
     for (const pattern of switchKeyboardLayout(phrase)) {
       this.addKeystrokeMatches(matches, pattern, { penalty: CORRECTION_PENALTY, maxRank });
     }
-
-    if (matches.size === 0) {
-      for (const pattern of this.spellingCorrector.findCorrections(keystrokes)) {
-        this.addKeystrokeMatches(matches, pattern, { penalty: CORRECTION_PENALTY });
-      }
-    }
     return matches;
+  }
+
+  /** A plural is a complete word, so `pans` matches `Frying pan` and not `Pants`. */
+  private addSingularMatches(matches: Matches, phrase: string): void {
+    const singular = toSingular(phrase);
+    if (singular !== phrase) {
+      const options = { penalty: SINGULAR_PENALTY, maxRank: MATCH_RANKS.suffix };
+      this.addKeystrokeMatches(matches, getKeystrokes(singular), options);
+    }
   }
 
   private addInitialsMatches(matches: Matches, initials: string): void {

@@ -1,7 +1,10 @@
 import { BigramIndex } from './bigram-index.ts';
+import { isLikelyTypo } from './likely-typos.ts';
 
 // Nearly every shorter string is one edit away from some word, so a correction would be a guess.
 const MIN_CORRECTED_LENGTH = 4;
+// Below this length one arbitrary edit often gives another real word: hello and cello, 바보 and 밥.
+const MIN_FREELY_CORRECTED_LENGTH = 7;
 
 /** An edit is one inserted, deleted or replaced character, or two adjacent characters swapped. */
 function isWithinOneEdit(left: string, right: string): boolean {
@@ -50,6 +53,8 @@ export class SpellingCorrector {
         .findCandidates(half)
         .filter((word) => isWithinOneEdit(typedWord, word) && hasSameDigits(typedWord, word)),
     );
-    return [...new Set(corrections)];
+    return [...new Set(corrections)].filter(
+      (word) => typedWord.length >= MIN_FREELY_CORRECTED_LENGTH || isLikelyTypo(typedWord, word),
+    );
   }
 }

@@ -22,8 +22,10 @@ export type OperatorErrorCode =
       | 'AMOUNT_MISMATCH'
       | 'CHARITY_DETAILS_REQUIRED'
       | 'DICTIONARY_NAME_TAKEN'
+      | 'DICTIONARY_PARENT_INVALID'
       | 'PARTNER_CHECKS_INCOMPLETE'
       | 'RECEIPT_NOT_REQUESTED'
       | 'REFUND_EXCEEDS_PAYMENT'
+      | 'STALE_WRITE'
       | 'TAX_ID_REQUIRED'
     >;

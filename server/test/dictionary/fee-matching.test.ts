@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { Dictionary } from '../../src/catalog/dictionary/dictionary.ts';
 import { STARTER_ENTRIES } from '../../src/catalog/dictionary/starter/starter-entries.ts';
@@ -6,15 +7,26 @@ const dictionary = await Dictionary.fromEntries(STARTER_ENTRIES);
 
 function createRow(label) {
   const [itemName, sizeLabel = ''] = label.split(' | ');
-  return { label, itemName, sizeLabel };
+  return { label, itemName, sizeLabel, feeKrw: 1000, isSurcharge: sizeLabel.includes('추가') };
+}
+
+function matchLabels(entryName, labels) {
+  const entry = dictionary.entries.find(({ name }) => name === entryName);
+  const { feeItems, relatedFeeItems } = dictionary.feeMatcher.matchRows(
+    entry,
+    labels.map(createRow),
+  );
+  return {
+    own: feeItems.map((row) => row.label),
+    related: relatedFeeItems.map((row) => row.label),
+  };
 }
 
 function findLabels(entryName, labels) {
-  const entry = dictionary.entries.find(({ name }) => name === entryName);
-  return dictionary.feeMatcher.findRows(entry, labels.map(createRow)).map((row) => row.label);
+  return matchLabels(entryName, labels).own;
 }
 
-describe('findRows', () => {
+describe('matchRows', () => {
   it.each([
     ['소파', '쇼파 | 3인용'],
     ['소파', '소 파 | 모 든 규 격'],
@@ -31,7 +43,18 @@ describe('findRows', () => {
     ['책상', '책상 | 서랍장 2개 혹은 1m 이상'],
     ['이불', '이불 | 이불 1장당'],
     ['이불', '이불 | 50L 봉투 기준'],
-    ['소파', '소파 | 1인 추가시'],
+    ['소파', '소파(안락의자) | 3인용'],
+    ['소파', '소파 | 1인용, 스툴, 빈백'],
+    ['책상', '책상 | 서랍 미부착'],
+    ['장롱', '장농 | 폭0.9m이상 장 1쪽'],
+    ['냉장고', '냉장고(김치냉장고, 온장고) | 300ℓ 미만'],
+    ['침대', '침대 침대틀 | 일반형 1인용'],
+    ['침대', '침대2인용 | 세트(매트리스+틀)'],
+    ['신발장', '서랍장 신발장 | 6단 이상'],
+    ['수족관', '어항수족관'],
+    ['에어컨', '냉·난방기 | 66㎡ 미만'],
+    ['화분', '화분 | 대(높이 70cm초과)'],
+    ['자개장', '장롱/옷장 | 100cm이상(쪽당)'],
     ['돌침대', '돌침대(옥, 황토) | 2인용'],
     ['자동판매기', '자동판매기 | 음료, 담배'],
     ['유모차', '유아용품 | 유모차, 보행기'],
@@ -60,6 +83,61 @@ describe('findRows', () => {
     expect(findLabels(entryName, [label])).toEqual([]);
   });
 
+  it.each([
+    ['소파', '소파(안락의자) | 3인용', '침대(목재) | 소파베드(접이식침대)'],
+    ['소파', '소파 | 3인용', '소파(거실용 테이블)'],
+    ['책상', '책상 | 서랍 부착', '좌식 책상'],
+    ['침대', '침대 | 2인용(틀)', '침대 | 2인용 (매트리스)'],
+    ['침대', '침대 | 2인용', '병원침대'],
+    ['식탁', '식탁 | 4인용', '식탁다리'],
+    ['에어컨', '에어컨 스탠드형', '에어컨실외기'],
+  ])('gives %s the row %s and relates %s', (entryName, ownLabel, relatedLabel) => {
+    expect(matchLabels(entryName, [relatedLabel, ownLabel])).toEqual({
+      own: [ownLabel],
+      related: [relatedLabel],
+    });
+  });
+
+  it.each([
+    ['침대', 'TV받침대'],
+    ['의자', '식탁(의자별도)'],
+    ['종이 상자', '아이스박스'],
+  ])('does not relate %s to %s', (entryName, label) => {
+    expect(matchLabels(entryName, [label]).related).toEqual([]);
+  });
+
+  it('lists every row under a name exactly once, whichever item its size names', () => {
+    const bulkyEntry = fc.constantFrom(
+      ...dictionary.entries.filter(({ wasteType }) => wasteType === 'bulky'),
+    );
+    fc.assert(
+      fc.property(bulkyEntry, bulkyEntry, (entry, other) => {
+        const labels = [entry.name, ...entry.aliases].flatMap((name) => [
+          `${name} | ${other.name}`,
+          `${name}(${other.name})`,
+        ]);
+
+        const { own, related } = matchLabels(entry.name, labels);
+
+        expect([...own, ...related].sort()).toEqual(labels.sort());
+      }),
+      { seed: 1 },
+    );
+  });
+
+  it('puts a surcharge after the rows that it adds to', () => {
+    expect(findLabels('소파', ['쇼파 | 1인 추가 시', '쇼파 | 1인용'])).toEqual([
+      '쇼파 | 1인용',
+      '쇼파 | 1인 추가 시',
+    ]);
+  });
+
+  it('does not price an item by a surcharge alone', () => {
+    expect(findLabels('리클라이너', ['소파 | 리클라이너 추가', '소파 | 1인용'])).toEqual([
+      '소파 | 1인용',
+    ]);
+  });
+
   it('uses the rows of the parent for a kind that the district does not list', () => {
     expect(findLabels('식탁 의자', ['의자 | 1인용', '회전의자'])).toEqual(['의자 | 1인용']);
   });
@@ -76,15 +154,26 @@ describe('describeRow', () => {
     expect(aliases).toEqual(expect.arrayContaining(['소파', '쇼파', 'Sofa']));
   });
 
-  it('translates the item that the fee is for', () => {
-    const { englishName } = dictionary.feeMatcher.describeRow(createRow('침대 | 1인용 매트리스'));
-
-    expect(englishName).toBe('Mattress');
+  it.each([
+    ['침대 | 1인용 매트리스', 'Mattress'],
+    ['침대 | 1인용 세트(매트리스 1개+틀)', 'Bed'],
+    ['장농 | 폭0.9m이상 장 1쪽', 'Wardrobe'],
+    ['소파(안락의자) | 4인용', 'Sofa / Armchair'],
+    ['침대틀 | 돌침대 2인용', 'Bed frame'],
+    ['난로 | 벽걸이', 'Fuel heater'],
+    ['화일캐비넷 | 파일 3단이하', 'Filing cabinet'],
+    ['전자레인지 선반', 'Shelving unit'],
+    ['서랍 | 장롱/옷장용', null],
+  ])('translates %s as %s', (label, expected) => {
+    expect(dictionary.feeMatcher.describeRow(createRow(label)).englishName).toBe(expected);
   });
 
   it.each([
     ['냉장고', true],
     ['선풍기', true],
+    ['에어컨 스탠드형 | 66㎡(20평)미만', true],
+    ['업소용 제작 냉장고', true],
+    ['선반 | 전자렌지', false],
     ['전기장판', false],
     ['TV받침대', false],
     ['알 수 없는 품목', false],

@@ -1,4 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { DictionaryService } from '../../src/catalog/dictionary/dictionary.service.ts';
 import { createResident } from '../support/accounts.ts';
 import { findEntry, searchEntryNames } from '../support/dictionary.ts';
 import { createTestContext } from '../support/test-context.ts';
@@ -22,6 +23,14 @@ describe('GET /dictionary', () => {
     ['냉장거', '냉장고'],
     ['냉장고'.normalize('NFD'), '냉장고'],
     ['의자', '의자'],
+    ['침데', '침대'],
+    ['chiar', '의자'],
+    ['boxes', '종이 상자'],
+    ['cans', '음료수 캔'],
+    ['pans', '프라이팬'],
+    ['beds', '침대'],
+    ['knives', '칼'],
+    ['glasses', '안경'],
   ])('ranks the entry first for %j', async (query, expected) => {
     const names = await searchEntryNames(apiClient, query);
 
@@ -35,6 +44,11 @@ describe('GET /dictionary', () => {
     'qzxqzx',
     'aaaa',
     '방송국',
+    '다이아몬드',
+    '바보',
+    'ㅋㅋㅋ',
+    'hello',
+    '무료수거',
     '뷁쉛뛝',
     '존재하지 않는 물건',
     '가나다라마바사',
@@ -51,6 +65,13 @@ describe('GET /dictionary', () => {
     ['현미밥', '밥'],
     ['소파 폐기 비용', '소파'],
     ['자개장롱', '장롱'],
+    ['이케아쇼파', '소파'],
+    ['유리 식탁', '식탁'],
+    ['old chairs', '의자'],
+    ['냉장고 무료수거', '냉장고'],
+    ['책상 스티커 가격', '책상'],
+    ['대형폐기물 소파', '소파'],
+    ['how to throw away a sofa', '소파'],
   ])('falls back to the main noun of %s and marks the result', async (query, expected) => {
     expect(await findEntry(apiClient, query)).toMatchObject({
       name: expected,
@@ -65,6 +86,21 @@ describe('GET /dictionary', () => {
     ['도자기 국자', 'non_combustible'],
   ])('responds to %s with the condition for its material', async (query, expected) => {
     expect(await findEntry(apiClient, query)).toMatchObject({ name: '국자', wasteType: expected });
+  });
+
+  it.each([
+    ['깨진 소주병', '소주병', 'non_combustible'],
+    ['소주병 깨진 거', '소주병', 'non_combustible'],
+    ['기름 묻은 피자박스', '피자 상자', 'general'],
+    ['greasy pizza boxes', '피자 상자', 'general'],
+    ['젖은 신문지', '신문', 'general'],
+    ['찢어진 청바지', '청바지', 'general'],
+  ])('responds to %s with the condition for its state', async (query, name, wasteType) => {
+    expect(await findEntry(apiClient, query)).toMatchObject({ name, wasteType });
+  });
+
+  it('marks a result whose spelling was corrected', async () => {
+    expect((await findEntry(apiClient, '냉장거')).isPartialMatch).toBe(true);
   });
 
   it.each(['전동 빗자루', '실리콘 쓰레받기'])(
@@ -131,6 +167,16 @@ describe('GET /dictionary', () => {
     const entry = await findEntry(apiClient, query);
 
     expect(entry.wasteType).toBe(expected);
+  });
+});
+
+describe('resolveNames', () => {
+  it('returns the best entry for each name, and null for an unknown one', () => {
+    const dictionary = testContext.application.get(DictionaryService);
+
+    const entries = dictionary.resolveNames(['쇼파 3인용', 'qzxqzx', 'chairs'], 'en');
+
+    expect(entries).toMatchObject([{ name: 'Sofa' }, null, { name: 'Chair' }]);
   });
 });
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   findTypicalCarryOutPrice,
   findTypicalSalePrice,
-} from '../../src/aggregation/disposal-options/typical-prices.ts';
+} from '../../src/aggregation/disposal-options/typical-price-queries.ts';
 import { MAPO_ADDRESS } from '../support/addresses.ts';
 import { createCompletedAssignment } from '../support/carry-out.ts';
 import { createAcceptedSale, createCollectedSale } from '../support/sales.ts';

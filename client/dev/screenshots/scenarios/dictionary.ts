@@ -30,6 +30,7 @@ export const scenarios: Scenario[] = [
     },
   },
   createEntryScenario('sofa', 'sofa'),
+  createEntryScenario('bed', 'bed'),
   createEntryScenario('refrigerator', 'refrigerator'),
   createEntryScenario('clothes', 'clothes'),
   createEntryScenario('conditions', 'ladle'),

@@ -53,6 +53,14 @@ export const dictionary: Translation<typeof korean> = {
     disclaimer:
       'Rules and collection days differ by district. Your community centre or building office has the final word.',
   },
+  eWaste: {
+    title: 'Appliances can go for free',
+    message:
+      'The national e-waste service collects one large or five small appliances from your home at no charge.',
+    terms:
+      'Small appliances can go along with a large one. Stripped ones, and built-in ones that are still installed, are refused.',
+    call: 'Call {{phone}}',
+  },
   options: {
     title: 'Your options',
     groups: { earning: 'Get paid', free: 'No cost', charged: 'For a fee' },
@@ -62,6 +70,7 @@ export const dictionary: Translation<typeof korean> = {
       title: 'Sell it',
       description: 'Buyers bid for 48 hours and collect it themselves',
       typicalDescription: 'Median of {{count}} recent sales in “{{category}}”',
+      noPartner: 'No buyer covers {{district}} yet, so you may get no bids',
       noPrice: 'Get bids',
     },
     clothesSale: {
@@ -89,7 +98,9 @@ export const dictionary: Translation<typeof korean> = {
       sample: 'Sample fees',
       severalFees:
         'The district lists several fees for the same size. Ask your community centre which applies.',
-      showAll: 'Show all {{count}} sizes',
+      showAll: 'Show all {{count}}',
+      related: 'Other kinds and parts',
+      surcharge: '{{amount}} extra',
     },
     carryOut: {
       title: 'Carry-out',

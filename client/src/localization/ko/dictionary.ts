@@ -47,6 +47,13 @@ export const dictionary = {
     conditions: '이럴 땐 달라요',
     disclaimer: '배출 기준과 요일은 지역마다 달라요. 주민센터나 관리사무소의 안내가 우선이에요.',
   },
+  eWaste: {
+    title: '가전은 무료로도 버릴 수 있어요',
+    message: '대형 가전 1개나 소형 가전 5개부터 폐가전 무상방문수거가 집에서 가져가요.',
+    terms:
+      '대형 가전을 내놓을 때는 소형 가전도 함께 가져가요. 부품을 떼어 냈거나 철거하지 않은 빌트인 가전은 안 돼요.',
+    call: '{{phone}}에 전화하기',
+  },
   options: {
     title: '비우는 방법',
     groups: { earning: '돈 받고 비우기', free: '무료로 비우기', charged: '비용 내고 버리기' },
@@ -56,6 +63,7 @@ export const dictionary = {
       title: '중고 판매',
       description: '파트너가 입찰하고 직접 가져가요',
       typicalDescription: '‘{{category}}’ 최근 거래 {{count}}건의 중간 가격이에요',
+      noPartner: '{{district}}에는 아직 매입 파트너가 없어 입찰이 없을 수 있어요',
       noPrice: '입찰 받기',
     },
     clothesSale: {
@@ -83,7 +91,9 @@ export const dictionary = {
       sample: '예시 수수료',
       severalFees:
         '같은 규격에 수수료가 여러 개 올라와 있어요. 어느 쪽인지는 주민센터에 확인해 주세요.',
-      showAll: '규격 {{count}}개 모두 보기',
+      showAll: '{{count}}개 모두 보기',
+      related: '다른 종류와 부속품',
+      surcharge: '{{amount}} 추가',
     },
     carryOut: {
       title: '내려드림',

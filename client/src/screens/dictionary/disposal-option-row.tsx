@@ -28,6 +28,10 @@ export function DisposalOptionRow({
   switch (option.type) {
     case 'sale': {
       const { saleCategory, typicalPrice } = option;
+      const noPartnerText =
+        option.hasPartner === false
+          ? t('dictionary.options.sale.noPartner', { district: districtName })
+          : undefined;
       const typicalTexts = typicalPrice && {
         description: t('dictionary.options.sale.typicalDescription', {
           category: t(`sales.categories.${saleCategory}`),
@@ -40,7 +44,9 @@ export function DisposalOptionRow({
           icon={SERVICE_ICONS.sale_listing}
           tone="warning"
           title={t('dictionary.options.sale.title')}
-          description={typicalTexts?.description ?? t('dictionary.options.sale.description')}
+          description={
+            noPartnerText ?? typicalTexts?.description ?? t('dictionary.options.sale.description')
+          }
           price={typicalTexts?.price ?? t('dictionary.options.sale.noPrice')}
           onPress={() => openForm('sale_listing', { ...prefill, saleCategory })}
         />
@@ -61,15 +67,16 @@ export function DisposalOptionRow({
       );
     case 'e_waste': {
       const descriptionKey = option.minItemCount === 1 ? 'singleDescription' : 'bundleDescription';
+      const summary = t(`dictionary.options.eWaste.${descriptionKey}`, {
+        phone: E_WASTE_PHONE,
+        count: option.minItemCount,
+      });
       return (
         <PricedRow
           icon="phone-outline"
           tone="primary"
           title={t('dictionary.options.eWaste.title')}
-          description={t(`dictionary.options.eWaste.${descriptionKey}`, {
-            phone: E_WASTE_PHONE,
-            count: option.minItemCount,
-          })}
+          description={`${summary}. ${t('dictionary.eWaste.terms')}`}
           price={t('dictionary.options.free')}
           onPress={() => callPhone(E_WASTE_PHONE)}
         />

@@ -11,5 +11,6 @@ import { DisposalOptionsService } from './disposal-options.service.ts';
   imports: [AddressesModule, DictionaryModule, FeesModule, SettingsModule],
   controllers: [DisposalOptionsController],
   providers: [DisposalOptionsService],
+  exports: [DisposalOptionsService],
 })
 export class DisposalOptionsModule {}

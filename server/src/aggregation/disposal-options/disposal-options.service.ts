@@ -1,36 +1,15 @@
-import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import type { EntryService, OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
-import type {
-  DisposalOption,
-  DisposalOptions,
-  StickerOption,
-} from '@holgabun/contracts/catalog/disposal-options';
+import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+import type { DisposalOption, DisposalOptions } from '@holgabun/contracts/catalog/disposal-options';
+import { getCoveringRegions } from '@holgabun/contracts/partners/partner-rules';
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { ArrayContains, ArrayOverlap, DataSource, Not } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { DictionaryCache } from '../../catalog/dictionary/dictionary-cache.service.ts';
-import type { FeeMatcher } from '../../catalog/dictionary/fee-matching/fee-matcher.ts';
-import { findSeveralFeeGroups } from '../../catalog/fees/fee-keys.ts';
 import { FeesService } from '../../catalog/fees/fees.service.ts';
 import { SettingsService } from '../../catalog/settings/settings.service.ts';
-import { findTypicalCarryOutPrice, findTypicalSalePrice } from './typical-prices.ts';
-
-/** The national e-waste service visits for one large appliance or for five small ones. */
-const FREE_OPTIONS: [EntryService, DisposalOption][] = [
-  ['large_e_waste', { type: 'e_waste', minItemCount: 1 }],
-  ['small_e_waste', { type: 'e_waste', minItemCount: 5 }],
-  ['share', { type: 'share' }],
-  ['clothes_donation', { type: 'donation', kind: 'clothes' }],
-  ['book_donation', { type: 'donation', kind: 'books' }],
-];
-
-function listFreeOptions({ services }: OperatorEntry): DisposalOption[] {
-  return FREE_OPTIONS.filter(([service]) => services.includes(service)).map(([, option]) => option);
-}
-
-function canBeBulky(entry: OperatorEntry): boolean {
-  return [entry, ...entry.conditions].some(({ wasteType }) => wasteType === 'bulky');
-}
+import { PartnerEntity } from '../../partners/accounts/partner.entity.ts';
+import { buildOptions, type OptionContext } from './option-builder.ts';
+import { findTypicalCarryOutPrice, findTypicalSalePrice } from './typical-price-queries.ts';
 
 @Injectable()
 export class DisposalOptionsService {
@@ -43,81 +22,72 @@ export class DisposalOptionsService {
   ) {}
 
   async listOptions(userId: string, entryId: string, addressId?: string): Promise<DisposalOptions> {
-    const dictionary = this.dictionaryCache.getDictionary();
-    const entry = dictionary.getEntry(entryId);
     const address = addressId
-      ? await this.addresses.getAddressSnapshot(this.dataSource.manager, userId, addressId)
+      ? await this.addresses.getAddress(this.dataSource.manager, userId, addressId)
       : null;
-    const options = [
-      ...(await this.listSellingOptions(entry)),
-      ...listFreeOptions(entry),
-      ...(await this.listChargedOptions(entry, address, dictionary.feeMatcher)),
-    ];
-    return { districtCode: address?.districtCode ?? null, options };
-  }
-
-  private async listSellingOptions({
-    saleCategory,
-    services,
-  }: OperatorEntry): Promise<DisposalOption[]> {
-    const { manager } = this.dataSource;
-    const options: DisposalOption[] = [];
-    if (saleCategory) {
-      const typicalPrice = await findTypicalSalePrice(manager, saleCategory);
-      options.push({ type: 'sale', saleCategory, typicalPrice });
-    }
-    if (services.includes('clothes_sale')) {
-      options.push({
-        type: 'clothes_sale',
-        ratePerKg: await this.settings.getClothesRate(manager),
-      });
-    }
-    return options;
-  }
-
-  private async listChargedOptions(
-    entry: OperatorEntry,
-    address: AddressSnapshot | null,
-    feeMatcher: FeeMatcher,
-  ): Promise<DisposalOption[]> {
-    const { manager } = this.dataSource;
-    const options: DisposalOption[] = [];
-    const sticker = await this.getStickerOption(entry, address, feeMatcher);
-    if (canBeBulky(entry) || sticker.feeStatus === 'listed') {
-      options.push(sticker);
-    }
-    if (entry.services.includes('carry_out')) {
-      const typicalPrice =
-        address && (await findTypicalCarryOutPrice(manager, address.districtCode));
-      options.push({ type: 'carry_out', typicalPrice });
-    }
-    if (entry.wasteType === 'construction' && (!address || address.isCapital)) {
-      options.push({ type: 'construction_report' });
-    }
-    return options;
-  }
-
-  private async getStickerOption(
-    entry: OperatorEntry,
-    address: AddressSnapshot | null,
-    feeMatcher: FeeMatcher,
-  ): Promise<StickerOption> {
-    if (!address) {
-      return { type: 'sticker', feeStatus: 'address_missing', feeItems: [], hasSeveralFees: false };
-    }
-    const rows = await this.fees.listRows(this.dataSource.manager, address.districtCode);
-    if (rows.length === 0) {
-      return { type: 'sticker', feeStatus: 'table_missing', feeItems: [], hasSeveralFees: false };
-    }
-    const feeItems = feeMatcher
-      .findRows(entry, rows)
-      .sort((left, right) => left.feeKrw - right.feeKrw);
-    const severalFeeGroups = await findSeveralFeeGroups(feeItems);
+    const optionsByEntryId = await this.listOptionsByEntry(userId, [entryId], address);
     return {
-      type: 'sticker',
-      feeStatus: feeItems.length > 0 ? 'listed' : 'item_unlisted',
-      feeItems,
-      hasSeveralFees: severalFeeGroups.length > 0,
+      districtCode: address?.districtCode ?? null,
+      options: optionsByEntryId.get(entryId) ?? [],
     };
+  }
+
+  /**
+   * Reads the district's data once for all of `entryIds`, and throws NotFoundError for an unknown
+   * one. It uses its own connection, so call it outside a transaction.
+   */
+  async listOptionsByEntry(
+    userId: string,
+    entryIds: readonly string[],
+    address: OptionContext['address'],
+  ): Promise<Map<string, DisposalOption[]>> {
+    const dictionary = this.dictionaryCache.getDictionary();
+    const entries = [...new Set(entryIds)].map((id) => dictionary.getEntry(id));
+    const context = await this.loadContext(userId, entries, address);
+    return new Map(
+      entries.map((entry) => {
+        const feeMatches = dictionary.feeMatcher.matchRows(entry, context.feeTable);
+        return [entry.id, buildOptions(entry, feeMatches, context)];
+      }),
+    );
+  }
+
+  private async loadContext(
+    userId: string,
+    entries: OperatorEntry[],
+    address: OptionContext['address'],
+  ): Promise<OptionContext> {
+    const { manager } = this.dataSource;
+    const services = new Set(entries.flatMap((entry) => entry.services));
+    const salePrices: OptionContext['salePrices'] = new Map();
+    for (const category of new Set(entries.flatMap((entry) => entry.saleCategory ?? []))) {
+      salePrices.set(category, await findTypicalSalePrice(manager, category));
+    }
+    return {
+      address,
+      salePrices,
+      feeTable: address ? await this.fees.listItems(address.districtCode) : [],
+      hasPurchasePartner:
+        address && salePrices.size > 0
+          ? await this.hasPurchasePartner(userId, address.districtCode)
+          : null,
+      carryOutPrice:
+        address && services.has('carry_out')
+          ? await findTypicalCarryOutPrice(manager, address.districtCode)
+          : null,
+      clothesRatePerKg: services.has('clothes_sale')
+        ? await this.settings.getClothesRate(manager)
+        : null,
+    };
+  }
+
+  /** A partner cannot bid on their own listing. */
+  private hasPurchasePartner(sellerId: string, districtCode: string): Promise<boolean> {
+    return this.dataSource.manager.existsBy(PartnerEntity, {
+      status: 'approved',
+      kinds: ArrayContains(['purchase']),
+      regions: ArrayOverlap(getCoveringRegions(districtCode)),
+      userId: Not(sellerId),
+    });
   }
 }

@@ -27,6 +27,6 @@ import { SuggestionsService } from './suggestions.service.ts';
     EntryEditorService,
     SuggestionsService,
   ],
-  exports: [DictionaryCache, DictionaryPersonalDataService],
+  exports: [DictionaryCache, DictionaryPersonalDataService, DictionaryService],
 })
 export class DictionaryModule {}

@@ -35,6 +35,15 @@ export class DictionaryService {
     }));
   }
 
+  /** Returns the best entry for each typed name, in the order of `names`, or null for no match. */
+  resolveNames(names: readonly string[], language: Language): (DictionarySearchResult | null)[] {
+    const { search } = this.cache.getDictionary();
+    return names.map((name) => {
+      const { entries, isPartialMatch } = search.findEntries(name);
+      return entries[0] ? { ...toDictionaryEntry(entries[0], language), isPartialMatch } : null;
+    });
+  }
+
   listCommonEntries(query: PageQuery, language: Language): Page<DictionaryEntry> {
     const { commonEntries } = this.cache.getDictionary();
     return mapPage(slicePage(commonEntries, query), (entry) => toDictionaryEntry(entry, language));

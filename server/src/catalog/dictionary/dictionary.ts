@@ -2,9 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
 import { normalizeName } from '@holgabun/contracts/search/normalization';
 import { NotFoundError } from '../../platform/http/api-error.ts';
-import { EntrySearch } from './entry-search.ts';
-import type { FeeLabel } from './fee-matching/fee-labels.ts';
-import { FeeMatcher } from './fee-matching/fee-matcher.ts';
+import { EntrySearch } from './search/entry-search.ts';
+import { FeeMatcher, type PricedFeeLabel } from './fee-matching/fee-matcher.ts';
 import { COMMON_ENTRY_IDS } from './starter/starter-entries.ts';
 
 const KOREAN_COLLATOR = new Intl.Collator('ko');
@@ -50,12 +49,14 @@ export class Dictionary {
   }
 
   /** Returns the rows of the entry that `query` names, then those whose text has its words. */
-  searchFeeRows<Row extends FeeLabel & { category: string }>(
+  async searchFeeRows<Row extends PricedFeeLabel & { category: string }>(
     query: string,
     rows: readonly Row[],
-  ): Row[] {
+  ): Promise<Row[]> {
+    await this.feeMatcher.prepareRows(rows);
     const [entry] = this.search.findEntries(query).entries;
-    const entryRows = entry ? this.feeMatcher.findRows(entry, rows) : [];
+    const matches = entry && this.feeMatcher.matchRows(entry, rows);
+    const entryRows = matches ? [...matches.feeItems, ...matches.relatedFeeItems] : [];
     const words = query.split(/\s+/).map(normalizeName);
     const textRows = rows.filter(({ category, itemName, sizeLabel }) => {
       const text = normalizeName(`${category} ${itemName} ${sizeLabel}`);

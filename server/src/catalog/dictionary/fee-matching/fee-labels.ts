@@ -1,4 +1,4 @@
-import { splitWords } from '@holgabun/contracts/search/normalization';
+import { normalizeName, splitWords } from '@holgabun/contracts/search/normalization';
 
 export interface FeeLabel {
   itemName: string;
@@ -18,17 +18,20 @@ export interface ParsedLabel {
 const PARENTHESES_PATTERN = /[([][^)\]]*[)\]]*/g;
 const SEPARATOR_PATTERN = /[,+/·ㆍ・()[\]*]|(?<=[가-힣])\.|및|또는/;
 // `의자 별도` and `서랍장 2개` name an item that the row is not about, and `1장` is a unit.
-const SIDE_NOTE_WORDS = '(?:별도|제외|포함|이외|아님|없음|없는|있는)';
+const SIDE_NOTE_WORDS =
+  '(?:별도|제외|제거|[미불]?포함|미?부착|이외|아님|없음|있음|없는|있는|달린 ?것|불가|준용|전용)';
 const SIDE_NOTE_PATTERN = new RegExp(
   [
     `\\([^()]*${SIDE_NOTE_WORDS}[^()]*\\)`,
-    `[가-힣]+ ?(?:\\d개 ?)?${SIDE_NOTE_WORDS}`,
+    `[가-힣A-Z]+ ?(?:\\d개 ?)?${SIDE_NOTE_WORDS}`,
     '[가-힣]+ ?외(?![가-힣])',
     '서랍장? ?\\d개',
-    '\\d ?[장통대](?![가-힣])',
+    '휠 ?\\d+',
+    '\\d ?(?:[장통대]|리어카)(?![가-힣])',
   ].join('|'),
   'g',
 );
+const EXCLUSION_NOTE_PATTERN = /[(*][^()]*(?:별도|제외|[미불]포함|불가)[^()]*/g;
 // Parentheses inside a word, as in `TV(텔레비전)받침대`, only respell a part of it.
 const INFIX_PATTERN = /(?<=\S)\([가-힣A-Z]+\)(?=[가-힣])/g;
 // Many tables write `2인용매트리스` without a space.
@@ -41,9 +44,15 @@ function splitPhrases(text: string): Phrase[] {
     .filter((words) => words.length > 0);
 }
 
+/** `냉장고(김치 냉장고 포함)` gives `냉장고 김치냉장고포함`. `식탁(의자 별도)` gives `식탁`. */
+export function toNameText(itemName: string): string {
+  const phrases = itemName.replace(EXCLUSION_NOTE_PATTERN, '').split(SEPARATOR_PATTERN);
+  return phrases.map(normalizeName).filter(Boolean).join(' ');
+}
+
 export function parseLabel(label: string): ParsedLabel {
   const text = label
-    .replace(SIDE_NOTE_PATTERN, '')
+    .replace(SIDE_NOTE_PATTERN, ' ')
     .replace(INFIX_PATTERN, '')
     .replace(COUNTER_PATTERN, '$& ');
   return {

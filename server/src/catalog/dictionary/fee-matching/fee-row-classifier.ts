@@ -1,18 +1,57 @@
 import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
 import { normalizeName } from '@holgabun/contracts/search/normalization';
-import { type EntryNames, isAccessory } from './entry-names.ts';
-import { type FeeLabel, type ParsedLabel, parseLabel, type Phrase } from './fee-labels.ts';
+import type { EntryNames } from './entry-names.ts';
+import {
+  type FeeLabel,
+  type ParsedLabel,
+  parseLabel,
+  type Phrase,
+  toNameText,
+} from './fee-labels.ts';
+import { type Heading, readHeadings } from './headings.ts';
+import { getAccessorySuffix, isCategory, isPartHeading, isPartName } from './vocabulary.ts';
 
 export interface FeeRowClassification {
+  /** The normalized phrases of the item name, separated by spaces. */
+  nameText: string;
   /** The entries that the row is filed under. */
   headingEntries: OperatorEntry[];
   /** The entries that the fee is for: 매트리스 for the row `침대 / 1인용 매트리스`. */
   pricedEntries: OperatorEntry[];
-  /** The heading of `에어컨(온풍기)`, where the parentheses may add an item or replace it. */
+  /** The entries that `pricedEntries` are kinds of. */
+  parentEntries: OperatorEntry[];
+  /**
+   * The entries that the fee may be for: 에어컨 in `에어컨(온풍기)`, where the parentheses may add an
+   * item or narrow it, and 침대 in 병원침대.
+   */
   ambiguousEntries: OperatorEntry[];
 }
 
+type FeeSubject = Pick<FeeRowClassification, 'pricedEntries' | 'ambiguousEntries'>;
+
 const SET_PATTERN = /세트|셋트/;
+const STORAGE_NAME_PATTERN = /(?:장|선반)$/;
+const PLAIN_SIZE_PATTERN = /^(?:\d인용|일반[형용]?|기본형?|디럭스|[대중소]형)$/;
+
+function isPart(entry: OperatorEntry): boolean {
+  return isPartName(entry.name);
+}
+
+function listEntries(headings: Heading[]): OperatorEntry[] {
+  return headings.flatMap(({ entry }) => entry ?? []);
+}
+
+/**
+ * Under 아기 침대, the word 침대 is still the crib. Under 매트리스, 돌침대 says which bed the
+ * mattress belongs to, and under 선반, 전자레인지 says what stands on it.
+ */
+function isHeadingQualifier(entry: OperatorEntry, headingEntry: OperatorEntry): boolean {
+  return (
+    headingEntry.name.endsWith(entry.name) ||
+    (isPart(headingEntry) && entry.name.endsWith('침대')) ||
+    (STORAGE_NAME_PATTERN.test(headingEntry.name) && entry.wasteType === 'electronic')
+  );
+}
 
 /** Reads which entries a district's fee row names. */
 export class FeeRowClassifier {
@@ -20,34 +59,74 @@ export class FeeRowClassifier {
 
   classifyRow({ itemName, sizeLabel }: FeeLabel): FeeRowClassification {
     const name = parseLabel(itemName);
-    const size = parseLabel(sizeLabel);
-    const headings = name.phrases.map((words) => words.join(''));
-    const headingEntries = headings.flatMap((heading) => this.names.findEntry(heading) ?? []);
-    if (headingEntries.length === 0) {
-      const listedEntries = [size.phrases, name.remarks].map((phrases) =>
-        this.readListedItems(phrases, headings),
-      );
-      const pricedEntries = listedEntries.find((entries) => entries.length > 0) ?? [];
-      return { headingEntries, pricedEntries, ambiguousEntries: [] };
-    }
-
-    // The most specific part of the label that names an item decides what the fee is for.
-    const remarkEntries = this.readDetail({ phrases: name.remarks, remarks: [] }, headings);
-    const sizeEntries = this.readDetail(
-      size,
-      remarkEntries?.map((entry) => normalizeName(entry.name)) ?? headings,
-    );
-    const isCompound = name.remarks.some((phrase) => this.names.findCompound(phrase, headings));
-    const isAmbiguous = Boolean(remarkEntries?.length) && !isCompound && !sizeEntries;
+    const headings = readHeadings(this.names, name.phrases);
+    const remainders = headings.map(({ remainder = [] }) => remainder);
+    const remarks = [...remainders, ...name.remarks].filter((phrase) => phrase.length > 0);
+    const subject = this.readSubject(headings, remarks, parseLabel(sizeLabel));
     return {
-      headingEntries,
-      pricedEntries: [...new Set(sizeEntries ?? remarkEntries ?? headingEntries)],
-      ambiguousEntries: isAmbiguous ? headingEntries : [],
+      ...subject,
+      nameText: toNameText(itemName),
+      headingEntries: listEntries(headings),
+      parentEntries: subject.pricedEntries.flatMap((entry) => this.names.findParent(entry) ?? []),
     };
   }
 
-  /** Reads the items under a heading that is a category: 변기 under 유아용품 is 유아용 변기. */
-  private readListedItems(phrases: Phrase[], [category = '']: string[]): OperatorEntry[] {
+  /** The most specific part of the label that names an item decides what the fee is for. */
+  private readSubject(headings: Heading[], remarks: Phrase[], size: ParsedLabel): FeeSubject {
+    const headingEntries = listEntries(headings);
+    if (headingEntries.length === 0) {
+      const listedEntries = [size.phrases, remarks]
+        .map((phrases) => this.readListedItems(phrases, headings[0]?.text ?? ''))
+        .find((entries) => entries.length > 0);
+      return { pricedEntries: listedEntries ?? [], ambiguousEntries: [] };
+    }
+
+    const remarkEntries = this.readDetail({ phrases: remarks, remarks: [] }, headings);
+    const remarkHeadings = remarkEntries?.map((entry) => ({
+      text: normalizeName(entry.name),
+      entry,
+    }));
+    const sizeEntries = this.readDetail(size, remarkHeadings ?? headings);
+    if (sizeEntries) {
+      return { pricedEntries: sizeEntries, ambiguousEntries: [] };
+    }
+    if (remarkEntries) {
+      const isReplaced = this.isHeadingReplaced(headings, remarks, remarkEntries);
+      return { pricedEntries: remarkEntries, ambiguousEntries: isReplaced ? [] : headingEntries };
+    }
+    return {
+      pricedEntries: listEntries(headings.filter(({ isVariant }) => !isVariant)),
+      ambiguousEntries: listEntries(headings.filter(({ isVariant }) => isVariant)),
+    };
+  }
+
+  /** Returns false when the remarks may list more items beside the heading. */
+  private isHeadingReplaced(
+    headings: Heading[],
+    remarks: Phrase[],
+    remarkEntries: OperatorEntry[],
+  ): boolean {
+    const headingTexts = headings.map(({ text }) => text);
+    // 대리석 in `식탁(대리석)` names an item only together with its heading.
+    const hasModifier = remarks.some((phrase) => {
+      const compound = this.names.findCompound(phrase, headingTexts);
+      return compound !== undefined && compound !== this.names.findLongestSuffix(phrase);
+    });
+    // `침대 유아용침대` and `전자레인지 선반` are one item each. `서랍장 신발장` is two.
+    const isOneItem = headings.some(
+      ({ text, entry, remainder }) =>
+        remainder !== undefined &&
+        (remainder.join('').endsWith(text) ||
+          remarkEntries.every(({ wasteType }) => wasteType !== entry?.wasteType)),
+    );
+    return hasModifier || isOneItem || headingTexts.some(isCategory) || remarkEntries.every(isPart);
+  }
+
+  /** Reads the items under a heading that names none: 변기 under 유아용품 is 유아용 변기. */
+  private readListedItems(phrases: Phrase[], category: string): OperatorEntry[] {
+    if (isPartHeading(category)) {
+      return [];
+    }
     const qualifier = category.replace(/품$/, '');
     return phrases.flatMap((words) => {
       const names = [qualifier + words.join(''), words.join(''), ...words.slice(0, 1)];
@@ -61,18 +140,28 @@ export class FeeRowClassifier {
    */
   private readDetail(
     { phrases, remarks }: ParsedLabel,
-    headings: string[],
+    headings: Heading[],
   ): OperatorEntry[] | undefined {
+    const headingTexts = headings.map(({ text }) => text);
+    const headingEntries = listEntries(headings);
     const words = phrases.flat();
     const isSet = words.some((word) => SET_PATTERN.test(word));
     // The label of a set lists its parts, and the fee is for none of them alone.
-    const entries = isSet
-      ? phrases.slice(0, 1).flatMap((phrase) => this.names.findCompound(phrase, headings) ?? [])
-      : phrases.flatMap((phrase) => this.names.findMainNoun(phrase, headings) ?? []);
-    if (entries.length > 0 || words.some(isAccessory)) {
-      return entries;
+    const namedEntries = isSet
+      ? phrases.slice(0, 1).flatMap((phrase) => this.names.findCompound(phrase, headingTexts) ?? [])
+      : phrases.flatMap((phrase) => this.names.findMainNoun(phrase, headingTexts) ?? []);
+    const entries = namedEntries.map(
+      (entry) => headingEntries.find((heading) => isHeadingQualifier(entry, heading)) ?? entry,
+    );
+    if (entries.length > 0) {
+      // `1인용, 스툴` lists a size of the heading beside another item.
+      const hasPlainSize = phrases.some((phrase) => PLAIN_SIZE_PATTERN.test(phrase.join('')));
+      return hasPlainSize && !entries.some(isPart) ? [...headingEntries, ...entries] : entries;
     }
-    const kinds = remarks.flatMap((phrase) => this.names.findCompound(phrase, headings) ?? []);
+    if (words.some(getAccessorySuffix) && !headingTexts.some(getAccessorySuffix)) {
+      return [];
+    }
+    const kinds = remarks.flatMap((phrase) => this.names.findCompound(phrase, headingTexts) ?? []);
     return kinds.length > 0 && !isSet ? kinds : undefined;
   }
 }

@@ -1,0 +1,101 @@
+import type { FeeItem } from '@holgabun/contracts/catalog/fees';
+import type { TFunction } from 'i18next';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Button, Icon, Notice, PressableArea, Text } from '../../components/ui';
+import { formatMoney } from '../../localization/formatters';
+import { getLanguage } from '../../localization/i18n';
+
+const COLLAPSED_ROW_COUNT = 4;
+
+interface ChoiceProps {
+  onChoose: (feeItem: FeeItem) => unknown;
+}
+
+export function formatFee(t: TFunction, feeKrw: number): string {
+  return feeKrw === 0 ? t('dictionary.options.free') : formatMoney(feeKrw);
+}
+
+/** A part that has no translation stays in Korean, so that no size is lost. */
+function formatEnglishLabel(feeItem: FeeItem): string {
+  return [feeItem.englishName ?? feeItem.itemName, feeItem.englishSizeLabel ?? feeItem.sizeLabel]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function FeeChoice({ feeItem, onChoose }: ChoiceProps & { feeItem: FeeItem }): ReactNode {
+  const { t } = useTranslation();
+  const officialLabel = `${feeItem.itemName} ${feeItem.sizeLabel}`.trim();
+  const isTranslated =
+    getLanguage() === 'en' && Boolean(feeItem.englishName ?? feeItem.englishSizeLabel);
+  const label = isTranslated ? formatEnglishLabel(feeItem) : officialLabel;
+  const amount = formatFee(t, feeItem.feeKrw);
+  const fee = feeItem.isSurcharge ? t('dictionary.options.sticker.surcharge', { amount }) : amount;
+
+  return (
+    <PressableArea
+      accessibilityLabel={`${label}, ${fee}`}
+      onPress={() => onChoose(feeItem)}
+      className="min-h-touch flex-row items-center gap-2 rounded-xl bg-background py-2 pl-3.5 pr-2"
+    >
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="shrink">
+          <Text variant="label" weight="regular">
+            {label}
+          </Text>
+          {isTranslated && (
+            <Text variant="caption" color="muted" accessibilityLanguage="ko">
+              {officialLabel}
+            </Text>
+          )}
+        </View>
+        <Text variant="label" weight="bold">
+          {fee}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={18} color="border-strong" />
+    </PressableArea>
+  );
+}
+
+interface FeeChoicesProps extends ChoiceProps {
+  feeItems: FeeItem[];
+  title?: string;
+}
+
+export function FeeChoices({ feeItems, title, onChoose }: FeeChoicesProps): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleItems = isExpanded ? feeItems : feeItems.slice(0, COLLAPSED_ROW_COUNT);
+
+  if (feeItems.length === 0) {
+    return null;
+  }
+  return (
+    <View className="gap-1.5 px-4 pb-4">
+      {title !== undefined && (
+        <Text variant="label" color="muted" accessibilityRole="header">
+          {title}
+        </Text>
+      )}
+      {feeItems.some((feeItem) => feeItem.isSample) && (
+        <Badge tone="warning" label={t('dictionary.options.sticker.sample')} />
+      )}
+      {visibleItems.map((feeItem) => (
+        <FeeChoice key={feeItem.id} feeItem={feeItem} onChoose={onChoose} />
+      ))}
+      {visibleItems.length < feeItems.length && (
+        <Button
+          variant="ghost"
+          size="small"
+          label={t('dictionary.options.sticker.showAll', { count: feeItems.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {visibleItems.some((feeItem) => feeItem.hasSeveralFees) && (
+        <Notice tone="warning" message={t('dictionary.options.sticker.severalFees')} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+import type { EntryNames } from './entry-names.ts';
+import type { Phrase } from './fee-labels.ts';
+import { expandAbbreviation, isAttributeWord, isCatchAll, isSizeWord } from './vocabulary.ts';
+
+/** One of the items that a row's name lists outside parentheses. */
+export interface Heading {
+  text: string;
+  entry?: OperatorEntry;
+  /** The words after a leading name, which are read as a remark: 침대틀 in `침대 침대틀`. */
+  remainder?: Phrase;
+  /** The dictionary knows only the last noun: 침대 in 병원침대. */
+  isVariant?: boolean;
+}
+
+function readWholeName(names: EntryNames, words: Phrase): Heading | undefined {
+  const text = words.join('');
+  const entry = names.findEntry(expandAbbreviation(text));
+  return entry && { text, entry };
+}
+
+/** Reads `에어컨 스탠드형` as 스탠드형 에어컨, or else as 에어컨. */
+function readNameBeforeSize(names: EntryNames, phrase: Phrase): Heading | undefined {
+  const nameLength =
+    phrase.findLastIndex((word) => !isSizeWord(word) && !isAttributeWord(word)) + 1;
+  const nameWords = phrase.slice(0, nameLength);
+  return (
+    readWholeName(names, [...phrase.slice(nameLength), ...nameWords]) ??
+    readWholeName(names, nameWords)
+  );
+}
+
+/** Reads two names in a row, such as `침대 매트리스` or 어항수족관. */
+function readLeadingName(names: EntryNames, phrase: Phrase): Heading | undefined {
+  const spacedText = phrase.join(' ');
+  for (let length = spacedText.length - 1; length > 1; length -= 1) {
+    const text = spacedText.slice(0, length).replaceAll(' ', '');
+    const entry = names.findItem(text);
+    const remainder = spacedText.slice(length).trim().split(' ');
+    const isWordEnd = spacedText[length] === ' ';
+    if (
+      entry &&
+      (isWordEnd ? names.findMainNoun(remainder, [text]) : names.findItem(remainder.join('')))
+    ) {
+      return { text, entry, remainder };
+    }
+  }
+  return undefined;
+}
+
+function readLastNoun(names: EntryNames, phrase: Phrase): Heading {
+  const text = phrase.join('');
+  const entry = isCatchAll(text) ? undefined : names.findLongestSuffix(phrase);
+  return { text, entry, isVariant: true };
+}
+
+export function readHeadings(names: EntryNames, phrases: Phrase[]): Heading[] {
+  // A separator can stand inside one name, as in 냉·난방기.
+  const singleHeading = readWholeName(names, phrases.flat());
+  if (singleHeading && phrases.some((phrase) => !names.findItem(phrase.join('')))) {
+    return [singleHeading];
+  }
+  return phrases.map(
+    (phrase) =>
+      readWholeName(names, phrase) ??
+      readNameBeforeSize(names, phrase) ??
+      readLeadingName(names, phrase) ??
+      readLastNoun(names, phrase),
+  );
+}

@@ -1,0 +1,105 @@
+import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+import { normalizeName, splitWords, toSingular } from '@holgabun/contracts/search/normalization';
+
+export interface MainNoun {
+  /** Normalized. */
+  text: string;
+  entries: OperatorEntry[];
+}
+
+const KOREAN_NOUN_PATTERN = /^[가-힣]{2,}$/;
+// Most one-syllable nouns also end unrelated words. These do not when they follow an item's name.
+const SHORT_NOUN_PATTERN = /^[밥죽국탕빵떡면전찜뼈캔병컵통솔칼펜못옷]$/;
+const MODIFIER_SUFFIX_PATTERN = /.[용형식]$/;
+const MIN_DISTINCTIVE_NAME_LENGTH = 3;
+const MIN_COMPOUND_COUNT = 3;
+
+export function listNormalizedNames(entry: OperatorEntry): string[] {
+  return [entry.name, entry.englishName, ...entry.aliases].map(normalizeName).filter(Boolean);
+}
+
+/** Finds the whole name, with no typo, that ends a query. In both languages that is the item. */
+export class MainNounIndex {
+  private readonly entriesByName = new Map<string, Set<OperatorEntry>>();
+  /** For 자개장롱, the key 자 has 개장롱, the key 자개 has 장롱, and so on. */
+  private readonly nameEndingsByPrefix = new Map<string, string[]>();
+  private readonly nameCountsByEnding = new Map<string, number>();
+
+  addEntry(entry: OperatorEntry): void {
+    for (const name of listNormalizedNames(entry)) {
+      this.entriesByName.set(
+        name,
+        (this.entriesByName.get(name) ?? new Set<OperatorEntry>()).add(entry),
+      );
+      if (KOREAN_NOUN_PATTERN.test(name)) {
+        this.addNameParts(name);
+      }
+    }
+  }
+
+  findByName(name: string): OperatorEntry[] {
+    return [...(this.entriesByName.get(normalizeName(name)) ?? [])];
+  }
+
+  findMainNoun(query: string): MainNoun | undefined {
+    const words = splitWords(query);
+    const phrases = words
+      .map((_word, index) => words.slice(index).join(' '))
+      .flatMap((phrase) => [phrase, toSingular(phrase)])
+      .map(normalizeName);
+    const text =
+      phrases.find((phrase) => this.entriesByName.has(phrase)) ??
+      this.findCompoundEnding(words.at(-1) ?? '');
+    return text === undefined ? undefined : { text, entries: this.findByName(text) };
+  }
+
+  private addNameParts(name: string): void {
+    for (let length = 1; length < name.length - 1; length += 1) {
+      const prefix = name.slice(0, length);
+      const endings = this.nameEndingsByPrefix.get(prefix) ?? [];
+      const ending = name.slice(length);
+      endings.push(ending);
+      this.nameCountsByEnding.set(ending, (this.nameCountsByEnding.get(ending) ?? 0) + 1);
+      this.nameEndingsByPrefix.set(prefix, endings);
+    }
+  }
+
+  private findCompoundEnding(word: string): string | undefined {
+    return Array.from(word, (_syllable, index) => word.slice(index)).find(
+      (ending) =>
+        this.entriesByName.has(ending) && this.isCompound(word.slice(0, -ending.length), ending),
+    );
+  }
+
+  /** 자개 + 장롱 is a compound. 다이 + 아몬드 is one word that ends in a name by coincidence. */
+  private isCompound(prefix: string, ending: string): boolean {
+    if (!KOREAN_NOUN_PATTERN.test(ending)) {
+      return SHORT_NOUN_PATTERN.test(ending) && this.entriesByName.has(prefix);
+    }
+    return this.isKnownModifier(prefix) || this.isDistinctiveName(ending);
+  }
+
+  /** A name, a word such as 캠핑용, or the first part of another compound in the dictionary. */
+  private isKnownModifier(word: string): boolean {
+    const endings = this.nameEndingsByPrefix.get(word) ?? [];
+    return (
+      this.entriesByName.has(word) ||
+      MODIFIER_SUFFIX_PATTERN.test(word) ||
+      endings.some((ending) => this.entriesByName.has(ending))
+    );
+  }
+
+  /**
+   * A name that may follow any word, such as a brand: a long one, one that ends several other
+   * names, or that of a bulky item. Foods are too often the end of an unrelated loanword.
+   */
+  private isDistinctiveName(name: string): boolean {
+    const entries = this.findByName(name);
+    const isFood = entries.some(({ wasteType }) => wasteType === 'food');
+    return (
+      (name.length >= MIN_DISTINCTIVE_NAME_LENGTH && !isFood) ||
+      (this.nameCountsByEnding.get(name) ?? 0) >= MIN_COMPOUND_COUNT ||
+      entries.some((entry) => entry.name === name && entry.wasteType === 'bulky')
+    );
+  }
+}

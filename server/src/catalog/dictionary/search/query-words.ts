@@ -1,0 +1,46 @@
+import { splitWords } from '@holgabun/contracts/search/normalization';
+
+// What the resident asks about the item.
+const INTENT_PATTERN = new RegExp(
+  [
+    '(?:[은는을를] )?(?:버리|버릴|버려|분리 ?(?:배출|수거)|어떻게|어디|얼마).*',
+    '(?:무료|무상|방문|(?:대형|생활) ?(?=폐기물))? ?(?:폐기물?|폐가전|처리|처분|배출|수거|신고|신청|재활용)+(?:방법|법|비용?|업체|하\\S*|되\\S*)?(?![가-힣])',
+    '(?:무료|무상|수수료|가격|비용|요금)로?(?![가-힣])',
+    ' (?:방법|업체|예약|문의|가능\\S*|되나요|나눔|기부|판매|팔기|(?:일반|음식물) ?쓰레기(?:인\\S*)?)(?![가-힣]).*',
+    '^(?:how|where|can i)\\b.*?\\b(?:dispose of|dispose|throw away|throw out|throw|get rid of|recycle|discard|is|for)\\b',
+    '^(?:dispose of|throw away|throw out|get rid of|recycle) ',
+    '\\b(?:free|pick ?up|collection|disposal|removal|recycling|fees?|prices?|costs?)\\b(?: for| of)?',
+  ].join('|'),
+  'g',
+);
+// A remark in parentheses, a size, a count, or a word such as 세트.
+const QUALIFIER_PATTERN = new RegExp(
+  [
+    '\\([^)]*\\)?',
+    '\\d+ ?(?:인용|인치|리터|단|개|kg|cm|l)(?!\\p{L})',
+    '(?:류|세트|덩어리|부스러기|뭉치|과육) *$',
+  ].join('|'),
+  'gu',
+);
+// Laughter and tears, or one held key. As initial consonants they would match by coincidence.
+const EMOTICON_PATTERN = /^(?:[ㅋㅎ]{2,}|[ㅠㅜ]+|([ㄱ-ㅣ])\1{2,}|ㅇㅇ|ㄴㄴ|ㄷㄷ)$/;
+const STICKER_PATTERN = /(?<=.)(?:스티커|딱지|\bstickers?)\s*값?\s*$/;
+
+export function isEmoticon(query: string): boolean {
+  return EMOTICON_PATTERN.test(splitWords(query).join(''));
+}
+
+/** `냉장고 무료수거` gives `냉장고`. */
+export function removeIntentWords(query: string): string {
+  return query.replace(INTENT_PATTERN, ' ').trim();
+}
+
+/** `책상 스티커` gives `책상`. */
+export function removeStickerWord(query: string): string {
+  return query.replace(STICKER_PATTERN, '').trim();
+}
+
+/** `소파 3인용` gives `소파`. */
+export function removeQualifiers(query: string): string {
+  return query.replace(QUALIFIER_PATTERN, ' ').trim();
+}
