@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { addressSnapshotSchema } from '../addresses/address-snapshot.ts';
+import { paymentSchema } from '../billing/payments.ts';
 import { claimSchema } from './carry-out-claims.ts';
 import { CARRY_OUT_STATUSES, MAX_FLOOR, MAX_ITEMS_LENGTH, MIN_FLOOR } from './carry-out-rules.ts';
 import {
@@ -71,6 +72,7 @@ export const carryOutDetailSchema = carryOutSchema.extend({
   history: z.array(statusChangeSchema),
   partner: partnerContactSchema.nullable(),
   hasPendingPayment: z.boolean(),
+  pendingPayment: paymentSchema.nullish(),
   claims: z.array(claimSchema),
   review: reviewSchema.nullable(),
 });

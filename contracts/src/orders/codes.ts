@@ -17,6 +17,7 @@ export const ORDER_NOTIFICATION_TYPES = [
   'order_size_corrected',
   'order_reopened',
   'order_rescheduled',
+  'order_date_moved',
   'order_amended',
   'order_increased',
   'order_reduced',

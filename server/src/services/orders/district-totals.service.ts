@@ -5,9 +5,9 @@ import { DataSource } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { queryRows } from '../../platform/database/sql.ts';
 import type { DistrictScope } from '../../platform/http/district-scope.ts';
-import { createCsvFile, type CsvColumn } from '../../platform/spreadsheets/csv-export.ts';
+import { createTableExport, type ExportColumn } from '../../platform/spreadsheets/table-export.ts';
 
-const EXPORT_COLUMNS: CsvColumn<DistrictTotal>[] = [
+const EXPORT_COLUMNS: ExportColumn<DistrictTotal>[] = [
   { header: '시군구코드', getValue: (total) => total.districtCode },
   {
     header: '시도명',
@@ -60,10 +60,11 @@ export class DistrictTotalsService {
       targetType: 'district_totals',
       details: { month },
     });
-    return createCsvFile(
-      `district-totals-${month}.csv`,
-      EXPORT_COLUMNS,
-      await this.listTotals(scope, month),
-    );
+    return createTableExport({
+      name: `district-totals-${month}`,
+      format: 'csv',
+      columns: EXPORT_COLUMNS,
+      rows: await this.listTotals(scope, month),
+    });
   }
 }

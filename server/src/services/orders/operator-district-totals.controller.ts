@@ -13,7 +13,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
-import { CSV_MEDIA_TYPE } from '../../platform/spreadsheets/csv-export.ts';
+import { EXPORT_MEDIA_TYPES } from '../../platform/spreadsheets/table-export.ts';
 import { DistrictTotalsService } from './district-totals.service.ts';
 
 @OperatorController('district-totals')
@@ -32,7 +32,7 @@ export class OperatorDistrictTotalsController {
 
   @Get('export')
   @RequiresPermission('read_statements')
-  @Operation('Export the district totals of a month', CSV_MEDIA_TYPE)
+  @Operation('Export the district totals of a month', EXPORT_MEDIA_TYPES.csv)
   exportTotals(
     @OperatorId() operatorId: string,
     @OperatorScope() scope: DistrictScope,
