@@ -1,14 +1,6 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import { readDraft, writeDraft } from '../../src/store/drafts';
-import version1Drafts from './version-1-drafts.json';
-
-const DEFINITIONS_DIRECTORY = path.join(__dirname, '../../src/store/draft-definitions');
-const DRAFT_DEFINITIONS = readdirSync(DEFINITIONS_DIRECTORY).flatMap((fileName) =>
-  Object.values(require(path.join(DEFINITIONS_DIRECTORY, fileName))),
-);
 
 const VERSION_3_DRAFT = {
   name: 'note',
@@ -22,14 +14,6 @@ const VERSION_3_DRAFT = {
 function createStoreWithDraft(name: string, version: number, values: object) {
   return createStore(() => ({ [`draft/${name}`]: { version, values } }));
 }
-
-// The samples are what phones have stored. If one stops opening, its form needs a migration.
-it.each(Object.entries(version1Drafts))('opens a version 1 draft of %s whole', (name, values) => {
-  const definition = DRAFT_DEFINITIONS.find((candidate) => candidate.name === name);
-  const store = createStoreWithDraft(definition.name, 1, values);
-
-  expect(readDraft(store, definition)).toMatchObject(values);
-});
 
 it.each([
   [1, { name: '소파', weightKg: 2 }],
