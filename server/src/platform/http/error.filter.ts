@@ -7,6 +7,7 @@ import {
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { ApiError, PayloadTooLargeError } from './api-error.ts';
+import { isSignedLinkNavigation, sendLinkErrorPage } from './link-error-page.ts';
 
 export const MAX_JSON_BODY_BYTES = 100 * 1024;
 
@@ -39,6 +40,10 @@ export function sendError(reply: FastifyReply, error: Error): void {
   const apiError = toApiError(error);
   if (apiError.code === 'INTERNAL_ERROR') {
     reply.log.error({ err: error }, 'request failed');
+  }
+  if (isSignedLinkNavigation(reply.request)) {
+    sendLinkErrorPage(reply, apiError.status);
+    return;
   }
   void reply.status(apiError.status).type('application/json').send(apiError.toResponse());
 }
