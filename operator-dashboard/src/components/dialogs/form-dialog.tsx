@@ -2,6 +2,7 @@ import { type ReactNode, useId, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useLeaveConfirmation } from '../../hooks/use-leave-confirmation';
 import { showServerFieldErrors, type ZodForm } from '../../hooks/use-zod-form';
 import { Button, type ButtonProps } from '../button';
 import { ErrorNotice } from '../notice';
@@ -37,6 +38,7 @@ export function FormDialog<Input extends FieldValues, Output>({
     (values: Output) => onSubmit(values, idempotencyKey),
     texts.success,
   );
+  useLeaveConfirmation(form.formState.isDirty);
   const requestClose = form.formState.isDirty ? () => setIsConfirmingDiscard(true) : onClose;
 
   return (

@@ -7,6 +7,7 @@ import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { ErrorNotice } from '../../components/notice';
 import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useLeaveConfirmation } from '../../hooks/use-leave-confirmation';
 import type { ZodForm } from '../../hooks/use-zod-form';
 
 interface SettingsCardProps<Input extends FieldValues, Output> {
@@ -22,14 +23,16 @@ export function SettingsCard<Input extends FieldValues, Output extends UpdateSet
 }: SettingsCardProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
   const saveMutation = useApiMutation(updateSettings, t('settings.saved'));
+  useLeaveConfirmation(form.formState.isDirty);
+
+  const saveSettings = form.handleSubmit((request) => {
+    const savedValues = form.getValues();
+    saveMutation.mutate(request, { onSuccess: () => form.reset(savedValues) });
+  });
+
   return (
     <Card title={title}>
-      <form
-        noValidate
-        aria-label={title}
-        className="grid gap-4 p-5"
-        onSubmit={form.handleSubmit((request) => saveMutation.mutate(request))}
-      >
+      <form noValidate aria-label={title} className="grid gap-4 p-5" onSubmit={saveSettings}>
         {children}
         <ErrorNotice error={saveMutation.error} />
         <Button
