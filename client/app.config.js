@@ -2,6 +2,8 @@
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.SYSTEM_ALERT_WINDOW',
+  // The system's photo picker needs no access to the library
+  'android.permission.READ_EXTERNAL_STORAGE',
   // Biometric prompts of expo-secure-store
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',

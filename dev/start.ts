@@ -34,9 +34,10 @@ async function printSummaryWhenReady(ports: Ports): Promise<void> {
 
 /** Resolves after Ctrl-C. When one process exits, the others are stopped. */
 async function runProcesses(ports: Ports): Promise<void> {
-  // Offline mode needs no Expo account, and the phone still loads the bundle over the local network.
+  // EXPO_OFFLINE is inherited: it hides the CLI's Expo account, which Expo Go on an iPhone requires.
   const expoVariables = {
-    EXPO_OFFLINE: '1',
+    // The validation requests the SDK's package versions from Expo's servers at each start.
+    EXPO_NO_DEPENDENCY_VALIDATION: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_PUBLIC_API_PORT: ports.api,
     BROWSER: 'none',

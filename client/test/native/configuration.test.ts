@@ -12,7 +12,8 @@ const configJson = execFileSync(
     encoding: 'utf8',
   },
 );
-const { ios } = JSON.parse(configJson);
+const { ios, _internal } = JSON.parse(configJson);
+const { manifest } = _internal.modResults.android.manifest;
 
 function listPermissionKeys(plist: object) {
   return Object.keys(plist)
@@ -20,6 +21,7 @@ function listPermissionKeys(plist: object) {
     .sort();
 }
 
+// The app never requests the photo library, but the App Store requires a text for each linked API.
 it.each([
   ['Info.plist', ios.infoPlist],
   ['the Korean strings', korean.ios],
@@ -33,4 +35,26 @@ it.each([
 
 it('requests no iOS entitlement', () => {
   expect(ios.entitlements).toEqual({});
+});
+
+it('adopts the scene lifecycle, which iOS 27 requires', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+});
+
+it('declares an Android storage permission only for the camera of Android 9 and earlier', () => {
+  const storagePermissions = manifest['uses-permission']
+    .map((permission) => permission.$)
+    .filter((attributes) => /STORAGE|READ_MEDIA/.test(attributes['android:name']))
+    .sort((first, second) => first['android:name'].localeCompare(second['android:name']));
+
+  expect(storagePermissions).toMatchObject([
+    { 'android:name': 'android.permission.READ_EXTERNAL_STORAGE', 'tools:node': 'remove' },
+    { 'android:name': 'android.permission.WRITE_EXTERNAL_STORAGE', 'android:maxSdkVersion': '28' },
+  ]);
+});
+
+it('keeps the Android activity across a font size change', () => {
+  expect(manifest.application[0].activity[0].$['android:configChanges']).toContain('fontScale');
 });

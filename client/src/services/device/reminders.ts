@@ -30,10 +30,15 @@ function enqueueUpdate(update: () => Promise<void>): Promise<void> {
   return lastUpdate;
 }
 
-/** Android 13 shows its permission prompt only once a channel exists. iOS ignores the call. */
+/**
+ * Android 13 shows its permission prompt only once a channel exists. iOS ignores the call. Expo Go
+ * on Android rejects it, and the library then posts each reminder on its fallback channel.
+ */
 async function createChannel(name: string): Promise<void> {
   const importance = Notifications.AndroidImportance.DEFAULT;
-  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, { name, importance });
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, { name, importance }).catch(
+    () => null,
+  );
 }
 
 async function scheduleReminder({ id, title, body, date }: Reminder): Promise<void> {
