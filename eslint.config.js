@@ -4,6 +4,11 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+const ITERATOR_SOURCE = '/^(entries|keys|matchAll|values)$/';
+const ITERATOR_HELPER = '/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/';
+const ASYNC_CALLBACK = ':matches(:function[async=true], Property[key.name="onSuccess"])';
+const SCREEN_ROUTER_MESSAGE = 'The user may have left the screen by now. Use useScreenRouter.';
+
 export default defineConfig(
   globalIgnores(['**/{dist,out,.next,.expo,.data}/', '**/*.generated.*', '**/*-env.d.ts']),
   javascript.configs.recommended,
@@ -43,6 +48,30 @@ export default defineConfig(
           message: 'Hermes lacks it.',
         },
         { object: 'crypto', message: 'Hermes lacks it. Use expo-crypto.' },
+        { object: 'Array', property: 'fromAsync', message: 'Hermes lacks it.' },
+        { object: 'Map', property: 'groupBy', message: 'Hermes lacks it.' },
+        { object: 'Object', property: 'groupBy', message: 'Hermes lacks it.' },
+        { object: 'RegExp', property: 'escape', message: 'Hermes lacks it.' },
+        { object: 'Iterator', message: 'Hermes lacks it.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `MemberExpression[property.name=${ITERATOR_HELPER}] > CallExpression[callee.property.name=${ITERATOR_SOURCE}][callee.object.name!="Object"]`,
+          message: 'Hermes lacks iterator helpers. Spread the iterator into an array.',
+        },
+        {
+          selector: 'Literal[regex.flags=/v/], [callee.name="RegExp"][arguments.1.value=/v/]',
+          message: 'Hermes lacks the v flag. Use u.',
+        },
+        {
+          selector: `${ASYNC_CALLBACK} MemberExpression[object.name="router"]`,
+          message: SCREEN_ROUTER_MESSAGE,
+        },
+        {
+          selector: `${ASYNC_CALLBACK} Identifier[name="goBack"]:not(MemberExpression > .property)`,
+          message: SCREEN_ROUTER_MESSAGE,
+        },
       ],
     },
   },

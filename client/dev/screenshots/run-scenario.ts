@@ -18,6 +18,7 @@ import {
 import type { Variant } from './options';
 import { capturePage, getViewport, trackRequests } from './page-capture';
 import type { Scenario } from './scenario';
+import { assertNoOverlappingTargets } from './touch-targets';
 
 const PAGE_LOAD_TIMEOUT_MS = 60_000;
 const ACTION_TIMEOUT_MS = 15_000;
@@ -94,6 +95,11 @@ export async function runScenario(scenario: Scenario, context: ScenarioContext):
     await capturePage(page, path.join(context.outputDirectory, `${name}.png`), variant);
   }
 
+  async function captureAndCheck(name: string): Promise<void> {
+    await captureFile(name);
+    await assertNoOverlappingTargets(page);
+  }
+
   try {
     await interceptApi(page, context);
     await page.goto(`${context.previewUrl}${route}`, { timeout: PAGE_LOAD_TIMEOUT_MS });
@@ -105,13 +111,13 @@ export async function runScenario(scenario: Scenario, context: ScenarioContext):
       t: (key, params) => translate(key, { ...params, defaultValue: key }),
       pressControl: (label) => findControl(label).click(),
       typeText: (label, text) => findControl(label).fill(text),
-      captureScreenshot: (name) => captureFile(`${scenario.name}-${name}`),
+      captureScreenshot: (name) => captureAndCheck(`${scenario.name}-${name}`),
     });
     if (variant.state === 'offline') {
       await waitUntilIdle();
       await page.context().setOffline(true);
     }
-    await captureFile(scenario.name);
+    await captureAndCheck(scenario.name);
   } catch (error) {
     await captureFile(`${scenario.name}-failed`);
     throw error;

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { FormSteps } from '../hooks/use-form-steps';
-import { Button, FormError, Screen, StepIndicator, SubmitButton } from './ui';
+import { FormError, NextStepButton, Screen, StepIndicator, SubmitButton } from './ui';
 
 interface StepFormScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -21,7 +20,6 @@ interface StepFormScreenProps<Input extends FieldValues, Output> {
 export function StepFormScreen<Input extends FieldValues, Output>(
   props: StepFormScreenProps<Input, Output>,
 ): ReactNode {
-  const { t } = useTranslation();
   const { control, steps, summary } = props;
 
   const footer = steps.isLast ? (
@@ -35,11 +33,7 @@ export function StepFormScreen<Input extends FieldValues, Output>(
     <>
       <FormError control={control} />
       {summary}
-      <Button
-        label={t('common.next')}
-        disabledReason={props.nextDisabledReason}
-        onPress={steps.goToNextStep}
-      />
+      <NextStepButton disabledReason={props.nextDisabledReason} onPress={steps.goToNextStep} />
     </>
   );
 

@@ -1,10 +1,17 @@
+import { idSchema } from '@holgabun/contracts/common/fields';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 import { useAddresses } from './use-addresses';
 import { useSelectedAddress } from './use-selected-address';
 
+/** The `addressId` of a form whose address is not in the address book. It fails validation. */
+export const MISSING_ADDRESS_ID = 'missing';
+/** The `addressId` of an edit form that keeps the address which its record was saved with. */
+export const RECORD_ADDRESS_ID = 'record';
+
 /**
- * Keeps a form's `addressId` usable: an empty or deleted one becomes the selected address.
+ * Sets an empty `addressId` to the selected address, and a deleted one to `MISSING_ADDRESS_ID`, so
+ * that only the user replaces one address with another.
  * Returns a function that opens the new-address screen and chooses what the user adds there.
  */
 export function useAddressChoice(
@@ -16,11 +23,17 @@ export function useAddressChoice(
   const idsBeforeAddingRef = useRef<string[]>(null);
   const selectedId = selectedAddress?.id ?? '';
   // A cached list may predate the address, so only a fresh list shows that it was deleted.
-  const isDeleted = isSuccess && !isFetching && !addresses.some(({ id }) => id === addressId);
+  const isDeleted =
+    idSchema.safeParse(addressId).success &&
+    isSuccess &&
+    !isFetching &&
+    !addresses.some(({ id }) => id === addressId);
 
   useEffect(() => {
-    if ((addressId === '' || isDeleted) && addressId !== selectedId) {
+    if (addressId === '' && selectedId !== '') {
       onChange(selectedId);
+    } else if (isDeleted) {
+      onChange(MISSING_ADDRESS_ID);
     }
   }, [addressId, isDeleted, onChange, selectedId]);
 

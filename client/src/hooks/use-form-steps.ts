@@ -3,7 +3,6 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { type FieldValues, type Path, useFormState } from 'react-hook-form';
 import { BackHandler, Keyboard } from 'react-native';
 import { goBack } from '../utils/navigation';
-import { useRecoveredPicker } from './use-photo-picking';
 import type { ZodForm } from './use-zod-form';
 
 export interface FormSteps {
@@ -21,12 +20,7 @@ export function useFormSteps<Input extends FieldValues, Output>(
   form: ZodForm<Input, Output>,
   stepFields: readonly (readonly Path<Input>[])[],
 ): FormSteps {
-  // After Android killed the app behind the camera, the form reopens at the step of that photo.
-  const recoveredPicker = useRecoveredPicker();
-  const recoveredIndex = stepFields.findIndex((fields) =>
-    fields.some((name) => name === recoveredPicker?.fieldName),
-  );
-  const [index, setIndex] = useState(Math.max(0, recoveredIndex));
+  const [index, setIndex] = useState(0);
   const navigation = useNavigation();
   const { submitCount } = useFormState({ control: form.control });
   const { subscribe } = form;

@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { useAccountStore } from '../context/auth-context';
-import { type Prefill, writePrefill } from '../store/drafts';
-import { useConfirmDraftReplacement } from './use-confirm-draft-replacement';
+import { deleteDraft, hasDraft, type Prefill, writePrefill } from '../store/drafts';
+import { useConfirm } from './use-confirm';
+import { useScreenRouter } from './use-screen-router';
 
 /** Each key is the draft name of its form. */
 const FORM_ROUTES = {
@@ -11,6 +12,7 @@ const FORM_ROUTES = {
   sale_listing: '/sale-listings/new',
   clothes_pickup: '/clothes-pickups/new',
   donation: '/donations/new',
+  construction_report: '/construction-reports/new',
 };
 export type PrefilledFormName = keyof typeof FORM_ROUTES;
 
@@ -19,13 +21,26 @@ export function useOpenPrefilledForm(): (
   name: PrefilledFormName,
   prefill: Prefill,
 ) => Promise<void> {
+  const { t } = useTranslation();
   const store = useAccountStore();
-  const confirmReplacement = useConfirmDraftReplacement();
+  const confirm = useConfirm();
+  const screenRouter = useScreenRouter();
+
+  function confirmReplacement(): Promise<boolean> {
+    return confirm({
+      title: t('common.draftConflict.title'),
+      message: t('common.draftConflict.message'),
+      confirmLabel: t('common.draftConflict.replace'),
+      cancelLabel: t('common.draftConflict.keep'),
+      isDestructive: true,
+    });
+  }
 
   return async (name, prefill) => {
-    if (await confirmReplacement(name)) {
+    if (!hasDraft(store, name) || (await confirmReplacement())) {
+      deleteDraft(store, name);
       writePrefill(store, name, prefill);
     }
-    router.push(FORM_ROUTES[name]);
+    screenRouter.push(FORM_ROUTES[name]);
   };
 }

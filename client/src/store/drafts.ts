@@ -27,6 +27,9 @@ export interface Prefill {
   feeItemId?: string;
   saleCategory?: string;
   donationKind?: string;
+  constructionWasteType?: string;
+  /** Every value of the form, to submit a record again. */
+  formValues?: Record<string, unknown>;
 }
 
 const prefillSchema: z.ZodType<Prefill> = z
@@ -39,6 +42,8 @@ const prefillSchema: z.ZodType<Prefill> = z
     feeItemId: z.string(),
     saleCategory: z.string(),
     donationKind: z.string(),
+    constructionWasteType: z.string(),
+    formValues: z.record(z.string(), z.unknown()),
   })
   .partial();
 

@@ -1,5 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { useServerClock } from '../../src/store/server-time';
 import {
   createResident,
@@ -82,17 +81,15 @@ it('lists an item through the form', async () => {
   ]);
 });
 
-it('explains that a listing needs a photo and links to Settings when both permissions are denied', async () => {
-  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+it('requires a photo, and offers the gallery when the camera is denied', async () => {
   device.photoPicker.permissions.camera = 'denied';
-  device.photoPicker.permissions.gallery = 'denied';
   await renderApp({ account: await createResident(), url: '/sale-listings/new' });
-
   await completeItemStep();
-  await pressControl('설정에서 켜기');
+  await screen.findByLabelText('앨범에서 고르기');
 
-  expect(screen.getByText(/사진이 1장 이상 필요해요/)).toBeOnTheScreen();
-  await waitFor(() => expect(openSettings).toHaveBeenCalled());
+  await pressControl('다음');
+
+  expect(await screen.findByText('사진을 1장 이상 추가해 주세요.')).toBeOnTheScreen();
 });
 
 it('sells to the highest bidder by default', async () => {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDeviceServices } from '../../context/device-services-context';
 import { type DraftPhoto, isLocalPhoto } from '../../store/draft-photos';
-import { Icon, PressableArea } from '../ui';
+import { Icon, PressableArea, Text } from '../ui';
+import { LocalPhotoButton } from './local-photo-button';
 import { PhotoThumbnail } from './photo-thumbnail';
-import { PhotoUploadStatus } from './photo-upload-status';
 import { PhotoViewer } from './photo-viewer';
 
 interface DraftPhotoListProps {
@@ -27,25 +27,35 @@ export function DraftPhotoList({ photos, onRemove }: DraftPhotoListProps): React
     return { url, thumbnailUrl: url };
   }
 
+  function renderPhotoButton(photo: DraftPhoto, index: number): ReactNode {
+    const number = index + 1;
+    const thumbnail = <PhotoThumbnail photo={getUrls(photo)} size={88} />;
+    const openViewer = (): void => setViewerIndex(index);
+    return isLocalPhoto(photo) ? (
+      <LocalPhotoButton photo={photo} number={number} onOpen={openViewer}>
+        {thumbnail}
+      </LocalPhotoButton>
+    ) : (
+      <PressableArea accessibilityLabel={t('photos.open', { number })} onPress={openViewer}>
+        {thumbnail}
+      </PressableArea>
+    );
+  }
+
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-x-2">
       {photos.map((photo, index) => (
         <View key={isLocalPhoto(photo) ? photo.key : photo.id}>
-          <PressableArea
-            accessibilityLabel={t('photos.open', { number: index + 1 })}
-            onPress={() => setViewerIndex(index)}
-          >
-            <PhotoThumbnail photo={getUrls(photo)} size={88} />
-          </PressableArea>
-          {isLocalPhoto(photo) && <PhotoUploadStatus photo={photo} number={index + 1} />}
+          {renderPhotoButton(photo, index)}
           <PressableArea
             accessibilityLabel={t('photos.remove', { number: index + 1 })}
             onPress={() => onRemove(photo)}
-            className="absolute right-0 top-0 h-touch w-touch items-end p-1"
+            className="h-touch flex-row items-center justify-center gap-1"
           >
-            <View className="rounded-full bg-foreground p-1">
-              <Icon name="close" size={14} color="surface" />
-            </View>
+            <Icon name="trash-can-outline" size={16} color="muted" />
+            <Text variant="caption" weight="semibold" color="muted" maxFontSizeMultiplier={1.2}>
+              {t('photos.removeLabel')}
+            </Text>
           </PressableArea>
         </View>
       ))}

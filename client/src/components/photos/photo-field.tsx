@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../context/device-services-context';
-import { usePhotoPicking } from '../../hooks/use-photo-picking';
 import { type DraftPhoto, isLocalPhoto } from '../../store/draft-photos';
 import { Field, Text } from '../ui';
 import { DraftPhotoList } from './draft-photo-list';
@@ -33,9 +32,6 @@ export function PhotoField<Input extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const photos: DraftPhoto[] = field.value;
   const remainingCount = maxCount - photos.length;
-  const pickPhotos = usePhotoPicking(name, (newPhotos) =>
-    field.onChange([...photos, ...newPhotos]),
-  );
 
   function removePhoto(removedPhoto: DraftPhoto): void {
     field.onChange(photos.filter((photo) => photo !== removedPhoto));
@@ -60,8 +56,8 @@ export function PhotoField<Input extends FieldValues, Output>({
       {photos.length > 0 && <DraftPhotoList photos={photos} onRemove={removePhoto} />}
       {remainingCount > 0 && (
         <PhotoSourceButtons
-          isRequired={isRequired && photos.length === 0}
-          onSelect={(source) => pickPhotos(source, remainingCount)}
+          maxCount={remainingCount}
+          onPicked={(newPhotos) => field.onChange([...photos, ...newPhotos])}
         />
       )}
     </Field>

@@ -1,49 +1,47 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePhotoPermission } from '../../hooks/use-photo-permission';
+import { useDeviceServices } from '../../context/device-services-context';
+import { useCameraPermission } from '../../hooks/use-camera-permission';
 import type { PhotoSource } from '../../services/device/photo-picker';
-import { Icon, type IconName, Notice, PressableArea, Text } from '../ui';
+import { showErrorToast } from '../../services/feedback';
+import { createLocalPhoto, type LocalPhoto } from '../../store/draft-photos';
+import { Icon, type IconName, PressableArea, Text } from '../ui';
 
-const PHOTO_SOURCES: PhotoSource[] = ['camera', 'gallery'];
 export const PHOTO_SOURCE_ICONS: Record<PhotoSource, IconName> = {
   camera: 'camera-outline',
   gallery: 'image-multiple-outline',
 };
 
 interface PhotoSourceButtonsProps {
-  isRequired: boolean;
-  /** Called once the permission for `source` is granted. */
-  onSelect: (source: PhotoSource) => Promise<void>;
+  maxCount: number;
+  /** Gets an empty list when the user cancels. */
+  onPicked: (photos: LocalPhoto[]) => void;
 }
 
-/** One button for each source whose permission is not denied. */
-export function PhotoSourceButtons({ isRequired, onSelect }: PhotoSourceButtonsProps): ReactNode {
+/** The gallery's button, and the camera's unless its permission is denied. */
+export function PhotoSourceButtons({ maxCount, onPicked }: PhotoSourceButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const permissions = {
-    camera: usePhotoPermission('camera'),
-    gallery: usePhotoPermission('gallery'),
-  };
-  const sources = PHOTO_SOURCES.filter((source) => permissions[source].state !== 'denied');
+  const { photoPicker } = useDeviceServices();
+  const camera = useCameraPermission();
+  const [isPicking, setIsPicking] = useState(false);
+  const sources: PhotoSource[] = camera.state === 'denied' ? ['gallery'] : ['camera', 'gallery'];
 
-  async function selectSource(source: PhotoSource): Promise<void> {
-    if (await permissions[source].requestAccess()) {
-      await onSelect(source);
+  async function pickPhotos(source: PhotoSource): Promise<void> {
+    setIsPicking(true);
+    try {
+      if (source === 'gallery' || (await camera.requestAccess())) {
+        const pickedUris = await photoPicker.pickPhotos(source, maxCount);
+        onPicked(pickedUris.map(createLocalPhoto));
+      }
+    } catch {
+      showErrorToast(t('photos.pickFailed'));
     }
+    setIsPicking(false);
   }
 
-  if (!permissions.camera.state || !permissions.gallery.state) {
+  if (!camera.state) {
     return <View className="h-20" />;
-  }
-  if (sources.length === 0) {
-    return (
-      <Notice
-        tone={isRequired ? 'warning' : 'neutral'}
-        icon="camera-off-outline"
-        message={isRequired ? t('photos.deniedRequired') : t('photos.deniedOptional')}
-        action={{ label: t('photos.openSettings'), onPress: permissions.gallery.enableAccess }}
-      />
-    );
   }
   return (
     <View className="flex-row gap-2">
@@ -51,7 +49,8 @@ export function PhotoSourceButtons({ isRequired, onSelect }: PhotoSourceButtonsP
         <PressableArea
           key={source}
           accessibilityLabel={t(`photos.sources.${source}`)}
-          onPress={() => selectSource(source)}
+          disabled={isPicking}
+          onPress={() => pickPhotos(source)}
           className="min-h-20 flex-1 items-center justify-center gap-1 rounded-card border border-dashed border-border-strong bg-surface p-2"
         >
           <Icon name={PHOTO_SOURCE_ICONS[source]} size={24} color="primary" />

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
+import { ErrorScrollContext } from './error-scroll';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -27,12 +28,18 @@ export interface ChoiceProps<Value> {
 }
 
 export function FieldErrorText({ error }: { error: string | undefined }): ReactNode {
+  const errorScroll = use(ErrorScrollContext);
+  const viewRef = useRef<View>(null);
   useAnnouncement(error);
+  useEffect(
+    () => (viewRef.current ? errorScroll?.registerError(viewRef.current) : undefined),
+    [error, errorScroll],
+  );
   if (!error) {
     return null;
   }
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View ref={viewRef} collapsable={false} className="flex-row items-center gap-1.5">
       <Icon name="alert-circle-outline" size={16} color="error" />
       <Text variant="caption" color="error" accessibilityRole="alert" className="flex-1">
         {error}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import {
   type Control,
   type FieldValues,
@@ -6,8 +6,10 @@ import {
   useController,
   useFormState,
 } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from './button';
 import { DateField, type DateFieldProps } from './date-field';
+import { ErrorScrollContext } from './error-scroll';
 import { Notice } from './notice';
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -62,11 +64,19 @@ export function FormDateField<Input extends FieldValues, Output>({
   );
 }
 
-/** Shows why the last submission failed. */
+/** Shows why the last submission failed, and scrolls to its first field error. */
 export function FormError<Input extends FieldValues, Output>({
   control,
 }: FormProps<Input, Output>): ReactNode {
-  const message = useFormState({ control }).errors.root?.submit?.message;
+  const errorScroll = use(ErrorScrollContext);
+  const { errors, submitCount } = useFormState({ control });
+  useEffect(() => {
+    if (submitCount > 0) {
+      errorScroll?.scrollToFirstError();
+    }
+  }, [errorScroll, submitCount]);
+
+  const message = errors.root?.submit?.message;
   return message ? <Notice tone="error" message={message} /> : null;
 }
 
@@ -89,4 +99,21 @@ export function SubmitButton<Input extends FieldValues, Output>({
       <Button isLoading={isSubmitting} requiresNetwork {...buttonProps} />
     </>
   );
+}
+
+interface NextStepButtonProps extends Pick<ButtonProps, 'disabledReason'> {
+  /** Validates the step, and opens the next one if it has no errors. */
+  onPress: () => Promise<void>;
+}
+
+export function NextStepButton({ disabledReason, onPress }: NextStepButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const errorScroll = use(ErrorScrollContext);
+
+  async function submitStep(): Promise<void> {
+    await onPress();
+    errorScroll?.scrollToFirstError();
+  }
+
+  return <Button label={t('common.next')} disabledReason={disabledReason} onPress={submitStep} />;
 }

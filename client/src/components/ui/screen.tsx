@@ -1,12 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/use-refresh-control';
+import { ErrorScrollContext, useErrorScroll } from './error-scroll';
 import { OfflineBanner } from './offline-banner';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 
@@ -41,6 +43,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const errorScroll = useErrorScroll(scrollViewRef, contentRef);
   const bottomInset = isTab ? 0 : insets.bottom;
 
   const footerBar = (
@@ -60,19 +65,22 @@ export function Screen({
       <ScreenHeader isRoot={isTab} {...headerProps} />
       {Boolean(subheader) && <View className="gap-2 px-gutter pb-2">{subheader}</View>}
       {isScrollable ? (
-        <>
+        <ErrorScrollContext value={errorScroll}>
           <KeyboardAwareScrollView
             key={scrollResetKey}
+            ref={scrollViewRef}
             bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             style={{ flex: 1 }}
             contentContainerStyle={{ flexGrow: 1 }}
           >
-            <View className="grow gap-4 px-gutter pb-8 pt-2">{children}</View>
+            <View ref={contentRef} collapsable={false} className="grow gap-4 px-gutter pb-8 pt-2">
+              {children}
+            </View>
           </KeyboardAwareScrollView>
           <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
-        </>
+        </ErrorScrollContext>
       ) : (
         <KeyboardAvoidingView
           behavior="padding"

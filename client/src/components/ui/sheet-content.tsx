@@ -1,12 +1,19 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { ErrorScrollContext, useErrorScroll } from './error-scroll';
 
 const FIELD_LABEL_HEIGHT = 32;
 
-/** The scrolling part of a sheet. It is mounted only while the sheet is open. */
-export function SheetContent({ children }: PropsWithChildren): ReactNode {
+interface SheetContentProps {
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The scrolling part of a sheet, and its footer. It is mounted only while the sheet is open. */
+export function SheetContent({ footer, children }: SheetContentProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const errorScroll = useErrorScroll(scrollViewRef, contentRef);
 
   // A field of the screen behind would keep its keyboard open over the sheet.
   useEffect(() => Keyboard.dismiss(), []);
@@ -25,14 +32,17 @@ export function SheetContent({ children }: PropsWithChildren): ReactNode {
   }, []);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-    >
-      <View ref={contentRef} className="gap-4 px-gutter pb-4">
-        {children}
-      </View>
-    </ScrollView>
+    <ErrorScrollContext value={errorScroll}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+      >
+        <View ref={contentRef} className="gap-4 px-gutter pb-4">
+          {children}
+        </View>
+      </ScrollView>
+      {Boolean(footer) && <View className="gap-2.5 px-gutter pb-3">{footer}</View>}
+    </ErrorScrollContext>
   );
 }

@@ -53,8 +53,7 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
                 onPress={onClose}
               />
             </View>
-            <SheetContent>{children}</SheetContent>
-            {Boolean(footer) && <View className="gap-2.5 px-gutter pb-3">{footer}</View>}
+            <SheetContent footer={footer}>{children}</SheetContent>
           </View>
         </KeyboardAvoidingView>
       </View>

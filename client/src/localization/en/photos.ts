@@ -15,14 +15,14 @@ export const photos: Translation<typeof korean> = {
   sources: { camera: 'Take a photo', gallery: 'From gallery' },
   open: 'Enlarge photo {{number}}',
   remove: 'Remove photo {{number}}',
+  removeLabel: 'Remove',
   uploading: 'Uploading photo {{number}}',
   retryUpload: 'Upload photo {{number}} again',
   unreadable: 'Can’t open',
   previous: 'Previous photo',
   next: 'Next photo',
-  pickFailed: 'Couldn’t get the photo. Please try again.',
-  deniedOptional: 'Camera and photo access are off. You can continue without adding photos.',
-  deniedRequired: 'At least one photo is needed. Turn on camera or photo access.',
+  pickFailed:
+    'Couldn’t get the photo. If it keeps failing, close the app completely and open it again. What you entered is kept.',
   openSettings: 'Turn on in Settings',
   permissions: {
     title: 'App permissions',
@@ -30,7 +30,12 @@ export const photos: Translation<typeof korean> = {
     description: 'We ask only when you need it, and Holgabun works without them.',
     allow: 'Allow',
     changeInSettings: 'Open phone settings',
-    states: { granted: 'Allowed', denied: 'Not allowed', undetermined: 'Not asked yet' },
+    states: {
+      granted: 'Allowed',
+      denied: 'Not allowed',
+      undetermined: 'Asks when needed',
+      unneeded: 'No permission needed',
+    },
     camera: {
       title: 'Camera',
       purpose:
@@ -39,7 +44,7 @@ export const photos: Translation<typeof korean> = {
     gallery: {
       title: 'Photos',
       purpose:
-        'Only the photos you choose are attached, without their location data. Selling goods needs at least one photo.',
+        'Holgabun sees only the photos you choose, and removes their location data. Selling goods needs at least one photo.',
     },
     notifications: {
       title: 'Notifications',

@@ -1,6 +1,5 @@
 import { createClothesPickupRequestSchema } from '@holgabun/contracts/clothes/clothes';
 import { MAX_BAG_COUNT } from '@holgabun/contracts/clothes/clothes-rules';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { FormTextField, Notice, QueryBoundary, StepHeading } from '../../compone
 import { useCreateClothesPickup } from '../../hooks/use-clothes-pickups';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useFormSteps } from '../../hooks/use-form-steps';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { useServiceSettings } from '../../hooks/use-service-settings';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { formatMoney } from '../../localization/formatters';
@@ -28,6 +28,7 @@ const STEP_FIELDS = [
 
 export function NewClothesPickupScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const settingsQuery = useServiceSettings();
   const createMutation = useCreateClothesPickup();
   const { form, clearDraft } = useDraftForm({
@@ -44,7 +45,7 @@ export function NewClothesPickupScreen(): ReactNode {
   const submitPickup = createSubmitHandler(form, async (values) => {
     const pickup = await createMutation.mutateAsync(values);
     clearDraft();
-    router.replace(`/clothes-pickups/${pickup.id}`);
+    screenRouter.replace(`/clothes-pickups/${pickup.id}`);
   });
 
   const estimate = settingsQuery.data && (

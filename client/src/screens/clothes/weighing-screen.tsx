@@ -1,6 +1,5 @@
 import { weighClothesRequestSchema } from '@holgabun/contracts/clothes/clothes';
 import { parseGrams, toKilograms } from '@holgabun/contracts/common/weight';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { useConfirm } from '../../hooks/use-confirm';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
 import { useRouteId } from '../../hooks/use-route-id';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { formatMoney, formatWeight } from '../../localization/formatters';
 import { WEIGHING_DRAFT } from '../../store/draft-definitions/clothes';
@@ -25,6 +25,7 @@ const schema = weighClothesRequestSchema
 
 export function WeighingScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const id = useRouteId();
   const query = useClothesAssignment(id);
   const weighMutation = useWeighClothes(id);
@@ -50,7 +51,7 @@ export function WeighingScreen(): ReactNode {
         weighMutation.mutateAsync({ actualKg, photoIds: getPhotoIds(photos) }),
       );
       clearDraft();
-      router.dismissTo(`/partner/clothes-pickups/${id}`);
+      screenRouter.dismissTo(`/partner/clothes-pickups/${id}`);
     }
   });
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +6,11 @@ import { useAddress } from '../../hooks/use-addresses';
 import { useCreateConstructionReport } from '../../hooks/use-construction-reports';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useFormSteps } from '../../hooks/use-form-steps';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { getErrorCodeText } from '../../localization/messages';
 import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions/construction';
-import { EMPTY_REPORT, reportFormSchema } from './report-form';
+import { applyReportPrefill, EMPTY_REPORT, reportFormSchema } from './report-form';
 import { SiteStep } from './site-step';
 import { TransportStep } from './transport-step';
 import { WasteStep } from './waste-step';
@@ -23,10 +23,12 @@ const STEP_FIELDS = [
 
 export function NewConstructionReportScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { form, clearDraft } = useDraftForm({
     draft: CONSTRUCTION_REPORT_DRAFT,
     schema: reportFormSchema,
     defaultValues: EMPTY_REPORT,
+    applyPrefill: applyReportPrefill,
   });
   const { control } = form;
   const steps = useFormSteps(form, STEP_FIELDS);
@@ -38,7 +40,7 @@ export function NewConstructionReportScreen(): ReactNode {
   const submitReport = createSubmitHandler(form, async (request) => {
     const report = await createMutation.mutateAsync(request);
     clearDraft();
-    router.replace(`/construction-reports/${report.id}`);
+    screenRouter.replace(`/construction-reports/${report.id}`);
   });
 
   const stepLabels = [

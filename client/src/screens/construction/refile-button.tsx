@@ -1,14 +1,11 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import type { ConstructionReport } from '@holgabun/contracts/construction/construction';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
-import { useAccountStore } from '../../context/auth-context';
+import { MISSING_ADDRESS_ID } from '../../hooks/use-address-choice';
 import { useAddresses } from '../../hooks/use-addresses';
-import { useConfirmDraftReplacement } from '../../hooks/use-confirm-draft-replacement';
-import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions/construction';
-import { writeDraft } from '../../store/drafts';
+import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import type { ReportFormValues } from './report-form';
 
 function toFormValues(report: ConstructionReport, addressId: string): ReportFormValues {
@@ -27,17 +24,16 @@ function toFormValues(report: ConstructionReport, addressId: string): ReportForm
 /** Opens the form with the values of a rejected report. */
 export function RefileButton({ report }: { report: ConstructionReport }): ReactNode {
   const { t } = useTranslation();
-  const store = useAccountStore();
-  const confirmReplacement = useConfirmDraftReplacement();
-  const { data: addresses = [] } = useAddresses();
+  const openForm = useOpenPrefilledForm();
+  const { data: addresses = [], isPending } = useAddresses();
   const site = addresses.find((address) => formatFullAddress(address) === report.siteAddress);
+  const formValues = toFormValues(report, site?.id ?? MISSING_ADDRESS_ID);
 
-  async function openForm(): Promise<void> {
-    if (await confirmReplacement(CONSTRUCTION_REPORT_DRAFT.name)) {
-      writeDraft(store, CONSTRUCTION_REPORT_DRAFT, toFormValues(report, site?.id ?? ''));
-    }
-    router.push('/construction-reports/new');
-  }
-
-  return <Button label={t('construction.refile')} onPress={openForm} />;
+  return (
+    <Button
+      label={t('construction.refile')}
+      isLoading={isPending}
+      onPress={() => openForm('construction_report', { formValues })}
+    />
+  );
 }

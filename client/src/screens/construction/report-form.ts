@@ -3,10 +3,15 @@ import {
   createConstructionReportRequestSchema,
   workPeriodSchema,
 } from '@holgabun/contracts/construction/construction';
-import { isReportableWeight } from '@holgabun/contracts/construction/construction-rules';
+import {
+  CONSTRUCTION_WASTE_TYPES,
+  isReportableWeight,
+} from '@holgabun/contracts/construction/construction-rules';
 import { describeIssue } from '@holgabun/contracts/common/errors';
 import { z } from 'zod';
 import type { ZodForm } from '../../hooks/use-zod-form';
+import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions/construction';
+import type { Prefill } from '../../store/drafts';
 
 export type ReportFormValues = z.input<typeof createConstructionReportRequestSchema>;
 
@@ -34,3 +39,12 @@ export const EMPTY_REPORT: ReportFormValues = {
   transportMethod: 'hauler',
   vehicleNo: '',
 };
+
+export function applyReportPrefill({
+  addressId,
+  constructionWasteType,
+  formValues,
+}: Prefill): Partial<ReportFormValues> {
+  const wasteTypes = CONSTRUCTION_WASTE_TYPES.filter((type) => type === constructionWasteType);
+  return CONSTRUCTION_REPORT_DRAFT.schema.safeParse(formValues).data ?? { addressId, wasteTypes };
+}

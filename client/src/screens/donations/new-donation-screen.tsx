@@ -5,6 +5,7 @@ import { StepFormScreen } from '../../components/step-form-screen';
 import { Button, IconButton } from '../../components/ui';
 import { useCreateDonation } from '../../hooks/use-donations';
 import { useFormSteps } from '../../hooks/use-form-steps';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { DONATION_STEP_FIELDS, useDonationForm } from './donation-form';
 import { GoodsStep, PickupStep } from './donation-form-steps';
@@ -12,6 +13,7 @@ import { ReceiptDetailsSheet } from './receipt-details-sheet';
 
 export function NewDonationScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { form, clearDraft } = useDonationForm();
   const steps = useFormSteps(form, DONATION_STEP_FIELDS);
   const createMutation = useCreateDonation();
@@ -25,7 +27,7 @@ export function NewDonationScreen(): ReactNode {
       const isReceiptRequested = donorName !== undefined;
       const { id } = await createMutation.mutateAsync({ ...values, isReceiptRequested, donorName });
       clearDraft();
-      router.replace(`/donations/${id}`);
+      screenRouter.replace(`/donations/${id}`);
     });
     setIsSheetVisible(false);
     return submitDonation();

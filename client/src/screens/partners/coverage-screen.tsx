@@ -7,16 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField, QueryBoundary, Screen, SubmitButton } from '../../components/ui';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { usePartnerAccount, useUpdateCoverage } from '../../hooks/use-partners';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { PARTNER_COVERAGE_DRAFT } from '../../store/draft-definitions/partners';
-import { goBack } from '../../utils/navigation';
 import { RegionField } from './region-field';
 
 function CoverageForm({ partner }: { partner: Partner }): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const updateMutation = useUpdateCoverage();
   const { form, clearDraft } = useDraftForm({
     draft: PARTNER_COVERAGE_DRAFT,
+    isEdit: true,
     schema: partnerCoverageSchema,
     defaultValues: { regions: partner.regions, introduction: partner.introduction },
   });
@@ -24,7 +26,7 @@ function CoverageForm({ partner }: { partner: Partner }): ReactNode {
   const saveCoverage = createSubmitHandler(form, async (coverage) => {
     await updateMutation.mutateAsync(coverage);
     clearDraft();
-    goBack();
+    screenRouter.goBack();
   });
 
   const footer = (

@@ -17,19 +17,22 @@ import {
   type Tone,
 } from '../../components/ui';
 import { useDeviceServices } from '../../context/device-services-context';
-import { usePhotoPermission } from '../../hooks/use-photo-permission';
+import { useCameraPermission } from '../../hooks/use-camera-permission';
 import type { PermissionState } from '../../services/device/photo-picker';
 
+type CardState = PermissionState | 'unneeded';
+
 const PERMISSION_ICONS = { ...PHOTO_SOURCE_ICONS, notifications: 'bell-outline' } as const;
-const STATE_TONES: Record<PermissionState, Tone> = {
+const STATE_TONES: Record<CardState, Tone> = {
   granted: 'success',
   denied: 'warning',
   undetermined: 'neutral',
+  unneeded: 'neutral',
 };
 
 interface PermissionCardProps {
   name: keyof typeof PERMISSION_ICONS;
-  state: PermissionState | undefined;
+  state: CardState | undefined;
   onEnable?: () => unknown;
 }
 
@@ -66,8 +69,7 @@ function PermissionCard({ name, state, onEnable }: PermissionCardProps): ReactNo
 
 export function PermissionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const camera = usePhotoPermission('camera');
-  const gallery = usePhotoPermission('gallery');
+  const camera = useCameraPermission();
   const { reminders } = useDeviceServices();
   const { data: notificationState } = useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
@@ -91,7 +93,7 @@ export function PermissionsScreen(): ReactNode {
         <Text color="muted">{t('photos.permissions.description')}</Text>
       </View>
       <PermissionCard name="camera" state={camera.state} onEnable={camera.enableAccess} />
-      <PermissionCard name="gallery" state={gallery.state} onEnable={gallery.enableAccess} />
+      <PermissionCard name="gallery" state="unneeded" />
       <PermissionCard name="notifications" state={notificationState} />
       <Notice
         tone="neutral"

@@ -1,16 +1,17 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepFormScreen } from '../../components/step-form-screen';
 import { useFormSteps } from '../../hooks/use-form-steps';
 import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
 import { useCreateSaleListing } from '../../hooks/use-sale-listings';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { SALE_STEP_FIELDS, useSaleForm } from './sale-form';
 import { AddressStep, ConditionStep, ItemStep } from './sale-form-steps';
 
 export function NewSaleListingScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { form, clearDraft } = useSaleForm();
   const steps = useFormSteps(form, SALE_STEP_FIELDS);
   const createMutation = useCreateSaleListing();
@@ -26,7 +27,7 @@ export function NewSaleListingScreen(): ReactNode {
       createMutation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
     );
     clearDraft();
-    router.replace(`/sale-listings/${listing.id}`);
+    screenRouter.replace(`/sale-listings/${listing.id}`);
   });
 
   return (

@@ -25,9 +25,10 @@ export function useSaleForm(): DraftForm<SaleFormInput, SaleFormOutput> {
     draft: SALE_LISTING_DRAFT,
     schema,
     defaultValues: { brand: '', ageYears: '', description: '', photos: [], addressId: '' },
-    applyPrefill: ({ saleCategory, description, photos, addressId }) => ({
+    applyPrefill: ({ saleCategory, itemName, description, photos, addressId }) => ({
       category: SALE_CATEGORIES.find((category) => category === saleCategory),
-      description,
+      // A listing has no name, and a category such as `other_appliance` does not identify the item.
+      description: description ?? itemName,
       photos,
       addressId,
     }),

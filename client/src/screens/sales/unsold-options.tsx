@@ -9,8 +9,9 @@ export function UnsoldOptions({ listing }: { listing: SaleListing }): ReactNode 
   const { t } = useTranslation();
   const openForm = useOpenPrefilledForm();
   const { category, brand, description, photos, addressId } = listing;
+  const isCatchAllCategory = category === 'other_appliance' || category === 'other_furniture';
   const prefill = {
-    itemName: t(`sales.categories.${category}`),
+    itemName: isCatchAllCategory ? undefined : t(`sales.categories.${category}`),
     description: [brand, description].filter(Boolean).join('\n'),
     photos,
     addressId,

@@ -1,52 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ImagePicker from 'expo-image-picker';
+import { CAMERA_REFUSAL_KEY } from '../../config/storage-keys';
 
+/** `gallery` is the system's photo picker, which needs no permission. */
 export type PhotoSource = 'camera' | 'gallery';
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
 
 export interface PhotoPicker {
-  getPermission(source: PhotoSource): Promise<PermissionState>;
-  requestPermission(source: PhotoSource): Promise<PermissionState>;
+  getCameraPermission(): Promise<PermissionState>;
+  /** Prompts if the system still allows it, and resolves to true when the permission is granted. */
+  requestCameraPermission(): Promise<boolean>;
   /** Resolves to the URIs of temporary files, or to an empty list when the user cancels. */
   pickPhotos(source: PhotoSource, limit: number): Promise<string[]>;
-  /** Returns the photos of a picker that was open when Android killed the app. */
-  getPendingPhotos(): Promise<string[]>;
 }
 
-function getAssetUris(result: ImagePicker.ImagePickerResult): string[] {
-  return (result.assets ?? []).map((asset) => asset.uri);
+let isLaunchPending = false;
+
+function launchPicker(source: PhotoSource, limit: number): Promise<ImagePicker.ImagePickerResult> {
+  if (source === 'camera') {
+    return ImagePicker.launchCameraAsync();
+  }
+  return ImagePicker.launchImageLibraryAsync({
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    orderedSelection: true,
+  });
 }
 
 export const photoPicker: PhotoPicker = {
-  async getPermission(source) {
-    const permission =
-      source === 'camera'
-        ? await ImagePicker.getCameraPermissionsAsync()
-        : await ImagePicker.getMediaLibraryPermissionsAsync();
-    return permission.status;
+  async getCameraPermission() {
+    const { status, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
+    if (status !== 'denied') {
+      await AsyncStorage.removeItem(CAMERA_REFUSAL_KEY);
+      return status;
+    }
+    // Android reports a first refusal and an expired one-time grant alike, with `canAskAgain`.
+    const isRefused = !canAskAgain || (await AsyncStorage.getItem(CAMERA_REFUSAL_KEY)) === 'true';
+    return isRefused ? 'denied' : 'undetermined';
   },
 
-  async requestPermission(source) {
-    const permission =
-      source === 'camera'
-        ? await ImagePicker.requestCameraPermissionsAsync()
-        : await ImagePicker.requestMediaLibraryPermissionsAsync();
-    return permission.status;
+  async requestCameraPermission() {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    await AsyncStorage.setItem(CAMERA_REFUSAL_KEY, String(!granted));
+    return granted;
   },
 
   async pickPhotos(source, limit) {
-    const result =
-      source === 'camera'
-        ? await ImagePicker.launchCameraAsync()
-        : await ImagePicker.launchImageLibraryAsync({
-            allowsMultipleSelection: limit > 1,
-            selectionLimit: limit,
-            orderedSelection: true,
-          });
-    return getAssetUris(result).slice(0, limit);
-  },
-
-  async getPendingPhotos() {
-    const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? getAssetUris(result) : [];
+    // If Android destroys the activity behind a picker, that launch never settles, and the library
+    // reports every later one as cancelled until the process restarts.
+    if (isLaunchPending) {
+      throw new Error(`cannot open the ${source} while an earlier picker launch is pending`);
+    }
+    isLaunchPending = true;
+    try {
+      const { assets } = await launchPicker(source, limit);
+      return (assets ?? []).slice(0, limit).map((asset) => asset.uri);
+    } finally {
+      isLaunchPending = false;
+    }
   },
 };

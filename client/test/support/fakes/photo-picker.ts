@@ -1,15 +1,11 @@
-import type { PermissionState, PhotoSource } from '../../../src/services/device/photo-picker';
+import type { PermissionState } from '../../../src/services/device/photo-picker';
 
 export function createFakePhotoPicker() {
-  const permissions: Record<PhotoSource, PermissionState> = {
-    camera: 'granted',
-    gallery: 'granted',
-  };
+  const permissions: { camera: PermissionState } = { camera: 'granted' };
   return {
     permissions,
-    getPermission: async (source: PhotoSource) => permissions[source],
-    requestPermission: async (source: PhotoSource) => permissions[source],
+    getCameraPermission: async () => permissions.camera,
+    requestCameraPermission: async () => permissions.camera === 'granted',
     pickPhotos: jest.fn().mockResolvedValue(['file:///picked-photo.png']),
-    getPendingPhotos: jest.fn().mockResolvedValue([]),
   };
 }

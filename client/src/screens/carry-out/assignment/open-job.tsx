@@ -45,6 +45,7 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
   const saveMutation = useSaveQuote(job);
   const { form, clearDraft } = useDraftForm({
     draft: getRecordDraft(QUOTE_DRAFT, job.id),
+    isEdit: Boolean(quote),
     schema: quoteTermsSchema,
     defaultValues: { priceKrw: quote ? formatNumber(quote.priceKrw) : '', note: quote?.note ?? '' },
   });

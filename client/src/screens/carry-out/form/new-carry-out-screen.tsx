@@ -1,11 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepFormScreen } from '../../../components/step-form-screen';
+import { useAccountStore } from '../../../context/auth-context';
 import { useCreateCarryOut } from '../../../hooks/use-carry-out';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useFormSteps } from '../../../hooks/use-form-steps';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
+import { useScreenRouter } from '../../../hooks/use-screen-router';
 import { useSeoulToday } from '../../../hooks/use-server-now';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { CARRY_OUT_DRAFT } from '../../../store/draft-definitions/carry-out';
@@ -14,12 +15,14 @@ import { DateStep } from './date-step';
 import { ItemsStep } from './items-step';
 import { LocationStep } from './location-step';
 import { REQUEST_DEFAULTS, REQUEST_STEP_FIELDS, requestFormSchema } from './request-form';
-import { useSavedAccess } from './use-saved-access';
+import { readSavedAccess, useSavedAccess } from './use-saved-access';
 
 const STEP_NAMES = ['items', 'location', 'date'] as const;
 
 export function NewCarryOutScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
+  const store = useAccountStore();
   const today = useSeoulToday();
   const createMutation = useCreateCarryOut();
   const submitWithPhotos = useSubmitWithPhotos();
@@ -27,7 +30,8 @@ export function NewCarryOutScreen(): ReactNode {
     draft: CARRY_OUT_DRAFT,
     schema: requestFormSchema,
     defaultValues: REQUEST_DEFAULTS,
-    applyPrefill: ({ itemName, photos, addressId, date }) => ({
+    applyPrefill: ({ itemName, photos, addressId = '', date }) => ({
+      ...readSavedAccess(store, addressId),
       items: itemName,
       photos,
       addressId,
@@ -49,7 +53,7 @@ export function NewCarryOutScreen(): ReactNode {
     );
     clearDraft();
     saveAccess({ floor: String(values.floor), isBasement, hasLift: values.hasLift });
-    router.replace(getRecordHref('carry_out', request.id));
+    screenRouter.replace(getRecordHref('carry_out', request.id));
   });
 
   const stepLabels = STEP_NAMES.map((name) => t(`carryOut.form.steps.${name}`));

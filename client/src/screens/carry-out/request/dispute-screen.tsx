@@ -8,16 +8,17 @@ import { useCreateDispute } from '../../../hooks/use-carry-out';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { useRouteId } from '../../../hooks/use-route-id';
+import { useScreenRouter } from '../../../hooks/use-screen-router';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { DISPUTE_DRAFT } from '../../../store/draft-definitions/carry-out';
 import { draftPhotosSchema } from '../../../store/draft-photos';
 import { getRecordDraft } from '../../../store/drafts';
-import { goBack } from '../../../utils/navigation';
 
 const schema = disputeRequestSchema.omit({ photoIds: true }).extend({ photos: draftPhotosSchema });
 
 export function DisputeScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const id = useRouteId();
   const createMutation = useCreateDispute(id);
   const submitWithPhotos = useSubmitWithPhotos();
@@ -32,7 +33,7 @@ export function DisputeScreen(): ReactNode {
       createMutation.mutateAsync({ reason, photoIds: getPhotoIds(photos) }),
     );
     clearDraft();
-    goBack();
+    screenRouter.goBack();
   });
 
   const footer = (

@@ -10,12 +10,12 @@ import { useCarryOut, useCreatePriceClaim } from '../../../hooks/use-carry-out';
 import { useDraftForm } from '../../../hooks/use-draft-form';
 import { useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { useRouteId } from '../../../hooks/use-route-id';
+import { useScreenRouter } from '../../../hooks/use-screen-router';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
 import { formatMoney } from '../../../localization/formatters';
 import { PRICE_CLAIM_DRAFT } from '../../../store/draft-definitions/carry-out';
 import { requiredDraftPhotosSchema } from '../../../store/draft-photos';
 import { getRecordDraft } from '../../../store/drafts';
-import { goBack } from '../../../utils/navigation';
 import { LowestPriceNotice } from '../lowest-price-notice';
 
 const schema = priceClaimRequestSchema
@@ -24,6 +24,7 @@ const schema = priceClaimRequestSchema
 
 export function PriceClaimScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const id = useRouteId();
   const request = useCarryOut(id).data;
   const createMutation = useCreatePriceClaim(id);
@@ -43,7 +44,7 @@ export function PriceClaimScreen(): ReactNode {
       createMutation.mutateAsync({ ...fields, photoIds: getPhotoIds(photos) }),
     );
     clearDraft();
-    goBack();
+    screenRouter.goBack();
   });
 
   const summary = expectedRefundKrw > 0 && (

@@ -15,7 +15,6 @@ import {
   Text,
 } from '../../../components/ui';
 import { useDocumentUpload } from '../../../hooks/use-document-upload';
-import { usePhotoPicking } from '../../../hooks/use-photo-picking';
 import type { BusinessForm } from './application-form';
 
 interface DocumentFieldProps {
@@ -30,7 +29,6 @@ export function DocumentField({ form, name, type, icon }: DocumentFieldProps): R
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const upload = useDocumentUpload(type, field.onChange);
-  const pickPhotos = usePhotoPicking(name, ([photo]) => photo && upload.mutate(photo));
   const title = t(`partners.documents.${type}.title`);
 
   return (
@@ -53,7 +51,10 @@ export function DocumentField({ form, name, type, icon }: DocumentFieldProps): R
       ) : (
         <>
           {!upload.isPending && (
-            <PhotoSourceButtons isRequired onSelect={(source) => pickPhotos(source, 1)} />
+            <PhotoSourceButtons
+              maxCount={1}
+              onPicked={([photo]) => photo && upload.mutate(photo)}
+            />
           )}
           <Button
             label={t(upload.isPending ? 'partners.documents.uploading' : 'partners.documents.file')}

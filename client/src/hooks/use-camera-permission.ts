@@ -3,9 +3,9 @@ import { openSettings } from 'expo-linking';
 import { permissionKeys } from '../api/permission-keys';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { useDeviceServices } from '../context/device-services-context';
-import type { PermissionState, PhotoSource } from '../services/device/photo-picker';
+import type { PermissionState } from '../services/device/photo-picker';
 
-export interface PhotoPermission {
+export interface CameraPermission {
   /** Undefined until the first read completes. */
   state: PermissionState | undefined;
   /** Resolves to true when the permission is granted. */
@@ -15,18 +15,18 @@ export interface PhotoPermission {
 }
 
 /** The state is read again when the app returns from Settings. */
-export function usePhotoPermission(source: PhotoSource): PhotoPermission {
+export function useCameraPermission(): CameraPermission {
   const { photoPicker } = useDeviceServices();
   const { data: state, refetch } = useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: permissionKeys.getDetailKey(source),
-    queryFn: () => photoPicker.getPermission(source),
+    queryKey: permissionKeys.getDetailKey('camera'),
+    queryFn: () => photoPicker.getCameraPermission(),
   });
 
   async function requestAccess(): Promise<boolean> {
-    const newState = await photoPicker.requestPermission(source);
+    const isGranted = await photoPicker.requestCameraPermission();
     await refetch();
-    return newState === 'granted';
+    return isGranted;
   }
 
   async function enableAccess(): Promise<void> {
