@@ -58,6 +58,26 @@ it('keeps an unsent message across a restart and delivers it on resend', async (
   );
 });
 
+it('keeps an unsent photo across a restart and delivers it on resend', async () => {
+  const { owner, chatPath, messagesPath } = await openChat();
+  setApiReachable(false);
+  await pressControl('사진 첨부');
+  await pressControl('앨범에서 고르기');
+  await screen.findByLabelText('사진 첨부');
+  await pressControl('보내기');
+  await screen.findByText('보내지 못했어요');
+  setApiReachable(true);
+  await restartApp(chatPath);
+
+  await pressControl('다시 보내기');
+
+  await waitFor(async () =>
+    expect((await owner.api.get(messagesPath)).items).toMatchObject([
+      { photos: [{ id: expect.any(String) }] },
+    ]),
+  );
+});
+
 it('catches up on messages that were sent while offline', async () => {
   const { owner, messagesPath } = await openChat();
   goOffline();

@@ -4,7 +4,7 @@ import { pageQuerySchema } from '../common/pagination.ts';
 import { photoSchema } from '../common/photos.ts';
 import type { StatusTransitions } from '../common/status-history.ts';
 
-const REPORT_TARGET_TYPES = ['share_post', 'chat_message', 'user'] as const;
+const REPORT_TARGET_TYPES = ['share_post', 'chat_message', 'review', 'user'] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
 export const REPORT_REASONS = [
@@ -55,9 +55,11 @@ export const operatorContentReportSchema = contentReportSchema.extend({
   reporterName: z.string().nullable(),
   reportedUserId: idSchema,
   reportedUserName: z.string().nullable(),
-  /** The post, the message or the display name as it was when reported. So are `photos`. */
+  /** The post, message, review or display name as it was when reported. */
   content: z.string(),
+  /** An open report retains its photos. A closed one has those that another record still uses. */
   photos: z.array(photoSchema),
+  isTargetRemoved: z.boolean(),
   reviewedAt: instantSchema.nullable(),
 });
 export type OperatorContentReport = z.infer<typeof operatorContentReportSchema>;

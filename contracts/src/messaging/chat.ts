@@ -1,17 +1,26 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, instantSchema } from '../common/fields.ts';
+import { describeIssue } from '../common/errors.ts';
+import { createTextSchema, idSchema, instantSchema, photoIdsSchema } from '../common/fields.ts';
 import { photoSchema } from '../common/photos.ts';
+import { recordReferenceSchema } from '../common/records.ts';
 
 export const MAX_CHAT_MESSAGE_LENGTH = 1000;
 
 /** The 1-based index of a message in its thread. */
 export const sequenceNoSchema = z.int32().nonnegative();
 
-export const sendMessageRequestSchema = z.object({
-  text: createTextSchema({ min: 1, max: MAX_CHAT_MESSAGE_LENGTH }),
-  /** Returned with the message, so that the sender's app recognizes one whose response was lost. */
-  clientMessageId: idSchema.optional(),
-});
+/** A message needs `text` or at least one photo. */
+export const sendMessageRequestSchema = z
+  .object({
+    text: createTextSchema({ min: 0, max: MAX_CHAT_MESSAGE_LENGTH }).default(''),
+    photoIds: photoIdsSchema.default([]),
+    /** Returned with the message, so that the sender's app recognizes one whose response was lost. */
+    clientMessageId: idSchema.optional(),
+  })
+  .refine(({ text, photoIds }) => text !== '' || photoIds.length > 0, {
+    ...describeIssue('REQUIRED', 'must not be empty unless photoIds has a photo'),
+    path: ['text'],
+  });
 export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>;
 
 /** Marks the messages up to and including `sequenceNo` as read. */
@@ -22,24 +31,33 @@ export const chatMessageSchema = z.object({
   id: idSchema,
   threadId: idSchema,
   senderId: idSchema,
-  /** Empty once an operator has removed the message, or the sender's account is purged. */
+  /** `text` and `photos` are both empty after an operator's removal or the sender's purge. */
   text: z.string(),
+  photos: z.array(photoSchema),
   sequenceNo: sequenceNoSchema,
   clientMessageId: idSchema.nullable(),
   sentAt: instantSchema,
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
-export const chatThreadSchema = z.object({
+/** `recordType` and `recordId` name the caller's view of the record that the thread belongs to. */
+export const chatThreadSchema = recordReferenceSchema.extend({
   id: idSchema,
-  pickupRequestId: idSchema,
-  postId: idSchema,
-  postTitle: z.string(),
-  postPhoto: photoSchema.nullable(),
+  /** Empty once the account of the record's owner is purged. */
+  title: z.string(),
+  coverPhoto: photoSchema.nullable(),
+  // Version 1.0 of the app reads these names.
+  pickupRequestId: idSchema.meta({ deprecated: true }),
+  postId: idSchema.meta({ deprecated: true }),
+  postTitle: z.string().meta({ deprecated: true }),
+  postPhoto: photoSchema.nullable().meta({ deprecated: true }),
   otherUserId: idSchema,
+  /** Null once the other user has requested deletion. */
   otherUserName: z.string().nullable(),
   otherReadSequenceNo: sequenceNoSchema,
+  /** Null for a thread that has no message or is blocked. */
   lastMessageText: z.string().nullable(),
+  lastMessagePhotoCount: z.int(),
   unreadCount: z.int(),
   /** True when either user has blocked the other. */
   isBlocked: z.boolean(),

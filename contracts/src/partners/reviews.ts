@@ -22,6 +22,8 @@ export const reviewSchema = z.object({
   rating: z.int(),
   text: z.string(),
   authorName: z.string().nullable(),
+  /** A removed review has no text and no effect on the rating. Only its two parties receive it. */
+  isRemoved: z.boolean(),
   createdAt: instantSchema,
 });
 export type Review = z.infer<typeof reviewSchema>;

@@ -4,6 +4,12 @@ export const SHARE_ERROR_CODES = [
   'CANNOT_REQUEST_OWN_POST',
   'CANNOT_TARGET_SELF',
   'CHAT_BLOCKED',
+  'CHAT_RECIPIENT_DELETED',
+  'KEYWORD_ALREADY_SAVED',
+  'KEYWORD_LIMIT_REACHED',
+  'NO_SHOW_AFTER_PICKUP',
+  'NO_SHOW_TOO_EARLY',
+  'PROHIBITED_TERM',
 ] as const;
 
 export const SHARE_NOTIFICATION_TYPES = [
@@ -16,8 +22,13 @@ export const SHARE_NOTIFICATION_TYPES = [
   'pickup_confirmation_requested',
   'pickup_completed',
   'pickup_request_expired',
+  'pickup_request_closed',
+  'pickup_reservation_expired',
+  'pickup_no_show_cleared',
+  'share_keyword_matched',
   'share_post_reopened',
   'share_post_expired',
   'share_post_deleted',
   'share_post_removed',
+  'review_removed',
 ] as const;

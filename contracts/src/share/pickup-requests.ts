@@ -39,7 +39,11 @@ export const pickupRequestSchema = z.object({
   confirmedById: idSchema.nullable(),
   /** When the pickup completes if the other side does not answer. */
   completesAt: instantSchema.nullable(),
-  /** Only while the request is accepted or done. */
+  /** When the reservation ends if neither side marks Picked up. */
+  expiresAt: instantSchema.nullable(),
+  /** From when the owner can report a no-show. Null once either side has marked Picked up. */
+  noShowReportableAt: instantSchema.nullable(),
+  /** Only while the request is accepted or done, and the post is visible to the caller. */
   address: addressSnapshotSchema.nullable(),
   createdAt: instantSchema,
 });

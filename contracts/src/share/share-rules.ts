@@ -10,10 +10,16 @@ export const FEED_RADII_KM = [1, 3, 5, 10] as const;
 /** A pickup that only one side has confirmed completes after this time. */
 export const PICKUP_CONFIRMATION_TIMEOUT_MS = 48 * HOUR_MS;
 
+/** The owner can report a no-show this long after accepting the request. */
+export const NO_SHOW_DELAY_MS = 2 * HOUR_MS;
+
+/** A reservation that neither side has marked Picked up expires this long after `availableUntil`. */
+export const RESERVATION_GRACE_PERIOD_MS = 7 * DAY_MS;
+
 export const SHARE_POST_STATUSES = ['open', 'reserved', 'picked_up', 'expired', 'deleted'] as const;
 export type SharePostStatus = (typeof SHARE_POST_STATUSES)[number];
 
-/** A reserved post expires only when it is released after `availableUntil`. */
+/** A reserved post expires when it is released after `availableUntil`, or after its grace period. */
 export const SHARE_POST_STATUS_TRANSITIONS: StatusTransitions<SharePostStatus> = {
   open: ['reserved', 'expired', 'deleted'],
   reserved: ['open', 'picked_up', 'expired', 'deleted'],
@@ -32,7 +38,11 @@ export const PICKUP_REQUEST_STATUS_TRANSITIONS: StatusTransitions<PickupRequestS
   done: [],
 };
 
-/** Every request that ends without a pickup is `declined`, for one of these reasons. */
+/**
+ * Every request that ends without a pickup is `declined`, for one of these reasons. `closed` is the
+ * result of the owner's block. `post_reopened` is never stored: it replaces `other_accepted` in a
+ * response while the post is open again.
+ */
 export const DECLINE_REASONS = [
   'other_accepted',
   'withdrawn',
@@ -40,6 +50,9 @@ export const DECLINE_REASONS = [
   'no_show',
   'post_expired',
   'post_deleted',
+  'post_reopened',
+  'reservation_expired',
+  'closed',
 ] as const;
 export type DeclineReason = (typeof DECLINE_REASONS)[number];
 

@@ -3,13 +3,21 @@ import type {
   OperatorContentReport,
   OperatorContentReportQuery,
 } from '@holgabun/contracts/aggregation/moderation';
-import type { Page } from '@holgabun/contracts/common/pagination';
-import { getJson, postJson } from './http-client';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
+import type {
+  CreateProhibitedTermRequest,
+  ProhibitedTerm,
+} from '@holgabun/contracts/share/prohibited-terms';
+import { deleteJson, getJson, postJson, postJsonOnce } from './http-client';
 
 export function listContentReports(
   query: OperatorContentReportQuery,
 ): Promise<Page<OperatorContentReport>> {
   return getJson('/content-reports', query);
+}
+
+export function getContentReport(id: string): Promise<OperatorContentReport> {
+  return getJson(`/content-reports/${id}`);
 }
 
 export function resolveContentReport(id: string): Promise<OperatorContentReport> {
@@ -26,4 +34,23 @@ export function removeSharePost(id: string, request: ReasonRequest): Promise<voi
 
 export function removeChatMessage(id: string): Promise<void> {
   return postJson(`/chat-messages/${id}/remove`);
+}
+
+export function removeReview(id: string): Promise<void> {
+  return postJson(`/reviews/${id}/remove`);
+}
+
+export function listProhibitedTerms(query: PageQuery): Promise<Page<ProhibitedTerm>> {
+  return getJson('/prohibited-terms', query);
+}
+
+export function createProhibitedTerm(
+  request: CreateProhibitedTermRequest,
+  idempotencyKey: string,
+): Promise<ProhibitedTerm> {
+  return postJsonOnce('/prohibited-terms', request, idempotencyKey);
+}
+
+export function deleteProhibitedTerm(id: string): Promise<void> {
+  return deleteJson(`/prohibited-terms/${id}`);
 }

@@ -9,6 +9,7 @@ import {
 } from '@holgabun/contracts/common/seoul-time';
 import { ChatMessagesService } from '../../src/messaging/chat/chat-messages.service.ts';
 import { ContentReportsService } from '../../src/aggregation/moderation/content-reports.service.ts';
+import { KeywordAlertsService } from '../../src/services/share/keyword-alerts/keyword-alerts.service.ts';
 import { PickupRequestQueriesService } from '../../src/services/share/pickup-request-queries.service.ts';
 import { PickupRequestsService } from '../../src/services/share/pickup-requests.service.ts';
 import { ReservationsService } from '../../src/services/share/reservations.service.ts';
@@ -102,8 +103,20 @@ async function seedReservationWithChat(context: SeedContext): Promise<void> {
     clock.advanceBy(3 * MINUTE_MS);
     await application
       .get(ChatMessagesService)
-      .sendMessage(senderId, threadId, randomUUID(), { text });
+      .sendMessage(senderId, threadId, randomUUID(), { text, photoIds: [] });
   }
+  await application.get(ChatMessagesService).sendMessage(ownerId, threadId, randomUUID(), {
+    text: '이렇게 생긴 책상이에요.',
+    photoIds: [await uploadSamplePhoto(context, ownerId, 'desk')],
+  });
+}
+
+async function seedKeywordAlerts(context: SeedContext): Promise<void> {
+  const alerts = context.application.get(KeywordAlertsService);
+  const pickerId = await getSampleUserId(context, 'picker');
+  const addressId = await getSampleAddressId(context, 'picker');
+  await alerts.createAlert(pickerId, randomUUID(), { keyword: '쇼파', addressId, radiusKm: 3 });
+  await alerts.createAlert(pickerId, randomUUID(), { keyword: '유모차', addressId, radiusKm: 5 });
 }
 
 async function seedOpenPosts(context: SeedContext): Promise<void> {
@@ -131,6 +144,7 @@ export async function seedShare(context: SeedContext): Promise<void> {
   context.clock.advanceBy(-6 * DAY_MS);
   await Promise.all([seedCompletedPickup(context), createPost(context, 'resident', 'bed', 4)]);
   context.clock.advanceBy(6 * DAY_MS - 120 * MINUTE_MS);
+  await seedKeywordAlerts(context);
   await seedOpenPosts(context);
   await seedReservationWithChat(context);
 }

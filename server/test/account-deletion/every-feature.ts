@@ -91,6 +91,7 @@ async function useShare({ testContext, resident, neighbor, addressId }) {
     reason: 'spam',
     note: RESIDENT_TEXT,
   });
+  await post(resident, '/keyword-alerts', { keyword: '유모차', addressId, radiusKm: 3 });
   await post(resident, '/blocks', { userId: (await createResident(testContext)).id });
 }
 

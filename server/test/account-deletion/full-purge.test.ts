@@ -84,6 +84,7 @@ describe('accounts that used every feature', () => {
         'contentReports',
         'dictionarySuggestions',
         'donations',
+        'keywordAlerts',
         'notifications',
         'orders',
         'payments',

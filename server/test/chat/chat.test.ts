@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { ChatThreadsService } from '../../src/messaging/chat/chat-threads.service.ts';
 import { createResident } from '../support/accounts.ts';
-import { listItems } from '../support/api-client.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';
+import { uploadPhoto } from '../support/photos.ts';
 import { createReservation, sendChatMessage } from '../support/share.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { createTestContext } from '../support/test-context.ts';
@@ -62,6 +64,35 @@ describe('messages', () => {
     expect(response.body.fieldErrors.text.code).toBe(errorCode);
   });
 
+  it('delivers a message that has a photo and no text', async () => {
+    const { owner, picker, threadId } = await createReservation(testContext);
+    const { id } = await uploadPhoto(owner);
+
+    await owner.apiClient.post(`/chat/${threadId}/messages`, { photoIds: [id] });
+
+    expect(await listItems(picker, `/chat/${threadId}/messages`)).toMatchObject([
+      { text: '', photos: [{ id }] },
+    ]);
+  });
+
+  it("rejects another user's photo", async () => {
+    const { owner, picker, threadId } = await createReservation(testContext);
+    const { id } = await uploadPhoto(picker);
+
+    const response = await owner.apiClient.post(`/chat/${threadId}/messages`, { photoIds: [id] });
+
+    expect(response.body.code).toBe('PHOTO_UNAVAILABLE');
+  });
+
+  it('rejects a message to a deleted account', async () => {
+    const { owner, picker, threadId } = await createReservation(testContext);
+    await getSuccessBody(picker.apiClient.delete('/me'));
+
+    const response = await sendChatMessage(owner, threadId, '계세요?');
+
+    expect(response.body.code).toBe('CHAT_RECIPIENT_DELETED');
+  });
+
   it("reaches the other user's open app", async () => {
     const { owner, picker, threadId } = await createReservation(testContext);
     const { changes } = await connectSocket(testContext, picker);
@@ -80,7 +111,7 @@ describe('threads', () => {
 
     expect(await listItems(picker, '/chat')).toMatchObject([
       {
-        postTitle: '3인용 소파',
+        title: '3인용 소파',
         otherUserName: '김하늘',
         lastMessageText: '언제 오세요?',
         unreadCount: 2,
@@ -111,6 +142,55 @@ describe('threads', () => {
     const chat = testContext.application.get(ChatThreadsService);
 
     expect(await chat.countUnreadMessages(fixture[role].id)).toBe(unreadCount);
+  });
+});
+
+describe('the thread of a carry-out request', () => {
+  function openThread({ recordId, resident, partner }) {
+    return testContext.application
+      .get(ChatThreadsService)
+      .openThread(testContext.dataSource.manager, {
+        recordId,
+        title: '장롱 2개',
+        coverPhotoId: null,
+        owner: { userId: resident.id, recordType: 'carry_out' },
+        counterpart: { userId: partner.id, recordType: 'carry_out_job', businessName: '한결운반' },
+      });
+  }
+
+  async function createThread() {
+    const resident = await createResident(testContext, { displayName: '김하늘' });
+    const fixture = {
+      recordId: randomUUID(),
+      resident,
+      partner: await createResident(testContext),
+    };
+    return { ...fixture, threadId: await openThread(fixture) };
+  }
+
+  it.each([
+    ['resident', 'carry_out', '한결운반'],
+    ['partner', 'carry_out_job', '김하늘'],
+  ])('links the %s to %s and names %s', async (role, recordType, otherUserName) => {
+    const fixture = await createThread();
+
+    expect(await listItems(fixture[role], '/chat')).toMatchObject([
+      { recordType, recordId: fixture.recordId, otherUserName },
+    ]);
+  });
+
+  it('is reused for the same partner', async () => {
+    const fixture = await createThread();
+
+    expect(await openThread(fixture)).toBe(fixture.threadId);
+  });
+
+  it('is separate for each partner', async () => {
+    const fixture = await createThread();
+
+    await openThread({ ...fixture, partner: await createResident(testContext) });
+
+    expect(await listItems(fixture.resident, '/chat')).toHaveLength(2);
   });
 });
 

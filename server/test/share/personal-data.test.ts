@@ -52,7 +52,7 @@ it("reopens the post when the picker's records are closed", async () => {
   expect((await getPost(owner, post)).status).toBe('open');
 });
 
-it.each(['share_posts', 'chat_messages', 'content_reports', 'notifications'])(
+it.each(['share_posts', 'chat_messages', 'chat_threads', 'content_reports', 'notifications'])(
   "leaves none of a purged owner's text in %s",
   async (table) => {
     const overrides = { title: 'secret', description: 'secret', address: { unitDetail: 'secret' } };

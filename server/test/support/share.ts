@@ -44,6 +44,13 @@ export async function createReservation(testContext, overrides) {
   return { ...fixture, request, threadId: request.threadId };
 }
 
+/** Returns a reservation for which the owner can report a no-show. */
+export async function createMissedReservation(testContext) {
+  const fixture = await createReservation(testContext);
+  testContext.clock.moveTo(fixture.request.noShowReportableAt);
+  return fixture;
+}
+
 export function postPickupAction(user, request, action) {
   return user.apiClient.post(`/pickup-requests/${request.id}/${action}`);
 }

@@ -1,1 +1,1 @@
-export { ChatScreen as default } from '../../screens/chat/chat-screen';
+export { ChatScreen as default } from '../../screens/inbox/chat-screen';

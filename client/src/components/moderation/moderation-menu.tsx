@@ -1,10 +1,10 @@
 import type { ReportTarget } from '@holgabun/contracts/aggregation/moderation';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../hooks/use-confirm';
 import { useBlockUser } from '../../hooks/use-moderation';
 import { IconButton, ListGroup, ListRow, Sheet } from '../ui';
+import { openReportForm } from './open-report-form';
 
 interface ModerationMenuProps {
   userId: string;
@@ -28,7 +28,7 @@ export function ModerationMenu({
 
   function openReport(target: ReportTarget): void {
     setIsSheetVisible(false);
-    router.push({ pathname: '/report', params: target });
+    openReportForm(target);
   }
 
   async function confirmBlock(): Promise<void> {

@@ -43,7 +43,7 @@ export function ReviewSection({ review, onSubmit }: ReviewSectionProps): ReactNo
     <>
       {review ? (
         <Section title={t('partners.review.own')}>
-          <ReviewCard review={review} />
+          <ReviewCard review={review} isOwn />
         </Section>
       ) : (
         <Card>

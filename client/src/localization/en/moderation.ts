@@ -3,10 +3,17 @@ import type { Translation } from '../translation';
 
 export const moderation: Translation<typeof korean> = {
   errors: { CANNOT_TARGET_SELF: 'You can’t report or block yourself.' },
-  notifications: {},
+  notifications: { review_removed: 'Your review of {{date}} was removed for breaking our rules.' },
   statuses: {},
   menu: 'Report or block',
-  report: { share_post: 'Report post', chat_message: 'Report message', user: 'Report user' },
+  report: {
+    share_post: 'Report post',
+    chat_message: 'Report message',
+    review: 'Report review',
+    user: 'Report user',
+  },
+  removedReview:
+    'This review was removed for breaking our rules. It doesn’t count towards the rating.',
   reason: 'What is the problem?',
   reasons: {
     payment_demanded: 'Asking for money',
@@ -23,7 +30,7 @@ export const moderation: Translation<typeof korean> = {
   block: 'Block',
   blockTitle: 'Block {{name}}?',
   blockMessage:
-    'You won’t see each other’s posts, requests or new messages. You can undo this in Profile.',
+    'You won’t see each other’s posts or new messages, and any pickup request or reservation between you ends. You can unblock them in Profile.',
   blocked: 'Blocked',
   blockedUsers: 'Blocked users',
   unblock: 'Unblock',

@@ -6,6 +6,12 @@ export const share: Translation<typeof korean> = {
     AVAILABLE_UNTIL_PASSED: 'That time has passed. Choose a later date or time.',
     AVAILABLE_UNTIL_TOO_LATE: 'A post can stay up for at most {{limit}} days.',
     CANNOT_REQUEST_OWN_POST: 'You can’t request your own item.',
+    KEYWORD_ALREADY_SAVED: 'You already have this keyword for this address.',
+    KEYWORD_LIMIT_REACHED: 'You can save up to {{limit}} keywords. Delete one to add another.',
+    NO_SHOW_AFTER_PICKUP:
+      'This is marked as picked up, so it can’t be a no-show. If that is wrong, cancel the reservation.',
+    NO_SHOW_TOO_EARLY: 'You can report a no-show from {{reportableAt}}.',
+    PROHIBITED_TERM: 'A post can’t contain “{{term}}”.',
   },
   notifications: {
     pickup_requested: 'Someone would like “{{title}}”.',
@@ -17,6 +23,11 @@ export const share: Translation<typeof korean> = {
     pickup_confirmation_requested: '“{{title}}” was marked as picked up. Please confirm.',
     pickup_completed: 'The pickup of “{{title}}” is complete.',
     pickup_request_expired: '“{{title}}”, which you requested, has expired.',
+    pickup_request_closed: 'Your request for “{{title}}” was closed.',
+    pickup_reservation_expired: 'The reservation for “{{title}}” expired without a pickup.',
+    pickup_no_show_cleared: 'The no-show for “{{title}}” was removed from your record.',
+    share_keyword_matched:
+      '“{{title}}” matches your keyword. It’s free in {{neighborhood}} until {{date}}.',
     share_post_reopened: '“{{title}}” is available again.',
     share_post_expired: '“{{title}}” has expired. Post it again or buy a sticker.',
     share_post_deleted: '“{{title}}” was deleted, so your request has ended.',
@@ -41,6 +52,9 @@ export const share: Translation<typeof korean> = {
       no_show: 'No-show',
       post_expired: 'Expired',
       post_deleted: 'Post deleted',
+      post_reopened: 'Available again',
+      reservation_expired: 'Expired',
+      closed: 'Closed',
     },
   },
   title: 'Free share',
@@ -128,7 +142,28 @@ export const share: Translation<typeof korean> = {
     submit: 'Send request',
     success: 'Request sent',
   },
-  request: { title: 'Pickup request', chat: 'Chat', copyAddress: 'Tap to copy' },
+  alerts: {
+    title: 'Keyword alerts',
+    introduction: 'Save what you’re looking for, and your Inbox tells you when it’s posted nearby.',
+    keyword: 'What do you need?',
+    keywordPlaceholder: 'e.g. desk, stroller',
+    keywordHint: 'Other names for the item match too, in Korean and English.',
+    address: 'Near this address',
+    radius: 'Within',
+    add: 'Add keyword',
+    addFromSearch: 'Tell me when it’s posted',
+    added: 'Keyword added',
+    saved: 'Your keywords {{savedCount}}/{{limit}}',
+    area: 'Within {{radiusKm}} km of {{neighborhood}}',
+    delete: 'Delete the keyword {{keyword}}',
+    deleted: 'Keyword deleted',
+  },
+  request: {
+    title: 'Pickup request',
+    copyAddress: 'Tap to copy',
+    openPost: 'View the post',
+    expiry: 'If neither of you taps Picked up, the reservation expires on {{deadline}}.',
+  },
   stages: {
     pendingForPicker: {
       title: 'Waiting for an answer',
@@ -176,6 +211,18 @@ export const share: Translation<typeof korean> = {
       message: 'The request wasn’t accepted in time.',
     },
     post_deleted: { title: 'The post was deleted', message: 'The request ended with it.' },
+    post_reopened: {
+      title: 'It’s available again',
+      message: 'The other reservation ended, so the post takes new requests.',
+    },
+    reservation_expired: {
+      title: 'The reservation has expired',
+      message: 'Neither of you marked it as picked up in time.',
+    },
+    closed: {
+      title: 'The request was closed',
+      message: 'See what other neighbours are giving away.',
+    },
   },
   actions: {
     accept: {

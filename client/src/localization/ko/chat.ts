@@ -1,9 +1,20 @@
 export const chat = {
-  errors: { CHAT_BLOCKED: '메시지를 주고받을 수 없는 이웃이에요.' },
+  errors: {
+    CHAT_BLOCKED: '메시지를 주고받을 수 없는 상대예요.',
+    CHAT_RECIPIENT_DELETED: '탈퇴한 사용자에게는 메시지를 보낼 수 없어요.',
+  },
   notifications: {},
   statuses: {},
   title: '채팅',
-  introduction: '가지러 갈 시간을 함께 정해 보세요. 무료나눔이니 돈을 요구하면 신고해 주세요.',
+  titleWithUnread: '채팅 ({{count}})',
+  closed: '종료된 대화예요.',
+  openRecord: '자세히 보기',
+  deletedRecord: '삭제된 내역',
+  attachPhotos: '사진 첨부',
+  photoCount: '사진 {{count}}장',
+  serviceIntroduction:
+    '물건과 방문 시간에 대해 이야기해 보세요. 금액이나 날짜 변경은 상세 화면에서 해야 반영돼요.',
+  shareIntroduction: '가지러 갈 시간을 함께 정해 보세요. 무료나눔이니 돈을 요구하면 신고해 주세요.',
   reservationHint: '예약 확정 · 자세히 보기',
   message: '메시지',
   placeholder: '메시지 보내기',

@@ -1,9 +1,15 @@
 export const moderation = {
   errors: { CANNOT_TARGET_SELF: '나 자신은 신고하거나 차단할 수 없어요.' },
-  notifications: {},
+  notifications: { review_removed: '{{date}}에 쓴 후기가 운영 정책에 따라 삭제됐어요.' },
   statuses: {},
   menu: '신고 및 차단',
-  report: { share_post: '글 신고', chat_message: '메시지 신고', user: '사용자 신고' },
+  report: {
+    share_post: '글 신고',
+    chat_message: '메시지 신고',
+    review: '후기 신고',
+    user: '사용자 신고',
+  },
+  removedReview: '운영 정책에 따라 삭제된 후기예요. 평점에 반영되지 않아요.',
   reason: '어떤 문제가 있나요?',
   reasons: {
     payment_demanded: '돈을 요구해요',
@@ -20,7 +26,7 @@ export const moderation = {
   block: '차단하기',
   blockTitle: '{{name}}님을 차단할까요?',
   blockMessage:
-    '서로의 나눔 글이 보이지 않고, 신청과 채팅도 할 수 없어요. 내 정보에서 해제할 수 있어요.',
+    '서로의 나눔 글이 보이지 않고 채팅도 할 수 없어요. 진행 중인 나눔 신청과 예약은 취소돼요. 차단은 내 정보에서 해제할 수 있어요.',
   blocked: '차단했어요',
   blockedUsers: '차단한 사용자',
   unblock: '해제',

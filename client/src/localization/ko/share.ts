@@ -3,6 +3,13 @@ export const share = {
     AVAILABLE_UNTIL_PASSED: '이미 지난 시각이에요. 날짜나 시간을 다시 골라 주세요.',
     AVAILABLE_UNTIL_TOO_LATE: '나눔 기간은 최대 {{limit}}일이에요.',
     CANNOT_REQUEST_OWN_POST: '내가 올린 나눔에는 신청할 수 없어요.',
+    KEYWORD_ALREADY_SAVED: '이 주소에 이미 등록한 키워드예요.',
+    KEYWORD_LIMIT_REACHED:
+      '키워드는 {{limit}}개까지 등록할 수 있어요. 하나를 지우고 추가해 주세요.',
+    NO_SHOW_AFTER_PICKUP:
+      '전달 완료가 표시된 나눔에는 불참을 기록할 수 없어요. 사실과 다르면 예약을 취소해 주세요.',
+    NO_SHOW_TOO_EARLY: '약속 불참은 {{reportableAt}}부터 기록할 수 있어요.',
+    PROHIBITED_TERM: '나눔 글에 쓸 수 없는 표현이 있어요: ‘{{term}}’',
   },
   notifications: {
     pickup_requested: '‘{{title}}’ 나눔에 새 신청이 왔어요.',
@@ -14,6 +21,11 @@ export const share = {
     pickup_confirmation_requested: '이웃이 ‘{{title}}’ 전달 완료를 눌렀어요. 맞는지 확인해 주세요.',
     pickup_completed: '‘{{title}}’ 나눔이 완료됐어요.',
     pickup_request_expired: '신청한 ‘{{title}}’ 나눔의 기간이 끝났어요.',
+    pickup_request_closed: '‘{{title}}’ 나눔 신청이 종료됐어요.',
+    pickup_reservation_expired: '‘{{title}}’ 나눔 예약이 전달 완료 없이 만료됐어요.',
+    pickup_no_show_cleared: '‘{{title}}’ 나눔의 약속 불참 기록을 지웠어요.',
+    share_keyword_matched:
+      '찾던 물건이 {{neighborhood}}에 올라왔어요. ‘{{title}}’, {{date}}까지예요.',
     share_post_reopened: '‘{{title}}’ 나눔에 다시 신청할 수 있어요.',
     share_post_expired:
       '‘{{title}}’ 나눔 기간이 끝났어요. 다시 올리거나 대형폐기물로 배출할 수 있어요.',
@@ -39,6 +51,9 @@ export const share = {
       no_show: '약속 불참',
       post_expired: '기간 만료',
       post_deleted: '글 삭제됨',
+      post_reopened: '다시 신청 가능',
+      reservation_expired: '예약 만료',
+      closed: '종료',
     },
   },
   title: '무료나눔',
@@ -116,7 +131,28 @@ export const share = {
     submit: '신청 보내기',
     success: '신청을 보냈어요',
   },
-  request: { title: '나눔 신청', chat: '채팅', copyAddress: '나눔 장소 · 누르면 복사돼요' },
+  alerts: {
+    title: '키워드 알림',
+    introduction: '찾는 물건을 등록해 두면, 근처에 올라올 때 소식 탭에서 알려 드려요.',
+    keyword: '찾는 물건',
+    keywordPlaceholder: '예) 책상, 유모차',
+    keywordHint: '‘소파’와 ‘쇼파’처럼 같은 물건의 다른 이름도 찾아요.',
+    address: '기준 주소',
+    radius: '알림 반경',
+    add: '키워드 추가',
+    addFromSearch: '올라오면 알림 받기',
+    added: '키워드를 추가했어요',
+    saved: '등록한 키워드 {{savedCount}}/{{limit}}',
+    area: '{{neighborhood}}에서 {{radiusKm}}km 안',
+    delete: '{{keyword}} 키워드 삭제',
+    deleted: '키워드를 삭제했어요',
+  },
+  request: {
+    title: '나눔 신청',
+    copyAddress: '나눔 장소 · 누르면 복사돼요',
+    openPost: '나눔 글 보기',
+    expiry: '아무도 전달 완료를 누르지 않으면 {{deadline}}에 예약이 만료돼요.',
+  },
   stages: {
     pendingForPicker: {
       title: '수락을 기다리고 있어요',
@@ -158,6 +194,15 @@ export const share = {
       message: '마감까지 수락되지 않아 신청이 종료됐어요.',
     },
     post_deleted: { title: '나눔 글이 삭제됐어요', message: '글이 삭제되어 신청도 종료됐어요.' },
+    post_reopened: {
+      title: '다시 신청할 수 있어요',
+      message: '다른 이웃의 예약이 취소되어 신청을 다시 받고 있어요.',
+    },
+    reservation_expired: {
+      title: '예약이 만료됐어요',
+      message: '기한까지 아무도 전달 완료를 누르지 않았어요.',
+    },
+    closed: { title: '신청이 종료됐어요', message: '다른 이웃의 나눔을 둘러보세요.' },
   },
   actions: {
     accept: {

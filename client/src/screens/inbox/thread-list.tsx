@@ -8,25 +8,38 @@ import { Card, CountBadge, EmptyState, PagedList, Text } from '../../components/
 import { useChatThreads } from '../../hooks/use-chat';
 import { useServerNow } from '../../hooks/use-server-now';
 import { formatRelativeTime } from '../../localization/formatters';
+import { i18n } from '../../localization/i18n';
 import { formatUserName } from '../../localization/messages';
 import { getRecordHref } from '../../utils/record-links';
 
+function getPreviewText({ isBlocked, lastMessageText, lastMessagePhotoCount }: ChatThread): string {
+  if (isBlocked) {
+    return i18n.t('chat.closed');
+  }
+  if (lastMessageText === null) {
+    return i18n.t('inbox.noMessages');
+  }
+  if (lastMessageText === '' && lastMessagePhotoCount > 0) {
+    return i18n.t('chat.photoCount', { count: lastMessagePhotoCount });
+  }
+  return lastMessageText || i18n.t('chat.deletedMessage');
+}
+
 function ThreadCard({ thread, now }: { thread: ChatThread; now: Date }): ReactNode {
   const { t } = useTranslation();
-  const { lastMessageText, unreadCount } = thread;
+  const { unreadCount } = thread;
   const name = formatUserName(thread.otherUserName);
-  const postTitle = thread.postTitle || t('share.deletedPost');
-  const preview =
-    lastMessageText === null ? t('inbox.noMessages') : lastMessageText || t('chat.deletedMessage');
+  const title = thread.title || t('chat.deletedRecord');
+  const preview = getPreviewText(thread);
   const unreadLabel = unreadCount > 0 && t('inbox.unreadMessages', { count: unreadCount });
 
   return (
     <Card
       className="flex-row items-center"
-      accessibilityLabel={[name, postTitle, unreadLabel, preview].filter(Boolean).join(', ')}
+      accessibilityLabel={[name, title, unreadLabel, preview].filter(Boolean).join(', ')}
       onPress={() => router.push(getRecordHref('chat_thread', thread.id))}
     >
-      <PhotoThumbnail photo={thread.postPhoto} size={60} icon="sofa-outline" />
+      <PhotoThumbnail photo={thread.coverPhoto} size={60} icon="sofa-outline" />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="label" numberOfLines={1} className="shrink">
@@ -37,7 +50,7 @@ function ThreadCard({ thread, now }: { thread: ChatThread; now: Date }): ReactNo
           </Text>
         </View>
         <Text variant="caption" color="muted" numberOfLines={1}>
-          {postTitle}
+          {title}
         </Text>
         <View className="flex-row items-center gap-2">
           <Text

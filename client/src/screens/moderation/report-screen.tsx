@@ -28,6 +28,8 @@ const REASON_ICONS: Record<ReportReason, IconName> = {
   other: 'dots-horizontal',
 };
 
+const REVIEW_REASONS: ReportReason[] = ['spam', 'abuse', 'other'];
+
 function ReportForm({ target }: { target: ReportTarget }): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm({
@@ -36,7 +38,8 @@ function ReportForm({ target }: { target: ReportTarget }): ReactNode {
   });
   const { field: reason } = useController({ control: form.control, name: 'reason' });
   const createMutation = useCreateContentReport();
-  const reasonOptions = REPORT_REASONS.map((value) => ({
+  const reasons = target.targetType === 'review' ? REVIEW_REASONS : REPORT_REASONS;
+  const reasonOptions = reasons.map((value) => ({
     value,
     label: t(`moderation.reasons.${value}`),
     icon: REASON_ICONS[value],

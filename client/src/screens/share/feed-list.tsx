@@ -1,31 +1,24 @@
 import type { Address } from '@holgabun/contracts/addresses/addresses';
 import { FEED_RADII_KM } from '@holgabun/contracts/share/share-rules';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
 import { AddressSelector } from '../../components/addresses/address-selector';
-import { ChipGroup, EmptyState, PagedList, SearchField } from '../../components/ui';
+import { Button, EmptyState, PagedList, SearchField } from '../../components/ui';
 import { useDebouncedValue } from '../../hooks/use-debounced-value';
 import { useFeed } from '../../hooks/use-share';
-import { useStoredValue } from '../../hooks/use-stored-value';
 import { NewPostButton } from './new-post-button';
 import { PostCard } from './post-card';
-
-const DEFAULT_RADIUS_KM = 3;
-const radiusSchema = z.literal(FEED_RADII_KM);
+import { RadiusChips, useFeedRadius } from './radius-chips';
 
 export function FeedList({ address: { lat, lng } }: { address: Address }): ReactNode {
   const { t } = useTranslation();
-  const [radius = DEFAULT_RADIUS_KM, setRadius] = useStoredValue('feed-radius', radiusSchema);
+  const [radius, setRadius] = useFeedRadius();
   const [searchText, setSearchText] = useState('');
   const keyword = useDebouncedValue(searchText.trim());
   const query = useFeed({ lat, lng, radius, q: keyword });
   const widerRadius = FEED_RADII_KM.find((value) => value > radius);
-  const radiusOptions = FEED_RADII_KM.map((value) => ({
-    value,
-    label: t('share.distance.kilometers', { value }),
-  }));
 
   return (
     <>
@@ -41,9 +34,8 @@ export function FeedList({ address: { lat, lng } }: { address: Address }): React
               value={searchText}
               onChange={setSearchText}
             />
-            <ChipGroup
+            <RadiusChips
               label={t('share.feed.radius')}
-              options={radiusOptions}
               value={radius}
               onChange={setRadius}
               isScrollable
@@ -65,7 +57,18 @@ export function FeedList({ address: { lat, lng } }: { address: Address }): React
                 }
               }
             />
-            {keyword === '' && <NewPostButton isFloating={false} />}
+            {keyword === '' ? (
+              <NewPostButton isFloating={false} />
+            ) : (
+              <Button
+                label={t('share.alerts.addFromSearch')}
+                icon="bell-plus-outline"
+                variant="secondary"
+                onPress={() =>
+                  router.push({ pathname: '/share-posts/alerts', params: { keyword } })
+                }
+              />
+            )}
           </>
         }
       />

@@ -11,14 +11,14 @@ const DESTRUCTIVE_ACTIONS: PickupAction[] = ['withdraw', 'release', 'no-show'];
 
 interface PickupActionButtonProps extends Pick<
   ButtonProps,
-  'variant' | 'size' | 'className' | 'accessibilityLabel'
+  'variant' | 'size' | 'className' | 'accessibilityLabel' | 'disabledReason'
 > {
   request: PickupRequest;
   action: PickupAction;
   onSuccess?: (request: PickupRequest) => void;
 }
 
-/** Asks for confirmation, then applies `action` to the request. */
+/** Opens a confirmation dialog before it applies `action` to the request. */
 export function PickupActionButton({
   request,
   action,

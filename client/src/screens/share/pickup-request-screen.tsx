@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ChatButton } from '../../components/chat/chat-button';
 import { UserRow } from '../../components/share/user-row';
 import {
   Button,
@@ -19,8 +20,11 @@ import {
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useRouteId } from '../../hooks/use-route-id';
+import { useServerNow } from '../../hooks/use-server-now';
 import { usePickupRequest } from '../../hooks/use-share';
+import { formatDateTime } from '../../localization/formatters';
 import { copyText } from '../../services/clipboard';
+import { getRecordHref } from '../../utils/record-links';
 import { openChat } from './open-chat';
 import { PickupActionButton } from './pickup-action-button';
 import { PickupStatusPanel } from './pickup-status-panel';
@@ -48,6 +52,28 @@ function PickupAddress({ address }: { address: AddressSnapshot }): ReactNode {
   );
 }
 
+function NoShowButton({ request }: { request: PickupRequestDetail }): ReactNode {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const reportableAt = request.noShowReportableAt;
+  if (!reportableAt) {
+    return null;
+  }
+  const disabledReason =
+    now < new Date(reportableAt)
+      ? t('share.errors.NO_SHOW_TOO_EARLY', { reportableAt: formatDateTime(reportableAt) })
+      : undefined;
+  return (
+    <PickupActionButton
+      request={request}
+      action="no-show"
+      variant="destructive"
+      size="small"
+      disabledReason={disabledReason}
+    />
+  );
+}
+
 function RequestContent({ request }: { request: PickupRequestDetail }): ReactNode {
   const isPicker = useCurrentUser().id === request.pickerId;
   const { post, status } = request;
@@ -71,9 +97,7 @@ function RequestContent({ request }: { request: PickupRequestDetail }): ReactNod
         <PickupActionButton {...secondaryProps} action="withdraw" />
       )}
       {status === 'accepted' && <PickupActionButton {...secondaryProps} action="release" />}
-      {status === 'accepted' && !isPicker && (
-        <PickupActionButton {...secondaryProps} action="no-show" variant="destructive" />
-      )}
+      {!isPicker && <NoShowButton request={request} />}
     </>
   );
 }
@@ -84,6 +108,14 @@ function RequestFooter({ request }: { request: PickupRequestDetail }): ReactNode
 
   if (request.status === 'pending' && request.pickerId !== userId) {
     return <PickupActionButton request={request} action="accept" onSuccess={openChat} />;
+  }
+  if (request.declineReason === 'post_reopened' && request.pickerId === userId) {
+    return (
+      <Button
+        label={t('share.request.openPost')}
+        onPress={() => router.push(getRecordHref('share_post', request.postId))}
+      />
+    );
   }
   if (!request.threadId) {
     return (
@@ -96,13 +128,7 @@ function RequestFooter({ request }: { request: PickupRequestDetail }): ReactNode
   }
   return (
     <View className="flex-row gap-2.5">
-      <Button
-        label={t('share.request.chat')}
-        icon="chat-outline"
-        variant="secondary"
-        className="flex-1"
-        onPress={() => openChat(request)}
-      />
+      <ChatButton threadId={request.threadId} className="flex-1" />
       {request.status === 'accepted' && request.confirmedById !== userId && (
         <PickupActionButton request={request} action="picked-up" className="flex-1" />
       )}

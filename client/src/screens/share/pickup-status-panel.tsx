@@ -31,6 +31,7 @@ export function PickupStatusPanel({ request }: { request: PickupRequest }): Reac
   const { t } = useTranslation();
   const stage = getPickupStage(request, useCurrentUser().id);
   const deadline = request.completesAt && formatDateTime(request.completesAt);
+  const expiry = request.expiresAt && formatDateTime(request.expiresAt);
   return (
     <View className="gap-1.5">
       <StatusChip recordType="pickup_request" status={request.declineReason ?? request.status} />
@@ -38,6 +39,11 @@ export function PickupStatusPanel({ request }: { request: PickupRequest }): Reac
         {t(`share.stages.${stage}.title`)}
       </Text>
       <Text color="muted">{t(`share.stages.${stage}.message`, { deadline })}</Text>
+      {Boolean(expiry) && (
+        <Text variant="caption" color="muted">
+          {t('share.request.expiry', { deadline: expiry })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,9 +1,13 @@
-import type { OperatorContentReport } from '@holgabun/contracts/aggregation/moderation';
+import type {
+  OperatorContentReport,
+  ReportTarget,
+} from '@holgabun/contracts/aggregation/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   dismissContentReport,
   removeChatMessage,
+  removeReview,
   removeSharePost,
   resolveContentReport,
 } from '../../api/moderation';
@@ -16,6 +20,38 @@ import { PhotoGallery } from '../../components/photo-gallery';
 import { useFormatters } from '../../hooks/use-formatters';
 import { ContentReportStatusBadge } from './content-report-status-badge';
 
+function RemoveTargetButton({ targetType, targetId }: ReportTarget): ReactNode {
+  const { t } = useTranslation();
+  switch (targetType) {
+    case 'share_post':
+      return (
+        <ReasonButton
+          variant="destructive"
+          texts={t('moderation.removePost', { returnObjects: true })}
+          onConfirm={(request) => removeSharePost(targetId, request)}
+        />
+      );
+    case 'chat_message':
+      return (
+        <ConfirmButton
+          variant="destructive"
+          texts={t('moderation.removeMessage', { returnObjects: true })}
+          onConfirm={() => removeChatMessage(targetId)}
+        />
+      );
+    case 'review':
+      return (
+        <ConfirmButton
+          variant="destructive"
+          texts={t('moderation.removeReview', { returnObjects: true })}
+          onConfirm={() => removeReview(targetId)}
+        />
+      );
+    case 'user':
+      return null;
+  }
+}
+
 export function ContentReportDialog({
   report,
   onClose,
@@ -25,31 +61,25 @@ export function ContentReportDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const actions = report.status === 'open' && (
+  const actions = (
     <>
-      {report.targetType === 'share_post' && (
-        <ReasonButton
-          variant="destructive"
-          texts={t('moderation.removePost', { returnObjects: true })}
-          onConfirm={(request) => removeSharePost(report.targetId, request)}
-        />
+      {!report.isTargetRemoved && (
+        <RemoveTargetButton targetType={report.targetType} targetId={report.targetId} />
       )}
-      {report.targetType === 'chat_message' && (
-        <ConfirmButton
-          variant="destructive"
-          texts={t('moderation.removeMessage', { returnObjects: true })}
-          onConfirm={() => removeChatMessage(report.targetId)}
-        />
+      {report.status === 'open' && (
+        <>
+          {' '}
+          <ConfirmButton
+            texts={t('moderation.dismiss', { returnObjects: true })}
+            onConfirm={() => dismissContentReport(report.id)}
+          />
+          <ConfirmButton
+            variant="primary"
+            texts={t('moderation.resolve', { returnObjects: true })}
+            onConfirm={() => resolveContentReport(report.id)}
+          />
+        </>
       )}
-      <ConfirmButton
-        texts={t('moderation.dismiss', { returnObjects: true })}
-        onConfirm={() => dismissContentReport(report.id)}
-      />
-      <ConfirmButton
-        variant="primary"
-        texts={t('moderation.resolve', { returnObjects: true })}
-        onConfirm={() => resolveContentReport(report.id)}
-      />
     </>
   );
 
@@ -65,6 +95,9 @@ export function ContentReportDialog({
         <blockquote className="whitespace-pre-line rounded-card bg-background p-4">
           {report.content}
         </blockquote>
+        {report.isTargetRemoved && (
+          <p className="mt-2 text-muted">{t('moderation.targetRemoved')}</p>
+        )}
       </DetailSection>
       <PhotoGallery title={t('common.photos')} photos={report.photos} />
       <DetailList>

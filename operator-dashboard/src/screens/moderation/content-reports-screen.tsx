@@ -6,10 +6,11 @@ import {
 } from '@holgabun/contracts/aggregation/moderation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listContentReports } from '../../api/moderation';
+import { getContentReport, listContentReports } from '../../api/moderation';
 import { CaptionedText } from '../../components/captioned-text';
 import { Card } from '../../components/card';
 import { Contact } from '../../components/contact';
+import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loader';
 import { SegmentedControl } from '../../components/filters/segmented-control';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
@@ -29,9 +30,8 @@ export function ContentReportsScreen(): ReactNode {
     (value) => t(`moderation.statuses.${value}`),
     'open',
   );
-  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const { openRecord } = useOpenRecord();
   const reports = usePagedQuery('contentReports', listContentReports, { status });
-  const openReport = reports.data?.find(({ id }) => id === openId);
 
   const columns: Column<OperatorContentReport>[] = [
     {
@@ -72,7 +72,9 @@ export function ContentReportsScreen(): ReactNode {
           onOpenRow={openRecord}
         />
       </Card>
-      {openReport && <ContentReportDialog report={openReport} onClose={closeRecord} />}
+      <RecordDialogLoader recordName="contentReport" fetchRecord={getContentReport}>
+        {(report, closeDialog) => <ContentReportDialog report={report} onClose={closeDialog} />}
+      </RecordDialogLoader>
     </Screen>
   );
 }

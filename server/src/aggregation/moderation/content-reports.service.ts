@@ -4,11 +4,13 @@ import type {
   ReportTarget,
 } from '@holgabun/contracts/aggregation/moderation';
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { ChatMessagesService } from '../../messaging/chat/chat-messages.service.ts';
+import { ReviewsService } from '../../partners/accounts/reviews.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { PhotosService } from '../../platform/media/photos.service.ts';
 import { SharePostQueriesService } from '../../services/share/share-post-queries.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { ContentReportEntity } from './content-report.entity.ts';
@@ -26,33 +28,34 @@ export class ContentReportsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly messages: ChatMessagesService,
+    private readonly photos: PhotosService,
     private readonly postQueries: SharePostQueriesService,
+    private readonly reviews: ReviewsService,
     private readonly users: UsersService,
   ) {}
 
-  /** A second report of one target by one user returns the first, while that is open. */
   async createReport(
     reporterId: string,
     id: string,
     request: CreateContentReportRequest,
   ): Promise<ContentReport> {
     const report = await createIdempotentRecord(
-      () => this.insertReport(reporterId, id, request),
       () =>
-        this.dataSource.manager.findOneBy(ContentReportEntity, [
-          { id },
-          { reporterId, targetId: request.targetId, status: 'open' },
-        ]),
+        this.dataSource.transaction((manager) =>
+          this.insertReport(manager, reporterId, id, request),
+        ),
+      () => this.dataSource.manager.findOneBy(ContentReportEntity, { id }),
     );
     return toContentReport(report);
   }
 
   private async insertReport(
+    manager: EntityManager,
     reporterId: string,
     id: string,
     request: CreateContentReportRequest,
   ): Promise<ContentReportEntity> {
-    const reportedContent = await this.getReportedContent(reporterId, request);
+    const reportedContent = await this.getReportedContent(manager, reporterId, request);
     if (reportedContent.reportedUserId === reporterId) {
       throw new ApiError('CANNOT_TARGET_SELF', 'targetId must name another user or their content');
     }
@@ -62,29 +65,40 @@ export class ContentReportsService {
       id,
       reporterId,
       status: 'open',
+      isTargetRemoved: false,
       reviewedAt: null,
       createdAt: this.clock.now(),
     };
-    await this.dataSource.manager.insert(ContentReportEntity, report);
+    await manager.insert(ContentReportEntity, report);
+    await this.photos.attachPhotos(manager, report.reportedUserId, report.photoIds, id);
     return report;
   }
 
   private async getReportedContent(
+    manager: EntityManager,
     reporterId: string,
     { targetType, targetId }: ReportTarget,
   ): Promise<ReportedContent> {
-    const { manager } = this.dataSource;
     switch (targetType) {
       case 'share_post': {
-        const { userId, title, description, photoIds } = await this.postQueries.getPost(
-          manager,
-          targetId,
-        );
-        return { reportedUserId: userId, content: `${title}\n${description}`.trim(), photoIds };
+        const post = await this.postQueries.getPost(manager, targetId);
+        return {
+          reportedUserId: post.userId,
+          content: `${post.title}\n${post.description}`.trim(),
+          photoIds: post.status === 'deleted' ? [] : post.photoIds,
+        };
       }
       case 'chat_message': {
-        const { senderId, text } = await this.messages.getMessage(manager, reporterId, targetId);
-        return { reportedUserId: senderId, content: text, photoIds: [] };
+        const { senderId, text, photoIds } = await this.messages.getMessage(
+          manager,
+          reporterId,
+          targetId,
+        );
+        return { reportedUserId: senderId, content: text, photoIds };
+      }
+      case 'review': {
+        const { userId, rating, text } = await this.reviews.getPublishedReview(manager, targetId);
+        return { reportedUserId: userId, content: `★ ${rating}\n${text}`.trim(), photoIds: [] };
       }
       case 'user': {
         const displayNames = await this.users.findDisplayNames(manager, [targetId]);

@@ -1,5 +1,5 @@
 import {
-  CONTENT_REPORT_STATUS_TRANSITIONS,
+  type ContentReportStatus,
   type OperatorContentReport,
   type OperatorContentReportQuery,
   type ReportTarget,
@@ -9,15 +9,16 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { ChatMessagesService } from '../../messaging/chat/chat-messages.service.ts';
+import { ReviewsService } from '../../partners/accounts/reviews.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage } from '../../platform/database/pagination.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { PhotosService, selectPhotos } from '../../platform/media/photos.service.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { SharePostsService } from '../../services/share/share-posts.service.ts';
-import { assertTransition } from '../../platform/status-history/transitions.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
-import { ContentReportEntity } from './content-report.entity.ts';
+import { CONTENT_REPORT_LIFECYCLE, ContentReportEntity } from './content-report.entity.ts';
 import { toContentReport } from './content-reports.service.ts';
 
 const STATUS_BY_ACTION = { resolve: 'resolved', dismiss: 'dismissed' } as const;
@@ -32,6 +33,8 @@ export class OperatorContentReportsService {
     private readonly messages: ChatMessagesService,
     private readonly photos: PhotosService,
     private readonly posts: SharePostsService,
+    private readonly reviews: ReviewsService,
+    private readonly statusHistory: StatusHistoryService,
     private readonly users: UsersService,
   ) {}
 
@@ -63,9 +66,7 @@ export class OperatorContentReportsService {
   ): Promise<OperatorContentReport> {
     await this.dataSource.transaction(async (manager) => {
       const report = await lockRecord(manager, ContentReportEntity, { id }, 'content report');
-      const status = STATUS_BY_ACTION[action];
-      assertTransition(CONTENT_REPORT_STATUS_TRANSITIONS, report.status, status);
-      await manager.update(ContentReportEntity, id, { status, reviewedAt: this.clock.now() });
+      await this.closeReports(manager, operatorId, [report], STATUS_BY_ACTION[action]);
       await this.auditLog.recordAction(manager, {
         operatorId,
         action,
@@ -83,16 +84,39 @@ export class OperatorContentReportsService {
     });
   }
 
-  /** Chats are private, so only a message with an open report can be removed. */
+  /** Chats are private, so only a reported message can be removed. */
   removeMessage(operatorId: string, messageId: string): Promise<void> {
     const target: ReportTarget = { targetType: 'chat_message', targetId: messageId };
     return this.dataSource.transaction(async (manager) => {
-      if (!(await manager.existsBy(ContentReportEntity, { ...target, status: 'open' }))) {
-        throw new NotFoundError('open report of chat message', messageId);
+      if (!(await manager.existsBy(ContentReportEntity, target))) {
+        throw new NotFoundError('report of chat message', messageId);
       }
       await this.messages.removeMessage(manager, messageId);
       await this.recordRemoval(manager, operatorId, target);
     });
+  }
+
+  removeReview(operatorId: string, reviewId: string): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      await this.reviews.removeReview(manager, reviewId);
+      await this.recordRemoval(manager, operatorId, { targetType: 'review', targetId: reviewId });
+    });
+  }
+
+  /** A closed report no longer retains its photos. */
+  private async closeReports(
+    manager: EntityManager,
+    operatorId: string,
+    reports: ContentReportEntity[],
+    status: ContentReportStatus,
+  ): Promise<void> {
+    await this.statusHistory.changeStatus(manager, CONTENT_REPORT_LIFECYCLE, reports, {
+      status,
+      actor: { type: 'operator', id: operatorId },
+      fields: { reviewedAt: this.clock.now() },
+    });
+    const reportIds = reports.map((report) => report.id);
+    await this.photos.detachPhotos(manager, reportIds);
   }
 
   /** Resolves every open report of `target`, and writes the audit entry. */
@@ -101,11 +125,10 @@ export class OperatorContentReportsService {
     operatorId: string,
     target: ReportTarget,
   ): Promise<void> {
-    await manager.update(
-      ContentReportEntity,
-      { ...target, status: 'open' },
-      { status: 'resolved', reviewedAt: this.clock.now() },
-    );
+    // The update also locks the reports.
+    await manager.update(ContentReportEntity, target, { isTargetRemoved: true });
+    const openReports = await manager.findBy(ContentReportEntity, { ...target, status: 'open' });
+    await this.closeReports(manager, operatorId, openReports, 'resolved');
     await this.auditLog.recordAction(manager, { operatorId, action: 'delete', ...target });
   }
 
@@ -124,6 +147,7 @@ export class OperatorContentReportsService {
       reportedUserName: displayNames.get(report.reportedUserId) ?? null,
       content: report.content,
       photos: selectPhotos(photosById, report.photoIds),
+      isTargetRemoved: report.isTargetRemoved,
       reviewedAt: report.reviewedAt?.toISOString() ?? null,
     }));
   }

@@ -1,5 +1,14 @@
 import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
-import { Body, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
+import {
+  type OperatorSharePost,
+  type OperatorSharePostDetail,
+  operatorSharePostDetailSchema,
+  type OperatorSharePostQuery,
+  operatorSharePostQuerySchema,
+  operatorSharePostSchema,
+} from '@holgabun/contracts/share/operator-share-posts';
+import { Body, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import {
   IdParam,
   Operation,
@@ -7,11 +16,31 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { OperatorSharePostsService } from '../../services/share/operator-share-posts.service.ts';
 import { OperatorContentReportsService } from './operator-content-reports.service.ts';
 
 @OperatorController('share-posts')
 export class OperatorSharePostsController {
-  constructor(private readonly reports: OperatorContentReportsService) {}
+  constructor(
+    private readonly posts: OperatorSharePostsService,
+    private readonly reports: OperatorContentReportsService,
+  ) {}
+
+  @Get()
+  @RequiresPermission('read_records')
+  @Operation('List share posts', createPageSchema(operatorSharePostSchema))
+  listPosts(
+    @Query({ schema: operatorSharePostQuerySchema }) query: OperatorSharePostQuery,
+  ): Promise<Page<OperatorSharePost>> {
+    return this.posts.listPosts(query);
+  }
+
+  @Get(':id')
+  @RequiresPermission('read_records')
+  @Operation('Get a share post with its requests', operatorSharePostDetailSchema)
+  getPost(@IdParam() id: string): Promise<OperatorSharePostDetail> {
+    return this.posts.getPost(id);
+  }
 
   @Post(':id/remove')
   @HttpCode(HttpStatus.NO_CONTENT)

@@ -1,13 +1,11 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { UsersModule } from '../../identity/users/users.module.ts';
-import { BlocksController } from './blocks.controller.ts';
 import { BlocksService } from './blocks.service.ts';
 import { UserBlockEntity } from './user-block.entity.ts';
 
 @Module({
   imports: [TypeOrmModule.forFeature([UserBlockEntity]), UsersModule],
-  controllers: [BlocksController],
   providers: [BlocksService],
   exports: [BlocksService],
 })

@@ -3,12 +3,12 @@ import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
+import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
 import {
   decodeNewestFirstCursor,
   mapPage,
   toNewestFirstPage,
 } from '../../platform/database/pagination.ts';
-import { prepareStatement, queryRows } from '../../platform/database/sql.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { UserBlockEntity } from './user-block.entity.ts';
@@ -24,13 +24,16 @@ export class BlocksService {
 
   /** Returns the users whom `userId` has blocked, and those who have blocked `userId`. */
   async findHiddenUserIds(manager: EntityManager, userId: string): Promise<string[]> {
-    const rows = await queryRows<{ id: string }>(
-      manager,
-      prepareStatement(`SELECT "blockedId" AS id FROM user_blocks WHERE "blockerId" = $1
-       UNION ALL SELECT "blockerId" FROM user_blocks WHERE "blockedId" = $1`),
-      [userId],
-    );
-    return rows.map((row) => row.id);
+    const blocks = await manager.findBy(UserBlockEntity, [
+      { blockerId: userId },
+      { blockedId: userId },
+    ]);
+    return blocks.map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId));
+  }
+
+  /** Serializes a new block with a new request between the two users. Call it before locking a post. */
+  lockUserPair(manager: EntityManager, userId: string, otherUserId: string): Promise<void> {
+    return acquireAdvisoryLock(manager, `user_pair:${[userId, otherUserId].sort().join()}`);
   }
 
   hasBlockBetween(manager: EntityManager, userId: string, otherUserId: string): Promise<boolean> {
@@ -40,11 +43,15 @@ export class BlocksService {
     ]);
   }
 
-  async blockUser(blockerId: string, blockedId: string): Promise<BlockedUser> {
+  async createBlock(
+    manager: EntityManager,
+    blockerId: string,
+    blockedId: string,
+  ): Promise<BlockedUser> {
     if (blockerId === blockedId) {
       throw new ApiError('CANNOT_TARGET_SELF', 'userId must name another user');
     }
-    const { manager } = this.dataSource;
+    await this.lockUserPair(manager, blockerId, blockedId);
     const displayNames = await this.users.findDisplayNames(manager, [blockedId]);
     const displayName = displayNames.get(blockedId);
     if (displayName === undefined) {
@@ -70,13 +77,18 @@ export class BlocksService {
     { cursor, limit }: PageQuery,
   ): Promise<Page<BlockedUser>> {
     const { manager } = this.dataSource;
-    const rows = await queryRows<{ id: string; createdAt: Date }>(
-      manager,
-      `SELECT "blockedId" AS id, "createdAt" FROM user_blocks
-       WHERE "blockerId" = $1 AND ("createdAt", "blockedId") < ($2, $3)
-       ORDER BY "createdAt" DESC, "blockedId" DESC LIMIT $4`,
-      [blockerId, ...decodeNewestFirstCursor(cursor), limit + 1],
-    );
+    const [cursorCreatedAt, cursorId] = decodeNewestFirstCursor(cursor);
+    const blocks = await manager
+      .createQueryBuilder(UserBlockEntity, 'block')
+      .where({ blockerId })
+      .andWhere('(block.createdAt, block.blockedId) < (:cursorCreatedAt, :cursorId)', {
+        cursorCreatedAt,
+        cursorId,
+      })
+      .orderBy({ 'block.createdAt': 'DESC', 'block.blockedId': 'DESC' })
+      .limit(limit + 1)
+      .getMany();
+    const rows = blocks.map(({ blockedId, createdAt }) => ({ id: blockedId, createdAt }));
     const displayNames = await this.users.findDisplayNames(
       manager,
       rows.map((row) => row.id),

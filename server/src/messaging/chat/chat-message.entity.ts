@@ -8,6 +8,7 @@ export class ChatMessageEntity {
   @Column('uuid') @ForeignKey('chat_threads') threadId: string;
   @Column('uuid') @ForeignKey('users') senderId: string;
   @Column('text') text: string;
+  @Column('uuid', { array: true }) photoIds: string[];
   @Column('integer') sequenceNo: number;
   @Column('uuid', { nullable: true }) clientMessageId: string | null;
   @Column('timestamptz') sentAt: Date;

@@ -1,3 +1,4 @@
+import type { Photo } from '@holgabun/contracts/common/photos';
 import {
   type ChatMessage,
   type SendMessageRequest,
@@ -7,21 +8,26 @@ import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, LessThan } from 'typeorm';
 import { z } from 'zod';
+import { UsersService } from '../../identity/users/users.service.ts';
+import { PhotosService, selectPhotos } from '../../platform/media/photos.service.ts';
 import { BlocksService } from '../blocks/blocks.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
 import { decodeCursor, mapPage, toPage } from '../../platform/database/pagination.ts';
-import { queryRow, queryRows } from '../../platform/database/sql.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
-import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
 import { ChatMessageEntity } from './chat-message.entity.ts';
 import { ChatParticipantEntity } from './chat-participant.entity.ts';
+import { ChatThreadEntity } from './chat-thread.entity.ts';
+import { ChatThreadsService } from './chat-threads.service.ts';
 
 const messageCursorSchema = z.tuple([sequenceNoSchema]);
 
-function toChatMessage(message: ChatMessageEntity): ChatMessage {
-  return { ...message, sentAt: message.sentAt.toISOString() };
+function toChatMessage(
+  { photoIds, sentAt, ...fields }: ChatMessageEntity,
+  photosById: Map<string, Photo>,
+): ChatMessage {
+  return { ...fields, photos: selectPhotos(photosById, photoIds), sentAt: sentAt.toISOString() };
 }
 
 @Injectable()
@@ -30,7 +36,9 @@ export class ChatMessagesService {
     private readonly dataSource: DataSource,
     private readonly blocks: BlocksService,
     private readonly clock: Clock,
-    private readonly realtime: RealtimeService,
+    private readonly photos: PhotosService,
+    private readonly threads: ChatThreadsService,
+    private readonly users: UsersService,
   ) {}
 
   /** Newest first. */
@@ -40,7 +48,7 @@ export class ChatMessagesService {
     { cursor, limit }: PageQuery,
   ): Promise<Page<ChatMessage>> {
     const { manager } = this.dataSource;
-    const { lastSequenceNo } = await this.getParticipant(manager, userId, threadId);
+    const { lastSequenceNo } = await this.threads.getParticipant(manager, userId, threadId);
     const [endSequenceNo] = cursor
       ? decodeCursor(cursor, messageCursorSchema)
       : [lastSequenceNo + 1];
@@ -50,11 +58,13 @@ export class ChatMessagesService {
       take: limit + 1,
     });
     const page = toPage(messages, limit, (message) => [message.sequenceNo]);
-    return mapPage(page, toChatMessage);
+    const photoIds = page.items.flatMap((message) => message.photoIds);
+    const photosById = await this.photos.findPhotosById(manager, photoIds);
+    return mapPage(page, (message) => toChatMessage(message, photosById));
   }
 
-  /** Throws unless `userId` takes part in the message's thread. */
-  async getMessage(manager: EntityManager, userId: string, id: string): Promise<ChatMessage> {
+  /** Throws unless `userId` is a participant of the message's thread. */
+  async getMessage(manager: EntityManager, userId: string, id: string): Promise<ChatMessageEntity> {
     const message = await manager.findOneBy(ChatMessageEntity, { id });
     const isParticipant =
       message &&
@@ -62,7 +72,7 @@ export class ChatMessagesService {
     if (!isParticipant) {
       throw new NotFoundError('chat message', id);
     }
-    return toChatMessage(message);
+    return message;
   }
 
   async sendMessage(
@@ -71,16 +81,17 @@ export class ChatMessagesService {
     id: string,
     request: SendMessageRequest,
   ): Promise<ChatMessage> {
-    const sender = await this.getParticipant(this.dataSource.manager, senderId, threadId);
+    const sender = await this.threads.getParticipant(this.dataSource.manager, senderId, threadId);
     const message = await createIdempotentRecord(
       () =>
         this.dataSource.transaction((manager) => this.insertMessage(manager, sender, id, request)),
       () => this.dataSource.manager.findOneBy(ChatMessageEntity, { id }),
     );
-    return toChatMessage(message);
+    const photosById = await this.photos.findPhotosById(this.dataSource.manager, message.photoIds);
+    return toChatMessage(message, photosById);
   }
 
-  /** The row stays without its text, so that the thread keeps its order. */
+  /** The row stays without its content, so that the thread keeps its order. */
   async removeMessage(manager: EntityManager, id: string): Promise<void> {
     const { threadId, senderId } = await lockRecord(
       manager,
@@ -88,67 +99,68 @@ export class ChatMessagesService {
       { id },
       'chat message',
     );
-    const { otherUserId } = await this.getParticipant(manager, senderId, threadId);
-    await manager.update(ChatMessageEntity, id, { text: '' });
-    this.realtime.publishChange(manager, [senderId, otherUserId], {
-      recordType: 'chat_thread',
-      recordId: threadId,
-    });
+    const { otherUserId } = await this.threads.getParticipant(manager, senderId, threadId);
+    await manager.update(ChatMessageEntity, id, { text: '', photoIds: [] });
+    await this.photos.detachPhotos(manager, [id]);
+    this.threads.publishThreadChange(manager, [senderId, otherUserId], threadId);
   }
 
   private async insertMessage(
     manager: EntityManager,
-    { threadId, userId: senderId, otherUserId }: ChatParticipantEntity,
+    sender: ChatParticipantEntity,
     id: string,
-    { text, clientMessageId }: SendMessageRequest,
+    { text, photoIds, clientMessageId }: SendMessageRequest,
   ): Promise<ChatMessageEntity> {
-    if (await this.blocks.hasBlockBetween(manager, senderId, otherUserId)) {
-      throw new ApiError(
-        'CHAT_BLOCKED',
-        `a participant of thread ${threadId} has blocked the other`,
-      );
-    }
-    // The update locks the thread, so messages commit in the order of their sequence numbers.
-    const { sequenceNo } = await queryRow<{ sequenceNo: number }>(
-      manager,
-      `UPDATE chat_threads SET "messageCount" = "messageCount" + 1 WHERE id = $1
-       RETURNING "messageCount" AS "sequenceNo"`,
-      [threadId],
-    );
+    const { threadId, userId: senderId, otherUserId } = sender;
+    await this.assertRecipientReachable(manager, sender);
+    // The lock makes messages commit in the order of their sequence numbers.
+    const thread = await lockRecord(manager, ChatThreadEntity, { id: threadId }, 'chat thread');
+    const sequenceNo = thread.messageCount + 1;
+    const sentAt = this.clock.now();
     const message = {
       id,
       threadId,
       senderId,
       text,
+      photoIds,
       sequenceNo,
       clientMessageId: clientMessageId ?? null,
-      sentAt: this.clock.now(),
+      sentAt,
     };
     await manager.insert(ChatMessageEntity, message);
-    // A reply marks the earlier messages as read by its sender.
-    await queryRows(
-      manager,
-      `UPDATE chat_participants SET "lastSequenceNo" = $3, "updatedAt" = $4,
-         "readSequenceNo" = CASE WHEN "userId" = $2 THEN $3 ELSE "readSequenceNo" END
-       WHERE "threadId" = $1`,
-      [threadId, senderId, sequenceNo, message.sentAt],
+    await this.photos.attachPhotos(manager, senderId, photoIds, id);
+    await manager.update(ChatThreadEntity, threadId, { messageCount: sequenceNo });
+    await manager.update(
+      ChatParticipantEntity,
+      { threadId },
+      { lastSequenceNo: sequenceNo, updatedAt: sentAt },
     );
-    this.realtime.publishChange(manager, [senderId, otherUserId], {
-      recordType: 'chat_thread',
-      recordId: threadId,
-    });
+    // A reply marks the earlier messages as read by its sender.
+    await manager.update(
+      ChatParticipantEntity,
+      { threadId, userId: senderId },
+      { readSequenceNo: sequenceNo },
+    );
+    this.threads.publishThreadChange(manager, [senderId, otherUserId], threadId);
     return message;
   }
 
-  private async getParticipant(
+  private async assertRecipientReachable(
     manager: EntityManager,
-    userId: string,
-    threadId: string,
-  ): Promise<ChatParticipantEntity> {
-    const participant = await manager.findOneBy(ChatParticipantEntity, { threadId, userId });
-    if (!participant) {
-      throw new NotFoundError('chat thread', threadId);
+    { threadId, userId, otherUserId }: ChatParticipantEntity,
+  ): Promise<void> {
+    if (await this.blocks.hasBlockBetween(manager, userId, otherUserId)) {
+      throw new ApiError(
+        'CHAT_BLOCKED',
+        `a participant of thread ${threadId} has blocked the other`,
+      );
     }
-    return participant;
+    const displayNames = await this.users.findDisplayNames(manager, [otherUserId]);
+    if (!displayNames.has(otherUserId)) {
+      throw new ApiError(
+        'CHAT_RECIPIENT_DELETED',
+        `the other participant of thread ${threadId} requested deletion`,
+      );
+    }
   }
 }

@@ -1,18 +1,32 @@
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
+import { Any, type EntityManager } from 'typeorm';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { ChatMessageEntity } from './chat-message.entity.ts';
+import { ChatParticipantEntity } from './chat-participant.entity.ts';
+import { ChatThreadEntity } from './chat-thread.entity.ts';
 
 @Injectable()
 export class ChatPersonalDataService implements PersonalDataProvider {
-  /** The rows stay without their text, so that the other user's thread keeps its order. */
-  async purgeRecords(manager: EntityManager, senderId: string): Promise<void> {
-    await manager.update(ChatMessageEntity, { senderId }, { text: '' });
+  /** The rows stay without their content, so that the other user's thread keeps its order. */
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    const participants = await manager.findBy(ChatParticipantEntity, { userId });
+    const id = Any(participants.map((participant) => participant.threadId));
+    await manager.update(
+      ChatThreadEntity,
+      { id, ownerId: userId },
+      { title: '', coverPhotoId: null },
+    );
+    await manager.update(
+      ChatThreadEntity,
+      { id, counterpartId: userId },
+      { counterpartName: null },
+    );
+    await manager.update(ChatMessageEntity, { senderId: userId }, { text: '', photoIds: [] });
   }
 
   async exportRecords(manager: EntityManager, senderId: string): Promise<Record<string, unknown>> {
     const chatMessages = await manager.find(ChatMessageEntity, {
-      select: { id: true, threadId: true, text: true, sentAt: true },
+      select: { id: true, threadId: true, text: true, photoIds: true, sentAt: true },
       where: { senderId },
       order: { sentAt: 'ASC' },
     });

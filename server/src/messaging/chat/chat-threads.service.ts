@@ -1,49 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import type { ChatThread } from '@holgabun/contracts/messaging/chat';
+import type { RecordType } from '@holgabun/contracts/common/records';
 import { MAX_UNREAD_COUNT } from '@holgabun/contracts/messaging/notifications';
-import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
-import type { Photo } from '@holgabun/contracts/common/photos';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
-import { Clock } from '../../platform/clock.ts';
-import { decodeNewestFirstCursor, mapPage, toPage } from '../../platform/database/pagination.ts';
-import { prepareStatement, queryRow, queryRows } from '../../platform/database/sql.ts';
-import { NotFoundError } from '../../platform/http/api-error.ts';
-import { PhotosService, selectPhotos } from '../../platform/media/photos.service.ts';
+import { DataSource, type EntityManager, LessThan } from 'typeorm';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
+import { Clock } from '../../platform/clock.ts';
+import { NotFoundError } from '../../platform/http/api-error.ts';
+import { BlocksService } from '../blocks/blocks.service.ts';
 import { ChatParticipantEntity } from './chat-participant.entity.ts';
 import { ChatThreadEntity } from './chat-thread.entity.ts';
 
-interface ThreadRow extends Omit<ChatThread, 'postPhoto' | 'updatedAt'> {
-  coverPhotoIds: string[];
-  updatedAt: Date;
+/** What a thread shows of its record. `title` must hold no address and no person's name. */
+type ThreadSubject = Pick<ChatThreadEntity, 'title' | 'coverPhotoId'>;
+
+interface NewParticipant {
+  userId: string;
+  /** The type under which this user opens the record, such as `carry_out` or `carry_out_job`. */
+  recordType: RecordType;
 }
 
-const USER_THREADS_SQL = `
-  SELECT participant."threadId" AS id, participant."otherUserId", participant."updatedAt",
-    participant."lastSequenceNo" - participant."readSequenceNo" AS "unreadCount",
-    request.id AS "pickupRequestId", post.id AS "postId", post.title AS "postTitle",
-    CASE WHEN post.status = 'deleted' THEN '{}' ELSE post."photoIds"[1:1] END AS "coverPhotoIds",
-    (SELECT "displayName" FROM users
-     WHERE id = participant."otherUserId" AND "deletionRequestedAt" IS NULL) AS "otherUserName",
-    (SELECT "readSequenceNo" FROM chat_participants
-     WHERE "threadId" = participant."threadId" AND "userId" <> $1) AS "otherReadSequenceNo",
-    (SELECT text FROM chat_messages
-     WHERE "threadId" = participant."threadId"
-       AND "sequenceNo" = participant."lastSequenceNo") AS "lastMessageText",
-    EXISTS (SELECT FROM user_blocks WHERE ("blockerId", "blockedId")
-      IN (($1, participant."otherUserId"), (participant."otherUserId", $1))) AS "isBlocked"
-  FROM chat_participants participant
-  JOIN pickup_requests request USING ("threadId")
-  JOIN share_posts post ON post.id = request."postId"
-  WHERE participant."userId" = $1`;
-
-function toChatThread(
-  { coverPhotoIds, updatedAt, ...fields }: ThreadRow,
-  photosById: Map<string, Photo>,
-): ChatThread {
-  const [postPhoto = null] = selectPhotos(photosById, coverPhotoIds);
-  return { ...fields, postPhoto, updatedAt: updatedAt.toISOString() };
+export interface NewThread extends ThreadSubject {
+  recordId: string;
+  /** Defaults to `recordId`. */
+  subjectId?: string;
+  owner: NewParticipant;
+  counterpart: NewParticipant & { businessName?: string };
 }
 
 /** Threads and their read state. */
@@ -51,86 +32,111 @@ function toChatThread(
 export class ChatThreadsService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly blocks: BlocksService,
     private readonly clock: Clock,
-    private readonly photos: PhotosService,
     private readonly realtime: RealtimeService,
   ) {}
 
-  /** Returns the id of the new thread. */
-  async createThread(manager: EntityManager, ownerId: string, pickerId: string): Promise<string> {
+  /**
+   * Returns the id of the record's thread with `counterpart`, and creates it on the first call.
+   * The caller holds the lock of the record.
+   */
+  async openThread(
+    manager: EntityManager,
+    { recordId, subjectId = recordId, owner, counterpart, title, coverPhotoId }: NewThread,
+  ): Promise<string> {
+    const counterpartId = counterpart.userId;
+    const existingThread = await manager.findOneBy(ChatThreadEntity, { recordId, counterpartId });
+    if (existingThread) {
+      return existingThread.id;
+    }
     const threadId = randomUUID();
+    await manager.insert(ChatThreadEntity, {
+      id: threadId,
+      recordId,
+      ownerId: owner.userId,
+      counterpartId,
+      counterpartName: counterpart.businessName,
+      subjectId,
+      title,
+      coverPhotoId,
+      messageCount: 0,
+    });
     const initialState = {
       threadId,
       lastSequenceNo: 0,
       readSequenceNo: 0,
       updatedAt: this.clock.now(),
     };
-    await manager.insert(ChatThreadEntity, { id: threadId, messageCount: 0 });
     await manager.insert(ChatParticipantEntity, [
-      { ...initialState, userId: ownerId, otherUserId: pickerId },
-      { ...initialState, userId: pickerId, otherUserId: ownerId },
+      { ...initialState, ...owner, otherUserId: counterpartId },
+      { ...initialState, ...counterpart, otherUserId: owner.userId },
     ]);
-    this.realtime.publishChange(manager, [ownerId, pickerId], {
-      recordType: 'chat_thread',
-      recordId: threadId,
-    });
+    this.publishThreadChange(manager, [owner.userId, counterpartId], threadId);
     return threadId;
   }
 
-  async listThreads(userId: string, { cursor, limit }: PageQuery): Promise<Page<ChatThread>> {
-    const { manager } = this.dataSource;
-    const rows = await queryRows<ThreadRow>(
-      manager,
-      `${USER_THREADS_SQL} AND (participant."updatedAt", participant."threadId") < ($2, $3)
-       ORDER BY participant."updatedAt" DESC, participant."threadId" DESC LIMIT $4`,
-      [userId, ...decodeNewestFirstCursor(cursor), limit + 1],
-    );
-    const photosById = await this.photos.findPhotosById(
-      manager,
-      rows.flatMap((row) => row.coverPhotoIds),
-    );
-    const page = toPage(rows, limit, (row) => [row.updatedAt, row.id]);
-    return mapPage(page, (row) => toChatThread(row, photosById));
+  /** Applies an edit of a record to each of its threads. */
+  async updateSubject(
+    manager: EntityManager,
+    subjectId: string,
+    changes: Partial<ThreadSubject>,
+  ): Promise<void> {
+    await manager.update(ChatThreadEntity, { subjectId }, changes);
   }
 
-  async getThread(userId: string, threadId: string): Promise<ChatThread> {
-    const { manager } = this.dataSource;
-    const [row] = await queryRows<ThreadRow>(
-      manager,
-      `${USER_THREADS_SQL} AND participant."threadId" = $2`,
-      [userId, threadId],
-    );
-    if (!row) {
+  /** Throws unless `userId` is a participant of the thread. */
+  async getParticipant(
+    manager: EntityManager,
+    userId: string,
+    threadId: string,
+  ): Promise<ChatParticipantEntity> {
+    const participant = await manager.findOneBy(ChatParticipantEntity, { threadId, userId });
+    if (!participant) {
       throw new NotFoundError('chat thread', threadId);
     }
-    return toChatThread(row, await this.photos.findPhotosById(manager, row.coverPhotoIds));
+    return participant;
   }
 
-  async markThreadRead(userId: string, threadId: string, sequenceNo: number): Promise<ChatThread> {
+  async markThreadRead(userId: string, threadId: string, sequenceNo: number): Promise<void> {
     const { manager } = this.dataSource;
-    const [participant] = await queryRows<{ otherUserId: string }>(
-      manager,
-      `UPDATE chat_participants SET "readSequenceNo" = least($3, "lastSequenceNo")
-       WHERE "threadId" = $1 AND "userId" = $2 AND "readSequenceNo" < least($3, "lastSequenceNo")
-       RETURNING "otherUserId"`,
-      [threadId, userId, sequenceNo],
+    const { lastSequenceNo, otherUserId } = await this.getParticipant(manager, userId, threadId);
+    const readSequenceNo = Math.min(sequenceNo, lastSequenceNo);
+    const { affected } = await manager.update(
+      ChatParticipantEntity,
+      { threadId, userId, readSequenceNo: LessThan(readSequenceNo) },
+      { readSequenceNo },
     );
-    if (participant) {
-      this.realtime.publishChange(manager, [participant.otherUserId], {
-        recordType: 'chat_thread',
-        recordId: threadId,
-      });
+    if (affected) {
+      this.publishThreadChange(manager, [otherUserId], threadId);
     }
-    return this.getThread(userId, threadId);
   }
 
+  /** Excludes blocked threads. */
   async countUnreadMessages(userId: string): Promise<number> {
-    const { count } = await queryRow<{ count: number }>(
-      this.dataSource.manager,
-      prepareStatement(`SELECT coalesce(sum("lastSequenceNo" - "readSequenceNo"), 0) AS count
-       FROM chat_participants WHERE "userId" = $1 AND "readSequenceNo" < "lastSequenceNo"`),
-      [userId],
-    );
-    return Math.min(count, MAX_UNREAD_COUNT);
+    const { manager } = this.dataSource;
+    const participants = await manager
+      .createQueryBuilder(ChatParticipantEntity, 'participant')
+      .where({ userId })
+      .andWhere('participant.readSequenceNo < participant.lastSequenceNo')
+      .getMany();
+    if (participants.length === 0) {
+      return 0;
+    }
+    const hiddenUserIds = await this.blocks.findHiddenUserIds(manager, userId);
+    const unreadCount = participants
+      .filter(({ otherUserId }) => !hiddenUserIds.includes(otherUserId))
+      .reduce(
+        (sum, { lastSequenceNo, readSequenceNo }) => sum + lastSequenceNo - readSequenceNo,
+        0,
+      );
+    return Math.min(unreadCount, MAX_UNREAD_COUNT);
+  }
+
+  publishThreadChange(manager: EntityManager, userIds: string[], threadId: string): void {
+    this.realtime.publishChange(manager, userIds, {
+      recordType: 'chat_thread',
+      recordId: threadId,
+    });
   }
 }

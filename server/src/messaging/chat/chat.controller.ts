@@ -18,12 +18,14 @@ import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { ChatMessagesService } from './chat-messages.service.ts';
+import { ChatThreadQueriesService } from './chat-thread-queries.service.ts';
 import { ChatThreadsService } from './chat-threads.service.ts';
 
 @Controller('chat')
 export class ChatController {
   constructor(
     private readonly threads: ChatThreadsService,
+    private readonly threadQueries: ChatThreadQueriesService,
     private readonly messages: ChatMessagesService,
   ) {}
 
@@ -33,23 +35,24 @@ export class ChatController {
     @UserId() userId: string,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<ChatThread>> {
-    return this.threads.listThreads(userId, query);
+    return this.threadQueries.listThreads(userId, query);
   }
 
   @Get(':threadId')
   @Operation('Get a chat thread', chatThreadSchema)
   getThread(@UserId() userId: string, @IdParam('threadId') threadId: string): Promise<ChatThread> {
-    return this.threads.getThread(userId, threadId);
+    return this.threadQueries.getThread(userId, threadId);
   }
 
   @Post(':threadId/read')
   @Operation('Mark a chat thread as read', chatThreadSchema)
-  markThreadRead(
+  async markThreadRead(
     @UserId() userId: string,
     @IdParam('threadId') threadId: string,
     @Body({ schema: markThreadReadRequestSchema }) body: MarkThreadReadRequest,
   ): Promise<ChatThread> {
-    return this.threads.markThreadRead(userId, threadId, body.sequenceNo);
+    await this.threads.markThreadRead(userId, threadId, body.sequenceNo);
+    return this.threadQueries.getThread(userId, threadId);
   }
 
   @Get(':threadId/messages')

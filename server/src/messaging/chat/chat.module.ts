@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { UsersModule } from '../../identity/users/users.module.ts';
 import { BlocksModule } from '../blocks/blocks.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
@@ -7,6 +8,7 @@ import { ChatMessageEntity } from './chat-message.entity.ts';
 import { ChatMessagesService } from './chat-messages.service.ts';
 import { ChatParticipantEntity } from './chat-participant.entity.ts';
 import { ChatPersonalDataService } from './chat-personal-data.service.ts';
+import { ChatThreadQueriesService } from './chat-thread-queries.service.ts';
 import { ChatThreadEntity } from './chat-thread.entity.ts';
 import { ChatThreadsService } from './chat-threads.service.ts';
 import { ChatController } from './chat.controller.ts';
@@ -17,9 +19,15 @@ import { ChatController } from './chat.controller.ts';
     BlocksModule,
     PhotosModule,
     RealtimeModule,
+    UsersModule,
   ],
   controllers: [ChatController],
-  providers: [ChatMessagesService, ChatPersonalDataService, ChatThreadsService],
+  providers: [
+    ChatMessagesService,
+    ChatPersonalDataService,
+    ChatThreadQueriesService,
+    ChatThreadsService,
+  ],
   exports: [ChatMessagesService, ChatPersonalDataService, ChatThreadsService],
 })
 export class ChatModule {}

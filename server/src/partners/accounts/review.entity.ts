@@ -13,5 +13,7 @@ export class ReviewEntity {
   @Column('uuid') @ForeignKey('users') userId: string;
   @Column('integer') rating: number;
   @Column('text') text: string;
+  /** Set by an operator's removal. The row stays, so that the assignment gets no second review. */
+  @Column('timestamptz', { nullable: true }) removedAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }

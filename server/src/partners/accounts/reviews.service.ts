@@ -1,12 +1,16 @@
+import type { RecordType } from '@holgabun/contracts/common/records';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { JOB_RECORD_TYPES } from '@holgabun/contracts/partners/job-board';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
+import type { PartnerKind } from '@holgabun/contracts/partners/partner-rules';
 import type { Review } from '@holgabun/contracts/partners/reviews';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, IsNull } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
+import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { isUniqueViolation } from '../../platform/database/sql.ts';
-import { ApiError } from '../../platform/http/api-error.ts';
+import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
@@ -15,17 +19,25 @@ import { PartnersService } from './partners.service.ts';
 import { ReviewEntity } from './review.entity.ts';
 
 export type ReviewSubmission = Pick<ReviewEntity, 'id' | 'rating' | 'text'>;
-export type NewReview = Omit<ReviewEntity, 'createdAt'>;
+export type NewReview = Omit<ReviewEntity, 'removedAt' | 'createdAt'>;
+
+const AUTHOR_RECORD_TYPES: Record<PartnerKind, RecordType> = {
+  carry_out: 'carry_out',
+  purchase: 'sale_listing',
+  clothes: 'clothes_pickup',
+};
 
 /** The text of an author who requested deletion is hidden. Their rating still counts. */
 function toReview(review: ReviewEntity, displayNames: Map<string, string>): Review {
   const authorName = displayNames.get(review.userId) ?? null;
+  const isRemoved = review.removedAt !== null;
   return {
     id: review.id,
     kind: review.kind,
     rating: review.rating,
-    text: authorName === null ? '' : review.text,
+    text: authorName === null || isRemoved ? '' : review.text,
     authorName,
+    isRemoved,
     createdAt: review.createdAt.toISOString(),
   };
 }
@@ -63,15 +75,45 @@ export class ReviewsService {
   async listReviews(partnerId: string, query: PageQuery): Promise<Page<Review>> {
     const queryBuilder = this.dataSource
       .createQueryBuilder(ReviewEntity, 'review')
-      .where({ partnerId });
+      .where({ partnerId, removedAt: IsNull() });
     const page = await findNewestFirstPage(queryBuilder, query);
     const authorIds = page.items.map((review) => review.userId);
     const displayNames = await this.users.findDisplayNames(this.dataSource.manager, authorIds);
     return mapPage(page, (review) => toReview(review, displayNames));
   }
 
+  /** Throws a 404 for a removed review. */
+  async getPublishedReview(manager: EntityManager, id: string): Promise<ReviewEntity> {
+    const review = await manager.findOneBy(ReviewEntity, { id, removedAt: IsNull() });
+    if (!review) {
+      throw new NotFoundError('review', id);
+    }
+    return review;
+  }
+
+  /** Hides the review, subtracts it from the partner's rating and notifies its author. Idempotent. */
+  async removeReview(manager: EntityManager, id: string): Promise<void> {
+    const review = await lockRecord(manager, ReviewEntity, { id }, 'review');
+    if (review.removedAt) {
+      return;
+    }
+    const { partnerId, userId, jobId, kind, rating } = review;
+    await manager.update(ReviewEntity, id, { removedAt: this.clock.now() });
+    await manager.decrement(PartnerEntity, { id: partnerId }, 'ratingSum', rating);
+    await manager.decrement(PartnerEntity, { id: partnerId }, 'reviewCount', 1);
+    await this.notifications.notifyUsers(manager, [
+      {
+        userId,
+        type: 'review_removed',
+        recordType: AUTHOR_RECORD_TYPES[kind],
+        recordId: jobId,
+        params: { date: getSeoulDate(review.createdAt) },
+      },
+    ]);
+  }
+
   private async storeReview(newReview: NewReview): Promise<ReviewEntity> {
-    const review = { ...newReview, createdAt: this.clock.now() };
+    const review = { ...newReview, removedAt: null, createdAt: this.clock.now() };
     try {
       await this.dataSource.transaction((manager) => this.insertReview(manager, review));
     } catch (error) {

@@ -1,5 +1,6 @@
 import type { GeoPoint } from '@holgabun/contracts/addresses/geo';
 
+export const METERS_PER_KILOMETER = 1000;
 const METERS_PER_LAT_DEGREE = 111_195;
 // Both steps are about 300 m at the latitudes of Korea.
 const LAT_STEP_DEGREES = 0.0027;
@@ -60,4 +61,10 @@ export function listCellIdsByDistance(origin: GeoPoint, radiusMeters: number): n
     }
   }
   return [...new Float64Array(sortKeys).sort()].map((sortKey) => sortKey & (CELL_ID_RANGE - 1));
+}
+
+/** Returns an id range that contains every cell within `radiusMeters` of `cellId`, in whole rows. */
+export function getCellIdRange(cellId: number, radiusMeters: number): [min: number, max: number] {
+  const rowCount = Math.ceil(radiusMeters / (LAT_STEP_DEGREES * METERS_PER_LAT_DEGREE)) + 1;
+  return [cellId - rowCount * COLUMNS_PER_ROW, cellId + rowCount * COLUMNS_PER_ROW];
 }

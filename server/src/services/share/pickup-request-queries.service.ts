@@ -14,7 +14,8 @@ import { NotFoundError } from '../../platform/http/api-error.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
-import { appendDeadlineChange } from './share-deadlines.ts';
+import { PostVisibilityService } from './post-visibility.service.ts';
+import { buildRequestTimeline } from './share-deadlines.ts';
 import { SharePostQueriesService } from './share-post-queries.service.ts';
 import { type RequestContext, toPickupRequest } from './share-responses.ts';
 
@@ -28,6 +29,7 @@ export class PickupRequestQueriesService {
     private readonly postQueries: SharePostQueriesService,
     private readonly statusHistory: StatusHistoryService,
     private readonly users: UsersService,
+    private readonly visibility: PostVisibilityService,
   ) {}
 
   async listRequests(userId: string, query: PickupRequestQuery): Promise<Page<PickupRequest>> {
@@ -35,7 +37,7 @@ export class PickupRequestQueriesService {
       ? await this.buildPostFilter(userId, query.postId)
       : { pickerId: userId };
     const page = await findNewestFirstPage(this.selectRequests(filter), query);
-    const context = await this.loadRequestContext(page.items);
+    const context = await this.loadRequestContext(userId, page.items);
     return mapPage(page, (request) => toPickupRequest(request, context));
   }
 
@@ -44,13 +46,11 @@ export class PickupRequestQueriesService {
     if (!request || ![request.pickerId, request.post.userId].includes(userId)) {
       throw new NotFoundError('pickup request', id);
     }
-    const context = await this.loadRequestContext([request]);
-    const response = toPickupRequest(request, context);
+    const context = await this.loadRequestContext(userId, [request]);
     const history = await this.statusHistory.listChanges(this.dataSource.manager, id);
-    const timelineStatus = response.declineReason ?? response.status;
     return {
-      ...response,
-      history: appendDeadlineChange(history, timelineStatus, request.post, context.now),
+      ...toPickupRequest(request, context),
+      history: buildRequestTimeline(history, request, context.now),
     };
   }
 
@@ -70,7 +70,10 @@ export class PickupRequestQueriesService {
     return { postId, pickerId: Not(Any(await this.blocks.findHiddenUserIds(manager, userId))) };
   }
 
-  private async loadRequestContext(requests: PickupRequestEntity[]): Promise<RequestContext> {
+  private async loadRequestContext(
+    viewerId: string,
+    requests: PickupRequestEntity[],
+  ): Promise<RequestContext> {
     const posts = requests.map((request) => request.post);
     const pickerIds = requests.map((request) => request.pickerId);
     const userIds = [...pickerIds, ...posts.map((post) => post.userId)];
@@ -78,6 +81,11 @@ export class PickupRequestQueriesService {
     return {
       ...postContext,
       displayNames: await this.users.findDisplayNames(this.dataSource.manager, userIds),
+      hiddenUserIds: await this.visibility.filterHiddenUserIds(
+        this.dataSource.manager,
+        viewerId,
+        userIds,
+      ),
       pickerRecords: await this.findPickerRecords(pickerIds, postContext.now),
     };
   }

@@ -1,5 +1,10 @@
-import type { DeclineReason, PickupRequestStatus } from '@holgabun/contracts/share/share-rules';
+import {
+  type DeclineReason,
+  PICKUP_REQUEST_STATUS_TRANSITIONS,
+  type PickupRequestStatus,
+} from '@holgabun/contracts/share/share-rules';
 import { Column, Entity, ForeignKey, Index, JoinColumn, ManyToOne, PrimaryColumn } from 'typeorm';
+import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 
 /** The lock on the post's row guards its requests too. */
@@ -27,5 +32,11 @@ export class PickupRequestEntity {
   @Column('uuid', { nullable: true, unique: true }) @ForeignKey('chat_threads') threadId:
     string | null;
   @Column('uuid', { nullable: true }) confirmedById: string | null;
+  @Column('timestamptz', { nullable: true }) acceptedAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }
+
+export const PICKUP_REQUEST_LIFECYCLE: Lifecycle<PickupRequestEntity> = {
+  entity: PickupRequestEntity,
+  transitions: PICKUP_REQUEST_STATUS_TRANSITIONS,
+};

@@ -14,7 +14,9 @@ import {
 import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
+import { PostVisibilityService } from './post-visibility.service.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
+import { SharePostQueriesService } from './share-post-queries.service.ts';
 import type { SharePostEntity } from './share-post.entity.ts';
 import { ShareStatusService } from './share-status.service.ts';
 
@@ -27,8 +29,10 @@ export class PickupRequestsService {
     private readonly chatThreads: ChatThreadsService,
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
+    private readonly postQueries: SharePostQueriesService,
     private readonly statusHistory: StatusHistoryService,
     private readonly shareStatus: ShareStatusService,
+    private readonly visibility: PostVisibilityService,
   ) {}
 
   async createRequest(pickerId: string, id: string, body: CreatePickupRequest): Promise<void> {
@@ -60,19 +64,30 @@ export class PickupRequestsService {
       const { post, pickerId } = request;
       if (
         post.userId !== ownerId ||
-        (await this.blocks.hasBlockBetween(manager, ownerId, pickerId))
+        (await this.visibility.isUserHidden(manager, ownerId, pickerId))
       ) {
         throw new NotFoundError('pickup request', id);
       }
       const actor: Actor = { type: 'resident', id: ownerId };
-      await this.shareStatus.changeRequestStatus(manager, [request], { status: 'accepted', actor });
+      await this.shareStatus.changeRequestStatus(manager, [request], {
+        status: 'accepted',
+        actor,
+        fields: { acceptedAt: this.clock.now() },
+      });
       await this.shareStatus.changePostStatus(manager, [post], { status: 'reserved', actor });
 
       const activeRequests = await this.shareStatus.findActiveRequests(manager, [post]);
       const otherRequests = activeRequests.filter((activeRequest) => activeRequest.id !== id);
       await this.shareStatus.declineRequests(manager, otherRequests, 'other_accepted', actor);
 
-      const threadId = await this.chatThreads.createThread(manager, ownerId, pickerId);
+      const threadId = await this.chatThreads.openThread(manager, {
+        recordId: id,
+        subjectId: post.id,
+        title: post.title,
+        coverPhotoId: post.photoIds[0] ?? null,
+        owner: { userId: ownerId, recordType: 'pickup_request' },
+        counterpart: { userId: pickerId, recordType: 'pickup_request' },
+      });
       await manager.update(PickupRequestEntity, id, { threadId });
       await this.notifications.notifyUsers(manager, [
         buildRequestNotification('pickup_accepted', pickerId, request),
@@ -87,6 +102,8 @@ export class PickupRequestsService {
     { postId, message }: CreatePickupRequest,
   ): Promise<void> {
     await lockActiveUser(manager, pickerId);
+    const { userId: ownerId } = await this.postQueries.getPost(manager, postId);
+    await this.blocks.lockUserPair(manager, ownerId, pickerId);
     const post = await this.shareStatus.lockPost(manager, postId);
     await this.assertRequestable(manager, post, pickerId);
     await manager.insert(PickupRequestEntity, {
@@ -114,12 +131,7 @@ export class PickupRequestsService {
     if (post.userId === pickerId) {
       throw new ApiError('CANNOT_REQUEST_OWN_POST', 'postId must name a post of another user');
     }
-    if (
-      post.status === 'deleted' ||
-      (await this.blocks.hasBlockBetween(manager, post.userId, pickerId))
-    ) {
-      throw new NotFoundError('share post', post.id);
-    }
+    await this.visibility.assertPostVisible(manager, pickerId, post);
     assertStatus(post.status, 'open');
     if (
       await manager.existsBy(PickupRequestEntity, { postId: post.id, pickerId, status: 'pending' })

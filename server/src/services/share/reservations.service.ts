@@ -1,15 +1,20 @@
 import { addDuration } from '@holgabun/contracts/common/seoul-time';
-import { PICKUP_CONFIRMATION_TIMEOUT_MS } from '@holgabun/contracts/share/share-rules';
+import {
+  PICKUP_CONFIRMATION_TIMEOUT_MS,
+  type PickupRequestStatus,
+} from '@holgabun/contracts/share/share-rules';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, Not } from 'typeorm';
 import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { NotFoundError } from '../../platform/http/api-error.ts';
+import { lockRecord } from '../../platform/database/locks.ts';
+import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import type { Actor } from '../../platform/status-history/status-history.service.ts';
 import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
+import { findNoShowReportableAt } from './share-deadlines.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import { ShareStatusService } from './share-status.service.ts';
@@ -54,12 +59,79 @@ export class ReservationsService {
       if (request.post.userId !== ownerId) {
         throw new NotFoundError('pickup request', requestId);
       }
+      this.assertNoShowReportable(request);
       await this.cancelReservation(manager, request, 'no_show', { type: 'resident', id: ownerId });
     });
   }
 
+  /** Ends a pending or accepted request on behalf of `userId`, who is its picker or the post's owner. */
+  async endRequest(manager: EntityManager, userId: string, requestId: string): Promise<void> {
+    const actor: Actor = { type: 'resident', id: userId };
+    const request = await this.shareStatus.lockRequest(manager, userId, requestId);
+    if (request.status === 'accepted') {
+      await this.cancelReservation(manager, request, 'released', actor);
+    } else if (request.status === 'pending') {
+      const declineReason = request.pickerId === userId ? 'withdrawn' : 'closed';
+      await this.shareStatus.declineRequests(manager, [request], declineReason, actor);
+    }
+  }
+
+  /** Ends the requests of either user for the other's posts, on behalf of `userId`. */
+  async endRequestsBetween(
+    manager: EntityManager,
+    userId: string,
+    otherUserId: string,
+  ): Promise<void> {
+    const status = Any<PickupRequestStatus>(['pending', 'accepted']);
+    const userIds = Any([userId, otherUserId]);
+    const requests = await manager.find(PickupRequestEntity, {
+      where: { status, pickerId: userIds, post: { userId: userIds } },
+      order: { postId: 'ASC' },
+    });
+    for (const { id } of requests) {
+      await this.endRequest(manager, userId, id);
+    }
+  }
+
+  /** An operator's correction, after which the reservation counts as released. Returns the post's id. */
+  async clearNoShow(manager: EntityManager, requestId: string): Promise<string> {
+    const request = await lockRecord(
+      manager,
+      PickupRequestEntity,
+      { id: requestId },
+      'pickup request',
+    );
+    assertStatus(request.declineReason ?? request.status, 'no_show');
+    const post = await manager.findOneByOrFail(SharePostEntity, { id: request.postId });
+    await manager.update(PickupRequestEntity, requestId, { declineReason: 'released' });
+    if (!(await this.blocks.hasBlockBetween(manager, post.userId, request.pickerId))) {
+      await this.notifications.notifyUsers(manager, [
+        buildRequestNotification('pickup_no_show_cleared', request.pickerId, { ...request, post }),
+      ]);
+    }
+    return post.id;
+  }
+
+  private assertNoShowReportable(request: PickupRequestEntity): void {
+    const reportableAt = findNoShowReportableAt(request);
+    if (!reportableAt) {
+      throw new ApiError(
+        'NO_SHOW_AFTER_PICKUP',
+        `pickup request ${request.id} is marked as picked up`,
+      );
+    }
+    if (this.clock.now() < reportableAt) {
+      const params = { reportableAt: reportableAt.toISOString() };
+      throw new ApiError(
+        'NO_SHOW_TOO_EARLY',
+        `a no-show can be reported from ${params.reportableAt}`,
+        { params },
+      );
+    }
+  }
+
   /** Ends an accepted request. The post reopens, unless its `availableUntil` has passed. */
-  async cancelReservation(
+  private async cancelReservation(
     manager: EntityManager,
     request: PickupRequestEntity,
     declineReason: 'released' | 'no_show',
@@ -75,7 +147,7 @@ export class ReservationsService {
     }
   }
 
-  /** Tells those who were declined in favor of another picker that they can ask again. */
+  /** Notifies the pickers whose decline reason is `other_accepted` that the post is open. */
   private async notifyDeclinedPickers(
     manager: EntityManager,
     { post, pickerId }: PickupRequestEntity,

@@ -10,9 +10,10 @@ import {
   type Actor,
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
+import { KeywordAlertEntity } from './keyword-alerts/keyword-alert.entity.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { ReservationsService } from './reservations.service.ts';
-import { getCurrentPostStatus } from './share-deadlines.ts';
+import { isActivePost } from './share-deadlines.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import { ShareStatusService } from './share-status.service.ts';
 
@@ -49,18 +50,14 @@ export class SharePersonalDataService implements PersonalDataProvider {
 
   async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
     const actor: Actor = { type: 'resident', id: userId };
+    await manager.delete(KeywordAlertEntity, { userId });
     const posts = await manager.findBy(SharePostEntity, { userId, status: Not('deleted') });
     for (const { id } of posts) {
       const post = await this.shareStatus.lockPost(manager, id);
-      await this.shareStatus.deletePosts(manager, [post], actor);
+      await this.shareStatus.deletePost(manager, post, actor);
     }
     for (const { id } of await this.findActiveRequests(manager, userId)) {
-      const request = await this.shareStatus.lockRequest(manager, userId, id);
-      if (request.status === 'pending') {
-        await this.shareStatus.declineRequests(manager, [request], 'withdrawn', actor);
-      } else if (request.status === 'accepted') {
-        await this.reservations.cancelReservation(manager, request, 'released', actor);
-      }
+      await this.reservations.endRequest(manager, userId, id);
     }
   }
 
@@ -81,6 +78,7 @@ export class SharePersonalDataService implements PersonalDataProvider {
     return {
       sharePosts: await manager.findBy(SharePostEntity, { userId }),
       pickupRequests: await manager.findBy(PickupRequestEntity, { pickerId: userId }),
+      keywordAlerts: await manager.findBy(KeywordAlertEntity, { userId }),
     };
   }
 
@@ -96,7 +94,6 @@ export class SharePersonalDataService implements PersonalDataProvider {
 
   private countActivePosts(posts: SharePostEntity[]): number {
     const now = this.clock.now();
-    return posts.filter((post) => ['open', 'reserved'].includes(getCurrentPostStatus(post, now)))
-      .length;
+    return posts.filter((post) => isActivePost(post, now)).length;
   }
 }

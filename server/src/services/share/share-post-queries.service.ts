@@ -2,7 +2,6 @@ import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import type { SharePost, SharePostDetail } from '@holgabun/contracts/share/share-posts';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, Not } from 'typeorm';
-import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { queryRows } from '../../platform/database/sql.ts';
@@ -11,7 +10,8 @@ import { PhotosService } from '../../platform/media/photos.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
-import { appendDeadlineChange, getCurrentPostStatus } from './share-deadlines.ts';
+import { PostVisibilityService } from './post-visibility.service.ts';
+import { buildPostTimeline } from './share-deadlines.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import {
   getRevealedAddress,
@@ -26,11 +26,11 @@ type ViewerFields = Pick<SharePostDetail, 'addressId' | 'address' | 'pickupReque
 export class SharePostQueriesService {
   constructor(
     private readonly dataSource: DataSource,
-    private readonly blocks: BlocksService,
     private readonly clock: Clock,
     private readonly photos: PhotosService,
     private readonly statusHistory: StatusHistoryService,
     private readonly users: UsersService,
+    private readonly visibility: PostVisibilityService,
   ) {}
 
   async listOwnPosts(userId: string, query: PageQuery): Promise<Page<SharePost>> {
@@ -95,19 +95,14 @@ export class SharePostQueriesService {
       addressId: post.addressId,
       address: post.address,
       pickupRequestId: request?.id ?? null,
-      history: appendDeadlineChange(history, getCurrentPostStatus(post, now), post, now),
+      history: buildPostTimeline(history, post, now),
     };
   }
 
   /** Throws for a post that is hidden from `pickerId`. */
   private async getPickerFields(post: SharePostEntity, pickerId: string): Promise<ViewerFields> {
     const { manager } = this.dataSource;
-    if (
-      post.status === 'deleted' ||
-      (await this.blocks.hasBlockBetween(manager, post.userId, pickerId))
-    ) {
-      throw new NotFoundError('share post', post.id);
-    }
+    await this.visibility.assertPostVisible(manager, pickerId, post);
     const request = await manager.findOneBy(PickupRequestEntity, {
       postId: post.id,
       pickerId,

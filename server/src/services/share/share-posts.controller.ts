@@ -21,14 +21,14 @@ import {
 import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
-import { FeedService } from './feed.service.ts';
+import { FeedQueriesService } from './feed-queries.service.ts';
 import { SharePostQueriesService } from './share-post-queries.service.ts';
 import { SharePostsService } from './share-posts.service.ts';
 
 @Controller('share-posts')
 export class SharePostsController {
   constructor(
-    private readonly feed: FeedService,
+    private readonly feed: FeedQueriesService,
     private readonly posts: SharePostsService,
     private readonly queries: SharePostQueriesService,
   ) {}

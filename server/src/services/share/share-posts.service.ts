@@ -1,3 +1,4 @@
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
 import type {
   CreateSharePostRequest,
   UpdateSharePostRequest,
@@ -9,15 +10,22 @@ import {
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
+import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
-import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import {
+  type Actor,
+  StatusHistoryService,
+} from '../../platform/status-history/status-history.service.ts';
 import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
 import { getCellId } from './grid.ts';
+import { AlertDeliveryService } from './keyword-alerts/alert-delivery.service.ts';
+import { ProhibitedTermsService } from './prohibited-terms/prohibited-terms.service.ts';
+import { isActivePost } from './share-deadlines.ts';
 import { buildPostNotification } from './share-notifications.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import { ShareStatusService } from './share-status.service.ts';
@@ -25,23 +33,70 @@ import { buildTitleTerms } from './title-terms.ts';
 
 type PostLocation = Pick<SharePostEntity, 'address' | 'districtCode' | 'neighborhood' | 'cellId'>;
 
+export interface NewSharePost extends Pick<
+  SharePostEntity,
+  'id' | 'userId' | 'title' | 'description' | 'photoIds' | 'addressId' | 'availableUntil'
+> {
+  /** The address book may no longer have `addressId`. */
+  address: AddressSnapshot;
+}
+
+function toPostLocation(address: AddressSnapshot): PostLocation {
+  const { districtCode, neighborhood } = address;
+  return { address, districtCode, neighborhood, cellId: getCellId(address) };
+}
+
+/** A method that takes `manager` runs in the transaction of its caller. */
 @Injectable()
 export class SharePostsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly addresses: AddressesService,
+    private readonly alertDelivery: AlertDeliveryService,
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
     private readonly photos: PhotosService,
+    private readonly prohibitedTerms: ProhibitedTermsService,
+    private readonly realtime: RealtimeService,
     private readonly statusHistory: StatusHistoryService,
     private readonly shareStatus: ShareStatusService,
   ) {}
 
   async createPost(userId: string, id: string, request: CreateSharePostRequest): Promise<void> {
     await createIdempotentRecord<unknown>(
-      () => this.dataSource.transaction((manager) => this.insertPost(manager, userId, id, request)),
+      () =>
+        this.dataSource.transaction(async (manager) => {
+          await lockActiveUser(manager, userId);
+          const address = await this.addresses.getAddressSnapshot(
+            manager,
+            userId,
+            request.addressId,
+          );
+          const availableUntil = new Date(request.availableUntil);
+          await this.insertPost(manager, { ...request, id, userId, address, availableUntil });
+        }),
       () => this.dataSource.manager.findOneBy(SharePostEntity, { id }),
     );
+  }
+
+  /** The caller has called `lockActiveUser`. Other records of the owner may use the same photos. */
+  async insertPost(manager: EntityManager, post: NewSharePost): Promise<void> {
+    const { id, userId, title } = post;
+    this.assertAvailableUntil(post.availableUntil);
+    await this.prohibitedTerms.assertTextsAllowed(manager, [title, post.description]);
+    await this.photos.attachPhotos(manager, userId, post.photoIds, id);
+    await manager.insert(SharePostEntity, {
+      ...post,
+      ...toPostLocation(post.address),
+      titleTerms: buildTitleTerms(title),
+      status: 'open',
+      createdAt: this.clock.now(),
+    });
+    await this.statusHistory.recordChange(manager, [id], {
+      status: 'open',
+      actor: { type: 'resident', id: userId },
+    });
+    await this.alertDelivery.enqueueAlerts(manager, id);
   }
 
   /** A field that `changes` leaves out keeps its value. */
@@ -51,21 +106,53 @@ export class SharePostsService {
       const post = await this.lockOwnPost(manager, userId, id);
       assertStatus(post.status, 'open');
       if (changes.availableUntil) {
-        this.assertAvailableUntil(changes.availableUntil);
+        this.assertAvailableUntil(new Date(changes.availableUntil));
       }
-      await this.photos.attachPhotos(manager, userId, changes.photoIds ?? []);
-      const location = changes.addressId
-        ? await this.getAddressSnapshot(manager, userId, changes.addressId)
-        : {};
-      const titleTerms = buildTitleTerms(changes.title ?? post.title);
+      const { title = post.title, description = post.description, photoIds, addressId } = changes;
+      await this.prohibitedTerms.assertTextsAllowed(manager, [title, description]);
+      if (photoIds) {
+        await this.photos.detachPhotos(manager, [id]);
+        await this.photos.attachPhotos(manager, userId, photoIds, id);
+      }
+      // An unchanged `addressId` keeps the snapshot, even if that address was edited or deleted.
+      const location =
+        addressId && addressId !== post.addressId
+          ? toPostLocation(await this.addresses.getAddressSnapshot(manager, userId, addressId))
+          : {};
+      const titleTerms = buildTitleTerms(title);
       await manager.update(SharePostEntity, id, { ...changes, ...location, titleTerms });
     });
+  }
+
+  /** Moves the end of an open or reserved post. A post in another status is not changed. */
+  async changeAvailableUntil(
+    manager: EntityManager,
+    id: string,
+    availableUntil: Date,
+  ): Promise<void> {
+    const post = await this.shareStatus.lockPost(manager, id);
+    if (isActivePost(post, this.clock.now())) {
+      this.assertAvailableUntil(availableUntil);
+      await manager.update(SharePostEntity, id, { availableUntil });
+      this.realtime.publishChange(manager, [post.userId], {
+        recordType: 'share_post',
+        recordId: id,
+      });
+    }
+  }
+
+  /** Deletes an open or reserved post and notifies its pickers. A post in another status is not changed. */
+  async withdrawPost(manager: EntityManager, id: string, actor: Actor): Promise<void> {
+    const post = await this.shareStatus.lockPost(manager, id);
+    if (isActivePost(post, this.clock.now())) {
+      await this.shareStatus.deletePost(manager, post, actor);
+    }
   }
 
   deletePost(userId: string, id: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       const post = await this.lockOwnPost(manager, userId, id);
-      await this.shareStatus.deletePosts(manager, [post], { type: 'resident', id: userId });
+      await this.shareStatus.deletePost(manager, post, { type: 'resident', id: userId });
     });
   }
 
@@ -80,39 +167,10 @@ export class SharePostsService {
     if (post.status === 'deleted') {
       return;
     }
-    await this.shareStatus.deletePosts(
-      manager,
-      [post],
-      { type: 'operator', id: operatorId },
-      reason,
-    );
+    await this.shareStatus.deletePost(manager, post, { type: 'operator', id: operatorId }, reason);
     await this.notifications.notifyUsers(manager, [
       buildPostNotification('share_post_removed', post.userId, post),
     ]);
-  }
-
-  private async insertPost(
-    manager: EntityManager,
-    userId: string,
-    id: string,
-    request: CreateSharePostRequest,
-  ): Promise<void> {
-    this.assertAvailableUntil(request.availableUntil);
-    const location = await this.getAddressSnapshot(manager, userId, request.addressId);
-    await this.photos.attachPhotos(manager, userId, request.photoIds);
-    await manager.insert(SharePostEntity, {
-      ...request,
-      ...location,
-      id,
-      userId,
-      titleTerms: buildTitleTerms(request.title),
-      status: 'open',
-      createdAt: this.clock.now(),
-    });
-    await this.statusHistory.recordChange(manager, [id], {
-      status: 'open',
-      actor: { type: 'resident', id: userId },
-    });
   }
 
   private async lockOwnPost(
@@ -127,21 +185,10 @@ export class SharePostsService {
     return post;
   }
 
-  private async getAddressSnapshot(
-    manager: EntityManager,
-    userId: string,
-    addressId: string,
-  ): Promise<PostLocation> {
-    await lockActiveUser(manager, userId);
-    const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
-    const { districtCode, neighborhood } = address;
-    return { address, districtCode, neighborhood, cellId: getCellId(address) };
-  }
-
-  private assertAvailableUntil(availableUntil: string): void {
-    const errorCode = findAvailableUntilErrorCode(new Date(availableUntil), this.clock.now());
+  private assertAvailableUntil(availableUntil: Date): void {
+    const errorCode = findAvailableUntilErrorCode(availableUntil, this.clock.now());
     if (errorCode) {
-      const message = `availableUntil must be within the next ${MAX_AVAILABLE_DAYS} days, received ${availableUntil}`;
+      const message = `availableUntil must be within the next ${MAX_AVAILABLE_DAYS} days, received ${availableUntil.toISOString()}`;
       throw new FieldRuleError('availableUntil', errorCode, message, MAX_AVAILABLE_DAYS);
     }
   }

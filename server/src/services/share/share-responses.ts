@@ -6,12 +6,17 @@ import type { PickupRequestStatus } from '@holgabun/contracts/share/share-rules'
 import { selectPhotos } from '../../platform/media/photos.service.ts';
 import { getSnappedPoint } from './grid.ts';
 import type { PickupRequestEntity } from './pickup-request.entity.ts';
-import { getCurrentPostStatus, getCurrentRequestState } from './share-deadlines.ts';
+import {
+  findDeadline,
+  findNoShowReportableAt,
+  getCurrentPostStatus,
+  getCurrentRequestState,
+} from './share-deadlines.ts';
 import type { SharePostEntity } from './share-post.entity.ts';
 
 export type PublicPostRow = Omit<
   SharePostEntity,
-  'addressId' | 'address' | 'districtCode' | 'pickedUpAt'
+  'addressId' | 'address' | 'districtCode' | 'pickedUpAt' | 'alertsSentAt'
 >;
 
 export interface PostContext {
@@ -22,6 +27,8 @@ export interface PostContext {
 
 export interface RequestContext extends PostContext {
   displayNames: Map<string, string>;
+  /** The users whose posts are hidden from the viewer. */
+  hiddenUserIds: string[];
   pickerRecords: Map<string, PickerRecord>;
 }
 
@@ -52,18 +59,37 @@ export function toSharePost(post: PublicPostRow, context: PostContext): SharePos
   };
 }
 
+/** A deleted post keeps only its title. A hidden post reads as deleted, and reveals no later edit. */
+function getVisiblePost(
+  { post, createdAt }: PickupRequestEntity,
+  context: RequestContext,
+): SharePostEntity {
+  const deletedPost: SharePostEntity = {
+    ...post,
+    status: 'deleted',
+    description: '',
+    photoIds: [],
+  };
+  if (context.hiddenUserIds.includes(post.userId)) {
+    return { ...deletedPost, title: '', neighborhood: '', cellId: 0, availableUntil: createdAt };
+  }
+  return post.status === 'deleted' ? deletedPost : post;
+}
+
 export function toPickupRequest(
   request: PickupRequestEntity,
   context: RequestContext,
 ): PickupRequest {
-  const { post, pickerId } = request;
-  const state = getCurrentRequestState(request, context.now);
-  // A request outlives its post, and then shows only the title.
-  const visiblePost = post.status === 'deleted' ? { ...post, description: '', photoIds: [] } : post;
+  const { pickerId } = request;
+  const post = getVisiblePost(request, context);
+  const state = getCurrentRequestState({ ...request, post }, context.now);
+  const isReserved = state.status === 'accepted';
+  const deadline = isReserved ? (findDeadline(request.post)?.toISOString() ?? null) : null;
+  const noShowReportableAt = isReserved ? findNoShowReportableAt(request) : null;
   return {
     id: request.id,
     postId: post.id,
-    post: toSharePost(visiblePost, context),
+    post: toSharePost(post, context),
     ownerName: context.displayNames.get(post.userId) ?? null,
     pickerId,
     pickerName: context.displayNames.get(pickerId) ?? null,
@@ -72,7 +98,9 @@ export function toPickupRequest(
     ...state,
     threadId: request.threadId,
     confirmedById: request.confirmedById,
-    completesAt: state.status === 'accepted' ? (post.completesAt?.toISOString() ?? null) : null,
+    completesAt: post.completesAt ? deadline : null,
+    expiresAt: post.completesAt ? null : deadline,
+    noShowReportableAt: noShowReportableAt?.toISOString() ?? null,
     address: getRevealedAddress(post, state.status),
     createdAt: request.createdAt.toISOString(),
   };

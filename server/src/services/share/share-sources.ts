@@ -1,14 +1,20 @@
+import { RESERVATION_GRACE_PERIOD_MS } from '@holgabun/contracts/share/share-rules';
 import type { ActivitySource } from '../activity-source.ts';
 import { buildSeoulDateSql } from '../../platform/database/sql.ts';
+
+const IS_RESERVATION_EXPIRED_SQL = `"completesAt" IS NULL
+  AND "availableUntil" + interval '${RESERVATION_GRACE_PERIOD_MS} milliseconds' <= :now`;
 
 // The SQL forms of `getCurrentPostStatus` and `getCurrentRequestState`.
 const POST_STATUS_SQL = `CASE
   WHEN status = 'open' AND "availableUntil" <= :now THEN 'expired'
   WHEN status = 'reserved' AND "completesAt" <= :now THEN 'picked_up'
+  WHEN status = 'reserved' AND ${IS_RESERVATION_EXPIRED_SQL} THEN 'expired'
   ELSE status END`;
 const REQUEST_STATUS_SQL = `CASE
   WHEN request.status = 'pending' AND post."availableUntil" <= :now THEN 'declined'
   WHEN request.status = 'accepted' AND post."completesAt" <= :now THEN 'done'
+  WHEN request.status = 'accepted' AND ${IS_RESERVATION_EXPIRED_SQL} THEN 'declined'
   ELSE request.status END`;
 
 const POST_ACTION_SQL = `CASE
@@ -39,5 +45,8 @@ export const PICKUP_REQUEST_ACTIVITY_SOURCE: ActivitySource = {
       post.title, NULL AS "itemCount", ${buildSeoulDateSql('post."availableUntil"')} AS date,
       NULL AS "amountKrw", request."createdAt", ${REQUEST_ACTION_SQL} AS "pendingAction"
     FROM pickup_requests request JOIN share_posts post ON post.id = request."postId"
-    WHERE request."pickerId" = :userId`,
+    WHERE request."pickerId" = :userId AND NOT EXISTS (
+      SELECT FROM user_blocks
+      WHERE ("blockerId", "blockedId") IN ((:userId, post."userId"), (post."userId", :userId))
+    )`,
 };

@@ -1,43 +1,37 @@
 import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
-import {
-  type DeclineReason,
-  PICKUP_REQUEST_STATUS_TRANSITIONS,
-  type PickupRequestStatus,
-  SHARE_POST_STATUS_TRANSITIONS,
-  type SharePostStatus,
-} from '@holgabun/contracts/share/share-rules';
+import { type DeclineReason, type SharePostStatus } from '@holgabun/contracts/share/share-rules';
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager } from 'typeorm';
+import { ChatThreadsService } from '../../messaging/chat/chat-threads.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
+import { PhotosService } from '../../platform/media/photos.service.ts';
 import {
   type Actor,
   type NewStatusChange,
   StatusHistoryService,
+  type StatusUpdate,
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
-import { assertTransition } from '../../platform/status-history/transitions.ts';
-import { PickupRequestEntity } from './pickup-request.entity.ts';
+import { PICKUP_REQUEST_LIFECYCLE, PickupRequestEntity } from './pickup-request.entity.ts';
 import { findPassedDeadline, getCurrentPostStatus } from './share-deadlines.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
-import { SharePostEntity } from './share-post.entity.ts';
+import { SHARE_POST_LIFECYCLE, SharePostEntity } from './share-post.entity.ts';
 
-interface RequestChange {
-  status: PickupRequestStatus;
-  actor: Actor;
-  declineReason?: DeclineReason;
-}
+type StoredDeclineReason = Exclude<DeclineReason, 'post_reopened'>;
 
-const DECLINE_NOTIFICATION_TYPES: Record<DeclineReason, NotificationType> = {
+const DECLINE_NOTIFICATION_TYPES: Record<StoredDeclineReason, NotificationType> = {
   other_accepted: 'pickup_declined',
   withdrawn: 'pickup_withdrawn',
   released: 'pickup_released',
   no_show: 'pickup_no_show',
   post_expired: 'pickup_request_expired',
   post_deleted: 'share_post_deleted',
+  reservation_expired: 'pickup_reservation_expired',
+  closed: 'pickup_request_closed',
 };
 
 function getIds(records: { id: string }[]): string[] {
@@ -48,8 +42,10 @@ function getIds(records: { id: string }[]): string[] {
 @Injectable()
 export class ShareStatusService {
   constructor(
+    private readonly chatThreads: ChatThreadsService,
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
+    private readonly photos: PhotosService,
     private readonly realtime: RealtimeService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
@@ -58,12 +54,12 @@ export class ShareStatusService {
   async lockPost(manager: EntityManager, id: string): Promise<SharePostEntity> {
     const post = await lockRecord(manager, SharePostEntity, { id }, 'share post');
     const status = getCurrentPostStatus(post, this.clock.now());
-    if (post.status === 'open' && status === 'expired') {
+    if (status !== post.status && status === 'expired') {
       await this.expirePosts(manager, [post]);
-    } else if (post.status === 'reserved' && status === 'picked_up') {
+    } else if (status !== post.status && status === 'picked_up') {
       await this.completePickups(manager, [post], SYSTEM_ACTOR);
     }
-    return { ...post, status };
+    return post;
   }
 
   /** Locks the request's post. Throws unless `userId` is the picker or the post's owner. */
@@ -97,16 +93,12 @@ export class ShareStatusService {
     posts: SharePostEntity[],
     change: NewStatusChange<SharePostStatus>,
   ): Promise<void> {
-    const { status } = change;
-    posts.forEach((post) => assertTransition(SHARE_POST_STATUS_TRANSITIONS, post.status, status));
-    const pickedUpAt = status === 'picked_up' ? this.clock.now() : undefined;
-    await manager.update(
-      SharePostEntity,
-      { id: Any(getIds(posts)) },
-      { status, pickedUpAt, completesAt: null },
-    );
-    const records = posts.map((post) => ({ id: post.id, post }));
-    await this.recordHistory(manager, records, change);
+    const pickupFields = change.status === 'picked_up' ? { pickedUpAt: this.clock.now() } : {};
+    await this.statusHistory.changeStatus(manager, SHARE_POST_LIFECYCLE, posts, {
+      ...change,
+      fields: { ...pickupFields, completesAt: null },
+      getOccurredAt: (post) => this.getChangeInstant(post, change.actor),
+    });
     const ownerIds = posts.map((post) => post.userId);
     this.realtime.publishChange(manager, ownerIds, { recordType: 'share_post', recordId: null });
   }
@@ -114,19 +106,11 @@ export class ShareStatusService {
   async changeRequestStatus(
     manager: EntityManager,
     requests: PickupRequestEntity[],
-    { status, actor, declineReason }: RequestChange,
+    update: StatusUpdate<PickupRequestEntity>,
   ): Promise<void> {
-    for (const request of requests) {
-      assertTransition(PICKUP_REQUEST_STATUS_TRANSITIONS, request.status, status);
-    }
-    await manager.update(
-      PickupRequestEntity,
-      { id: Any(getIds(requests)) },
-      { status, declineReason },
-    );
-    await this.recordHistory(manager, requests, {
-      status: declineReason ?? status,
-      actor,
+    await this.statusHistory.changeStatus(manager, PICKUP_REQUEST_LIFECYCLE, requests, {
+      ...update,
+      getOccurredAt: ({ post }) => this.getChangeInstant(post, update.actor),
     });
     const userIds = requests.flatMap((request) => [request.pickerId, request.post.userId]);
     this.realtime.publishChange(manager, userIds, { recordType: 'pickup_request', recordId: null });
@@ -137,10 +121,14 @@ export class ShareStatusService {
   async declineRequests(
     manager: EntityManager,
     requests: PickupRequestEntity[],
-    declineReason: DeclineReason,
+    declineReason: StoredDeclineReason,
     actor: Actor,
   ): Promise<void> {
-    await this.changeRequestStatus(manager, requests, { status: 'declined', declineReason, actor });
+    await this.changeRequestStatus(manager, requests, {
+      status: 'declined',
+      actor,
+      fields: { declineReason },
+    });
     const type = DECLINE_NOTIFICATION_TYPES[declineReason];
     const notifications = requests.map((request) =>
       request.pickerId === actor.id
@@ -152,8 +140,11 @@ export class ShareStatusService {
 
   async expirePosts(manager: EntityManager, posts: SharePostEntity[]): Promise<void> {
     const requests = await this.findActiveRequests(manager, posts);
+    const pendingRequests = requests.filter((request) => request.status === 'pending');
+    const acceptedRequests = requests.filter((request) => request.status === 'accepted');
     await this.changePostStatus(manager, posts, { status: 'expired', actor: SYSTEM_ACTOR });
-    await this.declineRequests(manager, requests, 'post_expired', SYSTEM_ACTOR);
+    await this.declineRequests(manager, pendingRequests, 'post_expired', SYSTEM_ACTOR);
+    await this.declineRequests(manager, acceptedRequests, 'reservation_expired', SYSTEM_ACTOR);
     await this.notifications.notifyUsers(
       manager,
       posts.map((post) => buildPostNotification('share_post_expired', post.userId, post)),
@@ -178,31 +169,24 @@ export class ShareStatusService {
     );
   }
 
-  async deletePosts(
+  /** Ends the post's requests and detaches its photos. */
+  async deletePost(
     manager: EntityManager,
-    posts: SharePostEntity[],
+    post: SharePostEntity,
     actor: Actor,
     reason?: string,
   ): Promise<void> {
-    const requests = await this.findActiveRequests(manager, posts);
-    await this.changePostStatus(manager, posts, { status: 'deleted', actor, reason });
-    await this.declineRequests(manager, requests, 'post_deleted', actor);
+    const activeRequests = await this.findActiveRequests(manager, [post]);
+    await this.changePostStatus(manager, [post], { status: 'deleted', actor, reason });
+    await this.declineRequests(manager, activeRequests, 'post_deleted', actor);
+    await this.chatThreads.updateSubject(manager, post.id, { coverPhotoId: null });
+    await manager.update(SharePostEntity, post.id, { photoIds: [] });
+    await this.photos.detachPhotos(manager, [post.id]);
   }
 
   /** A change by the system is dated at the post's deadline, not at the time that a job ran. */
-  private recordHistory(
-    manager: EntityManager,
-    records: { id: string; post: SharePostEntity }[],
-    change: NewStatusChange,
-  ): Promise<void> {
-    if (change.actor.type !== 'system') {
-      return this.statusHistory.recordChange(manager, getIds(records), change);
-    }
+  private getChangeInstant(post: SharePostEntity, actor: Actor): Date {
     const now = this.clock.now();
-    const deadlines = records.map(({ id, post }) => ({
-      recordId: id,
-      occurredAt: findPassedDeadline(post, now) ?? now,
-    }));
-    return this.statusHistory.recordDeadlines(manager, change.status, deadlines);
+    return actor.type === 'system' ? (findPassedDeadline(post, now) ?? now) : now;
   }
 }

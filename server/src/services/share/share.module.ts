@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
+import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { BlocksModule } from '../../messaging/blocks/blocks.module.ts';
 import { ChatModule } from '../../messaging/chat/chat.module.ts';
 import { DictionaryModule } from '../../catalog/dictionary/dictionary.module.ts';
@@ -9,11 +10,21 @@ import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
-import { FeedService } from './feed.service.ts';
+import { FeedQueriesService } from './feed-queries.service.ts';
+import { AlertDeliveryService } from './keyword-alerts/alert-delivery.service.ts';
+import { KeywordAlertEntity } from './keyword-alerts/keyword-alert.entity.ts';
+import { KeywordAlertsController } from './keyword-alerts/keyword-alerts.controller.ts';
+import { KeywordAlertsService } from './keyword-alerts/keyword-alerts.service.ts';
+import { OperatorPickupRequestsController } from './operator-pickup-requests.controller.ts';
+import { OperatorSharePostsService } from './operator-share-posts.service.ts';
 import { PickupRequestQueriesService } from './pickup-request-queries.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { PickupRequestsController } from './pickup-requests.controller.ts';
 import { PickupRequestsService } from './pickup-requests.service.ts';
+import { PostVisibilityService } from './post-visibility.service.ts';
+import { OperatorProhibitedTermsController } from './prohibited-terms/operator-prohibited-terms.controller.ts';
+import { ProhibitedTermEntity } from './prohibited-terms/prohibited-term.entity.ts';
+import { ProhibitedTermsService } from './prohibited-terms/prohibited-terms.service.ts';
 import { ReservationsService } from './reservations.service.ts';
 import { SharePersonalDataService } from './share-personal-data.service.ts';
 import { SharePostQueriesService } from './share-post-queries.service.ts';
@@ -25,8 +36,14 @@ import { ShareScheduler } from './share.scheduler.ts';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([PickupRequestEntity, SharePostEntity]),
+    TypeOrmModule.forFeature([
+      KeywordAlertEntity,
+      PickupRequestEntity,
+      ProhibitedTermEntity,
+      SharePostEntity,
+    ]),
     AddressesModule,
+    AuditLogModule,
     BlocksModule,
     ChatModule,
     DictionaryModule,
@@ -36,11 +53,22 @@ import { ShareScheduler } from './share.scheduler.ts';
     StatusHistoryModule,
     UsersModule,
   ],
-  controllers: [PickupRequestsController, SharePostsController],
+  controllers: [
+    KeywordAlertsController,
+    OperatorPickupRequestsController,
+    OperatorProhibitedTermsController,
+    PickupRequestsController,
+    SharePostsController,
+  ],
   providers: [
-    FeedService,
+    AlertDeliveryService,
+    FeedQueriesService,
+    KeywordAlertsService,
+    OperatorSharePostsService,
     PickupRequestQueriesService,
     PickupRequestsService,
+    PostVisibilityService,
+    ProhibitedTermsService,
     ReservationsService,
     SharePersonalDataService,
     SharePostQueriesService,
@@ -48,6 +76,12 @@ import { ShareScheduler } from './share.scheduler.ts';
     ShareScheduler,
     ShareStatusService,
   ],
-  exports: [SharePersonalDataService, SharePostQueriesService, SharePostsService],
+  exports: [
+    OperatorSharePostsService,
+    ReservationsService,
+    SharePersonalDataService,
+    SharePostQueriesService,
+    SharePostsService,
+  ],
 })
 export class ShareModule {}

@@ -1,5 +1,13 @@
+import { addDuration } from '@holgabun/contracts/common/seoul-time';
+import { RESERVATION_GRACE_PERIOD_MS } from '@holgabun/contracts/share/share-rules';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DataSource, type EntityManager, type FindOptionsWhere, LessThanOrEqual } from 'typeorm';
+import {
+  DataSource,
+  type EntityManager,
+  type FindOptionsWhere,
+  IsNull,
+  LessThanOrEqual,
+} from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { processInBatches } from '../../platform/database/batches.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
@@ -30,21 +38,30 @@ export class ShareScheduler implements OnModuleInit {
   }
 
   private expireSharePosts(): Promise<void> {
+    const now = this.clock.now();
+    const gracePeriodStart = addDuration(now, -RESERVATION_GRACE_PERIOD_MS);
     return this.processPosts(
-      { status: 'open', availableUntil: LessThanOrEqual(this.clock.now()) },
+      [
+        { status: 'open', availableUntil: LessThanOrEqual(now) },
+        {
+          status: 'reserved',
+          completesAt: IsNull(),
+          availableUntil: LessThanOrEqual(gracePeriodStart),
+        },
+      ],
       (manager, posts) => this.shareStatus.expirePosts(manager, posts),
     );
   }
 
   private completeUnconfirmedPickups(): Promise<void> {
     return this.processPosts(
-      { status: 'reserved', completesAt: LessThanOrEqual(this.clock.now()) },
+      [{ status: 'reserved', completesAt: LessThanOrEqual(this.clock.now()) }],
       (manager, posts) => this.shareStatus.completePickups(manager, posts, SYSTEM_ACTOR),
     );
   }
 
   private processPosts(
-    where: FindOptionsWhere<SharePostEntity>,
+    where: FindOptionsWhere<SharePostEntity>[],
     processBatch: (manager: EntityManager, posts: SharePostEntity[]) => Promise<void>,
   ): Promise<void> {
     return processInBatches(this.dataSource, async (manager, batchSize) => {

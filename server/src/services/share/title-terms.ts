@@ -20,17 +20,19 @@ export function buildTitleTerms(title: string): string {
   return characters.map((_character, index) => toTerm(characters.slice(index))).join(' ');
 }
 
-type SynonymLookup = (name: string) => string[];
+export type SynonymLookup = (name: string) => string[];
 
 function toPrefixQuery(name: string): string {
   return `${toTerm([...name])}:*`;
 }
 
 /** Leaves out a synonym that other items' titles contain: one syllable, or 시계 for 벽시계. */
+function listSpecificSynonyms(name: string, listSynonyms: SynonymLookup): string[] {
+  return listSynonyms(name).filter((synonym) => synonym.length > 1 && !name.includes(synonym));
+}
+
 function listSynonymQueries(name: string, listSynonyms: SynonymLookup): string[] {
-  return listSynonyms(name)
-    .filter((synonym) => synonym.length > 1 && !name.includes(synonym))
-    .map(toPrefixQuery);
+  return listSpecificSynonyms(name, listSynonyms).map(toPrefixQuery);
 }
 
 /**
@@ -45,4 +47,31 @@ export function buildTitleQuery(keyword: string, listSynonyms: SynonymLookup): s
     .join(' & ');
   const phraseQueries = words.length > 1 ? listSynonymQueries(words.join(''), listSynonyms) : [];
   return [everyWordQuery, ...phraseQueries].join(' | ');
+}
+
+/** Applies the rule of `buildTitleQuery` to one title, comparing complete syllables. */
+export function matchesKeyword(
+  title: string,
+  keyword: string,
+  listSynonyms: SynonymLookup,
+): boolean {
+  const normalizedTitle = normalizeName(title);
+  const containsName = (name: string): boolean =>
+    [name, ...listSpecificSynonyms(name, listSynonyms)].some((text) =>
+      normalizedTitle.includes(text),
+    );
+  return splitWords(keyword).every(containsName) || containsName(normalizeName(keyword));
+}
+
+/**
+ * Returns every substring of `title` and its synonyms. For a keyword that matches `title`, the
+ * result contains its first word or its whole normalized text.
+ */
+export function listCandidateNames(title: string, listSynonyms: SynonymLookup): string[] {
+  const characters = [...normalizeName(title)];
+  const substrings = characters.flatMap((_character, startIndex) => {
+    const suffix = characters.slice(startIndex);
+    return suffix.map((_suffixCharacter, index) => suffix.slice(0, index + 1).join(''));
+  });
+  return [...new Set([...substrings, ...substrings.flatMap(listSynonyms)])];
 }

@@ -1,10 +1,14 @@
-import { createResident } from '../../support/accounts.ts';
+import { randomUUID } from 'node:crypto';
+import { createResident, signInOperator } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
+import { createCompletedAssignment } from '../../support/carry-out.ts';
 import {
+  createMissedReservation,
   createOpenPost,
   createPendingRequest,
   createReservation,
+  postPickupAction,
   sendChatMessage,
 } from '../../support/share.ts';
 import { ANY_USER, OPERATOR, OWNER } from '../access-rules.ts';
@@ -39,6 +43,32 @@ async function createMessageReport(testContext) {
   const { caller, messageId } = await createChat(testContext);
   const body = { targetType: 'chat_message', targetId: messageId, reason: 'abuse' };
   return getSuccessBody(caller.apiClient.post('/content-reports', body));
+}
+
+async function createKeywordAlert(testContext) {
+  const caller = await createResident(testContext);
+  const fields = { keyword: '소파', addressId: (await createAddress(caller)).id, radiusKm: 3 };
+  const { id } = await getSuccessBody(caller.apiClient.post('/keyword-alerts', fields));
+  return { caller, fields, id };
+}
+
+async function createNoShow(testContext) {
+  const { owner, request } = await createMissedReservation(testContext);
+  return getSuccessBody(postPickupAction(owner, request, 'no-show'));
+}
+
+function generateTerm() {
+  return `term ${randomUUID().slice(0, 8)}`;
+}
+
+async function createProhibitedTerm(testContext) {
+  const { apiClient } = await signInOperator(testContext);
+  return getSuccessBody(apiClient.post('/operator/prohibited-terms', { term: generateTerm() }));
+}
+
+async function createReview(testContext) {
+  const { resident, request } = await createCompletedAssignment(testContext);
+  return getSuccessBody(resident.apiClient.post(`/carry-out/${request.id}/review`, { rating: 1 }));
 }
 
 export const SHARE_CASES = [
@@ -100,6 +130,8 @@ export const SHARE_CASES = [
       caller: picker,
       id: request.id,
     }),
+  }),
+  ...defineCases(OWNER, createMissedReservation, {
     'POST /pickup-requests/:id/no-show': ({ owner, request }) => ({
       caller: owner,
       id: request.id,
@@ -118,6 +150,29 @@ export const SHARE_CASES = [
   ...defineCases(ANY_USER, createBlock, {
     'GET /blocks': ({ caller, id }) => ({ caller, privateText: id }),
     'DELETE /blocks/:id': (block) => block,
+  }),
+  ...defineCases(ANY_USER, createKeywordAlert, {
+    'GET /keyword-alerts': ({ caller, id }) => ({ caller, privateText: id }),
+  }),
+  ...defineCases(OWNER, createKeywordAlert, {
+    'POST /keyword-alerts': ({ caller, fields }) => ({
+      caller,
+      body: { ...fields, keyword: '책상' },
+    }),
+    'DELETE /keyword-alerts/:id': ({ caller, id }) => ({ caller, id }),
+  }),
+  ...defineCases(OPERATOR, createNoShow, {
+    'GET /operator/share-posts': () => ({}),
+    'GET /operator/share-posts/:id': ({ postId }) => ({ id: postId }),
+    'POST /operator/pickup-requests/:id/clear-no-show': ({ id }) => ({ id }),
+  }),
+  ...defineCases(OPERATOR, createProhibitedTerm, {
+    'GET /operator/prohibited-terms': () => ({}),
+    'POST /operator/prohibited-terms': () => ({ body: { term: generateTerm() } }),
+    'DELETE /operator/prohibited-terms/:id': ({ id }) => ({ id }),
+  }),
+  ...defineCases(OPERATOR, createReview, {
+    'POST /operator/reviews/:id/remove': ({ id }) => ({ id }),
   }),
   ...defineCases(OPERATOR, createMessageReport, {
     'POST /operator/chat-messages/:id/remove': ({ targetId }) => ({ id: targetId }),

@@ -1,19 +1,17 @@
-import type { ChatMessage } from '@holgabun/contracts/messaging/chat';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, Sheet } from '../../components/ui';
-import { useCurrentUser } from '../../context/auth-context';
+import type { ConversationMessage } from '../../hooks/use-message-outbox';
 import { copyText } from '../../services/clipboard';
+import { ListGroup, ListRow, Sheet } from '../ui';
 
 interface MessageMenuProps {
-  message: ChatMessage;
+  message: ConversationMessage;
+  onReport?: (messageId: string) => void;
   onClose: () => void;
 }
 
-export function MessageMenu({ message, onClose }: MessageMenuProps): ReactNode {
+export function MessageMenu({ message, onReport, onClose }: MessageMenuProps): ReactNode {
   const { t } = useTranslation();
-  const isOwn = useCurrentUser().id === message.senderId;
 
   async function copyMessage(): Promise<void> {
     onClose();
@@ -22,17 +20,16 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactNode {
 
   function reportMessage(): void {
     onClose();
-    router.push({
-      pathname: '/report',
-      params: { targetType: 'chat_message', targetId: message.id },
-    });
+    onReport?.(message.id);
   }
 
   return (
     <Sheet isVisible title={t('chat.messageMenu')} onClose={onClose}>
       <ListGroup>
-        <ListRow icon="content-copy" title={t('common.copy')} onPress={copyMessage} />
-        {!isOwn && (
+        {message.text !== '' && (
+          <ListRow icon="content-copy" title={t('common.copy')} onPress={copyMessage} />
+        )}
+        {onReport && (
           <ListRow
             icon="flag-outline"
             tone="warning"

@@ -12,11 +12,15 @@ import {
 } from '@holgabun/contracts/common/pagination';
 import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
-import { BlocksService } from './blocks.service.ts';
+import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
+import { UserBlockingService } from './user-blocking.service.ts';
 
 @Controller('blocks')
 export class BlocksController {
-  constructor(private readonly blocks: BlocksService) {}
+  constructor(
+    private readonly blocks: BlocksService,
+    private readonly userBlocking: UserBlockingService,
+  ) {}
 
   @Get()
   @Operation('List blocked users', createPageSchema(blockedUserSchema))
@@ -33,7 +37,7 @@ export class BlocksController {
     @UserId() userId: string,
     @Body({ schema: createBlockRequestSchema }) body: CreateBlockRequest,
   ): Promise<BlockedUser> {
-    return this.blocks.blockUser(userId, body.userId);
+    return this.userBlocking.blockUser(userId, body.userId);
   }
 
   @Delete(':id')

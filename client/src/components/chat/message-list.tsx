@@ -1,37 +1,49 @@
-import type { ChatMessage, ChatThread } from '@holgabun/contracts/messaging/chat';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, View } from 'react-native';
-import { Button, Notice, Text } from '../../components/ui';
-import { useReadMarker } from '../../hooks/use-chat';
-import type { ChatOutbox } from '../../hooks/use-chat-outbox';
+import { useCurrentUser } from '../../context/auth-context';
+import type { ConversationMessage, MessageOutbox } from '../../hooks/use-message-outbox';
 import type { PagedQuery } from '../../hooks/use-paged-query';
 import { formatDate } from '../../localization/formatters';
+import { Button, Notice, Text } from '../ui';
 import { MessageBubble, OutboxBubble } from './message-bubble';
 import { MessageMenu } from './message-menu';
 
-interface MessageListProps {
-  ref: Ref<FlatList<ChatMessage>>;
-  thread: ChatThread;
-  query: PagedQuery<ChatMessage>;
-  outbox: ChatOutbox;
+export interface MessageListProps {
+  ref: Ref<FlatList<ConversationMessage>>;
+  query: PagedQuery<ConversationMessage>;
+  outbox: MessageOutbox;
+  otherPartyName: string;
+  /** Shows above the first message. */
+  introduction: string;
+  /** The last message that the other party has read. */
+  otherReadSequenceNo?: number;
+  /** Adds a report action to the menu of the other party's messages. */
+  onReportMessage?: (messageId: string) => void;
 }
 
-function getSentDate(message: ChatMessage): string {
+function getSentDate(message: ConversationMessage): string {
   return getSeoulDate(new Date(message.sentAt));
 }
 
 /** The list is inverted: its first item and its header are at the bottom. */
-export function MessageList({ ref, thread, query, outbox }: MessageListProps): ReactNode {
+export function MessageList({
+  ref,
+  query,
+  outbox,
+  otherPartyName,
+  introduction,
+  otherReadSequenceNo = 0,
+  onReportMessage,
+}: MessageListProps): ReactNode {
+  const userId = useCurrentUser().id;
   const { t } = useTranslation();
-  const [selectedMessage, setSelectedMessage] = useState<ChatMessage | null>(null);
+  const [selectedMessage, setSelectedMessage] = useState<ConversationMessage | null>(null);
   const messages = query.data ?? [];
   const lastReadMessage = messages.find(
-    ({ senderId, sequenceNo }) =>
-      senderId !== thread.otherUserId && sequenceNo <= thread.otherReadSequenceNo,
+    ({ senderId, sequenceNo }) => senderId === userId && sequenceNo <= otherReadSequenceNo,
   );
-  useReadMarker(thread, messages[0]?.sequenceNo);
 
   function loadOlderMessages(): void {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -39,7 +51,10 @@ export function MessageList({ ref, thread, query, outbox }: MessageListProps): R
     }
   }
 
-  function renderMessage({ item: message, index }: ListRenderItemInfo<ChatMessage>): ReactElement {
+  function renderMessage({
+    item: message,
+    index,
+  }: ListRenderItemInfo<ConversationMessage>): ReactElement {
     const previousMessage = messages[index + 1];
     const isFirstOfDay = !previousMessage || getSentDate(previousMessage) !== getSentDate(message);
     return (
@@ -51,7 +66,8 @@ export function MessageList({ ref, thread, query, outbox }: MessageListProps): R
         )}
         <MessageBubble
           message={message}
-          thread={thread}
+          isOwn={message.senderId === userId}
+          otherPartyName={otherPartyName}
           hasReadReceipt={message === lastReadMessage}
           onLongPress={() => setSelectedMessage(message)}
         />
@@ -88,12 +104,16 @@ export function MessageList({ ref, thread, query, outbox }: MessageListProps): R
               onPress={query.fetchNextPage}
             />
           ) : (
-            <Notice tone="primary" icon="shield-check-outline" message={t('chat.introduction')} />
+            <Notice tone="primary" icon="shield-check-outline" message={introduction} />
           )
         }
       />
       {selectedMessage && (
-        <MessageMenu message={selectedMessage} onClose={() => setSelectedMessage(null)} />
+        <MessageMenu
+          message={selectedMessage}
+          onReport={selectedMessage.senderId === userId ? undefined : onReportMessage}
+          onClose={() => setSelectedMessage(null)}
+        />
       )}
     </>
   );

@@ -16,12 +16,11 @@ import {
 import { queryRow, queryRows } from '../../platform/database/sql.ts';
 import { DictionaryCache } from '../../catalog/dictionary/dictionary-cache.service.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
-import { getCellDistanceMeters, listCellIdsByDistance } from './grid.ts';
+import { getCellDistanceMeters, listCellIdsByDistance, METERS_PER_KILOMETER } from './grid.ts';
 import { SharePostQueriesService } from './share-post-queries.service.ts';
 import { type PublicPostRow, toSharePost } from './share-responses.ts';
 import { buildTitleQuery } from './title-terms.ts';
 
-const METERS_PER_KILOMETER = 1000;
 const DISTANCE_STEP_METERS = 100;
 // A keyword is rare when it matches less than 1% of a sample of the open posts.
 const KEYWORD_SAMPLE_SIZE = 1000;
@@ -77,7 +76,7 @@ function getFeedRange(query: FeedQuery): FeedRange {
 
 /** The feed reads a post's grid cell and never its address, so no query can locate a home. */
 @Injectable()
-export class FeedService {
+export class FeedQueriesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly blocks: BlocksService,
@@ -100,7 +99,7 @@ export class FeedService {
   private async findRows(userId: string, query: FeedQuery): Promise<PublicPostRow[]> {
     const { manager } = this.dataSource;
     const { cellIds, sortKey } = getFeedRange(query);
-    const titleQuery = query.q ? await this.buildKeywordQuery(query.q) : null;
+    const titleQuery = query.q ? this.buildKeywordQuery(query.q) : null;
     // A keyword of punctuation only has no word to match.
     if (titleQuery === '') {
       return [];
@@ -119,8 +118,8 @@ export class FeedService {
     ]);
   }
 
-  private async buildKeywordQuery(keyword: string): Promise<string> {
-    const { search } = await this.dictionaryCache.getDictionary();
+  private buildKeywordQuery(keyword: string): string {
+    const { search } = this.dictionaryCache.getDictionary();
     return buildTitleQuery(keyword, (name) => search.listSynonyms(name));
   }
 

@@ -1,38 +1,50 @@
-import type { ChatMessage, ChatThread } from '@holgabun/contracts/messaging/chat';
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Button, IconButton, Text } from '../../components/ui';
-import type { ChatOutbox, OutboxEntry } from '../../hooks/use-chat-outbox';
+import type {
+  ConversationMessage,
+  MessageContent,
+  MessageOutbox,
+  OutboxEntry,
+} from '../../hooks/use-message-outbox';
 import { formatTime } from '../../localization/formatters';
-import { formatUserName } from '../../localization/messages';
+import { Button, IconButton, Text } from '../ui';
+import { MessagePhotos } from './message-photos';
 
-interface BubbleProps {
-  text: string;
+interface BubbleProps extends MessageContent {
   isOwn: boolean;
   caption: string;
   senderName: string;
   onLongPress?: () => void;
 }
 
-function Bubble({ text, isOwn, caption, senderName, onLongPress }: BubbleProps): ReactNode {
+function Bubble({ text, photos, isOwn, caption, senderName, onLongPress }: BubbleProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View className={clsx('items-end gap-1.5', isOwn ? 'flex-row-reverse' : 'flex-row')}>
-      <Pressable
-        accessibilityRole="text"
-        accessibilityLabel={`${senderName}, ${text}, ${caption}`}
-        accessibilityActions={onLongPress && [{ name: 'longpress', label: t('chat.messageMenu') }]}
-        onAccessibilityAction={onLongPress}
-        onLongPress={onLongPress}
-        className={clsx(
-          'max-w-[74%] rounded-action px-3.5 py-2',
-          isOwn ? 'rounded-br-md bg-primary' : 'rounded-bl-md border border-border bg-surface',
+      <View className={clsx('max-w-[74%] gap-1', isOwn ? 'items-end' : 'items-start')}>
+        {photos.length > 0 && (
+          <MessagePhotos photos={photos} isOwn={isOwn} onLongPress={onLongPress} />
         )}
-      >
-        <Text color={isOwn ? 'on-primary' : 'foreground'}>{text}</Text>
-      </Pressable>
+        {text !== '' && (
+          <Pressable
+            accessibilityRole="text"
+            accessibilityLabel={`${senderName}, ${text}, ${caption}`}
+            accessibilityActions={
+              onLongPress && [{ name: 'longpress', label: t('chat.messageMenu') }]
+            }
+            onAccessibilityAction={onLongPress}
+            onLongPress={onLongPress}
+            className={clsx(
+              'max-w-full rounded-action px-3.5 py-2',
+              isOwn ? 'rounded-br-md bg-primary' : 'rounded-bl-md border border-border bg-surface',
+            )}
+          >
+            <Text color={isOwn ? 'on-primary' : 'foreground'}>{text}</Text>
+          </Pressable>
+        )}
+      </View>
       <Text
         aria-hidden
         variant="caption"
@@ -61,8 +73,9 @@ function DeletedMessageBubble({ isOwn }: { isOwn: boolean }): ReactNode {
 }
 
 interface MessageBubbleProps {
-  message: ChatMessage;
-  thread: ChatThread;
+  message: ConversationMessage;
+  isOwn: boolean;
+  otherPartyName: string;
   /** True for the user's latest message that the other user has read. */
   hasReadReceipt: boolean;
   onLongPress: () => void;
@@ -70,22 +83,23 @@ interface MessageBubbleProps {
 
 export function MessageBubble({
   message,
-  thread,
+  isOwn,
+  otherPartyName,
   hasReadReceipt,
   onLongPress,
 }: MessageBubbleProps): ReactNode {
   const { t } = useTranslation();
-  const isOwn = message.senderId !== thread.otherUserId;
-  if (message.text === '') {
+  if (message.text === '' && message.photos.length === 0) {
     return <DeletedMessageBubble isOwn={isOwn} />;
   }
   const time = formatTime(message.sentAt);
   return (
     <Bubble
       text={message.text}
+      photos={message.photos}
       isOwn={isOwn}
       caption={hasReadReceipt ? `${t('chat.read')}\n${time}` : time}
-      senderName={isOwn ? t('chat.me') : formatUserName(thread.otherUserName)}
+      senderName={isOwn ? t('chat.me') : otherPartyName}
       onLongPress={onLongPress}
     />
   );
@@ -96,7 +110,7 @@ export function OutboxBubble({
   outbox,
 }: {
   entry: OutboxEntry;
-  outbox: ChatOutbox;
+  outbox: MessageOutbox;
 }): ReactNode {
   const { t } = useTranslation();
   const isSending = outbox.isSending(entry);
@@ -104,6 +118,7 @@ export function OutboxBubble({
     <View>
       <Bubble
         text={entry.text}
+        photos={entry.photos}
         isOwn
         caption={isSending ? t('chat.sending') : ''}
         senderName={t('chat.me')}

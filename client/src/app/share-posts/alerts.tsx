@@ -1,0 +1,1 @@
+export { KeywordAlertsScreen as default } from '../../screens/share/keyword-alerts-screen';

@@ -1,0 +1,1 @@
+export { ProhibitedTermsScreen as default } from '../../screens/moderation/prohibited-terms-screen';

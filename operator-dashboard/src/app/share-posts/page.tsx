@@ -1,0 +1,1 @@
+export { SharePostsScreen as default } from '../../screens/share/share-posts-screen';

@@ -1,0 +1,36 @@
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
+import { NotFoundError } from '../../platform/http/api-error.ts';
+import type { SharePostEntity } from './share-post.entity.ts';
+
+@Injectable()
+export class PostVisibilityService {
+  constructor(private readonly blocks: BlocksService) {}
+
+  /** Returns those of `userIds` whose posts and requests are hidden from `viewerId`. */
+  async filterHiddenUserIds(
+    manager: EntityManager,
+    viewerId: string,
+    userIds: string[],
+  ): Promise<string[]> {
+    const blockedUserIds = await this.blocks.findHiddenUserIds(manager, viewerId);
+    return userIds.filter((userId) => blockedUserIds.includes(userId));
+  }
+
+  async isUserHidden(manager: EntityManager, viewerId: string, userId: string): Promise<boolean> {
+    const hiddenUserIds = await this.filterHiddenUserIds(manager, viewerId, [userId]);
+    return hiddenUserIds.length > 0;
+  }
+
+  /** Throws a 404 for a post that is deleted or whose owner is hidden from `viewerId`. */
+  async assertPostVisible(
+    manager: EntityManager,
+    viewerId: string,
+    post: SharePostEntity,
+  ): Promise<void> {
+    if (post.status === 'deleted' || (await this.isUserHidden(manager, viewerId, post.userId))) {
+      throw new NotFoundError('share post', post.id);
+    }
+  }
+}
