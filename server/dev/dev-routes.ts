@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Config } from '../src/platform/config/config.ts';
 import { parseInput } from '../src/platform/http/validation.ts';
 import { setOperatorCookie } from '../src/identity/operators/operator-cookie.ts';
+import { registerCheckoutPage } from './checkout-page.ts';
 import { assertLoopbackCaller } from './loopback.ts';
 import { runAllJobs } from './run-jobs.ts';
 import { samplePartnerSchema, saveSamplePartner } from './sample-partners.ts';
@@ -17,7 +18,7 @@ const GANGNAM_DISTRICT_CODE = '11680';
 const LOOPBACK_ONLY = { onRequest: assertLoopbackCaller };
 
 const gatewayOutcomesSchema = z.object({
-  paymentOutcome: z.enum(['paid', 'failed', 'slow']).optional(),
+  paymentOutcome: z.enum(['paid', 'failed', 'slow', 'checkout']).optional(),
   refundOutcome: z.enum(['refunded', 'failed']).optional(),
 });
 
@@ -37,6 +38,7 @@ export function registerDevRoutes(
   { clock, paymentGateway, smsSender }: StandIns,
 ): void {
   const fastify = application.getHttpAdapter().getInstance();
+  registerCheckoutPage(application, paymentGateway);
 
   fastify.get('/dev/sms-messages', LOOPBACK_ONLY, async (request) => {
     const query = parseInput(z.object({ phone: phoneSchema }), request.query);
