@@ -7,10 +7,12 @@ import {
 import {
   BadgeCheckIcon,
   BadgePercentIcon,
+  BanIcon,
   BanknoteIcon,
   BookOpenIcon,
   CreditCardIcon,
   FlagIcon,
+  GiftIcon,
   HandHeartIcon,
   HardHatIcon,
   LandmarkIcon,
@@ -62,6 +64,7 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         queues: [{ name: 'dueCollections' }],
       },
       { name: 'carryOut', href: '/carry-out/', permission: 'read_records', icon: SofaIcon },
+      { name: 'sharePosts', href: '/share-posts/', permission: 'read_records', icon: GiftIcon },
       {
         name: 'construction',
         href: '/construction-reports/',
@@ -108,6 +111,12 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         permission: 'moderate_content',
         icon: FlagIcon,
         queues: [{ name: 'contentReports' }],
+      },
+      {
+        name: 'prohibitedTerms',
+        href: '/prohibited-terms/',
+        permission: 'moderate_content',
+        icon: BanIcon,
       },
     ],
   },

@@ -39,6 +39,8 @@ export const navigation: typeof korean.navigation = {
   priceClaims: 'Lowest-price claims',
   disputes: 'Disputes',
   contentReports: 'Reported content',
+  sharePosts: 'Free share',
+  prohibitedTerms: 'Prohibited terms',
   payments: 'Payments',
   refunds: 'Refunds',
   settlements: 'Settlements',

@@ -37,6 +37,8 @@ export const navigation = {
   priceClaims: '최저가 보상',
   disputes: '분쟁',
   contentReports: '신고된 콘텐츠',
+  sharePosts: '무료나눔',
+  prohibitedTerms: '금지어',
   payments: '결제',
   refunds: '환불',
   settlements: '파트너 정산',
