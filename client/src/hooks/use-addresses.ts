@@ -3,7 +3,7 @@ import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { addressKeys, listAddresses, searchAddresses } from '../api/addresses';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
-import { useDebouncedValue } from './use-debounced-value';
+import { useSearchQuery } from './use-search-query';
 
 /** Newest first. */
 export function useAddresses(): UseQueryResult<Address[]> {
@@ -15,7 +15,7 @@ export function useAddress(addressId: string | undefined): Address | undefined {
 }
 
 export function useAddressSearch(text: string): UseQueryResult<GeoSearchResult[]> {
-  const query = useDebouncedValue(text.trim());
+  const query = useSearchQuery(text);
   return useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
     queryKey: addressKeys.getSearchKey(query),

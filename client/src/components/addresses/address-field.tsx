@@ -3,7 +3,11 @@ import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAddressChoice } from '../../hooks/use-address-choice';
+import {
+  MISSING_ADDRESS_ID,
+  RECORD_ADDRESS_ID,
+  useAddressChoice,
+} from '../../hooks/use-address-choice';
 import { useAddress, useAddresses } from '../../hooks/use-addresses';
 import { Field, type FormFieldProps, IconCircle, PressableArea, Skeleton, Text } from '../ui';
 import { AddressSheet } from './address-sheet';
@@ -15,6 +19,8 @@ interface AddressFieldProps<Input extends FieldValues, Output> extends FormField
 > {
   label: string;
   hint?: string;
+  /** The address that an edited record was saved with. It shows for `RECORD_ADDRESS_ID`. */
+  recordAddress?: string;
 }
 
 export function AddressField<Input extends FieldValues, Output>({
@@ -22,6 +28,7 @@ export function AddressField<Input extends FieldValues, Output>({
   name,
   label,
   hint,
+  recordAddress,
 }: AddressFieldProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
@@ -31,7 +38,11 @@ export function AddressField<Input extends FieldValues, Output>({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isAddressBookEmpty = addresses?.length === 0;
   const prompt = isAddressBookEmpty ? t('addresses.add') : t('addresses.choose');
-  const error = fieldState.error && (address ? fieldState.error.message : t('addresses.addPrompt'));
+  const keptAddress = field.value === RECORD_ADDRESS_ID ? recordAddress : undefined;
+  const addressText = address ? `${address.label}, ${formatFullAddress(address)}` : keptAddress;
+  const validationError =
+    fieldState.error && (address ? fieldState.error.message : t('addresses.addPrompt'));
+  const error = field.value === MISSING_ADDRESS_ID ? t('common.missingAddress') : validationError;
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -39,23 +50,19 @@ export function AddressField<Input extends FieldValues, Output>({
         <Skeleton className="h-20" />
       ) : (
         <PressableArea
-          accessibilityLabel={address ? label : prompt}
-          accessibilityValue={
-            address && { text: `${address.label}, ${formatFullAddress(address)}` }
-          }
+          accessibilityLabel={addressText ? label : prompt}
+          accessibilityValue={{ text: addressText }}
           onPress={isAddressBookEmpty ? addAddress : () => setIsSheetVisible(true)}
           className={clsx(
             'flex-row items-center gap-3 rounded-card border bg-surface p-3.5',
             error ? 'border-error' : 'border-border-strong',
           )}
         >
-          {address ? (
-            <AddressSummary address={address} />
-          ) : (
-            <IconCircle icon="map-marker-plus-outline" />
-          )}
+          {address && <AddressSummary address={address} />}
+          {Boolean(keptAddress) && <Text className="flex-1">{keptAddress}</Text>}
+          {!addressText && <IconCircle icon="map-marker-plus-outline" />}
           <Text variant="label" color="primary" className="shrink">
-            {address ? t('addresses.change') : prompt}
+            {addressText ? t('addresses.change') : prompt}
           </Text>
         </PressableArea>
       )}

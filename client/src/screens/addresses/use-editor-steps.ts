@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useConfirm } from '../../hooks/use-confirm';
-import { goBack } from '../../utils/navigation';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 
 export type EditorStep = 'search' | 'map' | 'details';
 
@@ -20,6 +20,7 @@ interface EditorSteps {
  */
 export function useEditorSteps(initialStep: EditorStep, hasChanges: boolean): EditorSteps {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const [history, setHistory] = useState([initialStep]);
@@ -58,7 +59,7 @@ export function useEditorSteps(initialStep: EditorStep, hasChanges: boolean): Ed
     },
     closeEditor() {
       isClosingRef.current = true;
-      goBack();
+      screenRouter.goBack();
     },
   };
 }
