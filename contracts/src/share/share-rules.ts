@@ -40,8 +40,8 @@ export const PICKUP_REQUEST_STATUS_TRANSITIONS: StatusTransitions<PickupRequestS
 
 /**
  * Every request that ends without a pickup is `declined`, for one of these reasons. `closed` is the
- * result of the owner's block. `post_reopened` is never stored: it replaces `other_accepted` in a
- * response while the post is open again.
+ * result of the owner's block or suspension. `post_reopened` is never stored: it replaces
+ * `other_accepted` in a response while the post is open again.
  */
 export const DECLINE_REASONS = [
   'other_accepted',

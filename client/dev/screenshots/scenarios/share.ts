@@ -38,6 +38,7 @@ export const scenarios: Scenario[] = [
       await page.getByText(t('share.feed.noMatchTitle')).waitFor();
     },
   },
+  { name: 'share-alerts', user: 'picker', route: '/share-posts/alerts' },
   { name: 'share-form', user: 'resident', route: '/share-posts/new', runSteps: attachPhotos },
   { name: 'share-edit', user: 'resident', route: createOwnPostRoute('open', '/edit') },
   { name: 'share-post', user: 'picker', route: getNeighborPostRoute },
@@ -75,9 +76,22 @@ export const scenarios: Scenario[] = [
   { name: 'share-request-pending', user: 'picker', route: createRequestRoute('pending') },
   { name: 'share-request-accepted', user: 'picker', route: createRequestRoute('accepted') },
   {
+    name: 'share-reservation',
+    user: 'resident',
+    route: async (api) => {
+      const { pickupRequestId } = await api.get(await createOwnPostRoute('reserved')(api));
+      return `/pickup-requests/${pickupRequestId}`;
+    },
+  },
+  {
     name: 'share-chat',
     user: 'picker',
     route: async (api) => `/chat/${await api.findId('/chat', {})}`,
+    runSteps: async (tools) => {
+      await tools.captureScreenshot('messages');
+      await tools.pressControl(tools.t('chat.attachPhotos'));
+      await attachPhotos(tools);
+    },
   },
   {
     name: 'share-blocked-users',

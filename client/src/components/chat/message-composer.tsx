@@ -11,11 +11,9 @@ import { z } from 'zod';
 import { useTheme } from '../../context/theme-context';
 import { useIsOnline } from '../../hooks/use-is-online';
 import type { MessageContent } from '../../hooks/use-message-outbox';
-import { usePhotoPicking } from '../../hooks/use-photo-picking';
 import { useStoredValue } from '../../hooks/use-stored-value';
 import { getErrorCodeText } from '../../localization/messages';
-import type { PhotoSource } from '../../services/device/photo-picker';
-import { draftPhotosSchema } from '../../store/draft-photos';
+import { draftPhotosSchema, type LocalPhoto } from '../../store/draft-photos';
 import { DraftPhotoList } from '../photos/draft-photo-list';
 import { PhotoSourceButtons } from '../photos/photo-source-buttons';
 import { FieldErrorText, IconButton } from '../ui';
@@ -38,9 +36,6 @@ export function MessageComposer({ conversationId, onSend }: MessageComposerProps
     draftPhotosSchema,
   );
   const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const pickPhotos = usePhotoPicking('message', (newPhotos) =>
-    setPhotos([...photos, ...newPhotos]),
-  );
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
   const { data: content, error } = contentSchema.safeParse({ text });
   const errorCode = error && toFieldErrors(error.issues).text?.code;
@@ -54,8 +49,8 @@ export function MessageComposer({ conversationId, onSend }: MessageComposerProps
     }
   }
 
-  async function addPhotos(source: PhotoSource): Promise<void> {
-    await pickPhotos(source, remainingCount);
+  function addPhotos(newPhotos: LocalPhoto[]): void {
+    setPhotos([...photos, ...newPhotos]);
     setIsChoosingSource(false);
   }
 
@@ -69,7 +64,7 @@ export function MessageComposer({ conversationId, onSend }: MessageComposerProps
           />
         </ScrollView>
       )}
-      {isChoosingSource && <PhotoSourceButtons isRequired={false} onSelect={addPhotos} />}
+      {isChoosingSource && <PhotoSourceButtons maxCount={remainingCount} onPicked={addPhotos} />}
       {errorCode && (
         <FieldErrorText error={getErrorCodeText(errorCode, { limit: MAX_CHAT_MESSAGE_LENGTH })} />
       )}

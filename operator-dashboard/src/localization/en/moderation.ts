@@ -112,7 +112,7 @@ export const sharePosts: typeof korean.sharePosts = {
     post_deleted: 'Post deleted',
     post_reopened: 'Can request again',
     reservation_expired: 'Reservation expired',
-    closed: 'Closed by a block',
+    closed: 'Closed by a block or suspension',
   },
   clearNoShow: {
     label: 'Clear the no-show',

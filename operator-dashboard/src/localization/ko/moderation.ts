@@ -109,7 +109,7 @@ export const sharePosts = {
     post_deleted: '글 삭제됨',
     post_reopened: '다시 신청 가능',
     reservation_expired: '예약 만료',
-    closed: '차단으로 종료',
+    closed: '차단·이용 정지로 종료',
   },
   clearNoShow: {
     label: '불참 기록 지우기',

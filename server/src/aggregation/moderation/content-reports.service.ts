@@ -5,12 +5,14 @@ import type {
 } from '@holgabun/contracts/aggregation/moderation';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
 import { ChatMessagesService } from '../../messaging/chat/chat-messages.service.ts';
 import { ReviewsService } from '../../partners/accounts/reviews.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { SharePostQueriesService } from '../../services/share/share-post-queries.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { ContentReportEntity } from './content-report.entity.ts';
@@ -30,6 +32,7 @@ export class ContentReportsService {
     private readonly messages: ChatMessagesService,
     private readonly photos: PhotosService,
     private readonly postQueries: SharePostQueriesService,
+    private readonly quotas: QuotasService,
     private readonly reviews: ReviewsService,
     private readonly users: UsersService,
   ) {}
@@ -55,6 +58,8 @@ export class ContentReportsService {
     id: string,
     request: CreateContentReportRequest,
   ): Promise<ContentReportEntity> {
+    await lockActiveUser(manager, reporterId);
+    await this.quotas.consumeQuota(manager, reporterId, 'content_report');
     const reportedContent = await this.getReportedContent(manager, reporterId, request);
     if (reportedContent.reportedUserId === reporterId) {
       throw new ApiError('CANNOT_TARGET_SELF', 'targetId must name another user or their content');

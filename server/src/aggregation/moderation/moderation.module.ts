@@ -6,6 +6,7 @@ import { BlocksModule } from '../../messaging/blocks/blocks.module.ts';
 import { ChatModule } from '../../messaging/chat/chat.module.ts';
 import { PartnersModule } from '../../partners/accounts/partners.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
+import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { ShareModule } from '../../services/share/share.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
@@ -29,6 +30,7 @@ import { UserBlockingService } from './user-blocking.service.ts';
     ChatModule,
     PartnersModule,
     PhotosModule,
+    QuotasModule,
     RealtimeModule,
     ShareModule,
     StatusHistoryModule,

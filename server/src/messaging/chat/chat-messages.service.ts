@@ -8,8 +8,10 @@ import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, LessThan } from 'typeorm';
 import { z } from 'zod';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PhotosService, selectPhotos } from '../../platform/media/photos.service.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { BlocksService } from '../blocks/blocks.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
@@ -37,6 +39,7 @@ export class ChatMessagesService {
     private readonly blocks: BlocksService,
     private readonly clock: Clock,
     private readonly photos: PhotosService,
+    private readonly quotas: QuotasService,
     private readonly threads: ChatThreadsService,
     private readonly users: UsersService,
   ) {}
@@ -112,6 +115,8 @@ export class ChatMessagesService {
     { text, photoIds, clientMessageId }: SendMessageRequest,
   ): Promise<ChatMessageEntity> {
     const { threadId, userId: senderId, otherUserId } = sender;
+    await lockUnsuspendedUser(manager, senderId);
+    await this.quotas.consumeQuota(manager, senderId, 'chat_message');
     await this.assertRecipientReachable(manager, sender);
     // The lock makes messages commit in the order of their sequence numbers.
     const thread = await lockRecord(manager, ChatThreadEntity, { id: threadId }, 'chat thread');

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { UsersModule } from '../../identity/users/users.module.ts';
+import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { BlocksModule } from '../blocks/blocks.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
@@ -18,6 +19,7 @@ import { ChatController } from './chat.controller.ts';
     TypeOrmModule.forFeature([ChatMessageEntity, ChatParticipantEntity, ChatThreadEntity]),
     BlocksModule,
     PhotosModule,
+    QuotasModule,
     RealtimeModule,
     UsersModule,
   ],

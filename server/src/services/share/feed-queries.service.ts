@@ -40,6 +40,7 @@ const FEED_PAGE_SQL = `
     WHERE status = 'open' AND "cellId" = cell.id
       AND ("createdAt", id) < (CASE WHEN cell.id = $2 THEN $3::timestamptz ELSE 'infinity' END, $4)
       AND "availableUntil" > $5 AND "userId" <> ALL($6)
+      AND NOT EXISTS (SELECT FROM users WHERE users.id = "userId" AND "suspendedAt" IS NOT NULL)
       AND ($7::tsquery IS NULL OR "titleTerms" @@ $7)
     ORDER BY "createdAt" DESC, id DESC LIMIT $8
   ) post

@@ -7,12 +7,14 @@ import { Clock } from '../../platform/clock.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import {
   type Actor,
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
 import { assertStatus } from '../../platform/status-history/transitions.ts';
-import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
+import { countActiveRequests } from './active-records.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { PostVisibilityService } from './post-visibility.service.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
@@ -30,6 +32,7 @@ export class PickupRequestsService {
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
     private readonly postQueries: SharePostQueriesService,
+    private readonly quotas: QuotasService,
     private readonly statusHistory: StatusHistoryService,
     private readonly shareStatus: ShareStatusService,
     private readonly visibility: PostVisibilityService,
@@ -60,6 +63,7 @@ export class PickupRequestsService {
   /** Reserves the post, declines the other requests and opens a chat. */
   acceptRequest(ownerId: string, id: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
+      await lockUnsuspendedUser(manager, ownerId);
       const request = await this.shareStatus.lockRequest(manager, ownerId, id);
       const { post, pickerId } = request;
       if (
@@ -101,7 +105,10 @@ export class PickupRequestsService {
     id: string,
     { postId, message }: CreatePickupRequest,
   ): Promise<void> {
-    await lockActiveUser(manager, pickerId);
+    await lockUnsuspendedUser(manager, pickerId);
+    await this.quotas.consumeQuota(manager, pickerId, 'pickup_request', () =>
+      countActiveRequests(manager, pickerId, this.clock.now()),
+    );
     const { userId: ownerId } = await this.postQueries.getPost(manager, postId);
     await this.blocks.lockUserPair(manager, ownerId, pickerId);
     const post = await this.shareStatus.lockPost(manager, postId);

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
+import { Any, type EntityManager, IsNull, Not } from 'typeorm';
+import { UserEntity } from '../../identity/users/user.entity.ts';
 import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import type { SharePostEntity } from './share-post.entity.ts';
@@ -8,14 +9,23 @@ import type { SharePostEntity } from './share-post.entity.ts';
 export class PostVisibilityService {
   constructor(private readonly blocks: BlocksService) {}
 
-  /** Returns those of `userIds` whose posts and requests are hidden from `viewerId`. */
+  /** Returns those of `userIds` who are suspended or have a block with `viewerId`, except the viewer. */
   async filterHiddenUserIds(
     manager: EntityManager,
     viewerId: string,
     userIds: string[],
   ): Promise<string[]> {
     const blockedUserIds = await this.blocks.findHiddenUserIds(manager, viewerId);
-    return userIds.filter((userId) => blockedUserIds.includes(userId));
+    const suspendedUsers = await manager.find(UserEntity, {
+      select: { id: true },
+      where: { id: Any(userIds), suspendedAt: Not(IsNull()) },
+    });
+    const hiddenUserIds = new Set([...blockedUserIds, ...suspendedUsers.map((user) => user.id)]);
+    return userIds.filter((userId) => userId !== viewerId && hiddenUserIds.has(userId));
+  }
+
+  isUserSuspended(manager: EntityManager, id: string): Promise<boolean> {
+    return manager.existsBy(UserEntity, { id, suspendedAt: Not(IsNull()) });
   }
 
   async isUserHidden(manager: EntityManager, viewerId: string, userId: string): Promise<boolean> {

@@ -1,10 +1,7 @@
 import { addDuration } from '@holgabun/contracts/common/seoul-time';
-import {
-  PICKUP_CONFIRMATION_TIMEOUT_MS,
-  type PickupRequestStatus,
-} from '@holgabun/contracts/share/share-rules';
+import { PICKUP_CONFIRMATION_TIMEOUT_MS } from '@holgabun/contracts/share/share-rules';
 import { Injectable } from '@nestjs/common';
-import { Any, DataSource, type EntityManager, Not } from 'typeorm';
+import { Any, DataSource, type EntityManager, type FindOptionsWhere, Not } from 'typeorm';
 import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
@@ -14,6 +11,7 @@ import type { Actor } from '../../platform/status-history/status-history.service
 import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
+import { PostVisibilityService } from './post-visibility.service.ts';
 import { findNoShowReportableAt } from './share-deadlines.ts';
 import { buildPostNotification, buildRequestNotification } from './share-notifications.ts';
 import { SharePostEntity } from './share-post.entity.ts';
@@ -29,6 +27,7 @@ export class ReservationsService {
     private readonly notifications: NotificationsService,
     private readonly shareStatus: ShareStatusService,
     private readonly users: UsersService,
+    private readonly visibility: PostVisibilityService,
   ) {}
 
   /** The second side's confirmation completes the pickup. A repeat by the first changes nothing. */
@@ -64,33 +63,19 @@ export class ReservationsService {
     });
   }
 
-  /** Ends a pending or accepted request on behalf of `userId`, who is its picker or the post's owner. */
-  async endRequest(manager: EntityManager, userId: string, requestId: string): Promise<void> {
-    const actor: Actor = { type: 'resident', id: userId };
-    const request = await this.shareStatus.lockRequest(manager, userId, requestId);
-    if (request.status === 'accepted') {
-      await this.cancelReservation(manager, request, 'released', actor);
-    } else if (request.status === 'pending') {
-      const declineReason = request.pickerId === userId ? 'withdrawn' : 'closed';
-      await this.shareStatus.declineRequests(manager, [request], declineReason, actor);
-    }
+  /** Ends the requests of either user for the other's posts, on behalf of `userId`. */
+  endRequestsBetween(manager: EntityManager, userId: string, otherUserId: string): Promise<void> {
+    const userIds = [userId, otherUserId];
+    return this.endRequests(manager, userId, {
+      pickerId: Any(userIds),
+      post: { userId: Any(userIds) },
+    });
   }
 
-  /** Ends the requests of either user for the other's posts, on behalf of `userId`. */
-  async endRequestsBetween(
-    manager: EntityManager,
-    userId: string,
-    otherUserId: string,
-  ): Promise<void> {
-    const status = Any<PickupRequestStatus>(['pending', 'accepted']);
-    const userIds = Any([userId, otherUserId]);
-    const requests = await manager.find(PickupRequestEntity, {
-      where: { status, pickerId: userIds, post: { userId: userIds } },
-      order: { postId: 'ASC' },
-    });
-    for (const { id } of requests) {
-      await this.endRequest(manager, userId, id);
-    }
+  /** Ends the requests that `userId` has sent or received, on behalf of that user. */
+  async endUserRequests(manager: EntityManager, userId: string): Promise<void> {
+    await this.endRequests(manager, userId, { post: { userId } });
+    await this.endRequests(manager, userId, { pickerId: userId });
   }
 
   /** An operator's correction, after which the reservation counts as released. Returns the post's id. */
@@ -110,6 +95,27 @@ export class ReservationsService {
       ]);
     }
     return post.id;
+  }
+
+  private async endRequests(
+    manager: EntityManager,
+    userId: string,
+    filter: FindOptionsWhere<PickupRequestEntity>,
+  ): Promise<void> {
+    const actor: Actor = { type: 'resident', id: userId };
+    const requests = await manager.find(PickupRequestEntity, {
+      where: { ...filter, status: Any(['pending', 'accepted']) },
+      order: { postId: 'ASC' },
+    });
+    for (const { id } of requests) {
+      const request = await this.shareStatus.lockRequest(manager, userId, id);
+      if (request.status === 'accepted') {
+        await this.cancelReservation(manager, request, 'released', actor);
+      } else if (request.status === 'pending') {
+        const declineReason = request.pickerId === userId ? 'withdrawn' : 'closed';
+        await this.shareStatus.declineRequests(manager, [request], declineReason, actor);
+      }
+    }
   }
 
   private assertNoShowReportable(request: PickupRequestEntity): void {
@@ -152,6 +158,9 @@ export class ReservationsService {
     manager: EntityManager,
     { post, pickerId }: PickupRequestEntity,
   ): Promise<void> {
+    if (await this.visibility.isUserSuspended(manager, post.userId)) {
+      return;
+    }
     const hiddenUserIds = await this.blocks.findHiddenUserIds(manager, post.userId);
     const requests = await manager.findBy(PickupRequestEntity, {
       postId: post.id,

@@ -10,10 +10,10 @@ import {
   type Actor,
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
+import { countActivePosts, countActiveRequests } from './active-records.ts';
 import { KeywordAlertEntity } from './keyword-alerts/keyword-alert.entity.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { ReservationsService } from './reservations.service.ts';
-import { isActivePost } from './share-deadlines.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import { ShareStatusService } from './share-status.service.ts';
 
@@ -38,12 +38,12 @@ export class SharePersonalDataService implements PersonalDataProvider {
   ) {}
 
   async summarizeOpenRecords(manager: EntityManager, userId: string): Promise<OpenRecordSummary[]> {
-    const ownPosts = await manager.findBy(SharePostEntity, { userId });
-    const requests = await this.findActiveRequests(manager, userId);
-    const requestedPosts = requests.map((request) => request.post);
+    const now = this.clock.now();
+    const postCount = await countActivePosts(manager, userId, now);
+    const requestCount = await countActiveRequests(manager, userId, now);
     const summaries: OpenRecordSummary[] = [
-      { recordType: 'share_post', count: this.countActivePosts(ownPosts), refundKrw: 0 },
-      { recordType: 'pickup_request', count: this.countActivePosts(requestedPosts), refundKrw: 0 },
+      { recordType: 'share_post', count: postCount, refundKrw: 0 },
+      { recordType: 'pickup_request', count: requestCount, refundKrw: 0 },
     ];
     return summaries.filter((summary) => summary.count > 0);
   }
@@ -56,9 +56,7 @@ export class SharePersonalDataService implements PersonalDataProvider {
       const post = await this.shareStatus.lockPost(manager, id);
       await this.shareStatus.deletePost(manager, post, actor);
     }
-    for (const { id } of await this.findActiveRequests(manager, userId)) {
-      await this.reservations.endRequest(manager, userId, id);
-    }
+    await this.reservations.endUserRequests(manager, userId);
   }
 
   /** The rows stay without their content, so that the other party's requests and chats still open. */
@@ -80,20 +78,5 @@ export class SharePersonalDataService implements PersonalDataProvider {
       pickupRequests: await manager.findBy(PickupRequestEntity, { pickerId: userId }),
       keywordAlerts: await manager.findBy(KeywordAlertEntity, { userId }),
     };
-  }
-
-  private findActiveRequests(
-    manager: EntityManager,
-    pickerId: string,
-  ): Promise<PickupRequestEntity[]> {
-    return manager.find(PickupRequestEntity, {
-      where: { pickerId, status: Any(['pending', 'accepted']) },
-      relations: { post: true },
-    });
-  }
-
-  private countActivePosts(posts: SharePostEntity[]): number {
-    const now = this.clock.now();
-    return posts.filter((post) => isActivePost(post, now)).length;
   }
 }

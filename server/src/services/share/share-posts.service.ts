@@ -16,12 +16,14 @@ import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts'
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import {
   type Actor,
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
 import { assertStatus } from '../../platform/status-history/transitions.ts';
-import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
+import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
+import { countActivePosts } from './active-records.ts';
 import { getCellId } from './grid.ts';
 import { AlertDeliveryService } from './keyword-alerts/alert-delivery.service.ts';
 import { ProhibitedTermsService } from './prohibited-terms/prohibited-terms.service.ts';
@@ -57,6 +59,7 @@ export class SharePostsService {
     private readonly notifications: NotificationsService,
     private readonly photos: PhotosService,
     private readonly prohibitedTerms: ProhibitedTermsService,
+    private readonly quotas: QuotasService,
     private readonly realtime: RealtimeService,
     private readonly statusHistory: StatusHistoryService,
     private readonly shareStatus: ShareStatusService,
@@ -66,7 +69,7 @@ export class SharePostsService {
     await createIdempotentRecord<unknown>(
       () =>
         this.dataSource.transaction(async (manager) => {
-          await lockActiveUser(manager, userId);
+          await lockUnsuspendedUser(manager, userId);
           const address = await this.addresses.getAddressSnapshot(
             manager,
             userId,
@@ -79,9 +82,12 @@ export class SharePostsService {
     );
   }
 
-  /** The caller has called `lockActiveUser`. Other records of the owner may use the same photos. */
+  /** The caller has called `lockUnsuspendedUser`. Other records of the owner may use the same photos. */
   async insertPost(manager: EntityManager, post: NewSharePost): Promise<void> {
     const { id, userId, title } = post;
+    await this.quotas.consumeQuota(manager, userId, 'share_post', () =>
+      countActivePosts(manager, userId, this.clock.now()),
+    );
     this.assertAvailableUntil(post.availableUntil);
     await this.prohibitedTerms.assertTextsAllowed(manager, [title, post.description]);
     await this.photos.attachPhotos(manager, userId, post.photoIds, id);
@@ -102,7 +108,7 @@ export class SharePostsService {
   /** A field that `changes` leaves out keeps its value. */
   updatePost(userId: string, id: string, changes: UpdateSharePostRequest): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
-      await lockActiveUser(manager, userId);
+      await lockUnsuspendedUser(manager, userId);
       const post = await this.lockOwnPost(manager, userId, id);
       assertStatus(post.status, 'open');
       if (changes.availableUntil) {

@@ -8,6 +8,7 @@ import { DictionaryModule } from '../../catalog/dictionary/dictionary.module.ts'
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
+import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { FeedQueriesService } from './feed-queries.service.ts';
@@ -49,6 +50,7 @@ import { ShareScheduler } from './share.scheduler.ts';
     DictionaryModule,
     NotificationsModule,
     PhotosModule,
+    QuotasModule,
     RealtimeModule,
     StatusHistoryModule,
     UsersModule,
