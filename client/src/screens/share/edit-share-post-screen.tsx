@@ -1,14 +1,16 @@
+import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import { getSeoulDate, getSeoulTime } from '@holgabun/contracts/common/seoul-time';
 import type { SharePostDetail } from '@holgabun/contracts/share/share-posts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateSharePost } from '../../api/share';
 import { QueryBoundary, Screen } from '../../components/ui';
+import { RECORD_ADDRESS_ID } from '../../hooks/use-address-choice';
 import { useRouteId } from '../../hooks/use-route-id';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { useSharePost } from '../../hooks/use-share';
 import { SHARE_POST_DRAFT } from '../../store/draft-definitions/share';
 import { getRecordDraft } from '../../store/drafts';
-import { goBack } from '../../utils/navigation';
 import { PostForm } from './post-form';
 import type { PostDraft } from './post-form-schema';
 
@@ -18,7 +20,7 @@ function toPostDraft(post: SharePostDetail): PostDraft {
     photos: post.photos,
     title: post.title,
     description: post.description,
-    addressId: post.addressId ?? '',
+    addressId: RECORD_ADDRESS_ID,
     endDate: getSeoulDate(availableUntil),
     endTime: getSeoulTime(availableUntil),
   };
@@ -26,6 +28,7 @@ function toPostDraft(post: SharePostDetail): PostDraft {
 
 export function EditSharePostScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const id = useRouteId();
   const query = useSharePost(id);
 
@@ -41,8 +44,11 @@ export function EditSharePostScreen(): ReactNode {
       mode="edit"
       draft={getRecordDraft(SHARE_POST_DRAFT, id)}
       defaultValues={toPostDraft(query.data)}
-      savePost={(changes) => updateSharePost(id, changes)}
-      onSaved={goBack}
+      recordAddress={query.data.address ? formatFullAddress(query.data.address) : undefined}
+      savePost={({ addressId, ...changes }) =>
+        updateSharePost(id, addressId === RECORD_ADDRESS_ID ? changes : { ...changes, addressId })
+      }
+      onSaved={screenRouter.goBack}
     />
   );
 }

@@ -5,7 +5,8 @@ import {
   findAvailableUntilErrorCode,
   MAX_AVAILABLE_DAYS,
 } from '@holgabun/contracts/share/share-rules';
-import type { z } from 'zod';
+import { z } from 'zod';
+import { RECORD_ADDRESS_ID } from '../../hooks/use-address-choice';
 import { SHARE_POST_DRAFT } from '../../store/draft-definitions/share';
 import { getServerNow } from '../../store/server-time';
 
@@ -14,7 +15,11 @@ const { title, description, addressId } = createSharePostRequestSchema.shape;
 export type PostDraft = z.infer<typeof SHARE_POST_DRAFT.schema>;
 
 export const postFormSchema = SHARE_POST_DRAFT.schema
-  .extend({ title, description: description.unwrap(), addressId })
+  .extend({
+    title,
+    description: description.unwrap(),
+    addressId: addressId.or(z.literal(RECORD_ADDRESS_ID)),
+  })
   .transform(({ endDate, endTime, ...fields }, context) => {
     const availableUntil = toSeoulInstant(endDate, endTime);
     const errorCode = findAvailableUntilErrorCode(availableUntil, getServerNow());

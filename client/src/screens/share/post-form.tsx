@@ -24,6 +24,7 @@ interface PostFormProps {
   mode: 'create' | 'edit';
   draft: DraftDefinition<PostDraft>;
   defaultValues: PostDraft;
+  recordAddress?: string;
   savePost: (request: CreateSharePostRequest) => Promise<SharePostDetail>;
   onSaved: (post: SharePostDetail) => void;
 }
@@ -32,6 +33,7 @@ export function PostForm({
   mode,
   draft,
   defaultValues,
+  recordAddress,
   savePost,
   onSaved,
 }: PostFormProps): ReactNode {
@@ -39,6 +41,7 @@ export function PostForm({
   const submitWithPhotos = useSubmitWithPhotos();
   const { form, clearDraft } = useDraftForm({
     draft,
+    isEdit: mode === 'edit',
     schema: postFormSchema,
     defaultValues,
     applyPrefill: ({ itemName, description, photos, addressId }) => ({
@@ -93,7 +96,12 @@ export function PostForm({
         maxCharacters={MAX_POST_DESCRIPTION_LENGTH}
         multiline
       />
-      <AddressField control={control} name="addressId" label={t('share.pickupLocation')} />
+      <AddressField
+        control={control}
+        name="addressId"
+        label={t('share.pickupLocation')}
+        recordAddress={recordAddress}
+      />
       <Notice tone="primary" icon="shield-lock-outline" message={t('share.form.privacy')} />
       <PickupWindowFields control={control} />
     </Screen>
