@@ -18,6 +18,7 @@ interface FeeListResponse {
 }
 
 async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promise<FeeListResponse> {
+  await feeMatcher.prepareRows(rows);
   const sizedRows = addSizeFields(rows);
   const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(sizedRows)).flat());
   const items: FeeItem[] = sizedRows.map((row) => ({
