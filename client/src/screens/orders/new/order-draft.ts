@@ -26,19 +26,20 @@ const schema = ORDER_DRAFT.schema.extend({
   putOutLocation: putOutLocationSchema,
 });
 
-function applyPrefill({
-  addressId,
-  date,
-  feeItemId,
-  itemName = '',
-  photos = [],
-}: Prefill): Partial<OrderDraft> {
+function applyPrefill(
+  { addressId, date, feeItemId, itemName = '', photos = [] }: Prefill,
+  storedDraft: Partial<OrderDraft> = {},
+): Partial<OrderDraft> {
   const isDateAllowed = date !== undefined && date >= getEarliestPutOutDate(getServerNow());
+  const { items = [], unassignedPhotos = [] } = storedDraft;
+  const isNewItem = feeItemId !== undefined && !items.some((line) => line.feeItemId === feeItemId);
   return {
     addressId,
     putOutDate: isDateAllowed ? date : undefined,
-    items: feeItemId ? [{ feeItemId, qty: 1, photos, label: itemName, addedFeeKrw: null }] : [],
-    unassignedPhotos: feeItemId ? [] : photos,
+    items: isNewItem
+      ? [...items, { feeItemId, qty: 1, photos, label: itemName, addedFeeKrw: null }]
+      : items,
+    unassignedPhotos: feeItemId ? unassignedPhotos : photos,
   };
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Button, Screen, StepIndicator, SummaryRow } from '../../../components/ui';
+import { NextStepButton, Screen, StepIndicator, SummaryRow } from '../../../components/ui';
 import { useAddress, useAddresses } from '../../../hooks/use-addresses';
 import { useFeeItems } from '../../../hooks/use-fee-items';
 import { useFormSteps } from '../../../hooks/use-form-steps';
@@ -79,11 +79,7 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
             isEmphasized
           />
         )}
-        <Button
-          label={t('common.next')}
-          disabledReason={disabledReason}
-          onPress={steps.goToNextStep}
-        />
+        <NextStepButton disabledReason={disabledReason} onPress={steps.goToNextStep} />
       </>
     );
   }
