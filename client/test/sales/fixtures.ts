@@ -14,11 +14,11 @@ export function addBankAccount(seller: TestAccount) {
   });
 }
 
-export async function createListing() {
+export async function createListing(category = 'sofa') {
   const seller = await createResident();
   const photo = await uploadPhoto(seller);
   const listing = await seller.api.post('/sale-listings', {
-    category: 'sofa',
+    category,
     brand: '한샘',
     ageYears: 3,
     condition: 'B',

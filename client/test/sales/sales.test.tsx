@@ -52,6 +52,16 @@ it('opens the sticker form with a search for the item of an unsold listing', asy
   expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
 });
 
+it('opens the sticker form without a search for unsold other furniture', async () => {
+  const { seller, listing, path } = await createListing('other_furniture');
+  await moveClock(listing.closesAt);
+  await renderApp({ account: seller, url: path });
+
+  await pressControl('대형폐기물로 배출하기');
+
+  expect(await screen.findByLabelText('품목 검색')).toHaveDisplayValue('');
+});
+
 it('shows the closing when the countdown ends on an open screen', async () => {
   const { seller, listing, path } = await createListing();
   await renderApp({ account: seller, url: path });

@@ -1,1 +1,0 @@
-export { usePhotoCleanup as useDraftPhotoRecovery } from './use-photo-cleanup';
