@@ -11,9 +11,9 @@ import {
   listBlockedUsers,
   unblockUser,
 } from '../api/moderation';
-import { goBack } from '../utils/navigation';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
+import { useScreenRouter } from './use-screen-router';
 import { SHARE_QUERY_ROOTS } from './use-share';
 
 const invalidates = [blockKeys.root, ...SHARE_QUERY_ROOTS];
@@ -43,10 +43,11 @@ export function useUnblockUser(userId: string): ApiMutation<void> {
 
 export function useCreateContentReport(): ApiMutation<ContentReport, CreateContentReportRequest> {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   return useApiMutation({
     mutationFn: createContentReport,
     successMessage: t('moderation.reported'),
-    onSuccess: goBack,
+    onSuccess: screenRouter.goBack,
     hasInlineError: true,
   });
 }

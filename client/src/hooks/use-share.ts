@@ -22,9 +22,9 @@ import {
   sendPickupAction,
   sharePostKeys,
 } from '../api/share';
-import { goBack } from '../utils/navigation';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
+import { useScreenRouter } from './use-screen-router';
 
 /** Posts, requests and chats show one another's state, so a change refetches all three. */
 export const SHARE_QUERY_ROOTS = [sharePostKeys.root, pickupRequestKeys.root, chatKeys.root];
@@ -68,11 +68,12 @@ export function usePickupRequest(id: string): UseQueryResult<PickupRequestDetail
 
 export function useDeleteSharePost(id: string): ApiMutation<SharePostDetail> {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   return useApiMutation({
     mutationFn: () => deleteSharePost(id),
     invalidates: SHARE_QUERY_ROOTS,
     successMessage: t('share.post.deleted'),
-    onSuccess: goBack,
+    onSuccess: screenRouter.goBack,
   });
 }
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressSelector } from '../../components/addresses/address-selector';
 import { Button, EmptyState, PagedList, SearchField } from '../../components/ui';
-import { useDebouncedValue } from '../../hooks/use-debounced-value';
+import { useSearchQuery } from '../../hooks/use-search-query';
 import { useFeed } from '../../hooks/use-share';
 import { NewPostButton } from './new-post-button';
 import { PostCard } from './post-card';
@@ -16,7 +16,7 @@ export function FeedList({ address: { lat, lng } }: { address: Address }): React
   const { t } = useTranslation();
   const [radius, setRadius] = useFeedRadius();
   const [searchText, setSearchText] = useState('');
-  const keyword = useDebouncedValue(searchText.trim());
+  const keyword = useSearchQuery(searchText);
   const query = useFeed({ lat, lng, radius, q: keyword });
   const widerRadius = FEED_RADII_KM.find((value) => value > radius);
 

@@ -9,8 +9,8 @@ import { PhotoStrip } from '../../components/photos/photo-strip';
 import { Button, Notice, QueryScreen, Section, TimelineSection } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useRouteId } from '../../hooks/use-route-id';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { useSharePost } from '../../hooks/use-share';
-import { goBack } from '../../utils/navigation';
 import { getRecordHref } from '../../utils/record-links';
 import { ExpiredPostActions } from './expired-post-actions';
 import { OwnerHeaderActions } from './owner-actions';
@@ -58,6 +58,7 @@ function PickerContent({ post }: { post: SharePostDetail }): ReactNode {
 
 export function SharePostScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const query = useSharePost(useRouteId());
   const isOwner = useCurrentUser().id === query.data?.userId;
 
@@ -71,7 +72,7 @@ export function SharePostScreen(): ReactNode {
           userId={post.userId}
           userName={post.ownerName}
           postId={post.id}
-          onBlocked={goBack}
+          onBlocked={screenRouter.goBack}
         />
       )
     );

@@ -46,7 +46,6 @@ export const moderation: typeof korean.moderation = {
   },
   targetRemoved: 'This content was removed.',
   terms: {
-    pageTitle: 'Prohibited terms',
     description: 'A share post cannot be saved with any of these in its title or description.',
     empty: 'No terms yet. Start with what may not be given away, such as medicines and tobacco.',
     term: 'Term',
@@ -81,7 +80,6 @@ export const moderation: typeof korean.moderation = {
 };
 
 export const sharePosts: typeof korean.sharePosts = {
-  pageTitle: 'Free share',
   description: 'Every free share post with its requests. Remove one that breaks the rules.',
   empty: 'No post has this status.',
   title: 'Title',

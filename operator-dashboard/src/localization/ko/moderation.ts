@@ -43,7 +43,6 @@ export const moderation = {
   },
   targetRemoved: '이 내용은 삭제됐어요.',
   terms: {
-    pageTitle: '금지어',
     description: '제목이나 설명에 이 표현이 들어간 나눔 글은 올리거나 수정할 수 없어요.',
     empty: '아직 금지어가 없어요. 의약품, 담배처럼 나눌 수 없는 물건부터 추가해 보세요.',
     term: '금지어',
@@ -78,7 +77,6 @@ export const moderation = {
 };
 
 export const sharePosts = {
-  pageTitle: '무료나눔',
   description: '모든 나눔 글과 신청을 확인하고, 문제가 있는 글을 내려요.',
   empty: '이 상태의 나눔 글이 없어요.',
   title: '제목',

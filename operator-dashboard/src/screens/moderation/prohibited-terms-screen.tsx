@@ -67,7 +67,7 @@ export function ProhibitedTermsScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('moderation.terms.pageTitle')}
+      title={t('navigation.prohibitedTerms')}
       description={t('moderation.terms.description')}
       actions={
         <DialogButton label={t('moderation.terms.add.label')} variant="primary" icon={PlusIcon}>

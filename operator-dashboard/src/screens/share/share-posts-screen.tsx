@@ -56,7 +56,7 @@ export function SharePostsScreen(): ReactNode {
   ];
 
   return (
-    <Screen title={t('sharePosts.pageTitle')} description={t('sharePosts.description')}>
+    <Screen title={t('navigation.sharePosts')} description={t('sharePosts.description')}>
       <Card toolbar={<SegmentedControl {...controlProps} />}>
         <PagedTable
           list={posts}

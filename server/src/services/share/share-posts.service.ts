@@ -120,11 +120,9 @@ export class SharePostsService {
         await this.photos.detachPhotos(manager, [id]);
         await this.photos.attachPhotos(manager, userId, photoIds, id);
       }
-      // An unchanged `addressId` keeps the snapshot, even if that address was edited or deleted.
-      const location =
-        addressId && addressId !== post.addressId
-          ? toPostLocation(await this.addresses.getAddressSnapshot(manager, userId, addressId))
-          : {};
+      const location = addressId
+        ? toPostLocation(await this.addresses.getAddressSnapshot(manager, userId, addressId))
+        : {};
       const titleTerms = buildTitleTerms(title);
       await manager.update(SharePostEntity, id, { ...changes, ...location, titleTerms });
     });
