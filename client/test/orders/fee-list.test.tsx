@@ -8,8 +8,8 @@ import {
   restartApp,
   typeText,
 } from '../support';
-import { findFeeItem, importNowonFees } from './fixtures';
-import { addItem } from './form-steps';
+import { findFeeItem, importNowonFees, listOrders, RESERVATION_NO_PATTERN } from './fixtures';
+import { addItem, goToReviewStep } from './form-steps';
 
 async function renderLargeTable() {
   const resident = await createResident(NOWON_ADDRESS);
@@ -98,4 +98,55 @@ it('offers the other services in a district without a table', async () => {
 
   expect(await screen.findByText('아직 수수료표가 없는 지역이에요')).toBeOnTheScreen();
   expect(screen.getByLabelText('이웃에게 무료나눔하기')).toBeEnabled();
+});
+
+describe('the size assistant', () => {
+  async function renderTable(rows: string[]) {
+    const resident = await createResident(NOWON_ADDRESS);
+    await importNowonFees(rows);
+    await renderApp({ account: resident, url: '/orders/new' });
+    return resident;
+  }
+
+  it('orders a wardrobe that is charged by width as one measured item', async () => {
+    const resident = await renderTable(['가구류,장롱,폭30㎝당,2000']);
+    await pressControl('장롱 맞는 규격 찾기');
+    await typeText('폭이 얼마인가요?', '300');
+    await pressControl('담기 · 20,000원');
+
+    await goToReviewStep();
+    await pressControl('20,000원 결제하기');
+
+    await screen.findAllByText(RESERVATION_NO_PATTERN);
+    expect(await listOrders(resident)).toMatchObject([
+      { items: [{ qty: 10, measurement: { unit: 'cm', values: [300] } }] },
+    ]);
+  });
+
+  it('adds a part that the district charges separately', async () => {
+    await renderTable(['가구류,침대,2인용 침대틀,7000', '가구류,매트리스,2인용,8000']);
+    await pressControl('침대 맞는 규격 찾기');
+
+    await pressControl('매트리스');
+    await pressControl('담기 · 15,000원');
+
+    expect(await screen.findByText('총 2개')).toBeOnTheScreen();
+  });
+
+  it('offers no surcharge before its base row', async () => {
+    await renderTable(['가구류,소파,1인 추가 시,1000', '가구류,소파,1인용,3000']);
+
+    await screen.findByLabelText('소파 1인용 담기');
+
+    expect(screen.queryByLabelText('소파 1인 추가 시 담기')).toBeNull();
+  });
+});
+
+it('points to the free collection for an appliance that the table lacks', async () => {
+  await importNowonFees(['가구류,쇼파,3인용,7000']);
+  await renderApp({ account: await createResident(NOWON_ADDRESS), url: '/orders/new' });
+
+  await typeText('품목 검색', '냉장고');
+
+  expect(await screen.findByLabelText(/1599-0903/)).toBeOnTheScreen();
 });

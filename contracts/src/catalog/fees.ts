@@ -44,6 +44,17 @@ export type UpdateFeeItemRequest = z.infer<typeof updateFeeItemRequestSchema>;
 export const feeItemQuerySchema = z.object({ districtCode: districtCodeSchema });
 export type FeeItemQuery = z.infer<typeof feeItemQuerySchema>;
 
+export const feeSearchQuerySchema = feeItemQuerySchema.extend({ q: searchQuerySchema });
+export type FeeSearchQuery = z.infer<typeof feeSearchQuerySchema>;
+
+export const feeSearchResultSchema = z.object({
+  /** The best match is first. */
+  feeItemIds: z.array(idSchema),
+  /** The national e-waste service collects the item free, whether or not the table lists it. */
+  isAppliance: z.boolean(),
+});
+export type FeeSearchResult = z.infer<typeof feeSearchResultSchema>;
+
 /** A row as the district publishes it. */
 export const feeRowSchema = z.object({
   id: idSchema,

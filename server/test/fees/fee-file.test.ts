@@ -141,6 +141,55 @@ describe('fee rows', () => {
     expect(rows.map((row) => row.itemName)).toEqual(['책상(유리별도)', '책상(유리별도)']);
   });
 
+  it('reads tables that stand side by side, each under its heading', async () => {
+    const header = '품 목,규 격,가 격,품 목,규 격,가 격';
+    const { rows } = await readFile(
+      createCsv(
+        '가전제품류',
+        header,
+        '냉장고,대형,8000,난로,가스,2000',
+        ',소형,4000,,석유,3000',
+        '가구류',
+        header,
+        '소파,3인용,7000,의자,,1000',
+        ',1인용,3000,,,',
+      ),
+    );
+
+    expect(formatFeeRows(rows)).toEqual([
+      '가전제품류|냉장고|대형|8000',
+      '가전제품류|냉장고|소형|4000',
+      '가전제품류|난로|가스|2000',
+      '가전제품류|난로|석유|3000',
+      '가구류|소파|3인용|7000',
+      '가구류|소파|1인용|3000',
+      '가구류|의자||1000',
+    ]);
+  });
+
+  it.each([
+    ['first', '생활용품,금 고,가장 긴면,15000', ',(가 정 용),1m 미만,'],
+    ['second', '생활용품,금 고,가장 긴면,', ',(가 정 용),1m 미만,15000'],
+  ])('joins a wrapped size whose fee is on its %s row', async (_position, ...lines) => {
+    const { rows } = await readFile(createCsv(HEADER, ...lines));
+
+    expect(formatFeeRows(rows)).toEqual(['생활용품|금고(가정용)|가장 긴면 1m 미만|15000']);
+  });
+
+  it('takes the category from the name of the only sheet', async () => {
+    const { rows } = await readFile(
+      createXlsx({
+        name: '가구류',
+        rows: [
+          ['품목', '수수료'],
+          ['의자', 2000],
+        ],
+      }),
+    );
+
+    expect(formatFeeRows(rows)).toEqual(['가구류|의자||2000']);
+  });
+
   it('takes no category from a list of headings above the table', async () => {
     const { rows } = await readFile(
       createCsv('품목,규격,수수료', '가전제품류,,', '가구류,,', '냉장고,대형,9000'),
@@ -161,6 +210,7 @@ describe('fee rows', () => {
     ['가구류,쇼파,3인용,5000~7000', 'unreadable_fee'],
     ['가구류,쇼파,3인용,1000001', 'unreadable_fee'],
     ['가구류,쇼파,3인용,', 'missing_fee'],
+    ['가구류,#REF!,3인용,7000', 'invalid_text'],
     ['가구류,,3인용,7000', 'missing_item_name'],
     ['가구류,쇼파,3인용,7,000', 'extra_cells'],
     [`가구류,${'가'.repeat(201)},3인용,7000`, 'invalid_text'],
@@ -220,7 +270,10 @@ describe('columns', () => {
     ['an unknown item column', '물건,규격,수수료'],
     ['an unknown column that may be the size', '품목,치수,수수료'],
     ['two fee columns', '품목,규격,현행 수수료,개정 수수료'],
-    ['two tables side by side', '품목,규격,수수료,품목,규격,수수료'],
+    [
+      'a current and a revised table side by side',
+      '현행,,,개정안,,\n품목,규격,수수료,품목,규격,수수료',
+    ],
     ['a header that is merged over two columns', '품목,,수수료'],
   ])('are not guessed for %s', async (_description, header) => {
     await expect(readFile(createCsv(header, '쇼파,3인용,7000'))).rejects.toMatchObject({

@@ -216,3 +216,64 @@ describe('a rejected file', () => {
     expect(await listRows()).toEqual([feeItem]);
   });
 });
+
+describe('a fee that the file cannot supply', () => {
+  it.each(['#N/A', '', '문의', '7,000'])('stays as stored when its cell is "%s"', async (text) => {
+    const feeItem = await createFeeItem(testContext);
+
+    await importFile(createCsv(HEADER, `가구류,쇼파,3인용,${text}`, '가구류,의자,1인용,2000'));
+
+    expect(await listRows()).toContainEqual(feeItem);
+  });
+
+  it('is reported as kept', async () => {
+    await createFeeItem(testContext);
+
+    const response = await previewFile(
+      createCsv(HEADER, '가구류,쇼파,3인용,#N/A', '가구류,의자,1인용,2000'),
+    );
+
+    expect(response.body.report).toMatchObject({
+      kept: { rows: [{ rowNumber: 2, itemName: '쇼파', feeKrw: 7000 }] },
+      removed: { count: 0 },
+      districts: [{ itemCount: 2, feeSumKrw: 9000 }],
+    });
+  });
+});
+
+describe('an import by a district clerk', () => {
+  const bytes = createCsv(
+    '시도명,시군구명,품목,수수료',
+    '서울특별시,강남구,쇼파,1',
+    '서울특별시,마포구,쇼파,2',
+  );
+
+  function signInMapoClerk() {
+    return signInOperator(testContext, { role: 'district_clerk', districtCodes: ['11440'] });
+  }
+
+  it('changes only the clerk’s districts', async () => {
+    const clerk = await signInMapoClerk();
+
+    await clerk.apiClient.uploadFile('/operator/fee-imports', bytes, 'fees.csv');
+
+    expect(formatFeeRows([...(await listRows()), ...(await listRows('11440'))])).toEqual([
+      '기타|쇼파||2',
+    ]);
+  });
+
+  it.each(['fee-imports', 'fee-imports/preview'])(
+    'to %s for another district is a 404',
+    async (path) => {
+      const clerk = await signInMapoClerk();
+
+      const response = await clerk.apiClient.uploadFile(
+        `/operator/${path}?districtCode=11680`,
+        bytes,
+        'fees.csv',
+      );
+
+      expect(response.status).toBe(404);
+    },
+  );
+});

@@ -51,6 +51,18 @@ describe('GET /fee-items', () => {
     ]);
   });
 
+  it('adds the size fields', async () => {
+    await createFeeItem(testContext, { sizeLabel: '폭 0.9m 이상' });
+
+    expect(await listGangnamItems()).toMatchObject([
+      {
+        sizeRanges: [{ unit: 'cm', min: 90, max: null }],
+        isSurcharge: false,
+        englishSizeLabel: 'Width 0.9 m or more',
+      },
+    ]);
+  });
+
   it('responds with 304 while the table is unchanged', async () => {
     await createFeeItem(testContext);
     const { headers } = await resident.apiClient.get('/fee-items', GANGNAM);
@@ -201,5 +213,100 @@ describe('operator fee tables', () => {
     );
 
     expect(response.body.report.unchangedCount).toBe(2);
+  });
+});
+
+describe('fee search', () => {
+  it('finds a row by a name that only the dictionary knows', async () => {
+    const feeItem = await createFeeItem(testContext, { itemName: '장롱', sizeLabel: '1쪽' });
+
+    const response = await resident.apiClient.get('/fee-items/search', { ...GANGNAM, q: '자개장' });
+
+    expect(response.body.feeItemIds).toEqual([feeItem.id]);
+  });
+
+  it('recognizes an appliance that the table lacks', async () => {
+    const response = await resident.apiClient.get('/fee-items/search', { ...GANGNAM, q: '냉장고' });
+
+    expect(response.body).toEqual({ feeItemIds: [], isAppliance: true });
+  });
+
+  it('finds 쇼파 for an operator who types 소파', async () => {
+    const feeItem = await createFeeItem(testContext);
+    await createFeeItem(testContext, { itemName: '책상' });
+
+    expect(await listItems(operator, '/operator/fee-tables/11680', { q: '소파' })).toEqual([
+      feeItem,
+    ]);
+  });
+});
+
+describe('conflicting edits', () => {
+  it('refuses a new row that differs from another only in spacing', async () => {
+    const feeItem = await createFeeItem(testContext);
+
+    const response = await operator.apiClient.post('/operator/fee-items', {
+      ...feeItem,
+      sizeLabel: '3 인용',
+    });
+
+    expect(response.body.code).toBe('ALREADY_EXISTS');
+  });
+
+  it('refuses an update that makes a row equal to another', async () => {
+    await createFeeItem(testContext);
+    const { id } = await createFeeItem(testContext, { feeKrw: 9000 });
+
+    const response = await operator.apiClient.patch(`/operator/fee-items/${id}`, { feeKrw: 7000 });
+
+    expect(response.body.code).toBe('ALREADY_EXISTS');
+  });
+
+  it('refuses an update of a row that changed after it was read', async () => {
+    const expectedFields = await createFeeItem(testContext);
+    const path = `/operator/fee-items/${expectedFields.id}`;
+    await operator.apiClient.patch(path, { feeKrw: 8000, expectedFields });
+
+    const response = await operator.apiClient.patch(path, { feeKrw: 9000, expectedFields });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'STALE_WRITE' } });
+  });
+
+  it('accepts the repeat of an update', async () => {
+    const expectedFields = await createFeeItem(testContext);
+    const path = `/operator/fee-items/${expectedFields.id}`;
+    await operator.apiClient.patch(path, { feeKrw: 8000, expectedFields });
+
+    const response = await operator.apiClient.patch(path, { feeKrw: 8000, expectedFields });
+
+    expect(response.status).toBe(200);
+  });
+});
+
+describe('a clerk of another district', () => {
+  let clerk;
+
+  beforeEach(async () => {
+    clerk = await signInOperator(testContext, { role: 'district_clerk', districtCodes: ['11440'] });
+  });
+
+  it('lists only its own tables', async () => {
+    expect(await listItems(clerk, '/operator/fee-tables')).toMatchObject([
+      { districtCode: '11440' },
+    ]);
+  });
+
+  it.each([
+    ['get', '/operator/fee-tables/11680'],
+    ['get', '/operator/fee-tables/11680/export'],
+    ['post', '/operator/fee-items'],
+    ['patch', '/operator/fee-items/:id'],
+    ['delete', '/operator/fee-items/:id'],
+  ])('receives 404 from %s %s', async (method, path) => {
+    const feeItem = await createFeeItem(testContext);
+
+    const response = await clerk.apiClient[method](path.replace(':id', feeItem.id), feeItem);
+
+    expect(response.status).toBe(404);
   });
 });

@@ -1,9 +1,11 @@
+import { lineMeasurementSchema } from '@holgabun/contracts/catalog/fee-lines';
 import { z } from 'zod';
 import { draftPhotosSchema } from '../draft-photos';
 
 const orderLineSchema = z.object({
   feeItemId: z.string(),
   qty: z.number(),
+  measurement: lineMeasurementSchema.optional(),
   photos: draftPhotosSchema,
   /** What the resident saw when adding the line, to explain a later change of the fee table. */
   label: z.string(),

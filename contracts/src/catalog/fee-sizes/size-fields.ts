@@ -5,6 +5,7 @@ import {
   type Measure,
   normalizeSizeLabel,
   type Quantity,
+  type SizeSegment,
   splitSizeLabel,
 } from './size-segments.ts';
 import { SIZE_DIMENSIONS, SIZE_UNITS, type SizeDimension } from './size-terms.ts';
@@ -32,6 +33,11 @@ export const sizeFieldsSchema = z.object({
   sizeRanges: z.array(sizeRangeSchema),
   /** The fee is for each started `amount`, as in `폭30㎝당`. Null for a fee for each piece. */
   sizeRate: sizeRateSchema.nullable(),
+  /**
+   * The words that tell this kind of the item from others, such as 대리석. Null where the label has
+   * a number or a condition that the fields above do not express.
+   */
+  sizeVariant: z.string().nullable(),
   /** The row only adds to another row of its item. */
   isSurcharge: z.boolean(),
   /** Null where the label cannot be translated whole. */
@@ -42,6 +48,10 @@ export type SizeFields = z.infer<typeof sizeFieldsSchema>;
 const SURCHARGE_PATTERN =
   /추가(?!접수|신청|신고)|가산|초과시?마다|초과(시매|\()?[\d.]+[^\d()]*마다|초과시매/;
 const PARENTHESES_PATTERN = /\([^()]*\)/g;
+const UNPARSED_CONDITION_PATTERN = /\d(?![층륜발열])|이상|이하|미만|초과|또는|혹은|추가|마다/;
+// The class of a size, what the fee is for, and notes on what is left out.
+const NEUTRAL_WORD_PATTERN =
+  /^((중|특|초)?[소중대]형?|일반[형용]?|모든규격|장|기준|(분리되는|한)?[개쪽짝]?(당(단가)?)?|.*(별도(적용)?|배출))$/;
 const BOX_DIMENSIONS = ['width', 'depth', 'height'] as const;
 
 /** `가로2m(1m 추가 1000)` is a base row that only mentions its surcharge. */
@@ -96,7 +106,7 @@ function listRanges({ sides, upperSides, isRate }: Measure): SizeRange[] {
 }
 
 /** The rates that depend on a measurement. */
-export function listRateMeasures(measures: Measure[]): Measure[] {
+function listRateMeasures(measures: Measure[]): Measure[] {
   return measures.filter(({ isRate, sides }) => isRate && !sides.every(isOnePiece));
 }
 
@@ -111,14 +121,33 @@ function findRate(measures: Measure[]): SizeRate | null {
   return { unit, dimension: getDimension(side, sides), amount: convertAmount(side) };
 }
 
+function findVariant(segments: SizeSegment[], measures: Measure[]): string | null {
+  const text = segments.filter((segment) => typeof segment === 'string').join(' ');
+  const ranges = measures.flatMap(listRanges);
+  const isParsedWhole =
+    !(UNPARSED_CONDITION_PATTERN.test(text) && (measures.length > 0 || /\d/.test(text))) &&
+    measures.every(({ sides }) => sides.every((side) => side.unitTerm.unit)) &&
+    (listRateMeasures(measures).length === 0 || findRate(measures) !== null) &&
+    ranges.every((range) => range.dimension !== 'several_sides') &&
+    new Set(ranges.map(getAxisKey)).size === ranges.length;
+  const words = text.replace(/\([^()]*별도(적용)?\)/g, ' ').split(/[ (),/+~*·.-]+/);
+  return isParsedWhole ? words.filter((word) => !NEUTRAL_WORD_PATTERN.test(word)).join(', ') : null;
+}
+
+export function getAxisKey({ unit, dimension }: SizeAxis): string {
+  return `${unit} ${dimension}`;
+}
+
 export function getSizeFields(sizeLabel: string): SizeFields {
-  const measures = splitSizeLabel(sizeLabel).filter((segment) => typeof segment !== 'string');
+  const segments = splitSizeLabel(sizeLabel);
+  const measures = segments.filter((segment) => typeof segment !== 'string');
   const isSurcharge = isSurchargeLabel(sizeLabel);
   // The last amount of a surcharge, as in `1인 추가 시`, is a rate even without 당.
   const increments = measures.slice(-1).map((measure) => ({ ...measure, isRate: true }));
   return {
     sizeRanges: isSurcharge ? [] : measures.flatMap(listRanges),
     sizeRate: findRate(isSurcharge ? increments : measures),
+    sizeVariant: findVariant(segments, measures),
     isSurcharge,
     englishSizeLabel: translateSizeLabel(sizeLabel),
   };

@@ -19,6 +19,7 @@ import { Screen } from '../../components/screen';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
+import { useHasPermission } from '../../hooks/use-permission';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { FeeImportButton } from './fee-import-dialog';
 import { FeeItemDialog } from './fee-item-dialog';
@@ -28,6 +29,7 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
   const { formatMoney, formatRegion } = useFormatters();
   const [searchText = '', setSearchText] = useUrlParam('q', searchQuerySchema);
   const { openId, openRecord, closeRecord } = useOpenRecord();
+  const canEdit = useHasPermission('manage_fees');
   const feeTable = useQuery({
     queryKey: ['feeTable', districtCode, searchText],
     queryFn: () => getFeeTable(districtCode, searchText || undefined),
@@ -52,26 +54,28 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
       title={title}
       description={t('fees.tableDescription')}
       actions={
-        <>
-          {(rows.length > 0 || searchText !== '') && (
-            <>
-              <DownloadButton
-                label={t('common.export')}
-                fileName={`${title}.csv`}
-                fetchFile={() => exportFeeTable(districtCode, 'csv')}
-              />
-              <DownloadButton
-                label={t('fees.exportXlsx')}
-                fileName={`${title}.xlsx`}
-                fetchFile={() => exportFeeTable(districtCode, 'xlsx')}
-              />
-            </>
-          )}
-          <DialogButton label={t('fees.create.title')} icon={PlusIcon}>
-            {(closeDialog) => <FeeItemDialog districtCode={districtCode} onClose={closeDialog} />}
-          </DialogButton>
-          <FeeImportButton districtCode={districtCode} />
-        </>
+        canEdit && (
+          <>
+            {(rows.length > 0 || searchText !== '') && (
+              <>
+                <DownloadButton
+                  label={t('common.export')}
+                  fileName={`${title}.csv`}
+                  fetchFile={() => exportFeeTable(districtCode, 'csv')}
+                />
+                <DownloadButton
+                  label={t('fees.exportXlsx')}
+                  fileName={`${title}.xlsx`}
+                  fetchFile={() => exportFeeTable(districtCode, 'xlsx')}
+                />
+              </>
+            )}
+            <DialogButton label={t('fees.create.title')} icon={PlusIcon}>
+              {(closeDialog) => <FeeItemDialog districtCode={districtCode} onClose={closeDialog} />}
+            </DialogButton>
+            <FeeImportButton districtCode={districtCode} />
+          </>
+        )
       }
     >
       {rows.some((row) => row.isSample) && <Notice tone="info">{t('fees.sampleNotice')}</Notice>}
@@ -91,12 +95,12 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
               rows={items}
               columns={columns}
               emptyMessage={t(searchText ? 'fees.noMatchingItems' : 'fees.noItems')}
-              onOpenRow={openRecord}
+              onOpenRow={canEdit ? openRecord : undefined}
             />
           )}
         </QueryBoundary>
       </Card>
-      {openRow && (
+      {canEdit && openRow && (
         <FeeItemDialog
           key={openRow.id}
           districtCode={districtCode}

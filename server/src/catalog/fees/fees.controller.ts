@@ -2,16 +2,32 @@ import {
   type FeeItemQuery,
   feeItemQuerySchema,
   feeItemSchema,
+  type FeeSearchQuery,
+  feeSearchQuerySchema,
+  type FeeSearchResult,
+  feeSearchResultSchema,
 } from '@holgabun/contracts/catalog/fees';
 import { createPageSchema } from '@holgabun/contracts/common/pagination';
 import { Controller, Get, HttpStatus, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { Operation } from '../../platform/http/route-decorators.ts';
 import { FeeListCache } from './fee-list-cache.service.ts';
+import { FeesService } from './fees.service.ts';
 
 @Controller('fee-items')
 export class FeesController {
-  constructor(private readonly feeListCache: FeeListCache) {}
+  constructor(
+    private readonly feeListCache: FeeListCache,
+    private readonly fees: FeesService,
+  ) {}
+
+  @Get('search')
+  @Operation('Search fee items by any name of an item', feeSearchResultSchema)
+  searchFeeItems(
+    @Query({ schema: feeSearchQuerySchema }) query: FeeSearchQuery,
+  ): Promise<FeeSearchResult> {
+    return this.fees.searchItems(query);
+  }
 
   /** The ETag is a hash of the response, so no edit of a fee or of the dictionary can leave it stale. */
   @Get()

@@ -1,6 +1,12 @@
 import { listSurcharges } from '@holgabun/contracts/catalog/fee-lines';
 import { isSurchargeLabel } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
-import type { FeeItem, FeeItemFields, FeeRow } from '@holgabun/contracts/catalog/fees';
+import type {
+  FeeItem,
+  FeeItemFields,
+  FeeRow,
+  FeeSearchQuery,
+  FeeSearchResult,
+} from '@holgabun/contracts/catalog/fees';
 import { Injectable } from '@nestjs/common';
 import { type EntityManager, In } from 'typeorm';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
@@ -25,6 +31,16 @@ export class FeesService {
   async listItems(districtCode: string): Promise<FeeItem[]> {
     const { items } = await this.feeListCache.getResponse(districtCode);
     return [...items];
+  }
+
+  async searchItems({ districtCode, q }: FeeSearchQuery): Promise<FeeSearchResult> {
+    const dictionary = this.dictionaryCache.getDictionary();
+    const items = await dictionary.searchFeeRows(q, await this.listItems(districtCode));
+    const [entry] = dictionary.search.findEntries(q).entries;
+    return {
+      feeItemIds: items.map((item) => item.id),
+      isAppliance: entry !== undefined && isCollectedAsEWaste(entry),
+    };
   }
 
   /** The whole table of a district, by item name and then by fee. */

@@ -1,26 +1,16 @@
 import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { MAX_IMPORT_COLUMN_COUNT } from '@holgabun/contracts/common/imports';
+import { chunk } from 'chunk-data';
 import { parse } from 'csv-parse';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import { type Sheet, type SheetRow, UnreadableFileError } from './sheet.ts';
+import { createTextDecoder, SAMPLE_BYTES } from './text-decoding.ts';
 
 const CHUNK_BYTES = 64 * 1024;
 export const MAX_ROW_BYTES = 64 * 1024;
 const ENCODINGS = ['utf-8', 'cp949', 'utf-16', 'utf-16-le'];
 // The comma is last and loses a tie, because amounts such as 7,000 put one on every line.
 const DELIMITERS = ['\t', ';', '|', ','];
-
-export function detectEncoding(sample: Buffer): string {
-  const { encoding } = chardet.detect(sample, {
-    includeEncodings: ENCODINGS,
-    noMatchEncoding: 'cp949',
-  });
-  if (!encoding) {
-    throw new UnreadableFileError('it is not text in CP949, UTF-8 or UTF-16');
-  }
-  return encoding;
-}
 
 /** Chooses the delimiter that occurs on the most lines, so that a title above the header has no effect. */
 export function detectDelimiter(sampleText: string): string {
@@ -32,18 +22,9 @@ export function detectDelimiter(sampleText: string): string {
   );
 }
 
-function* decodeChunks(bytes: Buffer, encoding: string): Generator<string> {
-  const decoder = iconv.getDecoder(encoding);
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
-    yield decoder.write(bytes.subarray(offset, offset + CHUNK_BYTES));
-  }
-  yield decoder.end() ?? '';
-}
-
-export function openCsvSheet(bytes: Buffer): Sheet {
-  const sample = bytes.subarray(0, CHUNK_BYTES);
-  const encoding = detectEncoding(sample);
-  const delimiter = detectDelimiter(iconv.decode(sample, encoding));
+export async function openCsvSheet(bytes: Buffer): Promise<Sheet> {
+  const sample = bytes.subarray(0, SAMPLE_BYTES);
+  const delimiter = detectDelimiter(await text(createTextDecoder(sample).end(sample)));
 
   async function* readRows(): AsyncGenerator<SheetRow> {
     const parser = parse({
@@ -55,9 +36,11 @@ export function openCsvSheet(bytes: Buffer): Sheet {
       ignore_last_delimiters: MAX_IMPORT_COLUMN_COUNT + 1,
       max_record_size: MAX_ROW_BYTES,
     });
-    const records: AsyncIterable<string[]> = Readable.from(decodeChunks(bytes, encoding)).pipe(
-      parser,
-    );
+    // The parser handles one chunk synchronously, so a whole upload would block the event loop.
+    const byteStream = Readable.from(chunk(bytes, CHUNK_BYTES), { objectMode: false });
+    const records: AsyncIterable<string[]> = byteStream
+      .pipe(createTextDecoder(sample))
+      .pipe(parser);
     let rowNumber = 0;
     try {
       for await (const cells of records) {

@@ -27,6 +27,7 @@ export async function openSpreadsheet(bytes: Buffer): Promise<Sheet[]> {
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw new UnreadableFileError('it is an xls, hwp or password-protected file');
   }
-  const sheets = signature === ZIP_SIGNATURE ? await openXlsxSheets(bytes) : [openCsvSheet(bytes)];
+  const sheets =
+    signature === ZIP_SIGNATURE ? await openXlsxSheets(bytes) : [await openCsvSheet(bytes)];
   return sheets.map((sheet) => ({ name: sheet.name, readRows: () => readNonBlankRows(sheet) }));
 }

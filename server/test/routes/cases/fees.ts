@@ -16,6 +16,10 @@ export const FEE_CASES = [
       caller: await createResident(testContext),
       query: { districtCode },
     }),
+    'GET /fee-items/search': async ({ districtCode }, testContext) => ({
+      caller: await createResident(testContext),
+      query: { districtCode, q: '소파' },
+    }),
   }),
   ...defineCases(OPERATOR, createFeeItem, {
     'GET /operator/fee-tables': () => ({}),

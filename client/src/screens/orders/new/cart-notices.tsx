@@ -1,8 +1,6 @@
-import { E_WASTE_PHONE } from '@holgabun/contracts/catalog/disposal-options';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Notice } from '../../../components/ui';
-import { usePhoneCall } from '../../../hooks/use-phone-call';
 import { formatMoney } from '../../../localization/formatters';
 import { formatItemLabel } from '../order-text';
 import { type Cart, removeLines } from './cart';
@@ -45,24 +43,5 @@ export function ChangedFeesNotice({ cart }: { cart: Cart }): ReactNode {
     changes.length > 0 && (
       <Notice tone="warning" title={t('orders.form.feesChanged')} message={changes.join('\n')} />
     )
-  );
-}
-
-export function EWasteNotice({ cart }: { cart: Cart }): ReactNode {
-  const { t } = useTranslation();
-  const callPhone = usePhoneCall();
-  if (!cart.lines.some((line) => line.isAppliance && line.feeKrw > 0)) {
-    return null;
-  }
-  return (
-    <Notice
-      icon="recycle"
-      title={t('orders.eWaste.title')}
-      message={t('orders.eWaste.message')}
-      action={{
-        label: t('orders.eWaste.call', { phone: E_WASTE_PHONE }),
-        onPress: () => callPhone(E_WASTE_PHONE),
-      }}
-    />
   );
 }

@@ -1,3 +1,4 @@
+import { countLineItems, type LineAmount } from '@holgabun/contracts/catalog/fee-lines';
 import type { FeeItem, FeeRow } from '@holgabun/contracts/catalog/fees';
 import { calculateOrderTotal, MAX_ORDER_LINE_COUNT } from '@holgabun/contracts/orders/order-rules';
 import { i18n } from '../../../localization/i18n';
@@ -27,7 +28,8 @@ export function priceCart(draftLines: DraftLine[], feeItems: FeeItem[]): Cart {
       unavailableLines.push(line);
     }
   }
-  const itemCount = lines.reduce((count, line) => count + line.qty, 0);
+  const baseLines = lines.filter((line) => !line.isSurcharge);
+  const itemCount = baseLines.reduce((count, line) => count + countLineItems(line), 0);
   return { lines, unavailableLines, itemCount, totalKrw: calculateOrderTotal(lines) };
 }
 
@@ -46,13 +48,13 @@ function setLines(form: OrderForm, lines: DraftLine[]): void {
   form.setValue('items', lines);
 }
 
-function addLine(form: OrderForm, item: FeeItem): void {
+function addLine(form: OrderForm, item: FeeItem, amount: Partial<DraftLine>): void {
   const { items: lines, unassignedPhotos: photos } = form.getValues();
   if (lines.length >= MAX_ORDER_LINE_COUNT) {
     showErrorToast(i18n.t('orders.form.tooManyLines', { limit: MAX_ORDER_LINE_COUNT }));
     return;
   }
-  setLines(form, [...lines, createDraftLine(item, photos)]);
+  setLines(form, [...lines, { ...createDraftLine(item, photos), ...amount }]);
   form.setValue('unassignedPhotos', []);
 }
 
@@ -66,16 +68,21 @@ export function removeLines(form: OrderForm, feeItemIds: string[]): void {
   setLines(form, remainingLines);
 }
 
-export function setItemQty(form: OrderForm, item: FeeItem, qty: number): void {
+export function setLineAmount(
+  form: OrderForm,
+  item: FeeItem,
+  { qty, measurement }: LineAmount,
+): void {
+  const amount = { qty, measurement: measurement ?? undefined };
   const lines = form.getValues('items');
   if (qty === 0) {
     removeLines(form, [item.id]);
   } else if (lines.some((line) => line.feeItemId === item.id)) {
     setLines(
       form,
-      lines.map((line) => (line.feeItemId === item.id ? { ...line, qty } : line)),
+      lines.map((line) => (line.feeItemId === item.id ? { ...line, ...amount } : line)),
     );
   } else {
-    addLine(form, item);
+    addLine(form, item, amount);
   }
 }

@@ -16,9 +16,10 @@ function toRequest(
   getPhotoIds: GetPhotoIds,
 ): CreateOrderRequest {
   const { addressId, putOutDate, putOutLocation } = draft;
-  const items = draft.items.map(({ feeItemId, qty, photos }) => ({
+  const items = draft.items.map(({ feeItemId, qty, measurement, photos }) => ({
     feeItemId,
     qty,
+    measurement,
     photoIds: getPhotoIds(photos),
   }));
   return { addressId, items, putOutDate, putOutLocation, expectedTotalKrw };

@@ -2,6 +2,7 @@ import type { Address } from '@holgabun/contracts/addresses/addresses';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DistrictContact } from '../../../components/districts/district-contact';
 import { EmptyState, ListGroup, ListRow } from '../../../components/ui';
 import { useOpenPrefilledForm } from '../../../hooks/use-open-prefilled-form';
 import { formatDistrict } from '../../../localization/area-names';
@@ -12,17 +13,25 @@ const OTHER_SERVICES = [
   { formName: 'carry_out', icon: 'truck-outline' },
 ] as const;
 
-export function MissingFeeTable({ address }: { address: Address }): ReactNode {
+interface MissingFeeTableProps {
+  address: Address;
+  isSaleClosed: boolean;
+}
+
+export function MissingFeeTable({ address, isSaleClosed }: MissingFeeTableProps): ReactNode {
   const { t } = useTranslation();
   const openForm = useOpenPrefilledForm();
   const district = formatDistrict(address.districtCode);
   return (
-    <View>
+    <View className="gap-3">
       <EmptyState
         illustration="location"
-        title={t('orders.noTable.title')}
-        message={t('orders.noTable.message', { district })}
+        title={t(isSaleClosed ? 'fees.closedSale.title' : 'orders.noTable.title')}
+        message={t(isSaleClosed ? 'fees.closedSale.message' : 'orders.noTable.message', {
+          district,
+        })}
       />
+      <DistrictContact address={address} />
       <ListGroup>
         {OTHER_SERVICES.map(({ formName, icon }) => (
           <ListRow

@@ -1,3 +1,5 @@
+import { isAddressComplete } from '@holgabun/contracts/addresses/street-address';
+import { findSurchargeWithoutBase } from '@holgabun/contracts/catalog/fee-lines';
 import type { Order } from '@holgabun/contracts/orders/orders';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -5,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { NextStepButton, Screen, StepIndicator, SummaryRow } from '../../../components/ui';
 import { useAddress, useAddresses } from '../../../hooks/use-addresses';
+import { useDistrictProfile } from '../../../hooks/use-districts';
 import { useFeeItems } from '../../../hooks/use-fee-items';
 import { useFormSteps } from '../../../hooks/use-form-steps';
 import type { PaymentFlow } from '../../../hooks/use-payment';
@@ -33,6 +36,7 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
   const { data: addresses } = useAddresses();
   const address = useAddress(addressId);
   const feeQuery = useFeeItems(address?.districtCode);
+  const isSaleClosed = useDistrictProfile(address?.districtCode).data?.isStickerSaleOpen === false;
   const cart = priceCart(feeQuery.data ? draftLines : [], feeQuery.data ?? []);
   // On a small phone the keyboard would leave no room for search results.
   const isSearching =
@@ -42,8 +46,17 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
     if (!address) {
       return t(addresses ? 'orders.form.needsAddress' : 'orders.form.needsAddressBook');
     }
+    if (isSaleClosed) {
+      return t('addresses.errors.STICKERS_NOT_ON_SALE');
+    }
+    if (!isAddressComplete(address.roadAddress)) {
+      return t('addresses.errors.ADDRESS_INCOMPLETE');
+    }
     if (cart.unavailableLines.length > 0) {
       return t('orders.form.needsRemoval');
+    }
+    if (findSurchargeWithoutBase(cart.lines) !== -1) {
+      return t('fees.needsBase');
     }
     return cart.lines.length === 0 ? t('orders.form.needsItem') : undefined;
   }
@@ -67,7 +80,7 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
         />
       );
     }
-    if (feeQuery.data?.length === 0 || (isSearching && disabledReason)) {
+    if (isSaleClosed || feeQuery.data?.length === 0 || (isSearching && disabledReason)) {
       return null;
     }
     return (
@@ -100,7 +113,7 @@ export function OrderFormSteps({ payment, onCreated }: OrderFormStepsProps): Rea
           cart={cart}
           address={address}
           feeQuery={feeQuery}
-          isSearching={isSearching}
+          isSaleClosed={isSaleClosed}
           initialQuery={draftLines.length === 0 ? prefill?.itemName : undefined}
         />
       )}

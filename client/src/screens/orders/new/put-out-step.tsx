@@ -3,6 +3,7 @@ import { PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders/orders';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PutOutDateField } from '../../../components/districts/put-out-date-field';
 import { PhotoField } from '../../../components/photos/photo-field';
 import {
   Card,
@@ -14,7 +15,6 @@ import {
   TextField,
 } from '../../../components/ui';
 import { formatLocalItemLabel } from '../order-text';
-import { PutOutDateField } from '../put-out-date-field';
 import type { Cart } from './cart';
 import { UnavailableLinesNotice } from './cart-notices';
 import type { OrderForm } from './order-draft';
@@ -82,7 +82,11 @@ export function PutOutStep({ form, cart }: { form: OrderForm; cart: Cart }): Rea
     <>
       <UnavailableLinesNotice form={form} cart={cart} />
       <StepHeading title={t('orders.form.putOutHeading')} />
-      <PutOutDateField control={form.control} name="putOutDate" />
+      <PutOutDateField
+        control={form.control}
+        name="putOutDate"
+        source={{ addressId: form.getValues('addressId') }}
+      />
       <LocationField form={form} />
       {/* Only then is a cart line's index also its index in the form. */}
       {cart.unavailableLines.length === 0 && (

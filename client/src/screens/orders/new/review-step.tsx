@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Section, SummaryRow, Text } from '../../../components/ui';
 import { formatMoney } from '../../../localization/formatters';
+import { EWasteNotice } from '../../dictionary/e-waste-notice';
+import { SeveralFeesNotice } from '../../fee-picker/several-fees-notice';
 import { OrderLineRow, PutOutCard } from '../order-summary';
+import { formatLocalItemLabel } from '../order-text';
 import type { Cart } from './cart';
-import {
-  ChangedFeesNotice,
-  EWasteNotice,
-  SampleFeesNotice,
-  UnavailableLinesNotice,
-} from './cart-notices';
+import { ChangedFeesNotice, SampleFeesNotice, UnavailableLinesNotice } from './cart-notices';
 import type { OrderForm } from './order-draft';
 
 interface ReviewStepProps {
@@ -30,24 +28,25 @@ export function ReviewStep({
 }: ReviewStepProps): ReactNode {
   const { t } = useTranslation();
   const { putOutDate, putOutLocation } = form.getValues();
+  const severalFeeLines = cart.lines.filter((line) => line.hasSeveralFees);
   return (
     <>
       <UnavailableLinesNotice form={form} cart={cart} />
       <ChangedFeesNotice cart={cart} />
-      <EWasteNotice cart={cart} />
+      {cart.lines.some((line) => line.isAppliance && line.feeKrw > 0) && <EWasteNotice />}
+      {severalFeeLines.length > 0 && (
+        <SeveralFeesNotice
+          address={address}
+          title={severalFeeLines.map(formatLocalItemLabel).join(', ')}
+        />
+      )}
       <Section
         title={t('orders.items')}
         action={{ label: t('orders.form.editItems'), onPress: onEditItems }}
       >
         <Card>
           {cart.lines.map((line) => (
-            <OrderLineRow key={line.feeItemId} line={line}>
-              {line.hasSeveralFees && (
-                <Text variant="caption" color="warning">
-                  {t('orders.form.severalFeesAdvice')}
-                </Text>
-              )}
-            </OrderLineRow>
+            <OrderLineRow key={line.feeItemId} line={line} />
           ))}
           <Divider />
           <SummaryRow label={t('common.total')} value={formatMoney(cart.totalKrw)} isEmphasized />

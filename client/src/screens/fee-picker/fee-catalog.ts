@@ -1,5 +1,6 @@
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { SearchIndex } from '@holgabun/contracts/search/search-index';
+import { getTranslatedName } from '../orders/order-text';
 
 /** The dictionary's names for what people put out most, in the order of the list. */
 const COMMON_ITEM_NAMES = [
@@ -37,6 +38,21 @@ function createSearchIndex(items: FeeItem[]): SearchIndex<FeeItem> {
     aliases: englishName ? [englishName, ...aliases] : aliases,
     keywords: [sizeLabel],
   }));
+}
+
+/** One item name can cover several things, such as a bed and a crib, which English names apart. */
+export function getHeadingKey(item: FeeItem): string {
+  return `${item.itemName}\n${getTranslatedName(item) ?? ''}`;
+}
+
+/** Puts the rows of each heading together where its first row is, with surcharges last. */
+export function orderByHeading(items: FeeItem[]): FeeItem[] {
+  const rowsByHeading = new Map<string, FeeItem[]>(items.map((item) => [getHeadingKey(item), []]));
+  const baseRows = items.filter((item) => !item.isSurcharge);
+  for (const item of [...baseRows, ...items.filter((row) => row.isSurcharge)]) {
+    rowsByHeading.get(getHeadingKey(item))?.push(item);
+  }
+  return [...rowsByHeading.values()].flat();
 }
 
 /** A post's title, such as `퀸 침대 프레임`, seldom matches as a whole. Its words then do. */
