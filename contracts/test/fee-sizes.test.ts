@@ -58,6 +58,8 @@ describe('sizeRanges', () => {
     ['80평형이상', 'm2 [264,)'],
     ['소형(50cm)미만', 'cm (,50)'],
     ['120㎝ 미만 1쪽', 'cm (,120)'],
+    ['1m20cm이상2m미만', 'cm [120,200)'],
+    ['높이 150cm상', 'cm [150,)'],
     ['2톤 이하', 'kg (,2000]'],
   ])('of %s is %s', (sizeLabel, expected) => {
     expect(formatRanges(sizeLabel)).toEqual([expected]);

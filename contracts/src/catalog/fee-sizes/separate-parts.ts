@@ -70,6 +70,7 @@ export interface SeparatePart<Row> {
 }
 
 const EXCLUSION_NOTE_PATTERN = /[^()|/\d]*(별도|제외|미포함)/g;
+const BED_PART_PATTERN = /[매메]트리스(?!틀|받침)|머리판|헤드|프레임|틀|받침/g;
 const SET_PATTERN = /[세셋]트|전체/;
 
 /** Splits `침대 틀(헤드 별도)` into what the fee covers and what it leaves out. */
@@ -89,7 +90,8 @@ function lacksPart(row: SizedRow, { wordPattern, ownerPattern }: PartRule): bool
 
 function isPartRow(row: SizedRow, { rowPattern }: PartRule): boolean {
   const { covered } = splitCoverage(row);
-  const isWholeItem = SET_PATTERN.test(covered) || covered.includes('포함');
+  const bedPartCount = covered.split('|')[1]?.match(BED_PART_PATTERN)?.length ?? 0;
+  const isWholeItem = SET_PATTERN.test(covered) || covered.includes('포함') || bedPartCount > 1;
   return !row.isSurcharge && !isWholeItem && rowPattern.test(covered);
 }
 

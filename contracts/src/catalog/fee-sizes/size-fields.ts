@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { translateSizeLabel } from './english-size-label.ts';
+import { normalizeSizeLabel } from './size-normalization.ts';
 import {
   convertAmount,
   type Measure,
-  normalizeSizeLabel,
   type Quantity,
   type SizeSegment,
   splitSizeLabel,
@@ -51,7 +51,9 @@ const PARENTHESES_PATTERN = /\([^()]*\)/g;
 const UNPARSED_CONDITION_PATTERN = /\d(?![층륜발열])|이상|이하|미만|초과|또는|혹은|추가|마다/;
 // The class of a size, what the fee is for, and notes on what is left out.
 const NEUTRAL_WORD_PATTERN =
-  /^((중|특|초)?[소중대]형?|일반[형용]?|모든규격|장|기준|(분리되는|한)?[개쪽짝]?(당(단가)?)?|.*(별도(적용)?|배출))$/;
+  /^((중|특|초)?[소중대]형?|일반[형용]?|모든규격|장|기준|공통|기본금액|직접운반|(분리되는|한)?[개쪽짝]?(당(단가)?)?|.*(별도(적용)?|배출))$/;
+// `대형 1.2m 이상(회전의자 포함)` is a size class that also covers other items, and not a kind.
+const CLASS_EXAMPLE_PATTERN = /^[소중대]형?[ (].*(포함|등)\)$/;
 const BOX_DIMENSIONS = ['width', 'depth', 'height'] as const;
 
 /** `가로2m(1m 추가 1000)` is a base row that only mentions its surcharge. */
@@ -130,7 +132,10 @@ function findVariant(segments: SizeSegment[], measures: Measure[]): string | nul
     (listRateMeasures(measures).length === 0 || findRate(measures) !== null) &&
     ranges.every((range) => range.dimension !== 'several_sides') &&
     new Set(ranges.map(getAxisKey)).size === ranges.length;
-  const words = text.replace(/\([^()]*별도(적용)?\)/g, ' ').split(/[ (),/+~*·.-]+/);
+  const words = text
+    .replace(CLASS_EXAMPLE_PATTERN, '')
+    .replace(/\([^()]*별도(적용)?\)/g, ' ')
+    .split(/[ (),/+~*·.-]+/);
   return isParsedWhole ? words.filter((word) => !NEUTRAL_WORD_PATTERN.test(word)).join(', ') : null;
 }
 

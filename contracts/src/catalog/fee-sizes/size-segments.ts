@@ -1,4 +1,8 @@
+import { normalizeSizeLabel } from './size-normalization.ts';
 import {
+  COMPARATOR,
+  DIMENSION,
+  UNIT,
   type Comparator,
   COMPARATORS,
   DIMENSION_TERMS,
@@ -32,13 +36,6 @@ export interface Measure<Side = Quantity> {
 /** A string is the text between measures. */
 export type SizeSegment = string | Measure;
 
-function createAlternation(terms: Map<string, unknown>): string {
-  return [...terms.keys()].sort((first, second) => second.length - first.length).join('|');
-}
-
-const UNIT = `(?:${createAlternation(UNIT_TERMS)})(?![a-wyz])`;
-const COMPARATOR = createAlternation(COMPARATORS);
-const DIMENSION = `(?:${createAlternation(DIMENSION_TERMS)})`;
 const LONGEST_OF = '중(?:가장)?긴(?:부분|쪽|면|것)(?:의길이)?|\\(큰수\\)';
 const DIMENSIONS = `${DIMENSION}(?:(?:또는|및|[,+·/])?${DIMENSION}|\\(${DIMENSION}\\)){0,2}(?:${LONGEST_OF})?`;
 const QUANTITY = `(?:(${DIMENSIONS})[이가의:,]?)?(\\d+(?:\\.\\d+)?)(?:(${UNIT})(?:용량|[형용])?)?(${COMPARATOR})?`;
@@ -47,33 +44,6 @@ const QUANTITY_PATTERN = new RegExp(QUANTITY, 'g');
 const MEASURE_PATTERN = new RegExp(`${QUANTITY}(?:[x*×]${QUANTITY})*(?:당|마다)?`, 'g');
 const DIMENSION_PATTERN = new RegExp(DIMENSION, 'g');
 const LONGEST_SIDE_PATTERN = new RegExp(`또는|${LONGEST_OF}`);
-
-/** Rewrites the spelling variants of districts into one form without spaces. */
-export function normalizeSizeLabel(sizeLabel: string): string {
-  return (
-    sizeLabel
-      .replace(/㎡|m²|m2(?![\d.인개단쪽])/gi, '제곱미터')
-      .replace(/㎥|m³|m3(?![\d.인개단쪽])/gi, '세제곱미터')
-      .replace(/[″”]/g, '"')
-      .replace(/[ㆍ‧․]/g, '·')
-      .normalize('NFKC')
-      .toLowerCase()
-      .replace(/[∼〜–]/g, '~')
-      .replace(/\[/g, '(')
-      .replace(/]/g, ')')
-      // The national file has a plus sign for each comma of some districts.
-      .replace(/(\d)[,+](?=\d00(?!\d))/g, '$1')
-      .replace(/(\d)·(?=\dm)/g, '$1.')
-      .replace(/(\d)\s+(?=\d)/g, '$1/')
-      .replace(/\s/g, '')
-      .replace(/(\d)\.(?!\d)/g, '$1')
-      // 66㎡(20평)이상 repeats its amount in a traditional unit.
-      .replace(/([lm터][형용]?)\([\d.]+(?:평형?|자|드럼|박스)\)형?/g, '$1')
-      // 100cm(길이)초과 and 소형(50cm)미만 separate the comparator from its amount.
-      .replace(new RegExp(`(\\d${UNIT}[형용]?)(\\([^()]*\\))(${COMPARATOR}|당)`, 'g'), '$1$3$2')
-      .replace(new RegExp(`(\\d${UNIT})\\)(${COMPARATOR})`, 'g'), '$1$2)')
-  );
-}
 
 function readDimension(text: string): DimensionTerm | undefined {
   const words = text.match(DIMENSION_PATTERN) ?? [];

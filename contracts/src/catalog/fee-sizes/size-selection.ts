@@ -51,13 +51,24 @@ function resolveAxis({ unit, dimension }: SizeAxis, rows: readonly SizedRow[]): 
   return { unit, dimension: siblingDimension ?? sectionDimension };
 }
 
-function listAxes(rows: readonly SizedRow[]): SizeAxis[] {
+function findRateSurcharge<Row extends SizedRow>(
+  [axis, otherAxis]: SizeAxis[],
+  itemRows: readonly Row[],
+): Row | undefined {
+  return axis && !otherAxis
+    ? itemRows.find((row) => row.isSurcharge && row.sizeRate?.unit === axis.unit)
+    : undefined;
+}
+
+function listAxes(rows: readonly SizedRow[], itemRows: readonly SizedRow[]): SizeAxis[] {
   const axes = rows.flatMap(listOwnAxes).map((axis) => resolveAxis(axis, rows));
   const distinctAxes = [...new Map(axes.map((axis) => [getAxisKey(axis), axis])).values()];
   const labelCount = new Set(rows.map((row) => row.sizeLabel)).size;
+  const hasRate =
+    rows.some((row) => row.sizeRate) || findRateSurcharge(distinctAxes, itemRows) !== undefined;
   const isMeasurable =
     rows.every((row) => listOwnAxes(row).length > 0) &&
-    (labelCount > 1 || rows.some((row) => row.sizeRate)) &&
+    (labelCount > 1 || hasRate) &&
     distinctAxes.length <= MAX_QUESTION_COUNT;
   return isMeasurable ? distinctAxes : [];
 }
@@ -92,7 +103,7 @@ export function listSizeVariants<Row extends SizedRow>(
     rowsByName.set(name, rows ? [...rows, row] : [row]);
   }
   return [...rowsByName].flatMap(([name, rows]) => {
-    const axes = listAxes(rows);
+    const axes = listAxes(rows, itemRows);
     return axes.length > 0 ? [{ name, rows, axes }] : rows.map(createSingleRowVariant);
   });
 }
@@ -136,12 +147,13 @@ function toLine<Row extends SizedRow>(
 
 /** A 5-seat sofa is the largest row, `3인용`, and twice `1인 추가 시`. */
 function selectWithSurcharge<Row extends SizedRow>(
-  { rows, axes: [axis, otherAxis] }: SizeVariant<Row>,
+  { rows, axes }: SizeVariant<Row>,
   values: SizeValues,
   itemRows: readonly Row[],
 ): SelectedLine<Row>[][] {
-  const surcharge = itemRows.find((row) => row.isSurcharge && row.sizeRate?.unit === axis?.unit);
-  if (!axis || otherAxis || !surcharge?.sizeRate) {
+  const [axis] = axes;
+  const surcharge = findRateSurcharge(axes, itemRows);
+  if (!axis || !surcharge?.sizeRate) {
     return [];
   }
   const axisKey = getAxisKey(axis);

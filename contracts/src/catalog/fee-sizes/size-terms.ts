@@ -84,10 +84,11 @@ export const DIMENSION_TERMS = indexSpellings<DimensionTerm>({
   높이: { dimension: 'height', english: 'height' },
   '세로 세로길이 깊이': { dimension: 'depth', english: 'depth' },
   길이: { dimension: 'length', english: 'length' },
-  '가장긴면 가장긴변 가장긴쪽 긴면 긴변 긴쪽 긴면길이 긴쪽길이 길이가긴쪽 최장면 최장면길이 장축': {
+  '가장긴면 가장긴변 가장긴쪽 긴면 긴변 긴쪽 긴면길이 긴쪽길이 길이가긴쪽 장축': {
     dimension: 'longest_side',
     english: 'longest side',
   },
+  '최장 최장면 최장면길이 최장측면길이': { dimension: 'longest_side', english: 'longest side' },
   '지름 직경 외경': { dimension: 'diameter', english: 'diameter' },
   내경: { dimension: 'diameter', english: 'inner diameter' },
   '대각선 대각선길이': { dimension: 'diagonal', english: 'diagonal' },
@@ -111,3 +112,12 @@ export const COMPARATORS = indexSpellings<Comparator>({
   '이하 이내 까지': { end: 'max', isInclusive: true, english: 'up to #' },
   미만: { end: 'max', isInclusive: false, english: 'under #' },
 });
+
+function createAlternation(terms: Map<string, unknown>): string {
+  return [...terms.keys()].sort((first, second) => second.length - first.length).join('|');
+}
+
+// Regular expression sources that match any spelling of a table, longest first.
+export const UNIT = `(?:${createAlternation(UNIT_TERMS)})(?![a-wyz])`;
+export const DIMENSION = `(?:${createAlternation(DIMENSION_TERMS)})`;
+export const COMPARATOR = `(?:${createAlternation(COMPARATORS)})`;

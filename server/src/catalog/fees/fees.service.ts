@@ -39,7 +39,9 @@ export class FeesService {
     const [entry] = dictionary.search.findEntries(q).entries;
     return {
       feeItemIds: items.map((item) => item.id),
-      isAppliance: entry !== undefined && isCollectedAsEWaste(entry),
+      isAppliance:
+        entry !== undefined &&
+        dictionary.feeMatcher.describeRow({ itemName: entry.name, sizeLabel: '' }).isAppliance,
     };
   }
 

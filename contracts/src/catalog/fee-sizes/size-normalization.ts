@@ -1,0 +1,49 @@
+import { COMPARATOR, DIMENSION, UNIT } from './size-terms.ts';
+
+type Replacement = [RegExp, string];
+
+/** NFKC would turn these characters into digits or letters. */
+const SYMBOL_REPLACEMENTS: Replacement[] = [
+  [/㎡|m²|m2(?![\d.인개단쪽])/gi, '제곱미터'],
+  [/㎥|m³|m3(?![\d.인개단쪽])/gi, '세제곱미터'],
+  [/[″”]/g, '"'],
+  [/[ㆍ‧․]/g, '·'],
+];
+
+const TEXT_REPLACEMENTS: Replacement[] = [
+  [/[∼〜–]/g, '~'],
+  [/\[/g, '('],
+  [/]/g, ')'],
+  // The national file has a plus sign for each comma of some districts.
+  [/(\d)[,+](?=\d00(?!\d))/g, '$1'],
+  [/(\d)·(?=\dm)/g, '$1.'],
+  [/(\d)\s+(?=\d)/g, '$1/'],
+  [/\s/g, ''],
+  [/(\d)\.(?!\d)/g, '$1'],
+  // 1m20cm
+  [/(\d)m(\d\d)(?:cm|(?=[이미초]))/g, '$1$2cm'],
+  // Misspellings of 이상.
+  [new RegExp(`(\\d${UNIT}용?)(?:상|이사)$`), '$1이상'],
+  // 66㎡(20평)이상 repeats its amount in a traditional unit.
+  [/([lm터][형용]?)\([\d.]+(?:평형?|자|드럼|박스)\)형?/g, '$1'],
+  // 100cm(길이)초과 and 소형(50cm)미만 separate the comparator from its amount.
+  [new RegExp(`(\\d${UNIT}[형용]?)(\\([^()]*\\))(${COMPARATOR}|당)`, 'g'), '$1$3$2'],
+  [new RegExp(`(\\d${UNIT})\\)(${COMPARATOR})`, 'g'), '$1$2)'],
+  // 지름(50cm미만) and 120cm이상(너비기준) separate the dimension from its amount.
+  [new RegExp(`(?<!\\d)(${DIMENSION})\\((?=\\d)`, 'g'), '($1'],
+  [new RegExp(`^(\\d[^()/]*)\\((${DIMENSION})(?:기준)?\\)`), '$2$1'],
+  [new RegExp(`(${DIMENSION})기준(?=\\d)`, 'g'), '$1'],
+];
+
+function applyReplacements(text: string, replacements: Replacement[]): string {
+  return replacements.reduce(
+    (result, [pattern, template]) => result.replace(pattern, template),
+    text,
+  );
+}
+
+/** Rewrites the spelling variants of districts into one form without spaces. */
+export function normalizeSizeLabel(sizeLabel: string): string {
+  const text = applyReplacements(sizeLabel, SYMBOL_REPLACEMENTS).normalize('NFKC').toLowerCase();
+  return applyReplacements(text, TEXT_REPLACEMENTS);
+}
