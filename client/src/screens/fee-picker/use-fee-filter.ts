@@ -43,7 +43,7 @@ export function useFeeFilter({ feeItems, lines, initialQuery }: FeeFilterOptions
     lines.length > 0 && !initialQuery ? 'cart' : 'common',
   );
   const catalog = useMemo(() => createFeeCatalog(feeItems), [feeItems]);
-  const searchText = useDeferredValue(query.trim().slice(0, MAX_SEARCH_QUERY_LENGTH));
+  const searchText = useDeferredValue([...query.trim()].slice(0, MAX_SEARCH_QUERY_LENGTH).join(''));
   const match = useDictionaryMatch(feeItems[0]?.districtCode, searchText);
   const localResults = useMemo(() => {
     if (!searchText) {
@@ -62,7 +62,13 @@ export function useFeeFilter({ feeItems, lines, initialQuery }: FeeFilterOptions
   const isApplianceQuery = match.result?.isAppliance ?? results?.[0]?.isAppliance ?? false;
 
   // Another screen's title, such as 기타 가구, is not a search that the user should see fail.
-  if (match.result && results?.length === 0 && !isApplianceQuery && query === prefilledQuery) {
+  if (
+    !match.isLoading &&
+    feeItems.length > 0 &&
+    results?.length === 0 &&
+    !isApplianceQuery &&
+    query === prefilledQuery
+  ) {
     setQuery('');
     setPrefilledQuery(undefined);
   }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportPreview, ImportRequest } from '../../api/imports';
 import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useLeaveConfirmation } from '../../hooks/use-leave-confirmation';
 import { Button } from '../button';
 import { Dialog } from '../dialogs/dialog';
 import { DistrictSelect } from '../filters/district-select';
@@ -47,6 +48,7 @@ export function ImportDialog<Report>({
   const layout = previewMutation.data?.layout;
   const report = isRemapping ? null : previewMutation.data?.report;
   const changeCount = report ? countChanges(report) : 0;
+  useLeaveConfirmation(request !== undefined && !importMutation.isSuccess);
 
   function loadPreview(nextRequest: ImportRequest): void {
     setIsRemapping(false);

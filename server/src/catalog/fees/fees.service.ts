@@ -10,7 +10,6 @@ import type {
 import { Injectable } from '@nestjs/common';
 import { type EntityManager, In } from 'typeorm';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
-import type { FeeMatcher } from '../dictionary/fee-matching/fee-matcher.ts';
 import { FeeItemEntity } from './fee-item.entity.ts';
 import { FeeListCache } from './fee-list-cache.service.ts';
 import { selectFeeRows } from './fee-queries.ts';
@@ -48,12 +47,6 @@ export class FeesService {
   /** The whole table of a district, by item name and then by fee. */
   listRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
     return selectFeeRows(manager, districtCode);
-  }
-
-  /** Can query the database on its own connection, so call it outside a transaction. */
-  async getFeeMatcher(): Promise<FeeMatcher> {
-    const { feeMatcher } = await this.dictionaryCache.getDictionary();
-    return feeMatcher;
   }
 
   /** An id that is unknown or belongs to another district is missing from the result. */

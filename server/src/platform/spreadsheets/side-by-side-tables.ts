@@ -16,7 +16,10 @@ function findTableOffsets({ cells }: SheetRow): number[] | undefined {
       .join('\t')
       .trimEnd(),
   );
-  const isRepeated = groups.every((group) => group === groups[0] && group.includes('\t'));
+  const [firstGroup = ''] = groups;
+  // A column for notes can follow the last table.
+  const isRepeated =
+    firstGroup.includes('\t') && groups.every((group) => group.startsWith(firstGroup));
   return offsets.length > 1 && isRepeated ? offsets : undefined;
 }
 

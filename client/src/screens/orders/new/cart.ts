@@ -33,7 +33,7 @@ export function priceCart(draftLines: DraftLine[], feeItems: FeeItem[]): Cart {
   return { lines, unavailableLines, itemCount, totalKrw: calculateOrderTotal(lines) };
 }
 
-export function createDraftLine(item: FeeRow, photos: DraftLine['photos']): DraftLine {
+function createDraftLine(item: FeeRow, photos: DraftLine['photos']): DraftLine {
   return {
     feeItemId: item.id,
     qty: 1,

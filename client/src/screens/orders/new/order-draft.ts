@@ -27,9 +27,12 @@ const schema = ORDER_DRAFT.schema.extend({
 });
 
 function applyPrefill(
-  { addressId, date, feeItemId, itemName = '', photos = [] }: Prefill,
+  { addressId, date, feeItemId, itemName = '', photos = [], formValues }: Prefill,
   storedDraft: Partial<OrderDraft> = {},
 ): Partial<OrderDraft> {
+  if (formValues) {
+    return ORDER_DRAFT.schema.partial().safeParse(formValues).data ?? {};
+  }
   const isDateAllowed = date !== undefined && date >= getEarliestPutOutDate(getServerNow());
   const { items = [], unassignedPhotos = [] } = storedDraft;
   const isNewItem = feeItemId !== undefined && !items.some((line) => line.feeItemId === feeItemId);

@@ -23,10 +23,10 @@ import {
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
 import {
-  createCsvFile,
-  CSV_MEDIA_TYPE,
-  type CsvColumn,
-} from '../../../platform/spreadsheets/csv-export.ts';
+  createTableExport,
+  EXPORT_MEDIA_TYPES,
+  type ExportColumn,
+} from '../../../platform/spreadsheets/table-export.ts';
 import { SettlementsService, type Transfer } from './settlements.service.ts';
 
 /** Hyphens keep Excel from reading the digits as a number and dropping leading zeros. Banks ignore them. */
@@ -34,7 +34,7 @@ function formatAccountNo(accountNo: string): string {
   return accountNo.replace(/(\d{4})(?=\d)/g, '$1-');
 }
 
-const TRANSFER_COLUMNS: CsvColumn<Transfer>[] = [
+const TRANSFER_COLUMNS: ExportColumn<Transfer>[] = [
   { header: '상호', getValue: (transfer) => transfer.businessName },
   { header: '사업자등록번호', getValue: (transfer) => formatBusinessNo(transfer.businessNo) },
   {
@@ -73,13 +73,15 @@ export class OperatorSettlementsController {
 
   @Get('export')
   @RequiresPermission('manage_settlements')
-  @Operation('Export the bank transfers that are due', CSV_MEDIA_TYPE)
+  @Operation('Export the bank transfers that are due', EXPORT_MEDIA_TYPES.csv)
   async exportTransfers(@OperatorId() operatorId: string): Promise<StreamableFile> {
-    return createCsvFile(
-      'settlements.csv',
-      TRANSFER_COLUMNS,
-      await this.settlements.exportTransfers(operatorId),
-    );
+    const rows = await this.settlements.exportTransfers(operatorId);
+    return createTableExport({
+      name: 'settlements',
+      format: 'csv',
+      columns: TRANSFER_COLUMNS,
+      rows,
+    });
   }
 
   @Post()
