@@ -9,6 +9,7 @@ export { common } from './common';
 export { construction } from './construction';
 export { dictionary } from './dictionary';
 export { donations } from './donations';
+export { fees } from './fees';
 export { home } from './home';
 export { inbox } from './inbox';
 export { legal } from './legal';
