@@ -31,7 +31,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    private readonly details: Pick<ErrorResponse, 'params' | 'fieldErrors'> = {},
+    private readonly details: Omit<ErrorResponse, 'code' | 'message'> = {},
   ) {
     super(message);
     this.status = STATUS_BY_CODE[code] ?? HttpStatus.UNPROCESSABLE_ENTITY;
