@@ -27,7 +27,6 @@ export const dictionary: Translation<typeof korean> = {
   search: {
     label: 'Search for an item',
     placeholder: 'What has to go?',
-    tooLong: 'A search can have up to {{limit}} characters.',
     recent: 'Recent searches',
     clearRecent: 'Clear all',
     searchAgain: 'Search for {{text}} again',

@@ -23,7 +23,6 @@ export const dictionary = {
   search: {
     label: '버릴 물건 검색',
     placeholder: '무엇을 버리시나요?',
-    tooLong: '검색어는 {{limit}}자까지 입력할 수 있어요.',
     recent: '최근 검색',
     clearRecent: '모두 지우기',
     searchAgain: '{{text}} 다시 검색',
