@@ -38,6 +38,10 @@ export function postJsonOnce<Result>(
   return postJson(path, body, { headers: { 'Idempotency-Key': idempotencyKey } });
 }
 
+export async function putJson<Result>(path: string, body: object): Promise<Result> {
+  return (await httpClient.put<Result>(path, body)).data;
+}
+
 export async function patchJson<Result>(path: string, body: object): Promise<Result> {
   return (await httpClient.patch<Result>(path, body)).data;
 }
