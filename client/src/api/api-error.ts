@@ -23,18 +23,28 @@ interface ApiErrorDetails {
   message: string;
   params?: MessageParams;
   fieldErrors?: FieldErrors;
+  firstResult?: unknown;
 }
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly params: MessageParams;
   readonly fieldErrors: FieldErrors;
+  readonly firstResult: unknown;
 
-  constructor({ code, message, params = {}, fieldErrors = {} }: ApiErrorDetails) {
+  constructor({ code, message, params = {}, fieldErrors = {}, firstResult }: ApiErrorDetails) {
     super(message);
     this.code = code;
     this.params = params;
     this.fieldErrors = fieldErrors;
+    this.firstResult = firstResult;
+  }
+}
+
+/** The request was not applied, because an earlier attempt with another body was. */
+export class AlreadySavedError<Result> extends ApiError {
+  constructor(readonly savedResult: Result) {
+    super({ code: 'IDEMPOTENCY_KEY_REUSED', message: 'an attempt with another body was saved' });
   }
 }
 
@@ -62,6 +72,11 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
 
 export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'NETWORK_UNAVAILABLE', 'REQUEST_TIMEOUT');
+}
+
+/** True when the server may have applied the request that failed with `error`. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return isConnectionError(error) || hasErrorCode(error, 'SERVICE_UNAVAILABLE', 'INTERNAL_ERROR');
 }
 
 /** True when the server says that the account cannot see a record, so a cached copy is void. */

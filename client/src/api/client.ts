@@ -2,10 +2,9 @@ import { onlineManager } from '@tanstack/react-query';
 import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { getApiUrl } from '../config/api-url';
 import { getLanguage } from '../localization/i18n';
-import type { AccountStore } from '../store/account-store';
 import { recordServerTime } from '../store/server-time';
-import { toApiError } from './api-error';
-import { sendWithIdempotencyKey } from './idempotency';
+import { AlreadySavedError, ApiError, hasErrorCode, toApiError } from './api-error';
+import { getKeyStore, sendWithIdempotencyKey } from './idempotency';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -13,7 +12,6 @@ const HEALTH_CHECK_TIMEOUT_MS = 4000;
 
 interface ApiSession {
   token: string;
-  store: AccountStore;
   onExpired: () => void;
 }
 
@@ -92,31 +90,62 @@ export function getJson<Result>(path: string, params?: object): Promise<Result> 
   return requestData({ method: 'GET', url: path, params });
 }
 
-/** Adds an `Idempotency-Key` header unless `config` has one. */
+/** Repeats a request once after a broken connection, which may have lost only the response. */
+function sendRepeatableRequest<Result>(config: AxiosRequestConfig): Promise<Result> {
+  const firstSession = session;
+  return requestData<Result>(config).catch((error: unknown) => {
+    if (hasErrorCode(error, 'NETWORK_UNAVAILABLE') && session === firstSession) {
+      return requestData<Result>(config);
+    }
+    throw error;
+  });
+}
+
+/** Returns what the first request with a reused key saved, or undefined if no route serves it. */
+async function findFirstResult(path: string, { firstResult, params }: ApiError): Promise<unknown> {
+  if (!params.recordId) {
+    return firstResult;
+  }
+  return getJson(`${path}/${params.recordId}`).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'NOT_FOUND')) {
+      throw error;
+    }
+  });
+}
+
+function sendKeyedRequest<Result>(config: AxiosRequestConfig & { url: string }): Promise<Result> {
+  return sendWithIdempotencyKey(getKeyStore(), config.url, async (idempotencyKey) => {
+    const headers = { 'Idempotency-Key': idempotencyKey, ...config.headers };
+    try {
+      return await sendRepeatableRequest<Result>({ ...config, headers });
+    } catch (error) {
+      const isKeyReused = error instanceof ApiError && error.code === 'IDEMPOTENCY_KEY_REUSED';
+      const savedResult = isKeyReused && (await findFirstResult(config.url, error));
+      throw savedResult ? new AlreadySavedError(savedResult) : error;
+    }
+  });
+}
+
+/** In a session, adds an `Idempotency-Key` header unless `config` has one. */
 export function postJson<Result>(
   path: string,
   body: object = {},
   config: AxiosRequestConfig = {},
 ): Promise<Result> {
   const request = { ...config, method: 'POST', url: path, data: body };
-  if (!session) {
-    return requestData(request);
-  }
-  return sendWithIdempotencyKey(session.store, { path, body }, (idempotencyKey) =>
-    requestData({ ...request, headers: { 'Idempotency-Key': idempotencyKey, ...config.headers } }),
-  );
+  return session ? sendKeyedRequest(request) : requestData(request);
 }
 
 export function patchJson<Result>(path: string, body: object): Promise<Result> {
-  return requestData({ method: 'PATCH', url: path, data: body });
+  return sendRepeatableRequest({ method: 'PATCH', url: path, data: body });
 }
 
 export function putJson<Result>(path: string, body: object = {}): Promise<Result> {
-  return requestData({ method: 'PUT', url: path, data: body });
+  return sendRepeatableRequest({ method: 'PUT', url: path, data: body });
 }
 
 export function deleteJson<Result>(path: string): Promise<Result> {
-  return requestData({ method: 'DELETE', url: path });
+  return sendKeyedRequest({ method: 'DELETE', url: path });
 }
 
 export async function postForm<Result>(

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDate, formatMoney } from '../localization/formatters';
 import { getLocalTitle, getStatusLabel } from '../localization/messages';
+import { getServerNow } from '../store/server-time';
 import { getRecordHref } from '../utils/record-links';
 import { Card, Icon, type IconName, RowIcon, StatusChip, Text } from './ui';
 
@@ -60,7 +61,10 @@ export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
   const typeLabel = t(`activity.types.${recordType}`);
   const date = formatDate(item.date ?? getSeoulDate(new Date(item.createdAt)));
   const amount = item.amountKrw === null ? null : formatMoney(item.amountKrw);
-  const prompt = item.pendingAction && t(`activity.pendingActions.${item.pendingAction}`);
+  // Offline, a cached row outlives its deadline.
+  const isOverdue = item.deadlineAt !== null && new Date(item.deadlineAt) <= getServerNow();
+  const pendingAction = isOverdue ? null : item.pendingAction;
+  const prompt = pendingAction && t(`activity.pendingActions.${pendingAction}`);
   const spokenParts = [typeLabel, title, getStatusLabel(recordType, status), date, amount, prompt];
 
   return (

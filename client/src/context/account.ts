@@ -30,7 +30,7 @@ export async function openAccount(
     loadAccountStore(session.user.id, storage),
   ]);
   const account = { ...session, queryClient, store, storage };
-  setApiSession({ token: session.token, store, onExpired: () => onExpired(account) });
+  setApiSession({ token: session.token, onExpired: () => onExpired(account) });
   return account;
 }
 

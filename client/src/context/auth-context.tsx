@@ -13,10 +13,12 @@ import {
 } from 'react';
 import { revokeSession } from '../api/auth';
 import { createQueryClient } from '../api/query-cache';
+import { i18n } from '../localization/i18n';
 import { getErrorCodeText } from '../localization/messages';
-import { showErrorToast } from '../services/feedback';
+import { showErrorToast, showSuccessToast } from '../services/feedback';
 import { readSession, writeSession, writeSessionUser } from '../services/session-storage';
 import type { AccountStore } from '../store/account-store';
+import { isDeletionPending } from '../store/pending-deletion';
 import { type Account, closeAccount, deleteDrafts, openAccount } from './account';
 import { useDeviceServices } from './device-services-context';
 
@@ -41,7 +43,13 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
     (expiredAccount: Account) => {
       void closeAccount(expiredAccount, deviceServices);
       setAccount(null);
-      showErrorToast(getErrorCodeText('UNAUTHENTICATED'));
+      // Deleting an account revokes its sessions, which tells the outcome of a lost response.
+      if (isDeletionPending(expiredAccount.store)) {
+        void deleteDrafts(expiredAccount, deviceServices);
+        showSuccessToast(i18n.t('privacy.deletion.success'));
+      } else {
+        showErrorToast(getErrorCodeText('UNAUTHENTICATED'));
+      }
     },
     [deviceServices],
   );

@@ -7,13 +7,15 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { buildPagingOptions, type PageFetcher } from '../api/paged-query';
 
 /** `data` holds the items of all loaded pages. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
-  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  fetchPage: PageFetcher<Item>;
+  initialData?: () => InfiniteData<Page<Item>, string> | undefined;
   enabled?: boolean;
   refetchInterval?: number;
   placeholderData?: typeof keepPreviousData;
@@ -31,10 +33,7 @@ export function usePagedQuery<Item>({
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
     ...options,
-    // The page parameter is stored as JSON, which has no undefined.
-    initialPageParam: '',
-    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
-    getNextPageParam: (page) => page.nextCursor,
+    ...buildPagingOptions(fetchPage),
     select: flattenPages<Item>,
   });
 }

@@ -32,6 +32,9 @@ import {
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
+// A job that is taken or cancelled raises an event only for the partners who made an offer.
+const JOB_BOARD_POLL_INTERVAL_MS = 20_000;
+
 export function usePartnerAccount(): UseQueryResult<PartnerAccount> {
   return useQuery({ queryKey: partnerKeys.account, queryFn: getPartnerAccount });
 }
@@ -54,6 +57,7 @@ export function useOpenJobs(filters: JobFilters): PagedQuery<Job> {
   return usePagedQuery({
     queryKey: partnerKeys.getJobBoardKey(filters),
     fetchPage: (cursor) => listOpenJobs(filters, cursor),
+    refetchInterval: JOB_BOARD_POLL_INTERVAL_MS,
   });
 }
 

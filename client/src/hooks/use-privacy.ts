@@ -2,7 +2,7 @@ import type { DeletionSummary } from '@holgabun/contracts/aggregation/account-de
 import type { User } from '@holgabun/contracts/identity/users';
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../api/api-error';
+import { getErrorMessage, hasErrorCode, isOutcomeUnknown } from '../api/api-error';
 import {
   deleteAccount,
   deletionSummaryKeys,
@@ -10,9 +10,10 @@ import {
   getDeletionSummary,
 } from '../api/privacy';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
-import { useAuth } from '../context/auth-context';
+import { useAccountStore, useAuth } from '../context/auth-context';
 import { useDeviceServices } from '../context/device-services-context';
 import { showErrorToast, showSuccessToast } from '../services/feedback';
+import { setDeletionPending } from '../store/pending-deletion';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
 const EXPORT_FILE_NAME = 'holgabun-my-data.json';
@@ -31,13 +32,34 @@ export function useDeletionSummary(): UseQueryResult<DeletionSummary> {
 export function useDeleteAccount(): ApiMutation<User> {
   const { t } = useTranslation();
   const { signOut } = useAuth();
+  const store = useAccountStore();
   return useMutation({
-    mutationFn: deleteAccount,
+    async mutationFn() {
+      // A session that has already ended fails here, so that its end is not taken for the deletion.
+      await getDeletionSummary();
+      setDeletionPending(store, true);
+      try {
+        return await deleteAccount();
+      } catch (error) {
+        if (isOutcomeUnknown(error)) {
+          // If the account was deleted, this request gets a 401.
+          await getDeletionSummary();
+        } else {
+          setDeletionPending(store, false);
+        }
+        throw error;
+      }
+    },
     async onSuccess() {
       await signOut();
       showSuccessToast(t('privacy.deletion.success'));
     },
-    onError: (error) => showErrorToast(getErrorMessage(error)),
+    onError(error) {
+      // `AuthProvider` reports why a session ended.
+      if (!hasErrorCode(error, 'UNAUTHENTICATED')) {
+        showErrorToast(getErrorMessage(error));
+      }
+    },
   });
 }
 

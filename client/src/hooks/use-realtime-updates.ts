@@ -16,8 +16,8 @@ const DEPENDENT_KEY_ROOTS: Partial<Record<RecordType, string[]>> = {
   clothes_job: [partnerKeys.root],
 };
 
-function isRecordQuery({ queryKey }: Query): boolean {
-  return queryKey.some((part) => idSchema.safeParse(part).success);
+function isMountedRecordQuery(query: Query): boolean {
+  return query.isActive() && query.queryKey.some((part) => idSchema.safeParse(part).success);
 }
 
 export function useRealtimeUpdates(): void {
@@ -35,7 +35,7 @@ export function useRealtimeUpdates(): void {
           ]);
         },
         // Only a record that a link opened is refetched, which keeps the start of Home cheap.
-        onFirstConnect: () => void refetchMatchingQueries(queryClient, isRecordQuery),
+        onFirstConnect: () => void refetchMatchingQueries(queryClient, isMountedRecordQuery),
         onReconnect: () => void queryClient.invalidateQueries(),
         // If the session was revoked, this request gets a 401, which signs the app out.
         onRefused: () => void invalidateRecords(queryClient, [homeKeys.root]),

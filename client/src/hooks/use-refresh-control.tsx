@@ -1,14 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '../context/theme-context';
+import { useRefetchOnFocus } from './use-refetch-on-focus';
 
-/** The spinner shows only for a pull, and not for a refetch in the background. */
+/** Calls `onRefresh` on a pull and on a return to the screen. Only a pull shows the spinner. */
 export function useRefreshControl(
   onRefresh: (() => unknown) | undefined,
   topOffset = 0,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  useRefetchOnFocus(onRefresh);
 
   async function handleRefresh(): Promise<void> {
     setIsRefreshing(true);

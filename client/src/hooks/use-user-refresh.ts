@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { useAuth } from '../context/auth-context';
+import { useAccountStore, useAuth } from '../context/auth-context';
+import { recordValidSession } from '../store/pending-deletion';
 import { useHomeSummary } from './use-home-summary';
 
 /** Keeps the session's user in step with changes made on another phone or by an operator. */
 export function useUserRefresh(): void {
   const { setUser } = useAuth();
-  const { data: summary, isFetchedAfterMount, isSuccess } = useHomeSummary();
+  const store = useAccountStore();
+  const { data: summary, dataUpdatedAt, isFetchedAfterMount, isSuccess } = useHomeSummary();
   // A summary from the stored cache can be older than the session's user.
   const user = isFetchedAfterMount && isSuccess ? summary.user : undefined;
 
@@ -14,4 +16,6 @@ export function useUserRefresh(): void {
       setUser(user);
     }
   }, [setUser, user]);
+
+  useEffect(() => recordValidSession(store, dataUpdatedAt), [dataUpdatedAt, store]);
 }

@@ -3,7 +3,7 @@ import NetInfo, {
   type NetInfoChangeHandler,
   type NetInfoState,
 } from '@react-native-community/netinfo';
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 type ResponseHandler = (response: Response) => Promise<Response>;
 
@@ -13,6 +13,10 @@ const responseHandlers = new Map<string, ResponseHandler>();
 let requestsController = new AbortController();
 let isConnected = true;
 let isApiReachable = true;
+let pendingRequestCount = 0;
+/** Null unless `pauseNetwork` was called. */
+let pausedRequests: { url: string; resume: () => void }[] | null = null;
+const resumedUrls = new Set<string>();
 
 /** The app's requests in this test, such as `GET /home`, without their query strings. */
 export const sentRequests: string[] = [];
@@ -26,7 +30,12 @@ function waitForAbort(signal: AbortSignal) {
 async function receiveResponse(request: Request, route: string) {
   const handleResponse = responseHandlers.get(route);
   responseHandlers.delete(route);
+  if (pausedRequests && !resumedUrls.has(request.url)) {
+    await new Promise<void>((resume) => pausedRequests?.push({ url: request.url, resume }));
+  }
   const response = await sendHttpRequest(request);
+  // The request counts as pending until its whole body has arrived.
+  await response.clone().arrayBuffer();
   return handleResponse ? handleResponse(response) : response;
 }
 
@@ -39,7 +48,16 @@ globalThis.fetch = async (input, init) => {
   if (!isConnected || !isApiReachable) {
     throw new TypeError('fetch failed');
   }
-  return Promise.race([receiveResponse(request, route), waitForAbort(request.signal), appClosure]);
+  pendingRequestCount += 1;
+  try {
+    return await Promise.race([
+      receiveResponse(request, route),
+      waitForAbort(request.signal),
+      appClosure,
+    ]);
+  } finally {
+    pendingRequestCount -= 1;
+  }
 };
 
 function notifyListener(listener: NetInfoChangeHandler) {
@@ -49,6 +67,7 @@ function notifyListener(listener: NetInfoChangeHandler) {
 export function resetNetwork() {
   isConnected = true;
   isApiReachable = true;
+  pausedRequests = null;
   sentRequests.length = 0;
   responseHandlers.clear();
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
@@ -87,6 +106,40 @@ export function setApiReachable(isReachable: boolean) {
 /** The API handles the next request to `route`, such as `POST /orders`, and its response is lost. */
 export function dropNextResponse(route: string) {
   responseHandlers.set(route, () => Promise.reject(new TypeError('fetch failed')));
+}
+
+/** Loses the responses to the next request to `route` and to the app's automatic repeat of it. */
+export function dropResponseAndRepeat(route: string) {
+  responseHandlers.set(route, () => {
+    dropNextResponse(route);
+    return Promise.reject(new TypeError('fetch failed'));
+  });
+}
+
+/** Waits until no request is pending, and the last response has started no further one. */
+export function waitForIdleNetwork() {
+  return waitFor(async () => {
+    expect(pendingRequestCount).toBe(0);
+    const sentCount = sentRequests.length;
+    await waitForEventLoop();
+    expect(sentRequests.length).toBe(sentCount);
+  });
+}
+
+/** From now on, a request gets its response only through `completeRoundTrip`. */
+export function pauseNetwork() {
+  pausedRequests = [];
+  resumedUrls.clear();
+}
+
+/** Serves the URLs requested so far. A request that depends on one of their responses stays paused. */
+export async function completeRoundTrip() {
+  await waitFor(() => expect(pausedRequests?.length).toBeGreaterThan(0));
+  await waitForEventLoop();
+  for (const { url, resume } of pausedRequests?.splice(0) ?? []) {
+    resumedUrls.add(url);
+    resume();
+  }
 }
 
 /** Holds the next response of `route`. Resolves, once it is held, to a function that delivers it. */

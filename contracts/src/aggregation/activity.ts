@@ -39,6 +39,8 @@ export const activityItemSchema = z.object({
   itemCount: z.int().nullable(),
   date: calendarDateSchema.nullable(),
   amountKrw: z.int().nullable(),
+  /** When the record changes by itself if nobody acts. */
+  deadlineAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
 export type ActivityItem = z.infer<typeof activityItemSchema>;

@@ -20,6 +20,8 @@ export const errorResponseSchema = z.object({
   message: z.string(),
   params: messageParamsSchema.optional(),
   fieldErrors: z.record(z.string(), fieldErrorSchema).optional(),
+  /** With `IDEMPOTENCY_KEY_REUSED`, the response to the first request, if it is stored. */
+  firstResult: z.unknown().optional(),
 });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 

@@ -7,9 +7,18 @@ import {
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import { translateError } from '../api/error-messages';
-import { hasErrorCode } from '../api/api-error';
+import { ApiError, hasErrorCode } from '../api/api-error';
 
 const API_MUTATION_KEY = ['api'];
+
+/** Without a response, the server may still have applied the write. */
+function isCacheOutdated(error: Error): boolean {
+  return (
+    (error instanceof ApiError && !error.response) ||
+    hasErrorCode(error, 'IDEMPOTENCY_KEY_REUSED') ||
+    hasErrorCode(error, 'INVALID_STATUS_TRANSITION')
+  );
+}
 
 /** A write. It refetches every query on screen, because one change can move several lists and counts. */
 export function useApiMutation<Result, Variables = void>(
@@ -31,6 +40,8 @@ export function useApiMutation<Result, Variables = void>(
       // Someone else changed the record. The refetch can close its dialog, so a toast gives the reason.
       if (hasErrorCode(error, 'INVALID_STATUS_TRANSITION')) {
         toast.error(translateError(t, error));
+      }
+      if (isCacheOutdated(error)) {
         void queryClient.invalidateQueries();
       }
     },

@@ -7,6 +7,8 @@ export interface ActivitySource {
   selectSql: string;
   /** True when `selectSql` also has the column "englishTitle". */
   hasEnglishTitle?: boolean;
+  /** True when `selectSql` also has the column "deadlineAt", at which the app refetches the row. */
+  hasDeadline?: boolean;
   /** Values for further named parameters in `selectSql`. The names must be unique across sources. */
   getParameters?: (now: Date) => Record<string, unknown>;
 }

@@ -94,7 +94,7 @@ export const common: Translation<typeof korean> = {
     INVALID_STATUS_TRANSITION: 'The status has changed, so this can’t be done now.',
     ALREADY_EXISTS: 'This has already been added.',
     IDEMPOTENCY_KEY_REUSED:
-      'What you sent earlier may have been saved. Check it before you send this again.',
+      'This was not saved, because your earlier attempt reached us. Sending it again submits it separately.',
     PAYLOAD_TOO_LARGE: 'This is too large to send.',
     RATE_LIMITED: 'Too many requests. Try again in a moment.',
     INTERNAL_ERROR: 'Something went wrong. Try again in a moment.',

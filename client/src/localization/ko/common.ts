@@ -89,7 +89,8 @@ export const common = {
     NOT_FOUND: '삭제되었거나 볼 수 없는 내용이에요.',
     INVALID_STATUS_TRANSITION: '그사이 상태가 바뀌어서 처리하지 못했어요.',
     ALREADY_EXISTS: '이미 등록되어 있어요.',
-    IDEMPOTENCY_KEY_REUSED: '앞서 보낸 내용이 저장됐을 수 있어요. 확인한 뒤 다시 보내 주세요.',
+    IDEMPOTENCY_KEY_REUSED:
+      '앞서 보낸 내용이 먼저 도착해서 이번 내용은 저장하지 않았어요. 다시 보내면 따로 접수돼요.',
     PAYLOAD_TOO_LARGE: '용량이 너무 커서 보낼 수 없어요.',
     RATE_LIMITED: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.',
     INTERNAL_ERROR: '문제가 생겼어요. 잠시 후 다시 시도해 주세요.',

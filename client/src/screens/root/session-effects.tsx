@@ -1,3 +1,4 @@
+import { useCacheRefresh } from '../../hooks/use-cache-refresh';
 import { useLanguageRefetch } from '../../hooks/use-language-refetch';
 import { usePhotoCleanup } from '../../hooks/use-photo-cleanup';
 import { usePutOutReminders } from '../../hooks/use-put-out-reminders';
@@ -6,6 +7,7 @@ import { useUserRefresh } from '../../hooks/use-user-refresh';
 
 /** Runs the hooks that stay active for as long as an account is signed in. */
 export function SessionEffects(): null {
+  useCacheRefresh();
   useLanguageRefetch();
   usePhotoCleanup();
   usePutOutReminders();

@@ -12,13 +12,17 @@ import {
 } from '../../platform/database/pagination.ts';
 import { ACTIVITY_SOURCES } from './activity-sources.ts';
 
-type ActivityRow = Omit<ActivityItem, 'createdAt'> & { createdAt: Date };
+type ActivityRow = Omit<ActivityItem, 'deadlineAt' | 'createdAt'> & {
+  deadlineAt: Date | null;
+  createdAt: Date;
+};
 
 function buildSourceSql(recordType: ActivityRecordType): string {
-  const { selectSql, hasEnglishTitle } = ACTIVITY_SOURCES[recordType];
+  const { selectSql, hasEnglishTitle, hasDeadline } = ACTIVITY_SOURCES[recordType];
   return `
     SELECT id, '${recordType}' AS "recordType", status, "isActive", "pendingAction"::text, title,
       ${hasEnglishTitle ? '"englishTitle"' : 'NULL::text'} AS "englishTitle",
+      ${hasDeadline ? '"deadlineAt"' : 'NULL::timestamptz'} AS "deadlineAt",
       "itemCount"::integer, date::date, "amountKrw"::integer, "createdAt"
     FROM (${selectSql}) source
     WHERE "isActive" = ANY(:activeValues) AND ("createdAt", id) < (:...cursorValues)`;
@@ -54,6 +58,7 @@ export class ActivityService {
     });
     return mapPage(toNewestFirstPage(rows, limit), (row) => ({
       ...row,
+      deadlineAt: row.deadlineAt?.toISOString() ?? null,
       createdAt: row.createdAt.toISOString(),
     }));
   }

@@ -1,28 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
-import { v5 as createNameBasedUuid } from 'uuid';
-import { ApiError } from './api-error.ts';
 
-const MAX_IDEMPOTENCY_KEY_LENGTH = 255;
+/** The state of a write that has an `Idempotency-Key` header. `IdempotencyInterceptor` sets it. */
+export interface KeyedRequest {
+  /** Derives from the account, the URL and the key. */
+  keyId: string;
+  hasNewRecordId: boolean;
+  /** A multipart body is known only once the handler has read it. */
+  onFileRead: (bytes: Buffer) => Promise<void>;
+}
+
+export const keyedRequests = new WeakMap<FastifyRequest, KeyedRequest>();
 
 /**
- * The id for the record that a request creates. With an `Idempotency-Key` header the id derives
- * from the account, the URL and the key, so a repeated request collides on the primary key.
+ * The id for the record that a request creates. With an `Idempotency-Key` header it is the id of
+ * the key, so a repeated request collides on the primary key.
  */
 export const NewRecordId = createParamDecorator((_data: unknown, context: ExecutionContext) => {
-  const request = context.switchToHttp().getRequest<FastifyRequest>();
-  const key = request.headers['idempotency-key'];
-  if (!key) {
+  const keyedRequest = keyedRequests.get(context.switchToHttp().getRequest<FastifyRequest>());
+  if (!keyedRequest) {
     return randomUUID();
   }
-  if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {
-    throw new ApiError(
-      'VALIDATION_FAILED',
-      `Idempotency-Key must be at most ${MAX_IDEMPOTENCY_KEY_LENGTH} characters`,
-    );
-  }
-  return createNameBasedUuid(`${request.accountId} ${request.url} ${key}`, createNameBasedUuid.URL);
+  keyedRequest.hasNewRecordId = true;
+  return keyedRequest.keyId;
 });
 
 /**

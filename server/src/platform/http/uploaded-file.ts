@@ -1,6 +1,7 @@
 import '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { ApiError, PayloadTooLargeError } from './api-error.ts';
+import { keyedRequests } from './idempotency.ts';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 // The boundaries and part headers around the file.
@@ -28,9 +29,7 @@ export async function readUploadedFile(request: FastifyRequest, maxBytes: number
   if (Number(request.headers['content-length']) > maxBytes + MAX_MULTIPART_OVERHEAD_BYTES) {
     throw createFileTooLargeError(maxBytes);
   }
-  try {
-    return await readFilePart(request, maxBytes);
-  } catch (error) {
+  const bytes = await readFilePart(request, maxBytes).catch((error: unknown) => {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw createFileTooLargeError(maxBytes);
     }
@@ -38,5 +37,7 @@ export async function readUploadedFile(request: FastifyRequest, maxBytes: number
       'VALIDATION_FAILED',
       `body must be multipart with the field "file": ${String(error)}`,
     );
-  }
+  });
+  await keyedRequests.get(request)?.onFileRead(bytes);
+  return bytes;
 }

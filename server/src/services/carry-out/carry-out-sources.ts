@@ -43,11 +43,13 @@ const ACTIVITY_SQL = `
     (${IS_OPEN_SQL}) OR status = 'booked'
       OR (status = 'done' AND coalesce("settlementReadyAt" > :now, true)) AS "isActive",
     items AS title, NULL AS "itemCount", date, "priceKrw" AS "amountKrw", "createdAt",
-    ${PENDING_ACTION_SQL} AS "pendingAction"
+    ${PENDING_ACTION_SQL} AS "pendingAction",
+    CASE WHEN ${IS_OPEN_SQL} THEN "expiresAt" ELSE "settlementReadyAt" END AS "deadlineAt"
   FROM carry_out_requests request WHERE "userId" = :userId`;
 
 export const CARRY_OUT_ACTIVITY_SOURCE: ActivitySource = {
   selectSql: ACTIVITY_SQL,
+  hasDeadline: true,
 };
 
 export const CARRY_OUT_JOB_SOURCE: JobSource = {

@@ -23,6 +23,11 @@ const PENDING_ACTION_SQL = `CASE
   WHEN listing.status = 'accepted' AND "proposedPriceKrw" IS NOT NULL THEN 'answer_price'
   END`;
 
+const DEADLINE_SQL = `CASE
+  WHEN ${CURRENT_STATUS_SQL} <> 'bidding' THEN NULL
+  WHEN :now < "closesAt" THEN "closesAt"
+  ELSE ${ACCEPTANCE_DEADLINE_SQL} END`;
+
 const SUMMARY_SQL = `jsonb_build_object(
   'category', category, 'brand', brand, 'ageYears', "ageYears", 'condition', condition) AS summary`;
 
@@ -33,8 +38,9 @@ export const SALE_ACTIVITY_SOURCE: ActivitySource = {
   selectSql: `
     SELECT id, ${CURRENT_STATUS_SQL} AS status, ${IS_ACTIVE_SQL} AS "isActive", category AS title,
       NULL AS "itemCount", "collectionDate" AS date, "priceKrw" AS "amountKrw", "createdAt",
-      ${PENDING_ACTION_SQL} AS "pendingAction"
+      ${PENDING_ACTION_SQL} AS "pendingAction", ${DEADLINE_SQL} AS "deadlineAt"
     FROM sale_listings listing WHERE "userId" = :userId`,
+  hasDeadline: true,
 };
 
 export const SALE_JOB_SOURCE: JobSource = {

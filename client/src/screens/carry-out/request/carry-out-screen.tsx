@@ -2,14 +2,17 @@ import { isAcceptingQuotes } from '@holgabun/contracts/carry-out/carry-out-rules
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAccessibleData, QueryScreen } from '../../../components/ui';
-import { useCarryOut } from '../../../hooks/use-carry-out';
+import { useCarryOut, useQuotes } from '../../../hooks/use-carry-out';
 import { useRouteId } from '../../../hooks/use-route-id';
 import { BookingDetails } from './booking-details';
 import { QuoteComparison } from './quote-comparison';
 
 export function CarryOutScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useCarryOut(useRouteId());
+  const id = useRouteId();
+  const query = useCarryOut(id);
+  // Starts the request for the quotes without waiting for the response above.
+  useQuotes(id);
   const loadedRequest = getAccessibleData(query);
   if (loadedRequest && isAcceptingQuotes(loadedRequest.status)) {
     return <QuoteComparison request={loadedRequest} />;

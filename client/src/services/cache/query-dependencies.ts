@@ -1,0 +1,104 @@
+import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
+import type { HomeSummary } from '@holgabun/contracts/aggregation/home';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import type { RecordType } from '@holgabun/contracts/common/records';
+import type { Notification } from '@holgabun/contracts/messaging/notifications';
+import {
+  ASSIGNMENT_STATES,
+  type Job,
+  JOB_RECORD_TYPES,
+} from '@holgabun/contracts/partners/job-board';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+import { activityKeys } from '../../api/activity';
+import { chatKeys } from '../../api/chat';
+import { donationKeys } from '../../api/donations';
+import { homeKeys } from '../../api/home';
+import { notificationKeys } from '../../api/notifications';
+import { orderKeys } from '../../api/orders';
+import { partnerKeys } from '../../api/partners';
+import { pickupRequestKeys, sharePostKeys } from '../../api/share';
+import {
+  ACTIVITY_QUERIES,
+  DETAIL_QUERIES,
+  LIST_QUERIES,
+  OPEN_ASSIGNMENT_QUERIES,
+  type QueryDefinition,
+} from './record-queries';
+
+/** Queries that one part of a response leads to, such as the detail behind a row. */
+export interface Dependency {
+  /** That part of the response. When it changes, the queries are out of date. */
+  source: unknown;
+  queries: QueryDefinition[];
+  /** True for what must be current offline. Other queries only make a screen draw at once. */
+  isActive: boolean;
+}
+
+interface DependencyRule {
+  queryKeyPrefix: QueryKey;
+  listDependencies(data: unknown): Dependency[];
+}
+
+function toRowDependency(
+  recordType: RecordType,
+  row: { id: string },
+  isActive = false,
+): Dependency {
+  return { source: row, queries: DETAIL_QUERIES[recordType](row.id, isActive), isActive };
+}
+
+function listActivityDependencies(item: ActivityItem): Dependency[] {
+  return [
+    toRowDependency(item.recordType, item, item.isActive),
+    { source: item, queries: LIST_QUERIES[item.recordType] ?? [], isActive: item.isActive },
+  ];
+}
+
+function listHomeDependencies({ activeItems, partnerStatus, user }: HomeSummary): Dependency[] {
+  const partnerQueries = [
+    ...(partnerStatus ? DETAIL_QUERIES.partner(user.id, true) : []),
+    ...(partnerStatus === 'approved' ? OPEN_ASSIGNMENT_QUERIES : []),
+  ];
+  return [
+    ...activeItems.flatMap(listActivityDependencies),
+    { source: partnerStatus, queries: partnerQueries, isActive: true },
+    // Every event invalidates Activity, but its rows change only together with Home's.
+    { source: activeItems, queries: ACTIVITY_QUERIES, isActive: false },
+  ];
+}
+
+function defineListRule<Row = { id: string }>(
+  queryKeyPrefix: QueryKey,
+  mapRow: (row: Row) => Dependency | Dependency[],
+): DependencyRule {
+  return {
+    queryKeyPrefix,
+    listDependencies: ({ pages }: InfiniteData<Page<Row>>) =>
+      pages.flatMap((page) => page.items.flatMap((row) => mapRow(row))),
+  };
+}
+
+/** A query follows the first rule whose prefix its key has. */
+export const DEPENDENCY_RULES: DependencyRule[] = [
+  { queryKeyPrefix: homeKeys.summary, listDependencies: listHomeDependencies },
+  defineListRule(activityKeys.getListKey({}), listActivityDependencies),
+  defineListRule(orderKeys.list, (order) => toRowDependency('order', order)),
+  defineListRule(donationKeys.list, (donation) => toRowDependency('donation', donation)),
+  defineListRule(sharePostKeys.list, (post) => toRowDependency('share_post', post)),
+  defineListRule(sharePostKeys.getFeedKey({}), (post) => toRowDependency('share_post', post)),
+  defineListRule(pickupRequestKeys.list, (request) => toRowDependency('pickup_request', request)),
+  defineListRule(chatKeys.list, (thread) => toRowDependency('chat_thread', thread)),
+  defineListRule<Notification>(notificationKeys.list, ({ id, recordType, recordId }) => ({
+    source: id,
+    queries: DETAIL_QUERIES[recordType](recordId, false),
+    isActive: false,
+  })),
+  ...ASSIGNMENT_STATES.map((state) =>
+    defineListRule<Job>(partnerKeys.getAssignmentsKey(state), (job) =>
+      toRowDependency(JOB_RECORD_TYPES[job.kind], job, state !== 'finished'),
+    ),
+  ),
+  defineListRule<Job>(partnerKeys.getJobBoardKey({}), (job) =>
+    toRowDependency(JOB_RECORD_TYPES[job.kind], job),
+  ),
+];

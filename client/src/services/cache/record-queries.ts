@@ -1,0 +1,118 @@
+import type { ActivityRecordType, RecordType } from '@holgabun/contracts/common/records';
+import type { QueryKey } from '@tanstack/react-query';
+import { activityKeys, listActivity } from '../../api/activity';
+import {
+  carryOutAssignmentKeys,
+  carryOutKeys,
+  getCarryOut,
+  getCarryOutAssignment,
+  listQuotes,
+} from '../../api/carry-out';
+import { chatKeys, getChatThread, listChatMessages, listChatThreads } from '../../api/chat';
+import {
+  clothesAssignmentKeys,
+  clothesPickupKeys,
+  getClothesAssignment,
+  getClothesPickup,
+} from '../../api/clothes';
+import { constructionReportKeys, getConstructionReport } from '../../api/construction';
+import { dictionaryKeys, getEntry } from '../../api/dictionary';
+import { donationKeys, getDonation, listDonations } from '../../api/donations';
+import { getOrder, listOrders, orderKeys } from '../../api/orders';
+import type { PageFetcher } from '../../api/paged-query';
+import { getPartnerAccount, listAssignments, partnerKeys } from '../../api/partners';
+import {
+  getSaleAssignment,
+  getSaleListing,
+  saleAssignmentKeys,
+  saleListingKeys,
+} from '../../api/sales';
+import {
+  getPickupRequest,
+  getSharePost,
+  listOwnPosts,
+  listPickupRequests,
+  pickupRequestKeys,
+  sharePostKeys,
+} from '../../api/share';
+
+/** The key and the function must be the ones that the screen's hook uses. */
+export type QueryDefinition =
+  | { queryKey: QueryKey; queryFn: () => Promise<unknown> }
+  | { queryKey: QueryKey; fetchPage: PageFetcher<unknown>; pageCount?: number };
+
+// Bounds the requests and the cache of an account with very many active records.
+const MAX_ACTIVE_PAGE_COUNT = 5;
+
+function defineDetail(
+  keys: { getDetailKey: (id: string) => QueryKey },
+  getRecord: (id: string) => Promise<unknown>,
+  id: string,
+): QueryDefinition {
+  return { queryKey: keys.getDetailKey(id), queryFn: () => getRecord(id) };
+}
+
+/** What the screen of each record type draws. `isActive` marks the user's own open record. */
+export const DETAIL_QUERIES: Record<
+  RecordType,
+  (id: string, isActive: boolean) => QueryDefinition[]
+> = {
+  order: (id) => [defineDetail(orderKeys, getOrder, id)],
+  share_post: (id, isActive) => {
+    const post = defineDetail(sharePostKeys, getSharePost, id);
+    const requests: QueryDefinition = {
+      queryKey: sharePostKeys.getRequestsKey(id),
+      fetchPage: (cursor) => listPickupRequests({ postId: id, cursor }),
+    };
+    return isActive ? [post, requests] : [post];
+  },
+  pickup_request: (id) => [defineDetail(pickupRequestKeys, getPickupRequest, id)],
+  carry_out: (id) => [
+    defineDetail(carryOutKeys, getCarryOut, id),
+    { queryKey: carryOutKeys.getQuotesKey(id), fetchPage: (cursor) => listQuotes(id, cursor) },
+  ],
+  sale_listing: (id) => [defineDetail(saleListingKeys, getSaleListing, id)],
+  clothes_pickup: (id) => [defineDetail(clothesPickupKeys, getClothesPickup, id)],
+  donation: (id) => [defineDetail(donationKeys, getDonation, id)],
+  construction_report: (id) => [defineDetail(constructionReportKeys, getConstructionReport, id)],
+  chat_thread: (id) => [
+    defineDetail(chatKeys, getChatThread, id),
+    { queryKey: chatKeys.getMessagesKey(id), fetchPage: (cursor) => listChatMessages(id, cursor) },
+  ],
+  partner: () => [{ queryKey: partnerKeys.account, queryFn: getPartnerAccount }],
+  carry_out_job: (id) => [defineDetail(carryOutAssignmentKeys, getCarryOutAssignment, id)],
+  sale_job: (id) => [defineDetail(saleAssignmentKeys, getSaleAssignment, id)],
+  clothes_job: (id) => [defineDetail(clothesAssignmentKeys, getClothesAssignment, id)],
+  dictionary_entry: (id) => [defineDetail(dictionaryKeys, getEntry, id)],
+};
+
+const CHAT_LIST_QUERY: QueryDefinition = { queryKey: chatKeys.list, fetchPage: listChatThreads };
+
+/** The lists besides Activity that lead to a record of each type. */
+export const LIST_QUERIES: Partial<Record<ActivityRecordType, QueryDefinition[]>> = {
+  order: [{ queryKey: orderKeys.list, fetchPage: listOrders }],
+  share_post: [{ queryKey: sharePostKeys.list, fetchPage: listOwnPosts }, CHAT_LIST_QUERY],
+  pickup_request: [
+    { queryKey: pickupRequestKeys.list, fetchPage: (cursor) => listPickupRequests({ cursor }) },
+    CHAT_LIST_QUERY,
+  ],
+  donation: [{ queryKey: donationKeys.list, fetchPage: listDonations }],
+};
+
+/** `useActivity` derives the other filters from these two. */
+export const ACTIVITY_QUERIES: QueryDefinition[] = [
+  { queryKey: activityKeys.getListKey({}), fetchPage: (cursor) => listActivity({ cursor }) },
+  {
+    queryKey: activityKeys.getListKey({ state: 'active' }),
+    fetchPage: (cursor) => listActivity({ state: 'active', cursor }),
+    pageCount: MAX_ACTIVE_PAGE_COUNT,
+  },
+];
+
+export const OPEN_ASSIGNMENT_QUERIES = (['active', 'offered'] as const).map(
+  (state): QueryDefinition => ({
+    queryKey: partnerKeys.getAssignmentsKey(state),
+    fetchPage: (cursor) => listAssignments(state, cursor),
+    pageCount: MAX_ACTIVE_PAGE_COUNT,
+  }),
+);

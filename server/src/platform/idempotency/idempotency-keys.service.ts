@@ -1,0 +1,101 @@
+import { IDEMPOTENCY_KEY_LIFETIME_MS } from '@holgabun/contracts/common/idempotency';
+import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { EntityManager, LessThanOrEqual } from 'typeorm';
+import { Clock } from '../clock.ts';
+import { Config } from '../config/config.ts';
+import { EncryptionService } from '../crypto/encryption.service.ts';
+import { signMessage } from '../crypto/signatures.ts';
+import { ApiError } from '../http/api-error.ts';
+import { JobsService } from '../queue/jobs.service.ts';
+import { IdempotencyKeyEntity } from './idempotency-key.entity.ts';
+
+// A response can hold an address or a phone number, so its row expires sooner.
+const RESPONSE_LIFETIME_MS = DAY_MS;
+
+/** Stops a repeated request whose response is stored. It never reaches the client. */
+export class CompletedRequestError extends Error {
+  constructor(readonly responseBody: unknown) {
+    super('a request with this Idempotency-Key and body has completed');
+  }
+}
+
+@Injectable()
+export class IdempotencyKeysService implements OnModuleInit {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly clock: Clock,
+    private readonly config: Config,
+    private readonly encryption: EncryptionService,
+    private readonly jobs: JobsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.registerScheduledJob({
+      name: 'delete_expired_idempotency_keys',
+      frequency: 'hourly',
+      run: () => this.deleteExpiredKeys(),
+    });
+  }
+
+  /**
+   * Binds the key to `body`, and returns whether this is its first request. Throws if the handler
+   * must not run, because the key has another body or a stored response.
+   */
+  async claimKey(id: string, body: string): Promise<boolean> {
+    const bodyDigest = signMessage(this.config.signingSecret, `${id} ${body}`);
+    if (await this.insertKey(id, bodyDigest)) {
+      return true;
+    }
+    const key = await this.manager.findOneBy(IdempotencyKeyEntity, { id });
+    if (!key) {
+      // The first request was refused between the two statements.
+      return this.claimKey(id, body);
+    }
+    const json = this.encryption.decryptText(key.encryptedResponse);
+    const storedResponse: { body?: unknown } | undefined = json ? JSON.parse(json) : undefined;
+    if (key.bodyDigest !== bodyDigest) {
+      throw new ApiError(
+        'IDEMPOTENCY_KEY_REUSED',
+        'Idempotency-Key was already used with another body, so this request was not applied',
+        storedResponse ? { firstResult: storedResponse.body } : { params: { recordId: id } },
+      );
+    }
+    if (storedResponse) {
+      throw new CompletedRequestError(storedResponse.body);
+    }
+    return false;
+  }
+
+  async storeResponse(id: string, body: unknown): Promise<void> {
+    await this.manager.update(IdempotencyKeyEntity, id, {
+      encryptedResponse: this.encryption.encrypt(JSON.stringify({ body })),
+      expiresAt: addDuration(this.clock.now(), RESPONSE_LIFETIME_MS),
+    });
+  }
+
+  async releaseKey(id: string): Promise<void> {
+    await this.manager.delete(IdempotencyKeyEntity, id);
+  }
+
+  /** Returns false when the key exists. */
+  private async insertKey(id: string, bodyDigest: string): Promise<boolean> {
+    const expiresAt = addDuration(this.clock.now(), IDEMPOTENCY_KEY_LIFETIME_MS);
+    const { raw: insertedRows } = await this.manager
+      .createQueryBuilder()
+      .insert()
+      .into(IdempotencyKeyEntity)
+      .values({ id, bodyDigest, expiresAt })
+      .orIgnore()
+      .returning('id')
+      .updateEntity(false)
+      .execute();
+    return insertedRows.length > 0;
+  }
+
+  private async deleteExpiredKeys(): Promise<void> {
+    await this.manager.delete(IdempotencyKeyEntity, {
+      expiresAt: LessThanOrEqual(this.clock.now()),
+    });
+  }
+}
