@@ -34,6 +34,7 @@ import {
   renderApp,
   restartApp,
   sentRequests,
+  setPaymentOutcomes,
   type TestAccount,
   waitForIdleNetwork,
   waitForTextCount,
@@ -245,11 +246,17 @@ describe.each(RECORD_CASES)('$recordType', (recordCase) => {
 });
 
 describe('offline', () => {
-  it('shows the number of an order that was paid while Home was open', async () => {
+  it('shows the number of an order whose slow payment settled while Home was open', async () => {
     const account = await createResident();
     const order = await createUnpaidOrder(account);
+    await setPaymentOutcomes({ paymentOutcome: 'slow' });
+    const payment = await account.api.post('/payments', {
+      orderRef: order.id,
+      amountKrw: order.totalKrw,
+    });
     await openHome(account);
-    await account.api.post('/payments', { orderRef: order.id, amountKrw: order.totalKrw });
+    await setPaymentOutcomes({ paymentOutcome: 'paid' });
+    await account.api.get(`/payments/${payment.id}`);
     await waitForTextCount('결제를 마쳐 주세요', 0);
     await waitForIdleNetwork();
     goOffline();

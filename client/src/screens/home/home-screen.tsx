@@ -26,6 +26,8 @@ export function HomeScreen(): ReactNode {
   const isFocused = useIsFocused();
   const isLargeText = useIsLargeText();
   const [isScrolled, setIsScrolled] = useState(false);
+  // The role lets the request for the assignments start before the summary has arrived.
+  const hasAssignments = summary ? summary.partnerStatus === 'approved' : role === 'partner';
 
   return (
     <View className="flex-1 bg-background">
@@ -39,7 +41,7 @@ export function HomeScreen(): ReactNode {
         <View className="gap-4 px-gutter pb-8 pt-4">
           <OfflineBanner className="rounded-card" />
           {summary?.partnerStatus && <PartnerStatusCard status={summary.partnerStatus} />}
-          {summary?.partnerStatus === 'approved' && <PartnerAssignments />}
+          {hasAssignments && <PartnerAssignments />}
           {role === 'picker' && <ActionCard name="nearby" isFullWidth />}
           <ActiveRecords />
           <Section title={t('home.dispose')}>

@@ -1,3 +1,4 @@
+import type { Address } from '@holgabun/contracts/addresses/addresses';
 import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
 import type { HomeSummary } from '@holgabun/contracts/aggregation/home';
 import type { Page } from '@holgabun/contracts/common/pagination';
@@ -10,7 +11,9 @@ import {
 } from '@holgabun/contracts/partners/job-board';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { activityKeys } from '../../api/activity';
+import { addressKeys } from '../../api/addresses';
 import { chatKeys } from '../../api/chat';
+import { districtKeys, getDistrictProfile } from '../../api/districts';
 import { donationKeys } from '../../api/donations';
 import { homeKeys } from '../../api/home';
 import { notificationKeys } from '../../api/notifications';
@@ -67,6 +70,20 @@ function listHomeDependencies({ activeItems, partnerStatus, user }: HomeSummary)
   ];
 }
 
+/** An order and its form show the rules of the address's district. */
+function listDistrictDependencies(addresses: Address[]): Dependency[] {
+  return addresses.map(({ districtCode }) => ({
+    source: districtCode,
+    queries: [
+      {
+        queryKey: districtKeys.getProfileKey(districtCode),
+        queryFn: () => getDistrictProfile(districtCode),
+      },
+    ],
+    isActive: false,
+  }));
+}
+
 function defineListRule<Row = { id: string }>(
   queryKeyPrefix: QueryKey,
   mapRow: (row: Row) => Dependency | Dependency[],
@@ -81,6 +98,7 @@ function defineListRule<Row = { id: string }>(
 /** A query follows the first rule whose prefix its key has. */
 export const DEPENDENCY_RULES: DependencyRule[] = [
   { queryKeyPrefix: homeKeys.summary, listDependencies: listHomeDependencies },
+  { queryKeyPrefix: addressKeys.list, listDependencies: listDistrictDependencies },
   defineListRule(activityKeys.getListKey({}), listActivityDependencies),
   defineListRule(orderKeys.list, (order) => toRowDependency('order', order)),
   defineListRule(donationKeys.list, (donation) => toRowDependency('donation', donation)),

@@ -79,6 +79,7 @@ export const DETAIL_QUERIES: Record<
     defineDetail(chatKeys, getChatThread, id),
     { queryKey: chatKeys.getMessagesKey(id), fetchPage: (cursor) => listChatMessages(id, cursor) },
   ],
+  account: () => [],
   partner: () => [{ queryKey: partnerKeys.account, queryFn: getPartnerAccount }],
   carry_out_job: (id) => [defineDetail(carryOutAssignmentKeys, getCarryOutAssignment, id)],
   sale_job: (id) => [defineDetail(saleAssignmentKeys, getSaleAssignment, id)],
