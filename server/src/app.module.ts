@@ -19,6 +19,7 @@ import { FeesModule } from './catalog/fees/fees.module.ts';
 import { GeoModule } from './catalog/geo/geo.module.ts';
 import { HealthModule } from './aggregation/monitoring/health.module.ts';
 import { HomeModule } from './aggregation/home/home.module.ts';
+import { IdempotencyModule } from './platform/idempotency/idempotency.module.ts';
 import { JobBoardModule } from './partners/job-board/job-board.module.ts';
 import { ModerationModule } from './aggregation/moderation/moderation.module.ts';
 import { NotificationsModule } from './messaging/notifications/notifications.module.ts';
@@ -53,6 +54,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     GeoModule,
     HealthModule,
     HomeModule,
+    IdempotencyModule,
     JobBoardModule,
     ModerationModule,
     NotificationsModule,

@@ -48,8 +48,8 @@ export const TABLES_BY_DELETION_RULE = {
   ],
   /** Rows remain for five years, without a reference to the user. */
   retained: ['donation_receipts', 'payments', 'refunds'],
-  /** Rows hold keyed hashes, and are deleted after a day. */
-  expiring: ['one_time_codes', 'phone_lockouts'],
+  /** Rows hold keyed hashes or encrypted responses, and expire by the time of the purge. */
+  expiring: ['idempotency_keys', 'one_time_codes', 'phone_lockouts'],
   /** The table holds no user data. */
   impersonal: [
     'audit_entries',
