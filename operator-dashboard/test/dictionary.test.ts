@@ -57,5 +57,25 @@ test('keeps every field of an entry that is saved without an edit', async ({ pag
 
   await waitForToast(page, '사전을 수정했어요.');
   const entryResponse = await page.request.get(`/operator/dictionary-entries/${entry.id}`);
-  expect(await entryResponse.json()).toEqual({ ...entry, source: 'operator' });
+  expect(await entryResponse.json()).toEqual({
+    ...entry,
+    source: 'operator',
+    revision: expect.any(Number),
+  });
+});
+
+test('refuses to save over an edit that another operator made', async ({ page, context }) => {
+  const otherPage = await context.newPage();
+  for (const editorPage of [page, otherPage]) {
+    await openPage(editorPage, '/dictionary/?q=병풍');
+    await openRow(editorPage, '병풍');
+  }
+  await fillDialogFields(page, { '한 줄 안내': '끈으로 묶어서 내놓아요.' });
+  await fillDialogFields(otherPage, { '한 줄 안내': '접어서 내놓아요.' });
+  await clickDialogButton(otherPage, '저장');
+  await waitForToast(otherPage, '사전을 수정했어요.');
+
+  await clickDialogButton(page, '저장');
+
+  await expect(getDialog(page)).toContainText('다른 운영자가 먼저 수정해서 저장하지 않았어요.');
 });

@@ -1,12 +1,13 @@
+import type { Address } from '@holgabun/contracts/addresses/addresses';
 import type { DisposalOption, DisposalOptions } from '@holgabun/contracts/catalog/disposal-options';
 import { findDistrict } from '@holgabun/contracts/addresses/districts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressSelector } from '../../components/addresses/address-selector';
+import { DistrictContact } from '../../components/districts/district-contact';
 import { ListGroup, Text } from '../../components/ui';
 import { getLanguage } from '../../localization/i18n';
-import type { Prefill } from '../../store/drafts';
 import { DisposalOptionRow } from './disposal-option-row';
 
 const OPTION_GROUPS = ['earning', 'free', 'charged'] as const;
@@ -27,11 +28,22 @@ function getDistrictName(districtCode: string | null): string {
   return (getLanguage() === 'ko' ? district?.name : district?.englishName) ?? '';
 }
 
+/** Only the district can say which fee applies. */
+function isFeeUnclear(option: DisposalOption): boolean {
+  return option.type === 'sticker' && (option.hasSeveralFees || option.feeStatus !== 'listed');
+}
+
+interface DisposalOptionsSectionProps extends DisposalOptions {
+  address: Address | undefined;
+  itemName: string;
+}
+
 export function DisposalOptionsSection({
   districtCode,
   options,
-  prefill,
-}: DisposalOptions & { prefill: Prefill }): ReactNode {
+  address,
+  itemName,
+}: DisposalOptionsSectionProps): ReactNode {
   const { t } = useTranslation();
   const groups = OPTION_GROUPS.map((name) => ({
     name,
@@ -59,13 +71,14 @@ export function DisposalOptionsSection({
               <DisposalOptionRow
                 key={index}
                 option={option}
-                prefill={prefill}
+                prefill={{ itemName, addressId: address?.id }}
                 districtName={getDistrictName(districtCode)}
               />
             ))}
           </ListGroup>
         </View>
       ))}
+      {address && options.some(isFeeUnclear) && <DistrictContact address={address} />}
     </View>
   );
 }

@@ -106,7 +106,8 @@ export function EntryScreen(): ReactNode {
                 {(disposalOptions) => (
                   <DisposalOptionsSection
                     {...disposalOptions}
-                    prefill={{ itemName: entry.koreanName, addressId: selection.address?.id }}
+                    address={selection.address}
+                    itemName={entry.koreanName}
                   />
                 )}
               </QueryBoundary>
