@@ -94,13 +94,22 @@ export class FeeMatcher {
     entry: OperatorEntry,
     rows: readonly Row[],
   ): FeeMatches<Row> {
-    const classifiedRows = rows.map((row) => ({ row, classification: this.classifyRow(row) }));
+    const parent = this.names.findParent(entry);
+    const namePattern = createNamePattern(entry);
+    const classifiedRows = rows
+      .map((row) => ({ row, classification: this.classifyRow(row) }))
+      .filter(
+        ({ classification: { namedEntries, nameText } }) =>
+          namedEntries.has(entry) ||
+          (parent && namedEntries.has(parent)) ||
+          namePattern.test(nameText),
+      );
     const selectRows = (predicate: RowPredicate): Row[] =>
       classifiedRows
         .filter(({ classification }) => predicate(classification))
         .map(({ row }) => row);
 
-    const bestRows = listOwnRowPredicates(entry, this.names.findParent(entry))
+    const bestRows = listOwnRowPredicates(entry, parent)
       .map(selectRows)
       .find((candidates) => candidates.some((row) => !row.isSurcharge));
     const kindsUnderHeading = selectRows(
@@ -108,7 +117,6 @@ export class FeeMatcher {
     );
     const ownRows = new Set(bestRows ? [...bestRows, ...kindsUnderHeading] : []);
 
-    const namePattern = createNamePattern(entry);
     const namingRows = new Set([
       ...selectRows(
         (row) => row.headingEntries.includes(entry) || row.pricedEntries.includes(entry),
@@ -124,10 +132,9 @@ export class FeeMatcher {
 
   /** Returns what lets the app search and translate the row without a network. */
   describeRow(row: FeeLabel): FeeRowDescription {
-    const { headingEntries, pricedEntries, parentEntries, ambiguousEntries } =
-      this.classifyRow(row);
+    const { namedEntries, pricedEntries, ambiguousEntries } = this.classifyRow(row);
     const subjects = [...new Set([...ambiguousEntries, ...pricedEntries])];
-    const names = [...subjects, ...headingEntries, ...parentEntries].flatMap((entry) => [
+    const names = [...namedEntries].flatMap((entry) => [
       entry.name,
       entry.englishName,
       ...entry.aliases,

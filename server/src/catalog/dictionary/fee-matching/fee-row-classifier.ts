@@ -25,6 +25,8 @@ export interface FeeRowClassification {
    * item or narrow it, and 침대 in 병원침대.
    */
   ambiguousEntries: OperatorEntry[];
+  /** The entries of all the lists above. */
+  namedEntries: Set<OperatorEntry>;
 }
 
 type FeeSubject = Pick<FeeRowClassification, 'pricedEntries' | 'ambiguousEntries'>;
@@ -63,11 +65,16 @@ export class FeeRowClassifier {
     const remainders = headings.map(({ remainder = [] }) => remainder);
     const remarks = [...remainders, ...name.remarks].filter((phrase) => phrase.length > 0);
     const subject = this.readSubject(headings, remarks, parseLabel(sizeLabel));
+    const headingEntries = listEntries(headings);
+    const parentEntries = subject.pricedEntries.flatMap(
+      (entry) => this.names.findParent(entry) ?? [],
+    );
     return {
       ...subject,
       nameText: toNameText(itemName),
-      headingEntries: listEntries(headings),
-      parentEntries: subject.pricedEntries.flatMap((entry) => this.names.findParent(entry) ?? []),
+      headingEntries,
+      parentEntries,
+      namedEntries: new Set([...subject.pricedEntries, ...headingEntries, ...parentEntries]),
     };
   }
 
