@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { describeIssue } from '../common/errors.ts';
 import { createTextSchema, idSchema, searchQuerySchema } from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
+import { CONSTRUCTION_WASTE_TYPES } from '../construction/construction-rules.ts';
 import { SALE_CATEGORIES } from '../sales/sale-rules.ts';
 
 const MAX_ENTRY_NAME_LENGTH = 60;
@@ -66,6 +67,8 @@ export const entryFieldsSchema = z.object({
   /** The entry that this is a kind of, such as 의자 for 식탁 의자. Its fees apply where a district lists no others. */
   parentName: nameSchema.nullable(),
   saleCategory: z.enum(SALE_CATEGORIES).nullable(),
+  /** What the construction waste report selects for the item. */
+  constructionWasteType: z.enum(CONSTRUCTION_WASTE_TYPES).optional(),
   services: z.array(z.enum(ENTRY_SERVICES)).max(ENTRY_SERVICES.length),
 });
 export type EntryFields = z.infer<typeof entryFieldsSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CONSTRUCTION_WASTE_TYPES } from '../construction/construction-rules.ts';
 import { DONATION_KINDS } from '../donations/donation-rules.ts';
 import { feeItemSchema } from './fees.ts';
 import { districtCodeSchema, idSchema } from '../common/fields.ts';
@@ -40,7 +41,10 @@ const disposalOptionSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('e_waste'), minItemCount: z.int() }),
   stickerOptionSchema,
   z.object({ type: z.literal('carry_out'), typicalPrice: typicalPriceSchema.nullable() }),
-  z.object({ type: z.literal('construction_report') }),
+  z.object({
+    type: z.literal('construction_report'),
+    wasteType: z.enum(CONSTRUCTION_WASTE_TYPES).optional(),
+  }),
 ]);
 export type DisposalOption = z.infer<typeof disposalOptionSchema>;
 

@@ -158,6 +158,12 @@ describe('GET /dictionary/:id/disposal-options', () => {
     expect(option.minItemCount).toBe(5);
   });
 
+  it("gives the construction report the item's waste type", async () => {
+    const option = await findOption('construction_report', '타일');
+
+    expect(option.wasteType).toBe('tile');
+  });
+
   it('offers no construction report outside Seoul', async () => {
     expect(await listOptions('벽돌', BUSAN_ADDRESS)).toEqual([]);
   });

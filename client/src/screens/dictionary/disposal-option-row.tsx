@@ -1,5 +1,4 @@
 import { type DisposalOption, E_WASTE_PHONE } from '@holgabun/contracts/catalog/disposal-options';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SERVICE_ICONS } from '../../components/activity-card';
@@ -134,7 +133,9 @@ export function DisposalOptionRow({
           title={t('dictionary.options.constructionReport.title')}
           description={t('dictionary.options.constructionReport.description')}
           price={t('dictionary.options.constructionReport.noPrice')}
-          onPress={() => router.push('/construction-reports/new')}
+          onPress={() =>
+            openForm('construction_report', { ...prefill, constructionWasteType: option.wasteType })
+          }
         />
       );
   }

@@ -34,9 +34,9 @@ export function StickerOptionRow({
   const { addressId } = prefill;
   const addToOrder = useAddToOrder(addressId);
 
-  /** A surcharge cannot be bought alone, so it opens the list of its item's rows. */
+  /** A surcharge needs a base row and a rate needs a size, which the form's list asks for. */
   function chooseFeeItem(feeItem: FeeItem): unknown {
-    return feeItem.isSurcharge
+    return feeItem.isSurcharge || feeItem.sizeRate
       ? openForm('order', { addressId, itemName: feeItem.itemName })
       : addToOrder(feeItem);
   }

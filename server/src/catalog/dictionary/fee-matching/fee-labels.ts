@@ -47,7 +47,9 @@ function splitPhrases(text: string): Phrase[] {
 /** `냉장고(김치 냉장고 포함)` gives `냉장고 김치냉장고포함`. `식탁(의자 별도)` gives `식탁`. */
 export function toNameText(itemName: string): string {
   const phrases = itemName.replace(EXCLUSION_NOTE_PATTERN, '').split(SEPARATOR_PATTERN);
-  return phrases.map(normalizeName).filter(Boolean).join(' ');
+  // `가스(오븐)레인지` also spells 가스오븐레인지.
+  const spellings = itemName.match(INFIX_PATTERN) ? [...phrases, itemName] : phrases;
+  return spellings.map(normalizeName).filter(Boolean).join(' ');
 }
 
 export function parseLabel(label: string): ParsedLabel {

@@ -13,6 +13,8 @@ export interface Heading {
   isVariant?: boolean;
 }
 
+const HOLDER_PATTERN = /(?<=.)(?:받침대|케이스|보관함)$/;
+
 function readWholeName(names: EntryNames, words: Phrase): Heading | undefined {
   const text = words.join('');
   const entry = names.findEntry(expandAbbreviation(text));
@@ -54,13 +56,26 @@ function readLastNoun(names: EntryNames, phrase: Phrase): Heading {
   return { text, entry, isVariant: true };
 }
 
+/** `TV, 오디오 받침대` lists two stands, and no television. */
+function distributeSharedNoun(names: EntryNames, phrases: Phrase[]): Phrase[] {
+  const sharedNoun = HOLDER_PATTERN.exec(phrases.at(-1)?.join('') ?? '')?.[0];
+  if (!sharedNoun) {
+    return phrases;
+  }
+  return phrases.map((phrase) => {
+    const text = phrase.join('');
+    const isComplete = text.endsWith(sharedNoun) || names.findEntry(text)?.wasteType === 'bulky';
+    return isComplete ? phrase : [...phrase, sharedNoun];
+  });
+}
+
 export function readHeadings(names: EntryNames, phrases: Phrase[]): Heading[] {
   // A separator can stand inside one name, as in 냉·난방기.
   const singleHeading = readWholeName(names, phrases.flat());
   if (singleHeading && phrases.some((phrase) => !names.findItem(phrase.join('')))) {
     return [singleHeading];
   }
-  return phrases.map(
+  return distributeSharedNoun(names, phrases).map(
     (phrase) =>
       readWholeName(names, phrase) ??
       readNameBeforeSize(names, phrase) ??

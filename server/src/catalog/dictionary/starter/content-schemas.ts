@@ -31,6 +31,7 @@ const itemSchema = z.strictObject({
   englishName: fields.name,
   aliases: fields.aliases.default([]),
   parentName: fields.parentName.default(null),
+  constructionWasteType: fields.constructionWasteType,
   /** The position among the entries that show before the resident types. */
   commonRank: z.int().positive().optional(),
 });

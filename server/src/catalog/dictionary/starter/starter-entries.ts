@@ -26,13 +26,10 @@ export function buildStarterEntries(content: StarterContent): OperatorEntry[] {
       const { wasteType, text } = resolveKey('condition', content.conditions, key);
       return { wasteType, text: text.ko, englishText: text.en };
     });
-    return group.items.map(({ id, name, englishName, aliases, parentName }) => ({
-      id,
+    return group.items.map(({ parentName, commonRank, ...itemFields }) => ({
+      ...itemFields,
       source: 'starter',
       revision: 0,
-      name,
-      englishName,
-      aliases,
       wasteType: method.wasteType,
       method: method.summary.ko,
       englishMethod: method.summary.en,
