@@ -13,6 +13,7 @@ import {
 } from '../store/drafts';
 import { MISSING_ADDRESS_ID } from './use-address-choice';
 import { useUnsavedEditPrompts } from './use-unsaved-edit-prompts';
+import { useStoredIdempotencyKeys } from './use-stored-idempotency-keys';
 import { useZodForm, type ZodForm, type ZodFormOptions } from './use-zod-form';
 
 interface DraftFormOptions<Input extends FieldValues, Output> extends ZodFormOptions<
@@ -56,6 +57,7 @@ export function useDraftForm<Input extends FieldValues, Output>(
 ): DraftForm<Input, Output> {
   const { schema, applyPrefill, isEdit = false } = options;
   const store = useAccountStore();
+  useStoredIdempotencyKeys();
   const isClearedRef = useRef(false);
   const [draft] = useState(options.draft);
   const [defaultValues] = useState(() => options.defaultValues);
