@@ -117,12 +117,11 @@ it('posts a draft with its uploaded photo and its queued photo', async () => {
   await startUpgradedApp(account, '/share-posts/new', { [endDate]: PICKUP_DATE });
 
   await pressControl('Post');
+  await screen.findByText('Posted');
 
-  await waitFor(async () =>
-    expect((await account.api.get('/share-posts/mine')).items).toMatchObject([
-      { title: '원목 의', photoIds: [expect.any(String), expect.any(String)] },
-    ]),
-  );
+  expect((await account.api.get('/share-posts/mine')).items).toMatchObject([
+    { title: '원목 의', photoIds: [expect.any(String), expect.any(String)] },
+  ]);
 });
 
 it('repeats a pending submission with its idempotency key', async () => {
@@ -179,7 +178,7 @@ it('lists the recent searches', async () => {
 it('restores the feed radius', async () => {
   await startUpgradedApp(await createResident(), '/share');
 
-  expect(await screen.findByLabelText(/^5\s?km/)).toBeChecked();
+  expect(await screen.findByLabelText(/^5\s?km/)).toBeSelected();
 });
 
 describe('the query cache, whose responses lack newer fields', () => {
