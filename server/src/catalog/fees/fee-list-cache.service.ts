@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
-import { addSizeFields } from '@holgabun/contracts/catalog/fee-lines';
+import { setImmediate } from 'node:timers/promises';
+import { listSurcharges } from '@holgabun/contracts/catalog/fee-lines';
+import { getSizeFields } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
 import type { FeeItem, FeeRow } from '@holgabun/contracts/catalog/fees';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
@@ -10,6 +12,7 @@ import { findSeveralFeeGroups } from './fee-keys.ts';
 import { getFeeTableHash, selectFeeRows } from './fee-queries.ts';
 
 const MAX_CACHED_BYTES = 16 * 2 ** 20;
+const ROWS_PER_EVENT_LOOP_TURN = 20;
 
 interface FeeListResponse {
   items: FeeItem[];
@@ -18,14 +21,21 @@ interface FeeListResponse {
 }
 
 async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promise<FeeListResponse> {
-  await feeMatcher.prepareRows(rows);
-  const sizedRows = addSizeFields(rows);
-  const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(sizedRows)).flat());
-  const items: FeeItem[] = sizedRows.map((row) => ({
-    ...row,
-    hasSeveralFees: rowsWithSeveralFees.has(row),
-    ...feeMatcher.describeRow(row),
-  }));
+  const surcharges = listSurcharges(rows);
+  const rowsWithSeveralFees = new Set((await findSeveralFeeGroups(rows)).flat());
+  const items: FeeItem[] = [];
+  for (const row of rows) {
+    if (items.length % ROWS_PER_EVENT_LOOP_TURN === 0) {
+      await setImmediate();
+    }
+    items.push({
+      ...row,
+      ...getSizeFields(row.sizeLabel),
+      ...feeMatcher.describeRow(row),
+      isSurcharge: surcharges.includes(row),
+      hasSeveralFees: rowsWithSeveralFees.has(row),
+    });
+  }
   const body = Buffer.from(JSON.stringify({ items, nextCursor: null }));
   return { items, body, etag: `"${hash('sha256', body, 'base64url')}"` };
 }
