@@ -1,15 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import {
-  addSizeFields,
   findSurchargeWithoutBase,
   isMeasurementConsistent,
+  listSurcharges,
 } from '../src/catalog/fee-lines.ts';
 import { listSeparateParts } from '../src/catalog/fee-sizes/separate-parts.ts';
 import { getAxisKey, getSizeFields } from '../src/catalog/fee-sizes/size-fields.ts';
 import { listSizeVariants, selectFeeLines } from '../src/catalog/fee-sizes/size-selection.ts';
 
 function createRows(itemName, sizeLabels) {
-  return addSizeFields(sizeLabels.map((sizeLabel) => ({ itemName, sizeLabel })));
+  return sizeLabels.map((sizeLabel) => ({ itemName, sizeLabel, ...getSizeFields(sizeLabel) }));
 }
 
 /** Each range in interval notation. */
@@ -141,7 +141,7 @@ describe('surcharges', () => {
   });
 
   it('do not include the only row of an item', () => {
-    expect(createRows('물탱크', ['1톤추가시'])).toMatchObject([{ isSurcharge: false }]);
+    expect(listSurcharges(createRows('물탱크', ['1톤추가시']))).toEqual([]);
   });
 
   it('are not supported by the base line of another item', () => {

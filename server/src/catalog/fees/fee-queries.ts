@@ -69,6 +69,10 @@ export async function upsertFeeRows(
   }
 }
 
+export async function deleteFeeRows(manager: EntityManager, ids: readonly string[]): Promise<void> {
+  await manager.query('DELETE FROM fee_items WHERE id = ANY($1)', [ids]);
+}
+
 /** Serializes imports and edits until the transaction ends. Readers are not blocked. */
 export async function lockFeeTables(manager: EntityManager): Promise<void> {
   await acquireAdvisoryLock(manager, 'fee_items');

@@ -1,9 +1,8 @@
 import type { FeeImportReport, ImportedFeeRow } from '@holgabun/contracts/catalog/fee-imports';
-import { Any, type EntityManager } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import { groupRows } from '../../../platform/spreadsheets/row-iteration.ts';
-import { FeeItemEntity } from '../fee-item.entity.ts';
 import { findSeveralFeeGroups, getRowKey } from '../fee-keys.ts';
-import { lockFeeTables, selectFeeRows, upsertFeeRows } from '../fee-queries.ts';
+import { deleteFeeRows, lockFeeTables, selectFeeRows, upsertFeeRows } from '../fee-queries.ts';
 import { assertHasRows, type FeeFile } from './fee-file.ts';
 import { createFeeImportReport, type DistrictPlan } from './fee-import-report.ts';
 import type { UnpricedRow } from './fee-row-collector.ts';
@@ -48,7 +47,7 @@ async function planDistricts(manager: EntityManager, file: FeeFile): Promise<Dis
 async function applyPlan(manager: EntityManager, plan: DistrictPlan, now: Date): Promise<void> {
   const removedIds = [...plan.sampleRows, ...plan.removed].map((row) => row.id);
   const changedRows = plan.changed.map(({ previous, ...row }) => ({ ...row, id: previous.id }));
-  await manager.delete(FeeItemEntity, { id: Any(removedIds) });
+  await deleteFeeRows(manager, removedIds);
   await upsertFeeRows(manager, [...plan.added, ...changedRows], now);
 }
 
