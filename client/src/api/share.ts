@@ -12,6 +12,7 @@ import type {
   SharePostDetail,
   UpdateSharePostRequest,
 } from '@holgabun/contracts/share/share-posts';
+import { AlreadySavedError } from './api-error';
 import { deleteJson, getJson, patchJson, postJson } from './client';
 
 export const sharePostKeys = {
@@ -43,8 +44,16 @@ export function getSharePost(id: string): Promise<SharePostDetail> {
   return getJson(`/share-posts/${id}`);
 }
 
-export function createSharePost(request: CreateSharePostRequest): Promise<SharePostDetail> {
-  return postJson('/share-posts', request);
+/** When an attempt without a response created a post of this title, `request` edits that post. */
+export async function createSharePost(request: CreateSharePostRequest): Promise<SharePostDetail> {
+  try {
+    return await postJson('/share-posts', request);
+  } catch (error) {
+    if (error instanceof AlreadySavedError && error.savedResult.title === request.title) {
+      return updateSharePost(error.savedResult.id, request);
+    }
+    throw error;
+  }
 }
 
 export function updateSharePost(

@@ -244,5 +244,6 @@ export async function useEveryFeature(testContext) {
     await useFeature(fixture);
   }
   await post(resident, '/dictionary/suggestions', { name: RESIDENT_TEXT, note: RESIDENT_TEXT });
+  await resident.apiClient.withHeaders({ 'idempotency-key': 'key' }).post('/notifications/read');
   return fixture;
 }

@@ -2,8 +2,9 @@ import { RESERVATION_GRACE_PERIOD_MS } from '@holgabun/contracts/share/share-rul
 import type { ActivitySource } from '../activity-source.ts';
 import { buildSeoulDateSql } from '../../platform/database/sql.ts';
 
-const IS_RESERVATION_EXPIRED_SQL = `"completesAt" IS NULL
-  AND "availableUntil" + interval '${RESERVATION_GRACE_PERIOD_MS} milliseconds' <= :now`;
+const RESERVATION_EXPIRY_SQL = `"availableUntil" + interval '${RESERVATION_GRACE_PERIOD_MS} milliseconds'`;
+const IS_RESERVATION_EXPIRED_SQL = `"completesAt" IS NULL AND ${RESERVATION_EXPIRY_SQL} <= :now`;
+const RESERVATION_DEADLINE_SQL = `coalesce("completesAt", ${RESERVATION_EXPIRY_SQL})`;
 
 // The SQL forms of `getCurrentPostStatus` and `getCurrentRequestState`.
 const POST_STATUS_SQL = `CASE
@@ -34,8 +35,12 @@ export const SHARE_POST_ACTIVITY_SOURCE: ActivitySource = {
   selectSql: `
     SELECT id, ${POST_STATUS_SQL} AS status, ${POST_STATUS_SQL} IN ('open', 'reserved') AS "isActive",
       title, NULL AS "itemCount", ${buildSeoulDateSql('"availableUntil"')} AS date,
-      NULL AS "amountKrw", "createdAt", ${POST_ACTION_SQL} AS "pendingAction"
+      NULL AS "amountKrw", "createdAt", ${POST_ACTION_SQL} AS "pendingAction",
+      CASE status
+        WHEN 'open' THEN "availableUntil" WHEN 'reserved' THEN ${RESERVATION_DEADLINE_SQL}
+      END AS "deadlineAt"
     FROM share_posts WHERE "userId" = :userId AND status <> 'deleted'`,
+  hasDeadline: true,
 };
 
 export const PICKUP_REQUEST_ACTIVITY_SOURCE: ActivitySource = {
@@ -43,10 +48,14 @@ export const PICKUP_REQUEST_ACTIVITY_SOURCE: ActivitySource = {
     SELECT request.id, ${REQUEST_STATUS_SQL} AS status,
       ${REQUEST_STATUS_SQL} IN ('pending', 'accepted') AS "isActive",
       post.title, NULL AS "itemCount", ${buildSeoulDateSql('post."availableUntil"')} AS date,
-      NULL AS "amountKrw", request."createdAt", ${REQUEST_ACTION_SQL} AS "pendingAction"
+      NULL AS "amountKrw", request."createdAt", ${REQUEST_ACTION_SQL} AS "pendingAction",
+      CASE request.status
+        WHEN 'pending' THEN post."availableUntil" WHEN 'accepted' THEN ${RESERVATION_DEADLINE_SQL}
+      END AS "deadlineAt"
     FROM pickup_requests request JOIN share_posts post ON post.id = request."postId"
     WHERE request."pickerId" = :userId AND NOT EXISTS (
       SELECT FROM user_blocks
       WHERE ("blockerId", "blockedId") IN ((:userId, post."userId"), (post."userId", :userId))
     )`,
+  hasDeadline: true,
 };
