@@ -60,13 +60,15 @@ describe('sizeRanges', () => {
     ['120㎝ 미만 1쪽', 'cm (,120)'],
     ['1m20cm이상2m미만', 'cm [120,200)'],
     ['높이 150cm상', 'cm [150,)'],
+    ['3㎏까지(1㎏ 추가 500원)', 'kg (,3]'],
+    ['돌침대(1인용 및 2인용)', 'person [1,2]'],
     ['2톤 이하', 'kg (,2000]'],
   ])('of %s is %s', (sizeLabel, expected) => {
     expect(formatRanges(sizeLabel)).toEqual([expected]);
   });
 
-  it('applies one unit and comparator to both sides', () => {
-    expect(formatRanges('60×180cm이상')).toEqual(['cm [60,)', 'cm [180,)']);
+  it.each(['60×180cm이상', '가로 60cm 높이 180cm 이상'])('of %s bounds both sides', (sizeLabel) => {
+    expect(formatRanges(sizeLabel)).toEqual(['cm [60,)', 'cm [180,)']);
   });
 
   it.each([
@@ -75,6 +77,7 @@ describe('sizeRanges', () => {
     '2층 침대',
     '폭30㎝당',
     '90*100이상',
+    '폭120㎠이상',
     '높이 1㎡ 이상',
     '폭 85m 이상 ~ 110cm 미만',
   ])('of "%s" is empty', (sizeLabel) => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { getSizeFields, isSurchargeLabel } from './fee-sizes/size-fields.ts';
+import { getSizeFields, isSurchargeLabel, type SizeFields } from './fee-sizes/size-fields.ts';
 import { SIZE_UNITS, type SizeUnit } from './fee-sizes/size-terms.ts';
 
 export const MAX_MEASURED_VALUE = 100_000;
@@ -105,4 +105,13 @@ export function listSurcharges<Row extends NamedLine>(rows: readonly Row[]): Row
   return rows.filter(
     (row) => isSurchargeLabel(row.sizeLabel) && baseStems.has(getItemStem(row.itemName)),
   );
+}
+
+export function addSizeFields<Row extends NamedLine>(rows: readonly Row[]): (Row & SizeFields)[] {
+  const surcharges = listSurcharges(rows);
+  return rows.map((row) => ({
+    ...row,
+    ...getSizeFields(row.sizeLabel),
+    isSurcharge: surcharges.includes(row),
+  }));
 }

@@ -57,13 +57,19 @@ const CLASS_EXAMPLE_PATTERN = /^[소중대]형?[ (].*(포함|등)\)$/;
 const BOX_DIMENSIONS = ['width', 'depth', 'height'] as const;
 
 /** `가로2m(1m 추가 1000)` is a base row that only mentions its surcharge. */
-export function isSurchargeLabel(sizeLabel: string): boolean {
-  const text = normalizeSizeLabel(sizeLabel);
-  const hasOwnSize = /\d|규격/.test(text.replace(PARENTHESES_PATTERN, ''));
-  const ownText = text.replace(PARENTHESES_PATTERN, (note) =>
+function removeSurchargeNotes(sizeLabel: string): string {
+  const hasOwnSize = /\d|규격/.test(sizeLabel.replace(PARENTHESES_PATTERN, ''));
+  return sizeLabel.replace(PARENTHESES_PATTERN, (note) =>
     /추가|가산/.test(note) && (hasOwnSize || /\d00|천원/.test(note)) ? '' : note,
   );
-  return SURCHARGE_PATTERN.test(ownText);
+}
+
+export function isSurchargeLabel(sizeLabel: string): boolean {
+  return SURCHARGE_PATTERN.test(removeSurchargeNotes(sizeLabel).replace(/\s/g, ''));
+}
+
+function listMeasures(segments: SizeSegment[]): Measure[] {
+  return segments.filter((segment) => typeof segment !== 'string');
 }
 
 /** Two unnamed sides, as in `60×180cm`, apply whichever way the item is turned. */
@@ -123,7 +129,8 @@ function findRate(measures: Measure[]): SizeRate | null {
   return { unit, dimension: getDimension(side, sides), amount: convertAmount(side) };
 }
 
-function findVariant(segments: SizeSegment[], measures: Measure[]): string | null {
+function findVariant(segments: SizeSegment[]): string | null {
+  const measures = listMeasures(segments);
   const text = segments.filter((segment) => typeof segment === 'string').join(' ');
   const ranges = measures.flatMap(listRanges);
   const isParsedWhole =
@@ -144,15 +151,14 @@ export function getAxisKey({ unit, dimension }: SizeAxis): string {
 }
 
 export function getSizeFields(sizeLabel: string): SizeFields {
-  const segments = splitSizeLabel(sizeLabel);
-  const measures = segments.filter((segment) => typeof segment !== 'string');
+  const measures = listMeasures(splitSizeLabel(removeSurchargeNotes(sizeLabel)));
   const isSurcharge = isSurchargeLabel(sizeLabel);
   // The last amount of a surcharge, as in `1인 추가 시`, is a rate even without 당.
   const increments = measures.slice(-1).map((measure) => ({ ...measure, isRate: true }));
   return {
     sizeRanges: isSurcharge ? [] : measures.flatMap(listRanges),
     sizeRate: findRate(isSurcharge ? increments : measures),
-    sizeVariant: findVariant(segments, measures),
+    sizeVariant: findVariant(splitSizeLabel(sizeLabel)),
     isSurcharge,
     englishSizeLabel: translateSizeLabel(sizeLabel),
   };

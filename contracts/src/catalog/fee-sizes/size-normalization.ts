@@ -4,6 +4,7 @@ type Replacement = [RegExp, string];
 
 /** NFKC would turn these characters into digits or letters. */
 const SYMBOL_REPLACEMENTS: Replacement[] = [
+  [/㎠|cm²/gi, '제곱센티미터'],
   [/㎡|m²|m2(?![\d.인개단쪽])/gi, '제곱미터'],
   [/㎥|m³|m3(?![\d.인개단쪽])/gi, '세제곱미터'],
   [/[″”]/g, '"'],
@@ -33,6 +34,8 @@ const TEXT_REPLACEMENTS: Replacement[] = [
   [new RegExp(`(?<!\\d)(${DIMENSION})\\((?=\\d)`, 'g'), '($1'],
   [new RegExp(`^(\\d[^()/]*)\\((${DIMENSION})(?:기준)?\\)`), '$2$1'],
   [new RegExp(`(${DIMENSION})기준(?=\\d)`, 'g'), '$1'],
+  // 가로100cm높이60cm이하 is a product without its sign.
+  [new RegExp(`(${DIMENSION})([\\d.]+${UNIT})[,+~-]?(?!\\1)(?=${DIMENSION}\\d)`, 'g'), '$1$2*'],
 ];
 
 function applyReplacements(text: string, replacements: Replacement[]): string {

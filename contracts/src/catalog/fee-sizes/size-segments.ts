@@ -92,7 +92,7 @@ function isPair(first: PartialQuantity, separator: string, second: PartialQuanti
   if (first.comparator && second.comparator) {
     return /^[~,-]?$/.test(separator) && first.comparator.end !== second.comparator.end;
   }
-  const isEnumeration = /^[,+·]$/.test(separator) && second.amount === first.amount + 1;
+  const isEnumeration = /^[,+·및]$/.test(separator) && second.amount === first.amount + 1;
   return isEnumeration || /^[~-]$/.test(separator);
 }
 
