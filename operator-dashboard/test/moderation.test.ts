@@ -52,11 +52,10 @@ test('removes a post whose report is already resolved', async ({ page, resident,
   expect((await resident.get(`/share-posts/${targetId}`)).status).toBe('deleted');
 });
 
-test('opens a deleted post from a link', async ({ page, resident }) => {
+test('opens a post from a link, whatever the status filter', async ({ page, resident }) => {
   const { id } = await createPost(resident);
-  await resident.delete(`/share-posts/${id}`);
 
-  await openPage(page, `/share-posts/?status=open&id=${id}`);
+  await openPage(page, `/share-posts/?status=deleted&id=${id}`);
 
-  await expect(page.getByRole('dialog')).toContainText('삭제됨');
+  await expect(page.getByRole('dialog')).toContainText('원목 책상');
 });

@@ -12,6 +12,7 @@ const PAGES_WITHOUT_DIALOG = [
   '/settlements/',
   '/district-totals/',
   '/fees/?q=서울',
+  '/prohibited-terms/',
   '/deletion-requests/',
   '/audit-log/',
   '/settings/',
@@ -19,6 +20,7 @@ const PAGES_WITHOUT_DIALOG = [
 const PAGES_WITH_DIALOG = [
   '/orders/',
   '/carry-out/',
+  '/share-posts/',
   '/construction-reports/?status=all',
   '/donations/?status=all',
   '/partners/?status=all',

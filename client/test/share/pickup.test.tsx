@@ -128,3 +128,28 @@ it('opens the record of a notification, which then counts as read', async () => 
 
   expect(await screen.findByLabelText(/^‘3인용 소파’ 나눔에 새 신청/)).toBeOnTheScreen();
 });
+
+it('tells a declined picker that the post is open again', async () => {
+  const { owner, picker, post, request } = await createPendingRequest();
+  const otherPicker = await createNeighbor('박서연');
+  const { id } = await otherPicker.api.post('/pickup-requests', { postId: post.id });
+  await owner.api.post(`/pickup-requests/${id}/accept`);
+  await renderApp({ account: picker, url: `/pickup-requests/${request.id}` });
+  await screen.findByText('다른 이웃과 예약됐어요');
+
+  await owner.api.post(`/pickup-requests/${id}/release`);
+
+  expect(await screen.findByText('다시 신청할 수 있어요')).toBeOnTheScreen();
+});
+
+it('saves a search without results as a keyword alert', async () => {
+  const picker = await createNeighbor();
+  await renderApp({ account: picker, url: '/share' });
+  await typeText('나눔 검색', '유모차');
+  await pressControl('올라오면 알림 받기');
+  await screen.findByLabelText('기준 주소');
+
+  await pressControl('키워드 추가');
+
+  expect(await screen.findByLabelText('유모차 키워드 삭제')).toBeOnTheScreen();
+});

@@ -12,9 +12,10 @@ import { ContentReportsService } from '../../src/aggregation/moderation/content-
 import { KeywordAlertsService } from '../../src/services/share/keyword-alerts/keyword-alerts.service.ts';
 import { PickupRequestQueriesService } from '../../src/services/share/pickup-request-queries.service.ts';
 import { PickupRequestsService } from '../../src/services/share/pickup-requests.service.ts';
+import { ProhibitedTermsService } from '../../src/services/share/prohibited-terms/prohibited-terms.service.ts';
 import { ReservationsService } from '../../src/services/share/reservations.service.ts';
 import { SharePostsService } from '../../src/services/share/share-posts.service.ts';
-import type { SampleUserName } from '../sample-accounts.ts';
+import { SAMPLE_OPERATOR, type SampleUserName } from '../sample-accounts.ts';
 import { getSampleAddressId } from './addresses.ts';
 import { uploadSamplePhoto } from './sample-photos.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';
@@ -119,6 +120,13 @@ async function seedKeywordAlerts(context: SeedContext): Promise<void> {
   await alerts.createAlert(pickerId, randomUUID(), { keyword: '유모차', addressId, radiusKm: 5 });
 }
 
+async function seedProhibitedTerms(context: SeedContext): Promise<void> {
+  const terms = context.application.get(ProhibitedTermsService);
+  for (const term of ['담배', '처방약', '콘택트렌즈']) {
+    await terms.createTerm(SAMPLE_OPERATOR.id, randomUUID(), term);
+  }
+}
+
 async function seedOpenPosts(context: SeedContext): Promise<void> {
   const [bookshelfPostId, washerPostId, lampPostId] = await Promise.all([
     createPost(context, 'resident', 'bookshelf', 5),
@@ -144,6 +152,7 @@ export async function seedShare(context: SeedContext): Promise<void> {
   context.clock.advanceBy(-6 * DAY_MS);
   await Promise.all([seedCompletedPickup(context), createPost(context, 'resident', 'bed', 4)]);
   context.clock.advanceBy(6 * DAY_MS - 120 * MINUTE_MS);
+  await seedProhibitedTerms(context);
   await seedKeywordAlerts(context);
   await seedOpenPosts(context);
   await seedReservationWithChat(context);

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressSelector } from '../../components/addresses/address-selector';
-import { Button, EmptyState, PagedList, SearchField } from '../../components/ui';
+import { Button, EmptyState, IconButton, PagedList, SearchField } from '../../components/ui';
 import { useSearchQuery } from '../../hooks/use-search-query';
 import { useFeed } from '../../hooks/use-share';
 import { NewPostButton } from './new-post-button';
@@ -27,19 +27,24 @@ export function FeedList({ address: { lat, lng } }: { address: Address }): React
         renderItem={(post) => <PostCard post={post} />}
         header={
           <View className="-mb-1 -mt-2 gap-1">
-            <AddressSelector tone="surface" />
+            <View className="-mr-3 flex-row items-center">
+              <View className="flex-1">
+                <AddressSelector tone="surface" />
+              </View>
+              <IconButton
+                icon="bell-plus-outline"
+                color="primary"
+                accessibilityLabel={t('share.alerts.title')}
+                onPress={() => router.push('/share-posts/alerts')}
+              />
+            </View>
             <SearchField
               label={t('share.feed.search')}
               placeholder={t('share.feed.searchPlaceholder')}
               value={searchText}
               onChange={setSearchText}
             />
-            <RadiusChips
-              label={t('share.feed.radius')}
-              value={radius}
-              onChange={setRadius}
-              isScrollable
-            />
+            <RadiusChips label={t('share.feed.radius')} value={radius} onChange={setRadius} />
           </View>
         }
         emptyState={

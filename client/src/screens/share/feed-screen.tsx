@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, IconButton, QueryBoundary, Screen } from '../../components/ui';
+import { Button, EmptyState, QueryBoundary, Screen } from '../../components/ui';
 import { useAddresses } from '../../hooks/use-addresses';
 import { useSelectedAddress } from '../../hooks/use-selected-address';
 import { FeedList } from './feed-list';
@@ -38,21 +38,12 @@ export function FeedScreen(): ReactNode {
       isScrollable={false}
       title={t('share.title')}
       headerRight={
-        <>
-          {' '}
-          <Button
-            label={t('share.mine.title')}
-            variant="ghost"
-            size="small"
-            onPress={() => router.push('/share-posts/mine')}
-          />
-          <IconButton
-            icon="bell-plus-outline"
-            color="primary"
-            accessibilityLabel={t('share.alerts.title')}
-            onPress={() => router.push('/share-posts/alerts')}
-          />
-        </>
+        <Button
+          label={t('share.mine.title')}
+          variant="ghost"
+          size="small"
+          onPress={() => router.push('/share-posts/mine')}
+        />
       }
     >
       {address ? <FeedList address={address} /> : <MissingAddress />}

@@ -18,7 +18,6 @@ interface RadiusChipsProps {
   label: string;
   value: RadiusKm;
   onChange: (radiusKm: RadiusKm) => void;
-  isScrollable?: boolean;
 }
 
 export function RadiusChips(props: RadiusChipsProps): ReactNode {
@@ -27,5 +26,5 @@ export function RadiusChips(props: RadiusChipsProps): ReactNode {
     value,
     label: t('share.distance.kilometers', { value }),
   }));
-  return <ChipGroup {...props} options={options} />;
+  return <ChipGroup {...props} options={options} isScrollable />;
 }

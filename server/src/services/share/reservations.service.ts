@@ -2,6 +2,7 @@ import { addDuration } from '@holgabun/contracts/common/seoul-time';
 import { PICKUP_CONFIRMATION_TIMEOUT_MS } from '@holgabun/contracts/share/share-rules';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, type FindOptionsWhere, Not } from 'typeorm';
+import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
 import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
@@ -25,6 +26,7 @@ export class ReservationsService {
     private readonly blocks: BlocksService,
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
+    private readonly realtime: RealtimeService,
     private readonly shareStatus: ShareStatusService,
     private readonly users: UsersService,
     private readonly visibility: PostVisibilityService,
@@ -172,12 +174,15 @@ export class ReservationsService {
       manager,
       requests.map((request) => request.pickerId),
     );
+    const pickerIds = [...displayNames.keys()];
     await this.notifications.notifyUsers(
       manager,
-      [...displayNames.keys()].map((userId) =>
-        buildPostNotification('share_post_reopened', userId, post),
-      ),
+      pickerIds.map((userId) => buildPostNotification('share_post_reopened', userId, post)),
     );
+    this.realtime.publishChange(manager, pickerIds, {
+      recordType: 'pickup_request',
+      recordId: null,
+    });
   }
 
   private async lockAcceptedRequest(
