@@ -9,6 +9,7 @@ import { NotificationsService } from '../../messaging/notifications/notification
 import { Clock } from '../../platform/clock.ts';
 import { InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
+import { ReservationsService } from '../../services/share/reservations.service.ts';
 import { UserSanctionEntity } from './user-sanction.entity.ts';
 
 type NewSanction = Pick<UserSanctionEntity, 'id' | 'userId' | 'operatorId' | 'action' | 'reason'>;
@@ -35,6 +36,7 @@ export class UserSanctionsService implements PersonalDataProvider {
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly notifications: NotificationsService,
+    private readonly reservations: ReservationsService,
     private readonly users: UsersService,
   ) {}
 
@@ -90,6 +92,9 @@ export class UserSanctionsService implements PersonalDataProvider {
     await manager.insert(UserSanctionEntity, { ...sanction, createdAt: this.clock.now() });
     if (action !== 'warn') {
       await this.users.setSuspension(manager, userId, action === 'suspend' ? reason : null);
+    }
+    if (action === 'suspend') {
+      await this.reservations.endUserRequests(manager, userId);
     }
     const type = NOTIFICATION_TYPES_BY_ACTION[action];
     await this.notifications.notifyUsers(manager, [
