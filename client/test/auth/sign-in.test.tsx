@@ -90,6 +90,20 @@ it('signs in with a new code after the first one expired', async () => {
   expect(await screen.findByText(/단골님/)).toBeOnTheScreen();
 });
 
+it('sends a new code from the phone number screen after the first one expired', async () => {
+  const { user } = await createUser({ displayName: '단골' });
+  await renderApp();
+  const expiredCode = await requestCode(user.phone);
+  await moveClock(new Date(Date.now() + 6 * 60_000));
+  await typeText('인증번호', expiredCode);
+  await screen.findByText('인증번호가 만료됐어요. 새 인증번호를 받아 주세요.');
+
+  await pressControl('뒤로');
+  await signIn(user.phone);
+
+  expect(await screen.findByText(/단골님/)).toBeOnTheScreen();
+});
+
 it('offers a retry when the code request times out', async () => {
   await renderApp();
   void holdNextResponse('POST /auth/request-code');
