@@ -187,6 +187,7 @@ describe('selectFeeLines', () => {
     ['폭30㎝당', 300, 10],
     ['폭30㎝당', 301, 11],
     ['3.3㎡당', 9.9, 3],
+    ['㎡당', 2.5, 3],
   ])('counts %s for %d as %i', (sizeLabel, value, qty) => {
     expect(selectLabels([sizeLabel], value)).toEqual([`${sizeLabel} × ${qty}`]);
   });

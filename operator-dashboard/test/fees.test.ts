@@ -93,6 +93,12 @@ test('exports a fee table as CSV', async ({ page }) => {
   expect(await readFile(await download.path(), 'utf8')).toContain('쇼파');
 });
 
+test('finds a fee by another spelling of its item', async ({ page }) => {
+  await openPage(page, '/fees/table/?districtCode=11680&q=소파');
+
+  await expect(page.getByRole('row', { name: /쇼파/ })).toHaveCount(3);
+});
+
 test.describe('the fee item form', () => {
   test.beforeEach(async ({ page }) => {
     await openPage(page, '/fees/table/?districtCode=51170');

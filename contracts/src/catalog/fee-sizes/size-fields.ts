@@ -60,7 +60,7 @@ const BOX_DIMENSIONS = ['width', 'depth', 'height'] as const;
 function removeSurchargeNotes(sizeLabel: string): string {
   const hasOwnSize = /\d|규격/.test(sizeLabel.replace(PARENTHESES_PATTERN, ''));
   return sizeLabel.replace(PARENTHESES_PATTERN, (note) =>
-    /추가|가산/.test(note) && (hasOwnSize || /\d00|천원/.test(note)) ? '' : note,
+    /추가|가산|초과\s?시/.test(note) && (hasOwnSize || /\d00|천원/.test(note)) ? '' : note,
   );
 }
 

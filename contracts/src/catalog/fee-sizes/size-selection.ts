@@ -81,6 +81,11 @@ function getVariantName({ itemName, sizeVariant }: SizedRow): string {
     .join(', ');
 }
 
+/** A rate in the name, as in `장판(3.3㎡당)`, is not among the size fields. */
+function isParsedWhole({ itemName, sizeVariant }: SizedRow): boolean {
+  return typeof sizeVariant === 'string' && !/\d[^\d쪽짝개장]+당/.test(itemName);
+}
+
 function createSingleRowVariant<Row extends SizedRow>(row: Row): SizeVariant<Row> {
   return { name: row.sizeLabel, rows: [row], axes: [] };
 }
@@ -93,7 +98,7 @@ export function listSizeVariants<Row extends SizedRow>(
   itemRows: readonly Row[],
 ): SizeVariant<Row>[] {
   const baseRows = itemRows.filter((row) => !row.isSurcharge);
-  if (!baseRows.every((row) => typeof row.sizeVariant === 'string')) {
+  if (!baseRows.every(isParsedWhole)) {
     return baseRows.map(createSingleRowVariant);
   }
   const rowsByName = new Map<string, [Row, ...Row[]]>();
