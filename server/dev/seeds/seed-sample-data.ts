@@ -6,6 +6,7 @@ import { runAllJobs } from '../run-jobs.ts';
 import { SAMPLE_USERS } from '../sample-accounts.ts';
 import { signInSampleOperator, signInUser } from '../sample-sessions.ts';
 import { seedAccountDeletion } from './account-deletion.ts';
+import { seedAccounts } from './accounts.ts';
 import { seedAddresses } from './addresses.ts';
 import { seedCarryOut } from './carry-out.ts';
 import { seedClothes } from './clothes.ts';
@@ -33,6 +34,7 @@ const SEEDS = [
   seedDonations,
   seedConstruction,
   seedDictionary,
+  seedAccounts,
   seedAccountDeletion,
 ];
 
