@@ -3,7 +3,7 @@ import type {
   CreateAddressRequest,
   UpdateAddressRequest,
 } from '@holgabun/contracts/addresses/addresses';
-import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
+import type { GeoSearchResult, Neighborhood } from '@holgabun/contracts/addresses/geo';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { deleteJson, getJson, patchJson, postJson } from './client';
 
@@ -12,6 +12,7 @@ export const addressKeys = {
   list: ['addresses'],
   mapAssets: ['map-assets'],
   getSearchKey: (query: string) => ['address-search', query],
+  getNeighborhoodsKey: (districtCodes: string[]) => ['neighborhoods', ...districtCodes],
 };
 
 export async function listAddresses(): Promise<Address[]> {
@@ -33,5 +34,10 @@ export function deleteAddress(id: string): Promise<Address> {
 
 export async function searchAddresses(query: string): Promise<GeoSearchResult[]> {
   const page = await getJson<Page<GeoSearchResult>>('/geo/search', { q: query });
+  return page.items;
+}
+
+export async function listNeighborhoods(districtCode: string): Promise<Neighborhood[]> {
+  const page = await getJson<Page<Neighborhood>>('/geo/neighborhoods', { districtCode });
   return page.items;
 }

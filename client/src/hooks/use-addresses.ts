@@ -1,7 +1,7 @@
 import type { Address } from '@holgabun/contracts/addresses/addresses';
-import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
+import type { GeoSearchResult, Neighborhood } from '@holgabun/contracts/addresses/geo';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { addressKeys, listAddresses, searchAddresses } from '../api/addresses';
+import { addressKeys, listAddresses, listNeighborhoods, searchAddresses } from '../api/addresses';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { useSearchQuery } from './use-search-query';
 
@@ -22,5 +22,17 @@ export function useAddressSearch(text: string): UseQueryResult<GeoSearchResult[]
     queryFn: () => searchAddresses(query),
     enabled: query !== '',
     placeholderData: keepPreviousData,
+  });
+}
+
+/** The neighbourhoods of all the districts, in the order of their names. */
+export function useNeighborhoods(districtCodes: string[]): UseQueryResult<Neighborhood[]> {
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: addressKeys.getNeighborhoodsKey(districtCodes),
+    queryFn: async () => {
+      const lists = await Promise.all(districtCodes.map(listNeighborhoods));
+      return lists.flat().sort((left, right) => left.name.localeCompare(right.name));
+    },
   });
 }

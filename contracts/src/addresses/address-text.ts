@@ -18,62 +18,74 @@ export interface RegionMatch {
   remainder: string;
 }
 
-export interface BuildingNumber {
-  isUnderground: boolean;
-  mainNo: number;
-  /** 0 for a number without a hyphen. */
-  subNo: number;
-}
-
-export interface StreetAddress {
-  /** The 읍면동 written before the road, or an empty string. */
-  neighborhoodName: string;
-  /** A road, or else whatever the text names: a neighbourhood or a building. */
-  name: string;
-  buildingNumber?: BuildingNumber;
-}
-
 const HANGUL_PATTERN = /[가-힣ㄱ-ㅣ]/;
 const POSTAL_CODE_OR_COUNTRY_PATTERN =
   /^(?:(?:[([]?\d{5}[)\]]?|대한민국) )+|(?<=[a-z])(?: (?:\d{5}|(?:South |Republic of )?Korea))+$/gi;
-const UNSPACED_REGION_PATTERN = new RegExp(
-  `^(${PROVINCES.flatMap(listProvinceSpellings).join('|')})` +
-    `(${DISTRICTS.map((district) => district.name).join('|')})` +
-    `(${DISTRICTS.flatMap((district) => district.wardNames).join('|')})?`,
-);
+const PROVINCE_NAMES = PROVINCES.flatMap(listProvinceSpellings).join('|');
+const DISTRICT_NAMES = DISTRICTS.map((district) => district.name).join('|');
+const WARD_NAMES = DISTRICTS.flatMap((district) => district.wardNames).join('|');
+// A whole road or area name. After 동구, the 릉로 of the road 동구릉로 is not one.
+const STREET_LOOKAHEAD = '(?!.?(?:대?로|길))(?=[가-힣]\\S*[읍면동리가로길])';
+
+/** Puts one space after each name of a region, and none inside it. */
+const REGION_REPLACEMENTS: [RegExp, string][] = [
+  [/^(부산\S*) 진구/, '$1 부산진구'],
+  [/(일산|마산) (동구|서구|합포구|회원구)/, '$1$2'],
+  [new RegExp(`^(${PROVINCE_NAMES})(${DISTRICT_NAMES})(?!청(?: |$))`), '$1 $2 '],
+  [new RegExp(`^(세종(?:특별자치)?시)${STREET_LOOKAHEAD}`), '$1 '],
+  [new RegExp(`^(\\S+ )?(${DISTRICT_NAMES}) *(${WARD_NAMES})(?!청)`), '$1$2 $3 '],
+  [
+    new RegExp(`^((?:${PROVINCE_NAMES}) )?(${DISTRICT_NAMES}|${WARD_NAMES})${STREET_LOOKAHEAD}`),
+    '$1$2 ',
+  ],
+  // Former names.
+  [/^(?:경북|경상북도) 군위/, '대구 군위'],
+  [/^(인천\S*) 남구(?= |$)/, '$1 미추홀구'],
+];
 const ROAD_NAME_PATTERN = /.(?:로|길|거리|-ro|-daero|-gil)$/i;
-const NEIGHBORHOOD_PREFIX_PATTERN = /^(\S+[읍면동가]) (.+)$/;
-// A number that a syllable follows belongs to the name, as in 테헤란로7길 and 역삼1동.
-const NUMBERED_NAME_PATTERN =
-  /^(.*?[^\d\s-]) ??(지하)? ?(\d{1,5})(?:-(\d{0,4}))?(?:번지?)?(?:$|[ (])/;
+const ENGLISH_NEIGHBORHOOD_PATTERN = /^[a-z]+-(?:eup|myeon|dong)$/i;
 
 /** Returns the words from the largest area to the smallest. English addresses run the other way. */
 function splitAddress(text: string): string[] {
-  const words = normalizeText(text)
+  const plainText = normalizeText(text)
     .replace(/[\s,]+/g, ' ')
     .trim()
-    .replace(POSTAL_CODE_OR_COUNTRY_PATTERN, '')
-    .replace(UNSPACED_REGION_PATTERN, '$1 $2 $3 ')
-    .split(' ')
-    .filter((word) => word !== '');
-  return HANGUL_PATTERN.test(words.join('')) ? words : reorderEnglishWords(words);
+    .replace(POSTAL_CODE_OR_COUNTRY_PATTERN, '');
+  const words = applyReplacements(plainText, REGION_REPLACEMENTS).split(' ').filter(Boolean);
+  return HANGUL_PATTERN.test(plainText) ? words : reorderEnglishWords(words);
 }
 
-/** `152 Teheran-ro Gangnam-gu Seoul` gives `Seoul Gangnam-gu Teheran-ro 152`. */
+export function applyReplacements(text: string, replacements: [RegExp, string][]): string {
+  return replacements.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+/** `Apt 3 152 Teheran-ro Gangnam-gu Seoul` gives `Seoul Gangnam-gu Teheran-ro 152 Apt 3`. */
 function reorderEnglishWords(words: string[]): string[] {
   if (findProvinceByName(words[0] ?? '')) {
     return words;
   }
   const regionIndex = words.findLastIndex((word) => !isRegionName(word)) + 1;
-  const hasLeadingNumber = /^[\d-]+$/.test(words[0] ?? '');
+  const regionWords = words.slice(regionIndex).reverse();
+  const numberIndex = words.findLastIndex((word) => /^\d[\d-]*$/.test(word));
   const roadIndex = words.findLastIndex(isRoadName);
-  // Between the road and the district may stand a ward or an 읍, whose English names are not listed.
-  const street = words.slice(0, hasLeadingNumber && roadIndex > 0 ? roadIndex + 1 : regionIndex);
-  const numberCount = hasLeadingNumber ? 1 : 0;
+  const nameEndIndex = roadIndex === -1 ? regionIndex : roadIndex + 1;
+  if (numberIndex === -1 || numberIndex + 1 >= nameEndIndex) {
+    return [...regionWords, ...words.slice(0, regionIndex)];
+  }
+  // A ward may also stand between the road and the district. Its English name is not listed.
+  const neighborhoodNotes = words
+    .slice(nameEndIndex, regionIndex)
+    .filter((word) => ENGLISH_NEIGHBORHOOD_PATTERN.test(word))
+    .map((word) => `(${word})`);
   return [
-    ...words.slice(regionIndex).reverse(),
-    ...street.slice(numberCount),
-    ...street.slice(0, numberCount),
+    ...regionWords,
+    ...words.slice(numberIndex + 1, nameEndIndex),
+    ...words.slice(numberIndex, numberIndex + 1),
+    ...neighborhoodNotes,
+    ...words.slice(0, numberIndex),
   ];
 }
 
@@ -150,28 +162,11 @@ export function isRoadName(name: string): boolean {
   return ROAD_NAME_PATTERN.test(name);
 }
 
-function splitNeighborhood(text: string): StreetAddress {
-  const [, neighborhoodName = '', name = ''] = NEIGHBORHOOD_PREFIX_PATTERN.exec(text) ?? [];
-  return isRoadName(name) ? { neighborhoodName, name } : { neighborhoodName: '', name: text };
-}
-
-/** Reads the `remainder` of `parseRegion`. Whatever follows the building number is dropped. */
-export function parseStreetAddress(text: string): StreetAddress {
-  const [, name, undergroundPrefix, mainNo, subNo = ''] = NUMBERED_NAME_PATTERN.exec(text) ?? [];
-  if (!name) {
-    return splitNeighborhood(text);
-  }
-  return {
-    ...splitNeighborhood(name),
-    buildingNumber: {
-      isUnderground: undergroundPrefix !== undefined,
-      mainNo: Number(mainNo),
-      subNo: Number(subNo),
-    },
-  };
-}
-
-export function formatBuildingNumber({ isUnderground, mainNo, subNo }: BuildingNumber): string {
-  const digits = subNo === 0 ? String(mainNo) : `${mainNo}-${subNo}`;
-  return isUnderground ? `지하 ${digits}` : digits;
+/** Returns the former name, such as 인천 중구, if `districts` are the successors of a split district. */
+export function findSplitDistrictName(districts: District[]): string | undefined {
+  const codes = districts.map((district) => district.code).join();
+  const splitDistrict = ABOLISHED_DISTRICTS.find(
+    ({ successorCodes }) => successorCodes.length > 1 && successorCodes.join() === codes,
+  );
+  return splitDistrict && `${districts[0]?.province.shortName} ${splitDistrict.name}`;
 }

@@ -1,4 +1,6 @@
-import { isRoadName, parseRegion } from './address-text.ts';
+import { applyReplacements, isRoadName, parseRegion } from './address-text.ts';
+import { formatDistrictName, getDistrict } from './districts.ts';
+import type { Neighborhood } from './geo.ts';
 
 export interface BuildingNumber {
   isUnderground: boolean;
@@ -30,13 +32,14 @@ const SPELLING_REPLACEMENTS: [RegExp, string][] = [
   [/([가-힣]) ?(\d+) ?(번?) ?([가-힣]?길|로|가|리)(?![가-힣])/g, '$1$2$3$4'],
   [/^([가-힣]{0,2}[^읍면동로길\s]) (\d동)/, '$1$2'],
   [/([동리가])산 ?(?=\d+(?:-\d+)?(?:번지)?(?: |$))/, '$1 산 '],
-  [/^([가-힣]+[읍면])([가-힣]{2,}\d*리)(?![가-힣])/, '$1 $2'],
+  [/^([가-힣]+[읍면])([가-힣]+\d*리)(?![가-힣])/, '$1 $2'],
+  [/([a-z]) (\d-ga)\b/i, '$1$2'],
 ];
 
 const MOUNTAIN_LOT_PREFIX = '산';
 const BRACKETS_PATTERN = /\(([^()]*)(?:\)|$)/g;
 const NEIGHBORHOOD_PATTERN =
-  /^(?:[가-힣][가-힣\d.·]*(?:[읍면동]|\d가)|[a-z]+-(?:eup|myeon|dong))$/i;
+  /^(?:[가-힣][가-힣\d.·]*(?:[읍면동]|\d가)|[a-z]+-(?:eup|myeon|dong)|[a-z-]+\d-ga)$/i;
 const VILLAGE_PATTERN = /^[가-힣]+\d*리$/;
 const UNIT_START_PATTERN =
   / (?:(?:제?\d+|[a-z가나다라])동(?![가-힣])|(?:지하 ?|b)?\d+(?:-\d+)?[호층])/i;
@@ -80,10 +83,8 @@ function splitAreaNames(text: string): Omit<StreetAddress, 'unitDetail'> {
 /** Reads the `remainder` of `parseRegion`. */
 export function parseStreetAddress(text: string): StreetAddress {
   const bracketed = parseBrackets(text);
-  const body = SPELLING_REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    splitAtSpaces(text.replace(BRACKETS_PATTERN, ' ')).join(' '),
-  );
+  const unbracketedText = splitAtSpaces(text.replace(BRACKETS_PATTERN, ' ')).join(' ');
+  const body = applyReplacements(unbracketedText, SPELLING_REPLACEMENTS);
   const unitIndex = UNIT_START_PATTERN.exec(body)?.index ?? body.length;
   const streetText = body.slice(0, unitIndex);
   const [, nameText = streetText, undergroundPrefix, mainNo, subNo = '', trailingText] =
@@ -104,6 +105,24 @@ export function parseStreetAddress(text: string): StreetAddress {
 export function formatBuildingNumber({ isUnderground, mainNo, subNo }: BuildingNumber): string {
   const digits = subNo === 0 ? String(mainNo) : `${mainNo}-${subNo}`;
   return isUnderground ? `지하 ${digits}` : digits;
+}
+
+/** A road address names its 읍 or 면, but not its 동. */
+export function formatAreaName(wardName: string, neighborhoodName: string): string {
+  return joinWords(wardName, /[읍면]$/.test(neighborhoodName) ? neighborhoodName : '');
+}
+
+/** Returns the whole address of `street` in `neighborhood`, without the unit. */
+export function formatStreetAddress(street: StreetAddress, neighborhood: Neighborhood): string {
+  const { districtCode, wardName, name } = neighborhood;
+  return joinWords(
+    formatDistrictName(getDistrict(districtCode)),
+    isRoadName(street.name)
+      ? formatAreaName(wardName, name)
+      : joinWords(wardName, name, street.villageName),
+    street.name,
+    street.buildingNumber && formatBuildingNumber(street.buildingNumber),
+  );
 }
 
 /** True if the text names only areas, so that its number is a lot number. */

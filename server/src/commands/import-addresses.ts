@@ -33,7 +33,7 @@ function formatFileReport({
 function formatReport(report: AddressImportReport): string {
   return [
     ...report.files.flatMap(formatFileReport),
-    `${formatCount(report.buildingCount)} buildings in ${report.districtCount} districts, ${formatCount(report.approximateCount)} without coordinates`,
+    `${formatCount(report.buildingCount)} buildings in ${report.districtCount} districts, ${formatCount(report.approximateCount)} without coordinates in their district`,
     `${formatCount(report.addedCount)} added, ${formatCount(report.changedCount)} changed, ${formatCount(report.removedCount)} removed`,
   ].join('\n');
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import iconv from 'iconv-lite';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { importAddressFiles } from '../../src/catalog/geo/import/address-import.ts';
+import { locateAddress } from '../../src/catalog/geo/locate-address.ts';
 import { createResident } from '../support/accounts.ts';
 import { searchAddresses } from '../support/addresses.ts';
 import { createTestContext } from '../support/test-context.ts';
@@ -62,6 +63,8 @@ it.each([
   '서울 강남구 새봄로 7길22',
   'ㅅㅂㄹ7ㄱ 22',
   'toqhafh7rlf 22',
+  '22 Saebom-ro 7-gil, Gangnam-gu',
+  '역삼동 햇살똠타워 1203호',
   '햇살똠타워',
   '햇살똠 타우',
   '똠타워',
@@ -99,7 +102,10 @@ it.each([
     { province: '세종특별자치시', district: '', neighborhood: '보람동' },
     '세종특별자치시 새봄로7길 22',
   ],
-  [{ province: '전라남도', district: '목포시' }, '전남광주통합특별시 목포시 새봄로7길 22'],
+  [
+    { province: '전라남도', district: '목포시', neighborhood: '용당동' },
+    '전남광주통합특별시 목포시 새봄로7길 22',
+  ],
   [
     { province: '인천광역시', district: '중구', neighborhood: '운서동' },
     '인천광역시 영종구 새봄로7길 22',
@@ -131,6 +137,21 @@ it('marks a building without coordinates as approximate', async () => {
   expect(await searchAddresses(resident, ROAD_ADDRESS)).toMatchObject([
     { kind: 'building', isApproximate: true },
   ]);
+});
+
+it.each([
+  ['at sea', { x: '800000', y: '1800000' }],
+  ['in another district', { x: '950000', y: '1952000' }],
+])('puts a building whose point is %s in its neighbourhood', async (_description, point) => {
+  await importRows([formatRow(point)]);
+
+  const [result] = await searchAddresses(resident, ROAD_ADDRESS);
+
+  expect({ ...result, ...locateAddress(result) }).toMatchObject({
+    kind: 'building',
+    isApproximate: true,
+    neighborhood: '역삼동',
+  });
 });
 
 it.each([
@@ -169,7 +190,7 @@ it("replaces a district's buildings with those of a newer file", async () => {
 it('keeps the buildings of a district that the file does not have', async () => {
   await importRows([formatRow()]);
 
-  await importRows([formatRow({ district: '서초구' })]);
+  await importRows([formatRow({ district: '서초구', neighborhood: '서초동' })]);
 
   expect(await searchAddresses(resident, '햇살똠타워')).toHaveLength(2);
 });

@@ -1,5 +1,11 @@
-import { DISTRICTS } from '@holgabun/contracts/addresses/districts';
+import {
+  DISTRICTS,
+  formatDistrictName,
+  getDistrict,
+} from '@holgabun/contracts/addresses/districts';
+import fc from 'fast-check';
 import { beforeEach, expect, it } from 'vitest';
+import { NEIGHBORHOODS } from '../../src/catalog/geo/boundaries.ts';
 import { loadBundledPlaces } from '../../src/catalog/geo/bundled-places.ts';
 import { locateAddress } from '../../src/catalog/geo/locate-address.ts';
 import { toSearchResult } from '../../src/catalog/geo/place.ts';
@@ -58,6 +64,76 @@ it.each([
   expect(await searchAddresses(resident, query)).toMatchObject([
     { kind: 'typed', roadAddress, isApproximate: true },
   ]);
+});
+
+it.each([
+  ['남양주시 화도읍 마석우리 222-1', '경기도 남양주시 화도읍 마석우리 222-1'],
+  ['성남시분당구 미금로 215', '경기도 성남시 분당구 미금로 215'],
+  ['부산 진구 동평로 100', '부산광역시 부산진구 동평로 100'],
+  ['경주시 황성동 현대빌라', '경상북도 경주시 황성동 현대빌라'],
+  ['448 Expo-ro, Yuseong-gu, Daejeon', '대전광역시 유성구 엑스포로 448'],
+  ['9 Expo-ro 123beon-gil, Yuseong-gu', '대전광역시 유성구 엑스포로123번길 9'],
+  ['인천 중구 하늘달빛로 94 (중산동)', '인천광역시 영종구 하늘달빛로 94'],
+])('keeps every part of "%s"', async (query, expectedAddress) => {
+  const [result] = await searchAddresses(resident, query);
+
+  expect(result.roadAddress).toBe(expectedAddress);
+});
+
+it.each(['청호로 426', '청호로', '탄중앙로 5', '역삼둥 737'])(
+  'marks each result of "%s" as a similar name',
+  async (query) => {
+    const results = await searchAddresses(resident, query);
+
+    expect(new Set(results.map((result) => result.kind))).toEqual(new Set(['similar']));
+  },
+);
+
+it('uses the neighbourhood in brackets and the unit after it', async () => {
+  const [result] = await searchAddresses(
+    resident,
+    '화성시 동탄대로시범길 122 (청계동) 101동 1203호',
+  );
+
+  expect({ ...result, ...locateAddress(result) }).toMatchObject({
+    neighborhood: '청계동',
+    unitDetail: '101동 1203호',
+    needsNeighborhood: false,
+  });
+});
+
+it('reports that an address may be in either successor of a split district', async () => {
+  expect(await searchAddresses(resident, '인천 중구 하늘달빛로 94')).toMatchObject([
+    { districtCode: '28125', splitDistrictName: '인천 중구' },
+    { districtCode: '28155', splitDistrictName: '인천 중구' },
+  ]);
+});
+
+it('prefers a typed neighbourhood to the one at the point', () => {
+  const address = { roadAddress: '서울 강남구 대치동 316', lat: 37.5, lng: 127.0365 };
+
+  expect(locateAddress(address).neighborhood).toBe('대치동');
+});
+
+it.each([
+  ['a lot', (name) => `${name} 222-1, 3동 501호`],
+  ['an unlisted road', (name) => `새봄로12번길 5, 3동 501호 (${name})`],
+  ['a building name', (name) => `${name} 새봄빌라 3동 501호`],
+])('locates %s in any neighbourhood', async (_description, formatStreet) => {
+  for (const { districtCode, wardName, name } of fc.sample(fc.constantFrom(...NEIGHBORHOODS), {
+    seed: 1,
+    numRuns: 25,
+  })) {
+    const query = `${formatDistrictName(getDistrict(districtCode))}${wardName} ${formatStreet(name)}`;
+
+    const [result] = await searchAddresses(resident, query);
+
+    expect({ ...result, ...locateAddress(result) }).toMatchObject({
+      districtCode,
+      neighborhood: name,
+      unitDetail: '3동 501호',
+    });
+  }
 });
 
 it('offers a typed address in each district of a repeated name', async () => {

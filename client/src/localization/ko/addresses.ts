@@ -22,6 +22,7 @@ export const addresses = {
   addPrompt: '주소를 추가해 주세요',
   added: '주소를 추가했어요',
   edit: '주소 수정',
+  complete: '주소 마저 입력하기',
   editNamed: '{{label}} 수정',
   deleteNamed: '{{label}} 삭제',
   deleteTitle: '‘{{label}}’ 주소를 삭제할까요?',
@@ -33,19 +34,36 @@ export const addresses = {
   search: {
     title: '주소 찾기',
     label: '주소 검색',
-    placeholder: '도로명, 동네 또는 건물 이름',
+    placeholder: '도로명 주소 또는 지번 주소',
     tipsTitle: '이렇게 검색해 보세요',
-    tips: { road: '도로명 + 건물 번호', neighborhood: '동·읍·면 이름', building: '건물 이름' },
+    tips: {
+      road: '시·군·구 + 도로명 + 건물 번호',
+      lot: '읍·면·동 + 번지',
+      neighborhood: '둘러보기만 한다면 동네 이름',
+    },
     examples: {
-      road: '예) 테헤란로 152',
+      road: '예) 강남구 테헤란로 152',
+      lot: '예) 역삼동 737, 화도읍 마석우리 222-1',
       neighborhood: '예) 역삼동, 애월읍',
-      building: '예) 강남파이낸스센터',
     },
     useAsTyped: '입력한 주소 그대로 쓰기',
     noMatch: '검색 결과가 없어요',
     notListed: '찾는 주소가 없나요?',
-    fullAddressHint:
-      '시·군·구부터 건물 번호까지 모두 입력하면 그대로 추가할 수 있어요. 예) 마포구 성미산로 55',
+    listHint: '동네를 고르면 입력한 주소 그대로 추가할 수 있어요.',
+    chooseFromList: '목록에서 동네 고르기',
+    similarTitle: '비슷한 이름',
+    similarHint: '입력한 주소와 이름이 달라요. 지역이 맞는지 확인해 주세요.',
+  },
+  area: {
+    title: '동네 고르기',
+    provinceQuestion: '어느 시·도인가요?',
+    districtQuestion: '어느 시·군·구인가요?',
+    neighborhoodQuestion: '어느 동네인가요?',
+    splitDistrict:
+      '{{formerName}}는 2026년 7월에 두 구로 나뉘었어요. 동네를 고르면 맞는 구로 저장해요.',
+    otherDistrict: '다른 지역 고르기',
+    search: '이름으로 찾기',
+    noMatch: '맞는 이름이 없어요. 동네는 도로명 주소의 괄호 안에 적힌 이름으로 찾아 주세요.',
   },
   map: {
     title: '위치 확인',
@@ -58,10 +76,13 @@ export const addresses = {
     confirm: '이 위치로 설정',
   },
   details: {
-    roadAddress: '도로명 주소',
+    roadAddress: '도로명 또는 지번 주소',
     searchAgain: '다시 검색',
     movePin: '핀 옮기기',
-    missingNumber: '수거하러 찾아갈 수 있도록 도로명과 건물 번호까지 적어 주세요.',
+    missingNumber:
+      '주소 뒤에 번지나 도로명과 건물 번호를 적어 주세요. 이대로 저장하면 둘러보기만 할 수 있어요.',
+    englishName:
+      '수거하는 분이 읽을 수 있도록 도로명을 한글로 적어 주세요. 건물 입구의 파란 번호판에 있어요.',
     unitDetail: '상세 주소',
     unitDetailPlaceholder: '예) 101동 1203호',
     unitDetailHint: '동·호수가 없으면 비워 두세요.',

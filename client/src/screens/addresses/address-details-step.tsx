@@ -1,8 +1,8 @@
-import { parseRegion, parseStreetAddress } from '@holgabun/contracts/addresses/address-text';
 import {
   type CreateAddressRequest,
   MAX_ADDRESS_LABEL_LENGTH,
 } from '@holgabun/contracts/addresses/addresses';
+import { isAddressComplete } from '@holgabun/contracts/addresses/street-address';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { Chip, ChipGroup, FormTextField, Notice, Screen, SubmitButton } from '..
 import type { ZodForm } from '../../hooks/use-zod-form';
 
 const LABEL_SUGGESTIONS = ['home', 'work', 'parents', 'newHome'] as const;
+const ENGLISH_NAME_PATTERN = /-(?:daero|ro|gil|ri|dong)\b/i;
 
 interface AddressDetailsStepProps {
   title: string;
@@ -31,7 +32,6 @@ export function AddressDetailsStep({
   const { control } = form;
   const { errors } = useFormState({ control });
   const [label, roadAddress] = useWatch({ control, name: ['label', 'roadAddress'] });
-  const { buildingNumber } = parseStreetAddress(parseRegion(roadAddress).remainder);
   const labelTexts: string[] = LABEL_SUGGESTIONS.map((key) => t(`addresses.labels.${key}`));
 
   const footer = <SubmitButton control={control} label={t('common.save')} onPress={onSubmit} />;
@@ -57,7 +57,12 @@ export function AddressDetailsStep({
         </View>
       </View>
       {errors.lat?.message !== undefined && <Notice tone="error" message={errors.lat.message} />}
-      {!buildingNumber && <Notice tone="warning" message={t('addresses.details.missingNumber')} />}
+      {!isAddressComplete(roadAddress) && (
+        <Notice tone="warning" message={t('addresses.details.missingNumber')} />
+      )}
+      {ENGLISH_NAME_PATTERN.test(roadAddress) && (
+        <Notice tone="warning" message={t('addresses.details.englishName')} />
+      )}
       <FormTextField
         control={control}
         name="unitDetail"

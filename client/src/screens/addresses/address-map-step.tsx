@@ -4,16 +4,12 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Button, Notice, Screen, Text } from '../../components/ui';
+import type { AddressLocation } from './address-location';
 import type { MapPin } from './map-messages';
 import { PointPicker } from './point-picker';
 
-export interface MapTarget extends GeoPoint {
-  roadAddress: string;
-  isApproximate?: boolean;
-}
-
 interface AddressMapStepProps {
-  target: MapTarget;
+  target: AddressLocation;
   onConfirm: (point: GeoPoint) => void;
 }
 

@@ -1,119 +1,49 @@
-import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  type IconName,
-  ListGroup,
-  ListRow,
-  Notice,
-  QueryBoundary,
-  Screen,
-  SearchField,
-  Section,
-} from '../../components/ui';
-import { useAddressSearch } from '../../hooks/use-addresses';
-import { getLanguage } from '../../localization/i18n';
+import { Button, ListGroup, ListRow, Screen, SearchField, Section } from '../../components/ui';
+import { AddressSearchResults, type AddressSearchResultsProps } from './address-search-results';
 
-const KIND_ICONS: Record<GeoSearchResult['kind'], IconName> = {
-  building: 'office-building-outline',
-  road: 'road-variant',
-  neighborhood: 'home-group',
-  typed: 'pencil-outline',
-};
-const TIP_KINDS = ['road', 'neighborhood', 'building'] as const;
+// Each form works in every district, also without imported road addresses.
+const TIPS = [
+  { name: 'road', icon: 'road-variant' },
+  { name: 'lot', icon: 'map-marker-outline' },
+  { name: 'neighborhood', icon: 'home-group' },
+] as const;
 
-interface AddressSearchStepProps {
-  text: string;
+interface AddressSearchStepProps extends AddressSearchResultsProps {
   onTextChange: (text: string) => void;
-  onSelect: (result: GeoSearchResult) => void;
 }
 
-function SearchTips(): ReactNode {
+function SearchTips({ onOpenAreaList }: { onOpenAreaList: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <Section title={t('addresses.search.tipsTitle')}>
       <ListGroup>
-        {TIP_KINDS.map((kind) => (
+        {TIPS.map(({ name, icon }) => (
           <ListRow
-            key={kind}
-            icon={KIND_ICONS[kind]}
-            title={t(`addresses.search.tips.${kind}`)}
-            subtitle={t(`addresses.search.examples.${kind}`)}
+            key={name}
+            icon={icon}
+            title={t(`addresses.search.tips.${name}`)}
+            subtitle={t(`addresses.search.examples.${name}`)}
           />
         ))}
       </ListGroup>
+      <Button
+        label={t('addresses.search.chooseFromList')}
+        variant="secondary"
+        icon="format-list-bulleted"
+        onPress={onOpenAreaList}
+      />
     </Section>
   );
 }
 
-function ResultRow({
-  result,
-  onPress,
-}: {
-  result: GeoSearchResult;
-  onPress: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const details = [
-    getLanguage() === 'en' && result.englishAddress,
-    result.buildingName,
-    result.kind === 'typed' && t('addresses.search.useAsTyped'),
-  ];
-  return (
-    <ListRow
-      icon={KIND_ICONS[result.kind]}
-      title={result.roadAddress}
-      subtitle={details.filter(Boolean).join(' · ')}
-      onPress={onPress}
-    />
-  );
-}
-
-function SearchResults({
-  text,
-  onSelect,
-}: Omit<AddressSearchStepProps, 'onTextChange'>): ReactNode {
-  const { t } = useTranslation();
-  const searchQuery = useAddressSearch(text);
-  return (
-    <QueryBoundary query={searchQuery}>
-      {(results) =>
-        results.length === 0 ? (
-          <EmptyState
-            illustration="search"
-            title={t('addresses.search.noMatch')}
-            message={t('addresses.search.fullAddressHint')}
-          />
-        ) : (
-          <>
-            <ListGroup>
-              {results.map((result) => (
-                <ResultRow
-                  key={result.roadAddress}
-                  result={result}
-                  onPress={() => onSelect(result)}
-                />
-              ))}
-            </ListGroup>
-            <Notice
-              tone="neutral"
-              title={t('addresses.search.notListed')}
-              message={t('addresses.search.fullAddressHint')}
-            />
-          </>
-        )
-      }
-    </QueryBoundary>
-  );
-}
-
 export function AddressSearchStep({
-  text,
   onTextChange,
-  onSelect,
+  ...resultsProps
 }: AddressSearchStepProps): ReactNode {
   const { t } = useTranslation();
+  const { text, onOpenAreaList } = resultsProps;
   return (
     <Screen
       title={t('addresses.search.title')}
@@ -128,7 +58,11 @@ export function AddressSearchStep({
         />
       }
     >
-      {text.trim() === '' ? <SearchTips /> : <SearchResults text={text} onSelect={onSelect} />}
+      {text.trim() === '' ? (
+        <SearchTips onOpenAreaList={onOpenAreaList} />
+      ) : (
+        <AddressSearchResults {...resultsProps} />
+      )}
     </Screen>
   );
 }

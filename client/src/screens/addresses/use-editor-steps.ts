@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { useConfirm } from '../../hooks/use-confirm';
 import { useScreenRouter } from '../../hooks/use-screen-router';
 
-export type EditorStep = 'search' | 'map' | 'details';
+export type EditorStep = 'search' | 'area' | 'map' | 'details';
 
 interface EditorSteps {
   step: EditorStep;
@@ -16,7 +16,8 @@ interface EditorSteps {
 
 /**
  * Adding starts at the search and editing at the details, so the steps form a history and not a
- * sequence. Any way of going back returns through it, and asks before it discards changes.
+ * sequence. Any way of going back returns through it, and opens a confirmation dialog before it
+ * discards changes.
  */
 export function useEditorSteps(initialStep: EditorStep, hasChanges: boolean): EditorSteps {
   const { t } = useTranslation();

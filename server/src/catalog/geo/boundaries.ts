@@ -18,7 +18,8 @@ interface NeighborhoodCollection extends GeometryCollection<Neighborhood> {
 const LAND_TOLERANCE_METERS = 500;
 // The boundaries leave out small islands and recently reclaimed land.
 const OFFSHORE_TOLERANCE_METERS = 10_000;
-const SEARCH_MARGIN_DEGREES = 0.12;
+// The length of a degree of longitude at the northern border. Every other degree is longer.
+const MIN_METERS_PER_DEGREE = 86_000;
 
 function isBoundary(feature: Feature<Geometry, Neighborhood>): feature is Boundary {
   return feature.geometry.type === 'Polygon' || feature.geometry.type === 'MultiPolygon';
@@ -72,10 +73,37 @@ export function findNeighborhoodByName(
   return NEIGHBORHOODS_BY_KEY.get(districtCode + name);
 }
 
-/** Excludes the boundaries beyond either tolerance before their distance is measured. */
-function isNearBoundingBox({ lat, lng }: GeoPoint, boundary: Boundary): boolean {
+function isNearBoundingBox(
+  { lat, lng }: GeoPoint,
+  boundary: Boundary,
+  toleranceMeters: number,
+): boolean {
   const [west, south, east, north] = bbox(boundary);
-  return Math.max(west - lng, lng - east, south - lat, lat - north) < SEARCH_MARGIN_DEGREES;
+  return (
+    Math.max(west - lng, lng - east, south - lat, lat - north) <
+    toleranceMeters / MIN_METERS_PER_DEGREE
+  );
+}
+
+/**
+ * Accepts every point that `findNeighborhoodAt` accepts, and the rest of each neighbourhood's
+ * bounding box. Measuring a distance takes milliseconds, which is too slow for each imported row.
+ */
+export function isNearDistrict(point: GeoPoint, district: District): boolean {
+  const isNearAnyBox = (toleranceMeters: number): boolean =>
+    listBoundaries(district).some((boundary) =>
+      isNearBoundingBox(point, boundary, toleranceMeters),
+    );
+  return (
+    isNearAnyBox(LAND_TOLERANCE_METERS) ||
+    (isNearAnyBox(OFFSHORE_TOLERANCE_METERS) && !isOnLand(point))
+  );
+}
+
+function isOnLand({ lat, lng }: GeoPoint): boolean {
+  return DISTRICTS.flatMap(listBoundaries).some((boundary) =>
+    booleanPointInPolygon([lng, lat], boundary),
+  );
 }
 
 /** Returns the neighbourhood of `districts` at or nearest to `point`, unless the point is far outside. */
@@ -92,12 +120,11 @@ export function findNeighborhoodAt(
     return enclosingBoundary.properties;
   }
 
-  const isOnLand = DISTRICTS.flatMap(listBoundaries).some((boundary) =>
-    booleanPointInPolygon(position, boundary),
-  );
-  const toleranceMeters = isOnLand ? LAND_TOLERANCE_METERS : OFFSHORE_TOLERANCE_METERS;
+  const toleranceMeters = isOnLand({ lat, lng })
+    ? LAND_TOLERANCE_METERS
+    : OFFSHORE_TOLERANCE_METERS;
   const [nearest] = candidates
-    .filter((boundary) => isNearBoundingBox({ lat, lng }, boundary))
+    .filter((boundary) => isNearBoundingBox({ lat, lng }, boundary, toleranceMeters))
     .map((boundary) => ({
       boundary,
       distanceMeters: pointToPolygonDistance(position, boundary, { units: 'meters' }),

@@ -22,6 +22,6 @@ export class BuildingEntity {
   @Column({ type: 'text', collation: 'C', nullable: true }) nameKey: string | null;
   @Column('double precision') lat: number;
   @Column('double precision') lng: number;
-  /** The file has no coordinates, so the point is that of the neighbourhood. */
+  /** The file has no coordinates in the district, so the point is that of the neighbourhood. */
   @Column('boolean') isApproximate: boolean;
 }

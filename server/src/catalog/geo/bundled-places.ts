@@ -1,8 +1,9 @@
 import type { Neighborhood } from '@holgabun/contracts/addresses/geo';
+import { formatAreaName } from '@holgabun/contracts/addresses/street-address';
 import { parse } from 'csv-parse/sync';
 import { findNeighborhoodByName, NEIGHBORHOODS } from './boundaries.ts';
 import { readBundledFile } from './bundled-files.ts';
-import { formatAreaName, type Place } from './place.ts';
+import type { Place } from './place.ts';
 
 type RoadRow = Record<
   'districtCode' | 'neighborhoodName' | 'roadName' | 'mainNo' | 'buildingName' | 'lat' | 'lng',
@@ -42,12 +43,22 @@ function toRoadPlaces(row: RoadRow): Place[] {
     lat: Number(row.lat || neighborhood.lat),
     lng: Number(row.lng || neighborhood.lng),
     isApproximate: true,
+    needsNeighborhood: true,
   };
   if (!row.mainNo) {
     return [road];
   }
   const buildingNumber = { isUnderground: false, mainNo: Number(row.mainNo), subNo: 0 };
-  return [road, { ...road, kind: 'building', buildingNumber, buildingName: row.buildingName }];
+  return [
+    road,
+    {
+      ...road,
+      kind: 'building',
+      buildingNumber,
+      buildingName: row.buildingName,
+      needsNeighborhood: false,
+    },
+  ];
 }
 
 /** Every neighbourhood, and the model-labelled main roads and public buildings. */

@@ -1,32 +1,44 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
-  type BuildingNumber,
+  findSplitDistrictName,
   parseRegion,
-  parseStreetAddress,
   type RegionMatch,
-  type StreetAddress,
 } from '@holgabun/contracts/addresses/address-text';
 import { DISTRICTS } from '@holgabun/contracts/addresses/districts';
 import type { GeoSearchQuery, GeoSearchResult } from '@holgabun/contracts/addresses/geo';
+import {
+  type BuildingNumber,
+  isLotAddress,
+  parseStreetAddress,
+  type StreetAddress,
+} from '@holgabun/contracts/addresses/street-address';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { normalizeName } from '@holgabun/contracts/search/normalization';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import { findNeighborhoodAt } from './boundaries.ts';
 import { BundledPlaceIndex } from './bundled-place-index.ts';
 import {
   findBuildingsByName,
   findBuildingsByNumber,
   findImportedRoads,
-} from './imported-places.ts';
+} from './imported-place-queries.ts';
+import { filterByWholeName, markAsSimilar } from './name-matching.ts';
 import { type Place, toSearchResult } from './place.ts';
 import { createTypedPlaces } from './typed-places.ts';
 
-type RegionScope = RegionMatch & { limit: number };
+interface ParsedQuery extends RegionMatch {
+  street: StreetAddress;
+  /** The neighbourhoods that `street` names. `districts` holds only theirs, if there are any. */
+  neighborhoods: Place[];
+  limit: number;
+}
 
-/** Keeps the first result for each address. */
+/** Keeps the first result for each address, and puts the similar names last. */
 function toDistinctResults(places: Place[], limit: number): GeoSearchResult[] {
   const resultsByAddress = new Map<string, GeoSearchResult>();
-  for (const place of places) {
+  const getRank = (place: Place): number => (place.kind === 'similar' ? 1 : 0);
+  for (const place of places.toSorted((left, right) => getRank(left) - getRank(right))) {
     if (resultsByAddress.size === limit) {
       break;
     }
@@ -40,11 +52,15 @@ function toDistinctResults(places: Place[], limit: number): GeoSearchResult[] {
 
 /** A listed road may run on into a ward or an 읍 of its district for which no table lists it. */
 function isUnlistedSection(typedPlace: Place, listedRoads: Place[]): boolean {
-  const districtRoads = listedRoads.filter((road) => road.districtCode === typedPlace.districtCode);
-  return (
-    districtRoads.length > 0 &&
-    !districtRoads.some((road) => road.areaName.includes(typedPlace.areaName))
+  return !listedRoads.some(
+    (road) =>
+      road.districtCode === typedPlace.districtCode && road.areaName.includes(typedPlace.areaName),
   );
+}
+
+function isInNamedNeighborhood(place: Place, { neighborhoods, districts }: ParsedQuery): boolean {
+  const [neighborhood] = neighborhoods;
+  return !neighborhood || findNeighborhoodAt(place, districts)?.name === neighborhood.name;
 }
 
 @Injectable()
@@ -59,94 +75,156 @@ export class GeoSearchService {
     return this.bundledIndex;
   }
 
-  /** Returns one page of the best matches. Someone who needs more narrows the query. */
+  /** Returns one page of the best matches. Further matches need a narrower query. */
   async searchAddresses({ q, limit }: GeoSearchQuery): Promise<Page<GeoSearchResult>> {
     const places = normalizeName(q) === '' ? [] : await this.findPlaces(q, limit);
     return { items: toDistinctResults(places, limit), nextCursor: null };
   }
 
-  private async findPlaces(query: string, limit: number): Promise<Place[]> {
-    const scope = { ...parseRegion(query), limit };
-    const places = await this.findPlacesInRegion(scope);
-    if (scope.districts.length === DISTRICTS.length) {
+  private parseQuery(text: string, limit: number): ParsedQuery {
+    const index = this.getBundledIndex();
+    const region = parseRegion(text);
+    const street = parseStreetAddress(region.remainder);
+    const neighborhoods = index.findByName('neighborhood', street.neighborhoodName, region);
+    const neighborhoodDistricts = region.districts.filter(({ code }) =>
+      neighborhoods.some((neighborhood) => neighborhood.districtCode === code),
+    );
+    return {
+      ...region,
+      districts: neighborhoods.length > 0 ? neighborhoodDistricts : region.districts,
+      street: { ...street, name: index.roadNameTranslator.translateName(street.name) },
+      neighborhoods,
+      limit,
+    };
+  }
+
+  private async findPlaces(text: string, limit: number): Promise<Place[]> {
+    const query = this.parseQuery(text, limit);
+    const splitDistrictName = findSplitDistrictName(query.districts);
+    const places = (await this.findPlacesInRegion(query)).map((place) => ({
+      ...place,
+      unitDetail: query.street.unitDetail,
+      splitDistrictName: place.needsNeighborhood ? splitDistrictName : undefined,
+    }));
+    if (query.districts.length === DISTRICTS.length) {
       return places;
     }
     // The first word may be part of a building's name instead of a region: 강남 파이낸스센터.
-    const buildings = await findBuildingsByName(this.manager, query, {
+    const buildings = await findBuildingsByName(this.manager, text, {
       districts: DISTRICTS,
       limit,
     });
     return [...places, ...buildings];
   }
 
-  private async findPlacesInRegion(scope: RegionScope): Promise<Place[]> {
-    if (normalizeName(scope.remainder) === '') {
-      return this.getBundledIndex().listRegionPlaces(scope);
+  private async findPlacesInRegion(query: ParsedQuery): Promise<Place[]> {
+    const { street, remainder } = query;
+    if (normalizeName(remainder) === '') {
+      return this.getBundledIndex().listRegionPlaces(query);
     }
-    const street = parseStreetAddress(scope.remainder);
-    const numberedPlaces =
-      street.buildingNumber && normalizeName(street.name) !== ''
-        ? await this.findNumberedPlaces(street, street.buildingNumber, scope)
-        : [];
-    if (numberedPlaces[0]?.kind === 'building') {
-      return numberedPlaces;
+    if (isLotAddress(street)) {
+      return this.findLotPlaces(query);
     }
-    return [
-      ...numberedPlaces,
-      ...(await this.findNamedPlaces(street.buildingNumber ? scope.remainder : street.name, scope)),
-    ];
+    if (normalizeName(street.name) === '') {
+      return [];
+    }
+    if (!street.buildingNumber) {
+      const namedPlaces = await this.findNamedPlaces(street.name, query);
+      return [
+        ...namedPlaces.filter((place) => isInNamedNeighborhood(place, query)),
+        ...createTypedPlaces(this.getBundledIndex(), query, street),
+      ];
+    }
+    const roadPlaces = await this.findRoadPlaces(street.buildingNumber, query);
+    // The number may be part of a building's name: 타워 8.
+    return roadPlaces[0]?.kind === 'building'
+      ? roadPlaces
+      : [...roadPlaces, ...(await this.findNamedPlaces(remainder, query))];
   }
 
-  private async findNumberedPlaces(
-    street: StreetAddress,
-    buildingNumber: BuildingNumber,
-    scope: RegionScope,
-  ): Promise<Place[]> {
-    const importedRoads = await findImportedRoads(this.manager, street.name, scope);
-    const exactRoads = [
-      ...importedRoads.filter((road) => normalizeName(road.name) === normalizeName(street.name)),
-      ...this.getBundledIndex().findRoads(street.name, scope),
-    ];
-    // A neighbourhood with a number is a lot address: 역삼동 737.
-    const similarPlaces = [
-      ...this.getBundledIndex().findPlaces(street.name, scope),
-      ...importedRoads,
-    ];
-    const candidates = (exactRoads.length > 0 ? exactRoads : similarPlaces)
-      .filter((place) => place.kind !== 'building')
-      .slice(0, scope.limit);
+  /** For a query that names only areas, with or without a lot number. */
+  private async findLotPlaces(query: ParsedQuery): Promise<Place[]> {
+    const { neighborhoodName, villageName, buildingNumber } = query.street;
+    const isNeighborhoodOnly = !villageName && !buildingNumber;
+    const typedPlaces = isNeighborhoodOnly
+      ? query.neighborhoods
+      : createTypedPlaces(this.getBundledIndex(), query, query.street);
+    if (query.neighborhoods.length > 0 && !isNeighborhoodOnly) {
+      return typedPlaces;
+    }
+    const namedPlaces = await this.findNamedPlaces(neighborhoodName || villageName, query);
+    if (!buildingNumber) {
+      return [...typedPlaces, ...namedPlaces];
+    }
+    const similarLots = namedPlaces
+      .filter((place) => !place.buildingNumber && !villageName)
+      .map((place) => markAsSimilar({ ...place, buildingNumber }));
+    return [...typedPlaces, ...similarLots];
+  }
 
-    const roadNames = candidates.map((place) => place.name);
+  private async findRoadPlaces(
+    buildingNumber: BuildingNumber,
+    query: ParsedQuery,
+  ): Promise<Place[]> {
+    const { street, limit } = query;
+    const index = this.getBundledIndex();
+    const roads = [
+      ...(await findImportedRoads(this.manager, street.name, query)),
+      ...index.findPlaces(street.name, query, limit).filter((place) => !place.buildingNumber),
+    ].map((road) => ({ ...road, buildingNumber }));
+    const exactRoads = filterByWholeName(roads, street.name);
+    if (!exactRoads[0]) {
+      const similarBuildings = await this.findBuildings(roads, buildingNumber, query);
+      return [
+        ...createTypedPlaces(index, query, street),
+        ...[...similarBuildings, ...roads].map(markAsSimilar),
+      ];
+    }
+
+    const buildings = await this.findBuildings(exactRoads, buildingNumber, query);
+    if (buildings.some((building) => !building.isApproximate)) {
+      return buildings;
+    }
+    const typedPlaces = createTypedPlaces(index, query, {
+      ...street,
+      name: exactRoads[0].name,
+    }).filter((place) => exactRoads.some((road) => road.districtCode === place.districtCode));
+    // The point of a typed neighbourhood is nearer to the address than the point of a whole road.
+    return query.neighborhoods.length > 0
+      ? [...buildings, ...typedPlaces]
+      : [
+          ...buildings,
+          ...typedPlaces.filter((place) => isUnlistedSection(place, exactRoads)),
+          ...exactRoads,
+        ];
+  }
+
+  private async findBuildings(
+    roads: Place[],
+    buildingNumber: BuildingNumber,
+    query: ParsedQuery,
+  ): Promise<Place[]> {
+    const roadNames = roads.map((road) => road.name);
     const importedBuildings = await findBuildingsByNumber(
       this.manager,
       roadNames,
       buildingNumber,
-      scope,
+      query,
     );
-    if (importedBuildings.length > 0 && exactRoads.length > 0) {
-      return importedBuildings;
-    }
     const bundledBuildings = this.getBundledIndex()
-      .listPlaces('building', scope)
+      .listPlaces('building', query)
       .filter(
         (place) =>
           roadNames.includes(place.name) && isDeepStrictEqual(place.buildingNumber, buildingNumber),
       );
-    const typedPlaces = createTypedPlaces(this.getBundledIndex(), scope, street).filter(
-      (typedPlace) => exactRoads.length === 0 || isUnlistedSection(typedPlace, exactRoads),
-    );
-    const estimatedPlaces = candidates.map((place) => ({ ...place, buildingNumber }));
-    return [...importedBuildings, ...bundledBuildings, ...typedPlaces, ...estimatedPlaces];
+    return [...importedBuildings, ...bundledBuildings];
   }
 
-  private async findNamedPlaces(text: string, scope: RegionScope): Promise<Place[]> {
-    const importedPlaces = [
-      ...(await findImportedRoads(this.manager, text, scope)),
-      ...(await findBuildingsByName(this.manager, text, scope)),
-    ];
+  private async findNamedPlaces(text: string, query: ParsedQuery): Promise<Place[]> {
     const places = [
-      ...importedPlaces,
-      ...this.getBundledIndex().findPlaces(text, scope).slice(0, scope.limit),
+      ...(await findImportedRoads(this.manager, text, query)),
+      ...(await findBuildingsByName(this.manager, text, query)),
+      ...this.getBundledIndex().findPlaces(text, query, query.limit),
     ];
     const exactPlaces = places.filter(
       (place) => normalizeName(place.buildingName ?? place.name) === normalizeName(text),

@@ -3,10 +3,15 @@ import {
   geoSearchQuerySchema,
   type GeoSearchResult,
   geoSearchResultSchema,
+  type Neighborhood,
+  type NeighborhoodQuery,
+  neighborhoodQuerySchema,
+  neighborhoodSchema,
 } from '@holgabun/contracts/addresses/geo';
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Operation } from '../../platform/http/route-decorators.ts';
+import { listNeighborhoods } from './boundaries.ts';
 import { GeoSearchService } from './geo-search.service.ts';
 
 @Controller('geo')
@@ -19,5 +24,13 @@ export class GeoController {
     @Query({ schema: geoSearchQuerySchema }) query: GeoSearchQuery,
   ): Promise<Page<GeoSearchResult>> {
     return this.geoSearch.searchAddresses(query);
+  }
+
+  @Get('neighborhoods')
+  @Operation('List the neighbourhoods of a district', createPageSchema(neighborhoodSchema))
+  listNeighborhoods(
+    @Query({ schema: neighborhoodQuerySchema }) { districtCode }: NeighborhoodQuery,
+  ): Page<Neighborhood> {
+    return { items: listNeighborhoods(districtCode), nextCursor: null };
   }
 }

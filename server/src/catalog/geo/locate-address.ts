@@ -1,8 +1,9 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
 import { parseRegion } from '@holgabun/contracts/addresses/address-text';
 import { getDistrict } from '@holgabun/contracts/addresses/districts';
+import { parseStreetAddress } from '@holgabun/contracts/addresses/street-address';
 import { FieldRuleError } from '../../platform/http/api-error.ts';
-import { findNeighborhoodAt } from './boundaries.ts';
+import { findNeighborhoodAt, findNeighborhoodByName } from './boundaries.ts';
 
 type AddressInput = Pick<AddressSnapshot, 'roadAddress' | 'lat' | 'lng'>;
 type AddressArea = Pick<
@@ -12,7 +13,7 @@ type AddressArea = Pick<
 
 /** Reads the district from the text. The point confirms it, and decides between equal names. */
 export function locateAddress({ roadAddress, lat, lng }: AddressInput): AddressArea {
-  const { districts, isDistrictNamed } = parseRegion(roadAddress);
+  const { districts, isDistrictNamed, remainder } = parseRegion(roadAddress);
   if (!isDistrictNamed) {
     throw new FieldRuleError(
       'roadAddress',
@@ -29,6 +30,14 @@ export function locateAddress({ roadAddress, lat, lng }: AddressInput): AddressA
       `lat ${lat}, lng ${lng} is outside the district of roadAddress (${districtCodes})`,
     );
   }
+  // The point is often approximate, so a typed neighbourhood outranks the one at the point.
+  const { neighborhoodName } = parseStreetAddress(remainder);
+  const typedNeighborhood = findNeighborhoodByName(neighborhood.districtCode, neighborhoodName);
   const { code, name, isCapital } = getDistrict(neighborhood.districtCode);
-  return { districtCode: code, districtName: name, neighborhood: neighborhood.name, isCapital };
+  return {
+    districtCode: code,
+    districtName: name,
+    neighborhood: (typedNeighborhood ?? neighborhood).name,
+    isCapital,
+  };
 }

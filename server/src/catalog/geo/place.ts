@@ -1,9 +1,10 @@
+import { formatDistrictName, getDistrict } from '@holgabun/contracts/addresses/districts';
+import type { GeoPoint, GeoSearchResult } from '@holgabun/contracts/addresses/geo';
 import {
   type BuildingNumber,
   formatBuildingNumber,
-} from '@holgabun/contracts/addresses/address-text';
-import { formatDistrictName, getDistrict } from '@holgabun/contracts/addresses/districts';
-import type { GeoPoint, GeoSearchResult } from '@holgabun/contracts/addresses/geo';
+  joinWords,
+} from '@holgabun/contracts/addresses/street-address';
 import { romanizeName } from './romanization.ts';
 
 /** What a search finds, before its parts are joined into an address. */
@@ -18,20 +19,14 @@ export interface Place extends GeoPoint {
   englishName?: string;
   buildingNumber?: BuildingNumber;
   buildingName?: string;
+  unitDetail?: string;
   isApproximate: boolean;
-}
-
-function joinWords(...words: (string | undefined)[]): string {
-  return words.filter(Boolean).join(' ');
-}
-
-/** A road address names its 읍 or 면, but not its 동. */
-export function formatAreaName(wardName: string, neighborhoodName: string): string {
-  return joinWords(wardName, /[읍면]$/.test(neighborhoodName) ? neighborhoodName : '');
+  needsNeighborhood?: boolean;
+  splitDistrictName?: string;
 }
 
 export function toSearchResult(place: Place): GeoSearchResult {
-  const { kind, districtCode, areaName, name, buildingName = '', lat, lng, isApproximate } = place;
+  const { kind, districtCode, areaName, name, lat, lng, isApproximate } = place;
   const district = getDistrict(districtCode);
   const numberText = place.buildingNumber && formatBuildingNumber(place.buildingNumber);
   const englishStreet = joinWords(
@@ -42,11 +37,14 @@ export function toSearchResult(place: Place): GeoSearchResult {
     kind,
     roadAddress: joinWords(formatDistrictName(district), areaName, name, numberText),
     englishAddress: `${englishStreet}, ${formatDistrictName(district, 'en')}`,
-    buildingName,
+    buildingName: place.buildingName ?? '',
+    unitDetail: place.unitDetail ?? '',
     lat,
     lng,
     districtCode,
     isCapital: district.isCapital,
     isApproximate,
+    needsNeighborhood: place.needsNeighborhood ?? false,
+    splitDistrictName: place.splitDistrictName ?? null,
   };
 }

@@ -1,54 +1,80 @@
+import { isRoadName, type RegionMatch } from '@holgabun/contracts/addresses/address-text';
 import {
-  isRoadName,
-  type RegionMatch,
+  formatAreaName,
+  formatBuildingNumber,
+  isLotAddress,
+  joinWords,
   type StreetAddress,
-} from '@holgabun/contracts/addresses/address-text';
-import { findNeighborhoodByName } from './boundaries.ts';
+} from '@holgabun/contracts/addresses/street-address';
 import type { BundledPlaceIndex } from './bundled-place-index.ts';
-import { formatAreaName, type Place } from './place.ts';
+import type { Place } from './place.ts';
+import { romanizeName } from './romanization.ts';
 
-// A side street carries the name of the road that it leaves: 테헤란로7길, Teheran-ro 7-gil.
-const SIDE_STREET_PATTERN = /^(.+(?:로|ro)) ?\d+\D*(?:길|gil)$/i;
+// A side street carries the name of the road that it leaves: 테헤란로7길.
+const SIDE_STREET_PATTERN = /^(.+로)\d+\D*길$/;
 
-/** Repeats the query as an address in each district that it can mean, for a road that no table lists. */
+/** Puts `street` at the point of `nearbyPlace`. */
+function createTypedPlace(street: StreetAddress, wardName: string, nearbyPlace: Place): Place {
+  const { neighborhoodName, villageName, name, buildingNumber } = street;
+  const { districtCode, lat, lng } = nearbyPlace;
+  const location = { kind: 'typed', districtCode, lat, lng, isApproximate: true } as const;
+  if (isRoadName(name)) {
+    return {
+      ...location,
+      areaName: formatAreaName(wardName, neighborhoodName),
+      name,
+      buildingNumber,
+    };
+  }
+  const englishName = [villageName, neighborhoodName].filter(Boolean).map(romanizeName).join(', ');
+  const area = { ...location, areaName: wardName, englishName };
+  if (isLotAddress(street)) {
+    return { ...area, name: joinWords(neighborhoodName, villageName, name), buildingNumber };
+  }
+  // A number after a building's name is not a lot number.
+  const buildingName = joinWords(name, buildingNumber && formatBuildingNumber(buildingNumber));
+  return { ...area, name: joinWords(neighborhoodName, villageName, buildingName), buildingName };
+}
+
+function createPlacesWithoutNeighborhood(
+  index: BundledPlaceIndex,
+  region: RegionMatch,
+  street: StreetAddress,
+): Place[] {
+  const [, mainRoadName = ''] = SIDE_STREET_PATTERN.exec(street.name) ?? [];
+  const mainRoads = index.findByName('road', mainRoadName, region);
+  return region.districts.flatMap((district) => {
+    const mainRoad = mainRoads.find((road) => road.districtCode === district.code);
+    const [districtPlace] = region.isDistrictNamed
+      ? index.listRegionPlaces({ ...region, districts: [district] })
+      : [];
+    const nearbyPlace = mainRoad ?? districtPlace;
+    if (!nearbyPlace) {
+      return [];
+    }
+    const place = createTypedPlace(street, region.wardName, nearbyPlace);
+    const areaName = place.areaName || (mainRoad?.areaName ?? '');
+    return [{ ...place, areaName, needsNeighborhood: true }];
+  });
+}
+
+/** Repeats the query as an address in each neighbourhood, or else each district, that it can mean. */
 export function createTypedPlaces(
   index: BundledPlaceIndex,
   region: RegionMatch,
   street: StreetAddress,
 ): Place[] {
-  if (!isRoadName(street.name) || !street.buildingNumber) {
-    return [];
+  const neighborhoods = index.findByName('neighborhood', street.neighborhoodName, region);
+  if (neighborhoods.length > 0) {
+    return neighborhoods.map((neighborhood) =>
+      createTypedPlace(
+        { ...street, neighborhoodName: neighborhood.name },
+        neighborhood.areaName || region.wardName,
+        neighborhood,
+      ),
+    );
   }
-  const [, mainRoadName = ''] = SIDE_STREET_PATTERN.exec(street.name) ?? [];
-  const mainRoads = index.findRoads(mainRoadName, region);
-  const neighborhoodDistricts = region.districts.filter(({ code }) =>
-    findNeighborhoodByName(code, street.neighborhoodName),
-  );
-  const districts = neighborhoodDistricts.length > 0 ? neighborhoodDistricts : region.districts;
-
-  return districts.flatMap((district): Place[] => {
-    const mainRoad = mainRoads.find((road) => road.districtCode === district.code);
-    const neighborhood = findNeighborhoodByName(district.code, street.neighborhoodName);
-    const districtPoint = region.isDistrictNamed
-      ? index.listRegionPlaces({ ...region, districts: [district] })[0]
-      : undefined;
-    const point = neighborhood ?? mainRoad ?? districtPoint;
-    if (!point) {
-      return [];
-    }
-    return [
-      {
-        kind: 'typed',
-        districtCode: district.code,
-        areaName:
-          formatAreaName(region.wardName, street.neighborhoodName) || (mainRoad?.areaName ?? ''),
-        // A Korean road name has no spaces.
-        name: street.name.replace(/(?<=[가-힣]) (?=\d)/g, ''),
-        buildingNumber: street.buildingNumber,
-        lat: point.lat,
-        lng: point.lng,
-        isApproximate: true,
-      },
-    ];
-  });
+  const isRoadAddress = isRoadName(street.name) && street.buildingNumber !== undefined;
+  const namesArea = street.neighborhoodName !== '' || street.villageName !== '';
+  return isRoadAddress || namesArea ? createPlacesWithoutNeighborhood(index, region, street) : [];
 }

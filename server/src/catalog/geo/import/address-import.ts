@@ -2,9 +2,9 @@ import type { DataSource, EntityManager } from 'typeorm';
 import { acquireAdvisoryLock } from '../../../platform/database/locks.ts';
 import { getErrorMessage } from '../../../platform/logging/error-message.ts';
 import { readAddressFile } from './address-file.ts';
-import { type MergeCounts, mergeStagedBuildings } from './building-merge.ts';
+import { type MergeCounts, mergeStagedBuildings } from './building-merge-queries.ts';
 import { COLUMN_COUNT, type Entrance, parseEntranceRow, type SkipReason } from './entrance-row.ts';
-import { createStagingTable, stageEntrances } from './entrance-staging.ts';
+import { createStagingTable, stageEntrances } from './entrance-staging-queries.ts';
 
 interface SkippedRow {
   rowNumber: number;
@@ -33,7 +33,8 @@ const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
   unknown_district: '시도명 and 시군구명 name no district',
   invalid_number: '지하여부, 건물본번 or 건물부번 is not a whole number',
   invalid_point: 'X and Y are not EPSG:5179 coordinates in Korea',
-  missing_point: 'X and Y are empty, and 읍면동명 names no known neighbourhood',
+  missing_point:
+    'X and Y are empty or outside the district, and 읍면동명 names no known neighbourhood',
 };
 
 export function formatSkippedRow({ rowNumber, reason }: SkippedRow): string {

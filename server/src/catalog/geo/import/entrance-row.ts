@@ -2,14 +2,15 @@ import {
   type District,
   findDistrictByName,
   findSuccessorDistricts,
+  getDistrict,
 } from '@holgabun/contracts/addresses/districts';
 import { parseInteger } from '@holgabun/contracts/common/fields';
 import type { GeoPoint } from '@holgabun/contracts/addresses/geo';
+import { formatAreaName } from '@holgabun/contracts/addresses/street-address';
 import { getInitials, getKeystrokes } from '@holgabun/contracts/search/normalization';
 import proj4 from 'proj4';
 import { findNeighborhoodAt, findNeighborhoodByName } from '../boundaries.ts';
 import type { BuildingEntity } from '../building.entity.ts';
-import { formatAreaName } from '../place.ts';
 
 export type Entrance = BuildingEntity & { roadInitials: string };
 
@@ -45,7 +46,8 @@ const MAX_BUILDING_NUMBER = 99_999;
 const MAX_NAME_LENGTH = 100;
 // U+FFFD stands for bytes that the file's encoding cannot decode.
 const INVALID_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\uFFFD]/u;
-const KOREA_BOUNDS = { south: 32, north: 39, west: 124, east: 132.5 };
+// Includes the seas, where the official files put some points. Beyond, the file has another projection.
+const KOREA_BOUNDS = { south: 29, north: 42, west: 120, east: 136 };
 
 const EPSG_5179 =
   '+proj=tmerc +lat_0=38 +lon_0=127.5 +k=0.9996 +x_0=1000000 +y_0=2000000 +ellps=GRS80 +units=m';
@@ -77,22 +79,24 @@ function readLocation(readCell: CellReader): Location | SkipReason {
   const [neighborhood] = districts.flatMap(
     ({ code }) => findNeighborhoodByName(code, readCell('neighborhoodName')) ?? [],
   );
-  if (readCell('x') === '' || readCell('y') === '') {
-    if (!neighborhood) {
-      return 'missing_point';
+  if (readCell('x') !== '' && readCell('y') !== '') {
+    const point = convertPoint(Number(readCell('x')), Number(readCell('y')));
+    if (!point) {
+      return 'invalid_point';
     }
-    const { districtCode, lat, lng } = neighborhood;
-    return { districtCode, lat, lng, isApproximate: true };
+    const districtCode =
+      districts.length === 1
+        ? districts[0]?.code
+        : (neighborhood ?? findNeighborhoodAt(point, districts))?.districtCode;
+    if (districtCode && isNearDistrict(point, getDistrict(districtCode))) {
+      return { districtCode, ...point, isApproximate: false };
+    }
   }
-  const point = convertPoint(Number(readCell('x')), Number(readCell('y')));
-  if (!point) {
-    return 'invalid_point';
+  if (!neighborhood) {
+    return 'missing_point';
   }
-  const districtCode =
-    districts.length === 1
-      ? districts[0]?.code
-      : (neighborhood ?? findNeighborhoodAt(point, districts))?.districtCode;
-  return districtCode ? { districtCode, ...point, isApproximate: false } : 'invalid_point';
+  const { districtCode, lat, lng } = neighborhood;
+  return { districtCode, lat, lng, isApproximate: true };
 }
 
 function isValidName(name: string): boolean {

@@ -1,4 +1,4 @@
-import type { BuildingNumber } from '@holgabun/contracts/addresses/address-text';
+import type { BuildingNumber } from '@holgabun/contracts/addresses/street-address';
 import { type District, DISTRICTS } from '@holgabun/contracts/addresses/districts';
 import {
   getKeystrokes,
@@ -38,11 +38,17 @@ function toBuildingPlace(building: BuildingEntity): Place {
   };
 }
 
-function toRoadPlace({ roadKey, roadInitials, roadName, ...fields }: RoadEntity): Place {
-  return { ...fields, kind: 'road', name: roadName, isApproximate: true };
+function toRoadPlace({
+  roadKey,
+  roadInitials,
+  englishKey,
+  roadName,
+  ...fields
+}: RoadEntity): Place {
+  return { ...fields, kind: 'road', name: roadName, isApproximate: true, needsNeighborhood: true };
 }
 
-/** Finds roads that start with `text` as typed, as initial consonants or in the other keyboard layout. */
+/** Finds roads that start with `text` as typed, as initial consonants, in English or in the other keyboard layout. */
 export async function findImportedRoads(
   manager: EntityManager,
   text: string,
@@ -57,6 +63,9 @@ export async function findImportedRoads(
      UNION ALL
      (SELECT * FROM roads WHERE ${IN_SCOPE_SQL} AND "roadInitials" LIKE $3 || '%'
       ORDER BY "roadInitials", "districtCode" LIMIT $2)
+     UNION ALL
+     (SELECT * FROM roads WHERE ${IN_SCOPE_SQL} AND "englishKey" LIKE $3 || '%'
+      ORDER BY "englishKey", "districtCode" LIMIT $2)
      UNION ALL
      (SELECT * FROM roads WHERE ${IN_SCOPE_SQL} AND "roadKey" LIKE $4 || '%'
       ORDER BY "roadKey", "districtCode" LIMIT $2)

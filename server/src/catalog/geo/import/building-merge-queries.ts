@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
-import { queryRow } from '../../../platform/database/sql.ts';
+import { queryRow, queryRows } from '../../../platform/database/sql.ts';
+import { getEnglishKey } from '../romanization.ts';
 import {
   BUILDING_COLUMNS,
   KEY_COLUMNS,
@@ -40,14 +41,22 @@ async function stageBuildings(manager: EntityManager): Promise<void> {
 }
 
 async function replaceRoads(manager: EntityManager): Promise<void> {
-  await manager.query(`
-    DELETE FROM roads WHERE ${IN_STAGED_DISTRICT_SQL};
-    INSERT INTO roads ("roadKey", "districtCode", "areaName", "roadName", "roadInitials", lat, lng)
-      SELECT DISTINCT ON ("roadKey", "districtCode", "areaName")
-        "roadKey", "districtCode", "areaName", "roadName", "roadInitials", lat, lng
-      FROM staged_buildings
-      ORDER BY "roadKey", "districtCode", "areaName", "isApproximate", "mainNo", "subNo";
-  `);
+  const rows = await queryRows<{ roadName: string }>(
+    manager,
+    'SELECT DISTINCT "roadName" FROM staged_buildings',
+  );
+  const roadNames = rows.map((row) => row.roadName);
+  await manager.query(`DELETE FROM roads WHERE ${IN_STAGED_DISTRICT_SQL}`);
+  await manager.query(
+    `INSERT INTO roads
+       ("roadKey", "districtCode", "areaName", "roadName", "roadInitials", "englishKey", lat, lng)
+     SELECT DISTINCT ON ("roadKey", "districtCode", "areaName")
+       "roadKey", "districtCode", "areaName", "roadName", "roadInitials", "englishKey", lat, lng
+     FROM staged_buildings
+       JOIN unnest($1::text[], $2::text[]) AS names ("roadName", "englishKey") USING ("roadName")
+     ORDER BY "roadKey", "districtCode", "areaName", "isApproximate", "mainNo", "subNo"`,
+    [roadNames, roadNames.map(getEnglishKey)],
+  );
 }
 
 /** Makes the buildings of each staged district equal to the staged ones. Equal rows are not written. */
