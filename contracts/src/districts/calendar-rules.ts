@@ -1,5 +1,9 @@
 import { addCalendarDays, getSeoulDate } from '../common/seoul-time.ts';
-import { MAX_PUT_OUT_DAYS_AHEAD } from '../orders/order-rules.ts';
+import {
+  getEarliestPutOutDate,
+  getLatestPutOutDate,
+  MAX_PUT_OUT_DAYS_AHEAD,
+} from '../orders/order-rules.ts';
 import type { DistrictCalendar } from './calendars.ts';
 import type { Holiday, PutOutDate } from './put-out-dates.ts';
 
@@ -56,6 +60,22 @@ export function isDateOnOffer(
     date <= addCalendarDays(today, MAX_PUT_OUT_DAYS_AHEAD) &&
     isOpenDate(calendar, neighborhood, date)
   );
+}
+
+/** Returns the date to which an existing order can move, from `startDate` or tomorrow on. */
+export function findFirstOpenDate(
+  calendar: CalendarWithHolidays,
+  neighborhood: string,
+  startDate: string,
+  now: Date,
+): string | undefined {
+  const earliestDate = getEarliestPutOutDate(now);
+  const latestDate = getLatestPutOutDate(now);
+  let date = startDate > earliestDate ? startDate : earliestDate;
+  while (date <= latestDate && !isOpenDate(calendar, neighborhood, date)) {
+    date = addCalendarDays(date, 1);
+  }
+  return date <= latestDate ? date : undefined;
 }
 
 function isWorkingDay(calendar: CalendarWithHolidays, date: string): boolean {

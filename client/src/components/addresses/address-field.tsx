@@ -1,4 +1,5 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import { isAddressComplete } from '@holgabun/contracts/addresses/street-address';
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
@@ -12,6 +13,7 @@ import { useAddress, useAddresses } from '../../hooks/use-addresses';
 import { Field, type FormFieldProps, IconCircle, PressableArea, Skeleton, Text } from '../ui';
 import { AddressSheet } from './address-sheet';
 import { AddressSummary } from './address-summary';
+import { IncompleteAddressNotice } from './incomplete-address-notice';
 
 interface AddressFieldProps<Input extends FieldValues, Output> extends FormFieldProps<
   Input,
@@ -40,8 +42,9 @@ export function AddressField<Input extends FieldValues, Output>({
   const prompt = isAddressBookEmpty ? t('addresses.add') : t('addresses.choose');
   const keptAddress = field.value === RECORD_ADDRESS_ID ? recordAddress : undefined;
   const addressText = address ? `${address.label}, ${formatFullAddress(address)}` : keptAddress;
-  const validationError =
-    fieldState.error && (address ? fieldState.error.message : t('addresses.addPrompt'));
+  // The notice states this error, and unlike the error it disappears once the address is edited.
+  const fieldError = fieldState.error?.type === 'ADDRESS_INCOMPLETE' ? undefined : fieldState.error;
+  const validationError = fieldError && (address ? fieldError.message : t('addresses.addPrompt'));
   const error = field.value === MISSING_ADDRESS_ID ? t('common.missingAddress') : validationError;
 
   return (
@@ -65,6 +68,9 @@ export function AddressField<Input extends FieldValues, Output>({
             {addressText ? t('addresses.change') : prompt}
           </Text>
         </PressableArea>
+      )}
+      {address && !isAddressComplete(address.roadAddress) && (
+        <IncompleteAddressNotice addressId={address.id} />
       )}
       <AddressSheet
         isVisible={isSheetVisible}

@@ -13,7 +13,7 @@ export const addresses: Translation<typeof korean> = {
   },
   notifications: {
     order_date_moved:
-      'The district changed its calendar. Put out {{title}} in {{neighborhood}} on {{date}} instead of {{previousDate}}.',
+      'The district changed its calendar. Put out {{itemName}} in {{neighborhood}} on {{date}} instead of {{previousDate}}.',
   },
   statuses: {},
   title: 'Address book',

@@ -1,5 +1,6 @@
 import { createResident } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
+import { createUnpaidOrder } from '../../support/orders.ts';
 import { createCsv } from '../../support/spreadsheets.ts';
 import { ANY_USER, OPERATOR, OWNER } from '../access-rules.ts';
 import { createEmptyFixture, defineCases } from '../route-case.ts';
@@ -16,6 +17,10 @@ export const DISTRICT_CASES = [
     'GET /districts/:districtCode': (caller) => ({ caller, params }),
   }),
   ...defineCases(OWNER, createResident, {
+    'GET /orders/:id/put-out-dates': async (caller, testContext) => ({
+      caller,
+      id: (await createUnpaidOrder(testContext, caller)).id,
+    }),
     'GET /addresses/:id/put-out-dates': async (caller) => ({
       caller,
       id: (await createAddress(caller)).id,
@@ -38,6 +43,11 @@ export const DISTRICT_CASES = [
         closedDates: ['2027-01-20'],
         leadDayCount: 2,
       },
+    }),
+    'GET /operator/districts/:districtCode/closed-dates': () => ({ params }),
+    'POST /operator/districts/:districtCode/move-orders': () => ({
+      params,
+      body: { closedDate: '2027-01-20', earliestDate: '2027-01-21' },
     }),
     'POST /operator/district-imports/preview': () => IMPORT_REQUEST,
     'POST /operator/district-imports': () => IMPORT_REQUEST,

@@ -9,7 +9,7 @@ import type { GeoPoint } from '@holgabun/contracts/addresses/geo';
 import { formatAreaName } from '@holgabun/contracts/addresses/street-address';
 import { getInitials, getKeystrokes } from '@holgabun/contracts/search/normalization';
 import proj4 from 'proj4';
-import { findNeighborhoodAt, findNeighborhoodByName } from '../boundaries.ts';
+import { findNeighborhoodAt, findNeighborhoodByName, isNearDistrict } from '../boundaries.ts';
 import type { BuildingEntity } from '../building.entity.ts';
 
 export type Entrance = BuildingEntity & { roadInitials: string };
