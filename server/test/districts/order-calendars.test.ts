@@ -1,9 +1,14 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createResident, signInOperator } from '../support/accounts.ts';
-import { createAddress, SEJONG_ADDRESS } from '../support/addresses.ts';
+import { createAddress } from '../support/addresses.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
-import { SEJONG_CALENDAR, SEJONG_PATH, setSejongCalendar } from '../support/districts.ts';
-import { createFeeItem } from '../support/fees.ts';
+import {
+  buildSejongOrderRequest,
+  createOrderOnClosedDate,
+  SEJONG_CALENDAR,
+  SEJONG_PATH,
+  setSejongCalendar,
+} from '../support/districts.ts';
 import { buildOrderRequest, createPaidOrder, getOrder } from '../support/orders.ts';
 import { createCsv } from '../support/spreadsheets.ts';
 import { createTestContext } from '../support/test-context.ts';
@@ -17,16 +22,8 @@ beforeEach(async () => {
   await setSejongCalendar(testContext);
   resident = await createResident(testContext);
   clerk = await signInOperator(testContext, { role: 'district_clerk', districtCodes: ['36110'] });
-  const address = await createAddress(resident, SEJONG_ADDRESS);
-  const feeItem = await createFeeItem(testContext, { districtCode: '36110' });
-  orderRequest = { addressId: address.id, items: [{ feeItemId: feeItem.id, qty: 1 }] };
+  orderRequest = await buildSejongOrderRequest(testContext, resident, '2027-01-13');
 });
-
-async function createOrderOnClosedDate(putOutDate) {
-  const order = await createPaidOrder(testContext, resident, { ...orderRequest, putOutDate });
-  await setSejongCalendar(testContext, { closedDates: [putOutDate] });
-  return order;
-}
 
 function moveOrders(request) {
   return getSuccessBody(clerk.apiClient.post(`${SEJONG_PATH}/move-orders`, request));
@@ -75,7 +72,7 @@ it('lists the dates of an order whose address was deleted', async () => {
 });
 
 it('lists an order on a closed date with its next date', async () => {
-  const { id } = await createOrderOnClosedDate('2027-01-13');
+  const { id } = await createOrderOnClosedDate(testContext, resident, '2027-01-13');
 
   expect(await listItems(clerk, `${SEJONG_PATH}/closed-dates`)).toMatchObject([
     { date: '2027-01-13', orders: { rows: [{ id, nextDate: '2027-01-20' }] } },
@@ -89,7 +86,7 @@ it.each([
 ])(
   'moves an order from the earliest date %s to %s',
   async (earliestDate, putOutDate, expectedCollectionDate) => {
-    const order = await createOrderOnClosedDate('2027-01-27');
+    const order = await createOrderOnClosedDate(testContext, resident, '2027-01-27');
 
     await moveOrders({ closedDate: '2027-01-27', earliestDate });
 
@@ -98,7 +95,7 @@ it.each([
 );
 
 it('notifies the resident once when two requests move the same order', async () => {
-  await createOrderOnClosedDate('2027-03-03');
+  await createOrderOnClosedDate(testContext, resident, '2027-03-03');
 
   await Promise.all([
     moveOrders({ closedDate: '2027-03-03' }),
@@ -111,7 +108,7 @@ it('notifies the resident once when two requests move the same order', async () 
 });
 
 it('leaves an order for which no later date is on offer', async () => {
-  await createOrderOnClosedDate('2027-04-07');
+  await createOrderOnClosedDate(testContext, resident, '2027-04-07');
 
   expect(await moveOrders({ closedDate: '2027-04-07' })).toEqual({
     movedCount: 0,

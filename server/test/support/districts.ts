@@ -1,5 +1,8 @@
 import { signInOperator } from './accounts.ts';
+import { createAddress, SEJONG_ADDRESS } from './addresses.ts';
 import { getSuccessBody } from './api-client.ts';
+import { createFeeItem } from './fees.ts';
+import { createPaidOrder } from './orders.ts';
 
 export const SEJONG_PATH = '/operator/districts/36110';
 
@@ -20,4 +23,19 @@ export async function setSejongCalendar(testContext, overrides = {}) {
       ...overrides,
     }),
   );
+}
+
+export async function buildSejongOrderRequest(testContext, resident, putOutDate) {
+  const address = await createAddress(resident, SEJONG_ADDRESS);
+  const feeItem = await createFeeItem(testContext, { districtCode: '36110' });
+  return { addressId: address.id, items: [{ feeItemId: feeItem.id, qty: 1 }], putOutDate };
+}
+
+/** Pays an order in 연동면 for the Wednesday `putOutDate`, and then closes that date. */
+export async function createOrderOnClosedDate(testContext, resident, putOutDate) {
+  await setSejongCalendar(testContext);
+  const request = await buildSejongOrderRequest(testContext, resident, putOutDate);
+  const order = await createPaidOrder(testContext, resident, request);
+  await setSejongCalendar(testContext, { closedDates: [putOutDate] });
+  return order;
 }

@@ -1,5 +1,6 @@
 import { createResident } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
+import { createOrderOnClosedDate } from '../../support/districts.ts';
 import { createUnpaidOrder } from '../../support/orders.ts';
 import { createCsv } from '../../support/spreadsheets.ts';
 import { ANY_USER, OPERATOR, OWNER } from '../access-rules.ts';
@@ -44,7 +45,10 @@ export const DISTRICT_CASES = [
         leadDayCount: 2,
       },
     }),
-    'GET /operator/districts/:districtCode/closed-dates': () => ({ params }),
+    'GET /operator/districts/:districtCode/closed-dates': async (_fixture, testContext) => {
+      await createOrderOnClosedDate(testContext, await createResident(testContext), '2027-01-20');
+      return { params };
+    },
     'POST /operator/districts/:districtCode/move-orders': () => ({
       params,
       body: { closedDate: '2027-01-20', earliestDate: '2027-01-21' },
