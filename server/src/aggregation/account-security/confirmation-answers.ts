@@ -1,12 +1,15 @@
-import { parseRegion, parseStreetAddress } from '@holgabun/contracts/addresses/address-text';
+import { parseRegion } from '@holgabun/contracts/addresses/address-text';
+import { isLotAddress, parseStreetAddress } from '@holgabun/contracts/addresses/street-address';
 
 function normalizeAnswer(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 }
 
-/** For a lot address, the result is the neighbourhood. */
+/** For a lot address, the result is its 리 or else its neighbourhood. */
 function parseRoadName(addressText: string): string {
-  return normalizeAnswer(parseStreetAddress(parseRegion(addressText).remainder).name);
+  const street = parseStreetAddress(parseRegion(addressText).remainder);
+  const areaName = street.villageName || street.neighborhoodName;
+  return normalizeAnswer(isLotAddress(street) ? areaName : street.name);
 }
 
 /** Case and spaces are ignored. A road may come with its district and building number. */
