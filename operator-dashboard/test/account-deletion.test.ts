@@ -32,6 +32,17 @@ test.describe('the public page', () => {
     await expect(resident.get('/me')).rejects.toThrow('401');
   });
 
+  test('deletes an idle account after its road is confirmed', async ({ page }) => {
+    const phone = '01020000803';
+    await page.request.post('/dev/idle-accounts', { data: { phone } });
+    await submitCode(page, await requestCode(page, phone));
+
+    await page.getByLabel('쓰던 이름 또는 주소의 도로명').fill('테헤란로');
+    await page.getByRole('button', { name: '확인하고 탈퇴하기' }).click();
+
+    await expect(page.getByText('탈퇴가 끝났어요')).toBeVisible();
+  });
+
   test('shows the refund of a cancelled order', async ({ page, request, resident }) => {
     const { totalKrw } = await createScheduledOrder(request, resident);
 

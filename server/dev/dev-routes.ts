@@ -1,5 +1,6 @@
 import { districtCodeSchema, idSchema, instantSchema } from '@holgabun/contracts/common/fields';
 import { phoneSchema } from '@holgabun/contracts/common/phone';
+import { codeRequestSchema } from '@holgabun/contracts/identity/auth';
 import { isDistrictRole, OPERATOR_ROLES } from '@holgabun/contracts/identity/permissions';
 import { onboardingRequestSchema } from '@holgabun/contracts/identity/users';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -10,11 +11,11 @@ import { setOperatorCookie } from '../src/identity/operators/operator-cookie.ts'
 import { registerCheckoutPage } from './checkout-page.ts';
 import { assertLoopbackCaller } from './loopback.ts';
 import { runAllJobs } from './run-jobs.ts';
+import { SAMPLE_DISTRICT_CODE } from './sample-accounts.ts';
 import { samplePartnerSchema, saveSamplePartner } from './sample-partners.ts';
-import { signInSampleOperator, signInUser } from './sample-sessions.ts';
+import { createIdleAccount, signInSampleOperator, signInUser } from './sample-sessions.ts';
 import type { StandIns } from './stand-ins.ts';
 
-const GANGNAM_DISTRICT_CODE = '11680';
 const LOOPBACK_ONLY = { onRequest: assertLoopbackCaller };
 
 const gatewayOutcomesSchema = z.object({
@@ -30,7 +31,7 @@ const signInRequestSchema = z.object({
 
 const operatorSignInRequestSchema = z.object({
   role: z.enum(OPERATOR_ROLES).default('admin'),
-  districtCodes: z.array(districtCodeSchema).default([GANGNAM_DISTRICT_CODE]),
+  districtCodes: z.array(districtCodeSchema).default([SAMPLE_DISTRICT_CODE]),
 });
 
 export function registerDevRoutes(
@@ -69,6 +70,10 @@ export function registerDevRoutes(
 
   fastify.post('/dev/sign-in', LOOPBACK_ONLY, async (request) =>
     signInUser(application, parseInput(signInRequestSchema, request.body)),
+  );
+
+  fastify.post('/dev/idle-accounts', LOOPBACK_ONLY, async (request) =>
+    createIdleAccount(application, parseInput(codeRequestSchema, request.body).phone),
   );
 
   fastify.post('/dev/operator-sign-in', LOOPBACK_ONLY, async (request, reply) => {

@@ -25,3 +25,6 @@ export const SAMPLE_OPERATOR_NAMES = {
   district_clerk: '강민서',
   crew: '배한결',
 };
+
+/** 강남구, the district of the sample clerk and crew. */
+export const SAMPLE_DISTRICT_CODE = '11680';

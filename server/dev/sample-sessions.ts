@@ -1,14 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import type { Session } from '@holgabun/contracts/identity/auth';
 import type { Operator } from '@holgabun/contracts/identity/operators';
-import type { OnboardingRequest } from '@holgabun/contracts/identity/users';
+import type { OnboardingRequest, User } from '@holgabun/contracts/identity/users';
 import type { INestApplicationContext } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { SignInService } from '../src/aggregation/account-security/sign-in.service.ts';
+import { AddressesService } from '../src/catalog/addresses/addresses.service.ts';
 import { OperatorEntity } from '../src/identity/operators/operator.entity.ts';
 import { OperatorSessionsService } from '../src/identity/operators/operator-sessions.service.ts';
 import { OperatorsService } from '../src/identity/operators/operators.service.ts';
 import { hashPassword } from '../src/identity/operators/passwords.ts';
+import { UserEntity } from '../src/identity/users/user.entity.ts';
 import { UsersService } from '../src/identity/users/users.service.ts';
 import { Clock } from '../src/platform/clock.ts';
 import { SAMPLE_OPERATOR, SAMPLE_OPERATOR_NAMES } from './sample-accounts.ts';
@@ -32,6 +36,27 @@ export async function signInUser(
     token,
     user: await application.get(UsersService).completeOnboarding(user.id, onboarding),
   };
+}
+
+/** Creates an account named 김하늘 on 테헤란로 whose sign-in asks for confirmation. */
+export async function createIdleAccount(
+  application: INestApplicationContext,
+  phone: string,
+): Promise<User> {
+  const { user } = await signInUser(application, {
+    phone,
+    displayName: '김하늘',
+    role: 'resident',
+  });
+  await application.get(AddressesService).createAddress(user.id, randomUUID(), {
+    label: '우리 집',
+    roadAddress: '서울특별시 강남구 테헤란로 152',
+    lat: 37.5,
+    lng: 127.0365,
+  });
+  const lastActiveAt = addDuration(application.get(Clock).now(), -300 * DAY_MS);
+  await application.get(EntityManager).update(UserEntity, user.id, { lastActiveAt });
+  return user;
 }
 
 type OperatorAccess = Pick<Operator, 'role' | 'districtCodes'>;

@@ -1,4 +1,8 @@
 import type {
+  ConfirmAccountRequest,
+  NewAccountRequest,
+} from '@holgabun/contracts/identity/account-security';
+import type {
   CodeDelivery,
   CodeRequest,
   Session,
@@ -16,4 +20,16 @@ export function verifyCode(request: VerifyRequest): Promise<Session> {
 
 export function revokeSession(token: string): Promise<void> {
   return postJson('/auth/sign-out', {}, { headers: { Authorization: `Bearer ${token}` } });
+}
+
+export function revokeOtherSessions(): Promise<void> {
+  return postJson('/auth/sign-out-others');
+}
+
+export function confirmAccount(request: ConfirmAccountRequest): Promise<Session> {
+  return postJson('/auth/confirm-account', request);
+}
+
+export function startNewAccount(request: NewAccountRequest): Promise<Session> {
+  return postJson('/auth/new-account', request);
 }

@@ -1,4 +1,5 @@
-import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
+import type { SaveBankAccountRequest } from '@holgabun/contracts/identity/account-security';
+import type { CodeDelivery } from '@holgabun/contracts/identity/auth';
 import type { Payout, PayoutAccount } from '@holgabun/contracts/billing/payouts';
 import type { User } from '@holgabun/contracts/identity/users';
 import { deleteJson, getJson, postJson, putJson } from './client';
@@ -7,8 +8,12 @@ export const payoutAccountKeys = {
   getDetailKey: (id: string) => ['payout_account', id],
 };
 
-export function saveBankAccount(bankAccount: BankAccount): Promise<User> {
-  return putJson('/me/bank-account', bankAccount);
+export function requestBankAccountCode(): Promise<CodeDelivery> {
+  return postJson('/me/bank-account/request-code');
+}
+
+export function saveBankAccount(request: SaveBankAccountRequest): Promise<User> {
+  return putJson('/me/bank-account', request);
 }
 
 export function deleteBankAccount(): Promise<User> {

@@ -1,4 +1,4 @@
-import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
+import type { SaveBankAccountRequest } from '@holgabun/contracts/identity/account-security';
 import type { Payout, PayoutAccount } from '@holgabun/contracts/billing/payouts';
 import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import type { User } from '@holgabun/contracts/identity/users';
@@ -22,7 +22,7 @@ import { type ApiMutation, useApiMutation } from './use-api-mutation';
 // The seller often enters the account while the partner waits at the door.
 const ACCOUNT_POLL_INTERVAL_MS = 10 * SECOND_MS;
 
-export function useSaveBankAccount(): ApiMutation<User, BankAccount> {
+export function useSaveBankAccount(): ApiMutation<User, SaveBankAccountRequest> {
   const { setUser } = useAuth();
   return useApiMutation({ mutationFn: saveBankAccount, onSuccess: setUser, hasInlineError: true });
 }

@@ -1,9 +1,12 @@
+import type { VerifyRequest } from '@holgabun/contracts/identity/auth';
 import type {
   OnboardingRequest,
   UpdateUserRequest,
   User,
 } from '@holgabun/contracts/identity/users';
-import { completeOnboarding, updateCurrentUser } from '../api/users';
+import { useTranslation } from 'react-i18next';
+import { revokeOtherSessions } from '../api/auth';
+import { changePhone, completeOnboarding, updateCurrentUser } from '../api/users';
 import { useAuth } from '../context/auth-context';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
@@ -30,5 +33,18 @@ export function useDeleteTaxId(): ApiMutation<User> {
   return useApiMutation({
     mutationFn: () => updateCurrentUser({ taxId: null }),
     onSuccess: setUser,
+  });
+}
+
+export function useChangePhone(): ApiMutation<User, VerifyRequest> {
+  const { setUser } = useAuth();
+  return useApiMutation({ mutationFn: changePhone, onSuccess: setUser, hasInlineError: true });
+}
+
+export function useSignOutOtherDevices(): ApiMutation<void> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: revokeOtherSessions,
+    successMessage: t('security.otherDevices.success'),
   });
 }

@@ -1,38 +1,59 @@
+import type { ConfirmAccountRequest } from '@holgabun/contracts/identity/account-security';
 import type {
   CodeDelivery,
   CodeRequest,
   Session,
   VerifyRequest,
 } from '@holgabun/contracts/identity/auth';
-import { addDuration, SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { useMutation } from '@tanstack/react-query';
-import { requestCode, verifyCode } from '../api/auth';
+import { ApiError, getErrorMessage } from '../api/api-error';
+import { confirmAccount, requestCode, startNewAccount, verifyCode } from '../api/auth';
 import { useAuth } from '../context/auth-context';
-import { playSuccessHaptic } from '../services/feedback';
-import { usePendingCode } from '../store/pending-code';
-import { getServerNow } from '../store/server-time';
+import { playSuccessHaptic, showErrorToast } from '../services/feedback';
+import { toPendingCode, usePendingCode, usePendingConfirmation } from '../store/pending-code';
 import type { ApiMutation } from './use-api-mutation';
+
+function useOpenSession(): (session: Session) => Promise<void> {
+  const { signIn } = useAuth();
+  return async (session) => {
+    await signIn(session);
+    playSuccessHaptic();
+  };
+}
 
 export function useRequestCode(): ApiMutation<CodeDelivery, CodeRequest> {
   return useMutation({
     mutationFn: requestCode,
-    onSuccess({ expiresInSeconds, resendInSeconds }, { phone }) {
-      usePendingCode.setState({
-        phone,
-        expiresAt: addDuration(getServerNow(), expiresInSeconds * SECOND_MS),
-        resendAt: addDuration(getServerNow(), resendInSeconds * SECOND_MS),
-      });
+    onSuccess(delivery, { phone }) {
+      usePendingConfirmation.setState(null);
+      usePendingCode.setState(toPendingCode(phone, delivery));
     },
   });
 }
 
 export function useVerifyCode(): ApiMutation<Session, VerifyRequest> {
-  const { signIn } = useAuth();
   return useMutation({
     mutationFn: verifyCode,
-    async onSuccess(session) {
-      await signIn(session);
-      playSuccessHaptic();
+    onSuccess: useOpenSession(),
+    onError(error) {
+      if (error instanceof ApiError && error.code === 'ACCOUNT_CONFIRMATION_REQUIRED') {
+        usePendingConfirmation.setState({
+          confirmationToken: String(error.params.confirmationToken),
+          remainingAttemptCount: Number(error.params.remainingAttemptCount),
+        });
+      }
     },
+  });
+}
+
+export function useConfirmAccount(): ApiMutation<Session, ConfirmAccountRequest> {
+  return useMutation({ mutationFn: confirmAccount, onSuccess: useOpenSession() });
+}
+
+export function useStartNewAccount(confirmationToken: string): ApiMutation<Session> {
+  return useMutation({
+    mutationFn: () => startNewAccount({ confirmationToken }),
+    onSuccess: useOpenSession(),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
   });
 }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { SESSION_TOKEN_KEY } from '../../src/config/storage-keys';
 import {
+  createOperatorApi,
   createPhoneNumber,
   createUser,
   devApi,
@@ -190,4 +191,92 @@ it('shows the terms with the company details to a signed-out user', async () => 
 
   expect(await screen.findByText('제1조 목적')).toBeOnTheScreen();
   expect(await screen.findByText('홀가분 주식회사 (예시)')).toBeOnTheScreen();
+});
+
+describe('an idle account', () => {
+  async function signInToIdleAccount() {
+    const phone = createPhoneNumber();
+    await devApi.post('/dev/idle-accounts', { phone });
+    await renderApp();
+    await signIn(phone);
+  }
+
+  async function submitAnswer(answer: string) {
+    await typeText('쓰던 이름 또는 주소의 도로명', answer);
+    await pressControl('내 계정으로 계속하기');
+  }
+
+  it('opens with the road after an incorrect answer', async () => {
+    await signInToIdleAccount();
+    await submitAnswer('세종대로');
+    await screen.findByText('계정 정보와 달라요. 4번 더 입력할 수 있어요.');
+
+    await submitAnswer('테헤란로');
+
+    expect(await screen.findByText(/김하늘님/)).toBeOnTheScreen();
+  });
+
+  it('lets a new holder of the number start their own', async () => {
+    await signInToIdleAccount();
+
+    await pressControl('새 계정으로 시작하기');
+
+    expect(await screen.findByLabelText('이름 또는 별명')).toBeOnTheScreen();
+  });
+});
+
+it('changes the phone number with the code that the new number receives', async () => {
+  const account = await createUser();
+  const phone = createPhoneNumber();
+  await renderApp({ account, route: '/settings/phone' });
+
+  await typeText('새 휴대폰 번호', phone);
+  await pressControl('인증번호 받기');
+  await screen.findByLabelText('인증번호');
+  await typeText('인증번호', await getLatestSmsCode(phone));
+
+  await screen.findByText('휴대폰 번호를 바꿨어요');
+  expect(await account.api.get('/me')).toMatchObject({ phone });
+});
+
+it('changes the payout account with a code', async () => {
+  const account = await createUser();
+  await account.api.put('/me/bank-account', {
+    bank: 'toss',
+    accountNo: '100012340000',
+    holderName: '김하늘',
+  });
+  await renderApp({ account, route: '/settings/payout-account' });
+
+  await pressControl(/^은행/);
+  await pressControl('KB국민은행');
+  await typeText('계좌번호', '100012349876');
+  await typeText('예금주', '김하늘');
+  await pressControl('저장');
+  await screen.findByLabelText('인증번호');
+  await typeText('인증번호', await getLatestSmsCode(account.user.phone));
+
+  await screen.findByText('저장했어요');
+  expect((await account.api.get('/me')).bankAccount.accountNo).toBe('********9876');
+});
+
+it('saves the app’s language to the account', async () => {
+  const account = await createUser();
+  await account.api.patch('/me', { language: 'en' });
+
+  await renderApp({ account });
+
+  await waitFor(async () => expect((await account.api.get('/me')).language).toBe('ko'));
+});
+
+it('shows the reason of a suspension', async () => {
+  const account = await createUser();
+  const operatorApi = await createOperatorApi();
+  await operatorApi.post(`/operator/users/${account.user.id}/suspend`, {
+    reason: '반복된 광고 글',
+  });
+
+  await renderApp({ account, route: '/profile' });
+
+  expect(await screen.findByText(/사유: 반복된 광고 글/)).toBeOnTheScreen();
 });

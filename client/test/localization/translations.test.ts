@@ -1,7 +1,9 @@
 import { APP_ERROR_CODES } from '@holgabun/contracts/common/error-codes';
 import { NOTIFICATION_TYPES } from '@holgabun/contracts/messaging/notifications';
 import * as english from '../../src/localization/en';
+import { i18n } from '../../src/localization/i18n';
 import * as korean from '../../src/localization/ko';
+import { getErrorCodeText } from '../../src/localization/messages';
 
 function listTexts(tree: object, prefix = ''): [string, string][] {
   return Object.entries(tree).flatMap(([name, value]): [string, string][] =>
@@ -44,4 +46,15 @@ it('interpolates the same parameters in both languages', () => {
   );
 
   expect(mismatches).toEqual([]);
+});
+
+it.each([
+  ['ko', '진행 중인 기부 5건을 모두 채웠어요. 하나가 끝나면 다시 해 주세요.'],
+  ['en', 'You can have 5 open donations at a time. Try again when one has ended.'],
+])('names the quota and its limit in %s', async (language, expected) => {
+  await i18n.changeLanguage(language);
+
+  expect(getErrorCodeText('OPEN_LIMIT_REACHED', { quotaName: 'donation', limit: 5 })).toBe(
+    expected,
+  );
 });

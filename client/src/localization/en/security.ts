@@ -40,6 +40,7 @@ export const security: Translation<typeof korean> = {
     phone_changed: 'Your phone number was changed. If it wasn’t you, contact support.',
     payout_account_changed: 'Your payout account was changed. If it wasn’t you, contact support.',
   },
+  title: 'Security',
   callSupport: 'Call support',
   confirmation: {
     title: 'Confirm your account',

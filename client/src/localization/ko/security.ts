@@ -38,6 +38,7 @@ export const security = {
     phone_changed: '휴대폰 번호가 바뀌었어요. 직접 바꾸지 않았다면 고객센터에 알려 주세요.',
     payout_account_changed: '입금 계좌가 바뀌었어요. 직접 바꾸지 않았다면 고객센터에 알려 주세요.',
   },
+  title: '보안',
   callSupport: '고객센터에 전화하기',
   confirmation: {
     title: '계정 확인',

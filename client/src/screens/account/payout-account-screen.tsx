@@ -1,7 +1,15 @@
-import { bankAccountSchema, BANKS } from '@holgabun/contracts/identity/bank-account';
+import type { SaveBankAccountRequest } from '@holgabun/contracts/identity/account-security';
+import {
+  type BankAccount,
+  bankAccountSchema,
+  BANKS,
+} from '@holgabun/contracts/identity/bank-account';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/api-error';
+import { requestBankAccountCode } from '../../api/payouts';
+import { CodeEntryScreen } from '../../components/code-entry-screen';
 import { ConfirmButton } from '../../components/confirm-button';
 import {
   FormTextField,
@@ -12,6 +20,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
+import { useCodeStep } from '../../hooks/use-code-step';
 import { useDeleteBankAccount, useSaveBankAccount } from '../../hooks/use-payouts';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
 import { showSuccessToast } from '../../services/feedback';
@@ -21,9 +30,10 @@ import { SavedValuePanel } from './saved-value-panel';
 /** The form keeps no draft, because an account number must not be stored on the phone. */
 export function PayoutAccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const { bankAccount } = useCurrentUser();
+  const { bankAccount, phone } = useCurrentUser();
   const saveMutation = useSaveBankAccount();
   const deleteMutation = useDeleteBankAccount();
+  const { step, openStep, closeStep, sendCode } = useCodeStep<BankAccount>(requestBankAccountCode);
   const form = useZodForm({
     schema: bankAccountSchema,
     defaultValues: { accountNo: '', holderName: bankAccount?.holderName ?? '' },
@@ -31,13 +41,37 @@ export function PayoutAccountScreen(): ReactNode {
   const { control } = form;
   const bankOptions = BANKS.map((bank) => ({ value: bank, label: t(`account.banks.${bank}`) }));
 
-  const saveAccount = createSubmitHandler(form, async (values) => {
-    await saveMutation.mutateAsync(values);
+  async function saveAccount(request: SaveBankAccountRequest): Promise<void> {
+    await saveMutation.mutateAsync(request);
     showSuccessToast(t('common.saved'));
     goBack();
+  }
+
+  const submitAccount = createSubmitHandler(form, async (values) => {
+    try {
+      await saveAccount(values);
+    } catch (error) {
+      if (!hasErrorCode(error, 'CODE_REQUIRED')) {
+        throw error;
+      }
+      await openStep(phone, values);
+    }
   });
 
-  const footer = <SubmitButton control={control} label={t('common.save')} onPress={saveAccount} />;
+  if (step) {
+    return (
+      <CodeEntryScreen
+        pendingCode={step.pendingCode}
+        onSubmit={(code) => saveAccount({ ...step.values, code })}
+        onResend={() => sendCode(phone)}
+        onBack={closeStep}
+      />
+    );
+  }
+
+  const footer = (
+    <SubmitButton control={control} label={t('common.save')} onPress={submitAccount} />
+  );
 
   return (
     <Screen title={t('account.payout.title')} footer={footer}>

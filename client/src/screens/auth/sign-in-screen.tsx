@@ -19,6 +19,7 @@ import {
 import { useRequestCode } from '../../hooks/use-sign-in';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
 import { getLanguage } from '../../localization/i18n';
+import { usePendingConfirmation } from '../../store/pending-code';
 import { usePreferences } from '../../store/preferences';
 
 function LanguageButton(): ReactNode {
@@ -43,7 +44,8 @@ export function SignInScreen(): ReactNode {
   const submitPhone = createSubmitHandler(form, async ({ phone }) => {
     // Someone who went back to check the number continues with the code that was already sent.
     const isCodeSent = codeMutation.isSuccess && codeMutation.variables.phone === phone;
-    if (!isCodeSent) {
+    const isCodeUsed = usePendingConfirmation.getState() !== null;
+    if (!isCodeSent || isCodeUsed) {
       await codeMutation.mutateAsync({ phone });
     }
     router.navigate('/verify-code');

@@ -1,102 +1,27 @@
-import { OTP_LENGTH } from '@holgabun/contracts/identity/auth';
-import { formatPhone } from '@holgabun/contracts/common/phone';
-import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { Redirect } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { getErrorMessage, hasErrorCode, isConnectionError } from '../../api/api-error';
-import { CodeInput } from '../../components/code-input';
-import { Badge, Button, FieldErrorText, Screen, Text } from '../../components/ui';
-import { useServerNow } from '../../hooks/use-server-now';
+import type { ReactNode } from 'react';
+import { CodeEntryScreen } from '../../components/code-entry-screen';
 import { useRequestCode, useVerifyCode } from '../../hooks/use-sign-in';
-import { formatCountdown } from '../../localization/formatters';
-import { showSuccessToast } from '../../services/feedback';
-import { type PendingCode, usePendingCode } from '../../store/pending-code';
-
-function VerifyCodeForm({ phone, expiresAt, resendAt }: PendingCode): ReactNode {
-  const { t } = useTranslation();
-  const [code, setCode] = useState('');
-  const verifyMutation = useVerifyCode();
-  const codeMutation = useRequestCode();
-  const now = useServerNow(SECOND_MS);
-  const remainingMs = expiresAt.getTime() - now.getTime();
-  const resendInSeconds = Math.ceil((resendAt.getTime() - now.getTime()) / SECOND_MS);
-  const error = codeMutation.error ?? verifyMutation.error;
-  const expiryMessage = remainingMs <= 0 ? t('common.errors.CODE_EXPIRED') : undefined;
-
-  function submitCode(completeCode: string): void {
-    codeMutation.reset();
-    verifyMutation.mutate(
-      { phone, code: completeCode },
-      {
-        onError(verificationError) {
-          if (hasErrorCode(verificationError, 'CODE_INCORRECT')) {
-            setCode('');
-          }
-        },
-      },
-    );
-  }
-
-  function changeCode(newCode: string): void {
-    setCode(newCode);
-    if (newCode.length === OTP_LENGTH && newCode !== code && !verifyMutation.isPending) {
-      submitCode(newCode);
-    }
-  }
-
-  function resendCode(): void {
-    verifyMutation.reset();
-    setCode('');
-    codeMutation.mutate({ phone }, { onSuccess: () => showSuccessToast(t('auth.verify.resent')) });
-  }
-
-  const footer = (
-    <Button
-      label={isConnectionError(verifyMutation.error) ? t('common.retry') : t('common.confirm')}
-      disabledReason={code.length < OTP_LENGTH ? t('auth.verify.incomplete') : undefined}
-      isLoading={verifyMutation.isPending}
-      requiresNetwork
-      onPress={() => submitCode(code)}
-    />
-  );
-
-  return (
-    <Screen title={t('auth.verify.title')} footer={footer}>
-      <View className="gap-2 py-2">
-        <Text variant="title">{t('auth.verify.headline')}</Text>
-        <Text color="muted">{t('auth.verify.sentTo', { phone: formatPhone(phone) })}</Text>
-      </View>
-      <CodeInput
-        label={t('auth.verify.code')}
-        value={code}
-        onChange={changeCode}
-        hasError={verifyMutation.isError && code === ''}
-      />
-      <FieldErrorText error={error ? getErrorMessage(error) : expiryMessage} />
-      {remainingMs > 0 && (
-        <Badge
-          icon="timer-outline"
-          label={t('auth.verify.remaining', { time: formatCountdown(remainingMs) })}
-        />
-      )}
-      <Button
-        label={t('auth.verify.resend')}
-        variant="outline"
-        size="small"
-        disabledReason={
-          resendInSeconds > 0 ? t('auth.verify.resendIn', { count: resendInSeconds }) : undefined
-        }
-        isLoading={codeMutation.isPending}
-        requiresNetwork
-        onPress={resendCode}
-      />
-    </Screen>
-  );
-}
+import { usePendingCode, usePendingConfirmation } from '../../store/pending-code';
 
 export function VerifyCodeScreen(): ReactNode {
   const pendingCode = usePendingCode();
-  return pendingCode ? <VerifyCodeForm {...pendingCode} /> : <Redirect href="/sign-in" />;
+  const pendingConfirmation = usePendingConfirmation();
+  const verifyMutation = useVerifyCode();
+  const codeMutation = useRequestCode();
+
+  if (!pendingCode) {
+    return <Redirect href="/sign-in" />;
+  }
+  if (pendingConfirmation) {
+    return <Redirect href="/confirm-account" />;
+  }
+  const { phone } = pendingCode;
+  return (
+    <CodeEntryScreen
+      pendingCode={pendingCode}
+      onSubmit={(code) => verifyMutation.mutateAsync({ phone, code })}
+      onResend={() => codeMutation.mutateAsync({ phone })}
+    />
+  );
 }

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AccountNotices } from '../../components/account-notices';
 import { CompanyDetails } from '../../components/company-details';
 import { Badge, Button, Card, Icon, RowIcon, Screen, Text } from '../../components/ui';
 import { useAuth, useCurrentUser } from '../../context/auth-context';
@@ -12,6 +13,7 @@ import { AccountSection } from './account-section';
 import { AppSettingsSection } from './app-settings-section';
 import { PartnerSection } from './partner-section';
 import { PrivacySection } from './privacy-section';
+import { SecuritySection } from './security-section';
 
 function ProfileCard(): ReactNode {
   const { t } = useTranslation();
@@ -54,9 +56,11 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <Screen isTab title={t('profile.title')}>
+      <AccountNotices />
       <ProfileCard />
       <AccountSection />
       <PartnerSection />
+      <SecuritySection />
       <AppSettingsSection />
       <PrivacySection />
       <Button

@@ -10,7 +10,7 @@ import { FormDialog } from './form-dialog';
 
 interface ReasonButtonProps extends Pick<ButtonProps, 'variant'> {
   texts: ActionTexts;
-  onConfirm: (request: ReasonRequest) => Promise<unknown>;
+  onConfirm: (request: ReasonRequest, idempotencyKey: string) => Promise<unknown>;
 }
 
 function ReasonDialog({

@@ -71,3 +71,28 @@ export const settings: typeof korean.settings = {
   legalBasis: 'Legal basis of the deduction',
   legalBasisHint: 'For example, 법인세법 시행령 제39조제1항제1호바목',
 };
+
+export const sanctions: typeof korean.sanctions = {
+  title: 'Warnings and suspensions',
+  empty: 'This user has had no warning or suspension.',
+  states: { warn: 'Warned', suspend: 'Suspended', reinstate: 'Reinstated' },
+  warn: {
+    label: 'Warn the user',
+    title: 'Warn this user?',
+    description: 'They read the reason as you write it. Nothing is restricted.',
+    success: 'The warning was sent.',
+  },
+  suspend: {
+    label: 'Suspend the user',
+    title: 'Suspend this user?',
+    description:
+      'Their posts are hidden, and they cannot post, book, quote or chat. Stickers, refunds, payouts, help and deletion still work. They read the reason.',
+    success: 'The user was suspended.',
+  },
+  reinstate: {
+    label: 'Reinstate the user',
+    title: 'Lift this suspension?',
+    description: 'They can use everything again, and they read the reason.',
+    success: 'The user was reinstated.',
+  },
+};

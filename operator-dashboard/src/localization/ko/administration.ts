@@ -67,3 +67,28 @@ export const settings = {
   legalBasis: '기부금 공제 근거 법령',
   legalBasisHint: '예: 법인세법 시행령 제39조제1항제1호바목',
 };
+
+export const sanctions = {
+  title: '이용 제한',
+  empty: '경고나 이용 정지를 받은 적이 없어요.',
+  states: { warn: '경고', suspend: '이용 정지', reinstate: '정지 해제' },
+  warn: {
+    label: '경고하기',
+    title: '이 회원에게 경고할까요?',
+    description: '사유가 회원에게 그대로 전달돼요. 이용은 제한되지 않아요.',
+    success: '경고를 보냈어요.',
+  },
+  suspend: {
+    label: '이용 정지하기',
+    title: '이 회원의 이용을 정지할까요?',
+    description:
+      '나눔 글이 숨겨지고 새 글, 신청, 견적, 채팅이 막혀요. 배출 신청, 환불, 입금, 문의, 탈퇴는 계속 할 수 있어요. 사유는 회원에게 전달돼요.',
+    success: '이용을 정지했어요.',
+  },
+  reinstate: {
+    label: '정지 해제하기',
+    title: '이용 정지를 풀까요?',
+    description: '모든 기능을 다시 쓸 수 있어요. 사유는 회원에게 전달돼요.',
+    success: '이용 정지를 풀었어요.',
+  },
+};

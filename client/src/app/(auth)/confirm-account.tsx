@@ -1,0 +1,1 @@
+export { ConfirmAccountScreen as default } from '../../screens/auth/confirm-account-screen';

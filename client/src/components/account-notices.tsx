@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../context/auth-context';
+import { useSupportAction } from '../hooks/use-support-action';
+import { Notice } from './ui';
+
+function SuspensionNotice({ reason }: { reason: string }): ReactNode {
+  const { t } = useTranslation();
+  const supportAction = useSupportAction();
+  return (
+    <Notice
+      tone="warning"
+      title={t('security.suspension.title')}
+      message={t('security.suspension.message', { reason })}
+      action={supportAction}
+    />
+  );
+}
+
+/** Shows that the account is suspended, or that it has no phone number. */
+export function AccountNotices(): ReactNode {
+  const { t } = useTranslation();
+  const { phone, suspensionReason } = useCurrentUser();
+  return (
+    <>
+      {suspensionReason !== null && <SuspensionNotice reason={suspensionReason} />}
+      {phone === '' && (
+        <Notice
+          tone="warning"
+          title={t('security.phone.missingTitle')}
+          message={t('security.phone.missingMessage')}
+          action={{
+            label: t('security.phone.missingAction'),
+            onPress: () => router.push('/settings/phone'),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { formatPhone } from '@holgabun/contracts/common/phone';
+import {
+  type CodeRequest,
+  codeRequestSchema,
+  type VerifyRequest,
+} from '@holgabun/contracts/identity/auth';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { requestPhoneCode } from '../../api/users';
+import { CodeEntryScreen } from '../../components/code-entry-screen';
+import { Notice, Screen, SubmitButton, TextField } from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
+import { useCodeStep } from '../../hooks/use-code-step';
+import { useChangePhone } from '../../hooks/use-profile';
+import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { showSuccessToast } from '../../services/feedback';
+import { goBack } from '../../utils/navigation';
+import { SavedValuePanel } from './saved-value-panel';
+
+export function ChangePhoneScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { phone: currentPhone } = useCurrentUser();
+  const changeMutation = useChangePhone();
+  const { step, openStep, closeStep, sendCode } = useCodeStep<CodeRequest>(requestPhoneCode);
+  const form = useZodForm({ schema: codeRequestSchema, defaultValues: { phone: '' } });
+
+  const submitPhone = createSubmitHandler(form, async (values) => {
+    if (values.phone === currentPhone) {
+      form.setError('phone', { message: t('security.phone.unchanged') });
+      return;
+    }
+    await openStep(values.phone, values);
+  });
+
+  async function savePhone(request: VerifyRequest): Promise<void> {
+    await changeMutation.mutateAsync(request);
+    showSuccessToast(t('security.phone.success'));
+    goBack();
+  }
+
+  if (step) {
+    return (
+      <CodeEntryScreen
+        pendingCode={step.pendingCode}
+        onSubmit={(code) => savePhone({ ...step.values, code })}
+        onResend={() => sendCode(step.values.phone)}
+        onBack={closeStep}
+      />
+    );
+  }
+
+  const footer = (
+    <SubmitButton control={form.control} label={t('auth.signIn.submit')} onPress={submitPhone} />
+  );
+
+  return (
+    <Screen title={t('security.phone.title')} footer={footer}>
+      {currentPhone !== '' && (
+        <SavedValuePanel
+          icon="cellphone"
+          title={t('security.phone.current')}
+          maskedValue={formatPhone(currentPhone)}
+          caption={t('security.phone.currentCaption')}
+        />
+      )}
+      <Controller
+        control={form.control}
+        name="phone"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('security.phone.newPhone')}
+            hint={t('security.phone.newPhoneHint')}
+            placeholder="010-1234-5678"
+            value={field.value}
+            onChange={(text) => field.onChange(formatPhone(text))}
+            error={fieldState.error?.message}
+            keyboardType="phone-pad"
+            autoComplete="tel"
+            onSubmitEditing={submitPhone}
+          />
+        )}
+      />
+      {currentPhone !== '' && (
+        <Notice tone="neutral" icon="lock-outline" message={t('security.phone.notice')} />
+      )}
+    </Screen>
+  );
+}
