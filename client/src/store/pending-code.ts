@@ -28,3 +28,10 @@ export function toPendingCode(phone: string, delivery: CodeDelivery): PendingCod
 export const usePendingCode = create<PendingCode | null>(() => null);
 
 export const usePendingConfirmation = create<PendingConfirmation | null>(() => null);
+
+/** False once the sign-in code has expired, or was exchanged for a confirmation token. */
+export function isPendingCodeValid(): boolean {
+  const pendingCode = usePendingCode.getState();
+  const isUsed = usePendingConfirmation.getState() !== null;
+  return pendingCode !== null && pendingCode.expiresAt > getServerNow() && !isUsed;
+}

@@ -228,7 +228,7 @@ describe('an idle account', () => {
 it('changes the phone number with the code that the new number receives', async () => {
   const account = await createUser();
   const phone = createPhoneNumber();
-  await renderApp({ account, route: '/settings/phone' });
+  await renderApp({ account, url: '/settings/phone' });
 
   await typeText('새 휴대폰 번호', phone);
   await pressControl('인증번호 받기');
@@ -246,7 +246,7 @@ it('changes the payout account with a code', async () => {
     accountNo: '100012340000',
     holderName: '김하늘',
   });
-  await renderApp({ account, route: '/settings/payout-account' });
+  await renderApp({ account, url: '/settings/payout-account' });
 
   await pressControl(/^은행/);
   await pressControl('KB국민은행');
@@ -276,7 +276,7 @@ it('shows the reason of a suspension', async () => {
     reason: '반복된 광고 글',
   });
 
-  await renderApp({ account, route: '/profile' });
+  await renderApp({ account, url: '/profile' });
 
   expect(await screen.findByText(/사유: 반복된 광고 글/)).toBeOnTheScreen();
 });

@@ -13,13 +13,14 @@ import { Notice, Screen, SubmitButton, TextField } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useCodeStep } from '../../hooks/use-code-step';
 import { useChangePhone } from '../../hooks/use-profile';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
 import { showSuccessToast } from '../../services/feedback';
-import { goBack } from '../../utils/navigation';
 import { SavedValuePanel } from './saved-value-panel';
 
 export function ChangePhoneScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { phone: currentPhone } = useCurrentUser();
   const changeMutation = useChangePhone();
   const { step, openStep, closeStep, sendCode } = useCodeStep<CodeRequest>(requestPhoneCode);
@@ -36,7 +37,7 @@ export function ChangePhoneScreen(): ReactNode {
   async function savePhone(request: VerifyRequest): Promise<void> {
     await changeMutation.mutateAsync(request);
     showSuccessToast(t('security.phone.success'));
-    goBack();
+    screenRouter.goBack();
   }
 
   if (step) {

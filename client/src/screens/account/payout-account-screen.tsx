@@ -22,14 +22,15 @@ import {
 import { useCurrentUser } from '../../context/auth-context';
 import { useCodeStep } from '../../hooks/use-code-step';
 import { useDeleteBankAccount, useSaveBankAccount } from '../../hooks/use-payouts';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
 import { showSuccessToast } from '../../services/feedback';
-import { goBack } from '../../utils/navigation';
 import { SavedValuePanel } from './saved-value-panel';
 
 /** The form keeps no draft, because an account number must not be stored on the phone. */
 export function PayoutAccountScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { bankAccount, phone } = useCurrentUser();
   const saveMutation = useSaveBankAccount();
   const deleteMutation = useDeleteBankAccount();
@@ -44,7 +45,7 @@ export function PayoutAccountScreen(): ReactNode {
   async function saveAccount(request: SaveBankAccountRequest): Promise<void> {
     await saveMutation.mutateAsync(request);
     showSuccessToast(t('common.saved'));
-    goBack();
+    screenRouter.goBack();
   }
 
   const submitAccount = createSubmitHandler(form, async (values) => {

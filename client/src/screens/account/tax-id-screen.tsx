@@ -7,15 +7,16 @@ import { TaxIdField } from '../../components/tax-id-field';
 import { Notice, Screen, SubmitButton, Text } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useDeleteTaxId, useUpdateProfile } from '../../hooks/use-profile';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
 import { showSuccessToast } from '../../services/feedback';
-import { goBack } from '../../utils/navigation';
 import { SavedValuePanel } from './saved-value-panel';
 
 const taxIdFormSchema = z.object({ taxId: taxIdSchema });
 
 export function TaxIdScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { taxId } = useCurrentUser();
   const saveMutation = useUpdateProfile();
   const deleteMutation = useDeleteTaxId();
@@ -24,7 +25,7 @@ export function TaxIdScreen(): ReactNode {
   const saveTaxId = createSubmitHandler(form, async (values) => {
     await saveMutation.mutateAsync(values);
     showSuccessToast(t('common.saved'));
-    goBack();
+    screenRouter.goBack();
   });
 
   const footer = (

@@ -16,10 +16,11 @@ import {
   TextField,
   TextLink,
 } from '../../components/ui';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { useRequestCode } from '../../hooks/use-sign-in';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
 import { getLanguage } from '../../localization/i18n';
-import { usePendingConfirmation } from '../../store/pending-code';
+import { isPendingCodeValid } from '../../store/pending-code';
 import { usePreferences } from '../../store/preferences';
 
 function LanguageButton(): ReactNode {
@@ -38,17 +39,17 @@ function LanguageButton(): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const form = useZodForm({ schema: codeRequestSchema, defaultValues: { phone: '' } });
   const codeMutation = useRequestCode();
 
   const submitPhone = createSubmitHandler(form, async ({ phone }) => {
-    // Someone who went back to check the number continues with the code that was already sent.
+    // Someone who went back to check the number continues with the sent code while it is valid.
     const isCodeSent = codeMutation.isSuccess && codeMutation.variables.phone === phone;
-    const isCodeUsed = usePendingConfirmation.getState() !== null;
-    if (!isCodeSent || isCodeUsed) {
+    if (!isCodeSent || !isPendingCodeValid()) {
       await codeMutation.mutateAsync({ phone });
     }
-    router.navigate('/verify-code');
+    screenRouter.navigate('/verify-code');
   });
 
   const footer = (

@@ -10,20 +10,22 @@ import { FormTextField, Screen, SubmitButton } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useUpdateProfile } from '../../hooks/use-profile';
+import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { showSuccessToast } from '../../services/feedback';
 import { PROFILE_DRAFT } from '../../store/draft-definitions/profile';
-import { goBack } from '../../utils/navigation';
 
 const profileSchema = updateUserRequestSchema.pick({ displayName: true, role: true });
 
 export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   const { displayName, role } = useCurrentUser();
   const updateMutation = useUpdateProfile();
   const { form, clearDraft } = useDraftForm({
     draft: PROFILE_DRAFT,
     schema: profileSchema,
+    isEdit: true,
     defaultValues: { displayName, role: role === 'partner' ? undefined : role },
   });
 
@@ -31,7 +33,7 @@ export function EditProfileScreen(): ReactNode {
     await updateMutation.mutateAsync(values);
     clearDraft();
     showSuccessToast(t('common.saved'));
-    goBack();
+    screenRouter.goBack();
   });
 
   const footer = (

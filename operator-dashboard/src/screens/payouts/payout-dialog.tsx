@@ -7,6 +7,7 @@ import { Contact } from '../../components/contact';
 import { Detail, DetailList } from '../../components/details';
 import { Dialog } from '../../components/dialogs/dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
+import { PermissionGuard } from '../../components/permission-guard';
 import { useFormatters } from '../../hooks/use-formatters';
 import { PayoutStatusBadge } from './payout-status-badge';
 
@@ -27,9 +28,11 @@ export function PayoutDialog({
       onClose={onClose}
       actions={
         <>
-          <Link href={`/partners/?id=${payout.partnerId}`} className="link mr-auto">
-            {t('common.viewPartner')}
-          </Link>
+          <PermissionGuard permission="manage_partners">
+            <Link href={`/partners/?id=${payout.partnerId}`} className="link mr-auto">
+              {t('common.viewPartner')}
+            </Link>
+          </PermissionGuard>
           {payout.status === 'missing' && (
             <ReasonButton
               variant="primary"
