@@ -14,6 +14,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  selectOption,
   typeText,
 } from '../support';
 import { requestCode, signIn } from './form-steps';
@@ -248,8 +249,7 @@ it('changes the payout account with a code', async () => {
   });
   await renderApp({ account, url: '/settings/payout-account' });
 
-  await pressControl(/^은행/);
-  await pressControl('KB국민은행');
+  await selectOption('은행', 'KB국민은행');
   await typeText('계좌번호', '100012349876');
   await typeText('예금주', '김하늘');
   await pressControl('저장');

@@ -7,6 +7,7 @@ import { UserEntity } from '../../identity/users/user.entity.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { Clock } from '../../platform/clock.ts';
+import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
 import { InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { ReservationsService } from '../../services/share/reservations.service.ts';
@@ -43,6 +44,7 @@ export class UserSanctionsService implements PersonalDataProvider {
   /** A repeat with the same `id` changes nothing. */
   applySanction(sanction: NewSanction): Promise<SanctionHistory> {
     return this.dataSource.transaction(async (manager) => {
+      await lockAccountChanges(manager);
       const user = await this.users.lockUser(manager, sanction.userId);
       if (!(await manager.existsBy(UserSanctionEntity, { id: sanction.id }))) {
         assertApplicable(sanction.action, user);
