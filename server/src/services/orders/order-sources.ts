@@ -1,3 +1,4 @@
+import { UNPAID_ORDER_LIFETIME_MS } from '@holgabun/contracts/orders/order-rules';
 import type { ActivitySource } from '../activity-source.ts';
 import { SEOUL_TODAY_SQL } from '../../platform/database/sql.ts';
 import {
@@ -38,9 +39,12 @@ export const ORDER_ACTIVITY_SOURCE: ActivitySource = {
       "lineCount" AS "itemCount",
       "putOutDate" AS date,
       "totalKrw" AS "amountKrw",
+      CASE WHEN status = 'pending_payment'
+        THEN "createdAt" + interval '${UNPAID_ORDER_LIFETIME_MS} milliseconds' END AS "deadlineAt",
       "createdAt"
     FROM orders, LATERAL (${LINES_SQL}) lines
     WHERE "userId" = :userId AND ${NOT_EXPIRED_SQL}`,
   hasEnglishTitle: true,
+  hasDeadline: true,
   getParameters: getDeadlineParameters,
 };
