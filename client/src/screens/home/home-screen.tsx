@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccountNotices } from '../../components/account-notices';
 import { Notice, OfflineBanner, Section } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useHomeSummary } from '../../hooks/use-home-summary';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactNode {
         <HomeHeader />
         <View className="gap-4 px-gutter pb-8 pt-4">
           <OfflineBanner className="rounded-card" />
+          <AccountNotices />
           {summary?.partnerStatus && <PartnerStatusCard status={summary.partnerStatus} />}
           {hasAssignments && <PartnerAssignments />}
           {role === 'picker' && <ActionCard name="nearby" isFullWidth />}

@@ -1,5 +1,6 @@
 import { useCacheRefresh } from '../../hooks/use-cache-refresh';
 import { useLanguageRefetch } from '../../hooks/use-language-refetch';
+import { useLanguageSync } from '../../hooks/use-language-sync';
 import { usePhotoCleanup } from '../../hooks/use-photo-cleanup';
 import { usePutOutReminders } from '../../hooks/use-put-out-reminders';
 import { useRealtimeUpdates } from '../../hooks/use-realtime-updates';
@@ -10,6 +11,7 @@ export function SessionEffects(): null {
   useCacheRefresh();
   useLanguageRefetch();
   usePhotoCleanup();
+  useLanguageSync();
   usePutOutReminders();
   useRealtimeUpdates();
   useUserRefresh();
