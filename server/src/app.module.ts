@@ -14,6 +14,7 @@ import { ConstructionModule } from './services/construction/construction.module.
 import { DashboardModule } from './platform/dashboard/dashboard.module.ts';
 import { DictionaryModule } from './catalog/dictionary/dictionary.module.ts';
 import { DisposalOptionsModule } from './aggregation/disposal-options/disposal-options.module.ts';
+import { DistrictsModule } from './catalog/districts/districts.module.ts';
 import { DonationsModule } from './services/donations/donations.module.ts';
 import { FeesModule } from './catalog/fees/fees.module.ts';
 import { GeoModule } from './catalog/geo/geo.module.ts';
@@ -23,6 +24,7 @@ import { IdempotencyModule } from './platform/idempotency/idempotency.module.ts'
 import { JobBoardModule } from './partners/job-board/job-board.module.ts';
 import { ModerationModule } from './aggregation/moderation/moderation.module.ts';
 import { NotificationsModule } from './messaging/notifications/notifications.module.ts';
+import { OrderCalendarsModule } from './services/order-calendars/order-calendars.module.ts';
 import { OrdersModule } from './services/orders/orders.module.ts';
 import { OverviewModule } from './aggregation/overview/overview.module.ts';
 import { PartnersModule } from './partners/accounts/partners.module.ts';
@@ -49,6 +51,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     DashboardModule,
     DictionaryModule,
     DisposalOptionsModule,
+    DistrictsModule,
     DonationsModule,
     FeesModule,
     GeoModule,
@@ -58,6 +61,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     JobBoardModule,
     ModerationModule,
     NotificationsModule,
+    OrderCalendarsModule,
     OrdersModule,
     OverviewModule,
     PartnersModule,

@@ -12,6 +12,7 @@ import { seedCarryOut } from './carry-out.ts';
 import { seedClothes } from './clothes.ts';
 import { seedConstruction } from './construction.ts';
 import { seedDictionary } from './dictionary.ts';
+import { seedDistricts } from './districts.ts';
 import { seedDonations } from './donations.ts';
 import { seedFees } from './fees.ts';
 import { seedOrders } from './orders.ts';
@@ -23,6 +24,7 @@ import { seedShare } from './share.ts';
 /** In order: a seed may use the records of those before it. */
 const SEEDS = [
   seedAddresses,
+  seedDistricts,
   seedFees,
   seedSettings,
   seedPartners,

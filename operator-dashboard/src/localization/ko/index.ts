@@ -5,6 +5,7 @@ export * from './common';
 export * from './construction';
 export * from './deletion-requests';
 export * from './dictionary';
+export * from './districts';
 export * from './donations';
 export * from './errors';
 export * from './fees';
