@@ -87,6 +87,22 @@ test('tells the resident why a collection failed', async ({ page, request, resid
   expect(collectionFailure).toEqual({ reason: 'not_found', note: '집 앞에 없었어요' });
 });
 
+test('reopens an order that was marked collected by mistake', async ({
+  page,
+  request,
+  resident,
+}) => {
+  const order = await createScheduledOrder(request, resident);
+  await openPage(page, `/orders/?id=${order.id}`);
+  await submitAction(page, '수거 완료 처리');
+  await waitForToast(page, '수거 완료로 처리했어요.');
+
+  await submitAction(page, '수거 완료 되돌리기', { 사유: '옆집 물건을 수거했어요' });
+
+  await waitForToast(page, '수거 예정으로 되돌렸어요.');
+  expect(await getOrderStatus(resident, order)).toBe('scheduled');
+});
+
 test('explains an action on an order that the resident cancelled meanwhile', async ({
   page,
   request,

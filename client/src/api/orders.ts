@@ -1,7 +1,10 @@
 import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
+import type { ReceiptLink } from '@holgabun/contracts/donations/donations';
+import type { CreateAmendmentRequest } from '@holgabun/contracts/orders/amendments';
 import type {
   CreateOrderRequest,
   Order,
+  OrderAmendment,
   OrderDetail,
   RescheduleOrderRequest,
 } from '@holgabun/contracts/orders/orders';
@@ -43,4 +46,19 @@ export function rescheduleOrder(id: string, request: RescheduleOrderRequest): Pr
 
 export async function deleteUnpaidOrder(id: string): Promise<void> {
   await deleteJson(`/orders/${id}`);
+}
+
+export function createAmendment(
+  id: string,
+  request: CreateAmendmentRequest,
+): Promise<OrderAmendment> {
+  return postJson(`/orders/${id}/amendments`, request);
+}
+
+export async function discardAmendment(id: string): Promise<void> {
+  await deleteJson(`/orders/${id}/amendments/pending`);
+}
+
+export function getOrderReceiptLink(id: string): Promise<ReceiptLink> {
+  return getJson(`/orders/${id}/receipt-link`);
 }

@@ -17,3 +17,7 @@ export function createPayment(request: CreatePaymentRequest): Promise<Payment> {
 export function getPayment(id: string): Promise<Payment> {
   return getJson(`/payments/${id}`);
 }
+
+export function cancelPayment(id: string): Promise<Payment> {
+  return postJson(`/payments/${id}/cancel`);
+}

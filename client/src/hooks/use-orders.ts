@@ -1,23 +1,31 @@
+import type { ReceiptLink } from '@holgabun/contracts/donations/donations';
+import type { CreateAmendmentRequest } from '@holgabun/contracts/orders/amendments';
 import type {
   CreateOrderRequest,
   Order,
+  OrderAmendment,
   OrderDetail,
   RescheduleOrderRequest,
 } from '@holgabun/contracts/orders/orders';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import {
   cancelOrder,
+  createAmendment,
   createOrder,
   deleteUnpaidOrder,
+  discardAmendment,
   getOrder,
+  getOrderReceiptLink,
   listOrders,
   orderKeys,
   rescheduleOrder,
 } from '../api/orders';
-import { goBack } from '../utils/navigation';
+import { resolveApiUrl } from '../config/api-url';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
+import { useScreenRouter } from './use-screen-router';
 
 const REFUND_POLL_INTERVAL_MS = 3000;
 
@@ -63,10 +71,39 @@ export function useRescheduleOrder(id: string): ApiMutation<OrderDetail, Resched
 
 export function useDeleteUnpaidOrder(id: string): ApiMutation<void> {
   const { t } = useTranslation();
+  const screenRouter = useScreenRouter();
   return useApiMutation({
     mutationFn: () => deleteUnpaidOrder(id),
     invalidates: [orderKeys.root],
     successMessage: t('orders.unpaid.deleted'),
-    onSuccess: goBack,
+    onSuccess: screenRouter.goBack,
+  });
+}
+
+export function useCreateAmendment(
+  id: string,
+  onSuccess: (amendment: OrderAmendment) => unknown,
+): ApiMutation<OrderAmendment, CreateAmendmentRequest> {
+  return useApiMutation({
+    mutationFn: (request: CreateAmendmentRequest) => createAmendment(id, request),
+    invalidates: [orderKeys.root],
+    hasInlineError: true,
+    onSuccess,
+  });
+}
+
+export function useDiscardAmendment(id: string): ApiMutation<void> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => discardAmendment(id),
+    invalidates: [orderKeys.root],
+    successMessage: t('orders.pendingAmendment.discarded'),
+  });
+}
+
+export function useOpenOrderReceipt(id: string): ApiMutation<ReceiptLink> {
+  return useApiMutation({
+    mutationFn: () => getOrderReceiptLink(id),
+    onSuccess: ({ receiptUrl }) => openURL(resolveApiUrl(receiptUrl)),
   });
 }

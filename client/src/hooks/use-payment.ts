@@ -1,16 +1,17 @@
 import {
   type CreatePaymentRequest,
-  type PayableType,
   type Payment,
   PAYMENT_RETURN_URL,
 } from '@holgabun/contracts/billing/payments';
+import type { RecordType } from '@holgabun/contracts/common/records';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { useEffect, useEffectEvent } from 'react';
-import { createPayment, getPayment, paymentKeys } from '../api/payments';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { cancelPayment, createPayment, getPayment, paymentKeys } from '../api/payments';
 import { invalidateRecords, TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { i18n } from '../localization/i18n';
 import { showErrorToast } from '../services/feedback';
+import { useApiMutation } from './use-api-mutation';
 
 const POLL_INTERVAL_MS = 1500;
 
@@ -30,12 +31,19 @@ export interface PaymentFlow {
   /** Why the last request had no result. The payment itself may have been made. */
   requestError: Error | null;
   startPayment: (request: CreatePaymentRequest) => void;
+  /** Like `startPayment`, but resolves to the server's first response. */
+  submitPayment: (request: CreatePaymentRequest) => Promise<Payment>;
+  /** Abandons the pending payment. */
+  abandonPayment: () => void;
+  isAbandoning: boolean;
   /** Set while the gateway's page can be opened again. */
   reopenCheckout?: () => void;
 }
 
 interface PaymentOptions {
-  recordType: PayableType;
+  recordType: RecordType;
+  /** The record's pending payment, which may have started on another screen or device. */
+  pendingPayment?: Payment | null;
   /** Called once the queries of `recordType` on screen are refetched. */
   onPaid?: (payment: Payment) => void;
 }
@@ -48,19 +56,47 @@ function openCheckout(checkoutUrl: string): void {
 }
 
 /** Pays for an order or a carry-out request, and follows the payment until it has a result. */
-export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow {
+export function usePayment({ recordType, pendingPayment, onPaid }: PaymentOptions): PaymentFlow {
   const queryClient = useQueryClient();
+  const [followedPayment, setFollowedPayment] = useState<Payment>();
+  const [resumedPaymentId, setResumedPaymentId] = useState<string>();
+  if (pendingPayment && pendingPayment.id !== resumedPaymentId) {
+    setResumedPaymentId(pendingPayment.id);
+    // The record's copy is outdated when polling has already returned a result.
+    const knownPayment = queryClient.getQueryData<Payment>(
+      paymentKeys.getDetailKey(pendingPayment.id),
+    );
+    if ((knownPayment ?? pendingPayment).status === 'pending') {
+      setFollowedPayment(pendingPayment);
+    }
+  }
+
   const paymentMutation = useMutation({
     mutationFn: createPayment,
+    onMutate: () => setFollowedPayment(undefined),
     onSuccess(payment) {
-      if (payment.status === 'pending' && payment.checkoutUrl) {
+      setFollowedPayment(payment);
+      if (payment.status === 'pending') {
+        void invalidateRecords(queryClient, [recordType]);
+      }
+      if (payment.checkoutUrl) {
         openCheckout(payment.checkoutUrl);
       }
     },
     onError: () => void invalidateRecords(queryClient, [recordType]),
   });
-  const pendingId =
-    paymentMutation.data?.status === 'pending' ? paymentMutation.data.id : undefined;
+  const cancelMutation = useApiMutation({
+    mutationFn: cancelPayment,
+    invalidates: [recordType],
+    onSuccess(payment) {
+      // An abandoned payment is `failed` on the server, which is no error for the payer.
+      setFollowedPayment(payment.status === 'failed' ? undefined : payment);
+      if (payment.status === 'pending') {
+        showErrorToast(i18n.t('payments.abandonUnconfirmed'));
+      }
+    },
+  });
+  const pendingId = followedPayment?.status === 'pending' ? followedPayment.id : undefined;
   const { data: polledPayment } = useQuery({
     queryKey: paymentKeys.getDetailKey(pendingId),
     queryFn: pendingId ? () => getPayment(pendingId) : skipToken,
@@ -68,7 +104,7 @@ export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow 
       (state.data?.status ?? 'pending') === 'pending' && POLL_INTERVAL_MS,
     ...TRANSIENT_QUERY_OPTIONS,
   });
-  const payment = polledPayment ?? paymentMutation.data;
+  const payment = polledPayment ?? followedPayment;
   const idlePhase = paymentMutation.isPending ? 'submitting' : 'idle';
   const phase = payment ? PHASES_BY_STATUS[payment.status] : idlePhase;
 
@@ -89,6 +125,9 @@ export function usePayment({ recordType, onPaid }: PaymentOptions): PaymentFlow 
     isBusy: phase === 'submitting' || phase === 'pending',
     requestError: paymentMutation.error,
     startPayment: (request) => paymentMutation.mutate(request),
+    submitPayment: (request) => paymentMutation.mutateAsync(request),
+    abandonPayment: () => pendingId && cancelMutation.mutate(pendingId),
+    isAbandoning: cancelMutation.isPending,
     reopenCheckout: checkoutUrl ? () => openCheckout(checkoutUrl) : undefined,
   };
 }

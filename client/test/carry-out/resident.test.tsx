@@ -82,6 +82,24 @@ it('books another quote after the one being paid for is withdrawn', async () => 
   expect(await screen.findByText('예약이 확정됐어요')).toBeOnTheScreen();
 });
 
+it('books another quote after a pending payment is abandoned', async () => {
+  const { resident, partner, request } = await createOpenRequest();
+  const quote = await sendQuote(partner, request, 50_000);
+  await sendQuote(await createCarryOutPartner({ businessName: '한라용달' }), request, 55_000);
+  await setPaymentOutcomes({ paymentOutcome: 'slow' });
+  await resident.api.post(`/quotes/${quote.id}/select`);
+  await resident.api.post('/payments', { orderRef: request.id, amountKrw: 50_000 });
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+  await pressControl('결제 그만두기');
+  await screen.findByLabelText('50,000원 결제하기');
+  await setPaymentOutcomes({ paymentOutcome: 'paid' });
+
+  await pressControl('한라용달 55,000원');
+  await pressControl('55,000원 결제하기');
+
+  expect(await screen.findByText('예약이 확정됐어요')).toBeOnTheScreen();
+});
+
 it('disables paying while offline', async () => {
   const { resident, partner, request } = await createOpenRequest();
   await sendQuote(partner, request, 50_000);

@@ -13,6 +13,7 @@ import {
   setPaymentOutcomes,
 } from '../support';
 import { createPaidOrder, createUnpaidOrder } from './fixtures';
+import { addItem, goToReviewStep } from './form-steps';
 
 describe('order detail', () => {
   it('acceptance 2: cancelling a scheduled order shows cancelled, then refunded', async () => {
@@ -68,6 +69,18 @@ describe('order detail', () => {
     expect(await screen.findByText('1월 12일 (화)에 내놓아 주세요')).toBeOnTheScreen();
   });
 
+  it('opens the order form with the items of a cancelled order', async () => {
+    const resident = await createResident();
+    const order = await createPaidOrder(resident);
+    await resident.api.post(`/orders/${order.id}/cancel`);
+    await renderApp({ account: resident, url: `/orders/${order.id}` });
+
+    await pressControl('같은 품목 다시 신청');
+    await goToReviewStep();
+
+    expect(await screen.findByLabelText('7,000원 결제하기')).toBeEnabled();
+  });
+
   it('explains the deletion of an unpaid order when its countdown ends', async () => {
     const resident = await createResident();
     const order = await createUnpaidOrder(resident);
@@ -76,6 +89,43 @@ describe('order detail', () => {
     await renderApp({ account: resident, url: `/orders/${order.id}` });
 
     expect(await screen.findByText('삭제된 신청이에요')).toBeOnTheScreen();
+  });
+});
+
+describe('changing a paid order', () => {
+  let resident;
+  let order;
+
+  beforeEach(async () => {
+    resident = await createResident();
+    order = await createPaidOrder(resident);
+    await renderApp({ account: resident, url: `/orders/${order.id}` });
+    await pressControl('품목 변경');
+  });
+
+  it('shows the refund for a smaller size in the timeline', async () => {
+    await pressControl('쇼파 3인용 줄이기');
+    await pressControl('품목 추가');
+    await addItem('쇼파 2인용');
+    await pressControl('선택 완료');
+
+    await pressControl('변경하기');
+
+    expect(
+      await screen.findByText(/제외: 쇼파 3인용\s추가: 쇼파 2인용 1개\s2,000원 환불/),
+    ).toBeOnTheScreen();
+  });
+
+  it('applies an increase when a declined payment is retried from the order', async () => {
+    await setPaymentOutcomes({ paymentOutcome: 'failed' });
+    await pressControl('쇼파 3인용 늘리기');
+    await pressControl('7,000원 결제하기');
+    await screen.findByText('결제하면 이렇게 바뀌어요');
+    await setPaymentOutcomes({ paymentOutcome: 'paid' });
+
+    await pressControl('7,000원 결제하기');
+
+    expect(await screen.findByText(/1개 → 2개\s7,000원 추가 결제/)).toBeOnTheScreen();
   });
 });
 

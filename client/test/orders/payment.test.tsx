@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { apiClient } from '../../src/api/client';
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { redirectSystemPath } from '../../src/utils/system-links';
 import {
   createResident,
@@ -46,35 +47,31 @@ it('confirms a slow payment once it settles', async () => {
   expect(await screen.findByText('배출 신청이 끝났어요')).toBeOnTheScreen();
 });
 
-describe('with a checkout page, which the fake gateway lacks', () => {
-  let interceptorId;
+it('confirms the order after Pay on the gateway’s page redirects to the app', async () => {
+  const resident = await createResident();
+  const order = await createUnpaidOrder(resident);
+  await setPaymentOutcomes({ paymentOutcome: 'checkout' });
+  await renderApp({ account: resident, url: `/orders/${order.id}` });
+  await pressControl('7,000원 결제하기');
+  await screen.findByText('결제창 다시 열기');
+  const [checkoutUrl, returnUrl] = openAuthSessionAsync.mock.lastCall;
 
-  beforeEach(() => {
-    interceptorId = apiClient.interceptors.response.use((response) => {
-      if (response.config.url.startsWith('/payments')) {
-        response.data.checkoutUrl = 'https://gateway.example/checkout';
-      }
-      return response;
-    });
-  });
+  const [response] = await once(get(`${checkoutUrl}/pay`, { agent: false }), 'response');
 
-  afterEach(() => apiClient.interceptors.response.eject(interceptorId));
+  expect(response.resume().headers.location).toBe(returnUrl);
+  expect(await screen.findByText('배출 신청이 끝났어요')).toBeOnTheScreen();
+});
 
-  it('opens the gateway’s checkout page in the system browser', async () => {
-    const resident = await createResident();
-    const order = await createUnpaidOrder(resident);
-    await setPaymentOutcomes({ paymentOutcome: 'slow' });
-    await renderApp({ account: resident, url: `/orders/${order.id}` });
+it('offers Pay again after the pending payment of a reopened order is abandoned', async () => {
+  const resident = await createResident();
+  const order = await createUnpaidOrder(resident);
+  await setPaymentOutcomes({ paymentOutcome: 'slow' });
+  await resident.api.post('/payments', { orderRef: order.id, amountKrw: 7000 });
+  await renderApp({ account: resident, url: `/orders/${order.id}` });
 
-    await pressControl('7,000원 결제하기');
+  await pressControl('결제 그만두기');
 
-    await screen.findByText('결제창 다시 열기');
-    expect(openAuthSessionAsync).toHaveBeenCalledWith(
-      'https://gateway.example/checkout',
-      'holgabun://payment-return',
-      expect.anything(),
-    );
-  });
+  expect(await screen.findByLabelText('7,000원 결제하기')).toBeEnabled();
 });
 
 it('opens no route for the gateway’s return link', () => {

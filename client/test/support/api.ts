@@ -56,7 +56,7 @@ export async function runJobs() {
 }
 
 export async function setPaymentOutcomes(outcomes: {
-  paymentOutcome?: 'paid' | 'failed' | 'slow';
+  paymentOutcome?: 'paid' | 'failed' | 'slow' | 'checkout';
   refundOutcome?: 'refunded' | 'failed';
 }) {
   await devApi.put('/dev/payment-gateway', outcomes);

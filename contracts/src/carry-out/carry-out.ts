@@ -72,7 +72,7 @@ export const carryOutDetailSchema = carryOutSchema.extend({
   history: z.array(statusChangeSchema),
   partner: partnerContactSchema.nullable(),
   hasPendingPayment: z.boolean(),
-  pendingPayment: paymentSchema.nullish(),
+  pendingPayment: paymentSchema.nullable(),
   claims: z.array(claimSchema),
   review: reviewSchema.nullable(),
 });

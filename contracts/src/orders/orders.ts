@@ -68,7 +68,7 @@ export const rescheduleOrderRequestSchema = z.object({ putOutDate: calendarDateS
 export type RescheduleOrderRequest = z.infer<typeof rescheduleOrderRequestSchema>;
 
 /** A snapshot of the fee item at the time of its purchase. */
-const pricedItemSchema = z.object({
+export const pricedItemSchema = z.object({
   feeItemId: idSchema,
   category: z.string(),
   itemName: z.string(),

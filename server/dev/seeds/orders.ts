@@ -9,8 +9,11 @@ import {
 } from '@holgabun/contracts/common/seoul-time';
 import { EntityManager } from 'typeorm';
 import { FeesService } from '../../src/catalog/fees/fees.service.ts';
+import { AmendmentsService } from '../../src/services/orders/amendments/amendments.service.ts';
 import { OperatorOrderActionsService } from '../../src/services/orders/operator-order-actions.service.ts';
+import { OrderCollectionService } from '../../src/services/orders/order-collection.service.ts';
 import { OrderCreationService } from '../../src/services/orders/order-creation.service.ts';
+import { OrderStatusService } from '../../src/services/orders/order-status.service.ts';
 import { OrdersService } from '../../src/services/orders/orders.service.ts';
 import { PaymentsService } from '../../src/billing/payments/payments.service.ts';
 import { SAMPLE_OPERATOR, type SampleUserName } from '../sample-accounts.ts';
@@ -24,7 +27,7 @@ interface SampleOrder {
   qtyByItemName: Record<string, number>;
   /** Days from today to the put-out date. The order is placed three days before that. */
   dayOffset: number;
-  outcome: 'paid' | 'collected' | 'collection_failed' | 'refunded';
+  outcome: 'paid' | 'amended' | 'collected' | 'collection_failed' | 'wrong_size' | 'refunded';
 }
 
 const SAMPLE_ORDERS: SampleOrder[] = [
@@ -48,14 +51,20 @@ const SAMPLE_ORDERS: SampleOrder[] = [
     dayOffset: -1,
     outcome: 'collection_failed',
   },
+  { userName: 'picker', qtyByItemName: { 쇼파: 1, 의자: 2 }, dayOffset: -1, outcome: 'wrong_size' },
   { userName: 'picker', qtyByItemName: { 책상: 1 }, dayOffset: 0, outcome: 'paid' },
   { userName: 'neighbor', qtyByItemName: { 매트리스: 2 }, dayOffset: 0, outcome: 'paid' },
-  { userName: 'resident', qtyByItemName: { 쇼파: 1, 의자: 2 }, dayOffset: 2, outcome: 'paid' },
+  {
+    userName: 'resident',
+    qtyByItemName: { 쇼파: 1, 의자: 2, 책장: 1 },
+    dayOffset: 2,
+    outcome: 'amended',
+  },
 ];
 
 async function createPaidOrder(
   context: SeedContext,
-  { userName, qtyByItemName, dayOffset }: SampleOrder,
+  { userName, qtyByItemName, dayOffset, outcome }: SampleOrder,
 ): Promise<Order> {
   const { application, clock } = context;
   const userId = await getSampleUserId(context, userName);
@@ -65,7 +74,8 @@ async function createPaidOrder(
     .listRows(application.get(EntityManager), GANGNAM_DISTRICT_CODE);
   const items = Object.entries(qtyByItemName).flatMap(([itemName, qty]) => {
     // A table that was imported before the first start may not list the item.
-    const feeRow = feeRows.findLast((row) => row.itemName.includes(itemName)) ?? feeRows.at(-1);
+    const itemRows = feeRows.filter((row) => row.itemName.includes(itemName));
+    const feeRow = itemRows.at(outcome === 'wrong_size' ? 0 : -1) ?? feeRows.at(-1);
     return feeRow ? [{ feeItemId: feeRow.id, qty, photoIds: [] }] : [];
   });
 
@@ -86,6 +96,24 @@ async function createPaidOrder(
   return order;
 }
 
+/** Collects every line but the first, which the crew finds to be another size of its item. */
+function recordWrongSize({ application }: SeedContext, { id }: Order): Promise<void> {
+  const collection = application.get(OrderCollectionService);
+  const actor = { type: 'operator', id: SAMPLE_OPERATOR.id } as const;
+  return application.get(EntityManager).transaction(async (manager) => {
+    const order = await application.get(OrderStatusService).lockOrder(manager, { id });
+    const [line, ...otherLines] = order.lines;
+    const feeRows = await application.get(FeesService).listRows(manager, order.districtCode);
+    const largestRow = feeRows.findLast((row) => row.itemName === line?.itemName);
+    if (line && largestRow) {
+      const lineIds = otherLines.map((otherLine) => otherLine.id);
+      const report = { lineId: line.id, item: { feeItemId: largestRow.id, qty: 1 }, note: '' };
+      await collection.markCollected(manager, [order], { actor, lineIds });
+      await collection.prepareSizeCorrection(manager, order, report, actor);
+    }
+  });
+}
+
 export async function seedOrders(context: SeedContext): Promise<void> {
   const { application, clock } = context;
   const operatorActions = application.get(OperatorOrderActionsService);
@@ -93,12 +121,19 @@ export async function seedOrders(context: SeedContext): Promise<void> {
 
   for (const sample of SAMPLE_ORDERS) {
     const order = await createPaidOrder(context, sample);
+    if (sample.outcome === 'amended') {
+      const request = { id: randomUUID(), items: order.items.slice(0, -1) };
+      await application.get(AmendmentsService).createAmendment(order.userId, order.id, request);
+    }
     if (sample.outcome === 'refunded') {
       await application.get(OrdersService).cancelOrder(order.userId, order.id);
     }
     clock.moveTo(toSeoulInstant(order.putOutDate, '10:20'));
     if (sample.outcome === 'collected') {
       await operatorActions.collectOrder(operator, order.id);
+    }
+    if (sample.outcome === 'wrong_size') {
+      await recordWrongSize(context, order);
     }
     if (sample.outcome === 'collection_failed') {
       const failure = { reason: 'not_found', note: '집 앞에서 물건을 찾지 못했어요.' } as const;

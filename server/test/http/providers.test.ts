@@ -75,6 +75,15 @@ describe('HttpPaymentGateway', () => {
     expect(await new HttpPaymentGateway(createClient()).refundCharge(refund)).toBe(refundOutcome);
   });
 
+  it('fails a charge that arrives after its cancellation', async () => {
+    const gateway = new HttpPaymentGateway(createClient());
+    const paymentId = randomUUID();
+
+    await gateway.cancelCharge(paymentId);
+
+    expect((await gateway.createCharge({ ...request, paymentId })).status).toBe('failed');
+  });
+
   it('throws on a timeout', async () => {
     vi.spyOn(provider.paymentGateway, 'createCharge').mockReturnValue(new Promise(() => undefined));
 

@@ -1,9 +1,16 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { RefundsService } from '../../src/billing/payments/refunds.service.ts';
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { createFeeItem } from '../support/fees.ts';
-import { createPaidOrder, createScheduledOrder, getOrder, payOrder } from '../support/orders.ts';
+import {
+  changeLockedOrder,
+  createPaidOrder,
+  createScheduledOrder,
+  getOrder,
+  payOrder,
+} from '../support/orders.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
 const CHARGE_AND_REFUND = [
@@ -101,6 +108,17 @@ describe('cancellation', () => {
 
     expect(gateway.listTransactions(order.id)).toEqual(CHARGE_AND_REFUND);
   });
+});
+
+it.each([-1, 7001])('rejects a refund of %i KRW on an order of 7,000 KRW', async (amountKrw) => {
+  const order = await createPaidOrder(testContext, resident);
+  const refund = { recordId: order.id, cause: 'amendment', amountKrw };
+
+  const result = changeLockedOrder(testContext, order, (manager) =>
+    testContext.application.get(RefundsService).requestRecordRefund(manager, refund),
+  );
+
+  await expect(result).rejects.toMatchObject({ code: 'REFUND_EXCEEDS_PAYMENT' });
 });
 
 describe('failed refund', () => {

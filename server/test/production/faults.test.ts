@@ -13,17 +13,28 @@ const STATUSES_BY_ACKNOWLEDGED_STEP = {
 const faultRun = new FaultRun();
 let records;
 
+async function queryRows(sql) {
+  return (await faultRun.database.query(sql)).rows;
+}
+
 beforeAll(async () => {
   await faultRun.start();
   await faultRun.runCheckouts(CHECKOUT_COUNT);
   await faultRun.waitUntilSettled();
   records = {
-    orders: (await faultRun.database.query('SELECT * FROM orders')).rows,
-    payments: (await faultRun.database.query('SELECT * FROM payments')).rows,
+    orders: await queryRows(
+      `SELECT *,
+         (SELECT sum("feeKrw" * qty)::integer FROM order_lines WHERE "orderId" = orders.id) AS "linesTotalKrw"
+       FROM orders`,
+    ),
+    amendments: await queryRows('SELECT * FROM order_amendments'),
+    payments: await queryRows('SELECT * FROM payments'),
+    refunds: await queryRows('SELECT * FROM refunds'),
     ledger: faultRun.gateway.ledger,
   };
   console.info({
     checkouts: CHECKOUT_COUNT,
+    amendments: records.amendments.length,
     gatewayTransactions: records.ledger.length,
     ...faultRun.counts,
   });
@@ -48,6 +59,15 @@ describe('after the faults', () => {
     );
 
     expect(lostSteps).toEqual([]);
+  });
+
+  it('has applied every acknowledged amendment', () => {
+    const appliedIds = new Set(
+      records.amendments.filter((amendment) => amendment.appliedAt).map(({ id }) => id),
+    );
+
+    expect(faultRun.acknowledgedAmendmentIds).not.toEqual([]);
+    expect(faultRun.acknowledgedAmendmentIds.filter((id) => !appliedIds.has(id))).toEqual([]);
   });
 
   it('has no duplicate reservation number', () => {

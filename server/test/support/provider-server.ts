@@ -2,7 +2,7 @@ import createFastify from 'fastify';
 
 export const PROVIDER_SECRET = 'test-provider-secret';
 
-/** Serves the SMS and gateway contracts of docs/operations.md on loopback, backed by the given fakes. */
+/** Serves the documented SMS and gateway contracts on loopback, backed by the given fakes. */
 export async function startProviderServer({ paymentGateway, smsSender, https }) {
   const server = createFastify({ https, forceCloseConnections: true });
 

@@ -7,15 +7,8 @@ import { Button, Notice } from '../ui';
 
 function PaymentNotice({ payment }: { payment: PaymentFlow }): ReactNode {
   const { t } = useTranslation();
-  const { phase, requestError, reopenCheckout } = payment;
+  const { phase, requestError } = payment;
 
-  if (phase === 'pending') {
-    const action = reopenCheckout && {
-      label: t('payments.reopenCheckout'),
-      onPress: reopenCheckout,
-    };
-    return <Notice icon="timer-sand" message={t('payments.pending')} action={action} />;
-  }
   if (phase === 'failed') {
     return <Notice tone="error" message={t('payments.failed')} />;
   }
@@ -23,6 +16,35 @@ function PaymentNotice({ payment }: { payment: PaymentFlow }): ReactNode {
     return <Notice tone="error" message={t('payments.unknownResult')} />;
   }
   return requestError && <Notice tone="error" message={getErrorMessage(requestError)} />;
+}
+
+export function PendingPaymentPanel({
+  payment,
+  amountKrw,
+}: {
+  payment: PaymentFlow;
+  amountKrw: number;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { reopenCheckout } = payment;
+  const amount = formatMoney(amountKrw);
+  return (
+    <>
+      <Notice
+        icon="timer-sand"
+        message={t(reopenCheckout ? 'payments.checkoutOpen' : 'payments.pending', { amount })}
+        action={reopenCheckout && { label: t('payments.reopenCheckout'), onPress: reopenCheckout }}
+      />
+      <Button
+        label={t('payments.abandon')}
+        variant="outline"
+        size="small"
+        isLoading={payment.isAbandoning}
+        requiresNetwork
+        onPress={payment.abandonPayment}
+      />
+    </>
+  );
 }
 
 interface PayButtonProps {
@@ -46,6 +68,9 @@ export function PayButton({
   const payLabel =
     payment.phase === 'failed' ? t('payments.payAgain', { amount }) : t('payments.pay', { amount });
 
+  if (payment.phase === 'pending') {
+    return <PendingPaymentPanel payment={payment} amountKrw={amountKrw} />;
+  }
   return (
     <>
       <PaymentNotice payment={payment} />

@@ -54,6 +54,11 @@ export const orders: Translation<typeof korean> = {
   writeHint: 'Write this number on each item',
   itemAndMore: '{{itemName}} and {{count}} more',
   feeTimesQty: '{{fee}} × {{qty}}',
+  feeTimesUnits: '{{fee}} × {{qty}}',
+  expectedCollection: 'Collection',
+  byDate: 'By {{date}}',
+  districtContact: 'Ask the district',
+  orderAgain: 'Order again',
   shareText:
     '[Holgabun] Bulky waste reservation {{reservationNo}}\nItems: {{items}}\nPut out: {{date}}, {{location}}\nWrite the number on paper and tape it to each item.',
   locations: { frontDoor: 'In front of home', recyclingArea: 'Recycling area', custom: 'Other' },
@@ -78,8 +83,6 @@ export const orders: Translation<typeof korean> = {
     itemCount_one: '1 item',
     sampleFees: 'Sample fees, not the district’s',
     severalFees: 'One of several fees',
-    severalFeesAdvice:
-      'The district lists several fees for this item. Ask your community centre which one applies.',
     chosenItem: 'Your item',
     unavailable: 'This is not in the district’s current fee table. Remove it and choose again.',
     removeUnavailable: 'Remove from order',
@@ -107,10 +110,6 @@ export const orders: Translation<typeof korean> = {
   },
   eWaste: {
     badge: 'Free pickup option',
-    title: 'Appliances can go for free',
-    message:
-      'The national e-waste service collects one large or five small appliances from your home at no charge.',
-    call: 'Call {{phone}}',
   },
   noTable: {
     title: 'No fee table for this district yet',
@@ -171,9 +170,55 @@ export const orders: Translation<typeof korean> = {
     action: 'Cancel order',
     title: 'Cancel this order?',
     message: 'We refund the full {{amount}}. The reservation number will no longer be valid.',
-    freeMessage: 'There is nothing to refund. The reservation number will no longer be valid.',
+    partialMessage:
+      'We refund {{amount}} for the items not collected. The reservation number will no longer be valid.',
+    freeMessage: 'The reservation number will no longer be valid.',
     done: 'Order cancelled',
   },
+  amend: {
+    title: 'Change order',
+    action: 'Change items',
+    correctSize: 'Fix the size and pick a date',
+    paymentInProgress: 'Available once your payment has finished.',
+    itemsHint:
+      'Your number stays the same. To change a size, remove the item and add the right one.',
+    addItem: 'Add an item',
+    closePicker: 'Done',
+    noTable: 'You can’t add items, but you can remove them or change the details.',
+    added: 'New',
+    removed: 'Removed',
+    remove: 'Remove',
+    removeItem: 'Remove {{label}}',
+    restore: 'Undo',
+    restoreItem: 'Restore {{label}}',
+    fixedDate: 'The crew’s list for {{date}} is final, so the date can’t change.',
+    nextDate: 'Adding an item moves your order to the earliest put-out date.',
+    amountDue: 'Extra to pay',
+    refund: 'Your refund',
+    submit: 'Save changes',
+    noChanges: 'You haven’t changed anything yet.',
+    done: 'Order changed',
+    orderChanged: 'The order changed in the meantime. Check it and try again.',
+    closedTitle: 'This order can’t be changed',
+    closedMessage: 'An order can be changed from payment until collection.',
+  },
+  pendingAmendment: {
+    title: 'Pay to apply this change',
+    discard: 'Discard change',
+    discardTitle: 'Discard this change?',
+    discardMessage:
+      'Your order stays as it is. If the {{amount}} is still charged, we refund it automatically.',
+    discarded: 'Change discarded',
+  },
+  changes: {
+    added: 'Added: {{label}} × {{qty}}',
+    removed: 'Removed: {{label}}',
+    resized: 'Resized: {{label}}',
+    qty: '{{label}}: {{previousQty}} → {{qty}}',
+    charged: '{{amount}} paid',
+    refunded: '{{amount}} refund',
+  },
+  payments: { title: 'Payments', charge: 'Payment', refund: 'Refund', receipt: 'View receipt' },
   reschedule: {
     action: 'Change date',
     message: 'Your reservation number stays the same, at no extra cost.',
@@ -183,6 +228,7 @@ export const orders: Translation<typeof korean> = {
   },
   failure: {
     note: 'Crew’s note: {{note}}',
+    sizeCorrection: 'The crew found: {{label}}',
     reasons: {
       not_found: 'The item was not at the spot',
       wrong_size: 'The size differs from the order',
@@ -190,12 +236,12 @@ export const orders: Translation<typeof korean> = {
       other: 'There was a problem on site',
     },
     advice: {
-      not_found: 'Choose a new date and put it out again, or cancel for a full refund.',
+      not_found: 'Choose a new date and put it out again, or cancel for a refund.',
       wrong_size:
-        'Cancel for a full refund and order the right size. If the size is right, choose a new date.',
+        'Fix the size, settle the difference and put it out again under the same number. If the size is right, just choose a new date.',
       not_accepted:
-        'Cancel for a full refund, then search for the item on Home to see how to dispose of it.',
-      other: 'Choose a new date, or cancel for a full refund.',
+        'Remove the item for a refund, then search for it on Home to see how to dispose of it.',
+      other: 'Choose a new date, or cancel for a refund.',
     },
   },
   reminder: {

@@ -14,7 +14,12 @@ export const payments: Translation<typeof korean> = {
   pay: 'Pay {{amount}}',
   payAgain: 'Retry paying {{amount}}',
   submitFree: 'Submit for free',
-  pending: 'Confirming your payment. It continues if you leave this screen.',
+  pending: 'Confirming your payment of {{amount}}. It continues if you leave.',
+  checkoutOpen: 'Your payment of {{amount}} is not finished.',
+  abandon: 'Stop this payment',
+  abandonUnconfirmed: 'The payment provider is slow. We stop the payment as soon as it responds.',
+  pendingRefundNote:
+    'A payment of {{amount}} is in progress. If it completes, we refund it automatically.',
   failed: 'The payment did not go through. Check your payment method and try again.',
   unknownResult: 'We did not get the result. Trying again will not charge you twice.',
   reopenCheckout: 'Reopen the payment page',

@@ -50,6 +50,11 @@ export const orders = {
   writeHint: '번호를 적어 물건마다 붙여 주세요',
   itemAndMore: '{{itemName}} 외 {{count}}건',
   feeTimesQty: '{{fee}} × {{qty}}개',
+  feeTimesUnits: '{{fee}} × {{qty}}',
+  expectedCollection: '수거 예정',
+  byDate: '{{date}}까지',
+  districtContact: '수거 문의',
+  orderAgain: '같은 품목 다시 신청',
   shareText:
     '[홀가분] 대형폐기물 예약번호 {{reservationNo}}\n품목: {{items}}\n배출: {{date}}, {{location}}\n번호를 종이에 적어 물건마다 붙여 주세요.',
   locations: { frontDoor: '집 앞', recyclingArea: '분리수거장', custom: '직접 입력' },
@@ -73,8 +78,6 @@ export const orders = {
     itemCount: '총 {{count}}개',
     sampleFees: '예시 수수료예요. 실제 금액과 달라요.',
     severalFees: '같은 규격에 수수료가 여러 개예요',
-    severalFeesAdvice:
-      '지자체가 이 품목의 수수료를 여러 개로 안내하고 있어요. 맞는 금액인지 주민센터에 확인해 주세요.',
     chosenItem: '고른 품목',
     unavailable: '이 지역의 현재 수수료표에 없는 품목이에요. 빼고 나서 다시 골라 주세요.',
     removeUnavailable: '없는 품목 빼기',
@@ -102,10 +105,6 @@ export const orders = {
   },
   eWaste: {
     badge: '무상수거 대상',
-    title: '가전제품은 무료로 버릴 수도 있어요',
-    message:
-      '폐가전 무상방문수거를 신청하면 대형 가전은 1개부터, 소형 가전은 5개부터 무료로 가져가요.',
-    call: '{{phone}} 전화하기',
   },
   noTable: {
     title: '아직 수수료표가 없는 지역이에요',
@@ -166,9 +165,53 @@ export const orders = {
     action: '신청 취소',
     title: '신청을 취소할까요?',
     message: '{{amount}}을 전액 환불해 드려요. 예약번호는 더 이상 쓸 수 없어요.',
-    freeMessage: '환불할 금액은 없어요. 예약번호는 더 이상 쓸 수 없어요.',
+    partialMessage:
+      '수거하지 않은 품목의 {{amount}}을 환불해 드려요. 예약번호는 더 이상 쓸 수 없어요.',
+    freeMessage: '예약번호는 더 이상 쓸 수 없어요.',
     done: '신청을 취소했어요',
   },
+  amend: {
+    title: '신청 변경',
+    action: '품목 변경',
+    correctSize: '규격 고치고 새 배출일 고르기',
+    paymentInProgress: '진행 중인 결제가 끝나면 변경할 수 있어요.',
+    itemsHint: '예약번호는 그대로예요. 규격을 바꾸려면 기존 품목을 빼고 새로 담아 주세요.',
+    addItem: '품목 추가',
+    closePicker: '선택 완료',
+    noTable: '품목을 더할 수는 없지만, 빼거나 배출 정보를 바꿀 수 있어요.',
+    added: '추가',
+    removed: '뺀 품목',
+    remove: '빼기',
+    removeItem: '{{label}} 빼기',
+    restore: '되돌리기',
+    restoreItem: '{{label}} 되돌리기',
+    fixedDate: '{{date}} 수거 목록이 확정되어 배출일은 바꿀 수 없어요.',
+    nextDate: '품목을 더하면 배출일이 가장 빠른 날로 바뀌어요.',
+    amountDue: '추가 결제 금액',
+    refund: '환불받을 금액',
+    submit: '변경하기',
+    noChanges: '아직 바꾼 내용이 없어요.',
+    done: '신청을 변경했어요',
+    orderChanged: '그사이 신청 내용이 바뀌었어요. 확인하고 다시 변경해 주세요.',
+    closedTitle: '변경할 수 없는 신청이에요',
+    closedMessage: '결제한 뒤부터 수거하기 전까지만 변경할 수 있어요.',
+  },
+  pendingAmendment: {
+    title: '결제하면 이렇게 바뀌어요',
+    discard: '변경 그만두기',
+    discardTitle: '변경을 그만둘까요?',
+    discardMessage: '기존 신청은 그대로예요. {{amount}}이 뒤늦게 결제되면 자동으로 환불해 드려요.',
+    discarded: '변경을 그만뒀어요',
+  },
+  changes: {
+    added: '추가: {{label}} {{qty}}개',
+    removed: '제외: {{label}}',
+    resized: '크기 변경: {{label}}',
+    qty: '{{label}} {{previousQty}}개 → {{qty}}개',
+    charged: '{{amount}} 추가 결제',
+    refunded: '{{amount}} 환불',
+  },
+  payments: { title: '결제 내역', charge: '결제', refund: '환불', receipt: '영수증 보기' },
   reschedule: {
     action: '배출일 변경',
     message: '예약번호는 그대로이고, 추가 요금도 없어요.',
@@ -178,6 +221,7 @@ export const orders = {
   },
   failure: {
     note: '담당자 메모: {{note}}',
+    sizeCorrection: '현장에서 확인한 규격: {{label}}',
     reasons: {
       not_found: '배출 장소에 물건이 없었어요',
       wrong_size: '신청한 규격과 달랐어요',
@@ -185,12 +229,12 @@ export const orders = {
       other: '현장 사정으로 수거하지 못했어요',
     },
     advice: {
-      not_found: '배출일을 바꿔 다시 내놓거나, 취소하고 전액 환불받을 수 있어요.',
+      not_found: '배출일을 바꿔 다시 내놓거나, 취소하고 환불받을 수 있어요.',
       wrong_size:
-        '취소해 전액 환불받은 뒤 맞는 규격으로 다시 신청해 주세요. 규격이 맞다면 배출일만 바꾸면 돼요.',
+        '맞는 규격으로 고치고 차액만 정산하면 같은 예약번호로 다시 내놓을 수 있어요. 규격이 맞다면 배출일만 바꿔 주세요.',
       not_accepted:
-        '취소하면 전액 환불해 드려요. 버리는 방법은 홈에서 품목을 검색해 확인해 주세요.',
-      other: '배출일을 바꾸거나, 취소하고 전액 환불받을 수 있어요.',
+        '그 품목을 빼면 수수료를 환불해 드려요. 버리는 방법은 홈에서 품목을 검색해 확인해 주세요.',
+      other: '배출일을 바꾸거나, 취소하고 환불받을 수 있어요.',
     },
   },
   reminder: {

@@ -1,6 +1,11 @@
-import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/orders/order-rules';
-import { canRescheduleOrder, type Order } from '@holgabun/contracts/orders/orders';
+import {
+  calculateUncollectedTotal,
+  canAmendOrder,
+  ORDER_STATUS_TRANSITIONS,
+} from '@holgabun/contracts/orders/order-rules';
+import { canRescheduleOrder, type OrderDetail } from '@holgabun/contracts/orders/orders';
 import { canTransition } from '@holgabun/contracts/common/status-history';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,10 +13,40 @@ import { ConfirmButton } from '../../components/confirm-button';
 import { Button } from '../../components/ui';
 import { useCancelOrder, useDeleteUnpaidOrder } from '../../hooks/use-orders';
 import { formatMoney } from '../../localization/formatters';
+import { i18n } from '../../localization/i18n';
+import { useReorder } from './new/use-reorder';
 import { RescheduleSheet } from './reschedule-sheet';
 
 interface OrderProps {
-  order: Order;
+  order: OrderDetail;
+}
+
+function hasWrongSize({ items }: OrderDetail): boolean {
+  return items.some((line) => line.collectionFailure?.reason === 'wrong_size');
+}
+
+/** A new date alone does not resolve an item that has the wrong size or is not accepted. */
+function isAmendmentAdvised(order: OrderDetail): boolean {
+  return (
+    hasWrongSize(order) ||
+    order.items.some((line) => line.collectionFailure?.reason === 'not_accepted')
+  );
+}
+
+function AmendButton({ order }: OrderProps): ReactNode {
+  const { t } = useTranslation();
+  const isAmendmentBeingPaid = order.pendingPayment !== null && order.pendingAmendment !== null;
+  return (
+    <Button
+      label={t(hasWrongSize(order) ? 'orders.amend.correctSize' : 'orders.amend.action')}
+      variant={isAmendmentAdvised(order) ? 'primary' : 'outline'}
+      size="small"
+      icon="playlist-edit"
+      disabledReason={isAmendmentBeingPaid ? t('orders.amend.paymentInProgress') : undefined}
+      requiresNetwork
+      onPress={() => router.push(`/orders/${order.id}/amend`)}
+    />
+  );
 }
 
 function RescheduleButton({ order }: OrderProps): ReactNode {
@@ -21,7 +56,7 @@ function RescheduleButton({ order }: OrderProps): ReactNode {
     <>
       <Button
         label={t('orders.reschedule.action')}
-        variant={order.collectionFailure ? 'primary' : 'outline'}
+        variant={order.collectionFailure && !isAmendmentAdvised(order) ? 'primary' : 'outline'}
         size="small"
         icon="calendar-edit-outline"
         requiresNetwork
@@ -32,10 +67,28 @@ function RescheduleButton({ order }: OrderProps): ReactNode {
   );
 }
 
+function describeRefund({ items, totalKrw }: OrderDetail): string {
+  const refundKrw = calculateUncollectedTotal(items);
+  if (refundKrw === 0) {
+    return i18n.t('orders.cancel.freeMessage');
+  }
+  const amount = formatMoney(refundKrw);
+  return i18n.t(refundKrw < totalKrw ? 'orders.cancel.partialMessage' : 'orders.cancel.message', {
+    amount,
+  });
+}
+
+function describePendingPayment({ pendingPayment }: OrderDetail): string | null {
+  return (
+    pendingPayment &&
+    i18n.t('payments.pendingRefundNote', { amount: formatMoney(pendingPayment.amountKrw) })
+  );
+}
+
 function CancelButton({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
   const cancelMutation = useCancelOrder(order.id);
-  const amount = formatMoney(order.totalKrw);
+  const message = [describeRefund(order), describePendingPayment(order)].filter(Boolean).join(' ');
 
   return (
     <ConfirmButton
@@ -43,9 +96,7 @@ function CancelButton({ order }: OrderProps): ReactNode {
       variant="destructive"
       size="small"
       question={t('orders.cancel.title')}
-      message={
-        order.totalKrw > 0 ? t('orders.cancel.message', { amount }) : t('orders.cancel.freeMessage')
-      }
+      message={message}
       mutation={cancelMutation}
     />
   );
@@ -61,9 +112,23 @@ function DeleteButton({ order }: OrderProps): ReactNode {
       variant="destructive"
       size="small"
       question={t('orders.unpaid.deleteTitle')}
-      message={t('orders.unpaid.deleteMessage')}
+      message={describePendingPayment(order) ?? t('orders.unpaid.deleteMessage')}
       confirmLabel={t('common.delete')}
       mutation={deleteMutation}
+    />
+  );
+}
+
+function OrderAgainButton({ order }: OrderProps): ReactNode {
+  const { t } = useTranslation();
+  const openOrderForm = useReorder();
+  return (
+    <Button
+      label={t('orders.orderAgain')}
+      variant="outline"
+      size="small"
+      icon="repeat"
+      onPress={() => openOrderForm(order.addressId, order.items)}
     />
   );
 }
@@ -71,11 +136,15 @@ function DeleteButton({ order }: OrderProps): ReactNode {
 export function OrderActions({ order }: OrderProps): ReactNode {
   return (
     <View className="gap-2.5">
+      {canAmendOrder(order) && <AmendButton order={order} />}
       {canRescheduleOrder(order) && <RescheduleButton order={order} />}
       {canTransition(ORDER_STATUS_TRANSITIONS, order.status, 'cancelled') && (
         <CancelButton order={order} />
       )}
       {order.status === 'pending_payment' && <DeleteButton order={order} />}
+      {order.status !== 'pending_payment' && !canAmendOrder(order) && (
+        <OrderAgainButton order={order} />
+      )}
     </View>
   );
 }

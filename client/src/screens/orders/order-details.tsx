@@ -1,8 +1,16 @@
-import type { CollectionFailure, OrderDetail } from '@holgabun/contracts/orders/orders';
+import { describeHistory } from '@holgabun/contracts/orders/amendments';
+import { calculateUncollectedTotal } from '@holgabun/contracts/orders/order-rules';
+import type {
+  CollectionFailure,
+  OrderAmendment,
+  OrderDetail,
+} from '@holgabun/contracts/orders/orders';
 import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ConfirmButton } from '../../components/confirm-button';
+import { DistrictContact } from '../../components/districts/district-contact';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import {
   Card,
@@ -14,12 +22,19 @@ import {
   Text,
   TimelineSection,
 } from '../../components/ui';
+import { useDiscardAmendment } from '../../hooks/use-orders';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { OrderActions } from './order-actions';
-import { getActiveReservationNo, getDisplayStatus, UPCOMING_STATUSES } from './order-status';
-import { OrderLineRow, PutOutCard } from './order-summary';
-import { formatTimelineReason } from './order-text';
+import {
+  getActiveReservationNo,
+  getDisplayStatus,
+  isCancelledWithoutRefund,
+  UPCOMING_STATUSES,
+} from './order-status';
+import { LineResult, OrderLineRow, PutOutCard } from './order-summary';
+import { describeAppliedAmendment, describeChanges, formatTimelineReason } from './order-text';
+import { PaymentsSection } from './payments-section';
 import { ReservationCard } from './reservation-card';
 
 interface OrderProps {
@@ -35,10 +50,13 @@ function StatusHeading({ order }: OrderProps): ReactNode {
     if (status === 'scheduled' && order.putOutDate < today) {
       return t('orders.detail.awaitingCollection');
     }
-    if ((status === 'cancelled' || status === 'refunded') && order.totalKrw === 0) {
+    if (isCancelledWithoutRefund(order)) {
       return t('orders.cancel.done');
     }
-    const values = { date: formatDate(order.putOutDate), amount: formatMoney(order.totalKrw) };
+    const values = {
+      date: formatDate(order.putOutDate),
+      amount: formatMoney(calculateUncollectedTotal(order.items)),
+    };
     return t(`orders.detail.headlines.${status}`, values);
   }
 
@@ -65,12 +83,52 @@ function FailureNotice({ failure }: { failure: CollectionFailure }): ReactNode {
   );
 }
 
+function PendingAmendmentCard({ amendment }: { amendment: OrderAmendment }): ReactNode {
+  const { t } = useTranslation();
+  const discardMutation = useDiscardAmendment(amendment.orderId);
+  return (
+    <Card>
+      <Notice
+        tone="warning"
+        icon="clock-outline"
+        title={t('orders.pendingAmendment.title')}
+        message={describeChanges(amendment)}
+      />
+      <ConfirmButton
+        label={t('orders.pendingAmendment.discard')}
+        variant="outline"
+        size="small"
+        question={t('orders.pendingAmendment.discardTitle')}
+        message={t('orders.pendingAmendment.discardMessage', {
+          amount: formatMoney(amendment.amountDueKrw),
+        })}
+        mutation={discardMutation}
+      />
+    </Card>
+  );
+}
+
+/** Shows while the payment of a lapsed or discarded amendment has no result. */
+function LapsedPaymentNotice({ order }: OrderProps): ReactNode {
+  const { t } = useTranslation();
+  const { pendingPayment, pendingAmendment } = order;
+  if (
+    pendingPayment?.payableType !== 'order_amendment' ||
+    pendingPayment.orderRef === pendingAmendment?.id
+  ) {
+    return null;
+  }
+  const amount = formatMoney(pendingPayment.amountKrw);
+  return <Notice icon="timer-sand" message={t('payments.pendingRefundNote', { amount })} />;
+}
+
 function LinesCard({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card>
-      {order.items.map((line, index) => (
-        <OrderLineRow key={index} line={line}>
+      {order.items.map((line) => (
+        <OrderLineRow key={line.id} line={line}>
+          {order.status !== 'collected' && <LineResult line={line} />}
           <PhotoStrip photos={order.photos.filter((photo) => line.photoIds.includes(photo.id))} />
         </OrderLineRow>
       ))}
@@ -90,10 +148,16 @@ export function OrderDetails({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
   const reservationNo = getActiveReservationNo(order);
   const failure = order.status === 'scheduled' ? order.collectionFailure : null;
+  const hasNoRefund = isCancelledWithoutRefund(order);
+  const history = describeHistory(order, describeAppliedAmendment).filter(
+    (change) => !(hasNoRefund && change.status === 'refunded'),
+  );
 
   return (
     <>
       <StatusHeading order={order} />
+      {order.pendingAmendment && <PendingAmendmentCard amendment={order.pendingAmendment} />}
+      <LapsedPaymentNotice order={order} />
       {failure && <FailureNotice failure={failure} />}
       {failure && <OrderActions order={order} />}
       {reservationNo !== null && (
@@ -105,8 +169,8 @@ export function OrderDetails({ order }: OrderProps): ReactNode {
       )}
       <TimelineSection
         recordType="order"
-        history={order.history}
-        upcomingStatuses={UPCOMING_STATUSES[order.status]}
+        history={history}
+        upcomingStatuses={hasNoRefund ? [] : UPCOMING_STATUSES[order.status]}
         formatReason={formatTimelineReason}
       />
       <Section title={t('orders.items')}>
@@ -116,10 +180,19 @@ export function OrderDetails({ order }: OrderProps): ReactNode {
         <PutOutCard
           address={order.address}
           putOutDate={order.putOutDate}
+          expectedCollectionDate={
+            reservationNo && !failure ? order.expectedCollectionDate : undefined
+          }
           putOutLocation={order.putOutLocation}
         />
       </Section>
       {!failure && <OrderActions order={order} />}
+      {order.transactions.length > 0 && <PaymentsSection order={order} />}
+      {reservationNo !== null && (
+        <Section title={t('orders.districtContact')}>
+          <DistrictContact address={order.address} />
+        </Section>
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { OrderDetail } from '@holgabun/contracts/orders/orders';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { useOrder } from '../../hooks/use-orders';
 import type { PaymentFlow } from '../../hooks/use-payment';
 import { useRouteId } from '../../hooks/use-route-id';
 import { OrderDetails } from './order-details';
-import { UnpaidOrderFooter } from './unpaid-order-footer';
+import { AmendmentPaymentFooter, PaymentFooter } from './payment-footer';
 import { useOrderPayment } from './use-order-payment';
 
 /** Takes its payment from outside, so that the order form can hand over one that is under way. */
@@ -31,16 +32,38 @@ export function OrderView({ id, payment }: { id: string; payment: PaymentFlow })
       </Screen>
     );
   }
-  const footer = order?.paymentDueAt && (
-    <UnpaidOrderFooter
-      order={order}
-      paymentDueAt={order.paymentDueAt}
-      payment={payment}
-      onExpired={query.refetch}
-    />
-  );
+
+  function renderFooter(loadedOrder: OrderDetail): ReactNode {
+    const { paymentDueAt, pendingAmendment, totalKrw } = loadedOrder;
+    if (paymentDueAt) {
+      return (
+        <PaymentFooter
+          orderRef={id}
+          amountKrw={totalKrw}
+          paymentDueAt={paymentDueAt}
+          payment={payment}
+          onExpired={query.refetch}
+        />
+      );
+    }
+    return (
+      pendingAmendment && (
+        <AmendmentPaymentFooter
+          key={pendingAmendment.id}
+          order={loadedOrder}
+          amendment={pendingAmendment}
+          onExpired={query.refetch}
+        />
+      )
+    );
+  }
+
   return (
-    <Screen title={t('orders.detail.title')} onRefresh={query.refetch} footer={footer}>
+    <Screen
+      title={t('orders.detail.title')}
+      onRefresh={query.refetch}
+      footer={order && renderFooter(order)}
+    >
       <QueryBoundary query={query}>
         {(loadedOrder) => <OrderDetails order={loadedOrder} />}
       </QueryBoundary>
@@ -50,6 +73,6 @@ export function OrderView({ id, payment }: { id: string; payment: PaymentFlow })
 
 export function OrderScreen(): ReactNode {
   const id = useRouteId();
-  const payment = useOrderPayment();
+  const payment = useOrderPayment(useOrder(id).data);
   return <OrderView id={id} payment={payment} />;
 }

@@ -1,10 +1,18 @@
 import {
+  countLineItems,
+  formatMeasurement,
+  type LineAmount,
+} from '@holgabun/contracts/catalog/fee-lines';
+import { translateSizeLabel } from '@holgabun/contracts/catalog/fee-sizes/english-size-label';
+import {
   COLLECTION_FAILURE_REASONS,
+  type LineChange,
+  type OrderAmendment,
   type OrderLine,
   PUT_OUT_LOCATION_PRESETS,
 } from '@holgabun/contracts/orders/orders';
+import { formatDate, formatMoney } from '../../localization/formatters';
 import { getLanguage, i18n } from '../../localization/i18n';
-import { translateSizeLabel } from './size-translation';
 
 /** Districts name their categories freely. These are the usual names. */
 const CATEGORY_PATTERNS = [
@@ -47,7 +55,7 @@ export function getTranslatedName({ englishName }: NamedItem): string | undefine
 }
 
 export function getTranslatedSize({ sizeLabel }: NamedItem): string | undefined {
-  return getLanguage() === 'en' ? translateSizeLabel(sizeLabel) : undefined;
+  return getLanguage() === 'en' ? (translateSizeLabel(sizeLabel) ?? undefined) : undefined;
 }
 
 export function formatLocalItemLabel(item: NamedItem): string {
@@ -58,13 +66,22 @@ export function formatLocalItemLabel(item: NamedItem): string {
     : formatItemLabel({ ...item, itemName });
 }
 
+/** Adds the measured sizes of a line whose fee is a rate. */
+export function appendMeasurement(
+  label: string,
+  { measurement }: LineAmount,
+  language = getLanguage(),
+): string {
+  return measurement ? `${label} (${formatMeasurement(measurement, language)})` : label;
+}
+
 /** Lists what a partner prices. A partner reads Korean, so an English name is only added. */
 export function formatLinesForPartner(lines: readonly OrderLine[]): string {
   return lines
     .map((line) => {
       const translatedName = getTranslatedName(line);
       const suffix = translatedName ? ` (${translatedName})` : '';
-      return `${formatItemLabel(line)}${suffix} × ${line.qty}`;
+      return `${appendMeasurement(formatItemLabel(line), line, 'ko')}${suffix} × ${countLineItems(line)}`;
     })
     .join(', ');
 }
@@ -81,4 +98,42 @@ export function formatOrderTitle(items: readonly NamedItem[]): string {
 export function formatTimelineReason(reason: string): string {
   const code = COLLECTION_FAILURE_REASONS.find((failureReason) => failureReason === reason);
   return code ? i18n.t(`orders.failure.reasons.${code}`) : reason;
+}
+
+function describeLineChange(change: LineChange): string {
+  const { qty, previousQty, measurement } = change;
+  const label = appendMeasurement(formatLocalItemLabel(change), change);
+  if (qty === 0) {
+    return i18n.t('orders.changes.removed', { label });
+  }
+  if (previousQty === 0) {
+    return i18n.t('orders.changes.added', { label, qty: countLineItems(change) });
+  }
+  return measurement
+    ? i18n.t('orders.changes.resized', { label })
+    : i18n.t('orders.changes.qty', { label, previousQty, qty });
+}
+
+/** Returns one text line for each changed item or field. */
+export function describeChanges({
+  lineChanges,
+  putOutDate,
+  putOutLocation,
+}: OrderAmendment): string {
+  const rows = [
+    ...lineChanges.map(describeLineChange),
+    putOutDate && `${i18n.t('orders.putOutDate')}: ${formatDate(putOutDate)}`,
+    putOutLocation && `${i18n.t('orders.putOutLocation')}: ${formatPutOutLocation(putOutLocation)}`,
+  ];
+  return rows.filter(Boolean).join('\n');
+}
+
+export function describeAppliedAmendment(amendment: OrderAmendment): string {
+  const { amountDueKrw, refundKrw } = amendment;
+  const rows = [
+    describeChanges(amendment),
+    amountDueKrw > 0 && i18n.t('orders.changes.charged', { amount: formatMoney(amountDueKrw) }),
+    refundKrw > 0 && i18n.t('orders.changes.refunded', { amount: formatMoney(refundKrw) }),
+  ];
+  return rows.filter(Boolean).join('\n');
 }

@@ -3,11 +3,11 @@ import { type Order, rescheduleOrderRequestSchema } from '@holgabun/contracts/or
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { PutOutDateField } from '../../components/districts/put-out-date-field';
 import { FormSheet } from '../../components/form-sheet';
 import { useRescheduleOrder } from '../../hooks/use-orders';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { getServerNow } from '../../store/server-time';
-import { PutOutDateField } from './put-out-date-field';
 
 export function RescheduleSheet({
   order,
@@ -39,7 +39,7 @@ export function RescheduleSheet({
       onSubmit={rescheduleMutation.mutateAsync}
       onClose={onClose}
     >
-      <PutOutDateField control={form.control} name="putOutDate" />
+      <PutOutDateField control={form.control} name="putOutDate" source={{ orderId: order.id }} />
     </FormSheet>
   );
 }

@@ -13,6 +13,7 @@ import { FaultyGateway } from './faulty-gateway.ts';
 
 const CLIENT_COUNT = 24;
 const FAULT_INTERVAL_MS = 1500;
+const MAX_CANCELLATION_DELAY_MS = 500;
 const RAISED_LIMITS = {
   REQUESTS_PER_MINUTE_PER_IP: 10_000_000,
   REQUESTS_PER_MINUTE_PER_ACCOUNT: 10_000_000,
@@ -28,6 +29,8 @@ function hasChance(probability) {
 export class FaultRun {
   /** The furthest step that the API confirmed for each order: created, paid or cancelled. */
   acknowledgedSteps = new Map();
+  /** The ids of the amendments that the API confirmed as applied. */
+  acknowledgedAmendmentIds = [];
   counts = { kills: 0, connectionDrops: 0 };
   gateway = new FaultyGateway({
     hasChance,
@@ -72,7 +75,7 @@ export class FaultRun {
 
   async runCheckout(index) {
     const { headers, addressId } = this.residents[index % CLIENT_COUNT];
-    const items = [{ feeItemId: this.sofa.id, qty: 1 + (index % 20) }];
+    const items = [{ feeItemId: this.sofa.id, qty: 2 + (index % 17) }];
     const putOutDate = addCalendarDays(getSeoulDate(new Date()), 3);
     const order = await this.post(headers, '/orders', { addressId, items, putOutDate });
     this.acknowledgedSteps.set(order.id, 'created');
@@ -88,10 +91,35 @@ export class FaultRun {
     }
     this.acknowledgedSteps.set(order.id, 'paid');
 
-    if (hasChance(0.4)) {
-      await runConcurrently(2, () => this.post(headers, `/orders/${order.id}/cancel`));
-      this.acknowledgedSteps.set(order.id, 'cancelled');
+    // An order that is both amended and cancelled receives the two requests concurrently.
+    const isCancelled = index % 10 === 0;
+    await Promise.all([
+      index % 3 === 0 && this.amendOrder(headers, order, { isCancelled }),
+      isCancelled && this.cancelOrder(headers, order),
+    ]);
+  }
+
+  async amendOrder(headers, order, { isCancelled }) {
+    const [{ feeItemId, qty }] = order.items;
+    const items = [{ feeItemId, qty: qty + (hasChance(0.5) ? 2 : -1) }];
+    const { id, amountDueKrw, appliedAt } = await this.post(
+      headers,
+      `/orders/${order.id}/amendments`,
+      { items },
+    );
+    const payment =
+      amountDueKrw > 0 &&
+      (await this.post(headers, '/payments', { orderRef: id, amountKrw: amountDueKrw }));
+    if (appliedAt || (payment.status === 'paid' && !isCancelled)) {
+      this.acknowledgedAmendmentIds.push(id);
     }
+  }
+
+  async cancelOrder(headers, order) {
+    // The delay lets a cancellation arrive before, during or after an amendment's payment.
+    await sleep(Math.random() * MAX_CANCELLATION_DELAY_MS);
+    await runConcurrently(2, () => this.post(headers, `/orders/${order.id}/cancel`));
+    this.acknowledgedSteps.set(order.id, 'cancelled');
   }
 
   /** Retries as the app does: with the same Idempotency-Key, on whichever replica answers. */
@@ -101,7 +129,7 @@ export class FaultRun {
       const response = await this.chooseReplica()
         .apiClient.withHeaders(requestHeaders)
         .post(path, body);
-      // A repeated cancellation gets 409.
+      // A repeated cancellation gets 409, as does a change to a cancelled order.
       if (response.status >= 400 && response.status !== 409) {
         throw new Error(
           `POST ${path} responded with ${response.status}: ${JSON.stringify(response.body)}`,

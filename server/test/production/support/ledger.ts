@@ -1,54 +1,74 @@
-function sumAmounts(rows, field) {
+function sumAmounts(rows, field = 'amountKrw') {
   return rows.reduce((sumKrw, row) => sumKrw + row[field], 0);
 }
 
-function groupByOrderRef(rows) {
+function groupRows(rows, getKey) {
   const groups = new Map();
   for (const row of rows) {
-    groups.set(row.orderRef, [...(groups.get(row.orderRef) ?? []), row]);
+    groups.set(getKey(row), [...(groups.get(getKey(row)) ?? []), row]);
   }
   return groups;
 }
 
-function findDiscrepancy(order, payments, transactions) {
+/** A statement lists the payments and refunds that have a district and the instant at which they moved. */
+function calculateDistrictBalance(payments, refunds) {
+  const listedPayments = payments.filter((payment) => payment.districtCode && payment.paidAt);
+  const listedRefunds = refunds.filter((refund) => refund.districtCode && refund.refundedAt);
+  return sumAmounts(listedPayments) - sumAmounts(listedRefunds);
+}
+
+function findDiscrepancy({ order, payments = [], refunds = [], transactions = [] }) {
   const charges = transactions.filter((transaction) => transaction.type === 'charge');
-  const refunds = transactions.filter((transaction) => transaction.type === 'refund');
-  const chargedKrw = sumAmounts(charges, 'amountKrw');
-  const refundedKrw = sumAmounts(refunds, 'amountKrw');
+  const chargedKrw = sumAmounts(charges);
+  const refundedKrw = sumAmounts(
+    transactions.filter((transaction) => transaction.type === 'refund'),
+  );
   const chargedPayments = payments.filter((payment) =>
     ['paid', 'refunded'].includes(payment.status),
   );
   const expectedBalanceKrw = ['paid', 'scheduled'].includes(order?.status) ? order.totalKrw : 0;
 
-  if (charges.length > 1) {
+  if (new Set(charges.map((charge) => charge.orderRef)).size < charges.length) {
     return 'charged more than once';
   }
-  if (chargedKrw !== sumAmounts(chargedPayments, 'amountKrw')) {
+  if (chargedKrw !== sumAmounts(chargedPayments)) {
     return 'charges differ from the payments table';
   }
   if (refundedKrw !== sumAmounts(payments, 'refundedKrw')) {
     return 'refunds differ from the payments table';
   }
+  if (order && order.totalKrw !== order.linesTotalKrw) {
+    return 'total differs from the lines';
+  }
+  if (calculateDistrictBalance(payments, refunds) !== expectedBalanceKrw) {
+    return "district's balance differs from the order";
+  }
   return chargedKrw - refundedKrw === expectedBalanceKrw ? null : 'balance differs from the order';
 }
 
 /** Compares the gateway's ledger with the database, order by order and to the won. */
-export function findLedgerDifferences({ orders, payments, ledger }) {
+export function findLedgerDifferences({ orders, amendments, payments, refunds, ledger }) {
   const ordersById = new Map(orders.map((order) => [order.id, order]));
-  const paymentsByOrderRef = groupByOrderRef(payments);
-  const transactionsByOrderRef = groupByOrderRef(ledger);
-  const orderRefs = new Set([
+  const orderIdsByAmendmentId = new Map(amendments.map(({ id, orderId }) => [id, orderId]));
+  const paymentsByOrderId = groupRows(payments, (payment) => payment.recordId);
+  const refundsByOrderId = groupRows(refunds, (refund) => refund.recordId);
+  const transactionsByOrderId = groupRows(
+    ledger,
+    ({ orderRef }) => orderIdsByAmendmentId.get(orderRef) ?? orderRef,
+  );
+  const orderIds = new Set([
     ...ordersById.keys(),
-    ...paymentsByOrderRef.keys(),
-    ...transactionsByOrderRef.keys(),
+    ...paymentsByOrderId.keys(),
+    ...transactionsByOrderId.keys(),
   ]);
 
-  return [...orderRefs].flatMap((orderRef) => {
-    const discrepancy = findDiscrepancy(
-      ordersById.get(orderRef),
-      paymentsByOrderRef.get(orderRef) ?? [],
-      transactionsByOrderRef.get(orderRef) ?? [],
-    );
-    return discrepancy ? [{ orderRef, discrepancy }] : [];
+  return [...orderIds].flatMap((orderId) => {
+    const discrepancy = findDiscrepancy({
+      order: ordersById.get(orderId),
+      payments: paymentsByOrderId.get(orderId),
+      refunds: refundsByOrderId.get(orderId),
+      transactions: transactionsByOrderId.get(orderId),
+    });
+    return discrepancy ? [{ orderId, discrepancy }] : [];
   });
 }

@@ -10,13 +10,16 @@ import { formatMoney } from '../../../localization/formatters';
 export function CancelActions({ request }: { request: CarryOutDetail }): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow();
-  const { id, priceKrw } = request;
+  const { id, priceKrw, pendingPayment } = request;
   const cancelMutation = useCancelCarryOut(id);
   const noShowMutation = useReportNoShow(id);
   const cancelLabel = t(priceKrw === null ? 'carryOut.cancel.request' : 'carryOut.cancel.booking');
+  const unpaidMessage = pendingPayment
+    ? t('payments.pendingRefundNote', { amount: formatMoney(pendingPayment.amountKrw) })
+    : t('carryOut.cancel.unpaidMessage');
   const message =
     priceKrw === null
-      ? t('carryOut.cancel.unpaidMessage')
+      ? unpaidMessage
       : t('carryOut.cancel.refundMessage', { amount: formatMoney(priceKrw) });
 
   return (

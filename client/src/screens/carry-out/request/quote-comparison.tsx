@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IntermediaryNotice } from '../../../components/partners/intermediary-notice';
 import { OfferRow } from '../../../components/partners/offer-row';
-import { PayButton } from '../../../components/payments/pay-button';
+import { PayButton, PendingPaymentPanel } from '../../../components/payments/pay-button';
 import { EmptyState, Notice, PagedList, Screen, Text } from '../../../components/ui';
 import { useQuotes, useSelectQuote } from '../../../hooks/use-carry-out';
 import { usePayment } from '../../../hooks/use-payment';
@@ -23,11 +23,15 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
   const { t } = useTranslation();
   const quotesQuery = useQuotes(request.id);
   const selectMutation = useSelectQuote();
-  const payment = usePayment({ recordType: 'carry_out', onPaid });
+  const payment = usePayment({
+    recordType: 'carry_out',
+    pendingPayment: request.pendingPayment,
+    onPaid,
+  });
   const [selectedId, setSelectedId] = useState(request.chosenQuoteId);
   const quotes = quotesQuery.data ?? [];
   const selectedQuote = quotes.find((quote) => quote.id === (selectedId ?? request.chosenQuoteId));
-  const isPaying = request.hasPendingPayment || payment.isBusy || selectMutation.isPending;
+  const isPaying = payment.isBusy || selectMutation.isPending;
 
   function changeSelection(quote: Quote): void {
     if (isPaying && !quote.isChosen) {
@@ -68,7 +72,7 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
       )}
     </>
   );
-  const footer = selectedQuote && (
+  const payButton = selectedQuote && (
     <PayButton
       payment={payment}
       amountKrw={selectedQuote.priceKrw}
@@ -76,6 +80,13 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
       onPress={() => payQuote(selectedQuote)}
     />
   );
+  // The quote of a pending payment may be withdrawn, or on a page that is not loaded.
+  const footer =
+    request.pendingPayment && payment.phase === 'pending' ? (
+      <PendingPaymentPanel payment={payment} amountKrw={request.pendingPayment.amountKrw} />
+    ) : (
+      payButton
+    );
   const emptyMessage = t('carryOut.comparison.emptyMessage', {
     deadline: formatDateTime(request.expiresAt),
   });

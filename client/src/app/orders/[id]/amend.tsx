@@ -1,0 +1,1 @@
+export { AmendOrderScreen as default } from '../../../screens/orders/amend/amend-order-screen';
