@@ -40,7 +40,7 @@ it('confirms a slow payment once it settles', async () => {
   await setPaymentOutcomes({ paymentOutcome: 'slow' });
   await renderApp({ account: resident, url: `/orders/${order.id}` });
   await pressControl('7,000원 결제하기');
-  await screen.findByText(/^결제 결과를 확인하고 있어요/);
+  await screen.findByText(/^7,000원 결제 결과를 확인하고 있어요/);
 
   await setPaymentOutcomes({ paymentOutcome: 'paid' });
 

@@ -11,7 +11,7 @@ export const payments = {
   pay: '{{amount}} 결제하기',
   payAgain: '{{amount}} 다시 결제하기',
   submitFree: '무료로 신청하기',
-  pending: '결제 결과를 확인하고 있어요({{amount}}). 화면을 나가도 계속 진행돼요.',
+  pending: '{{amount}} 결제 결과를 확인하고 있어요. 나가도 계속돼요.',
   checkoutOpen: '{{amount}} 결제가 아직 끝나지 않았어요.',
   abandon: '결제 그만두기',
   abandonUnconfirmed: '결제사의 응답이 늦어요. 응답이 오는 대로 결제를 멈출게요.',

@@ -1,9 +1,14 @@
+import { addLineAmounts } from '@holgabun/contracts/catalog/fee-lines';
 import {
   calculateUncollectedTotal,
   canAmendOrder,
   ORDER_STATUS_TRANSITIONS,
 } from '@holgabun/contracts/orders/order-rules';
-import { canRescheduleOrder, type OrderDetail } from '@holgabun/contracts/orders/orders';
+import {
+  canRescheduleOrder,
+  type OrderDetail,
+  type OrderLine,
+} from '@holgabun/contracts/orders/orders';
 import { canTransition } from '@holgabun/contracts/common/status-history';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -119,6 +124,16 @@ function DeleteButton({ order }: OrderProps): ReactNode {
   );
 }
 
+/** The order form holds one line for each fee item, and an amended order can have several. */
+function mergeLines(lines: OrderLine[]): OrderLine[] {
+  const linesByFeeItemId = new Map<string, OrderLine>();
+  for (const line of lines) {
+    const amount = addLineAmounts(linesByFeeItemId.get(line.feeItemId), line);
+    linesByFeeItemId.set(line.feeItemId, { ...line, ...amount });
+  }
+  return [...linesByFeeItemId.values()];
+}
+
 function OrderAgainButton({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
   const openOrderForm = useReorder();
@@ -128,7 +143,7 @@ function OrderAgainButton({ order }: OrderProps): ReactNode {
       variant="outline"
       size="small"
       icon="repeat"
-      onPress={() => openOrderForm(order.addressId, order.items)}
+      onPress={() => openOrderForm(order.addressId, mergeLines(order.items))}
     />
   );
 }

@@ -34,7 +34,9 @@ export function PaymentFooter({
 
   return (
     <>
-      <SummaryRow label={t('orders.unpaid.timeLeft')} value={formatCountdown(remainingMs)} />
+      {payment.phase !== 'pending' && (
+        <SummaryRow label={t('orders.unpaid.timeLeft')} value={formatCountdown(remainingMs)} />
+      )}
       <PayButton
         payment={payment}
         amountKrw={amountKrw}
