@@ -26,7 +26,7 @@ async function typeIntoDialog(page) {
 
 async function changeClothesRate(page) {
   await openFromSidebar(page, '/settings');
-  const field = page.locator('form input').first();
+  const field = page.locator('form:not([role="search"]) input').first();
   await field.fill(`${await field.inputValue()} `);
 }
 
@@ -73,7 +73,7 @@ test('leaves saved settings without a question', async ({ page }) => {
 test('names the limit of a search that is too long', async ({ page }) => {
   await openPage(page, '/dictionary/');
 
-  await page.getByRole('search').getByRole('textbox').fill('가'.repeat(101));
+  await page.getByRole('search').getByRole('textbox').last().fill('가'.repeat(101));
 
   await expect(page.getByRole('search').getByRole('alert')).toContainText('100자');
 });

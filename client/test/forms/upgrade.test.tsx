@@ -1,10 +1,8 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { createClothesPickupRequestSchema } from '@holgabun/contracts/clothes/clothes';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import appConfig from '../../app.json';
-import { createClothesPickup } from '../../src/api/clothes';
 import { loadQueryClient } from '../../src/api/query-cache';
 import { readSession } from '../../src/services/session-storage';
 import { createClosableStorage, loadAccountStore } from '../../src/store/account-store';
@@ -19,6 +17,7 @@ import {
   pressControl,
   renderApp,
   type Resident,
+  sentRequests,
 } from '../support';
 // Release 1.0.0 wrote this storage through its screens. If a test fails, the app needs a migration.
 import releasedStorage from './storage-1.0.0.json';
@@ -125,13 +124,15 @@ it('posts a draft with its uploaded photo and its queued photo', async () => {
 });
 
 it('repeats a pending submission with its idempotency key', async () => {
-  const account = await createResident();
-  const { values } = VALUES['draft/clothes_pickup'];
-  await startUpgradedApp(account, '/');
-
-  // The stored address does not exist on the test's API, so the request is refused.
+  const { pickupDate } = VALUES['draft/clothes_pickup'].values;
+  await startUpgradedApp(await createResident(), '/clothes-pickups/new', {
+    [pickupDate]: PICKUP_DATE,
+  });
   const fetchSpy = jest.spyOn(globalThis, 'fetch');
-  await Promise.allSettled([createClothesPickup(createClothesPickupRequestSchema.parse(values))]);
+
+  await pressControl('Next');
+  await pressControl('Book pickup');
+  await waitFor(() => expect(sentRequests).toContain('POST /clothes-pickups'));
   const [request] = fetchSpy.mock.calls.find(([{ method }]) => method === 'POST');
   fetchSpy.mockRestore();
 
