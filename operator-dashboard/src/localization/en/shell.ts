@@ -46,6 +46,7 @@ export const navigation: typeof korean.navigation = {
   settlements: 'Settlements',
   missingPayouts: 'Missing payouts',
   districtTotals: 'District totals',
+  districts: 'Districts',
   fees: 'Fee tables',
   dictionary: 'Dictionary',
   suggestions: 'Suggestions',

@@ -44,6 +44,7 @@ export const navigation = {
   settlements: '파트너 정산',
   missingPayouts: '미입금 신고',
   districtTotals: '지자체 정산',
+  districts: '지역 정보',
   fees: '수수료표',
   dictionary: '분리배출 사전',
   suggestions: '품목 제안',
