@@ -2,12 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createOperatorApi,
   createResident,
+  moveClock,
   NOWON_ADDRESS,
   pressControl,
   renderApp,
   restartApp,
   typeText,
 } from '../support';
+import { createPost } from '../share/fixtures';
 import { findFeeItem, importNowonFees, listOrders, RESERVATION_NO_PATTERN } from './fixtures';
 import { addItem, goToReviewStep } from './form-steps';
 
@@ -123,6 +125,17 @@ describe('the size assistant', () => {
     ]);
   });
 
+  it('measures a tapped rate row and adds no second item', async () => {
+    await renderTable(['가구류,장롱,폭30㎝당,2000']);
+    await pressControl('장롱 폭30㎝당 담기');
+
+    await pressControl('장롱 맞는 규격 찾기');
+    await typeText('폭이 얼마인가요?', '300');
+    await pressControl('담기 · 20,000원');
+
+    expect(await screen.findByText('300cm 1개')).toBeOnTheScreen();
+  });
+
   it('adds a part that the district charges separately', async () => {
     await renderTable(['가구류,침대,2인용 침대틀,7000', '가구류,매트리스,2인용,8000']);
     await pressControl('침대 맞는 규격 찾기');
@@ -149,4 +162,15 @@ it('points to the free collection for an appliance that the table lacks', async 
   await typeText('품목 검색', '냉장고');
 
   expect(await screen.findByLabelText(/1599-0903/)).toBeOnTheScreen();
+});
+
+it('opens on the common items when a prefilled title matches no row', async () => {
+  const owner = await createResident();
+  const post = await createPost(owner, { title: '이것저것' });
+  await moveClock(post.availableUntil);
+  await renderApp({ account: owner, url: `/share-posts/${post.id}` });
+
+  await pressControl('대형폐기물로 배출하기');
+
+  expect(await screen.findByLabelText('쇼파 3인용 담기')).toBeOnTheScreen();
 });

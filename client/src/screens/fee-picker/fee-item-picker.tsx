@@ -1,9 +1,5 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import {
-  addLineAmounts,
-  findSurchargeWithoutBase,
-  type LineAmount,
-} from '@holgabun/contracts/catalog/fee-lines';
+import { findSurchargeWithoutBase, type LineAmount } from '@holgabun/contracts/catalog/fee-lines';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
@@ -16,7 +12,7 @@ import { EWasteNotice } from '../dictionary/e-waste-notice';
 import { getHeadingKey } from './fee-catalog';
 import { FeeRow } from './fee-row';
 import { type AssistedLine, SizeAssistantSheet } from './size-assistant-sheet';
-import type { SizeHelp } from './size-help';
+import { addAssistedAmount, type SizeHelp } from './size-help';
 import { type PickedLine, useFeeFilter } from './use-fee-filter';
 
 const NO_ITEMS: FeeItem[] = [];
@@ -73,7 +69,7 @@ export function FeeItemPicker({
 
   function addLines(assistedLines: AssistedLine[]): void {
     for (const { row, ...amount } of assistedLines) {
-      onChangeLine(row, addLineAmounts(linesById.get(row.id), amount));
+      onChangeLine(row, addAssistedAmount(linesById.get(row.id), amount));
     }
     setSizeHelp(undefined);
   }

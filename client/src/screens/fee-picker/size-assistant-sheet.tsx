@@ -29,8 +29,9 @@ import { getTranslatedName } from '../orders/order-text';
 import { formatFee, getSizeTexts } from './fee-text';
 import { listPartLines, type PartAnswers, PartQuestions } from './part-questions';
 import { SeveralFeesNotice } from './several-fees-notice';
-import type { SizeHelp } from './size-help';
+import { addAssistedAmount, type SizeHelp } from './size-help';
 import { IllustratedHint, parseSizeValue, SizeQuestion } from './size-question';
+import type { PickedLine } from './use-fee-filter';
 
 export type AssistedLine = SelectedLine<FeeItem>;
 
@@ -64,7 +65,7 @@ interface SizeAssistantSheetProps {
   /** The district's whole table, which holds the fees of separate parts. */
   tableRows: FeeItem[];
   /** The lines that are already chosen, which count toward the limit of `qty`. */
-  existingLines: readonly { feeItemId: string; qty: number }[];
+  existingLines: readonly PickedLine[];
   /** The first line is the item's base row. The others are its surcharges and parts. */
   onSelect: (lines: AssistedLine[]) => void;
   onClose: () => void;
@@ -102,14 +103,16 @@ export function SizeAssistantSheet({
   const itemLines = [baseLine, surchargeLine].flatMap((line) =>
     line ? { ...line, qty: line.qty * (asksSectionCount ? sectionCount : 1) } : [],
   );
+  const isRowPicked = variants.length > 1 && questions.length === 0;
+  const visibleTerms = terms.filter((term) => !variantId || term === 'sections');
   const parts = baseLine ? listSeparateParts(baseLine.row, tableRows) : [];
   const partLines = listPartLines(parts, partAnswers);
   const lines = [...itemLines, ...(partLines ?? [])];
   const totalKrw = calculateOrderTotal(lines.map(({ row, qty }) => ({ feeKrw: row.feeKrw, qty })));
 
-  function exceedsQtyLimit({ row, qty }: AssistedLine): boolean {
-    const existingQty = existingLines.find((line) => line.feeItemId === row.id)?.qty ?? 0;
-    return existingQty + qty > MAX_LINE_QTY;
+  function exceedsQtyLimit(line: AssistedLine): boolean {
+    const existingLine = existingLines.find(({ feeItemId }) => feeItemId === line.row.id);
+    return addAssistedAmount(existingLine, line).qty > MAX_LINE_QTY;
   }
 
   function renderFooter(): ReactNode {
@@ -135,7 +138,7 @@ export function SizeAssistantSheet({
       onClose={onClose}
       footer={renderFooter()}
     >
-      {terms.map((term) => (
+      {visibleTerms.map((term) => (
         <IllustratedHint key={term} drawing={term} text={t(`fees.terms.${term}`)} />
       ))}
       {/* The other kinds fold away, so that the next question is in view. */}
@@ -197,9 +200,8 @@ export function SizeAssistantSheet({
           />
         </Field>
       )}
-      {itemLines.map((line) => (
-        <SelectedLineNotice key={line.row.id} line={line} />
-      ))}
+      {!isRowPicked &&
+        itemLines.map((line) => <SelectedLineNotice key={line.row.id} line={line} />)}
       <PartQuestions parts={parts} answers={partAnswers} onChange={setPartAnswers} />
     </Sheet>
   );

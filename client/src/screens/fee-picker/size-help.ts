@@ -1,3 +1,4 @@
+import { addLineAmounts, type LineAmount } from '@holgabun/contracts/catalog/fee-lines';
 import { listSeparateParts } from '@holgabun/contracts/catalog/fee-sizes/separate-parts';
 import {
   isChargedBySection,
@@ -38,4 +39,10 @@ export function findSizeHelp(rows: FeeItem[], tableRows: FeeItem[]): SizeHelp | 
       listSeparateParts(row, tableRows).length > 0,
   );
   return item && isUseful ? { item, itemRows, variants, terms } : undefined;
+}
+
+/** A rate row that was only tapped is the item that the user then measures, and not a second one. */
+export function addAssistedAmount(current: LineAmount | undefined, added: LineAmount): LineAmount {
+  const isSameItem = added.measurement && current?.qty === 1 && !current.measurement;
+  return addLineAmounts(isSameItem ? undefined : current, added);
 }
