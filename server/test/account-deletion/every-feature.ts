@@ -1,4 +1,4 @@
-import { createResident, signInOperator } from '../support/accounts.ts';
+import { createResident, markIdle, signInOperator, signInWithCode } from '../support/accounts.ts';
 import { createAddress } from '../support/addresses.ts';
 import { getSuccessBody } from '../support/api-client.ts';
 import { postCarryOut, selectAndPay } from '../support/carry-out.ts';
@@ -245,5 +245,8 @@ export async function useEveryFeature(testContext) {
   }
   await post(resident, '/dictionary/suggestions', { name: RESIDENT_TEXT, note: RESIDENT_TEXT });
   await resident.apiClient.withHeaders({ 'idempotency-key': 'key' }).post('/notifications/read');
+  await post(operator, `/operator/users/${resident.id}/warn`, { reason: RESIDENT_TEXT });
+  await markIdle(testContext, resident);
+  await signInWithCode(testContext, resident.phone);
   return fixture;
 }

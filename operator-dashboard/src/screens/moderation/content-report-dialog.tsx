@@ -17,6 +17,7 @@ import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { Dialog } from '../../components/dialogs/dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { PhotoGallery } from '../../components/photo-gallery';
+import { UserSanctions } from '../../components/user-sanctions';
 import { useFormatters } from '../../hooks/use-formatters';
 import { ContentReportStatusBadge } from './content-report-status-badge';
 
@@ -113,6 +114,7 @@ export function ContentReportDialog({
           {report.reviewedAt && formatDateTime(report.reviewedAt)}
         </Detail>
       </DetailList>
+      <UserSanctions userId={report.reportedUserId} />
     </Dialog>
   );
 }
