@@ -46,6 +46,8 @@ const STATUS_STYLES: Record<string, StatusStyle> = {
   price_claimed: { tone: 'info', icon: 'tag-arrow-down-outline' },
   collection_scheduled: { tone: 'info', icon: 'calendar-check-outline' },
   rescheduled: { tone: 'info', icon: 'calendar-refresh-outline' },
+  amended: { tone: 'info', icon: 'playlist-edit' },
+  reopened: { tone: 'info', icon: 'restore' },
   price_proposed: { tone: 'warning', icon: 'tag-arrow-down-outline' },
   price_approved: { tone: 'success', icon: 'check-circle-outline' },
   price_declined: { tone: 'neutral', icon: 'close-circle-outline' },
