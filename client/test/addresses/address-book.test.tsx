@@ -4,16 +4,23 @@ import {
   createUser,
   device,
   getPathname,
+  moveClock,
   pressControl,
   renderApp,
   restartApp,
   typeText,
 } from '../support';
-import { BUNDANG_ADDRESS } from '../support/addresses';
+import { BUNDANG_ADDRESS, GANGNAM_ADDRESS, SEJONG_ADDRESS } from '../support/addresses';
+import { addItem, goToPutOutStep } from '../orders/form-steps';
 
 async function chooseSearchResult(query: string, roadAddress: string) {
   await typeText('주소 검색', query);
   await pressControl(roadAddress);
+}
+
+async function chooseNeighborhood(name: string) {
+  await typeText('이름으로 찾기', name);
+  await pressControl(name);
 }
 
 async function movePin(lat: number, lng: number, districtCode: string) {
@@ -81,7 +88,7 @@ it('returns to a form with the address that was added from it', async () => {
   await pressControl('주소 추가');
 
   await chooseSearchResult('마포구 성미산로 55', '서울특별시 마포구 성미산로 55');
-  await pressControl('이 위치로 설정');
+  await chooseNeighborhood('성산동');
   await pressControl('회사');
   await pressControl('저장');
 
@@ -90,6 +97,47 @@ it('returns to a form with the address that was added from it', async () => {
       text: '회사, 서울특별시 마포구 성미산로 55',
     }),
   );
+});
+
+it('asks for the neighbourhood of an address in a split district', async () => {
+  await renderApp({ account: await createUser(), url: '/addresses' });
+  await screen.findByText('저장한 주소가 없어요');
+  await pressControl('주소 추가');
+  await typeText('주소 검색', '인천 중구 하늘달빛로 94 302호');
+  await screen.findByText(/두 구로 나뉘었어요/);
+
+  await pressControl('목록에서 동네 고르기');
+  await chooseNeighborhood('중산동');
+  await pressControl('저장');
+
+  expect(await screen.findByText('인천광역시 영종구 하늘달빛로 94, 302호')).toBeOnTheScreen();
+});
+
+it('opens the map in the district of an edited address', async () => {
+  const account = await createResident();
+  await renderApp({ account, url: '/addresses' });
+  await pressControl('우리 집 수정');
+  await typeText('도로명 또는 지번 주소', '부산 해운대구 중동2로 11');
+
+  await pressControl('핀 옮기기');
+  await pressControl('이 위치로 설정');
+  await pressControl('저장');
+
+  await screen.findByText(/부산 해운대구 중동2로 11/);
+  expect(await account.api.get('/addresses')).toMatchObject({ items: [{ districtCode: '26350' }] });
+});
+
+it('leads from a form to the editor of an address without a number', async () => {
+  const account = await createUser();
+  await account.api.post('/addresses', { ...GANGNAM_ADDRESS, roadAddress: '서울 강남구 역삼동' });
+  await renderApp({ account, url: '/construction-reports/new' });
+
+  await pressControl('주소 마저 입력하기');
+  await typeText('도로명 또는 지번 주소', '서울 강남구 역삼동 737');
+  await pressControl('저장');
+
+  await waitFor(() => expect(getPathname()).toBe('/construction-reports/new'));
+  expect(screen.queryByLabelText('주소 마저 입력하기')).not.toBeOnTheScreen();
 });
 
 it('shows an edit in the address book', async () => {
@@ -133,4 +181,17 @@ it('keeps the address chosen on Home after a restart', async () => {
   await restartApp();
 
   expect(await screen.findByText('우리 집 · 강남구 역삼동')).toBeOnTheScreen();
+});
+
+it('selects the first put-out date of the address’s calendar and names the holiday before it', async () => {
+  const account = await createUser();
+  await account.api.post('/addresses', SEJONG_ADDRESS);
+  await moveClock('2027-02-03T10:00:00+09:00');
+  await renderApp({ account, url: '/orders/new' });
+  await addItem('쇼파 3인용');
+
+  await goToPutOutStep();
+
+  expect(await screen.findByText('2월 18일 (목)까지 수거될 예정이에요.')).toBeOnTheScreen();
+  expect(screen.getByText(/설날: 2월 8일/)).toBeOnTheScreen();
 });

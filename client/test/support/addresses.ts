@@ -38,3 +38,11 @@ export const BUSAN_ADDRESS = {
   lat: 35.1631,
   lng: 129.1636,
 };
+
+/** The sample calendar allows only Mondays here. */
+export const SEJONG_ADDRESS = {
+  label: '우리 집',
+  roadAddress: '세종특별자치시 연동면 청연로 570',
+  lat: 36.5585,
+  lng: 127.327,
+};

@@ -4,6 +4,7 @@ import type {
 } from '@holgabun/contracts/orders/collection-imports';
 import type { FeeImportPreview, FeeImportResult } from '@holgabun/contracts/catalog/fee-imports';
 import type { TableLayout } from '@holgabun/contracts/common/imports';
+import type { DistrictImportResult } from '@holgabun/contracts/districts/district-imports';
 import { FILE_TIMEOUT_MS, postJson } from './http-client';
 
 /** The server keeps nothing between the preview and the import, so both send the same request. */
@@ -43,4 +44,12 @@ export function previewCollectionImport(request: ImportRequest): Promise<Collect
 
 export function applyCollectionImport(request: ImportRequest): Promise<CollectionImportResult> {
   return uploadTable('/collection-imports', request);
+}
+
+export function previewDistrictImport(request: ImportRequest): Promise<DistrictImportResult> {
+  return uploadTable('/district-imports/preview', request);
+}
+
+export function applyDistrictImport(request: ImportRequest): Promise<DistrictImportResult> {
+  return uploadTable('/district-imports', request);
 }

@@ -1,3 +1,7 @@
+import { execFile } from 'node:child_process';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
 import { beforeEach, expect, it } from 'vitest';
 import { DistrictProfileEntity } from '../../src/catalog/districts/district-profile.entity.ts';
 import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
@@ -115,6 +119,25 @@ it('prefers the newest phone number to the most frequent one', async () => {
   await importRows(GANGNAM_ROW, GANGNAM_ROW, '서울특별시,강남구,없음,,청소과,02-555-0101,2026.3.1');
 
   expect((await getProfile('11680')).departmentPhone).toBe('02-555-0101');
+});
+
+it('adds the area code to a local number in Seoul', async () => {
+  await importRows('서울특별시,강남구,없음,,청소과,25550100,2025-01-01');
+
+  expect((await getProfile('11680')).departmentPhone).toBe('02-2555-0100');
+});
+
+it('imports a file through the command', async () => {
+  const { mediaDirectory, databaseUrl } = testContext.config;
+  const filePath = path.join(mediaDirectory, 'rules.csv');
+  await writeFile(filePath, createCsv(HEADER, GANGNAM_ROW));
+
+  await promisify(execFile)('npm', ['run', 'import:districts', '--', filePath], {
+    cwd: path.resolve(import.meta.dirname, '../../..'),
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  });
+
+  expect((await getProfile('11680')).departmentPhone).toBe('02-555-0100');
 });
 
 it('imports the office of a 면 as a local office', async () => {

@@ -25,6 +25,24 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'addresses-unlisted',
+    user: 'new',
+    route: '/addresses/new',
+    async runSteps({ page, pressControl, typeText, captureScreenshot, t }) {
+      await captureScreenshot('1-tips');
+      await typeText(t('addresses.search.label'), '청호로 426');
+      await page.getByText(t('addresses.search.similarTitle')).waitFor();
+      await captureScreenshot('2-similar');
+      await typeText(t('addresses.search.label'), '인천 중구 하늘달빛로 94 302호');
+      await page.getByText(t('addresses.area.neighborhoodQuestion')).waitFor();
+      await captureScreenshot('3-split');
+      await pressControl(t('addresses.search.chooseFromList'));
+      await captureScreenshot('4-neighborhoods');
+      await typeText(t('addresses.area.search'), '중산');
+      await pressControl(/중산동|Jungsan-dong/);
+    },
+  },
+  {
     name: 'addresses-edit',
     user: 'resident',
     route: async (api) => `/addresses/${await api.findId('/addresses', { isCapital: false })}`,

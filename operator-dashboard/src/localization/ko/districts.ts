@@ -34,7 +34,7 @@ export const districts = {
       '이미 접수된 신청의 날짜는 바뀌지 않아요. 닫힌 날의 신청은 저장한 뒤에 옮길 수 있어요.',
     saved: '배출 달력을 저장했어요.',
     missing: '아직 달력이 없어서 내일부터 모든 날짜를 고를 수 있어요.',
-    weekdayNames: { 1: '월', 2: '화', 3: '수', 4: '목', 5: '금', 6: '토', 7: '일' },
+    weekdayNames: { mon: '월', tue: '화', wed: '수', thu: '목', fri: '금', sat: '토', sun: '일' },
     everyDay: '매일',
     putOutWeekdays: '배출 요일',
     holidays: '공휴일',
@@ -70,6 +70,14 @@ export const districts = {
     title: '연락처 가져오기',
     description:
       '행정안전부의 생활쓰레기배출정보 파일을 그대로 올려 주세요. 직접 입력한 내용과 달력은 바뀌지 않아요.',
+    skipReasons: {
+      unknown_district: '알 수 없는 지역',
+      other_district: '담당하지 않는 지역',
+      invalid_phone: '전화번호가 없거나 읽을 수 없음',
+      invalid_text: '너무 길거나 쓸 수 없는 문자',
+      unreadable_date: '기준일자를 읽을 수 없음',
+      extra_cells: '제목 행보다 칸이 많음',
+    },
     changed: '변경',
     overridden: '직접 입력한 내용 유지',
   },

@@ -100,10 +100,11 @@ export function isNearDistrict(point: GeoPoint, district: District): boolean {
   );
 }
 
-function isOnLand({ lat, lng }: GeoPoint): boolean {
-  return DISTRICTS.flatMap(listBoundaries).some((boundary) =>
-    booleanPointInPolygon([lng, lat], boundary),
-  );
+function isOnLand(point: GeoPoint): boolean {
+  const containsPoint = (boundary: Boundary): boolean =>
+    isNearBoundingBox(point, boundary, 0) &&
+    booleanPointInPolygon([point.lng, point.lat], boundary);
+  return DISTRICTS.some((district) => listBoundaries(district).some(containsPoint));
 }
 
 /** Returns the neighbourhood of `districts` at or nearest to `point`, unless the point is far outside. */

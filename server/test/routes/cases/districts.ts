@@ -15,6 +15,7 @@ const IMPORT_REQUEST = {
 
 export const DISTRICT_CASES = [
   ...defineCases(ANY_USER, createResident, {
+    'GET /geo/neighborhoods': (caller) => ({ caller, query: params }),
     'GET /districts/:districtCode': (caller) => ({ caller, params }),
   }),
   ...defineCases(OWNER, createResident, {

@@ -16,6 +16,9 @@ export interface DistrictFile {
   skippedRows: SkippedDistrictRow[];
 }
 
+// A resident cannot tell which of many texts applies to their zone.
+const MAX_NOTICE_TEXT_COUNT = 2;
+
 function groupRows<Key>(
   rows: DistrictRow[],
   listKeys: (row: DistrictRow) => Key[],
@@ -62,9 +65,12 @@ function formatNotice(rows: DistrictRow[]): string {
   if (texts.length === 0) {
     return '';
   }
-  const heading = texts.length === 1 ? '생활쓰레기 미수거일' : '생활쓰레기 미수거일(구역마다 다름)';
+  const heading =
+    texts.length === 1 ? '생활쓰레기 미수거일' : '생활쓰레기 미수거일(구역에 따라 다를 수 있음)';
   const notice = districtDetailsSchema.shape.notice.safeParse(`${heading}: ${texts.join(' / ')}`);
-  return notice.data ?? '생활쓰레기 미수거일은 담당 부서에 문의해 주세요.';
+  return notice.success && texts.length <= MAX_NOTICE_TEXT_COUNT
+    ? notice.data
+    : '생활쓰레기 미수거일은 구역마다 달라요. 담당 부서에 문의해 주세요.';
 }
 
 function summarizeDistrict(district: District, rows: DistrictRow[]): ImportedDistrict {

@@ -51,6 +51,12 @@ function listNamedDistricts(regionText: string): District[] {
   return isDistrictNamed && provinceCount === 1 ? districts : [];
 }
 
+/** Seoul has one area code, so a number of its districts can omit it. */
+function parsePhone(text: string, districts: District[]): string | undefined {
+  const isSeoulLocalNumber = districts[0]?.isCapital && /^[2-9]\d{2,3}-?\d{4}$/.test(text);
+  return detailSchemas.departmentPhone.safeParse(isSeoulLocalNumber ? `02${text}` : text).data;
+}
+
 /** Reads one row, or returns why it cannot be imported. */
 export function parseDistrictRow(
   record: TableRecord<DistrictImportField>,
@@ -69,7 +75,7 @@ export function parseDistrictRow(
   if (districts.length === 0) {
     return namedDistricts.length === 0 ? 'unknown_district' : 'other_district';
   }
-  const departmentPhone = detailSchemas.departmentPhone.safeParse(readCell('departmentPhone')).data;
+  const departmentPhone = parsePhone(readCell('departmentPhone'), districts);
   if (!departmentPhone) {
     return 'invalid_phone';
   }

@@ -1,0 +1,1 @@
+export { DistrictsScreen as default } from '../../screens/districts/districts-screen';

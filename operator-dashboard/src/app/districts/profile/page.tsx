@@ -1,0 +1,1 @@
+export { DistrictScreen as default } from '../../../screens/districts/district-screen';
