@@ -187,7 +187,9 @@ it('selects the first put-out date of the address’s calendar and names the hol
   const account = await createUser();
   await account.api.post('/addresses', SEJONG_ADDRESS);
   await moveClock('2027-02-03T10:00:00+09:00');
-  await renderApp({ account, url: '/orders/new' });
+  await renderApp({ account });
+  await screen.findByText('우리 집 · 세종시 연동면');
+  await pressControl('대형폐기물 배출');
   await addItem('쇼파 3인용');
 
   await goToPutOutStep();

@@ -102,10 +102,15 @@ function isSpellingOf(name: string, word: string): boolean {
 }
 
 function isDistrictName({ code, name, englishName, wardNames }: District, word: string): boolean {
-  const formerNames = ABOLISHED_DISTRICTS.filter(({ successorCodes }) =>
+  const formerDistricts = ABOLISHED_DISTRICTS.filter(({ successorCodes }) =>
     successorCodes.includes(code),
-  ).map((district) => district.name);
-  const englishSpellings = [englishName, englishName.replace(/-\w+$/, '')];
+  );
+  const formerNames = formerDistricts.map((district) => district.name);
+  const englishSpellings = [
+    englishName,
+    englishName.replace(/-\w+$/, ''),
+    ...formerDistricts.map((district) => district.englishName),
+  ];
   return (
     [name, ...wardNames, ...formerNames].some((spelling) => isSpellingOf(spelling, word)) ||
     englishSpellings.some((spelling) => spelling.toLowerCase() === word.toLowerCase())

@@ -251,7 +251,7 @@ export const WARD_NAMES_BY_DISTRICT_CODE: Record<string, string[]> = {
 
 /** The districts of 인천 that were abolished on 2026-07-01, and the districts that took their land. */
 export const ABOLISHED_DISTRICTS = [
-  { provinceCode: '28', name: '중구', successorCodes: ['28125', '28155'] },
-  { provinceCode: '28', name: '동구', successorCodes: ['28125'] },
-  { provinceCode: '28', name: '서구', successorCodes: ['28275', '28290'] },
+  { provinceCode: '28', name: '중구', englishName: 'Jung-gu', successorCodes: ['28125', '28155'] },
+  { provinceCode: '28', name: '동구', englishName: 'Dong-gu', successorCodes: ['28125'] },
+  { provinceCode: '28', name: '서구', englishName: 'Seo-gu', successorCodes: ['28275', '28290'] },
 ];

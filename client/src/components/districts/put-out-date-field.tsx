@@ -19,9 +19,17 @@ import { formatHolidayLines, getHolidayName } from './holiday-text';
 
 interface PutOutDateCardsProps extends Pick<DateFieldProps, 'value' | 'onChange' | 'error'> {
   list: PutOutDateList;
+  /** The date of an existing order. It stays selected although it is no longer on offer. */
+  currentDate?: string;
 }
 
-function PutOutDateCards({ list, value, onChange, error }: PutOutDateCardsProps): ReactNode {
+function PutOutDateCards({
+  list,
+  currentDate,
+  value,
+  onChange,
+  error,
+}: PutOutDateCardsProps): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulToday();
   const { items, holidays, putOutHours } = list;
@@ -31,7 +39,7 @@ function PutOutDateCards({ list, value, onChange, error }: PutOutDateCardsProps)
 
   // A default, a draft and the native picker can each give a closed date. A past date is left to
   // the form's validation, so that the user reconsiders it.
-  const isClosedDate = !selectedItem && value > today;
+  const isClosedDate = !selectedItem && value > today && value !== currentDate;
   const nextOpenDate = (items.find(({ date }) => date > value) ?? lastItem)?.date;
   const [replacement, setReplacement] = useState({ closedDate: '', date: '' });
   if (isClosedDate && nextOpenDate && replacement.closedDate !== value) {
@@ -102,7 +110,8 @@ export function PutOutDateField<Input extends FieldValues, Output>({
   control,
   name,
   source,
-}: FormFieldProps<Input, Output> & { source: PutOutDateSource }): ReactNode {
+  currentDate,
+}: FormFieldProps<Input, Output> & { source: PutOutDateSource; currentDate?: string }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const datesQuery = usePutOutDates(source);
   const { refetch } = datesQuery;
@@ -118,7 +127,13 @@ export function PutOutDateField<Input extends FieldValues, Output>({
   return (
     <QueryBoundary query={datesQuery} isInline>
       {(list) => (
-        <PutOutDateCards list={list} value={field.value} onChange={field.onChange} error={error} />
+        <PutOutDateCards
+          list={list}
+          currentDate={currentDate}
+          value={field.value}
+          onChange={field.onChange}
+          error={error}
+        />
       )}
     </QueryBoundary>
   );
