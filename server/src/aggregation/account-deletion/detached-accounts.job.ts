@@ -1,7 +1,6 @@
 import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { EntityManager, IsNull, LessThanOrEqual } from 'typeorm';
-import { UserEntity } from '../../identity/users/user.entity.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
@@ -12,10 +11,10 @@ const DETACHED_ACCOUNT_RETENTION_MS = 365 * DAY_MS;
 @Injectable()
 export class DetachedAccountsJob implements OnModuleInit {
   constructor(
-    private readonly manager: EntityManager,
     private readonly clock: Clock,
     private readonly accountDeletion: AccountDeletionService,
     private readonly jobs: JobsService,
+    private readonly users: UsersService,
   ) {}
 
   onModuleInit(): void {
@@ -27,16 +26,8 @@ export class DetachedAccountsJob implements OnModuleInit {
   }
 
   private async requestDueDeletions(): Promise<void> {
-    const beforeRetentionPeriod = LessThanOrEqual(
-      addDuration(this.clock.now(), -DETACHED_ACCOUNT_RETENTION_MS),
-    );
-    const users = await this.manager.findBy(UserEntity, {
-      phone: '',
-      deletionRequestedAt: IsNull(),
-      lastActiveAt: beforeRetentionPeriod,
-      phoneChangedAt: beforeRetentionPeriod,
-    });
-    for (const { id } of users) {
+    const retentionStart = addDuration(this.clock.now(), -DETACHED_ACCOUNT_RETENTION_MS);
+    for (const id of await this.users.listDetachedUserIds(retentionStart)) {
       await this.accountDeletion.requestDeletion(id, 'detached');
     }
   }

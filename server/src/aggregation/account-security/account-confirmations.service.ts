@@ -7,7 +7,6 @@ import {
 } from '@holgabun/contracts/identity/account-security';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, MoreThan } from 'typeorm';
-import { AddressEntity } from '../../catalog/addresses/address.entity.ts';
 import type { UserEntity } from '../../identity/users/user.entity.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { Clock } from '../../platform/clock.ts';
@@ -19,7 +18,7 @@ import {
   type ConfirmationPurpose,
 } from './account-confirmation.entity.ts';
 import { isCorrectAnswer } from './confirmation-answers.ts';
-import { hasPersonalData } from './personal-data-queries.ts';
+import { hasPersonalData, listRoadAddresses } from './personal-data-queries.ts';
 
 interface LockedConfirmation {
   user: UserEntity;
@@ -102,8 +101,7 @@ export class AccountConfirmationsService implements PersonalDataProvider {
       if (failedAttemptCount >= CONFIRMATION_MAX_FAILED_ATTEMPTS) {
         return createAnswerError(failedAttemptCount);
       }
-      const addresses = await manager.findBy(AddressEntity, { userId: user.id });
-      const roadAddresses = addresses.map((address) => address.roadAddress);
+      const roadAddresses = await listRoadAddresses(manager, user.id);
       if (!isCorrectAnswer(answer, user.displayName, roadAddresses)) {
         await manager.update(AccountConfirmationEntity, user.id, {
           failedAttemptCount: failedAttemptCount + 1,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { z } from 'zod';
-import { UserEntity } from '../../identity/users/user.entity.ts';
+import { UsersService } from '../../identity/users/users.service.ts';
 import { SmsSender } from '../../platform/providers/sms-sender.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 
@@ -24,11 +24,12 @@ export class FormerPhoneNoticeJob implements OnModuleInit {
     private readonly dataSource: DataSource,
     private readonly jobs: JobsService,
     private readonly smsSender: SmsSender,
+    private readonly users: UsersService,
   ) {}
 
   onModuleInit(): void {
     this.jobs.registerQueuedJob(SEND_NOTICE_JOB, async ({ idempotencyKey, userId }) => {
-      const user = await this.dataSource.manager.findOneByOrFail(UserEntity, { id: userId });
+      const user = await this.users.getUserEntity(this.dataSource.manager, userId);
       if (user.formerPhone) {
         const text = NOTICE_TEXTS[user.language];
         await this.smsSender.sendMessage({ idempotencyKey, phone: user.formerPhone, text });

@@ -9,7 +9,7 @@ import type { User } from '@holgabun/contracts/identity/users';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { OneTimeCodesService } from '../../identity/one-time-codes/one-time-codes.service.ts';
-import { UserEntity } from '../../identity/users/user.entity.ts';
+import type { UserEntity } from '../../identity/users/user.entity.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { Clock } from '../../platform/clock.ts';
@@ -62,7 +62,7 @@ export class PayoutAccountsService {
 
   /** Throws unless the user has had their number for `PAYOUT_ACCOUNT_CHANGE_DELAY_MS`. */
   private async getCodeRecipient(userId: string): Promise<UserEntity> {
-    const user = await this.dataSource.manager.findOneByOrFail(UserEntity, { id: userId });
+    const user = await this.users.getUserEntity(this.dataSource.manager, userId);
     if (!user.phone) {
       throw new ApiError('PHONE_REQUIRED', 'the account has no phone number to receive a code');
     }

@@ -1,6 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import type { UserEntity } from '../../identity/users/user.entity.ts';
-import { queryRow } from '../../platform/database/sql.ts';
+import { queryRow, queryRows } from '../../platform/database/sql.ts';
 
 /** The tables whose rows show a person's address, words or money, each with its user column. */
 const USER_COLUMNS_BY_TABLE = {
@@ -29,4 +29,10 @@ export async function hasPersonalData(manager: EntityManager, user: UserEntity):
   const sql = `SELECT ${HAS_RECORDS_SQL} AS "hasRecords"`;
   const { hasRecords } = await queryRow<{ hasRecords: boolean }>(manager, sql, [user.id]);
   return hasRecords;
+}
+
+export async function listRoadAddresses(manager: EntityManager, userId: string): Promise<string[]> {
+  const sql = 'SELECT "roadAddress" FROM addresses WHERE "userId" = $1';
+  const rows = await queryRows<{ roadAddress: string }>(manager, sql, [userId]);
+  return rows.map((row) => row.roadAddress);
 }

@@ -52,7 +52,7 @@ export class PhoneNumbersService {
    */
   async reattachAccount(manager: EntityManager, userId: string, phone: string): Promise<void> {
     await this.attachPhone(manager, userId, phone);
-    await this.sessions.recordActivity(manager, userId);
+    await this.users.recordActivity(manager, userId);
     await this.sessions.deleteUserSessions(manager, userId);
     runAfterCommit(manager, () => this.realtime.disconnectUser(userId));
   }

@@ -8,7 +8,7 @@ import {
   PrimaryColumn,
   type Relation,
 } from 'typeorm';
-import { OperatorEntity } from '../../identity/operators/operator.entity.ts';
+import type { OperatorEntity } from '../../identity/operators/operator.entity.ts';
 
 @Entity('user_sanctions')
 @Index('user_sanctions_by_user', ['userId', 'createdAt'])
@@ -16,7 +16,7 @@ export class UserSanctionEntity {
   @PrimaryColumn('uuid') id: string;
   @Column('uuid') @ForeignKey('users') userId: string;
   @Column('uuid') operatorId: string;
-  @ManyToOne(() => OperatorEntity, { nullable: false }) operator: Relation<OperatorEntity>;
+  @ManyToOne('operators', { nullable: false }) operator: Relation<OperatorEntity>;
   @Column('text') action: SanctionAction;
   @Column('text') reason: string;
   @Column('timestamptz') createdAt: Date;

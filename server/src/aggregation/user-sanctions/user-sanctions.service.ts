@@ -3,12 +3,12 @@ import type { NotificationType } from '@holgabun/contracts/messaging/notificatio
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
-import { UserEntity } from '../../identity/users/user.entity.ts';
+import type { UserEntity } from '../../identity/users/user.entity.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
-import { InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
+import { InvalidStatusError } from '../../platform/http/api-error.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { ReservationsService } from '../../services/share/reservations.service.ts';
 import { UserSanctionEntity } from './user-sanction.entity.ts';
@@ -55,10 +55,7 @@ export class UserSanctionsService implements PersonalDataProvider {
   }
 
   async getHistory(manager: EntityManager, userId: string): Promise<SanctionHistory> {
-    const user = await manager.findOneBy(UserEntity, { id: userId });
-    if (!user) {
-      throw new NotFoundError('user', userId);
-    }
+    const user = await this.users.getUserEntity(manager, userId);
     const sanctions = await manager.find(UserSanctionEntity, {
       where: { userId },
       relations: { operator: true },

@@ -1,11 +1,11 @@
 import { Column, Entity, Index, ManyToOne, PrimaryColumn, type Relation } from 'typeorm';
-import { UserEntity } from '../users/user.entity.ts';
+import type { UserEntity } from '../users/user.entity.ts';
 
 @Entity('sessions')
 @Index('sessions_by_user', ['userId'])
 export class SessionEntity {
   @PrimaryColumn('text') tokenHash: string;
   @Column('uuid') userId: string;
-  @ManyToOne(() => UserEntity, { nullable: false }) user: Relation<UserEntity>;
+  @ManyToOne('users', { nullable: false }) user: Relation<UserEntity>;
   @Column('timestamptz') expiresAt: Date;
 }

@@ -3,10 +3,9 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager, LessThanOrEqual, MoreThan, Not } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { generateToken, hashToken } from '../../platform/crypto/tokens.ts';
-import { prepareStatement, queryRows } from '../../platform/database/sql.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
-import { UserEntity } from '../users/user.entity.ts';
+import { UsersService } from '../users/users.service.ts';
 import { SessionEntity } from './session.entity.ts';
 
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
@@ -18,6 +17,7 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
+    private readonly users: UsersService,
   ) {}
 
   onModuleInit(): void {
@@ -33,7 +33,7 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
     const token = generateToken();
     const expiresAt = addDuration(this.clock.now(), SESSION_LIFETIME_MS);
     await manager.insert(SessionEntity, { tokenHash: hashToken(token), userId, expiresAt });
-    await this.recordActivity(manager, userId);
+    await this.users.recordActivity(manager, userId);
     return token;
   }
 
@@ -50,7 +50,7 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
       .where({ tokenHash: hashToken(token), expiresAt: MoreThan(now) })
       .getOne();
     if (session && session.user.lastActiveAt < addDuration(now, -ACTIVITY_WRITE_INTERVAL_MS)) {
-      await this.recordActivity(this.dataSource.manager, session.userId);
+      await this.users.recordActivity(this.dataSource.manager, session.userId);
     }
     return session?.userId ?? null;
   }
@@ -68,10 +68,6 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
 
   async deleteUserSessions(manager: EntityManager, userId: string): Promise<void> {
     await manager.delete(SessionEntity, { userId });
-  }
-
-  async recordActivity(manager: EntityManager, userId: string): Promise<void> {
-    await manager.update(UserEntity, userId, { lastActiveAt: this.clock.now() });
   }
 
   closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {

@@ -13,10 +13,11 @@ import {
   type UserRole,
 } from '@holgabun/contracts/identity/users';
 import { Injectable } from '@nestjs/common';
-import { Any, DataSource, type EntityManager, IsNull, Not } from 'typeorm';
+import { Any, DataSource, type EntityManager, IsNull, LessThanOrEqual, Not } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.ts';
+import { NotFoundError } from '../../platform/http/api-error.ts';
 import { UserEntity } from './user.entity.ts';
 
 export type Contact = Pick<UserEntity, 'displayName' | 'phone'>;
@@ -63,7 +64,27 @@ export class UsersService {
   }
 
   async getUser(manager: EntityManager, userId: string): Promise<User> {
-    return this.toUser(await manager.findOneByOrFail(UserEntity, { id: userId }));
+    return this.toUser(await this.getUserEntity(manager, userId));
+  }
+
+  /** Returns the stored row, with the fields that no response shows. */
+  async getUserEntity(manager: EntityManager, id: string): Promise<UserEntity> {
+    const user = await manager.findOneBy(UserEntity, { id });
+    if (!user) {
+      throw new NotFoundError('user', id);
+    }
+    return user;
+  }
+
+  /** Lists the users who have had neither a phone number nor any activity since `instant`. */
+  async listDetachedUserIds(instant: Date): Promise<string[]> {
+    const users = await this.dataSource.manager.findBy(UserEntity, {
+      phone: '',
+      deletionRequestedAt: IsNull(),
+      lastActiveAt: LessThanOrEqual(instant),
+      phoneChangedAt: LessThanOrEqual(instant),
+    });
+    return users.map((user) => user.id);
   }
 
   async findUserIdByPhone(manager: EntityManager, phone: string): Promise<string | null> {
@@ -128,6 +149,10 @@ export class UsersService {
 
   deleteBankAccount(userId: string): Promise<User> {
     return this.applyChanges(userId, { encryptedBankAccount: null });
+  }
+
+  async recordActivity(manager: EntityManager, userId: string): Promise<void> {
+    await manager.update(UserEntity, userId, { lastActiveAt: this.clock.now() });
   }
 
   async setRole(manager: EntityManager, userId: string, role: UserRole): Promise<void> {
