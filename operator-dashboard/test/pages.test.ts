@@ -11,6 +11,7 @@ const PAGES_WITHOUT_DIALOG = [
   '/refunds/?status=all',
   '/settlements/',
   '/district-totals/',
+  '/districts/profile/?districtCode=36110',
   '/fees/?q=서울',
   '/prohibited-terms/',
   '/deletion-requests/',
