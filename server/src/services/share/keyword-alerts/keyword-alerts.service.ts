@@ -70,7 +70,7 @@ export class KeywordAlertsService {
   ): Promise<KeywordAlertEntity> {
     await lockActiveUser(manager, userId);
     await acquireAdvisoryLock(manager, `keyword_alerts:${userId}`);
-    const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
+    const address = await this.addresses.getAddress(manager, userId, addressId);
     const [firstWord = ''] = splitWords(keyword);
     const alert = {
       id,
