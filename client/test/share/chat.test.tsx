@@ -10,7 +10,7 @@ import {
   setApiReachable,
   typeText,
 } from '../support';
-import { createReservation } from './fixtures';
+import { createReservation, waitForUpload } from './fixtures';
 
 async function openChat() {
   const fixture = await createReservation();
@@ -60,10 +60,10 @@ it('keeps an unsent message across a restart and delivers it on resend', async (
 
 it('keeps an unsent photo across a restart and delivers it on resend', async () => {
   const { owner, chatPath, messagesPath } = await openChat();
-  setApiReachable(false);
   await pressControl('사진 첨부');
   await pressControl('앨범에서 고르기');
-  await screen.findByLabelText('사진 첨부');
+  await waitForUpload();
+  setApiReachable(false);
   await pressControl('보내기');
   await screen.findByText('보내지 못했어요');
   setApiReachable(true);

@@ -1,6 +1,7 @@
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomInt } from 'node:crypto';
 import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
-import { BUSAN_ADDRESS, createResident, type Resident } from '../support';
+import { BUSAN_ADDRESS, createResident, type Resident, sentRequests } from '../support';
 
 export function createNeighbor(displayName = '김하늘') {
   return createResident(BUSAN_ADDRESS, { displayName });
@@ -34,4 +35,13 @@ export async function createReservation() {
     `/pickup-requests/${fixture.request.id}/accept`,
   );
   return { ...fixture, chatPath: `/chat/${threadId}`, messagesPath: `/chat/${threadId}/messages` };
+}
+
+export async function waitForUpload() {
+  await screen.findByLabelText('사진 1 삭제');
+  await waitFor(() => expect(sentRequests).toContain('POST /photos'));
+  // A count keeps each failed attempt cheap, where a matcher on the element would print its tree.
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText(/사진 1 (올리는 중|다시 올리기)/).length).toBe(0),
+  );
 }

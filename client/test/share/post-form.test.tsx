@@ -9,11 +9,10 @@ import {
   renderApp,
   restartApp,
   runJobs,
-  sentRequests,
   type TestAccount,
   typeText,
 } from '../support';
-import { createNeighbor } from './fixtures';
+import { createNeighbor, waitForUpload } from './fixtures';
 
 async function openPostForm() {
   const owner = await createNeighbor();
@@ -28,15 +27,6 @@ async function submitPost(owner: TestAccount) {
   await screen.findByText('신청한 이웃');
   const { items } = await owner.api.get('/share-posts/mine');
   return items[0];
-}
-
-async function waitForUpload() {
-  await screen.findByLabelText('사진 1 삭제');
-  await waitFor(() => expect(sentRequests).toContain('POST /photos'));
-  // A count keeps each failed attempt cheap, where a matcher on the element would print its tree.
-  await waitFor(() =>
-    expect(screen.queryAllByLabelText(/사진 1 (올리는 중|다시 올리기)/).length).toBe(0),
-  );
 }
 
 it('acceptance 3: with the camera denied, offers only the gallery and submits the post', async () => {

@@ -69,7 +69,6 @@ export function ContentReportDialog({
       )}
       {report.status === 'open' && (
         <>
-          {' '}
           <ConfirmButton
             texts={t('moderation.dismiss', { returnObjects: true })}
             onConfirm={() => dismissContentReport(report.id)}
