@@ -1,10 +1,12 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
 import type { OrderLine, PricedItem } from '@holgabun/contracts/orders/orders';
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, RowIcon, SummaryRow, Text } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { getItemIcon } from './item-icons';
 import {
@@ -20,14 +22,15 @@ interface OrderLineRowProps extends PropsWithChildren {
 
 export function OrderLineRow({ line, children }: OrderLineRowProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const label = formatItemLabel(line);
   const localLabel = formatLocalItemLabel(line);
 
   return (
     <View className="gap-2">
-      <View accessible className="flex-row items-center gap-3">
+      <View accessible className={isLargeText ? 'gap-1' : 'flex-row items-center gap-3'}>
         <RowIcon icon={getItemIcon(line)} size="small" />
-        <View className="flex-1">
+        <View className={clsx(!isLargeText && 'flex-1')}>
           <Text variant="label">{appendMeasurement(localLabel, line)}</Text>
           {localLabel !== label && <Text variant="caption">{label}</Text>}
           {line.qty > 1 && (
