@@ -66,7 +66,7 @@ export function PutOutFields({ form, order }: FieldsProps): ReactNode {
   return (
     <>
       {canRescheduleOrder(order) ? (
-        <PutOutDateField control={form.control} name="putOutDate" source={{ orderId: order.id }} />
+        <PutOutDateField control={form.control} name="putOutDate" source={{ orderId: order.id }} currentDate={order.putOutDate} />
       ) : (
         <Notice tone="neutral" icon="calendar-lock-outline" message={fixedDateMessage} />
       )}
