@@ -19,6 +19,7 @@ import {
   LayoutDashboardIcon,
   LightbulbIcon,
   type LucideIcon,
+  MapPinIcon,
   ScaleIcon,
   ScrollTextIcon,
   SettingsIcon,
@@ -156,6 +157,7 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
   {
     name: 'data',
     items: [
+      { name: 'districts', href: '/districts/', permission: 'manage_districts', icon: MapPinIcon },
       { name: 'fees', href: '/fees/', permission: 'manage_fees', icon: TableIcon },
       {
         name: 'dictionary',
