@@ -6,10 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatUserName } from '../../localization/messages';
 import { copyText } from '../../services/clipboard';
-import { Card, Icon, IconButton, RowIcon, Text } from '../ui';
+import { openMapApp } from '../../services/map-app';
+import { ChatButton } from '../chat/chat-button';
+import { Button, Card, Icon, IconButton, RowIcon, Text } from '../ui';
 import { CallButton } from './call-button';
 
-export function CustomerCard({ customer }: { customer: CustomerContact }): ReactNode {
+interface CustomerProps {
+  customer: CustomerContact;
+  threadId?: string | null;
+}
+
+export function CustomerDetails({ customer, threadId }: CustomerProps): ReactNode {
   const { t } = useTranslation();
   const { displayName, phone, address } = customer;
 
@@ -19,7 +26,7 @@ export function CustomerCard({ customer }: { customer: CustomerContact }): React
   }
 
   return (
-    <Card>
+    <>
       <View className="flex-row items-center gap-3">
         <RowIcon icon="account-outline" />
         <View className="flex-1">
@@ -46,6 +53,32 @@ export function CustomerCard({ customer }: { customer: CustomerContact }): React
           />
         </View>
       )}
+      <View className="flex-row flex-wrap gap-2">
+        {threadId ? (
+          <View className="grow">
+            <ChatButton threadId={threadId} size="small" />
+          </View>
+        ) : null}
+        {Boolean(address.roadAddress) && (
+          <View className="grow">
+            <Button
+              label={t('partners.contact.openMap')}
+              icon="map-outline"
+              variant="secondary"
+              size="small"
+              onPress={() => openMapApp(address)}
+            />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+export function CustomerCard(props: CustomerProps): ReactNode {
+  return (
+    <Card>
+      <CustomerDetails {...props} />
     </Card>
   );
 }

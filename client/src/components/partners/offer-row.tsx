@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatMoney } from '../../localization/formatters';
+import { ChatButton } from '../chat/chat-button';
 import { Badge, Icon, PressableArea, Text } from '../ui';
 import { formatRating, PartnerIdentity } from './partner-identity';
 import { ProfileLink } from './profile-link';
@@ -12,6 +13,11 @@ interface OfferRowProps {
   partner: PartnerSummary;
   amountKrw: number;
   note?: string;
+  /** Shows beside a clock icon, such as the arrival window. */
+  timeText?: string;
+  /** Says why the offer cannot be accepted yet. */
+  warningLabel?: string;
+  threadId?: string | null;
   /** Marks the best offer. */
   highlightLabel?: string;
   isSelected: boolean;
@@ -23,6 +29,9 @@ export function OfferRow({
   partner,
   amountKrw,
   note,
+  timeText,
+  warningLabel,
+  threadId,
   highlightLabel,
   isSelected,
   onSelect,
@@ -32,6 +41,8 @@ export function OfferRow({
     highlightLabel,
     formatRating(partner),
     partner.isVerified && t('partners.verified'),
+    warningLabel,
+    timeText,
     note,
   ];
   return (
@@ -60,13 +71,27 @@ export function OfferRow({
         <View className="flex-row flex-wrap items-center gap-2">
           <Text variant="title">{formatMoney(amountKrw)}</Text>
           {highlightLabel ? <Badge label={highlightLabel} /> : null}
+          {warningLabel ? <Badge label={warningLabel} tone="warning" /> : null}
         </View>
+        {Boolean(timeText) && (
+          <View className="flex-row items-center gap-1.5">
+            <Icon name="clock-outline" size={18} color="muted" />
+            <Text variant="label" className="shrink">
+              {timeText}
+            </Text>
+          </View>
+        )}
         {Boolean(note) && (
           <Text variant="label" weight="regular" color="muted">
             {note}
           </Text>
         )}
       </PressableArea>
+      {threadId ? (
+        <View className="px-4 pb-3">
+          <ChatButton threadId={threadId} size="small" />
+        </View>
+      ) : null}
       <ProfileLink partner={partner} />
     </View>
   );

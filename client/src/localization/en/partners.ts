@@ -2,7 +2,15 @@ import type { partners as korean } from '../ko/partners';
 import type { Translation } from '../translation';
 
 export const partners: Translation<typeof korean> = {
+  timeWindows: {
+    morning: '9 AM–noon',
+    afternoon: 'Noon–5 PM',
+    evening: '5–8 PM',
+    anyTime: 'Any time',
+    noneLeft: 'No times are left on this date. Choose another date.',
+  },
   errors: {
+    TIME_WINDOW_ENDED: 'That time has passed. Choose a later one.',
     PARTNER_NOT_APPROVED: 'Only partners approved for this service can do this.',
     PARTNER_CHECKS_INCOMPLETE: 'Approval needs all three checks.',
     INVALID_BUSINESS_NO: 'Check the 10 digits of the business number.',
@@ -43,6 +51,8 @@ export const partners: Translation<typeof korean> = {
   contact: {
     call: 'Call',
     copyAddress: 'Copy address',
+    openMap: 'Open map',
+    mapUnavailable: 'No map app opened. Copy the address instead.',
   },
   review: {
     prompt: 'How was your partner?',

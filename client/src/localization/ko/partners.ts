@@ -1,5 +1,13 @@
 export const partners = {
+  timeWindows: {
+    morning: '오전 9시~12시',
+    afternoon: '오후 12시~5시',
+    evening: '저녁 5시~8시',
+    anyTime: '시간 무관',
+    noneLeft: '이 날짜에는 남은 시간대가 없어요. 다른 날짜를 골라 주세요.',
+  },
   errors: {
+    TIME_WINDOW_ENDED: '이미 지난 시간대예요. 다른 시간을 골라 주세요.',
     PARTNER_NOT_APPROVED: '이 서비스의 승인을 받은 파트너만 이용할 수 있어요.',
     PARTNER_CHECKS_INCOMPLETE: '세 가지 확인을 모두 마쳐야 승인할 수 있어요.',
     INVALID_BUSINESS_NO: '사업자등록번호 10자리를 다시 확인해 주세요.',
@@ -39,6 +47,8 @@ export const partners = {
   contact: {
     call: '전화 걸기',
     copyAddress: '주소 복사',
+    openMap: '지도 열기',
+    mapUnavailable: '지도 앱을 열지 못했어요. 주소를 복사해서 이용해 주세요.',
   },
   review: {
     prompt: '파트너는 어떠셨나요?',

@@ -5,7 +5,7 @@ import { HandlerRegistry } from '../../platform/handler-registry.ts';
 /**
  * How one domain's records appear to partners. Each statement may use `:partnerId` and `:now`.
  * The job columns are id, status, summary (the fields of `jobSummarySchema` as jsonb), date,
- * "isSameDay", address, "photoIds", "amountKrw", "closesAt" and "createdAt".
+ * "timeWindow", "isSameDay", address, "photoIds", "amountKrw", "closesAt" and "createdAt".
  */
 export interface JobSource {
   kind: PartnerKind;
@@ -13,6 +13,11 @@ export interface JobSource {
   openJobsSql: string;
   /** The jobs of `:partnerId`: the job columns and state (`offered`, `active` or `finished`). */
   assignmentsSql: string;
+  /**
+   * The assignments of `:partnerId` that await a visit on `:date`: id, status, summary,
+   * "timeWindow", address, "userId" (the customer) and "threadId".
+   */
+  stopsSql?: string;
   /** The earnings of `:partnerId`: id, "jobId", summary, date, "amountKrw" and status. */
   earningsSql: string;
 }
