@@ -30,7 +30,12 @@ export const scenarios: Scenario[] = [
     },
   },
   createEntryScenario('sofa', 'sofa'),
-  createEntryScenario('bed', 'bed'),
+  {
+    ...createEntryScenario('related-fees', 'chair'),
+    async runSteps({ page, t }) {
+      await page.getByText(t('dictionary.options.sticker.related')).scrollIntoViewIfNeeded();
+    },
+  },
   createEntryScenario('refrigerator', 'refrigerator'),
   createEntryScenario('clothes', 'clothes'),
   createEntryScenario('conditions', 'ladle'),

@@ -23,7 +23,7 @@ const SIDE_NOTE_WORDS =
 const SIDE_NOTE_PATTERN = new RegExp(
   [
     `\\([^()]*${SIDE_NOTE_WORDS}[^()]*\\)`,
-    `[가-힣A-Z]+ ?(?:\\d개 ?)?${SIDE_NOTE_WORDS}`,
+    `[가-힣A-Z]+ ?(?:\\d(?:개|인용) ?)?${SIDE_NOTE_WORDS}`,
     '[가-힣]+ ?외(?![가-힣])',
     '서랍장? ?\\d개',
     '휠 ?\\d+',
@@ -44,11 +44,11 @@ function splitPhrases(text: string): Phrase[] {
     .filter((words) => words.length > 0);
 }
 
-/** `냉장고(김치 냉장고 포함)` gives `냉장고 김치냉장고포함`. `식탁(의자 별도)` gives `식탁`. */
+/** Returns each normalized phrase and the whole name. `식탁(의자 별도)` gives `식탁`. */
 export function toNameText(itemName: string): string {
-  const phrases = itemName.replace(EXCLUSION_NOTE_PATTERN, '').split(SEPARATOR_PATTERN);
+  const text = itemName.replace(EXCLUSION_NOTE_PATTERN, '');
   // `가스(오븐)레인지` also spells 가스오븐레인지.
-  const spellings = itemName.match(INFIX_PATTERN) ? [...phrases, itemName] : phrases;
+  const spellings = [...new Set([...text.split(SEPARATOR_PATTERN), text])];
   return spellings.map(normalizeName).filter(Boolean).join(' ');
 }
 

@@ -72,7 +72,7 @@ function distributeSharedNoun(names: EntryNames, phrases: Phrase[]): Phrase[] {
 export function readHeadings(names: EntryNames, phrases: Phrase[]): Heading[] {
   // A separator can stand inside one name, as in 냉·난방기.
   const singleHeading = readWholeName(names, phrases.flat());
-  if (singleHeading && phrases.some((phrase) => !names.findItem(phrase.join('')))) {
+  if (singleHeading && phrases.slice(0, -1).some((phrase) => !names.findItem(phrase.join('')))) {
     return [singleHeading];
   }
   return distributeSharedNoun(names, phrases).map(
