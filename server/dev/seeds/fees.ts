@@ -30,6 +30,7 @@ const SAMPLE_FEES: Record<string, Record<string, Record<string, number>>> = {
   기타: {
     여행가방: { '모든 규격': 3000 },
     화분: { '지름 50cm 이상': 2000 },
+    화분대: { '높이 1m 미만': 3000 },
   },
 };
 

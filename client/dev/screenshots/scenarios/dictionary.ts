@@ -31,9 +31,9 @@ export const scenarios: Scenario[] = [
   },
   createEntryScenario('sofa', 'sofa'),
   {
-    ...createEntryScenario('related-fees', 'chair'),
+    ...createEntryScenario('related-fees', 'flowerpot'),
     async runSteps({ page, t }) {
-      await page.getByText(t('dictionary.options.sticker.related')).scrollIntoViewIfNeeded();
+      await page.getByText(t('dictionary.entry.steps')).scrollIntoViewIfNeeded();
     },
   },
   createEntryScenario('refrigerator', 'refrigerator'),
