@@ -74,7 +74,7 @@ function describeSampleOperator({
   if (role === 'admin') {
     return { id: SAMPLE_OPERATOR.id, email: SAMPLE_OPERATOR.email, name: SAMPLE_OPERATOR.name };
   }
-  const email = `${[role, ...districtCodes].join('-')}@holgabun.example`;
+  const email = `${[...role.split('_'), ...districtCodes].join('-')}@holgabun.example`;
   const id = createNameBasedUuid(`mailto:${email}`, createNameBasedUuid.URL);
   return { id, email, name: SAMPLE_OPERATOR_NAMES[role] };
 }
