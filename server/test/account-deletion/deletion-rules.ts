@@ -22,6 +22,7 @@ export const TABLES_BY_DELETION_RULE = {
   ],
   /** Rows that another party needs remain, without personal values. */
   anonymized: [
+    'audit_entries',
     'bids',
     'carry_out_claims',
     'carry_out_requests',
@@ -52,7 +53,6 @@ export const TABLES_BY_DELETION_RULE = {
   expiring: ['idempotency_keys', 'one_time_codes', 'phone_lockouts'],
   /** The table holds no user data. */
   impersonal: [
-    'audit_entries',
     'buildings',
     'dictionary_entries',
     'district_profiles',
