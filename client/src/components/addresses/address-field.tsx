@@ -23,6 +23,8 @@ interface AddressFieldProps<Input extends FieldValues, Output> extends FormField
   hint?: string;
   /** The address that an edited record was saved with. It shows for `RECORD_ADDRESS_ID`. */
   recordAddress?: string;
+  /** Nobody visits the address, so it needs no building or lot number. */
+  isForBrowsing?: boolean;
 }
 
 export function AddressField<Input extends FieldValues, Output>({
@@ -31,6 +33,7 @@ export function AddressField<Input extends FieldValues, Output>({
   label,
   hint,
   recordAddress,
+  isForBrowsing = false,
 }: AddressFieldProps<Input, Output>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
@@ -69,7 +72,7 @@ export function AddressField<Input extends FieldValues, Output>({
           </Text>
         </PressableArea>
       )}
-      {address && !isAddressComplete(address.roadAddress) && (
+      {address && !isForBrowsing && !isAddressComplete(address.roadAddress) && (
         <IncompleteAddressNotice addressId={address.id} />
       )}
       <AddressSheet
