@@ -1,14 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { createResident } from '../../support/accounts.ts';
 import { createFeeItem } from '../../support/fees.ts';
 import { createCsv } from '../../support/spreadsheets.ts';
 import { ANY_USER, OPERATOR } from '../access-rules.ts';
 import { createEmptyFixture, defineCases } from '../route-case.ts';
 
-const FEE_ITEM_BODY = { category: '가구류', itemName: '책상', sizeLabel: '1인용', feeKrw: 4000 };
 const IMPORT_REQUEST = {
   query: { districtCode: '11440', itemName: 1, feeKrw: 2 },
   file: { name: 'fees.csv', bytes: createCsv('품목,수수료', '의자,2000') },
 };
+
+/** A table refuses a row that equals another, so each request has a name and a size of its own. */
+function createFeeItemBody() {
+  return { category: '가구류', itemName: randomUUID(), sizeLabel: randomUUID(), feeKrw: 4000 };
+}
 
 export const FEE_CASES = [
   ...defineCases(ANY_USER, createFeeItem, {
@@ -28,9 +33,9 @@ export const FEE_CASES = [
       params: { districtCode },
     }),
     'POST /operator/fee-items': ({ districtCode }) => ({
-      body: { ...FEE_ITEM_BODY, districtCode },
+      body: { ...createFeeItemBody(), districtCode },
     }),
-    'PATCH /operator/fee-items/:id': ({ id }) => ({ id, body: FEE_ITEM_BODY }),
+    'PATCH /operator/fee-items/:id': ({ id }) => ({ id, body: createFeeItemBody() }),
     'DELETE /operator/fee-items/:id': ({ id }) => ({ id }),
   }),
   ...defineCases(OPERATOR, createEmptyFixture, {
