@@ -5,7 +5,7 @@ import { get } from 'node:http';
 import { redirectSystemPath } from '../../src/utils/system-links';
 import {
   createResident,
-  dropNextResponse,
+  dropResponseAndRepeat,
   moveClock,
   pressControl,
   renderApp,
@@ -88,7 +88,7 @@ it('shows the reservation number when the payment’s response is lost', async (
   const resident = await createResident();
   const order = await createUnpaidOrder(resident);
   await renderApp({ account: resident, url: `/orders/${order.id}` });
-  dropNextResponse('POST /payments');
+  dropResponseAndRepeat('POST /payments');
 
   await pressControl('7,000원 결제하기');
 
