@@ -28,8 +28,9 @@ export const jobSummarySchema = z.discriminatedUnion('kind', [
     kind: z.literal('purchase'),
     category: z.string(),
     brand: z.string(),
-    ageYears: z.int(),
-    condition: z.string(),
+    ageYears: z.int().nullable(),
+    condition: z.string().nullable(),
+    qty: z.int().optional(),
   }),
   z.object({ kind: z.literal('clothes'), bags: z.int(), estKg: z.number() }),
 ]);

@@ -17,14 +17,14 @@ import {
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Operation, UserId } from '../../platform/http/route-decorators.ts';
-import { EarningsService } from './earnings.service.ts';
-import { JobBoardService } from './job-board.service.ts';
+import { EarningQueriesService } from './earning-queries.service.ts';
+import { JobBoardQueriesService } from './job-board-queries.service.ts';
 
 @Controller('partner')
 export class JobBoardController {
   constructor(
-    private readonly earnings: EarningsService,
-    private readonly jobBoard: JobBoardService,
+    private readonly earnings: EarningQueriesService,
+    private readonly jobBoard: JobBoardQueriesService,
   ) {}
 
   @Get('job-board')

@@ -2,16 +2,21 @@ import { Module } from '@nestjs/common';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { PartnersModule } from '../accounts/partners.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
-import { EarningsService } from './earnings.service.ts';
+import { EarningQueriesService } from './earning-queries.service.ts';
 import { JobBoardController } from './job-board.controller.ts';
-import { JobBoardService } from './job-board.service.ts';
+import { JobBoardQueriesService } from './job-board-queries.service.ts';
 import { JobSourceRegistry } from './job-source-registry.service.ts';
 import { NewJobAlertsService } from './new-job-alerts.service.ts';
 
 @Module({
   imports: [NotificationsModule, PartnersModule, PhotosModule],
   controllers: [JobBoardController],
-  providers: [EarningsService, JobBoardService, JobSourceRegistry, NewJobAlertsService],
+  providers: [
+    EarningQueriesService,
+    JobBoardQueriesService,
+    JobSourceRegistry,
+    NewJobAlertsService,
+  ],
   exports: [JobSourceRegistry, NewJobAlertsService],
 })
 export class JobBoardModule {}

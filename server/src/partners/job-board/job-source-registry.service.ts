@@ -22,11 +22,6 @@ export interface JobSource {
   earningsSql: string;
 }
 
-/** Selects the columns kind and summary of a source's row. */
-export function buildKindColumnsSql(kind: PartnerKind): string {
-  return `'${kind}' AS kind, summary || '{"kind": "${kind}"}' AS summary`;
-}
-
 /** Domains register here in `onModuleInit`, so that this module imports none of them. */
 @Injectable()
 export class JobSourceRegistry extends HandlerRegistry<PartnerKind, JobSource> {

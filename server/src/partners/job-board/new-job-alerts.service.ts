@@ -1,12 +1,13 @@
 import { JOB_RECORD_TYPES } from '@holgabun/contracts/partners/job-board';
 import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
-import { getCoveringRegions, PARTNER_KINDS } from '@holgabun/contracts/partners/partner-rules';
+import { PARTNER_KINDS } from '@holgabun/contracts/partners/partner-rules';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { z } from 'zod';
-import { queryRows } from '../../platform/database/sql.ts';
+import { Clock } from '../../platform/clock.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import { listAlertRecipients } from './alert-recipient-queries.ts';
 
 const newJobSchema = z.object({
   kind: z.enum(PARTNER_KINDS),
@@ -14,39 +15,46 @@ const newJobSchema = z.object({
   /** The customer, who gets no alert even if they are a partner. */
   userId: z.string(),
   districtCode: z.string(),
+  /** The `title`, `neighborhood` and `date` of the inbox entry. */
+  params: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  /** The partner who released the record. */
+  excludedPartnerId: z.string().optional(),
 });
 export type NewJob = z.infer<typeof newJobSchema>;
 
-const SEND_ALERTS_JOB = { name: 'send_new_job_alerts', payloadSchema: newJobSchema };
+const payloadSchema = newJobSchema.extend({ postedAt: z.string().optional() });
+type AlertPayload = z.infer<typeof payloadSchema>;
+
+const SEND_ALERTS_JOB = { name: 'send_new_job_alerts', payloadSchema };
 
 /** Notifies the covering partners from the queue, so that their number does not slow the request. */
 @Injectable()
 export class NewJobAlertsService implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly clock: Clock,
     private readonly jobs: JobsService,
     private readonly notifications: NotificationsService,
   ) {}
 
   onModuleInit(): void {
-    this.jobs.registerQueuedJob(SEND_ALERTS_JOB, (newJob) => this.sendAlerts(newJob));
+    this.jobs.registerQueuedJob(SEND_ALERTS_JOB, (payload) => this.sendAlerts(payload));
   }
 
+  /** Each call alerts the partners again, as a record that returns to the board requires. */
   enqueueAlerts(manager: EntityManager, newJob: NewJob): Promise<void> {
-    return this.jobs.enqueueJob(manager, SEND_ALERTS_JOB, newJob);
+    return this.jobs.enqueueJob(manager, SEND_ALERTS_JOB, {
+      ...newJob,
+      postedAt: this.clock.now().toISOString(),
+    });
   }
 
-  /** A partner who already has the alert is skipped, so a repeated run adds nothing. */
-  private async sendAlerts({ kind, jobId, userId, districtCode }: NewJob): Promise<void> {
+  /** A partner who has an alert since `postedAt` is skipped, so a repeated run adds nothing. */
+  private async sendAlerts(payload: AlertPayload): Promise<void> {
+    const { kind, jobId, params } = payload;
     const { manager } = this.dataSource;
     const type: NotificationType = `${kind}_job_posted`;
-    const recipients = await queryRows<{ userId: string }>(
-      manager,
-      `SELECT "userId" FROM partners
-       WHERE status = 'approved' AND regions && $1 AND $2 = ANY(kinds) AND "userId" <> $3
-       EXCEPT SELECT "userId" FROM notifications WHERE "recordId" = $4 AND type = $5`,
-      [getCoveringRegions(districtCode), kind, userId, jobId, type],
-    );
+    const recipients = await listAlertRecipients(manager, { ...payload, type });
     await this.notifications.notifyUsers(
       manager,
       recipients.map((recipient) => ({
@@ -54,6 +62,7 @@ export class NewJobAlertsService implements OnModuleInit {
         type,
         recordType: JOB_RECORD_TYPES[kind],
         recordId: jobId,
+        params,
       })),
     );
   }

@@ -17,7 +17,8 @@ import {
 import { buildSeoulDateSql } from '../../platform/database/sql.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
-import { buildKindColumnsSql, JobSourceRegistry } from './job-source-registry.service.ts';
+import { JobSourceRegistry } from './job-source-registry.service.ts';
+import { buildKindColumnsSql } from './job-sources.ts';
 
 interface JobRow extends Omit<Job, 'photo' | 'closesAt' | 'createdAt'> {
   photoId: string | null;
@@ -45,7 +46,7 @@ function buildJobSelectSql(kind: PartnerKind, sourceSql: string): string {
 }
 
 @Injectable()
-export class JobBoardService {
+export class JobBoardQueriesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -112,7 +113,6 @@ export class JobBoardService {
       orderSql: `"sortDate" ${direction}, id ${direction}`,
       limit,
       parameters: { partnerId: partner.id, now: this.clock.now(), state, cursorValues },
-      isPrepared: true,
     });
     return this.toJobPage(toPage(rows, limit, (row) => [row.sortDate, row.id]));
   }

@@ -18,7 +18,8 @@ import { queryMergedRows } from '../../platform/database/merged-rows.ts';
 import { decodeCursor, toPage } from '../../platform/database/pagination.ts';
 import { queryRow } from '../../platform/database/sql.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
-import { buildKindColumnsSql, JobSourceRegistry } from './job-source-registry.service.ts';
+import { JobSourceRegistry } from './job-source-registry.service.ts';
+import { buildKindColumnsSql } from './job-sources.ts';
 
 const earningsCursorSchema = z.tuple([calendarDateSchema, idSchema]);
 
@@ -27,7 +28,7 @@ function buildTotalSql(status: EarningStatus): string {
 }
 
 @Injectable()
-export class EarningsService {
+export class EarningQueriesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -46,7 +47,6 @@ export class EarningsService {
       orderSql: 'date DESC, id DESC',
       limit,
       parameters: { ...parameters, cursorValues },
-      isPrepared: true,
     });
     return toPage(rows, limit, (row) => [row.date, row.id]);
   }
