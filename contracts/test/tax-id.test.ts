@@ -12,6 +12,8 @@ it.each([
 it.each([
   ['twelve digits', '900101-123456'],
   ['month 13', '901301-1234567'],
+  ['a birth in 2090', '900101-3234567'],
+  ['a foreign resident born in 2090', '900101-7234567'],
   ['February 29, 1900', '000229-1000000'],
 ])('rejects %s', (_description, text) => {
   expect(taxIdSchema.safeParse(text).success).toBe(false);

@@ -5,7 +5,7 @@ import { createReceiptTextSchema } from '../donations/receipt-text.ts';
 const MAX_CLOTHES_RATE_PER_KG = 10_000;
 
 /** What the statutory donation receipt says about the charity. */
-const charitySchema = z.object({
+export const charitySchema = z.object({
   name: createReceiptTextSchema(60),
   /** The 사업자등록번호 or 고유번호, as ten digits. */
   registrationNo: z

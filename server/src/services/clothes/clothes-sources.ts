@@ -17,8 +17,9 @@ const IS_ACTIVE_SQL = `(status = 'booked' OR ${buildOutstandingPayoutSql('pickup
 const SUMMARY_SQL = `jsonb_build_object(
   'bags', bags, 'estKg', "estimatedGrams"::numeric / ${GRAMS_PER_KG}) AS summary`;
 
-const JOB_COLUMNS_SQL = `id, status, ${SUMMARY_SQL}, "pickupDate" AS date, false AS "isSameDay",
-  address, NULL AS "photoIds", "payoutKrw" AS "amountKrw", NULL AS "closesAt", "createdAt"`;
+const JOB_COLUMNS_SQL = `id, status, ${SUMMARY_SQL}, "pickupDate" AS date,
+  NULL::text AS "timeWindow", false AS "isSameDay", address, NULL AS "photoIds",
+  "payoutKrw" AS "amountKrw", NULL AS "closesAt", "createdAt"`;
 
 export const CLOTHES_ACTIVITY_SOURCE: ActivitySource = {
   selectSql: `
@@ -37,5 +38,10 @@ export const CLOTHES_JOB_SOURCE: JobSource = {
   assignmentsSql: `
     SELECT ${JOB_COLUMNS_SQL}, CASE WHEN ${IS_ACTIVE_SQL} THEN 'active' ELSE 'finished' END AS state
     FROM clothes_pickups pickup WHERE "partnerId" = :partnerId`,
+  stopsSql: `
+    SELECT id, status, ${SUMMARY_SQL}, NULL::text AS "timeWindow", address, "userId",
+      NULL::uuid AS "threadId"
+    FROM clothes_pickups
+    WHERE "partnerId" = :partnerId AND status = 'booked' AND "pickupDate" = :date`,
   earningsSql: buildPayoutEarningsSql('clothes_pickups', SUMMARY_SQL),
 };

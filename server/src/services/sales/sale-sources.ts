@@ -32,7 +32,7 @@ const SUMMARY_SQL = `jsonb_build_object(
   'category', category, 'brand', brand, 'ageYears', "ageYears", 'condition', condition) AS summary`;
 
 const JOB_COLUMNS_SQL = `listing.id, listing.status, ${SUMMARY_SQL}, "collectionDate" AS date,
-  false AS "isSameDay", address, "photoIds", listing."createdAt"`;
+  "collectionSlot" AS "timeWindow", false AS "isSameDay", address, "photoIds", listing."createdAt"`;
 
 export const SALE_ACTIVITY_SOURCE: ActivitySource = {
   selectSql: `
@@ -59,5 +59,10 @@ export const SALE_JOB_SOURCE: JobSource = {
     SELECT ${JOB_COLUMNS_SQL}, "priceKrw", NULL,
       CASE WHEN ${IS_ACTIVE_SQL} THEN 'active' ELSE 'finished' END
     FROM sale_listings listing WHERE "partnerId" = :partnerId`,
+  stopsSql: `
+    SELECT id, status, ${SUMMARY_SQL}, "collectionSlot" AS "timeWindow", address, "userId",
+      NULL::uuid AS "threadId"
+    FROM sale_listings
+    WHERE "partnerId" = :partnerId AND status = 'accepted' AND "collectionDate" = :date`,
   earningsSql: buildPayoutEarningsSql('sale_listings', SUMMARY_SQL),
 };
