@@ -26,6 +26,11 @@ const AUDIT_ACTIONS = [
   'resolve',
   'dismiss',
   'issue_receipt',
+  'void_receipt',
+  'reschedule',
+  'correct_weight',
+  'extend_deadline',
+  'write_off',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
