@@ -11,8 +11,10 @@ import { Clock } from '../../platform/clock.ts';
 import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
 import type { DistrictScope } from '../../platform/http/district-scope.ts';
-import { StatusChangeEntity } from '../../platform/status-history/status-change.entity.ts';
-import type { Actor } from '../../platform/status-history/status-history.service.ts';
+import {
+  type Actor,
+  StatusHistoryService,
+} from '../../platform/status-history/status-history.service.ts';
 import { OrderCollectionService } from '../orders/order-collection.service.ts';
 import { groupRows } from '../../platform/spreadsheets/row-iteration.ts';
 import { openTable } from '../../platform/spreadsheets/table-reader.ts';
@@ -34,17 +36,6 @@ import {
 
 const ORDERS_PER_STATEMENT = 2000;
 
-async function findFailedOrderIds(
-  manager: EntityManager,
-  orderIds: string[],
-): Promise<Set<string>> {
-  const changes = await manager.findBy(StatusChangeEntity, {
-    recordId: Any(orderIds),
-    status: 'collection_failed',
-  });
-  return new Set(changes.map((change) => change.recordId));
-}
-
 @Injectable()
 export class CollectionImportsService {
   constructor(
@@ -53,6 +44,7 @@ export class CollectionImportsService {
     private readonly auditLog: AuditLogService,
     private readonly orderCollection: OrderCollectionService,
     private readonly orderStatus: OrderStatusService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   async previewImport(
@@ -135,7 +127,11 @@ export class CollectionImportsService {
     });
     const ordersByReservationNo = new Map(orders.map((order) => [order.reservationNo, order]));
     const orderIds = orders.map((order) => order.id);
-    const failedOrderIds = await findFailedOrderIds(manager, orderIds);
+    const failedOrderIds = await this.statusHistory.findRecordIdsWithStatus(
+      manager,
+      orderIds,
+      'collection_failed',
+    );
     for (const row of rows) {
       const order = ordersByReservationNo.get(row.reservationNo);
       if (!order) {

@@ -84,6 +84,7 @@ import { OrderReceiptsService } from './receipts/order-receipts.service.ts';
     OrderDatesService,
     OrderNotifier,
     OrdersPersonalDataService,
+    OrdersService,
     OrderStatusService,
   ],
 })
