@@ -121,6 +121,16 @@ export class StatusHistoryService implements PersonalDataProvider {
     }));
   }
 
+  /** Returns those of `recordIds` whose timeline has a row with `status`. */
+  async findRecordIdsWithStatus(
+    manager: EntityManager,
+    recordIds: string[],
+    status: string,
+  ): Promise<Set<string>> {
+    const changes = await manager.findBy(StatusChangeEntity, { recordId: Any(recordIds), status });
+    return new Set(changes.map((change) => change.recordId));
+  }
+
   async deleteChanges(manager: EntityManager, recordIds: string[]): Promise<void> {
     await manager.delete(StatusChangeEntity, { recordId: Any(recordIds) });
   }
