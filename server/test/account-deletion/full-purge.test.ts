@@ -74,6 +74,7 @@ describe('accounts that used every feature', () => {
       'resident',
       [
         'account',
+        'accountConfirmations',
         'addresses',
         'blocks',
         'carryOutClaims',
@@ -86,6 +87,7 @@ describe('accounts that used every feature', () => {
         'donations',
         'keywordAlerts',
         'notifications',
+        'orderAmendments',
         'orders',
         'payments',
         'payouts',
@@ -93,6 +95,7 @@ describe('accounts that used every feature', () => {
         'pickupRequests',
         'reviews',
         'saleListings',
+        'sanctions',
         'sessions',
         'sharePosts',
       ],
