@@ -36,7 +36,12 @@ export function KeywordAlertForm({ initialKeyword }: { initialKeyword: string })
         hint={t('share.alerts.keywordHint')}
         maxCharacters={MAX_KEYWORD_LENGTH}
       />
-      <AddressField control={control} name="addressId" label={t('share.alerts.address')} />
+      <AddressField
+        isForBrowsing
+        control={control}
+        name="addressId"
+        label={t('share.alerts.address')}
+      />
       <Field label={t('share.alerts.radius')}>
         <RadiusChips
           label={t('share.alerts.radius')}
