@@ -5,14 +5,14 @@ import {
 import { Controller, Get } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { PutOutDatesService } from '../../catalog/districts/put-out-dates.service.ts';
-import { NotFoundError } from '../../platform/http/api-error.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
-import { OrderEntity } from '../orders/order.entity.ts';
+import { OrdersService } from '../orders/orders.service.ts';
 
 @Controller('orders')
 export class OrderPutOutDatesController {
   constructor(
     private readonly manager: EntityManager,
+    private readonly orders: OrdersService,
     private readonly putOutDates: PutOutDatesService,
   ) {}
 
@@ -22,10 +22,7 @@ export class OrderPutOutDatesController {
     @UserId() userId: string,
     @IdParam() id: string,
   ): Promise<PutOutDateList> {
-    const order = await this.manager.findOneBy(OrderEntity, { id, userId });
-    if (!order) {
-      throw new NotFoundError('order', id);
-    }
+    const order = await this.orders.getOrder({ id, userId });
     return this.putOutDates.listPutOutDates(this.manager, order.address);
   }
 }
