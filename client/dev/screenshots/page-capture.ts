@@ -31,7 +31,7 @@ export function trackRequests(page: Page): () => Promise<void> {
   };
 }
 
-/** Approximates the phone's text size setting. It ignores `maxFontSizeMultiplier` and `fontScale`. */
+/** Approximates the phone's text size setting. It ignores `maxFontSizeMultiplier`. */
 async function scaleText(page: Page, scale: number): Promise<void> {
   await page.locator('.font-sans:not([data-scaled])').evaluateAll((elements, factor) => {
     for (const element of elements) {

@@ -38,6 +38,7 @@ async function openPage(
   const { language, theme } = variant;
   const storedValues = {
     [PREFERENCES_KEY]: JSON.stringify({ state: { language, theme } }),
+    fontScale: String(variant.textScale),
     ...(session && {
       [SESSION_TOKEN_KEY]: session.token,
       [SESSION_USER_KEY]: JSON.stringify(session.user),
