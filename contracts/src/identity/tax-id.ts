@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { describeIssue } from '../common/errors.ts';
 import { calendarDateSchema, removeSeparators } from '../common/fields.ts';
+import { getSeoulDate } from '../common/seoul-time.ts';
 
 // The seventh digit gives the century of birth. The digits 5 to 8 mark a foreign resident.
 const CENTURY_BY_SEVENTH_DIGIT: Record<string, string> = {
@@ -21,7 +22,7 @@ function isValidTaxId(digits: string): boolean {
     return false;
   }
   const birthDate = `${century}${digits.slice(0, 2)}-${digits.slice(2, 4)}-${digits.slice(4, 6)}`;
-  return calendarDateSchema.safeParse(birthDate).success;
+  return calendarDateSchema.safeParse(birthDate).success && birthDate <= getSeoulDate(new Date());
 }
 
 export const taxIdSchema = z
@@ -29,7 +30,7 @@ export const taxIdSchema = z
   .overwrite(removeSeparators)
   .refine(
     isValidTaxId,
-    describeIssue('INVALID_TAX_ID', 'must be 13 digits that start with a birth date'),
+    describeIssue('INVALID_TAX_ID', 'must be 13 digits that start with a past birth date'),
   );
 
 /** Keeps only the year of birth, because the phone caches the masked value. */
