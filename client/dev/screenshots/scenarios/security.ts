@@ -5,16 +5,14 @@ export const scenarios: Scenario[] = [
   {
     name: 'security-confirm-account',
     route: '/',
-    async runSteps({ api, t, pressControl, typeText, captureScreenshot }) {
+    async runSteps({ api, t, pressControl, typeText }) {
       const phone = createPhoneNumber();
       await api.post('/dev/idle-accounts', { phone });
       await typeText(t('auth.signIn.phone'), phone);
       await pressControl(t('auth.signIn.submit'));
       await typeText(t('auth.verify.code'), '');
       await typeText(t('auth.verify.code'), await readSmsCode(api, phone));
-      await typeText(t('security.confirmation.answer'), '세종대로');
-      await captureScreenshot('answer');
-      await pressControl(t('security.confirmation.submit'));
+      await typeText(t('security.confirmation.answer'), '테헤란로');
     },
   },
   {
