@@ -107,6 +107,14 @@ export class UsersService {
     return new Map(Array.from(contacts, ([id, contact]) => [id, contact.displayName]));
   }
 
+  async filterSuspendedUserIds(manager: EntityManager, userIds: string[]): Promise<string[]> {
+    const users = await manager.find(UserEntity, {
+      select: { id: true },
+      where: { id: Any(userIds), suspendedAt: Not(IsNull()) },
+    });
+    return users.map((user) => user.id);
+  }
+
   async findUnmaskedTaxId(manager: EntityManager, userId: string): Promise<string | null> {
     const { encryptedTaxId } = await manager.findOneByOrFail(UserEntity, { id: userId });
     return this.encryption.decryptText(encryptedTaxId);

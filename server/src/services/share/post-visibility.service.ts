@@ -1,13 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { Any, type EntityManager, IsNull, Not } from 'typeorm';
-import { UserEntity } from '../../identity/users/user.entity.ts';
+import { type EntityManager } from 'typeorm';
+import { UsersService } from '../../identity/users/users.service.ts';
 import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import type { SharePostEntity } from './share-post.entity.ts';
 
 @Injectable()
 export class PostVisibilityService {
-  constructor(private readonly blocks: BlocksService) {}
+  constructor(
+    private readonly blocks: BlocksService,
+    private readonly users: UsersService,
+  ) {}
 
   /** Returns those of `userIds` who are suspended or have a block with `viewerId`, except the viewer. */
   async filterHiddenUserIds(
@@ -16,16 +19,14 @@ export class PostVisibilityService {
     userIds: string[],
   ): Promise<string[]> {
     const blockedUserIds = await this.blocks.findHiddenUserIds(manager, viewerId);
-    const suspendedUsers = await manager.find(UserEntity, {
-      select: { id: true },
-      where: { id: Any(userIds), suspendedAt: Not(IsNull()) },
-    });
-    const hiddenUserIds = new Set([...blockedUserIds, ...suspendedUsers.map((user) => user.id)]);
+    const suspendedUserIds = await this.users.filterSuspendedUserIds(manager, userIds);
+    const hiddenUserIds = new Set([...blockedUserIds, ...suspendedUserIds]);
     return userIds.filter((userId) => userId !== viewerId && hiddenUserIds.has(userId));
   }
 
-  isUserSuspended(manager: EntityManager, id: string): Promise<boolean> {
-    return manager.existsBy(UserEntity, { id, suspendedAt: Not(IsNull()) });
+  async isUserSuspended(manager: EntityManager, id: string): Promise<boolean> {
+    const suspendedUserIds = await this.users.filterSuspendedUserIds(manager, [id]);
+    return suspendedUserIds.length > 0;
   }
 
   async isUserHidden(manager: EntityManager, viewerId: string, userId: string): Promise<boolean> {
