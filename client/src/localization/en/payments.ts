@@ -14,9 +14,9 @@ export const payments: Translation<typeof korean> = {
   pay: 'Pay {{amount}}',
   payAgain: 'Retry paying {{amount}}',
   submitFree: 'Submit for free',
-  pending: 'Confirming your payment of {{amount}}. It continues if you leave.',
+  pending: 'Confirming {{amount}}. You can leave this screen.',
   checkoutOpen: 'Your payment of {{amount}} is not finished.',
-  abandon: 'Stop this payment',
+  abandon: 'Stop payment',
   abandonUnconfirmed: 'The payment provider is slow. We stop the payment as soon as it responds.',
   pendingRefundNote:
     'A payment of {{amount}} is in progress. If it completes, we refund it automatically.',
