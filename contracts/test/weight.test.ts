@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { calculateClothesPayout } from '../src/clothes/clothes-rules.ts';
+import { calculateClothesPayout, isWeightFarFromEstimate } from '../src/clothes/clothes-rules.ts';
 import { kilogramsSchema, parseGrams, toKilograms } from '../src/common/weight.ts';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 2000 };
@@ -53,3 +53,13 @@ it.each([0, -1, 'abc', '', '.', '1e2', '1,000', '1.2.3', 0.0001, 1000.001, 1e21]
     expect(kilogramsSchema.safeParse(value).success).toBe(false);
   },
 );
+
+it.each([
+  [125_000, true],
+  [45_000, true],
+  [44_999, false],
+  [12_500, false],
+  [1250, true],
+])('questions %i g against an estimate of 15 kg: %s', (actualGrams, isFar) => {
+  expect(isWeightFarFromEstimate(actualGrams, 15_000)).toBe(isFar);
+});

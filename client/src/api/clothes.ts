@@ -1,6 +1,7 @@
 import type {
   ClothesAssignment,
   ClothesPickupDetail,
+  CorrectWeightRequest,
   CreateClothesPickupRequest,
   ReschedulePickupRequest,
   WeighClothesRequest,
@@ -35,6 +36,13 @@ export function rescheduleClothesPickup(
   return postJson(`/clothes-pickups/${id}/reschedule`, request);
 }
 
+export function replaceClothesPartner(
+  id: string,
+  request: ReschedulePickupRequest,
+): Promise<ClothesPickupDetail> {
+  return postJson(`/clothes-pickups/${id}/replace-partner`, request);
+}
+
 export function cancelClothesPickup(id: string): Promise<ClothesPickupDetail> {
   return postJson(`/clothes-pickups/${id}/cancel`);
 }
@@ -53,6 +61,13 @@ export function claimClothesAssignment(id: string): Promise<ClothesAssignment> {
 
 export function weighClothes(id: string, request: WeighClothesRequest): Promise<ClothesAssignment> {
   return postJson(`/clothes-pickups/${id}/weigh`, request);
+}
+
+export function correctWeight(
+  id: string,
+  request: CorrectWeightRequest,
+): Promise<ClothesAssignment> {
+  return postJson(`/clothes-pickups/${id}/correct-weight`, request);
 }
 
 export function releaseClothesAssignment(id: string, reason: string): Promise<ClothesAssignment> {

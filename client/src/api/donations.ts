@@ -4,6 +4,8 @@ import type {
   DonationDetail,
   DonationYearTotal,
   ReceiptLink,
+  ReceiptName,
+  RescheduleDonationRequest,
 } from '@holgabun/contracts/donations/donations';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { getJson, postJson } from './client';
@@ -12,6 +14,7 @@ export const donationKeys = {
   root: 'donation',
   list: ['donation', 'list'],
   yearTotals: ['donation', 'year-totals'],
+  getReceiptNameKey: (id: string) => ['donation', id, 'receipt-name'],
   getDetailKey: (id: string) => ['donation', id],
 };
 
@@ -41,4 +44,15 @@ export function requestReceipt(id: string, donorName: string): Promise<DonationD
 
 export function getReceiptLink(id: string): Promise<ReceiptLink> {
   return getJson(`/donations/${id}/receipt-link`);
+}
+
+export function getReceiptName(id: string): Promise<ReceiptName> {
+  return getJson(`/donations/${id}/receipt-name`);
+}
+
+export function rescheduleDonation(
+  id: string,
+  request: RescheduleDonationRequest,
+): Promise<DonationDetail> {
+  return postJson(`/donations/${id}/reschedule`, request);
 }

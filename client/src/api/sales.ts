@@ -34,6 +34,17 @@ export function cancelSaleListing(id: string): Promise<SaleListingDetail> {
   return postJson(`/sale-listings/${id}/cancel`);
 }
 
+export function rescheduleSale(
+  id: string,
+  request: ScheduleCollectionRequest,
+): Promise<SaleListingDetail> {
+  return postJson(`/sale-listings/${id}/reschedule`, request);
+}
+
+export function replaceSalePartner(id: string): Promise<SaleListingDetail> {
+  return postJson(`/sale-listings/${id}/replace-partner`);
+}
+
 export function acceptBid({ id, amountKrw }: Bid): Promise<SaleListingDetail> {
   return postJson(`/bids/${id}/accept`, { expectedAmountKrw: amountKrw });
 }
@@ -71,6 +82,10 @@ export function scheduleCollection(
 
 export function proposePrice(id: string, request: ProposePriceRequest): Promise<SaleAssignment> {
   return postJson(`/partner/sale-listings/${id}/propose-price`, request);
+}
+
+export function withdrawPrice(id: string): Promise<SaleAssignment> {
+  return postJson(`/partner/sale-listings/${id}/withdraw-price`);
 }
 
 export function collectSaleItem(id: string): Promise<SaleAssignment> {

@@ -1,9 +1,14 @@
-import type { ClothesAssignment, WeighClothesRequest } from '@holgabun/contracts/clothes/clothes';
+import type {
+  ClothesAssignment,
+  CorrectWeightRequest,
+  WeighClothesRequest,
+} from '@holgabun/contracts/clothes/clothes';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   claimClothesAssignment,
   clothesAssignmentKeys,
+  correctWeight,
   getClothesAssignment,
   releaseClothesAssignment,
   weighClothes,
@@ -45,6 +50,16 @@ export function useReleaseClothesAssignment(id: string): ApiMutation<ClothesAssi
     mutationFn: (reason) => releaseClothesAssignment(id, reason),
     invalidates,
     successMessage: t('clothes.job.release.success'),
+    hasInlineError: true,
+  });
+}
+
+export function useCorrectWeight(id: string): ApiMutation<ClothesAssignment, CorrectWeightRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (request) => correctWeight(id, request),
+    invalidates,
+    successMessage: t('clothes.correction.success'),
     hasInlineError: true,
   });
 }

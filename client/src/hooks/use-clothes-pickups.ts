@@ -11,6 +11,7 @@ import {
   clothesPickupKeys,
   createClothesPickup,
   getClothesPickup,
+  replaceClothesPartner,
   rescheduleClothesPickup,
   reviewClothesPickup,
 } from '../api/clothes';
@@ -62,6 +63,18 @@ export function useReviewClothesPickup(id: string): ApiMutation<Review, CreateRe
   return useApiMutation({
     mutationFn: (request) => reviewClothesPickup(id, request),
     invalidates,
+    hasInlineError: true,
+  });
+}
+
+export function useReplaceClothesPartner(
+  id: string,
+): ApiMutation<ClothesPickupDetail, ReschedulePickupRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (request) => replaceClothesPartner(id, request),
+    invalidates,
+    successMessage: t('sales.replacePartner.success'),
     hasInlineError: true,
   });
 }

@@ -4,6 +4,8 @@ import type {
   DonationDetail,
   DonationYearTotal,
   ReceiptLink,
+  ReceiptName,
+  RescheduleDonationRequest,
 } from '@holgabun/contracts/donations/donations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
@@ -14,10 +16,13 @@ import {
   donationKeys,
   getDonation,
   getReceiptLink,
+  getReceiptName,
   listDonations,
   listDonationYearTotals,
   requestReceipt,
+  rescheduleDonation,
 } from '../api/donations';
+import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { resolveApiUrl } from '../config/api-url';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
@@ -74,5 +79,26 @@ export function useOpenReceipt(id: string): ApiMutation<ReceiptLink> {
   return useApiMutation({
     mutationFn: () => getReceiptLink(id),
     onSuccess: ({ receiptUrl }) => openURL(resolveApiUrl(receiptUrl)),
+  });
+}
+
+export function useRescheduleDonation(
+  id: string,
+): ApiMutation<DonationDetail, RescheduleDonationRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (request) => rescheduleDonation(id, request),
+    invalidates,
+    successMessage: t('clothes.reschedule.success'),
+    hasInlineError: true,
+  });
+}
+
+/** The legal name is never persisted. */
+export function useReceiptName(id: string): UseQueryResult<ReceiptName> {
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: donationKeys.getReceiptNameKey(id),
+    queryFn: () => getReceiptName(id),
   });
 }

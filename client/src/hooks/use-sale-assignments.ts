@@ -17,6 +17,7 @@ import {
   saleAssignmentKeys,
   scheduleCollection,
   withdrawBid,
+  withdrawPrice,
 } from '../api/sales';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
@@ -86,5 +87,14 @@ export function useReleaseSaleAssignment(id: string): ApiMutation<SaleAssignment
     invalidates,
     successMessage: t('sales.job.release.success'),
     hasInlineError: true,
+  });
+}
+
+export function useWithdrawPrice(id: string): ApiMutation<SaleAssignment> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => withdrawPrice(id),
+    invalidates,
+    successMessage: t('sales.job.withdrawPrice.success'),
   });
 }

@@ -4,6 +4,7 @@ import type {
   Bid,
   CreateSaleListingRequest,
   SaleListingDetail,
+  ScheduleCollectionRequest,
 } from '@holgabun/contracts/sales/sales';
 import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -14,6 +15,8 @@ import {
   createSaleListing,
   getSaleListing,
   type PriceDecision,
+  replaceSalePartner,
+  rescheduleSale,
   reviewSale,
   saleListingKeys,
   sendPriceDecision,
@@ -84,5 +87,26 @@ export function useReviewSale(id: string): ApiMutation<Review, CreateReviewReque
     mutationFn: (request) => reviewSale(id, request),
     invalidates,
     hasInlineError: true,
+  });
+}
+
+export function useRescheduleSale(
+  id: string,
+): ApiMutation<SaleListingDetail, ScheduleCollectionRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (request) => rescheduleSale(id, request),
+    invalidates,
+    successMessage: t('sales.job.schedule.success'),
+    hasInlineError: true,
+  });
+}
+
+export function useReplaceSalePartner(id: string): ApiMutation<SaleListingDetail> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => replaceSalePartner(id),
+    invalidates,
+    successMessage: t('sales.replacePartner.success'),
   });
 }

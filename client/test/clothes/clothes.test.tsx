@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createOperatorApi,
   createResident,
+  device,
+  getDateFromToday,
   getPathname,
   moveClock,
   pickDate,
@@ -14,7 +16,7 @@ import {
   typeText,
 } from '../support';
 import { ACCOUNT_NO, addBankAccount, createBuyer } from '../sales/fixtures';
-import { bookClothesPickup } from './fixtures';
+import { bookClothesPickup, movePickupToToday } from './fixtures';
 
 async function createPickup() {
   const seller = await createResident();
@@ -26,6 +28,7 @@ async function createClaimedPickup() {
   const fixture = await createPickup();
   const buyer = await createBuyer();
   await buyer.api.post(`${fixture.path}/claim`);
+  await movePickupToToday(fixture.seller, fixture.path);
   return { ...fixture, buyer };
 }
 
@@ -40,6 +43,7 @@ it('acceptance 12: a pickup of 12.5 kg at 300 KRW per kg shows a payout of 3,750
   await screen.findByText('파트너를 찾고 있어요');
 
   await buyer.api.post(`${getPathname()}/claim`);
+  await moveClock(`${PICKUP_DATE}T09:00:00+09:00`);
   await buyer.api.post(`${getPathname()}/weigh`, { actualKg: 12.5 });
   await restartApp(getPathname());
 
@@ -50,6 +54,7 @@ it('acceptance 12: a pickup of 12.5 kg at 300 KRW per kg shows a payout of 3,750
 it('leads the partner from the claim to the recorded payout', async () => {
   const { seller, path } = await createPickup();
   await addBankAccount(seller);
+  await moveClock(`${PICKUP_DATE}T09:00:00+09:00`);
   await renderApp({ account: await createBuyer(), url: `/partner${path}` });
 
   await pressControl('이 수거 맡기');
@@ -70,6 +75,42 @@ it.each(['0', '-3', 'abc'])('refuses the weight %s beside its field', async (wei
   await pressControl('무게 확정');
 
   expect(await screen.findByHintText(/0보다 큰 무게/)).toHaveAccessibleName('실제 무게');
+});
+
+it('questions a weight that is far from the estimate', async () => {
+  const { buyer, path } = await createClaimedPickup();
+  await renderApp({ account: buyer, url: `/partner${path}/weigh` });
+
+  await typeText('실제 무게', '125');
+  await pressControl('무게 확정');
+
+  await screen.findByText('고객에게 입금해 주세요');
+  expect(device.confirmAction.mock.lastCall?.[0].message).toContain('15kg과 차이가 커요');
+});
+
+it('corrects a mistyped weight before the payout', async () => {
+  const { buyer, path } = await createClaimedPickup();
+  await buyer.api.post(`${path}/weigh`, { actualKg: 125 });
+  await renderApp({ account: buyer, url: `/partner${path}` });
+
+  await pressControl('무게 정정');
+  await typeText('실제 무게', '12.5');
+  await typeText('정정 사유', '소수점 누락');
+  await pressControl('이 무게로 정정');
+
+  expect(await screen.findByText('12.5kg × 300원')).toBeOnTheScreen();
+});
+
+it('looks for another partner after a missed pickup', async () => {
+  const { seller, path } = await createClaimedPickup();
+  await moveClock(`${getDateFromToday(1)}T09:00:00+09:00`);
+  await renderApp({ account: seller, url: path });
+
+  await pressControl('다른 파트너 찾기');
+  await pickDate('수거일', PICKUP_DATE);
+  await pressControl('이 날짜로 변경');
+
+  expect(await screen.findByText('파트너를 찾고 있어요')).toBeOnTheScreen();
 });
 
 it('replaces an unclaimed pickup with a donation', async () => {
@@ -98,7 +139,7 @@ it("stores no account number on the seller's phone", async () => {
   expect(storageBeforeSaving + (await readDeviceStorage())).not.toContain(ACCOUNT_NO);
 });
 
-it("caches the job without the account number on the partner's phone", async () => {
+it("caches the assignment without the account number on the partner's phone", async () => {
   const { seller, buyer, path } = await createClaimedPickup();
   await addBankAccount(seller);
   await buyer.api.post(`${path}/weigh`, { actualKg: 12.5 });
@@ -111,7 +152,7 @@ it("caches the job without the account number on the partner's phone", async () 
   expect(storage).not.toContain(ACCOUNT_NO);
 });
 
-it('offers no action on a cached job after the partner is suspended', async () => {
+it('offers no action on a cached pickup after the partner is suspended', async () => {
   const { path } = await createPickup();
   const buyer = await createBuyer();
   const { partner } = await buyer.api.get('/partner');

@@ -1,4 +1,4 @@
-import { PICKUP_DATE, type Resident } from '../support';
+import { getDateFromToday, PICKUP_DATE, type Resident } from '../support';
 
 /** Home and Activity list the pickup as `헌옷 <bags>봉투`. */
 export function bookClothesPickup({ api, address }: Resident, bags: number) {
@@ -8,4 +8,9 @@ export function bookClothesPickup({ api, address }: Resident, bags: number) {
     estKg: 15,
     pickupDate: PICKUP_DATE,
   });
+}
+
+/** Lets the partner of a claimed pickup weigh it. */
+export function movePickupToToday({ api }: Resident, path: string) {
+  return api.post(`${path}/reschedule`, { pickupDate: getDateFromToday(0) });
 }

@@ -98,3 +98,16 @@ it('shows the total of each tax year', async () => {
 
   expect(await screen.findByText('2030년 · 영수증 1장')).toBeOnTheScreen();
 });
+
+it('corrects the legal name before the receipt is issued', async () => {
+  await openReceiptPrompt();
+  await typeText('기부자 실명', '남궁하눌');
+  await typeText('주민등록번호', '9001012234567');
+  await pressControl('영수증 신청하고 예약');
+
+  await pressControl(/남궁하눌/);
+  await typeText('기부자 실명', '남궁하늘');
+  await pressControl('저장');
+
+  expect(await screen.findByText('기부자 실명: 남궁하늘')).toBeOnTheScreen();
+});

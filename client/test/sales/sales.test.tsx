@@ -144,6 +144,7 @@ it("shows a partner's bid after they place it", async () => {
 it('leads the partner from scheduling to the recorded payout', async () => {
   const { seller, buyer, path } = await createAcceptedListing();
   await addBankAccount(seller);
+  await moveClock(`${PICKUP_DATE}T09:00:00+09:00`);
   await renderApp({ account: buyer, url: `/partner${path}` });
 
   await pressControl('수거 일정 잡기');

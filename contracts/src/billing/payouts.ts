@@ -1,15 +1,42 @@
 import { z } from 'zod';
-import { bankAccountSchema } from '../identity/bank-account.ts';
-import { idSchema, instantSchema } from '../common/fields.ts';
+import type { StatusTransitions } from '../common/status-history.ts';
+import { bankAccountSchema, maskedBankAccountSchema } from '../identity/bank-account.ts';
+import {
+  calendarDateSchema,
+  idSchema,
+  instantSchema,
+  reasonRequestSchema,
+} from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
-import { addDuration, DAY_MS } from '../common/seoul-time.ts';
+import { DAY_MS } from '../common/seoul-time.ts';
 
 /** How long a partner has for the transfer before the seller can report it as missing. */
-const TRANSFER_PERIOD_MS = DAY_MS;
+export const TRANSFER_PERIOD_MS = DAY_MS;
 
-/** `missing` is the seller's report that the money did not arrive, and an operator resolves it. */
-export const PAYOUT_STATUSES = ['due', 'transferred', 'missing', 'resolved'] as const;
+/**
+ * `missing` is the seller's report that the money did not arrive. `resolved` is an operator's
+ * confirmation that it did, and `written_off` their decision that it never will.
+ */
+export const PAYOUT_STATUSES = [
+  'due',
+  'transferred',
+  'missing',
+  'resolved',
+  'written_off',
+] as const;
 export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
+
+export const PAYOUT_STATUS_TRANSITIONS: StatusTransitions<PayoutStatus> = {
+  // `due` repeats when an operator extends `dueAt`.
+  due: ['transferred', 'missing', 'due', 'resolved', 'written_off'],
+  transferred: ['missing'],
+  missing: ['transferred', 'due', 'resolved', 'written_off'],
+  // An operator reverses a wrong decision.
+  resolved: ['due'],
+  written_off: ['due'],
+};
+
+export const OUTSTANDING_PAYOUT_STATUSES: PayoutStatus[] = ['due', 'missing'];
 
 export const PAYOUT_RECORD_TYPES = ['sale_listing', 'clothes_pickup'] as const;
 export type PayoutRecordType = (typeof PAYOUT_RECORD_TYPES)[number];
@@ -20,9 +47,11 @@ export const payoutSchema = z.object({
   recordType: z.enum(PAYOUT_RECORD_TYPES),
   amountKrw: z.int(),
   status: z.enum(PAYOUT_STATUSES),
+  /** The deadline of the transfer. */
+  dueAt: instantSchema,
   transferredAt: instantSchema.nullable(),
   reportedAt: instantSchema.nullable(),
-  /** The operator's explanation of a resolved report. */
+  /** The operator's explanation of their latest decision. */
   resolution: z.string().nullable(),
   createdAt: instantSchema,
 });
@@ -32,37 +61,78 @@ export type Payout = z.infer<typeof payoutSchema>;
 export const payoutAccountSchema = z.object({ bankAccount: bankAccountSchema.nullable() });
 export type PayoutAccount = z.infer<typeof payoutAccountSchema>;
 
+export const payeeSchema = z.object({
+  name: z.string(),
+  phone: z.string(),
+  bankAccount: bankAccountSchema.nullable(),
+});
+export type Payee = z.infer<typeof payeeSchema>;
+
+export const debtorSchema = z.object({
+  businessName: z.string(),
+  businessNo: z.string(),
+  businessAddress: z.string(),
+  representativeName: z.string(),
+  phone: z.string(),
+});
+export type Debtor = z.infer<typeof debtorSchema>;
+
+/** A party's name and phone are null once they requested deletion and the payout is settled. */
 export const operatorPayoutSchema = payoutSchema.extend({
-  /** Null, like `sellerPhone`, after the seller requested deletion. */
   sellerName: z.string().nullable(),
   sellerPhone: z.string().nullable(),
+  isSellerDeleted: z.boolean(),
   partnerId: idSchema,
-  partnerName: z.string(),
-  partnerPhone: z.string(),
+  partnerName: z.string().nullable(),
+  partnerPhone: z.string().nullable(),
+  isPartnerDeleted: z.boolean(),
 });
 export type OperatorPayout = z.infer<typeof operatorPayoutSchema>;
 
+/** Adds what is needed to settle a payout outside the app. Both are null once it is settled. */
+export const operatorPayoutDetailSchema = operatorPayoutSchema.extend({
+  /** Masked, unless the partner requested deletion and so cannot read it in the app. */
+  bankAccount: maskedBankAccountSchema.nullable(),
+  debtor: debtorSchema.nullable(),
+});
+export type OperatorPayoutDetail = z.infer<typeof operatorPayoutDetailSchema>;
+
 export const operatorPayoutQuerySchema = pageQuerySchema.extend({
-  status: z.enum(PAYOUT_STATUSES).optional(),
+  /** `overdue` selects the `due` payouts whose `dueAt` has passed. */
+  status: z.enum([...PAYOUT_STATUSES, 'overdue']).optional(),
 });
 export type OperatorPayoutQuery = z.infer<typeof operatorPayoutQuerySchema>;
 
+export const extendPayoutRequestSchema = reasonRequestSchema.extend({
+  outcome: z.literal('still_due'),
+  /** The last day on which the partner may pay. */
+  dueDate: calendarDateSchema,
+});
+
+export const resolvePayoutRequestSchema = z.discriminatedUnion('outcome', [
+  reasonRequestSchema.extend({ outcome: z.enum(['paid', 'written_off']) }),
+  extendPayoutRequestSchema,
+]);
+export type ResolvePayoutRequest = z.infer<typeof resolvePayoutRequestSchema>;
+
 /** While this holds, the partner may see the seller's account. */
 export function isPayoutOutstanding({ status }: Pick<Payout, 'status'>): boolean {
-  return status === 'due' || status === 'missing';
+  return OUTSTANDING_PAYOUT_STATUSES.includes(status);
 }
 
 export function canReportMissingPayout(
-  { status, createdAt }: Pick<Payout, 'status' | 'createdAt'>,
+  { status, dueAt }: Pick<Payout, 'status' | 'dueAt'>,
   now: Date,
 ): boolean {
-  if (status === 'due') {
-    return now >= addDuration(new Date(createdAt), TRANSFER_PERIOD_MS);
-  }
-  return status === 'transferred';
+  return status === 'due' ? now >= new Date(dueAt) : status === 'transferred';
 }
 
 /** A partner records a transfer once. A report after that stays open until an operator resolves it. */
-export function canRecordTransfer({ transferredAt }: Pick<Payout, 'transferredAt'>): boolean {
-  return transferredAt === null;
+export function canRecordTransfer(payout: Pick<Payout, 'status' | 'transferredAt'>): boolean {
+  return isPayoutOutstanding(payout) && payout.transferredAt === null;
+}
+
+/** After the seller's report, only an operator may change the amount. */
+export function canPartnerCorrectAmount(payout: Payout): boolean {
+  return canRecordTransfer(payout) && payout.reportedAt === null;
 }

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { addressSnapshotSchema } from '../addresses/address-snapshot.ts';
+import { pageQuerySchema } from '../common/pagination.ts';
+import { timeWindowSchema } from '../partners/time-windows.ts';
+import { tradePartiesSchema, visitSchema } from '../sales/trades.ts';
 import { CLOTHES_STATUSES, MAX_BAG_COUNT } from './clothes-rules.ts';
 import {
   calendarDateSchema,
@@ -7,6 +10,7 @@ import {
   idSchema,
   instantSchema,
   photoIdsSchema,
+  reasonSchema,
 } from '../common/fields.ts';
 import { customerContactSchema, partnerContactSchema } from '../partners/partners.ts';
 import { payoutSchema } from '../billing/payouts.ts';
@@ -15,16 +19,26 @@ import { reviewSchema } from '../partners/reviews.ts';
 import { statusChangeSchema } from '../common/status-history.ts';
 import { kilogramsSchema } from '../common/weight.ts';
 
+export const reschedulePickupRequestSchema = z.object({
+  pickupDate: calendarDateSchema,
+  /** Without it the partner may come at any time. */
+  pickupWindow: timeWindowSchema.nullish(),
+});
+export type ReschedulePickupRequest = z.infer<typeof reschedulePickupRequestSchema>;
+
 export const createClothesPickupRequestSchema = z.object({
   addressId: idSchema,
   bags: createIntegerSchema({ min: 1, max: MAX_BAG_COUNT }),
   estKg: kilogramsSchema,
-  pickupDate: calendarDateSchema,
+  ...reschedulePickupRequestSchema.shape,
 });
 export type CreateClothesPickupRequest = z.infer<typeof createClothesPickupRequestSchema>;
 
-export const reschedulePickupRequestSchema = z.object({ pickupDate: calendarDateSchema });
-export type ReschedulePickupRequest = z.infer<typeof reschedulePickupRequestSchema>;
+export const correctWeightRequestSchema = z.object({
+  actualKg: kilogramsSchema,
+  reason: reasonSchema,
+});
+export type CorrectWeightRequest = z.infer<typeof correctWeightRequestSchema>;
 
 export const weighClothesRequestSchema = z.object({
   actualKg: kilogramsSchema,
@@ -44,12 +58,14 @@ const clothesSummarySchema = z.object({
   ratePerKg: z.int(),
   payoutKrw: z.int().nullable(),
   pickupDate: calendarDateSchema,
+  pickupWindow: timeWindowSchema.nullable(),
   status: z.enum(CLOTHES_STATUSES),
   createdAt: instantSchema,
 });
 export type ClothesSummary = z.infer<typeof clothesSummarySchema>;
 
 export const clothesPickupSchema = clothesSummarySchema.extend({
+  ...visitSchema.shape,
   userId: idSchema,
   addressId: idSchema,
   address: addressSnapshotSchema,
@@ -73,6 +89,7 @@ export const clothesPickupDetailSchema = clothesPickupSchema.extend({
 export type ClothesPickupDetail = z.infer<typeof clothesPickupDetailSchema>;
 
 const clothesBookingSchema = clothesProgressSchema.extend({
+  ...visitSchema.shape,
   /** Null once the pickup is cancelled or its payout is transferred. */
   customer: customerContactSchema.nullable(),
 });
@@ -89,3 +106,24 @@ export const clothesAssignmentSchema = clothesSummarySchema.extend({
   assignment: clothesBookingSchema.nullable(),
 });
 export type ClothesAssignment = z.infer<typeof clothesAssignmentSchema>;
+
+export const operatorClothesPickupSchema = clothesPickupSchema.extend(tradePartiesSchema.shape);
+export type OperatorClothesPickup = z.infer<typeof operatorClothesPickupSchema>;
+
+export const operatorClothesPickupDetailSchema = clothesPickupDetailSchema.extend(
+  tradePartiesSchema.shape,
+);
+export type OperatorClothesPickupDetail = z.infer<typeof operatorClothesPickupDetailSchema>;
+
+export const CLOTHES_FILTERS = ['missed', ...CLOTHES_STATUSES] as const;
+
+export const operatorClothesQuerySchema = pageQuerySchema.extend({
+  status: z.enum(CLOTHES_FILTERS).optional(),
+  userId: idSchema.optional(),
+});
+export type OperatorClothesQuery = z.infer<typeof operatorClothesQuerySchema>;
+
+export const operatorRescheduleRequestSchema = reschedulePickupRequestSchema.extend({
+  reason: reasonSchema,
+});
+export type OperatorRescheduleRequest = z.infer<typeof operatorRescheduleRequestSchema>;

@@ -8,4 +8,6 @@ export const DONATION_NOTIFICATION_TYPES = [
   'donation_collected',
   'donation_receipted',
   'donation_cancelled',
+  'donation_rescheduled',
+  'donation_receipt_voided',
 ] as const;

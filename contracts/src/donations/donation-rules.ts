@@ -14,7 +14,8 @@ export type DonationStatus = (typeof DONATION_STATUSES)[number];
 export const DONATION_STATUS_TRANSITIONS: StatusTransitions<DonationStatus> = {
   booked: ['collected', 'cancelled'],
   collected: ['receipted'],
-  receipted: [],
+  // Voiding a receipt returns the donation to valuation.
+  receipted: ['collected'],
   cancelled: [],
 };
 

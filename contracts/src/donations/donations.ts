@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { addressSnapshotSchema } from '../addresses/address-snapshot.ts';
+import { charitySchema } from '../common/settings.ts';
 import {
   calculateValuationTotal,
   DONATION_KINDS,
@@ -13,8 +14,10 @@ import { describeIssue } from '../common/errors.ts';
 import {
   calendarDateSchema,
   createIntegerSchema,
+  createTextSchema,
   idSchema,
   instantSchema,
+  reasonSchema,
 } from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
 import { createReceiptTextSchema } from './receipt-text.ts';
@@ -34,7 +37,7 @@ export const createDonationRequestSchema = z.object({
 });
 export type CreateDonationRequest = z.infer<typeof createDonationRequestSchema>;
 
-/** Asks for a receipt after a booking without one. */
+/** Requests a receipt, or corrects the name on a receipt that is not issued yet. */
 export const receiptRequestSchema = z.object({ donorName: donorNameSchema });
 export type ReceiptRequest = z.infer<typeof receiptRequestSchema>;
 
@@ -57,7 +60,7 @@ export const donationSchema = z.object({
   status: z.enum(DONATION_STATUSES),
   /** The date of the donation on the receipt. Its year is the tax year. */
   collectedDate: calendarDateSchema.nullable(),
-  /** The charity's valuation. It is empty until the receipt is issued. */
+  /** The charity's valuation. It is empty until a receipt is issued, and outlasts a voided one. */
   items: z.array(valuationLineSchema),
   amountKrw: z.int().nullable(),
   receiptNo: z.string().nullable(),
@@ -69,6 +72,10 @@ export type Donation = z.infer<typeof donationSchema>;
 
 export const donationDetailSchema = donationSchema.extend({ history: z.array(statusChangeSchema) });
 export type DonationDetail = z.infer<typeof donationDetailSchema>;
+
+/** It is not a field of the donation, because the phone stores donations unencrypted. */
+export const receiptNameSchema = z.object({ donorName: z.string() });
+export type ReceiptName = z.infer<typeof receiptNameSchema>;
 
 export const receiptLinkSchema = z.object({ receiptUrl: z.string() });
 export type ReceiptLink = z.infer<typeof receiptLinkSchema>;
@@ -99,6 +106,7 @@ export const DONATION_FILTERS = [...DONATION_STATUSES, 'awaiting_valuation'] as 
 
 export const operatorDonationQuerySchema = pageQuerySchema.extend({
   status: z.enum(DONATION_FILTERS).optional(),
+  userId: idSchema.optional(),
 });
 export type OperatorDonationQuery = z.infer<typeof operatorDonationQuerySchema>;
 
@@ -127,3 +135,39 @@ export const issueReceiptRequestSchema = z.object({
   donorName: donorNameSchema.optional(),
 });
 export type IssueReceiptRequest = z.infer<typeof issueReceiptRequestSchema>;
+
+export const rescheduleDonationRequestSchema = z.object({ pickupDate: calendarDateSchema });
+export type RescheduleDonationRequest = z.infer<typeof rescheduleDonationRequestSchema>;
+
+export const operatorRescheduleDonationSchema = rescheduleDonationRequestSchema.extend({
+  reason: reasonSchema,
+});
+export type OperatorRescheduleDonationRequest = z.infer<typeof operatorRescheduleDonationSchema>;
+
+/** What a receipt would print besides the valuation. */
+export const receiptPreviewSchema = z.object({
+  donorName: z.string(),
+  maskedTaxId: z.string(),
+  donorAddress: z.string(),
+  charity: charitySchema,
+  collectedDate: calendarDateSchema,
+});
+export type ReceiptPreview = z.infer<typeof receiptPreviewSchema>;
+
+/** A row of the register of receipts, which outlives the donors' accounts. */
+export const issuedReceiptSchema = z.object({
+  id: idSchema,
+  receiptNo: z.string(),
+  /** Null once the donor's account is purged. */
+  donationId: idSchema.nullable(),
+  amountKrw: z.int().nullable(),
+  issuedAt: instantSchema,
+  voidedAt: instantSchema.nullable(),
+});
+export type IssuedReceipt = z.infer<typeof issuedReceiptSchema>;
+
+export const issuedReceiptQuerySchema = pageQuerySchema.extend({
+  receiptNo: createTextSchema({ min: 1, max: 100 }).optional(),
+  issuedDate: calendarDateSchema.optional(),
+});
+export type IssuedReceiptQuery = z.infer<typeof issuedReceiptQuerySchema>;

@@ -3,6 +3,8 @@ import type { StatusTransitions } from '../common/status-history.ts';
 
 export const BIDDING_DURATION_MS = 48 * HOUR_MS;
 export const ACCEPTANCE_DURATION_MS = 72 * HOUR_MS;
+/** The time that the accepted partner has to schedule the collection. */
+export const SCHEDULING_DURATION_MS = 72 * HOUR_MS;
 export const MIN_BID_KRW = 1000;
 export const MAX_BID_KRW = 10_000_000;
 export const MAX_AGE_YEARS = 50;
@@ -39,9 +41,6 @@ export type SaleCategory = (typeof SALE_CATEGORIES)[number];
 export const SALE_CONDITIONS = ['A', 'B', 'C'] as const;
 export type SaleCondition = (typeof SALE_CONDITIONS)[number];
 
-export const COLLECTION_SLOTS = ['morning', 'afternoon', 'evening'] as const;
-export type CollectionSlot = (typeof COLLECTION_SLOTS)[number];
-
 /** A listing with bids stays `bidding` after `closesAt`, for as long as the seller may accept one. */
 export const SALE_STATUSES = [
   'bidding',
@@ -65,7 +64,12 @@ export const SALE_STATUS_TRANSITIONS: StatusTransitions<SaleStatus> = {
 
 /** Timeline rows that leave the status as it is. */
 export type SaleEvent =
-  'collection_scheduled' | 'price_proposed' | 'price_approved' | 'price_declined' | 'released';
+  | 'collection_scheduled'
+  | 'price_proposed'
+  | 'price_withdrawn'
+  | 'price_approved'
+  | 'price_declined'
+  | 'released';
 
 export function getAcceptanceDeadline(closesAt: Date): Date {
   return addDuration(closesAt, ACCEPTANCE_DURATION_MS);

@@ -18,8 +18,8 @@ import {
 import { payoutSchema } from '../billing/payouts.ts';
 import { photoSchema } from '../common/photos.ts';
 import { reviewSchema } from '../partners/reviews.ts';
+import { timeWindowSchema } from '../partners/time-windows.ts';
 import {
-  COLLECTION_SLOTS,
   MAX_AGE_YEARS,
   MAX_BID_KRW,
   MAX_BRAND_LENGTH,
@@ -30,6 +30,7 @@ import {
   SALE_STATUSES,
 } from './sale-rules.ts';
 import { statusChangeSchema } from '../common/status-history.ts';
+import { tradePartiesSchema, visitSchema } from './trades.ts';
 
 const offerAmountSchema = createIntegerSchema({ min: MIN_BID_KRW, max: MAX_BID_KRW });
 
@@ -64,7 +65,7 @@ export type OfferDecision = z.infer<typeof offerDecisionSchema>;
 
 export const scheduleCollectionRequestSchema = z.object({
   collectionDate: calendarDateSchema,
-  collectionSlot: z.enum(COLLECTION_SLOTS),
+  collectionSlot: timeWindowSchema,
 });
 export type ScheduleCollectionRequest = z.infer<typeof scheduleCollectionRequestSchema>;
 
@@ -80,6 +81,8 @@ export const bidSchema = z.object({
   partnerId: idSchema,
   partner: partnerSummarySchema,
   amountKrw: z.int(),
+  /** The chat between the seller and this partner. */
+  threadId: idSchema.nullable(),
   createdAt: instantSchema,
 });
 export type Bid = z.infer<typeof bidSchema>;
@@ -89,8 +92,11 @@ const saleItemSchema = z.object({
   id: idSchema,
   category: z.enum(SALE_CATEGORIES),
   brand: z.string(),
-  ageYears: z.int(),
-  condition: z.enum(SALE_CONDITIONS),
+  /** Null, like `condition`, when the seller did not state it. */
+  ageYears: z.int().nullable(),
+  condition: z.enum(SALE_CONDITIONS).nullable(),
+  /** A bid is for all of the items. */
+  qty: z.int(),
   description: z.string(),
   photos: z.array(photoSchema),
   status: z.enum(SALE_STATUSES),
@@ -100,13 +106,13 @@ const saleItemSchema = z.object({
 export type SaleItem = z.infer<typeof saleItemSchema>;
 
 /** What only the seller and the accepted partner see. */
-const saleTermsSchema = z.object({
+const saleTermsSchema = visitSchema.extend({
   /** The accepted bid, or the lower price that the seller approved. */
   priceKrw: z.int().nullable(),
   /** A lower price that awaits the seller's answer. */
   proposedPriceKrw: z.int().nullable(),
   collectionDate: calendarDateSchema.nullable(),
-  collectionSlot: z.enum(COLLECTION_SLOTS).nullable(),
+  collectionSlot: timeWindowSchema.nullable(),
 });
 export type SaleTerms = z.infer<typeof saleTermsSchema>;
 
@@ -117,6 +123,7 @@ export const saleListingSchema = saleItemSchema.extend({
   address: addressSnapshotSchema,
   photoIds: z.array(idSchema),
   bidCount: z.int(),
+  hasWithdrawnBid: z.boolean(),
 });
 export type SaleListing = z.infer<typeof saleListingSchema>;
 
@@ -142,8 +149,29 @@ export type SaleBooking = z.infer<typeof saleBookingSchema>;
 export const saleAssignmentSchema = saleItemSchema.extend({
   districtName: z.string(),
   neighborhood: z.string(),
-  ownBid: bidSchema.pick({ id: true, amountKrw: true }).nullable(),
+  ownBid: bidSchema.pick({ id: true, amountKrw: true, threadId: true }).nullable(),
   /** Null unless the seller accepted this partner's bid. */
   assignment: saleBookingSchema.nullable(),
 });
 export type SaleAssignment = z.infer<typeof saleAssignmentSchema>;
+
+export const operatorSaleListingSchema = saleListingSchema.extend(tradePartiesSchema.shape);
+export type OperatorSaleListing = z.infer<typeof operatorSaleListingSchema>;
+
+export const operatorSaleListingDetailSchema = saleListingDetailSchema.extend(
+  tradePartiesSchema.shape,
+);
+export type OperatorSaleListingDetail = z.infer<typeof operatorSaleListingDetailSchema>;
+
+export const SALE_FILTERS = ['missed', ...SALE_STATUSES] as const;
+
+export const operatorSaleQuerySchema = pageQuerySchema.extend({
+  status: z.enum(SALE_FILTERS).optional(),
+  userId: idSchema.optional(),
+});
+export type OperatorSaleQuery = z.infer<typeof operatorSaleQuerySchema>;
+
+export const operatorScheduleRequestSchema = scheduleCollectionRequestSchema.extend({
+  reason: reasonSchema,
+});
+export type OperatorScheduleRequest = z.infer<typeof operatorScheduleRequestSchema>;

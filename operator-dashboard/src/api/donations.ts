@@ -1,9 +1,13 @@
 import type {
   CollectDonationRequest,
+  IssuedReceipt,
+  IssuedReceiptQuery,
   IssueReceiptRequest,
   OperatorDonation,
   OperatorDonationDetail,
   OperatorDonationQuery,
+  OperatorRescheduleDonationRequest,
+  ReceiptPreview,
 } from '@holgabun/contracts/donations/donations';
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page } from '@holgabun/contracts/common/pagination';
@@ -40,4 +44,27 @@ export function issueReceipt(
 
 export function getReceiptFile(id: string): Promise<Blob> {
   return getFile(`/donations/${id}/receipt`);
+}
+
+export function rescheduleDonation(
+  id: string,
+  request: OperatorRescheduleDonationRequest,
+): Promise<OperatorDonationDetail> {
+  return postJson(`/donations/${id}/reschedule`, request);
+}
+
+export function getReceiptPreview(id: string): Promise<ReceiptPreview> {
+  return getJson(`/donations/${id}/receipt-preview`);
+}
+
+export function voidReceipt(id: string, request: ReasonRequest): Promise<OperatorDonationDetail> {
+  return postJson(`/donations/${id}/void-receipt`, request);
+}
+
+export function listIssuedReceipts(query: IssuedReceiptQuery): Promise<Page<IssuedReceipt>> {
+  return getJson('/donation-receipts', query);
+}
+
+export function getIssuedReceiptFile(id: string): Promise<Blob> {
+  return getFile(`/donation-receipts/${id}/file`);
 }

@@ -1,12 +1,20 @@
-import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import type { OperatorPayout, OperatorPayoutQuery } from '@holgabun/contracts/billing/payouts';
+import type {
+  OperatorPayout,
+  OperatorPayoutDetail,
+  OperatorPayoutQuery,
+  ResolvePayoutRequest,
+} from '@holgabun/contracts/billing/payouts';
 import { getJson, postJson } from './http-client';
 
 export function listPayouts(query: OperatorPayoutQuery): Promise<Page<OperatorPayout>> {
   return getJson('/payouts', query);
 }
 
-export function resolvePayout(id: string, request: ReasonRequest): Promise<OperatorPayout> {
+export function getPayout(id: string): Promise<OperatorPayoutDetail> {
+  return getJson(`/payouts/${id}`);
+}
+
+export function resolvePayout(id: string, request: ResolvePayoutRequest): Promise<OperatorPayout> {
   return postJson(`/payouts/${id}/resolve`, request);
 }

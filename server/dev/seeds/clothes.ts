@@ -17,7 +17,7 @@ const BOOKING_DAYS_AHEAD = 2;
 
 export async function seedClothes(context: SeedContext): Promise<void> {
   const { application, clock } = context;
-  const jobs = application.get(ClothesAssignmentsService);
+  const assignments = application.get(ClothesAssignmentsService);
   const userId = await getSampleUserId(context, 'resident');
   const partnerUserId = await getSampleUserId(context, 'partner');
   const addressId = await getSampleAddressId(context, 'resident');
@@ -25,21 +25,31 @@ export async function seedClothes(context: SeedContext): Promise<void> {
   async function bookPickup(daysAgo: number, bags: number, estKg: number): Promise<string> {
     clock.moveTo(addDuration(new Date(), -daysAgo * DAY_MS));
     const pickupDate = addCalendarDays(getSeoulDate(clock.now()), BOOKING_DAYS_AHEAD);
-    const { id } = await application
-      .get(ClothesPickupsService)
-      .createPickup(userId, randomUUID(), { addressId, bags, estKg, pickupDate });
+    const { id } = await application.get(ClothesPickupsService).createPickup(userId, randomUUID(), {
+      addressId,
+      bags,
+      estKg,
+      pickupDate,
+      pickupWindow: 'evening',
+    });
     clock.advanceBy(HOUR_MS);
     return id;
   }
 
   const photoIds = [await uploadSamplePhoto(context, partnerUserId, 'scale')];
   const paidId = await bookPickup(5, 3, 15);
-  await jobs.claimAssignment(partnerUserId, paidId);
+  await assignments.claimAssignment(partnerUserId, paidId);
   clock.advanceBy(BOOKING_DAYS_AHEAD * DAY_MS);
-  await jobs.weighClothes(partnerUserId, paidId, { actualKg: 12.5, photoIds });
+  await assignments.weighClothes(partnerUserId, paidId, { actualKg: 12.5, photoIds });
   await application.get(PayoutsService).recordTransfer(partnerUserId, paidId);
 
+  const weighedId = await bookPickup(4, 3, 14);
+  await assignments.claimAssignment(partnerUserId, weighedId);
+  clock.advanceBy(BOOKING_DAYS_AHEAD * DAY_MS);
+  await assignments.weighClothes(partnerUserId, weighedId, { actualKg: 132, photoIds: [] });
+
+  await assignments.claimAssignment(partnerUserId, await bookPickup(3, 2, 8));
   await bookPickup(3, 1, 4);
-  await jobs.claimAssignment(partnerUserId, await bookPickup(2, 4, 20));
+  await assignments.claimAssignment(partnerUserId, await bookPickup(2, 4, 20));
   await bookPickup(1, 2, 10);
 }

@@ -81,7 +81,7 @@ async function addBankAccount(context: SeedContext, userName: SampleUserName): P
 export async function seedSales(context: SeedContext): Promise<void> {
   const { application, clock } = context;
   const bids = application.get(BidsService);
-  const jobs = application.get(SaleAssignmentsService);
+  const assignments = application.get(SaleAssignmentsService);
   const payouts = application.get(PayoutsService);
   const residentId = await getSampleUserId(context, 'resident');
   const neighborId = await getSampleUserId(context, 'neighbor');
@@ -106,7 +106,7 @@ export async function seedSales(context: SeedContext): Promise<void> {
   ): Promise<void> {
     await bids.acceptBid(sellerId, await placeBid(buyerId, listingId, amountKrw), {});
     clock.advanceBy(24 * HOUR_MS);
-    await jobs.collectItem(buyerId, listingId);
+    await assignments.collectItem(buyerId, listingId);
     await payouts.recordTransfer(buyerId, listingId);
   }
 
@@ -117,16 +117,23 @@ export async function seedSales(context: SeedContext): Promise<void> {
   clock.advanceBy(24 * HOUR_MS);
   await payouts.reportMissingPayout(neighborId, reportedId);
 
+  const missedId = await createListing(context, 'resident', 'washer', 72);
+  await bids.acceptBid(residentId, await placeBid(buyerId, missedId, 110_000), {});
+  await assignments.scheduleCollection(buyerId, missedId, {
+    collectionDate: getSeoulDate(addDuration(new Date(), -24 * HOUR_MS)),
+    collectionSlot: 'morning',
+  });
+
   await createListing(context, 'resident', 'desk', 60);
 
   const acceptedId = await createListing(context, 'resident', 'sofa', 30);
   await bids.acceptBid(residentId, await placeBid(buyerId, acceptedId, 90_000), {});
-  await jobs.scheduleCollection(buyerId, acceptedId, {
+  await assignments.scheduleCollection(buyerId, acceptedId, {
     collectionDate: getSeoulDate(new Date()),
-    collectionSlot: 'afternoon',
+    collectionSlot: 'evening',
   });
   clock.moveTo(new Date());
-  await jobs.proposePrice(buyerId, acceptedId, {
+  await assignments.proposePrice(buyerId, acceptedId, {
     amountKrw: 75_000,
     reason: '왼쪽 팔걸이에 사진에 없던 얼룩이 있어요.',
   });

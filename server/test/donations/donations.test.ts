@@ -133,3 +133,18 @@ it('rejects a later request for a receipt without a tax ID', async () => {
 
   expect(response.body.code).toBe('TAX_ID_REQUIRED');
 });
+
+it('notifies the donor of the date that an operator chose', async () => {
+  const donor = await createDonor(testContext);
+  const { id } = await getSuccessBody(bookDonation(donor));
+  const operator = await signInOperator(testContext);
+
+  await operator.apiClient.post(`/operator/donations/${id}/reschedule`, {
+    pickupDate: '2027-01-15',
+    reason: '폭설',
+  });
+
+  expect(await listItems(donor, '/notifications')).toMatchObject([
+    { type: 'donation_rescheduled', params: { title: 'clothes', date: '2027-01-15' } },
+  ]);
+});

@@ -7,11 +7,12 @@ import {
   postDispute,
   postPriceClaim,
 } from '../support/carry-out.ts';
+import { createClaimedPickup } from '../support/clothes.ts';
 import { createConstructionReport } from '../support/construction.ts';
 import { bookDonation, createCollectedDonation, createDonor } from '../support/donations.ts';
 import { createPaidOrder } from '../support/orders.ts';
 import { createApplicant } from '../support/partners.ts';
-import { addBankAccount, createCollectedSale } from '../support/sales.ts';
+import { addBankAccount, createAcceptedSale, createCollectedSale } from '../support/sales.ts';
 import { createOpenPost } from '../support/share.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
@@ -62,6 +63,18 @@ const RECORD_FACTORIES_BY_QUEUE = {
     await addBankAccount(seller);
     testContext.clock.moveTo('2027-01-20T10:00:00+09:00');
     await seller.apiClient.post(`/payouts/${listing.id}/report-missing`);
+  },
+  overduePayouts: async () => {
+    await createCollectedSale(testContext);
+    testContext.clock.moveTo('2027-01-20T10:00:00+09:00');
+  },
+  missedSalePickups: async () => {
+    await createAcceptedSale(testContext);
+    testContext.clock.moveTo('2027-01-20T10:00:00+09:00');
+  },
+  missedClothesPickups: async () => {
+    await createClaimedPickup(testContext);
+    testContext.clock.moveTo('2027-01-20T10:00:00+09:00');
   },
   dictionarySuggestions: () =>
     resident.apiClient.post('/dictionary/suggestions', { name: '다듬잇돌' }),

@@ -1,7 +1,14 @@
 import { expect, it } from 'vitest';
+import { listNotificationTypes } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
 import { createPartner, suspendPartner } from '../support/partners.ts';
-import { createAcceptedSale, createSaleWithBid, getListing, placeBid } from '../support/sales.ts';
+import {
+  createAcceptedSale,
+  createSaleWithBid,
+  createScheduledSale,
+  getListing,
+  placeBid,
+} from '../support/sales.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -149,4 +156,43 @@ it("hides an earlier partner's timeline from the next one", async () => {
   const { body } = await nextPartner.apiClient.get(assignmentPath);
 
   expect(body.assignment.history).toMatchObject([{ status: 'accepted' }]);
+});
+
+it('collects at the agreed price after the partner withdraws a lower one', async () => {
+  const sale = await createAcceptedSale(testContext);
+  await proposePrice(sale, 90_000);
+
+  await sale.partner.apiClient.post(`${sale.assignmentPath}/withdraw-price`);
+  await sale.partner.apiClient.post(`${sale.assignmentPath}/collect`);
+
+  expect((await getListing(sale)).payout.amountKrw).toBe(120_000);
+});
+
+it('rejects a collection before its scheduled date', async () => {
+  const { partner, assignmentPath } = await createScheduledSale(testContext);
+
+  expect((await partner.apiClient.post(`${assignmentPath}/collect`)).body.code).toBe(
+    'PICKUP_DATE_NOT_REACHED',
+  );
+});
+
+it('rejects a time window that has ended', async () => {
+  const { partner, assignmentPath } = await createAcceptedSale(testContext);
+  testContext.clock.moveTo('2027-01-07T12:00:00+09:00');
+
+  const { body } = await partner.apiClient.post(`${assignmentPath}/schedule`, {
+    collectionDate: '2027-01-07',
+    collectionSlot: 'morning',
+  });
+
+  expect(body.fieldErrors.collectionSlot.code).toBe('TIME_WINDOW_ENDED');
+});
+
+it('reports a withdrawal when the only bid is withdrawn after closing', async () => {
+  const { seller, partner, bid } = await createSaleWithBid(testContext);
+  testContext.clock.moveTo('2027-01-10T10:00:00+09:00');
+
+  await partner.apiClient.delete(`/bids/${bid.id}`);
+
+  expect(await listNotificationTypes(seller)).toContain('sale_closed_bids_withdrawn');
 });

@@ -108,5 +108,5 @@ it('closes a listing whose only bidder is suspended after closesAt', async () =>
 
   await suspendPartner(testContext, partner);
 
-  expect(await listNotificationTypes(seller)).toContain('sale_closed_no_bid');
+  expect(await listNotificationTypes(seller)).toContain('sale_closed_bids_withdrawn');
 });

@@ -46,6 +46,14 @@ export async function createAcceptedSale(testContext, overrides) {
   return sale;
 }
 
+/** The collection is on the morning of January 9. */
+export async function createScheduledSale(testContext) {
+  const sale = await createAcceptedSale(testContext);
+  const schedule = { collectionDate: '2027-01-09', collectionSlot: 'morning' };
+  await getSuccessBody(sale.partner.apiClient.post(`${sale.assignmentPath}/schedule`, schedule));
+  return sale;
+}
+
 export async function createCollectedSale(testContext, overrides) {
   const sale = await createAcceptedSale(testContext, overrides);
   await getSuccessBody(sale.partner.apiClient.post(`${sale.assignmentPath}/collect`));

@@ -6,9 +6,9 @@ function createPickupRoute(fields: Record<string, unknown>) {
     `/clothes-pickups/${await api.findId('/clothes-pickups', fields)}`;
 }
 
-function createJobRoute(listPath: string) {
+function createAssignmentRoute(listPath: string, status = 'booked') {
   return async (api: ApiClient) =>
-    `/partner/clothes-pickups/${await api.findId(listPath, { kind: 'clothes' })}`;
+    `/partner/clothes-pickups/${await api.findId(listPath, { kind: 'clothes', status })}`;
 }
 
 export const scenarios: Scenario[] = [
@@ -24,11 +24,29 @@ export const scenarios: Scenario[] = [
   },
   { name: 'clothes-paid', user: 'resident', route: createPickupRoute({ status: 'paid' }) },
   { name: 'clothes-unclaimed', user: 'resident', route: createPickupRoute({ isUnclaimed: true }) },
-  { name: 'clothes-job-open', user: 'partner', route: createJobRoute('/partner/job-board') },
+  {
+    name: 'clothes-missed',
+    user: 'resident',
+    route: createPickupRoute({ isMissed: true }),
+    async runSteps({ t, pressControl, captureScreenshot }) {
+      await captureScreenshot('detail');
+      await pressControl(t('sales.replacePartner.action'));
+    },
+  },
+  {
+    name: 'clothes-job-correction',
+    user: 'partner',
+    route: createAssignmentRoute('/partner/jobs', 'collected'),
+    async runSteps({ t, pressControl, captureScreenshot }) {
+      await captureScreenshot('detail');
+      await pressControl(t('clothes.correction.action'));
+    },
+  },
+  { name: 'clothes-job-open', user: 'partner', route: createAssignmentRoute('/partner/job-board') },
   {
     name: 'clothes-job-weighing',
     user: 'partner',
-    route: createJobRoute('/partner/jobs'),
+    route: createAssignmentRoute('/partner/jobs'),
     async runSteps({ t, pressControl, typeText, captureScreenshot }) {
       await captureScreenshot('claimed');
       await pressControl(t('clothes.job.weigh'));

@@ -1,12 +1,12 @@
 import type { ApiClient } from '../../local-servers/api-client';
 import type { Scenario } from '../scenario';
 
-function createListingRoute(status: string) {
+function createListingRoute(status: string, isMissed = false) {
   return async (api: ApiClient) =>
-    `/sale-listings/${await api.findId('/sale-listings', { status })}`;
+    `/sale-listings/${await api.findId('/sale-listings', { status, isMissed })}`;
 }
 
-function createJobRoute(state: string, status: string) {
+function createAssignmentRoute(state: string, status: string) {
   return async (api: ApiClient) =>
     `/partner/sale-listings/${await api.findId(`/partner/jobs?state=${state}`, { kind: 'purchase', status })}`;
 }
@@ -35,12 +35,13 @@ export const scenarios: Scenario[] = [
   },
   { name: 'sales-bids', user: 'resident', route: createListingRoute('bidding') },
   { name: 'sales-lower-price', user: 'resident', route: createListingRoute('accepted') },
+  { name: 'sales-missed', user: 'resident', route: createListingRoute('accepted', true) },
   { name: 'sales-paid', user: 'resident', route: createListingRoute('collected') },
   { name: 'sales-no-bid', user: 'resident', route: createListingRoute('closed_no_bid') },
   {
     name: 'sales-job-bid',
     user: 'partner',
-    route: createJobRoute('offered', 'bidding'),
+    route: createAssignmentRoute('offered', 'bidding'),
     async runSteps({ t, pressControl, captureScreenshot }) {
       await captureScreenshot('listing');
       await pressControl(t('sales.job.bid.change'));
@@ -49,7 +50,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'sales-job-won',
     user: 'partner',
-    route: createJobRoute('active', 'accepted'),
+    route: createAssignmentRoute('active', 'accepted'),
     async runSteps({ t, pressControl, captureScreenshot }) {
       await captureScreenshot('detail');
       await pressControl(t('sales.job.schedule.change'));
@@ -58,6 +59,10 @@ export const scenarios: Scenario[] = [
       await pressControl(t('sales.job.propose.action'));
     },
   },
-  { name: 'sales-job-payout', user: 'partner', route: createJobRoute('active', 'collected') },
+  {
+    name: 'sales-job-payout',
+    user: 'partner',
+    route: createAssignmentRoute('active', 'collected'),
+  },
   { name: 'sales-payout-account', user: 'resident', route: '/settings/payout-account' },
 ];

@@ -8,7 +8,7 @@ interface ReleaseAssignmentButtonProps {
   onSubmit: (reason: string) => Promise<unknown>;
 }
 
-/** A partner releases a job, with a reason that the resident reads. */
+/** A partner releases an assignment, with a reason that the resident reads. */
 export function ReleaseAssignmentButton({
   label,
   description,

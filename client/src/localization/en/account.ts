@@ -7,7 +7,9 @@ export const account: Translation<typeof korean> = {
     payout_account_needed: 'Add a bank account to receive {{amountKrw}}.',
     payout_transferred: 'The partner has sent you {{amountKrw}}.',
     payout_reported_missing: 'A customer reports that {{amountKrw}} did not arrive.',
-    payout_resolved: 'The missing payment report has been resolved.',
+    payout_still_due: '{{amountKrw}} is still due, and must be paid by {{dueDate}}.',
+    payout_written_off: 'The payment of {{amountKrw}} was closed unpaid. See the reason.',
+    payout_resolved: 'Holgabun has confirmed the payment.',
   },
   statuses: {},
   banks: {
@@ -57,6 +59,8 @@ export const account: Translation<typeof korean> = {
     question: 'Report a missing payment?',
     message: 'Check your bank statement first. Holgabun will then contact the partner.',
     success: 'Report sent',
+    stillDueTitle: 'To be paid by {{date}}',
+    writtenOffTitle: 'Why it was closed',
     openTitle: 'The payment was reported missing',
     open: {
       seller: 'Holgabun is contacting the partner. Please also check that your account is correct.',

@@ -5,6 +5,8 @@ export const clothes: Translation<typeof korean> = {
   errors: {
     INVALID_WEIGHT: 'Enter a weight above 0, such as 12.5.',
     PICKUP_DATE_TOO_EARLY: 'That date is too early. Choose a later one.',
+    PICKUP_DATE_NOT_REACHED:
+      'You can record this from {{date}}. To come sooner, the date must be moved first.',
     PICKUP_DATE_TOO_LATE: 'Choose a date within 90 days.',
   },
   notifications: {
@@ -12,6 +14,10 @@ export const clothes: Translation<typeof korean> = {
     clothes_released: 'Your partner can’t come, so we are looking for another.',
     clothes_unclaimed: 'No partner has taken your pickup on {{date}}. Choose a new date or donate.',
     clothes_weighed: 'Your clothes weighed {{actualKg}} kg. {{amountKrw}} is on its way.',
+    clothes_rescheduled: 'The clothes pickup is now on {{date}}. Please check the time.',
+    clothes_weight_corrected:
+      'The weight was corrected to {{actualKg}} kg. The payout changes from {{previousAmountKrw}} to {{amountKrw}}.',
+    clothes_expired: 'No partner took your clothes pickup, so it was cancelled.',
     clothes_cancelled: 'The clothes pickup on {{date}} was cancelled.',
   },
   statuses: {
@@ -22,9 +28,13 @@ export const clothes: Translation<typeof korean> = {
       cancelled: 'Cancelled',
       claimed: 'Partner assigned',
       unclaimed: 'No partner',
-      released: 'Partner withdrew',
+      released: 'Partner released',
       rescheduled: 'Date changed',
       payout_reported_missing: 'Payment reported missing',
+      missed: 'Pickup missed',
+      payout_still_due: 'Payment still due',
+      payout_written_off: 'Closed unpaid',
+      weight_corrected: 'Weight corrected',
       payout_resolved: 'Payment resolved',
     },
     clothes_job: { payout_due: 'Check payout' },
@@ -32,6 +42,7 @@ export const clothes: Translation<typeof korean> = {
   title: 'Sell clothes',
   pickupHeading: 'When and where?',
   pickupDate: 'Pickup date',
+  pickupWindow: 'Time',
   address: 'Address',
   area: 'Area',
   accepted: 'Accepted',
@@ -67,6 +78,15 @@ export const clothes: Translation<typeof korean> = {
       title: 'Waiting for your payment',
       message: 'The clothes are weighed. We’ll tell you when the partner pays.',
     },
+    missed: {
+      title: 'The pickup was missed',
+      message:
+        'Choose a new date or another partner. If it was already collected, ask the partner to record it.',
+    },
+    written_off: {
+      title: 'Closed without payment',
+      message: 'Holgabun has closed this payment. The reason is below.',
+    },
     reported: { title: 'Checking the payment', message: 'We’ll tell you the result.' },
     paid: {
       title: 'Sale complete',
@@ -77,8 +97,17 @@ export const clothes: Translation<typeof korean> = {
   reschedule: {
     action: 'Change the date',
     hint: 'Your rate stays the same',
+    assignedHint: 'Agree on it with your partner first',
     submit: 'Use this date',
     success: 'Date changed',
+  },
+  replacePartner: { hint: 'Pick a date, and partners nearby are alerted' },
+  correction: {
+    action: 'Correct the weight',
+    description: 'The payout is calculated again, and the customer reads your reason.',
+    reason: 'Reason',
+    submit: 'Save the correction',
+    success: 'Weight corrected',
   },
   donate: {
     action: 'Donate instead',
@@ -111,6 +140,14 @@ export const clothes: Translation<typeof korean> = {
         title: 'Pay the customer',
         message: 'Transfer to the account below, then record it.',
       },
+      missed: {
+        title: 'The pickup is overdue',
+        message: 'Record it now, or agree on a new date. The customer can choose another partner.',
+      },
+      written_off: {
+        title: 'Closed without payment',
+        message: 'Holgabun has closed this payment. The reason is below.',
+      },
       reported: { title: 'Checking the payment', message: 'We’ll tell you the result.' },
       paid: { title: 'Pickup complete', message: 'Thank you.' },
       cancelled: { title: 'Pickup cancelled', message: 'There is nothing to collect.' },
@@ -141,7 +178,9 @@ export const clothes: Translation<typeof korean> = {
     payout: 'You pay',
     submit: 'Confirm weight',
     question: 'Is {{weight}} correct?',
-    message: 'The weight can’t be changed afterwards.',
+    message: 'You can correct it until you record the payment.',
+    farFromEstimate:
+      'This is far from the customer’s estimate of {{weight}}. Check the decimal point.',
     success: 'Weight recorded',
   },
 };

@@ -10,6 +10,8 @@ export const donations: Translation<typeof korean> = {
   notifications: {
     donation_collected: 'Your donation has been collected. Thank you.',
     donation_receipted: 'Your donation receipt for {{amountKrw}} is ready.',
+    donation_rescheduled: 'Your donation pickup is now on {{date}}.',
+    donation_receipt_voided: 'Receipt {{receiptNo}} was voided. Please do not submit it.',
     donation_cancelled: 'Your donation pickup was cancelled. See the reason.',
   },
   statuses: {
@@ -17,6 +19,8 @@ export const donations: Translation<typeof korean> = {
       booked: 'Booked',
       collected: 'Collected',
       receipted: 'Receipt issued',
+      rescheduled: 'Date changed',
+      receipt_voided: 'Receipt voided',
       cancelled: 'Cancelled',
     },
   },
@@ -63,6 +67,9 @@ export const donations: Translation<typeof korean> = {
     description: 'A deduction needs your legal name and registration number.',
     donorName: 'Legal name',
     donorNamePlaceholder: 'As on your ID card',
+    editName: 'Change the name',
+    nameHint: 'You can change it until the receipt is issued.',
+    nameUnavailable: 'Shown only while you are online.',
     notRequested: 'You booked without a receipt. You can still ask for one.',
     request: 'Ask for a receipt',
     submit: 'Send request',

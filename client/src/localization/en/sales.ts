@@ -13,6 +13,14 @@ export const sales: Translation<typeof korean> = {
     sale_bid_withdrawn: 'A bid on your item was withdrawn.',
     sale_bidding_closed: 'Bidding has closed. Choose a buyer within 72 hours.',
     sale_closed_no_bid: 'No bids came in. You can give it away or buy a sticker.',
+    sale_closed_bids_withdrawn:
+      'Your listing closed because its bids were withdrawn. You can give it away or buy a sticker.',
+    sale_price_withdrawn: 'The buyer withdrew the lower price. The agreed price stands.',
+    sale_rescheduled: 'The collection is now on {{date}}. Please check the time.',
+    sale_cancelled_by_operator: 'Holgabun cancelled the listing.',
+    pickup_missed: 'Your pickup was missed. Choose a new date or another partner.',
+    assignment_overdue: 'A pickup is overdue. Record it, or agree on a new date with the customer.',
+    assignment_revoked: 'You missed a pickup, so the customer is looking for another partner.',
     sale_expired: 'Your listing ended because no bid was chosen in time.',
     sale_bid_accepted: 'Your bid of {{amountKrw}} won. Schedule the collection.',
     sale_bid_not_accepted: 'An item you bid on went to another partner.',
@@ -36,9 +44,13 @@ export const sales: Translation<typeof korean> = {
       price_proposed: 'Lower price proposed',
       price_approved: 'Lower price agreed',
       price_declined: 'Lower price declined',
-      released: 'Buyer withdrew',
+      released: 'Buyer released',
       payout_transferred: 'Paid',
       payout_reported_missing: 'Payment reported missing',
+      missed: 'Pickup missed',
+      payout_still_due: 'Payment still due',
+      payout_written_off: 'Closed unpaid',
+      price_withdrawn: 'Lower price withdrawn',
       payout_resolved: 'Payment resolved',
     },
     sale_job: { accepted: 'Bid won', payout_due: 'Check payout' },
@@ -69,12 +81,14 @@ export const sales: Translation<typeof korean> = {
     B: { label: 'B · Used', description: 'Small marks, but works as it should' },
     C: { label: 'C · Needs repair', description: 'Visible damage, or something does not work' },
   },
-  slots: { morning: '9 AM–noon', afternoon: 'Noon–5 PM', evening: '5–8 PM' },
   item: {
     category: 'Category',
     brand: 'Brand and model (optional)',
     age: 'Age',
     condition: 'Condition',
+    unknownAge: 'Age not stated',
+    unknownCondition: 'Condition not stated',
+    grade: 'Grade {{condition}}',
     underOneYear: 'Under a year old',
     years: '{{count}} years old',
     years_one: '1 year old',
@@ -132,6 +146,19 @@ export const sales: Translation<typeof korean> = {
       title: 'Waiting for your payment',
       message: 'It has been collected. We’ll tell you when the buyer pays.',
     },
+    missed: {
+      title: 'The pickup was missed',
+      message:
+        'Choose a new date or another partner. If it was already collected, ask the partner to record it.',
+    },
+    written_off: {
+      title: 'Closed without payment',
+      message: 'Holgabun has closed this payment. The reason is below.',
+    },
+    bids_withdrawn: {
+      title: 'The bids were withdrawn',
+      message: 'Every partner who made an offer took it back.',
+    },
     reported: { title: 'Checking the payment', message: 'We’ll tell you the result.' },
     paid: { title: 'Sale complete', message: 'The buyer has sent the money. Check your account.' },
     closed_no_bid: { title: 'No bids came in', message: 'No partner made an offer this time.' },
@@ -144,6 +171,7 @@ export const sales: Translation<typeof korean> = {
   bids: {
     title: '{{count}} bids',
     title_one: '1 bid',
+    changed: 'The bid that you selected has changed. Please choose again.',
     highest: 'Highest',
     emptyTitle: 'No bids yet',
     emptyMessage: 'We’ll tell you as soon as one arrives.',
@@ -160,6 +188,14 @@ export const sales: Translation<typeof korean> = {
     decline: 'Decline',
     success: 'The buyer has your answer',
   },
+  replacePartner: {
+    action: 'Find another partner',
+    question: 'Take new bids?',
+    message:
+      'This sale ends, and bidding opens for 48 hours. Continue only if you still have the item.',
+    success: 'Looking for another partner',
+  },
+  outstandingPayouts: { title: 'Payments that you owe', collectedOn: 'Collected {{date}}' },
   unsold: {
     title: 'Other ways to let it go',
     description: 'The item and its photos carry over.',
@@ -199,6 +235,14 @@ export const sales: Translation<typeof korean> = {
         title: 'Pay the seller',
         message: 'Transfer to the account below, then record it.',
       },
+      missed: {
+        title: 'The pickup is overdue',
+        message: 'Record it now, or agree on a new date. The customer can choose another partner.',
+      },
+      written_off: {
+        title: 'Closed without payment',
+        message: 'Holgabun has closed this payment. The reason is below.',
+      },
       reported: { title: 'Checking the payment', message: 'We’ll tell you the result.' },
       paid: { title: 'Purchase complete', message: 'Thank you.' },
       closed_no_bid: { title: 'Bidding has closed', message: 'This listing ended without bids.' },
@@ -224,9 +268,8 @@ export const sales: Translation<typeof korean> = {
     schedule: {
       action: 'Schedule collection',
       change: 'Change the schedule',
-      slot: 'Time',
       submit: 'Confirm schedule',
-      success: 'The seller has the schedule',
+      success: 'Schedule sent',
     },
     propose: {
       action: 'Propose a lower price',
@@ -235,6 +278,12 @@ export const sales: Translation<typeof korean> = {
       reasonPlaceholder: 'e.g. A dent that the photos do not show',
       submit: 'Send proposal',
       success: 'Proposal sent',
+    },
+    withdrawPrice: {
+      action: 'Withdraw the lower price',
+      question: 'Withdraw your proposal?',
+      message: 'The agreed price stands.',
+      success: 'Proposal withdrawn',
     },
     collect: {
       action: 'Mark collected',

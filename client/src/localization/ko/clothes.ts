@@ -2,6 +2,8 @@ export const clothes = {
   errors: {
     INVALID_WEIGHT: '0보다 큰 무게를 숫자로 입력해 주세요. 예) 12.5',
     PICKUP_DATE_TOO_EARLY: '예약할 수 없는 날짜예요. 더 늦은 날짜를 골라 주세요.',
+    PICKUP_DATE_NOT_REACHED:
+      '{{date}}부터 기록할 수 있어요. 더 일찍 가려면 수거일을 먼저 바꿔야 해요.',
     PICKUP_DATE_TOO_LATE: '90일 안의 날짜를 골라 주세요.',
   },
   notifications: {
@@ -10,6 +12,10 @@ export const clothes = {
     clothes_unclaimed:
       '{{date}} 헌옷 수거를 맡은 파트너가 없어요. 날짜를 바꾸거나 기부할 수 있어요.',
     clothes_weighed: '헌옷 {{actualKg}}kg을 수거했어요. {{amountKrw}}이 곧 입금돼요.',
+    clothes_rescheduled: '헌옷 수거 일정이 바뀌었어요. {{date}} 방문 시간을 확인해 주세요.',
+    clothes_weight_corrected:
+      '무게를 {{actualKg}}kg으로 정정했어요. 금액은 {{previousAmountKrw}}에서 {{amountKrw}}으로 바뀌어요.',
+    clothes_expired: '맡은 파트너가 없어 헌옷 수거 예약을 취소했어요.',
     clothes_cancelled: '{{date}} 헌옷 수거가 취소됐어요.',
   },
   statuses: {
@@ -23,6 +29,10 @@ export const clothes = {
       released: '배정 취소',
       rescheduled: '날짜 변경',
       payout_reported_missing: '미입금 신고',
+      missed: '수거 지연',
+      payout_still_due: '입금 기한 연장',
+      payout_written_off: '미지급 종결',
+      weight_corrected: '무게 정정',
       payout_resolved: '미입금 해결',
     },
     clothes_job: { payout_due: '입금 확인 필요' },
@@ -30,6 +40,7 @@ export const clothes = {
   title: '헌옷 판매',
   pickupHeading: '언제, 어디로 갈까요?',
   pickupDate: '수거일',
+  pickupWindow: '방문 시간',
   address: '수거 주소',
   area: '동네',
   accepted: '받아요',
@@ -67,15 +78,33 @@ export const clothes = {
       title: '입금을 기다리고 있어요',
       message: '무게를 쟀어요. 파트너가 입금하면 알려 드릴게요.',
     },
+    missed: {
+      title: '수거가 제때 되지 않았어요',
+      message:
+        '날짜를 다시 잡거나 다른 파트너를 찾아 보세요. 이미 가져갔다면 파트너에게 수거 기록을 요청해 주세요.',
+    },
+    written_off: {
+      title: '입금 없이 종결됐어요',
+      message: '홀가분이 이 대금을 종결했어요. 아래 사유를 확인해 주세요.',
+    },
     reported: { title: '입금을 확인하고 있어요', message: '확인이 끝나면 알려 드릴게요.' },
     paid: { title: '판매가 끝났어요', message: '파트너가 입금을 마쳤어요. 계좌를 확인해 보세요.' },
-    cancelled: { title: '취소한 예약이에요', message: '필요할 때 언제든 다시 예약해 주세요.' },
+    cancelled: { title: '취소된 예약이에요', message: '필요할 때 언제든 다시 예약해 주세요.' },
   },
   reschedule: {
     action: '날짜 바꾸기',
     hint: '예약한 단가는 그대로예요',
+    assignedHint: '파트너와 먼저 상의해 주세요',
     submit: '이 날짜로 변경',
     success: '날짜를 바꿨어요',
+  },
+  replacePartner: { hint: '날짜를 고르면 근처 파트너에게 알려요' },
+  correction: {
+    action: '무게 정정',
+    description: '금액을 다시 계산하고, 고객에게 사유를 알려요.',
+    reason: '정정 사유',
+    submit: '이 무게로 정정',
+    success: '무게를 정정했어요',
   },
   donate: {
     action: '기부로 바꾸기',
@@ -108,6 +137,14 @@ export const clothes = {
         title: '고객에게 입금해 주세요',
         message: '아래 계좌로 보낸 뒤 입금 완료를 눌러 주세요.',
       },
+      missed: {
+        title: '수거 기한이 지났어요',
+        message: '수거를 기록하거나 날짜를 다시 잡아 주세요. 고객이 다른 파트너를 찾을 수 있어요.',
+      },
+      written_off: {
+        title: '입금 없이 종결됐어요',
+        message: '홀가분이 이 대금을 종결했어요. 아래 사유를 확인해 주세요.',
+      },
       reported: { title: '입금을 확인하고 있어요', message: '확인이 끝나면 알려 드릴게요.' },
       paid: { title: '수거를 마쳤어요', message: '수고하셨어요.' },
       cancelled: { title: '취소된 수거예요', message: '방문하지 않아도 돼요.' },
@@ -138,7 +175,8 @@ export const clothes = {
     payout: '입금할 금액',
     submit: '무게 확정',
     question: '{{weight}}이 맞나요?',
-    message: '확정하면 무게를 바꿀 수 없어요.',
+    message: '입금을 기록하기 전까지 정정할 수 있어요.',
+    farFromEstimate: '고객이 예상한 {{weight}}과 차이가 커요. 소수점을 확인해 주세요.',
     success: '무게를 기록했어요',
   },
 };

@@ -7,6 +7,9 @@ export const donations = {
   notifications: {
     donation_collected: '기부 물품을 잘 받았어요. 고마워요.',
     donation_receipted: '{{amountKrw}} 기부금 영수증이 나왔어요.',
+    donation_rescheduled: '기부 수거일이 바뀌었어요. {{date}}에 가지러 가요.',
+    donation_receipt_voided:
+      '기부금 영수증({{receiptNo}}) 발급이 취소됐어요. 이 영수증은 제출하지 말아 주세요.',
     donation_cancelled: '기부 수거가 취소됐어요. 사유를 확인해 주세요.',
   },
   statuses: {
@@ -14,6 +17,8 @@ export const donations = {
       booked: '예약 완료',
       collected: '수거 완료',
       receipted: '영수증 발급',
+      rescheduled: '날짜 변경',
+      receipt_voided: '영수증 발급 취소',
       cancelled: '취소됨',
     },
   },
@@ -56,6 +61,9 @@ export const donations = {
     description: '세액공제를 받으려면 실명과 주민등록번호가 필요해요.',
     donorName: '기부자 실명',
     donorNamePlaceholder: '신분증에 적힌 이름',
+    editName: '이름 고치기',
+    nameHint: '영수증이 나오기 전까지 고칠 수 있어요.',
+    nameUnavailable: '인터넷에 연결되면 볼 수 있어요.',
     notRequested: '영수증 없이 예약한 기부예요. 지금도 신청할 수 있어요.',
     request: '영수증 신청하기',
     submit: '신청하기',

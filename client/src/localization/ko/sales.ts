@@ -10,6 +10,14 @@ export const sales = {
     sale_bid_withdrawn: '받은 입찰 하나가 철회됐어요.',
     sale_bidding_closed: '입찰이 마감됐어요. 72시간 안에 판매할 곳을 골라 주세요.',
     sale_closed_no_bid: '입찰 없이 마감됐어요. 무료나눔이나 대형폐기물 배출은 어떠세요?',
+    sale_closed_bids_withdrawn:
+      '받은 입찰이 모두 철회된 채 마감됐어요. 무료나눔이나 대형폐기물 배출은 어떠세요?',
+    sale_price_withdrawn: '파트너가 가격 조정 요청을 취소했어요. 확정한 가격 그대로예요.',
+    sale_rescheduled: '수거 일정이 바뀌었어요. {{date}} 방문 시간을 확인해 주세요.',
+    sale_cancelled_by_operator: '홀가분 고객센터에서 판매를 취소했어요.',
+    pickup_missed: '수거가 제때 되지 않았어요. 날짜를 다시 잡거나 다른 파트너를 찾을 수 있어요.',
+    assignment_overdue: '수거 기한이 지났어요. 수거를 기록하거나 고객과 날짜를 다시 잡아 주세요.',
+    assignment_revoked: '수거가 늦어져 고객이 다른 파트너를 찾기로 했어요.',
     sale_expired: '선택 기간이 지나 입찰이 모두 만료됐어요.',
     sale_bid_accepted: '{{amountKrw}}에 낙찰됐어요. 수거 일정을 잡아 주세요.',
     sale_bid_not_accepted: '입찰한 물건이 다른 파트너에게 낙찰됐어요.',
@@ -36,6 +44,10 @@ export const sales = {
       released: '낙찰 취소',
       payout_transferred: '입금 완료',
       payout_reported_missing: '미입금 신고',
+      missed: '수거 지연',
+      payout_still_due: '입금 기한 연장',
+      payout_written_off: '미지급 종결',
+      price_withdrawn: '가격 조정 취소',
       payout_resolved: '미입금 해결',
     },
     sale_job: { accepted: '낙찰', payout_due: '입금 확인 필요' },
@@ -69,12 +81,14 @@ export const sales = {
       description: '눈에 띄는 손상이 있거나 일부 기능이 안 돼요',
     },
   },
-  slots: { morning: '오전 9시~12시', afternoon: '오후 12시~5시', evening: '저녁 5시~8시' },
   item: {
     category: '품목',
     brand: '브랜드·모델 (선택)',
     age: '사용 기간',
     condition: '상태',
+    unknownAge: '사용 기간 모름',
+    unknownCondition: '상태 미확인',
+    grade: '{{condition}}급',
     underOneYear: '1년 미만 사용',
     years: '{{count}}년 사용',
   },
@@ -131,6 +145,19 @@ export const sales = {
       title: '입금을 기다리고 있어요',
       message: '수거가 끝났어요. 파트너가 입금하면 알려 드릴게요.',
     },
+    missed: {
+      title: '수거가 제때 되지 않았어요',
+      message:
+        '날짜를 다시 잡거나 다른 파트너를 찾아 보세요. 이미 가져갔다면 파트너에게 수거 기록을 요청해 주세요.',
+    },
+    written_off: {
+      title: '입금 없이 종결됐어요',
+      message: '홀가분이 이 대금을 종결했어요. 아래 사유를 확인해 주세요.',
+    },
+    bids_withdrawn: {
+      title: '입찰이 모두 철회됐어요',
+      message: '사겠다던 파트너가 입찰을 거둬들였어요.',
+    },
     reported: { title: '입금을 확인하고 있어요', message: '확인이 끝나면 알려 드릴게요.' },
     paid: { title: '판매가 끝났어요', message: '파트너가 입금을 마쳤어요. 계좌를 확인해 보세요.' },
     closed_no_bid: {
@@ -141,10 +168,11 @@ export const sales = {
       title: '선택 기간이 지났어요',
       message: '입찰은 마감 후 72시간까지만 고를 수 있어요.',
     },
-    cancelled: { title: '취소한 판매예요', message: '받은 입찰도 모두 취소됐어요.' },
+    cancelled: { title: '취소된 판매예요', message: '받은 입찰도 모두 취소됐어요.' },
   },
   bids: {
     title: '받은 입찰 {{count}}건',
+    changed: '고른 입찰이 바뀌었어요. 다시 골라 주세요.',
     highest: '최고가',
     emptyTitle: '아직 입찰이 없어요',
     emptyMessage: '입찰이 들어오면 바로 알려 드릴게요.',
@@ -161,6 +189,14 @@ export const sales = {
     decline: '거절',
     success: '파트너에게 전달했어요',
   },
+  replacePartner: {
+    action: '다른 파트너 찾기',
+    question: '입찰을 새로 받을까요?',
+    message:
+      '지금 거래는 끝나고 48시간 동안 입찰을 다시 받아요. 물건이 아직 집에 있을 때만 진행해 주세요.',
+    success: '다른 파트너를 찾고 있어요',
+  },
+  outstandingPayouts: { title: '고객에게 보낼 대금', collectedOn: '{{date}} 수거' },
   unsold: {
     title: '이렇게 비울 수도 있어요',
     description: '품목과 사진은 그대로 옮겨 드려요.',
@@ -197,6 +233,14 @@ export const sales = {
         title: '판매자에게 입금해 주세요',
         message: '아래 계좌로 보낸 뒤 입금 완료를 눌러 주세요.',
       },
+      missed: {
+        title: '수거 기한이 지났어요',
+        message: '수거를 기록하거나 날짜를 다시 잡아 주세요. 고객이 다른 파트너를 찾을 수 있어요.',
+      },
+      written_off: {
+        title: '입금 없이 종결됐어요',
+        message: '홀가분이 이 대금을 종결했어요. 아래 사유를 확인해 주세요.',
+      },
       reported: { title: '입금을 확인하고 있어요', message: '확인이 끝나면 알려 드릴게요.' },
       paid: { title: '매입을 마쳤어요', message: '수고하셨어요.' },
       closed_no_bid: { title: '입찰이 마감됐어요', message: '입찰 없이 끝난 물건이에요.' },
@@ -222,9 +266,8 @@ export const sales = {
     schedule: {
       action: '수거 일정 잡기',
       change: '수거 일정 바꾸기',
-      slot: '방문 시간',
       submit: '이 일정으로 확정',
-      success: '판매자에게 일정을 알렸어요',
+      success: '수거 일정을 알렸어요',
     },
     propose: {
       action: '가격 조정 요청',
@@ -233,6 +276,12 @@ export const sales = {
       reasonPlaceholder: '예) 사진에 없던 찌그러짐이 있어요',
       submit: '요청 보내기',
       success: '조정 요청을 보냈어요',
+    },
+    withdrawPrice: {
+      action: '가격 조정 취소',
+      question: '조정 요청을 취소할까요?',
+      message: '확정한 가격 그대로 매입해요.',
+      success: '조정 요청을 취소했어요',
     },
     collect: {
       action: '수거 완료',

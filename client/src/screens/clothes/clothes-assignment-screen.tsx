@@ -1,3 +1,4 @@
+import { canPartnerCorrectAmount } from '@holgabun/contracts/billing/payouts';
 import type { ClothesAssignment } from '@holgabun/contracts/clothes/clothes';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -15,59 +16,68 @@ import {
   useClothesAssignment,
   useReleaseClothesAssignment,
 } from '../../hooks/use-clothes-assignments';
+import { useEarlyPickupReason } from '../../hooks/use-early-pickup-reason';
 import { useRouteId } from '../../hooks/use-route-id';
 import { formatNeighborhood } from '../../localization/area-names';
-import { formatDate } from '../../localization/formatters';
+import { formatVisitTime } from '../../localization/time-window-text';
 import {
   CLOTHES_STAGE_ICONS,
   getExpectedClothesStatuses,
   getAssignmentStage,
 } from './clothes-stages';
 import { ClothesSummaryCard } from './clothes-summary-card';
+import { CorrectWeightButton } from './correct-weight-button';
 
-function ClaimButton({ job }: { job: ClothesAssignment }): ReactNode {
+function ClaimButton({ pickup }: { pickup: ClothesAssignment }): ReactNode {
   const { t } = useTranslation();
-  const claimMutation = useClaimClothesAssignment(job.id);
+  const claimMutation = useClaimClothesAssignment(pickup.id);
   return (
     <ConfirmButton
       label={t('clothes.job.claim.action')}
-      question={t('clothes.job.claim.question', { date: formatDate(job.pickupDate) })}
+      question={t('clothes.job.claim.question', {
+        date: formatVisitTime(pickup.pickupDate, pickup.pickupWindow),
+      })}
       message={t('clothes.job.claim.message')}
       mutation={claimMutation}
     />
   );
 }
 
-function WeighButton({ jobId }: { jobId: string }): ReactNode {
+function WeighButton({ pickup }: { pickup: ClothesAssignment }): ReactNode {
   const { t } = useTranslation();
+  const earlyPickupReason = useEarlyPickupReason(pickup.pickupDate);
   return (
     <Button
       label={t('clothes.job.weigh')}
       icon="weight-kilogram"
-      onPress={() => router.push(`/partner/clothes-pickups/${jobId}/weigh`)}
+      disabledReason={earlyPickupReason}
+      onPress={() => router.push(`/partner/clothes-pickups/${pickup.id}/weigh`)}
     />
   );
 }
 
-function renderNextAction(job: ClothesAssignment): ReactNode {
-  switch (getAssignmentStage(job)) {
+function renderNextAction(pickup: ClothesAssignment): ReactNode {
+  switch (getAssignmentStage(pickup)) {
     case 'open':
-      return <ClaimButton job={job} />;
+      return <ClaimButton pickup={pickup} />;
     case 'claimed':
-      return <WeighButton jobId={job.id} />;
+    case 'missed':
+      return <WeighButton pickup={pickup} />;
     case 'collected':
-      return job.assignment?.payout && <RecordTransferButton payout={job.assignment.payout} />;
+      return (
+        pickup.assignment?.payout && <RecordTransferButton payout={pickup.assignment.payout} />
+      );
     default:
       return null;
   }
 }
 
-function AssignmentDetails({ job }: { job: ClothesAssignment }): ReactNode {
+function AssignmentDetails({ pickup }: { pickup: ClothesAssignment }): ReactNode {
   const { t } = useTranslation();
-  const { assignment, status } = job;
-  const releaseMutation = useReleaseClothesAssignment(job.id);
-  const stage = getAssignmentStage(job);
-  const params = { date: formatDate(job.pickupDate) };
+  const { assignment, status } = pickup;
+  const releaseMutation = useReleaseClothesAssignment(pickup.id);
+  const stage = getAssignmentStage(pickup);
+  const params = { date: formatVisitTime(pickup.pickupDate, pickup.pickupWindow) };
 
   return (
     <>
@@ -75,13 +85,18 @@ function AssignmentDetails({ job }: { job: ClothesAssignment }): ReactNode {
         icon={CLOTHES_STAGE_ICONS[stage]}
         title={t(`clothes.job.stages.${stage}.title`, params)}
         message={t(`clothes.job.stages.${stage}.message`)}
-        amountKrw={job.payoutKrw ?? undefined}
+        amountKrw={pickup.payoutKrw ?? undefined}
       />
       {assignment?.payout && <PartnerPayout payout={assignment.payout} />}
-      {assignment?.customer && <CustomerCard customer={assignment.customer} />}
-      <ClothesSummaryCard pickup={job} scalePhotos={assignment?.scalePhotos}>
-        <SummaryRow label={t('clothes.area')} value={formatNeighborhood(job)} />
+      {assignment?.customer && (
+        <CustomerCard customer={assignment.customer} threadId={assignment.threadId} />
+      )}
+      <ClothesSummaryCard pickup={pickup} scalePhotos={assignment?.scalePhotos}>
+        <SummaryRow label={t('clothes.area')} value={formatNeighborhood(pickup)} />
       </ClothesSummaryCard>
+      {assignment?.payout && canPartnerCorrectAmount(assignment.payout) && (
+        <CorrectWeightButton pickup={pickup} />
+      )}
       {assignment && (
         <ProgressCard
           recordType="clothes_job"
@@ -90,7 +105,7 @@ function AssignmentDetails({ job }: { job: ClothesAssignment }): ReactNode {
           expectedStatuses={getExpectedClothesStatuses(status)}
         />
       )}
-      {stage === 'claimed' && (
+      {assignment && status === 'booked' && (
         <ReleaseAssignmentButton
           label={t('clothes.job.release.action')}
           description={t('clothes.job.release.description')}
@@ -106,7 +121,7 @@ export function ClothesAssignmentScreen(): ReactNode {
   const query = useClothesAssignment(useRouteId());
   return (
     <QueryScreen title={t('clothes.job.title')} query={query} renderFooter={renderNextAction}>
-      {(job) => <AssignmentDetails job={job} />}
+      {(pickup) => <AssignmentDetails pickup={pickup} />}
     </QueryScreen>
   );
 }

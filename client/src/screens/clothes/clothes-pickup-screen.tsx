@@ -19,10 +19,10 @@ import {
 import { useConfirm } from '../../hooks/use-confirm';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import { useRouteId } from '../../hooks/use-route-id';
-import { formatDate } from '../../localization/formatters';
+import { formatVisitTime } from '../../localization/time-window-text';
 import { CLOTHES_STAGE_ICONS, getExpectedClothesStatuses, getPickupStage } from './clothes-stages';
 import { ClothesSummaryCard } from './clothes-summary-card';
-import { OpenPickupOptions } from './open-pickup-options';
+import { PickupOptions } from './pickup-options';
 
 function PickupDetails({ pickup }: { pickup: ClothesPickupDetail }): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ function PickupDetails({ pickup }: { pickup: ClothesPickupDetail }): ReactNode {
   const cancelMutation = useCancelClothesPickup(id);
   const reviewMutation = useReviewClothesPickup(id);
   const stage = getPickupStage(pickup);
-  const params = { date: formatDate(pickup.pickupDate) };
+  const params = { date: formatVisitTime(pickup.pickupDate, pickup.pickupWindow) };
 
   async function replaceWithDonation(): Promise<void> {
     const isConfirmed = await confirm({
@@ -54,15 +54,13 @@ function PickupDetails({ pickup }: { pickup: ClothesPickupDetail }): ReactNode {
         title={t(`clothes.stages.${stage}.title`, params)}
         message={t(`clothes.stages.${stage}.message`, params)}
       />
-      {status === 'booked' && !partner && (
-        <OpenPickupOptions pickup={pickup} onDonate={replaceWithDonation} />
-      )}
+      {status === 'booked' && <PickupOptions pickup={pickup} onDonate={replaceWithDonation} />}
       <ClothesSummaryCard pickup={pickup} scalePhotos={pickup.scalePhotos}>
         <SummaryRow label={t('clothes.address')} value={formatFullAddress(pickup.address)} />
       </ClothesSummaryCard>
       {status !== 'cancelled' && (
         <>
-          {partner && <PartnerCard partner={partner} />}
+          {partner && <PartnerCard partner={partner} threadId={pickup.threadId} />}
           <SellerPayout payout={payout} />
         </>
       )}

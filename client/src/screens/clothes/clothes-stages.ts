@@ -8,9 +8,11 @@ export const CLOTHES_STAGE_ICONS = {
   unclaimed: 'calendar-alert',
   unavailable: 'timer-off-outline',
   claimed: 'truck-outline',
+  missed: 'calendar-alert',
   collected: 'bank-transfer',
   paid: 'bank-check',
   reported: 'alert-outline',
+  written_off: 'close-circle-outline',
   cancelled: 'close-circle-outline',
 } satisfies Record<string, IconName>;
 type ClothesStage = keyof typeof CLOTHES_STAGE_ICONS;
@@ -20,15 +22,19 @@ export function getPickupStage({
   partner,
   payout,
   isUnclaimed,
+  isMissed,
 }: ClothesPickupDetail): Exclude<ClothesStage, 'unavailable'> {
   if (status === 'paid' && payout?.status === 'missing') {
     return 'reported';
+  }
+  if (payout?.status === 'written_off') {
+    return 'written_off';
   }
   if (status !== 'booked') {
     return status;
   }
   if (partner) {
-    return 'claimed';
+    return isMissed ? 'missed' : 'claimed';
   }
   return isUnclaimed ? 'unclaimed' : 'open';
 }
@@ -43,6 +49,12 @@ export function getAssignmentStage({
   }
   if (status === 'paid' && assignment.payout?.status === 'missing') {
     return 'reported';
+  }
+  if (assignment.payout?.status === 'written_off') {
+    return 'written_off';
+  }
+  if (assignment.isMissed) {
+    return 'missed';
   }
   return status === 'booked' ? 'claimed' : status;
 }

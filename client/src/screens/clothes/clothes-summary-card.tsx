@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import { Card, Divider, SummaryRow } from '../../components/ui';
-import { formatDate, formatMoney, formatWeight } from '../../localization/formatters';
+import { formatMoney, formatWeight } from '../../localization/formatters';
+import { formatVisitTime } from '../../localization/time-window-text';
 import { PayoutEstimate } from './payout-estimate';
 
 interface ClothesSummaryCardProps {
@@ -23,7 +24,10 @@ export function ClothesSummaryCard({
   const { actualKg, estKg, ratePerKg, payoutKrw } = pickup;
   return (
     <Card>
-      <SummaryRow label={t('clothes.pickupDate')} value={formatDate(pickup.pickupDate)} />
+      <SummaryRow
+        label={t('clothes.pickupDate')}
+        value={formatVisitTime(pickup.pickupDate, pickup.pickupWindow)}
+      />
       {children}
       <SummaryRow label={t('clothes.bags')} value={t('clothes.bagCount', { count: pickup.bags })} />
       <Divider />

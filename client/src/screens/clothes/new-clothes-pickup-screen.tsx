@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../components/addresses/address-field';
 import { IntermediaryNotice } from '../../components/partners/intermediary-notice';
+import { TimeWindowField } from '../../components/partners/time-window-field';
 import { StatusPanel } from '../../components/status-panel';
 import { AcceptedItems } from '../../components/pickups/accepted-items';
 import { CountField } from '../../components/pickups/count-field';
@@ -23,7 +24,7 @@ import { PayoutEstimate } from './payout-estimate';
 
 const STEP_FIELDS = [
   ['bags', 'estKg'],
-  ['addressId', 'pickupDate'],
+  ['addressId', 'pickupDate', 'pickupWindow'],
 ] as const;
 
 export function NewClothesPickupScreen(): ReactNode {
@@ -34,12 +35,12 @@ export function NewClothesPickupScreen(): ReactNode {
   const { form, clearDraft } = useDraftForm({
     draft: CLOTHES_PICKUP_DRAFT,
     schema: createClothesPickupRequestSchema,
-    defaultValues: { bags: 1, estKg: '', addressId: '', pickupDate: '' },
+    defaultValues: { bags: 1, estKg: '', addressId: '', pickupDate: '', pickupWindow: null },
     applyPrefill: ({ addressId, date }) => ({ addressId, pickupDate: date }),
   });
   const { control } = form;
   const steps = useFormSteps(form, STEP_FIELDS);
-  const estKg = useWatch({ control, name: 'estKg' });
+  const [estKg, pickupDate] = useWatch({ control, name: ['estKg', 'pickupDate'] });
   const stepLabels = [t('clothes.form.steps.amount'), t('clothes.form.steps.pickup')];
 
   const submitPickup = createSubmitHandler(form, async (values) => {
@@ -103,6 +104,13 @@ export function NewClothesPickupScreen(): ReactNode {
           <StepHeading title={t('clothes.pickupHeading')} />
           <AddressField control={control} name="addressId" label={t('clothes.address')} />
           <PickupDateField control={control} name="pickupDate" />
+          <TimeWindowField
+            control={control}
+            name="pickupWindow"
+            label={t('clothes.pickupWindow')}
+            date={pickupDate}
+            isOptional
+          />
           <Notice tone="primary" message={t('clothes.form.accountHint')} />
           <IntermediaryNotice />
         </>

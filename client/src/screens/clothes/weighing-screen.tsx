@@ -1,5 +1,4 @@
 import { weighClothesRequestSchema } from '@holgabun/contracts/clothes/clothes';
-import { parseGrams, toKilograms } from '@holgabun/contracts/common/weight';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +17,7 @@ import { WEIGHING_DRAFT } from '../../store/draft-definitions/clothes';
 import { draftPhotosSchema } from '../../store/draft-photos';
 import { getRecordDraft } from '../../store/drafts';
 import { PayoutEstimate } from './payout-estimate';
+import { buildWeightQuestion } from './weight-question';
 
 const schema = weighClothesRequestSchema
   .omit({ photoIds: true })
@@ -40,12 +40,12 @@ export function WeighingScreen(): ReactNode {
   const typedKg = useWatch({ control, name: 'actualKg' });
 
   const submitWeight = createSubmitHandler(form, async ({ actualKg, photos }) => {
-    const weight = formatWeight(toKilograms(parseGrams(actualKg)));
-    const isConfirmed = await confirm({
-      title: t('clothes.weighing.question', { weight }),
-      message: t('clothes.weighing.message'),
-      confirmLabel: t('clothes.weighing.submit'),
-    });
+    const isConfirmed =
+      query.data &&
+      (await confirm({
+        ...buildWeightQuestion(actualKg, query.data.estKg),
+        confirmLabel: t('clothes.weighing.submit'),
+      }));
     if (isConfirmed) {
       await submitWithPhotos(photos, (getPhotoIds) =>
         weighMutation.mutateAsync({ actualKg, photoIds: getPhotoIds(photos) }),
@@ -73,14 +73,14 @@ export function WeighingScreen(): ReactNode {
   return (
     <Screen title={t('clothes.weighing.title')} footer={footer}>
       <QueryBoundary query={query}>
-        {(job) => (
+        {(pickup) => (
           <>
             <StatusPanel
               icon="weight-kilogram"
-              title={t('clothes.weighing.rate', { rate: formatMoney(job.ratePerKg) })}
+              title={t('clothes.weighing.rate', { rate: formatMoney(pickup.ratePerKg) })}
               message={t('clothes.weighing.estimate', {
-                bags: t('clothes.bagCount', { count: job.bags }),
-                weight: formatWeight(job.estKg),
+                bags: t('clothes.bagCount', { count: pickup.bags }),
+                weight: formatWeight(pickup.estKg),
               })}
             />
             <FormTextField

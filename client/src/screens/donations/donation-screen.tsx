@@ -15,7 +15,8 @@ import { useCancelDonation, useDonation } from '../../hooks/use-donations';
 import { useRouteId } from '../../hooks/use-route-id';
 import { formatDate, formatLongDate, formatMoney } from '../../localization/formatters';
 import { DONATION_KIND_ICONS } from './donation-icons';
-import { OpenReceiptButton, ReceiptRequestNotice } from './receipt-actions';
+import { OpenReceiptButton, ReceiptNameRow, ReceiptRequestNotice } from './receipt-actions';
+import { RescheduleDonationButton } from './reschedule-donation-button';
 
 function getExpectedStatuses({ status, isReceiptRequested }: Donation): string[] {
   if (status === 'cancelled') {
@@ -64,7 +65,10 @@ function DonationDetails({ donation }: { donation: DonationDetail }): ReactNode 
         message={t(`donations.stages.${stage}.message`, params)}
       />
       {(status === 'booked' || status === 'collected') && (
-        <ReceiptRequestNotice donation={donation} />
+        <>
+          <ReceiptRequestNotice donation={donation} />
+          {donation.isReceiptRequested && <ReceiptNameRow donationId={donation.id} />}
+        </>
       )}
       {status === 'receipted' && <ValuationCard items={donation.items} />}
       <Card>
@@ -84,6 +88,7 @@ function DonationDetails({ donation }: { donation: DonationDetail }): ReactNode 
         history={donation.history}
         expectedStatuses={getExpectedStatuses(donation)}
       />
+      {status === 'booked' && <RescheduleDonationButton donationId={donation.id} />}
       {canTransition(DONATION_STATUS_TRANSITIONS, status, 'cancelled') && (
         <ConfirmButton
           variant="destructive"

@@ -1,9 +1,9 @@
 import type { Donation } from '@holgabun/contracts/donations/donations';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice } from '../../components/ui';
+import { Button, ListGroup, ListRow, Notice } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
-import { useOpenReceipt, useRequestReceipt } from '../../hooks/use-donations';
+import { useOpenReceipt, useReceiptName, useRequestReceipt } from '../../hooks/use-donations';
 import { ReceiptDetailsSheet } from './receipt-details-sheet';
 
 export function OpenReceiptButton({ donationId }: { donationId: string }): ReactNode {
@@ -45,6 +45,40 @@ export function ReceiptRequestNotice({ donation }: { donation: Donation }): Reac
       <ReceiptDetailsSheet
         isVisible={isSheetVisible}
         submitLabel={t('donations.receipt.submit')}
+        onSubmit={requestMutation.mutateAsync}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+/** The legal name that a requested receipt will show. */
+export function ReceiptNameRow({ donationId }: { donationId: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const query = useReceiptName(donationId);
+  const requestMutation = useRequestReceipt(donationId);
+  const donorName = query.data?.donorName;
+  const isUnavailable = donorName === undefined && !query.isFetching;
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="card-account-details-outline"
+          title={[t('donations.receipt.donorName'), donorName].filter(Boolean).join(': ')}
+          subtitle={t(
+            isUnavailable ? 'donations.receipt.nameUnavailable' : 'donations.receipt.nameHint',
+          )}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      </ListGroup>
+      <ReceiptDetailsSheet
+        key={donorName}
+        isVisible={isSheetVisible}
+        title={t('donations.receipt.editName')}
+        initialName={donorName}
+        submitLabel={t('common.save')}
         onSubmit={requestMutation.mutateAsync}
         onClose={() => setIsSheetVisible(false)}
       />

@@ -13,6 +13,8 @@ import { useZodForm } from '../../hooks/use-zod-form';
 interface ReceiptDetailsSheetProps {
   isVisible: boolean;
   submitLabel: string;
+  title?: string;
+  initialName?: string;
   /** Called once the account has a tax ID. */
   onSubmit: (donorName: string) => unknown;
   onClose: () => void;
@@ -21,11 +23,12 @@ interface ReceiptDetailsSheetProps {
 
 /** Asks for the legal name, and for the tax ID if the account has none. Neither enters a draft. */
 export function ReceiptDetailsSheet({
+  initialName = '',
   onSubmit,
   ...sheetProps
 }: ReceiptDetailsSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { taxId: savedTaxId, bankAccount } = useCurrentUser();
+  const { taxId: savedTaxId } = useCurrentUser();
   const profileMutation = useUpdateProfile();
   const schema = z.object({
     donorName: donorNameSchema,
@@ -33,7 +36,7 @@ export function ReceiptDetailsSheet({
   });
   const form = useZodForm({
     schema,
-    defaultValues: { donorName: bankAccount?.holderName ?? '', taxId: '' },
+    defaultValues: { donorName: initialName, taxId: '' },
   });
 
   async function submitDetails({ donorName, taxId }: z.output<typeof schema>): Promise<void> {
@@ -45,11 +48,11 @@ export function ReceiptDetailsSheet({
 
   return (
     <FormSheet
-      {...sheetProps}
       form={form}
       title={t('donations.receipt.question')}
       description={t('donations.receipt.description')}
       onSubmit={submitDetails}
+      {...sheetProps}
     >
       <FormTextField
         control={form.control}

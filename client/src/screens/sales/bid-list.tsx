@@ -9,8 +9,9 @@ import { Notice, Section } from '../../components/ui';
 interface BidListProps {
   /** Highest first. */
   bids: Bid[];
+  /** Undefined once the selected bid has changed or been withdrawn. */
   selectedBid: Bid | undefined;
-  onSelect: (bidId: string) => void;
+  onSelect: (bid: Bid) => void;
 }
 
 export function BidList({ bids, selectedBid, onSelect }: BidListProps): ReactNode {
@@ -27,19 +28,21 @@ export function BidList({ bids, selectedBid, onSelect }: BidListProps): ReactNod
   }
   return (
     <Section title={t('sales.bids.title', { count: bids.length })}>
+      {!selectedBid && <Notice tone="warning" message={t('sales.bids.changed')} />}
       <View accessibilityRole="radiogroup" className="gap-2.5">
         {bids.map((bid) => (
           <OfferRow
             key={bid.id}
             partner={bid.partner}
             amountKrw={bid.amountKrw}
+            threadId={bid.threadId}
             highlightLabel={
               bids.length > 1 && bid.amountKrw === highestBid.amountKrw
                 ? t('sales.bids.highest')
                 : undefined
             }
             isSelected={bid === selectedBid}
-            onSelect={() => onSelect(bid.id)}
+            onSelect={() => onSelect(bid)}
           />
         ))}
       </View>

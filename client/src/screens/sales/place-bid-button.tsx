@@ -7,15 +7,15 @@ import { usePlaceBid } from '../../hooks/use-sale-assignments';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { AmountField } from './amount-field';
 
-export function PlaceBidButton({ job }: { job: SaleAssignment }): ReactNode {
+export function PlaceBidButton({ listing }: { listing: SaleAssignment }): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const bidMutation = usePlaceBid();
   const form = useZodForm({
     schema: placeBidRequestSchema,
-    defaultValues: { listingId: job.id, amountKrw: job.ownBid?.amountKrw ?? '' },
+    defaultValues: { listingId: listing.id, amountKrw: listing.ownBid?.amountKrw ?? '' },
   });
-  const label = job.ownBid ? t('sales.job.bid.change') : t('sales.job.bid.action');
+  const label = listing.ownBid ? t('sales.job.bid.change') : t('sales.job.bid.action');
 
   return (
     <>

@@ -8,10 +8,10 @@ import { useProposePrice } from '../../hooks/use-sale-assignments';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { AmountField } from './amount-field';
 
-export function ProposePriceButton({ jobId }: { jobId: string }): ReactNode {
+export function ProposePriceButton({ listingId }: { listingId: string }): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const proposeMutation = useProposePrice(jobId);
+  const proposeMutation = useProposePrice(listingId);
   const form = useZodForm({
     schema: proposePriceRequestSchema,
     defaultValues: { amountKrw: '', reason: '' },

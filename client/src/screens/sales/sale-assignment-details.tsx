@@ -2,6 +2,7 @@ import type { SaleAssignment, SaleBooking } from '@holgabun/contracts/sales/sale
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ChatButton } from '../../components/chat/chat-button';
 import { ConfirmButton } from '../../components/confirm-button';
 import { CustomerCard } from '../../components/partners/customer-card';
 import { PartnerPayout } from '../../components/payouts/partner-payout';
@@ -10,7 +11,12 @@ import { PhotoStrip } from '../../components/photos/photo-strip';
 import { ProgressCard } from '../../components/pickups/progress-card';
 import { ReleaseAssignmentButton } from '../../components/pickups/release-assignment-button';
 import { Card, Divider, SummaryRow } from '../../components/ui';
-import { useReleaseSaleAssignment, useWithdrawBid } from '../../hooks/use-sale-assignments';
+import {
+  useReleaseSaleAssignment,
+  useScheduleCollection,
+  useWithdrawBid,
+  useWithdrawPrice,
+} from '../../hooks/use-sale-assignments';
 import { formatNeighborhood } from '../../localization/area-names';
 import { formatMoney } from '../../localization/formatters';
 import { ProposePriceButton } from './propose-price-button';
@@ -33,9 +39,9 @@ function WithdrawBidButton({ bidId }: { bidId: string }): ReactNode {
   );
 }
 
-export function UnassignedSaleDetails({ job }: { job: SaleAssignment }): ReactNode {
+export function UnassignedSaleDetails({ listing }: { listing: SaleAssignment }): ReactNode {
   const { t } = useTranslation();
-  const { ownBid } = job;
+  const { ownBid } = listing;
   return (
     <>
       {ownBid && (
@@ -45,50 +51,67 @@ export function UnassignedSaleDetails({ job }: { job: SaleAssignment }): ReactNo
             value={formatMoney(ownBid.amountKrw)}
             isEmphasized
           />
+          {ownBid.threadId ? <ChatButton threadId={ownBid.threadId} size="small" /> : null}
         </Card>
       )}
-      <PhotoCarousel photos={job.photos} />
-      <SaleItemCard item={job}>
+      <PhotoCarousel photos={listing.photos} />
+      <SaleItemCard item={listing}>
         <Divider />
-        <SummaryRow
-          label={t('sales.item.condition')}
-          value={t(`sales.conditions.${job.condition}.description`)}
-        />
-        <SummaryRow label={t('clothes.area')} value={formatNeighborhood(job)} />
+        {listing.condition !== null && (
+          <SummaryRow
+            label={t('sales.item.condition')}
+            value={t(`sales.conditions.${listing.condition}.description`)}
+          />
+        )}
+        <SummaryRow label={t('clothes.area')} value={formatNeighborhood(listing)} />
       </SaleItemCard>
-      {ownBid && job.status === 'bidding' && <WithdrawBidButton bidId={ownBid.id} />}
+      {ownBid && listing.status === 'bidding' && <WithdrawBidButton bidId={ownBid.id} />}
     </>
   );
 }
 
 export function AssignedSaleDetails({
-  job,
+  listing,
   assignment,
 }: {
-  job: SaleAssignment;
+  listing: SaleAssignment;
   assignment: SaleBooking;
 }): ReactNode {
   const { t } = useTranslation();
-  const releaseMutation = useReleaseSaleAssignment(job.id);
+  const scheduleMutation = useScheduleCollection(listing.id);
+  const withdrawPriceMutation = useWithdrawPrice(listing.id);
+  const releaseMutation = useReleaseSaleAssignment(listing.id);
   return (
     <>
       {assignment.payout && <PartnerPayout payout={assignment.payout} />}
-      {assignment.customer && <CustomerCard customer={assignment.customer} />}
-      <SaleItemCard item={job}>
-        <PhotoStrip photos={job.photos} />
+      {assignment.customer && (
+        <CustomerCard customer={assignment.customer} threadId={assignment.threadId} />
+      )}
+      <SaleItemCard item={listing}>
+        <PhotoStrip photos={listing.photos} />
       </SaleItemCard>
       <ProgressCard
         recordType="sale_job"
-        status={job.status}
+        status={listing.status}
         history={assignment.history}
-        expectedStatuses={getExpectedSaleStatuses(job.status)}
+        expectedStatuses={getExpectedSaleStatuses(listing.status)}
       />
-      {job.status === 'accepted' && (
+      {listing.status === 'accepted' && (
         <View className="gap-2.5">
           {assignment.collectionDate !== null && (
-            <ScheduleCollectionButton jobId={job.id} terms={assignment} />
+            <ScheduleCollectionButton terms={assignment} onSubmit={scheduleMutation.mutateAsync} />
           )}
-          <ProposePriceButton jobId={job.id} />
+          <ProposePriceButton listingId={listing.id} />
+          {assignment.proposedPriceKrw !== null && (
+            <ConfirmButton
+              variant="outline"
+              size="small"
+              label={t('sales.job.withdrawPrice.action')}
+              question={t('sales.job.withdrawPrice.question')}
+              message={t('sales.job.withdrawPrice.message')}
+              mutation={withdrawPriceMutation}
+            />
+          )}
           <ReleaseAssignmentButton
             label={t('sales.job.release.action')}
             description={t('sales.job.release.description')}

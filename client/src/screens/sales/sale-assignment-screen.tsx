@@ -6,8 +6,13 @@ import { ConfirmButton } from '../../components/confirm-button';
 import { StatusPanel } from '../../components/status-panel';
 import { RecordTransferButton } from '../../components/payouts/record-transfer-button';
 import { QueryScreen } from '../../components/ui';
+import { useEarlyPickupReason } from '../../hooks/use-early-pickup-reason';
 import { useRouteId } from '../../hooks/use-route-id';
-import { useCollectSaleItem, useSaleAssignment } from '../../hooks/use-sale-assignments';
+import {
+  useCollectSaleItem,
+  useSaleAssignment,
+  useScheduleCollection,
+} from '../../hooks/use-sale-assignments';
 import { useServerNow } from '../../hooks/use-server-now';
 import { PlaceBidButton } from './place-bid-button';
 import { AssignedSaleDetails, UnassignedSaleDetails } from './sale-assignment-details';
@@ -15,30 +20,40 @@ import { getStageParams } from './sale-stage-params';
 import { getAssignmentStage, SALE_STAGE_ICONS } from './sale-stages';
 import { ScheduleCollectionButton } from './schedule-collection-button';
 
-function CollectButton({ jobId, terms }: { jobId: string; terms: SaleTerms }): ReactNode {
+function ScheduleButton({ listingId, terms }: { listingId: string; terms: SaleTerms }): ReactNode {
+  const scheduleMutation = useScheduleCollection(listingId);
+  return (
+    <ScheduleCollectionButton terms={terms} isPrimary onSubmit={scheduleMutation.mutateAsync} />
+  );
+}
+
+function CollectButton({ listingId, terms }: { listingId: string; terms: SaleTerms }): ReactNode {
   const { t } = useTranslation();
-  const collectMutation = useCollectSaleItem(jobId);
+  const collectMutation = useCollectSaleItem(listingId);
+  const earlyPickupReason = useEarlyPickupReason(terms.collectionDate);
   return (
     <ConfirmButton
       label={t('sales.job.collect.action')}
       question={t('sales.job.collect.question')}
       message={t('sales.job.collect.message')}
-      disabledReason={terms.proposedPriceKrw ? t('sales.errors.PRICE_APPROVAL_PENDING') : undefined}
+      disabledReason={
+        terms.proposedPriceKrw ? t('sales.errors.PRICE_APPROVAL_PENDING') : earlyPickupReason
+      }
       mutation={collectMutation}
     />
   );
 }
 
-function renderNextAction(job: SaleAssignment, now: Date): ReactNode {
-  const { id, assignment } = job;
-  switch (getAssignmentStage(job, now)) {
+function renderNextAction(listing: SaleAssignment, now: Date): ReactNode {
+  const { id, assignment } = listing;
+  switch (getAssignmentStage(listing, now)) {
     case 'bidding':
-      return <PlaceBidButton job={job} />;
+      return <PlaceBidButton listing={listing} />;
     case 'scheduling':
-      return assignment && <ScheduleCollectionButton jobId={id} terms={assignment} />;
+      return assignment && <ScheduleButton listingId={id} terms={assignment} />;
     case 'repricing':
     case 'collecting':
-      return assignment && <CollectButton jobId={id} terms={assignment} />;
+      return assignment && <CollectButton listingId={id} terms={assignment} />;
     case 'paying':
       return assignment?.payout && <RecordTransferButton payout={assignment.payout} />;
     default:
@@ -46,10 +61,10 @@ function renderNextAction(job: SaleAssignment, now: Date): ReactNode {
   }
 }
 
-function StagePanel({ job, now }: { job: SaleAssignment; now: Date }): ReactNode {
+function StagePanel({ listing, now }: { listing: SaleAssignment; now: Date }): ReactNode {
   const { t } = useTranslation();
-  const { assignment } = job;
-  const stage = getAssignmentStage(job, now);
+  const { assignment } = listing;
+  const stage = getAssignmentStage(listing, now);
   if (!stage) {
     return (
       <StatusPanel
@@ -59,7 +74,7 @@ function StagePanel({ job, now }: { job: SaleAssignment; now: Date }): ReactNode
       />
     );
   }
-  const params = getStageParams(job, assignment, now, t);
+  const params = getStageParams(listing, assignment, now);
   const priceKrw = assignment?.proposedPriceKrw ?? assignment?.priceKrw ?? undefined;
   return (
     <StatusPanel
@@ -80,15 +95,15 @@ export function SaleAssignmentScreen(): ReactNode {
     <QueryScreen
       title={t('sales.job.title')}
       query={query}
-      renderFooter={(job) => renderNextAction(job, now)}
+      renderFooter={(listing) => renderNextAction(listing, now)}
     >
-      {(job) => (
+      {(listing) => (
         <>
-          <StagePanel job={job} now={now} />
-          {job.assignment ? (
-            <AssignedSaleDetails job={job} assignment={job.assignment} />
+          <StagePanel listing={listing} now={now} />
+          {listing.assignment ? (
+            <AssignedSaleDetails listing={listing} assignment={listing.assignment} />
           ) : (
-            <UnassignedSaleDetails job={job} />
+            <UnassignedSaleDetails listing={listing} />
           )}
         </>
       )}

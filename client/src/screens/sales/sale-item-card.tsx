@@ -3,31 +3,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Text } from '../../components/ui';
+import { formatSaleAge, formatSaleTitle } from '../../localization/trade-text';
 
 interface SaleItemCardProps {
-  item: Pick<SaleItem, 'category' | 'brand' | 'ageYears' | 'condition' | 'description'>;
+  item: Pick<SaleItem, 'category' | 'brand' | 'ageYears' | 'condition' | 'description'> & {
+    qty?: number;
+  };
   children?: ReactNode;
 }
 
 export function SaleItemCard({ item, children }: SaleItemCardProps): ReactNode {
   const { t } = useTranslation();
-  const { category, brand, ageYears, condition, description } = item;
+  const { brand, ageYears, condition, description } = item;
   return (
     <Card>
       <View className="gap-0.5">
-        <Text variant="heading">{t(`sales.categories.${category}`)}</Text>
+        <Text variant="heading">{formatSaleTitle(item)}</Text>
         {Boolean(brand) && <Text color="muted">{brand}</Text>}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Badge tone="primary" label={t(`sales.conditions.${condition}.label`)} />
-        <Badge
-          tone="neutral"
-          label={
-            ageYears === 0
-              ? t('sales.item.underOneYear')
-              : t('sales.item.years', { count: ageYears })
-          }
-        />
+        {condition ? (
+          <Badge tone="primary" label={t(`sales.conditions.${condition}.label`)} />
+        ) : (
+          <Badge tone="neutral" label={t('sales.item.unknownCondition')} />
+        )}
+        <Badge tone="neutral" label={formatSaleAge(ageYears)} />
       </View>
       {Boolean(description) && <Text>{description}</Text>}
       {children}

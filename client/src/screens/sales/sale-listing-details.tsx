@@ -4,6 +4,7 @@ import type { SaleListingDetail } from '@holgabun/contracts/sales/sales';
 import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ConfirmButton } from '../../components/confirm-button';
 import { PartnerCard } from '../../components/partners/partner-card';
 import { ReviewSection } from '../../components/partners/review-section';
@@ -11,11 +12,41 @@ import { SellerPayout } from '../../components/payouts/seller-payout';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import { ProgressCard } from '../../components/pickups/progress-card';
 import { Divider, SummaryRow } from '../../components/ui';
-import { useCancelSaleListing, useReviewSale } from '../../hooks/use-sale-listings';
+import {
+  useCancelSaleListing,
+  useReplaceSalePartner,
+  useRescheduleSale,
+  useReviewSale,
+} from '../../hooks/use-sale-listings';
 import { PriceProposalCard } from './price-proposal-card';
 import { SaleItemCard } from './sale-item-card';
 import { getExpectedSaleStatuses, isUnsold } from './sale-stages';
+import { ScheduleCollectionButton } from './schedule-collection-button';
 import { UnsoldOptions } from './unsold-options';
+
+function VisitOptions({ listing }: { listing: SaleListingDetail }): ReactNode {
+  const { t } = useTranslation();
+  const rescheduleMutation = useRescheduleSale(listing.id);
+  const replaceMutation = useReplaceSalePartner(listing.id);
+  if (!listing.isMissed && listing.collectionDate === null) {
+    return null;
+  }
+  return (
+    <View className="gap-2.5">
+      <ScheduleCollectionButton terms={listing} onSubmit={rescheduleMutation.mutateAsync} />
+      {listing.isMissed && (
+        <ConfirmButton
+          variant="outline"
+          size="small"
+          label={t('sales.replacePartner.action')}
+          question={t('sales.replacePartner.question')}
+          message={t('sales.replacePartner.message')}
+          mutation={replaceMutation}
+        />
+      )}
+    </View>
+  );
+}
 
 export function SaleListingDetails({ listing }: { listing: SaleListingDetail }): ReactNode {
   const { t } = useTranslation();
@@ -28,10 +59,11 @@ export function SaleListingDetails({ listing }: { listing: SaleListingDetail }):
       {proposedPriceKrw !== null && (
         <PriceProposalCard listing={listing} proposedPriceKrw={proposedPriceKrw} />
       )}
+      {status === 'accepted' && <VisitOptions listing={listing} />}
       {isUnsold(status) && <UnsoldOptions listing={listing} />}
       {partner && !isUnsold(status) && (
         <>
-          <PartnerCard partner={partner} />
+          <PartnerCard partner={partner} threadId={listing.threadId} />
           <SellerPayout payout={listing.payout} />
         </>
       )}

@@ -1,4 +1,4 @@
-import type { SaleListingDetail } from '@holgabun/contracts/sales/sales';
+import type { Bid, SaleListingDetail } from '@holgabun/contracts/sales/sales';
 import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import { getListingStage, isUnsold, SALE_STAGE_ICONS } from './sale-stages';
 function StagePanel({ listing, now }: { listing: SaleListingDetail; now: Date }): ReactNode {
   const { t } = useTranslation();
   const stage = getListingStage(listing, now);
-  const params = getStageParams(listing, listing, now, t);
+  const params = getStageParams(listing, listing, now);
   const isPriceSettled = !isUnsold(listing.status) && stage !== 'repricing';
   return (
     <StatusPanel
@@ -32,9 +32,11 @@ export function SaleListingScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useSaleListing(useRouteId());
   const now = useServerNow(query.data?.status === 'bidding' ? SECOND_MS : undefined);
-  const [selectedBidId, setSelectedBidId] = useState<string>();
+  const [selection, setSelection] = useState<Bid>();
   const bids = query.data?.status === 'bidding' ? query.data.bids : [];
-  const selectedBid = bids.find((bid) => bid.id === selectedBidId) ?? bids[0];
+  const selectedBid = selection
+    ? bids.find((bid) => bid.id === selection.id && bid.amountKrw === selection.amountKrw)
+    : bids[0];
 
   return (
     <QueryScreen
@@ -46,7 +48,7 @@ export function SaleListingScreen(): ReactNode {
         <>
           <StagePanel listing={listing} now={now} />
           {listing.status === 'bidding' && (
-            <BidList bids={bids} selectedBid={selectedBid} onSelect={setSelectedBidId} />
+            <BidList bids={bids} selectedBid={selectedBid} onSelect={setSelection} />
           )}
           <SaleListingDetails listing={listing} />
         </>

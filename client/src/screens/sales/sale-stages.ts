@@ -15,16 +15,24 @@ export const SALE_STAGE_ICONS = {
   scheduling: 'calendar-clock-outline',
   repricing: 'tag-arrow-down-outline',
   collecting: 'truck-outline',
+  missed: 'calendar-alert',
   paying: 'bank-transfer',
   paid: 'bank-check',
   reported: 'alert-outline',
+  written_off: 'close-circle-outline',
+  bids_withdrawn: 'timer-off-outline',
   closed_no_bid: 'timer-off-outline',
   expired: 'timer-off-outline',
   cancelled: 'close-circle-outline',
 } satisfies Record<string, IconName>;
-export type SaleStage = keyof typeof SALE_STAGE_ICONS;
+type ListingStage = keyof typeof SALE_STAGE_ICONS;
+/** Bids are sealed, so only the seller learns that one was withdrawn. */
+type SaleStage = Exclude<ListingStage, 'bids_withdrawn'>;
 
-type SaleProgress = Pick<SaleBooking, 'proposedPriceKrw' | 'collectionDate' | 'payout'>;
+type SaleProgress = Pick<
+  SaleBooking,
+  'proposedPriceKrw' | 'collectionDate' | 'isMissed' | 'payout'
+>;
 
 function getSaleStage(
   { status, closesAt }: SaleItem,
@@ -38,10 +46,16 @@ function getSaleStage(
       if (progress?.proposedPriceKrw) {
         return 'repricing';
       }
+      if (progress?.isMissed) {
+        return 'missed';
+      }
       return progress?.collectionDate ? 'collecting' : 'scheduling';
     case 'collected':
       if (progress?.payout && canRecordTransfer(progress.payout)) {
         return 'paying';
+      }
+      if (progress?.payout?.status === 'written_off') {
+        return 'written_off';
       }
       return progress?.payout?.status === 'missing' ? 'reported' : 'paid';
     default:
@@ -49,14 +63,15 @@ function getSaleStage(
   }
 }
 
-export function getListingStage(listing: SaleListingDetail, now: Date): SaleStage {
-  return getSaleStage(listing, listing, now);
+export function getListingStage(listing: SaleListingDetail, now: Date): ListingStage {
+  const stage = getSaleStage(listing, listing, now);
+  return stage === 'closed_no_bid' && listing.hasWithdrawnBid ? 'bids_withdrawn' : stage;
 }
 
 /** Returns null when the seller accepted another partner's bid. */
-export function getAssignmentStage(job: SaleAssignment, now: Date): SaleStage | null {
-  const isSold = job.status === 'accepted' || job.status === 'collected';
-  return isSold && !job.assignment ? null : getSaleStage(job, job.assignment, now);
+export function getAssignmentStage(listing: SaleAssignment, now: Date): SaleStage | null {
+  const isSold = listing.status === 'accepted' || listing.status === 'collected';
+  return isSold && !listing.assignment ? null : getSaleStage(listing, listing.assignment, now);
 }
 
 export function isUnsold(status: SaleStatus): boolean {

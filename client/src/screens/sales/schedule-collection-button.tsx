@@ -1,39 +1,40 @@
 import { getCollectionDateRange } from '@holgabun/contracts/common/pickup-dates';
-import { COLLECTION_SLOTS } from '@holgabun/contracts/sales/sale-rules';
-import { type SaleTerms, scheduleCollectionRequestSchema } from '@holgabun/contracts/sales/sales';
+import {
+  type SaleTerms,
+  type ScheduleCollectionRequest,
+  scheduleCollectionRequestSchema,
+} from '@holgabun/contracts/sales/sales';
 import { type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../components/form-sheet';
+import { TimeWindowField } from '../../components/partners/time-window-field';
 import { PickupDateField } from '../../components/pickups/pickup-date-field';
-import { Button, ChoiceCards } from '../../components/ui';
-import { useScheduleCollection } from '../../hooks/use-sale-assignments';
+import { Button } from '../../components/ui';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 interface ScheduleCollectionButtonProps {
-  jobId: string;
   terms: SaleTerms;
+  /** True in the footer, where scheduling is the next step. */
+  isPrimary?: boolean;
+  onSubmit: (request: ScheduleCollectionRequest) => unknown;
 }
 
 export function ScheduleCollectionButton({
-  jobId,
   terms,
+  isPrimary = false,
+  onSubmit,
 }: ScheduleCollectionButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const scheduleMutation = useScheduleCollection(jobId);
   const form = useZodForm({
     schema: scheduleCollectionRequestSchema,
     defaultValues: {
-      collectionDate: terms.collectionDate ?? '',
+      collectionDate: terms.isMissed ? '' : (terms.collectionDate ?? ''),
       collectionSlot: terms.collectionSlot ?? 'morning',
     },
   });
-  const { field: slotField } = useController({ control: form.control, name: 'collectionSlot' });
-  const slotOptions = COLLECTION_SLOTS.map((value) => ({
-    value,
-    label: t(`sales.slots.${value}`),
-  }));
+  const date = useWatch({ control: form.control, name: 'collectionDate' });
   const label = terms.collectionDate
     ? t('sales.job.schedule.change')
     : t('sales.job.schedule.action');
@@ -42,8 +43,8 @@ export function ScheduleCollectionButton({
     <>
       <Button
         label={label}
-        variant={terms.collectionDate ? 'outline' : 'primary'}
-        size={terms.collectionDate ? 'small' : 'large'}
+        variant={isPrimary ? 'primary' : 'outline'}
+        size={isPrimary ? 'large' : 'small'}
         onPress={() => setIsSheetVisible(true)}
       />
       <FormSheet
@@ -51,7 +52,7 @@ export function ScheduleCollectionButton({
         isVisible={isSheetVisible}
         title={label}
         submitLabel={t('sales.job.schedule.submit')}
-        onSubmit={scheduleMutation.mutateAsync}
+        onSubmit={onSubmit}
         onClose={() => setIsSheetVisible(false)}
       >
         <PickupDateField
@@ -59,11 +60,11 @@ export function ScheduleCollectionButton({
           name="collectionDate"
           getRange={getCollectionDateRange}
         />
-        <ChoiceCards
-          label={t('sales.job.schedule.slot')}
-          options={slotOptions}
-          value={slotField.value}
-          onChange={slotField.onChange}
+        <TimeWindowField
+          control={form.control}
+          name="collectionSlot"
+          label={t('clothes.pickupWindow')}
+          date={date}
         />
       </FormSheet>
     </>

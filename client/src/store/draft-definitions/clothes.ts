@@ -1,3 +1,4 @@
+import { timeWindowSchema } from '@holgabun/contracts/partners/time-windows';
 import { z } from 'zod';
 import { draftPhotosSchema } from '../draft-photos';
 
@@ -8,7 +9,9 @@ export const CLOTHES_PICKUP_DRAFT = {
     estKg: z.string(),
     addressId: z.string(),
     pickupDate: z.string(),
+    pickupWindow: timeWindowSchema.nullable(),
   }),
+  migrations: [(values: Record<string, unknown>) => ({ ...values, pickupWindow: null })],
 };
 
 export const WEIGHING_DRAFT = {

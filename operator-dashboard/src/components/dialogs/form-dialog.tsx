@@ -11,10 +11,12 @@ import { Dialog, type DialogProps } from './dialog';
 
 interface FormDialogProps<Input extends FieldValues, Output>
   extends Pick<ButtonProps, 'variant'>, Pick<DialogProps, 'width'> {
-  texts: ActionTexts;
+  texts: Omit<ActionTexts, 'success'> & { success?: string };
   form: ZodForm<Input, Output>;
   /** `idempotencyKey` stays the same while the dialog is open, so that a retry creates one record. */
   onSubmit: (values: Output, idempotencyKey: string) => Promise<unknown>;
+  /** For a form whose submission opens a further step. */
+  staysOpen?: boolean;
   onClose: () => void;
   secondaryAction?: ReactNode;
   children: ReactNode;
@@ -26,6 +28,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   width,
   form,
   onSubmit,
+  staysOpen = false,
   onClose,
   secondaryAction,
   children,
@@ -68,7 +71,7 @@ export function FormDialog<Input extends FieldValues, Output>({
         className="grid gap-4"
         onSubmit={form.handleSubmit((values) =>
           mutation.mutate(values, {
-            onSuccess: onClose,
+            onSuccess: staysOpen ? undefined : onClose,
             onError: (error) => showServerFieldErrors(t, form, error),
           }),
         )}

@@ -42,10 +42,42 @@ export const donations: typeof korean.donations = {
     description: 'The donor is notified and sees the reason.',
     success: 'The donation was cancelled.',
   },
+  events: { rescheduled: 'Date changed', receipt_voided: 'Receipt voided' },
+  reschedule: {
+    label: 'Move the date',
+    title: 'When should the pickup be?',
+    description: 'The donor is notified and sees the reason.',
+    success: 'The date was moved.',
+  },
+  valuationForm: {
+    label: 'Preview',
+    title: 'Donation receipt',
+    description: 'Enter the charity’s valuation. Nothing is issued until you confirm the preview.',
+  },
   issueReceipt: {
     label: 'Issue the receipt',
-    title: 'Donation receipt',
-    description: 'Enter the charity’s valuation. A receipt cannot be changed once it is issued.',
+    title: 'Is this receipt correct?',
+    description: 'The donor can open it at once. A correction needs a new receipt number.',
     success: 'The receipt was issued.',
+  },
+  taxId: 'Tax ID',
+  charity: 'Charity',
+  voidReceipt: {
+    label: 'Void the receipt',
+    title: 'Void this receipt?',
+    description:
+      'The donor is told not to use it and sees the reason. You can then issue a corrected one.',
+    success: 'The receipt was voided.',
+  },
+  register: {
+    title: 'Issued receipts',
+    description:
+      'Every receipt of the last five years, including voided ones and those of deleted accounts.',
+    empty: 'No receipt matches. Change the number or the date.',
+    receiptNo: 'Receipt no.',
+    issuedAt: 'Issued',
+    valid: 'Valid',
+    voided: 'Voided',
+    viewDonation: 'View the donation',
   },
 };

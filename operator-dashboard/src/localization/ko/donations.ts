@@ -40,10 +40,41 @@ export const donations = {
     description: '기부자에게 알림이 가고 사유가 보여요.',
     success: '기부 신청을 취소했어요.',
   },
+  events: { rescheduled: '날짜 변경', receipt_voided: '영수증 발급 취소' },
+  reschedule: {
+    label: '날짜 변경',
+    title: '언제 수거할까요?',
+    description: '기부자에게 알림이 가고 사유가 보여요.',
+    success: '날짜를 바꿨어요.',
+  },
+  valuationForm: {
+    label: '미리 보기',
+    title: '기부금 영수증 발급',
+    description: '기부 단체가 평가한 내용을 입력해 주세요. 미리 보기를 확인해야 발급돼요.',
+  },
   issueReceipt: {
     label: '영수증 발급',
-    title: '기부금 영수증 발급',
-    description: '기부 단체가 평가한 내용을 입력해 주세요. 발급한 뒤에는 고칠 수 없어요.',
+    title: '이대로 발급할까요?',
+    description: '기부자가 바로 열어 볼 수 있어요. 고치려면 새 번호로 다시 발급해야 해요.',
     success: '영수증을 발급했어요.',
+  },
+  taxId: '주민등록번호',
+  charity: '기부 단체',
+  voidReceipt: {
+    label: '발급 취소',
+    title: '영수증 발급을 취소할까요?',
+    description:
+      '기부자에게 이 영수증을 쓰지 말라고 알리고 사유를 보여 줘요. 그 뒤에 고쳐서 다시 발급할 수 있어요.',
+    success: '영수증 발급을 취소했어요.',
+  },
+  register: {
+    title: '영수증 발급 대장',
+    description: '최근 5년 동안 발급한 영수증이에요. 취소한 것과 탈퇴한 기부자의 것도 있어요.',
+    empty: '조건에 맞는 영수증이 없어요. 번호나 날짜를 바꿔 보세요.',
+    receiptNo: '영수증 번호',
+    issuedAt: '발급일',
+    valid: '유효',
+    voided: '취소됨',
+    viewDonation: '기부 보기',
   },
 };

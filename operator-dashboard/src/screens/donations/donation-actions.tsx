@@ -1,16 +1,23 @@
 import {
   collectDonationRequestSchema,
   type OperatorDonation,
+  operatorRescheduleDonationSchema,
 } from '@holgabun/contracts/donations/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cancelDonation, collectDonation, getReceiptFile } from '../../api/donations';
+import {
+  cancelDonation,
+  collectDonation,
+  getReceiptFile,
+  rescheduleDonation,
+  voidReceipt,
+} from '../../api/donations';
 import { getServerDate } from '../../api/server-time';
 import { DialogButton } from '../../components/dialogs/dialog-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { DownloadButton } from '../../components/download-button';
-import { TextField } from '../../components/form-fields';
+import { TextAreaField, TextField } from '../../components/form-fields';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { getDonationStage } from './donation-status-badge';
 import { ReceiptDialog } from './receipt-dialog';
@@ -41,6 +48,31 @@ function CollectDialog({
   );
 }
 
+function RescheduleDialog({
+  donation,
+  onClose,
+}: {
+  donation: OperatorDonation;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(operatorRescheduleDonationSchema, {
+    pickupDate: donation.pickupDate,
+    reason: '',
+  });
+  return (
+    <FormDialog
+      texts={t('donations.reschedule', { returnObjects: true })}
+      form={form}
+      onSubmit={(request) => rescheduleDonation(donation.id, request)}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="pickupDate" type="date" label={t('trades.date')} />
+      <TextAreaField control={form.control} name="reason" label={t('common.reason')} />
+    </FormDialog>
+  );
+}
+
 export function DonationActions({ donation }: { donation: OperatorDonation }): ReactNode {
   const { t } = useTranslation();
   switch (getDonationStage(donation)) {
@@ -52,6 +84,9 @@ export function DonationActions({ donation }: { donation: OperatorDonation }): R
             texts={t('donations.cancel', { returnObjects: true })}
             onConfirm={(request) => cancelDonation(donation.id, request)}
           />
+          <DialogButton key="reschedule" label={t('donations.reschedule.label')}>
+            {(closeDialog) => <RescheduleDialog donation={donation} onClose={closeDialog} />}
+          </DialogButton>
           <DialogButton key="collect" label={t('donations.collect.label')} variant="primary">
             {(closeDialog) => <CollectDialog donationId={donation.id} onClose={closeDialog} />}
           </DialogButton>
@@ -75,11 +110,19 @@ export function DonationActions({ donation }: { donation: OperatorDonation }): R
       );
     case 'receipted':
       return (
-        <DownloadButton
-          label={t('donations.downloadReceipt')}
-          fileName={`${t('donations.receipt')} ${donation.receiptNo}.pdf`}
-          fetchFile={() => getReceiptFile(donation.id)}
-        />
+        <>
+          <ReasonButton
+            key="void"
+            variant="destructive"
+            texts={t('donations.voidReceipt', { returnObjects: true })}
+            onConfirm={(request) => voidReceipt(donation.id, request)}
+          />
+          <DownloadButton
+            label={t('donations.downloadReceipt')}
+            fileName={`${t('donations.receipt')} ${donation.receiptNo}.pdf`}
+            fetchFile={() => getReceiptFile(donation.id)}
+          />
+        </>
       );
     default:
       return null;

@@ -1,19 +1,15 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
-import type {
-  OperatorDonationDetail,
-  ValuationLine,
-} from '@holgabun/contracts/donations/donations';
+import type { OperatorDonationDetail } from '@holgabun/contracts/donations/donations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/card';
 import { Contact } from '../../components/contact';
 import { Detail, DetailList } from '../../components/details';
 import { Dialog } from '../../components/dialogs/dialog';
-import { type Column, DataTable } from '../../components/tables/data-table';
 import { Timeline } from '../../components/timeline';
 import { useFormatters } from '../../hooks/use-formatters';
 import { DonationActions } from './donation-actions';
 import { DonationStatusBadge } from './donation-status-badge';
+import { ValuationTable } from './valuation-table';
 
 export function DonationDialog({
   donation,
@@ -24,15 +20,6 @@ export function DonationDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
-  const valuationColumns: Column<ValuationLine>[] = [
-    { header: t('common.item'), renderCell: (line) => line.itemName },
-    { header: t('common.quantity'), kind: 'number', renderCell: (line) => line.qty },
-    {
-      header: t('donations.unitPrice'),
-      kind: 'number',
-      renderCell: (line) => formatMoney(line.unitPriceKrw),
-    },
-  ];
 
   return (
     <Dialog
@@ -64,14 +51,13 @@ export function DonationDialog({
           {donation.amountKrw !== null && formatMoney(donation.amountKrw)}
         </Detail>
       </DetailList>
-      {donation.items.length > 0 && (
-        <Card>
-          <DataTable rows={donation.items} columns={valuationColumns} />
-        </Card>
-      )}
+      {donation.items.length > 0 && <ValuationTable items={donation.items} />}
       <Timeline
         history={donation.history}
-        statusLabels={t('donations.statuses', { returnObjects: true })}
+        statusLabels={{
+          ...t('donations.statuses', { returnObjects: true }),
+          ...t('donations.events', { returnObjects: true }),
+        }}
       />
     </Dialog>
   );

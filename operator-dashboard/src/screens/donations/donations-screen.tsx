@@ -2,6 +2,7 @@
 
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import type { OperatorDonation } from '@holgabun/contracts/donations/donations';
+import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDonation, listDonations } from '../../api/donations';
@@ -74,7 +75,15 @@ export function DonationsScreen(): ReactNode {
   ];
 
   return (
-    <Screen title={t('navigation.donations')} description={t('donations.description')}>
+    <Screen
+      title={t('navigation.donations')}
+      description={t('donations.description')}
+      actions={
+        <Link href="/donations/receipts/" className="link">
+          {t('donations.register.title')}
+        </Link>
+      }
+    >
       <Card toolbar={<SegmentedControl {...controlProps} />}>
         <PagedTable
           list={donations}

@@ -1,11 +1,12 @@
 'use client';
 
-import { type OperatorPayout, PAYOUT_STATUSES } from '@holgabun/contracts/billing/payouts';
+import type { OperatorPayout } from '@holgabun/contracts/billing/payouts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listPayouts } from '../../api/payouts';
+import { getPayout, listPayouts } from '../../api/payouts';
 import { Card } from '../../components/card';
 import { Contact } from '../../components/contact';
+import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loader';
 import { SegmentedControl } from '../../components/filters/segmented-control';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
@@ -17,21 +18,29 @@ import { useStatusFilter } from '../../hooks/use-status-filter';
 import { PayoutDialog } from './payout-dialog';
 import { PayoutStatusBadge } from './payout-status-badge';
 
+const FILTERS_IN_WORK_ORDER = [
+  'missing',
+  'overdue',
+  'due',
+  'transferred',
+  'resolved',
+  'written_off',
+] as const;
+
 export function MissingPayoutsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatMoney } = useFormatters();
   const { status, controlProps } = useStatusFilter(
-    PAYOUT_STATUSES,
-    (value) => t(`payouts.statuses.${value}`),
+    FILTERS_IN_WORK_ORDER,
+    (value) => t(`tradePayouts.statuses.${value}`),
     'missing',
   );
-  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const { openRecord } = useOpenRecord();
   const payouts = usePagedQuery('payouts', listPayouts, { status });
-  const openPayout = payouts.data?.find(({ id }) => id === openId);
 
   const columns: Column<OperatorPayout>[] = [
     {
-      header: t('payouts.seller'),
+      header: t('tradePayouts.seller'),
       renderCell: (payout) => <Contact name={payout.sellerName} phone={payout.sellerPhone} />,
     },
     {
@@ -40,10 +49,10 @@ export function MissingPayoutsScreen(): ReactNode {
     },
     {
       header: t('common.service'),
-      renderCell: (payout) => t(`payouts.recordTypes.${payout.recordType}`),
+      renderCell: (payout) => t(`tradePayouts.recordTypes.${payout.recordType}`),
     },
     {
-      header: t('payouts.collectedAt'),
+      header: t('tradePayouts.collectedAt'),
       kind: 'compact',
       renderCell: (payout) => formatDateTime(payout.createdAt),
     },
@@ -59,16 +68,18 @@ export function MissingPayoutsScreen(): ReactNode {
   ];
 
   return (
-    <Screen title={t('navigation.missingPayouts')} description={t('payouts.description')}>
+    <Screen title={t('navigation.missingPayouts')} description={t('tradePayouts.description')}>
       <Card toolbar={<SegmentedControl {...controlProps} />}>
         <PagedTable
           list={payouts}
           columns={columns}
-          emptyMessage={t('payouts.empty')}
+          emptyMessage={t('tradePayouts.empty')}
           onOpenRow={openRecord}
         />
       </Card>
-      {openPayout && <PayoutDialog payout={openPayout} onClose={closeRecord} />}
+      <RecordDialogLoader recordName="payout" fetchRecord={getPayout}>
+        {(payout, closeDialog) => <PayoutDialog payout={payout} onClose={closeDialog} />}
+      </RecordDialogLoader>
     </Screen>
   );
 }

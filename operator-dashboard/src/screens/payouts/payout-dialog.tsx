@@ -1,28 +1,36 @@
-import type { OperatorPayout } from '@holgabun/contracts/billing/payouts';
+import {
+  isPayoutOutstanding,
+  type OperatorPayoutDetail,
+} from '@holgabun/contracts/billing/payouts';
+import { KOREAN_BANK_NAMES } from '@holgabun/contracts/identity/bank-names';
+import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { resolvePayout } from '../../api/payouts';
+import { CaptionedText } from '../../components/captioned-text';
 import { Contact } from '../../components/contact';
 import { Detail, DetailList } from '../../components/details';
 import { Dialog } from '../../components/dialogs/dialog';
-import { ReasonButton } from '../../components/dialogs/reason-button';
+import { Notice } from '../../components/notice';
 import { PermissionGuard } from '../../components/permission-guard';
 import { useFormatters } from '../../hooks/use-formatters';
+import { PayoutActions } from './payout-actions';
 import { PayoutStatusBadge } from './payout-status-badge';
 
 export function PayoutDialog({
   payout,
   onClose,
 }: {
-  payout: OperatorPayout;
+  payout: OperatorPayoutDetail;
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatMoney } = useFormatters();
+  const { bankAccount, debtor } = payout;
+  const isOutstanding = isPayoutOutstanding(payout);
   return (
     <Dialog
-      title={`${t(`payouts.recordTypes.${payout.recordType}`)} · ${formatMoney(payout.amountKrw)}`}
+      title={`${t(`tradePayouts.recordTypes.${payout.recordType}`)} · ${formatMoney(payout.amountKrw)}`}
       badge={<PayoutStatusBadge status={payout.status} />}
       width="medium"
       onClose={onClose}
@@ -33,30 +41,47 @@ export function PayoutDialog({
               {t('common.viewPartner')}
             </Link>
           </PermissionGuard>
-          {payout.status === 'missing' && (
-            <ReasonButton
-              variant="primary"
-              texts={t('payouts.resolve', { returnObjects: true })}
-              onConfirm={(request) => resolvePayout(payout.id, request)}
-            />
-          )}
+          <PayoutActions payout={payout} />
         </>
       }
     >
+      {isOutstanding && payout.isSellerDeleted && (
+        <Notice tone="info">{t('tradePayouts.sellerDeleted')}</Notice>
+      )}
+      {isOutstanding && payout.isPartnerDeleted && (
+        <Notice tone="warning">{t('tradePayouts.partnerDeleted')}</Notice>
+      )}
       <DetailList>
-        <Detail label={t('payouts.seller')}>
+        <Detail label={t('tradePayouts.seller')}>
           <Contact name={payout.sellerName} phone={payout.sellerPhone} />
+        </Detail>
+        <Detail label={t('tradePayouts.bankAccount')}>
+          {bankAccount && (
+            <CaptionedText caption={bankAccount.holderName}>
+              {KOREAN_BANK_NAMES[bankAccount.bank]} {bankAccount.accountNo}
+            </CaptionedText>
+          )}
         </Detail>
         <Detail label={t('common.partner')}>
           <Contact name={payout.partnerName} phone={payout.partnerPhone} />
         </Detail>
-        <Detail label={t('payouts.collectedAt')}>{formatDateTime(payout.createdAt)}</Detail>
-        <Detail label={t('payouts.transferredAt')}>
+        <Detail label={t('tradePayouts.business')}>
+          {debtor?.businessNo && (
+            <CaptionedText caption={debtor.businessAddress}>
+              {formatBusinessNo(debtor.businessNo)} · {debtor.representativeName}
+            </CaptionedText>
+          )}
+        </Detail>
+        <Detail label={t('tradePayouts.collectedAt')}>{formatDateTime(payout.createdAt)}</Detail>
+        <Detail label={t('tradePayouts.dueAt')}>
+          {isOutstanding && formatDateTime(payout.dueAt)}
+        </Detail>
+        <Detail label={t('tradePayouts.transferredAt')}>
           {payout.transferredAt
             ? formatDateTime(payout.transferredAt)
-            : t('payouts.notTransferred')}
+            : t('tradePayouts.notTransferred')}
         </Detail>
-        <Detail label={t('payouts.reportedAt')}>
+        <Detail label={t('tradePayouts.reportedAt')}>
           {payout.reportedAt && formatDateTime(payout.reportedAt)}
         </Detail>
         <Detail label={t('common.resolution')}>{payout.resolution}</Detail>

@@ -7,10 +7,11 @@ const STATUS_TONES: Record<PayoutStatus, Tone> = {
   due: 'info',
   transferred: 'success',
   missing: 'error',
-  resolved: 'neutral',
+  resolved: 'success',
+  written_off: 'neutral',
 };
 
 export function PayoutStatusBadge({ status }: { status: PayoutStatus }): ReactNode {
   const { t } = useTranslation();
-  return <Badge tone={STATUS_TONES[status]}>{t(`payouts.statuses.${status}`)}</Badge>;
+  return <Badge tone={STATUS_TONES[status]}>{t(`tradePayouts.statuses.${status}`)}</Badge>;
 }

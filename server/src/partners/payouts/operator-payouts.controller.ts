@@ -1,10 +1,13 @@
-import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
 import {
   type OperatorPayout,
+  type OperatorPayoutDetail,
+  operatorPayoutDetailSchema,
   type OperatorPayoutQuery,
   operatorPayoutQuerySchema,
   operatorPayoutSchema,
+  type ResolvePayoutRequest,
+  resolvePayoutRequestSchema,
 } from '@holgabun/contracts/billing/payouts';
 import { Body, Get, Post, Query } from '@nestjs/common';
 import {
@@ -31,19 +34,22 @@ export class OperatorPayoutsController {
 
   @Get(':id')
   @RequiresPermission('manage_payouts')
-  @Operation('Get a payout', operatorPayoutSchema)
-  getPayout(@IdParam() id: string): Promise<OperatorPayout> {
-    return this.payouts.getPayout(id);
+  @Operation('Get a payout', operatorPayoutDetailSchema)
+  getPayout(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+  ): Promise<OperatorPayoutDetail> {
+    return this.payouts.getPayout(operatorId, id);
   }
 
   @Post(':id/resolve')
   @RequiresPermission('manage_payouts')
-  @Operation('Resolve a report of a missing payout', operatorPayoutSchema)
-  resolveReport(
+  @Operation('Record a payout as paid, still due or written off', operatorPayoutSchema)
+  resolvePayout(
     @OperatorId() operatorId: string,
     @IdParam() id: string,
-    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+    @Body({ schema: resolvePayoutRequestSchema }) request: ResolvePayoutRequest,
   ): Promise<OperatorPayout> {
-    return this.payouts.resolveReport(operatorId, id, reason);
+    return this.payouts.resolvePayout(operatorId, id, request);
   }
 }

@@ -1,95 +1,156 @@
 import type { Page } from '@holgabun/contracts/common/pagination';
-import type { OperatorPayout, OperatorPayoutQuery } from '@holgabun/contracts/billing/payouts';
+import {
+  isPayoutOutstanding,
+  type OperatorPayout,
+  type OperatorPayoutDetail,
+  type OperatorPayoutQuery,
+  type ResolvePayoutRequest,
+} from '@holgabun/contracts/billing/payouts';
+import { getSeoulDate, toSeoulInstant } from '@holgabun/contracts/common/seoul-time';
+import { maskBankAccount } from '@holgabun/contracts/identity/bank-account';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
-import {
-  decodeNewestFirstCursor,
-  mapPage,
-  toNewestFirstPage,
-} from '../../platform/database/pagination.ts';
-import { queryRows } from '../../platform/database/sql.ts';
-import { NotFoundError } from '../../platform/http/api-error.ts';
+import { Clock } from '../../platform/clock.ts';
+import { mapPage, toNewestFirstPage } from '../../platform/database/pagination.ts';
+import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
 import {
   type Actor,
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
-import { assertStatus } from '../../platform/status-history/transitions.ts';
+import { PayoutPartiesService } from './payout-parties.service.ts';
+import { findPayoutRow, listPayoutRows, type PayoutRow } from './payout-queries.ts';
 import { toPayout } from './payout-responses.ts';
-import { PayoutEntity } from './payout.entity.ts';
-import { PayoutsService } from './payouts.service.ts';
+import type { PayoutEntity } from './payout.entity.ts';
+import { type PayoutChange, PayoutsService } from './payouts.service.ts';
 import { TradeNotifier } from './trade-notifier.service.ts';
+import { TradeRegistry } from './trade-registry.service.ts';
 
-type PayoutRow = PayoutEntity &
-  Pick<OperatorPayout, 'sellerName' | 'sellerPhone' | 'partnerName' | 'partnerPhone'>;
+/** `event` is both the timeline row and the notification type. */
+const OUTCOME_RECORDS = {
+  paid: { event: 'payout_resolved', action: 'resolve' },
+  still_due: { event: 'payout_still_due', action: 'extend_deadline' },
+  written_off: { event: 'payout_written_off', action: 'write_off' },
+} as const;
 
-const SELECT_PAYOUTS_SQL = `
-  SELECT payout.*, seller."displayName" AS "sellerName", seller.phone AS "sellerPhone",
-    partner."businessName" AS "partnerName", partner_user.phone AS "partnerPhone"
-  FROM payouts payout
-  JOIN partners partner ON partner.id = payout."partnerId"
-  JOIN users partner_user ON partner_user.id = partner."userId"
-  LEFT JOIN users seller ON seller.id = payout."userId" AND seller."deletionRequestedAt" IS NULL`;
-
-function toOperatorPayout(row: PayoutRow): OperatorPayout {
-  const { sellerName, sellerPhone, partnerId, partnerName, partnerPhone } = row;
-  return { ...toPayout(row), sellerName, sellerPhone, partnerId, partnerName, partnerPhone };
+function buildChange(payout: PayoutEntity, request: ResolvePayoutRequest, now: Date): PayoutChange {
+  switch (request.outcome) {
+    case 'paid':
+      return { status: 'resolved', transferredAt: payout.transferredAt ?? now };
+    case 'written_off':
+      return { status: 'written_off', transferredAt: null };
+    case 'still_due':
+      if (request.dueDate < getSeoulDate(now)) {
+        const message = `dueDate must not be in the past, received ${request.dueDate}`;
+        throw new FieldRuleError('dueDate', 'INVALID_DATE', message);
+      }
+      return {
+        status: 'due',
+        transferredAt: null,
+        dueAt: toSeoulInstant(request.dueDate, '23:59:59'),
+      };
+  }
 }
 
 @Injectable()
 export class OperatorPayoutsService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly notifier: TradeNotifier,
+    private readonly parties: PayoutPartiesService,
     private readonly payouts: PayoutsService,
     private readonly statusHistory: StatusHistoryService,
+    private readonly trades: TradeRegistry,
   ) {}
 
-  async listPayouts({ status, cursor, limit }: OperatorPayoutQuery): Promise<Page<OperatorPayout>> {
-    const rows = await queryRows<PayoutRow>(
-      this.dataSource.manager,
-      `${SELECT_PAYOUTS_SQL}
-       WHERE ($1::text IS NULL OR payout.status = $1) AND (payout."createdAt", payout.id) < ($2, $3)
-       ORDER BY payout."createdAt" DESC, payout.id DESC LIMIT $4`,
-      [status, ...decodeNewestFirstCursor(cursor), limit + 1],
-    );
-    return mapPage(toNewestFirstPage(rows, limit), toOperatorPayout);
+  async listPayouts(query: OperatorPayoutQuery): Promise<Page<OperatorPayout>> {
+    const rows = await listPayoutRows(this.dataSource.manager, query, this.clock.now());
+    return mapPage(toNewestFirstPage(rows, query.limit), (row) => this.toOperatorPayout(row));
   }
 
-  async getPayout(id: string): Promise<OperatorPayout> {
-    const [row] = await queryRows<PayoutRow>(
-      this.dataSource.manager,
-      `${SELECT_PAYOUTS_SQL} WHERE payout.id = $1`,
-      [id],
-    );
+  /** A partner without an account cannot read the seller's, so the operator sees it unmasked. */
+  async getPayout(operatorId: string, id: string): Promise<OperatorPayoutDetail> {
+    const { manager } = this.dataSource;
+    const row = await this.getRow(id);
+    const payout = this.toOperatorPayout(row);
+    if (!isPayoutOutstanding(row)) {
+      return { ...payout, bankAccount: null, debtor: null };
+    }
+    const debtor = await this.parties.getDebtor(manager, row);
+    const { bankAccount } = await this.parties.getPayee(manager, row);
+    if (!row.isPartnerDeleted) {
+      return { ...payout, debtor, bankAccount: bankAccount && maskBankAccount(bankAccount) };
+    }
+    await this.auditLog.recordAction(manager, {
+      operatorId,
+      action: 'view',
+      targetType: 'payout',
+      targetId: id,
+    });
+    return { ...payout, debtor, bankAccount };
+  }
+
+  async resolvePayout(
+    operatorId: string,
+    id: string,
+    request: ResolvePayoutRequest,
+  ): Promise<OperatorPayout> {
+    await this.dataSource.transaction(async (manager) => {
+      const payout = await this.payouts.lockPayout(manager, { id });
+      const { amountKrw } = payout;
+      const { event, action } = OUTCOME_RECORDS[request.outcome];
+      const actor: Actor = { type: 'operator', id: operatorId };
+      const change = buildChange(payout, request, this.clock.now());
+      await this.payouts.changePayout(manager, payout, actor, {
+        ...change,
+        resolution: request.reason,
+      });
+      await this.statusHistory.recordChange(manager, [id], {
+        status: event,
+        actor,
+        reason: request.reason,
+      });
+      const trade = await this.trades.getTrade(manager, payout);
+      await this.notifier.notifyOtherParties(manager, trade, actor, {
+        type: event,
+        params: { amountKrw, dueDate: getSeoulDate(payout.dueAt) },
+      });
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action,
+        targetType: 'payout',
+        targetId: id,
+        details: { amountKrw },
+      });
+    });
+    return this.toOperatorPayout(await this.getRow(id));
+  }
+
+  private async getRow(id: string): Promise<PayoutRow> {
+    const row = await findPayoutRow(this.dataSource.manager, id);
     if (!row) {
       throw new NotFoundError('payout', id);
     }
-    return toOperatorPayout(row);
+    return row;
   }
 
-  /** The operator has confirmed that the seller now has the money. */
-  async resolveReport(operatorId: string, id: string, resolution: string): Promise<OperatorPayout> {
-    await this.dataSource.transaction(async (manager) => {
-      const payout = await this.payouts.lockPayout(manager, { id });
-      assertStatus(payout.status, 'missing');
-      const actor: Actor = { type: 'operator', id: operatorId };
-      await manager.update(PayoutEntity, id, { status: 'resolved', resolution });
-      if (!payout.transferredAt) {
-        await this.payouts.markTransferred(manager, payout, actor);
-      }
-      await this.statusHistory.recordChange(manager, [id], { status: 'payout_resolved', actor });
-      await this.notifier.notifySeller(manager, payout, { type: 'payout_resolved' });
-      await this.notifier.notifyBuyer(manager, payout, { type: 'payout_resolved' });
-      await this.auditLog.recordAction(manager, {
-        operatorId,
-        action: 'resolve',
-        targetType: 'payout',
-        targetId: id,
-        details: { amountKrw: payout.amountKrw },
-      });
-    });
-    return this.getPayout(id);
+  private toOperatorPayout(row: PayoutRow): OperatorPayout {
+    const { partnerId, isSellerDeleted, isPartnerDeleted } = row;
+    const payee = this.parties.decryptPayee(row);
+    const debtor = this.parties.decryptDebtor(row);
+    const isSellerHidden = isSellerDeleted && !isPayoutOutstanding(row);
+    const isPartnerHidden = isPartnerDeleted && !isPayoutOutstanding(row);
+    return {
+      ...toPayout(row),
+      sellerName: isSellerHidden ? null : (payee?.name ?? row.sellerName),
+      sellerPhone: isSellerHidden ? null : (payee?.phone ?? row.sellerPhone),
+      isSellerDeleted,
+      partnerId,
+      partnerName: isPartnerHidden ? null : (debtor?.businessName ?? row.partnerName),
+      partnerPhone: isPartnerHidden ? null : (debtor?.phone ?? row.partnerPhone),
+      isPartnerDeleted,
+    };
   }
 }

@@ -7,6 +7,7 @@ export function toPayout(payout: PayoutEntity): Payout {
     recordType: payout.recordType,
     amountKrw: payout.amountKrw,
     status: payout.status,
+    dueAt: payout.dueAt.toISOString(),
     transferredAt: payout.transferredAt?.toISOString() ?? null,
     reportedAt: payout.reportedAt?.toISOString() ?? null,
     resolution: payout.resolution,

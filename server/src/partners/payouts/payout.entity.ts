@@ -15,8 +15,13 @@ export class PayoutEntity {
   @Column('uuid') @ForeignKey('partners') partnerId: string;
   @Column('integer') amountKrw: number;
   @Column('text') status: PayoutStatus;
+  @Column('timestamptz') dueAt: Date;
   @Column('timestamptz', { nullable: true }) transferredAt: Date | null;
   @Column('timestamptz', { nullable: true }) reportedAt: Date | null;
   @Column('text', { nullable: true }) resolution: string | null;
+  /** A `Payee` as JSON, from the seller's deletion request until the payout is settled. */
+  @Column('bytea', { nullable: true }) encryptedPayee: Buffer | null;
+  /** A `Debtor` as JSON, from the partner's deletion request until the payout is settled. */
+  @Column('bytea', { nullable: true }) encryptedDebtor: Buffer | null;
   @Column('timestamptz') createdAt: Date;
 }

@@ -1,17 +1,24 @@
 import { Injectable } from '@nestjs/common';
-import { Any, type EntityManager } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import { PartnersService } from '../accounts/partners.service.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
+import { PayoutPartiesService } from './payout-parties.service.ts';
 import { PayoutEntity } from './payout.entity.ts';
 import { toPayout } from './payout-responses.ts';
 
 @Injectable()
 export class PayoutsPersonalDataService implements PersonalDataProvider {
-  constructor(private readonly partners: PartnersService) {}
+  constructor(
+    private readonly parties: PayoutPartiesService,
+    private readonly partners: PartnersService,
+  ) {}
 
-  /** A payout that is still outstanding is deleted, because no account remains to pay it to. */
+  /** The purge calls this again before it erases anything, which covers a later report. */
+  closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
+    return this.parties.retainDetails(manager, userId);
+  }
+
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
-    await manager.delete(PayoutEntity, { userId, status: Any(['due', 'missing']) });
     await manager.update(PayoutEntity, { userId }, { resolution: null });
 
     const partner = await this.partners.findPartner(manager, userId);

@@ -4,13 +4,28 @@ import {
   payoutAccountSchema,
   payoutSchema,
 } from '@holgabun/contracts/billing/payouts';
-import { Controller, Get, Post } from '@nestjs/common';
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@holgabun/contracts/common/pagination';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { PayoutsService } from './payouts.service.ts';
 
 @Controller('payouts')
 export class PayoutsController {
   constructor(private readonly payouts: PayoutsService) {}
+
+  @Get('outstanding')
+  @Operation('List the payouts that a partner owes', createPageSchema(payoutSchema))
+  listOutstandingPayouts(
+    @UserId() userId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Payout>> {
+    return this.payouts.listOutstandingPayouts(userId, query);
+  }
 
   @Get(':id/account')
   @Operation('Get a payout account', payoutAccountSchema)

@@ -1,48 +1,82 @@
 import {
+  canPartnerCorrectAmount,
   canRecordTransfer,
   canReportMissingPayout,
   isPayoutOutstanding,
+  OUTSTANDING_PAYOUT_STATUSES,
   type Payout,
+  PAYOUT_STATUS_TRANSITIONS,
   type PayoutAccount,
-  type PayoutRecordType,
+  TRANSFER_PERIOD_MS,
 } from '@holgabun/contracts/billing/payouts';
+import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
+import { addDuration } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { Any, DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
+import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
+import { assertTransition } from '../../platform/status-history/transitions.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
 import {
   type Actor,
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
-import { UsersService } from '../../identity/users/users.service.ts';
+import { PayoutPartiesService } from './payout-parties.service.ts';
 import { toPayout } from './payout-responses.ts';
 import { PayoutEntity } from './payout.entity.ts';
 import { TradeNotifier } from './trade-notifier.service.ts';
-import { TransferRegistry } from './transfer-registry.service.ts';
+import { TradeRegistry } from './trade-registry.service.ts';
+import type { Trade } from './trade.ts';
 
-type NewPayout = Pick<PayoutEntity, 'id' | 'recordType' | 'userId' | 'partnerId' | 'amountKrw'>;
+export type PayoutChange = Pick<PayoutEntity, 'status'> &
+  Partial<Pick<PayoutEntity, 'dueAt' | 'transferredAt' | 'reportedAt' | 'resolution'>>;
 
-/** The partner pays by bank transfer outside the app. This service keeps the record of it. */
+/**
+ * The partner pays by bank transfer outside the app. This service keeps the record of it. A debt
+ * does not depend on the partner's status, so no method requires an approved partner.
+ */
 @Injectable()
 export class PayoutsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly notifier: TradeNotifier,
+    private readonly parties: PayoutPartiesService,
     private readonly partners: PartnersService,
     private readonly statusHistory: StatusHistoryService,
-    private readonly transfers: TransferRegistry,
-    private readonly users: UsersService,
+    private readonly trades: TradeRegistry,
   ) {}
 
-  async createPayout(manager: EntityManager, payout: NewPayout): Promise<void> {
-    await manager.insert(PayoutEntity, { ...payout, status: 'due', createdAt: this.clock.now() });
-    if (!(await this.hasBankAccount(manager, payout.userId))) {
-      await this.notifier.notifySeller(manager, payout, {
+  async createPayout(
+    manager: EntityManager,
+    trade: Trade,
+    partnerId: string,
+    amountKrw: number,
+  ): Promise<void> {
+    const createdAt = this.clock.now();
+    const payout: PayoutEntity = {
+      id: trade.id,
+      recordType: trade.recordType,
+      userId: trade.userId,
+      partnerId,
+      amountKrw,
+      status: 'due',
+      dueAt: addDuration(createdAt, TRANSFER_PERIOD_MS),
+      transferredAt: null,
+      reportedAt: null,
+      resolution: null,
+      encryptedPayee: null,
+      encryptedDebtor: null,
+      createdAt,
+    };
+    await manager.insert(PayoutEntity, payout);
+    const { bankAccount } = await this.parties.getPayee(manager, payout);
+    if (!bankAccount) {
+      await this.notifier.notifySeller(manager, trade, {
         type: 'payout_account_needed',
-        params: { amountKrw: payout.amountKrw },
+        params: { amountKrw },
       });
     }
   }
@@ -52,33 +86,53 @@ export class PayoutsService {
     return payout && toPayout(payout);
   }
 
+  /** Lists what `userId` owes as a partner. */
+  async listOutstandingPayouts(userId: string, query: PageQuery): Promise<Page<Payout>> {
+    const partner = await this.partners.findPartner(this.dataSource.manager, userId);
+    if (!partner) {
+      return { items: [], nextCursor: null };
+    }
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(PayoutEntity, 'payout')
+      .where({ partnerId: partner.id, status: Any(OUTSTANDING_PAYOUT_STATUSES) });
+    return mapPage(await findNewestFirstPage(queryBuilder, query), toPayout);
+  }
+
   /** Only the partner who owes the payout sees the account, and only while they owe it. */
   async getPayoutAccount(userId: string, id: string): Promise<PayoutAccount> {
     const { manager } = this.dataSource;
-    const partner = await this.partners.getApprovedPartner(manager, userId);
-    const payout = await manager.findOneBy(PayoutEntity, { id, partnerId: partner.id });
+    const partner = await this.partners.findPartner(manager, userId);
+    const payout =
+      partner && (await manager.findOneBy(PayoutEntity, { id, partnerId: partner.id }));
     if (!payout || !isPayoutOutstanding(payout)) {
       throw new NotFoundError('outstanding payout', id);
     }
-    const bankAccounts = await this.users.findUnmaskedBankAccounts(manager, [payout.userId]);
-    return { bankAccount: bankAccounts.get(payout.userId) ?? null };
+    const { bankAccount } = await this.parties.getPayee(manager, payout);
+    return { bankAccount };
   }
 
   recordTransfer(userId: string, id: string): Promise<Payout> {
     return this.dataSource.transaction(async (manager) => {
-      const partner = await this.partners.getApprovedPartner(manager, userId);
+      const partner = await this.partners.findPartner(manager, userId);
+      if (!partner) {
+        throw new NotFoundError('payout', id);
+      }
       const payout = await this.lockPayout(manager, { id, partnerId: partner.id });
       if (!canRecordTransfer(toPayout(payout))) {
-        throw new InvalidStatusError(`the transfer of payout ${id} is already recorded`);
+        throw new InvalidStatusError(`payout ${id} is settled or already has a transfer`);
       }
       await this.assertBankAccount(manager, payout);
-      await manager.update(PayoutEntity, id, { status: 'transferred' });
-      await this.markTransferred(manager, payout, { type: 'partner', id: userId });
-      await this.notifier.notifySeller(manager, payout, {
+      await this.changePayout(
+        manager,
+        payout,
+        { type: 'partner', id: userId },
+        { status: 'transferred', transferredAt: this.clock.now() },
+      );
+      await this.notifier.notifySeller(manager, await this.trades.getTrade(manager, payout), {
         type: 'payout_transferred',
         params: { amountKrw: payout.amountKrw },
       });
-      return toPayout(await manager.findOneByOrFail(PayoutEntity, { id }));
+      return toPayout(payout);
     });
   }
 
@@ -92,19 +146,21 @@ export class PayoutsService {
       if (payout.status === 'due') {
         await this.assertBankAccount(manager, payout);
       }
-      await manager.update(PayoutEntity, id, { status: 'missing', reportedAt: now });
+      const actor: Actor = { type: 'resident', id: userId };
+      await this.changePayout(manager, payout, actor, { status: 'missing', reportedAt: now });
       await this.statusHistory.recordChange(manager, [id], {
         status: 'payout_reported_missing',
-        actor: { type: 'resident', id: userId },
+        actor,
       });
-      await this.notifier.notifyBuyer(manager, payout, {
+      await this.notifier.notifyBuyer(manager, await this.trades.getTrade(manager, payout), {
         type: 'payout_reported_missing',
         params: { amountKrw: payout.amountKrw },
       });
-      return toPayout(await manager.findOneByOrFail(PayoutEntity, { id }));
+      return toPayout(payout);
     });
   }
 
+  /** Lock a payout before its listing or pickup. */
   lockPayout(
     manager: EntityManager,
     where: { id: string; userId?: string; partnerId?: string },
@@ -112,18 +168,51 @@ export class PayoutsService {
     return lockRecord(manager, PayoutEntity, where, 'payout');
   }
 
-  async markTransferred(manager: EntityManager, payout: PayoutEntity, actor: Actor): Promise<void> {
-    await manager.update(PayoutEntity, payout.id, { transferredAt: this.clock.now() });
-    await this.transfers.getHandler(payout.recordType)(manager, payout.id, actor);
+  /**
+   * Applies `change` to a locked payout and to the given entity, and erases the retained details
+   * of a settled one. A payout shares its trade's timeline, so the caller adds the event there.
+   */
+  async changePayout(
+    manager: EntityManager,
+    payout: PayoutEntity,
+    actor: Actor,
+    change: PayoutChange,
+  ): Promise<void> {
+    assertTransition(PAYOUT_STATUS_TRANSITIONS, payout.status, change.status);
+    const wasTransferred = payout.transferredAt !== null;
+    const fields = isPayoutOutstanding(change)
+      ? change
+      : { ...change, encryptedPayee: null, encryptedDebtor: null };
+    await manager.update(PayoutEntity, payout.id, fields);
+    Object.assign(payout, fields);
+
+    const handler = this.trades.getHandler(payout.recordType);
+    if (payout.transferredAt && !wasTransferred) {
+      await handler.markPaid(manager, payout.id, actor);
+    } else if (!payout.transferredAt && wasTransferred) {
+      await handler.markUnpaid?.(manager, payout.id, actor);
+    }
   }
 
-  private async hasBankAccount(manager: EntityManager, userId: string): Promise<boolean> {
-    const { bankAccount } = await this.users.getUser(manager, userId);
-    return bankAccount !== null;
+  /** Changes the amount of a locked payout for which no money has moved. */
+  async correctAmount(
+    manager: EntityManager,
+    payout: PayoutEntity,
+    amountKrw: number,
+    actor: Actor,
+  ): Promise<void> {
+    const canCorrectAmount = actor.type === 'partner' ? canPartnerCorrectAmount : canRecordTransfer;
+    if (!canCorrectAmount(toPayout(payout))) {
+      throw new InvalidStatusError(
+        `a ${actor.type} cannot change amountKrw of payout ${payout.id}`,
+      );
+    }
+    await manager.update(PayoutEntity, payout.id, { amountKrw });
   }
 
   private async assertBankAccount(manager: EntityManager, payout: PayoutEntity): Promise<void> {
-    if (!(await this.hasBankAccount(manager, payout.userId))) {
+    const { bankAccount } = await this.parties.getPayee(manager, payout);
+    if (!bankAccount) {
       throw new ApiError(
         'PAYOUT_ACCOUNT_REQUIRED',
         `the seller of payout ${payout.id} has no bankAccount`,

@@ -1,29 +1,17 @@
 import type { MessageParams } from '@holgabun/contracts/common/errors';
 import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
-import type { PayoutRecordType } from '@holgabun/contracts/billing/payouts';
-import type { RecordType } from '@holgabun/contracts/common/records';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
+import { UsersService } from '../../identity/users/users.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import type { Actor } from '../../platform/status-history/status-history.service.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
-
-/** A sale listing, a clothes pickup or the payout of one. */
-interface Trade {
-  id: string;
-  recordType: PayoutRecordType;
-  userId: string;
-  partnerId: string | null;
-}
+import { PARTNER_RECORD_TYPES, type Trade } from './trade.ts';
 
 interface TradeMessage {
   type: NotificationType;
   params?: MessageParams;
 }
-
-const PARTNER_RECORD_TYPES: Record<PayoutRecordType, RecordType> = {
-  sale_listing: 'sale_job',
-  clothes_pickup: 'clothes_job',
-};
 
 /** Notifies one side of a trade, with a link to that side's view of it. */
 @Injectable()
@@ -31,16 +19,53 @@ export class TradeNotifier {
   constructor(
     private readonly notifications: NotificationsService,
     private readonly partners: PartnersService,
+    private readonly users: UsersService,
   ) {}
 
-  notifySeller(
+  notifySeller(manager: EntityManager, trade: Trade, message: TradeMessage): Promise<void> {
+    return this.notifySellers(manager, [trade], message);
+  }
+
+  /** Skips a deleted seller, whose payout can still change after the purge. */
+  async notifySellers(
     manager: EntityManager,
-    { id, recordType, userId }: Trade,
+    trades: Trade[],
+    { type, params }: TradeMessage,
+  ): Promise<void> {
+    if (trades.length === 0) {
+      return;
+    }
+    const sellers = await this.users.findContacts(
+      manager,
+      trades.map((trade) => trade.userId),
+    );
+    await this.notifications.notifyUsers(
+      manager,
+      trades
+        .filter((trade) => sellers.has(trade.userId))
+        .map((trade) => ({
+          type,
+          params: { ...trade.getSubject(), ...params },
+          userId: trade.userId,
+          recordType: trade.recordType,
+          recordId: trade.id,
+        })),
+    );
+  }
+
+  /** Notifies the seller and the assigned partner, except the one who is `actor`. */
+  async notifyOtherParties(
+    manager: EntityManager,
+    trade: Trade,
+    actor: Actor,
     message: TradeMessage,
   ): Promise<void> {
-    return this.notifications.notifyUsers(manager, [
-      { ...message, userId, recordType, recordId: id },
-    ]);
+    if (actor.type !== 'resident') {
+      await this.notifySeller(manager, trade, message);
+    }
+    if (actor.type !== 'partner') {
+      await this.notifyBuyer(manager, trade, message);
+    }
   }
 
   /** Does nothing while the trade has no partner. */
@@ -57,10 +82,17 @@ export class TradeNotifier {
     message: TradeMessage,
   ): Promise<void> {
     const userIds = await this.partners.findUserIds(manager, partnerIds);
+    const params = { ...trade.getSubject(), ...message.params };
     const recordType = PARTNER_RECORD_TYPES[trade.recordType];
     await this.notifications.notifyUsers(
       manager,
-      userIds.map((userId) => ({ ...message, userId, recordType, recordId: trade.id })),
+      userIds.map((userId) => ({
+        type: message.type,
+        params,
+        userId,
+        recordType,
+        recordId: trade.id,
+      })),
     );
   }
 }

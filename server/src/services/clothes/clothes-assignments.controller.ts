@@ -1,6 +1,8 @@
 import {
   type ClothesAssignment,
   clothesAssignmentSchema,
+  type CorrectWeightRequest,
+  correctWeightRequestSchema,
   type WeighClothesRequest,
   weighClothesRequestSchema,
 } from '@holgabun/contracts/clothes/clothes';
@@ -13,7 +15,7 @@ import { ClothesQueriesService } from './clothes-queries.service.ts';
 @Controller()
 export class ClothesAssignmentsController {
   constructor(
-    private readonly jobs: ClothesAssignmentsService,
+    private readonly assignments: ClothesAssignmentsService,
     private readonly queries: ClothesQueriesService,
   ) {}
 
@@ -26,7 +28,7 @@ export class ClothesAssignmentsController {
   @Post('clothes-pickups/:id/claim')
   @Operation('Claim a clothes assignment', clothesAssignmentSchema)
   claimAssignment(@UserId() userId: string, @IdParam() id: string): Promise<ClothesAssignment> {
-    return this.jobs.claimAssignment(userId, id);
+    return this.assignments.claimAssignment(userId, id);
   }
 
   @Post('clothes-pickups/:id/weigh')
@@ -36,7 +38,17 @@ export class ClothesAssignmentsController {
     @IdParam() id: string,
     @Body({ schema: weighClothesRequestSchema }) request: WeighClothesRequest,
   ): Promise<ClothesAssignment> {
-    return this.jobs.weighClothes(userId, id, request);
+    return this.assignments.weighClothes(userId, id, request);
+  }
+
+  @Post('clothes-pickups/:id/correct-weight')
+  @Operation('Correct the weight before the payout', clothesAssignmentSchema)
+  correctWeight(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: correctWeightRequestSchema }) request: CorrectWeightRequest,
+  ): Promise<ClothesAssignment> {
+    return this.assignments.correctWeight(userId, id, request);
   }
 
   @Post('clothes-pickups/:id/release')
@@ -46,6 +58,6 @@ export class ClothesAssignmentsController {
     @IdParam() id: string,
     @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
   ): Promise<ClothesAssignment> {
-    return this.jobs.releaseAssignment(userId, id, reason);
+    return this.assignments.releaseAssignment(userId, id, reason);
   }
 }

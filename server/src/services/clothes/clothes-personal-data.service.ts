@@ -44,7 +44,7 @@ export class ClothesPersonalDataService implements PersonalDataProvider {
     }
   }
 
-  /** A pickup that is a partner's job stays, without the address and the photos taken there. */
+  /** A pickup that is a partner's assignment stays, without the address and the photos taken there. */
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     const unclaimedPickups = await manager.findBy(ClothesPickupEntity, {
       userId,
@@ -66,9 +66,9 @@ export class ClothesPersonalDataService implements PersonalDataProvider {
 
     const partner = await this.partners.findPartner(manager, userId);
     if (partner) {
-      const jobs = await manager.findBy(ClothesPickupEntity, { partnerId: partner.id });
-      const jobIds = jobs.map((job) => job.id);
-      await this.statusHistory.eraseReasons(manager, jobIds);
+      const assignments = await manager.findBy(ClothesPickupEntity, { partnerId: partner.id });
+      const assignmentIds = assignments.map((assignment) => assignment.id);
+      await this.statusHistory.eraseReasons(manager, assignmentIds);
     }
   }
 

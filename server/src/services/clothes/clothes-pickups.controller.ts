@@ -63,9 +63,19 @@ export class ClothesPickupsController {
   reschedulePickup(
     @UserId() userId: string,
     @IdParam() id: string,
-    @Body({ schema: reschedulePickupRequestSchema }) { pickupDate }: ReschedulePickupRequest,
+    @Body({ schema: reschedulePickupRequestSchema }) request: ReschedulePickupRequest,
   ): Promise<ClothesPickupDetail> {
-    return this.pickups.reschedulePickup(userId, id, pickupDate);
+    return this.pickups.reschedulePickup(userId, id, request);
+  }
+
+  @Post(':id/replace-partner')
+  @Operation('Look for another partner after a missed pickup', clothesPickupDetailSchema)
+  replacePartner(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: reschedulePickupRequestSchema }) request: ReschedulePickupRequest,
+  ): Promise<ClothesPickupDetail> {
+    return this.pickups.replacePartner(userId, id, request);
   }
 
   @Post(':id/cancel')

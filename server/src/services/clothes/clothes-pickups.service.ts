@@ -1,28 +1,42 @@
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
 import type {
   ClothesPickupDetail,
   CreateClothesPickupRequest,
+  ReschedulePickupRequest,
 } from '@holgabun/contracts/clothes/clothes';
-import { getPickupDateRange } from '@holgabun/contracts/common/pickup-dates';
+import { TYPICAL_BAG_WEIGHT_KG } from '@holgabun/contracts/clothes/clothes-rules';
+import { getPickupDateRange, isPickupMissed } from '@holgabun/contracts/common/pickup-dates';
 import type { Review } from '@holgabun/contracts/partners/reviews';
 import { parseGrams } from '@holgabun/contracts/common/weight';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, Not } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
-import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
+import { lockActiveUser, lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
+import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { InvalidStatusError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
-import { NewJobAlertsService } from '../../partners/job-board/new-job-alerts.service.ts';
 import { ReviewsService, type ReviewSubmission } from '../../partners/accounts/reviews.service.ts';
 import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { assertPickupDate } from '../pickup-dates.ts';
 import { SettingsService } from '../../catalog/settings/settings.service.ts';
 import { formatSmsAmount, formatSmsDate } from '../../messaging/sms/sms-text.ts';
 import { SmsService } from '../../messaging/sms/sms.service.ts';
-import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import {
+  type Actor,
+  StatusHistoryService,
+} from '../../platform/status-history/status-history.service.ts';
 import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
 import { ClothesQueriesService } from './clothes-queries.service.ts';
 import { ClothesStatusService } from './clothes-status.service.ts';
+
+export interface NewClothesPickup extends Omit<CreateClothesPickupRequest, 'estKg'> {
+  id: string;
+  userId: string;
+  address: AddressSnapshot;
+  /** Defaults to the typical weight of `bags`. */
+  estKg?: number | string;
+}
 
 /** The resident's actions. */
 @Injectable()
@@ -32,7 +46,7 @@ export class ClothesPickupsService {
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
     private readonly clothesStatus: ClothesStatusService,
-    private readonly newJobAlerts: NewJobAlertsService,
+    private readonly notifier: TradeNotifier,
     private readonly queries: ClothesQueriesService,
     private readonly quotas: QuotasService,
     private readonly reviews: ReviewsService,
@@ -48,30 +62,68 @@ export class ClothesPickupsService {
   ): Promise<ClothesPickupDetail> {
     await createIdempotentRecord<unknown>(
       () =>
-        this.dataSource.transaction((manager) => this.insertPickup(manager, userId, id, request)),
+        this.dataSource.transaction(async (manager) => {
+          await lockUnsuspendedUser(manager, userId);
+          const address = await this.addresses.getAddressSnapshot(
+            manager,
+            userId,
+            request.addressId,
+          );
+          const { pickupDate, ratePerKg } = await this.insertPickup(manager, {
+            ...request,
+            id,
+            userId,
+            address,
+          });
+          await this.sms.enqueueMessage(
+            manager,
+            userId,
+            `${formatSmsDate(pickupDate)} 헌옷 수거를 예약했어요. 1kg당 ${formatSmsAmount(ratePerKg)}으로 계산해요.`,
+          );
+        }),
       () => this.dataSource.manager.findOneBy(ClothesPickupEntity, { id, userId }),
     );
     return this.queries.getPickup(userId, id);
   }
 
-  /** A partner claims a pickup for its date, so the date is fixed from then on. */
   async reschedulePickup(
     userId: string,
     id: string,
-    pickupDate: string,
+    request: ReschedulePickupRequest,
   ): Promise<ClothesPickupDetail> {
     await this.dataSource.transaction(async (manager) => {
+      await lockActiveUser(manager, userId);
       const pickup = await this.clothesStatus.lockPickup(manager, { id, userId });
-      if (pickup.partnerId) {
-        throw new InvalidStatusError(`clothes pickup ${id} is claimed and cannot be rescheduled`);
+      if (!pickup.partnerId) {
+        // The move alerts the region as a booking does, so it counts toward the daily limit.
+        await this.quotas.consumeQuota(manager, userId, 'clothes_pickup', () =>
+          manager.countBy(ClothesPickupEntity, { userId, status: 'booked', id: Not(id) }),
+        );
       }
-      assertPickupDate('pickupDate', pickupDate, getPickupDateRange(this.clock.now()));
-      await this.clothesStatus.changeBooking(
-        manager,
-        pickup,
-        { status: 'rescheduled', actor: { type: 'resident', id: userId } },
-        { pickupDate },
-      );
+      await this.clothesStatus.reschedulePickup(manager, pickup, request, {
+        type: 'resident',
+        id: userId,
+      });
+    });
+    return this.queries.getPickup(userId, id);
+  }
+
+  /** Removes a partner who missed the pickup, and offers it to the region for a new date. */
+  async replacePartner(
+    userId: string,
+    id: string,
+    request: ReschedulePickupRequest,
+  ): Promise<ClothesPickupDetail> {
+    await this.dataSource.transaction(async (manager) => {
+      await lockUnsuspendedUser(manager, userId);
+      const pickup = await this.clothesStatus.lockPickup(manager, { id, userId });
+      if (!isPickupMissed(pickup, this.clock.now())) {
+        throw new InvalidStatusError(`pickupDeadlineAt of clothes pickup ${id} has not passed`);
+      }
+      const actor: Actor = { type: 'resident', id: userId };
+      await this.notifier.notifyBuyer(manager, pickup, { type: 'assignment_revoked' });
+      await this.clothesStatus.releasePickup(manager, pickup, actor);
+      await this.clothesStatus.reschedulePickup(manager, pickup, request, actor);
     });
     return this.queries.getPickup(userId, id);
   }
@@ -98,31 +150,22 @@ export class ClothesPickupsService {
     });
   }
 
-  private async insertPickup(
+  /** The caller has called `lockUnsuspendedUser`. It sends no SMS. */
+  async insertPickup(
     manager: EntityManager,
-    userId: string,
-    id: string,
-    { addressId, bags, estKg, pickupDate }: CreateClothesPickupRequest,
-  ): Promise<void> {
+    { estKg, ...fields }: NewClothesPickup,
+  ): Promise<ClothesPickupEntity> {
+    const { id, userId, address, bags, pickupDate } = fields;
     const createdAt = this.clock.now();
-    await lockUnsuspendedUser(manager, userId);
+    assertPickupDate('pickupDate', pickupDate, getPickupDateRange(createdAt));
     await this.quotas.consumeQuota(manager, userId, 'clothes_pickup', () =>
       manager.countBy(ClothesPickupEntity, { userId, status: 'booked' }),
     );
-    const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
-    const { districtCode } = address;
-    assertPickupDate('pickupDate', pickupDate, getPickupDateRange(createdAt));
-    const ratePerKg = await this.settings.getClothesRate(manager);
     await manager.insert(ClothesPickupEntity, {
-      id,
-      userId,
-      addressId,
-      address,
-      districtCode,
-      bags,
-      estimatedGrams: parseGrams(estKg),
-      ratePerKg,
-      pickupDate,
+      ...fields,
+      districtCode: address.districtCode,
+      estimatedGrams: parseGrams(estKg ?? bags * TYPICAL_BAG_WEIGHT_KG),
+      ratePerKg: await this.settings.getClothesRate(manager),
       status: 'booked',
       scalePhotoIds: [],
       createdAt,
@@ -131,16 +174,8 @@ export class ClothesPickupsService {
       status: 'booked',
       actor: { type: 'resident', id: userId },
     });
-    await this.newJobAlerts.enqueueAlerts(manager, {
-      kind: 'clothes',
-      jobId: id,
-      userId,
-      districtCode,
-    });
-    await this.sms.enqueueMessage(
-      manager,
-      userId,
-      `${formatSmsDate(pickupDate)} 헌옷 수거를 예약했어요. 1kg당 ${formatSmsAmount(ratePerKg)}으로 계산해요.`,
-    );
+    const pickup = await manager.findOneByOrFail(ClothesPickupEntity, { id });
+    await this.clothesStatus.alertPartners(manager, pickup);
+    return pickup;
   }
 }

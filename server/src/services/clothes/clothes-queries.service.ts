@@ -9,6 +9,8 @@ import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { isPayoutOutstanding } from '@holgabun/contracts/billing/payouts';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
+import { TradePartiesService } from '../../partners/payouts/trade-parties.service.ts';
+import { toVisit } from '../../partners/payouts/trade.ts';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
@@ -28,6 +30,7 @@ export class ClothesQueriesService {
   constructor(
     private readonly manager: EntityManager,
     private readonly clock: Clock,
+    private readonly parties: TradePartiesService,
     private readonly partners: PartnersService,
     private readonly payouts: PayoutsService,
     private readonly photos: PhotosService,
@@ -58,15 +61,15 @@ export class ClothesQueriesService {
   }
 
   async getAssignment(userId: string, id: string): Promise<ClothesAssignment> {
-    const partner = await this.partners.getApprovedPartner(this.manager, userId, 'clothes');
     const pickup = await this.manager.findOneBy(ClothesPickupEntity, { id });
+    const partner = await this.parties.getViewingPartner(this.manager, userId, 'clothes', pickup);
     if (!pickup) {
       throw new NotFoundError('job', id);
     }
-    const job = this.toJob(pickup);
+    const unassignedView = this.toUnassignedView(pickup);
     if (pickup.partnerId !== partner.id) {
       assertJobVisible(partner, pickup);
-      return { ...job, actualKg: null, payoutKrw: null };
+      return { ...unassignedView, actualKg: null, payoutKrw: null };
     }
     const progress = await this.loadProgress(pickup);
     const history = selectAssignmentHistory(progress.history, 'claimed');
@@ -76,20 +79,20 @@ export class ClothesQueriesService {
       ? await this.partners.getCustomerContact(this.manager, pickup)
       : null;
     return {
-      ...job,
+      ...unassignedView,
       userId: pickup.userId,
       addressId: pickup.addressId,
-      assignment: { ...progress, history, customer },
+      assignment: { ...progress, ...toVisit(pickup, this.clock.now()), history, customer },
     };
   }
 
   /** The response to a release. The partner may no longer cover the pickup's region. */
   async getReleasedAssignment(id: string): Promise<ClothesAssignment> {
     const pickup = await this.manager.findOneByOrFail(ClothesPickupEntity, { id });
-    return this.toJob(pickup);
+    return this.toUnassignedView(pickup);
   }
 
-  private toJob(pickup: ClothesPickupEntity): ClothesAssignment {
+  private toUnassignedView(pickup: ClothesPickupEntity): ClothesAssignment {
     return {
       ...toClothesSummary(pickup),
       districtName: pickup.address.districtName,

@@ -1,6 +1,7 @@
 import type { ClothesPickup, ClothesSummary } from '@holgabun/contracts/clothes/clothes';
 import { isPickupUnclaimed } from '@holgabun/contracts/clothes/clothes-rules';
 import { toKilograms } from '@holgabun/contracts/common/weight';
+import { toVisit } from '../../partners/payouts/trade.ts';
 import type { ClothesPickupEntity } from './clothes-pickup.entity.ts';
 
 export function toClothesSummary(pickup: ClothesPickupEntity): ClothesSummary {
@@ -12,6 +13,7 @@ export function toClothesSummary(pickup: ClothesPickupEntity): ClothesSummary {
     ratePerKg: pickup.ratePerKg,
     payoutKrw: pickup.payoutKrw,
     pickupDate: pickup.pickupDate,
+    pickupWindow: pickup.pickupWindow,
     status: pickup.status,
     createdAt: pickup.createdAt.toISOString(),
   };
@@ -21,6 +23,7 @@ export function toClothesPickup(pickup: ClothesPickupEntity, now: Date): Clothes
   const { userId, addressId, address } = pickup;
   return {
     ...toClothesSummary(pickup),
+    ...toVisit(pickup, now),
     userId,
     addressId,
     address,

@@ -1,6 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
+import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { JobBoardModule } from '../../partners/job-board/job-board.module.ts';
 import { JobSourceRegistry } from '../../partners/job-board/job-source-registry.service.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
@@ -21,11 +22,14 @@ import { ClothesQueriesService } from './clothes-queries.service.ts';
 import { CLOTHES_JOB_SOURCE } from './clothes-sources.ts';
 import { ClothesStatusService } from './clothes-status.service.ts';
 import { ClothesScheduler } from './clothes.scheduler.ts';
+import { OperatorClothesController } from './operator-clothes.controller.ts';
+import { OperatorClothesService } from './operator-clothes.service.ts';
 
 @Module({
   imports: [
     TypeOrmModule.forFeature([ClothesPickupEntity]),
     AddressesModule,
+    AuditLogModule,
     JobBoardModule,
     NotificationsModule,
     PartnersModule,
@@ -36,8 +40,9 @@ import { ClothesScheduler } from './clothes.scheduler.ts';
     SmsModule,
     StatusHistoryModule,
   ],
-  controllers: [ClothesAssignmentsController, ClothesPickupsController],
+  controllers: [OperatorClothesController, ClothesAssignmentsController, ClothesPickupsController],
   providers: [
+    OperatorClothesService,
     ClothesAssignmentsService,
     ClothesPersonalDataService,
     ClothesPickupsService,
@@ -45,7 +50,7 @@ import { ClothesScheduler } from './clothes.scheduler.ts';
     ClothesScheduler,
     ClothesStatusService,
   ],
-  exports: [ClothesPersonalDataService],
+  exports: [ClothesPersonalDataService, ClothesPickupsService, ClothesStatusService],
 })
 export class ClothesModule implements OnModuleInit {
   constructor(private readonly jobSources: JobSourceRegistry) {}

@@ -1,5 +1,7 @@
 import type { ActivitySource } from '../activity-source.ts';
-import { AWAITING_VALUATION_SQL } from './donation-sql.ts';
+
+/** A condition on `donations`. */
+export const AWAITING_VALUATION_SQL = `status = 'collected' AND "isReceiptRequested"`;
 
 export const DONATION_ACTIVITY_SOURCE: ActivitySource = {
   selectSql: `

@@ -7,7 +7,7 @@ import {
 import type { ValuationLine } from '@holgabun/contracts/donations/donations';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
-import { AWAITING_VALUATION_SQL } from './donation-sql.ts';
+import { AWAITING_VALUATION_SQL } from './donation-sources.ts';
 
 @Entity('donations')
 @Index('donations_by_user', ['userId', 'createdAt', 'id'])

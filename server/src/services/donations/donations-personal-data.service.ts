@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
+import { Any, type EntityManager } from 'typeorm';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import type {
   OpenRecordSummary,
@@ -9,6 +9,7 @@ import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
+import { DonationReceiptEntity } from './donation-receipt.entity.ts';
 import { toDonationFields } from './donation-responses.ts';
 import { DONATION_LIFECYCLE, DonationEntity } from './donation.entity.ts';
 
@@ -29,12 +30,10 @@ export class DonationsPersonalDataService implements PersonalDataProvider {
       where: { userId, status: 'booked' },
       lock: { mode: 'pessimistic_write' },
     });
-    for (const donation of donations) {
-      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
-        status: 'cancelled',
-        actor: SYSTEM_ACTOR,
-      });
-    }
+    await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, donations, {
+      status: 'cancelled',
+      actor: SYSTEM_ACTOR,
+    });
     // Nobody could open these receipts, so the donations leave the valuation queue.
     await manager.update(
       DonationEntity,
@@ -46,10 +45,9 @@ export class DonationsPersonalDataService implements PersonalDataProvider {
   /** Issued receipts stay for their retention period. */
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     const donations = await manager.findBy(DonationEntity, { userId });
-    await this.statusHistory.deleteChanges(
-      manager,
-      donations.map((donation) => donation.id),
-    );
+    const ids = donations.map((donation) => donation.id);
+    await this.statusHistory.deleteChanges(manager, ids);
+    await manager.update(DonationReceiptEntity, { donationId: Any(ids) }, { donationId: null });
     await manager.delete(DonationEntity, { userId });
   }
 

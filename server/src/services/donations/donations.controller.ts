@@ -9,8 +9,12 @@ import {
   donationYearTotalSchema,
   type ReceiptLink,
   receiptLinkSchema,
+  type ReceiptName,
+  receiptNameSchema,
   type ReceiptRequest,
   receiptRequestSchema,
+  type RescheduleDonationRequest,
+  rescheduleDonationRequestSchema,
 } from '@holgabun/contracts/donations/donations';
 import {
   createPageSchema,
@@ -66,6 +70,16 @@ export class DonationsController {
     return this.donations.getDonation(userId, id);
   }
 
+  @Post(':id/reschedule')
+  @Operation('Move the date of a donation', donationDetailSchema)
+  rescheduleDonation(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: rescheduleDonationRequestSchema }) { pickupDate }: RescheduleDonationRequest,
+  ): Promise<DonationDetail> {
+    return this.donations.rescheduleDonation(userId, id, pickupDate);
+  }
+
   @Post(':id/cancel')
   @Operation('Cancel a donation', donationDetailSchema)
   cancelDonation(@UserId() userId: string, @IdParam() id: string): Promise<DonationDetail> {
@@ -73,13 +87,19 @@ export class DonationsController {
   }
 
   @Post(':id/request-receipt')
-  @Operation('Request a receipt', donationDetailSchema)
+  @Operation('Request a receipt, or correct its name', donationDetailSchema)
   requestReceipt(
     @UserId() userId: string,
     @IdParam() id: string,
     @Body({ schema: receiptRequestSchema }) request: ReceiptRequest,
   ): Promise<DonationDetail> {
     return this.donations.requestReceipt(userId, id, request);
+  }
+
+  @Get(':id/receipt-name')
+  @Operation("Get the donor's name on the receipt", receiptNameSchema)
+  getReceiptName(@UserId() userId: string, @IdParam() id: string): Promise<ReceiptName> {
+    return this.donations.getReceiptName(userId, id);
   }
 
   @Get(':id/receipt-link')

@@ -9,6 +9,7 @@ import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { DonationReceiptEntity } from './donation-receipt.entity.ts';
+import { DonationStatusService } from './donation-status.service.ts';
 import { DonationEntity } from './donation.entity.ts';
 import { DonationsPersonalDataService } from './donations-personal-data.service.ts';
 import { DonationsController } from './donations.controller.ts';
@@ -16,6 +17,7 @@ import { DonationsService } from './donations.service.ts';
 import { OperatorDonationQueriesService } from './operator-donation-queries.service.ts';
 import { OperatorDonationsController } from './operator-donations.controller.ts';
 import { OperatorDonationsService } from './operator-donations.service.ts';
+import { OperatorReceiptsController } from './operator-receipts.controller.ts';
 import { ReceiptCounterEntity } from './receipt-counter.entity.ts';
 import { ReceiptsService } from './receipts.service.ts';
 
@@ -31,14 +33,15 @@ import { ReceiptsService } from './receipts.service.ts';
     StatusHistoryModule,
     UsersModule,
   ],
-  controllers: [DonationsController, OperatorDonationsController],
+  controllers: [DonationsController, OperatorDonationsController, OperatorReceiptsController],
   providers: [
     DonationsPersonalDataService,
     DonationsService,
+    DonationStatusService,
     OperatorDonationQueriesService,
     OperatorDonationsService,
     ReceiptsService,
   ],
-  exports: [DonationsPersonalDataService],
+  exports: [DonationsPersonalDataService, DonationsService, DonationStatusService],
 })
 export class DonationsModule {}

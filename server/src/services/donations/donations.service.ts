@@ -1,9 +1,11 @@
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
 import type {
   CreateDonationRequest,
   Donation,
   DonationDetail,
   DonationYearTotal,
   ReceiptLink,
+  ReceiptName,
   ReceiptRequest,
 } from '@holgabun/contracts/donations/donations';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
@@ -14,9 +16,7 @@ import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
-import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
-import { queryRows } from '../../platform/database/sql.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { QuotasService } from '../../platform/quotas/quotas.service.ts';
@@ -25,9 +25,17 @@ import { formatSmsDate } from '../../messaging/sms/sms-text.ts';
 import { SmsService } from '../../messaging/sms/sms.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
-import { DONATION_LIFECYCLE, DonationEntity } from './donation.entity.ts';
-import { toDonationFields } from './donation-responses.ts';
+import { listYearTotals } from './donation-queries.ts';
+import { DonationStatusService } from './donation-status.service.ts';
+import { DonationEntity } from './donation.entity.ts';
+import { toDonationFields, toDonationHistory } from './donation-responses.ts';
 import { ReceiptsService } from './receipts.service.ts';
+
+export interface NewDonation extends CreateDonationRequest {
+  id: string;
+  userId: string;
+  address: AddressSnapshot;
+}
 
 @Injectable()
 export class DonationsService {
@@ -35,6 +43,7 @@ export class DonationsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
+    private readonly donationStatus: DonationStatusService,
     private readonly encryption: EncryptionService,
     private readonly quotas: QuotasService,
     private readonly receipts: ReceiptsService,
@@ -50,17 +59,33 @@ export class DonationsService {
   ): Promise<DonationDetail> {
     const donation = await createIdempotentRecord(
       () =>
-        this.dataSource.transaction((manager) => this.insertDonation(manager, userId, id, request)),
+        this.dataSource.transaction(async (manager) => {
+          await lockUnsuspendedUser(manager, userId);
+          const address = await this.addresses.getAddressSnapshot(
+            manager,
+            userId,
+            request.addressId,
+          );
+          const newDonation = await this.insertDonation(manager, {
+            ...request,
+            id,
+            userId,
+            address,
+          });
+          await this.sms.enqueueMessage(
+            manager,
+            userId,
+            `${formatSmsDate(request.pickupDate)} 기부 물품 ${request.boxes}상자 수거를 예약했어요.`,
+          );
+          return newDonation;
+        }),
       () => this.dataSource.manager.findOneBy(DonationEntity, { id, userId }),
     );
     return this.buildDetail(donation);
   }
 
   async getDonation(userId: string, id: string): Promise<DonationDetail> {
-    const donation = await this.dataSource.manager.findOneBy(DonationEntity, { id, userId });
-    if (!donation) {
-      throw new NotFoundError('donation', id);
-    }
+    const donation = await this.getOwnDonation(userId, id);
     return this.buildDetail(donation);
   }
 
@@ -73,14 +98,7 @@ export class DonationsService {
   }
 
   async listYearTotals(userId: string): Promise<Page<DonationYearTotal>> {
-    const items = await queryRows<DonationYearTotal>(
-      this.dataSource.manager,
-      `SELECT extract(year FROM "collectedDate")::integer AS year,
-         count(*) AS "receiptCount", sum("amountKrw") AS "amountKrw"
-       FROM donations WHERE "userId" = $1 AND status = 'receipted'
-       GROUP BY year ORDER BY year DESC`,
-      [userId],
-    );
+    const items = await listYearTotals(this.dataSource.manager, userId);
     return { items, nextCursor: null };
   }
 
@@ -92,13 +110,19 @@ export class DonationsService {
     return { receiptUrl };
   }
 
+  async getReceiptName(userId: string, id: string): Promise<ReceiptName> {
+    const { encryptedDonorName } = await this.getOwnDonation(userId, id);
+    const { displayName } = await this.users.getUser(this.dataSource.manager, userId);
+    return { donorName: this.encryption.decryptText(encryptedDonorName) ?? displayName };
+  }
+
   async requestReceipt(
     userId: string,
     id: string,
     { donorName }: ReceiptRequest,
   ): Promise<DonationDetail> {
     await this.dataSource.transaction(async (manager) => {
-      const { status } = await lockRecord(manager, DonationEntity, { id, userId }, 'donation');
+      const { status } = await this.donationStatus.lockDonation(manager, { id, userId });
       if (status !== 'booked' && status !== 'collected') {
         throw new InvalidStatusError(`a receipt cannot be requested for a ${status} donation`);
       }
@@ -113,36 +137,43 @@ export class DonationsService {
 
   async cancelDonation(userId: string, id: string): Promise<DonationDetail> {
     await this.dataSource.transaction(async (manager) => {
-      const donation = await lockRecord(manager, DonationEntity, { id, userId }, 'donation');
-      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
-        status: 'cancelled',
-        actor: { type: 'resident', id: userId },
+      const donation = await this.donationStatus.lockDonation(manager, { id, userId });
+      await this.donationStatus.cancelDonation(manager, donation, { type: 'resident', id: userId });
+    });
+    return this.getDonation(userId, id);
+  }
+
+  async rescheduleDonation(
+    userId: string,
+    id: string,
+    pickupDate: string,
+  ): Promise<DonationDetail> {
+    await this.dataSource.transaction(async (manager) => {
+      const donation = await this.donationStatus.lockDonation(manager, { id, userId });
+      await this.donationStatus.rescheduleDonation(manager, donation, pickupDate, {
+        type: 'resident',
+        id: userId,
       });
     });
     return this.getDonation(userId, id);
   }
 
-  private async insertDonation(
+  /** The caller has called `lockUnsuspendedUser`. It sends no SMS. */
+  async insertDonation(
     manager: EntityManager,
-    userId: string,
-    id: string,
-    { donorName, ...request }: CreateDonationRequest,
+    { donorName, ...request }: NewDonation,
   ): Promise<DonationEntity> {
+    const { id, userId } = request;
     const now = this.clock.now();
-    await lockUnsuspendedUser(manager, userId);
     await this.quotas.consumeQuota(manager, userId, 'donation', () =>
       manager.countBy(DonationEntity, { userId, status: 'booked' }),
     );
-    const address = await this.addresses.getAddressSnapshot(manager, userId, request.addressId);
     assertPickupDate('pickupDate', request.pickupDate, getPickupDateRange(now));
     if (request.isReceiptRequested) {
       await this.assertTaxId(manager, userId);
     }
     const donation: DonationEntity = {
       ...request,
-      id,
-      userId,
-      address,
       encryptedDonorName:
         request.isReceiptRequested && donorName ? this.encryption.encrypt(donorName) : null,
       status: 'booked',
@@ -157,11 +188,14 @@ export class DonationsService {
       status: 'booked',
       actor: { type: 'resident', id: userId },
     });
-    await this.sms.enqueueMessage(
-      manager,
-      userId,
-      `${formatSmsDate(request.pickupDate)} 기부 물품 ${request.boxes}상자 수거를 예약했어요.`,
-    );
+    return donation;
+  }
+
+  private async getOwnDonation(userId: string, id: string): Promise<DonationEntity> {
+    const donation = await this.dataSource.manager.findOneBy(DonationEntity, { id, userId });
+    if (!donation) {
+      throw new NotFoundError('donation', id);
+    }
     return donation;
   }
 
@@ -173,7 +207,9 @@ export class DonationsService {
   }
 
   private async buildDetail(donation: DonationEntity): Promise<DonationDetail> {
-    const history = await this.statusHistory.listChanges(this.dataSource.manager, donation.id);
+    const history = toDonationHistory(
+      await this.statusHistory.listChanges(this.dataSource.manager, donation.id),
+    );
     return { ...this.toDonation(donation), history };
   }
 

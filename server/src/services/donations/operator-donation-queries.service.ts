@@ -15,8 +15,8 @@ import {
 import { queryRows } from '../../platform/database/sql.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
-import { toDonationFields } from './donation-responses.ts';
-import { AWAITING_VALUATION_SQL } from './donation-sql.ts';
+import { toDonationFields, toDonationHistory } from './donation-responses.ts';
+import { AWAITING_VALUATION_SQL } from './donation-sources.ts';
 import type { DonationEntity } from './donation.entity.ts';
 
 interface DonationRow extends DonationEntity {
@@ -41,6 +41,7 @@ export class OperatorDonationQueriesService {
 
   async listDonations({
     status,
+    userId,
     cursor,
     limit,
   }: OperatorDonationQuery): Promise<Page<OperatorDonation>> {
@@ -49,9 +50,10 @@ export class OperatorDonationQueriesService {
       `${SELECT_DONATIONS_SQL}
        WHERE ($1::text IS NULL OR CASE $1
            WHEN 'awaiting_valuation' THEN ${AWAITING_VALUATION_SQL} ELSE status = $1 END)
+         AND ($5::uuid IS NULL OR donation."userId" = $5)
          AND (donation."createdAt", donation.id) < ($2, $3)
        ORDER BY donation."createdAt" DESC, donation.id DESC LIMIT $4`,
-      [status, ...decodeNewestFirstCursor(cursor), limit + 1],
+      [status, ...decodeNewestFirstCursor(cursor), limit + 1, userId],
     );
     return mapPage(toNewestFirstPage(rows, limit), (row) => this.toOperatorDonation(row));
   }
@@ -65,7 +67,7 @@ export class OperatorDonationQueriesService {
     if (!row) {
       throw new NotFoundError('donation', id);
     }
-    const history = await this.statusHistory.listChanges(manager, id);
+    const history = toDonationHistory(await this.statusHistory.listChanges(manager, id));
     return { ...this.toOperatorDonation(row), history };
   }
 

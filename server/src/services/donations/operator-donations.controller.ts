@@ -9,6 +9,10 @@ import {
   type OperatorDonationQuery,
   operatorDonationQuerySchema,
   operatorDonationSchema,
+  type OperatorRescheduleDonationRequest,
+  operatorRescheduleDonationSchema,
+  type ReceiptPreview,
+  receiptPreviewSchema,
 } from '@holgabun/contracts/donations/donations';
 import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
@@ -59,6 +63,17 @@ export class OperatorDonationsController {
     return this.donations.collectDonation(operatorId, id, request);
   }
 
+  @Post(':id/reschedule')
+  @RequiresPermission('correct_records')
+  @Operation('Move the date of a donation', operatorDonationDetailSchema)
+  rescheduleDonation(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: operatorRescheduleDonationSchema }) request: OperatorRescheduleDonationRequest,
+  ): Promise<OperatorDonationDetail> {
+    return this.donations.rescheduleDonation(operatorId, id, request);
+  }
+
   @Post(':id/cancel')
   @RequiresPermission('correct_records')
   @Operation('Cancel a donation', operatorDonationDetailSchema)
@@ -81,10 +96,28 @@ export class OperatorDonationsController {
     return this.donations.issueReceipt(operatorId, id, request);
   }
 
+  @Get(':id/receipt-preview')
+  @RequiresPermission('correct_records')
+  @Operation('Preview a receipt', receiptPreviewSchema)
+  previewReceipt(@IdParam() id: string): Promise<ReceiptPreview> {
+    return this.donations.previewReceipt(id);
+  }
+
+  @Post(':id/void-receipt')
+  @RequiresPermission('correct_records')
+  @Operation('Void a receipt', operatorDonationDetailSchema)
+  voidReceipt(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<OperatorDonationDetail> {
+    return this.donations.voidReceipt(operatorId, id, reason);
+  }
+
   @Get(':id/receipt')
   @RequiresPermission('read_records')
   @Operation('View a receipt', 'application/pdf')
   viewReceipt(@OperatorId() operatorId: string, @IdParam() id: string): Promise<StreamableFile> {
-    return this.donations.viewReceipt(operatorId, id);
+    return this.donations.viewValidReceipt(operatorId, id);
   }
 }

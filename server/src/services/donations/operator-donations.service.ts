@@ -1,27 +1,34 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
-import type { AuditAction } from '@holgabun/contracts/identity/audit-log';
+import type { AuditAction, AuditDetails } from '@holgabun/contracts/identity/audit-log';
 import { calculateValuationTotal } from '@holgabun/contracts/donations/donation-rules';
 import type {
   CollectDonationRequest,
   IssueReceiptRequest,
   OperatorDonationDetail,
+  OperatorRescheduleDonationRequest,
+  ReceiptPreview,
 } from '@holgabun/contracts/donations/donations';
-import type { MessageParams } from '@holgabun/contracts/common/errors';
-import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
+import { maskTaxId, taxIdSchema } from '@holgabun/contracts/identity/tax-id';
 import { toReceiptText } from '@holgabun/contracts/donations/receipt-text';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { lockRecord } from '../../platform/database/locks.ts';
-import { ApiError, FieldRuleError, InvalidStatusError } from '../../platform/http/api-error.ts';
-import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
+import {
+  ApiError,
+  FieldRuleError,
+  InvalidStatusError,
+  NotFoundError,
+} from '../../platform/http/api-error.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { assertPickupDate } from '../pickup-dates.ts';
 import { SettingsService } from '../../catalog/settings/settings.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
-import { DONATION_LIFECYCLE, DonationEntity } from './donation.entity.ts';
+import { DonationReceiptEntity } from './donation-receipt.entity.ts';
+import { DonationStatusService } from './donation-status.service.ts';
+import { DONATION_LIFECYCLE } from './donation.entity.ts';
 import { OperatorDonationQueriesService } from './operator-donation-queries.service.ts';
 import type { ReceiptContent } from './receipt-form.ts';
 import { ReceiptsService } from './receipts.service.ts';
@@ -32,7 +39,8 @@ export class OperatorDonationsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
-    private readonly notifications: NotificationsService,
+    private readonly donationStatus: DonationStatusService,
+    private readonly encryption: EncryptionService,
     private readonly queries: OperatorDonationQueriesService,
     private readonly receipts: ReceiptsService,
     private readonly settings: SettingsService,
@@ -46,7 +54,7 @@ export class OperatorDonationsService {
     request: CollectDonationRequest,
   ): Promise<OperatorDonationDetail> {
     return this.dataSource.transaction(async (manager) => {
-      const donation = await lockRecord(manager, DonationEntity, { id }, 'donation');
+      const donation = await this.donationStatus.lockDonation(manager, { id });
       const today = getSeoulDate(this.clock.now());
       const { collectedDate = today } = request;
       const bookingDate = getSeoulDate(donation.createdAt);
@@ -56,24 +64,57 @@ export class OperatorDonationsService {
         actor: { type: 'operator', id: operatorId },
         fields: { collectedDate },
       });
-      await this.notifyDonor(manager, donation, 'donation_collected');
+      await this.donationStatus.notifyDonor(manager, donation, 'donation_collected');
       await this.recordAction(manager, operatorId, 'collect', id);
+      return this.queries.getDonation(manager, id);
+    });
+  }
+
+  rescheduleDonation(
+    operatorId: string,
+    id: string,
+    { pickupDate, reason }: OperatorRescheduleDonationRequest,
+  ): Promise<OperatorDonationDetail> {
+    return this.dataSource.transaction(async (manager) => {
+      const donation = await this.donationStatus.lockDonation(manager, { id });
+      await this.donationStatus.rescheduleDonation(
+        manager,
+        donation,
+        pickupDate,
+        { type: 'operator', id: operatorId },
+        reason,
+      );
+      await this.recordAction(manager, operatorId, 'reschedule', id);
       return this.queries.getDonation(manager, id);
     });
   }
 
   cancelDonation(operatorId: string, id: string, reason: string): Promise<OperatorDonationDetail> {
     return this.dataSource.transaction(async (manager) => {
-      const donation = await lockRecord(manager, DonationEntity, { id }, 'donation');
-      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
-        status: 'cancelled',
-        actor: { type: 'operator', id: operatorId },
+      const donation = await this.donationStatus.lockDonation(manager, { id });
+      await this.donationStatus.cancelDonation(
+        manager,
+        donation,
+        { type: 'operator', id: operatorId },
         reason,
-      });
-      await this.notifyDonor(manager, donation, 'donation_cancelled');
+      );
       await this.recordAction(manager, operatorId, 'cancel', id);
       return this.queries.getDonation(manager, id);
     });
+  }
+
+  async previewReceipt(id: string): Promise<ReceiptPreview> {
+    const { donor, charity, collectedDate } = await this.prepareReceipt(
+      this.dataSource.manager,
+      id,
+    );
+    return {
+      donorName: donor.name,
+      maskedTaxId: maskTaxId(donor.taxId),
+      donorAddress: donor.address,
+      charity,
+      collectedDate,
+    };
   }
 
   issueReceipt(
@@ -82,87 +123,123 @@ export class OperatorDonationsService {
     { items, donorName }: IssueReceiptRequest,
   ): Promise<OperatorDonationDetail> {
     return this.dataSource.transaction(async (manager) => {
-      const donation = await lockRecord(manager, DonationEntity, { id }, 'donation');
-      const { status, collectedDate } = donation;
-      if (status !== 'collected' || !collectedDate) {
-        throw new InvalidStatusError(`a receipt cannot be issued for a ${status} donation`);
+      const donation = await this.donationStatus.lockDonation(manager, { id });
+      const content = await this.prepareReceipt(manager, id);
+      const name = donorName ?? content.donor.name;
+      if (!name) {
+        throw new FieldRuleError('donorName', 'REQUIRED', 'the donor has no printable name');
       }
-      const donor = await this.getDonor(manager, id, donorName);
-      const { charity } = await this.settings.getSettings(manager);
-      if (!charity) {
-        throw new ApiError('CHARITY_DETAILS_REQUIRED', 'settings.charity must be entered first');
-      }
-      const receiptNo = await this.receipts.createReceipt(manager, {
-        donor,
-        charity,
-        collectedDate,
+      const receiptNo = await this.receipts.createReceipt(manager, id, {
+        ...content,
+        donor: { ...content.donor, name },
         items,
       });
       const amountKrw = calculateValuationTotal(items);
       await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
         status: 'receipted',
         actor: { type: 'operator', id: operatorId },
-        fields: { items, amountKrw, receiptNo },
+        fields: { items, amountKrw, receiptNo, encryptedDonorName: this.encryption.encrypt(name) },
       });
-      await this.notifyDonor(manager, donation, 'donation_receipted', { amountKrw });
-      await this.recordAction(manager, operatorId, 'issue_receipt', id);
+      await this.donationStatus.notifyDonor(manager, donation, 'donation_receipted', { amountKrw });
+      await this.recordAction(manager, operatorId, 'issue_receipt', id, { receiptNo, amountKrw });
       return this.queries.getDonation(manager, id);
     });
   }
 
-  viewReceipt(operatorId: string, id: string): Promise<StreamableFile> {
+  /** Returns the donation to valuation, so that it can get a receipt with a new serial number. */
+  voidReceipt(operatorId: string, id: string, reason: string): Promise<OperatorDonationDetail> {
     return this.dataSource.transaction(async (manager) => {
-      await this.recordAction(manager, operatorId, 'view', id);
-      return this.receipts.readReceipt(manager, id);
+      const donation = await this.donationStatus.lockDonation(manager, { id });
+      const { receiptNo } = donation;
+      if (!receiptNo) {
+        throw new InvalidStatusError(`donation ${id} has no valid receipt`);
+      }
+      await this.receipts.voidReceipt(manager, receiptNo);
+      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
+        status: 'collected',
+        actor: { type: 'operator', id: operatorId },
+        reason,
+        fields: { amountKrw: null, receiptNo: null },
+      });
+      await this.donationStatus.notifyDonor(manager, donation, 'donation_receipt_voided', {
+        receiptNo,
+      });
+      await this.recordAction(manager, operatorId, 'void_receipt', id, { receiptNo });
+      return this.queries.getDonation(manager, id);
     });
   }
 
-  private async getDonor(
+  async viewValidReceipt(operatorId: string, donationId: string): Promise<StreamableFile> {
+    return this.viewReceipt(
+      operatorId,
+      await this.receipts.getValidReceipt(this.dataSource.manager, donationId),
+    );
+  }
+
+  /** Also opens a voided receipt, and one whose donor's account is purged. */
+  async viewIssuedReceipt(operatorId: string, id: string): Promise<StreamableFile> {
+    const receipt = await this.dataSource.manager.findOneBy(DonationReceiptEntity, { id });
+    if (!receipt) {
+      throw new NotFoundError('donation receipt', id);
+    }
+    return this.viewReceipt(operatorId, receipt);
+  }
+
+  private async viewReceipt(
+    operatorId: string,
+    receipt: DonationReceiptEntity,
+  ): Promise<StreamableFile> {
+    const { donationId, receiptNo } = receipt;
+    await this.recordAction(this.dataSource.manager, operatorId, 'view', donationId ?? undefined, {
+      receiptNo,
+    });
+    return this.receipts.decryptReceipt(receipt);
+  }
+
+  /** Throws unless a receipt can be issued. `donor.name` is empty if none of it is printable. */
+  private async prepareReceipt(
     manager: EntityManager,
     id: string,
-    correctedName?: string,
-  ): Promise<ReceiptContent['donor']> {
+  ): Promise<Pick<ReceiptContent, 'donor' | 'charity' | 'collectedDate'>> {
     const donation = await this.queries.getDonation(manager, id);
+    const { status, collectedDate } = donation;
+    if (status !== 'collected' || !collectedDate) {
+      throw new InvalidStatusError(`a receipt cannot be issued for a ${status} donation`);
+    }
     if (!donation.isReceiptRequested) {
       throw new ApiError('RECEIPT_NOT_REQUESTED', `isReceiptRequested of donation ${id} is false`);
     }
-    const taxId = await this.users.findUnmaskedTaxId(manager, donation.userId);
+    const { data: taxId } = taxIdSchema.safeParse(
+      await this.users.findUnmaskedTaxId(manager, donation.userId),
+    );
     if (!taxId) {
-      throw new ApiError('TAX_ID_REQUIRED', `the donor of donation ${id} has no taxId`);
+      throw new ApiError('TAX_ID_REQUIRED', `the donor of donation ${id} has no valid taxId`);
     }
-    const name = toReceiptText(correctedName ?? donation.donorName ?? '');
-    if (!name) {
-      throw new FieldRuleError('donorName', 'REQUIRED', 'the donor has no printable name');
+    const { charity } = await this.settings.getSettings(manager);
+    if (!charity) {
+      throw new ApiError('CHARITY_DETAILS_REQUIRED', 'settings.charity must be entered first');
     }
+    const name = toReceiptText(donation.donorName ?? '');
     return {
-      name,
-      taxId,
-      address: formatFullAddress(donation.address),
+      donor: { name, taxId, address: formatFullAddress(donation.address) },
+      charity,
+      collectedDate,
     };
-  }
-
-  private notifyDonor(
-    manager: EntityManager,
-    { id, userId }: DonationEntity,
-    type: NotificationType,
-    params?: MessageParams,
-  ): Promise<void> {
-    return this.notifications.notifyUsers(manager, [
-      { userId, type, recordType: 'donation', recordId: id, params },
-    ]);
   }
 
   private recordAction(
     manager: EntityManager,
     operatorId: string,
     action: AuditAction,
-    targetId: string,
+    targetId: string | undefined,
+    details?: AuditDetails,
   ): Promise<void> {
     return this.auditLog.recordAction(manager, {
       operatorId,
       action,
       targetType: 'donation',
       targetId,
+      details,
     });
   }
 }

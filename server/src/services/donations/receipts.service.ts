@@ -1,20 +1,46 @@
-import { addDuration, getSeoulDate, MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import {
+  addDuration,
+  DAY_MS,
+  getSeoulDate,
+  MINUTE_MS,
+  toSeoulInstant,
+} from '@holgabun/contracts/common/seoul-time';
+import { calculateValuationTotal } from '@holgabun/contracts/donations/donation-rules';
+import {
+  type IssuedReceipt,
+  type IssuedReceiptQuery,
+  issuedReceiptSchema,
+} from '@holgabun/contracts/donations/donations';
 import { Injectable, type OnModuleInit, StreamableFile } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import {
+  And,
+  DataSource,
+  type EntityManager,
+  IsNull,
+  LessThan,
+  LessThanOrEqual,
+  MoreThanOrEqual,
+} from 'typeorm';
+import { z } from 'zod';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { type SignedUrlQuery, UrlSigner } from '../../platform/crypto/url-signer.service.ts';
-import { queryRow, queryRows } from '../../platform/database/sql.ts';
+import { decodeCursor, mapPage, toPage } from '../../platform/database/pagination.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
+import { incrementReceiptCounter } from './donation-queries.ts';
 import { DonationReceiptEntity } from './donation-receipt.entity.ts';
-import type { ReceiptCounterEntity } from './receipt-counter.entity.ts';
+import { toIssuedReceipt } from './donation-responses.ts';
 import type { ReceiptContent } from './receipt-form.ts';
 import { renderReceiptPdf } from './receipt-pdf.ts';
 
 const LINK_LIFETIME_MS = 5 * MINUTE_MS;
-const RETENTION_INTERVAL = '5 years';
+const RETENTION_YEAR_COUNT = 5;
 const SERIAL_DIGIT_COUNT = 6;
+
+const receiptCursorSchema = z.tuple([z.string().regex(/^\d+-\d+$/)]);
 
 function getReceiptPath(donationId: string): string {
   return `/donations/${donationId}/receipt`;
@@ -42,6 +68,7 @@ export class ReceiptsService implements OnModuleInit {
   /** Returns the serial number of the new receipt. */
   async createReceipt(
     manager: EntityManager,
+    donationId: string,
     content: Omit<ReceiptContent, 'receiptNo' | 'issuedDate'>,
   ): Promise<string> {
     const issuedAt = this.clock.now();
@@ -49,6 +76,9 @@ export class ReceiptsService implements OnModuleInit {
     const receiptNo = await this.allocateReceiptNo(manager, issuedDate);
     const pdf = await renderReceiptPdf({ ...content, receiptNo, issuedDate });
     await manager.insert(DonationReceiptEntity, {
+      id: randomUUID(),
+      donationId,
+      amountKrw: calculateValuationTotal(content.items),
       receiptNo,
       encryptedPdf: this.encryption.encrypt(pdf),
       issuedAt,
@@ -56,48 +86,84 @@ export class ReceiptsService implements OnModuleInit {
     return receiptNo;
   }
 
+  /** A voided receipt keeps its serial number and stays in the register. */
+  async voidReceipt(manager: EntityManager, receiptNo: string): Promise<void> {
+    await manager.update(DonationReceiptEntity, receiptNo, { voidedAt: this.clock.now() });
+  }
+
+  /** Highest serial number first. */
+  async listReceipts({
+    receiptNo,
+    issuedDate,
+    cursor,
+    limit,
+  }: IssuedReceiptQuery): Promise<Page<IssuedReceipt>> {
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(DonationReceiptEntity, 'receipt')
+      .select(issuedReceiptSchema.keyof().options.map((field) => `receipt.${field}`))
+      .orderBy('receipt.receiptNo', 'DESC')
+      .limit(limit + 1);
+    if (receiptNo) {
+      queryBuilder.andWhere({ receiptNo });
+    }
+    if (issuedDate) {
+      const startAt = toSeoulInstant(issuedDate);
+      queryBuilder.andWhere({
+        issuedAt: And(MoreThanOrEqual(startAt), LessThan(addDuration(startAt, DAY_MS))),
+      });
+    }
+    if (cursor) {
+      const [lastReceiptNo] = decodeCursor(cursor, receiptCursorSchema);
+      queryBuilder.andWhere({ receiptNo: LessThan(lastReceiptNo) });
+    }
+    const page = toPage(await queryBuilder.getMany(), limit, (receipt) => [receipt.receiptNo]);
+    return mapPage(page, toIssuedReceipt);
+  }
+
   signReceiptUrl(donationId: string): string {
     const expiresAt = addDuration(this.clock.now(), LINK_LIFETIME_MS);
     return this.urlSigner.signPath(getReceiptPath(donationId), expiresAt);
   }
 
-  readSignedReceipt(donationId: string, query: SignedUrlQuery): Promise<StreamableFile> {
+  async readSignedReceipt(donationId: string, query: SignedUrlQuery): Promise<StreamableFile> {
     this.urlSigner.verifyPath(getReceiptPath(donationId), query);
-    return this.readReceipt(this.dataSource.manager, donationId);
+    return this.decryptReceipt(await this.getValidReceipt(this.dataSource.manager, donationId));
   }
 
-  async readReceipt(manager: EntityManager, donationId: string): Promise<StreamableFile> {
-    const [receipt] = await queryRows<DonationReceiptEntity>(
-      manager,
-      `SELECT receipt.* FROM donation_receipts receipt JOIN donations USING ("receiptNo")
-       WHERE donations.id = $1`,
-      [donationId],
-    );
+  async getValidReceipt(
+    manager: EntityManager,
+    donationId: string,
+  ): Promise<DonationReceiptEntity> {
+    const receipt = await manager.findOneBy(DonationReceiptEntity, {
+      donationId,
+      voidedAt: IsNull(),
+    });
     if (!receipt) {
       throw new NotFoundError('receipt of donation', donationId);
     }
-    return new StreamableFile(this.encryption.decrypt(receipt.encryptedPdf), {
+    return receipt;
+  }
+
+  decryptReceipt({ receiptNo, encryptedPdf, voidedAt }: DonationReceiptEntity): StreamableFile {
+    return new StreamableFile(this.encryption.decrypt(encryptedPdf), {
       type: 'application/pdf',
-      disposition: `inline; filename="donation-receipt-${receipt.receiptNo}.pdf"`,
+      disposition: `inline; filename="donation-receipt-${receiptNo}${voidedAt ? '-void' : ''}.pdf"`,
     });
   }
 
   private async allocateReceiptNo(manager: EntityManager, issuedDate: string): Promise<string> {
-    const { year, issuedCount } = await queryRow<ReceiptCounterEntity>(
+    const { year, issuedCount } = await incrementReceiptCounter(
       manager,
-      `INSERT INTO receipt_counters (year, "issuedCount") VALUES (extract(year FROM $1::date), 1)
-       ON CONFLICT (year) DO UPDATE SET "issuedCount" = receipt_counters."issuedCount" + 1
-       RETURNING *`,
-      [issuedDate],
+      Number(issuedDate.slice(0, 4)),
     );
     return `${year}-${String(issuedCount).padStart(SERIAL_DIGIT_COUNT, '0')}`;
   }
 
   private async deleteExpiredReceipts(): Promise<void> {
-    await queryRows(
-      this.dataSource.manager,
-      'DELETE FROM donation_receipts WHERE "issuedAt" <= $1::timestamptz - $2::interval',
-      [this.clock.now(), RETENTION_INTERVAL],
-    );
+    const cutoff = new Date(this.clock.now());
+    cutoff.setUTCFullYear(cutoff.getUTCFullYear() - RETENTION_YEAR_COUNT);
+    await this.dataSource.manager.delete(DonationReceiptEntity, {
+      issuedAt: LessThanOrEqual(cutoff),
+    });
   }
 }

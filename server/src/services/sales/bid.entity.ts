@@ -9,5 +9,6 @@ export class BidEntity {
   @Column('uuid') @ForeignKey('sale_listings', { onDelete: 'CASCADE' }) listingId: string;
   @Column('uuid') @ForeignKey('partners') partnerId: string;
   @Column('integer') amountKrw: number;
+  @Column('uuid', { nullable: true }) @ForeignKey('chat_threads') threadId: string | null;
   @Column('timestamptz') createdAt: Date;
 }

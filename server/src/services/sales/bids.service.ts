@@ -1,10 +1,12 @@
-import { getCurrentSaleStatus } from '@holgabun/contracts/sales/sale-rules';
+import { addDuration } from '@holgabun/contracts/common/seoul-time';
+import { getCurrentSaleStatus, SCHEDULING_DURATION_MS } from '@holgabun/contracts/sales/sale-rules';
 import type { Bid, OfferDecision, PlaceBidRequest } from '@holgabun/contracts/sales/sales';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
+import { PartnerEntity } from '../../partners/accounts/partner.entity.ts';
+import { TradePartiesService } from '../../partners/payouts/trade-parties.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { queryRows } from '../../platform/database/sql.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { assertJobVisible } from '../../partners/accounts/job-visibility.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
@@ -40,6 +42,7 @@ export class BidsService {
     private readonly bidQueries: BidQueriesService,
     private readonly deadlines: SaleDeadlinesService,
     private readonly notifier: TradeNotifier,
+    private readonly parties: TradePartiesService,
     private readonly partners: PartnersService,
     private readonly saleStatus: SaleStatusService,
     private readonly sms: SmsService,
@@ -67,6 +70,7 @@ export class BidsService {
           listingId,
           partnerId: partner.id,
           amountKrw,
+          threadId: await this.parties.openThread(manager, listing, partner),
           createdAt,
         });
         await manager.increment(SaleListingEntity, { id: listingId }, 'bidCount', 1);
@@ -93,7 +97,13 @@ export class BidsService {
       await this.statusHistory.changeStatus(manager, SALE_LIFECYCLE, [listing], {
         status: 'accepted',
         actor: { type: 'resident', id: userId },
-        fields: { partnerId, priceKrw: amountKrw },
+        fields: {
+          partnerId,
+          priceKrw: amountKrw,
+          threadId: bid.threadId,
+          pickupDeadlineAt: addDuration(this.clock.now(), SCHEDULING_DURATION_MS),
+          isMissedNoticeSent: false,
+        },
       });
       const bidderIds = await this.saleStatus.findBidderIds(manager, listing.id);
       const otherBidderIds = bidderIds.filter((bidderId) => bidderId !== partnerId);
@@ -134,19 +144,21 @@ export class BidsService {
   ): Promise<void> {
     await manager.delete(BidEntity, { listingId: listing.id, partnerId });
     const bidCount = await manager.countBy(BidEntity, { listingId: listing.id });
-    await manager.update(SaleListingEntity, listing.id, { bidCount });
+    const fields = { bidCount, hasWithdrawnBid: true };
+    await manager.update(SaleListingEntity, listing.id, fields);
+    Object.assign(listing, fields);
     await this.notifier.notifySeller(manager, listing, { type: 'sale_bid_withdrawn' });
-    await this.deadlines.applyDeadlines(manager, [{ ...listing, bidCount }], this.clock.now());
+    await this.deadlines.applyDeadlines(manager, [listing], this.clock.now());
   }
 
   /** Locks the bid's partner and then its listing, which is the order in which a suspension does. */
   private async lockBid(manager: EntityManager, id: string): Promise<LockedBid> {
-    const [reference] = await queryRows<Pick<BidEntity, 'listingId'>>(
-      manager,
-      `SELECT "listingId" FROM bids JOIN partners ON partners.id = bids."partnerId"
-       WHERE bids.id = $1 FOR SHARE OF partners`,
-      [id],
-    );
+    const reference = await manager
+      .createQueryBuilder(BidEntity, 'bid')
+      .innerJoin(PartnerEntity, 'partner', 'partner.id = bid.partnerId')
+      .where({ id })
+      .setLock('pessimistic_read', undefined, ['partner'])
+      .getOne();
     const listing =
       reference && (await this.saleStatus.lockListing(manager, { id: reference.listingId }));
     // The bid can change or disappear while the locks are awaited.

@@ -15,7 +15,7 @@ import { SaleQueriesService } from './sale-queries.service.ts';
 @Controller('partner/sale-listings')
 export class SaleAssignmentsController {
   constructor(
-    private readonly jobs: SaleAssignmentsService,
+    private readonly assignments: SaleAssignmentsService,
     private readonly queries: SaleQueriesService,
   ) {}
 
@@ -32,7 +32,7 @@ export class SaleAssignmentsController {
     @IdParam() id: string,
     @Body({ schema: scheduleCollectionRequestSchema }) request: ScheduleCollectionRequest,
   ): Promise<SaleAssignment> {
-    return this.jobs.scheduleCollection(userId, id, request);
+    return this.assignments.scheduleCollection(userId, id, request);
   }
 
   @Post(':id/propose-price')
@@ -42,13 +42,19 @@ export class SaleAssignmentsController {
     @IdParam() id: string,
     @Body({ schema: proposePriceRequestSchema }) request: ProposePriceRequest,
   ): Promise<SaleAssignment> {
-    return this.jobs.proposePrice(userId, id, request);
+    return this.assignments.proposePrice(userId, id, request);
+  }
+
+  @Post(':id/withdraw-price')
+  @Operation('Withdraw a proposed price', saleAssignmentSchema)
+  withdrawPrice(@UserId() userId: string, @IdParam() id: string): Promise<SaleAssignment> {
+    return this.assignments.withdrawPrice(userId, id);
   }
 
   @Post(':id/collect')
   @Operation('Mark a sold item as collected', saleAssignmentSchema)
   collectItem(@UserId() userId: string, @IdParam() id: string): Promise<SaleAssignment> {
-    return this.jobs.collectItem(userId, id);
+    return this.assignments.collectItem(userId, id);
   }
 
   @Post(':id/release')
@@ -58,6 +64,6 @@ export class SaleAssignmentsController {
     @IdParam() id: string,
     @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
   ): Promise<SaleAssignment> {
-    return this.jobs.releaseAssignment(userId, id, reason);
+    return this.assignments.releaseAssignment(userId, id, reason);
   }
 }

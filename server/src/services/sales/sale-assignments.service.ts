@@ -1,4 +1,3 @@
-import { getCollectionDateRange } from '@holgabun/contracts/common/pickup-dates';
 import { getCurrentSaleStatus } from '@holgabun/contracts/sales/sale-rules';
 import type {
   ProposePriceRequest,
@@ -8,14 +7,14 @@ import type {
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { TransferRegistry } from '../../partners/payouts/transfer-registry.service.ts';
+import { TradeRegistry } from '../../partners/payouts/trade-registry.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { ApiError, FieldRuleError, InvalidStatusError } from '../../platform/http/api-error.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { SuspensionRegistry } from '../../partners/accounts/suspension-registry.service.ts';
 import { PayoutsService } from '../../partners/payouts/payouts.service.ts';
 import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
-import { assertPickupDate } from '../pickup-dates.ts';
+import { assertPickupDateReached } from '../pickup-dates.ts';
 import {
   type Actor,
   StatusHistoryService,
@@ -46,16 +45,18 @@ export class SaleAssignmentsService implements OnModuleInit {
     private readonly saleStatus: SaleStatusService,
     private readonly statusHistory: StatusHistoryService,
     private readonly suspensions: SuspensionRegistry,
-    private readonly transfers: TransferRegistry,
+    private readonly trades: TradeRegistry,
   ) {}
 
   onModuleInit(): void {
     this.suspensions.registerHandler('purchase', (manager, partnerId) =>
       this.withdrawPartner(manager, partnerId),
     );
-    this.transfers.registerHandler('sale_listing', (manager, id, actor) =>
-      this.statusHistory.recordChange(manager, [id], { status: 'payout_transferred', actor }),
-    );
+    this.trades.registerHandler('sale_listing', {
+      entity: SaleListingEntity,
+      markPaid: (manager, id, actor) =>
+        this.statusHistory.recordChange(manager, [id], { status: 'payout_transferred', actor }),
+    });
   }
 
   scheduleCollection(
@@ -63,20 +64,9 @@ export class SaleAssignmentsService implements OnModuleInit {
     id: string,
     request: ScheduleCollectionRequest,
   ): Promise<SaleAssignment> {
-    return this.changeAssignment(userId, id, async (manager, listing, actor) => {
-      const date = request.collectionDate;
-      assertPickupDate('collectionDate', date, getCollectionDateRange(this.clock.now()));
-      await this.saleStatus.changeTerms(
-        manager,
-        listing,
-        { status: 'collection_scheduled', actor },
-        request,
-      );
-      await this.notifier.notifySeller(manager, listing, {
-        type: 'sale_collection_scheduled',
-        params: { date },
-      });
-    });
+    return this.changeAssignment(userId, id, (manager, listing, actor) =>
+      this.saleStatus.scheduleCollection(manager, listing, request, actor),
+    );
   }
 
   proposePrice(
@@ -102,9 +92,24 @@ export class SaleAssignmentsService implements OnModuleInit {
     });
   }
 
+  withdrawPrice(userId: string, id: string): Promise<SaleAssignment> {
+    return this.changeAssignment(userId, id, async (manager, listing, actor) => {
+      if (listing.proposedPriceKrw === null) {
+        throw new InvalidStatusError(`sale listing ${id} has no proposedPriceKrw`);
+      }
+      await this.saleStatus.changeTerms(
+        manager,
+        listing,
+        { status: 'price_withdrawn', actor },
+        { proposedPriceKrw: null },
+      );
+      await this.notifier.notifySeller(manager, listing, { type: 'sale_price_withdrawn' });
+    });
+  }
+
   collectItem(userId: string, id: string): Promise<SaleAssignment> {
     return this.changeAssignment(userId, id, async (manager, listing, actor) => {
-      const { recordType, partnerId, priceKrw: amountKrw } = listing;
+      const { partnerId, priceKrw: amountKrw } = listing;
       if (partnerId === null || amountKrw === null) {
         throw new InvalidStatusError(`sale listing ${id} has no accepted bid`);
       }
@@ -115,22 +120,24 @@ export class SaleAssignmentsService implements OnModuleInit {
         );
       }
       const collectedAt = this.clock.now();
+      if (listing.collectionDate) {
+        assertPickupDateReached(listing.collectionDate, collectedAt);
+      }
       await this.statusHistory.changeStatus(manager, SALE_LIFECYCLE, [listing], {
         status: 'collected',
         actor,
-        fields: { collectedAt, collectionDate: getSeoulDate(collectedAt), collectionSlot: null },
+        fields: {
+          collectedAt,
+          collectionDate: getSeoulDate(collectedAt),
+          collectionSlot: null,
+          pickupDeadlineAt: null,
+        },
       });
       await this.notifier.notifySeller(manager, listing, {
         type: 'sale_collected',
         params: { amountKrw },
       });
-      await this.payouts.createPayout(manager, {
-        id,
-        recordType,
-        userId: listing.userId,
-        partnerId,
-        amountKrw,
-      });
+      await this.payouts.createPayout(manager, listing, partnerId, amountKrw);
     });
   }
 

@@ -6,22 +6,32 @@ import {
 } from '@holgabun/contracts/sales/sale-rules';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
+import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { processInBatches } from '../../platform/database/batches.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
-import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
-import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
-import { SaleListingEntity } from './sale-listing.entity.ts';
+import {
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../../platform/status-history/status-history.service.ts';
+import { SALE_LIFECYCLE, SaleListingEntity } from './sale-listing.entity.ts';
 import { ACCEPTANCE_DEADLINE_SQL } from './sale-sources.ts';
 
-/** Stores what `getCurrentSaleStatus` already reports, and tells the sellers. */
+function getEndNotificationType({ status, hasWithdrawnBid }: SaleListingEntity): NotificationType {
+  if (status === 'expired') {
+    return 'sale_expired';
+  }
+  return hasWithdrawnBid ? 'sale_closed_bids_withdrawn' : 'sale_closed_no_bid';
+}
+
+/** Stores what `getCurrentSaleStatus` already reports, and notifies the sellers. */
 @Injectable()
 export class SaleDeadlinesService implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
-    private readonly notifications: NotificationsService,
+    private readonly notifier: TradeNotifier,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -78,7 +88,7 @@ export class SaleDeadlinesService implements OnModuleInit {
       { id: Any(ids) },
       { nextDeadlineAt: () => ACCEPTANCE_DEADLINE_SQL },
     );
-    await this.notifySellers(manager, listings, 'sale_bidding_closed');
+    await this.notifier.notifySellers(manager, listings, { type: 'sale_bidding_closed' });
   }
 
   private async endListings(
@@ -86,30 +96,15 @@ export class SaleDeadlinesService implements OnModuleInit {
     listings: SaleListingEntity[],
     status: 'closed_no_bid' | 'expired',
   ): Promise<void> {
-    if (listings.length === 0) {
-      return;
-    }
-    const ids = listings.map((listing) => listing.id);
-    await manager.update(SaleListingEntity, { id: Any(ids) }, { status });
-    await this.statusHistory.recordDeadlines(
-      manager,
+    await this.statusHistory.changeStatus(manager, SALE_LIFECYCLE, listings, {
       status,
-      listings.map(({ id, closesAt }) => ({
-        recordId: id,
-        occurredAt: status === 'expired' ? getAcceptanceDeadline(closesAt) : closesAt,
-      })),
-    );
-    await this.notifySellers(manager, listings, `sale_${status}`);
-  }
-
-  private notifySellers(
-    manager: EntityManager,
-    listings: SaleListingEntity[],
-    type: NotificationType,
-  ): Promise<void> {
-    return this.notifications.notifyUsers(
-      manager,
-      listings.map(({ id, recordType, userId }) => ({ userId, type, recordType, recordId: id })),
-    );
+      actor: SYSTEM_ACTOR,
+      getOccurredAt: ({ closesAt }) =>
+        status === 'expired' ? getAcceptanceDeadline(closesAt) : closesAt,
+    });
+    for (const type of new Set(listings.map(getEndNotificationType))) {
+      const group = listings.filter((listing) => getEndNotificationType(listing) === type);
+      await this.notifier.notifySellers(manager, group, { type });
+    }
   }
 }

@@ -19,6 +19,8 @@ import {
   type SaleListingDetail,
   saleListingDetailSchema,
   saleListingSchema,
+  type ScheduleCollectionRequest,
+  scheduleCollectionRequestSchema,
 } from '@holgabun/contracts/sales/sales';
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
@@ -62,6 +64,22 @@ export class SaleListingsController {
   @Operation('Cancel a sale listing', saleListingDetailSchema)
   cancelListing(@UserId() userId: string, @IdParam() id: string): Promise<SaleListingDetail> {
     return this.listings.cancelListing(userId, id);
+  }
+
+  @Post(':id/reschedule')
+  @Operation('Move the collection of a sold item', saleListingDetailSchema)
+  rescheduleCollection(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: scheduleCollectionRequestSchema }) request: ScheduleCollectionRequest,
+  ): Promise<SaleListingDetail> {
+    return this.listings.rescheduleCollection(userId, id, request);
+  }
+
+  @Post(':id/replace-partner')
+  @Operation('Take new bids after a missed pickup', saleListingDetailSchema)
+  replacePartner(@UserId() userId: string, @IdParam() id: string): Promise<SaleListingDetail> {
+    return this.listings.replacePartner(userId, id);
   }
 
   @Post(':id/approve-price')

@@ -1,9 +1,11 @@
+import { isPickupMissed } from '@holgabun/contracts/common/pickup-dates';
 import type { Review } from '@holgabun/contracts/partners/reviews';
 import { ACCEPTANCE_DURATION_MS, BIDDING_DURATION_MS } from '@holgabun/contracts/sales/sale-rules';
 import type {
   CreateSaleListingRequest,
   OfferDecision,
   SaleListingDetail,
+  ScheduleCollectionRequest,
 } from '@holgabun/contracts/sales/sales';
 import { addDuration } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
@@ -11,9 +13,8 @@ import { DataSource, type EntityManager, MoreThan } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
-import { InvalidStatusError } from '../../platform/http/api-error.ts';
+import { FieldRuleError, InvalidStatusError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
-import { NewJobAlertsService } from '../../partners/job-board/new-job-alerts.service.ts';
 import { ReviewsService, type ReviewSubmission } from '../../partners/accounts/reviews.service.ts';
 import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
@@ -24,7 +25,13 @@ import { SaleListingEntity } from './sale-listing.entity.ts';
 import { SaleQueriesService } from './sale-queries.service.ts';
 import { SaleStatusService } from './sale-status.service.ts';
 
-/** The seller's actions. */
+/** An omitted `brand`, `ageYears` or `condition` shows to partners as not stated. */
+export type NewListing = Pick<
+  SaleListingEntity,
+  'id' | 'userId' | 'addressId' | 'address' | 'category' | 'photoIds'
+> &
+  Partial<Pick<SaleListingEntity, 'brand' | 'ageYears' | 'condition' | 'qty' | 'description'>>;
+
 /** A listing past its deadline is closed, whether or not the closing job has run. */
 function countOpenListings(manager: EntityManager, userId: string, now: Date): Promise<number> {
   const withinAcceptancePeriod = MoreThan(addDuration(now, -ACCEPTANCE_DURATION_MS));
@@ -35,13 +42,13 @@ function countOpenListings(manager: EntityManager, userId: string, now: Date): P
   ]);
 }
 
+/** The seller's actions. */
 @Injectable()
 export class SaleListingsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
-    private readonly newJobAlerts: NewJobAlertsService,
     private readonly notifier: TradeNotifier,
     private readonly photos: PhotosService,
     private readonly queries: SaleQueriesService,
@@ -58,7 +65,15 @@ export class SaleListingsService {
   ): Promise<SaleListingDetail> {
     await createIdempotentRecord<unknown>(
       () =>
-        this.dataSource.transaction((manager) => this.insertListing(manager, userId, id, request)),
+        this.dataSource.transaction(async (manager) => {
+          await lockUnsuspendedUser(manager, userId);
+          const address = await this.addresses.getAddressSnapshot(
+            manager,
+            userId,
+            request.addressId,
+          );
+          await this.insertListing(manager, { ...request, id, userId, address });
+        }),
       () => this.dataSource.manager.findOneBy(SaleListingEntity, { id, userId }),
     );
     return this.queries.getListing(userId, id);
@@ -68,6 +83,35 @@ export class SaleListingsService {
     await this.dataSource.transaction(async (manager) => {
       const listing = await this.saleStatus.lockListing(manager, { id, userId });
       await this.saleStatus.cancelListing(manager, listing, { type: 'resident', id: userId });
+    });
+    return this.queries.getListing(userId, id);
+  }
+
+  async rescheduleCollection(
+    userId: string,
+    id: string,
+    request: ScheduleCollectionRequest,
+  ): Promise<SaleListingDetail> {
+    await this.dataSource.transaction(async (manager) => {
+      const listing = await this.saleStatus.lockListing(manager, { id, userId });
+      await this.saleStatus.scheduleCollection(manager, listing, request, {
+        type: 'resident',
+        id: userId,
+      });
+    });
+    return this.queries.getListing(userId, id);
+  }
+
+  /** Removes a partner who missed the pickup, and starts a new round of bidding. */
+  async replacePartner(userId: string, id: string): Promise<SaleListingDetail> {
+    await this.dataSource.transaction(async (manager) => {
+      await lockUnsuspendedUser(manager, userId);
+      const listing = await this.saleStatus.lockListing(manager, { id, userId });
+      if (!isPickupMissed(listing, this.clock.now())) {
+        throw new InvalidStatusError(`pickupDeadlineAt of sale listing ${id} has not passed`);
+      }
+      await this.notifier.notifyBuyer(manager, listing, { type: 'assignment_revoked' });
+      await this.saleStatus.reopenListing(manager, listing, { type: 'resident', id: userId });
     });
     return this.queries.getListing(userId, id);
   }
@@ -115,25 +159,23 @@ export class SaleListingsService {
     });
   }
 
-  private async insertListing(
-    manager: EntityManager,
-    userId: string,
-    id: string,
-    request: CreateSaleListingRequest,
-  ): Promise<void> {
+  /** The caller has called `lockUnsuspendedUser`. */
+  async insertListing(manager: EntityManager, fields: NewListing): Promise<SaleListingEntity> {
+    const { id, userId, address, photoIds } = fields;
+    if (photoIds.length === 0) {
+      throw new FieldRuleError('photoIds', 'TOO_FEW', 'photoIds must have at least 1 item', 1);
+    }
     const createdAt = this.clock.now();
     const closesAt = addDuration(createdAt, BIDDING_DURATION_MS);
-    await lockUnsuspendedUser(manager, userId);
-    await this.quotas.consumeQuota(manager, userId, 'sale_listing', () => countOpenListings(manager, userId, createdAt));
-    const address = await this.addresses.getAddressSnapshot(manager, userId, request.addressId);
-    const { districtCode } = address;
-    await this.photos.attachPhotos(manager, userId, request.photoIds, id);
+    await this.quotas.consumeQuota(manager, userId, 'sale_listing', () =>
+      countOpenListings(manager, userId, createdAt),
+    );
+    await this.photos.attachPhotos(manager, userId, photoIds, id);
     await manager.insert(SaleListingEntity, {
-      ...request,
-      id,
-      userId,
-      address,
-      districtCode,
+      ...fields,
+      brand: fields.brand ?? '',
+      description: fields.description ?? '',
+      districtCode: address.districtCode,
       status: 'bidding',
       closesAt,
       nextDeadlineAt: closesAt,
@@ -143,11 +185,8 @@ export class SaleListingsService {
       status: 'bidding',
       actor: { type: 'resident', id: userId },
     });
-    await this.newJobAlerts.enqueueAlerts(manager, {
-      kind: 'purchase',
-      jobId: id,
-      userId,
-      districtCode,
-    });
+    const listing = await manager.findOneByOrFail(SaleListingEntity, { id });
+    await this.saleStatus.alertPartners(manager, listing);
+    return listing;
   }
 }

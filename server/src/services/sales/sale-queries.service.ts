@@ -9,6 +9,7 @@ import type {
 } from '@holgabun/contracts/sales/sales';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { TradePartiesService } from '../../partners/payouts/trade-parties.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
@@ -34,6 +35,7 @@ export class SaleQueriesService {
     private readonly clock: Clock,
     private readonly bidQueries: BidQueriesService,
     private readonly deadlines: SaleDeadlinesService,
+    private readonly parties: TradePartiesService,
     private readonly partners: PartnersService,
     private readonly payouts: PayoutsService,
     private readonly photos: PhotosService,
@@ -85,8 +87,8 @@ export class SaleQueriesService {
 
   async getAssignment(userId: string, id: string): Promise<SaleAssignment> {
     const { manager } = this.dataSource;
-    const partner = await this.partners.getApprovedPartner(manager, userId, 'purchase');
     const listing = await manager.findOneBy(SaleListingEntity, { id });
+    const partner = await this.parties.getViewingPartner(manager, userId, 'purchase', listing);
     if (!listing) {
       throw new NotFoundError('job', id);
     }
@@ -96,18 +98,18 @@ export class SaleQueriesService {
       assertJobVisible(partner, listing);
     }
     return {
-      ...(await this.buildJob(listing, isAssigned)),
-      ownBid: ownBid && { id: ownBid.id, amountKrw: ownBid.amountKrw },
+      ...(await this.buildAssignment(listing, isAssigned)),
+      ownBid: ownBid && { id: ownBid.id, amountKrw: ownBid.amountKrw, threadId: ownBid.threadId },
     };
   }
 
   /** The response to a release. The partner may no longer cover the listing's region. */
   async getReleasedAssignment(id: string): Promise<SaleAssignment> {
     const listing = await this.dataSource.manager.findOneByOrFail(SaleListingEntity, { id });
-    return { ...(await this.buildJob(listing, false)), ownBid: null };
+    return { ...(await this.buildAssignment(listing, false)), ownBid: null };
   }
 
-  private async buildJob(
+  private async buildAssignment(
     listing: SaleListingEntity,
     isAssigned: boolean,
   ): Promise<Omit<SaleAssignment, 'ownBid'>> {
@@ -129,7 +131,7 @@ export class SaleQueriesService {
     const payout = await this.payouts.findPayout(manager, listing.id);
     const needsContact = payout ? isPayoutOutstanding(payout) : listing.status === 'accepted';
     return {
-      ...toSaleTerms(listing),
+      ...toSaleTerms(listing, this.clock.now()),
       customer: needsContact ? await this.partners.getCustomerContact(manager, listing) : null,
       payout,
       history: selectAssignmentHistory(history, 'accepted'),

@@ -1,6 +1,7 @@
 import type { Photo } from '@holgabun/contracts/common/photos';
 import { getCurrentSaleStatus } from '@holgabun/contracts/sales/sale-rules';
 import type { SaleItem, SaleListing, SaleTerms } from '@holgabun/contracts/sales/sales';
+import { toVisit } from '../../partners/payouts/trade.ts';
 import type { SaleListingEntity } from './sale-listing.entity.ts';
 
 export function toSaleItem(listing: SaleListingEntity, photos: Photo[], now: Date): SaleItem {
@@ -10,6 +11,7 @@ export function toSaleItem(listing: SaleListingEntity, photos: Photo[], now: Dat
     brand: listing.brand,
     ageYears: listing.ageYears,
     condition: listing.condition,
+    qty: listing.qty,
     description: listing.description,
     photos,
     status: getCurrentSaleStatus(listing, now),
@@ -18,20 +20,21 @@ export function toSaleItem(listing: SaleListingEntity, photos: Photo[], now: Dat
   };
 }
 
-export function toSaleTerms(listing: SaleListingEntity): SaleTerms {
+export function toSaleTerms(listing: SaleListingEntity, now: Date): SaleTerms {
   const { priceKrw, proposedPriceKrw, collectionDate, collectionSlot } = listing;
-  return { priceKrw, proposedPriceKrw, collectionDate, collectionSlot };
+  return { ...toVisit(listing, now), priceKrw, proposedPriceKrw, collectionDate, collectionSlot };
 }
 
 export function toSaleListing(listing: SaleListingEntity, photos: Photo[], now: Date): SaleListing {
-  const { userId, addressId, address, photoIds, bidCount } = listing;
+  const { userId, addressId, address, photoIds, bidCount, hasWithdrawnBid } = listing;
   return {
     ...toSaleItem(listing, photos, now),
-    ...toSaleTerms(listing),
+    ...toSaleTerms(listing, now),
     userId,
     addressId,
     address,
     photoIds,
     bidCount,
+    hasWithdrawnBid,
   };
 }

@@ -4,7 +4,7 @@ import type { JobSource } from '../../partners/job-board/job-source-registry.ser
 import {
   buildOutstandingPayoutSql,
   buildPayoutEarningsSql,
-} from '../../partners/payouts/payout-sql.ts';
+} from '../../partners/payouts/payout-sources.ts';
 
 export const ACCEPTANCE_DEADLINE_SQL = `"closesAt" + interval '${ACCEPTANCE_DURATION_MS} milliseconds'`;
 
@@ -15,12 +15,16 @@ const CURRENT_STATUS_SQL = `CASE
   WHEN :now < ${ACCEPTANCE_DEADLINE_SQL} THEN 'bidding'
   ELSE 'expired' END`;
 
+const ACTIVITY_STATUS_SQL = `CASE WHEN "pickupDeadlineAt" <= :now THEN 'missed'
+  ELSE ${CURRENT_STATUS_SQL} END`;
+
 const IS_ACTIVE_SQL = `(${CURRENT_STATUS_SQL} IN ('bidding', 'accepted')
   OR ${buildOutstandingPayoutSql('listing.id')})`;
 
 const PENDING_ACTION_SQL = `CASE
   WHEN ${CURRENT_STATUS_SQL} = 'bidding' AND "bidCount" > 0 THEN 'choose_bid'
   WHEN listing.status = 'accepted' AND "proposedPriceKrw" IS NOT NULL THEN 'answer_price'
+  WHEN "pickupDeadlineAt" <= :now THEN 'reschedule'
   END`;
 
 const DEADLINE_SQL = `CASE
@@ -29,14 +33,15 @@ const DEADLINE_SQL = `CASE
   ELSE ${ACCEPTANCE_DEADLINE_SQL} END`;
 
 const SUMMARY_SQL = `jsonb_build_object(
-  'category', category, 'brand', brand, 'ageYears', "ageYears", 'condition', condition) AS summary`;
+  'category', category, 'brand', brand, 'ageYears', "ageYears", 'condition', condition,
+  'qty', qty) AS summary`;
 
 const JOB_COLUMNS_SQL = `listing.id, listing.status, ${SUMMARY_SQL}, "collectionDate" AS date,
   "collectionSlot" AS "timeWindow", false AS "isSameDay", address, "photoIds", listing."createdAt"`;
 
 export const SALE_ACTIVITY_SOURCE: ActivitySource = {
   selectSql: `
-    SELECT id, ${CURRENT_STATUS_SQL} AS status, ${IS_ACTIVE_SQL} AS "isActive", category AS title,
+    SELECT id, ${ACTIVITY_STATUS_SQL} AS status, ${IS_ACTIVE_SQL} AS "isActive", category AS title,
       NULL AS "itemCount", "collectionDate" AS date, "priceKrw" AS "amountKrw", "createdAt",
       ${PENDING_ACTION_SQL} AS "pendingAction", ${DEADLINE_SQL} AS "deadlineAt"
     FROM sale_listings listing WHERE "userId" = :userId`,
@@ -60,8 +65,7 @@ export const SALE_JOB_SOURCE: JobSource = {
       CASE WHEN ${IS_ACTIVE_SQL} THEN 'active' ELSE 'finished' END
     FROM sale_listings listing WHERE "partnerId" = :partnerId`,
   stopsSql: `
-    SELECT id, status, ${SUMMARY_SQL}, "collectionSlot" AS "timeWindow", address, "userId",
-      NULL::uuid AS "threadId"
+    SELECT id, status, ${SUMMARY_SQL}, "collectionSlot" AS "timeWindow", address, "userId", "threadId"
     FROM sale_listings
     WHERE "partnerId" = :partnerId AND status = 'accepted' AND "collectionDate" = :date`,
   earningsSql: buildPayoutEarningsSql('sale_listings', SUMMARY_SQL),

@@ -44,7 +44,7 @@ export class SalesPersonalDataService implements PersonalDataProvider {
     }
   }
 
-  /** A listing that is a partner's job stays, without the address, the photos and the typed text. */
+  /** A listing that is a partner's assignment stays, without the address, the photos and the typed text. */
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     const unsoldListings = await manager.findBy(SaleListingEntity, { userId, partnerId: IsNull() });
     const unsoldIds = unsoldListings.map((listing) => listing.id);
@@ -64,9 +64,9 @@ export class SalesPersonalDataService implements PersonalDataProvider {
 
     const partner = await this.partners.findPartner(manager, userId);
     if (partner) {
-      const jobs = await manager.findBy(SaleListingEntity, { partnerId: partner.id });
-      const jobIds = jobs.map((job) => job.id);
-      await this.statusHistory.eraseReasons(manager, jobIds);
+      const assignments = await manager.findBy(SaleListingEntity, { partnerId: partner.id });
+      const assignmentIds = assignments.map((assignment) => assignment.id);
+      await this.statusHistory.eraseReasons(manager, assignmentIds);
     }
   }
 

@@ -1,6 +1,7 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
+import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { JobBoardModule } from '../../partners/job-board/job-board.module.ts';
 import { JobSourceRegistry } from '../../partners/job-board/job-source-registry.service.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
@@ -14,6 +15,8 @@ import { BidQueriesService } from './bid-queries.service.ts';
 import { BidEntity } from './bid.entity.ts';
 import { BidsController } from './bids.controller.ts';
 import { BidsService } from './bids.service.ts';
+import { OperatorSalesController } from './operator-sales.controller.ts';
+import { OperatorSalesService } from './operator-sales.service.ts';
 import { SaleDeadlinesService } from './sale-deadlines.service.ts';
 import { SaleAssignmentsController } from './sale-assignments.controller.ts';
 import { SaleAssignmentsService } from './sale-assignments.service.ts';
@@ -29,6 +32,7 @@ import { SalesPersonalDataService } from './sales-personal-data.service.ts';
   imports: [
     TypeOrmModule.forFeature([BidEntity, SaleListingEntity]),
     AddressesModule,
+    AuditLogModule,
     JobBoardModule,
     NotificationsModule,
     PartnersModule,
@@ -38,8 +42,14 @@ import { SalesPersonalDataService } from './sales-personal-data.service.ts';
     SmsModule,
     StatusHistoryModule,
   ],
-  controllers: [BidsController, SaleAssignmentsController, SaleListingsController],
+  controllers: [
+    OperatorSalesController,
+    BidsController,
+    SaleAssignmentsController,
+    SaleListingsController,
+  ],
   providers: [
+    OperatorSalesService,
     BidQueriesService,
     BidsService,
     SaleDeadlinesService,
@@ -49,7 +59,7 @@ import { SalesPersonalDataService } from './sales-personal-data.service.ts';
     SaleStatusService,
     SalesPersonalDataService,
   ],
-  exports: [SalesPersonalDataService],
+  exports: [SaleListingsService, SaleStatusService, SalesPersonalDataService],
 })
 export class SalesModule implements OnModuleInit {
   constructor(private readonly jobSources: JobSourceRegistry) {}

@@ -1,6 +1,7 @@
 import { SAMPLE_CHARITY } from '../../../dev/seeds/settings.ts';
+import { signInOperator } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
-import { getSuccessBody } from '../../support/api-client.ts';
+import { getSuccessBody, listItems } from '../../support/api-client.ts';
 import {
   bookDonation,
   createCollectedDonation,
@@ -23,6 +24,11 @@ async function createDonationWithReceipt(testContext) {
   return { donor, id, receiptUrl };
 }
 
+async function createDonationAwaitingValuation(testContext) {
+  await updateSettings(testContext, { charity: SAMPLE_CHARITY });
+  return createCollectedDonation(testContext, await createDonor(testContext));
+}
+
 export const DONATION_CASES = [
   ...defineCases(OWNER, createDonor, {
     'POST /donations': async (caller) => ({
@@ -38,6 +44,11 @@ export const DONATION_CASES = [
     }),
   }),
   ...defineCases(OWNER, createDonationWithoutReceipt, {
+    'POST /donations/:id/reschedule': ({ donor, id }) => ({
+      caller: donor,
+      id,
+      body: { pickupDate: '2027-01-12' },
+    }),
     'POST /donations/:id/cancel': ({ donor, id }) => ({ caller: donor, id }),
     'POST /donations/:id/request-receipt': ({ donor, id }) => ({
       caller: donor,
@@ -48,18 +59,22 @@ export const DONATION_CASES = [
   ...defineCases(OPERATOR, createDonationWithoutReceipt, {
     'GET /operator/donations': () => ({}),
     'GET /operator/donations/:id': ({ id }) => ({ id }),
+    'POST /operator/donations/:id/reschedule': ({ id }) => ({
+      id,
+      body: { pickupDate: '2027-01-12', reason: '폭설' },
+    }),
     'POST /operator/donations/:id/cancel': ({ id }) => ({ id, body: { reason: '연락 두절' } }),
     'POST /operator/donations/:id/collect': ({ id }) => ({
       id,
       body: { collectedDate: '2027-01-07' },
     }),
   }),
-  ...defineCases(OPERATOR, createDonor, {
-    'POST /operator/donations/:id/receipt': async (donor, testContext) => {
-      await updateSettings(testContext, { charity: SAMPLE_CHARITY });
-      const { id } = await createCollectedDonation(testContext, donor);
-      return { id, body: { items: [{ itemName: '코트', qty: 2, unitPriceKrw: 18_000 }] } };
-    },
+  ...defineCases(OPERATOR, createDonationAwaitingValuation, {
+    'GET /operator/donations/:id/receipt-preview': ({ id }) => ({ id }),
+    'POST /operator/donations/:id/receipt': ({ id }) => ({
+      id,
+      body: { items: [{ itemName: '코트', qty: 2, unitPriceKrw: 18_000 }] },
+    }),
   }),
   ...defineCases(ANY_USER, createDonationWithReceipt, {
     'GET /donations': ({ donor, id }) => ({ caller: donor, privateText: id }),
@@ -67,6 +82,7 @@ export const DONATION_CASES = [
   }),
   ...defineCases(OWNER, createDonationWithReceipt, {
     'GET /donations/:id': ({ donor, id }) => ({ caller: donor, id }),
+    'GET /donations/:id/receipt-name': ({ donor, id }) => ({ caller: donor, id }),
     'GET /donations/:id/receipt-link': ({ donor, id }) => ({ caller: donor, id }),
   }),
   ...defineCases(SIGNED_LINK, createDonationWithReceipt, {
@@ -77,5 +93,17 @@ export const DONATION_CASES = [
   }),
   ...defineCases(OPERATOR, createDonationWithReceipt, {
     'GET /operator/donations/:id/receipt': ({ id }) => ({ id }),
+    'POST /operator/donations/:id/void-receipt': ({ id }) => ({
+      id,
+      body: { reason: '품목 누락' },
+    }),
+    'GET /operator/donation-receipts': () => ({}),
+    'GET /operator/donation-receipts/:id/file': async (_fixture, testContext) => {
+      const [receipt] = await listItems(
+        await signInOperator(testContext),
+        '/operator/donation-receipts',
+      );
+      return { id: receipt.id };
+    },
   }),
 ];

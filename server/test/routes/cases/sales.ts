@@ -12,6 +12,7 @@ import {
 import { ANY_USER, APPROVED_PARTNER, ASSIGNED_PARTNER, OPERATOR, OWNER } from '../access-rules.ts';
 import { defineCases } from '../route-case.ts';
 
+const SCHEDULE = { collectionDate: '2027-01-09', collectionSlot: 'morning' };
 const PRICE_PROPOSAL = { amountKrw: 90_000, reason: '문에 흠집이 있어요' };
 
 function buildSellerRequest({ seller, listing }, body) {
@@ -26,6 +27,15 @@ async function createSaleWithProposal(testContext) {
   const sale = await createAcceptedSale(testContext);
   await getSuccessBody(
     sale.partner.apiClient.post(`${sale.assignmentPath}/propose-price`, PRICE_PROPOSAL),
+  );
+  return sale;
+}
+
+async function createMissedSale(testContext) {
+  const sale = await createAcceptedSale(testContext);
+  await testContext.dataSource.query(
+    `UPDATE sale_listings SET "pickupDeadlineAt" = "createdAt" WHERE id = $1`,
+    [sale.listing.id],
   );
   return sale;
 }
@@ -87,8 +97,7 @@ export const SALE_CASES = [
     }),
   }),
   ...defineCases(ASSIGNED_PARTNER, createAcceptedSale, {
-    'POST /partner/sale-listings/:id/schedule': (sale) =>
-      buildPartnerRequest(sale, { collectionDate: '2027-01-09', collectionSlot: 'morning' }),
+    'POST /partner/sale-listings/:id/schedule': (sale) => buildPartnerRequest(sale, SCHEDULE),
     'POST /partner/sale-listings/:id/propose-price': (sale) =>
       buildPartnerRequest(sale, PRICE_PROPOSAL),
     'POST /partner/sale-listings/:id/collect': (sale) => buildPartnerRequest(sale),
@@ -101,7 +110,32 @@ export const SALE_CASES = [
     'POST /sale-listings/:id/decline-price': (sale) =>
       buildSellerRequest(sale, { expectedAmountKrw: 90_000 }),
   }),
-  ...defineCases(ASSIGNED_PARTNER, createDuePayout, {
+  ...defineCases(ASSIGNED_PARTNER, createSaleWithProposal, {
+    'POST /partner/sale-listings/:id/withdraw-price': (sale) => buildPartnerRequest(sale),
+  }),
+  ...defineCases(OWNER, createMissedSale, {
+    'POST /sale-listings/:id/reschedule': (sale) => buildSellerRequest(sale, SCHEDULE),
+    'POST /sale-listings/:id/replace-partner': (sale) => buildSellerRequest(sale),
+  }),
+  ...defineCases(OPERATOR, createAcceptedSale, {
+    'GET /operator/sale-listings': () => ({}),
+    'GET /operator/sale-listings/:id': ({ listing }) => ({ id: listing.id }),
+    'POST /operator/sale-listings/:id/reschedule': ({ listing }) => ({
+      id: listing.id,
+      body: { ...SCHEDULE, reason: '전화 요청' },
+    }),
+    'POST /operator/sale-listings/:id/cancel': ({ listing }) => ({
+      id: listing.id,
+      body: { reason: '전화 요청' },
+    }),
+  }),
+  ...defineCases(ANY_USER, createDuePayout, {
+    'GET /payouts/outstanding': ({ partner, listing }) => ({
+      caller: partner,
+      privateText: listing.id,
+    }),
+  }),
+  ...defineCases(OWNER, createDuePayout, {
     'GET /payouts/:id/account': (sale) => buildPartnerRequest(sale),
     'POST /payouts/:id/transfer': (sale) => buildPartnerRequest(sale),
   }),
@@ -113,6 +147,9 @@ export const SALE_CASES = [
   ...defineCases(OPERATOR, createMissingPayout, {
     'GET /operator/payouts': () => ({}),
     'GET /operator/payouts/:id': ({ id }) => ({ id }),
-    'POST /operator/payouts/:id/resolve': ({ id }) => ({ id, body: { reason: '입금 확인' } }),
+    'POST /operator/payouts/:id/resolve': ({ id }) => ({
+      id,
+      body: { outcome: 'paid', reason: '입금 확인' },
+    }),
   }),
 ];

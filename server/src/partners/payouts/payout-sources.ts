@@ -7,11 +7,11 @@ export function buildOutstandingPayoutSql(idSql: string): string {
   )`;
 }
 
-/** The `earningsSql` of a job source whose partners pay for the records in `tableName`. */
+/** The `earningsSql` of a `JobSource` whose partners pay for the records in `tableName`. */
 export function buildPayoutEarningsSql(tableName: string, summarySql: string): string {
   return `
     SELECT id, id AS "jobId", ${summarySql}, ${buildSeoulDateSql('"transferredAt"')} AS date,
       "amountKrw", 'paid_out' AS status
-    FROM ${tableName} job JOIN payouts USING (id)
-    WHERE job."partnerId" = :partnerId AND "transferredAt" IS NOT NULL`;
+    FROM ${tableName} trade JOIN payouts USING (id)
+    WHERE trade."partnerId" = :partnerId AND "transferredAt" IS NOT NULL`;
 }

@@ -1,0 +1,1 @@
+export { ClothesPickupsScreen as default } from '../../screens/trades/clothes-pickups-screen';

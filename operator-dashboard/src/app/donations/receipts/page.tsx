@@ -1,0 +1,1 @@
+export { ReceiptRegisterScreen as default } from '../../../screens/donations/receipt-register-screen';

@@ -1,0 +1,1 @@
+export { SaleListingsScreen as default } from '../../screens/trades/sale-listings-screen';

@@ -1,0 +1,74 @@
+import {
+  extendPayoutRequestSchema,
+  isPayoutOutstanding,
+  type Payout,
+  PAYOUT_STATUS_TRANSITIONS,
+} from '@holgabun/contracts/billing/payouts';
+import { canTransition } from '@holgabun/contracts/common/status-history';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { resolvePayout } from '../../api/payouts';
+import { DialogButton } from '../../components/dialogs/dialog-button';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { ReasonButton } from '../../components/dialogs/reason-button';
+import { TextAreaField, TextField } from '../../components/form-fields';
+import { useZodForm } from '../../hooks/use-zod-form';
+
+function StillDueDialog({
+  payoutId,
+  onClose,
+}: {
+  payoutId: string;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(extendPayoutRequestSchema, {
+    outcome: 'still_due',
+    dueDate: '',
+    reason: '',
+  });
+  return (
+    <FormDialog
+      texts={t('tradePayouts.stillDue', { returnObjects: true })}
+      form={form}
+      onSubmit={(request) => resolvePayout(payoutId, request)}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="dueDate"
+        type="date"
+        label={t('tradePayouts.dueAt')}
+      />
+      <TextAreaField control={form.control} name="reason" label={t('common.reason')} />
+    </FormDialog>
+  );
+}
+
+export function PayoutActions({ payout }: { payout: Payout }): ReactNode {
+  const { t } = useTranslation();
+  const isOutstanding = isPayoutOutstanding(payout);
+  return (
+    <>
+      {isOutstanding && (
+        <ReasonButton
+          variant="destructive"
+          texts={t('tradePayouts.writtenOff', { returnObjects: true })}
+          onConfirm={({ reason }) => resolvePayout(payout.id, { outcome: 'written_off', reason })}
+        />
+      )}
+      {canTransition(PAYOUT_STATUS_TRANSITIONS, payout.status, 'due') && (
+        <DialogButton label={t('tradePayouts.stillDue.label')}>
+          {(closeDialog) => <StillDueDialog payoutId={payout.id} onClose={closeDialog} />}
+        </DialogButton>
+      )}
+      {isOutstanding && (
+        <ReasonButton
+          variant="primary"
+          texts={t('tradePayouts.paid', { returnObjects: true })}
+          onConfirm={({ reason }) => resolvePayout(payout.id, { outcome: 'paid', reason })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { PayoutRecordType } from '@holgabun/contracts/billing/payouts';
+import type { MessageParams } from '@holgabun/contracts/common/errors';
+import { isPickupMissed } from '@holgabun/contracts/common/pickup-dates';
+import type { RecordType } from '@holgabun/contracts/common/records';
+import type { Visit } from '@holgabun/contracts/sales/trades';
+
+/** `title`, `neighborhood` and any `date`. `title` is an item code that the app translates. */
+export type TradeSubject = MessageParams & { title: string };
+
+/** What a sale listing and a clothes pickup have in common. */
+export interface Trade {
+  id: string;
+  recordType: PayoutRecordType;
+  /** The seller. */
+  userId: string;
+  partnerId: string | null;
+  threadId: string | null;
+  pickupDeadlineAt: Date | null;
+  isMissedNoticeSent: boolean;
+  getSubject(): TradeSubject;
+}
+
+export const PARTNER_RECORD_TYPES: Record<PayoutRecordType, RecordType> = {
+  sale_listing: 'sale_job',
+  clothes_pickup: 'clothes_job',
+};
+
+export function toVisit(trade: Trade, now: Date): Visit {
+  return {
+    pickupDeadlineAt: trade.pickupDeadlineAt?.toISOString() ?? null,
+    isMissed: isPickupMissed(trade, now),
+    threadId: trade.threadId,
+  };
+}
