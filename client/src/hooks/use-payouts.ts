@@ -9,7 +9,9 @@ import { partnerKeys } from '../api/partners';
 import {
   deleteBankAccount,
   getPayoutAccount,
+  listOutstandingPayouts,
   payoutAccountKeys,
+  payoutKeys,
   recordTransfer,
   reportMissingPayout,
   saveBankAccount,
@@ -18,6 +20,7 @@ import { TRANSIENT_QUERY_OPTIONS } from '../api/query-cache';
 import { saleAssignmentKeys } from '../api/sales';
 import { useAuth } from '../context/auth-context';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type PagedQuery, usePagedQuery } from './use-paged-query';
 
 // The seller often enters the account while the partner waits at the door.
 const ACCOUNT_POLL_INTERVAL_MS = 10 * SECOND_MS;
@@ -30,6 +33,10 @@ export function useSaveBankAccount(): ApiMutation<User, SaveBankAccountRequest> 
 export function useDeleteBankAccount(): ApiMutation<User> {
   const { setUser } = useAuth();
   return useApiMutation({ mutationFn: deleteBankAccount, onSuccess: setUser });
+}
+
+export function useOutstandingPayouts(): PagedQuery<Payout> {
+  return usePagedQuery({ queryKey: payoutKeys.outstanding, fetchPage: listOutstandingPayouts });
 }
 
 /** The seller's unmasked account is never persisted, and leaves memory with its screen. */

@@ -20,7 +20,7 @@ const outstandingAmountsSchema = z.object({
 export type OutstandingAmounts = z.infer<typeof outstandingAmountsSchema>;
 
 const openRecordCountSchema = z.object({
-  recordType: z.enum([...ACTIVITY_RECORD_TYPES, 'partner']),
+  recordType: z.enum([...ACTIVITY_RECORD_TYPES, 'partner', 'donation_receipt']),
   count: z.int(),
 });
 export type OpenRecordCount = z.infer<typeof openRecordCountSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { RecordType } from '../common/records.ts';
 import type { StatusTransitions } from '../common/status-history.ts';
 import { bankAccountSchema, maskedBankAccountSchema } from '../identity/bank-account.ts';
 import {
@@ -40,6 +41,12 @@ export const OUTSTANDING_PAYOUT_STATUSES: PayoutStatus[] = ['due', 'missing'];
 
 export const PAYOUT_RECORD_TYPES = ['sale_listing', 'clothes_pickup'] as const;
 export type PayoutRecordType = (typeof PAYOUT_RECORD_TYPES)[number];
+
+/** The type under which the partner opens the seller's record. */
+export const PARTNER_RECORD_TYPES: Record<PayoutRecordType, RecordType> = {
+  sale_listing: 'sale_job',
+  clothes_pickup: 'clothes_job',
+};
 
 /** What a partner owes a seller after collection. Its id is that of the listing or the pickup. */
 export const payoutSchema = z.object({

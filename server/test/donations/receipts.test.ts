@@ -3,6 +3,7 @@ import { SAMPLE_CHARITY } from '../../dev/seeds/settings.ts';
 import { AuditLogService } from '../../src/identity/audit-log/audit-log.service.ts';
 import { DonationsPersonalDataService } from '../../src/services/donations/donations-personal-data.service.ts';
 import { ApiError } from '../../src/platform/http/api-error.ts';
+import { requestDeletion } from '../support/account-deletion.ts';
 import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
@@ -231,6 +232,14 @@ it("opens a receipt by its number after the donor's records are purged", async (
 
   expect(receipt).toMatchObject({ receiptNo, donationId: null, amountKrw: 63_000 });
   expect(response.headers.get('content-type')).toBe('application/pdf');
+});
+
+it('names a pending receipt among the effects of a deletion request', async () => {
+  await createCollectedDonation(testContext, donor);
+
+  const { openRecords } = await requestDeletion(donor);
+
+  expect(openRecords).toEqual([{ recordType: 'donation_receipt', count: 1 }]);
 });
 
 describe('a voided receipt', () => {

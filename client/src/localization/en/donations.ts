@@ -70,6 +70,8 @@ export const donations: Translation<typeof korean> = {
     editName: 'Change the name',
     nameHint: 'You can change it until the receipt is issued.',
     nameUnavailable: 'Shown only while you are online.',
+    pending: 'Pending donation receipt',
+    pendingAtDeletion: 'It will never be issued. Wait for it if you need the tax deduction.',
     notRequested: 'You booked without a receipt. You can still ask for one.',
     request: 'Ask for a receipt',
     submit: 'Send request',

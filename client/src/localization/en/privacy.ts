@@ -38,11 +38,12 @@ export const privacy: Translation<typeof korean> = {
     receivableKrw: {
       title: '{{amount}} is still due to you',
       detail:
-        'It can’t be sent once your bank account is erased. Wait for it before you delete your account.',
+        'It stays yours. Your name, number and bank account are kept, encrypted, until it is paid. Check that your payout account is correct.',
     },
     payableKrw: {
       title: 'You still owe customers {{amount}}',
-      detail: 'You won’t see their bank accounts afterwards. Make the transfers first.',
+      detail:
+        'The debt remains, and your business and contact details are kept, encrypted, until it is settled. Make the transfers first.',
     },
     openRecordsTitle: 'These will be cancelled',
     recordCount: '{{count}}',

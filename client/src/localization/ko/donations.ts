@@ -64,6 +64,8 @@ export const donations = {
     editName: '이름 고치기',
     nameHint: '영수증이 나오기 전까지 고칠 수 있어요.',
     nameUnavailable: '인터넷에 연결되면 볼 수 있어요.',
+    pending: '발급 전인 기부금 영수증',
+    pendingAtDeletion: '탈퇴하면 발급되지 않아요. 세액공제가 필요하면 받은 뒤에 탈퇴해 주세요.',
     notRequested: '영수증 없이 예약한 기부예요. 지금도 신청할 수 있어요.',
     request: '영수증 신청하기',
     submit: '신청하기',

@@ -28,11 +28,13 @@ export const privacy = {
     headline: '탈퇴하기 전에 확인해 주세요',
     receivableKrw: {
       title: '아직 받지 못한 {{amount}}이 있어요',
-      detail: '계좌 정보가 삭제되면 보내 드릴 수 없어요. 입금을 확인한 뒤에 탈퇴해 주세요.',
+      detail:
+        '탈퇴해도 받을 수 있어요. 입금될 때까지 이름, 연락처, 계좌를 암호화해 보관해요. 입금 계좌가 맞는지 확인해 주세요.',
     },
     payableKrw: {
       title: '고객에게 보낼 {{amount}}이 남아 있어요',
-      detail: '탈퇴하면 고객의 계좌를 볼 수 없어요. 입금을 마친 뒤에 탈퇴해 주세요.',
+      detail:
+        '탈퇴해도 보내야 하고, 정리될 때까지 사업자 정보와 연락처를 암호화해 보관해요. 입금을 마친 뒤에 탈퇴해 주세요.',
     },
     openRecordsTitle: '진행 중인 내역이 취소돼요',
     recordCount: '{{count}}건',

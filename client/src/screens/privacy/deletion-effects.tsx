@@ -19,6 +19,16 @@ const EFFECT_ROWS = [
 
 function OpenRecordRow({ recordType, count }: OpenRecordCount): ReactNode {
   const { t } = useTranslation();
+  if (recordType === 'donation_receipt') {
+    return (
+      <ListRow
+        icon="receipt-text-outline"
+        title={t('donations.receipt.pending')}
+        subtitle={t('donations.receipt.pendingAtDeletion')}
+        value={t('privacy.deletion.recordCount', { count })}
+      />
+    );
+  }
   if (recordType === 'partner') {
     return (
       <ListRow

@@ -55,7 +55,6 @@ export const trades: typeof korean.trades = {
 };
 
 export const saleListings: typeof korean.saleListings = {
-  title: 'Used goods',
   description: 'Appliances and furniture that residents sell to partners.',
   empty: 'No listing has this status. Try another.',
   brand: 'Brand',
@@ -89,7 +88,6 @@ export const saleListings: typeof korean.saleListings = {
 };
 
 export const clothesPickups: typeof korean.clothesPickups = {
-  title: 'Clothes pickups',
   description: 'Used clothes that partners collect and pay for by weight.',
   empty: 'No pickup has this status. Try another.',
   bags: 'Bags',

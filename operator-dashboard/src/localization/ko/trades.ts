@@ -53,7 +53,6 @@ export const trades = {
 };
 
 export const saleListings = {
-  title: '중고 판매',
   description: '주민이 파트너에게 파는 가전과 가구예요.',
   empty: '이 상태의 판매가 없어요. 다른 상태를 골라 보세요.',
   brand: '브랜드',
@@ -87,7 +86,6 @@ export const saleListings = {
 };
 
 export const clothesPickups = {
-  title: '헌옷 판매',
   description: '파트너가 수거하고 무게만큼 값을 치르는 헌옷이에요.',
   empty: '이 상태의 수거가 없어요. 다른 상태를 골라 보세요.',
   bags: '봉투 수',

@@ -62,7 +62,7 @@ export function ClothesPickupsScreen(): ReactNode {
   ];
 
   return (
-    <Screen title={t('clothesPickups.title')} description={t('clothesPickups.description')}>
+    <Screen title={t('navigation.clothesPickups')} description={t('clothesPickups.description')}>
       <Card toolbar={<SegmentedControl {...controlProps} />}>
         <PagedTable
           list={pickups}

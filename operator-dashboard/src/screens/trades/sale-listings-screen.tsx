@@ -66,7 +66,7 @@ export function SaleListingsScreen(): ReactNode {
   ];
 
   return (
-    <Screen title={t('saleListings.title')} description={t('saleListings.description')}>
+    <Screen title={t('navigation.saleListings')} description={t('saleListings.description')}>
       <Card toolbar={<SegmentedControl {...controlProps} />}>
         <PagedTable
           list={listings}

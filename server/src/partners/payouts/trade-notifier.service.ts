@@ -1,3 +1,4 @@
+import { PARTNER_RECORD_TYPES } from '@holgabun/contracts/billing/payouts';
 import type { MessageParams } from '@holgabun/contracts/common/errors';
 import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
 import { Injectable } from '@nestjs/common';
@@ -6,7 +7,7 @@ import { UsersService } from '../../identity/users/users.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import type { Actor } from '../../platform/status-history/status-history.service.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
-import { PARTNER_RECORD_TYPES, type Trade } from './trade.ts';
+import type { Trade } from './trade.ts';
 
 interface TradeMessage {
   type: NotificationType;

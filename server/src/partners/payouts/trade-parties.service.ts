@@ -1,3 +1,4 @@
+import { PARTNER_RECORD_TYPES } from '@holgabun/contracts/billing/payouts';
 import type { PartnerKind } from '@holgabun/contracts/partners/partner-rules';
 import type { TradeParties } from '@holgabun/contracts/sales/trades';
 import { Injectable } from '@nestjs/common';
@@ -6,7 +7,7 @@ import { UsersService } from '../../identity/users/users.service.ts';
 import { ChatThreadsService } from '../../messaging/chat/chat-threads.service.ts';
 import type { PartnerEntity } from '../accounts/partner.entity.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
-import { PARTNER_RECORD_TYPES, type Trade } from './trade.ts';
+import type { Trade } from './trade.ts';
 
 @Injectable()
 export class TradePartiesService {

@@ -1,7 +1,6 @@
 import type { PayoutRecordType } from '@holgabun/contracts/billing/payouts';
 import type { MessageParams } from '@holgabun/contracts/common/errors';
 import { isPickupMissed } from '@holgabun/contracts/common/pickup-dates';
-import type { RecordType } from '@holgabun/contracts/common/records';
 import type { Visit } from '@holgabun/contracts/sales/trades';
 
 /** `title`, `neighborhood` and any `date`. `title` is an item code that the app translates. */
@@ -19,11 +18,6 @@ export interface Trade {
   isMissedNoticeSent: boolean;
   getSubject(): TradeSubject;
 }
-
-export const PARTNER_RECORD_TYPES: Record<PayoutRecordType, RecordType> = {
-  sale_listing: 'sale_job',
-  clothes_pickup: 'clothes_job',
-};
 
 export function toVisit(trade: Trade, now: Date): Visit {
   return {

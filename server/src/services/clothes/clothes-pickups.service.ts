@@ -20,8 +20,6 @@ import { ReviewsService, type ReviewSubmission } from '../../partners/accounts/r
 import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { assertPickupDate } from '../pickup-dates.ts';
 import { SettingsService } from '../../catalog/settings/settings.service.ts';
-import { formatSmsAmount, formatSmsDate } from '../../messaging/sms/sms-text.ts';
-import { SmsService } from '../../messaging/sms/sms.service.ts';
 import {
   type Actor,
   StatusHistoryService,
@@ -51,7 +49,6 @@ export class ClothesPickupsService {
     private readonly quotas: QuotasService,
     private readonly reviews: ReviewsService,
     private readonly settings: SettingsService,
-    private readonly sms: SmsService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -69,17 +66,12 @@ export class ClothesPickupsService {
             userId,
             request.addressId,
           );
-          const { pickupDate, ratePerKg } = await this.insertPickup(manager, {
+          await this.insertPickup(manager, {
             ...request,
             id,
             userId,
             address,
           });
-          await this.sms.enqueueMessage(
-            manager,
-            userId,
-            `${formatSmsDate(pickupDate)} 헌옷 수거를 예약했어요. 1kg당 ${formatSmsAmount(ratePerKg)}으로 계산해요.`,
-          );
         }),
       () => this.dataSource.manager.findOneBy(ClothesPickupEntity, { id, userId }),
     );

@@ -9,7 +9,6 @@ import { PartnersModule } from '../../partners/accounts/partners.module.ts';
 import { PayoutsModule } from '../../partners/payouts/payouts.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { SettingsModule } from '../../catalog/settings/settings.module.ts';
-import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { ClothesAssignmentsController } from './clothes-assignments.controller.ts';
@@ -37,7 +36,6 @@ import { OperatorClothesService } from './operator-clothes.service.ts';
     PhotosModule,
     QuotasModule,
     SettingsModule,
-    SmsModule,
     StatusHistoryModule,
   ],
   controllers: [OperatorClothesController, ClothesAssignmentsController, ClothesPickupsController],

@@ -22,7 +22,15 @@ export class DonationsPersonalDataService implements PersonalDataProvider {
 
   async summarizeOpenRecords(manager: EntityManager, userId: string): Promise<OpenRecordSummary[]> {
     const count = await manager.countBy(DonationEntity, { userId, status: 'booked' });
-    return [{ recordType: 'donation', count, refundKrw: 0 }];
+    const pendingReceiptCount = await manager.countBy(DonationEntity, {
+      userId,
+      status: 'collected',
+      isReceiptRequested: true,
+    });
+    return [
+      { recordType: 'donation', count, refundKrw: 0 },
+      { recordType: 'donation_receipt', count: pendingReceiptCount, refundKrw: 0 },
+    ];
   }
 
   async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {

@@ -4,7 +4,6 @@ import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { SettingsModule } from '../../catalog/settings/settings.module.ts';
-import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
@@ -29,7 +28,6 @@ import { ReceiptsService } from './receipts.service.ts';
     NotificationsModule,
     QuotasModule,
     SettingsModule,
-    SmsModule,
     StatusHistoryModule,
     UsersModule,
   ],

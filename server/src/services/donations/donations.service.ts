@@ -21,8 +21,6 @@ import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { assertPickupDate } from '../pickup-dates.ts';
-import { formatSmsDate } from '../../messaging/sms/sms-text.ts';
-import { SmsService } from '../../messaging/sms/sms.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { listYearTotals } from './donation-queries.ts';
@@ -47,7 +45,6 @@ export class DonationsService {
     private readonly encryption: EncryptionService,
     private readonly quotas: QuotasService,
     private readonly receipts: ReceiptsService,
-    private readonly sms: SmsService,
     private readonly statusHistory: StatusHistoryService,
     private readonly users: UsersService,
   ) {}
@@ -66,18 +63,12 @@ export class DonationsService {
             userId,
             request.addressId,
           );
-          const newDonation = await this.insertDonation(manager, {
+          return this.insertDonation(manager, {
             ...request,
             id,
             userId,
             address,
           });
-          await this.sms.enqueueMessage(
-            manager,
-            userId,
-            `${formatSmsDate(request.pickupDate)} 기부 물품 ${request.boxes}상자 수거를 예약했어요.`,
-          );
-          return newDonation;
         }),
       () => this.dataSource.manager.findOneBy(DonationEntity, { id, userId }),
     );

@@ -11,8 +11,6 @@ import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { assertJobVisible } from '../../partners/accounts/job-visibility.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
-import { formatSmsAmount } from '../../messaging/sms/sms-text.ts';
-import { SmsService } from '../../messaging/sms/sms.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { BidQueriesService } from './bid-queries.service.ts';
@@ -45,7 +43,6 @@ export class BidsService {
     private readonly parties: TradePartiesService,
     private readonly partners: PartnersService,
     private readonly saleStatus: SaleStatusService,
-    private readonly sms: SmsService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -114,11 +111,6 @@ export class BidsService {
       await this.notifier.notifyPartners(manager, listing, otherBidderIds, {
         type: 'sale_bid_not_accepted',
       });
-      await this.sms.enqueueMessage(
-        manager,
-        userId,
-        `${formatSmsAmount(amountKrw)}에 판매를 확정했어요. 수거일이 정해지면 알려 드릴게요.`,
-      );
       return listing.id;
     });
   }

@@ -8,7 +8,6 @@ import { NotificationsModule } from '../../messaging/notifications/notifications
 import { PartnersModule } from '../../partners/accounts/partners.module.ts';
 import { PayoutsModule } from '../../partners/payouts/payouts.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
-import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { BidQueriesService } from './bid-queries.service.ts';
@@ -39,7 +38,6 @@ import { SalesPersonalDataService } from './sales-personal-data.service.ts';
     PayoutsModule,
     PhotosModule,
     QuotasModule,
-    SmsModule,
     StatusHistoryModule,
   ],
   controllers: [

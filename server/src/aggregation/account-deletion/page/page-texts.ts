@@ -12,7 +12,7 @@ const KOREAN_TEXTS = {
     {
       heading: '진행 중인 신청은 취소돼요',
       detail:
-        '결제한 금액은 결제한 수단으로 환불돼요. 아직 받지 못한 판매 대금이나 정산금이 있다면 받은 뒤에 탈퇴해 주세요.',
+        '결제한 금액은 결제한 수단으로 환불돼요. 아직 나오지 않은 기부금 영수증은 발급되지 않아요. 주고받을 대금은 탈퇴해도 남고, 정리될 때까지 연락처와 계좌를 암호화해 보관해요.',
     },
     {
       heading: '30일 안에 개인정보를 지워요',
@@ -77,7 +77,7 @@ const ENGLISH_TEXTS: typeof KOREAN_TEXTS = {
     {
       heading: 'Open requests are cancelled',
       detail:
-        'What you paid goes back to your payment method. If a payout or earnings are still due to you, wait for them first.',
+        'What you paid goes back to your payment method. A pending donation receipt is never issued. Money that you owe or are owed remains due, and the details needed to settle it are kept encrypted until then.',
     },
     {
       heading: 'Your data is erased within 30 days',
