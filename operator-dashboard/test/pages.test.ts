@@ -29,6 +29,8 @@ const PAGES_WITH_DIALOG = [
   '/disputes/?status=all',
   '/content-reports/?status=all',
   '/missing-payouts/?status=all',
+  '/sale-listings/?status=accepted',
+  '/clothes-pickups/?status=paid',
   '/fees/table/?districtCode=11680&q=쇼파',
   '/dictionary/?q=의자',
   '/suggestions/',

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillRequestUntilDate } from '../carry-out/form-steps';
-import { bookClothesPickup } from '../clothes/fixtures';
+import { bookClothesPickup, movePickupToToday } from '../clothes/fixtures';
 import { RESERVATION_NO_PATTERN } from '../orders/fixtures';
 import { addItem, goToReviewStep } from '../orders/form-steps';
 import { createBuyer } from '../sales/fixtures';
@@ -248,10 +248,12 @@ it('sends a new pickup request after the one without a response was withdrawn', 
 it.each(['8', '9'])(
   'closes the weighing form on a retry with %s kg after 8 kg was recorded',
   async (weight) => {
-    const { id } = await bookClothesPickup(await createResident(), 3);
+    const seller = await createResident();
+    const { id } = await bookClothesPickup(seller, 3);
     const path = `/clothes-pickups/${id}`;
     const buyer = await createBuyer();
     await buyer.api.post(`${path}/claim`);
+    await movePickupToToday(seller, path);
     await renderApp({ account: buyer, url: `/partner${path}/weigh` });
     await typeText('실제 무게', '8');
     await submitWithoutResponse('무게 확정', `POST ${path}/weigh`);

@@ -20,6 +20,9 @@ export const QUEUE_NAMES = [
   'stuckRefunds',
   'settlements',
   'missingPayouts',
+  'overduePayouts',
+  'missedSalePickups',
+  'missedClothesPickups',
   'dictionarySuggestions',
   'deletionRequests',
 ] as const;
@@ -38,6 +41,9 @@ export const QUEUE_PERMISSIONS: Record<QueueName, Permission> = {
   stuckRefunds: 'manage_refunds',
   settlements: 'manage_settlements',
   missingPayouts: 'manage_payouts',
+  overduePayouts: 'manage_payouts',
+  missedSalePickups: 'read_records',
+  missedClothesPickups: 'read_records',
   dictionarySuggestions: 'manage_dictionary',
   deletionRequests: 'manage_users',
 };

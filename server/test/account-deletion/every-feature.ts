@@ -175,6 +175,7 @@ async function resolveMissingPayout({ resident, partner, operator }, id) {
   await post(partner, `/payouts/${id}/transfer`);
   await post(resident, `/payouts/${id}/report-missing`);
   await post(operator, `/operator/payouts/${id}/resolve`, {
+    outcome: 'paid',
     reason: `${RESIDENT_TEXT} ${PARTNER_TEXT}`,
   });
 }
@@ -185,6 +186,7 @@ async function useClothes({ resident, partner, operator, addressId }) {
 
   const { id } = await post(resident, '/clothes-pickups', request);
   await post(partner, `/clothes-pickups/${id}/claim`);
+  await post(resident, `/clothes-pickups/${id}/reschedule`, { pickupDate: '2027-01-07' });
   await post(partner, `/clothes-pickups/${id}/weigh`, {
     actualKg: 12.5,
     photoIds: await uploadPhotoIds(partner),

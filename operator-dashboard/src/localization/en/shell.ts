@@ -44,6 +44,8 @@ export const navigation: typeof korean.navigation = {
   payments: 'Payments',
   refunds: 'Refunds',
   settlements: 'Settlements',
+  saleListings: 'Used goods',
+  clothesPickups: 'Clothes pickups',
   missingPayouts: 'Missing payouts',
   districtTotals: 'District totals',
   districts: 'Districts',

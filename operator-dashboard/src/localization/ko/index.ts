@@ -16,3 +16,4 @@ export * from './overview';
 export * from './partners';
 export * from './payments';
 export * from './shell';
+export * from './trades';

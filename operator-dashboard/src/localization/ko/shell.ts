@@ -42,6 +42,8 @@ export const navigation = {
   payments: '결제',
   refunds: '환불',
   settlements: '파트너 정산',
+  saleListings: '중고 판매',
+  clothesPickups: '헌옷 판매',
   missingPayouts: '미입금 신고',
   districtTotals: '지자체 정산',
   districts: '지역 정보',

@@ -15,7 +15,7 @@ import type { DistrictScope } from '../../platform/http/district-scope.ts';
 import { BALANCES_SQL } from '../../services/carry-out/settlements/settlement-sql.ts';
 import { Clock } from '../../platform/clock.ts';
 import { queryRow, queryRows } from '../../platform/database/sql.ts';
-import { AWAITING_VALUATION_SQL } from '../../services/donations/donation-sql.ts';
+import { AWAITING_VALUATION_SQL } from '../../services/donations/donation-sources.ts';
 import { OVERDUE_REFUND_SQL } from '../../billing/payments/refund-sql.ts';
 
 /** `$3` is the operator's district scope. */
@@ -37,6 +37,9 @@ const QUEUE_ROWS_SQL: Record<QueueName, string> = {
   stuckRefunds: `refunds WHERE ${OVERDUE_REFUND_SQL}`,
   settlements: `(${BALANCES_SQL}) balances WHERE "amountKrw" > 0`,
   missingPayouts: `payouts WHERE status = 'missing'`,
+  overduePayouts: `payouts WHERE status = 'due' AND "dueAt" <= $1`,
+  missedSalePickups: 'sale_listings WHERE "pickupDeadlineAt" <= $1',
+  missedClothesPickups: 'clothes_pickups WHERE "pickupDeadlineAt" <= $1',
   dictionarySuggestions: `dictionary_suggestions WHERE status = 'pending'`,
   deletionRequests: `deletion_requests WHERE status IN ('pending', 'failed')`,
 };
