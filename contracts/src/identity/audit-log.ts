@@ -45,6 +45,7 @@ export const AUDIT_TARGET_TYPES = [
   'fee_table',
   'collection_list',
   'district_totals',
+  'remittance',
   'dictionary_entry',
   'dictionary_suggestion',
   'partner',

@@ -50,6 +50,7 @@ export const auditLog: typeof korean.auditLog = {
     fee_table: 'Fee table',
     collection_list: 'Collection list',
     district_totals: 'District totals',
+    remittance: 'Remittance',
     dictionary_entry: 'Dictionary entry',
     dictionary_suggestion: 'Suggestion',
     partner: 'Partner',

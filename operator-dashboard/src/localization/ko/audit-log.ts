@@ -48,6 +48,7 @@ export const auditLog = {
     fee_table: '수수료표',
     collection_list: '수거 목록',
     district_totals: '지자체 정산',
+    remittance: '지자체 납부',
     dictionary_entry: '사전 품목',
     dictionary_suggestion: '품목 제안',
     partner: '파트너',
