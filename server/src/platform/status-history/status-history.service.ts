@@ -47,9 +47,23 @@ export interface StatusUpdate<Entity extends StatusRecord> extends NewStatusChan
   getOccurredAt?: (record: Entity) => Date;
 }
 
+/** Runs in the transaction that holds the locks of `recordIds`, so it must take no lock of its own. */
+type ChangeListener = (
+  manager: EntityManager,
+  recordIds: string[],
+  status: string,
+) => Promise<void>;
+
 @Injectable()
 export class StatusHistoryService implements PersonalDataProvider {
+  private readonly listeners: ChangeListener[] = [];
+
   constructor(private readonly clock: Clock) {}
+
+  /** `listener` is called after each write of timeline rows. */
+  addChangeListener(listener: ChangeListener): void {
+    this.listeners.push(listener);
+  }
 
   /**
    * Checks the transition table, then writes the status and a timeline row for each of `records`.
@@ -77,6 +91,7 @@ export class StatusHistoryService implements PersonalDataProvider {
       }),
     );
     await manager.insert(StatusChangeEntity, rows);
+    await this.callListeners(manager, recordIds, change.status);
     for (const record of records) {
       Object.assign(record, values);
     }
@@ -90,6 +105,7 @@ export class StatusHistoryService implements PersonalDataProvider {
   ): Promise<void> {
     const rows = recordIds.map((recordId) => this.buildChange(recordId, change));
     await manager.insert(StatusChangeEntity, rows);
+    await this.callListeners(manager, recordIds, change.status);
   }
 
   /** Adds a system row to each record at its own deadline, in one statement. */
@@ -106,6 +122,7 @@ export class StatusHistoryService implements PersonalDataProvider {
        SELECT unnest($1::uuid[]), $2, 'system', unnest($3::timestamptz[])`,
       [recordIds, status, instants],
     );
+    await this.callListeners(manager, recordIds, status);
   }
 
   async listChanges(manager: EntityManager, recordId: string): Promise<StatusChange[]> {
@@ -151,6 +168,12 @@ export class StatusHistoryService implements PersonalDataProvider {
       where: { actorId, reason: Not(IsNull()) },
     });
     return { statusReasons };
+  }
+
+  private async callListeners(...parameters: Parameters<ChangeListener>): Promise<void> {
+    for (const listener of this.listeners) {
+      await listener(...parameters);
+    }
   }
 
   private buildChange(recordId: string, change: NewStatusChange): Omit<StatusChangeEntity, 'id'> {
