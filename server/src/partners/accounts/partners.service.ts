@@ -1,5 +1,9 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import type { PartnerKind, PartnerStatus } from '@holgabun/contracts/partners/partner-rules';
+import {
+  getCoveringRegions,
+  type PartnerKind,
+  type PartnerStatus,
+} from '@holgabun/contracts/partners/partner-rules';
 import type {
   CustomerContact,
   PartnerContact,
@@ -7,7 +11,7 @@ import type {
   PartnerSummary,
 } from '@holgabun/contracts/partners/partners';
 import { Injectable } from '@nestjs/common';
-import { Any, DataSource, type EntityManager } from 'typeorm';
+import { Any, ArrayContains, ArrayOverlap, DataSource, type EntityManager, Not } from 'typeorm';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { anonymizeAddress } from '../../catalog/addresses/anonymize-address.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
@@ -38,6 +42,16 @@ export class PartnersService {
 
   findPartner(manager: EntityManager, userId: string): Promise<PartnerEntity | null> {
     return manager.findOneBy(PartnerEntity, { userId });
+  }
+
+  /** Ignores the partner account of `customerId`, who cannot take their own job. */
+  isDistrictCovered(districtCode: string, kind: PartnerKind, customerId: string): Promise<boolean> {
+    return this.dataSource.manager.existsBy(PartnerEntity, {
+      status: 'approved',
+      kinds: ArrayContains([kind]),
+      regions: ArrayOverlap(getCoveringRegions(districtCode)),
+      userId: Not(customerId),
+    });
   }
 
   async findPartnerStatus(userId: string): Promise<PartnerStatus | null> {
