@@ -6,10 +6,10 @@ import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
 import { SessionsModule } from '../../identity/sessions/sessions.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
+import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { AccountConfirmationEntity } from './account-confirmation.entity.ts';
 import { AccountConfirmationsService } from './account-confirmations.service.ts';
 import { AccountSecurityController } from './account-security.controller.ts';
-import { FormerPhoneNoticeJob } from './former-phone-notice.job.ts';
 import { PayoutAccountsService } from './payout-accounts.service.ts';
 import { PhoneNumbersService } from './phone-numbers.service.ts';
 import { SignInController } from './sign-in.controller.ts';
@@ -23,12 +23,12 @@ import { SignInService } from './sign-in.service.ts';
     OneTimeCodesModule,
     RealtimeModule,
     SessionsModule,
+    SmsModule,
     UsersModule,
   ],
   controllers: [AccountSecurityController, SignInController],
   providers: [
     AccountConfirmationsService,
-    FormerPhoneNoticeJob,
     PayoutAccountsService,
     PhoneNumbersService,
     SignInService,

@@ -8,11 +8,11 @@ import { SessionsService } from '../../identity/sessions/sessions.service.ts';
 import type { UserEntity } from '../../identity/users/user.entity.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
+import { SmsService } from '../../messaging/sms/sms.service.ts';
 import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
 import { runAfterCommit } from '../../platform/database/after-commit.ts';
 import { FieldRuleError } from '../../platform/http/api-error.ts';
 import { AccountConfirmationsService } from './account-confirmations.service.ts';
-import { FormerPhoneNoticeJob } from './former-phone-notice.job.ts';
 import { hasPersonalData } from './personal-data-queries.ts';
 
 @Injectable()
@@ -20,11 +20,11 @@ export class PhoneNumbersService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly confirmations: AccountConfirmationsService,
-    private readonly formerPhoneNotice: FormerPhoneNoticeJob,
     private readonly notifications: NotificationsService,
     private readonly oneTimeCodes: OneTimeCodesService,
     private readonly realtime: RealtimeService,
     private readonly sessions: SessionsService,
+    private readonly sms: SmsService,
     private readonly users: UsersService,
   ) {}
 
@@ -40,7 +40,7 @@ export class PhoneNumbersService {
       await this.attachPhone(manager, userId, phone);
       // The former number of a detached account has another holder.
       if (user.phone) {
-        await this.formerPhoneNotice.enqueueNotice(manager, userId);
+        await this.sms.enqueueMessages(manager, [{ userId, type: 'former_phone_notice' }]);
       }
       return this.users.getUser(manager, userId);
     });

@@ -10,8 +10,10 @@ import {
 } from '@holgabun/contracts/aggregation/overview';
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
 import type { OperatorRole } from '@holgabun/contracts/identity/permissions';
+import { type SmsCounts, smsCountsSchema } from '@holgabun/contracts/messaging/sms';
 import { Get, Query } from '@nestjs/common';
 import { CurrentRole } from '../../identity/operators/current-role.ts';
+import { SmsLogService } from '../../messaging/sms/sms-log.service.ts';
 import { type DistrictScope, OperatorScope } from '../../platform/http/district-scope.ts';
 import {
   Operation,
@@ -25,6 +27,7 @@ import { StatisticsQueriesService } from './statistics-queries.service.ts';
 export class OperatorOverviewController {
   constructor(
     private readonly queues: QueueQueriesService,
+    private readonly smsLog: SmsLogService,
     private readonly statistics: StatisticsQueriesService,
   ) {}
 
@@ -43,6 +46,13 @@ export class OperatorOverviewController {
   @Operation('List due collections', createPageSchema(dueCollectionSchema))
   async listDueCollections(@OperatorScope() scope: DistrictScope): Promise<Page<DueCollection>> {
     return { items: await this.queues.listDueCollections(scope), nextCursor: null };
+  }
+
+  @Get('sms-counts')
+  @RequiresPermission('read_statistics')
+  @Operation("Count today's SMS by status", smsCountsSchema)
+  countSmsMessages(): Promise<SmsCounts> {
+    return this.smsLog.countTodaysMessages();
   }
 
   @Get('statistics')

@@ -254,7 +254,6 @@ export class RefundsService {
     userId: string,
     refund: RefundEntity,
   ): Promise<void> {
-    await this.enqueueRefundSms(manager, userId, refund);
     await this.notifications.notifyUsers(manager, [
       {
         userId,

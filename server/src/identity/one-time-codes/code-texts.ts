@@ -1,7 +1,7 @@
 import type { Language } from '../../platform/http/request-language.ts';
 import type { CodePurpose } from './one-time-code.entity.ts';
 
-const PURPOSE_LABELS: Record<CodePurpose, Record<Language, string>> = {
+export const PURPOSE_LABELS: Record<CodePurpose, Record<Language, string>> = {
   sign_in: { ko: '로그인', en: 'Sign-in' },
   operator_sign_in: { ko: '운영자 로그인', en: 'Operator sign-in' },
   partner_identity: { ko: '파트너 본인확인', en: 'Partner identity' },

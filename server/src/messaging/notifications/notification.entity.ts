@@ -7,6 +7,7 @@ import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 @Index('notifications_by_user', ['userId', 'createdAt', 'id'])
 @Index('notifications_unread', ['userId'], { where: '"readAt" IS NULL' })
 @Index('notifications_by_record', ['recordId'])
+@Index('notifications_sms_due', ['smsDueAt'], { where: '"smsDueAt" IS NOT NULL' })
 export class NotificationEntity {
   @PrimaryColumn('uuid') id: string;
   @Column('uuid') @ForeignKey('users') userId: string;
@@ -15,5 +16,7 @@ export class NotificationEntity {
   @Column('uuid') recordId: string;
   @Column('jsonb') params: MessageParams;
   @Column('timestamptz', { nullable: true }) readAt: Date | null;
+  /** When an urgent entry goes by SMS unless it is read. Null once that is decided. */
+  @Column('timestamptz', { nullable: true }) smsDueAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }

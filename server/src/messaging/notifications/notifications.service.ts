@@ -1,5 +1,9 @@
 import type { MessageParams } from '@holgabun/contracts/common/errors';
 import {
+  getUrgency,
+  isSmsNotificationType,
+} from '@holgabun/contracts/messaging/notification-urgency';
+import {
   MAX_UNREAD_COUNT,
   type Notification,
   type NotificationType,
@@ -13,6 +17,7 @@ import { findNewestFirstPage, mapPage } from '../../platform/database/pagination
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
+import { SmsService } from '../sms/sms.service.ts';
 import { insertNotifications } from './notification-queries.ts';
 import { NotificationEntity } from './notification.entity.ts';
 
@@ -25,6 +30,7 @@ export interface NewNotification extends RecordReference {
 
 function toNotification({
   userId,
+  smsDueAt,
   readAt,
   createdAt,
   ...fields
@@ -38,14 +44,24 @@ export class NotificationsService implements PersonalDataProvider {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly realtime: RealtimeService,
+    private readonly sms: SmsService,
   ) {}
 
-  /** Adds inbox entries in one statement, and tells the recipients' open apps after the commit. */
+  /**
+   * Adds inbox entries in one statement, and tells the recipients' open apps after the commit.
+   * `NOTIFICATION_URGENCIES` decides which of them also go by SMS.
+   */
   async notifyUsers(manager: EntityManager, notifications: NewNotification[]): Promise<void> {
     if (notifications.length === 0) {
       return;
     }
     await insertNotifications(manager, notifications, this.clock.now());
+    const immediateMessages = notifications.flatMap(({ userId, type, params }) =>
+      isSmsNotificationType(type) && getUrgency(type) === 'immediate'
+        ? { userId, type, params }
+        : [],
+    );
+    await this.sms.enqueueMessages(manager, immediateMessages);
     this.publishChanges(manager, notifications);
   }
 

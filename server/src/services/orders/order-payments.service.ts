@@ -13,7 +13,6 @@ import {
   PayableRegistry,
 } from '../../billing/payments/payable-registry.service.ts';
 import { RefundsService } from '../../billing/payments/refunds.service.ts';
-import { formatSmsDate } from '../../messaging/sms/sms-text.ts';
 import { SmsService } from '../../messaging/sms/sms.service.ts';
 import {
   StatusHistoryService,
@@ -92,10 +91,6 @@ export class OrderPaymentsService implements PayableHandler, OnModuleInit {
     const amountKrw = calculateUncollectedTotal(order.lines);
     if (amountKrw > 0) {
       await this.notifier.notifyResidents(manager, [order], 'order_refunded', { amountKrw });
-      await this.refunds.enqueueRefundSms(manager, order.userId, {
-        payableType: 'order',
-        amountKrw,
-      });
     }
   }
 
@@ -118,7 +113,8 @@ export class OrderPaymentsService implements PayableHandler, OnModuleInit {
     }
     await this.orderStatus.scheduleIfDue(manager, order);
 
-    const text = `예약번호 ${reservationNo}, 배출일 ${formatSmsDate(putOutDate)}. 번호를 품목마다 적어 붙여 주세요.`;
-    await this.sms.enqueueMessage(manager, order.userId, text);
+    await this.sms.enqueueMessages(manager, [
+      { userId: order.userId, type: 'order_paid', params: { reservationNo, date: putOutDate } },
+    ]);
   }
 }
