@@ -161,7 +161,27 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
   },
   sale_reopened: {
     ko: '낙찰이 취소되어 입찰을 다시 받아요. 앱에서 확인해 주세요.',
-    en: "The buyer won't come, so your item is open for bids again.",
+    en: 'A winning bid was cancelled, and bidding has reopened. See it in the app.',
+  },
+  sale_rescheduled: {
+    ko: '중고 물건 수거 일정이 바뀌었어요. 앱에서 {date} 방문 시간을 확인해 주세요.',
+    en: 'The pickup of a sold item moved. See its {date} time in the app.',
+  },
+  sale_cancelled_by_operator: {
+    ko: '고객센터에서 중고 판매를 취소했어요. 앱에서 확인해 주세요.',
+    en: 'Support cancelled a sale. See it in the app.',
+  },
+  pickup_missed: {
+    ko: '수거가 제때 되지 않았어요. 앱에서 날짜를 바꾸거나 다른 파트너를 찾아 주세요.',
+    en: 'Your pickup was missed. Choose a new date or partner in the app.',
+  },
+  assignment_overdue: {
+    ko: '수거 기한이 지났어요. 앱에서 수거를 기록하거나 날짜를 다시 잡아 주세요.',
+    en: 'A pickup is overdue. Record it or set a new date in the app.',
+  },
+  assignment_revoked: {
+    ko: '수거가 늦어져 고객이 다른 파트너를 찾기로 했어요. 앱에서 확인해 주세요.',
+    en: 'A customer took back an overdue pickup. Check the app before you go.',
   },
   payout_account_needed: {
     ko: '{amountKrw}을 받을 계좌를 앱에 등록해 주세요.',
@@ -170,6 +190,10 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
   payout_reported_missing: {
     ko: '고객이 {amountKrw}을 받지 못했다고 신고했어요. 앱에서 확인해 주세요.',
     en: "A customer reports that {amountKrw} didn't arrive. See it in the app.",
+  },
+  payout_still_due: {
+    ko: '미입금 대금 {amountKrw}의 입금 기한은 {dueDate}까지예요.',
+    en: 'The unpaid payout of {amountKrw} is due by {dueDate}.',
   },
 
   clothes_claimed: {
@@ -188,9 +212,25 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
     ko: '{date} 헌옷 수거가 취소됐어요. 앱에서 확인해 주세요.',
     en: 'The {date} clothes pickup was cancelled. See it in the app.',
   },
+  clothes_rescheduled: {
+    ko: '헌옷 수거 일정이 바뀌었어요. 앱에서 {date} 방문 시간을 확인해 주세요.',
+    en: 'The clothes pickup moved. See its {date} time in the app.',
+  },
+  clothes_weight_corrected: {
+    ko: '헌옷 무게를 정정해 금액이 {amountKrw}으로 바뀌었어요.',
+    en: 'The clothes weight was corrected. The payout is now {amountKrw}.',
+  },
   donation_cancelled: {
     ko: '기부 물품 수거가 취소됐어요. 앱에서 사유를 확인해 주세요.',
     en: 'Your donation pickup was cancelled. See the reason in the app.',
+  },
+  donation_rescheduled: {
+    ko: '기부 수거일이 바뀌었어요. {date}에 가지러 가요.',
+    en: 'Your donation pickup moved to {date}.',
+  },
+  donation_receipt_voided: {
+    ko: '기부금 영수증 발급이 취소됐어요. 제출하기 전에 앱에서 확인해 주세요.',
+    en: 'A donation receipt was voided. Check the app before you submit it.',
   },
 
   construction_report_rejected: {
