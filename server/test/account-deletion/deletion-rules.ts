@@ -17,6 +17,8 @@ export const TABLES_BY_DELETION_RULE = {
     'photos',
     'quota_usages',
     'sessions',
+    'sms_messages',
+    'sms_settings',
     'user_blocks',
     'user_sanctions',
   ],

@@ -248,6 +248,7 @@ export async function useEveryFeature(testContext) {
   await post(resident, '/dictionary/suggestions', { name: RESIDENT_TEXT, note: RESIDENT_TEXT });
   await resident.apiClient.withHeaders({ 'idempotency-key': 'key' }).post('/notifications/read');
   await post(operator, `/operator/users/${resident.id}/warn`, { reason: RESIDENT_TEXT });
+  await resident.apiClient.patch('/me/sms-settings', { isUrgentSmsEnabled: false });
   await markIdle(testContext, resident);
   await signInWithCode(testContext, resident.phone);
   return fixture;

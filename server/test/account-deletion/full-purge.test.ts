@@ -98,6 +98,8 @@ describe('accounts that used every feature', () => {
         'sanctions',
         'sessions',
         'sharePosts',
+        'smsMessages',
+        'smsSettings',
       ],
     ],
     [
@@ -111,6 +113,7 @@ describe('accounts that used every feature', () => {
         'photos',
         'quotes',
         'sessions',
+        'smsSettings',
         'statusReasons',
       ],
     ],

@@ -21,6 +21,7 @@ import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
 import { SalesModule } from '../../services/sales/sales.module.ts';
 import { SessionsModule } from '../../identity/sessions/sessions.module.ts';
 import { ShareModule } from '../../services/share/share.module.ts';
+import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { UserSanctionsModule } from '../user-sanctions/user-sanctions.module.ts';
@@ -59,6 +60,7 @@ import { PublicDeletionController } from './public-deletion.controller.ts';
     SalesModule,
     SessionsModule,
     ShareModule,
+    SmsModule,
     StatusHistoryModule,
     UserSanctionsModule,
     UsersModule,

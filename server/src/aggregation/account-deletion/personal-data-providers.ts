@@ -18,6 +18,8 @@ import { PhotosService } from '../../platform/media/photos.service.ts';
 import { SalesPersonalDataService } from '../../services/sales/sales-personal-data.service.ts';
 import { SessionsService } from '../../identity/sessions/sessions.service.ts';
 import { SharePersonalDataService } from '../../services/share/share-personal-data.service.ts';
+import { SmsLogService } from '../../messaging/sms/sms-log.service.ts';
+import { SmsSettingsService } from '../../messaging/sms/sms-settings.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { UsersPersonalDataService } from '../../identity/users/users-personal-data.service.ts';
 import { UserSanctionsService } from '../user-sanctions/user-sanctions.service.ts';
@@ -48,6 +50,8 @@ const PROVIDER_CLASSES: Type<PersonalDataProvider>[] = [
   PaymentsPersonalDataService,
   StatusHistoryService,
   NotificationsService,
+  SmsLogService,
+  SmsSettingsService,
   PhotosService,
   UsersPersonalDataService,
 ];
