@@ -2,7 +2,6 @@ import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type {
   BulkCollectionResult,
   CollectionListQuery,
-  DistrictTotal,
   OperatorOrder,
   OperatorOrderDetail,
   OperatorOrderQuery,
@@ -44,12 +43,4 @@ export function getCollectionList(query: CollectionListQuery): Promise<Page<Oper
 
 export function collectOrders(orderIds: string[]): Promise<BulkCollectionResult> {
   return postJson('/orders/collect', { orderIds });
-}
-
-export function listDistrictTotals(month: string): Promise<Page<DistrictTotal>> {
-  return getJson('/district-totals', { month });
-}
-
-export function exportDistrictTotals(month: string): Promise<Blob> {
-  return getFile('/district-totals/export', { month });
 }

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { FaultRun } from './support/fault-run.ts';
-import { findLedgerDifferences } from './support/ledger.ts';
+import { findLedgerDifferences, sumAmounts } from './support/ledger.ts';
 
 const CHECKOUT_COUNT = Number(process.env.CHECKOUT_COUNT ?? 10_000);
 
@@ -29,7 +29,7 @@ beforeAll(async () => {
     ),
     amendments: await queryRows('SELECT * FROM order_amendments'),
     payments: await queryRows('SELECT * FROM payments'),
-    refunds: await queryRows('SELECT * FROM refunds'),
+    ...(await faultRun.readStatements()),
     ledger: faultRun.gateway.ledger,
   };
   console.info({
@@ -45,6 +45,15 @@ afterAll(() => faultRun.deployment.stop());
 describe('after the faults', () => {
   it("matches the gateway's ledger to the won", () => {
     expect(findLedgerDifferences(records)).toEqual([]);
+  });
+
+  it("owes the district the gateway's charges less its refunds", () => {
+    const charges = records.ledger.filter((transaction) => transaction.type === 'charge');
+    const refunds = records.ledger.filter((transaction) => transaction.type === 'refund');
+
+    expect(sumAmounts(records.districtTotals, 'owedKrw')).toBe(
+      sumAmounts(charges) - sumAmounts(refunds),
+    );
   });
 
   it('has one order for each checkout', () => {
@@ -98,5 +107,11 @@ describe('the ledger check', () => {
     ],
   ])('detects %s', (_description, createCorruptedLedger) => {
     expect(findLedgerDifferences({ ...records, ledger: createCorruptedLedger() })).toHaveLength(1);
+  });
+
+  it('detects a missing statement entry', () => {
+    const statementEntries = records.statementEntries.slice(1);
+
+    expect(findLedgerDifferences({ ...records, statementEntries })).toHaveLength(1);
   });
 });

@@ -1,1 +1,1 @@
-export { DistrictTotalsScreen as default } from '../../screens/orders/district-totals-screen';
+export { DistrictTotalsScreen as default } from '../../screens/statements/district-totals-screen';

@@ -85,13 +85,3 @@ export const collections: typeof korean.collections = {
     success: 'Marked collected.',
   },
 };
-
-export const districtTotals: typeof korean.districtTotals = {
-  description: 'The sticker fees owed to each district, by the month of the put-out date.',
-  month: 'Month',
-  orderCount: 'Orders',
-  owed: 'Owed',
-  collected: 'Of which collected',
-  cancelled: 'Cancelled',
-  empty: 'No orders in this month. Select another.',
-};

@@ -82,13 +82,3 @@ export const collections = {
     success: '수거 완료로 처리했어요.',
   },
 };
-
-export const districtTotals = {
-  description: '지자체에 낼 수수료를 배출일이 속한 달 기준으로 모았어요.',
-  month: '정산 월',
-  orderCount: '신청 건수',
-  owed: '납부할 금액',
-  collected: '그중 수거 완료',
-  cancelled: '취소된 금액',
-  empty: '이 달에는 배출 신청이 없어요. 다른 달을 골라 주세요.',
-};

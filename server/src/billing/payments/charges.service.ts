@@ -10,6 +10,7 @@ import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
+import { StatementEntriesService } from '../statements/statement-entries.service.ts';
 import { PayableRegistry } from './payable-registry.service.ts';
 import { PAYMENT_LIFECYCLE, PaymentEntity } from './payment.entity.ts';
 import { type Charge, PaymentGateway } from './payment-gateway.ts';
@@ -32,6 +33,7 @@ export class ChargesService {
     private readonly payables: PayableRegistry,
     private readonly realtime: RealtimeService,
     private readonly refunds: RefundsService,
+    private readonly statementEntries: StatementEntriesService,
     private readonly statusHistory: StatusHistoryService,
     private readonly users: UsersService,
   ) {}
@@ -125,6 +127,7 @@ export class ChargesService {
       return { ...payment, ...fields };
     }
 
+    const now = this.clock.now();
     const duePayment = payable?.duePayment;
     const isApplicable = status === 'paid' && duePayment?.amountKrw === payment.amountKrw;
     await this.statusHistory.changeStatus(manager, PAYMENT_LIFECYCLE, [payment], {
@@ -133,7 +136,7 @@ export class ChargesService {
       fields: {
         providerRef,
         checkoutUrl: null,
-        paidAt: status === 'paid' ? this.clock.now() : null,
+        paidAt: status === 'paid' ? now : null,
         districtCode: isApplicable ? duePayment.districtCode : null,
       },
     });
@@ -141,6 +144,15 @@ export class ChargesService {
       await duePayment.markPaid(id);
     } else if (status === 'paid') {
       await this.refunds.requestRefund(manager, { paymentId: id, cause: 'unmatched_payment' });
+    }
+    if (payment.districtCode) {
+      await this.statementEntries.addEntry(manager, {
+        id,
+        orderId: payment.recordId,
+        type: payableType === 'order_amendment' ? 'top_up' : 'charge',
+        amountKrw: payment.amountKrw,
+        occurredAt: now,
+      });
     }
     return payment;
   }

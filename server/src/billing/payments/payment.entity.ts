@@ -10,7 +10,6 @@ import type { Lifecycle } from '../../platform/status-history/status-history.ser
 @Index('payments_one_pending', ['orderRef'], { unique: true, where: `status = 'pending'` })
 @Index('payments_by_order', ['orderRef'])
 @Index('payments_by_record', ['recordId'])
-@Index('payments_by_district', ['districtCode', 'paidAt', 'id'])
 @Index('payments_paid', ['paidAt', 'districtCode', 'amountKrw'])
 @Index('payments_by_user', ['userId'])
 @Index('payments_newest', ['createdAt', 'id'])

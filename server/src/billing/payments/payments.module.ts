@@ -6,6 +6,7 @@ import { NotificationsModule } from '../../messaging/notifications/notifications
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
+import { StatementsModule } from '../statements/statements.module.ts';
 import { ChargesService } from './charges.service.ts';
 import { OperatorPaymentsController } from './operator-payments.controller.ts';
 import { OperatorRefundsController } from './operator-refunds.controller.ts';
@@ -25,6 +26,7 @@ import { RefundsService } from './refunds.service.ts';
     NotificationsModule,
     RealtimeModule,
     SmsModule,
+    StatementsModule,
     StatusHistoryModule,
     UsersModule,
   ],

@@ -10,7 +10,6 @@ import type { Lifecycle } from '../../platform/status-history/status-history.ser
 @Entity('refunds')
 @Index('refunds_by_payment', ['paymentId'])
 @Index('refunds_by_record', ['recordId'])
-@Index('refunds_by_district', ['districtCode', 'refundedAt', 'id'])
 @Index('refunds_refunded', ['refundedAt', 'districtCode', 'amountKrw'])
 @Index('refunds_newest', ['createdAt', 'id'])
 @Index('refunds_pending', ['createdAt', 'id'], { where: `status = 'pending'` })

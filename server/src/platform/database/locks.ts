@@ -6,6 +6,14 @@ export async function acquireAdvisoryLock(manager: EntityManager, lockName: stri
   await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [lockName]);
 }
 
+/** Blocks only the transactions that pass the same `lockName` to `acquireAdvisoryLock`. */
+export async function acquireSharedAdvisoryLock(
+  manager: EntityManager,
+  lockName: string,
+): Promise<void> {
+  await manager.query('SELECT pg_advisory_xact_lock_shared(hashtextextended($1, 0))', [lockName]);
+}
+
 /** Serializes the calls that pass the same `lockName`, on every replica, without a transaction. */
 export async function runExclusively(
   dataSource: DataSource,

@@ -6,6 +6,7 @@ import pg from 'pg';
 import { vi } from 'vitest';
 import { FakeSmsSender } from '../../../dev/fake-sms-sender.ts';
 import { createAddress } from '../../support/addresses.ts';
+import { getSuccessBody } from '../../support/api-client.ts';
 import { runConcurrently } from '../../support/concurrency.ts';
 import { createFirstOperator, createSofaFee, signUpResident } from './accounts.ts';
 import { Deployment } from './deployment.ts';
@@ -47,7 +48,9 @@ export class FaultRun {
     deployment.cleanupSteps.push(() => this.database.end());
 
     const { apiClient } = this.replicas[0];
-    this.sofa = await createSofaFee(await createFirstOperator(deployment, apiClient));
+    const operator = await createFirstOperator(deployment, apiClient);
+    this.operatorHeaders = operator.apiClient.headers;
+    this.sofa = await createSofaFee(operator);
     this.residents = await runConcurrently(CLIENT_COUNT, async () => {
       const resident = await signUpResident(deployment, apiClient);
       return { headers: resident.apiClient.headers, addressId: (await createAddress(resident)).id };
@@ -71,6 +74,28 @@ export class FaultRun {
       timeout: 4 * 60_000,
       interval: 1000,
     });
+  }
+
+  /** Reads through the API every month that has an entry, because a run can cross a month's end. */
+  async readStatements() {
+    const { rows } = await this.database.query('SELECT DISTINCT month FROM statement_entries');
+    const districtTotals = [];
+    const statementEntries = [];
+    for (const { month } of rows) {
+      districtTotals.push(...(await this.listAllItems('/operator/district-totals', { month })));
+      statementEntries.push(
+        ...(await this.listAllItems('/operator/statements/11680/entries', { month, limit: 100 })),
+      );
+    }
+    return { districtTotals, statementEntries };
+  }
+
+  async listAllItems(path, query) {
+    const apiClient = this.chooseReplica().apiClient.withHeaders(this.operatorHeaders);
+    const { items, nextCursor } = await getSuccessBody(apiClient.get(path, query));
+    return nextCursor
+      ? [...items, ...(await this.listAllItems(path, { ...query, cursor: nextCursor }))]
+      : items;
   }
 
   async runCheckout(index) {

@@ -1,4 +1,4 @@
-function sumAmounts(rows, field = 'amountKrw') {
+export function sumAmounts(rows, field = 'amountKrw') {
   return rows.reduce((sumKrw, row) => sumKrw + row[field], 0);
 }
 
@@ -10,14 +10,7 @@ function groupRows(rows, getKey) {
   return groups;
 }
 
-/** A statement lists the payments and refunds that have a district and the instant at which they moved. */
-function calculateDistrictBalance(payments, refunds) {
-  const listedPayments = payments.filter((payment) => payment.districtCode && payment.paidAt);
-  const listedRefunds = refunds.filter((refund) => refund.districtCode && refund.refundedAt);
-  return sumAmounts(listedPayments) - sumAmounts(listedRefunds);
-}
-
-function findDiscrepancy({ order, payments = [], refunds = [], transactions = [] }) {
+function findDiscrepancy({ order, payments = [], entries = [], transactions = [] }) {
   const charges = transactions.filter((transaction) => transaction.type === 'charge');
   const chargedKrw = sumAmounts(charges);
   const refundedKrw = sumAmounts(
@@ -40,18 +33,18 @@ function findDiscrepancy({ order, payments = [], refunds = [], transactions = []
   if (order && order.totalKrw !== order.linesTotalKrw) {
     return 'total differs from the lines';
   }
-  if (calculateDistrictBalance(payments, refunds) !== expectedBalanceKrw) {
-    return "district's balance differs from the order";
+  if (sumAmounts(entries) !== expectedBalanceKrw) {
+    return 'statement differs from the order';
   }
   return chargedKrw - refundedKrw === expectedBalanceKrw ? null : 'balance differs from the order';
 }
 
-/** Compares the gateway's ledger with the database, order by order and to the won. */
-export function findLedgerDifferences({ orders, amendments, payments, refunds, ledger }) {
+/** Compares the gateway's ledger with the database and the statements, order by order and to the won. */
+export function findLedgerDifferences({ orders, amendments, payments, statementEntries, ledger }) {
   const ordersById = new Map(orders.map((order) => [order.id, order]));
   const orderIdsByAmendmentId = new Map(amendments.map(({ id, orderId }) => [id, orderId]));
   const paymentsByOrderId = groupRows(payments, (payment) => payment.recordId);
-  const refundsByOrderId = groupRows(refunds, (refund) => refund.recordId);
+  const entriesByOrderId = groupRows(statementEntries, (entry) => entry.orderId);
   const transactionsByOrderId = groupRows(
     ledger,
     ({ orderRef }) => orderIdsByAmendmentId.get(orderRef) ?? orderRef,
@@ -59,6 +52,7 @@ export function findLedgerDifferences({ orders, amendments, payments, refunds, l
   const orderIds = new Set([
     ...ordersById.keys(),
     ...paymentsByOrderId.keys(),
+    ...entriesByOrderId.keys(),
     ...transactionsByOrderId.keys(),
   ]);
 
@@ -66,7 +60,7 @@ export function findLedgerDifferences({ orders, amendments, payments, refunds, l
     const discrepancy = findDiscrepancy({
       order: ordersById.get(orderId),
       payments: paymentsByOrderId.get(orderId),
-      refunds: refundsByOrderId.get(orderId),
+      entries: entriesByOrderId.get(orderId),
       transactions: transactionsByOrderId.get(orderId),
     });
     return discrepancy ? [{ orderId, discrepancy }] : [];

@@ -134,8 +134,6 @@ export const ORDER_CASES = [
     },
     'POST /operator/collection-imports/preview': buildImportRequest,
     'POST /operator/collection-imports': buildImportRequest,
-    'GET /operator/district-totals': () => ({ query: { month: '2027-01' } }),
-    'GET /operator/district-totals/export': () => ({ query: { month: '2027-01' } }),
     'GET /operator/overview/due-collections': () => ({}),
     'GET /operator/overview/statistics': () => ({ query: { dayCount: 7 } }),
     'GET /operator/payments': ({ id }) => ({ query: { orderRef: id } }),

@@ -1,9 +1,9 @@
 import {
   type DistrictTotal,
   districtTotalSchema,
-  type DistrictTotalsQuery,
-  districtTotalsQuerySchema,
-} from '@holgabun/contracts/orders/operator-orders';
+  type MonthQuery,
+  monthQuerySchema,
+} from '@holgabun/contracts/billing/statements';
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
 import { Get, Query, type StreamableFile } from '@nestjs/common';
 import { type DistrictScope, OperatorScope } from '../../platform/http/district-scope.ts';
@@ -14,20 +14,24 @@ import {
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
 import { EXPORT_MEDIA_TYPES } from '../../platform/spreadsheets/table-export.ts';
-import { DistrictTotalsService } from './district-totals.service.ts';
+import { StatementExportsService } from './statement-exports.service.ts';
+import { StatementsService } from './statements.service.ts';
 
 @OperatorController('district-totals')
 export class OperatorDistrictTotalsController {
-  constructor(private readonly districtTotals: DistrictTotalsService) {}
+  constructor(
+    private readonly statementExports: StatementExportsService,
+    private readonly statements: StatementsService,
+  ) {}
 
   @Get()
   @RequiresPermission('read_statements')
   @Operation('List the district totals of a month', createPageSchema(districtTotalSchema))
   async listTotals(
     @OperatorScope() scope: DistrictScope,
-    @Query({ schema: districtTotalsQuerySchema }) { month }: DistrictTotalsQuery,
+    @Query({ schema: monthQuerySchema }) { month }: MonthQuery,
   ): Promise<Page<DistrictTotal>> {
-    return { items: await this.districtTotals.listTotals(scope, month), nextCursor: null };
+    return { items: await this.statements.listTotals(scope, month), nextCursor: null };
   }
 
   @Get('export')
@@ -36,8 +40,8 @@ export class OperatorDistrictTotalsController {
   exportTotals(
     @OperatorId() operatorId: string,
     @OperatorScope() scope: DistrictScope,
-    @Query({ schema: districtTotalsQuerySchema }) { month }: DistrictTotalsQuery,
+    @Query({ schema: monthQuerySchema }) { month }: MonthQuery,
   ): Promise<StreamableFile> {
-    return this.districtTotals.exportTotals(operatorId, scope, month);
+    return this.statementExports.exportTotals(operatorId, scope, month);
   }
 }
