@@ -3,7 +3,6 @@ import {
   calendarDateSchema,
   districtCodeSchema,
   idSchema,
-  monthSchema,
   searchQuerySchema,
 } from '../common/fields.ts';
 import { ORDER_STATUSES } from './order-rules.ts';
@@ -49,20 +48,3 @@ export const bulkCollectionResultSchema = z.object({
   skippedCount: z.int(),
 });
 export type BulkCollectionResult = z.infer<typeof bulkCollectionResultSchema>;
-
-export const districtTotalsQuerySchema = z.object({
-  month: monthSchema,
-});
-export type DistrictTotalsQuery = z.infer<typeof districtTotalsQuerySchema>;
-
-/** One district's stickers whose put-out date is in the month. */
-export const districtTotalSchema = z.object({
-  districtCode: districtCodeSchema,
-  /** Paid orders that were not cancelled. */
-  orderCount: z.int(),
-  owedKrw: z.int(),
-  /** The part of `owedKrw` that is collected, and so can no longer be cancelled. */
-  collectedKrw: z.int(),
-  cancelledKrw: z.int(),
-});
-export type DistrictTotal = z.infer<typeof districtTotalSchema>;

@@ -21,7 +21,6 @@ import type { Lifecycle } from '../../platform/status-history/status-history.ser
 @Index('orders_by_status', ['status', 'createdAt', 'id'])
 @Index('orders_by_district', ['districtCode', 'createdAt', 'id'])
 @Index('orders_by_put_out_date', ['putOutDate', 'createdAt', 'id'])
-@Index('orders_district_totals', ['putOutDate', 'districtCode', 'status', 'totalKrw'])
 @Index('orders_awaiting_scheduling', ['putOutDate'], { where: `status = 'paid'` })
 @Index('orders_uncollected', ['putOutDate', 'districtCode'], {
   where: `status IN ('paid', 'scheduled')`,

@@ -16,8 +16,6 @@ import { AmendmentPaymentsService } from './amendments/amendment-payments.servic
 import { AmendmentsController } from './amendments/amendments.controller.ts';
 import { AmendmentsService } from './amendments/amendments.service.ts';
 import { OrderAmendmentEntity } from './amendments/order-amendment.entity.ts';
-import { DistrictTotalsService } from './district-totals.service.ts';
-import { OperatorDistrictTotalsController } from './operator-district-totals.controller.ts';
 import { OperatorOrderActionsService } from './operator-order-actions.service.ts';
 import { OperatorOrdersController } from './operator-orders.controller.ts';
 import { OperatorOrderQueriesService } from './operator-order-queries.service.ts';
@@ -53,7 +51,6 @@ import { OrderReceiptsService } from './receipts/order-receipts.service.ts';
   ],
   controllers: [
     AmendmentsController,
-    OperatorDistrictTotalsController,
     OperatorOrdersController,
     OrderReceiptsController,
     OrdersController,
@@ -62,7 +59,6 @@ import { OrderReceiptsService } from './receipts/order-receipts.service.ts';
     AmendmentApplicationService,
     AmendmentPaymentsService,
     AmendmentsService,
-    DistrictTotalsService,
     OperatorOrderActionsService,
     OperatorOrderQueriesService,
     OrderCollectionService,
