@@ -46,6 +46,7 @@ export const TABLES_BY_DELETION_RULE = {
     'sale_listings',
     'settlements',
     'share_posts',
+    'statement_entries',
     'status_changes',
     'users',
   ],
@@ -64,8 +65,10 @@ export const TABLES_BY_DELETION_RULE = {
     'operators',
     'prohibited_terms',
     'receipt_counters',
+    'remittances',
     'roads',
     'settings',
     'socket_io_attachments',
+    'statement_closings',
   ],
 };

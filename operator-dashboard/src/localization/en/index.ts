@@ -17,3 +17,4 @@ export * from './partners';
 export * from './payments';
 export * from './shell';
 export * from './trades';
+export * from './statements';
