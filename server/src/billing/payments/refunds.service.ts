@@ -22,6 +22,7 @@ import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
+import { StatementEntriesService } from '../statements/statement-entries.service.ts';
 import { PayableRegistry } from './payable-registry.service.ts';
 import { PAYMENT_LIFECYCLE, PaymentEntity } from './payment.entity.ts';
 import { PaymentGateway, type RefundOutcome } from './payment-gateway.ts';
@@ -71,6 +72,7 @@ export class RefundsService {
     private readonly notifications: NotificationsService,
     private readonly payables: PayableRegistry,
     private readonly sms: SmsService,
+    private readonly statementEntries: StatementEntriesService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -240,6 +242,15 @@ export class RefundsService {
     await manager.update(PaymentEntity, paymentId, { refundedKrw });
     if (payment.status === 'paid' && refundedKrw === payment.amountKrw) {
       await this.statusHistory.changeStatus(manager, PAYMENT_LIFECYCLE, [payment], change);
+    }
+    if (refund.districtCode) {
+      await this.statementEntries.addEntry(manager, {
+        id,
+        orderId: refund.recordId,
+        type: refund.cause === 'amendment' ? 'reduction' : 'cancellation',
+        amountKrw: -refund.amountKrw,
+        occurredAt: now,
+      });
     }
 
     if (payable && refund.cause !== 'unmatched_payment') {
