@@ -21,6 +21,14 @@ export const overview: typeof korean.overview = {
     dictionarySuggestions: 'Item suggestions',
     deletionRequests: 'Deletion requests',
   },
+  sms: {
+    title: 'SMS today',
+    description:
+      'Verification codes are not counted. An account gets up to {{limit}} messages a day.',
+    sent: 'Sent',
+    queued: 'Waiting to be sent',
+    capped: 'Withheld by the daily limit',
+  },
   statistics: 'Recent activity',
   period: 'Period',
   dayCount: '{{dayCount}} days',

@@ -19,6 +19,13 @@ export const overview = {
     dictionarySuggestions: '품목 제안',
     deletionRequests: '탈퇴 요청',
   },
+  sms: {
+    title: '오늘의 문자',
+    description: '인증번호는 세지 않아요. 계정마다 하루 {{limit}}통까지 보내요.',
+    sent: '발송 완료',
+    queued: '발송 대기',
+    capped: '하루 한도 초과로 미발송',
+  },
   statistics: '최근 실적',
   period: '기간',
   dayCount: '{{dayCount}}일',

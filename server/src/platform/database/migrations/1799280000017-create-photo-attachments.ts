@@ -21,12 +21,13 @@ export class CreatePhotoAttachments1799280000017 implements MigrationInterface {
         UNION SELECT id, unnest("scalePhotoIds") FROM clothes_pickups
       ) attachment ("recordId", "photoId") JOIN photos ON photos.id = attachment."photoId";
 
-      UPDATE photos SET "isAttached" = false
+      ALTER TABLE photos ADD "isHidden" boolean NOT NULL DEFAULT false;
+      UPDATE photos SET "isAttached" = false, "isHidden" = true
       WHERE "isAttached" AND NOT EXISTS (SELECT FROM photo_attachments WHERE "photoId" = photos.id);
     `);
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP TABLE photo_attachments');
+    await queryRunner.query('DROP TABLE photo_attachments; ALTER TABLE photos DROP "isHidden"');
   }
 }
