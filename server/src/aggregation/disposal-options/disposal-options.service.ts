@@ -1,13 +1,12 @@
 import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
 import type { DisposalOption, DisposalOptions } from '@holgabun/contracts/catalog/disposal-options';
-import { getCoveringRegions } from '@holgabun/contracts/partners/partner-rules';
 import { Injectable } from '@nestjs/common';
-import { ArrayContains, ArrayOverlap, DataSource, Not } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { DictionaryCache } from '../../catalog/dictionary/dictionary-cache.service.ts';
 import { FeesService } from '../../catalog/fees/fees.service.ts';
 import { SettingsService } from '../../catalog/settings/settings.service.ts';
-import { PartnerEntity } from '../../partners/accounts/partner.entity.ts';
+import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { buildOptions, type OptionContext } from './option-builder.ts';
 import { findTypicalCarryOutPrice, findTypicalSalePrice } from './typical-price-queries.ts';
 
@@ -18,6 +17,7 @@ export class DisposalOptionsService {
     private readonly dictionaryCache: DictionaryCache,
     private readonly addresses: AddressesService,
     private readonly fees: FeesService,
+    private readonly partners: PartnersService,
     private readonly settings: SettingsService,
   ) {}
 
@@ -69,7 +69,7 @@ export class DisposalOptionsService {
       feeTable: address ? await this.fees.listItems(address.districtCode) : [],
       hasPurchasePartner:
         address && salePrices.size > 0
-          ? await this.hasPurchasePartner(userId, address.districtCode)
+          ? await this.partners.isDistrictCovered(address.districtCode, 'purchase', userId)
           : null,
       carryOutPrice:
         address && services.has('carry_out')
@@ -79,15 +79,5 @@ export class DisposalOptionsService {
         ? await this.settings.getClothesRate(manager)
         : null,
     };
-  }
-
-  /** A partner cannot bid on their own listing. */
-  private hasPurchasePartner(sellerId: string, districtCode: string): Promise<boolean> {
-    return this.dataSource.manager.existsBy(PartnerEntity, {
-      status: 'approved',
-      kinds: ArrayContains(['purchase']),
-      regions: ArrayOverlap(getCoveringRegions(districtCode)),
-      userId: Not(sellerId),
-    });
   }
 }

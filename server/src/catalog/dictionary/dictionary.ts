@@ -65,6 +65,10 @@ export class Dictionary {
     return [...new Set([...entryRows, ...textRows])];
   }
 
+  hasEntry(id: string): boolean {
+    return this.entriesById.has(id);
+  }
+
   getEntry(id: string): OperatorEntry {
     const entry = this.entriesById.get(id);
     if (!entry) {

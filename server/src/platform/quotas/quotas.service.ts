@@ -11,6 +11,7 @@ type OpenRecordCounter = () => Promise<number>;
 
 async function assertBelowOpenLimit(
   quotaName: QuotaName,
+  newCount: number,
   countOpenRecords?: OpenRecordCounter,
 ): Promise<void> {
   const { openLimit: limit }: Quota = QUOTAS[quotaName];
@@ -20,7 +21,7 @@ async function assertBelowOpenLimit(
   if (!countOpenRecords) {
     throw new Error(`quota ${quotaName} has an openLimit, so it requires countOpenRecords`);
   }
-  if ((await countOpenRecords()) >= limit) {
+  if ((await countOpenRecords()) + newCount > limit) {
     throw new ApiError(
       'OPEN_LIMIT_REACHED',
       `the limit is ${limit} open ${quotaName} records for an account`,
@@ -31,9 +32,9 @@ async function assertBelowOpenLimit(
   }
 }
 
-function assertUsageBelowLimit({ quotaName, recordCount }: QuotaUsageEntity): void {
+function assertUsageBelowLimit({ quotaName, recordCount }: QuotaUsageEntity, newCount = 1): void {
   const limit = QUOTAS[quotaName].dailyLimit;
-  if (recordCount >= limit) {
+  if (recordCount + newCount > limit) {
     throw new ApiError(
       'DAILY_LIMIT_REACHED',
       `the limit is ${limit} new ${quotaName} records per day for an account`,
@@ -49,21 +50,22 @@ export class QuotasService {
   constructor(private readonly clock: Clock) {}
 
   /**
-   * Counts one new record, or throws at a limit. Call it in the transaction of the insert, after
-   * the user's lock and before any other. A rollback undoes the count.
+   * Counts `newCount` records, or throws at a limit. Call it in the transaction of the insert,
+   * after the user's lock and before any other. A rollback undoes the count.
    */
   async consumeQuota(
     manager: EntityManager,
     userId: string,
     quotaName: QuotaName,
     countOpenRecords?: OpenRecordCounter,
+    newCount = 1,
   ): Promise<void> {
     // Serializes one user's inserts, so that concurrent requests cannot pass a count together.
     await acquireAdvisoryLock(manager, `quota ${quotaName} ${userId}`);
-    await assertBelowOpenLimit(quotaName, countOpenRecords);
+    await assertBelowOpenLimit(quotaName, newCount, countOpenRecords);
     const usage = await this.getTodaysUsage(manager, userId, quotaName);
-    assertUsageBelowLimit(usage);
-    const newUsage = { ...usage, recordCount: usage.recordCount + 1 };
+    assertUsageBelowLimit(usage, newCount);
+    const newUsage = { ...usage, recordCount: usage.recordCount + newCount };
     await manager.upsert(QuotaUsageEntity, newUsage, ['userId', 'quotaName']);
   }
 

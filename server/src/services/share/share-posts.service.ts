@@ -35,10 +35,12 @@ import { buildTitleTerms } from './title-terms.ts';
 
 type PostLocation = Pick<SharePostEntity, 'address' | 'districtCode' | 'neighborhood' | 'cellId'>;
 
-export interface NewSharePost extends Pick<
+export type NewSharePost = Pick<
   SharePostEntity,
-  'id' | 'userId' | 'title' | 'description' | 'photoIds' | 'addressId' | 'availableUntil'
-> {
+  'id' | 'title' | 'description' | 'photoIds' | 'availableUntil'
+>;
+
+interface PostOwner extends Pick<SharePostEntity, 'userId' | 'addressId'> {
   /** The address book may no longer have `addressId`. */
   address: AddressSnapshot;
 }
@@ -70,39 +72,46 @@ export class SharePostsService {
       () =>
         this.dataSource.transaction(async (manager) => {
           await lockUnsuspendedUser(manager, userId);
-          const address = await this.addresses.getAddressSnapshot(
-            manager,
-            userId,
-            request.addressId,
-          );
-          const availableUntil = new Date(request.availableUntil);
-          await this.insertPost(manager, { ...request, id, userId, address, availableUntil });
+          const { addressId } = request;
+          const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
+          const post = { ...request, id, availableUntil: new Date(request.availableUntil) };
+          await this.insertPosts(manager, { userId, addressId, address }, [post]);
         }),
       () => this.dataSource.manager.findOneBy(SharePostEntity, { id }),
     );
   }
 
   /** The caller has called `lockUnsuspendedUser`. Other records of the owner may use the same photos. */
-  async insertPost(manager: EntityManager, post: NewSharePost): Promise<void> {
-    const { id, userId, title } = post;
-    await this.quotas.consumeQuota(manager, userId, 'share_post', () =>
-      countActivePosts(manager, userId, this.clock.now()),
-    );
-    this.assertAvailableUntil(post.availableUntil);
-    await this.prohibitedTerms.assertTextsAllowed(manager, [title, post.description]);
-    await this.photos.attachPhotos(manager, userId, post.photoIds, id);
-    await manager.insert(SharePostEntity, {
+  async insertPosts(
+    manager: EntityManager,
+    owner: PostOwner,
+    posts: NewSharePost[],
+  ): Promise<void> {
+    const { userId } = owner;
+    const createdAt = this.clock.now();
+    const countOpenPosts = (): Promise<number> => countActivePosts(manager, userId, createdAt);
+    await this.quotas.consumeQuota(manager, userId, 'share_post', countOpenPosts, posts.length);
+    posts.forEach((post) => this.assertAvailableUntil(post.availableUntil));
+    const texts = posts.flatMap((post) => [post.title, post.description]);
+    await this.prohibitedTerms.assertTextsAllowed(manager, texts);
+    for (const { id, photoIds } of posts) {
+      await this.photos.attachPhotos(manager, userId, photoIds, id);
+      await this.alertDelivery.enqueueAlerts(manager, id);
+    }
+    const rows = posts.map((post) => ({
       ...post,
-      ...toPostLocation(post.address),
-      titleTerms: buildTitleTerms(title),
-      status: 'open',
-      createdAt: this.clock.now(),
-    });
-    await this.statusHistory.recordChange(manager, [id], {
+      ...owner,
+      ...toPostLocation(owner.address),
+      titleTerms: buildTitleTerms(post.title),
+      status: 'open' as const,
+      createdAt,
+    }));
+    await manager.insert(SharePostEntity, rows);
+    const postIds = posts.map((post) => post.id);
+    await this.statusHistory.recordChange(manager, postIds, {
       status: 'open',
       actor: { type: 'resident', id: userId },
     });
-    await this.alertDelivery.enqueueAlerts(manager, id);
   }
 
   /** A field that `changes` leaves out keeps its value. */
