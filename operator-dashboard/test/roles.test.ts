@@ -19,8 +19,8 @@ async function openPageAs(page, role, path) {
 test('shows a crew only the collections of its district', async ({ page }) => {
   await openPageAs(page, 'crew', '/');
 
-  await expect(page.getByRole('navigation').getByRole('link')).toHaveText(['수거 목록']);
-  await expect(page.getByRole('combobox').getByRole('option')).toHaveText([/./, /강남구/]);
+  await expect(page.getByRole('main')).toContainText(/현장 수거.*강남구/);
+  await expect(page.getByRole('navigation')).toHaveCount(0);
 });
 
 test('shows a clerk their queues without the statistics', async ({ page }) => {

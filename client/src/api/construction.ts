@@ -5,6 +5,7 @@ import type {
 import { getJson, postJson } from './client';
 
 export const constructionReportKeys = {
+  root: 'construction_report',
   getDetailKey: (id: string) => ['construction_report', id],
 };
 
@@ -16,4 +17,8 @@ export function createConstructionReport(
 
 export function getConstructionReport(id: string): Promise<ConstructionReportDetail> {
   return getJson(`/construction-reports/${id}`);
+}
+
+export function withdrawConstructionReport(id: string): Promise<ConstructionReportDetail> {
+  return postJson(`/construction-reports/${id}/withdraw`);
 }

@@ -3,6 +3,7 @@ import type { ReceiptLink } from '@holgabun/contracts/donations/donations';
 import type { CreateAmendmentRequest } from '@holgabun/contracts/orders/amendments';
 import type {
   CreateOrderRequest,
+  MissedCollectionRequest,
   Order,
   OrderAmendment,
   OrderDetail,
@@ -61,4 +62,15 @@ export async function discardAmendment(id: string): Promise<void> {
 
 export function getOrderReceiptLink(id: string): Promise<ReceiptLink> {
   return getJson(`/orders/${id}/receipt-link`);
+}
+
+export function reportMissedCollection(
+  id: string,
+  request: MissedCollectionRequest,
+): Promise<OrderDetail> {
+  return postJson(`/orders/${id}/missed-collection`, request);
+}
+
+export function reportTaken(id: string): Promise<OrderDetail> {
+  return postJson(`/orders/${id}/report-taken`);
 }

@@ -8,6 +8,7 @@ import {
   constructionReportKeys,
   createConstructionReport,
   getConstructionReport,
+  withdrawConstructionReport,
 } from '../api/construction';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
@@ -30,5 +31,14 @@ export function useCreateConstructionReport(): ApiMutation<
     hasInlineError: true,
     onSuccess: (report) =>
       queryClient.setQueryData(constructionReportKeys.getDetailKey(report.id), report),
+  });
+}
+
+export function useWithdrawConstructionReport(id: string): ApiMutation<ConstructionReportDetail> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => withdrawConstructionReport(id),
+    invalidates: [constructionReportKeys.root],
+    successMessage: t('construction.withdraw.done'),
   });
 }

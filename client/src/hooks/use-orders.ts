@@ -2,6 +2,7 @@ import type { ReceiptLink } from '@holgabun/contracts/donations/donations';
 import type { CreateAmendmentRequest } from '@holgabun/contracts/orders/amendments';
 import type {
   CreateOrderRequest,
+  MissedCollectionRequest,
   Order,
   OrderAmendment,
   OrderDetail,
@@ -20,6 +21,8 @@ import {
   getOrderReceiptLink,
   listOrders,
   orderKeys,
+  reportMissedCollection,
+  reportTaken,
   rescheduleOrder,
 } from '../api/orders';
 import { resolveApiUrl } from '../config/api-url';
@@ -105,5 +108,26 @@ export function useOpenOrderReceipt(id: string): ApiMutation<ReceiptLink> {
   return useApiMutation({
     mutationFn: () => getOrderReceiptLink(id),
     onSuccess: ({ receiptUrl }) => openURL(resolveApiUrl(receiptUrl)),
+  });
+}
+
+export function useReportMissedCollection(
+  id: string,
+): ApiMutation<OrderDetail, MissedCollectionRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (request: MissedCollectionRequest) => reportMissedCollection(id, request),
+    invalidates: [orderKeys.root],
+    successMessage: t('orders.overdue.sent'),
+    hasInlineError: true,
+  });
+}
+
+export function useReportTaken(id: string): ApiMutation<OrderDetail> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => reportTaken(id),
+    invalidates: [orderKeys.root],
+    successMessage: t('orders.overdue.sent'),
   });
 }

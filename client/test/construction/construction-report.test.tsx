@@ -56,13 +56,34 @@ it('blocks exactly 5,000 kg', async () => {
   expect(await screen.findByText(WEIGHT_LIMIT_MESSAGE)).toBeOnTheScreen();
 });
 
-it('files 4,999 kg in special bags without a vehicle number', async () => {
-  await enterWaste('4999');
+it('explains that 4,000 kg does not fit in special bags', async () => {
+  await enterWaste('4000');
+
+  await pressControl('특수규격봉투');
+  await pressControl('신고하기');
+
+  expect(await screen.findByText(/450kg까지만 담을 수 있어요/)).toBeOnTheScreen();
+});
+
+it('withdraws a filed report', async () => {
+  await enterWaste('300');
+  await pressControl('특수규격봉투');
+  await pressControl('신고하기');
+
+  await pressControl('신고 철회');
+
+  expect(await screen.findByText('철회한 신고예요')).toBeOnTheScreen();
+});
+
+it('files special bags with a put-out date and without a vehicle number', async () => {
+  await enterWaste('450');
+  await pickDate('배출일', getDateFromToday(7));
 
   await pressControl('특수규격봉투');
   await pressControl('신고하기');
 
   expect(await screen.findByText(/^CW-/)).toBeOnTheScreen();
+  expect(screen.getByText('배출일')).toBeOnTheScreen();
 });
 
 it('refuses an end date before the start and keeps the dates', async () => {
@@ -93,7 +114,7 @@ it('opens a rejected report in the form with its values', async () => {
     startDate: '2027-01-11',
     endDate: '2027-01-15',
     wasteTypes: ['wood'],
-    weightKg: 900,
+    weightKg: 420,
     transportMethod: 'special_bags',
   });
   const operatorApi = await createOperatorApi();
@@ -106,5 +127,5 @@ it('opens a rejected report in the form with its values', async () => {
   await screen.findByText('우리 집');
   await pressControl('다음');
 
-  expect(await screen.findByDisplayValue('900')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('420')).toBeOnTheScreen();
 });

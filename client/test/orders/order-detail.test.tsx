@@ -168,3 +168,33 @@ describe('put-out reminder', () => {
     await waitFor(() => expect(listReminderInstants()).toEqual([]));
   });
 });
+
+describe('a late order', () => {
+  beforeEach(async () => {
+    const resident = await createResident();
+    const order = await createPaidOrder(resident);
+    await moveClock('2027-01-15T10:00:00+09:00');
+    await renderApp({ account: resident, url: `/orders/${order.id}` });
+    await screen.findByText('수거가 늦어지고 있어요');
+  });
+
+  it('is reported as still here', async () => {
+    await pressControl('아직 있어요');
+    await pressControl('신고하기');
+
+    expect(await screen.findByText('미수거 신고를 접수했어요')).toBeOnTheScreen();
+  });
+
+  it('asks whether the item is back indoors before a cancellation', async () => {
+    await pressControl('신청 취소');
+
+    await screen.findByText(/7,000원을 환불/);
+    expect(device.confirmAction.mock.lastCall?.[0].title).toBe('물건을 다시 들여놓으셨나요?');
+  });
+
+  it('is reported as taken', async () => {
+    await pressControl('가져갔어요');
+
+    expect(await screen.findByText('담당자가 확인하고 있어요')).toBeOnTheScreen();
+  });
+});

@@ -12,10 +12,12 @@ import {
   createIntegerSchema,
   idSchema,
   instantSchema,
+  photoIdsSchema,
   removeDuplicates,
   removeSeparators,
 } from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
+import { photoSchema } from '../common/photos.ts';
 import { statusChangeSchema } from '../common/status-history.ts';
 
 export const workPeriodSchema = z
@@ -25,7 +27,7 @@ export const workPeriodSchema = z
     path: ['endDate'],
   });
 
-export const createConstructionReportRequestSchema = workPeriodSchema
+export const reportFieldsSchema = workPeriodSchema
   .safeExtend({
     addressId: idSchema,
     wasteTypes: z.array(z.enum(CONSTRUCTION_WASTE_TYPES)).min(1).overwrite(removeDuplicates),
@@ -42,6 +44,12 @@ export const createConstructionReportRequestSchema = workPeriodSchema
       path: ['vehicleNo'],
     },
   );
+
+export const createConstructionReportRequestSchema = reportFieldsSchema.safeExtend({
+  /** When the waste leaves the site: tomorrow or later. */
+  putOutDate: calendarDateSchema.optional(),
+  photoIds: photoIdsSchema.optional(),
+});
 export type CreateConstructionReportRequest = z.infer<typeof createConstructionReportRequestSchema>;
 
 export const constructionReportSchema = z.object({
@@ -56,6 +64,8 @@ export const constructionReportSchema = z.object({
   weightKg: z.int(),
   transportMethod: z.enum(TRANSPORT_METHODS),
   vehicleNo: z.string().nullable(),
+  putOutDate: calendarDateSchema.nullable(),
+  photoIds: z.array(idSchema),
   status: z.enum(CONSTRUCTION_REPORT_STATUSES),
   rejectionReason: z.string().nullable(),
   createdAt: instantSchema,
@@ -64,6 +74,7 @@ export type ConstructionReport = z.infer<typeof constructionReportSchema>;
 
 export const constructionReportDetailSchema = constructionReportSchema.extend({
   history: z.array(statusChangeSchema),
+  photos: z.array(photoSchema),
 });
 export type ConstructionReportDetail = z.infer<typeof constructionReportDetailSchema>;
 
@@ -76,5 +87,6 @@ export type OperatorConstructionReportQuery = z.infer<typeof operatorConstructio
 export const operatorConstructionReportSchema = constructionReportSchema.extend({
   displayName: z.string().nullable(),
   phone: z.string().nullable(),
+  photos: z.array(photoSchema),
 });
 export type OperatorConstructionReport = z.infer<typeof operatorConstructionReportSchema>;

@@ -15,6 +15,7 @@ export const collectionImportQuerySchema = z
     result: columnNumberSchema,
     date: columnNumberSchema,
     reason: columnNumberSchema,
+    note: columnNumberSchema,
   })
   .partial();
 export type CollectionImportQuery = z.infer<typeof collectionImportQuerySchema>;
@@ -30,6 +31,8 @@ const COLLECTION_SKIP_REASONS = [
   'missing_result',
   'unreadable_result',
   'unreadable_date',
+  'future_date',
+  'before_put_out_date',
   'invalid_text',
   'extra_cells',
   'duplicate',
@@ -62,6 +65,8 @@ export type CollectionRow = z.infer<typeof collectionRowSchema>;
 const collectionImportReportSchema = z.object({
   collected: createRowListSchema(collectionRowSchema),
   failed: createRowListSchema(collectionRowSchema),
+  /** Collected after the order was cancelled. Each becomes a discrepancy. */
+  refunded: createRowListSchema(collectionRowSchema),
   skipped: createRowListSchema(skippedCollectionRowSchema),
 });
 export type CollectionImportReport = z.infer<typeof collectionImportReportSchema>;

@@ -42,7 +42,7 @@ export const bulkCollectionRequestSchema = z.object({
 });
 export type BulkCollectionRequest = z.infer<typeof bulkCollectionRequestSchema>;
 
-/** An order is skipped when it is unknown or not scheduled. */
+/** An order is skipped when it is unknown or fails `canCollectInBulk`. */
 export const bulkCollectionResultSchema = z.object({
   collectedCount: z.int(),
   skippedCount: z.int(),

@@ -52,6 +52,10 @@ export function canAmendOrder({ status }: { status: OrderStatus }): boolean {
   return status === 'paid' || status === 'scheduled';
 }
 
+export function isOrderCancelled({ status }: { status: OrderStatus }): boolean {
+  return status === 'cancelled' || status === 'refunded';
+}
+
 export function canReopenOrder(
   status: OrderStatus,
   lines: readonly { collectedAt: Date | string | null }[],

@@ -12,6 +12,7 @@ import {
   photoIdsSchema,
 } from '../common/fields.ts';
 import {
+  canAmendOrder,
   MAX_LINE_QTY,
   MAX_ORDER_LINE_COUNT,
   MAX_PUT_OUT_LOCATION_LENGTH,
@@ -39,7 +40,29 @@ export const collectionFailureSchema = z.object({
   reason: z.enum(COLLECTION_FAILURE_REASONS),
   note: createTextSchema({ min: 0, max: MAX_REASON_LENGTH }).default(''),
 });
-export type CollectionFailure = z.infer<typeof collectionFailureSchema>;
+
+const recordedFailureSchema = collectionFailureSchema.extend({
+  /** The crew's photos. */
+  photoIds: z.array(idSchema).optional(),
+});
+export type CollectionFailure = z.infer<typeof recordedFailureSchema>;
+
+export const missedCollectionRequestSchema = z.object({
+  note: createTextSchema({ min: 0, max: MAX_REASON_LENGTH }).default(''),
+  photoIds: photoIdsSchema.default([]),
+});
+export type MissedCollectionRequest = z.infer<typeof missedCollectionRequestSchema>;
+
+export const OVERDUE_ANSWERS = ['still_here', 'taken'] as const;
+export type OverdueAnswer = (typeof OVERDUE_ANSWERS)[number];
+
+export const overdueReportSchema = z.object({
+  answer: z.enum(OVERDUE_ANSWERS),
+  note: z.string(),
+  photoIds: z.array(idSchema),
+  reportedAt: instantSchema,
+});
+export type OverdueReport = z.infer<typeof overdueReportSchema>;
 
 export const orderLineRequestSchema = z.object({
   feeItemId: idSchema,
@@ -86,7 +109,7 @@ export const orderLineSchema = pricedItemSchema.extend({
   photoIds: z.array(idSchema),
   collectedAt: instantSchema.nullable(),
   /** The last failed collection, until the order is moved to a new date or the line is collected. */
-  collectionFailure: collectionFailureSchema.nullable(),
+  collectionFailure: recordedFailureSchema.nullable(),
   /** What the crew found in place of this line, after a `wrong_size` failure. */
   sizeCorrection: pricedItemSchema.nullable(),
 });
@@ -131,7 +154,9 @@ export const orderSchema = z.object({
   /** When an unpaid order is deleted. */
   paymentDueAt: instantSchema.nullable(),
   /** The `collectionFailure` of the first line that has one. */
-  collectionFailure: collectionFailureSchema.nullable(),
+  collectionFailure: recordedFailureSchema.nullable(),
+  /** The resident's answer after `expectedCollectionDate`, until the next result or date. */
+  overdueReport: overdueReportSchema.nullable(),
   /** Increases with each change to the lines, the date or the location of an open order. */
   revision: z.int(),
   createdAt: instantSchema,
@@ -151,10 +176,42 @@ export const orderDetailSchema = orderSchema.extend({
 });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
 
-/** The date can move until the crew's list is fixed, and again after a failed collection. */
+/** Once a line is collected, the date can move only for another line that failed. */
 export function canRescheduleOrder({
   status,
   collectionFailure,
-}: Pick<Order, 'status' | 'collectionFailure'>): boolean {
-  return status === 'paid' || (status === 'scheduled' && collectionFailure !== null);
+  items,
+}: Pick<Order, 'status' | 'collectionFailure' | 'items'>): boolean {
+  return (
+    canAmendOrder({ status }) &&
+    (collectionFailure !== null || items.every((line) => !line.collectedAt))
+  );
+}
+
+/** True after `expectedCollectionDate` while a line has no result. */
+export function isOrderOverdue(
+  {
+    status,
+    expectedCollectionDate,
+    items,
+  }: Pick<Order, 'status' | 'expectedCollectionDate' | 'items'>,
+  today: string,
+): boolean {
+  return (
+    status === 'scheduled' &&
+    expectedCollectionDate < today &&
+    items.some((line) => !line.collectedAt && !line.collectionFailure)
+  );
+}
+
+/** An order that failed, or whose date is still ahead, needs a result of its own. */
+export function canCollectInBulk(
+  {
+    status,
+    collectionFailure,
+    putOutDate,
+  }: Pick<Order, 'status' | 'collectionFailure' | 'putOutDate'>,
+  today: string,
+): boolean {
+  return status === 'scheduled' && collectionFailure === null && putOutDate <= today;
 }

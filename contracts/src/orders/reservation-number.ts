@@ -1,8 +1,8 @@
 import { removeSeparators } from '../common/fields.ts';
 
 export const RESERVATION_SERIAL_LENGTH = 8;
+export const RESERVATION_PREFIX_LENGTH = 4;
 
-const PREFIX_LENGTH = 4;
 // Consonants only: handwritten I and O read as digits, and vowels could spell words.
 const PREFIX_ALPHABET = 'BCDFGHJKLMNPRSTVWXYZ';
 const RESERVATION_NO_PATTERN = /^[A-Z]{4}\d{8}$/;
@@ -10,7 +10,7 @@ const RESERVATION_NO_PATTERN = /^[A-Z]{4}\d{8}$/;
 /** Writes the five-digit `districtCode` in base 20, so that each district has its own four letters. */
 export function getDistrictPrefix(districtCode: string): string {
   const radix = PREFIX_ALPHABET.length;
-  const digits = Number(districtCode).toString(radix).padStart(PREFIX_LENGTH, '0');
+  const digits = Number(districtCode).toString(radix).padStart(RESERVATION_PREFIX_LENGTH, '0');
   return Array.from(digits, (digit) => PREFIX_ALPHABET.charAt(parseInt(digit, radix))).join('');
 }
 

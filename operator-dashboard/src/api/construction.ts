@@ -12,6 +12,10 @@ export function listConstructionReports(
   return getJson('/construction-reports', query);
 }
 
+export function getConstructionReport(id: string): Promise<OperatorConstructionReport> {
+  return getJson(`/construction-reports/${id}`);
+}
+
 export function acceptConstructionReport(id: string): Promise<OperatorConstructionReport> {
   return postJson(`/construction-reports/${id}/accept`);
 }

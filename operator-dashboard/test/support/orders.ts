@@ -5,7 +5,7 @@ import {
   getSeoulDate,
 } from '@holgabun/contracts/common/seoul-time';
 
-function moveClock(request, now) {
+export function moveClock(request, now) {
   return request.put('/dev/clock', { data: { now }, failOnStatusCode: true });
 }
 

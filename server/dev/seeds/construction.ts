@@ -28,7 +28,8 @@ async function fileReport(
   const addressId = await getSampleAddressId(context, userName);
   const filedAt = addDuration(new Date(), -ageDays * DAY_MS);
   const startDate = addCalendarDays(getSeoulDate(filedAt), 3);
-  const request = { ...fields, addressId, startDate, endDate: addCalendarDays(startDate, 4) };
+  const endDate = addCalendarDays(startDate, 4);
+  const request = { ...fields, addressId, startDate, endDate, putOutDate: endDate };
   const id = randomUUID();
   context.clock.moveTo(filedAt);
   await context.application.get(ConstructionReportsService).createReport(userId, id, request);
@@ -55,7 +56,7 @@ export async function seedConstruction(context: SeedContext): Promise<void> {
     userName: 'neighbor',
     ageDays: 3,
     wasteTypes: ['drywall', 'wallpaper'],
-    weightKg: 900,
+    weightKg: 420,
     transportMethod: 'special_bags',
   });
   await operatorReports.recordDecision(SAMPLE_OPERATOR.id, null, rejectedId, {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { LineFailure } from '@holgabun/contracts/collections/visits';
 import { type Order, PUT_OUT_LOCATION_PRESETS } from '@holgabun/contracts/orders/orders';
 import {
   addCalendarDays,
@@ -9,11 +10,11 @@ import {
 } from '@holgabun/contracts/common/seoul-time';
 import { EntityManager } from 'typeorm';
 import { FeesService } from '../../src/catalog/fees/fees.service.ts';
+import { OverdueReportsService } from '../../src/services/collections/overdue/overdue-reports.service.ts';
+import { VisitsService } from '../../src/services/collections/stops/visits.service.ts';
 import { AmendmentsService } from '../../src/services/orders/amendments/amendments.service.ts';
 import { OperatorOrderActionsService } from '../../src/services/orders/operator-order-actions.service.ts';
-import { OrderCollectionService } from '../../src/services/orders/order-collection.service.ts';
 import { OrderCreationService } from '../../src/services/orders/order-creation.service.ts';
-import { OrderStatusService } from '../../src/services/orders/order-status.service.ts';
 import { OrdersService } from '../../src/services/orders/orders.service.ts';
 import { PaymentsService } from '../../src/billing/payments/payments.service.ts';
 import { SAMPLE_OPERATOR, type SampleUserName } from '../sample-accounts.ts';
@@ -21,13 +22,23 @@ import { getSampleAddressId } from './addresses.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';
 
 const GANGNAM_DISTRICT_CODE = '11680';
+const OPERATOR = { operatorId: SAMPLE_OPERATOR.id, scope: null };
 
 interface SampleOrder {
   userName: SampleUserName;
   qtyByItemName: Record<string, number>;
   /** Days from today to the put-out date. The order is placed three days before that. */
   dayOffset: number;
-  outcome: 'paid' | 'amended' | 'collected' | 'collection_failed' | 'wrong_size' | 'refunded';
+  outcome:
+    | 'paid'
+    | 'amended'
+    | 'collected'
+    | 'collection_failed'
+    | 'wrong_size'
+    | 'refunded'
+    | 'collected_after_refund'
+    | 'overdue'
+    | 'missed';
 }
 
 const SAMPLE_ORDERS: SampleOrder[] = [
@@ -38,6 +49,14 @@ const SAMPLE_ORDERS: SampleOrder[] = [
     outcome: 'collected',
   },
   { userName: 'picker', qtyByItemName: { 장롱: 2 }, dayOffset: -13, outcome: 'collected' },
+  { userName: 'picker', qtyByItemName: { 자전거: 1 }, dayOffset: -12, outcome: 'overdue' },
+  { userName: 'neighbor', qtyByItemName: { 책장: 1 }, dayOffset: -12, outcome: 'missed' },
+  {
+    userName: 'neighbor',
+    qtyByItemName: { 책상: 1 },
+    dayOffset: -10,
+    outcome: 'collected_after_refund',
+  },
   { userName: 'resident', qtyByItemName: { 책장: 1 }, dayOffset: -9, outcome: 'refunded' },
   {
     userName: 'neighbor',
@@ -96,28 +115,40 @@ async function createPaidOrder(
   return order;
 }
 
+async function recordVisit(
+  { application }: SeedContext,
+  order: Order,
+  firstLineFailure: LineFailure | null,
+): Promise<void> {
+  const results = order.items.map(({ id, feeItemId, qty }, index) => ({
+    lineId: id,
+    feeItemId,
+    qty,
+    failure: index === 0 ? firstLineFailure : null,
+  }));
+  await application
+    .get(VisitsService)
+    .recordVisit(OPERATOR, order.id, { id: randomUUID(), results });
+}
+
 /** Collects every line but the first, which the crew finds to be another size of its item. */
-function recordWrongSize({ application }: SeedContext, { id }: Order): Promise<void> {
-  const collection = application.get(OrderCollectionService);
-  const actor = { type: 'operator', id: SAMPLE_OPERATOR.id } as const;
-  return application.get(EntityManager).transaction(async (manager) => {
-    const order = await application.get(OrderStatusService).lockOrder(manager, { id });
-    const [line, ...otherLines] = order.lines;
-    const feeRows = await application.get(FeesService).listRows(manager, order.districtCode);
-    const largestRow = feeRows.findLast((row) => row.itemName === line?.itemName);
-    if (line && largestRow) {
-      const lineIds = otherLines.map((otherLine) => otherLine.id);
-      const report = { lineId: line.id, item: { feeItemId: largestRow.id, qty: 1 }, note: '' };
-      await collection.markCollected(manager, [order], { actor, lineIds });
-      await collection.prepareSizeCorrection(manager, order, report, actor);
-    }
+async function recordWrongSize(context: SeedContext, order: Order): Promise<void> {
+  const { application } = context;
+  const feeRows = await application
+    .get(FeesService)
+    .listRows(application.get(EntityManager), GANGNAM_DISTRICT_CODE);
+  const largestRow = feeRows.findLast((row) => row.itemName === order.items[0]?.itemName);
+  await recordVisit(context, order, {
+    reason: 'wrong_size',
+    note: '',
+    photoIds: [],
+    correctItem: largestRow && { feeItemId: largestRow.id, qty: 1 },
   });
 }
 
 export async function seedOrders(context: SeedContext): Promise<void> {
   const { application, clock } = context;
   const operatorActions = application.get(OperatorOrderActionsService);
-  const operator = { operatorId: SAMPLE_OPERATOR.id, scope: null };
 
   for (const sample of SAMPLE_ORDERS) {
     const order = await createPaidOrder(context, sample);
@@ -125,19 +156,30 @@ export async function seedOrders(context: SeedContext): Promise<void> {
       const request = { id: randomUUID(), items: order.items.slice(0, -1) };
       await application.get(AmendmentsService).createAmendment(order.userId, order.id, request);
     }
-    if (sample.outcome === 'refunded') {
+    if (sample.outcome === 'refunded' || sample.outcome === 'collected_after_refund') {
       await application.get(OrdersService).cancelOrder(order.userId, order.id);
     }
     clock.moveTo(toSeoulInstant(order.putOutDate, '10:20'));
     if (sample.outcome === 'collected') {
-      await operatorActions.collectOrder(operator, order.id);
+      await operatorActions.collectOrder(OPERATOR, order.id);
+    }
+    if (sample.outcome === 'collected_after_refund') {
+      await recordVisit(context, order, null);
+    }
+    if (sample.outcome === 'missed') {
+      clock.moveTo(toSeoulInstant(addCalendarDays(order.expectedCollectionDate, 1), '08:30'));
+      await application.get(OverdueReportsService).saveReport(order.userId, order.id, {
+        answer: 'still_here',
+        note: '주차장 입구 옆에 그대로 있어요.',
+        photoIds: [],
+      });
     }
     if (sample.outcome === 'wrong_size') {
       await recordWrongSize(context, order);
     }
     if (sample.outcome === 'collection_failed') {
       const failure = { reason: 'not_found', note: '집 앞에서 물건을 찾지 못했어요.' } as const;
-      await operatorActions.recordFailure(operator, order.id, failure);
+      await operatorActions.recordFailure(OPERATOR, order.id, failure);
     }
   }
 }

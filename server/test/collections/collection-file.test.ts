@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import {
   COLLECTION_TABLE_DEFINITION,
   readCollectionFile,
-} from '../../src/services/collections/collection-file.ts';
+} from '../../src/services/collections/imports/collection-file.ts';
 import { openTable } from '../../src/platform/spreadsheets/table-reader.ts';
 import { createCsv, createXlsx } from '../support/spreadsheets.ts';
 
@@ -58,6 +58,7 @@ it.each([
   ['CMGB12345678,수거예정,,', 'unreadable_result'],
   ['CMGB12345678,수거완료(규격 상이),,', 'unreadable_result'],
   ['CMGB12345678,,,', 'missing_result'],
+  ['CMGB12345678,,2027.1.8,', 'missing_result'],
   ['CMGB12345678,수거완료,2027.2.30,', 'unreadable_date'],
 ])('skips %s as %s', async (line, reason) => {
   const file = await readFile(createCsv(HEADER, line));
@@ -80,4 +81,46 @@ it('does not ignore an unknown column that may hold the result', async () => {
   await expect(readFile(createCsv('예약번호,조치', 'CMGB12345678,미수거'))).rejects.toMatchObject({
     code: 'IMPORT_COLUMNS_UNKNOWN',
   });
+});
+
+it.each([
+  ['미수거,2027.1.8 09:00,물건 없음', '수거완료,2027.1.8 15:00,'],
+  ['수거완료,2027.1.8 15:00,', '미수거,2027.1.8 09:00,물건 없음'],
+  ['미수거,09:00,물건 없음', '수거완료,15:00,'],
+  ['미수거 09:00,,', '수거완료 15:00,,'],
+  ['미수거,,', '수거완료,,'],
+])('reads the visits %s and %s as collected', async (firstVisit, secondVisit) => {
+  const { rows } = await readFile(
+    createCsv(HEADER, `CMGB12345678,${firstVisit}`, `CMGB12345678,${secondVisit}`),
+  );
+
+  expect(rows).toMatchObject([{ failure: null }]);
+});
+
+it('takes the later of two failures on one day', async () => {
+  const { rows } = await readFile(
+    createCsv(
+      HEADER,
+      'CMGB12345678,미수거,2027.1.8 9:00,물건 없음',
+      'CMGB12345678,미수거,2027.1.8 15:00,규격 상이',
+    ),
+  );
+
+  expect(rows).toMatchObject([{ failure: { reason: 'wrong_size' } }]);
+});
+
+it.each([
+  ['예약번호,수거결과,비고', '미수거,규격 상이'],
+  ['예약번호,수거결과,사유,비고', '미수거,,규격 상이'],
+  ['예약번호,비고', '규격 상이'],
+])('reads a reason in the 비고 of %s', async (header, cells) => {
+  const { rows } = await readFile(createCsv(header, `CMGB12345678,${cells}`));
+
+  expect(rows).toMatchObject([{ failure: { reason: 'wrong_size', note: '규격 상이' } }]);
+});
+
+it('does not collect an undated row of a file whose only result is the date', async () => {
+  const file = await readFile(createCsv('예약번호,수거일', 'CMGB12345678,'));
+
+  expect(file.skippedRows).toMatchObject([{ reason: 'missing_result' }]);
 });

@@ -79,3 +79,26 @@ it('audits a decision', async () => {
     expect.objectContaining({ action: 'approve', targetId: report.id }),
   );
 });
+
+function withdrawReport() {
+  return resident.apiClient.post(`/construction-reports/${report.id}/withdraw`);
+}
+
+it('refuses a decision on a withdrawn report', async () => {
+  await withdrawReport();
+
+  expect((await postDecision('accept')).status).toBe(409);
+});
+
+it('withdraws an accepted report', async () => {
+  await postDecision('accept');
+
+  expect((await withdrawReport()).body.status).toBe('withdrawn');
+});
+
+it('shows the report of a deleted account as withdrawn', async () => {
+  await resident.apiClient.delete('/me');
+
+  const response = await operator.apiClient.get(`/operator/construction-reports/${report.id}`);
+  expect(response.body).toMatchObject({ status: 'withdrawn', displayName: null });
+});

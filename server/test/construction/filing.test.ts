@@ -6,6 +6,7 @@ import { listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { createConstructionReport, postConstructionReport } from '../support/construction.ts';
 import { bindDataProvider } from '../support/personal-data.ts';
+import { uploadPhoto } from '../support/photos.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -78,6 +79,7 @@ it.each([
 ])('stores the vehicle number of %s as %s', async (transportMethod, expectedVehicleNo) => {
   const report = await createConstructionReport(resident, {
     transportMethod,
+    weightKg: 450,
     vehicleNo: '서울 80바 1234',
   });
 
@@ -134,10 +136,38 @@ it("exports a user's reports", async () => {
   expect(records).toMatchObject({ constructionReports: [{ vehicleNo: '80바1234' }] });
 });
 
-it("purges a user's reports", async () => {
-  await createConstructionReport(resident);
+it('keeps a purged report without its street address and vehicle', async () => {
+  const { reportNo } = await createConstructionReport(resident);
 
   await personalData.purgeRecords(resident);
 
-  expect(await listReports()).toEqual([]);
+  expect(await listReports()).toMatchObject([
+    { reportNo, vehicleNo: null, siteAddress: expect.not.stringContaining('테헤란로') },
+  ]);
+});
+
+it.each([451, 4000])('refuses %s kg in fewer than ten bags', async (weightKg) => {
+  const response = await postConstructionReport(resident, {
+    weightKg,
+    transportMethod: 'special_bags',
+  });
+
+  expect(response).toMatchObject({ status: 422, body: { code: 'BAG_CAPACITY_EXCEEDED' } });
+});
+
+it('stores a put-out date of tomorrow and photos', async () => {
+  const { id } = await uploadPhoto(resident);
+
+  const report = await createConstructionReport(resident, {
+    putOutDate: '2027-01-08',
+    photoIds: [id],
+  });
+
+  expect(report).toMatchObject({ putOutDate: '2027-01-08', photos: [{ id }] });
+});
+
+it('refuses a put-out date of today', async () => {
+  const response = await postConstructionReport(resident, { putOutDate: '2027-01-07' });
+
+  expect(response.body.code).toBe('PUT_OUT_DATE_TOO_EARLY');
 });

@@ -369,11 +369,12 @@ describe("crew's size correction", () => {
   beforeEach(async () => {
     largeSofa = await createItem('쇼파', 12_000, '4인용');
     testContext.clock.moveTo('2027-01-08T10:00:00+09:00');
-    const report = { lineId: order.items[0].id, item: largeSofa, note: '' };
+    const failure = { reason: 'wrong_size', note: '', correctItem: largeSofa };
+    const failedLines = [{ lineId: order.items[0].id, failure }];
     await changeLockedOrder(testContext, order, (manager, lockedOrder) =>
       testContext.application
         .get(OrderCollectionService)
-        .prepareSizeCorrection(manager, lockedOrder, report, SYSTEM_ACTOR),
+        .recordLineFailures(manager, lockedOrder, failedLines, { actor: SYSTEM_ACTOR }),
     );
   });
 

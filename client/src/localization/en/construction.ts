@@ -5,6 +5,7 @@ export const construction: Translation<typeof korean> = {
   errors: {
     WEIGHT_LIMIT_EXCEEDED:
       'Only waste under 5 tonnes (5,000 kg) can be reported here. For more, file a construction waste plan with your district office.',
+    BAG_CAPACITY_EXCEEDED: 'Fewer than ten 20 L bags hold {{limit}} kg at most. Choose a hauler.',
     OUTSIDE_CAPITAL: 'Choose a site address in Seoul.',
     END_DATE_BEFORE_START: 'The end date can’t be before the start date.',
     INVALID_VEHICLE_NO: 'Check the plate number, e.g. 80바1234.',
@@ -14,7 +15,12 @@ export const construction: Translation<typeof korean> = {
     construction_report_rejected: 'Waste report {{reportNo}} was rejected. Open it to see why.',
   },
   statuses: {
-    construction_report: { submitted: 'Filed', accepted: 'Accepted', rejected: 'Rejected' },
+    construction_report: {
+      submitted: 'Filed',
+      accepted: 'Accepted',
+      rejected: 'Rejected',
+      withdrawn: 'Withdrawn',
+    },
   },
   title: 'Construction waste',
   introduction:
@@ -64,6 +70,9 @@ export const construction: Translation<typeof korean> = {
   vehicleNo: 'Plate number',
   vehicleNoPlaceholder: 'e.g. 80바1234',
   vehicleNoHint: 'Your hauler can tell you.',
+  putOutDate: 'Put-out date',
+  putOutDateHint: 'The district needs it a day ahead. Choose it if it is set.',
+  photosHint: 'Photos of the waste or the site help the district decide.',
   summary: 'Your report',
   submit: 'File report',
   filed: 'Report filed',
@@ -73,10 +82,18 @@ export const construction: Translation<typeof korean> = {
     submitted: 'We’ll tell you when the district office decides',
     accepted: 'You can put the waste out',
     rejected: 'The district office rejected this report',
+    withdrawn: 'You withdrew this report',
   },
   nextSteps: {
+    withdrawn: 'File again before you put any waste out.',
     special_bags: 'Accepted waste goes out in your district’s special bags (특수규격봉투).',
     hauler: 'Give your hauler the report number before they load.',
+  },
+  withdraw: {
+    action: 'Withdraw report',
+    title: 'Withdraw this report?',
+    message: 'No waste may go out under this number afterwards.',
+    done: 'Report withdrawn',
   },
   refile: 'Correct and file again',
 };

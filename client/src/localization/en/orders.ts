@@ -7,6 +7,7 @@ export const orders: Translation<typeof korean> = {
     PUT_OUT_DATE_TOO_EARLY: 'Choose tomorrow or a later date.',
     PUT_OUT_DATE_TOO_LATE: 'Choose a date within {{limit}} days.',
     SURCHARGE_WITHOUT_BASE: 'An extra charge needs the base fee of the same item in your order.',
+    MISSED_COLLECTION_TOO_EARLY: 'You can report this once the expected date has passed.',
     ORDER_LINE_COLLECTED: 'An item that has been collected can’t be removed.',
     ORDER_TOTAL_CHANGED: 'A fee changed, so you were not charged. The new total is {{totalKrw}}.',
   },
@@ -18,7 +19,7 @@ export const orders: Translation<typeof korean> = {
     order_size_corrected:
       '{{itemName}} is another size than ordered. Check the difference and choose a new date.',
     order_reopened:
-      '{{itemName}} for {{date}} was marked collected by mistake. We reopened your order.',
+      'The result for {{itemName}} on {{date}} was entered by mistake. We reopened your order.',
     order_rescheduled:
       'Your payment arrived after midnight, so the date moved. Put out {{itemName}} on {{date}}.',
     order_amended: 'Your order for {{itemName}} on {{date}} was changed.',
@@ -38,6 +39,10 @@ export const orders: Translation<typeof korean> = {
       cancelled: 'Cancelled',
       refunded: 'Refunded',
       collection_failed: 'Not collected',
+      overdue: 'Late',
+      reported_still_here: 'Reported as still here',
+      reported_taken: 'Reported as taken',
+      result_undone: 'Result undone',
       rescheduled: 'Date changed',
       amended: 'Order changed',
       reopened: 'Reopened',
@@ -51,7 +56,8 @@ export const orders: Translation<typeof korean> = {
   putOutLocation: 'Put-out spot',
   reservationNo: 'Reservation no.',
   reservationNoShort: 'Number',
-  writeHint: 'Write this number on each item',
+  writeHint: 'Write the number, item, fee and date on each item',
+  openCertificate: 'Certificate PDF',
   itemAndMore: '{{itemName}} and {{count}} more',
   feeTimesQty: '{{fee}} × {{qty}}',
   feeTimesUnits: '{{fee}} × {{qty}}',
@@ -60,7 +66,7 @@ export const orders: Translation<typeof korean> = {
   districtContact: 'Ask the district',
   orderAgain: 'Order again',
   shareText:
-    '[Holgabun] Bulky waste reservation {{reservationNo}}\nItems: {{items}}\nPut out: {{date}}, {{location}}\nWrite the number on paper and tape it to each item.',
+    '[Holgabun] Bulky waste reservation {{reservationNo}}\nItems: {{items}}\nPut out: {{date}}, {{location}}\nWrite the number on paper and tape it to each item.\nCertificate: {{certificateUrl}}',
   locations: { frontDoor: 'In front of home', recyclingArea: 'Recycling area', custom: 'Other' },
   categories: {
     furniture: 'Furniture',
@@ -149,6 +155,7 @@ export const orders: Translation<typeof korean> = {
       paid: 'Put it out on {{date}}',
       scheduled: 'Put it out on {{date}}',
       collection_failed: 'The crew could not collect it',
+      overdue: 'Your collection is late',
       collected: 'It has been collected',
       cancelled: 'We are refunding {{amount}}',
       refunded: 'We refunded {{amount}}',
@@ -166,7 +173,35 @@ export const orders: Translation<typeof korean> = {
       'An order that is not paid within 30 minutes is deleted. A payment that arrives later is refunded in full.',
     startAgain: 'Start a new order',
   },
+  overdue: {
+    unanswered: {
+      title: 'Is it still outside?',
+      message: 'Collection was expected by {{date}}, and there is no result yet.',
+    },
+    still_here: {
+      title: 'Missed collection reported',
+      message: 'It is at the top of the crew’s list. Leave it where it is.',
+    },
+    taken: {
+      title: 'The district is checking',
+      message: 'The order closes as collected once the district confirms, or after 7 days.',
+    },
+    reportStillHere: 'Still here',
+    reportTaken: 'It was taken',
+    takenQuestion: 'Is everything gone?',
+    sent: 'Sent to the district',
+  },
+  missed: {
+    title: 'Missed collection',
+    explanation: 'We tell the district and put your stop at the top of the crew’s list.',
+    note: 'Note for the crew (optional)',
+    notePlaceholder: 'e.g. Beside the car park entrance',
+    submit: 'Send report',
+  },
   cancel: {
+    indoorsTitle: 'Is the item back indoors?',
+    indoorsMessage: 'An item left outside after cancelling can be fined as illegal dumping.',
+    indoorsConfirm: 'It’s indoors, cancel',
     action: 'Cancel order',
     title: 'Cancel this order?',
     message: 'We refund the full {{amount}}. The reservation number will no longer be valid.',

@@ -2,6 +2,8 @@ export const construction = {
   errors: {
     WEIGHT_LIMIT_EXCEEDED:
       '5톤(5,000kg) 미만만 신고할 수 있어요. 5톤 이상은 구청에 건설폐기물 처리계획을 신고해 주세요.',
+    BAG_CAPACITY_EXCEEDED:
+      '20L 봉투 10장 미만에는 {{limit}}kg까지만 담을 수 있어요. 운반 업체를 골라 주세요.',
     OUTSIDE_CAPITAL: '서울에 있는 현장 주소를 선택해 주세요.',
     END_DATE_BEFORE_START: '종료일은 시작일보다 빠를 수 없어요.',
     INVALID_VEHICLE_NO: '차량 번호를 확인해 주세요. 예) 80바1234',
@@ -12,7 +14,12 @@ export const construction = {
       '공사장 폐기물 신고({{reportNo}})가 반려됐어요. 사유를 확인해 주세요.',
   },
   statuses: {
-    construction_report: { submitted: '신고 접수', accepted: '구청 승인', rejected: '반려' },
+    construction_report: {
+      submitted: '신고 접수',
+      accepted: '구청 승인',
+      rejected: '반려',
+      withdrawn: '철회',
+    },
   },
   title: '공사장 폐기물 신고',
   introduction: '인테리어나 집수리에서 나오는 5톤 미만의 폐기물은 내놓기 전에 구청에 신고해요.',
@@ -61,6 +68,9 @@ export const construction = {
   vehicleNo: '차량 번호',
   vehicleNoPlaceholder: '예) 80바1234',
   vehicleNoHint: '운반 업체에 확인해 주세요.',
+  putOutDate: '배출일',
+  putOutDateHint: '구청에 하루 전까지 알려야 해요. 정해졌다면 골라 주세요.',
+  photosHint: '폐기물이나 현장 사진이 있으면 구청에서 확인하기 쉬워요.',
   summary: '신고 내용',
   submit: '신고하기',
   filed: '신고를 접수했어요',
@@ -70,10 +80,18 @@ export const construction = {
     submitted: '구청에서 확인하면 알려 드릴게요',
     accepted: '이제 배출할 수 있어요',
     rejected: '구청에서 신고를 반려했어요',
+    withdrawn: '철회한 신고예요',
   },
   nextSteps: {
+    withdrawn: '폐기물을 내놓으려면 다시 신고해 주세요.',
     special_bags: '승인된 폐기물은 해당 구의 특수규격봉투에 담아 내놓으면 돼요.',
     hauler: '폐기물을 싣기 전에 운반 업체에 신고 번호를 알려 주세요.',
+  },
+  withdraw: {
+    action: '신고 철회',
+    title: '신고를 철회할까요?',
+    message: '이 신고 번호로는 더 이상 폐기물을 내놓을 수 없어요.',
+    done: '신고를 철회했어요',
   },
   refile: '고쳐서 다시 신고하기',
 };

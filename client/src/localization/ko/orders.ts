@@ -4,6 +4,7 @@ export const orders = {
     PUT_OUT_DATE_TOO_EARLY: '배출일은 내일부터 고를 수 있어요.',
     PUT_OUT_DATE_TOO_LATE: '배출일은 {{limit}}일 안으로 골라 주세요.',
     SURCHARGE_WITHOUT_BASE: '추가 요금 항목은 같은 품목의 기본 항목과 함께 신청해 주세요.',
+    MISSED_COLLECTION_TOO_EARLY: '수거 예정일이 지난 뒤에 신고할 수 있어요.',
     ORDER_LINE_COLLECTED: '이미 수거한 품목은 뺄 수 없어요.',
     ORDER_TOTAL_CHANGED:
       '수수료가 바뀌어서 결제하지 않았어요. 새 합계 {{totalKrw}}을 확인해 주세요.',
@@ -15,7 +16,7 @@ export const orders = {
       '{{itemName}} 수거를 하지 못했어요. 품목이나 배출일을 바꾸거나 취소해 주세요.',
     order_size_corrected:
       '{{itemName}} 규격이 신청과 달라요. 차액을 확인하고 새 배출일을 골라 주세요.',
-    order_reopened: '{{date}} {{itemName}} 수거 완료 처리가 잘못되어 되돌렸어요.',
+    order_reopened: '{{date}} {{itemName}} 수거 결과가 잘못 입력되어 되돌렸어요.',
     order_rescheduled:
       '자정이 지나 결제되어 {{itemName}} 배출일이 바뀌었어요. {{date}}에 내놓아 주세요.',
     order_amended: '{{date}} {{itemName}} 배출 신청을 변경했어요.',
@@ -34,6 +35,10 @@ export const orders = {
       cancelled: '취소됨',
       refunded: '환불 완료',
       collection_failed: '미수거',
+      overdue: '수거 지연',
+      reported_still_here: '미수거 신고함',
+      reported_taken: '가져갔다고 알림',
+      result_undone: '수거 결과 되돌림',
       rescheduled: '배출일 변경됨',
       amended: '신청 변경됨',
       reopened: '수거 완료 되돌림',
@@ -47,7 +52,8 @@ export const orders = {
   putOutLocation: '배출 장소',
   reservationNo: '예약번호',
   reservationNoShort: '예약번호',
-  writeHint: '번호를 적어 물건마다 붙여 주세요',
+  writeHint: '번호, 품목, 수수료, 배출일을 적어 물건마다 붙여 주세요',
+  openCertificate: '신고필증 PDF',
   itemAndMore: '{{itemName}} 외 {{count}}건',
   feeTimesQty: '{{fee}} × {{qty}}개',
   feeTimesUnits: '{{fee}} × {{qty}}',
@@ -56,7 +62,7 @@ export const orders = {
   districtContact: '수거 문의',
   orderAgain: '같은 품목 다시 신청',
   shareText:
-    '[홀가분] 대형폐기물 예약번호 {{reservationNo}}\n품목: {{items}}\n배출: {{date}}, {{location}}\n번호를 종이에 적어 물건마다 붙여 주세요.',
+    '[홀가분] 대형폐기물 예약번호 {{reservationNo}}\n품목: {{items}}\n배출: {{date}}, {{location}}\n번호를 종이에 적어 물건마다 붙여 주세요.\n신고필증: {{certificateUrl}}',
   locations: { frontDoor: '집 앞', recyclingArea: '분리수거장', custom: '직접 입력' },
   categories: {
     furniture: '가구류',
@@ -144,6 +150,7 @@ export const orders = {
       paid: '{{date}}에 내놓아 주세요',
       scheduled: '{{date}}에 내놓아 주세요',
       collection_failed: '수거하지 못했어요',
+      overdue: '수거가 늦어지고 있어요',
       collected: '수거가 끝났어요',
       cancelled: '{{amount}}을 환불하고 있어요',
       refunded: '{{amount}}을 환불했어요',
@@ -161,7 +168,35 @@ export const orders = {
       '30분 안에 결제하지 않은 신청은 자동으로 삭제돼요. 뒤늦게 결제된 금액은 모두 환불해 드려요.',
     startAgain: '다시 신청하기',
   },
+  overdue: {
+    unanswered: {
+      title: '물건이 아직 그 자리에 있나요?',
+      message: '{{date}}까지 수거할 예정이었는데 아직 결과가 없어요.',
+    },
+    still_here: {
+      title: '미수거 신고를 접수했어요',
+      message: '수거팀 목록 맨 위에 올렸어요. 물건은 그대로 두세요.',
+    },
+    taken: {
+      title: '담당자가 확인하고 있어요',
+      message: '담당자가 확인하거나 7일이 지나면 수거 완료로 바뀌어요.',
+    },
+    reportStillHere: '아직 있어요',
+    reportTaken: '가져갔어요',
+    takenQuestion: '물건을 모두 가져갔나요?',
+    sent: '담당자에게 알렸어요',
+  },
+  missed: {
+    title: '미수거 신고',
+    explanation: '지자체 담당자에게 알리고, 수거팀 목록 맨 위에 올려요.',
+    note: '수거팀에 남길 말 (선택)',
+    notePlaceholder: '예) 주차장 입구 옆에 있어요',
+    submit: '신고하기',
+  },
   cancel: {
+    indoorsTitle: '물건을 다시 들여놓으셨나요?',
+    indoorsMessage: '취소한 물건을 밖에 두면 무단 투기로 과태료가 나올 수 있어요.',
+    indoorsConfirm: '들여놓았어요, 신청 취소',
     action: '신청 취소',
     title: '신청을 취소할까요?',
     message: '{{amount}}을 전액 환불해 드려요. 예약번호는 더 이상 쓸 수 없어요.',

@@ -1,8 +1,12 @@
 import type { ConstructionReportDetail } from '@holgabun/contracts/construction/construction';
+import { CONSTRUCTION_REPORT_STATUS_TRANSITIONS } from '@holgabun/contracts/construction/construction-rules';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ConfirmButton } from '../../components/confirm-button';
 import { CopyShareButtons } from '../../components/copy-share-buttons';
+import { PhotoStrip } from '../../components/photos/photo-strip';
 import {
   Card,
   Notice,
@@ -12,12 +16,21 @@ import {
   Text,
   TimelineSection,
 } from '../../components/ui';
-import { useConstructionReport } from '../../hooks/use-construction-reports';
+import {
+  useConstructionReport,
+  useWithdrawConstructionReport,
+} from '../../hooks/use-construction-reports';
 import { useRouteId } from '../../hooks/use-route-id';
+import { formatDate } from '../../localization/formatters';
 import { RefileButton } from './refile-button';
 import { ReportSummary } from './report-summary';
 
-const STATUS_TONES = { submitted: 'info', accepted: 'success', rejected: 'warning' } as const;
+const STATUS_TONES = {
+  submitted: 'info',
+  accepted: 'success',
+  rejected: 'warning',
+  withdrawn: 'neutral',
+} as const;
 
 interface ReportProps {
   report: ConstructionReportDetail;
@@ -46,16 +59,36 @@ function ReportNumberCard({ report }: ReportProps): ReactNode {
   );
 }
 
+function isReportInForce({ status }: ConstructionReportDetail): boolean {
+  return canTransition(CONSTRUCTION_REPORT_STATUS_TRANSITIONS, status, 'withdrawn');
+}
+
+function WithdrawButton({ report }: ReportProps): ReactNode {
+  const { t } = useTranslation();
+  const withdrawMutation = useWithdrawConstructionReport(report.id);
+  return (
+    <ConfirmButton
+      label={t('construction.withdraw.action')}
+      variant="destructive"
+      size="small"
+      question={t('construction.withdraw.title')}
+      message={t('construction.withdraw.message')}
+      mutation={withdrawMutation}
+    />
+  );
+}
+
 function ReportDetails({ report }: ReportProps): ReactNode {
   const { t } = useTranslation();
-  const { status, transportMethod, vehicleNo } = report;
+  const { status, transportMethod, vehicleNo, putOutDate } = report;
+  const nextStep = t(`construction.nextSteps.${status === 'withdrawn' ? status : transportMethod}`);
   return (
     <>
       <ReportNumberCard report={report} />
       <Notice
         tone={STATUS_TONES[status]}
         title={t(`construction.statusTitles.${status}`)}
-        message={report.rejectionReason ?? t(`construction.nextSteps.${transportMethod}`)}
+        message={report.rejectionReason ?? nextStep}
       />
       <TimelineSection
         recordType="construction_report"
@@ -69,7 +102,12 @@ function ReportDetails({ report }: ReportProps): ReactNode {
           value={t(`construction.transportMethods.${transportMethod}`)}
         />
         {vehicleNo !== null && <SummaryRow label={t('construction.vehicleNo')} value={vehicleNo} />}
+        {putOutDate !== null && (
+          <SummaryRow label={t('construction.putOutDate')} value={formatDate(putOutDate)} />
+        )}
+        <PhotoStrip photos={report.photos} />
       </ReportSummary>
+      {isReportInForce(report) && <WithdrawButton report={report} />}
     </>
   );
 }
@@ -81,7 +119,7 @@ export function ConstructionReportScreen(): ReactNode {
     <QueryScreen
       title={t('construction.title')}
       query={reportQuery}
-      renderFooter={(report) => report.status === 'rejected' && <RefileButton report={report} />}
+      renderFooter={(report) => !isReportInForce(report) && <RefileButton report={report} />}
     >
       {(report) => <ReportDetails report={report} />}
     </QueryScreen>

@@ -6,6 +6,7 @@ import { useAddress } from '../../hooks/use-addresses';
 import { useCreateConstructionReport } from '../../hooks/use-construction-reports';
 import { useDraftForm } from '../../hooks/use-draft-form';
 import { useFormSteps } from '../../hooks/use-form-steps';
+import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
 import { useScreenRouter } from '../../hooks/use-screen-router';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { getErrorCodeText } from '../../localization/messages';
@@ -17,8 +18,8 @@ import { WasteStep } from './waste-step';
 
 const STEP_FIELDS = [
   ['addressId', 'startDate', 'endDate'],
-  ['wasteTypes', 'weightKg'],
-  ['transportMethod', 'vehicleNo'],
+  ['wasteTypes', 'weightKg', 'photos'],
+  ['transportMethod', 'vehicleNo', 'putOutDate'],
 ] as const;
 
 export function NewConstructionReportScreen(): ReactNode {
@@ -33,12 +34,19 @@ export function NewConstructionReportScreen(): ReactNode {
   const { control } = form;
   const steps = useFormSteps(form, STEP_FIELDS);
   const createMutation = useCreateConstructionReport();
+  const submitWithPhotos = useSubmitWithPhotos();
   const address = useAddress(useWatch({ control, name: 'addressId' }));
   const disabledReason =
     address?.isCapital === false ? getErrorCodeText('OUTSIDE_CAPITAL') : undefined;
 
-  const submitReport = createSubmitHandler(form, async (request) => {
-    const report = await createMutation.mutateAsync(request);
+  const submitReport = createSubmitHandler(form, async ({ putOutDate, photos, ...fields }) => {
+    const report = await submitWithPhotos(photos, (getPhotoIds) =>
+      createMutation.mutateAsync({
+        ...fields,
+        putOutDate: putOutDate || undefined,
+        photoIds: getPhotoIds(photos),
+      }),
+    );
     clearDraft();
     screenRouter.replace(`/construction-reports/${report.id}`);
   });

@@ -1,5 +1,5 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
-import type { ConstructionReport } from '@holgabun/contracts/construction/construction';
+import type { ConstructionReportDetail } from '@holgabun/contracts/construction/construction';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
@@ -8,7 +8,7 @@ import { useAddresses } from '../../hooks/use-addresses';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import type { ReportFormValues } from './report-form';
 
-function toFormValues(report: ConstructionReport, addressId: string): ReportFormValues {
+function toFormValues(report: ConstructionReportDetail, addressId: string): ReportFormValues {
   const { startDate, endDate, wasteTypes, transportMethod } = report;
   return {
     addressId,
@@ -18,11 +18,13 @@ function toFormValues(report: ConstructionReport, addressId: string): ReportForm
     transportMethod,
     weightKg: String(report.weightKg),
     vehicleNo: report.vehicleNo ?? '',
+    putOutDate: '',
+    photos: report.photos,
   };
 }
 
-/** Opens the form with the values of a rejected report. */
-export function RefileButton({ report }: { report: ConstructionReport }): ReactNode {
+/** Opens the form with the values of a rejected or withdrawn report. */
+export function RefileButton({ report }: { report: ConstructionReportDetail }): ReactNode {
   const { t } = useTranslation();
   const openForm = useOpenPrefilledForm();
   const { data: addresses = [], isPending } = useAddresses();

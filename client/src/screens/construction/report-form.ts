@@ -1,34 +1,57 @@
 import {
-  type CreateConstructionReportRequest,
-  createConstructionReportRequestSchema,
+  reportFieldsSchema,
   workPeriodSchema,
 } from '@holgabun/contracts/construction/construction';
 import {
+  canTransportWeight,
   CONSTRUCTION_WASTE_TYPES,
   isReportableWeight,
+  MAX_BAGGED_WEIGHT_KG,
 } from '@holgabun/contracts/construction/construction-rules';
 import { describeIssue } from '@holgabun/contracts/common/errors';
 import { z } from 'zod';
 import type { ZodForm } from '../../hooks/use-zod-form';
 import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions/construction';
+import { draftPhotosSchema } from '../../store/draft-photos';
 import type { Prefill } from '../../store/drafts';
 
-export type ReportFormValues = z.input<typeof createConstructionReportRequestSchema>;
+// The range of the calendar. Work may have begun before its waste is reported.
+export const PAST_DAY_COUNT = 90;
+export const FUTURE_DAY_COUNT = 365;
 
-export interface ReportStepProps {
-  control: ZodForm<ReportFormValues, CreateConstructionReportRequest>['control'];
-}
+const { shape } = reportFieldsSchema;
 
 const weightLimitSchema = z.object({
-  weightKg: createConstructionReportRequestSchema.shape.weightKg.refine(
+  weightKg: shape.weightKg.refine(
     isReportableWeight,
     describeIssue('WEIGHT_LIMIT_EXCEEDED', 'must be less than 5 tons'),
   ),
 });
 
+const bagLimitSchema = z
+  .object({ transportMethod: shape.transportMethod, weightKg: shape.weightKg })
+  .refine(({ transportMethod, weightKg }) => canTransportWeight(transportMethod, weightKg), {
+    ...describeIssue(
+      'BAG_CAPACITY_EXCEEDED',
+      'must be hauler for this weightKg',
+      MAX_BAGGED_WEIGHT_KG,
+    ),
+    path: ['transportMethod'],
+  });
+
+const optionalFieldsSchema = z.object({ putOutDate: z.string(), photos: draftPhotosSchema });
+
 // Each side of an intersection runs alone, so the period is checked while later steps are empty.
-export const reportFormSchema: z.ZodType<CreateConstructionReportRequest, ReportFormValues> =
-  createConstructionReportRequestSchema.and(workPeriodSchema).and(weightLimitSchema);
+export const reportFormSchema = reportFieldsSchema
+  .and(workPeriodSchema)
+  .and(weightLimitSchema)
+  .and(bagLimitSchema)
+  .and(optionalFieldsSchema);
+export type ReportFormValues = z.input<typeof reportFormSchema>;
+
+export interface ReportStepProps {
+  control: ZodForm<ReportFormValues, z.output<typeof reportFormSchema>>['control'];
+}
 
 export const EMPTY_REPORT: ReportFormValues = {
   addressId: '',
@@ -38,6 +61,8 @@ export const EMPTY_REPORT: ReportFormValues = {
   weightKg: '',
   transportMethod: 'hauler',
   vehicleNo: '',
+  putOutDate: '',
+  photos: [],
 };
 
 export function applyReportPrefill({

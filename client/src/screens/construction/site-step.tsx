@@ -7,11 +7,7 @@ import { AddressField } from '../../components/addresses/address-field';
 import { DateField, EmptyState, Notice, StepHeading } from '../../components/ui';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDistrict } from '../../localization/area-names';
-import type { ReportStepProps } from './report-form';
-
-// The range of the calendar. Work may have begun before its waste is reported.
-const PAST_DAY_COUNT = 90;
-const FUTURE_DAY_COUNT = 365;
+import { FUTURE_DAY_COUNT, PAST_DAY_COUNT, type ReportStepProps } from './report-form';
 
 function WorkDateField({
   control,

@@ -4,11 +4,19 @@ import {
   type TransportMethod,
 } from '@holgabun/contracts/construction/construction-rules';
 import { parseInteger } from '@holgabun/contracts/common/fields';
+import { addCalendarDays } from '@holgabun/contracts/common/seoul-time';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceCards, FormTextField, type IconName, StepHeading } from '../../components/ui';
-import type { ReportStepProps } from './report-form';
+import {
+  ChoiceCards,
+  DateField,
+  FormTextField,
+  type IconName,
+  StepHeading,
+} from '../../components/ui';
+import { useSeoulToday } from '../../hooks/use-server-now';
+import { FUTURE_DAY_COUNT, type ReportStepProps } from './report-form';
 import { ReportSummary } from './report-summary';
 
 const TRANSPORT_ICONS: Record<TransportMethod, IconName> = {
@@ -16,12 +24,29 @@ const TRANSPORT_ICONS: Record<TransportMethod, IconName> = {
   hauler: 'truck-outline',
 };
 
+function PutOutDateField({ control }: ReportStepProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useSeoulToday();
+  const { field, fieldState } = useController({ control, name: 'putOutDate' });
+  return (
+    <DateField
+      label={t('construction.putOutDate')}
+      hint={t('construction.putOutDateHint')}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+      minimumDate={addCalendarDays(today, 1)}
+      maximumDate={addCalendarDays(today, FUTURE_DAY_COUNT)}
+    />
+  );
+}
+
 export function TransportStep({
   control,
   address,
 }: ReportStepProps & { address?: Address }): ReactNode {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'transportMethod' });
+  const { field, fieldState } = useController({ control, name: 'transportMethod' });
   const [startDate, endDate, wasteTypes, weightText] = useWatch({
     control,
     name: ['startDate', 'endDate', 'wasteTypes', 'weightKg'],
@@ -42,6 +67,7 @@ export function TransportStep({
         options={options}
         value={field.value}
         onChange={field.onChange}
+        error={fieldState.error?.message}
       />
       {field.value === 'hauler' && (
         <FormTextField
@@ -53,6 +79,7 @@ export function TransportStep({
           autoCorrect={false}
         />
       )}
+      <PutOutDateField control={control} />
       <ReportSummary
         report={{ siteAddress, startDate, endDate, wasteTypes, weightKg: parseInteger(weightText) }}
       />

@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PhotoField } from '../../components/photos/photo-field';
 import {
   Chip,
   Field,
@@ -111,6 +112,7 @@ export function WasteStep({ control }: ReportStepProps): ReactNode {
         title={t('construction.wholeProject.title')}
         message={t('construction.wholeProject.message')}
       />
+      <PhotoField control={control} name="photos" hint={t('construction.photosHint')} />
     </>
   );
 }

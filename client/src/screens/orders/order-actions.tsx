@@ -17,6 +17,7 @@ import { View } from 'react-native';
 import { ConfirmButton } from '../../components/confirm-button';
 import { Button } from '../../components/ui';
 import { useCancelOrder, useDeleteUnpaidOrder } from '../../hooks/use-orders';
+import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatMoney } from '../../localization/formatters';
 import { i18n } from '../../localization/i18n';
 import { useReorder } from './new/use-reorder';
@@ -93,14 +94,22 @@ function describePendingPayment({ pendingPayment }: OrderDetail): string | null 
 function CancelButton({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
   const cancelMutation = useCancelOrder(order.id);
-  const message = [describeRefund(order), describePendingPayment(order)].filter(Boolean).join(' ');
+  const isPutOut = order.putOutDate <= useSeoulToday();
+  const message = [
+    isPutOut && t('orders.cancel.indoorsMessage'),
+    describeRefund(order),
+    describePendingPayment(order),
+  ]
+    .filter(Boolean)
+    .join(' ');
 
   return (
     <ConfirmButton
       label={t('orders.cancel.action')}
       variant="destructive"
       size="small"
-      question={t('orders.cancel.title')}
+      question={t(isPutOut ? 'orders.cancel.indoorsTitle' : 'orders.cancel.title')}
+      confirmLabel={isPutOut ? t('orders.cancel.indoorsConfirm') : undefined}
       message={message}
       mutation={cancelMutation}
     />

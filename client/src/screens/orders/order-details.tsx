@@ -1,9 +1,10 @@
 import { describeHistory } from '@holgabun/contracts/orders/amendments';
 import { calculateUncollectedTotal } from '@holgabun/contracts/orders/order-rules';
-import type {
-  CollectionFailure,
-  OrderAmendment,
-  OrderDetail,
+import {
+  type CollectionFailure,
+  isOrderOverdue,
+  type OrderAmendment,
+  type OrderDetail,
 } from '@holgabun/contracts/orders/orders';
 import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import type { ReactNode } from 'react';
@@ -34,6 +35,7 @@ import {
 } from './order-status';
 import { LineResult, OrderLineRow, PutOutCard } from './order-summary';
 import { describeAppliedAmendment, describeChanges, formatTimelineReason } from './order-text';
+import { OverdueCard } from './overdue-card';
 import { PaymentsSection } from './payments-section';
 import { ReservationCard } from './reservation-card';
 
@@ -44,7 +46,7 @@ interface OrderProps {
 function StatusHeading({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulToday();
-  const status = getDisplayStatus(order);
+  const status = getDisplayStatus(order, today);
 
   function getHeadline(): string {
     if (status === 'scheduled' && order.putOutDate < today) {
@@ -81,6 +83,18 @@ function FailureNotice({ failure }: { failure: CollectionFailure }): ReactNode {
       message={[advice, note].filter(Boolean).join('\n')}
     />
   );
+}
+
+/** Lines that failed in the same way share one notice. */
+function FailureNotices({ order }: OrderProps): ReactNode {
+  const failures = order.items.flatMap((line) => line.collectionFailure ?? []);
+  const failuresByKey = new Map(failures.map((failure) => [JSON.stringify(failure), failure]));
+  return [...failuresByKey].map(([key, failure]) => (
+    <View key={key} className="gap-2">
+      <FailureNotice failure={failure} />
+      <PhotoStrip photos={order.photos.filter((photo) => failure.photoIds?.includes(photo.id))} />
+    </View>
+  ));
 }
 
 function PendingAmendmentCard({ amendment }: { amendment: OrderAmendment }): ReactNode {
@@ -146,6 +160,7 @@ function LinesCard({ order }: OrderProps): ReactNode {
 
 export function OrderDetails({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
+  const today = useSeoulToday();
   const reservationNo = getActiveReservationNo(order);
   const failure = order.status === 'scheduled' ? order.collectionFailure : null;
   const hasNoRefund = isCancelledWithoutRefund(order);
@@ -158,7 +173,8 @@ export function OrderDetails({ order }: OrderProps): ReactNode {
       <StatusHeading order={order} />
       {order.pendingAmendment && <PendingAmendmentCard amendment={order.pendingAmendment} />}
       <LapsedPaymentNotice order={order} />
-      {failure && <FailureNotice failure={failure} />}
+      {isOrderOverdue(order, today) && <OverdueCard order={order} />}
+      {failure && <FailureNotices order={order} />}
       {failure && <OrderActions order={order} />}
       {reservationNo !== null && (
         <ReservationCard order={order} reservationNo={reservationNo}>

@@ -17,6 +17,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useOrders } from '../../hooks/use-orders';
+import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { getStatusLabel } from '../../localization/messages';
 import { getRecordHref } from '../../utils/record-links';
@@ -26,9 +27,10 @@ import { formatOrderTitle } from './order-text';
 
 function OrderCard({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
+  const today = useSeoulToday();
   const [firstLine] = order.items;
   const title = formatOrderTitle(order.items);
-  const status = getDisplayStatus(order);
+  const status = getDisplayStatus(order, today);
   const dateText = t('orders.list.putOutOn', { date: formatDate(order.putOutDate) });
   const total = formatMoney(order.totalKrw);
   const reservationNo = getActiveReservationNo(order);

@@ -2,9 +2,9 @@ import {
   calculateUncollectedTotal,
   type OrderStatus,
 } from '@holgabun/contracts/orders/order-rules';
-import type { Order } from '@holgabun/contracts/orders/orders';
+import { isOrderOverdue, type Order } from '@holgabun/contracts/orders/orders';
 
-export type DisplayStatus = OrderStatus | 'collection_failed';
+export type DisplayStatus = OrderStatus | 'collection_failed' | 'overdue';
 
 export const UPCOMING_STATUSES: Record<OrderStatus, OrderStatus[]> = {
   pending_payment: ['paid', 'scheduled', 'collected'],
@@ -21,12 +21,15 @@ export function isCancelledWithoutRefund({ status, items }: Order): boolean {
   );
 }
 
-export function getDisplayStatus(order: Order): DisplayStatus {
+export function getDisplayStatus(order: Order, today: string): DisplayStatus {
   const { status, collectionFailure } = order;
   if (isCancelledWithoutRefund(order)) {
     return 'cancelled';
   }
-  return status === 'scheduled' && collectionFailure ? 'collection_failed' : status;
+  if (status === 'scheduled' && collectionFailure) {
+    return 'collection_failed';
+  }
+  return isOrderOverdue(order, today) ? 'overdue' : status;
 }
 
 /** Returns the number only while a crew accepts it. */

@@ -1,10 +1,13 @@
+import { getCertificatePdfPath } from '@holgabun/contracts/collections/certificates';
 import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import type { Order } from '@holgabun/contracts/orders/orders';
+import { openURL } from 'expo-linking';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CopyShareButtons } from '../../components/copy-share-buttons';
-import { Card, GradientPanel, Text } from '../../components/ui';
+import { Button, Card, GradientPanel, Text } from '../../components/ui';
+import { resolveApiUrl } from '../../config/api-url';
 import { formatDate } from '../../localization/formatters';
 import { formatOrderTitle, formatPutOutLocation } from './order-text';
 
@@ -32,11 +35,13 @@ export function ReservationCard({
     Math.floor((width - HORIZONTAL_INSETS) / NUMBER_WIDTH_EM),
   );
 
+  const certificateUrl = resolveApiUrl(getCertificatePdfPath(reservationNo));
   const sharedText = t('orders.shareText', {
     reservationNo: formatReservationNo(reservationNo),
     items: formatOrderTitle(order.items),
     date: formatDate(order.putOutDate),
     location: formatPutOutLocation(order.putOutLocation),
+    certificateUrl,
   });
 
   return (
@@ -61,6 +66,14 @@ export function ReservationCard({
       <View className="gap-4 p-4">
         {children}
         <CopyShareButtons copiedText={reservationNo} sharedText={sharedText} />
+        <Button
+          label={t('orders.openCertificate')}
+          icon="printer-outline"
+          variant="outline"
+          size="small"
+          requiresNetwork
+          onPress={() => openURL(certificateUrl)}
+        />
       </View>
     </Card>
   );

@@ -3,6 +3,7 @@ import {
   TRANSPORT_METHODS,
 } from '@holgabun/contracts/construction/construction-rules';
 import { z } from 'zod';
+import { draftPhotosSchema } from '../draft-photos';
 
 export const CONSTRUCTION_REPORT_DRAFT = {
   name: 'construction_report',
@@ -14,5 +15,8 @@ export const CONSTRUCTION_REPORT_DRAFT = {
     weightKg: z.string(),
     transportMethod: z.enum(TRANSPORT_METHODS),
     vehicleNo: z.string(),
+    putOutDate: z.string(),
+    photos: draftPhotosSchema,
   }),
+  migrations: [(values: object) => ({ ...values, putOutDate: '', photos: [] })],
 };

@@ -23,3 +23,8 @@ export const ORDER_DRAFT = {
     unassignedPhotos: draftPhotosSchema,
   }),
 };
+
+export const MISSED_COLLECTION_DRAFT = {
+  name: 'missed_collection',
+  schema: z.object({ note: z.string(), photos: draftPhotosSchema }),
+};

@@ -1,1 +1,1 @@
-export { CollectionsScreen as default } from '../../screens/orders/collections-screen';
+export { CollectionsScreen as default } from '../../screens/collections/collections-screen';

@@ -7,6 +7,7 @@ export const construction: typeof korean.construction = {
   reportNo: 'Report no.',
   site: 'Site',
   startDate: 'Start of work',
+  putOutDate: 'Put-out date',
   period: 'Work period',
   waste: 'Waste types',
   weight: 'Estimated weight',
@@ -17,6 +18,7 @@ export const construction: typeof korean.construction = {
     submitted: 'Submitted',
     accepted: 'Accepted',
     rejected: 'Rejected',
+    withdrawn: 'Withdrawn',
   },
   transportMethods: {
     special_bags: 'Special bags',

@@ -66,6 +66,7 @@ export const collectionImport: typeof korean.collectionImport = {
     result: 'Result',
     date: 'Collection date',
     reason: 'Reason',
+    note: 'Note',
   },
   skipReasons: {
     invalid_reservation_no: 'Not a reservation number',
@@ -75,6 +76,8 @@ export const collectionImport: typeof korean.collectionImport = {
     invalid_text: 'Text too long or invalid',
     extra_cells: 'More cells than the header',
     duplicate: 'Repeats another row',
+    future_date: 'Dated in the future',
+    before_put_out_date: 'Dated before the put-out date',
     unknown_order: 'Unknown order',
     cancelled: 'Cancelled order',
     not_scheduled: 'Not scheduled yet',

@@ -4,6 +4,7 @@ export const construction = {
   reportNo: '신고번호',
   site: '공사 현장',
   startDate: '공사 시작일',
+  putOutDate: '배출일',
   period: '공사 기간',
   waste: '폐기물 종류',
   weight: '예상 배출량',
@@ -14,6 +15,7 @@ export const construction = {
     submitted: '처리 대기',
     accepted: '수리',
     rejected: '반려',
+    withdrawn: '철회',
   },
   transportMethods: {
     special_bags: '특수규격봉투',

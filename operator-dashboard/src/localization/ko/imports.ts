@@ -64,6 +64,7 @@ export const collectionImport = {
     result: '수거 결과',
     date: '수거일',
     reason: '사유',
+    note: '비고',
   },
   skipReasons: {
     invalid_reservation_no: '예약번호 형식이 아님',
@@ -73,6 +74,8 @@ export const collectionImport = {
     invalid_text: '너무 길거나 쓸 수 없는 문자',
     extra_cells: '제목 행보다 칸이 많음',
     duplicate: '다른 행과 중복',
+    future_date: '수거 일시가 미래임',
+    before_put_out_date: '수거일이 배출일보다 빠름',
     unknown_order: '없는 예약번호',
     cancelled: '취소된 신청',
     not_scheduled: '아직 수거 예정이 아님',

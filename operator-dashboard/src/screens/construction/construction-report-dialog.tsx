@@ -7,6 +7,7 @@ import { Detail, DetailList } from '../../components/details';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { Dialog } from '../../components/dialogs/dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
+import { PhotoGallery } from '../../components/photo-gallery';
 import { useFormatters } from '../../hooks/use-formatters';
 import { ConstructionStatusBadge } from './construction-status-badge';
 
@@ -50,6 +51,9 @@ export function ConstructionReportDialog({
         <Detail label={t('construction.period')}>
           {formatDate(report.startDate)} – {formatDate(report.endDate)}
         </Detail>
+        <Detail label={t('construction.putOutDate')}>
+          {report.putOutDate && formatDate(report.putOutDate)}
+        </Detail>
         <Detail label={t('construction.waste')}>
           {report.wasteTypes
             .map((wasteType) => t(`construction.wasteTypes.${wasteType}`))
@@ -65,6 +69,7 @@ export function ConstructionReportDialog({
         <Detail label={t('common.submittedAt')}>{formatDateTime(report.createdAt)}</Detail>
         <Detail label={t('common.rejectionReason')}>{report.rejectionReason}</Detail>
       </DetailList>
+      <PhotoGallery title={t('common.photos')} photos={report.photos} />
     </Dialog>
   );
 }

@@ -4,9 +4,10 @@ import type { OperatorConstructionReport } from '@holgabun/contracts/constructio
 import { CONSTRUCTION_REPORT_STATUSES } from '@holgabun/contracts/construction/construction-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listConstructionReports } from '../../api/construction';
+import { getConstructionReport, listConstructionReports } from '../../api/construction';
 import { Card } from '../../components/card';
 import { Contact } from '../../components/contact';
+import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loader';
 import { SegmentedControl } from '../../components/filters/segmented-control';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
@@ -26,9 +27,8 @@ export function ConstructionReportsScreen(): ReactNode {
     (value) => t(`construction.statuses.${value}`),
     'submitted',
   );
-  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const { openRecord } = useOpenRecord();
   const reports = usePagedQuery('constructionReports', listConstructionReports, { status });
-  const openReport = reports.data?.find(({ id }) => id === openId);
 
   const columns: Column<OperatorConstructionReport>[] = [
     {
@@ -68,7 +68,11 @@ export function ConstructionReportsScreen(): ReactNode {
           onOpenRow={openRecord}
         />
       </Card>
-      {openReport && <ConstructionReportDialog report={openReport} onClose={closeRecord} />}
+      <RecordDialogLoader recordName="constructionReport" fetchRecord={getConstructionReport}>
+        {(report, closeDialog) => (
+          <ConstructionReportDialog report={report} onClose={closeDialog} />
+        )}
+      </RecordDialogLoader>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ const STATUS_TONES: Record<ConstructionReportStatus, Tone> = {
   submitted: 'warning',
   accepted: 'success',
   rejected: 'neutral',
+  withdrawn: 'neutral',
 };
 
 export function ConstructionStatusBadge({

@@ -28,6 +28,7 @@ import {
   formatOrderHistoryReason,
   formatOrderNo,
 } from './order-text';
+import { OverdueReportNotice } from './overdue-report-notice';
 
 function LineResult({ line }: { line: OrderLine }): ReactNode {
   const { t } = useTranslation();
@@ -93,12 +94,16 @@ function OrderDialog({
       {order.collectionFailure && (
         <Notice tone="warning">{formatCollectionFailure(t, order.collectionFailure)}</Notice>
       )}
+      <OverdueReportNotice order={order} />
       <DetailList>
         <Detail label={t('common.resident')}>
           <Contact name={order.resident?.displayName} phone={order.resident?.phone} />
         </Detail>
         <Detail label={t('common.address')}>{formatFullAddress(order.address)}</Detail>
         <Detail label={t('orders.putOutDate')}>{formatDate(order.putOutDate)}</Detail>
+        <Detail label={t('overdueOrders.expectedDate')}>
+          {formatDate(order.expectedCollectionDate)}
+        </Detail>
         <Detail label={t('orders.putOutLocation')}>{order.putOutLocation}</Detail>
         <Detail label={t('common.total')}>
           <PaidAmount orderRef={order.id} amountKrw={order.totalKrw} />

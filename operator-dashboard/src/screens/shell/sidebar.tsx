@@ -46,6 +46,11 @@ function SidebarLink({ item }: { item: NavigationItem }): ReactNode {
 
 export function Sidebar({ operator }: { operator: Operator }): ReactNode {
   const { t } = useTranslation();
+  const groups = listPermittedGroups(operator.role);
+  // A crew has one page, which needs the whole width of a phone.
+  if (groups.flatMap((group) => group.items).length === 1) {
+    return null;
+  }
   return (
     <nav
       aria-label={t('shell.menu')}
@@ -57,7 +62,7 @@ export function Sidebar({ operator }: { operator: Operator }): ReactNode {
         <span className="hidden text-xs text-muted lg:inline">{t('shell.product')}</span>
       </div>
       <div className="space-y-3 overflow-y-auto px-3 pb-4 pt-1">
-        {listPermittedGroups(operator.role).map((group, index) => (
+        {groups.map((group, index) => (
           <div key={index}>
             {group.name && (
               <p className="hidden px-3 pb-1 text-xs text-muted lg:block">

@@ -9,10 +9,16 @@ export class RequestRateLimiter {
     this.limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
   }
 
+  /** Counts the request, and returns false when `key` is over the limit. */
+  admitRequest(key: string): Promise<boolean> {
+    return this.limiter.consume(key).then(
+      () => true,
+      () => false,
+    );
+  }
+
   async countRequest(key: string): Promise<void> {
-    try {
-      await this.limiter.consume(key);
-    } catch {
+    if (!(await this.admitRequest(key))) {
       throw new ApiError(
         'RATE_LIMITED',
         `the limit is ${this.requestsPerMinute} requests per minute`,

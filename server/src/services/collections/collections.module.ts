@@ -1,13 +1,56 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
+import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { OrdersModule } from '../orders/orders.module.ts';
-import { CollectionImportsService } from './collection-imports.service.ts';
-import { OperatorCollectionImportsController } from './operator-collection-imports.controller.ts';
+import { CertificatesController } from './certificates/certificates.controller.ts';
+import { CertificatesService } from './certificates/certificates.service.ts';
+import { CollectionsPersonalDataService } from './collections-personal-data.service.ts';
+import { DiscrepanciesService } from './discrepancies/discrepancies.service.ts';
+import { DiscrepancyEntity } from './discrepancies/discrepancy.entity.ts';
+import { OperatorDiscrepanciesController } from './discrepancies/operator-discrepancies.controller.ts';
+import { CollectionImportsService } from './imports/collection-imports.service.ts';
+import { OperatorCollectionImportsController } from './imports/operator-collection-imports.controller.ts';
+import { OperatorCollectionListsController } from './lists/operator-collection-lists.controller.ts';
+import { OperatorOverdueOrdersController } from './overdue/operator-overdue-orders.controller.ts';
+import { OverdueOrdersService } from './overdue/overdue-orders.service.ts';
+import { OverdueReportsController } from './overdue/overdue-reports.controller.ts';
+import { OverdueReportsService } from './overdue/overdue-reports.service.ts';
+import { OperatorStopsController } from './stops/operator-stops.controller.ts';
+import { StopsService } from './stops/stops.service.ts';
+import { VisitUndoService } from './stops/visit-undo.service.ts';
+import { VisitEntity } from './stops/visit.entity.ts';
+import { VisitsService } from './stops/visits.service.ts';
 
 @Module({
-  imports: [AuditLogModule, OrdersModule, StatusHistoryModule],
-  controllers: [OperatorCollectionImportsController],
-  providers: [CollectionImportsService],
+  imports: [
+    TypeOrmModule.forFeature([DiscrepancyEntity, VisitEntity]),
+    AuditLogModule,
+    OrdersModule,
+    PhotosModule,
+    StatusHistoryModule,
+  ],
+  controllers: [
+    CertificatesController,
+    OperatorCollectionImportsController,
+    OperatorCollectionListsController,
+    OperatorDiscrepanciesController,
+    OperatorOverdueOrdersController,
+    OperatorStopsController,
+    OverdueReportsController,
+  ],
+  providers: [
+    CertificatesService,
+    CollectionImportsService,
+    CollectionsPersonalDataService,
+    DiscrepanciesService,
+    OverdueOrdersService,
+    OverdueReportsService,
+    StopsService,
+    VisitsService,
+    VisitUndoService,
+  ],
+  exports: [CollectionsPersonalDataService],
 })
 export class CollectionsModule {}

@@ -1,11 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import { Any, type EntityManager, type FindOptionsWhere } from 'typeorm';
+import type { EntityManager } from 'typeorm';
+import { anonymizeAddress } from '../../catalog/addresses/anonymize-address.ts';
 import type {
   OpenRecordSummary,
   PersonalDataProvider,
 } from '../../platform/personal-data-provider.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
-import { ConstructionReportEntity } from './construction-report.entity.ts';
+import {
+  CONSTRUCTION_REPORT_LIFECYCLE,
+  ConstructionReportEntity,
+} from './construction-report.entity.ts';
 import { toConstructionReport } from './construction-responses.ts';
 
 @Injectable()
@@ -17,27 +21,34 @@ export class ConstructionPersonalDataService implements PersonalDataProvider {
     return [{ recordType: 'construction_report', count, refundKrw: 0 }];
   }
 
-  /** A report has no cancelled status, so one that awaits its decision is deleted. */
-  closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
-    return this.deleteReports(manager, { userId, status: 'submitted' });
+  async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
+    const reports = await manager.find(ConstructionReportEntity, {
+      where: { userId, status: 'submitted' },
+      lock: { mode: 'for_no_key_update' },
+    });
+    await this.statusHistory.changeStatus(manager, CONSTRUCTION_REPORT_LIFECYCLE, reports, {
+      status: 'withdrawn',
+      actor: { type: 'resident', id: userId },
+    });
   }
 
-  purgeRecords(manager: EntityManager, userId: string): Promise<void> {
-    return this.deleteReports(manager, { userId });
+  /** The district keeps the number, dates, waste and status of a report that was filed with it. */
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    const reports = await manager.findBy(ConstructionReportEntity, { userId });
+    for (const report of reports) {
+      await manager.update(ConstructionReportEntity, report.id, {
+        address: anonymizeAddress(report.address),
+        vehicleNo: null,
+        photoIds: [],
+        rejectionReason: null,
+      });
+    }
+    const reportIds = reports.map((report) => report.id);
+    await this.statusHistory.deleteChanges(manager, reportIds);
   }
 
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
     const reports = await manager.findBy(ConstructionReportEntity, { userId });
     return { constructionReports: reports.map(toConstructionReport) };
-  }
-
-  private async deleteReports(
-    manager: EntityManager,
-    where: FindOptionsWhere<ConstructionReportEntity>,
-  ): Promise<void> {
-    const reports = await manager.findBy(ConstructionReportEntity, where);
-    const reportIds = reports.map((report) => report.id);
-    await manager.delete(ConstructionReportEntity, { id: Any(reportIds) });
-    await this.statusHistory.deleteChanges(manager, reportIds);
   }
 }

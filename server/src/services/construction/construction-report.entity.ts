@@ -25,6 +25,8 @@ export class ConstructionReportEntity {
   @Column('integer') weightKg: number;
   @Column('text') transportMethod: TransportMethod;
   @Column('text', { nullable: true }) vehicleNo: string | null;
+  @Column('date', { nullable: true }) putOutDate: string | null;
+  @Column('uuid', { array: true, default: '{}' }) photoIds: string[];
   @Column('text') status: ConstructionReportStatus;
   @Column('text', { nullable: true }) rejectionReason: string | null;
   @Column('timestamptz') createdAt: Date;

@@ -46,4 +46,13 @@ export class ConstructionReportsController {
   getReport(@UserId() userId: string, @IdParam() id: string): Promise<ConstructionReportDetail> {
     return this.reports.getReport(userId, id);
   }
+
+  @Post(':id/withdraw')
+  @Operation('Withdraw a construction report', constructionReportDetailSchema)
+  withdrawReport(
+    @UserId() userId: string,
+    @IdParam() id: string,
+  ): Promise<ConstructionReportDetail> {
+    return this.reports.withdrawReport(userId, id);
+  }
 }

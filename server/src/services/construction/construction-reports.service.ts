@@ -1,13 +1,8 @@
-import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
 import type {
   ConstructionReport,
   ConstructionReportDetail,
   CreateConstructionReportRequest,
 } from '@holgabun/contracts/construction/construction';
-import {
-  CONSTRUCTION_WEIGHT_LIMIT_KG,
-  isReportableWeight,
-} from '@holgabun/contracts/construction/construction-rules';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
@@ -15,34 +10,22 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
+import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { queryRow } from '../../platform/database/sql.ts';
-import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
+import { NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { PhotosService } from '../../platform/media/photos.service.ts';
 import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
-import { ConstructionReportEntity } from './construction-report.entity.ts';
+import {
+  CONSTRUCTION_REPORT_LIFECYCLE,
+  ConstructionReportEntity,
+} from './construction-report.entity.ts';
 import { toConstructionReport } from './construction-responses.ts';
+import { assertReportable } from './report-validation.ts';
 
 const REPORT_SERIAL_LENGTH = 6;
-
-function assertReportable({ isCapital, districtCode }: AddressSnapshot, weightKg: number): void {
-  if (!isCapital) {
-    throw new FieldRuleError(
-      'addressId',
-      'OUTSIDE_CAPITAL',
-      `addressId must be an address in Seoul, received one in district ${districtCode}`,
-    );
-  }
-  if (!isReportableWeight(weightKg)) {
-    throw new FieldRuleError(
-      'weightKg',
-      'WEIGHT_LIMIT_EXCEEDED',
-      `weightKg must be less than ${CONSTRUCTION_WEIGHT_LIMIT_KG} (5 tons), received ${weightKg}`,
-      CONSTRUCTION_WEIGHT_LIMIT_KG,
-    );
-  }
-}
 
 async function allocateReportNo(manager: EntityManager, now: Date): Promise<string> {
   const { serial } = await queryRow<{ serial: number }>(
@@ -59,6 +42,7 @@ export class ConstructionReportsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
+    private readonly photos: PhotosService,
     private readonly quotas: QuotasService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
@@ -90,19 +74,37 @@ export class ConstructionReportsService {
     return report;
   }
 
+  withdrawReport(userId: string, id: string): Promise<ConstructionReportDetail> {
+    return this.dataSource.transaction(async (manager) => {
+      const report = await lockRecord(
+        manager,
+        ConstructionReportEntity,
+        { id, userId },
+        'construction report',
+      );
+      await this.statusHistory.changeStatus(manager, CONSTRUCTION_REPORT_LIFECYCLE, [report], {
+        status: 'withdrawn',
+        actor: { type: 'resident', id: userId },
+      });
+      return this.buildDetail(manager, report);
+    });
+  }
+
   private async insertReport(
     manager: EntityManager,
     userId: string,
     id: string,
-    { addressId, vehicleNo = null, ...fields }: CreateConstructionReportRequest,
+    request: CreateConstructionReportRequest,
   ): Promise<ConstructionReportDetail> {
+    const { addressId, vehicleNo = null, putOutDate = null, photoIds = [], ...fields } = request;
     await lockUnsuspendedUser(manager, userId);
     await this.quotas.consumeQuota(manager, userId, 'construction_report', () =>
       manager.countBy(ConstructionReportEntity, { userId, status: 'submitted' }),
     );
     const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
-    assertReportable(address, fields.weightKg);
     const now = this.clock.now();
+    assertReportable(address, request, now);
+    await this.photos.attachPhotos(manager, userId, photoIds, id);
     const report: ConstructionReportEntity = {
       ...fields,
       id,
@@ -111,6 +113,8 @@ export class ConstructionReportsService {
       districtCode: address.districtCode,
       reportNo: await allocateReportNo(manager, now),
       vehicleNo: fields.transportMethod === 'hauler' ? vehicleNo : null,
+      putOutDate,
+      photoIds,
       status: 'submitted',
       rejectionReason: null,
       createdAt: now,
@@ -134,6 +138,7 @@ export class ConstructionReportsService {
     report: ConstructionReportEntity,
   ): Promise<ConstructionReportDetail> {
     const history = await this.statusHistory.listChanges(manager, report.id);
-    return { ...toConstructionReport(report), history };
+    const photos = await this.photos.findPhotos(manager, report.photoIds);
+    return { ...toConstructionReport(report), history, photos };
   }
 }

@@ -4,6 +4,7 @@ import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
+import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { ConstructionPersonalDataService } from './construction-personal-data.service.ts';
@@ -19,6 +20,7 @@ import { OperatorConstructionReportsService } from './operator-construction-repo
     AddressesModule,
     AuditLogModule,
     NotificationsModule,
+    PhotosModule,
     QuotasModule,
     StatusHistoryModule,
     UsersModule,

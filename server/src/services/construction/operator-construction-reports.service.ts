@@ -3,6 +3,7 @@ import type {
   OperatorConstructionReportQuery,
 } from '@holgabun/contracts/construction/construction';
 import type { Page } from '@holgabun/contracts/common/pagination';
+import type { Photo } from '@holgabun/contracts/common/photos';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, type FindOptionsWhere } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
@@ -12,6 +13,7 @@ import { findNewestFirstPage, mapPage } from '../../platform/database/pagination
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import type { DistrictScope } from '../../platform/http/district-scope.ts';
+import { PhotosService, selectPhotos } from '../../platform/media/photos.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import {
   CONSTRUCTION_REPORT_LIFECYCLE,
@@ -32,9 +34,14 @@ function buildScopeCondition(scope: DistrictScope): FindOptionsWhere<Constructio
 function toOperatorReport(
   report: ConstructionReportEntity,
   contactsByUserId: Map<string, Contact>,
+  photosById: Map<string, Photo>,
 ): OperatorConstructionReport {
   const contact = contactsByUserId.get(report.userId) ?? { displayName: null, phone: null };
-  return { ...toConstructionReport(report), ...contact };
+  return {
+    ...toConstructionReport(report),
+    ...contact,
+    photos: selectPhotos(photosById, report.photoIds),
+  };
 }
 
 @Injectable()
@@ -43,6 +50,7 @@ export class OperatorConstructionReportsService {
     private readonly dataSource: DataSource,
     private readonly auditLog: AuditLogService,
     private readonly notifications: NotificationsService,
+    private readonly photos: PhotosService,
     private readonly statusHistory: StatusHistoryService,
     private readonly users: UsersService,
   ) {}
@@ -62,7 +70,9 @@ export class OperatorConstructionReportsService {
     const page = await findNewestFirstPage(queryBuilder, pageQuery);
     const userIds = page.items.map((report) => report.userId);
     const contactsByUserId = await this.users.findContacts(manager, userIds);
-    return mapPage(page, (report) => toOperatorReport(report, contactsByUserId));
+    const photoIds = page.items.flatMap((report) => report.photoIds);
+    const photosById = await this.photos.findPhotosById(manager, photoIds);
+    return mapPage(page, (report) => toOperatorReport(report, contactsByUserId, photosById));
   }
 
   async getReport(
@@ -77,7 +87,9 @@ export class OperatorConstructionReportsService {
     if (!report) {
       throw new NotFoundError('construction report', id);
     }
-    return toOperatorReport(report, await this.users.findContacts(manager, [report.userId]));
+    const contactsByUserId = await this.users.findContacts(manager, [report.userId]);
+    const photosById = await this.photos.findPhotosById(manager, report.photoIds);
+    return toOperatorReport(report, contactsByUserId, photosById);
   }
 
   recordDecision(

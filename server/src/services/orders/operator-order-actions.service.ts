@@ -1,12 +1,15 @@
 import type { AuditAction } from '@holgabun/contracts/identity/audit-log';
 import type { BulkCollectionResult } from '@holgabun/contracts/orders/operator-orders';
-import type { CollectionFailure } from '@holgabun/contracts/orders/orders';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
+import { canCollectInBulk, type CollectionFailure } from '@holgabun/contracts/orders/orders';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
+import { Clock } from '../../platform/clock.ts';
 import type { Actor } from '../../platform/status-history/status-history.service.ts';
 import { OrderCollectionService } from './order-collection.service.ts';
 import { OrderNotifier } from './order-notifier.service.ts';
+import { toOrder } from './order-responses.ts';
 import { buildScopeCondition, type ScopedOperator } from './order-scope.ts';
 import type { OrderEntity } from './order.entity.ts';
 import { OrderStatusService } from './order-status.service.ts';
@@ -15,6 +18,7 @@ import { OrderStatusService } from './order-status.service.ts';
 export class OperatorOrderActionsService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly collection: OrderCollectionService,
     private readonly notifier: OrderNotifier,
@@ -36,12 +40,15 @@ export class OperatorOrderActionsService {
         id: Any(orderIds),
         ...buildScopeCondition(scope),
       });
-      const scheduledOrders = orders.filter((order) => order.status === 'scheduled');
-      await this.collection.markCollected(manager, scheduledOrders, {
+      const now = this.clock.now();
+      const dueOrders = orders.filter((order) =>
+        canCollectInBulk(toOrder(order, now), getSeoulDate(now)),
+      );
+      await this.collection.markCollected(manager, dueOrders, {
         actor: { type: 'operator', id: operatorId },
       });
 
-      const collectedCount = scheduledOrders.length;
+      const collectedCount = dueOrders.length;
       const result = { collectedCount, skippedCount: new Set(orderIds).size - collectedCount };
       await this.auditLog.recordAction(manager, {
         operatorId,

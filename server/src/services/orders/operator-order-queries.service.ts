@@ -102,6 +102,7 @@ export class OperatorOrderQueriesService {
     operatorId: string,
     viewer: OrderViewer,
     query: CollectionListQuery,
+    auditAction: 'view' | 'export' = 'view',
   ): Promise<Page<OperatorOrder>> {
     assertDistrictInScope(viewer.scope, query.districtCode);
     const { manager } = this.dataSource;
@@ -114,11 +115,23 @@ export class OperatorOrderQueriesService {
     );
     await this.auditLog.recordAction(manager, {
       operatorId,
-      action: 'view',
+      action: auditAction,
       targetType: 'collection_list',
       details: query,
     });
     return { items: await this.toOperatorOrders(viewer, orders), nextCursor: null };
+  }
+
+  async toOperatorOrders(viewer: OrderViewer, orders: OrderEntity[]): Promise<OperatorOrder[]> {
+    const now = this.clock.now();
+    const { manager } = this.dataSource;
+    await loadLines(manager, orders);
+    const userIds = canIdentifyResidents(viewer) ? orders.map((order) => order.userId) : [];
+    const contacts = await this.users.findContacts(manager, userIds);
+    return orders.map((order) => ({
+      ...toOrder(order, now),
+      resident: contacts.get(order.userId) ?? null,
+    }));
   }
 
   private async getSearchFilter(
@@ -132,20 +145,5 @@ export class OperatorOrderQueriesService {
     return userId
       ? { userId }
       : { reservationNo: normalizeReservationNo(searchText) ?? searchText };
-  }
-
-  private async toOperatorOrders(
-    viewer: OrderViewer,
-    orders: OrderEntity[],
-  ): Promise<OperatorOrder[]> {
-    const now = this.clock.now();
-    const { manager } = this.dataSource;
-    await loadLines(manager, orders);
-    const userIds = canIdentifyResidents(viewer) ? orders.map((order) => order.userId) : [];
-    const contacts = await this.users.findContacts(manager, userIds);
-    return orders.map((order) => ({
-      ...toOrder(order, now),
-      resident: contacts.get(order.userId) ?? null,
-    }));
   }
 }

@@ -13,7 +13,7 @@ import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { incrementRevision, listUncollectedLines, setCollectionState } from './order-lines.ts';
 import { OrderNotifier } from './order-notifier.service.ts';
 import { OrderPricingService, priceItem, type RequestedItem } from './order-pricing.service.ts';
-import { ORDER_LIFECYCLE, type OrderEntity, type OrderLineEntity } from './order.entity.ts';
+import { ORDER_LIFECYCLE, OrderEntity, type OrderLineEntity } from './order.entity.ts';
 
 export interface CollectionReport {
   actor: Actor;
@@ -23,11 +23,20 @@ export interface CollectionReport {
   lineIds?: string[];
 }
 
-export interface SizeCorrectionReport {
+export interface FailedLine {
   lineId: string;
-  /** The fee item that the crew found. */
-  item: RequestedItem;
-  note: string;
+  failure: CollectionFailure & {
+    /** The fee item that the crew found. It prefills the resident's amendment. */
+    correctItem?: RequestedItem;
+  };
+}
+
+/** Any result answers the resident's report. */
+async function clearOverdueReports(manager: EntityManager, orders: OrderEntity[]): Promise<void> {
+  for (const order of orders.filter(({ overdueReport }) => overdueReport)) {
+    await manager.update(OrderEntity, order.id, { overdueReport: null });
+    order.overdueReport = null;
+  }
 }
 
 /** Throws unless every order is scheduled and each of `lineIds` is one of their uncollected lines. */
@@ -68,6 +77,7 @@ export class OrderCollectionService {
     await setCollectionState(manager, selectReportedLines(orders, lineIds), {
       collectedAt: occurredAt,
     });
+    await clearOverdueReports(manager, orders);
     const openOrders = orders.filter((order) => listUncollectedLines(order).length > 0);
     await incrementRevision(manager, openOrders);
 
@@ -96,25 +106,41 @@ export class OrderCollectionService {
     });
   }
 
-  /** Fails a line as `wrong_size` and stores the correct item, which prefills the resident's amendment. */
-  async prepareSizeCorrection(
+  /** Gives each line its own reason. The resident receives one timeline row and one notification. */
+  async recordLineFailures(
     manager: EntityManager,
     order: OrderEntity,
-    { lineId, item, note }: SizeCorrectionReport,
-    actor: Actor,
+    failedLines: FailedLine[],
+    report: Omit<CollectionReport, 'lineIds'>,
   ): Promise<void> {
-    const lines = selectReportedLines([order], [lineId]);
-    const priceList = await this.pricing.loadPriceList(manager, order.districtCode, [item]);
-    const sizeCorrection = priceItem(priceList, item, 0);
-    const collectionFailure: CollectionFailure = { reason: 'wrong_size', note };
-    await setCollectionState(manager, lines, { collectionFailure, sizeCorrection });
-    await this.recordFailedVisit(manager, [order], collectionFailure, { actor });
-    await this.notifier.notifyResidents(manager, [order], 'order_size_corrected');
+    const firstFailure = failedLines[0]?.failure;
+    if (!firstFailure) {
+      return;
+    }
+    const correctItems = failedLines.flatMap(({ failure }) => failure.correctItem ?? []);
+    const priceList = await this.pricing.loadPriceList(manager, order.districtCode, correctItems);
+    for (const [index, { lineId, failure }] of failedLines.entries()) {
+      const { correctItem, ...collectionFailure } = failure;
+      // A fee import can remove the row while the result waits on the crew's phone.
+      const isPriced = correctItem && priceList.has(correctItem.feeItemId);
+      await setCollectionState(manager, selectReportedLines([order], [lineId]), {
+        collectionFailure,
+        sizeCorrection: isPriced ? priceItem(priceList, correctItem, index) : null,
+      });
+    }
+    await this.recordFailedVisit(manager, [order], firstFailure, report);
+    const hasCorrection = order.lines.some((line) => line.sizeCorrection);
+    await this.notifier.notifyResidents(
+      manager,
+      [order],
+      hasCorrection ? 'order_size_corrected' : 'order_collection_failed',
+      { reason: firstFailure.reason },
+    );
   }
 
   /**
-   * Reverses the collection of every collected line. No crew lists a date that has passed, so after
-   * it the lines count as failed, which lets the resident choose a new date.
+   * Reverses the collection of every collected line. After the put-out date
+   * the lines count as failed, which lets the resident choose a new date.
    */
   async reopenOrder(
     manager: EntityManager,
@@ -155,6 +181,7 @@ export class OrderCollectionService {
     { actor, occurredAt }: CollectionReport,
   ): Promise<void> {
     await incrementRevision(manager, orders);
+    await clearOverdueReports(manager, orders);
     const orderIds = orders.map((order) => order.id);
     await this.statusHistory.recordChange(manager, orderIds, {
       status: 'collection_failed',

@@ -95,6 +95,7 @@ export class OrderCreationService {
       putOutLocation,
       status: 'pending_payment',
       paymentId: null,
+      overdueReport: null,
       revision: 0,
       createdAt: this.clock.now(),
     };

@@ -11,12 +11,12 @@ import {
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
 import {
-  findCollectionFailure,
   incrementRevision,
   listUncollectedLines,
   NO_COLLECTION_RESULT,
   setCollectionState,
 } from './order-lines.ts';
+import { toOrder } from './order-responses.ts';
 import { OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
 
@@ -57,11 +57,9 @@ export class OrderDatesService {
     order: OrderEntity,
     putOutDate: string,
   ): Promise<void> {
-    if (
-      !canRescheduleOrder({ status: order.status, collectionFailure: findCollectionFailure(order) })
-    ) {
+    if (!canRescheduleOrder(toOrder(order, this.clock.now()))) {
       throw new InvalidStatusError(
-        `putOutDate can change only before scheduling or after a failed collection; status is ${order.status}`,
+        `putOutDate can change only while no line is collected, or after a failed collection; status is ${order.status}`,
       );
     }
     await this.putOutDates.getPutOutDate(manager, order.address, putOutDate);
@@ -81,7 +79,7 @@ export class OrderDatesService {
     return items[0]?.date ?? earliestDate;
   }
 
-  /** Writes a date that the caller has checked. The new date clears the failures of the old one. */
+  /** Writes a date that the caller has checked. The new date clears the failures and the report of the old one. */
   async setPutOutDate(
     manager: EntityManager,
     order: OrderEntity,
@@ -91,6 +89,7 @@ export class OrderDatesService {
     const fields = {
       putOutDate,
       expectedCollectionDate: calculateExpectedCollectionDate(calendar, putOutDate),
+      overdueReport: null,
     };
     await manager.update(OrderEntity, order.id, fields);
     Object.assign(order, fields);

@@ -23,11 +23,13 @@ export function buildUnexpiredConditions(now: Date): FindOptionsWhere<OrderEntit
   return [{ status: Not('pending_payment') }, { createdAt: MoreThan(getUnpaidCutoff(now)) }];
 }
 
-export function isDueForScheduling(order: OrderEntity, now: Date): boolean {
+type DatedOrder = Pick<OrderEntity, 'status' | 'putOutDate'>;
+
+export function isDueForScheduling(order: DatedOrder, now: Date): boolean {
   return order.status === 'paid' && order.putOutDate <= getLatestScheduledDate(now);
 }
 
-export function getCurrentOrderStatus(order: OrderEntity, now: Date): OrderStatus {
+export function getCurrentOrderStatus(order: DatedOrder, now: Date): OrderStatus {
   return isDueForScheduling(order, now) ? 'scheduled' : order.status;
 }
 

@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { CollectionFailure, OrderLine, PricedItem } from '@holgabun/contracts/orders/orders';
+import { removeDuplicates } from '@holgabun/contracts/common/fields';
+import type {
+  CollectionFailure,
+  Order,
+  OrderLine,
+  PricedItem,
+} from '@holgabun/contracts/orders/orders';
 import { Any, type EntityManager } from 'typeorm';
 import { OrderEntity, OrderLineEntity } from './order.entity.ts';
 
-type CollectionState = Pick<
+export type CollectionState = Pick<
   OrderLineEntity,
   'collectedAt' | 'collectionFailure' | 'sizeCorrection'
 >;
@@ -33,6 +39,19 @@ export function findCollectionFailure({ lines }: OrderEntity): CollectionFailure
 
 export function listUncollectedLines({ lines }: OrderEntity): OrderLineEntity[] {
   return lines.filter((line) => !line.collectedAt);
+}
+
+/** The resident's photos of the items and of a missed collection, and the crew's of a failure. */
+export function listOrderPhotoIds({
+  lines,
+  overdueReport,
+}: Pick<Order, 'overdueReport'> & {
+  lines: Pick<OrderLine, 'photoIds' | 'collectionFailure'>[];
+}): string[] {
+  return removeDuplicates([
+    ...lines.flatMap((line) => [...line.photoIds, ...(line.collectionFailure?.photoIds ?? [])]),
+    ...(overdueReport?.photoIds ?? []),
+  ]);
 }
 
 /**

@@ -6,7 +6,10 @@ import { NotificationsService } from '../../messaging/notifications/notification
 import type { OrderEntity } from './order.entity.ts';
 
 function buildParams({ lines, address, putOutDate, totalKrw }: OrderEntity): MessageParams {
-  const line = lines.find(({ collectionFailure }) => collectionFailure) ?? lines[0];
+  const line =
+    lines.find(({ sizeCorrection }) => sizeCorrection) ??
+    lines.find(({ collectionFailure }) => collectionFailure) ??
+    lines[0];
   const itemName = line?.itemName ?? '';
   return {
     title: itemName,
@@ -22,7 +25,7 @@ function buildParams({ lines, address, putOutDate, totalKrw }: OrderEntity): Mes
 export class OrderNotifier {
   constructor(private readonly notifications: NotificationsService) {}
 
-  /** An entry names the order's first failed line, or else its first line. */
+  /** An entry names the order's first corrected or failed line, or else its first line. */
   async notifyResidents(
     manager: EntityManager,
     orders: OrderEntity[],

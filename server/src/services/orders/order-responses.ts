@@ -46,6 +46,7 @@ export function toOrder(order: OrderEntity, now: Date): Order {
       ? addDuration(order.createdAt, UNPAID_ORDER_LIFETIME_MS).toISOString()
       : null,
     collectionFailure: findCollectionFailure(order),
+    overdueReport: order.overdueReport,
     revision: order.revision,
     createdAt: order.createdAt.toISOString(),
   };

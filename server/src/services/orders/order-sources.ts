@@ -15,10 +15,11 @@ const LINES_SQL = `
     bool_or("collectedAt" IS NULL AND "feeKrw" > 0) AS "hasRefundableLine"
   FROM order_lines WHERE "orderId" = orders.id`;
 
-/** A failed collection does not show as scheduled, nor a cancellation without money as refunded. */
+/** A failed or late collection does not show as scheduled, nor a cancellation without money as refunded. */
 const ACTIVITY_STATUS_SQL = `CASE
-  WHEN ${DUE_FOR_SCHEDULING_SQL} THEN 'scheduled'
   WHEN status = 'scheduled' AND "hasFailure" THEN 'collection_failed'
+  WHEN status IN ('paid', 'scheduled') AND "expectedCollectionDate" < ${SEOUL_TODAY_SQL} THEN 'overdue'
+  WHEN ${DUE_FOR_SCHEDULING_SQL} THEN 'scheduled'
   WHEN status = 'refunded' AND NOT "hasRefundableLine" THEN 'cancelled'
   ELSE status END`;
 

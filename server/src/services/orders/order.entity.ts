@@ -1,7 +1,11 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
 import type { LineMeasurement } from '@holgabun/contracts/catalog/fee-lines';
 import { ORDER_STATUS_TRANSITIONS, type OrderStatus } from '@holgabun/contracts/orders/order-rules';
-import type { CollectionFailure, PricedItem } from '@holgabun/contracts/orders/orders';
+import type {
+  CollectionFailure,
+  OverdueReport,
+  PricedItem,
+} from '@holgabun/contracts/orders/orders';
 import {
   Check,
   Column,
@@ -25,6 +29,17 @@ import type { Lifecycle } from '../../platform/status-history/status-history.ser
 @Index('orders_uncollected', ['putOutDate', 'districtCode'], {
   where: `status IN ('paid', 'scheduled')`,
 })
+@Index('orders_open_by_district', ['districtCode', 'putOutDate'], {
+  where: `status IN ('paid', 'scheduled')`,
+})
+// An expression index, which only the migration can declare.
+@Index('orders_open_by_last_digits', { synchronize: false })
+@Index('orders_overdue', ['expectedCollectionDate', 'id'], {
+  where: `status IN ('paid', 'scheduled')`,
+})
+@Index('orders_reported', ['expectedCollectionDate', 'id'], {
+  where: `status = 'scheduled' AND "overdueReport" IS NOT NULL`,
+})
 @Index('orders_sold', ['createdAt', 'districtCode', 'totalKrw'], {
   where: `status IN ('paid', 'scheduled', 'collected')`,
 })
@@ -45,6 +60,7 @@ export class OrderEntity {
   /** Can lag behind a deadline until a job runs. `getCurrentOrderStatus` gives the status in force. */
   @Column('text') status: OrderStatus;
   @Column('uuid', { nullable: true }) paymentId: string | null;
+  @Column('jsonb', { nullable: true }) overdueReport: OverdueReport | null;
   @Column('integer', { default: 0 }) revision: number;
   @Column('timestamptz') createdAt: Date;
 }

@@ -52,6 +52,7 @@ export class OrdersPersonalDataService implements PersonalDataProvider {
       await manager.update(OrderEntity, order.id, {
         address: anonymizeAddress(order.address),
         putOutLocation: '',
+        overdueReport: null,
       });
     }
     const orderIds = orders.map((order) => order.id);

@@ -75,6 +75,7 @@ import { OrderReceiptsService } from './receipts/order-receipts.service.ts';
   ],
   exports: [
     AmendmentsService,
+    OperatorOrderQueriesService,
     OrderCollectionService,
     OrderCreationService,
     OrderDatesService,

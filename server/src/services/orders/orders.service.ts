@@ -18,7 +18,7 @@ import {
   isDueForScheduling,
   isOrderExpired,
 } from './order-deadlines.ts';
-import { loadLines } from './order-lines.ts';
+import { listOrderPhotoIds, loadLines } from './order-lines.ts';
 import { toAmendment, toOrder } from './order-responses.ts';
 import { type OrderSelector, OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
@@ -92,9 +92,7 @@ export class OrdersService {
     if (isDueForScheduling(order, now) && !isSchedulingRecorded) {
       history.push(buildDeadlineChange('scheduled', getSchedulingInstant(order.putOutDate)));
     }
-    const photos = await this.photos.findPhotos(manager, [
-      ...new Set(order.lines.flatMap((line) => line.photoIds)),
-    ]);
+    const photos = await this.photos.findPhotos(manager, listOrderPhotoIds(order));
     const amendments = await manager.find(OrderAmendmentEntity, {
       where: [
         { orderId: order.id, appliedAt: Not(IsNull()) },

@@ -1,6 +1,7 @@
 import { createResident } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
 import { createConstructionReport } from '../../support/construction.ts';
+import { uploadPhoto } from '../../support/photos.ts';
 import { ANY_USER, OPERATOR, OWNER } from '../access-rules.ts';
 import { defineCases } from '../route-case.ts';
 
@@ -18,9 +19,11 @@ export const CONSTRUCTION_CASES = [
         startDate: '2027-01-11',
         endDate: '2027-01-15',
         wasteTypes: ['concrete'],
-        weightKg: 4000,
+        weightKg: 300,
         transportMethod: 'special_bags',
         vehicleNo: '80바1234',
+        putOutDate: '2027-01-15',
+        photoIds: [(await uploadPhoto(caller)).id],
       },
     }),
   }),
@@ -29,6 +32,7 @@ export const CONSTRUCTION_CASES = [
   }),
   ...defineCases(OWNER, createReport, {
     'GET /construction-reports/:id': ({ resident, id }) => ({ caller: resident, id }),
+    'POST /construction-reports/:id/withdraw': ({ resident, id }) => ({ caller: resident, id }),
   }),
   ...defineCases(OPERATOR, createReport, {
     'GET /operator/construction-reports': () => ({}),

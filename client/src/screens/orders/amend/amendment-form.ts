@@ -3,7 +3,6 @@ import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { allocateItems, type CreateAmendmentRequest } from '@holgabun/contracts/orders/amendments';
 import { calculateOrderTotal, getEarliestPutOutDate } from '@holgabun/contracts/orders/order-rules';
 import {
-  canRescheduleOrder,
   type Order,
   pricedItemSchema,
   putOutLocationSchema,
@@ -33,7 +32,7 @@ export function buildDefaultValues(order: Order, now: Date): AmendmentValues {
       : [{ ...item, ...sizeCorrection }];
   });
   const earliestDate = getEarliestPutOutDate(now);
-  const isNewDateRequired = canRescheduleOrder(order) && order.putOutDate < earliestDate;
+  const isNewDateRequired = order.collectionFailure !== null && order.putOutDate < earliestDate;
   return {
     items,
     putOutDate: isNewDateRequired ? earliestDate : order.putOutDate,

@@ -1,13 +1,8 @@
 import { readFileSync } from 'node:fs';
 import type { Company } from '@holgabun/contracts/common/company';
-import {
-  type ColorPalette,
-  DARK_COLORS,
-  LIGHT_COLORS,
-  toCssVariables,
-} from '@holgabun/contracts/common/design-tokens';
 import Mustache from 'mustache';
 import { toHashSource } from '../../../platform/http/hash-source.ts';
+import { buildPageStyle } from '../../../platform/http/page-style.ts';
 import type { Language } from '../../../platform/http/request-language.ts';
 import { PAGE_TEXTS } from './page-texts.ts';
 
@@ -17,20 +12,9 @@ function readAsset(fileName: string): string {
   return readFileSync(new URL(fileName, ASSET_DIRECTORY_URL), 'utf8');
 }
 
-function toRootRule(palette: ColorPalette): string {
-  const declarations = Object.entries(toCssVariables(palette)).map(
-    ([name, color]) => `${name}: ${color};`,
-  );
-  return `:root { ${declarations.join(' ')} }`;
-}
-
 const TEMPLATE = readAsset('page.mustache');
 const SCRIPT = readAsset('page.js');
-const STYLE = [
-  toRootRule(LIGHT_COLORS),
-  `@media (prefers-color-scheme: dark) { ${toRootRule(DARK_COLORS)} }`,
-  readAsset('page.css'),
-].join('\n');
+const STYLE = buildPageStyle(readAsset('page.css'));
 
 export const PAGE_SECURITY_POLICY = [
   "default-src 'none'",

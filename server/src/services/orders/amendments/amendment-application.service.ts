@@ -10,7 +10,7 @@ import {
   SYSTEM_ACTOR,
 } from '../../../platform/status-history/status-history.service.ts';
 import { OrderDatesService } from '../order-dates.service.ts';
-import { listUncollectedLines, toLineEntities } from '../order-lines.ts';
+import { listOrderPhotoIds, listUncollectedLines, toLineEntities } from '../order-lines.ts';
 import { OrderNotifier } from '../order-notifier.service.ts';
 import { OrderStatusService } from '../order-status.service.ts';
 import { ORDER_LIFECYCLE, OrderEntity, OrderLineEntity } from '../order.entity.ts';
@@ -87,7 +87,7 @@ export class AmendmentApplicationService {
     await manager.delete(OrderLineEntity, { orderId: order.id, id: Not(In(lineIds)) });
     await manager.upsert(OrderLineEntity, lines, ['id']);
 
-    const photoIds = lines.flatMap((line) => line.photoIds);
+    const photoIds = listOrderPhotoIds({ lines, overdueReport: order.overdueReport });
     await this.photos.detachPhotos(manager, [order.id]);
     await this.photos.attachPhotos(manager, order.userId, photoIds, order.id);
 

@@ -1,3 +1,4 @@
+import type { TableLayout } from '@holgabun/contracts/common/imports';
 import {
   COLLECTION_IMPORT_FIELDS,
   type CollectionImportField,
@@ -8,9 +9,9 @@ import {
 } from '@holgabun/contracts/orders/collection-imports';
 import { collectionFailureSchema } from '@holgabun/contracts/orders/orders';
 import { normalizeReservationNo } from '@holgabun/contracts/orders/reservation-number';
-import { parseCellDate } from '../../platform/spreadsheets/cell-date.ts';
-import type { TableDefinition } from '../../platform/spreadsheets/table-header.ts';
-import type { Table, TableRecord } from '../../platform/spreadsheets/table-reader.ts';
+import { parseCellDate } from '../../../platform/spreadsheets/cell-date.ts';
+import type { TableDefinition } from '../../../platform/spreadsheets/table-header.ts';
+import type { Table, TableRecord } from '../../../platform/spreadsheets/table-reader.ts';
 import { findFailureReason, parseCollectionResult } from './collection-text.ts';
 
 export const COLLECTION_TABLE_DEFINITION: TableDefinition<CollectionImportField> = {
@@ -23,13 +24,14 @@ export const COLLECTION_TABLE_DEFINITION: TableDefinition<CollectionImportField>
     // A bare list has a reservation number where the header would be.
     ['reservationNo', /^[a-z]{4}\d{8}$/],
     ['reason', /(사유|이유|reason)$/],
+    ['note', /(비고|메모|특이사항|참고사항|notes?|remarks?|comments?)$/],
     ['result', /(결과|result)$/],
     ['result', /(상태|여부|현황|status|collected)$/],
     ['date', /(수거|처리|완료|방문)(일|일자|일시|날짜)$|^collect(ed|ion)(at|on|date)$/],
     ['date', /^(일자|일시|날짜|date)$/],
   ],
   ignoredHeaderPattern:
-    /^(no|id|index|번호|연번|순번|품명|규격|수량|성명|이름)$|(배출|신청|접수|신고|예정)(일자?|인|자)$|(품목|주소|장소|금액|수수료|담당자?|업체|연락처|전화번호)$/,
+    /^(no|id|index|번호|연번|순번|품명|규격|수량|성명|이름|읍면동)$|(배출|신청|접수|신고|예정)(일자?|인|자)$|(품목|주소|장소|금액|수수료|담당자?|업체|연락처|전화번호|시간|시각)$/,
   isDataRow: (cells) => cells.some((text) => normalizeReservationNo(text) !== null),
 };
 
@@ -41,20 +43,33 @@ export interface CollectionFile {
 
 type CollectionRecord = TableRecord<CollectionImportField>;
 
-/** Collected is final, so a row that leaves its result blank must show the result in another way. */
+const TIME_PATTERN = /(오전|오후)? ?\d{1,2}:\d{2}(:\d{2})?/;
+
+function getReasonText({ getText }: CollectionRecord): string {
+  return [getText('reason'), getText('note')].filter(Boolean).join(' · ');
+}
+
+/** A blank result counts as collected only in a file that lists nothing but collected orders. */
 function inferResult(
-  { getText }: CollectionRecord,
-  hasResultColumn: boolean,
+  record: CollectionRecord,
+  { columns }: TableLayout,
 ): 'collected' | 'failed' | null {
-  if (getText('reason')) {
-    return findFailureReason(getText('reason')) ? 'failed' : null;
+  const reasonText = getReasonText(record);
+  if (reasonText) {
+    return parseCollectionResult(reasonText) === 'failed' ? 'failed' : null;
   }
-  return !hasResultColumn || getText('date') ? 'collected' : null;
+  const isDateBlank = 'date' in columns && !record.getText('date');
+  return 'result' in columns || isDateBlank ? null : 'collected';
+}
+
+/** A time without a date tells no day, so its row counts as undated. */
+function readVisitDate(text: string): Pick<CollectionRow, 'date' | 'time'> | null {
+  return text.replace(TIME_PATTERN, '') ? parseCellDate(text) : { date: null, time: null };
 }
 
 function readRow(
   record: CollectionRecord,
-  hasResultColumn: boolean,
+  layout: TableLayout,
 ): CollectionRow | CollectionSkipReason {
   const { getText } = record;
   const reservationNo = normalizeReservationNo(getText('reservationNo'));
@@ -64,25 +79,36 @@ function readRow(
   if (record.hasExtraCells) {
     return 'extra_cells';
   }
-  const cellDate = getText('date') ? parseCellDate(getText('date')) : { date: null, time: null };
-  if (!cellDate) {
+  const visitDate = readVisitDate(getText('date'));
+  if (!visitDate) {
     return 'unreadable_date';
   }
-  const resultText = getText('result');
-  const result = resultText
-    ? parseCollectionResult(resultText)
-    : inferResult(record, hasResultColumn);
+  const resultText = getText('result').replace(TIME_PATTERN, '');
+  const result = resultText ? parseCollectionResult(resultText) : inferResult(record, layout);
   if (!result) {
     return resultText ? 'unreadable_result' : 'missing_result';
   }
-  const row = { ...record.location, reservationNo, ...cellDate, failure: null };
+  const row = { ...record.location, reservationNo, ...visitDate, failure: null };
   if (result === 'collected') {
     return row;
   }
-  const reason = findFailureReason(`${resultText} ${getText('reason')}`) ?? 'other';
-  const note = getText('reason') === reason ? '' : getText('reason');
+  const reasonText = getReasonText(record);
+  const reason = findFailureReason(`${resultText} ${reasonText}`) ?? 'other';
+  const note = reasonText === reason ? '' : reasonText;
   const { data: failure } = collectionFailureSchema.safeParse({ reason, note });
   return failure ? { ...row, failure } : 'invalid_text';
+}
+
+function getVisitSortKey({ date, time }: CollectionRow): string {
+  return `${date ?? ''} ${time ?? ''}`;
+}
+
+/** A crew can come twice. A collection is final, and of two equal results the later one counts. */
+function isRowPreferred(row: CollectionRow, otherRow: CollectionRow): boolean {
+  if (Boolean(row.failure) !== Boolean(otherRow.failure)) {
+    return !row.failure;
+  }
+  return getVisitSortKey(row) > getVisitSortKey(otherRow);
 }
 
 export function toSkippedRow(
@@ -92,26 +118,24 @@ export function toSkippedRow(
   return { sheetName: row.sheetName, rowNumber: row.rowNumber, reason, text: row.reservationNo };
 }
 
-/** A crew can come twice. Of the rows for one number, the first with the latest date counts. */
 export async function readCollectionFile(
   table: Table<CollectionImportField>,
 ): Promise<CollectionFile> {
-  const hasResultColumn = 'result' in table.layout.columns;
   const rowsByReservationNo = new Map<string, CollectionRow>();
   const skippedRows: SkippedCollectionRow[] = [];
   for await (const record of table.readRecords()) {
-    const row = readRow(record, hasResultColumn);
+    const row = readRow(record, table.layout);
     if (typeof row === 'string') {
       skippedRows.push({ ...record.location, reason: row, text: record.getExcerpt() });
       continue;
     }
     const earlierRow = rowsByReservationNo.get(row.reservationNo);
-    const isLatest = !earlierRow || (row.date ?? '') > (earlierRow.date ?? '');
-    if (isLatest) {
+    const isPreferred = !earlierRow || isRowPreferred(row, earlierRow);
+    if (isPreferred) {
       rowsByReservationNo.set(row.reservationNo, row);
     }
     if (earlierRow) {
-      skippedRows.push(toSkippedRow(isLatest ? earlierRow : row, 'duplicate'));
+      skippedRows.push(toSkippedRow(isPreferred ? earlierRow : row, 'duplicate'));
     }
   }
   return { rows: [...rowsByReservationNo.values()], skippedRows };

@@ -1,5 +1,5 @@
 import type { CollectionFailureReason } from '@holgabun/contracts/orders/orders';
-import { toComparableText } from '../../platform/spreadsheets/cell-text.ts';
+import { toComparableText } from '../../../platform/spreadsheets/cell-text.ts';
 
 const COLLECTED_PATTERN =
   /^((정상)?(수거|처리|회수)(완료|됨|함)?|완료|정상|성공|예|[oy1○✓]|yes|true|ok|collected|completed?|done|success)$/;

@@ -4,31 +4,30 @@ import type {
   CollectionListQuery,
   OperatorOrder,
 } from '@holgabun/contracts/orders/operator-orders';
-import { ORDER_STATUS_TRANSITIONS } from '@holgabun/contracts/orders/order-rules';
-import type { Order } from '@holgabun/contracts/orders/orders';
-import { canTransition } from '@holgabun/contracts/common/status-history';
+import { canCollectInBulk, type Order } from '@holgabun/contracts/orders/orders';
 import { useQuery } from '@tanstack/react-query';
 import type { RowSelectionState } from '@tanstack/react-table';
 import { PrinterIcon, SquareIcon } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { exportCollectionList } from '../../api/collections';
 import { getCollectionList } from '../../api/orders';
+import { getServerDate } from '../../api/server-time';
 import { Button } from '../../components/button';
 import { CaptionedText } from '../../components/captioned-text';
 import { Card } from '../../components/card';
 import { Contact } from '../../components/contact';
+import { DownloadButton } from '../../components/download-button';
 import { QueryBoundary } from '../../components/query-states';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { useHasPermission } from '../../hooks/use-permission';
 import { BulkCollectButton } from './bulk-collect-button';
-import { OrderActions } from './order-actions';
-import { OrderStatusBadge } from './order-status-badge';
-import { formatLineSize, formatOrderNo } from './order-text';
+import { OrderStatusBadge } from '../orders/order-status-badge';
+import { formatLineSize, formatOrderNo } from '../orders/order-text';
 
 function canCollect(order: Order): boolean {
-  return canTransition(ORDER_STATUS_TRANSITIONS, order.status, 'collected');
+  return canCollectInBulk(order, getServerDate());
 }
 
 function renderLines({ items }: Order): ReactNode {
@@ -40,21 +39,11 @@ function renderLines({ items }: Order): ReactNode {
   ));
 }
 
-function renderActions(order: Order): ReactNode {
-  return (
-    <div className="flex flex-wrap gap-2 print:hidden">
-      <OrderActions order={order} />
-    </div>
-  );
-}
-
 /** The crew's sheet for one district and day. It prints without the controls. */
 export function CollectionList({ districtCode, putOutDate }: CollectionListQuery): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatRegion } = useFormatters();
   const { openRecord } = useOpenRecord();
-  const canReadOrders = useHasPermission('read_orders');
-  const canManageCollections = useHasPermission('manage_collections');
   const [rowSelection, setRowSelection] = useState<RowSelectionState>({});
   const collectionList = useQuery({
     queryKey: ['collectionList', districtCode, putOutDate],
@@ -82,15 +71,13 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
       ),
     },
     { header: t('common.item'), renderCell: renderLines },
-    canReadOrders
-      ? {
-          header: t('common.resident'),
-          kind: 'compact',
-          renderCell: ({ resident }) => (
-            <Contact name={resident?.displayName} phone={resident?.phone} />
-          ),
-        }
-      : { header: t('collections.result'), renderCell: renderActions },
+    {
+      header: t('common.resident'),
+      kind: 'compact',
+      renderCell: ({ resident }) => (
+        <Contact name={resident?.displayName} phone={resident?.phone} />
+      ),
+    },
     { header: t('common.status'), renderCell: (order) => <OrderStatusBadge order={order} /> },
     {
       header: t('collections.crewCheck'),
@@ -110,7 +97,15 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
             </span>
           )}
         </h2>
-        {canManageCollections && <BulkCollectButton orderIds={selectedIds} />}
+        <BulkCollectButton orderIds={selectedIds} />
+        {(['xlsx', 'csv'] as const).map((format) => (
+          <DownloadButton
+            key={format}
+            label={t(`collections.export.${format}`)}
+            fileName={`collections-${districtCode}-${putOutDate}.${format}`}
+            fetchFile={() => exportCollectionList({ districtCode, putOutDate, format })}
+          />
+        ))}
         <Button icon={PrinterIcon} disabled={orders.length === 0} onClick={() => window.print()}>
           {t('collections.print')}
         </Button>
@@ -123,17 +118,13 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
               columns={columns}
               emptyMessage={t('collections.empty')}
               getRowId={(order) => order.id}
-              onOpenRow={canReadOrders ? openRecord : undefined}
-              selection={
-                canManageCollections
-                  ? {
-                      state: rowSelection,
-                      onChange: setRowSelection,
-                      canSelect: canCollect,
-                      getLabel: (order) => formatOrderNo(t, order),
-                    }
-                  : undefined
-              }
+              onOpenRow={openRecord}
+              selection={{
+                state: rowSelection,
+                onChange: setRowSelection,
+                canSelect: canCollect,
+                getLabel: (order) => formatOrderNo(t, order),
+              }}
             />
           )}
         </QueryBoundary>

@@ -1,25 +1,30 @@
+import { randomUUID } from 'node:crypto';
 import type {
   CollectionImportPreview,
   CollectionImportQuery,
   CollectionImportResult,
   CollectionRow,
 } from '@holgabun/contracts/orders/collection-imports';
+import { isOrderCancelled } from '@holgabun/contracts/orders/order-rules';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
-import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
-import { Clock } from '../../platform/clock.ts';
-import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
-import { ApiError } from '../../platform/http/api-error.ts';
-import type { DistrictScope } from '../../platform/http/district-scope.ts';
+import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
+import { Clock } from '../../../platform/clock.ts';
+import { acquireAdvisoryLock } from '../../../platform/database/locks.ts';
+import { ApiError } from '../../../platform/http/api-error.ts';
+import type { DistrictScope } from '../../../platform/http/district-scope.ts';
 import {
   type Actor,
   StatusHistoryService,
-} from '../../platform/status-history/status-history.service.ts';
-import { OrderCollectionService } from '../orders/order-collection.service.ts';
-import { groupRows } from '../../platform/spreadsheets/row-iteration.ts';
-import { openTable } from '../../platform/spreadsheets/table-reader.ts';
-import { buildScopeCondition, type ScopedOperator } from '../orders/order-scope.ts';
-import { OrderStatusService } from '../orders/order-status.service.ts';
+} from '../../../platform/status-history/status-history.service.ts';
+import { OrderCollectionService } from '../../orders/order-collection.service.ts';
+import { groupRows } from '../../../platform/spreadsheets/row-iteration.ts';
+import { openTable } from '../../../platform/spreadsheets/table-reader.ts';
+import { listUncollectedLines } from '../../orders/order-lines.ts';
+import { toPricedItem } from '../../orders/order-responses.ts';
+import { buildScopeCondition, type ScopedOperator } from '../../orders/order-scope.ts';
+import { OrderStatusService } from '../../orders/order-status.service.ts';
+import { DiscrepanciesService } from '../discrepancies/discrepancies.service.ts';
 import {
   COLLECTION_TABLE_DEFINITION,
   type CollectionFile,
@@ -42,6 +47,7 @@ export class CollectionImportsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
+    private readonly discrepancies: DiscrepanciesService,
     private readonly orderCollection: OrderCollectionService,
     private readonly orderStatus: OrderStatusService,
     private readonly statusHistory: StatusHistoryService,
@@ -80,6 +86,13 @@ export class CollectionImportsService {
         const visits = plan.visits.slice(offset, offset + ORDERS_PER_STATEMENT);
         await this.recordVisits(manager, { type: 'operator', id: operatorId }, visits);
       }
+      for (const visit of plan.refundedVisits) {
+        await this.discrepancies.openDiscrepancy(manager, visit.order, {
+          id: randomUUID(),
+          items: visit.items,
+          collectedAt: getVisitInstant(visit, this.clock.now()),
+        });
+      }
       const report = createCollectionReport(plan);
       await this.auditLog.recordAction(manager, {
         operatorId,
@@ -102,7 +115,11 @@ export class CollectionImportsService {
   ): Promise<CollectionPlan> {
     // Batches lock orders in file order, so two imports at once could deadlock.
     await acquireAdvisoryLock(manager, 'collection_imports');
-    const plan: CollectionPlan = { visits: [], skippedRows: [...file.skippedRows] };
+    const plan: CollectionPlan = {
+      visits: [],
+      refundedVisits: [],
+      skippedRows: [...file.skippedRows],
+    };
     for (let offset = 0; offset < file.rows.length; offset += ORDERS_PER_STATEMENT) {
       await this.addRowsToPlan(
         manager,
@@ -132,6 +149,7 @@ export class CollectionImportsService {
       orderIds,
       'collection_failed',
     );
+    const now = this.clock.now();
     for (const row of rows) {
       const order = ordersByReservationNo.get(row.reservationNo);
       if (!order) {
@@ -139,12 +157,31 @@ export class CollectionImportsService {
         continue;
       }
       const hasFailedBefore = failedOrderIds.has(order.id);
-      const skipReason = findSkipReason({ row, order }, { hasFailedBefore });
+      const skipReason = findSkipReason({ row, order }, { hasFailedBefore, now });
       if (skipReason) {
         plan.skippedRows.push(toSkippedRow(row, skipReason));
+      } else if (isOrderCancelled(order)) {
+        await this.addRefundedVisit(manager, plan, { row, order });
       } else {
         plan.visits.push({ row, order });
       }
+    }
+  }
+
+  private async addRefundedVisit(
+    manager: EntityManager,
+    plan: CollectionPlan,
+    { row, order }: OrderVisit,
+  ): Promise<void> {
+    const refundedItems = listUncollectedLines(order).map((line) => ({
+      ...toPricedItem(line),
+      lineId: line.id,
+    }));
+    const items = await this.discrepancies.selectUnreportedItems(manager, order, refundedItems);
+    if (items.length > 0) {
+      plan.refundedVisits.push({ row, order, items });
+    } else {
+      plan.skippedRows.push(toSkippedRow(row, 'cancelled'));
     }
   }
 

@@ -17,7 +17,7 @@ import {
 import { createReportTab, ReportTabs } from '../../components/imports/report-tabs';
 import type { Column } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
-import { formatCollectionFailure } from './order-text';
+import { formatCollectionFailure } from '../orders/order-text';
 
 function CollectionReport({ report }: { report: CollectionImportReport }): ReactNode {
   const { t } = useTranslation();
@@ -49,6 +49,7 @@ function CollectionReport({ report }: { report: CollectionImportReport }): React
       tabs={[
         createReportTab(t('orders.statuses.collected'), report.collected, collectedColumns),
         createReportTab(t('orders.statuses.collection_failed'), report.failed, failedColumns),
+        createReportTab(t('navigation.discrepancies'), report.refunded, collectedColumns),
         createReportTab(t('imports.skipped'), report.skipped, skippedColumns),
       ]}
     />
@@ -69,7 +70,9 @@ export function CollectionImportDialog({ onClose }: { onClose: () => void }): Re
       fields={fields}
       previewImport={previewCollectionImport}
       applyImport={applyCollectionImport}
-      countChanges={({ collected, failed }) => collected.count + failed.count}
+      countChanges={({ collected, failed, refunded }) =>
+        collected.count + failed.count + refunded.count
+      }
       renderReport={(report) => <CollectionReport report={report} />}
       onClose={onClose}
     />

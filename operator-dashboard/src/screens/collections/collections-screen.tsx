@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { DialogButton } from '../../components/dialogs/dialog-button';
 import { DateFilter } from '../../components/filters/date-filter';
 import { DistrictSelect } from '../../components/filters/district-select';
-import { PermissionGuard } from '../../components/permission-guard';
 import { Screen } from '../../components/screen';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { CollectionImportDialog } from './collection-import-dialog';
 import { CollectionList } from './collection-list';
+import { DateSummaryCard } from './date-summary-card';
 import { DueCollectionsCard } from './due-collections-card';
-import { OpenOrderDialog } from './order-dialog';
+import { OpenOrderDialog } from '../orders/order-dialog';
 
 export function CollectionsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -27,11 +27,9 @@ export function CollectionsScreen(): ReactNode {
       title={t('navigation.collections')}
       description={t('collections.description')}
       actions={
-        <PermissionGuard permission="manage_collections">
-          <DialogButton label={t('collectionImport.title')} icon={UploadIcon} variant="primary">
-            {(closeDialog) => <CollectionImportDialog onClose={closeDialog} />}
-          </DialogButton>
-        </PermissionGuard>
+        <DialogButton label={t('collectionImport.title')} icon={UploadIcon} variant="primary">
+          {(closeDialog) => <CollectionImportDialog onClose={closeDialog} />}
+        </DialogButton>
       }
     >
       <div className="flex flex-wrap items-center gap-3 print:hidden">
@@ -49,18 +47,18 @@ export function CollectionsScreen(): ReactNode {
           <p className="text-muted">{t('collections.selectionHint')}</p>
         )}
       </div>
-      {districtCode && putOutDate ? (
+      {districtCode && putOutDate && (
         <CollectionList
           key={districtCode + putOutDate}
           districtCode={districtCode}
           putOutDate={putOutDate}
         />
-      ) : (
-        <DueCollectionsCard />
       )}
-      <PermissionGuard permission="read_orders">
-        <OpenOrderDialog />
-      </PermissionGuard>
+      {!districtCode && putOutDate && (
+        <DateSummaryCard putOutDate={putOutDate} onSelectDistrict={setDistrictCode} />
+      )}
+      {!putOutDate && <DueCollectionsCard />}
+      <OpenOrderDialog />
     </Screen>
   );
 }

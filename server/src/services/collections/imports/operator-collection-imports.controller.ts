@@ -9,15 +9,15 @@ import {
 import { MAX_IMPORT_UPLOAD_BYTES } from '@holgabun/contracts/common/imports';
 import { Post, Query, Req } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
-import { type DistrictScope, OperatorScope } from '../../platform/http/district-scope.ts';
+import { type DistrictScope, OperatorScope } from '../../../platform/http/district-scope.ts';
 import {
   AcceptsFile,
   Operation,
   OperatorController,
   OperatorId,
   RequiresPermission,
-} from '../../platform/http/route-decorators.ts';
-import { readUploadedFile } from '../../platform/http/uploaded-file.ts';
+} from '../../../platform/http/route-decorators.ts';
+import { readUploadedFile } from '../../../platform/http/uploaded-file.ts';
 import { CollectionImportsService } from './collection-imports.service.ts';
 
 @OperatorController('collection-imports')

@@ -1,3 +1,4 @@
+import type { RefundedItem } from '@holgabun/contracts/collections/discrepancies';
 import type {
   CollectionImportReport,
   CollectionRow,
@@ -5,10 +6,10 @@ import type {
   SkippedCollectionRow,
 } from '@holgabun/contracts/orders/collection-imports';
 import { compareRowLocations, toRowList } from '@holgabun/contracts/common/imports';
-import type { OrderStatus } from '@holgabun/contracts/orders/order-rules';
-import { toSeoulInstant } from '@holgabun/contracts/common/seoul-time';
-import { findCollectionFailure } from '../orders/order-lines.ts';
-import type { OrderEntity } from '../orders/order.entity.ts';
+import { isOrderCancelled, type OrderStatus } from '@holgabun/contracts/orders/order-rules';
+import { getSeoulDate, toSeoulInstant } from '@holgabun/contracts/common/seoul-time';
+import { findCollectionFailure } from '../../orders/order-lines.ts';
+import type { OrderEntity } from '../../orders/order.entity.ts';
 
 const DEFAULT_VISIT_TIME = '12:00';
 
@@ -17,8 +18,8 @@ const SKIP_REASONS_BY_STATUS: Record<OrderStatus, CollectionSkipReason | null> =
   paid: 'not_scheduled',
   scheduled: null,
   collected: 'already_collected',
-  cancelled: 'cancelled',
-  refunded: 'cancelled',
+  cancelled: null,
+  refunded: null,
 };
 
 export interface OrderVisit {
@@ -28,16 +29,17 @@ export interface OrderVisit {
 
 export interface CollectionPlan {
   visits: OrderVisit[];
+  /** Collections of cancelled orders. */
+  refundedVisits: (OrderVisit & { items: RefundedItem[] })[];
   skippedRows: SkippedCollectionRow[];
 }
 
-export function findSkipReason(
+function findFailureSkipReason(
   { row, order }: OrderVisit,
-  { hasFailedBefore }: { hasFailedBefore: boolean },
+  hasFailedBefore: boolean,
 ): CollectionSkipReason | null {
-  const statusReason = SKIP_REASONS_BY_STATUS[order.status];
-  if (statusReason || !row.failure) {
-    return statusReason;
+  if (isOrderCancelled(order)) {
+    return 'cancelled';
   }
   if (findCollectionFailure(order)) {
     return 'already_recorded';
@@ -52,6 +54,25 @@ export function findSkipReason(
   return row.date < order.putOutDate ? 'already_recorded' : null;
 }
 
+/** An undated row counts as today's. */
+function findDateSkipReason({ row, order }: OrderVisit, now: Date): CollectionSkipReason | null {
+  if (row.date && toSeoulInstant(row.date, row.time ?? undefined) > now) {
+    return 'future_date';
+  }
+  return (row.date ?? getSeoulDate(now)) < order.putOutDate ? 'before_put_out_date' : null;
+}
+
+export function findSkipReason(
+  visit: OrderVisit,
+  { hasFailedBefore, now }: { hasFailedBefore: boolean; now: Date },
+): CollectionSkipReason | null {
+  return (
+    SKIP_REASONS_BY_STATUS[visit.order.status] ??
+    (visit.row.failure && findFailureSkipReason(visit, hasFailedBefore)) ??
+    findDateSkipReason(visit, now)
+  );
+}
+
 /** Returns the time for the order's timeline, which stays between the order's creation and `now`. */
 export function getVisitInstant({ row, order }: OrderVisit, now: Date): Date {
   const instant = row.date ? toSeoulInstant(row.date, row.time ?? DEFAULT_VISIT_TIME) : now;
@@ -60,12 +81,14 @@ export function getVisitInstant({ row, order }: OrderVisit, now: Date): Date {
 
 export function createCollectionReport({
   visits,
+  refundedVisits,
   skippedRows,
 }: CollectionPlan): CollectionImportReport {
   const rows = visits.map((visit) => visit.row);
   return {
     collected: toRowList(rows.filter((row) => !row.failure)),
     failed: toRowList(rows.filter((row) => row.failure)),
+    refunded: toRowList(refundedVisits.map((visit) => visit.row)),
     skipped: toRowList(skippedRows.toSorted(compareRowLocations)),
   };
 }

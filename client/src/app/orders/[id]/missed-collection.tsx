@@ -1,0 +1,1 @@
+export { MissedCollectionScreen as default } from '../../../screens/orders/missed-collection-screen';

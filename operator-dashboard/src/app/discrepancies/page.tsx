@@ -1,0 +1,1 @@
+export { DiscrepanciesScreen as default } from '../../screens/collections/discrepancies-screen';

@@ -1,0 +1,1 @@
+export { OverdueOrdersScreen as default } from '../../screens/collections/overdue-orders-screen';

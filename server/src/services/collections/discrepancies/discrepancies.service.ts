@@ -1,0 +1,111 @@
+import type {
+  DecideDiscrepancyRequest,
+  Discrepancy,
+  DiscrepancyQuery,
+  RefundedItem,
+} from '@holgabun/contracts/collections/discrepancies';
+import type { Page } from '@holgabun/contracts/common/pagination';
+import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
+import { Injectable } from '@nestjs/common';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
+import { Clock } from '../../../platform/clock.ts';
+import { lockRecord } from '../../../platform/database/locks.ts';
+import { findNewestFirstPage, mapPage } from '../../../platform/database/pagination.ts';
+import { StatusHistoryService } from '../../../platform/status-history/status-history.service.ts';
+import { assertStatus } from '../../../platform/status-history/transitions.ts';
+import type { OrderEntity } from '../../orders/order.entity.ts';
+import { DISCREPANCY_LIFECYCLE, DiscrepancyEntity } from './discrepancy.entity.ts';
+
+function toDiscrepancy(discrepancy: DiscrepancyEntity): Discrepancy {
+  return {
+    ...discrepancy,
+    collectedAt: discrepancy.collectedAt.toISOString(),
+    decidedAt: discrepancy.decidedAt?.toISOString() ?? null,
+    createdAt: discrepancy.createdAt.toISOString(),
+  };
+}
+
+@Injectable()
+export class DiscrepanciesService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly clock: Clock,
+    private readonly auditLog: AuditLogService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  /** Leaves out free items, and lines of the locked `order` that are in an earlier discrepancy. */
+  async selectUnreportedItems(
+    manager: EntityManager,
+    order: OrderEntity,
+    items: RefundedItem[],
+  ): Promise<RefundedItem[]> {
+    const paidItems = items.filter((item) => item.feeKrw > 0);
+    if (paidItems.length === 0) {
+      return [];
+    }
+    const discrepancies = await manager.findBy(DiscrepancyEntity, { orderId: order.id });
+    const reportedItems = discrepancies.flatMap((discrepancy) => discrepancy.items);
+    const reportedLineIds = new Set(reportedItems.map((item) => item.lineId));
+    return paidItems.filter((item) => !reportedLineIds.has(item.lineId));
+  }
+
+  /** `items` is a result of `selectUnreportedItems`. */
+  async openDiscrepancy(
+    manager: EntityManager,
+    order: OrderEntity,
+    fields: Pick<DiscrepancyEntity, 'id' | 'items' | 'collectedAt'>,
+  ): Promise<void> {
+    await manager.insert(DiscrepancyEntity, {
+      ...fields,
+      orderId: order.id,
+      reservationNo: order.reservationNo ?? '',
+      districtCode: order.districtCode,
+      amountKrw: calculateOrderTotal(fields.items),
+      status: 'open',
+      createdAt: this.clock.now(),
+    });
+  }
+
+  async deleteOpenDiscrepancy(manager: EntityManager, id: string): Promise<void> {
+    const discrepancy = await lockRecord(manager, DiscrepancyEntity, { id }, 'discrepancy');
+    assertStatus(discrepancy.status, 'open');
+    await manager.delete(DiscrepancyEntity, id);
+  }
+
+  async listDiscrepancies({
+    cursor,
+    limit,
+    ...filters
+  }: DiscrepancyQuery): Promise<Page<Discrepancy>> {
+    const queryBuilder = this.dataSource
+      .createQueryBuilder(DiscrepancyEntity, 'discrepancy')
+      .where(filters);
+    return mapPage(await findNewestFirstPage(queryBuilder, { cursor, limit }), toDiscrepancy);
+  }
+
+  decideDiscrepancy(
+    operatorId: string,
+    id: string,
+    { status, reason }: DecideDiscrepancyRequest,
+  ): Promise<Discrepancy> {
+    return this.dataSource.transaction(async (manager) => {
+      const discrepancy = await lockRecord(manager, DiscrepancyEntity, { id }, 'discrepancy');
+      await this.statusHistory.changeStatus(manager, DISCREPANCY_LIFECYCLE, [discrepancy], {
+        status,
+        actor: { type: 'operator', id: operatorId },
+        fields: { decisionReason: reason, decidedAt: this.clock.now() },
+      });
+      const { orderId, reservationNo, amountKrw } = discrepancy;
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action: status === 'dismissed' ? 'dismiss' : 'resolve',
+        targetType: 'order',
+        targetId: orderId,
+        details: { reservationNo, amountKrw: status === 'compensated' ? amountKrw : 0 },
+      });
+      return toDiscrepancy(discrepancy);
+    });
+  }
+}
