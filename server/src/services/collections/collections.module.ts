@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { StatementsModule } from '../../billing/statements/statements.module.ts';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
@@ -29,6 +30,7 @@ import { VisitsService } from './stops/visits.service.ts';
     AuditLogModule,
     OrdersModule,
     PhotosModule,
+    StatementsModule,
     StatusHistoryModule,
   ],
   controllers: [

@@ -8,6 +8,7 @@ import type { Page } from '@holgabun/contracts/common/pagination';
 import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { StatementEntriesService } from '../../../billing/statements/statement-entries.service.ts';
 import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { lockRecord } from '../../../platform/database/locks.ts';
@@ -32,6 +33,7 @@ export class DiscrepanciesService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
+    private readonly statementEntries: StatementEntriesService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -92,12 +94,22 @@ export class DiscrepanciesService {
   ): Promise<Discrepancy> {
     return this.dataSource.transaction(async (manager) => {
       const discrepancy = await lockRecord(manager, DiscrepancyEntity, { id }, 'discrepancy');
+      const decidedAt = this.clock.now();
       await this.statusHistory.changeStatus(manager, DISCREPANCY_LIFECYCLE, [discrepancy], {
         status,
         actor: { type: 'operator', id: operatorId },
-        fields: { decisionReason: reason, decidedAt: this.clock.now() },
+        fields: { decisionReason: reason, decidedAt },
       });
       const { orderId, reservationNo, amountKrw } = discrepancy;
+      if (status === 'compensated') {
+        await this.statementEntries.addEntry(manager, {
+          id,
+          orderId,
+          type: 'adjustment',
+          amountKrw,
+          occurredAt: decidedAt,
+        });
+      }
       await this.auditLog.recordAction(manager, {
         operatorId,
         action: status === 'dismissed' ? 'dismiss' : 'resolve',
