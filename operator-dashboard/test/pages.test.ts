@@ -7,6 +7,9 @@ import { openPage, openRow, uploadCsv, waitUntilLoaded } from './support/page-ac
 const PAGES_WITHOUT_DIALOG = [
   '/',
   '/collections/',
+  '/crew/?districtCode=11680',
+  '/overdue-orders/',
+  '/discrepancies/',
   '/payments/',
   '/refunds/?status=all',
   '/settlements/',

@@ -110,7 +110,7 @@ const FORM_CASES = [
       await pickDate('공사 종료일', getDateFromToday(7));
       await pressControl('다음');
       await pressControl('목재');
-      await typeText('예상 배출량', '900');
+      await typeText('예상 배출량', '300');
       await pressControl('다음');
       await pressControl('특수규격봉투');
     },

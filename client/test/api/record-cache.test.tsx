@@ -160,7 +160,7 @@ const RECORD_CASES: RecordCase[] = [
         startDate: getDateFromToday(3),
         endDate: getDateFromToday(7),
         wasteTypes: ['wood'],
-        weightKg: 900,
+        weightKg: 300,
         transportMethod: 'special_bags',
       });
       return { account, id };

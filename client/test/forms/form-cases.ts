@@ -73,7 +73,7 @@ export const CREATION_FORMS = [
       startDate: PICKUP_DATE,
       endDate: PICKUP_DATE,
       wasteTypes: ['wood'],
-      weightKg: '900',
+      weightKg: '300',
       transportMethod: 'special_bags',
       vehicleNo: '',
     },

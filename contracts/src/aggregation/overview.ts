@@ -10,6 +10,7 @@ export const MAX_STATISTICS_DAY_COUNT = 90;
 
 export const QUEUE_NAMES = [
   'dueCollections',
+  'overdueOrders',
   'constructionReports',
   'donationPickups',
   'donationValuations',
@@ -18,6 +19,7 @@ export const QUEUE_NAMES = [
   'disputes',
   'contentReports',
   'stuckRefunds',
+  'collectionDiscrepancies',
   'settlements',
   'missingPayouts',
   'overduePayouts',
@@ -31,6 +33,7 @@ export type QueueName = (typeof QUEUE_NAMES)[number];
 /** The permission that an operator needs to work on a queue, and so to see its count. */
 export const QUEUE_PERMISSIONS: Record<QueueName, Permission> = {
   dueCollections: 'record_collections',
+  overdueOrders: 'manage_collections',
   constructionReports: 'manage_construction_reports',
   donationPickups: 'read_records',
   donationValuations: 'read_records',
@@ -39,6 +42,7 @@ export const QUEUE_PERMISSIONS: Record<QueueName, Permission> = {
   disputes: 'read_records',
   contentReports: 'moderate_content',
   stuckRefunds: 'manage_refunds',
+  collectionDiscrepancies: 'manage_refunds',
   settlements: 'manage_settlements',
   missingPayouts: 'manage_payouts',
   overduePayouts: 'manage_payouts',

@@ -7,7 +7,7 @@ export const TABLES_BY_DELETION_RULE = {
   deleted: [
     'account_confirmations',
     'addresses',
-    'construction_reports',
+    'collection_visits',
     'dictionary_suggestions',
     'donations',
     'keyword_alerts',
@@ -32,6 +32,8 @@ export const TABLES_BY_DELETION_RULE = {
     'chat_participants',
     'chat_threads',
     'clothes_pickups',
+    'collection_discrepancies',
+    'construction_reports',
     'content_reports',
     'deletion_requests',
     'ledger_entries',

@@ -3,6 +3,7 @@ import { createAddress } from '../support/addresses.ts';
 import { getSuccessBody } from '../support/api-client.ts';
 import { postCarryOut, selectAndPay } from '../support/carry-out.ts';
 import { buildClothesPickupRequest } from '../support/clothes.ts';
+import { postVisit } from '../support/collections.ts';
 import { createConstructionReport } from '../support/construction.ts';
 import { bookDonation, createReceiptedDonation } from '../support/donations.ts';
 import { createPaidOrder, createScheduledOrder, createUnpaidOrder } from '../support/orders.ts';
@@ -60,6 +61,12 @@ async function useOrders({ testContext, resident, operator, addressId }) {
   });
   const refundedOrder = await createPaidOrder(testContext, resident, fields);
   await post(operator, `/operator/orders/${refundedOrder.id}/refund`, { reason: RESIDENT_TEXT });
+  const visitId = crypto.randomUUID();
+  await getSuccessBody(postVisit(operator, refundedOrder, { id: visitId }));
+  await post(operator, `/operator/collection-discrepancies/${visitId}/decide`, {
+    status: 'waived',
+    reason: RESIDENT_TEXT,
+  });
   await createUnpaidOrder(testContext, resident, fields);
 }
 

@@ -81,6 +81,7 @@ describe('accounts that used every feature', () => {
         'carryOutRequests',
         'chatMessages',
         'clothesPickups',
+        'collectionDiscrepancies',
         'constructionReports',
         'contentReports',
         'dictionarySuggestions',

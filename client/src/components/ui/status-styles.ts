@@ -64,6 +64,10 @@ const STATUS_STYLES: Record<string, StatusStyle> = {
   rejected: { tone: 'error', icon: 'close-octagon-outline' },
   suspended: { tone: 'error', icon: 'pause-circle-outline' },
   disputed: { tone: 'error', icon: 'alert-outline' },
+  overdue: { tone: 'warning', icon: 'clock-alert-outline' },
+  reported_still_here: { tone: 'warning', icon: 'bullhorn-outline' },
+  reported_taken: { tone: 'info', icon: 'account-check-outline' },
+  result_undone: { tone: 'info', icon: 'restore' },
   collection_failed: { tone: 'error', icon: 'alert-outline' },
 };
 

@@ -1,6 +1,7 @@
 export * from './administration';
 export * from './audit-log';
 export * from './carry-out';
+export * from './collections';
 export * from './common';
 export * from './construction';
 export * from './deletion-requests';

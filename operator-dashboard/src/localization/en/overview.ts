@@ -12,6 +12,8 @@ export const overview: typeof korean.overview = {
     priceClaims: 'Lowest-price claims',
     disputes: 'Disputes',
     contentReports: 'Reported content',
+    overdueOrders: 'Overdue orders',
+    collectionDiscrepancies: 'Collected after refund',
     stuckRefunds: 'Stuck refunds',
     settlements: 'Partners to pay',
     missedSalePickups: 'Missed goods pickups',

@@ -31,6 +31,9 @@ export const navigationGroups: typeof korean.navigationGroups = {
 export const navigation: typeof korean.navigation = {
   overview: 'Overview',
   orders: 'Sticker orders',
+  crew: 'Crew page',
+  overdueOrders: 'Overdue orders',
+  discrepancies: 'Collected after refund',
   collections: 'Collections',
   carryOut: 'Carry-out',
   construction: 'Construction waste',

@@ -10,6 +10,8 @@ export const overview = {
     priceClaims: '최저가 보상 심사',
     disputes: '분쟁 심사',
     contentReports: '신고된 콘텐츠',
+    overdueOrders: '수거 지연',
+    collectionDiscrepancies: '환불 후 수거',
     stuckRefunds: '지연된 환불',
     settlements: '정산할 파트너',
     missedSalePickups: '중고 수거 지연',

@@ -29,6 +29,9 @@ export const navigationGroups = {
 export const navigation = {
   overview: '운영 현황',
   orders: '배출 신청',
+  crew: '현장 수거',
+  overdueOrders: '수거 지연',
+  discrepancies: '환불 후 수거',
   collections: '수거 목록',
   carryOut: '내려드림',
   construction: '공사장 폐기물',

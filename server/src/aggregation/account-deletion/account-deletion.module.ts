@@ -5,6 +5,7 @@ import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { CarryOutModule } from '../../services/carry-out/carry-out.module.ts';
 import { ChatModule } from '../../messaging/chat/chat.module.ts';
 import { ClothesModule } from '../../services/clothes/clothes.module.ts';
+import { CollectionsModule } from '../../services/collections/collections.module.ts';
 import { ConstructionModule } from '../../services/construction/construction.module.ts';
 import { DictionaryModule } from '../../catalog/dictionary/dictionary.module.ts';
 import { DonationsModule } from '../../services/donations/donations.module.ts';
@@ -44,6 +45,7 @@ import { PublicDeletionController } from './public-deletion.controller.ts';
     CarryOutModule,
     ChatModule,
     ClothesModule,
+    CollectionsModule,
     ConstructionModule,
     DictionaryModule,
     DonationsModule,

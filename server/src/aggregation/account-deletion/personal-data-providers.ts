@@ -3,6 +3,7 @@ import { AddressesPersonalDataService } from '../../catalog/addresses/addresses-
 import { CarryOutPersonalDataService } from '../../services/carry-out/carry-out-personal-data.service.ts';
 import { ChatPersonalDataService } from '../../messaging/chat/chat-personal-data.service.ts';
 import { ClothesPersonalDataService } from '../../services/clothes/clothes-personal-data.service.ts';
+import { CollectionsPersonalDataService } from '../../services/collections/collections-personal-data.service.ts';
 import { ConstructionPersonalDataService } from '../../services/construction/construction-personal-data.service.ts';
 import { DictionaryPersonalDataService } from '../../catalog/dictionary/dictionary-personal-data.service.ts';
 import { DonationsPersonalDataService } from '../../services/donations/donations-personal-data.service.ts';
@@ -41,6 +42,7 @@ const PROVIDER_CLASSES: Type<PersonalDataProvider>[] = [
   ClothesPersonalDataService,
   PayoutsPersonalDataService,
   DonationsPersonalDataService,
+  CollectionsPersonalDataService,
   ConstructionPersonalDataService,
   SharePersonalDataService,
   ChatPersonalDataService,

@@ -27,6 +27,7 @@ const UNCOLLECTED_ORDERS_SQL = `orders WHERE status IN ('paid', 'scheduled') AND
 /** The rows of each queue. `$1` is the current instant and `$2` is today's date. */
 const QUEUE_ROWS_SQL: Record<QueueName, string> = {
   dueCollections: `${UNCOLLECTED_ORDERS_SQL} AND "putOutDate" <= $2 ORDER BY "putOutDate"`,
+  overdueOrders: `${UNCOLLECTED_ORDERS_SQL} AND "expectedCollectionDate" < $2 ORDER BY "expectedCollectionDate"`,
   constructionReports: `construction_reports WHERE status = 'submitted' AND ${IN_SCOPE_SQL}`,
   donationPickups: `donations WHERE status = 'booked'`,
   donationValuations: `donations WHERE ${AWAITING_VALUATION_SQL}`,
@@ -35,6 +36,7 @@ const QUEUE_ROWS_SQL: Record<QueueName, string> = {
   disputes: `carry_out_claims WHERE status = 'pending' AND type = 'dispute'`,
   contentReports: `content_reports WHERE status = 'open'`,
   stuckRefunds: `refunds WHERE ${OVERDUE_REFUND_SQL}`,
+  collectionDiscrepancies: `collection_discrepancies WHERE status = 'open'`,
   settlements: `(${BALANCES_SQL}) balances WHERE "amountKrw" > 0`,
   missingPayouts: `payouts WHERE status = 'missing'`,
   overduePayouts: `payouts WHERE status = 'due' AND "dueAt" <= $1`,
