@@ -8,7 +8,11 @@ export function recordServerTime(instant: unknown): void {
   }
 }
 
+export function getServerNow(): Date {
+  return new Date(Date.now() + clockOffsetMs);
+}
+
 /** Today in Seoul on the server's clock, whatever the operator's computer says. */
 export function getServerDate(): string {
-  return getSeoulDate(new Date(Date.now() + clockOffsetMs));
+  return getSeoulDate(getServerNow());
 }
