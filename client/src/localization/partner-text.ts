@@ -7,6 +7,7 @@ import {
 import type { JobSummary } from '@holgabun/contracts/partners/job-board';
 import { formatWeight } from './formatters';
 import { getLanguage, i18n } from './i18n';
+import { formatSaleAge, formatSaleGrade, formatSaleTitle } from './trade-text';
 
 export function formatProvince(province: Province): string {
   return getLanguage() === 'ko' ? province.shortName : province.englishName;
@@ -44,11 +45,8 @@ export function describeJob(summary: JobSummary): { title: string; detail: strin
       };
     case 'purchase':
       return {
-        title: `${summary.brand} ${i18n.t(`sales.categories.${summary.category}`, '')}`.trim(),
-        detail: i18n.t('partners.job.saleDetail', {
-          count: summary.ageYears,
-          condition: summary.condition,
-        }),
+        title: `${summary.brand} ${formatSaleTitle(summary)}`.trim(),
+        detail: `${formatSaleAge(summary.ageYears)} · ${formatSaleGrade(summary.condition)}`,
       };
     case 'clothes':
       return {

@@ -191,7 +191,6 @@ export const partners = {
     closesIn: '{{duration}} 뒤 마감',
     dateUnset: '날짜 미정',
     ownOffer: '내 제안 {{amount}}',
-    saleDetail: '{{count}}년 사용 · {{condition}}급',
     clothesTitle: '헌옷 {{count}}봉투',
     clothesDetail: '예상 {{weight}}',
   },

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OutstandingPayouts } from '../../components/payouts/outstanding-payouts';
 import {
   Button,
   IconCircle,
@@ -59,6 +60,7 @@ function StatusDetails({ partner }: { partner: Partner }): ReactNode {
           />
         </ListGroup>
       )}
+      {status === 'suspended' && <OutstandingPayouts />}
       <Section title={t('partners.checks.title')}>
         <VerificationList
           verification={partner.verification}

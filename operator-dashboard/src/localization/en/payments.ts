@@ -42,33 +42,6 @@ export const refunds: typeof korean.refunds = {
   },
 };
 
-export const payouts: typeof korean.payouts = {
-  description:
-    'Sellers who report that a partner’s transfer did not arrive. Check with both sides.',
-  empty: 'No payout has this status. Try another.',
-  seller: 'Seller',
-  collectedAt: 'Collected',
-  transferredAt: 'Transfer recorded',
-  notTransferred: 'None',
-  reportedAt: 'Reported',
-  recordTypes: {
-    sale_listing: 'Used goods',
-    clothes_pickup: 'Clothes',
-  },
-  statuses: {
-    due: 'Due',
-    transferred: 'Transferred',
-    missing: 'Missing',
-    resolved: 'Resolved',
-  },
-  resolve: {
-    label: 'Resolve',
-    title: 'How was it resolved?',
-    description: 'The seller and the partner both see what you write.',
-    success: 'The report was resolved.',
-  },
-};
-
 export const settlements: typeof korean.settlements = {
   description: 'Export the transfers, pay them at the bank, then record each one.',
   export: 'Export transfers',

@@ -40,32 +40,6 @@ export const refunds = {
   },
 };
 
-export const payouts = {
-  description: '중고 판매나 헌옷 대금을 받지 못했다는 신고예요. 양쪽에 확인한 뒤 처리해요.',
-  empty: '이 상태의 대금이 없어요. 다른 상태를 골라 보세요.',
-  seller: '판매자',
-  collectedAt: '수거 일시',
-  transferredAt: '파트너 송금 기록',
-  notTransferred: '기록 없음',
-  reportedAt: '신고 일시',
-  recordTypes: {
-    sale_listing: '중고 판매',
-    clothes_pickup: '헌옷 판매',
-  },
-  statuses: {
-    due: '송금 대기',
-    transferred: '송금 완료',
-    missing: '미입금',
-    resolved: '처리 완료',
-  },
-  resolve: {
-    label: '처리 완료',
-    title: '어떻게 해결했나요?',
-    description: '적은 내용은 판매자와 파트너 모두에게 보여요.',
-    success: '미입금 신고를 처리했어요.',
-  },
-};
-
 export const settlements = {
   description: '이체 목록을 내려받아 은행에서 송금한 뒤, 파트너별로 이체를 기록해요.',
   export: '이체 목록 내려받기',
