@@ -50,3 +50,14 @@ test('lists a viewed document in the audit log', async ({ page }) => {
 
   await expect(getRow(page, '파트너 서류').first()).toContainText(/열람.*신분증/);
 });
+
+test('keeps a check passed after a second click on its button', async ({ page, resident }) => {
+  await openNewApplication(page, resident);
+  const checkRow = getDialog(page).getByRole('listitem').filter({ hasText: '신분증 대조' });
+  await checkRow.getByRole('button', { name: '일치 확인' }).click();
+
+  await checkRow.getByRole('button', { name: '확인 취소' }).click();
+
+  await expect(page.getByText('이 확인을 취소할까요?')).toBeVisible();
+  expect((await resident.get('/partner')).partner.verification.idDoc).toBe(true);
+});

@@ -13,6 +13,7 @@ import { PartnerStatusService } from '../src/partners/accounts/partner-status.se
 import { PartnerEntity } from '../src/partners/accounts/partner.entity.ts';
 import { SuspensionRegistry } from '../src/partners/accounts/suspension-registry.service.ts';
 import { UsersService } from '../src/identity/users/users.service.ts';
+import { generateBusinessNo } from './business-numbers.ts';
 
 export const samplePartnerSchema = partnerApplicationSchema
   .pick({ kinds: true, regions: true })
@@ -41,7 +42,10 @@ export function saveSamplePartner(
     const id = existingPartner?.id ?? randomUUID();
     await manager.save(PartnerEntity, {
       applicationId: id,
-      businessNo: '1234567891',
+      // An operator's approval requires a number that no other partner has.
+      businessNo: isChecked ? '1234567891' : generateBusinessNo(),
+      businessPhone: '0200000000',
+      businessEmail: 'partner@example.com',
       businessAddress: '서울특별시 강남구 테헤란로 1',
       representativeName,
       introduction: '',

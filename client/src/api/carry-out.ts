@@ -3,12 +3,20 @@ import type {
   CarryOutDetail,
   CarryOutAssignment,
   CreateCarryOutRequest,
+  ThreadReference,
+  UpdateCarryOutRequest,
 } from '@holgabun/contracts/carry-out/carry-out';
 import type {
   Claim,
   DisputeRequest,
   PriceClaimRequest,
 } from '@holgabun/contracts/carry-out/carry-out-claims';
+import type {
+  BookingParty,
+  CreateExtraChargeRequest,
+  ExtraCharge,
+  VisitTime,
+} from '@holgabun/contracts/carry-out/booking-changes';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import type { CreateQuoteRequest, Quote, QuoteTerms } from '@holgabun/contracts/carry-out/quotes';
 import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
@@ -31,6 +39,13 @@ export function createCarryOut(request: CreateCarryOutRequest): Promise<CarryOut
 
 export function getCarryOut(id: string): Promise<CarryOutDetail> {
   return getJson(`/carry-out/${id}`);
+}
+
+export function updateCarryOut(
+  id: string,
+  request: UpdateCarryOutRequest,
+): Promise<CarryOutDetail> {
+  return putJson(`/carry-out/${id}`, request);
 }
 
 export function cancelCarryOut(id: string): Promise<CarryOutDetail> {
@@ -91,4 +106,54 @@ export function completeAssignment(id: string, photoIds: string[]): Promise<Carr
 
 export function cancelAssignment(id: string, reason: string): Promise<CarryOutAssignment> {
   return postJson(`/partner/carry-out/${id}/cancel`, { reason });
+}
+
+export function openQuestionThread(id: string): Promise<ThreadReference> {
+  return postJson(`/partner/carry-out/${id}/thread`);
+}
+
+export function respondToDispute(
+  id: string,
+  response: DisputeRequest,
+): Promise<CarryOutAssignment> {
+  return postJson(`/partner/carry-out/${id}/dispute-response`, response);
+}
+
+function getDateProposalPath(party: BookingParty, id: string): string {
+  return `${party === 'partner' ? '/partner' : ''}/carry-out/${id}/date-proposal`;
+}
+
+export function proposeDate(
+  party: BookingParty,
+  id: string,
+  visitTime: VisitTime,
+): Promise<unknown> {
+  return postJson(getDateProposalPath(party, id), visitTime);
+}
+
+export function acceptDateProposal(
+  party: BookingParty,
+  id: string,
+  visitTime: VisitTime,
+): Promise<unknown> {
+  return postJson(`${getDateProposalPath(party, id)}/accept`, visitTime);
+}
+
+export function removeDateProposal(party: BookingParty, id: string): Promise<unknown> {
+  return deleteJson(getDateProposalPath(party, id));
+}
+
+export function createExtraCharge(
+  id: string,
+  charge: CreateExtraChargeRequest,
+): Promise<ExtraCharge> {
+  return postJson(`/partner/carry-out/${id}/extra-charges`, charge);
+}
+
+export function withdrawExtraCharge({ id, requestId }: ExtraCharge): Promise<CarryOutAssignment> {
+  return postJson(`/partner/carry-out/${requestId}/extra-charges/${id}/withdraw`);
+}
+
+export function declineExtraCharge({ id, requestId }: ExtraCharge): Promise<CarryOutDetail> {
+  return postJson(`/carry-out/${requestId}/extra-charges/${id}/decline`);
 }

@@ -5,10 +5,12 @@ import type {
   Job,
   JobBoardQuery,
   AssignmentState,
+  Stop,
 } from '@holgabun/contracts/partners/job-board';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import type { PartnerDocumentType } from '@holgabun/contracts/partners/partner-rules';
 import type {
+  BusinessDetails,
   Partner,
   PartnerAccount,
   PartnerApplication,
@@ -17,11 +19,12 @@ import type {
   PartnerProfile,
 } from '@holgabun/contracts/partners/partners';
 import type { Review } from '@holgabun/contracts/partners/reviews';
-import { getJson, postForm, postJson, putJson } from './client';
+import { deleteJson, getJson, postForm, postJson, putJson } from './client';
 
 export const partnerKeys = {
   root: 'partner',
   account: ['partner', 'account'],
+  today: ['partner', 'today'],
   getProfileKey: (id: string) => ['partner', 'profile', id],
   getReviewsKey: (partnerId: string) => ['partner', 'reviews', partnerId],
   getJobBoardKey: (filters: object) => ['partner', 'job-board', filters],
@@ -55,6 +58,14 @@ export function updateCoverage(coverage: PartnerCoverage): Promise<Partner> {
   return putJson('/partner/coverage', coverage);
 }
 
+export function submitBusinessChange(details: BusinessDetails): Promise<Partner> {
+  return postJson('/partner/change', details);
+}
+
+export function withdrawBusinessChange(): Promise<Partner> {
+  return deleteJson('/partner/change');
+}
+
 export function getPartnerProfile(id: string): Promise<PartnerProfile> {
   return getJson(`/partners/${id}`);
 }
@@ -69,6 +80,10 @@ export function listOpenJobs(filters: JobFilters, cursor?: string): Promise<Page
 
 export function listAssignments(state: AssignmentState, cursor?: string): Promise<Page<Job>> {
   return getJson('/partner/jobs', { state, cursor });
+}
+
+export function listTodayStops(cursor?: string): Promise<Page<Stop>> {
+  return getJson('/partner/today', { cursor });
 }
 
 export function listEarnings(month: string, cursor?: string): Promise<Page<Earning>> {

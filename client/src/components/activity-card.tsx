@@ -1,4 +1,4 @@
-import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
+import { type ActivityItem, getServiceRecordType } from '@holgabun/contracts/aggregation/activity';
 import type { ActivityRecordType } from '@holgabun/contracts/common/records';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { router } from 'expo-router';
@@ -26,9 +26,11 @@ export const SERVICE_ICONS: Record<ActivityRecordType, IconName> = {
 function getTitle(item: ActivityItem, t: TFunction): string {
   const title = getLocalTitle(item);
   const count = item.itemCount ?? 1;
-  switch (item.recordType) {
+  switch (getServiceRecordType(item.recordType)) {
     case 'order':
       return count > 1 ? t('activity.orderTitle', { title, count: count - 1 }) : title;
+    case 'carry_out':
+      return title || t('carryOut.title');
     case 'sale_listing':
       return t(`sales.categories.${title}`, { defaultValue: title });
     case 'clothes_pickup':
@@ -58,7 +60,10 @@ export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
   const { t } = useTranslation();
   const { recordType, status } = item;
   const title = getTitle(item, t);
-  const typeLabel = t(`activity.types.${recordType}`);
+  const serviceType = getServiceRecordType(recordType);
+  const service = t(`activity.types.${serviceType}`);
+  const typeLabel =
+    serviceType === recordType ? service : t('partners.ownJobs.activityType', { service });
   const date = formatDate(item.date ?? getSeoulDate(new Date(item.createdAt)));
   const amount = item.amountKrw === null ? null : formatMoney(item.amountKrw);
   // Offline, a cached row outlives its deadline.
@@ -73,7 +78,7 @@ export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
       onPress={() => router.push(getRecordHref(recordType, item.id))}
     >
       <View className="flex-row items-center gap-3">
-        <RowIcon icon={SERVICE_ICONS[recordType]} tone={item.isActive ? 'primary' : 'neutral'} />
+        <RowIcon icon={SERVICE_ICONS[serviceType]} tone={item.isActive ? 'primary' : 'neutral'} />
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text weight="semibold" numberOfLines={2} className="shrink">

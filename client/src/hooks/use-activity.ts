@@ -1,4 +1,8 @@
-import type { ActivityItem, ActivityQuery } from '@holgabun/contracts/aggregation/activity';
+import {
+  type ActivityItem,
+  type ActivityQuery,
+  getServiceRecordType,
+} from '@holgabun/contracts/aggregation/activity';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { activityKeys, listActivity } from '../api/activity';
@@ -23,7 +27,7 @@ function filterCachedActivity(
   const nextCursor = cachedList.pages.at(-1)?.nextCursor ?? null;
   const items = cachedList.pages
     .flatMap((page) => page.items)
-    .filter((item) => !recordType || item.recordType === recordType)
+    .filter((item) => !recordType || getServiceRecordType(item.recordType) === recordType)
     .filter((item) => state !== 'finished' || !item.isActive);
   // With further pages on the server, no match in the cache does not mean an empty list.
   const isUnknown = items.length === 0 && nextCursor !== null;

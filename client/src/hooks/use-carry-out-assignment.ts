@@ -1,4 +1,9 @@
-import type { CarryOutAssignment } from '@holgabun/contracts/carry-out/carry-out';
+import type { CarryOutAssignment, ThreadReference } from '@holgabun/contracts/carry-out/carry-out';
+import type {
+  CreateExtraChargeRequest,
+  ExtraCharge,
+} from '@holgabun/contracts/carry-out/booking-changes';
+import type { DisputeRequest } from '@holgabun/contracts/carry-out/carry-out-claims';
 import type { Quote, QuoteTerms } from '@holgabun/contracts/carry-out/quotes';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +11,14 @@ import {
   cancelAssignment,
   carryOutAssignmentKeys,
   completeAssignment,
+  createExtraCharge,
   createQuote,
   getCarryOutAssignment,
+  openQuestionThread,
+  respondToDispute,
   startAssignment,
   updateQuote,
+  withdrawExtraCharge,
   withdrawQuote,
 } from '../api/carry-out';
 import { partnerKeys } from '../api/partners';
@@ -69,6 +78,43 @@ export function useCancelAssignment(id: string): ApiMutation<CarryOutAssignment,
     mutationFn: (reason) => cancelAssignment(id, reason),
     invalidates,
     successMessage: t('carryOut.cancel.succeeded'),
+    hasInlineError: true,
+  });
+}
+
+export function useOpenQuestionThread(id: string): ApiMutation<ThreadReference> {
+  return useApiMutation({
+    mutationFn: () => openQuestionThread(id),
+  });
+}
+
+export function useCreateExtraCharge(
+  id: string,
+): ApiMutation<ExtraCharge, CreateExtraChargeRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (charge) => createExtraCharge(id, charge),
+    invalidates,
+    successMessage: t('carryOut.extraCharge.sent'),
+    hasInlineError: true,
+  });
+}
+
+export function useWithdrawExtraCharge(charge: ExtraCharge): ApiMutation<CarryOutAssignment> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => withdrawExtraCharge(charge),
+    invalidates,
+    successMessage: t('carryOut.extraCharge.withdrawn'),
+  });
+}
+
+export function useRespondToDispute(id: string): ApiMutation<CarryOutAssignment, DisputeRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (response) => respondToDispute(id, response),
+    invalidates,
+    successMessage: t('carryOut.claims.submitted'),
     hasInlineError: true,
   });
 }

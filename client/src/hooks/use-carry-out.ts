@@ -2,12 +2,14 @@ import type {
   CarryOut,
   CarryOutDetail,
   CreateCarryOutRequest,
+  UpdateCarryOutRequest,
 } from '@holgabun/contracts/carry-out/carry-out';
 import type {
   Claim,
   DisputeRequest,
   PriceClaimRequest,
 } from '@holgabun/contracts/carry-out/carry-out-claims';
+import type { ExtraCharge } from '@holgabun/contracts/carry-out/booking-changes';
 import type { Quote } from '@holgabun/contracts/carry-out/quotes';
 import type { CreateReviewRequest, Review } from '@holgabun/contracts/partners/reviews';
 import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
@@ -20,11 +22,13 @@ import {
   createCarryOut,
   createDispute,
   createPriceClaim,
+  declineExtraCharge,
   getCarryOut,
   listQuotes,
   reportNoShow,
   reviewCarryOut,
   selectQuote,
+  updateCarryOut,
 } from '../api/carry-out';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
@@ -115,5 +119,24 @@ export function useCreateDispute(id: string): ApiMutation<Claim, DisputeRequest>
     invalidates,
     successMessage: t('carryOut.claims.submitted'),
     hasInlineError: true,
+  });
+}
+
+export function useUpdateCarryOut(id: string): ApiMutation<CarryOutDetail, UpdateCarryOutRequest> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: (request) => updateCarryOut(id, request),
+    invalidates,
+    successMessage: t('common.saved'),
+    hasInlineError: true,
+  });
+}
+
+export function useDeclineExtraCharge(charge: ExtraCharge): ApiMutation<CarryOutDetail> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: () => declineExtraCharge(charge),
+    invalidates,
+    successMessage: t('carryOut.extraCharge.declined'),
   });
 }

@@ -4,8 +4,10 @@ import type {
   EarningTotals,
   Job,
   AssignmentState,
+  Stop,
 } from '@holgabun/contracts/partners/job-board';
 import type {
+  BusinessDetails,
   Partner,
   PartnerAccount,
   PartnerApplication,
@@ -24,10 +26,13 @@ import {
   listEarnings,
   listOpenJobs,
   listReviews,
+  listTodayStops,
   partnerKeys,
   requestIdentityCode,
   submitApplication,
+  submitBusinessChange,
   updateCoverage,
+  withdrawBusinessChange,
 } from '../api/partners';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-paged-query';
@@ -66,6 +71,10 @@ export function useAssignments(state: AssignmentState): PagedQuery<Job> {
     queryKey: partnerKeys.getAssignmentsKey(state),
     fetchPage: (cursor) => listAssignments(state, cursor),
   });
+}
+
+export function useTodayStops(): PagedQuery<Stop> {
+  return usePagedQuery({ queryKey: partnerKeys.today, fetchPage: listTodayStops });
 }
 
 export function useEarnings(month: string): PagedQuery<Earning> {
@@ -107,5 +116,22 @@ export function useUpdateCoverage(): ApiMutation<Partner, PartnerCoverage> {
     invalidates: [partnerKeys.root],
     successMessage: t('common.saved'),
     hasInlineError: true,
+  });
+}
+
+export function useSubmitBusinessChange(): ApiMutation<Partner, BusinessDetails> {
+  const { t } = useTranslation();
+  return useApiMutation({
+    mutationFn: submitBusinessChange,
+    invalidates: [partnerKeys.root],
+    successMessage: t('partners.application.submitted'),
+    hasInlineError: true,
+  });
+}
+
+export function useWithdrawBusinessChange(): ApiMutation<Partner> {
+  return useApiMutation({
+    mutationFn: withdrawBusinessChange,
+    invalidates: [partnerKeys.root],
   });
 }

@@ -36,12 +36,20 @@ export function formatAccess({ floor, hasLift }: { floor: number; hasLift: boole
   return `${formatFloor(floor)} · ${i18n.t(hasLift ? 'carryOut.access.lift' : 'carryOut.access.stairs')}`;
 }
 
+export function formatExtraWork(work: {
+  needsDismantling: boolean;
+  needsLadderTruck: boolean;
+}): string {
+  const names = (['needsDismantling', 'needsLadderTruck'] as const).filter((name) => work[name]);
+  return names.map((name) => i18n.t(`carryOut.extraWork.${name}`)).join(' · ');
+}
+
 export function describeJob(summary: JobSummary): { title: string; detail: string } {
   switch (summary.kind) {
     case 'carry_out':
       return {
         title: summary.items || i18n.t('partners.kinds.carry_out'),
-        detail: formatAccess(summary),
+        detail: [formatAccess(summary), formatExtraWork(summary)].filter(Boolean).join(' · '),
       };
     case 'purchase':
       return {

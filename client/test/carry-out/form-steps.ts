@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+import { businessNoSchema } from '@holgabun/contracts/partners/business-number';
 import { screen } from '@testing-library/react-native';
 import {
   getLatestSmsCode,
@@ -6,6 +8,12 @@ import {
   typeText,
   waitForTextCount,
 } from '../support';
+
+/** The tests share one server, which refuses the number of an approved partner. */
+function generateBusinessNo(): string {
+  const businessNo = `000${randomInt(1_000_000, 10_000_000)}`;
+  return businessNoSchema.safeParse(businessNo).success ? businessNo : generateBusinessNo();
+}
 
 export async function fillRequestUntilDate() {
   await typeText('옮길 물건', '장롱 2짝');
@@ -17,10 +25,12 @@ export async function fillRequestUntilDate() {
   await screen.findByText('언제 방문할까요?');
 }
 
-export async function fillBusinessStep(businessNo = '123-45-67891') {
+export async function fillBusinessStep(businessNo = generateBusinessNo()) {
   await typeText('상호', '한결운반');
   await typeText('사업자등록번호', businessNo);
   await typeText('사업장 주소', '제주시 중앙로 1');
+  await typeText('사업장 전화', '064-555-0134');
+  await typeText('이메일', 'hangyeol@example.com');
   await pressControl('다음');
 }
 

@@ -74,6 +74,7 @@ it("leads from a partner's application to a refunded lowest-price claim", async 
 
   await switchAccount(partner, `/partner/carry-out/${request.id}`);
   await typeText('견적 금액', '45000');
+  await pressControl('오전 9시~12시');
   await pressControl('견적 보내기');
   await screen.findByText('고객이 비교하고 있어요');
   await sendQuote(await createCarryOutPartner(), request, 60_000);

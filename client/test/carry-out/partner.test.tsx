@@ -11,6 +11,7 @@ import {
   typeText,
 } from '../support';
 import {
+  completeAssignment,
   createBookedAssignment,
   createCarryOutPartner,
   createOpenRequest,
@@ -65,7 +66,7 @@ it('stores no identity data on the phone', async () => {
   expect(device.photoStorage.listPhotoKeys()).toEqual([]);
 });
 
-it('shows the reason for a rejection', async () => {
+it('shows a rejection with its reason, and its open checks as not checked', async () => {
   const applicant = await createCarryOutPartner({ status: 'pending' });
   const { partner } = await applicant.api.get('/partner');
   const operatorApi = await createOperatorApi();
@@ -76,6 +77,7 @@ it('shows the reason for a rejection', async () => {
   await renderApp({ account: applicant, url: '/partner/status' });
 
   expect(await screen.findByText('동의서에 서명이 없어요')).toBeOnTheScreen();
+  expect(screen.getAllByText('미확인')).toHaveLength(2);
 });
 
 it('adds a new job to the open board', async () => {
@@ -97,17 +99,19 @@ it('edits a quote', async () => {
   await renderApp({ account: partner, url: `/partner/carry-out/${request.id}` });
 
   await typeText('견적 금액', '45,000');
+  await pressControl('오후 12시~5시');
   await pressControl('견적 수정하기');
 
   expect(await screen.findByText('45,000원')).toBeOnTheScreen();
 });
 
-it('starts a booked job and completes it with a photo', async () => {
+it('starts one of today’s stops and completes it with a photo', async () => {
   const { partner } = await createBookedAssignment();
   await moveClock(`${ASSIGNMENT_DATE}T10:00:00+09:00`);
   await renderApp({ account: partner, url: '/partner' });
   await pressControl('내 작업');
-  await screen.findByText('오늘');
+  await pressControl('오늘 일정');
+  await screen.findByLabelText('지도 열기');
 
   await pressControl(/^3인용 소파/);
   await pressControl('작업 시작하기');
@@ -116,4 +120,31 @@ it('starts a booked job and completes it with a photo', async () => {
   await pressControl('작업 완료하기');
 
   expect(await screen.findByText('작업이 끝났어요')).toBeOnTheScreen();
+});
+
+it('answers a dispute', async () => {
+  const { resident, partner, request } = await createBookedAssignment();
+  await completeAssignment(partner, request);
+  await resident.api.post(`/carry-out/${request.id}/dispute`, { reason: '벽이 긁혔어요' });
+  await renderApp({ account: partner, url: `/partner/carry-out/${request.id}` });
+  await screen.findByText('벽이 긁혔어요');
+
+  await pressControl('답변하기');
+  await typeText('어떤 상황이었나요?', '원래 있던 흠집이에요');
+  await pressControl('답변 보내기');
+
+  expect(await screen.findByText('파트너 답변')).toBeOnTheScreen();
+});
+
+it('applies to add a service', async () => {
+  const partner = await createCarryOutPartner();
+  await renderApp({ account: partner, url: '/partner/status' });
+
+  await pressControl('서비스·사업자 정보 변경');
+  await pressControl('헌옷 수거');
+  await pressControl('변경 신청하기');
+
+  await screen.findByText(/변경 신청을 심사하고 있어요/);
+  const account = await partner.api.get('/partner');
+  expect(account.partner.pendingChange.kinds).toEqual(['carry_out', 'clothes']);
 });

@@ -12,6 +12,7 @@ import {
   runJobs,
   setPaymentOutcomes,
   typeText,
+  uploadPhoto,
 } from '../support';
 import {
   completeAssignment,
@@ -172,4 +173,60 @@ it('reports a problem with a completed job', async () => {
   await pressControl('신고 접수하기');
 
   expect(await screen.findByText('검토 중')).toBeOnTheScreen();
+});
+
+it('clears the tick of a quote whose price is edited', async () => {
+  const { resident, partner, request } = await createOpenRequest();
+  const quote = await sendQuote(partner, request, 30_000);
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+  await pressControl('튼튼운반 30,000원');
+
+  await partner.api.put(`/quotes/${quote.id}`, { priceKrw: 80_000 });
+
+  expect(await screen.findByText(/고른 견적이 바뀌었거나/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('80,000원 결제하기')).not.toBeOnTheScreen();
+});
+
+it('marks a quote as unconfirmed after the request is edited', async () => {
+  const { resident, partner, request } = await createOpenRequest();
+  await sendQuote(partner, request, 30_000);
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+  await pressControl('요청 보기·수정');
+  await pressControl('요청 수정');
+
+  await pressControl('분해해야 하는 물건이 있어요');
+  await pressControl('다음');
+  await screen.findByText('어디에 있나요?');
+  await pressControl('다음');
+  await pressControl('저장');
+
+  expect(await screen.findByText('파트너 확인 중')).toBeOnTheScreen();
+});
+
+it("accepts the partner's new date", async () => {
+  const { resident, partner, request } = await createBookedAssignment();
+  await partner.api.post(`/partner/carry-out/${request.id}/date-proposal`, {
+    date: '2030-05-06',
+    timeWindow: 'morning',
+  });
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+
+  await pressControl('새 일정으로 바꾸기');
+
+  expect(await screen.findByText(/6일.*오전 9시~12시에 파트너가 방문해요/)).toBeOnTheScreen();
+});
+
+it('pays an extra charge', async () => {
+  const { resident, partner, request } = await createBookedAssignment();
+  const photo = await uploadPhoto(partner);
+  await partner.api.post(`/partner/carry-out/${request.id}/extra-charges`, {
+    amountKrw: 20_000,
+    reason: '장롱 분해',
+    photoIds: [photo.id],
+  });
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+
+  await pressControl('20,000원 결제하기');
+
+  expect(await screen.findByText('70,000원')).toBeOnTheScreen();
 });

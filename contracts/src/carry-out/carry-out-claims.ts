@@ -9,8 +9,12 @@ import {
   photoIdsSchema,
   reasonSchema,
 } from '../common/fields.ts';
+import { photoSchema } from '../common/photos.ts';
+import { addDuration, HOUR_MS } from '../common/seoul-time.ts';
 
-/** A claim asks an operator for a refund on a completed job. A job has at most one of each type. */
+const DISPUTE_RESPONSE_PERIOD_MS = 48 * HOUR_MS;
+
+/** A claim asks an operator for a refund on a completed assignment, once for each type. */
 export const CLAIM_TYPES = ['price_claim', 'dispute'] as const;
 export type ClaimType = (typeof CLAIM_TYPES)[number];
 
@@ -24,6 +28,7 @@ export const priceClaimRequestSchema = z.object({
 });
 export type PriceClaimRequest = z.infer<typeof priceClaimRequestSchema>;
 
+/** The body of a dispute, and of the partner's response to it. */
 export const disputeRequestSchema = z.object({
   reason: reasonSchema,
   photoIds: photoIdsSchema.default([]),
@@ -41,6 +46,19 @@ export const claimSchema = z.object({
   /** Set on approval. */
   refundKrw: z.int().nullable(),
   rejectionReason: z.string().nullable(),
+  /** The partner's statement on a dispute. */
+  response: z.string().nullable(),
   createdAt: instantSchema,
 });
 export type Claim = z.infer<typeof claimSchema>;
+
+export const claimWithPhotosSchema = claimSchema.extend({
+  photos: z.array(photoSchema),
+  responsePhotos: z.array(photoSchema),
+});
+export type ClaimWithPhotos = z.infer<typeof claimWithPhotosSchema>;
+
+/** Operators are asked to wait until this instant. A response is accepted until the decision. */
+export function getDisputeResponseDeadline({ createdAt }: Claim): Date {
+  return addDuration(new Date(createdAt), DISPUTE_RESPONSE_PERIOD_MS);
+}

@@ -9,6 +9,7 @@ import {
   toSeoulInstant,
 } from '../common/seoul-time.ts';
 import { canTransition, type StatusTransitions } from '../common/status-history.ts';
+import { hasTimeWindowEnded, type TimeWindow } from '../partners/time-windows.ts';
 
 export const MIN_QUOTE_KRW = 10_000;
 export const MAX_QUOTE_KRW = 5_000_000;
@@ -18,10 +19,12 @@ export const MAX_ITEMS_LENGTH = 500;
 export const MAX_QUOTE_NOTE_LENGTH = 200;
 const MAX_CARRY_OUT_DAYS_AHEAD = 90;
 export const DISPUTE_PERIOD_MS = 72 * HOUR_MS;
+export const CONTRACT_RETENTION_YEARS = 5;
+export const CLAIM_RETENTION_YEARS = 3;
 
 const SAME_DAY_CUTOFF_TIME = '14:00';
 const UNQUOTED_REQUEST_LIFETIME_MS = DAY_MS;
-const STARTED_JOB_TIMEOUT_MS = DAY_MS;
+const STARTED_ASSIGNMENT_TIMEOUT_MS = DAY_MS;
 const PRICE_CLAIM_PERIOD_MS = 7 * DAY_MS;
 
 export const CARRY_OUT_STATUSES = [
@@ -45,11 +48,19 @@ export const CARRY_OUT_STATUS_TRANSITIONS: StatusTransitions<CarryOutStatus> = {
 
 /** Timeline rows that leave the status as it is. */
 export type CarryOutEvent =
-  'started' | 'no_show' | 'confirmed' | 'disputed' | 'price_claimed' | 'refunded';
+  | 'started'
+  | 'no_show'
+  | 'confirmed'
+  | 'disputed'
+  | 'price_claimed'
+  | 'refunded'
+  | 'rescheduled'
+  | 'extra_charge_paid';
 
 interface AssignmentProgress {
   status: CarryOutStatus;
   date: string;
+  timeWindow: TimeWindow | null;
   startedAt: Date | string | null;
   completedAt: Date | string | null;
   confirmedAt: Date | string | null;
@@ -98,9 +109,9 @@ export function getQuotedExpiry(date: string): Date {
   return toSeoulInstant(addCalendarDays(date, 1));
 }
 
-/** A request without quotes expires after 24 hours, or when its date ends if that is sooner. */
-export function getUnquotedExpiry(date: string, createdAt: Date): Date {
-  const lifetimeEnd = addDuration(createdAt, UNQUOTED_REQUEST_LIFETIME_MS);
+/** A request without quotes expires 24 hours after `openedAt`, or when `date` ends if that is sooner. */
+export function getUnquotedExpiry(date: string, openedAt: Date): Date {
+  const lifetimeEnd = addDuration(openedAt, UNQUOTED_REQUEST_LIFETIME_MS);
   const dateEnd = getQuotedExpiry(date);
   return lifetimeEnd < dateEnd ? lifetimeEnd : dateEnd;
 }
@@ -113,16 +124,25 @@ export function isAssignmentDateReached(date: string, now: Date): boolean {
   return date <= getSeoulDate(now);
 }
 
-/** A job that was started a day ago and never completed also counts as a no-show. */
+/** A no-show is an arrival window that ended without a start, or 24 hours without a completion. */
 export function canReportNoShow(
-  { status, date, startedAt }: AssignmentProgress,
+  { status, date, timeWindow, startedAt }: AssignmentProgress,
   now: Date,
 ): boolean {
-  return (
-    status === 'booked' &&
-    isAssignmentDateReached(date, now) &&
-    !isWithinPeriod(startedAt, STARTED_JOB_TIMEOUT_MS, now)
-  );
+  if (status !== 'booked') {
+    return false;
+  }
+  return startedAt
+    ? !isWithinPeriod(startedAt, STARTED_ASSIGNMENT_TIMEOUT_MS, now)
+    : hasTimeWindowEnded(date, timeWindow, now);
+}
+
+/** An overdue booking is in the operators' queue. */
+export function isBookingOverdue(
+  { status, date }: Pick<AssignmentProgress, 'status' | 'date'>,
+  now: Date,
+): boolean {
+  return status === 'booked' && date < getSeoulDate(now);
 }
 
 export function isDisputePeriodOpen(
@@ -136,10 +156,20 @@ export function isPriceClaimPeriodOpen({ completedAt }: AssignmentProgress, now:
   return isWithinPeriod(completedAt, PRICE_CLAIM_PERIOD_MS, now);
 }
 
-/** Returns the difference in price, limited to the part of the payment that is not yet refunded. */
+interface PaidAmounts {
+  priceKrw: number | null;
+  extraKrw: number;
+}
+
+/** Returns the booked price plus the paid extra charges, before refunds. */
+export function calculatePaidTotal({ priceKrw, extraKrw }: PaidAmounts): number {
+  return (priceKrw ?? 0) + extraKrw;
+}
+
+/** Returns the difference to the paid total, limited to the part that is not yet refunded. */
 export function calculatePriceClaimRefund(
-  { priceKrw, refundKrw }: { priceKrw: number; refundKrw: number },
+  amounts: PaidAmounts & { refundKrw: number },
   lowerPriceKrw: number,
 ): number {
-  return priceKrw - Math.max(lowerPriceKrw, refundKrw);
+  return calculatePaidTotal(amounts) - Math.max(lowerPriceKrw, amounts.refundKrw);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { addressSnapshotSchema } from '../addresses/address-snapshot.ts';
 import { paymentSchema } from '../billing/payments.ts';
-import { claimSchema } from './carry-out-claims.ts';
+import { claimSchema, claimWithPhotosSchema } from './carry-out-claims.ts';
 import { CARRY_OUT_STATUSES, MAX_FLOOR, MAX_ITEMS_LENGTH, MIN_FLOOR } from './carry-out-rules.ts';
 import {
   calendarDateSchema,
@@ -16,6 +16,8 @@ import { photoSchema } from '../common/photos.ts';
 import { quoteSchema } from './quotes.ts';
 import { reviewSchema } from '../partners/reviews.ts';
 import { statusChangeSchema } from '../common/status-history.ts';
+import { timeWindowSchema } from '../partners/time-windows.ts';
+import { dateProposalSchema, extraChargeSchema } from './booking-changes.ts';
 
 export const createCarryOutRequestSchema = z.object({
   addressId: idSchema,
@@ -26,8 +28,22 @@ export const createCarryOutRequestSchema = z.object({
   hasLift: z.boolean(),
   date: calendarDateSchema,
   sameDay: z.boolean().default(false),
+  /** Null means any time. */
+  timeWindow: timeWindowSchema.nullable().default(null),
+  needsDismantling: z.boolean().default(false),
+  needsLadderTruck: z.boolean().default(false),
 });
 export type CreateCarryOutRequest = z.infer<typeof createCarryOutRequestSchema>;
+
+/** The address decides which partners see a request, so it cannot be edited. */
+export const updateCarryOutRequestSchema = createCarryOutRequestSchema.omit({
+  addressId: true,
+  sameDay: true,
+});
+export type UpdateCarryOutRequest = z.infer<typeof updateCarryOutRequestSchema>;
+
+export const threadReferenceSchema = z.object({ threadId: idSchema });
+export type ThreadReference = z.infer<typeof threadReferenceSchema>;
 
 export const completeAssignmentRequestSchema = z.object({ photoIds: photoIdsSchema.min(1) });
 export type CompleteAssignmentRequest = z.infer<typeof completeAssignmentRequestSchema>;
@@ -39,6 +55,12 @@ const workSchema = z.object({
   hasLift: z.boolean(),
   date: calendarDateSchema,
   sameDay: z.boolean(),
+  /** The resident's preference until the booking, and then the agreed arrival window. */
+  timeWindow: timeWindowSchema.nullable(),
+  needsDismantling: z.boolean(),
+  needsLadderTruck: z.boolean(),
+  /** Counts the resident's edits. */
+  revision: z.int(),
   status: z.enum(CARRY_OUT_STATUSES),
   /** Applies while the status is `open` or `quoted`. */
   expiresAt: instantSchema,
@@ -46,6 +68,8 @@ const workSchema = z.object({
 });
 
 const progressSchema = z.object({
+  /** The sum of the paid extra charges. */
+  extraKrw: z.int(),
   /** The sum of all refunds, whether or not the gateway has confirmed them. */
   refundKrw: z.int(),
   startedAt: instantSchema.nullable(),
@@ -60,13 +84,31 @@ export const carryOutSchema = workSchema.extend({
   address: addressSnapshotSchema,
   photoIds: z.array(idSchema),
   chosenQuoteId: idSchema.nullable(),
-  /** The price that was paid. */
+  /** The price of the booked quote. */
   priceKrw: z.int().nullable(),
   paymentId: idSchema.nullable(),
 });
 export type CarryOut = z.infer<typeof carryOutSchema>;
 
+/** A paid, uncollected sticker order of the resident at the request's address. */
+const stickerOrderSchema = z.object({
+  id: idSchema,
+  reservationNo: z.string(),
+  putOutDate: calendarDateSchema,
+});
+export type StickerOrder = z.infer<typeof stickerOrderSchema>;
+
+/** What both parties of a booking see. */
+const bookingChangesSchema = z.object({
+  threadId: idSchema.nullable(),
+  dateProposal: dateProposalSchema.nullable(),
+  /** Oldest first. */
+  extraCharges: z.array(extraChargeSchema),
+});
+
 export const carryOutDetailSchema = carryOutSchema.extend({
+  ...bookingChangesSchema.shape,
+  stickerOrders: z.array(stickerOrderSchema),
   photos: z.array(photoSchema),
   completionPhotos: z.array(photoSchema),
   history: z.array(statusChangeSchema),
@@ -79,8 +121,12 @@ export const carryOutDetailSchema = carryOutSchema.extend({
 export type CarryOutDetail = z.infer<typeof carryOutDetailSchema>;
 
 const assignmentBookingSchema = progressSchema.extend({
+  ...bookingChangesSchema.shape,
+  /** The numbers of the sticker orders for the assignment's address and date. */
+  reservationNos: z.array(z.string()),
+  dispute: claimWithPhotosSchema.nullable(),
   priceKrw: z.int(),
-  /** Null once the job is cancelled, and from 7 days after its completion. */
+  /** Null once the assignment is cancelled, and from 7 days after its completion. */
   customer: customerContactSchema.nullable(),
   /** Null before completion, and while a dispute is open. */
   settlementReadyAt: instantSchema.nullable(),

@@ -6,6 +6,11 @@ export const CARRY_OUT_ERROR_CODES = [
   'JOB_DATE_NOT_REACHED',
   'CLAIM_PERIOD_ENDED',
   'CLAIM_PRICE_NOT_LOWER',
+  'CARRY_OUT_REQUEST_CHANGED',
+  'QUOTE_NEEDS_CONFIRMATION',
+  'DATE_PROPOSAL_UNCHANGED',
+  'EXTRA_CHARGE_PENDING',
+  'EXTRA_CHARGE_LIMIT_REACHED',
 ] as const;
 
 export const CARRY_OUT_NOTIFICATION_TYPES = [
@@ -25,5 +30,18 @@ export const CARRY_OUT_NOTIFICATION_TYPES = [
   'carry_out_job_disputed',
   'carry_out_job_refunded',
   'carry_out_job_dispute_rejected',
+  'carry_out_job_edited',
+  'quote_confirmed',
+  'carry_out_date_proposed',
+  'carry_out_date_accepted',
+  'carry_out_date_declined',
+  'carry_out_date_withdrawn',
+  'extra_charge_proposed',
+  'extra_charge_paid',
+  'extra_charge_declined',
+  'extra_charge_withdrawn',
+  'dispute_answered',
+  'carry_out_job_reduced',
   'settlement_recorded',
+  'settlement_reversed',
 ] as const;

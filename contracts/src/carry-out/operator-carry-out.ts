@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { extraChargeSchema } from './booking-changes.ts';
 import { carryOutSchema } from './carry-out.ts';
-import { CLAIM_STATUSES, CLAIM_TYPES, claimSchema } from './carry-out-claims.ts';
+import { CLAIM_STATUSES, CLAIM_TYPES, claimWithPhotosSchema } from './carry-out-claims.ts';
 import { CARRY_OUT_STATUSES, MAX_QUOTE_KRW } from './carry-out-rules.ts';
 import {
   createIntegerSchema,
@@ -12,8 +13,12 @@ import { pageQuerySchema } from '../common/pagination.ts';
 import { MAX_PAYMENT_KRW } from '../billing/payments.ts';
 import { photoSchema } from '../common/photos.ts';
 
+/** `overdue` selects the bookings whose date has passed. */
+export const CARRY_OUT_STATUS_FILTERS = ['overdue', ...CARRY_OUT_STATUSES] as const;
+export type CarryOutStatusFilter = (typeof CARRY_OUT_STATUS_FILTERS)[number];
+
 export const operatorCarryOutQuerySchema = pageQuerySchema.extend({
-  status: z.enum(CARRY_OUT_STATUSES).optional(),
+  status: z.enum(CARRY_OUT_STATUS_FILTERS).optional(),
 });
 export type OperatorCarryOutQuery = z.infer<typeof operatorCarryOutQuerySchema>;
 
@@ -24,6 +29,8 @@ export const operatorCarryOutSchema = carryOutSchema.extend({
   businessName: z.string().nullable(),
   photos: z.array(photoSchema),
   completionPhotos: z.array(photoSchema),
+  extraCharges: z.array(extraChargeSchema),
+  isOverdue: z.boolean(),
 });
 export type OperatorCarryOut = z.infer<typeof operatorCarryOutSchema>;
 
@@ -33,8 +40,7 @@ export const operatorClaimQuerySchema = pageQuerySchema.extend({
 });
 export type OperatorClaimQuery = z.infer<typeof operatorClaimQuerySchema>;
 
-export const operatorClaimSchema = claimSchema.extend({
-  photos: z.array(photoSchema),
+export const operatorClaimSchema = claimWithPhotosSchema.extend({
   request: operatorCarryOutSchema,
 });
 export type OperatorClaim = z.infer<typeof operatorClaimSchema>;

@@ -8,10 +8,15 @@ import {
 } from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
 import { partnerSummarySchema } from '../partners/partners.ts';
+import { timeWindowSchema } from '../partners/time-windows.ts';
 
 export const quoteTermsSchema = z.object({
   priceKrw: createIntegerSchema({ min: MIN_QUOTE_KRW, max: MAX_QUOTE_KRW }),
   note: createTextSchema({ min: 0, max: MAX_QUOTE_NOTE_LENGTH }).default(''),
+  /** Defaults to the request's `timeWindow`. */
+  arrivalWindow: timeWindowSchema.optional(),
+  /** The `revision` of the request that the partner read. Defaults to the current one. */
+  requestRevision: z.int32().min(0).optional(),
 });
 export type QuoteTerms = z.infer<typeof quoteTermsSchema>;
 
@@ -28,7 +33,11 @@ export const quoteSchema = z.object({
   partner: partnerSummarySchema,
   priceKrw: z.int(),
   note: z.string(),
+  arrivalWindow: timeWindowSchema.nullable(),
+  threadId: idSchema.nullable(),
   isChosen: z.boolean(),
+  /** Blocks the selection after an edit of the request, or the end of `arrivalWindow`. */
+  needsConfirmation: z.boolean(),
   createdAt: instantSchema,
 });
 export type Quote = z.infer<typeof quoteSchema>;

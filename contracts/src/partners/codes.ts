@@ -5,6 +5,8 @@ export const PARTNER_ERROR_CODES = [
   'DOCUMENT_UNREADABLE',
   'DOCUMENT_UNAVAILABLE',
   'TIME_WINDOW_ENDED',
+  'BUSINESS_NO_IN_USE',
+  'PARTNER_UNDERAGE',
 ] as const;
 
 export const PARTNER_NOTIFICATION_TYPES = [
@@ -12,6 +14,8 @@ export const PARTNER_NOTIFICATION_TYPES = [
   'partner_rejected',
   'partner_suspended',
   'partner_reinstated',
+  'partner_change_approved',
+  'partner_change_rejected',
   'review_received',
   'carry_out_job_posted',
   'purchase_job_posted',

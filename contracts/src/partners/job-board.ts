@@ -10,12 +10,14 @@ import { pageQuerySchema } from '../common/pagination.ts';
 import { PARTNER_KINDS, type PartnerKind } from './partner-rules.ts';
 import { photoSchema } from '../common/photos.ts';
 import type { RecordType } from '../common/records.ts';
+import { customerContactSchema } from './partners.ts';
+import { timeWindowSchema } from './time-windows.ts';
 
-export const JOB_RECORD_TYPES: Record<PartnerKind, RecordType> = {
+export const JOB_RECORD_TYPES = {
   carry_out: 'carry_out_job',
   purchase: 'sale_job',
   clothes: 'clothes_job',
-};
+} as const satisfies Record<PartnerKind, RecordType>;
 
 export const jobSummarySchema = z.discriminatedUnion('kind', [
   z.object({
@@ -23,6 +25,8 @@ export const jobSummarySchema = z.discriminatedUnion('kind', [
     items: z.string(),
     floor: z.int(),
     hasLift: z.boolean(),
+    needsDismantling: z.boolean(),
+    needsLadderTruck: z.boolean(),
   }),
   z.object({
     kind: z.literal('purchase'),
@@ -36,13 +40,14 @@ export const jobSummarySchema = z.discriminatedUnion('kind', [
 ]);
 export type JobSummary = z.infer<typeof jobSummarySchema>;
 
-/** A row of the board or of a partner's own jobs. It never holds the address or another partner's price. */
+/** A row of the board or of a partner's assignments. It never holds the address or another partner's price. */
 export const jobSchema = z.object({
   id: idSchema,
   kind: z.enum(PARTNER_KINDS),
   status: z.string(),
   summary: jobSummarySchema,
   date: calendarDateSchema.nullable(),
+  timeWindow: timeWindowSchema.nullable(),
   isSameDay: z.boolean(),
   districtName: z.string(),
   neighborhood: z.string(),
@@ -71,11 +76,25 @@ export const assignmentsQuerySchema = pageQuerySchema.extend({
 });
 export type AssignmentsQuery = z.infer<typeof assignmentsQuerySchema>;
 
-/** `pending` awaits the customer, `ready` awaits the transfer, and `paid_out` is money that the partner paid. */
-const EARNING_STATUSES = ['pending', 'ready', 'settled', 'paid_out'] as const;
+/** An assignment that awaits the partner's visit today. */
+export const stopSchema = jobSchema
+  .pick({ id: true, kind: true, status: true, summary: true, timeWindow: true })
+  .extend({
+    customer: customerContactSchema,
+    threadId: idSchema.nullable(),
+    /** For a carry-out: the numbers of the customer's sticker orders for this address and date. */
+    reservationNos: z.array(z.string()),
+  });
+export type Stop = z.infer<typeof stopSchema>;
+
+/**
+ * `pending` awaits the customer, `disputed` an operator's decision, and `ready` the transfer.
+ * `paid_out` is money that the partner paid.
+ */
+const EARNING_STATUSES = ['pending', 'disputed', 'ready', 'settled', 'paid_out'] as const;
 export type EarningStatus = (typeof EARNING_STATUSES)[number];
 
-/** A job can have several rows: a refund has a negative `amountKrw`. */
+/** An assignment can have several rows: a refund has a negative `amountKrw`. */
 export const earningSchema = z.object({
   id: idSchema,
   jobId: idSchema,
@@ -97,9 +116,12 @@ export const earningsQuerySchema = pageQuerySchema.extend(earningsPeriodSchema.s
 export type EarningsQuery = z.infer<typeof earningsQuerySchema>;
 
 export const earningTotalsSchema = z.object({
-  /** The jobs that earned income. */
+  /** The assignments that were completed in the month. */
   jobCount: z.int(),
+  /** The refunds of the month, as a positive sum. The amounts by status are net of them. */
+  refundKrw: z.int(),
   pendingKrw: z.int(),
+  disputedKrw: z.int(),
   readyKrw: z.int(),
   settledKrw: z.int(),
   paidOutKrw: z.int(),

@@ -6,6 +6,7 @@ import { partnerDocumentSchema, partnerSchema, partnerVerificationSchema } from 
 import { statusChangeSchema } from '../common/status-history.ts';
 
 export const operatorPartnerQuerySchema = pageQuerySchema.extend({
+  /** `pending` includes the partners with a pending change. */
   status: z.enum(PARTNER_STATUSES).optional(),
   /** Part of a business name, or a whole business number. */
   q: searchQuerySchema.optional(),
@@ -16,7 +17,6 @@ export const operatorPartnerDetailSchema = partnerSchema.extend({
   phone: z.string(),
   /** Erased together with the documents. */
   birthDate: calendarDateSchema.nullable(),
-  recordCheckDate: calendarDateSchema.nullable(),
   documents: z.array(partnerDocumentSchema),
   history: z.array(statusChangeSchema),
 });

@@ -4,6 +4,8 @@ import type { StatusTransitions } from '../common/status-history.ts';
 
 export const MAX_BUSINESS_NAME_LENGTH = 40;
 export const MAX_INTRODUCTION_LENGTH = 200;
+export const MIN_PARTNER_AGE = 19;
+export const MAX_RECORD_CHECK_AGE_DAYS = 90;
 export const MAX_REGION_COUNT = 250;
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 export const DOCUMENT_RETENTION_MS = 30 * DAY_MS;
@@ -30,6 +32,23 @@ export type PartnerVerification = Record<PartnerCheck, boolean>;
 
 export function hasPassedAllChecks(verification: PartnerVerification): boolean {
   return PARTNER_CHECKS.every((check) => verification[check]);
+}
+
+/** Both dates are `YYYY-MM-DD`. The age changes on the birthday. */
+export function isOfPartnerAge(birthDate: string, today: string): boolean {
+  const latestBirthYear = Number(today.slice(0, 4)) - MIN_PARTNER_AGE;
+  return birthDate <= `${latestBirthYear}${today.slice(4)}`;
+}
+
+/** A false `record` without `recordCheckDate` means that no result was recorded. */
+export function hasFailedRecordCheck({
+  verification,
+  recordCheckDate,
+}: {
+  verification: PartnerVerification;
+  recordCheckDate: string | null;
+}): boolean {
+  return !verification.record && recordCheckDate !== null;
 }
 
 /** A region is a 5-digit district code, or the 2-digit code of a whole province. */

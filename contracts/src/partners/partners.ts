@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addressSnapshotSchema } from '../addresses/address-snapshot.ts';
 import { oneTimeCodeSchema } from '../identity/auth.ts';
+import { businessEmailSchema, businessPhoneSchema, mailOrderNoSchema } from './business-contact.ts';
 import { businessNoSchema } from './business-number.ts';
 import { DISTRICTS, PROVINCES } from '../addresses/districts.ts';
 import {
@@ -36,11 +37,20 @@ export const partnerCoverageSchema = z.object({
 });
 export type PartnerCoverage = z.infer<typeof partnerCoverageSchema>;
 
-export const partnerApplicationSchema = partnerCoverageSchema.extend({
+/** What an operator reviews, in an application and in an approved partner's change. */
+export const businessDetailsSchema = z.object({
   kinds: z.array(z.enum(PARTNER_KINDS)).overwrite(removeDuplicates).min(1),
   businessName: createTextSchema({ min: 1, max: MAX_BUSINESS_NAME_LENGTH }),
   businessNo: businessNoSchema,
   businessAddress: createTextSchema({ min: 1, max: 100 }),
+  businessPhone: businessPhoneSchema,
+  businessEmail: businessEmailSchema,
+  mailOrderNo: mailOrderNoSchema.default(''),
+});
+export type BusinessDetails = z.infer<typeof businessDetailsSchema>;
+
+export const partnerApplicationSchema = partnerCoverageSchema.extend({
+  ...businessDetailsSchema.partial({ businessPhone: true, businessEmail: true }).shape,
   idPhotoId: idSchema,
   recordConsentId: idSchema,
   representativeName: createTextSchema({ min: 1, max: 40 }),
@@ -81,6 +91,10 @@ export const partnerVerificationSchema = z.object({
 export const partnerProfileSchema = partnerSummarySchema.extend({
   businessNo: z.string(),
   businessAddress: z.string(),
+  /** Empty until the partner provides it, like `businessEmail`. */
+  businessPhone: z.string(),
+  businessEmail: z.string(),
+  mailOrderNo: z.string(),
   representativeName: z.string(),
   introduction: z.string(),
   regions: z.array(z.string()),
@@ -89,12 +103,29 @@ export const partnerProfileSchema = partnerSummarySchema.extend({
 });
 export type PartnerProfile = z.infer<typeof partnerProfileSchema>;
 
+const partnerChangeSchema = partnerProfileSchema
+  .pick({
+    kinds: true,
+    businessName: true,
+    businessNo: true,
+    businessAddress: true,
+    businessPhone: true,
+    businessEmail: true,
+    mailOrderNo: true,
+  })
+  .extend({ id: idSchema, createdAt: instantSchema });
+export type PartnerChange = z.infer<typeof partnerChangeSchema>;
+
 /** The record that the partner and operators see. */
 export const partnerSchema = partnerProfileSchema.extend({
   userId: idSchema,
   status: z.enum(PARTNER_STATUSES),
   /** Why the partner is rejected or suspended. */
   statusReason: z.string().nullable(),
+  recordCheckDate: calendarDateSchema.nullable(),
+  /** The current details stay in force until an operator approves these. */
+  pendingChange: partnerChangeSchema.nullable(),
+  changeRejectionReason: z.string().nullable(),
   /** When the latest application was submitted. */
   createdAt: instantSchema,
 });

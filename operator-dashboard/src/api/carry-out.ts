@@ -25,6 +25,10 @@ export function listClaims(query: OperatorClaimQuery): Promise<Page<OperatorClai
   return getJson('/claims', query);
 }
 
+export function getClaim(id: string): Promise<OperatorClaim> {
+  return getJson(`/claims/${id}`);
+}
+
 export function approveClaim(id: string, request: ApproveClaimRequest): Promise<OperatorClaim> {
   return postJson(`/claims/${id}/approve`, request);
 }

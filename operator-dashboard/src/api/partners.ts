@@ -43,3 +43,15 @@ export function suspendPartner(id: string, request: ReasonRequest): Promise<Oper
 export function reinstatePartner(id: string): Promise<OperatorPartnerDetail> {
   return postJson(`/partners/${id}/reinstate`);
 }
+
+export function approvePartnerChange(id: string, changeId: string): Promise<OperatorPartnerDetail> {
+  return postJson(`/partners/${id}/changes/${changeId}/approve`);
+}
+
+export function rejectPartnerChange(
+  id: string,
+  changeId: string,
+  request: ReasonRequest,
+): Promise<OperatorPartnerDetail> {
+  return postJson(`/partners/${id}/changes/${changeId}/reject`, request);
+}

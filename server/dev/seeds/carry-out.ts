@@ -9,6 +9,8 @@ import {
   toSeoulInstant,
 } from '@holgabun/contracts/common/seoul-time';
 import { AssignmentProgressService } from '../../src/services/carry-out/bookings/assignment-progress.service.ts';
+import { DateProposalsService } from '../../src/services/carry-out/changes/date-proposals.service.ts';
+import { ExtraChargesService } from '../../src/services/carry-out/changes/extra-charges.service.ts';
 import { ClaimsService } from '../../src/services/carry-out/claims/claims.service.ts';
 import { QuoteSelectionService } from '../../src/services/carry-out/quotes/quote-selection.service.ts';
 import { QuotesService } from '../../src/services/carry-out/quotes/quotes.service.ts';
@@ -33,6 +35,9 @@ async function createRequest(context: SeedContext, sample: SampleCarryOut): Prom
     hasLift,
     date,
     sameDay: false,
+    timeWindow: sample.timeWindow ?? null,
+    needsDismantling: sample.needsDismantling ?? false,
+    needsLadderTruck: false,
   });
 }
 
@@ -43,13 +48,13 @@ async function createQuotes(
 ): Promise<Quote[]> {
   const quotesService = context.application.get(QuotesService);
   const quotes: Quote[] = [];
-  for (const [index, { userName, note }] of SAMPLE_QUOTERS.entries()) {
+  for (const [index, { userName, ...terms }] of SAMPLE_QUOTERS.entries()) {
     const priceKrw = pricesKrw[index];
     if (priceKrw) {
       context.clock.advanceBy(12 * MINUTE_MS);
       const userId = await getSampleUserId(context, userName);
       quotes.push(
-        await quotesService.createQuote(userId, randomUUID(), { requestId, priceKrw, note }),
+        await quotesService.createQuote(userId, randomUUID(), { ...terms, requestId, priceKrw }),
       );
     }
   }
@@ -72,6 +77,32 @@ async function startAssignment(context: SeedContext, id: string, startedAt: Date
   const userId = await getSampleUserId(context, 'partner');
   context.clock.moveTo(startedAt);
   await context.application.get(AssignmentProgressService).startAssignment(userId, id);
+}
+
+async function proposeChanges(
+  context: SeedContext,
+  { id: requestId, date }: CarryOut,
+  { extraKrw, hasDateProposal, drawingName }: SampleCarryOut,
+): Promise<void> {
+  const userId = await getSampleUserId(context, 'partner');
+  if (hasDateProposal) {
+    await context.application
+      .get(DateProposalsService)
+      .proposeDate({ type: 'partner', id: userId }, requestId, {
+        date: addCalendarDays(date, 1),
+        timeWindow: 'morning',
+      });
+  }
+  if (extraKrw) {
+    const photoIds = [await uploadSamplePhoto(context, userId, drawingName)];
+    await context.application
+      .get(ExtraChargesService)
+      .createCharge(
+        userId,
+        { id: randomUUID(), requestId },
+        { amountKrw: extraKrw, reason: '세탁기 받침대와 건조대도 함께 내려요.', photoIds },
+      );
+  }
 }
 
 async function completeAssignment(context: SeedContext, id: string): Promise<void> {
@@ -124,6 +155,7 @@ export async function seedCarryOut(context: SeedContext): Promise<void> {
     if (sample.isStarted) {
       await startAssignment(context, request.id, new Date());
     }
+    await proposeChanges(context, request, sample);
     if (sample.dayOffset < 0) {
       await startAssignment(context, request.id, toSeoulInstant(request.date, '10:05'));
       await completeAssignment(context, request.id);

@@ -67,19 +67,20 @@ async function submitApplication(context: SeedContext, name: SamplePartnerName):
   const holderName = SAMPLE_USERS[name].displayName;
   const details = {
     ...SAMPLE_BUSINESSES[name],
+    businessPhone: SAMPLE_USERS[name].phone,
+    businessEmail: `${name.toLowerCase()}@example.com`,
+    mailOrderNo: '2026-서울강남-00000',
     representativeName: holderName,
     kinds: [...PARTNER_KINDS],
     regions: ['11', '28', '41'],
     idPhotoId: await uploadDocument(context, userId, 'id_photo'),
     recordConsentId: await uploadDocument(context, userId, 'record_consent'),
   };
-  await application
-    .get(UsersService)
-    .saveBankAccount(application.get(DataSource).manager, userId, {
-      bank: 'kookmin',
-      accountNo: '000012345678',
-      holderName,
-    });
+  await application.get(UsersService).saveBankAccount(application.get(DataSource).manager, userId, {
+    bank: 'kookmin',
+    accountNo: '000012345678',
+    holderName,
+  });
   const partner = await application
     .get(DataSource)
     .transaction((manager) =>

@@ -1,4 +1,5 @@
 import type { CreateReviewRequest } from '@holgabun/contracts/partners/reviews';
+import type { TimeWindow } from '@holgabun/contracts/partners/time-windows';
 import type { SampleUserName } from '../sample-accounts.ts';
 import type { SampleDrawingName } from './sample-photos.ts';
 
@@ -8,22 +9,32 @@ export interface SampleCarryOut {
   drawingName: SampleDrawingName;
   floor: number;
   hasLift: boolean;
-  /** The date of the work, in days from today. A job in the past is completed. */
+  /** The date of the work, in days from today. An assignment in the past is completed. */
   dayOffset: number;
+  timeWindow?: TimeWindow;
+  needsDismantling?: boolean;
   /** One price for each of `SAMPLE_QUOTERS`, in its order. A booking takes the first. */
   pricesKrw: number[];
   isBooked?: boolean;
-  /** For a job today. */
+  /** For an assignment today. */
   isStarted?: boolean;
+  /** A pending extra charge. */
+  extraKrw?: number;
+  /** The partner proposes the following day. */
+  hasDateProposal?: boolean;
   review?: CreateReviewRequest;
   claimedPriceKrw?: number;
   disputeReason?: string;
 }
 
-export const SAMPLE_QUOTERS: { userName: SampleUserName; note: string }[] = [
-  { userName: 'partner', note: '2명이 오전 10시에 방문해요. 바닥 보양 포함이에요.' },
+export const SAMPLE_QUOTERS: {
+  userName: SampleUserName;
+  note: string;
+  arrivalWindow?: TimeWindow;
+}[] = [
+  { userName: 'partner', note: '2명이 방문해요. 바닥 보양 포함이에요.' },
   { userName: 'secondPartner', note: '분해가 필요해도 추가 요금은 없어요.' },
-  { userName: 'thirdPartner', note: '오후 2시 이후에 갈 수 있어요.' },
+  { userName: 'thirdPartner', note: '오후 2시 이후에 갈 수 있어요.', arrivalWindow: 'afternoon' },
 ];
 
 export const SAMPLE_CARRY_OUTS: SampleCarryOut[] = [
@@ -68,6 +79,7 @@ export const SAMPLE_CARRY_OUTS: SampleCarryOut[] = [
     floor: 12,
     hasLift: true,
     dayOffset: 0,
+    timeWindow: 'evening',
     pricesKrw: [30_000],
     isBooked: true,
   },
@@ -78,9 +90,11 @@ export const SAMPLE_CARRY_OUTS: SampleCarryOut[] = [
     floor: 3,
     hasLift: false,
     dayOffset: 0,
+    timeWindow: 'morning',
     pricesKrw: [45_000],
     isBooked: true,
     isStarted: true,
+    extraKrw: 15_000,
   },
   {
     userName: 'resident',
@@ -89,6 +103,7 @@ export const SAMPLE_CARRY_OUTS: SampleCarryOut[] = [
     floor: 12,
     hasLift: true,
     dayOffset: 3,
+    timeWindow: 'morning',
     pricesKrw: [48_000, 45_000, 60_000],
   },
   {
@@ -98,6 +113,20 @@ export const SAMPLE_CARRY_OUTS: SampleCarryOut[] = [
     floor: 8,
     hasLift: true,
     dayOffset: 2,
+    needsDismantling: true,
     pricesKrw: [],
+  },
+  {
+    userName: 'neighbor',
+    items: '원목 책상 1개\n3단 책장 2개',
+    drawingName: 'desk',
+    floor: 8,
+    hasLift: true,
+    dayOffset: 4,
+    timeWindow: 'afternoon',
+    needsDismantling: true,
+    pricesKrw: [52_000],
+    isBooked: true,
+    hasDateProposal: true,
   },
 ];

@@ -5,19 +5,19 @@ import {
   createCompletedAssignment,
   createStartedAssignment,
   getCarryOut,
+  postPartnerAction,
+  postResidentAction,
 } from '../support/carry-out.ts';
 import { getSortedStatuses } from '../support/concurrency.ts';
 import { createPartner, suspendPartner } from '../support/partners.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
+import { listItems } from '../support/api-client.ts';
 
 const testContext = createTestContext();
 
-function postResidentAction({ resident, request }, action) {
-  return resident.apiClient.post(`/carry-out/${request.id}/${action}`);
-}
-
-function postPartnerAction({ partner, request }, action, body) {
-  return partner.apiClient.post(`/partner/carry-out/${request.id}/${action}`, body);
+function reportNoShowAt(fixture, instant) {
+  testContext.clock.moveTo(instant);
+  return postResidentAction(fixture, 'no-show');
 }
 
 async function cancelAsOperator({ request }) {
@@ -30,7 +30,10 @@ async function cancelAsOperator({ request }) {
 describe('cancellation', () => {
   it.each([
     ['the resident cancels', (fixture) => postResidentAction(fixture, 'cancel')],
-    ['the resident reports a no-show', (fixture) => postResidentAction(fixture, 'no-show')],
+    [
+      'the resident reports a no-show',
+      (fixture) => reportNoShowAt(fixture, '2027-01-07T20:00:00+09:00'),
+    ],
     [
       'the partner cancels',
       (fixture) => postPartnerAction(fixture, 'cancel', { reason: '차량 고장' }),
@@ -64,6 +67,23 @@ describe('cancellation', () => {
     expect(getSortedStatuses(responses)).toEqual([201, 409]);
   });
 
+  it.each([
+    ['morning', '00:01', 409],
+    ['morning', '11:59', 409],
+    ['morning', '12:00', 201],
+    [null, '19:59', 409],
+    [null, '20:00', 201],
+  ])(
+    'for the window %s, responds to a no-show report at %s with %i',
+    async (timeWindow, time, expectedStatus) => {
+      const fixture = await createBookedAssignment(testContext, { date: '2027-01-08', timeWindow });
+
+      const response = await reportNoShowAt(fixture, `2027-01-08T${time}:00+09:00`);
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
   it('rejects a no-show report before the date', async () => {
     const response = await postResidentAction(
       await createBookedAssignment(testContext, { date: '2027-01-09' }),
@@ -77,7 +97,7 @@ describe('cancellation', () => {
     ['2027-01-08T09:00:00+09:00', 409],
     ['2027-01-08T11:00:00+09:00', 201],
   ])(
-    'at %s, responds to a no-show report on a started job with %i',
+    'at %s, responds to a no-show report on a started assignment with %i',
     async (instant, expectedStatus) => {
       const fixture = await createStartedAssignment(testContext);
       testContext.clock.moveTo(instant);
@@ -89,7 +109,7 @@ describe('cancellation', () => {
   );
 });
 
-describe('job progress', () => {
+describe('assignment progress', () => {
   it('cannot start before its date', async () => {
     const response = await postPartnerAction(
       await createBookedAssignment(testContext, { date: '2027-01-09' }),
@@ -153,4 +173,17 @@ describe('job progress', () => {
     const statuses = response.body.history.map((change) => change.status);
     expect(statuses).toEqual(['open', 'quoted', 'booked', 'started', 'done', 'confirmed']);
   });
+});
+
+it.each([
+  ['2027-01-07T23:59:00+09:00', false],
+  ['2027-01-08T00:00:00+09:00', true],
+])('at %s, the overdue queue has a booking that never started: %s', async (instant, isListed) => {
+  const { request } = await createBookedAssignment(testContext);
+  testContext.clock.moveTo(instant);
+  const operator = await signInOperator(testContext);
+
+  const items = await listItems(operator, '/operator/carry-out', { status: 'overdue', limit: 100 });
+
+  expect(items.some(({ id }) => id === request.id)).toBe(isListed);
 });

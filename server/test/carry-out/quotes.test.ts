@@ -113,13 +113,16 @@ describe('quotes', () => {
     expect(await getCarryOut(fixture)).toMatchObject({ status: 'open' });
   });
 
-  it('expires the request when its last quote is withdrawn after 24 hours', async () => {
+  it('opens the request for another 24 hours when its last quote is withdrawn late', async () => {
     const fixture = await createQuotedRequest(testContext, { date: '2027-01-12' });
     testContext.clock.moveTo('2027-01-09T10:00:00+09:00');
 
     await fixture.partner.apiClient.delete(`/quotes/${fixture.quote.id}`);
 
-    expect(await getCarryOut(fixture)).toMatchObject({ status: 'expired' });
+    expect(await getCarryOut(fixture)).toMatchObject({
+      status: 'open',
+      expiresAt: expect.stringContaining('2027-01-10T01:00'),
+    });
   });
 
   it('leaves no quote from a partner who is suspended while quoting', async () => {

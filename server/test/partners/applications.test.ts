@@ -29,11 +29,13 @@ async function recordChecks({ partnerId }, checks) {
 
 describe('partner application', () => {
   it('is pending, with only the mobile check passed', async () => {
-    const response = await postApplication(await createResident(testContext));
+    const response = await postApplication(await createResident(testContext), {
+      businessNo: '000-00-00015',
+    });
 
     expect(response.body).toMatchObject({
       status: 'pending',
-      businessNo: '1234567891',
+      businessNo: '0000000015',
       verification: { phone: true, idDoc: false, record: false },
     });
   });

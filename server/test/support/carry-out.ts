@@ -19,8 +19,47 @@ export async function postCarryOut(resident, { address, ...overrides } = {}) {
   });
 }
 
-export function postQuote(partner, request, priceKrw = 50_000) {
-  return partner.apiClient.post('/quotes', { requestId: request.id, priceKrw, note: '2명 방문' });
+export function postQuote(partner, request, priceKrw = 50_000, terms = {}) {
+  return partner.apiClient.post('/quotes', {
+    requestId: request.id,
+    priceKrw,
+    note: '2명 방문',
+    ...terms,
+  });
+}
+
+export function editCarryOut({ resident, request }, changes) {
+  return resident.apiClient.put(`/carry-out/${request.id}`, { ...request, ...changes });
+}
+
+export function getAssignment({ partner, request }) {
+  return getSuccessBody(partner.apiClient.get(`/partner/carry-out/${request.id}`));
+}
+
+export function postResidentAction({ resident, request }, action, body) {
+  return resident.apiClient.post(`/carry-out/${request.id}/${action}`, body);
+}
+
+export function postPartnerAction({ partner, request }, action, body) {
+  return partner.apiClient.post(`/partner/carry-out/${request.id}/${action}`, body);
+}
+
+export async function postExtraCharge(fixture, amountKrw = 20_000) {
+  const photo = await uploadPhoto(fixture.partner);
+  return postPartnerAction(fixture, 'extra-charges', {
+    amountKrw,
+    reason: '장롱 분해',
+    photoIds: [photo.id],
+  });
+}
+
+export function payExtraCharge({ resident, charge }) {
+  return resident.apiClient.post('/payments', { orderRef: charge.id, amountKrw: charge.amountKrw });
+}
+
+export async function postCompletion(fixture) {
+  const photo = await uploadPhoto(fixture.partner);
+  return postPartnerAction(fixture, 'complete', { photoIds: [photo.id] });
 }
 
 export function getCarryOut({ resident, request }) {
@@ -87,16 +126,16 @@ export async function createStartedAssignment(testContext, overrides) {
   return fixture;
 }
 
+/** Adds a pending `charge` of 20,000 KRW to a started assignment. */
+export async function createPendingExtraCharge(testContext) {
+  const fixture = await createStartedAssignment(testContext);
+  return { ...fixture, charge: await getSuccessBody(postExtraCharge(fixture)) };
+}
+
 export async function createCompletedAssignment(testContext, overrides) {
   const fixture = await createStartedAssignment(testContext, overrides);
-  const { partner, request } = fixture;
-  const completionPhoto = await uploadPhoto(partner);
-  await getSuccessBody(
-    partner.apiClient.post(`/partner/carry-out/${request.id}/complete`, {
-      photoIds: [completionPhoto.id],
-    }),
-  );
-  return { ...fixture, completionPhoto };
+  const { booking } = await getSuccessBody(postCompletion(fixture));
+  return { ...fixture, completionPhoto: booking.completionPhotos[0] };
 }
 
 export async function createConfirmedAssignment(testContext, overrides) {

@@ -1,3 +1,4 @@
+import { generateBusinessNo } from '../../dev/business-numbers.ts';
 import { createResident, readLatestCode, signInOperator } from './accounts.ts';
 import { getSuccessBody } from './api-client.ts';
 import { createImage } from './photos.ts';
@@ -40,8 +41,10 @@ export async function prepareApplication(testContext, user, overrides = {}) {
   await getSuccessBody(user.apiClient.post('/partner/identity-code'));
   return {
     businessName: '한결운반',
-    businessNo: '123-45-67891',
+    businessNo: generateBusinessNo(),
     businessAddress: '서울특별시 송파구 올림픽로 300',
+    businessPhone: '02-555-0134',
+    businessEmail: 'hangyeol@example.com',
     kinds: ['carry_out'],
     regions: ['11'],
     idPhotoId: idPhoto.id,
@@ -59,4 +62,23 @@ export async function createApplicant(testContext, overrides = {}) {
   const application = await prepareApplication(testContext, user, overrides);
   const partner = await getSuccessBody(user.apiClient.post('/partner/application', application));
   return { ...user, partnerId: partner.id, application };
+}
+
+export const BUSINESS_CHANGE = {
+  kinds: ['purchase'],
+  businessName: '튼튼자원',
+  businessNo: '1234567891',
+  businessAddress: '서울특별시 마포구 월드컵로 212',
+  businessPhone: '1588-0134',
+  businessEmail: 'office@example.com',
+  mailOrderNo: '2027-서울마포-0001',
+};
+
+/** Returns a carry-out partner with the `changeId` of their pending `BUSINESS_CHANGE`. */
+export async function createPartnerWithChange(testContext) {
+  const partner = await createPartner(testContext, { kinds: ['carry_out'] });
+  const { pendingChange } = await getSuccessBody(
+    partner.apiClient.post('/partner/change', BUSINESS_CHANGE),
+  );
+  return { ...partner, changeId: pendingChange.id };
 }

@@ -35,6 +35,31 @@ export const scenarios: Scenario[] = [
     runSteps: ({ pressControl }) => pressControl(/45,000/),
   },
   { name: 'carry-out-booked', user: 'resident', route: (api) => getRequestRoute(api, 'booked') },
+  {
+    name: 'carry-out-edit',
+    user: 'resident',
+    route: async (api) => `${await getRequestRoute(api, 'quoted')}/edit`,
+    async runSteps({ t, pressControl, captureScreenshot }) {
+      await captureScreenshot('items');
+      await pressControl(t('common.next'));
+      await captureScreenshot('location');
+      await pressControl(t('common.next'));
+    },
+  },
+  {
+    name: 'carry-out-extra-charge',
+    user: 'picker',
+    route: (api) => getRequestRoute(api, 'booked'),
+  },
+  {
+    name: 'carry-out-date-proposal',
+    user: 'neighbor',
+    route: (api) => getRequestRoute(api, 'booked'),
+    async runSteps({ t, pressControl, captureScreenshot }) {
+      await captureScreenshot('received');
+      await pressControl(t('carryOut.dateProposal.open'));
+    },
+  },
   { name: 'carry-out-done', user: 'resident', route: (api) => getRequestRoute(api, 'done') },
   {
     name: 'carry-out-review',

@@ -25,6 +25,8 @@ async function fillApplication(tools: ScenarioTools): Promise<void> {
   await typeText(t('partners.business.name'), '한결운반');
   await typeText(t('partners.business.number'), '1234567890');
   await typeText(t('partners.business.address'), '서울특별시 송파구 올림픽로 300');
+  await typeText(t('partners.business.phone'), '02-555-0134');
+  await typeText(t('partners.business.email'), 'hangyeol@example.com');
   await pressControl(t('common.next'));
   await captureScreenshot('business');
   await typeText(t('partners.business.number'), '1234567891');
@@ -57,6 +59,9 @@ export const scenarios: Scenario[] = [
   },
   { name: 'partner-board', user: 'partner', route: '/partner' },
   { name: 'partner-own-jobs', user: 'partner', route: '/partner/jobs' },
+  { name: 'partner-today', user: 'partner', route: '/partner/today' },
+  { name: 'partner-change', user: 'partner', route: '/partner/change' },
+  { name: 'partner-activity', user: 'partner', route: '/activity' },
   { name: 'partner-earnings', user: 'partner', route: '/partner/earnings' },
   {
     name: 'partner-job-open',
@@ -82,5 +87,20 @@ export const scenarios: Scenario[] = [
     name: 'partner-job-started',
     user: 'partner',
     route: (api) => getJobRoute(api, '/partner/jobs', 'started'),
+  },
+  {
+    name: 'partner-job-extra-charge',
+    user: 'partner',
+    route: async (api) => `${await getJobRoute(api, '/partner/jobs', 'booked')}/extra-charge`,
+  },
+  {
+    name: 'partner-job-disputed',
+    user: 'partner',
+    route: async (api) =>
+      `/partner/carry-out/${await api.findId('/partner/jobs?state=finished', { kind: 'carry_out', amountKrw: 40_000 })}`,
+    async runSteps({ t, pressControl, captureScreenshot }) {
+      await captureScreenshot('report');
+      await pressControl(t('carryOut.disputeResponse.open'));
+    },
   },
 ];

@@ -14,13 +14,14 @@ import { FormSheet } from '../form-sheet';
 import { Card, FormTextField, Section, Text } from '../ui';
 import { RatingInput } from './rating-stars';
 import { ReviewCard } from './review-card';
+import { ReviewPolicy } from './review-policy';
 
 interface ReviewSectionProps {
   review: Review | null;
   onSubmit: (request: CreateReviewRequest) => Promise<unknown>;
 }
 
-/** Shows the customer's review of a completed job, or asks for one. */
+/** Shows the customer's review of a completed assignment, or asks for one. */
 export function ReviewSection({ review, onSubmit }: ReviewSectionProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -70,6 +71,7 @@ export function ReviewSection({ review, onSubmit }: ReviewSectionProps): ReactNo
           maxCharacters={MAX_REVIEW_LENGTH}
           multiline
         />
+        <ReviewPolicy />
       </FormSheet>
     </>
   );

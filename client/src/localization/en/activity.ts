@@ -22,6 +22,8 @@ export const activity: Translation<typeof korean> = {
     put_out: 'Put it out with the number on it',
     reschedule: 'Choose a new date',
     choose_quote: 'Choose a quote',
+    answer_date_proposal: 'Answer the proposed date',
+    answer_extra_charge: 'Answer the extra charge',
     confirm_completion: 'Check the finished job',
     choose_bid: 'Review the bids',
     answer_price: 'Answer the new price',

@@ -8,6 +8,14 @@ export const carryOut: Translation<typeof korean> = {
     SAME_DAY_REQUIRES_TODAY: 'A same-day request must be for today.',
     CARRY_OUT_DATE_PASSED: 'This date has passed. Choose another.',
     CARRY_OUT_DATE_TOO_LATE: 'Choose a date within 90 days.',
+    CARRY_OUT_REQUEST_CHANGED:
+      'The customer has just edited the request. Read it again before you send your quote.',
+    QUOTE_NEEDS_CONFIRMATION:
+      'You can choose this quote once the partner confirms it. You can remind them in the chat.',
+    DATE_PROPOSAL_UNCHANGED: 'This is the booked time. Choose another date or time.',
+    EXTRA_CHARGE_PENDING: 'Wait for the answer to your extra charge, or withdraw it.',
+    EXTRA_CHARGE_LIMIT_REACHED:
+      'A job can have up to {{limit}} extra charges, and a total of {{maxTotalKrw}}.',
     JOB_DATE_NOT_REACHED: 'You can start on the day of the job.',
     CLAIM_PERIOD_ENDED: 'The period for this has ended.',
     CLAIM_PRICE_NOT_LOWER: 'The other quote must be lower than what you paid.',
@@ -22,6 +30,21 @@ export const carryOut: Translation<typeof korean> = {
     carry_out_refunded: 'We refunded {{amountKrw}} for your carry-out.',
     claim_approved: 'Your claim was approved. You get {{refundKrw}} back.',
     claim_rejected: 'Your carry-out claim was declined. See why.',
+    quote_confirmed: 'A partner confirmed a {{priceKrw}} quote for your carry-out on {{date}}.',
+    carry_out_job_edited: 'The customer edited the request for {{date}}. Confirm your quote.',
+    carry_out_date_proposed:
+      'You are asked to move the carry-out on {{date}} to a new time on {{proposedDate}}.',
+    carry_out_date_accepted: 'Your proposal was accepted. The carry-out is on {{date}}.',
+    carry_out_date_declined: 'Your proposal was declined. The carry-out stays on {{date}}.',
+    carry_out_date_withdrawn:
+      'The proposal for a new time was withdrawn. The carry-out stays on {{date}}.',
+    extra_charge_proposed:
+      'Your partner asks for an extra {{amountKrw}} for the carry-out on {{date}}.',
+    extra_charge_paid: 'The customer paid the extra {{amountKrw}} for your job on {{date}}.',
+    extra_charge_declined:
+      'The customer declined the extra {{amountKrw}} for your job on {{date}}.',
+    extra_charge_withdrawn: 'Your partner withdrew the extra charge of {{amountKrw}}.',
+    dispute_answered: 'Your partner answered your report about the carry-out on {{date}}.',
     quote_booked: 'Your {{priceKrw}} quote is booked for {{date}}.',
     quote_not_chosen: 'The customer chose another quote for {{date}}.',
     carry_out_job_cancelled: 'The carry-out on {{date}} was cancelled.',
@@ -32,6 +55,9 @@ export const carryOut: Translation<typeof korean> = {
       'A refund of {{refundKrw}} for your job of {{date}} is deducted from your earnings.',
     carry_out_job_dispute_rejected:
       'The review of your job of {{date}} is over, and its transfer goes ahead.',
+    carry_out_job_reduced: 'The carry-out on {{date}} now has fewer items.',
+    settlement_reversed:
+      'We reversed a settlement of {{amountKrw}}. It goes into your next one. Reason: {{reason}}',
     settlement_recorded: 'We transferred {{amountKrw}} to your account.',
   },
   statuses: {
@@ -43,6 +69,8 @@ export const carryOut: Translation<typeof korean> = {
       done: 'Done',
       cancelled: 'Cancelled',
       expired: 'Expired',
+      rescheduled: 'Date changed',
+      extra_charge_paid: 'Extra charge paid',
       no_show: 'No-show reported',
       confirmed: 'Confirmed',
       disputed: 'Problem reported',
@@ -60,6 +88,7 @@ export const carryOut: Translation<typeof korean> = {
     access: 'Access',
     date: 'Date',
     request: 'Your request',
+    timeWindow: 'Time',
     paid: 'Amount paid',
     refund: 'Refund',
     completionPhotos: 'Completion photos',
@@ -70,6 +99,11 @@ export const carryOut: Translation<typeof korean> = {
     outdoors: 'Outdoors',
     lift: 'Lift available',
     stairs: 'Stairs only',
+  },
+  extraWork: {
+    title: 'Extra work',
+    needsDismantling: 'Dismantling',
+    needsLadderTruck: 'Ladder truck',
   },
   pricePromise: {
     title: 'Lowest-price promise',
@@ -84,7 +118,7 @@ export const carryOut: Translation<typeof korean> = {
     title: 'Request a carry-out',
     steps: { items: 'Items', location: 'Location', date: 'Date' },
     itemsTitle: 'What needs carrying out?',
-    itemsPlaceholder: 'e.g. a 3-seat sofa and a wardrobe to take apart',
+    itemsPlaceholder: 'e.g. a 3-seat sofa, 2 wardrobes',
     itemsHint: 'Several partners read this, so leave out your phone number and unit.',
     photosHint: 'Photos get you more accurate quotes.',
     locationTitle: 'Where is it?',
@@ -93,17 +127,71 @@ export const carryOut: Translation<typeof korean> = {
     floorPlaceholder: '1 is the ground floor',
     basement: 'It is below ground',
     lift: 'Lift',
+    needsDismantling: 'Something must be taken apart',
+    needsLadderTruck: 'A ladder truck is needed',
+    timeWindow: 'Preferred time',
     dateTitle: 'When should they come?',
     sameDay: 'Same-day service',
     sameDayDescription: 'Request before 2 PM, so that a partner has time to come.',
     submit: 'Get free quotes',
     submitted: 'Your request is posted',
   },
+  edit: {
+    title: 'Edit request',
+    quotesNeedConfirmation:
+      'After you save, each partner confirms their quote before you can choose it.',
+    fixedAddress: 'For another address, cancel this request and post a new one.',
+    paymentPending: 'You can’t edit while a payment is pending.',
+    unavailable: 'This request is booked or closed, so it can’t be edited.',
+  },
+  dateProposal: {
+    open: 'Propose a new time',
+    explanation: 'The booked time holds until the proposal is accepted.',
+    submit: 'Send proposal',
+    sent: 'Proposal sent',
+    ownTitle: 'You proposed a new time',
+    receivedTitle: 'Can you move to this time?',
+    current: 'Booked',
+    accept: 'Accept the new time',
+    accepted: 'The booking was moved',
+    decline: 'Keep the booked time',
+    withdraw: 'Withdraw proposal',
+    removed: 'The booked time stays',
+  },
+  extraCharge: {
+    title: 'Extra charge',
+    heading: 'Extra charge of {{amount}}',
+    statuses: {
+      pending: 'Awaiting answer',
+      paid: 'Paid',
+      declined: 'Declined',
+      withdrawn: 'Withdrawn',
+    },
+    open: 'Ask for an extra charge',
+    partnerHint:
+      'The customer pays in the app, and it is added to your transfer. Do the extra work once it is paid, and never take cash.',
+    amount: 'Extra amount',
+    reason: 'What is it for?',
+    reasonPlaceholder: 'e.g. one more wardrobe than requested',
+    photosHint: 'Show what differs from the request.',
+    submit: 'Send to the customer',
+    sent: 'We asked the customer',
+    withdraw: 'Withdraw charge',
+    withdrawTitle: 'Withdraw this extra charge?',
+    withdrawMessage: 'The customer will no longer be able to pay it.',
+    withdrawn: 'Extra charge withdrawn',
+    residentHint: 'Pay only if you agree, and never in cash.',
+    decline: 'Decline',
+    declineTitle: 'Decline this extra charge?',
+    declineMessage: 'The booking stays as it is, without the extra work.',
+    declined: 'Extra charge declined',
+  },
   comparison: {
     title: 'Choose a quote',
     description: 'The sticker is extra. Find a lower quote and we refund the difference.',
+    unconfirmed: 'Partner to confirm',
     lowestPrice: 'Lowest price',
-    showRequest: 'View or cancel',
+    showRequest: 'View or edit',
     hideRequest: 'Hide details',
     emptyTitle: 'Waiting for quotes',
     emptyMessage:
@@ -111,7 +199,8 @@ export const carryOut: Translation<typeof korean> = {
     selectionLocked: 'You can’t change quotes while a payment is pending.',
     paymentReturned:
       'The quote you paid for was withdrawn, so your payment is being refunded. Choose another quote.',
-    priceChanged: 'The partner changed the price. Check it before you pay.',
+    quoteChanged:
+      'The quote you chose was changed or withdrawn. Check the quotes and choose again.',
   },
   stages: {
     booked: {
@@ -128,6 +217,8 @@ export const carryOut: Translation<typeof korean> = {
       'The quote covers carrying only. The earliest put-out date for a new sticker is {{date}}.',
     buy: 'Buy the sticker',
     bought: 'You have a sticker for that day',
+    otherDate: 'Your sticker is for {{date}}',
+    otherDateHint: 'If it is for these items, move its put-out date to match.',
     buyAnother: 'Buy a sticker for other items',
   },
   cancel: {
@@ -158,6 +249,7 @@ export const carryOut: Translation<typeof korean> = {
   claims: {
     types: { price_claim: 'Lowest-price claim', dispute: 'Problem report' },
     statuses: { pending: 'In review', approved: 'Approved', rejected: 'Declined' },
+    response: 'The partner’s answer',
     rejectionReason: 'Reason',
     submitted: 'Received. We’ll notify you of the result',
   },
@@ -171,7 +263,16 @@ export const carryOut: Translation<typeof korean> = {
     expectedRefund: 'Refund if approved',
     submit: 'Submit claim',
   },
+  disputeResponse: {
+    title: 'Answer the report',
+    open: 'Give your side',
+    explanation: 'Our staff and the customer read your answer. You can answer once.',
+    reason: 'What happened?',
+    reasonPlaceholder: 'e.g. the scratch was there before we started',
+    submit: 'Send answer',
+  },
   dispute: {
+    title: 'Problem report',
     open: 'Report a problem',
     explanation:
       'We hold the partner’s payment while we review this. If we confirm the problem, you get a partial or full refund.',
@@ -185,7 +286,7 @@ export const carryOut: Translation<typeof korean> = {
       'Price the carrying only, without the disposal sticker. Other partners can’t see it.',
     price: 'Price',
     note: 'Note to the customer (optional)',
-    notePlaceholder: 'Arrival time, crew size, what is included',
+    notePlaceholder: 'Crew size and what is included',
     send: 'Send quote',
     update: 'Update quote',
     sent: 'Quote sent',
@@ -194,6 +295,14 @@ export const carryOut: Translation<typeof korean> = {
     withdrawMessage:
       'The customer will no longer see it. You can quote again while the request is open.',
     withdrawn: 'Quote withdrawn',
+    askQuestion: 'Ask the customer',
+    arrivalWindow: 'Your arrival time',
+    confirm: 'Confirm quote',
+    outdated: {
+      title: 'Confirm your quote',
+      message:
+        'The request was edited or your arrival time has passed. The customer can choose your quote once you confirm it.',
+    },
     waiting: {
       title: 'The customer is comparing',
       message: 'You can edit your quote until it is chosen.',
@@ -205,7 +314,7 @@ export const carryOut: Translation<typeof korean> = {
   },
   job: {
     stages: {
-      booked: 'The job is on {{date}}. Agree a time with the customer, and start when you arrive.',
+      booked: 'The job is on {{date}}. Start when you arrive.',
       started: 'Add a photo once everything is outside.',
       done: 'Thank you. Follow the transfer under Earnings.',
     },
@@ -216,7 +325,8 @@ export const carryOut: Translation<typeof korean> = {
     photosHint: 'Show the items at the collection point.',
     awaitingConfirmation:
       'Waiting for the customer to confirm. Without a report by {{deadline}}, the job is ready for transfer.',
-    disputed: 'The customer reported a problem. The transfer is on hold while we review it.',
+    disputed:
+      'The customer reported a problem. The transfer is on hold while we review it. You have 48 hours to give your side.',
     earned: 'You earn',
     review: 'Customer review',
     cancel: 'I can’t do this job',

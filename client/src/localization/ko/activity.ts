@@ -19,6 +19,8 @@ export const activity = {
     put_out: '예약번호를 붙여 내놓아 주세요',
     reschedule: '날짜를 다시 골라 주세요',
     choose_quote: '견적을 골라 주세요',
+    answer_date_proposal: '일정 변경 요청에 답해 주세요',
+    answer_extra_charge: '추가 요금 요청에 답해 주세요',
     confirm_completion: '완료 사진을 확인해 주세요',
     choose_bid: '들어온 입찰을 확인해 주세요',
     answer_price: '가격 조정 요청에 답해 주세요',

@@ -1,3 +1,5 @@
+import type { CarryOut } from '@holgabun/contracts/carry-out/carry-out';
+import { calculatePaidTotal } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, SummaryRow } from '../../components/ui';
@@ -5,22 +7,34 @@ import { formatMoney } from '../../localization/formatters';
 
 interface AmountSummaryProps {
   totalLabel: string;
-  priceKrw: number;
-  refundKrw: number;
+  amounts: Pick<CarryOut, 'priceKrw' | 'extraKrw' | 'refundKrw'>;
 }
 
-export function AmountSummary({ totalLabel, priceKrw, refundKrw }: AmountSummaryProps): ReactNode {
+export function AmountSummary({ totalLabel, amounts }: AmountSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const { priceKrw, extraKrw, refundKrw } = amounts;
+  if (priceKrw === null) {
+    return null;
+  }
   return (
     <Card>
-      {refundKrw > 0 && (
+      {(extraKrw > 0 || refundKrw > 0) && (
         <>
           <SummaryRow label={t('carryOut.quote.price')} value={formatMoney(priceKrw)} />
-          <SummaryRow label={t('carryOut.fields.refund')} value={formatMoney(-refundKrw)} />
+          {extraKrw > 0 && (
+            <SummaryRow label={t('carryOut.extraCharge.title')} value={formatMoney(extraKrw)} />
+          )}
+          {refundKrw > 0 && (
+            <SummaryRow label={t('carryOut.fields.refund')} value={formatMoney(-refundKrw)} />
+          )}
           <Divider />
         </>
       )}
-      <SummaryRow label={totalLabel} value={formatMoney(priceKrw - refundKrw)} isEmphasized />
+      <SummaryRow
+        label={totalLabel}
+        value={formatMoney(calculatePaidTotal(amounts) - refundKrw)}
+        isEmphasized
+      />
     </Card>
   );
 }

@@ -1,30 +1,53 @@
 import type { CarryOutAssignment } from '@holgabun/contracts/carry-out/carry-out';
+import { splitItems } from '@holgabun/contracts/carry-out/item-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import { Card, Divider, SummaryRow, Text } from '../../components/ui';
 import { formatDate } from '../../localization/formatters';
-import { formatAccess } from '../../localization/partner-text';
+import { formatAccess, formatExtraWork } from '../../localization/partner-text';
+import { formatTimeWindow } from '../../localization/time-window-text';
 
 interface WorkSummaryProps {
-  work: Pick<CarryOutAssignment, 'items' | 'photos' | 'floor' | 'hasLift' | 'date' | 'sameDay'>;
+  work: Omit<CarryOutAssignment, 'districtName' | 'neighborhood' | 'quote' | 'booking'>;
   location: string;
 }
 
 export function WorkSummary({ work, location }: WorkSummaryProps): ReactNode {
   const { t } = useTranslation();
   const date = formatDate(work.date);
+  const extraWork = formatExtraWork(work);
   return (
     <Card>
-      <Text variant="heading">{work.items || t('carryOut.title')}</Text>
+      <View className="gap-1">
+        <Text variant="label" weight="regular" color="muted">
+          {t('carryOut.fields.items')}
+        </Text>
+        {splitItems(work.items).map((item, index) => (
+          <View key={index} className="flex-row gap-2">
+            <Text color="primary" aria-hidden>
+              •
+            </Text>
+            <Text weight="semibold" className="flex-1">
+              {item}
+            </Text>
+          </View>
+        ))}
+      </View>
       <PhotoStrip photos={work.photos} />
       <Divider />
       <SummaryRow
         label={t('carryOut.fields.date')}
         value={work.sameDay ? `${date} · ${t('partners.job.sameDay')}` : date}
       />
+      <SummaryRow
+        label={t('carryOut.fields.timeWindow')}
+        value={formatTimeWindow(work.timeWindow)}
+      />
       <SummaryRow label={t('carryOut.fields.location')} value={location} />
       <SummaryRow label={t('carryOut.fields.access')} value={formatAccess(work)} />
+      {Boolean(extraWork) && <SummaryRow label={t('carryOut.extraWork.title')} value={extraWork} />}
     </Card>
   );
 }

@@ -14,6 +14,7 @@ import { useServerNow } from '../../hooks/use-server-now';
 import { formatDate } from '../../localization/formatters';
 import { JobCard } from './job-card';
 import { PartnerWorkspace } from './partner-workspace';
+import { TodayLink } from './today-link';
 
 function AssignmentList(): ReactNode {
   const { t } = useTranslation();
@@ -50,13 +51,16 @@ function AssignmentList(): ReactNode {
     <PagedList
       query={query}
       header={
-        <ChipGroup
-          label={t('partners.ownJobs.title')}
-          options={stateOptions}
-          value={state}
-          onChange={setState}
-          isScrollable
-        />
+        <>
+          <TodayLink />
+          <ChipGroup
+            label={t('partners.ownJobs.title')}
+            options={stateOptions}
+            value={state}
+            onChange={setState}
+            isScrollable
+          />
+        </>
       }
       renderItem={renderJob}
       emptyState={

@@ -1,3 +1,4 @@
+import { formatPhone } from '@holgabun/contracts/common/phone';
 import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
 import type { PartnerProfile } from '@holgabun/contracts/partners/partners';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ import { formatRegions } from '../../localization/partner-text';
 export function BusinessDetails({ partner }: { partner: PartnerProfile }): ReactNode {
   const { t } = useTranslation();
   const kindNames = partner.kinds.map((kind) => t(`partners.kinds.${kind}`));
+  const notProvided = t('partners.business.notProvided');
   return (
     <Section title={t('partners.business.title')}>
       <Card>
@@ -21,6 +23,18 @@ export function BusinessDetails({ partner }: { partner: PartnerProfile }): React
           value={formatBusinessNo(partner.businessNo)}
         />
         <SummaryRow label={t('partners.business.address')} value={partner.businessAddress} />
+        <SummaryRow
+          label={t('partners.business.phone')}
+          value={formatPhone(partner.businessPhone) || notProvided}
+        />
+        <SummaryRow
+          label={t('partners.business.email')}
+          value={partner.businessEmail || notProvided}
+        />
+        <SummaryRow
+          label={t('partners.business.mailOrderNo')}
+          value={partner.mailOrderNo || notProvided}
+        />
         <SummaryRow label={t('partners.business.kinds')} value={kindNames.join(' · ')} />
         <SummaryRow label={t('partners.regions.label')} value={formatRegions(partner.regions)} />
       </Card>

@@ -1,4 +1,5 @@
 import { type Earning, JOB_RECORD_TYPES } from '@holgabun/contracts/partners/job-board';
+import type { Partner } from '@holgabun/contracts/partners/partners';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,16 +53,18 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
   );
 }
 
-function EarningList(): ReactNode {
+function EarningList({ partner }: { partner: Partner }): ReactNode {
   const { t } = useTranslation();
   const { bankAccount } = useCurrentUser();
   const currentMonth = useSeoulToday().slice(0, 7);
   const [month, setMonth] = useState(currentMonth);
   const query = useEarnings(month);
+  // Only carry-out is paid to the partner. In the other services the partner pays the seller.
+  const hasIncome = partner.kinds.includes('carry_out');
 
   const header = (
     <>
-      {!bankAccount && (
+      {hasIncome && !bankAccount && (
         <Notice
           tone="warning"
           message={t('partners.earnings.accountMissing')}
@@ -74,11 +77,14 @@ function EarningList(): ReactNode {
       <EarningsSummary
         month={month}
         isCurrentMonth={month === currentMonth}
+        hasIncome={hasIncome}
         onMonthChange={setMonth}
       />
-      <Text variant="caption" color="muted">
-        {t('partners.earnings.explanation')}
-      </Text>
+      {hasIncome && (
+        <Text variant="caption" color="muted">
+          {t('partners.earnings.explanation')}
+        </Text>
+      )}
     </>
   );
   const boardAction = {
@@ -99,5 +105,9 @@ function EarningList(): ReactNode {
 }
 
 export function EarningsScreen(): ReactNode {
-  return <PartnerWorkspace href="/partner/earnings">{() => <EarningList />}</PartnerWorkspace>;
+  return (
+    <PartnerWorkspace href="/partner/earnings">
+      {(partner) => <EarningList partner={partner} />}
+    </PartnerWorkspace>
+  );
 }

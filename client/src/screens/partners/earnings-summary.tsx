@@ -1,4 +1,6 @@
 import { addCalendarDays } from '@holgabun/contracts/common/seoul-time';
+import type { EarningStatus, EarningTotals } from '@holgabun/contracts/partners/job-board';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,16 +12,67 @@ interface EarningsSummaryProps {
   /** `YYYY-MM`. */
   month: string;
   isCurrentMonth: boolean;
+  /** False for a partner who only pays sellers. */
+  hasIncome: boolean;
   onMonthChange: (month: string) => void;
+}
+
+function buildHeadline(
+  totals: EarningTotals,
+  hasIncome: boolean,
+  t: TFunction,
+): { amountKrw: number; caption: string } {
+  if (!hasIncome) {
+    return { amountKrw: totals.paidOutKrw, caption: t('partners.earnings.statuses.paid_out') };
+  }
+  const { jobCount, refundKrw } = totals;
+  const captionParts = [
+    (jobCount > 0 || refundKrw === 0) && t('partners.earnings.jobCount', { count: jobCount }),
+    refundKrw > 0 && t('partners.earnings.refundTotal', { amount: formatMoney(refundKrw) }),
+  ];
+  return {
+    amountKrw: totals.pendingKrw + totals.disputedKrw + totals.readyKrw + totals.settledKrw,
+    caption: captionParts.filter(Boolean).join(' · '),
+  };
+}
+
+function IncomeRows({ totals }: { totals: EarningTotals }): ReactNode {
+  const { t } = useTranslation();
+
+  function renderRow(status: EarningStatus, amountKrw: number): ReactNode {
+    return (
+      <SummaryRow
+        label={t(`partners.earnings.statuses.${status}`)}
+        value={formatMoney(amountKrw)}
+      />
+    );
+  }
+
+  return (
+    <View className="gap-3 p-4">
+      {renderRow('pending', totals.pendingKrw)}
+      {totals.disputedKrw !== 0 && renderRow('disputed', totals.disputedKrw)}
+      {renderRow('ready', totals.readyKrw)}
+      {renderRow('settled', totals.settledKrw)}
+      {totals.paidOutKrw > 0 && (
+        <>
+          <Divider />
+          {renderRow('paid_out', totals.paidOutKrw)}
+        </>
+      )}
+    </View>
+  );
 }
 
 export function EarningsSummary({
   month,
   isCurrentMonth,
+  hasIncome,
   onMonthChange,
 }: EarningsSummaryProps): ReactNode {
   const { t } = useTranslation();
   const totals = useEarningTotals(month).data;
+  const headline = totals && buildHeadline(totals, hasIncome, t);
   const firstDate = `${month}-01`;
   const previousMonth = addCalendarDays(firstDate, -1).slice(0, 7);
   const nextMonth = addCalendarDays(firstDate, 31).slice(0, 7);
@@ -49,39 +102,15 @@ export function EarningsSummary({
           />
         </View>
         <Text variant="display" color="on-gradient">
-          {totals ? formatMoney(totals.pendingKrw + totals.readyKrw + totals.settledKrw) : '–'}
+          {headline ? formatMoney(headline.amountKrw) : '–'}
         </Text>
-        {totals && (
-          <Text variant="label" weight="regular" color="on-gradient">
-            {t('partners.earnings.jobCount', { count: totals.jobCount })}
+        {headline && (
+          <Text variant="label" weight="regular" color="on-gradient" className="text-center">
+            {headline.caption}
           </Text>
         )}
       </GradientPanel>
-      {totals && (
-        <View className="gap-3 p-4">
-          <SummaryRow
-            label={t('partners.earnings.statuses.pending')}
-            value={formatMoney(totals.pendingKrw)}
-          />
-          <SummaryRow
-            label={t('partners.earnings.statuses.ready')}
-            value={formatMoney(totals.readyKrw)}
-          />
-          <SummaryRow
-            label={t('partners.earnings.statuses.settled')}
-            value={formatMoney(totals.settledKrw)}
-          />
-          {totals.paidOutKrw > 0 && (
-            <>
-              <Divider />
-              <SummaryRow
-                label={t('partners.earnings.statuses.paid_out')}
-                value={formatMoney(totals.paidOutKrw)}
-              />
-            </>
-          )}
-        </View>
-      )}
+      {totals && hasIncome && <IncomeRows totals={totals} />}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import type { JobFilters } from '../../api/partners';
 import { EmptyState, PagedList } from '../../components/ui';
 import { useOpenJobs } from '../../hooks/use-partners';
 import { useServerNow } from '../../hooks/use-server-now';
+import { MissingContactNotice } from './business-change-notice';
 import { JobCard } from './job-card';
 import { JobFilterBar } from './job-filter-bar';
 import { PartnerWorkspace } from './partner-workspace';
@@ -22,7 +23,12 @@ function OpenJobList({ partner }: { partner: Partner }): ReactNode {
   return (
     <PagedList
       query={query}
-      header={<JobFilterBar partner={partner} filters={filters} onChange={setFilters} />}
+      header={
+        <>
+          <MissingContactNotice partner={partner} />
+          <JobFilterBar partner={partner} filters={filters} onChange={setFilters} />
+        </>
+      }
       renderItem={(job) => <JobCard job={job} now={now} />}
       emptyState={
         <EmptyState

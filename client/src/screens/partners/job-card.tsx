@@ -10,9 +10,10 @@ import { View } from 'react-native';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Badge, Card, Divider, Icon, StatusChip, Text } from '../../components/ui';
 import { formatNeighborhood } from '../../localization/area-names';
-import { formatDate, formatDuration, formatMoney } from '../../localization/formatters';
+import { formatDuration, formatMoney } from '../../localization/formatters';
 import { getStatusLabel } from '../../localization/messages';
 import { describeJob } from '../../localization/partner-text';
+import { formatVisitTime } from '../../localization/time-window-text';
 import { getRecordHref } from '../../utils/record-links';
 import { KIND_ICONS } from './kind-icons';
 
@@ -33,7 +34,7 @@ export function JobCard({ job, now, state }: JobCardProps): ReactNode {
     remainingMs > 0
       ? t('partners.job.closesIn', { duration: formatDuration(remainingMs) })
       : t('partners.job.dateUnset');
-  const schedule = job.date ? formatDate(job.date) : deadline;
+  const schedule = job.date ? formatVisitTime(job.date, job.timeWindow) : deadline;
   const amount = job.amountKrw === null ? '' : formatMoney(job.amountKrw);
   // Only an outstanding payout keeps a job active after the collection.
   const isPayoutDue = state === 'active' && ['collected', 'paid'].includes(job.status);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IntermediaryNotice } from '../../components/partners/intermediary-notice';
 import { PartnerIdentity } from '../../components/partners/partner-identity';
 import { ReviewCard } from '../../components/partners/review-card';
+import { ReviewPolicy } from '../../components/partners/review-policy';
 import {
   Card,
   IconCircle,
@@ -40,6 +41,7 @@ function ProfileHeader({ partner }: { partner: PartnerProfile }): ReactNode {
       <Text variant="heading" accessibilityRole="header" className="pt-2">
         {t('partners.profile.reviews', { count: partner.reviewCount })}
       </Text>
+      <ReviewPolicy />
     </>
   );
 }

@@ -1,4 +1,7 @@
-import type { PartnerStatus } from '@holgabun/contracts/partners/partner-rules';
+import {
+  hasFailedRecordCheck,
+  type PartnerStatus,
+} from '@holgabun/contracts/partners/partner-rules';
 import type { Partner } from '@holgabun/contracts/partners/partners';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -18,6 +21,7 @@ import {
 } from '../../components/ui';
 import { getStatusStyle } from '../../components/ui/status-styles';
 import { usePartnerAccount } from '../../hooks/use-partners';
+import { BusinessChangeNotice } from './business-change-notice';
 import { BusinessDetails } from './business-details';
 import { VerificationList } from './verification-list';
 import { PartnerIntroduction } from './partner-introduction';
@@ -46,12 +50,18 @@ function StatusDetails({ partner }: { partner: Partner }): ReactNode {
       {statusReason ? (
         <Notice tone="error" title={t('partners.status.reason')} message={statusReason} />
       ) : null}
+      {status === 'approved' && <BusinessChangeNotice partner={partner} />}
       {status === 'approved' && (
         <ListGroup>
           <ListRow
             icon="map-marker-radius-outline"
             title={t('partners.coverage.title')}
             onPress={() => router.push('/partner/coverage')}
+          />
+          <ListRow
+            icon="store-edit-outline"
+            title={t('partners.change.title')}
+            onPress={() => router.push('/partner/change')}
           />
           <ListRow
             icon="star-outline"
@@ -64,6 +74,7 @@ function StatusDetails({ partner }: { partner: Partner }): ReactNode {
       <Section title={t('partners.checks.title')}>
         <VerificationList
           verification={partner.verification}
+          isRecordCheckFailed={hasFailedRecordCheck(partner)}
           isUnderReview={status === 'pending'}
         />
       </Section>

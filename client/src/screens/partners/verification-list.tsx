@@ -17,20 +17,29 @@ interface VerificationListProps {
   /** Without it, the list only explains the checks. */
   verification?: PartnerVerification;
   isUnderReview?: boolean;
+  isRecordCheckFailed?: boolean;
 }
 
 export function VerificationList({
   verification,
   isUnderReview,
+  isRecordCheckFailed,
 }: VerificationListProps): ReactNode {
   const { t } = useTranslation();
-  const passedBadge = <Badge label={t('partners.checks.passed')} tone="success" />;
-  const openBadge = (
-    <Badge
-      label={t(isUnderReview ? 'partners.checks.underReview' : 'partners.checks.notPassed')}
-      tone="warning"
-    />
-  );
+
+  function renderBadge(check: PartnerCheck): ReactNode {
+    if (verification?.[check]) {
+      return <Badge label={t('partners.checks.passed')} tone="success" />;
+    }
+    if (isUnderReview) {
+      return <Badge label={t('partners.checks.underReview')} tone="warning" />;
+    }
+    if (check === 'record' && isRecordCheckFailed) {
+      return <Badge label={t('partners.checks.notPassed')} tone="error" />;
+    }
+    return <Badge label={t('partners.checks.notChecked')} tone="neutral" />;
+  }
+
   return (
     <ListGroup>
       {PARTNER_CHECKS.map((check) => (
@@ -39,7 +48,7 @@ export function VerificationList({
           icon={CHECK_ICONS[check]}
           title={t(`partners.checks.${check}.title`)}
           subtitle={t(`partners.checks.${check}.description`)}
-          trailing={verification && (verification[check] ? passedBadge : openBadge)}
+          trailing={verification && renderBadge(check)}
         />
       ))}
     </ListGroup>

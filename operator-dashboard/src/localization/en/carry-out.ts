@@ -14,8 +14,23 @@ export const carryOut: typeof korean.carryOut = {
   basementFloor: 'Basement {{floor}}',
   outside: 'Outside',
   hasLift: 'Lift',
+  timeWindows: { morning: '9 AM–noon', afternoon: 'Noon–5 PM', evening: '5–8 PM' },
+  extraWork: 'Extra work',
+  needsDismantling: 'Dismantling',
+  needsLadderTruck: 'Ladder truck',
+  extraCharge: 'Extra charge',
+  extraChargePhotos: 'Extra charge photos',
+  extraChargeStatuses: {
+    pending: 'Awaiting answer',
+    paid: 'Paid',
+    declined: 'Declined',
+    withdrawn: 'Withdrawn',
+  },
+  overdueNotice:
+    'This job is paid, and its date has passed. Call both parties. They can agree a new date or complete it in the app; otherwise cancel it for a full refund.',
   noLift: 'No lift',
   statuses: {
+    overdue: 'Overdue',
     open: 'Open',
     quoted: 'Quoted',
     booked: 'Booked',
@@ -34,6 +49,11 @@ export const carryOut: typeof korean.carryOut = {
 export const claims: typeof korean.claims = {
   empty: 'Nothing has this status. Earlier cases are under All.',
   statement: 'The resident’s claim',
+  response: 'Partner’s answer',
+  responsePhotos: 'Partner’s photos',
+  awaitingResponse:
+    'The partner has until {{deadline}} to answer. Wait for them before you approve a refund.',
+  noResponse: 'The partner did not answer in time.',
   evidence: 'Evidence',
   lowerPrice: 'Lower quote',
   refund: 'Refund amount',

@@ -12,6 +12,7 @@ export const payments: typeof korean.payments = {
     order: 'Sticker order',
     order_amendment: 'Sticker top-up',
     carry_out: 'Carry-out',
+    extra_charge: 'Carry-out extra charge',
   },
   statuses: {
     pending: 'Pending',

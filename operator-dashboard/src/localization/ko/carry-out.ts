@@ -12,8 +12,23 @@ export const carryOut = {
   basementFloor: '지하 {{floor}}층',
   outside: '실외',
   hasLift: '엘리베이터 있음',
+  timeWindows: { morning: '오전 9시~12시', afternoon: '오후 12시~5시', evening: '저녁 5시~8시' },
+  extraWork: '추가 작업',
+  needsDismantling: '분해',
+  needsLadderTruck: '사다리차',
+  extraCharge: '추가 요금',
+  extraChargePhotos: '추가 요금 사진',
+  extraChargeStatuses: {
+    pending: '답변 대기',
+    paid: '결제 완료',
+    declined: '거절',
+    withdrawn: '철회',
+  },
+  overdueNotice:
+    '결제했지만 작업일이 지났어요. 양쪽에 전화해 주세요. 앱에서 일정을 다시 잡거나 작업을 완료하도록 안내하고, 어렵다면 취소해서 전액 환불해요.',
   noLift: '엘리베이터 없음',
   statuses: {
+    overdue: '작업일 지남',
     open: '견적 대기',
     quoted: '견적 도착',
     booked: '예약 확정',
@@ -32,6 +47,11 @@ export const carryOut = {
 export const claims = {
   empty: '이 상태의 요청이 없어요. 지난 요청은 전체에서 볼 수 있어요.',
   statement: '요청 내용',
+  response: '파트너 답변',
+  responsePhotos: '파트너 사진',
+  awaitingResponse:
+    '파트너가 {{deadline}}까지 답변할 수 있어요. 환불 승인은 답변을 기다린 뒤에 해 주세요.',
+  noResponse: '파트너가 기한 안에 답변하지 않았어요.',
   evidence: '증빙 사진',
   lowerPrice: '더 낮은 견적',
   refund: '환불 금액',

@@ -10,6 +10,7 @@ export const payments = {
     order: '배출 신청',
     order_amendment: '배출 추가 결제',
     carry_out: '내려드림',
+    extra_charge: '내려드림 추가 요금',
   },
   statuses: {
     pending: '확인 중',

@@ -1,4 +1,5 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
+import { calculatePaidTotal } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { OperatorCarryOut } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { TFunction } from 'i18next';
 import Link from 'next/link';
@@ -21,6 +22,9 @@ function formatFloor(t: TFunction, floor: number): string {
 export function CarryOutDetails({ request }: { request: OperatorCarryOut }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatMoney } = useFormatters();
+  const extraWorkNames = (['needsDismantling', 'needsLadderTruck'] as const).filter(
+    (name) => request[name],
+  );
   return (
     <DetailList>
       <Detail label={t('common.resident')}>
@@ -41,7 +45,13 @@ export function CarryOutDetails({ request }: { request: OperatorCarryOut }): Rea
           {formatFullAddress(request.address)}
         </CaptionedText>
       </Detail>
-      <Detail label={t('carryOut.date')}>{formatDate(request.date)}</Detail>
+      <Detail label={t('carryOut.extraWork')}>
+        {extraWorkNames.map((name) => t(`carryOut.${name}`)).join(' · ')}
+      </Detail>
+      <Detail label={t('carryOut.date')}>
+        {formatDate(request.date)}{' '}
+        {request.timeWindow && t(`carryOut.timeWindows.${request.timeWindow}`)}
+      </Detail>
       <Detail label={t('carryOut.startedAt')}>
         {request.startedAt && formatDateTime(request.startedAt)}
       </Detail>
@@ -50,9 +60,16 @@ export function CarryOutDetails({ request }: { request: OperatorCarryOut }): Rea
       </Detail>
       <Detail label={t('carryOut.price')}>
         {request.priceKrw !== null && (
-          <PaidAmount orderRef={request.id} amountKrw={request.priceKrw} />
+          <PaidAmount orderRef={request.id} amountKrw={calculatePaidTotal(request)} />
         )}
       </Detail>
+      {request.extraCharges.map(({ id, amountKrw, status, reason }) => (
+        <Detail key={id} label={t('carryOut.extraCharge')}>
+          <CaptionedText caption={reason}>
+            {formatMoney(amountKrw)} · {t(`carryOut.extraChargeStatuses.${status}`)}
+          </CaptionedText>
+        </Detail>
+      ))}
       <Detail label={t('payments.refundedAmount')}>
         {request.refundKrw > 0 && formatMoney(request.refundKrw)}
       </Detail>
@@ -65,6 +82,10 @@ export function CarryOutPhotos({ request }: { request: OperatorCarryOut }): Reac
   return (
     <>
       <PhotoGallery title={t('carryOut.requestPhotos')} photos={request.photos} />
+      <PhotoGallery
+        title={t('carryOut.extraChargePhotos')}
+        photos={request.extraCharges.flatMap((charge) => charge.photos)}
+      />
       <PhotoGallery title={t('carryOut.completionPhotos')} photos={request.completionPhotos} />
     </>
   );

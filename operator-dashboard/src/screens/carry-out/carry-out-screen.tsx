@@ -1,10 +1,13 @@
 'use client';
 
 import {
+  calculatePaidTotal,
   CARRY_OUT_STATUS_TRANSITIONS,
-  CARRY_OUT_STATUSES,
 } from '@holgabun/contracts/carry-out/carry-out-rules';
-import type { OperatorCarryOut } from '@holgabun/contracts/carry-out/operator-carry-out';
+import {
+  CARRY_OUT_STATUS_FILTERS,
+  type OperatorCarryOut,
+} from '@holgabun/contracts/carry-out/operator-carry-out';
 import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +19,7 @@ import { Dialog } from '../../components/dialogs/dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loader';
 import { SegmentedControl } from '../../components/filters/segmented-control';
+import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
@@ -44,11 +48,12 @@ function CarryOutDialog({
   return (
     <Dialog
       title={t('carryOut.request')}
-      badge={<CarryOutStatusBadge status={request.status} />}
+      badge={<CarryOutStatusBadge request={request} />}
       width="medium"
       actions={actions}
       onClose={onClose}
     >
+      {request.isOverdue && <Notice tone="warning">{t('carryOut.overdueNotice')}</Notice>}
       <CarryOutDetails request={request} />
       <CarryOutPhotos request={request} />
     </Dialog>
@@ -58,7 +63,7 @@ function CarryOutDialog({
 export function CarryOutScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatRegion } = useFormatters();
-  const { status, controlProps } = useStatusFilter(CARRY_OUT_STATUSES, (value) =>
+  const { status, controlProps } = useStatusFilter(CARRY_OUT_STATUS_FILTERS, (value) =>
     t(`carryOut.statuses.${value}`),
   );
   const { openRecord } = useOpenRecord();
@@ -89,11 +94,12 @@ export function CarryOutScreen(): ReactNode {
     {
       header: t('carryOut.price'),
       kind: 'number',
-      renderCell: ({ priceKrw }) => (priceKrw === null ? '–' : formatMoney(priceKrw)),
+      renderCell: (request) =>
+        request.priceKrw === null ? '–' : formatMoney(calculatePaidTotal(request)),
     },
     {
       header: t('common.status'),
-      renderCell: (request) => <CarryOutStatusBadge status={request.status} />,
+      renderCell: (request) => <CarryOutStatusBadge request={request} />,
     },
   ];
 

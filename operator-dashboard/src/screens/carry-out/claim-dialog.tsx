@@ -1,11 +1,16 @@
-import { calculatePriceClaimRefund } from '@holgabun/contracts/carry-out/carry-out-rules';
+import { getDisputeResponseDeadline } from '@holgabun/contracts/carry-out/carry-out-claims';
+import {
+  calculatePaidTotal,
+  calculatePriceClaimRefund,
+} from '@holgabun/contracts/carry-out/carry-out-rules';
 import {
   approveClaimRequestSchema,
   type OperatorClaim,
 } from '@holgabun/contracts/carry-out/operator-carry-out';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { approveClaim, rejectClaim } from '../../api/carry-out';
+import { getServerNow } from '../../api/server-time';
 import { Detail, DetailList, DetailSection } from '../../components/details';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { Dialog } from '../../components/dialogs/dialog';
@@ -13,6 +18,7 @@ import { DialogButton } from '../../components/dialogs/dialog-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { TextField } from '../../components/form-fields';
+import { Notice } from '../../components/notice';
 import { PhotoGallery } from '../../components/photo-gallery';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useZodForm } from '../../hooks/use-zod-form';
@@ -26,7 +32,7 @@ interface ClaimDialogProps {
 
 function DisputeRefundDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
   const { t } = useTranslation();
-  const refundableKrw = (claim.request.priceKrw ?? 0) - claim.request.refundKrw;
+  const refundableKrw = calculatePaidTotal(claim.request) - claim.request.refundKrw;
   const form = useZodForm(approveClaimRequestSchema, { refundKrw: refundableKrw });
   return (
     <FormDialog
@@ -55,10 +61,7 @@ function ApproveClaimButton({ claim }: { claim: OperatorClaim }): ReactNode {
       </DialogButton>
     );
   }
-  const amountKrw = calculatePriceClaimRefund(
-    { ...request, priceKrw: request.priceKrw ?? 0 },
-    lowerPriceKrw,
-  );
+  const amountKrw = calculatePriceClaimRefund(request, lowerPriceKrw);
   return (
     <ConfirmButton
       variant="primary"
@@ -68,9 +71,32 @@ function ApproveClaimButton({ claim }: { claim: OperatorClaim }): ReactNode {
   );
 }
 
+function MissingResponseNotice({ claim }: { claim: OperatorClaim }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const deadline = getDisputeResponseDeadline(claim);
+  if (deadline <= getServerNow()) {
+    return <Notice tone="info">{t('claims.noResponse')}</Notice>;
+  }
+  return (
+    <Notice tone="warning">
+      {t('claims.awaitingResponse', { deadline: formatDateTime(deadline.toISOString()) })}
+    </Notice>
+  );
+}
+
 export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatMoney } = useFormatters();
+  const [initialStatus] = useState(claim.status);
+  const closeDialog = useEffectEvent(onClose);
+  // A decision returns the operator to the queue.
+  useEffect(() => {
+    if (claim.status !== initialStatus) {
+      closeDialog();
+    }
+  }, [claim.status, initialStatus]);
+
   const actions = claim.status === 'pending' && (
     <>
       <ReasonButton
@@ -90,6 +116,9 @@ export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
       actions={actions}
       onClose={onClose}
     >
+      {claim.type === 'dispute' && claim.status === 'pending' && claim.response === null && (
+        <MissingResponseNotice claim={claim} />
+      )}
       <div className="grid gap-6 md:grid-cols-2">
         <div className="space-y-5">
           <DetailSection title={t('claims.statement')}>
@@ -99,6 +128,7 @@ export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
               </Detail>
               <Detail label={t('common.reason')}>{claim.reason}</Detail>
               <Detail label={t('common.submittedAt')}>{formatDateTime(claim.createdAt)}</Detail>
+              <Detail label={t('claims.response')}>{claim.response}</Detail>
               <Detail label={t('claims.refund')}>
                 {claim.refundKrw !== null && formatMoney(claim.refundKrw)}
               </Detail>
@@ -107,6 +137,7 @@ export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
           </DetailSection>
           <div className="flex flex-wrap gap-5">
             <PhotoGallery title={t('claims.evidence')} photos={claim.photos} />
+            <PhotoGallery title={t('claims.responsePhotos')} photos={claim.responsePhotos} />
             <CarryOutPhotos request={claim.request} />
           </div>
         </div>

@@ -1,12 +1,14 @@
 'use client';
 
 import { CLAIM_STATUSES, type ClaimType } from '@holgabun/contracts/carry-out/carry-out-claims';
+import { calculatePaidTotal } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { OperatorClaim } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listClaims } from '../../api/carry-out';
+import { getClaim, listClaims } from '../../api/carry-out';
 import { Card } from '../../components/card';
 import { Contact } from '../../components/contact';
+import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loader';
 import { SegmentedControl } from '../../components/filters/segmented-control';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
@@ -26,9 +28,8 @@ function ClaimsScreen({ type, title }: { type: ClaimType; title: string }): Reac
     (value) => t(`claims.statuses.${value}`),
     'pending',
   );
-  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const { openRecord } = useOpenRecord();
   const claims = usePagedQuery('claims', listClaims, { type, status });
-  const openClaim = claims.data?.find(({ id }) => id === openId);
 
   const reasonColumn: Column<OperatorClaim> =
     type === 'dispute'
@@ -56,7 +57,7 @@ function ClaimsScreen({ type, title }: { type: ClaimType; title: string }): Reac
     {
       header: t('carryOut.price'),
       kind: 'number',
-      renderCell: ({ request }) => formatMoney(request.priceKrw ?? 0),
+      renderCell: ({ request }) => formatMoney(calculatePaidTotal(request)),
     },
     reasonColumn,
     {
@@ -80,7 +81,9 @@ function ClaimsScreen({ type, title }: { type: ClaimType; title: string }): Reac
           onOpenRow={openRecord}
         />
       </Card>
-      {openClaim && <ClaimDialog claim={openClaim} onClose={closeRecord} />}
+      <RecordDialogLoader recordName="claim" fetchRecord={getClaim}>
+        {(claim, closeDialog) => <ClaimDialog claim={claim} onClose={closeDialog} />}
+      </RecordDialogLoader>
     </Screen>
   );
 }

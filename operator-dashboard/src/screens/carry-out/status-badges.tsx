@@ -1,10 +1,14 @@
 import type { ClaimStatus } from '@holgabun/contracts/carry-out/carry-out-claims';
-import type { CarryOutStatus } from '@holgabun/contracts/carry-out/carry-out-rules';
+import type {
+  CarryOutStatusFilter,
+  OperatorCarryOut,
+} from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '../../components/badge';
 
-const CARRY_OUT_TONES: Record<CarryOutStatus, Tone> = {
+const CARRY_OUT_TONES: Record<CarryOutStatusFilter, Tone> = {
+  overdue: 'error',
   open: 'info',
   quoted: 'info',
   booked: 'warning',
@@ -18,8 +22,9 @@ const CLAIM_TONES: Record<ClaimStatus, Tone> = {
   rejected: 'neutral',
 };
 
-export function CarryOutStatusBadge({ status }: { status: CarryOutStatus }): ReactNode {
+export function CarryOutStatusBadge({ request }: { request: OperatorCarryOut }): ReactNode {
   const { t } = useTranslation();
+  const status = request.isOverdue ? 'overdue' : request.status;
   return <Badge tone={CARRY_OUT_TONES[status]}>{t(`carryOut.statuses.${status}`)}</Badge>;
 }
 

@@ -3,6 +3,7 @@ import type {
   RecordChecksRequest,
 } from '@holgabun/contracts/partners/operator-partners';
 import {
+  hasFailedRecordCheck,
   PARTNER_CHECKS,
   PARTNER_STATUS_TRANSITIONS,
   type PartnerCheck,
@@ -15,6 +16,7 @@ import { recordPartnerChecks } from '../../api/partners';
 import { Badge } from '../../components/badge';
 import { Button } from '../../components/button';
 import { DetailSection } from '../../components/details';
+import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { DialogButton } from '../../components/dialogs/dialog-button';
 import { ErrorNotice } from '../../components/notice';
 import { useApiMutation } from '../../hooks/use-api-mutation';
@@ -48,14 +50,33 @@ export function PartnerChecks({ partner }: { partner: OperatorPartnerDetail }): 
         </DialogButton>
       );
     }
+    // Revoking opens a dialog, so that the second click of a double click changes nothing.
+    if (verification[check]) {
+      return (
+        <ConfirmButton
+          texts={t('partners.revokeCheck', { returnObjects: true })}
+          onConfirm={() => recordPartnerChecks(partner.id, { [check]: false })}
+        />
+      );
+    }
     return (
       <Button
         disabled={checkMutation.isPending}
-        onClick={() => checkMutation.mutate({ [check]: !verification[check] })}
+        onClick={() => checkMutation.mutate({ [check]: true })}
       >
-        {t(verification[check] ? 'partners.revokeCheck' : 'partners.passCheck')}
+        {t('partners.passCheck')}
       </Button>
     );
+  }
+
+  function renderBadge(check: PartnerCheck): ReactNode {
+    if (verification[check]) {
+      return <Badge tone="success">{t('partners.passed')}</Badge>;
+    }
+    if (check === 'record' && hasFailedRecordCheck(partner)) {
+      return <Badge tone="error">{t('partners.recordNotClear')}</Badge>;
+    }
+    return <Badge tone="warning">{t('partners.checkNeeded')}</Badge>;
   }
 
   return (
@@ -66,9 +87,7 @@ export function PartnerChecks({ partner }: { partner: OperatorPartnerDetail }): 
             <div className="flex-1 space-y-1.5">
               <p className="flex flex-wrap items-center gap-2 font-semibold">
                 {t(`partners.checkNames.${check}`)}
-                <Badge tone={verification[check] ? 'success' : 'warning'}>
-                  {t(verification[check] ? 'partners.passed' : 'partners.checkNeeded')}
-                </Badge>
+                {renderBadge(check)}
               </p>
               <p className="empty:hidden">{detailsByCheck[check]}</p>
               <p className="text-xs text-muted">{t(`partners.checkHints.${check}`)}</p>

@@ -1,4 +1,3 @@
-import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
 import type { OperatorPartnerDetail } from '@holgabun/contracts/partners/operator-partners';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,9 @@ import { Detail, DetailList, DetailSection } from '../../components/details';
 import { Dialog } from '../../components/dialogs/dialog';
 import { Timeline } from '../../components/timeline';
 import { useFormatters } from '../../hooks/use-formatters';
+import { listBusinessRows } from './business-rows';
 import { PartnerActions } from './partner-actions';
+import { PartnerChangeReview } from './partner-change';
 import { PartnerChecks } from './partner-checks';
 import { PartnerDocuments } from './partner-documents';
 import { PartnerStatusBadge } from './partner-status-badge';
@@ -28,16 +29,23 @@ export function PartnerDialog({
       actions={<PartnerActions partner={partner} />}
       onClose={onClose}
     >
+      {partner.pendingChange && (
+        <PartnerChangeReview
+          key={partner.pendingChange.id}
+          partner={partner}
+          change={partner.pendingChange}
+        />
+      )}
       <div className="grid gap-6 md:grid-cols-2">
         <PartnerDocuments partner={partner} />
         <PartnerChecks partner={partner} />
         <DetailSection title={t('partners.business')}>
           <DetailList>
-            <Detail label={t('partners.businessNo')}>{formatBusinessNo(partner.businessNo)}</Detail>
-            <Detail label={t('common.address')}>{partner.businessAddress}</Detail>
-            <Detail label={t('partners.services')}>
-              {partner.kinds.map((kind) => t(`partners.kinds.${kind}`)).join(', ')}
-            </Detail>
+            {listBusinessRows(t, partner).map(({ label, value }) => (
+              <Detail key={label} label={label}>
+                {value}
+              </Detail>
+            ))}
             <Detail label={t('partners.regions')}>
               {partner.regions.map(formatRegion).join(' · ')}
             </Detail>

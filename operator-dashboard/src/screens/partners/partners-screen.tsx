@@ -7,6 +7,7 @@ import type { Partner } from '@holgabun/contracts/partners/partners';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPartner, listPartners } from '../../api/partners';
+import { Badge } from '../../components/badge';
 import { CaptionedText } from '../../components/captioned-text';
 import { Card } from '../../components/card';
 import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loader';
@@ -65,11 +66,16 @@ export function PartnersScreen(): ReactNode {
     {
       header: t('common.submittedAt'),
       kind: 'compact',
-      renderCell: (partner) => formatDateTime(partner.createdAt),
+      renderCell: (partner) => formatDateTime((partner.pendingChange ?? partner).createdAt),
     },
     {
       header: t('common.status'),
-      renderCell: (partner) => <PartnerStatusBadge status={partner.status} />,
+      renderCell: (partner) => (
+        <span className="flex flex-wrap gap-1">
+          <PartnerStatusBadge status={partner.status} />
+          {partner.pendingChange && <Badge tone="warning">{t('partners.pendingChange')}</Badge>}
+        </span>
+      ),
     },
   ];
 

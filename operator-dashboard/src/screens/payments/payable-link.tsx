@@ -8,6 +8,7 @@ const RECORD_PATHS: Record<PayableType, string> = {
   order: '/orders/',
   order_amendment: '/orders/',
   carry_out: '/carry-out/',
+  extra_charge: '/carry-out/',
 };
 
 /** Names what was paid for, and links to it. */

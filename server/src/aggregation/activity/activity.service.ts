@@ -1,6 +1,11 @@
-import type { ActivityItem, ActivityQuery } from '@holgabun/contracts/aggregation/activity';
+import {
+  type ActivityItem,
+  type ActivityQuery,
+  getServiceRecordType,
+} from '@holgabun/contracts/aggregation/activity';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { ACTIVITY_RECORD_TYPES, type ActivityRecordType } from '@holgabun/contracts/common/records';
+import { ACTIVITY_RECORD_TYPES } from '@holgabun/contracts/common/records';
+import { JOB_RECORD_TYPES } from '@holgabun/contracts/partners/job-board';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
@@ -10,15 +15,31 @@ import {
   mapPage,
   toNewestFirstPage,
 } from '../../platform/database/pagination.ts';
-import { ACTIVITY_SOURCES } from './activity-sources.ts';
+import { PartnersService } from '../../partners/accounts/partners.service.ts';
+import { JobSourceRegistry } from '../../partners/job-board/job-source-registry.service.ts';
+import type { ActivitySource } from '../../services/activity-source.ts';
+import { ACTIVITY_SOURCES, buildAssignmentActivitySource } from './activity-sources.ts';
 
 type ActivityRow = Omit<ActivityItem, 'deadlineAt' | 'createdAt'> & {
   deadlineAt: Date | null;
   createdAt: Date;
 };
 
-function buildSourceSql(recordType: ActivityRecordType): string {
-  const { selectSql, hasEnglishTitle, hasDeadline } = ACTIVITY_SOURCES[recordType];
+interface TypedSource extends ActivitySource {
+  recordType: ActivityItem['recordType'];
+}
+
+const RESIDENT_SOURCES: TypedSource[] = ACTIVITY_RECORD_TYPES.map((recordType) => ({
+  ...ACTIVITY_SOURCES[recordType],
+  recordType,
+}));
+
+function buildSourceSql({
+  recordType,
+  selectSql,
+  hasEnglishTitle,
+  hasDeadline,
+}: TypedSource): string {
   return `
     SELECT id, '${recordType}' AS "recordType", status, "isActive", "pendingAction"::text, title,
       ${hasEnglishTitle ? '"englishTitle"' : 'NULL::text'} AS "englishTitle",
@@ -34,23 +55,50 @@ export class ActivityService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly jobSources: JobSourceRegistry,
+    private readonly partners: PartnersService,
   ) {}
 
-  async listActivity(
+  /** Lists the user's own records and, for an approved partner, their assignments. */
+  async listActivity(userId: string, query: ActivityQuery): Promise<Page<ActivityItem>> {
+    const assignmentSources = await this.listAssignmentSources(userId);
+    return this.querySources([...RESIDENT_SOURCES, ...assignmentSources], userId, query);
+  }
+
+  listOwnRecords(userId: string, query: ActivityQuery): Promise<Page<ActivityItem>> {
+    return this.querySources(RESIDENT_SOURCES, userId, query);
+  }
+
+  private async listAssignmentSources(userId: string): Promise<TypedSource[]> {
+    const partner = await this.partners.findPartner(this.dataSource.manager, userId);
+    if (partner?.status !== 'approved') {
+      return [];
+    }
+    return this.jobSources.getSources(partner.kinds).map((source) => ({
+      ...buildAssignmentActivitySource(source),
+      recordType: JOB_RECORD_TYPES[source.kind],
+      getParameters: () => ({ partnerId: partner.id }),
+    }));
+  }
+
+  private async querySources(
+    allSources: TypedSource[],
     userId: string,
     { state, recordType, cursor, limit }: ActivityQuery,
   ): Promise<Page<ActivityItem>> {
     const now = this.clock.now();
-    const recordTypes = recordType ? [recordType] : ACTIVITY_RECORD_TYPES;
+    const sources = allSources.filter(
+      (source) => !recordType || getServiceRecordType(source.recordType) === recordType,
+    );
     const cursorValues = decodeNewestFirstCursor(cursor);
     const activeValues = state ? [state === 'active'] : [true, false];
     const parameters = { userId, now, activeValues, cursorValues };
-    for (const type of recordTypes) {
-      Object.assign(parameters, ACTIVITY_SOURCES[type].getParameters?.(now));
+    for (const source of sources) {
+      Object.assign(parameters, source.getParameters?.(now));
     }
 
     const rows = await queryMergedRows<ActivityRow>(this.dataSource, {
-      selectSqls: recordTypes.map(buildSourceSql),
+      selectSqls: sources.map(buildSourceSql),
       orderSql: '"createdAt" DESC, id DESC',
       limit,
       parameters,

@@ -23,7 +23,7 @@ export class HomeService {
     const [user, activePage, unreadNotificationCount, unreadMessageCount, partnerStatus] =
       await Promise.all([
         this.users.getUser(this.manager, userId),
-        this.activity.listActivity(userId, { state: 'active', limit: DEFAULT_PAGE_SIZE }),
+        this.activity.listOwnRecords(userId, { state: 'active', limit: DEFAULT_PAGE_SIZE }),
         this.notifications.countUnreadNotifications(userId),
         this.chatThreads.countUnreadMessages(userId),
         this.partners.findPartnerStatus(userId),

@@ -24,7 +24,7 @@ const DAY_METRICS_SQL = `
     AND "createdAt" >= day."startsAt" AND "createdAt" < day."endsAt"
   GROUP BY "districtCode"
   UNION ALL
-  SELECT "districtCode", count(*), sum("priceKrw" - "refundKrw"), 0
+  SELECT "districtCode", count(*), sum("priceKrw" + "extraKrw" - "refundKrw"), 0
   FROM carry_out_requests
   WHERE status IN ('booked', 'done') AND "createdAt" >= day."startsAt" AND "createdAt" < day."endsAt"
   GROUP BY "districtCode"

@@ -19,11 +19,13 @@ import {
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
 import { OperatorPartnersService } from './operator-partners.service.ts';
+import { PartnerChangesService } from './partner-changes.service.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
 
 @OperatorController('partners')
 export class OperatorPartnersController {
   constructor(
+    private readonly changes: PartnerChangesService,
     private readonly documents: PartnerDocumentsService,
     private readonly partners: OperatorPartnersService,
   ) {}
@@ -88,6 +90,31 @@ export class OperatorPartnersController {
     @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
   ): Promise<OperatorPartnerDetail> {
     return this.partners.applyDecision(operatorId, id, { action: 'reject', reason });
+  }
+
+  @Post(':id/changes/:changeId/approve')
+  @RequiresPermission('manage_partners')
+  @Operation('Approve a change of business details', operatorPartnerDetailSchema)
+  async approveChange(
+    @OperatorId() operatorId: string,
+    @IdParam() partnerId: string,
+    @IdParam('changeId') changeId: string,
+  ): Promise<OperatorPartnerDetail> {
+    await this.changes.approveChange({ operatorId, partnerId, changeId });
+    return this.partners.getPartner(partnerId);
+  }
+
+  @Post(':id/changes/:changeId/reject')
+  @RequiresPermission('manage_partners')
+  @Operation('Reject a change of business details', operatorPartnerDetailSchema)
+  async rejectChange(
+    @OperatorId() operatorId: string,
+    @IdParam() partnerId: string,
+    @IdParam('changeId') changeId: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<OperatorPartnerDetail> {
+    await this.changes.rejectChange({ operatorId, partnerId, changeId }, reason);
+    return this.partners.getPartner(partnerId);
   }
 
   @Post(':id/suspend')

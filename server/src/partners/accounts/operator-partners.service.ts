@@ -7,17 +7,25 @@ import type {
   RecordChecksRequest,
 } from '@holgabun/contracts/partners/operator-partners';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { hasPassedAllChecks, type PartnerStatus } from '@holgabun/contracts/partners/partner-rules';
+import {
+  hasPassedAllChecks,
+  MAX_RECORD_CHECK_AGE_DAYS,
+  type PartnerStatus,
+} from '@holgabun/contracts/partners/partner-rules';
 import type { Partner } from '@holgabun/contracts/partners/partners';
-import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
+import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
-import { InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
+import {
+  FieldRuleError,
+  InvalidStatusError,
+  NotFoundError,
+} from '../../platform/http/api-error.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
@@ -43,6 +51,14 @@ const DECISION_RULES: Record<DecisionAction, DecisionRule> = {
   reinstate: { from: 'suspended', to: 'approved', notificationType: 'partner_reinstated' },
 };
 
+function assertRecordCheckDate(recordCheckDate: string, today: string): void {
+  const earliestDate = addCalendarDays(today, -MAX_RECORD_CHECK_AGE_DAYS);
+  if (recordCheckDate < earliestDate || recordCheckDate > today) {
+    const message = `recordCheckDate must be between ${earliestDate} and ${today}`;
+    throw new FieldRuleError('recordCheckDate', 'INVALID_DATE', message);
+  }
+}
+
 @Injectable()
 export class OperatorPartnersService {
   constructor(
@@ -58,15 +74,15 @@ export class OperatorPartnersService {
     private readonly users: UsersService,
   ) {}
 
-  async listPartners({
-    cursor,
-    limit,
-    q,
-    ...filters
-  }: OperatorPartnerQuery): Promise<Page<Partner>> {
+  async listPartners({ cursor, limit, q, status }: OperatorPartnerQuery): Promise<Page<Partner>> {
     const queryBuilder = this.dataSource
       .createQueryBuilder(PartnerEntity, 'partner')
-      .where({ ...filters, isClosed: false });
+      .where({ isClosed: false });
+    if (status === 'pending') {
+      queryBuilder.andWhere([{ status }, { pendingChange: Not(IsNull()) }]);
+    } else if (status) {
+      queryBuilder.andWhere({ status });
+    }
     if (q) {
       queryBuilder.andWhere(
         '(strpos(lower(partner.businessName), lower(:q)) > 0 OR partner.businessNo = :businessNo)',
@@ -82,13 +98,11 @@ export class OperatorPartnersService {
     if (!partner) {
       throw new NotFoundError('partner', id);
     }
-    const { encryptedBirthDate, recordCheckDate } = partner;
     const { phone } = await this.users.getUser(manager, partner.userId);
     return {
       ...toPartner(partner),
       phone,
-      birthDate: this.encryption.decryptText(encryptedBirthDate),
-      recordCheckDate,
+      birthDate: this.encryption.decryptText(partner.encryptedBirthDate),
       documents: await this.documents.listDocuments(manager, id),
       history: await this.statusHistory.listChanges(manager, id),
     };
@@ -99,7 +113,9 @@ export class OperatorPartnersService {
     id: string,
     request: RecordChecksRequest,
   ): Promise<OperatorPartnerDetail> {
-    const { recordCheckDate = getSeoulDate(this.clock.now()), ...results } = request;
+    const today = getSeoulDate(this.clock.now());
+    const { recordCheckDate = today, ...results } = request;
+    assertRecordCheckDate(recordCheckDate, today);
     await this.dataSource.transaction(async (manager) => {
       const partner = await this.lockPartner(manager, id);
       const verification = { ...partner.verification, ...results };

@@ -4,6 +4,8 @@ import {
   type PartnerDocumentType,
 } from '@holgabun/contracts/partners/partner-rules';
 import {
+  type BusinessDetails,
+  businessDetailsSchema,
   type Partner,
   type PartnerAccount,
   partnerAccountSchema,
@@ -16,18 +18,20 @@ import {
   partnerDocumentTypeSchema,
   partnerSchema,
 } from '@holgabun/contracts/partners/partners';
-import { Body, Controller, Get, Ip, Param, Post, Put, Req } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Ip, Param, Post, Put, Req } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { AcceptsFile, Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { readUploadedFile } from '../../platform/http/uploaded-file.ts';
 import { PartnerApplicationsService } from './partner-applications.service.ts';
+import { PartnerChangesService } from './partner-changes.service.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
 
 @Controller('partner')
 export class PartnerAccountController {
   constructor(
     private readonly applications: PartnerApplicationsService,
+    private readonly changes: PartnerChangesService,
     private readonly documents: PartnerDocumentsService,
   ) {}
 
@@ -64,6 +68,22 @@ export class PartnerAccountController {
     @Body({ schema: partnerApplicationSchema }) application: PartnerApplication,
   ): Promise<Partner> {
     return this.applications.submitApplication(userId, applicationId, application);
+  }
+
+  @Post('change')
+  @Operation('Apply to add services or change business details', partnerSchema)
+  submitChange(
+    @UserId() userId: string,
+    @NewRecordId() id: string,
+    @Body({ schema: businessDetailsSchema }) details: BusinessDetails,
+  ): Promise<Partner> {
+    return this.changes.submitChange(userId, id, details);
+  }
+
+  @Delete('change')
+  @Operation('Withdraw a change of business details', partnerSchema)
+  withdrawChange(@UserId() userId: string): Promise<Partner> {
+    return this.changes.withdrawChange(userId);
   }
 
   @Put('coverage')

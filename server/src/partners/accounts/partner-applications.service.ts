@@ -1,5 +1,9 @@
 import type { CodeDelivery } from '@holgabun/contracts/identity/auth';
-import { PARTNER_STATUS_TRANSITIONS } from '@holgabun/contracts/partners/partner-rules';
+import {
+  isOfPartnerAge,
+  MIN_PARTNER_AGE,
+  PARTNER_STATUS_TRANSITIONS,
+} from '@holgabun/contracts/partners/partner-rules';
 import type {
   Partner,
   PartnerAccount,
@@ -22,6 +26,7 @@ import {
 import { assertTransition } from '../../platform/status-history/transitions.ts';
 import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
+import { assertBusinessNoUnused } from './business-number-check.ts';
 import { PartnerEntity } from './partner.entity.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
 import { toPartner } from './partner-responses.ts';
@@ -82,9 +87,18 @@ export class PartnerApplicationsService {
   /** Runs before the SMS code is used up, so that a refused applicant needs no new one. */
   private async assertSubmittable(userId: string, application: PartnerApplication): Promise<void> {
     const { manager } = this.dataSource;
-    if (application.birthDate >= getSeoulDate(this.clock.now())) {
+    const today = getSeoulDate(this.clock.now());
+    if (application.birthDate >= today) {
       throw new FieldRuleError('birthDate', 'INVALID_DATE', 'birthDate must be in the past');
     }
+    if (!isOfPartnerAge(application.birthDate, today)) {
+      throw new FieldRuleError(
+        'birthDate',
+        'PARTNER_UNDERAGE',
+        `birthDate must be at least ${MIN_PARTNER_AGE} years ago`,
+      );
+    }
+    await assertBusinessNoUnused(manager, userId, application.businessNo);
     const partner = await this.partners.findPartner(manager, userId);
     if (partner) {
       assertTransition(PARTNER_STATUS_TRANSITIONS, partner.status, 'pending');

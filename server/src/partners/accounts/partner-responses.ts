@@ -21,6 +21,9 @@ export function toPartnerProfile(partner: PartnerEntity): PartnerProfile {
     ...toPartnerSummary(partner),
     businessNo: partner.businessNo,
     businessAddress: partner.businessAddress,
+    businessPhone: partner.businessPhone,
+    businessEmail: partner.businessEmail,
+    mailOrderNo: partner.mailOrderNo,
     representativeName: partner.representativeName,
     introduction: partner.introduction,
     regions: partner.regions,
@@ -35,6 +38,9 @@ export function toPartner(partner: PartnerEntity): Partner {
     userId: partner.userId,
     status: partner.status,
     statusReason: partner.statusReason,
+    recordCheckDate: partner.recordCheckDate,
+    pendingChange: partner.pendingChange,
+    changeRejectionReason: partner.changeRejectionReason,
     createdAt: partner.createdAt.toISOString(),
   };
 }

@@ -7,6 +7,7 @@ import {
   StatusHistoryService,
 } from '../../platform/status-history/status-history.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
+import { assertBusinessNoUnused } from './business-number-check.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
 import { PARTNER_LIFECYCLE, PartnerEntity } from './partner.entity.ts';
 import { SuspensionRegistry } from './suspension-registry.service.ts';
@@ -41,6 +42,9 @@ export class PartnerStatusService {
       );
     }
     const wasPending = partner.status === 'pending';
+    if (wasPending && status === 'approved') {
+      await assertBusinessNoUnused(manager, partner.userId, partner.businessNo);
+    }
     await this.statusHistory.changeStatus(manager, PARTNER_LIFECYCLE, [partner], {
       ...change,
       fields: { statusReason: reason ?? null },

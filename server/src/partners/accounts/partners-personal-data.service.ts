@@ -35,7 +35,7 @@ export class PartnersPersonalDataService implements PersonalDataProvider {
     if (!partner) {
       return;
     }
-    await manager.update(PartnerEntity, partner.id, { isClosed: true });
+    await manager.update(PartnerEntity, partner.id, { isClosed: true, pendingChange: null });
     if (partner.status === 'approved' || partner.status === 'pending') {
       const status = partner.status === 'approved' ? 'suspended' : 'rejected';
       await this.partnerStatus.applyStatusChange(manager, partner, { status, actor: SYSTEM_ACTOR });
@@ -57,12 +57,16 @@ export class PartnersPersonalDataService implements PersonalDataProvider {
       businessName: '',
       businessNo: '',
       businessAddress: '',
+      businessPhone: '',
+      businessEmail: '',
+      mailOrderNo: '',
       representativeName: '',
       encryptedBirthDate: null,
       introduction: '',
       regions: [],
       recordCheckDate: null,
       statusReason: null,
+      changeRejectionReason: null,
     });
   }
 

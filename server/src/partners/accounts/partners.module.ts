@@ -11,6 +11,7 @@ import { OperatorPartnersService } from './operator-partners.service.ts';
 import { PartnerEntity } from './partner.entity.ts';
 import { PartnerAccountController } from './partner-account.controller.ts';
 import { PartnerApplicationsService } from './partner-applications.service.ts';
+import { PartnerChangesService } from './partner-changes.service.ts';
 import { PartnerDocumentEntity } from './partner-document.entity.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
 import { PartnerProfilesController } from './partner-profiles.controller.ts';
@@ -35,6 +36,7 @@ import { SuspensionRegistry } from './suspension-registry.service.ts';
   providers: [
     OperatorPartnersService,
     PartnerApplicationsService,
+    PartnerChangesService,
     PartnerDocumentsService,
     PartnersPersonalDataService,
     PartnersService,

@@ -69,7 +69,7 @@ export class PartnersService {
 
   /**
    * A concurrent suspension waits for this transaction, and then withdraws what it wrote.
-   * Call it before locking the job, which is the order in which a suspension locks them.
+   * Call it before locking the assignment, which is the order in which a suspension locks them.
    */
   async lockApprovedPartner(
     manager: EntityManager,
@@ -115,14 +115,14 @@ export class PartnersService {
     return toPartnerProfile(partner);
   }
 
-  /** Only for the customer of a job that is this partner's. */
+  /** Only for the customer of one of this partner's assignments. */
   async getContact(manager: EntityManager, partnerId: string): Promise<PartnerContact> {
     const partner = await manager.findOneByOrFail(PartnerEntity, { id: partnerId });
     const user = await this.users.getUser(manager, partner.userId);
     return { ...toPartnerSummary(partner), phone: user.deletionRequestedAt ? null : user.phone };
   }
 
-  /** Only for the partner whose job it is. */
+  /** Only for the assigned partner. */
   async getCustomerContact(
     manager: EntityManager,
     { userId, address }: { userId: string; address: AddressSnapshot },

@@ -53,8 +53,8 @@ export class ReviewsService {
   ) {}
 
   /**
-   * The caller has checked that the job is complete and belongs to `userId`. It must not hold a
-   * lock on the job, because every other transaction locks the partner first.
+   * The caller has checked that the assignment is complete and belongs to `userId`. It must not
+   * hold its lock, because every other transaction locks the partner first.
    */
   async createReview(newReview: NewReview): Promise<Review> {
     const review = await createIdempotentRecord(
@@ -118,7 +118,7 @@ export class ReviewsService {
       await this.dataSource.transaction((manager) => this.insertReview(manager, review));
     } catch (error) {
       throw isUniqueViolation(error)
-        ? new ApiError('ALREADY_EXISTS', `job ${review.jobId} already has a review`)
+        ? new ApiError('ALREADY_EXISTS', `assignment ${review.jobId} already has a review`)
         : error;
     }
     return review;

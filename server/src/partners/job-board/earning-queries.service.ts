@@ -53,7 +53,8 @@ export class EarningQueriesService {
 
   async getTotals(userId: string, period: EarningsPeriod): Promise<EarningTotals> {
     const [sql, parameters] = this.dataSource.driver.escapeQueryWithParameters(
-      `SELECT count(DISTINCT "jobId") FILTER (WHERE status <> 'paid_out') AS "jobCount",
+      `SELECT count(DISTINCT "jobId") FILTER (WHERE status <> 'paid_out' AND "amountKrw" > 0) AS "jobCount",
+         coalesce(-sum(least("amountKrw", 0)), 0) AS "refundKrw", ${buildTotalSql('disputed')} AS "disputedKrw",
          ${buildTotalSql('pending')} AS "pendingKrw", ${buildTotalSql('ready')} AS "readyKrw",
          ${buildTotalSql('settled')} AS "settledKrw", ${buildTotalSql('paid_out')} AS "paidOutKrw"
        FROM (${this.buildMonthSqls().join(' UNION ALL ')}) earnings`,

@@ -38,7 +38,7 @@ const HAS_NO_OFFER_SQL = 'num_nulls("amountKrw") > 0';
 
 function buildJobSelectSql(kind: PartnerKind, sourceSql: string): string {
   return `
-    SELECT id, ${buildKindColumnsSql(kind)}, status, date::date, "isSameDay",
+    SELECT id, ${buildKindColumnsSql(kind)}, status, date::date, "timeWindow"::text, "isSameDay",
       address->>'districtName' AS "districtName", address->>'neighborhood' AS neighborhood,
       ("photoIds"::uuid[])[1] AS "photoId", "amountKrw"::integer, "closesAt"::timestamptz,
       "createdAt", ${SORT_DATE_SQL} AS "sortDate"
@@ -93,7 +93,7 @@ export class JobBoardQueriesService {
     return this.toJobPage(toPage(rows, limit, (row) => [row.isSameDay, row.createdAt, row.id]));
   }
 
-  /** Jobs that lie ahead are listed earliest first, and finished ones latest first. */
+  /** Open assignments are listed earliest first, and finished ones latest first. */
   async listAssignments(
     userId: string,
     { state, cursor, limit }: AssignmentsQuery,

@@ -13,18 +13,27 @@ import {
   jobSchema,
   type AssignmentsQuery,
   assignmentsQuerySchema,
+  type Stop,
+  stopSchema,
 } from '@holgabun/contracts/partners/job-board';
-import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@holgabun/contracts/common/pagination';
 import { Controller, Get, Query } from '@nestjs/common';
 import { Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { EarningQueriesService } from './earning-queries.service.ts';
 import { JobBoardQueriesService } from './job-board-queries.service.ts';
+import { StopQueriesService } from './stop-queries.service.ts';
 
 @Controller('partner')
 export class JobBoardController {
   constructor(
     private readonly earnings: EarningQueriesService,
     private readonly jobBoard: JobBoardQueriesService,
+    private readonly stops: StopQueriesService,
   ) {}
 
   @Get('job-board')
@@ -43,6 +52,15 @@ export class JobBoardController {
     @Query({ schema: assignmentsQuerySchema }) query: AssignmentsQuery,
   ): Promise<Page<Job>> {
     return this.jobBoard.listAssignments(userId, query);
+  }
+
+  @Get('today')
+  @Operation("List today's stops", createPageSchema(stopSchema))
+  listTodayStops(
+    @UserId() userId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Stop>> {
+    return this.stops.listTodayStops(userId, query);
   }
 
   @Get('earnings')

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { UsersModule } from '../../identity/users/users.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { PartnersModule } from '../accounts/partners.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
@@ -7,15 +8,17 @@ import { JobBoardController } from './job-board.controller.ts';
 import { JobBoardQueriesService } from './job-board-queries.service.ts';
 import { JobSourceRegistry } from './job-source-registry.service.ts';
 import { NewJobAlertsService } from './new-job-alerts.service.ts';
+import { StopQueriesService } from './stop-queries.service.ts';
 
 @Module({
-  imports: [NotificationsModule, PartnersModule, PhotosModule],
+  imports: [NotificationsModule, PartnersModule, PhotosModule, UsersModule],
   controllers: [JobBoardController],
   providers: [
     EarningQueriesService,
     JobBoardQueriesService,
     JobSourceRegistry,
     NewJobAlertsService,
+    StopQueriesService,
   ],
   exports: [JobSourceRegistry, NewJobAlertsService],
 })

@@ -11,13 +11,15 @@ export interface JobSource {
   kind: PartnerKind;
   /** Every job that is open at `:now`: the job columns, "userId" and "districtCode". */
   openJobsSql: string;
-  /** The jobs of `:partnerId`: the job columns and state (`offered`, `active` or `finished`). */
+  /** The assignments of `:partnerId`: the job columns and state (`offered`, `active` or `finished`). */
   assignmentsSql: string;
   /**
    * The assignments of `:partnerId` that await a visit on `:date`: id, status, summary,
    * "timeWindow", address, "userId" (the customer) and "threadId".
    */
-  stopsSql?: string;
+  stopsSql: string;
+  /** True when `stopsSql` also has the column "reservationNos". */
+  hasReservationNos?: boolean;
   /** The earnings of `:partnerId`: id, "jobId", summary, date, "amountKrw" and status. */
   earningsSql: string;
 }

@@ -1,6 +1,10 @@
-import { canReportNoShow, canResidentCancel } from '@holgabun/contracts/carry-out/carry-out-rules';
+import {
+  calculatePaidTotal,
+  canReportNoShow,
+  canResidentCancel,
+} from '@holgabun/contracts/carry-out/carry-out-rules';
 import { Injectable } from '@nestjs/common';
-import { Any, type EntityManager } from 'typeorm';
+import { Any, type EntityManager, IsNull, Not } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
@@ -13,6 +17,7 @@ import { PhotosService } from '../../platform/media/photos.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { CancellationsService } from './bookings/cancellations.service.ts';
 import { toCarryOut, toClaim } from './carry-out-responses.ts';
+import { ExtraChargeEntity } from './changes/extra-charge.entity.ts';
 import { ClaimEntity } from './claims/claim.entity.ts';
 import { QuoteEntity } from './quotes/quote.entity.ts';
 import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
@@ -21,7 +26,7 @@ import { RequestStatusService } from './requests/request-status.service.ts';
 import { LedgerEntryEntity } from './settlements/ledger-entry.entity.ts';
 import { SettlementEntity } from './settlements/settlement.entity.ts';
 
-/** A job that has started is left for the partner to complete, until it counts as a no-show. */
+/** An assignment that has started is left for the partner to complete, until it counts as a no-show. */
 function isCancelledByDeletion(request: CarryOutRequestEntity, now: Date): boolean {
   return canResidentCancel(applyDeadline(request, now)) || canReportNoShow(request, now);
 }
@@ -44,7 +49,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
       isCancelledByDeletion(request, this.clock.now()),
     );
     const refundKrw = openRequests.reduce(
-      (totalKrw, request) => totalKrw + (request.priceKrw ?? 0),
+      (totalKrw, request) => totalKrw + calculatePaidTotal(request),
       0,
     );
     return openRequests.length > 0
@@ -65,21 +70,8 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
   /** A paid request stays without its personal values, because the partner's earnings refer to it. */
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     const requests = await manager.findBy(CarryOutRequestEntity, { userId });
-    for (const { id, address, completionPhotoIds } of requests.filter(isPaid)) {
-      // The partner owns the completion photos, but they show the user's home.
-      await this.photos.deletePhotos(manager, completionPhotoIds);
-      await this.statusHistory.eraseReasons(manager, [id]);
-      await manager.update(
-        ClaimEntity,
-        { requestId: id },
-        { reason: '', rejectionReason: null, photoIds: [] },
-      );
-      await manager.update(CarryOutRequestEntity, id, {
-        address: anonymizeAddress(address),
-        items: '',
-        photoIds: [],
-        completionPhotoIds: [],
-      });
+    for (const request of requests.filter(isPaid)) {
+      await this.anonymizeRequest(manager, request);
     }
     const unpaidIds = requests.filter((request) => !isPaid(request)).map((request) => request.id);
     await this.statusHistory.deleteChanges(manager, unpaidIds);
@@ -88,9 +80,12 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
 
     const partner = await this.partners.findPartner(manager, userId);
     if (partner) {
-      const jobs = await manager.findBy(CarryOutRequestEntity, { partnerId: partner.id });
-      const jobIds = jobs.map((job) => job.id);
-      await this.statusHistory.eraseReasons(manager, jobIds);
+      const assignments = await manager.findBy(CarryOutRequestEntity, { partnerId: partner.id });
+      const assignmentIds = assignments.map((assignment) => assignment.id);
+      const requestId = Any(assignmentIds);
+      await this.statusHistory.eraseReasons(manager, assignmentIds);
+      await manager.update(ExtraChargeEntity, { requestId }, { reason: '', photoIds: [] });
+      await manager.update(ClaimEntity, { requestId }, { response: null, responsePhotoIds: [] });
       await manager.update(QuoteEntity, { partnerId: partner.id }, { note: '' });
       await manager.update(SettlementEntity, { partnerId: partner.id }, { note: '' });
     }
@@ -98,17 +93,59 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
 
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
     const requests = await manager.findBy(CarryOutRequestEntity, { userId });
-    const claims = await manager.findBy(ClaimEntity, {
-      requestId: Any(requests.map((request) => request.id)),
-    });
+    const requestIds = requests.map((request) => request.id);
+    const claims = await manager.findBy(ClaimEntity, { requestId: Any(requestIds) });
     const partner = await this.partners.findPartner(manager, userId);
+    const assignments = partner
+      ? await manager.findBy(CarryOutRequestEntity, { partnerId: partner.id })
+      : [];
+    const assignmentIds = assignments.map((assignment) => assignment.id);
     return {
       carryOutRequests: requests.map(toCarryOut),
       carryOutClaims: claims.map(toClaim),
+      extraCharges: await manager.findBy(ExtraChargeEntity, {
+        requestId: Any([...requestIds, ...assignmentIds]),
+      }),
+      disputeResponses: await manager.find(ClaimEntity, {
+        select: { id: true, requestId: true, response: true, responsePhotoIds: true },
+        where: { requestId: Any(assignmentIds), response: Not(IsNull()) },
+      }),
       quotes: partner ? await manager.findBy(QuoteEntity, { partnerId: partner.id }) : [],
       carryOutEarnings: partner
         ? await manager.findBy(LedgerEntryEntity, { partnerId: partner.id })
         : [],
     };
+  }
+
+  private async anonymizeRequest(
+    manager: EntityManager,
+    { id, address, completionPhotoIds }: CarryOutRequestEntity,
+  ): Promise<void> {
+    const where = { requestId: id };
+    const claims = await manager.findBy(ClaimEntity, where);
+    const extraCharges = await manager.findBy(ExtraChargeEntity, where);
+    // The partner owns these photos, but they show the user's home.
+    await this.photos.deletePhotos(manager, [
+      ...completionPhotoIds,
+      ...claims.flatMap((claim) => claim.responsePhotoIds),
+      ...extraCharges.flatMap((charge) => charge.photoIds),
+    ]);
+    await this.statusHistory.eraseReasons(manager, [id]);
+    // The partners' notifications hold the items and the neighbourhood.
+    await this.notifications.deleteNotifications(manager, [id]);
+    await manager.update(ClaimEntity, where, {
+      reason: '',
+      rejectionReason: null,
+      photoIds: [],
+      response: null,
+      responsePhotoIds: [],
+    });
+    await manager.update(ExtraChargeEntity, where, { reason: '', photoIds: [] });
+    await manager.update(CarryOutRequestEntity, id, {
+      address: anonymizeAddress(address),
+      items: '',
+      photoIds: [],
+      completionPhotoIds: [],
+    });
   }
 }

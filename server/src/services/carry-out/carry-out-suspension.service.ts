@@ -1,10 +1,11 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import { queryRows } from '../../platform/database/sql.ts';
 import { SuspensionRegistry } from '../../partners/accounts/suspension-registry.service.ts';
 import { SYSTEM_ACTOR } from '../../platform/status-history/status-history.service.ts';
 import { CancellationsService } from './bookings/cancellations.service.ts';
+import { QuoteEntity } from './quotes/quote.entity.ts';
 import { QuotesService } from './quotes/quotes.service.ts';
+import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
 import { RequestStatusService } from './requests/request-status.service.ts';
 
 /** A suspended partner must not visit a home, so their bookings are refunded and their quotes withdrawn. */
@@ -24,13 +25,13 @@ export class CarryOutSuspensionService implements OnModuleInit {
   }
 
   private async releaseRequests(manager: EntityManager, partnerId: string): Promise<void> {
-    const quotes = await queryRows<{ id: string; requestId: string }>(
-      manager,
-      `SELECT quotes.id, "requestId"
-       FROM quotes JOIN carry_out_requests request ON request.id = "requestId"
-       WHERE quotes."partnerId" = $1 AND status IN ('quoted', 'booked') ORDER BY "requestId"`,
-      [partnerId],
-    );
+    const quotes = await manager
+      .createQueryBuilder(QuoteEntity, 'quote')
+      .innerJoin(CarryOutRequestEntity, 'request', 'request.id = quote.requestId')
+      .where({ partnerId })
+      .andWhere('request.status IN (:...statuses)', { statuses: ['quoted', 'booked'] })
+      .orderBy('quote.requestId')
+      .getMany();
     for (const quote of quotes) {
       // A payment can book the request until it is locked, so the status is read after that.
       const request = await this.requestStatus.lockRequest(manager, { id: quote.requestId });

@@ -2,14 +2,15 @@ import { Module, type OnModuleInit } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
+import { ChatModule } from '../../messaging/chat/chat.module.ts';
 import { JobBoardModule } from '../../partners/job-board/job-board.module.ts';
 import { JobSourceRegistry } from '../../partners/job-board/job-source-registry.service.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { PartnersModule } from '../../partners/accounts/partners.module.ts';
+import { SettlementsModule } from '../../partners/settlements/settlements.module.ts';
 import { PaymentsModule } from '../../billing/payments/payments.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
-import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
@@ -20,9 +21,16 @@ import { CarryOutAssignmentsController } from './bookings/carry-out-assignments.
 import { CarryOutAssignmentsService } from './bookings/carry-out-assignments.service.ts';
 import { CarryOutNotifier } from './carry-out-notifier.service.ts';
 import { CarryOutPersonalDataService } from './carry-out-personal-data.service.ts';
+import { CarryOutRetentionJob } from './carry-out-retention.job.ts';
 import { CARRY_OUT_JOB_SOURCE } from './carry-out-sources.ts';
 import { CarryOutSuspensionService } from './carry-out-suspension.service.ts';
 import { CarryOutScheduler } from './carry-out.scheduler.ts';
+import { AssignmentChangesController } from './changes/assignment-changes.controller.ts';
+import { BookingChangesController } from './changes/booking-changes.controller.ts';
+import { DateProposalsService } from './changes/date-proposals.service.ts';
+import { ExtraChargePaymentsService } from './changes/extra-charge-payments.service.ts';
+import { ExtraChargeEntity } from './changes/extra-charge.entity.ts';
+import { ExtraChargesService } from './changes/extra-charges.service.ts';
 import { ClaimEntity } from './claims/claim.entity.ts';
 import { ClaimsController } from './claims/claims.controller.ts';
 import { ClaimsService } from './claims/claims.service.ts';
@@ -35,25 +43,17 @@ import { QuotesService } from './quotes/quotes.service.ts';
 import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
 import { OperatorRequestsController } from './requests/operator-requests.controller.ts';
 import { OperatorRequestsService } from './requests/operator-requests.service.ts';
+import { RequestEditsService } from './requests/request-edits.service.ts';
 import { RequestStatusService } from './requests/request-status.service.ts';
 import { RequestsController } from './requests/requests.controller.ts';
 import { RequestsService } from './requests/requests.service.ts';
-import { LedgerEntryEntity } from './settlements/ledger-entry.entity.ts';
-import { OperatorSettlementsController } from './settlements/operator-settlements.controller.ts';
-import { SettlementEntity } from './settlements/settlement.entity.ts';
-import { SettlementsService } from './settlements/settlements.service.ts';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([
-      CarryOutRequestEntity,
-      ClaimEntity,
-      LedgerEntryEntity,
-      QuoteEntity,
-      SettlementEntity,
-    ]),
+    TypeOrmModule.forFeature([CarryOutRequestEntity, ClaimEntity, ExtraChargeEntity, QuoteEntity]),
     AddressesModule,
     AuditLogModule,
+    ChatModule,
     JobBoardModule,
     NotificationsModule,
     PartnersModule,
@@ -61,15 +61,16 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     PhotosModule,
     QuotasModule,
     RealtimeModule,
-    SmsModule,
+    SettlementsModule,
     StatusHistoryModule,
     UsersModule,
   ],
   controllers: [
+    AssignmentChangesController,
+    BookingChangesController,
     ClaimsController,
     OperatorClaimsController,
     OperatorRequestsController,
-    OperatorSettlementsController,
     CarryOutAssignmentsController,
     QuotesController,
     RequestsController,
@@ -79,20 +80,30 @@ import { SettlementsService } from './settlements/settlements.service.ts';
     CancellationsService,
     CarryOutNotifier,
     CarryOutPersonalDataService,
+    CarryOutRetentionJob,
     CarryOutScheduler,
     CarryOutSuspensionService,
     ClaimsService,
+    DateProposalsService,
+    ExtraChargePaymentsService,
+    ExtraChargesService,
     AssignmentProgressService,
     OperatorClaimsService,
     OperatorRequestsService,
     CarryOutAssignmentsService,
     QuoteSelectionService,
     QuotesService,
+    RequestEditsService,
     RequestsService,
     RequestStatusService,
-    SettlementsService,
   ],
-  exports: [CarryOutPersonalDataService],
+  exports: [
+    CancellationsService,
+    CarryOutPersonalDataService,
+    RequestEditsService,
+    RequestsService,
+    RequestStatusService,
+  ],
 })
 export class CarryOutModule implements OnModuleInit {
   constructor(private readonly jobSources: JobSourceRegistry) {}

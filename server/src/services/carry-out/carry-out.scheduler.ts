@@ -1,14 +1,14 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, In, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { processInBatches } from '../../platform/database/batches.ts';
-import { queryRows } from '../../platform/database/sql.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
-import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
-import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
-import type { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
-
-type ExpiredRow = Pick<CarryOutRequestEntity, 'id' | 'userId' | 'date' | 'expiresAt'>;
+import {
+  StatusHistoryService,
+  SYSTEM_ACTOR,
+} from '../../platform/status-history/status-history.service.ts';
+import { CarryOutNotifier } from './carry-out-notifier.service.ts';
+import { CARRY_OUT_LIFECYCLE, CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
 
 @Injectable()
 export class CarryOutScheduler implements OnModuleInit {
@@ -16,7 +16,7 @@ export class CarryOutScheduler implements OnModuleInit {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
-    private readonly notifications: NotificationsService,
+    private readonly notifier: CarryOutNotifier,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -32,28 +32,17 @@ export class CarryOutScheduler implements OnModuleInit {
   }
 
   private async expireBatch(manager: EntityManager, batchSize: number): Promise<number> {
-    const rows = await queryRows<ExpiredRow>(
-      manager,
-      `WITH overdue AS (
-         SELECT id FROM carry_out_requests WHERE status IN ('open', 'quoted') AND "expiresAt" <= $1
-         LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED
-       )
-       UPDATE carry_out_requests SET status = 'expired' WHERE id IN (SELECT id FROM overdue)
-       RETURNING id, "userId", date, "expiresAt"`,
-      [this.clock.now(), batchSize],
-    );
-    const deadlines = rows.map((row) => ({ recordId: row.id, occurredAt: row.expiresAt }));
-    await this.statusHistory.recordDeadlines(manager, 'expired', deadlines);
-    await this.notifications.notifyUsers(
-      manager,
-      rows.map(({ id, userId, date }) => ({
-        userId,
-        type: 'carry_out_expired',
-        recordType: 'carry_out',
-        recordId: id,
-        params: { date },
-      })),
-    );
-    return rows.length;
+    const requests = await manager.find(CarryOutRequestEntity, {
+      where: { status: In(['open', 'quoted']), expiresAt: LessThanOrEqual(this.clock.now()) },
+      take: batchSize,
+      lock: { mode: 'for_no_key_update', onLocked: 'skip_locked' },
+    });
+    await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, requests, {
+      status: 'expired',
+      actor: SYSTEM_ACTOR,
+      getOccurredAt: (request) => request.expiresAt,
+    });
+    await this.notifier.notifyResidents(manager, requests, 'carry_out_expired');
+    return requests.length;
   }
 }

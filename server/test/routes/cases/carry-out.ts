@@ -77,7 +77,10 @@ export const CARRY_OUT_CASES = [
   }),
   ...defineCases(OWNER, createBookedAssignment, {
     'POST /carry-out/:id/cancel': (job) => buildResidentRequest(job),
-    'POST /carry-out/:id/no-show': (job) => buildResidentRequest(job),
+    'POST /carry-out/:id/no-show': (job, testContext) => {
+      testContext.clock.moveTo('2027-01-07T20:00:00+09:00');
+      return buildResidentRequest(job);
+    },
   }),
   ...defineCases(APPROVED_PARTNER, createBookedAssignment, {
     'GET /partner/carry-out/:id': (job) => ({

@@ -1,9 +1,15 @@
 import { createResident, signInOperator } from '../../support/accounts.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
-import { createCompletedAssignment, createQuotedRequest } from '../../support/carry-out.ts';
 import {
+  createBookedAssignment,
+  createCompletedAssignment,
+  createQuotedRequest,
+} from '../../support/carry-out.ts';
+import {
+  BUSINESS_CHANGE,
   createApplicant,
   createPartner,
+  createPartnerWithChange,
   PDF_BYTES,
   prepareApplication,
   suspendPartner,
@@ -38,6 +44,8 @@ export const PARTNER_CASES = [
     'GET /partner': (caller) => ({ caller, privateText: caller.partnerId }),
   }),
   ...defineCases(APPROVED_PARTNER, createPartner, {
+    'POST /partner/change': (caller) => ({ caller, body: BUSINESS_CHANGE }),
+    'DELETE /partner/change': (caller) => ({ caller }),
     'PUT /partner/coverage': (caller) => ({
       caller,
       body: { regions: ['11680'], introduction: '10년 경력' },
@@ -54,6 +62,9 @@ export const PARTNER_CASES = [
       query: { state: 'offered' },
       privateText: request.id,
     }),
+  }),
+  ...defineCases(APPROVED_PARTNER, createBookedAssignment, {
+    'GET /partner/today': ({ partner, request }) => ({ caller: partner, privateText: request.id }),
   }),
   ...defineCases(APPROVED_PARTNER, createCompletedAssignment, {
     'GET /partner/earnings': ({ partner, request }) => ({
@@ -93,6 +104,17 @@ export const PARTNER_CASES = [
       );
       return { caller, id: partnerId };
     },
+  }),
+  ...defineCases(OPERATOR, createPartnerWithChange, {
+    'POST /operator/partners/:id/changes/:changeId/approve': ({ partnerId, changeId }) => ({
+      id: partnerId,
+      params: { changeId },
+    }),
+    'POST /operator/partners/:id/changes/:changeId/reject': ({ partnerId, changeId }) => ({
+      id: partnerId,
+      params: { changeId },
+      body: { reason: '서류 미비' },
+    }),
   }),
   ...defineCases(OPERATOR, createPartner, {
     'POST /operator/partners/:id/suspend': ({ partnerId }) => ({

@@ -1,17 +1,19 @@
 import type { AssignmentBooking } from '@holgabun/contracts/carry-out/carry-out';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReviewCard } from '../../../components/partners/review-card';
 import { PhotoCarousel } from '../../../components/photos/photo-carousel';
-import { Notice, Section } from '../../../components/ui';
+import { Button, Notice, Section } from '../../../components/ui';
 import { useServerNow } from '../../../hooks/use-server-now';
 import { formatDateTime } from '../../../localization/formatters';
 import { AmountSummary } from '../amount-summary';
+import { ClaimCard } from '../claim-card';
 
 export function AssignmentResult({ booking }: { booking: AssignmentBooking }): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow();
-  const { settlementReadyAt, priceKrw, refundKrw, review } = booking;
+  const { settlementReadyAt, refundKrw, extraKrw, review, dispute } = booking;
   return (
     <>
       {settlementReadyAt === null && <Notice tone="warning" message={t('carryOut.job.disputed')} />}
@@ -22,12 +24,15 @@ export function AssignmentResult({ booking }: { booking: AssignmentBooking }): R
           })}
         />
       )}
-      {refundKrw > 0 && (
-        <AmountSummary
-          totalLabel={t('carryOut.job.earned')}
-          priceKrw={priceKrw}
-          refundKrw={refundKrw}
+      {dispute && <ClaimCard claim={dispute} />}
+      {dispute?.status === 'pending' && dispute.response === null && (
+        <Button
+          label={t('carryOut.disputeResponse.open')}
+          onPress={() => router.push(`/partner/carry-out/${dispute.requestId}/dispute-response`)}
         />
+      )}
+      {(refundKrw > 0 || extraKrw > 0) && (
+        <AmountSummary totalLabel={t('carryOut.job.earned')} amounts={booking} />
       )}
       {review && (
         <Section title={t('carryOut.job.review')}>

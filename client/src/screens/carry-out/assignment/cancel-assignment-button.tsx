@@ -5,19 +5,19 @@ import { useCancelAssignment } from '../../../hooks/use-carry-out-assignment';
 import { formatMoney } from '../../../localization/formatters';
 
 export function CancelAssignmentButton({
-  jobId,
-  priceKrw,
+  assignmentId,
+  refundKrw,
 }: {
-  jobId: string;
-  priceKrw: number;
+  assignmentId: string;
+  refundKrw: number;
 }): ReactNode {
   const { t } = useTranslation();
-  const cancelMutation = useCancelAssignment(jobId);
+  const cancelMutation = useCancelAssignment(assignmentId);
   return (
     <ReasonButton
       label={t('carryOut.job.cancel')}
       title={t('carryOut.cancel.title')}
-      description={t('carryOut.job.cancelDescription', { amount: formatMoney(priceKrw) })}
+      description={t('carryOut.job.cancelDescription', { amount: formatMoney(refundKrw) })}
       reasonLabel={t('carryOut.job.cancelReason')}
       submitLabel={t('carryOut.cancel.booking')}
       onSubmit={cancelMutation.mutateAsync}

@@ -14,11 +14,16 @@ export function CarryOutAssignmentScreen(): ReactNode {
   const job = getAccessibleData(query);
 
   if (job?.booking) {
-    return <BookedAssignment job={job} booking={job.booking} onRefresh={query.refetch} />;
+    return <BookedAssignment assignment={job} booking={job.booking} onRefresh={query.refetch} />;
   }
   if (job && isAcceptingQuotes(job.status)) {
     // The form starts again from the saved terms whenever they change.
-    const formKey = [job.quote?.priceKrw, job.quote?.note].join();
+    const formKey = [
+      job.quote?.priceKrw,
+      job.quote?.note,
+      job.quote?.arrivalWindow,
+      job.quote?.needsConfirmation,
+    ].join();
     return <OpenJob key={formKey} job={job} onRefresh={query.refetch} />;
   }
   return (

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IntermediaryNotice } from '../../../components/partners/intermediary-notice';
+import { TimeWindowField } from '../../../components/partners/time-window-field';
 import { Card, DateField, StepHeading, SwitchRow } from '../../../components/ui';
 import { useServerNow } from '../../../hooks/use-server-now';
 import { LowestPriceNotice } from '../lowest-price-notice';
@@ -39,6 +40,13 @@ export function DateStep({ form }: { form: RequestForm }): ReactNode {
         value={field.value}
         onChange={field.onChange}
         error={fieldState.error?.message}
+      />
+      <TimeWindowField
+        control={form.control}
+        name="timeWindow"
+        label={t('carryOut.form.timeWindow')}
+        date={field.value}
+        isOptional
       />
       <LowestPriceNotice />
       <IntermediaryNotice />

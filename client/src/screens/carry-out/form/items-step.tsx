@@ -1,12 +1,17 @@
 import { MAX_ITEMS_LENGTH } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PhotoField } from '../../../components/photos/photo-field';
-import { FormTextField, Notice, StepHeading } from '../../../components/ui';
+import { Checkbox, FormTextField, Notice, StepHeading } from '../../../components/ui';
 import type { RequestForm } from './request-form';
 
 export function ItemsStep({ form }: { form: RequestForm }): ReactNode {
   const { t } = useTranslation();
+  const { field: dismantlingField } = useController({
+    control: form.control,
+    name: 'needsDismantling',
+  });
   return (
     <>
       <StepHeading title={t('carryOut.form.itemsTitle')} />
@@ -18,6 +23,11 @@ export function ItemsStep({ form }: { form: RequestForm }): ReactNode {
         hint={t('carryOut.form.itemsHint')}
         maxCharacters={MAX_ITEMS_LENGTH}
         multiline
+      />
+      <Checkbox
+        label={t('carryOut.form.needsDismantling')}
+        value={Boolean(dismantlingField.value)}
+        onChange={dismantlingField.onChange}
       />
       <PhotoField control={form.control} name="photos" hint={t('carryOut.form.photosHint')} />
       <Notice

@@ -14,10 +14,13 @@ import { getRecordHref } from '../../../utils/record-links';
 import { DateStep } from './date-step';
 import { ItemsStep } from './items-step';
 import { LocationStep } from './location-step';
-import { REQUEST_DEFAULTS, REQUEST_STEP_FIELDS, requestFormSchema } from './request-form';
+import {
+  REQUEST_DEFAULTS,
+  REQUEST_STEP_FIELDS,
+  REQUEST_STEP_NAMES,
+  requestFormSchema,
+} from './request-form';
 import { readSavedAccess, useSavedAccess } from './use-saved-access';
-
-const STEP_NAMES = ['items', 'location', 'date'] as const;
 
 export function NewCarryOutScreen(): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +43,7 @@ export function NewCarryOutScreen(): ReactNode {
   });
   const steps = useFormSteps(form, REQUEST_STEP_FIELDS);
   const [, saveAccess] = useSavedAccess(form);
-  const stepName = STEP_NAMES[steps.index];
+  const stepName = REQUEST_STEP_NAMES[steps.index];
 
   const submitRequest = createSubmitHandler(form, async ({ photos, isBasement, ...values }) => {
     const fields = {
@@ -56,7 +59,7 @@ export function NewCarryOutScreen(): ReactNode {
     screenRouter.replace(getRecordHref('carry_out', request.id));
   });
 
-  const stepLabels = STEP_NAMES.map((name) => t(`carryOut.form.steps.${name}`));
+  const stepLabels = REQUEST_STEP_NAMES.map((name) => t(`carryOut.form.steps.${name}`));
 
   return (
     <StepFormScreen

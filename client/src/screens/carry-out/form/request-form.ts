@@ -1,4 +1,7 @@
-import { createCarryOutRequestSchema } from '@holgabun/contracts/carry-out/carry-out';
+import {
+  type CarryOutDetail,
+  createCarryOutRequestSchema,
+} from '@holgabun/contracts/carry-out/carry-out';
 import { MAX_FLOOR, MIN_FLOOR } from '@holgabun/contracts/carry-out/carry-out-rules';
 import { describeIssue } from '@holgabun/contracts/common/errors';
 import { createIntegerSchema } from '@holgabun/contracts/common/fields';
@@ -29,6 +32,40 @@ export const REQUEST_DEFAULTS: RequestValues = {
   floor: '',
   hasLift: true,
   date: '',
+  timeWindow: null,
+  needsDismantling: false,
+  needsLadderTruck: false,
 };
 
-export const REQUEST_STEP_FIELDS = [['items', 'photos'], ['addressId', 'floor'], ['date']] as const;
+export function toRequestValues(request: CarryOutDetail): RequestValues {
+  const {
+    items,
+    photos,
+    addressId,
+    floor,
+    hasLift,
+    date,
+    timeWindow,
+    needsDismantling,
+    needsLadderTruck,
+  } = request;
+  return {
+    items,
+    photos,
+    addressId,
+    isBasement: floor < 0,
+    floor: String(Math.abs(floor)),
+    hasLift,
+    date,
+    timeWindow,
+    needsDismantling,
+    needsLadderTruck,
+  };
+}
+
+export const REQUEST_STEP_NAMES = ['items', 'location', 'date'] as const;
+export const REQUEST_STEP_FIELDS = [
+  ['items', 'photos'],
+  ['addressId', 'floor'],
+  ['date', 'timeWindow'],
+] as const;

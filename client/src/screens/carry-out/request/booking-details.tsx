@@ -7,9 +7,13 @@ import { StatusPanel } from '../../../components/status-panel';
 import { PartnerCard } from '../../../components/partners/partner-card';
 import { Section, TimelineSection } from '../../../components/ui';
 import { getStatusStyle } from '../../../components/ui/status-styles';
-import { formatDate } from '../../../localization/formatters';
+import { formatVisitTime } from '../../../localization/time-window-text';
 import { AmountSummary } from '../amount-summary';
 import { findBookingStage } from '../booking-stage';
+import { DateProposalCard } from '../changes/date-proposal-card';
+import { ExtraChargeApproval } from '../changes/extra-charge-approval';
+import { ClosedExtraCharges } from '../changes/extra-charge-card';
+import { ProposeDateButton } from '../changes/propose-date-button';
 import { WorkSummary } from '../work-summary';
 import { CancelActions } from './cancel-actions';
 import { ClosedRequestNotice } from './closed-request-notice';
@@ -18,8 +22,9 @@ import { StickerOffer } from './sticker-offer';
 
 export function BookingDetails({ request }: { request: CarryOutDetail }): ReactNode {
   const { t } = useTranslation();
-  const { status, partner, priceKrw, refundKrw } = request;
+  const { status, partner, dateProposal, extraCharges } = request;
   const stage = findBookingStage(status, request.startedAt);
+  const pendingCharge = extraCharges.find((charge) => charge.status === 'pending');
 
   return (
     <>
@@ -27,25 +32,33 @@ export function BookingDetails({ request }: { request: CarryOutDetail }): ReactN
         <StatusPanel
           icon={getStatusStyle(stage.name).icon}
           title={t(`carryOut.stages.${stage.name}.title`)}
-          message={t(`carryOut.stages.${stage.name}.message`, { date: formatDate(request.date) })}
+          message={t(`carryOut.stages.${stage.name}.message`, {
+            date: formatVisitTime(request.date, request.timeWindow),
+          })}
           progress={stage.progress}
         />
       ) : (
         <ClosedRequestNotice request={request} />
       )}
+      {pendingCharge && (
+        <ExtraChargeApproval
+          key={pendingCharge.id}
+          charge={pendingCharge}
+          pendingPayment={request.pendingPayment}
+        />
+      )}
+      {dateProposal && (
+        <DateProposalCard party="resident" booking={request} proposal={dateProposal} />
+      )}
       {status === 'done' && <CompletionSection request={request} />}
-      {stage && partner && <PartnerCard partner={partner} />}
+      {stage && partner && <PartnerCard partner={partner} threadId={request.threadId} />}
       {status === 'booked' && <StickerOffer request={request} />}
       <Section title={t('carryOut.fields.request')}>
         <WorkSummary work={request} location={formatFullAddress(request.address)} />
-        {priceKrw !== null && (
-          <AmountSummary
-            totalLabel={t('carryOut.fields.paid')}
-            priceKrw={priceKrw}
-            refundKrw={refundKrw}
-          />
-        )}
+        <ClosedExtraCharges charges={extraCharges} />
+        <AmountSummary totalLabel={t('carryOut.fields.paid')} amounts={request} />
       </Section>
+      {stage?.name === 'booked' && <ProposeDateButton party="resident" booking={request} />}
       <TimelineSection
         recordType="carry_out"
         history={request.history}

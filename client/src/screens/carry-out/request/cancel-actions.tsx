@@ -1,5 +1,9 @@
 import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
-import { canReportNoShow, canResidentCancel } from '@holgabun/contracts/carry-out/carry-out-rules';
+import {
+  calculatePaidTotal,
+  canReportNoShow,
+  canResidentCancel,
+} from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../../components/confirm-button';
@@ -20,7 +24,7 @@ export function CancelActions({ request }: { request: CarryOutDetail }): ReactNo
   const message =
     priceKrw === null
       ? unpaidMessage
-      : t('carryOut.cancel.refundMessage', { amount: formatMoney(priceKrw) });
+      : t('carryOut.cancel.refundMessage', { amount: formatMoney(calculatePaidTotal(request)) });
 
   return (
     <>

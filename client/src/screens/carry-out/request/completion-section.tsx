@@ -12,7 +12,7 @@ import { Button, Card, Text } from '../../../components/ui';
 import { useConfirmCarryOut, useReviewCarryOut } from '../../../hooks/use-carry-out';
 import { useServerNow } from '../../../hooks/use-server-now';
 import { LowestPriceNotice } from '../lowest-price-notice';
-import { ClaimCard } from './claim-card';
+import { ClaimCard } from '../claim-card';
 
 export function CompletionSection({ request }: { request: CarryOutDetail }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,8 @@
 import { priceClaimRequestSchema } from '@holgabun/contracts/carry-out/carry-out-claims';
-import { calculatePriceClaimRefund } from '@holgabun/contracts/carry-out/carry-out-rules';
+import {
+  calculatePaidTotal,
+  calculatePriceClaimRefund,
+} from '@holgabun/contracts/carry-out/carry-out-rules';
 import { MAX_REASON_LENGTH, parseInteger } from '@holgabun/contracts/common/fields';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -35,7 +38,7 @@ export function PriceClaimScreen(): ReactNode {
     defaultValues: { lowerPriceKrw: '', reason: '', photos: [] },
   });
   const { control } = form;
-  const amounts = { priceKrw: request?.priceKrw ?? 0, refundKrw: request?.refundKrw ?? 0 };
+  const amounts = request ?? { priceKrw: 0, extraKrw: 0, refundKrw: 0 };
   const lowerPriceKrw = parseInteger(useWatch({ control, name: 'lowerPriceKrw' }));
   const expectedRefundKrw = calculatePriceClaimRefund(amounts, lowerPriceKrw);
 
@@ -72,7 +75,9 @@ export function PriceClaimScreen(): ReactNode {
         label={t('carryOut.priceClaim.lowerPrice')}
         hint={
           request &&
-          t('carryOut.priceClaim.lowerPriceHint', { amount: formatMoney(amounts.priceKrw) })
+          t('carryOut.priceClaim.lowerPriceHint', {
+            amount: formatMoney(calculatePaidTotal(request)),
+          })
         }
         suffix={t('carryOut.currency')}
         keyboardType="number-pad"

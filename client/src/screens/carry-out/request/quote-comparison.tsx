@@ -10,6 +10,7 @@ import { EmptyState, Notice, PagedList, Screen, Text } from '../../../components
 import { useQuotes, useSelectQuote } from '../../../hooks/use-carry-out';
 import { usePayment } from '../../../hooks/use-payment';
 import { formatDateTime } from '../../../localization/formatters';
+import { formatTimeWindow } from '../../../localization/time-window-text';
 import { showErrorToast } from '../../../services/feedback';
 import { RequestOverview } from './request-overview';
 
@@ -17,6 +18,15 @@ interface QuoteListProps {
   request: CarryOutDetail;
   hasReturnedPayment: boolean;
   onPaid: () => void;
+}
+
+function hasSameTerms(quote: Quote, otherQuote: Quote): boolean {
+  return (
+    quote.id === otherQuote.id &&
+    quote.priceKrw === otherQuote.priceKrw &&
+    quote.arrivalWindow === otherQuote.arrivalWindow &&
+    quote.note === otherQuote.note
+  );
 }
 
 function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): ReactNode {
@@ -28,27 +38,33 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
     pendingPayment: request.pendingPayment,
     onPaid,
   });
-  const [selectedId, setSelectedId] = useState(request.chosenQuoteId);
+  // Holds the quote with the terms that it had when the resident ticked it.
+  const [tickedQuote, setTickedQuote] = useState<Quote>();
   const quotes = quotesQuery.data ?? [];
-  const selectedQuote = quotes.find((quote) => quote.id === (selectedId ?? request.chosenQuoteId));
+  const selectableQuotes = quotes.filter((quote) => !quote.needsConfirmation);
+  const selectedQuote = selectableQuotes.find((quote) =>
+    tickedQuote ? hasSameTerms(quote, tickedQuote) : quote.id === request.chosenQuoteId,
+  );
   const isPaying = payment.isBusy || selectMutation.isPending;
 
   function changeSelection(quote: Quote): void {
     if (isPaying && !quote.isChosen) {
       showErrorToast(t('carryOut.comparison.selectionLocked'));
+    } else if (quote.needsConfirmation) {
+      showErrorToast(t('carryOut.errors.QUOTE_NEEDS_CONFIRMATION'));
     } else {
-      setSelectedId(quote.id);
+      setTickedQuote(quote);
     }
   }
 
-  /** Pays only the price that was on screen, because the partner can edit it until the selection. */
-  function payQuote({ id, priceKrw }: Quote): void {
-    selectMutation.mutate(id, {
+  /** Pays only for the terms on screen, because the partner can edit them until the selection. */
+  function payQuote(quote: Quote): void {
+    selectMutation.mutate(quote.id, {
       onSuccess(chosenQuote) {
-        if (chosenQuote.priceKrw === priceKrw) {
-          payment.startPayment({ orderRef: request.id, amountKrw: priceKrw });
+        if (hasSameTerms(chosenQuote, quote)) {
+          payment.startPayment({ orderRef: request.id, amountKrw: quote.priceKrw });
         } else {
-          showErrorToast(t('carryOut.comparison.priceChanged'));
+          showErrorToast(t('carryOut.comparison.quoteChanged'));
         }
       },
     });
@@ -72,6 +88,9 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
       )}
     </>
   );
+  const changeNotice = tickedQuote && (
+    <Notice tone="warning" message={t('carryOut.comparison.quoteChanged')} />
+  );
   const payButton = selectedQuote && (
     <PayButton
       payment={payment}
@@ -85,7 +104,7 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
     request.pendingPayment && payment.phase === 'pending' ? (
       <PendingPaymentPanel payment={payment} amountKrw={request.pendingPayment.amountKrw} />
     ) : (
-      payButton
+      (payButton ?? changeNotice)
     );
   const emptyMessage = t('carryOut.comparison.emptyMessage', {
     deadline: formatDateTime(request.expiresAt),
@@ -102,8 +121,15 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
             partner={quote.partner}
             amountKrw={quote.priceKrw}
             note={quote.note}
+            timeText={formatTimeWindow(quote.arrivalWindow)}
+            threadId={quote.threadId}
+            warningLabel={
+              quote.needsConfirmation ? t('carryOut.comparison.unconfirmed') : undefined
+            }
             highlightLabel={
-              quotes.length > 1 && quote.priceKrw === quotes[0]?.priceKrw
+              selectableQuotes.length > 1 &&
+              !quote.needsConfirmation &&
+              quote.priceKrw === selectableQuotes[0]?.priceKrw
                 ? t('carryOut.comparison.lowestPrice')
                 : undefined
             }

@@ -1,15 +1,17 @@
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
+import { formatItemsTitle } from '@holgabun/contracts/carry-out/item-list';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoThumbnail } from '../../../components/photos/photo-thumbnail';
-import { Card, Icon, StatusChip, Text, Timeline } from '../../../components/ui';
+import { Button, Card, Icon, StatusChip, Text, Timeline } from '../../../components/ui';
 import { formatDate } from '../../../localization/formatters';
 import { WorkSummary } from '../work-summary';
 import { CancelActions } from './cancel-actions';
 
-/** The request above its quotes. It expands to the details, the timeline and the cancel button. */
+/** The request above its quotes. It expands to the details, the timeline and the actions. */
 export function RequestOverview({ request }: { request: CarryOutDetail }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -28,7 +30,7 @@ export function RequestOverview({ request }: { request: CarryOutDetail }): React
           <View className="flex-1 gap-0.5">
             <StatusChip recordType="carry_out" status={request.status} />
             <Text weight="bold" numberOfLines={2}>
-              {request.items}
+              {formatItemsTitle(request.items)}
             </Text>
             <Text variant="caption" color="muted">
               {formatDate(request.date)} · {toggleLabel}
@@ -40,6 +42,16 @@ export function RequestOverview({ request }: { request: CarryOutDetail }): React
       {isExpanded && (
         <>
           <WorkSummary work={request} location={formatFullAddress(request.address)} />
+          <Button
+            label={t('carryOut.edit.title')}
+            icon="pencil-outline"
+            variant="outline"
+            size="small"
+            disabledReason={
+              request.hasPendingPayment ? t('carryOut.edit.paymentPending') : undefined
+            }
+            onPress={() => router.push(`/carry-out/${request.id}/edit`)}
+          />
           <Card>
             <Timeline
               recordType="carry_out"

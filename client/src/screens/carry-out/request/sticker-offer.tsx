@@ -1,47 +1,65 @@
-import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
-import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
+import type { CarryOutDetail, StickerOrder } from '@holgabun/contracts/carry-out/carry-out';
 import { getEarliestPutOutDate } from '@holgabun/contracts/orders/order-rules';
+import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ListGroup, ListRow, RowIcon, Text } from '../../../components/ui';
-import { useHomeSummary } from '../../../hooks/use-home-summary';
 import { useOpenPrefilledForm } from '../../../hooks/use-open-prefilled-form';
 import { useServerNow } from '../../../hooks/use-server-now';
 import { formatDate } from '../../../localization/formatters';
-import { getLocalTitle } from '../../../localization/messages';
 import { getRecordHref } from '../../../utils/record-links';
 
-function isPaidOrderOn(item: ActivityItem, putOutDate: string): boolean {
-  const isPaid = item.status === 'paid' || item.status === 'scheduled';
-  return item.recordType === 'order' && isPaid && item.date === putOutDate;
+function StickerOrderRow({
+  order,
+  bookedDate,
+}: {
+  order: StickerOrder;
+  bookedDate: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const openOrder = (): void => router.push(getRecordHref('order', order.id));
+  if (order.putOutDate === bookedDate) {
+    return (
+      <ListRow
+        icon="sticker-check-outline"
+        title={t('carryOut.sticker.bought')}
+        subtitle={formatReservationNo(order.reservationNo)}
+        onPress={openOrder}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="sticker-alert-outline"
+      tone="warning"
+      title={t('carryOut.sticker.otherDate', { date: formatDate(order.putOutDate) })}
+      subtitle={t('carryOut.sticker.otherDateHint')}
+      onPress={openOrder}
+    />
+  );
 }
 
-/** A sticker cannot be bought for today, so a job today is offered the earliest put-out date. */
+/** A sticker cannot be bought for today, so a booking today is offered the earliest put-out date. */
 export function StickerOffer({ request }: { request: CarryOutDetail }): ReactNode {
   const { t } = useTranslation();
   const openForm = useOpenPrefilledForm();
   const earliestDate = getEarliestPutOutDate(useServerNow());
-  const { addressId, photos } = request;
+  const { addressId, photos, stickerOrders } = request;
   const isSameDate = request.date >= earliestDate;
   const date = isSameDate ? request.date : earliestDate;
-  const { data: summary } = useHomeSummary();
-  const order = summary?.activeItems.find((item) => isPaidOrderOn(item, request.date));
 
   function openOrderForm(): Promise<void> {
     return openForm('order', { addressId, date, photos });
   }
 
-  if (order) {
+  if (stickerOrders.length > 0) {
     return (
       <ListGroup>
-        <ListRow
-          icon="sticker-check-outline"
-          title={t('carryOut.sticker.bought')}
-          subtitle={getLocalTitle(order)}
-          onPress={() => router.push(getRecordHref('order', order.id))}
-        />
+        {stickerOrders.map((order) => (
+          <StickerOrderRow key={order.id} order={order} bookedDate={request.date} />
+        ))}
         <ListRow
           icon="plus"
           tone="neutral"

@@ -1,5 +1,9 @@
 import { describeIssue } from '@holgabun/contracts/common/errors';
-import { type Partner, partnerApplicationSchema } from '@holgabun/contracts/partners/partners';
+import {
+  businessDetailsSchema,
+  type Partner,
+  partnerApplicationSchema,
+} from '@holgabun/contracts/partners/partners';
 import { z } from 'zod';
 import type { ZodForm } from '../../../hooks/use-zod-form';
 
@@ -12,12 +16,24 @@ export type IdentityForm = ZodForm<z.input<typeof identitySchema>, z.output<type
 
 export const businessSchema = partnerApplicationSchema
   .omit(IDENTITY_FIELDS)
-  .extend({ idPhotoId: documentIdSchema, recordConsentId: documentIdSchema });
+  .extend({
+    ...businessDetailsSchema.shape,
+    idPhotoId: documentIdSchema,
+    recordConsentId: documentIdSchema,
+  });
 type BusinessValues = z.input<typeof businessSchema>;
 export type BusinessForm = ZodForm<BusinessValues, z.output<typeof businessSchema>>;
 
 export const BUSINESS_STEP_FIELDS = [
-  ['businessName', 'businessNo', 'businessAddress', 'introduction'],
+  [
+    'businessName',
+    'businessNo',
+    'businessAddress',
+    'businessPhone',
+    'businessEmail',
+    'mailOrderNo',
+    'introduction',
+  ],
   ['kinds', 'regions'],
   ['idPhotoId', 'recordConsentId'],
   [],
@@ -29,6 +45,9 @@ export function getBusinessDefaults(partner: Partner | null): BusinessValues {
     businessName: partner?.businessName ?? '',
     businessNo: partner?.businessNo ?? '',
     businessAddress: partner?.businessAddress ?? '',
+    businessPhone: partner?.businessPhone ?? '',
+    businessEmail: partner?.businessEmail ?? '',
+    mailOrderNo: partner?.mailOrderNo ?? '',
     introduction: partner?.introduction ?? '',
     kinds: partner?.kinds ?? [],
     regions: partner?.regions ?? [],

@@ -44,6 +44,11 @@ function ApplicationForm({ partner }: { partner: Partner | null }): ReactNode {
       await submitMutation.mutateAsync({ ...businessSchema.parse(form.getValues()), ...identity });
       clearDraft();
     } catch (error) {
+      if (hasErrorCode(error, 'BUSINESS_NO_IN_USE')) {
+        form.setError('businessNo', { message: getErrorMessage(error) });
+        steps.goToStep(STEP_NAMES.indexOf('business'));
+        return;
+      }
       if (!hasErrorCode(error, 'DOCUMENT_UNAVAILABLE')) {
         throw error;
       }

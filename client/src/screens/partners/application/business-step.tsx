@@ -1,7 +1,9 @@
 import { MAX_INTRODUCTION_LENGTH } from '@holgabun/contracts/partners/partner-rules';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, StepHeading } from '../../../components/ui';
+import { BusinessFields } from '../business-fields';
 import type { BusinessForm } from './application-form';
 
 export function BusinessStep({ form }: { form: BusinessForm }): ReactNode {
@@ -13,31 +15,9 @@ export function BusinessStep({ form }: { form: BusinessForm }): ReactNode {
         title={t('partners.application.businessTitle')}
         description={t('partners.application.businessDescription')}
       />
-      <FormTextField
-        control={control}
-        name="businessName"
-        label={t('partners.business.name')}
-        autoComplete="organization"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('businessNo')}
-      />
-      <FormTextField
-        control={control}
-        name="businessNo"
-        label={t('partners.business.number')}
-        placeholder={t('partners.business.numberPlaceholder')}
-        keyboardType="number-pad"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('businessAddress')}
-      />
-      <FormTextField
-        control={control}
-        name="businessAddress"
-        label={t('partners.business.address')}
-        autoComplete="street-address"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('introduction')}
-      />
+      <FormProvider {...form}>
+        <BusinessFields />
+      </FormProvider>
       <FormTextField
         control={control}
         name="introduction"

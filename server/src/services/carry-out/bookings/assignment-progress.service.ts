@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import {
+  calculatePaidTotal,
   DISPUTE_PERIOD_MS,
   isDisputePeriodOpen,
   isAssignmentDateReached,
@@ -7,10 +7,9 @@ import {
 import type { Review } from '@holgabun/contracts/partners/reviews';
 import { addDuration } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { Clock } from '../../../platform/clock.ts';
 import { ApiError, InvalidStatusError } from '../../../platform/http/api-error.ts';
-import { PartnersService } from '../../../partners/accounts/partners.service.ts';
 import {
   ReviewsService,
   type ReviewSubmission,
@@ -18,24 +17,26 @@ import {
 import { PhotosService } from '../../../platform/media/photos.service.ts';
 import { StatusHistoryService } from '../../../platform/status-history/status-history.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
+import { ExtraChargesService } from '../changes/extra-charges.service.ts';
 import { ClaimEntity } from '../claims/claim.entity.ts';
 import {
   CARRY_OUT_LIFECYCLE,
   CarryOutRequestEntity,
 } from '../requests/carry-out-request.entity.ts';
-import { assertPaidStatus, type PaidRequest } from '../requests/request-state.ts';
+import { assertPaidStatus } from '../requests/request-state.ts';
 import { RequestStatusService } from '../requests/request-status.service.ts';
 import { RequestsService } from '../requests/requests.service.ts';
-import { LedgerEntryEntity } from '../settlements/ledger-entry.entity.ts';
+import { LedgerService } from '../../../partners/settlements/ledger.service.ts';
 
-/** The partner starts and completes a booked job. The resident then confirms and reviews it. */
+/** The partner starts and completes an assignment. The resident confirms and reviews it. */
 @Injectable()
 export class AssignmentProgressService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly extraCharges: ExtraChargesService,
+    private readonly ledger: LedgerService,
     private readonly notifier: CarryOutNotifier,
-    private readonly partners: PartnersService,
     private readonly photos: PhotosService,
     private readonly requests: RequestsService,
     private readonly requestStatus: RequestStatusService,
@@ -43,18 +44,21 @@ export class AssignmentProgressService {
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
-  /** Starting ends the resident's right to cancel, so it is refused before the job's date. */
+  /** Starting ends the resident's right to cancel, so it is refused before the booked date. */
   startAssignment(userId: string, id: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
-      const request = await this.lockBookedAssignment(manager, userId, id);
+      const request = await this.requestStatus.lockAssignment(manager, userId, id, 'booked');
       const now = this.clock.now();
       if (request.startedAt) {
-        throw new InvalidStatusError(`job ${id} has already started`);
+        throw new InvalidStatusError(`assignment ${id} has already started`);
       }
       if (!isAssignmentDateReached(request.date, now)) {
-        throw new ApiError('JOB_DATE_NOT_REACHED', `job ${id} cannot start before ${request.date}`);
+        throw new ApiError(
+          'JOB_DATE_NOT_REACHED',
+          `assignment ${id} cannot start before ${request.date}`,
+        );
       }
-      await manager.update(CarryOutRequestEntity, id, { startedAt: now });
+      await manager.update(CarryOutRequestEntity, id, { startedAt: now, dateProposal: null });
       await this.requestStatus.recordEvent(manager, id, 'started', { type: 'partner', id: userId });
       await this.notifier.notifyResident(manager, request, 'carry_out_started');
     });
@@ -62,11 +66,12 @@ export class AssignmentProgressService {
 
   completeAssignment(userId: string, id: string, completionPhotoIds: string[]): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
-      const request = await this.lockBookedAssignment(manager, userId, id);
+      const request = await this.requestStatus.lockAssignment(manager, userId, id, 'booked');
       const now = this.clock.now();
       if (!request.startedAt) {
-        throw new InvalidStatusError(`job ${id} must be started before it is completed`);
+        throw new InvalidStatusError(`assignment ${id} must be started before it is completed`);
       }
+      await this.extraCharges.assertNoPendingCharge(manager, id);
       await this.photos.attachPhotos(manager, userId, completionPhotoIds, id);
       await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
         status: 'done',
@@ -77,12 +82,10 @@ export class AssignmentProgressService {
           settlementReadyAt: addDuration(now, DISPUTE_PERIOD_MS),
         },
       });
-      await manager.insert(LedgerEntryEntity, {
-        id: randomUUID(),
+      await this.ledger.addEntry(manager, {
         requestId: id,
         partnerId: request.partnerId,
-        amountKrw: request.priceKrw,
-        createdAt: now,
+        amountKrw: calculatePaidTotal(request),
       });
       await this.notifier.notifyResident(manager, request, 'carry_out_completed');
     });
@@ -96,7 +99,7 @@ export class AssignmentProgressService {
       const isDisputed = await manager.existsBy(ClaimEntity, { requestId: id, type: 'dispute' });
       if (isDisputed || !isDisputePeriodOpen(request, now)) {
         throw new InvalidStatusError(
-          `job ${id} is already confirmed, disputed or ready for settlement`,
+          `assignment ${id} is already confirmed, disputed or ready for settlement`,
         );
       }
       await manager.update(CarryOutRequestEntity, id, { confirmedAt: now, settlementReadyAt: now });
@@ -121,16 +124,5 @@ export class AssignmentProgressService {
       partnerId: request.partnerId,
       userId,
     });
-  }
-
-  private async lockBookedAssignment(
-    manager: EntityManager,
-    userId: string,
-    id: string,
-  ): Promise<PaidRequest> {
-    const partner = await this.partners.lockApprovedPartner(manager, userId, 'carry_out');
-    const request = await this.requestStatus.lockRequest(manager, { id, partnerId: partner.id });
-    assertPaidStatus(request, 'booked');
-    return request;
   }
 }

@@ -1,15 +1,14 @@
 import type { Refund, RefundCause } from '@holgabun/contracts/billing/payments';
+import { hasTimeWindowEnded } from '@holgabun/contracts/partners/time-windows';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { type EntityManager, Not } from 'typeorm';
-import { PartnersService } from '../../../partners/accounts/partners.service.ts';
+import { Clock } from '../../../platform/clock.ts';
 import {
   type Payable,
   type PayableHandler,
   PayableRegistry,
 } from '../../../billing/payments/payable-registry.service.ts';
 import { RefundsService } from '../../../billing/payments/refunds.service.ts';
-import { SmsService } from '../../../messaging/sms/sms.service.ts';
-import { formatSmsAmount, formatSmsDate } from '../../../messaging/sms/sms-text.ts';
 import {
   StatusHistoryService,
   SYSTEM_ACTOR,
@@ -29,12 +28,11 @@ export class BookingPaymentsService implements OnModuleInit, PayableHandler {
   readonly description = '내려드림 이용료';
 
   constructor(
+    private readonly clock: Clock,
     private readonly notifier: CarryOutNotifier,
-    private readonly partners: PartnersService,
     private readonly payables: PayableRegistry,
     private readonly refunds: RefundsService,
     private readonly requestStatus: RequestStatusService,
-    private readonly sms: SmsService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -63,35 +61,38 @@ export class BookingPaymentsService implements OnModuleInit, PayableHandler {
     };
   }
 
-  /** `request` is locked. Throws if `amountKrw` exceeds the part of the payment that is not yet refunded. */
+  /** `request` is locked. Throws if `amountKrw` exceeds the unrefunded part of its payments. */
   async requestRefund(
     manager: EntityManager,
     request: PaidRequest,
     cause: RefundCause,
     amountKrw: number,
   ): Promise<void> {
-    await this.refunds.requestRefund(manager, { paymentId: request.paymentId, cause, amountKrw });
+    await this.refunds.requestRecordRefund(manager, { recordId: request.id, cause, amountKrw });
     await manager.increment(CarryOutRequestEntity, { id: request.id }, 'refundKrw', amountKrw);
   }
 
   async completeRefund(manager: EntityManager, refund: Refund): Promise<void> {
-    const { orderRef, amountKrw } = refund;
-    const request = await manager.findOneByOrFail(CarryOutRequestEntity, { id: orderRef });
-    await this.requestStatus.recordEvent(manager, orderRef, 'refunded', SYSTEM_ACTOR);
+    const { recordId, amountKrw } = refund;
+    const request = await manager.findOneByOrFail(CarryOutRequestEntity, { id: recordId });
+    if (!(await this.refunds.hasPendingRefund(manager, recordId))) {
+      await this.requestStatus.recordEvent(manager, recordId, 'refunded', SYSTEM_ACTOR);
+    }
     await this.notifier.notifyResident(manager, request, 'carry_out_refunded', { amountKrw });
-    await this.refunds.enqueueRefundSms(manager, request.userId, refund);
   }
 
   private async bookQuote(
     manager: EntityManager,
     request: CarryOutRequestEntity,
-    { partnerId, priceKrw }: QuoteEntity,
+    { partnerId, priceKrw, arrivalWindow }: QuoteEntity,
     paymentId: string,
   ): Promise<void> {
+    // A payment that settles after the window must not make the partner a no-show at once.
+    const hasWindowEnded = hasTimeWindowEnded(request.date, arrivalWindow, this.clock.now());
     await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
       status: 'booked',
       actor: { type: 'resident', id: request.userId },
-      fields: { partnerId, priceKrw, paymentId },
+      fields: { partnerId, priceKrw, paymentId, timeWindow: hasWindowEnded ? null : arrivalWindow },
     });
     const otherQuotes = await manager.findBy(QuoteEntity, {
       requestId: request.id,
@@ -107,11 +108,5 @@ export class BookingPaymentsService implements OnModuleInit, PayableHandler {
       type: 'quote_not_chosen',
     });
     this.notifier.publishToResident(manager, request);
-
-    const text = `${formatSmsDate(request.date)} 내려드림 예약이 확정됐어요. 결제 금액은 ${formatSmsAmount(priceKrw)}이에요.`;
-    const partnerUserIds = await this.partners.findUserIds(manager, [partnerId]);
-    for (const userId of [request.userId, ...partnerUserIds]) {
-      await this.sms.enqueueMessage(manager, userId, text);
-    }
   }
 }

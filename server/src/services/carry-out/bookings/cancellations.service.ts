@@ -1,5 +1,9 @@
 import type { CarryOut } from '@holgabun/contracts/carry-out/carry-out';
-import { canReportNoShow, canResidentCancel } from '@holgabun/contracts/carry-out/carry-out-rules';
+import {
+  calculatePaidTotal,
+  canReportNoShow,
+  canResidentCancel,
+} from '@holgabun/contracts/carry-out/carry-out-rules';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
@@ -12,7 +16,7 @@ import {
 } from '../../../platform/status-history/status-history.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
 import { toCarryOut } from '../carry-out-responses.ts';
-import { QuoteEntity } from '../quotes/quote.entity.ts';
+import { ExtraChargesService } from '../changes/extra-charges.service.ts';
 import {
   CARRY_OUT_LIFECYCLE,
   CarryOutRequestEntity,
@@ -28,6 +32,7 @@ export class CancellationsService {
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly bookingPayments: BookingPaymentsService,
+    private readonly extraCharges: ExtraChargesService,
     private readonly notifier: CarryOutNotifier,
     private readonly partners: PartnersService,
     private readonly requestStatus: RequestStatusService,
@@ -51,7 +56,9 @@ export class CancellationsService {
     return this.dataSource.transaction(async (manager) => {
       const request = await this.requestStatus.lockRequest(manager, { id, userId });
       if (!canReportNoShow(request, this.clock.now())) {
-        throw new InvalidStatusError(`request ${id} must be booked, due, and not in progress`);
+        throw new InvalidStatusError(
+          `request ${id} must be booked, past its arrival window, and not in progress`,
+        );
       }
       await this.requestStatus.recordEvent(manager, id, 'no_show', actor);
       await this.cancelRequest(manager, request, actor);
@@ -80,7 +87,7 @@ export class CancellationsService {
     });
   }
 
-  /** `request` is locked. A paid request is refunded in full, and everyone but `actor` is told. */
+  /** `request` is locked. Refunds every payment, and notifies each party except `actor`. */
   async cancelRequest(
     manager: EntityManager,
     request: CarryOutRequestEntity,
@@ -93,28 +100,19 @@ export class CancellationsService {
       reason,
     });
     if (isPaid(request)) {
-      await this.bookingPayments.requestRefund(manager, request, 'cancellation', request.priceKrw);
+      await this.extraCharges.withdrawPendingCharge(manager, request.id);
+      await this.bookingPayments.requestRefund(
+        manager,
+        request,
+        'cancellation',
+        calculatePaidTotal(request),
+      );
     }
     if (actor.type !== 'resident') {
       await this.notifier.notifyResident(manager, request, 'carry_out_cancelled');
     }
     if (actor.type !== 'partner') {
-      const partnerIds = await this.listInvolvedPartnerIds(manager, request);
-      await this.notifier.notifyPartners(manager, request, {
-        partnerIds,
-        type: 'carry_out_job_cancelled',
-      });
+      await this.notifier.notifyInvolvedPartners(manager, request, 'carry_out_job_cancelled');
     }
-  }
-
-  private async listInvolvedPartnerIds(
-    manager: EntityManager,
-    request: CarryOutRequestEntity,
-  ): Promise<string[]> {
-    if (isPaid(request)) {
-      return [request.partnerId];
-    }
-    const quotes = await manager.findBy(QuoteEntity, { requestId: request.id });
-    return quotes.map((quote) => quote.partnerId);
   }
 }

@@ -3,10 +3,18 @@ import {
   carryOutAssignmentSchema,
   type CompleteAssignmentRequest,
   completeAssignmentRequestSchema,
+  type ThreadReference,
+  threadReferenceSchema,
 } from '@holgabun/contracts/carry-out/carry-out';
 import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
+import {
+  type DisputeRequest,
+  disputeRequestSchema,
+} from '@holgabun/contracts/carry-out/carry-out-claims';
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { ClaimsService } from '../claims/claims.service.ts';
+import { QuotesService } from '../quotes/quotes.service.ts';
 import { CancellationsService } from './cancellations.service.ts';
 import { AssignmentProgressService } from './assignment-progress.service.ts';
 import { CarryOutAssignmentsService } from './carry-out-assignments.service.ts';
@@ -17,12 +25,20 @@ export class CarryOutAssignmentsController {
     private readonly cancellations: CancellationsService,
     private readonly assignmentProgress: AssignmentProgressService,
     private readonly assignments: CarryOutAssignmentsService,
+    private readonly claims: ClaimsService,
+    private readonly quotes: QuotesService,
   ) {}
 
   @Get(':id')
   @Operation('Get a carry-out assignment', carryOutAssignmentSchema)
   getAssignment(@UserId() userId: string, @IdParam() id: string): Promise<CarryOutAssignment> {
     return this.assignments.getAssignment(userId, id);
+  }
+
+  @Post(':id/thread')
+  @Operation('Open the chat about a carry-out request', threadReferenceSchema)
+  async openThread(@UserId() userId: string, @IdParam() id: string): Promise<ThreadReference> {
+    return { threadId: await this.quotes.openQuestionThread(userId, id) };
   }
 
   @Post(':id/start')
@@ -43,6 +59,17 @@ export class CarryOutAssignmentsController {
     @Body({ schema: completeAssignmentRequestSchema }) { photoIds }: CompleteAssignmentRequest,
   ): Promise<CarryOutAssignment> {
     await this.assignmentProgress.completeAssignment(userId, id, photoIds);
+    return this.assignments.getAssignment(userId, id);
+  }
+
+  @Post(':id/dispute-response')
+  @Operation('Respond to a dispute', carryOutAssignmentSchema)
+  async respondToDispute(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: disputeRequestSchema }) values: DisputeRequest,
+  ): Promise<CarryOutAssignment> {
+    await this.claims.respondToDispute(userId, id, values);
     return this.assignments.getAssignment(userId, id);
   }
 

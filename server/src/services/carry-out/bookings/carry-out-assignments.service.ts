@@ -6,6 +6,8 @@ import {
   isAcceptingQuotes,
   isPriceClaimPeriodOpen,
 } from '@holgabun/contracts/carry-out/carry-out-rules';
+import type { ClaimWithPhotos } from '@holgabun/contracts/carry-out/carry-out-claims';
+import type { CustomerContact } from '@holgabun/contracts/partners/partners';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../../platform/clock.ts';
@@ -16,10 +18,23 @@ import { PartnersService } from '../../../partners/accounts/partners.service.ts'
 import { ReviewsService } from '../../../partners/accounts/reviews.service.ts';
 import { PhotosService } from '../../../platform/media/photos.service.ts';
 import { StatusHistoryService } from '../../../platform/status-history/status-history.service.ts';
-import { toCarryOut, toQuote } from '../carry-out-responses.ts';
+import {
+  listClaimPhotoIds,
+  toCarryOut,
+  toClaimWithPhotos,
+  toQuote,
+} from '../carry-out-responses.ts';
+import { ExtraChargesService } from '../changes/extra-charges.service.ts';
+import { ClaimEntity } from '../claims/claim.entity.ts';
 import { QuoteEntity } from '../quotes/quote.entity.ts';
 import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
-import { applyDeadline, isPaid, type PaidRequest } from '../requests/request-state.ts';
+import {
+  applyDeadline,
+  findOpenDateProposal,
+  isPaid,
+  type PaidRequest,
+} from '../requests/request-state.ts';
+import { listStickerOrders } from '../requests/sticker-order-queries.ts';
 
 /** Builds a partner's view field by field, because a request holds the address and another partner's price. */
 @Injectable()
@@ -27,6 +42,7 @@ export class CarryOutAssignmentsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly extraCharges: ExtraChargesService,
     private readonly partners: PartnersService,
     private readonly photos: PhotosService,
     private readonly reviews: ReviewsService,
@@ -38,10 +54,10 @@ export class CarryOutAssignmentsService {
     const partner = await this.partners.getApprovedPartner(manager, userId, 'carry_out');
     const request = await manager.findOneBy(CarryOutRequestEntity, { id });
     if (!request) {
-      throw new NotFoundError('job', id);
+      throw new NotFoundError('carry-out request', id);
     }
     const quote = await manager.findOneBy(QuoteEntity, { requestId: id, partnerId: partner.id });
-    // A partner keeps access to a job that they quoted on, even after they leave its region.
+    // A partner keeps access to a request that they quoted on, even after they leave its region.
     if (!quote) {
       assertJobVisible(partner, request);
     }
@@ -58,33 +74,72 @@ export class CarryOutAssignmentsService {
       hasLift,
       date,
       sameDay,
+      timeWindow: request.timeWindow,
+      needsDismantling: request.needsDismantling,
+      needsLadderTruck: request.needsLadderTruck,
+      revision: request.revision,
       status,
       expiresAt,
       createdAt,
       districtName: request.address.districtName,
       neighborhood: request.address.neighborhood,
       photos: arePhotosVisible ? await this.photos.findPhotos(manager, request.photoIds) : [],
-      quote: quote && toQuote(quote, toPartnerSummary(partner), request.chosenQuoteId),
-      booking: isOwnBooking ? await this.getBooking(request) : null,
+      quote: quote && toQuote(quote, toPartnerSummary(partner), request, this.clock.now()),
+      booking: isOwnBooking ? await this.getBooking(request, quote?.threadId ?? null) : null,
     };
   }
 
-  private async getBooking(request: PaidRequest): Promise<AssignmentBooking> {
+  private async getBooking(
+    request: PaidRequest,
+    threadId: string | null,
+  ): Promise<AssignmentBooking> {
     const { manager } = this.dataSource;
     const { refundKrw, startedAt, completedAt, confirmedAt } = toCarryOut(request);
-    const needsContact =
-      request.status === 'booked' || isPriceClaimPeriodOpen(request, this.clock.now());
+
     return {
       priceKrw: request.priceKrw,
+      extraKrw: request.extraKrw,
       refundKrw,
+      threadId,
+      dateProposal: findOpenDateProposal(request, this.clock.now()),
+      extraCharges: await this.extraCharges.listCharges(manager, [request.id]),
+      reservationNos: await this.listReservationNos(request),
+      dispute: await this.findDispute(request),
       startedAt,
       completedAt,
       confirmedAt,
       settlementReadyAt: request.settlementReadyAt?.toISOString() ?? null,
-      customer: needsContact ? await this.partners.getCustomerContact(manager, request) : null,
+      customer: await this.findCustomer(request),
       completionPhotos: await this.photos.findPhotos(manager, request.completionPhotoIds),
       history: await this.statusHistory.listChanges(manager, request.id),
       review: await this.reviews.findReview(manager, request.id),
     };
+  }
+
+  private async findCustomer(request: PaidRequest): Promise<CustomerContact | null> {
+    const isBooked = request.status === 'booked';
+    if (!isBooked && !isPriceClaimPeriodOpen(request, this.clock.now())) {
+      return null;
+    }
+    const contact = await this.partners.getCustomerContact(this.dataSource.manager, request);
+    // A started assignment outlives the customer's deletion request, and needs the address to end.
+    return isBooked ? { ...contact, address: request.address } : contact;
+  }
+
+  private async listReservationNos({ id, status, date }: PaidRequest): Promise<string[]> {
+    const orders = status === 'booked' ? await listStickerOrders(this.dataSource.manager, id) : [];
+    return orders.filter((order) => order.putOutDate === date).map((order) => order.reservationNo);
+  }
+
+  private async findDispute({ id: requestId }: PaidRequest): Promise<ClaimWithPhotos | null> {
+    const { manager } = this.dataSource;
+    const dispute = await manager.findOneBy(ClaimEntity, { requestId, type: 'dispute' });
+    if (!dispute) {
+      return null;
+    }
+    return toClaimWithPhotos(
+      dispute,
+      await this.photos.findPhotosById(manager, listClaimPhotoIds(dispute)),
+    );
   }
 }

@@ -15,5 +15,8 @@ export class ClaimEntity {
   @Column('integer', { nullable: true }) lowerPriceKrw: number | null;
   @Column('integer', { nullable: true }) refundKrw: number | null;
   @Column('text', { nullable: true }) rejectionReason: string | null;
+  @Column('text', { nullable: true }) response: string | null;
+  @Column('uuid', { array: true, default: '{}' }) responsePhotoIds: string[];
+  @Column('timestamptz', { nullable: true }) decidedAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }

@@ -4,13 +4,14 @@ import type {
   PriceClaimRequest,
 } from '@holgabun/contracts/carry-out/carry-out-claims';
 import {
+  calculatePaidTotal,
   isDisputePeriodOpen,
   isPriceClaimPeriodOpen,
 } from '@holgabun/contracts/carry-out/carry-out-rules';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../../platform/clock.ts';
-import { ApiError, FieldRuleError } from '../../../platform/http/api-error.ts';
+import { ApiError, FieldRuleError, InvalidStatusError } from '../../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../../platform/http/idempotency.ts';
 import { PhotosService } from '../../../platform/media/photos.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
@@ -38,7 +39,7 @@ export class ClaimsService {
     { id, requestId }: ClaimIds,
     values: PriceClaimRequest,
   ): Promise<Claim> {
-    return this.createClaimOnce(id, async (manager) => {
+    return this.createIdempotentClaim(id, async (manager) => {
       const request = await this.requestStatus.lockRequest(manager, { id: requestId, userId });
       assertPaidStatus(request, 'done');
       if (!isPriceClaimPeriodOpen(request, this.clock.now())) {
@@ -47,8 +48,9 @@ export class ClaimsService {
           'a price claim must be made within 7 days of completion',
         );
       }
-      if (values.lowerPriceKrw >= request.priceKrw) {
-        const message = `lowerPriceKrw must be below ${request.priceKrw}, received ${values.lowerPriceKrw}`;
+      const totalKrw = calculatePaidTotal(request);
+      if (values.lowerPriceKrw >= totalKrw) {
+        const message = `lowerPriceKrw must be below ${totalKrw}, received ${values.lowerPriceKrw}`;
         throw new FieldRuleError('lowerPriceKrw', 'CLAIM_PRICE_NOT_LOWER', message);
       }
       await this.requestStatus.recordEvent(manager, requestId, 'price_claimed', {
@@ -59,13 +61,13 @@ export class ClaimsService {
     });
   }
 
-  /** A dispute holds the job's settlement until an operator decides it. */
+  /** A dispute holds the assignment's settlement until an operator decides it. */
   createDispute(
     userId: string,
     { id, requestId }: ClaimIds,
     values: DisputeRequest,
   ): Promise<Claim> {
-    return this.createClaimOnce(id, async (manager) => {
+    return this.createIdempotentClaim(id, async (manager) => {
       const request = await this.requestStatus.lockRequest(manager, { id: requestId, userId });
       assertPaidStatus(request, 'done');
       if (!isDisputePeriodOpen(request, this.clock.now())) {
@@ -93,7 +95,30 @@ export class ClaimsService {
     });
   }
 
-  private async createClaimOnce(
+  /** The partner responds once, before the decision. */
+  respondToDispute(
+    userId: string,
+    requestId: string,
+    { reason, photoIds }: DisputeRequest,
+  ): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const request = await this.requestStatus.lockAssignment(manager, userId, requestId, 'done');
+      const dispute = await manager.findOneBy(ClaimEntity, { requestId, type: 'dispute' });
+      if (dispute?.status !== 'pending' || dispute.response !== null) {
+        throw new InvalidStatusError(
+          `assignment ${requestId} has no dispute that awaits a response`,
+        );
+      }
+      await this.photos.attachPhotos(manager, userId, photoIds, dispute.id);
+      await manager.update(ClaimEntity, dispute.id, {
+        response: reason,
+        responsePhotoIds: photoIds,
+      });
+      await this.notifier.notifyResident(manager, request, 'dispute_answered');
+    });
+  }
+
+  private async createIdempotentClaim(
     id: string,
     createClaim: (manager: EntityManager) => Promise<ClaimEntity>,
   ): Promise<Claim> {
@@ -119,6 +144,9 @@ export class ClaimsService {
       status: 'pending',
       refundKrw: null,
       rejectionReason: null,
+      response: null,
+      responsePhotoIds: [],
+      decidedAt: null,
       createdAt: this.clock.now(),
     };
     await manager.insert(ClaimEntity, claim);

@@ -32,6 +32,13 @@ export class OperatorClaimsController {
     return this.claims.listClaims(query);
   }
 
+  @Get(':id')
+  @RequiresPermission('read_records')
+  @Operation('Get a dispute or a price claim', operatorClaimSchema)
+  getClaim(@IdParam() id: string): Promise<OperatorClaim> {
+    return this.claims.getClaim(id);
+  }
+
   @Post(':id/approve')
   @RequiresPermission('correct_records')
   @Operation('Approve a claim', claimSchema)

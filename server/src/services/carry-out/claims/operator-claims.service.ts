@@ -1,6 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import type { Claim } from '@holgabun/contracts/carry-out/carry-out-claims';
-import { calculatePriceClaimRefund } from '@holgabun/contracts/carry-out/carry-out-rules';
+import {
+  calculatePaidTotal,
+  calculatePriceClaimRefund,
+} from '@holgabun/contracts/carry-out/carry-out-rules';
 import type {
   ApproveClaimRequest,
   OperatorClaim,
@@ -13,16 +15,16 @@ import { AuditLogService } from '../../../identity/audit-log/audit-log.service.t
 import { Clock } from '../../../platform/clock.ts';
 import { lockRecord } from '../../../platform/database/locks.ts';
 import { findNewestFirstPage } from '../../../platform/database/pagination.ts';
-import { ApiError, InvalidStatusError } from '../../../platform/http/api-error.ts';
-import { PhotosService, selectPhotos } from '../../../platform/media/photos.service.ts';
+import { ApiError, InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
+import { PhotosService } from '../../../platform/media/photos.service.ts';
 import { BookingPaymentsService } from '../bookings/booking-payments.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
-import { toClaim } from '../carry-out-responses.ts';
+import { listClaimPhotoIds, toClaim, toClaimWithPhotos } from '../carry-out-responses.ts';
 import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
 import { OperatorRequestsService } from '../requests/operator-requests.service.ts';
 import { assertPaidStatus, type PaidRequest } from '../requests/request-state.ts';
 import { RequestStatusService } from '../requests/request-status.service.ts';
-import { LedgerEntryEntity } from '../settlements/ledger-entry.entity.ts';
+import { LedgerService } from '../../../partners/settlements/ledger.service.ts';
 import { ClaimEntity } from './claim.entity.ts';
 
 function calculateRefund(
@@ -31,7 +33,7 @@ function calculateRefund(
   approval: ApproveClaimRequest,
 ): number {
   return claim.lowerPriceKrw === null
-    ? (approval.refundKrw ?? request.priceKrw - request.refundKrw)
+    ? (approval.refundKrw ?? calculatePaidTotal(request) - request.refundKrw)
     : calculatePriceClaimRefund(request, claim.lowerPriceKrw);
 }
 
@@ -42,6 +44,7 @@ export class OperatorClaimsService {
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly bookingPayments: BookingPaymentsService,
+    private readonly ledger: LedgerService,
     private readonly notifier: CarryOutNotifier,
     private readonly operatorRequests: OperatorRequestsService,
     private readonly photos: PhotosService,
@@ -56,19 +59,17 @@ export class OperatorClaimsService {
     const { manager } = this.dataSource;
     const queryBuilder = manager.createQueryBuilder(ClaimEntity, 'claim').where(filters);
     const page = await findNewestFirstPage(queryBuilder, { cursor, limit });
-    const requestIds = page.items.map((claim) => claim.requestId);
-    const photoIds = page.items.flatMap((claim) => claim.photoIds);
-    const requests = await this.operatorRequests.describeRequests(
-      await manager.findBy(CarryOutRequestEntity, { id: Any(requestIds) }),
+    return { ...page, items: await this.describeClaims(page.items) };
+  }
+
+  async getClaim(id: string): Promise<OperatorClaim> {
+    const [claim] = await this.describeClaims(
+      await this.dataSource.manager.findBy(ClaimEntity, { id }),
     );
-    const photosById = await this.photos.findPhotosById(manager, photoIds);
-    const items = page.items.flatMap((claim) => {
-      const request = requests.find(({ id }) => id === claim.requestId);
-      return request
-        ? { ...toClaim(claim), request, photos: selectPhotos(photosById, claim.photoIds) }
-        : [];
-    });
-    return { ...page, items };
+    if (!claim) {
+      throw new NotFoundError('claim', id);
+    }
+    return claim;
   }
 
   approveClaim(operatorId: string, id: string, approval: ApproveClaimRequest): Promise<Claim> {
@@ -84,12 +85,10 @@ export class OperatorClaimsService {
         );
       }
       await this.bookingPayments.requestRefund(manager, request, claim.type, refundKrw);
-      await manager.insert(LedgerEntryEntity, {
-        id: randomUUID(),
+      await this.ledger.addEntry(manager, {
         requestId: request.id,
         partnerId,
         amountKrw: -refundKrw,
-        createdAt: this.clock.now(),
       });
       await this.notifier.notifyResident(manager, request, 'claim_approved', { refundKrw });
       await this.notifier.notifyPartners(manager, request, {
@@ -119,6 +118,19 @@ export class OperatorClaimsService {
     });
   }
 
+  private async describeClaims(claims: ClaimEntity[]): Promise<OperatorClaim[]> {
+    const { manager } = this.dataSource;
+    const requestIds = claims.map((claim) => claim.requestId);
+    const requests = await this.operatorRequests.describeRequests(
+      await manager.findBy(CarryOutRequestEntity, { id: Any(requestIds) }),
+    );
+    const photosById = await this.photos.findPhotosById(manager, claims.flatMap(listClaimPhotoIds));
+    return claims.flatMap((claim) => {
+      const request = requests.find(({ id }) => id === claim.requestId);
+      return request ? { ...toClaimWithPhotos(claim, photosById), request } : [];
+    });
+  }
+
   private async lockPendingClaim(
     manager: EntityManager,
     id: string,
@@ -138,7 +150,12 @@ export class OperatorClaimsService {
     claim: ClaimEntity,
   ): Promise<Claim> {
     const { id, type, status, refundKrw, rejectionReason } = claim;
-    await manager.update(ClaimEntity, id, { status, refundKrw, rejectionReason });
+    await manager.update(ClaimEntity, id, {
+      status,
+      refundKrw,
+      rejectionReason,
+      decidedAt: this.clock.now(),
+    });
     if (type === 'dispute') {
       await manager.update(CarryOutRequestEntity, claim.requestId, {
         settlementReadyAt: this.clock.now(),

@@ -10,13 +10,13 @@ import {
   decodeCursor,
   toPage,
 } from '../../../platform/database/pagination.ts';
-import { queryRows } from '../../../platform/database/sql.ts';
+import { Clock } from '../../../platform/clock.ts';
 import { ApiError, NotFoundError } from '../../../platform/http/api-error.ts';
 import { PartnersService } from '../../../partners/accounts/partners.service.ts';
 import { PaymentsService } from '../../../billing/payments/payments.service.ts';
 import { toQuote } from '../carry-out-responses.ts';
 import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
-import { assertAcceptingQuotes } from '../requests/request-state.ts';
+import { assertAcceptingQuotes, isQuoteOutdated } from '../requests/request-state.ts';
 import { RequestStatusService } from '../requests/request-status.service.ts';
 import { RequestsService } from '../requests/requests.service.ts';
 import { QuoteEntity } from './quote.entity.ts';
@@ -28,6 +28,7 @@ const priceCursorSchema = z.tuple([z.int32(), cursorInstantSchema, idSchema]);
 export class QuoteSelectionService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly clock: Clock,
     private readonly partners: PartnersService,
     private readonly payments: PaymentsService,
     private readonly requests: RequestsService,
@@ -37,22 +38,25 @@ export class QuoteSelectionService {
   /** The lowest price comes first, and of equal prices the earlier quote. */
   async listQuotes(userId: string, { requestId, cursor, limit }: QuoteQuery): Promise<Page<Quote>> {
     const { manager } = this.dataSource;
-    const { chosenQuoteId } = await this.requests.getOwnRequest(userId, requestId);
+    const request = await this.requests.getOwnRequest(userId, requestId);
     const cursorValues = cursor
       ? decodeCursor(cursor, priceCursorSchema)
       : [0, '-infinity', NIL_UUID];
-    const rows = await queryRows<QuoteEntity>(
-      manager,
-      `SELECT * FROM quotes WHERE "requestId" = $1 AND ("priceKrw", "createdAt", id) > ($2, $3, $4)
-       ORDER BY "priceKrw", "createdAt", id LIMIT $5`,
-      [requestId, ...cursorValues, limit + 1],
-    );
+    const rows = await manager
+      .createQueryBuilder(QuoteEntity, 'quote')
+      .where({ requestId })
+      .andWhere('(quote.priceKrw, quote.createdAt, quote.id) > (:...cursorValues)', {
+        cursorValues,
+      })
+      .orderBy({ 'quote.priceKrw': 'ASC', 'quote.createdAt': 'ASC', 'quote.id': 'ASC' })
+      .limit(limit + 1)
+      .getMany();
     const page = toPage(rows, limit, (quote) => [quote.priceKrw, quote.createdAt, quote.id]);
     const partnerIds = page.items.map((quote) => quote.partnerId);
     const partners = await this.partners.findSummaries(manager, partnerIds);
     const items = page.items.flatMap((quote) => {
       const partner = partners.get(quote.partnerId);
-      return partner ? toQuote(quote, partner, chosenQuoteId) : [];
+      return partner ? toQuote(quote, partner, request, this.clock.now()) : [];
     });
     return { ...page, items };
   }
@@ -67,7 +71,14 @@ export class QuoteSelectionService {
       }
       // The partner may have edited or withdrawn the quote before the lock was granted.
       const quote = await this.getQuote(manager, id);
+      const now = this.clock.now();
       assertAcceptingQuotes(request);
+      if (isQuoteOutdated(quote, request, now)) {
+        throw new ApiError(
+          'QUOTE_NEEDS_CONFIRMATION',
+          `quote ${id} awaits its partner's confirmation`,
+        );
+      }
       if (
         request.chosenQuoteId !== id &&
         (await this.payments.hasPendingPayment(manager, requestId))
@@ -78,7 +89,8 @@ export class QuoteSelectionService {
         );
       }
       await manager.update(CarryOutRequestEntity, requestId, { chosenQuoteId: id });
-      return toQuote(quote, await this.partners.getSummary(manager, quote.partnerId), id);
+      const partner = await this.partners.getSummary(manager, quote.partnerId);
+      return toQuote(quote, partner, { ...request, chosenQuoteId: id }, now);
     });
   }
 

@@ -1,5 +1,6 @@
 import { getQuotedExpiry, getUnquotedExpiry } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { CreateQuoteRequest, Quote, QuoteTerms } from '@holgabun/contracts/carry-out/quotes';
+import { formatItemsTitle } from '@holgabun/contracts/carry-out/item-list';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { lockUnsuspendedUser } from '../../../identity/users/active-user-lock.ts';
@@ -7,6 +8,9 @@ import { Clock } from '../../../platform/clock.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../../platform/http/idempotency.ts';
 import { assertJobVisible } from '../../../partners/accounts/job-visibility.ts';
+import { ChatThreadsService } from '../../../messaging/chat/chat-threads.service.ts';
+import type { PartnerEntity } from '../../../partners/accounts/partner.entity.ts';
+import { assertTimeWindowOpen } from '../../../partners/accounts/time-window-checks.ts';
 import { PartnersService } from '../../../partners/accounts/partners.service.ts';
 import {
   StatusHistoryService,
@@ -18,9 +22,29 @@ import {
   CARRY_OUT_LIFECYCLE,
   CarryOutRequestEntity,
 } from '../requests/carry-out-request.entity.ts';
-import { assertAcceptingQuotes } from '../requests/request-state.ts';
+import { assertAcceptingQuotes, isQuoteOutdated } from '../requests/request-state.ts';
 import { RequestStatusService } from '../requests/request-status.service.ts';
 import { QuoteEntity } from './quote.entity.ts';
+
+/** Applies the defaults that come from `request`. Throws if `terms` are already outdated. */
+function resolveTerms(
+  terms: QuoteTerms,
+  request: CarryOutRequestEntity,
+  now: Date,
+): Pick<QuoteEntity, keyof QuoteTerms> {
+  const {
+    priceKrw,
+    note,
+    arrivalWindow = request.timeWindow,
+    requestRevision = request.revision,
+  } = terms;
+  if (requestRevision !== request.revision) {
+    const message = `requestRevision must be ${request.revision}, received ${requestRevision}`;
+    throw new ApiError('CARRY_OUT_REQUEST_CHANGED', message);
+  }
+  assertTimeWindowOpen('arrivalWindow', request.date, arrivalWindow, now);
+  return { priceKrw, note, arrivalWindow, requestRevision };
+}
 
 /** The partner's side of quotes. */
 @Injectable()
@@ -28,6 +52,7 @@ export class QuotesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly chatThreads: ChatThreadsService,
     private readonly notifier: CarryOutNotifier,
     private readonly partners: PartnersService,
     private readonly requestStatus: RequestStatusService,
@@ -39,26 +64,39 @@ export class QuotesService {
       () => this.dataSource.transaction((manager) => this.insertQuote(manager, userId, id, values)),
       () => this.dataSource.manager.findOneBy(QuoteEntity, { id }),
     );
-    return toQuote(
-      quote,
-      await this.partners.getSummary(this.dataSource.manager, quote.partnerId),
-      null,
-    );
+    return this.describeQuote(this.dataSource.manager, quote);
   }
 
+  /** Saving also confirms a quote that is outdated. */
   updateQuote(userId: string, id: string, terms: QuoteTerms): Promise<Quote> {
     return this.dataSource.transaction(async (manager) => {
       const { request, quote } = await this.lockOwnQuote(manager, userId, id);
+      const now = this.clock.now();
+      const wasOutdated = isQuoteOutdated(quote, request, now);
       if (request.chosenQuoteId === id) {
-        throw new InvalidStatusError(`quote ${id} is chosen and cannot be edited`);
+        if (!wasOutdated) {
+          throw new InvalidStatusError(`quote ${id} is chosen and cannot be edited`);
+        }
+        await manager.update(CarryOutRequestEntity, request.id, { chosenQuoteId: null });
       }
-      await manager.update(QuoteEntity, id, terms);
-      this.notifier.publishToResident(manager, request);
-      return toQuote(
-        { ...quote, ...terms },
-        await this.partners.getSummary(manager, quote.partnerId),
-        null,
-      );
+      const values = resolveTerms(terms, request, now);
+      await manager.update(QuoteEntity, id, values);
+      if (wasOutdated) {
+        await this.notifier.notifyResident(manager, request, 'quote_confirmed', {
+          priceKrw: values.priceKrw,
+        });
+      } else {
+        this.notifier.publishToResident(manager, request);
+      }
+      return this.describeQuote(manager, { ...quote, ...values });
+    });
+  }
+
+  /** Returns the id of the thread in which a partner asks about a request before quoting. */
+  openQuestionThread(userId: string, requestId: string): Promise<string> {
+    return this.dataSource.transaction(async (manager) => {
+      const { partner, request } = await this.lockOpenRequest(manager, userId, requestId);
+      return this.openThread(manager, partner, request);
     });
   }
 
@@ -85,12 +123,10 @@ export class QuotesService {
     if (await manager.existsBy(QuoteEntity, { requestId: request.id })) {
       return;
     }
-    const now = this.clock.now();
-    const unquotedExpiry = getUnquotedExpiry(request.date, request.createdAt);
     await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
       status: 'open',
       actor: SYSTEM_ACTOR,
-      fields: { expiresAt: unquotedExpiry > now ? unquotedExpiry : now },
+      fields: { expiresAt: getUnquotedExpiry(request.date, this.clock.now()) },
     });
   }
 
@@ -101,18 +137,22 @@ export class QuotesService {
     values: CreateQuoteRequest,
   ): Promise<QuoteEntity> {
     const { requestId, priceKrw } = values;
-    await lockUnsuspendedUser(manager, userId);
-    const partner = await this.partners.lockApprovedPartner(manager, userId, 'carry_out');
-    const request = await this.requestStatus.lockRequest(manager, { id: requestId });
-    assertJobVisible(partner, request);
-    assertAcceptingQuotes(request);
+    const { partner, request } = await this.lockOpenRequest(manager, userId, requestId);
     if (await manager.existsBy(QuoteEntity, { requestId, partnerId: partner.id })) {
       throw new ApiError(
         'ALREADY_EXISTS',
         `this partner already has a quote on request ${requestId}`,
       );
     }
-    const quote = { ...values, id, partnerId: partner.id, createdAt: this.clock.now() };
+    const now = this.clock.now();
+    const quote = {
+      ...resolveTerms(values, request, now),
+      id,
+      requestId,
+      partnerId: partner.id,
+      threadId: await this.openThread(manager, partner, request),
+      createdAt: now,
+    };
     await manager.insert(QuoteEntity, quote);
     if (request.status === 'open') {
       await this.statusHistory.changeStatus(manager, CARRY_OUT_LIFECYCLE, [request], {
@@ -123,6 +163,40 @@ export class QuotesService {
     }
     await this.notifier.notifyResident(manager, request, 'quote_received', { priceKrw });
     return quote;
+  }
+
+  private async describeQuote(manager: EntityManager, quote: QuoteEntity): Promise<Quote> {
+    const partner = await this.partners.getSummary(manager, quote.partnerId);
+    const request = await manager.findOneByOrFail(CarryOutRequestEntity, { id: quote.requestId });
+    return toQuote(quote, partner, request, this.clock.now());
+  }
+
+  /** The thread has no cover photo, because it outlives the partner's access to the photos. */
+  private openThread(
+    manager: EntityManager,
+    { userId, businessName }: PartnerEntity,
+    request: CarryOutRequestEntity,
+  ): Promise<string> {
+    return this.chatThreads.openThread(manager, {
+      recordId: request.id,
+      title: formatItemsTitle(request.items),
+      coverPhotoId: null,
+      owner: { userId: request.userId, recordType: 'carry_out' },
+      counterpart: { userId, recordType: 'carry_out_job', businessName },
+    });
+  }
+
+  private async lockOpenRequest(
+    manager: EntityManager,
+    userId: string,
+    requestId: string,
+  ): Promise<{ partner: PartnerEntity; request: CarryOutRequestEntity }> {
+    await lockUnsuspendedUser(manager, userId);
+    const partner = await this.partners.lockApprovedPartner(manager, userId, 'carry_out');
+    const request = await this.requestStatus.lockRequest(manager, { id: requestId });
+    assertJobVisible(partner, request);
+    assertAcceptingQuotes(request);
+    return { partner, request };
   }
 
   private async lockOwnQuote(

@@ -3,6 +3,8 @@ import {
   CARRY_OUT_STATUS_TRANSITIONS,
   type CarryOutStatus,
 } from '@holgabun/contracts/carry-out/carry-out-rules';
+import type { DateProposal } from '@holgabun/contracts/carry-out/booking-changes';
+import type { TimeWindow } from '@holgabun/contracts/partners/time-windows';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import type { Lifecycle } from '../../../platform/status-history/status-history.service.ts';
 
@@ -23,6 +25,7 @@ const WHILE_ACCEPTING_QUOTES = { where: `status IN ('open', 'quoted')` };
 @Index('carry_out_requests_done_by_district', ['districtCode', 'completedAt'], {
   where: `status = 'done'`,
 })
+@Index('carry_out_requests_booked', ['partnerId', 'date'], { where: `status = 'booked'` })
 @Check(
   'carry_out_requests_booking_is_paid',
   `status NOT IN ('booked', 'done') OR num_nulls("partnerId", "priceKrw", "paymentId") = 0`,
@@ -39,6 +42,12 @@ export class CarryOutRequestEntity {
   @Column('boolean') hasLift: boolean;
   @Column('date') date: string;
   @Column('boolean') sameDay: boolean;
+  @Column('text', { nullable: true }) timeWindow: TimeWindow | null;
+  @Column('boolean', { default: false }) needsDismantling: boolean;
+  @Column('boolean', { default: false }) needsLadderTruck: boolean;
+  @Column('integer', { default: 0 }) revision: number;
+  /** Can be stale. `findOpenDateProposal` returns the proposal in force. */
+  @Column('jsonb', { nullable: true }) dateProposal: DateProposal | null;
   @Column('text') status: CarryOutStatus;
   @Column('timestamptz') expiresAt: Date;
   @Column('uuid', { nullable: true }) chosenQuoteId: string | null;
@@ -46,6 +55,7 @@ export class CarryOutRequestEntity {
   @Column('uuid', { nullable: true }) @ForeignKey('partners') partnerId: string | null;
   @Column('integer', { nullable: true }) priceKrw: number | null;
   @Column('uuid', { nullable: true }) paymentId: string | null;
+  @Column('integer', { default: 0 }) extraKrw: number;
   @Column('integer') refundKrw: number;
   @Column('timestamptz', { nullable: true }) startedAt: Date | null;
   @Column('timestamptz', { nullable: true }) completedAt: Date | null;

@@ -1,11 +1,20 @@
-import { isAcceptingQuotes } from '@holgabun/contracts/carry-out/carry-out-rules';
+import { isAcceptingQuotes, isBookingOverdue } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type {
+  CarryOutStatusFilter,
   OperatorCarryOut,
   OperatorCarryOutQuery,
 } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { Page } from '@holgabun/contracts/common/pagination';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type FindOptionsWhere, In, LessThanOrEqual, MoreThan } from 'typeorm';
+import {
+  DataSource,
+  type FindOptionsWhere,
+  In,
+  LessThan,
+  LessThanOrEqual,
+  MoreThan,
+} from 'typeorm';
 import { Clock } from '../../../platform/clock.ts';
 import { findNewestFirstPage } from '../../../platform/database/pagination.ts';
 import { NotFoundError } from '../../../platform/http/api-error.ts';
@@ -13,14 +22,18 @@ import { PartnersService } from '../../../partners/accounts/partners.service.ts'
 import { PhotosService, selectPhotos } from '../../../platform/media/photos.service.ts';
 import { UsersService } from '../../../identity/users/users.service.ts';
 import { toCarryOut } from '../carry-out-responses.ts';
+import { ExtraChargesService } from '../changes/extra-charges.service.ts';
 import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
 import { applyDeadline } from './request-state.ts';
 
 /** Returns alternatives that together match the requests whose status at `now` is `status`. */
 function buildStatusFilters(
-  status: CarryOutRequestEntity['status'],
+  status: CarryOutStatusFilter,
   now: Date,
 ): FindOptionsWhere<CarryOutRequestEntity>[] {
+  if (status === 'overdue') {
+    return [{ status: 'booked', date: LessThan(getSeoulDate(now)) }];
+  }
   if (status === 'expired') {
     return [{ status }, { status: In(['open', 'quoted']), expiresAt: LessThanOrEqual(now) }];
   }
@@ -32,6 +45,7 @@ export class OperatorRequestsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly extraCharges: ExtraChargesService,
     private readonly partners: PartnersService,
     private readonly photos: PhotosService,
     private readonly users: UsersService,
@@ -56,7 +70,7 @@ export class OperatorRequestsService {
     return request;
   }
 
-  /** Adds both parties and the photos, with one statement for each. */
+  /** Adds both parties, the extra charges and the photos, with one statement for each. */
   async describeRequests(requests: CarryOutRequestEntity[]): Promise<OperatorCarryOut[]> {
     const { manager } = this.dataSource;
     const userIds = requests.map((request) => request.userId);
@@ -68,8 +82,15 @@ export class OperatorRequestsService {
     const customers = await this.users.findContacts(manager, userIds);
     const partners = await this.partners.findSummaries(manager, partnerIds);
     const photosById = await this.photos.findPhotosById(manager, photoIds);
+    const extraCharges = await this.extraCharges.listCharges(
+      manager,
+      requests.map((request) => request.id),
+    );
+    const now = this.clock.now();
     return requests.map((request) => ({
-      ...toCarryOut(applyDeadline(request, this.clock.now())),
+      ...toCarryOut(applyDeadline(request, now)),
+      isOverdue: isBookingOverdue(request, now),
+      extraCharges: extraCharges.filter((charge) => charge.requestId === request.id),
       customerName: customers.get(request.userId)?.displayName ?? null,
       customerPhone: customers.get(request.userId)?.phone ?? null,
       partnerId: request.partnerId,

@@ -1,29 +1,22 @@
-import {
-  type CarryOutEvent,
-  type CarryOutStatus,
-} from '@holgabun/contracts/carry-out/carry-out-rules';
+import type { CarryOutEvent } from '@holgabun/contracts/carry-out/carry-out-rules';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager, FindOptionsWhere } from 'typeorm';
+import { PartnersService } from '../../../partners/accounts/partners.service.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { NotFoundError } from '../../../platform/http/api-error.ts';
 import {
   type Actor,
-  type NewStatusChange,
   StatusHistoryService,
 } from '../../../platform/status-history/status-history.service.ts';
 import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
-import { applyDeadline } from './request-state.ts';
+import { applyDeadline, assertPaidStatus, type PaidRequest } from './request-state.ts';
 
-interface RequestStatusChange extends NewStatusChange<CarryOutStatus> {
-  /** Other columns that change with the status. */
-  values?: Partial<CarryOutRequestEntity>;
-}
-
-/** Every write to a request, its quotes or its claims holds the lock on the request's row. */
+/** Every write to a request, its quotes, extra charges or claims holds the lock on the request's row. */
 @Injectable()
 export class RequestStatusService {
   constructor(
     private readonly clock: Clock,
+    private readonly partners: PartnersService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -48,6 +41,19 @@ export class RequestStatusService {
     if (!request) {
       throw new NotFoundError('carry-out request', where.id);
     }
+    return request;
+  }
+
+  /** Locks the approved partner of `partnerUserId`, and then their assignment. */
+  async lockAssignment(
+    manager: EntityManager,
+    partnerUserId: string,
+    id: string,
+    expectedStatus: 'booked' | 'done',
+  ): Promise<PaidRequest> {
+    const partner = await this.partners.lockApprovedPartner(manager, partnerUserId, 'carry_out');
+    const request = await this.lockRequest(manager, { id, partnerId: partner.id });
+    assertPaidStatus(request, expectedStatus);
     return request;
   }
 

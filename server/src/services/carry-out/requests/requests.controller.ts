@@ -5,6 +5,8 @@ import {
   carryOutSchema,
   type CreateCarryOutRequest,
   createCarryOutRequestSchema,
+  type UpdateCarryOutRequest,
+  updateCarryOutRequestSchema,
 } from '@holgabun/contracts/carry-out/carry-out';
 import {
   createPageSchema,
@@ -18,11 +20,12 @@ import {
   type Review,
   reviewSchema,
 } from '@holgabun/contracts/partners/reviews';
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Post, Put, Query } from '@nestjs/common';
 import { NewRecordId } from '../../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
 import { CancellationsService } from '../bookings/cancellations.service.ts';
 import { AssignmentProgressService } from '../bookings/assignment-progress.service.ts';
+import { RequestEditsService } from './request-edits.service.ts';
 import { RequestsService } from './requests.service.ts';
 
 @Controller('carry-out')
@@ -30,6 +33,7 @@ export class RequestsController {
   constructor(
     private readonly cancellations: CancellationsService,
     private readonly assignmentProgress: AssignmentProgressService,
+    private readonly requestEdits: RequestEditsService,
     private readonly requests: RequestsService,
   ) {}
 
@@ -55,6 +59,17 @@ export class RequestsController {
   @Get(':id')
   @Operation('Get a carry-out request', carryOutDetailSchema)
   getRequest(@UserId() userId: string, @IdParam() id: string): Promise<CarryOutDetail> {
+    return this.requests.getDetail(userId, id);
+  }
+
+  @Put(':id')
+  @Operation('Edit a carry-out request that is not booked', carryOutDetailSchema)
+  async editRequest(
+    @UserId() userId: string,
+    @IdParam() id: string,
+    @Body({ schema: updateCarryOutRequestSchema }) values: UpdateCarryOutRequest,
+  ): Promise<CarryOutDetail> {
+    await this.requestEdits.editAsResident(userId, id, values);
     return this.requests.getDetail(userId, id);
   }
 

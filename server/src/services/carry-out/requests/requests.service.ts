@@ -3,12 +3,9 @@ import type {
   CarryOutDetail,
   CreateCarryOutRequest,
 } from '@holgabun/contracts/carry-out/carry-out';
-import {
-  findCarryOutDateErrorCode,
-  getEarliestCarryOutDate,
-  getLatestCarryOutDate,
-  getUnquotedExpiry,
-} from '@holgabun/contracts/carry-out/carry-out-rules';
+import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
+import { formatItemsTitle } from '@holgabun/contracts/carry-out/item-list';
+import { getUnquotedExpiry } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import type { StatusChange } from '@holgabun/contracts/common/status-history';
@@ -18,7 +15,7 @@ import { AddressesService } from '../../../catalog/addresses/addresses.service.t
 import { lockUnsuspendedUser } from '../../../identity/users/active-user-lock.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../../platform/database/pagination.ts';
-import { FieldRuleError, NotFoundError } from '../../../platform/http/api-error.ts';
+import { NotFoundError } from '../../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../../platform/http/idempotency.ts';
 import { NewJobAlertsService } from '../../../partners/job-board/new-job-alerts.service.ts';
 import { PartnersService } from '../../../partners/accounts/partners.service.ts';
@@ -29,17 +26,18 @@ import { QuotasService } from '../../../platform/quotas/quotas.service.ts';
 import { buildDeadlineChange } from '../../../platform/status-history/deadline-change.ts';
 import { StatusHistoryService } from '../../../platform/status-history/status-history.service.ts';
 import { toCarryOut, toClaim } from '../carry-out-responses.ts';
+import { assertTimeWindowOpen } from '../../../partners/accounts/time-window-checks.ts';
+import { ExtraChargesService } from '../changes/extra-charges.service.ts';
+import { QuoteEntity } from '../quotes/quote.entity.ts';
 import { ClaimEntity } from '../claims/claim.entity.ts';
 import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
-import { applyDeadline } from './request-state.ts';
+import { applyDeadline, assertRequestDate, findOpenDateProposal, isPaid } from './request-state.ts';
+import { listStickerOrders } from './sticker-order-queries.ts';
 
-function assertRequestDate(values: CreateCarryOutRequest, now: Date): void {
-  const dateErrorCode = findCarryOutDateErrorCode(values, now);
-  if (dateErrorCode) {
-    const dateRange = `${getEarliestCarryOutDate(now)} and ${getLatestCarryOutDate(now)}`;
-    const message = `date must be between ${dateRange}; sameDay requires today's date and a time before 14:00 in Seoul`;
-    throw new FieldRuleError('date', dateErrorCode, message);
-  }
+export interface NewCarryOutRequest extends CreateCarryOutRequest {
+  id: string;
+  userId: string;
+  address: AddressSnapshot;
 }
 
 @Injectable()
@@ -48,6 +46,7 @@ export class RequestsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
+    private readonly extraCharges: ExtraChargesService,
     private readonly newJobAlerts: NewJobAlertsService,
     private readonly partners: PartnersService,
     private readonly payments: PaymentsService,
@@ -64,10 +63,59 @@ export class RequestsService {
   ): Promise<CarryOut> {
     const request = await createIdempotentRecord(
       () =>
-        this.dataSource.transaction((manager) => this.insertRequest(manager, userId, id, values)),
+        this.dataSource.transaction(async (manager) => {
+          await lockUnsuspendedUser(manager, userId);
+          const address = await this.addresses.getAddressSnapshot(
+            manager,
+            userId,
+            values.addressId,
+          );
+          return this.insertRequest(manager, { ...values, id, userId, address });
+        }),
       () => this.dataSource.manager.findOneBy(CarryOutRequestEntity, { id }),
     );
     return toCarryOut(request);
+  }
+
+  /** The caller holds `lockUnsuspendedUser`. Checks the date, the time window and the quota. */
+  async insertRequest(
+    manager: EntityManager,
+    values: NewCarryOutRequest,
+  ): Promise<CarryOutRequestEntity> {
+    const { id, userId, date, items } = values;
+    const { districtCode, neighborhood } = values.address;
+    const now = this.clock.now();
+    assertRequestDate(values, now);
+    assertTimeWindowOpen('timeWindow', date, values.timeWindow, now);
+    await this.quotas.consumeQuota(manager, userId, 'carry_out', () =>
+      manager.countBy(CarryOutRequestEntity, [
+        { userId, status: In(['open', 'quoted']), expiresAt: MoreThan(now) },
+        { userId, status: 'booked' },
+      ]),
+    );
+    await this.photos.attachPhotos(manager, userId, values.photoIds, id);
+    await manager.insert(CarryOutRequestEntity, {
+      ...values,
+      districtCode,
+      sameDay: date === getSeoulDate(now),
+      status: 'open',
+      expiresAt: getUnquotedExpiry(date, now),
+      refundKrw: 0,
+      completionPhotoIds: [],
+      createdAt: now,
+    });
+    await this.statusHistory.recordChange(manager, [id], {
+      status: 'open',
+      actor: { type: 'resident', id: userId },
+    });
+    await this.newJobAlerts.enqueueAlerts(manager, {
+      kind: 'carry_out',
+      jobId: id,
+      userId,
+      districtCode,
+      params: { title: formatItemsTitle(items), neighborhood, date },
+    });
+    return manager.findOneByOrFail(CarryOutRequestEntity, { id });
   }
 
   async listRequests(userId: string, query: PageQuery): Promise<Page<CarryOut>> {
@@ -94,8 +142,15 @@ export class RequestsService {
       order: { createdAt: 'ASC' },
     });
     const pendingPayment = await this.payments.findPendingPayment(manager, id);
+    const bookedQuote = isPaid(request)
+      ? await manager.findOneBy(QuoteEntity, { requestId: id, partnerId: request.partnerId })
+      : null;
     return {
       ...toCarryOut(request),
+      threadId: bookedQuote?.threadId ?? null,
+      dateProposal: findOpenDateProposal(request, this.clock.now()),
+      extraCharges: isPaid(request) ? await this.extraCharges.listCharges(manager, [id]) : [],
+      stickerOrders: request.status === 'booked' ? await listStickerOrders(manager, id) : [],
       photos: await this.photos.findPhotos(manager, request.photoIds),
       completionPhotos: await this.photos.findPhotos(manager, request.completionPhotoIds),
       history: await this.listHistory(request),
@@ -121,44 +176,5 @@ export class RequestsService {
     }
     const earlierChanges = history.filter((change) => change.status !== status);
     return [...earlierChanges, buildDeadlineChange(status, expiresAt)];
-  }
-
-  private async insertRequest(
-    manager: EntityManager,
-    userId: string,
-    id: string,
-    values: CreateCarryOutRequest,
-  ): Promise<CarryOutRequestEntity> {
-    const now = this.clock.now();
-    assertRequestDate(values, now);
-    await lockUnsuspendedUser(manager, userId);
-    await this.quotas.consumeQuota(manager, userId, 'carry_out', () => manager.countBy(CarryOutRequestEntity, [{ userId, status: In(['open', 'quoted']), expiresAt: MoreThan(now) }, { userId, status: 'booked' }]));
-    const address = await this.addresses.getAddressSnapshot(manager, userId, values.addressId);
-    const { districtCode } = address;
-    await this.photos.attachPhotos(manager, userId, values.photoIds, id);
-    await manager.insert(CarryOutRequestEntity, {
-      ...values,
-      id,
-      userId,
-      address,
-      districtCode,
-      sameDay: values.date === getSeoulDate(now),
-      status: 'open',
-      expiresAt: getUnquotedExpiry(values.date, now),
-      refundKrw: 0,
-      completionPhotoIds: [],
-      createdAt: now,
-    });
-    await this.statusHistory.recordChange(manager, [id], {
-      status: 'open',
-      actor: { type: 'resident', id: userId },
-    });
-    await this.newJobAlerts.enqueueAlerts(manager, {
-      kind: 'carry_out',
-      jobId: id,
-      userId,
-      districtCode,
-    });
-    return manager.findOneByOrFail(CarryOutRequestEntity, { id });
   }
 }

@@ -1,1 +1,0 @@
-export { CarryOutAssignmentScreen as default } from '../../../screens/carry-out/assignment/carry-out-assignment-screen';

@@ -1,0 +1,1 @@
+export { DisputeResponseScreen as default } from '../../../../screens/carry-out/assignment/dispute-response-screen';

@@ -1,0 +1,1 @@
+export { ExtraChargeScreen as default } from '../../../../screens/carry-out/changes/extra-charge-screen';

@@ -1,0 +1,1 @@
+export { BusinessChangeScreen as default } from '../../screens/partners/business-change-screen';
