@@ -23,8 +23,8 @@ import { QuoteEntity } from './quotes/quote.entity.ts';
 import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
 import { applyDeadline, isPaid } from './requests/request-state.ts';
 import { RequestStatusService } from './requests/request-status.service.ts';
-import { LedgerEntryEntity } from './settlements/ledger-entry.entity.ts';
-import { SettlementEntity } from './settlements/settlement.entity.ts';
+import { LedgerEntryEntity } from '../../partners/settlements/ledger-entry.entity.ts';
+import { SettlementEntity } from '../../partners/settlements/settlement.entity.ts';
 
 /** An assignment that has started is left for the partner to complete, until it counts as a no-show. */
 function isCancelledByDeletion(request: CarryOutRequestEntity, now: Date): boolean {
