@@ -77,7 +77,13 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         icon: ClockAlertIcon,
         queues: [{ name: 'overdueOrders' }],
       },
-      { name: 'carryOut', href: '/carry-out/', permission: 'read_records', icon: SofaIcon },
+      {
+        name: 'carryOut',
+        href: '/carry-out/',
+        permission: 'read_records',
+        icon: SofaIcon,
+        queues: [{ name: 'overdueBookings', status: 'overdue' }],
+      },
       {
         name: 'saleListings',
         href: '/sale-listings/',

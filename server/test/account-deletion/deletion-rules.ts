@@ -36,6 +36,7 @@ export const TABLES_BY_DELETION_RULE = {
     'construction_reports',
     'content_reports',
     'deletion_requests',
+    'extra_charges',
     'ledger_entries',
     'order_amendments',
     'order_lines',

@@ -45,7 +45,13 @@ async function becomePartner({ testContext, partner, operator }) {
   const checks = { idDoc: true, record: true, recordCheckDate: '2027-01-07' };
   await getSuccessBody(operator.apiClient.patch(`/operator/partners/${id}/verification`, checks));
   await post(operator, `/operator/partners/${id}/approve`);
-  partner.personalValues.push('1234567891', '올림픽로', '1980-01-31');
+  partner.personalValues.push(
+    application.businessNo,
+    application.businessEmail,
+    '025550134',
+    '올림픽로',
+    '1980-01-31',
+  );
 }
 
 async function useOrders({ testContext, resident, operator, addressId }) {
@@ -141,6 +147,12 @@ async function useCarryOut(fixture) {
   const path = `/carry-out/${request.id}`;
   testContext.clock.moveTo('2027-01-08T00:10:00+09:00');
   await post(partner, `/partner${path}/start`);
+  const charge = await post(partner, `/partner${path}/extra-charges`, {
+    amountKrw: 20_000,
+    reason: `${RESIDENT_TEXT} ${PARTNER_TEXT}`,
+    photoIds: await uploadPhotoIds(partner),
+  });
+  await post(resident, `${path}/extra-charges/${charge.id}/decline`);
   await post(partner, `/partner${path}/complete`, { photoIds: await uploadPhotoIds(partner) });
   await post(resident, `${path}/confirm`);
   await post(resident, `${path}/review`, { rating: 5, text: RESIDENT_TEXT });

@@ -1,4 +1,4 @@
-import type { ActivityRecordType, RecordType } from '@holgabun/contracts/common/records';
+import type { RecordType } from '@holgabun/contracts/common/records';
 import type { QueryKey } from '@tanstack/react-query';
 import { activityKeys, listActivity } from '../../api/activity';
 import {
@@ -20,7 +20,12 @@ import { dictionaryKeys, getEntry } from '../../api/dictionary';
 import { donationKeys, getDonation, listDonations } from '../../api/donations';
 import { getOrder, listOrders, orderKeys } from '../../api/orders';
 import type { PageFetcher } from '../../api/paged-query';
-import { getPartnerAccount, listAssignments, partnerKeys } from '../../api/partners';
+import {
+  getPartnerAccount,
+  listAssignments,
+  listTodayStops,
+  partnerKeys,
+} from '../../api/partners';
 import {
   getSaleAssignment,
   getSaleListing,
@@ -90,7 +95,7 @@ export const DETAIL_QUERIES: Record<
 const CHAT_LIST_QUERY: QueryDefinition = { queryKey: chatKeys.list, fetchPage: listChatThreads };
 
 /** The lists besides Activity that lead to a record of each type. */
-export const LIST_QUERIES: Partial<Record<ActivityRecordType, QueryDefinition[]>> = {
+export const LIST_QUERIES: Partial<Record<RecordType, QueryDefinition[]>> = {
   order: [{ queryKey: orderKeys.list, fetchPage: listOrders }],
   share_post: [{ queryKey: sharePostKeys.list, fetchPage: listOwnPosts }, CHAT_LIST_QUERY],
   pickup_request: [
@@ -110,10 +115,11 @@ export const ACTIVITY_QUERIES: QueryDefinition[] = [
   },
 ];
 
-export const OPEN_ASSIGNMENT_QUERIES = (['active', 'offered'] as const).map(
-  (state): QueryDefinition => ({
+export const OPEN_ASSIGNMENT_QUERIES: QueryDefinition[] = [
+  { queryKey: partnerKeys.today, fetchPage: listTodayStops },
+  ...(['active', 'offered'] as const).map((state): QueryDefinition => ({
     queryKey: partnerKeys.getAssignmentsKey(state),
     fetchPage: (cursor) => listAssignments(state, cursor),
     pageCount: MAX_ACTIVE_PAGE_COUNT,
-  }),
-);
+  })),
+];

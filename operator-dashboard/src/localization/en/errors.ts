@@ -51,6 +51,7 @@ export const errorCodes: typeof korean.errorCodes = {
     'Another operator changed this after you opened it, so nothing was saved. Copy what you typed, then open it again.',
   DICTIONARY_PARENT_INVALID: 'Enter another dictionary entry that is not a kind of this one.',
   DICTIONARY_NAME_TAKEN: 'The dictionary already has an entry with this name.',
+  BUSINESS_NO_IN_USE: 'Another partner has this business number.',
   PARTNER_CHECKS_INCOMPLETE: 'Approval needs all three checks.',
   INVALID_WEIGHT: 'Enter a weight above 0, such as 12.5.',
   PICKUP_DATE_TOO_EARLY: 'This date is too early. Choose a later one.',

@@ -9,6 +9,7 @@ export const overview: typeof korean.overview = {
     donationPickups: 'Donation pickups',
     donationValuations: 'Receipts to issue',
     partnerApplications: 'Partner applications',
+    overdueBookings: 'Overdue carry-outs',
     priceClaims: 'Lowest-price claims',
     disputes: 'Disputes',
     contentReports: 'Reported content',

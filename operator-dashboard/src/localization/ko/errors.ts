@@ -49,6 +49,7 @@ export const errorCodes = {
     '다른 운영자가 먼저 수정해서 저장하지 않았어요. 입력한 내용을 복사해 두고 다시 열어 주세요.',
   DICTIONARY_PARENT_INVALID: '사전에 있는 다른 품목을 입력해 주세요. 하위 품목은 쓸 수 없어요.',
   DICTIONARY_NAME_TAKEN: '같은 이름의 품목이 사전에 이미 있어요.',
+  BUSINESS_NO_IN_USE: '다른 파트너가 등록한 사업자등록번호예요.',
   PARTNER_CHECKS_INCOMPLETE: '세 가지 확인을 모두 마쳐야 승인할 수 있어요.',
   INVALID_WEIGHT: '0보다 큰 무게를 입력해 주세요. 예) 12.5',
   PICKUP_DATE_TOO_EARLY: '너무 이른 날짜예요. 더 늦은 날짜를 골라 주세요.',

@@ -7,6 +7,7 @@ export const overview = {
     donationPickups: '기부 수거',
     donationValuations: '기부 영수증 발급',
     partnerApplications: '파트너 심사',
+    overdueBookings: '작업일이 지난 내려드림',
     priceClaims: '최저가 보상 심사',
     disputes: '분쟁 심사',
     contentReports: '신고된 콘텐츠',

@@ -10,6 +10,7 @@ import {
   PICKUP_REQUEST_ACTIVITY_SOURCE,
   SHARE_POST_ACTIVITY_SOURCE,
 } from '../../services/share/share-sources.ts';
+import type { JobSource } from '../../partners/job-board/job-source-registry.service.ts';
 
 export const ACTIVITY_SOURCES: Record<ActivityRecordType, ActivitySource> = {
   order: ORDER_ACTIVITY_SOURCE,
@@ -21,3 +22,14 @@ export const ACTIVITY_SOURCES: Record<ActivityRecordType, ActivitySource> = {
   donation: DONATION_ACTIVITY_SOURCE,
   construction_report: CONSTRUCTION_ACTIVITY_SOURCE,
 };
+
+/** Selects the assignments of `:partnerId`. Quotes and bids are left to the partner's own lists. */
+export function buildAssignmentActivitySource({ assignmentsSql }: JobSource): ActivitySource {
+  return {
+    selectSql: `
+      SELECT id, status, state = 'active' AS "isActive", NULL AS "pendingAction",
+        coalesce(replace(summary->>'items', chr(10), ', '), summary->>'category', '') AS title,
+        summary->>'bags' AS "itemCount", date, "amountKrw", "createdAt"
+      FROM (${assignmentsSql}) assignments WHERE state <> 'offered'`,
+  };
+}
