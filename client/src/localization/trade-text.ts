@@ -1,7 +1,5 @@
 import type { RecordType } from '@holgabun/contracts/common/records';
 import type { ChatThread } from '@holgabun/contracts/messaging/chat';
-import type { Notification } from '@holgabun/contracts/messaging/notifications';
-import { formatDate } from './formatters';
 import { i18n } from './i18n';
 
 export function formatSaleTitle({ category, qty = 1 }: { category: string; qty?: number }): string {
@@ -25,7 +23,7 @@ export function formatSaleGrade(condition: string | null): string {
 }
 
 /** Returns undefined for a record type whose title is display text instead of an item code. */
-function translateItemCode(recordType: RecordType, code: string): string | undefined {
+export function translateItemCode(recordType: RecordType, code: string): string | undefined {
   switch (recordType) {
     case 'sale_listing':
     case 'sale_job':
@@ -42,13 +40,4 @@ function translateItemCode(recordType: RecordType, code: string): string | undef
 
 export function formatThreadTitle({ recordType, title }: ChatThread): string {
   return title ? (translateItemCode(recordType, title) ?? title) : i18n.t('chat.deletedRecord');
-}
-
-/** The item, neighbourhood and date of a sale, a clothes pickup or a donation. Otherwise empty. */
-export function formatNotificationSubject({ recordType, params }: Notification): string {
-  const { title, neighborhood, date } = params;
-  const itemName = title && translateItemCode(recordType, String(title));
-  return itemName
-    ? [itemName, neighborhood, date && formatDate(String(date))].filter(Boolean).join(' · ')
-    : '';
 }
