@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AccountNotices } from '../../components/account-notices';
-import { Notice, OfflineBanner, Section } from '../../components/ui';
+import { CompanyDetails } from '../../components/company-details';
+import { Notice, OfflineBanner, Section, Text } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useHomeSummary } from '../../hooks/use-home-summary';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
@@ -56,6 +57,11 @@ export function HomeScreen(): ReactNode {
             <ServiceTiles />
           </Section>
           <Notice tone="primary" title={t('home.tip.title')} message={t('home.tip.message')} />
+          {/* Korean e-commerce law requires both on the first screen. */}
+          <Text variant="caption" color="muted">
+            {t('profile.intermediaryNotice')}
+          </Text>
+          <CompanyDetails />
         </View>
       </ScrollView>
       {/* Keeps the light status bar readable once the header has moved from under it. */}
