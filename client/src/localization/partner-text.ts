@@ -4,6 +4,7 @@ import {
   type Province,
   PROVINCES,
 } from '@holgabun/contracts/addresses/districts';
+import { formatItemsTitle } from '@holgabun/contracts/carry-out/item-list';
 import type { JobSummary } from '@holgabun/contracts/partners/job-board';
 import { formatWeight } from './formatters';
 import { getLanguage, i18n } from './i18n';
@@ -48,7 +49,7 @@ export function describeJob(summary: JobSummary): { title: string; detail: strin
   switch (summary.kind) {
     case 'carry_out':
       return {
-        title: summary.items || i18n.t('partners.kinds.carry_out'),
+        title: formatItemsTitle(summary.items) || i18n.t('partners.kinds.carry_out'),
         detail: [formatAccess(summary), formatExtraWork(summary)].filter(Boolean).join(' · '),
       };
     case 'purchase':

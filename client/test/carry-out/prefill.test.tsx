@@ -14,8 +14,8 @@ import { ASSIGNMENT_DATE, START_INSTANT } from './fixtures';
 import { fillRequestUntilDate } from './form-steps';
 
 it.each([
-  ['ko', '혼자 내놓기 무거우신가요?', '쇼파 3인용 × 1'],
-  ['en', 'Too heavy to move?', '쇼파 3인용 (Sofa) × 1'],
+  ['ko', '혼자 내놓기 무거우신가요?', '쇼파 × 1 (3인용)'],
+  ['en', 'Too heavy to move?', '쇼파 × 1 (3인용 · Sofa)'],
 ] as const)(
   "takes a sticker order's sizes and quantities in %s",
   async (language, label, expectedItems) => {

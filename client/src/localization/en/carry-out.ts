@@ -231,6 +231,11 @@ export const carryOut: Translation<typeof korean> = {
     noShowTitle: 'Report a no-show?',
     succeeded: 'Cancelled',
   },
+  startedAtDeletion: {
+    title: 'A carry-out is under way',
+    message:
+      'It is not cancelled. Your partner keeps your address until it ends, and you won’t be able to report a problem.',
+  },
   closed: {
     expiredTitle: 'This request has expired',
     cancelledTitle: 'This carry-out was cancelled',

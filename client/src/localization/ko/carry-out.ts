@@ -218,6 +218,11 @@ export const carryOut = {
     noShowTitle: '미방문으로 신고할까요?',
     succeeded: '취소했어요',
   },
+  startedAtDeletion: {
+    title: '작업 중인 내려드림이 있어요',
+    message:
+      '이 작업은 취소되지 않아요. 끝날 때까지 파트너에게 주소가 보이고, 탈퇴하면 문제를 신고할 수 없어요.',
+  },
   closed: {
     expiredTitle: '요청이 마감됐어요',
     cancelledTitle: '취소된 내려드림이에요',

@@ -9,6 +9,24 @@ import { formatDate } from '../../localization/formatters';
 import { formatAccess, formatExtraWork } from '../../localization/partner-text';
 import { formatTimeWindow } from '../../localization/time-window-text';
 
+/** Shows the details in parentheses, such as a size, less prominently than the name. */
+function ItemRow({ item }: { item: string }): ReactNode {
+  const [name, ...details] = item.split(/(?= \()/);
+  return (
+    <View className="flex-row gap-2">
+      <Text color="primary" aria-hidden>
+        •
+      </Text>
+      <Text weight="semibold" className="flex-1">
+        {name}
+        <Text variant="label" weight="regular" color="muted">
+          {details.join('')}
+        </Text>
+      </Text>
+    </View>
+  );
+}
+
 interface WorkSummaryProps {
   work: Omit<CarryOutAssignment, 'districtName' | 'neighborhood' | 'quote' | 'booking'>;
   location: string;
@@ -25,14 +43,7 @@ export function WorkSummary({ work, location }: WorkSummaryProps): ReactNode {
           {t('carryOut.fields.items')}
         </Text>
         {splitItems(work.items).map((item, index) => (
-          <View key={index} className="flex-row gap-2">
-            <Text color="primary" aria-hidden>
-              •
-            </Text>
-            <Text weight="semibold" className="flex-1">
-              {item}
-            </Text>
-          </View>
+          <ItemRow key={index} item={item} />
         ))}
       </View>
       <PhotoStrip photos={work.photos} />

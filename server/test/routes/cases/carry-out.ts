@@ -76,36 +76,36 @@ export const CARRY_OUT_CASES = [
     'DELETE /quotes/:id': ({ partner, quote }) => ({ caller: partner, id: quote.id }),
   }),
   ...defineCases(OWNER, createBookedAssignment, {
-    'POST /carry-out/:id/cancel': (job) => buildResidentRequest(job),
-    'POST /carry-out/:id/no-show': (job, testContext) => {
+    'POST /carry-out/:id/cancel': (fixture) => buildResidentRequest(fixture),
+    'POST /carry-out/:id/no-show': (fixture, testContext) => {
       testContext.clock.moveTo('2027-01-07T20:00:00+09:00');
-      return buildResidentRequest(job);
+      return buildResidentRequest(fixture);
     },
   }),
   ...defineCases(APPROVED_PARTNER, createBookedAssignment, {
-    'GET /partner/carry-out/:id': (job) => ({
-      ...buildPartnerRequest(job),
+    'GET /partner/carry-out/:id': (fixture) => ({
+      ...buildPartnerRequest(fixture),
       privateText: '"priceKrw":50000',
     }),
   }),
   ...defineCases(ASSIGNED_PARTNER, createBookedAssignment, {
-    'POST /partner/carry-out/:id/start': (job) => buildPartnerRequest(job),
-    'POST /partner/carry-out/:id/cancel': (job) => buildPartnerRequest(job, REASON_BODY),
+    'POST /partner/carry-out/:id/start': (fixture) => buildPartnerRequest(fixture),
+    'POST /partner/carry-out/:id/cancel': (fixture) => buildPartnerRequest(fixture, REASON_BODY),
   }),
   ...defineCases(ASSIGNED_PARTNER, createStartedAssignment, {
-    'POST /partner/carry-out/:id/complete': async (job) =>
-      buildPartnerRequest(job, { photoIds: await uploadPhotoIds(job.partner) }),
+    'POST /partner/carry-out/:id/complete': async (fixture) =>
+      buildPartnerRequest(fixture, { photoIds: await uploadPhotoIds(fixture.partner) }),
   }),
   ...defineCases(OWNER, createCompletedAssignment, {
-    'GET /carry-out/:id': (job) => buildResidentRequest(job),
-    'POST /carry-out/:id/confirm': (job) => buildResidentRequest(job),
-    'POST /carry-out/:id/dispute': (job) => buildResidentRequest(job, REASON_BODY),
-    'POST /carry-out/:id/review': (job) =>
-      buildResidentRequest(job, { rating: 5, text: '친절해요' }),
-    'POST /carry-out/:id/price-claim': async (job) =>
-      buildResidentRequest(job, {
+    'GET /carry-out/:id': (fixture) => buildResidentRequest(fixture),
+    'POST /carry-out/:id/confirm': (fixture) => buildResidentRequest(fixture),
+    'POST /carry-out/:id/dispute': (fixture) => buildResidentRequest(fixture, REASON_BODY),
+    'POST /carry-out/:id/review': (fixture) =>
+      buildResidentRequest(fixture, { rating: 5, text: '친절해요' }),
+    'POST /carry-out/:id/price-claim': async (fixture) =>
+      buildResidentRequest(fixture, {
         lowerPriceKrw: 42_000,
-        photoIds: await uploadPhotoIds(job.resident),
+        photoIds: await uploadPhotoIds(fixture.resident),
       }),
   }),
   ...defineCases(OPERATOR, createBookedAssignment, {
@@ -121,11 +121,11 @@ export const CARRY_OUT_CASES = [
   ...defineCases(OPERATOR, createConfirmedAssignment, {
     'GET /operator/settlements/balances': () => ({}),
     'GET /operator/settlements/export': () => ({}),
-    'POST /operator/settlements': (job) => ({ body: buildSettlementBody(job) }),
-    'GET /operator/settlements': async (job, testContext) => {
+    'POST /operator/settlements': (fixture) => ({ body: buildSettlementBody(fixture) }),
+    'GET /operator/settlements': async (fixture, testContext) => {
       const caller = await signInOperator(testContext);
       await getSuccessBody(
-        caller.apiClient.post('/operator/settlements', buildSettlementBody(job)),
+        caller.apiClient.post('/operator/settlements', buildSettlementBody(fixture)),
       );
       return { caller };
     },
