@@ -3,7 +3,6 @@ import { SAMPLE_CHARITY } from '../../dev/seeds/settings.ts';
 import { AuditLogService } from '../../src/identity/audit-log/audit-log.service.ts';
 import { DonationsPersonalDataService } from '../../src/services/donations/donations-personal-data.service.ts';
 import { ApiError } from '../../src/platform/http/api-error.ts';
-import { requestDeletion } from '../support/account-deletion.ts';
 import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
@@ -237,9 +236,9 @@ it("opens a receipt by its number after the donor's records are purged", async (
 it('names a pending receipt among the effects of a deletion request', async () => {
   await createCollectedDonation(testContext, donor);
 
-  const { openRecords } = await requestDeletion(donor);
+  const { body } = await donor.apiClient.get('/me/deletion-summary');
 
-  expect(openRecords).toEqual([{ recordType: 'donation_receipt', count: 1 }]);
+  expect(body.openRecords).toEqual([{ recordType: 'donation_receipt', count: 1 }]);
 });
 
 describe('a voided receipt', () => {

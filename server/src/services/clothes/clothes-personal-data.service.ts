@@ -58,6 +58,7 @@ export class ClothesPersonalDataService implements PersonalDataProvider {
     for (const pickup of await manager.findBy(ClothesPickupEntity, { userId })) {
       await this.photos.deletePhotos(manager, pickup.scalePhotoIds);
       await this.statusHistory.eraseReasons(manager, [pickup.id]);
+      await this.notifications.deleteNotifications(manager, [pickup.id]);
       await manager.update(ClothesPickupEntity, pickup.id, {
         address: anonymizeAddress(pickup.address),
         scalePhotoIds: [],

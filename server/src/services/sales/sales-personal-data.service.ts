@@ -54,6 +54,7 @@ export class SalesPersonalDataService implements PersonalDataProvider {
 
     for (const { id, address } of await manager.findBy(SaleListingEntity, { userId })) {
       await this.statusHistory.eraseReasons(manager, [id]);
+      await this.notifications.deleteNotifications(manager, [id]);
       await manager.update(SaleListingEntity, id, {
         address: anonymizeAddress(address),
         brand: '',
