@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useServerClock } from '../../src/store/server-time';
 import {
+  createOperatorApi,
   createResident,
   device,
   moveClock,
@@ -158,4 +159,19 @@ it('leads the partner from scheduling to the recorded payout', async () => {
     status: 'transferred',
     amountKrw: 90_000,
   });
+});
+
+it('lets a suspended partner pay what they owe', async () => {
+  const { seller, buyer, path } = await createAcceptedListing();
+  await addBankAccount(seller);
+  await buyer.api.post(`/partner${path}/collect`);
+  const { partner } = await buyer.api.get('/partner');
+  const operatorApi = await createOperatorApi();
+  await operatorApi.post(`/operator/partners/${partner.id}/suspend`, { reason: '서류 만료' });
+  await renderApp({ account: buyer, url: '/partner/status' });
+
+  await pressControl(/90,000원/);
+  await pressControl('입금 완료');
+
+  expect(await screen.findByText('매입을 마쳤어요')).toBeOnTheScreen();
 });

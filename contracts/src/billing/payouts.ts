@@ -110,16 +110,11 @@ export const operatorPayoutQuerySchema = pageQuerySchema.extend({
 });
 export type OperatorPayoutQuery = z.infer<typeof operatorPayoutQuerySchema>;
 
-export const extendPayoutRequestSchema = reasonRequestSchema.extend({
-  outcome: z.literal('still_due'),
-  /** The last day on which the partner may pay. */
-  dueDate: calendarDateSchema,
+export const resolvePayoutRequestSchema = reasonRequestSchema.extend({
+  outcome: z.enum(['paid', 'still_due', 'written_off']),
+  /** For `still_due`, the last day on which the partner may pay. Defaults to today. */
+  dueDate: calendarDateSchema.optional(),
 });
-
-export const resolvePayoutRequestSchema = z.discriminatedUnion('outcome', [
-  reasonRequestSchema.extend({ outcome: z.enum(['paid', 'written_off']) }),
-  extendPayoutRequestSchema,
-]);
 export type ResolvePayoutRequest = z.infer<typeof resolvePayoutRequestSchema>;
 
 /** While this holds, the partner may see the seller's account. */

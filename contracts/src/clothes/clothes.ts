@@ -90,7 +90,7 @@ export type ClothesPickupDetail = z.infer<typeof clothesPickupDetailSchema>;
 
 const clothesBookingSchema = clothesProgressSchema.extend({
   ...visitSchema.shape,
-  /** Null once the pickup is cancelled or its payout is transferred. */
+  /** Null once the pickup is cancelled or its payout is settled, and for a suspended partner. */
   customer: customerContactSchema.nullable(),
 });
 

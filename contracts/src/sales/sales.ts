@@ -138,7 +138,7 @@ export const saleListingDetailSchema = saleListingSchema.extend({
 export type SaleListingDetail = z.infer<typeof saleListingDetailSchema>;
 
 const saleBookingSchema = saleTermsSchema.extend({
-  /** Null once the listing is cancelled or its payout is transferred. */
+  /** Null once the listing is cancelled or its payout is settled, and for a suspended partner. */
   customer: customerContactSchema.nullable(),
   payout: payoutSchema.nullable(),
   history: z.array(statusChangeSchema),

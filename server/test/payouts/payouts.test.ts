@@ -230,6 +230,12 @@ describe('a suspended partner', () => {
     expect(body.assignment.payout.status).toBe('due');
   });
 
+  it("does not see the seller's address or phone number", async () => {
+    const { body } = await sale.partner.apiClient.get(sale.assignmentPath);
+
+    expect(body.assignment.customer).toBeNull();
+  });
+
   it('records the transfer', async () => {
     await sale.partner.apiClient.post(`${sale.payoutPath}/transfer`);
 

@@ -1,9 +1,9 @@
 import type { ApiClient } from '../../local-servers/api-client';
 import type { Scenario } from '../scenario';
 
-function createListingRoute(status: string, isMissed = false) {
+function createListingRoute(status: string, fields: Record<string, unknown> = {}) {
   return async (api: ApiClient) =>
-    `/sale-listings/${await api.findId('/sale-listings', { status, isMissed })}`;
+    `/sale-listings/${await api.findId('/sale-listings', { status, ...fields })}`;
 }
 
 function createAssignmentRoute(state: string, status: string) {
@@ -34,8 +34,16 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'sales-bids', user: 'resident', route: createListingRoute('bidding') },
-  { name: 'sales-lower-price', user: 'resident', route: createListingRoute('accepted') },
-  { name: 'sales-missed', user: 'resident', route: createListingRoute('accepted', true) },
+  {
+    name: 'sales-lower-price',
+    user: 'resident',
+    route: createListingRoute('accepted', { category: 'sofa' }),
+  },
+  {
+    name: 'sales-missed',
+    user: 'resident',
+    route: createListingRoute('accepted', { proposedPriceKrw: null }),
+  },
   { name: 'sales-paid', user: 'resident', route: createListingRoute('collected') },
   { name: 'sales-no-bid', user: 'resident', route: createListingRoute('closed_no_bid') },
   {

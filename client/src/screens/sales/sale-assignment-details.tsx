@@ -98,7 +98,7 @@ export function AssignedSaleDetails({
       />
       {listing.status === 'accepted' && (
         <View className="gap-2.5">
-          {assignment.collectionDate !== null && (
+          {(assignment.collectionDate !== null || assignment.isMissed) && (
             <ScheduleCollectionButton terms={assignment} onSubmit={scheduleMutation.mutateAsync} />
           )}
           <ProposePriceButton listingId={listing.id} />

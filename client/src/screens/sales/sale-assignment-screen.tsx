@@ -53,6 +53,7 @@ function renderNextAction(listing: SaleAssignment, now: Date): ReactNode {
       return assignment && <ScheduleButton listingId={id} terms={assignment} />;
     case 'repricing':
     case 'collecting':
+    case 'missed':
       return assignment && <CollectButton listingId={id} terms={assignment} />;
     case 'paying':
       return assignment?.payout && <RecordTransferButton payout={assignment.payout} />;

@@ -1,8 +1,8 @@
 import {
-  extendPayoutRequestSchema,
   isPayoutOutstanding,
   type Payout,
   PAYOUT_STATUS_TRANSITIONS,
+  resolvePayoutRequestSchema,
 } from '@holgabun/contracts/billing/payouts';
 import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
@@ -22,7 +22,7 @@ function StillDueDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(extendPayoutRequestSchema, {
+  const form = useZodForm(resolvePayoutRequestSchema, {
     outcome: 'still_due',
     dueDate: '',
     reason: '',

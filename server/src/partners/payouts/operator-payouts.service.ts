@@ -34,20 +34,22 @@ const OUTCOME_RECORDS = {
 } as const;
 
 function buildChange(payout: PayoutEntity, request: ResolvePayoutRequest, now: Date): PayoutChange {
-  switch (request.outcome) {
+  const today = getSeoulDate(now);
+  const { outcome, dueDate = today } = request;
+  switch (outcome) {
     case 'paid':
       return { status: 'resolved', transferredAt: payout.transferredAt ?? now };
     case 'written_off':
       return { status: 'written_off', transferredAt: null };
     case 'still_due':
-      if (request.dueDate < getSeoulDate(now)) {
-        const message = `dueDate must not be in the past, received ${request.dueDate}`;
+      if (dueDate < today) {
+        const message = `dueDate must not be in the past, received ${dueDate}`;
         throw new FieldRuleError('dueDate', 'INVALID_DATE', message);
       }
       return {
         status: 'due',
         transferredAt: null,
-        dueAt: toSeoulInstant(request.dueDate, '23:59:59'),
+        dueAt: toSeoulInstant(dueDate, '23:59:59'),
       };
   }
 }

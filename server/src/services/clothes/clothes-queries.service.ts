@@ -75,9 +75,10 @@ export class ClothesQueriesService {
     const history = selectAssignmentHistory(progress.history, 'claimed');
     const { payout } = progress;
     const needsContact = payout ? isPayoutOutstanding(payout) : pickup.status === 'booked';
-    const customer = needsContact
-      ? await this.partners.getCustomerContact(this.manager, pickup)
-      : null;
+    const customer =
+      needsContact && partner.status === 'approved'
+        ? await this.partners.getCustomerContact(this.manager, pickup)
+        : null;
     return {
       ...unassignedView,
       userId: pickup.userId,

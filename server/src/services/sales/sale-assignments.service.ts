@@ -6,7 +6,7 @@ import type {
 } from '@holgabun/contracts/sales/sales';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { Any, DataSource, type EntityManager } from 'typeorm';
 import { TradeRegistry } from '../../partners/payouts/trade-registry.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { ApiError, FieldRuleError, InvalidStatusError } from '../../platform/http/api-error.ts';
@@ -20,6 +20,7 @@ import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
+import { BidEntity } from './bid.entity.ts';
 import { BidsService } from './bids.service.ts';
 import { SALE_LIFECYCLE, SaleListingEntity } from './sale-listing.entity.ts';
 import { SaleQueriesService } from './sale-queries.service.ts';
@@ -173,12 +174,11 @@ export class SaleAssignmentsService implements OnModuleInit {
   private async withdrawPartner(manager: EntityManager, partnerId: string): Promise<void> {
     const listings = await manager
       .createQueryBuilder(SaleListingEntity, 'listing')
-      .where(`listing.status IN ('bidding', 'accepted')`)
-      .andWhere('listing.id IN (SELECT "listingId" FROM bids WHERE "partnerId" = :partnerId)', {
-        partnerId,
-      })
+      .innerJoin(BidEntity, 'bid', 'bid.listingId = listing.id')
+      .where({ status: Any(['bidding', 'accepted']) })
+      .andWhere('bid.partnerId = :partnerId', { partnerId })
       .orderBy('listing.id')
-      .setLock('pessimistic_write')
+      .setLock('pessimistic_write', undefined, ['listing'])
       .getMany();
     for (const listing of listings) {
       if (listing.partnerId === partnerId) {

@@ -9,6 +9,7 @@ import type {
 } from '@holgabun/contracts/sales/sales';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import type { PartnerEntity } from '../../partners/accounts/partner.entity.ts';
 import { TradePartiesService } from '../../partners/payouts/trade-parties.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
@@ -98,7 +99,7 @@ export class SaleQueriesService {
       assertJobVisible(partner, listing);
     }
     return {
-      ...(await this.buildAssignment(listing, isAssigned)),
+      ...(await this.buildAssignment(listing, isAssigned ? partner : null)),
       ownBid: ownBid && { id: ownBid.id, amountKrw: ownBid.amountKrw, threadId: ownBid.threadId },
     };
   }
@@ -106,33 +107,41 @@ export class SaleQueriesService {
   /** The response to a release. The partner may no longer cover the listing's region. */
   async getReleasedAssignment(id: string): Promise<SaleAssignment> {
     const listing = await this.dataSource.manager.findOneByOrFail(SaleListingEntity, { id });
-    return { ...(await this.buildAssignment(listing, false)), ownBid: null };
+    return { ...(await this.buildAssignment(listing, null)), ownBid: null };
   }
 
   private async buildAssignment(
     listing: SaleListingEntity,
-    isAssigned: boolean,
+    assignedPartner: PartnerEntity | null,
   ): Promise<Omit<SaleAssignment, 'ownBid'>> {
     const photos = await this.photos.findPhotos(this.dataSource.manager, listing.photoIds);
     const item = toSaleItem(listing, photos, this.clock.now());
     // Photos show the seller's home, so other partners see them only while the listing is open.
-    const isContentVisible = isAssigned ? item.status !== 'cancelled' : item.status === 'bidding';
+    const isContentVisible = assignedPartner
+      ? item.status !== 'cancelled'
+      : item.status === 'bidding';
     return {
       ...(isContentVisible ? item : { ...item, description: '', photos: [] }),
       districtName: listing.address.districtName,
       neighborhood: listing.address.neighborhood,
-      assignment: isAssigned ? await this.buildBooking(listing) : null,
+      assignment: assignedPartner && (await this.buildBooking(listing, assignedPartner)),
     };
   }
 
-  private async buildBooking(listing: SaleListingEntity): Promise<SaleBooking> {
+  private async buildBooking(
+    listing: SaleListingEntity,
+    partner: PartnerEntity,
+  ): Promise<SaleBooking> {
     const { manager } = this.dataSource;
     const history = await this.statusHistory.listChanges(manager, listing.id);
     const payout = await this.payouts.findPayout(manager, listing.id);
     const needsContact = payout ? isPayoutOutstanding(payout) : listing.status === 'accepted';
     return {
       ...toSaleTerms(listing, this.clock.now()),
-      customer: needsContact ? await this.partners.getCustomerContact(manager, listing) : null,
+      customer:
+        needsContact && partner.status === 'approved'
+          ? await this.partners.getCustomerContact(manager, listing)
+          : null,
       payout,
       history: selectAssignmentHistory(history, 'accepted'),
     };
