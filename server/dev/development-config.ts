@@ -27,6 +27,9 @@ export function createDevelopmentConfig(settings: RequiredSettings & Partial<Con
       address: '서울특별시 강남구 테헤란로 1',
       phone: '02-000-0000',
       email: 'help@holgabun.example',
+      hostingProvider: '구름호스팅 (예시)',
+      smsProvider: '바른문자 (예시)',
+      paymentProvider: '든든페이 (예시)',
     },
     ...settings,
   };

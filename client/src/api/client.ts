@@ -86,8 +86,12 @@ async function requestData<Result>(config: AxiosRequestConfig): Promise<Result> 
   return response.data;
 }
 
-export function getJson<Result>(path: string, params?: object): Promise<Result> {
-  return requestData({ method: 'GET', url: path, params });
+export function getJson<Result>(
+  path: string,
+  params?: object,
+  config?: AxiosRequestConfig,
+): Promise<Result> {
+  return requestData({ ...config, method: 'GET', url: path, params });
 }
 
 /** Repeats a request once after a broken connection, which may have lost only the response. */

@@ -5,6 +5,8 @@ import type {
 import type { User } from '@holgabun/contracts/identity/users';
 import { deleteJson, getJson } from './client';
 
+const EXPORT_TIMEOUT_MS = 120_000;
+
 export const deletionSummaryKeys = {
   detail: ['deletion-summary'],
 };
@@ -18,5 +20,5 @@ export function deleteAccount(): Promise<User> {
 }
 
 export function exportPersonalData(): Promise<PersonalDataExport> {
-  return getJson('/me/export');
+  return getJson('/me/export', {}, { timeout: EXPORT_TIMEOUT_MS });
 }

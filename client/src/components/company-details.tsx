@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import { useCompany } from '../hooks/use-company';
 import { Text } from './ui';
 
-const DETAIL_KEYS = ['representative', 'businessNo', 'mailOrderNo', 'contact'] as const;
+const DETAIL_KEYS = [
+  'representative',
+  'businessNo',
+  'mailOrderNo',
+  'contact',
+  'hostingProvider',
+] as const;
 
 export function CompanyDetails(): ReactNode {
   const { t } = useTranslation();

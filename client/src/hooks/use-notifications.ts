@@ -1,4 +1,7 @@
 import type { Notification } from '@holgabun/contracts/messaging/notifications';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import {
   listNotifications,
   markAllNotificationsRead,
@@ -15,12 +18,25 @@ export function useNotifications(): PagedQuery<Notification> {
 }
 
 /** A failure leaves the notification unread, which needs no message. */
-export function useMarkNotificationRead(id: string): ApiMutation<Notification> {
+export function useMarkNotificationRead(): ApiMutation<Notification, string> {
   return useApiMutation({
-    mutationFn: () => markNotificationRead(id),
+    mutationFn: markNotificationRead,
     invalidates,
     hasInlineError: true,
   });
+}
+
+/** Marks the entries of a record as read while the user looks at it, so that none goes by SMS. */
+export function useMarkRecordNotificationsRead(recordId: string): void {
+  const isFocused = useIsFocused();
+  const { data: notifications } = useNotifications();
+  const unreadId = notifications?.find((item) => item.recordId === recordId && !item.readAt)?.id;
+  const { mutate: markRead } = useMarkNotificationRead();
+  useEffect(() => {
+    if (unreadId && isFocused && AppState.currentState !== 'background') {
+      markRead(unreadId);
+    }
+  }, [unreadId, isFocused, markRead]);
 }
 
 export function useMarkAllNotificationsRead(): ApiMutation<void> {

@@ -1,7 +1,6 @@
 import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
 import type { MessageParams } from '@holgabun/contracts/common/errors';
 import { calendarDateSchema, instantSchema } from '@holgabun/contracts/common/fields';
-import type { Notification } from '@holgabun/contracts/messaging/notifications';
 import type { RecordType } from '@holgabun/contracts/common/records';
 import { formatDate, formatDateTime, formatMoney, formatNumber } from './formatters';
 import { getLanguage, i18n } from './i18n';
@@ -31,7 +30,7 @@ function formatParam(name: string, value: string | number): string | number {
 }
 
 /** Translates a key that is built from a server value, and that any one domain's file may hold. */
-function findDomainText(key: string, params: MessageParams = {}): string | undefined {
+export function findDomainText(key: string, params: MessageParams = {}): string | undefined {
   const domainKeys = Object.keys(korean).map((domain) => `${domain}.${key}`);
   const replace = Object.fromEntries(
     Object.entries(params).map(([name, value]) => [name, formatParam(name, value)]),
@@ -46,21 +45,11 @@ export function getErrorCodeText(code: string, params?: MessageParams): string {
   return findDomainText(`errors.${code}`, params) ?? i18n.t('common.errors.INTERNAL_ERROR');
 }
 
-/** A newer server can send a type or a status that this release has no text for. */
-export function getNotificationText({
-  type,
-  params,
-}: Pick<Notification, 'type' | 'params'>): string {
-  const { englishName } = params;
-  const localParams =
-    getLanguage() === 'en' && englishName ? { ...params, itemName: englishName } : params;
-  return findDomainText(`notifications.${type}`, localParams) ?? i18n.t('common.updated');
-}
-
 export function getLocalTitle({ title, englishTitle }: ActivityItem): string {
   return getLanguage() === 'en' && englishTitle ? englishTitle : title;
 }
 
+/** A newer server can send a status that this release has no text for. */
 export function getStatusLabel(recordType: RecordType, status: string): string {
   return (
     findDomainText(`statuses.${recordType}.${status}`) ??

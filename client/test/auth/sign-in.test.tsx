@@ -28,17 +28,19 @@ it('takes a new user through the code and onboarding to Home', async () => {
 
   await signIn(createPhoneNumber());
   await typeText('이름 또는 별명', '새이웃');
-  await pressControl(/만 14세 이상/);
+  await pressControl('모두 동의해요');
   await pressControl('시작하기');
 
   expect(await screen.findByText(/새이웃님/)).toBeOnTheScreen();
 });
 
-it('does not finish onboarding without consent', async () => {
+it('does not finish onboarding without one of the consents', async () => {
   await renderApp();
   await signIn(createPhoneNumber());
 
   await typeText('이름 또는 별명', '새이웃');
+  await pressControl('모두 동의해요');
+  await pressControl(/제3자 제공/);
   await pressControl('시작하기');
 
   expect(await screen.findByText('꼭 필요한 항목이에요.')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createPaidOrder } from '../orders/fixtures';
 import {
+  createPartner,
   createResident,
   createUser,
   device,
@@ -30,6 +31,18 @@ it('passes the downloaded data to the share sheet', async () => {
 
   expect(device.fileSharing.jsonByFileName.get('holgabun-my-data.json')).toContain(
     account.user.phone,
+  );
+});
+
+it('subscribes a partner to new jobs by SMS', async () => {
+  const account = await createPartner({ kinds: ['carry_out'], regions: ['11'] });
+  await renderApp({ account, url: '/profile' });
+
+  await pressControl('문자 알림');
+  await pressControl('새 일감');
+
+  await waitFor(async () =>
+    expect(await account.api.get('/me/sms-settings')).toMatchObject({ isJobDigestEnabled: true }),
   );
 });
 

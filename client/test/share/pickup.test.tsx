@@ -118,6 +118,14 @@ it("puts a reported post in the operators' queue", async () => {
   );
 });
 
+it('names the item, neighbourhood and date in a notification', async () => {
+  const { owner } = await createPendingRequest();
+
+  await renderApp({ account: owner, url: '/inbox' });
+
+  expect(await screen.findByText(/^3인용 소파 · .+동 · \d+월 \d+일/)).toBeOnTheScreen();
+});
+
 it('opens the record of a notification, which then counts as read', async () => {
   const { owner, post } = await createPendingRequest();
   await renderApp({ account: owner, url: '/inbox' });

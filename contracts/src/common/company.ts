@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The details that Korean e-commerce law requires the operating company to show. */
+/** The details that Korean e-commerce and privacy law require the operating company to show. */
 export const companySchema = z.object({
   name: z.string(),
   representative: z.string(),
@@ -9,5 +9,8 @@ export const companySchema = z.object({
   address: z.string(),
   phone: z.string(),
   email: z.string(),
+  hostingProvider: z.string(),
+  smsProvider: z.string(),
+  paymentProvider: z.string(),
 });
 export type Company = z.infer<typeof companySchema>;

@@ -7,7 +7,7 @@ import { taxIdSchema } from './tax-id.ts';
 export const MAX_DISPLAY_NAME_LENGTH = 20;
 
 /** The effective date of the terms and the privacy policy. It is stored with each consent. */
-export const TERMS_VERSION = '2027-01-07';
+export const TERMS_VERSION = '2027-01-08';
 
 const USER_ROLES = ['resident', 'picker', 'partner'] as const;
 export type UserRole = (typeof USER_ROLES)[number];
@@ -35,11 +35,31 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const onboardingRequestSchema = z.object({
+export const CONSENT_NAMES = [
+  'isAtLeast14',
+  'hasAcceptedTerms',
+  'hasAcceptedDataUse',
+  'hasAcceptedDisclosure',
+] as const;
+export type ConsentName = (typeof CONSENT_NAMES)[number];
+
+const consentSchema = z.boolean().refine(Boolean, describeIssue('REQUIRED', 'must be true'));
+
+export const onboardingFormSchema = z.object({
   displayName: displayNameSchema,
   role: selectableRoleSchema,
-  /** Covers the terms, the privacy policy and the statement of being 14 or over. */
-  hasAcceptedTerms: z.boolean().refine(Boolean, describeIssue('REQUIRED', 'must be true')),
+  isAtLeast14: consentSchema,
+  hasAcceptedTerms: consentSchema,
+  hasAcceptedDataUse: consentSchema,
+  hasAcceptedDisclosure: consentSchema,
+});
+export type OnboardingForm = z.infer<typeof onboardingFormSchema>;
+
+/** A client that asks for one combined consent sends only `hasAcceptedTerms`. */
+export const onboardingRequestSchema = onboardingFormSchema.partial({
+  isAtLeast14: true,
+  hasAcceptedDataUse: true,
+  hasAcceptedDisclosure: true,
 });
 export type OnboardingRequest = z.infer<typeof onboardingRequestSchema>;
 

@@ -17,6 +17,9 @@ export interface PersonalDataProvider {
   /** Removes every personal value and file. The other party's records must still open afterwards. */
   purgeRecords(manager: EntityManager, userId: string): Promise<void>;
 
-  /** Returns the user's own records for download, keyed by section name. */
+  /**
+   * Returns the user's own records for download, keyed by section name. A section that can reach
+   * thousands of rows is a `streamRows` result. `manager` is not in a transaction.
+   */
   exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>>;
 }

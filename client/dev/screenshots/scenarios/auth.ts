@@ -16,7 +16,7 @@ export const scenarios: Scenario[] = [
       await captureScreenshot('code');
       await typeText(t('auth.verify.code'), await readSmsCode(api, phone));
       await typeText(t('profile.displayName'), '새이웃');
-      await pressControl(t('auth.onboarding.consent'));
+      await pressControl(t('auth.onboarding.consentToAll'));
       await captureScreenshot('onboarding');
       await pressControl(t('auth.onboarding.submit'));
     },

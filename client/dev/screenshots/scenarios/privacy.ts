@@ -5,4 +5,6 @@ export const scenarios: Scenario[] = [
   { name: 'privacy-delete-resident', user: 'resident', route: '/settings/delete-account' },
   { name: 'privacy-delete-partner', user: 'partner', route: '/settings/delete-account' },
   { name: 'privacy-delete-new-account', user: 'new', route: '/settings/delete-account' },
+  { name: 'sms-settings-resident', user: 'resident', route: '/settings/sms' },
+  { name: 'sms-settings-partner', user: 'partner', route: '/settings/sms' },
 ];

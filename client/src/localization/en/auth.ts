@@ -23,7 +23,7 @@ export const auth: Translation<typeof korean> = {
   onboarding: {
     title: 'Create your account',
     headline: 'Welcome!\nWhat should we call you?',
-    consent: 'I am 14 or older and agree to the terms of service and the privacy policy (required)',
+    consentToAll: 'Agree to all',
     submit: 'Get started',
   },
 };

@@ -5,6 +5,32 @@ export const legal: Translation<typeof korean> = {
   effectiveDate: 'Effective {{date}}',
   articleTitle: '{{number}}. {{title}}',
   operator: 'Operator and contact',
+  processorList: {
+    title: 'Our processors',
+    hostingProvider: 'Servers and storage',
+    smsProvider: 'Text messages',
+    paymentProvider: 'Payments and refunds',
+  },
+  consents: {
+    isAtLeast14: {
+      label: 'I am 14 or older (required)',
+      description: 'Under 19, you need a legal guardian’s consent to pay or sell.',
+    },
+    hasAcceptedTerms: {
+      label: 'Terms of service (required)',
+      description: 'They cover refunds, prohibited content and disputes.',
+    },
+    hasAcceptedDataUse: {
+      label: 'Collection and use of my information (required)',
+      description:
+        'We use your mobile number, name, address, photos and activity to sign you in and handle your requests. Except for records that the law requires, we erase them within 30 days of your leaving. You may refuse, but then cannot join.',
+    },
+    hasAcceptedDisclosure: {
+      label: 'Sharing with third parties (required)',
+      description:
+        'For a pickup or deal that you request, the local government, partner, neighbour or charity gets what it needs of your name, address, contact and bank account, until the deal and any legal retention end. You may refuse, but then cannot join.',
+    },
+  },
   terms: {
     title: 'Terms of service',
     summary:
@@ -19,6 +45,11 @@ export const legal: Translation<typeof korean> = {
         body: `You may join if you are 14 or older, verify your own mobile number and accept these terms.
 Do not give your verification code to anyone. Tell us at once if someone else is using your account.`,
       },
+      minors: {
+        title: 'Contracts by minors',
+        body: `If you are under 19 and pay or sell without the consent of your legal guardian, you or your guardian may cancel the contract.
+Ask for this in the app or through customer support.`,
+      },
       role: {
         title: 'Our role',
         body: `We take reports of bulky waste and of household construction waste. The local government sets the fees and the collection schedule, and decides whether to accept a report.
@@ -28,12 +59,12 @@ The disposal dictionary is general guidance. Where a local government's rules di
       stickers: {
         title: 'Disposal stickers and refunds',
         body: `After payment you receive a reservation number that stands in for the disposal certificate. Write it clearly on each item, and put the items out on the date and at the place that you reported.
-An order that is not paid within 30 minutes is deleted. You may cancel at any time before collection, for a full refund to the original payment method.
-An item that differs from your report in kind or size may not be collected. You may then change the date or cancel.`,
+An order that is not paid within 30 minutes is deleted. You may change or cancel items at any time before collection. The fee of a cancelled item is refunded in full to the original payment method.
+An item that differs from your report in kind or size may not be collected. You may then change the items or the date, or cancel.`,
       },
       carryOut: {
         title: 'Carry-out',
-        body: `A quote covers carrying and does not include the disposal fee. A booking is confirmed when it is paid.
+        body: `A quote covers carrying and does not include the disposal fee. A booking is confirmed when it is paid. An extra charge applies only if you pay it in the app.
 You are refunded in full if you cancel before the partner starts, or if the partner cancels or does not come. A job is confirmed unless you dispute it within 72 hours of the completion photo.
 Once for each job, within 7 days of completion, you may send a photo of a lower quote for the same work. If we approve the claim, we refund the difference.`,
       },
@@ -46,16 +77,24 @@ The charity inspects donated goods and sets their value. You may cancel a sale o
       conduct: {
         title: 'Content and conduct',
         body: `You keep the rights to what you post. We use it only to provide the service.
-You must not ask for payment for a giveaway, post goods that may not legally be traded, file a false report, harass anyone, or use personal information from a deal for another purpose.
-We may remove content or restrict an account that breaks these rules. You may appeal to customer support.`,
+Posts, photos, chats and reviews must not contain sexual or violent material, hate or discrimination, abuse or threats, advertising, another person's personal information, or anything defamatory or in breach of copyright.
+You must not give away or sell alcohol, tobacco, medicines, narcotics, weapons, live animals, counterfeit or stolen goods, or anything else that may not legally be traded.
+You must not ask for payment for a giveaway, file a false report or review, harass or impersonate anyone, or use personal information from a deal for another purpose.
+You can report a post, a message, a review or a user, and block a user. We refuse a post that contains a prohibited term, and may remove content that breaks these rules.`,
+      },
+      sanctions: {
+        title: 'Restrictions',
+        body: `We may warn or suspend a member who breaks these terms, and will give the reason. You may appeal to customer support. While suspended you can still buy stickers, receive refunds and payouts, contact support and delete your account.
+There are limits on how many posts and requests one account can make in a day or have open at once.`,
       },
       withdrawal: {
         title: 'Leaving',
-        body: 'You may delete your account from Profile at any time. Open requests are then cancelled and refunded, and your personal information is erased as the privacy policy describes.',
+        body: 'You may delete your account from Profile at any time. Open requests, except a job that has started, are then cancelled and refunded, and your personal information is erased as the privacy policy describes. Money owed to you or by you remains owed.',
       },
       liability: {
         title: 'Liability and disputes',
-        body: `We compensate you for damage that we cause intentionally or by negligence. If a dispute arises from a deal that we arranged, we investigate it and take the steps needed to resolve it.
+        body: `We compensate you for damage that we cause intentionally or by negligence.
+You can raise a complaint or a dispute under Help in the app, or with customer support. We investigate it, tell you our progress within 3 business days, and give you our findings or a proposed resolution within 10 business days.
 You may apply to the Korea Consumer Agency for redress. The law of the Republic of Korea governs these terms, and the Civil Procedure Act determines the court.`,
       },
       changes: {
@@ -71,44 +110,67 @@ You may apply to the Korea Consumer Agency for redress. The law of the Republic 
     articles: {
       collection: {
         title: 'What we process, and why',
-        body: `To sign you in: your mobile number, name or nickname, and record of consent.
-To handle reports, giveaways, carry-out, sales and donations: your address and the point you pick on the map, request details, attached photos, chats and reviews.
-For payments and payouts: payment and refund records, and your bank, account number and account holder if you add them. We never receive card details.
-For a donation receipt, if you want one: your name and resident or foreigner registration number, as income tax law requires.
-To review a partner: business details, the representative's name and birth date, an ID photo, and the consent form and result of the record check.
-To prevent abuse: your IP address and a record of requests.`,
+        body: `To sign you in: your mobile number and the one before it, name or nickname, language, last day of use, and record of consents.
+To handle reports, giveaways, carry-out, sales and donations: your address and the point you pick on the map, request details and disposal plans, attached photos, chats and reviews, and a construction waste hauler's vehicle number.
+To notify and support you: your inbox, SMS settings and the texts we sent, keyword alerts with their neighbourhood, and your inquiries and reports.
+For payments and payouts: payment, refund and settlement records, and your bank, account number and account holder if you add them. We never receive card details.
+For a donation receipt, if you want one: your name and resident or foreigner registration number.
+To review a partner: business details and contacts, the representative's name and birth date, an ID photo, and the consent form and result of the record check.
+To prevent abuse: your IP address, a record of requests, and blocks, warnings and suspensions.
+We do not collect your phone's location, or anything for advertising or behavioural analysis.`,
+      },
+      legalBases: {
+        title: 'Legal bases',
+        body: `Accounts, requests, payments, notifications and support: your consent and our contract with you (Personal Information Protection Act, "PIPA", Article 15(1)1 and 4).
+Keeping transaction and access records: a legal duty (PIPA Articles 15(1)2 and 29, E-Commerce Act Article 6).
+Preventing abuse: our legitimate interest (PIPA Article 15(1)6).
+Disclosure to third parties: your consent (PIPA Article 17(1)1).
+A registration number: Income Tax Act Article 160-3 and its decree, on donation receipts (PIPA Article 24-2).
+The result of a partner's record check: the partner's separate consent (PIPA Article 23(1)1).`,
       },
       retention: {
         title: 'How long we keep it',
-        body: `When you ask to delete your account, we hide your profile and posts at once and erase your personal information and files within 30 days.
-Payment records (under the E-Commerce Act) and issued donation receipts (under the Income Tax Act) are kept for five years, apart from the account.
-The dates, amounts, item categories, districts and ratings that the other party's records and the districts' accounts need are kept, without your name, contact, address, photos or text.
-The record of a request for a code is deleted after a day.
-A partner's ID photo and consent form are deleted 30 days after the decision.`,
+        body: `When you ask to delete your account, we hide your profile and posts at once and erase your personal information and files within 30 days. We do the same with an account that has lost its mobile number and is unused for a year.
+Under the E-Commerce Act we keep records of contracts, cancellations and payments for five years, and records of disputes for three. Under the Income Tax Act we keep issued donation receipts for five years. After you leave, they are kept apart from the account.
+Their dates, amounts, item categories, districts, outcomes and ratings remain after that for the other party's records and the districts' accounts, without your name, contact, address, photos or text.
+If money is still owed to you or by you, we keep the name, contact and bank account that the payment needs, encrypted, until it is settled. The payee's details on a partner's settlement are kept for five years.
+We keep the record of a request for a code for a day, the texts we sent for 90 days, and the log of our operators' access to personal information for two years. A partner's ID photo and consent form are deleted 30 days after the decision.
+A photo that is taken out of a post or request cannot be opened from then on, and is deleted once its upload is 7 days old. A reported photo is kept until the report is decided.`,
+      },
+      destruction: {
+        title: 'How we destroy it',
+        body: `A regular automatic job destroys information whose retention has ended. Database values are deleted or erased so that they identify nobody, and photo and document files are deleted from storage.
+A copy in a backup is deleted when that backup expires. Printouts are shredded.`,
       },
       disclosure: {
         title: 'Who receives it',
         body: `We disclose only what a deal that you requested needs. The recipient keeps it only until the deal and any legal duty to keep records have ended.
-The local government and its collector: your address, contact and report, to collect the waste and process the report.
-The partner who has your job: your name, address and contact for the visit, and your account for the payout. Until the job is theirs, partners see only your neighbourhood.
+The local government: your name, address, contact and report, to process the report. Its collection crew sees no name or contact.
+The partner who has your job: your name, address and contact for the visit, and your account for the payout. Until the job is theirs, partners see your neighbourhood and not your address.
 The neighbour whose pickup request you accept: your name and address, never your phone number.
-The charity: what it needs to collect the goods and issue the receipt.`,
+The charity: your name, address and contact for the pickup, and your registration number for the receipt.
+As the E-Commerce Act requires, customers see a partner's business details and business contacts before a deal.
+Anyone who knows a reservation number can see its items, put-out date and status on the certificate page. It shows no name, contact or street address.`,
       },
       processors: {
         title: 'Processors',
-        body: 'Specialist companies send our text messages and process payments. Their contracts forbid any other use of your information, and we supervise them. We collect nothing for advertising or behavioural analysis.',
+        body: `The companies named at the end of this document host our servers and data, send our text messages, and process payments and refunds. Their contracts forbid any other use of your information, and we supervise them.
+The SMS company receives your mobile number and the text. The payment company receives your name and the details of the payment.`,
       },
       permissions: {
         title: 'App permissions',
-        body: 'The camera and your photos are used only to attach pictures, and notifications only to remind you of a put-out date. All are optional. Without them you can use everything except the features that need a photo.',
+        body: `The camera is used only to photograph items, and notifications only to remind you of a put-out date. Both are optional, and the app works without them.
+We do not ask for access to your photo library, and receive only the photos that you pick.`,
       },
       security: {
         title: 'Security',
-        body: 'All traffic is encrypted, and registration and account numbers are stored encrypted. Location data is removed from a photo when it is uploaded. Only operators can open a partner’s documents, and each view is recorded.',
+        body: `All traffic is encrypted, and registration numbers, account numbers and partners' documents are stored encrypted. Location data is removed from a photo when it is uploaded.
+Operators see only what their role and districts need, and each time they read personal information it is logged.
+We ask for a further check when you sign in to an account that was unused for 30 days, or change your payout account.`,
       },
       rights: {
         title: 'Your rights',
-        body: 'From Profile or through customer support, you may at any time ask to see, correct or erase your personal information, or to stop its processing. You can download a copy in the app, and delete your account on our web page without the app. Children under 14 may not join.',
+        body: 'From Profile or through customer support, you may at any time ask to see, correct or erase your personal information, to stop its processing, or to withdraw your consent. You can download a copy in the app, and delete your account on our web page without the app. Children under 14 may not join.',
       },
       contact: {
         title: 'Privacy officer and remedies',

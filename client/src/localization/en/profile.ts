@@ -49,6 +49,7 @@ export const profile: Translation<typeof korean> = {
     businessNo: 'Business registration no. {{businessNo}}',
     mailOrderNo: 'Mail-order registration no. {{mailOrderNo}}',
     contact: 'Support: {{phone}} · {{email}}',
+    hostingProvider: 'Hosting: {{hostingProvider}}',
   },
   intermediaryNotice:
     'For carry-out and for sales of goods and clothes, Holgabun is an intermediary and not a party to the deal. Each partner is responsible for its own service.',

@@ -20,7 +20,7 @@ export const auth = {
   onboarding: {
     title: '가입하기',
     headline: '반가워요!\n어떻게 불러 드릴까요?',
-    consent: '(필수) 만 14세 이상이며, 이용약관과 개인정보 처리방침에 동의해요',
+    consentToAll: '모두 동의해요',
     submit: '시작하기',
   },
 };

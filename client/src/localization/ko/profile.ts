@@ -41,6 +41,7 @@ export const profile = {
     businessNo: '사업자등록번호 {{businessNo}}',
     mailOrderNo: '통신판매업 신고 {{mailOrderNo}}',
     contact: '고객센터 {{phone}} · {{email}}',
+    hostingProvider: '호스팅 서비스 {{hostingProvider}}',
   },
   intermediaryNotice:
     '홀가분은 내려드림, 중고 판매, 헌옷 판매의 통신판매중개자로서 거래 당사자가 아니에요. 각 거래의 책임은 해당 파트너에게 있어요.',

@@ -1,56 +1,38 @@
-import {
-  MAX_DISPLAY_NAME_LENGTH,
-  onboardingRequestSchema,
-} from '@holgabun/contracts/identity/users';
+import { MAX_DISPLAY_NAME_LENGTH, onboardingFormSchema } from '@holgabun/contracts/identity/users';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RoleField } from '../../components/role-field';
-import {
-  Checkbox,
-  FormTextField,
-  ListGroup,
-  ListRow,
-  Screen,
-  SubmitButton,
-  Text,
-} from '../../components/ui';
+import { FormTextField, ListGroup, ListRow, Screen, SubmitButton, Text } from '../../components/ui';
 import { useAuth } from '../../context/auth-context';
 import { useCompleteOnboarding } from '../../hooks/use-profile';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
+import { ConsentFields } from './consent-fields';
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const { signOut } = useAuth();
   const onboardingMutation = useCompleteOnboarding();
   const form = useZodForm({
-    schema: onboardingRequestSchema,
-    defaultValues: { displayName: '', role: 'resident', hasAcceptedTerms: false },
+    schema: onboardingFormSchema,
+    defaultValues: {
+      displayName: '',
+      role: 'resident',
+      isAtLeast14: false,
+      hasAcceptedTerms: false,
+      hasAcceptedDataUse: false,
+      hasAcceptedDisclosure: false,
+    },
   });
   const submitProfile = createSubmitHandler(form, onboardingMutation.mutateAsync);
 
-  // The consent is in the footer, so that its error is never scrolled out of view.
   const footer = (
-    <>
-      <Controller
-        control={form.control}
-        name="hasAcceptedTerms"
-        render={({ field, fieldState }) => (
-          <Checkbox
-            label={t('auth.onboarding.consent')}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <SubmitButton
-        control={form.control}
-        label={t('auth.onboarding.submit')}
-        onPress={submitProfile}
-      />
-    </>
+    <SubmitButton
+      control={form.control}
+      label={t('auth.onboarding.submit')}
+      onPress={submitProfile}
+    />
   );
 
   return (
@@ -71,6 +53,7 @@ export function OnboardingScreen(): ReactNode {
         name="role"
         render={({ field }) => <RoleField value={field.value} onChange={field.onChange} />}
       />
+      <ConsentFields form={form} />
       <ListGroup>
         <ListRow title={t('legal.terms.title')} onPress={() => router.push('/legal/terms')} />
         <ListRow title={t('legal.privacy.title')} onPress={() => router.push('/legal/privacy')} />

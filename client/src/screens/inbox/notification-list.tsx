@@ -8,7 +8,10 @@ import { Card, EmptyState, PagedList, RowIcon, Text } from '../../components/ui'
 import { useMarkNotificationRead, useNotifications } from '../../hooks/use-notifications';
 import { useServerNow } from '../../hooks/use-server-now';
 import { formatRelativeTime } from '../../localization/formatters';
-import { getNotificationText } from '../../localization/messages';
+import {
+  formatNotificationSubject,
+  getNotificationText,
+} from '../../localization/notification-text';
 import { getRecordHref } from '../../utils/record-links';
 
 const RECORD_ICONS = {
@@ -33,13 +36,14 @@ function NotificationCard({
   const { id, recordType, recordId } = notification;
   const isUnread = notification.readAt === null;
   const text = getNotificationText(notification);
+  const subject = formatNotificationSubject(notification);
   const serviceName = t(`activity.types.${recordType}`, { defaultValue: '' });
   const age = formatRelativeTime(notification.createdAt, now);
-  const markReadMutation = useMarkNotificationRead(id);
+  const markReadMutation = useMarkNotificationRead();
 
   function openRecord(): void {
     if (isUnread) {
-      markReadMutation.mutate();
+      markReadMutation.mutate(id);
     }
     router.push(getRecordHref(recordType, recordId));
   }
@@ -47,7 +51,9 @@ function NotificationCard({
   return (
     <Card
       className="flex-row"
-      accessibilityLabel={[isUnread && t('inbox.unread'), text, age].filter(Boolean).join(', ')}
+      accessibilityLabel={[isUnread && t('inbox.unread'), text, subject, age]
+        .filter(Boolean)
+        .join(', ')}
       onPress={openRecord}
     >
       <RowIcon
@@ -59,6 +65,7 @@ function NotificationCard({
         <Text variant="label" weight={isUnread ? 'semibold' : 'regular'}>
           {text}
         </Text>
+        {subject !== '' && <Text variant="caption">{subject}</Text>}
         <Text variant="caption" color="muted">
           {[serviceName, age].filter(Boolean).join(' · ')}
         </Text>

@@ -10,6 +10,7 @@ import { useServerNow } from '../../hooks/use-server-now';
 import { formatRelativeTime } from '../../localization/formatters';
 import { i18n } from '../../localization/i18n';
 import { formatUserName } from '../../localization/messages';
+import { formatThreadTitle } from '../../localization/trade-text';
 import { getRecordHref } from '../../utils/record-links';
 
 function getPreviewText({ isBlocked, lastMessageText, lastMessagePhotoCount }: ChatThread): string {
@@ -29,7 +30,7 @@ function ThreadCard({ thread, now }: { thread: ChatThread; now: Date }): ReactNo
   const { t } = useTranslation();
   const { unreadCount } = thread;
   const name = formatUserName(thread.otherUserName);
-  const title = thread.title || t('chat.deletedRecord');
+  const title = formatThreadTitle(thread);
   const preview = getPreviewText(thread);
   const unreadLabel = unreadCount > 0 && t('inbox.unreadMessages', { count: unreadCount });
 

@@ -7,11 +7,11 @@ import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Card, Icon, Text } from '../../components/ui';
 import { usePickupRequest } from '../../hooks/use-share';
 import { getStatusLabel } from '../../localization/messages';
+import { formatThreadTitle } from '../../localization/trade-text';
 import { getRecordHref } from '../../utils/record-links';
 
 function RecordCard({ thread, caption }: { thread: ChatThread; caption: string }): ReactNode {
-  const { t } = useTranslation();
-  const title = thread.title || t('chat.deletedRecord');
+  const title = formatThreadTitle(thread);
   return (
     <Card
       isPadded={false}

@@ -2,8 +2,27 @@ import { TERMS_VERSION } from '@holgabun/contracts/identity/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompanyDetails } from '../../components/company-details';
-import { Card, Notice, Screen, Section, Text } from '../../components/ui';
+import { Card, Notice, Screen, Section, SummaryRow, Text } from '../../components/ui';
+import { useCompany } from '../../hooks/use-company';
 import { formatLongDate } from '../../localization/formatters';
+
+const PROCESSOR_KEYS = ['hostingProvider', 'smsProvider', 'paymentProvider'] as const;
+
+function ProcessorList(): ReactNode {
+  const { t } = useTranslation();
+  const { data: company } = useCompany();
+  if (!company) {
+    return null;
+  }
+  return (
+    <Card>
+      <Text variant="label">{t('legal.processorList.title')}</Text>
+      {PROCESSOR_KEYS.map((key) => (
+        <SummaryRow key={key} label={t(`legal.processorList.${key}`)} value={company[key]} />
+      ))}
+    </Card>
+  );
+}
 
 function LegalDocument({ name }: { name: 'terms' | 'privacy' }): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +45,7 @@ function LegalDocument({ name }: { name: 'terms' | 'privacy' }): ReactNode {
           ))}
         </Section>
       ))}
+      {name === 'privacy' && <ProcessorList />}
       <Card>
         <Text variant="label">{t('legal.operator')}</Text>
         <CompanyDetails />

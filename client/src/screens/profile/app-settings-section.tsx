@@ -32,6 +32,11 @@ export function AppSettingsSection(): ReactNode {
           onChange={(theme) => usePreferences.setState({ theme })}
         />
         <ListRow
+          icon="message-text-outline"
+          title={t('inbox.sms.title')}
+          onPress={() => router.push('/settings/sms')}
+        />
+        <ListRow
           icon="camera-outline"
           title={t('profile.permissions')}
           onPress={() => router.push('/settings/permissions')}

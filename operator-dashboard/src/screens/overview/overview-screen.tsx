@@ -19,6 +19,7 @@ import { Screen } from '../../components/screen';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { MetricCard } from './metric-card';
 import { QueueCards } from './queue-cards';
+import { SmsSection } from './sms-section';
 
 const PERIOD_DAY_COUNTS = [7, DEFAULT_STATISTICS_DAY_COUNT, MAX_STATISTICS_DAY_COUNT];
 
@@ -73,6 +74,7 @@ export function OverviewScreen(): ReactNode {
     <Screen title={t('navigation.overview')} description={t('overview.description')}>
       <QueueCards />
       <PermissionGuard permission="read_statistics">
+        <SmsSection />
         <StatisticsSection />
       </PermissionGuard>
     </Screen>

@@ -1,11 +1,10 @@
 import {
   type DeletionSummary,
   deletionSummarySchema,
-  type PersonalDataExport,
   personalDataExportSchema,
 } from '@holgabun/contracts/aggregation/account-deletion';
 import { type User, userSchema } from '@holgabun/contracts/identity/users';
-import { Controller, Delete, Get } from '@nestjs/common';
+import { Controller, Delete, Get, StreamableFile } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
@@ -36,7 +35,8 @@ export class AccountDeletionController {
 
   @Get('export')
   @Operation('Export the personal data of the account', personalDataExportSchema)
-  exportPersonalData(@UserId() userId: string): Promise<PersonalDataExport> {
-    return this.dataExport.exportPersonalData(userId);
+  async exportPersonalData(@UserId() userId: string): Promise<StreamableFile> {
+    const json = await this.dataExport.exportPersonalData(userId);
+    return new StreamableFile(json, { type: 'application/json; charset=utf-8' });
   }
 }

@@ -1,10 +1,34 @@
-import type { PersonalDataExport } from '@holgabun/contracts/aggregation/account-deletion';
+import { Readable } from 'node:stream';
 import { Inject, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { PERSONAL_DATA_PROVIDERS } from './personal-data-providers.ts';
+
+const MIN_CHUNK_LENGTH = 16_384;
+
+function isList(value: unknown): value is unknown[] | AsyncIterable<unknown> {
+  return Array.isArray(value) || (value instanceof Object && Symbol.asyncIterator in value);
+}
+
+async function* serializeSection(section: unknown): AsyncGenerator<string> {
+  if (!isList(section)) {
+    yield JSON.stringify(section ?? null);
+    return;
+  }
+  let chunk = '[';
+  let separator = '';
+  for await (const item of section) {
+    chunk += separator + JSON.stringify(item);
+    separator = ',';
+    if (chunk.length >= MIN_CHUNK_LENGTH) {
+      yield chunk;
+      chunk = '';
+    }
+  }
+  yield `${chunk}]`;
+}
 
 @Injectable()
 export class DataExportService {
@@ -15,18 +39,26 @@ export class DataExportService {
     @Inject(PERSONAL_DATA_PROVIDERS) private readonly providers: PersonalDataProvider[],
   ) {}
 
-  /** Every section is read from one snapshot of the database. */
-  async exportPersonalData(userId: string): Promise<PersonalDataExport> {
-    // The quota has its own transaction, because a snapshot would not see a concurrent count.
+  /** Returns the JSON of a `PersonalDataExport`. A failure destroys the stream before its end. */
+  async exportPersonalData(userId: string): Promise<Readable> {
     await this.dataSource.transaction((manager) =>
       this.quotas.consumeQuota(manager, userId, 'data_export'),
     );
-    return this.dataSource.transaction('REPEATABLE READ', async (manager) => {
-      const sections: PersonalDataExport['sections'] = {};
-      for (const provider of this.providers) {
-        Object.assign(sections, await provider.exportRecords(manager, userId));
+    return Readable.from(this.serializeExport(userId), { objectMode: false });
+  }
+
+  /** Reads outside a transaction, which would hold a connection for as long as the download takes. */
+  private async *serializeExport(userId: string): AsyncGenerator<string> {
+    yield `{"exportedAt":${JSON.stringify(this.clock.now())},"sections":{`;
+    let separator = '';
+    for (const provider of this.providers) {
+      const sections = await provider.exportRecords(this.dataSource.manager, userId);
+      for (const [name, section] of Object.entries(sections)) {
+        yield `${separator}${JSON.stringify(name)}:`;
+        yield* serializeSection(section);
+        separator = ',';
       }
-      return { exportedAt: this.clock.now().toISOString(), sections };
-    });
+    }
+    yield '}}';
   }
 }

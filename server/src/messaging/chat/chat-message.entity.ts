@@ -2,7 +2,7 @@ import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 
 @Entity('chat_messages')
 @Index('chat_messages_by_thread', ['threadId', 'sequenceNo'], { unique: true })
-@Index('chat_messages_by_sender', ['senderId'])
+@Index('chat_messages_by_sender', ['senderId', 'sentAt', 'id'])
 export class ChatMessageEntity {
   @PrimaryColumn('uuid') id: string;
   @Column('uuid') @ForeignKey('chat_threads') threadId: string;

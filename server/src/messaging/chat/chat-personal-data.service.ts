@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager } from 'typeorm';
+import { streamRows } from '../../platform/database/row-stream.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { ChatMessageEntity } from './chat-message.entity.ts';
 import { ChatParticipantEntity } from './chat-participant.entity.ts';
@@ -25,11 +26,11 @@ export class ChatPersonalDataService implements PersonalDataProvider {
   }
 
   async exportRecords(manager: EntityManager, senderId: string): Promise<Record<string, unknown>> {
-    const chatMessages = await manager.find(ChatMessageEntity, {
-      select: { id: true, threadId: true, text: true, photoIds: true, sentAt: true },
-      where: { senderId },
-      order: { sentAt: 'ASC' },
-    });
+    const chatMessages = streamRows(
+      manager.createQueryBuilder(ChatMessageEntity, 'message').where({ senderId }),
+      'sentAt',
+      ({ id, threadId, text, photoIds, sentAt }) => ({ id, threadId, text, photoIds, sentAt }),
+    );
     return { chatMessages };
   }
 }

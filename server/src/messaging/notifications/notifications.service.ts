@@ -14,6 +14,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { streamRows } from '../../platform/database/row-stream.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
@@ -113,8 +114,10 @@ export class NotificationsService implements PersonalDataProvider {
   }
 
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
-    const notifications = await manager.findBy(NotificationEntity, { userId });
-    return { notifications: notifications.map(toNotification) };
+    const queryBuilder = manager
+      .createQueryBuilder(NotificationEntity, 'notification')
+      .where({ userId });
+    return { notifications: streamRows(queryBuilder, 'createdAt', toNotification) };
   }
 
   /** Sends one event for each record type, so that a large batch costs one broadcast. */

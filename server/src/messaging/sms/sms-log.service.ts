@@ -15,6 +15,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager, LessThan, MoreThanOrEqual } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { streamRows } from '../../platform/database/row-stream.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import { SmsMessageEntity } from './sms-message.entity.ts';
@@ -82,8 +83,8 @@ export class SmsLogService implements OnModuleInit, PersonalDataProvider {
   }
 
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
-    const messages = await manager.findBy(SmsMessageEntity, { userId });
-    return { smsMessages: messages.map(toSmsLogEntry) };
+    const queryBuilder = manager.createQueryBuilder(SmsMessageEntity, 'message').where({ userId });
+    return { smsMessages: streamRows(queryBuilder, 'createdAt', toSmsLogEntry) };
   }
 
   private async deleteOldMessages(): Promise<void> {

@@ -40,8 +40,11 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     z.tuple([encryptionKeySchema], encryptionKeySchema),
   ),
   SIGNING_SECRET: secretSchema,
+  HOSTING_PROVIDER_NAME: textSchema,
+  SMS_PROVIDER_NAME: textSchema,
   SMS_PROVIDER_URL: httpsUrlSchema,
   SMS_PROVIDER_SECRET: textSchema,
+  PAYMENT_GATEWAY_NAME: textSchema,
   PAYMENT_GATEWAY_URL: httpsUrlSchema,
   PAYMENT_GATEWAY_SECRET: textSchema,
   PAYMENT_WEBHOOK_SECRET: secretSchema,
@@ -95,6 +98,9 @@ export function toConfig(environment: ServerEnvironment): Config {
       address: environment.COMPANY_ADDRESS,
       phone: environment.COMPANY_PHONE,
       email: environment.COMPANY_EMAIL,
+      hostingProvider: environment.HOSTING_PROVIDER_NAME,
+      smsProvider: environment.SMS_PROVIDER_NAME,
+      paymentProvider: environment.PAYMENT_GATEWAY_NAME,
     },
   };
 }

@@ -10,23 +10,15 @@ import {
   signedUrlQuerySchema,
   UrlSigner,
 } from '../crypto/url-signer.service.ts';
-import { NotFoundError } from '../http/api-error.ts';
 import { NewRecordId } from '../http/idempotency.ts';
 import { AcceptsFile, Access, IdParam, Operation, UserId } from '../http/route-decorators.ts';
 import { readUploadedFile } from '../http/uploaded-file.ts';
-import { MediaStorage } from './media-storage.service.ts';
-import {
-  getPhotoMediaKey,
-  getPhotoPath,
-  type PhotoVariant,
-  photoVariantSchema,
-} from './photo-files.ts';
+import { getPhotoPath, type PhotoVariant, photoVariantSchema } from './photo-files.ts';
 import { PhotosService } from './photos.service.ts';
 
 @Controller('photos')
 export class PhotosController {
   constructor(
-    private readonly mediaStorage: MediaStorage,
     private readonly photos: PhotosService,
     private readonly urlSigner: UrlSigner,
   ) {}
@@ -53,10 +45,7 @@ export class PhotosController {
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<Buffer> {
     this.urlSigner.verifyPath(getPhotoPath(id, variant), query);
-    const bytes = await this.mediaStorage.readFile(getPhotoMediaKey(id, variant));
-    if (!bytes) {
-      throw new NotFoundError('photo', id);
-    }
+    const bytes = await this.photos.readPhotoFile(id, variant);
     reply.type('image/jpeg').header('cache-control', 'private, max-age=604800, immutable');
     return bytes;
   }

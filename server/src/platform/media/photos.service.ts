@@ -10,7 +10,8 @@ import { Clock } from '../clock.ts';
 import { Config } from '../config/config.ts';
 import { UrlSigner } from '../crypto/url-signer.service.ts';
 import { processInBatches } from '../database/batches.ts';
-import { FieldRuleError } from '../http/api-error.ts';
+import { streamRows } from '../database/row-stream.ts';
+import { FieldRuleError, NotFoundError } from '../http/api-error.ts';
 import { createIdempotentRecord } from '../http/idempotency.ts';
 import { JobsService } from '../queue/jobs.service.ts';
 import { QuotasService } from '../quotas/quotas.service.ts';
@@ -20,7 +21,7 @@ import { MediaStorage } from './media-storage.service.ts';
 import type { PersonalDataProvider } from '../personal-data-provider.ts';
 import { PhotoAttachmentEntity } from './photo-attachment.entity.ts';
 import { PhotoEntity } from './photo.entity.ts';
-import { getPhotoMediaKey, getPhotoPath } from './photo-files.ts';
+import { getPhotoMediaKey, getPhotoPath, type PhotoVariant } from './photo-files.ts';
 
 const THUMBNAIL_LONG_EDGE_PX = 400;
 const MAX_WAITING_UPLOAD_COUNT = 60;
@@ -68,7 +69,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
     manager: EntityManager,
     ownerId: string,
     photoIds: string[],
-    recordId = ownerId,
+    recordId: string,
   ): Promise<void> {
     if (photoIds.length === 0) {
       return;
@@ -76,7 +77,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
     const { affected } = await manager.update(
       PhotoEntity,
       { id: Any(photoIds), ownerId },
-      { isAttached: true },
+      { isAttached: true, isHidden: false },
     );
     if (affected !== new Set(photoIds).size) {
       throw new FieldRuleError(
@@ -94,7 +95,10 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
       .execute();
   }
 
-  /** Removes all photos from `recordIds`. The hourly job deletes those that no other record uses. */
+  /**
+   * Removes all photos from `recordIds`, and hides those that no other record uses. Their files stay
+   * until the upload is 7 days old, because the draft of an expired order can send them again.
+   */
   async detachPhotos(manager: EntityManager, recordIds: string[]): Promise<void> {
     const attachments = await manager.findBy(PhotoAttachmentEntity, { recordId: Any(recordIds) });
     if (attachments.length === 0) {
@@ -113,12 +117,16 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
     });
     const attachedIds = new Set(otherAttachments.map(({ photoId }) => photoId));
     const unattachedIds = photoIds.filter((photoId) => !attachedIds.has(photoId));
-    await manager.update(PhotoEntity, { id: Any(unattachedIds) }, { isAttached: false });
+    await manager.update(
+      PhotoEntity,
+      { id: Any(unattachedIds) },
+      { isAttached: false, isHidden: true },
+    );
   }
 
   /** Loads the photos of a whole page of records in one statement. */
   async findPhotosById(manager: EntityManager, photoIds: string[]): Promise<Map<string, Photo>> {
-    const rows = await manager.findBy(PhotoEntity, { id: Any(photoIds) });
+    const rows = await manager.findBy(PhotoEntity, { id: Any(photoIds), isHidden: false });
     return new Map(rows.map((row) => [row.id, this.toPhoto(row)]));
   }
 
@@ -126,6 +134,15 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
     return photoIds.length === 0
       ? []
       : selectPhotos(await this.findPhotosById(manager, photoIds), photoIds);
+  }
+
+  async readPhotoFile(id: string, variant: PhotoVariant): Promise<Buffer> {
+    const isServed = await this.dataSource.manager.existsBy(PhotoEntity, { id, isHidden: false });
+    const bytes = isServed && (await this.mediaStorage.readFile(getPhotoMediaKey(id, variant)));
+    if (!bytes) {
+      throw new NotFoundError('photo', id);
+    }
+    return bytes;
   }
 
   async deletePhotos(manager: EntityManager, photoIds: string[]): Promise<void> {
@@ -145,9 +162,11 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
   }
 
   async exportRecords(manager: EntityManager, ownerId: string): Promise<Record<string, unknown>> {
-    const photos = await manager.findBy(PhotoEntity, { ownerId });
+    const queryBuilder = manager
+      .createQueryBuilder(PhotoEntity, 'photo')
+      .where({ ownerId, isHidden: false });
     return {
-      photos: photos.map((photo) => ({
+      photos: streamRows(queryBuilder, 'createdAt', (photo) => ({
         id: photo.id,
         url: new URL(this.toPhoto(photo).url, this.config.publicUrl).href,
       })),
@@ -165,6 +184,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
       width: image.width,
       height: image.height,
       isAttached: false,
+      isHidden: false,
       createdAt: this.clock.now(),
     };
     // The row commits only after both files are written, and a repeated request overwrites neither.

@@ -1,0 +1,27 @@
+import type { Notification } from '@holgabun/contracts/messaging/notifications';
+import { formatDate } from './formatters';
+import { getLanguage, i18n } from './i18n';
+import { findDomainText } from './messages';
+import { translateItemCode } from './trade-text';
+
+function getEnglishName({ englishName }: Notification['params']): string | undefined {
+  return getLanguage() === 'en' && englishName ? String(englishName) : undefined;
+}
+
+/** A newer server can send a type that this release has no text for. */
+export function getNotificationText({
+  type,
+  params,
+}: Pick<Notification, 'type' | 'params'>): string {
+  const englishName = getEnglishName(params);
+  const localParams = englishName ? { ...params, itemName: englishName } : params;
+  return findDomainText(`notifications.${type}`, localParams) ?? i18n.t('common.updated');
+}
+
+/** Names the item, neighbourhood and date. It is empty for an entry about an account. */
+export function formatNotificationSubject({ recordType, params }: Notification): string {
+  const { title, neighborhood, date } = params;
+  const itemName =
+    getEnglishName(params) ?? (title && (translateItemCode(recordType, String(title)) ?? title));
+  return [itemName, neighborhood, date && formatDate(String(date))].filter(Boolean).join(' · ');
+}
