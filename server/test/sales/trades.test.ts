@@ -206,7 +206,7 @@ describe('a record inserted from an address snapshot', () => {
     const partner = await createPartner(testContext);
 
     await testContext.dataSource.transaction((manager) =>
-      testContext.application.get(SaleListingsService).insertListing(manager, fields),
+      testContext.application.get(SaleListingsService).insertListings(manager, fields, [fields]),
     );
 
     expect((await partner.apiClient.get(`/partner/sale-listings/${fields.id}`)).body).toMatchObject(

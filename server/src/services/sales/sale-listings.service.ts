@@ -9,7 +9,7 @@ import type {
 } from '@holgabun/contracts/sales/sales';
 import { addDuration } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, MoreThan } from 'typeorm';
+import { Any, DataSource, type EntityManager, MoreThan } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
@@ -25,11 +25,10 @@ import { SaleListingEntity } from './sale-listing.entity.ts';
 import { SaleQueriesService } from './sale-queries.service.ts';
 import { SaleStatusService } from './sale-status.service.ts';
 
+type Seller = Pick<SaleListingEntity, 'userId' | 'addressId' | 'address'>;
+
 /** An omitted `brand`, `ageYears` or `condition` shows to partners as not stated. */
-export type NewListing = Pick<
-  SaleListingEntity,
-  'id' | 'userId' | 'addressId' | 'address' | 'category' | 'photoIds'
-> &
+export type NewListing = Pick<SaleListingEntity, 'id' | 'category' | 'photoIds'> &
   Partial<Pick<SaleListingEntity, 'brand' | 'ageYears' | 'condition' | 'qty' | 'description'>>;
 
 /** A listing past its deadline is closed, whether or not the closing job has run. */
@@ -67,12 +66,9 @@ export class SaleListingsService {
       () =>
         this.dataSource.transaction(async (manager) => {
           await lockUnsuspendedUser(manager, userId);
-          const address = await this.addresses.getAddressSnapshot(
-            manager,
-            userId,
-            request.addressId,
-          );
-          await this.insertListing(manager, { ...request, id, userId, address });
+          const { addressId } = request;
+          const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
+          await this.insertListings(manager, { userId, addressId, address }, [{ ...request, id }]);
         }),
       () => this.dataSource.manager.findOneBy(SaleListingEntity, { id, userId }),
     );
@@ -160,33 +156,41 @@ export class SaleListingsService {
   }
 
   /** The caller has called `lockUnsuspendedUser`. */
-  async insertListing(manager: EntityManager, fields: NewListing): Promise<SaleListingEntity> {
-    const { id, userId, address, photoIds } = fields;
-    if (photoIds.length === 0) {
+  async insertListings(
+    manager: EntityManager,
+    seller: Seller,
+    listings: NewListing[],
+  ): Promise<void> {
+    const { userId, address } = seller;
+    if (listings.some(({ photoIds }) => photoIds.length === 0)) {
       throw new FieldRuleError('photoIds', 'TOO_FEW', 'photoIds must have at least 1 item', 1);
     }
     const createdAt = this.clock.now();
     const closesAt = addDuration(createdAt, BIDDING_DURATION_MS);
-    await this.quotas.consumeQuota(manager, userId, 'sale_listing', () =>
-      countOpenListings(manager, userId, createdAt),
-    );
-    await this.photos.attachPhotos(manager, userId, photoIds, id);
-    await manager.insert(SaleListingEntity, {
+    const countOpen = (): Promise<number> => countOpenListings(manager, userId, createdAt);
+    await this.quotas.consumeQuota(manager, userId, 'sale_listing', countOpen, listings.length);
+    for (const { id, photoIds } of listings) {
+      await this.photos.attachPhotos(manager, userId, photoIds, id);
+    }
+    const rows = listings.map((fields) => ({
       ...fields,
+      ...seller,
       brand: fields.brand ?? '',
       description: fields.description ?? '',
       districtCode: address.districtCode,
-      status: 'bidding',
+      status: 'bidding' as const,
       closesAt,
       nextDeadlineAt: closesAt,
       createdAt,
-    });
-    await this.statusHistory.recordChange(manager, [id], {
+    }));
+    await manager.insert(SaleListingEntity, rows);
+    const listingIds = listings.map((listing) => listing.id);
+    await this.statusHistory.recordChange(manager, listingIds, {
       status: 'bidding',
       actor: { type: 'resident', id: userId },
     });
-    const listing = await manager.findOneByOrFail(SaleListingEntity, { id });
-    await this.saleStatus.alertPartners(manager, listing);
-    return listing;
+    for (const listing of await manager.findBy(SaleListingEntity, { id: Any(listingIds) })) {
+      await this.saleStatus.alertPartners(manager, listing);
+    }
   }
 }
