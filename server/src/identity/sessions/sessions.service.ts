@@ -1,11 +1,12 @@
 import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DataSource, type EntityManager, LessThanOrEqual, MoreThan, Not } from 'typeorm';
+import { DataSource, type EntityManager, LessThanOrEqual, Not } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { generateToken, hashToken } from '../../platform/crypto/tokens.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { UsersService } from '../users/users.service.ts';
+import { findSessionUser } from './session-queries.ts';
 import { SessionEntity } from './session.entity.ts';
 
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
@@ -43,13 +44,8 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
    */
   async authenticateToken(token: string): Promise<string | null> {
     const now = this.clock.now();
-    const session = await this.dataSource
-      .createQueryBuilder(SessionEntity, 'session')
-      .innerJoin('session.user', 'user')
-      .addSelect(['user.id', 'user.lastActiveAt'])
-      .where({ tokenHash: hashToken(token), expiresAt: MoreThan(now) })
-      .getOne();
-    if (session && session.user.lastActiveAt < addDuration(now, -ACTIVITY_WRITE_INTERVAL_MS)) {
+    const session = await findSessionUser(this.dataSource.manager, hashToken(token), now);
+    if (session && session.lastActiveAt < addDuration(now, -ACTIVITY_WRITE_INTERVAL_MS)) {
       await this.users.recordActivity(this.dataSource.manager, session.userId);
     }
     return session?.userId ?? null;
