@@ -78,9 +78,10 @@ describe('creating a post', () => {
     const owner = await createResident(testContext);
     const { id: addressId } = await createAddress(owner);
     const retryingOwner = { apiClient: owner.apiClient.withHeaders({ 'idempotency-key': 'key' }) };
+    const fields = { addressId, availableUntil: '2027-01-10T01:00:00.000Z' };
 
-    await createSharePost(testContext, retryingOwner, { addressId });
-    await createSharePost(testContext, retryingOwner, { addressId });
+    await createSharePost(testContext, retryingOwner, fields);
+    await createSharePost(testContext, retryingOwner, fields);
 
     expect(await listItems(owner, '/share-posts/mine')).toHaveLength(1);
   });
