@@ -5,6 +5,7 @@ import { Section } from '../../components/ui';
 import { useAssignments } from '../../hooks/use-partners';
 import { useServerNow } from '../../hooks/use-server-now';
 import { JobCard } from '../partners/job-card';
+import { TodayLink } from '../partners/today-link';
 
 const SHOWN_JOB_COUNT = 2;
 
@@ -22,6 +23,7 @@ export function PartnerAssignments(): ReactNode {
       title={t('partners.ownJobs.title')}
       action={{ label: t('common.seeAll'), onPress: () => router.push('/partner/jobs') }}
     >
+      <TodayLink />
       {jobs.slice(0, SHOWN_JOB_COUNT).map((job) => (
         <JobCard key={job.id} job={job} now={now} state="active" />
       ))}
