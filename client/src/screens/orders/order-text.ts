@@ -75,15 +75,16 @@ export function appendMeasurement(
   return measurement ? `${label} (${formatMeasurement(measurement, language)})` : label;
 }
 
-/** Lists what a partner prices. A partner reads Korean, so an English name is only added. */
+/** Returns one text line for each item. A partner reads Korean, so an English name is only added. */
 export function formatLinesForPartner(lines: readonly OrderLine[]): string {
   return lines
     .map((line) => {
-      const translatedName = getTranslatedName(line);
-      const suffix = translatedName ? ` (${translatedName})` : '';
-      return `${appendMeasurement(formatItemLabel(line), line, 'ko')}${suffix} × ${countLineItems(line)}`;
+      const size = appendMeasurement(line.sizeLabel, line, 'ko').trim();
+      const details = [size, getTranslatedName(line)].filter(Boolean).join(' · ');
+      const item = `${line.itemName} × ${countLineItems(line)}`;
+      return details ? `${item} (${details})` : item;
     })
-    .join(', ');
+    .join('\n');
 }
 
 export function formatOrderTitle(items: readonly NamedItem[]): string {
