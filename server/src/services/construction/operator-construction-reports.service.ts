@@ -117,7 +117,12 @@ export class OperatorConstructionReportsService {
           type: `construction_report_${status}`,
           recordType: 'construction_report',
           recordId: id,
-          params: { reportNo: report.reportNo },
+          params: {
+            reportNo: report.reportNo,
+            title: report.wasteTypes[0] ?? '',
+            neighborhood: report.address.neighborhood,
+            date: report.putOutDate ?? report.startDate,
+          },
         },
       ]);
       await this.auditLog.recordAction(manager, {
