@@ -52,9 +52,13 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
       (totalKrw, request) => totalKrw + calculatePaidTotal(request),
       0,
     );
-    return openRequests.length > 0
-      ? [{ recordType: 'carry_out', count: openRequests.length, refundKrw }]
-      : [];
+    const startedRequests = requests.filter(
+      (request) => request.status === 'booked' && !openRequests.includes(request),
+    );
+    return [
+      { recordType: 'carry_out', count: openRequests.length, refundKrw },
+      { recordType: 'started_carry_out', count: startedRequests.length, refundKrw: 0 },
+    ];
   }
 
   async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
