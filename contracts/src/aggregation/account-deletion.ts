@@ -20,13 +20,18 @@ const outstandingAmountsSchema = z.object({
 export type OutstandingAmounts = z.infer<typeof outstandingAmountsSchema>;
 
 const openRecordCountSchema = z.object({
-  recordType: z.enum([...ACTIVITY_RECORD_TYPES, 'partner', 'donation_receipt']),
+  recordType: z.enum([
+    ...ACTIVITY_RECORD_TYPES,
+    'partner',
+    'donation_receipt',
+    'started_carry_out',
+  ]),
   count: z.int(),
 });
 export type OpenRecordCount = z.infer<typeof openRecordCountSchema>;
 
 export const deletionSummarySchema = outstandingAmountsSchema.extend({
-  /** What the request cancels. A type without open records is left out. */
+  /** What the request cancels, except `started_carry_out`, which continues. Zero counts are left out. */
   openRecords: z.array(openRecordCountSchema),
   refundKrw: z.int(),
 });

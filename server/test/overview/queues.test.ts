@@ -2,6 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
 import {
+  createBookedAssignment,
   createCompletedAssignment,
   createConfirmedAssignment,
   postDispute,
@@ -47,6 +48,10 @@ const RECORD_FACTORIES_BY_QUEUE = {
   donationValuations: async () =>
     createCollectedDonation(testContext, await createDonor(testContext)),
   partnerApplications: () => createApplicant(testContext),
+  overdueBookings: async () => {
+    await createBookedAssignment(testContext);
+    testContext.clock.moveTo(PUT_OUT_DATE_START);
+  },
   priceClaims: async () => postPriceClaim(await createCompletedAssignment(testContext)),
   disputes: async () => postDispute(await createCompletedAssignment(testContext)),
   settlements: () => createConfirmedAssignment(testContext),

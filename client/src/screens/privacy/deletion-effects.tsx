@@ -19,6 +19,15 @@ const EFFECT_ROWS = [
 
 function OpenRecordRow({ recordType, count }: OpenRecordCount): ReactNode {
   const { t } = useTranslation();
+  if (recordType === 'started_carry_out') {
+    return (
+      <Notice
+        tone="warning"
+        title={t('carryOut.startedAtDeletion.title')}
+        message={t('carryOut.startedAtDeletion.message')}
+      />
+    );
+  }
   if (recordType === 'donation_receipt') {
     return (
       <ListRow
@@ -49,7 +58,11 @@ function OpenRecordRow({ recordType, count }: OpenRecordCount): ReactNode {
 
 export function DeletionEffects({ summary }: { summary: DeletionSummary }): ReactNode {
   const { t } = useTranslation();
-  const { openRecords, refundKrw } = summary;
+  const { refundKrw } = summary;
+  const startedCarryOuts = summary.openRecords.find(
+    ({ recordType }) => recordType === 'started_carry_out',
+  );
+  const openRecords = summary.openRecords.filter((openRecord) => openRecord !== startedCarryOuts);
 
   return (
     <>
@@ -61,6 +74,8 @@ export function DeletionEffects({ summary }: { summary: DeletionSummary }): Reac
           message={t(`privacy.deletion.${name}.detail`)}
         />
       ))}
+
+      {startedCarryOuts && <OpenRecordRow {...startedCarryOuts} />}
 
       {openRecords.length > 0 && (
         <Section title={t('privacy.deletion.openRecordsTitle')}>
