@@ -72,6 +72,16 @@ it('completes a booked carry-out', async () => {
   );
 });
 
+it('opens a chat for an accepted sale', async () => {
+  const { id, sellerToken, partnerToken } = MANIFEST.sale;
+  const { threadId } = await getRecord(sellerToken, `/sale-listings/${id}`);
+
+  await postAction(sellerToken, `/chat/${threadId}/messages`, { text: '언제 오세요?' });
+
+  const messages = await getRecord(partnerToken, `/chat/${threadId}/messages`);
+  expect(messages.items).toMatchObject([{ text: '언제 오세요?' }]);
+});
+
 it('pays out an accepted sale', async () => {
   const { id, sellerToken, partnerToken } = MANIFEST.sale;
 
