@@ -12,7 +12,12 @@ const IMPORT_REQUEST = {
 
 /** A table refuses a row that equals another, so each request has a name and a size of its own. */
 function createFeeItemBody() {
-  return { category: '가구류', itemName: randomUUID(), sizeLabel: randomUUID(), feeKrw: 4000 };
+  return {
+    category: '가구류',
+    itemName: `책상 ${randomUUID()}`,
+    sizeLabel: `규격 ${randomUUID()}`,
+    feeKrw: 4000,
+  };
 }
 
 export const FEE_CASES = [
