@@ -66,6 +66,8 @@ test('a wrong size in 세종 is reported, paid for and collected the next day', 
   });
   let order;
   let nextDate;
+  // A clock ahead of today would let the worker expire the sample data of other tests.
+  await moveClock(request, toSeoulInstant(addCalendarDays(getSeoulDate(new Date()), -30)));
 
   await test.step('the clerk opens the weekend', async () => {
     await signIn(page, 'district_clerk', '36110');

@@ -10,7 +10,7 @@ import {
 } from '@holgabun/contracts/common/seoul-time';
 import { EntityManager } from 'typeorm';
 import { FeesService } from '../../src/catalog/fees/fees.service.ts';
-import { OverdueReportsService } from '../../src/services/collections/overdue/overdue-reports.service.ts';
+import { OverdueReportsService } from '../../src/services/orders/overdue/overdue-reports.service.ts';
 import { VisitsService } from '../../src/services/collections/stops/visits.service.ts';
 import { AmendmentsService } from '../../src/services/orders/amendments/amendments.service.ts';
 import { OperatorOrderActionsService } from '../../src/services/orders/operator-order-actions.service.ts';

@@ -1,7 +1,7 @@
 'use client';
 
 import { feeDistrictCodeSchema } from '@holgabun/contracts/catalog/fees';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getServerDate } from '../../api/server-time';
 import { DistrictSelect } from '../../components/filters/district-select';
@@ -43,11 +43,10 @@ export function CrewScreen(): ReactNode {
             />
           )}
           {districtCode ? (
-            <Fragment key={districtCode}>
-              <StopLookup districtCode={districtCode} />
+            <StopLookup key={districtCode} districtCode={districtCode}>
               <ResultWarnings />
               <StopList districtCode={districtCode} />
-            </Fragment>
+            </StopLookup>
           ) : (
             <EmptyState message={t('crew.selectDistrict')} />
           )}

@@ -88,7 +88,13 @@ function LookupResult({ districtCode, q }: { districtCode: string; q: string }):
   );
 }
 
-export function StopLookup({ districtCode }: { districtCode: string }): ReactNode {
+interface StopLookupProps {
+  districtCode: string;
+  /** Hidden while a result shows, so that no other stop's button sits under the verdict. */
+  children: ReactNode;
+}
+
+export function StopLookup({ districtCode, children }: StopLookupProps): ReactNode {
   const { t } = useTranslation();
   const inputId = useId();
   const [text, setText] = useState('');
@@ -101,42 +107,47 @@ export function StopLookup({ districtCode }: { districtCode: string }): ReactNod
   }
 
   return (
-    <section aria-label={t('crew.lookup.title')} className="space-y-3">
-      <form
-        role="search"
-        onSubmit={(event) => {
-          event.preventDefault();
-          submitSearch(text.trim());
-        }}
-      >
-        <label htmlFor={inputId} className="font-semibold">
-          {t('crew.lookup.label')}
-        </label>
-        <div className="mt-1.5 flex gap-2">
-          <input
-            id={inputId}
-            value={text}
-            inputMode="numeric"
-            enterKeyHint="search"
-            autoComplete="off"
-            placeholder={t('crew.lookup.placeholder')}
-            className="input min-h-14 w-full text-xl font-bold placeholder:text-base placeholder:font-normal"
-            onFocus={(event) => event.target.select()}
-            onChange={(event) => setText(event.target.value)}
-          />
-          <CrewButton type="submit" variant="primary">
-            {t('crew.lookup.submit')}
-          </CrewButton>
-        </div>
-      </form>
-      {search.q && (
-        <>
-          <LookupResult key={search.key} districtCode={districtCode} q={search.q} />
-          <CrewButton variant="ghost" className="w-full" onClick={() => submitSearch('')}>
-            {t('crew.lookup.clear')}
-          </CrewButton>
-        </>
-      )}
-    </section>
+    <>
+      <section aria-label={t('crew.lookup.title')} className="space-y-3">
+        <form
+          role="search"
+          onSubmit={(event) => {
+            event.preventDefault();
+            submitSearch(text.trim());
+          }}
+        >
+          <label htmlFor={inputId} className="font-semibold">
+            {t('crew.lookup.label')}
+          </label>
+          <div className="mt-1.5 flex gap-2">
+            <input
+              id={inputId}
+              value={text}
+              inputMode="numeric"
+              enterKeyHint="search"
+              autoComplete="off"
+              placeholder={t('crew.lookup.placeholder')}
+              className="input min-h-14 w-full text-xl font-bold placeholder:text-base placeholder:font-normal"
+              onFocus={(event) => event.target.select()}
+              onChange={(event) => setText(event.target.value)}
+            />
+            <CrewButton type="submit" variant="primary">
+              {t('crew.lookup.submit')}
+            </CrewButton>
+          </div>
+        </form>
+        {search.q && (
+          <>
+            <LookupResult key={search.key} districtCode={districtCode} q={search.q} />
+            <CrewButton className="w-full" onClick={() => submitSearch('')}>
+              {t('crew.lookup.clear')}
+            </CrewButton>
+          </>
+        )}
+      </section>
+      <div hidden={search.q !== ''} className="space-y-5">
+        {children}
+      </div>
+    </>
   );
 }

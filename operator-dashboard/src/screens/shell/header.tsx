@@ -35,7 +35,7 @@ export function Header({ operator }: { operator: Operator }): ReactNode {
       )}
       <div className="ml-auto flex flex-wrap items-center gap-1">
         <PreferenceButtons />
-        <span className="mx-2 flex items-center gap-2 border-l pl-4 font-semibold">
+        <span className="mx-2 hidden items-center gap-2 border-l pl-4 font-semibold sm:flex">
           <IconCircle icon={UserIcon} />
           <span>{operator.name}</span>
           <span className="text-xs font-normal text-muted">

@@ -5,8 +5,6 @@ import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { OrdersModule } from '../orders/orders.module.ts';
-import { CertificatesController } from './certificates/certificates.controller.ts';
-import { CertificatesService } from './certificates/certificates.service.ts';
 import { CollectionsPersonalDataService } from './collections-personal-data.service.ts';
 import { DiscrepanciesService } from './discrepancies/discrepancies.service.ts';
 import { DiscrepancyEntity } from './discrepancies/discrepancy.entity.ts';
@@ -14,10 +12,6 @@ import { OperatorDiscrepanciesController } from './discrepancies/operator-discre
 import { CollectionImportsService } from './imports/collection-imports.service.ts';
 import { OperatorCollectionImportsController } from './imports/operator-collection-imports.controller.ts';
 import { OperatorCollectionListsController } from './lists/operator-collection-lists.controller.ts';
-import { OperatorOverdueOrdersController } from './overdue/operator-overdue-orders.controller.ts';
-import { OverdueOrdersService } from './overdue/overdue-orders.service.ts';
-import { OverdueReportsController } from './overdue/overdue-reports.controller.ts';
-import { OverdueReportsService } from './overdue/overdue-reports.service.ts';
 import { OperatorStopsController } from './stops/operator-stops.controller.ts';
 import { StopsService } from './stops/stops.service.ts';
 import { VisitUndoService } from './stops/visit-undo.service.ts';
@@ -34,21 +28,15 @@ import { VisitsService } from './stops/visits.service.ts';
     StatusHistoryModule,
   ],
   controllers: [
-    CertificatesController,
     OperatorCollectionImportsController,
     OperatorCollectionListsController,
     OperatorDiscrepanciesController,
-    OperatorOverdueOrdersController,
     OperatorStopsController,
-    OverdueReportsController,
   ],
   providers: [
-    CertificatesService,
     CollectionImportsService,
     CollectionsPersonalDataService,
     DiscrepanciesService,
-    OverdueOrdersService,
-    OverdueReportsService,
     StopsService,
     VisitsService,
     VisitUndoService,

@@ -1,6 +1,10 @@
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { canReopenOrder } from '@holgabun/contracts/orders/order-rules';
-import type { CollectionFailure } from '@holgabun/contracts/orders/orders';
+import type {
+  CollectionFailure,
+  OrderLine,
+  OverdueReport,
+} from '@holgabun/contracts/orders/orders';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
@@ -29,6 +33,11 @@ export interface FailedLine {
     /** The fee item that the crew found. It prefills the resident's amendment. */
     correctItem?: RequestedItem;
   };
+}
+
+export interface PreviousOrderState {
+  lines: Pick<OrderLine, 'id' | 'collectionFailure' | 'sizeCorrection'>[];
+  overdueReport: OverdueReport | null;
 }
 
 /** Any result answers the resident's report. */
@@ -164,6 +173,29 @@ export class OrderCollectionService {
       actor,
       reason,
     });
+    if (order.status === 'collected') {
+      await this.statusHistory.changeStatus(manager, ORDER_LIFECYCLE, [order], {
+        status: 'scheduled',
+        actor,
+      });
+    }
+    await this.notifier.notifyResidents(manager, [order], 'order_reopened');
+  }
+
+  /** Reverses results that a crew entered by mistake. */
+  async restoreResults(
+    manager: EntityManager,
+    order: OrderEntity,
+    { lines, overdueReport }: PreviousOrderState,
+    actor: Actor,
+  ): Promise<void> {
+    for (const { id, ...state } of lines) {
+      const restoredLines = order.lines.filter((line) => line.id === id);
+      await setCollectionState(manager, restoredLines, state);
+    }
+    await manager.update(OrderEntity, order.id, { overdueReport });
+    await incrementRevision(manager, [order]);
+    await this.statusHistory.recordChange(manager, [order.id], { status: 'result_undone', actor });
     if (order.status === 'collected') {
       await this.statusHistory.changeStatus(manager, ORDER_LIFECYCLE, [order], {
         status: 'scheduled',

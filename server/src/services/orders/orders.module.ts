@@ -31,6 +31,12 @@ import { OrdersPersonalDataService } from './orders-personal-data.service.ts';
 import { OrdersController } from './orders.controller.ts';
 import { OrdersScheduler } from './orders.scheduler.ts';
 import { OrdersService } from './orders.service.ts';
+import { CertificatesController } from './certificates/certificates.controller.ts';
+import { CertificatesService } from './certificates/certificates.service.ts';
+import { OperatorOverdueOrdersController } from './overdue/operator-overdue-orders.controller.ts';
+import { OverdueOrdersService } from './overdue/overdue-orders.service.ts';
+import { OverdueReportsController } from './overdue/overdue-reports.controller.ts';
+import { OverdueReportsService } from './overdue/overdue-reports.service.ts';
 import { OrderReceiptsController } from './receipts/order-receipts.controller.ts';
 import { OrderReceiptsService } from './receipts/order-receipts.service.ts';
 
@@ -51,14 +57,18 @@ import { OrderReceiptsService } from './receipts/order-receipts.service.ts';
   ],
   controllers: [
     AmendmentsController,
+    CertificatesController,
     OperatorOrdersController,
+    OperatorOverdueOrdersController,
     OrderReceiptsController,
     OrdersController,
+    OverdueReportsController,
   ],
   providers: [
     AmendmentApplicationService,
     AmendmentPaymentsService,
     AmendmentsService,
+    CertificatesService,
     OperatorOrderActionsService,
     OperatorOrderQueriesService,
     OrderCollectionService,
@@ -72,6 +82,8 @@ import { OrderReceiptsService } from './receipts/order-receipts.service.ts';
     OrdersScheduler,
     OrdersService,
     OrderStatusService,
+    OverdueOrdersService,
+    OverdueReportsService,
   ],
   exports: [
     AmendmentsService,

@@ -47,6 +47,11 @@ export class OrdersService {
     return mapPage(page, (order) => toOrder(order, now));
   }
 
+  async listOrderIds(manager: EntityManager, userId: string): Promise<string[]> {
+    const orders = await manager.find(OrderEntity, { select: { id: true }, where: { userId } });
+    return orders.map((order) => order.id);
+  }
+
   /** Reads one snapshot, so that a concurrent amendment or payment shows in every field or in none. */
   getOrder(where: OrderSelector): Promise<OrderDetail> {
     return this.dataSource.transaction('REPEATABLE READ', async (manager) => {

@@ -42,8 +42,6 @@ export class AddCollectionVisits1799378098333 implements MigrationInterface {
       CREATE INDEX collection_discrepancies_newest ON collection_discrepancies ("createdAt", id);
       CREATE INDEX collection_discrepancies_by_status
         ON collection_discrepancies (status, "createdAt", id);
-      CREATE INDEX collection_discrepancies_compensated
-        ON collection_discrepancies ("decidedAt", "districtCode") WHERE status = 'compensated';
     `);
   }
 

@@ -10,9 +10,6 @@ import type { Lifecycle } from '../../../platform/status-history/status-history.
 @Index('collection_discrepancies_by_order', ['orderId'])
 @Index('collection_discrepancies_newest', ['createdAt', 'id'])
 @Index('collection_discrepancies_by_status', ['status', 'createdAt', 'id'])
-@Index('collection_discrepancies_compensated', ['decidedAt', 'districtCode'], {
-  where: `status = 'compensated'`,
-})
 export class DiscrepancyEntity {
   @PrimaryColumn('uuid') id: string;
   @Column('uuid') @ForeignKey('orders') orderId: string;

@@ -7,18 +7,14 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
-import {
-  type Actor,
-  StatusHistoryService,
-} from '../../../platform/status-history/status-history.service.ts';
-import { incrementRevision, setCollectionState } from '../../orders/order-lines.ts';
-import { OrderNotifier } from '../../orders/order-notifier.service.ts';
+import type { Actor } from '../../../platform/status-history/status-history.service.ts';
+import { OrderCollectionService } from '../../orders/order-collection.service.ts';
 import { buildScopeCondition, type ScopedOperator } from '../../orders/order-scope.ts';
 import { OrderStatusService } from '../../orders/order-status.service.ts';
-import { ORDER_LIFECYCLE, OrderEntity } from '../../orders/order.entity.ts';
+import type { OrderEntity } from '../../orders/order.entity.ts';
 import { DiscrepanciesService } from '../discrepancies/discrepancies.service.ts';
 import { StopsService } from './stops.service.ts';
-import { type PreviousOrderState, VisitEntity } from './visit.entity.ts';
+import { VisitEntity } from './visit.entity.ts';
 
 function assertOrderUnchanged(order: OrderEntity, visit: VisitEntity): void {
   if (isOrderCancelled(order) || order.revision !== visit.orderRevision) {
@@ -33,9 +29,8 @@ export class VisitUndoService {
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly discrepancies: DiscrepanciesService,
-    private readonly notifier: OrderNotifier,
+    private readonly orderCollection: OrderCollectionService,
     private readonly orderStatus: OrderStatusService,
-    private readonly statusHistory: StatusHistoryService,
     private readonly stops: StopsService,
   ) {}
 
@@ -76,7 +71,7 @@ export class VisitUndoService {
     if (visit.previousState) {
       assertOrderUnchanged(order, visit);
       const actor: Actor = { type: 'operator', id: visit.operatorId };
-      await this.restoreOrder(manager, order, visit.previousState, actor);
+      await this.orderCollection.restoreResults(manager, order, visit.previousState, actor);
     }
     await manager.update(VisitEntity, visit.id, { isUndone: true });
     await this.auditLog.recordAction(manager, {
@@ -86,27 +81,5 @@ export class VisitUndoService {
       targetId: order.id,
       details: { reservationNo: order.reservationNo ?? '' },
     });
-  }
-
-  private async restoreOrder(
-    manager: EntityManager,
-    order: OrderEntity,
-    { lines, overdueReport }: PreviousOrderState,
-    actor: Actor,
-  ): Promise<void> {
-    for (const { id, ...state } of lines) {
-      const restoredLines = order.lines.filter((line) => line.id === id);
-      await setCollectionState(manager, restoredLines, state);
-    }
-    await manager.update(OrderEntity, order.id, { overdueReport });
-    await incrementRevision(manager, [order]);
-    await this.statusHistory.recordChange(manager, [order.id], { status: 'result_undone', actor });
-    if (order.status === 'collected') {
-      await this.statusHistory.changeStatus(manager, ORDER_LIFECYCLE, [order], {
-        status: 'scheduled',
-        actor,
-      });
-    }
-    await this.notifier.notifyResidents(manager, [order], 'order_reopened');
   }
 }

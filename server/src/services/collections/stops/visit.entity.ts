@@ -1,11 +1,6 @@
 import type { VisitOutcome } from '@holgabun/contracts/collections/visits';
-import type { OrderLine, OverdueReport } from '@holgabun/contracts/orders/orders';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
-
-export interface PreviousOrderState {
-  lines: Pick<OrderLine, 'id' | 'collectionFailure' | 'sizeCorrection'>[];
-  overdueReport: OverdueReport | null;
-}
+import type { PreviousOrderState } from '../../orders/order-collection.service.ts';
 
 /** The receipt of one set of results from a crew's phone. It makes a repeat harmless and an undo exact. */
 @Entity('collection_visits')

@@ -7,24 +7,26 @@ import type {
 import { type Photo, photoSchema } from '@holgabun/contracts/common/photos';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../../platform/clock.ts';
-import { InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
+import { InvalidStatusError } from '../../../platform/http/api-error.ts';
 import type { DistrictScope } from '../../../platform/http/district-scope.ts';
 import { PhotosService } from '../../../platform/media/photos.service.ts';
-import { OrderAmendmentEntity } from '../../orders/amendments/order-amendment.entity.ts';
+import { AmendmentsService } from '../../orders/amendments/amendments.service.ts';
 import {
   type CollectionReport,
   OrderCollectionService,
+  type PreviousOrderState,
 } from '../../orders/order-collection.service.ts';
 import { buildScopeCondition, type ScopedOperator } from '../../orders/order-scope.ts';
 import { OrderStatusService } from '../../orders/order-status.service.ts';
-import { OrderEntity } from '../../orders/order.entity.ts';
+import type { OrderEntity } from '../../orders/order.entity.ts';
+import { OrdersService } from '../../orders/orders.service.ts';
 import { DiscrepanciesService } from '../discrepancies/discrepancies.service.ts';
 import { StopsService } from './stops.service.ts';
 import { findRefundedItem, isResultApplicable } from './visit-plan.ts';
-import { type PreviousOrderState, VisitEntity } from './visit.entity.ts';
+import { VisitEntity } from './visit.entity.ts';
 
 interface Visit {
   id: string;
@@ -53,9 +55,11 @@ export class VisitsService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly amendments: AmendmentsService,
     private readonly auditLog: AuditLogService,
     private readonly discrepancies: DiscrepanciesService,
     private readonly orderCollection: OrderCollectionService,
+    private readonly orders: OrdersService,
     private readonly orderStatus: OrderStatusService,
     private readonly photos: PhotosService,
     private readonly stops: StopsService,
@@ -89,11 +93,7 @@ export class VisitsService {
     photoId: string,
     bytes: Buffer,
   ): Promise<Photo> {
-    const where = { id: orderId, ...buildScopeCondition(scope) };
-    const order = await this.dataSource.manager.findOneBy(OrderEntity, where);
-    if (!order) {
-      throw new NotFoundError('order', orderId);
-    }
+    const order = await this.orders.getOrder({ id: orderId, ...buildScopeCondition(scope) });
     return photoSchema.parse(await this.photos.createPhoto(order.userId, photoId, bytes));
   }
 
@@ -143,14 +143,7 @@ export class VisitsService {
     order: OrderEntity,
     { id, results, visitedAt }: Visit,
   ): Promise<boolean> {
-    const amendments = await manager.findBy(OrderAmendmentEntity, {
-      orderId: order.id,
-      appliedAt: Not(IsNull()),
-    });
-    // An amendment without a refund has replaced the item with one that costs at least as much.
-    const lineChanges = amendments.flatMap((amendment) =>
-      amendment.refundKrw > 0 ? amendment.lineChanges : [],
-    );
+    const lineChanges = await this.amendments.listRefundedChanges(manager, order.id);
     const refundedItems = results.flatMap(
       (result) => findRefundedItem(order, result, lineChanges) ?? [],
     );

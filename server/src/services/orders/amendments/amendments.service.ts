@@ -9,7 +9,7 @@ import {
 } from '@holgabun/contracts/orders/order-rules';
 import type { LineChange, OrderAmendment } from '@holgabun/contracts/orders/orders';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
+import { DataSource, type EntityManager, IsNull, MoreThan, Not } from 'typeorm';
 import { Clock } from '../../../platform/clock.ts';
 import { InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../../platform/http/idempotency.ts';
@@ -140,6 +140,16 @@ export class AmendmentsService {
     }
     const keptItems = items.filter((item) => item.qty > 0);
     return this.amendOrder(manager, order, { id: randomUUID(), items: keptItems }, actor);
+  }
+
+  /** Lists the line changes of every applied amendment that refunded money. */
+  async listRefundedChanges(manager: EntityManager, orderId: string): Promise<LineChange[]> {
+    const amendments = await manager.findBy(OrderAmendmentEntity, {
+      orderId,
+      appliedAt: Not(IsNull()),
+      refundKrw: MoreThan(0),
+    });
+    return amendments.flatMap((amendment) => amendment.lineChanges);
   }
 
   private async buildAmendment(

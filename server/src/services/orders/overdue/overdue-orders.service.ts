@@ -12,9 +12,9 @@ import type { DistrictScope } from '../../../platform/http/district-scope.ts';
 import {
   OperatorOrderQueriesService,
   type OrderViewer,
-} from '../../orders/operator-order-queries.service.ts';
-import { buildScopeCondition } from '../../orders/order-scope.ts';
-import { OrderEntity } from '../../orders/order.entity.ts';
+} from '../operator-order-queries.service.ts';
+import { buildScopeCondition } from '../order-scope.ts';
+import { OrderEntity } from '../order.entity.ts';
 
 const ANSWERED_SQL = `status = 'scheduled' AND "overdueReport" IS NOT NULL`;
 const UNANSWERED_SQL = `status IN ('paid', 'scheduled') AND "overdueReport" IS NULL`;

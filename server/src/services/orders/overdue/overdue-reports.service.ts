@@ -12,10 +12,10 @@ import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../../../platform/status-history/status-history.service.ts';
-import { OrderCollectionService } from '../../orders/order-collection.service.ts';
-import { loadLines } from '../../orders/order-lines.ts';
-import { OrderStatusService } from '../../orders/order-status.service.ts';
-import { OrderEntity } from '../../orders/order.entity.ts';
+import { OrderCollectionService } from '../order-collection.service.ts';
+import { loadLines } from '../order-lines.ts';
+import { OrderStatusService } from '../order-status.service.ts';
+import { OrderEntity } from '../order.entity.ts';
 
 /** A clerk has this long to contradict a resident who reports that the items were taken. */
 const TAKEN_CONFIRMATION_PERIOD_MS = 7 * DAY_MS;

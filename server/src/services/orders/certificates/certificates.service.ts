@@ -8,9 +8,9 @@ import { normalizeReservationNo } from '@holgabun/contracts/orders/reservation-n
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { Clock } from '../../../platform/clock.ts';
-import { loadLines } from '../../orders/order-lines.ts';
-import { toPricedItem } from '../../orders/order-responses.ts';
-import { OrderEntity } from '../../orders/order.entity.ts';
+import { loadLines } from '../order-lines.ts';
+import { toPricedItem } from '../order-responses.ts';
+import { OrderEntity } from '../order.entity.ts';
 
 /** All that anyone who knows a number may learn. It holds no address and no text that a user typed. */
 export interface Certificate {

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { listCertificateLabels } from '../../src/services/collections/certificates/certificate-labels.ts';
+import { listCertificateLabels } from '../../src/services/orders/certificates/certificate-labels.ts';
 import { createResident } from '../support/accounts.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { createFeeItem } from '../support/fees.ts';
@@ -44,10 +44,8 @@ describe('the public page', () => {
     expect(await readCertificate()).toContain(heading);
   });
 
-  it('answers an unknown number with a 404 page', async () => {
-    const { status, body } = await testContext.apiClient.get(
-      '/certificates/ZZZZ00000000?language=en',
-    );
+  it.each(['ZZZZ00000000', '%00', '%3Cscript%3E'])('answers %s with a 404 page', async (text) => {
+    const { status, body } = await testContext.apiClient.get(`/certificates/${text}?language=en`);
 
     expect(status).toBe(404);
     expect(body.toString()).toContain('Unknown number');

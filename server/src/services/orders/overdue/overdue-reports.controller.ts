@@ -6,7 +6,7 @@ import {
 } from '@holgabun/contracts/orders/orders';
 import { Body, Controller, Post } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
-import { OrdersService } from '../../orders/orders.service.ts';
+import { OrdersService } from '../orders.service.ts';
 import { OverdueReportsService } from './overdue-reports.service.ts';
 
 @Controller('orders/:id')
@@ -21,7 +21,7 @@ export class OverdueReportsController {
   async reportMissedCollection(
     @UserId() userId: string,
     @IdParam() id: string,
-    @Body({ schema: missedCollectionRequestSchema.prefault({}) }) request: MissedCollectionRequest,
+    @Body({ schema: missedCollectionRequestSchema }) request: MissedCollectionRequest,
   ): Promise<OrderDetail> {
     await this.reports.saveReport(userId, id, { ...request, answer: 'still_here' });
     return this.orders.getOrder({ id, userId });
