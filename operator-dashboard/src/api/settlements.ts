@@ -1,10 +1,17 @@
 import type {
-  CreateSettlementRequest,
-  Settlement,
+  OperatorSettlement,
+  OperatorSettlementDetail,
+  RepaymentRequest,
   SettlementBalance,
-} from '@holgabun/contracts/carry-out/operator-carry-out';
+  SettlementExport,
+  SettlementExportRequest,
+  SettlementQuery,
+  TransferRequest,
+} from '@holgabun/contracts/billing/settlements';
+import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
-import { getFile, getJson, postJsonOnce } from './http-client';
+import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
+import { getFile, getJson, postJsonOnce, putJson } from './http-client';
 
 export type BalanceRow = SettlementBalance & { id: string };
 
@@ -13,17 +20,49 @@ export async function listBalances(query: PageQuery): Promise<Page<BalanceRow>> 
   return { ...page, items: page.items.map((balance) => ({ ...balance, id: balance.partnerId })) };
 }
 
-export function exportBalances(): Promise<Blob> {
-  return getFile('/settlements/export');
+export function setPayeeBankAccount(partnerId: string, bankAccount: BankAccount): Promise<void> {
+  return putJson(`/settlements/balances/${partnerId}/bank-account`, bankAccount);
 }
 
-export function listSettlements(query: PageQuery): Promise<Page<Settlement>> {
+export function createSettlementExport(
+  request: SettlementExportRequest,
+  idempotencyKey: string,
+): Promise<SettlementExport> {
+  return postJsonOnce('/settlements/export', request, idempotencyKey);
+}
+
+export function getTransferFile(exportId: string): Promise<Blob> {
+  return getFile('/settlements/export', { exportId });
+}
+
+export function recordRepayment(
+  request: RepaymentRequest,
+  idempotencyKey: string,
+): Promise<OperatorSettlementDetail> {
+  return postJsonOnce('/settlements/repay', request, idempotencyKey);
+}
+
+export function listSettlements(query: SettlementQuery): Promise<Page<OperatorSettlement>> {
   return getJson('/settlements', query);
 }
 
-export function createSettlement(
-  request: CreateSettlementRequest,
+export function getSettlement(id: string): Promise<OperatorSettlementDetail> {
+  return getJson(`/settlements/${id}`);
+}
+
+export function transferSettlement(
+  id: string,
+  request: TransferRequest,
   idempotencyKey: string,
-): Promise<Settlement> {
-  return postJsonOnce('/settlements', request, idempotencyKey);
+): Promise<OperatorSettlementDetail> {
+  return postJsonOnce(`/settlements/${id}/transfer`, request, idempotencyKey);
+}
+
+export function releaseSettlement(
+  id: string,
+  action: 'void' | 'reverse',
+  request: ReasonRequest,
+  idempotencyKey: string,
+): Promise<OperatorSettlementDetail> {
+  return postJsonOnce(`/settlements/${id}/${action}`, request, idempotencyKey);
 }

@@ -1,38 +1,28 @@
-import {
-  createSettlementRequestSchema,
-  type SettlementBalance,
-} from '@holgabun/contracts/carry-out/operator-carry-out';
+import { type Settlement, transferRequestSchema } from '@holgabun/contracts/billing/settlements';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createSettlement } from '../../api/settlements';
+import { transferSettlement } from '../../api/settlements';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 export function TransferDialog({
-  balance,
+  settlement,
   onClose,
 }: {
-  balance: SettlementBalance;
+  settlement: Settlement;
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { partnerId, businessName, amountKrw } = balance;
-  const form = useZodForm(createSettlementRequestSchema, { partnerId, amountKrw, note: '' });
+  const { id, businessName, amountKrw } = settlement;
+  const form = useZodForm(transferRequestSchema, { note: '' });
   return (
     <FormDialog
-      texts={t('settlements.record', { returnObjects: true, businessName })}
+      texts={t('settlements.record', { returnObjects: true, businessName, amountKrw })}
       form={form}
-      onSubmit={createSettlement}
+      onSubmit={(request, idempotencyKey) => transferSettlement(id, request, idempotencyKey)}
       onClose={onClose}
     >
-      <TextField
-        control={form.control}
-        name="amountKrw"
-        label={t('settlements.amount')}
-        hint={t('settlements.amountHint')}
-        inputMode="numeric"
-      />
       <TextField control={form.control} name="note" label={t('settlements.note')} />
     </FormDialog>
   );

@@ -1,3 +1,5 @@
+import { IS_ENTRY_SETTLED_SQL } from '../../partners/settlements/settlement-queries.ts';
+
 const OUTSTANDING_PAYOUTS_SQL = `
   SELECT coalesce(sum("amountKrw"), 0) FROM payouts WHERE status IN ('due', 'missing')`;
 const PARTNER_ID_SQL = 'SELECT id FROM partners WHERE "userId" = users.id';
@@ -5,7 +7,7 @@ const PARTNER_ID_SQL = 'SELECT id FROM partners WHERE "userId" = users.id';
 /** The columns of `OutstandingAmounts`, for a query that reads `users`. */
 export const OUTSTANDING_AMOUNT_COLUMNS = `
   (${OUTSTANDING_PAYOUTS_SQL} AND "userId" = users.id) + (
-    SELECT greatest(sum("amountKrw"), 0) FROM ledger_entries
-    WHERE "partnerId" = (${PARTNER_ID_SQL}) AND "settlementId" IS NULL
+    SELECT greatest(sum("amountKrw"), 0) FROM ledger_entries entry
+    WHERE "partnerId" = (${PARTNER_ID_SQL}) AND NOT (${IS_ENTRY_SETTLED_SQL})
   ) AS "receivableKrw",
   (${OUTSTANDING_PAYOUTS_SQL} AND "partnerId" = (${PARTNER_ID_SQL})) AS "payableKrw"`;

@@ -1,97 +1,100 @@
-import { KOREAN_BANK_NAMES } from '@holgabun/contracts/identity/bank-names';
-import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
 import {
-  type CreateSettlementRequest,
-  createSettlementRequestSchema,
-  type Settlement,
-  type SettlementBalance,
-  settlementBalanceSchema,
-  settlementSchema,
-} from '@holgabun/contracts/carry-out/operator-carry-out';
+  type OperatorSettlement,
+  type OperatorSettlementDetail,
+  operatorSettlementDetailSchema,
+  operatorSettlementSchema,
+  type SettlementQuery,
+  settlementQuerySchema,
+  type TransferFileQuery,
+  transferFileQuerySchema,
+  type TransferRequest,
+  transferRequestSchema,
+} from '@holgabun/contracts/billing/settlements';
+import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
+import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
+import { Body, Get, HttpCode, HttpStatus, Post, Query, type StreamableFile } from '@nestjs/common';
 import {
-  createPageSchema,
-  type Page,
-  type PageQuery,
-  pageQuerySchema,
-} from '@holgabun/contracts/common/pagination';
-import { Body, Get, Post, Query, type StreamableFile } from '@nestjs/common';
-import { NewRecordId } from '../../platform/http/idempotency.ts';
-import {
+  IdParam,
   Operation,
   OperatorController,
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
-import {
-  createTableExport,
-  EXPORT_MEDIA_TYPES,
-  type ExportColumn,
-} from '../../platform/spreadsheets/table-export.ts';
-import { SettlementsService, type Transfer } from './settlements.service.ts';
-
-/** Hyphens keep Excel from reading the digits as a number and dropping leading zeros. Banks ignore them. */
-function formatAccountNo(accountNo: string): string {
-  return accountNo.replace(/(\d{4})(?=\d)/g, '$1-');
-}
-
-const TRANSFER_COLUMNS: ExportColumn<Transfer>[] = [
-  { header: '상호', getValue: (transfer) => transfer.businessName },
-  { header: '사업자등록번호', getValue: (transfer) => formatBusinessNo(transfer.businessNo) },
-  {
-    header: '은행',
-    getValue: ({ bankAccount }) => bankAccount && KOREAN_BANK_NAMES[bankAccount.bank],
-  },
-  {
-    header: '계좌번호',
-    getValue: ({ bankAccount }) => bankAccount && formatAccountNo(bankAccount.accountNo),
-  },
-  { header: '예금주', getValue: ({ bankAccount }) => bankAccount && bankAccount.holderName },
-  { header: '작업 수', getValue: (transfer) => transfer.jobCount },
-  { header: '환불 차감액', getValue: (transfer) => transfer.refundKrw },
-  { header: '이체 금액', getValue: (transfer) => transfer.amountKrw },
-];
+import { EXPORT_MEDIA_TYPES } from '../../platform/spreadsheets/table-export.ts';
+import { SettlementFilesService } from './settlement-files.service.ts';
+import { SettlementStatusService } from './settlement-status.service.ts';
+import { SettlementsService } from './settlements.service.ts';
 
 @OperatorController('settlements')
 export class OperatorSettlementsController {
-  constructor(private readonly settlements: SettlementsService) {}
+  constructor(
+    private readonly files: SettlementFilesService,
+    private readonly settlements: SettlementsService,
+    private readonly settlementStatus: SettlementStatusService,
+  ) {}
 
   @Get()
   @RequiresPermission('manage_settlements')
-  @Operation('List settlements', createPageSchema(settlementSchema))
-  listSettlements(@Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<Settlement>> {
+  @Operation('List settlement batches', createPageSchema(operatorSettlementSchema))
+  listSettlements(
+    @Query({ schema: settlementQuerySchema }) query: SettlementQuery,
+  ): Promise<Page<OperatorSettlement>> {
     return this.settlements.listSettlements(query);
-  }
-
-  @Get('balances')
-  @RequiresPermission('manage_settlements')
-  @Operation('List partner balances', createPageSchema(settlementBalanceSchema))
-  listBalances(
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<SettlementBalance>> {
-    return this.settlements.listBalances(query);
   }
 
   @Get('export')
   @RequiresPermission('manage_settlements')
-  @Operation('Export the bank transfers that are due', EXPORT_MEDIA_TYPES.csv)
-  async exportTransfers(@OperatorId() operatorId: string): Promise<StreamableFile> {
-    const rows = await this.settlements.exportTransfers(operatorId);
-    return createTableExport({
-      name: 'settlements',
-      format: 'csv',
-      columns: TRANSFER_COLUMNS,
-      rows,
-    });
+  @Operation('Download the bank transfers of reserved batches', EXPORT_MEDIA_TYPES.csv)
+  exportTransfers(
+    @OperatorId() operatorId: string,
+    @Query({ schema: transferFileQuerySchema }) query: TransferFileQuery,
+  ): Promise<StreamableFile> {
+    return this.files.exportTransfers(operatorId, query);
   }
 
-  @Post()
+  @Get(':id')
   @RequiresPermission('manage_settlements')
-  @Operation('Create a settlement', settlementSchema)
-  createSettlement(
+  @Operation('Get a settlement batch', operatorSettlementDetailSchema)
+  getSettlement(@IdParam() id: string): Promise<OperatorSettlementDetail> {
+    return this.settlements.getSettlement({ id });
+  }
+
+  @Post(':id/transfer')
+  @HttpCode(HttpStatus.OK)
+  @RequiresPermission('manage_settlements')
+  @Operation('Mark a settlement batch transferred', operatorSettlementDetailSchema)
+  async transferSettlement(
     @OperatorId() operatorId: string,
-    @NewRecordId() id: string,
-    @Body({ schema: createSettlementRequestSchema }) values: CreateSettlementRequest,
-  ): Promise<Settlement> {
-    return this.settlements.createSettlement(operatorId, id, values);
+    @IdParam() id: string,
+    @Body({ schema: transferRequestSchema }) { note }: TransferRequest,
+  ): Promise<OperatorSettlementDetail> {
+    await this.settlementStatus.markTransferred(operatorId, id, note);
+    return this.settlements.getSettlement({ id });
+  }
+
+  @Post(':id/void')
+  @HttpCode(HttpStatus.OK)
+  @RequiresPermission('manage_settlements')
+  @Operation('Void a reserved settlement batch', operatorSettlementDetailSchema)
+  async voidSettlement(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<OperatorSettlementDetail> {
+    await this.settlementStatus.voidSettlement(operatorId, id, reason);
+    return this.settlements.getSettlement({ id });
+  }
+
+  @Post(':id/reverse')
+  @HttpCode(HttpStatus.OK)
+  @RequiresPermission('manage_settlements')
+  @Operation('Reverse a transferred settlement batch', operatorSettlementDetailSchema)
+  async reverseSettlement(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<OperatorSettlementDetail> {
+    await this.settlementStatus.reverseSettlement(operatorId, id, reason);
+    return this.settlements.getSettlement({ id });
   }
 }

@@ -1,21 +1,108 @@
-/** The unsettled ledger entries whose job is ready for settlement at `$1`. */
-export const READY_ENTRIES_SQL = `
-  SELECT entry.*, greatest(request."settlementReadyAt", entry."createdAt") AS "readyAt"
-  FROM ledger_entries entry JOIN carry_out_requests request ON request.id = entry."requestId"
-  WHERE entry."settlementId" IS NULL AND request."settlementReadyAt" <= $1`;
+import type { SettlementEntry } from '@holgabun/contracts/billing/settlements';
+import type { EntityManager } from 'typeorm';
+import { buildSeoulDateSql, queryRows } from '../../platform/database/sql.ts';
 
-/** One row for each partner whose balance at `$1` is not zero. */
-export const BALANCES_SQL = `
-  SELECT balance.*, partners."userId", partners."businessName", partners."businessNo",
-    users."encryptedBankAccount" IS NOT NULL AS "hasBankAccount"
-  FROM (
-    SELECT "partnerId", count(*) FILTER (WHERE "amountKrw" > 0) AS "jobCount",
-      -sum(least("amountKrw", 0)) AS "refundKrw", sum("amountKrw") AS "amountKrw"
-    FROM (${READY_ENTRIES_SQL}) ready_entries
-    GROUP BY "partnerId" HAVING sum("amountKrw") <> 0
-  ) balance
-  JOIN partners ON partners.id = balance."partnerId"
-  JOIN users ON users.id = partners."userId"`;
+const RETENTION_INTERVAL = '5 years';
+
+export interface BalanceRow {
+  partnerId: string;
+  entryIds: string[];
+  jobCount: number;
+  refundKrw: number;
+  amountKrw: number;
+}
 
 /** True when the money of the ledger entry with the alias `entry` has been transferred. */
-export const IS_ENTRY_SETTLED_SQL = 'entry."settlementId" IS NOT NULL';
+export const IS_ENTRY_SETTLED_SQL = `
+  (SELECT settlements.status FROM settlements WHERE settlements.id = entry."settlementId")
+    IS NOT DISTINCT FROM 'transferred'`;
+
+/**
+ * One `BalanceRow` for each partner with entries that are ready at `$1` and in no batch. The lateral
+ * join sums one partner at a time, so that a page reads only its own partners' entries.
+ */
+const BALANCES_SQL = `
+  SELECT "partnerId", balance.*
+  FROM (SELECT DISTINCT "partnerId" FROM ledger_entries WHERE "settlementId" IS NULL) partner
+  JOIN LATERAL (
+    SELECT array_agg(id) AS "entryIds", count(*) FILTER (WHERE "amountKrw" > 0) AS "jobCount",
+      -sum(least("amountKrw", 0)) AS "refundKrw", sum("amountKrw") AS "amountKrw"
+    FROM ledger_entries entry
+    WHERE entry."partnerId" = partner."partnerId" AND "settlementId" IS NULL
+      AND (SELECT "settlementReadyAt" FROM carry_out_requests WHERE id = entry."requestId") <= $1
+  ) balance ON "entryIds" IS NOT NULL`;
+
+/** One row for each transfer that is still to be exported or recorded at `$1`. */
+export const DUE_TRANSFERS_SQL = `
+  SELECT "partnerId" FROM settlements WHERE status = 'reserved'
+  UNION ALL SELECT "partnerId" FROM (${BALANCES_SQL}) balances WHERE "amountKrw" > 0`;
+
+export function listBalanceRows(
+  manager: EntityManager,
+  now: Date,
+  afterPartnerId: string,
+  limit: number,
+): Promise<BalanceRow[]> {
+  return queryRows(
+    manager,
+    `${BALANCES_SQL} WHERE "partnerId" > $2 ORDER BY "partnerId" LIMIT $3`,
+    [now, afterPartnerId, limit],
+  );
+}
+
+export async function findBalanceRow(
+  manager: EntityManager,
+  now: Date,
+  partnerId: string,
+): Promise<BalanceRow | undefined> {
+  const [row] = await queryRows<BalanceRow>(manager, `${BALANCES_SQL} WHERE "partnerId" = $2`, [
+    now,
+    partnerId,
+  ]);
+  return row;
+}
+
+export async function assignEntries(
+  manager: EntityManager,
+  batches: { id: string; entryIds: string[] }[],
+): Promise<void> {
+  const entryIds = batches.flatMap((batch) => batch.entryIds);
+  const settlementIds = batches.flatMap((batch) => batch.entryIds.map(() => batch.id));
+  await queryRows(
+    manager,
+    `UPDATE ledger_entries SET "settlementId" = pair."settlementId"
+     FROM unnest($1::uuid[], $2::uuid[]) pair ("entryId", "settlementId") WHERE id = pair."entryId"`,
+    [entryIds, settlementIds],
+  );
+}
+
+export function listSettlementEntries(
+  manager: EntityManager,
+  settlementId: string,
+): Promise<SettlementEntry[]> {
+  return queryRows(
+    manager,
+    `SELECT entry.id, request.id AS "jobId", items, ${buildSeoulDateSql('entry."createdAt"')} AS date, entry."amountKrw"
+     FROM ledger_entries entry JOIN carry_out_requests request ON request.id = entry."requestId"
+     WHERE "settlementId" = $1 ORDER BY entry."createdAt", entry.id`,
+    [settlementId],
+  );
+}
+
+/** A batch outlasts its retention period for as long as one of its entries is retained. */
+export async function lockExpiredSettlementIds(
+  manager: EntityManager,
+  now: Date,
+  limit: number,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    manager,
+    `SELECT id FROM settlements
+     WHERE status <> 'reserved' AND "createdAt" <= $1::timestamptz - $2::interval
+       AND coalesce("transferredAt", "createdAt") <= $1::timestamptz - $2::interval
+       AND NOT EXISTS (SELECT FROM ledger_entries WHERE "settlementId" = settlements.id)
+     LIMIT $3 FOR UPDATE SKIP LOCKED`,
+    [now, RETENTION_INTERVAL, limit],
+  );
+  return rows.map((row) => row.id);
+}

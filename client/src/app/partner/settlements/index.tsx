@@ -1,0 +1,1 @@
+export { SettlementListScreen as default } from '../../../screens/settlements/settlement-list-screen';

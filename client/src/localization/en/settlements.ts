@@ -1,0 +1,39 @@
+import type { settlements as korean } from '../ko/settlements';
+import type { Translation } from '../translation';
+
+export const settlements: Translation<typeof korean> = {
+  listTitle: 'Settlements',
+  linkDescription: 'Each transfer and its Excel file',
+  title: 'Settlement',
+  emptyTitle: 'No settlements yet',
+  emptyMessage: 'A settlement appears here once we fix the amount for your completed jobs.',
+  states: {
+    reserved: 'Scheduled',
+    transferred: 'Transferred',
+    repaid: 'Repaid',
+    offset: 'Offset',
+    voided: 'Cancelled',
+    reversed: 'Reversed',
+  },
+  explanations: {
+    reserved: 'The amount is fixed. We will tell you when we have sent it.',
+    transferred: 'We sent this amount to your account.',
+    repaid: 'We received your repayment.',
+    offset: 'The refunds equal the jobs, so there is nothing to send.',
+    voided: 'It was cancelled before the transfer. The amount goes into your next settlement.',
+    reversed: 'The transfer was reversed. The amount goes into your next settlement.',
+  },
+  jobCount: 'Jobs: {{jobCount}}',
+  reason: 'Reason',
+  createdAt: 'Amount fixed',
+  transferredAt: 'Sent',
+  account: 'Account',
+  jobTotal: 'Jobs',
+  refundTotal: 'Refunds',
+  amount: 'Total',
+  entries: 'Included jobs',
+  completion: 'Completed',
+  refund: 'Refund',
+  unnamedJob: 'Job of a deleted user',
+  export: 'Download Excel',
+};

@@ -1,0 +1,120 @@
+import type * as korean from '../ko/settlements';
+
+export const settlements: typeof korean.settlements = {
+  description:
+    'Export the transfers, pay them at the bank, then record the transfer of each batch.',
+  balances: 'Balances',
+  noBalances:
+    'Nothing to settle. A job appears when the customer confirms it, or 72 hours after completion.',
+  batches: 'Batches',
+  noBatches: 'No batch matches. Export the transfers or try another status.',
+  statuses: {
+    reserved: 'To transfer',
+    transferred: 'Transferred',
+    repaid: 'Repaid',
+    offset: 'Offset',
+    voided: 'Voided',
+    reversed: 'Reversed',
+  },
+  account: 'Bank account',
+  hasAccount: 'On file',
+  noAccount: 'Missing',
+  closed: 'Account deleted',
+  jobCount: 'Jobs',
+  refunds: 'Refunds',
+  balance: 'Balance',
+  action: 'Action',
+  deductedLater: 'Carried forward',
+  createdAt: 'Created',
+  amount: 'Amount',
+  repaidAmount: 'Amount received',
+  note: 'Note',
+  businessNo: 'Business number',
+  batchNo: 'Batch number',
+  batchCount: 'Transfers',
+  entryDate: 'Date',
+  items: 'Job',
+  bank: 'Bank',
+  accountNo: 'Account number',
+  holderName: 'Account holder',
+  download: 'Download transfers',
+  exportOne: 'Export alone',
+  skipped:
+    'Partners left out because they have no bank account: {{skippedCount, number}}. Their balances remain.',
+  export: {
+    label: 'Export transfers',
+    title: 'Export the transfers?',
+    description: 'This fixes the amounts. Later jobs and refunds go into the next batch.',
+  },
+  exported: {
+    title: 'The transfers are ready',
+    description: 'Download the file, pay it at the bank, then record the transfer of each batch.',
+  },
+  nothingExported: {
+    title: 'Nothing new to transfer',
+    description: 'If another operator exported first, the batches are under To transfer.',
+  },
+  record: {
+    label: 'Record transfer',
+    title: 'Transfer to {{businessName}}',
+    description:
+      'Record it after the bank has sent ₩{{amountKrw, number}}. The partner is notified.',
+    success: 'Transfer recorded.',
+  },
+  void: {
+    label: 'Void',
+    title: 'Void this batch?',
+    description:
+      'Check first that it was not paid. Its jobs return to the balance, and the partner sees the reason.',
+    success: 'Batch voided.',
+  },
+  reverse: {
+    label: 'Reverse',
+    title: 'Reverse this transfer?',
+    description:
+      'Only for a transfer that the bank returned or that was recorded by mistake. Its jobs return to the balance, and the partner is told the reason.',
+    success: 'Transfer reversed.',
+  },
+  repay: {
+    label: 'Record repayment',
+    title: 'Repayment from {{businessName}}',
+    description:
+      'Record it once the partner has paid the whole amount. Until then it is deducted from their next batch.',
+    success: 'Repayment recorded.',
+  },
+  setAccount: {
+    label: 'Enter account',
+    title: 'Bank account of {{businessName}}',
+    description:
+      'This partner can no longer change it in the app. Check first that the account belongs to the business.',
+    success: 'Bank account saved.',
+  },
+};
+
+export const reconciliation: typeof korean.reconciliation = {
+  description:
+    'Checks that charges less refunds equal what is owed and paid to districts and partners.',
+  balanced: 'The books agree. No difference is unexplained.',
+  unbalanced:
+    'Records with an unexplained difference: {{recordCount, number}}. They are listed below.',
+  received: 'Received',
+  owed: 'Owed',
+  districts: 'For districts',
+  partners: 'For partners',
+  transferred: 'Transferred',
+  difference: 'Difference',
+  differences: 'Differences',
+  record: 'Record',
+  recordTypes: { order: 'Sticker', carry_out: 'Carry-out', settlement: 'Settlement' },
+  cause: 'Cause',
+  allCauses: 'All causes',
+  causes: {
+    unexplained: 'Unexplained',
+    job_not_completed: 'Job not completed',
+    refund_pending: 'Refund pending',
+    other_month: 'Offset in another month',
+    adjustment: 'Paid by the company',
+  },
+  empty: 'This month has no difference.',
+  noMatch: 'No difference has this cause. Try another.',
+};

@@ -1,0 +1,45 @@
+import type { SettlementBalance } from '@holgabun/contracts/billing/settlements';
+import { bankAccountSchema, BANKS } from '@holgabun/contracts/identity/bank-account';
+import { KOREAN_BANK_NAMES } from '@holgabun/contracts/identity/bank-names';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { setPayeeBankAccount } from '../../api/settlements';
+import { FormDialog } from '../../components/dialogs/form-dialog';
+import { SelectField, TextField } from '../../components/form-fields';
+import { useZodForm } from '../../hooks/use-zod-form';
+
+const BANK_OPTIONS = BANKS.map((bank) => ({ value: bank, label: KOREAN_BANK_NAMES[bank] }));
+
+export function BankAccountDialog({
+  balance,
+  onClose,
+}: {
+  balance: SettlementBalance;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { partnerId, businessName } = balance;
+  const form = useZodForm(bankAccountSchema, { bank: BANKS[0], accountNo: '', holderName: '' });
+  return (
+    <FormDialog
+      texts={t('settlements.setAccount', { returnObjects: true, businessName })}
+      form={form}
+      onSubmit={(bankAccount) => setPayeeBankAccount(partnerId, bankAccount)}
+      onClose={onClose}
+    >
+      <SelectField
+        control={form.control}
+        name="bank"
+        label={t('settlements.bank')}
+        options={BANK_OPTIONS}
+      />
+      <TextField
+        control={form.control}
+        name="accountNo"
+        label={t('settlements.accountNo')}
+        inputMode="numeric"
+      />
+      <TextField control={form.control} name="holderName" label={t('settlements.holderName')} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  type OperatorSettlementDetail,
+  operatorSettlementDetailSchema,
+  type RepaymentRequest,
+  repaymentRequestSchema,
+  type SettlementBalance,
+  settlementBalanceSchema,
+  type SettlementExport,
+  type SettlementExportRequest,
+  settlementExportRequestSchema,
+  settlementExportSchema,
+} from '@holgabun/contracts/billing/settlements';
+import {
+  createPageSchema,
+  type Page,
+  type PageQuery,
+  pageQuerySchema,
+} from '@holgabun/contracts/common/pagination';
+import { type BankAccount, bankAccountSchema } from '@holgabun/contracts/identity/bank-account';
+import { Body, Get, HttpCode, HttpStatus, Post, Put, Query } from '@nestjs/common';
+import {
+  IdParam,
+  Operation,
+  OperatorController,
+  OperatorId,
+  RequiresPermission,
+} from '../../platform/http/route-decorators.ts';
+import { BalancesService } from './balances.service.ts';
+import { SettlementsService } from './settlements.service.ts';
+
+@OperatorController('settlements')
+export class OperatorBalancesController {
+  constructor(
+    private readonly balances: BalancesService,
+    private readonly settlements: SettlementsService,
+  ) {}
+
+  @Get('balances')
+  @RequiresPermission('manage_settlements')
+  @Operation('List partner balances', createPageSchema(settlementBalanceSchema))
+  listBalances(
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<SettlementBalance>> {
+    return this.balances.listBalances(query);
+  }
+
+  @Put('balances/:id/bank-account')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @RequiresPermission('manage_settlements')
+  @Operation('Set the bank account of a partner who deleted their account')
+  setPayeeBankAccount(
+    @OperatorId() operatorId: string,
+    @IdParam() partnerId: string,
+    @Body({ schema: bankAccountSchema }) bankAccount: BankAccount,
+  ): Promise<void> {
+    return this.balances.setBankAccount(operatorId, partnerId, bankAccount);
+  }
+
+  @Post('export')
+  @HttpCode(HttpStatus.OK)
+  @RequiresPermission('manage_settlements')
+  @Operation('Reserve the balances that are due in batches', settlementExportSchema)
+  createSettlementExport(
+    @OperatorId() operatorId: string,
+    @Body({ schema: settlementExportRequestSchema }) { partnerId }: SettlementExportRequest,
+  ): Promise<SettlementExport> {
+    return this.balances.createExport(operatorId, partnerId);
+  }
+
+  @Post('repay')
+  @HttpCode(HttpStatus.OK)
+  @RequiresPermission('manage_settlements')
+  @Operation("Record a partner's repayment of a negative balance", operatorSettlementDetailSchema)
+  async recordRepayment(
+    @OperatorId() operatorId: string,
+    @Body({ schema: repaymentRequestSchema }) request: RepaymentRequest,
+  ): Promise<OperatorSettlementDetail> {
+    const id = await this.balances.recordRepayment(operatorId, request);
+    return this.settlements.getSettlement({ id });
+  }
+}
