@@ -14,6 +14,8 @@ const PAGES_WITHOUT_DIALOG = [
   '/refunds/?status=all',
   '/settlements/',
   '/district-totals/',
+  '/district-totals/?districtCode=11680',
+  '/reconciliation/',
   '/districts/profile/?districtCode=36110',
   '/fees/?q=서울',
   '/prohibited-terms/',

@@ -30,6 +30,7 @@ import { OverviewModule } from './aggregation/overview/overview.module.ts';
 import { PartnersModule } from './partners/accounts/partners.module.ts';
 import { PaymentsModule } from './billing/payments/payments.module.ts';
 import { PhotosModule } from './platform/media/photos.module.ts';
+import { ReconciliationModule } from './aggregation/reconciliation/reconciliation.module.ts';
 import { SalesModule } from './services/sales/sales.module.ts';
 import { SettingsModule } from './catalog/settings/settings.module.ts';
 import { ShareModule } from './services/share/share.module.ts';
@@ -67,6 +68,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     PartnersModule,
     PaymentsModule,
     PhotosModule,
+    ReconciliationModule,
     SalesModule,
     SettingsModule,
     ShareModule,

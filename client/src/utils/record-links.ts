@@ -1,4 +1,5 @@
 import type { RecordType } from '@holgabun/contracts/common/records';
+import type { Notification } from '@holgabun/contracts/messaging/notifications';
 
 const RECORD_ROUTES: Record<RecordType, string> = {
   order: '/orders/[id]',
@@ -20,4 +21,13 @@ const RECORD_ROUTES: Record<RecordType, string> = {
 
 export function getRecordHref(recordType: RecordType, id: string): string {
   return RECORD_ROUTES[recordType].replace('[id]', id);
+}
+
+const NOTIFICATION_ROUTES: Partial<Record<Notification['type'], string>> = {
+  settlement_recorded: '/partner/earnings',
+  settlement_reversed: '/partner/settlements',
+};
+
+export function getNotificationHref({ type, recordType, recordId }: Notification): string {
+  return NOTIFICATION_ROUTES[type] ?? getRecordHref(recordType, recordId);
 }

@@ -19,6 +19,7 @@ import { seedOrders } from './orders.ts';
 import { seedPartners } from './partners.ts';
 import { seedSales } from './sales.ts';
 import { seedSettings } from './settings.ts';
+import { seedSettlements } from './settlements.ts';
 import { seedShare } from './share.ts';
 
 /** In order: a seed may use the records of those before it. */
@@ -31,6 +32,7 @@ const SEEDS = [
   seedOrders,
   seedShare,
   seedCarryOut,
+  seedSettlements,
   seedSales,
   seedClothes,
   seedDonations,

@@ -10,6 +10,7 @@ import { createPaidOrder, createScheduledOrder, createUnpaidOrder } from '../sup
 import { prepareApplication } from '../support/partners.ts';
 import { uploadPhoto } from '../support/photos.ts';
 import { buildListingRequest, placeBid } from '../support/sales.ts';
+import { settleBalance } from '../support/settlements.ts';
 import { createSharePost } from '../support/share.ts';
 
 /** Each is the value of every text that the person types, or that someone types about them. */
@@ -156,11 +157,7 @@ async function useCarryOut(fixture) {
   await post(partner, `/partner${path}/complete`, { photoIds: await uploadPhotoIds(partner) });
   await post(resident, `${path}/confirm`);
   await post(resident, `${path}/review`, { rating: 5, text: RESIDENT_TEXT });
-  await post(operator, '/operator/settlements', {
-    partnerId: quote.partnerId,
-    amountKrw: 50_000,
-    note: PARTNER_TEXT,
-  });
+  await settleBalance(testContext, quote, PARTNER_TEXT);
   const claim = await post(resident, `${path}/price-claim`, {
     lowerPriceKrw: 42_000,
     reason: RESIDENT_TEXT,

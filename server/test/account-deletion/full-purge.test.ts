@@ -116,6 +116,7 @@ describe('accounts that used every feature', () => {
         'photos',
         'quotes',
         'sessions',
+        'settlements',
         'smsSettings',
         'statusReasons',
       ],
@@ -231,8 +232,10 @@ describe("after the partner's purge", () => {
     await purgeAccount(testContext, fixture.partner);
   });
 
-  it('finds no personal value in any table or job payload', async () => {
-    expect(await findMatchingColumns(testContext, fixture.partner.personalValues)).toEqual([]);
+  it("finds personal values only in the settlements' encrypted payee", async () => {
+    expect(await findMatchingColumns(testContext, fixture.partner.personalValues)).toEqual([
+      'settlements.encryptedPayee',
+    ]);
   });
 
   it('finds the user id only in anonymized tables', async () => {

@@ -65,3 +65,22 @@ it('serves the photos of every record after unattached photos are deleted', asyn
 
   expect(responses.map(({ status }) => status)).toEqual(Array(36).fill(200));
 });
+
+it('opens a settlement as a transferred batch', async () => {
+  const { items } = await readPath({ path: '/operator/settlements' });
+
+  expect(await readPath({ path: `/operator/settlements/${items[0].id}` })).toMatchObject({
+    status: 'transferred',
+    jobCount: 1,
+    entries: [{ amountKrw: 50_000 }],
+  });
+});
+
+it('reconciles the payments with the statements and the settlements', async () => {
+  const { districtOwedKrw, causes } = await readPath({
+    path: '/operator/reconciliation?month=2027-01',
+  });
+
+  expect(districtOwedKrw).toBeGreaterThan(0);
+  expect(causes.map(({ cause }) => cause)).not.toContain('unexplained');
+});

@@ -22,4 +22,5 @@ export { privacy } from './privacy';
 export { profile } from './profile';
 export { sales } from './sales';
 export { security } from './security';
+export { settlements } from './settlements';
 export { share } from './share';

@@ -51,6 +51,7 @@ export const navigation: typeof korean.navigation = {
   clothesPickups: 'Clothes pickups',
   missingPayouts: 'Missing payouts',
   districtTotals: 'District totals',
+  reconciliation: 'Reconciliation',
   districts: 'Districts',
   fees: 'Fee tables',
   dictionary: 'Dictionary',

@@ -49,6 +49,7 @@ export const navigation = {
   clothesPickups: '헌옷 판매',
   missingPayouts: '미입금 신고',
   districtTotals: '지자체 정산',
+  reconciliation: '정산 대사',
   districts: '지역 정보',
   fees: '수수료표',
   dictionary: '분리배출 사전',

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
+import { SettlementsModule } from '../../partners/settlements/settlements.module.ts';
 import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { CarryOutModule } from '../../services/carry-out/carry-out.module.ts';
 import { ChatModule } from '../../messaging/chat/chat.module.ts';
@@ -61,6 +62,7 @@ import { PublicDeletionController } from './public-deletion.controller.ts';
     RealtimeModule,
     SalesModule,
     SessionsModule,
+    SettlementsModule,
     ShareModule,
     SmsModule,
     StatusHistoryModule,

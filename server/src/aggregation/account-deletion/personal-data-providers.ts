@@ -1,5 +1,6 @@
 import type { Provider, Type } from '@nestjs/common';
 import { AddressesPersonalDataService } from '../../catalog/addresses/addresses-personal-data.service.ts';
+import { SettlementsPersonalDataService } from '../../partners/settlements/settlements-personal-data.service.ts';
 import { CarryOutPersonalDataService } from '../../services/carry-out/carry-out-personal-data.service.ts';
 import { ChatPersonalDataService } from '../../messaging/chat/chat-personal-data.service.ts';
 import { ClothesPersonalDataService } from '../../services/clothes/clothes-personal-data.service.ts';
@@ -41,6 +42,7 @@ const PROVIDER_CLASSES: Type<PersonalDataProvider>[] = [
   SalesPersonalDataService,
   ClothesPersonalDataService,
   PayoutsPersonalDataService,
+  SettlementsPersonalDataService,
   DonationsPersonalDataService,
   CollectionsPersonalDataService,
   ConstructionPersonalDataService,

@@ -12,7 +12,7 @@ import { hasPermission, type OperatorRole } from '@holgabun/contracts/identity/p
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import type { DistrictScope } from '../../platform/http/district-scope.ts';
-import { BALANCES_SQL } from '../../services/carry-out/settlements/settlement-sql.ts';
+import { DUE_TRANSFERS_SQL } from '../../partners/settlements/settlement-queries.ts';
 import { Clock } from '../../platform/clock.ts';
 import { queryRow, queryRows } from '../../platform/database/sql.ts';
 import { AWAITING_VALUATION_SQL } from '../../services/donations/donation-sources.ts';
@@ -38,7 +38,7 @@ const QUEUE_ROWS_SQL: Record<QueueName, string> = {
   contentReports: `content_reports WHERE status = 'open'`,
   stuckRefunds: `refunds WHERE ${OVERDUE_REFUND_SQL}`,
   collectionDiscrepancies: `collection_discrepancies WHERE status = 'open'`,
-  settlements: `(${BALANCES_SQL}) balances WHERE "amountKrw" > 0`,
+  settlements: `(${DUE_TRANSFERS_SQL}) transfers`,
   missingPayouts: `payouts WHERE status = 'missing'`,
   overduePayouts: `payouts WHERE status = 'due' AND "dueAt" <= $1`,
   missedSalePickups: 'sale_listings WHERE "pickupDeadlineAt" <= $1',
