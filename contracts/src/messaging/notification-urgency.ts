@@ -43,6 +43,13 @@ export const NOTIFICATION_URGENCIES = {
   carry_out_refunded: 'immediate',
   carry_out_job_cancelled: 'urgent',
   carry_out_job_disputed: 'urgent',
+  carry_out_job_edited: 'urgent',
+  carry_out_date_proposed: 'urgent',
+  carry_out_date_accepted: 'urgent',
+  carry_out_date_declined: 'urgent',
+  extra_charge_proposed: 'urgent',
+  extra_charge_paid: 'urgent',
+  extra_charge_declined: 'urgent',
 
   sale_bid_received: 'urgent_once',
   sale_bidding_closed: 'urgent_daytime',

@@ -132,7 +132,7 @@ The result of a partner's record check: the partner's separate consent (PIPA Art
         title: 'How long we keep it',
         body: `When you ask to delete your account, we hide your profile and posts at once and erase your personal information and files within 30 days. We do the same with an account that has lost its mobile number and is unused for a year.
 Under the E-Commerce Act we keep records of contracts, cancellations and payments for five years, and records of disputes for three. Under the Income Tax Act we keep issued donation receipts for five years. After you leave, they are kept apart from the account.
-Their dates, amounts, item categories, districts, outcomes and ratings remain after that for the other party's records and the districts' accounts, without your name, contact, address, photos or text.
+A former member's contract and dispute records hold only dates, amounts, item categories, districts, outcomes and ratings, and no name, contact, address, photos or text. In that form, those that the other party's records and the districts' accounts need may remain longer.
 If money is still owed to you or by you, we keep the name, contact and bank account that the payment needs, encrypted, until it is settled. The payee's details on a partner's settlement are kept for five years.
 We keep the record of a request for a code for a day, the texts we sent for 90 days, and the log of our operators' access to personal information for two years. A partner's ID photo and consent form are deleted 30 days after the decision.
 A photo that is taken out of a post or request cannot be opened from then on, and is deleted once its upload is 7 days old. A reported photo is kept until the report is decided.`,

@@ -19,8 +19,8 @@ export function SmsSection(): ReactNode {
   const { formatNumber } = useFormatters();
   const smsCounts = useQuery({ queryKey: ['sms-counts'], queryFn: getSmsCounts });
   return (
-    <>
-      <div className="mt-2">
+    <section aria-label={t('overview.sms.title')} className="mt-2 space-y-4">
+      <div>
         <h2 className="text-[17px] font-bold">{t('overview.sms.title')}</h2>
         <p className="text-muted">{t('overview.sms.description', { limit: DAILY_SMS_LIMIT })}</p>
       </div>
@@ -38,6 +38,6 @@ export function SmsSection(): ReactNode {
           </div>
         )}
       </QueryBoundary>
-    </>
+    </section>
   );
 }

@@ -16,8 +16,6 @@ import { findNewestFirstPage, mapPage } from '../../platform/database/pagination
 import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
 import { JobsService, type QueuedJob } from '../../platform/queue/jobs.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
-import { formatSmsAmount } from '../../messaging/sms/sms-text.ts';
-import { SmsService } from '../../messaging/sms/sms.service.ts';
 import {
   StatusHistoryService,
   SYSTEM_ACTOR,
@@ -71,7 +69,6 @@ export class RefundsService {
     private readonly jobs: JobsService,
     private readonly notifications: NotificationsService,
     private readonly payables: PayableRegistry,
-    private readonly sms: SmsService,
     private readonly statementEntries: StatementEntriesService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
@@ -138,16 +135,6 @@ export class RefundsService {
       await this.recordFailedAttempt(refund, outcome);
     }
     return outcome;
-  }
-
-  async enqueueRefundSms(
-    manager: EntityManager,
-    userId: string,
-    { payableType, amountKrw }: Pick<Refund, 'payableType' | 'amountKrw'>,
-  ): Promise<void> {
-    const { description } = this.payables.getHandler(payableType);
-    const text = `${description} ${formatSmsAmount(amountKrw)}을 환불했어요.`;
-    await this.sms.enqueueMessage(manager, userId, text);
   }
 
   async retryRefund(operatorId: string, id: string): Promise<Refund> {
@@ -265,13 +252,14 @@ export class RefundsService {
     userId: string,
     refund: RefundEntity,
   ): Promise<void> {
+    const subject = await this.notifications.findSubject(manager, userId, refund.recordId);
     await this.notifications.notifyUsers(manager, [
       {
         userId,
         type: 'payment_returned',
         recordType: RECORD_TYPES_BY_PAYABLE_TYPE[refund.payableType],
         recordId: refund.recordId,
-        params: { amountKrw: refund.amountKrw },
+        params: { ...subject, amountKrw: refund.amountKrw },
       },
     ]);
   }

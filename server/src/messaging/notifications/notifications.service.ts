@@ -25,9 +25,14 @@ import { NotificationEntity } from './notification.entity.ts';
 export interface NewNotification extends RecordReference {
   userId: string;
   type: NotificationType;
-  /** Amounts, dates and item titles. Never a person's name, address or message. */
+  /**
+   * The record's `title`, `neighborhood` and `date`, which the inbox shows under the text, and any
+   * amounts. Never a person's name, street address or message.
+   */
   params?: MessageParams;
 }
+
+const SUBJECT_PARAM_NAMES = ['title', 'englishName', 'neighborhood', 'date'];
 
 function toNotification({
   userId,
@@ -64,6 +69,23 @@ export class NotificationsService implements PersonalDataProvider {
     );
     await this.sms.enqueueMessages(manager, immediateMessages);
     this.publishChanges(manager, notifications);
+  }
+
+  /**
+   * Returns the `title`, `neighborhood` and `date` of the user's latest entry about `recordId`, for
+   * a caller in a group that cannot read the record.
+   */
+  async findSubject(
+    manager: EntityManager,
+    userId: string,
+    recordId: string,
+  ): Promise<MessageParams> {
+    const latest = await manager.findOne(NotificationEntity, {
+      where: { userId, recordId },
+      order: { createdAt: 'DESC' },
+    });
+    const entries = Object.entries(latest?.params ?? {});
+    return Object.fromEntries(entries.filter(([name]) => SUBJECT_PARAM_NAMES.includes(name)));
   }
 
   async listNotifications(userId: string, query: PageQuery): Promise<Page<Notification>> {

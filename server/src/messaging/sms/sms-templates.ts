@@ -48,8 +48,8 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
     en: "An item wasn't collected: its size differs. See the fee and rebook in the app.",
   },
   order_reopened: {
-    ko: '{date} 배출 품목이 아직 수거되지 않았어요. 앱에서 배출일을 확인해 주세요.',
-    en: 'Your {date} order was marked collected by mistake. Check its date in the app.',
+    ko: '잘못 입력된 {date} 수거 결과를 되돌렸어요. 앱에서 배출일을 확인해 주세요.',
+    en: 'We undid a wrong result of your {date} order. Check its date in the app.',
   },
   order_date_moved: {
     ko: '배출일이 바뀌었어요. {previousDate} 대신 {date}에 내놓아 주세요.',
@@ -133,6 +133,34 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
   carry_out_job_disputed: {
     ko: '고객이 {date} 작업에 문제를 신고했어요. 앱에서 확인해 주세요.',
     en: 'The customer reported a problem with your {date} job. See it in the app.',
+  },
+  carry_out_job_edited: {
+    ko: '고객이 {date} 내려드림 요청을 고쳤어요. 앱에서 견적을 다시 확인해 주세요.',
+    en: 'A {date} carry-out request changed. Confirm your quote again in the app.',
+  },
+  carry_out_date_proposed: {
+    ko: '{date} 내려드림의 일정 변경 요청이 왔어요. 앱에서 답해 주세요.',
+    en: 'A new time is proposed for the {date} carry-out. Answer in the app.',
+  },
+  carry_out_date_accepted: {
+    ko: '일정 변경이 수락됐어요. 내려드림은 {date}에 진행해요.',
+    en: 'The new time was accepted. The carry-out is on {date}.',
+  },
+  carry_out_date_declined: {
+    ko: '일정 변경이 거절됐어요. 내려드림은 예정대로 {date}에 진행해요.',
+    en: 'The new time was declined. The carry-out stays on {date}.',
+  },
+  extra_charge_proposed: {
+    ko: '파트너가 추가 요금 {amountKrw}을 요청했어요. 앱에서 답해 주세요.',
+    en: 'Your partner asks for {amountKrw} more. Pay or decline in the app.',
+  },
+  extra_charge_paid: {
+    ko: '고객이 추가 요금 {amountKrw}을 결제했어요.',
+    en: 'The customer paid the extra charge of {amountKrw}.',
+  },
+  extra_charge_declined: {
+    ko: '고객이 추가 요금 {amountKrw}을 거절했어요.',
+    en: 'The customer declined the extra charge of {amountKrw}.',
   },
 
   sale_bid_received: {

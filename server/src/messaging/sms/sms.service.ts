@@ -76,14 +76,6 @@ export class SmsService implements OnModuleInit {
     }
   }
 
-  async enqueueMessage(manager: EntityManager, userId: string, text: string): Promise<void> {
-    await this.jobs.enqueueJob(manager, VERSION_1_SMS_JOB, {
-      idempotencyKey: randomUUID(),
-      userId,
-      text: `[홀가분] ${text}`,
-    });
-  }
-
   private async deliverMessage(id: string): Promise<void> {
     const message = await this.dataSource
       .createQueryBuilder(SmsMessageEntity, 'message')
