@@ -3,14 +3,8 @@ import { extraChargeSchema } from './booking-changes.ts';
 import { carryOutSchema } from './carry-out.ts';
 import { CLAIM_STATUSES, CLAIM_TYPES, claimWithPhotosSchema } from './carry-out-claims.ts';
 import { CARRY_OUT_STATUSES, MAX_QUOTE_KRW } from './carry-out-rules.ts';
-import {
-  createIntegerSchema,
-  createTextSchema,
-  idSchema,
-  instantSchema,
-} from '../common/fields.ts';
+import { createIntegerSchema, idSchema } from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
-import { MAX_PAYMENT_KRW } from '../billing/payments.ts';
 import { photoSchema } from '../common/photos.ts';
 
 /** `overdue` selects the bookings whose date has passed. */
@@ -50,33 +44,3 @@ export const approveClaimRequestSchema = z.object({
   refundKrw: createIntegerSchema({ min: 1, max: MAX_QUOTE_KRW }).optional(),
 });
 export type ApproveClaimRequest = z.infer<typeof approveClaimRequestSchema>;
-
-/** What is ready to transfer to one partner. It is negative when refunds followed the last transfer. */
-export const settlementBalanceSchema = z.object({
-  partnerId: idSchema,
-  businessName: z.string(),
-  businessNo: z.string(),
-  hasBankAccount: z.boolean(),
-  jobCount: z.int(),
-  refundKrw: z.int(),
-  amountKrw: z.int(),
-});
-export type SettlementBalance = z.infer<typeof settlementBalanceSchema>;
-
-export const createSettlementRequestSchema = z.object({
-  partnerId: idSchema,
-  /** The amount transferred: the current balance, or the balance in an earlier export. */
-  amountKrw: createIntegerSchema({ min: 1, max: MAX_PAYMENT_KRW }),
-  note: createTextSchema({ min: 0, max: 100 }).default(''),
-});
-export type CreateSettlementRequest = z.infer<typeof createSettlementRequestSchema>;
-
-export const settlementSchema = z.object({
-  id: idSchema,
-  partnerId: idSchema,
-  businessName: z.string(),
-  amountKrw: z.int(),
-  note: z.string(),
-  createdAt: instantSchema,
-});
-export type Settlement = z.infer<typeof settlementSchema>;

@@ -11,6 +11,7 @@ import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { describeJob } from '../../localization/partner-text';
 import { getRecordHref } from '../../utils/record-links';
+import { SettlementsLink } from '../settlements/settlements-link';
 import { EarningsSummary } from './earnings-summary';
 import { KIND_ICONS } from './kind-icons';
 import { PartnerWorkspace } from './partner-workspace';
@@ -80,6 +81,7 @@ function EarningList({ partner }: { partner: Partner }): ReactNode {
         hasIncome={hasIncome}
         onMonthChange={setMonth}
       />
+      <SettlementsLink />
       {hasIncome && (
         <Text variant="caption" color="muted">
           {t('partners.earnings.explanation')}

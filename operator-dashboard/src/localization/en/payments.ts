@@ -42,31 +42,3 @@ export const refunds: typeof korean.refunds = {
     dispute: 'Dispute',
   },
 };
-
-export const settlements: typeof korean.settlements = {
-  description: 'Export the transfers, pay them at the bank, then record each one.',
-  export: 'Export transfers',
-  balances: 'Ready to pay',
-  noBalances:
-    'Nothing to pay. A job appears once the resident confirms it, or 72 hours after completion.',
-  history: 'Recorded transfers',
-  noHistory: 'No transfer yet. After paying a partner, record it above.',
-  account: 'Bank account',
-  hasAccount: 'Registered',
-  noAccount: 'Missing',
-  jobCount: 'Jobs',
-  refunds: 'Refunds deducted',
-  balance: 'Balance',
-  transfer: 'Transfer',
-  deductedLater: 'Deducted next time',
-  recordedAt: 'Recorded',
-  amount: 'Amount transferred',
-  amountHint: 'If jobs were added since the export, enter the amount in that file.',
-  note: 'Note',
-  record: {
-    label: 'Record transfer',
-    title: 'Transfer to {{businessName}}',
-    description: 'Record it only after the bank transfer. This cannot be undone.',
-    success: 'The transfer was recorded.',
-  },
-};

@@ -40,31 +40,3 @@ export const refunds = {
     dispute: '분쟁',
   },
 };
-
-export const settlements = {
-  description: '이체 목록을 내려받아 은행에서 송금한 뒤, 파트너별로 이체를 기록해요.',
-  export: '이체 목록 내려받기',
-  balances: '정산 대기',
-  noBalances:
-    '정산할 작업이 없어요. 신청자가 완료를 확인하거나 완료 후 72시간이 지나면 여기에 나타나요.',
-  history: '이체 기록',
-  noHistory: '아직 기록한 이체가 없어요. 송금한 뒤 위에서 기록해 주세요.',
-  account: '정산 계좌',
-  hasAccount: '등록',
-  noAccount: '미등록',
-  jobCount: '작업 수',
-  refunds: '환불 차감',
-  balance: '정산할 금액',
-  transfer: '이체',
-  deductedLater: '다음 정산에서 차감',
-  recordedAt: '기록 일시',
-  amount: '이체 금액',
-  amountHint: '내려받은 뒤 작업이 늘었다면, 파일에 있던 금액을 입력해 주세요.',
-  note: '메모',
-  record: {
-    label: '이체 기록',
-    title: '{{businessName}} 이체 기록',
-    description: '은행에서 송금을 마친 뒤에 기록해 주세요. 기록은 되돌릴 수 없어요.',
-    success: '이체를 기록했어요.',
-  },
-};

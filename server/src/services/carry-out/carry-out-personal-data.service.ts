@@ -23,8 +23,6 @@ import { QuoteEntity } from './quotes/quote.entity.ts';
 import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
 import { applyDeadline, isPaid } from './requests/request-state.ts';
 import { RequestStatusService } from './requests/request-status.service.ts';
-import { LedgerEntryEntity } from '../../partners/settlements/ledger-entry.entity.ts';
-import { SettlementEntity } from '../../partners/settlements/settlement.entity.ts';
 
 /** An assignment that has started is left for the partner to complete, until it counts as a no-show. */
 function isCancelledByDeletion(request: CarryOutRequestEntity, now: Date): boolean {
@@ -91,7 +89,6 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
       await manager.update(ExtraChargeEntity, { requestId }, { reason: '', photoIds: [] });
       await manager.update(ClaimEntity, { requestId }, { response: null, responsePhotoIds: [] });
       await manager.update(QuoteEntity, { partnerId: partner.id }, { note: '' });
-      await manager.update(SettlementEntity, { partnerId: partner.id }, { note: '' });
     }
   }
 
@@ -115,9 +112,6 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
         where: { requestId: Any(assignmentIds), response: Not(IsNull()) },
       }),
       quotes: partner ? await manager.findBy(QuoteEntity, { partnerId: partner.id }) : [],
-      carryOutEarnings: partner
-        ? await manager.findBy(LedgerEntryEntity, { partnerId: partner.id })
-        : [],
     };
   }
 

@@ -1,10 +1,9 @@
-import { createResident, signInOperator } from '../../support/accounts.ts';
+import { createResident } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
 import {
   createBookedAssignment,
   createCompletedAssignment,
-  createConfirmedAssignment,
   createOpenRequest,
   createQuotedRequest,
   createStartedAssignment,
@@ -30,10 +29,6 @@ async function uploadPhotoIds(user) {
 
 async function createDispute(testContext) {
   return getSuccessBody(postDispute(await createCompletedAssignment(testContext)));
-}
-
-function buildSettlementBody({ partner }) {
-  return { partnerId: partner.partnerId, amountKrw: 50_000, note: '1월 정산' };
 }
 
 export const CARRY_OUT_CASES = [
@@ -117,17 +112,5 @@ export const CARRY_OUT_CASES = [
     'GET /operator/claims': () => ({}),
     'POST /operator/claims/:id/approve': ({ id }) => ({ id, body: { refundKrw: 10_000 } }),
     'POST /operator/claims/:id/reject': ({ id }) => ({ id, body: REASON_BODY }),
-  }),
-  ...defineCases(OPERATOR, createConfirmedAssignment, {
-    'GET /operator/settlements/balances': () => ({}),
-    'GET /operator/settlements/export': () => ({}),
-    'POST /operator/settlements': (fixture) => ({ body: buildSettlementBody(fixture) }),
-    'GET /operator/settlements': async (fixture, testContext) => {
-      const caller = await signInOperator(testContext);
-      await getSuccessBody(
-        caller.apiClient.post('/operator/settlements', buildSettlementBody(fixture)),
-      );
-      return { caller };
-    },
   }),
 ];
