@@ -12,7 +12,7 @@ import {
   formatNotificationSubject,
   getNotificationText,
 } from '../../localization/notification-text';
-import { getRecordHref } from '../../utils/record-links';
+import { getNotificationHref } from '../../utils/record-links';
 
 const RECORD_ICONS = {
   ...SERVICE_ICONS,
@@ -33,7 +33,7 @@ function NotificationCard({
   now: Date;
 }): ReactNode {
   const { t } = useTranslation();
-  const { id, recordType, recordId } = notification;
+  const { id, recordType } = notification;
   const isUnread = notification.readAt === null;
   const text = getNotificationText(notification);
   const subject = formatNotificationSubject(notification);
@@ -45,7 +45,7 @@ function NotificationCard({
     if (isUnread) {
       markReadMutation.mutate(id);
     }
-    router.push(getRecordHref(recordType, recordId));
+    router.push(getNotificationHref(notification));
   }
 
   return (
