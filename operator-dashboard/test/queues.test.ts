@@ -41,10 +41,15 @@ test('removes a partner from the settlement queue once the transfer is recorded'
 }) => {
   const initialCount = await getQueueCount(page, 'settlements');
   await openPage(page, '/settlements/');
-  await openRow(page, '이체 기록');
-
+  await page.getByRole('button', { name: '이체 목록 만들기' }).click();
+  await clickDialogButton(page, '이체 목록 만들기');
+  await expect(page.getByRole('button', { name: '이체 목록 내려받기' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await page.getByRole('row', { name: '이체 대기' }).getByRole('button').click();
   await clickDialogButton(page, '이체 기록');
 
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByRole('textbox', { name: '메모' }).press('Enter');
+
+  await expect(page.getByText('이체를 기록했어요.')).toBeVisible();
   expect(await getQueueCount(page, 'settlements')).toBe(initialCount - 1);
 });
