@@ -4,7 +4,6 @@ import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
-import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { StatementsModule } from '../statements/statements.module.ts';
 import { ChargesService } from './charges.service.ts';
@@ -25,7 +24,6 @@ import { RefundsService } from './refunds.service.ts';
     AuditLogModule,
     NotificationsModule,
     RealtimeModule,
-    SmsModule,
     StatementsModule,
     StatusHistoryModule,
     UsersModule,
