@@ -34,6 +34,7 @@ export class UsersPersonalDataService implements PersonalDataProvider {
       phone: '',
       formerPhone: null,
       displayName: '',
+      consents: [],
       acceptedTermsVersion: null,
       acceptedTermsAt: null,
       encryptedTaxId: null,
@@ -46,12 +47,19 @@ export class UsersPersonalDataService implements PersonalDataProvider {
   /** The tax ID and the account number stay masked, because the download is an unencrypted file. */
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
     const user = await this.users.getUser(manager, userId);
-    const { formerPhone, lastActiveAt, acceptedTermsVersion, acceptedTermsAt } =
+    const { formerPhone, lastActiveAt, consents, acceptedTermsVersion, acceptedTermsAt } =
       await manager.findOneByOrFail(UserEntity, {
         id: userId,
       });
     return {
-      account: { ...user, formerPhone, lastActiveAt, acceptedTermsVersion, acceptedTermsAt },
+      account: {
+        ...user,
+        formerPhone,
+        lastActiveAt,
+        consents,
+        acceptedTermsVersion,
+        acceptedTermsAt,
+      },
     };
   }
 }

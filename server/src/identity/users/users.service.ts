@@ -7,6 +7,7 @@ import {
 import { maskTaxId } from '@holgabun/contracts/identity/tax-id';
 import {
   type OnboardingRequest,
+  CONSENT_NAMES,
   TERMS_VERSION,
   type UpdateUserRequest,
   type User,
@@ -132,10 +133,14 @@ export class UsersService {
     return new Map(users.map((user) => [user.id, this.decryptBankAccount(user)]));
   }
 
-  completeOnboarding(userId: string, { displayName, role }: OnboardingRequest): Promise<User> {
+  completeOnboarding(
+    userId: string,
+    { displayName, role, ...consents }: OnboardingRequest,
+  ): Promise<User> {
     return this.applyChanges(userId, {
       displayName,
       role,
+      consents: CONSENT_NAMES.filter((name) => consents[name]),
       acceptedTermsVersion: TERMS_VERSION,
       acceptedTermsAt: this.clock.now(),
     });
