@@ -1,4 +1,4 @@
-import type { UserRole } from '@holgabun/contracts/identity/users';
+import type { ConsentName, UserRole } from '@holgabun/contracts/identity/users';
 import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import type { Language } from '../../platform/http/request-language.ts';
 
@@ -25,6 +25,8 @@ export class UserEntity {
   @Column('text', { default: 'ko' }) language: Language;
   @Column('text', { nullable: true }) acceptedTermsVersion: string | null;
   @Column('timestamptz', { nullable: true }) acceptedTermsAt: Date | null;
+  /** The consents that were each given on their own, at `acceptedTermsAt`. */
+  @Column('text', { array: true, default: '{}' }) consents: ConsentName[];
   @Column('bytea', { nullable: true }) encryptedTaxId: Buffer | null;
   @Column('bytea', { nullable: true }) encryptedBankAccount: Buffer | null;
   /** Stays true after the bank account is deleted, so that its replacement still needs a code. */
