@@ -15,6 +15,7 @@ const USER_COLUMNS_BY_TABLE = {
   pickup_requests: 'pickerId',
   sale_listings: 'userId',
   share_posts: 'userId',
+  support_tickets: 'userId',
 };
 
 const HAS_RECORDS_SQL = Object.entries(USER_COLUMNS_BY_TABLE)

@@ -30,6 +30,13 @@ export class OperatorSuggestionsController {
     return this.suggestions.listSuggestions(query);
   }
 
+  @Get(':id')
+  @RequiresPermission('manage_dictionary')
+  @Operation('Get a dictionary suggestion', suggestionSchema)
+  getSuggestion(@IdParam() id: string): Promise<Suggestion> {
+    return this.suggestions.getSuggestion(id);
+  }
+
   @Post(':id/accept')
   @RequiresPermission('manage_dictionary')
   @Operation('Accept a dictionary suggestion', suggestionSchema)

@@ -13,7 +13,7 @@ import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
-import { ApiError } from '../../platform/http/api-error.ts';
+import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { assertTransition } from '../../platform/status-history/transitions.ts';
@@ -51,6 +51,14 @@ export class SuggestionsService {
       .createQueryBuilder(DictionarySuggestionEntity, 'suggestion')
       .where(status ? { status } : {});
     return mapPage(await findNewestFirstPage(queryBuilder, query), toSuggestion);
+  }
+
+  async getSuggestion(id: string): Promise<Suggestion> {
+    const suggestion = await this.dataSource.manager.findOneBy(DictionarySuggestionEntity, { id });
+    if (!suggestion) {
+      throw new NotFoundError('dictionary suggestion', id);
+    }
+    return toSuggestion(suggestion);
   }
 
   acceptSuggestion(operatorId: string, id: string, entryId: string): Promise<Suggestion> {

@@ -2,11 +2,9 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AuditEntryEntity } from './audit-entry.entity.ts';
 import { AuditLogService } from './audit-log.service.ts';
-import { OperatorAuditLogController } from './operator-audit-log.controller.ts';
 
 @Module({
   imports: [TypeOrmModule.forFeature([AuditEntryEntity])],
-  controllers: [OperatorAuditLogController],
   providers: [AuditLogService],
   exports: [AuditLogService],
 })

@@ -12,6 +12,9 @@ import type { Language } from '../../platform/http/request-language.ts';
   where: `"deletionRequestedAt" IS NULL AND phone = ''`,
 })
 @Index('users_by_former_phone', ['formerPhone'], { where: '"formerPhone" IS NOT NULL' })
+@Index('users_by_name', { synchronize: false })
+@Index('users_by_name_suffix', { synchronize: false })
+@Index('users_by_phone_suffix', { synchronize: false })
 @Index('users_suspended', ['id'], { where: '"suspendedAt" IS NOT NULL' })
 export class UserEntity {
   @PrimaryColumn('uuid') id: string;

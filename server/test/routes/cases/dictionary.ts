@@ -49,6 +49,7 @@ export const DICTIONARY_CASES = [
   }),
   ...defineCases(OPERATOR, createSuggestion, {
     'GET /operator/dictionary-suggestions': () => ({}),
+    'GET /operator/dictionary-suggestions/:id': ({ id }) => ({ id }),
     'POST /operator/dictionary-suggestions/:id/dismiss': ({ id }) => ({ id }),
     'POST /operator/dictionary-suggestions/:id/accept': async ({ id }, testContext) => ({
       id,

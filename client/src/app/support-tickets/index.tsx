@@ -1,0 +1,1 @@
+export { TicketListScreen as default } from '../../screens/support/ticket-list-screen';

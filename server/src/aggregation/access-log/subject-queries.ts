@@ -1,0 +1,82 @@
+import { Readable } from 'node:stream';
+import { StreamableFile } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { validate as isUuid } from 'uuid';
+import { queryRows } from '../../platform/database/sql.ts';
+
+const USER_KEY_PATTERN = /^(userId|\w+UserId|pickerId|reporterId|senderId)$/;
+const RECORD_KEY_PATTERN = /^(id|\w+Id|orderRef)$/;
+
+/** The tables whose rows belong to one user, each with its user column. */
+const USER_COLUMNS_BY_TABLE = {
+  carry_out_requests: 'userId',
+  chat_messages: 'senderId',
+  clothes_pickups: 'userId',
+  construction_reports: 'userId',
+  content_reports: 'reportedUserId',
+  dictionary_suggestions: 'userId',
+  donations: 'userId',
+  orders: 'userId',
+  partners: 'userId',
+  pickup_requests: 'pickerId',
+  reviews: 'userId',
+  sale_listings: 'userId',
+  share_posts: 'userId',
+  support_tickets: 'userId',
+  users: 'id',
+};
+
+const RECORD_OWNERS_SQL = Object.entries(USER_COLUMNS_BY_TABLE)
+  .map(([table, column]) => `SELECT "${column}" AS "userId" FROM ${table} WHERE id = ANY($1)`)
+  .concat('SELECT "userId" FROM orders WHERE "reservationNo" = ANY($2)')
+  .join(' UNION ALL ');
+
+interface References {
+  userIds: Set<string>;
+  recordIds: Set<string>;
+  reservationNos: Set<string>;
+}
+
+/** The fields of a JSON object or array. A file or a scalar has none. */
+function listFields(value: unknown): [string, unknown][] {
+  const isFile =
+    value instanceof StreamableFile || value instanceof Readable || Buffer.isBuffer(value);
+  return typeof value === 'object' && value !== null && !isFile ? Object.entries(value) : [];
+}
+
+function collectReferences(value: unknown, references: References): void {
+  const fields = listFields(value);
+  const hasUserId = fields.some(([key]) => key === 'userId');
+  for (const [key, field] of fields) {
+    // A record that names its user needs no look-up.
+    const isResolved = hasUserId && (key === 'id' || key === 'reservationNo');
+    if (typeof field !== 'string') {
+      collectReferences(field, references);
+    } else if (USER_KEY_PATTERN.test(key) && isUuid(field)) {
+      references.userIds.add(field);
+    } else if (RECORD_KEY_PATTERN.test(key) && isUuid(field) && !isResolved) {
+      references.recordIds.add(field);
+    } else if (key === 'reservationNo' && !isResolved) {
+      references.reservationNos.add(field);
+    }
+  }
+}
+
+/** Returns the users that `values` name at any depth, and the owners of the records that they name. */
+export async function findSubjectIds(manager: EntityManager, values: unknown[]): Promise<string[]> {
+  const references: References = {
+    userIds: new Set(),
+    recordIds: new Set(),
+    reservationNos: new Set(),
+  };
+  collectReferences(values, references);
+  const { userIds, recordIds, reservationNos } = references;
+  if (recordIds.size === 0 && reservationNos.size === 0) {
+    return [...userIds];
+  }
+  const owners = await queryRows<{ userId: string }>(manager, RECORD_OWNERS_SQL, [
+    [...recordIds],
+    [...reservationNos],
+  ]);
+  return [...new Set([...userIds, ...owners.map((owner) => owner.userId)])];
+}

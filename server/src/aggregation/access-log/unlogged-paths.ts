@@ -1,0 +1,20 @@
+/** The operator routes whose responses hold no user's data. Every other one is logged. */
+export const UNLOGGED_PATHS = new Set([
+  '/operator/auth/me',
+  '/operator/auth/sign-out',
+  '/operator/dictionary-entries',
+  '/operator/dictionary-entries/:id',
+  '/operator/districts',
+  '/operator/districts/:districtCode',
+  '/operator/districts/:districtCode/calendar',
+  '/operator/districts/:districtCode/neighborhoods',
+  '/operator/fee-items',
+  '/operator/fee-items/:id',
+  '/operator/fee-tables',
+  '/operator/fee-tables/:districtCode',
+  '/operator/overview/due-collections',
+  '/operator/overview/queue-counts',
+  '/operator/overview/statistics',
+  '/operator/prohibited-terms',
+  '/operator/settings',
+]);

@@ -1,0 +1,44 @@
+import type { MessageParams } from '@holgabun/contracts/common/errors';
+import type { OperatorTicket, TicketNote } from '@holgabun/contracts/support/operator-tickets';
+import type { Ticket } from '@holgabun/contracts/support/tickets';
+import type { TicketNoteEntity } from './ticket-note.entity.ts';
+import type { TicketEntity } from './ticket.entity.ts';
+
+const MAX_TITLE_LENGTH = 40;
+
+export function toTicket(ticket: TicketEntity): Ticket {
+  return {
+    id: ticket.id,
+    userId: ticket.userId,
+    text: ticket.text,
+    status: ticket.status,
+    recordType: ticket.recordType,
+    recordId: ticket.recordId,
+    addressId: ticket.addressId,
+    messageCount: ticket.messageCount,
+    statusChangedAt: ticket.statusChangedAt.toISOString(),
+    createdAt: ticket.createdAt.toISOString(),
+  };
+}
+
+/** `ticket` must have its `user` and `assignee` relations loaded. */
+export function toOperatorTicket(ticket: TicketEntity): OperatorTicket {
+  const { displayName, phone, language, deletionRequestedAt } = ticket.user;
+  return {
+    ...toTicket(ticket),
+    user: deletionRequestedAt ? null : { displayName, phone, language },
+    assigneeId: ticket.assigneeId,
+    assigneeName: ticket.assignee?.name ?? null,
+  };
+}
+
+export function toTicketNote({ id, operator, text, createdAt }: TicketNoteEntity): TicketNote {
+  return { id, operatorName: operator.name, text, createdAt: createdAt.toISOString() };
+}
+
+/** An inbox entry names the ticket by the start of its question. */
+export function buildNotificationParams({ text }: TicketEntity): MessageParams {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const ellipsis = characters.length > MAX_TITLE_LENGTH ? '…' : '';
+  return { title: characters.slice(0, MAX_TITLE_LENGTH).join('') + ellipsis };
+}

@@ -1,0 +1,57 @@
+import type { TicketStatus } from '@holgabun/contracts/support/tickets';
+import { Injectable } from '@nestjs/common';
+import { Any, type EntityManager } from 'typeorm';
+import { RealtimeService } from '../../../identity/realtime/realtime.service.ts';
+import { NotificationsService } from '../../../messaging/notifications/notifications.service.ts';
+import { Clock } from '../../../platform/clock.ts';
+import { lockRecord } from '../../../platform/database/locks.ts';
+import { PhotosService } from '../../../platform/media/photos.service.ts';
+import {
+  type Actor,
+  StatusHistoryService,
+} from '../../../platform/status-history/status-history.service.ts';
+import { TICKET_LIFECYCLE, TicketEntity } from './ticket.entity.ts';
+
+@Injectable()
+export class TicketStatusService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly notifications: NotificationsService,
+    private readonly photos: PhotosService,
+    private readonly realtime: RealtimeService,
+    private readonly statusHistory: StatusHistoryService,
+  ) {}
+
+  lockTicket(
+    manager: EntityManager,
+    where: { id: string; userId?: string },
+  ): Promise<TicketEntity> {
+    return lockRecord(manager, TicketEntity, where, 'support ticket');
+  }
+
+  /** The caller holds the row locks of `tickets`. */
+  async changeStatus(
+    manager: EntityManager,
+    tickets: TicketEntity[],
+    status: TicketStatus,
+    actor: Actor,
+  ): Promise<void> {
+    const fields = { statusChangedAt: this.clock.now() };
+    await this.statusHistory.changeStatus(manager, TICKET_LIFECYCLE, tickets, {
+      status,
+      actor,
+      fields,
+    });
+    const userIds = tickets.map((ticket) => ticket.userId);
+    this.realtime.publishChange(manager, userIds, { recordType: 'support_ticket', recordId: null });
+  }
+
+  /** Also deletes their messages, notes, history and inbox entries, and detaches their photos. */
+  async deleteTickets(manager: EntityManager, tickets: TicketEntity[]): Promise<void> {
+    const ids = tickets.map((ticket) => ticket.id);
+    await this.photos.detachPhotos(manager, ids);
+    await this.statusHistory.deleteChanges(manager, ids);
+    await this.notifications.deleteNotifications(manager, ids);
+    await manager.delete(TicketEntity, { id: Any(ids) });
+  }
+}

@@ -1,0 +1,40 @@
+import { Injectable } from '@nestjs/common';
+import { Any, type EntityManager, Not } from 'typeorm';
+import type { PersonalDataProvider } from '../../../platform/personal-data-provider.ts';
+import { SYSTEM_ACTOR } from '../../../platform/status-history/status-history.service.ts';
+import { TicketMessageEntity } from './ticket-message.entity.ts';
+import { toTicket } from './ticket-responses.ts';
+import { TicketStatusService } from './ticket-status.service.ts';
+import { TicketEntity } from './ticket.entity.ts';
+
+@Injectable()
+export class TicketsPersonalDataService implements PersonalDataProvider {
+  constructor(private readonly ticketStatus: TicketStatusService) {}
+
+  async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
+    const tickets = await manager.find(TicketEntity, {
+      where: { userId, status: Not('closed') },
+      lock: { mode: 'for_no_key_update' },
+    });
+    await this.ticketStatus.changeStatus(manager, tickets, 'closed', SYSTEM_ACTOR);
+  }
+
+  async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
+    await this.ticketStatus.deleteTickets(manager, await manager.findBy(TicketEntity, { userId }));
+  }
+
+  async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
+    const tickets = await manager.findBy(TicketEntity, { userId });
+    const messages = await manager.find(TicketMessageEntity, {
+      where: { ticketId: Any(tickets.map((ticket) => ticket.id)) },
+      order: { sentAt: 'ASC', sequenceNo: 'ASC' },
+    });
+    return {
+      supportTickets: tickets.map(toTicket),
+      supportMessages: messages.map(({ operatorId, ...fields }) => ({
+        ...fields,
+        isAnswer: operatorId !== null,
+      })),
+    };
+  }
+}
