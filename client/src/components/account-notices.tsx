@@ -2,18 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../context/auth-context';
-import { useSupportAction } from '../hooks/use-support-action';
 import { Notice } from './ui';
 
 function SuspensionNotice({ reason }: { reason: string }): ReactNode {
   const { t } = useTranslation();
-  const supportAction = useSupportAction();
   return (
     <Notice
       tone="warning"
       title={t('security.suspension.title')}
       message={t('security.suspension.message', { reason })}
-      action={supportAction}
+      action={{ label: t('support.contact'), onPress: () => router.push('/help') }}
     />
   );
 }

@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 export const ticketFormParamsSchema = z.object({
   recordId: idSchema.optional(),
-  /** Makes it a question about an item that the fee table of this address does not list. */
   addressId: idSchema.optional(),
+  /** Makes it a question about an item that the fee table does not list. */
   itemName: searchQuerySchema.optional(),
 });
 export type TicketFormParams = z.infer<typeof ticketFormParamsSchema>;

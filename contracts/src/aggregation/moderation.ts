@@ -4,7 +4,7 @@ import { pageQuerySchema } from '../common/pagination.ts';
 import { photoSchema } from '../common/photos.ts';
 import type { StatusTransitions } from '../common/status-history.ts';
 
-const REPORT_TARGET_TYPES = ['share_post', 'chat_message', 'review', 'user'] as const;
+export const REPORT_TARGET_TYPES = ['share_post', 'chat_message', 'review', 'user'] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
 export const REPORT_REASONS = [

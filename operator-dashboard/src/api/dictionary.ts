@@ -35,6 +35,10 @@ export function listSuggestions(query: SuggestionQuery): Promise<Page<Suggestion
   return getJson('/dictionary-suggestions', query);
 }
 
+export function getSuggestion(id: string): Promise<Suggestion> {
+  return getJson(`/dictionary-suggestions/${id}`);
+}
+
 export function acceptSuggestion(id: string, entryId: string): Promise<Suggestion> {
   return postJson(`/dictionary-suggestions/${id}/accept`, { entryId });
 }

@@ -1,4 +1,3 @@
-import type { AuditEntry, AuditLogQuery } from '@holgabun/contracts/identity/audit-log';
 import type { CodeDelivery } from '@holgabun/contracts/identity/auth';
 import type {
   CreateOperatorRequest,
@@ -30,6 +29,10 @@ export function listOperators(query: PageQuery): Promise<Page<Operator>> {
   return getJson('/accounts', query);
 }
 
+export function getOperator(id: string): Promise<Operator> {
+  return getJson(`/accounts/${id}`);
+}
+
 export function createOperator(
   request: CreateOperatorRequest,
   idempotencyKey: string,
@@ -39,8 +42,4 @@ export function createOperator(
 
 export function updateOperator(id: string, request: UpdateOperatorRequest): Promise<Operator> {
   return patchJson(`/accounts/${id}`, request);
-}
-
-export function listAuditEntries(query: AuditLogQuery): Promise<Page<AuditEntry>> {
-  return getJson('/audit-log', query);
 }

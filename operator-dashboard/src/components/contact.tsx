@@ -2,18 +2,22 @@ import { formatPhone } from '@holgabun/contracts/common/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaptionedText } from './captioned-text';
+import { RecordAnchor } from './record-anchor';
 
 interface ContactProps {
   /** Missing once the person has requested deletion. */
   name?: string | null;
   phone?: string | null;
+  /** Links the name to the user's page. */
+  userId?: string;
 }
 
-export function Contact({ name, phone }: ContactProps): ReactNode {
+export function Contact({ name, phone, userId }: ContactProps): ReactNode {
   const { t } = useTranslation();
+  const label = name || t('common.deletedUser');
   return (
     <CaptionedText caption={phone && formatPhone(phone)}>
-      {name || t('common.deletedUser')}
+      {userId ? <RecordAnchor record={{ type: 'user', id: userId }}>{label}</RecordAnchor> : label}
     </CaptionedText>
   );
 }

@@ -21,6 +21,8 @@ export interface MessageListProps {
   otherReadSequenceNo?: number;
   /** Adds a report action to the menu of the other party's messages. */
   onReportMessage?: (messageId: string) => void;
+  /** Adds content under the message at this index of `query.data`. */
+  renderMessageFooter?: (messageIndex: number) => ReactNode;
 }
 
 function getSentDate(message: ConversationMessage): string {
@@ -36,6 +38,7 @@ export function MessageList({
   introduction,
   otherReadSequenceNo = 0,
   onReportMessage,
+  renderMessageFooter,
 }: MessageListProps): ReactNode {
   const userId = useCurrentUser().id;
   const { t } = useTranslation();
@@ -71,6 +74,7 @@ export function MessageList({
           hasReadReceipt={message === lastReadMessage}
           onLongPress={() => setSelectedMessage(message)}
         />
+        {renderMessageFooter?.(index)}
       </View>
     );
   }

@@ -13,6 +13,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: Action;
+  secondaryAction?: Action;
 }
 
 export function EmptyState({
@@ -20,6 +21,7 @@ export function EmptyState({
   title,
   message,
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactNode {
   return (
     <View className="grow items-center justify-center gap-2 px-2 py-8">
@@ -31,6 +33,7 @@ export function EmptyState({
         {message}
       </Text>
       {action && <Button {...action} size="small" className="min-w-36 pt-4" />}
+      {secondaryAction && <Button {...secondaryAction} variant="ghost" size="small" />}
     </View>
   );
 }

@@ -19,6 +19,7 @@ export * from './pressable-area';
 export * from './quantity-stepper';
 export * from './query-boundary';
 export * from './query-screen';
+export * from './record-help-button';
 export * from './screen';
 export * from './search-field';
 export * from './section';

@@ -1,5 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getAccessibleData, QueryBoundary, type QueryState } from './query-boundary';
+import { RecordHelpButton } from './record-help-button';
 import { Screen } from './screen';
 
 interface QueryScreenProps<Data> {
@@ -10,7 +12,10 @@ interface QueryScreenProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A screen for one record. Its actions show only while its content does. */
+/**
+ * A screen for one record. Its actions show only while its content does. On a route with an `[id]`
+ * it ends with the button that asks support about that record.
+ */
 export function QueryScreen<Data extends object>({
   title,
   query,
@@ -18,6 +23,7 @@ export function QueryScreen<Data extends object>({
   renderFooter,
   children,
 }: QueryScreenProps<Data>): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
   const data = getAccessibleData(query);
   return (
     <Screen
@@ -27,6 +33,7 @@ export function QueryScreen<Data extends object>({
       footer={data && renderFooter?.(data)}
     >
       <QueryBoundary query={query}>{children}</QueryBoundary>
+      {data && id !== undefined && <RecordHelpButton recordId={id} />}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ export const addresses: Translation<typeof korean> = {
   },
   notifications: {
     order_date_moved:
-      'The district changed its calendar. Put out {{itemName}} in {{neighborhood}} on {{date}} instead of {{previousDate}}.',
+      'Your put-out date was moved. Put out {{itemName}} in {{neighborhood}} on {{date}} instead of {{previousDate}}.',
   },
   statuses: {},
   title: 'Address book',

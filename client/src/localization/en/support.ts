@@ -14,6 +14,7 @@ export const support: Translation<typeof korean> = {
   title: 'Help',
   profileHint: 'Find an answer, call or write to us',
   deskName: 'Holgabun support',
+  contact: 'Contact support',
   call: 'Call us',
   ask: 'Write to us',
   askHint: 'Send text and photos, and a person answers',

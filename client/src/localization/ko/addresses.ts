@@ -9,7 +9,7 @@ export const addresses = {
   },
   notifications: {
     order_date_moved:
-      '지자체 일정이 바뀌어 {{neighborhood}} {{itemName}} 배출일을 옮겼어요. {{previousDate}} 대신 {{date}}에 내놓아 주세요.',
+      '{{neighborhood}} {{itemName}} 배출일을 옮겼어요. {{previousDate}} 대신 {{date}}에 내놓아 주세요.',
   },
   statuses: {},
   title: '주소 관리',

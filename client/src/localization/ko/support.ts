@@ -11,6 +11,7 @@ export const support = {
   title: '고객센터',
   profileHint: '자주 묻는 질문, 전화, 문의',
   deskName: '홀가분 고객센터',
+  contact: '고객센터에 문의하기',
   call: '전화하기',
   ask: '문의하기',
   askHint: '글과 사진을 남기면 상담원이 답해요',

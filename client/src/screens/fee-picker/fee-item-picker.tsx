@@ -8,6 +8,7 @@ import { FlatList, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ChipGroup, EmptyState, SearchField, Skeleton } from '../../components/ui';
 import { useRefreshControl } from '../../hooks/use-refresh-control';
+import { openTicketForm } from '../../utils/ticket-form-link';
 import { EWasteNotice } from '../dictionary/e-waste-notice';
 import { getHeadingKey } from './fee-catalog';
 import { FeeRow } from './fee-row';
@@ -18,7 +19,8 @@ import { type PickedLine, useFeeFilter } from './use-fee-filter';
 const NO_ITEMS: FeeItem[] = [];
 
 interface FeeItemPickerProps {
-  address: AddressSnapshot | undefined;
+  /** A saved address, or the snapshot in a record. */
+  address: (AddressSnapshot & { id?: string }) | undefined;
   /** The table of the address's district. */
   feeItems: FeeItem[] | undefined;
   lines: readonly PickedLine[];
@@ -88,7 +90,11 @@ export function FeeItemPicker({
         message={t(
           isApplianceQuery ? 'fees.unlistedAppliance.message' : 'orders.form.noMatchMessage',
         )}
-        action={{ label: t('orders.form.browse'), onPress: () => setQuery('') }}
+        action={{
+          label: t('support.askWithPhoto'),
+          onPress: () => openTicketForm({ addressId: address?.id, itemName: query }),
+        }}
+        secondaryAction={{ label: t('orders.form.browse'), onPress: () => setQuery('') }}
       />
     );
   }

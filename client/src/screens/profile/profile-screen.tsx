@@ -6,7 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AccountNotices } from '../../components/account-notices';
 import { CompanyDetails } from '../../components/company-details';
-import { Badge, Button, Card, Icon, RowIcon, Screen, Text } from '../../components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Icon,
+  ListGroup,
+  ListRow,
+  RowIcon,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { useAuth, useCurrentUser } from '../../context/auth-context';
 import { useConfirm } from '../../hooks/use-confirm';
 import { AccountSection } from './account-section';
@@ -58,6 +68,14 @@ export function ProfileScreen(): ReactNode {
     <Screen isTab title={t('profile.title')}>
       <AccountNotices />
       <ProfileCard />
+      <ListGroup>
+        <ListRow
+          icon="headset"
+          title={t('support.title')}
+          subtitle={t('support.profileHint')}
+          onPress={() => router.push('/help')}
+        />
+      </ListGroup>
       <AccountSection />
       <PartnerSection />
       <SecuritySection />

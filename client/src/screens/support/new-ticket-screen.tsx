@@ -47,7 +47,7 @@ export function NewTicketScreen(): ReactNode {
 
   return (
     <Screen
-      title={t(addressId ? 'support.askWithPhoto' : 'support.ask')}
+      title={t(itemName ? 'support.askWithPhoto' : 'support.ask')}
       footer={
         <SubmitButton
           control={form.control}
@@ -59,7 +59,7 @@ export function NewTicketScreen(): ReactNode {
       {recordId !== undefined && (
         <Notice icon="paperclip" message={t('support.form.recordAttached')} />
       )}
-      {addressId !== undefined && (
+      {itemName !== undefined && (
         <Notice icon="camera-outline" message={t('support.form.itemHint')} />
       )}
       <FormTextField

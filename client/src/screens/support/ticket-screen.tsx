@@ -14,6 +14,7 @@ import {
   Text,
   TextLink,
 } from '../../components/ui';
+import { useMarkRecordNotificationsRead } from '../../hooks/use-notifications';
 import type { PagedQuery } from '../../hooks/use-paged-query';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useCloseTicket, useTicket, useTicketMessages } from '../../hooks/use-support';
@@ -73,6 +74,8 @@ interface TicketConversationProps {
 
 function TicketConversation({ ticket, messagesQuery }: TicketConversationProps): ReactNode {
   const { t } = useTranslation();
+  // An answer that the user reads here must not also arrive by SMS.
+  useMarkRecordNotificationsRead(ticket.id);
 
   function renderMessageFooter(messageIndex: number): ReactNode {
     const feeItem = messagesQuery.data?.[messageIndex]?.feeItem;

@@ -5,10 +5,11 @@ import { formatPhone } from '@holgabun/contracts/common/phone';
 import { PlusIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listOperators } from '../../api/operators';
+import { getOperator, listOperators } from '../../api/operators';
 import { Badge } from '../../components/badge';
 import { Card } from '../../components/card';
 import { DialogButton } from '../../components/dialogs/dialog-button';
+import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loader';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
@@ -20,9 +21,8 @@ import { CreateAccountDialog, EditAccountDialog } from './account-dialogs';
 export function AccountsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatRegion } = useFormatters();
-  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const { openRecord } = useOpenRecord();
   const operators = usePagedQuery('operators', listOperators, {});
-  const openOperator = operators.data?.find(({ id }) => id === openId);
 
   const columns: Column<Operator>[] = [
     { header: t('common.name'), renderCell: (operator) => operator.name },
@@ -75,9 +75,9 @@ export function AccountsScreen(): ReactNode {
           onOpenRow={openRecord}
         />
       </Card>
-      {openOperator && (
-        <EditAccountDialog key={openId} operator={openOperator} onClose={closeRecord} />
-      )}
+      <RecordDialogLoader recordName="operator" fetchRecord={getOperator}>
+        {(operator, closeDialog) => <EditAccountDialog operator={operator} onClose={closeDialog} />}
+      </RecordDialogLoader>
     </Screen>
   );
 }

@@ -1,18 +1,15 @@
 'use client';
 
-import {
-  AUDIT_TARGET_TYPES,
-  type AuditEntry,
-  auditLogQuerySchema,
-  type AuditTargetType,
-} from '@holgabun/contracts/identity/audit-log';
+import type { LinkedAuditEntry } from '@holgabun/contracts/aggregation/operator-logs';
+import { AUDIT_TARGET_TYPES, auditLogQuerySchema } from '@holgabun/contracts/identity/audit-log';
 import { idSchema } from '@holgabun/contracts/common/fields';
-import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listAuditEntries, listOperators } from '../../api/operators';
+import { listAuditEntries } from '../../api/operator-logs';
+import { CaptionedText } from '../../components/captioned-text';
 import { Card } from '../../components/card';
 import { Select } from '../../components/filters/select';
+import { RecordAnchor } from '../../components/record-anchor';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
@@ -20,23 +17,19 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { AuditDetailList } from './audit-detail-list';
+import { OperatorFilter } from './operator-filter';
 
-/** The pages that can open a record by its id. */
-const RECORD_PATHS: Partial<Record<AuditTargetType, string>> = {
-  order: '/orders/',
-  partner: '/partners/',
-  carry_out: '/carry-out/',
-  donation: '/donations/',
-  dictionary_entry: '/dictionary/',
-  operator: '/accounts/',
-};
-
-function findTargetHref({ targetType, targetId, details }: AuditEntry): string | undefined {
-  if (details.partnerId) {
-    return `/partners/?id=${details.partnerId}`;
+function AuditTarget({ entry: { targetType, target } }: { entry: LinkedAuditEntry }): ReactNode {
+  const { t } = useTranslation();
+  const label = t(`auditLog.targetTypes.${targetType}`);
+  if (!target) {
+    return label;
   }
-  const path = RECORD_PATHS[targetType];
-  return path && targetId ? `${path}?id=${targetId}` : undefined;
+  return (
+    <CaptionedText caption={target.name && label}>
+      <RecordAnchor record={target}>{target.name || label}</RecordAnchor>
+    </CaptionedText>
+  );
 }
 
 export function AuditLogScreen(): ReactNode {
@@ -48,30 +41,13 @@ export function AuditLogScreen(): ReactNode {
     auditLogQuerySchema.shape.targetType,
   );
   const entries = usePagedQuery('auditEntries', listAuditEntries, { operatorId, targetType });
-  const { data: operators = [] } = usePagedQuery('operators', listOperators, {});
 
-  const operatorOptions = [
-    { value: '', label: t('auditLog.allOperators') },
-    ...operators.map(({ id, name }) => ({ value: id, label: name })),
-  ];
   const targetOptions = [
     { value: '', label: t('auditLog.allTargets') },
     ...AUDIT_TARGET_TYPES.map((value) => ({ value, label: t(`auditLog.targetTypes.${value}`) })),
   ];
 
-  function renderTarget(entry: AuditEntry): ReactNode {
-    const label = t(`auditLog.targetTypes.${entry.targetType}`);
-    const href = findTargetHref(entry);
-    return href ? (
-      <Link href={href} prefetch={false} className="link">
-        {label}
-      </Link>
-    ) : (
-      label
-    );
-  }
-
-  const columns: Column<AuditEntry>[] = [
+  const columns: Column<LinkedAuditEntry>[] = [
     {
       header: t('auditLog.time'),
       kind: 'compact',
@@ -82,7 +58,7 @@ export function AuditLogScreen(): ReactNode {
       kind: 'compact',
       renderCell: (entry) => entry.operatorName,
     },
-    { header: t('auditLog.target'), kind: 'compact', renderCell: renderTarget },
+    { header: t('auditLog.target'), renderCell: (entry) => <AuditTarget entry={entry} /> },
     {
       header: t('auditLog.action'),
       kind: 'compact',
@@ -99,12 +75,7 @@ export function AuditLogScreen(): ReactNode {
       <Card
         toolbar={
           <>
-            <Select
-              label={t('common.actors.operator')}
-              value={operatorId ?? ''}
-              options={operatorOptions}
-              onChange={setOperatorId}
-            />
+            <OperatorFilter operatorId={operatorId} onChange={setOperatorId} />
             <Select
               label={t('auditLog.target')}
               value={targetType ?? ''}

@@ -7,9 +7,10 @@ import {
 } from '@holgabun/contracts/catalog/dictionary-suggestions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listSuggestions } from '../../api/dictionary';
+import { getSuggestion, listSuggestions } from '../../api/dictionary';
 import { Badge, type Tone } from '../../components/badge';
 import { Card } from '../../components/card';
+import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loader';
 import { SegmentedControl } from '../../components/filters/segmented-control';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
@@ -34,9 +35,8 @@ export function SuggestionsScreen(): ReactNode {
     (value) => t(`suggestions.statuses.${value}`),
     'pending',
   );
-  const { openId, openRecord, closeRecord } = useOpenRecord();
+  const { openRecord } = useOpenRecord();
   const suggestions = usePagedQuery('suggestions', listSuggestions, { status });
-  const openSuggestion = suggestions.data?.find(({ id }) => id === openId);
 
   function renderBadge(suggestion: Suggestion): ReactNode {
     return (
@@ -67,14 +67,15 @@ export function SuggestionsScreen(): ReactNode {
           onOpenRow={openRecord}
         />
       </Card>
-      {openSuggestion && (
-        <SuggestionDialog
-          key={openId}
-          suggestion={openSuggestion}
-          badge={renderBadge(openSuggestion)}
-          onClose={closeRecord}
-        />
-      )}
+      <RecordDialogLoader recordName="suggestion" fetchRecord={getSuggestion}>
+        {(suggestion, closeDialog) => (
+          <SuggestionDialog
+            suggestion={suggestion}
+            badge={renderBadge(suggestion)}
+            onClose={closeDialog}
+          />
+        )}
+      </RecordDialogLoader>
     </Screen>
   );
 }

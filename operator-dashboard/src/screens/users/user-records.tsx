@@ -25,8 +25,8 @@ function RecordStatusBadge({
     share_post: t('sharePosts.statuses', options),
     pickup_request: t('sharePosts.requestStatuses', options),
     carry_out: t('carryOut.statuses', options),
-    sale_listing: t('sales.statuses', options),
-    clothes_pickup: t('clothes.statuses', options),
+    sale_listing: t('trades.statuses', options),
+    clothes_pickup: t('trades.statuses', options),
     donation: t('donations.statuses', options),
     construction_report: t('construction.statuses', options),
   };

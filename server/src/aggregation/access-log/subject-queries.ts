@@ -7,27 +7,29 @@ import { queryRows } from '../../platform/database/sql.ts';
 const USER_KEY_PATTERN = /^(userId|\w+UserId|pickerId|reporterId|senderId)$/;
 const RECORD_KEY_PATTERN = /^(id|\w+Id|orderRef)$/;
 
-/** The tables whose rows belong to one user, each with its user column. */
+/** The tables whose rows hold personal data, each with the columns that name its users. */
 const USER_COLUMNS_BY_TABLE = {
-  carry_out_requests: 'userId',
-  chat_messages: 'senderId',
-  clothes_pickups: 'userId',
-  construction_reports: 'userId',
-  content_reports: 'reportedUserId',
-  dictionary_suggestions: 'userId',
-  donations: 'userId',
-  orders: 'userId',
-  partners: 'userId',
-  pickup_requests: 'pickerId',
-  reviews: 'userId',
-  sale_listings: 'userId',
-  share_posts: 'userId',
-  support_tickets: 'userId',
-  users: 'id',
+  carry_out_requests: ['userId'],
+  chat_messages: ['senderId'],
+  clothes_pickups: ['userId'],
+  construction_reports: ['userId'],
+  content_reports: ['reportedUserId', 'reporterId'],
+  dictionary_suggestions: ['userId'],
+  donations: ['userId'],
+  orders: ['userId'],
+  partners: ['userId'],
+  pickup_requests: ['pickerId'],
+  reviews: ['userId'],
+  sale_listings: ['userId'],
+  share_posts: ['userId'],
+  support_tickets: ['userId'],
+  users: ['id'],
 };
 
 const RECORD_OWNERS_SQL = Object.entries(USER_COLUMNS_BY_TABLE)
-  .map(([table, column]) => `SELECT "${column}" AS "userId" FROM ${table} WHERE id = ANY($1)`)
+  .flatMap(([table, columns]) =>
+    columns.map((column) => `SELECT "${column}" AS "userId" FROM ${table} WHERE id = ANY($1)`),
+  )
   .concat('SELECT "userId" FROM orders WHERE "reservationNo" = ANY($2)')
   .join(' UNION ALL ');
 

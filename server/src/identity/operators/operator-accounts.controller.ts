@@ -34,6 +34,13 @@ export class OperatorAccountsController {
     return this.operators.listOperators(query);
   }
 
+  @Get(':id')
+  @RequiresPermission('manage_operators')
+  @Operation('Get an operator', operatorSchema)
+  getOperator(@IdParam() id: string): Promise<Operator> {
+    return this.operators.getOperator(id);
+  }
+
   @Post()
   @RequiresPermission('manage_operators')
   @Operation('Create an operator', operatorSchema)

@@ -17,7 +17,7 @@ import { Clock } from '../../platform/clock.ts';
 import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { isUniqueViolation } from '../../platform/database/sql.ts';
-import { ApiError, FieldRuleError } from '../../platform/http/api-error.ts';
+import { ApiError, FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { RequestRateLimiter } from '../../platform/http/request-rate-limiter.ts';
 import { OperatorSessionsService } from './operator-sessions.service.ts';
@@ -90,7 +90,11 @@ export class OperatorsService {
   }
 
   async getOperator(id: string): Promise<Operator> {
-    return toOperator(await this.dataSource.manager.findOneByOrFail(OperatorEntity, { id }));
+    const operator = await this.dataSource.manager.findOneBy(OperatorEntity, { id });
+    if (!operator) {
+      throw new NotFoundError('operator', id);
+    }
+    return toOperator(operator);
   }
 
   async listOperators(query: PageQuery): Promise<Page<Operator>> {

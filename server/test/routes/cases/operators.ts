@@ -40,6 +40,7 @@ export const OPERATOR_CASES = [
   }),
   ...defineCases(OPERATOR, createOperatorAccount, {
     'GET /operator/accounts': () => ({}),
+    'GET /operator/accounts/:id': ({ id }) => ({ id }),
     'PATCH /operator/accounts/:id': ({ id }) => ({
       id,
       body: { name: '한지안', isEnabled: false },

@@ -1,10 +1,9 @@
 import type { MessageParams } from '@holgabun/contracts/common/errors';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import type { OperatorTicket, TicketNote } from '@holgabun/contracts/support/operator-tickets';
 import type { Ticket } from '@holgabun/contracts/support/tickets';
 import type { TicketNoteEntity } from './ticket-note.entity.ts';
 import type { TicketEntity } from './ticket.entity.ts';
-
-const MAX_TITLE_LENGTH = 40;
 
 export function toTicket(ticket: TicketEntity): Ticket {
   return {
@@ -36,9 +35,7 @@ export function toTicketNote({ id, operator, text, createdAt }: TicketNoteEntity
   return { id, operatorName: operator.name, text, createdAt: createdAt.toISOString() };
 }
 
-/** An inbox entry names the ticket by the start of its question. */
-export function buildNotificationParams({ text }: TicketEntity): MessageParams {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > MAX_TITLE_LENGTH ? '…' : '';
-  return { title: characters.slice(0, MAX_TITLE_LENGTH).join('') + ellipsis };
+/** An inbox entry names the ticket by the date of its question. */
+export function buildNotificationParams({ createdAt }: TicketEntity): MessageParams {
+  return { date: getSeoulDate(createdAt) };
 }

@@ -3,6 +3,7 @@ import { Any, type EntityManager, Not } from 'typeorm';
 import type { PersonalDataProvider } from '../../../platform/personal-data-provider.ts';
 import { SYSTEM_ACTOR } from '../../../platform/status-history/status-history.service.ts';
 import { TicketMessageEntity } from './ticket-message.entity.ts';
+import { TicketNoteEntity } from './ticket-note.entity.ts';
 import { toTicket } from './ticket-responses.ts';
 import { TicketStatusService } from './ticket-status.service.ts';
 import { TicketEntity } from './ticket.entity.ts';
@@ -19,8 +20,13 @@ export class TicketsPersonalDataService implements PersonalDataProvider {
     await this.ticketStatus.changeStatus(manager, tickets, 'closed', SYSTEM_ACTOR);
   }
 
+  /** A ticket is a record of a complaint, so its dates, status and attached record remain. */
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
-    await this.ticketStatus.deleteTickets(manager, await manager.findBy(TicketEntity, { userId }));
+    const tickets = await manager.findBy(TicketEntity, { userId });
+    const ticketId = Any(tickets.map((ticket) => ticket.id));
+    await manager.delete(TicketMessageEntity, { ticketId });
+    await manager.delete(TicketNoteEntity, { ticketId });
+    await manager.update(TicketEntity, { userId }, { text: '', addressId: null });
   }
 
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
