@@ -21,9 +21,12 @@ const PAGES_WITHOUT_DIALOG = [
   '/prohibited-terms/',
   '/deletion-requests/',
   '/audit-log/',
+  '/access-log/',
+  '/users/?q=김하늘',
   '/settings/',
 ];
 const PAGES_WITH_DIALOG = [
+  '/support-tickets/?status=answered',
   '/orders/',
   '/carry-out/',
   '/share-posts/',

@@ -1,7 +1,10 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { AccessLogModule } from './aggregation/access-log/access-log.module.ts';
 import { AccountDeletionModule } from './aggregation/account-deletion/account-deletion.module.ts';
 import { AccountSecurityModule } from './aggregation/account-security/account-security.module.ts';
 import { ActivityModule } from './aggregation/activity/activity.module.ts';
+import { AuditEntriesModule } from './aggregation/audit-entries/audit-entries.module.ts';
+import { SupportModule } from './aggregation/support/support.module.ts';
 import { UserSanctionsModule } from './aggregation/user-sanctions/user-sanctions.module.ts';
 import { AddressesModule } from './catalog/addresses/addresses.module.ts';
 import { AuthModule } from './identity/auth/auth.module.ts';
@@ -25,6 +28,7 @@ import { JobBoardModule } from './partners/job-board/job-board.module.ts';
 import { ModerationModule } from './aggregation/moderation/moderation.module.ts';
 import { NotificationsModule } from './messaging/notifications/notifications.module.ts';
 import { OrderCalendarsModule } from './services/order-calendars/order-calendars.module.ts';
+import { OrderCorrectionsModule } from './services/order-corrections/order-corrections.module.ts';
 import { OrdersModule } from './services/orders/orders.module.ts';
 import { OverviewModule } from './aggregation/overview/overview.module.ts';
 import { PartnersModule } from './partners/accounts/partners.module.ts';
@@ -38,10 +42,12 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
 
 @Module({
   imports: [
+    AccessLogModule,
     AccountDeletionModule,
     AccountSecurityModule,
     ActivityModule,
     AddressesModule,
+    AuditEntriesModule,
     AuthModule,
     CarryOutModule,
     ChatModule,
@@ -63,6 +69,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     ModerationModule,
     NotificationsModule,
     OrderCalendarsModule,
+    OrderCorrectionsModule,
     OrdersModule,
     OverviewModule,
     PartnersModule,
@@ -72,6 +79,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     SalesModule,
     SettingsModule,
     ShareModule,
+    SupportModule,
     UserSanctionsModule,
   ],
 })

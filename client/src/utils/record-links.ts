@@ -11,6 +11,7 @@ const RECORD_ROUTES: Record<RecordType, string> = {
   donation: '/donations/[id]',
   construction_report: '/construction-reports/[id]',
   chat_thread: '/chat/[id]',
+  support_ticket: '/support-tickets/[id]',
   partner: '/partner/status',
   carry_out_job: '/partner/carry-out/[id]',
   sale_job: '/partner/sale-listings/[id]',

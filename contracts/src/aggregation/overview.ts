@@ -9,6 +9,7 @@ export const DEFAULT_STATISTICS_DAY_COUNT = 30;
 export const MAX_STATISTICS_DAY_COUNT = 90;
 
 export const QUEUE_NAMES = [
+  'supportTickets',
   'dueCollections',
   'overdueOrders',
   'constructionReports',
@@ -33,6 +34,7 @@ export type QueueName = (typeof QUEUE_NAMES)[number];
 
 /** The permission that an operator needs to work on a queue, and so to see its count. */
 export const QUEUE_PERMISSIONS: Record<QueueName, Permission> = {
+  supportTickets: 'manage_tickets',
   dueCollections: 'record_collections',
   overdueOrders: 'manage_collections',
   constructionReports: 'manage_construction_reports',

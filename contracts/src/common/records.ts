@@ -18,6 +18,7 @@ export type ActivityRecordType = (typeof ACTIVITY_RECORD_TYPES)[number];
 export const RECORD_TYPES = [
   ...ACTIVITY_RECORD_TYPES,
   'chat_thread',
+  'support_ticket',
   'partner',
   'carry_out_job',
   'sale_job',

@@ -14,11 +14,13 @@ import {
   ClipboardListIcon,
   ClockAlertIcon,
   CreditCardIcon,
+  EyeIcon,
   FlagIcon,
   GavelIcon,
   GiftIcon,
   HandHeartIcon,
   HardHatIcon,
+  HeadsetIcon,
   LandmarkIcon,
   LayoutDashboardIcon,
   LightbulbIcon,
@@ -34,6 +36,7 @@ import {
   TicketIcon,
   TruckIcon,
   Undo2Icon,
+  UserSearchIcon,
   UsersIcon,
   UserXIcon,
   WalletIcon,
@@ -57,7 +60,17 @@ interface NavigationGroup {
 
 export const NAVIGATION_GROUPS: NavigationGroup[] = [
   {
-    items: [{ name: 'overview', href: '/', permission: 'read_queues', icon: LayoutDashboardIcon }],
+    items: [
+      { name: 'overview', href: '/', permission: 'read_queues', icon: LayoutDashboardIcon },
+      {
+        name: 'tickets',
+        href: '/support-tickets/',
+        permission: 'manage_tickets',
+        icon: HeadsetIcon,
+        queues: [{ name: 'supportTickets' }],
+      },
+      { name: 'users', href: '/users/', permission: 'manage_users', icon: UserSearchIcon },
+    ],
   },
   {
     name: 'disposal',
@@ -233,6 +246,7 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
       },
       { name: 'accounts', href: '/accounts/', permission: 'manage_operators', icon: UsersIcon },
       { name: 'auditLog', href: '/audit-log/', permission: 'read_audit_log', icon: ScrollTextIcon },
+      { name: 'accessLog', href: '/access-log/', permission: 'read_audit_log', icon: EyeIcon },
       { name: 'settings', href: '/settings/', permission: 'manage_settings', icon: SettingsIcon },
     ],
   },

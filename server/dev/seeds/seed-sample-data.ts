@@ -21,6 +21,7 @@ import { seedSales } from './sales.ts';
 import { seedSettings } from './settings.ts';
 import { seedSettlements } from './settlements.ts';
 import { seedShare } from './share.ts';
+import { seedSupport } from './support.ts';
 
 /** In order: a seed may use the records of those before it. */
 const SEEDS = [
@@ -38,6 +39,7 @@ const SEEDS = [
   seedDonations,
   seedConstruction,
   seedDictionary,
+  seedSupport,
   seedAccounts,
   seedAccountDeletion,
 ];

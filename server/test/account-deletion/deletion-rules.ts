@@ -19,11 +19,14 @@ export const TABLES_BY_DELETION_RULE = {
     'sessions',
     'sms_messages',
     'sms_settings',
+    'support_messages',
+    'support_notes',
     'user_blocks',
     'user_sanctions',
   ],
   /** Rows that another party needs remain, without personal values. */
   anonymized: [
+    'access_log_entries',
     'audit_entries',
     'bids',
     'carry_out_claims',
@@ -51,6 +54,7 @@ export const TABLES_BY_DELETION_RULE = {
     'share_posts',
     'statement_entries',
     'status_changes',
+    'support_tickets',
     'users',
   ],
   /** Rows remain for five years, without a reference to the user. */

@@ -223,6 +223,15 @@ async function useConstruction({ resident, operator, addressId }) {
   resident.personalValues.push('80바1234');
 }
 
+async function useSupport({ resident, operator, addressId }) {
+  const text = RESIDENT_TEXT;
+  const photoIds = await uploadPhotoIds(resident);
+  const { id } = await post(resident, '/support-tickets', { text, photoIds, addressId });
+  await post(operator, `/operator/support-tickets/${id}/messages`, { text });
+  await post(operator, `/operator/support-tickets/${id}/notes`, { text });
+  await getSuccessBody(operator.apiClient.get('/operator/search', { q: resident.phone }));
+}
+
 /** Leaves open and finished records of each feature. `personalValues` lists what a purge must remove. */
 export async function useEveryFeature(testContext) {
   // The operator's session must last until the carry-out after midnight.
@@ -257,6 +266,7 @@ export async function useEveryFeature(testContext) {
     useClothes,
     useDonations,
     useConstruction,
+    useSupport,
     useCarryOut,
   ]) {
     await useFeature(fixture);

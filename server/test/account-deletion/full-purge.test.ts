@@ -102,6 +102,8 @@ describe('accounts that used every feature', () => {
         'sharePosts',
         'smsMessages',
         'smsSettings',
+        'supportMessages',
+        'supportTickets',
       ],
     ],
     [
@@ -249,7 +251,7 @@ describe("after the partner's purge", () => {
     const fileNames = await listMediaFileNames(testContext);
 
     expect(fileNames.filter((fileName) => !isResidentFile(fileName))).toEqual([]);
-    expect(fileNames).toHaveLength(16);
+    expect(fileNames).toHaveLength(18);
   });
 
   it.each(Object.values(JOB_PATHS))("opens each of the resident's records in %s", async (path) => {

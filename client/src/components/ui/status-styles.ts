@@ -22,6 +22,7 @@ const STATUS_STYLES: Record<string, StatusStyle> = {
   claimed: { tone: 'info', icon: 'account-check-outline' },
   unclaimed: { tone: 'warning', icon: 'calendar-alert' },
   started: { tone: 'info', icon: 'truck-fast-outline' },
+  answered: { tone: 'success', icon: 'message-reply-text-outline' },
   approved: { tone: 'success', icon: 'check-decagram-outline' },
   collected: { tone: 'success', icon: 'truck-check-outline' },
   picked_up: { tone: 'success', icon: 'gift-outline' },

@@ -24,3 +24,4 @@ export { sales } from './sales';
 export { security } from './security';
 export { settlements } from './settlements';
 export { share } from './share';
+export { support } from './support';

@@ -20,6 +20,7 @@ import { notificationKeys } from '../../api/notifications';
 import { orderKeys } from '../../api/orders';
 import { partnerKeys } from '../../api/partners';
 import { pickupRequestKeys, sharePostKeys } from '../../api/share';
+import { ticketKeys } from '../../api/support';
 import {
   ACTIVITY_QUERIES,
   DETAIL_QUERIES,
@@ -106,6 +107,7 @@ export const DEPENDENCY_RULES: DependencyRule[] = [
   defineListRule(sharePostKeys.getFeedKey({}), (post) => toRowDependency('share_post', post)),
   defineListRule(pickupRequestKeys.list, (request) => toRowDependency('pickup_request', request)),
   defineListRule(chatKeys.list, (thread) => toRowDependency('chat_thread', thread)),
+  defineListRule(ticketKeys.list, (ticket) => toRowDependency('support_ticket', ticket)),
   defineListRule<Notification>(notificationKeys.list, ({ id, recordType, recordId }) => ({
     source: id,
     queries: DETAIL_QUERIES[recordType](recordId, false),

@@ -40,6 +40,7 @@ import {
   pickupRequestKeys,
   sharePostKeys,
 } from '../../api/share';
+import { getTicket, listTicketMessages, ticketKeys } from '../../api/support';
 
 /** The key and the function must be the ones that the screen's hook uses. */
 export type QueryDefinition =
@@ -83,6 +84,13 @@ export const DETAIL_QUERIES: Record<
   chat_thread: (id) => [
     defineDetail(chatKeys, getChatThread, id),
     { queryKey: chatKeys.getMessagesKey(id), fetchPage: (cursor) => listChatMessages(id, cursor) },
+  ],
+  support_ticket: (id) => [
+    defineDetail(ticketKeys, getTicket, id),
+    {
+      queryKey: ticketKeys.getMessagesKey(id),
+      fetchPage: (cursor) => listTicketMessages(id, cursor),
+    },
   ],
   account: () => [],
   partner: () => [{ queryKey: partnerKeys.account, queryFn: getPartnerAccount }],

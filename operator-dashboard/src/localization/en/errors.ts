@@ -45,6 +45,14 @@ export const errorCodes: typeof korean.errorCodes = {
   IMPORT_TOO_MANY_ROWS: 'The limit is {{limit, number}} rows. Upload the file in parts.',
   IMPORT_TOO_MANY_PARTS:
     'The file holds over {{limit, number}} sheets, pictures and other parts. Save the table as CSV.',
+  FEE_ITEM_UNAVAILABLE: 'This item is not in the fee table. Choose again.',
+  ORDER_LINE_COLLECTED: 'A collected item cannot be changed.',
+  PAYMENT_IN_PROGRESS: 'The resident is paying. Try again once the payment has ended.',
+  PHONE_IN_USE: 'Another account with records uses this number.',
+  PUT_OUT_DATE_TOO_EARLY: 'Choose tomorrow or a later date.',
+  PUT_OUT_DATE_TOO_LATE: 'This date is too late. Choose an earlier one.',
+  PUT_OUT_DATE_UNAVAILABLE: 'The district takes no items on this date.',
+  SURCHARGE_WITHOUT_BASE: 'A surcharge cannot stay without its item. Remove the surcharge first.',
   AMOUNT_MISMATCH: 'The amount matches neither the current balance nor an exported one.',
   CHARITY_DETAILS_REQUIRED: 'Enter the charity’s details in Settings first.',
   STALE_WRITE:

@@ -18,5 +18,6 @@ export * from './partners';
 export * from './payments';
 export * from './settlements';
 export * from './shell';
-export * from './trades';
 export * from './statements';
+export * from './support';
+export * from './trades';

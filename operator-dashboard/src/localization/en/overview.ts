@@ -4,6 +4,7 @@ export const overview: typeof korean.overview = {
   description: 'What is waiting for you, and how the service is doing.',
   queueList: 'Work queues',
   queues: {
+    supportTickets: 'Unanswered tickets',
     dueCollections: 'Collections to record',
     constructionReports: 'Construction reports',
     donationPickups: 'Donation pickups',

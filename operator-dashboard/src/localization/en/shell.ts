@@ -30,6 +30,8 @@ export const navigationGroups: typeof korean.navigationGroups = {
 
 export const navigation: typeof korean.navigation = {
   overview: 'Overview',
+  tickets: 'Tickets',
+  users: 'Find a user',
   orders: 'Sticker orders',
   crew: 'Crew page',
   overdueOrders: 'Overdue orders',
@@ -59,6 +61,7 @@ export const navigation: typeof korean.navigation = {
   deletionRequests: 'Deletion requests',
   accounts: 'Operators',
   auditLog: 'Audit log',
+  accessLog: 'Access log',
   settings: 'Settings',
 };
 

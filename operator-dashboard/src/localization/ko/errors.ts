@@ -43,6 +43,14 @@ export const errorCodes = {
   IMPORT_TOO_MANY_ROWS: '한 번에 {{limit, number}}행까지 가져올 수 있어요. 나누어서 올려 주세요.',
   IMPORT_TOO_MANY_PARTS:
     '파일에 든 시트와 그림 등이 {{limit, number}}개를 넘어요. 표만 CSV로 저장해서 올려 주세요.',
+  FEE_ITEM_UNAVAILABLE: '수수료표에 없는 품목이에요. 다시 골라 주세요.',
+  ORDER_LINE_COLLECTED: '이미 수거된 품목은 바꿀 수 없어요.',
+  PAYMENT_IN_PROGRESS: '주민이 결제하는 중이에요. 결제가 끝난 뒤 다시 시도해 주세요.',
+  PHONE_IN_USE: '내역이 있는 다른 계정이 쓰고 있는 번호예요.',
+  PUT_OUT_DATE_TOO_EARLY: '내일 이후의 날짜를 골라 주세요.',
+  PUT_OUT_DATE_TOO_LATE: '너무 먼 날짜예요. 더 이른 날짜를 골라 주세요.',
+  PUT_OUT_DATE_UNAVAILABLE: '이 지역에서 배출할 수 없는 날짜예요.',
+  SURCHARGE_WITHOUT_BASE: '추가 요금 품목만 남길 수 없어요. 추가 요금 품목부터 빼 주세요.',
   AMOUNT_MISMATCH: '정산할 금액과 맞지 않아요. 현재 금액이나 내려받은 파일의 금액을 입력해 주세요.',
   CHARITY_DETAILS_REQUIRED: '설정에서 기부 단체 정보를 먼저 입력해 주세요.',
   STALE_WRITE:

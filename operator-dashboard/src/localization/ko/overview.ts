@@ -2,6 +2,7 @@ export const overview = {
   description: '처리를 기다리는 일과 최근 실적을 확인해요.',
   queueList: '처리할 일',
   queues: {
+    supportTickets: '답변할 문의',
     dueCollections: '수거 결과 입력',
     constructionReports: '공사장 폐기물 신고',
     donationPickups: '기부 수거',

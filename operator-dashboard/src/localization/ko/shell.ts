@@ -28,6 +28,8 @@ export const navigationGroups = {
 
 export const navigation = {
   overview: '운영 현황',
+  tickets: '문의',
+  users: '사용자 찾기',
   orders: '배출 신청',
   crew: '현장 수거',
   overdueOrders: '수거 지연',
@@ -57,6 +59,7 @@ export const navigation = {
   deletionRequests: '탈퇴 요청',
   accounts: '운영자 계정',
   auditLog: '감사 기록',
+  accessLog: '개인정보 접속 기록',
   settings: '설정',
 };
 

@@ -26,6 +26,7 @@ import { ShareModule } from '../../services/share/share.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
+import { SupportModule } from '../support/support.module.ts';
 import { UserSanctionsModule } from '../user-sanctions/user-sanctions.module.ts';
 import { AccountDeletionController } from './account-deletion.controller.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
@@ -66,6 +67,7 @@ import { PublicDeletionController } from './public-deletion.controller.ts';
     ShareModule,
     SmsModule,
     StatusHistoryModule,
+    SupportModule,
     UserSanctionsModule,
     UsersModule,
   ],

@@ -24,6 +24,7 @@ import { SmsLogService } from '../../messaging/sms/sms-log.service.ts';
 import { SmsSettingsService } from '../../messaging/sms/sms-settings.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { UsersPersonalDataService } from '../../identity/users/users-personal-data.service.ts';
+import { TicketsPersonalDataService } from '../support/tickets/tickets-personal-data.service.ts';
 import { UserSanctionsService } from '../user-sanctions/user-sanctions.service.ts';
 
 export const PERSONAL_DATA_PROVIDERS = Symbol('PERSONAL_DATA_PROVIDERS');
@@ -49,6 +50,7 @@ const PROVIDER_CLASSES: Type<PersonalDataProvider>[] = [
   SharePersonalDataService,
   ChatPersonalDataService,
   ModerationPersonalDataService,
+  TicketsPersonalDataService,
   DictionaryPersonalDataService,
   AddressesPersonalDataService,
   PaymentsPersonalDataService,

@@ -26,6 +26,7 @@ const UNCOLLECTED_ORDERS_SQL = `orders WHERE status IN ('paid', 'scheduled') AND
 
 /** The rows of each queue. `$1` is the current instant and `$2` is today's date. */
 const QUEUE_ROWS_SQL: Record<QueueName, string> = {
+  supportTickets: `support_tickets WHERE status = 'open'`,
   dueCollections: `${UNCOLLECTED_ORDERS_SQL} AND "putOutDate" <= $2 ORDER BY "putOutDate"`,
   overdueOrders: `${UNCOLLECTED_ORDERS_SQL} AND "expectedCollectionDate" < $2 ORDER BY "expectedCollectionDate"`,
   constructionReports: `construction_reports WHERE status = 'submitted' AND ${IN_SCOPE_SQL}`,
