@@ -9,6 +9,7 @@ import { ORDER_NOTIFICATION_TYPES } from '../orders/codes.ts';
 import { PARTNER_NOTIFICATION_TYPES } from '../partners/codes.ts';
 import { SALE_NOTIFICATION_TYPES } from '../sales/codes.ts';
 import { SHARE_NOTIFICATION_TYPES } from '../share/codes.ts';
+import { SUPPORT_NOTIFICATION_TYPES } from '../support/codes.ts';
 import { messageParamsSchema } from '../common/errors.ts';
 import { idSchema, instantSchema } from '../common/fields.ts';
 import { recordReferenceSchema } from '../common/records.ts';
@@ -24,6 +25,7 @@ export const NOTIFICATION_TYPES = [
   ...DONATION_NOTIFICATION_TYPES,
   ...CONSTRUCTION_NOTIFICATION_TYPES,
   ...DICTIONARY_NOTIFICATION_TYPES,
+  ...SUPPORT_NOTIFICATION_TYPES,
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 

@@ -17,6 +17,7 @@ import { getNotificationHref } from '../../utils/record-links';
 const RECORD_ICONS = {
   ...SERVICE_ICONS,
   chat_thread: 'chat-outline',
+  support_ticket: 'headset',
   partner: 'check-decagram-outline',
   carry_out_job: 'briefcase-outline',
   sale_job: 'briefcase-outline',
