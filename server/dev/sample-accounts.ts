@@ -7,6 +7,7 @@ export const SAMPLE_USERS = {
   secondPartner: { phone: '01020000005', displayName: '정우진', role: 'resident' },
   thirdPartner: { phone: '01020000006', displayName: '한미래', role: 'resident' },
   pendingPartner: { phone: '01020000007', displayName: '오새봄', role: 'resident' },
+  suspendedPartner: { phone: '01020000008', displayName: '임다솜', role: 'resident' },
 } as const;
 export type SampleUserName = keyof typeof SAMPLE_USERS;
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { useServerClock } from '../../src/store/server-time';
 import {
   createOperatorApi,
@@ -114,6 +114,19 @@ it('sells to the highest bidder by default', async () => {
 
   await screen.findByText('판매가 확정됐어요');
   expect(screen.getByText('으뜸매입')).toBeOnTheScreen();
+});
+
+it('clears the selection when the selected bid changes', async () => {
+  const { seller, listing, path } = await createListing();
+  const buyer = await createBuyer();
+  await buyer.api.post('/bids', { listingId: listing.id, amountKrw: 90_000 });
+  await renderApp({ account: seller, url: path });
+  await userEvent.press(await screen.findByRole('radio'));
+
+  await buyer.api.post('/bids', { listingId: listing.id, amountKrw: 30_000 });
+
+  expect(await screen.findByText(/고른 입찰이 바뀌었어요/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('30,000원에 팔기')).not.toBeOnTheScreen();
 });
 
 it('takes the lower price that the seller agrees to', async () => {

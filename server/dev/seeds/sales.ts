@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { CreateSaleListingRequest } from '@holgabun/contracts/sales/sales';
 import { addDuration, getSeoulDate, HOUR_MS } from '@holgabun/contracts/common/seoul-time';
 import { EntityManager } from 'typeorm';
+import { OperatorPartnersService } from '../../src/partners/accounts/operator-partners.service.ts';
 import { PayoutsService } from '../../src/partners/payouts/payouts.service.ts';
 import { BidsService } from '../../src/services/sales/bids.service.ts';
 import { SaleAssignmentsService } from '../../src/services/sales/sale-assignments.service.ts';
 import { SaleListingsService } from '../../src/services/sales/sale-listings.service.ts';
 import { UsersService } from '../../src/identity/users/users.service.ts';
-import { SAMPLE_USERS, type SampleUserName } from '../sample-accounts.ts';
+import { SAMPLE_OPERATOR, SAMPLE_USERS, type SampleUserName } from '../sample-accounts.ts';
 import { getSampleAddressId } from './addresses.ts';
+import { createApprovedPartner } from './partners.ts';
 import { uploadSamplePhoto } from './sample-photos.ts';
 import { getSampleUserId, type SeedContext } from './seed-context.ts';
 
@@ -116,6 +118,19 @@ export async function seedSales(context: SeedContext): Promise<void> {
   await completeSale(neighborId, reportedId, 70_000);
   clock.advanceBy(24 * HOUR_MS);
   await payouts.reportMissingPayout(neighborId, reportedId);
+
+  const unpaidId = await createListing(context, 'neighbor', 'desk', 80);
+  const debtorPartnerId = await createApprovedPartner(context, 'suspendedPartner');
+  const debtorId = await getSampleUserId(context, 'suspendedPartner');
+  await bids.acceptBid(neighborId, await placeBid(debtorId, unpaidId, 40_000), {});
+  await assignments.collectItem(debtorId, unpaidId);
+  clock.advanceBy(48 * HOUR_MS);
+  await application
+    .get(OperatorPartnersService)
+    .applyDecision(SAMPLE_OPERATOR.id, debtorPartnerId, {
+      action: 'suspend',
+      reason: '판매 대금을 보내지 않았어요.',
+    });
 
   const missedId = await createListing(context, 'resident', 'washer', 72);
   await bids.acceptBid(residentId, await placeBid(buyerId, missedId, 110_000), {});

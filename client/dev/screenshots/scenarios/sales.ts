@@ -72,5 +72,6 @@ export const scenarios: Scenario[] = [
     user: 'partner',
     route: createAssignmentRoute('active', 'collected'),
   },
+  { name: 'sales-suspended-debtor', user: 'suspendedPartner', route: '/partner/status' },
   { name: 'sales-payout-account', user: 'resident', route: '/settings/payout-account' },
 ];

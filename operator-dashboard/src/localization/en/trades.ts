@@ -106,9 +106,8 @@ export const clothesPickups: typeof korean.clothesPickups = {
   },
 };
 
-export const tradePayouts: typeof korean.tradePayouts = {
-  description:
-    'Sellers who report that a partner’s transfer did not arrive. Check with both sides.',
+export const payouts: typeof korean.payouts = {
+  description: 'Payments to sellers that are reported missing or overdue. Check with both sides.',
   empty: 'No payout has this status. Try another.',
   seller: 'Seller',
   collectedAt: 'Collected',

@@ -5,7 +5,7 @@ export const trades = {
   timeWindow: '방문 시간',
   payout: '판매 대금',
   timeWindows: {
-    anyTime: '아무 때나',
+    anyTime: '시간 무관',
     morning: '오전 9시~12시',
     afternoon: '오후 12시~5시',
     evening: '저녁 5시~8시',
@@ -103,8 +103,9 @@ export const clothesPickups = {
   },
 };
 
-export const tradePayouts = {
-  description: '중고 판매나 헌옷 대금을 받지 못했다는 신고예요. 양쪽에 확인한 뒤 처리해요.',
+export const payouts = {
+  description:
+    '중고 판매나 헌옷 대금 가운데 미입금 신고가 들어왔거나 기한이 지난 것이에요. 양쪽에 확인한 뒤 처리해요.',
   empty: '이 상태의 대금이 없어요. 다른 상태를 골라 보세요.',
   seller: '판매자',
   collectedAt: '수거 일시',

@@ -32,7 +32,7 @@ export function MissingPayoutsScreen(): ReactNode {
   const { formatDateTime, formatMoney } = useFormatters();
   const { status, controlProps } = useStatusFilter(
     FILTERS_IN_WORK_ORDER,
-    (value) => t(`tradePayouts.statuses.${value}`),
+    (value) => t(`payouts.statuses.${value}`),
     'missing',
   );
   const { openRecord } = useOpenRecord();
@@ -40,7 +40,7 @@ export function MissingPayoutsScreen(): ReactNode {
 
   const columns: Column<OperatorPayout>[] = [
     {
-      header: t('tradePayouts.seller'),
+      header: t('payouts.seller'),
       renderCell: (payout) => <Contact name={payout.sellerName} phone={payout.sellerPhone} />,
     },
     {
@@ -49,10 +49,10 @@ export function MissingPayoutsScreen(): ReactNode {
     },
     {
       header: t('common.service'),
-      renderCell: (payout) => t(`tradePayouts.recordTypes.${payout.recordType}`),
+      renderCell: (payout) => t(`payouts.recordTypes.${payout.recordType}`),
     },
     {
-      header: t('tradePayouts.collectedAt'),
+      header: t('payouts.collectedAt'),
       kind: 'compact',
       renderCell: (payout) => formatDateTime(payout.createdAt),
     },
@@ -68,12 +68,12 @@ export function MissingPayoutsScreen(): ReactNode {
   ];
 
   return (
-    <Screen title={t('navigation.missingPayouts')} description={t('tradePayouts.description')}>
+    <Screen title={t('navigation.missingPayouts')} description={t('payouts.description')}>
       <Card toolbar={<SegmentedControl {...controlProps} />}>
         <PagedTable
           list={payouts}
           columns={columns}
-          emptyMessage={t('tradePayouts.empty')}
+          emptyMessage={t('payouts.empty')}
           onOpenRow={openRecord}
         />
       </Card>

@@ -29,17 +29,12 @@ function StillDueDialog({
   });
   return (
     <FormDialog
-      texts={t('tradePayouts.stillDue', { returnObjects: true })}
+      texts={t('payouts.stillDue', { returnObjects: true })}
       form={form}
       onSubmit={(request) => resolvePayout(payoutId, request)}
       onClose={onClose}
     >
-      <TextField
-        control={form.control}
-        name="dueDate"
-        type="date"
-        label={t('tradePayouts.dueAt')}
-      />
+      <TextField control={form.control} name="dueDate" type="date" label={t('payouts.dueAt')} />
       <TextAreaField control={form.control} name="reason" label={t('common.reason')} />
     </FormDialog>
   );
@@ -53,19 +48,19 @@ export function PayoutActions({ payout }: { payout: Payout }): ReactNode {
       {isOutstanding && (
         <ReasonButton
           variant="destructive"
-          texts={t('tradePayouts.writtenOff', { returnObjects: true })}
+          texts={t('payouts.writtenOff', { returnObjects: true })}
           onConfirm={({ reason }) => resolvePayout(payout.id, { outcome: 'written_off', reason })}
         />
       )}
       {canTransition(PAYOUT_STATUS_TRANSITIONS, payout.status, 'due') && (
-        <DialogButton label={t('tradePayouts.stillDue.label')}>
+        <DialogButton label={t('payouts.stillDue.label')}>
           {(closeDialog) => <StillDueDialog payoutId={payout.id} onClose={closeDialog} />}
         </DialogButton>
       )}
       {isOutstanding && (
         <ReasonButton
           variant="primary"
-          texts={t('tradePayouts.paid', { returnObjects: true })}
+          texts={t('payouts.paid', { returnObjects: true })}
           onConfirm={({ reason }) => resolvePayout(payout.id, { outcome: 'paid', reason })}
         />
       )}

@@ -30,7 +30,7 @@ export function PayoutDialog({
   const isOutstanding = isPayoutOutstanding(payout);
   return (
     <Dialog
-      title={`${t(`tradePayouts.recordTypes.${payout.recordType}`)} · ${formatMoney(payout.amountKrw)}`}
+      title={`${t(`payouts.recordTypes.${payout.recordType}`)} · ${formatMoney(payout.amountKrw)}`}
       badge={<PayoutStatusBadge status={payout.status} />}
       width="medium"
       onClose={onClose}
@@ -46,16 +46,16 @@ export function PayoutDialog({
       }
     >
       {isOutstanding && payout.isSellerDeleted && (
-        <Notice tone="info">{t('tradePayouts.sellerDeleted')}</Notice>
+        <Notice tone="info">{t('payouts.sellerDeleted')}</Notice>
       )}
       {isOutstanding && payout.isPartnerDeleted && (
-        <Notice tone="warning">{t('tradePayouts.partnerDeleted')}</Notice>
+        <Notice tone="warning">{t('payouts.partnerDeleted')}</Notice>
       )}
       <DetailList>
-        <Detail label={t('tradePayouts.seller')}>
+        <Detail label={t('payouts.seller')}>
           <Contact name={payout.sellerName} phone={payout.sellerPhone} />
         </Detail>
-        <Detail label={t('tradePayouts.bankAccount')}>
+        <Detail label={t('payouts.bankAccount')}>
           {bankAccount && (
             <CaptionedText caption={bankAccount.holderName}>
               {KOREAN_BANK_NAMES[bankAccount.bank]} {bankAccount.accountNo}
@@ -65,23 +65,21 @@ export function PayoutDialog({
         <Detail label={t('common.partner')}>
           <Contact name={payout.partnerName} phone={payout.partnerPhone} />
         </Detail>
-        <Detail label={t('tradePayouts.business')}>
+        <Detail label={t('payouts.business')}>
           {debtor?.businessNo && (
             <CaptionedText caption={debtor.businessAddress}>
               {formatBusinessNo(debtor.businessNo)} · {debtor.representativeName}
             </CaptionedText>
           )}
         </Detail>
-        <Detail label={t('tradePayouts.collectedAt')}>{formatDateTime(payout.createdAt)}</Detail>
-        <Detail label={t('tradePayouts.dueAt')}>
-          {isOutstanding && formatDateTime(payout.dueAt)}
-        </Detail>
-        <Detail label={t('tradePayouts.transferredAt')}>
+        <Detail label={t('payouts.collectedAt')}>{formatDateTime(payout.createdAt)}</Detail>
+        <Detail label={t('payouts.dueAt')}>{isOutstanding && formatDateTime(payout.dueAt)}</Detail>
+        <Detail label={t('payouts.transferredAt')}>
           {payout.transferredAt
             ? formatDateTime(payout.transferredAt)
-            : t('tradePayouts.notTransferred')}
+            : t('payouts.notTransferred')}
         </Detail>
-        <Detail label={t('tradePayouts.reportedAt')}>
+        <Detail label={t('payouts.reportedAt')}>
           {payout.reportedAt && formatDateTime(payout.reportedAt)}
         </Detail>
         <Detail label={t('common.resolution')}>{payout.resolution}</Detail>

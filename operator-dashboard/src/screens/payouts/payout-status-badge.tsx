@@ -13,5 +13,5 @@ const STATUS_TONES: Record<PayoutStatus, Tone> = {
 
 export function PayoutStatusBadge({ status }: { status: PayoutStatus }): ReactNode {
   const { t } = useTranslation();
-  return <Badge tone={STATUS_TONES[status]}>{t(`tradePayouts.statuses.${status}`)}</Badge>;
+  return <Badge tone={STATUS_TONES[status]}>{t(`payouts.statuses.${status}`)}</Badge>;
 }

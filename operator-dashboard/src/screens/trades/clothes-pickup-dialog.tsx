@@ -130,7 +130,7 @@ export function ClothesPickupDialog({ pickup, onClose }: PickupDialogProps): Rea
 
   return (
     <Dialog
-      title={t('tradePayouts.recordTypes.clothes_pickup')}
+      title={t('payouts.recordTypes.clothes_pickup')}
       badge={<TradeStatusBadge trade={pickup} />}
       width="medium"
       actions={actions}
