@@ -37,6 +37,13 @@ const SAMPLE_BUSINESSES = {
     introduction: '1인 가구의 작은 짐도 부담 없이 맡겨 주세요.',
     birthDate: '1991-07-25',
   },
+  suspendedPartner: {
+    businessName: '다솜중고',
+    businessNo: '0000000053',
+    businessAddress: '서울특별시 강남구 선릉로 324',
+    introduction: '중고 가전과 가구를 매입해요.',
+    birthDate: '1983-06-17',
+  },
   pendingPartner: {
     businessName: '새봄용달',
     businessNo: '0000000048',
@@ -91,11 +98,16 @@ async function submitApplication(context: SeedContext, name: SamplePartnerName):
   return partner.id;
 }
 
-async function createApprovedPartner(context: SeedContext, name: SamplePartnerName): Promise<void> {
+/** Returns the partner's id. */
+export async function createApprovedPartner(
+  context: SeedContext,
+  name: SamplePartnerName,
+): Promise<string> {
   const operatorPartners = context.application.get(OperatorPartnersService);
   const partnerId = await submitApplication(context, name);
   await operatorPartners.recordChecks(SAMPLE_OPERATOR.id, partnerId, { idDoc: true, record: true });
   await operatorPartners.applyDecision(SAMPLE_OPERATOR.id, partnerId, { action: 'approve' });
+  return partnerId;
 }
 
 export async function seedPartners(context: SeedContext): Promise<void> {
