@@ -101,13 +101,14 @@ export class ReviewsService {
     await manager.update(ReviewEntity, id, { removedAt: this.clock.now() });
     await manager.decrement(PartnerEntity, { id: partnerId }, 'ratingSum', rating);
     await manager.decrement(PartnerEntity, { id: partnerId }, 'reviewCount', 1);
+    const subject = await this.notifications.findSubject(manager, userId, jobId);
     await this.notifications.notifyUsers(manager, [
       {
         userId,
         type: 'review_removed',
         recordType: AUTHOR_RECORD_TYPES[kind],
         recordId: jobId,
-        params: { date: getSeoulDate(review.createdAt) },
+        params: { ...subject, date: getSeoulDate(review.createdAt) },
       },
     ]);
   }
@@ -130,6 +131,7 @@ export class ReviewsService {
     await manager.increment(PartnerEntity, { id: partnerId }, 'ratingSum', rating);
     await manager.increment(PartnerEntity, { id: partnerId }, 'reviewCount', 1);
     const userIds = await this.partners.findUserIds(manager, [partnerId]);
+    const subject = await this.notifications.findSubject(manager, review.userId, jobId);
     await this.notifications.notifyUsers(
       manager,
       userIds.map((userId) => ({
@@ -137,7 +139,7 @@ export class ReviewsService {
         type: 'review_received',
         recordType: JOB_RECORD_TYPES[kind],
         recordId: jobId,
-        params: { rating },
+        params: { ...subject, rating },
       })),
     );
   }
