@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
   createOperatorApi,
   createUser,
@@ -147,4 +148,46 @@ it('applies to add a service', async () => {
   await screen.findByText(/변경 신청을 심사하고 있어요/);
   const account = await partner.api.get('/partner');
   expect(account.partner.pendingChange.kinds).toEqual(['carry_out', 'clothes']);
+});
+
+describe('a transferred settlement', () => {
+  async function createSettlement() {
+    const { resident, partner, request } = await createBookedAssignment();
+    await completeAssignment(partner, request);
+    await resident.api.post(`/carry-out/${request.id}/confirm`);
+    await partner.api.put('/me/bank-account', {
+      bank: 'kookmin',
+      accountNo: '001234567890',
+      holderName: '박한결',
+    });
+    const account = await partner.api.get('/partner');
+    const operatorApi = await createOperatorApi();
+    await operatorApi.post('/operator/settlements/export', { partnerId: account.partner.id });
+    const id = await partner.api.findId('/partner/settlements', { status: 'reserved' });
+    await operatorApi.post(`/operator/settlements/${id}/transfer`, {});
+    return { partner, id };
+  }
+
+  it('opens from its notice through Earnings', async () => {
+    const { partner } = await createSettlement();
+    await renderApp({ account: partner, url: '/inbox' });
+
+    await pressControl(/정산금 50,000원을 계좌로 보냈어요/);
+    await pressControl(/정산 내역/);
+    await pressControl(/50,000원, 이체 완료/);
+
+    expect(await screen.findByText('KB국민은행 ********7890')).toBeOnTheScreen();
+  });
+
+  it('downloads as a spreadsheet', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const { partner, id } = await createSettlement();
+    await renderApp({ account: partner, url: `/partner/settlements/${id}` });
+
+    await pressControl('엑셀로 내려받기');
+
+    await waitFor(() => expect(openUrl).toHaveBeenCalled());
+    const response = await fetch(String(openUrl.mock.lastCall?.[0]));
+    expect(response.headers.get('content-type')).toContain('spreadsheetml');
+  });
 });

@@ -39,6 +39,16 @@ export const SAMPLE_QUOTERS: {
 
 export const SAMPLE_CARRY_OUTS: SampleCarryOut[] = [
   {
+    userName: 'picker',
+    items: '원목 책장 3개',
+    drawingName: 'bookshelf',
+    floor: 3,
+    hasLift: false,
+    dayOffset: -9,
+    pricesKrw: [70_000],
+    isBooked: true,
+  },
+  {
     userName: 'neighbor',
     items: '퀸 침대 프레임과 매트리스',
     drawingName: 'bed',
