@@ -102,7 +102,7 @@ export function ContentReportDialog({
       <PhotoGallery title={t('common.photos')} photos={report.photos} />
       <DetailList>
         <Detail label={t('moderation.reportedUser')}>
-          <Contact name={report.reportedUserName} />
+          <Contact userId={report.reportedUserId} name={report.reportedUserName} />
         </Detail>
         <Detail label={t('common.reporter')}>
           <Contact name={report.reporterName} />

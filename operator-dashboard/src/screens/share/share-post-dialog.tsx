@@ -24,7 +24,7 @@ function RequestTable({ requests }: { requests: OperatorPickupRequest[] }): Reac
   const columns: Column<OperatorPickupRequest>[] = [
     {
       header: t('sharePosts.picker'),
-      renderCell: ({ pickerName }) => <Contact name={pickerName} />,
+      renderCell: ({ pickerId, pickerName }) => <Contact userId={pickerId} name={pickerName} />,
     },
     {
       header: t('common.submittedAt'),
@@ -86,7 +86,7 @@ export function SharePostDialog({ post, onClose }: SharePostDialogProps): ReactN
       )}
       <DetailList>
         <Detail label={t('sharePosts.owner')}>
-          <Contact name={post.ownerName} />
+          <Contact userId={post.userId} name={post.ownerName} />
         </Detail>
         <Detail label={t('sharePosts.neighborhood')}>{post.neighborhood}</Detail>
         <Detail label={t('sharePosts.postedAt')}>{formatDateTime(post.createdAt)}</Detail>
