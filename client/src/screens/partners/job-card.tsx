@@ -20,7 +20,7 @@ import { KIND_ICONS } from './kind-icons';
 interface JobCardProps {
   job: Job;
   now: Date;
-  /** The list of own jobs that the card is in. A job on the board has none. */
+  /** The list of assignments that the card is in. A job on the board has none. */
   state?: AssignmentState;
 }
 
@@ -36,7 +36,7 @@ export function JobCard({ job, now, state }: JobCardProps): ReactNode {
       : t('partners.job.dateUnset');
   const schedule = job.date ? formatVisitTime(job.date, job.timeWindow) : deadline;
   const amount = job.amountKrw === null ? '' : formatMoney(job.amountKrw);
-  // Only an outstanding payout keeps a job active after the collection.
+  // Only an outstanding payout keeps an assignment active after the collection.
   const isPayoutDue = state === 'active' && ['collected', 'paid'].includes(job.status);
 
   return (

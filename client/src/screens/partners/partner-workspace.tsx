@@ -16,7 +16,7 @@ function openStatus(): void {
   router.push('/partner/status');
 }
 
-/** The frame that the board, a partner's own jobs and their earnings share. */
+/** The frame that the board, a partner's assignments and their earnings share. */
 export function PartnerWorkspace({ href, children }: PartnerWorkspaceProps): ReactNode {
   const { t } = useTranslation();
   const query = usePartnerAccount();

@@ -74,10 +74,9 @@ export class PartnerAccountController {
   @Operation('Apply to add services or change business details', partnerSchema)
   submitChange(
     @UserId() userId: string,
-    @NewRecordId() id: string,
     @Body({ schema: businessDetailsSchema }) details: BusinessDetails,
   ): Promise<Partner> {
-    return this.changes.submitChange(userId, id, details);
+    return this.changes.submitChange(userId, details);
   }
 
   @Delete('change')

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { removeDuplicates } from '@holgabun/contracts/common/fields';
 import type {
   BusinessDetails,
@@ -36,7 +37,7 @@ export class PartnerChangesService {
   ) {}
 
   /** Replaces a pending change. `kinds` only adds, because assignments may exist for the current kinds. */
-  submitChange(userId: string, id: string, details: BusinessDetails): Promise<Partner> {
+  submitChange(userId: string, details: BusinessDetails): Promise<Partner> {
     return this.dataSource.transaction(async (manager) => {
       await lockAccountChanges(manager);
       const partner = await this.partners.getApprovedPartner(manager, userId);
@@ -45,7 +46,12 @@ export class PartnerChangesService {
       }
       const kinds = removeDuplicates([...partner.kinds, ...details.kinds]);
       const values = {
-        pendingChange: { ...details, id, kinds, createdAt: this.clock.now().toISOString() },
+        pendingChange: {
+          ...details,
+          id: randomUUID(),
+          kinds,
+          createdAt: this.clock.now().toISOString(),
+        },
         changeRejectionReason: null,
       };
       await manager.update(PartnerEntity, partner.id, values);

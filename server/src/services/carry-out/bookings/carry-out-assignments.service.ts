@@ -137,9 +137,8 @@ export class CarryOutAssignmentsService {
     if (!dispute) {
       return null;
     }
-    return toClaimWithPhotos(
-      dispute,
-      await this.photos.findPhotosById(manager, listClaimPhotoIds(dispute)),
-    );
+    const photosById = await this.photos.findPhotosById(manager, listClaimPhotoIds(dispute));
+    // An operator writes `rejectionReason` for the resident.
+    return { ...toClaimWithPhotos(dispute, photosById), rejectionReason: null };
   }
 }

@@ -135,11 +135,16 @@ export class OperatorClaimsService {
     manager: EntityManager,
     id: string,
   ): Promise<{ claim: ClaimEntity; request: PaidRequest }> {
+    const reference = await manager.findOneBy(ClaimEntity, { id });
+    if (!reference) {
+      throw new NotFoundError('claim', id);
+    }
+    // The partner's response also locks the request before the claim.
+    const request = await this.requestStatus.lockRequest(manager, { id: reference.requestId });
     const claim = await lockRecord(manager, ClaimEntity, { id }, 'claim');
     if (claim.status !== 'pending') {
       throw new InvalidStatusError(`claim ${id} is already ${claim.status}`);
     }
-    const request = await this.requestStatus.lockRequest(manager, { id: claim.requestId });
     assertPaidStatus(request, 'done');
     return { claim, request };
   }
