@@ -28,7 +28,11 @@ export function CarryOutDetails({ request }: { request: OperatorCarryOut }): Rea
   return (
     <DetailList>
       <Detail label={t('common.resident')}>
-        <Contact name={request.customerName} phone={request.customerPhone} />
+        <Contact
+          userId={request.userId}
+          name={request.customerName}
+          phone={request.customerPhone}
+        />
       </Detail>
       <Detail label={t('common.partner')}>
         {request.businessName && (
