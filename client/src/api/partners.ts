@@ -5,7 +5,7 @@ import type {
   Job,
   JobBoardQuery,
   AssignmentState,
-  Stop,
+  PartnerStop,
 } from '@holgabun/contracts/partners/job-board';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import type { PartnerDocumentType } from '@holgabun/contracts/partners/partner-rules';
@@ -82,7 +82,7 @@ export function listAssignments(state: AssignmentState, cursor?: string): Promis
   return getJson('/partner/jobs', { state, cursor });
 }
 
-export function listTodayStops(cursor?: string): Promise<Page<Stop>> {
+export function listTodayStops(cursor?: string): Promise<Page<PartnerStop>> {
   return getJson('/partner/today', { cursor });
 }
 

@@ -4,7 +4,7 @@ import type {
   EarningTotals,
   Job,
   AssignmentState,
-  Stop,
+  PartnerStop,
 } from '@holgabun/contracts/partners/job-board';
 import type {
   BusinessDetails,
@@ -73,7 +73,7 @@ export function useAssignments(state: AssignmentState): PagedQuery<Job> {
   });
 }
 
-export function useTodayStops(): PagedQuery<Stop> {
+export function useTodayStops(): PagedQuery<PartnerStop> {
   return usePagedQuery({ queryKey: partnerKeys.today, fetchPage: listTodayStops });
 }
 

@@ -77,7 +77,7 @@ export const assignmentsQuerySchema = pageQuerySchema.extend({
 export type AssignmentsQuery = z.infer<typeof assignmentsQuerySchema>;
 
 /** An assignment that awaits the partner's visit today. */
-export const stopSchema = jobSchema
+export const partnerStopSchema = jobSchema
   .pick({ id: true, kind: true, status: true, summary: true, timeWindow: true })
   .extend({
     customer: customerContactSchema,
@@ -85,7 +85,7 @@ export const stopSchema = jobSchema
     /** For a carry-out: the numbers of the customer's sticker orders for this address and date. */
     reservationNos: z.array(z.string()),
   });
-export type Stop = z.infer<typeof stopSchema>;
+export type PartnerStop = z.infer<typeof partnerStopSchema>;
 
 /**
  * `pending` awaits the customer, `disputed` an operator's decision, and `ready` the transfer.

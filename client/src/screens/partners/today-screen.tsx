@@ -1,4 +1,4 @@
-import { JOB_RECORD_TYPES, type Stop } from '@holgabun/contracts/partners/job-board';
+import { JOB_RECORD_TYPES, type PartnerStop } from '@holgabun/contracts/partners/job-board';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ import { describeJob } from '../../localization/partner-text';
 import { formatTimeWindow } from '../../localization/time-window-text';
 import { getRecordHref } from '../../utils/record-links';
 
-function StopCard({ stop }: { stop: Stop }): ReactNode {
+function StopCard({ stop }: { stop: PartnerStop }): ReactNode {
   const { t } = useTranslation();
   const recordType = JOB_RECORD_TYPES[stop.kind];
   const { title, detail } = describeJob(stop.summary);
@@ -58,7 +58,7 @@ export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useTodayStops();
 
-  function renderStop(stop: Stop, index: number): ReactElement {
+  function renderStop(stop: PartnerStop, index: number): ReactElement {
     const isFirstOfWindow = query.data?.[index - 1]?.timeWindow !== stop.timeWindow;
     return (
       <View className="gap-2">

@@ -8,6 +8,7 @@ import {
   CARRY_OUT_STATUS_FILTERS,
   type OperatorCarryOut,
 } from '@holgabun/contracts/carry-out/operator-carry-out';
+import { formatItemsTitle } from '@holgabun/contracts/carry-out/item-list';
 import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -81,7 +82,7 @@ export function CarryOutScreen(): ReactNode {
       header: t('common.item'),
       renderCell: (request) => (
         <CaptionedText caption={formatRegion(request.address.districtCode)}>
-          <span className="line-clamp-1 max-w-xs">{request.items}</span>
+          <span className="line-clamp-1 max-w-xs">{formatItemsTitle(request.items)}</span>
         </CaptionedText>
       ),
     },

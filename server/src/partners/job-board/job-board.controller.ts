@@ -13,8 +13,8 @@ import {
   jobSchema,
   type AssignmentsQuery,
   assignmentsQuerySchema,
-  type Stop,
-  stopSchema,
+  type PartnerStop,
+  partnerStopSchema,
 } from '@holgabun/contracts/partners/job-board';
 import {
   createPageSchema,
@@ -55,11 +55,11 @@ export class JobBoardController {
   }
 
   @Get('today')
-  @Operation("List today's stops", createPageSchema(stopSchema))
+  @Operation("List today's stops", createPageSchema(partnerStopSchema))
   listTodayStops(
     @UserId() userId: string,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<Stop>> {
+  ): Promise<Page<PartnerStop>> {
     return this.stops.listTodayStops(userId, query);
   }
 

@@ -2,7 +2,7 @@ import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snap
 import { idSchema } from '@holgabun/contracts/common/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
-import type { Stop } from '@holgabun/contracts/partners/job-board';
+import type { PartnerStop } from '@holgabun/contracts/partners/job-board';
 import { TIME_WINDOWS } from '@holgabun/contracts/partners/time-windows';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
@@ -16,7 +16,7 @@ import { PartnersService } from '../accounts/partners.service.ts';
 import { type JobSource, JobSourceRegistry } from './job-source-registry.service.ts';
 import { buildKindColumnsSql } from './job-sources.ts';
 
-interface StopRow extends Omit<Stop, 'customer'> {
+interface StopRow extends Omit<PartnerStop, 'customer'> {
   userId: string;
   address: AddressSnapshot;
   /** The 1-based index of `timeWindow` in `WINDOW_ORDER`. */
@@ -48,7 +48,10 @@ export class StopQueriesService {
   ) {}
 
   /** Ordered by time window. Stops without one come last. */
-  async listTodayStops(partnerUserId: string, { cursor, limit }: PageQuery): Promise<Page<Stop>> {
+  async listTodayStops(
+    partnerUserId: string,
+    { cursor, limit }: PageQuery,
+  ): Promise<Page<PartnerStop>> {
     const { manager } = this.dataSource;
     const partner = await this.partners.getApprovedPartner(manager, partnerUserId);
     const now = this.clock.now();
