@@ -5,6 +5,7 @@ export const tickets: typeof korean.tickets = {
   empty: 'No ticket matches. Earlier ones are under All.',
   title: 'Ticket',
   question: 'Question',
+  erased: 'Erased with the account',
   waitingTime: 'Waiting',
   durations: { minutes: '{{value}} min', hours: '{{value}} h', days: '{{value}} d' },
   statuses: { open: 'Unanswered', answered: 'Answered', closed: 'Closed' },

@@ -3,6 +3,7 @@ export const tickets = {
   empty: '조건에 맞는 문의가 없어요. 지난 문의는 전체에서 볼 수 있어요.',
   title: '문의',
   question: '문의 내용',
+  erased: '탈퇴로 삭제된 내용',
   waitingTime: '대기 시간',
   durations: { minutes: '{{value}}분', hours: '{{value}}시간', days: '{{value}}일' },
   statuses: { open: '답변 대기', answered: '답변 완료', closed: '종료' },

@@ -34,7 +34,9 @@ export function TicketTable({ tickets, ...tableProps }: TicketTableProps): React
   const columns: Column<OperatorTicket>[] = [
     {
       header: t('tickets.question'),
-      renderCell: ({ text }) => <span className="line-clamp-2 max-w-md">{text}</span>,
+      renderCell: ({ text }) => (
+        <span className="line-clamp-2 max-w-md">{text || t('tickets.erased')}</span>
+      ),
     },
     {
       header: t('users.user'),

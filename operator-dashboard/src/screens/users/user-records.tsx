@@ -29,6 +29,9 @@ function RecordStatusBadge({
     clothes_pickup: t('trades.statuses', options),
     donation: t('donations.statuses', options),
     construction_report: t('construction.statuses', options),
+    carry_out_job: t('carryOut.statuses', options),
+    sale_job: t('trades.statuses', options),
+    clothes_job: t('trades.statuses', options),
   };
   const activeTone = status === 'collection_failed' ? 'error' : 'info';
   return (

@@ -1,11 +1,13 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
+import { FeesModule } from '../../catalog/fees/fees.module.ts';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
+import { PartnersModule } from '../../partners/accounts/partners.module.ts';
 import { PhotosModule } from '../../platform/media/photos.module.ts';
 import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
@@ -36,7 +38,9 @@ import { UserHistoryQueriesService } from './users/user-history-queries.service.
     ActivityModule,
     AddressesModule,
     AuditLogModule,
+    FeesModule,
     NotificationsModule,
+    PartnersModule,
     PhotosModule,
     QuotasModule,
     RealtimeModule,

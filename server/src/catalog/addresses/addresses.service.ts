@@ -45,6 +45,15 @@ export class AddressesService {
     return mapPage(await findNewestFirstPage(queryBuilder, query), toAddress);
   }
 
+  /** Newest first. */
+  async listAllAddresses(manager: EntityManager, userId: string): Promise<Address[]> {
+    const addresses = await manager.find(AddressEntity, {
+      where: { userId },
+      order: { createdAt: 'DESC' },
+    });
+    return addresses.map(toAddress);
+  }
+
   updateAddress(userId: string, id: string, request: UpdateAddressRequest): Promise<Address> {
     return this.dataSource.transaction(async (manager) => {
       const storedAddress = await lockRecord(manager, AddressEntity, { id, userId }, 'address');

@@ -1,11 +1,12 @@
 import { listSurcharges } from '@holgabun/contracts/catalog/fee-lines';
 import { isSurchargeLabel } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
-import type {
-  FeeItem,
-  FeeItemFields,
-  FeeRow,
-  FeeSearchQuery,
-  FeeSearchResult,
+import {
+  type FeeItem,
+  type FeeItemFields,
+  type FeeRow,
+  feeRowSchema,
+  type FeeSearchQuery,
+  type FeeSearchResult,
 } from '@holgabun/contracts/catalog/fees';
 import { Injectable } from '@nestjs/common';
 import { type EntityManager, In } from 'typeorm';
@@ -47,6 +48,11 @@ export class FeesService {
   /** The whole table of a district, by item name and then by fee. */
   listRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
     return selectFeeRows(manager, districtCode);
+  }
+
+  async findRow(manager: EntityManager, id: string): Promise<FeeRow | null> {
+    const row = await manager.findOneBy(FeeItemEntity, { id });
+    return row && feeRowSchema.parse(row);
   }
 
   /** An id that is unknown or belongs to another district is missing from the result. */

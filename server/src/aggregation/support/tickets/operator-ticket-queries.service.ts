@@ -8,7 +8,7 @@ import type {
 import { Injectable } from '@nestjs/common';
 import { EntityManager, type SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
-import { AddressEntity } from '../../../catalog/addresses/address.entity.ts';
+import { AddressesService } from '../../../catalog/addresses/addresses.service.ts';
 import {
   cursorInstantSchema,
   decodeCursor,
@@ -25,7 +25,10 @@ const ticketCursorSchema = z.tuple([cursorInstantSchema, idSchema]);
 
 @Injectable()
 export class OperatorTicketQueriesService {
-  constructor(private readonly manager: EntityManager) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly addresses: AddressesService,
+  ) {}
 
   async listTickets({
     cursor,
@@ -82,10 +85,7 @@ export class OperatorTicketQueriesService {
   }
 
   private async listDistrictCodes({ userId, addressId }: TicketEntity): Promise<string[]> {
-    const addresses = await this.manager.find(AddressEntity, {
-      where: { userId },
-      order: { createdAt: 'DESC' },
-    });
+    const addresses = await this.addresses.listAllAddresses(this.manager, userId);
     const ticketAddresses = addresses.filter((address) => address.id === addressId);
     return [...new Set([...ticketAddresses, ...addresses].map((address) => address.districtCode))];
   }

@@ -1,4 +1,4 @@
-import { type FeeRow, feeRowSchema } from '@holgabun/contracts/catalog/fees';
+import type { FeeRow } from '@holgabun/contracts/catalog/fees';
 import type { AuditAction } from '@holgabun/contracts/identity/audit-log';
 import type {
   AnswerTicketRequest,
@@ -7,10 +7,10 @@ import type {
 import type { TicketMessage } from '@holgabun/contracts/support/tickets';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
-import { AddressEntity } from '../../../catalog/addresses/address.entity.ts';
-import { FeeItemEntity } from '../../../catalog/fees/fee-item.entity.ts';
+import { AddressesService } from '../../../catalog/addresses/addresses.service.ts';
+import { FeesService } from '../../../catalog/fees/fees.service.ts';
 import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
-import { UserEntity } from '../../../identity/users/user.entity.ts';
+import { UsersService } from '../../../identity/users/users.service.ts';
 import { NotificationsService } from '../../../messaging/notifications/notifications.service.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { ApiError, FieldRuleError, InvalidStatusError } from '../../../platform/http/api-error.ts';
@@ -46,44 +46,18 @@ function assertCurrentView(
   }
 }
 
-async function assertUserReachable(
-  manager: EntityManager,
-  { id, userId }: TicketEntity,
-): Promise<void> {
-  const user = await manager.findOneByOrFail(UserEntity, { id: userId });
-  if (user.deletionRequestedAt) {
-    throw new InvalidStatusError(`the user of ticket ${id} requested deletion`);
-  }
-}
-
-async function getSuggestedFeeRow(
-  manager: EntityManager,
-  userId: string,
-  feeItemId: string,
-): Promise<FeeRow> {
-  const row = await manager.findOneBy(FeeItemEntity, { id: feeItemId });
-  if (
-    !row ||
-    !(await manager.existsBy(AddressEntity, { userId, districtCode: row.districtCode }))
-  ) {
-    throw new FieldRuleError(
-      'feeItemId',
-      'FEE_ITEM_UNAVAILABLE',
-      'feeItemId must name a row of a district in which the user has an address',
-    );
-  }
-  return feeRowSchema.parse(row);
-}
-
 @Injectable()
 export class OperatorTicketsService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly addresses: AddressesService,
     private readonly auditLog: AuditLogService,
     private readonly clock: Clock,
+    private readonly fees: FeesService,
     private readonly messages: TicketMessagesService,
     private readonly notifications: NotificationsService,
     private readonly ticketStatus: TicketStatusService,
+    private readonly users: UsersService,
   ) {}
 
   /** The operator who answers becomes the assignee. */
@@ -142,8 +116,10 @@ export class OperatorTicketsService {
   ): Promise<TicketMessage> {
     const { userId } = ticket;
     assertCurrentView(ticket, operatorId, { lastSequenceNo });
-    await assertUserReachable(manager, ticket);
-    const feeItem = feeItemId ? await getSuggestedFeeRow(manager, userId, feeItemId) : null;
+    if ((await this.users.getUserEntity(manager, userId)).deletionRequestedAt) {
+      throw new InvalidStatusError(`the user of ticket ${ticket.id} requested deletion`);
+    }
+    const feeItem = feeItemId ? await this.getSuggestedFeeRow(manager, userId, feeItemId) : null;
     if (ticket.status !== 'answered') {
       await this.ticketStatus.changeStatus(manager, [ticket], 'answered', {
         type: 'operator',
@@ -164,6 +140,23 @@ export class OperatorTicketsService {
       },
     ]);
     return this.messages.appendMessage(manager, ticket, { id, operatorId, text, feeItem });
+  }
+
+  private async getSuggestedFeeRow(
+    manager: EntityManager,
+    userId: string,
+    feeItemId: string,
+  ): Promise<FeeRow> {
+    const row = await this.fees.findRow(manager, feeItemId);
+    const addresses = await this.addresses.listAllAddresses(manager, userId);
+    if (!row || !addresses.some(({ districtCode }) => districtCode === row.districtCode)) {
+      throw new FieldRuleError(
+        'feeItemId',
+        'FEE_ITEM_UNAVAILABLE',
+        'feeItemId must name a row of a district in which the user has an address',
+      );
+    }
+    return row;
   }
 
   private changeTicket<Result>(

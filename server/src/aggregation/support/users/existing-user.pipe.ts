@@ -1,18 +1,17 @@
 import { idSchema } from '@holgabun/contracts/common/fields';
 import { Injectable, Param, type PipeTransform } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
-import { UserEntity } from '../../../identity/users/user.entity.ts';
-import { NotFoundError } from '../../../platform/http/api-error.ts';
+import { UsersService } from '../../../identity/users/users.service.ts';
 
 @Injectable()
 class ExistingUserPipe implements PipeTransform<string> {
-  constructor(private readonly manager: EntityManager) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly users: UsersService,
+  ) {}
 
   async transform(id: string): Promise<string> {
-    if (!(await this.manager.existsBy(UserEntity, { id }))) {
-      throw new NotFoundError('user', id);
-    }
-    return id;
+    return (await this.users.getUserEntity(this.manager, id)).id;
   }
 }
 

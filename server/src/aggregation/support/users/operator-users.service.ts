@@ -5,29 +5,27 @@ import type {
 } from '@holgabun/contracts/support/operator-users';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
-import { AddressEntity } from '../../../catalog/addresses/address.entity.ts';
+import { AddressesService } from '../../../catalog/addresses/addresses.service.ts';
 import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
-import { UserEntity } from '../../../identity/users/user.entity.ts';
+import type { UserEntity } from '../../../identity/users/user.entity.ts';
 import { UsersService } from '../../../identity/users/users.service.ts';
-import { PartnerEntity } from '../../../partners/accounts/partner.entity.ts';
+import { PartnersService } from '../../../partners/accounts/partners.service.ts';
 import { lockAccountChanges } from '../../../platform/database/account-changes-lock.ts';
-import { NotFoundError } from '../../../platform/http/api-error.ts';
 import { PhoneNumbersService } from '../../account-security/phone-numbers.service.ts';
 
 @Injectable()
 export class OperatorUsersService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly addresses: AddressesService,
     private readonly auditLog: AuditLogService,
+    private readonly partners: PartnersService,
     private readonly phoneNumbers: PhoneNumbersService,
     private readonly users: UsersService,
   ) {}
 
   async getUser(id: string): Promise<OperatorUser> {
-    const user = await this.dataSource.manager.findOneBy(UserEntity, { id });
-    if (!user) {
-      throw new NotFoundError('user', id);
-    }
+    const user = await this.users.getUserEntity(this.dataSource.manager, id);
     const profile = user.deletionRequestedAt ? null : await this.buildProfile(user);
     return { id, profile, createdAt: user.createdAt.toISOString() };
   }
@@ -66,11 +64,8 @@ export class OperatorUsersService {
   private async buildProfile(user: UserEntity): Promise<OperatorUser['profile']> {
     const { manager } = this.dataSource;
     const { id: userId, displayName, phone, formerPhone, language } = user;
-    const addresses = await manager.find(AddressEntity, {
-      where: { userId },
-      order: { createdAt: 'DESC' },
-    });
-    const partner = await manager.findOneBy(PartnerEntity, { userId });
+    const addresses = await this.addresses.listAllAddresses(manager, userId);
+    const partner = await this.partners.findPartner(manager, userId);
     return {
       displayName,
       phone,

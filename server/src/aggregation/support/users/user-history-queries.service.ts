@@ -4,37 +4,43 @@ import type { UserRecord, UserReport } from '@holgabun/contracts/support/operato
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { toPayment, toRefund } from '../../../billing/payments/payment-responses.ts';
-import { PaymentEntity } from '../../../billing/payments/payment.entity.ts';
-import { RefundEntity } from '../../../billing/payments/refund.entity.ts';
+import type { PaymentEntity } from '../../../billing/payments/payment.entity.ts';
+import type { RefundEntity } from '../../../billing/payments/refund.entity.ts';
 import { queryMergedRows } from '../../../platform/database/merged-rows.ts';
 import {
   decodeNewestFirstCursor,
-  findNewestFirstPage,
   mapPage,
   toNewestFirstPage,
 } from '../../../platform/database/pagination.ts';
 import { ActivityService } from '../../activity/activity.service.ts';
-import { ContentReportEntity } from '../../moderation/content-report.entity.ts';
 import { findRecordLinks } from '../../record-link-queries.ts';
 
 type UnlinkedRecord = Omit<UserRecord, 'link'>;
 type AssignmentRow = Omit<UnlinkedRecord, 'createdAt'> & { createdAt: Date };
+type ReportRow = Omit<UserReport, 'createdAt'> & { createdAt: Date };
 
-const ASSIGNMENT_CONDITION_SQL = `
-  "partnerId" = (SELECT id FROM partners WHERE "userId" = :userId)
-  AND ("createdAt", id) < (:...cursorValues)`;
+const IS_ASSIGNED_SQL = '"partnerId" = (SELECT id FROM partners WHERE "userId" = :userId)';
 
 const ASSIGNMENT_SQLS = [
-  `SELECT id, 'carry_out' AS "recordType", status, status = 'booked' AS "isActive", date,
+  `SELECT id, 'carry_out_job' AS "recordType", status, status = 'booked' AS "isActive", date,
      "priceKrw" AS "amountKrw", "createdAt"
-   FROM carry_out_requests WHERE ${ASSIGNMENT_CONDITION_SQL}`,
-  `SELECT id, 'sale_listing' AS "recordType", status, status = 'accepted' AS "isActive",
+   FROM carry_out_requests WHERE ${IS_ASSIGNED_SQL}`,
+  `SELECT id, 'sale_job' AS "recordType", status, status = 'accepted' AS "isActive",
      "collectionDate" AS date, "priceKrw" AS "amountKrw", "createdAt"
-   FROM sale_listings WHERE ${ASSIGNMENT_CONDITION_SQL}`,
-  `SELECT id, 'clothes_pickup' AS "recordType", status, status = 'booked' AS "isActive",
+   FROM sale_listings WHERE ${IS_ASSIGNED_SQL}`,
+  `SELECT id, 'clothes_job' AS "recordType", status, status = 'booked' AS "isActive",
      "pickupDate" AS date, "payoutKrw" AS "amountKrw", "createdAt"
-   FROM clothes_pickups WHERE ${ASSIGNMENT_CONDITION_SQL}`,
+   FROM clothes_pickups WHERE ${IS_ASSIGNED_SQL}`,
 ];
+
+const PAYMENTS_SQL = 'SELECT * FROM payments WHERE "userId" = :userId';
+
+const REFUNDS_SQL = `
+  SELECT * FROM refunds WHERE "paymentId" IN (SELECT id FROM payments WHERE "userId" = :userId)`;
+
+const REPORTS_SQL = `
+  SELECT id, "reporterId" = :userId AS "isReporter", "targetType", reason, status, "createdAt"
+  FROM content_reports WHERE ("reporterId" = :userId OR "reportedUserId" = :userId)`;
 
 /** The lists of the user page, each newest first. */
 @Injectable()
@@ -49,48 +55,39 @@ export class UserHistoryQueriesService {
   }
 
   /** The other users' records that are assigned to this user as a partner. */
-  async listAssignments(userId: string, { cursor, limit }: PageQuery): Promise<Page<UserRecord>> {
-    const rows = await queryMergedRows<AssignmentRow>(this.dataSource, {
-      selectSqls: ASSIGNMENT_SQLS,
-      orderSql: '"createdAt" DESC, id DESC',
-      limit,
-      parameters: { userId, cursorValues: decodeNewestFirstCursor(cursor) },
-    });
+  async listAssignments(userId: string, query: PageQuery): Promise<Page<UserRecord>> {
+    const page = await this.queryPage<AssignmentRow>(ASSIGNMENT_SQLS, userId, query);
     return this.addLinks(
-      mapPage(toNewestFirstPage(rows, limit), (row) => ({
-        ...row,
-        createdAt: row.createdAt.toISOString(),
-      })),
+      mapPage(page, (row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
     );
   }
 
   async listPayments(userId: string, query: PageQuery): Promise<Page<Payment>> {
-    const queryBuilder = this.dataSource
-      .createQueryBuilder(PaymentEntity, 'payment')
-      .where({ userId });
-    return mapPage(await findNewestFirstPage(queryBuilder, query), toPayment);
+    return mapPage(await this.queryPage<PaymentEntity>([PAYMENTS_SQL], userId, query), toPayment);
   }
 
   async listRefunds(userId: string, query: PageQuery): Promise<Page<Refund>> {
-    const queryBuilder = this.dataSource
-      .createQueryBuilder(RefundEntity, 'refund')
-      .innerJoin(PaymentEntity, 'payment', 'payment.id = refund.paymentId')
-      .where('payment.userId = :userId', { userId });
-    return mapPage(await findNewestFirstPage(queryBuilder, query), toRefund);
+    return mapPage(await this.queryPage<RefundEntity>([REFUNDS_SQL], userId, query), toRefund);
   }
 
   async listReports(userId: string, query: PageQuery): Promise<Page<UserReport>> {
-    const queryBuilder = this.dataSource
-      .createQueryBuilder(ContentReportEntity, 'report')
-      .where('(report.reporterId = :userId OR report.reportedUserId = :userId)', { userId });
-    return mapPage(await findNewestFirstPage(queryBuilder, query), (report) => ({
-      id: report.id,
-      isReporter: report.reporterId === userId,
-      targetType: report.targetType,
-      reason: report.reason,
-      status: report.status,
-      createdAt: report.createdAt.toISOString(),
-    }));
+    const page = await this.queryPage<ReportRow>([REPORTS_SQL], userId, query);
+    return mapPage(page, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  }
+
+  /** Each of `selectSqls` must end with its WHERE clause. */
+  private async queryPage<Row extends { id: string; createdAt: Date }>(
+    selectSqls: string[],
+    userId: string,
+    { cursor, limit }: PageQuery,
+  ): Promise<Page<Row>> {
+    const rows = await queryMergedRows<Row>(this.dataSource, {
+      selectSqls: selectSqls.map((sql) => `${sql} AND ("createdAt", id) < (:...cursorValues)`),
+      orderSql: '"createdAt" DESC, id DESC',
+      limit,
+      parameters: { userId, cursorValues: decodeNewestFirstCursor(cursor) },
+    });
+    return toNewestFirstPage(rows, limit);
   }
 
   private async addLinks(page: Page<UnlinkedRecord>): Promise<Page<UserRecord>> {
