@@ -47,6 +47,12 @@ async function fillClothesForm() {
 /** Each form is at `<path>/new`, and posts to `path`. */
 const FORM_CASES = [
   {
+    path: '/support-tickets',
+    fillForm: () => typeText('문의 내용', '도와주세요'),
+    submitLabel: '문의 보내기',
+    savedText: '답변 대기',
+  },
+  {
     path: '/share-posts',
     fillForm: fillPostForm,
     submitLabel: '나눔 올리기',
