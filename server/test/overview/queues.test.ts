@@ -16,6 +16,7 @@ import { createApplicant } from '../support/partners.ts';
 import { addBankAccount, createAcceptedSale, createCollectedSale } from '../support/sales.ts';
 import { createOpenPost } from '../support/share.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
+import { postTicket } from '../support/tickets.ts';
 
 const testContext = createTestContext();
 
@@ -39,6 +40,7 @@ async function getNonEmptyQueueCounts() {
 }
 
 const RECORD_FACTORIES_BY_QUEUE = {
+  supportTickets: () => postTicket(resident),
   dueCollections: async () => {
     await createPaidOrder(testContext, resident);
     testContext.clock.moveTo(PUT_OUT_DATE_START);

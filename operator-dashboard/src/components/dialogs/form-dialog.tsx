@@ -8,6 +8,7 @@ import { Button, type ButtonProps } from '../button';
 import { ErrorNotice } from '../notice';
 import type { ActionTexts } from './confirm-button';
 import { Dialog, type DialogProps } from './dialog';
+import { DiscardDialog } from './discard-dialog';
 
 interface FormDialogProps<Input extends FieldValues, Output>
   extends Pick<ButtonProps, 'variant'>, Pick<DialogProps, 'width'> {
@@ -79,20 +80,7 @@ export function FormDialog<Input extends FieldValues, Output>({
         {children}
       </form>
       {isConfirmingDiscard && (
-        <Dialog
-          title={t('common.discardTitle')}
-          onClose={() => setIsConfirmingDiscard(false)}
-          actions={
-            <>
-              <Button onClick={() => setIsConfirmingDiscard(false)}>
-                {t('common.keepEditing')}
-              </Button>
-              <Button variant="destructive" onClick={onClose}>
-                {t('common.discard')}
-              </Button>
-            </>
-          }
-        />
+        <DiscardDialog onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
       )}
     </Dialog>
   );

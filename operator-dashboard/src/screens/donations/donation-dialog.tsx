@@ -31,7 +31,7 @@ export function DonationDialog({
     >
       <DetailList>
         <Detail label={t('donations.donor')}>
-          <Contact name={donation.donorName} phone={donation.donorPhone} />
+          <Contact userId={donation.userId} name={donation.donorName} phone={donation.donorPhone} />
         </Detail>
         <Detail label={t('common.address')}>{formatFullAddress(donation.address)}</Detail>
         <Detail label={t('donations.boxes')}>{donation.boxes}</Detail>

@@ -60,7 +60,7 @@ export function PartyDetails({ trade }: { trade: Trade }): ReactNode {
   return (
     <>
       <Detail label={t('trades.seller')}>
-        <Contact name={trade.sellerName} phone={trade.sellerPhone} />
+        <Contact userId={trade.userId} name={trade.sellerName} phone={trade.sellerPhone} />
       </Detail>
       <Detail label={t('common.address')}>{formatFullAddress(trade.address)}</Detail>
       <Detail label={t('common.partner')}>
