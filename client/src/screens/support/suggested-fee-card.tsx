@@ -1,4 +1,5 @@
 import type { FeeRow } from '@holgabun/contracts/catalog/fees';
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,6 +22,7 @@ export function SuggestedFeeCard({
   ticketAddressId,
 }: SuggestedFeeCardProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const addressesQuery = useAddresses();
   const feeItemsQuery = useFeeItems(suggestedRow.districtCode);
   const districtAddresses = addressesQuery.data?.filter(
@@ -38,8 +40,17 @@ export function SuggestedFeeCard({
       ? `${item.englishName} (${item.itemName})`
       : item.itemName;
 
+  /** The form that led to this ticket would otherwise still hold the cart after it is paid. */
+  function closeEarlierOrderForm(): void {
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter((route) => route.name !== 'orders/new');
+      return { type: 'RESET', payload: { ...state, routes, index: routes.length - 1 } };
+    });
+  }
+
   /** The form's list asks for the base row of a surcharge, the size of a rate, or a replaced row. */
   function addItem(): Promise<void> {
+    closeEarlierOrderForm();
     return currentItem && !currentItem.isSurcharge && !currentItem.sizeRate
       ? addToOrder(currentItem)
       : openForm('order', { addressId: address?.id, itemName: item.itemName });

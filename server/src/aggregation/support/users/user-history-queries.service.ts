@@ -51,10 +51,10 @@ export class UserHistoryQueriesService {
   ) {}
 
   async listRecords(userId: string, query: PageQuery): Promise<Page<UserRecord>> {
-    return this.addLinks(await this.activity.listActivity(userId, query));
+    return this.addLinks(await this.activity.listOwnRecords(userId, query));
   }
 
-  /** The other users' records that are assigned to this user as a partner. */
+  /** The other users' records that are assigned to this user as a partner, even a suspended one. */
   async listAssignments(userId: string, query: PageQuery): Promise<Page<UserRecord>> {
     const page = await this.queryPage<AssignmentRow>(ASSIGNMENT_SQLS, userId, query);
     return this.addLinks(
