@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
-import { EmptyState, QueryBoundary, Screen } from '../../components/ui';
+import { EmptyState, QueryBoundary, RecordHelpButton, Screen } from '../../components/ui';
 import { useOrder } from '../../hooks/use-orders';
 import type { PaymentFlow } from '../../hooks/use-payment';
 import { useRouteId } from '../../hooks/use-route-id';
@@ -67,6 +67,7 @@ export function OrderView({ id, payment }: { id: string; payment: PaymentFlow })
       <QueryBoundary query={query}>
         {(loadedOrder) => <OrderDetails order={loadedOrder} />}
       </QueryBoundary>
+      {order && <RecordHelpButton recordId={id} />}
     </Screen>
   );
 }

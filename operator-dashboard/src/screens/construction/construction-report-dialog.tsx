@@ -45,7 +45,7 @@ export function ConstructionReportDialog({
     >
       <DetailList>
         <Detail label={t('common.reporter')}>
-          <Contact name={report.displayName} phone={report.phone} />
+          <Contact userId={report.userId} name={report.displayName} phone={report.phone} />
         </Detail>
         <Detail label={t('construction.site')}>{report.siteAddress}</Detail>
         <Detail label={t('construction.period')}>

@@ -19,6 +19,7 @@ import { ReasonButton } from '../../components/dialogs/reason-button';
 import { SelectField, TextAreaField } from '../../components/form-fields';
 import { PermissionGuard } from '../../components/permission-guard';
 import { useZodForm } from '../../hooks/use-zod-form';
+import { OrderCorrectionButtons } from '../order-corrections/order-correction-buttons';
 
 function FailureDialog({ orderId, onClose }: { orderId: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   return (
     <>
       <PermissionGuard permission="correct_orders">
+        <OrderCorrectionButtons order={order} />
         {canReopenOrder(order.status, order.items) && (
           <ReasonButton
             texts={t('orders.reopen', { returnObjects: true })}

@@ -97,7 +97,11 @@ function OrderDialog({
       <OverdueReportNotice order={order} />
       <DetailList>
         <Detail label={t('common.resident')}>
-          <Contact name={order.resident?.displayName} phone={order.resident?.phone} />
+          <Contact
+            userId={order.userId}
+            name={order.resident?.displayName}
+            phone={order.resident?.phone}
+          />
         </Detail>
         <Detail label={t('common.address')}>{formatFullAddress(order.address)}</Detail>
         <Detail label={t('orders.putOutDate')}>{formatDate(order.putOutDate)}</Detail>

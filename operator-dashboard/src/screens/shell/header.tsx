@@ -13,10 +13,32 @@ import { SearchForm } from '../../components/filters/search-form';
 import { IconCircle } from '../../components/icon-circle';
 import { PreferenceButtons } from '../../components/preference-buttons';
 
-export function Header({ operator }: { operator: Operator }): ReactNode {
+/** A role that cannot look up users searches the orders of its districts. */
+const SEARCH_PAGES = [
+  { permission: 'manage_users', path: '/users/', labelKey: 'users.search' },
+  { permission: 'read_orders', path: '/orders/', labelKey: 'shell.findOrder' },
+] as const;
+
+function HeaderSearch({ operator }: { operator: Operator }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const pathname = usePathname();
+  const page = SEARCH_PAGES.find(({ permission }) => hasPermission(operator.role, permission));
+  // The page of the results has its own search box.
+  if (!page || page.path === pathname) {
+    return null;
+  }
+  return (
+    <SearchForm
+      label={t(page.labelKey)}
+      value=""
+      onSearch={(q) => router.push(`${page.path}?${new URLSearchParams({ q })}`)}
+    />
+  );
+}
+
+export function Header({ operator }: { operator: Operator }): ReactNode {
+  const { t } = useTranslation();
   const signOutMutation = useMutation({
     mutationFn: signOut,
     // A reload drops every cached record from memory.
@@ -26,13 +48,7 @@ export function Header({ operator }: { operator: Operator }): ReactNode {
 
   return (
     <header className="flex min-h-16 flex-wrap items-center gap-2 border-b bg-surface px-4 py-2 lg:px-8 print:hidden">
-      {hasPermission(operator.role, 'read_orders') && pathname !== '/orders/' && (
-        <SearchForm
-          label={t('shell.findOrder')}
-          value=""
-          onSearch={(q) => router.push(`/orders/?${new URLSearchParams({ q })}`)}
-        />
-      )}
+      <HeaderSearch operator={operator} />
       <div className="ml-auto flex flex-wrap items-center gap-1">
         <PreferenceButtons />
         <span className="mx-2 hidden items-center gap-2 border-l pl-4 font-semibold sm:flex">

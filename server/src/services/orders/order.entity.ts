@@ -21,6 +21,7 @@ import type { Lifecycle } from '../../platform/status-history/status-history.ser
 
 @Entity('orders')
 @Index('orders_by_user', ['userId', 'createdAt', 'id'])
+@Index('orders_by_digit_group', { synchronize: false })
 @Index('orders_newest', ['createdAt', 'id'])
 @Index('orders_by_status', ['status', 'createdAt', 'id'])
 @Index('orders_by_district', ['districtCode', 'createdAt', 'id'])
