@@ -43,7 +43,7 @@ async function suggestChair(resident) {
 it('sells the row that support suggests for a photo of an unlisted cabinet', async () => {
   const resident = await createResident();
   await renderApp({ account: resident, url: '/orders/new' });
-  await typeText('품목 검색', '뒤주');
+  await typeText('품목 검색', '각게수리');
   await pressControl('사진으로 물어보기');
   await pressControl('앨범에서 고르기');
   await screen.findByLabelText('사진 1 삭제');
@@ -74,7 +74,7 @@ it('continues the unfinished order in one form when a suggested row is added', a
   const resident = await createResident();
   await renderApp({ account: resident, url: '/orders/new' });
   await addItem('쇼파 3인용');
-  await typeText('품목 검색', '뒤주');
+  await typeText('품목 검색', '각게수리');
   await pressControl('사진으로 물어보기');
   await pressControl('문의 보내기');
   await screen.findByText('답변 대기');

@@ -21,7 +21,7 @@ export const scenarios: Scenario[] = [
     user: 'picker',
     route: '/orders/new',
     async runSteps({ page, pressControl, typeText, captureScreenshot, t }) {
-      await typeText(t('orders.form.search'), '뒤주');
+      await typeText(t('orders.form.search'), '각게수리');
       await page.getByText(t('support.askWithPhoto')).waitFor();
       await captureScreenshot('no-match');
       await pressControl(t('support.askWithPhoto'));
