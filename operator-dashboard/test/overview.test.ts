@@ -1,4 +1,5 @@
-import { expect, test } from './support/fixtures';
+import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
 import { openPage } from './support/page-actions';
 
 test("shows the server's count of today's SMS", async ({ page }) => {

@@ -34,6 +34,18 @@ it('passes the downloaded data to the share sheet', async () => {
   );
 });
 
+it('states on Home that Holgabun is an intermediary', async () => {
+  await renderApp({ account: await createUser() });
+
+  expect(await screen.findByText(/통신판매중개자로서 거래 당사자가 아니에요/)).toBeOnTheScreen();
+});
+
+it('names the configured processors in the privacy policy', async () => {
+  await renderApp({ url: '/legal/privacy' });
+
+  expect(await screen.findByText('바른문자 (예시)')).toBeOnTheScreen();
+});
+
 it('subscribes a partner to new jobs by SMS', async () => {
   const account = await createPartner({ kinds: ['carry_out'], regions: ['11'] });
   await renderApp({ account, url: '/profile' });

@@ -27,7 +27,7 @@ export const inbox: Translation<typeof korean> = {
     isJobDigestEnabled: {
       label: 'New jobs',
       description:
-        'The number of new jobs in your area, at most every 30 minutes, and never from 9 PM to 8 AM.',
+        'The number of new jobs in your area, at most every 30 minutes and {{limit}} times a day, and never from 9 PM to 8 AM.',
     },
     alwaysSent: {
       title: 'Sent even when off',

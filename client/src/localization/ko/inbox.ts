@@ -24,7 +24,7 @@ export const inbox = {
     isJobDigestEnabled: {
       label: '새 일감',
       description:
-        '활동 지역의 새 일감 수를 모아 30분에 한 번까지 알려 드려요. 밤 9시부터 아침 8시까지는 보내지 않아요.',
+        '활동 지역의 새 일감 수를 모아 30분에 한 번, 하루 {{limit}}번까지 알려 드려요. 밤 9시부터 아침 8시까지는 보내지 않아요.',
     },
     alwaysSent: {
       title: '꺼도 보내 드리는 문자',

@@ -1,5 +1,9 @@
 import { formatPhone } from '@holgabun/contracts/common/phone';
-import { DAILY_SMS_LIMIT, type SmsSettings } from '@holgabun/contracts/messaging/sms';
+import {
+  DAILY_SMS_LIMIT,
+  JOB_DIGEST_SMS_LIMIT,
+  type SmsSettings,
+} from '@holgabun/contracts/messaging/sms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, QueryScreen, Section, SwitchRow, Text } from '../../components/ui';
@@ -23,7 +27,7 @@ function SettingCard({
     <Card>
       <SwitchRow
         label={t(`inbox.sms.${name}.label`)}
-        description={t(`inbox.sms.${name}.description`)}
+        description={t(`inbox.sms.${name}.description`, { limit: JOB_DIGEST_SMS_LIMIT })}
         disabledReason={isOnline ? undefined : t('common.offline.disabledReason')}
         value={pendingValue ?? settings[name]}
         onChange={(value) => updateMutation.mutate({ [name]: value })}

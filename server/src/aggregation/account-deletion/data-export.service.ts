@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { Inject, Injectable } from '@nestjs/common';
+import { Inject, Injectable, Logger } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
@@ -32,6 +32,8 @@ async function* serializeSection(section: unknown): AsyncGenerator<string> {
 
 @Injectable()
 export class DataExportService {
+  private readonly logger = new Logger(DataExportService.name);
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -44,7 +46,10 @@ export class DataExportService {
     await this.dataSource.transaction((manager) =>
       this.quotas.consumeQuota(manager, userId, 'data_export'),
     );
-    return Readable.from(this.serializeExport(userId), { objectMode: false });
+    const stream = Readable.from(this.serializeExport(userId), { objectMode: false });
+    return stream.on('error', (error) =>
+      this.logger.error(`export of user ${userId} failed: ${error.message}`),
+    );
   }
 
   /** Reads outside a transaction, which would hold a connection for as long as the download takes. */

@@ -2,7 +2,7 @@ import type { SelectQueryBuilder } from 'typeorm';
 import { NIL as NIL_UUID } from 'uuid';
 
 // Requests wait while the event loop handles a batch, and a row can hold a long text.
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 25;
 
 /**
  * Yields `toItem` of each row, ordered by `(instantProperty, id)`, which needs an index. Each batch
