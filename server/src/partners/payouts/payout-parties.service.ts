@@ -9,7 +9,8 @@ import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager } from 'typeorm';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
-import { PartnerEntity } from '../accounts/partner.entity.ts';
+import type { PartnerEntity } from '../accounts/partner.entity.ts';
+import { PartnersService } from '../accounts/partners.service.ts';
 import { PayoutEntity } from './payout.entity.ts';
 
 /** Who is owed a payout and who owes it, read from the accounts or from the payout's encrypted copy. */
@@ -17,6 +18,7 @@ import { PayoutEntity } from './payout.entity.ts';
 export class PayoutPartiesService {
   constructor(
     private readonly encryption: EncryptionService,
+    private readonly partners: PartnersService,
     private readonly users: UsersService,
   ) {}
 
@@ -25,7 +27,7 @@ export class PayoutPartiesService {
   }
 
   async getDebtor(manager: EntityManager, payout: PayoutEntity): Promise<Debtor> {
-    const partner = await manager.findOneByOrFail(PartnerEntity, { id: payout.partnerId });
+    const partner = await this.partners.getPartner(manager, payout.partnerId);
     return this.decryptDebtor(payout) ?? (await this.readDebtor(manager, partner));
   }
 
@@ -46,7 +48,7 @@ export class PayoutPartiesService {
     const encryptedPayee = this.encryption.encrypt(JSON.stringify(payee));
     await manager.update(PayoutEntity, { userId, status }, { encryptedPayee });
 
-    const partner = await manager.findOneBy(PartnerEntity, { userId });
+    const partner = await this.partners.findPartner(manager, userId);
     if (partner) {
       const debtor = await this.readDebtor(manager, partner);
       const encryptedDebtor = this.encryption.encrypt(JSON.stringify(debtor));

@@ -4,7 +4,6 @@ import type { Bid, OfferDecision, PlaceBidRequest } from '@holgabun/contracts/sa
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
-import { PartnerEntity } from '../../partners/accounts/partner.entity.ts';
 import { TradePartiesService } from '../../partners/payouts/trade-parties.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
@@ -145,17 +144,15 @@ export class BidsService {
 
   /** Locks the bid's partner and then its listing, which is the order in which a suspension does. */
   private async lockBid(manager: EntityManager, id: string): Promise<LockedBid> {
-    const reference = await manager
-      .createQueryBuilder(BidEntity, 'bid')
-      .innerJoin(PartnerEntity, 'partner', 'partner.id = bid.partnerId')
-      .where({ id })
-      .setLock('pessimistic_read', undefined, ['partner'])
-      .getOne();
-    const listing =
-      reference && (await this.saleStatus.lockListing(manager, { id: reference.listingId }));
+    const reference = await manager.findOneBy(BidEntity, { id });
+    if (!reference) {
+      throw new NotFoundError('bid', id);
+    }
+    await this.partners.lockAgainstSuspension(manager, reference.partnerId);
+    const listing = await this.saleStatus.lockListing(manager, { id: reference.listingId });
     // The bid can change or disappear while the locks are awaited.
     const bid = await manager.findOneBy(BidEntity, { id });
-    if (!listing || !bid) {
+    if (!bid) {
       throw new NotFoundError('bid', id);
     }
     return { bid, listing };
