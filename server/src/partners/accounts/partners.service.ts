@@ -83,6 +83,18 @@ export class PartnersService {
     return requireApprovedPartner(partner, kind);
   }
 
+  getPartner(manager: EntityManager, id: string): Promise<PartnerEntity> {
+    return manager.findOneByOrFail(PartnerEntity, { id });
+  }
+
+  /** Takes the lock of `lockApprovedPartner` on a partner in any status. */
+  lockAgainstSuspension(manager: EntityManager, id: string): Promise<PartnerEntity> {
+    return manager.findOneOrFail(PartnerEntity, {
+      where: { id },
+      lock: { mode: 'pessimistic_read' },
+    });
+  }
+
   async getSummary(manager: EntityManager, partnerId: string): Promise<PartnerSummary> {
     return toPartnerSummary(await manager.findOneByOrFail(PartnerEntity, { id: partnerId }));
   }
