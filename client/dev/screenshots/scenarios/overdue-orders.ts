@@ -1,3 +1,5 @@
+import type { Page } from '@holgabun/contracts/common/pagination';
+import type { Order } from '@holgabun/contracts/orders/orders';
 import type { Scenario } from '../scenario';
 
 export const scenarios: Scenario[] = [
@@ -5,13 +7,18 @@ export const scenarios: Scenario[] = [
     name: 'orders-overdue',
     user: 'picker',
     route: async (api) => `/orders/${await api.findId('/orders', { totalKrw: 3000 })}`,
-    async runSteps({ captureScreenshot, page, pressControl, t, typeText }) {
+    async runSteps({ captureScreenshot, pressControl, t, typeText }) {
       await captureScreenshot('1-question');
       await pressControl(t('orders.overdue.reportStillHere'));
       await typeText(t('orders.missed.note'), '주차장 입구 옆에 있어요');
-      await captureScreenshot('2-report');
-      await pressControl(t('orders.missed.submit'));
-      await page.getByText(t('orders.overdue.still_here.title')).waitFor();
+    },
+  },
+  {
+    name: 'orders-overdue-reported',
+    user: 'neighbor',
+    async route(api) {
+      const { items } = await api.get<Page<Order>>('/orders');
+      return `/orders/${items.find((order) => order.overdueReport)?.id}`;
     },
   },
 ];

@@ -16,6 +16,8 @@ const HORIZONTAL_INSETS = 66;
 // The width of four capitals, eight digits and two spaces.
 const NUMBER_WIDTH_EM = 9.1;
 const MAX_FONT_SIZE = 64;
+// In large text, each group of four characters can take its own line.
+const NUMBER_GROUP_COUNT = 3;
 
 interface ReservationCardProps extends PropsWithChildren {
   order: Order;
@@ -29,7 +31,7 @@ export function ReservationCard({
   children,
 }: ReservationCardProps): ReactNode {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const fontSize = Math.min(
     MAX_FONT_SIZE,
     Math.floor((width - HORIZONTAL_INSETS) / NUMBER_WIDTH_EM),
@@ -54,9 +56,8 @@ export function ReservationCard({
           variant="display"
           color="on-gradient"
           accessibilityLabel={[...reservationNo].join(' ')}
-          allowFontScaling={false}
           adjustsFontSizeToFit
-          numberOfLines={1}
+          numberOfLines={fontScale > 1 ? NUMBER_GROUP_COUNT : 1}
           className="text-center"
           style={{ fontSize, lineHeight: fontSize * 1.3 }}
         >
