@@ -32,6 +32,7 @@ Holgabun is running. Ctrl-C stops it.
 Test logins. Each SMS code is printed here. Any other mobile number makes a new account.
 
   Resident            ${formatPhone(SAMPLE_USERS.resident.phone)}
+  Resident, moving    ${formatPhone(SAMPLE_USERS.mover.phone)}
   Picker              ${formatPhone(SAMPLE_USERS.picker.phone)}
   Partner             ${formatPhone(SAMPLE_USERS.partner.phone)}
   Pending partner     ${formatPhone(SAMPLE_USERS.pendingPartner.phone)}

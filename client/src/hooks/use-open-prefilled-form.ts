@@ -6,6 +6,7 @@ import { useScreenRouter } from './use-screen-router';
 
 /** Each key is the draft name of its form. */
 const FORM_ROUTES = {
+  disposal_plan: '/disposal-plans/new',
   order: '/orders/new',
   share_post: '/share-posts/new',
   carry_out: '/carry-out/new',

@@ -39,14 +39,17 @@ export function usePutOutReminders(): void {
   const { t } = useTranslation();
   const { reminders } = useDeviceServices();
   const { data: summary, dataUpdatedAt } = useHomeSummary();
-  // Home lists one page of active records, so only a full page needs a request for the orders.
-  const isPageFull = summary?.activeItems.length === DEFAULT_PAGE_SIZE;
+  // Home lists one page of active records, and a plan in place of its order.
+  const homeItems = summary?.activeItems ?? [];
+  const hasUnlistedOrders =
+    homeItems.length === DEFAULT_PAGE_SIZE ||
+    homeItems.some((item) => item.recordType === 'disposal_plan');
   const { data: activeOrders } = useQuery({
     queryKey: orderKeys.active,
     queryFn: listActiveOrders,
-    enabled: isPageFull,
+    enabled: hasUnlistedOrders,
   });
-  const activeItems = isPageFull ? activeOrders : summary?.activeItems;
+  const activeItems = hasUnlistedOrders ? activeOrders : summary?.activeItems;
 
   // `dataUpdatedAt` repeats this after each fetch, because the permission may have changed.
   useEffect(() => {

@@ -1,7 +1,9 @@
 import { idSchema } from '@holgabun/contracts/common/fields';
 import type { RecordType } from '@holgabun/contracts/common/records';
+import { PLAN_RECORD_TYPES } from '@holgabun/contracts/disposal-plans/plans';
 import type { Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { planKeys } from '../api/disposal-plans';
 import { homeKeys } from '../api/home';
 import { notificationKeys } from '../api/notifications';
 import { partnerKeys } from '../api/partners';
@@ -9,8 +11,9 @@ import { invalidateRecords, refetchMatchingQueries } from '../api/query-cache';
 import { useAccount } from '../context/auth-context';
 import { connectSocket } from '../services/socket';
 
-/** A partner's lists merge all kinds of job under one key. */
+/** A partner's lists merge all kinds of job under one key, and a plan shows its records' states. */
 const DEPENDENT_KEY_ROOTS: Partial<Record<RecordType, string[]>> = {
+  ...Object.fromEntries(PLAN_RECORD_TYPES.map((recordType) => [recordType, [planKeys.root]])),
   carry_out_job: [partnerKeys.root],
   sale_job: [partnerKeys.root],
   clothes_job: [partnerKeys.root],

@@ -14,6 +14,7 @@ export const QUOTAS = {
   donation: { openLimit: 5, dailyLimit: 10 },
   construction_report: { openLimit: 5, dailyLimit: 10 },
   support_ticket: { openLimit: 5, dailyLimit: 10 },
+  disposal_plan: { dailyLimit: 100 },
   photo: { dailyLimit: 600 },
   content_report: { dailyLimit: 20 },
   chat_message: { dailyLimit: 1000 },

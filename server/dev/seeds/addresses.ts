@@ -19,6 +19,14 @@ const SAMPLE_ADDRESSES: (CreateAddressRequest & { userName: SampleUserName })[] 
     lng: 127.1052,
   },
   {
+    userName: 'mover',
+    label: HOME_LABEL,
+    roadAddress: '서울특별시 은평구 은평로 195',
+    unitDetail: '105동 702호',
+    lat: 37.6027,
+    lng: 126.9291,
+  },
+  {
     userName: 'picker',
     label: HOME_LABEL,
     roadAddress: '서울특별시 강남구 역삼로 215',

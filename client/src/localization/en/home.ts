@@ -11,6 +11,12 @@ export const home: Translation<typeof korean> = {
   activeLoadFailed: 'Couldn’t load what’s in progress',
   showMore: 'Show {{count}} more',
   dispose: 'Get rid of something big',
+  plan: {
+    description:
+      'Sell, give away or put out everything by moving day. Fees come back for what finds a taker.',
+    start: 'List your things',
+    resume: 'Continue your list',
+  },
   sticker: { title: 'Disposal sticker', description: 'Pay the fee, then put it outside' },
   carryOut: { title: 'Carry-out', description: 'Compare quotes from movers' },
   nearby: { title: 'Free near you', description: 'Browse what your neighbours are giving away' },

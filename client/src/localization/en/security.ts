@@ -20,6 +20,7 @@ export const security: Translation<typeof korean> = {
       'The limit is {{limit}} $t(security.quotaNames.{{quotaName}}) a day. Try again tomorrow.',
   },
   quotaNames: {
+    disposal_plan: 'plans',
     share_post: 'giveaway posts',
     sale_listing: 'sale listings',
     pickup_request: 'pickup requests',

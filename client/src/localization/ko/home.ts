@@ -8,6 +8,12 @@ export const home = {
   activeLoadFailed: '진행 중인 내역을 불러오지 못했어요',
   showMore: '{{count}}건 더 보기',
   dispose: '큰 짐 버리기',
+  plan: {
+    description:
+      '이삿날까지 팔고, 나누고, 남는 것만 버려요. 주인을 찾은 물건은 수수료를 돌려받아요.',
+    start: '비울 물건 고르기',
+    resume: '이어서 작성하기',
+  },
   sticker: { title: '대형폐기물 배출', description: '수수료를 내고 집 앞에 내놓아요' },
   carryOut: { title: '내려드림', description: '견적을 비교하고 운반을 맡겨요' },
   nearby: { title: '우리 동네 무료나눔', description: '가까운 이웃이 내놓은 물건을 둘러보세요' },

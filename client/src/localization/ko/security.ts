@@ -18,6 +18,7 @@ export const security = {
       '$t(security.quotaNames.{{quotaName}}) 하루 한도 {{limit}}건을 모두 썼어요. 내일 다시 해 주세요.',
   },
   quotaNames: {
+    disposal_plan: '한 번에 비우기',
     share_post: '나눔 글',
     sale_listing: '중고 판매',
     pickup_request: '나눔 신청',

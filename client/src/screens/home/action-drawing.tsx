@@ -39,6 +39,23 @@ const DRAWINGS = {
       <Circle cx={74} cy={55} r={6.5} fill={OUTLINE_COLOR} stroke={FILL_COLOR} strokeWidth={4} />
     </>
   ),
+  checklist: (
+    <>
+      <Rect x={2} y={36} width={38} height={28} rx={4} fill={ACCENT_COLOR} />
+      <Rect x={9} y={13} width={27} height={21} rx={4} opacity={0.7} />
+      <Path d="M21 36v9M22.5 13v7" stroke={OUTLINE_COLOR} strokeWidth={5} opacity={0.5} />
+      <Rect x={45} y={5} width={47} height={59} rx={7} />
+      <Rect x={58} y={0} width={21} height={10} rx={4} fill={ACCENT_COLOR} />
+      <Path
+        d="m53 22 3 3 6-6M68 22h16m-31 14 3 3 6-6M68 36h16m-31 14 3 3 6-6M68 50h10"
+        fill="none"
+        stroke={OUTLINE_COLOR}
+        strokeWidth={3}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </>
+  ),
   gift: (
     <>
       <Rect x={38} y={30} width={48} height={34} rx={5} opacity={0.7} />

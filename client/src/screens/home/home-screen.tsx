@@ -17,6 +17,7 @@ import { ActiveRecords } from './active-records';
 import { HomeHeader } from './home-header';
 import { PartnerStatusCard } from './partner-status-card';
 import { PartnerAssignments } from './partner-assignments';
+import { PlanCard } from './plan-card';
 import { ServiceTiles } from './service-tiles';
 
 export function HomeScreen(): ReactNode {
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactNode {
           {role === 'picker' && <ActionCard name="nearby" isFullWidth />}
           <ActiveRecords />
           <Section title={t('home.dispose')}>
+            <PlanCard />
             <View className={clsx('gap-3', !isLargeText && 'flex-row')}>
               <ActionCard name="sticker" isFullWidth={isLargeText} />
               <ActionCard name="carryOut" isFullWidth={isLargeText} />

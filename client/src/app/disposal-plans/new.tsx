@@ -1,0 +1,1 @@
+export { NewPlanScreen as default } from '../../screens/disposal-plans/form/new-plan-screen';

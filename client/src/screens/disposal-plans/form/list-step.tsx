@@ -1,0 +1,97 @@
+import { getPickupDateRange } from '@holgabun/contracts/common/pickup-dates';
+import type { NamedEntry } from '@holgabun/contracts/disposal-plans/proposals';
+import { MAX_LINE_QTY } from '@holgabun/contracts/orders/order-rules';
+import { memo, type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AddressField } from '../../../components/addresses/address-field';
+import {
+  FormDateField,
+  ListGroup,
+  QuantityStepper,
+  RowIcon,
+  Section,
+  StepHeading,
+  Text,
+} from '../../../components/ui';
+import { showErrorToast } from '../../../services/feedback';
+import { getServerNow } from '../../../store/server-time';
+import { getPlanItemIcon } from '../item-icons';
+import { getLocalName } from '../plan-text';
+import { addEntry, removeEntry, updateItem } from './draft-items';
+import type { DraftItem, PlanForm } from './plan-draft';
+import { RoomGrid } from './room-grid';
+import { LIST_LIMITS, TypedListField } from './typed-list-field';
+
+/** The form copies its items on each change, so the props are single values. */
+interface ListedItemRowProps extends Pick<DraftItem, 'name' | 'englishName' | 'qty'> {
+  form: PlanForm;
+  itemKey: string;
+}
+
+const ListedItemRow = memo(function ListedItemRow(props: ListedItemRowProps): ReactNode {
+  const localName = getLocalName(props);
+  return (
+    <View className="flex-row items-center gap-3 py-2 pl-4 pr-2">
+      <RowIcon icon={getPlanItemIcon(props.name)} size="small" />
+      <Text variant="label" className="flex-1">
+        {localName}
+      </Text>
+      <QuantityStepper
+        label={localName}
+        value={props.qty}
+        min={0}
+        max={MAX_LINE_QTY}
+        onChange={(qty) => updateItem(props.form, props.itemKey, { qty })}
+      />
+    </View>
+  );
+});
+
+export function ListStep({ form, items }: { form: PlanForm; items: DraftItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const { minDate, maxDate } = getPickupDateRange(getServerNow());
+
+  const checkEntry = useCallback(
+    (entry: NamedEntry, isChecked: boolean) => {
+      if (!isChecked) {
+        removeEntry(form, entry.entryId);
+      } else if (!addEntry(form, entry, 1)) {
+        showErrorToast(t('plans.list.limit', LIST_LIMITS));
+      }
+    },
+    [form, t],
+  );
+
+  return (
+    <>
+      <StepHeading title={t('plans.list.title')} description={t('plans.list.description')} />
+      <AddressField control={form.control} name="addressId" label={t('plans.address')} />
+      <FormDateField
+        control={form.control}
+        name="deadlineDate"
+        label={t('plans.deadline')}
+        minimumDate={minDate}
+        maximumDate={maxDate}
+      />
+      <TypedListField form={form} />
+      <RoomGrid items={items} onCheck={checkEntry} />
+      {items.length > 0 && (
+        <Section title={t('plans.list.listed')} description={t('plans.list.listedHint')}>
+          <ListGroup>
+            {items.map(({ key, name, englishName, qty }) => (
+              <ListedItemRow
+                key={key}
+                form={form}
+                itemKey={key}
+                name={name}
+                englishName={englishName}
+                qty={qty}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,152 @@
+import type { CreatePlanRequest, DisposalPlan } from '@holgabun/contracts/disposal-plans/plans';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { hasErrorCode } from '../../../api/api-error';
+import { PayButton } from '../../../components/payments/pay-button';
+import { Button, FormError, Text } from '../../../components/ui';
+import { useCreatePlan } from '../../../hooks/use-disposal-plans';
+import type { PaymentFlow } from '../../../hooks/use-payment';
+import { type GetPhotoIds, useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
+import { createSubmitHandler } from '../../../hooks/use-zod-form';
+import { formatMoney } from '../../../localization/formatters';
+import type { PlanDraft, PlanForm } from './plan-draft';
+import { listStickerLines, type PricedPlan } from './planned-items';
+import { hasItemsToCarry } from './review-step';
+
+// The footer stays on screen, so large text must leave room for the content.
+const MAX_FOOTER_TEXT_SCALE = 1.3;
+
+function RefundHint({ refundableKrw }: Pick<PricedPlan, 'refundableKrw'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    refundableKrw > 0 && (
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="primary"
+        maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}
+        className="text-center"
+      >
+        {t('plans.totals.refundHint', { amount: formatMoney(refundableKrw) })}
+      </Text>
+    )
+  );
+}
+
+export function PlanTotals({ plan }: { plan: PricedPlan }): ReactNode {
+  const { t } = useTranslation();
+  const totals = [
+    { label: t('plans.totals.due'), amountKrw: plan.totalKrw, color: 'foreground' },
+    { label: t('plans.totals.refundable'), amountKrw: plan.refundableKrw, color: 'primary' },
+  ] as const;
+  return (
+    <View className="flex-row items-end gap-3">
+      {totals.map(({ label, amountKrw, color }) => (
+        <View key={label} accessible className="flex-1">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}>
+            {label}
+          </Text>
+          <Text variant="title" color={color} maxFontSizeMultiplier={1.1}>
+            {formatMoney(amountKrw)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function toRequest(
+  draft: PlanDraft,
+  plan: PricedPlan,
+  getPhotoIds: GetPhotoIds,
+): CreatePlanRequest {
+  const { addressId, deadlineDate, putOutLocation, isSharingUnsold } = draft;
+  return {
+    addressId,
+    deadlineDate,
+    putOutLocation,
+    isSharingUnsold,
+    carryOut: draft.wantsCarryOut && hasItemsToCarry(plan) ? draft.access : undefined,
+    expectedTotalKrw: plan.totalKrw,
+    items: plan.items.map((item) => ({
+      dictionaryEntryId: item.entryId,
+      optionType: item.optionType,
+      qty: item.qty,
+      photoIds: getPhotoIds(item.photos),
+      stickerLines: listStickerLines(item),
+    })),
+  };
+}
+
+interface StartPlanButtonProps {
+  form: PlanForm;
+  plan: PricedPlan;
+  payment: PaymentFlow;
+  onCreated: (plan: DisposalPlan) => void;
+  /** The fees or the options have changed since the proposal. */
+  onOutdated: () => Promise<unknown>;
+}
+
+export function StartPlanButton(props: StartPlanButtonProps): ReactNode {
+  const { form, plan, payment } = props;
+  const { t } = useTranslation();
+  const { isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const createMutation = useCreatePlan();
+  const submitWithPhotos = useSubmitWithPhotos();
+  const isPreparing = isSubmitting || isSubmitSuccessful;
+  const missingPhotoCount = plan.items.filter(
+    (item) => item.optionType === 'sale' && item.photos.length === 0,
+  ).length;
+
+  const submitPlan = createSubmitHandler(form, async (draft) => {
+    const photos = plan.items.flatMap((item) => item.photos);
+    try {
+      const createdPlan = await submitWithPhotos(photos, (getPhotoIds) =>
+        createMutation.mutateAsync(toRequest(draft, plan, getPhotoIds)),
+      );
+      props.onCreated(createdPlan);
+    } catch (error) {
+      if (
+        hasErrorCode(
+          error,
+          'ORDER_TOTAL_CHANGED',
+          'FEE_ITEM_UNAVAILABLE',
+          'PLAN_OPTION_UNAVAILABLE',
+          'STICKERS_NOT_ON_SALE',
+        )
+      ) {
+        await props.onOutdated();
+      }
+      throw error;
+    }
+  });
+  const buttonProps = {
+    disabledReason:
+      missingPhotoCount > 0 ? t('plans.photos.missing', { count: missingPhotoCount }) : undefined,
+    onPress: submitPlan,
+  };
+
+  return (
+    <>
+      <FormError control={form.control} />
+      {missingPhotoCount === 0 && <RefundHint refundableKrw={plan.refundableKrw} />}
+      {plan.hasStickers ? (
+        <PayButton
+          payment={payment}
+          amountKrw={plan.totalKrw}
+          isPreparing={isPreparing}
+          {...buttonProps}
+        />
+      ) : (
+        <Button
+          label={t('plans.review.startFree')}
+          isLoading={isPreparing}
+          requiresNetwork
+          {...buttonProps}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StepHeading } from '../../../components/ui';
+import { SampleFeesNotice } from '../../orders/new/cart-notices';
+import { CoverageNotice } from './coverage-notice';
+import { updateItem } from './draft-items';
+import type { PlanForm } from './plan-draft';
+import type { PricedPlan } from './planned-items';
+import { ProposalCard } from './proposal-card';
+
+interface ProposalStepProps {
+  form: PlanForm;
+  plan: PricedPlan;
+  onChangeSize: (itemKey: string) => void;
+  onEmptied: () => void;
+}
+
+export function ProposalStep({
+  form,
+  plan,
+  onChangeSize,
+  onEmptied,
+}: ProposalStepProps): ReactNode {
+  const { t } = useTranslation();
+
+  function removeItem(key: string): void {
+    updateItem(form, key, { qty: 0 });
+    if (plan.items.length === 1) {
+      onEmptied();
+    }
+  }
+
+  return (
+    <>
+      <StepHeading
+        title={t('plans.proposal.title')}
+        description={t('plans.proposal.description')}
+      />
+      {plan.hasStickers && plan.tableRows.some((row) => row.isSample) && <SampleFeesNotice />}
+      {plan.proposal.stickerStatus !== 'available' && <CoverageNotice form={form} plan={plan} />}
+      {plan.items.map((item) => (
+        <ProposalCard
+          key={item.key}
+          item={item}
+          onChooseOption={(chosenOptionType) => updateItem(form, item.key, { chosenOptionType })}
+          onChangeSize={() => onChangeSize(item.key)}
+          onRemove={() => removeItem(item.key)}
+        />
+      ))}
+    </>
+  );
+}
