@@ -17,6 +17,7 @@ import { ConstructionModule } from './services/construction/construction.module.
 import { DashboardModule } from './platform/dashboard/dashboard.module.ts';
 import { DictionaryModule } from './catalog/dictionary/dictionary.module.ts';
 import { DisposalOptionsModule } from './aggregation/disposal-options/disposal-options.module.ts';
+import { DisposalPlansModule } from './aggregation/disposal-plans/disposal-plans.module.ts';
 import { DistrictsModule } from './catalog/districts/districts.module.ts';
 import { DonationsModule } from './services/donations/donations.module.ts';
 import { FeesModule } from './catalog/fees/fees.module.ts';
@@ -58,6 +59,7 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     DashboardModule,
     DictionaryModule,
     DisposalOptionsModule,
+    DisposalPlansModule,
     DistrictsModule,
     DonationsModule,
     FeesModule,

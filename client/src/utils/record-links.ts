@@ -2,6 +2,7 @@ import type { RecordType } from '@holgabun/contracts/common/records';
 import type { Notification } from '@holgabun/contracts/messaging/notifications';
 
 const RECORD_ROUTES: Record<RecordType, string> = {
+  disposal_plan: '/disposal-plans/[id]',
   order: '/orders/[id]',
   share_post: '/share-posts/[id]',
   pickup_request: '/pickup-requests/[id]',

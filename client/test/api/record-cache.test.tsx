@@ -10,6 +10,7 @@ import {
   START_INSTANT,
 } from '../carry-out/fixtures';
 import { bookClothesPickup } from '../clothes/fixtures';
+import { createPaidPlan } from '../disposal-plans/fixtures';
 import { createPaidOrder, createUnpaidOrder, RESERVATION_NO_PATTERN } from '../orders/fixtures';
 import { createAcceptedListing, createBuyer, createListing } from '../sales/fixtures';
 import {
@@ -133,6 +134,16 @@ const RECORD_CASES: RecordCase[] = [
     listUrl: '/activity',
     listFilter: '진행 중',
     rowLabel: /헌옷 3봉투/,
+  },
+  {
+    recordType: 'disposal_plan',
+    async createRecord() {
+      const account = await createResident();
+      return { account, id: (await createPaidPlan(account)).id };
+    },
+    detailText: '물건별 진행',
+    listUrl: '/activity',
+    rowLabel: /자전거 외 1건/,
   },
   {
     recordType: 'donation',

@@ -12,6 +12,20 @@ const LOCAL_PHOTO = { key: '5c1f0c0e-2f5b-4c57-8a0e-6d1f6f6b7a22', pickedUri: 'f
 /** Every form that creates a record at an address. `values` is a valid version 1 draft without one. */
 export const CREATION_FORMS = [
   {
+    name: 'disposal_plan',
+    path: '/disposal-plans',
+    values: {
+      deadlineDate: PICKUP_DATE,
+      typedList: '',
+      items: [],
+      isSharingUnsold: true,
+      putOutLocation: '집 앞',
+      wantsCarryOut: false,
+      access: { floor: 1, hasLift: true },
+    },
+    addressStepIndex: 0,
+  },
+  {
     name: 'order',
     path: '/orders',
     values: { items: [], putOutDate: PICKUP_DATE, putOutLocation: '집 앞', unassignedPhotos: [] },

@@ -1,7 +1,14 @@
 import { ADDRESS_ERROR_CODES } from '../addresses/codes.ts';
 import { CARRY_OUT_ERROR_CODES } from '../carry-out/codes.ts';
 import { CLOTHES_ERROR_CODES } from '../clothes/codes.ts';
-import { ACCOUNT_ERROR_CODES, AUTH_ERROR_CODES, FIELD_ERROR_CODES, OPERATOR_ACCOUNT_ERROR_CODES, REQUEST_ERROR_CODES } from './codes.ts';
+import { PLAN_ERROR_CODES } from '../disposal-plans/codes.ts';
+import {
+  ACCOUNT_ERROR_CODES,
+  AUTH_ERROR_CODES,
+  FIELD_ERROR_CODES,
+  OPERATOR_ACCOUNT_ERROR_CODES,
+  REQUEST_ERROR_CODES,
+} from './codes.ts';
 import { CONSTRUCTION_ERROR_CODES } from '../construction/codes.ts';
 import { DICTIONARY_ERROR_CODES } from '../catalog/codes.ts';
 import { DONATION_ERROR_CODES } from '../donations/codes.ts';
@@ -29,6 +36,7 @@ export const APP_ERROR_CODES = [
   ...DONATION_ERROR_CODES,
   ...CONSTRUCTION_ERROR_CODES,
   ...DICTIONARY_ERROR_CODES,
+  ...PLAN_ERROR_CODES,
 ] as const;
 export type AppErrorCode = (typeof APP_ERROR_CODES)[number];
 

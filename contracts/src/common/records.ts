@@ -3,6 +3,7 @@ import { idSchema } from './fields.ts';
 
 /** The records that a resident follows on Home and in Activity. */
 export const ACTIVITY_RECORD_TYPES = [
+  'disposal_plan',
   'order',
   'share_post',
   'pickup_request',

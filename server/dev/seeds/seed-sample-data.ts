@@ -12,6 +12,7 @@ import { seedCarryOut } from './carry-out.ts';
 import { seedClothes } from './clothes.ts';
 import { seedConstruction } from './construction.ts';
 import { seedDictionary } from './dictionary.ts';
+import { seedDisposalPlans } from './disposal-plans.ts';
 import { seedDistricts } from './districts.ts';
 import { seedDonations } from './donations.ts';
 import { seedFees } from './fees.ts';
@@ -38,6 +39,7 @@ const SEEDS = [
   seedClothes,
   seedDonations,
   seedConstruction,
+  seedDisposalPlans,
   seedDictionary,
   seedSupport,
   seedAccounts,

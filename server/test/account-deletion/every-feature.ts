@@ -5,6 +5,7 @@ import { postCarryOut, selectAndPay } from '../support/carry-out.ts';
 import { buildClothesPickupRequest } from '../support/clothes.ts';
 import { postVisit } from '../support/collections.ts';
 import { createConstructionReport } from '../support/construction.ts';
+import { findEntry } from '../support/dictionary.ts';
 import { bookDonation, createReceiptedDonation } from '../support/donations.ts';
 import { createPaidOrder, createScheduledOrder, createUnpaidOrder } from '../support/orders.ts';
 import { prepareApplication } from '../support/partners.ts';
@@ -232,6 +233,16 @@ async function useSupport({ resident, operator, addressId }) {
   await getSuccessBody(operator.apiClient.get('/operator/search', { q: resident.phone }));
 }
 
+async function usePlan({ resident, addressId }) {
+  const entry = await findEntry(resident.apiClient, '자전거');
+  const { id } = await post(resident, '/disposal-plans', {
+    addressId,
+    deadlineDate: '2027-01-15',
+    items: [{ dictionaryEntryId: entry.id, optionType: 'share', qty: 1 }],
+  });
+  await post(resident, `/disposal-plans/${id}/cancel`);
+}
+
 /** Leaves open and finished records of each feature. `personalValues` lists what a purge must remove. */
 export async function useEveryFeature(testContext) {
   // The operator's session must last until the carry-out after midnight.
@@ -267,6 +278,7 @@ export async function useEveryFeature(testContext) {
     useDonations,
     useConstruction,
     useSupport,
+    usePlan,
     useCarryOut,
   ]) {
     await useFeature(fixture);

@@ -18,6 +18,7 @@ export { orders } from './orders';
 export { partners } from './partners';
 export { payments } from './payments';
 export { photos } from './photos';
+export { plans } from './plans';
 export { privacy } from './privacy';
 export { profile } from './profile';
 export { sales } from './sales';

@@ -3,6 +3,8 @@ import type { ActivityItem } from '@holgabun/contracts/aggregation/activity';
 import type { HomeSummary } from '@holgabun/contracts/aggregation/home';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import type { RecordType } from '@holgabun/contracts/common/records';
+import type { DisposalPlan } from '@holgabun/contracts/disposal-plans/plans';
+import { canAmendOrder } from '@holgabun/contracts/orders/order-rules';
 import type { Notification } from '@holgabun/contracts/messaging/notifications';
 import {
   ASSIGNMENT_STATES,
@@ -13,6 +15,7 @@ import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { activityKeys } from '../../api/activity';
 import { addressKeys } from '../../api/addresses';
 import { chatKeys } from '../../api/chat';
+import { planKeys } from '../../api/disposal-plans';
 import { districtKeys, getDistrictProfile } from '../../api/districts';
 import { donationKeys } from '../../api/donations';
 import { homeKeys } from '../../api/home';
@@ -85,6 +88,17 @@ function listDistrictDependencies(addresses: Address[]): Dependency[] {
   }));
 }
 
+/** Home and Activity show a plan in place of its records, so the plan leads to them. */
+function listPlanDependencies({ order, carryOut, items }: DisposalPlan): Dependency[] {
+  const records = [carryOut, ...items.map((item) => item.record)];
+  return [
+    ...(order ? [toRowDependency('order', order, canAmendOrder(order))] : []),
+    ...records.flatMap((record) =>
+      record?.isActive ? toRowDependency(record.recordType, record, true) : [],
+    ),
+  ];
+}
+
 function defineListRule<Row = { id: string }>(
   queryKeyPrefix: QueryKey,
   mapRow: (row: Row) => Dependency | Dependency[],
@@ -100,6 +114,7 @@ function defineListRule<Row = { id: string }>(
 export const DEPENDENCY_RULES: DependencyRule[] = [
   { queryKeyPrefix: homeKeys.summary, listDependencies: listHomeDependencies },
   { queryKeyPrefix: addressKeys.list, listDependencies: listDistrictDependencies },
+  { queryKeyPrefix: planKeys.details, listDependencies: listPlanDependencies },
   defineListRule(activityKeys.getListKey({}), listActivityDependencies),
   defineListRule(orderKeys.list, (order) => toRowDependency('order', order)),
   defineListRule(donationKeys.list, (donation) => toRowDependency('donation', donation)),

@@ -17,6 +17,7 @@ import {
 } from '../../api/clothes';
 import { constructionReportKeys, getConstructionReport } from '../../api/construction';
 import { dictionaryKeys, getEntry } from '../../api/dictionary';
+import { getPlan, planKeys } from '../../api/disposal-plans';
 import { donationKeys, getDonation, listDonations } from '../../api/donations';
 import { getOrder, listOrders, orderKeys } from '../../api/orders';
 import type { PageFetcher } from '../../api/paged-query';
@@ -63,6 +64,7 @@ export const DETAIL_QUERIES: Record<
   RecordType,
   (id: string, isActive: boolean) => QueryDefinition[]
 > = {
+  disposal_plan: (id) => [defineDetail(planKeys, getPlan, id)],
   order: (id) => [defineDetail(orderKeys, getOrder, id)],
   share_post: (id, isActive) => {
     const post = defineDetail(sharePostKeys, getSharePost, id);

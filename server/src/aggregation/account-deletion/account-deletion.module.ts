@@ -9,6 +9,7 @@ import { ClothesModule } from '../../services/clothes/clothes.module.ts';
 import { CollectionsModule } from '../../services/collections/collections.module.ts';
 import { ConstructionModule } from '../../services/construction/construction.module.ts';
 import { DictionaryModule } from '../../catalog/dictionary/dictionary.module.ts';
+import { DisposalPlansModule } from '../disposal-plans/disposal-plans.module.ts';
 import { DonationsModule } from '../../services/donations/donations.module.ts';
 import { AccountSecurityModule } from '../account-security/account-security.module.ts';
 import { ModerationModule } from '../moderation/moderation.module.ts';
@@ -50,6 +51,7 @@ import { PublicDeletionController } from './public-deletion.controller.ts';
     CollectionsModule,
     ConstructionModule,
     DictionaryModule,
+    DisposalPlansModule,
     DonationsModule,
     ModerationModule,
     NotificationsModule,

@@ -9,6 +9,7 @@ import { ConstructionPersonalDataService } from '../../services/construction/con
 import { DictionaryPersonalDataService } from '../../catalog/dictionary/dictionary-personal-data.service.ts';
 import { DonationsPersonalDataService } from '../../services/donations/donations-personal-data.service.ts';
 import { AccountConfirmationsService } from '../account-security/account-confirmations.service.ts';
+import { PlansPersonalDataService } from '../disposal-plans/plans-personal-data.service.ts';
 import { ModerationPersonalDataService } from '../moderation/moderation-personal-data.service.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { OrdersPersonalDataService } from '../../services/orders/orders-personal-data.service.ts';
@@ -38,6 +39,7 @@ const PROVIDER_CLASSES: Type<PersonalDataProvider>[] = [
   AccountConfirmationsService,
   UserSanctionsService,
   PartnersPersonalDataService,
+  PlansPersonalDataService,
   OrdersPersonalDataService,
   CarryOutPersonalDataService,
   SalesPersonalDataService,

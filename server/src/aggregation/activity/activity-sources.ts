@@ -11,8 +11,10 @@ import {
   SHARE_POST_ACTIVITY_SOURCE,
 } from '../../services/share/share-sources.ts';
 import type { JobSource } from '../../partners/job-board/job-source-registry.service.ts';
+import { PLAN_ACTIVITY_SOURCE } from '../disposal-plans/plan-sources.ts';
 
 export const ACTIVITY_SOURCES: Record<ActivityRecordType, ActivitySource> = {
+  disposal_plan: PLAN_ACTIVITY_SOURCE,
   order: ORDER_ACTIVITY_SOURCE,
   share_post: SHARE_POST_ACTIVITY_SOURCE,
   pickup_request: PICKUP_REQUEST_ACTIVITY_SOURCE,
