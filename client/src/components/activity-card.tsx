@@ -13,6 +13,7 @@ import { getRecordHref } from '../utils/record-links';
 import { Card, Icon, type IconName, RowIcon, StatusChip, Text } from './ui';
 
 export const SERVICE_ICONS: Record<ActivityRecordType, IconName> = {
+  disposal_plan: 'playlist-check',
   order: 'sofa-outline',
   share_post: 'gift-outline',
   pickup_request: 'hand-extended-outline',
@@ -27,6 +28,7 @@ function getTitle(item: ActivityItem, t: TFunction): string {
   const title = getLocalTitle(item);
   const count = item.itemCount ?? 1;
   switch (getServiceRecordType(item.recordType)) {
+    case 'disposal_plan':
     case 'order':
       return count > 1 ? t('activity.orderTitle', { title, count: count - 1 }) : title;
     case 'carry_out':

@@ -8,6 +8,7 @@ export const activity: Translation<typeof korean> = {
   typeFilter: 'Service',
   allTypes: 'All services',
   types: {
+    disposal_plan: 'Clear it all',
     order: 'Sticker',
     share_post: 'Free share',
     pickup_request: 'Pickup request',

@@ -5,6 +5,7 @@ export const activity = {
   typeFilter: '서비스 종류',
   allTypes: '모든 서비스',
   types: {
+    disposal_plan: '한 번에 비우기',
     order: '대형폐기물',
     share_post: '무료나눔',
     pickup_request: '나눔 신청',

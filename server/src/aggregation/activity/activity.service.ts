@@ -18,6 +18,7 @@ import {
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { JobSourceRegistry } from '../../partners/job-board/job-source-registry.service.ts';
 import type { ActivitySource } from '../../services/activity-source.ts';
+import { REPLACED_BY_PLAN_SQL } from '../disposal-plans/plan-sources.ts';
 import { ACTIVITY_SOURCES, buildAssignmentActivitySource } from './activity-sources.ts';
 
 type ActivityRow = Omit<ActivityItem, 'deadlineAt' | 'createdAt'> & {
@@ -27,6 +28,11 @@ type ActivityRow = Omit<ActivityItem, 'deadlineAt' | 'createdAt'> & {
 
 interface TypedSource extends ActivitySource {
   recordType: ActivityItem['recordType'];
+}
+
+interface SourceQuery extends ActivityQuery {
+  /** Also lists the records that a plan's card replaces. It is the default with a `recordType`. */
+  hasPlanRecords?: boolean;
 }
 
 const RESIDENT_SOURCES: TypedSource[] = ACTIVITY_RECORD_TYPES.map((recordType) => ({
@@ -65,7 +71,7 @@ export class ActivityService {
     return this.querySources([...RESIDENT_SOURCES, ...assignmentSources], userId, query);
   }
 
-  listOwnRecords(userId: string, query: ActivityQuery): Promise<Page<ActivityItem>> {
+  listOwnRecords(userId: string, query: SourceQuery): Promise<Page<ActivityItem>> {
     return this.querySources(RESIDENT_SOURCES, userId, query);
   }
 
@@ -84,7 +90,7 @@ export class ActivityService {
   private async querySources(
     allSources: TypedSource[],
     userId: string,
-    { state, recordType, cursor, limit }: ActivityQuery,
+    { state, recordType, cursor, limit, hasPlanRecords = Boolean(recordType) }: SourceQuery,
   ): Promise<Page<ActivityItem>> {
     const now = this.clock.now();
     const sources = allSources.filter(
@@ -97,8 +103,9 @@ export class ActivityService {
       Object.assign(parameters, source.getParameters?.(now));
     }
 
+    const planFilterSql = hasPlanRecords ? '' : ` AND NOT ${REPLACED_BY_PLAN_SQL}`;
     const rows = await queryMergedRows<ActivityRow>(this.dataSource, {
-      selectSqls: sources.map(buildSourceSql),
+      selectSqls: sources.map((source) => buildSourceSql(source) + planFilterSql),
       orderSql: '"createdAt" DESC, id DESC',
       limit,
       parameters,
