@@ -26,6 +26,7 @@ import {
 import { useDiscardAmendment } from '../../hooks/use-orders';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
+import { LineOfferButton } from '../disposal-plans/line-offer-button';
 import { OrderActions } from './order-actions';
 import {
   getActiveReservationNo,
@@ -144,6 +145,7 @@ function LinesCard({ order }: OrderProps): ReactNode {
         <OrderLineRow key={line.id} line={line}>
           {order.status !== 'collected' && <LineResult line={line} />}
           <PhotoStrip photos={order.photos.filter((photo) => line.photoIds.includes(photo.id))} />
+          <LineOfferButton order={order} line={line} />
         </OrderLineRow>
       ))}
       <Divider />
