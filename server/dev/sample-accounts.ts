@@ -8,6 +8,7 @@ export const SAMPLE_USERS = {
   thirdPartner: { phone: '01020000006', displayName: '한미래', role: 'resident' },
   pendingPartner: { phone: '01020000007', displayName: '오새봄', role: 'resident' },
   suspendedPartner: { phone: '01020000008', displayName: '임다솜', role: 'resident' },
+  mover: { phone: '01020000021', displayName: '송이안', role: 'resident' },
 } as const;
 export type SampleUserName = keyof typeof SAMPLE_USERS;
 

@@ -66,7 +66,10 @@ async function createListing(
   return id;
 }
 
-async function addBankAccount(context: SeedContext, userName: SampleUserName): Promise<void> {
+export async function addBankAccount(
+  context: SeedContext,
+  userName: SampleUserName,
+): Promise<void> {
   await context.application
     .get(UsersService)
     .saveBankAccount(

@@ -18,6 +18,7 @@ import {
   useRescheduleSale,
   useReviewSale,
 } from '../../hooks/use-sale-listings';
+import { PlanHandover } from '../disposal-plans/plan-handover';
 import { PriceProposalCard } from './price-proposal-card';
 import { SaleItemCard } from './sale-item-card';
 import { getExpectedSaleStatuses, isUnsold } from './sale-stages';
@@ -60,7 +61,11 @@ export function SaleListingDetails({ listing }: { listing: SaleListingDetail }):
         <PriceProposalCard listing={listing} proposedPriceKrw={proposedPriceKrw} />
       )}
       {status === 'accepted' && <VisitOptions listing={listing} />}
-      {isUnsold(status) && <UnsoldOptions listing={listing} />}
+      {isUnsold(status) && (
+        <PlanHandover recordId={listing.id}>
+          <UnsoldOptions listing={listing} />
+        </PlanHandover>
+      )}
       {partner && !isUnsold(status) && (
         <>
           <PartnerCard partner={partner} threadId={listing.threadId} />
