@@ -4,6 +4,7 @@ import { CLOTHES_NOTIFICATION_TYPES } from '../clothes/codes.ts';
 import { ACCOUNT_NOTIFICATION_TYPES } from '../common/codes.ts';
 import { CONSTRUCTION_NOTIFICATION_TYPES } from '../construction/codes.ts';
 import { DICTIONARY_NOTIFICATION_TYPES } from '../catalog/codes.ts';
+import { PLAN_NOTIFICATION_TYPES } from '../disposal-plans/codes.ts';
 import { DONATION_NOTIFICATION_TYPES } from '../donations/codes.ts';
 import { ORDER_NOTIFICATION_TYPES } from '../orders/codes.ts';
 import { PARTNER_NOTIFICATION_TYPES } from '../partners/codes.ts';
@@ -26,6 +27,7 @@ export const NOTIFICATION_TYPES = [
   ...CONSTRUCTION_NOTIFICATION_TYPES,
   ...DICTIONARY_NOTIFICATION_TYPES,
   ...SUPPORT_NOTIFICATION_TYPES,
+  ...PLAN_NOTIFICATION_TYPES,
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
