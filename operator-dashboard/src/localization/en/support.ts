@@ -94,6 +94,7 @@ export const users: typeof korean.users = {
   active: 'In progress',
   finished: 'Finished',
   recordTypes: {
+    disposal_plan: 'Disposal plan',
     order: 'Sticker order',
     share_post: 'Share post',
     pickup_request: 'Pickup request',

@@ -90,6 +90,7 @@ export const users = {
   active: '진행 중',
   finished: '종료',
   recordTypes: {
+    disposal_plan: '한 번에 비우기',
     order: '배출 신청',
     share_post: '나눔 글',
     pickup_request: '나눔 신청',

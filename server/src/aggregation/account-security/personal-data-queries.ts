@@ -8,6 +8,7 @@ const USER_COLUMNS_BY_TABLE = {
   carry_out_requests: 'userId',
   clothes_pickups: 'userId',
   construction_reports: 'userId',
+  disposal_plans: 'userId',
   donations: 'userId',
   orders: 'userId',
   partners: 'userId',

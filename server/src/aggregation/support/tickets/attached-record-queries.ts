@@ -10,6 +10,7 @@ const IS_PARTNER_SQL = '"userId" <> $2 AND EXISTS (SELECT 1 FROM partners WHERE 
 
 /** The rows that the user `$2` can attach. A share post is public. */
 const ATTACHABLE_ROWS_SQL: Record<AttachableRecordType, string> = {
+  disposal_plan: 'disposal_plans WHERE "userId" = $2',
   order: 'orders WHERE "userId" = $2',
   share_post: 'share_posts WHERE true',
   pickup_request: `pickup_requests WHERE $2 IN ("pickerId", (SELECT "userId" FROM share_posts WHERE id = "postId"))`,

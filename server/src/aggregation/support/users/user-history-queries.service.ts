@@ -51,7 +51,9 @@ export class UserHistoryQueriesService {
   ) {}
 
   async listRecords(userId: string, query: PageQuery): Promise<Page<UserRecord>> {
-    return this.addLinks(await this.activity.listOwnRecords(userId, query));
+    return this.addLinks(
+      await this.activity.listOwnRecords(userId, { ...query, hasPlanRecords: true }),
+    );
   }
 
   /** The other users' records that are assigned to this user as a partner, even a suspended one. */
