@@ -83,16 +83,6 @@ export class PutOutDatesService {
     return { date, expectedCollectionDate: calculateExpectedCollectionDate(calendar, date) };
   }
 
-  /** Returns the last date on offer that is on or before `deadlineDate`. */
-  async findLastPutOutDate(
-    manager: EntityManager,
-    area: Area,
-    deadlineDate: string,
-  ): Promise<PutOutDate | undefined> {
-    const { items } = await this.listPutOutDates(manager, area);
-    return items.findLast(({ date }) => date <= deadlineDate);
-  }
-
   private async buildCalendar({ calendar }: DistrictProfile): Promise<CalendarWithHolidays> {
     const firstDate = getSeoulDate(this.clock.now());
     const lastDate = addCalendarDays(firstDate, HOLIDAY_PERIOD_DAY_COUNT);
