@@ -54,8 +54,8 @@ export class PartnerApplicationsService {
   }
 
   async sendIdentityCode(userId: string, ip: string): Promise<CodeDelivery> {
-    const { phone } = await this.users.getUser(this.dataSource.manager, userId);
-    return this.oneTimeCodes.sendCode({ phone, purpose: 'partner_identity' }, ip);
+    const { phone, language } = await this.users.getUser(this.dataSource.manager, userId);
+    return this.oneTimeCodes.sendCode({ phone, purpose: 'partner_identity' }, ip, language);
   }
 
   async submitApplication(
