@@ -78,6 +78,7 @@ export const NOTIFICATION_URGENCIES = {
   donation_receipt_voided: 'urgent',
 
   construction_report_rejected: 'urgent',
+  plan_records_failed: 'urgent_daytime',
   support_ticket_answered: 'urgent',
 } as const satisfies Partial<Record<NotificationType, Urgency>>;
 

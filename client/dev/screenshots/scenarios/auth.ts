@@ -8,7 +8,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'auth-sign-up',
     route: '/',
-    async runSteps({ api, t, pressControl, typeText, captureScreenshot }) {
+    async runSteps({ api, t, pressControl, typeText, captureScreenshot, page }) {
       const phone = createPhoneNumber();
       await typeText(t('auth.signIn.phone'), phone);
       await pressControl(t('auth.signIn.submit'));
@@ -18,6 +18,8 @@ export const scenarios: Scenario[] = [
       await typeText(t('profile.displayName'), '새이웃');
       await pressControl(t('auth.onboarding.consentToAll'));
       await captureScreenshot('onboarding');
+      await page.getByText(t('legal.privacy.title')).last().scrollIntoViewIfNeeded();
+      await captureScreenshot('consents');
       await pressControl(t('auth.onboarding.submit'));
     },
   },

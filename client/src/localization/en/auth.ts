@@ -21,7 +21,7 @@ export const auth: Translation<typeof korean> = {
     resent: 'We sent a new code',
   },
   onboarding: {
-    title: 'Create your account',
+    title: 'Sign up',
     headline: 'Welcome!\nWhat should we call you?',
     consentToAll: 'Agree to all',
     submit: 'Get started',

@@ -27,11 +27,13 @@ function SettingCard({
     <Card>
       <SwitchRow
         label={t(`inbox.sms.${name}.label`)}
-        description={t(`inbox.sms.${name}.description`, { limit: JOB_DIGEST_SMS_LIMIT })}
         disabledReason={isOnline ? undefined : t('common.offline.disabledReason')}
         value={pendingValue ?? settings[name]}
         onChange={(value) => updateMutation.mutate({ [name]: value })}
       />
+      <Text variant="caption" color="muted">
+        {t(`inbox.sms.${name}.description`, { limit: JOB_DIGEST_SMS_LIMIT })}
+      </Text>
     </Card>
   );
 }

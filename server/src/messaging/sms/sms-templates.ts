@@ -265,6 +265,10 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
     ko: '공사장 폐기물 신고가 반려됐어요. 내놓기 전에 앱에서 사유를 확인해 주세요.',
     en: 'Your construction waste report was rejected. See the reason in the app.',
   },
+  plan_records_failed: {
+    ko: '한 번에 비우기의 판매나 나눔을 올리지 못했어요. 앱에서 이유를 확인해 주세요.',
+    en: "We couldn't post the items of your plan. See the reason in the app.",
+  },
   support_ticket_answered: {
     ko: '문의에 답변이 도착했어요. 앱에서 확인해 주세요.',
     en: 'We answered your inquiry. Read it in the app.',
