@@ -124,3 +124,9 @@ it('does not collect an undated row of a file whose only result is the date', as
 
   expect(file.skippedRows).toMatchObject([{ reason: 'missing_result' }]);
 });
+
+it('does not report a total row as skipped', async () => {
+  const file = await readFile(createCsv(HEADER, 'CMGB12345678,수거완료,,', '합계,1,,'));
+
+  expect(file.skippedRows).toEqual([]);
+});

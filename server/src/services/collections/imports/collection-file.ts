@@ -124,6 +124,9 @@ export async function readCollectionFile(
   const rowsByReservationNo = new Map<string, CollectionRow>();
   const skippedRows: SkippedCollectionRow[] = [];
   for await (const record of table.readRecords()) {
+    if (record.isTotal) {
+      continue;
+    }
     const row = readRow(record, table.layout);
     if (typeof row === 'string') {
       skippedRows.push({ ...record.location, reason: row, text: record.getExcerpt() });

@@ -58,6 +58,7 @@ export function findRecentRowsByNumber(
   );
 }
 
+/** Without materializing, the plan also reads the index entries of every order of the district. */
 export function findOpenRowsByLastDigits(
   manager: EntityManager,
   districtCodes: string[],
@@ -65,8 +66,10 @@ export function findOpenRowsByLastDigits(
 ): Promise<StopRow[]> {
   return queryRows(
     manager,
-    `${STOPS_SQL}
-     WHERE ${IS_OPEN_SQL} AND "districtCode" = ANY($1) AND right("reservationNo", 4) = $2
+    `WITH matches AS MATERIALIZED (
+       ${STOPS_SQL} WHERE ${IS_OPEN_SQL} AND right("reservationNo", 4) = $2
+     )
+     SELECT * FROM matches WHERE address ->> 'districtCode' = ANY($1)
      ORDER BY "putOutDate" LIMIT ${MAX_MATCH_COUNT}`,
     [districtCodes, lastDigits],
   );
@@ -76,13 +79,16 @@ export function findRowsById(manager: EntityManager, id: string): Promise<StopRo
   return queryRows(manager, `${STOPS_SQL} WHERE id = $1`, [id]);
 }
 
+/** The lateral subquery keeps the plan on the index, where a long `ANY` list scans the table. */
 export function listLineRows(
   manager: EntityManager,
   orderIds: string[],
 ): Promise<OrderLineEntity[]> {
   return queryRows(
     manager,
-    'SELECT * FROM order_lines WHERE "orderId" = ANY($1) ORDER BY position',
+    `SELECT line.* FROM unnest($1::uuid[]) AS stop (id),
+       LATERAL (SELECT * FROM order_lines WHERE "orderId" = stop.id ORDER BY position) line
+     ORDER BY line.position`,
     [orderIds],
   );
 }
