@@ -30,8 +30,8 @@ const RECORD_OWNERS_SQL = Object.entries(USER_COLUMNS_BY_TABLE)
   .flatMap(([table, columns]) =>
     columns.map((column) => `SELECT "${column}" AS "userId" FROM ${table} WHERE id = ANY($1)`),
   )
-  .concat('SELECT "userId" FROM orders WHERE "reservationNo" = ANY($2)')
   .join(' UNION ALL ');
+const ORDER_OWNERS_SQL = 'SELECT "userId" FROM orders WHERE "reservationNo" = ANY($1)';
 
 interface References {
   userIds: Set<string>;
@@ -49,19 +49,33 @@ function listFields(value: unknown): [string, unknown][] {
 function collectReferences(value: unknown, references: References): void {
   const fields = listFields(value);
   const hasUserId = fields.some(([key]) => key === 'userId');
+  const reservationNo = fields.find(([key]) => key === 'reservationNo')?.[1];
+  // All parts of an order have its owner. A crew's list has thousands of line and photo ids.
+  if (typeof reservationNo === 'string' && !hasUserId) {
+    references.reservationNos.add(reservationNo);
+    return;
+  }
   for (const [key, field] of fields) {
     // A record that names its user needs no look-up.
-    const isResolved = hasUserId && (key === 'id' || key === 'reservationNo');
+    const isResolved = hasUserId && key === 'id';
     if (typeof field !== 'string') {
       collectReferences(field, references);
     } else if (USER_KEY_PATTERN.test(key) && isUuid(field)) {
       references.userIds.add(field);
     } else if (RECORD_KEY_PATTERN.test(key) && isUuid(field) && !isResolved) {
       references.recordIds.add(field);
-    } else if (key === 'reservationNo' && !isResolved) {
-      references.reservationNos.add(field);
     }
   }
+}
+
+async function findOwnerIds(
+  manager: EntityManager,
+  sql: string,
+  keys: Set<string>,
+): Promise<string[]> {
+  const owners =
+    keys.size > 0 ? await queryRows<{ userId: string }>(manager, sql, [[...keys]]) : [];
+  return owners.map((owner) => owner.userId);
 }
 
 /** Returns the users that `values` name at any depth, and the owners of the records that they name. */
@@ -73,12 +87,7 @@ export async function findSubjectIds(manager: EntityManager, values: unknown[]):
   };
   collectReferences(values, references);
   const { userIds, recordIds, reservationNos } = references;
-  if (recordIds.size === 0 && reservationNos.size === 0) {
-    return [...userIds];
-  }
-  const owners = await queryRows<{ userId: string }>(manager, RECORD_OWNERS_SQL, [
-    [...recordIds],
-    [...reservationNos],
-  ]);
-  return [...new Set([...userIds, ...owners.map((owner) => owner.userId)])];
+  const recordOwnerIds = await findOwnerIds(manager, RECORD_OWNERS_SQL, recordIds);
+  const orderOwnerIds = await findOwnerIds(manager, ORDER_OWNERS_SQL, reservationNos);
+  return [...new Set([...userIds, ...recordOwnerIds, ...orderOwnerIds])];
 }
