@@ -123,6 +123,7 @@ export const plans: Translation<typeof korean> = {
     required: 'Needed to sell',
     optional: 'Optional',
     later: 'Then: {{names}}',
+    skipOne: 'Go to the next item',
     skip: 'Do not sell items without a photo',
     missing: '{{count}} items need a photo',
     missing_one: '{{count}} item needs a photo',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DraftPhotoList } from '../../../components/photos/draft-photo-list';
@@ -16,11 +16,15 @@ import type { PlannedItem } from './planned-items';
 export function PhotoPass({ form, items }: { form: PlanForm; items: PlannedItem[] }): ReactNode {
   const { t } = useTranslation();
   const { photoStorage } = useDeviceServices();
+  const [skippedKeys, setSkippedKeys] = useState<string[]>([]);
   const offeredItems = ['sale', 'share'].flatMap((optionType) =>
     items.filter((item) => item.optionType === optionType),
   );
   const finishedItems = offeredItems.filter((item) => item.photos.length > 0);
-  const waitingItems = offeredItems.filter((item) => item.photos.length === 0);
+  // A skipped item moves to the end.
+  const waitingItems = offeredItems
+    .filter((item) => item.photos.length === 0)
+    .sort((left, right) => skippedKeys.lastIndexOf(left.key) - skippedKeys.lastIndexOf(right.key));
   const [nextItem, ...laterItems] = waitingItems;
 
   function assignPhotos(photos: DraftPhoto[]): void {
@@ -74,6 +78,14 @@ export function PhotoPass({ form, items }: { form: PlanForm; items: PlannedItem[
               variant="ghost"
               size="small"
               onPress={skipRemainingSales}
+            />
+          )}
+          {nextItem.optionType !== 'sale' && laterItems.length > 0 && (
+            <Button
+              label={t('plans.photos.skipOne')}
+              variant="ghost"
+              size="small"
+              onPress={() => setSkippedKeys([...skippedKeys, nextItem.key])}
             />
           )}
         </Card>
