@@ -201,7 +201,7 @@ Representative’s signature:`,
   },
   coverage: { title: 'Area and introduction' },
   change: {
-    title: 'Services and business details',
+    title: 'Details and services',
     explanation: 'We review each change. You keep working with your current details meanwhile.',
     addKinds: 'Add services',
     submit: 'Apply for the change',

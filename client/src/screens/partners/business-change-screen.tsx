@@ -1,3 +1,5 @@
+import { formatPhone } from '@holgabun/contracts/common/phone';
+import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
 import { PARTNER_KINDS } from '@holgabun/contracts/partners/partner-rules';
 import { businessDetailsSchema, type Partner } from '@holgabun/contracts/partners/partners';
 import { Redirect } from 'expo-router';
@@ -32,9 +34,9 @@ function BusinessChangeForm({ partner }: { partner: Partner }): ReactNode {
     defaultValues: {
       kinds,
       businessName,
-      businessNo,
+      businessNo: formatBusinessNo(businessNo),
       businessAddress,
-      businessPhone,
+      businessPhone: formatPhone(businessPhone),
       businessEmail,
       mailOrderNo,
     },

@@ -58,7 +58,7 @@ function EditForm({ request }: { request: CarryOutDetail }): ReactNode {
       submitLabel={t('common.save')}
       onSubmit={saveRequest}
     >
-      {request.status === 'quoted' && stepName !== 'location' && (
+      {request.status === 'quoted' && stepName === 'items' && (
         <Notice message={t('carryOut.edit.quotesNeedConfirmation')} />
       )}
       {stepName === 'items' && <ItemsStep form={form} />}

@@ -1,4 +1,5 @@
 import type { CarryOutDetail, StickerOrder } from '@holgabun/contracts/carry-out/carry-out';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { getEarliestPutOutDate } from '@holgabun/contracts/orders/order-rules';
 import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import { router } from 'expo-router';
@@ -45,7 +46,8 @@ function StickerOrderRow({
 export function StickerOffer({ request }: { request: CarryOutDetail }): ReactNode {
   const { t } = useTranslation();
   const openForm = useOpenPrefilledForm();
-  const earliestDate = getEarliestPutOutDate(useServerNow());
+  const now = useServerNow();
+  const earliestDate = getEarliestPutOutDate(now);
   const { addressId, photos, stickerOrders } = request;
   const isSameDate = request.date >= earliestDate;
   const date = isSameDate ? request.date : earliestDate;
@@ -54,12 +56,14 @@ export function StickerOffer({ request }: { request: CarryOutDetail }): ReactNod
     return openForm('order', { addressId, date, photos });
   }
 
-  if (stickerOrders.length > 0) {
+  const orderRows = stickerOrders
+    .filter(({ putOutDate }) => putOutDate === request.date || putOutDate >= getSeoulDate(now))
+    .map((order) => <StickerOrderRow key={order.id} order={order} bookedDate={request.date} />);
+
+  if (stickerOrders.some((order) => order.putOutDate === request.date)) {
     return (
       <ListGroup>
-        {stickerOrders.map((order) => (
-          <StickerOrderRow key={order.id} order={order} bookedDate={request.date} />
-        ))}
+        {orderRows}
         <ListRow
           icon="plus"
           tone="neutral"
@@ -70,24 +74,27 @@ export function StickerOffer({ request }: { request: CarryOutDetail }): ReactNod
     );
   }
   return (
-    <Card>
-      <View className="flex-row gap-3">
-        <RowIcon icon="sticker-check-outline" tone="warning" />
-        <View className="flex-1 gap-0.5">
-          <Text weight="bold">{t('carryOut.sticker.title')}</Text>
-          <Text variant="caption" color="muted">
-            {t(isSameDate ? 'carryOut.sticker.sameDate' : 'carryOut.sticker.earliestDate', {
-              date: formatDate(date),
-            })}
-          </Text>
+    <>
+      <Card>
+        <View className="flex-row gap-3">
+          <RowIcon icon="sticker-check-outline" tone="warning" />
+          <View className="flex-1 gap-0.5">
+            <Text weight="bold">{t('carryOut.sticker.title')}</Text>
+            <Text variant="caption" color="muted">
+              {t(isSameDate ? 'carryOut.sticker.sameDate' : 'carryOut.sticker.earliestDate', {
+                date: formatDate(date),
+              })}
+            </Text>
+          </View>
         </View>
-      </View>
-      <Button
-        label={t('carryOut.sticker.buy')}
-        variant="secondary"
-        size="small"
-        onPress={openOrderForm}
-      />
-    </Card>
+        <Button
+          label={t('carryOut.sticker.buy')}
+          variant="secondary"
+          size="small"
+          onPress={openOrderForm}
+        />
+      </Card>
+      {orderRows.length > 0 && <ListGroup>{orderRows}</ListGroup>}
+    </>
   );
 }
