@@ -60,6 +60,12 @@ const LINK_DEFINITIONS: Partial<Record<LinkSource['type'], LinkDefinition>> = {
   clothes_pickup: CLOTHES_PICKUP,
   clothes_job: CLOTHES_PICKUP,
   share_post: { table: 'share_posts', type: 'share_post', nameSql: 'title' },
+  disposal_plan: {
+    table: 'disposal_plans',
+    type: 'order',
+    idSql: '"orderId"',
+    nameSql: `(SELECT string_agg(name, ', ' ORDER BY position) FROM disposal_plan_items WHERE "planId" = source.id)`,
+  },
   pickup_request: {
     table: 'pickup_requests',
     type: 'share_post',
@@ -139,7 +145,9 @@ export async function findRecordLinks(
     selectSqls.join(' UNION ALL '),
     [ids],
   );
-  return new Map(rows.map(({ sourceId, ...link }) => [sourceId, link]));
+  // A plan that needs no sticker has no order to link to.
+  const linkedRows = rows.filter((row) => row.id);
+  return new Map(linkedRows.map(({ sourceId, ...link }) => [sourceId, link]));
 }
 
 /** A district and its fee table have a code and no row. */

@@ -55,7 +55,7 @@ export const support: Translation<typeof korean> = {
     appliance: {
       question: 'Do appliances need a sticker?',
       answer:
-        'The national e-waste service (1599-0903) collects large appliances, such as refrigerators and washers, for free.',
+        'The national e-waste service ({{eWastePhone}}) collects large appliances, such as refrigerators and washers, for free.',
     },
     payout: {
       question: 'I was not paid for a sale',

@@ -52,7 +52,7 @@ export const support = {
     appliance: {
       question: '가전제품도 스티커가 필요한가요?',
       answer:
-        '냉장고, 세탁기 같은 대형 가전은 폐가전 무상방문수거(1599-0903)로 무료로 버릴 수 있어요.',
+        '냉장고, 세탁기 같은 대형 가전은 폐가전 무상방문수거({{eWastePhone}})로 무료로 버릴 수 있어요.',
     },
     payout: {
       question: '판매 대금이 들어오지 않았어요',

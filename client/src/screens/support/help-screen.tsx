@@ -1,3 +1,4 @@
+import { E_WASTE_PHONE } from '@holgabun/contracts/catalog/disposal-options';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +50,7 @@ function QuestionRow({ name }: { name: (typeof QUESTION_NAMES)[number] }): React
       </PressableArea>
       {isExpanded && (
         <Text color="muted" className="px-4 pb-4">
-          {t(`support.questions.${name}.answer`)}
+          {t(`support.questions.${name}.answer`, { eWastePhone: E_WASTE_PHONE })}
         </Text>
       )}
     </View>
