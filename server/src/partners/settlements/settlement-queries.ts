@@ -89,7 +89,10 @@ export function listSettlementEntries(
   );
 }
 
-/** A batch outlasts its retention period for as long as one of its entries is retained. */
+/**
+ * A batch outlasts its retention period while one of its entries is retained, and while its payee
+ * is a closed partner with a balance, because it can hold the only copy of their details.
+ */
 export async function lockExpiredSettlementIds(
   manager: EntityManager,
   now: Date,
@@ -101,6 +104,10 @@ export async function lockExpiredSettlementIds(
      WHERE status <> 'reserved' AND "createdAt" <= $1::timestamptz - $2::interval
        AND coalesce("transferredAt", "createdAt") <= $1::timestamptz - $2::interval
        AND NOT EXISTS (SELECT FROM ledger_entries WHERE "settlementId" = settlements.id)
+       AND NOT EXISTS (
+         SELECT FROM ledger_entries entry JOIN partners ON partners.id = entry."partnerId"
+         WHERE partners.id = settlements."partnerId" AND "isClosed" AND "settlementId" IS NULL
+       )
      LIMIT $3 FOR UPDATE SKIP LOCKED`,
     [now, RETENTION_INTERVAL, limit],
   );
