@@ -115,7 +115,6 @@ export const payouts: typeof korean.payouts = {
   notTransferred: 'None',
   reportedAt: 'Reported',
   recordTypes: {
-    disposal_plan: 'Disposal plan',
     sale_listing: 'Used goods',
     clothes_pickup: 'Clothes',
   },

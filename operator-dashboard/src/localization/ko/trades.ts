@@ -113,7 +113,6 @@ export const payouts = {
   notTransferred: '기록 없음',
   reportedAt: '신고 일시',
   recordTypes: {
-    disposal_plan: '한 번에 비우기',
     sale_listing: '중고 판매',
     clothes_pickup: '헌옷 판매',
   },
