@@ -115,6 +115,16 @@ describe('request expiry', () => {
     expect(await listNotificationTypes(resident)).toEqual(['carry_out_expired']);
   });
 
+  it('lists a request as expired for the operator before the expiry job has run', async () => {
+    const { request } = await createOpenRequest(testContext);
+    testContext.clock.moveTo('2027-01-08T11:00:00+09:00');
+    const { apiClient } = await signInOperator(testContext);
+
+    const response = await apiClient.get('/operator/carry-out', { status: 'expired', limit: 100 });
+
+    expect(response.body.items.map(({ id }) => id)).toContain(request.id);
+  });
+
   it("continues the operator's list of expired requests after the cursor", async () => {
     await createOpenRequest(testContext);
     await createOpenRequest(testContext);

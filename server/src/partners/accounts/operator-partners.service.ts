@@ -59,6 +59,11 @@ function assertRecordCheckDate(recordCheckDate: string, today: string): void {
   }
 }
 
+// The first condition uses an index of the name's characters. Trigrams would not serve a two-syllable word.
+const NAME_MATCH_SQL = `(
+  string_to_array(lower(partner.businessName), NULL) @> string_to_array(lower(:q), NULL)
+  AND strpos(lower(partner.businessName), lower(:q)) > 0)`;
+
 @Injectable()
 export class OperatorPartnersService {
   constructor(
@@ -84,10 +89,10 @@ export class OperatorPartnersService {
       queryBuilder.andWhere({ status });
     }
     if (q) {
-      queryBuilder.andWhere(
-        '(strpos(lower(partner.businessName), lower(:q)) > 0 OR partner.businessNo = :businessNo)',
-        { q, businessNo: removeSeparators(q) },
-      );
+      queryBuilder.andWhere(`(${NAME_MATCH_SQL} OR partner.businessNo = :businessNo)`, {
+        q,
+        businessNo: removeSeparators(q),
+      });
     }
     return mapPage(await findNewestFirstPage(queryBuilder, { cursor, limit }), toPartner);
   }

@@ -13,6 +13,7 @@ import type { Lifecycle } from '../../platform/status-history/status-history.ser
 @Index('partners_by_status', ['status', 'createdAt', 'id'])
 @Index('partners_by_region', ['regions'], { type: 'gin' })
 @Index('partners_by_business_no', ['businessNo'])
+@Index('partners_by_name_characters', { synchronize: false })
 @Index('partners_with_pending_change', ['createdAt', 'id'], {
   where: '"pendingChange" IS NOT NULL',
 })

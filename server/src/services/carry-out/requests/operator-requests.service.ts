@@ -9,6 +9,7 @@ import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { Injectable } from '@nestjs/common';
 import {
   DataSource,
+  type EntityManager,
   type FindOptionsWhere,
   In,
   LessThan,
@@ -27,15 +28,19 @@ import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
 import { applyDeadline } from './request-state.ts';
 
 /** Returns alternatives that together match the requests whose status at `now` is `status`. */
-function buildStatusFilters(
+async function buildStatusFilters(
+  manager: EntityManager,
   status: CarryOutStatusFilter,
   now: Date,
-): FindOptionsWhere<CarryOutRequestEntity>[] {
+): Promise<FindOptionsWhere<CarryOutRequestEntity>[]> {
   if (status === 'overdue') {
     return [{ status: 'booked', date: LessThan(getSeoulDate(now)) }];
   }
   if (status === 'expired') {
-    return [{ status }, { status: In(['open', 'quoted']), expiresAt: LessThanOrEqual(now) }];
+    // A second alternative rules out the index by status, and has rows only until the expiry job runs.
+    const dueFilter = { status: In(['open', 'quoted'] as const), expiresAt: LessThanOrEqual(now) };
+    const dueCount = await manager.countBy(CarryOutRequestEntity, dueFilter);
+    return dueCount > 0 ? [{ status }, dueFilter] : [{ status }];
   }
   return [isAcceptingQuotes(status) ? { status, expiresAt: MoreThan(now) } : { status }];
 }
@@ -54,7 +59,9 @@ export class OperatorRequestsService {
   async listRequests({ status, ...query }: OperatorCarryOutQuery): Promise<Page<OperatorCarryOut>> {
     const queryBuilder = this.dataSource.createQueryBuilder(CarryOutRequestEntity, 'request');
     if (status) {
-      queryBuilder.where(buildStatusFilters(status, this.clock.now()));
+      queryBuilder.where(
+        await buildStatusFilters(this.dataSource.manager, status, this.clock.now()),
+      );
     }
     const page = await findNewestFirstPage(queryBuilder, query);
     return { ...page, items: await this.describeRequests(page.items) };
