@@ -102,7 +102,7 @@ describe('a started assignment whose resident deletes their account', () => {
   it('is named in the deletion summary', async () => {
     const { resident } = await createStartedAssignment(testContext);
 
-    const response = await resident.apiClient.delete('/me');
+    const response = await resident.apiClient.get('/me/deletion-summary');
 
     expect(response.body.openRecords).toEqual([{ recordType: 'started_carry_out', count: 1 }]);
   });
