@@ -50,8 +50,7 @@ export const CLOTHES_JOB_SOURCE: JobSource = {
   kind: 'clothes',
   openJobsSql: `
     SELECT ${JOB_COLUMNS_SQL}, "userId", "districtCode" FROM clothes_pickups
-    WHERE ${OPEN_PICKUP_SQL}
-      AND "pickupDate" >= ${SEOUL_TODAY_SQL} AND :now < ${CLAIM_DEADLINE_SQL}`,
+    WHERE ${OPEN_PICKUP_SQL} AND :now < ${CLAIM_DEADLINE_SQL}`,
   assignmentsSql: `
     SELECT ${JOB_COLUMNS_SQL}, CASE WHEN ${IS_ACTIVE_SQL} THEN 'active' ELSE 'finished' END AS state
     FROM clothes_pickups pickup WHERE "partnerId" = :partnerId`,

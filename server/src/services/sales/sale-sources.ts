@@ -50,11 +50,12 @@ export const SALE_ACTIVITY_SOURCE: ActivitySource = {
 
 export const SALE_JOB_SOURCE: JobSource = {
   kind: 'purchase',
+  // Without coalesce the planner expects few open rows, and sorts the region in place of using the index.
   openJobsSql: `
     SELECT ${JOB_COLUMNS_SQL}, bid."amountKrw", "closesAt", "userId", "districtCode"
     FROM sale_listings listing
     LEFT JOIN bids bid ON bid."listingId" = listing.id AND bid."partnerId" = :partnerId
-    WHERE listing.status = 'bidding' AND :now < "closesAt"`,
+    WHERE listing.status = 'bidding' AND coalesce(:now < "closesAt", false)`,
   assignmentsSql: `
     SELECT ${JOB_COLUMNS_SQL}, bid."amountKrw", "closesAt", 'offered' AS state
     FROM sale_listings listing JOIN bids bid ON bid."listingId" = listing.id
