@@ -14,7 +14,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
-import { ApiError, FieldRuleError } from '../../platform/http/api-error.ts';
+import { ApiError } from '../../platform/http/api-error.ts';
 import { type DistrictScope, isDistrictInScope } from '../../platform/http/district-scope.ts';
 import { findNeighborhoodByName } from '../geo/boundaries.ts';
 import {
@@ -61,14 +61,6 @@ export class DistrictsService {
     return DISTRICTS.filter(({ code }) => isDistrictInScope(scope, code)).map(({ code }) =>
       toProfile(profilesByCode.get(code) ?? createDefaultProfile(code)),
     );
-  }
-
-  async assertStickersOnSale(manager: EntityManager, districtCode: string): Promise<void> {
-    const { isStickerSaleOpen } = await this.loadProfile(manager, districtCode);
-    if (!isStickerSaleOpen) {
-      const message = `district ${districtCode} has suspended the sale of stickers`;
-      throw new FieldRuleError('addressId', 'STICKERS_NOT_ON_SALE', message);
-    }
   }
 
   updateDetails(

@@ -73,9 +73,28 @@ export class PutOutDatesService {
 
   /** Throws an error of the field `putOutDate` unless `date` is on offer. */
   async getPutOutDate(manager: EntityManager, area: Area, date: string): Promise<PutOutDate> {
+    const profile = await this.districts.getProfile(manager, area.districtCode);
+    return this.validateDate(profile, area, date);
+  }
+
+  /** Like `getPutOutDate`, and also throws `STICKERS_NOT_ON_SALE`. */
+  async getDateForNewOrder(manager: EntityManager, area: Area, date: string): Promise<PutOutDate> {
+    const profile = await this.districts.getProfile(manager, area.districtCode);
+    if (!profile.isStickerSaleOpen) {
+      const message = `district ${area.districtCode} has suspended the sale of stickers`;
+      throw new FieldRuleError('addressId', 'STICKERS_NOT_ON_SALE', message);
+    }
+    return this.validateDate(profile, area, date);
+  }
+
+  private async validateDate(
+    profile: DistrictProfile,
+    area: Area,
+    date: string,
+  ): Promise<PutOutDate> {
     const now = this.clock.now();
     assertDateInRange(date, now);
-    const calendar = await this.getCalendar(manager, area.districtCode);
+    const calendar = await this.buildCalendar(profile);
     if (!isDateOnOffer(calendar, area.neighborhood, date, now)) {
       const message = `putOutDate must be a put-out date of district ${area.districtCode} for this address, received ${date}`;
       throw new FieldRuleError('putOutDate', 'PUT_OUT_DATE_UNAVAILABLE', message);
