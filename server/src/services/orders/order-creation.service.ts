@@ -3,7 +3,6 @@ import type { CreateOrderRequest, Order } from '@holgabun/contracts/orders/order
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
-import { DistrictsService } from '../../catalog/districts/districts.service.ts';
 import { PutOutDatesService } from '../../catalog/districts/put-out-dates.service.ts';
 import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
@@ -34,7 +33,6 @@ export class OrderCreationService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly addresses: AddressesService,
-    private readonly districts: DistrictsService,
     private readonly photos: PhotosService,
     private readonly pricing: OrderPricingService,
     private readonly putOutDates: PutOutDatesService,
@@ -66,8 +64,7 @@ export class OrderCreationService {
     const { id, userId, addressId, items, putOutDate, putOutLocation } = newOrder;
     await lockActiveUser(manager, userId);
     const address = await this.addresses.getAddressSnapshot(manager, userId, addressId);
-    await this.districts.assertStickersOnSale(manager, address.districtCode);
-    const { expectedCollectionDate } = await this.putOutDates.getPutOutDate(
+    const { expectedCollectionDate } = await this.putOutDates.getDateForNewOrder(
       manager,
       address,
       putOutDate,

@@ -5,7 +5,6 @@ import {
   UNPAID_ORDER_LIFETIME_MS,
 } from '@holgabun/contracts/orders/order-rules';
 import { addDuration } from '@holgabun/contracts/common/seoul-time';
-import { type FindOptionsWhere, MoreThan, Not } from 'typeorm';
 import type { OrderAmendmentEntity } from './amendments/order-amendment.entity.ts';
 import type { OrderEntity } from './order.entity.ts';
 
@@ -16,11 +15,6 @@ export function getUnpaidCutoff(now: Date): Date {
 
 export function isOrderExpired(order: OrderEntity, now: Date): boolean {
   return order.status === 'pending_payment' && order.createdAt <= getUnpaidCutoff(now);
-}
-
-/** The negation of `isOrderExpired`, as alternatives for a query. */
-export function buildUnexpiredConditions(now: Date): FindOptionsWhere<OrderEntity>[] {
-  return [{ status: Not('pending_payment') }, { createdAt: MoreThan(getUnpaidCutoff(now)) }];
 }
 
 type DatedOrder = Pick<OrderEntity, 'status' | 'putOutDate'>;

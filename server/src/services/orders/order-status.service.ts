@@ -31,10 +31,10 @@ export class OrderStatusService {
   ) {}
 
   /**
-   * Locks the orders in id order, which avoids deadlocks, loads their lines and applies the deadlines
-   * that have passed. The lock also covers the order's lines and amendments.
+   * Locks the orders in id order, which avoids deadlocks, and applies the deadlines that have passed.
+   * The lock also covers the order's lines and amendments.
    */
-  async lockOrders(
+  async lockOrdersWithoutLines(
     manager: EntityManager,
     where: FindOptionsWhere<OrderEntity>,
   ): Promise<OrderEntity[]> {
@@ -45,9 +45,17 @@ export class OrderStatusService {
     });
     const now = this.clock.now();
     const orders = rows.filter((order) => !isOrderExpired(order, now));
-    await loadLines(manager, orders);
     const dueOrders = orders.filter((order) => isDueForScheduling(order, now));
     await this.scheduleAtDeadline(manager, dueOrders);
+    return orders;
+  }
+
+  async lockOrders(
+    manager: EntityManager,
+    where: FindOptionsWhere<OrderEntity>,
+  ): Promise<OrderEntity[]> {
+    const orders = await this.lockOrdersWithoutLines(manager, where);
+    await loadLines(manager, orders);
     return orders;
   }
 

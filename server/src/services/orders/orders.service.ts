@@ -5,20 +5,16 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, IsNull, Not } from 'typeorm';
 import { PaymentsService } from '../../billing/payments/payments.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { mapPage } from '../../platform/database/pagination.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
 import { buildDeadlineChange } from '../../platform/status-history/deadline-change.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { OrderAmendmentEntity } from './amendments/order-amendment.entity.ts';
 import { OrderDatesService } from './order-dates.service.ts';
-import {
-  buildUnexpiredConditions,
-  isAmendmentPayable,
-  isDueForScheduling,
-  isOrderExpired,
-} from './order-deadlines.ts';
+import { isAmendmentPayable, isDueForScheduling, isOrderExpired } from './order-deadlines.ts';
 import { listOrderPhotoIds, loadLines } from './order-lines.ts';
+import { listUserOrders } from './order-list-queries.ts';
 import { toAmendment, toOrder } from './order-responses.ts';
 import { type OrderSelector, OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
@@ -36,14 +32,9 @@ export class OrdersService {
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
-  async listOrders(userId: string, { cursor, limit }: PageQuery): Promise<Page<Order>> {
+  async listOrders(userId: string, query: PageQuery): Promise<Page<Order>> {
     const now = this.clock.now();
-    const queryBuilder = this.dataSource
-      .createQueryBuilder(OrderEntity, 'orders')
-      .where({ userId })
-      .andWhere(buildUnexpiredConditions(now));
-    const page = await findNewestFirstPage(queryBuilder, { cursor, limit });
-    await loadLines(this.dataSource.manager, page.items);
+    const page = await listUserOrders(this.dataSource, userId, query, now);
     return mapPage(page, (order) => toOrder(order, now));
   }
 
