@@ -3,8 +3,9 @@ import { JOB_RECORD_TYPES } from '@holgabun/contracts/partners/job-board';
 import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
 import { PARTNER_KINDS } from '@holgabun/contracts/partners/partner-rules';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, IsNull } from 'typeorm';
 import { z } from 'zod';
+import { UserEntity } from '../../identity/users/user.entity.ts';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
@@ -64,6 +65,12 @@ export class NewJobAlertsService implements OnModuleInit {
       encryptedParams && this.encryption.decryptText(Buffer.from(encryptedParams, 'base64'));
     const params = messageParamsSchema.parse(JSON.parse(paramsJson ?? '{}'));
     const { manager } = this.dataSource;
+    // A deletion request has cancelled the record, and `params` must not outlive the purge.
+    if (
+      !(await manager.existsBy(UserEntity, { id: payload.userId, deletionRequestedAt: IsNull() }))
+    ) {
+      return;
+    }
     const type: NotificationType = `${kind}_job_posted`;
     const recipients = await listAlertRecipients(manager, { ...payload, type });
     await this.notifications.notifyUsers(
