@@ -35,7 +35,7 @@ export const plans: Translation<typeof korean> = {
   daysLeft: '{{count}} days left',
   daysLeft_one: '{{count}} day left',
   restart: 'Start again with this list',
-  steps: { list: 'List', proposal: 'Options', review: 'Review' },
+  steps: { list: 'List', proposal: 'Plan', review: 'Review' },
   rooms: {
     bedroom: 'Bedroom',
     livingRoom: 'Living room',
@@ -113,8 +113,8 @@ export const plans: Translation<typeof korean> = {
     useDate: 'Use the next put-out day, {{date}}',
   },
   totals: {
-    due: 'You pay now',
-    refundable: 'Can come back',
+    due: 'Pay now',
+    refundable: 'Refundable',
     refundHint: 'Up to {{amount}} comes back as items find takers',
   },
   photos: {
@@ -206,7 +206,7 @@ export const plans: Translation<typeof korean> = {
   },
   putOut: {
     title: 'To put out on {{date}}',
-    openOrder: 'Order',
+    openOrder: 'Open the sticker order',
     to_put_out: 'Put out',
     offered: 'If still here',
   },
@@ -228,8 +228,7 @@ export const plans: Translation<typeof korean> = {
   },
   move: {
     action: 'Move the deadline',
-    message:
-      'The put-out date and the posts move with it. A clothes or donation pickup after the new date is brought forward.',
+    message: 'The put-out date, the posts and any later pickup move too.',
     fixedMessage: 'The put-out date is already fixed, and stays.',
     submit: 'Move it',
     done: 'Deadline moved',

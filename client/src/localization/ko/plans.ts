@@ -109,7 +109,7 @@ export const plans = {
   },
   totals: {
     due: '지금 결제',
-    refundable: '돌려받을 수 있는 금액',
+    refundable: '환불 가능',
     refundHint: '물건이 주인을 찾으면 최대 {{amount}}을 돌려받아요',
   },
   photos: {
@@ -198,7 +198,7 @@ export const plans = {
   },
   putOut: {
     title: '{{date}}에 내놓을 것',
-    openOrder: '배출 신청',
+    openOrder: '배출 신청 내역 보기',
     to_put_out: '내놓을 물건',
     offered: '그때까지 남으면',
   },

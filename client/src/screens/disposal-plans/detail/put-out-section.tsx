@@ -3,7 +3,7 @@ import type { Order } from '@holgabun/contracts/orders/orders';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, Section, SummaryRow, Text } from '../../../components/ui';
+import { Button, Divider, Section, SummaryRow, Text } from '../../../components/ui';
 import { useReminderPermission } from '../../../hooks/use-put-out-reminders';
 import { formatDate } from '../../../localization/formatters';
 import { getRecordHref } from '../../../utils/record-links';
@@ -49,16 +49,16 @@ export function PutOutSection({ plan }: { plan: DisposalPlan }): ReactNode {
     return null;
   }
   return (
-    <Section
-      title={t('plans.putOut.title', { date: formatDate(order.putOutDate) })}
-      action={{
-        label: t('plans.putOut.openOrder'),
-        onPress: () => router.push(getRecordHref('order', order.id)),
-      }}
-    >
+    <Section title={t('plans.putOut.title', { date: formatDate(order.putOutDate) })}>
       <ReservationCard order={order} reservationNo={reservationNo}>
         <PutOutList plan={plan} order={order} />
       </ReservationCard>
+      <Button
+        label={t('plans.putOut.openOrder')}
+        variant="outline"
+        size="small"
+        onPress={() => router.push(getRecordHref('order', order.id))}
+      />
     </Section>
   );
 }

@@ -32,9 +32,9 @@ interface ListedItemRowProps extends Pick<DraftItem, 'name' | 'englishName' | 'q
 const ListedItemRow = memo(function ListedItemRow(props: ListedItemRowProps): ReactNode {
   const localName = getLocalName(props);
   return (
-    <View className="flex-row items-center gap-3 py-2 pl-4 pr-2">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2 pl-4 pr-2">
       <RowIcon icon={getPlanItemIcon(props.name)} size="small" />
-      <Text variant="label" className="flex-1">
+      <Text variant="label" className="shrink grow">
         {localName}
       </Text>
       <QuantityStepper

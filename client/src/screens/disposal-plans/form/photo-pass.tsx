@@ -93,12 +93,13 @@ export function PhotoPass({ form, items }: { form: PlanForm; items: PlannedItem[
       {finishedItems.length > 0 && (
         <View className="flex-row flex-wrap gap-x-2">
           {finishedItems.map((item) => (
-            <View key={item.key} className="w-[88px] gap-1">
+            <View key={item.key} className="gap-1">
               <Text
                 variant="caption"
                 weight="semibold"
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
+                className="w-[88px]"
               >
                 {getLocalName(item)}
               </Text>

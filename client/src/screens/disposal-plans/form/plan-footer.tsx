@@ -1,4 +1,5 @@
 import type { CreatePlanRequest, DisposalPlan } from '@holgabun/contracts/disposal-plans/plans';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { hasErrorCode } from '../../../api/api-error';
 import { PayButton } from '../../../components/payments/pay-button';
 import { Button, FormError, Text } from '../../../components/ui';
 import { useCreatePlan } from '../../../hooks/use-disposal-plans';
+import { useIsLargeText } from '../../../hooks/use-is-large-text';
 import type { PaymentFlow } from '../../../hooks/use-payment';
 import { type GetPhotoIds, useSubmitWithPhotos } from '../../../hooks/use-photo-uploads';
 import { createSubmitHandler } from '../../../hooks/use-zod-form';
@@ -15,40 +17,39 @@ import type { PlanDraft, PlanForm } from './plan-draft';
 import { listStickerLines, type PricedPlan } from './planned-items';
 import { hasItemsToCarry } from './review-step';
 
-// The footer stays on screen, so large text must leave room for the content.
-const MAX_FOOTER_TEXT_SCALE = 1.3;
-
+/** The footer stays on screen, so with large text it leaves this room to the content. */
 function RefundHint({ refundableKrw }: Pick<PricedPlan, 'refundableKrw'>): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  if (refundableKrw === 0 || isLargeText) {
+    return null;
+  }
   return (
-    refundableKrw > 0 && (
-      <Text
-        variant="caption"
-        weight="semibold"
-        color="primary"
-        maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}
-        className="text-center"
-      >
-        {t('plans.totals.refundHint', { amount: formatMoney(refundableKrw) })}
-      </Text>
-    )
+    <Text variant="caption" weight="semibold" color="primary" className="text-center">
+      {t('plans.totals.refundHint', { amount: formatMoney(refundableKrw) })}
+    </Text>
   );
 }
 
 export function PlanTotals({ plan }: { plan: PricedPlan }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const totals = [
     { label: t('plans.totals.due'), amountKrw: plan.totalKrw, color: 'foreground' },
     { label: t('plans.totals.refundable'), amountKrw: plan.refundableKrw, color: 'primary' },
   ] as const;
   return (
-    <View className="flex-row items-end gap-3">
+    <View className={clsx(!isLargeText && 'flex-row gap-3')}>
       {totals.map(({ label, amountKrw, color }) => (
-        <View key={label} accessible className="flex-1">
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}>
+        <View
+          key={label}
+          accessible
+          className={isLargeText ? 'flex-row flex-wrap justify-between gap-x-2' : 'flex-1'}
+        >
+          <Text variant="caption" color="muted">
             {label}
           </Text>
-          <Text variant="title" color={color} maxFontSizeMultiplier={1.1}>
+          <Text variant={isLargeText ? 'caption' : 'title'} weight="bold" color={color}>
             {formatMoney(amountKrw)}
           </Text>
         </View>

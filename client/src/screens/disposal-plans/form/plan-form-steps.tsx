@@ -99,11 +99,7 @@ export function PlanFormSteps({ payment, onCreated }: PlanFormStepsProps): React
         <FormError control={form.control} />
         {plan && <PlanTotals plan={plan} />}
         {isListStep && count > 0 && (
-          <SummaryRow
-            label={t('plans.list.listed')}
-            value={t('plans.pieceCount', { count })}
-            isEmphasized
-          />
+          <SummaryRow label={t('plans.list.listed')} value={t('plans.pieceCount', { count })} />
         )}
         <NextStepButton disabledReason={findDisabledReason()} onPress={steps.goToNextStep} />
       </>
