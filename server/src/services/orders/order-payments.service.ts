@@ -19,6 +19,7 @@ import {
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
 import { OrderDatesService } from './order-dates.service.ts';
+import { loadLines } from './order-lines.ts';
 import { OrderNotifier } from './order-notifier.service.ts';
 import { OrderStatusService } from './order-status.service.ts';
 import { ORDER_LIFECYCLE, OrderEntity } from './order.entity.ts';
@@ -59,7 +60,7 @@ export class OrderPaymentsService implements PayableHandler, OnModuleInit {
   }
 
   async lockPayable(manager: EntityManager, orderRef: string): Promise<Payable | null> {
-    const [order] = await this.orderStatus.lockOrders(manager, { id: orderRef });
+    const [order] = await this.orderStatus.lockOrdersWithoutLines(manager, { id: orderRef });
     if (!order) {
       return null;
     }
@@ -108,6 +109,7 @@ export class OrderPaymentsService implements PayableHandler, OnModuleInit {
     // An order for tomorrow can be created before midnight and paid after it.
     const putOutDate = await this.orderDates.resolvePutOutDate(manager, order, order.putOutDate);
     if (putOutDate !== order.putOutDate) {
+      await loadLines(manager, [order]);
       await this.orderDates.moveOrder(manager, order, putOutDate, SYSTEM_ACTOR);
       await this.notifier.notifyResidents(manager, [order], 'order_rescheduled');
     }
