@@ -23,6 +23,7 @@ export function listAlertRecipients(
     `SELECT "userId" FROM partners
      WHERE status = 'approved' AND regions && $1 AND $2 = ANY(kinds) AND "userId" <> $3
        AND id IS DISTINCT FROM $4
+       AND EXISTS (SELECT FROM users WHERE users.id = $3 AND "deletionRequestedAt" IS NULL)
      EXCEPT
      SELECT "userId" FROM notifications WHERE "recordId" = $5 AND type = $6 AND "createdAt" >= $7`,
     [
