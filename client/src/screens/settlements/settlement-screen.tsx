@@ -22,6 +22,7 @@ function SettlementSummary({ settlement }: { settlement: SettlementDetail }): Re
     <>
       <Card>
         <SettlementBadge settlement={settlement} />
+        <Text variant="title">{formatMoney(amountKrw)}</Text>
         <Text>{t(`settlements.explanations.${getSettlementState(settlement)}`)}</Text>
         {reason && <SummaryRow label={t('settlements.reason')} value={reason} />}
         <SummaryRow
