@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { account as korean } from '../ko/account';
 import type { Translation } from '../translation';
 
@@ -12,31 +13,7 @@ export const account: Translation<typeof korean> = {
     payout_resolved: 'Holgabun has confirmed the payment.',
   },
   statuses: {},
-  banks: {
-    kookmin: 'KB Kookmin Bank',
-    shinhan: 'Shinhan Bank',
-    woori: 'Woori Bank',
-    hana: 'Hana Bank',
-    nonghyup: 'NH NongHyup Bank',
-    ibk: 'Industrial Bank of Korea',
-    kakao: 'KakaoBank',
-    toss: 'Toss Bank',
-    kbank: 'Kbank',
-    sc: 'SC Bank Korea',
-    citi: 'Citibank Korea',
-    im: 'iM Bank',
-    busan: 'Busan Bank',
-    kyongnam: 'Kyongnam Bank',
-    kwangju: 'Kwangju Bank',
-    jeonbuk: 'Jeonbuk Bank',
-    jeju: 'Jeju Bank',
-    suhyup: 'Suhyup Bank',
-    kdb: 'Korea Development Bank',
-    post_office: 'Korea Post',
-    saemaul: 'MG Saemaul Geumgo',
-    credit_union: 'Credit Union',
-    savings_bank: 'Savings bank',
-  },
+  banks: labels.banks,
   payout: {
     title: 'Payout account',
     heading: 'Where should your money go?',

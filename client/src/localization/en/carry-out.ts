@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { carryOut as korean } from '../ko/carry-out';
 import type { Translation } from '../translation';
 
@@ -161,12 +162,7 @@ export const carryOut: Translation<typeof korean> = {
   extraCharge: {
     title: 'Extra charge',
     heading: 'Extra charge of {{amount}}',
-    statuses: {
-      pending: 'Awaiting answer',
-      paid: 'Paid',
-      declined: 'Declined',
-      withdrawn: 'Withdrawn',
-    },
+    statuses: labels.extraChargeStatuses,
     open: 'Ask for an extra charge',
     partnerHint:
       'The customer pays in the app, and it is added to your transfer. Do the extra work once it is paid, and never take cash.',

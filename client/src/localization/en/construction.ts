@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { construction as korean } from '../ko/construction';
 import type { Translation } from '../translation';
 
@@ -43,18 +44,7 @@ export const construction: Translation<typeof korean> = {
   wasteTypesLabel: 'Waste types',
   wasteTypesHint: 'Choose all that apply.',
   chooseWasteType: 'Choose at least one waste type.',
-  wasteTypes: {
-    concrete: 'Concrete',
-    wood: 'Wood',
-    tile: 'Tiles',
-    drywall: 'Drywall',
-    wallpaper: 'Wallpaper',
-    glass: 'Glass',
-    metal: 'Metal',
-    plastic: 'Plastic',
-    insulation: 'Insulation',
-    other: 'Other',
-  },
+  wasteTypes: labels.constructionWasteTypes,
   weight: 'Estimated weight',
   weightLimit: 'Under 5 tonnes',
   wholeProject: {
@@ -62,7 +52,7 @@ export const construction: Translation<typeof korean> = {
     message: 'Add up all waste from start to finish, even if it goes out in several loads.',
   },
   transport: 'Transport',
-  transportMethods: { special_bags: 'Special bags', hauler: 'Hauler' },
+  transportMethods: labels.transportMethods,
   transportDescriptions: {
     special_bags: 'Fewer than ten 20 L bags',
     hauler: 'A company takes it by truck',

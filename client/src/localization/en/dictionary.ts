@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { dictionary as korean } from '../ko/dictionary';
 import type { Translation } from '../translation';
 
@@ -14,16 +15,7 @@ export const dictionary: Translation<typeof korean> = {
   },
   statuses: {},
   title: 'Disposal dictionary',
-  wasteTypes: {
-    bulky: 'Bulky waste',
-    general: 'General waste',
-    recyclable: 'Recyclable',
-    electronic: 'E-waste',
-    food: 'Food waste',
-    hazardous: 'Hazardous',
-    non_combustible: 'Non-combustible',
-    construction: 'Construction waste',
-  },
+  wasteTypes: labels.wasteTypes,
   search: {
     label: 'Search for an item',
     placeholder: 'What has to go?',

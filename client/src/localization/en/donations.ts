@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { donations as korean } from '../ko/donations';
 import type { Translation } from '../translation';
 
@@ -26,7 +27,7 @@ export const donations: Translation<typeof korean> = {
   },
   title: 'Donate',
   goods: 'Goods',
-  kinds: { clothes: 'Clothes', books: 'Books' },
+  kinds: labels.donationKinds,
   acceptedItems: {
     clothes: 'Clean clothes, shoes and bags that are ready to wear',
     books: 'Unmarked books, children’s books and sets',

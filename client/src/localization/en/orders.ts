@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { orders as korean } from '../ko/orders';
 import type { Translation } from '../translation';
 
@@ -31,22 +32,7 @@ export const orders: Translation<typeof korean> = {
     order_refunded: 'We refunded {{amountKrw}} for {{itemName}}.',
   },
   statuses: {
-    order: {
-      pending_payment: 'Awaiting payment',
-      paid: 'Paid',
-      scheduled: 'Scheduled',
-      collected: 'Collected',
-      cancelled: 'Cancelled',
-      refunded: 'Refunded',
-      collection_failed: 'Not collected',
-      overdue: 'Late',
-      reported_still_here: 'Reported as still here',
-      reported_taken: 'Reported as taken',
-      result_undone: 'Result undone',
-      rescheduled: 'Date changed',
-      amended: 'Order changed',
-      reopened: 'Reopened',
-    },
+    order: labels.orderStatuses,
   },
   title: 'Buy a disposal sticker',
   items: 'Items',

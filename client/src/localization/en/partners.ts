@@ -1,14 +1,9 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { partners as korean } from '../ko/partners';
 import type { Translation } from '../translation';
 
 export const partners: Translation<typeof korean> = {
-  timeWindows: {
-    morning: '9 AM–noon',
-    afternoon: 'Noon–5 PM',
-    evening: '5–8 PM',
-    anyTime: 'Any time',
-    noneLeft: 'No times are left on this date. Choose another date.',
-  },
+  timeWindows: labels.timeWindows,
   errors: {
     TIME_WINDOW_ENDED: 'That time has passed. Choose a later one.',
     PARTNER_NOT_APPROVED: 'Only partners approved for this service can do this.',
@@ -47,7 +42,7 @@ export const partners: Translation<typeof korean> = {
   rating_one: '{{rating}} · 1 review',
   intermediaryNotice:
     'Holgabun is an intermediary, not a party to the contract. Each partner is responsible for their service.',
-  kinds: { carry_out: 'Carry-out', purchase: 'Used goods', clothes: 'Clothes' },
+  kinds: labels.partnerKinds,
   kindDescriptions: {
     carry_out: 'Move heavy items from the home to the collection point',
     purchase: 'Bid on appliances and furniture, and collect them',

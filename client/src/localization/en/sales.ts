@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { sales as korean } from '../ko/sales';
 import type { Translation } from '../translation';
 
@@ -56,26 +57,7 @@ export const sales: Translation<typeof korean> = {
     sale_job: { accepted: 'Bid won', payout_due: 'Check payout' },
   },
   title: 'Sell goods',
-  categories: {
-    refrigerator: 'Fridge',
-    kimchi_refrigerator: 'Kimchi fridge',
-    washing_machine: 'Washer',
-    dryer: 'Dryer',
-    air_conditioner: 'Air conditioner',
-    television: 'TV',
-    microwave: 'Microwave',
-    computer: 'Computer',
-    other_appliance: 'Other appliance',
-    sofa: 'Sofa',
-    bed: 'Bed',
-    wardrobe: 'Wardrobe',
-    dresser: 'Chest of drawers',
-    desk: 'Desk',
-    dining_table: 'Dining table',
-    chair: 'Chair',
-    bookcase: 'Bookcase',
-    other_furniture: 'Other furniture',
-  },
+  categories: labels.saleCategories,
   conditions: {
     A: { label: 'A · Like new', description: 'Hardly a mark, and everything works' },
     B: { label: 'B · Used', description: 'Small marks, but works as it should' },

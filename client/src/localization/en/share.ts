@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { share as korean } from '../ko/share';
 import type { Translation } from '../translation';
 
@@ -34,28 +35,8 @@ export const share: Translation<typeof korean> = {
     share_post_removed: '“{{title}}” was removed for breaking our rules.',
   },
   statuses: {
-    share_post: {
-      open: 'Available',
-      reserved: 'Reserved',
-      picked_up: 'Picked up',
-      expired: 'Expired',
-      deleted: 'Deleted',
-    },
-    pickup_request: {
-      pending: 'Requested',
-      accepted: 'Accepted',
-      declined: 'Closed',
-      done: 'Picked up',
-      other_accepted: 'Declined',
-      withdrawn: 'Withdrawn',
-      released: 'Cancelled',
-      no_show: 'No-show',
-      post_expired: 'Expired',
-      post_deleted: 'Post deleted',
-      post_reopened: 'Available again',
-      reservation_expired: 'Expired',
-      closed: 'Closed',
-    },
+    share_post: labels.sharePostStatuses,
+    pickup_request: labels.pickupRequestStatuses,
   },
   title: 'Free share',
   give: 'Give away',

@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { support as korean } from '../ko/support';
 import type { Translation } from '../translation';
 
@@ -9,7 +10,7 @@ export const support: Translation<typeof korean> = {
       'We’re sorry we didn’t answer in time. If you still need help, write again or call us.',
   },
   statuses: {
-    support_ticket: { open: 'Awaiting answer', answered: 'Answered', closed: 'Closed' },
+    support_ticket: labels.ticketStatuses,
   },
   title: 'Help',
   profileHint: 'Find an answer, call or write to us',

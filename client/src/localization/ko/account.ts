@@ -1,4 +1,4 @@
-import { KOREAN_BANK_NAMES } from '@holgabun/contracts/identity/bank-names';
+import * as labels from '@holgabun/contracts/common/korean-labels';
 
 export const account = {
   errors: { PAYOUT_ACCOUNT_REQUIRED: '입금 계좌가 아직 등록되지 않았어요.' },
@@ -11,7 +11,7 @@ export const account = {
     payout_resolved: '홀가분이 입금을 확인했어요.',
   },
   statuses: {},
-  banks: KOREAN_BANK_NAMES,
+  banks: labels.banks,
   payout: {
     title: '입금 계좌',
     heading: '판매 대금을 받을 계좌를 알려 주세요',

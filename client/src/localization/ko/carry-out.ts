@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const carryOut = {
   errors: {
     SAME_DAY_CUTOFF_PASSED:
@@ -152,7 +154,7 @@ export const carryOut = {
   extraCharge: {
     title: '추가 요금',
     heading: '추가 요금 {{amount}}',
-    statuses: { pending: '답변 대기', paid: '결제 완료', declined: '거절됨', withdrawn: '철회됨' },
+    statuses: labels.extraChargeStatuses,
     open: '추가 요금 요청',
     partnerHint:
       '고객이 앱에서 결제하면 정산에 더해져요. 결제를 확인한 뒤 작업하고, 현금은 받지 마세요.',

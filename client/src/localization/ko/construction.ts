@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const construction = {
   errors: {
     WEIGHT_LIMIT_EXCEEDED:
@@ -41,18 +43,7 @@ export const construction = {
   wasteTypesLabel: '폐기물 종류',
   wasteTypesHint: '나오는 것을 모두 골라 주세요.',
   chooseWasteType: '폐기물 종류를 하나 이상 골라 주세요.',
-  wasteTypes: {
-    concrete: '콘크리트·벽돌',
-    wood: '목재',
-    tile: '타일·도기',
-    drywall: '석고보드',
-    wallpaper: '벽지·장판',
-    glass: '유리',
-    metal: '금속',
-    plastic: '합성수지',
-    insulation: '단열재',
-    other: '기타',
-  },
+  wasteTypes: labels.constructionWasteTypes,
   weight: '예상 배출량',
   weightLimit: '5톤 미만',
   wholeProject: {
@@ -60,7 +51,7 @@ export const construction = {
     message: '여러 번 나눠 버리더라도 공사 시작부터 끝까지 나오는 양을 모두 더해 주세요.',
   },
   transport: '운반 방법',
-  transportMethods: { special_bags: '특수규격봉투', hauler: '운반 업체' },
+  transportMethods: labels.transportMethods,
   transportDescriptions: {
     special_bags: '20L 봉투 10장 미만일 때',
     hauler: '업체 차량으로 실어 갈 때',

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const dictionary = {
   errors: {
     DICTIONARY_NAME_TAKEN: '같은 이름의 품목이 이미 있어요.',
@@ -10,16 +12,7 @@ export const dictionary = {
   },
   statuses: {},
   title: '배출 사전',
-  wasteTypes: {
-    bulky: '대형폐기물',
-    general: '일반쓰레기',
-    recyclable: '재활용',
-    electronic: '폐가전',
-    food: '음식물쓰레기',
-    hazardous: '유해폐기물',
-    non_combustible: '불연성 쓰레기',
-    construction: '공사장 폐기물',
-  },
+  wasteTypes: labels.wasteTypes,
   search: {
     label: '버릴 물건 검색',
     placeholder: '무엇을 버리시나요?',

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const donations = {
   errors: {
     TAX_ID_REQUIRED: '영수증을 받으려면 주민등록번호가 필요해요.',
@@ -24,7 +26,7 @@ export const donations = {
   },
   title: '기부',
   goods: '기부 물품',
-  kinds: { clothes: '옷', books: '책' },
+  kinds: labels.donationKinds,
   acceptedItems: {
     clothes: '바로 입을 수 있는 깨끗한 옷, 신발, 가방',
     books: '낙서 없는 단행본, 아동 도서, 전집',

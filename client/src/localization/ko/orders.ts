@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const orders = {
   errors: {
     FEE_ITEM_UNAVAILABLE: '수수료표에서 빠진 품목이 있어요. 품목을 다시 골라 주세요.',
@@ -27,22 +29,7 @@ export const orders = {
     order_refunded: '{{itemName}} 배출 수수료 {{amountKrw}}을 환불했어요.',
   },
   statuses: {
-    order: {
-      pending_payment: '결제 대기',
-      paid: '결제 완료',
-      scheduled: '수거 예정',
-      collected: '수거 완료',
-      cancelled: '취소됨',
-      refunded: '환불 완료',
-      collection_failed: '미수거',
-      overdue: '수거 지연',
-      reported_still_here: '미수거 신고함',
-      reported_taken: '가져갔다고 알림',
-      result_undone: '수거 결과 되돌림',
-      rescheduled: '배출일 변경됨',
-      amended: '신청 변경됨',
-      reopened: '수거 완료 되돌림',
-    },
+    order: labels.orderStatuses,
   },
   title: '대형폐기물 배출 신청',
   items: '배출 품목',

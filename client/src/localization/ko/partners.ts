@@ -1,11 +1,7 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const partners = {
-  timeWindows: {
-    morning: '오전 9시~12시',
-    afternoon: '오후 12시~5시',
-    evening: '저녁 5시~8시',
-    anyTime: '시간 무관',
-    noneLeft: '이 날짜에는 남은 시간대가 없어요. 다른 날짜를 골라 주세요.',
-  },
+  timeWindows: labels.timeWindows,
   errors: {
     TIME_WINDOW_ENDED: '이미 지난 시간대예요. 다른 시간을 골라 주세요.',
     PARTNER_NOT_APPROVED: '이 서비스의 승인을 받은 파트너만 이용할 수 있어요.',
@@ -43,7 +39,7 @@ export const partners = {
   rating: '{{rating}} · 후기 {{count}}개',
   intermediaryNotice:
     '홀가분은 통신판매중개자로서 거래 당사자가 아니에요. 서비스와 거래의 책임은 각 파트너에게 있어요.',
-  kinds: { carry_out: '내려드림', purchase: '중고 매입', clothes: '헌옷 수거' },
+  kinds: labels.partnerKinds,
   kindDescriptions: {
     carry_out: '무거운 폐기물을 집 밖 배출 장소까지 옮겨요',
     purchase: '가전과 가구에 입찰하고 직접 수거해요',

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const sales = {
   errors: {
     BIDDING_CLOSED: '입찰이 마감됐어요.',
@@ -53,26 +55,7 @@ export const sales = {
     sale_job: { accepted: '낙찰', payout_due: '입금 확인 필요' },
   },
   title: '중고 판매',
-  categories: {
-    refrigerator: '냉장고',
-    kimchi_refrigerator: '김치냉장고',
-    washing_machine: '세탁기',
-    dryer: '건조기',
-    air_conditioner: '에어컨',
-    television: 'TV',
-    microwave: '전자레인지',
-    computer: '컴퓨터',
-    other_appliance: '기타 가전',
-    sofa: '소파',
-    bed: '침대',
-    wardrobe: '장롱',
-    dresser: '서랍장',
-    desk: '책상',
-    dining_table: '식탁',
-    chair: '의자',
-    bookcase: '책장',
-    other_furniture: '기타 가구',
-  },
+  categories: labels.saleCategories,
   conditions: {
     A: { label: 'A급 · 새것 같아요', description: '흠집이 거의 없고 모든 기능이 정상이에요' },
     B: { label: 'B급 · 사용감이 있어요', description: '작은 흠집은 있지만 쓰는 데 문제없어요' },

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const share = {
   errors: {
     AVAILABLE_UNTIL_PASSED: '이미 지난 시각이에요. 날짜나 시간을 다시 골라 주세요.',
@@ -33,28 +35,8 @@ export const share = {
     share_post_removed: '‘{{title}}’ 글이 운영 정책에 따라 삭제됐어요.',
   },
   statuses: {
-    share_post: {
-      open: '나눔 중',
-      reserved: '예약 중',
-      picked_up: '나눔 완료',
-      expired: '기간 만료',
-      deleted: '삭제됨',
-    },
-    pickup_request: {
-      pending: '수락 대기',
-      accepted: '예약 확정',
-      declined: '종료',
-      done: '나눔 완료',
-      other_accepted: '다른 이웃과 예약',
-      withdrawn: '신청 취소',
-      released: '예약 취소',
-      no_show: '약속 불참',
-      post_expired: '기간 만료',
-      post_deleted: '글 삭제됨',
-      post_reopened: '다시 신청 가능',
-      reservation_expired: '예약 만료',
-      closed: '종료',
-    },
+    share_post: labels.sharePostStatuses,
+    pickup_request: labels.pickupRequestStatuses,
   },
   title: '무료나눔',
   give: '나눔하기',

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const support = {
   errors: {},
   notifications: {
@@ -6,7 +8,7 @@ export const support = {
       '제때 답변드리지 못해 죄송해요. 아직 도움이 필요하면 다시 남기거나 전화해 주세요.',
   },
   statuses: {
-    support_ticket: { open: '답변 대기', answered: '답변 완료', closed: '종료' },
+    support_ticket: labels.ticketStatuses,
   },
   title: '고객센터',
   profileHint: '자주 묻는 질문, 전화, 문의',

@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/carry-out';
 
 export const carryOut: typeof korean.carryOut = {
@@ -20,12 +21,7 @@ export const carryOut: typeof korean.carryOut = {
   needsLadderTruck: 'Ladder truck',
   extraCharge: 'Extra charge',
   extraChargePhotos: 'Extra charge photos',
-  extraChargeStatuses: {
-    pending: 'Awaiting answer',
-    paid: 'Paid',
-    declined: 'Declined',
-    withdrawn: 'Withdrawn',
-  },
+  extraChargeStatuses: labels.extraChargeStatuses,
   overdueNotice:
     'This job is paid, and its date has passed. Call both parties. They can agree a new date or complete it in the app; otherwise cancel it for a full refund.',
   noLift: 'No lift',

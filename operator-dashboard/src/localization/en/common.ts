@@ -1,6 +1,8 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/common';
 
 export const common: typeof korean.common = {
+  banks: labels.banks,
   all: 'All',
   back: 'Back',
   close: 'Close',

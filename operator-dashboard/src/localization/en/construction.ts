@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/construction';
 
 export const construction: typeof korean.construction = {
@@ -20,22 +21,8 @@ export const construction: typeof korean.construction = {
     rejected: 'Rejected',
     withdrawn: 'Withdrawn',
   },
-  transportMethods: {
-    special_bags: 'Special bags',
-    hauler: 'Hauler',
-  },
-  wasteTypes: {
-    concrete: 'Concrete',
-    wood: 'Wood',
-    tile: 'Tiles',
-    drywall: 'Drywall',
-    wallpaper: 'Wallpaper',
-    glass: 'Glass',
-    metal: 'Metal',
-    plastic: 'Plastic',
-    insulation: 'Insulation',
-    other: 'Other',
-  },
+  transportMethods: labels.transportMethods,
+  wasteTypes: labels.constructionWasteTypes,
   accept: {
     label: 'Record acceptance',
     title: 'Did the district accept this report?',

@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/dictionary';
 
 export const dictionary: typeof korean.dictionary = {
@@ -32,16 +33,7 @@ export const dictionary: typeof korean.dictionary = {
     starter: 'Starter',
     operator: 'Operator',
   },
-  wasteTypes: {
-    bulky: 'Bulky waste',
-    general: 'General waste',
-    recyclable: 'Recyclable',
-    electronic: 'E-waste',
-    food: 'Food waste',
-    hazardous: 'Hazardous',
-    non_combustible: 'Non-combustible',
-    construction: 'Construction waste',
-  },
+  wasteTypes: labels.wasteTypes,
   services: {
     share: 'Free share',
     carry_out: 'Carry-out',
@@ -51,26 +43,7 @@ export const dictionary: typeof korean.dictionary = {
     large_e_waste: 'Large e-waste',
     small_e_waste: 'Small e-waste',
   },
-  saleCategories: {
-    refrigerator: 'Refrigerator',
-    kimchi_refrigerator: 'Kimchi refrigerator',
-    washing_machine: 'Washing machine',
-    dryer: 'Dryer',
-    air_conditioner: 'Air conditioner',
-    television: 'Television',
-    microwave: 'Microwave',
-    computer: 'Computer',
-    other_appliance: 'Other appliance',
-    sofa: 'Sofa',
-    bed: 'Bed',
-    wardrobe: 'Wardrobe',
-    dresser: 'Dresser',
-    desk: 'Desk',
-    dining_table: 'Dining table',
-    chair: 'Chair',
-    bookcase: 'Bookcase',
-    other_furniture: 'Other furniture',
-  },
+  saleCategories: labels.saleCategories,
   create: {
     label: 'Add',
     title: 'Add an entry',

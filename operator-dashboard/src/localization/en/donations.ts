@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/donations';
 
 export const donations: typeof korean.donations = {
@@ -15,10 +16,7 @@ export const donations: typeof korean.donations = {
   receiptRequested: 'Requested',
   receiptNotRequested: 'Not requested',
   downloadReceipt: 'Download the receipt',
-  kinds: {
-    clothes: 'Clothes',
-    books: 'Books',
-  },
+  kinds: labels.donationKinds,
   titles: {
     clothes: 'Clothes donation',
     books: 'Book donation',

@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/moderation';
 
 export const moderation: typeof korean.moderation = {
@@ -90,24 +91,12 @@ export const sharePosts: typeof korean.sharePosts = {
   availableUntil: 'Available until',
   requests: 'Pickup requests',
   picker: 'Picker',
-  statuses: {
-    open: 'Available',
-    reserved: 'Reserved',
-    picked_up: 'Picked up',
-    expired: 'Expired',
-    deleted: 'Deleted',
-  },
+  statuses: labels.sharePostStatuses,
   requestStatuses: {
-    pending: 'Requested',
-    accepted: 'Accepted',
-    declined: 'Closed',
-    done: 'Picked up',
+    ...labels.pickupRequestStatuses,
     other_accepted: 'Another picker accepted',
-    withdrawn: 'Withdrawn',
     released: 'Reservation cancelled',
-    no_show: 'No-show',
     post_expired: 'Post expired',
-    post_deleted: 'Post deleted',
     post_reopened: 'Can request again',
     reservation_expired: 'Reservation expired',
     closed: 'Closed by a block or suspension',

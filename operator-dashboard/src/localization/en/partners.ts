@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/partners';
 
 export const partners: typeof korean.partners = {
@@ -37,11 +38,7 @@ export const partners: typeof korean.partners = {
     rejected: 'Rejected',
     suspended: 'Suspended',
   },
-  kinds: {
-    carry_out: 'Carry-out',
-    purchase: 'Used goods',
-    clothes: 'Clothes',
-  },
+  kinds: labels.partnerKinds,
   documentTypes: {
     id_photo: 'ID photo',
     record_consent: 'Consent form',

@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/support';
 
 export const tickets: typeof korean.tickets = {
@@ -8,7 +9,7 @@ export const tickets: typeof korean.tickets = {
   erased: 'Erased with the account',
   waitingTime: 'Waiting',
   durations: { minutes: '{{value}} min', hours: '{{value}} h', days: '{{value}} d' },
-  statuses: { open: 'Unanswered', answered: 'Answered', closed: 'Closed' },
+  statuses: labels.ticketStatuses,
   assignee: 'Assignee',
   unassigned: 'Nobody',
   allAssignees: 'Any assignee',

@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/trades';
 
 export const trades: typeof korean.trades = {
@@ -6,12 +7,7 @@ export const trades: typeof korean.trades = {
   date: 'New date',
   timeWindow: 'Time',
   payout: 'Payout',
-  timeWindows: {
-    anyTime: 'Any time',
-    morning: '9 AM–noon',
-    afternoon: 'Noon–5 PM',
-    evening: '5–8 PM',
-  },
+  timeWindows: labels.timeWindows,
   statuses: {
     bidding: 'Taking bids',
     accepted: 'Bid accepted',
@@ -65,26 +61,7 @@ export const saleListings: typeof korean.saleListings = {
   closesAt: 'Bidding ends',
   price: 'Price',
   proposedPrice: 'Proposed price',
-  categories: {
-    refrigerator: 'Fridge',
-    kimchi_refrigerator: 'Kimchi fridge',
-    washing_machine: 'Washer',
-    dryer: 'Dryer',
-    air_conditioner: 'Air conditioner',
-    television: 'TV',
-    microwave: 'Microwave',
-    computer: 'Computer',
-    other_appliance: 'Other appliance',
-    sofa: 'Sofa',
-    bed: 'Bed',
-    wardrobe: 'Wardrobe',
-    dresser: 'Chest of drawers',
-    desk: 'Desk',
-    dining_table: 'Dining table',
-    chair: 'Chair',
-    bookcase: 'Bookcase',
-    other_furniture: 'Other furniture',
-  },
+  categories: labels.saleCategories,
 };
 
 export const clothesPickups: typeof korean.clothesPickups = {

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const carryOut = {
   description: '내려드림 신청의 진행 상황을 보고, 필요하면 취소해요.',
   empty: '이 상태의 신청이 없어요. 다른 상태를 골라 보세요.',
@@ -18,12 +20,7 @@ export const carryOut = {
   needsLadderTruck: '사다리차',
   extraCharge: '추가 요금',
   extraChargePhotos: '추가 요금 사진',
-  extraChargeStatuses: {
-    pending: '답변 대기',
-    paid: '결제 완료',
-    declined: '거절',
-    withdrawn: '철회',
-  },
+  extraChargeStatuses: labels.extraChargeStatuses,
   overdueNotice:
     '결제했지만 작업일이 지났어요. 양쪽에 전화해 주세요. 앱에서 일정을 다시 잡거나 작업을 완료하도록 안내하고, 어렵다면 취소해서 전액 환불해요.',
   noLift: '엘리베이터 없음',

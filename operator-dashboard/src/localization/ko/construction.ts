@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const construction = {
   description: '서울의 5톤 미만 공사장 생활폐기물 신고예요. 구청의 처리 결과를 기록해요.',
   empty: '이 상태의 신고가 없어요. 지난 신고는 전체에서 볼 수 있어요.',
@@ -17,22 +19,8 @@ export const construction = {
     rejected: '반려',
     withdrawn: '철회',
   },
-  transportMethods: {
-    special_bags: '특수규격봉투',
-    hauler: '운반 업체',
-  },
-  wasteTypes: {
-    concrete: '폐콘크리트',
-    wood: '폐목재',
-    tile: '폐타일',
-    drywall: '석고보드',
-    wallpaper: '벽지',
-    glass: '폐유리',
-    metal: '금속',
-    plastic: '폐합성수지',
-    insulation: '단열재',
-    other: '기타',
-  },
+  transportMethods: labels.transportMethods,
+  wasteTypes: labels.constructionWasteTypes,
   accept: {
     label: '수리 기록',
     title: '구청이 신고를 수리했나요?',

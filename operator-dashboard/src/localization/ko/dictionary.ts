@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const dictionary = {
   description: '앱에서 검색되는 품목과 버리는 방법을 관리해요.',
   find: '품목 이름 또는 다른 이름',
@@ -29,16 +31,7 @@ export const dictionary = {
     starter: '기본',
     operator: '운영자',
   },
-  wasteTypes: {
-    bulky: '대형폐기물',
-    general: '일반쓰레기',
-    recyclable: '재활용품',
-    electronic: '폐가전',
-    food: '음식물쓰레기',
-    hazardous: '유해폐기물',
-    non_combustible: '불연성 폐기물',
-    construction: '공사장 폐기물',
-  },
+  wasteTypes: labels.wasteTypes,
   services: {
     share: '무료나눔',
     carry_out: '내려드림',
@@ -48,26 +41,7 @@ export const dictionary = {
     large_e_waste: '대형 폐가전 무상수거',
     small_e_waste: '소형 폐가전 무상수거',
   },
-  saleCategories: {
-    refrigerator: '냉장고',
-    kimchi_refrigerator: '김치냉장고',
-    washing_machine: '세탁기',
-    dryer: '건조기',
-    air_conditioner: '에어컨',
-    television: 'TV',
-    microwave: '전자레인지',
-    computer: '컴퓨터',
-    other_appliance: '기타 가전',
-    sofa: '소파',
-    bed: '침대',
-    wardrobe: '옷장',
-    dresser: '서랍장',
-    desk: '책상',
-    dining_table: '식탁',
-    chair: '의자',
-    bookcase: '책장',
-    other_furniture: '기타 가구',
-  },
+  saleCategories: labels.saleCategories,
   create: {
     label: '추가',
     title: '품목 추가',

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const donations = {
   description: '수거를 기록하고, 기부 단체의 평가액으로 기부금 영수증을 발급해요.',
   empty: '이 상태의 기부가 없어요. 다른 상태를 골라 보세요.',
@@ -13,10 +15,7 @@ export const donations = {
   receiptRequested: '신청함',
   receiptNotRequested: '신청 안 함',
   downloadReceipt: '영수증 내려받기',
-  kinds: {
-    clothes: '의류',
-    books: '도서',
-  },
+  kinds: labels.donationKinds,
   titles: {
     clothes: '의류 기부',
     books: '도서 기부',

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const moderation = {
   description: '사용자가 신고한 나눔 글, 메시지, 후기, 사용자를 신고 당시 내용으로 확인해요.',
   empty: '이 상태의 신고가 없어요. 지난 신고는 전체에서 볼 수 있어요.',
@@ -87,28 +89,8 @@ export const sharePosts = {
   availableUntil: '나눔 마감',
   requests: '나눔 신청',
   picker: '신청한 사람',
-  statuses: {
-    open: '나눔 중',
-    reserved: '예약 중',
-    picked_up: '나눔 완료',
-    expired: '기간 만료',
-    deleted: '삭제됨',
-  },
-  requestStatuses: {
-    pending: '수락 대기',
-    accepted: '예약 확정',
-    declined: '종료',
-    done: '나눔 완료',
-    other_accepted: '다른 이웃과 예약',
-    withdrawn: '신청 취소',
-    released: '예약 취소',
-    no_show: '약속 불참',
-    post_expired: '기간 만료',
-    post_deleted: '글 삭제됨',
-    post_reopened: '다시 신청 가능',
-    reservation_expired: '예약 만료',
-    closed: '차단·이용 정지로 종료',
-  },
+  statuses: labels.sharePostStatuses,
+  requestStatuses: { ...labels.pickupRequestStatuses, closed: '차단·이용 정지로 종료' },
   clearNoShow: {
     label: '불참 기록 지우기',
     title: '약속 불참 기록을 지울까요?',

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const partners = {
   description: '서류를 보고 세 가지 확인을 마친 뒤 승인해요.',
   find: '상호 또는 사업자등록번호',
@@ -35,11 +37,7 @@ export const partners = {
     rejected: '반려',
     suspended: '활동 정지',
   },
-  kinds: {
-    carry_out: '내려드림',
-    purchase: '중고 매입',
-    clothes: '헌옷 수거',
-  },
+  kinds: labels.partnerKinds,
   documentTypes: {
     id_photo: '신분증',
     record_consent: '조회 동의서',

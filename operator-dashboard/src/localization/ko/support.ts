@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const tickets = {
   description: '오래 기다린 문의부터 보여요. 답변 후 7일 동안 회신이 없으면 자동으로 종료돼요.',
   empty: '조건에 맞는 문의가 없어요. 지난 문의는 전체에서 볼 수 있어요.',
@@ -6,7 +8,7 @@ export const tickets = {
   erased: '탈퇴로 삭제된 내용',
   waitingTime: '대기 시간',
   durations: { minutes: '{{value}}분', hours: '{{value}}시간', days: '{{value}}일' },
-  statuses: { open: '답변 대기', answered: '답변 완료', closed: '종료' },
+  statuses: labels.ticketStatuses,
   assignee: '담당자',
   unassigned: '없음',
   allAssignees: '모든 담당자',

@@ -1,15 +1,12 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const trades = {
   seller: '판매자',
   visit: '방문 일정',
   date: '바꿀 날짜',
   timeWindow: '방문 시간',
   payout: '판매 대금',
-  timeWindows: {
-    anyTime: '시간 무관',
-    morning: '오전 9시~12시',
-    afternoon: '오후 12시~5시',
-    evening: '저녁 5시~8시',
-  },
+  timeWindows: labels.timeWindows,
   statuses: {
     bidding: '입찰 중',
     accepted: '판매 확정',
@@ -63,26 +60,7 @@ export const saleListings = {
   closesAt: '입찰 마감',
   price: '판매 가격',
   proposedPrice: '조정 요청 가격',
-  categories: {
-    refrigerator: '냉장고',
-    kimchi_refrigerator: '김치냉장고',
-    washing_machine: '세탁기',
-    dryer: '건조기',
-    air_conditioner: '에어컨',
-    television: 'TV',
-    microwave: '전자레인지',
-    computer: '컴퓨터',
-    other_appliance: '기타 가전',
-    sofa: '소파',
-    bed: '침대',
-    wardrobe: '장롱',
-    dresser: '서랍장',
-    desk: '책상',
-    dining_table: '식탁',
-    chair: '의자',
-    bookcase: '책장',
-    other_furniture: '기타 가구',
-  },
+  categories: labels.saleCategories,
 };
 
 export const clothesPickups = {

@@ -2,7 +2,6 @@ import {
   isPayoutOutstanding,
   type OperatorPayoutDetail,
 } from '@holgabun/contracts/billing/payouts';
-import { KOREAN_BANK_NAMES } from '@holgabun/contracts/identity/bank-names';
 import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
@@ -58,7 +57,7 @@ export function PayoutDialog({
         <Detail label={t('payouts.bankAccount')}>
           {bankAccount && (
             <CaptionedText caption={bankAccount.holderName}>
-              {KOREAN_BANK_NAMES[bankAccount.bank]} {bankAccount.accountNo}
+              {t(`common.banks.${bankAccount.bank}`)} {bankAccount.accountNo}
             </CaptionedText>
           )}
         </Detail>
