@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { settlements as korean } from '../ko/settlements';
 import type { Translation } from '../translation';
 
@@ -7,14 +8,7 @@ export const settlements: Translation<typeof korean> = {
   title: 'Settlement',
   emptyTitle: 'No settlements yet',
   emptyMessage: 'A settlement appears here once we fix the amount for your completed jobs.',
-  states: {
-    reserved: 'Scheduled',
-    transferred: 'Transferred',
-    repaid: 'Repaid',
-    offset: 'Offset',
-    voided: 'Cancelled',
-    reversed: 'Reversed',
-  },
+  states: labels.settlementStatuses,
   explanations: {
     reserved: 'The amount is fixed. We will tell you when we have sent it.',
     transferred: 'We sent this amount to your account.',

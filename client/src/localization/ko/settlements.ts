@@ -1,17 +1,12 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const settlements = {
   listTitle: '정산 내역',
   linkDescription: '이체별 내역과 엑셀 파일',
   title: '정산 상세',
   emptyTitle: '아직 정산 내역이 없어요',
   emptyMessage: '완료한 작업의 정산 금액이 정해지면 여기에서 볼 수 있어요.',
-  states: {
-    reserved: '이체 예정',
-    transferred: '이체 완료',
-    repaid: '반환 완료',
-    offset: '상계 완료',
-    voided: '취소됨',
-    reversed: '이체 취소',
-  },
+  states: labels.settlementStatuses,
   explanations: {
     reserved: '금액이 정해졌어요. 계좌로 보내면 알려 드릴게요.',
     transferred: '정산금을 계좌로 보냈어요.',

@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/orders';
 
 export const orders: typeof korean.orders = {
@@ -10,22 +11,7 @@ export const orders: typeof korean.orders = {
   itemSummary: '{{itemName}} and {{otherCount}} more',
   viewPayments: 'View payments',
   failureNote: 'Note to the resident (optional)',
-  statuses: {
-    pending_payment: 'Awaiting payment',
-    paid: 'Paid',
-    scheduled: 'Scheduled',
-    collected: 'Collected',
-    cancelled: 'Cancelled',
-    refunded: 'Refunded',
-    collection_failed: 'Not collected',
-    overdue: 'Overdue',
-    reported_still_here: 'Resident: still here',
-    reported_taken: 'Resident: it was taken',
-    result_undone: 'Result undone',
-    rescheduled: 'Date changed',
-    amended: 'Order changed',
-    reopened: 'Reopened',
-  },
+  statuses: { ...labels.orderStatuses, overdue: 'Overdue', reported_still_here: 'Resident: still here', reported_taken: 'Resident: it was taken' },
   amendment: {
     charged: '₩{{amountKrw, number}} paid',
     refunded: '₩{{amountKrw, number}} refund',

@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/settlements';
 
 export const settlements: typeof korean.settlements = {
@@ -8,14 +9,7 @@ export const settlements: typeof korean.settlements = {
     'Nothing to settle. A job appears when the customer confirms it, or 72 hours after completion.',
   batches: 'Batches',
   noBatches: 'No batch matches. Export the transfers or try another status.',
-  statuses: {
-    reserved: 'To transfer',
-    transferred: 'Transferred',
-    repaid: 'Repaid',
-    offset: 'Offset',
-    voided: 'Voided',
-    reversed: 'Reversed',
-  },
+  statuses: { ...labels.settlementStatuses, reserved: 'To transfer', voided: 'Voided' },
   account: 'Bank account',
   hasAccount: 'On file',
   noAccount: 'Missing',

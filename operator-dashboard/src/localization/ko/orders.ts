@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const orders = {
   description: '대형폐기물 배출 신청을 찾아 수거 결과를 기록하거나 환불해요.',
   empty:
@@ -9,22 +11,7 @@ export const orders = {
   itemSummary: '{{itemName}} 외 {{otherCount}}건',
   viewPayments: '결제 내역 보기',
   failureNote: '신청자에게 남길 말 (선택)',
-  statuses: {
-    pending_payment: '결제 대기',
-    paid: '결제 완료',
-    scheduled: '수거 예정',
-    collected: '수거 완료',
-    cancelled: '취소',
-    refunded: '환불 완료',
-    collection_failed: '미수거',
-    overdue: '수거 지연',
-    reported_still_here: '신청자: 아직 있어요',
-    reported_taken: '신청자: 가져갔어요',
-    result_undone: '수거 결과 되돌림',
-    rescheduled: '배출일 변경',
-    amended: '신청 변경',
-    reopened: '수거 완료 되돌림',
-  },
+  statuses: { ...labels.orderStatuses, reported_still_here: '신청자: 아직 있어요', reported_taken: '신청자: 가져갔어요' },
   amendment: {
     charged: '{{amountKrw, number}}원 추가 결제',
     refunded: '{{amountKrw, number}}원 환불',

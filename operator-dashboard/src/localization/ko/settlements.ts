@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const settlements = {
   description: '이체 목록을 만들어 은행에서 송금한 뒤, 정산 건마다 이체를 기록해요.',
   balances: '정산 대기',
@@ -5,14 +7,7 @@ export const settlements = {
     '정산할 작업이 없어요. 신청자가 완료를 확인하거나 완료 후 72시간이 지나면 여기에 나타나요.',
   batches: '정산 건',
   noBatches: '해당하는 정산 건이 없어요. 이체 목록을 만들거나 다른 상태를 골라 주세요.',
-  statuses: {
-    reserved: '이체 대기',
-    transferred: '이체 완료',
-    repaid: '반환 완료',
-    offset: '상계 완료',
-    voided: '취소',
-    reversed: '이체 취소',
-  },
+  statuses: { ...labels.settlementStatuses, reserved: '이체 대기', voided: '취소' },
   account: '정산 계좌',
   hasAccount: '등록',
   noAccount: '미등록',

@@ -1,14 +1,11 @@
 import type { SettlementBalance } from '@holgabun/contracts/billing/settlements';
 import { bankAccountSchema, BANKS } from '@holgabun/contracts/identity/bank-account';
-import { KOREAN_BANK_NAMES } from '@holgabun/contracts/identity/bank-names';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setPayeeBankAccount } from '../../api/settlements';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { SelectField, TextField } from '../../components/form-fields';
 import { useZodForm } from '../../hooks/use-zod-form';
-
-const BANK_OPTIONS = BANKS.map((bank) => ({ value: bank, label: KOREAN_BANK_NAMES[bank] }));
 
 export function BankAccountDialog({
   balance,
@@ -31,7 +28,7 @@ export function BankAccountDialog({
         control={form.control}
         name="bank"
         label={t('settlements.bank')}
-        options={BANK_OPTIONS}
+        options={BANKS.map((bank) => ({ value: bank, label: t(`common.banks.${bank}`) }))}
       />
       <TextField
         control={form.control}

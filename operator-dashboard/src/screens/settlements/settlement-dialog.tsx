@@ -4,7 +4,6 @@ import {
   type Settlement,
   type SettlementEntry,
 } from '@holgabun/contracts/billing/settlements';
-import { KOREAN_BANK_NAMES } from '@holgabun/contracts/identity/bank-names';
 import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -110,7 +109,7 @@ export function SettlementDialog({
         </Detail>
         <Detail label={t('settlements.account')}>
           {bankAccount &&
-            `${KOREAN_BANK_NAMES[bankAccount.bank]} ${bankAccount.accountNo} · ${bankAccount.holderName}`}
+            `${t(`common.banks.${bankAccount.bank}`)} ${bankAccount.accountNo} · ${bankAccount.holderName}`}
         </Detail>
         <Detail label={t('settlements.businessNo')}>
           {formatBusinessNo(settlement.businessNo)}

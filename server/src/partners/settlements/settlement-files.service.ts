@@ -1,6 +1,6 @@
 import type { SettlementEntry, SettlementLink } from '@holgabun/contracts/billing/settlements';
 import { addDuration, getSeoulDate, MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
-import { KOREAN_BANK_NAMES } from '@holgabun/contracts/identity/bank-names';
+import * as koreanLabels from '@holgabun/contracts/common/korean-labels';
 import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import { DataSource } from 'typeorm';
@@ -28,7 +28,7 @@ const TRANSFER_COLUMNS: ExportColumn<SettlementEntity & Payee>[] = [
   { header: '사업자등록번호', getValue: (transfer) => formatBusinessNo(transfer.businessNo) },
   {
     header: '은행',
-    getValue: ({ bankAccount }) => bankAccount && KOREAN_BANK_NAMES[bankAccount.bank],
+    getValue: ({ bankAccount }) => bankAccount && koreanLabels.banks[bankAccount.bank],
   },
   {
     header: '계좌번호',
