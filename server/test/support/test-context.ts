@@ -57,6 +57,7 @@ export function createTestContext(
     });
     await createStorage({ databaseUrl, mediaDirectory });
     Object.assign(testContext, await startApplication({ config, ...createStandIns() }));
+    testContext.clock.moveTo(startInstant);
   });
 
   beforeEach(() => {
