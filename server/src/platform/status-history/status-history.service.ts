@@ -170,7 +170,8 @@ export class StatusHistoryService implements PersonalDataProvider {
     return { statusReasons };
   }
 
-  private async callListeners(...parameters: Parameters<ChangeListener>): Promise<void> {
+  /** A service also calls it for a change that has no timeline row. */
+  async callListeners(...parameters: Parameters<ChangeListener>): Promise<void> {
     for (const listener of this.listeners) {
       await listener(...parameters);
     }
