@@ -9,6 +9,22 @@ import { COMMON_ENTRY_IDS } from './starter/starter-entries.ts';
 const KOREAN_COLLATOR = new Intl.Collator('ko');
 const ENTRIES_PER_EVENT_LOOP_TURN = 10;
 
+interface SearchableFeeRow extends PricedFeeLabel {
+  category: string;
+}
+
+// The rows of a cached fee list are searched on every keystroke.
+const searchTextsByRow = new WeakMap<SearchableFeeRow, string>();
+
+function getSearchText(row: SearchableFeeRow): string {
+  let text = searchTextsByRow.get(row);
+  if (text === undefined) {
+    text = normalizeName(`${row.category} ${row.itemName} ${row.sizeLabel}`);
+    searchTextsByRow.set(row, text);
+  }
+  return text;
+}
+
 /** Every entry at one revision, with its indexes. */
 export class Dictionary {
   readonly entries: OperatorEntry[];
@@ -49,7 +65,7 @@ export class Dictionary {
   }
 
   /** Returns the rows of the entry that `query` names, then those whose text has its words. */
-  async searchFeeRows<Row extends PricedFeeLabel & { category: string }>(
+  async searchFeeRows<Row extends SearchableFeeRow>(
     query: string,
     rows: readonly Row[],
   ): Promise<Row[]> {
@@ -58,8 +74,8 @@ export class Dictionary {
     const matches = entry && this.feeMatcher.matchRows(entry, rows);
     const entryRows = matches ? [...matches.feeItems, ...matches.relatedFeeItems] : [];
     const words = query.split(/\s+/).map(normalizeName);
-    const textRows = rows.filter(({ category, itemName, sizeLabel }) => {
-      const text = normalizeName(`${category} ${itemName} ${sizeLabel}`);
+    const textRows = rows.filter((row) => {
+      const text = getSearchText(row);
       return words.every((word) => text.includes(word));
     });
     return [...new Set([...entryRows, ...textRows])];
