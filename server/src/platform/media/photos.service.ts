@@ -65,12 +65,25 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
   }
 
   /** Adds the photos to `recordId`. Throws unless `ownerId` uploaded every one. */
-  async attachPhotos(
+  attachPhotos(
     manager: EntityManager,
     ownerId: string,
     photoIds: string[],
     recordId: string,
   ): Promise<void> {
+    return this.attachRecordPhotos(manager, ownerId, [{ id: recordId, photoIds }]);
+  }
+
+  /** Like `attachPhotos`, for several records in the same two statements. */
+  async attachRecordPhotos(
+    manager: EntityManager,
+    ownerId: string,
+    records: { id: string; photoIds: string[] }[],
+  ): Promise<void> {
+    const attachments = records.flatMap((record) =>
+      record.photoIds.map((photoId) => ({ photoId, recordId: record.id })),
+    );
+    const photoIds = attachments.map(({ photoId }) => photoId);
     if (photoIds.length === 0) {
       return;
     }
@@ -90,7 +103,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
       .createQueryBuilder()
       .insert()
       .into(PhotoAttachmentEntity)
-      .values(photoIds.map((photoId) => ({ photoId, recordId })))
+      .values(attachments)
       .orIgnore()
       .execute();
   }

@@ -169,9 +169,7 @@ export class SaleListingsService {
     const closesAt = addDuration(createdAt, BIDDING_DURATION_MS);
     const countOpen = (): Promise<number> => countOpenListings(manager, userId, createdAt);
     await this.quotas.consumeQuota(manager, userId, 'sale_listing', countOpen, listings.length);
-    for (const { id, photoIds } of listings) {
-      await this.photos.attachPhotos(manager, userId, photoIds, id);
-    }
+    await this.photos.attachRecordPhotos(manager, userId, listings);
     const rows = listings.map((fields) => ({
       ...fields,
       ...seller,

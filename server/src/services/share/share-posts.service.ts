@@ -94,8 +94,8 @@ export class SharePostsService {
     posts.forEach((post) => this.assertAvailableUntil(post.availableUntil));
     const texts = posts.flatMap((post) => [post.title, post.description]);
     await this.prohibitedTerms.assertTextsAllowed(manager, texts);
-    for (const { id, photoIds } of posts) {
-      await this.photos.attachPhotos(manager, userId, photoIds, id);
+    await this.photos.attachRecordPhotos(manager, userId, posts);
+    for (const { id } of posts) {
       await this.alertDelivery.enqueueAlerts(manager, id);
     }
     const rows = posts.map((post) => ({
