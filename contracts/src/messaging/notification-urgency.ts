@@ -30,6 +30,8 @@ export const NOTIFICATION_URGENCIES = {
 
   pickup_accepted: 'urgent',
   pickup_released: 'urgent',
+  pickup_no_show: 'urgent',
+  pickup_reservation_expired: 'urgent_daytime',
   share_post_deleted: 'urgent',
 
   partner_approved: 'urgent',
@@ -39,6 +41,7 @@ export const NOTIFICATION_URGENCIES = {
   quote_received: 'urgent_once',
   quote_booked: 'urgent',
   chosen_quote_withdrawn: 'urgent',
+  carry_out_completed: 'urgent',
   carry_out_cancelled: 'urgent',
   carry_out_refunded: 'immediate',
   carry_out_job_cancelled: 'urgent',
@@ -56,6 +59,8 @@ export const NOTIFICATION_URGENCIES = {
   sale_bid_accepted: 'urgent',
   sale_collection_scheduled: 'urgent',
   sale_price_proposed: 'urgent',
+  sale_price_approved: 'urgent',
+  sale_price_declined: 'urgent',
   sale_cancelled: 'urgent',
   sale_reopened: 'urgent',
   sale_rescheduled: 'urgent',
@@ -70,6 +75,7 @@ export const NOTIFICATION_URGENCIES = {
   clothes_claimed: 'urgent',
   clothes_released: 'urgent',
   clothes_unclaimed: 'urgent_daytime',
+  clothes_expired: 'urgent_daytime',
   clothes_cancelled: 'urgent',
   clothes_rescheduled: 'urgent',
   clothes_weight_corrected: 'urgent',

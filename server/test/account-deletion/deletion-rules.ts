@@ -22,12 +22,11 @@ export const TABLES_BY_DELETION_RULE = {
     'sessions',
     'sms_messages',
     'sms_settings',
-    'support_messages',
     'support_notes',
     'user_blocks',
     'user_sanctions',
   ],
-  /** Rows that another party needs remain, without personal values. */
+  /** Rows that another party needs remain, with personal values erased or encrypted. */
   anonymized: [
     'access_log_entries',
     'audit_entries',
@@ -57,6 +56,7 @@ export const TABLES_BY_DELETION_RULE = {
     'share_posts',
     'statement_entries',
     'status_changes',
+    'support_messages',
     'support_tickets',
     'users',
   ],

@@ -64,6 +64,29 @@ describe("a resident's carry-out data", () => {
   });
 });
 
+describe('the text of a dispute', () => {
+  it('stays readable for operators after the purge of both parties', async () => {
+    const fixture = await createCompletedAssignment(testContext);
+    const { id } = await getSuccessBody(postDispute(fixture));
+    const operator = await signInOperator(testContext);
+
+    await carryOutData.purgeRecords(fixture.resident);
+    await carryOutData.purgeRecords(fixture.partner);
+
+    const response = await operator.apiClient.get(`/operator/claims/${id}`);
+    expect(response.body.reason).toBe('벽이 긁혔어요');
+  });
+
+  it("is hidden from the partner after the resident's purge", async () => {
+    const fixture = await createCompletedAssignment(testContext);
+    await postDispute(fixture);
+
+    await carryOutData.purgeRecords(fixture.resident);
+
+    expect(JSON.stringify(await getAssignment(fixture))).not.toMatch(/긁혔어요|encrypted/);
+  });
+});
+
 describe("a partner's data", () => {
   it('cancels and refunds their bookings', async () => {
     const fixture = await createBookedAssignment(testContext);

@@ -9,7 +9,10 @@ import {
 } from '../support/accounts.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { createConstructionReport } from '../support/construction.ts';
+import { createDonor, createReceiptedDonation } from '../support/donations.ts';
 import { createFeeItem } from '../support/fees.ts';
+import { createPaidOrder } from '../support/orders.ts';
+import { createPayableAssignment, reserveBatch } from '../support/settlements.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -44,6 +47,41 @@ describe('the access log', () => {
         subjects: [{ id: resident.id, name: '박순자' }],
       },
     ]);
+  });
+
+  it('records a resident inside an exported collection list', async () => {
+    const { putOutDate } = await createPaidOrder(testContext, resident);
+    const admin = await signInOperator(testContext);
+
+    await admin.apiClient.get('/operator/collection-lists/export', {
+      districtCode: '11680',
+      putOutDate,
+    });
+
+    expect(await listResidentEntries()).toHaveLength(1);
+  });
+
+  it('records a payee inside an exported transfer file', async () => {
+    const { partner } = await createPayableAssignment(testContext);
+    await reserveBatch(testContext, partner);
+    const admin = await signInOperator(testContext);
+
+    await admin.apiClient.get('/operator/settlements/export');
+
+    const entries = await listItems(admin, '/operator/access-log', { userId: partner.id });
+    expect(entries.map((entry) => entry.url)).toContain('/operator/settlements/export');
+  });
+
+  it('records the donor of a receipt that is opened from the register', async () => {
+    const donor = await createDonor(testContext);
+    await createReceiptedDonation(testContext, donor);
+    const admin = await signInOperator(testContext);
+    const [{ id }] = await listItems(admin, '/operator/donation-receipts');
+
+    await admin.apiClient.get(`/operator/donation-receipts/${id}/file`);
+
+    const entries = await listItems(admin, '/operator/access-log', { userId: donor.id });
+    expect(entries.map((entry) => entry.url)).toContain(`/operator/donation-receipts/${id}/file`);
   });
 
   it('records a search without its text', async () => {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { describe, expect, it } from 'vitest';
 import { purgeAccount, requestDeletion, runJobsAfterDays } from '../support/account-deletion.ts';
 import {
@@ -302,7 +303,44 @@ describe('closing', () => {
     expect(await listNotificationTypes(resident)).toEqual(expectedTypes);
   });
 
-  it('keeps a purged user’s ticket without its text', async () => {
+  it('shows a ticket as closed at its timeout, before any job runs', async () => {
+    const fixture = await createOpenTicket(testContext);
+    await postAnswer(fixture);
+
+    testContext.clock.advanceBy(7 * DAY_MS);
+
+    expect(await getTicketStatus(fixture)).toBe('closed');
+  });
+
+  it.each([
+    ['open', 0],
+    ['closed', 1],
+  ])('lists a timed-out ticket under %s %i times, before any job runs', async (status, count) => {
+    const { resident } = await createOpenTicket(testContext);
+    testContext.clock.advanceBy(30 * DAY_MS);
+
+    const tickets = await listItems(
+      await signInOperator(testContext),
+      '/operator/support-tickets',
+      {
+        status,
+        userId: resident.id,
+      },
+    );
+
+    expect(tickets).toHaveLength(count);
+  });
+
+  it('keeps a purged user’s messages readable for operators', async () => {
+    const { resident, operatorPath } = await createOpenTicket(testContext);
+
+    await purgeAccount(testContext, resident);
+
+    const messages = await listItems(await signInOperator(testContext), `${operatorPath}/messages`);
+    expect(messages).toMatchObject([{ text: '약장은 얼마인가요?' }]);
+  });
+
+  it('keeps a purged user’s ticket without its preview text', async () => {
     const { resident, ticket } = await createOpenTicket(testContext);
 
     await purgeAccount(testContext, resident);

@@ -3,6 +3,7 @@ import { StreamableFile } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { validate as isUuid } from 'uuid';
 import { queryRows } from '../../platform/database/sql.ts';
+import { listExportedRows } from '../../platform/spreadsheets/table-export.ts';
 
 const USER_KEY_PATTERN = /^(userId|\w+UserId|pickerId|reporterId|senderId)$/;
 const RECORD_KEY_PATTERN = /^(id|\w+Id|orderRef)$/;
@@ -26,10 +27,13 @@ const USER_COLUMNS_BY_TABLE = {
   users: ['id'],
 };
 
+const RECEIPT_OWNERS_SQL = `SELECT "userId" FROM donation_receipts receipt
+  JOIN donations ON donations.id = receipt."donationId" WHERE receipt.id = ANY($1)`;
 const RECORD_OWNERS_SQL = Object.entries(USER_COLUMNS_BY_TABLE)
   .flatMap(([table, columns]) =>
     columns.map((column) => `SELECT "${column}" AS "userId" FROM ${table} WHERE id = ANY($1)`),
   )
+  .concat(RECEIPT_OWNERS_SQL)
   .join(' UNION ALL ');
 const ORDER_OWNERS_SQL = 'SELECT "userId" FROM orders WHERE "reservationNo" = ANY($1)';
 
@@ -39,10 +43,12 @@ interface References {
   reservationNos: Set<string>;
 }
 
-/** The fields of a JSON object or array. A file or a scalar has none. */
+/** The fields of a JSON object or array, or the rows of an export. Another file or a scalar has none. */
 function listFields(value: unknown): [string, unknown][] {
-  const isFile =
-    value instanceof StreamableFile || value instanceof Readable || Buffer.isBuffer(value);
+  if (value instanceof StreamableFile) {
+    return Object.entries(listExportedRows(value));
+  }
+  const isFile = value instanceof Readable || Buffer.isBuffer(value);
   return typeof value === 'object' && value !== null && !isFile ? Object.entries(value) : [];
 }
 

@@ -2,14 +2,17 @@ import type { EntityManager } from 'typeorm';
 import type { UserEntity } from '../../identity/users/user.entity.ts';
 import { queryRow, queryRows } from '../../platform/database/sql.ts';
 
-/** The tables whose rows show a person's address, words or money, each with its user column. */
+/** The tables whose rows hold personal data that a session can read, each with its user column. */
 const USER_COLUMNS_BY_TABLE = {
   addresses: 'userId',
   carry_out_requests: 'userId',
   clothes_pickups: 'userId',
   construction_reports: 'userId',
+  content_reports: 'reporterId',
+  dictionary_suggestions: 'userId',
   disposal_plans: 'userId',
   donations: 'userId',
+  keyword_alerts: 'userId',
   orders: 'userId',
   partners: 'userId',
   photos: 'ownerId',
@@ -17,6 +20,8 @@ const USER_COLUMNS_BY_TABLE = {
   sale_listings: 'userId',
   share_posts: 'userId',
   support_tickets: 'userId',
+  user_blocks: 'blockerId',
+  user_sanctions: 'userId',
 };
 
 const HAS_RECORDS_SQL = Object.entries(USER_COLUMNS_BY_TABLE)

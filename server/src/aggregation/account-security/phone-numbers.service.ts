@@ -53,6 +53,10 @@ export class PhoneNumbersService {
   async reattachAccount(manager: EntityManager, userId: string, phone: string): Promise<void> {
     await this.attachPhone(manager, userId, phone);
     await this.users.recordActivity(manager, userId);
+    await this.endSessions(manager, userId);
+  }
+
+  async endSessions(manager: EntityManager, userId: string): Promise<void> {
     await this.sessions.deleteUserSessions(manager, userId);
     runAfterCommit(manager, () => this.realtime.disconnectUser(userId));
   }

@@ -10,7 +10,7 @@ import { Clock } from '../../platform/clock.ts';
 import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
 import { InvalidStatusError } from '../../platform/http/api-error.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
-import { ReservationsService } from '../../services/share/reservations.service.ts';
+import { SuspensionEffectsService } from './suspension-effects.service.ts';
 import { UserSanctionEntity } from './user-sanction.entity.ts';
 
 type NewSanction = Pick<UserSanctionEntity, 'id' | 'userId' | 'operatorId' | 'action' | 'reason'>;
@@ -37,7 +37,7 @@ export class UserSanctionsService implements PersonalDataProvider {
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly notifications: NotificationsService,
-    private readonly reservations: ReservationsService,
+    private readonly suspensionEffects: SuspensionEffectsService,
     private readonly users: UsersService,
   ) {}
 
@@ -93,7 +93,7 @@ export class UserSanctionsService implements PersonalDataProvider {
       await this.users.setSuspension(manager, userId, action === 'suspend' ? reason : null);
     }
     if (action === 'suspend') {
-      await this.reservations.endUserRequests(manager, userId);
+      await this.suspensionEffects.withdrawOffers(manager, userId);
     }
     const type = NOTIFICATION_TYPES_BY_ACTION[action];
     await this.notifications.notifyUsers(manager, [

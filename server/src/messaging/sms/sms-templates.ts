@@ -84,6 +84,14 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
     ko: '나눔 예약이 취소됐어요. 앱에서 확인해 주세요.',
     en: 'A free share reservation was cancelled. See it in the app.',
   },
+  pickup_no_show: {
+    ko: '오지 않은 것으로 기록되어 나눔 예약이 취소됐어요. 앱에서 확인해 주세요.',
+    en: 'A free share reservation ended as a no-show. Check the app before you go.',
+  },
+  pickup_reservation_expired: {
+    ko: '기한이 지나 나눔 예약이 끝났어요. 가기 전에 앱에서 확인해 주세요.',
+    en: 'A free share reservation expired. Check the app before you go.',
+  },
   share_post_deleted: {
     ko: '나눔 글이 삭제되어 신청이 취소됐어요. 앱에서 확인해 주세요.',
     en: 'A free share post you requested was deleted. See which in the app.',
@@ -117,6 +125,10 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
   chosen_quote_withdrawn: {
     ko: '선택한 내려드림 견적이 철회됐어요. 앱에서 다른 견적을 확인해 주세요.',
     en: 'The carry-out quote you chose was withdrawn. See other quotes in the app.',
+  },
+  carry_out_completed: {
+    ko: '내려드림이 끝났어요. 문제가 있으면 72시간 안에 앱에서 알려 주세요.',
+    en: 'Your carry-out is done. Report any problem in the app within 72 hours.',
   },
   carry_out_cancelled: {
     ko: '{date} 내려드림이 취소됐어요. 결제한 금액은 돌려드려요.',
@@ -183,6 +195,14 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
     ko: '파트너가 {amountKrw}으로 가격 조정을 요청했어요. 앱에서 답해 주세요.',
     en: 'The buyer proposes {amountKrw}. Approve or decline it in the app.',
   },
+  sale_price_approved: {
+    ko: '고객이 {amountKrw}에 동의했어요. 앱에서 수거를 기록해 주세요.',
+    en: 'The seller agreed to {amountKrw}. Record the pickup in the app.',
+  },
+  sale_price_declined: {
+    ko: '고객이 {amountKrw} 제안을 거절했어요. 앱에서 확인해 주세요.',
+    en: 'The seller declined {amountKrw}. See it in the app.',
+  },
   sale_cancelled: {
     ko: '입찰한 물건의 판매가 취소됐어요. 방문 전에 앱에서 확인해 주세요.',
     en: 'A sale you bid on was cancelled. Check the app before you go.',
@@ -235,6 +255,10 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
   clothes_unclaimed: {
     ko: '{date} 헌옷 수거를 맡은 파트너가 없어요. 앱에서 날짜를 바꿔 주세요.',
     en: 'No partner took your {date} clothes pickup. Pick another date in the app.',
+  },
+  clothes_expired: {
+    ko: '맡은 파트너가 없어 헌옷 수거가 취소됐어요. 앱에서 다시 신청할 수 있어요.',
+    en: 'No partner took your clothes pickup, so it was cancelled. You can book again.',
   },
   clothes_cancelled: {
     ko: '{date} 헌옷 수거가 취소됐어요. 앱에서 확인해 주세요.',

@@ -70,12 +70,21 @@ function writeXlsx<Row>(table: TableExport<Row>): Readable {
   );
 }
 
+const rowsByFile = new WeakMap<StreamableFile, unknown[]>();
+
+/** Returns the rows of an export for the access log. Rows from a generator are not available. */
+export function listExportedRows(file: StreamableFile): unknown[] {
+  return rowsByFile.get(file) ?? [];
+}
+
 /** Builds the response of an export route. An error of `rows` aborts the download. */
 export function createTableExport<Row>(table: TableExport<Row>): StreamableFile {
   const { name, format } = table;
   const isCsv = format === 'csv';
-  return new StreamableFile(isCsv ? writeCsv(table) : writeXlsx(table), {
+  const file = new StreamableFile(isCsv ? writeCsv(table) : writeXlsx(table), {
     type: `${EXPORT_MEDIA_TYPES[format]}${isCsv ? '; charset=utf-8' : ''}`,
     disposition: `attachment; filename="${encodeURIComponent(name)}.${format}"`,
   });
+  rowsByFile.set(file, Array.isArray(table.rows) ? table.rows : []);
+  return file;
 }

@@ -9,6 +9,7 @@ import { Clock } from '../../platform/clock.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { anonymizeAddress } from '../../catalog/addresses/anonymize-address.ts';
+import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import type {
   OpenRecordSummary,
   PersonalDataProvider,
@@ -19,6 +20,7 @@ import { CancellationsService } from './bookings/cancellations.service.ts';
 import { toCarryOut, toClaim } from './carry-out-responses.ts';
 import { ExtraChargeEntity } from './changes/extra-charge.entity.ts';
 import { ClaimEntity } from './claims/claim.entity.ts';
+import { encryptClaimTexts } from './claims/retained-texts.ts';
 import { QuoteEntity } from './quotes/quote.entity.ts';
 import { CarryOutRequestEntity } from './requests/carry-out-request.entity.ts';
 import { applyDeadline, isPaid } from './requests/request-state.ts';
@@ -34,6 +36,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
   constructor(
     private readonly clock: Clock,
     private readonly cancellations: CancellationsService,
+    private readonly encryption: EncryptionService,
     private readonly notifications: NotificationsService,
     private readonly partners: PartnersService,
     private readonly photos: PhotosService,
@@ -87,6 +90,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
       const requestId = Any(assignmentIds);
       await this.statusHistory.eraseReasons(manager, assignmentIds);
       await manager.update(ExtraChargeEntity, { requestId }, { reason: '', photoIds: [] });
+      await this.retainClaimTexts(manager, await manager.findBy(ClaimEntity, { requestId }));
       await manager.update(ClaimEntity, { requestId }, { response: null, responsePhotoIds: [] });
       await manager.update(QuoteEntity, { partnerId: partner.id }, { note: '' });
     }
@@ -115,6 +119,14 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
     };
   }
 
+  /** A record of a dispute is kept three years, so its texts are encrypted before they are cleared. */
+  private async retainClaimTexts(manager: EntityManager, claims: ClaimEntity[]): Promise<void> {
+    for (const claim of claims) {
+      const encryptedTexts = encryptClaimTexts(this.encryption, claim);
+      await manager.update(ClaimEntity, claim.id, { encryptedTexts });
+    }
+  }
+
   private async anonymizeRequest(
     manager: EntityManager,
     { id, address, completionPhotoIds }: CarryOutRequestEntity,
@@ -131,6 +143,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
     await this.statusHistory.eraseReasons(manager, [id]);
     // The partners' notifications hold the items and the neighbourhood.
     await this.notifications.deleteNotifications(manager, [id]);
+    await this.retainClaimTexts(manager, claims);
     await manager.update(ClaimEntity, where, {
       reason: '',
       rejectionReason: null,

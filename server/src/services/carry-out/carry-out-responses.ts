@@ -49,6 +49,7 @@ export function toQuote(
 export function toClaim({
   photoIds,
   responsePhotoIds,
+  encryptedTexts,
   decidedAt,
   createdAt,
   ...fields

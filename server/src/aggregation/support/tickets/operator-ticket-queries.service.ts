@@ -9,6 +9,7 @@ import { Injectable } from '@nestjs/common';
 import { EntityManager, type SelectQueryBuilder } from 'typeorm';
 import { z } from 'zod';
 import { AddressesService } from '../../../catalog/addresses/addresses.service.ts';
+import { Clock } from '../../../platform/clock.ts';
 import {
   cursorInstantSchema,
   decodeCursor,
@@ -19,6 +20,7 @@ import { NotFoundError } from '../../../platform/http/api-error.ts';
 import { findRecordLinks } from '../../record-link-queries.ts';
 import { TicketNoteEntity } from './ticket-note.entity.ts';
 import { toOperatorTicket, toTicketNote } from './ticket-responses.ts';
+import { buildStatusFilters } from './ticket-timeouts.ts';
 import { TicketEntity } from './ticket.entity.ts';
 
 const ticketCursorSchema = z.tuple([cursorInstantSchema, idSchema]);
@@ -28,19 +30,25 @@ export class OperatorTicketQueriesService {
   constructor(
     private readonly manager: EntityManager,
     private readonly addresses: AddressesService,
+    private readonly clock: Clock,
   ) {}
 
   async listTickets({
     cursor,
     limit,
+    status,
     ...filters
   }: OperatorTicketQuery): Promise<Page<OperatorTicket>> {
-    const isOldestFirst = filters.status === 'open';
+    const now = this.clock.now();
+    const isOldestFirst = status === 'open';
     const direction = isOldestFirst ? 'ASC' : 'DESC';
     const queryBuilder = this.selectTickets()
       .where(filters)
       .orderBy({ 'ticket.statusChangedAt': direction, 'ticket.id': direction })
       .limit(limit + 1);
+    if (status) {
+      queryBuilder.andWhere(buildStatusFilters(status, now));
+    }
     if (cursor) {
       queryBuilder.andWhere(
         `(ticket.statusChangedAt, ticket.id) ${isOldestFirst ? '>' : '<'} (:...sortKey)`,
@@ -53,7 +61,7 @@ export class OperatorTicketQueriesService {
       ticket.statusChangedAt,
       ticket.id,
     ]);
-    return mapPage(page, toOperatorTicket);
+    return mapPage(page, (ticket) => toOperatorTicket(ticket, now));
   }
 
   async getTicket(id: string): Promise<OperatorTicketDetail> {
@@ -70,7 +78,7 @@ export class OperatorTicketQueriesService {
       order: { createdAt: 'ASC' },
     });
     return {
-      ...toOperatorTicket(ticket),
+      ...toOperatorTicket(ticket, this.clock.now()),
       record,
       districtCodes: await this.listDistrictCodes(ticket),
       notes: notes.map(toTicketNote),

@@ -19,6 +19,8 @@ export class TicketMessageEntity {
   @Column('uuid', { nullable: true }) operatorId: string | null;
   @ManyToOne('operators') operator?: Relation<OperatorEntity> | null;
   @Column('text') text: string;
+  /** Replaces `text` at the purge of the ticket's user. */
+  @Column('bytea', { nullable: true }) encryptedText?: Buffer | null;
   @Column('uuid', { array: true }) photoIds: string[];
   @Column('jsonb', { nullable: true }) feeItem: FeeRow | null;
   @Column('integer') sequenceNo: number;

@@ -7,6 +7,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, LessThan } from 'typeorm';
 import { z } from 'zod';
 import { Clock } from '../../../platform/clock.ts';
+import { EncryptionService } from '../../../platform/crypto/encryption.service.ts';
 import { decodeCursor, mapPage, toPage } from '../../../platform/database/pagination.ts';
 import { PhotosService, selectPhotos } from '../../../platform/media/photos.service.ts';
 import { TicketMessageEntity } from './ticket-message.entity.ts';
@@ -41,6 +42,7 @@ export class TicketMessagesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
+    private readonly encryption: EncryptionService,
     private readonly photos: PhotosService,
   ) {}
 
@@ -114,6 +116,7 @@ export class TicketMessagesService {
     );
     return mapPage(page, (message) => ({
       ...toTicketMessage(message, userId, selectPhotos(photosById, message.photoIds)),
+      text: this.encryption.decryptText(message.encryptedText ?? null) ?? message.text,
       operatorName: message.operator?.name ?? null,
     }));
   }

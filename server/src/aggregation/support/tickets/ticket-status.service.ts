@@ -9,7 +9,10 @@ import { PhotosService } from '../../../platform/media/photos.service.ts';
 import {
   type Actor,
   StatusHistoryService,
+  SYSTEM_ACTOR,
 } from '../../../platform/status-history/status-history.service.ts';
+import { buildNotificationParams } from './ticket-responses.ts';
+import { findPassedTimeout } from './ticket-timeouts.ts';
 import { TICKET_LIFECYCLE, TicketEntity } from './ticket.entity.ts';
 
 @Injectable()
@@ -22,11 +25,34 @@ export class TicketStatusService {
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
-  lockTicket(
+  /** Applies a passed timeout, so that the caller reads the current status. */
+  async lockTicket(
     manager: EntityManager,
     where: { id: string; userId?: string },
   ): Promise<TicketEntity> {
-    return lockRecord(manager, TicketEntity, where, 'support ticket');
+    const ticket = await lockRecord(manager, TicketEntity, where, 'support ticket');
+    await this.applyTimeout(manager, ticket);
+    return ticket;
+  }
+
+  /** Closes the locked `ticket` if its timeout has passed, and notifies the user of an unanswered one. */
+  async applyTimeout(manager: EntityManager, ticket: TicketEntity): Promise<void> {
+    const timedOutAt = findPassedTimeout(ticket, this.clock.now());
+    if (!timedOutAt) {
+      return;
+    }
+    if (ticket.status === 'open') {
+      await this.notifications.notifyUsers(manager, [
+        {
+          userId: ticket.userId,
+          type: 'support_ticket_expired',
+          recordType: 'support_ticket',
+          recordId: ticket.id,
+          params: buildNotificationParams(ticket),
+        },
+      ]);
+    }
+    await this.changeStatus(manager, [ticket], 'closed', SYSTEM_ACTOR, timedOutAt);
   }
 
   /** The caller holds the row locks of `tickets`. */
@@ -35,12 +61,13 @@ export class TicketStatusService {
     tickets: TicketEntity[],
     status: TicketStatus,
     actor: Actor,
+    occurredAt = this.clock.now(),
   ): Promise<void> {
-    const fields = { statusChangedAt: this.clock.now() };
     await this.statusHistory.changeStatus(manager, TICKET_LIFECYCLE, tickets, {
       status,
       actor,
-      fields,
+      occurredAt,
+      fields: { statusChangedAt: occurredAt },
     });
     const userIds = tickets.map((ticket) => ticket.userId);
     this.realtime.publishChange(manager, userIds, { recordType: 'support_ticket', recordId: null });

@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, Not } from 'typeorm';
+import { Clock } from '../../../platform/clock.ts';
+import { EncryptionService } from '../../../platform/crypto/encryption.service.ts';
 import type { PersonalDataProvider } from '../../../platform/personal-data-provider.ts';
 import { SYSTEM_ACTOR } from '../../../platform/status-history/status-history.service.ts';
 import { TicketMessageEntity } from './ticket-message.entity.ts';
@@ -10,7 +12,11 @@ import { TicketEntity } from './ticket.entity.ts';
 
 @Injectable()
 export class TicketsPersonalDataService implements PersonalDataProvider {
-  constructor(private readonly ticketStatus: TicketStatusService) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly encryption: EncryptionService,
+    private readonly ticketStatus: TicketStatusService,
+  ) {}
 
   async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
     const tickets = await manager.find(TicketEntity, {
@@ -20,11 +26,14 @@ export class TicketsPersonalDataService implements PersonalDataProvider {
     await this.ticketStatus.changeStatus(manager, tickets, 'closed', SYSTEM_ACTOR);
   }
 
-  /** A ticket is a record of a complaint, so its dates, status and attached record remain. */
+  /** A ticket is a record of a complaint, so it remains, with its messages encrypted. */
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     const tickets = await manager.findBy(TicketEntity, { userId });
     const ticketId = Any(tickets.map((ticket) => ticket.id));
-    await manager.delete(TicketMessageEntity, { ticketId });
+    for (const { id, text } of await manager.findBy(TicketMessageEntity, { ticketId })) {
+      const encryptedText = this.encryption.encrypt(text);
+      await manager.update(TicketMessageEntity, id, { text: '', encryptedText, photoIds: [] });
+    }
     await manager.delete(TicketNoteEntity, { ticketId });
     await manager.update(TicketEntity, { userId }, { text: '', addressId: null });
   }
@@ -36,8 +45,8 @@ export class TicketsPersonalDataService implements PersonalDataProvider {
       order: { sentAt: 'ASC', sequenceNo: 'ASC' },
     });
     return {
-      supportTickets: tickets.map(toTicket),
-      supportMessages: messages.map(({ operatorId, ...fields }) => ({
+      supportTickets: tickets.map((ticket) => toTicket(ticket, this.clock.now())),
+      supportMessages: messages.map(({ operatorId, encryptedText, ...fields }) => ({
         ...fields,
         isAnswer: operatorId !== null,
       })),

@@ -1,14 +1,11 @@
 import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
-import { TICKET_TIMEOUT_DAYS, type TicketStatus } from '@holgabun/contracts/support/tickets';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
-import { NotificationsService } from '../../../messaging/notifications/notifications.service.ts';
+import { DataSource, type EntityManager, type FindOptionsWhere, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../../../platform/clock.ts';
 import { processInBatches } from '../../../platform/database/batches.ts';
 import { JobsService } from '../../../platform/queue/jobs.service.ts';
-import { SYSTEM_ACTOR } from '../../../platform/status-history/status-history.service.ts';
-import { buildNotificationParams } from './ticket-responses.ts';
 import { TicketStatusService } from './ticket-status.service.ts';
+import { buildTimedOutFilters } from './ticket-timeouts.ts';
 import { TicketEntity } from './ticket.entity.ts';
 
 // Three years with a leap day, as for other records of consumer complaints.
@@ -21,7 +18,6 @@ export class TicketsScheduler implements OnModuleInit {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
-    private readonly notifications: NotificationsService,
     private readonly ticketStatus: TicketStatusService,
   ) {}
 
@@ -34,44 +30,31 @@ export class TicketsScheduler implements OnModuleInit {
   }
 
   private async applyTimeouts(): Promise<void> {
-    await this.processIdleTickets('open', TICKET_TIMEOUT_DAYS.open, (manager, tickets) =>
-      this.expireTickets(manager, tickets),
+    const now = this.clock.now();
+    await this.processTickets(buildTimedOutFilters(now), async (manager, tickets) => {
+      for (const ticket of tickets) {
+        await this.ticketStatus.applyTimeout(manager, ticket);
+      }
+    });
+    const statusChangedAt = LessThanOrEqual(
+      addDuration(now, -CLOSED_TICKET_RETENTION_DAYS * DAY_MS),
     );
-    await this.processIdleTickets('answered', TICKET_TIMEOUT_DAYS.answered, (manager, tickets) =>
-      this.ticketStatus.changeStatus(manager, tickets, 'closed', SYSTEM_ACTOR),
-    );
-    await this.processIdleTickets('closed', CLOSED_TICKET_RETENTION_DAYS, (manager, tickets) =>
+    await this.processTickets([{ status: 'closed', statusChangedAt }], (manager, tickets) =>
       this.ticketStatus.deleteTickets(manager, tickets),
     );
   }
 
-  private async expireTickets(manager: EntityManager, tickets: TicketEntity[]): Promise<void> {
-    await this.ticketStatus.changeStatus(manager, tickets, 'closed', SYSTEM_ACTOR);
-    await this.notifications.notifyUsers(
-      manager,
-      tickets.map((ticket) => ({
-        userId: ticket.userId,
-        type: 'support_ticket_expired',
-        recordType: 'support_ticket',
-        recordId: ticket.id,
-        params: buildNotificationParams(ticket),
-      })),
-    );
-  }
-
-  private processIdleTickets(
-    status: TicketStatus,
-    idleDays: number,
-    processTickets: (manager: EntityManager, tickets: TicketEntity[]) => Promise<void>,
+  private processTickets(
+    where: FindOptionsWhere<TicketEntity>[],
+    processBatch: (manager: EntityManager, tickets: TicketEntity[]) => Promise<void>,
   ): Promise<void> {
-    const statusChangedAt = LessThanOrEqual(addDuration(this.clock.now(), -idleDays * DAY_MS));
     return processInBatches(this.dataSource, async (manager, batchSize) => {
       const tickets = await manager.find(TicketEntity, {
-        where: { status, statusChangedAt },
+        where,
         take: batchSize,
         lock: { mode: 'pessimistic_write', onLocked: 'skip_locked' },
       });
-      await processTickets(manager, tickets);
+      await processBatch(manager, tickets);
       return tickets.length;
     });
   }

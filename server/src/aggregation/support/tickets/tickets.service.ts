@@ -7,7 +7,7 @@ import type {
   TicketMessage,
 } from '@holgabun/contracts/support/tickets';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, Not } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../../catalog/addresses/addresses.service.ts';
 import { lockActiveUser } from '../../../identity/users/active-user-lock.ts';
 import { Clock } from '../../../platform/clock.ts';
@@ -19,6 +19,7 @@ import { getAttachedRecordType } from './attached-record-queries.ts';
 import { TicketMessagesService } from './ticket-messages.service.ts';
 import { toTicket } from './ticket-responses.ts';
 import { TicketStatusService } from './ticket-status.service.ts';
+import { buildStatusFilters } from './ticket-timeouts.ts';
 import { TicketEntity } from './ticket.entity.ts';
 
 /** A user's side of support tickets. A suspended user can use all of it, in order to appeal. */
@@ -39,14 +40,15 @@ export class TicketsService {
         this.dataSource.transaction((manager) => this.insertTicket(manager, userId, id, request)),
       () => this.dataSource.manager.findOneBy(TicketEntity, { id, userId }),
     );
-    return toTicket(ticket);
+    return toTicket(ticket, this.clock.now());
   }
 
   async listTickets(userId: string, query: PageQuery): Promise<Page<Ticket>> {
     const queryBuilder = this.dataSource
       .createQueryBuilder(TicketEntity, 'ticket')
       .where({ userId });
-    return mapPage(await findNewestFirstPage(queryBuilder, query), toTicket);
+    const page = await findNewestFirstPage(queryBuilder, query);
+    return mapPage(page, (ticket) => toTicket(ticket, this.clock.now()));
   }
 
   async getTicket(where: { id: string; userId?: string }): Promise<Ticket> {
@@ -54,7 +56,7 @@ export class TicketsService {
     if (!ticket) {
       throw new NotFoundError('support ticket', where.id);
     }
-    return toTicket(ticket);
+    return toTicket(ticket, this.clock.now());
   }
 
   async listMessages(userId: string, id: string, query: PageQuery): Promise<Page<TicketMessage>> {
@@ -83,7 +85,7 @@ export class TicketsService {
         type: 'resident',
         id: userId,
       });
-      return toTicket(ticket);
+      return toTicket(ticket, this.clock.now());
     });
   }
 
@@ -136,8 +138,11 @@ export class TicketsService {
   }
 
   private consumeTicketQuota(manager: EntityManager, userId: string): Promise<void> {
+    const now = this.clock.now();
+    const filters = [...buildStatusFilters('open', now), ...buildStatusFilters('answered', now)];
+    const where = filters.map((filter) => ({ ...filter, userId }));
     return this.quotas.consumeQuota(manager, userId, 'support_ticket', () =>
-      manager.countBy(TicketEntity, { userId, status: Not('closed') }),
+      manager.countBy(TicketEntity, where),
     );
   }
 }

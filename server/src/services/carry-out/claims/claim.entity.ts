@@ -17,6 +17,8 @@ export class ClaimEntity {
   @Column('text', { nullable: true }) rejectionReason: string | null;
   @Column('text', { nullable: true }) response: string | null;
   @Column('uuid', { array: true, default: '{}' }) responsePhotoIds: string[];
+  /** The three texts as JSON, from the purge of either party until the claim is deleted. */
+  @Column('bytea', { nullable: true }) encryptedTexts: Buffer | null;
   @Column('timestamptz', { nullable: true }) decidedAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }

@@ -146,6 +146,7 @@ export class ClaimsService {
       rejectionReason: null,
       response: null,
       responsePhotoIds: [],
+      encryptedTexts: null,
       decidedAt: null,
       createdAt: this.clock.now(),
     };

@@ -13,6 +13,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../../platform/clock.ts';
+import { EncryptionService } from '../../../platform/crypto/encryption.service.ts';
 import { lockRecord } from '../../../platform/database/locks.ts';
 import { findNewestFirstPage } from '../../../platform/database/pagination.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
@@ -26,6 +27,7 @@ import { assertPaidStatus, type PaidRequest } from '../requests/request-state.ts
 import { RequestStatusService } from '../requests/request-status.service.ts';
 import { LedgerService } from '../../../partners/settlements/ledger.service.ts';
 import { ClaimEntity } from './claim.entity.ts';
+import { readClaimTexts } from './retained-texts.ts';
 
 function calculateRefund(
   request: PaidRequest,
@@ -44,6 +46,7 @@ export class OperatorClaimsService {
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly bookingPayments: BookingPaymentsService,
+    private readonly encryption: EncryptionService,
     private readonly ledger: LedgerService,
     private readonly notifier: CarryOutNotifier,
     private readonly operatorRequests: OperatorRequestsService,
@@ -127,7 +130,8 @@ export class OperatorClaimsService {
     const photosById = await this.photos.findPhotosById(manager, claims.flatMap(listClaimPhotoIds));
     return claims.flatMap((claim) => {
       const request = requests.find(({ id }) => id === claim.requestId);
-      return request ? { ...toClaimWithPhotos(claim, photosById), request } : [];
+      const texts = readClaimTexts(this.encryption, claim);
+      return request ? { ...toClaimWithPhotos(claim, photosById), ...texts, request } : [];
     });
   }
 

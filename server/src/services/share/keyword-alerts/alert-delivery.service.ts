@@ -14,6 +14,7 @@ import {
   getSnappedPoint,
   METERS_PER_KILOMETER,
 } from '../grid.ts';
+import { PostVisibilityService } from '../post-visibility.service.ts';
 import { getCurrentPostStatus } from '../share-deadlines.ts';
 import { buildPostNotification } from '../share-notifications.ts';
 import { SharePostEntity } from '../share-post.entity.ts';
@@ -37,6 +38,7 @@ export class AlertDeliveryService implements OnModuleInit {
     private readonly dictionaryCache: DictionaryCache,
     private readonly jobs: JobsService,
     private readonly notifications: NotificationsService,
+    private readonly visibility: PostVisibilityService,
   ) {}
 
   onModuleInit(): void {
@@ -56,7 +58,11 @@ export class AlertDeliveryService implements OnModuleInit {
         where: { id: postId, alertsSentAt: IsNull() },
         lock: { mode: 'for_no_key_update' },
       });
-      if (!post || getCurrentPostStatus(post, now) !== 'open') {
+      if (
+        !post ||
+        getCurrentPostStatus(post, now) !== 'open' ||
+        (await this.visibility.isUserSuspended(manager, post.userId))
+      ) {
         return;
       }
       const alerts = await this.findMatchingAlerts(manager, post, (name) =>
