@@ -1,8 +1,12 @@
+import PQueue from 'p-queue';
 import type { SelectQueryBuilder } from 'typeorm';
 import { NIL as NIL_UUID } from 'uuid';
 
 // Requests wait while the event loop handles a batch, and a row can hold a long text.
 const BATCH_SIZE = 25;
+
+// Streams take turns, so that many of them delay a request no more than one does.
+const batchQueue = new PQueue({ concurrency: 1 });
 
 /**
  * Yields `toItem` of each row, ordered by `(instantProperty, id)`, which needs an index. Each batch
@@ -28,7 +32,10 @@ export async function* streamRows<Row extends { id: string }, Item>(
 
   let rowCount: number;
   do {
-    const { entities, raw } = await queryBuilder.getRawAndEntities<{ cursorInstant: string }>();
+    const { entities, raw } = await batchQueue.add(
+      () => queryBuilder.getRawAndEntities<{ cursorInstant: string }>(),
+      { throwOnTimeout: true },
+    );
     yield* entities.map((row) => toItem(row));
     queryBuilder.setParameters({
       cursorInstant: raw.at(-1)?.cursorInstant,
