@@ -9,6 +9,7 @@ import {
 } from '@holgabun/contracts/aggregation/overview';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { hasPermission, type OperatorRole } from '@holgabun/contracts/identity/permissions';
+import { TICKET_TIMEOUT_DAYS } from '@holgabun/contracts/support/tickets';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import type { DistrictScope } from '../../platform/http/district-scope.ts';
@@ -26,7 +27,8 @@ const UNCOLLECTED_ORDERS_SQL = `orders WHERE status IN ('paid', 'scheduled') AND
 
 /** The rows of each queue. `$1` is the current instant and `$2` is today's date. */
 const QUEUE_ROWS_SQL: Record<QueueName, string> = {
-  supportTickets: `support_tickets WHERE status = 'open'`,
+  supportTickets: `support_tickets WHERE status = 'open'
+    AND "statusChangedAt" > $1::timestamptz - interval '${TICKET_TIMEOUT_DAYS.open} days'`,
   dueCollections: `${UNCOLLECTED_ORDERS_SQL} AND "putOutDate" <= $2 ORDER BY "putOutDate"`,
   overdueOrders: `${UNCOLLECTED_ORDERS_SQL} AND "expectedCollectionDate" < $2 ORDER BY "expectedCollectionDate"`,
   constructionReports: `construction_reports WHERE status = 'submitted' AND ${IN_SCOPE_SQL}`,
