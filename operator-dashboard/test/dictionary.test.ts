@@ -77,5 +77,5 @@ test('refuses to save over an edit that another operator made', async ({ page, c
 
   await clickDialogButton(page, '저장');
 
-  await expect(getDialog(page)).toContainText('다른 운영자가 먼저 수정해서 저장하지 않았어요.');
+  await expect(getDialog(page)).toContainText('그사이 내용이 바뀌어 저장하지 않았어요.');
 });

@@ -64,6 +64,17 @@ test('a clerk closes a date and moves its order', async ({ page, resident }) => 
   expect((await resident.get(`/orders/${order.id}`)).putOutDate).toBe(nextDate);
 });
 
+test('an edit keeps another field that a colleague changed meanwhile', async ({ page }) => {
+  await openPage(page, SEJONG_PAGE);
+  await page.getByRole('button', { name: '연락처 수정' }).click();
+  await fillDialogFields(page, { 전화번호: '0445550188' });
+  await page.request.patch('/operator/districts/36110', { data: { notice: '폭설로 늦어져요' } });
+
+  await clickDialogButton(page, '저장');
+
+  await expect(page.getByRole('main')).toContainText(/044-555-0188.*폭설로 늦어져요/s);
+});
+
 test('an import keeps the phone number that a clerk typed', async ({ page }) => {
   await openPage(page, SEJONG_PAGE);
   await page.getByRole('button', { name: '연락처 수정' }).click();

@@ -82,6 +82,16 @@ for (const path of PAGES_WITH_DIALOG) {
   });
 }
 
+test('a user page is accessible', async ({ page }) => {
+  await openPage(page, '/users/?q=김하늘');
+
+  await page.getByRole('button', { name: '김하늘' }).first().click();
+  await page.getByRole('heading', { name: '김하늘' }).waitFor();
+  await waitUntilLoaded(page);
+
+  expect(await findDefects(page)).toEqual([]);
+});
+
 test('a collection list is accessible', async ({ page }) => {
   await openPage(page, `/collections/?districtCode=11680&putOutDate=${getSeoulDate(new Date())}`);
 

@@ -1,21 +1,18 @@
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
-import { clickDialogButton, openPage, openRow, submitAction } from './support/page-actions';
-
-const REASON = { 사유: '확인 후 처리했어요' };
+import {
+  clickDialogButton,
+  getDialog,
+  openPage,
+  openRow,
+  submitAction,
+} from './support/page-actions';
 
 // The sample data leaves at least one record in each of these queues.
 const DECISIONS = [
   { queue: 'constructionReports', path: '/construction-reports/', action: '수리 기록' },
   { queue: 'priceClaims', path: '/price-claims/', action: '차액 환불' },
   { queue: 'disputes', path: '/disputes/', action: '환불 승인' },
-  {
-    queue: 'contentReports',
-    path: '/content-reports/',
-    rowText: '나눔 글',
-    action: '글 내리기',
-    fields: REASON,
-  },
 ];
 
 async function getQueueCount(page, queue) {
@@ -23,18 +20,31 @@ async function getQueueCount(page, queue) {
   return (await response.json())[queue];
 }
 
-for (const { queue, path, rowText, action, fields } of DECISIONS) {
+for (const { queue, path, action } of DECISIONS) {
   test(`removes a decided record from the queue ${queue}`, async ({ page }) => {
     const initialCount = await getQueueCount(page, queue);
     await openPage(page, path);
-    await openRow(page, rowText);
+    await openRow(page);
 
-    await submitAction(page, action, fields);
+    await submitAction(page, action);
 
     await expect(page.getByRole('dialog')).toHaveCount(0);
     expect(await getQueueCount(page, queue)).toBe(initialCount - 1);
   });
 }
+
+test('removes a decided content report from the queue, and keeps it open for a sanction', async ({
+  page,
+}) => {
+  const initialCount = await getQueueCount(page, 'contentReports');
+  await openPage(page, '/content-reports/');
+  await openRow(page, '나눔 글');
+
+  await submitAction(page, '글 내리기', { 사유: '확인 후 처리했어요' });
+
+  await expect(getDialog(page)).toContainText(/처리 완료.*이용 정지하기/s);
+  expect(await getQueueCount(page, 'contentReports')).toBe(initialCount - 1);
+});
 
 test('removes a partner from the settlement queue once the transfer is recorded', async ({
   page,

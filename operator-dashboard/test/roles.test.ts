@@ -36,6 +36,14 @@ test('closes a page that the role cannot use', async ({ page }) => {
   await expect(page.locator('h1')).toHaveText('내 역할로는 열 수 없는 페이지예요');
 });
 
+test('hides an order’s payment link from a role that cannot read payments', async ({ page }) => {
+  await openPageAs(page, 'support', '/orders/');
+
+  await openRow(page);
+
+  await expect(getDialog(page).getByRole('link', { name: '결제 내역 보기' })).toHaveCount(0);
+});
+
 test('adds a clerk with a district', async ({ page }) => {
   await openPage(page, '/accounts/');
   await page.getByRole('button', { name: '운영자 추가' }).click();

@@ -9,6 +9,7 @@ import {
   getRow,
   openPage,
   openRow,
+  submitAction,
   waitForToast,
 } from './support/page-actions';
 
@@ -83,6 +84,21 @@ test('shows a message that arrived during typing, and keeps the unsent answer', 
 
   await expect(getDialog(page).getByText('그냥 두세요')).toBeVisible();
   await expect(getDialog(page).getByLabel('답변', { exact: true })).toHaveValue('바꿔 드릴게요.');
+});
+
+test('refuses to close a ticket with an unseen message, and loads it', async ({
+  page,
+  resident,
+}) => {
+  const ticket = await resident.post('/support-tickets', { text: '해결됐어요' });
+  await openPage(page, `/support-tickets/?id=${ticket.id}`);
+  await expect(getDialog(page).getByText('해결됐어요')).toBeVisible();
+  await resident.post(`/support-tickets/${ticket.id}/messages`, { text: '하나 더 여쭐게요' });
+
+  await submitAction(page, '문의 종료');
+
+  await expect(getDialog(page).getByRole('alert')).toContainText('그사이 내용이 바뀌어');
+  await expect(page.locator('li', { hasText: '하나 더 여쭐게요' })).toBeVisible();
 });
 
 test('opens a decided record from its audit entry', async ({ page, resident }) => {

@@ -11,7 +11,7 @@ import type {
 } from '@holgabun/contracts/donations/donations';
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { getFile, getJson, postJson } from './http-client';
+import { getFile, getJson, postJson, postJsonOnce } from './http-client';
 
 export function listDonations(query: OperatorDonationQuery): Promise<Page<OperatorDonation>> {
   return getJson('/donations', query);
@@ -49,8 +49,9 @@ export function getReceiptFile(id: string): Promise<Blob> {
 export function rescheduleDonation(
   id: string,
   request: OperatorRescheduleDonationRequest,
+  idempotencyKey: string,
 ): Promise<OperatorDonationDetail> {
-  return postJson(`/donations/${id}/reschedule`, request);
+  return postJsonOnce(`/donations/${id}/reschedule`, request, idempotencyKey);
 }
 
 export function getReceiptPreview(id: string): Promise<ReceiptPreview> {

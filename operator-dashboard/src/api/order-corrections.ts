@@ -1,14 +1,18 @@
 import type { PutOutDateList } from '@holgabun/contracts/districts/put-out-dates';
 import type { OrderDetail } from '@holgabun/contracts/orders/orders';
 import type { MoveOrderRequest } from '@holgabun/contracts/support/order-corrections';
-import { getJson, postJson, postJsonOnce } from './http-client';
+import { getJson, postJsonOnce } from './http-client';
 
 export function listPutOutDates(orderId: string): Promise<PutOutDateList> {
   return getJson(`/orders/${orderId}/put-out-dates`);
 }
 
-export function moveOrder(orderId: string, request: MoveOrderRequest): Promise<OrderDetail> {
-  return postJson(`/orders/${orderId}/reschedule`, request);
+export function moveOrder(
+  orderId: string,
+  request: MoveOrderRequest,
+  idempotencyKey: string,
+): Promise<OrderDetail> {
+  return postJsonOnce(`/orders/${orderId}/reschedule`, request, idempotencyKey);
 }
 
 export function removeOrderLine(

@@ -8,7 +8,7 @@ import type {
 } from '@holgabun/contracts/orders/operator-orders';
 import type { CollectionFailure } from '@holgabun/contracts/orders/orders';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { getFile, getJson, postJson } from './http-client';
+import { getJson, postJson, postJsonOnce } from './http-client';
 
 export function listOrders(query: OperatorOrderQuery): Promise<Page<OperatorOrder>> {
   return getJson('/orders', query);
@@ -25,8 +25,9 @@ export function collectOrder(id: string): Promise<OperatorOrderDetail> {
 export function recordCollectionFailure(
   id: string,
   failure: CollectionFailure,
+  idempotencyKey: string,
 ): Promise<OperatorOrderDetail> {
-  return postJson(`/orders/${id}/collection-failure`, failure);
+  return postJsonOnce(`/orders/${id}/collection-failure`, failure, idempotencyKey);
 }
 
 export function refundOrder(id: string, request: ReasonRequest): Promise<OperatorOrderDetail> {

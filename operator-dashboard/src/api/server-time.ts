@@ -12,7 +12,7 @@ export function getServerNow(): Date {
   return new Date(Date.now() + clockOffsetMs);
 }
 
-/** Today in Seoul on the server's clock, whatever the operator's computer says. */
+/** Today in Seoul on the server's clock, independent of the browser's clock. */
 export function getServerDate(): string {
   return getSeoulDate(getServerNow());
 }

@@ -13,7 +13,7 @@ import type {
   OperatorSaleQuery,
   OperatorScheduleRequest,
 } from '@holgabun/contracts/sales/sales';
-import { getJson, postJson } from './http-client';
+import { getJson, postJson, postJsonOnce } from './http-client';
 
 export function listSaleListings(query: OperatorSaleQuery): Promise<Page<OperatorSaleListing>> {
   return getJson('/sale-listings', query);
@@ -26,8 +26,9 @@ export function getSaleListing(id: string): Promise<OperatorSaleListingDetail> {
 export function rescheduleSaleListing(
   id: string,
   request: OperatorScheduleRequest,
+  idempotencyKey: string,
 ): Promise<OperatorSaleListingDetail> {
-  return postJson(`/sale-listings/${id}/reschedule`, request);
+  return postJsonOnce(`/sale-listings/${id}/reschedule`, request, idempotencyKey);
 }
 
 export function cancelSaleListing(
@@ -50,8 +51,9 @@ export function getClothesPickup(id: string): Promise<OperatorClothesPickupDetai
 export function rescheduleClothesPickup(
   id: string,
   request: OperatorRescheduleRequest,
+  idempotencyKey: string,
 ): Promise<OperatorClothesPickupDetail> {
-  return postJson(`/clothes-pickups/${id}/reschedule`, request);
+  return postJsonOnce(`/clothes-pickups/${id}/reschedule`, request, idempotencyKey);
 }
 
 export function cancelClothesPickup(
@@ -64,6 +66,7 @@ export function cancelClothesPickup(
 export function correctWeight(
   id: string,
   request: CorrectWeightRequest,
+  idempotencyKey: string,
 ): Promise<OperatorClothesPickupDetail> {
-  return postJson(`/clothes-pickups/${id}/correct-weight`, request);
+  return postJsonOnce(`/clothes-pickups/${id}/correct-weight`, request, idempotencyKey);
 }

@@ -3,6 +3,7 @@ import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../hooks/use-formatters';
+import { PermissionGuard } from './permission-guard';
 
 export function PaidAmount({
   orderRef,
@@ -13,9 +14,11 @@ export function PaidAmount({
   return (
     <>
       <strong className="mr-3">{formatMoney(amountKrw)}</strong>
-      <Link href={`/payments/?orderRef=${orderRef}`} className="link">
-        {t('orders.viewPayments')}
-      </Link>
+      <PermissionGuard permission="read_payments">
+        <Link href={`/payments/?orderRef=${orderRef}`} className="link">
+          {t('orders.viewPayments')}
+        </Link>
+      </PermissionGuard>
     </>
   );
 }

@@ -60,8 +60,11 @@ interface NavigationGroup {
 
 export const NAVIGATION_GROUPS: NavigationGroup[] = [
   {
+    items: [{ name: 'overview', href: '/', permission: 'read_queues', icon: LayoutDashboardIcon }],
+  },
+  {
+    name: 'support',
     items: [
-      { name: 'overview', href: '/', permission: 'read_queues', icon: LayoutDashboardIcon },
       {
         name: 'tickets',
         href: '/support-tickets/',
@@ -70,10 +73,17 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         queues: [{ name: 'supportTickets' }],
       },
       { name: 'users', href: '/users/', permission: 'manage_users', icon: UserSearchIcon },
+      {
+        name: 'deletionRequests',
+        href: '/deletion-requests/',
+        permission: 'manage_users',
+        icon: UserXIcon,
+        queues: [{ name: 'deletionRequests' }],
+      },
     ],
   },
   {
-    name: 'disposal',
+    name: 'collection',
     items: [
       { name: 'orders', href: '/orders/', permission: 'read_orders', icon: TicketIcon },
       {
@@ -91,6 +101,18 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         icon: ClockAlertIcon,
         queues: [{ name: 'overdueOrders' }],
       },
+      {
+        name: 'construction',
+        href: '/construction-reports/',
+        permission: 'manage_construction_reports',
+        icon: HardHatIcon,
+        queues: [{ name: 'constructionReports' }],
+      },
+    ],
+  },
+  {
+    name: 'services',
+    items: [
       {
         name: 'carryOut',
         href: '/carry-out/',
@@ -113,13 +135,6 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         queues: [{ name: 'missedClothesPickups', status: 'missed' }],
       },
       { name: 'sharePosts', href: '/share-posts/', permission: 'read_records', icon: GiftIcon },
-      {
-        name: 'construction',
-        href: '/construction-reports/',
-        permission: 'manage_construction_reports',
-        icon: HardHatIcon,
-        queues: [{ name: 'constructionReports' }],
-      },
       {
         name: 'donations',
         href: '/donations/',
@@ -161,10 +176,11 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         queues: [{ name: 'contentReports' }],
       },
       {
-        name: 'prohibitedTerms',
-        href: '/prohibited-terms/',
-        permission: 'moderate_content',
-        icon: BanIcon,
+        name: 'suggestions',
+        href: '/suggestions/',
+        permission: 'manage_dictionary',
+        icon: LightbulbIcon,
+        queues: [{ name: 'dictionarySuggestions' }],
       },
     ],
   },
@@ -226,24 +242,16 @@ export const NAVIGATION_GROUPS: NavigationGroup[] = [
         icon: BookOpenIcon,
       },
       {
-        name: 'suggestions',
-        href: '/suggestions/',
-        permission: 'manage_dictionary',
-        icon: LightbulbIcon,
-        queues: [{ name: 'dictionarySuggestions' }],
+        name: 'prohibitedTerms',
+        href: '/prohibited-terms/',
+        permission: 'moderate_content',
+        icon: BanIcon,
       },
     ],
   },
   {
     name: 'administration',
     items: [
-      {
-        name: 'deletionRequests',
-        href: '/deletion-requests/',
-        permission: 'manage_users',
-        icon: UserXIcon,
-        queues: [{ name: 'deletionRequests' }],
-      },
       { name: 'accounts', href: '/accounts/', permission: 'manage_operators', icon: UsersIcon },
       { name: 'auditLog', href: '/audit-log/', permission: 'read_audit_log', icon: ScrollTextIcon },
       { name: 'accessLog', href: '/access-log/', permission: 'read_audit_log', icon: EyeIcon },

@@ -5,6 +5,7 @@ import {
   REQUEST_ERROR_CODES,
 } from '@holgabun/contracts/common/codes';
 import { IMPORT_ERROR_CODES } from '@holgabun/contracts/common/import-codes';
+import { PHOTO_ERROR_CODES } from '@holgabun/contracts/common/photo-codes';
 import type { ErrorCode } from '@holgabun/contracts/common/error-codes';
 
 type CodeGroup =
@@ -12,7 +13,8 @@ type CodeGroup =
   | typeof FIELD_ERROR_CODES
   | typeof AUTH_ERROR_CODES
   | typeof OPERATOR_ACCOUNT_ERROR_CODES
-  | typeof IMPORT_ERROR_CODES;
+  | typeof IMPORT_ERROR_CODES
+  | typeof PHOTO_ERROR_CODES;
 
 /** The codes that an operator route or a dashboard form can report. Each has a translation. */
 export type OperatorErrorCode =
@@ -20,6 +22,7 @@ export type OperatorErrorCode =
   | Extract<
       ErrorCode,
       | 'AMOUNT_MISMATCH'
+      | 'BUSINESS_NO_IN_USE'
       | 'CHARITY_DETAILS_REQUIRED'
       | 'DICTIONARY_NAME_TAKEN'
       | 'DICTIONARY_PARENT_INVALID'

@@ -6,7 +6,7 @@ import { ErrorNotice } from '../notice';
 import { Dialog } from './dialog';
 import { DialogButton } from './dialog-button';
 
-/** The texts of an action that asks first. */
+/** The texts of an action with a confirmation dialog. */
 export interface ActionTexts {
   label: string;
   title: string;

@@ -28,7 +28,7 @@ function ReasonDialog({
   );
 }
 
-/** An action that records why it was taken. */
+/** An action whose request requires a `reason`. */
 export function ReasonButton(props: ReasonButtonProps): ReactNode {
   return (
     <DialogButton label={props.texts.label} variant={props.variant}>

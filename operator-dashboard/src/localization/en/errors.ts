@@ -45,6 +45,9 @@ export const errorCodes: typeof korean.errorCodes = {
   IMPORT_TOO_MANY_ROWS: 'The limit is {{limit, number}} rows. Upload the file in parts.',
   IMPORT_TOO_MANY_PARTS:
     'The file holds over {{limit, number}} sheets, pictures and other parts. Save the table as CSV.',
+  PHOTO_UNREADABLE: 'A photo cannot be opened. Take it again.',
+  PHOTO_TOO_MANY_PIXELS: 'A photo is too large. The limit is {{limit}} megapixels.',
+  PHOTO_UNAVAILABLE: 'A photo is no longer available. Take it again.',
   FEE_ITEM_UNAVAILABLE: 'This item is not in the fee table. Choose again.',
   ORDER_LINE_COLLECTED: 'A collected item cannot be changed.',
   PAYMENT_IN_PROGRESS: 'The resident is paying. Try again once the payment has ended.',
@@ -56,7 +59,7 @@ export const errorCodes: typeof korean.errorCodes = {
   AMOUNT_MISMATCH: 'The amount matches neither the current balance nor an exported one.',
   CHARITY_DETAILS_REQUIRED: 'Enter the charity’s details in Settings first.',
   STALE_WRITE:
-    'Another operator changed this after you opened it, so nothing was saved. Copy what you typed, then open it again.',
+    'The record changed in the meantime, so nothing was saved. Copy anything that you typed, then open it again.',
   DICTIONARY_PARENT_INVALID: 'Enter another dictionary entry that is not a kind of this one.',
   DICTIONARY_NAME_TAKEN: 'The dictionary already has an entry with this name.',
   BUSINESS_NO_IN_USE: 'Another partner has this business number.',

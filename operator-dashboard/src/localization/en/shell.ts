@@ -21,7 +21,9 @@ export const shell: typeof korean.shell = {
 };
 
 export const navigationGroups: typeof korean.navigationGroups = {
-  disposal: 'Disposal',
+  support: 'Support',
+  collection: 'District collection',
+  services: 'Carry-out and reuse',
   review: 'Review',
   money: 'Money',
   data: 'Reference data',

@@ -43,6 +43,9 @@ export const errorCodes = {
   IMPORT_TOO_MANY_ROWS: '한 번에 {{limit, number}}행까지 가져올 수 있어요. 나누어서 올려 주세요.',
   IMPORT_TOO_MANY_PARTS:
     '파일에 든 시트와 그림 등이 {{limit, number}}개를 넘어요. 표만 CSV로 저장해서 올려 주세요.',
+  PHOTO_UNREADABLE: '열 수 없는 사진이 있어요. 다시 찍어 주세요.',
+  PHOTO_TOO_MANY_PIXELS: '사진이 너무 커요. {{limit}}메가픽셀까지 올릴 수 있어요.',
+  PHOTO_UNAVAILABLE: '쓸 수 없는 사진이 있어요. 다시 찍어 주세요.',
   FEE_ITEM_UNAVAILABLE: '수수료표에 없는 품목이에요. 다시 골라 주세요.',
   ORDER_LINE_COLLECTED: '이미 수거된 품목은 바꿀 수 없어요.',
   PAYMENT_IN_PROGRESS: '주민이 결제하는 중이에요. 결제가 끝난 뒤 다시 시도해 주세요.',
@@ -54,7 +57,7 @@ export const errorCodes = {
   AMOUNT_MISMATCH: '정산할 금액과 맞지 않아요. 현재 금액이나 내려받은 파일의 금액을 입력해 주세요.',
   CHARITY_DETAILS_REQUIRED: '설정에서 기부 단체 정보를 먼저 입력해 주세요.',
   STALE_WRITE:
-    '다른 운영자가 먼저 수정해서 저장하지 않았어요. 입력한 내용을 복사해 두고 다시 열어 주세요.',
+    '그사이 내용이 바뀌어 저장하지 않았어요. 입력한 내용이 있다면 복사해 두고 다시 열어 주세요.',
   DICTIONARY_PARENT_INVALID: '사전에 있는 다른 품목을 입력해 주세요. 하위 품목은 쓸 수 없어요.',
   DICTIONARY_NAME_TAKEN: '같은 이름의 품목이 사전에 이미 있어요.',
   BUSINESS_NO_IN_USE: '다른 파트너가 등록한 사업자등록번호예요.',

@@ -19,7 +19,9 @@ export const shell = {
 };
 
 export const navigationGroups = {
-  disposal: '배출과 수거',
+  support: '고객 지원',
+  collection: '배출과 수거',
+  services: '운반과 재사용',
   review: '심사',
   money: '결제와 정산',
   data: '기준 정보',

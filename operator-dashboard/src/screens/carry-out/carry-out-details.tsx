@@ -2,7 +2,6 @@ import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
 import { calculatePaidTotal } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { OperatorCarryOut } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { TFunction } from 'i18next';
-import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CaptionedText } from '../../components/captioned-text';
@@ -10,6 +9,7 @@ import { Contact } from '../../components/contact';
 import { Detail, DetailList } from '../../components/details';
 import { PaidAmount } from '../../components/paid-amount';
 import { PhotoGallery } from '../../components/photo-gallery';
+import { RecordAnchor } from '../../components/record-anchor';
 import { useFormatters } from '../../hooks/use-formatters';
 
 function formatFloor(t: TFunction, floor: number): string {
@@ -35,10 +35,10 @@ export function CarryOutDetails({ request }: { request: OperatorCarryOut }): Rea
         />
       </Detail>
       <Detail label={t('common.partner')}>
-        {request.businessName && (
-          <Link href={`/partners/?id=${request.partnerId}`} className="link">
+        {request.partnerId && request.businessName && (
+          <RecordAnchor record={{ type: 'partner', id: request.partnerId }}>
             {request.businessName}
-          </Link>
+          </RecordAnchor>
         )}
       </Detail>
       <Detail label={t('common.item')}>{request.items}</Detail>

@@ -7,7 +7,7 @@ import {
   approveClaimRequestSchema,
   type OperatorClaim,
 } from '@holgabun/contracts/carry-out/operator-carry-out';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { approveClaim, rejectClaim } from '../../api/carry-out';
 import { getServerNow } from '../../api/server-time';
@@ -20,6 +20,7 @@ import { ReasonButton } from '../../components/dialogs/reason-button';
 import { TextField } from '../../components/form-fields';
 import { Notice } from '../../components/notice';
 import { PhotoGallery } from '../../components/photo-gallery';
+import { useCloseOnDecision } from '../../hooks/use-close-on-decision';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { CarryOutDetails, CarryOutPhotos } from './carry-out-details';
@@ -88,14 +89,7 @@ function MissingResponseNotice({ claim }: { claim: OperatorClaim }): ReactNode {
 export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatMoney } = useFormatters();
-  const [initialStatus] = useState(claim.status);
-  const closeDialog = useEffectEvent(onClose);
-  // A decision returns the operator to the queue.
-  useEffect(() => {
-    if (claim.status !== initialStatus) {
-      closeDialog();
-    }
-  }, [claim.status, initialStatus]);
+  useCloseOnDecision(claim.status, onClose);
 
   const actions = claim.status === 'pending' && (
     <>

@@ -17,6 +17,7 @@ import { DialogButton } from '../../components/dialogs/dialog-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { SelectField, TextAreaField } from '../../components/form-fields';
 import { SegmentedControl } from '../../components/filters/segmented-control';
+import { RecordAnchor } from '../../components/record-anchor';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
@@ -87,7 +88,9 @@ export function DiscrepanciesScreen(): ReactNode {
       kind: 'compact',
       renderCell: (row) => (
         <CaptionedText caption={formatRegion(row.districtCode)}>
-          {formatReservationNo(row.reservationNo)}
+          <RecordAnchor record={{ type: 'order', id: row.orderId }}>
+            {formatReservationNo(row.reservationNo)}
+          </RecordAnchor>
         </CaptionedText>
       ),
     },

@@ -8,6 +8,7 @@ import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { Dialog } from '../../components/dialogs/dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { PhotoGallery } from '../../components/photo-gallery';
+import { useCloseOnDecision } from '../../hooks/use-close-on-decision';
 import { useFormatters } from '../../hooks/use-formatters';
 import { ConstructionStatusBadge } from './construction-status-badge';
 
@@ -20,6 +21,8 @@ export function ConstructionReportDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormatters();
+  useCloseOnDecision(report.status, onClose);
+
   const actions = report.status === 'submitted' && (
     <>
       <ReasonButton

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../components/button';
 
-/** 56 px high, for a gloved hand. */
+/** A 56 px touch target, for use with gloves. */
 export function CrewButton({ className, ...buttonProps }: ButtonProps): ReactNode {
   return <Button className={clsx('min-h-14 min-w-14 text-base', className)} {...buttonProps} />;
 }

@@ -71,7 +71,7 @@ function Groups({ groups }: { groups: StopGroup[] }): ReactNode {
 export function StopList({ districtCode }: { districtCode: string }): ReactNode {
   const { t } = useTranslation();
   const stopGroups = useStopGroups(districtCode);
-  // Loaded with the list, so that a wrong size can be entered without a signal.
+  // Loaded with the list, so that a wrong size can be entered offline.
   useFeeRows(districtCode);
   return (
     <section aria-label={t('crew.stops')} className="space-y-3">

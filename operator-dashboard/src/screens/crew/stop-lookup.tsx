@@ -90,7 +90,7 @@ function LookupResult({ districtCode, q }: { districtCode: string; q: string }):
 
 interface StopLookupProps {
   districtCode: string;
-  /** Hidden while a result shows, so that no other stop's button sits under the verdict. */
+  /** Hidden while a result shows, so that no other stop's button appears below the lookup result. */
   children: ReactNode;
 }
 
@@ -98,7 +98,7 @@ export function StopLookup({ districtCode, children }: StopLookupProps): ReactNo
   const { t } = useTranslation();
   const inputId = useId();
   const [text, setText] = useState('');
-  // A new `key` makes a repeated search ask the server again.
+  // A new `key` makes a repeated search send a new request.
   const [search, setSearch] = useState({ q: '', key: 0 });
 
   function submitSearch(q: string): void {

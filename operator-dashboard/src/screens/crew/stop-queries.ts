@@ -11,7 +11,7 @@ const STOP_GROUPS_KEY = 'stopGroups';
 const STOP_LOOKUP_KEY = 'stopLookup';
 const LIST_REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
 
-/** The groups are fixed at each fetch, so that no card moves under the crew's finger after a result. */
+/** The groups are fixed at each fetch, so that a recorded result does not reorder the cards. */
 export function useStopGroups(districtCode: string): UseQueryResult<StopGroup[]> {
   return useQuery({
     queryKey: [STOP_GROUPS_KEY, districtCode],
@@ -39,7 +39,7 @@ export function useFeeRows(districtCode: string): UseQueryResult<FeeRow[]> {
   });
 }
 
-/** The lookup without a signal, over the list that the phone has loaded. */
+/** The offline lookup, over the cached list. */
 export function lookUpLoadedStops(
   groups: StopGroup[],
   districtCode: string,

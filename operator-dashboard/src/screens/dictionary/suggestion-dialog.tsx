@@ -1,6 +1,5 @@
 import type { EntryFields, OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
 import type { Suggestion } from '@holgabun/contracts/catalog/dictionary-suggestions';
-import Link from 'next/link';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,6 +13,7 @@ import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { Dialog } from '../../components/dialogs/dialog';
 import { DialogButton } from '../../components/dialogs/dialog-button';
 import { SearchForm } from '../../components/filters/search-form';
+import { RecordAnchor } from '../../components/record-anchor';
 import { EntryDialog } from './entry-dialog';
 import { EMPTY_ENTRY } from './entry-form-values';
 import { EntryTable } from './entry-table';
@@ -45,9 +45,9 @@ export function SuggestionDialog({ suggestion, badge, onClose }: SuggestionDialo
     return (
       <Dialog title={suggestion.name} description={suggestion.note} badge={badge} onClose={onClose}>
         {suggestion.entryId && (
-          <Link href={`/dictionary/?id=${suggestion.entryId}`} className="link">
+          <RecordAnchor record={{ type: 'dictionary_entry', id: suggestion.entryId }}>
             {t('suggestions.viewEntry')}
-          </Link>
+          </RecordAnchor>
         )}
       </Dialog>
     );

@@ -18,6 +18,7 @@ import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
 import { ErrorState } from '../../components/query-states';
 import { type Column, DataTable } from '../../components/tables/data-table';
+import { getRecordHref } from '../../config/record-links';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useZodForm } from '../../hooks/use-zod-form';
 
@@ -43,8 +44,6 @@ function MoveOrdersDialog({
     title,
     label: t('districts.closedDates.move'),
     description: t('districts.closedDates.moveDescription'),
-    // The toasts depend on the result.
-    success: '',
   };
 
   async function submitRequest(request: MoveOrdersRequest): Promise<void> {
@@ -114,7 +113,7 @@ function ClosedDateCard({
         <DataTable
           rows={orders.rows}
           columns={columns}
-          onOpenRow={(order) => router.push(`/orders/?id=${order.id}`)}
+          onOpenRow={(order) => router.push(getRecordHref({ type: 'order', id: order.id }))}
         />
       </div>
     </Card>

@@ -1,4 +1,5 @@
 import {
+  type DistrictDetails,
   districtDetailsSchema,
   type DistrictProfile,
 } from '@holgabun/contracts/districts/profiles';
@@ -32,20 +33,22 @@ function DetailsDialog({
   const { t } = useTranslation();
   const form = useZodForm(districtDetailsSchema, districtDetailsSchema.parse(profile));
   const { control } = form;
+  const { dirtyFields } = form.formState;
   const texts = {
     label: t('common.save'),
     title: t('districts.details.title'),
     description: t('districts.details.description'),
     success: t('districts.details.saved'),
   };
+
+  /** Sends only the changed fields, so that it does not undo another operator's edit. */
+  function saveChanges(details: DistrictDetails): Promise<DistrictProfile> {
+    const changedEntries = Object.entries(details).filter(([field]) => field in dirtyFields);
+    return updateDistrict(profile.districtCode, Object.fromEntries(changedEntries));
+  }
+
   return (
-    <FormDialog
-      texts={texts}
-      width="medium"
-      form={form}
-      onSubmit={(details) => updateDistrict(profile.districtCode, details)}
-      onClose={onClose}
-    >
+    <FormDialog texts={texts} width="medium" form={form} onSubmit={saveChanges} onClose={onClose}>
       <div className="grid gap-4 sm:grid-cols-2">
         <TextField
           control={control}

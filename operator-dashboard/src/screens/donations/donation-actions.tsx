@@ -64,7 +64,9 @@ function RescheduleDialog({
     <FormDialog
       texts={t('donations.reschedule', { returnObjects: true })}
       form={form}
-      onSubmit={(request) => rescheduleDonation(donation.id, request)}
+      onSubmit={(request, idempotencyKey) =>
+        rescheduleDonation(donation.id, request, idempotencyKey)
+      }
       onClose={onClose}
     >
       <TextField control={form.control} name="pickupDate" type="date" label={t('trades.date')} />

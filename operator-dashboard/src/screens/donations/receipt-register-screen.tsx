@@ -3,7 +3,6 @@
 import { calendarDateSchema } from '@holgabun/contracts/common/fields';
 import type { IssuedReceipt } from '@holgabun/contracts/donations/donations';
 import type { ReactNode } from 'react';
-import Link from 'next/link';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getIssuedReceiptFile, listIssuedReceipts } from '../../api/donations';
@@ -12,6 +11,7 @@ import { Card } from '../../components/card';
 import { DownloadButton } from '../../components/download-button';
 import { DateFilter } from '../../components/filters/date-filter';
 import { SearchForm } from '../../components/filters/search-form';
+import { RecordAnchor } from '../../components/record-anchor';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
@@ -50,9 +50,9 @@ export function ReceiptRegisterScreen(): ReactNode {
       header: t('donations.donor'),
       renderCell: ({ donationId }) =>
         donationId ? (
-          <Link href={`/donations/?status=all&id=${donationId}`} className="link">
+          <RecordAnchor record={{ type: 'donation', id: donationId }}>
             {t('donations.register.viewDonation')}
-          </Link>
+          </RecordAnchor>
         ) : (
           t('common.deletedUser')
         ),

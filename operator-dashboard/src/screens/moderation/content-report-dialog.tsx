@@ -53,6 +53,7 @@ function RemoveTargetButton({ targetType, targetId }: ReportTarget): ReactNode {
   }
 }
 
+/** Stays open after a decision, because a sanction can follow it. */
 export function ContentReportDialog({
   report,
   onClose,

@@ -28,7 +28,7 @@ export function MoveOrderDialog({
     <FormDialog
       texts={t('orderCorrections.move', { returnObjects: true })}
       form={form}
-      onSubmit={(request) => moveOrder(order.id, request)}
+      onSubmit={(request, idempotencyKey) => moveOrder(order.id, request, idempotencyKey)}
       onClose={onClose}
     >
       <QueryBoundary query={datesQuery}>

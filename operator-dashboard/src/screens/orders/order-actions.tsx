@@ -32,7 +32,9 @@ function FailureDialog({ orderId, onClose }: { orderId: string; onClose: () => v
     <FormDialog
       texts={t('orders.recordFailure', { returnObjects: true })}
       form={form}
-      onSubmit={(failure) => recordCollectionFailure(orderId, failure)}
+      onSubmit={(failure, idempotencyKey) =>
+        recordCollectionFailure(orderId, failure, idempotencyKey)
+      }
       onClose={onClose}
     >
       <SelectField

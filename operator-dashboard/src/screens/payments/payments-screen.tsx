@@ -1,16 +1,11 @@
 'use client';
 
 import { idSchema } from '@holgabun/contracts/common/fields';
-import {
-  type Payment,
-  PAYMENT_STATUSES,
-  type PaymentStatus,
-} from '@holgabun/contracts/billing/payments';
+import { type Payment, PAYMENT_STATUSES } from '@holgabun/contracts/billing/payments';
 import { XIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listPayments } from '../../api/payments';
-import { Badge, type Tone } from '../../components/badge';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { CopyButton } from '../../components/copy-button';
@@ -23,13 +18,7 @@ import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { PayableLink } from './payable-link';
-
-const STATUS_TONES: Record<PaymentStatus, Tone> = {
-  pending: 'warning',
-  paid: 'success',
-  failed: 'error',
-  refunded: 'neutral',
-};
+import { PaymentStatusBadge } from './status-badges';
 
 export function PaymentsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -64,11 +53,7 @@ export function PaymentsScreen(): ReactNode {
     },
     {
       header: t('common.status'),
-      renderCell: (payment) => (
-        <Badge tone={STATUS_TONES[payment.status]}>
-          {t(`payments.statuses.${payment.status}`)}
-        </Badge>
-      ),
+      renderCell: (payment) => <PaymentStatusBadge status={payment.status} />,
     },
   ];
 

@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import { listRefunds, retryRefund } from '../../api/payments';
-import { Badge } from '../../components/badge';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { SegmentedControl } from '../../components/filters/segmented-control';
@@ -19,10 +18,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { PayableLink } from './payable-link';
-
-function isFailedRefund({ status, failedAttemptCount }: Refund): boolean {
-  return status === 'pending' && failedAttemptCount > 0;
-}
+import { isFailedRefund, RefundStatusBadge } from './status-badges';
 
 function RefundStatusCell({ refund }: { refund: Refund }): ReactNode {
   const { t } = useTranslation();
@@ -38,15 +34,11 @@ function RefundStatusCell({ refund }: { refund: Refund }): ReactNode {
 
   const retryMutation = useApiMutation(retryRefundWithToast);
   if (!isFailedRefund(refund)) {
-    return (
-      <Badge tone={refund.status === 'pending' ? 'warning' : 'success'}>
-        {t(`refunds.statuses.${refund.status}`)}
-      </Badge>
-    );
+    return <RefundStatusBadge refund={refund} />;
   }
   return (
     <div className="flex flex-wrap items-center justify-between gap-3">
-      <Badge tone="error">{t('refunds.stuck', { attemptCount: refund.failedAttemptCount })}</Badge>
+      <RefundStatusBadge refund={refund} />
       <Button
         icon={RotateCwIcon}
         isPending={retryMutation.isPending}

@@ -87,10 +87,11 @@ export function TicketDialog({
           onConfirm={() => assignTicket(id)}
         />
       )}
+      {/* After STALE_WRITE, the refetch shows the new message and updates `lastSequenceNo`. */}
       {ticket.status !== 'closed' && !isAssignedToOther && (
         <ConfirmButton
           texts={t('tickets.close', { returnObjects: true })}
-          onConfirm={() => closeTicket(id, { lastSequenceNo })}
+          onConfirm={() => closeTicket(id, { lastSequenceNo }).finally(messages.refetch)}
         />
       )}
     </>

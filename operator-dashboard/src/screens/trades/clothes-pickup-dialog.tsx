@@ -56,7 +56,9 @@ function RescheduleDialog({ pickup, onClose }: PickupDialogProps): ReactNode {
     <FormDialog
       texts={t('trades.reschedule', { returnObjects: true })}
       form={form}
-      onSubmit={(request) => rescheduleClothesPickup(pickup.id, request)}
+      onSubmit={(request, idempotencyKey) =>
+        rescheduleClothesPickup(pickup.id, request, idempotencyKey)
+      }
       onClose={onClose}
     >
       <TextField control={form.control} name="pickupDate" type="date" label={t('trades.date')} />
@@ -81,7 +83,7 @@ function WeightDialog({ pickup, onClose }: PickupDialogProps): ReactNode {
     <FormDialog
       texts={t('clothesPickups.correctWeight', { returnObjects: true })}
       form={form}
-      onSubmit={(request) => correctWeight(pickup.id, request)}
+      onSubmit={(request, idempotencyKey) => correctWeight(pickup.id, request, idempotencyKey)}
       onClose={onClose}
     >
       <TextField

@@ -37,7 +37,9 @@ function RescheduleDialog({ listing, onClose }: ListingDialogProps): ReactNode {
     <FormDialog
       texts={t('trades.reschedule', { returnObjects: true })}
       form={form}
-      onSubmit={(request) => rescheduleSaleListing(listing.id, request)}
+      onSubmit={(request, idempotencyKey) =>
+        rescheduleSaleListing(listing.id, request, idempotencyKey)
+      }
       onClose={onClose}
     >
       <TextField

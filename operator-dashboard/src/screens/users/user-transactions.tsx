@@ -1,20 +1,13 @@
-import type { Payment, PaymentStatus, Refund } from '@holgabun/contracts/billing/payments';
+import type { Payment, Refund } from '@holgabun/contracts/billing/payments';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listUserPayments, listUserRefunds } from '../../api/users';
-import { Badge, type Tone } from '../../components/badge';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { usePagedQuery } from '../../hooks/use-paged-query';
 import { PayableLink } from '../payments/payable-link';
-
-const STATUS_TONES: Record<PaymentStatus, Tone> = {
-  pending: 'warning',
-  paid: 'success',
-  failed: 'error',
-  refunded: 'neutral',
-};
+import { PaymentStatusBadge, RefundStatusBadge } from '../payments/status-badges';
 
 function useTransactionColumns(): Column<Payment | Refund>[] {
   const { t } = useTranslation();
@@ -47,9 +40,7 @@ export function UserPayments({ userId }: { userId: string }): ReactNode {
     },
     {
       header: t('common.status'),
-      renderCell: ({ status }) => (
-        <Badge tone={STATUS_TONES[status]}>{t(`payments.statuses.${status}`)}</Badge>
-      ),
+      renderCell: ({ status }) => <PaymentStatusBadge status={status} />,
     },
   ];
   return <PagedTable list={payments} columns={columns} emptyMessage={t('users.emptyList')} />;
@@ -63,9 +54,7 @@ export function UserRefunds({ userId }: { userId: string }): ReactNode {
     { header: t('common.reason'), renderCell: ({ cause }) => t(`refunds.causes.${cause}`) },
     {
       header: t('common.status'),
-      renderCell: ({ status }) => (
-        <Badge tone={STATUS_TONES[status]}>{t(`refunds.statuses.${status}`)}</Badge>
-      ),
+      renderCell: (refund) => <RefundStatusBadge refund={refund} />,
     },
   ];
   return <PagedTable list={refunds} columns={columns} emptyMessage={t('users.emptyList')} />;

@@ -1,4 +1,4 @@
-// A browser stores about 5 MB for a site, so the size decides how many photos can wait for a signal.
+// A browser stores about 5 MB for a site, so the size decides how many photos the outbox can hold.
 const LONG_EDGE_PX = 1024;
 const JPEG_QUALITY = 0.6;
 
