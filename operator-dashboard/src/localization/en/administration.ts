@@ -86,7 +86,7 @@ export const sanctions: typeof korean.sanctions = {
     label: 'Suspend the user',
     title: 'Suspend this user?',
     description:
-      'Their posts are hidden, and they cannot post, book, quote or chat. Stickers, refunds, payouts, help and deletion still work. They read the reason.',
+      'Their posts are hidden, and they cannot post, book, quote or chat. Their open listings, requests, quotes, bids and partner jobs are cancelled. Stickers, refunds, payouts, help and deletion still work. They read the reason.',
     success: 'The user was suspended.',
   },
   reinstate: {
