@@ -31,9 +31,9 @@ export function trackRequests(page: Page): () => Promise<void> {
   };
 }
 
-/** Approximates the phone's text size setting. It ignores `maxFontSizeMultiplier`. */
-async function scaleText(page: Page, scale: number): Promise<void> {
-  await page.locator('.font-sans:not([data-scaled])').evaluateAll((elements, factor) => {
+/** `Text` applies `fontScale` itself, but an input relies on the phone to do so. */
+async function scaleInputText(page: Page, scale: number): Promise<void> {
+  await page.locator(':is(input, textarea):not([data-scaled])').evaluateAll((elements, factor) => {
     for (const element of elements) {
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.fontSize = `${parseFloat(fontSize) * factor}px`;
@@ -62,7 +62,7 @@ export function getViewport({ width }: Variant): { width: number; height: number
 export async function capturePage(page: Page, filePath: string, variant: Variant): Promise<void> {
   const viewport = getViewport(variant);
   if (variant.textScale !== 1) {
-    await scaleText(page, variant.textScale);
+    await scaleInputText(page, variant.textScale);
   }
   if (variant.isFullHeight) {
     const height = Math.min(MAX_PAGE_HEIGHT, viewport.height + (await measureHiddenHeight(page)));

@@ -45,10 +45,11 @@ export function useSharePost(id: string): UseQueryResult<SharePostDetail> {
   return useQuery({ queryKey: sharePostKeys.getDetailKey(id), queryFn: () => getSharePost(id) });
 }
 
-export function usePostRequests(postId: string): PagedQuery<PickupRequest> {
+export function usePostRequests(postId: string, isEnabled: boolean): PagedQuery<PickupRequest> {
   return usePagedQuery({
     queryKey: sharePostKeys.getRequestsKey(postId),
     fetchPage: (cursor) => listPickupRequests({ postId, cursor }),
+    enabled: isEnabled,
   });
 }
 

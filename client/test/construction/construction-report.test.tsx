@@ -20,13 +20,15 @@ async function enterWorkPeriod(startDayOffset: number, endDayOffset: number) {
   await pressControl('다음');
 }
 
-async function enterWaste(weightText: string) {
-  await renderApp({ account: await createResident(), url: FORM_URL });
+async function enterWaste(weightText: string, endDayOffset = 7) {
+  const account = await createResident();
+  await renderApp({ account, url: FORM_URL });
   await screen.findByText('우리 집');
-  await enterWorkPeriod(3, 7);
+  await enterWorkPeriod(endDayOffset - 4, endDayOffset);
   await pressControl('목재');
   await typeText('예상 배출량', weightText);
   await pressControl('다음');
+  return account;
 }
 
 it('acceptance 8: blocks 6,000 kg with the 5-ton message and numbers the same report at 4,000 kg', async () => {
@@ -84,6 +86,20 @@ it('files special bags with a put-out date and without a vehicle number', async 
 
   expect(await screen.findByText(/^CW-/)).toBeOnTheScreen();
   expect(screen.getByText('배출일')).toBeOnTheScreen();
+});
+
+it.each([
+  { proposal: 'the last day of work', endDayOffset: 7, putOutDayOffset: 7 },
+  { proposal: 'tomorrow for work that has ended', endDayOffset: -1, putOutDayOffset: 1 },
+])('proposes $proposal as the put-out date', async ({ endDayOffset, putOutDayOffset }) => {
+  const { api } = await enterWaste('300', endDayOffset);
+  await pressControl('특수규격봉투');
+
+  await pressControl('신고하기');
+
+  await screen.findByText(/^CW-/);
+  const [report] = (await api.get('/construction-reports')).items;
+  expect(report.putOutDate).toBe(getDateFromToday(putOutDayOffset));
 });
 
 it('refuses an end date before the start and keeps the dates', async () => {

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useTheme } from '../../context/theme-context';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { useIsOnline } from '../../hooks/use-is-online';
 import { Icon, type IconName } from './icon';
 import { PressableArea } from './pressable-area';
@@ -41,6 +42,7 @@ export function Button(props: ButtonProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const disabledReason =
     props.requiresNetwork && !isOnline ? t('common.offline.disabledReason') : props.disabledReason;
   const { fillClass, color } = BUTTON_STYLES[disabledReason ? 'disabled' : variant];
@@ -60,7 +62,7 @@ export function Button(props: ButtonProps): ReactNode {
         )}
       >
         {isLoading && <ActivityIndicator color={colors[color]} />}
-        {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
+        {icon && !isLoading && !isLargeText && <Icon name={icon} size={20} color={color} />}
         <Text
           variant={size === 'large' ? 'heading' : 'label'}
           weight="semibold"

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { type Action, TextLink } from './text-link';
@@ -26,11 +27,12 @@ interface NoticeProps {
 
 export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps): ReactNode {
   const { fillClass, color } = TONE_STYLES[tone];
+  const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <View className={clsx('flex-row gap-2.5 rounded-card p-3.5', fillClass)}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={color} />
+      {!isLargeText && <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={color} />}
       <View className="flex-1 items-start gap-1">
         {Boolean(title) && (
           <Text variant="label" weight="bold" color={color}>

@@ -22,7 +22,7 @@ export function Section({
   return (
     <View className="gap-3 pt-2">
       <View className="gap-1">
-        <View className="flex-row items-center justify-between gap-3">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text variant="heading" accessibilityRole="header" className="shrink">
             {title}
           </Text>

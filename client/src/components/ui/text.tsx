@@ -21,8 +21,8 @@ const VARIANTS = {
 } as const;
 
 // Android scales `lineHeight` without `maxFontSizeMultiplier`, and from Android 14 by less than
-// `fontSize`, which clips large text. There this component scales both by the same factor.
-const HAS_NATIVE_SCALING = Platform.OS !== 'android';
+// `fontSize`, which clips large text. So outside iOS this component scales both by one factor.
+const HAS_NATIVE_SCALING = Platform.OS === 'ios';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;

@@ -1,5 +1,5 @@
 import { getKeystrokes } from '@holgabun/contracts/search/normalization';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Card, ListRow, SearchField, Text } from '../../components/ui';
@@ -16,7 +16,12 @@ export interface AreaOption {
   onPress: () => void;
 }
 
-function AreaRow({ name, englishName, parentName, onPress }: AreaOption): ReactNode {
+const AreaRow = memo(function AreaRow({
+  name,
+  englishName,
+  parentName,
+  onPress,
+}: AreaOption): ReactNode {
   const isEnglish = getLanguage() === 'en';
   return (
     <Card isPadded={false}>
@@ -27,7 +32,7 @@ function AreaRow({ name, englishName, parentName, onPress }: AreaOption): ReactN
       />
     </Card>
   );
-}
+});
 
 export function AreaList({
   header,

@@ -8,10 +8,16 @@ import { useDraftForm } from '../../hooks/use-draft-form';
 import { useFormSteps } from '../../hooks/use-form-steps';
 import { useSubmitWithPhotos } from '../../hooks/use-photo-uploads';
 import { useScreenRouter } from '../../hooks/use-screen-router';
+import { useSeoulToday } from '../../hooks/use-server-now';
 import { createSubmitHandler } from '../../hooks/use-zod-form';
 import { getErrorCodeText } from '../../localization/messages';
 import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions/construction';
-import { applyReportPrefill, EMPTY_REPORT, reportFormSchema } from './report-form';
+import {
+  applyReportPrefill,
+  EMPTY_REPORT,
+  reportFormSchema,
+  resolvePutOutDate,
+} from './report-form';
 import { SiteStep } from './site-step';
 import { TransportStep } from './transport-step';
 import { WasteStep } from './waste-step';
@@ -32,6 +38,7 @@ export function NewConstructionReportScreen(): ReactNode {
     applyPrefill: applyReportPrefill,
   });
   const { control } = form;
+  const today = useSeoulToday();
   const steps = useFormSteps(form, STEP_FIELDS);
   const createMutation = useCreateConstructionReport();
   const submitWithPhotos = useSubmitWithPhotos();
@@ -39,11 +46,11 @@ export function NewConstructionReportScreen(): ReactNode {
   const disabledReason =
     address?.isCapital === false ? getErrorCodeText('OUTSIDE_CAPITAL') : undefined;
 
-  const submitReport = createSubmitHandler(form, async ({ putOutDate, photos, ...fields }) => {
+  const submitReport = createSubmitHandler(form, async ({ photos, ...fields }) => {
     const report = await submitWithPhotos(photos, (getPhotoIds) =>
       createMutation.mutateAsync({
         ...fields,
-        putOutDate: putOutDate || undefined,
+        putOutDate: resolvePutOutDate(fields, today),
         photoIds: getPhotoIds(photos),
       }),
     );

@@ -9,6 +9,7 @@ import {
   MAX_BAGGED_WEIGHT_KG,
 } from '@holgabun/contracts/construction/construction-rules';
 import { describeIssue } from '@holgabun/contracts/common/errors';
+import { addCalendarDays } from '@holgabun/contracts/common/seoul-time';
 import { z } from 'zod';
 import type { ZodForm } from '../../hooks/use-zod-form';
 import { CONSTRUCTION_REPORT_DRAFT } from '../../store/draft-definitions/construction';
@@ -64,6 +65,14 @@ export const EMPTY_REPORT: ReportFormValues = {
   putOutDate: '',
   photos: [],
 };
+
+/** Until the user picks a date, the form proposes the last day of work, and at the earliest tomorrow. */
+export function resolvePutOutDate(
+  { putOutDate, endDate }: { putOutDate: string; endDate: string },
+  today: string,
+): string {
+  return putOutDate || (endDate > today ? endDate : addCalendarDays(today, 1));
+}
 
 export function applyReportPrefill({
   addressId,

@@ -16,7 +16,7 @@ import {
   StepHeading,
 } from '../../components/ui';
 import { useSeoulToday } from '../../hooks/use-server-now';
-import { FUTURE_DAY_COUNT, type ReportStepProps } from './report-form';
+import { FUTURE_DAY_COUNT, type ReportStepProps, resolvePutOutDate } from './report-form';
 import { ReportSummary } from './report-summary';
 
 const TRANSPORT_ICONS: Record<TransportMethod, IconName> = {
@@ -28,11 +28,12 @@ function PutOutDateField({ control }: ReportStepProps): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulToday();
   const { field, fieldState } = useController({ control, name: 'putOutDate' });
+  const endDate = useWatch({ control, name: 'endDate' });
   return (
     <DateField
       label={t('construction.putOutDate')}
       hint={t('construction.putOutDateHint')}
-      value={field.value}
+      value={resolvePutOutDate({ putOutDate: field.value, endDate }, today)}
       onChange={field.onChange}
       error={fieldState.error?.message}
       minimumDate={addCalendarDays(today, 1)}
@@ -62,6 +63,7 @@ export function TransportStep({
   return (
     <>
       <StepHeading title={t('construction.headings.transport')} />
+      <PutOutDateField control={control} />
       <ChoiceCards
         label={t('construction.transport')}
         options={options}
@@ -79,7 +81,6 @@ export function TransportStep({
           autoCorrect={false}
         />
       )}
-      <PutOutDateField control={control} />
       <ReportSummary
         report={{ siteAddress, startDate, endDate, wasteTypes, weightKg: parseInteger(weightText) }}
       />

@@ -4,7 +4,7 @@ import type {
 } from '@holgabun/contracts/catalog/dictionary';
 import { SearchIndex } from '@holgabun/contracts/search/search-index';
 import { router } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import {
@@ -128,7 +128,7 @@ function PartialMatchNotice({ searchText }: SearchProps): ReactNode {
   );
 }
 
-export function SearchResults({ searchText }: SearchProps): ReactNode {
+export const SearchResults = memo(function SearchResults({ searchText }: SearchProps): ReactNode {
   const query = useEntrySearch(searchText);
   const isPartialMatch = query.data?.some((entry) => entry.isPartialMatch);
   return (
@@ -139,4 +139,4 @@ export function SearchResults({ searchText }: SearchProps): ReactNode {
       emptyState={<NoMatch searchText={searchText} />}
     />
   );
-}
+});

@@ -15,9 +15,9 @@ import {
   Button,
   Icon,
   IconButton,
-  IconCircle,
   PressableArea,
   QuantityStepper,
+  RowIcon,
   Text,
 } from '../../components/ui';
 import { getLanguage } from '../../localization/i18n';
@@ -32,7 +32,7 @@ function ItemHeading({ item }: { item: FeeItem }): ReactNode {
   const translatedName = getTranslatedName(item);
   return (
     <View className="mt-3 flex-row items-center gap-3 rounded-t-card bg-surface px-4 py-3">
-      <IconCircle icon={getItemIcon(item)} size="small" />
+      <RowIcon icon={getItemIcon(item)} size="small" />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View accessible accessibilityRole="header" className="shrink">
           <Text variant="heading">{translatedName ?? item.itemName}</Text>

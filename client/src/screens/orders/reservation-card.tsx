@@ -16,8 +16,6 @@ const HORIZONTAL_INSETS = 66;
 // The width of four capitals, eight digits and two spaces.
 const NUMBER_WIDTH_EM = 9.1;
 const MAX_FONT_SIZE = 64;
-// In large text, each group of four characters can take its own line.
-const NUMBER_GROUP_COUNT = 3;
 
 interface ReservationCardProps extends PropsWithChildren {
   order: Order;
@@ -31,7 +29,7 @@ export function ReservationCard({
   children,
 }: ReservationCardProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const fontSize = Math.min(
     MAX_FONT_SIZE,
     Math.floor((width - HORIZONTAL_INSETS) / NUMBER_WIDTH_EM),
@@ -57,7 +55,8 @@ export function ReservationCard({
           color="on-gradient"
           accessibilityLabel={[...reservationNo].join(' ')}
           adjustsFontSizeToFit
-          numberOfLines={fontScale > 1 ? NUMBER_GROUP_COUNT : 1}
+          allowFontScaling={false}
+          numberOfLines={1}
           className="text-center"
           style={{ fontSize, lineHeight: fontSize * 1.3 }}
         >

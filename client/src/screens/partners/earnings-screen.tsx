@@ -54,14 +54,14 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
   );
 }
 
-function EarningList({ partner }: { partner: Partner }): ReactNode {
+function EarningList({ partner }: { partner: Partner | undefined }): ReactNode {
   const { t } = useTranslation();
   const { bankAccount } = useCurrentUser();
   const currentMonth = useSeoulToday().slice(0, 7);
   const [month, setMonth] = useState(currentMonth);
   const query = useEarnings(month);
   // Only carry-out is paid to the partner. In the other services the partner pays the seller.
-  const hasIncome = partner.kinds.includes('carry_out');
+  const hasIncome = partner?.kinds.includes('carry_out') ?? false;
 
   const header = (
     <>

@@ -101,7 +101,7 @@ export function EarningsSummary({
             onPress={() => onMonthChange(nextMonth)}
           />
         </View>
-        <Text variant="display" color="on-gradient">
+        <Text variant="display" color="on-gradient" adjustsFontSizeToFit numberOfLines={1}>
           {headline ? formatMoney(headline.amountKrw) : '–'}
         </Text>
         {headline && (

@@ -11,7 +11,7 @@ import { JobCard } from './job-card';
 import { JobFilterBar } from './job-filter-bar';
 import { PartnerWorkspace } from './partner-workspace';
 
-function OpenJobList({ partner }: { partner: Partner }): ReactNode {
+function OpenJobList({ partner }: { partner: Partner | undefined }): ReactNode {
   const { t } = useTranslation();
   const now = useServerNow();
   const [filters, setFilters] = useState<JobFilters>({});
@@ -24,10 +24,12 @@ function OpenJobList({ partner }: { partner: Partner }): ReactNode {
     <PagedList
       query={query}
       header={
-        <>
-          <MissingContactNotice partner={partner} />
-          <JobFilterBar partner={partner} filters={filters} onChange={setFilters} />
-        </>
+        partner && (
+          <>
+            <MissingContactNotice partner={partner} />
+            <JobFilterBar partner={partner} filters={filters} onChange={setFilters} />
+          </>
+        )
       }
       renderItem={(job) => <JobCard job={job} now={now} />}
       emptyState={

@@ -3,13 +3,14 @@ import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, QueryScreen, Screen, SegmentedControl } from '../../components/ui';
+import { useCurrentUser } from '../../context/auth-context';
 import { usePartnerAccount } from '../../hooks/use-partners';
 import { PartnerIntroduction } from './partner-introduction';
 
 interface PartnerWorkspaceProps {
   href: '/partner' | '/partner/jobs' | '/partner/earnings';
-  /** Returns a list. It is called only for an approved partner. */
-  children: (partner: Partner) => ReactNode;
+  /** Returns a list. `partner` is approved, or undefined while the account loads. */
+  children: (partner: Partner | undefined) => ReactNode;
 }
 
 function openStatus(): void {
@@ -21,11 +22,13 @@ export function PartnerWorkspace({ href, children }: PartnerWorkspaceProps): Rea
   const { t } = useTranslation();
   const query = usePartnerAccount();
   const partner = query.data?.partner;
+  // The list then loads together with the account, in one round trip.
+  const isLoadingPartner = useCurrentUser().role === 'partner' && query.isPending;
 
   if (partner === null) {
     return <PartnerIntroduction />;
   }
-  if (partner?.status !== 'approved') {
+  if (partner?.status !== 'approved' && !isLoadingPartner) {
     return (
       <QueryScreen title={t('partners.title')} query={query}>
         {() =>

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { ModerationMenu } from '../../components/moderation/moderation-menu';
 import { UserRow } from '../../components/share/user-row';
 import { Button, Card, Notice, QueryBoundary, Section, Text } from '../../components/ui';
+import type { PagedQuery } from '../../hooks/use-paged-query';
 import { useServerNow } from '../../hooks/use-server-now';
-import { usePostRequests } from '../../hooks/use-share';
 import { formatRelativeTime } from '../../localization/formatters';
 import { openChat } from './open-chat';
 import { PickupActionButton } from './pickup-action-button';
@@ -47,9 +47,8 @@ function RequestCard({ request }: { request: PickupRequest }): ReactNode {
 }
 
 /** The requests that the owner of an open post can accept. */
-export function PendingRequests({ postId }: { postId: string }): ReactNode {
+export function PendingRequests({ query }: { query: PagedQuery<PickupRequest> }): ReactNode {
   const { t } = useTranslation();
-  const query = usePostRequests(postId);
 
   function renderRequests(requests: PickupRequest[]): ReactNode {
     const pendingRequests = requests.filter((request) => request.status === 'pending');

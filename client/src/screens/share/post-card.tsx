@@ -1,6 +1,6 @@
 import type { SharePost } from '@holgabun/contracts/share/share-posts';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
@@ -17,7 +17,7 @@ interface PostCardProps {
   record?: { type: 'share_post' | 'pickup_request'; id: string; status: string };
 }
 
-export function PostCard({ post, record }: PostCardProps): ReactNode {
+export const PostCard = memo(function PostCard({ post, record }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const today = useSeoulToday();
@@ -66,4 +66,4 @@ export function PostCard({ post, record }: PostCardProps): ReactNode {
       </View>
     </Card>
   );
-}
+});

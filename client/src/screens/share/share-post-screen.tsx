@@ -1,3 +1,4 @@
+import type { PickupRequest } from '@holgabun/contracts/share/pickup-requests';
 import type { SharePostDetail } from '@holgabun/contracts/share/share-posts';
 import type { SharePostStatus } from '@holgabun/contracts/share/share-rules';
 import { router } from 'expo-router';
@@ -8,9 +9,10 @@ import { PhotoCarousel } from '../../components/photos/photo-carousel';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import { Button, Notice, QueryScreen, Section, TimelineSection } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
+import type { PagedQuery } from '../../hooks/use-paged-query';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useScreenRouter } from '../../hooks/use-screen-router';
-import { useSharePost } from '../../hooks/use-share';
+import { usePostRequests, useSharePost } from '../../hooks/use-share';
 import { getRecordHref } from '../../utils/record-links';
 import { ExpiredPostActions } from './expired-post-actions';
 import { OwnerHeaderActions } from './owner-actions';
@@ -23,14 +25,19 @@ const UPCOMING_STATUSES: Partial<Record<SharePostStatus, SharePostStatus[]>> = {
   reserved: ['picked_up'],
 };
 
+interface OwnerContentProps {
+  post: SharePostDetail;
+  requestsQuery: PagedQuery<PickupRequest>;
+}
+
 /** The owner comes for the requests, so they precede the description. */
-function OwnerContent({ post }: { post: SharePostDetail }): ReactNode {
+function OwnerContent({ post, requestsQuery }: OwnerContentProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <PostHeading post={post} />
       <PhotoStrip photos={post.photos} />
-      {post.status === 'open' && <PendingRequests postId={post.id} />}
+      {post.status === 'open' && <PendingRequests query={requestsQuery} />}
       {post.status === 'expired' && (
         <Notice title={t('share.post.expiredTitle')} message={t('share.post.expiredMessage')} />
       )}
@@ -59,8 +66,11 @@ function PickerContent({ post }: { post: SharePostDetail }): ReactNode {
 export function SharePostScreen(): ReactNode {
   const { t } = useTranslation();
   const screenRouter = useScreenRouter();
-  const query = useSharePost(useRouteId());
+  const id = useRouteId();
+  const query = useSharePost(id);
   const isOwner = useCurrentUser().id === query.data?.userId;
+  // Waiting to learn who owns the post would cost its owner a second round trip.
+  const requestsQuery = usePostRequests(id, query.isPending || isOwner);
 
   function renderHeaderActions(post: SharePostDetail): ReactNode {
     if (isOwner) {
@@ -113,7 +123,13 @@ export function SharePostScreen(): ReactNode {
       renderHeaderRight={renderHeaderActions}
       renderFooter={renderFooter}
     >
-      {(post) => (isOwner ? <OwnerContent post={post} /> : <PickerContent post={post} />)}
+      {(post) =>
+        isOwner ? (
+          <OwnerContent post={post} requestsQuery={requestsQuery} />
+        ) : (
+          <PickerContent post={post} />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -11,6 +11,7 @@ import {
   type Job,
   JOB_RECORD_TYPES,
 } from '@holgabun/contracts/partners/job-board';
+import type { Ticket } from '@holgabun/contracts/support/tickets';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { activityKeys } from '../../api/activity';
 import { addressKeys } from '../../api/addresses';
@@ -22,14 +23,17 @@ import { homeKeys } from '../../api/home';
 import { notificationKeys } from '../../api/notifications';
 import { orderKeys } from '../../api/orders';
 import { partnerKeys } from '../../api/partners';
+import { settlementKeys } from '../../api/settlements';
 import { pickupRequestKeys, sharePostKeys } from '../../api/share';
 import { ticketKeys } from '../../api/support';
 import {
   ACTIVITY_QUERIES,
+  defineSettlementQuery,
   DETAIL_QUERIES,
   LIST_QUERIES,
   OPEN_ASSIGNMENT_QUERIES,
   type QueryDefinition,
+  TICKET_LIST_QUERY,
 } from './record-queries';
 
 /** Queries that one part of a response leads to, such as the detail behind a row. */
@@ -69,6 +73,8 @@ function listHomeDependencies({ activeItems, partnerStatus, user }: HomeSummary)
   return [
     ...activeItems.flatMap(listActivityDependencies),
     { source: partnerStatus, queries: partnerQueries, isActive: true },
+    // Neither Home nor Activity lists a ticket.
+    { source: user.id, queries: [TICKET_LIST_QUERY], isActive: true },
     // Every event invalidates Activity, but its rows change only together with Home's.
     { source: activeItems, queries: ACTIVITY_QUERIES, isActive: false },
   ];
@@ -122,7 +128,14 @@ export const DEPENDENCY_RULES: DependencyRule[] = [
   defineListRule(sharePostKeys.getFeedKey({}), (post) => toRowDependency('share_post', post)),
   defineListRule(pickupRequestKeys.list, (request) => toRowDependency('pickup_request', request)),
   defineListRule(chatKeys.list, (thread) => toRowDependency('chat_thread', thread)),
-  defineListRule(ticketKeys.list, (ticket) => toRowDependency('support_ticket', ticket)),
+  defineListRule<Ticket>(ticketKeys.list, (ticket) =>
+    toRowDependency('support_ticket', ticket, ticket.status !== 'closed'),
+  ),
+  defineListRule(settlementKeys.list, (settlement) => ({
+    source: settlement,
+    queries: [defineSettlementQuery(settlement.id)],
+    isActive: false,
+  })),
   defineListRule<Notification>(notificationKeys.list, ({ id, recordType, recordId }) => ({
     source: id,
     queries: DETAIL_QUERIES[recordType](recordId, false),

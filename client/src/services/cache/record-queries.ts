@@ -33,6 +33,7 @@ import {
   saleAssignmentKeys,
   saleListingKeys,
 } from '../../api/sales';
+import { getSettlement, settlementKeys } from '../../api/settlements';
 import {
   getPickupRequest,
   getSharePost,
@@ -41,7 +42,7 @@ import {
   pickupRequestKeys,
   sharePostKeys,
 } from '../../api/share';
-import { getTicket, listTicketMessages, ticketKeys } from '../../api/support';
+import { getTicket, listTicketMessages, listTickets, ticketKeys } from '../../api/support';
 
 /** The key and the function must be the ones that the screen's hook uses. */
 export type QueryDefinition =
@@ -100,6 +101,15 @@ export const DETAIL_QUERIES: Record<
   sale_job: (id) => [defineDetail(saleAssignmentKeys, getSaleAssignment, id)],
   clothes_job: (id) => [defineDetail(clothesAssignmentKeys, getClothesAssignment, id)],
   dictionary_entry: (id) => [defineDetail(dictionaryKeys, getEntry, id)],
+};
+
+export function defineSettlementQuery(id: string): QueryDefinition {
+  return defineDetail(settlementKeys, getSettlement, id);
+}
+
+export const TICKET_LIST_QUERY: QueryDefinition = {
+  queryKey: ticketKeys.list,
+  fetchPage: listTickets,
 };
 
 const CHAT_LIST_QUERY: QueryDefinition = { queryKey: chatKeys.list, fetchPage: listChatThreads };
