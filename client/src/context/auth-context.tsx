@@ -19,6 +19,7 @@ import { showErrorToast, showSuccessToast } from '../services/feedback';
 import { readSession, writeSession, writeSessionUser } from '../services/session-storage';
 import type { AccountStore } from '../store/account-store';
 import { isDeletionPending } from '../store/pending-deletion';
+import { hasReachedSessionLifetime, recordSignIn } from '../store/session-age';
 import { type Account, closeAccount, deleteDrafts, openAccount } from './account';
 import { useDeviceServices } from './device-services-context';
 
@@ -43,9 +44,12 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
     (expiredAccount: Account) => {
       void closeAccount(expiredAccount, deviceServices);
       setAccount(null);
-      // Deleting an account revokes its sessions, which tells the outcome of a lost response.
-      if (isDeletionPending(expiredAccount.store)) {
+      // A session is revoked when its account is deleted or its phone is signed out remotely.
+      if (!hasReachedSessionLifetime(expiredAccount.store)) {
         void deleteDrafts(expiredAccount, deviceServices);
+      }
+      // The revocation also tells the outcome of a deletion whose response was lost.
+      if (isDeletionPending(expiredAccount.store)) {
         showSuccessToast(i18n.t('privacy.deletion.success'));
       } else {
         showErrorToast(getErrorCodeText('UNAUTHENTICATED'));
@@ -84,7 +88,9 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
       setUser,
       async signIn(session) {
         await writeSession(deviceServices.secureStore, session);
-        setAccount(await openAccount(session, handleExpiry));
+        const newAccount = await openAccount(session, handleExpiry);
+        recordSignIn(newAccount.store);
+        setAccount(newAccount);
       },
       async signOut() {
         if (account) {

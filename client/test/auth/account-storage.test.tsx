@@ -1,5 +1,7 @@
+import { SESSION_LIFETIME_MS } from '@holgabun/contracts/identity/session-lifetime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { getServerNow } from '../../src/store/server-time';
 import { bookClothesPickup } from '../clothes/fixtures';
 import {
   createResident,
@@ -7,6 +9,7 @@ import {
   GANGNAM_ADDRESS,
   goOffline,
   holdNextResponse,
+  moveClock,
   pressControl,
   readDeviceStorage,
   renderApp,
@@ -78,6 +81,33 @@ it('leaves nothing of the account on the phone after sign-out', async () => {
   await signOut();
 
   await waitFor(async () => expect(await readDeviceStorage()).not.toContain(account.user.id));
+});
+
+it('deletes the drafts of an account that another phone has deleted', async () => {
+  const account = await createUser();
+  await renderApp({ account, url: '/support-tickets/new' });
+  await typeText('문의 내용', '쓰다 만 문의');
+  await account.api.delete('/me');
+
+  await restartApp();
+
+  await screen.findByLabelText('휴대폰 번호');
+  await waitFor(async () => expect(await readDeviceStorage()).not.toContain('쓰다 만 문의'));
+});
+
+it('keeps the drafts of a session that reaches its lifetime', async () => {
+  const { user } = await createResident(GANGNAM_ADDRESS, { displayName: '오랜 이웃' });
+  await renderApp();
+  await signIn(user.phone);
+  await screen.findByText(/오랜 이웃님/);
+  await restartApp('/support-tickets/new');
+  await typeText('문의 내용', '쓰다 만 문의');
+  await moveClock(new Date(getServerNow().getTime() + 2 * SESSION_LIFETIME_MS).toISOString());
+
+  await restartApp();
+
+  await screen.findByLabelText('휴대폰 번호');
+  expect(await readDeviceStorage()).toContain('쓰다 만 문의');
 });
 
 it('starts with an empty cache when the stored data is corrupt', async () => {

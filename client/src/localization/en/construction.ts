@@ -30,7 +30,7 @@ export const construction: Translation<typeof korean> = {
   headings: {
     site: 'Where is the work?',
     waste: 'What waste will there be?',
-    transport: 'How will it be moved?',
+    transport: 'When and how will it go?',
   },
   site: 'Work site',
   startDate: 'Work starts',
@@ -61,7 +61,7 @@ export const construction: Translation<typeof korean> = {
   vehicleNoPlaceholder: 'e.g. 80바1234',
   vehicleNoHint: 'Your hauler can tell you.',
   putOutDate: 'Put-out date',
-  putOutDateHint: 'The district needs it a day ahead. Choose it if it is set.',
+  putOutDateHint: 'The district needs it at least a day ahead.',
   photosHint: 'Photos of the waste or the site help the district decide.',
   summary: 'Your report',
   submit: 'File report',

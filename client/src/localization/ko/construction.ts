@@ -29,7 +29,7 @@ export const construction = {
   headings: {
     site: '어디에서 공사하시나요?',
     waste: '무엇이 얼마나 나오나요?',
-    transport: '어떻게 옮기시나요?',
+    transport: '언제, 어떻게 옮기시나요?',
   },
   site: '공사 현장',
   startDate: '공사 시작일',
@@ -60,7 +60,7 @@ export const construction = {
   vehicleNoPlaceholder: '예) 80바1234',
   vehicleNoHint: '운반 업체에 확인해 주세요.',
   putOutDate: '배출일',
-  putOutDateHint: '구청에 하루 전까지 알려야 해요. 정해졌다면 골라 주세요.',
+  putOutDateHint: '구청에 하루 전까지 알려야 해요.',
   photosHint: '폐기물이나 현장 사진이 있으면 구청에서 확인하기 쉬워요.',
   summary: '신고 내용',
   submit: '신고하기',

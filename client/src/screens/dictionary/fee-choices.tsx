@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, Icon, Notice, PressableArea, Text } from '../../components/ui';
+import { Button, Icon, Notice, PressableArea, Text } from '../../components/ui';
 import { formatMoney } from '../../localization/formatters';
 import { getLanguage } from '../../localization/i18n';
 
@@ -78,9 +78,6 @@ export function FeeChoices({ feeItems, title, onChoose }: FeeChoicesProps): Reac
         <Text variant="label" color="muted" accessibilityRole="header">
           {title}
         </Text>
-      )}
-      {feeItems.some((feeItem) => feeItem.isSample) && (
-        <Badge tone="warning" label={t('dictionary.options.sticker.sample')} />
       )}
       {visibleItems.map((feeItem) => (
         <FeeChoice key={feeItem.id} feeItem={feeItem} onChoose={onChoose} />

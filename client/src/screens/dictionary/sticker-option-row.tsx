@@ -4,6 +4,8 @@ import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../components/ui';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import type { Prefill } from '../../store/drafts';
 import { useAddToOrder } from '../orders/new/use-add-to-order';
@@ -41,6 +43,11 @@ export function StickerOptionRow({
       : addToOrder(feeItem);
   }
 
+  const sampleBadge = [...feeItems, ...relatedFeeItems].some((feeItem) => feeItem.isSample) && (
+    <View className="px-4 pb-1.5">
+      <Badge tone="warning" label={t('dictionary.options.sticker.sample')} />
+    </View>
+  );
   const relatedChoices = (
     <FeeChoices
       title={t('dictionary.options.sticker.related')}
@@ -64,6 +71,7 @@ export function StickerOptionRow({
             price={formatFeeRange(t, feeItems)}
             onPress={() => openForm('order', prefill)}
           />
+          {sampleBadge}
           <FeeChoices feeItems={feeItems} onChoose={chooseFeeItem} />
           {relatedChoices}
         </>
@@ -76,6 +84,7 @@ export function StickerOptionRow({
             price={t('dictionary.options.sticker.openFeeList')}
             onPress={() => openForm('order', { addressId })}
           />
+          {sampleBadge}
           {relatedChoices}
         </>
       );

@@ -1,7 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { resizePhoto } from '../photo-resizing';
 
 const FILE_EXTENSION = '.jpg';
+// The pickers and the resizer write their results to these directories and never delete them.
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'DocumentPicker', 'ImageManipulator'];
 
 /** Drafts hold keys and not URIs, because iOS moves the document directory on an app update. */
 export interface PhotoStorage {
@@ -12,6 +15,7 @@ export interface PhotoStorage {
   deletePhoto(key: string): void;
   /** Deletes the copy that a picker left in the app's cache. */
   deletePickedFile(uri: string): void;
+  /** Deletes the photos of drafts, the pickers' copies and the cache of displayed photos. */
   deleteAllPhotos(): Promise<void>;
 }
 
@@ -25,9 +29,9 @@ function getPhotoFile(key: string): File {
   return new File(getPhotoDirectory(), `${key}${FILE_EXTENSION}`);
 }
 
-function deleteIfPresent(file: File): void {
-  if (file.exists) {
-    file.delete();
+function deleteIfPresent(entry: File | Directory): void {
+  if (entry.exists) {
+    entry.delete();
   }
 }
 
@@ -48,5 +52,11 @@ export const photoStorage: PhotoStorage = {
   },
   deletePhoto: (key) => deleteIfPresent(getPhotoFile(key)),
   deletePickedFile: (uri) => deleteIfPresent(new File(uri)),
-  deleteAllPhotos: async () => getPhotoDirectory().delete(),
+  async deleteAllPhotos() {
+    getPhotoDirectory().delete();
+    for (const directoryName of CACHE_DIRECTORY_NAMES) {
+      deleteIfPresent(new Directory(Paths.cache, directoryName));
+    }
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
 };
