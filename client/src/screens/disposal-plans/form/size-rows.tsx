@@ -70,10 +70,15 @@ function SizeGroup({ rows, tableRows, onSelectRow, onOpenAssistant }: SizeRowsPr
   );
 }
 
-/** One card for each item name. The name with the most sizes is usually the ordinary kind. */
+/** The ordinary kind is the one that the district calls so, or else the one with the most sizes. */
+function rankGroup({ itemName, rows }: { itemName: string; rows: FeeItem[] }): number {
+  return itemName.includes('일반') ? Number.MAX_SAFE_INTEGER : rows.length;
+}
+
+/** One card for each item name, with the ordinary kind first. */
 export function SizeRows({ rows, ...groupProps }: SizeRowsProps): ReactNode {
   return removeDuplicates(rows.map((row) => row.itemName))
     .map((itemName) => ({ itemName, rows: rows.filter((row) => row.itemName === itemName) }))
-    .sort((left, right) => right.rows.length - left.rows.length)
+    .sort((left, right) => rankGroup(right) - rankGroup(left))
     .map((group) => <SizeGroup key={group.itemName} rows={group.rows} {...groupProps} />);
 }
