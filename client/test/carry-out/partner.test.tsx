@@ -179,6 +179,17 @@ describe('a transferred settlement', () => {
     expect(await screen.findByText('KB국민은행 ********7890')).toBeOnTheScreen();
   });
 
+  it('leads to a support ticket that can be sent', async () => {
+    const { partner, id } = await createSettlement();
+    await renderApp({ account: partner, url: `/partner/settlements/${id}` });
+    await pressControl('고객센터에 문의하기');
+    await typeText('문의 내용', '정산금이 달라요');
+
+    await pressControl('문의 보내기');
+
+    expect(await screen.findByText('답변 대기')).toBeOnTheScreen();
+  });
+
   it('downloads as a spreadsheet', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const { partner, id } = await createSettlement();

@@ -9,6 +9,8 @@ interface QueryScreenProps<Data> {
   query: QueryState<Data>;
   renderHeaderRight?: (data: Data) => ReactNode;
   renderFooter?: (data: Data) => ReactNode;
+  /** Set it to false for a record type that a support ticket cannot attach. */
+  isAttachable?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function QueryScreen<Data extends object>({
   query,
   renderHeaderRight,
   renderFooter,
+  isAttachable = true,
   children,
 }: QueryScreenProps<Data>): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -33,7 +36,7 @@ export function QueryScreen<Data extends object>({
       footer={data && renderFooter?.(data)}
     >
       <QueryBoundary query={query}>{children}</QueryBoundary>
-      {data && id !== undefined && <RecordHelpButton recordId={id} />}
+      {data && id !== undefined && <RecordHelpButton recordId={isAttachable ? id : undefined} />}
     </Screen>
   );
 }

@@ -88,6 +88,7 @@ export function SettlementScreen(): ReactNode {
   const exportMutation = useExportSettlement(id);
   return (
     <QueryScreen
+      isAttachable={false}
       title={t('settlements.title')}
       query={query}
       renderFooter={({ entries }) =>
