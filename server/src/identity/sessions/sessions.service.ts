@@ -1,4 +1,5 @@
 import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
+import { SESSION_LIFETIME_MS } from '@holgabun/contracts/identity/session-lifetime';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager, LessThanOrEqual, Not } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
@@ -9,7 +10,6 @@ import { UsersService } from '../users/users.service.ts';
 import { findSessionUser } from './session-queries.ts';
 import { SessionEntity } from './session.entity.ts';
 
-const SESSION_LIFETIME_MS = 365 * DAY_MS;
 const ACTIVITY_WRITE_INTERVAL_MS = DAY_MS;
 
 @Injectable()
