@@ -50,3 +50,9 @@ test('appends the next page to a list', async ({ page }) => {
 
   await expect(page.locator('tbody tr')).toHaveCount(100);
 });
+
+test('scrolls the menu to the current page', async ({ page }) => {
+  await openPage(page, '/settings/');
+
+  await expect(page.getByRole('navigation').getByRole('link', { name: '설정' })).toBeInViewport();
+});

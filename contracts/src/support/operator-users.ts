@@ -31,6 +31,7 @@ export const userRecordSchema = activityItemSchema
     recordType: true,
     status: true,
     isActive: true,
+    title: true,
     date: true,
     amountKrw: true,
     createdAt: true,

@@ -10,14 +10,18 @@ interface ContactProps {
   phone?: string | null;
   /** Links the name to the user's page. */
   userId?: string;
+  /** Links the name to the partner's record. */
+  partnerId?: string;
 }
 
-export function Contact({ name, phone, userId }: ContactProps): ReactNode {
+export function Contact({ name, phone, userId, partnerId }: ContactProps): ReactNode {
   const { t } = useTranslation();
   const label = name || t('common.deletedUser');
+  const id = partnerId ?? userId;
+  const type = partnerId ? 'partner' : 'user';
   return (
     <CaptionedText caption={phone && formatPhone(phone)}>
-      {userId ? <RecordAnchor record={{ type: 'user', id: userId }}>{label}</RecordAnchor> : label}
+      {id ? <RecordAnchor record={{ type, id }}>{label}</RecordAnchor> : label}
     </CaptionedText>
   );
 }

@@ -1,7 +1,7 @@
 import type * as korean from '../ko/overview';
 
 export const overview: typeof korean.overview = {
-  description: 'What is waiting for you, and how the service is doing.',
+  description: 'Start with what is waiting for you.',
   queueList: 'Work queues',
   queues: {
     supportTickets: 'Unanswered tickets',

@@ -111,6 +111,7 @@ export const users: typeof korean.users = {
   reportRole: 'Role',
   filedReport: 'Filed it',
   wasReported: 'Was reported',
+  smsText: 'Message',
   smsStatuses: {
     queued: 'Queued',
     sent: 'Sent',

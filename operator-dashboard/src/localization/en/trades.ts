@@ -13,6 +13,7 @@ export const trades: typeof korean.trades = {
     accepted: 'Bid accepted',
     booked: 'Booked',
     missed: 'Pickup missed',
+    unclaimed: 'No partner',
     collected: 'Collected',
     paid: 'Paid',
     closed_no_bid: 'No bids',

@@ -1,5 +1,5 @@
 export const overview = {
-  description: '처리를 기다리는 일과 최근 실적을 확인해요.',
+  description: '처리를 기다리는 일부터 확인해요.',
   queueList: '처리할 일',
   queues: {
     supportTickets: '답변할 문의',

@@ -98,7 +98,7 @@ export const users = {
     pickup_request: '나눔 신청',
     carry_out: '내려드림',
     sale_listing: '중고 판매',
-    clothes_pickup: '헌옷 수거',
+    clothes_pickup: '헌옷 판매',
     donation: '기부',
     construction_report: '공사장 폐기물 신고',
     carry_out_job: '내려드림 작업',
@@ -108,6 +108,7 @@ export const users = {
   reportRole: '구분',
   filedReport: '신고함',
   wasReported: '신고받음',
+  smsText: '문자 내용',
   smsStatuses: {
     queued: '발송 대기',
     sent: '발송',

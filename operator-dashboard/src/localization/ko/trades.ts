@@ -12,6 +12,7 @@ export const trades = {
     accepted: '판매 확정',
     booked: '수거 예정',
     missed: '수거 지연',
+    unclaimed: '파트너 없음',
     collected: '수거 완료',
     paid: '입금 완료',
     closed_no_bid: '유찰',

@@ -13,7 +13,8 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
     <QueryClientProvider client={queryClient}>
       <SessionGuard>{children}</SessionGuard>
       <Toaster
-        position="bottom-center"
+        // A centred toast would cover the buttons of a tall dialog.
+        position="bottom-left"
         containerAriaLabel={t('shell.notifications')}
         className="print:hidden"
         toastOptions={{

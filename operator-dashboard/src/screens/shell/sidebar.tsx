@@ -13,6 +13,18 @@ import {
 import { useFormatters } from '../../hooks/use-formatters';
 import { useQueueCounts } from '../../hooks/use-queue-counts';
 
+/** `scrollIntoView` would also move the start of keyboard navigation past the skip link. */
+function scrollMenuToLink(link: HTMLAnchorElement | null): void {
+  const menu = link?.offsetParent;
+  if (!link || !menu) {
+    return;
+  }
+  const visibleTop = link.offsetTop - menu.scrollTop;
+  if (visibleTop < 0 || visibleTop + link.offsetHeight > menu.clientHeight) {
+    menu.scrollTop = link.offsetTop - menu.clientHeight / 2;
+  }
+}
+
 function SidebarLink({ item }: { item: NavigationItem }): ReactNode {
   const { t } = useTranslation();
   const { formatQueueCount } = useFormatters();
@@ -24,6 +36,7 @@ function SidebarLink({ item }: { item: NavigationItem }): ReactNode {
 
   return (
     <Link
+      ref={isCurrent ? scrollMenuToLink : undefined}
       href={item.href}
       title={label}
       prefetch={false}
@@ -61,7 +74,7 @@ export function Sidebar({ operator }: { operator: Operator }): ReactNode {
         <span className="hidden text-lg font-bold lg:inline">{t('shell.brand')}</span>
         <span className="hidden text-xs text-muted lg:inline">{t('shell.product')}</span>
       </div>
-      <div className="space-y-3 overflow-y-auto px-3 pb-4 pt-1">
+      <div className="relative space-y-3 overflow-y-auto px-3 pb-4 pt-1">
         {groups.map((group, index) => (
           <div key={index}>
             {group.name && (

@@ -64,7 +64,9 @@ export function PartyDetails({ trade }: { trade: Trade }): ReactNode {
       </Detail>
       <Detail label={t('common.address')}>{formatFullAddress(trade.address)}</Detail>
       <Detail label={t('common.partner')}>
-        {partner && <Contact name={partner.businessName} phone={partner.phone} />}
+        {partner && (
+          <Contact partnerId={partner.id} name={partner.businessName} phone={partner.phone} />
+        )}
       </Detail>
       <Detail label={t('trades.payout')}>
         {payout && (

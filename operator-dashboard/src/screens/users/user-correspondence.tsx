@@ -79,7 +79,7 @@ export function UserSmsMessages({ userId }: { userId: string }): ReactNode {
       kind: 'compact',
       renderCell: ({ sentAt, createdAt }) => formatDateTime(sentAt ?? createdAt),
     },
-    { header: t('moderation.content'), renderCell: ({ text }) => text },
+    { header: t('users.smsText'), renderCell: ({ text }) => text },
     {
       header: t('common.status'),
       renderCell: ({ status }) => (

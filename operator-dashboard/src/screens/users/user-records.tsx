@@ -1,4 +1,5 @@
 import type { UserRecord } from '@holgabun/contracts/support/operator-users';
+import type { TFunction } from 'i18next';
 import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,22 @@ import { getRecordHref } from '../../config/record-links';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
 import { type PagedQuery, usePagedQuery } from '../../hooks/use-paged-query';
+
+const FAILURE_STATUSES = ['collection_failed', 'overdue', 'missed', 'unclaimed'];
+
+/** The `link.name` of a sale, a clothes pickup or a donation is its owner's name, not its item. */
+function formatRecordItem(t: TFunction, { link, title }: UserRecord): string | null {
+  switch (link?.type) {
+    case 'sale_listing':
+      return t(`saleListings.categories.${title}`, { defaultValue: title });
+    case 'donation':
+      return t(`donations.kinds.${title}`, { defaultValue: title });
+    case 'clothes_pickup':
+      return null;
+    default:
+      return link?.name ?? title;
+  }
+}
 
 /** Uses the wording of the record's own page. A status that only the app derives has none. */
 function RecordStatusBadge({
@@ -33,7 +50,7 @@ function RecordStatusBadge({
     sale_job: t('trades.statuses', options),
     clothes_job: t('trades.statuses', options),
   };
-  const activeTone = status === 'collection_failed' ? 'error' : 'info';
+  const activeTone = FAILURE_STATUSES.includes(status) ? 'error' : 'info';
   return (
     <Badge tone={isActive ? activeTone : 'neutral'}>
       {labelsByType[recordType]?.[status] ?? t(isActive ? 'users.active' : 'users.finished')}
@@ -59,8 +76,10 @@ function RecordTable({ records }: { records: PagedQuery<UserRecord> }): ReactNod
   const columns: Column<UserRecord>[] = [
     {
       header: t('users.record'),
-      renderCell: ({ recordType, link }) => (
-        <CaptionedText caption={link?.name}>{t(`users.recordTypes.${recordType}`)}</CaptionedText>
+      renderCell: (record) => (
+        <CaptionedText caption={formatRecordItem(t, record)}>
+          {t(`users.recordTypes.${record.recordType}`)}
+        </CaptionedText>
       ),
     },
     {
