@@ -95,15 +95,16 @@ export class UserHistoryQueriesService {
   private async addLinks(page: Page<UnlinkedRecord>): Promise<Page<UserRecord>> {
     const sources = page.items.map(({ recordType, id }) => ({ type: recordType, id }));
     const linksById = await findRecordLinks(this.dataSource.manager, sources);
-    return mapPage(page, ({ id, recordType, status, isActive, date, amountKrw, createdAt }) => ({
-      id,
-      recordType,
-      status,
-      isActive,
-      date,
-      amountKrw,
-      createdAt,
-      link: linksById.get(id) ?? null,
+    return mapPage(page, (record) => ({
+      id: record.id,
+      recordType: record.recordType,
+      status: record.status,
+      isActive: record.isActive,
+      title: record.title,
+      date: record.date,
+      amountKrw: record.amountKrw,
+      createdAt: record.createdAt,
+      link: linksById.get(record.id) ?? null,
     }));
   }
 }
