@@ -3,6 +3,7 @@ import { parseEnvironment, serverEnvironmentSchema } from './platform/config/env
 import { createApplication } from './create-application.ts';
 import { migrateDatabase } from './platform/database/migrate.ts';
 import { GeoSearchService } from './catalog/geo/geo-search.service.ts';
+import { MediaStorage } from './platform/media/media-storage.service.ts';
 import { JobsService } from './platform/queue/jobs.service.ts';
 import { startMetricsServer } from './aggregation/monitoring/metrics-server.ts';
 import { createProductionDependencies } from './production-dependencies.ts';
@@ -19,6 +20,7 @@ runCommand(async () => {
       port: environment.METRICS_PORT,
     });
   }
+  await application.get(MediaStorage).requireStoredFiles();
   application.get(GeoSearchService).getBundledIndex();
   await application.listen(environment.PORT, environment.HOST);
   application.get(JobsService).startWorker();

@@ -71,6 +71,7 @@ export const NOTIFICATION_URGENCIES = {
   payout_account_needed: 'urgent',
   payout_reported_missing: 'urgent',
   payout_still_due: 'urgent',
+  settlement_reversed: 'urgent',
 
   clothes_claimed: 'urgent',
   clothes_released: 'urgent',

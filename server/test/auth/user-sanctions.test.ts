@@ -3,6 +3,7 @@ import {
   createResident,
   listAuditEntries,
   signInOperator,
+  signInWithCode,
   suspendUser,
 } from '../support/accounts.ts';
 import { createAddress } from '../support/addresses.ts';
@@ -110,6 +111,15 @@ describe('a suspended user', () => {
     const resident = await createSuspendedUser();
 
     expect((await resident.apiClient.delete('/me')).status).toBe(200);
+  });
+
+  it('stays suspended in a new account until the old one is purged', async () => {
+    const resident = await createSuspendedUser();
+    await resident.apiClient.delete('/me');
+
+    const response = await signInWithCode(testContext, resident.phone);
+
+    expect(response.body.user.suspensionReason).toBe('반복된 광고 글');
   });
 
   it('can create records again once reinstated', async () => {

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import {
   parseEnvironment,
   serverEnvironmentSchema,
+  toConfig,
 } from '../../src/platform/config/environment.ts';
 import { createProductionVariables } from '../support/production-variables.ts';
 
@@ -13,6 +14,14 @@ const VARIABLES = createProductionVariables({
 
 it('trusts no proxy by default', () => {
   expect(parseEnvironment(serverEnvironmentSchema, VARIABLES).TRUSTED_PROXIES).toEqual([]);
+});
+
+it('names a processor by its host unless its name is set', () => {
+  const variables = { ...VARIABLES, SMS_PROVIDER_NAME: '한빛문자' };
+
+  const { company } = toConfig(parseEnvironment(serverEnvironmentSchema, variables));
+
+  expect(company).toMatchObject({ smsProvider: '한빛문자', paymentProvider: 'provider.example' });
 });
 
 it.each(Object.keys(VARIABLES))('has no default for %s', (name) => {

@@ -5,6 +5,7 @@ import { FeeItemEntity } from '../../src/catalog/fees/fee-item.entity.ts';
 import { SYSTEM_ACTOR } from '../../src/platform/status-history/status-history.service.ts';
 import { AmendmentsService } from '../../src/services/orders/amendments/amendments.service.ts';
 import { OrderCollectionService } from '../../src/services/orders/order-collection.service.ts';
+import { runJobsAfterDays } from '../support/account-deletion.ts';
 import { createResident, listNotificationTypes, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { createFeeItem } from '../support/fees.ts';
@@ -16,6 +17,7 @@ import {
   getOrder,
   payAmendment,
 } from '../support/orders.ts';
+import { uploadPhoto } from '../support/photos.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -448,5 +450,36 @@ describe.each([
     ]);
 
     expect(response.status).toBe(status);
+  });
+});
+
+describe('the photo of an added item', () => {
+  let photo;
+  let amendment;
+
+  beforeEach(async () => {
+    photo = await uploadPhoto(resident);
+    amendment = await createAmendment([sofa, bicycle, { ...wardrobe, photoIds: [photo.id] }]);
+  });
+
+  async function getPhotoStatusNextDay() {
+    await runJobsAfterDays(testContext, 1);
+    return (await testContext.apiClient.get(photo.url)).status;
+  }
+
+  it('is served once the amendment is paid', async () => {
+    await getSuccessBody(payAmendment(resident, amendment));
+
+    expect(await getPhotoStatusNextDay()).toBe(200);
+  });
+
+  it('is not served once the amendment is discarded', async () => {
+    await resident.apiClient.delete(`/orders/${order.id}/amendments/pending`);
+
+    expect(await getPhotoStatusNextDay()).toBe(404);
+  });
+
+  it('is not served once the payment deadline has passed', async () => {
+    expect(await getPhotoStatusNextDay()).toBe(404);
   });
 });

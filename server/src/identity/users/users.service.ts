@@ -37,6 +37,8 @@ export class UsersService {
     if (user) {
       return user;
     }
+    // Deletion does not end a suspension before the purge erases the number.
+    const deletedUser = await manager.findOneBy(UserEntity, { phone, suspendedAt: Not(IsNull()) });
     const id = randomUUID();
     const now = this.clock.now();
     await manager.insert(UserEntity, {
@@ -44,6 +46,8 @@ export class UsersService {
       phone,
       role: 'resident',
       displayName: '',
+      suspendedAt: deletedUser?.suspendedAt,
+      suspensionReason: deletedUser?.suspensionReason,
       lastActiveAt: now,
       createdAt: now,
     });

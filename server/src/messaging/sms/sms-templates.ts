@@ -243,6 +243,10 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
     ko: '미입금 대금 {amountKrw}의 입금 기한은 {dueDate}까지예요.',
     en: 'The unpaid payout of {amountKrw} is due by {dueDate}.',
   },
+  settlement_reversed: {
+    ko: '정산 {amountKrw}이 취소됐어요. 앱에서 사유와 계좌를 확인해 주세요.',
+    en: 'A settlement of {amountKrw} was reversed. See the reason in the app.',
+  },
 
   clothes_claimed: {
     ko: '파트너가 정해졌어요. {date}에 헌옷을 가지러 가요.',

@@ -40,11 +40,11 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     z.tuple([encryptionKeySchema], encryptionKeySchema),
   ),
   SIGNING_SECRET: secretSchema,
-  HOSTING_PROVIDER_NAME: textSchema,
-  SMS_PROVIDER_NAME: textSchema,
+  HOSTING_PROVIDER_NAME: textSchema.optional(),
+  SMS_PROVIDER_NAME: textSchema.optional(),
   SMS_PROVIDER_URL: httpsUrlSchema,
   SMS_PROVIDER_SECRET: textSchema,
-  PAYMENT_GATEWAY_NAME: textSchema,
+  PAYMENT_GATEWAY_NAME: textSchema.optional(),
   PAYMENT_GATEWAY_URL: httpsUrlSchema,
   PAYMENT_GATEWAY_SECRET: textSchema,
   PAYMENT_WEBHOOK_SECRET: secretSchema,
@@ -98,9 +98,10 @@ export function toConfig(environment: ServerEnvironment): Config {
       address: environment.COMPANY_ADDRESS,
       phone: environment.COMPANY_PHONE,
       email: environment.COMPANY_EMAIL,
-      hostingProvider: environment.HOSTING_PROVIDER_NAME,
-      smsProvider: environment.SMS_PROVIDER_NAME,
-      paymentProvider: environment.PAYMENT_GATEWAY_NAME,
+      hostingProvider: environment.HOSTING_PROVIDER_NAME ?? environment.COMPANY_NAME,
+      smsProvider: environment.SMS_PROVIDER_NAME ?? new URL(environment.SMS_PROVIDER_URL).hostname,
+      paymentProvider:
+        environment.PAYMENT_GATEWAY_NAME ?? new URL(environment.PAYMENT_GATEWAY_URL).hostname,
     },
   };
 }

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { IDEMPOTENCY_KEY_LIFETIME_MS } from '@holgabun/contracts/common/idempotency';
 import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
@@ -12,6 +13,12 @@ import { IdempotencyKeyEntity } from './idempotency-key.entity.ts';
 
 // A response can hold an address or a phone number, so its row expires sooner.
 const RESPONSE_LIFETIME_MS = DAY_MS;
+const RESPONSE_POLL_INTERVAL_MS = 50;
+const MAX_RESPONSE_POLL_COUNT = 40;
+
+interface StoredResponse {
+  body?: unknown;
+}
 
 /** Stops a repeated request whose response is stored. It never reaches the client. */
 export class CompletedRequestError extends Error {
@@ -52,8 +59,7 @@ export class IdempotencyKeysService implements OnModuleInit {
       // The first request was refused between the two statements.
       return this.claimKey(id, body);
     }
-    const json = this.encryption.decryptText(key.encryptedResponse);
-    const storedResponse: { body?: unknown } | undefined = json ? JSON.parse(json) : undefined;
+    const storedResponse = this.decryptResponse(key);
     if (key.bodyDigest !== bodyDigest) {
       throw new ApiError(
         'IDEMPOTENCY_KEY_REUSED',
@@ -74,8 +80,25 @@ export class IdempotencyKeysService implements OnModuleInit {
     });
   }
 
+  /** Returns null if the key's first request is refused, or stores no response within two seconds. */
+  async waitForResponse(id: string): Promise<StoredResponse | null> {
+    for (let pollCount = 0; pollCount < MAX_RESPONSE_POLL_COUNT; pollCount += 1) {
+      const key = await this.manager.findOneBy(IdempotencyKeyEntity, { id });
+      if (!key || key.encryptedResponse) {
+        return key && this.decryptResponse(key);
+      }
+      await setTimeout(RESPONSE_POLL_INTERVAL_MS);
+    }
+    return null;
+  }
+
   async releaseKey(id: string): Promise<void> {
     await this.manager.delete(IdempotencyKeyEntity, id);
+  }
+
+  private decryptResponse(key: IdempotencyKeyEntity): StoredResponse | null {
+    const json = this.encryption.decryptText(key.encryptedResponse);
+    return json ? JSON.parse(json) : null;
   }
 
   /** Returns false when the key exists. */

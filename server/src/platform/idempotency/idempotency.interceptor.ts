@@ -65,8 +65,10 @@ export class IdempotencyInterceptor implements NestInterceptor {
     next: CallHandler,
   ): Promise<unknown> {
     let isFirstRequest = false;
+    let isRepeat = false;
     const claimKey = async (requestBody: string): Promise<void> => {
       isFirstRequest = await this.keys.claimKey(keyId, requestBody);
+      isRepeat = !isFirstRequest;
     };
     const keyedRequest: KeyedRequest = {
       keyId,
@@ -88,6 +90,12 @@ export class IdempotencyInterceptor implements NestInterceptor {
     } catch (error) {
       if (error instanceof CompletedRequestError) {
         return error.responseBody;
+      }
+      // A repeat that overlaps its first request is refused because of that request's own write.
+      const firstResponse =
+        isRepeat && !keyedRequest.hasNewRecordId && (await this.keys.waitForResponse(keyId));
+      if (firstResponse) {
+        return firstResponse.body;
       }
       // The caller can correct a refused request and send it with the same key. After any other
       // error the handler may have committed its transaction.

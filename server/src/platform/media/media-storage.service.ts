@@ -24,6 +24,8 @@ export interface MediaKey {
 /** Files under `MEDIA_DIRECTORY`, which all replicas share. */
 @Injectable()
 export class MediaStorage implements OnModuleInit {
+  private isContentRequired = false;
+
   constructor(
     private readonly config: Config,
     private readonly dataSource: DataSource,
@@ -31,12 +33,17 @@ export class MediaStorage implements OnModuleInit {
 
   /** Once a file is stored, a missing directory is a lost volume, and a new one would hide that. */
   async onModuleInit(): Promise<void> {
-    const { manager } = this.dataSource;
-    const hasStoredFiles =
-      (await manager.exists('photos')) || (await manager.exists('partner_documents'));
-    if (!hasStoredFiles) {
+    if (!(await this.hasStoredFiles())) {
       await mkdir(this.config.mediaDirectory, { recursive: true });
     }
+  }
+
+  /**
+   * Treats an empty directory as an unmounted volume if the database references files. The
+   * benchmark does not call it, because its generated photo rows have no files.
+   */
+  async requireStoredFiles(): Promise<void> {
+    this.isContentRequired = await this.hasStoredFiles();
   }
 
   async assertAvailable(): Promise<void> {
@@ -44,6 +51,12 @@ export class MediaStorage implements OnModuleInit {
       await access(this.config.mediaDirectory, constants.R_OK | constants.W_OK);
     } catch {
       throw new ApiError('SERVICE_UNAVAILABLE', 'MEDIA_DIRECTORY is missing or not writable');
+    }
+    if (this.isContentRequired && (await readdir(this.config.mediaDirectory)).length === 0) {
+      throw new ApiError(
+        'SERVICE_UNAVAILABLE',
+        'MEDIA_DIRECTORY is empty, but the database references files',
+      );
     }
   }
 
@@ -84,6 +97,11 @@ export class MediaStorage implements OnModuleInit {
         collection: path.dirname(path.dirname(relativePath)),
         fileName: path.basename(relativePath),
       }));
+  }
+
+  private async hasStoredFiles(): Promise<boolean> {
+    const { manager } = this.dataSource;
+    return (await manager.exists('photos')) || manager.exists('partner_documents');
   }
 
   /** The first two characters of the name pick a subdirectory, which keeps directories small. */

@@ -4,6 +4,8 @@ import { DataSource, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { processInBatches } from '../../platform/database/batches.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
+import { AmendmentsService } from './amendments/amendments.service.ts';
+import { OrderAmendmentEntity } from './amendments/order-amendment.entity.ts';
 import { getUnpaidCutoff } from './order-deadlines.ts';
 import { loadLines } from './order-lines.ts';
 import { OrderNotifier } from './order-notifier.service.ts';
@@ -18,6 +20,7 @@ export class OrdersScheduler implements OnModuleInit {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly jobs: JobsService,
+    private readonly amendments: AmendmentsService,
     private readonly notifier: OrderNotifier,
     private readonly orderStatus: OrderStatusService,
   ) {}
@@ -32,6 +35,23 @@ export class OrdersScheduler implements OnModuleInit {
       name: 'delete_unpaid_orders',
       frequency: 'minutely',
       run: () => this.deleteUnpaidOrders(),
+    });
+    this.jobs.registerScheduledJob({
+      name: 'discard_unpaid_amendments',
+      frequency: 'hourly',
+      run: () => this.discardUnpaidAmendments(),
+    });
+  }
+
+  private discardUnpaidAmendments(): Promise<void> {
+    return processInBatches(this.dataSource, async (manager, batchSize) => {
+      const amendments = await manager.find(OrderAmendmentEntity, {
+        where: { paymentDueAt: LessThanOrEqual(this.clock.now()) },
+        take: batchSize,
+        lock: SKIP_LOCKED,
+      });
+      await this.amendments.discardAmendments(manager, amendments);
+      return amendments.length;
     });
   }
 

@@ -88,7 +88,7 @@ export class AmendmentApplicationService {
     await manager.upsert(OrderLineEntity, lines, ['id']);
 
     const photoIds = listOrderPhotoIds({ lines, overdueReport: order.overdueReport });
-    await this.photos.detachPhotos(manager, [order.id]);
+    await this.photos.detachPhotos(manager, [order.id, amendment.id]);
     await this.photos.attachPhotos(manager, order.userId, photoIds, order.id);
 
     const fields = {

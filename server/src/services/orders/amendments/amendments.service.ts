@@ -99,6 +99,16 @@ export class AmendmentsService {
     });
   }
 
+  async discardAmendments(
+    manager: EntityManager,
+    amendments: OrderAmendmentEntity[],
+  ): Promise<void> {
+    for (const { id } of amendments) {
+      await manager.update(OrderAmendmentEntity, id, { paymentDueAt: null });
+      await this.photos.detachPhotos(manager, [id]);
+    }
+  }
+
   /** `order` is locked. The amendment replaces a pending one, and is not applied if it changes nothing. */
   async amendOrder(
     manager: EntityManager,
@@ -109,7 +119,8 @@ export class AmendmentsService {
     assertAmendable(order, request.expectedRevision);
     const amendment = await this.buildAmendment(manager, order, request);
     const photoIds = amendment.lines.flatMap((line) => line.photoIds);
-    await this.photos.attachPhotos(manager, order.userId, photoIds, order.id);
+    const photoRecordId = amendment.paymentDueAt ? amendment.id : order.id;
+    await this.photos.attachPhotos(manager, order.userId, photoIds, photoRecordId);
     await this.discardPendingAmendment(manager, order);
     await manager.insert(OrderAmendmentEntity, amendment);
 
@@ -195,10 +206,7 @@ export class AmendmentsService {
   }
 
   private async discardPendingAmendment(manager: EntityManager, order: OrderEntity): Promise<void> {
-    await manager.update(
-      OrderAmendmentEntity,
-      { orderId: order.id, paymentDueAt: Not(IsNull()) },
-      { paymentDueAt: null },
-    );
+    const where = { orderId: order.id, paymentDueAt: Not(IsNull()) };
+    await this.discardAmendments(manager, await manager.findBy(OrderAmendmentEntity, where));
   }
 }
