@@ -36,7 +36,7 @@ import { DataExportService } from './data-export.service.ts';
 import { DeletionRequestEntity } from './deletion-request.entity.ts';
 import { DetachedAccountsJob } from './detached-accounts.job.ts';
 import { OperatorDeletionRequestsController } from './operator-deletion-requests.controller.ts';
-import { OperatorDeletionRequestsService } from './operator-deletion-requests.service.ts';
+import { DeletionRequestQueriesService } from './deletion-request-queries.service.ts';
 import { personalDataProviderList } from './personal-data-providers.ts';
 import { PublicDeletionController } from './public-deletion.controller.ts';
 
@@ -83,7 +83,7 @@ import { PublicDeletionController } from './public-deletion.controller.ts';
     AccountPurgeJob,
     DataExportService,
     DetachedAccountsJob,
-    OperatorDeletionRequestsService,
+    DeletionRequestQueriesService,
     personalDataProviderList,
   ],
 })

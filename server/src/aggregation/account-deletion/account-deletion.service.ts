@@ -1,14 +1,12 @@
 import type {
   DeletionSource,
   DeletionSummary,
-  OutstandingAmounts,
 } from '@holgabun/contracts/aggregation/account-deletion';
 import { Inject, Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
 import { runAfterCommit } from '../../platform/database/after-commit.ts';
-import { queryRow } from '../../platform/database/sql.ts';
 import type {
   OpenRecordSummary,
   PersonalDataProvider,
@@ -16,7 +14,7 @@ import type {
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
 import { UsersPersonalDataService } from '../../identity/users/users-personal-data.service.ts';
 import { DeletionRequestEntity } from './deletion-request.entity.ts';
-import { OUTSTANDING_AMOUNT_COLUMNS } from './outstanding-amounts-sql.ts';
+import { getOutstandingAmounts } from './outstanding-amount-queries.ts';
 import { PERSONAL_DATA_PROVIDERS } from './personal-data-providers.ts';
 
 @Injectable()
@@ -34,11 +32,7 @@ export class AccountDeletionService {
     for (const provider of this.providers) {
       summaries.push(...((await provider.summarizeOpenRecords?.(manager, userId)) ?? []));
     }
-    const outstandingAmounts = await queryRow<OutstandingAmounts>(
-      manager,
-      `SELECT ${OUTSTANDING_AMOUNT_COLUMNS} FROM users WHERE id = $1`,
-      [userId],
-    );
+    const outstandingAmounts = await getOutstandingAmounts(manager, userId);
     return {
       openRecords: summaries
         .filter((summary) => summary.count > 0)

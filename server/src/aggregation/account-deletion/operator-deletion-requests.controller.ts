@@ -11,11 +11,11 @@ import {
   OperatorController,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
-import { OperatorDeletionRequestsService } from './operator-deletion-requests.service.ts';
+import { DeletionRequestQueriesService } from './deletion-request-queries.service.ts';
 
 @OperatorController('deletion-requests')
 export class OperatorDeletionRequestsController {
-  constructor(private readonly requests: OperatorDeletionRequestsService) {}
+  constructor(private readonly requests: DeletionRequestQueriesService) {}
 
   @Get()
   @RequiresPermission('manage_users')

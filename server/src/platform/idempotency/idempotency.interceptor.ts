@@ -92,8 +92,8 @@ export class IdempotencyInterceptor implements NestInterceptor {
         return error.responseBody;
       }
       // A repeat that overlaps its first request is refused because of that request's own write.
-      const firstResponse =
-        isRepeat && !keyedRequest.hasNewRecordId && (await this.keys.waitForResponse(keyId));
+      const canHaveResponse = isRepeat && !keyedRequest.hasNewRecordId;
+      const firstResponse = canHaveResponse ? await this.keys.waitForResponse(keyId) : null;
       if (firstResponse) {
         return firstResponse.body;
       }

@@ -1,4 +1,7 @@
+import type { OutstandingAmounts } from '@holgabun/contracts/aggregation/account-deletion';
+import type { EntityManager } from 'typeorm';
 import { IS_ENTRY_SETTLED_SQL } from '../../partners/settlements/settlement-queries.ts';
+import { queryRow } from '../../platform/database/sql.ts';
 
 const OUTSTANDING_PAYOUTS_SQL = `
   SELECT coalesce(sum("amountKrw"), 0) FROM payouts WHERE status IN ('due', 'missing')`;
@@ -11,3 +14,12 @@ export const OUTSTANDING_AMOUNT_COLUMNS = `
     WHERE "partnerId" = (${PARTNER_ID_SQL}) AND NOT (${IS_ENTRY_SETTLED_SQL})
   ) AS "receivableKrw",
   (${OUTSTANDING_PAYOUTS_SQL} AND "partnerId" = (${PARTNER_ID_SQL})) AS "payableKrw"`;
+
+export function getOutstandingAmounts(
+  manager: EntityManager,
+  userId: string,
+): Promise<OutstandingAmounts> {
+  return queryRow(manager, `SELECT ${OUTSTANDING_AMOUNT_COLUMNS} FROM users WHERE id = $1`, [
+    userId,
+  ]);
+}

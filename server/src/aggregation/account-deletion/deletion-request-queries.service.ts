@@ -15,7 +15,7 @@ import {
 } from '../../platform/database/pagination.ts';
 import { queryRows } from '../../platform/database/sql.ts';
 import type { DeletionRequestEntity } from './deletion-request.entity.ts';
-import { OUTSTANDING_AMOUNT_COLUMNS } from './outstanding-amounts-sql.ts';
+import { OUTSTANDING_AMOUNT_COLUMNS } from './outstanding-amount-queries.ts';
 
 type RequestRow = DeletionRequestEntity &
   OutstandingAmounts &
@@ -31,7 +31,7 @@ function toDeletionRequest(row: RequestRow): DeletionRequest {
 }
 
 @Injectable()
-export class OperatorDeletionRequestsService {
+export class DeletionRequestQueriesService {
   constructor(private readonly manager: EntityManager) {}
 
   async listRequests({
