@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
-import { readdir, rename } from 'node:fs/promises';
+import { mkdir, readdir, rename } from 'node:fs/promises';
 import { Logger } from '@nestjs/common';
 import { expect, it, vi } from 'vitest';
+import { MediaStorage } from '../../src/platform/media/media-storage.service.ts';
 import { JobsService } from '../../src/platform/queue/jobs.service.ts';
 import { requestDeletion, runJobsAfterDays } from '../support/account-deletion.ts';
 import { createResident } from '../support/accounts.ts';
@@ -54,6 +55,17 @@ it('fails readiness when it starts without the directory of stored photos', asyn
   });
 
   expect(response.status).toBe(503);
+});
+
+it('fails readiness when it starts on an empty mount point', async () => {
+  await uploadPhoto(await createResident(testContext));
+  const mediaDirectory = `${testContext.config.mediaDirectory}/mount-point`;
+  await mkdir(mediaDirectory);
+  const replica = await startReplica(testContext, { mediaDirectory });
+
+  await replica.application.get(MediaStorage).requireStoredFiles();
+
+  expect((await replica.apiClient.get('/health')).status).toBe(503);
 });
 
 it('refuses an upload while the media directory is missing', async () => {
