@@ -17,13 +17,13 @@ export function PartnerIdentity({ partner }: { partner: PartnerSummary }): React
     <View className="flex-1 gap-1">
       <Text weight="bold">{partner.businessName || t('common.deletedUser')}</Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="flex-row items-center gap-0.5">
+        <View className="shrink flex-row items-center gap-0.5">
           <Icon
             name={partner.reviewCount > 0 ? 'star' : 'star-outline'}
             size={16}
             color="warning"
           />
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" className="shrink">
             {formatRating(partner)}
           </Text>
         </View>

@@ -1,5 +1,7 @@
+import { clsx } from 'clsx';
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { Card, Divider } from './card';
 import { Icon, type IconName, RowIcon } from './icon';
 import { PressableArea } from './pressable-area';
@@ -14,6 +16,7 @@ interface ListRowProps {
   icon?: IconName;
   tone?: Tone;
   value?: string;
+  badge?: ReactNode;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?: () => unknown;
@@ -25,9 +28,27 @@ export function ListRow({
   icon,
   tone,
   value,
+  badge,
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
+  // With large text, the value and the badge move under the title.
+  const isLargeText = useIsLargeText();
+  const accessory = (
+    <>
+      {Boolean(value) && (
+        <Text
+          variant="label"
+          weight="regular"
+          color="muted"
+          className={clsx(!isLargeText && 'max-w-[40%] text-right')}
+        >
+          {value}
+        </Text>
+      )}
+      {badge}
+    </>
+  );
   const content = (
     <>
       {icon && <RowIcon icon={icon} tone={tone} size="small" />}
@@ -38,12 +59,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && accessory}
       </View>
-      {Boolean(value) && (
-        <Text variant="label" weight="regular" color="muted" className="max-w-[40%] text-right">
-          {value}
-        </Text>
-      )}
+      {!isLargeText && accessory}
       {trailing ?? (onPress && <Icon name="chevron-right" size={20} color="border-strong" />)}
     </>
   );

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import type { ChoiceProps } from './field';
 import { PressableArea } from './pressable-area';
 import { Text } from './text';
@@ -12,11 +13,13 @@ export function SegmentedControl<const Value>({
   value,
   onChange,
 }: ChoiceProps<Value> & { label: string }): ReactNode {
+  // Equal widths would break a word of large text, so there the segments wrap.
+  const widthClass = useIsLargeText() ? 'grow' : 'flex-1';
   return (
     <View
       accessibilityRole="tablist"
       accessibilityLabel={label}
-      className="flex-row rounded-card bg-neutral-tint"
+      className="flex-row flex-wrap rounded-card bg-neutral-tint"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -27,7 +30,7 @@ export function SegmentedControl<const Value>({
             accessibilityLabel={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-touch flex-1 p-1"
+            className={clsx('min-h-touch p-1', widthClass)}
           >
             <View
               // Android drops the radius of a flattened view that later gains a background.

@@ -15,7 +15,7 @@ export const settlements = {
     voided: '이체 전에 취소됐어요. 이 금액은 다음 정산에 다시 반영돼요.',
     reversed: '이체 기록이 취소됐어요. 이 금액은 다음 정산에 다시 반영돼요.',
   },
-  jobCount: '작업 {{jobCount}}건',
+  jobCount: '작업 {{count}}건',
   reason: '사유',
   createdAt: '금액 확정',
   transferredAt: '이체',

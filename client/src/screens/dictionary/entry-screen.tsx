@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import {
   Card,
   GradientPanel,
-  IconCircle,
   ListGroup,
   QueryBoundary,
+  RowIcon,
   Screen,
   Section,
   Text,
@@ -40,7 +40,7 @@ function EntrySummary({ entry }: EntryProps): ReactNode {
             </Text>
           )}
         </View>
-        <IconCircle icon={getEntryIcon(entry)} />
+        <RowIcon icon={getEntryIcon(entry)} />
       </View>
       <Text color="on-gradient">{entry.method}</Text>
     </GradientPanel>

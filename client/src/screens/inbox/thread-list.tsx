@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Card, CountBadge, EmptyState, PagedList, Text } from '../../components/ui';
 import { useChatThreads } from '../../hooks/use-chat';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { useServerNow } from '../../hooks/use-server-now';
 import { formatRelativeTime } from '../../localization/formatters';
 import { i18n } from '../../localization/i18n';
@@ -28,6 +29,7 @@ function getPreviewText({ isBlocked, lastMessageText, lastMessagePhotoCount }: C
 
 function ThreadCard({ thread, now }: { thread: ChatThread; now: Date }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { unreadCount } = thread;
   const name = formatUserName(thread.otherUserName);
   const title = formatThreadTitle(thread);
@@ -40,7 +42,7 @@ function ThreadCard({ thread, now }: { thread: ChatThread; now: Date }): ReactNo
       accessibilityLabel={[name, title, unreadLabel, preview].filter(Boolean).join(', ')}
       onPress={() => router.push(getRecordHref('chat_thread', thread.id))}
     >
-      <PhotoThumbnail photo={thread.coverPhoto} size={60} icon="sofa-outline" />
+      {!isLargeText && <PhotoThumbnail photo={thread.coverPhoto} size={60} icon="sofa-outline" />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="label" numberOfLines={1} className="shrink">

@@ -6,15 +6,7 @@ import { IntermediaryNotice } from '../../components/partners/intermediary-notic
 import { PartnerIdentity } from '../../components/partners/partner-identity';
 import { ReviewCard } from '../../components/partners/review-card';
 import { ReviewPolicy } from '../../components/partners/review-policy';
-import {
-  Card,
-  IconCircle,
-  Notice,
-  PagedList,
-  QueryBoundary,
-  Screen,
-  Text,
-} from '../../components/ui';
+import { Card, RowIcon, Notice, PagedList, QueryBoundary, Screen, Text } from '../../components/ui';
 import { usePartnerProfile, useReviews } from '../../hooks/use-partners';
 import { useRouteId } from '../../hooks/use-route-id';
 import { BusinessDetails } from './business-details';
@@ -26,7 +18,7 @@ function ProfileHeader({ partner }: { partner: PartnerProfile }): ReactNode {
     <>
       <Card>
         <View className="flex-row items-center gap-3">
-          <IconCircle icon="truck-outline" />
+          <RowIcon icon="truck-outline" />
           <PartnerIdentity partner={partner} />
         </View>
         {Boolean(partner.introduction) && <Text>{partner.introduction}</Text>}

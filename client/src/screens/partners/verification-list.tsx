@@ -48,7 +48,7 @@ export function VerificationList({
           icon={CHECK_ICONS[check]}
           title={t(`partners.checks.${check}.title`)}
           subtitle={t(`partners.checks.${check}.description`)}
-          trailing={verification && renderBadge(check)}
+          badge={verification && renderBadge(check)}
         />
       ))}
     </ListGroup>

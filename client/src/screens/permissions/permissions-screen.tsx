@@ -6,16 +6,7 @@ import { View } from 'react-native';
 import { permissionKeys } from '../../api/permission-keys';
 import { TRANSIENT_QUERY_OPTIONS } from '../../api/query-cache';
 import { PHOTO_SOURCE_ICONS } from '../../components/photos/photo-source-buttons';
-import {
-  Badge,
-  Button,
-  Card,
-  IconCircle,
-  Notice,
-  Screen,
-  Text,
-  type Tone,
-} from '../../components/ui';
+import { Badge, Button, Card, RowIcon, Notice, Screen, Text, type Tone } from '../../components/ui';
 import { useDeviceServices } from '../../context/device-services-context';
 import { useCameraPermission } from '../../hooks/use-camera-permission';
 import type { PermissionState } from '../../services/device/photo-picker';
@@ -43,7 +34,7 @@ function PermissionCard({ name, state, onEnable }: PermissionCardProps): ReactNo
   return (
     <Card>
       <View className="flex-row flex-wrap items-center gap-3">
-        <IconCircle icon={PERMISSION_ICONS[name]} size="small" />
+        <RowIcon icon={PERMISSION_ICONS[name]} size="small" />
         <Text variant="heading" className="grow">
           {title}
         </Text>

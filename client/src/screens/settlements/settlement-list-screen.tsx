@@ -14,7 +14,8 @@ function SettlementRow({ settlement }: { settlement: Settlement }): ReactNode {
   const { id, jobCount, transferredAt, createdAt } = settlement;
   const amount = formatMoney(settlement.amountKrw);
   const date = formatLongDate(getSeoulDate(new Date(transferredAt ?? createdAt)));
-  const detail = jobCount > 0 ? `${date} · ${t('settlements.jobCount', { jobCount })}` : date;
+  const detail =
+    jobCount > 0 ? `${date} · ${t('settlements.jobCount', { count: jobCount })}` : date;
   return (
     <Card
       accessibilityLabel={`${amount}, ${t(`settlements.states.${getSettlementState(settlement)}`)}, ${detail}`}

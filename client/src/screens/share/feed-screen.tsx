@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, QueryBoundary, Screen } from '../../components/ui';
+import { Button, EmptyState, IconButton, QueryBoundary, Screen } from '../../components/ui';
 import { useAddresses } from '../../hooks/use-addresses';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { useSelectedAddress } from '../../hooks/use-selected-address';
 import { FeedList } from './feed-list';
 
@@ -28,24 +29,28 @@ function MissingAddress(): ReactNode {
   );
 }
 
+function OwnSharesButton(): ReactNode {
+  const { t } = useTranslation();
+  const label = t('share.mine.title');
+  const openOwnShares = (): void => router.push('/share-posts/mine');
+  return useIsLargeText() ? (
+    <IconButton
+      icon="format-list-bulleted"
+      color="primary"
+      accessibilityLabel={label}
+      onPress={openOwnShares}
+    />
+  ) : (
+    <Button label={label} variant="ghost" size="small" onPress={openOwnShares} />
+  );
+}
+
 export function FeedScreen(): ReactNode {
   const { t } = useTranslation();
   const { address } = useSelectedAddress();
 
   return (
-    <Screen
-      isTab
-      isScrollable={false}
-      title={t('share.title')}
-      headerRight={
-        <Button
-          label={t('share.mine.title')}
-          variant="ghost"
-          size="small"
-          onPress={() => router.push('/share-posts/mine')}
-        />
-      }
-    >
+    <Screen isTab isScrollable={false} title={t('share.title')} headerRight={<OwnSharesButton />}>
       {address ? <FeedList address={address} /> : <MissingAddress />}
     </Screen>
   );

@@ -9,7 +9,7 @@ import {
   Button,
   Card,
   FieldErrorText,
-  IconCircle,
+  RowIcon,
   type IconName,
   Notice,
   Text,
@@ -34,7 +34,7 @@ export function DocumentField({ form, name, type, icon }: DocumentFieldProps): R
   return (
     <Card>
       <View className="flex-row gap-3">
-        <IconCircle icon={icon} size="small" />
+        <RowIcon icon={icon} size="small" />
         <View className="flex-1 gap-0.5">
           <Text weight="bold">{title}</Text>
           <Text variant="caption" color="muted">

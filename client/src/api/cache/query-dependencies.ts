@@ -13,19 +13,19 @@ import {
 } from '@holgabun/contracts/partners/job-board';
 import type { Ticket } from '@holgabun/contracts/support/tickets';
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-import { activityKeys } from '../../api/activity';
-import { addressKeys } from '../../api/addresses';
-import { chatKeys } from '../../api/chat';
-import { planKeys } from '../../api/disposal-plans';
-import { districtKeys, getDistrictProfile } from '../../api/districts';
-import { donationKeys } from '../../api/donations';
-import { homeKeys } from '../../api/home';
-import { notificationKeys } from '../../api/notifications';
-import { orderKeys } from '../../api/orders';
-import { partnerKeys } from '../../api/partners';
-import { settlementKeys } from '../../api/settlements';
-import { pickupRequestKeys, sharePostKeys } from '../../api/share';
-import { ticketKeys } from '../../api/support';
+import { activityKeys } from '../activity';
+import { addressKeys } from '../addresses';
+import { chatKeys } from '../chat';
+import { planKeys } from '../disposal-plans';
+import { districtKeys, getDistrictProfile } from '../districts';
+import { donationKeys } from '../donations';
+import { homeKeys } from '../home';
+import { notificationKeys } from '../notifications';
+import { orderKeys } from '../orders';
+import { partnerKeys } from '../partners';
+import { settlementKeys } from '../settlements';
+import { pickupRequestKeys, sharePostKeys } from '../share';
+import { ticketKeys } from '../support';
 import {
   ACTIVITY_QUERIES,
   defineSettlementQuery,

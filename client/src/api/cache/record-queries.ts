@@ -1,39 +1,29 @@
 import type { RecordType } from '@holgabun/contracts/common/records';
 import type { QueryKey } from '@tanstack/react-query';
-import { activityKeys, listActivity } from '../../api/activity';
+import { activityKeys, listActivity } from '../activity';
 import {
   carryOutAssignmentKeys,
   carryOutKeys,
   getCarryOut,
   getCarryOutAssignment,
   listQuotes,
-} from '../../api/carry-out';
-import { chatKeys, getChatThread, listChatMessages, listChatThreads } from '../../api/chat';
+} from '../carry-out';
+import { chatKeys, getChatThread, listChatMessages, listChatThreads } from '../chat';
 import {
   clothesAssignmentKeys,
   clothesPickupKeys,
   getClothesAssignment,
   getClothesPickup,
-} from '../../api/clothes';
-import { constructionReportKeys, getConstructionReport } from '../../api/construction';
-import { dictionaryKeys, getEntry } from '../../api/dictionary';
-import { getPlan, planKeys } from '../../api/disposal-plans';
-import { donationKeys, getDonation, listDonations } from '../../api/donations';
-import { getOrder, listOrders, orderKeys } from '../../api/orders';
-import type { PageFetcher } from '../../api/paged-query';
-import {
-  getPartnerAccount,
-  listAssignments,
-  listTodayStops,
-  partnerKeys,
-} from '../../api/partners';
-import {
-  getSaleAssignment,
-  getSaleListing,
-  saleAssignmentKeys,
-  saleListingKeys,
-} from '../../api/sales';
-import { getSettlement, settlementKeys } from '../../api/settlements';
+} from '../clothes';
+import { constructionReportKeys, getConstructionReport } from '../construction';
+import { dictionaryKeys, getEntry } from '../dictionary';
+import { getPlan, planKeys } from '../disposal-plans';
+import { donationKeys, getDonation, listDonations } from '../donations';
+import { getOrder, listOrders, orderKeys } from '../orders';
+import type { PageFetcher } from '../paged-query';
+import { getPartnerAccount, listAssignments, listTodayStops, partnerKeys } from '../partners';
+import { getSaleAssignment, getSaleListing, saleAssignmentKeys, saleListingKeys } from '../sales';
+import { getSettlement, settlementKeys } from '../settlements';
 import {
   getPickupRequest,
   getSharePost,
@@ -41,8 +31,8 @@ import {
   listPickupRequests,
   pickupRequestKeys,
   sharePostKeys,
-} from '../../api/share';
-import { getTicket, listTicketMessages, listTickets, ticketKeys } from '../../api/support';
+} from '../share';
+import { getTicket, listTicketMessages, listTickets, ticketKeys } from '../support';
 
 /** The key and the function must be the ones that the screen's hook uses. */
 export type QueryDefinition =

@@ -6,8 +6,8 @@ import {
   type Query,
   type QueryClient,
 } from '@tanstack/react-query';
-import { isAccessError } from '../../api/api-error';
-import { buildPagingOptions } from '../../api/paged-query';
+import { isAccessError } from '../api-error';
+import { buildPagingOptions } from '../paged-query';
 import { type Dependency, DEPENDENCY_RULES } from './query-dependencies';
 import type { QueryDefinition } from './record-queries';
 
