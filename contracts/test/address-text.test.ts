@@ -73,6 +73,10 @@ it.each([
   expect([name, buildingNumber?.mainNo]).toEqual([expectedName, expectedMainNo]);
 });
 
+it('drops a postal code after the building number', () => {
+  expect(parseRegion('서울 강남구 테헤란로 152 06236').remainder).toBe('테헤란로 152');
+});
+
 it('reads back any building number, with or without a space before it', () => {
   const roadNames = fc.constantFrom('종로', '달빛1로', '3·15대로', '판교역로146번길', '1순환로');
   const buildingNumbers = fc.record({
@@ -100,6 +104,8 @@ it.each([
     '시범길 122 101동 1203호(청계동 한빛아파트)',
     { neighborhoodName: '청계동', unitDetail: '한빛아파트 101동 1203호' },
   ],
+  ['봉천로 400 (가동 201호)', { neighborhoodName: '', unitDetail: '가동 201호' }],
+  ['다동길 16 (다동)', { neighborhoodName: '다동', unitDetail: '' }],
   ['시범길 122 지하 1층', { buildingNumber: { isUnderground: false }, unitDetail: '지하 1층' }],
   [
     '화도읍마석우리222의1',

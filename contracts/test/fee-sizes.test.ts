@@ -5,7 +5,11 @@ import {
   listSurcharges,
 } from '../src/catalog/fee-lines.ts';
 import { listSeparateParts } from '../src/catalog/fee-sizes/separate-parts.ts';
-import { getAxisKey, getSizeFields } from '../src/catalog/fee-sizes/size-fields.ts';
+import {
+  getAxisKey,
+  getRowSizeFields,
+  getSizeFields,
+} from '../src/catalog/fee-sizes/size-fields.ts';
 import { listSizeVariants, selectFeeLines } from '../src/catalog/fee-sizes/size-selection.ts';
 
 function createRows(itemName, sizeLabels) {
@@ -63,13 +67,22 @@ describe('sizeRanges', () => {
     ['3㎏까지(1㎏ 추가 500원)', 'kg (,3]'],
     ['돌침대(1인용 및 2인용)', 'person [1,2]'],
     ['2톤 이하', 'kg (,2000]'],
+    ['13000cal/h(66㎡)미만', 'm2 (,66)'],
+    ['66㎡형 이상(19평형)', 'm2 [66,)'],
+    ['1쪽(3자)0.9m미만', 'cm (,90)'],
+    ['90센티미터 이상 1/2쪽', 'cm [90,)'],
+    ['5단 이상(3단양수 포함)', 'count [5,)'],
+    ['5kg 이하 (배출갯수를 20개이하로 제한)', 'kg (,5]'],
   ])('of %s is %s', (sizeLabel, expected) => {
     expect(formatRanges(sizeLabel)).toEqual([expected]);
   });
 
-  it.each(['60×180cm이상', '가로 60cm 높이 180cm 이상'])('of %s bounds both sides', (sizeLabel) => {
-    expect(formatRanges(sizeLabel)).toEqual(['cm [60,)', 'cm [180,)']);
-  });
+  it.each(['60×180cm이상', '가로 60cm 높이 180cm 이상', '높이 60cm 또는 길이 1.8m 이상'])(
+    'of %s bounds both sides',
+    (sizeLabel) => {
+      expect(formatRanges(sizeLabel)).toEqual(['cm [60,)', 'cm [180,)']);
+    },
+  );
 
   it.each([
     '',
@@ -82,6 +95,15 @@ describe('sizeRanges', () => {
     '폭 85m 이상 ~ 110cm 미만',
   ])('of "%s" is empty', (sizeLabel) => {
     expect(formatRanges(sizeLabel)).toEqual([]);
+  });
+
+  it.each([
+    ['에어컨', 'm2'],
+    ['수족관', 'liter'],
+  ])('of a %s in ㎥ has the unit %s', (itemName, unit) => {
+    expect(getRowSizeFields({ itemName, sizeLabel: '66㎥ 미만' }).sizeRanges).toMatchObject([
+      { unit },
+    ]);
   });
 
   it('never has a minimum above its maximum, whatever the label', () => {
@@ -200,6 +222,13 @@ describe('selectFeeLines', () => {
 
   it('adds a surcharge for each seat beyond the largest row', () => {
     expect(selectLabels(['1인 추가 시', '1인용'], 3)).toEqual(['1인용 × 1 + 1인 추가 시 × 2']);
+  });
+
+  it.each([
+    [800, '800L 이상 × 1'],
+    [950, '800L 이상 × 1 + 100L당 추가 × 2'],
+  ])('counts the surcharge of %i L from the bound of an open-ended row', (value, expected) => {
+    expect(selectLabels(['800L 미만', '800L 이상', '100L당 추가'], value)).toEqual([expected]);
   });
 
   it('returns both rows where they overlap', () => {

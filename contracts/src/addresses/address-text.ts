@@ -7,7 +7,7 @@ import {
   listProvinceSpellings,
   PROVINCES,
 } from './districts.ts';
-import { normalizeText } from '../search/normalization.ts';
+import { applyReplacements, normalizeText, type Replacement } from '../search/normalization.ts';
 
 /** An address split after its province, district and ward. */
 export interface RegionMatch {
@@ -20,7 +20,7 @@ export interface RegionMatch {
 
 const HANGUL_PATTERN = /[가-힣ㄱ-ㅣ]/;
 const POSTAL_CODE_OR_COUNTRY_PATTERN =
-  /^(?:(?:[([]?\d{5}[)\]]?|대한민국) )+|(?<=[a-z])(?: (?:\d{5}|(?:South |Republic of )?Korea))+$/gi;
+  /^(?:(?:[([]?\d{5}[)\]]?|대한민국) )+|(?<=[a-z])(?: (?:\d{5}|(?:South |Republic of )?Korea))+$|(?<=[\d호층)]) \(?\d{5}\)?$/gi;
 const PROVINCE_NAMES = PROVINCES.flatMap(listProvinceSpellings).join('|');
 const DISTRICT_NAMES = DISTRICTS.map((district) => district.name).join('|');
 const WARD_NAMES = DISTRICTS.flatMap((district) => district.wardNames).join('|');
@@ -28,7 +28,7 @@ const WARD_NAMES = DISTRICTS.flatMap((district) => district.wardNames).join('|')
 const STREET_LOOKAHEAD = '(?!.?(?:대?로|길))(?=[가-힣]\\S*[읍면동리가로길])';
 
 /** Puts one space after each name of a region, and none inside it. */
-const REGION_REPLACEMENTS: [RegExp, string][] = [
+const REGION_REPLACEMENTS: Replacement[] = [
   [/^(부산\S*) 진구/, '$1 부산진구'],
   [/(일산|마산) (동구|서구|합포구|회원구)/, '$1$2'],
   [new RegExp(`^(${PROVINCE_NAMES})(${DISTRICT_NAMES})(?!청(?: |$))`), '$1 $2 '],
@@ -53,13 +53,6 @@ function splitAddress(text: string): string[] {
     .replace(POSTAL_CODE_OR_COUNTRY_PATTERN, '');
   const words = applyReplacements(plainText, REGION_REPLACEMENTS).split(' ').filter(Boolean);
   return HANGUL_PATTERN.test(plainText) ? words : reorderEnglishWords(words);
-}
-
-export function applyReplacements(text: string, replacements: [RegExp, string][]): string {
-  return replacements.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
 }
 
 /** `Apt 3 152 Teheran-ro Gangnam-gu Seoul` gives `Seoul Gangnam-gu Teheran-ro 152 Apt 3`. */

@@ -1,6 +1,7 @@
-import { applyReplacements, isRoadName, parseRegion } from './address-text.ts';
+import { isRoadName, parseRegion } from './address-text.ts';
 import { formatDistrictName, getDistrict } from './districts.ts';
 import type { Neighborhood } from './geo.ts';
+import { applyReplacements, type Replacement } from '../search/normalization.ts';
 
 export interface BuildingNumber {
   isUnderground: boolean;
@@ -24,7 +25,7 @@ export interface StreetAddress {
 }
 
 /** Rewrites common spellings into the official notation, in order. */
-const SPELLING_REPLACEMENTS: [RegExp, string][] = [
+const SPELLING_REPLACEMENTS: Replacement[] = [
   // 222 - 1, 222의1 and 222번지 1호 are lot 222-1.
   [/(\d) ?[-‐‑–−의] ?(?=\d)/g, '$1-'],
   [/(\d)번지 ?(\d{1,2})호/, '$1-$2'],
@@ -40,6 +41,8 @@ const MOUNTAIN_LOT_PREFIX = '산';
 const BRACKETS_PATTERN = /\(([^()]*)(?:\)|$)/g;
 const NEIGHBORHOOD_PATTERN =
   /^(?:[가-힣][가-힣\d.·]*(?:[읍면동]|\d가)|[a-z]+-(?:eup|myeon|dong)|[a-z-]+\d-ga)$/i;
+// Blocks of a building also end in 동. Without a unit, 다동 is a neighbourhood of Seoul.
+const BLOCK_PATTERN = /^(?:(?:[가나라비씨]|에이|상가|관리)동(?: |$)|[다마바]동 \d+호)/;
 const VILLAGE_PATTERN = /^[가-힣]+\d*리$/;
 const UNIT_START_PATTERN =
   / (?:(?:제?\d+|[a-z가나다라])동(?![가-힣])|(?:지하 ?|b)?\d+(?:-\d+)?[호층])/i;
@@ -61,7 +64,7 @@ function parseBrackets(text: string): Pick<StreetAddress, 'neighborhoodName' | '
     splitAtSpaces(note),
   );
   const [firstWord = '', ...otherWords] = words;
-  if (!NEIGHBORHOOD_PATTERN.test(firstWord)) {
+  if (!NEIGHBORHOOD_PATTERN.test(firstWord) || BLOCK_PATTERN.test(words.join(' '))) {
     return { neighborhoodName: '', name: words.join(' ') };
   }
   // A number after the neighbourhood is the building's lot, which would read as a unit.

@@ -79,6 +79,11 @@ export const updateEntryRequestSchema = entryFieldsSchema.partial().extend({
 });
 export type UpdateEntryRequest = z.infer<typeof updateEntryRequestSchema>;
 
+export const deleteEntryQuerySchema = z.object({
+  expectedRevision: z.coerce.number().int().nonnegative().optional(),
+});
+export type DeleteEntryQuery = z.infer<typeof deleteEntryQuerySchema>;
+
 export const createEntryRequestSchema = entryFieldsSchema.partial().required({
   name: true,
   wasteType: true,

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { getSizeFields, isSurchargeLabel, type SizeFields } from './fee-sizes/size-fields.ts';
+import {
+  getRowSizeFields,
+  getSizeFields,
+  isSurchargeLabel,
+  type SizeFields,
+} from './fee-sizes/size-fields.ts';
 import { SIZE_UNITS, type SizeUnit } from './fee-sizes/size-terms.ts';
 
 export const MAX_MEASURED_VALUE = 100_000;
@@ -111,7 +116,7 @@ export function addSizeFields<Row extends NamedLine>(rows: readonly Row[]): (Row
   const surcharges = listSurcharges(rows);
   return rows.map((row) => ({
     ...row,
-    ...getSizeFields(row.sizeLabel),
+    ...getRowSizeFields(row),
     isSurcharge: surcharges.includes(row),
   }));
 }

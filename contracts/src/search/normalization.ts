@@ -51,3 +51,12 @@ export function switchKeyboardLayout(text: string): string[] {
   const variants = new Set([typedText, typedText.toLowerCase()]);
   return [...variants].map((variant) => getKeystrokes(convertQwertyToAlphabet(variant)));
 }
+
+export type Replacement = [pattern: RegExp, template: string];
+
+export function applyReplacements(text: string, replacements: Replacement[]): string {
+  return replacements.reduce(
+    (result, [pattern, template]) => result.replace(pattern, template),
+    text,
+  );
+}

@@ -1,7 +1,10 @@
 import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { getSizeFields } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
+import {
+  getRowSizeFields,
+  type SizeRange,
+} from '@holgabun/contracts/catalog/fee-sizes/size-fields';
 import { listSizeVariants } from '@holgabun/contracts/catalog/fee-sizes/size-selection';
 import { readFeeFile } from '../../src/catalog/fees/import/fee-file.ts';
 import { FEE_TABLE_DEFINITION } from '../../src/catalog/fees/import/fee-table-definition.ts';
@@ -20,13 +23,13 @@ function printShare<Item>(title: string, items: Item[], isCounted: (item: Item) 
 }
 
 /** Prints distinct labels with their bounds in interval notation, for a reader to compare. */
-function printSample(labels: string[], seed: string): void {
+function printSample(rangesByLabel: Map<string, SizeRange[]>, seed: string): void {
   const getOrder = (label: string): string => hash('sha1', seed + label);
-  const shuffledLabels = [...new Set(labels)].sort((first, second) =>
+  const shuffledEntries = [...rangesByLabel].sort(([first], [second]) =>
     getOrder(first).localeCompare(getOrder(second)),
   );
-  for (const label of shuffledLabels.slice(0, SAMPLE_SIZE)) {
-    const intervals = getSizeFields(label).sizeRanges.map(
+  for (const [label, ranges] of shuffledEntries.slice(0, SAMPLE_SIZE)) {
+    const intervals = ranges.map(
       ({ unit, min, max, isMinInclusive, isMaxInclusive }) =>
         `${unit} ${isMinInclusive ? '[' : '('}${min ?? ''},${max ?? ''}${isMaxInclusive ? ']' : ')'}`,
     );
@@ -46,7 +49,7 @@ runCommand(async () => {
   }
   const table = await openTable(await readFile(filePath), FEE_TABLE_DEFINITION, {});
   const file = await readFeeFile(table, undefined);
-  const rows = file.rows.map((row) => ({ ...row, ...getSizeFields(row.sizeLabel) }));
+  const rows = file.rows.map((row) => ({ ...row, ...getRowSizeFields(row) }));
   const rowsByName = [...(await groupRows(rows, (row) => row.itemName)).values()];
   const commonRows = rowsByName
     .sort((first, second) => second.length - first.length)
@@ -78,9 +81,7 @@ runCommand(async () => {
     (itemRows) => listSizeVariants(itemRows).some((variant) => variant.axes.length > 0),
   );
   if (values.sample) {
-    printSample(
-      rows.flatMap((row) => (row.sizeRanges.length > 0 ? row.sizeLabel : [])),
-      values.sample,
-    );
+    const parsedRows = rows.filter((row) => row.sizeRanges.length > 0);
+    printSample(new Map(parsedRows.map((row) => [row.sizeLabel, row.sizeRanges])), values.sample);
   }
 });

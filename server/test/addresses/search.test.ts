@@ -89,6 +89,14 @@ it.each(['청호로 426', '청호로', '탄중앙로 5', '역삼둥 737'])(
   },
 );
 
+it('offers the district that has the neighbourhood, if the typed district lacks it', async () => {
+  const results = await searchAddresses(resident, '서울 강남구 서초동 1300');
+
+  expect(results).toContainEqual(
+    expect.objectContaining({ kind: 'similar', roadAddress: '서울특별시 서초구 서초동 1300' }),
+  );
+});
+
 it('uses the neighbourhood in brackets and the unit after it', async () => {
   const [result] = await searchAddresses(
     resident,

@@ -118,6 +118,24 @@ describe('concurrent edits', () => {
     expect((await findEntry(resident.apiClient, '금고')).method).toBe('문을 열어 두세요.');
   });
 
+  it('refuses the deletion of a revision that another operator replaced', async () => {
+    const { id } = await getSuccessBody(updateEntry('병풍', { method: '접어서 묶어 주세요.' }));
+
+    const response = await operator.apiClient.delete(`${ENTRIES_PATH}/${id}?expectedRevision=0`);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'STALE_WRITE' } });
+  });
+
+  it('accepts the deletion of the current revision', async () => {
+    const { id, revision } = await getSuccessBody(createEntry('물레방아'));
+
+    const response = await operator.apiClient.delete(
+      `${ENTRIES_PATH}/${id}?expectedRevision=${revision}`,
+    );
+
+    expect(response.status).toBe(200);
+  });
+
   it('accepts an update of the current revision', async () => {
     const { revision } = await getSuccessBody(updateEntry('평상', { method: '닦아 주세요.' }));
 

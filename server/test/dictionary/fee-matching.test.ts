@@ -59,6 +59,18 @@ describe('matchRows', () => {
     ['돌침대', '돌침대(옥, 황토) | 2인용'],
     ['자동판매기', '자동판매기 | 음료, 담배'],
     ['유모차', '유아용품 | 유모차, 보행기'],
+    ['책상', '책상(유리별도) | 한쪽 서랍'],
+    ['책상', '책상 | 책상 양수(서랍2개이하)(유리별도)상판120cm이하'],
+    ['냉장고', '(김치)냉장고 | 300ℓ 미만'],
+    ['가스레인지', '전자(가스)렌지'],
+    ['가스 오븐', '가스(오븐)레인지'],
+    ['미끄럼틀', '유아용 미끄럼틀 그네 | 유아용 미끄럼틀그네'],
+    ['가스레인지', '가스, 전자레인지'],
+    ['세탁기', '(빨래)건조기. 세탁기 | 10kg 미만'],
+    ['거울', '유리(거울, 판유리) | 1㎡당'],
+    ['이불', '이불/요/담요 | 솜이불(1채당)'],
+    ['침대', '침대세트(틀+매트리스) | 1인용'],
+    ['화장대', '화장대 | 기본(거울, 서랍)'],
   ])('matches %s to the row %s', (entryName, label) => {
     expect(findLabels(entryName, [label])).toEqual([label]);
   });
@@ -82,6 +94,9 @@ describe('matchRows', () => {
     ['소파', '자동차시트 | 소파1인용 준용'],
     ['변기', '유아용품 | 변기'],
     ['통기타', '기타 | 1개당'],
+    ['욕조', '욕조 | 족욕'],
+    ['매트리스', '침대세트(틀+매트리스) | 1인용'],
+    ['침대', '침대 | 침대 2인용,퀸 매트리스'],
   ])('does not match %s to the row %s', (entryName, label) => {
     expect(findLabels(entryName, [label])).toEqual([]);
   });
@@ -93,7 +108,6 @@ describe('matchRows', () => {
     ['침대', '침대 | 2인용(틀)', '침대 | 2인용 (매트리스)'],
     ['침대', '침대 | 2인용', '병원침대'],
     ['식탁', '식탁 | 4인용', '식탁다리'],
-    ['가스 오븐', '가스오븐', '가스(오븐)레인지'],
     ['에어컨', '에어컨 스탠드형', '에어컨실외기'],
   ])('gives %s the row %s and relates %s', (entryName, ownLabel, relatedLabel) => {
     expect(matchLabels(entryName, [relatedLabel, ownLabel])).toEqual({
@@ -167,6 +181,14 @@ describe('describeRow', () => {
     ['난로 | 벽걸이', 'Fuel heater'],
     ['화일캐비넷 | 파일 3단이하', 'Filing cabinet'],
     ['전자레인지 선반', 'Shelving unit'],
+    ['식기세척(건조)기', 'Dishwasher / Dish dryer'],
+    ['돌/흙/옥/황토 침대', 'Stone bed'],
+    ['피아노 | 그랜드형', 'Grand piano'],
+    ['유아용 그네+변기', 'Swing / Potty'],
+    ['스키,보드', 'Skis / Snowboard'],
+    ['여행가방 | 기내용 외, 골프백', 'Suitcase / Golf bag'],
+    ['식탁 | 식탁(돌, 대리석)', 'Marble dining table'],
+    ['침대 | 서랍형 평상형 소파형 1인용', 'Bed'],
     ['서랍 | 장롱/옷장용', null],
   ])('translates %s as %s', (label, expected) => {
     expect(dictionary.feeMatcher.describeRow(createRow(label)).englishName).toBe(expected);

@@ -45,6 +45,8 @@ describe('GET /dictionary', () => {
     'aaaa',
     '방송국',
     '다이아몬드',
+    '컨트리',
+    '유튜브',
     '바보',
     'ㅋㅋㅋ',
     'hello',
@@ -71,6 +73,14 @@ describe('GET /dictionary', () => {
     ['냉장고 무료수거', '냉장고'],
     ['책상 스티커 가격', '책상'],
     ['대형폐기물 소파', '소파'],
+    ['에어컨 철거', '에어컨'],
+    ['장롱 10자', '장롱'],
+    ['의자 두개', '의자'],
+    ['책상 120x60', '책상'],
+    ['매트리스 퀸사이즈', '매트리스'],
+    ['sofa 3 seater', '소파'],
+    ['침대프레임만', '침대 프레임'],
+    ['냉장고는요?', '냉장고'],
     ['how to throw away a sofa', '소파'],
   ])('falls back to the main noun of %s and marks the result', async (query, expected) => {
     expect(await findEntry(apiClient, query)).toMatchObject({

@@ -48,12 +48,16 @@ export type SizeFields = z.infer<typeof sizeFieldsSchema>;
 const SURCHARGE_PATTERN =
   /추가(?!접수|신청|신고)|가산|초과시?마다|초과(시매|\()?[\d.]+[^\d()]*마다|초과시매/;
 const PARENTHESES_PATTERN = /\([^()]*\)/g;
+// The number in `(1개까지 배출가능)` or `(3단양수 포함)` is not the size of the row's item.
+const NUMBERED_NOTE_PATTERN =
+  /\([^()]*(배출 ?가능|제한|전문업체|본다|탱크:)[^()]*\)|(?<=\d.*)[([]\d[^()\]]*포함[)\]]/g;
 const UNPARSED_CONDITION_PATTERN = /\d(?![층륜발열])|이상|이하|미만|초과|또는|혹은|추가|마다/;
 // The class of a size, what the fee is for, and notes on what is left out.
 const NEUTRAL_WORD_PATTERN =
   /^((중|특|초)?[소중대]형?|일반[형용]?|모든규격|장|기준|공통|기본금액|직접운반|(분리되는|한)?[개쪽짝]?(당(단가)?)?|.*(별도(적용)?|배출))$/;
 // `대형 1.2m 이상(회전의자 포함)` is a size class that also covers other items, and not a kind.
 const CLASS_EXAMPLE_PATTERN = /^[소중대]형?[ (].*(포함|등)\)$/;
+const AREA_RATED_ITEM_PATTERN = /에어[컨콘]|온풍기|난방기/;
 const BOX_DIMENSIONS = ['width', 'depth', 'height'] as const;
 
 /** `가로2m(1m 추가 1000)` is a base row that only mentions its surcharge. */
@@ -151,7 +155,8 @@ export function getAxisKey({ unit, dimension }: SizeAxis): string {
 }
 
 export function getSizeFields(sizeLabel: string): SizeFields {
-  const measures = listMeasures(splitSizeLabel(removeSurchargeNotes(sizeLabel)));
+  const sizeText = removeSurchargeNotes(sizeLabel).replace(NUMBERED_NOTE_PATTERN, '');
+  const measures = listMeasures(splitSizeLabel(sizeText));
   const isSurcharge = isSurchargeLabel(sizeLabel);
   // The last amount of a surcharge, as in `1인 추가 시`, is a rate even without 당.
   const increments = measures.slice(-1).map((measure) => ({ ...measure, isRate: true }));
@@ -162,4 +167,10 @@ export function getSizeFields(sizeLabel: string): SizeFields {
     isSurcharge,
     englishSizeLabel: translateSizeLabel(sizeLabel),
   };
+}
+
+/** Some districts type ㎥ for the floor area, in ㎡, that an air conditioner serves. */
+export function getRowSizeFields(row: { itemName: string; sizeLabel: string }): SizeFields {
+  const isAreaRated = AREA_RATED_ITEM_PATTERN.test(row.itemName);
+  return getSizeFields(isAreaRated ? row.sizeLabel.replace(/㎥/g, '㎡') : row.sizeLabel);
 }

@@ -1,6 +1,5 @@
+import { applyReplacements, type Replacement } from '../../search/normalization.ts';
 import { COMPARATOR, DIMENSION, UNIT } from './size-terms.ts';
-
-type Replacement = [RegExp, string];
 
 /** NFKC would turn these characters into digits or letters. */
 const SYMBOL_REPLACEMENTS: Replacement[] = [
@@ -18,6 +17,7 @@ const TEXT_REPLACEMENTS: Replacement[] = [
   // The national file has a plus sign for each comma of some districts.
   [/(\d)[,+](?=\d00(?!\d))/g, '$1'],
   [/(\d)·(?=\dm)/g, '$1.'],
+  [/1\/2쪽/g, '반쪽'],
   [/(\d)\s+(?=\d)/g, '$1/'],
   [/\s/g, ''],
   [/(\d)\.(?!\d)/g, '$1'],
@@ -29,6 +29,11 @@ const TEXT_REPLACEMENTS: Replacement[] = [
   [new RegExp(`(\\d${UNIT}용?)(?:상|이사)$`), '$1이상'],
   // 66㎡(20평)이상 repeats its amount in a traditional unit.
   [/([lm터][형용]?)\([\d.]+(?:평형?|자|드럼|박스)\)형?/g, '$1'],
+  [new RegExp(`(${COMPARATOR})\\([\\d.]+평형?\\)`, 'g'), '$1'],
+  [/\(\d+자\)(?=[\d.~]+m)/g, ''],
+  // In 13000cal/h(66㎡)미만 and 50cm또는길이1m미만, one comparator applies to two amounts.
+  [new RegExp(`(\\d${UNIT})(\\([\\d.]+${UNIT})\\)(${COMPARATOR})`, 'g'), '$1$3$2$3)'],
+  [new RegExp(`(\\d${UNIT})(또는${DIMENSION}?[\\d.]+${UNIT})(${COMPARATOR})`, 'g'), '$1$3$2$3'],
   // 100cm(길이)초과 and 소형(50cm)미만 separate the comparator from its amount.
   [new RegExp(`(\\d${UNIT}[형용]?)(\\([^()]*\\))(${COMPARATOR}|당)`, 'g'), '$1$3$2'],
   [new RegExp(`(\\d${UNIT})\\)(${COMPARATOR})`, 'g'), '$1$2)'],
@@ -39,13 +44,6 @@ const TEXT_REPLACEMENTS: Replacement[] = [
   // 가로100cm높이60cm이하 is a product without its sign.
   [new RegExp(`(${DIMENSION})([\\d.]+${UNIT})[,+~-]?(?!\\1)(?=${DIMENSION}\\d)`, 'g'), '$1$2*'],
 ];
-
-function applyReplacements(text: string, replacements: Replacement[]): string {
-  return replacements.reduce(
-    (result, [pattern, template]) => result.replace(pattern, template),
-    text,
-  );
-}
 
 /** Rewrites the spelling variants of districts into one form without spaces. */
 export function normalizeSizeLabel(sizeLabel: string): string {

@@ -150,23 +150,34 @@ function toLine<Row extends SizedRow>(
   return { row, qty: countRateUnits(value, sizeRate.amount), measurement };
 }
 
-/** A 5-seat sofa is the largest row, `3인용`, and twice `1인 추가 시`. */
+/**
+ * For a size beyond every bound. A 5-seat sofa is the largest row, `3인용`, and twice `1인 추가 시`.
+ * A 900 L refrigerator is its match, `800L 이상`, and once `100L당 추가`.
+ */
 function selectWithSurcharge<Row extends SizedRow>(
   { rows, axes }: SizeVariant<Row>,
   values: SizeValues,
   itemRows: readonly Row[],
-): SelectedLine<Row>[][] {
+  matches: Row[],
+): SelectedLine<Row>[][] | undefined {
   const [axis] = axes;
   const surcharge = findRateSurcharge(axes, itemRows);
   if (!axis || !surcharge?.sizeRate) {
-    return [];
+    return undefined;
   }
   const axisKey = getAxisKey(axis);
-  const getMax = (row: Row): number => indexConditions(row, rows).get(axisKey)?.max ?? Infinity;
-  const largestMax = Math.max(...rows.map(getMax));
-  const excess = (values[axisKey] ?? 0) - largestMax;
+  const getBound = (row: Row): number => {
+    const range = indexConditions(row, rows).get(axisKey);
+    return range?.max ?? range?.min ?? Infinity;
+  };
+  const largestBound = Math.max(...rows.map(getBound));
+  const excess = (values[axisKey] ?? 0) - largestBound;
+  if (excess <= 0) {
+    return undefined;
+  }
   const surchargeLine = { row: surcharge, qty: countRateUnits(excess, surcharge.sizeRate.amount) };
-  const baseRows = excess > 0 ? rows.filter((row) => getMax(row) === largestMax) : [];
+  const baseRows =
+    matches.length > 0 ? matches : rows.filter((row) => getBound(row) === largestBound);
   return baseRows.map((row) => [{ row, qty: 1 }, surchargeLine]);
 }
 
@@ -188,7 +199,8 @@ export function selectFeeLines<Row extends SizedRow>(
   const narrowestMatches = matches.filter(
     (row) => !matches.some((other) => isWithin(other, row, rows) && !isWithin(row, other, rows)),
   );
-  return matches.length > 0
-    ? narrowestMatches.map((row) => [toLine(row, rows, values)])
-    : selectWithSurcharge(variant, values, itemRows);
+  return (
+    selectWithSurcharge(variant, values, itemRows, narrowestMatches) ??
+    narrowestMatches.map((row) => [toLine(row, rows, values)])
+  );
 }

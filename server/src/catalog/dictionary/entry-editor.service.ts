@@ -36,6 +36,19 @@ interface EntryChange {
   entry: OperatorEntry;
 }
 
+function isStale({ revision }: OperatorEntry, expectedRevision: number | undefined): boolean {
+  return expectedRevision !== undefined && expectedRevision !== revision;
+}
+
+function assertCurrentRevision(entry: OperatorEntry, expectedRevision: number | undefined): void {
+  if (isStale(entry, expectedRevision)) {
+    throw new ApiError(
+      'STALE_WRITE',
+      `expectedRevision must be ${entry.revision}, received ${expectedRevision}`,
+    );
+  }
+}
+
 async function loadOtherEntries(manager: EntityManager, id: string): Promise<OperatorEntry[]> {
   const entriesById = await loadCurrentEntries(manager);
   return [...entriesById.values()].filter((entry) => entry.id !== id);
@@ -115,16 +128,11 @@ export class EntryEditorService {
       if (changes.parentName) {
         entry.parentName = resolveParentName(otherEntries, previousEntry, changes.parentName);
       }
-      if (expectedRevision !== undefined && expectedRevision !== previousEntry.revision) {
-        // The retry of a request whose response was lost changes nothing.
-        if (isDeepStrictEqual(entry, previousEntry)) {
-          return previousEntry;
-        }
-        throw new ApiError(
-          'STALE_WRITE',
-          `expectedRevision must be ${previousEntry.revision}, received ${expectedRevision}`,
-        );
+      // The retry of a request whose response was lost changes nothing.
+      if (isStale(previousEntry, expectedRevision) && isDeepStrictEqual(entry, previousEntry)) {
+        return previousEntry;
       }
+      assertCurrentRevision(previousEntry, expectedRevision);
       if (normalizeName(entry.name) !== normalizeName(previousEntry.name)) {
         assertUniqueName(otherEntries, entry.name);
         await saveParentName(manager, listChildEntries(otherEntries, previousEntry), entry.name);
@@ -133,9 +141,10 @@ export class EntryEditorService {
     });
   }
 
-  deleteEntry(operatorId: string, id: string): Promise<OperatorEntry> {
+  deleteEntry(operatorId: string, id: string, expectedRevision?: number): Promise<OperatorEntry> {
     return this.runEdit(async (manager) => {
       const entry = await this.getEntry(manager, id);
+      assertCurrentRevision(entry, expectedRevision);
       const childEntries = listChildEntries(await loadOtherEntries(manager, id), entry);
       await saveParentName(manager, childEntries, entry.parentName);
       return this.saveChange(manager, { operatorId, action: 'delete', entry });

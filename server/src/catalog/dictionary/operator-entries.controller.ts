@@ -1,6 +1,8 @@
 import {
   type CreateEntryRequest,
   createEntryRequestSchema,
+  type DeleteEntryQuery,
+  deleteEntryQuerySchema,
   type OperatorEntry,
   type OperatorEntryQuery,
   operatorEntryQuerySchema,
@@ -69,7 +71,11 @@ export class OperatorEntriesController {
   @Delete(':id')
   @RequiresPermission('manage_dictionary')
   @Operation('Delete a dictionary entry', operatorEntrySchema)
-  deleteEntry(@OperatorId() operatorId: string, @IdParam() id: string): Promise<OperatorEntry> {
-    return this.entryEditor.deleteEntry(operatorId, id);
+  deleteEntry(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Query({ schema: deleteEntryQuerySchema }) query: DeleteEntryQuery,
+  ): Promise<OperatorEntry> {
+    return this.entryEditor.deleteEntry(operatorId, id, query.expectedRevision);
   }
 }

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { listSurcharges } from '@holgabun/contracts/catalog/fee-lines';
-import { getSizeFields } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
+import { getRowSizeFields } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
 import type { FeeItem, FeeRow } from '@holgabun/contracts/catalog/fees';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
@@ -30,7 +30,7 @@ async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promis
     }
     items.push({
       ...row,
-      ...getSizeFields(row.sizeLabel),
+      ...getRowSizeFields(row),
       ...feeMatcher.describeRow(row),
       isSurcharge: surcharges.includes(row),
       hasSeveralFees: rowsWithSeveralFees.has(row),

@@ -25,7 +25,7 @@ import {
 } from './imported-place-queries.ts';
 import { filterByWholeName, markAsSimilar } from './name-matching.ts';
 import { type Place, toSearchResult } from './place.ts';
-import { createTypedPlaces } from './typed-places.ts';
+import { createPlacesInOtherDistricts, createTypedPlaces } from './typed-places.ts';
 
 interface ParsedQuery extends RegionMatch {
   street: StreetAddress;
@@ -114,7 +114,11 @@ export class GeoSearchService {
       districts: DISTRICTS,
       limit,
     });
-    return [...places, ...buildings];
+    const otherDistrictPlaces =
+      query.neighborhoods.length > 0
+        ? []
+        : createPlacesInOtherDistricts(this.getBundledIndex(), query, query.street);
+    return [...places, ...buildings, ...otherDistrictPlaces];
   }
 
   private async findPlacesInRegion(query: ParsedQuery): Promise<Place[]> {

@@ -1,4 +1,5 @@
 import { isRoadName, type RegionMatch } from '@holgabun/contracts/addresses/address-text';
+import { listDistricts } from '@holgabun/contracts/addresses/districts';
 import {
   formatAreaName,
   formatBuildingNumber,
@@ -7,6 +8,7 @@ import {
   type StreetAddress,
 } from '@holgabun/contracts/addresses/street-address';
 import type { BundledPlaceIndex } from './bundled-place-index.ts';
+import { markAsSimilar } from './name-matching.ts';
 import type { Place } from './place.ts';
 import { romanizeName } from './romanization.ts';
 
@@ -77,4 +79,19 @@ export function createTypedPlaces(
   const isRoadAddress = isRoadName(street.name) && street.buildingNumber !== undefined;
   const namesArea = street.neighborhoodName !== '' || street.villageName !== '';
   return isRoadAddress || namesArea ? createPlacesWithoutNeighborhood(index, region, street) : [];
+}
+
+/** For `강남구 서초동 1300`, offers the address in the district of that province that has a 서초동. */
+export function createPlacesInOtherDistricts(
+  index: BundledPlaceIndex,
+  region: RegionMatch,
+  street: StreetAddress,
+): Place[] {
+  const provinceCodes = new Set(region.districts.map(({ province }) => province.code));
+  const districts = [...provinceCodes].flatMap((provinceCode) => listDistricts(provinceCode));
+  const provinceRegion = { ...region, districts, wardName: '', isDistrictNamed: false };
+  const places = street.neighborhoodName ? createTypedPlaces(index, provinceRegion, street) : [];
+  return places
+    .filter((place) => !place.needsNeighborhood)
+    .map((place) => markAsSimilar({ ...place, unitDetail: street.unitDetail }));
 }

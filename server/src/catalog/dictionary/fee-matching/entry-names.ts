@@ -7,6 +7,7 @@ import { getAccessorySuffix, isAttributeWord, removeGenericAffixes } from './voc
 const MAX_NAME_WORD_COUNT = 4;
 // As a word of its own, 대 means large. Joined to 화분 it would spell a plant stand.
 const SIZE_GRADE_PATTERN = /^[대중소]$/;
+const FORM_SUFFIX_PATTERN = /(?<=..)형$|(?<=식)용$/;
 
 /** Excludes entries such as 상장 and 바인더, whose names occur in sizes only by coincidence. */
 function isLargeItem(entry: OperatorEntry): boolean {
@@ -38,10 +39,11 @@ export class EntryNames {
     return entry && isLargeItem(entry) ? entry : undefined;
   }
 
-  /** Under the heading 식탁, both 대리석 and 대리석식탁 mean 대리석 식탁. */
+  /** Under the heading 식탁, 대리석, 대리석형 and 대리석식탁 all mean 대리석 식탁. */
   findCompound(phrase: Phrase, headings: string[]): OperatorEntry | undefined {
     const words = [phrase.join(''), ...phrase]
       .map(removeGenericAffixes)
+      .flatMap((word) => [word, word.replace(FORM_SUFFIX_PATTERN, '')])
       .filter((word) => word !== '' && !headings.includes(word) && !SIZE_GRADE_PATTERN.test(word));
     const names = headings
       .map(removeGenericAffixes)

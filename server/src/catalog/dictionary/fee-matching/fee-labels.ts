@@ -24,8 +24,12 @@ const SIDE_NOTE_PATTERN = new RegExp(
   [
     `\\([^()]*${SIDE_NOTE_WORDS}[^()]*\\)`,
     `[가-힣A-Z]+ ?(?:\\d(?:개|인용) ?)?${SIDE_NOTE_WORDS}`,
-    '[가-힣]+ ?외(?![가-힣])',
-    '서랍장? ?\\d개',
+    '[가-힣]+(?<!기내용) ?외(?![가-힣])',
+    '서랍장? ?(?:\\d개|[편양]수)|[한양]쪽 ?서랍',
+    // In `책상(유리별도)상판100cm`, the top is only where to measure.
+    '(?<=\\))상판(?=\\d)',
+    // `서랍형 평상형` lists forms of the heading.
+    '(?:[가-힣]{2,}형[ ,]*){2,}',
     '휠 ?\\d+',
     '\\d ?(?:[장통대]|리어카)(?![가-힣])',
   ].join('|'),
@@ -36,6 +40,8 @@ const EXCLUSION_NOTE_PATTERN = /[(*][^()]*(?:별도|제외|[미불]포함|불가
 const INFIX_PATTERN = /(?<=\S)\([가-힣A-Z]+\)(?=[가-힣])/g;
 // Many tables write `2인용매트리스` without a space.
 const COUNTER_PATTERN = /\d ?(?:인용|단)/g;
+// `2인용,퀸 매트리스` lists two sizes of one item.
+const BED_SIZE_SEPARATOR_PATTERN = /(?<=인용)[,+](?= ?[퀸킹])/g;
 
 function splitPhrases(text: string): Phrase[] {
   return text
@@ -56,9 +62,16 @@ export function parseLabel(label: string): ParsedLabel {
   const text = label
     .replace(SIDE_NOTE_PATTERN, ' ')
     .replace(INFIX_PATTERN, '')
+    .replace(BED_SIZE_SEPARATOR_PATTERN, ' ')
     .replace(COUNTER_PATTERN, '$& ');
   return {
     phrases: splitPhrases(text.replace(PARENTHESES_PATTERN, '')),
     remarks: (text.match(PARENTHESES_PATTERN) ?? []).flatMap(splitPhrases),
   };
+}
+
+/** Under the name 휠체어, only the remark of the size `휠체어(전동)` narrows the item. */
+export function removeRepeatedName(size: ParsedLabel, name: ParsedLabel): ParsedLabel {
+  const isRepeated = size.phrases.flat().join('') === name.phrases.flat().join('');
+  return isRepeated && name.remarks.length === 0 ? { ...size, phrases: [] } : size;
 }

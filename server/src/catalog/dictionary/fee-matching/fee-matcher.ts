@@ -34,6 +34,10 @@ function moveSurchargesLast<Row extends PricedFeeLabel>(rows: Row[]): Row[] {
   return [...rows.filter((row) => !row.isSurcharge), ...rows.filter((row) => row.isSurcharge)];
 }
 
+function isKindUnderHeading(row: FeeRowClassification, entry: OperatorEntry): boolean {
+  return row.headingEntries.includes(entry) && row.parentEntries.includes(entry);
+}
+
 /** Returns the tests for an entry's own rows, from the most certain to the least. */
 function listOwnRowPredicates(entry: OperatorEntry, parent?: OperatorEntry): RowPredicate[] {
   const isPriced: RowPredicate = (row) => row.pricedEntries.includes(entry);
@@ -44,7 +48,13 @@ function listOwnRowPredicates(entry: OperatorEntry, parent?: OperatorEntry): Row
   const parentPredicates: RowPredicate[] = parent
     ? [(row) => row.pricedEntries.includes(parent), (row) => row.ambiguousEntries.includes(parent)]
     : [];
-  return [isPriced, isAmbiguous, isKind, ...parentPredicates];
+  return [
+    isPriced,
+    isAmbiguous,
+    isKind,
+    (row) => isKindUnderHeading(row, entry),
+    ...parentPredicates,
+  ];
 }
 
 /**
@@ -112,9 +122,7 @@ export class FeeMatcher {
     const bestRows = listOwnRowPredicates(entry, parent)
       .map(selectRows)
       .find((candidates) => candidates.some((row) => !row.isSurcharge));
-    const kindsUnderHeading = selectRows(
-      (row) => row.headingEntries.includes(entry) && row.parentEntries.includes(entry),
-    );
+    const kindsUnderHeading = selectRows((row) => isKindUnderHeading(row, entry));
     const ownRows = new Set(bestRows ? [...bestRows, ...kindsUnderHeading] : []);
 
     const namingRows = new Set([

@@ -6,9 +6,10 @@ import {
   type ParsedLabel,
   parseLabel,
   type Phrase,
+  removeRepeatedName,
   toNameText,
 } from './fee-labels.ts';
-import { type Heading, readHeadings } from './headings.ts';
+import { expandAlternative, type Heading, readHeadings } from './headings.ts';
 import { getAccessorySuffix, isCategory, isPartHeading, isPartName } from './vocabulary.ts';
 
 export interface FeeRowClassification {
@@ -32,11 +33,18 @@ export interface FeeRowClassification {
 type FeeSubject = Pick<FeeRowClassification, 'pricedEntries' | 'ambiguousEntries'>;
 
 const SET_PATTERN = /세트|셋트/;
+const BED_PART_PATTERNS = [/^(?:틀|프레임|받침대)$/, /^(?:[매메]트리스|라텍스)$/];
 const STORAGE_NAME_PATTERN = /(?:장|선반)$/;
-const PLAIN_SIZE_PATTERN = /^(?:\d인용|일반[형용]?|기본형?|디럭스|[대중소]형)$/;
+const PLAIN_SIZE_PATTERN = /^(?:\d인용|일반[형용]?|기본형?|디럭스|기내용외?|[대중소]형)$/;
 
 function isPart(entry: OperatorEntry): boolean {
   return isPartName(entry.name);
+}
+
+/** `매트리스+프레임` is a whole bed. */
+function isWholeBed(phrases: Phrase[]): boolean {
+  const nouns = phrases.map((phrase) => phrase.at(-1) ?? '');
+  return BED_PART_PATTERNS.every((pattern) => nouns.some((noun) => pattern.test(noun)));
 }
 
 function listEntries(headings: Heading[]): OperatorEntry[] {
@@ -50,6 +58,7 @@ function listEntries(headings: Heading[]): OperatorEntry[] {
 function isHeadingQualifier(entry: OperatorEntry, headingEntry: OperatorEntry): boolean {
   return (
     headingEntry.name.endsWith(entry.name) ||
+    (headingEntry.name === '화장대' && entry.name === '거울') ||
     (isPart(headingEntry) && entry.name.endsWith('침대')) ||
     (STORAGE_NAME_PATTERN.test(headingEntry.name) && entry.wasteType === 'electronic')
   );
@@ -60,11 +69,12 @@ export class FeeRowClassifier {
   constructor(private readonly names: EntryNames) {}
 
   classifyRow({ itemName, sizeLabel }: FeeLabel): FeeRowClassification {
-    const name = parseLabel(itemName);
+    const name = parseLabel(expandAlternative(this.names, itemName));
     const headings = readHeadings(this.names, name.phrases);
     const remainders = headings.map(({ remainder = [] }) => remainder);
     const remarks = [...remainders, ...name.remarks].filter((phrase) => phrase.length > 0);
-    const subject = this.readSubject(headings, remarks, parseLabel(sizeLabel));
+    const size = removeRepeatedName(parseLabel(sizeLabel), name);
+    const subject = this.readSubject(headings, remarks, size);
     const headingEntries = listEntries(headings);
     const parentEntries = subject.pricedEntries.flatMap(
       (entry) => this.names.findParent(entry) ?? [],
@@ -98,8 +108,10 @@ export class FeeRowClassifier {
       return { pricedEntries: sizeEntries, ambiguousEntries: [] };
     }
     if (remarkEntries) {
-      const isReplaced = this.isHeadingReplaced(headings, remarks, remarkEntries);
-      return { pricedEntries: remarkEntries, ambiguousEntries: isReplaced ? [] : headingEntries };
+      const remainingHeadings = headings.filter(
+        (heading) => !this.isHeadingReplaced(heading, remarks, remarkEntries),
+      );
+      return { pricedEntries: remarkEntries, ambiguousEntries: listEntries(remainingHeadings) };
     }
     return {
       pricedEntries: listEntries(headings.filter(({ isVariant }) => !isVariant)),
@@ -109,24 +121,21 @@ export class FeeRowClassifier {
 
   /** Returns false when the remarks may list more items beside the heading. */
   private isHeadingReplaced(
-    headings: Heading[],
+    { text, entry, remainder }: Heading,
     remarks: Phrase[],
     remarkEntries: OperatorEntry[],
   ): boolean {
-    const headingTexts = headings.map(({ text }) => text);
     // 대리석 in `식탁(대리석)` names an item only together with its heading.
     const hasModifier = remarks.some((phrase) => {
-      const compound = this.names.findCompound(phrase, headingTexts);
+      const compound = this.names.findCompound(phrase, [text]);
       return compound !== undefined && compound !== this.names.findLongestSuffix(phrase);
     });
     // `침대 유아용침대` and `전자레인지 선반` are one item each. `서랍장 신발장` is two.
-    const isOneItem = headings.some(
-      ({ text, entry, remainder }) =>
-        remainder !== undefined &&
-        (remainder.join('').endsWith(text) ||
-          remarkEntries.every(({ wasteType }) => wasteType !== entry?.wasteType)),
-    );
-    return hasModifier || isOneItem || headingTexts.some(isCategory) || remarkEntries.every(isPart);
+    const isOneItem =
+      remainder !== undefined &&
+      (remainder.join('').endsWith(text) ||
+        remarkEntries.every(({ wasteType }) => wasteType !== entry?.wasteType));
+    return hasModifier || isOneItem || isCategory(text) || remarkEntries.every(isPart);
   }
 
   /** Reads the items under a heading that names none: 변기 under 유아용품 is 유아용 변기. */
@@ -149,6 +158,9 @@ export class FeeRowClassifier {
     { phrases, remarks }: ParsedLabel,
     headings: Heading[],
   ): OperatorEntry[] | undefined {
+    if (isWholeBed(phrases)) {
+      return undefined;
+    }
     const headingTexts = headings.map(({ text }) => text);
     const headingEntries = listEntries(headings);
     const words = phrases.flat();

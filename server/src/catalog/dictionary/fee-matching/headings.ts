@@ -13,7 +13,9 @@ export interface Heading {
   isVariant?: boolean;
 }
 
+const INFANT_PREFIX = '유아용';
 const HOLDER_PATTERN = /(?<=.)(?:받침대|케이스|보관함)$/;
+const INFIX_ALTERNATIVE_PATTERN = /^([가-힣]*)\(([가-힣]+)\) ?([가-힣]+)$/;
 
 function readWholeName(names: EntryNames, words: Phrase): Heading | undefined {
   const text = words.join('');
@@ -69,13 +71,50 @@ function distributeSharedNoun(names: EntryNames, phrases: Phrase[]): Phrase[] {
   });
 }
 
+/** In `가스, 전자레인지`, 가스 names no item until it takes the ending of the last name. */
+function completeShortenedNames(names: EntryNames, phrases: Phrase[]): Phrase[] {
+  const lastName = phrases.at(-1)?.join('') ?? '';
+  const endings = Array.from(lastName.slice(2), (_syllable, index) => lastName.slice(index + 1));
+  return phrases.map((phrase) => {
+    const text = phrase.join('');
+    const candidates = names.findItem(text) ? [] : endings;
+    const ending = candidates.find((candidate) => names.findItem(text + candidate));
+    return ending ? [text + ending] : phrase;
+  });
+}
+
+/** In `유아용 그네, 변기`, the 변기 is also for infants. */
+function distributeInfantPrefix(names: EntryNames, phrases: Phrase[]): Phrase[] {
+  if (!phrases[0]?.[0]?.startsWith(INFANT_PREFIX)) {
+    return phrases;
+  }
+  return phrases.map((phrase) =>
+    names.findEntry(INFANT_PREFIX + phrase.join('')) ? [INFANT_PREFIX, ...phrase] : phrase,
+  );
+}
+
+/** `전자(가스)렌지` gives `전자렌지, 가스렌지`, and `(김치)냉장고` gives `냉장고, 김치냉장고`. */
+export function expandAlternative(names: EntryNames, itemName: string): string {
+  const [, prefix = '', infix = '', suffix = ''] = INFIX_ALTERNATIVE_PATTERN.exec(itemName) ?? [];
+  if (!names.findEntry(prefix + suffix)) {
+    return itemName;
+  }
+  // The infix replaces as little as possible: 식기세척(건조)기 lists 식기건조기, and not 건조기.
+  const alternative = Array.from(
+    { length: prefix.length + 1 },
+    (_value, length) => prefix.slice(0, length) + infix + suffix,
+  ).findLast((name) => names.findEntry(name));
+  return alternative ? `${prefix}${suffix}, ${alternative}` : itemName;
+}
+
 export function readHeadings(names: EntryNames, phrases: Phrase[]): Heading[] {
   // A separator can stand inside one name, as in 냉·난방기.
   const singleHeading = readWholeName(names, phrases.flat());
   if (singleHeading && phrases.slice(0, -1).some((phrase) => !names.findItem(phrase.join('')))) {
     return [singleHeading];
   }
-  return distributeSharedNoun(names, phrases).map(
+  const completePhrases = completeShortenedNames(names, distributeInfantPrefix(names, phrases));
+  return distributeSharedNoun(names, completePhrases).map(
     (phrase) =>
       readWholeName(names, phrase) ??
       readNameBeforeSize(names, phrase) ??

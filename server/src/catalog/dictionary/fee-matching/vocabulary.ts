@@ -12,7 +12,7 @@ const CATEGORY_PATTERN =
 /** Names of entries that, beside another item, describe its material, part or unit. */
 const ATTRIBUTE_WORDS = new Set(
   `목재 나무 원목 합판 유리 강화유리 플라스틱 합성수지 고무 비닐 가죽 대리석 도자기 사기 아크릴 스티로폼
-   알루미늄 스테인리스 종이 시멘트 타일 박스 상자 자루 포대 마대자루 스탠드 드럼 거울 배터리 전구 연탄
+   알루미늄 스테인리스 종이 시멘트 타일 박스 상자 자루 포대 마대자루 스탠드 드럼 배터리 전구 연탄
    석유 등유 기름 mdf pvc 앵글 파이프 철망 옹기 스프링 바퀴 물통 모래 식기 가구 매트 철재 철제 석고
    pp pe frp 도기 석재 메모리폼 자석 건축자재 스텐드 음료 음료수 담배 봉투 유리섬유 악기 용기
    커버 덮개 꽂이 발판 평상 목기 제기 장구 세척기 그릴`.split(/\s+/),
@@ -27,6 +27,7 @@ const PART_HEADING_PATTERN = /(?:서랍|틀|헤드|프레임|봉|갓)류?$/;
 const ABBREVIATIONS = new Map([
   ['dvd', 'dvd플레이어'],
   ['석유', '석유난로'],
+  ['보드', '스노보드'],
 ]);
 
 export function expandAbbreviation(heading: string): string {

@@ -6,6 +6,7 @@ import { listNormalizedNames, type MainNoun, MainNounIndex } from './main-nouns.
 import {
   isEmoticon,
   removeIntentWords,
+  removeParticle,
   removeQualifiers,
   removeStickerWord,
 } from './query-words.ts';
@@ -66,10 +67,16 @@ export class EntrySearch {
 
   /** After a large item, 스티커 means the disposal sticker. After another it is the item. */
   private findSubject(query: string): string {
-    const subject = removeIntentWords(query);
+    const subject = this.removeParticleAfterNoun(removeIntentWords(query));
     const item = removeStickerWord(subject);
     const [entry] = this.nouns.findMainNoun(removeQualifiers(item))?.entries ?? [];
     return entry?.wasteType === 'bulky' || entry?.wasteType === 'electronic' ? item : subject;
+  }
+
+  /** The 이 of 옷걸이 is part of the noun, and that of 책상이 is a particle. */
+  private removeParticleAfterNoun(query: string): string {
+    const stem = removeParticle(query);
+    return !this.nouns.findMainNoun(query) && this.nouns.findMainNoun(stem) ? stem : query;
   }
 
   private findDescribedEntries(description: string): EntrySearchResult {

@@ -76,7 +76,8 @@ export class MainNounIndex {
     if (!KOREAN_NOUN_PATTERN.test(ending)) {
       return SHORT_NOUN_PATTERN.test(ending) && this.entriesByName.has(prefix);
     }
-    return this.isKnownModifier(prefix) || this.isDistinctiveName(ending);
+    // One unknown syllable, as in 컨트리 and 유튜브, is no brand.
+    return this.isKnownModifier(prefix) || (prefix.length > 1 && this.isDistinctiveName(ending));
   }
 
   /** A name, a word such as 캠핑용, or the first part of another compound in the dictionary. */
@@ -91,7 +92,7 @@ export class MainNounIndex {
 
   /**
    * A name that may follow any word, such as a brand: a long one, one that ends several other
-   * names, or that of a bulky item. Foods are too often the end of an unrelated loanword.
+   * names, or that of a bulky item or a large appliance. Foods too often end an unrelated loanword.
    */
   private isDistinctiveName(name: string): boolean {
     const entries = this.findByName(name);
@@ -99,7 +100,8 @@ export class MainNounIndex {
     return (
       (name.length >= MIN_DISTINCTIVE_NAME_LENGTH && !isFood) ||
       (this.nameCountsByEnding.get(name) ?? 0) >= MIN_COMPOUND_COUNT ||
-      entries.some((entry) => entry.name === name && entry.wasteType === 'bulky')
+      entries.some((entry) => entry.name === name && entry.wasteType === 'bulky') ||
+      entries.some((entry) => entry.services.includes('large_e_waste'))
     );
   }
 }
