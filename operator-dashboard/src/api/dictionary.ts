@@ -27,8 +27,8 @@ export function updateEntry(id: string, request: UpdateEntryRequest): Promise<Op
   return patchJson(`/dictionary-entries/${id}`, request);
 }
 
-export function deleteEntry(id: string): Promise<void> {
-  return deleteJson(`/dictionary-entries/${id}`);
+export function deleteEntry(id: string, expectedRevision: number): Promise<void> {
+  return deleteJson(`/dictionary-entries/${id}?expectedRevision=${expectedRevision}`);
 }
 
 export function listSuggestions(query: SuggestionQuery): Promise<Page<Suggestion>> {

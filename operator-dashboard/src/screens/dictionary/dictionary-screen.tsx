@@ -41,7 +41,7 @@ function EditEntryDialog({ entry, onClose }: EditEntryDialogProps): ReactNode {
         <ConfirmButton
           variant="destructive"
           texts={t('dictionary.delete', { returnObjects: true })}
-          onConfirm={() => deleteEntry(entry.id).then(onClose)}
+          onConfirm={() => deleteEntry(entry.id, expectedRevision).then(onClose)}
         />
       }
     />
