@@ -1,3 +1,4 @@
+import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import {
@@ -6,6 +7,8 @@ import {
   getDialog,
   getRow,
   openPage,
+  submitAction,
+  waitForToast,
 } from './support/page-actions';
 
 const FORM_CASES = [
@@ -25,11 +28,8 @@ const FORM_CASES = [
   },
 ];
 
-async function submitWithoutResponse(page, { route, getPagePath, getValues }, name) {
-  await openPage(page, getPagePath(name));
-  await page.getByRole('button', { name: '품목 추가' }).click();
-  await fillDialogFields(page, getValues(name));
-  await page.route(
+function dropNextResponse(page, route) {
+  return page.route(
     `**${route}`,
     async (request) => {
       await request.fetch();
@@ -37,6 +37,13 @@ async function submitWithoutResponse(page, { route, getPagePath, getValues }, na
     },
     { times: 1 },
   );
+}
+
+async function submitWithoutResponse(page, { route, getPagePath, getValues }, name) {
+  await openPage(page, getPagePath(name));
+  await page.getByRole('button', { name: '품목 추가' }).click();
+  await fillDialogFields(page, getValues(name));
+  await dropNextResponse(page, route);
   await clickDialogButton(page, '추가');
   await expect(getDialog(page).getByRole('alert')).toBeVisible();
 }
@@ -63,3 +70,28 @@ for (const formCase of FORM_CASES) {
     });
   });
 }
+
+test('moves a date once when the request is retried', async ({ page, resident }) => {
+  const pickupDate = addCalendarDays(getSeoulDate(new Date()), 3);
+  const { addressId } = resident;
+  const { id } = await resident.post('/donations', {
+    addressId,
+    kind: 'books',
+    boxes: 1,
+    pickupDate,
+    isReceiptRequested: false,
+  });
+  await openPage(page, `/donations/?id=${id}`);
+  await dropNextResponse(page, '/reschedule');
+  await submitAction(page, '날짜 변경', {
+    '바꿀 날짜': addCalendarDays(pickupDate, 1),
+    사유: '전화 요청',
+  });
+  await expect(getDialog(page).getByRole('alert')).toBeVisible();
+
+  await clickDialogButton(page, '날짜 변경');
+
+  await waitForToast(page, '날짜를 바꿨어요.');
+  const { history } = await resident.get(`/donations/${id}`);
+  expect(history.map(({ status }) => status)).toEqual(['booked', 'rescheduled']);
+});

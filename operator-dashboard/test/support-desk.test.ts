@@ -51,6 +51,23 @@ test('finds an order from a name and moves its date in seven clicks', async ({
   expect(getClickCount() + SELECT_CLICK_COUNT).toBe(7);
 });
 
+test('names a donation by its kind on the user page', async ({ page, resident }) => {
+  const pickupDate = addCalendarDays(getSeoulDate(new Date()), 3);
+  const { addressId } = resident;
+  await resident.post('/donations', {
+    addressId,
+    kind: 'books',
+    boxes: 1,
+    pickupDate,
+    isReceiptRequested: false,
+  });
+  const { id } = await resident.get('/me');
+
+  await openPage(page, `/users/profile/?userId=${id}`);
+
+  await expect(getRow(page, '기부')).toContainText('책');
+});
+
 test('answers a ticket with a fee row', async ({ page, resident }) => {
   const ticket = await resident.post('/support-tickets', { text: '카우치는 얼마인가요?' });
   await openPage(page, '/support-tickets/');
