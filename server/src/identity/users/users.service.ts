@@ -112,6 +112,15 @@ export class UsersService {
     return new Map(Array.from(contacts, ([id, contact]) => [id, contact.displayName]));
   }
 
+  /** Unlike `findContacts`, it includes a user who requested deletion. */
+  async findPhones(manager: EntityManager, userIds: string[]): Promise<Map<string, string>> {
+    const users = await manager.find(UserEntity, {
+      select: { id: true, phone: true },
+      where: { id: Any(userIds) },
+    });
+    return new Map(users.map(({ id, phone }) => [id, phone]));
+  }
+
   async filterSuspendedUserIds(manager: EntityManager, userIds: string[]): Promise<string[]> {
     const users = await manager.find(UserEntity, {
       select: { id: true },

@@ -8,7 +8,10 @@ import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
-import type { Actor } from '../../platform/status-history/status-history.service.ts';
+import {
+  type Actor,
+  StatusHistoryService,
+} from '../../platform/status-history/status-history.service.ts';
 import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
@@ -28,6 +31,7 @@ export class ReservationsService {
     private readonly notifications: NotificationsService,
     private readonly realtime: RealtimeService,
     private readonly shareStatus: ShareStatusService,
+    private readonly statusHistory: StatusHistoryService,
     private readonly users: UsersService,
     private readonly visibility: PostVisibilityService,
   ) {}
@@ -204,6 +208,7 @@ export class ReservationsService {
     const otherUserId = userId === request.pickerId ? request.post.userId : request.pickerId;
     await manager.update(PickupRequestEntity, request.id, { confirmedById: userId });
     await manager.update(SharePostEntity, request.postId, { completesAt });
+    await this.statusHistory.callListeners(manager, [request.postId], 'pickup_marked');
     await this.notifications.notifyUsers(manager, [
       buildRequestNotification('pickup_confirmation_requested', otherUserId, request),
     ]);
