@@ -10,7 +10,8 @@ import {
   useAddressChoice,
 } from '../../hooks/use-address-choice';
 import { useAddress, useAddresses } from '../../hooks/use-addresses';
-import { Field, type FormFieldProps, IconCircle, PressableArea, Skeleton, Text } from '../ui';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
+import { Field, type FormFieldProps, Icon, IconCircle, PressableArea, Skeleton, Text } from '../ui';
 import { AddressSheet } from './address-sheet';
 import { AddressSummary } from './address-summary';
 import { IncompleteAddressNotice } from './incomplete-address-notice';
@@ -40,6 +41,7 @@ export function AddressField<Input extends FieldValues, Output>({
   const { data: addresses, isPending } = useAddresses();
   const address = useAddress(field.value);
   const addAddress = useAddressChoice(field.value ?? '', field.onChange);
+  const isLargeText = useIsLargeText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isAddressBookEmpty = addresses?.length === 0;
   const prompt = isAddressBookEmpty ? t('addresses.add') : t('addresses.choose');
@@ -67,9 +69,13 @@ export function AddressField<Input extends FieldValues, Output>({
           {address && <AddressSummary address={address} />}
           {Boolean(keptAddress) && <Text className="flex-1">{keptAddress}</Text>}
           {!addressText && <IconCircle icon="map-marker-plus-outline" />}
-          <Text variant="label" color="primary" className="shrink">
-            {addressText ? t('addresses.change') : prompt}
-          </Text>
+          {addressText && isLargeText ? (
+            <Icon name="chevron-down" size={24} color="primary" />
+          ) : (
+            <Text variant="label" color="primary" className="shrink">
+              {addressText ? t('addresses.change') : prompt}
+            </Text>
+          )}
         </PressableArea>
       )}
       {address && !isForBrowsing && !isAddressComplete(address.roadAddress) && (

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldErrorText } from './field';
@@ -22,14 +23,14 @@ export function Checkbox({ label, value, onChange, description, error }: Checkbo
         accessibilityHint={description}
         aria-checked={value}
         onPress={() => onChange(!value)}
-        className="min-h-touch flex-row items-center gap-3"
+        className={clsx('min-h-touch flex-row gap-3', description ? 'items-start' : 'items-center')}
       >
         <Icon
           name={value ? 'checkbox-marked' : 'checkbox-blank-outline'}
           size={26}
           color={value ? 'primary' : 'border-strong'}
         />
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 gap-0.5 py-0.5">
           <Text variant="label">{label}</Text>
           {Boolean(description) && (
             <Text variant="caption" color="muted">

@@ -42,7 +42,9 @@ export function SheetContent({ footer, children }: SheetContentProps): ReactNode
           {children}
         </View>
       </ScrollView>
-      {Boolean(footer) && <View className="gap-2.5 px-gutter pb-3">{footer}</View>}
+      {Boolean(footer) && (
+        <View className="gap-2.5 border-t border-border px-gutter py-3">{footer}</View>
+      )}
     </ErrorScrollContext>
   );
 }

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SERVICE_ICONS } from '../../components/activity-card';
 import { Card, EmptyState, PagedList, RowIcon, Text } from '../../components/ui';
 import { useMarkNotificationRead, useNotifications } from '../../hooks/use-notifications';
 import { useServerNow } from '../../hooks/use-server-now';
@@ -13,18 +12,7 @@ import {
   getNotificationText,
 } from '../../localization/notification-text';
 import { getNotificationHref } from '../../utils/record-links';
-
-const RECORD_ICONS = {
-  ...SERVICE_ICONS,
-  chat_thread: 'chat-outline',
-  support_ticket: 'headset',
-  partner: 'check-decagram-outline',
-  carry_out_job: 'briefcase-outline',
-  sale_job: 'briefcase-outline',
-  clothes_job: 'briefcase-outline',
-  dictionary_entry: 'book-search-outline',
-  account: 'shield-account-outline',
-} as const;
+import { RECORD_ICONS } from './record-icons';
 
 function NotificationCard({
   notification,

@@ -13,6 +13,7 @@ import { i18n } from '../../localization/i18n';
 import { formatUserName } from '../../localization/messages';
 import { formatThreadTitle } from '../../localization/trade-text';
 import { getRecordHref } from '../../utils/record-links';
+import { RECORD_ICONS } from './record-icons';
 
 function getPreviewText({ isBlocked, lastMessageText, lastMessagePhotoCount }: ChatThread): string {
   if (isBlocked) {
@@ -42,7 +43,13 @@ function ThreadCard({ thread, now }: { thread: ChatThread; now: Date }): ReactNo
       accessibilityLabel={[name, title, unreadLabel, preview].filter(Boolean).join(', ')}
       onPress={() => router.push(getRecordHref('chat_thread', thread.id))}
     >
-      {!isLargeText && <PhotoThumbnail photo={thread.coverPhoto} size={60} icon="sofa-outline" />}
+      {!isLargeText && (
+        <PhotoThumbnail
+          photo={thread.coverPhoto}
+          size={60}
+          icon={RECORD_ICONS[thread.recordType]}
+        />
+      )}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="label" numberOfLines={1} className="shrink">

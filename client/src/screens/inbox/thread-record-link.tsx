@@ -9,6 +9,7 @@ import { usePickupRequest } from '../../hooks/use-share';
 import { getStatusLabel } from '../../localization/messages';
 import { formatThreadTitle } from '../../localization/trade-text';
 import { getRecordHref } from '../../utils/record-links';
+import { RECORD_ICONS } from './record-icons';
 
 function RecordCard({ thread, caption }: { thread: ChatThread; caption: string }): ReactNode {
   const title = formatThreadTitle(thread);
@@ -19,7 +20,7 @@ function RecordCard({ thread, caption }: { thread: ChatThread; caption: string }
       accessibilityLabel={`${title}, ${caption}`}
       onPress={() => router.push(getRecordHref(thread.recordType, thread.recordId))}
     >
-      <PhotoThumbnail photo={thread.coverPhoto} size={44} icon="sofa-outline" />
+      <PhotoThumbnail photo={thread.coverPhoto} size={44} icon={RECORD_ICONS[thread.recordType]} />
       <View className="flex-1">
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}
