@@ -1,10 +1,13 @@
+import { getStatementMonth } from '@holgabun/contracts/billing/statements';
 import { districtCodeSchema, idSchema, instantSchema } from '@holgabun/contracts/common/fields';
 import { phoneSchema } from '@holgabun/contracts/common/phone';
 import { codeRequestSchema } from '@holgabun/contracts/identity/auth';
 import { isDistrictRole, OPERATOR_ROLES } from '@holgabun/contracts/identity/permissions';
 import { onboardingRequestSchema } from '@holgabun/contracts/identity/users';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { EntityManager, MoreThanOrEqual } from 'typeorm';
 import { z } from 'zod';
+import { StatementClosingEntity } from '../src/billing/statements/statement-closing.entity.ts';
 import { Config } from '../src/platform/config/config.ts';
 import { parseInput } from '../src/platform/http/validation.ts';
 import { setOperatorCookie } from '../src/identity/operators/operator-cookie.ts';
@@ -49,6 +52,10 @@ export function registerDevRoutes(
 
   fastify.put('/dev/clock', LOOPBACK_ONLY, async (request) => {
     clock.moveTo(parseInput(z.object({ now: instantSchema }), request.body).now);
+    // A clock that moves back reopens the months that have not ended at its new time.
+    await application
+      .get(EntityManager)
+      .delete(StatementClosingEntity, { month: MoreThanOrEqual(getStatementMonth(clock.now())) });
     return { now: clock.now() };
   });
 

@@ -89,6 +89,8 @@ export const operatorPayoutSchema = payoutSchema.extend({
   sellerName: z.string().nullable(),
   sellerPhone: z.string().nullable(),
   isSellerDeleted: z.boolean(),
+  /** The partner recorded a transfer to a deleted seller, who cannot report it as missing. */
+  isTransferUnconfirmed: z.boolean(),
   partnerId: idSchema,
   partnerName: z.string().nullable(),
   partnerPhone: z.string().nullable(),
@@ -105,7 +107,7 @@ export const operatorPayoutDetailSchema = operatorPayoutSchema.extend({
 export type OperatorPayoutDetail = z.infer<typeof operatorPayoutDetailSchema>;
 
 export const operatorPayoutQuerySchema = pageQuerySchema.extend({
-  /** `overdue` selects the `due` payouts whose `dueAt` has passed. */
+  /** `overdue` selects the `due` payouts whose `dueAt` has passed. `missing` includes unconfirmed transfers. */
   status: z.enum([...PAYOUT_STATUSES, 'overdue']).optional(),
 });
 export type OperatorPayoutQuery = z.infer<typeof operatorPayoutQuerySchema>;
@@ -120,6 +122,13 @@ export type ResolvePayoutRequest = z.infer<typeof resolvePayoutRequestSchema>;
 /** While this holds, the partner may see the seller's account. */
 export function isPayoutOutstanding({ status }: Pick<Payout, 'status'>): boolean {
   return OUTSTANDING_PAYOUT_STATUSES.includes(status);
+}
+
+/** While this holds, an operator can decide the payout, and a deleted party's details are retained. */
+export function isPayoutUnsettled(
+  payout: Pick<OperatorPayout, 'status' | 'isTransferUnconfirmed'>,
+): boolean {
+  return isPayoutOutstanding(payout) || payout.isTransferUnconfirmed;
 }
 
 export function canReportMissingPayout(

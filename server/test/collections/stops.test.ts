@@ -225,6 +225,13 @@ describe('an undo', () => {
     expect((await undoVisit()).status).toBe(409);
   });
 
+  it('is refused once a later visit has collected the failed line', async () => {
+    await recordVisit({ failures: [{ reason: 'not_found' }] });
+    await recordVisit({ id: crypto.randomUUID() });
+
+    expect((await undoVisit()).status).toBe(409);
+  });
+
   it('is refused after 12 hours', async () => {
     await recordVisit();
     await moveClock('2027-01-08T22:05:00+09:00');

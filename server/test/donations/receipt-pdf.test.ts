@@ -1,5 +1,7 @@
 import { extractText } from 'unpdf';
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { signInOperator } from '../support/accounts.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { bookDonation, createDonor, createReceiptedDonation } from '../support/donations.ts';
 import { createTestContext } from '../support/test-context.ts';
 
@@ -13,6 +15,11 @@ const THIRTY_ITEMS = Array.from({ length: 30 }, (_value, index) => ({
 }));
 
 /** Returns the text of each page without white space, which depends on where lines wrap. */
+async function readPages(pdf) {
+  const { text: pages } = await extractText(new Uint8Array(pdf));
+  return pages.map((page) => page.replace(/\s/g, ''));
+}
+
 async function readReceiptPages(overrides) {
   const { receiptUrl } = await createReceiptedDonation(
     testContext,
@@ -20,8 +27,7 @@ async function readReceiptPages(overrides) {
     overrides,
   );
   const { body } = await testContext.apiClient.get(receiptUrl);
-  const { text: pages } = await extractText(new Uint8Array(body));
-  return pages.map((page) => page.replace(/\s/g, ''));
+  return readPages(body);
 }
 
 it('prints the statutory fields', async () => {
@@ -85,3 +91,31 @@ it.each(['王小明', '하늘😀'])(
     expect(response.body.fieldErrors.donorName.code).toBe('INVALID_CHARACTER');
   },
 );
+
+describe('a voided receipt', () => {
+  let pages;
+
+  beforeEach(async () => {
+    const donor = await createDonor(testContext);
+    const { id, receiptNo } = await createReceiptedDonation(testContext, donor, {
+      valuation: { items: THIRTY_ITEMS },
+    });
+    const operator = await signInOperator(testContext);
+    await getSuccessBody(
+      operator.apiClient.post(`/operator/donations/${id}/void-receipt`, { reason: '품목 누락' }),
+    );
+    const [receipt] = await listItems(operator, '/operator/donation-receipts', { receiptNo });
+    const { body } = await operator.apiClient.get(`/operator/donation-receipts/${receipt.id}/file`);
+    pages = await readPages(body);
+  });
+
+  it('has a dated stamp on every page', () => {
+    const stampedPage = expect.stringContaining('무효VOID2027-01-07발급취소');
+
+    expect(pages).toEqual([stampedPage, stampedPage]);
+  });
+
+  it('keeps its content', () => {
+    expect(pages.join('')).toContain('합계(원)30,000');
+  });
+});

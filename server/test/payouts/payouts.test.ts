@@ -271,6 +271,51 @@ describe('after a purge', () => {
     ).toEqual([]);
   });
 
+  describe('a transfer to the deleted seller', () => {
+    let sale;
+
+    beforeEach(async () => {
+      sale = await createDuePayout();
+      await purgeAccount(testContext, sale.seller);
+      await getSuccessBody(sale.partner.apiClient.post(`${sale.payoutPath}/transfer`));
+    });
+
+    it("enters the operator's queue with the seller's phone number", async () => {
+      const payouts = await listItems(await signInOperator(testContext), '/operator/payouts', {
+        status: 'missing',
+        limit: 100,
+      });
+
+      expect(payouts.find(({ id }) => id === sale.listing.id)).toMatchObject({
+        isTransferUnconfirmed: true,
+        sellerPhone: sale.seller.phone,
+      });
+    });
+
+    it('is payable again when the operator finds it still due', async () => {
+      await getSuccessBody(resolveReport(sale.listing.id, { outcome: 'still_due' }));
+
+      const { body } = await sale.partner.apiClient.get(`${sale.payoutPath}/account`);
+      expect(body.bankAccount.accountNo).toBe('12345678901234');
+    });
+
+    it('retains a partner who deletes their account before the confirmation', async () => {
+      await purgeAccount(testContext, sale.partner);
+
+      expect((await getOperatorPayout(sale)).debtor.phone).toBe(sale.partner.phone);
+    });
+
+    it("erases the seller's details when the operator confirms it", async () => {
+      await getSuccessBody(resolveReport(sale.listing.id));
+
+      expect(
+        await testContext.dataSource.query('SELECT "encryptedPayee" FROM payouts WHERE id = $1', [
+          sale.listing.id,
+        ]),
+      ).toEqual([{ encryptedPayee: null }]);
+    });
+  });
+
   it('shows an operator both parties and the account', async () => {
     const sale = await createDuePayout();
     const { debtor } = await getOperatorPayout(sale);

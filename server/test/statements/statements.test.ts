@@ -239,3 +239,13 @@ describe('the xlsx of a statement', () => {
     expect(rows.at(-2).slice(3, 6)).toEqual(['납부할 금액', null, 3_126_250]);
   });
 });
+
+it('reopens a month when the development clock moves back into it', async () => {
+  await testContext.apiClient.put('/dev/clock', { now: '2027-02-05T01:00:00Z' });
+  await getOwedKrw('2027-01');
+
+  await testContext.apiClient.put('/dev/clock', { now: '2027-01-07T01:00:00Z' });
+  await createPaidOrder(testContext, resident);
+
+  expect(await getOwedKrw('2027-01')).toBe(7000);
+});

@@ -42,10 +42,13 @@ const UNBALANCED_RECORDS_SQL = `
   ) movement
   GROUP BY id HAVING sum("receivedKrw") <> sum("owedKrw")`;
 
-/** The money of `record` in all months that is neither refunded, due to be refunded, nor owed. */
+/**
+ * The money of `record` in all months that is neither refunded, due to be refunded, nor owed.
+ * A district is owed a fee until its refund is confirmed, so that pending refund is not subtracted.
+ */
 const UNASSIGNED_AMOUNT_SQL = `
   ${buildSumSql('payments WHERE "recordId" = record.id AND "paidAt" IS NOT NULL')}
-  - ${buildSumSql('refunds WHERE "recordId" = record.id')}
+  - ${buildSumSql(`refunds WHERE "recordId" = record.id AND (status <> 'pending' OR "districtCode" IS NULL)`)}
   - ${buildSumSql(`statement_entries WHERE "orderId" = record.id AND type <> 'adjustment'`)}
   - ${buildSumSql('ledger_entries WHERE "requestId" = record.id')}`;
 

@@ -12,6 +12,7 @@ import type {
 } from '@holgabun/contracts/partners/partners';
 import { Injectable } from '@nestjs/common';
 import { Any, ArrayContains, ArrayOverlap, DataSource, type EntityManager, Not } from 'typeorm';
+import { lockRecord } from '../../platform/database/locks.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { anonymizeAddress } from '../../catalog/addresses/anonymize-address.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
@@ -85,6 +86,18 @@ export class PartnersService {
 
   getPartner(manager: EntityManager, id: string): Promise<PartnerEntity> {
     return manager.findOneByOrFail(PartnerEntity, { id });
+  }
+
+  async findPartnersById(
+    manager: EntityManager,
+    ids: string[],
+  ): Promise<Map<string, PartnerEntity>> {
+    const partners = await manager.findBy(PartnerEntity, { id: Any(ids) });
+    return new Map(partners.map((partner) => [partner.id, partner]));
+  }
+
+  lockClosedPartner(manager: EntityManager, id: string): Promise<PartnerEntity> {
+    return lockRecord(manager, PartnerEntity, { id, isClosed: true }, 'closed partner');
   }
 
   /** Takes the lock of `lockApprovedPartner` on a partner in any status. */

@@ -1,6 +1,6 @@
 import type { Page } from '@holgabun/contracts/common/pagination';
 import {
-  isPayoutOutstanding,
+  isPayoutUnsettled,
   type OperatorPayout,
   type OperatorPayoutDetail,
   type OperatorPayoutQuery,
@@ -21,7 +21,7 @@ import {
 import { PayoutPartiesService } from './payout-parties.service.ts';
 import { findPayoutRow, listPayoutRows, type PayoutRow } from './payout-queries.ts';
 import { toPayout } from './payout-responses.ts';
-import type { PayoutEntity } from './payout.entity.ts';
+import { isTransferUnconfirmed, type PayoutEntity } from './payout.entity.ts';
 import { type PayoutChange, PayoutsService } from './payouts.service.ts';
 import { TradeNotifier } from './trade-notifier.service.ts';
 import { TradeRegistry } from './trade-registry.service.ts';
@@ -77,7 +77,7 @@ export class OperatorPayoutsService {
     const { manager } = this.dataSource;
     const row = await this.getRow(id);
     const payout = this.toOperatorPayout(row);
-    if (!isPayoutOutstanding(row)) {
+    if (!isPayoutUnsettled(payout)) {
       return { ...payout, bankAccount: null, debtor: null };
     }
     const debtor = await this.parties.getDebtor(manager, row);
@@ -105,6 +105,10 @@ export class OperatorPayoutsService {
       const { event, action } = OUTCOME_RECORDS[request.outcome];
       const actor: Actor = { type: 'operator', id: operatorId };
       const change = buildChange(payout, request, this.clock.now());
+      if (isTransferUnconfirmed(payout)) {
+        // The decision answers a report, which the operator makes for the deleted seller.
+        await this.payouts.changePayout(manager, payout, actor, { status: 'missing' });
+      }
       await this.payouts.changePayout(manager, payout, actor, {
         ...change,
         resolution: request.reason,
@@ -142,10 +146,11 @@ export class OperatorPayoutsService {
     const { partnerId, isSellerDeleted, isPartnerDeleted } = row;
     const payee = this.parties.decryptPayee(row);
     const debtor = this.parties.decryptDebtor(row);
-    const isSellerHidden = isSellerDeleted && !isPayoutOutstanding(row);
-    const isPartnerHidden = isPartnerDeleted && !isPayoutOutstanding(row);
+    const payout = { ...toPayout(row), isTransferUnconfirmed: isTransferUnconfirmed(row) };
+    const isSellerHidden = isSellerDeleted && !isPayoutUnsettled(payout);
+    const isPartnerHidden = isPartnerDeleted && !isPayoutUnsettled(payout);
     return {
-      ...toPayout(row),
+      ...payout,
       sellerName: isSellerHidden ? null : (payee?.name ?? row.sellerName),
       sellerPhone: isSellerHidden ? null : (payee?.phone ?? row.sellerPhone),
       isSellerDeleted,

@@ -6,7 +6,7 @@ import {
   payeeSchema,
 } from '@holgabun/contracts/billing/payouts';
 import { Injectable } from '@nestjs/common';
-import { Any, type EntityManager } from 'typeorm';
+import { Any, type EntityManager, IsNull, Not } from 'typeorm';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import type { PartnerEntity } from '../accounts/partner.entity.ts';
@@ -41,7 +41,7 @@ export class PayoutPartiesService {
     return json === null ? null : debtorSchema.parse(JSON.parse(json));
   }
 
-  /** Copies the details of `userId` into each outstanding payout that they are owed or owe. */
+  /** Copies the details of `userId` into each unsettled payout that they are owed or owe. */
   async retainDetails(manager: EntityManager, userId: string): Promise<void> {
     const status = Any(OUTSTANDING_PAYOUT_STATUSES);
     const payee = await this.readPayee(manager, userId);
@@ -52,7 +52,11 @@ export class PayoutPartiesService {
     if (partner) {
       const debtor = await this.readDebtor(manager, partner);
       const encryptedDebtor = this.encryption.encrypt(JSON.stringify(debtor));
-      await manager.update(PayoutEntity, { partnerId: partner.id, status }, { encryptedDebtor });
+      const unsettledConditions = [
+        { partnerId: partner.id, status },
+        { partnerId: partner.id, encryptedPayee: Not(IsNull()) },
+      ];
+      await manager.update(PayoutEntity, unsettledConditions, { encryptedDebtor });
     }
   }
 

@@ -2,6 +2,7 @@ import type { OperatorPayoutQuery } from '@holgabun/contracts/billing/payouts';
 import type { EntityManager } from 'typeorm';
 import { decodeNewestFirstCursor } from '../../platform/database/pagination.ts';
 import { queryRows } from '../../platform/database/sql.ts';
+import { MISSING_PAYOUT_SQL } from './payout-sources.ts';
 import type { PayoutEntity } from './payout.entity.ts';
 
 /** The names and phone numbers are those of the accounts, and are empty after a purge. */
@@ -34,7 +35,7 @@ export function listPayoutRows(
   return queryRows(
     manager,
     `${SELECT_PAYOUTS_SQL}
-     WHERE ($1::text IS NULL OR payout.status = $1)
+     WHERE ($1::text IS NULL OR payout.status = $1 OR ($1 = 'missing' AND ${MISSING_PAYOUT_SQL}))
        AND ($2::timestamptz IS NULL OR payout."dueAt" <= $2)
        AND (payout."createdAt", payout.id) < ($3, $4)
      ORDER BY payout."createdAt" DESC, payout.id DESC LIMIT $5`,

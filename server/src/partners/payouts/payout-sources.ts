@@ -1,5 +1,9 @@
 import { buildSeoulDateSql } from '../../platform/database/sql.ts';
 
+/** A condition on `payout`: the seller's report, or the SQL form of `isTransferUnconfirmed`. */
+export const MISSING_PAYOUT_SQL = `(payout.status = 'missing'
+  OR (payout.status = 'transferred' AND payout."encryptedPayee" IS NOT NULL))`;
+
 /** A condition that holds while the record with the id `idSql` still waits for its money. */
 export function buildOutstandingPayoutSql(idSql: string): string {
   return `EXISTS (

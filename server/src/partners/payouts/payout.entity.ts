@@ -6,6 +6,7 @@ import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 @Index('payouts_outstanding_by_partner', ['partnerId'], { where: `status IN ('due', 'missing')` })
 @Index('payouts_by_status', ['status', 'createdAt', 'id'])
 @Index('payouts_newest', ['createdAt', 'id'])
+@Index('payouts_of_deleted_sellers', ['status'], { where: '"encryptedPayee" IS NOT NULL' })
 export class PayoutEntity {
   /** The id of the listing or the pickup, so that each has at most one payout. */
   @PrimaryColumn('uuid') id: string;
@@ -24,4 +25,9 @@ export class PayoutEntity {
   /** A `Debtor` as JSON, from the partner's deletion request until the payout is settled. */
   @Column('bytea', { nullable: true }) encryptedDebtor: Buffer | null;
   @Column('timestamptz') createdAt: Date;
+}
+
+/** A deleted seller cannot report a transfer as missing, so only an operator settles their payout. */
+export function isTransferUnconfirmed({ status, encryptedPayee }: PayoutEntity): boolean {
+  return status === 'transferred' && encryptedPayee !== null;
 }

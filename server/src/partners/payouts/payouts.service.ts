@@ -25,7 +25,7 @@ import {
 } from '../../platform/status-history/status-history.service.ts';
 import { PayoutPartiesService } from './payout-parties.service.ts';
 import { toPayout } from './payout-responses.ts';
-import { PayoutEntity } from './payout.entity.ts';
+import { isTransferUnconfirmed, PayoutEntity } from './payout.entity.ts';
 import { TradeNotifier } from './trade-notifier.service.ts';
 import { TradeRegistry } from './trade-registry.service.ts';
 import type { Trade } from './trade.ts';
@@ -180,7 +180,9 @@ export class PayoutsService {
   ): Promise<void> {
     assertTransition(PAYOUT_STATUS_TRANSITIONS, payout.status, change.status);
     const wasTransferred = payout.transferredAt !== null;
-    const fields = isPayoutOutstanding(change)
+    const isUnsettled =
+      isPayoutOutstanding(change) || isTransferUnconfirmed({ ...payout, ...change });
+    const fields = isUnsettled
       ? change
       : { ...change, encryptedPayee: null, encryptedDebtor: null };
     await manager.update(PayoutEntity, payout.id, fields);

@@ -14,11 +14,10 @@ import { z } from 'zod';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
-import { lockRecord } from '../../platform/database/locks.ts';
 import { decodeCursor, mapPage, toPage } from '../../platform/database/pagination.ts';
 import { FieldRuleError } from '../../platform/http/api-error.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
-import { PartnerEntity } from '../accounts/partner.entity.ts';
+import { PartnersService } from '../accounts/partners.service.ts';
 import { type PayableBalance, PayeesService } from './payees.service.ts';
 import {
   assignEntries,
@@ -49,6 +48,7 @@ export class BalancesService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
+    private readonly partners: PartnersService,
     private readonly payees: PayeesService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
@@ -141,12 +141,7 @@ export class BalancesService {
   setBankAccount(operatorId: string, partnerId: string, bankAccount: BankAccount): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       await lockAccountChanges(manager);
-      const partner = await lockRecord(
-        manager,
-        PartnerEntity,
-        { id: partnerId, isClosed: true },
-        'closed partner',
-      );
+      const partner = await this.partners.lockClosedPartner(manager, partnerId);
       await this.payees.retainPayee(manager, partner, { bankAccount });
       await this.auditLog.recordAction(manager, {
         operatorId,

@@ -2,10 +2,10 @@ import { bankAccountSchema } from '@holgabun/contracts/identity/bank-account';
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, IsNull, Not, Or } from 'typeorm';
 import { z } from 'zod';
-import { UserEntity } from '../../identity/users/user.entity.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
-import { PartnerEntity } from '../accounts/partner.entity.ts';
+import type { PartnerEntity } from '../accounts/partner.entity.ts';
+import { PartnersService } from '../accounts/partners.service.ts';
 import { LedgerEntryEntity } from './ledger-entry.entity.ts';
 import type { BalanceRow } from './settlement-queries.ts';
 import { SettlementEntity } from './settlement.entity.ts';
@@ -28,6 +28,7 @@ export interface PayableBalance extends BalanceRow {
 export class PayeesService {
   constructor(
     private readonly encryption: EncryptionService,
+    private readonly partners: PartnersService,
     private readonly users: UsersService,
   ) {}
 
@@ -96,14 +97,12 @@ export class PayeesService {
     );
   }
 
-  private async findPartners(
+  private findPartners(
     manager: EntityManager,
     rows: { partnerId: string }[],
   ): Promise<Map<string, PartnerEntity>> {
-    const partners = await manager.findBy(PartnerEntity, {
-      id: Any(rows.map((row) => row.partnerId)),
-    });
-    return new Map(partners.map((partner) => [partner.id, partner]));
+    const partnerIds = rows.map((row) => row.partnerId);
+    return this.partners.findPartnersById(manager, partnerIds);
   }
 
   private async findCurrentPayees(
@@ -112,11 +111,7 @@ export class PayeesService {
   ): Promise<Map<string, Payee>> {
     const userIds = partners.map((partner) => partner.userId);
     const bankAccounts = await this.users.findUnmaskedBankAccounts(manager, userIds);
-    const users = await manager.find(UserEntity, {
-      select: { id: true, phone: true },
-      where: { id: Any(userIds) },
-    });
-    const phones = new Map(users.map((user) => [user.id, user.phone]));
+    const phones = await this.users.findPhones(manager, userIds);
 
     const payees = new Map<string, Payee>();
     for (const { id, userId, businessName, businessNo, isClosed } of partners) {

@@ -12,12 +12,12 @@ import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
-import { queryRow } from '../../platform/database/sql.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
 import { QuotasService } from '../../platform/quotas/quotas.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
+import { allocateReportSerial } from './construction-queries.ts';
 import {
   CONSTRUCTION_REPORT_LIFECYCLE,
   ConstructionReportEntity,
@@ -28,10 +28,7 @@ import { assertReportable } from './report-validation.ts';
 const REPORT_SERIAL_LENGTH = 6;
 
 async function allocateReportNo(manager: EntityManager, now: Date): Promise<string> {
-  const { serial } = await queryRow<{ serial: number }>(
-    manager,
-    `SELECT nextval('construction_report_serial') AS serial`,
-  );
+  const serial = await allocateReportSerial(manager);
   const year = getSeoulDate(now).slice(0, 4);
   return `CW-${year}-${String(serial).padStart(REPORT_SERIAL_LENGTH, '0')}`;
 }

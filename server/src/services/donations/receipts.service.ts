@@ -35,6 +35,7 @@ import { DonationReceiptEntity } from './donation-receipt.entity.ts';
 import { toIssuedReceipt } from './donation-responses.ts';
 import type { ReceiptContent } from './receipt-form.ts';
 import { renderReceiptPdf } from './receipt-pdf.ts';
+import { addVoidStamp } from './void-stamp.ts';
 
 const LINK_LIFETIME_MS = 5 * MINUTE_MS;
 const RETENTION_YEAR_COUNT = 5;
@@ -144,8 +145,15 @@ export class ReceiptsService implements OnModuleInit {
     return receipt;
   }
 
-  decryptReceipt({ receiptNo, encryptedPdf, voidedAt }: DonationReceiptEntity): StreamableFile {
-    return new StreamableFile(this.encryption.decrypt(encryptedPdf), {
+  /** The stored file never changes, so a voided receipt is stamped on each read. */
+  async decryptReceipt({
+    receiptNo,
+    encryptedPdf,
+    voidedAt,
+  }: DonationReceiptEntity): Promise<StreamableFile> {
+    const issuedPdf = this.encryption.decrypt(encryptedPdf);
+    const pdf = voidedAt ? await addVoidStamp(issuedPdf, getSeoulDate(voidedAt)) : issuedPdf;
+    return new StreamableFile(pdf, {
       type: 'application/pdf',
       disposition: `inline; filename="donation-receipt-${receiptNo}${voidedAt ? '-void' : ''}.pdf"`,
     });

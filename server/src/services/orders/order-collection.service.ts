@@ -87,8 +87,7 @@ export class OrderCollectionService {
       collectedAt: occurredAt,
     });
     await clearOverdueReports(manager, orders);
-    const openOrders = orders.filter((order) => listUncollectedLines(order).length > 0);
-    await incrementRevision(manager, openOrders);
+    await incrementRevision(manager, orders);
 
     const collectedOrders = orders.filter((order) => listUncollectedLines(order).length === 0);
     await this.statusHistory.changeStatus(manager, ORDER_LIFECYCLE, collectedOrders, {
