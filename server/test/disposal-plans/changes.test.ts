@@ -226,9 +226,26 @@ it('deletes the order of an unpaid plan that is cancelled', async () => {
   expect(await listItems(resident, '/orders')).toEqual([]);
 });
 
+function createSurcharge() {
+  return createFeeItem(testContext, { itemName: '자전거', sizeLabel: '짐받이 추가', feeKrw: 1000 });
+}
+
+it("refunds another item's surcharge together with its last base line", async () => {
+  const surcharge = {
+    name: '자전거',
+    optionType: 'sticker',
+    feeItemId: (await createSurcharge()).id,
+  };
+  plan = await startPlan(testContext, resident, [BICYCLE, surcharge, MATTRESS]);
+
+  await giveItem(testContext, resident, plan.items[0]);
+
+  expect(await listRefunds(testContext, plan)).toEqual([5000]);
+});
+
 describe('offering a line of an order', () => {
-  function offerLine(order) {
-    const request = { orderId: order.id, lineId: order.items[0].id };
+  function offerLine(order, lineIndex = 0) {
+    const request = { orderId: order.id, lineId: order.items[lineIndex].id };
     return resident.apiClient.post('/disposal-plans/line-offers', request);
   }
 
@@ -238,6 +255,19 @@ describe('offering a line of an order', () => {
     await giveItem(testContext, resident, plan.items[0]);
 
     expect(await listRefunds(testContext, plan)).toEqual([7000]);
+  });
+
+  it('includes a surcharge that precedes the line', async () => {
+    const feeItems = [
+      await createSurcharge(),
+      await createFeeItem(testContext, { itemName: '자전거', sizeLabel: '성인용' }),
+    ];
+    const items = feeItems.map(({ id }) => ({ feeItemId: id, qty: 1 }));
+    const order = await createPaidOrder(testContext, resident, { items });
+
+    plan = await getSuccessBody(offerLine(order, 1));
+
+    expect(plan.totals.refundableKrw).toBe(8000);
   });
 
   it('creates one post, until the put-out date, for concurrent requests', async () => {

@@ -67,7 +67,7 @@ export class DisposalPlansService {
     return { plan: isOwn ? await this.getPlan(userId, link.planId) : null };
   }
 
-  /** An order that the crew has scheduled keeps its date. */
+  /** An order that cannot be rescheduled keeps its date. */
   moveDeadline(userId: string, id: string, deadlineDate: string): Promise<DisposalPlan> {
     return this.runAction(userId, id, async (manager, state, actor) => {
       const { plan, order } = state;

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { countLineItems, getItemStem } from '@holgabun/contracts/catalog/fee-lines';
+import { countLineItems, getItemStem, listSurcharges } from '@holgabun/contracts/catalog/fee-lines';
 import { isSurchargeLabel } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
 import type { StickerLine } from '@holgabun/contracts/disposal-plans/plans';
+import type { LineReduction } from '../../services/orders/amendments/amendments.service.ts';
 import { toPricedItem } from '../../services/orders/order-responses.ts';
 import type { OrderLineEntity } from '../../services/orders/order.entity.ts';
 import { NO_ITEM_PROGRESS, type PlanItemEntity } from './disposal-plan.entity.ts';
@@ -86,7 +87,10 @@ export function matchOrderLines(state: PlanState): void {
     return;
   }
   const knownLines = state.items.flatMap((item) => listItemLines(state, item));
-  for (const line of state.order.lines.filter((candidate) => !knownLines.includes(candidate))) {
+  const newLines = state.order.lines.filter((line) => !knownLines.includes(line));
+  const surcharges = listSurcharges(newLines);
+  // A surcharge joins the item of its base line, which can come later in the order.
+  for (const line of [...newLines.filter((other) => !surcharges.includes(other)), ...surcharges]) {
     adoptLine(state, line);
   }
   for (const item of state.items.filter(({ refundKrw }) => refundKrw === null)) {
@@ -97,4 +101,21 @@ export function matchOrderLines(state: PlanState): void {
       item.isCheckedOff = true;
     }
   }
+}
+
+/** Subtracts `goneLines` from `orderLines`, and removes each surcharge that loses its last base line. */
+export function listReductions(
+  orderLines: OrderLineEntity[],
+  goneLines: StickerLine[],
+): LineReduction[] {
+  const lines = orderLines.map((line) => {
+    const goneQty = goneLines.find(({ id }) => id === line.id)?.qty ?? 0;
+    return { ...line, qty: line.qty - goneQty };
+  });
+  const keptSurcharges = listSurcharges(lines.filter((line) => line.qty > 0));
+  const removedSurcharges = listSurcharges(lines).filter((line) => !keptSurcharges.includes(line));
+  return lines.map((line) => ({
+    lineId: line.id,
+    qty: removedSurcharges.includes(line) ? 0 : line.qty,
+  }));
 }

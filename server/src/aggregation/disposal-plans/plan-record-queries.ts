@@ -12,10 +12,15 @@ export interface PlanRecordRow extends Omit<PlanRecord, 'deadlineAt'> {
   isPickupMarked: boolean;
 }
 
+/** Waiting 48 hours for the picker's confirmation would leave the item's line on the crew's list. */
+const IS_CONFIRMED_BY_OWNER_SQL = `EXISTS (
+  SELECT FROM pickup_requests
+  WHERE "postId" = post.id AND status = 'accepted' AND "confirmedById" = post."userId")`;
+
 // A post that is deleted after its pickup stays picked up.
 const RECORDS_SQL = `
   SELECT link."recordId" AS id, link."recordType",
-    CASE WHEN post."pickedUpAt" IS NOT NULL THEN 'picked_up'
+    CASE WHEN post."pickedUpAt" IS NOT NULL OR ${IS_CONFIRMED_BY_OWNER_SQL} THEN 'picked_up'
       ELSE coalesce(record.status, 'deleted') END AS status,
     coalesce(record."isActive", false) AS "isActive",
     record."pendingAction", record.date, record."amountKrw", record."deadlineAt",

@@ -19,7 +19,7 @@ import {
 } from '../../platform/status-history/status-history.service.ts';
 import { AmendmentsService } from '../../services/orders/amendments/amendments.service.ts';
 import { PLAN_LIFECYCLE, type PlanItemEntity } from './disposal-plan.entity.ts';
-import { matchOrderLines } from './line-matching.ts';
+import { listReductions, matchOrderLines } from './line-matching.ts';
 import { OfferChangesService } from './offer-changes.service.ts';
 import { OfferCreationService } from './offer-creation.service.ts';
 import { findMissingOffer } from './offer-rules.ts';
@@ -157,10 +157,7 @@ export class PlanSyncService {
       return;
     }
     const goneLines = goneItems.flatMap((item) => item.stickerLines);
-    const reductions = order.lines.flatMap(({ id, qty }) => {
-      const goneLine = goneLines.find((line) => line.id === id);
-      return goneLine ? { lineId: id, qty: qty - goneLine.qty } : [];
-    });
+    const reductions = listReductions(order.lines, goneLines);
     await this.amendments.reduceLines(manager, order, reductions, SYSTEM_ACTOR);
     for (const item of goneItems) {
       item.refundKrw = calculateOrderTotal(item.stickerLines);
