@@ -58,7 +58,14 @@ export const claimWithPhotosSchema = claimSchema.extend({
 });
 export type ClaimWithPhotos = z.infer<typeof claimWithPhotosSchema>;
 
-/** Operators are asked to wait until this instant. A response is accepted until the decision. */
+/** A later response is still accepted, until the decision. */
 export function getDisputeResponseDeadline({ createdAt }: Claim): Date {
   return addDuration(new Date(createdAt), DISPUTE_RESPONSE_PERIOD_MS);
+}
+
+/** While this holds, an operator cannot approve the dispute. */
+export function isAwaitingResponse(claim: Claim, now: Date): boolean {
+  return (
+    claim.type === 'dispute' && claim.response === null && now < getDisputeResponseDeadline(claim)
+  );
 }

@@ -66,7 +66,7 @@ export const SAMPLE_CARRY_OUTS: SampleCarryOut[] = [
     drawingName: 'bookshelf',
     floor: 3,
     hasLift: false,
-    dayOffset: -2,
+    dayOffset: -3,
     pricesKrw: [40_000],
     isBooked: true,
     review: { rating: 4, text: '계단뿐인데도 빠르게 내려 주셨어요.' },

@@ -9,7 +9,7 @@ import {
   getCarryOut,
   payExtraCharge,
   postCompletion,
-  postDispute,
+  postAnsweredDispute,
   postExtraCharge,
   postPartnerAction,
   postPriceClaim,
@@ -209,7 +209,7 @@ describe('an extra charge', () => {
   });
 
   it.each([
-    ['a dispute', postDispute, 0],
+    ['a dispute', postAnsweredDispute, 0],
     ['a price claim of 60,000 KRW', (fixture) => postPriceClaim(fixture, 60_000), 60_000],
   ])('counts in the refund of %s', async (_description, postClaim, expectedKrw) => {
     const fixture = await createPendingExtraCharge(testContext);

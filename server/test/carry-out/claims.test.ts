@@ -6,6 +6,7 @@ import {
   createCompletedAssignment,
   createConfirmedAssignment,
   getCarryOut,
+  postAnsweredDispute,
   postDispute,
   postPriceClaim,
 } from '../support/carry-out.ts';
@@ -28,7 +29,7 @@ async function listRefundedAmounts({ request }) {
 async function createAssignmentWithBothClaims() {
   const fixture = await createCompletedAssignment(testContext);
   const priceClaim = await getSuccessBody(postPriceClaim(fixture, 42_000));
-  return { ...fixture, priceClaim, dispute: await getSuccessBody(postDispute(fixture)) };
+  return { ...fixture, priceClaim, dispute: await getSuccessBody(postAnsweredDispute(fixture)) };
 }
 
 describe('lowest-price claim', () => {

@@ -34,6 +34,20 @@ describe('a pending dispute', () => {
     expect(booking.dispute).toMatchObject({ status: 'pending', reason: '벽이 긁혔어요' });
   });
 
+  it.each([
+    ['2027-01-09T00:59:59.999Z', 409],
+    ['2027-01-09T01:00:00.000Z', 201],
+  ])('without a response, responds to an approval at %s with %i', async (now, expectedStatus) => {
+    testContext.clock.freezeAt('2027-01-07T01:00:00Z');
+    const { claim } = await createDisputedAssignment();
+    testContext.clock.freezeAt(now);
+    const { apiClient } = await signInOperator(testContext);
+
+    const response = await apiClient.post(`/operator/claims/${claim.id}/approve`, {});
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
   it("shows an operator the partner's response", async () => {
     const fixture = await createDisputedAssignment();
     const photo = await uploadPhoto(fixture.partner);

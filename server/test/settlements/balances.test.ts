@@ -3,6 +3,7 @@ import { getSuccessBody } from '../support/api-client.ts';
 import {
   createCompletedAssignment,
   createConfirmedAssignment,
+  postAnsweredDispute,
   postDispute,
 } from '../support/carry-out.ts';
 import { approveClaim, createOverpaidPartner, findBalance } from '../support/settlements.ts';
@@ -45,7 +46,7 @@ describe('settlement balance', () => {
   it('includes the remainder of a decided dispute', async () => {
     const fixture = await createCompletedAssignment(testContext);
 
-    await approveClaim(testContext, await getSuccessBody(postDispute(fixture)), {
+    await approveClaim(testContext, await getSuccessBody(postAnsweredDispute(fixture)), {
       refundKrw: 20_000,
     });
 

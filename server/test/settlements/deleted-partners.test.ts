@@ -4,7 +4,7 @@ import { getSuccessBody } from '../support/api-client.ts';
 import {
   createCompletedAssignment,
   createConfirmedAssignment,
-  postDispute,
+  postAnsweredDispute,
   postPriceClaim,
 } from '../support/carry-out.ts';
 import {
@@ -129,7 +129,7 @@ it("refuses an operator's bank account for a partner who has an account", async 
 
 it("settles a closed partner's entries that cancel out with the next export", async () => {
   const fixture = await createCompletedAssignment(testContext);
-  await approveClaim(testContext, await getSuccessBody(postDispute(fixture)));
+  await approveClaim(testContext, await getSuccessBody(postAnsweredDispute(fixture)));
   await requestDeletion(fixture.partner);
 
   await getSuccessBody(postAsFinance(testContext, 'settlements/export', {}));

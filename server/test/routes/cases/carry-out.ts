@@ -7,7 +7,7 @@ import {
   createOpenRequest,
   createQuotedRequest,
   createStartedAssignment,
-  postDispute,
+  postAnsweredDispute,
 } from '../../support/carry-out.ts';
 import { uploadPhoto } from '../../support/photos.ts';
 import { ANY_USER, APPROVED_PARTNER, ASSIGNED_PARTNER, OPERATOR, OWNER } from '../access-rules.ts';
@@ -28,7 +28,7 @@ async function uploadPhotoIds(user) {
 }
 
 async function createDispute(testContext) {
-  return getSuccessBody(postDispute(await createCompletedAssignment(testContext)));
+  return getSuccessBody(postAnsweredDispute(await createCompletedAssignment(testContext)));
 }
 
 export const CARRY_OUT_CASES = [
