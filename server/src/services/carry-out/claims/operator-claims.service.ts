@@ -1,4 +1,4 @@
-import type { Claim } from '@holgabun/contracts/carry-out/carry-out-claims';
+import { type Claim, isAwaitingResponse } from '@holgabun/contracts/carry-out/carry-out-claims';
 import {
   calculatePaidTotal,
   calculatePriceClaimRefund,
@@ -78,6 +78,9 @@ export class OperatorClaimsService {
   approveClaim(operatorId: string, id: string, approval: ApproveClaimRequest): Promise<Claim> {
     return this.dataSource.transaction(async (manager) => {
       const { claim, request } = await this.lockPendingClaim(manager, id);
+      if (isAwaitingResponse(toClaim(claim), this.clock.now())) {
+        throw new InvalidStatusError(`dispute ${id} awaits the partner's response or its deadline`);
+      }
       const { partnerId } = request;
       const refundKrw = calculateRefund(request, claim, approval);
       if (refundKrw === 0) {
