@@ -108,6 +108,8 @@ export const payouts: typeof korean.payouts = {
   bankAccount: 'Seller’s account',
   business: 'Business',
   sellerDeleted: 'The seller deleted their account. Their details are kept until this is settled.',
+  transferUnconfirmed:
+    'The seller deleted their account and cannot report this transfer as missing. Ask them whether it arrived, then record the result.',
   partnerDeleted:
     'The partner deleted their account and cannot pay in the app. Give them the seller’s account, then record the result.',
   paid: {

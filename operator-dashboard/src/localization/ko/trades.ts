@@ -107,6 +107,8 @@ export const payouts = {
   bankAccount: '판매자 계좌',
   business: '사업자 정보',
   sellerDeleted: '판매자가 탈퇴했어요. 연락처와 계좌는 대금이 정리될 때까지만 보관해요.',
+  transferUnconfirmed:
+    '판매자가 탈퇴해서 미입금 신고를 할 수 없어요. 돈을 받았는지 판매자에게 확인하고 결과를 기록해 주세요.',
   partnerDeleted:
     '파트너가 탈퇴해서 앱에서 입금을 기록할 수 없어요. 판매자 계좌를 알려 주고 결과를 기록해 주세요.',
   paid: {

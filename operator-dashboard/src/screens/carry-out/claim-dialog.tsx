@@ -1,4 +1,7 @@
-import { getDisputeResponseDeadline } from '@holgabun/contracts/carry-out/carry-out-claims';
+import {
+  getDisputeResponseDeadline,
+  isAwaitingResponse,
+} from '@holgabun/contracts/carry-out/carry-out-claims';
 import {
   calculatePaidTotal,
   calculatePriceClaimRefund,
@@ -98,7 +101,7 @@ export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
         texts={t('claims.reject', { returnObjects: true })}
         onConfirm={(request) => rejectClaim(claim.id, request)}
       />
-      <ApproveClaimButton claim={claim} />
+      {!isAwaitingResponse(claim, getServerNow()) && <ApproveClaimButton claim={claim} />}
     </>
   );
 

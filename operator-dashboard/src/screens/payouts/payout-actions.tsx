@@ -1,6 +1,6 @@
 import {
-  isPayoutOutstanding,
-  type Payout,
+  isPayoutUnsettled,
+  type OperatorPayout,
   PAYOUT_STATUS_TRANSITIONS,
   resolvePayoutRequestSchema,
 } from '@holgabun/contracts/billing/payouts';
@@ -40,24 +40,24 @@ function StillDueDialog({
   );
 }
 
-export function PayoutActions({ payout }: { payout: Payout }): ReactNode {
+export function PayoutActions({ payout }: { payout: OperatorPayout }): ReactNode {
   const { t } = useTranslation();
-  const isOutstanding = isPayoutOutstanding(payout);
+  const isUnsettled = isPayoutUnsettled(payout);
   return (
     <>
-      {isOutstanding && (
+      {isUnsettled && (
         <ReasonButton
           variant="destructive"
           texts={t('payouts.writtenOff', { returnObjects: true })}
           onConfirm={({ reason }) => resolvePayout(payout.id, { outcome: 'written_off', reason })}
         />
       )}
-      {canTransition(PAYOUT_STATUS_TRANSITIONS, payout.status, 'due') && (
+      {(isUnsettled || canTransition(PAYOUT_STATUS_TRANSITIONS, payout.status, 'due')) && (
         <DialogButton label={t('payouts.stillDue.label')}>
           {(closeDialog) => <StillDueDialog payoutId={payout.id} onClose={closeDialog} />}
         </DialogButton>
       )}
-      {isOutstanding && (
+      {isUnsettled && (
         <ReasonButton
           variant="primary"
           texts={t('payouts.paid', { returnObjects: true })}

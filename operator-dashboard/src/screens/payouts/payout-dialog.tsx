@@ -44,6 +44,9 @@ export function PayoutDialog({
         </>
       }
     >
+      {payout.isTransferUnconfirmed && (
+        <Notice tone="warning">{t('payouts.transferUnconfirmed')}</Notice>
+      )}
       {isOutstanding && payout.isSellerDeleted && (
         <Notice tone="info">{t('payouts.sellerDeleted')}</Notice>
       )}
