@@ -129,7 +129,7 @@ describe('open records', () => {
     await requestDeletion(resident);
 
     const response = await operator.apiClient.get(`/operator/construction-reports/${report.id}`);
-    expect(response.status).toBe(404);
+    expect(response.body.status).toBe('withdrawn');
   });
 
   it('refunds a paid order', async () => {

@@ -1,6 +1,6 @@
 import { OPERATOR_ROLES } from '@holgabun/contracts/identity/permissions';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { OperatorAuditLogController } from '../../src/identity/audit-log/operator-audit-log.controller.ts';
+import { OperatorAuditLogController } from '../../src/aggregation/audit-entries/operator-audit-log.controller.ts';
 import { RequiresPermission } from '../../src/platform/http/route-decorators.ts';
 import { createResident, signInOperator } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
