@@ -13,6 +13,7 @@ import { TICKET_TIMEOUT_DAYS } from '@holgabun/contracts/support/tickets';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import type { DistrictScope } from '../../platform/http/district-scope.ts';
+import { MISSING_PAYOUT_SQL } from '../../partners/payouts/payout-sources.ts';
 import { DUE_TRANSFERS_SQL } from '../../partners/settlements/settlement-queries.ts';
 import { Clock } from '../../platform/clock.ts';
 import { queryRow, queryRows } from '../../platform/database/sql.ts';
@@ -42,7 +43,7 @@ const QUEUE_ROWS_SQL: Record<QueueName, string> = {
   stuckRefunds: `refunds WHERE ${OVERDUE_REFUND_SQL}`,
   collectionDiscrepancies: `collection_discrepancies WHERE status = 'open'`,
   settlements: `(${DUE_TRANSFERS_SQL}) transfers`,
-  missingPayouts: `payouts WHERE status = 'missing'`,
+  missingPayouts: `payouts payout WHERE ${MISSING_PAYOUT_SQL}`,
   overduePayouts: `payouts WHERE status = 'due' AND "dueAt" <= $1`,
   missedSalePickups: 'sale_listings WHERE "pickupDeadlineAt" <= $1',
   missedClothesPickups: 'clothes_pickups WHERE "pickupDeadlineAt" <= $1',
