@@ -48,6 +48,7 @@ async function fillClothesForm() {
 const FORM_CASES = [
   {
     path: '/support-tickets',
+    listPath: '/support-tickets',
     fillForm: () => typeText('문의 내용', '도와주세요'),
     submitLabel: '문의 보내기',
     savedText: '답변 대기',
@@ -134,7 +135,15 @@ async function submitWithoutResponse(submitLabel: string, route: string) {
 
 it.each(FORM_CASES)(
   'shows the one saved record when the form of $path is submitted again',
-  async ({ path, address, fillForm, sheetLabel, submitLabel, savedText }) => {
+  async ({
+    path,
+    listPath = '/activity',
+    address,
+    fillForm,
+    sheetLabel,
+    submitLabel,
+    savedText,
+  }) => {
     const openSheet = () => sheetLabel && pressControl(sheetLabel);
     const account = await createResident(address);
     await renderApp({ account, url: `${path}/new` });
@@ -147,7 +156,7 @@ it.each(FORM_CASES)(
 
     await waitFor(() => expect(getPathname()).not.toBe(`${path}/new`));
     await screen.findByText(savedText);
-    expect((await account.api.get('/activity')).items).toHaveLength(1);
+    expect((await account.api.get(listPath)).items).toHaveLength(1);
   },
 );
 

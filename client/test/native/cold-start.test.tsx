@@ -7,7 +7,7 @@ import {
   signInSampleUser,
 } from '../support';
 
-it("opens a partner's Home with three requests", async () => {
+it("opens a partner's Home with four concurrent requests", async () => {
   pauseNetwork();
   await renderApp({ account: await signInSampleUser('partner') });
 
@@ -15,5 +15,10 @@ it("opens a partner's Home with three requests", async () => {
   const firstRequests = [...sentRequests];
   await screen.findByText('내 작업');
 
-  expect(firstRequests.sort()).toEqual(['GET /addresses', 'GET /home', 'GET /partner/jobs']);
+  expect(firstRequests.sort()).toEqual([
+    'GET /addresses',
+    'GET /company',
+    'GET /home',
+    'GET /partner/jobs',
+  ]);
 });

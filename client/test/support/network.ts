@@ -4,6 +4,10 @@ import NetInfo, {
   type NetInfoState,
 } from '@react-native-community/netinfo';
 import { act, waitFor } from '@testing-library/react-native';
+import WebSocket from 'ws';
+
+// A closing handshake starts a 30 s timer, which would keep Jest's worker alive after the last test.
+WebSocket.prototype.close = WebSocket.prototype.terminate;
 
 type ResponseHandler = (response: Response) => Promise<Response>;
 

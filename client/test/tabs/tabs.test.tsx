@@ -17,7 +17,7 @@ import {
 } from '../support';
 
 describe('Home', () => {
-  it('opens with two requests', async () => {
+  it('opens with three concurrent requests', async () => {
     const account = await createResident();
     await bookClothesPickup(account, 3);
 
@@ -27,7 +27,7 @@ describe('Home', () => {
     const firstRequests = [...sentRequests];
     await screen.findByText('헌옷 3봉투');
 
-    expect(firstRequests.sort()).toEqual(['GET /addresses', 'GET /home']);
+    expect(firstRequests.sort()).toEqual(['GET /addresses', 'GET /company', 'GET /home']);
   });
 
   it('shows the cached records on its first render', async () => {
