@@ -12,6 +12,7 @@ import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
+import { PhotosService } from '../../platform/media/photos.service.ts';
 import {
   type Actor,
   StatusHistoryService,
@@ -47,6 +48,7 @@ export class PlanSyncService {
     private readonly notifications: NotificationsService,
     private readonly offerChanges: OfferChangesService,
     private readonly offerCreation: OfferCreationService,
+    private readonly photos: PhotosService,
     private readonly statusHistory: StatusHistoryService,
     private readonly store: PlanStore,
   ) {}
@@ -100,6 +102,9 @@ export class PlanSyncService {
     await this.statusHistory.changeStatus(manager, PLAN_LIFECYCLE, [plan], { status, actor });
     if (status === 'completed') {
       await this.notifyResident(manager, state, 'plan_completed');
+    }
+    if (status === 'expired') {
+      await this.photos.detachPhotos(manager, [plan.id]);
     }
   }
 
