@@ -64,12 +64,12 @@ it("stores a response that arrives after sign-out in no account's cache", async 
 });
 
 it('restores a draft after a restart', async () => {
-  await renderApp({ account: await createUser(), url: '/settings/profile' });
-  await typeText('이름 또는 별명', '쓰다 만 이름');
+  await renderApp({ account: await createUser(), url: '/support-tickets/new' });
+  await typeText('문의 내용', '쓰다 만 문의');
 
-  await restartApp('/settings/profile');
+  await restartApp('/support-tickets/new');
 
-  expect(screen.getByLabelText('이름 또는 별명')).toHaveDisplayValue('쓰다 만 이름');
+  expect(screen.getByLabelText('문의 내용')).toHaveDisplayValue('쓰다 만 문의');
 });
 
 it('leaves nothing of the account on the phone after sign-out', async () => {
