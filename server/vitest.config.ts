@@ -24,6 +24,7 @@ export default defineConfig({
     // Each file has its own database and application, so files can share the loaded modules.
     isolate: false,
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    execArgv: ['--max-semi-space-size=64'],
     sequence: { sequencer: RoutesFirstSequencer },
     testTimeout: 30_000,
     hookTimeout: 60_000,

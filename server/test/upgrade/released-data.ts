@@ -16,7 +16,10 @@ function readFixtureFile(fileName) {
 /** The instant of the dump, and the ids and tokens of its open records. */
 export const MANIFEST = JSON.parse(readFixtureFile('manifest.json'));
 
-/** What the release responded, without signed URLs. An entry without `token` is an operator's. */
+/**
+ * What the release responded, without signed URLs and without the fee rows' aliases, which come from
+ * the bundled dictionary. An entry without `token` is an operator's.
+ */
 export const RELEASED_RESPONSES = readFixtureFile('responses.jsonl')
   .trim()
   .split('\n')
