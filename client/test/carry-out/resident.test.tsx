@@ -38,6 +38,16 @@ it('acceptance 5: a request at 15:00 cannot be flagged same day', async () => {
   expect(screen.getByText(CUTOFF_TEXT)).toBeOnTheScreen();
 });
 
+it('shows the question of a partner who has not quoted', async () => {
+  const { resident, partner, request } = await createOpenRequest();
+  const { threadId } = await partner.api.post(`/partner/carry-out/${request.id}/thread`);
+  await partner.api.post(`/chat/${threadId}/messages`, { text: '소파가 분리되나요?' });
+
+  await renderApp({ account: resident, url: `/carry-out/${request.id}` });
+
+  expect(await screen.findByText('소파가 분리되나요?')).toBeOnTheScreen();
+});
+
 it('posts a same-day request for a basement before 14:00', async () => {
   const resident = await createResident(JEJU_ADDRESS);
   await renderApp({ account: resident, url: '/carry-out/new' });

@@ -187,6 +187,7 @@ export const carryOut: Translation<typeof korean> = {
     description: 'The sticker is extra. Find a lower quote and we refund the difference.',
     unconfirmed: 'Partner to confirm',
     lowestPrice: 'Lowest price',
+    questions: 'Questions from partners',
     showRequest: 'View or edit',
     hideRequest: 'Hide details',
     emptyTitle: 'Waiting for quotes',

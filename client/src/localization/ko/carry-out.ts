@@ -179,6 +179,7 @@ export const carryOut = {
     description: '배출 수수료는 별도예요. 더 싼 견적을 찾으면 차액을 돌려드려요.',
     unconfirmed: '파트너 확인 중',
     lowestPrice: '최저가',
+    questions: '파트너의 질문',
     showRequest: '요청 보기·수정',
     hideRequest: '접기',
     emptyTitle: '견적을 기다리고 있어요',

@@ -62,27 +62,21 @@ function ContactCard(): ReactNode {
   const companyQuery = useCompany();
   const callPhone = usePhoneCall();
   return (
-    <Card>
-      <QueryBoundary query={companyQuery} isInline>
-        {({ phone }) => (
-          <>
-            <View>
-              <Text variant="caption" color="muted">
-                {t('support.deskName')}
-              </Text>
-              <Text variant="title" selectable maxFontSizeMultiplier={1.4}>
-                {phone}
-              </Text>
-            </View>
-            <Button
-              icon="phone-outline"
-              label={t('support.call')}
-              onPress={() => callPhone(phone)}
-            />
-          </>
-        )}
-      </QueryBoundary>
-    </Card>
+    <QueryBoundary query={companyQuery} isInline>
+      {({ phone }) => (
+        <Card>
+          <View>
+            <Text variant="caption" color="muted">
+              {t('support.deskName')}
+            </Text>
+            <Text variant="title" selectable maxFontSizeMultiplier={1.4}>
+              {phone}
+            </Text>
+          </View>
+          <Button icon="phone-outline" label={t('support.call')} onPress={() => callPhone(phone)} />
+        </Card>
+      )}
+    </QueryBoundary>
   );
 }
 

@@ -12,6 +12,7 @@ import { usePayment } from '../../../hooks/use-payment';
 import { formatDateTime } from '../../../localization/formatters';
 import { formatTimeWindow } from '../../../localization/time-window-text';
 import { showErrorToast } from '../../../services/feedback';
+import { PartnerQuestions } from './partner-questions';
 import { RequestOverview } from './request-overview';
 
 interface QuoteListProps {
@@ -76,6 +77,7 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
       {hasReturnedPayment && (
         <Notice tone="warning" message={t('carryOut.comparison.paymentReturned')} />
       )}
+      <PartnerQuestions requestId={request.id} quotes={quotes} />
       {quotes.length > 0 && (
         <View className="gap-1 pt-1">
           <Text variant="heading" accessibilityRole="header">
