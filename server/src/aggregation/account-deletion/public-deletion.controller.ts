@@ -36,7 +36,7 @@ import { OneTimeCodesService } from '../../identity/one-time-codes/one-time-code
 import { UsersService } from '../../identity/users/users.service.ts';
 import { AccountConfirmationsService } from '../account-security/account-confirmations.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
-import { PAGE_SECURITY_POLICY, renderDeletionPage } from './page/deletion-page.ts';
+import { PAGE_SECURITY_POLICY, renderDeletionPage } from './deletion-page.ts';
 
 /** Takes a deletion request without the app. Only the holder of a code learns whether its number has an account. */
 @Controller('account-deletion')

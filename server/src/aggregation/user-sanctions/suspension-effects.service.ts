@@ -1,13 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { type EntityManager, IsNull } from 'typeorm';
+import { type EntityManager } from 'typeorm';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { SuspensionRegistry } from '../../partners/accounts/suspension-registry.service.ts';
 import { SYSTEM_ACTOR } from '../../platform/status-history/status-history.service.ts';
 import { CancellationsService } from '../../services/carry-out/bookings/cancellations.service.ts';
 import { RequestStatusService } from '../../services/carry-out/requests/request-status.service.ts';
-import { ClothesPickupEntity } from '../../services/clothes/clothes-pickup.entity.ts';
 import { ClothesStatusService } from '../../services/clothes/clothes-status.service.ts';
-import { SaleListingEntity } from '../../services/sales/sale-listing.entity.ts';
 import { SaleStatusService } from '../../services/sales/sale-status.service.ts';
 import { ReservationsService } from '../../services/share/reservations.service.ts';
 
@@ -28,8 +26,8 @@ export class SuspensionEffectsService {
   async withdrawOffers(manager: EntityManager, userId: string): Promise<void> {
     await this.releasePartnerWork(manager, userId);
     await this.cancelUnbookedCarryOuts(manager, userId);
-    await this.cancelUnsoldListings(manager, userId);
-    await this.cancelUnclaimedPickups(manager, userId);
+    await this.saleStatus.cancelUnsoldListings(manager, userId);
+    await this.clothesStatus.cancelUnclaimedPickups(manager, userId);
     await this.reservations.endUserRequests(manager, userId);
   }
 
@@ -49,30 +47,6 @@ export class SuspensionEffectsService {
       if (request.status === 'open' || request.status === 'quoted') {
         await this.cancellations.cancelRequest(manager, request, SYSTEM_ACTOR);
       }
-    }
-  }
-
-  private async cancelUnsoldListings(manager: EntityManager, userId: string): Promise<void> {
-    const listings = await manager.find(SaleListingEntity, {
-      where: { userId, status: 'bidding' },
-      order: { id: 'ASC' },
-    });
-    for (const { id } of listings) {
-      const listing = await this.saleStatus.lockListing(manager, { id });
-      if (listing.status === 'bidding') {
-        await this.saleStatus.cancelListing(manager, listing, SYSTEM_ACTOR);
-      }
-    }
-  }
-
-  private async cancelUnclaimedPickups(manager: EntityManager, userId: string): Promise<void> {
-    const pickups = await manager.find(ClothesPickupEntity, {
-      where: { userId, status: 'booked', partnerId: IsNull() },
-      order: { id: 'ASC' },
-      lock: { mode: 'for_no_key_update' },
-    });
-    for (const pickup of pickups) {
-      await this.clothesStatus.cancelPickup(manager, pickup, SYSTEM_ACTOR);
     }
   }
 }

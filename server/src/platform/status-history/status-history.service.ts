@@ -6,7 +6,6 @@ import type {
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, IsNull, Not } from 'typeorm';
 import { Clock } from '../clock.ts';
-import { queryRows } from '../database/sql.ts';
 import type { PersonalDataProvider } from '../personal-data-provider.ts';
 import { StatusChangeEntity } from './status-change.entity.ts';
 import { assertTransition } from './transitions.ts';
@@ -106,23 +105,6 @@ export class StatusHistoryService implements PersonalDataProvider {
     const rows = recordIds.map((recordId) => this.buildChange(recordId, change));
     await manager.insert(StatusChangeEntity, rows);
     await this.callListeners(manager, recordIds, change.status);
-  }
-
-  /** Adds a system row to each record at its own deadline, in one statement. */
-  async recordDeadlines(
-    manager: EntityManager,
-    status: string,
-    deadlines: { recordId: string; occurredAt: Date }[],
-  ): Promise<void> {
-    const recordIds = deadlines.map((deadline) => deadline.recordId);
-    const instants = deadlines.map((deadline) => deadline.occurredAt);
-    await queryRows(
-      manager,
-      `INSERT INTO status_changes ("recordId", status, "actorType", "createdAt")
-       SELECT unnest($1::uuid[]), $2, 'system', unnest($3::timestamptz[])`,
-      [recordIds, status, instants],
-    );
-    await this.callListeners(manager, recordIds, status);
   }
 
   async listChanges(manager: EntityManager, recordId: string): Promise<StatusChange[]> {

@@ -6,7 +6,7 @@ import {
   getPickupDeadline,
 } from '@holgabun/contracts/common/pickup-dates';
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
+import { type EntityManager, IsNull } from 'typeorm';
 import { assertTimeWindowOpen } from '../../partners/accounts/time-window-checks.ts';
 import { NewJobAlertsService } from '../../partners/job-board/new-job-alerts.service.ts';
 import { Clock } from '../../platform/clock.ts';
@@ -16,6 +16,7 @@ import {
   type Actor,
   type NewStatusChange,
   StatusHistoryService,
+  SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
 import { assertStatus } from '../../platform/status-history/transitions.ts';
 import { assertPickupDate } from '../pickup-dates.ts';
@@ -135,6 +136,17 @@ export class ClothesStatusService {
         excludedPartnerId: releasedPartnerId ?? undefined,
         params: pickup.getSubject(),
       });
+    }
+  }
+
+  async cancelUnclaimedPickups(manager: EntityManager, userId: string): Promise<void> {
+    const pickups = await manager.find(ClothesPickupEntity, {
+      where: { userId, status: 'booked', partnerId: IsNull() },
+      order: { id: 'ASC' },
+      lock: { mode: 'for_no_key_update' },
+    });
+    for (const pickup of pickups) {
+      await this.cancelPickup(manager, pickup, SYSTEM_ACTOR);
     }
   }
 }

@@ -163,4 +163,17 @@ export class SaleStatusService {
     const bids = await manager.findBy(BidEntity, { listingId });
     return bids.map((bid) => bid.partnerId);
   }
+
+  async cancelUnsoldListings(manager: EntityManager, userId: string): Promise<void> {
+    const listings = await manager.find(SaleListingEntity, {
+      where: { userId, status: 'bidding' },
+      order: { id: 'ASC' },
+    });
+    for (const { id } of listings) {
+      const listing = await this.lockListing(manager, { id });
+      if (listing.status === 'bidding') {
+        await this.cancelListing(manager, listing, SYSTEM_ACTOR);
+      }
+    }
+  }
 }

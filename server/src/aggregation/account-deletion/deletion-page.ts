@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import type { Company } from '@holgabun/contracts/common/company';
 import Mustache from 'mustache';
-import { toHashSource } from '../../../platform/http/hash-source.ts';
-import { buildPageStyle } from '../../../platform/http/page-style.ts';
-import type { Language } from '../../../platform/http/request-language.ts';
-import { PAGE_TEXTS } from './page-texts.ts';
+import { toHashSource } from '../../platform/http/hash-source.ts';
+import { buildPageStyle } from '../../platform/http/page-style.ts';
+import type { Language } from '../../platform/http/request-language.ts';
+import { PAGE_TEXTS } from './deletion-page-texts.ts';
 
-const ASSET_DIRECTORY_URL = new URL('../../../../assets/account-deletion/', import.meta.url);
+const ASSET_DIRECTORY_URL = new URL('../../../assets/account-deletion/', import.meta.url);
 
 function readAsset(fileName: string): string {
   return readFileSync(new URL(fileName, ASSET_DIRECTORY_URL), 'utf8');
