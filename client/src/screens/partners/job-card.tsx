@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Badge, Card, Divider, Icon, StatusChip, Text } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { formatNeighborhood } from '../../localization/area-names';
 import { formatDuration, formatMoney } from '../../localization/formatters';
 import { getStatusLabel } from '../../localization/messages';
@@ -26,6 +27,7 @@ interface JobCardProps {
 
 export function JobCard({ job, now, state }: JobCardProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const recordType = JOB_RECORD_TYPES[job.kind];
   const { title, detail } = describeJob(job.summary);
   const location = formatNeighborhood(job);
@@ -69,7 +71,11 @@ export function JobCard({ job, now, state }: JobCardProps): ReactNode {
             {detail}
           </Text>
         </View>
-        <PhotoThumbnail photo={job.photo} size={84} icon={KIND_ICONS[job.kind]} />
+        <PhotoThumbnail
+          photo={job.photo}
+          size={isLargeText ? 48 : 84}
+          icon={KIND_ICONS[job.kind]}
+        />
       </View>
       <Divider />
       <View className="flex-row flex-wrap items-center gap-1.5">

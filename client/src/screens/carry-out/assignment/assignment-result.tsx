@@ -1,4 +1,5 @@
 import type { AssignmentBooking } from '@holgabun/contracts/carry-out/carry-out';
+import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,20 +11,21 @@ import { formatDateTime } from '../../../localization/formatters';
 import { AmountSummary } from '../amount-summary';
 import { ClaimCard } from '../claim-card';
 
+/** The customer's confirmation sets `deadline` to that instant, so the notice needs a current clock. */
+function ConfirmationNotice({ deadline }: { deadline: string }): ReactNode {
+  const { t } = useTranslation();
+  const now = useServerNow(SECOND_MS);
+  const message = t('carryOut.job.awaitingConfirmation', { deadline: formatDateTime(deadline) });
+  return new Date(deadline) > now && <Notice message={message} />;
+}
+
 export function AssignmentResult({ booking }: { booking: AssignmentBooking }): ReactNode {
   const { t } = useTranslation();
-  const now = useServerNow();
   const { settlementReadyAt, refundKrw, extraKrw, review, dispute } = booking;
   return (
     <>
       {settlementReadyAt === null && <Notice tone="warning" message={t('carryOut.job.disputed')} />}
-      {settlementReadyAt !== null && new Date(settlementReadyAt) > now && (
-        <Notice
-          message={t('carryOut.job.awaitingConfirmation', {
-            deadline: formatDateTime(settlementReadyAt),
-          })}
-        />
-      )}
+      {settlementReadyAt !== null && <ConfirmationNotice deadline={settlementReadyAt} />}
       {dispute && <ClaimCard claim={dispute} />}
       {dispute?.status === 'pending' && dispute.response === null && (
         <Button

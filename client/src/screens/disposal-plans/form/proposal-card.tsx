@@ -100,7 +100,9 @@ export function ProposalCard({
       <View className="flex-row items-center gap-3 pl-4 pr-1 pt-3">
         <RowIcon icon={getPlanItemIcon(item.name)} tone={hasOptions ? 'primary' : 'warning'} />
         <View accessible className="flex-1">
-          <Text variant="heading">{formatPlanItem(item)}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.7}>
+            {formatPlanItem(item)}
+          </Text>
           <Text variant="caption" color={hasOptions ? 'muted' : 'warning'}>
             {describeOption(item, t)}
           </Text>
