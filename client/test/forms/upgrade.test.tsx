@@ -18,6 +18,7 @@ import {
   renderApp,
   type Resident,
   sentRequests,
+  waitForIdleNetwork,
 } from '../support';
 // Release 1.0.0 wrote this storage through its screens. If a test fails, the app needs a migration.
 import releasedStorage from './storage-1.0.0.json';
@@ -133,6 +134,7 @@ it('repeats a pending submission with its idempotency key', async () => {
   await pressControl('Next');
   await pressControl('Book pickup');
   await waitFor(() => expect(sentRequests).toContain('POST /clothes-pickups'));
+  await waitForIdleNetwork();
   const [request] = fetchSpy.mock.calls.find(([{ method }]) => method === 'POST');
   fetchSpy.mockRestore();
 
