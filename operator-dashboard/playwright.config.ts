@@ -16,6 +16,7 @@ export default defineConfig({
     // A date that was formatted in the browser's time zone in place of Seoul's would be wrong in this one.
     timezoneId: 'America/Los_Angeles',
     viewport: { width: 1440, height: 900 },
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium would emulate one, which is slower than its software compositor.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
 });
