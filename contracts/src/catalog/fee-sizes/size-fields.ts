@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { translateSizeLabel } from './english-size-label.ts';
-import { normalizeSizeLabel } from './size-normalization.ts';
 import {
   convertAmount,
   type Measure,

@@ -11,7 +11,12 @@ export const orders: typeof korean.orders = {
   itemSummary: '{{itemName}} and {{otherCount}} more',
   viewPayments: 'View payments',
   failureNote: 'Note to the resident (optional)',
-  statuses: { ...labels.orderStatuses, overdue: 'Overdue', reported_still_here: 'Resident: still here', reported_taken: 'Resident: it was taken' },
+  statuses: {
+    ...labels.orderStatuses,
+    overdue: 'Overdue',
+    reported_still_here: 'Resident: still here',
+    reported_taken: 'Resident: it was taken',
+  },
   amendment: {
     charged: '₩{{amountKrw, number}} paid',
     refunded: '₩{{amountKrw, number}} refund',

@@ -11,7 +11,11 @@ export const orders = {
   itemSummary: '{{itemName}} 외 {{otherCount}}건',
   viewPayments: '결제 내역 보기',
   failureNote: '신청자에게 남길 말 (선택)',
-  statuses: { ...labels.orderStatuses, reported_still_here: '신청자: 아직 있어요', reported_taken: '신청자: 가져갔어요' },
+  statuses: {
+    ...labels.orderStatuses,
+    reported_still_here: '신청자: 아직 있어요',
+    reported_taken: '신청자: 가져갔어요',
+  },
   amendment: {
     charged: '{{amountKrw, number}}원 추가 결제',
     refunded: '{{amountKrw, number}}원 환불',

@@ -8,7 +8,6 @@ import { createTextDecoder, SAMPLE_BYTES } from './text-decoding.ts';
 
 const CHUNK_BYTES = 64 * 1024;
 export const MAX_ROW_BYTES = 64 * 1024;
-const ENCODINGS = ['utf-8', 'cp949', 'utf-16', 'utf-16-le'];
 // The comma is last and loses a tie, because amounts such as 7,000 put one on every line.
 const DELIMITERS = ['\t', ';', '|', ','];
 

@@ -66,7 +66,12 @@ export function PutOutFields({ form, order }: FieldsProps): ReactNode {
   return (
     <>
       {canRescheduleOrder(order) ? (
-        <PutOutDateField control={form.control} name="putOutDate" source={{ orderId: order.id }} currentDate={order.putOutDate} />
+        <PutOutDateField
+          control={form.control}
+          name="putOutDate"
+          source={{ orderId: order.id }}
+          currentDate={order.putOutDate}
+        />
       ) : (
         <Notice tone="neutral" icon="calendar-lock-outline" message={fixedDateMessage} />
       )}

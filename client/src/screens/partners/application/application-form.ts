@@ -14,13 +14,11 @@ const documentIdSchema = z.string().refine(Boolean, describeIssue('REQUIRED', 'm
 export const identitySchema = partnerApplicationSchema.pick(IDENTITY_FIELDS);
 export type IdentityForm = ZodForm<z.input<typeof identitySchema>, z.output<typeof identitySchema>>;
 
-export const businessSchema = partnerApplicationSchema
-  .omit(IDENTITY_FIELDS)
-  .extend({
-    ...businessDetailsSchema.shape,
-    idPhotoId: documentIdSchema,
-    recordConsentId: documentIdSchema,
-  });
+export const businessSchema = partnerApplicationSchema.omit(IDENTITY_FIELDS).extend({
+  ...businessDetailsSchema.shape,
+  idPhotoId: documentIdSchema,
+  recordConsentId: documentIdSchema,
+});
 type BusinessValues = z.input<typeof businessSchema>;
 export type BusinessForm = ZodForm<BusinessValues, z.output<typeof businessSchema>>;
 
