@@ -8,5 +8,7 @@ export function formatTimeWindow(timeWindow: TimeWindow | null): string {
 
 /** Returns the date alone when `timeWindow` is null. */
 export function formatVisitTime(date: string, timeWindow: TimeWindow | null): string {
-  return timeWindow ? `${formatDate(date)} ${formatTimeWindow(timeWindow)}` : formatDate(date);
+  return timeWindow
+    ? i18n.t('partners.visitTime', { date: formatDate(date), time: formatTimeWindow(timeWindow) })
+    : formatDate(date);
 }

@@ -42,7 +42,7 @@ export const scenarios: Scenario[] = [
     user: 'new',
     route: getPostFormRoute,
     async runSteps({ page, api, t, pressControl, typeText }) {
-      await page.getByText('작업실').waitFor();
+      await page.getByText('작업실', { exact: true }).waitFor();
       await typeText(t('share.form.title'), '원목 의자');
       await api.delete(`/addresses/${await api.findId('/addresses', { label: '작업실' })}`);
       await page.reload();

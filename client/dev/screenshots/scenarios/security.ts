@@ -36,6 +36,7 @@ export const scenarios: Scenario[] = [
       await operatorApi.post(`/operator/users/${id}/suspend`, {
         reason: '나눔 받은 물건을 되판다는 신고가 반복됐어요.',
       });
+      await page.reload();
       await page.getByText(t('security.suspension.title')).waitFor();
     },
   },

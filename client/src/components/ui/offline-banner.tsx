@@ -22,7 +22,13 @@ export function OfflineBanner({ className }: { className?: string }): ReactNode 
       className={clsx('flex-row items-center gap-2 bg-warning-tint px-gutter py-2', className)}
     >
       <Icon name="cloud-off-outline" size={18} color="warning" />
-      <Text variant="caption" weight="semibold" color="warning" className="flex-1">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="warning"
+        maxFontSizeMultiplier={1.3}
+        className="flex-1"
+      >
         {account ? t('common.offline.banner') : t('common.offline.signedOutBanner')}
       </Text>
     </View>

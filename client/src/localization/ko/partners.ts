@@ -1,6 +1,7 @@
 import * as labels from '@holgabun/contracts/common/korean-labels';
 
 export const partners = {
+  visitTime: '{{date}} {{time}}',
   timeWindows: labels.timeWindows,
   errors: {
     TIME_WINDOW_ENDED: '이미 지난 시간대예요. 다른 시간을 골라 주세요.',

@@ -127,10 +127,10 @@ function RequestFooter({ request }: { request: PickupRequestDetail }): ReactNode
     );
   }
   return (
-    <View className="flex-row gap-2.5">
-      <ChatButton threadId={request.threadId} className="flex-1" />
+    <View className="flex-row flex-wrap gap-2.5">
+      <ChatButton threadId={request.threadId} className="grow" />
       {request.status === 'accepted' && request.confirmedById !== userId && (
-        <PickupActionButton request={request} action="picked-up" className="flex-1" />
+        <PickupActionButton request={request} action="picked-up" className="grow" />
       )}
     </View>
   );

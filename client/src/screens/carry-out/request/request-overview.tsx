@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoThumbnail } from '../../../components/photos/photo-thumbnail';
 import { Button, Card, Icon, StatusChip, Text, Timeline } from '../../../components/ui';
+import { useIsLargeText } from '../../../hooks/use-is-large-text';
 import { formatDate } from '../../../localization/formatters';
 import { WorkSummary } from '../work-summary';
 import { CancelActions } from './cancel-actions';
@@ -14,6 +15,7 @@ import { CancelActions } from './cancel-actions';
 /** The request above its quotes. It expands to the details, the timeline and the actions. */
 export function RequestOverview({ request }: { request: CarryOutDetail }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const toggleLabel = t(
     isExpanded ? 'carryOut.comparison.hideRequest' : 'carryOut.comparison.showRequest',
@@ -26,7 +28,9 @@ export function RequestOverview({ request }: { request: CarryOutDetail }): React
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <View className="flex-row items-center gap-3">
-          <PhotoThumbnail photo={request.photos[0]} size={64} icon="truck-outline" />
+          {!isLargeText && (
+            <PhotoThumbnail photo={request.photos[0]} size={64} icon="truck-outline" />
+          )}
           <View className="flex-1 gap-0.5">
             <StatusChip recordType="carry_out" status={request.status} />
             <Text weight="bold" numberOfLines={2}>
