@@ -45,7 +45,7 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
       void closeAccount(expiredAccount, deviceServices);
       setAccount(null);
       // A session is revoked when its account is deleted or its phone is signed out remotely.
-      if (!hasReachedSessionLifetime(expiredAccount.store)) {
+      if (!hasReachedSessionLifetime(expiredAccount.store, expiredAccount.user.createdAt)) {
         void deleteDrafts(expiredAccount, deviceServices);
       }
       // The revocation also tells the outcome of a deletion whose response was lost.

@@ -12,8 +12,10 @@ export function recordSignIn(store: AccountStore): void {
 }
 
 /** The API answers an expired and a revoked session alike, so the session's age tells them apart. */
-export function hasReachedSessionLifetime(store: AccountStore): boolean {
+export function hasReachedSessionLifetime(store: AccountStore, accountCreatedAt: string): boolean {
   const nowMs = getServerNow().getTime();
-  const signInTimeMs = readStoredValue(store, STORAGE_KEY, z.number()) ?? nowMs;
+  // Without a stored sign-in time, the session can be as old as its account.
+  const signInTimeMs =
+    readStoredValue(store, STORAGE_KEY, z.number()) ?? Date.parse(accountCreatedAt);
   return nowMs - signInTimeMs > SESSION_LIFETIME_MS - CLOCK_TOLERANCE_MS;
 }
