@@ -32,7 +32,7 @@ export async function sendWithIdempotencyKey<Result>(
     writeStoredValue(store, storageKey, undefined);
     return result;
   } catch (error) {
-    // The user now learns of the earlier request, so a further one is intended as a new one.
+    // The error reports the earlier request to the user, so the next request needs a new key.
     if (hasErrorCode(error, 'IDEMPOTENCY_KEY_REUSED')) {
       writeStoredValue(store, storageKey, undefined);
     }

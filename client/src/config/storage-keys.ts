@@ -2,7 +2,7 @@
 export const SESSION_TOKEN_KEY = 'session-token';
 export const SESSION_USER_KEY = 'session-user';
 export const PREFERENCES_KEY = 'preferences';
-export const CAMERA_REFUSAL_KEY = 'camera-refusal';
+export const CAMERA_PERMISSION_DENIED_KEY = 'camera-refusal';
 
 export function getAccountValuesKey(userId: string): string {
   return `account/${userId}/values`;

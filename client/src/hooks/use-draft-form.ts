@@ -21,7 +21,10 @@ interface DraftFormOptions<Input extends FieldValues, Output> extends ZodFormOpt
   Output
 > {
   draft: DraftDefinition<NoInfer<Partial<Input>>>;
-  /** Set it when `defaultValues` are a saved record's. Leaving then asks, and discards the draft. */
+  /**
+   * Set it when `defaultValues` are a saved record's. Leaving then discards the draft after a
+   * confirmation dialog.
+   */
   isEdit?: boolean;
   /** Maps a prefill to the fields that it sets on top of `storedValues`. Undefined values are ignored. */
   applyPrefill?: (

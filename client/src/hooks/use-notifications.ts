@@ -26,7 +26,7 @@ export function useMarkNotificationRead(): ApiMutation<Notification, string> {
   });
 }
 
-/** Marks the entries of a record as read while the user looks at it, so that none goes by SMS. */
+/** Marks the entries of a record as read while it is on screen, so that none is sent by SMS. */
 export function useMarkRecordNotificationsRead(recordId: string): void {
   const isFocused = useIsFocused();
   const { data: notifications } = useNotifications();

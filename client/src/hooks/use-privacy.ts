@@ -35,7 +35,8 @@ export function useDeleteAccount(): ApiMutation<User> {
   const store = useAccountStore();
   return useMutation({
     async mutationFn() {
-      // A session that has already ended fails here, so that its end is not taken for the deletion.
+      // A session that has already ended fails here, so that its 401 is not interpreted as a
+      // deletion.
       await getDeletionSummary();
       setDeletionPending(store, true);
       try {

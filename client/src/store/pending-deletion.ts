@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type AccountStore, readStoredValue, writeStoredValue } from './account-store';
 
 const STORAGE_KEY = 'pending-deletion';
-// A request that the app has given up on may still be running on the server.
+// A request that timed out in the app may still be running on the server.
 const MAX_DELETION_DURATION_MS = MINUTE_MS;
 
 function readRequestTimeMs(store: AccountStore): number | undefined {

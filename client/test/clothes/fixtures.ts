@@ -10,7 +10,7 @@ export function bookClothesPickup({ api, address }: Resident, bags: number) {
   });
 }
 
-/** Lets the partner of a claimed pickup weigh it. */
+/** Moves a claimed pickup to today, so that its partner can record the weight. */
 export function movePickupToToday({ api }: Resident, path: string) {
   return api.post(`${path}/reschedule`, { pickupDate: getDateFromToday(0) });
 }

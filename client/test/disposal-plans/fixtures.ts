@@ -41,7 +41,7 @@ export async function createPaidPlan(resident: Resident) {
   return api.get<DisposalPlan>(`/disposal-plans/${id}`);
 }
 
-export async function giveToNeighbor({ api }: Resident, title: string) {
+export async function completeNeighborPickup({ api }: Resident, title: string) {
   const postId = await api.findId('/activity?recordType=share_post', { title });
   const picker = await createUser();
   const { id } = await picker.api.post('/pickup-requests', { postId });

@@ -16,7 +16,7 @@ import {
   typeText,
   waitForIdleNetwork,
 } from '../support';
-import { createPaidPlan, giveToNeighbor, HOUSEHOLD_FEE_ROWS } from './fixtures';
+import { createPaidPlan, completeNeighborPickup, HOUSEHOLD_FEE_ROWS } from './fixtures';
 
 const FORM_URL = '/disposal-plans/new';
 const DEADLINE = '1월 15일 (금)';
@@ -62,7 +62,7 @@ it('clears a household of 12 things in 32 inputs and one payment, and refunds th
 
   await applyInputs(inputs);
   await screen.findByText('지금 할 일');
-  await giveToNeighbor(resident, '자전거');
+  await completeNeighborPickup(resident, '자전거');
 
   expect(inputs).toHaveLength(32);
   expect(await screen.findByText('수수료 5,000원 환불')).toBeOnTheScreen();

@@ -56,7 +56,9 @@ export function isPickupClaimable(pickup: PickupState, now: Date): boolean {
   return isPickupOpen(pickup) && !hasEnded;
 }
 
-/** The resident learns when the date begins, so that they do not wait at home for nobody. */
+/**
+ * The resident is notified when the date begins, so that they do not wait for an unclaimed pickup.
+ */
 export function isPickupUnclaimed(pickup: PickupState, now: Date): boolean {
   return isPickupOpen(pickup) && pickup.pickupDate <= getSeoulDate(now);
 }

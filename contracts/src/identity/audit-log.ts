@@ -90,7 +90,6 @@ export const auditEntrySchema = z.object({
   details: auditDetailsSchema,
   createdAt: instantSchema,
 });
-export type AuditEntry = z.infer<typeof auditEntrySchema>;
 
 export const auditLogQuerySchema = pageQuerySchema.extend({
   operatorId: idSchema.optional(),

@@ -8,8 +8,6 @@ import {
   toSeoulInstant,
 } from '../common/seoul-time.ts';
 
-/** In EUC-KR. Korean carriers cut a longer text, or bill it as a long message. */
-export const MAX_SMS_BYTES = 90;
 export const SMS_ESCALATION_DELAY_MS = 2 * MINUTE_MS;
 export const SMS_LOG_RETENTION_DAY_COUNT = 90;
 

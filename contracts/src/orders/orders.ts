@@ -54,7 +54,6 @@ export const missedCollectionRequestSchema = z.object({
 export type MissedCollectionRequest = z.infer<typeof missedCollectionRequestSchema>;
 
 export const OVERDUE_ANSWERS = ['still_here', 'taken'] as const;
-export type OverdueAnswer = (typeof OVERDUE_ANSWERS)[number];
 
 export const overdueReportSchema = z.object({
   answer: z.enum(OVERDUE_ANSWERS),

@@ -22,7 +22,7 @@ const userMatchSchema = z.object({
   phone: z.string(),
   formerPhone: z.string().nullable(),
   businessName: z.string().nullable(),
-  /** Of the newest address. It tells apart users who have the same name. */
+  /** Of the newest address. It distinguishes users who have the same name. */
   districtCode: districtCodeSchema.nullable(),
   lastActiveAt: instantSchema,
 });

@@ -10,7 +10,7 @@ export function useLeaveConfirmation(hasUnsavedInput: boolean): void {
       return undefined;
     }
 
-    function confirmLeaving(event: Event): void {
+    function confirmNavigation(event: Event): void {
       if (event.cancelable && !event.defaultPrevented && !confirm(t('common.discardTitle'))) {
         event.preventDefault();
       }
@@ -18,13 +18,13 @@ export function useLeaveConfirmation(hasUnsavedInput: boolean): void {
 
     function handleNavigate(event: Event): void {
       if ('navigationType' in event && event.navigationType === 'traverse') {
-        confirmLeaving(event);
+        confirmNavigation(event);
       }
     }
 
     function handleClick(event: Event): void {
       if (event.target instanceof Element && event.target.closest('a:not([target], [download])')) {
-        confirmLeaving(event);
+        confirmNavigation(event);
       }
     }
 

@@ -37,7 +37,7 @@ function listStops() {
   return listItems(crew, '/operator/stops', { districtCode: '11680' });
 }
 
-function lookUp(q) {
+function lookUpStops(q) {
   return getSuccessBody(crew.apiClient.get('/operator/stops/lookup', { districtCode: '11680', q }));
 }
 
@@ -87,7 +87,7 @@ describe('the lookup', () => {
     ['a wrong letter', (number) => `A${number.slice(1)}`, 'similar'],
     ['an unreadable digit', (number) => `${number.slice(4, 11)}?`, 'similar'],
   ])('finds a stop by %s', async (_description, formatText, matchType) => {
-    const result = await lookUp(formatText(order.reservationNo));
+    const result = await lookUpStops(formatText(order.reservationNo));
 
     expect(result.matchType).toBe(matchType);
     expect(result.stops).toContainEqual(
@@ -102,11 +102,11 @@ describe('the lookup', () => {
   ])('answers %s', async (validity, arrange) => {
     await arrange();
 
-    expect((await lookUp(order.reservationNo)).stops).toMatchObject([{ validity }]);
+    expect((await lookUpStops(order.reservationNo)).stops).toMatchObject([{ validity }]);
   });
 
   it('finds nothing for text that is no number', async () => {
-    expect((await lookUp('쇼파 %')).stops).toEqual([]);
+    expect((await lookUpStops('쇼파 %')).stops).toEqual([]);
   });
 
   it('does not find the order of another district', async () => {

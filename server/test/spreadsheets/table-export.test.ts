@@ -33,7 +33,7 @@ it.each(['csv', 'xlsx'])(
   'starts a %s download before the rows end, and stops reading with it',
   async (format) => {
     let isClosed = false;
-    async function* generateEndlessRows() {
+    async function* generateInfiniteRows() {
       try {
         for (let index = 0; ; index += 1) {
           yield index;
@@ -44,7 +44,7 @@ it.each(['csv', 'xlsx'])(
     }
 
     let byteCount = 0;
-    for await (const chunk of createStream(format, generateEndlessRows())) {
+    for await (const chunk of createStream(format, generateInfiniteRows())) {
       byteCount += chunk.length;
       if (byteCount > 20_000) {
         break;

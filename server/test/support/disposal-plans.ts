@@ -66,7 +66,7 @@ export async function reserveItem(testContext, resident, { recordId }) {
   return { picker, request };
 }
 
-export async function giveItem(testContext, resident, item) {
+export async function completeItemPickup(testContext, resident, item) {
   const { picker, request } = await reserveItem(testContext, resident, item);
   await getSuccessBody(postPickupAction(picker, request, 'picked-up'));
   await getSuccessBody(postPickupAction(resident, request, 'picked-up'));

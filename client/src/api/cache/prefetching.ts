@@ -46,7 +46,7 @@ function shouldRefetch(query: Query, isActive: boolean): boolean {
   return error ? !isAccessError(error) : data === undefined;
 }
 
-/** Fetches, in the background, the queries that each response leads to. See `DEPENDENCY_RULES`. */
+/** Prefetches the dependent queries of each response in the background. See `DEPENDENCY_RULES`. */
 export class QueryPrefetcher {
   private readonly sourceHashesByQuery = new WeakMap<Query, Set<string>>();
   private readonly queue = new Map<string, QueryDefinition>();

@@ -36,12 +36,12 @@ import {
   TICKET_LIST_QUERY,
 } from './record-queries';
 
-/** Queries that one part of a response leads to, such as the detail behind a row. */
+/** The dependent queries of one part of a response, such as a row's detail query. */
 export interface Dependency {
   /** That part of the response. When it changes, the queries are out of date. */
   source: unknown;
   queries: QueryDefinition[];
-  /** True for what must be current offline. Other queries only make a screen draw at once. */
+  /** True for data that must be current offline. Other queries only avoid a loading state. */
   isActive: boolean;
 }
 

@@ -50,7 +50,9 @@ function defineDetail(
   return { queryKey: keys.getDetailKey(id), queryFn: () => getRecord(id) };
 }
 
-/** What the screen of each record type draws. `isActive` marks the user's own open record. */
+/**
+ * The queries that each record type's screen renders. `isActive` marks the user's own open record.
+ */
 export const DETAIL_QUERIES: Record<
   RecordType,
   (id: string, isActive: boolean) => QueryDefinition[]

@@ -15,7 +15,7 @@ interface OfferRowProps {
   note?: string;
   /** Shows beside a clock icon, such as the arrival window. */
   timeText?: string;
-  /** Says why the offer cannot be accepted yet. */
+  /** The reason why the offer cannot be accepted yet. */
   warningLabel?: string;
   threadId?: string | null;
   /** Marks the best offer. */

@@ -1,7 +1,7 @@
 import { createContext, type RefObject, useEffect, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
 
-// Leaves room above an error for the label and the control of its field.
+// The margin above an error, for the label and the control of its field.
 const ERROR_TOP_MARGIN = 120;
 
 interface ErrorScroll {

@@ -5,11 +5,11 @@ import {
   type VerifyRequest,
 } from '@holgabun/contracts/identity/auth';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { requestPhoneCode } from '../../api/users';
 import { CodeEntryScreen } from '../../components/code-entry-screen';
-import { Notice, Screen, SubmitButton, TextField } from '../../components/ui';
+import { PhoneField } from '../../components/phone-field';
+import { Notice, Screen, SubmitButton } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useCodeStep } from '../../hooks/use-code-step';
 import { useChangePhone } from '../../hooks/use-profile';
@@ -65,23 +65,11 @@ export function ChangePhoneScreen(): ReactNode {
           caption={t('security.phone.currentCaption')}
         />
       )}
-      <Controller
+      <PhoneField
         control={form.control}
-        name="phone"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('security.phone.newPhone')}
-            hint={t('security.phone.newPhoneHint')}
-            placeholder="010-1234-5678"
-            value={field.value}
-            onChange={(text) => field.onChange(formatPhone(text))}
-            error={fieldState.error?.message}
-            keyboardType="phone-pad"
-            autoComplete="tel"
-            onSubmitEditing={submitPhone}
-          />
-        )}
+        label={t('security.phone.newPhone')}
+        hint={t('security.phone.newPhoneHint')}
+        onSubmitEditing={submitPhone}
       />
       {currentPhone !== '' && (
         <Notice tone="neutral" icon="lock-outline" message={t('security.phone.notice')} />

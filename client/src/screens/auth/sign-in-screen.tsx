@@ -1,21 +1,12 @@
 import { codeRequestSchema } from '@holgabun/contracts/identity/auth';
-import { formatPhone } from '@holgabun/contracts/common/phone';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isConnectionError } from '../../api/api-error';
 import { Logo } from '../../components/logo';
-import {
-  Button,
-  FormError,
-  GradientPanel,
-  Screen,
-  Text,
-  TextField,
-  TextLink,
-} from '../../components/ui';
+import { PhoneField } from '../../components/phone-field';
+import { Button, FormError, GradientPanel, Screen, Text, TextLink } from '../../components/ui';
 import { useScreenRouter } from '../../hooks/use-screen-router';
 import { useRequestCode } from '../../hooks/use-sign-in';
 import { createSubmitHandler, useZodForm } from '../../hooks/use-zod-form';
@@ -44,7 +35,7 @@ export function SignInScreen(): ReactNode {
   const codeMutation = useRequestCode();
 
   const submitPhone = createSubmitHandler(form, async ({ phone }) => {
-    // Someone who went back to check the number continues with the sent code while it is valid.
+    // After back navigation, an unchanged `phone` reuses the sent code while it is valid.
     const isCodeSent = codeMutation.isSuccess && codeMutation.variables.phone === phone;
     if (!isCodeSent || !isPendingCodeValid()) {
       await codeMutation.mutateAsync({ phone });
@@ -76,23 +67,11 @@ export function SignInScreen(): ReactNode {
         </Text>
       </GradientPanel>
       <View className="pt-2">
-        <Controller
+        <PhoneField
           control={form.control}
-          name="phone"
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              label={t('auth.signIn.phone')}
-              hint={t('auth.signIn.phoneHint')}
-              placeholder="010-1234-5678"
-              value={field.value}
-              onChange={(text) => field.onChange(formatPhone(text))}
-              error={fieldState.error?.message}
-              keyboardType="phone-pad"
-              autoComplete="tel"
-              onSubmitEditing={submitPhone}
-            />
-          )}
+          label={t('auth.signIn.phone')}
+          hint={t('auth.signIn.phoneHint')}
+          onSubmitEditing={submitPhone}
         />
       </View>
       <View className="mt-auto flex-row flex-wrap justify-center gap-6 pt-2">

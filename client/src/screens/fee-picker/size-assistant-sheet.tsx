@@ -141,7 +141,7 @@ export function SizeAssistantSheet({
       {visibleTerms.map((term) => (
         <IllustratedHint key={term} drawing={term} text={t(`fees.terms.${term}`)} />
       ))}
-      {/* The other kinds fold away, so that the next question is in view. */}
+      {/* The other kinds collapse, so that the next question is in the viewport. */}
       {variants.length > 1 && (
         <ChoiceCards
           label={t('fees.assistant.variant')}

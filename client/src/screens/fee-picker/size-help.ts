@@ -22,7 +22,7 @@ export interface SizeHelp {
   terms: (typeof TERM_MATCHERS)[number][0][];
 }
 
-/** `rows` share an item name. Returns undefined where the plain list says all there is to say. */
+/** `rows` share an item name. Returns undefined if the assistant would add nothing to the list. */
 export function findSizeHelp(rows: FeeItem[], tableRows: FeeItem[]): SizeHelp | undefined {
   const [item] = rows;
   const rowIds = new Set(rows.map((row) => row.id));
@@ -31,14 +31,14 @@ export function findSizeHelp(rows: FeeItem[], tableRows: FeeItem[]): SizeHelp | 
     variant.rows.some((row) => rowIds.has(row.id)),
   );
   const terms = TERM_MATCHERS.flatMap(([term, usesTerm]) => (rows.some(usesTerm) ? term : []));
-  const isUseful = variants.some(
+  const hasSizeHelp = variants.some(
     ({ axes, rows: [row] }) =>
       terms.length > 0 ||
       row.hasSeveralFees ||
       axes.length > 0 ||
       listSeparateParts(row, tableRows).length > 0,
   );
-  return item && isUseful ? { item, itemRows, variants, terms } : undefined;
+  return item && hasSizeHelp ? { item, itemRows, variants, terms } : undefined;
 }
 
 /** A rate row that was only tapped is the item that the user then measures, and not a second one. */

@@ -9,7 +9,7 @@ interface DictionaryMatch {
   isLoading: boolean;
 }
 
-/** Asks the dictionary's matcher for the rows of `searchText`. Offline there is no result. */
+/** Queries the dictionary's matcher for the rows of `searchText`. Offline there is no result. */
 export function useDictionaryMatch(
   districtCode: string | undefined,
   searchText: string,

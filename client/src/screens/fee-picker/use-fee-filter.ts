@@ -57,7 +57,7 @@ export function useFeeFilter({ feeItems, lines, initialQuery }: FeeFilterOptions
   const matchedItems = (match.result?.feeItemIds ?? []).flatMap(
     (id) => feeItems.find((item) => item.id === id) ?? [],
   );
-  // The dictionary's rows arrive later and go last, so that no row moves under a finger.
+  // The dictionary's rows load later and are appended, which avoids a layout shift.
   const results = localResults && [...new Set([...localResults, ...matchedItems])];
   const isApplianceQuery = match.result?.isAppliance ?? results?.[0]?.isAppliance ?? false;
 

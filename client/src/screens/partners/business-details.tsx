@@ -9,7 +9,7 @@ import { formatRegions } from '../../localization/partner-text';
 export function BusinessDetails({ partner }: { partner: PartnerProfile }): ReactNode {
   const { t } = useTranslation();
   const kindNames = partner.kinds.map((kind) => t(`partners.kinds.${kind}`));
-  const notProvided = t('partners.business.notProvided');
+  const notProvidedText = t('partners.business.notProvided');
   return (
     <Section title={t('partners.business.title')}>
       <Card>
@@ -25,15 +25,15 @@ export function BusinessDetails({ partner }: { partner: PartnerProfile }): React
         <SummaryRow label={t('partners.business.address')} value={partner.businessAddress} />
         <SummaryRow
           label={t('partners.business.phone')}
-          value={formatPhone(partner.businessPhone) || notProvided}
+          value={formatPhone(partner.businessPhone) || notProvidedText}
         />
         <SummaryRow
           label={t('partners.business.email')}
-          value={partner.businessEmail || notProvided}
+          value={partner.businessEmail || notProvidedText}
         />
         <SummaryRow
           label={t('partners.business.mailOrderNo')}
-          value={partner.mailOrderNo || notProvided}
+          value={partner.mailOrderNo || notProvidedText}
         />
         <SummaryRow label={t('partners.business.kinds')} value={kindNames.join(' · ')} />
         <SummaryRow label={t('partners.regions.label')} value={formatRegions(partner.regions)} />

@@ -17,7 +17,7 @@ function openStatus(): void {
   router.push('/partner/status');
 }
 
-/** The frame that the board, a partner's assignments and their earnings share. */
+/** The shared layout of the board, a partner's assignments and their earnings. */
 export function PartnerWorkspace({ href, children }: PartnerWorkspaceProps): ReactNode {
   const { t } = useTranslation();
   const query = usePartnerAccount();

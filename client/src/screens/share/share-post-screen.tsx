@@ -69,7 +69,7 @@ export function SharePostScreen(): ReactNode {
   const id = useRouteId();
   const query = useSharePost(id);
   const isOwner = useCurrentUser().id === query.data?.userId;
-  // Waiting to learn who owns the post would cost its owner a second round trip.
+  // Waiting for the post's ownership would add a second round trip for its owner.
   const requestsQuery = usePostRequests(id, query.isPending || isOwner);
 
   function renderHeaderActions(post: SharePostDetail): ReactNode {

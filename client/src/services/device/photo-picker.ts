@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ImagePicker from 'expo-image-picker';
-import { CAMERA_REFUSAL_KEY } from '../../config/storage-keys';
+import { CAMERA_PERMISSION_DENIED_KEY } from '../../config/storage-keys';
 
 /** `gallery` is the system's photo picker, which needs no permission. */
 export type PhotoSource = 'camera' | 'gallery';
@@ -31,17 +31,18 @@ export const photoPicker: PhotoPicker = {
   async getCameraPermission() {
     const { status, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
     if (status !== 'denied') {
-      await AsyncStorage.removeItem(CAMERA_REFUSAL_KEY);
+      await AsyncStorage.removeItem(CAMERA_PERMISSION_DENIED_KEY);
       return status;
     }
-    // Android reports a first refusal and an expired one-time grant alike, with `canAskAgain`.
-    const isRefused = !canAskAgain || (await AsyncStorage.getItem(CAMERA_REFUSAL_KEY)) === 'true';
-    return isRefused ? 'denied' : 'undetermined';
+    // Android reports a first denial and an expired one-time grant alike, with `canAskAgain`.
+    const isDenied =
+      !canAskAgain || (await AsyncStorage.getItem(CAMERA_PERMISSION_DENIED_KEY)) === 'true';
+    return isDenied ? 'denied' : 'undetermined';
   },
 
   async requestCameraPermission() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    await AsyncStorage.setItem(CAMERA_REFUSAL_KEY, String(!granted));
+    await AsyncStorage.setItem(CAMERA_PERMISSION_DENIED_KEY, String(!granted));
     return granted;
   },
 

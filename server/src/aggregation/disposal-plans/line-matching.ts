@@ -43,7 +43,7 @@ function isLineOfItem(line: OrderLineEntity, item: PlanItemEntity): boolean {
 }
 
 /** A new line is another size of an item, a surcharge of one, or a new item. */
-function adoptLine(state: PlanState, line: OrderLineEntity): void {
+function attachOrderLine(state: PlanState, line: OrderLineEntity): void {
   const isSurcharge = isSurchargeLabel(line.sizeLabel);
   const item = state.items.find((candidate) => {
     const baseLineId = candidate.stickerLines[0]?.id;
@@ -91,7 +91,7 @@ export function matchOrderLines(state: PlanState): void {
   const surcharges = listSurcharges(newLines);
   // A surcharge joins the item of its base line, which can come later in the order.
   for (const line of [...newLines.filter((other) => !surcharges.includes(other)), ...surcharges]) {
-    adoptLine(state, line);
+    attachOrderLine(state, line);
   }
   for (const item of state.items.filter(({ refundKrw }) => refundKrw === null)) {
     const hadLines = item.stickerLines.length > 0;

@@ -36,7 +36,7 @@ import {
 import { PlanStore } from './plan-store.service.ts';
 
 /**
- * Brings a plan in line with the current state of its records. It reads no events, so a repeated,
+ * Synchronizes a plan with the current state of its records. It reads no events, so a repeated,
  * late or reordered call has the same result.
  */
 @Injectable()

@@ -8,7 +8,7 @@ import type { SearchFields } from '@holgabun/contracts/search/search-index';
 import type { Place } from './place.ts';
 import { romanizeName } from './romanization.ts';
 
-// People know their administrative 동 (역삼1동, 성수2가제3동); the table has the legal one.
+// Users enter their administrative 동 (역삼1동, 성수2가제3동); the table has the legal one.
 const ADMINISTRATIVE_NAME_PATTERN = /([가-힣]+?)(\d가)?제?\d[\d.·]*동/;
 
 export function toLegalNeighborhoodName(text: string): string {

@@ -119,7 +119,10 @@ export class OneTimeCodesService implements OnModuleInit {
     await this.dataSource.manager.delete(PhoneLockoutEntity, { updatedAt: beforeLimitPeriod });
   }
 
-  /** A purpose that needs a session or a password has its own lockout, which a stranger cannot start. */
+  /**
+   * A purpose that needs a session or a password has its own lockout, which an anonymous caller
+   * cannot trigger.
+   */
   private hashLockoutKey({ phone, purpose }: CodeTarget): string {
     return this.hashValue(ANONYMOUS_PURPOSES.includes(purpose) ? phone : `${phone} ${purpose}`);
   }

@@ -12,7 +12,10 @@ export const FALLBACK_SMS_TEMPLATE: SmsTemplate = {
   en: 'An update needs your attention. Open the Inbox in the app.',
 };
 
-/** A placeholder is `{date}`, `{*Date}`, `{*Krw}`, `{count}` or `{reservationNo}`. */
+/**
+ * A placeholder is `{date}`, `{*Date}`, `{*Krw}`, `{count}` or `{reservationNo}`.
+ * A text must fit in 90 bytes of EUC-KR. Carriers truncate a longer one, or bill it as a long message.
+ */
 export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
   former_phone_notice: {
     ko: '계정의 휴대폰 번호가 바뀌었어요. 직접 바꾸지 않았다면 고객센터에 알려 주세요.',

@@ -13,7 +13,9 @@ import type { PartnerEntity } from '../accounts/partner.entity.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
 import { PayoutEntity } from './payout.entity.ts';
 
-/** Who is owed a payout and who owes it, read from the accounts or from the payout's encrypted copy. */
+/**
+ * The payee and the debtor of a payout, read from the accounts or from the payout's encrypted copy.
+ */
 @Injectable()
 export class PayoutPartiesService {
   constructor(

@@ -4,7 +4,7 @@ import { buildSeoulDateSql } from '../../platform/database/sql.ts';
 export const MISSING_PAYOUT_SQL = `(payout.status = 'missing'
   OR (payout.status = 'transferred' AND payout."encryptedPayee" IS NOT NULL))`;
 
-/** A condition that holds while the record with the id `idSql` still waits for its money. */
+/** A condition that holds while the record with the id `idSql` has an outstanding payout. */
 export function buildOutstandingPayoutSql(idSql: string): string {
   return `EXISTS (
     SELECT FROM payouts WHERE payouts.id = ${idSql} AND payouts.status IN ('due', 'missing')

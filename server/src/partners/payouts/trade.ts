@@ -6,7 +6,7 @@ import type { Visit } from '@holgabun/contracts/sales/trades';
 /** `title`, `neighborhood` and any `date`. `title` is an item code that the app translates. */
 export type TradeSubject = MessageParams & { title: string };
 
-/** What a sale listing and a clothes pickup have in common. */
+/** The common fields of a sale listing and a clothes pickup. */
 export interface Trade {
   id: string;
   recordType: PayoutRecordType;

@@ -39,7 +39,7 @@ function toBalance({ entryIds, payee, ...balance }: PayableBalance): SettlementB
 }
 
 /**
- * Turns partners' balances into batches. Every transaction that moves entries into or out of a
+ * Creates batches from partners' balances. Every transaction that moves entries into or out of a
  * batch calls `lockAccountChanges`, so it overlaps neither another one nor a purge of the payee.
  */
 @Injectable()

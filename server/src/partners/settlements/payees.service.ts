@@ -23,7 +23,10 @@ export interface PayableBalance extends BalanceRow {
   isClosed: boolean;
 }
 
-/** Who is paid for a partner's work, read from the account or from an encrypted copy that outlives it. */
+/**
+ * The payee of a partner's settlements, read from the account or from an encrypted copy that
+ * outlives it.
+ */
 @Injectable()
 export class PayeesService {
   constructor(

@@ -5,7 +5,7 @@ import { NIL as NIL_UUID } from 'uuid';
 // Requests wait while the event loop handles a batch, and a row can hold a long text.
 const BATCH_SIZE = 25;
 
-// Streams take turns, so that many of them delay a request no more than one does.
+// Batches are serialized, so that many streams delay a request no more than one does.
 const batchQueue = new PQueue({ concurrency: 1 });
 
 /**

@@ -187,7 +187,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
   }
 
   private async storePhoto(ownerId: string, id: string, bytes: Buffer): Promise<PhotoEntity> {
-    // Checked before the conversion too, so that a refusal costs no decoding.
+    // Checked before the conversion too, so that a rejected upload is not decoded.
     await this.quotas.assertBelowDailyLimit(this.dataSource.manager, ownerId, 'photo');
     const image = await convertToJpeg(bytes, PHOTO_LONG_EDGE_PX);
     const thumbnail = await convertToJpeg(image.bytes, THUMBNAIL_LONG_EDGE_PX);

@@ -39,12 +39,12 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
     pendingPayment: request.pendingPayment,
     onPaid,
   });
-  // Holds the quote with the terms that it had when the resident ticked it.
-  const [tickedQuote, setTickedQuote] = useState<Quote>();
+  // A snapshot of the quote, with its terms at the time of selection.
+  const [checkedQuote, setCheckedQuote] = useState<Quote>();
   const quotes = quotesQuery.data ?? [];
   const selectableQuotes = quotes.filter((quote) => !quote.needsConfirmation);
   const selectedQuote = selectableQuotes.find((quote) =>
-    tickedQuote ? hasSameTerms(quote, tickedQuote) : quote.id === request.chosenQuoteId,
+    checkedQuote ? hasSameTerms(quote, checkedQuote) : quote.id === request.chosenQuoteId,
   );
   const isPaying = payment.isBusy || selectMutation.isPending;
 
@@ -54,7 +54,7 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
     } else if (quote.needsConfirmation) {
       showErrorToast(t('carryOut.errors.QUOTE_NEEDS_CONFIRMATION'));
     } else {
-      setTickedQuote(quote);
+      setCheckedQuote(quote);
     }
   }
 
@@ -90,7 +90,7 @@ function QuoteList({ request, hasReturnedPayment, onPaid }: QuoteListProps): Rea
       )}
     </>
   );
-  const changeNotice = tickedQuote && (
+  const changeNotice = checkedQuote && (
     <Notice tone="warning" message={t('carryOut.comparison.quoteChanged')} />
   );
   const payButton = selectedQuote && (

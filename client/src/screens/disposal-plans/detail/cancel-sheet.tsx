@@ -11,7 +11,7 @@ import { formatPlanItem } from '../plan-text';
 
 const OFFER_RECORD_TYPES = ['sale_listing', 'share_post', 'clothes_pickup', 'donation'] as const;
 
-/** Lists every effect of the cancellation before it asks. */
+/** The confirmation lists every effect of the cancellation. */
 export function CancelSheet({
   plan,
   onClose,

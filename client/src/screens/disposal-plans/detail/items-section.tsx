@@ -93,7 +93,7 @@ function ItemRow({ item, href }: { item: PlanItem; href: string | undefined }): 
   const details = listDetails(item, t).join(' · ');
   const pendingAction = item.record?.pendingAction;
   const prompt = pendingAction && t(`activity.pendingActions.${pendingAction}`);
-  const picture = photo ? (
+  const itemImage = photo ? (
     <PhotoThumbnail photo={photo} size={48} icon={icon} />
   ) : (
     <IconCircle icon={icon} tone={isGone(item.status) ? 'success' : 'neutral'} />
@@ -107,7 +107,7 @@ function ItemRow({ item, href }: { item: PlanItem; href: string | undefined }): 
       onPress={() => href && router.push(href)}
       className="flex-row items-center gap-3 py-3 pl-4 pr-3"
     >
-      {!isLargeText && picture}
+      {!isLargeText && itemImage}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text weight="semibold" className="shrink">

@@ -18,7 +18,7 @@ import { ProgressPanel } from './progress-panel';
 import { PutOutSection } from './put-out-section';
 import { RestartButton } from './restart-button';
 
-/** Takes its payment from outside, so that the plan form can hand over one that is under way. */
+/** Receives its payment as a prop, so that the plan form can pass a pending one. */
 export function PlanView({ id, payment }: { id: string; payment: PaymentFlow }): ReactNode {
   const { t } = useTranslation();
   const query = usePlan(id);

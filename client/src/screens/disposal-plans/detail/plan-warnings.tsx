@@ -6,7 +6,7 @@ import { formatDate } from '../../../localization/formatters';
 import { getErrorCodeText } from '../../../localization/messages';
 import { getLocalName } from '../plan-text';
 
-/** What keeps a running plan from meeting its deadline. */
+/** Warnings for an active plan that cannot meet its deadline. */
 export function PlanWarnings({
   plan,
   onRetry,
@@ -16,7 +16,7 @@ export function PlanWarnings({
 }): ReactNode {
   const { t } = useTranslation();
   const { recordError, putOutDate, deadlineDate } = plan;
-  const lateNames = plan.items
+  const lateItemNames = plan.items
     .filter(({ status, record }) => status === 'offered' && record?.recordType !== 'share_post')
     .filter(({ record }) => record?.date && record.date > deadlineDate)
     .map(getLocalName);
@@ -40,10 +40,10 @@ export function PlanWarnings({
           message={t('plans.warnings.latePutOut', { date: formatDate(putOutDate) })}
         />
       )}
-      {lateNames.length > 0 && (
+      {lateItemNames.length > 0 && (
         <Notice
           tone="warning"
-          title={lateNames.join(', ')}
+          title={lateItemNames.join(', ')}
           message={t('plans.warnings.latePickup')}
         />
       )}

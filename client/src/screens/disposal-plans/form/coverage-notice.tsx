@@ -6,7 +6,7 @@ import { formatPlanItem } from '../plan-text';
 import type { PlanForm } from './plan-draft';
 import { isUncovered, type PricedPlan } from './planned-items';
 
-/** Names the items that nobody is bound to collect, and why the district sells no sticker. */
+/** Lists the items without a guaranteed collection, and why the district sells no sticker. */
 export function CoverageNotice({ form, plan }: { form: PlanForm; plan: PricedPlan }): ReactNode {
   const { t } = useTranslation();
   const { stickerStatus, nextPutOutDate } = plan.proposal;

@@ -17,7 +17,7 @@ import type { PlanDraft, PlanForm } from './plan-draft';
 import { listStickerLines, type PricedPlan } from './planned-items';
 import { hasItemsToCarry } from './review-step';
 
-/** The footer stays on screen, so with large text it leaves this room to the content. */
+/** The footer stays on screen, so with large text it leaves this space to the content. */
 function RefundHint({ refundableKrw }: Pick<PricedPlan, 'refundableKrw'>): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();

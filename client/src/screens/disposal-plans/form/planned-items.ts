@@ -62,7 +62,7 @@ function findChosenLines(
   return lines?.length === item.unitLines?.length ? lines : undefined;
 }
 
-function planItem(
+function buildPlannedItem(
   item: DraftItem,
   entry: EntryProposal | undefined,
   hasEWasteVisit: boolean,
@@ -73,8 +73,9 @@ function planItem(
   const optionType =
     optionTypes.find((type) => type === item.chosenOptionType) ?? optionTypes[0] ?? 'sticker';
   const hasFreePickup = optionTypes.includes('e_waste');
-  const canBeLeft = (optionType === 'sale' || optionType === 'share') && !hasFreePickup;
-  const needsSticker = optionTypes.includes('sticker') && (optionType === 'sticker' || canBeLeft);
+  const canRemainUncollected = (optionType === 'sale' || optionType === 'share') && !hasFreePickup;
+  const needsSticker =
+    optionTypes.includes('sticker') && (optionType === 'sticker' || canRemainUncollected);
 
   const findBaseRows = (ids: string[] = []): FeeItem[] =>
     ids.flatMap((id) => rowsById.get(id) ?? []).filter((row) => !row.isSurcharge);
@@ -125,7 +126,7 @@ export function pricePlan(
     })),
   );
   const items = draftItems.map((item) =>
-    planItem(item, entriesById.get(item.entryId), hasEWasteVisit, rowsById),
+    buildPlannedItem(item, entriesById.get(item.entryId), hasEWasteVisit, rowsById),
   );
   return {
     proposal,

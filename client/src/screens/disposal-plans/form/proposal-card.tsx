@@ -64,7 +64,7 @@ function StickerRow({ item, onPress }: { item: PlannedItem; onPress: () => void 
   );
 }
 
-/** Says what happens to an offered item without a sticker if nobody takes it. */
+/** Describes the outcome for an offered item that has no sticker and is not collected. */
 function FallbackRow({ item }: { item: PlannedItem }): ReactNode {
   const { t } = useTranslation();
   if (item.optionType !== 'sale' && item.optionType !== 'share') {

@@ -26,7 +26,7 @@ interface SizeScreenProps {
   onBack: () => void;
 }
 
-/** Asks for the size of one item. One tap answers, unless the fee needs the size assistant. */
+/** Prompts for one item's size. One tap selects it, unless the fee needs the size assistant. */
 export function SizeScreen(props: SizeScreenProps): ReactNode {
   const { item, remainingCount, address, tableRows, onSelect, onSplit } = props;
   const { feeRows, relatedFeeRows } = item;

@@ -10,7 +10,7 @@ import {
   readEntries,
   writeEntry,
 } from './outbox-storage';
-import { findRefusal, sendUndo, sendVisit } from './visit-requests';
+import { findPermanentError, sendUndo, sendVisit } from './visit-requests';
 
 interface OutboxCallbacks {
   onStopChanged: (stop: Stop) => void;
@@ -96,12 +96,12 @@ export class VisitOutbox {
     try {
       await (isUndo ? this.deliverUndo(entry) : this.deliverVisit(entry));
     } catch (error) {
-      const refusal = findRefusal(error);
-      if (!refusal) {
+      const permanentError = findPermanentError(error);
+      if (!permanentError) {
         throw error;
       }
       const status = isUndo ? 'recorded' : 'refused';
-      this.settleEntry(entry, { status, error: refusal, hasWarning: true });
+      this.settleEntry(entry, { status, error: permanentError, hasWarning: true });
     }
   }
 

@@ -88,7 +88,10 @@ export class FeeMatcher {
     }
   }
 
-  /** Reads new labels in short turns of the event loop. Call it before a loop over a whole table. */
+  /**
+   * Parses new labels, and yields to the event loop periodically. Call it before a loop over a
+   * whole table.
+   */
   async prepareRows(rows: readonly FeeLabel[]): Promise<void> {
     let knownLabelCount = this.classificationsByLabel.size;
     for (const row of rows) {

@@ -24,7 +24,7 @@ const QUALIFIER_PATTERN = new RegExp(
   ].join('|'),
   'gu',
 );
-// Laughter and tears, or one held key. As initial consonants they would match by coincidence.
+// Jamo emoticons, or one repeated key. As initial consonants they would match by coincidence.
 const EMOTICON_PATTERN = /^(?:[ㅋㅎ]{2,}|[ㅠㅜ]+|([ㄱ-ㅣ])\1{2,}|ㅇㅇ|ㄴㄴ|ㄷㄷ)$/;
 const STICKER_PATTERN = /(?<=.)(?:스티커|딱지|\bstickers?)\s*값?\s*$/;
 const PARTICLE_PATTERN = /(?<=[가-힣]{2})(?:[은는이가을를도만]요?|요)[?.]*$/;

@@ -62,7 +62,7 @@ function inferResult(
   return 'result' in columns || isDateBlank ? null : 'collected';
 }
 
-/** A time without a date tells no day, so its row counts as undated. */
+/** A row with a time but no date counts as undated. */
 function readVisitDate(text: string): Pick<CollectionRow, 'date' | 'time'> | null {
   return text.replace(TIME_PATTERN, '') ? parseCellDate(text) : { date: null, time: null };
 }
@@ -103,7 +103,10 @@ function getVisitSortKey({ date, time }: CollectionRow): string {
   return `${date ?? ''} ${time ?? ''}`;
 }
 
-/** A crew can come twice. A collection is final, and of two equal results the later one counts. */
+/**
+ * An order can have several results. A collection is final, and of two equal results the later one
+ * counts.
+ */
 function isRowPreferred(row: CollectionRow, otherRow: CollectionRow): boolean {
   if (Boolean(row.failure) !== Boolean(otherRow.failure)) {
     return !row.failure;

@@ -4,7 +4,7 @@ import { queryRows } from '../../../platform/database/sql.ts';
 import type { OrderLineEntity } from '../../orders/order.entity.ts';
 
 const MAX_MATCH_COUNT = 10;
-/** Older finished orders would make a near match of many a number that was never sold. */
+/** Older finished orders would produce near matches for many numbers that were never issued. */
 const SIMILAR_MATCH_DAY_COUNT = 30;
 
 export type StopRow = Omit<Stop, 'items' | 'photos' | 'validity'>;

@@ -6,7 +6,7 @@ import { toPricedItem } from '../../orders/order-responses.ts';
 import type { OrderEntity } from '../../orders/order.entity.ts';
 
 /**
- * A result can wait on a phone without a signal while the resident changes the order. It applies
+ * A result can stay in a phone's offline outbox while the resident changes the order. It applies
  * only to an open line that has not grown since, and a failure only to the date that the crew saw.
  */
 export function isResultApplicable(

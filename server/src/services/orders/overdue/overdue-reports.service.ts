@@ -17,7 +17,7 @@ import { loadLines } from '../order-lines.ts';
 import { OrderStatusService } from '../order-status.service.ts';
 import { OrderEntity } from '../order.entity.ts';
 
-/** A clerk has this long to contradict a resident who reports that the items were taken. */
+/** The period in which a clerk can override a resident's report that the items were taken. */
 const TAKEN_CONFIRMATION_PERIOD_MS = 7 * DAY_MS;
 
 function assertOverdue(order: OrderEntity, today: string): void {
@@ -31,7 +31,7 @@ function assertOverdue(order: OrderEntity, today: string): void {
   }
 }
 
-/** Takes the resident's word on an order that has no result after its expected date. */
+/** Accepts the resident's report on an order that has no result after its expected date. */
 @Injectable()
 export class OverdueReportsService implements OnModuleInit {
   constructor(
