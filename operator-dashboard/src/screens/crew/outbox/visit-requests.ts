@@ -15,7 +15,7 @@ const RETRYABLE_CODES: ErrorCode[] = [
 ];
 
 /** Returns the response of an error that a retry would only repeat. */
-export function findRefusal(error: unknown): ErrorResponse | undefined {
+export function findPermanentError(error: unknown): ErrorResponse | undefined {
   const response = error instanceof ApiError ? error.response : undefined;
   return response && !RETRYABLE_CODES.includes(response.code) ? response : undefined;
 }
@@ -31,7 +31,7 @@ async function attachPhoto(entry: OutboxEntry, result: LineResult): Promise<Line
     const { id } = await uploadStopPhoto(entry.stopId, decodePhoto(photo), idempotencyKey);
     return { ...result, failure: { ...result.failure, photoIds: [id] } };
   } catch (error) {
-    if (findRefusal(error)) {
+    if (findPermanentError(error)) {
       return result;
     }
     throw error;
