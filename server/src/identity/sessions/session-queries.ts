@@ -2,20 +2,23 @@ import type { EntityManager } from 'typeorm';
 import { prepareStatement, queryRows } from '../../platform/database/sql.ts';
 
 interface SessionUserRow {
+  tokenHash: string;
   userId: string;
   lastActiveAt: Date;
 }
 
 // Every request runs this statement, and the query builder would cost more than a short request's handler.
 const SESSION_USER_STATEMENT = prepareStatement(`
-  SELECT "userId", "lastActiveAt" FROM sessions JOIN users ON users.id = "userId"
-  WHERE "tokenHash" = $1 AND "expiresAt" > $2`);
+  SELECT "tokenHash", "userId", "lastActiveAt" FROM sessions JOIN users ON users.id = "userId"
+  WHERE "tokenHash" = ANY($1) AND "expiresAt" > $2`);
 
-export async function findSessionUser(
+/** Returns the session of each of `tokenHashes` at its index, or undefined for an invalid token. */
+export async function findSessionUsers(
   manager: EntityManager,
-  tokenHash: string,
+  tokenHashes: readonly string[],
   now: Date,
-): Promise<SessionUserRow | undefined> {
-  const [row] = await queryRows<SessionUserRow>(manager, SESSION_USER_STATEMENT, [tokenHash, now]);
-  return row;
+): Promise<(SessionUserRow | undefined)[]> {
+  const rows = await queryRows<SessionUserRow>(manager, SESSION_USER_STATEMENT, [tokenHashes, now]);
+  const rowsByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
+  return tokenHashes.map((tokenHash) => rowsByTokenHash.get(tokenHash));
 }

@@ -1,19 +1,27 @@
 import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { SESSION_LIFETIME_MS } from '@holgabun/contracts/identity/session-lifetime';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import { DataSource, type EntityManager, LessThanOrEqual, Not } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { generateToken, hashToken } from '../../platform/crypto/tokens.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import type { PersonalDataProvider } from '../../platform/personal-data-provider.ts';
 import { UsersService } from '../users/users.service.ts';
-import { findSessionUser } from './session-queries.ts';
+import { findSessionUsers } from './session-queries.ts';
 import { SessionEntity } from './session.entity.ts';
 
 const ACTIVITY_WRITE_INTERVAL_MS = DAY_MS;
 
 @Injectable()
 export class SessionsService implements OnModuleInit, PersonalDataProvider {
+  // Requests that arrive in one turn of the event loop share a statement. No result is kept.
+  private readonly sessionLoader = new DataLoader(
+    (tokenHashes: readonly string[]) =>
+      findSessionUsers(this.dataSource.manager, tokenHashes, this.clock.now()),
+    { cache: false, batchScheduleFn: setImmediate },
+  );
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -44,7 +52,7 @@ export class SessionsService implements OnModuleInit, PersonalDataProvider {
    */
   async authenticateToken(token: string): Promise<string | null> {
     const now = this.clock.now();
-    const session = await findSessionUser(this.dataSource.manager, hashToken(token), now);
+    const session = await this.sessionLoader.load(hashToken(token));
     if (session && session.lastActiveAt < addDuration(now, -ACTIVITY_WRITE_INTERVAL_MS)) {
       await this.users.recordActivity(this.dataSource.manager, session.userId);
     }

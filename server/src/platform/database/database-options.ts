@@ -19,9 +19,12 @@ function logConnectionError(error: Error): void {
   Logger.warn(`database connection failed: ${error.message}`, 'Database');
 }
 
-/** PostgreSQL would compile the dashboard's statistics on every request. */
-async function disableJit(client: pg.ClientBase): Promise<void> {
-  await client.query('SET jit = off');
+/**
+ * By default PostgreSQL would compile the dashboard's statistics on every request, and start parallel
+ * workers for unions of index lookups, which takes longer than the lookups.
+ */
+async function configurePlanner(client: pg.ClientBase): Promise<void> {
+  await client.query('SET jit = off; SET parallel_setup_cost = 10000');
 }
 
 export function createTypeOrmOptions(config: Config): TypeOrmModuleOptions {
@@ -31,7 +34,7 @@ export function createTypeOrmOptions(config: Config): TypeOrmModuleOptions {
     poolSize: config.databasePoolSize,
     connectTimeoutMS: CONNECTION_TIMEOUT_MS,
     poolErrorHandler: logConnectionError,
-    extra: { types: createTypeParsers(), onConnect: disableJit },
+    extra: { types: createTypeParsers(), onConnect: configurePlanner },
     namingStrategy: new PostgresNamingStrategy(),
     subscribers: [AfterCommitSubscriber],
     autoLoadEntities: true,

@@ -23,13 +23,13 @@ const IS_ASSIGNED_SQL = '"partnerId" = (SELECT id FROM partners WHERE "userId" =
 
 const ASSIGNMENT_SQLS = [
   `SELECT id, 'carry_out_job' AS "recordType", status, status = 'booked' AS "isActive", date,
-     "priceKrw" AS "amountKrw", "createdAt"
+     "priceKrw" AS "amountKrw", "createdAt", replace(items, chr(10), ', ') AS title
    FROM carry_out_requests WHERE ${IS_ASSIGNED_SQL}`,
   `SELECT id, 'sale_job' AS "recordType", status, status = 'accepted' AS "isActive",
-     "collectionDate" AS date, "priceKrw" AS "amountKrw", "createdAt"
+     "collectionDate" AS date, "priceKrw" AS "amountKrw", "createdAt", category AS title
    FROM sale_listings WHERE ${IS_ASSIGNED_SQL}`,
   `SELECT id, 'clothes_job' AS "recordType", status, status = 'booked' AS "isActive",
-     "pickupDate" AS date, "payoutKrw" AS "amountKrw", "createdAt"
+     "pickupDate" AS date, "payoutKrw" AS "amountKrw", "createdAt", '' AS title
    FROM clothes_pickups WHERE ${IS_ASSIGNED_SQL}`,
 ];
 
