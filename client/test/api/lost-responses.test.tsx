@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { disconnectAtRequest } from '../../../../support';
 import { fillRequestUntilDate } from '../carry-out/form-steps';
 import { bookClothesPickup, movePickupToToday } from '../clothes/fixtures';
 import { RESERVATION_NO_PATTERN } from '../orders/fixtures';
@@ -221,7 +222,7 @@ describe('a form with a draft', () => {
 
   it('saves the edited input when the first request never arrived', async () => {
     const account = await openPostForm();
-    setApiReachable(false);
+    disconnectAtRequest('POST /share-posts');
     await pressControl('나눔 올리기');
     await screen.findAllByText(CONNECTION_ERROR);
     await waitForIdleNetwork();

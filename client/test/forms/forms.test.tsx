@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
+import { disconnectAtRequest } from '../../../../support';
 import { addItem, goToPutOutStep } from '../orders/form-steps';
 import { createNeighbor, createPost } from '../share/fixtures';
 import {
@@ -262,7 +263,7 @@ it.each([
 
 it('uploads a failed photo again when its thumbnail is pressed', async () => {
   await renderApp({ account: await createResident(), url: '/share-posts/new' });
-  setApiReachable(false);
+  disconnectAtRequest('POST /photos');
   await pressControl('앨범에서 고르기');
   await screen.findByLabelText('사진 1 다시 올리기');
   setApiReachable(true);

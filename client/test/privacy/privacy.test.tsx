@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { disconnectAtRequest } from '../../../../support';
 import { createPaidOrder } from '../orders/fixtures';
 import {
   createPartner,
@@ -9,7 +10,6 @@ import {
   pressControl,
   readDeviceStorage,
   renderApp,
-  setApiReachable,
   typeText,
 } from '../support';
 
@@ -108,7 +108,7 @@ it('keeps the account when the dialog is declined', async () => {
 it('stays signed in when the request does not reach the server', async () => {
   await renderApp({ account: await createUser(), url: '/settings/delete-account' });
   await screen.findByText('계정은 이렇게 돼요');
-  setApiReachable(false);
+  disconnectAtRequest('DELETE /me');
 
   await confirmDeletion();
 

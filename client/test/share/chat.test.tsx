@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { disconnectAtRequest } from '../../../../support';
 import {
   createOperatorApi,
   dropNextResponse,
@@ -45,7 +46,7 @@ it('shows a message once, as sent, when the server stored it and the response wa
 
 it('keeps an unsent message across a restart and delivers it on resend', async () => {
   const { owner, chatPath, messagesPath } = await openChat();
-  setApiReachable(false);
+  disconnectAtRequest(`POST ${messagesPath}`);
   await sendMessage('7시에 갈게요');
   await screen.findByText('보내지 못했어요');
   setApiReachable(true);
@@ -63,7 +64,7 @@ it('keeps an unsent photo across a restart and delivers it on resend', async () 
   await pressControl('사진 첨부');
   await pressControl('앨범에서 고르기');
   await waitForUpload();
-  setApiReachable(false);
+  disconnectAtRequest(`POST ${messagesPath}`);
   await pressControl('보내기');
   await screen.findByText('보내지 못했어요');
   setApiReachable(true);

@@ -17,6 +17,7 @@ const responseHandlers = new Map<string, ResponseHandler>();
 let requestsController = new AbortController();
 let isConnected = true;
 let isApiReachable = true;
+let disconnectingRoute: string | null = null;
 let pendingRequestCount = 0;
 /** Null unless `pauseNetwork` was called. */
 let pausedRequests: { url: string; resume: () => void }[] | null = null;
@@ -49,6 +50,10 @@ globalThis.fetch = async (input, init) => {
   const request = new Request(input, init);
   const route = `${request.method} ${new URL(request.url).pathname}`;
   sentRequests.push(route);
+  if (route === disconnectingRoute) {
+    disconnectingRoute = null;
+    isApiReachable = false;
+  }
   if (!isConnected || !isApiReachable) {
     throw new TypeError('fetch failed');
   }
@@ -71,6 +76,7 @@ function notifyListener(listener: NetInfoChangeHandler) {
 export function resetNetwork() {
   isConnected = true;
   isApiReachable = true;
+  disconnectingRoute = null;
   pausedRequests = null;
   sentRequests.length = 0;
   responseHandlers.clear();
@@ -105,6 +111,11 @@ export function goOnline() {
 /** With `false`, requests fail while the phone still reports a network. */
 export function setApiReachable(isReachable: boolean) {
   isApiReachable = isReachable;
+}
+
+/** The API is unreachable from the next request to `route` on, so no earlier request disables a button. */
+export function disconnectAtRequest(route: string) {
+  disconnectingRoute = route;
 }
 
 /** The API handles the next request to `route`, such as `POST /orders`, and its response is lost. */
