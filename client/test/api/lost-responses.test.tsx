@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { disconnectAtRequest } from '../../../../support';
 import { fillRequestUntilDate } from '../carry-out/form-steps';
 import { bookClothesPickup, movePickupToToday } from '../clothes/fixtures';
 import { RESERVATION_NO_PATTERN } from '../orders/fixtures';
@@ -10,6 +9,7 @@ import {
   createResident,
   createUser,
   device,
+  disconnectAtRequest,
   dropNextResponse,
   dropResponseAndRepeat,
   getDateFromToday,

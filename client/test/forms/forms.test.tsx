@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
-import { disconnectAtRequest } from '../../../../support';
 import { addItem, goToPutOutStep } from '../orders/form-steps';
 import { createNeighbor, createPost } from '../share/fixtures';
 import {
   createOperatorApi,
   createResident,
   device,
+  disconnectAtRequest,
   GANGNAM_ADDRESS,
   getDateFromToday,
   getPathname,

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { disconnectAtRequest } from '../../../../support';
 import { createPaidOrder } from '../orders/fixtures';
 import {
   createPartner,
   createResident,
   createUser,
   device,
+  disconnectAtRequest,
   openUrl,
   pressControl,
   readDeviceStorage,

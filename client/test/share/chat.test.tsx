@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { disconnectAtRequest } from '../../../../support';
 import {
   createOperatorApi,
+  disconnectAtRequest,
   dropNextResponse,
   goOffline,
   goOnline,
