@@ -99,7 +99,7 @@ test('a wrong size in 세종 is reported, paid for and collected the next day', 
     await moveClock(request, toSeoulInstant(order.putOutDate, '10:00'));
     await openCrewPage(page, '36110');
     await clickStopButton(page, order, '품목별 결과 입력');
-    await getDialog(page).getByLabel('쇼파 1인용 ×1').selectOption('신고한 규격과 다름');
+    await getDialog(page).getByLabel('쇼파 1인용 ×1').selectOption('wrong_size');
     await getDialog(page).getByLabel('실제 규격').selectOption('쇼파 3인용 · 7,000원');
     const photo = { name: 'sofa.png', mimeType: 'image/png', buffer: await page.screenshot() };
     await getDialog(page).getByLabel('사진 찍기').setInputFiles(photo);
@@ -175,7 +175,7 @@ test.describe('at a stop', () => {
       await route.abort();
     });
     await clickStopButton(page, order, '품목별 결과 입력');
-    await getDialog(page).getByRole('combobox').selectOption('현장에 물건 없음');
+    await getDialog(page).getByRole('combobox').selectOption('not_found');
     await Promise.all([page.waitForEvent('requestfailed'), clickDialogButton(page, '결과 저장')]);
 
     await page.unrouteAll();

@@ -113,7 +113,7 @@ test.describe('the fee item form', () => {
     await clickDialogButton(page, '추가');
 
     await expect(getDialog(page).getByLabel('수수료')).toHaveAccessibleDescription(
-      '1,000,000 이하여야 해요.',
+      '1,000,000 이하로 입력해 주세요.',
     );
   });
 

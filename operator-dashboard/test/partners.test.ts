@@ -53,7 +53,7 @@ test('lists a viewed document in the audit log', async ({ page }) => {
 
 test('keeps a check passed after a second click on its button', async ({ page, resident }) => {
   await openNewApplication(page, resident);
-  const checkRow = getDialog(page).getByRole('listitem').filter({ hasText: '신분증 대조' });
+  const checkRow = getDialog(page).getByRole('listitem').filter({ hasText: '신분증 확인' });
   await checkRow.getByRole('button', { name: '일치 확인' }).click();
 
   await checkRow.getByRole('button', { name: '확인 취소' }).click();

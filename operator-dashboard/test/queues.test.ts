@@ -10,7 +10,7 @@ import {
 
 // The sample data leaves at least one record in each of these queues.
 const DECISIONS = [
-  { queue: 'constructionReports', path: '/construction-reports/', action: '수리 기록' },
+  { queue: 'constructionReports', path: '/construction-reports/', action: '승인 기록' },
   { queue: 'priceClaims', path: '/price-claims/', action: '차액 환불' },
   { queue: 'disputes', path: '/disputes/', action: '환불 승인' },
 ];
@@ -38,7 +38,7 @@ test('removes a decided content report from the queue, and keeps it open for a s
 }) => {
   const initialCount = await getQueueCount(page, 'contentReports');
   await openPage(page, '/content-reports/');
-  await openRow(page, '나눔 글');
+  await openRow(page, '무료나눔');
 
   await submitAction(page, '글 내리기', { 사유: '확인 후 처리했어요' });
 
@@ -55,7 +55,7 @@ test('removes a partner from the settlement queue once the transfer is recorded'
   await clickDialogButton(page, '이체 목록 만들기');
   await expect(page.getByRole('button', { name: '이체 목록 내려받기' })).toBeVisible();
   await page.keyboard.press('Escape');
-  await page.getByRole('row', { name: '이체 대기' }).getByRole('button').click();
+  await page.getByRole('row', { name: '이체 예정' }).getByRole('button').click();
   await clickDialogButton(page, '이체 기록');
 
   await page.getByRole('textbox', { name: '메모' }).press('Enter');

@@ -1,4 +1,4 @@
-// Labels of the enum values that both the app and the dashboard show.
+// Labels of the enum values that several of the app, the dashboard and the server's files show.
 
 export const banks = {
   kookmin: 'KB국민은행',
@@ -143,3 +143,150 @@ export const pickupRequestStatuses = {
 };
 
 export const ticketStatuses = { open: '답변 대기', answered: '답변 완료', closed: '종료' };
+
+export const failureReasons = {
+  not_found: '배출 장소에 물건이 없었어요',
+  wrong_size: '신청한 규격과 달랐어요',
+  not_accepted: '수거할 수 없는 품목이에요',
+  other: '현장 사정으로 수거하지 못했어요',
+};
+
+export const statementEntryTypes = {
+  charge: '결제',
+  top_up: '추가 결제',
+  cancellation: '취소 환불',
+  reduction: '변경 환불',
+  adjustment: '조정',
+};
+
+export const recordTypes = {
+  disposal_plan: '한 번에 비우기',
+  order: '대형폐기물',
+  share_post: '무료나눔',
+  pickup_request: '나눔 신청',
+  carry_out: '내려드림',
+  sale_listing: '중고 판매',
+  clothes_pickup: '헌옷 판매',
+  donation: '기부',
+  construction_report: '공사장 폐기물',
+};
+
+export const reportReasons = {
+  payment_demanded: '돈을 요구해요',
+  prohibited_item: '나눌 수 없는 물건이에요',
+  spam: '광고나 도배예요',
+  abuse: '욕설이나 괴롭힘이에요',
+  other: '다른 문제가 있어요',
+};
+
+export const partnerStatuses = {
+  pending: '심사 중',
+  approved: '승인 완료',
+  rejected: '반려',
+  suspended: '활동 정지',
+};
+
+export const partnerChecks = {
+  phone: '휴대폰 본인확인',
+  idDoc: '신분증 확인',
+  record: '성범죄 경력 조회',
+};
+
+export const partnerDocumentTypes = {
+  id_photo: '대표자 신분증',
+  record_consent: '성범죄 경력 조회 동의서',
+};
+
+export const carryOutStatuses = {
+  open: '견적 요청',
+  quoted: '견적 도착',
+  booked: '예약 확정',
+  started: '작업 시작',
+  done: '작업 완료',
+  cancelled: '취소됨',
+  expired: '기간 만료',
+  rescheduled: '일정 변경',
+  extra_charge_paid: '추가 요금 결제',
+  no_show: '미방문 신고',
+  confirmed: '완료 확인',
+  disputed: '문제 신고',
+  price_claimed: '최저가 보상 신청',
+  refunded: '환불 완료',
+};
+
+export const carryOutAccess = {
+  floor: '{{floor}}층',
+  basement: '지하 {{floor}}층',
+  outdoors: '실외',
+  lift: '엘리베이터 있음',
+  stairs: '계단만 있음',
+};
+
+export const extraWork = {
+  title: '추가 작업',
+  needsDismantling: '분해 필요',
+  needsLadderTruck: '사다리차 필요',
+};
+
+export const claimTypes = {
+  price_claim: '최저가 보상',
+  dispute: '문제 신고',
+};
+
+export const claimStatuses = {
+  pending: '검토 중',
+  approved: '승인',
+  rejected: '반려',
+};
+
+const tradeStatuses = {
+  collected: '수거 완료',
+  cancelled: '취소됨',
+  payout_reported_missing: '미입금 신고',
+  missed: '수거 지연',
+  payout_still_due: '입금 기한 연장',
+  payout_written_off: '미지급 종결',
+  payout_resolved: '미입금 해결',
+};
+
+export const saleListingStatuses = {
+  ...tradeStatuses,
+  bidding: '입찰 중',
+  accepted: '판매 확정',
+  closed_no_bid: '입찰 없이 마감',
+  expired: '기간 만료',
+  collection_scheduled: '수거 일정 확정',
+  price_proposed: '가격 조정 요청',
+  price_approved: '가격 조정 동의',
+  price_declined: '가격 조정 거절',
+  released: '낙찰 취소',
+  payout_transferred: '입금 완료',
+  price_withdrawn: '가격 조정 취소',
+};
+
+export const clothesPickupStatuses = {
+  ...tradeStatuses,
+  booked: '예약 완료',
+  paid: '입금 완료',
+  claimed: '파트너 배정',
+  unclaimed: '파트너 없음',
+  released: '배정 취소',
+  rescheduled: '날짜 변경',
+  weight_corrected: '무게 정정',
+};
+
+export const donationStatuses = {
+  booked: '예약 완료',
+  collected: '수거 완료',
+  receipted: '영수증 발급',
+  rescheduled: '날짜 변경',
+  receipt_voided: '영수증 발급 취소',
+  cancelled: '취소됨',
+};
+
+export const constructionStatuses = {
+  submitted: '신고 접수',
+  accepted: '구청 승인',
+  rejected: '반려',
+  withdrawn: '철회',
+};

@@ -16,7 +16,7 @@ function translateCode(t: TFunction, code: ErrorCode, params: object = {}): stri
 }
 
 export function translateFieldError(t: TFunction, { code, limit }: FieldError): string {
-  return translateCode(t, code, { limit });
+  return translateCode(t, code, { limit: limit?.toLocaleString('en-US') });
 }
 
 export function translateError(t: TFunction, error: Error): string {

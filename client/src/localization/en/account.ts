@@ -12,7 +12,6 @@ export const account: Translation<typeof korean> = {
     payout_written_off: 'The payment of {{amountKrw}} was closed unpaid. See the reason.',
     payout_resolved: 'Holgabun has confirmed the payment.',
   },
-  statuses: {},
   banks: labels.banks,
   payout: {
     title: 'Payout account',

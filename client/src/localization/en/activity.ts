@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { activity as korean } from '../ko/activity';
 import type { Translation } from '../translation';
 
@@ -7,17 +8,7 @@ export const activity: Translation<typeof korean> = {
   states: { all: 'All', active: 'Active', finished: 'Past' },
   typeFilter: 'Service',
   allTypes: 'All services',
-  types: {
-    disposal_plan: 'Clear it all',
-    order: 'Sticker',
-    share_post: 'Free share',
-    pickup_request: 'Pickup request',
-    carry_out: 'Carry-out',
-    sale_listing: 'Sale',
-    clothes_pickup: 'Clothes',
-    donation: 'Donation',
-    construction_report: 'Construction',
-  },
+  types: labels.recordTypes,
   pendingActions: {
     pay: 'Finish paying',
     put_out: 'Put it out with the number on it',

@@ -8,14 +8,12 @@ export const addresses: Translation<typeof korean> = {
     DISTRICT_NOT_RECOGNIZED: 'Include the district, as in 152 Teheran-ro, Gangnam-gu, Seoul.',
     ADDRESS_LIMIT_REACHED: 'You can save up to {{limit}} addresses.',
     ADDRESS_INCOMPLETE: 'Add a building or lot number to the address so that it can be found.',
-    PUT_OUT_DATE_UNAVAILABLE: 'Nothing can be put out here on that date. Choose another date.',
     STICKERS_NOT_ON_SALE: 'This district is not selling stickers in the app at the moment.',
   },
   notifications: {
     order_date_moved:
       'Your put-out date was moved. Put out {{itemName}} in {{neighborhood}} on {{date}} instead of {{previousDate}}.',
   },
-  statuses: {},
   title: 'Address book',
   description: 'Fees and nearby free items follow the address you select.',
   savedAddresses: 'Saved addresses',

@@ -6,8 +6,6 @@ export const chat: Translation<typeof korean> = {
     CHAT_BLOCKED: 'You can’t exchange messages with this person.',
     CHAT_RECIPIENT_DELETED: 'This account was deleted, so it can’t receive messages.',
   },
-  notifications: {},
-  statuses: {},
   title: 'Chat',
   titleWithUnread: 'Chat ({{count}})',
   closed: 'This chat has ended.',

@@ -1,10 +1,9 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { clothes as korean } from '../ko/clothes';
 import type { Translation } from '../translation';
 
 export const clothes: Translation<typeof korean> = {
   errors: {
-    INVALID_WEIGHT: 'Enter a weight above 0, such as 12.5.',
-    PICKUP_DATE_TOO_EARLY: 'That date is too early. Choose a later one.',
     PICKUP_DATE_NOT_REACHED:
       'You can record this from {{date}}. To come sooner, the date must be moved first.',
     PICKUP_DATE_TOO_LATE: 'Choose a date within 90 days.',
@@ -21,22 +20,7 @@ export const clothes: Translation<typeof korean> = {
     clothes_cancelled: 'The clothes pickup on {{date}} was cancelled.',
   },
   statuses: {
-    clothes_pickup: {
-      booked: 'Booked',
-      collected: 'Collected',
-      paid: 'Paid',
-      cancelled: 'Cancelled',
-      claimed: 'Partner assigned',
-      unclaimed: 'No partner',
-      released: 'Partner released',
-      rescheduled: 'Date changed',
-      payout_reported_missing: 'Payment reported missing',
-      missed: 'Pickup missed',
-      payout_still_due: 'Payment still due',
-      payout_written_off: 'Closed unpaid',
-      weight_corrected: 'Weight corrected',
-      payout_resolved: 'Payment resolved',
-    },
+    clothes_pickup: labels.clothesPickupStatuses,
     clothes_job: { payout_due: 'Check payout' },
   },
   title: 'Sell clothes',

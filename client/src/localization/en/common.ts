@@ -1,3 +1,4 @@
+import { sharedErrors } from '@holgabun/contracts/common/english-errors';
 import type { common as korean } from '../ko/common';
 import type { Translation } from '../translation';
 
@@ -85,39 +86,13 @@ export const common: Translation<typeof korean> = {
     message: 'Your drafts are saved. Please try again.',
   },
   errors: {
+    ...sharedErrors,
     NETWORK_UNAVAILABLE: 'Can’t reach the server. Check your internet connection.',
     REQUEST_TIMEOUT: 'This is taking too long. Please try again.',
-    VALIDATION_FAILED: 'Please check what you entered.',
     UNAUTHENTICATED: 'You were signed out. Please sign in again.',
-    FORBIDDEN: 'This account can’t do that.',
-    NOT_FOUND: 'This was deleted or isn’t available to you.',
-    INVALID_STATUS_TRANSITION: 'The status has changed, so this can’t be done now.',
-    ALREADY_EXISTS: 'This has already been added.',
     IDEMPOTENCY_KEY_REUSED:
       'This was not saved, because your earlier attempt reached us. Sending it again submits it separately.',
     PAYLOAD_TOO_LARGE: 'This is too large to send.',
-    RATE_LIMITED: 'Too many requests. Try again in a moment.',
-    INTERNAL_ERROR: 'Something went wrong. Try again in a moment.',
-    SERVICE_UNAVAILABLE: 'The service is unavailable. Try again in a moment.',
-    REQUIRED: 'This is required.',
-    INVALID_VALUE: 'Please check this field.',
     INVALID_NUMBER: 'Enter a valid number.',
-    INVALID_DATE: 'Please check the date.',
-    INVALID_CHARACTER: 'This contains a character that can’t be used.',
-    INVALID_PHONE: 'Enter a Korean mobile number.',
-    INVALID_TAX_ID: 'Check the 13 digits of your registration number.',
-    INVALID_ACCOUNT_NO: 'Check the account number.',
-    TOO_SHORT: 'Enter at least {{limit}} characters.',
-    TOO_LONG: 'Use at most {{limit}} characters.',
-    TOO_SMALL: 'Enter {{limit}} or more.',
-    TOO_LARGE: 'Enter {{limit}} or less.',
-    TOO_FEW: 'Add at least {{limit}}.',
-    TOO_MANY: 'You can add up to {{limit}}.',
-    CODE_INCORRECT: 'That code is wrong. Tries left: {{remainingAttemptCount}}.',
-    CODE_EXPIRED: 'That code has expired. Get a new one.',
-    PHONE_LOCKED: 'Too many wrong codes. Try again in {{retryInMinutes}} min.',
-    CODE_RESEND_TOO_SOON: 'You can get one code every {{limit}} seconds.',
-    CODE_DAILY_LIMIT_REACHED: 'You can get up to {{limit}} codes a day.',
-    SMS_UNAVAILABLE: 'We couldn’t send the text. Try again in a moment.',
   },
 };

@@ -16,12 +16,7 @@ export const construction: Translation<typeof korean> = {
     construction_report_rejected: 'Waste report {{reportNo}} was rejected. Open it to see why.',
   },
   statuses: {
-    construction_report: {
-      submitted: 'Filed',
-      accepted: 'Accepted',
-      rejected: 'Rejected',
-      withdrawn: 'Withdrawn',
-    },
+    construction_report: labels.constructionStatuses,
   },
   title: 'Construction waste',
   introduction:

@@ -4,8 +4,6 @@ import type { Translation } from '../translation';
 
 export const dictionary: Translation<typeof korean> = {
   errors: {
-    DICTIONARY_NAME_TAKEN: 'An item with this name already exists.',
-    DICTIONARY_PARENT_INVALID: 'This item cannot be the broader item.',
     STALE_WRITE: 'Someone else changed this first. Open it again.',
     SUGGESTION_LIMIT_REACHED: 'You can suggest up to {{limit}} items a day.',
   },
@@ -13,7 +11,6 @@ export const dictionary: Translation<typeof korean> = {
     dictionary_suggestion_accepted:
       'The item you suggested, {{itemName}}, is now in the dictionary.',
   },
-  statuses: {},
   title: 'Disposal dictionary',
   wasteTypes: labels.wasteTypes,
   search: {

@@ -5,7 +5,6 @@ import type { Translation } from '../translation';
 export const donations: Translation<typeof korean> = {
   errors: {
     TAX_ID_REQUIRED: 'A receipt needs your resident registration number.',
-    RECEIPT_NOT_REQUESTED: 'No receipt was requested for this donation.',
     CHARITY_DETAILS_REQUIRED: 'The charity’s details have not been entered yet.',
   },
   notifications: {
@@ -16,14 +15,7 @@ export const donations: Translation<typeof korean> = {
     donation_cancelled: 'Your donation pickup was cancelled. See the reason.',
   },
   statuses: {
-    donation: {
-      booked: 'Booked',
-      collected: 'Collected',
-      receipted: 'Receipt issued',
-      rescheduled: 'Date changed',
-      receipt_voided: 'Receipt voided',
-      cancelled: 'Cancelled',
-    },
+    donation: labels.donationStatuses,
   },
   title: 'Donate',
   goods: 'Goods',

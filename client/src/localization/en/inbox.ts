@@ -2,9 +2,6 @@ import type { inbox as korean } from '../ko/inbox';
 import type { Translation } from '../translation';
 
 export const inbox: Translation<typeof korean> = {
-  errors: {},
-  notifications: {},
-  statuses: {},
   title: 'Inbox',
   segments: { updates: 'Updates', chats: 'Chats' },
   markAllRead: 'Mark all read',

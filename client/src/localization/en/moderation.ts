@@ -1,10 +1,10 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type { moderation as korean } from '../ko/moderation';
 import type { Translation } from '../translation';
 
 export const moderation: Translation<typeof korean> = {
   errors: { CANNOT_TARGET_SELF: 'You can’t report or block yourself.' },
   notifications: { review_removed: 'Your review of {{date}} was removed for breaking our rules.' },
-  statuses: {},
   menu: 'Report or block',
   report: {
     share_post: 'Report post',
@@ -15,13 +15,7 @@ export const moderation: Translation<typeof korean> = {
   removedReview:
     'This review was removed for breaking our rules. It doesn’t count towards the rating.',
   reason: 'What is the problem?',
-  reasons: {
-    payment_demanded: 'Asking for money',
-    prohibited_item: 'Prohibited item',
-    spam: 'Advertising or spam',
-    abuse: 'Abuse or harassment',
-    other: 'Something else',
-  },
+  reasons: labels.reportReasons,
   reasonRequired: 'Choose a reason.',
   note: 'Details (optional)',
   noteHint: 'They won’t be told who reported them.',

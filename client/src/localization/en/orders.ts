@@ -4,12 +4,9 @@ import type { Translation } from '../translation';
 
 export const orders: Translation<typeof korean> = {
   errors: {
-    FEE_ITEM_UNAVAILABLE: 'An item is no longer in the fee table. Please choose it again.',
-    PUT_OUT_DATE_TOO_EARLY: 'Choose tomorrow or a later date.',
     PUT_OUT_DATE_TOO_LATE: 'Choose a date within {{limit}} days.',
     SURCHARGE_WITHOUT_BASE: 'An extra charge needs the base fee of the same item in your order.',
     MISSED_COLLECTION_TOO_EARLY: 'You can report this once the expected date has passed.',
-    ORDER_LINE_COLLECTED: 'An item that has been collected can’t be removed.',
     ORDER_TOTAL_CHANGED: 'A fee changed, so you were not charged. The new total is {{totalKrw}}.',
   },
   notifications: {
@@ -249,12 +246,7 @@ export const orders: Translation<typeof korean> = {
   failure: {
     note: 'Crew’s note: {{note}}',
     sizeCorrection: 'The crew found: {{label}}',
-    reasons: {
-      not_found: 'The item was not at the spot',
-      wrong_size: 'The size differs from the order',
-      not_accepted: 'The district does not take this item',
-      other: 'There was a problem on site',
-    },
+    reasons: labels.failureReasons,
     advice: {
       not_found: 'Choose a new date and put it out again, or cancel for a refund.',
       wrong_size:

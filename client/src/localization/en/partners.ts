@@ -6,9 +6,7 @@ export const partners: Translation<typeof korean> = {
   visitTime: '{{date}}, {{time}}',
   timeWindows: labels.timeWindows,
   errors: {
-    TIME_WINDOW_ENDED: 'That time has passed. Choose a later one.',
     PARTNER_NOT_APPROVED: 'Only partners approved for this service can do this.',
-    PARTNER_CHECKS_INCOMPLETE: 'Approval needs all three checks.',
     INVALID_BUSINESS_NO: 'Check the 10 digits of the business number.',
     BUSINESS_NO_IN_USE:
       'Another partner has this business number. If it is yours, contact support.',
@@ -29,12 +27,7 @@ export const partners: Translation<typeof korean> = {
     clothes_job_posted: 'There is a new clothes pickup in your area.',
   },
   statuses: {
-    partner: {
-      pending: 'Under review',
-      approved: 'Approved',
-      rejected: 'Declined',
-      suspended: 'Suspended',
-    },
+    partner: labels.partnerStatuses,
   },
   title: 'Partner',
   verified: 'Verified',
@@ -102,9 +95,9 @@ export const partners: Translation<typeof korean> = {
     underReview: 'In review',
     notChecked: 'Not checked',
     notPassed: 'Not passed',
-    phone: { title: 'Mobile identity', description: 'Confirmed by SMS code' },
-    idDoc: { title: 'ID document', description: 'Name and birth date compared' },
-    record: { title: 'Sex-offence record', description: 'Checked with signed consent' },
+    phone: { title: labels.partnerChecks.phone, description: 'Confirmed by SMS code' },
+    idDoc: { title: labels.partnerChecks.idDoc, description: 'Name and birth date compared' },
+    record: { title: labels.partnerChecks.record, description: 'Checked with signed consent' },
   },
   introduction: {
     title: 'Get jobs near you',
@@ -136,11 +129,11 @@ export const partners: Translation<typeof korean> = {
   },
   documents: {
     id_photo: {
-      title: 'Representative’s ID',
+      title: labels.partnerDocumentTypes.id_photo,
       hint: 'A resident card, driver’s licence or residence card. Cover the last 7 digits of the number.',
     },
     record_consent: {
-      title: 'Consent to the sex-offence record check',
+      title: labels.partnerDocumentTypes.record_consent,
       hint: 'Holgabun’s form below, signed by the representative. We don’t accept a criminal-record certificate from the police.',
     },
     consentForm: {

@@ -10,7 +10,6 @@ export const payments: Translation<typeof korean> = {
   notifications: {
     payment_returned: 'We refunded {{amountKrw}} that arrived after your request had closed.',
   },
-  statuses: {},
   pay: 'Pay {{amount}}',
   payAgain: 'Retry paying {{amount}}',
   submitFree: 'Submit for free',

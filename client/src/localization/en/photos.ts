@@ -2,13 +2,6 @@ import type { photos as korean } from '../ko/photos';
 import type { Translation } from '../translation';
 
 export const photos: Translation<typeof korean> = {
-  errors: {
-    PHOTO_UNREADABLE: 'One photo can’t be opened. Remove it and try again.',
-    PHOTO_TOO_MANY_PIXELS: 'That photo is too large. The limit is {{limit}} megapixels.',
-    PHOTO_UNAVAILABLE: 'A photo is no longer available. Remove the photos and add them again.',
-  },
-  notifications: {},
-  statuses: {},
   label: 'Photos',
   optionalLabel: 'Photos (optional)',
   required: 'Add at least one photo.',

@@ -2,9 +2,6 @@ import type { privacy as korean } from '../ko/privacy';
 import type { Translation } from '../translation';
 
 export const privacy: Translation<typeof korean> = {
-  errors: {},
-  notifications: {},
-  statuses: {},
   headline: 'We keep only what we need',
   introduction: 'We never collect your phone’s location, your contacts or advertising data.',
   storedTitle: 'What we store',

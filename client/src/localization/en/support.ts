@@ -3,7 +3,6 @@ import type { support as korean } from '../ko/support';
 import type { Translation } from '../translation';
 
 export const support: Translation<typeof korean> = {
-  errors: {},
   notifications: {
     support_ticket_answered: 'Support answered your inquiry.',
     support_ticket_expired:

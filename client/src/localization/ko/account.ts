@@ -10,7 +10,6 @@ export const account = {
     payout_written_off: '{{amountKrw}} 대금이 입금 없이 종결됐어요. 사유를 확인해 주세요.',
     payout_resolved: '홀가분이 입금을 확인했어요.',
   },
-  statuses: {},
   banks: labels.banks,
   payout: {
     title: '입금 계좌',

@@ -1,20 +1,12 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const activity = {
   title: '이용 내역',
   stateFilter: '진행 상태',
   states: { all: '전체', active: '진행 중', finished: '지난 내역' },
   typeFilter: '서비스 종류',
   allTypes: '모든 서비스',
-  types: {
-    disposal_plan: '한 번에 비우기',
-    order: '대형폐기물',
-    share_post: '무료나눔',
-    pickup_request: '나눔 신청',
-    carry_out: '내려드림',
-    sale_listing: '중고 판매',
-    clothes_pickup: '헌옷 판매',
-    donation: '기부',
-    construction_report: '공사장 폐기물',
-  },
+  types: labels.recordTypes,
   pendingActions: {
     pay: '결제를 마쳐 주세요',
     put_out: '예약번호를 붙여 내놓아 주세요',

@@ -4,14 +4,12 @@ export const addresses = {
     DISTRICT_NOT_RECOGNIZED: '시·군·구부터 입력해 주세요. 예) 서울 강남구 테헤란로 152',
     ADDRESS_LIMIT_REACHED: '주소는 {{limit}}개까지 저장할 수 있어요.',
     ADDRESS_INCOMPLETE: '찾아갈 수 있도록 주소에 건물 번호나 번지를 넣어 주세요.',
-    PUT_OUT_DATE_UNAVAILABLE: '이 동네에서는 배출할 수 없는 날이에요. 다른 날짜를 골라 주세요.',
     STICKERS_NOT_ON_SALE: '이 지역은 지금 앱에서 배출 신고를 받지 않아요.',
   },
   notifications: {
     order_date_moved:
       '{{neighborhood}} {{itemName}} 배출일을 옮겼어요. {{previousDate}} 대신 {{date}}에 내놓아 주세요.',
   },
-  statuses: {},
   title: '주소 관리',
   description: '수수료와 근처 나눔은 현재 주소 기준이에요.',
   savedAddresses: '저장한 주소',

@@ -3,8 +3,6 @@ export const chat = {
     CHAT_BLOCKED: '메시지를 주고받을 수 없는 상대예요.',
     CHAT_RECIPIENT_DELETED: '탈퇴한 사용자에게는 메시지를 보낼 수 없어요.',
   },
-  notifications: {},
-  statuses: {},
   title: '채팅',
   titleWithUnread: '채팅 ({{count}})',
   closed: '종료된 대화예요.',

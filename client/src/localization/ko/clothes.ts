@@ -1,7 +1,7 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const clothes = {
   errors: {
-    INVALID_WEIGHT: '0보다 큰 무게를 숫자로 입력해 주세요. 예) 12.5',
-    PICKUP_DATE_TOO_EARLY: '예약할 수 없는 날짜예요. 더 늦은 날짜를 골라 주세요.',
     PICKUP_DATE_NOT_REACHED:
       '{{date}}부터 기록할 수 있어요. 더 일찍 가려면 수거일을 먼저 바꿔야 해요.',
     PICKUP_DATE_TOO_LATE: '90일 안의 날짜를 골라 주세요.',
@@ -19,22 +19,7 @@ export const clothes = {
     clothes_cancelled: '{{date}} 헌옷 수거가 취소됐어요.',
   },
   statuses: {
-    clothes_pickup: {
-      booked: '예약 완료',
-      collected: '수거 완료',
-      paid: '입금 완료',
-      cancelled: '취소됨',
-      claimed: '파트너 배정',
-      unclaimed: '파트너 없음',
-      released: '배정 취소',
-      rescheduled: '날짜 변경',
-      payout_reported_missing: '미입금 신고',
-      missed: '수거 지연',
-      payout_still_due: '입금 기한 연장',
-      payout_written_off: '미지급 종결',
-      weight_corrected: '무게 정정',
-      payout_resolved: '미입금 해결',
-    },
+    clothes_pickup: labels.clothesPickupStatuses,
     clothes_job: { payout_due: '입금 확인 필요' },
   },
   title: '헌옷 판매',

@@ -16,12 +16,7 @@ export const construction = {
       '공사장 폐기물 신고({{reportNo}})가 반려됐어요. 사유를 확인해 주세요.',
   },
   statuses: {
-    construction_report: {
-      submitted: '신고 접수',
-      accepted: '구청 승인',
-      rejected: '반려',
-      withdrawn: '철회',
-    },
+    construction_report: labels.constructionStatuses,
   },
   title: '공사장 폐기물 신고',
   introduction: '인테리어나 집수리에서 나오는 5톤 미만의 폐기물은 내놓기 전에 구청에 신고해요.',

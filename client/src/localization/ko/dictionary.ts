@@ -2,15 +2,12 @@ import * as labels from '@holgabun/contracts/common/korean-labels';
 
 export const dictionary = {
   errors: {
-    DICTIONARY_NAME_TAKEN: '같은 이름의 품목이 이미 있어요.',
-    DICTIONARY_PARENT_INVALID: '상위 품목으로 쓸 수 없는 품목이에요.',
     STALE_WRITE: '다른 사람이 먼저 수정했어요. 다시 열어 주세요.',
     SUGGESTION_LIMIT_REACHED: '품목 제안은 하루에 {{limit}}건까지 보낼 수 있어요.',
   },
   notifications: {
     dictionary_suggestion_accepted: '제안해 주신 ‘{{itemName}}’ 품목을 이제 사전에서 볼 수 있어요.',
   },
-  statuses: {},
   title: '배출 사전',
   wasteTypes: labels.wasteTypes,
   search: {

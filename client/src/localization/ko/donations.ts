@@ -3,7 +3,6 @@ import * as labels from '@holgabun/contracts/common/korean-labels';
 export const donations = {
   errors: {
     TAX_ID_REQUIRED: '영수증을 받으려면 주민등록번호가 필요해요.',
-    RECEIPT_NOT_REQUESTED: '영수증을 신청하지 않은 기부예요.',
     CHARITY_DETAILS_REQUIRED: '기부 단체 정보가 아직 등록되지 않았어요.',
   },
   notifications: {
@@ -15,14 +14,7 @@ export const donations = {
     donation_cancelled: '기부 수거가 취소됐어요. 사유를 확인해 주세요.',
   },
   statuses: {
-    donation: {
-      booked: '예약 완료',
-      collected: '수거 완료',
-      receipted: '영수증 발급',
-      rescheduled: '날짜 변경',
-      receipt_voided: '영수증 발급 취소',
-      cancelled: '취소됨',
-    },
+    donation: labels.donationStatuses,
   },
   title: '기부',
   goods: '기부 물품',

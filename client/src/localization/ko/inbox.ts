@@ -1,7 +1,4 @@
 export const inbox = {
-  errors: {},
-  notifications: {},
-  statuses: {},
   title: '소식',
   segments: { updates: '알림', chats: '채팅' },
   markAllRead: '모두 읽음',

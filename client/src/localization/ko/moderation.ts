@@ -1,7 +1,8 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const moderation = {
   errors: { CANNOT_TARGET_SELF: '나 자신은 신고하거나 차단할 수 없어요.' },
   notifications: { review_removed: '{{date}}에 쓴 후기가 운영 정책에 따라 삭제됐어요.' },
-  statuses: {},
   menu: '신고 및 차단',
   report: {
     share_post: '글 신고',
@@ -11,13 +12,7 @@ export const moderation = {
   },
   removedReview: '운영 정책에 따라 삭제된 후기예요. 평점에 반영되지 않아요.',
   reason: '어떤 문제가 있나요?',
-  reasons: {
-    payment_demanded: '돈을 요구해요',
-    prohibited_item: '나눌 수 없는 물건이에요',
-    spam: '광고나 도배예요',
-    abuse: '욕설이나 괴롭힘이에요',
-    other: '다른 문제가 있어요',
-  },
+  reasons: labels.reportReasons,
   reasonRequired: '신고 사유를 골라 주세요.',
   note: '자세한 내용 (선택)',
   noteHint: '누가 신고했는지 상대에게 알리지 않아요.',

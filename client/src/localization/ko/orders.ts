@@ -2,12 +2,9 @@ import * as labels from '@holgabun/contracts/common/korean-labels';
 
 export const orders = {
   errors: {
-    FEE_ITEM_UNAVAILABLE: '수수료표에서 빠진 품목이 있어요. 품목을 다시 골라 주세요.',
-    PUT_OUT_DATE_TOO_EARLY: '배출일은 내일부터 고를 수 있어요.',
     PUT_OUT_DATE_TOO_LATE: '배출일은 {{limit}}일 안으로 골라 주세요.',
     SURCHARGE_WITHOUT_BASE: '추가 요금 항목은 같은 품목의 기본 항목과 함께 신청해 주세요.',
     MISSED_COLLECTION_TOO_EARLY: '수거 예정일이 지난 뒤에 신고할 수 있어요.',
-    ORDER_LINE_COLLECTED: '이미 수거한 품목은 뺄 수 없어요.',
     ORDER_TOTAL_CHANGED:
       '수수료가 바뀌어서 결제하지 않았어요. 새 합계 {{totalKrw}}을 확인해 주세요.',
   },
@@ -244,12 +241,7 @@ export const orders = {
   failure: {
     note: '담당자 메모: {{note}}',
     sizeCorrection: '현장에서 확인한 규격: {{label}}',
-    reasons: {
-      not_found: '배출 장소에 물건이 없었어요',
-      wrong_size: '신청한 규격과 달랐어요',
-      not_accepted: '수거할 수 없는 품목이에요',
-      other: '현장 사정으로 수거하지 못했어요',
-    },
+    reasons: labels.failureReasons,
     advice: {
       not_found: '배출일을 바꿔 다시 내놓거나, 취소하고 환불받을 수 있어요.',
       wrong_size:

@@ -4,9 +4,7 @@ export const partners = {
   visitTime: '{{date}} {{time}}',
   timeWindows: labels.timeWindows,
   errors: {
-    TIME_WINDOW_ENDED: '이미 지난 시간대예요. 다른 시간을 골라 주세요.',
     PARTNER_NOT_APPROVED: '이 서비스의 승인을 받은 파트너만 이용할 수 있어요.',
-    PARTNER_CHECKS_INCOMPLETE: '세 가지 확인을 모두 마쳐야 승인할 수 있어요.',
     INVALID_BUSINESS_NO: '사업자등록번호 10자리를 다시 확인해 주세요.',
     BUSINESS_NO_IN_USE:
       '다른 파트너가 등록한 사업자등록번호예요. 본인 번호라면 고객센터로 연락해 주세요.',
@@ -27,12 +25,7 @@ export const partners = {
     clothes_job_posted: '활동 지역에 새 헌옷 수거 요청이 올라왔어요.',
   },
   statuses: {
-    partner: {
-      pending: '심사 중',
-      approved: '승인 완료',
-      rejected: '반려',
-      suspended: '활동 정지',
-    },
+    partner: labels.partnerStatuses,
   },
   title: '파트너',
   verified: '신원 확인',
@@ -98,9 +91,9 @@ export const partners = {
     underReview: '확인 중',
     notChecked: '미확인',
     notPassed: '미통과',
-    phone: { title: '휴대폰 본인확인', description: '대표자의 휴대폰으로 인증해요' },
-    idDoc: { title: '신분증 확인', description: '이름과 생년월일을 대조해요' },
-    record: { title: '성범죄 경력 조회', description: '동의서를 받아 조회해요' },
+    phone: { title: labels.partnerChecks.phone, description: '대표자의 휴대폰으로 인증해요' },
+    idDoc: { title: labels.partnerChecks.idDoc, description: '이름과 생년월일을 대조해요' },
+    record: { title: labels.partnerChecks.record, description: '동의서를 받아 조회해요' },
   },
   introduction: {
     title: '가까운 일감을 받아 보세요',
@@ -130,11 +123,11 @@ export const partners = {
   },
   documents: {
     id_photo: {
-      title: '대표자 신분증',
+      title: labels.partnerDocumentTypes.id_photo,
       hint: '주민등록증, 운전면허증, 외국인등록증 중 하나를 올려 주세요. 등록번호 뒷자리는 가려 주세요.',
     },
     record_consent: {
-      title: '성범죄 경력 조회 동의서',
+      title: labels.partnerDocumentTypes.record_consent,
       hint: '아래 홀가분 양식에 대표자가 서명해서 올려 주세요. 경찰서에서 떼는 범죄경력 회보서는 받지 않아요.',
     },
     consentForm: {

@@ -7,7 +7,6 @@ export const payments = {
   notifications: {
     payment_returned: '마감된 신청에 뒤늦게 결제된 {{amountKrw}}을 환불했어요.',
   },
-  statuses: {},
   pay: '{{amount}} 결제하기',
   payAgain: '{{amount}} 다시 결제하기',
   submitFree: '무료로 신청하기',

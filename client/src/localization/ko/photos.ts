@@ -1,11 +1,4 @@
 export const photos = {
-  errors: {
-    PHOTO_UNREADABLE: '열 수 없는 사진이 있어요. 그 사진을 지우고 다시 시도해 주세요.',
-    PHOTO_TOO_MANY_PIXELS: '사진이 너무 커요. {{limit}}메가픽셀까지 올릴 수 있어요.',
-    PHOTO_UNAVAILABLE: '쓸 수 없는 사진이 있어요. 사진을 지우고 다시 추가해 주세요.',
-  },
-  notifications: {},
-  statuses: {},
   label: '사진',
   optionalLabel: '사진 (선택)',
   required: '사진을 1장 이상 추가해 주세요.',

@@ -1,7 +1,4 @@
 export const privacy = {
-  errors: {},
-  notifications: {},
-  statuses: {},
   headline: '꼭 필요한 정보만 보관해요',
   introduction: '기기의 위치, 연락처, 광고용 정보는 수집하지 않아요.',
   storedTitle: '보관하는 정보',

@@ -1,7 +1,6 @@
 import * as labels from '@holgabun/contracts/common/korean-labels';
 
 export const support = {
-  errors: {},
   notifications: {
     support_ticket_answered: '문의에 답변이 도착했어요.',
     support_ticket_expired:

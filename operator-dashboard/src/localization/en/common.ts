@@ -3,6 +3,7 @@ import type * as korean from '../ko/common';
 
 export const common: typeof korean.common = {
   banks: labels.banks,
+  timeWindows: labels.timeWindows,
   all: 'All',
   back: 'Back',
   close: 'Close',

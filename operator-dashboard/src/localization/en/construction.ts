@@ -15,12 +15,7 @@ export const construction: typeof korean.construction = {
   weightKg: '{{weightKg, number}} kg',
   transport: 'Transport',
   vehicleNo: 'Vehicle no.',
-  statuses: {
-    submitted: 'Submitted',
-    accepted: 'Accepted',
-    rejected: 'Rejected',
-    withdrawn: 'Withdrawn',
-  },
+  statuses: labels.constructionStatuses,
   transportMethods: labels.transportMethods,
   wasteTypes: labels.constructionWasteTypes,
   accept: {

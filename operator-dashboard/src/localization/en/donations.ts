@@ -21,13 +21,7 @@ export const donations: typeof korean.donations = {
     clothes: 'Clothes donation',
     books: 'Book donation',
   },
-  statuses: {
-    booked: 'Booked',
-    awaiting_valuation: 'Awaiting valuation',
-    collected: 'Collected',
-    receipted: 'Receipt issued',
-    cancelled: 'Cancelled',
-  },
+  statuses: { ...labels.donationStatuses, awaiting_valuation: 'Awaiting valuation' },
   collect: {
     label: 'Mark collected',
     title: 'When was it collected?',
@@ -40,7 +34,6 @@ export const donations: typeof korean.donations = {
     description: 'The donor is notified and sees the reason.',
     success: 'The donation was cancelled.',
   },
-  events: { rescheduled: 'Date changed', receipt_voided: 'Receipt voided' },
   reschedule: {
     label: 'Move the date',
     title: 'When should the pickup be?',

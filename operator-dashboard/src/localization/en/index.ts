@@ -16,6 +16,7 @@ export * from './orders';
 export * from './overview';
 export * from './partners';
 export * from './payments';
+export * from './record-types';
 export * from './settlements';
 export * from './shell';
 export * from './statements';

@@ -13,19 +13,7 @@ export const moderation: typeof korean.moderation = {
     resolved: 'Resolved',
     dismissed: 'Dismissed',
   },
-  targetTypes: {
-    share_post: 'Share post',
-    chat_message: 'Chat message',
-    review: 'Review',
-    user: 'User',
-  },
-  reasons: {
-    payment_demanded: 'Asked for money',
-    prohibited_item: 'Prohibited item',
-    spam: 'Spam',
-    abuse: 'Abuse',
-    other: 'Other',
-  },
+  reasons: labels.reportReasons,
   removePost: {
     label: 'Remove the post',
     title: 'Remove this post?',

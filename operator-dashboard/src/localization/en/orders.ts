@@ -13,7 +13,6 @@ export const orders: typeof korean.orders = {
   failureNote: 'Note to the resident (optional)',
   statuses: {
     ...labels.orderStatuses,
-    overdue: 'Overdue',
     reported_still_here: 'Resident: still here',
     reported_taken: 'Resident: it was taken',
   },
@@ -29,12 +28,7 @@ export const orders: typeof korean.orders = {
       'The resident is notified and sees the reason. If the put-out date has passed, they can choose a new one or cancel.',
     success: 'The order was reopened.',
   },
-  failureReasons: {
-    not_found: 'Item not found',
-    wrong_size: 'Wrong size',
-    not_accepted: 'Item not accepted',
-    other: 'Other',
-  },
+  failureReasons: labels.failureReasons,
   collect: {
     label: 'Mark collected',
     title: 'Mark this order collected?',

@@ -32,22 +32,10 @@ export const partners: typeof korean.partners = {
   recordClear: 'No record',
   recordNotClear: 'Not eligible',
   checksIncomplete: 'Approval needs all three checks.',
-  statuses: {
-    pending: 'Pending',
-    approved: 'Approved',
-    rejected: 'Rejected',
-    suspended: 'Suspended',
-  },
+  statuses: labels.partnerStatuses,
   kinds: labels.partnerKinds,
-  documentTypes: {
-    id_photo: 'ID photo',
-    record_consent: 'Consent form',
-  },
-  checkNames: {
-    phone: 'Mobile identity',
-    idDoc: 'ID document',
-    record: 'Sex-offense record',
-  },
+  documentTypes: labels.partnerDocumentTypes,
+  checkNames: labels.partnerChecks,
   checkHints: {
     phone: 'Confirmed by an SMS code with the application.',
     idDoc: 'Compare this name and birth date with the ID photo.',
@@ -66,10 +54,10 @@ export const partners: typeof korean.partners = {
     success: 'The partner was approved.',
   },
   reject: {
-    label: 'Reject',
-    title: 'Reject this application?',
+    label: 'Decline',
+    title: 'Decline this application?',
     description: 'The partner sees the reason and may apply again.',
-    success: 'The application was rejected.',
+    success: 'The application was declined.',
   },
   pendingChange: 'Requested change',
   currentValue: 'Now: {{value}}',
@@ -87,10 +75,10 @@ export const partners: typeof korean.partners = {
     success: 'The change was approved.',
   },
   rejectChange: {
-    label: 'Reject change',
-    title: 'Reject this change?',
+    label: 'Decline change',
+    title: 'Decline this change?',
     description: 'The partner sees the reason and keeps their current details.',
-    success: 'The change was rejected.',
+    success: 'The change was declined.',
   },
   suspend: {
     label: 'Suspend',

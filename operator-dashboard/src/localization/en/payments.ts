@@ -8,12 +8,6 @@ export const payments: typeof korean.payments = {
   copyProviderRef: 'Copy',
   refundedAmount: 'Refunded',
   clearOrderFilter: 'Showing one order',
-  payableTypes: {
-    order: 'Sticker order',
-    order_amendment: 'Sticker top-up',
-    carry_out: 'Carry-out',
-    extra_charge: 'Carry-out extra charge',
-  },
   statuses: {
     pending: 'Pending',
     paid: 'Paid',

@@ -9,7 +9,7 @@ export const settlements: typeof korean.settlements = {
     'Nothing to settle. A job appears when the customer confirms it, or 72 hours after completion.',
   batches: 'Batches',
   noBatches: 'No batch matches. Export the transfers or try another status.',
-  statuses: { ...labels.settlementStatuses, reserved: 'To transfer', voided: 'Voided' },
+  statuses: labels.settlementStatuses,
   account: 'Bank account',
   hasAccount: 'On file',
   noAccount: 'Missing',
@@ -46,7 +46,7 @@ export const settlements: typeof korean.settlements = {
   },
   nothingExported: {
     title: 'Nothing new to transfer',
-    description: 'If another operator exported first, the batches are under To transfer.',
+    description: 'If another operator exported first, the batches are under Scheduled.',
   },
   record: {
     label: 'Record transfer',
@@ -56,11 +56,11 @@ export const settlements: typeof korean.settlements = {
     success: 'Transfer recorded.',
   },
   void: {
-    label: 'Void',
-    title: 'Void this batch?',
+    label: 'Cancel batch',
+    title: 'Cancel this batch?',
     description:
       'Check first that it was not paid. Its jobs return to the balance, and the partner sees the reason.',
-    success: 'Batch voided.',
+    success: 'Batch cancelled.',
   },
   reverse: {
     label: 'Reverse',
@@ -99,7 +99,6 @@ export const reconciliation: typeof korean.reconciliation = {
   difference: 'Difference',
   differences: 'Differences',
   record: 'Record',
-  recordTypes: { order: 'Sticker', carry_out: 'Carry-out', settlement: 'Settlement' },
   cause: 'Cause',
   allCauses: 'All causes',
   causes: {

@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/statements';
 
 export const statements: typeof korean.statements = {
@@ -20,13 +21,7 @@ export const statements: typeof korean.statements = {
   occurredAt: 'Time',
   reservationNo: 'Reservation no.',
   type: 'Type',
-  types: {
-    charge: 'Charge',
-    top_up: 'Top-up',
-    cancellation: 'Refund of a cancellation',
-    reduction: 'Refund of a change',
-    adjustment: 'Adjustment',
-  },
+  types: labels.statementEntryTypes,
   amount: 'Amount',
   remittances: 'Remittances',
   noRemittances: 'No remittance is recorded.',

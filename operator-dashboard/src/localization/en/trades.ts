@@ -7,35 +7,7 @@ export const trades: typeof korean.trades = {
   date: 'New date',
   timeWindow: 'Time',
   payout: 'Payout',
-  timeWindows: labels.timeWindows,
-  statuses: {
-    bidding: 'Taking bids',
-    accepted: 'Bid accepted',
-    booked: 'Booked',
-    missed: 'Pickup missed',
-    unclaimed: 'No partner',
-    collected: 'Collected',
-    paid: 'Paid',
-    closed_no_bid: 'No bids',
-    expired: 'Expired',
-    cancelled: 'Cancelled',
-  },
-  events: {
-    claimed: 'Partner assigned',
-    released: 'Partner released',
-    rescheduled: 'Date changed',
-    collection_scheduled: 'Collection scheduled',
-    price_proposed: 'Lower price proposed',
-    price_withdrawn: 'Lower price withdrawn',
-    price_approved: 'Lower price agreed',
-    price_declined: 'Lower price declined',
-    weight_corrected: 'Weight corrected',
-    payout_transferred: 'Paid',
-    payout_reported_missing: 'Payment reported missing',
-    payout_resolved: 'Payment confirmed',
-    payout_still_due: 'Payment still due',
-    payout_written_off: 'Payment written off',
-  },
+  statuses: { ...labels.saleListingStatuses, ...labels.clothesPickupStatuses },
   reschedule: {
     label: 'Move the date',
     title: 'When should the pickup be?',
@@ -63,6 +35,7 @@ export const saleListings: typeof korean.saleListings = {
   price: 'Price',
   proposedPrice: 'Proposed price',
   categories: labels.saleCategories,
+  statuses: labels.saleListingStatuses,
 };
 
 export const clothesPickups: typeof korean.clothesPickups = {
@@ -73,6 +46,7 @@ export const clothesPickups: typeof korean.clothesPickups = {
   actualWeight: 'Weight',
   correctedWeight: 'Correct weight (kg)',
   rate: 'Rate per kg',
+  statuses: labels.clothesPickupStatuses,
   newAmount: 'The payout becomes {{amount}}.',
   farFromEstimate:
     'This is far from the seller’s estimate of {{estKg}} kg. Check the decimal point.',
@@ -92,10 +66,6 @@ export const payouts: typeof korean.payouts = {
   transferredAt: 'Transfer recorded',
   notTransferred: 'None',
   reportedAt: 'Reported',
-  recordTypes: {
-    sale_listing: 'Used goods',
-    clothes_pickup: 'Clothes',
-  },
   statuses: {
     due: 'Due',
     transferred: 'Transferred',

@@ -2,6 +2,7 @@ import * as labels from '@holgabun/contracts/common/korean-labels';
 
 export const common = {
   banks: labels.banks,
+  timeWindows: labels.timeWindows,
   all: '전체',
   back: '돌아가기',
   close: '닫기',

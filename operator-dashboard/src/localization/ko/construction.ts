@@ -13,19 +13,14 @@ export const construction = {
   weightKg: '{{weightKg, number}}kg',
   transport: '운반 방법',
   vehicleNo: '차량번호',
-  statuses: {
-    submitted: '처리 대기',
-    accepted: '수리',
-    rejected: '반려',
-    withdrawn: '철회',
-  },
+  statuses: labels.constructionStatuses,
   transportMethods: labels.transportMethods,
   wasteTypes: labels.constructionWasteTypes,
   accept: {
-    label: '수리 기록',
-    title: '구청이 신고를 수리했나요?',
+    label: '승인 기록',
+    title: '구청이 신고를 승인했나요?',
     description: '신고자에게 알림이 가고, 되돌릴 수 없어요.',
-    success: '수리로 기록했어요.',
+    success: '승인으로 기록했어요.',
   },
   reject: {
     label: '반려 기록',

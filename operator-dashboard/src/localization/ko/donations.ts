@@ -20,13 +20,7 @@ export const donations = {
     clothes: '의류 기부',
     books: '도서 기부',
   },
-  statuses: {
-    booked: '수거 예정',
-    awaiting_valuation: '평가 대기',
-    collected: '수거 완료',
-    receipted: '발급 완료',
-    cancelled: '취소',
-  },
+  statuses: { ...labels.donationStatuses, awaiting_valuation: '평가 대기' },
   collect: {
     label: '수거 완료 처리',
     title: '언제 수거했나요?',
@@ -39,7 +33,6 @@ export const donations = {
     description: '기부자에게 알림이 가고 사유가 보여요.',
     success: '기부 신청을 취소했어요.',
   },
-  events: { rescheduled: '날짜 변경', receipt_voided: '영수증 발급 취소' },
   reschedule: {
     label: '날짜 변경',
     title: '언제 수거할까요?',

@@ -12,19 +12,7 @@ export const moderation = {
     resolved: '처리 완료',
     dismissed: '문제없음',
   },
-  targetTypes: {
-    share_post: '나눔 글',
-    chat_message: '채팅 메시지',
-    review: '후기',
-    user: '사용자',
-  },
-  reasons: {
-    payment_demanded: '금전 요구',
-    prohibited_item: '금지 품목',
-    spam: '광고·도배',
-    abuse: '욕설·괴롭힘',
-    other: '기타',
-  },
+  reasons: labels.reportReasons,
   removePost: {
     label: '글 내리기',
     title: '이 나눔 글을 내릴까요?',

@@ -28,12 +28,7 @@ export const orders = {
       '신청자에게 알림이 가고 사유도 보여요. 배출일이 지났으면 신청자가 새 배출일을 고르거나 취소할 수 있어요.',
     success: '수거 예정으로 되돌렸어요.',
   },
-  failureReasons: {
-    not_found: '현장에 물건 없음',
-    wrong_size: '신고한 규격과 다름',
-    not_accepted: '수거할 수 없는 품목',
-    other: '기타',
-  },
+  failureReasons: labels.failureReasons,
   collect: {
     label: '수거 완료 처리',
     title: '수거 완료로 처리할까요?',

@@ -31,22 +31,10 @@ export const partners = {
   recordClear: '해당 없음',
   recordNotClear: '부적격',
   checksIncomplete: '세 가지 확인을 모두 마쳐야 승인할 수 있어요.',
-  statuses: {
-    pending: '심사 대기',
-    approved: '승인',
-    rejected: '반려',
-    suspended: '활동 정지',
-  },
+  statuses: labels.partnerStatuses,
   kinds: labels.partnerKinds,
-  documentTypes: {
-    id_photo: '신분증',
-    record_consent: '조회 동의서',
-  },
-  checkNames: {
-    phone: '휴대폰 본인 확인',
-    idDoc: '신분증 대조',
-    record: '성범죄 경력 조회',
-  },
+  documentTypes: labels.partnerDocumentTypes,
+  checkNames: labels.partnerChecks,
   checkHints: {
     phone: '신청할 때 문자 인증번호로 확인한 번호예요.',
     idDoc: '이름과 생년월일이 신분증과 같은지 확인해 주세요.',

@@ -6,12 +6,6 @@ export const payments = {
   copyProviderRef: '번호 복사',
   refundedAmount: '환불한 금액',
   clearOrderFilter: '신청 한 건만 보는 중',
-  payableTypes: {
-    order: '배출 신청',
-    order_amendment: '배출 추가 결제',
-    carry_out: '내려드림',
-    extra_charge: '내려드림 추가 요금',
-  },
   statuses: {
     pending: '확인 중',
     paid: '결제 완료',

@@ -7,7 +7,7 @@ export const settlements = {
     '정산할 작업이 없어요. 신청자가 완료를 확인하거나 완료 후 72시간이 지나면 여기에 나타나요.',
   batches: '정산 건',
   noBatches: '해당하는 정산 건이 없어요. 이체 목록을 만들거나 다른 상태를 골라 주세요.',
-  statuses: { ...labels.settlementStatuses, reserved: '이체 대기', voided: '취소' },
+  statuses: labels.settlementStatuses,
   account: '정산 계좌',
   hasAccount: '등록',
   noAccount: '미등록',
@@ -45,7 +45,7 @@ export const settlements = {
   },
   nothingExported: {
     title: '새로 이체할 금액이 없어요',
-    description: '다른 운영자가 먼저 만들었다면 이체 대기에서 볼 수 있어요.',
+    description: '다른 운영자가 먼저 만들었다면 이체 예정에서 볼 수 있어요.',
   },
   record: {
     label: '이체 기록',
@@ -97,7 +97,6 @@ export const reconciliation = {
   difference: '차이',
   differences: '차이가 나는 건',
   record: '대상',
-  recordTypes: { order: '배출 신청', carry_out: '내려드림', settlement: '파트너 정산' },
   cause: '원인',
   allCauses: '모든 원인',
   causes: {

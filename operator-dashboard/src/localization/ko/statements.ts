@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const statements = {
   title: '{{district}} 정산서',
   description: '돈이 오간 날을 기준으로 모았어요. 지난달 내역은 바뀌지 않아요.',
@@ -18,13 +20,7 @@ export const statements = {
   occurredAt: '일시',
   reservationNo: '예약번호',
   type: '구분',
-  types: {
-    charge: '결제',
-    top_up: '추가 결제',
-    cancellation: '취소 환불',
-    reduction: '변경 환불',
-    adjustment: '조정',
-  },
+  types: labels.statementEntryTypes,
   amount: '금액',
   remittances: '납부 내역',
   noRemittances: '기록한 납부가 없어요.',

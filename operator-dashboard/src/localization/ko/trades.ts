@@ -6,35 +6,7 @@ export const trades = {
   date: '바꿀 날짜',
   timeWindow: '방문 시간',
   payout: '판매 대금',
-  timeWindows: labels.timeWindows,
-  statuses: {
-    bidding: '입찰 중',
-    accepted: '판매 확정',
-    booked: '수거 예정',
-    missed: '수거 지연',
-    unclaimed: '파트너 없음',
-    collected: '수거 완료',
-    paid: '입금 완료',
-    closed_no_bid: '유찰',
-    expired: '기간 만료',
-    cancelled: '취소',
-  },
-  events: {
-    claimed: '파트너 배정',
-    released: '배정 취소',
-    rescheduled: '날짜 변경',
-    collection_scheduled: '수거 일정 확정',
-    price_proposed: '가격 조정 요청',
-    price_withdrawn: '가격 조정 취소',
-    price_approved: '가격 조정 동의',
-    price_declined: '가격 조정 거절',
-    weight_corrected: '무게 정정',
-    payout_transferred: '입금 완료',
-    payout_reported_missing: '미입금 신고',
-    payout_resolved: '입금 확인',
-    payout_still_due: '입금 기한 연장',
-    payout_written_off: '미지급 종결',
-  },
+  statuses: { ...labels.saleListingStatuses, ...labels.clothesPickupStatuses },
   reschedule: {
     label: '날짜 변경',
     title: '언제 수거할까요?',
@@ -62,6 +34,7 @@ export const saleListings = {
   price: '판매 가격',
   proposedPrice: '조정 요청 가격',
   categories: labels.saleCategories,
+  statuses: labels.saleListingStatuses,
 };
 
 export const clothesPickups = {
@@ -72,6 +45,7 @@ export const clothesPickups = {
   actualWeight: '실제 무게',
   correctedWeight: '정정할 무게 (kg)',
   rate: '1kg 단가',
+  statuses: labels.clothesPickupStatuses,
   newAmount: '판매 대금이 {{amount}}으로 바뀌어요.',
   farFromEstimate: '판매자가 예상한 {{estKg}}kg과 차이가 커요. 소수점을 확인해 주세요.',
   correctWeight: {
@@ -91,10 +65,6 @@ export const payouts = {
   transferredAt: '파트너 송금 기록',
   notTransferred: '기록 없음',
   reportedAt: '신고 일시',
-  recordTypes: {
-    sale_listing: '중고 판매',
-    clothes_pickup: '헌옷 판매',
-  },
   statuses: {
     due: '송금 대기',
     transferred: '송금 완료',

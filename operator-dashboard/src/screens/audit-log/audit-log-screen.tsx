@@ -21,7 +21,7 @@ import { OperatorFilter } from './operator-filter';
 
 function AuditTarget({ entry: { targetType, target } }: { entry: LinkedAuditEntry }): ReactNode {
   const { t } = useTranslation();
-  const label = t(`auditLog.targetTypes.${targetType}`);
+  const label = t(`recordTypes.${targetType}`);
   if (!target) {
     return label;
   }
@@ -44,7 +44,7 @@ export function AuditLogScreen(): ReactNode {
 
   const targetOptions = [
     { value: '', label: t('auditLog.allTargets') },
-    ...AUDIT_TARGET_TYPES.map((value) => ({ value, label: t(`auditLog.targetTypes.${value}`) })),
+    ...AUDIT_TARGET_TYPES.map((value) => ({ value, label: t(`recordTypes.${value}`) })),
   ];
 
   const columns: Column<LinkedAuditEntry>[] = [

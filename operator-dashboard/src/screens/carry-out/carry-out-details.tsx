@@ -14,9 +14,11 @@ import { useFormatters } from '../../hooks/use-formatters';
 
 function formatFloor(t: TFunction, floor: number): string {
   if (floor === 0) {
-    return t('carryOut.outside');
+    return t('carryOut.access.outdoors');
   }
-  return t(floor > 0 ? 'carryOut.floor' : 'carryOut.basementFloor', { floor: Math.abs(floor) });
+  return t(floor > 0 ? 'carryOut.access.floor' : 'carryOut.access.basement', {
+    floor: Math.abs(floor),
+  });
 }
 
 export function CarryOutDetails({ request }: { request: OperatorCarryOut }): ReactNode {
@@ -44,17 +46,17 @@ export function CarryOutDetails({ request }: { request: OperatorCarryOut }): Rea
       <Detail label={t('common.item')}>{request.items}</Detail>
       <Detail label={t('common.address')}>
         <CaptionedText
-          caption={`${formatFloor(t, request.floor)} · ${t(request.hasLift ? 'carryOut.hasLift' : 'carryOut.noLift')}`}
+          caption={`${formatFloor(t, request.floor)} · ${t(request.hasLift ? 'carryOut.access.lift' : 'carryOut.access.stairs')}`}
         >
           {formatFullAddress(request.address)}
         </CaptionedText>
       </Detail>
-      <Detail label={t('carryOut.extraWork')}>
-        {extraWorkNames.map((name) => t(`carryOut.${name}`)).join(' · ')}
+      <Detail label={t('carryOut.extraWork.title')}>
+        {extraWorkNames.map((name) => t(`carryOut.extraWork.${name}`)).join(' · ')}
       </Detail>
       <Detail label={t('carryOut.date')}>
         {formatDate(request.date)}{' '}
-        {request.timeWindow && t(`carryOut.timeWindows.${request.timeWindow}`)}
+        {request.timeWindow && t(`common.timeWindows.${request.timeWindow}`)}
       </Detail>
       <Detail label={t('carryOut.startedAt')}>
         {request.startedAt && formatDateTime(request.startedAt)}

@@ -54,10 +54,7 @@ export function DonationDialog({
       {donation.items.length > 0 && <ValuationTable items={donation.items} />}
       <Timeline
         history={donation.history}
-        statusLabels={{
-          ...t('donations.statuses', { returnObjects: true }),
-          ...t('donations.events', { returnObjects: true }),
-        }}
+        statusLabels={t('donations.statuses', { returnObjects: true })}
       />
     </Dialog>
   );

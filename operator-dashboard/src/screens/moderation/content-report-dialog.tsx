@@ -92,7 +92,7 @@ export function ContentReportDialog({
       actions={actions}
       onClose={onClose}
     >
-      <DetailSection title={t(`moderation.targetTypes.${report.targetType}`)}>
+      <DetailSection title={t(`recordTypes.${report.targetType}`)}>
         <blockquote className="whitespace-pre-line rounded-card bg-background p-4">
           {report.content}
         </blockquote>

@@ -38,7 +38,7 @@ export function ContentReportsScreen(): ReactNode {
       header: t('common.reason'),
       kind: 'compact',
       renderCell: (report) => (
-        <CaptionedText caption={t(`moderation.targetTypes.${report.targetType}`)}>
+        <CaptionedText caption={t(`recordTypes.${report.targetType}`)}>
           {t(`moderation.reasons.${report.reason}`)}
         </CaptionedText>
       ),

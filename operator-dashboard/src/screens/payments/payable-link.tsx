@@ -18,7 +18,7 @@ export function PayableLink({
   const { t } = useTranslation();
   return (
     <RecordAnchor record={{ type: RECORD_TYPES[payableType], id: recordId }}>
-      {t(`payments.payableTypes.${payableType}`)}
+      {t(`recordTypes.${payableType}`)}
     </RecordAnchor>
   );
 }

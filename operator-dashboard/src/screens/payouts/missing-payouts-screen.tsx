@@ -49,7 +49,7 @@ export function MissingPayoutsScreen(): ReactNode {
     },
     {
       header: t('common.service'),
-      renderCell: (payout) => t(`payouts.recordTypes.${payout.recordType}`),
+      renderCell: (payout) => t(`recordTypes.${payout.recordType}`),
     },
     {
       header: t('payouts.collectedAt'),

@@ -29,7 +29,7 @@ export function PayoutDialog({
   const isOutstanding = isPayoutOutstanding(payout);
   return (
     <Dialog
-      title={`${t(`payouts.recordTypes.${payout.recordType}`)} · ${formatMoney(payout.amountKrw)}`}
+      title={`${t(`recordTypes.${payout.recordType}`)} · ${formatMoney(payout.amountKrw)}`}
       badge={<PayoutStatusBadge status={payout.status} />}
       width="medium"
       onClose={onClose}

@@ -50,7 +50,7 @@ export function ReconciliationScreen(): ReactNode {
           prefetch={false}
           className="link"
         >
-          {`${t(`reconciliation.recordTypes.${recordType}`)} ${reservationNo ? formatReservationNo(reservationNo) : id.slice(0, 8)}`}
+          {`${t(`recordTypes.${recordType}`)} ${reservationNo ? formatReservationNo(reservationNo) : id.slice(0, 8)}`}
         </Link>
       ),
     },

@@ -38,9 +38,7 @@ function TicketDetails({ ticket }: { ticket: OperatorTicketDetail }): ReactNode 
         <DetailSection title={t('tickets.record')}>
           <p>
             <CaptionedText caption={record.name}>
-              <RecordAnchor record={record}>
-                {t(`auditLog.targetTypes.${record.type}`)}
-              </RecordAnchor>
+              <RecordAnchor record={record}>{t(`recordTypes.${record.type}`)}</RecordAnchor>
             </CaptionedText>
           </p>
         </DetailSection>

@@ -24,9 +24,10 @@ import { SelectField, TextAreaField, TextField } from '../../components/form-fie
 import { Notice } from '../../components/notice';
 import { PermissionGuard } from '../../components/permission-guard';
 import { PhotoGallery } from '../../components/photo-gallery';
+import { Timeline } from '../../components/timeline';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useZodForm } from '../../hooks/use-zod-form';
-import { PartyDetails, TradeStatusBadge, TradeTimeline, VisitTime } from './trade-details';
+import { PartyDetails, TradeStatusBadge, VisitTime } from './trade-details';
 
 interface PickupDialogProps {
   pickup: OperatorClothesPickupDetail;
@@ -50,7 +51,7 @@ function RescheduleDialog({ pickup, onClose }: PickupDialogProps): ReactNode {
   });
   const options = WINDOW_CHOICES.map((value) => ({
     value,
-    label: t(`trades.timeWindows.${value}`),
+    label: t(`common.timeWindows.${value}`),
   }));
   return (
     <FormDialog
@@ -132,7 +133,7 @@ export function ClothesPickupDialog({ pickup, onClose }: PickupDialogProps): Rea
 
   return (
     <Dialog
-      title={t('payouts.recordTypes.clothes_pickup')}
+      title={t('recordTypes.clothes_pickup')}
       badge={<TradeStatusBadge trade={pickup} />}
       width="medium"
       actions={actions}
@@ -151,7 +152,10 @@ export function ClothesPickupDialog({ pickup, onClose }: PickupDialogProps): Rea
         <Detail label={t('clothesPickups.rate')}>{formatMoney(pickup.ratePerKg)}</Detail>
       </DetailList>
       <PhotoGallery title={t('common.photos')} photos={pickup.scalePhotos} />
-      <TradeTimeline history={pickup.history} />
+      <Timeline
+        history={pickup.history}
+        statusLabels={t('clothesPickups.statuses', { returnObjects: true })}
+      />
     </Dialog>
   );
 }

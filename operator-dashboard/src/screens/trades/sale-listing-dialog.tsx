@@ -16,9 +16,10 @@ import { ReasonButton } from '../../components/dialogs/reason-button';
 import { SelectField, TextAreaField, TextField } from '../../components/form-fields';
 import { PermissionGuard } from '../../components/permission-guard';
 import { PhotoGallery } from '../../components/photo-gallery';
+import { Timeline } from '../../components/timeline';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useZodForm } from '../../hooks/use-zod-form';
-import { PartyDetails, TradeStatusBadge, TradeTimeline, VisitTime } from './trade-details';
+import { PartyDetails, TradeStatusBadge, VisitTime } from './trade-details';
 
 interface ListingDialogProps {
   listing: OperatorSaleListingDetail;
@@ -32,7 +33,7 @@ function RescheduleDialog({ listing, onClose }: ListingDialogProps): ReactNode {
     collectionSlot: listing.collectionSlot ?? 'morning',
     reason: '',
   });
-  const options = TIME_WINDOWS.map((value) => ({ value, label: t(`trades.timeWindows.${value}`) }));
+  const options = TIME_WINDOWS.map((value) => ({ value, label: t(`common.timeWindows.${value}`) }));
   return (
     <FormDialog
       texts={t('trades.reschedule', { returnObjects: true })}
@@ -110,7 +111,10 @@ export function SaleListingDialog({ listing, onClose }: ListingDialogProps): Rea
         <Detail label={t('saleListings.notes')}>{listing.description}</Detail>
       </DetailList>
       <PhotoGallery title={t('common.photos')} photos={listing.photos} />
-      <TradeTimeline history={listing.history} />
+      <Timeline
+        history={listing.history}
+        statusLabels={t('saleListings.statuses', { returnObjects: true })}
+      />
     </Dialog>
   );
 }

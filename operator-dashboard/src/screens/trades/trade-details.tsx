@@ -8,7 +8,6 @@ import { Badge, type Tone } from '../../components/badge';
 import { CaptionedText } from '../../components/captioned-text';
 import { Contact } from '../../components/contact';
 import { Detail } from '../../components/details';
-import { Timeline } from '../../components/timeline';
 import { useFormatters } from '../../hooks/use-formatters';
 import { PayoutStatusBadge } from '../payouts/payout-status-badge';
 
@@ -46,7 +45,7 @@ export function VisitTime({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return (
-    <CaptionedText caption={timeWindow && t(`trades.timeWindows.${timeWindow}`)}>
+    <CaptionedText caption={timeWindow && t(`common.timeWindows.${timeWindow}`)}>
       {formatDate(date)}
     </CaptionedText>
   );
@@ -78,13 +77,4 @@ export function PartyDetails({ trade }: { trade: Trade }): ReactNode {
       </Detail>
     </>
   );
-}
-
-export function TradeTimeline({ history }: Pick<Trade, 'history'>): ReactNode {
-  const { t } = useTranslation();
-  const statusLabels = {
-    ...t('trades.statuses', { returnObjects: true }),
-    ...t('trades.events', { returnObjects: true }),
-  };
-  return <Timeline history={history} statusLabels={statusLabels} />;
 }

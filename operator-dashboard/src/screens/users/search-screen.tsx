@@ -64,9 +64,7 @@ function SearchResults({ users, records, isTruncated }: OperatorSearchResult): R
     {
       header: t('users.record'),
       renderCell: ({ record }) => (
-        <CaptionedText caption={t(`auditLog.targetTypes.${record.type}`)}>
-          {record.name}
-        </CaptionedText>
+        <CaptionedText caption={t(`recordTypes.${record.type}`)}>{record.name}</CaptionedText>
       ),
     },
     {

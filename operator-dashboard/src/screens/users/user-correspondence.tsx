@@ -46,7 +46,7 @@ export function UserReports({ userId }: { userId: string }): ReactNode {
     },
     {
       header: t('moderation.content'),
-      renderCell: ({ targetType }) => t(`moderation.targetTypes.${targetType}`),
+      renderCell: ({ targetType }) => t(`recordTypes.${targetType}`),
     },
     { header: t('common.reason'), renderCell: ({ reason }) => t(`moderation.reasons.${reason}`) },
     {

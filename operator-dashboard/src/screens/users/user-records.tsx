@@ -78,7 +78,7 @@ function RecordTable({ records }: { records: PagedQuery<UserRecord> }): ReactNod
       header: t('users.record'),
       renderCell: (record) => (
         <CaptionedText caption={formatRecordItem(t, record)}>
-          {t(`users.recordTypes.${record.recordType}`)}
+          {t(`recordTypes.${record.recordType}`)}
         </CaptionedText>
       ),
     },
