@@ -121,6 +121,7 @@ export const settlementStatuses: typeof korean.settlementStatuses = {
   transferred: 'Transferred',
   repaid: 'Repaid',
   offset: 'Offset',
+  written_off: 'Written off',
   voided: 'Cancelled',
   reversed: 'Reversed',
 };

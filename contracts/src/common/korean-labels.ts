@@ -114,6 +114,7 @@ export const settlementStatuses = {
   transferred: '이체 완료',
   repaid: '반환 완료',
   offset: '상계 완료',
+  written_off: '반환 면제',
   voided: '취소됨',
   reversed: '이체 취소',
 };
