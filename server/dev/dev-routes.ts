@@ -30,6 +30,7 @@ const signInRequestSchema = z.object({
   phone: phoneSchema,
   displayName: onboardingRequestSchema.shape.displayName.default('홍길동'),
   role: onboardingRequestSchema.shape.role.default('resident'),
+  acceptedTermsVersion: z.string().optional(),
 });
 
 const operatorSignInRequestSchema = z.object({

@@ -19,6 +19,8 @@ import { SAMPLE_OPERATOR, SAMPLE_OPERATOR_NAMES } from './sample-accounts.ts';
 
 export interface UserProfile extends Omit<OnboardingRequest, 'hasAcceptedTerms'> {
   phone: string;
+  /** An earlier version than `TERMS_VERSION` makes the app show the notice of new terms. */
+  acceptedTermsVersion?: string;
 }
 
 /** Signs in without an SMS code. A new account is onboarded with the profile's name and role. */
@@ -26,16 +28,18 @@ export async function signInUser(
   application: INestApplicationContext,
   profile: UserProfile,
 ): Promise<Session> {
-  const { phone, displayName, role } = profile;
+  const { phone, displayName, role, acceptedTermsVersion } = profile;
   const { token, user } = await application.get(SignInService).signInWithPhone(phone);
   if (user.isOnboarded) {
     return { token, user };
   }
-  const onboarding = { displayName, role, hasAcceptedTerms: true };
-  return {
-    token,
-    user: await application.get(UsersService).completeOnboarding(user.id, onboarding),
-  };
+  const manager = application.get(EntityManager);
+  const users = application.get(UsersService);
+  await users.completeOnboarding(user.id, { displayName, role, hasAcceptedTerms: true });
+  if (acceptedTermsVersion) {
+    await manager.update(UserEntity, user.id, { acceptedTermsVersion });
+  }
+  return { token, user: await users.getUser(manager, user.id) };
 }
 
 /** Creates an account named 김하늘 on 테헤란로 whose sign-in asks for confirmation. */

@@ -6,6 +6,8 @@ import { bankAccountSchema } from './bank-account.ts';
 
 /** After this long without a request, an account's number may have a new holder. */
 export const ACCOUNT_IDLE_DURATION_MS = 30 * DAY_MS;
+/** The Korean carriers reassign a cancelled number no sooner than this. */
+export const PHONE_REASSIGNMENT_DELAY_MS = 90 * DAY_MS;
 export const CONFIRMATION_LIFETIME_MS = 30 * MINUTE_MS;
 export const CONFIRMATION_MAX_FAILED_ATTEMPTS = 5;
 /** Without this delay, a session could change the number and receive the payout code there. */

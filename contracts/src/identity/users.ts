@@ -26,6 +26,8 @@ export const userSchema = z.object({
   /** The language of text messages. */
   language: languageSchema.default('ko'),
   isOnboarded: z.boolean(),
+  /** `TERMS_VERSION`, until a user who accepted an earlier version acknowledges it. */
+  pendingTermsVersion: z.string().nullable().default(null),
   taxId: z.string().nullable(),
   bankAccount: maskedBankAccountSchema.nullable(),
   /** Null unless the account is suspended. */
@@ -62,6 +64,10 @@ export const onboardingRequestSchema = onboardingFormSchema.partial({
   hasAcceptedDisclosure: true,
 });
 export type OnboardingRequest = z.infer<typeof onboardingRequestSchema>;
+
+/** `termsVersion` is the version that the app showed, so that an outdated app acknowledges nothing. */
+export const termsAcknowledgementSchema = z.object({ termsVersion: z.literal(TERMS_VERSION) });
+export type TermsAcknowledgement = z.infer<typeof termsAcknowledgementSchema>;
 
 export const updateUserRequestSchema = z.object({
   displayName: displayNameSchema.optional(),

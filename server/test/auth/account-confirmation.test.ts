@@ -4,6 +4,7 @@ import { isCorrectAnswer } from '../../src/aggregation/account-security/confirma
 import { PhoneNumbersService } from '../../src/aggregation/account-security/phone-numbers.service.ts';
 import {
   createResident,
+  generatePhone,
   receiveCode,
   signInOperator,
   signInWithCode,
@@ -16,9 +17,14 @@ import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
 const testContext = createTestContext();
 
-async function createIdleResident(idleDurationMs = 300 * DAY_MS) {
+async function createResidentWithAddress() {
   const resident = await createResident(testContext, { displayName: '김하늘' });
   await createAddress(resident);
+  return resident;
+}
+
+async function createIdleResident(idleDurationMs = 300 * DAY_MS) {
+  const resident = await createResidentWithAddress();
   testContext.clock.advanceBy(idleDurationMs);
   return resident;
 }
@@ -127,6 +133,52 @@ describe('sign-in to an idle account', () => {
     const response = await signInWithCode(testContext, resident.phone);
 
     expect(response.body.code).toBe('ACCOUNT_CONFIRMATION_REQUIRED');
+  });
+});
+
+describe('sign-in to an account that another phone keeps using', () => {
+  async function recordRequestAfter(resident, dayCount) {
+    testContext.clock.advanceBy(dayCount * DAY_MS);
+    await getSuccessBody(resident.apiClient.get('/me'));
+  }
+
+  it('asks for confirmation 90 days after the number was verified', async () => {
+    const resident = await createResidentWithAddress();
+    await recordRequestAfter(resident, 90);
+
+    const response = await signInWithCode(testContext, resident.phone);
+
+    expect(response.body.code).toBe('ACCOUNT_CONFIRMATION_REQUIRED');
+  });
+
+  it('asks for no confirmation after 89 days', async () => {
+    const resident = await createResidentWithAddress();
+    await recordRequestAfter(resident, 89);
+
+    expect((await signInWithCode(testContext, resident.phone)).body.user.id).toBe(resident.id);
+  });
+
+  it('counts the 90 days from the latest sign-in', async () => {
+    const resident = await createResidentWithAddress();
+    await recordRequestAfter(resident, 60);
+    await signInWithCode(testContext, resident.phone);
+    await recordRequestAfter(resident, 60);
+
+    expect((await signInWithCode(testContext, resident.phone)).body.user.id).toBe(resident.id);
+  });
+
+  it('counts the 90 days from a change of number', async () => {
+    const resident = await createResidentWithAddress();
+    await recordRequestAfter(resident, 90);
+    const request = await receiveCode(
+      testContext,
+      '/me/phone/request-code',
+      generatePhone(),
+      resident,
+    );
+    await getSuccessBody(resident.apiClient.put('/me/phone', request));
+
+    expect((await signInWithCode(testContext, request.phone)).body.user.id).toBe(resident.id);
   });
 });
 

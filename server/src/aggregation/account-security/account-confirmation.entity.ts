@@ -3,7 +3,7 @@ import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 export type ConfirmationPurpose = 'sign_in' | 'account_deletion';
 
 /**
- * Exists from the first SMS code for an idle account until a correct answer or a change of number.
+ * Exists from the first SMS code that needs it until a correct answer or a change of number.
  * A new code replaces the token and keeps `failedAttemptCount`.
  */
 @Entity('account_confirmations')

@@ -4,6 +4,7 @@ import {
   type ConfirmAccountRequest,
   CONFIRMATION_LIFETIME_MS,
   CONFIRMATION_MAX_FAILED_ATTEMPTS,
+  PHONE_REASSIGNMENT_DELAY_MS,
 } from '@holgabun/contracts/identity/account-security';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, MoreThan } from 'typeorm';
@@ -41,7 +42,7 @@ function createAnswerError(failedAttemptCount: number): ApiError {
   });
 }
 
-/** Carriers reassign phone numbers, so an SMS code alone does not prove who owns an idle account. */
+/** Carriers reassign phone numbers, so an SMS code alone does not always prove who owns an account. */
 @Injectable()
 export class AccountConfirmationsService implements PersonalDataProvider {
   constructor(
@@ -50,8 +51,13 @@ export class AccountConfirmationsService implements PersonalDataProvider {
     private readonly users: UsersService,
   ) {}
 
-  isIdle(user: UserEntity): boolean {
-    return user.lastActiveAt <= addDuration(this.clock.now(), -ACCOUNT_IDLE_DURATION_MS);
+  /** Activity alone does not prove who holds a number, because a session outlives the number. */
+  mayHaveReassignedPhone(user: UserEntity): boolean {
+    const now = this.clock.now();
+    return (
+      user.lastActiveAt <= addDuration(now, -ACCOUNT_IDLE_DURATION_MS) ||
+      user.phoneVerifiedAt <= addDuration(now, -PHONE_REASSIGNMENT_DELAY_MS)
+    );
   }
 
   /** Call it after the SMS code is verified and outside a transaction, because it commits a token. */
@@ -64,7 +70,8 @@ export class AccountConfirmationsService implements PersonalDataProvider {
       }
       const previous = await manager.findOneBy(AccountConfirmationEntity, { userId: user.id });
       const isRequired =
-        previous !== null || (this.isIdle(user) && (await hasPersonalData(manager, user)));
+        previous !== null ||
+        (this.mayHaveReassignedPhone(user) && (await hasPersonalData(manager, user)));
       if (!isRequired) {
         return null;
       }
@@ -81,7 +88,7 @@ export class AccountConfirmationsService implements PersonalDataProvider {
         CONFIRMATION_MAX_FAILED_ATTEMPTS - confirmation.failedAttemptCount;
       throw new ApiError(
         'ACCOUNT_CONFIRMATION_REQUIRED',
-        'the account is idle; send confirmationToken with its display name or the road of a saved address',
+        'phone may have a new holder; send confirmationToken with the display name or the road of a saved address',
         { params: { confirmationToken, remainingAttemptCount } },
       );
     }

@@ -72,11 +72,15 @@ export class PhoneNumbersService {
     const holder = await this.users.lockUserByPhone(manager, phone);
     const user = await this.users.lockUser(manager, userId);
     await this.confirmations.deleteConfirmation(manager, userId);
+    await this.users.recordPhoneVerification(manager, userId);
     if (holder?.id === userId) {
       return;
     }
     if (holder) {
-      if (!this.confirmations.isIdle(holder) && (await hasPersonalData(manager, holder))) {
+      if (
+        !this.confirmations.mayHaveReassignedPhone(holder) &&
+        (await hasPersonalData(manager, holder))
+      ) {
         throw new FieldRuleError('phone', 'PHONE_IN_USE', 'phone belongs to an active account');
       }
       await this.detachAccount(manager, holder);

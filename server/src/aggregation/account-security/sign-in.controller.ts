@@ -26,7 +26,7 @@ export class SignInController {
   }
 
   @Post('confirm-account')
-  @Operation('Sign in to an idle account with its name or road', sessionSchema)
+  @Operation('Confirm an account with its name or road, and sign in', sessionSchema)
   confirmAccount(
     @Body({ schema: confirmAccountRequestSchema }) request: ConfirmAccountRequest,
   ): Promise<Session> {
@@ -34,7 +34,7 @@ export class SignInController {
   }
 
   @Post('new-account')
-  @Operation('Detach an idle account from the number and start a new one', sessionSchema)
+  @Operation('Detach an unconfirmed account from the number and start a new one', sessionSchema)
   startNewAccount(
     @Body({ schema: newAccountRequestSchema }) { confirmationToken }: NewAccountRequest,
   ): Promise<Session> {

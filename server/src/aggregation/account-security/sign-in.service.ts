@@ -51,7 +51,7 @@ export class SignInService {
     return this.dataSource.transaction(async (manager) => {
       const user = await this.users.lockOrCreateUser(manager, verifiedPhone);
       // The number can have a new holder, whose data the earlier sessions must not read.
-      if (this.confirmations.isIdle(user)) {
+      if (this.confirmations.mayHaveReassignedPhone(user)) {
         await this.phoneNumbers.endSessions(manager, user.id);
       }
       return this.auth.startSession(manager, user.id);

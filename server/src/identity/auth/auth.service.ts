@@ -13,7 +13,9 @@ export class AuthService {
     private readonly users: UsersService,
   ) {}
 
+  /** The caller has verified an SMS code at the user's number. */
   async startSession(manager: EntityManager, userId: string): Promise<Session> {
+    await this.users.recordPhoneVerification(manager, userId);
     const token = await this.sessions.createSession(manager, userId);
     return { token, user: await this.users.getUser(manager, userId) };
   }

@@ -23,6 +23,8 @@ export class UserEntity {
   /** The number before `phoneChangedAt`. Support finds a detached account by it. */
   @Column('text', { nullable: true }) formerPhone: string | null;
   @Column('timestamptz', { nullable: true }) phoneChangedAt: Date | null;
+  /** The latest sign-in or change of number, each of which proves who holds `phone`. */
+  @Column('timestamptz', { default: () => 'now()' }) phoneVerifiedAt: Date;
   @Column('text') role: UserRole;
   @Column('text') displayName: string;
   @Column('text', { default: 'ko' }) language: Language;
@@ -30,6 +32,9 @@ export class UserEntity {
   @Column('timestamptz', { nullable: true }) acceptedTermsAt: Date | null;
   /** The consents that were each given on their own, at `acceptedTermsAt`. */
   @Column('text', { array: true, default: '{}' }) consents: ConsentName[];
+  /** The latest version whose notice the user acknowledged. The original consent stays as given. */
+  @Column('text', { nullable: true }) acknowledgedTermsVersion: string | null;
+  @Column('timestamptz', { nullable: true }) acknowledgedTermsAt: Date | null;
   @Column('bytea', { nullable: true }) encryptedTaxId: Buffer | null;
   @Column('bytea', { nullable: true }) encryptedBankAccount: Buffer | null;
   /** Stays true after the bank account is deleted, so that its replacement still needs a code. */

@@ -37,6 +37,8 @@ export class UsersPersonalDataService implements PersonalDataProvider {
       consents: [],
       acceptedTermsVersion: null,
       acceptedTermsAt: null,
+      acknowledgedTermsVersion: null,
+      acknowledgedTermsAt: null,
       encryptedTaxId: null,
       encryptedBankAccount: null,
       suspensionReason: null,
@@ -46,19 +48,19 @@ export class UsersPersonalDataService implements PersonalDataProvider {
 
   /** The tax ID and the account number stay masked, because the download is an unencrypted file. */
   async exportRecords(manager: EntityManager, userId: string): Promise<Record<string, unknown>> {
-    const user = await this.users.getUser(manager, userId);
-    const { formerPhone, lastActiveAt, consents, acceptedTermsVersion, acceptedTermsAt } =
-      await manager.findOneByOrFail(UserEntity, {
-        id: userId,
-      });
+    const profile = await this.users.getUser(manager, userId);
+    const user = await this.users.getUserEntity(manager, userId);
     return {
       account: {
-        ...user,
-        formerPhone,
-        lastActiveAt,
-        consents,
-        acceptedTermsVersion,
-        acceptedTermsAt,
+        ...profile,
+        formerPhone: user.formerPhone,
+        phoneVerifiedAt: user.phoneVerifiedAt,
+        lastActiveAt: user.lastActiveAt,
+        consents: user.consents,
+        acceptedTermsVersion: user.acceptedTermsVersion,
+        acceptedTermsAt: user.acceptedTermsAt,
+        acknowledgedTermsVersion: user.acknowledgedTermsVersion,
+        acknowledgedTermsAt: user.acknowledgedTermsAt,
       },
     };
   }

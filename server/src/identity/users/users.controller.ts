@@ -1,6 +1,8 @@
 import {
   type OnboardingRequest,
   onboardingRequestSchema,
+  type TermsAcknowledgement,
+  termsAcknowledgementSchema,
   type UpdateUserRequest,
   updateUserRequestSchema,
   type User,
@@ -40,5 +42,14 @@ export class UsersController {
     @Body({ schema: onboardingRequestSchema }) request: OnboardingRequest,
   ): Promise<User> {
     return this.users.completeOnboarding(userId, request);
+  }
+
+  @Post('terms-acknowledgement')
+  @Operation('Acknowledge the notice of new terms', userSchema)
+  acknowledgeTerms(
+    @UserId() userId: string,
+    @Body({ schema: termsAcknowledgementSchema }) { termsVersion }: TermsAcknowledgement,
+  ): Promise<User> {
+    return this.users.acknowledgeTerms(userId, termsVersion);
   }
 }

@@ -23,6 +23,13 @@ import { UserEntity } from './user.entity.ts';
 
 export type Contact = Pick<UserEntity, 'displayName' | 'phone'>;
 
+function findPendingTermsVersion(user: UserEntity): string | null {
+  const isCurrent = [user.acceptedTermsVersion, user.acknowledgedTermsVersion].includes(
+    TERMS_VERSION,
+  );
+  return user.acceptedTermsVersion === null || isCurrent ? null : TERMS_VERSION;
+}
+
 @Injectable()
 export class UsersService {
   constructor(
@@ -48,6 +55,7 @@ export class UsersService {
       displayName: '',
       suspendedAt: deletedUser?.suspendedAt,
       suspensionReason: deletedUser?.suspensionReason,
+      phoneVerifiedAt: now,
       lastActiveAt: now,
       createdAt: now,
     });
@@ -159,6 +167,18 @@ export class UsersService {
     });
   }
 
+  /** A repeat keeps the time of the first acknowledgement. */
+  async acknowledgeTerms(userId: string, termsVersion: string): Promise<User> {
+    const user = await this.getUser(this.dataSource.manager, userId);
+    if (user.pendingTermsVersion !== termsVersion) {
+      return user;
+    }
+    return this.applyChanges(userId, {
+      acknowledgedTermsVersion: termsVersion,
+      acknowledgedTermsAt: this.clock.now(),
+    });
+  }
+
   updateUser(userId: string, { taxId, ...fields }: UpdateUserRequest): Promise<User> {
     const encryptedTaxId = typeof taxId === 'string' ? this.encryption.encrypt(taxId) : taxId;
     return this.applyChanges(userId, { ...fields, encryptedTaxId });
@@ -179,6 +199,10 @@ export class UsersService {
 
   async recordActivity(manager: EntityManager, userId: string): Promise<void> {
     await manager.update(UserEntity, userId, { lastActiveAt: this.clock.now() });
+  }
+
+  async recordPhoneVerification(manager: EntityManager, userId: string): Promise<void> {
+    await manager.update(UserEntity, userId, { phoneVerifiedAt: this.clock.now() });
   }
 
   async setRole(manager: EntityManager, userId: string, role: UserRole): Promise<void> {
@@ -232,6 +256,7 @@ export class UsersService {
       displayName: user.displayName,
       language: user.language,
       isOnboarded: user.acceptedTermsAt !== null,
+      pendingTermsVersion: findPendingTermsVersion(user),
       taxId: taxId && maskTaxId(taxId),
       bankAccount: bankAccount && maskBankAccount(bankAccount),
       suspensionReason: user.suspensionReason,

@@ -1,3 +1,4 @@
+import { TERMS_VERSION } from '@holgabun/contracts/identity/users';
 import { createResident, receiveCode } from '../../support/accounts.ts';
 import { createAddress, MAPO_ADDRESS } from '../../support/addresses.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
@@ -44,6 +45,10 @@ export const ACCOUNT_CASES = [
     'POST /me/onboarding': (caller) => ({
       caller,
       body: { displayName: '하늘', role: 'picker', hasAcceptedTerms: true },
+    }),
+    'POST /me/terms-acknowledgement': (caller) => ({
+      caller,
+      body: { termsVersion: TERMS_VERSION },
     }),
     'PUT /me/bank-account': (caller) => ({
       caller,
