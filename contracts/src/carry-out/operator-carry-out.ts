@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { statusChangeSchema } from '../common/status-history.ts';
 import { extraChargeSchema } from './booking-changes.ts';
 import { carryOutSchema } from './carry-out.ts';
 import { CLAIM_STATUSES, CLAIM_TYPES, claimWithPhotosSchema } from './carry-out-claims.ts';
@@ -27,6 +28,11 @@ export const operatorCarryOutSchema = carryOutSchema.extend({
   isOverdue: z.boolean(),
 });
 export type OperatorCarryOut = z.infer<typeof operatorCarryOutSchema>;
+
+export const operatorCarryOutDetailSchema = operatorCarryOutSchema.extend({
+  history: z.array(statusChangeSchema),
+});
+export type OperatorCarryOutDetail = z.infer<typeof operatorCarryOutDetailSchema>;
 
 export const operatorClaimQuerySchema = pageQuerySchema.extend({
   type: z.enum(CLAIM_TYPES).optional(),

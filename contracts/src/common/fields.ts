@@ -104,3 +104,9 @@ export const photoIdsSchema = z.array(idSchema).max(MAX_PHOTO_COUNT).overwrite(r
 /** The body of an action that records why it was taken, such as a rejection. */
 export const reasonRequestSchema = z.object({ reason: reasonSchema });
 export type ReasonRequest = z.infer<typeof reasonRequestSchema>;
+
+/**
+ * The record as an edit form read it. An update that would replace a value which has changed since
+ * fails with `STALE_WRITE`. The values are only compared, so they are not validated.
+ */
+export const expectedFieldsSchema = z.record(z.string(), z.unknown()).optional();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createIntegerSchema, removeSeparators } from './fields.ts';
+import { createIntegerSchema, expectedFieldsSchema, removeSeparators } from './fields.ts';
 import { createReceiptTextSchema } from '../donations/receipt-text.ts';
 
 const MAX_CLOTHES_RATE_PER_KG = 10_000;
@@ -28,6 +28,7 @@ export type OperatorSettings = z.infer<typeof operatorSettingsSchema>;
 export const updateSettingsRequestSchema = z.object({
   clothesRatePerKg: createIntegerSchema({ min: 1, max: MAX_CLOTHES_RATE_PER_KG }).optional(),
   charity: charitySchema.optional(),
+  expectedFields: expectedFieldsSchema,
 });
 export type UpdateSettingsRequest = z.infer<typeof updateSettingsRequestSchema>;
 

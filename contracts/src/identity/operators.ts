@@ -4,6 +4,7 @@ import { oneTimeCodeSchema } from './auth.ts';
 import {
   createTextSchema,
   districtCodeSchema,
+  expectedFieldsSchema,
   idSchema,
   instantSchema,
   removeDuplicates,
@@ -68,6 +69,7 @@ export const updateOperatorRequestSchema = z
     isEnabled: z.boolean(),
     /** The password of the signed-in operator. A change of `phone` or `password` requires it. */
     editorPassword: passwordSchema,
+    expectedFields: expectedFieldsSchema,
   })
   .partial();
 export type UpdateOperatorRequest = z.infer<typeof updateOperatorRequestSchema>;
