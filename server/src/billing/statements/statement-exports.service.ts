@@ -1,5 +1,6 @@
 import { findDistrict } from '@holgabun/contracts/addresses/districts';
-import type { DistrictTotal, StatementEntryType } from '@holgabun/contracts/billing/statements';
+import type { DistrictTotal } from '@holgabun/contracts/billing/statements';
+import { statementEntryTypes } from '@holgabun/contracts/common/korean-labels';
 import { getSeoulDate, getSeoulTime } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import { DataSource } from 'typeorm';
@@ -9,14 +10,6 @@ import { createTableExport, type ExportColumn } from '../../platform/spreadsheet
 import { StatementsService } from './statements.service.ts';
 
 const EXPORT_PAGE_SIZE = 1000;
-
-const ENTRY_TYPE_LABELS: Record<StatementEntryType, string> = {
-  charge: '결제',
-  top_up: '추가 결제',
-  cancellation: '취소 환불',
-  reduction: '변경 환불',
-  adjustment: '조정',
-};
 
 /** The amount of a total or a remittance has its own column, so that the entries' column can be summed. */
 interface StatementRow {
@@ -121,7 +114,7 @@ export class StatementExportsService {
         const instant = new Date(occurredAt);
         owedKrw += amountKrw;
         yield {
-          label: ENTRY_TYPE_LABELS[type],
+          label: statementEntryTypes[type],
           date: getSeoulDate(instant),
           time: getSeoulTime(instant),
           reservationNo,
