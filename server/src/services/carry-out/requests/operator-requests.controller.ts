@@ -2,6 +2,8 @@ import { type CarryOut, carryOutSchema } from '@holgabun/contracts/carry-out/car
 import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
 import {
   type OperatorCarryOut,
+  type OperatorCarryOutDetail,
+  operatorCarryOutDetailSchema,
   type OperatorCarryOutQuery,
   operatorCarryOutQuerySchema,
   operatorCarryOutSchema,
@@ -36,8 +38,8 @@ export class OperatorRequestsController {
 
   @Get(':id')
   @RequiresPermission('read_records')
-  @Operation('Get a carry-out request', operatorCarryOutSchema)
-  getRequest(@IdParam() id: string): Promise<OperatorCarryOut> {
+  @Operation('Get a carry-out request', operatorCarryOutDetailSchema)
+  getRequest(@IdParam() id: string): Promise<OperatorCarryOutDetail> {
     return this.requests.getRequest(id);
   }
 

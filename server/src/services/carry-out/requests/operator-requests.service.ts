@@ -2,6 +2,7 @@ import { isAcceptingQuotes, isBookingOverdue } from '@holgabun/contracts/carry-o
 import type {
   CarryOutStatusFilter,
   OperatorCarryOut,
+  OperatorCarryOutDetail,
   OperatorCarryOutQuery,
 } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { Page } from '@holgabun/contracts/common/pagination';
@@ -22,6 +23,7 @@ import { NotFoundError } from '../../../platform/http/api-error.ts';
 import { PartnersService } from '../../../partners/accounts/partners.service.ts';
 import { PhotosService, selectPhotos } from '../../../platform/media/photos.service.ts';
 import { UsersService } from '../../../identity/users/users.service.ts';
+import { StatusHistoryService } from '../../../platform/status-history/status-history.service.ts';
 import { toCarryOut } from '../carry-out-responses.ts';
 import { ExtraChargesService } from '../changes/extra-charges.service.ts';
 import { CarryOutRequestEntity } from './carry-out-request.entity.ts';
@@ -53,6 +55,7 @@ export class OperatorRequestsService {
     private readonly extraCharges: ExtraChargesService,
     private readonly partners: PartnersService,
     private readonly photos: PhotosService,
+    private readonly statusHistory: StatusHistoryService,
     private readonly users: UsersService,
   ) {}
 
@@ -67,14 +70,15 @@ export class OperatorRequestsService {
     return { ...page, items: await this.describeRequests(page.items) };
   }
 
-  async getRequest(id: string): Promise<OperatorCarryOut> {
+  async getRequest(id: string): Promise<OperatorCarryOutDetail> {
+    const { manager } = this.dataSource;
     const [request] = await this.describeRequests(
-      await this.dataSource.manager.findBy(CarryOutRequestEntity, { id }),
+      await manager.findBy(CarryOutRequestEntity, { id }),
     );
     if (!request) {
       throw new NotFoundError('carry-out request', id);
     }
-    return request;
+    return { ...request, history: await this.statusHistory.listChanges(manager, id) };
   }
 
   /** Adds both parties, the extra charges and the photos, with one statement for each. */
