@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
 import { AuthModule } from '../../identity/auth/auth.module.ts';
 import { OneTimeCodesModule } from '../../identity/one-time-codes/one-time-codes.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
@@ -18,6 +19,7 @@ import { SignInService } from './sign-in.service.ts';
 @Module({
   imports: [
     TypeOrmModule.forFeature([AccountConfirmationEntity]),
+    AddressesModule,
     AuthModule,
     NotificationsModule,
     OneTimeCodesModule,

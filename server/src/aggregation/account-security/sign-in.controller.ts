@@ -5,8 +5,8 @@ import {
   newAccountRequestSchema,
 } from '@holgabun/contracts/identity/account-security';
 import {
-  type Session,
-  sessionSchema,
+  type SignInResult,
+  signInResultSchema,
   type VerifyRequest,
   verifyRequestSchema,
 } from '@holgabun/contracts/identity/auth';
@@ -20,24 +20,27 @@ export class SignInController {
   constructor(private readonly signIn: SignInService) {}
 
   @Post('verify')
-  @Operation('Sign in with an SMS code', sessionSchema)
-  verifyCode(@Body({ schema: verifyRequestSchema }) request: VerifyRequest): Promise<Session> {
+  @Operation('Sign in with an SMS code', signInResultSchema)
+  verifyCode(@Body({ schema: verifyRequestSchema }) request: VerifyRequest): Promise<SignInResult> {
     return this.signIn.signInWithCode(request);
   }
 
   @Post('confirm-account')
-  @Operation('Confirm an account with its name or road, and sign in', sessionSchema)
+  @Operation('Confirm an account with its name or road, and sign in', signInResultSchema)
   confirmAccount(
     @Body({ schema: confirmAccountRequestSchema }) request: ConfirmAccountRequest,
-  ): Promise<Session> {
+  ): Promise<SignInResult> {
     return this.signIn.signInWithAnswer(request);
   }
 
   @Post('new-account')
-  @Operation('Detach an unconfirmed account from the number and start a new one', sessionSchema)
+  @Operation(
+    'Detach an unconfirmed account from the number and start a new one',
+    signInResultSchema,
+  )
   startNewAccount(
     @Body({ schema: newAccountRequestSchema }) { confirmationToken }: NewAccountRequest,
-  ): Promise<Session> {
+  ): Promise<SignInResult> {
     return this.signIn.startNewAccount(confirmationToken);
   }
 }

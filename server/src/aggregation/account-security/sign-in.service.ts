@@ -1,7 +1,8 @@
 import type { ConfirmAccountRequest } from '@holgabun/contracts/identity/account-security';
-import type { Session, VerifyRequest } from '@holgabun/contracts/identity/auth';
+import type { SignInResult, VerifyRequest } from '@holgabun/contracts/identity/auth';
 import { Injectable } from '@nestjs/common';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
+import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { AuthService } from '../../identity/auth/auth.service.ts';
 import { OneTimeCodesService } from '../../identity/one-time-codes/one-time-codes.service.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
@@ -12,6 +13,7 @@ import { PhoneNumbersService } from './phone-numbers.service.ts';
 export class SignInService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly addresses: AddressesService,
     private readonly auth: AuthService,
     private readonly confirmations: AccountConfirmationsService,
     private readonly oneTimeCodes: OneTimeCodesService,
@@ -19,21 +21,21 @@ export class SignInService {
     private readonly users: UsersService,
   ) {}
 
-  async signInWithCode({ phone, code }: VerifyRequest): Promise<Session> {
+  async signInWithCode({ phone, code }: VerifyRequest): Promise<SignInResult> {
     await this.oneTimeCodes.verifyCode({ phone, purpose: 'sign_in' }, code);
     await this.confirmations.assertNoConfirmationRequired(phone, 'sign_in');
     return this.signInWithPhone(phone);
   }
 
-  async signInWithAnswer(request: ConfirmAccountRequest): Promise<Session> {
+  async signInWithAnswer(request: ConfirmAccountRequest): Promise<SignInResult> {
     const userId = await this.confirmations.verifyAnswer(request, 'sign_in');
     return this.dataSource.transaction(async (manager) => {
       await this.users.lockUser(manager, userId);
-      return this.auth.startSession(manager, userId);
+      return this.startSession(manager, userId);
     });
   }
 
-  async startNewAccount(confirmationToken: string): Promise<Session> {
+  async startNewAccount(confirmationToken: string): Promise<SignInResult> {
     const phone = await this.dataSource.transaction(async (manager) => {
       const { user } = await this.confirmations.lockConfirmation(
         manager,
@@ -47,14 +49,19 @@ export class SignInService {
   }
 
   /** Starts a session without any check, and creates the number's account the first time. */
-  signInWithPhone(verifiedPhone: string): Promise<Session> {
+  signInWithPhone(verifiedPhone: string): Promise<SignInResult> {
     return this.dataSource.transaction(async (manager) => {
       const user = await this.users.lockOrCreateUser(manager, verifiedPhone);
       // The number can have a new holder, whose data the earlier sessions must not read.
       if (this.confirmations.mayHaveReassignedPhone(user)) {
         await this.phoneNumbers.endSessions(manager, user.id);
       }
-      return this.auth.startSession(manager, user.id);
+      return this.startSession(manager, user.id);
     });
+  }
+
+  private async startSession(manager: EntityManager, userId: string): Promise<SignInResult> {
+    const session = await this.auth.startSession(manager, userId);
+    return { ...session, addresses: await this.addresses.listAllAddresses(manager, userId) };
   }
 }
