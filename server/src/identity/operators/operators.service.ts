@@ -12,6 +12,7 @@ import {
 } from '@holgabun/contracts/identity/permissions';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { assertExpectedFields } from '../../platform/database/stale-write.ts';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.ts';
@@ -121,7 +122,7 @@ export class OperatorsService {
     id: string,
     request: UpdateOperatorRequest,
   ): Promise<Operator> {
-    const { editorPassword, ...changes } = request;
+    const { editorPassword, expectedFields, ...changes } = request;
     const { password, ...fields } = changes;
     if (password !== undefined || fields.phone !== undefined) {
       await this.verifyEditorPassword(editorId, editorPassword);
@@ -134,6 +135,7 @@ export class OperatorsService {
         assertOwnAccessKept(editor, request);
       }
       const operator = await lockRecord(manager, OperatorEntity, { id }, 'operator');
+      assertExpectedFields(toOperator(operator), fields, expectedFields);
       manager.merge(OperatorEntity, operator, { ...fields, passwordHash });
       operator.districtCodes = resolveDistrictCodes(operator.role, operator.districtCodes);
       if (password !== undefined) {
