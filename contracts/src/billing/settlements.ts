@@ -5,6 +5,7 @@ import {
   createTextSchema,
   idSchema,
   instantSchema,
+  reasonRequestSchema,
 } from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
 import { statusChangeSchema, type StatusTransitions } from '../common/status-history.ts';
@@ -24,6 +25,7 @@ export const SETTLEMENT_STATUS_TRANSITIONS: StatusTransitions<SettlementStatus> 
 
 const amountShape = {
   jobCount: z.int(),
+  /** Includes the part of an earlier refund that was carried forward. */
   refundKrw: z.int(),
   /** Negative when the partner owes it, because refunds followed the last transfer. */
   amountKrw: z.int(),
@@ -51,6 +53,8 @@ export const settlementSchema = z.object({
   businessNo: z.string(),
   bankAccount: maskedBankAccountSchema.nullable(),
   status: z.enum(SETTLEMENT_STATUSES),
+  /** The company pays the negative `amountKrw` in place of the partner. */
+  isWriteOff: z.boolean(),
   transferredAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
@@ -60,9 +64,13 @@ export type Settlement = z.infer<typeof settlementSchema>;
 export function getSettlementState({
   status,
   amountKrw,
-}: Settlement): SettlementStatus | 'repaid' | 'offset' {
+  isWriteOff,
+}: Settlement): SettlementStatus | 'repaid' | 'offset' | 'written_off' {
   if (status !== 'transferred' || amountKrw > 0) {
     return status;
+  }
+  if (isWriteOff) {
+    return 'written_off';
   }
   return amountKrw < 0 ? 'repaid' : 'offset';
 }
@@ -74,6 +82,8 @@ const settlementEntrySchema = z.object({
   items: z.string(),
   date: calendarDateSchema,
   amountKrw: z.int(),
+  /** The rest of a partly settled debt: positive in the batch that it leaves, negative in the next. */
+  isCarriedForward: z.boolean(),
 });
 export type SettlementEntry = z.infer<typeof settlementEntrySchema>;
 
@@ -125,9 +135,16 @@ export const transferRequestSchema = z.object({
 });
 export type TransferRequest = z.infer<typeof transferRequestSchema>;
 
-export const repaymentRequestSchema = transferRequestSchema.extend({
+const debtShape = {
   partnerId: idSchema,
-  /** The whole negative balance, without its sign. */
+  /** All or part of the negative balance, without its sign. */
   amountKrw: createIntegerSchema({ min: 1, max: MAX_PAYMENT_KRW }),
-});
+  /** The balance's `amountKrw` that the operator saw, so that two cannot record one part twice. */
+  previousBalanceKrw: z.int().optional(),
+};
+
+export const repaymentRequestSchema = transferRequestSchema.extend(debtShape);
 export type RepaymentRequest = z.infer<typeof repaymentRequestSchema>;
+
+export const writeOffRequestSchema = reasonRequestSchema.extend(debtShape);
+export type WriteOffRequest = z.infer<typeof writeOffRequestSchema>;

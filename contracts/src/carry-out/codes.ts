@@ -44,4 +44,6 @@ export const CARRY_OUT_NOTIFICATION_TYPES = [
   'carry_out_job_reduced',
   'settlement_recorded',
   'settlement_reversed',
+  'settlement_repaid',
+  'settlement_written_off',
 ] as const;

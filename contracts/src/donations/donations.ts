@@ -163,6 +163,8 @@ export const issuedReceiptSchema = z.object({
   amountKrw: z.int().nullable(),
   issuedAt: instantSchema,
   voidedAt: instantSchema.nullable(),
+  /** The purge of the donor's account clears it. */
+  voidReason: z.string().nullable(),
 });
 export type IssuedReceipt = z.infer<typeof issuedReceiptSchema>;
 

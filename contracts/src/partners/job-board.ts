@@ -102,6 +102,8 @@ export const earningSchema = z.object({
   summary: jobSummarySchema,
   date: calendarDateSchema,
   amountKrw: z.int(),
+  /** One of the two rows that move the rest of a partly settled debt to the next settlement. */
+  isCarriedForward: z.boolean(),
   status: z.enum(EARNING_STATUSES),
 });
 export type Earning = z.infer<typeof earningSchema>;

@@ -8,6 +8,7 @@ import {
 } from '@holgabun/contracts/common/seoul-time';
 import { DonationsService } from '../../src/services/donations/donations.service.ts';
 import { OperatorDonationsService } from '../../src/services/donations/operator-donations.service.ts';
+import { OperatorReceiptsService } from '../../src/services/donations/operator-receipts.service.ts';
 import { UsersService } from '../../src/identity/users/users.service.ts';
 import { SAMPLE_OPERATOR, SAMPLE_USERS } from '../sample-accounts.ts';
 import { getSampleAddressId } from './addresses.ts';
@@ -44,7 +45,7 @@ export async function seedDonations(context: SeedContext): Promise<void> {
   const receiptedId = await bookDonation(30, 'clothes', 3);
   await operatorDonations.collectDonation(SAMPLE_OPERATOR.id, receiptedId, {});
   clock.advanceBy(4 * DAY_MS);
-  await operatorDonations.issueReceipt(SAMPLE_OPERATOR.id, receiptedId, {
+  await application.get(OperatorReceiptsService).issueReceipt(SAMPLE_OPERATOR.id, receiptedId, {
     items: SAMPLE_VALUATION,
   });
 

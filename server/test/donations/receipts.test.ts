@@ -3,6 +3,7 @@ import { SAMPLE_CHARITY } from '../../dev/seeds/settings.ts';
 import { AuditLogService } from '../../src/identity/audit-log/audit-log.service.ts';
 import { DonationsPersonalDataService } from '../../src/services/donations/donations-personal-data.service.ts';
 import { ApiError } from '../../src/platform/http/api-error.ts';
+import { requestDeletion } from '../support/account-deletion.ts';
 import { createResident, listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
@@ -10,6 +11,7 @@ import {
   createCollectedDonation,
   createDonor,
   createReceiptedDonation,
+  findIssuedReceipt,
   issueReceipt,
 } from '../support/donations.ts';
 import { bindDataProvider } from '../support/personal-data.ts';
@@ -280,5 +282,63 @@ describe('a voided receipt', () => {
       { amountKrw: 70_000, voidedAt: null },
       { amountKrw: 63_000, voidedAt: expect.any(String) },
     ]);
+  });
+});
+
+describe('voiding a receipt in the register', () => {
+  let donation;
+  let operator;
+
+  beforeEach(async () => {
+    donation = await createReceiptedDonation(testContext, donor);
+    operator = await signInOperator(testContext);
+  });
+
+  async function postVoid() {
+    const { id } = await findIssuedReceipt(testContext, donation);
+    return operator.apiClient.post(`/operator/donation-receipts/${id}/void`, {
+      reason: '평가액 오류',
+    });
+  }
+
+  it("succeeds after the purge of the donor's account", async () => {
+    await personalData.purgeRecords(donor);
+
+    const { body } = await postVoid();
+
+    expect(body).toMatchObject({ voidedAt: expect.any(String), voidReason: '평가액 오류' });
+  });
+
+  it('succeeds once for concurrent requests', async () => {
+    await personalData.purgeRecords(donor);
+
+    expect(getSortedStatuses(await runConcurrently(2, postVoid))).toEqual([201, 409]);
+  });
+
+  it('returns the donation to valuation', async () => {
+    await postVoid();
+
+    const { body } = await operator.apiClient.get(`/operator/donations/${donation.id}`);
+    expect(body).toMatchObject({ status: 'collected', isReceiptRequested: true });
+  });
+
+  it('requests no new receipt for a donor who requested deletion', async () => {
+    await requestDeletion(donor);
+
+    await postVoid();
+
+    const { body } = await operator.apiClient.get(`/operator/donations/${donation.id}`);
+    expect(body).toMatchObject({ status: 'collected', isReceiptRequested: false });
+  });
+
+  it("stores a reason that the purge of the donor's account erases", async () => {
+    await postVoid();
+
+    await personalData.purgeRecords(donor);
+
+    expect(await findIssuedReceipt(testContext, donation)).toMatchObject({
+      voidedAt: expect.any(String),
+      voidReason: null,
+    });
   });
 });

@@ -1,6 +1,6 @@
 import { readXlsx } from 'hucre/xlsx';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { signInOperator } from '../support/accounts.ts';
+import { listAuditEntries, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { createConfirmedAssignment } from '../support/carry-out.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
@@ -8,6 +8,8 @@ import {
   createOverpaidPartner,
   createPayableAssignment,
   findBalance,
+  postRepayment,
+  postWriteOff,
   reserveBatch,
   settleBalance,
 } from '../support/settlements.ts';
@@ -129,18 +131,19 @@ describe('a reserved batch', () => {
   });
 });
 
-describe('a negative balance', () => {
+describe('a negative balance of 8,000 KRW', () => {
   let partner;
 
   beforeEach(async () => {
     partner = await createOverpaidPartner(testContext);
   });
 
-  function postRepayment(amountKrw) {
-    return postAsFinance(testContext, 'settlements/repay', {
-      partnerId: partner.partnerId,
-      amountKrw,
-    });
+  function recordRepayment(amountKrw) {
+    return getSuccessBody(postRepayment(testContext, partner, { amountKrw }));
+  }
+
+  function recordWriteOff(amountKrw) {
+    return getSuccessBody(postWriteOff(testContext, partner, { amountKrw }));
   }
 
   it('is carried forward into the next batch', async () => {
@@ -155,20 +158,112 @@ describe('a negative balance', () => {
   });
 
   it('is cleared by a repayment', async () => {
-    await getSuccessBody(postRepayment(8000));
+    await recordRepayment(8000);
 
     expect(await findBalance(testContext, partner)).toBeUndefined();
   });
 
-  it('is repaid once when several operators record it', async () => {
-    const responses = await runConcurrently(2, () => postRepayment(8000));
+  it('is cleared by a partial repayment and a write-off of the remainder', async () => {
+    await recordRepayment(3000);
+    await recordWriteOff(5000);
 
-    expect(getSortedStatuses(responses)).toEqual([200, 422]);
+    expect(await findBalance(testContext, partner)).toBeUndefined();
   });
 
-  it('rejects a repayment of another amount', async () => {
-    expect((await postRepayment(7000)).body.code).toBe('AMOUNT_MISMATCH');
+  it('has its remainder deducted from the next batch after a partial repayment', async () => {
+    await recordRepayment(3000);
+    await createConfirmedAssignment(testContext, { partner });
+
+    expect(await reserveBatch(testContext, partner)).toMatchObject({
+      jobCount: 1,
+      refundKrw: 5000,
+      amountKrw: 45_000,
+    });
   });
+
+  it('keeps its entry in the batch of a partial repayment, offset by the remainder', async () => {
+    expect(await recordRepayment(3000)).toMatchObject({
+      jobCount: 0,
+      refundKrw: 3000,
+      amountKrw: -3000,
+      entries: [
+        { amountKrw: -8000, isCarriedForward: false },
+        { amountKrw: 5000, isCarriedForward: true },
+      ],
+    });
+  });
+
+  it("counts a partial repayment as neither a job nor a refund in the partner's totals", async () => {
+    await recordRepayment(3000);
+
+    const { body } = await partner.apiClient.get('/partner/earnings/totals');
+
+    expect(body).toMatchObject({
+      jobCount: 1,
+      refundKrw: 8000,
+      readyKrw: -5000,
+      settledKrw: 47_000,
+    });
+  });
+
+  it('is restored by the reversal of a partial write-off', async () => {
+    const batch = await recordWriteOff(3000);
+
+    await getSuccessBody(postAction(batch, 'reverse'));
+
+    expect(await findBalance(testContext, partner)).toMatchObject({
+      jobCount: 0,
+      refundKrw: 8000,
+      amountKrw: -8000,
+    });
+  });
+
+  it.each([
+    [{ amountKrw: 8000 }, 422],
+    [{ amountKrw: 3000, previousBalanceKrw: -8000 }, 409],
+  ])('accepts one of two concurrent repayments of %j', async (body, expectedStatus) => {
+    const responses = await runConcurrently(2, () => postRepayment(testContext, partner, body));
+
+    expect(getSortedStatuses(responses)).toEqual([200, expectedStatus]);
+  });
+
+  it('refuses a repayment above the debt', async () => {
+    const { body } = await postRepayment(testContext, partner, { amountKrw: 8001 });
+
+    expect(body.fieldErrors.amountKrw).toMatchObject({ code: 'TOO_LARGE', limit: 8000 });
+  });
+
+  it('shows the partner the reason of a write-off', async () => {
+    const { id } = await recordWriteOff(8000);
+
+    const { body } = await partner.apiClient.get(`/partner/settlements/${id}`);
+
+    expect(body).toMatchObject({ isWriteOff: true, history: [{ reason: '폐업' }] });
+  });
+
+  it('notifies the partner of a write-off', async () => {
+    await recordWriteOff(3000);
+
+    expect(await listItems(partner, '/notifications')).toContainEqual(
+      expect.objectContaining({ type: 'settlement_written_off', params: { amountKrw: 3000 } }),
+    );
+  });
+
+  it('audits a write-off', async () => {
+    const { id } = await recordWriteOff(3000);
+
+    expect(await listAuditEntries(await signInOperator(testContext), 'settlement')).toContainEqual(
+      expect.objectContaining({ action: 'write_off', targetId: id, details: { amountKrw: -3000 } }),
+    );
+  });
+});
+
+it('refuses a write-off of a positive balance', async () => {
+  const { partner } = await createPayableAssignment(testContext);
+
+  const { body } = await postWriteOff(testContext, partner, { amountKrw: 50_000 });
+
+  expect(body.fieldErrors.amountKrw).toMatchObject({ code: 'TOO_LARGE', limit: 0 });
 });
 
 describe("a partner's batch", () => {

@@ -13,6 +13,7 @@ import {
   createPayableAssignment,
   findBalance,
   PAYEE_ACCOUNT,
+  postRepayment,
   reserveBatch,
   settleBalance,
 } from '../support/settlements.ts';
@@ -55,6 +56,23 @@ it('names a purged partner who owes money', async () => {
     phone: partner.phone,
     amountKrw: -8000,
   });
+});
+
+it('names a purged partner who has repaid a part', async () => {
+  const partner = await createOverpaidPartner(testContext, BUSINESS);
+  await purgeAccount(testContext, partner);
+
+  await postRepayment(testContext, partner, { amountKrw: 3000 });
+
+  expect(await findBalance(testContext, partner)).toMatchObject({ ...BUSINESS, amountKrw: -5000 });
+});
+
+it("counts only a closed partner's debt in the settlement queue", async () => {
+  await createOverpaidPartner(testContext);
+
+  await requestDeletion(await createOverpaidPartner(testContext));
+
+  expect((await getAsFinance(testContext, 'overview/queue-counts')).settlements).toBe(1);
 });
 
 it('names a purged partner whose debt arises after the purge', async () => {

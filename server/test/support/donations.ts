@@ -1,7 +1,7 @@
 import { SAMPLE_CHARITY } from '../../dev/seeds/settings.ts';
 import { createResident, signInOperator } from './accounts.ts';
 import { createAddress } from './addresses.ts';
-import { getSuccessBody } from './api-client.ts';
+import { getSuccessBody, listItems } from './api-client.ts';
 import { updateSettings } from './settings.ts';
 
 /** The total is 63,000 KRW. */
@@ -49,4 +49,10 @@ export async function createReceiptedDonation(testContext, donor, { booking, val
   const donation = await createCollectedDonation(testContext, donor, booking);
   await getSuccessBody(issueReceipt(testContext, donation, valuation));
   return getSuccessBody(donor.apiClient.get(`/donations/${donation.id}`));
+}
+
+export async function findIssuedReceipt(testContext, { receiptNo }) {
+  const operator = await signInOperator(testContext);
+  const [receipt] = await listItems(operator, '/operator/donation-receipts', { receiptNo });
+  return receipt;
 }

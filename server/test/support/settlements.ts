@@ -46,3 +46,15 @@ export async function createOverpaidPartner(testContext, partnerOverrides) {
   await approveClaim(testContext, await getSuccessBody(postPriceClaim(fixture, 42_000)));
   return fixture.partner;
 }
+
+export function postRepayment(testContext, { partnerId }, body) {
+  return postAsFinance(testContext, 'settlements/repay', { partnerId, ...body });
+}
+
+export function postWriteOff(testContext, { partnerId }, body) {
+  return postAsFinance(testContext, 'settlements/write-off', {
+    partnerId,
+    reason: '폐업',
+    ...body,
+  });
+}

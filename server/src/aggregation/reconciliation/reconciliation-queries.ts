@@ -20,9 +20,10 @@ const REFUNDS_SQL = `refunds WHERE ${buildInMonthSql('refundedAt')}`;
 const STATEMENT_ENTRIES_SQL = 'statement_entries WHERE month = $1';
 const LEDGER_ENTRIES_SQL = `ledger_entries entry WHERE ${buildInMonthSql('createdAt')}`;
 
-/** What each of the month's transfers paid beyond its entries. It is zero for a correct batch. */
+/** What each of the month's transfers paid beyond its entries. It is zero, except for a write-off. */
 const OVERPAYMENTS_SQL = `(
-  SELECT id, "amountKrw" - ${buildSumSql('ledger_entries WHERE "settlementId" = settlements.id')} AS "amountKrw"
+  SELECT id, CASE WHEN "isWriteOff" THEN 0 ELSE "amountKrw" END
+    - ${buildSumSql('ledger_entries WHERE "settlementId" = settlements.id')} AS "amountKrw"
   FROM settlements WHERE status = 'transferred' AND ${buildInMonthSql('transferredAt')}
 ) overpayment`;
 
@@ -55,6 +56,7 @@ const UNASSIGNED_AMOUNT_SQL = `
 const DIFFERENCES_SQL = `
   SELECT record.*, settlements.id IS NOT NULL AS "isSettlement", CASE
     WHEN (SELECT status FROM carry_out_requests WHERE id = record.id) = 'booked' THEN 'job_not_completed'
+    WHEN settlements."isWriteOff" AND record."owedKrw" = -settlements."amountKrw" THEN 'adjustment'
     WHEN settlements.id IS NOT NULL OR ${UNASSIGNED_AMOUNT_SQL} <> 0 THEN 'unexplained'
     WHEN ${buildSumSql(`${STATEMENT_ENTRIES_SQL} AND "orderId" = record.id AND type = 'adjustment'`)} <> 0
       THEN 'adjustment'

@@ -18,6 +18,7 @@ import { queryMergedRows } from '../../platform/database/merged-rows.ts';
 import { decodeCursor, toPage } from '../../platform/database/pagination.ts';
 import { queryRow } from '../../platform/database/sql.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
+import { IS_REFUND_SQL } from '../settlements/settlement-queries.ts';
 import { JobSourceRegistry } from './job-source-registry.service.ts';
 import { buildKindColumnsSql } from './job-sources.ts';
 
@@ -53,8 +54,9 @@ export class EarningQueriesService {
 
   async getTotals(userId: string, period: EarningsPeriod): Promise<EarningTotals> {
     const [sql, parameters] = this.dataSource.driver.escapeQueryWithParameters(
-      `SELECT count(DISTINCT "jobId") FILTER (WHERE status <> 'paid_out' AND "amountKrw" > 0) AS "jobCount",
-         coalesce(-sum(least("amountKrw", 0)), 0) AS "refundKrw", ${buildTotalSql('disputed')} AS "disputedKrw",
+      `SELECT count(DISTINCT "jobId") FILTER (WHERE status <> 'paid_out' AND NOT ${IS_REFUND_SQL}) AS "jobCount",
+         coalesce(-sum("amountKrw") FILTER (WHERE ${IS_REFUND_SQL}), 0) AS "refundKrw",
+         ${buildTotalSql('disputed')} AS "disputedKrw",
          ${buildTotalSql('pending')} AS "pendingKrw", ${buildTotalSql('ready')} AS "readyKrw",
          ${buildTotalSql('settled')} AS "settledKrw", ${buildTotalSql('paid_out')} AS "paidOutKrw"
        FROM (${this.buildMonthSqls().join(' UNION ALL ')}) earnings`,
@@ -66,7 +68,8 @@ export class EarningQueriesService {
   private buildMonthSqls(): string[] {
     return this.sources.getSources(PARTNER_KINDS).map(
       ({ kind, earningsSql }) => `
-        SELECT id, "jobId", ${buildKindColumnsSql(kind)}, date, "amountKrw"::integer, status
+        SELECT id, "jobId", ${buildKindColumnsSql(kind)}, date, "amountKrw"::integer,
+          "isCarriedForward", status
         FROM (${earningsSql}) source
         WHERE date >= :monthStart AND date < CAST(:monthStart AS date) + interval '1 month'`,
     );

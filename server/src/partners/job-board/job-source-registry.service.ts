@@ -20,7 +20,7 @@ export interface JobSource {
   stopsSql: string;
   /** True when `stopsSql` also has the column "reservationNos". */
   hasReservationNos?: boolean;
-  /** The earnings of `:partnerId`: id, "jobId", summary, date, "amountKrw" and status. */
+  /** The earnings of `:partnerId`: id, "jobId", summary, date, "amountKrw", "isCarriedForward" and status. */
   earningsSql: string;
 }
 

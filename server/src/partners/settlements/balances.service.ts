@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  RepaymentRequest,
-  SettlementBalance,
-  SettlementExport,
-} from '@holgabun/contracts/billing/settlements';
+import type { SettlementBalance, SettlementExport } from '@holgabun/contracts/billing/settlements';
 import { idSchema } from '@holgabun/contracts/common/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
@@ -15,7 +11,6 @@ import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
 import { decodeCursor, mapPage, toPage } from '../../platform/database/pagination.ts';
-import { FieldRuleError } from '../../platform/http/api-error.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
 import { type PayableBalance, PayeesService } from './payees.service.ts';
@@ -29,8 +24,19 @@ import { SettlementEntity } from './settlement.entity.ts';
 
 const EXPORT_PAGE_SIZE = 500;
 
+interface NewBatch extends PayableBalance {
+  id: string;
+}
+
 interface BatchFields extends Pick<SettlementEntity, 'exportId' | 'note'> {
   status: 'reserved' | 'transferred';
+  isWriteOff?: boolean;
+  /** For the timeline, which the partner reads. */
+  reason?: string;
+}
+
+export function toNewBatch(balance: PayableBalance): NewBatch {
+  return { ...balance, id: randomUUID() };
 }
 
 function toBalance({ entryIds, payee, ...balance }: PayableBalance): SettlementBalance {
@@ -73,7 +79,7 @@ export class BalancesService {
         const balances = await this.payees.addPayees(manager, rows);
         const dueBalances = balances.filter((balance) => balance.amountKrw > 0);
         const payableBalances = dueBalances.filter((balance) => balance.payee.bankAccount);
-        await this.insertBatches(manager, operatorId, payableBalances, {
+        await this.insertBatches(manager, operatorId, payableBalances.map(toNewBatch), {
           status: 'reserved',
           exportId,
           note: '',
@@ -82,7 +88,7 @@ export class BalancesService {
         const offsetBalances = balances.filter(
           (balance) => balance.isClosed && balance.amountKrw === 0,
         );
-        await this.insertBatches(manager, operatorId, offsetBalances, {
+        await this.insertBatches(manager, operatorId, offsetBalances.map(toNewBatch), {
           status: 'transferred',
           exportId: null,
           note: '',
@@ -105,38 +111,6 @@ export class BalancesService {
     });
   }
 
-  /** Settles a negative balance that the partner has paid back, and returns the id of its batch. */
-  recordRepayment(
-    operatorId: string,
-    { partnerId, amountKrw, note }: RepaymentRequest,
-  ): Promise<string> {
-    return this.dataSource.transaction(async (manager) => {
-      await lockAccountChanges(manager);
-      const row = await findBalanceRow(manager, this.clock.now(), partnerId);
-      const balances = await this.payees.addPayees(
-        manager,
-        row?.amountKrw === -amountKrw ? [row] : [],
-      );
-      const [id] = await this.insertBatches(manager, operatorId, balances, {
-        status: 'transferred',
-        exportId: null,
-        note,
-      });
-      if (!id) {
-        const message = `amountKrw must offset the balance of ${row?.amountKrw ?? 0}, received ${amountKrw}`;
-        throw new FieldRuleError('amountKrw', 'AMOUNT_MISMATCH', message);
-      }
-      await this.auditLog.recordAction(manager, {
-        operatorId,
-        action: 'settle',
-        targetType: 'settlement',
-        targetId: id,
-        details: { amountKrw: -amountKrw },
-      });
-      return id;
-    });
-  }
-
   /** For a closed partner, who can no longer enter an account in the app. */
   setBankAccount(operatorId: string, partnerId: string, bankAccount: BankAccount): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
@@ -151,6 +125,41 @@ export class BalancesService {
         details: { fields: 'bankAccount' },
       });
     });
+  }
+
+  /** The caller holds `lockAccountChanges`. */
+  async insertBatches(
+    manager: EntityManager,
+    operatorId: string,
+    batches: NewBatch[],
+    { reason, ...fields }: BatchFields,
+  ): Promise<void> {
+    if (batches.length === 0) {
+      return;
+    }
+    const { status } = fields;
+    const createdAt = this.clock.now();
+    const transferredAt = status === 'transferred' ? createdAt : null;
+    await manager.insert(
+      SettlementEntity,
+      batches.map(({ entryIds, isClosed, payee, ...columns }) => ({
+        ...columns,
+        ...fields,
+        encryptedPayee: this.payees.encryptPayee(payee),
+        transferredAt,
+        createdAt,
+      })),
+    );
+    await assignEntries(manager, batches);
+    const ids = batches.map((batch) => batch.id);
+    await this.statusHistory.recordChange(manager, ids, {
+      status,
+      actor: { type: 'operator', id: operatorId },
+      reason,
+    });
+    if (status === 'transferred') {
+      await this.payees.eraseEntryCopies(manager, ids);
+    }
   }
 
   private async *readBalancePages(
@@ -169,40 +178,5 @@ export class BalancesService {
       yield rows;
       cursorId = rows.at(EXPORT_PAGE_SIZE - 1)?.partnerId;
     }
-  }
-
-  private async insertBatches(
-    manager: EntityManager,
-    operatorId: string,
-    balances: PayableBalance[],
-    fields: BatchFields,
-  ): Promise<string[]> {
-    if (balances.length === 0) {
-      return [];
-    }
-    const { status } = fields;
-    const createdAt = this.clock.now();
-    const transferredAt = status === 'transferred' ? createdAt : null;
-    const batches = balances.map((balance) => ({ ...balance, id: randomUUID() }));
-    await manager.insert(
-      SettlementEntity,
-      batches.map(({ entryIds, isClosed, payee, ...columns }) => ({
-        ...columns,
-        ...fields,
-        encryptedPayee: this.payees.encryptPayee(payee),
-        transferredAt,
-        createdAt,
-      })),
-    );
-    await assignEntries(manager, batches);
-    const ids = batches.map((batch) => batch.id);
-    await this.statusHistory.recordChange(manager, ids, {
-      status,
-      actor: { type: 'operator', id: operatorId },
-    });
-    if (status === 'transferred') {
-      await this.payees.eraseEntryCopies(manager, ids);
-    }
-    return ids;
   }
 }

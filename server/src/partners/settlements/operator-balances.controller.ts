@@ -9,6 +9,8 @@ import {
   type SettlementExportRequest,
   settlementExportRequestSchema,
   settlementExportSchema,
+  type WriteOffRequest,
+  writeOffRequestSchema,
 } from '@holgabun/contracts/billing/settlements';
 import {
   createPageSchema,
@@ -26,12 +28,14 @@ import {
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
 import { BalancesService } from './balances.service.ts';
+import { DebtsService } from './debts.service.ts';
 import { SettlementsService } from './settlements.service.ts';
 
 @OperatorController('settlements')
 export class OperatorBalancesController {
   constructor(
     private readonly balances: BalancesService,
+    private readonly debts: DebtsService,
     private readonly settlements: SettlementsService,
   ) {}
 
@@ -75,7 +79,19 @@ export class OperatorBalancesController {
     @OperatorId() operatorId: string,
     @Body({ schema: repaymentRequestSchema }) request: RepaymentRequest,
   ): Promise<OperatorSettlementDetail> {
-    const id = await this.balances.recordRepayment(operatorId, request);
+    const id = await this.debts.settleDebt(operatorId, { ...request, isWriteOff: false });
+    return this.settlements.getSettlement({ id });
+  }
+
+  @Post('write-off')
+  @HttpCode(HttpStatus.OK)
+  @RequiresPermission('manage_settlements')
+  @Operation("Write off a partner's negative balance", operatorSettlementDetailSchema)
+  async writeOffDebt(
+    @OperatorId() operatorId: string,
+    @Body({ schema: writeOffRequestSchema }) request: WriteOffRequest,
+  ): Promise<OperatorSettlementDetail> {
+    const id = await this.debts.settleDebt(operatorId, { ...request, note: '', isWriteOff: true });
     return this.settlements.getSettlement({ id });
   }
 }

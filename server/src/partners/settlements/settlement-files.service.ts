@@ -19,6 +19,13 @@ function formatAccountNo(accountNo: string): string {
   return accountNo.replace(/(\d{4})(?=\d)/g, '$1-');
 }
 
+function getEntryLabel({ amountKrw, isCarriedForward }: SettlementEntry): string {
+  if (isCarriedForward) {
+    return '이월';
+  }
+  return amountKrw < 0 ? '환불' : '작업';
+}
+
 function getExportPath(id: string): string {
   return `/partner/settlements/${id}/export`;
 }
@@ -43,7 +50,7 @@ const TRANSFER_COLUMNS: ExportColumn<SettlementEntity & Payee>[] = [
 
 const ENTRY_COLUMNS: ExportColumn<SettlementEntry>[] = [
   { header: '일자', getValue: (entry) => entry.date },
-  { header: '구분', getValue: (entry) => (entry.amountKrw < 0 ? '환불' : '작업') },
+  { header: '구분', getValue: getEntryLabel },
   { header: '품목', getValue: (entry) => entry.items, width: 40 },
   { header: '금액', getValue: (entry) => entry.amountKrw },
   { header: '작업 번호', getValue: (entry) => entry.jobId, width: 40 },

@@ -17,6 +17,9 @@ export const IS_ENTRY_SETTLED_SQL = `
   (SELECT settlements.status FROM settlements WHERE settlements.id = entry."settlementId")
     IS NOT DISTINCT FROM 'transferred'`;
 
+/** True for a ledger entry that is a refund, or a part of one that was carried forward. */
+export const IS_REFUND_SQL = '("amountKrw" < 0 OR "isCarriedForward")';
+
 /**
  * One `BalanceRow` for each partner with entries that are ready at `$1` and in no batch. The lateral
  * join sums one partner at a time, so that a page reads only its own partners' entries.
@@ -25,17 +28,22 @@ const BALANCES_SQL = `
   SELECT "partnerId", balance.*
   FROM (SELECT DISTINCT "partnerId" FROM ledger_entries WHERE "settlementId" IS NULL) partner
   JOIN LATERAL (
-    SELECT array_agg(id) AS "entryIds", count(*) FILTER (WHERE "amountKrw" > 0) AS "jobCount",
-      -sum(least("amountKrw", 0)) AS "refundKrw", sum("amountKrw") AS "amountKrw"
+    SELECT array_agg(id) AS "entryIds", count(*) FILTER (WHERE NOT ${IS_REFUND_SQL}) AS "jobCount",
+      coalesce(-sum("amountKrw") FILTER (WHERE ${IS_REFUND_SQL}), 0) AS "refundKrw",
+      sum("amountKrw") AS "amountKrw"
     FROM ledger_entries entry
     WHERE entry."partnerId" = partner."partnerId" AND "settlementId" IS NULL
       AND (SELECT "settlementReadyAt" FROM carry_out_requests WHERE id = entry."requestId") <= $1
   ) balance ON "entryIds" IS NOT NULL`;
 
-/** One row for each transfer that is still to be exported or recorded at `$1`. */
+/**
+ * One row for each transfer that is still to be exported or recorded at `$1`. That includes the debt
+ * of a closed partner, who has no later batch from which it would be deducted.
+ */
 export const DUE_TRANSFERS_SQL = `
   SELECT "partnerId" FROM settlements WHERE status = 'reserved'
-  UNION ALL SELECT "partnerId" FROM (${BALANCES_SQL}) balances WHERE "amountKrw" > 0`;
+  UNION ALL SELECT "partnerId" FROM (${BALANCES_SQL}) balances
+  WHERE "amountKrw" > 0 OR ("amountKrw" < 0 AND (SELECT "isClosed" FROM partners WHERE id = "partnerId"))`;
 
 export function listBalanceRows(
   manager: EntityManager,
@@ -82,7 +90,8 @@ export function listSettlementEntries(
 ): Promise<SettlementEntry[]> {
   return queryRows(
     manager,
-    `SELECT entry.id, request.id AS "jobId", items, ${buildSeoulDateSql('entry."createdAt"')} AS date, entry."amountKrw"
+    `SELECT entry.id, request.id AS "jobId", items, ${buildSeoulDateSql('entry."createdAt"')} AS date,
+       entry."amountKrw", "isCarriedForward"
      FROM ledger_entries entry JOIN carry_out_requests request ON request.id = entry."requestId"
      WHERE "settlementId" = $1 ORDER BY entry."createdAt", entry.id`,
     [settlementId],

@@ -1,4 +1,5 @@
 import type { MessageParams } from '@holgabun/contracts/common/errors';
+import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
@@ -58,6 +59,26 @@ export class SettlementStatusService {
     });
   }
 
+  /** Does nothing for a closed partner. */
+  async notifyPartner(
+    manager: EntityManager,
+    partnerId: string,
+    type: NotificationType,
+    params: MessageParams,
+  ): Promise<void> {
+    const userIds = await this.partners.findUserIds(manager, [partnerId]);
+    await this.notifications.notifyUsers(
+      manager,
+      userIds.map((userId) => ({
+        userId,
+        type,
+        recordType: 'partner',
+        recordId: partnerId,
+        params,
+      })),
+    );
+  }
+
   private async changeStatus(
     manager: EntityManager,
     operatorId: string,
@@ -78,24 +99,5 @@ export class SettlementStatusService {
       details: { amountKrw: settlement.amountKrw },
     });
     return settlement;
-  }
-
-  private async notifyPartner(
-    manager: EntityManager,
-    partnerId: string,
-    type: 'settlement_recorded' | 'settlement_reversed',
-    params: MessageParams,
-  ): Promise<void> {
-    const userIds = await this.partners.findUserIds(manager, [partnerId]);
-    await this.notifications.notifyUsers(
-      manager,
-      userIds.map((userId) => ({
-        userId,
-        type,
-        recordType: 'partner',
-        recordId: partnerId,
-        params,
-      })),
-    );
   }
 }

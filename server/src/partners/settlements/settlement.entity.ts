@@ -5,7 +5,7 @@ import {
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 
-/** A batch of one partner's ledger entries. `amountKrw` is their sum, and negative for a repayment. */
+/** A batch of one partner's ledger entries. `amountKrw` is their sum, and negative for a debt. */
 @Entity('settlements')
 @Index('settlements_newest', ['createdAt', 'id'])
 @Index('settlements_by_status', ['status', 'createdAt', 'id'])
@@ -16,6 +16,7 @@ export class SettlementEntity {
   /** Shared by the batches of one transfer file. */
   @Column('uuid', { nullable: true }) exportId: string | null;
   @Column('text') status: SettlementStatus;
+  @Column('boolean', { default: false }) isWriteOff: boolean;
   @Column('integer') jobCount: number;
   @Column('integer') refundKrw: number;
   @Column('integer') amountKrw: number;

@@ -6,6 +6,7 @@ import { NotificationsModule } from '../../messaging/notifications/notifications
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { PartnersModule } from '../accounts/partners.module.ts';
 import { BalancesService } from './balances.service.ts';
+import { DebtsService } from './debts.service.ts';
 import { LedgerEntryEntity } from './ledger-entry.entity.ts';
 import { LedgerService } from './ledger.service.ts';
 import { OperatorBalancesController } from './operator-balances.controller.ts';
@@ -34,6 +35,7 @@ import { SettlementsService } from './settlements.service.ts';
   ],
   providers: [
     BalancesService,
+    DebtsService,
     LedgerService,
     PayeesService,
     SettlementFilesService,

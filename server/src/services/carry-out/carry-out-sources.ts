@@ -49,7 +49,7 @@ const STOPS_SQL = `
   WHERE "partnerId" = :partnerId AND status = 'booked' AND (date = :date OR "startedAt" IS NOT NULL)`;
 
 const EARNINGS_SQL = `
-  SELECT entry.id, request.id AS "jobId", ${SUMMARY_SQL}, entry."amountKrw",
+  SELECT entry.id, request.id AS "jobId", ${SUMMARY_SQL}, entry."amountKrw", "isCarriedForward",
     ${buildSeoulDateSql('entry."createdAt"')} AS date,
     CASE WHEN ${IS_ENTRY_SETTLED_SQL} THEN 'settled'
       WHEN "settlementReadyAt" IS NULL THEN 'disputed'

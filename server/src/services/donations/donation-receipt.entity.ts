@@ -14,4 +14,5 @@ export class DonationReceiptEntity {
   @Column('bytea') encryptedPdf: Buffer;
   @Column('timestamptz') issuedAt: Date;
   @Column('timestamptz', { nullable: true }) voidedAt: Date | null;
+  @Column('text', { nullable: true }) voidReason: string | null;
 }

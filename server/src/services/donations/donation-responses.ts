@@ -13,7 +13,7 @@ export function toDonationFields({
 }
 
 export function toIssuedReceipt(receipt: DonationReceiptEntity): IssuedReceipt {
-  const { id, receiptNo, donationId, amountKrw, issuedAt, voidedAt } = receipt;
+  const { id, receiptNo, donationId, amountKrw, issuedAt, voidedAt, voidReason } = receipt;
   return {
     id,
     receiptNo,
@@ -21,6 +21,7 @@ export function toIssuedReceipt(receipt: DonationReceiptEntity): IssuedReceipt {
     amountKrw,
     issuedAt: issuedAt.toISOString(),
     voidedAt: voidedAt?.toISOString() ?? null,
+    voidReason,
   };
 }
 

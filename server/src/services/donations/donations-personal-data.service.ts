@@ -52,10 +52,18 @@ export class DonationsPersonalDataService implements PersonalDataProvider {
 
   /** Issued receipts stay for their retention period. */
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
-    const donations = await manager.findBy(DonationEntity, { userId });
+    // Voiding a receipt also locks the donation before the receipt.
+    const donations = await manager.find(DonationEntity, {
+      where: { userId },
+      lock: { mode: 'pessimistic_write' },
+    });
     const ids = donations.map((donation) => donation.id);
     await this.statusHistory.deleteChanges(manager, ids);
-    await manager.update(DonationReceiptEntity, { donationId: Any(ids) }, { donationId: null });
+    await manager.update(
+      DonationReceiptEntity,
+      { donationId: Any(ids) },
+      { donationId: null, voidReason: null },
+    );
     await manager.delete(DonationEntity, { userId });
   }
 

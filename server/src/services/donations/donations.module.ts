@@ -17,6 +17,7 @@ import { OperatorDonationQueriesService } from './operator-donation-queries.serv
 import { OperatorDonationsController } from './operator-donations.controller.ts';
 import { OperatorDonationsService } from './operator-donations.service.ts';
 import { OperatorReceiptsController } from './operator-receipts.controller.ts';
+import { OperatorReceiptsService } from './operator-receipts.service.ts';
 import { ReceiptCounterEntity } from './receipt-counter.entity.ts';
 import { ReceiptsService } from './receipts.service.ts';
 
@@ -38,6 +39,7 @@ import { ReceiptsService } from './receipts.service.ts';
     DonationStatusService,
     OperatorDonationQueriesService,
     OperatorDonationsService,
+    OperatorReceiptsService,
     ReceiptsService,
   ],
   exports: [DonationsPersonalDataService, DonationsService, DonationStatusService],

@@ -27,6 +27,7 @@ import {
 } from '../../platform/http/route-decorators.ts';
 import { OperatorDonationQueriesService } from './operator-donation-queries.service.ts';
 import { OperatorDonationsService } from './operator-donations.service.ts';
+import { OperatorReceiptsService } from './operator-receipts.service.ts';
 
 @OperatorController('donations')
 export class OperatorDonationsController {
@@ -34,6 +35,7 @@ export class OperatorDonationsController {
     private readonly manager: EntityManager,
     private readonly donations: OperatorDonationsService,
     private readonly queries: OperatorDonationQueriesService,
+    private readonly receipts: OperatorReceiptsService,
   ) {}
 
   @Get()
@@ -93,14 +95,14 @@ export class OperatorDonationsController {
     @IdParam() id: string,
     @Body({ schema: issueReceiptRequestSchema }) request: IssueReceiptRequest,
   ): Promise<OperatorDonationDetail> {
-    return this.donations.issueReceipt(operatorId, id, request);
+    return this.receipts.issueReceipt(operatorId, id, request);
   }
 
   @Get(':id/receipt-preview')
   @RequiresPermission('correct_records')
   @Operation('Preview a receipt', receiptPreviewSchema)
   previewReceipt(@IdParam() id: string): Promise<ReceiptPreview> {
-    return this.donations.previewReceipt(id);
+    return this.receipts.previewReceipt(id);
   }
 
   @Post(':id/void-receipt')
@@ -111,13 +113,13 @@ export class OperatorDonationsController {
     @IdParam() id: string,
     @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
   ): Promise<OperatorDonationDetail> {
-    return this.donations.voidReceipt(operatorId, id, reason);
+    return this.receipts.voidValidReceipt(operatorId, id, reason);
   }
 
   @Get(':id/receipt')
   @RequiresPermission('read_records')
   @Operation('View a receipt', 'application/pdf')
   viewReceipt(@OperatorId() operatorId: string, @IdParam() id: string): Promise<StreamableFile> {
-    return this.donations.viewValidReceipt(operatorId, id);
+    return this.receipts.viewValidReceipt(operatorId, id);
   }
 }

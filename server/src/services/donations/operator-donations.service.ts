@@ -1,37 +1,19 @@
-import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
-import type { AuditAction, AuditDetails } from '@holgabun/contracts/identity/audit-log';
-import { calculateValuationTotal } from '@holgabun/contracts/donations/donation-rules';
+import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import type {
   CollectDonationRequest,
-  IssueReceiptRequest,
   OperatorDonationDetail,
   OperatorRescheduleDonationRequest,
-  ReceiptPreview,
 } from '@holgabun/contracts/donations/donations';
-import { maskTaxId, taxIdSchema } from '@holgabun/contracts/identity/tax-id';
-import { toReceiptText } from '@holgabun/contracts/donations/receipt-text';
-import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
-import { Injectable, type StreamableFile } from '@nestjs/common';
+import type { AuditAction } from '@holgabun/contracts/identity/audit-log';
+import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
-import {
-  ApiError,
-  FieldRuleError,
-  InvalidStatusError,
-  NotFoundError,
-} from '../../platform/http/api-error.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { assertPickupDate } from '../pickup-dates.ts';
-import { SettingsService } from '../../catalog/settings/settings.service.ts';
-import { UsersService } from '../../identity/users/users.service.ts';
-import { DonationReceiptEntity } from './donation-receipt.entity.ts';
 import { DonationStatusService } from './donation-status.service.ts';
 import { DONATION_LIFECYCLE } from './donation.entity.ts';
 import { OperatorDonationQueriesService } from './operator-donation-queries.service.ts';
-import type { ReceiptContent } from './receipt-form.ts';
-import { ReceiptsService } from './receipts.service.ts';
 
 @Injectable()
 export class OperatorDonationsService {
@@ -40,11 +22,7 @@ export class OperatorDonationsService {
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly donationStatus: DonationStatusService,
-    private readonly encryption: EncryptionService,
     private readonly queries: OperatorDonationQueriesService,
-    private readonly receipts: ReceiptsService,
-    private readonly settings: SettingsService,
-    private readonly users: UsersService,
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
@@ -103,143 +81,17 @@ export class OperatorDonationsService {
     });
   }
 
-  async previewReceipt(id: string): Promise<ReceiptPreview> {
-    const { donor, charity, collectedDate } = await this.prepareReceipt(
-      this.dataSource.manager,
-      id,
-    );
-    return {
-      donorName: donor.name,
-      maskedTaxId: maskTaxId(donor.taxId),
-      donorAddress: donor.address,
-      charity,
-      collectedDate,
-    };
-  }
-
-  issueReceipt(
-    operatorId: string,
-    id: string,
-    { items, donorName }: IssueReceiptRequest,
-  ): Promise<OperatorDonationDetail> {
-    return this.dataSource.transaction(async (manager) => {
-      const donation = await this.donationStatus.lockDonation(manager, { id });
-      const content = await this.prepareReceipt(manager, id);
-      const name = donorName ?? content.donor.name;
-      if (!name) {
-        throw new FieldRuleError('donorName', 'REQUIRED', 'the donor has no printable name');
-      }
-      const receiptNo = await this.receipts.createReceipt(manager, id, {
-        ...content,
-        donor: { ...content.donor, name },
-        items,
-      });
-      const amountKrw = calculateValuationTotal(items);
-      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
-        status: 'receipted',
-        actor: { type: 'operator', id: operatorId },
-        fields: { items, amountKrw, receiptNo, encryptedDonorName: this.encryption.encrypt(name) },
-      });
-      await this.donationStatus.notifyDonor(manager, donation, 'donation_receipted', { amountKrw });
-      await this.recordAction(manager, operatorId, 'issue_receipt', id, { receiptNo, amountKrw });
-      return this.queries.getDonation(manager, id);
-    });
-  }
-
-  /** Returns the donation to valuation, so that it can get a receipt with a new serial number. */
-  voidReceipt(operatorId: string, id: string, reason: string): Promise<OperatorDonationDetail> {
-    return this.dataSource.transaction(async (manager) => {
-      const donation = await this.donationStatus.lockDonation(manager, { id });
-      const { receiptNo } = donation;
-      if (!receiptNo) {
-        throw new InvalidStatusError(`donation ${id} has no valid receipt`);
-      }
-      await this.receipts.voidReceipt(manager, receiptNo);
-      await this.statusHistory.changeStatus(manager, DONATION_LIFECYCLE, [donation], {
-        status: 'collected',
-        actor: { type: 'operator', id: operatorId },
-        reason,
-        fields: { amountKrw: null, receiptNo: null },
-      });
-      await this.donationStatus.notifyDonor(manager, donation, 'donation_receipt_voided', {
-        receiptNo,
-      });
-      await this.recordAction(manager, operatorId, 'void_receipt', id, { receiptNo });
-      return this.queries.getDonation(manager, id);
-    });
-  }
-
-  async viewValidReceipt(operatorId: string, donationId: string): Promise<StreamableFile> {
-    return this.viewReceipt(
-      operatorId,
-      await this.receipts.getValidReceipt(this.dataSource.manager, donationId),
-    );
-  }
-
-  /** Also opens a voided receipt, and one whose donor's account is purged. */
-  async viewIssuedReceipt(operatorId: string, id: string): Promise<StreamableFile> {
-    const receipt = await this.dataSource.manager.findOneBy(DonationReceiptEntity, { id });
-    if (!receipt) {
-      throw new NotFoundError('donation receipt', id);
-    }
-    return this.viewReceipt(operatorId, receipt);
-  }
-
-  private async viewReceipt(
-    operatorId: string,
-    receipt: DonationReceiptEntity,
-  ): Promise<StreamableFile> {
-    const { donationId, receiptNo } = receipt;
-    await this.recordAction(this.dataSource.manager, operatorId, 'view', donationId ?? undefined, {
-      receiptNo,
-    });
-    return this.receipts.decryptReceipt(receipt);
-  }
-
-  /** Throws unless a receipt can be issued. `donor.name` is empty if none of it is printable. */
-  private async prepareReceipt(
-    manager: EntityManager,
-    id: string,
-  ): Promise<Pick<ReceiptContent, 'donor' | 'charity' | 'collectedDate'>> {
-    const donation = await this.queries.getDonation(manager, id);
-    const { status, collectedDate } = donation;
-    if (status !== 'collected' || !collectedDate) {
-      throw new InvalidStatusError(`a receipt cannot be issued for a ${status} donation`);
-    }
-    if (!donation.isReceiptRequested) {
-      throw new ApiError('RECEIPT_NOT_REQUESTED', `isReceiptRequested of donation ${id} is false`);
-    }
-    const { data: taxId } = taxIdSchema.safeParse(
-      await this.users.findUnmaskedTaxId(manager, donation.userId),
-    );
-    if (!taxId) {
-      throw new ApiError('TAX_ID_REQUIRED', `the donor of donation ${id} has no valid taxId`);
-    }
-    const { charity } = await this.settings.getSettings(manager);
-    if (!charity) {
-      throw new ApiError('CHARITY_DETAILS_REQUIRED', 'settings.charity must be entered first');
-    }
-    const name = toReceiptText(donation.donorName ?? '');
-    return {
-      donor: { name, taxId, address: formatFullAddress(donation.address) },
-      charity,
-      collectedDate,
-    };
-  }
-
   private recordAction(
     manager: EntityManager,
     operatorId: string,
     action: AuditAction,
-    targetId: string | undefined,
-    details?: AuditDetails,
+    targetId: string,
   ): Promise<void> {
     return this.auditLog.recordAction(manager, {
       operatorId,
       action,
       targetType: 'donation',
       targetId,
-      details,
     });
   }
 }

@@ -1,3 +1,4 @@
+import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
 import { createPageSchema, type Page } from '@holgabun/contracts/common/pagination';
 import {
   type IssuedReceipt,
@@ -5,7 +6,7 @@ import {
   issuedReceiptQuerySchema,
   issuedReceiptSchema,
 } from '@holgabun/contracts/donations/donations';
-import { Get, Query, type StreamableFile } from '@nestjs/common';
+import { Body, Get, Post, Query, type StreamableFile } from '@nestjs/common';
 import {
   IdParam,
   Operation,
@@ -13,13 +14,13 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
-import { OperatorDonationsService } from './operator-donations.service.ts';
+import { OperatorReceiptsService } from './operator-receipts.service.ts';
 import { ReceiptsService } from './receipts.service.ts';
 
 @OperatorController('donation-receipts')
 export class OperatorReceiptsController {
   constructor(
-    private readonly donations: OperatorDonationsService,
+    private readonly operatorReceipts: OperatorReceiptsService,
     private readonly receipts: ReceiptsService,
   ) {}
 
@@ -36,6 +37,17 @@ export class OperatorReceiptsController {
   @RequiresPermission('read_records')
   @Operation('View an issued receipt', 'application/pdf')
   viewReceipt(@OperatorId() operatorId: string, @IdParam() id: string): Promise<StreamableFile> {
-    return this.donations.viewIssuedReceipt(operatorId, id);
+    return this.operatorReceipts.viewIssuedReceipt(operatorId, id);
+  }
+
+  @Post(':id/void')
+  @RequiresPermission('correct_records')
+  @Operation('Void an issued receipt', issuedReceiptSchema)
+  voidIssuedReceipt(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<IssuedReceipt> {
+    return this.operatorReceipts.voidIssuedReceipt(operatorId, id, reason);
   }
 }

@@ -28,7 +28,7 @@ import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { type SignedUrlQuery, UrlSigner } from '../../platform/crypto/url-signer.service.ts';
 import { decodeCursor, mapPage, toPage } from '../../platform/database/pagination.ts';
-import { NotFoundError } from '../../platform/http/api-error.ts';
+import { InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import { incrementReceiptCounter } from './donation-queries.ts';
 import { DonationReceiptEntity } from './donation-receipt.entity.ts';
@@ -88,8 +88,15 @@ export class ReceiptsService implements OnModuleInit {
   }
 
   /** A voided receipt keeps its serial number and stays in the register. */
-  async voidReceipt(manager: EntityManager, receiptNo: string): Promise<void> {
-    await manager.update(DonationReceiptEntity, receiptNo, { voidedAt: this.clock.now() });
+  async voidReceipt(manager: EntityManager, receiptNo: string, voidReason: string): Promise<void> {
+    const { affected } = await manager.update(
+      DonationReceiptEntity,
+      { receiptNo, voidedAt: IsNull() },
+      { voidedAt: this.clock.now(), voidReason },
+    );
+    if (!affected) {
+      throw new InvalidStatusError(`receipt ${receiptNo} is already void`);
+    }
   }
 
   /** Highest serial number first. */
@@ -129,6 +136,14 @@ export class ReceiptsService implements OnModuleInit {
   async readSignedReceipt(donationId: string, query: SignedUrlQuery): Promise<StreamableFile> {
     this.urlSigner.verifyPath(getReceiptPath(donationId), query);
     return this.decryptReceipt(await this.getValidReceipt(this.dataSource.manager, donationId));
+  }
+
+  async getReceipt(manager: EntityManager, id: string): Promise<DonationReceiptEntity> {
+    const receipt = await manager.findOneBy(DonationReceiptEntity, { id });
+    if (!receipt) {
+      throw new NotFoundError('donation receipt', id);
+    }
+    return receipt;
   }
 
   async getValidReceipt(

@@ -1,12 +1,12 @@
 import { SAMPLE_CHARITY } from '../../../dev/seeds/settings.ts';
-import { signInOperator } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
-import { getSuccessBody, listItems } from '../../support/api-client.ts';
+import { getSuccessBody } from '../../support/api-client.ts';
 import {
   bookDonation,
   createCollectedDonation,
   createDonor,
   createReceiptedDonation,
+  findIssuedReceipt,
 } from '../../support/donations.ts';
 import { updateSettings } from '../../support/settings.ts';
 import { ANY_USER, OPERATOR, OWNER, SIGNED_LINK } from '../access-rules.ts';
@@ -22,6 +22,11 @@ async function createDonationWithReceipt(testContext) {
   const donor = await createDonor(testContext);
   const { id, receiptUrl } = await createReceiptedDonation(testContext, donor);
   return { donor, id, receiptUrl };
+}
+
+async function createIssuedReceipt(testContext) {
+  const donation = await createReceiptedDonation(testContext, await createDonor(testContext));
+  return findIssuedReceipt(testContext, donation);
 }
 
 async function createDonationAwaitingValuation(testContext) {
@@ -98,12 +103,12 @@ export const DONATION_CASES = [
       body: { reason: '품목 누락' },
     }),
     'GET /operator/donation-receipts': () => ({}),
-    'GET /operator/donation-receipts/:id/file': async (_fixture, testContext) => {
-      const [receipt] = await listItems(
-        await signInOperator(testContext),
-        '/operator/donation-receipts',
-      );
-      return { id: receipt.id };
-    },
+  }),
+  ...defineCases(OPERATOR, createIssuedReceipt, {
+    'GET /operator/donation-receipts/:id/file': ({ id }) => ({ id }),
+    'POST /operator/donation-receipts/:id/void': ({ id }) => ({
+      id,
+      body: { reason: '품목 누락' },
+    }),
   }),
 ];

@@ -33,7 +33,10 @@ export const SETTLEMENT_CASES = [
   }),
   ...defineCases(OPERATOR, createOverpaidPartner, {
     'POST /operator/settlements/repay': ({ partnerId }) => ({
-      body: { partnerId, amountKrw: 8000, note: '입금 확인' },
+      body: { partnerId, amountKrw: 3000, previousBalanceKrw: -8000, note: '입금 확인' },
+    }),
+    'POST /operator/settlements/write-off': ({ partnerId }) => ({
+      body: { partnerId, amountKrw: 3000, previousBalanceKrw: -8000, reason: '폐업' },
     }),
   }),
   ...defineCases(OPERATOR, createReservedBatch, {
