@@ -59,6 +59,8 @@ export const carryOut: Translation<typeof korean> = {
     carry_out_job_reduced: 'The carry-out on {{date}} now has fewer items.',
     settlement_reversed:
       'We reversed a settlement of {{amountKrw}}. It goes into your next one. Reason: {{reason}}',
+    settlement_repaid: 'We received your repayment of {{amountKrw}}.',
+    settlement_written_off: 'You no longer need to repay {{amountKrw}}.',
     settlement_recorded: 'We transferred {{amountKrw}} to your account.',
   },
   statuses: {

@@ -14,6 +14,7 @@ export const settlements: Translation<typeof korean> = {
     transferred: 'We sent this amount to your account.',
     repaid: 'We received your repayment.',
     offset: 'The refunds equal the jobs, so there is nothing to send.',
+    written_off: 'You no longer need to repay this amount.',
     voided: 'It was cancelled before the transfer. The amount goes into your next settlement.',
     reversed: 'The transfer was reversed. The amount goes into your next settlement.',
   },

@@ -52,6 +52,8 @@ export const carryOut = {
     carry_out_job_reduced: '{{date}} 내려드림의 옮길 물건이 줄었어요.',
     settlement_reversed:
       '{{amountKrw}} 정산 기록을 취소했어요. 다음 정산에 다시 반영돼요. 사유: {{reason}}',
+    settlement_repaid: '돌려주신 {{amountKrw}}을 확인했어요.',
+    settlement_written_off: '돌려주실 금액에서 {{amountKrw}}을 면제했어요.',
     settlement_recorded: '정산금 {{amountKrw}}을 계좌로 보냈어요.',
   },
   statuses: {

@@ -12,6 +12,7 @@ export const settlements = {
     transferred: '정산금을 계좌로 보냈어요.',
     repaid: '돌려주신 금액을 확인했어요.',
     offset: '작업 금액과 환불이 같아서 보낼 금액이 없어요.',
+    written_off: '이 금액은 돌려주지 않으셔도 돼요.',
     voided: '이체 전에 취소됐어요. 이 금액은 다음 정산에 다시 반영돼요.',
     reversed: '이체 기록이 취소됐어요. 이 금액은 다음 정산에 다시 반영돼요.',
   },
