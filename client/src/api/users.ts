@@ -1,6 +1,7 @@
 import type { CodeDelivery, CodeRequest, VerifyRequest } from '@holgabun/contracts/identity/auth';
 import type {
   OnboardingRequest,
+  TermsAcknowledgement,
   UpdateUserRequest,
   User,
 } from '@holgabun/contracts/identity/users';
@@ -12,6 +13,10 @@ export function updateCurrentUser(request: UpdateUserRequest): Promise<User> {
 
 export function completeOnboarding(request: OnboardingRequest): Promise<User> {
   return postJson('/me/onboarding', request);
+}
+
+export function acknowledgeTerms(request: TermsAcknowledgement): Promise<User> {
+  return postJson('/me/terms-acknowledgement', request);
 }
 
 export function requestPhoneCode(request: CodeRequest): Promise<CodeDelivery> {

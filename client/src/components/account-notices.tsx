@@ -1,7 +1,9 @@
+import { TERMS_VERSION } from '@holgabun/contracts/identity/users';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../context/auth-context';
+import { TermsNotice } from './terms-notice';
 import { Notice } from './ui';
 
 function SuspensionNotice({ reason }: { reason: string }): ReactNode {
@@ -16,10 +18,10 @@ function SuspensionNotice({ reason }: { reason: string }): ReactNode {
   );
 }
 
-/** Shows that the account is suspended, or that it has no phone number. */
+/** Shows that the account is suspended, has no phone number, or has changed terms to read. */
 export function AccountNotices(): ReactNode {
   const { t } = useTranslation();
-  const { phone, suspensionReason } = useCurrentUser();
+  const { phone, suspensionReason, pendingTermsVersion } = useCurrentUser();
   return (
     <>
       {suspensionReason !== null && <SuspensionNotice reason={suspensionReason} />}
@@ -34,6 +36,7 @@ export function AccountNotices(): ReactNode {
           }}
         />
       )}
+      {pendingTermsVersion === TERMS_VERSION && <TermsNotice />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { createSubmitHandler, type ZodForm } from '../hooks/use-zod-form';
 import { type ButtonVariant, Sheet, SubmitButton, Text } from './ui';
 
-interface FormSheetProps<Input extends FieldValues, Output> {
+export interface FormSheetProps<Input extends FieldValues, Output> {
   form: ZodForm<Input, Output>;
   isVisible: boolean;
   title: string;

@@ -1,8 +1,8 @@
 import { MAX_REASON_LENGTH, reasonRequestSchema } from '@holgabun/contracts/common/fields';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useZodForm } from '../hooks/use-zod-form';
-import { FormSheet } from './form-sheet';
-import { Button, FormTextField } from './ui';
+import { FormSheetButton } from './form-sheet-button';
+import { FormTextField } from './ui';
 
 interface ReasonButtonProps {
   label: string;
@@ -13,14 +13,12 @@ interface ReasonButtonProps {
   onSubmit: (reason: string) => Promise<unknown>;
 }
 
-/** Asks for the reason for a destructive action. Typed text stays when the sheet is closed. */
+/** Asks for the reason for a destructive action. */
 export function ReasonButton({
-  label,
   reasonLabel,
   onSubmit,
   ...sheetProps
 }: ReasonButtonProps): ReactNode {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const form = useZodForm({ schema: reasonRequestSchema, defaultValues: { reason: '' } });
 
   async function submitReason({ reason }: { reason: string }): Promise<void> {
@@ -29,29 +27,22 @@ export function ReasonButton({
   }
 
   return (
-    <>
-      <Button
-        label={label}
-        variant="destructive"
-        size="small"
-        onPress={() => setIsSheetVisible(true)}
+    <FormSheetButton
+      variant="destructive"
+      size="small"
+
+      {...sheetProps}
+      form={form}
+      submitVariant="destructive"
+      onSubmit={submitReason}
+    >
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={reasonLabel}
+        maxCharacters={MAX_REASON_LENGTH}
+        multiline
       />
-      <FormSheet
-        {...sheetProps}
-        form={form}
-        isVisible={isSheetVisible}
-        submitVariant="destructive"
-        onSubmit={submitReason}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <FormTextField
-          control={form.control}
-          name="reason"
-          label={reasonLabel}
-          maxCharacters={MAX_REASON_LENGTH}
-          multiline
-        />
-      </FormSheet>
-    </>
+    </FormSheetButton>
   );
 }

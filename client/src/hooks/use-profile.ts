@@ -1,12 +1,13 @@
 import type { VerifyRequest } from '@holgabun/contracts/identity/auth';
 import type {
   OnboardingRequest,
+  TermsAcknowledgement,
   UpdateUserRequest,
   User,
 } from '@holgabun/contracts/identity/users';
 import { useTranslation } from 'react-i18next';
 import { revokeOtherSessions } from '../api/auth';
-import { changePhone, completeOnboarding, updateCurrentUser } from '../api/users';
+import { acknowledgeTerms, changePhone, completeOnboarding, updateCurrentUser } from '../api/users';
 import { useAuth } from '../context/auth-context';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
@@ -17,6 +18,11 @@ export function useCompleteOnboarding(): ApiMutation<User, OnboardingRequest> {
     onSuccess: setUser,
     hasInlineError: true,
   });
+}
+
+export function useAcknowledgeTerms(): ApiMutation<User, TermsAcknowledgement> {
+  const { setUser } = useAuth();
+  return useApiMutation({ mutationFn: acknowledgeTerms, onSuccess: setUser });
 }
 
 export function useUpdateProfile(): ApiMutation<User, UpdateUserRequest> {

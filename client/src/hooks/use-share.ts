@@ -78,15 +78,12 @@ export function useDeleteSharePost(id: string): ApiMutation<SharePostDetail> {
   });
 }
 
-export function useCreatePickupRequest(
-  onSuccess: () => void,
-): ApiMutation<PickupRequestDetail, CreatePickupRequest> {
+export function useCreatePickupRequest(): ApiMutation<PickupRequestDetail, CreatePickupRequest> {
   const { t } = useTranslation();
   return useApiMutation({
     mutationFn: createPickupRequest,
     invalidates: SHARE_QUERY_ROOTS,
     successMessage: t('share.requestForm.success'),
-    onSuccess,
     hasInlineError: true,
   });
 }

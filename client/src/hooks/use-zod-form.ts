@@ -63,6 +63,17 @@ export function useZodForm<Input extends FieldValues, Output>({
   return useForm({ resolver: createResolver(schema), defaultValues });
 }
 
+/** A form that starts from a record's `values`, and resets to them whenever they change. */
+export function useRecordForm<Input extends FieldValues, Output>({
+  schema,
+  values,
+}: {
+  schema: z.ZodType<Output, Input>;
+  values: NoInfer<Input>;
+}): ZodForm<Input, Output> {
+  return useForm({ resolver: createResolver(schema), values });
+}
+
 function isFieldPath<Input extends FieldValues>(values: Input, path: string): path is Path<Input> {
   return get(values, path) !== undefined;
 }

@@ -26,7 +26,7 @@ export function getRecordHref(recordType: RecordType, id: string): string {
 }
 
 const NOTIFICATION_ROUTES: Partial<Record<Notification['type'], string>> = {
-  settlement_recorded: '/partner/earnings',
+  settlement_recorded: '/partner/settlements',
   settlement_reversed: '/partner/settlements',
 };
 

@@ -1,12 +1,11 @@
-import type { Photo } from '@holgabun/contracts/common/photos';
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useDeviceServices } from '../../context/device-services-context';
-import { type DraftPhoto, isLocalPhoto } from '../../store/draft-photos';
+import { type DraftPhoto } from '../../store/draft-photos';
 import { PhotoThumbnail } from '../photos/photo-thumbnail';
 import { PhotoViewer } from '../photos/photo-viewer';
+import { usePhotoUrls } from '../photos/use-photo-urls';
 
 const SINGLE_PHOTO_SIZE = 184;
 const GRID_PHOTO_SIZE = 90;
@@ -19,22 +18,15 @@ interface MessagePhotosProps {
 
 export function MessagePhotos({ photos, isOwn, onLongPress }: MessagePhotosProps): ReactNode {
   const { t } = useTranslation();
-  const { photoStorage } = useDeviceServices();
+  const photoUrls = usePhotoUrls(photos);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
-  const sources = photos.map((photo): Pick<Photo, 'url' | 'thumbnailUrl'> => {
-    if (!isLocalPhoto(photo)) {
-      return photo;
-    }
-    const url = photoStorage.findPhotoUri(photo.key) ?? photo.pickedUri;
-    return { url, thumbnailUrl: url };
-  });
 
   return (
     <View
       className={clsx('flex-row flex-wrap gap-1', isOwn && 'justify-end')}
       style={{ width: SINGLE_PHOTO_SIZE }}
     >
-      {sources.map((source, index) => (
+      {photoUrls.map((urls, index) => (
         <Pressable
           key={index}
           accessibilityRole="button"
@@ -48,14 +40,14 @@ export function MessagePhotos({ photos, isOwn, onLongPress }: MessagePhotosProps
           className="active:opacity-70"
         >
           <PhotoThumbnail
-            photo={source}
+            photo={urls}
             size={photos.length === 1 ? SINGLE_PHOTO_SIZE : GRID_PHOTO_SIZE}
           />
         </Pressable>
       ))}
       {viewerIndex !== null && (
         <PhotoViewer
-          photos={sources}
+          photos={photoUrls}
           initialIndex={viewerIndex}
           onClose={() => setViewerIndex(null)}
         />

@@ -1,13 +1,12 @@
-import type { Photo } from '@holgabun/contracts/common/photos';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDeviceServices } from '../../context/device-services-context';
 import { type DraftPhoto, isLocalPhoto } from '../../store/draft-photos';
 import { Icon, PressableArea, Text } from '../ui';
 import { LocalPhotoButton } from './local-photo-button';
 import { PhotoThumbnail } from './photo-thumbnail';
 import { PhotoViewer } from './photo-viewer';
+import { usePhotoUrls } from './use-photo-urls';
 
 interface DraftPhotoListProps {
   photos: DraftPhoto[];
@@ -16,20 +15,12 @@ interface DraftPhotoListProps {
 
 export function DraftPhotoList({ photos, onRemove }: DraftPhotoListProps): ReactNode {
   const { t } = useTranslation();
-  const { photoStorage } = useDeviceServices();
+  const photoUrls = usePhotoUrls(photos);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
-
-  function getUrls(photo: DraftPhoto): Pick<Photo, 'url' | 'thumbnailUrl'> {
-    if (!isLocalPhoto(photo)) {
-      return photo;
-    }
-    const url = photoStorage.findPhotoUri(photo.key) ?? photo.pickedUri;
-    return { url, thumbnailUrl: url };
-  }
 
   function renderPhotoButton(photo: DraftPhoto, index: number): ReactNode {
     const number = index + 1;
-    const thumbnail = <PhotoThumbnail photo={getUrls(photo)} size={88} />;
+    const thumbnail = <PhotoThumbnail photo={photoUrls[index]} size={88} />;
     const openViewer = (): void => setViewerIndex(index);
     return isLocalPhoto(photo) ? (
       <LocalPhotoButton photo={photo} number={number} onOpen={openViewer}>
@@ -61,7 +52,7 @@ export function DraftPhotoList({ photos, onRemove }: DraftPhotoListProps): React
       ))}
       {viewerIndex !== null && (
         <PhotoViewer
-          photos={photos.map(getUrls)}
+          photos={photoUrls}
           initialIndex={viewerIndex}
           onClose={() => setViewerIndex(null)}
         />

@@ -68,7 +68,6 @@ export const carryOut: Translation<typeof korean> = {
     carry_out_job: { quoted: 'Quote sent' },
   },
   title: 'Carry-out',
-  currency: 'KRW',
   fields: {
     items: 'Items to move',
     address: 'Address',
@@ -304,8 +303,8 @@ export const carryOut: Translation<typeof korean> = {
     photosHint: 'Show the items at the collection point.',
     awaitingConfirmation:
       'Waiting for the customer to confirm. Without a report by {{deadline}}, the job is ready for transfer.',
-    disputed:
-      'The customer reported a problem. The transfer is on hold while we review it. You have 48 hours to give your side.',
+    disputed: 'The customer reported a problem. The transfer is on hold while we review it.',
+    responsePeriod: 'You have 48 hours to give your side.',
     earned: 'You earn',
     review: 'Customer review',
     cancel: 'I can’t do this job',

@@ -5,6 +5,12 @@ export const legal: Translation<typeof korean> = {
   effectiveDate: 'Effective {{date}}',
   articleTitle: '{{number}}. {{title}}',
   operator: 'Operator and contact',
+  change: {
+    title: 'Our terms and privacy policy are changing',
+    summary:
+      'To follow the law, they add prohibited content, dispute deadlines, processors and retention periods. If you don’t agree, you can delete your account.',
+    acknowledge: 'Got it',
+  },
   processorList: {
     title: 'Our processors',
     hostingProvider: 'Servers and storage',
@@ -110,7 +116,7 @@ You may apply to the Korea Consumer Agency for redress. The law of the Republic 
     articles: {
       collection: {
         title: 'What we process, and why',
-        body: `To sign you in: your mobile number and the one before it, name or nickname, language, last day of use, and record of consents.
+        body: `To sign you in: your mobile number and the one before it, name or nickname, language, last days of use and of verification, and record of consents.
 To handle reports, giveaways, carry-out, sales and donations: your address and the point you pick on the map, request details and disposal plans, attached photos, chats and reviews, and a construction waste hauler's vehicle number.
 To notify and support you: your inbox, SMS settings and the texts we sent, keyword alerts with their neighbourhood, and your inquiries and reports.
 For payments and payouts: payment, refund and settlement records, and your bank, account number and account holder if you add them. We never receive card details.
@@ -166,7 +172,7 @@ We do not ask for access to your photo library, and receive only the photos that
         title: 'Security',
         body: `All traffic is encrypted, and registration numbers, account numbers and partners' documents are stored encrypted. Location data is removed from a photo when it is uploaded.
 Operators see only what their role and districts need, and each time they read personal information it is logged.
-We ask for a further check when you sign in to an account that was unused for 30 days, or change your payout account.`,
+We ask for a further check when you sign in to an account that was unused for 30 days or whose number was last verified 90 days ago, and when you change your payout account.`,
       },
       rights: {
         title: 'Your rights',

@@ -3,6 +3,7 @@ import type { partners as korean } from '../ko/partners';
 import type { Translation } from '../translation';
 
 export const partners: Translation<typeof korean> = {
+  currencyUnit: 'KRW',
   visitTime: '{{date}}, {{time}}',
   timeWindows: labels.timeWindows,
   errors: {

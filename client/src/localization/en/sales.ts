@@ -175,7 +175,6 @@ export const sales: Translation<typeof korean> = {
   },
   job: {
     title: 'Purchase',
-    currencyUnit: 'KRW',
     stages: {
       bidding: {
         title: '{{timeLeft}} left',

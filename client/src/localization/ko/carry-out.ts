@@ -61,7 +61,6 @@ export const carryOut = {
     carry_out_job: { quoted: '견적 보냄' },
   },
   title: '내려드림',
-  currency: '원',
   fields: {
     items: '옮길 물건',
     address: '주소',
@@ -294,8 +293,8 @@ export const carryOut = {
     photosHint: '배출 장소에 내려놓은 물건이 보이게 찍어 주세요.',
     awaitingConfirmation:
       '고객의 확인을 기다리고 있어요. {{deadline}}까지 문제 신고가 없으면 정산 예정으로 바뀌어요.',
-    disputed:
-      '고객이 문제를 신고했어요. 검토가 끝날 때까지 정산을 보류해요. 답변은 48시간 안에 보내 주세요.',
+    disputed: '고객이 문제를 신고했어요. 검토가 끝날 때까지 정산을 보류해요.',
+    responsePeriod: '답변은 48시간 안에 보내 주세요.',
     earned: '정산 금액',
     review: '고객 후기',
     cancel: '작업을 할 수 없어요',

@@ -1,8 +1,15 @@
-// Change `TERMS_VERSION` in the contracts together with these documents. A line is a paragraph.
+// When these documents change, update `change.summary` and `TERMS_VERSION` in the contracts.
+// A line is a paragraph.
 export const legal = {
   effectiveDate: '{{date}} 시행',
   articleTitle: '제{{number}}조 {{title}}',
   operator: '운영 회사와 문의처',
+  change: {
+    title: '이용약관과 개인정보 처리방침이 바뀌어요',
+    summary:
+      '법령에 맞춰 금지되는 게시물, 분쟁 처리 기한, 처리 위탁, 보관 기간을 추가했어요. 동의하지 않으면 탈퇴할 수 있어요.',
+    acknowledge: '확인했어요',
+  },
   processorList: {
     title: '위탁받는 업체',
     hostingProvider: '서버 운영과 정보 보관',
@@ -108,7 +115,7 @@ export const legal = {
     articles: {
       collection: {
         title: '처리하는 정보와 목적',
-        body: `가입과 로그인: 휴대폰 번호와 바꾸기 전의 번호, 이름 또는 별명, 언어, 마지막 이용일, 동의 기록
+        body: `가입과 로그인: 휴대폰 번호와 바꾸기 전의 번호, 이름 또는 별명, 언어, 마지막 이용일과 인증일, 동의 기록
 신고·나눔·운반·판매·기부: 주소와 지도에서 고른 위치, 신청 내용과 정리 계획, 첨부한 사진, 채팅과 후기, 공사장 폐기물 운반 차량 번호
 알림과 문의: 알림 내역, 문자 수신 설정과 발송 내역, 나눔 알림 키워드와 동네, 문의와 신고 내용
 결제와 대금 지급: 결제·환불·정산 기록, 등록한 경우 은행·계좌번호·예금주. 카드 정보는 받지 않습니다.
@@ -164,7 +171,7 @@ export const legal = {
         title: '안전성 확보 조치',
         body: `모든 통신을 암호화하고, 주민등록번호, 계좌번호와 파트너 서류는 암호화하여 저장합니다. 사진의 촬영 위치 정보는 올릴 때 지웁니다.
 운영자는 맡은 업무와 지역의 정보만 볼 수 있고, 개인정보를 열람하면 기록이 남습니다.
-30일간 쓰지 않은 계정에 로그인하거나 입금 계좌를 바꿀 때는 본인인지 한 번 더 확인합니다.`,
+30일간 쓰지 않았거나 90일간 휴대폰 인증을 하지 않은 계정에 로그인할 때와 입금 계좌를 바꿀 때는 본인인지 한 번 더 확인합니다.`,
       },
       rights: {
         title: '회원의 권리',

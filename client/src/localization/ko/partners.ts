@@ -1,6 +1,7 @@
 import * as labels from '@holgabun/contracts/common/korean-labels';
 
 export const partners = {
+  currencyUnit: '원',
   visitTime: '{{date}} {{time}}',
   timeWindows: labels.timeWindows,
   errors: {

@@ -177,7 +177,6 @@ export const sales = {
   },
   job: {
     title: '중고 매입',
-    currencyUnit: '원',
     stages: {
       bidding: {
         title: '마감까지 {{timeLeft}}',

@@ -43,7 +43,7 @@ export const security = {
   callSupport: '고객센터에 전화하기',
   confirmation: {
     title: '계정 확인',
-    headline: '오랜만이에요!\n내 계정이 맞는지 확인할게요',
+    headline: '반가워요!\n내 계정이 맞는지 확인할게요',
     description:
       '휴대폰 번호는 주인이 바뀌기도 해서, 주소와 이용 내역을 열기 전에 한 가지만 여쭤봐요.',
     answer: '쓰던 이름 또는 주소의 도로명',

@@ -61,7 +61,7 @@ export function ChangePhoneScreen(): ReactNode {
         <SavedValuePanel
           icon="cellphone"
           title={t('security.phone.current')}
-          maskedValue={formatPhone(currentPhone)}
+          value={formatPhone(currentPhone)}
           caption={t('security.phone.currentCaption')}
         />
       )}

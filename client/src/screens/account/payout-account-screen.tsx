@@ -80,7 +80,7 @@ export function PayoutAccountScreen(): ReactNode {
         <SavedValuePanel
           icon="bank-outline"
           title={t(`account.banks.${bankAccount.bank}`)}
-          maskedValue={bankAccount.accountNo}
+          value={bankAccount.accountNo}
           caption={bankAccount.holderName}
         />
       )}

@@ -5,16 +5,11 @@ import { GradientPanel, Icon, type IconName, Text } from '../../components/ui';
 interface SavedValuePanelProps {
   icon: IconName;
   title: string;
-  maskedValue: string;
+  value: string;
   caption: string;
 }
 
-export function SavedValuePanel({
-  icon,
-  title,
-  maskedValue,
-  caption,
-}: SavedValuePanelProps): ReactNode {
+export function SavedValuePanel({ icon, title, value, caption }: SavedValuePanelProps): ReactNode {
   return (
     <GradientPanel accessible className="gap-5 rounded-action p-5">
       <View className="flex-row items-center gap-2">
@@ -25,7 +20,7 @@ export function SavedValuePanel({
       </View>
       <View className="gap-1">
         <Text variant="title" color="on-gradient" maxFontSizeMultiplier={1.3}>
-          {maskedValue}
+          {value}
         </Text>
         <Text color="on-gradient">{caption}</Text>
       </View>

@@ -38,7 +38,7 @@ export function TaxIdScreen(): ReactNode {
         <SavedValuePanel
           icon="shield-check-outline"
           title={t('account.taxId.saved')}
-          maskedValue={taxId}
+          value={taxId}
           caption={t('account.taxId.savedCaption')}
         />
       )}

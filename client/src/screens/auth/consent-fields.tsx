@@ -2,8 +2,7 @@ import { CONSENT_NAMES, type OnboardingForm } from '@holgabun/contracts/identity
 import type { ReactNode } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Checkbox } from '../../components/ui';
+import { Card, Checkbox, Divider } from '../../components/ui';
 
 /** Korean privacy law requires that each consent can be read and given on its own. */
 export function ConsentFields({ form }: { form: UseFormReturn<OnboardingForm> }): ReactNode {
@@ -23,7 +22,7 @@ export function ConsentFields({ form }: { form: UseFormReturn<OnboardingForm> })
         value={values.every(Boolean)}
         onChange={setAllConsents}
       />
-      <View className="h-px bg-border" />
+      <Divider />
       {CONSENT_NAMES.map((name) => (
         <Controller
           key={name}

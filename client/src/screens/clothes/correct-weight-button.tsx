@@ -5,69 +5,62 @@ import {
 import { isWeightFarFromEstimate } from '@holgabun/contracts/clothes/clothes-rules';
 import { MAX_REASON_LENGTH } from '@holgabun/contracts/common/fields';
 import { parseGrams } from '@holgabun/contracts/common/weight';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '../../components/form-sheet';
-import { Button, FormTextField, Notice } from '../../components/ui';
+import { FormSheetButton } from '../../components/form-sheet-button';
+import { FormTextField, Notice } from '../../components/ui';
 import { useCorrectWeight } from '../../hooks/use-clothes-assignments';
-import { useZodForm } from '../../hooks/use-zod-form';
+import { useRecordForm } from '../../hooks/use-zod-form';
 import { formatWeight } from '../../localization/formatters';
 import { PayoutEstimate } from './payout-estimate';
 
 export function CorrectWeightButton({ pickup }: { pickup: ClothesAssignment }): ReactNode {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const correctMutation = useCorrectWeight(pickup.id);
-  const form = useZodForm({
+  const form = useRecordForm({
     schema: correctWeightRequestSchema,
-    defaultValues: { actualKg: String(pickup.actualKg), reason: '' },
+    values: { actualKg: String(pickup.actualKg), reason: '' },
   });
   const typedKg = useWatch({ control: form.control, name: 'actualKg' });
 
   return (
-    <>
-      <Button
-        label={t('clothes.correction.action')}
-        variant="outline"
-        size="small"
-        onPress={() => setIsSheetVisible(true)}
+    <FormSheetButton
+      label={t('clothes.correction.action')}
+      variant="outline"
+      size="small"
+
+      form={form}
+
+      description={t('clothes.correction.description')}
+      submitLabel={t('clothes.correction.submit')}
+      onSubmit={correctMutation.mutateAsync}
+    >
+      <FormTextField
+        control={form.control}
+        name="actualKg"
+        label={t('clothes.weighing.weight')}
+        suffix="kg"
+        keyboardType="decimal-pad"
       />
-      <FormSheet
-        form={form}
-        isVisible={isSheetVisible}
-        title={t('clothes.correction.action')}
-        description={t('clothes.correction.description')}
-        submitLabel={t('clothes.correction.submit')}
-        onSubmit={correctMutation.mutateAsync}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <FormTextField
-          control={form.control}
-          name="actualKg"
-          label={t('clothes.weighing.weight')}
-          suffix="kg"
-          keyboardType="decimal-pad"
+      {isWeightFarFromEstimate(parseGrams(typedKg), parseGrams(pickup.estKg)) && (
+        <Notice
+          tone="warning"
+          message={t('clothes.weighing.farFromEstimate', { weight: formatWeight(pickup.estKg) })}
         />
-        {isWeightFarFromEstimate(parseGrams(typedKg), parseGrams(pickup.estKg)) && (
-          <Notice
-            tone="warning"
-            message={t('clothes.weighing.farFromEstimate', { weight: formatWeight(pickup.estKg) })}
-          />
-        )}
-        <PayoutEstimate
-          label={t('clothes.weighing.payout')}
-          kilograms={typedKg}
-          ratePerKg={pickup.ratePerKg}
-        />
-        <FormTextField
-          control={form.control}
-          name="reason"
-          label={t('clothes.correction.reason')}
-          maxCharacters={MAX_REASON_LENGTH}
-          multiline
-        />
-      </FormSheet>
-    </>
+      )}
+      <PayoutEstimate
+        label={t('clothes.weighing.payout')}
+        kilograms={typedKg}
+        ratePerKg={pickup.ratePerKg}
+      />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('clothes.correction.reason')}
+        maxCharacters={MAX_REASON_LENGTH}
+        multiline
+      />
+    </FormSheetButton>
   );
 }

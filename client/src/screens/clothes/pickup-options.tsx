@@ -17,7 +17,7 @@ import {
   useReplaceClothesPartner,
   useRescheduleClothesPickup,
 } from '../../hooks/use-clothes-pickups';
-import { useZodForm } from '../../hooks/use-zod-form';
+import { useRecordForm } from '../../hooks/use-zod-form';
 
 interface PickupOptionsProps {
   pickup: ClothesPickupDetail;
@@ -31,9 +31,9 @@ export function PickupOptions({ pickup, onDonate }: PickupOptionsProps): ReactNo
   const [isReplacing, setIsReplacing] = useState(false);
   const rescheduleMutation = useRescheduleClothesPickup(pickup.id);
   const replaceMutation = useReplaceClothesPartner(pickup.id);
-  const form = useZodForm({
+  const form = useRecordForm({
     schema: reschedulePickupRequestSchema,
-    defaultValues: { pickupDate: '', pickupWindow: pickup.pickupWindow },
+    values: { pickupDate: '', pickupWindow: pickup.pickupWindow },
   });
   const date = useWatch({ control: form.control, name: 'pickupDate' });
 

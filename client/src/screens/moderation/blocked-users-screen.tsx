@@ -24,6 +24,7 @@ function BlockedUserCard({ user }: { user: BlockedUser }): ReactNode {
             variant="outline"
             size="small"
             isLoading={unblockMutation.isPending}
+            requiresNetwork
             onPress={() => unblockMutation.mutate()}
           />
         }

@@ -21,6 +21,7 @@ import {
 } from '../../components/ui';
 import { getStatusStyle } from '../../components/ui/status-styles';
 import { usePartnerAccount } from '../../hooks/use-partners';
+import { SettlementsLink } from '../settlements/settlements-link';
 import { BusinessChangeNotice } from './business-change-notice';
 import { BusinessDetails } from './business-details';
 import { VerificationList } from './verification-list';
@@ -30,7 +31,7 @@ const NEXT_ACTIONS = {
   approved: { labelKey: 'partners.status.openBoard', href: '/partner' },
   rejected: { labelKey: 'partners.status.applyAgain', href: '/partner/apply' },
   pending: null,
-  suspended: null,
+  suspended: { labelKey: 'support.contact', href: '/help' },
 } as const satisfies Record<PartnerStatus, unknown>;
 
 function StatusDetails({ partner }: { partner: Partner }): ReactNode {
@@ -70,7 +71,12 @@ function StatusDetails({ partner }: { partner: Partner }): ReactNode {
           />
         </ListGroup>
       )}
-      {status === 'suspended' && <OutstandingPayouts />}
+      {status === 'suspended' && (
+        <>
+          <OutstandingPayouts />
+          <SettlementsLink />
+        </>
+      )}
       <Section title={t('partners.checks.title')}>
         <VerificationList
           verification={partner.verification}

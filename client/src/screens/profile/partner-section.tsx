@@ -10,25 +10,25 @@ export function PartnerSection(): ReactNode {
   if (status === undefined) {
     return null;
   }
-  const hasJobs = status === 'approved' || status === 'suspended';
+  const isApproved = status === 'approved';
   return (
     <Section title={t('profile.sections.partner')}>
       <ListGroup>
-        {status === 'approved' && (
+        {isApproved && (
           <ListRow
             icon="briefcase-search-outline"
             title={t('profile.partnerBoard')}
             onPress={() => router.push('/partner')}
           />
         )}
-        {hasJobs && (
+        {isApproved && (
           <ListRow
             icon="truck-outline"
             title={t('profile.partnerJobs')}
             onPress={() => router.push('/partner/jobs')}
           />
         )}
-        {hasJobs && (
+        {isApproved && (
           <ListRow
             icon="wallet-outline"
             title={t('profile.partnerEarnings')}

@@ -1,36 +1,30 @@
 import { placeBidRequestSchema, type SaleAssignment } from '@holgabun/contracts/sales/sales';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '../../components/form-sheet';
-import { Button } from '../../components/ui';
+import { AmountField } from '../../components/amount-field';
+import { FormSheetButton } from '../../components/form-sheet-button';
 import { usePlaceBid } from '../../hooks/use-sale-assignments';
-import { useZodForm } from '../../hooks/use-zod-form';
-import { AmountField } from './amount-field';
+import { useRecordForm } from '../../hooks/use-zod-form';
 
 export function PlaceBidButton({ listing }: { listing: SaleAssignment }): ReactNode {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const bidMutation = usePlaceBid();
-  const form = useZodForm({
+  const form = useRecordForm({
     schema: placeBidRequestSchema,
-    defaultValues: { listingId: listing.id, amountKrw: listing.ownBid?.amountKrw ?? '' },
+    values: { listingId: listing.id, amountKrw: listing.ownBid?.amountKrw ?? '' },
   });
   const label = listing.ownBid ? t('sales.job.bid.change') : t('sales.job.bid.action');
 
   return (
-    <>
-      <Button label={label} onPress={() => setIsSheetVisible(true)} />
-      <FormSheet
-        form={form}
-        isVisible={isSheetVisible}
-        title={label}
-        description={t('sales.job.bid.description')}
-        submitLabel={t('sales.job.bid.submit')}
-        onSubmit={bidMutation.mutateAsync}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <AmountField control={form.control} name="amountKrw" label={t('sales.job.bid.amount')} />
-      </FormSheet>
-    </>
+    <FormSheetButton
+      label={label}
+      form={form}
+
+      description={t('sales.job.bid.description')}
+      submitLabel={t('sales.job.bid.submit')}
+      onSubmit={bidMutation.mutateAsync}
+    >
+      <AmountField control={form.control} name="amountKrw" label={t('sales.job.bid.amount')} />
+    </FormSheetButton>
   );
 }

@@ -1,16 +1,15 @@
 import { MAX_REASON_LENGTH } from '@holgabun/contracts/common/fields';
 import { proposePriceRequestSchema } from '@holgabun/contracts/sales/sales';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '../../components/form-sheet';
-import { Button, FormTextField } from '../../components/ui';
+import { AmountField } from '../../components/amount-field';
+import { FormSheetButton } from '../../components/form-sheet-button';
+import { FormTextField } from '../../components/ui';
 import { useProposePrice } from '../../hooks/use-sale-assignments';
 import { useZodForm } from '../../hooks/use-zod-form';
-import { AmountField } from './amount-field';
 
 export function ProposePriceButton({ listingId }: { listingId: string }): ReactNode {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const proposeMutation = useProposePrice(listingId);
   const form = useZodForm({
     schema: proposePriceRequestSchema,
@@ -18,36 +17,30 @@ export function ProposePriceButton({ listingId }: { listingId: string }): ReactN
   });
 
   return (
-    <>
-      <Button
-        label={t('sales.job.propose.action')}
-        variant="outline"
-        size="small"
-        onPress={() => setIsSheetVisible(true)}
+    <FormSheetButton
+      label={t('sales.job.propose.action')}
+      variant="outline"
+      size="small"
+
+      form={form}
+
+      description={t('sales.job.propose.description')}
+      submitLabel={t('sales.job.propose.submit')}
+      onSubmit={proposeMutation.mutateAsync}
+    >
+      <AmountField
+        control={form.control}
+        name="amountKrw"
+        label={t('sales.proposal.proposedPrice')}
       />
-      <FormSheet
-        form={form}
-        isVisible={isSheetVisible}
-        title={t('sales.job.propose.action')}
-        description={t('sales.job.propose.description')}
-        submitLabel={t('sales.job.propose.submit')}
-        onSubmit={proposeMutation.mutateAsync}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <AmountField
-          control={form.control}
-          name="amountKrw"
-          label={t('sales.proposal.proposedPrice')}
-        />
-        <FormTextField
-          control={form.control}
-          name="reason"
-          label={t('sales.job.propose.reason')}
-          placeholder={t('sales.job.propose.reasonPlaceholder')}
-          maxCharacters={MAX_REASON_LENGTH}
-          multiline
-        />
-      </FormSheet>
-    </>
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('sales.job.propose.reason')}
+        placeholder={t('sales.job.propose.reasonPlaceholder')}
+        maxCharacters={MAX_REASON_LENGTH}
+        multiline
+      />
+    </FormSheetButton>
   );
 }

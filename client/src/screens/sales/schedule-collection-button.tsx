@@ -4,14 +4,13 @@ import {
   type ScheduleCollectionRequest,
   scheduleCollectionRequestSchema,
 } from '@holgabun/contracts/sales/sales';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormSheet } from '../../components/form-sheet';
+import { FormSheetButton } from '../../components/form-sheet-button';
 import { TimeWindowField } from '../../components/partners/time-window-field';
 import { PickupDateField } from '../../components/pickups/pickup-date-field';
-import { Button } from '../../components/ui';
-import { useZodForm } from '../../hooks/use-zod-form';
+import { useRecordForm } from '../../hooks/use-zod-form';
 
 interface ScheduleCollectionButtonProps {
   terms: SaleTerms;
@@ -26,10 +25,9 @@ export function ScheduleCollectionButton({
   onSubmit,
 }: ScheduleCollectionButtonProps): ReactNode {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const form = useZodForm({
+  const form = useRecordForm({
     schema: scheduleCollectionRequestSchema,
-    defaultValues: {
+    values: {
       collectionDate: terms.isMissed ? '' : (terms.collectionDate ?? ''),
       collectionSlot: terms.collectionSlot ?? 'morning',
     },
@@ -40,33 +38,27 @@ export function ScheduleCollectionButton({
     : t('sales.job.schedule.action');
 
   return (
-    <>
-      <Button
-        label={label}
-        variant={isPrimary ? 'primary' : 'outline'}
-        size={isPrimary ? 'large' : 'small'}
-        onPress={() => setIsSheetVisible(true)}
+    <FormSheetButton
+      label={label}
+      variant={isPrimary ? 'primary' : 'outline'}
+      size={isPrimary ? 'large' : 'small'}
+
+      form={form}
+
+      submitLabel={t('sales.job.schedule.submit')}
+      onSubmit={onSubmit}
+    >
+      <PickupDateField
+        control={form.control}
+        name="collectionDate"
+        getRange={getCollectionDateRange}
       />
-      <FormSheet
-        form={form}
-        isVisible={isSheetVisible}
-        title={label}
-        submitLabel={t('sales.job.schedule.submit')}
-        onSubmit={onSubmit}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <PickupDateField
-          control={form.control}
-          name="collectionDate"
-          getRange={getCollectionDateRange}
-        />
-        <TimeWindowField
-          control={form.control}
-          name="collectionSlot"
-          label={t('clothes.pickupWindow')}
-          date={date}
-        />
-      </FormSheet>
-    </>
+      <TimeWindowField
+        control={form.control}
+        name="collectionSlot"
+        label={t('clothes.pickupWindow')}
+        date={date}
+      />
+    </FormSheetButton>
   );
 }

@@ -1,10 +1,10 @@
 import { createPickupRequestSchema } from '@holgabun/contracts/share/pickup-requests';
 import { MAX_PICKUP_MESSAGE_LENGTH } from '@holgabun/contracts/share/share-rules';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormSheet } from '../../components/form-sheet';
-import { Button, Chip, FormTextField } from '../../components/ui';
+import { FormSheetButton } from '../../components/form-sheet-button';
+import { Chip, FormTextField } from '../../components/ui';
 import { useCreatePickupRequest } from '../../hooks/use-share';
 import { useZodForm } from '../../hooks/use-zod-form';
 
@@ -13,12 +13,11 @@ const SUGGESTION_KEYS = ['today', 'weekend', 'flexible'] as const;
 /** Opens a sheet in which the picker writes to the owner and sends the request. */
 export function RequestButton({ postId }: { postId: string }): ReactNode {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const form = useZodForm({
     schema: createPickupRequestSchema,
     defaultValues: { postId, message: '' },
   });
-  const createMutation = useCreatePickupRequest(() => setIsSheetVisible(false));
+  const createMutation = useCreatePickupRequest();
   const suggestions = SUGGESTION_KEYS.map((key) => t(`share.requestForm.suggestions.${key}`));
 
   function appendSuggestion(suggestion: string): void {
@@ -26,39 +25,29 @@ export function RequestButton({ postId }: { postId: string }): ReactNode {
   }
 
   return (
-    <>
-      <Button
-        label={t('share.requestForm.open')}
+    <FormSheetButton
+      label={t('share.requestForm.open')}
 
-        requiresNetwork
-        onPress={() => setIsSheetVisible(true)}
+      requiresNetwork
+
+      form={form}
+      title={t('share.requestForm.title')}
+      submitLabel={t('share.requestForm.submit')}
+      onSubmit={createMutation.mutateAsync}
+    >
+      <FormTextField
+        control={form.control}
+        name="message"
+        label={t('share.requestForm.message')}
+        placeholder={t('share.requestForm.placeholder')}
+        maxCharacters={MAX_PICKUP_MESSAGE_LENGTH}
+        multiline
       />
-      <FormSheet
-        form={form}
-        isVisible={isSheetVisible}
-        title={t('share.requestForm.title')}
-        onClose={() => setIsSheetVisible(false)}
-        submitLabel={t('share.requestForm.submit')}
-        onSubmit={createMutation.mutateAsync}
-      >
-        <FormTextField
-          control={form.control}
-          name="message"
-          label={t('share.requestForm.message')}
-          placeholder={t('share.requestForm.placeholder')}
-          maxCharacters={MAX_PICKUP_MESSAGE_LENGTH}
-          multiline
-        />
-        <View className="-mt-2 flex-row flex-wrap gap-x-2">
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              onPress={() => appendSuggestion(suggestion)}
-            />
-          ))}
-        </View>
-      </FormSheet>
-    </>
+      <View className="-mt-2 flex-row flex-wrap gap-x-2">
+        {suggestions.map((suggestion) => (
+          <Chip key={suggestion} label={suggestion} onPress={() => appendSuggestion(suggestion)} />
+        ))}
+      </View>
+    </FormSheetButton>
   );
 }

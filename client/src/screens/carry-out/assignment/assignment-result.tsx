@@ -3,9 +3,10 @@ import { SECOND_MS } from '@holgabun/contracts/common/seoul-time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ReviewCard } from '../../../components/partners/review-card';
 import { PhotoCarousel } from '../../../components/photos/photo-carousel';
-import { Button, Notice, Section } from '../../../components/ui';
+import { Button, Notice, Section, Text } from '../../../components/ui';
 import { useServerNow } from '../../../hooks/use-server-now';
 import { formatDateTime } from '../../../localization/formatters';
 import { AmountSummary } from '../amount-summary';
@@ -28,10 +29,15 @@ export function AssignmentResult({ booking }: { booking: AssignmentBooking }): R
       {settlementReadyAt !== null && <ConfirmationNotice deadline={settlementReadyAt} />}
       {dispute && <ClaimCard claim={dispute} />}
       {dispute?.status === 'pending' && dispute.response === null && (
-        <Button
-          label={t('carryOut.disputeResponse.open')}
-          onPress={() => router.push(`/partner/carry-out/${dispute.requestId}/dispute-response`)}
-        />
+        <View className="gap-1.5">
+          <Button
+            label={t('carryOut.disputeResponse.open')}
+            onPress={() => router.push(`/partner/carry-out/${dispute.requestId}/dispute-response`)}
+          />
+          <Text variant="caption" color="muted" className="text-center">
+            {t('carryOut.job.responsePeriod')}
+          </Text>
+        </View>
       )}
       {(refundKrw > 0 || extraKrw > 0) && (
         <AmountSummary totalLabel={t('carryOut.job.earned')} amounts={booking} />

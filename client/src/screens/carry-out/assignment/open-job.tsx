@@ -8,6 +8,7 @@ import { type Quote, quoteTermsSchema } from '@holgabun/contracts/carry-out/quot
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../../api/api-error';
+import { AmountField } from '../../../components/amount-field';
 import { ChatButton } from '../../../components/chat/chat-button';
 import { TimeWindowField } from '../../../components/partners/time-window-field';
 import { ConfirmButton } from '../../../components/confirm-button';
@@ -141,13 +142,11 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
       )}
       {quoteState !== 'chosen' && (
         <Section title={t('carryOut.quote.title')} description={t('carryOut.quote.description')}>
-          <FormTextField
+          <AmountField
             control={form.control}
             name="priceKrw"
             label={t('carryOut.quote.price')}
             hint={`${formatMoney(MIN_QUOTE_KRW)} – ${formatMoney(MAX_QUOTE_KRW)}`}
-            suffix={t('carryOut.currency')}
-            keyboardType="number-pad"
           />
           <TimeWindowField
             control={form.control}

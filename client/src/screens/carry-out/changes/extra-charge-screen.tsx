@@ -2,6 +2,7 @@ import { createExtraChargeRequestSchema } from '@holgabun/contracts/carry-out/bo
 import { MAX_REASON_LENGTH } from '@holgabun/contracts/common/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountField } from '../../../components/amount-field';
 import { PhotoField } from '../../../components/photos/photo-field';
 import { FormTextField, Notice, Screen, SubmitButton } from '../../../components/ui';
 import { useCreateExtraCharge } from '../../../hooks/use-carry-out-assignment';
@@ -50,13 +51,7 @@ export function ExtraChargeScreen(): ReactNode {
   return (
     <Screen title={t('carryOut.extraCharge.title')} footer={footer}>
       <Notice message={t('carryOut.extraCharge.partnerHint')} />
-      <FormTextField
-        control={control}
-        name="amountKrw"
-        label={t('carryOut.extraCharge.amount')}
-        suffix={t('carryOut.currency')}
-        keyboardType="number-pad"
-      />
+      <AmountField control={control} name="amountKrw" label={t('carryOut.extraCharge.amount')} />
       <FormTextField
         control={control}
         name="reason"

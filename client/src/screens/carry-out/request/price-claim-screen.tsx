@@ -7,6 +7,7 @@ import { MAX_REASON_LENGTH, parseInteger } from '@holgabun/contracts/common/fiel
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AmountField } from '../../../components/amount-field';
 import { PhotoField } from '../../../components/photos/photo-field';
 import { FormTextField, Screen, SubmitButton, SummaryRow } from '../../../components/ui';
 import { useCarryOut, useCreatePriceClaim } from '../../../hooks/use-carry-out';
@@ -69,7 +70,7 @@ export function PriceClaimScreen(): ReactNode {
   return (
     <Screen title={t('carryOut.claims.types.price_claim')} footer={footer}>
       <LowestPriceNotice />
-      <FormTextField
+      <AmountField
         control={control}
         name="lowerPriceKrw"
         label={t('carryOut.priceClaim.lowerPrice')}
@@ -79,8 +80,6 @@ export function PriceClaimScreen(): ReactNode {
             amount: formatMoney(calculatePaidTotal(request)),
           })
         }
-        suffix={t('carryOut.currency')}
-        keyboardType="number-pad"
       />
       <PhotoField
         control={control}
