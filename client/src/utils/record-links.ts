@@ -27,6 +27,8 @@ export function getRecordHref(recordType: RecordType, id: string): string {
 
 const NOTIFICATION_ROUTES: Partial<Record<Notification['type'], string>> = {
   settlement_recorded: '/partner/settlements',
+  settlement_repaid: '/partner/settlements',
+  settlement_written_off: '/partner/settlements',
   settlement_reversed: '/partner/settlements',
 };
 

@@ -28,8 +28,7 @@ export const settlements: Translation<typeof korean> = {
   refundTotal: 'Refunds',
   amount: 'Total',
   entries: 'Included jobs',
-  completion: 'Completed',
-  refund: 'Refund',
+  entryTypes: { job: 'Completed', refund: 'Refund', carriedForward: 'Carried forward' },
   unnamedJob: 'Job of a deleted user',
   export: 'Download Excel',
 };

@@ -11,6 +11,7 @@ import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { describeJob } from '../../localization/partner-text';
 import { getRecordHref } from '../../utils/record-links';
+import { getLedgerEntryType } from '../settlements/ledger-entry-type';
 import { SettlementsLink } from '../settlements/settlements-link';
 import { EarningsSummary } from './earnings-summary';
 import { KIND_ICONS } from './kind-icons';
@@ -19,11 +20,12 @@ import { PartnerWorkspace } from './partner-workspace';
 function EarningRow({ earning }: { earning: Earning }): ReactNode {
   const { t } = useTranslation();
   const { kind, status, amountKrw } = earning;
-  const isRefund = amountKrw < 0;
+  const entryType = getLedgerEntryType(earning);
   const jobTitle = describeJob(earning.summary).title;
-  const title = isRefund ? t('partners.earnings.refund', { title: jobTitle }) : jobTitle;
+  const title =
+    entryType === 'job' ? jobTitle : `${t(`settlements.entryTypes.${entryType}`)} · ${jobTitle}`;
   const detail = `${formatDate(earning.date)} · ${t(`partners.earnings.statuses.${status}`)}`;
-  const isIncome = !isRefund && status !== 'paid_out';
+  const isIncome = entryType === 'job' && status !== 'paid_out';
 
   return (
     <Card
@@ -32,7 +34,7 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
     >
       <View className="flex-row items-center gap-3">
         <RowIcon
-          icon={isRefund ? 'cash-refund' : KIND_ICONS[kind]}
+          icon={entryType === 'job' ? KIND_ICONS[kind] : 'cash-refund'}
           tone={isIncome ? 'primary' : 'neutral'}
           size="small"
         />

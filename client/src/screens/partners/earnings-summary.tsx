@@ -53,6 +53,11 @@ function IncomeRows({ totals }: { totals: EarningTotals }): ReactNode {
       {renderRow('pending', totals.pendingKrw)}
       {totals.disputedKrw !== 0 && renderRow('disputed', totals.disputedKrw)}
       {renderRow('ready', totals.readyKrw)}
+      {totals.readyKrw < 0 && (
+        <Text variant="caption" color="muted">
+          {t('partners.earnings.negativeBalance')}
+        </Text>
+      )}
       {renderRow('settled', totals.settledKrw)}
       {totals.paidOutKrw > 0 && (
         <>

@@ -81,10 +81,10 @@ export function TodayScreen(): ReactNode {
           <EmptyState
             illustration="truck"
             title={t('partners.today.emptyTitle')}
-            message={t('partners.ownJobs.emptyMessage')}
+            message={t('partners.today.emptyMessage')}
             action={{
-              label: t('partners.status.openBoard'),
-              onPress: () => router.replace('/partner'),
+              label: t('partners.today.openJobs'),
+              onPress: () => router.dismissTo('/partner/jobs'),
             }}
           />
         }

@@ -12,6 +12,7 @@ import { useRouteId } from '../../hooks/use-route-id';
 import { useExportSettlement, useSettlement } from '../../hooks/use-settlements';
 import { formatDate, formatDateTime, formatMoney } from '../../localization/formatters';
 import { getRecordHref } from '../../utils/record-links';
+import { getLedgerEntryType } from './ledger-entry-type';
 import { SettlementBadge } from './settlement-badge';
 
 function SettlementSummary({ settlement }: { settlement: SettlementDetail }): ReactNode {
@@ -57,8 +58,8 @@ function EntryRow({ entry }: { entry: SettlementEntry }): ReactNode {
   const { t } = useTranslation();
   const title = entry.items.replaceAll('\n', ', ') || t('settlements.unnamedJob');
   const amount = formatMoney(entry.amountKrw);
-  const isRefund = entry.amountKrw < 0;
-  const detail = `${formatDate(entry.date)} · ${t(isRefund ? 'settlements.refund' : 'settlements.completion')}`;
+  const entryType = getLedgerEntryType(entry);
+  const detail = `${formatDate(entry.date)} · ${t(`settlements.entryTypes.${entryType}`)}`;
   return (
     <Card
       accessibilityLabel={`${title}, ${amount}, ${detail}`}
@@ -69,7 +70,7 @@ function EntryRow({ entry }: { entry: SettlementEntry }): ReactNode {
           <Text variant="label" numberOfLines={2} className="shrink">
             {title}
           </Text>
-          <Text weight="bold" color={isRefund ? 'muted' : 'primary'}>
+          <Text weight="bold" color={entryType === 'job' ? 'primary' : 'muted'}>
             {amount}
           </Text>
         </View>
