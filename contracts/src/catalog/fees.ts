@@ -5,6 +5,7 @@ import {
   createIntegerSchema,
   createTextSchema,
   districtCodeSchema,
+  expectedFieldsSchema,
   idSchema,
   instantSchema,
   searchQuerySchema,
@@ -36,8 +37,7 @@ export const createFeeItemRequestSchema = feeItemFieldsSchema.extend({
 export type CreateFeeItemRequest = z.infer<typeof createFeeItemRequestSchema>;
 
 export const updateFeeItemRequestSchema = feeItemFieldsSchema.partial().extend({
-  /** The row as the operator saw it. The update fails with `STALE_WRITE` if it has changed since. */
-  expectedFields: feeItemFieldsSchema.optional(),
+  expectedFields: expectedFieldsSchema,
 });
 export type UpdateFeeItemRequest = z.infer<typeof updateFeeItemRequestSchema>;
 

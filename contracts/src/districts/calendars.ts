@@ -3,6 +3,7 @@ import {
   calendarDateSchema,
   createIntegerSchema,
   createTextSchema,
+  expectedFieldsSchema,
   removeDuplicates,
 } from '../common/fields.ts';
 
@@ -44,10 +45,12 @@ export const updateCalendarRequestSchema = z.object({
   leadDayCount: createIntegerSchema({ min: 1, max: MAX_DAY_COUNT }).optional(),
   /** Working days from the put-out date to the expected collection. 0 is the same day. */
   collectionDayCount: createIntegerSchema({ min: 0, max: MAX_DAY_COUNT }).optional(),
+  expectedFields: expectedFieldsSchema,
 });
 export type UpdateCalendarRequest = z.infer<typeof updateCalendarRequestSchema>;
 
 export const districtCalendarSchema = updateCalendarRequestSchema
+  .omit({ expectedFields: true })
   .required()
   .extend({ leadDayCount: z.int(), collectionDayCount: z.int() });
 export type DistrictCalendar = z.infer<typeof districtCalendarSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { AddressSnapshot } from '../addresses/address-snapshot.ts';
 import { describeIssue } from '../common/errors.ts';
-import { createTextSchema, districtCodeSchema } from '../common/fields.ts';
+import { createTextSchema, districtCodeSchema, expectedFieldsSchema } from '../common/fields.ts';
 import { formatPhone } from '../common/phone.ts';
 import { districtCalendarSchema } from './calendars.ts';
 
@@ -43,7 +43,9 @@ export const districtDetailsSchema = z.object({
 });
 export type DistrictDetails = z.infer<typeof districtDetailsSchema>;
 
-export const updateDistrictRequestSchema = districtDetailsSchema.partial();
+export const updateDistrictRequestSchema = districtDetailsSchema.partial().extend({
+  expectedFields: expectedFieldsSchema,
+});
 export type UpdateDistrictRequest = z.infer<typeof updateDistrictRequestSchema>;
 
 const officeSchema = z.object({ departmentName: z.string(), departmentPhone: z.string() });

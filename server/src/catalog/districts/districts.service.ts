@@ -14,6 +14,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
+import { assertExpectedFields } from '../../platform/database/stale-write.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
 import { type DistrictScope, isDistrictInScope } from '../../platform/http/district-scope.ts';
 import { findNeighborhoodByName } from '../geo/boundaries.ts';
@@ -66,12 +67,13 @@ export class DistrictsService {
   updateDetails(
     operatorId: string,
     districtCode: string,
-    request: UpdateDistrictRequest,
+    { expectedFields, ...changes }: UpdateDistrictRequest,
   ): Promise<DistrictProfile> {
     return this.dataSource.transaction(async (manager) => {
       await acquireAdvisoryLock(manager, DISTRICT_PROFILES_LOCK_NAME);
       const storedProfile = await this.loadProfile(manager, districtCode);
-      const profile = { ...storedProfile, ...request };
+      assertExpectedFields(toProfile(storedProfile), changes, expectedFields);
+      const profile = { ...storedProfile, ...changes };
       const changedFields = DETAIL_FIELDS.filter(
         (field) => profile[field] !== storedProfile[field],
       );
@@ -84,13 +86,15 @@ export class DistrictsService {
   async updateCalendar(
     operatorId: string,
     districtCode: string,
-    request: UpdateCalendarRequest,
+    { expectedFields, ...changes }: UpdateCalendarRequest,
   ): Promise<DistrictCalendar> {
-    assertKnownNeighborhoods(districtCode, request);
+    assertKnownNeighborhoods(districtCode, changes);
     return this.dataSource.transaction(async (manager) => {
       await acquireAdvisoryLock(manager, DISTRICT_PROFILES_LOCK_NAME);
       const profile = await this.loadProfile(manager, districtCode);
-      const calendar = { ...(profile.calendar ?? DEFAULT_CALENDAR), ...request };
+      const storedCalendar = profile.calendar ?? DEFAULT_CALENDAR;
+      assertExpectedFields(storedCalendar, changes, expectedFields);
+      const calendar = { ...storedCalendar, ...changes };
       await this.saveProfile(manager, operatorId, { ...profile, calendar }, ['calendar']);
       return calendar;
     });

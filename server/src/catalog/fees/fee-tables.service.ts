@@ -12,7 +12,8 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { ApiError, FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
+import { assertExpectedFields } from '../../platform/database/stale-write.ts';
+import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
 import { type DistrictScope, isDistrictInScope } from '../../platform/http/district-scope.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
@@ -119,9 +120,7 @@ export class FeeTablesService {
       if (hasSameFields(storedRow, row)) {
         return storedRow;
       }
-      if (expectedFields && !hasSameFields(storedRow, expectedFields)) {
-        throw new ApiError('STALE_WRITE', `fee item ${id} no longer equals expectedFields`);
-      }
+      assertExpectedFields(storedRow, changes, expectedFields);
       await assertNoDuplicate(manager, row);
       await manager.update(FeeItemEntity, id, { ...changes, updatedAt: this.clock.now() });
       await this.recordEdit(manager, operatorId, 'update', row);

@@ -6,6 +6,7 @@ import type {
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
+import { assertExpectedFields } from '../../platform/database/stale-write.ts';
 import { SETTINGS_ROW_ID, SettingsEntity } from './settings.entity.ts';
 
 @Injectable()
@@ -33,16 +34,24 @@ export class SettingsService {
     return { clothesRatePerKg, charityName: charity?.name ?? null };
   }
 
-  updateSettings(operatorId: string, request: UpdateSettingsRequest): Promise<OperatorSettings> {
+  updateSettings(
+    operatorId: string,
+    { expectedFields, ...changes }: UpdateSettingsRequest,
+  ): Promise<OperatorSettings> {
     return this.dataSource.transaction(async (manager) => {
-      await manager.save(SettingsEntity, { id: SETTINGS_ROW_ID, ...request });
+      const { id, ...storedSettings } = await manager.findOneOrFail(SettingsEntity, {
+        where: { id: SETTINGS_ROW_ID },
+        lock: { mode: 'for_no_key_update' },
+      });
+      assertExpectedFields(storedSettings, changes, expectedFields);
+      await manager.save(SettingsEntity, { id, ...changes });
       const settings = await this.getSettings(manager);
       await this.auditLog.recordAction(manager, {
         operatorId,
         action: 'update',
         targetType: 'settings',
         details: {
-          fields: Object.keys(request).join(', '),
+          fields: Object.keys(changes).join(', '),
           clothesRatePerKg: settings.clothesRatePerKg,
         },
       });
