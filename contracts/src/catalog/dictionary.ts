@@ -68,7 +68,7 @@ export const entryFieldsSchema = z.object({
   parentName: nameSchema.nullable(),
   saleCategory: z.enum(SALE_CATEGORIES).nullable(),
   /** What the construction waste report selects for the item. */
-  constructionWasteType: z.enum(CONSTRUCTION_WASTE_TYPES).optional(),
+  constructionWasteType: z.enum(CONSTRUCTION_WASTE_TYPES).nullish(),
   services: z.array(z.enum(ENTRY_SERVICES)).max(ENTRY_SERVICES.length),
 });
 export type EntryFields = z.infer<typeof entryFieldsSchema>;

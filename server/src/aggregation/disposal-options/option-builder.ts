@@ -82,7 +82,10 @@ function listChargedOptions(
     options.push({ type: 'carry_out', typicalPrice: context.carryOutPrice });
   }
   if (entry.wasteType === 'construction' && (!context.address || context.address.isCapital)) {
-    options.push({ type: 'construction_report', wasteType: entry.constructionWasteType });
+    options.push({
+      type: 'construction_report',
+      wasteType: entry.constructionWasteType ?? undefined,
+    });
   }
   return options;
 }
