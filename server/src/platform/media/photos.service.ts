@@ -22,6 +22,7 @@ import type { PersonalDataProvider } from '../personal-data-provider.ts';
 import { PhotoAttachmentEntity } from './photo-attachment.entity.ts';
 import { PhotoEntity } from './photo.entity.ts';
 import { getPhotoMediaKey, getPhotoPath, type PhotoVariant } from './photo-files.ts';
+import type { PhotoRow } from './photo-sources.ts';
 
 const THUMBNAIL_LONG_EDGE_PX = 400;
 const MAX_WAITING_UPLOAD_COUNT = 60;
@@ -226,7 +227,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
     });
   }
 
-  private toPhoto({ id, width, height }: PhotoEntity): Photo {
+  toPhoto({ id, width, height }: PhotoRow): Photo {
     const periodIndex = Math.floor(this.clock.now().getTime() / URL_PERIOD_MS);
     const expiresAt = new Date((periodIndex + 2) * URL_PERIOD_MS);
     const url = this.urlSigner.signPath(getPhotoPath(id, 'full'), expiresAt);

@@ -35,6 +35,8 @@ interface StatusRecord {
 export interface Lifecycle<Entity extends StatusRecord> {
   entity: new () => Entity;
   transitions: StatusTransitions<Entity['status']>;
+  /** The timeline row of each status, for an entity that shares another record's id and timeline. */
+  events?: Record<Entity['status'], string>;
 }
 
 export interface StatusUpdate<Entity extends StatusRecord> extends NewStatusChange<
@@ -70,7 +72,7 @@ export class StatusHistoryService implements PersonalDataProvider {
    */
   async changeStatus<Entity extends StatusRecord>(
     manager: EntityManager,
-    { entity, transitions }: Lifecycle<Entity>,
+    { entity, transitions, events }: Lifecycle<Entity>,
     records: Entity[],
     { fields, getOccurredAt, ...change }: StatusUpdate<Entity>,
   ): Promise<void> {
@@ -83,14 +85,16 @@ export class StatusHistoryService implements PersonalDataProvider {
     const recordIds = records.map((record) => record.id);
     const values = { ...fields, status: change.status };
     await manager.update<StatusRecord>(entity, { id: Any(recordIds) }, values);
+    const status = events?.[change.status] ?? change.status;
     const rows = records.map((record) =>
       this.buildChange(record.id, {
         ...change,
+        status,
         occurredAt: getOccurredAt?.(record) ?? change.occurredAt,
       }),
     );
     await manager.insert(StatusChangeEntity, rows);
-    await this.callListeners(manager, recordIds, change.status);
+    await this.callListeners(manager, recordIds, status);
     for (const record of records) {
       Object.assign(record, values);
     }
