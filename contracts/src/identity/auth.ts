@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addressSchema } from '../addresses/addresses.ts';
 import { phoneSchema } from '../common/phone.ts';
 import { MINUTE_MS, SECOND_MS } from '../common/seoul-time.ts';
 import { userSchema } from './users.ts';
@@ -27,3 +28,7 @@ export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** The app's requests for the feed and the fees need an address, so a sign-in returns them all. */
+export const signInResultSchema = sessionSchema.extend({ addresses: z.array(addressSchema) });
+export type SignInResult = z.infer<typeof signInResultSchema>;
