@@ -1,6 +1,16 @@
 import { createRequire } from 'node:module';
 import { toReceiptText } from '@holgabun/contracts/donations/receipt-text';
-import PDFDocument from 'pdfkit';
+import type { Font } from 'fontkit';
+import { yieldToEventLoop } from '../platform/event-loop.ts';
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- @types/pdfkit lacks this overload
+  namespace PDFKit.Mixins {
+    interface PDFFont {
+      font(font: Font): this;
+    }
+  }
+}
 
 const PAGE_MARGIN = 48;
 const BODY_FONT_SIZE = 9;
@@ -11,7 +21,7 @@ const FONT_PATH = createRequire(import.meta.url).resolve(
   'pretendard/dist/public/static/alternative/Pretendard-Regular.ttf',
 );
 
-// Parsing a font is most of the rendering time, so headings stroke the regular weight.
+// A second font would double the size of a file, so headings stroke the regular weight.
 export const BOLD_TEXT_OPTIONS = { fill: true, stroke: true };
 
 export interface ReceiptCell {
@@ -40,15 +50,31 @@ export function buildField(label: string, text: string, colSpan = 1): ReceiptCel
   ];
 }
 
-export function createReceiptDocument(title: string, author: string): PDFKit.PDFDocument {
+let cachedFont: Promise<Font> | undefined;
+
+async function openFont(): Promise<Font> {
+  const { open } = await import('fontkit');
+  const font = await open(FONT_PATH);
+  if ('fonts' in font) {
+    throw new Error(`${FONT_PATH} must be one font, received a collection`);
+  }
+  return font;
+}
+
+/** The PDF libraries load on first use, because most requests do not need their memory. */
+export async function createReceiptDocument(
+  title: string,
+  author: string,
+): Promise<PDFKit.PDFDocument> {
+  const { default: PDFDocument } = await import('pdfkit');
+  cachedFont ??= openFont();
   return new PDFDocument({
     size: 'A4',
     margin: PAGE_MARGIN,
-    font: FONT_PATH,
     lang: 'ko',
     bufferPages: true,
     info: { Title: title, Author: author },
-  });
+  }).font(await cachedFont);
 }
 
 function toCellOptions({ text, isLabel, align, colSpan }: ReceiptCell): PDFKit.Mixins.CellOptions {
@@ -60,24 +86,31 @@ function toCellOptions({ text, isLabel, align, colSpan }: ReceiptCell): PDFKit.M
   };
 }
 
-export function drawTable(document: PDFKit.PDFDocument, table: ReceiptTable): void {
+export async function drawTable(document: PDFKit.PDFDocument, table: ReceiptTable): Promise<void> {
   const options = {
     columnStyles: table.columnWidths,
     defaultStyle: { border: 0.5, borderColor: RULE_COLOR, padding: 6 },
     headerRows: table.headerRowCount,
-    data: table.rows.map((row) => row.map(toCellOptions)),
   };
-  document.fontSize(BODY_FONT_SIZE).table(options);
+  const pdfTable = document.fontSize(BODY_FONT_SIZE).table(options);
+  for (const row of table.rows) {
+    pdfTable.row(row.map(toCellOptions));
+    await yieldToEventLoop();
+  }
+  pdfTable.end();
 }
 
-export function drawSection(document: PDFKit.PDFDocument, section: ReceiptSection): void {
+export async function drawSection(
+  document: PDFKit.PDFDocument,
+  section: ReceiptSection,
+): Promise<void> {
   document
     .fontSize(11)
     .lineWidth(0.3)
     .moveDown(1)
     .text(section.title, BOLD_TEXT_OPTIONS)
     .moveDown(0.4);
-  drawTable(document, section);
+  await drawTable(document, section);
 }
 
 /** Every page names the receipt, so that a continuation page can be matched to the first. */

@@ -11,14 +11,14 @@ import { buildReceiptSections, type ReceiptContent } from './receipt-form.ts';
 
 const SIGNATURE_BLOCK_HEIGHT = 190;
 
-function drawTitle(document: PDFKit.PDFDocument, receiptNo: string): void {
+async function drawTitle(document: PDFKit.PDFDocument, receiptNo: string): Promise<void> {
   document.fontSize(8).text('■ 소득세법 시행규칙 [별지 제45호의2서식]').moveDown(1.5);
   document
     .fontSize(22)
     .lineWidth(0.8)
     .text('기부금 영수증', { ...BOLD_TEXT_OPTIONS, align: 'center', characterSpacing: 6 });
   document.moveDown(0.4);
-  drawTable(document, {
+  await drawTable(document, {
     columnWidths: [80, 110],
     rows: [[{ text: '일련번호', isLabel: true }, { text: receiptNo }]],
   });
@@ -46,15 +46,15 @@ function drawSignatures(document: PDFKit.PDFDocument, content: ReceiptContent): 
   }
 }
 
-export function renderReceiptPdf(content: ReceiptContent): Promise<Buffer> {
-  const document = createReceiptDocument(
+export async function renderReceiptPdf(content: ReceiptContent): Promise<Buffer> {
+  const document = await createReceiptDocument(
     `기부금 영수증 ${content.receiptNo}`,
     content.charity.name,
   );
 
-  drawTitle(document, content.receiptNo);
+  await drawTitle(document, content.receiptNo);
   for (const section of buildReceiptSections(content)) {
-    drawSection(document, section);
+    await drawSection(document, section);
   }
   drawSignatures(document, content);
   drawPageHeaders(document, content.receiptNo);

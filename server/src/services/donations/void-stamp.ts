@@ -1,13 +1,12 @@
 import { buffer } from 'node:stream/consumers';
-import { PDFDocument } from 'pdf-lib';
 import { createReceiptDocument } from '../receipt-document.ts';
 
 const STAMP_COLOR = '#dc2626';
 const STAMP_OPACITY = 0.45;
 const STAMP_ANGLE_DEGREES = -30;
 
-function renderStampPage(voidedDate: string): Promise<Buffer> {
-  const document = createReceiptDocument('무효', '');
+async function renderStampPage(voidedDate: string): Promise<Buffer> {
+  const document = await createReceiptDocument('무효', '');
   const { width, height, margins } = document.page;
   document
     .rotate(STAMP_ANGLE_DEGREES, { origin: [width / 2, height / 2] })
@@ -22,6 +21,7 @@ function renderStampPage(voidedDate: string): Promise<Buffer> {
 
 /** Returns a copy of the receipt `pdf` with a void stamp on every page. */
 export async function addVoidStamp(pdf: Buffer, voidedDate: string): Promise<Uint8Array> {
+  const { PDFDocument } = await import('pdf-lib');
   const document = await PDFDocument.load(pdf, { updateMetadata: false });
   const stampDocument = await PDFDocument.load(await renderStampPage(voidedDate));
   const stamp = await document.embedPage(stampDocument.getPage(0));

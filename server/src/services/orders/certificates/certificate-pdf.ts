@@ -1,10 +1,10 @@
 import { buffer } from 'node:stream/consumers';
-import { setImmediate } from 'node:timers/promises';
 import { formatDistrictName, getDistrict } from '@holgabun/contracts/addresses/districts';
 import { toReceiptText } from '@holgabun/contracts/donations/receipt-text';
 import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import sharp from 'sharp';
 import { renderSVG } from 'uqr';
+import { yieldToEventLoop } from '../../../platform/event-loop.ts';
 import { BOLD_TEXT_OPTIONS, createReceiptDocument } from '../../receipt-document.ts';
 import { type CertificateLabel, listCertificateLabels } from './certificate-labels.ts';
 import { formatPutOutDate } from './certificate-text.ts';
@@ -100,17 +100,16 @@ export async function renderCertificatePdf(
 ): Promise<Buffer> {
   const labels = listCertificateLabels(certificate.items.filter((item) => !item.isCollected));
   const qrImage = await renderQrImage(pageUrl);
-  const document = createReceiptDocument(`신고필증 ${certificate.reservationNo}`, author);
+  const document = await createReceiptDocument(`신고필증 ${certificate.reservationNo}`, author);
   for (const [index, label] of labels.entries()) {
     const indexOnPage = index % LABELS_PER_PAGE;
     if (index > 0 && indexOnPage === 0) {
-      // An order can have 1,000 pieces, so other requests run between pages.
-      await setImmediate();
       document.addPage();
     }
     const top = PAGE_MARGIN + indexOnPage * (LABEL_HEIGHT + LABEL_GAP);
     const positionText = `${index + 1} / ${labels.length}`;
     drawLabel(document, top, { certificate, label, positionText, qrImage });
+    await yieldToEventLoop();
   }
   document.end();
   return buffer(document);

@@ -124,19 +124,19 @@ function buildCompanySection(company: Company): ReceiptSection {
   };
 }
 
-export function renderOrderReceiptPdf(content: OrderReceiptContent): Promise<Buffer> {
+export async function renderOrderReceiptPdf(content: OrderReceiptContent): Promise<Buffer> {
   const { company, order, reservationNo } = content;
-  const document = createReceiptDocument(`결제 영수증 ${reservationNo}`, company.name);
+  const document = await createReceiptDocument(`결제 영수증 ${reservationNo}`, company.name);
   document
     .fontSize(22)
     .lineWidth(0.8)
     .text('결제 영수증', { ...BOLD_TEXT_OPTIONS, align: 'center' });
   document.fontSize(10).text('대형폐기물 배출 수수료 Bulky waste fee receipt', { align: 'center' });
 
-  drawSection(document, buildOrderSection(content));
-  drawSection(document, buildLinesSection(order));
-  drawSection(document, buildTransactionsSection(order.transactions));
-  drawSection(document, buildCompanySection(company));
+  await drawSection(document, buildOrderSection(content));
+  await drawSection(document, buildLinesSection(order));
+  await drawSection(document, buildTransactionsSection(order.transactions));
+  await drawSection(document, buildCompanySection(company));
   drawPageHeaders(document, reservationNo);
 
   document.end();
