@@ -25,6 +25,9 @@ import type { Lifecycle } from '../../platform/status-history/status-history.ser
 @Index('orders_newest', ['createdAt', 'id'])
 @Index('orders_by_status', ['status', 'createdAt', 'id'])
 @Index('orders_by_district', ['districtCode', 'createdAt', 'id'])
+@Index('orders_cancelled_by_district', ['districtCode', 'status', 'createdAt', 'id'], {
+  where: `status IN ('cancelled', 'refunded')`,
+})
 @Index('orders_by_put_out_date', ['putOutDate', 'createdAt', 'id'])
 @Index('orders_awaiting_scheduling', ['putOutDate'], { where: `status = 'paid'` })
 @Index('orders_uncollected', ['putOutDate', 'districtCode'], {
