@@ -47,4 +47,5 @@ export class PaymentEntity {
 export const PAYMENT_LIFECYCLE: Lifecycle<PaymentEntity> = {
   entity: PaymentEntity,
   transitions: PAYMENT_STATUS_TRANSITIONS,
+  skipsListeners: true,
 };

@@ -10,6 +10,7 @@ import type { Page } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
+import { insertRows } from '../../platform/database/insert-rows.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
@@ -160,7 +161,7 @@ export class PaymentsService {
       paidAt: null,
       createdAt: this.clock.now(),
     };
-    await manager.insert(PaymentEntity, payment);
+    await insertRows(manager, PaymentEntity, [payment]);
     return payment;
   }
 

@@ -6,8 +6,12 @@ import { UserEntity } from './user.entity.ts';
  * Call it before any other lock in a transaction that opens a record. A concurrent deletion
  * request either waits and then closes that record, or commits first and this call throws.
  */
-export async function lockActiveUser(manager: EntityManager, userId: string): Promise<UserEntity> {
+export async function lockActiveUser(
+  manager: EntityManager,
+  userId: string,
+): Promise<Pick<UserEntity, 'suspendedAt'>> {
   const user = await manager.findOne(UserEntity, {
+    select: { id: true, suspendedAt: true },
     where: { id: userId, deletionRequestedAt: IsNull() },
     lock: { mode: 'pessimistic_read' },
   });

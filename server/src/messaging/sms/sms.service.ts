@@ -79,7 +79,8 @@ export class SmsService implements OnModuleInit {
   private async deliverMessage(id: string): Promise<void> {
     const message = await this.dataSource
       .createQueryBuilder(SmsMessageEntity, 'message')
-      .innerJoinAndSelect('message.user', 'user')
+      .innerJoin('message.user', 'user')
+      .addSelect(['user.phone', 'user.formerPhone', 'user.language'])
       .where({ id, status: 'queued' })
       .getOne();
     if (!message) {

@@ -6,6 +6,7 @@ import type {
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, IsNull, Not } from 'typeorm';
 import { Clock } from '../clock.ts';
+import { insertRows } from '../database/insert-rows.ts';
 import type { PersonalDataProvider } from '../personal-data-provider.ts';
 import { StatusChangeEntity } from './status-change.entity.ts';
 import { assertTransition } from './transitions.ts';
@@ -37,6 +38,8 @@ export interface Lifecycle<Entity extends StatusRecord> {
   transitions: StatusTransitions<Entity['status']>;
   /** The timeline row of each status, for an entity that shares another record's id and timeline. */
   events?: Record<Entity['status'], string>;
+  /** For an entity that no listener follows, which saves their statements. */
+  skipsListeners?: boolean;
 }
 
 export interface StatusUpdate<Entity extends StatusRecord> extends NewStatusChange<
@@ -72,7 +75,7 @@ export class StatusHistoryService implements PersonalDataProvider {
    */
   async changeStatus<Entity extends StatusRecord>(
     manager: EntityManager,
-    { entity, transitions, events }: Lifecycle<Entity>,
+    { entity, transitions, events, skipsListeners }: Lifecycle<Entity>,
     records: Entity[],
     { fields, getOccurredAt, ...change }: StatusUpdate<Entity>,
   ): Promise<void> {
@@ -93,8 +96,10 @@ export class StatusHistoryService implements PersonalDataProvider {
         occurredAt: getOccurredAt?.(record) ?? change.occurredAt,
       }),
     );
-    await manager.insert(StatusChangeEntity, rows);
-    await this.callListeners(manager, recordIds, status);
+    await insertRows(manager, StatusChangeEntity, rows);
+    if (!skipsListeners) {
+      await this.callListeners(manager, recordIds, status);
+    }
     for (const record of records) {
       Object.assign(record, values);
     }
@@ -107,7 +112,7 @@ export class StatusHistoryService implements PersonalDataProvider {
     change: NewStatusChange,
   ): Promise<void> {
     const rows = recordIds.map((recordId) => this.buildChange(recordId, change));
-    await manager.insert(StatusChangeEntity, rows);
+    await insertRows(manager, StatusChangeEntity, rows);
     await this.callListeners(manager, recordIds, change.status);
   }
 

@@ -6,6 +6,7 @@ import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { PutOutDatesService } from '../../catalog/districts/put-out-dates.service.ts';
 import { lockActiveUser } from '../../identity/users/active-user-lock.ts';
 import { Clock } from '../../platform/clock.ts';
+import { insertRows } from '../../platform/database/insert-rows.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
 import {
@@ -96,8 +97,8 @@ export class OrderCreationService {
       revision: 0,
       createdAt: this.clock.now(),
     };
-    await manager.insert(OrderEntity, order);
-    await manager.insert(OrderLineEntity, order.lines);
+    await insertRows(manager, OrderEntity, [order]);
+    await insertRows(manager, OrderLineEntity, order.lines);
     const photoIds = lines.flatMap((line) => line.photoIds);
     await this.photos.attachPhotos(manager, userId, photoIds, id);
     await this.statusHistory.recordChange(manager, [id], { status: order.status, actor });
