@@ -6,7 +6,7 @@ import {
 } from '@holgabun/contracts/messaging/chat';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, LessThan } from 'typeorm';
+import { Any, DataSource, type EntityManager, LessThan } from 'typeorm';
 import { z } from 'zod';
 import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
@@ -106,6 +106,24 @@ export class ChatMessagesService {
     await manager.update(ChatMessageEntity, id, { text: '', photoIds: [] });
     await this.photos.detachPhotos(manager, [id]);
     this.threads.publishThreadChange(manager, [senderId, otherUserId], threadId);
+  }
+
+  /** Deletes the threads of `recordIds` with their messages, for records whose retention period has ended. */
+  async deleteChats(manager: EntityManager, recordIds: string[]): Promise<void> {
+    const threads = await manager.find(ChatThreadEntity, {
+      where: { recordId: Any(recordIds) },
+      lock: { mode: 'pessimistic_write' },
+    });
+    const threadId = Any(threads.map((thread) => thread.id));
+    const messages = await manager.find(ChatMessageEntity, {
+      select: { id: true },
+      where: { threadId },
+    });
+    const messageIds = messages.map((message) => message.id);
+    await this.photos.detachPhotos(manager, messageIds);
+    await manager.delete(ChatMessageEntity, { threadId });
+    await manager.delete(ChatParticipantEntity, { threadId });
+    await manager.delete(ChatThreadEntity, { id: threadId });
   }
 
   private async insertMessage(
