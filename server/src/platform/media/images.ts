@@ -14,6 +14,8 @@ const smallImageQueue = new PQueue({ concurrency: 2 });
 
 // Each upload is decoded once, so libvips' operation cache would only hold memory.
 sharp.cache(false);
+// One thread for each image leaves the other cores to requests.
+sharp.concurrency(1);
 
 export interface JpegImage {
   bytes: Buffer;
