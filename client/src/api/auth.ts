@@ -5,7 +5,7 @@ import type {
 import type {
   CodeDelivery,
   CodeRequest,
-  Session,
+  SignInResult,
   VerifyRequest,
 } from '@holgabun/contracts/identity/auth';
 import { postJson } from './client';
@@ -14,7 +14,7 @@ export function requestCode(request: CodeRequest): Promise<CodeDelivery> {
   return postJson('/auth/request-code', request);
 }
 
-export function verifyCode(request: VerifyRequest): Promise<Session> {
+export function verifyCode(request: VerifyRequest): Promise<SignInResult> {
   return postJson('/auth/verify', request);
 }
 
@@ -26,10 +26,10 @@ export function revokeOtherSessions(): Promise<void> {
   return postJson('/auth/sign-out-others');
 }
 
-export function confirmAccount(request: ConfirmAccountRequest): Promise<Session> {
+export function confirmAccount(request: ConfirmAccountRequest): Promise<SignInResult> {
   return postJson('/auth/confirm-account', request);
 }
 
-export function startNewAccount(request: NewAccountRequest): Promise<Session> {
+export function startNewAccount(request: NewAccountRequest): Promise<SignInResult> {
   return postJson('/auth/new-account', request);
 }

@@ -11,6 +11,7 @@ import { getQueryCacheKey } from '../config/storage-keys';
 import type { ClosableStorage } from '../store/account-store';
 import { activityKeys } from './activity';
 import { hasErrorCode, isAccessError } from './api-error';
+import { persistAddressBook } from './cache/address-book';
 import { homeKeys } from './home';
 
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
@@ -94,6 +95,7 @@ export async function loadQueryClient(
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   };
   await persistQueryClientRestore(options).catch(() => options.queryClient.clear());
+  await persistAddressBook(options.queryClient, userId, storage);
   persistQueryClientSubscribe(options);
   return options.queryClient;
 }

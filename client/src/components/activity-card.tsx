@@ -1,7 +1,6 @@
 import { type ActivityItem, getServiceRecordType } from '@holgabun/contracts/aggregation/activity';
 import type { ActivityRecordType } from '@holgabun/contracts/common/records';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
-import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { View } from 'react-native';
 import { formatDate, formatMoney } from '../localization/formatters';
 import { getLocalTitle, getStatusLabel } from '../localization/messages';
 import { getServerNow } from '../store/server-time';
-import { getRecordHref } from '../utils/record-links';
+import { openRecordRow } from './open-row';
 import { Card, Icon, type IconName, RowIcon, StatusChip, Text } from './ui';
 
 export const SERVICE_ICONS: Record<ActivityRecordType, IconName> = {
@@ -72,12 +71,14 @@ export function ActivityCard({ item }: { item: ActivityItem }): ReactNode {
   const isOverdue = item.deadlineAt !== null && new Date(item.deadlineAt) <= getServerNow();
   const pendingAction = isOverdue ? null : item.pendingAction;
   const prompt = pendingAction && t(`activity.pendingActions.${pendingAction}`);
-  const spokenParts = [typeLabel, title, getStatusLabel(recordType, status), date, amount, prompt];
+  const labelParts = [typeLabel, title, getStatusLabel(recordType, status), date, amount, prompt];
 
   return (
     <Card
-      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
-      onPress={() => router.push(getRecordHref(recordType, item.id))}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={() =>
+        openRecordRow({ recordType, id: item.id, status, title, details: [date, amount] })
+      }
     >
       <View className="flex-row items-center gap-3">
         <RowIcon icon={SERVICE_ICONS[serviceType]} tone={item.isActive ? 'primary' : 'neutral'} />

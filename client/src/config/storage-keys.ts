@@ -8,6 +8,10 @@ export function getAccountValuesKey(userId: string): string {
   return `account/${userId}/values`;
 }
 
+export function getAddressBookKey(userId: string): string {
+  return `account/${userId}/address-book`;
+}
+
 export function getQueryCacheKey(userId: string): string {
   return `account/${userId}/query-cache`;
 }

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { setApiSession } from '../api/client';
 import { loadQueryClient } from '../api/query-cache';
-import { getAccountValuesKey, getQueryCacheKey } from '../config/storage-keys';
+import { getAccountValuesKey, getAddressBookKey, getQueryCacheKey } from '../config/storage-keys';
 import type { DeviceServices } from '../services/device/device-services';
 import { deleteSession } from '../services/session-storage';
 import {
@@ -12,6 +12,7 @@ import {
   createClosableStorage,
   loadAccountStore,
 } from '../store/account-store';
+import { useOpenedRow } from '../store/opened-row';
 
 /** A session with its own cache and drafts. No object is shared between two sign-ins. */
 export interface Account extends Session {
@@ -41,8 +42,10 @@ export async function closeAccount(
 ): Promise<void> {
   setApiSession(null);
   account.storage.close();
+  useOpenedRow.setState(null);
   await Promise.all([
     deleteSession(deviceServices.secureStore),
+    AsyncStorage.removeItem(getAddressBookKey(account.user.id)),
     AsyncStorage.removeItem(getQueryCacheKey(account.user.id)),
     deviceServices.fileSharing.deleteSharedFiles(),
     deviceServices.reminders.cancelAllReminders(),

@@ -1,4 +1,4 @@
-import type { Session } from '@holgabun/contracts/identity/auth';
+import type { SignInResult } from '@holgabun/contracts/identity/auth';
 import type { User } from '@holgabun/contracts/identity/users';
 import { QueryClientProvider } from '@tanstack/react-query';
 import {
@@ -11,6 +11,7 @@ import {
   useMemo,
   useState,
 } from 'react';
+import { addressKeys } from '../api/addresses';
 import { revokeSession } from '../api/auth';
 import { createQueryClient } from '../api/query-cache';
 import { i18n } from '../localization/i18n';
@@ -25,7 +26,7 @@ import { useDeviceServices } from './device-services-context';
 
 interface Auth {
   account: Account | null;
-  signIn: (session: Session) => Promise<void>;
+  signIn: (result: SignInResult) => Promise<void>;
   /** Also deletes the account's cache and drafts from the phone. It works offline. */
   signOut: () => Promise<void>;
   setUser: (user: User) => void;
@@ -86,9 +87,10 @@ export function AuthProvider({ children }: PropsWithChildren): ReactNode {
     () => ({
       account,
       setUser,
-      async signIn(session) {
+      async signIn({ addresses, ...session }) {
         await writeSession(deviceServices.secureStore, session);
         const newAccount = await openAccount(session, handleExpiry);
+        newAccount.queryClient.setQueryData(addressKeys.list, addresses);
         recordSignIn(newAccount.store);
         setAccount(newAccount);
       },

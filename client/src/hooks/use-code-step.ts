@@ -1,9 +1,9 @@
 import type { CodeDelivery, CodeRequest } from '@holgabun/contracts/identity/auth';
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { type PendingCode, toPendingCode } from '../store/pending-code';
 import { getServerNow } from '../store/server-time';
+import { useHardwareBack } from './use-hardware-back';
 
 interface CodeStep<Values> {
   /** Null while the form shows. */
@@ -25,15 +25,7 @@ export function useCodeStep<Values>(
 
   // Android's back button and the iOS back swipe would leave the screen and lose the values.
   useEffect(() => navigation.setOptions({ gestureEnabled: !isOpen }), [isOpen, navigation]);
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setValues(null);
-        return isOpen;
-      });
-      return () => subscription.remove();
-    }, [isOpen]),
-  );
+  useHardwareBack(() => setValues(null), isOpen);
 
   async function sendCode(phone: string): Promise<void> {
     setPendingCode(toPendingCode(phone, await requestCode({ phone })));

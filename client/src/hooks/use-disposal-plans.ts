@@ -32,13 +32,17 @@ export function usePlan(id: string): UseQueryResult<DisposalPlan> {
   return useQuery({ queryKey: planKeys.getDetailKey(id), queryFn: () => getPlan(id) });
 }
 
-/** Returns the running plan that `recordId` belongs to. */
-export function useActivePlanOfRecord(recordId: string): DisposalPlan | undefined {
-  const { data } = useQuery({
+/** The active plan that `recordId` belongs to, or null. */
+export function useActivePlanOfRecord(
+  recordId: string,
+  isEnabled = true,
+): UseQueryResult<DisposalPlan | null> {
+  return useQuery({
     queryKey: planKeys.getRecordKey(recordId),
     queryFn: () => getRecordPlan(recordId),
+    select: ({ plan }) => (plan?.status === 'active' ? plan : null),
+    enabled: isEnabled,
   });
-  return data?.plan?.status === 'active' ? data.plan : undefined;
 }
 
 function isProposalFor(proposal: PlanProposal, query: PlanProposalQuery): boolean {

@@ -1,8 +1,9 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { type FieldValues, type Path, useFormState } from 'react-hook-form';
-import { BackHandler, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { goBack } from '../utils/navigation';
+import { useHardwareBack } from './use-hardware-back';
 import type { ZodForm } from './use-zod-form';
 
 export interface FormSteps {
@@ -62,16 +63,7 @@ export function useFormSteps<Input extends FieldValues, Output>(
 
   // The iOS back swipe would skip the earlier steps.
   useEffect(() => navigation.setOptions({ gestureEnabled: index === 0 }), [index, navigation]);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIndex(Math.max(0, index - 1));
-        return index > 0;
-      });
-      return () => subscription.remove();
-    }, [index]),
-  );
+  useHardwareBack(() => setIndex(index - 1), index > 0);
 
   function goToStep(newIndex: number): void {
     Keyboard.dismiss();

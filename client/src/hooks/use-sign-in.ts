@@ -2,7 +2,7 @@ import type { ConfirmAccountRequest } from '@holgabun/contracts/identity/account
 import type {
   CodeDelivery,
   CodeRequest,
-  Session,
+  SignInResult,
   VerifyRequest,
 } from '@holgabun/contracts/identity/auth';
 import { useMutation } from '@tanstack/react-query';
@@ -13,7 +13,7 @@ import { playSuccessHaptic, showErrorToast } from '../services/feedback';
 import { toPendingCode, usePendingCode, usePendingConfirmation } from '../store/pending-code';
 import type { ApiMutation } from './use-api-mutation';
 
-function useOpenSession(): (session: Session) => Promise<void> {
+function useOpenSession(): (session: SignInResult) => Promise<void> {
   const { signIn } = useAuth();
   return async (session) => {
     await signIn(session);
@@ -31,7 +31,7 @@ export function useRequestCode(): ApiMutation<CodeDelivery, CodeRequest> {
   });
 }
 
-export function useVerifyCode(): ApiMutation<Session, VerifyRequest> {
+export function useVerifyCode(): ApiMutation<SignInResult, VerifyRequest> {
   return useMutation({
     mutationFn: verifyCode,
     onSuccess: useOpenSession(),
@@ -46,11 +46,11 @@ export function useVerifyCode(): ApiMutation<Session, VerifyRequest> {
   });
 }
 
-export function useConfirmAccount(): ApiMutation<Session, ConfirmAccountRequest> {
+export function useConfirmAccount(): ApiMutation<SignInResult, ConfirmAccountRequest> {
   return useMutation({ mutationFn: confirmAccount, onSuccess: useOpenSession() });
 }
 
-export function useStartNewAccount(confirmationToken: string): ApiMutation<Session> {
+export function useStartNewAccount(confirmationToken: string): ApiMutation<SignInResult> {
   return useMutation({
     mutationFn: () => startNewAccount({ confirmationToken }),
     onSuccess: useOpenSession(),

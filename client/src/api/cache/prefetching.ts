@@ -6,6 +6,7 @@ import {
   type Query,
   type QueryClient,
 } from '@tanstack/react-query';
+import { addressKeys } from '../addresses';
 import { isAccessError } from '../api-error';
 import { buildPagingOptions } from '../paged-query';
 import { type Dependency, DEPENDENCY_RULES } from './query-dependencies';
@@ -59,6 +60,11 @@ export class QueryPrefetcher {
     const cache = this.queryClient.getQueryCache();
     for (const query of cache.getAll()) {
       this.sourceHashesByQuery.set(query, hashSources(listDependencies(query)));
+    }
+    // The address book outlives the rest of the cache, so its dependent queries can be missing.
+    const addressQuery = cache.get(hashKey(addressKeys.list));
+    if (addressQuery) {
+      this.handleResponse(addressQuery);
     }
     const unsubscribe = cache.subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'success') {

@@ -1,11 +1,10 @@
 import { PARTNER_RECORD_TYPES } from '@holgabun/contracts/billing/payouts';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOutstandingPayouts } from '../../hooks/use-payouts';
 import { formatDate, formatMoney } from '../../localization/formatters';
-import { getRecordHref } from '../../utils/record-links';
+import { openRecordRow } from '../open-row';
 import { ListGroup, ListRow, QueryBoundary, Section } from '../ui';
 
 /**
@@ -29,7 +28,14 @@ export function OutstandingPayouts(): ReactNode {
                   subtitle={t('sales.outstandingPayouts.collectedOn', {
                     date: formatDate(getSeoulDate(new Date(createdAt))),
                   })}
-                  onPress={() => router.push(getRecordHref(PARTNER_RECORD_TYPES[recordType], id))}
+                  onPress={() =>
+                    openRecordRow({
+                      recordType: PARTNER_RECORD_TYPES[recordType],
+                      id,
+                      title: formatMoney(amountKrw),
+                      details: [],
+                    })
+                  }
                 />
               ))}
             </ListGroup>

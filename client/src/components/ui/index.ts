@@ -20,6 +20,7 @@ export * from './quantity-stepper';
 export * from './query-boundary';
 export * from './query-screen';
 export * from './record-help-button';
+export * from './row-preview';
 export * from './screen';
 export * from './search-field';
 export * from './section';

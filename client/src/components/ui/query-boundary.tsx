@@ -18,7 +18,7 @@ interface QueryBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Cached data outranks a failed refetch, unless the server says that the record is gone. */
+/** Returns the cached data also after a failed refetch, unless that was an access error. */
 export function getAccessibleData<Data>({ data, error }: QueryState<Data>): Data | undefined {
   return isAccessError(error) ? undefined : data;
 }

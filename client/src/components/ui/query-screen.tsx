@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { getAccessibleData, QueryBoundary, type QueryState } from './query-boundary';
 import { RecordHelpButton } from './record-help-button';
+import { RowPreview } from './row-preview';
 import { Screen } from './screen';
 
 interface QueryScreenProps<Data> {
@@ -35,6 +36,7 @@ export function QueryScreen<Data extends object>({
       headerRight={data && renderHeaderRight?.(data)}
       footer={data && renderFooter?.(data)}
     >
+      <RowPreview query={query} />
       <QueryBoundary query={query}>{children}</QueryBoundary>
       {data && id !== undefined && <RecordHelpButton recordId={isAttachable ? id : undefined} />}
     </Screen>

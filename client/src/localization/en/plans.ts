@@ -260,7 +260,7 @@ export const plans: Translation<typeof korean> = {
     done: 'Posted for neighbours',
     offered: 'Looking for a taker',
   },
-  handover: {
+  planRecord: {
     message: 'This item is part of a plan, which shows its next step.',
     open: 'Open the plan',
   },

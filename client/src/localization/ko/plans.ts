@@ -252,7 +252,7 @@ export const plans = {
     done: '나눔 글을 올렸어요',
     offered: '주인을 찾고 있어요',
   },
-  handover: {
+  planRecord: {
     message: '한 번에 비우기에 담긴 물건이에요. 다음 단계는 계획에서 확인해 주세요.',
     open: '계획 보기',
   },

@@ -32,25 +32,16 @@ function NeighborhoodList({ districts, resetLink, onSelect }: NeighborhoodListPr
         description={formerName ? t('addresses.area.splitDistrict', { formerName }) : districtNames}
       />
       {resetLink}
+      <QueryBoundary query={neighborhoodsQuery}>{() => null}</QueryBoundary>
     </>
   );
-  return (
-    <QueryBoundary query={neighborhoodsQuery}>
-      {(neighborhoods) => (
-        <AreaList
-          header={header}
-          options={neighborhoods.map((neighborhood) => ({
-            name: neighborhood.name,
-            englishName: neighborhood.englishName,
-            parentName: formerName
-              ? formatDistrict(neighborhood.districtCode)
-              : neighborhood.wardName,
-            onPress: () => onSelect(neighborhood),
-          }))}
-        />
-      )}
-    </QueryBoundary>
-  );
+  const options = (neighborhoodsQuery.data ?? []).map((neighborhood) => ({
+    name: neighborhood.name,
+    englishName: neighborhood.englishName,
+    parentName: formerName ? formatDistrict(neighborhood.districtCode) : neighborhood.wardName,
+    onPress: () => onSelect(neighborhood),
+  }));
+  return <AreaList header={header} options={options} />;
 }
 
 interface AddressAreaStepProps {

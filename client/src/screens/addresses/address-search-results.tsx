@@ -1,5 +1,5 @@
 import type { GeoSearchResult } from '@holgabun/contracts/addresses/geo';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type IconName,
@@ -10,6 +10,7 @@ import {
   Section,
 } from '../../components/ui';
 import { useAddressSearch } from '../../hooks/use-addresses';
+import { useStableCallback } from '../../hooks/use-stable-callback';
 import { getLanguage } from '../../localization/i18n';
 
 const KIND_ICONS: Record<GeoSearchResult['kind'], IconName> = {
@@ -30,27 +31,35 @@ interface ResultListProps extends Omit<AddressSearchResultsProps, 'text'> {
   results: GeoSearchResult[];
 }
 
-function ResultGroup({ results, onSelect }: Omit<ResultListProps, 'onOpenAreaList'>): ReactNode {
+interface ResultRowProps extends GeoSearchResult {
+  onSelect: (result: GeoSearchResult) => void;
+}
+
+/** Each search returns new objects, so the props are the result's single values. */
+const ResultRow = memo(function ResultRow({ onSelect, ...result }: ResultRowProps): ReactNode {
   const { t } = useTranslation();
+  const details = [
+    getLanguage() === 'en' && result.englishAddress,
+    result.kind === 'typed' ? t('addresses.search.useAsTyped') : result.buildingName,
+    result.unitDetail,
+  ];
+  return (
+    <ListRow
+      icon={KIND_ICONS[result.kind]}
+      tone={result.kind === 'similar' ? 'warning' : undefined}
+      title={result.roadAddress}
+      subtitle={details.filter(Boolean).join(' · ')}
+      onPress={() => onSelect(result)}
+    />
+  );
+});
+
+function ResultGroup({ results, onSelect }: Omit<ResultListProps, 'onOpenAreaList'>): ReactNode {
   return (
     <ListGroup>
-      {results.map((result) => {
-        const details = [
-          getLanguage() === 'en' && result.englishAddress,
-          result.kind === 'typed' ? t('addresses.search.useAsTyped') : result.buildingName,
-          result.unitDetail,
-        ];
-        return (
-          <ListRow
-            key={result.roadAddress}
-            icon={KIND_ICONS[result.kind]}
-            tone={result.kind === 'similar' ? 'warning' : undefined}
-            title={result.roadAddress}
-            subtitle={details.filter(Boolean).join(' · ')}
-            onPress={() => onSelect(result)}
-          />
-        );
-      })}
+      {results.map((result) => (
+        <ResultRow key={result.roadAddress} {...result} onSelect={onSelect} />
+      ))}
     </ListGroup>
   );
 }
@@ -91,11 +100,18 @@ function ResultList({ results, onSelect, onOpenAreaList }: ResultListProps): Rea
   );
 }
 
-export function AddressSearchResults({ text, ...handlers }: AddressSearchResultsProps): ReactNode {
+export function AddressSearchResults({
+  text,
+  onSelect,
+  onOpenAreaList,
+}: AddressSearchResultsProps): ReactNode {
   const searchQuery = useAddressSearch(text);
+  const selectResult = useStableCallback(onSelect);
   return (
     <QueryBoundary query={searchQuery}>
-      {(results) => <ResultList results={results} {...handlers} />}
+      {(results) => (
+        <ResultList results={results} onSelect={selectResult} onOpenAreaList={onOpenAreaList} />
+      )}
     </QueryBoundary>
   );
 }

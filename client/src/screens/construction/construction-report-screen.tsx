@@ -59,7 +59,7 @@ function ReportNumberCard({ report }: ReportProps): ReactNode {
   );
 }
 
-function isReportInForce({ status }: ConstructionReportDetail): boolean {
+function canWithdrawReport({ status }: ConstructionReportDetail): boolean {
   return canTransition(CONSTRUCTION_REPORT_STATUS_TRANSITIONS, status, 'withdrawn');
 }
 
@@ -107,7 +107,7 @@ function ReportDetails({ report }: ReportProps): ReactNode {
         )}
         <PhotoStrip photos={report.photos} />
       </ReportSummary>
-      {isReportInForce(report) && <WithdrawButton report={report} />}
+      {canWithdrawReport(report) && <WithdrawButton report={report} />}
     </>
   );
 }
@@ -119,7 +119,7 @@ export function ConstructionReportScreen(): ReactNode {
     <QueryScreen
       title={t('construction.title')}
       query={reportQuery}
-      renderFooter={(report) => !isReportInForce(report) && <RefileButton report={report} />}
+      renderFooter={(report) => !canWithdrawReport(report) && <RefileButton report={report} />}
     >
       {(report) => <ReportDetails report={report} />}
     </QueryScreen>

@@ -9,6 +9,7 @@ import {
   ListGroup,
   QueryBoundary,
   RowIcon,
+  RowPreview,
   Screen,
   Section,
   Text,
@@ -96,13 +97,14 @@ export function EntryScreen(): ReactNode {
       title={t('dictionary.title')}
       onRefresh={() => Promise.all([entryQuery.refetch(), optionsQuery.refetch()])}
     >
+      <RowPreview query={entryQuery} />
       <QueryBoundary query={entryQuery}>
         {(detail) => {
           const entry = applyCondition(detail, method);
           return (
             <>
               <EntrySummary entry={entry} />
-              <QueryBoundary query={optionsQuery}>
+              <QueryBoundary query={optionsQuery} isInline>
                 {(disposalOptions) => (
                   <DisposalOptionsSection
                     {...disposalOptions}

@@ -1,20 +1,15 @@
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
-import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Notice, PressableArea, Text } from '../../components/ui';
-import { formatMoney } from '../../localization/formatters';
 import { getLanguage } from '../../localization/i18n';
+import { formatFee } from '../fee-picker/fee-text';
 
 const COLLAPSED_ROW_COUNT = 4;
 
 interface ChoiceProps {
   onChoose: (feeItem: FeeItem) => unknown;
-}
-
-export function formatFee(t: TFunction, feeKrw: number): string {
-  return feeKrw === 0 ? t('dictionary.options.free') : formatMoney(feeKrw);
 }
 
 /** A part that has no translation stays in Korean, so that no size is lost. */
@@ -30,7 +25,7 @@ function FeeChoice({ feeItem, onChoose }: ChoiceProps & { feeItem: FeeItem }): R
   const isTranslated =
     getLanguage() === 'en' && Boolean(feeItem.englishName ?? feeItem.englishSizeLabel);
   const label = isTranslated ? formatEnglishLabel(feeItem) : officialLabel;
-  const amount = formatFee(t, feeItem.feeKrw);
+  const amount = formatFee(feeItem.feeKrw);
   const fee = feeItem.isSurcharge ? t('dictionary.options.sticker.surcharge', { amount }) : amount;
 
   return (

@@ -1,12 +1,9 @@
-import type {
-  DictionaryEntry,
-  DictionarySearchResult,
-} from '@holgabun/contracts/catalog/dictionary';
+import type { DictionarySearchResult } from '@holgabun/contracts/catalog/dictionary';
 import { SearchIndex } from '@holgabun/contracts/search/search-index';
-import { router } from 'expo-router';
 import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { openRow } from '../../components/open-row';
 import {
   Card,
   Icon,
@@ -31,36 +28,44 @@ interface SearchProps {
 }
 
 /** Returns the alias that explains a result whose own name does not match, such as 갈치 for 고등어. */
-function findMatchedAlias(entry: DictionaryEntry, searchText: string): string | undefined {
-  const names = [entry.name, entry.koreanName];
-  const index = new SearchIndex([...names, ...entry.aliases], (name) => ({ names: [name] }));
+function findMatchedAlias(
+  names: string[],
+  aliases: string[],
+  searchText: string,
+): string | undefined {
+  const index = new SearchIndex([...names, ...aliases], (name) => ({ names: [name] }));
   const matches = index.findItems(searchText);
   return matches.some((match) => names.includes(match)) ? undefined : matches[0];
 }
 
-function ResultRow({
-  entry,
-  searchText,
-}: SearchProps & { entry: DictionarySearchResult }): ReactNode {
+/** Each search returns new objects, so the props are single values. */
+interface ResultCardProps extends Omit<DictionarySearchResult, 'aliases'> {
+  matchedAlias: string | undefined;
+}
+
+const ResultCard = memo(function ResultCard({
+  matchedAlias,
+  ...entry
+}: ResultCardProps): ReactNode {
   const { t } = useTranslation();
   const { addRecentSearch } = useRecentSearches();
-  const matchedAlias = useMemo(() => findMatchedAlias(entry, searchText), [entry, searchText]);
+  const { id, name, method } = entry;
+  const details = [t(`dictionary.wasteTypes.${entry.wasteType}`), method];
 
   function openEntry(): void {
     Keyboard.dismiss();
-    addRecentSearch(entry.name);
-    router.push({
-      pathname: getRecordHref('dictionary_entry', entry.id),
-      params: entry.isPartialMatch ? { method: entry.method } : {},
-    });
+    addRecentSearch(name);
+    const params = entry.isPartialMatch ? { method } : {};
+    openRow(
+      { pathname: getRecordHref('dictionary_entry', id), params },
+      { id, title: name, details },
+    );
   }
 
   return (
     <PressableArea
-      accessibilityLabel={entry.name}
-      accessibilityValue={{
-        text: `${t(`dictionary.wasteTypes.${entry.wasteType}`)}, ${entry.method}`,
-      }}
+      accessibilityLabel={name}
+      accessibilityValue={{ text: details.join(', ') }}
       onPress={openEntry}
     >
       <Card className="flex-row items-center">
@@ -68,7 +73,7 @@ function ResultRow({
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Text weight="bold" className="shrink">
-              {entry.name}
+              {name}
             </Text>
             {matchedAlias !== undefined && (
               <Text variant="label" weight="regular" color="muted" className="shrink">
@@ -78,13 +83,26 @@ function ResultRow({
             <WasteTypeBadge wasteType={entry.wasteType} />
           </View>
           <Text variant="caption" color="muted">
-            {entry.method}
+            {method}
           </Text>
         </View>
         <Icon name="chevron-right" size={20} color="border-strong" />
       </Card>
     </PressableArea>
   );
+});
+
+function ResultRow({
+  entry,
+  searchText,
+}: SearchProps & { entry: DictionarySearchResult }): ReactNode {
+  const { aliases, ...fields } = entry;
+  const { name, koreanName } = fields;
+  const matchedAlias = useMemo(
+    () => findMatchedAlias([name, koreanName], aliases, searchText),
+    [aliases, koreanName, name, searchText],
+  );
+  return <ResultCard {...fields} matchedAlias={matchedAlias} />;
 }
 
 function NoMatch({ searchText }: SearchProps): ReactNode {

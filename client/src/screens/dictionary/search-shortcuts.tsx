@@ -1,14 +1,13 @@
 import type { DictionaryEntry } from '@holgabun/contracts/catalog/dictionary';
 import { clsx } from 'clsx';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { openRecordRow } from '../../components/open-row';
 import { Card, Chip, IconCircle, Notice, QueryBoundary, Section, Text } from '../../components/ui';
 import { useCommonEntries } from '../../hooks/use-dictionary';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { useRecentSearches } from '../../hooks/use-recent-searches';
-import { getRecordHref } from '../../utils/record-links';
 import { getEntryIcon, WASTE_TYPE_STYLES } from './entry-styles';
 
 function EntryTile({ entry }: { entry: DictionaryEntry }): ReactNode {
@@ -16,7 +15,12 @@ function EntryTile({ entry }: { entry: DictionaryEntry }): ReactNode {
 
   function openEntry(): void {
     Keyboard.dismiss();
-    router.push(getRecordHref('dictionary_entry', entry.id));
+    openRecordRow({
+      recordType: 'dictionary_entry',
+      id: entry.id,
+      title: entry.name,
+      details: [entry.method],
+    });
   }
 
   return (

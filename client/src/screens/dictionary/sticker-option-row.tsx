@@ -8,14 +8,15 @@ import { View } from 'react-native';
 import { Badge } from '../../components/ui';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
 import type { Prefill } from '../../store/drafts';
+import { formatFee } from '../fee-picker/fee-text';
 import { useAddToOrder } from '../orders/new/use-add-to-order';
-import { FeeChoices, formatFee } from './fee-choices';
+import { FeeChoices } from './fee-choices';
 import { PricedRow } from './priced-row';
 
 function formatFeeRange(t: TFunction, feeItems: FeeItem[]): string {
   const fees = feeItems.filter((feeItem) => !feeItem.isSurcharge).map((feeItem) => feeItem.feeKrw);
-  const min = formatFee(t, Math.min(...fees));
-  const max = formatFee(t, Math.max(...fees));
+  const min = formatFee(Math.min(...fees));
+  const max = formatFee(Math.max(...fees));
   return min === max ? min : t('dictionary.options.sticker.range', { min, max });
 }
 

@@ -15,7 +15,7 @@ import { formatLocalItemLabel } from '../orders/order-text';
 export function LineOfferButton({ order, line }: { order: Order; line: OrderLine }): ReactNode {
   const { t } = useTranslation();
   const today = useSeoulToday();
-  const plan = useActivePlanOfRecord(order.id);
+  const { data: plan } = useActivePlanOfRecord(order.id);
   const offerMutation = useOfferLine({ orderId: order.id, lineId: line.id });
   const item = plan?.items.find(({ stickerLines }) =>
     stickerLines.some(({ id }) => id === line.id),
@@ -34,7 +34,12 @@ export function LineOfferButton({ order, line }: { order: Order; line: OrderLine
       />
     );
   }
-  if (!canAmendOrder(order) || line.collectedAt || order.putOutDate <= today) {
+  if (
+    plan === undefined ||
+    !canAmendOrder(order) ||
+    line.collectedAt ||
+    order.putOutDate <= today
+  ) {
     return null;
   }
   return (

@@ -12,6 +12,7 @@ import { openTicketForm } from '../../utils/ticket-form-link';
 import { EWasteNotice } from '../dictionary/e-waste-notice';
 import { getHeadingKey } from './fee-catalog';
 import { FeeRow } from './fee-row';
+import { formatMeasuredItems } from './fee-text';
 import { type AssistedLine, SizeAssistantSheet } from './size-assistant-sheet';
 import { addAssistedAmount, type SizeHelp } from './size-help';
 import { type PickedLine, useFeeFilter } from './use-fee-filter';
@@ -137,7 +138,7 @@ export function FeeItemPicker({
           <FeeRow
             item={item}
             qty={linesById.get(item.id)?.qty ?? 0}
-            measurement={linesById.get(item.id)?.measurement}
+            measuredText={formatMeasuredItems(linesById.get(item.id))}
             lacksBase={findSurchargeWithoutBase([item, ...pickedItems]) === 0}
             isFirstOfItem={headingKeys[index - 1] !== headingKeys[index]}
             isLastOfItem={headingKeys[index + 1] !== headingKeys[index]}

@@ -1,15 +1,11 @@
-import {
-  countLineItems,
-  formatMeasurement,
-  type LineAmount,
-  type LineMeasurement,
-} from '@holgabun/contracts/catalog/fee-lines';
+import { type LineAmount } from '@holgabun/contracts/catalog/fee-lines';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { MAX_LINE_QTY } from '@holgabun/contracts/orders/order-rules';
 import { clsx } from 'clsx';
 import { memo, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getItemIcon } from '../../components/item-icons';
 import {
   Badge,
   Button,
@@ -20,8 +16,6 @@ import {
   RowIcon,
   Text,
 } from '../../components/ui';
-import { getLanguage } from '../../localization/i18n';
-import { getItemIcon } from '../orders/item-icons';
 import { formatLocalItemLabel, getTranslatedName } from '../orders/order-text';
 import { formatFee, getSizeTexts } from './fee-text';
 import { findSizeHelp, type SizeHelp } from './size-help';
@@ -32,7 +26,7 @@ function ItemHeading({ item }: { item: FeeItem }): ReactNode {
   const translatedName = getTranslatedName(item);
   return (
     <View className="mt-3 flex-row items-center gap-3 rounded-t-card bg-surface px-4 py-3">
-      <RowIcon icon={getItemIcon(item)} size="small" />
+      <RowIcon icon={getItemIcon(item.itemName, item.category)} size="small" />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View accessible accessibilityRole="header" className="shrink">
           <Text variant="heading">{translatedName ?? item.itemName}</Text>
@@ -82,13 +76,14 @@ function AssistantButton({ item, tableRows, onOpenAssistant }: AssistantButtonPr
 interface SizeRowProps {
   item: FeeItem;
   qty: number;
-  measurement?: LineMeasurement | null;
+  /** Text and not the measurement, which the form copies on each change. */
+  measuredText: string | undefined;
   /** The row is a surcharge, and no base row of its item is chosen. */
   lacksBase: boolean;
   onChangeLine: (item: FeeItem, amount: LineAmount) => void;
 }
 
-function SizeRow({ item, qty, measurement, lacksBase, onChangeLine }: SizeRowProps): ReactNode {
+function SizeRow({ item, qty, measuredText, lacksBase, onChangeLine }: SizeRowProps): ReactNode {
   const { t } = useTranslation();
   const label = formatLocalItemLabel(item);
   const { size, officialSize } = getSizeTexts(item);
@@ -96,7 +91,7 @@ function SizeRow({ item, qty, measurement, lacksBase, onChangeLine }: SizeRowPro
   const note = [
     lacksBase && t('fees.surchargeNote'),
     item.hasSeveralFees && t('orders.form.severalFees'),
-    item.sizeRate && qty > 0 && !measurement && !item.isSurcharge && t('fees.rateNote'),
+    item.sizeRate && qty > 0 && !measuredText && !item.isSurcharge && t('fees.rateNote'),
   ].find((text) => typeof text === 'string');
   const rowClass = 'mx-4 min-h-[68px] flex-row items-center gap-3 border-t border-border py-2';
 
@@ -111,14 +106,11 @@ function SizeRow({ item, qty, measurement, lacksBase, onChangeLine }: SizeRowPro
         </Text>
       )}
       <Text variant="label" weight="bold" color={qty > 0 ? 'primary' : 'foreground'}>
-        {measurement ? `${fee} × ${qty}` : fee}
+        {measuredText ? `${fee} × ${qty}` : fee}
       </Text>
-      {measurement && (
+      {measuredText !== undefined && (
         <Text variant="caption" color="primary">
-          {t('fees.measuredItems', {
-            count: countLineItems({ qty, measurement }),
-            sizes: formatMeasurement(measurement, getLanguage()),
-          })}
+          {measuredText}
         </Text>
       )}
       {note !== undefined && (
@@ -129,7 +121,7 @@ function SizeRow({ item, qty, measurement, lacksBase, onChangeLine }: SizeRowPro
     </View>
   );
 
-  if (measurement) {
+  if (measuredText) {
     return (
       <View className={rowClass}>
         {description}

@@ -9,32 +9,32 @@ import { Checkbox, ChoiceCards, Field, QuantityStepper, Section } from '../../co
 import { formatLocalItemLabel } from '../orders/order-text';
 import { formatFee } from './fee-text';
 
-/** A part that is checked has an answer, whose `row` is missing until the user chooses one. */
-export type PartAnswers = Partial<Record<PartName, { row?: FeeItem; qty: number }>>;
+/** A part that is checked has a selection, whose `row` is missing until the user chooses one. */
+export type PartSelections = Partial<Record<PartName, { row?: FeeItem; qty: number }>>;
 
 /** Returns undefined while a checked part has no row. */
 export function listPartLines(
   parts: SeparatePart<FeeItem>[],
-  answers: PartAnswers,
+  selections: PartSelections,
 ): SelectedLine<FeeItem>[] | undefined {
-  const checkedAnswers = parts.flatMap((part) => answers[part.name] ?? []);
-  const lines = checkedAnswers.flatMap(({ row, qty }) => (row ? { row, qty } : []));
-  return lines.length === checkedAnswers.length ? lines : undefined;
+  const checkedSelections = parts.flatMap((part) => selections[part.name] ?? []);
+  const lines = checkedSelections.flatMap(({ row, qty }) => (row ? { row, qty } : []));
+  return lines.length === checkedSelections.length ? lines : undefined;
 }
 
 interface PartQuestionsProps {
   parts: SeparatePart<FeeItem>[];
-  answers: PartAnswers;
-  onChange: (answers: PartAnswers) => void;
+  selections: PartSelections;
+  onChange: (selections: PartSelections) => void;
 }
 
-export function PartQuestions({ parts, answers, onChange }: PartQuestionsProps): ReactNode {
+export function PartQuestions({ parts, selections, onChange }: PartQuestionsProps): ReactNode {
   const { t } = useTranslation();
 
   function renderPart({ name, rows }: SeparatePart<FeeItem>): ReactNode {
-    const answer = answers[name];
-    const setAnswer = (newAnswer: typeof answer): void =>
-      onChange({ ...answers, [name]: newAnswer });
+    const selection = selections[name];
+    const setSelection = (newSelection: typeof selection): void =>
+      onChange({ ...selections, [name]: newSelection });
     const onlyRow = rows.length === 1 ? rows[0] : undefined;
     const options = rows.map((row) => ({
       value: row.id,
@@ -45,27 +45,29 @@ export function PartQuestions({ parts, answers, onChange }: PartQuestionsProps):
       <View key={name} className="gap-3">
         <Checkbox
           label={t(`fees.parts.${name}`)}
-          value={answer !== undefined}
-          onChange={(isChecked) => setAnswer(isChecked ? { row: onlyRow, qty: 1 } : undefined)}
+          value={selection !== undefined}
+          onChange={(isChecked) => setSelection(isChecked ? { row: onlyRow, qty: 1 } : undefined)}
         />
-        {answer && (
+        {selection && (
           <>
             <ChoiceCards
               label={t('fees.assistant.partSize')}
               options={options}
-              value={answer.row?.id}
-              onChange={(id) => setAnswer({ ...answer, row: rows.find((row) => row.id === id) })}
+              value={selection.row?.id}
+              onChange={(id) =>
+                setSelection({ ...selection, row: rows.find((row) => row.id === id) })
+              }
             />
             <Field
               label={t('fees.assistant.partQty')}
-              hint={answer.row?.sizeRate ? t('fees.rateNote') : undefined}
+              hint={selection.row?.sizeRate ? t('fees.rateNote') : undefined}
             >
               <QuantityStepper
                 label={t(`fees.parts.${name}`)}
-                value={answer.qty}
+                value={selection.qty}
                 min={1}
                 max={MAX_LINE_QTY}
-                onChange={(qty) => setAnswer({ ...answer, qty })}
+                onChange={(qty) => setSelection({ ...selection, qty })}
               />
             </Field>
           </>

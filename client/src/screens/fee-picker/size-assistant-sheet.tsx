@@ -27,7 +27,7 @@ import { formatMoney } from '../../localization/formatters';
 import { i18n } from '../../localization/i18n';
 import { getTranslatedName } from '../orders/order-text';
 import { formatFee, getSizeTexts } from './fee-text';
-import { listPartLines, type PartAnswers, PartQuestions } from './part-questions';
+import { listPartLines, type PartSelections, PartQuestions } from './part-questions';
 import { SeveralFeesNotice } from './several-fees-notice';
 import { addAssistedAmount, type SizeHelp } from './size-help';
 import { IllustratedHint, parseSizeValue, SizeQuestion } from './size-question';
@@ -86,7 +86,7 @@ export function SizeAssistantSheet({
   const [texts, setTexts] = useState<Record<string, string>>({});
   const [chosenRowId, setChosenRowId] = useState<string>();
   const [sectionCount, setSectionCount] = useState(1);
-  const [partAnswers, setPartAnswers] = useState<PartAnswers>({});
+  const [partSelections, setPartSelections] = useState<PartSelections>({});
 
   const variant = variants.find(({ rows }) => variants.length === 1 || rows[0].id === variantId);
   const questions = (variant?.axes ?? []).map((axis) => {
@@ -95,18 +95,18 @@ export function SizeAssistantSheet({
     return { axis, key, text, value: parseSizeValue(axis, text) };
   });
   const values = Object.fromEntries(questions.map(({ key, value }) => [key, value]));
-  const isAnswered = variant !== undefined && questions.every(({ value }) => value);
-  const selections = isAnswered ? selectFeeLines(variant, values, itemRows) : [];
+  const hasAllValues = variant !== undefined && questions.every(({ value }) => value);
+  const selections = hasAllValues ? selectFeeLines(variant, values, itemRows) : [];
   const [baseLine, surchargeLine] =
     selections.find(([line]) => selections.length === 1 || line?.row.id === chosenRowId) ?? [];
-  const asksSectionCount = baseLine && !baseLine.measurement && isChargedBySection(baseLine.row);
+  const needsSectionCount = baseLine && !baseLine.measurement && isChargedBySection(baseLine.row);
   const itemLines = [baseLine, surchargeLine].flatMap((line) =>
-    line ? { ...line, qty: line.qty * (asksSectionCount ? sectionCount : 1) } : [],
+    line ? { ...line, qty: line.qty * (needsSectionCount ? sectionCount : 1) } : [],
   );
   const isRowPicked = variants.length > 1 && questions.length === 0;
   const visibleTerms = terms.filter((term) => !variantId || term === 'sections');
   const parts = baseLine ? listSeparateParts(baseLine.row, tableRows) : [];
-  const partLines = listPartLines(parts, partAnswers);
+  const partLines = listPartLines(parts, partSelections);
   const lines = [...itemLines, ...(partLines ?? [])];
   const totalKrw = calculateOrderTotal(lines.map(({ row, qty }) => ({ feeKrw: row.feeKrw, qty })));
 
@@ -167,7 +167,7 @@ export function SizeAssistantSheet({
           onChange={(newText) => setTexts({ ...texts, [key]: newText })}
         />
       ))}
-      {isAnswered && selections.length === 0 && (
+      {hasAllValues && selections.length === 0 && (
         <>
           <Notice
             tone="warning"
@@ -189,7 +189,7 @@ export function SizeAssistantSheet({
           <SeveralFeesNotice address={address} />
         </>
       )}
-      {asksSectionCount && (
+      {needsSectionCount && (
         <Field label={t('fees.questions.sections.label')}>
           <QuantityStepper
             label={t('fees.assistant.sectionCount')}
@@ -202,7 +202,7 @@ export function SizeAssistantSheet({
       )}
       {!isRowPicked &&
         itemLines.map((line) => <SelectedLineNotice key={line.row.id} line={line} />)}
-      <PartQuestions parts={parts} answers={partAnswers} onChange={setPartAnswers} />
+      <PartQuestions parts={parts} selections={partSelections} onChange={setPartSelections} />
     </Sheet>
   );
 }

@@ -5,7 +5,7 @@ import { chatKeys, sendChatMessage } from '../../api/chat';
 import { ConversationScreen } from '../../components/chat/conversation-screen';
 import { ModerationMenu } from '../../components/moderation/moderation-menu';
 import { openReportForm } from '../../components/moderation/open-report-form';
-import { getAccessibleData, QueryBoundary, Screen } from '../../components/ui';
+import { getAccessibleData, QueryBoundary, RowPreview, Screen } from '../../components/ui';
 import { useChatMessages, useChatThread, useReadMarker } from '../../hooks/use-chat';
 import type { PagedQuery } from '../../hooks/use-paged-query';
 import { useRouteId } from '../../hooks/use-route-id';
@@ -60,11 +60,11 @@ export function ChatScreen(): ReactNode {
   const thread = getAccessibleData(threadQuery);
 
   if (!thread || !messagesQuery.data) {
+    const pendingQuery = thread ? messagesQuery : threadQuery;
     return (
       <Screen title={t('chat.title')}>
-        <QueryBoundary<unknown> query={thread ? messagesQuery : threadQuery}>
-          {() => null}
-        </QueryBoundary>
+        <RowPreview query={pendingQuery} />
+        <QueryBoundary<unknown> query={pendingQuery}>{() => null}</QueryBoundary>
       </Screen>
     );
   }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRow } from '../../components/open-row';
 import { Card, EmptyState, PagedList, RowIcon, Text } from '../../components/ui';
 import { useMarkNotificationRead, useNotifications } from '../../hooks/use-notifications';
 import { useServerNow } from '../../hooks/use-server-now';
@@ -22,7 +23,7 @@ function NotificationCard({
   now: Date;
 }): ReactNode {
   const { t } = useTranslation();
-  const { id, recordType } = notification;
+  const { id, recordId, recordType } = notification;
   const isUnread = notification.readAt === null;
   const text = getNotificationText(notification);
   const subject = formatNotificationSubject(notification);
@@ -34,7 +35,7 @@ function NotificationCard({
     if (isUnread) {
       markReadMutation.mutate(id);
     }
-    router.push(getNotificationHref(notification));
+    openRow(getNotificationHref(notification), { id: recordId, title: text, details: [subject] });
   }
 
   return (

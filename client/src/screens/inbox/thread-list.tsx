@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRecordRow } from '../../components/open-row';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Card, CountBadge, EmptyState, PagedList, Text } from '../../components/ui';
 import { useChatThreads } from '../../hooks/use-chat';
@@ -12,7 +13,6 @@ import { formatRelativeTime } from '../../localization/formatters';
 import { i18n } from '../../localization/i18n';
 import { formatUserName } from '../../localization/messages';
 import { formatThreadTitle } from '../../localization/trade-text';
-import { getRecordHref } from '../../utils/record-links';
 import { RECORD_ICONS } from './record-icons';
 
 function getPreviewText({ isBlocked, lastMessageText, lastMessagePhotoCount }: ChatThread): string {
@@ -41,7 +41,14 @@ function ThreadCard({ thread, now }: { thread: ChatThread; now: Date }): ReactNo
     <Card
       className="flex-row items-center"
       accessibilityLabel={[name, title, unreadLabel, preview].filter(Boolean).join(', ')}
-      onPress={() => router.push(getRecordHref('chat_thread', thread.id))}
+      onPress={() =>
+        openRecordRow({
+          recordType: 'chat_thread',
+          id: thread.id,
+          title: name,
+          details: [title, preview],
+        })
+      }
     >
       {!isLargeText && (
         <PhotoThumbnail

@@ -123,8 +123,8 @@ function PendingAmendmentCard({ amendment }: { amendment: OrderAmendment }): Rea
   );
 }
 
-/** Shows while the payment of a lapsed or discarded amendment has no result. */
-function LapsedPaymentNotice({ order }: OrderProps): ReactNode {
+/** Shows while the payment of an expired or discarded amendment has no result. */
+function OrphanedPaymentNotice({ order }: OrderProps): ReactNode {
   const { t } = useTranslation();
   const { pendingPayment, pendingAmendment } = order;
   if (
@@ -174,7 +174,7 @@ export function OrderDetails({ order }: OrderProps): ReactNode {
     <>
       <StatusHeading order={order} />
       {order.pendingAmendment && <PendingAmendmentCard amendment={order.pendingAmendment} />}
-      <LapsedPaymentNotice order={order} />
+      <OrphanedPaymentNotice order={order} />
       {isOrderOverdue(order, today) && <OverdueCard order={order} />}
       {failure && <FailureNotices order={order} />}
       {failure && <OrderActions order={order} />}

@@ -4,6 +4,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getItemIcon } from '../../components/item-icons';
+import { openRecordRow } from '../../components/open-row';
 import {
   Button,
   Card,
@@ -20,8 +22,6 @@ import { useOrders } from '../../hooks/use-orders';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { getStatusLabel } from '../../localization/messages';
-import { getRecordHref } from '../../utils/record-links';
-import { getItemIcon } from './item-icons';
 import { getActiveReservationNo, getDisplayStatus } from './order-status';
 import { formatOrderTitle } from './order-text';
 
@@ -34,12 +34,13 @@ function OrderCard({ order }: { order: Order }): ReactNode {
   const dateText = t('orders.list.putOutOn', { date: formatDate(order.putOutDate) });
   const total = formatMoney(order.totalKrw);
   const reservationNo = getActiveReservationNo(order);
+  const details = [reservationNo && formatReservationNo(reservationNo), dateText, total];
 
   return (
     <Card
       accessibilityLabel={[title, getStatusLabel('order', status), dateText, total].join(', ')}
       accessibilityValue={{ text: reservationNo?.split('').join(' ') }}
-      onPress={() => router.push(getRecordHref('order', order.id))}
+      onPress={() => openRecordRow({ recordType: 'order', id: order.id, status, title, details })}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <StatusChip recordType="order" status={status} />
@@ -48,7 +49,7 @@ function OrderCard({ order }: { order: Order }): ReactNode {
         </Text>
       </View>
       <View className="flex-row items-center gap-3">
-        {firstLine && <RowIcon icon={getItemIcon(firstLine)} />}
+        {firstLine && <RowIcon icon={getItemIcon(firstLine.itemName, firstLine.category)} />}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="heading" numberOfLines={2} className="shrink">
             {title}

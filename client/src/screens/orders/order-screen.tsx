@@ -3,7 +3,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/api-error';
-import { EmptyState, QueryBoundary, RecordHelpButton, Screen } from '../../components/ui';
+import {
+  EmptyState,
+  QueryBoundary,
+  RecordHelpButton,
+  RowPreview,
+  Screen,
+} from '../../components/ui';
+import { useActivePlanOfRecord } from '../../hooks/use-disposal-plans';
 import { useOrder } from '../../hooks/use-orders';
 import type { PaymentFlow } from '../../hooks/use-payment';
 import { useRouteId } from '../../hooks/use-route-id';
@@ -11,11 +18,13 @@ import { OrderDetails } from './order-details';
 import { AmendmentPaymentFooter, PaymentFooter } from './payment-footer';
 import { useOrderPayment } from './use-order-payment';
 
-/** Takes its payment from outside, so that the order form can hand over one that is under way. */
+/** Receives its payment as a prop, so that the order form can pass a pending one. */
 export function OrderView({ id, payment }: { id: string; payment: PaymentFlow }): ReactNode {
   const { t } = useTranslation();
   const query = useOrder(id);
   const order = query.data;
+  // Starts the request for `LineOfferButton` together with the order's.
+  useActivePlanOfRecord(id);
 
   if (hasErrorCode(query.error, 'NOT_FOUND')) {
     return (
@@ -64,6 +73,7 @@ export function OrderView({ id, payment }: { id: string; payment: PaymentFlow })
       onRefresh={query.refetch}
       footer={order && renderFooter(order)}
     >
+      <RowPreview query={query} />
       <QueryBoundary query={query}>
         {(loadedOrder) => <OrderDetails order={loadedOrder} />}
       </QueryBoundary>

@@ -5,10 +5,10 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getItemIcon } from '../../components/item-icons';
 import { Card, RowIcon, SummaryRow, Text } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { formatDate, formatMoney } from '../../localization/formatters';
-import { getItemIcon } from './item-icons';
 import {
   appendMeasurement,
   formatItemLabel,
@@ -29,7 +29,7 @@ export function OrderLineRow({ line, children }: OrderLineRowProps): ReactNode {
   return (
     <View className="gap-2">
       <View accessible className={isLargeText ? 'gap-1' : 'flex-row items-center gap-3'}>
-        <RowIcon icon={getItemIcon(line)} size="small" />
+        <RowIcon icon={getItemIcon(line.itemName, line.category)} size="small" />
         <View className={clsx(!isLargeText && 'flex-1')}>
           <Text variant="label">{appendMeasurement(localLabel, line)}</Text>
           {localLabel !== label && <Text variant="caption">{label}</Text>}

@@ -29,7 +29,13 @@ export const PLAN_DRAFT = {
     items: z.array(planItemSchema),
     isSharingUnsold: z.boolean(),
     putOutLocation: z.string(),
-    wantsCarryOut: z.boolean(),
+    isCarryOutRequested: z.boolean(),
     access: z.object({ floor: z.number(), hasLift: z.boolean() }),
   }),
+  migrations: [
+    ({ wantsCarryOut, ...values }: Record<string, unknown>) => ({
+      ...values,
+      isCarryOutRequested: wantsCarryOut,
+    }),
+  ],
 };

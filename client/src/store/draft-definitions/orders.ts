@@ -1,4 +1,5 @@
 import { lineMeasurementSchema } from '@holgabun/contracts/catalog/fee-lines';
+import { pricedItemSchema } from '@holgabun/contracts/orders/orders';
 import { z } from 'zod';
 import { draftPhotosSchema } from '../draft-photos';
 
@@ -21,6 +22,18 @@ export const ORDER_DRAFT = {
     putOutLocation: z.string(),
     /** Photos from another service's record. The first line that is added takes them. */
     unassignedPhotos: draftPhotosSchema,
+  }),
+};
+
+export const ORDER_AMENDMENT_DRAFT = {
+  name: 'order_amendment',
+  schema: z.object({
+    /** The order's revision when the edit began. */
+    revision: z.number(),
+    /** A removed line of the order stays with `qty` 0, so that it can be restored. */
+    items: z.array(pricedItemSchema.extend({ lineId: z.string().optional() })),
+    putOutDate: z.string(),
+    putOutLocation: z.string(),
   }),
 };
 

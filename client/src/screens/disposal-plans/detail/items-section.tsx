@@ -1,11 +1,13 @@
+import type { RecordType } from '@holgabun/contracts/common/records';
 import { isGone, type PlanItemStatus } from '@holgabun/contracts/disposal-plans/plan-rules';
 import type { DisposalPlan, PlanItem } from '@holgabun/contracts/disposal-plans/plans';
 import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
-import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getItemIcon } from '../../../components/item-icons';
+import { openRecordRow } from '../../../components/open-row';
 import { PhotoThumbnail } from '../../../components/photos/photo-thumbnail';
 import {
   Badge,
@@ -20,9 +22,7 @@ import {
 import { useIsLargeText } from '../../../hooks/use-is-large-text';
 import { formatDate, formatMoney } from '../../../localization/formatters';
 import { getStatusLabel } from '../../../localization/messages';
-import { getRecordHref } from '../../../utils/record-links';
 import { formatFee } from '../../fee-picker/fee-text';
-import { getPlanItemIcon } from '../item-icons';
 import { formatPlanItem } from '../plan-text';
 
 const STATUS_TONES: Record<PlanItemStatus, Tone> = {
@@ -71,24 +71,31 @@ function listDetails(item: PlanItem, t: TFunction): string[] {
   return details;
 }
 
-function findItemHref({ orderId }: DisposalPlan, item: PlanItem): string | undefined {
+interface ItemTarget {
+  recordType: RecordType;
+  id: string;
+}
+
+/** Returns the record that the item's row opens. */
+function findItemTarget({ orderId }: DisposalPlan, item: PlanItem): ItemTarget | undefined {
   const { status, record, dictionaryEntryId } = item;
   if (orderId && (status === 'to_put_out' || status === 'collected')) {
-    return getRecordHref('order', orderId);
+    return { recordType: 'order', id: orderId };
   }
   if (record && record.status !== 'deleted') {
-    return getRecordHref(record.recordType, record.id);
+    return record;
   }
   return dictionaryEntryId && status === 'uncovered'
-    ? getRecordHref('dictionary_entry', dictionaryEntryId)
+    ? { recordType: 'dictionary_entry', id: dictionaryEntryId }
     : undefined;
 }
 
-function ItemRow({ item, href }: { item: PlanItem; href: string | undefined }): ReactNode {
+function ItemRow({ item, target }: { item: PlanItem; target: ItemTarget | undefined }): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const [photo] = item.photos;
-  const icon = getPlanItemIcon(item.name);
+  const icon = getItemIcon(item.name);
+  const title = formatPlanItem(item);
   const statusText = getStatusText(item, t);
   const details = listDetails(item, t).join(' · ');
   const pendingAction = item.record?.pendingAction;
@@ -101,17 +108,17 @@ function ItemRow({ item, href }: { item: PlanItem; href: string | undefined }): 
 
   return (
     <PressableArea
-      accessibilityLabel={`${formatPlanItem(item)}, ${statusText}`}
+      accessibilityLabel={`${title}, ${statusText}`}
       accessibilityValue={{ text: [details, prompt].filter(Boolean).join(', ') }}
-      disabled={!href}
-      onPress={() => href && router.push(href)}
+      disabled={!target}
+      onPress={() => target && openRecordRow({ ...target, title, details: [details] })}
       className="flex-row items-center gap-3 py-3 pl-4 pr-3"
     >
       {!isLargeText && itemImage}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text weight="semibold" className="shrink">
-            {formatPlanItem(item)}
+            {title}
           </Text>
           <Badge label={statusText} tone={STATUS_TONES[item.status]} />
         </View>
@@ -142,7 +149,7 @@ export function ItemsSection({ plan }: { plan: DisposalPlan }): ReactNode {
     <Section title={t('plans.items.title')}>
       <ListGroup>
         {plan.items.map((item) => (
-          <ItemRow key={item.id} item={item} href={findItemHref(plan, item)} />
+          <ItemRow key={item.id} item={item} target={findItemTarget(plan, item)} />
         ))}
       </ListGroup>
     </Section>

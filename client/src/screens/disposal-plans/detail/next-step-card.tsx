@@ -10,7 +10,7 @@ import { usePhoneCall } from '../../../hooks/use-phone-call';
 import { useSeoulToday } from '../../../hooks/use-server-now';
 import { formatDate } from '../../../localization/formatters';
 import { getRecordHref } from '../../../utils/record-links';
-import { OPTION_ICONS } from '../item-icons';
+import { OPTION_ICONS } from '../option-icons';
 import { getLocalName } from '../plan-text';
 
 // A longer list would push the items off the first screen. Each item's row names its own step.

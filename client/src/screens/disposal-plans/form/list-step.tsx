@@ -5,6 +5,7 @@ import { memo, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AddressField } from '../../../components/addresses/address-field';
+import { getItemIcon } from '../../../components/item-icons';
 import {
   FormDateField,
   ListGroup,
@@ -14,9 +15,8 @@ import {
   StepHeading,
   Text,
 } from '../../../components/ui';
+import { useServerNow } from '../../../hooks/use-server-now';
 import { showErrorToast } from '../../../services/feedback';
-import { getServerNow } from '../../../store/server-time';
-import { getPlanItemIcon } from '../item-icons';
 import { getLocalName } from '../plan-text';
 import { addEntry, removeEntry, updateItem } from './draft-items';
 import type { DraftItem, PlanForm } from './plan-draft';
@@ -33,7 +33,7 @@ const ListedItemRow = memo(function ListedItemRow(props: ListedItemRowProps): Re
   const localName = getLocalName(props);
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2 pl-4 pr-2">
-      <RowIcon icon={getPlanItemIcon(props.name)} size="small" />
+      <RowIcon icon={getItemIcon(props.name)} size="small" />
       <Text variant="label" className="shrink grow">
         {localName}
       </Text>
@@ -48,9 +48,23 @@ const ListedItemRow = memo(function ListedItemRow(props: ListedItemRowProps): Re
   );
 });
 
+/** Memoized, so that a tap in the grid renders no date card. */
+const DeadlineField = memo(function DeadlineField({ form }: { form: PlanForm }): ReactNode {
+  const { t } = useTranslation();
+  const { minDate, maxDate } = getPickupDateRange(useServerNow());
+  return (
+    <FormDateField
+      control={form.control}
+      name="deadlineDate"
+      label={t('plans.deadline')}
+      minimumDate={minDate}
+      maximumDate={maxDate}
+    />
+  );
+});
+
 export function ListStep({ form, items }: { form: PlanForm; items: DraftItem[] }): ReactNode {
   const { t } = useTranslation();
-  const { minDate, maxDate } = getPickupDateRange(getServerNow());
 
   const checkEntry = useCallback(
     (entry: NamedEntry, isChecked: boolean) => {
@@ -67,13 +81,7 @@ export function ListStep({ form, items }: { form: PlanForm; items: DraftItem[] }
     <>
       <StepHeading title={t('plans.list.title')} description={t('plans.list.description')} />
       <AddressField control={form.control} name="addressId" label={t('plans.address')} />
-      <FormDateField
-        control={form.control}
-        name="deadlineDate"
-        label={t('plans.deadline')}
-        minimumDate={minDate}
-        maximumDate={maxDate}
-      />
+      <DeadlineField form={form} />
       <TypedListField form={form} />
       <RoomGrid items={items} onCheck={checkEntry} />
       {items.length > 0 && (

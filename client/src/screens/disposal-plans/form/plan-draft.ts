@@ -33,7 +33,7 @@ const DEFAULT_VALUES: PlanDraft = {
   items: [],
   isSharingUnsold: true,
   putOutLocation: PUT_OUT_LOCATION_PRESETS.frontDoor,
-  wantsCarryOut: false,
+  isCarryOutRequested: false,
   access: DEFAULT_ACCESS,
 };
 

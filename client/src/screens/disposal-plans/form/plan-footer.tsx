@@ -69,7 +69,7 @@ function toRequest(
     deadlineDate,
     putOutLocation,
     isSharingUnsold,
-    carryOut: draft.wantsCarryOut && hasItemsToCarry(plan) ? draft.access : undefined,
+    carryOut: draft.isCarryOutRequested && hasItemsToCarry(plan) ? draft.access : undefined,
     expectedTotalKrw: plan.totalKrw,
     items: plan.items.map((item) => ({
       dictionaryEntryId: item.entryId,

@@ -52,11 +52,6 @@ export function PlanFormSteps({ payment, onCreated }: PlanFormStepsProps): React
   const stepLabels = STEP_NAMES.map((name) => t(`plans.steps.${name}`));
   const stepIndicator = <StepIndicator labels={stepLabels} currentIndex={steps.index} />;
 
-  // Android's back button leaves the step without closing the size screen.
-  if (isListStep && resizedItemKey) {
-    setResizedItemKey(undefined);
-  }
-
   function selectSize(itemKey: string, lines: AssistedLine[]): void {
     const unitLines = lines.map(({ row, ...amount }) => ({ ...amount, feeItemId: row.id }));
     updateItem(form, itemKey, { unitLines });

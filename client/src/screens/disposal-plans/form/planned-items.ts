@@ -39,7 +39,7 @@ export interface PricedPlan {
   refundableKrw: number;
 }
 
-/** True where choosing `row` does not settle the fee: it has a rate, sections or separate parts. */
+/** True where choosing `row` does not determine the fee: it has a rate, sections or separate parts. */
 export function needsAssistant(row: FeeItem, tableRows: FeeItem[]): boolean {
   return (
     row.sizeRate !== null ||
@@ -108,8 +108,8 @@ export function hasSticker({ pieceLines = [] }: PlannedItem): boolean {
 
 /** True for an item that stays in the home if no taker comes. */
 export function isUncovered(item: PlannedItem): boolean {
-  const isFetched = item.optionType === 'clothes_sale' || item.optionType === 'donation';
-  return !isFetched && !item.hasFreePickup && !hasSticker(item);
+  const hasPickup = item.optionType === 'clothes_sale' || item.optionType === 'donation';
+  return !hasPickup && !item.hasFreePickup && !hasSticker(item);
 }
 
 export function pricePlan(

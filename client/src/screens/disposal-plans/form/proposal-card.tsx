@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getItemIcon } from '../../../components/item-icons';
 import {
   Button,
   Card,
@@ -17,7 +18,7 @@ import {
 import { formatMoney } from '../../../localization/formatters';
 import { getRecordHref } from '../../../utils/record-links';
 import { formatFee } from '../../fee-picker/fee-text';
-import { getPlanItemIcon, OPTION_ICONS } from '../item-icons';
+import { OPTION_ICONS } from '../option-icons';
 import { formatLineSize, formatPlanItem, getLocalName } from '../plan-text';
 import { hasSticker, isUncovered, type PlannedItem } from './planned-items';
 
@@ -98,7 +99,7 @@ export function ProposalCard({
   return (
     <Card isPadded={false}>
       <View className="flex-row items-center gap-3 pl-4 pr-1 pt-3">
-        <RowIcon icon={getPlanItemIcon(item.name)} tone={hasOptions ? 'primary' : 'warning'} />
+        <RowIcon icon={getItemIcon(item.name)} tone={hasOptions ? 'primary' : 'warning'} />
         <View accessible className="flex-1">
           <Text variant="heading" maxFontSizeMultiplier={1.7}>
             {formatPlanItem(item)}

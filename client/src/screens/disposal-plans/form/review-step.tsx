@@ -8,7 +8,7 @@ import { formatDate } from '../../../localization/formatters';
 import { LocationField } from '../../orders/new/location-field';
 import { AccessFields } from '../access-fields';
 import { CoverageNotice } from './coverage-notice';
-import { PhotoPass } from './photo-pass';
+import { PhotoSection } from './photo-section';
 import type { PlanForm } from './plan-draft';
 import { hasSticker, isUncovered, type PricedPlan } from './planned-items';
 import { ScheduleCard } from './schedule-card';
@@ -28,7 +28,7 @@ export function ReviewStep({ form, plan, address, deadlineDate }: ReviewStepProp
   const { t } = useTranslation();
   const { control } = form;
   const { field: sharingField } = useController({ control, name: 'isSharingUnsold' });
-  const { field: carryOutField } = useController({ control, name: 'wantsCarryOut' });
+  const { field: carryOutField } = useController({ control, name: 'isCarryOutRequested' });
   const { field: accessField } = useController({ control, name: 'access' });
 
   return (
@@ -38,7 +38,7 @@ export function ReviewStep({ form, plan, address, deadlineDate }: ReviewStepProp
         description={formatFullAddress(address)}
       />
       <CoverageNotice form={form} plan={plan} />
-      <PhotoPass form={form} items={plan.items} />
+      <PhotoSection form={form} items={plan.items} />
       <Section title={t('plans.review.schedule')}>
         <ScheduleCard plan={plan} deadlineDate={deadlineDate} />
       </Section>

@@ -4,9 +4,9 @@ import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getItemIcon } from '../../../components/item-icons';
 import { Icon, PressableArea, Section, Text } from '../../../components/ui';
 import { useIsLargeText } from '../../../hooks/use-is-large-text';
-import { getPlanItemIcon } from '../item-icons';
 import { countPieces, formatPlanItem, getLocalName } from '../plan-text';
 import type { DraftItem } from './plan-draft';
 
@@ -34,7 +34,7 @@ const EntryTile = memo(function EntryTile({ entry, qty, onCheck }: EntryTileProp
         isLargeText ? 'w-full flex-row gap-3 p-3' : 'grow basis-[30%] gap-1 px-1 py-3',
       )}
     >
-      <Icon name={getPlanItemIcon(entry.name)} size={30} color={isChecked ? color : 'muted'} />
+      <Icon name={getItemIcon(entry.name)} size={30} color={isChecked ? color : 'muted'} />
       <Text
         variant="caption"
         weight="semibold"

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../../../components/ui';
 import { formatDate } from '../../../localization/formatters';
 import { getServerNow } from '../../../store/server-time';
-import { OPTION_ICONS } from '../item-icons';
+import { OPTION_ICONS } from '../option-icons';
 import { formatPlanItem } from '../plan-text';
 import { hasSticker, type PlannedItem, type PricedPlan } from './planned-items';
 

@@ -3,11 +3,12 @@ import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getItemIcon } from '../../../components/item-icons';
 import { Badge, Button, RowIcon, Screen, Section, StepHeading } from '../../../components/ui';
+import { useHardwareBack } from '../../../hooks/use-hardware-back';
 import { type AssistedLine, SizeAssistantSheet } from '../../fee-picker/size-assistant-sheet';
 import { findSizeHelp } from '../../fee-picker/size-help';
 import { SampleFeesNotice } from '../../orders/new/cart-notices';
-import { getPlanItemIcon } from '../item-icons';
 import { getLocalName } from '../plan-text';
 import { FeeSearchScreen } from './fee-search-screen';
 import { needsAssistant, type PlannedItem } from './planned-items';
@@ -37,6 +38,7 @@ export function SizeScreen(props: SizeScreenProps): ReactNode {
   );
   const name = getLocalName(item);
   const isListed = feeRows.length > 0;
+  useHardwareBack(isSearching ? () => setIsSearching(false) : props.onBack);
 
   function selectRow(row: FeeItem): void {
     const rowHelp = needsAssistant(row, tableRows) && findSizeHelp([row], tableRows);
@@ -70,7 +72,7 @@ export function SizeScreen(props: SizeScreenProps): ReactNode {
             description={t(isListed ? 'plans.size.description' : 'plans.size.unlisted')}
           />
         </View>
-        <RowIcon icon={getPlanItemIcon(item.name)} size="large" />
+        <RowIcon icon={getItemIcon(item.name)} size="large" />
       </View>
       {tableRows.some((row) => row.isSample) && <SampleFeesNotice />}
       {onSplit && (

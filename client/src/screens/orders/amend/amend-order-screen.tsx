@@ -2,47 +2,55 @@ import type { LineAmount } from '@holgabun/contracts/catalog/fee-lines';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { canAmendOrder } from '@holgabun/contracts/orders/order-rules';
 import type { Order } from '@holgabun/contracts/orders/orders';
-import { hashKey } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryBoundary, Screen } from '../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  getAccessibleData,
+  QueryBoundary,
+  Screen,
+} from '../../../components/ui';
+import { usePutOutDates } from '../../../hooks/use-districts';
 import { useFeeItems } from '../../../hooks/use-fee-items';
+import { useHardwareBack } from '../../../hooks/use-hardware-back';
 import { useOrder } from '../../../hooks/use-orders';
 import { useRouteId } from '../../../hooks/use-route-id';
-import { useZodForm } from '../../../hooks/use-zod-form';
-import { getServerNow } from '../../../store/server-time';
+import { useScreenRouter } from '../../../hooks/use-screen-router';
 import { goBack } from '../../../utils/navigation';
 import { FeeItemPicker } from '../../fee-picker/fee-item-picker';
 import { ItemsSection, PutOutFields } from './amendment-fields';
 import {
-  amendmentFormSchema,
-  buildDefaultValues,
   isCollectedItem,
   previewAmendment,
   setFeeItemAmount,
+  useAmendmentDraft,
 } from './amendment-form';
 import { AmendmentSubmitButton, DifferenceRow } from './amendment-submit-button';
-import { useAmendmentNavigation } from './use-amendment-navigation';
 
 function AmendmentEditor({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation();
   const feeQuery = useFeeItems(order.address.districtCode);
   const feeItems = feeQuery.data ?? [];
-  const [defaultValues] = useState(() => buildDefaultValues(order, getServerNow()));
-  const form = useZodForm({ schema: amendmentFormSchema, defaultValues });
+  const screenRouter = useScreenRouter();
+  const { form, clearDraft } = useAmendmentDraft(order);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  useHardwareBack(() => setIsPickerOpen(false), isPickerOpen);
   const [items, putOutDate, putOutLocation] = useWatch({
     control: form.control,
     name: ['items', 'putOutDate', 'putOutLocation'],
   });
-  const values = { items, putOutDate, putOutLocation };
-  const preview = previewAmendment(order, feeItems, values);
-  const hasUnsavedChanges = preview.hasChanges && hashKey([values]) !== hashKey([defaultValues]);
-  const { isPickerOpen, setIsPickerOpen, closeScreen } = useAmendmentNavigation(hasUnsavedChanges);
+  const preview = previewAmendment(order, feeItems, { items, putOutDate, putOutLocation });
   const changeLine = useCallback(
     (feeItem: FeeItem, amount: LineAmount) => setFeeItemAmount(form, order, feeItem, amount),
     [form, order],
   );
+
+  function closeScreen(): void {
+    clearDraft();
+    screenRouter.goBack();
+  }
 
   if (isPickerOpen) {
     const pickerFooter = (
@@ -100,8 +108,11 @@ function AmendmentEditor({ order }: { order: Order }): ReactNode {
 
 export function AmendOrderScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useOrder(useRouteId());
-  const order = query.data;
+  const id = useRouteId();
+  const query = useOrder(id);
+  const order = getAccessibleData(query);
+  // Starts the request for `PutOutDateField` together with the order's.
+  usePutOutDates({ orderId: id });
 
   if (order && canAmendOrder(order)) {
     return <AmendmentEditor key={order.revision} order={order} />;

@@ -5,9 +5,9 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getItemIcon } from '../../../components/item-icons';
 import { Badge, Button, QuantityStepper, RowIcon, Text } from '../../../components/ui';
 import { formatMoney } from '../../../localization/formatters';
-import { getItemIcon } from '../item-icons';
 import { LineResult } from '../order-summary';
 import { appendMeasurement, formatLocalItemLabel } from '../order-text';
 import type { FormItem } from './amendment-form';
@@ -63,7 +63,7 @@ export function AmendedItemRow({ item, line, totalKrw, onChange }: AmendedItemRo
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-3">
-        <RowIcon icon={getItemIcon(item)} size="small" />
+        <RowIcon icon={getItemIcon(item.itemName, item.category)} size="small" />
         <Text
           variant="label"
           color={isRemoved ? 'muted' : 'foreground'}

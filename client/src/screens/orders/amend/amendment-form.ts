@@ -7,23 +7,27 @@ import {
   pricedItemSchema,
   putOutLocationSchema,
 } from '@holgabun/contracts/orders/orders';
-import { z } from 'zod';
+import { hashKey } from '@tanstack/react-query';
+import type { z } from 'zod';
+import { type DraftForm, useDraftForm } from '../../../hooks/use-draft-form';
 import type { ZodForm } from '../../../hooks/use-zod-form';
+import { ORDER_AMENDMENT_DRAFT } from '../../../store/draft-definitions/orders';
+import { getRecordDraft } from '../../../store/drafts';
+import { getServerNow } from '../../../store/server-time';
 
-/** A removed line of the order stays with `qty` 0, so that it can be restored. */
-const formItemSchema = pricedItemSchema.extend({ lineId: z.string().optional() });
-export type FormItem = z.infer<typeof formItemSchema>;
-
-export const amendmentFormSchema = z.object({
-  items: z.array(formItemSchema),
-  putOutDate: z.string(),
-  putOutLocation: putOutLocationSchema,
-});
-export type AmendmentValues = z.infer<typeof amendmentFormSchema>;
+export type AmendmentValues = z.infer<typeof ORDER_AMENDMENT_DRAFT.schema>;
+export type FormItem = AmendmentValues['items'][number];
 export type AmendmentForm = ZodForm<AmendmentValues>;
 
+const schema = ORDER_AMENDMENT_DRAFT.schema.extend({ putOutLocation: putOutLocationSchema });
+
+/** A missing measurement becomes null, so that equal amounts serialize equally. */
+function toAmount({ qty, measurement }: LineAmount): LineAmount {
+  return { qty, measurement: measurement ?? null };
+}
+
 /** Starts from the order's lines, with each of the crew's size corrections in place of its line. */
-export function buildDefaultValues(order: Order, now: Date): AmendmentValues {
+function buildDefaultValues(order: Order, now: Date): AmendmentValues {
   const items = order.items.flatMap((line): FormItem[] => {
     const item = { ...pricedItemSchema.parse(line), lineId: line.id };
     const { sizeCorrection } = line;
@@ -34,20 +38,28 @@ export function buildDefaultValues(order: Order, now: Date): AmendmentValues {
   const earliestDate = getEarliestPutOutDate(now);
   const isNewDateRequired = order.collectionFailure !== null && order.putOutDate < earliestDate;
   return {
-    items,
+    revision: order.revision,
+    items: items.map((item) => ({ ...item, ...toAmount(item) })),
     putOutDate: isNewDateRequired ? earliestDate : order.putOutDate,
     putOutLocation: order.putOutLocation,
   };
 }
 
-export function setItemAmount(
-  form: AmendmentForm,
-  index: number,
-  { qty, measurement }: LineAmount,
-): void {
+/** A draft of another revision is discarded, because its lines are no longer the order's. */
+export function useAmendmentDraft(order: Order): DraftForm<AmendmentValues, AmendmentValues> {
+  const draft = getRecordDraft(ORDER_AMENDMENT_DRAFT, order.id);
+  return useDraftForm({
+    draft: { ...draft, schema: draft.schema.refine(({ revision }) => revision === order.revision) },
+    schema,
+    defaultValues: buildDefaultValues(order, getServerNow()),
+    isEdit: true,
+  });
+}
+
+export function setItemAmount(form: AmendmentForm, index: number, amount: LineAmount): void {
   const items = form
     .getValues('items')
-    .map((item, itemIndex) => (itemIndex === index ? { ...item, qty, measurement } : item))
+    .map((item, itemIndex) => (itemIndex === index ? { ...item, ...toAmount(amount) } : item))
     .filter((item) => item.lineId !== undefined || item.qty > 0);
   form.setValue('items', items);
 }
@@ -89,6 +101,11 @@ export function calculateItemTotal(order: Order, feeItems: FeeItem[], item: Form
   );
 }
 
+function isChangedItem(order: Order, item: FormItem): boolean {
+  const line = order.items.find(({ id }) => id === item.lineId);
+  return !line || hashKey([toAmount(item)]) !== hashKey([toAmount(line)]);
+}
+
 export interface AmendmentPreview {
   request: CreateAmendmentRequest;
   /** Positive for an amount to pay, and negative for a refund. */
@@ -101,7 +118,7 @@ export interface AmendmentPreview {
 export function previewAmendment(
   order: Order,
   feeItems: FeeItem[],
-  values: AmendmentValues,
+  values: Omit<AmendmentValues, 'revision'>,
 ): AmendmentPreview {
   const { putOutDate, putOutLocation } = values;
   const items = values.items.filter((item) => item.qty > 0);
@@ -110,9 +127,7 @@ export function previewAmendment(
     0,
   );
   const hasItemsToCollect = items.some((item) => !isCollectedItem(order, item));
-  const hasItemChanges = values.items.some(
-    (item) => item.qty !== order.items.find((line) => line.id === item.lineId)?.qty,
-  );
+  const hasItemChanges = values.items.some((item) => isChangedItem(order, item));
   const listedFeeItems = feeItems.filter(({ id }) => items.some((item) => item.feeItemId === id));
   return {
     request: {

@@ -42,14 +42,14 @@ export function AmendmentSubmitButton({
   const confirm = useConfirm();
   const payment = usePayment({ recordType: 'order' });
   const amendMutation = useCreateAmendment(order.id, async (amendment) => {
-    await settleAmendment(amendment);
+    await payAmendment(amendment);
     onSubmitted();
   });
   const { request, differenceKrw, hasChanges } = preview;
   const isCancellation = request.items.length === 0;
 
   /** The order's screen follows a payment that is pending, and offers to retry any other that is not paid. */
-  async function settleAmendment({ id, amountDueKrw }: OrderAmendment): Promise<void> {
+  async function payAmendment({ id, amountDueKrw }: OrderAmendment): Promise<void> {
     if (amountDueKrw === 0) {
       showSuccessToast(t(isCancellation ? 'orders.cancel.done' : 'orders.amend.done'));
       return;

@@ -1,19 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getItemIcon } from '../../../components/item-icons';
 import { DraftPhotoList } from '../../../components/photos/draft-photo-list';
 import { PhotoSourceButtons } from '../../../components/photos/photo-source-buttons';
 import { Badge, Button, Card, RowIcon, Section, Text } from '../../../components/ui';
 import { useDeviceServices } from '../../../context/device-services-context';
 import { type DraftPhoto, isLocalPhoto } from '../../../store/draft-photos';
-import { getPlanItemIcon } from '../item-icons';
 import { getLocalName } from '../plan-text';
 import { updateItem } from './draft-items';
 import type { PlanForm } from './plan-draft';
 import type { PlannedItem } from './planned-items';
 
 /** Takes one photo for each offered item in turn. Only a sale requires one, so sales come first. */
-export function PhotoPass({ form, items }: { form: PlanForm; items: PlannedItem[] }): ReactNode {
+export function PhotoSection({ form, items }: { form: PlanForm; items: PlannedItem[] }): ReactNode {
   const { t } = useTranslation();
   const { photoStorage } = useDeviceServices();
   const [skippedKeys, setSkippedKeys] = useState<string[]>([]);
@@ -22,13 +22,13 @@ export function PhotoPass({ form, items }: { form: PlanForm; items: PlannedItem[
   );
   const finishedItems = offeredItems.filter((item) => item.photos.length > 0);
   // A skipped item moves to the end.
-  const waitingItems = offeredItems
+  const pendingItems = offeredItems
     .filter((item) => item.photos.length === 0)
     .sort((left, right) => skippedKeys.lastIndexOf(left.key) - skippedKeys.lastIndexOf(right.key));
-  const [nextItem, ...laterItems] = waitingItems;
+  const [nextItem, ...laterItems] = pendingItems;
 
   function assignPhotos(photos: DraftPhoto[]): void {
-    waitingItems.slice(0, photos.length).forEach((item, index) => {
+    pendingItems.slice(0, photos.length).forEach((item, index) => {
       updateItem(form, item.key, { photos: photos.slice(index, index + 1) });
     });
   }
@@ -41,7 +41,7 @@ export function PhotoPass({ form, items }: { form: PlanForm; items: PlannedItem[
   }
 
   function skipRemainingSales(): void {
-    for (const { key, optionType, optionTypes } of waitingItems) {
+    for (const { key, optionType, optionTypes } of pendingItems) {
       if (optionType === 'sale') {
         updateItem(form, key, { chosenOptionType: optionTypes[1] ?? null });
       }
@@ -56,7 +56,7 @@ export function PhotoPass({ form, items }: { form: PlanForm; items: PlannedItem[
       {nextItem && (
         <Card>
           <View accessible accessibilityLiveRegion="polite" className="flex-row items-center gap-3">
-            <RowIcon icon={getPlanItemIcon(nextItem.name)} />
+            <RowIcon icon={getItemIcon(nextItem.name)} />
             <View className="flex-1 gap-1">
               <Text variant="heading">{getLocalName(nextItem)}</Text>
               {nextItem.optionType === 'sale' ? (
@@ -66,7 +66,7 @@ export function PhotoPass({ form, items }: { form: PlanForm; items: PlannedItem[
               )}
             </View>
           </View>
-          <PhotoSourceButtons maxCount={waitingItems.length} onPicked={assignPhotos} />
+          <PhotoSourceButtons maxCount={pendingItems.length} onPicked={assignPhotos} />
           {laterItems.length > 0 && (
             <Text variant="caption" color="muted">
               {t('plans.photos.later', { names: laterItems.map(getLocalName).join(', ') })}

@@ -1,0 +1,63 @@
+import { bookClothesPickup } from '../clothes/fixtures';
+import { createPaidPlan } from '../disposal-plans/fixtures';
+import { createListing } from '../sales/fixtures';
+import { createPost } from '../share/fixtures';
+import { createPartner, PICKUP_DATE } from '../support';
+
+/** A resident with one record of each type, and the partner who is the other party of each. */
+export async function createAllRecords() {
+  const { seller: resident, listing } = await createListing();
+  const { api } = resident;
+  const addressId = resident.address.id;
+  const partner = await createPartner({
+    kinds: ['carry_out', 'purchase', 'clothes'],
+    regions: ['11680'],
+    businessName: '튼튼운반',
+  });
+  partner.user = await partner.api.get('/me');
+
+  const plan = await createPaidPlan(resident);
+  const post = await createPost(resident, { title: '원목 협탁' });
+  const request = await partner.api.post('/pickup-requests', { postId: post.id });
+  const { threadId } = await api.post(`/pickup-requests/${request.id}/accept`);
+  const carryOutFields = { addressId, floor: 3, hasLift: false, date: PICKUP_DATE };
+  const carryOut = await api.post('/carry-out', { ...carryOutFields, items: '돌침대' });
+  await partner.api.post('/quotes', { requestId: carryOut.id, priceKrw: 50_000 });
+  const pickup = await bookClothesPickup(resident, 3);
+  await partner.api.post(`/clothes-pickups/${pickup.id}/claim`);
+  const donation = await api.post('/donations', {
+    addressId,
+    kind: 'books',
+    boxes: 2,
+    pickupDate: PICKUP_DATE,
+    isReceiptRequested: false,
+  });
+  const report = await api.post('/construction-reports', {
+    addressId,
+    startDate: PICKUP_DATE,
+    endDate: PICKUP_DATE,
+    wasteTypes: ['wood'],
+    weightKg: 300,
+    transportMethod: 'special_bags',
+  });
+  const ticket = await api.post('/support-tickets', { text: '도와주세요' });
+
+  /** Each key is the path segment before a route's `[id]`. */
+  const ids = {
+    addresses: addressId,
+    'carry-out': carryOut.id,
+    chat: threadId,
+    'clothes-pickups': pickup.id,
+    'construction-reports': report.id,
+    dictionary: await api.findId('/dictionary?q=소파'),
+    'disposal-plans': plan.id,
+    donations: donation.id,
+    orders: plan.orderId,
+    partners: (await partner.api.get('/partner')).partner.id,
+    'pickup-requests': request.id,
+    'sale-listings': listing.id,
+    'share-posts': plan.items[0].recordId,
+    'support-tickets': ticket.id,
+  };
+  return { resident, partner, ids };
+}
