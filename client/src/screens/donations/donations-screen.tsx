@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRecordRow } from '../../components/open-row';
 import {
   Button,
   Card,
@@ -54,7 +55,7 @@ function DonationCard({ donation }: { donation: Donation }): ReactNode {
   return (
     <Card
       accessibilityLabel={`${title}, ${getStatusLabel('donation', status)}, ${date}`}
-      onPress={() => router.push(`/donations/${id}`)}
+      onPress={() => openRecordRow({ recordType: 'donation', id, status, title, details: [date] })}
       className="flex-row items-center"
     >
       <RowIcon

@@ -4,13 +4,13 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRecordRow } from '../../components/open-row';
 import { Card, Notice, PagedList, RowIcon, Text } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
 import { useEarnings } from '../../hooks/use-partners';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { describeJob } from '../../localization/partner-text';
-import { getRecordHref } from '../../utils/record-links';
 import { getLedgerEntryType } from '../settlements/ledger-entry-type';
 import { SettlementsLink } from '../settlements/settlements-link';
 import { EarningsSummary } from './earnings-summary';
@@ -30,7 +30,14 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
   return (
     <Card
       accessibilityLabel={`${title}, ${formatMoney(amountKrw)}, ${detail}`}
-      onPress={() => router.push(getRecordHref(JOB_RECORD_TYPES[kind], earning.jobId))}
+      onPress={() =>
+        openRecordRow({
+          recordType: JOB_RECORD_TYPES[kind],
+          id: earning.jobId,
+          title,
+          details: [detail],
+        })
+      }
     >
       <View className="flex-row items-center gap-3">
         <RowIcon

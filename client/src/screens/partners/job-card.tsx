@@ -3,10 +3,10 @@ import {
   JOB_RECORD_TYPES,
   type AssignmentState,
 } from '@holgabun/contracts/partners/job-board';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRecordRow } from '../../components/open-row';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Badge, Card, Divider, Icon, StatusChip, Text } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
@@ -15,7 +15,6 @@ import { formatDuration, formatMoney } from '../../localization/formatters';
 import { getStatusLabel } from '../../localization/messages';
 import { describeJob } from '../../localization/partner-text';
 import { formatVisitTime } from '../../localization/time-window-text';
-import { getRecordHref } from '../../utils/record-links';
 import { KIND_ICONS } from './kind-icons';
 
 interface JobCardProps {
@@ -38,14 +37,15 @@ export function JobCard({ job, now, state }: JobCardProps): ReactNode {
       : t('partners.job.dateUnset');
   const schedule = job.date ? formatVisitTime(job.date, job.timeWindow) : deadline;
   const amount = job.amountKrw === null ? '' : formatMoney(job.amountKrw);
+  const details = [detail, location, schedule, amount];
   // Only an outstanding payout keeps an assignment active after the collection.
   const isPayoutDue = state === 'active' && ['collected', 'paid'].includes(job.status);
 
   return (
     <Card
-      accessibilityLabel={[title, detail, location, schedule, amount].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, ...details].filter(Boolean).join(', ')}
       accessibilityValue={{ text: state ? getStatusLabel(recordType, job.status) : undefined }}
-      onPress={() => router.push(getRecordHref(recordType, job.id))}
+      onPress={() => openRecordRow({ recordType, id: job.id, title, details })}
     >
       <View className="flex-row gap-3">
         <View className="flex-1 gap-1">

@@ -6,7 +6,16 @@ import { IntermediaryNotice } from '../../components/partners/intermediary-notic
 import { PartnerIdentity } from '../../components/partners/partner-identity';
 import { ReviewCard } from '../../components/partners/review-card';
 import { ReviewPolicy } from '../../components/partners/review-policy';
-import { Card, RowIcon, Notice, PagedList, QueryBoundary, Screen, Text } from '../../components/ui';
+import {
+  Card,
+  Notice,
+  PagedList,
+  QueryBoundary,
+  RowIcon,
+  RowPreview,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { usePartnerProfile, useReviews } from '../../hooks/use-partners';
 import { useRouteId } from '../../hooks/use-route-id';
 import { BusinessDetails } from './business-details';
@@ -45,6 +54,7 @@ export function PartnerProfileScreen(): ReactNode {
   const reviewsQuery = useReviews(id);
   return (
     <Screen title={t('partners.profile.title')} isScrollable={!profileQuery.data}>
+      <RowPreview query={profileQuery} />
       <QueryBoundary query={profileQuery}>
         {(partner) => (
           <PagedList

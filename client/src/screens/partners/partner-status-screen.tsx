@@ -21,6 +21,8 @@ import {
 } from '../../components/ui';
 import { getStatusStyle } from '../../components/ui/status-styles';
 import { usePartnerAccount } from '../../hooks/use-partners';
+import { useOutstandingPayouts } from '../../hooks/use-payouts';
+import { useSettlements } from '../../hooks/use-settlements';
 import { SettlementsLink } from '../settlements/settlements-link';
 import { BusinessChangeNotice } from './business-change-notice';
 import { BusinessDetails } from './business-details';
@@ -92,6 +94,9 @@ function StatusDetails({ partner }: { partner: Partner }): ReactNode {
 export function PartnerStatusScreen(): ReactNode {
   const { t } = useTranslation();
   const query = usePartnerAccount();
+  // Starts the requests for a suspended partner's payouts and settlements together with the account's.
+  useOutstandingPayouts();
+  useSettlements();
   const partner = query.data?.partner;
   if (partner === null) {
     return <PartnerIntroduction />;

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRecordRow } from '../../components/open-row';
 import { CustomerDetails } from '../../components/partners/customer-card';
 import { ReservationNumbers } from '../../components/partners/reservation-numbers';
 import {
@@ -20,7 +21,6 @@ import {
 import { useTodayStops } from '../../hooks/use-partners';
 import { describeJob } from '../../localization/partner-text';
 import { formatTimeWindow } from '../../localization/time-window-text';
-import { getRecordHref } from '../../utils/record-links';
 
 function StopCard({ stop }: { stop: PartnerStop }): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +30,9 @@ function StopCard({ stop }: { stop: PartnerStop }): ReactNode {
     <Card>
       <PressableArea
         accessibilityLabel={`${title}, ${detail}`}
-        onPress={() => router.push(getRecordHref(recordType, stop.id))}
+        onPress={() =>
+          openRecordRow({ recordType, id: stop.id, status: stop.status, title, details: [detail] })
+        }
         className="min-h-touch flex-row items-center gap-2"
       >
         <View className="flex-1 gap-1">

@@ -18,7 +18,7 @@ import {
   useRescheduleSale,
   useReviewSale,
 } from '../../hooks/use-sale-listings';
-import { PlanHandover } from '../disposal-plans/plan-handover';
+import { PlanRecordGuard } from '../disposal-plans/plan-record-guard';
 import { PriceProposalCard } from './price-proposal-card';
 import { SaleItemCard } from './sale-item-card';
 import { getExpectedSaleStatuses, isUnsold } from './sale-stages';
@@ -62,9 +62,9 @@ export function SaleListingDetails({ listing }: { listing: SaleListingDetail }):
       )}
       {status === 'accepted' && <VisitOptions listing={listing} />}
       {isUnsold(status) && (
-        <PlanHandover recordId={listing.id}>
+        <PlanRecordGuard recordId={listing.id}>
           <UnsoldOptions listing={listing} />
-        </PlanHandover>
+        </PlanRecordGuard>
       )}
       {partner && !isUnsold(status) && (
         <>

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPanel } from '../../components/status-panel';
 import { QueryScreen } from '../../components/ui';
+import { useActivePlanOfRecord } from '../../hooks/use-disposal-plans';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useSaleListing } from '../../hooks/use-sale-listings';
 import { useServerNow } from '../../hooks/use-server-now';
@@ -30,7 +31,10 @@ function StagePanel({ listing, now }: { listing: SaleListingDetail; now: Date })
 
 export function SaleListingScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useSaleListing(useRouteId());
+  const id = useRouteId();
+  const query = useSaleListing(id);
+  // Starts the request for `PlanRecordGuard` together with the listing's.
+  useActivePlanOfRecord(id, query.isPending);
   const now = useServerNow(query.data?.status === 'bidding' ? SECOND_MS : undefined);
   const [selection, setSelection] = useState<Bid>();
   const bids = query.data?.status === 'bidding' ? query.data.bids : [];

@@ -1,9 +1,9 @@
 import { getSettlementState, type Settlement } from '@holgabun/contracts/billing/settlements';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRow } from '../../components/open-row';
 import { Card, EmptyState, PagedList, Screen, Text } from '../../components/ui';
 import { useSettlements } from '../../hooks/use-settlements';
 import { formatLongDate, formatMoney } from '../../localization/formatters';
@@ -19,7 +19,9 @@ function SettlementRow({ settlement }: { settlement: Settlement }): ReactNode {
   return (
     <Card
       accessibilityLabel={`${amount}, ${t(`settlements.states.${getSettlementState(settlement)}`)}, ${detail}`}
-      onPress={() => router.push(`/partner/settlements/${id}`)}
+      onPress={() =>
+        openRow(`/partner/settlements/${id}`, { id, title: amount, details: [detail] })
+      }
     >
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -3,15 +3,14 @@ import {
   type SettlementDetail,
   type SettlementEntry,
 } from '@holgabun/contracts/billing/settlements';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRecordRow } from '../../components/open-row';
 import { Button, Card, QueryScreen, Section, SummaryRow, Text } from '../../components/ui';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useExportSettlement, useSettlement } from '../../hooks/use-settlements';
 import { formatDate, formatDateTime, formatMoney } from '../../localization/formatters';
-import { getRecordHref } from '../../utils/record-links';
 import { getLedgerEntryType } from './ledger-entry-type';
 import { SettlementBadge } from './settlement-badge';
 
@@ -63,7 +62,9 @@ function EntryRow({ entry }: { entry: SettlementEntry }): ReactNode {
   return (
     <Card
       accessibilityLabel={`${title}, ${amount}, ${detail}`}
-      onPress={() => router.push(getRecordHref('carry_out_job', entry.jobId))}
+      onPress={() =>
+        openRecordRow({ recordType: 'carry_out_job', id: entry.jobId, title, details: [detail] })
+      }
     >
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">

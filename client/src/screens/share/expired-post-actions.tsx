@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
 import { useOpenPrefilledForm } from '../../hooks/use-open-prefilled-form';
-import { PlanHandover } from '../disposal-plans/plan-handover';
+import { PlanRecordGuard } from '../disposal-plans/plan-record-guard';
 
 /** The next steps for an item that nobody took. Both keep its photos and text. */
 export function ExpiredPostActions({ post }: { post: SharePostDetail }): ReactNode {
@@ -16,7 +16,7 @@ export function ExpiredPostActions({ post }: { post: SharePostDetail }): ReactNo
     addressId: post.addressId ?? undefined,
   };
   return (
-    <PlanHandover recordId={post.id}>
+    <PlanRecordGuard recordId={post.id}>
       <Button label={t('share.post.buySticker')} onPress={() => openForm('order', prefill)} />
       <Button
         label={t('share.post.repost')}
@@ -24,6 +24,6 @@ export function ExpiredPostActions({ post }: { post: SharePostDetail }): ReactNo
         size="small"
         onPress={() => openForm('share_post', prefill)}
       />
-    </PlanHandover>
+    </PlanRecordGuard>
   );
 }

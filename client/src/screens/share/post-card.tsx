@@ -1,14 +1,13 @@
 import type { SharePost } from '@holgabun/contracts/share/share-posts';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRecordRow } from '../../components/open-row';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Card, Icon, StatusChip, Text } from '../../components/ui';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { getStatusLabel } from '../../localization/messages';
-import { getRecordHref } from '../../utils/record-links';
 import { formatDistance, formatPickupWindow } from './share-text';
 
 interface PostCardProps {
@@ -30,14 +29,16 @@ export const PostCard = memo(function PostCard({ post, record }: PostCardProps):
   const pickupWindow =
     post.status === 'open' ? formatPickupWindow(post.availableUntil, today) : null;
   const statusLabel = record && getStatusLabel(record.type, record.status);
-  const href = getRecordHref(record?.type ?? 'share_post', record?.id ?? post.id);
+  const recordType = record?.type ?? 'share_post';
+  const { id, status } = record ?? post;
+  const details = [post.description, location, pickupWindow];
 
   return (
     <Card
       isPadded={false}
       className="flex-row gap-3.5 p-3"
       accessibilityLabel={[title, location, pickupWindow, statusLabel].filter(Boolean).join(', ')}
-      onPress={() => router.push(href)}
+      onPress={() => openRecordRow({ recordType, id, status, title, details })}
     >
       <PhotoThumbnail photo={post.coverPhoto} size={isLargeText ? 64 : 100} icon="sofa-outline" />
       <View className="flex-1 gap-0.5">

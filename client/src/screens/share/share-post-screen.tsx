@@ -9,6 +9,7 @@ import { PhotoCarousel } from '../../components/photos/photo-carousel';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import { Button, Notice, QueryScreen, Section, TimelineSection } from '../../components/ui';
 import { useCurrentUser } from '../../context/auth-context';
+import { useActivePlanOfRecord } from '../../hooks/use-disposal-plans';
 import type { PagedQuery } from '../../hooks/use-paged-query';
 import { useRouteId } from '../../hooks/use-route-id';
 import { useScreenRouter } from '../../hooks/use-screen-router';
@@ -71,6 +72,7 @@ export function SharePostScreen(): ReactNode {
   const isOwner = useCurrentUser().id === query.data?.userId;
   // Waiting for the post's ownership would add a second round trip for its owner.
   const requestsQuery = usePostRequests(id, query.isPending || isOwner);
+  useActivePlanOfRecord(id, query.isPending);
 
   function renderHeaderActions(post: SharePostDetail): ReactNode {
     if (isOwner) {

@@ -1,20 +1,27 @@
 import type { Ticket } from '@holgabun/contracts/support/tickets';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openRecordRow } from '../../components/open-row';
 import { Button, Card, EmptyState, PagedList, Screen, StatusChip, Text } from '../../components/ui';
 import { useTickets } from '../../hooks/use-support';
 import { formatDateTime } from '../../localization/formatters';
 import { getStatusLabel } from '../../localization/messages';
-import { getRecordHref } from '../../utils/record-links';
 import { openTicketForm } from '../../utils/ticket-form-link';
 
 function TicketCard({ ticket }: { ticket: Ticket }): ReactNode {
   return (
     <Card
       accessibilityLabel={`${ticket.text}, ${getStatusLabel('support_ticket', ticket.status)}`}
-      onPress={() => router.push(getRecordHref('support_ticket', ticket.id))}
+      onPress={() =>
+        openRecordRow({
+          recordType: 'support_ticket',
+          id: ticket.id,
+          status: ticket.status,
+          title: ticket.text,
+          details: [formatDateTime(ticket.createdAt)],
+        })
+      }
     >
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <StatusChip recordType="support_ticket" status={ticket.status} />

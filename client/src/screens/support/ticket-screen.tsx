@@ -9,6 +9,7 @@ import {
   Button,
   getAccessibleData,
   QueryBoundary,
+  RowPreview,
   Screen,
   StatusChip,
   Text,
@@ -109,11 +110,11 @@ export function TicketScreen(): ReactNode {
   const ticket = getAccessibleData(ticketQuery);
 
   if (!ticket || !messagesQuery.data) {
+    const pendingQuery = ticket ? messagesQuery : ticketQuery;
     return (
       <Screen title={t('support.deskName')}>
-        <QueryBoundary<unknown> query={ticket ? messagesQuery : ticketQuery}>
-          {() => null}
-        </QueryBoundary>
+        <RowPreview query={pendingQuery} />
+        <QueryBoundary<unknown> query={pendingQuery}>{() => null}</QueryBoundary>
       </Screen>
     );
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getAccessibleData, QueryScreen } from '../../../components/ui';
 import { useCarryOut, useQuotes } from '../../../hooks/use-carry-out';
+import { useChatThreads } from '../../../hooks/use-chat';
 import { useRouteId } from '../../../hooks/use-route-id';
 import { BookingDetails } from './booking-details';
 import { QuoteComparison } from './quote-comparison';
@@ -11,8 +12,9 @@ export function CarryOutScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useRouteId();
   const query = useCarryOut(id);
-  // Starts the request for the quotes without waiting for the response above.
+  // Starts the requests for the quotes and the questions without waiting for the response above.
   useQuotes(id);
+  useChatThreads();
   const loadedRequest = getAccessibleData(query);
   if (loadedRequest && isAcceptingQuotes(loadedRequest.status)) {
     return <QuoteComparison request={loadedRequest} />;
