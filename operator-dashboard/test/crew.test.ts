@@ -155,7 +155,7 @@ test.describe('at a stop', () => {
     await expect.poll(() => getOrderStatus(resident, order)).toBe('scheduled');
   });
 
-  test('looks up and collects without a signal', async ({ page, context, resident }) => {
+  test('looks up and collects offline', async ({ page, context, resident }) => {
     await context.setOffline(true);
     await expect(await lookUpNumber(page, order.reservationNo.slice(4))).toContainText(
       '유효한 번호',

@@ -59,9 +59,30 @@ test('keeps every field of an entry that is saved without an edit', async ({ pag
   const entryResponse = await page.request.get(`/operator/dictionary-entries/${entry.id}`);
   expect(await entryResponse.json()).toEqual({
     ...entry,
+    constructionWasteType: null,
     source: 'operator',
     revision: expect.any(Number),
   });
+});
+
+test('clears the construction waste type of an entry', async ({ page }) => {
+  const response = await page.request.post('/operator/dictionary-entries', {
+    data: {
+      name: '구들장조각',
+      wasteType: 'construction',
+      constructionWasteType: 'tile',
+      method: '공사장 폐기물로 신고해요.',
+    },
+  });
+  const { id } = await response.json();
+  await openPage(page, `/dictionary/?id=${id}`);
+
+  await getDialog(page).getByLabel('공사장 폐기물 종류').selectOption('미리 선택하지 않음');
+  await clickDialogButton(page, '저장');
+  await waitForToast(page, '사전을 수정했어요.');
+
+  const entryResponse = await page.request.get(`/operator/dictionary-entries/${id}`);
+  expect((await entryResponse.json()).constructionWasteType).toBeNull();
 });
 
 test('refuses to save over an edit that another operator made', async ({ page, context }) => {

@@ -75,6 +75,19 @@ test('an edit keeps another field that a colleague changed meanwhile', async ({ 
   await expect(page.getByRole('main')).toContainText(/044-555-0188.*폭설로 늦어져요/s);
 });
 
+test('refuses to save over a calendar that a colleague changed', async ({ page }) => {
+  const { calendar } = await (await page.request.get('/operator/districts/36110')).json();
+  await openPage(page, SEJONG_PAGE);
+  await page.getByRole('button', { name: '달력 수정' }).click();
+  await page.request.put('/operator/districts/36110/calendar', {
+    data: { ...calendar, closedDates: [...calendar.closedDates, '2099-01-02'] },
+  });
+
+  await clickDialogButton(page, '저장');
+
+  await expect(getDialog(page)).toContainText('그사이 내용이 바뀌어 저장하지 않았어요.');
+});
+
 test('an import keeps the phone number that a clerk typed', async ({ page }) => {
   await openPage(page, SEJONG_PAGE);
   await page.getByRole('button', { name: '연락처 수정' }).click();

@@ -63,3 +63,16 @@ test('reissues a voided receipt from its valuation', async ({ page, resident }) 
 
   expect((await resident.get(`/donations/${id}`)).amountKrw).toBe(52_500);
 });
+
+test('voids a receipt from the register', async ({ page, resident }) => {
+  const id = await fillValuation(page, resident);
+  await confirmPreview(page);
+  await openPage(page, '/donations/receipts/');
+  const row = page.getByRole('row').filter({ has: page.locator(`[href$="${id}"]`) });
+
+  await row.getByRole('button', { name: '발급 취소' }).click();
+  await fillDialogFields(page, { 사유: '중복 발급' });
+  await clickDialogButton(page, '발급 취소');
+
+  await expect(row).toContainText(/취소됨.*중복 발급/);
+});

@@ -117,7 +117,7 @@ test.describe('the fee item form', () => {
     );
   });
 
-  test('asks before discarding typed text', async ({ page }) => {
+  test('opens a confirmation dialog before discarding typed text', async ({ page }) => {
     await page.keyboard.press('Escape');
 
     await expect(getDialog(page)).toHaveAccessibleName('입력한 내용을 버릴까요?');

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
 import { fillDialogFields, getDialog, openPage, waitForToast } from './support/page-actions';
 
-const DISCARD_QUESTION = '입력한 내용을 버릴까요?';
+const DISCARD_PROMPT = '입력한 내용을 버릴까요?';
 
 /** Opens the page through the sidebar, so that Back stays inside the dashboard. */
 async function openFromSidebar(page, path) {
@@ -30,17 +30,17 @@ async function changeClothesRate(page) {
   await field.fill(`${await field.inputValue()} `);
 }
 
-test("keeps a dialog's input when the question on Back is declined", async ({ page }) => {
+test("keeps a dialog's input when the confirmation of Back is dismissed", async ({ page }) => {
   await typeIntoDialog(page);
 
   const prompt = await pressBack(page);
   await prompt.dismiss();
 
-  expect(prompt.message()).toBe(DISCARD_QUESTION);
+  expect(prompt.message()).toBe(DISCARD_PROMPT);
   await expect(getDialog(page).getByLabel('이름', { exact: true })).toHaveValue('박운영');
 });
 
-test('goes back when the question is accepted', async ({ page }) => {
+test('goes back when the confirmation is accepted', async ({ page }) => {
   await typeIntoDialog(page);
 
   await (await pressBack(page)).accept();
@@ -48,7 +48,7 @@ test('goes back when the question is accepted', async ({ page }) => {
   await expect(page).toHaveURL(/dashboard\/$/);
 });
 
-test('asks before a link leaves unsaved settings', async ({ page }) => {
+test('opens a confirmation before a link leaves unsaved settings', async ({ page }) => {
   await changeClothesRate(page);
   const prompt = page.waitForEvent('dialog').then(async (dialog) => {
     await dialog.dismiss();
@@ -57,10 +57,10 @@ test('asks before a link leaves unsaved settings', async ({ page }) => {
 
   await page.locator('nav a[href^="/dashboard/orders"]').first().click();
 
-  expect((await prompt).message()).toBe(DISCARD_QUESTION);
+  expect((await prompt).message()).toBe(DISCARD_PROMPT);
 });
 
-test('leaves saved settings without a question', async ({ page }) => {
+test('leaves saved settings without a confirmation', async ({ page }) => {
   await changeClothesRate(page);
   await page.getByRole('button', { name: '저장' }).first().click();
   await waitForToast(page, '설정을 저장했어요.');

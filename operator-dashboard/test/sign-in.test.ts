@@ -1,15 +1,17 @@
 import { expect } from '@playwright/test';
 import { randomInt, randomUUID } from 'node:crypto';
+import { SAMPLE_OPERATOR } from '../../server/dev/sample-accounts';
 import { test } from './support/fixtures';
 import { clickDialogButton, fillDialogFields, getDialog, openPage } from './support/page-actions';
 
 /** Each test signs in with its own account, because a phone number gets one code in 30 seconds. */
-async function createAccount(request) {
+async function createAccount(request, access = {}) {
   const account = {
     email: `${randomUUID().slice(0, 8)}@holgabun.example`,
     name: '새 운영자',
     phone: `010${randomInt(30_000_000, 100_000_000)}`,
     password: 'a-long-test-password',
+    ...access,
   };
   await request.post('/dev/operator-sign-in');
   await request.post('/operator/accounts', { data: account, failOnStatusCode: true });
@@ -66,15 +68,30 @@ test('shows the sign-in screen after signing out', async ({ page }) => {
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('운영자 로그인');
 });
 
-test('keeps typed text through an expired session', async ({ page, context, request }) => {
-  const account = await createAccount(request);
-  await openPage(page, '/fees/table/?districtCode=11680');
-  await page.getByRole('button', { name: '품목 추가' }).click();
-  await fillDialogFields(page, { 분류: '가구류', 품목: '평상', 수수료: '9,000' });
-  await context.clearCookies();
-  await clickDialogButton(page, '추가');
+test.describe('after a session expires under an open form', () => {
+  test.beforeEach(async ({ page, context }) => {
+    await openPage(page, '/fees/table/?districtCode=11680');
+    await page.getByRole('button', { name: '품목 추가' }).click();
+    await fillDialogFields(page, { 분류: '가구류', 품목: '평상', 수수료: '9,000' });
+    await context.clearCookies();
+    await clickDialogButton(page, '추가');
+  });
 
-  await signIn(page, account);
+  test('keeps the typed text for the same operator', async ({ page }) => {
+    await signIn(page, SAMPLE_OPERATOR);
 
-  await expect(getDialog(page).getByLabel('품목', { exact: true })).toHaveValue('평상');
+    await expect(getDialog(page).getByLabel('품목', { exact: true })).toHaveValue('평상');
+  });
+
+  test('drops the loaded records for an operator of another district', async ({
+    page,
+    request,
+  }) => {
+    const access = { role: 'district_clerk', districtCodes: ['11440'] };
+
+    await signIn(page, await createAccount(request, access));
+
+    await expect(page.getByRole('main').getByRole('alert')).toBeVisible();
+    await expect(page.locator('table')).toHaveCount(0);
+  });
 });

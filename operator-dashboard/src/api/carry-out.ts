@@ -2,6 +2,7 @@ import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type {
   ApproveClaimRequest,
   OperatorCarryOut,
+  OperatorCarryOutDetail,
   OperatorCarryOutQuery,
   OperatorClaim,
   OperatorClaimQuery,
@@ -13,7 +14,7 @@ export function listCarryOuts(query: OperatorCarryOutQuery): Promise<Page<Operat
   return getJson('/carry-out', query);
 }
 
-export function getCarryOut(id: string): Promise<OperatorCarryOut> {
+export function getCarryOut(id: string): Promise<OperatorCarryOutDetail> {
   return getJson(`/carry-out/${id}`);
 }
 

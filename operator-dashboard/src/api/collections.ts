@@ -17,7 +17,7 @@ import type { VisitRequest, VisitResult } from '@holgabun/contracts/collections/
 import type { Page } from '@holgabun/contracts/common/pagination';
 import type { Photo } from '@holgabun/contracts/common/photos';
 import type { OperatorOrder } from '@holgabun/contracts/orders/operator-orders';
-import { getFile, getJson, postJson, postJsonOnce } from './http-client';
+import { getFile, getJson, postJson, postIdempotentJson } from './http-client';
 
 export function listStops(districtCode: string): Promise<Page<Stop>> {
   return getJson('/stops', { districtCode });
@@ -42,7 +42,7 @@ export function uploadStopPhoto(
 ): Promise<Photo> {
   const body = new FormData();
   body.set('file', photo, 'photo.jpg');
-  return postJsonOnce(`/stops/${stopId}/photos`, body, idempotencyKey);
+  return postIdempotentJson(`/stops/${stopId}/photos`, body, idempotencyKey);
 }
 
 export function listCollectionLists(putOutDate: string): Promise<Page<CollectionListSummary>> {
@@ -66,5 +66,5 @@ export function decideDiscrepancy(
   request: DecideDiscrepancyRequest,
   idempotencyKey: string,
 ): Promise<Discrepancy> {
-  return postJsonOnce(`/collection-discrepancies/${id}/decide`, request, idempotencyKey);
+  return postIdempotentJson(`/collection-discrepancies/${id}/decide`, request, idempotencyKey);
 }

@@ -9,7 +9,7 @@ import type {
   SuggestionQuery,
 } from '@holgabun/contracts/catalog/dictionary-suggestions';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { deleteJson, getJson, patchJson, postJson, postJsonOnce } from './http-client';
+import { deleteJson, getJson, patchJson, postJson, postIdempotentJson } from './http-client';
 
 export function listEntries(query: OperatorEntryQuery): Promise<Page<OperatorEntry>> {
   return getJson('/dictionary-entries', query);
@@ -20,7 +20,7 @@ export function getEntry(id: string): Promise<OperatorEntry> {
 }
 
 export function createEntry(request: EntryFields, idempotencyKey: string): Promise<OperatorEntry> {
-  return postJsonOnce('/dictionary-entries', request, idempotencyKey);
+  return postIdempotentJson('/dictionary-entries', request, idempotencyKey);
 }
 
 export function updateEntry(id: string, request: UpdateEntryRequest): Promise<OperatorEntry> {

@@ -11,7 +11,7 @@ import type {
 } from '@holgabun/contracts/donations/donations';
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { getFile, getJson, postJson, postJsonOnce } from './http-client';
+import { getFile, getJson, postJson, postIdempotentJson } from './http-client';
 
 export function listDonations(query: OperatorDonationQuery): Promise<Page<OperatorDonation>> {
   return getJson('/donations', query);
@@ -51,7 +51,7 @@ export function rescheduleDonation(
   request: OperatorRescheduleDonationRequest,
   idempotencyKey: string,
 ): Promise<OperatorDonationDetail> {
-  return postJsonOnce(`/donations/${id}/reschedule`, request, idempotencyKey);
+  return postIdempotentJson(`/donations/${id}/reschedule`, request, idempotencyKey);
 }
 
 export function getReceiptPreview(id: string): Promise<ReceiptPreview> {
@@ -64,6 +64,10 @@ export function voidReceipt(id: string, request: ReasonRequest): Promise<Operato
 
 export function listIssuedReceipts(query: IssuedReceiptQuery): Promise<Page<IssuedReceipt>> {
   return getJson('/donation-receipts', query);
+}
+
+export function voidIssuedReceipt(id: string, request: ReasonRequest): Promise<IssuedReceipt> {
+  return postJson(`/donation-receipts/${id}/void`, request);
 }
 
 export function getIssuedReceiptFile(id: string): Promise<Blob> {

@@ -6,7 +6,7 @@ import type {
 } from '@holgabun/contracts/catalog/fees';
 import type { ExportFormat } from '@holgabun/contracts/common/exports';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { deleteJson, getFile, getJson, patchJson, postJsonOnce } from './http-client';
+import { deleteJson, getFile, getJson, patchJson, postIdempotentJson } from './http-client';
 
 export function listFeeTables(): Promise<Page<FeeTableSummary>> {
   return getJson('/fee-tables');
@@ -24,7 +24,7 @@ export function createFeeItem(
   request: CreateFeeItemRequest,
   idempotencyKey: string,
 ): Promise<FeeRow> {
-  return postJsonOnce('/fee-items', request, idempotencyKey);
+  return postIdempotentJson('/fee-items', request, idempotencyKey);
 }
 
 export function updateFeeItem(id: string, request: UpdateFeeItemRequest): Promise<FeeRow> {

@@ -30,7 +30,7 @@ export async function postJson<Result>(
 }
 
 /** A repeat with the same `idempotencyKey` returns the first result. */
-export function postJsonOnce<Result>(
+export function postIdempotentJson<Result>(
   path: string,
   body: object,
   idempotencyKey: string,

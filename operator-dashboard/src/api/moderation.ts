@@ -8,7 +8,7 @@ import type {
   CreateProhibitedTermRequest,
   ProhibitedTerm,
 } from '@holgabun/contracts/share/prohibited-terms';
-import { deleteJson, getJson, postJson, postJsonOnce } from './http-client';
+import { deleteJson, getJson, postJson, postIdempotentJson } from './http-client';
 
 export function listContentReports(
   query: OperatorContentReportQuery,
@@ -48,7 +48,7 @@ export function createProhibitedTerm(
   request: CreateProhibitedTermRequest,
   idempotencyKey: string,
 ): Promise<ProhibitedTerm> {
-  return postJsonOnce('/prohibited-terms', request, idempotencyKey);
+  return postIdempotentJson('/prohibited-terms', request, idempotencyKey);
 }
 
 export function deleteProhibitedTerm(id: string): Promise<void> {

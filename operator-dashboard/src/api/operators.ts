@@ -6,8 +6,8 @@ import type {
   OperatorVerifyRequest,
   UpdateOperatorRequest,
 } from '@holgabun/contracts/identity/operators';
-import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
-import { getJson, patchJson, postJson, postJsonOnce } from './http-client';
+import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@holgabun/contracts/common/pagination';
+import { getJson, patchJson, postJson, postIdempotentJson } from './http-client';
 
 export function requestSignInCode(credentials: OperatorCredentials): Promise<CodeDelivery> {
   return postJson('/auth/request-code', credentials);
@@ -29,6 +29,11 @@ export function listOperators(query: PageQuery): Promise<Page<Operator>> {
   return getJson('/accounts', query);
 }
 
+export async function listAllOperators(cursor?: string): Promise<Operator[]> {
+  const { items, nextCursor } = await listOperators({ cursor, limit: MAX_PAGE_SIZE });
+  return nextCursor ? [...items, ...(await listAllOperators(nextCursor))] : items;
+}
+
 export function getOperator(id: string): Promise<Operator> {
   return getJson(`/accounts/${id}`);
 }
@@ -37,7 +42,7 @@ export function createOperator(
   request: CreateOperatorRequest,
   idempotencyKey: string,
 ): Promise<Operator> {
-  return postJsonOnce('/accounts', request, idempotencyKey);
+  return postIdempotentJson('/accounts', request, idempotencyKey);
 }
 
 export function updateOperator(id: string, request: UpdateOperatorRequest): Promise<Operator> {

@@ -1,7 +1,7 @@
 import type { PutOutDateList } from '@holgabun/contracts/districts/put-out-dates';
 import type { OrderDetail } from '@holgabun/contracts/orders/orders';
 import type { MoveOrderRequest } from '@holgabun/contracts/support/order-corrections';
-import { getJson, postJsonOnce } from './http-client';
+import { getJson, postIdempotentJson } from './http-client';
 
 export function listPutOutDates(orderId: string): Promise<PutOutDateList> {
   return getJson(`/orders/${orderId}/put-out-dates`);
@@ -12,7 +12,7 @@ export function moveOrder(
   request: MoveOrderRequest,
   idempotencyKey: string,
 ): Promise<OrderDetail> {
-  return postJsonOnce(`/orders/${orderId}/reschedule`, request, idempotencyKey);
+  return postIdempotentJson(`/orders/${orderId}/reschedule`, request, idempotencyKey);
 }
 
 export function removeOrderLine(
@@ -20,5 +20,5 @@ export function removeOrderLine(
   lineId: string,
   idempotencyKey: string,
 ): Promise<OrderDetail> {
-  return postJsonOnce(`/orders/${orderId}/lines/${lineId}/remove`, {}, idempotencyKey);
+  return postIdempotentJson(`/orders/${orderId}/lines/${lineId}/remove`, {}, idempotencyKey);
 }

@@ -8,7 +8,7 @@ import type {
 } from '@holgabun/contracts/orders/operator-orders';
 import type { CollectionFailure } from '@holgabun/contracts/orders/orders';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { getJson, postJson, postJsonOnce } from './http-client';
+import { getJson, postJson, postIdempotentJson } from './http-client';
 
 export function listOrders(query: OperatorOrderQuery): Promise<Page<OperatorOrder>> {
   return getJson('/orders', query);
@@ -27,7 +27,7 @@ export function recordCollectionFailure(
   failure: CollectionFailure,
   idempotencyKey: string,
 ): Promise<OperatorOrderDetail> {
-  return postJsonOnce(`/orders/${id}/collection-failure`, failure, idempotencyKey);
+  return postIdempotentJson(`/orders/${id}/collection-failure`, failure, idempotencyKey);
 }
 
 export function refundOrder(id: string, request: ReasonRequest): Promise<OperatorOrderDetail> {

@@ -7,11 +7,12 @@ import type {
   SettlementExportRequest,
   SettlementQuery,
   TransferRequest,
+  WriteOffRequest,
 } from '@holgabun/contracts/billing/settlements';
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
-import { getFile, getJson, postJsonOnce, putJson } from './http-client';
+import { getFile, getJson, postIdempotentJson, putJson } from './http-client';
 
 export type BalanceRow = SettlementBalance & { id: string };
 
@@ -28,7 +29,7 @@ export function createSettlementExport(
   request: SettlementExportRequest,
   idempotencyKey: string,
 ): Promise<SettlementExport> {
-  return postJsonOnce('/settlements/export', request, idempotencyKey);
+  return postIdempotentJson('/settlements/export', request, idempotencyKey);
 }
 
 export function getTransferFile(exportId: string): Promise<Blob> {
@@ -39,7 +40,14 @@ export function recordRepayment(
   request: RepaymentRequest,
   idempotencyKey: string,
 ): Promise<OperatorSettlementDetail> {
-  return postJsonOnce('/settlements/repay', request, idempotencyKey);
+  return postIdempotentJson('/settlements/repay', request, idempotencyKey);
+}
+
+export function writeOffDebt(
+  request: WriteOffRequest,
+  idempotencyKey: string,
+): Promise<OperatorSettlementDetail> {
+  return postIdempotentJson('/settlements/write-off', request, idempotencyKey);
 }
 
 export function listSettlements(query: SettlementQuery): Promise<Page<OperatorSettlement>> {
@@ -55,7 +63,7 @@ export function transferSettlement(
   request: TransferRequest,
   idempotencyKey: string,
 ): Promise<OperatorSettlementDetail> {
-  return postJsonOnce(`/settlements/${id}/transfer`, request, idempotencyKey);
+  return postIdempotentJson(`/settlements/${id}/transfer`, request, idempotencyKey);
 }
 
 export function releaseSettlement(
@@ -64,5 +72,5 @@ export function releaseSettlement(
   request: ReasonRequest,
   idempotencyKey: string,
 ): Promise<OperatorSettlementDetail> {
-  return postJsonOnce(`/settlements/${id}/${action}`, request, idempotencyKey);
+  return postIdempotentJson(`/settlements/${id}/${action}`, request, idempotencyKey);
 }

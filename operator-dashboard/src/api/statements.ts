@@ -7,7 +7,7 @@ import type {
 } from '@holgabun/contracts/billing/statements';
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
-import { getFile, getJson, postJson, postJsonOnce } from './http-client';
+import { getFile, getJson, postJson, postIdempotentJson } from './http-client';
 
 export interface StatementKey {
   districtCode: string;
@@ -41,7 +41,7 @@ export function createRemittance(
   request: CreateRemittanceRequest,
   idempotencyKey: string,
 ): Promise<Remittance> {
-  return postJsonOnce('/remittances', request, idempotencyKey);
+  return postIdempotentJson('/remittances', request, idempotencyKey);
 }
 
 export function voidRemittance(id: string, request: ReasonRequest): Promise<Remittance> {

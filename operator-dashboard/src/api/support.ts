@@ -10,7 +10,7 @@ import type {
 } from '@holgabun/contracts/support/operator-tickets';
 import type { OperatorSearchResult } from '@holgabun/contracts/support/search';
 import type { TicketMessage } from '@holgabun/contracts/support/tickets';
-import { getJson, postJson, postJsonOnce } from './http-client';
+import { getJson, postJson, postIdempotentJson } from './http-client';
 
 export function findMatches(q: string): Promise<OperatorSearchResult> {
   return getJson('/search', { q });
@@ -37,7 +37,7 @@ export function answerTicket(
   request: AnswerTicketRequest,
   idempotencyKey: string,
 ): Promise<TicketMessage> {
-  return postJsonOnce(`/support-tickets/${id}/messages`, request, idempotencyKey);
+  return postIdempotentJson(`/support-tickets/${id}/messages`, request, idempotencyKey);
 }
 
 export function addTicketNote(
@@ -45,7 +45,7 @@ export function addTicketNote(
   request: CreateTicketNoteRequest,
   idempotencyKey: string,
 ): Promise<OperatorTicketDetail> {
-  return postJsonOnce(`/support-tickets/${id}/notes`, request, idempotencyKey);
+  return postIdempotentJson(`/support-tickets/${id}/notes`, request, idempotencyKey);
 }
 
 export function assignTicket(id: string): Promise<OperatorTicketDetail> {

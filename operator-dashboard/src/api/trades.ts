@@ -13,7 +13,7 @@ import type {
   OperatorSaleQuery,
   OperatorScheduleRequest,
 } from '@holgabun/contracts/sales/sales';
-import { getJson, postJson, postJsonOnce } from './http-client';
+import { getJson, postJson, postIdempotentJson } from './http-client';
 
 export function listSaleListings(query: OperatorSaleQuery): Promise<Page<OperatorSaleListing>> {
   return getJson('/sale-listings', query);
@@ -28,7 +28,7 @@ export function rescheduleSaleListing(
   request: OperatorScheduleRequest,
   idempotencyKey: string,
 ): Promise<OperatorSaleListingDetail> {
-  return postJsonOnce(`/sale-listings/${id}/reschedule`, request, idempotencyKey);
+  return postIdempotentJson(`/sale-listings/${id}/reschedule`, request, idempotencyKey);
 }
 
 export function cancelSaleListing(
@@ -53,7 +53,7 @@ export function rescheduleClothesPickup(
   request: OperatorRescheduleRequest,
   idempotencyKey: string,
 ): Promise<OperatorClothesPickupDetail> {
-  return postJsonOnce(`/clothes-pickups/${id}/reschedule`, request, idempotencyKey);
+  return postIdempotentJson(`/clothes-pickups/${id}/reschedule`, request, idempotencyKey);
 }
 
 export function cancelClothesPickup(
@@ -68,5 +68,5 @@ export function correctWeight(
   request: CorrectWeightRequest,
   idempotencyKey: string,
 ): Promise<OperatorClothesPickupDetail> {
-  return postJsonOnce(`/clothes-pickups/${id}/correct-weight`, request, idempotencyKey);
+  return postIdempotentJson(`/clothes-pickups/${id}/correct-weight`, request, idempotencyKey);
 }

@@ -1,6 +1,6 @@
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { SanctionAction, SanctionHistory } from '@holgabun/contracts/identity/user-sanctions';
-import { getJson, postJsonOnce } from './http-client';
+import { getJson, postIdempotentJson } from './http-client';
 
 export function getSanctionHistory(userId: string): Promise<SanctionHistory> {
   return getJson(`/users/${userId}/sanctions`);
@@ -12,5 +12,5 @@ export function applySanction(
   request: ReasonRequest,
   idempotencyKey: string,
 ): Promise<SanctionHistory> {
-  return postJsonOnce(`/users/${userId}/${action}`, request, idempotencyKey);
+  return postIdempotentJson(`/users/${userId}/${action}`, request, idempotencyKey);
 }

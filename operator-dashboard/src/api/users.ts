@@ -7,7 +7,7 @@ import type {
   UserRecord,
   UserReport,
 } from '@holgabun/contracts/support/operator-users';
-import { getJson, postJsonOnce } from './http-client';
+import { getJson, postIdempotentJson } from './http-client';
 
 type UserListQuery = PageQuery & { userId: string };
 
@@ -50,5 +50,5 @@ export function reattachAccount(
   request: ReattachAccountRequest,
   idempotencyKey: string,
 ): Promise<OperatorUser> {
-  return postJsonOnce(`/users/${userId}/reattach`, request, idempotencyKey);
+  return postIdempotentJson(`/users/${userId}/reattach`, request, idempotencyKey);
 }

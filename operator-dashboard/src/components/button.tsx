@@ -36,7 +36,7 @@ export function Button({
       )}
       {...buttonProps}
     >
-      {Icon && <Icon className={clsx('size-4', isPending && 'animate-spin')} />}
+      {Icon && <Icon className={clsx('size-4 shrink-0', isPending && 'animate-spin')} />}
       {children}
     </button>
   );

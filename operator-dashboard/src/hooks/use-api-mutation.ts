@@ -16,6 +16,7 @@ function isCacheOutdated(error: Error): boolean {
   return (
     (error instanceof ApiError && !error.response) ||
     hasErrorCode(error, 'IDEMPOTENCY_KEY_REUSED') ||
+    hasErrorCode(error, 'STALE_WRITE') ||
     hasErrorCode(error, 'INVALID_STATUS_TRANSITION')
   );
 }

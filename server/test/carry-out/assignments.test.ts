@@ -151,6 +151,21 @@ describe('assignment progress', () => {
     });
   });
 
+  it('shows an operator the status history', async () => {
+    const { request } = await createCompletedAssignment(testContext);
+    const operator = await signInOperator(testContext);
+
+    const { body } = await operator.apiClient.get(`/operator/carry-out/${request.id}`);
+
+    expect(body.history.map(({ status }) => status)).toEqual([
+      'open',
+      'quoted',
+      'booked',
+      'started',
+      'done',
+    ]);
+  });
+
   it('shows an operator both parties and the completion photo', async () => {
     const { resident, request, completionPhoto } = await createCompletedAssignment(testContext);
     const operator = await signInOperator(testContext);

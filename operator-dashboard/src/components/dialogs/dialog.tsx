@@ -61,12 +61,12 @@ export function Dialog({
           onOpenAutoFocus={focusContent}
           onCloseAutoFocus={() => openerElement instanceof HTMLElement && openerElement.focus()}
           className={clsx(
-            'fixed inset-0 z-30 m-auto flex h-fit max-h-[92vh] w-[calc(100%-2rem)] flex-col rounded-action border bg-surface shadow-2xl outline-none',
+            'fixed inset-0 z-30 m-auto flex h-fit max-h-[92vh] w-[94%] flex-col rounded-action border bg-surface shadow-2xl outline-none max-sm:overflow-y-auto',
             WIDTH_CLASSES[width],
           )}
         >
-          <div className="py-5 pl-6 pr-16">
-            <div className="flex flex-wrap items-center gap-3">
+          <div className="px-gutter sm:px-6 py-5">
+            <div className="flex flex-wrap items-center gap-3 pr-10">
               <RadixDialog.Title className="min-w-0 text-lg font-bold">{title}</RadixDialog.Title>
               {badge}
             </div>
@@ -76,8 +76,10 @@ export function Dialog({
               </p>
             )}
           </div>
-          <div className="space-y-5 overflow-y-auto px-6 pb-6 pt-1 empty:hidden">{children}</div>
-          <div className="flex flex-wrap items-center justify-end gap-2 border-t px-6 py-4 empty:hidden">
+          <div className="space-y-5 px-gutter sm:px-6 pb-6 pt-1 empty:hidden sm:overflow-y-auto">
+            {children}
+          </div>
+          <div className="flex flex-wrap items-center justify-end gap-2 border-t px-gutter sm:px-6 py-4 empty:hidden">
             {actions}
           </div>
           {onClose && (

@@ -12,7 +12,7 @@ export const common: typeof korean.common = {
   select: 'Select',
   selectAll: 'Select all',
   retry: 'Try again',
-  export: 'Export CSV',
+  download: { xlsx: 'Download xlsx', csv: 'Download CSV' },
   copied: 'Copied.',
   loading: 'Loading',
   loadMore: 'Show more',

@@ -70,5 +70,8 @@ export const donations: typeof korean.donations = {
     valid: 'Valid',
     voided: 'Voided',
     viewDonation: 'View the donation',
+    allDonations: 'All donations',
+    voidWithoutDonor:
+      'The donor deleted their account, so they cannot be told and it cannot be reissued. It is stamped void.',
   },
 };

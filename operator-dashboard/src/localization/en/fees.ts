@@ -9,7 +9,6 @@ export const fees: typeof korean.fees = {
   tableTitle: 'Fees of {{district}}',
   tableDescription: 'Edits reach the app at once. Past orders keep their fees.',
   sampleNotice: 'This table holds sample fees. Importing the district’s file replaces them.',
-  exportXlsx: 'Export Excel',
   findItem: 'Item, size or category',
   noItems: 'This district has no table yet. Import its file, or add items one by one.',
   noMatchingItems: 'No item matches. Try another name.',

@@ -80,15 +80,7 @@ export const sharePosts: typeof korean.sharePosts = {
   requests: 'Pickup requests',
   picker: 'Picker',
   statuses: labels.sharePostStatuses,
-  requestStatuses: {
-    ...labels.pickupRequestStatuses,
-    other_accepted: 'Another picker accepted',
-    released: 'Reservation cancelled',
-    post_expired: 'Post expired',
-    post_reopened: 'Can request again',
-    reservation_expired: 'Reservation expired',
-    closed: 'Closed by a block or suspension',
-  },
+  requestStatuses: { ...labels.pickupRequestStatuses, closed: 'Closed by a block or suspension' },
   clearNoShow: {
     label: 'Clear the no-show',
     title: 'Clear this no-show?',

@@ -60,7 +60,6 @@ export const collections: typeof korean.collections = {
     'Every collection up to today is recorded. For tomorrow’s list, select a district and a date above.',
   dateTitle: 'Districts with orders on {{date}}',
   totalCount: 'Orders',
-  export: { xlsx: 'Download xlsx', csv: 'Download CSV' },
   uncollectedCount: 'Orders left',
   orderCount: 'Orders: {{orderCount, number}}',
   empty: 'Nothing to collect on this day. Select another district or date.',

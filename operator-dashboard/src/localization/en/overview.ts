@@ -17,7 +17,7 @@ export const overview: typeof korean.overview = {
     overdueOrders: 'Overdue orders',
     collectionDiscrepancies: 'Collected after refund',
     stuckRefunds: 'Stuck refunds',
-    settlements: 'Partners to pay',
+    settlements: 'Partners to settle',
     missedSalePickups: 'Missed goods pickups',
     missedClothesPickups: 'Missed clothes pickups',
     overduePayouts: 'Overdue payouts',

@@ -31,7 +31,6 @@ export const partners: typeof korean.partners = {
   recordCheckDate: 'Date of the check',
   recordClear: 'No record',
   recordNotClear: 'Not eligible',
-  checksIncomplete: 'Approval needs all three checks.',
   statuses: labels.partnerStatuses,
   kinds: labels.partnerKinds,
   documentTypes: labels.partnerDocumentTypes,

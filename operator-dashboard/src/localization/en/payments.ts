@@ -1,3 +1,4 @@
+import * as labels from '@holgabun/contracts/common/english-labels';
 import type * as korean from '../ko/payments';
 
 export const payments: typeof korean.payments = {
@@ -32,7 +33,6 @@ export const refunds: typeof korean.refunds = {
     cancellation: 'Cancellation',
     amendment: 'Items changed',
     unmatched_payment: 'Late or duplicate payment',
-    price_claim: 'Lowest-price claim',
-    dispute: 'Dispute',
+    ...labels.claimTypes,
   },
 };

@@ -18,10 +18,12 @@ export const settlements: typeof korean.settlements = {
   refunds: 'Refunds',
   balance: 'Balance',
   action: 'Action',
-  deductedLater: 'Carried forward',
+  deductedLater: 'Deducted from the next batch',
   createdAt: 'Created',
   amount: 'Amount',
   repaidAmount: 'Amount received',
+  writeOffAmount: 'Amount to write off',
+  carriedForward: 'Carried forward',
   note: 'Note',
   businessNo: 'Business number',
   batchNo: 'Batch number',
@@ -64,17 +66,24 @@ export const settlements: typeof korean.settlements = {
   },
   reverse: {
     label: 'Reverse',
-    title: 'Reverse this transfer?',
+    title: 'Reverse this batch?',
     description:
-      'Only for a transfer that the bank returned or that was recorded by mistake. Its jobs return to the balance, and the partner is told the reason.',
-    success: 'Transfer reversed.',
+      'Only for a transfer that the bank returned, or a record that was made by mistake. Its amount returns to the balance, and the partner is told the reason.',
+    success: 'Batch reversed.',
   },
   repay: {
     label: 'Record repayment',
     title: 'Repayment from {{businessName}}',
     description:
-      'Record it once the partner has paid the whole amount. Until then it is deducted from their next batch.',
+      'The partner owes ₩{{debtKrw, number}}. Record what has arrived. The rest is deducted from their next batch.',
     success: 'Repayment recorded.',
+  },
+  writeOff: {
+    label: 'Write off',
+    title: 'Write off the debt of {{businessName}}',
+    description:
+      'The partner owes ₩{{debtKrw, number}}. Holgabun bears what you write off, and the partner sees the reason.',
+    success: 'Debt written off.',
   },
   setAccount: {
     label: 'Enter account',

@@ -6,7 +6,6 @@ export const statements: typeof korean.statements = {
   description: 'By the day on which the money moved. A month that has ended never changes.',
   month: 'Month',
   allDistricts: 'All districts',
-  export: 'Download xlsx',
   orderCount: 'Orders',
   charged: 'Charges',
   refunded: 'Refunds',

@@ -11,7 +11,7 @@ export const common = {
   select: '선택해 주세요',
   selectAll: '모두 선택',
   retry: '다시 시도',
-  export: 'CSV 내려받기',
+  download: { xlsx: '엑셀 내려받기', csv: 'CSV 내려받기' },
   copied: '복사했어요.',
   loading: '불러오는 중',
   loadMore: '더 보기',

@@ -68,5 +68,8 @@ export const donations = {
     valid: '유효',
     voided: '취소됨',
     viewDonation: '기부 보기',
+    allDonations: '기부 목록',
+    voidWithoutDonor:
+      '기부자가 탈퇴해서 알리거나 다시 발급할 수 없어요. 영수증에는 무효 표시가 찍혀요.',
   },
 };

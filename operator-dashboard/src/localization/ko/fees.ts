@@ -7,7 +7,6 @@ export const fees = {
   tableTitle: '{{district}} 수수료표',
   tableDescription: '고친 내용은 앱에 바로 반영돼요. 이미 접수된 신청의 금액은 바뀌지 않아요.',
   sampleNotice: '예시 수수료가 들어 있어요. 지자체 파일을 가져오면 공식 수수료로 바뀌어요.',
-  exportXlsx: '엑셀 내려받기',
   findItem: '품목, 규격 또는 분류',
   noItems: '아직 수수료표가 없어요. 지자체 파일을 가져오거나 품목을 직접 추가해 주세요.',
   noMatchingItems: '찾는 품목이 없어요. 다른 이름으로 검색해 보세요.',

@@ -59,7 +59,6 @@ export const collections = {
     '오늘까지의 수거 결과를 모두 기록했어요. 내일 목록은 위에서 지역과 배출일을 골라 주세요.',
   dateTitle: '{{date}} 배출 신청이 있는 지역',
   totalCount: '전체 신청',
-  export: { xlsx: '엑셀 내려받기', csv: 'CSV 내려받기' },
   uncollectedCount: '남은 신청',
   orderCount: '{{orderCount, number}}건',
   empty: '이날 수거할 신청이 없어요. 다른 지역이나 배출일을 골라 주세요.',

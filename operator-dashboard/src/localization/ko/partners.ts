@@ -30,7 +30,6 @@ export const partners = {
   recordCheckDate: '조회일',
   recordClear: '해당 없음',
   recordNotClear: '부적격',
-  checksIncomplete: '세 가지 확인을 모두 마쳐야 승인할 수 있어요.',
   statuses: labels.partnerStatuses,
   kinds: labels.partnerKinds,
   documentTypes: labels.partnerDocumentTypes,

@@ -1,3 +1,5 @@
+import * as labels from '@holgabun/contracts/common/korean-labels';
+
 export const payments = {
   description: '배출 신청과 내려드림의 모든 결제 시도예요.',
   empty: '조건에 맞는 결제가 없어요. 다른 상태를 골라 보세요.',
@@ -30,7 +32,6 @@ export const refunds = {
     cancellation: '신청 취소',
     amendment: '품목 변경',
     unmatched_payment: '만료되거나 중복된 결제',
-    price_claim: '최저가 보상',
-    dispute: '분쟁',
+    ...labels.claimTypes,
   },
 };

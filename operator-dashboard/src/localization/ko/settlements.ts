@@ -20,6 +20,8 @@ export const settlements = {
   createdAt: '만든 일시',
   amount: '이체 금액',
   repaidAmount: '돌려받은 금액',
+  writeOffAmount: '면제할 금액',
+  carriedForward: '이월',
   note: '메모',
   businessNo: '사업자등록번호',
   batchNo: '정산 번호',
@@ -62,18 +64,25 @@ export const settlements = {
     success: '정산 건을 취소했어요.',
   },
   reverse: {
-    label: '이체 취소',
-    title: '이체 기록을 취소할까요?',
+    label: '기록 되돌리기',
+    title: '이 기록을 되돌릴까요?',
     description:
-      '은행에서 반송됐거나 잘못 기록한 경우에만 취소해 주세요. 작업은 정산 대기로 돌아가고, 파트너에게 사유를 알려요.',
-    success: '이체 기록을 취소했어요.',
+      '은행에서 반송됐거나 잘못 기록한 경우에만 되돌려 주세요. 금액은 정산 대기로 돌아가고, 파트너에게 사유를 알려요.',
+    success: '기록을 되돌렸어요.',
   },
   repay: {
     label: '반환 기록',
     title: '{{businessName}} 반환 기록',
     description:
-      '파트너가 전액을 입금한 뒤에 기록해 주세요. 기록하지 않으면 다음 정산에서 차감돼요.',
+      '돌려받을 {{debtKrw, number}}원 가운데 입금된 금액을 기록해 주세요. 남은 금액은 다음 정산에서 차감돼요.',
     success: '반환을 기록했어요.',
+  },
+  writeOff: {
+    label: '반환 면제',
+    title: '{{businessName}} 반환 면제',
+    description:
+      '돌려받을 {{debtKrw, number}}원 가운데 면제한 금액은 홀가분이 부담해요. 사유는 파트너에게 보여요.',
+    success: '반환을 면제했어요.',
   },
   setAccount: {
     label: '계좌 입력',

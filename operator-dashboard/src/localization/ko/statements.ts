@@ -5,7 +5,6 @@ export const statements = {
   description: '돈이 오간 날을 기준으로 모았어요. 지난달 내역은 바뀌지 않아요.',
   month: '정산 월',
   allDistricts: '전체 지자체',
-  export: '엑셀로 내려받기',
   orderCount: '신청 건수',
   charged: '결제',
   refunded: '환불',

@@ -14,6 +14,7 @@ import { createOperator, updateOperator } from '../../api/operators';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
+import { useInitialValue } from '../../hooks/use-initial-value';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { useSession } from '../../hooks/use-session';
 import { RoleFields } from './role-fields';
@@ -76,7 +77,9 @@ export function EditAccountDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { id, name, email, phone, role, districtCodes, isEnabled } = operator;
+  const { id, email, isEnabled } = operator;
+  const expectedFields = useInitialValue(operator);
+  const { name, phone, role, districtCodes } = expectedFields;
   const isOwnAccount = useSession().data?.id === id;
   const form = useZodForm(editAccountSchema, {
     name,
@@ -98,6 +101,7 @@ export function EditAccountDialog({
       districtCodes: hasNewDistricts ? request.districtCodes : undefined,
       password: request.password,
       editorPassword: request.editorPassword,
+      expectedFields,
     });
   }
 

@@ -34,7 +34,11 @@ function Subjects({ entry: { subjects, subjectCount } }: { entry: AccessLogEntry
   );
 }
 
-function Request({ entry: { permission, method, url } }: { entry: AccessLogEntry }): ReactNode {
+function RequestSummary({
+  entry: { permission, method, url },
+}: {
+  entry: AccessLogEntry;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <details>
@@ -70,7 +74,7 @@ export function AccessLogScreen(): ReactNode {
       renderCell: (entry) => entry.operatorName,
     },
     { header: t('accessLog.ipAddress'), kind: 'compact', renderCell: (entry) => entry.ipAddress },
-    { header: t('accessLog.request'), renderCell: (entry) => <Request entry={entry} /> },
+    { header: t('accessLog.request'), renderCell: (entry) => <RequestSummary entry={entry} /> },
     { header: t('accessLog.subjects'), renderCell: (entry) => <Subjects entry={entry} /> },
   ];
 

@@ -1,8 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listOperators } from '../../api/operators';
+import { listAllOperators } from '../../api/operators';
 import { Select } from '../../components/filters/select';
-import { usePagedQuery } from '../../hooks/use-paged-query';
 
 interface OperatorFilterProps {
   operatorId: string | undefined;
@@ -11,7 +11,10 @@ interface OperatorFilterProps {
 
 export function OperatorFilter({ operatorId = '', onChange }: OperatorFilterProps): ReactNode {
   const { t } = useTranslation();
-  const { data: operators = [] } = usePagedQuery('operators', listOperators, {});
+  const { data: operators = [] } = useQuery({
+    queryKey: ['allOperators'],
+    queryFn: () => listAllOperators(),
+  });
   const options = [
     { value: '', label: t('auditLog.allOperators') },
     ...operators.map(({ id, name }) => ({ value: id, label: name })),

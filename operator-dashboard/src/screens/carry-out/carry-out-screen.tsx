@@ -7,6 +7,7 @@ import {
 import {
   CARRY_OUT_STATUS_FILTERS,
   type OperatorCarryOut,
+  type OperatorCarryOutDetail,
 } from '@holgabun/contracts/carry-out/operator-carry-out';
 import { formatItemsTitle } from '@holgabun/contracts/carry-out/item-list';
 import { canTransition } from '@holgabun/contracts/common/status-history';
@@ -24,6 +25,7 @@ import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
+import { Timeline } from '../../components/timeline';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
 import { usePagedQuery } from '../../hooks/use-paged-query';
@@ -35,7 +37,7 @@ function CarryOutDialog({
   request,
   onClose,
 }: {
-  request: OperatorCarryOut;
+  request: OperatorCarryOutDetail;
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -57,6 +59,10 @@ function CarryOutDialog({
       {request.isOverdue && <Notice tone="warning">{t('carryOut.overdueNotice')}</Notice>}
       <CarryOutDetails request={request} />
       <CarryOutPhotos request={request} />
+      <Timeline
+        history={request.history}
+        statusLabels={t('carryOut.statuses', { returnObjects: true })}
+      />
     </Dialog>
   );
 }

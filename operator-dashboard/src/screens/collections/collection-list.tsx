@@ -101,7 +101,7 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
         {(['xlsx', 'csv'] as const).map((format) => (
           <DownloadButton
             key={format}
-            label={t(`collections.export.${format}`)}
+            label={t(`common.download.${format}`)}
             fileName={`collections-${districtCode}-${putOutDate}.${format}`}
             fetchFile={() => exportCollectionList({ districtCode, putOutDate, format })}
           />

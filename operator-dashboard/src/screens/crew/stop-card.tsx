@@ -47,7 +47,7 @@ export function StopCard({ stop, header }: { stop: Stop; header?: ReactNode }): 
   return (
     <article aria-label={reservationNo} className="overflow-hidden rounded-card border bg-surface">
       {header}
-      <div className="space-y-3 p-4">
+      <div className="space-y-3 p-gutter">
         <div>
           <div className="flex flex-wrap items-center justify-between gap-x-2">
             <p className="text-xl font-bold tabular-nums">{reservationNo}</p>

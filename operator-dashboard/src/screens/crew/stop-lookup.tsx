@@ -38,9 +38,12 @@ function VerdictBanner({ verdict }: { verdict: Verdict }): ReactNode {
   const { t } = useTranslation();
   const { tone, icon: Icon } = VERDICT_STYLES[verdict];
   return (
-    <div role="status" className={clsx('flex items-center gap-3 p-4', TONE_CLASSES[tone])}>
+    <div
+      role="status"
+      className={clsx('flex flex-wrap items-center gap-3 p-gutter', TONE_CLASSES[tone])}
+    >
       <Icon className="size-11 shrink-0" />
-      <div className="min-w-0">
+      <div className="min-w-0 grow basis-40">
         <p className="text-2xl font-bold">{t(`crew.verdicts.${verdict}.title`)}</p>
         <p>{t(`crew.verdicts.${verdict}.advice`)}</p>
       </div>
@@ -119,7 +122,7 @@ export function StopLookup({ districtCode, children }: StopLookupProps): ReactNo
           <label htmlFor={inputId} className="font-semibold">
             {t('crew.lookup.label')}
           </label>
-          <div className="mt-1.5 flex gap-2">
+          <div className="mt-1.5 flex flex-wrap gap-2">
             <input
               id={inputId}
               value={text}
@@ -127,7 +130,7 @@ export function StopLookup({ districtCode, children }: StopLookupProps): ReactNo
               enterKeyHint="search"
               autoComplete="off"
               placeholder={t('crew.lookup.placeholder')}
-              className="input min-h-14 w-full text-xl font-bold placeholder:text-base placeholder:font-normal"
+              className="input min-h-14 w-40 grow text-xl font-bold placeholder:text-base placeholder:font-normal"
               onFocus={(event) => event.target.select()}
               onChange={(event) => setText(event.target.value)}
             />

@@ -6,7 +6,7 @@ import {
 } from '@holgabun/contracts/catalog/dictionary';
 import { searchQuerySchema } from '@holgabun/contracts/common/fields';
 import { PlusIcon } from 'lucide-react';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createEntry, deleteEntry, getEntry, updateEntry } from '../../api/dictionary';
 import { Card } from '../../components/card';
@@ -16,6 +16,7 @@ import { RecordDialogLoader } from '../../components/dialogs/record-dialog-loade
 import { SearchForm } from '../../components/filters/search-form';
 import { Select } from '../../components/filters/select';
 import { Screen } from '../../components/screen';
+import { useInitialValue } from '../../hooks/use-initial-value';
 import { useOpenRecord } from '../../hooks/use-open-record';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { EntryDialog } from './entry-dialog';
@@ -29,8 +30,7 @@ interface EditEntryDialogProps {
 
 function EditEntryDialog({ entry, onClose }: EditEntryDialogProps): ReactNode {
   const { t } = useTranslation();
-  // A refetch can replace `entry`, but the form keeps the values that it opened with.
-  const [expectedRevision] = useState(entry.revision);
+  const expectedRevision = useInitialValue(entry.revision);
   return (
     <EntryDialog
       texts={t('dictionary.update', { returnObjects: true })}

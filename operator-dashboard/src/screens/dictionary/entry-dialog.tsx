@@ -1,6 +1,8 @@
 import { ENTRY_SERVICES, type EntryFields } from '@holgabun/contracts/catalog/dictionary';
+import { CONSTRUCTION_WASTE_TYPES } from '@holgabun/contracts/construction/construction-rules';
 import { SALE_CATEGORIES } from '@holgabun/contracts/sales/sale-rules';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ActionTexts } from '../../components/dialogs/confirm-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
@@ -21,6 +23,14 @@ export function EntryDialog({ initialFields, ...dialogProps }: EntryDialogProps)
   const { t } = useTranslation();
   const form = useZodForm(entryFormSchema, toEntryFormValues(initialFields));
   const { control } = form;
+  const wasteType = useWatch({ control, name: 'wasteType' });
+  const constructionTypeOptions = [
+    { value: '', label: t('dictionary.noConstructionType') },
+    ...CONSTRUCTION_WASTE_TYPES.map((value) => ({
+      value,
+      label: t(`construction.wasteTypes.${value}`),
+    })),
+  ];
   const saleCategoryOptions = [
     { value: '', label: t('dictionary.notForSale') },
     ...SALE_CATEGORIES.map((value) => ({ value, label: t(`dictionary.saleCategories.${value}`) })),
@@ -69,6 +79,15 @@ export function EntryDialog({ initialFields, ...dialogProps }: EntryDialogProps)
           label={t('dictionary.saleCategory')}
           options={saleCategoryOptions}
         />
+        {wasteType === 'construction' && (
+          <SelectField
+            control={control}
+            name="constructionWasteType"
+            label={t('dictionary.constructionType')}
+            hint={t('dictionary.constructionTypeHint')}
+            options={constructionTypeOptions}
+          />
+        )}
       </div>
       <fieldset className="flex flex-wrap gap-x-5 gap-y-2">
         <legend className="mb-2 font-semibold">{t('dictionary.servicesLabel')}</legend>

@@ -26,6 +26,7 @@ export const entryFormSchema = entryFieldsSchema.extend({
   englishSteps: z.string().transform(splitLines).pipe(shape.englishSteps),
   parentName: nullableTextSchema.pipe(shape.parentName),
   saleCategory: nullableTextSchema.pipe(shape.saleCategory),
+  constructionWasteType: nullableTextSchema.pipe(shape.constructionWasteType.unwrap()),
 });
 export type EntryFormValues = z.input<typeof entryFormSchema>;
 export type EntryFormControl = Control<EntryFormValues, unknown, EntryFields>;
@@ -53,6 +54,7 @@ export function toEntryFormValues(entry: EntryFields): EntryFormValues {
     englishSteps: entry.englishSteps.join('\n'),
     parentName: entry.parentName ?? '',
     saleCategory: entry.saleCategory ?? '',
+    constructionWasteType: entry.constructionWasteType ?? '',
   };
 }
 

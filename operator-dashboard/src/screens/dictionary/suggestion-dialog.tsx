@@ -36,9 +36,9 @@ export function SuggestionDialog({ suggestion, badge, onClose }: SuggestionDialo
     await acceptSuggestion(suggestion.id, entry.id);
   }
 
-  async function acceptAsAlias(entryId: string, fields: EntryFields): Promise<void> {
-    await updateEntry(entryId, fields);
-    await acceptSuggestion(suggestion.id, entryId);
+  async function acceptAsAlias(entry: OperatorEntry, fields: EntryFields): Promise<void> {
+    await updateEntry(entry.id, { ...fields, expectedRevision: entry.revision });
+    await acceptSuggestion(suggestion.id, entry.id);
   }
 
   if (suggestion.status !== 'pending') {
@@ -95,7 +95,7 @@ export function SuggestionDialog({ suggestion, badge, onClose }: SuggestionDialo
             ...selectedEntry,
             aliases: [...new Set([suggestion.name, ...selectedEntry.aliases])],
           }}
-          onSubmit={(fields) => acceptAsAlias(selectedEntry.id, fields)}
+          onSubmit={(fields) => acceptAsAlias(selectedEntry, fields)}
           onClose={() => setSelectedEntry(undefined)}
         />
       )}

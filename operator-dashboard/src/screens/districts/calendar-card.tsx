@@ -26,7 +26,7 @@ export function CalendarCard({ profile }: { profile: DistrictProfile }): ReactNo
           {(closeDialog) => (
             <CalendarDialog
               districtCode={profile.districtCode}
-              calendar={{ ...calendar, closedDates }}
+              calendar={calendar}
               onClose={closeDialog}
             />
           )}

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { listNeighborhoods, updateCalendar } from '../../api/districts';
+import { getServerDate } from '../../api/server-time';
 import { Button } from '../../components/button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
@@ -111,7 +112,11 @@ export function CalendarDialog({
   onClose,
 }: CalendarDialogProps): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(updateCalendarRequestSchema, calendar);
+  const form = useZodForm(updateCalendarRequestSchema, {
+    ...calendar,
+    closedDates: calendar.closedDates.filter((date) => date >= getServerDate()),
+    expectedFields: calendar,
+  });
   const { control } = form;
   const texts = {
     label: t('common.save'),

@@ -12,6 +12,7 @@ import { Detail, DetailList } from '../../components/details';
 import { DialogButton } from '../../components/dialogs/dialog-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextAreaField, TextField } from '../../components/form-fields';
+import { useInitialValue } from '../../hooks/use-initial-value';
 import { useZodForm } from '../../hooks/use-zod-form';
 import { SaleBadge } from './sale-badge';
 
@@ -31,6 +32,7 @@ function DetailsDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const expectedFields = useInitialValue(profile);
   const form = useZodForm(districtDetailsSchema, districtDetailsSchema.parse(profile));
   const { control } = form;
   const { dirtyFields } = form.formState;
@@ -44,7 +46,10 @@ function DetailsDialog({
   /** Sends only the changed fields, so that it does not undo another operator's edit. */
   function saveChanges(details: DistrictDetails): Promise<DistrictProfile> {
     const changedEntries = Object.entries(details).filter(([field]) => field in dirtyFields);
-    return updateDistrict(profile.districtCode, Object.fromEntries(changedEntries));
+    return updateDistrict(profile.districtCode, {
+      ...Object.fromEntries(changedEntries),
+      expectedFields,
+    });
   }
 
   return (

@@ -2,12 +2,15 @@
 
 import { calendarDateSchema } from '@holgabun/contracts/common/fields';
 import type { IssuedReceipt } from '@holgabun/contracts/donations/donations';
+import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { getIssuedReceiptFile, listIssuedReceipts } from '../../api/donations';
+import { getIssuedReceiptFile, listIssuedReceipts, voidIssuedReceipt } from '../../api/donations';
 import { Badge } from '../../components/badge';
+import { CaptionedText } from '../../components/captioned-text';
 import { Card } from '../../components/card';
+import { ReasonButton } from '../../components/dialogs/reason-button';
 import { DownloadButton } from '../../components/download-button';
 import { DateFilter } from '../../components/filters/date-filter';
 import { SearchForm } from '../../components/filters/search-form';
@@ -25,6 +28,7 @@ export function ReceiptRegisterScreen(): ReactNode {
   const [receiptNo, setReceiptNo] = useUrlParam('receiptNo', z.string());
   const [issuedDate, setIssuedDate] = useUrlParam('issuedDate', calendarDateSchema);
   const receipts = usePagedQuery('issuedReceipts', listIssuedReceipts, { receiptNo, issuedDate });
+  const voidTexts = t('donations.voidReceipt', { returnObjects: true });
   const getStatusLabel = ({ voidedAt }: IssuedReceipt): string =>
     t(voidedAt ? 'donations.register.voided' : 'donations.register.valid');
 
@@ -43,7 +47,9 @@ export function ReceiptRegisterScreen(): ReactNode {
     {
       header: t('common.status'),
       renderCell: (receipt) => (
-        <Badge tone={receipt.voidedAt ? 'neutral' : 'success'}>{getStatusLabel(receipt)}</Badge>
+        <CaptionedText caption={receipt.voidReason}>
+          <Badge tone={receipt.voidedAt ? 'neutral' : 'success'}>{getStatusLabel(receipt)}</Badge>
+        </CaptionedText>
       ),
     },
     {
@@ -60,17 +66,39 @@ export function ReceiptRegisterScreen(): ReactNode {
     {
       header: t('donations.receipt'),
       renderCell: (receipt) => (
-        <DownloadButton
-          label={t('donations.downloadReceipt')}
-          fileName={`${t('donations.receipt')} ${receipt.receiptNo} (${getStatusLabel(receipt)}).pdf`}
-          fetchFile={() => getIssuedReceiptFile(receipt.id)}
-        />
+        <div className="flex flex-wrap gap-2">
+          <DownloadButton
+            label={t('donations.downloadReceipt')}
+            fileName={`${t('donations.receipt')} ${receipt.receiptNo} (${getStatusLabel(receipt)}).pdf`}
+            fetchFile={() => getIssuedReceiptFile(receipt.id)}
+          />
+          {!receipt.voidedAt && (
+            <ReasonButton
+              variant="destructive"
+              texts={{
+                ...voidTexts,
+                description: receipt.donationId
+                  ? voidTexts.description
+                  : t('donations.register.voidWithoutDonor'),
+              }}
+              onConfirm={(request) => voidIssuedReceipt(receipt.id, request)}
+            />
+          )}
+        </div>
       ),
     },
   ];
 
   return (
-    <Screen title={t('donations.register.title')} description={t('donations.register.description')}>
+    <Screen
+      title={t('donations.register.title')}
+      description={t('donations.register.description')}
+      actions={
+        <Link href="/donations/" className="link">
+          {t('donations.register.allDonations')}
+        </Link>
+      }
+    >
       <Card
         toolbar={
           <>

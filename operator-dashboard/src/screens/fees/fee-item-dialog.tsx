@@ -3,14 +3,13 @@ import {
   feeItemFieldsSchema,
   type FeeRow,
 } from '@holgabun/contracts/catalog/fees';
-import { useQueryClient } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../api/api-error';
 import { createFeeItem, deleteFeeItem, updateFeeItem } from '../../api/fees';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
+import { useInitialValue } from '../../hooks/use-initial-value';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 interface FeeItemDialogProps {
@@ -22,26 +21,16 @@ interface FeeItemDialogProps {
 
 export function FeeItemDialog({ districtCode, row, onClose }: FeeItemDialogProps): ReactNode {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
-  // A refetch changes `row`, but not the values in the form.
-  const [expectedFields] = useState(row);
+  const expectedFields = useInitialValue(row);
   const form = useZodForm(
     feeItemFieldsSchema,
     row ?? { category: '', itemName: '', sizeLabel: '', feeKrw: '' },
   );
 
-  async function saveFeeItem(fields: FeeItemFields, idempotencyKey: string): Promise<FeeRow> {
-    if (!row) {
-      return createFeeItem({ ...fields, districtCode }, idempotencyKey);
-    }
-    try {
-      return await updateFeeItem(row.id, { ...fields, expectedFields });
-    } catch (error) {
-      if (hasErrorCode(error, 'STALE_WRITE')) {
-        await queryClient.invalidateQueries();
-      }
-      throw error;
-    }
+  function saveFeeItem(fields: FeeItemFields, idempotencyKey: string): Promise<FeeRow> {
+    return row
+      ? updateFeeItem(row.id, { ...fields, expectedFields })
+      : createFeeItem({ ...fields, districtCode }, idempotencyKey);
   }
 
   return (

@@ -19,7 +19,6 @@ import { Screen } from '../../components/screen';
 import { type Column, DataTable } from '../../components/tables/data-table';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenRecord } from '../../hooks/use-open-record';
-import { useHasPermission } from '../../hooks/use-permission';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { FeeImportButton } from './fee-import-dialog';
 import { FeeItemDialog } from './fee-item-dialog';
@@ -29,7 +28,6 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
   const { formatMoney, formatRegion } = useFormatters();
   const [searchText = '', setSearchText] = useUrlParam('q', searchQuerySchema);
   const { openId, openRecord, closeRecord } = useOpenRecord();
-  const canEdit = useHasPermission('manage_fees');
   const feeTable = useQuery({
     queryKey: ['feeTable', districtCode, searchText],
     queryFn: () => getFeeTable(districtCode, searchText || undefined),
@@ -54,28 +52,26 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
       title={title}
       description={t('fees.tableDescription')}
       actions={
-        canEdit && (
-          <>
-            {(rows.length > 0 || searchText !== '') && (
-              <>
-                <DownloadButton
-                  label={t('common.export')}
-                  fileName={`${title}.csv`}
-                  fetchFile={() => exportFeeTable(districtCode, 'csv')}
-                />
-                <DownloadButton
-                  label={t('fees.exportXlsx')}
-                  fileName={`${title}.xlsx`}
-                  fetchFile={() => exportFeeTable(districtCode, 'xlsx')}
-                />
-              </>
-            )}
-            <DialogButton label={t('fees.create.title')} icon={PlusIcon}>
-              {(closeDialog) => <FeeItemDialog districtCode={districtCode} onClose={closeDialog} />}
-            </DialogButton>
-            <FeeImportButton districtCode={districtCode} />
-          </>
-        )
+        <>
+          {(rows.length > 0 || searchText !== '') && (
+            <>
+              <DownloadButton
+                label={t('common.download.csv')}
+                fileName={`${title}.csv`}
+                fetchFile={() => exportFeeTable(districtCode, 'csv')}
+              />
+              <DownloadButton
+                label={t('common.download.xlsx')}
+                fileName={`${title}.xlsx`}
+                fetchFile={() => exportFeeTable(districtCode, 'xlsx')}
+              />
+            </>
+          )}
+          <DialogButton label={t('fees.create.title')} icon={PlusIcon}>
+            {(closeDialog) => <FeeItemDialog districtCode={districtCode} onClose={closeDialog} />}
+          </DialogButton>
+          <FeeImportButton districtCode={districtCode} />
+        </>
       }
     >
       {rows.some((row) => row.isSample) && <Notice tone="info">{t('fees.sampleNotice')}</Notice>}
@@ -95,12 +91,12 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
               rows={items}
               columns={columns}
               emptyMessage={t(searchText ? 'fees.noMatchingItems' : 'fees.noItems')}
-              onOpenRow={canEdit ? openRecord : undefined}
+              onOpenRow={openRecord}
             />
           )}
         </QueryBoundary>
       </Card>
-      {canEdit && openRow && (
+      {openRow && (
         <FeeItemDialog
           key={openRow.id}
           districtCode={districtCode}

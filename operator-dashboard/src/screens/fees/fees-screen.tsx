@@ -15,7 +15,6 @@ import { Badge, type Tone } from '../../components/badge';
 import { Card } from '../../components/card';
 import { SearchForm } from '../../components/filters/search-form';
 import { SegmentedControl } from '../../components/filters/segmented-control';
-import { PermissionGuard } from '../../components/permission-guard';
 import { QueryBoundary } from '../../components/query-states';
 import { Screen } from '../../components/screen';
 import { type Column, DataTable } from '../../components/tables/data-table';
@@ -72,11 +71,7 @@ export function FeesScreen(): ReactNode {
     <Screen
       title={t('navigation.fees')}
       description={t('fees.description')}
-      actions={
-        <PermissionGuard permission="manage_fees">
-          <FeeImportButton />
-        </PermissionGuard>
-      }
+      actions={<FeeImportButton />}
     >
       <Card
         toolbar={

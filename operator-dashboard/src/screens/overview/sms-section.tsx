@@ -17,7 +17,7 @@ const CARDS = [
 export function SmsSection(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const smsCounts = useQuery({ queryKey: ['sms-counts'], queryFn: getSmsCounts });
+  const smsCounts = useQuery({ queryKey: ['smsCounts'], queryFn: getSmsCounts });
   return (
     <section aria-label={t('overview.sms.title')} className="mt-2 space-y-4">
       <div>

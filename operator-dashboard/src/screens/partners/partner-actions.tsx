@@ -22,7 +22,7 @@ export function PartnerActions({ partner }: { partner: Partner }): ReactNode {
   return (
     <>
       {!isVerified && canTransition(PARTNER_STATUS_TRANSITIONS, status, 'approved') && (
-        <p className="mr-auto text-muted">{t('partners.checksIncomplete')}</p>
+        <p className="mr-auto text-muted">{t('errorCodes.PARTNER_CHECKS_INCOMPLETE')}</p>
       )}
       {status === 'pending' && (
         <>

@@ -32,7 +32,7 @@ function SettingsForms({ settings }: { settings: OperatorSettings }): ReactNode 
 
   return (
     <div className="grid items-start gap-5 lg:grid-cols-[3fr_2fr]">
-      <SettingsCard title={t('settings.charity')} form={charityForm}>
+      <SettingsCard title={t('settings.charity')} initialSettings={settings} form={charityForm}>
         {!settings.charity && <Notice tone="warning">{t('settings.charityMissing')}</Notice>}
         <TextField control={control} name="charity.name" label={t('settings.charityName')} />
         <TextField
@@ -50,7 +50,7 @@ function SettingsForms({ settings }: { settings: OperatorSettings }): ReactNode 
           hint={t('settings.legalBasisHint')}
         />
       </SettingsCard>
-      <SettingsCard title={t('settings.clothes')} form={rateForm}>
+      <SettingsCard title={t('settings.clothes')} initialSettings={settings} form={rateForm}>
         <TextField
           control={rateForm.control}
           name="clothesRatePerKg"

@@ -19,6 +19,7 @@ import { usePagedQuery } from '../../hooks/use-paged-query';
 import { BankAccountDialog } from './bank-account-dialog';
 import { ExportDialog } from './export-dialog';
 import { RepaymentDialog } from './repayment-dialog';
+import { WriteOffDialog } from './write-off-dialog';
 
 export function BalancesCard(): ReactNode {
   const { t } = useTranslation();
@@ -64,9 +65,14 @@ export function BalancesCard(): ReactNode {
     const { partnerId, amountKrw, hasBankAccount } = balance;
     if (amountKrw < 0) {
       return (
-        <DialogButton label={t('settlements.repay.label')}>
-          {(closeDialog) => <RepaymentDialog balance={balance} onClose={closeDialog} />}
-        </DialogButton>
+        <div className="flex justify-end gap-2">
+          <DialogButton label={t('settlements.writeOff.label')}>
+            {(closeDialog) => <WriteOffDialog balance={balance} onClose={closeDialog} />}
+          </DialogButton>
+          <DialogButton label={t('settlements.repay.label')}>
+            {(closeDialog) => <RepaymentDialog balance={balance} onClose={closeDialog} />}
+          </DialogButton>
+        </div>
       );
     }
     return (

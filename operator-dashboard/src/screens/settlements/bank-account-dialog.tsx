@@ -16,7 +16,8 @@ export function BankAccountDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const { partnerId, businessName } = balance;
-  const form = useZodForm(bankAccountSchema, { bank: BANKS[0], accountNo: '', holderName: '' });
+  const form = useZodForm(bankAccountSchema, { accountNo: '', holderName: '' });
+  const bankOptions = BANKS.map((value) => ({ value, label: t(`common.banks.${value}`) }));
   return (
     <FormDialog
       texts={t('settlements.setAccount', { returnObjects: true, businessName })}
@@ -28,7 +29,7 @@ export function BankAccountDialog({
         control={form.control}
         name="bank"
         label={t('settlements.bank')}
-        options={BANKS.map((bank) => ({ value: bank, label: t(`common.banks.${bank}`) }))}
+        options={[{ value: '', label: t('common.select') }, ...bankOptions]}
       />
       <TextField
         control={form.control}

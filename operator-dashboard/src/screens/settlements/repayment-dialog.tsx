@@ -18,10 +18,15 @@ export function RepaymentDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const { partnerId, businessName, amountKrw } = balance;
-  const form = useZodForm(repaymentRequestSchema, { partnerId, amountKrw: -amountKrw, note: '' });
+  const form = useZodForm(repaymentRequestSchema, {
+    partnerId,
+    amountKrw: -amountKrw,
+    previousBalanceKrw: amountKrw,
+    note: '',
+  });
   return (
     <FormDialog
-      texts={t('settlements.repay', { returnObjects: true, businessName })}
+      texts={t('settlements.repay', { returnObjects: true, businessName, debtKrw: -amountKrw })}
       form={form}
       onSubmit={recordRepayment}
       onClose={onClose}

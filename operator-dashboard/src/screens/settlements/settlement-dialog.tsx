@@ -82,7 +82,8 @@ export function SettlementDialog({
     },
     {
       header: t('settlements.items'),
-      renderCell: (entry) => entry.items || t('common.deletedUser'),
+      renderCell: ({ isCarriedForward, items }) =>
+        isCarriedForward ? t('settlements.carriedForward') : items || t('common.deletedUser'),
     },
     {
       header: t('statements.amount'),

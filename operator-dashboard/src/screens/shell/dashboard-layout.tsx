@@ -23,7 +23,7 @@ export function DashboardLayout({ operator, children }: DashboardLayoutProps): R
       <Sidebar operator={operator} />
       <div className="min-w-0 flex-1">
         <Header operator={operator} />
-        <main id="main" className="mx-auto max-w-[1400px] p-4 lg:p-8 print:p-0">
+        <main id="main" className="mx-auto max-w-[1400px] p-gutter lg:p-8 print:p-0">
           <PageGuard operator={operator}>{children}</PageGuard>
         </main>
       </div>

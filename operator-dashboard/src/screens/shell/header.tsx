@@ -47,7 +47,7 @@ export function Header({ operator }: { operator: Operator }): ReactNode {
   });
 
   return (
-    <header className="flex min-h-16 flex-wrap items-center gap-2 border-b bg-surface px-4 py-2 lg:px-8 print:hidden">
+    <header className="flex min-h-16 flex-wrap items-center gap-2 border-b bg-surface px-gutter py-2 lg:px-8 print:hidden">
       <HeaderSearch operator={operator} />
       <div className="ml-auto flex flex-wrap items-center gap-1">
         <PreferenceButtons />

@@ -1,16 +1,19 @@
 import { OTP_LIFETIME_MS } from '@holgabun/contracts/identity/auth';
 import {
+  type Operator,
   type OperatorCredentials,
+  type OperatorVerifyRequest,
   operatorVerifyRequestSchema,
 } from '@holgabun/contracts/identity/operators';
 import { MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { ArrowLeftIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner';
 import { translateError } from '../../api/error-messages';
 import { requestSignInCode, verifySignInCode } from '../../api/operators';
+import { SESSION_QUERY_KEY } from '../../api/query-client';
 import { Button } from '../../components/button';
 import { TextField } from '../../components/form-fields';
 import { ErrorNotice } from '../../components/notice';
@@ -27,7 +30,18 @@ interface CodeFormProps {
 export function CodeForm({ credentials, onBack }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(codeFormSchema, { code: '' });
-  const verifyMutation = useApiMutation(verifySignInCode);
+  const queryClient = useQueryClient();
+
+  /** After an expired session, another operator must not see the records that the first one loaded. */
+  async function signIn(request: OperatorVerifyRequest): Promise<void> {
+    const previousOperator = queryClient.getQueryData<Operator>(SESSION_QUERY_KEY);
+    const operator = await verifySignInCode(request);
+    if (previousOperator && previousOperator.id !== operator.id) {
+      await queryClient.resetQueries();
+    }
+  }
+
+  const verifyMutation = useApiMutation(signIn);
   const resendMutation = useMutation({
     mutationFn: requestSignInCode,
     onSuccess: () => toast.success(t('signIn.codeResent')),

@@ -38,7 +38,7 @@ export function DistrictTotalsScreen(): ReactNode {
           <>
             <Select {...selectProps} />
             <DownloadButton
-              label={t('common.export')}
+              label={t('common.download.csv')}
               fileName={`${title} ${month}.csv`}
               fetchFile={() => exportDistrictTotals(month)}
             />
@@ -64,7 +64,7 @@ export function DistrictTotalsScreen(): ReactNode {
           )}
           <Select {...selectProps} />
           <DownloadButton
-            label={t('statements.export')}
+            label={t('common.download.xlsx')}
             fileName={`${title} ${month}.xlsx`}
             fetchFile={() => exportStatement({ districtCode, month })}
           />

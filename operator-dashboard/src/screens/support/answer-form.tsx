@@ -3,7 +3,6 @@ import type {
   AnswerTicketRequest,
   OperatorTicketDetail,
 } from '@holgabun/contracts/support/operator-tickets';
-import { useQueryClient } from '@tanstack/react-query';
 import { SendIcon, TagIcon, XIcon } from 'lucide-react';
 import { type ReactNode, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +38,6 @@ function AnswerError({ error }: { error: Error | null }): ReactNode {
 
 export function AnswerForm({ ticket, form, lastSequenceNo }: AnswerFormProps): ReactNode {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const formId = useId();
   const [feeRow, setFeeRow] = useState<FeeRow>();
   const [idempotencyKey, setIdempotencyKey] = useState(() => crypto.randomUUID());
@@ -56,9 +54,6 @@ export function AnswerForm({ ticket, form, lastSequenceNo }: AnswerFormProps): R
   }
 
   function handleError(error: Error): void {
-    if (hasErrorCode(error, 'STALE_WRITE')) {
-      void queryClient.invalidateQueries();
-    }
     if (hasErrorCode(error, 'IDEMPOTENCY_KEY_REUSED')) {
       setIdempotencyKey(crypto.randomUUID());
     }

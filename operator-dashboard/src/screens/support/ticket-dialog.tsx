@@ -89,7 +89,7 @@ export function TicketDialog({
       {ticket.status !== 'closed' && !isAssignedToOther && (
         <ConfirmButton
           texts={t('tickets.close', { returnObjects: true })}
-          onConfirm={() => closeTicket(id, { lastSequenceNo }).finally(messages.refetch)}
+          onConfirm={() => closeTicket(id, { lastSequenceNo })}
         />
       )}
     </>

@@ -21,7 +21,7 @@ import { TradeStatusBadge, VisitTime } from './trade-details';
 
 export function ClothesPickupsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatRegion } = useFormatters();
   const { status, controlProps } = useStatusFilter(CLOTHES_FILTERS, (value) =>
     t(`trades.statuses.${value}`),
   );
@@ -37,7 +37,9 @@ export function ClothesPickupsScreen(): ReactNode {
     {
       header: t('common.district'),
       renderCell: ({ address }) => (
-        <CaptionedText caption={address.neighborhood}>{address.districtName}</CaptionedText>
+        <CaptionedText caption={address.neighborhood}>
+          {formatRegion(address.districtCode)}
+        </CaptionedText>
       ),
     },
     { header: t('clothesPickups.bags'), kind: 'number', renderCell: (pickup) => pickup.bags },

@@ -21,7 +21,7 @@ import { TradeStatusBadge, VisitTime } from './trade-details';
 
 export function SaleListingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatRegion } = useFormatters();
   const { status, controlProps } = useStatusFilter(SALE_FILTERS, (value) =>
     t(`trades.statuses.${value}`),
   );
@@ -37,7 +37,9 @@ export function SaleListingsScreen(): ReactNode {
     {
       header: t('common.district'),
       renderCell: ({ address }) => (
-        <CaptionedText caption={address.neighborhood}>{address.districtName}</CaptionedText>
+        <CaptionedText caption={address.neighborhood}>
+          {formatRegion(address.districtCode)}
+        </CaptionedText>
       ),
     },
     {

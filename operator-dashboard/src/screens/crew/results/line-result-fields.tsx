@@ -77,7 +77,7 @@ function PhotoInput({ form, index }: Pick<LineFieldsProps, 'form' | 'index'>): R
 
   if (photo) {
     return (
-      <div className="flex items-center gap-2 font-semibold">
+      <div className="flex flex-wrap items-center gap-2 font-semibold">
         <CheckIcon className="size-5 text-success" />
         <span className="mr-auto text-success">{t('crew.photoAttached')}</span>
         <CrewButton onClick={() => storePhoto(undefined)}>{t('crew.removePhoto')}</CrewButton>

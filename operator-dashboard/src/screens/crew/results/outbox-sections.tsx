@@ -12,7 +12,7 @@ import { EntryNotice, UndoButton } from './entry-status';
 function EntryCard({ entry, children }: { entry: OutboxEntry; children: ReactNode }): ReactNode {
   const { formatDateTime } = useFormatters();
   return (
-    <div className="grid gap-2 rounded-card border bg-surface p-4">
+    <div className="grid grid-cols-1 gap-2 rounded-card border bg-surface p-gutter">
       <div>
         <p className="text-lg font-bold tabular-nums">{formatReservationNo(entry.reservationNo)}</p>
         <p className="text-sm text-muted">{formatDateTime(entry.visit.visitedAt)}</p>

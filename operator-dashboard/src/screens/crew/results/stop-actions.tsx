@@ -60,7 +60,7 @@ function ResultButtons({ stop }: { stop: Stop }): ReactNode {
 export function StopActions({ stop }: { stop: Stop }): ReactNode {
   const entry = useOutboxEntries().findLast(({ stopId }) => stopId === stop.id);
   return (
-    <div className="grid gap-2 empty:hidden">
+    <div className="grid grid-cols-1 gap-2 empty:hidden">
       {/* The notice replaces the first button, so that a double tap does not undo the result. */}
       {entry && <EntryNotice entry={entry} />}
       {entry && <UndoButton entry={entry} />}
