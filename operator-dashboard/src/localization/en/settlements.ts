@@ -116,6 +116,7 @@ export const reconciliation: typeof korean.reconciliation = {
     refund_pending: 'Refund pending',
     other_month: 'Offset in another month',
     adjustment: 'Paid by the company',
+    retention_ended: 'Retention ended',
   },
   empty: 'This month has no difference.',
   noMatch: 'No difference has this cause. Try another.',

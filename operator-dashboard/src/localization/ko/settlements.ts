@@ -114,6 +114,7 @@ export const reconciliation = {
     refund_pending: '환불 진행 중',
     other_month: '다른 달에 반영',
     adjustment: '회사 부담',
+    retention_ended: '보존 기간 만료',
   },
   empty: '이 달에는 차이가 나는 건이 없어요.',
   noMatch: '이 원인에 해당하는 건이 없어요. 다른 원인을 골라 주세요.',
