@@ -41,6 +41,6 @@ import { VisitsService } from './stops/visits.service.ts';
     VisitsService,
     VisitUndoService,
   ],
-  exports: [CollectionsPersonalDataService],
+  exports: [CollectionsPersonalDataService, DiscrepanciesService],
 })
 export class CollectionsModule {}
