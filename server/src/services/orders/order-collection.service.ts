@@ -193,6 +193,17 @@ export class OrderCollectionService {
       await setCollectionState(manager, restoredLines, state);
     }
     await manager.update(OrderEntity, order.id, { overdueReport });
+    await this.recordUndoneResult(manager, order, actor);
+    await this.notifier.notifyResidents(manager, [order], 'order_reopened');
+  }
+
+  /** Reverses the collection of `lines` without a notification, for a caller that then refunds them. */
+  async reopenLines(manager: EntityManager, order: OrderEntity, lines: OrderLineEntity[], actor: Actor): Promise<void> {
+    await setCollectionState(manager, lines, { collectedAt: null });
+    await this.recordUndoneResult(manager, order, actor);
+  }
+
+  private async recordUndoneResult(manager: EntityManager, order: OrderEntity, actor: Actor): Promise<void> {
     await incrementRevision(manager, [order]);
     await this.statusHistory.recordChange(manager, [order.id], { status: 'result_undone', actor });
     if (order.status === 'collected') {
@@ -201,7 +212,6 @@ export class OrderCollectionService {
         actor,
       });
     }
-    await this.notifier.notifyResidents(manager, [order], 'order_reopened');
   }
 
   /** The reason of the timeline row is the `CollectionFailureReason`. */
