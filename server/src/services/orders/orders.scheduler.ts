@@ -13,6 +13,8 @@ import { OrderStatusService } from './order-status.service.ts';
 import { OrderEntity } from './order.entity.ts';
 
 const SKIP_LOCKED = { mode: 'pessimistic_write', onLocked: 'skip_locked' } as const;
+// A whole day's orders become due at 18:00, and a batch mostly waits for the database.
+const SCHEDULING_CONCURRENCY = 3;
 
 @Injectable()
 export class OrdersScheduler implements OnModuleInit {
@@ -55,7 +57,13 @@ export class OrdersScheduler implements OnModuleInit {
     });
   }
 
-  private scheduleDueOrders(): Promise<void> {
+  private async scheduleDueOrders(): Promise<void> {
+    await Promise.all(
+      Array.from({ length: SCHEDULING_CONCURRENCY }, () => this.scheduleDueBatches()),
+    );
+  }
+
+  private scheduleDueBatches(): Promise<void> {
     return processInBatches(this.dataSource, async (manager, batchSize) => {
       const orders = await manager.find(OrderEntity, {
         where: {
