@@ -82,6 +82,15 @@ describe.each([
     });
   });
 
+  it('does not reopen a post that its owner has marked Picked up', async () => {
+    const fixture = await createReservation(testContext);
+    await postPickupAction(fixture.owner, fixture.request, 'picked-up');
+
+    await blockUser(fixture[blockerRole], fixture[blockedRole]);
+
+    expect((await getPost(fixture.owner, fixture.post)).status).toBe('picked_up');
+  });
+
   it('hides the address of a completed pickup', async () => {
     const fixture = await createReservation(testContext);
     await postPickupAction(fixture.owner, fixture.request, 'picked-up');

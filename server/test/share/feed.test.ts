@@ -115,7 +115,7 @@ describe('the keyword filter', () => {
   it.each([
     ['장롱', '농구공'],
     ['벽시계', '손목시계'],
-  ])('does not take a short alias of %s for %s', async (q, title) => {
+  ])('does not match a short alias of %s in %s', async (q, title) => {
     await createOpenPost(testContext, { title });
 
     expect(await listFeedTitles(reader, { q })).toEqual([]);
@@ -158,7 +158,7 @@ describe('privacy before acceptance', () => {
     }
   });
 
-  it('cannot tell two homes of one cell apart from any search center', async () => {
+  it('gives two addresses of one cell the same location for any search center', async () => {
     await createOpenPost(testContext, { address: { lat: 37.4977, lng: 127.0343 } });
     await createOpenPost(testContext, { address: { lat: 37.5002, lng: 127.0375 } });
 

@@ -297,6 +297,14 @@ describe('a reservation that neither side closes', () => {
     expect(await listItems(fixture[role], '/activity')).toMatchObject([{ status }]);
   });
 
+  it("hides the post's address at its deadline, before any job has run", async () => {
+    const { picker, post } = await createReservation(testContext, { availableUntil });
+
+    testContext.clock.freezeAt('2027-01-17T12:00:00+09:00');
+
+    expect((await getPost(picker, post)).address).toBeNull();
+  });
+
   it('notifies the picker when the job expires it', async () => {
     const { picker } = await createReservation(testContext, { availableUntil });
     testContext.clock.moveTo('2027-01-18T00:00:00+09:00');

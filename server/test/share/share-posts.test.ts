@@ -258,25 +258,29 @@ describe("in another service's transaction", () => {
     const { owner, post } = await createReservation(testContext);
 
     await runInTransaction((posts, manager) =>
-      posts.changeAvailableUntil(manager, post.id, new Date('2027-01-15T00:00:00Z')),
+      posts.changeAvailableUntil(manager, [post.id], new Date('2027-01-15T00:00:00Z')),
     );
 
     expect((await getPost(owner, post)).availableUntil).toBe('2027-01-15T00:00:00.000Z');
   });
 
-  it('withdrawPost notifies the picker of a reserved post', async () => {
+  it('withdrawPosts notifies the picker of a reserved post', async () => {
     const { picker, post } = await createReservation(testContext);
 
-    await runInTransaction((posts, manager) => posts.withdrawPost(manager, post.id, SYSTEM_ACTOR));
+    await runInTransaction((posts, manager) =>
+      posts.withdrawPosts(manager, [post.id], SYSTEM_ACTOR),
+    );
 
     expect(await listNotificationTypes(picker)).toContain('share_post_deleted');
   });
 
-  it('withdrawPost does not change an expired post', async () => {
+  it('withdrawPosts does not change an expired post', async () => {
     const { owner, post } = await createOpenPost(testContext);
     testContext.clock.moveTo(post.availableUntil);
 
-    await runInTransaction((posts, manager) => posts.withdrawPost(manager, post.id, SYSTEM_ACTOR));
+    await runInTransaction((posts, manager) =>
+      posts.withdrawPosts(manager, [post.id], SYSTEM_ACTOR),
+    );
 
     expect((await getPost(owner, post)).status).toBe('expired');
   });

@@ -34,7 +34,8 @@ const KOREAN_TEXTS = {
   consent: '되돌릴 수 없다는 것을 확인했어요',
   submit: '탈퇴하기',
   answer: '쓰던 이름 또는 주소의 도로명',
-  answerHint: '오래 쓰지 않은 계정이라 한 가지만 더 확인할게요. 예: 홍길동 또는 세종대로',
+  answerHint:
+    '휴대폰 번호는 주인이 바뀌기도 해서 한 가지만 더 확인할게요. 예: 홍길동 또는 세종대로',
   submitAnswer: '확인하고 탈퇴하기',
   resultTitle: '탈퇴가 끝났어요',
   resultDetail: '개인정보는 30일 안에 삭제돼요. 그동안 홀가분을 이용해 주셔서 고마워요.',
@@ -100,7 +101,7 @@ const ENGLISH_TEXTS: typeof KOREAN_TEXTS = {
   submit: 'Delete my account',
   answer: 'Your name in the app, or your road',
   answerHint:
-    'This account hasn’t been used for a while, so we ask one more thing. Write a road in Korean, such as 세종대로.',
+    'Phone numbers change hands, so we ask one more thing. Write a road in Korean, such as 세종대로.',
   submitAnswer: 'Confirm and delete',
   resultTitle: 'Your account is deleted',
   resultDetail: 'Your personal data will be erased within 30 days. Thank you for using Holgabun.',

@@ -89,8 +89,8 @@ export class PublicDeletionController {
 
   @Post('confirm-account')
   @HttpCode(HttpStatus.OK)
-  @Operation('Delete an idle account with its name or road', deletionSummarySchema)
-  async confirmIdleAccountDeletion(
+  @Operation('Confirm an account with its name or road, and delete it', deletionSummarySchema)
+  async confirmDeletionWithAnswer(
     @Body({ schema: confirmAccountRequestSchema }) request: ConfirmAccountRequest,
   ): Promise<DeletionSummary> {
     const userId = await this.confirmations.verifyAnswer(request, 'account_deletion');

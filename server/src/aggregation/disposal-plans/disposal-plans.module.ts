@@ -13,6 +13,7 @@ import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { CarryOutModule } from '../../services/carry-out/carry-out.module.ts';
 import { ClothesModule } from '../../services/clothes/clothes.module.ts';
+import { CollectionsModule } from '../../services/collections/collections.module.ts';
 import { DonationsModule } from '../../services/donations/donations.module.ts';
 import { OrdersModule } from '../../services/orders/orders.module.ts';
 import { SalesModule } from '../../services/sales/sales.module.ts';
@@ -28,6 +29,7 @@ import { PlanCarryOutService } from './plan-carry-out.service.ts';
 import { PlanCreationService } from './plan-creation.service.ts';
 import { PlanDatesService } from './plan-dates.service.ts';
 import { PlanProposalsService } from './plan-proposals.service.ts';
+import { PlanRefundsService } from './plan-refunds.service.ts';
 import { PlanStore } from './plan-store.service.ts';
 import { PlanSyncService } from './plan-sync.service.ts';
 import { PlansPersonalDataService } from './plans-personal-data.service.ts';
@@ -38,6 +40,7 @@ import { PlansPersonalDataService } from './plans-personal-data.service.ts';
     AddressesModule,
     CarryOutModule,
     ClothesModule,
+    CollectionsModule,
     DictionaryModule,
     DisposalOptionsModule,
     DistrictsModule,
@@ -64,6 +67,7 @@ import { PlansPersonalDataService } from './plans-personal-data.service.ts';
     PlanCreationService,
     PlanDatesService,
     PlanProposalsService,
+    PlanRefundsService,
     PlanStore,
     PlanSyncService,
     PlansPersonalDataService,

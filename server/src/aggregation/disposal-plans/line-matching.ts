@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { countLineItems, getItemStem, listSurcharges } from '@holgabun/contracts/catalog/fee-lines';
 import { isSurchargeLabel } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
 import type { StickerLine } from '@holgabun/contracts/disposal-plans/plans';
+import { isOrderCancelled } from '@holgabun/contracts/orders/order-rules';
 import type { LineReduction } from '../../services/orders/amendments/amendments.service.ts';
 import { toPricedItem } from '../../services/orders/order-responses.ts';
 import type { OrderLineEntity } from '../../services/orders/order.entity.ts';
 import { NO_ITEM_PROGRESS, type PlanItemEntity } from './disposal-plan.entity.ts';
-import { isItemGone, isOrderCancelled, listItemLines, type PlanState } from './plan-state.ts';
+import { isItemGone, listItemLines, type PlanState } from './plan-state.ts';
 
 /** A district's remarks in an item name, as in `장롱*유리별도` and `냉장고(무상 수거 품목)`. */
 const REMARK_PATTERN = /\([^)]*\)|\*.*/g;
@@ -114,8 +115,7 @@ export function listReductions(
   });
   const keptSurcharges = listSurcharges(lines.filter((line) => line.qty > 0));
   const removedSurcharges = listSurcharges(lines).filter((line) => !keptSurcharges.includes(line));
-  return lines.map((line) => ({
-    lineId: line.id,
-    qty: removedSurcharges.includes(line) ? 0 : line.qty,
-  }));
+  return lines
+    .map((line) => ({ lineId: line.id, qty: removedSurcharges.includes(line) ? 0 : line.qty }))
+    .filter(({ qty }, index) => qty !== orderLines[index]?.qty);
 }

@@ -23,10 +23,10 @@ interface Offer {
   items: PlanItemEntity[];
 }
 
-/** Sorted by id, the order in which a block or a suspension locks the same posts. */
+/** Sorted by id, which is the lock order. A post that is marked Picked up is left to its two users. */
 function listActiveOffers({ items, recordsById }: PlanState): Offer[] {
   return [...recordsById.values()]
-    .filter((record) => record.isActive)
+    .filter((record) => record.isActive && !record.pickupMarkedAt)
     .sort((left, right) => (left.id < right.id ? -1 : 1))
     .map((record) => ({ record, items: items.filter((item) => item.recordId === record.id) }))
     .filter((offer) => offer.items.length > 0);
@@ -49,28 +49,28 @@ export class OfferChangesService {
     const now = this.clock.now();
     const hasEnded = getOfferEnd(getPlanDates(state)) <= now;
     const postEnd = getPostEnd(state, now);
-    let hasChanges = false;
+    const obsoleteRecords: PlanRecordRow[] = [];
+    const movedPostIds: string[] = [];
     for (const { record, items } of listActiveOffers(state)) {
-      const isObsolete = !items.some((item) => isItemAvailable(state, item));
+      const hasAvailableItem = items.some((item) => isItemAvailable(state, item));
       const postItem = items.find((item) => hasPlannedEnd(item, record));
-      if (isObsolete || (hasEnded && record.status === 'bidding')) {
-        await this.closeOffer(manager, record, SYSTEM_ACTOR);
-        hasChanges = true;
+      if (!hasAvailableItem || (hasEnded && record.status === 'bidding')) {
+        obsoleteRecords.push(record);
       } else if (postItem && !hasEnded && postItem.postEndsAt?.getTime() !== postEnd.getTime()) {
-        await this.sharePosts.changeAvailableUntil(manager, record.id, postEnd);
+        movedPostIds.push(record.id);
         postItem.postEndsAt = postEnd;
-        hasChanges = true;
       }
     }
-    if (hasChanges) {
+    if (obsoleteRecords.length > 0 || movedPostIds.length > 0) {
+      await this.closeRecords(manager, obsoleteRecords, SYSTEM_ACTOR);
+      await this.sharePosts.changeAvailableUntil(manager, movedPostIds, postEnd);
       await this.store.reloadRecords(manager, state);
     }
   }
 
-  async closeOffers(manager: EntityManager, state: PlanState, actor: Actor): Promise<void> {
-    for (const { record } of listActiveOffers(state)) {
-      await this.closeOffer(manager, record, actor);
-    }
+  closeOffers(manager: EntityManager, state: PlanState, actor: Actor): Promise<void> {
+    const records = listActiveOffers(state).map((offer) => offer.record);
+    return this.closeRecords(manager, records, actor);
   }
 
   /** A pickup before the deadline keeps its date, because a partner may have planned for it. */
@@ -96,14 +96,27 @@ export class OfferChangesService {
     }
   }
 
-  private async closeOffer(
+  /** Posts are last, as in a suspension and an account deletion, which lock the same records. */
+  private async closeRecords(
     manager: EntityManager,
-    { id, recordType, isPickupMarked }: PlanRecordRow,
+    records: PlanRecordRow[],
     actor: Actor,
   ): Promise<void> {
-    if (recordType === 'share_post' && !isPickupMarked) {
-      await this.sharePosts.withdrawPost(manager, id, actor);
-    } else if (recordType === 'sale_listing') {
+    for (const record of records) {
+      await this.cancelListingOrPickup(manager, record, actor);
+    }
+    const postIds = records
+      .filter(({ recordType }) => recordType === 'share_post')
+      .map(({ id }) => id);
+    await this.sharePosts.withdrawPosts(manager, postIds, actor);
+  }
+
+  private async cancelListingOrPickup(
+    manager: EntityManager,
+    { id, recordType }: PlanRecordRow,
+    actor: Actor,
+  ): Promise<void> {
+    if (recordType === 'sale_listing') {
       const listing = await this.saleStatus.lockListing(manager, { id });
       if (canTransition(SALE_STATUS_TRANSITIONS, listing.status, 'cancelled')) {
         await this.saleStatus.cancelListing(manager, listing, actor);

@@ -35,7 +35,7 @@ function toPlanRecord(state: PlanState, recordId: string | null): PlanRecord | n
   if (!row) {
     return null;
   }
-  const { availableUntil, isPickupMarked, deadlineAt, ...fields } = row;
+  const { availableUntil, pickupMarkedAt, deadlineAt, ...fields } = row;
   return { ...fields, deadlineAt: deadlineAt?.toISOString() ?? null };
 }
 

@@ -6,7 +6,7 @@ import {
   type PlanStatus,
 } from '@holgabun/contracts/disposal-plans/plan-rules';
 import type { PlanRecordType } from '@holgabun/contracts/disposal-plans/plans';
-import { canAmendOrder } from '@holgabun/contracts/orders/order-rules';
+import { canAmendOrder, isOrderCancelled } from '@holgabun/contracts/orders/order-rules';
 import type { OrderEntity, OrderLineEntity } from '../../services/orders/order.entity.ts';
 import type { DisposalPlanEntity, PlanItemEntity } from './disposal-plan.entity.ts';
 import type { PlanRecordRow } from './plan-record-queries.ts';
@@ -28,10 +28,6 @@ const REUSE_STATUSES: Partial<Record<PlanRecordType, Record<string, PlanItemStat
   donation: { collected: 'donated', receipted: 'donated' },
 };
 
-export function isOrderCancelled(order: OrderEntity | null): boolean {
-  return order?.status === 'cancelled' || order?.status === 'refunded';
-}
-
 export function getPlanDates({ plan, order }: PlanState): PlanDates {
   const putOutDate = order && !isOrderCancelled(order) ? order.putOutDate : null;
   return { deadlineDate: plan.deadlineDate, putOutDate };
@@ -51,7 +47,7 @@ export function listItemLines({ order }: PlanState, item: PlanItemEntity): Order
     .filter((line) => line.collectedAt || !isOrderCancelled(order));
 }
 
-/** A collected line outranks a taker: the plan removes the line of an item whose taker came first. */
+/** A collected line takes precedence, because the plan removes the line of an item whose taker came first. */
 export function getItemStatus(state: PlanState, item: PlanItemEntity): PlanItemStatus {
   const lines = listItemLines(state, item);
   const record = findRecord(state, item.recordId);
@@ -91,7 +87,8 @@ export function getStartedStatus(state: PlanState, now: Date): PlanStatus {
   if (statuses.includes('offered') || (order && canAmendOrder(order))) {
     return 'active';
   }
-  const isAbandoned = isOrderCancelled(order) && statuses.every((status) => status === 'uncovered');
+  const isAbandoned =
+    order && isOrderCancelled(order) && statuses.every((status) => status === 'uncovered');
   if (isAbandoned && plan.status === 'active') {
     return 'cancelled';
   }

@@ -5,7 +5,7 @@ import {
 } from '@holgabun/contracts/common/seoul-time';
 import type { PLAN_NOTIFICATION_TYPES } from '@holgabun/contracts/disposal-plans/codes';
 import type { PlanStatus } from '@holgabun/contracts/disposal-plans/plan-rules';
-import { calculateOrderTotal, canAmendOrder } from '@holgabun/contracts/orders/order-rules';
+import { isOrderCancelled } from '@holgabun/contracts/orders/order-rules';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
 import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
@@ -18,21 +18,14 @@ import {
   StatusHistoryService,
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
-import { AmendmentsService } from '../../services/orders/amendments/amendments.service.ts';
 import { PLAN_LIFECYCLE, type PlanItemEntity } from './disposal-plan.entity.ts';
-import { listReductions, matchOrderLines } from './line-matching.ts';
+import { matchOrderLines } from './line-matching.ts';
 import { OfferChangesService } from './offer-changes.service.ts';
 import { OfferCreationService } from './offer-creation.service.ts';
 import { findMissingOffer } from './offer-rules.ts';
 import { isCarryOutMissing, PlanCarryOutService } from './plan-carry-out.service.ts';
-import {
-  findRecord,
-  getStartedStatus,
-  isItemGone,
-  isOrderCancelled,
-  listItemLines,
-  type PlanState,
-} from './plan-state.ts';
+import { PlanRefundsService } from './plan-refunds.service.ts';
+import { findRecord, getStartedStatus, type PlanState } from './plan-state.ts';
 import { PlanStore } from './plan-store.service.ts';
 
 /**
@@ -42,13 +35,13 @@ import { PlanStore } from './plan-store.service.ts';
 @Injectable()
 export class PlanSyncService {
   constructor(
-    private readonly amendments: AmendmentsService,
     private readonly carryOut: PlanCarryOutService,
     private readonly clock: Clock,
     private readonly notifications: NotificationsService,
     private readonly offerChanges: OfferChangesService,
     private readonly offerCreation: OfferCreationService,
     private readonly photos: PhotosService,
+    private readonly refunds: PlanRefundsService,
     private readonly statusHistory: StatusHistoryService,
     private readonly store: PlanStore,
   ) {}
@@ -56,7 +49,7 @@ export class PlanSyncService {
   async syncPlan(manager: EntityManager, state: PlanState): Promise<void> {
     const { plan, order } = state;
     if (plan.status === 'pending_payment' && order?.status !== 'pending_payment') {
-      const paidStatus = isOrderCancelled(order) ? 'cancelled' : 'active';
+      const paidStatus = order && isOrderCancelled(order) ? 'cancelled' : 'active';
       await this.changeStatus(manager, state, order ? paidStatus : 'expired');
     }
     if (plan.status !== 'active' && plan.status !== 'completed') {
@@ -67,13 +60,13 @@ export class PlanSyncService {
     }
     matchOrderLines(state);
     await this.offerChanges.updateOffers(manager, state);
-    await this.refundGoneItems(manager, state);
+    await this.refunds.refundGoneItems(manager, state);
     await this.carryOut.removeGoneItems(manager, state);
     await this.attemptMissingRecords(manager, state);
     await this.changeStatus(manager, state, getStartedStatus(state, this.clock.now()));
   }
 
-  /** Throws the error of the first service that refuses a record. */
+  /** Throws the error of the first service that refuses a record. It does not reload `recordsById`. */
   async createMissingRecords(manager: EntityManager, state: PlanState): Promise<void> {
     if (!this.hasMissingRecords(state)) {
       return;
@@ -83,7 +76,6 @@ export class PlanSyncService {
     if (isCarryOutMissing(state, this.clock.now())) {
       await this.carryOut.createRequest(manager, state);
     }
-    await this.store.reloadRecords(manager, state);
   }
 
   async changeStatus(
@@ -147,27 +139,8 @@ export class PlanSyncService {
     }
     Object.assign(state.plan, attempt.plan, { recordError: null });
     state.items = attempt.items;
-    state.recordsById = attempt.recordsById;
+    await this.store.reloadRecords(manager, state);
     await this.notifyResident(manager, state, 'plan_item_shared', unsoldItems);
-  }
-
-  /** Removes the lines of the items that are gone, in one amendment. */
-  private async refundGoneItems(manager: EntityManager, state: PlanState): Promise<void> {
-    const { order } = state;
-    const goneItems = state.items.filter((item) => {
-      const lines = listItemLines(state, item);
-      return isItemGone(state, item) && lines.some((line) => !line.collectedAt);
-    });
-    if (!order || !canAmendOrder(order) || goneItems.length === 0) {
-      return;
-    }
-    const goneLines = goneItems.flatMap((item) => item.stickerLines);
-    const reductions = listReductions(order.lines, goneLines);
-    await this.amendments.reduceLines(manager, order, reductions, SYSTEM_ACTOR);
-    for (const item of goneItems) {
-      item.refundKrw = calculateOrderTotal(item.stickerLines);
-    }
-    matchOrderLines(state);
   }
 
   /** Sends one notification for each of `items`. The first item stands for the whole plan. */

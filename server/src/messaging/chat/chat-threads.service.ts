@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { RecordType } from '@holgabun/contracts/common/records';
 import { MAX_UNREAD_COUNT } from '@holgabun/contracts/messaging/notifications';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, LessThan } from 'typeorm';
+import { Any, DataSource, type EntityManager, LessThan } from 'typeorm';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
@@ -83,6 +83,10 @@ export class ChatThreadsService {
     changes: Partial<ThreadSubject>,
   ): Promise<void> {
     await manager.update(ChatThreadEntity, { subjectId }, changes);
+  }
+
+  async removeCoverPhotos(manager: EntityManager, subjectIds: string[]): Promise<void> {
+    await manager.update(ChatThreadEntity, { subjectId: Any(subjectIds) }, { coverPhotoId: null });
   }
 
   /** Throws unless `userId` is a participant of the thread. */

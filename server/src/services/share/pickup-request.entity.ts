@@ -32,6 +32,7 @@ export class PickupRequestEntity {
   @Column('uuid', { nullable: true, unique: true }) @ForeignKey('chat_threads') threadId:
     string | null;
   @Column('uuid', { nullable: true }) confirmedById: string | null;
+  @Column('timestamptz', { nullable: true }) confirmedAt: Date | null;
   @Column('timestamptz', { nullable: true }) acceptedAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }

@@ -115,7 +115,10 @@ export class ReservationsService {
     });
     for (const { id } of requests) {
       const request = await this.shareStatus.lockRequest(manager, userId, id);
-      if (request.status === 'accepted') {
+      if (request.status === 'accepted' && request.confirmedById === request.post.userId) {
+        // A release would reopen the post of an item that its owner has handed over.
+        await this.shareStatus.completePickups(manager, [request.post], actor);
+      } else if (request.status === 'accepted') {
         await this.cancelReservation(manager, request, 'released', actor);
       } else if (request.status === 'pending') {
         const declineReason = request.pickerId === userId ? 'withdrawn' : 'closed';
@@ -204,9 +207,10 @@ export class ReservationsService {
     request: PickupRequestEntity,
     userId: string,
   ): Promise<void> {
-    const completesAt = addDuration(this.clock.now(), PICKUP_CONFIRMATION_TIMEOUT_MS);
+    const confirmedAt = this.clock.now();
+    const completesAt = addDuration(confirmedAt, PICKUP_CONFIRMATION_TIMEOUT_MS);
     const otherUserId = userId === request.pickerId ? request.post.userId : request.pickerId;
-    await manager.update(PickupRequestEntity, request.id, { confirmedById: userId });
+    await manager.update(PickupRequestEntity, request.id, { confirmedById: userId, confirmedAt });
     await manager.update(SharePostEntity, request.postId, { completesAt });
     await this.statusHistory.callListeners(manager, [request.postId], 'pickup_marked');
     await this.notifications.notifyUsers(manager, [

@@ -51,11 +51,8 @@ export class SharePersonalDataService implements PersonalDataProvider {
   async closeOpenRecords(manager: EntityManager, userId: string): Promise<void> {
     const actor: Actor = { type: 'resident', id: userId };
     await manager.delete(KeywordAlertEntity, { userId });
-    const posts = await manager.findBy(SharePostEntity, { userId, status: Not('deleted') });
-    for (const { id } of posts) {
-      const post = await this.shareStatus.lockPost(manager, id);
-      await this.shareStatus.deletePost(manager, post, actor);
-    }
+    const posts = await this.shareStatus.lockPosts(manager, { userId, status: Not('deleted') });
+    await this.shareStatus.deletePosts(manager, posts, actor);
     await this.reservations.endUserRequests(manager, userId);
   }
 

@@ -11,7 +11,7 @@ import { StatusHistoryService } from '../../platform/status-history/status-histo
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { PostVisibilityService } from './post-visibility.service.ts';
-import { buildPostTimeline } from './share-deadlines.ts';
+import { buildPostTimeline, getCurrentRequestState } from './share-deadlines.ts';
 import { SharePostEntity } from './share-post.entity.ts';
 import {
   getRevealedAddress,
@@ -108,9 +108,10 @@ export class SharePostQueriesService {
       pickerId,
       status: Not('declined'),
     });
+    const state = request && getCurrentRequestState({ ...request, post }, this.clock.now());
     return {
       addressId: null,
-      address: request && getRevealedAddress(post, request.status),
+      address: state && getRevealedAddress(post, state.status),
       pickupRequestId: request?.id ?? null,
       history: [],
     };

@@ -8,7 +8,7 @@ import {
   MAX_AVAILABLE_DAYS,
 } from '@holgabun/contracts/share/share-rules';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { Any, DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
 import { Clock } from '../../platform/clock.ts';
@@ -95,9 +95,6 @@ export class SharePostsService {
     const texts = posts.flatMap((post) => [post.title, post.description]);
     await this.prohibitedTerms.assertTextsAllowed(manager, texts);
     await this.photos.attachRecordPhotos(manager, userId, posts);
-    for (const { id } of posts) {
-      await this.alertDelivery.enqueueAlerts(manager, id);
-    }
     const rows = posts.map((post) => ({
       ...post,
       ...owner,
@@ -112,6 +109,7 @@ export class SharePostsService {
       status: 'open',
       actor: { type: 'resident', id: userId },
     });
+    await this.alertDelivery.enqueueAlerts(manager, postIds);
   }
 
   /** A field that `changes` leaves out keeps its value. */
@@ -137,35 +135,34 @@ export class SharePostsService {
     });
   }
 
-  /** Moves the end of an open or reserved post. A post in another status is not changed. */
+  /** Moves the end of the posts among `ids` that are open or reserved. */
   async changeAvailableUntil(
     manager: EntityManager,
-    id: string,
+    ids: string[],
     availableUntil: Date,
   ): Promise<void> {
-    const post = await this.shareStatus.lockPost(manager, id);
-    if (isActivePost(post, this.clock.now())) {
+    const posts = await this.lockActivePosts(manager, ids);
+    if (posts.length > 0) {
       this.assertAvailableUntil(availableUntil);
-      await manager.update(SharePostEntity, id, { availableUntil });
-      this.realtime.publishChange(manager, [post.userId], {
-        recordType: 'share_post',
-        recordId: id,
-      });
+      await manager.update(
+        SharePostEntity,
+        posts.map((post) => post.id),
+        { availableUntil },
+      );
+      const ownerIds = posts.map((post) => post.userId);
+      this.realtime.publishChange(manager, ownerIds, { recordType: 'share_post', recordId: null });
     }
   }
 
-  /** Deletes an open or reserved post and notifies its pickers. A post in another status is not changed. */
-  async withdrawPost(manager: EntityManager, id: string, actor: Actor): Promise<void> {
-    const post = await this.shareStatus.lockPost(manager, id);
-    if (isActivePost(post, this.clock.now())) {
-      await this.shareStatus.deletePost(manager, post, actor);
-    }
+  /** Deletes the posts among `ids` that are open or reserved, and notifies their pickers. */
+  async withdrawPosts(manager: EntityManager, ids: string[], actor: Actor): Promise<void> {
+    await this.shareStatus.deletePosts(manager, await this.lockActivePosts(manager, ids), actor);
   }
 
   deletePost(userId: string, id: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       const post = await this.lockOwnPost(manager, userId, id);
-      await this.shareStatus.deletePost(manager, post, { type: 'resident', id: userId });
+      await this.shareStatus.deletePosts(manager, [post], { type: 'resident', id: userId });
     });
   }
 
@@ -180,10 +177,20 @@ export class SharePostsService {
     if (post.status === 'deleted') {
       return;
     }
-    await this.shareStatus.deletePost(manager, post, { type: 'operator', id: operatorId }, reason);
+    await this.shareStatus.deletePosts(
+      manager,
+      [post],
+      { type: 'operator', id: operatorId },
+      reason,
+    );
     await this.notifications.notifyUsers(manager, [
       buildPostNotification('share_post_removed', post.userId, post),
     ]);
+  }
+
+  private async lockActivePosts(manager: EntityManager, ids: string[]): Promise<SharePostEntity[]> {
+    const posts = await this.shareStatus.lockPosts(manager, { id: Any(ids) });
+    return posts.filter((post) => isActivePost(post, this.clock.now()));
   }
 
   private async lockOwnPost(

@@ -1,10 +1,9 @@
 import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
 import { type DeclineReason, type SharePostStatus } from '@holgabun/contracts/share/share-rules';
 import { Injectable } from '@nestjs/common';
-import { Any, type EntityManager } from 'typeorm';
+import { Any, type EntityManager, type FindOptionsWhere } from 'typeorm';
 import { ChatThreadsService } from '../../messaging/chat/chat-threads.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { lockRecord } from '../../platform/database/locks.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
@@ -50,14 +49,31 @@ export class ShareStatusService {
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
-  /** Locks the post and applies a passed deadline, so that the caller reads the current status. */
+  /** Locks the posts and applies passed deadlines, so that the caller reads the current statuses. */
+  async lockPosts(
+    manager: EntityManager,
+    where: FindOptionsWhere<SharePostEntity>,
+  ): Promise<SharePostEntity[]> {
+    const posts = await manager.find(SharePostEntity, {
+      where,
+      order: { id: 'ASC' },
+      lock: { mode: 'for_no_key_update' },
+    });
+    for (const post of posts) {
+      const status = getCurrentPostStatus(post, this.clock.now());
+      if (status !== post.status && status === 'expired') {
+        await this.expirePosts(manager, [post]);
+      } else if (status !== post.status && status === 'picked_up') {
+        await this.completePickups(manager, [post], SYSTEM_ACTOR);
+      }
+    }
+    return posts;
+  }
+
   async lockPost(manager: EntityManager, id: string): Promise<SharePostEntity> {
-    const post = await lockRecord(manager, SharePostEntity, { id }, 'share post');
-    const status = getCurrentPostStatus(post, this.clock.now());
-    if (status !== post.status && status === 'expired') {
-      await this.expirePosts(manager, [post]);
-    } else if (status !== post.status && status === 'picked_up') {
-      await this.completePickups(manager, [post], SYSTEM_ACTOR);
+    const [post] = await this.lockPosts(manager, { id });
+    if (!post) {
+      throw new NotFoundError('share post', id);
     }
     return post;
   }
@@ -169,19 +185,23 @@ export class ShareStatusService {
     );
   }
 
-  /** Ends the post's requests and detaches its photos. */
-  async deletePost(
+  /** Ends the requests for `posts` and detaches their photos. */
+  async deletePosts(
     manager: EntityManager,
-    post: SharePostEntity,
+    posts: SharePostEntity[],
     actor: Actor,
     reason?: string,
   ): Promise<void> {
-    const activeRequests = await this.findActiveRequests(manager, [post]);
-    await this.changePostStatus(manager, [post], { status: 'deleted', actor, reason });
+    if (posts.length === 0) {
+      return;
+    }
+    const postIds = getIds(posts);
+    const activeRequests = await this.findActiveRequests(manager, posts);
+    await this.changePostStatus(manager, posts, { status: 'deleted', actor, reason });
     await this.declineRequests(manager, activeRequests, 'post_deleted', actor);
-    await this.chatThreads.updateSubject(manager, post.id, { coverPhotoId: null });
-    await manager.update(SharePostEntity, post.id, { photoIds: [] });
-    await this.photos.detachPhotos(manager, [post.id]);
+    await this.chatThreads.removeCoverPhotos(manager, postIds);
+    await manager.update(SharePostEntity, { id: Any(postIds) }, { photoIds: [] });
+    await this.photos.detachPhotos(manager, postIds);
   }
 
   /** A change by the system is dated at the post's deadline, not at the time that a job ran. */

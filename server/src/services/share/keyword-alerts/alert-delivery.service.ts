@@ -23,9 +23,9 @@ import { KeywordAlertEntity } from './keyword-alert.entity.ts';
 
 const MAX_RADIUS_METERS = Math.max(...FEED_RADII_KM) * METERS_PER_KILOMETER;
 
-const SEND_KEYWORD_ALERTS_JOB: QueuedJob<{ postId: string }> = {
+const SEND_KEYWORD_ALERTS_JOB: QueuedJob<{ postIds: string[] }> = {
   name: 'send_keyword_alerts',
-  payloadSchema: z.object({ postId: idSchema }),
+  payloadSchema: z.object({ postIds: z.array(idSchema) }),
 };
 
 /** Notifies the users whose keyword alerts match a new post. */
@@ -42,11 +42,15 @@ export class AlertDeliveryService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.registerQueuedJob(SEND_KEYWORD_ALERTS_JOB, ({ postId }) => this.sendAlerts(postId));
+    this.jobs.registerQueuedJob(SEND_KEYWORD_ALERTS_JOB, async ({ postIds }) => {
+      for (const postId of postIds) {
+        await this.sendAlerts(postId);
+      }
+    });
   }
 
-  enqueueAlerts(manager: EntityManager, postId: string): Promise<void> {
-    return this.jobs.enqueueJob(manager, SEND_KEYWORD_ALERTS_JOB, { postId });
+  enqueueAlerts(manager: EntityManager, postIds: string[]): Promise<void> {
+    return this.jobs.enqueueJob(manager, SEND_KEYWORD_ALERTS_JOB, { postIds });
   }
 
   /** A user gets one notification for a post, however many of their keywords match. */
