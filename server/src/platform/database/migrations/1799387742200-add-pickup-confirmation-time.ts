@@ -1,6 +1,6 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
 
-export class AddPickupConfirmationTime1799387732723 implements MigrationInterface {
+export class AddPickupConfirmationTime1799387742200 implements MigrationInterface {
   async up(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
       ALTER TABLE pickup_requests ADD "confirmedAt" timestamptz;
