@@ -12,6 +12,10 @@ function createFileTooLargeError(maxBytes: number): ApiError {
 }
 
 async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
+  // The parser would wait forever for a connection that closed while the request was queued.
+  if (request.raw.destroyed) {
+    throw new Error('the connection is closed');
+  }
   const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
   if (part?.fieldname !== 'file') {
     throw new Error('the field is missing');

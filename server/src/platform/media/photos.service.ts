@@ -11,11 +11,11 @@ import { Config } from '../config/config.ts';
 import { UrlSigner } from '../crypto/url-signer.service.ts';
 import { processInBatches } from '../database/batches.ts';
 import { streamRows } from '../database/row-stream.ts';
+import { AccountQueues } from '../http/account-queues.ts';
 import { FieldRuleError, NotFoundError } from '../http/api-error.ts';
 import { createIdempotentRecord } from '../http/idempotency.ts';
 import { JobsService } from '../queue/jobs.service.ts';
 import { QuotasService } from '../quotas/quotas.service.ts';
-import { AccountQueues } from './account-queues.ts';
 import { convertToJpeg } from './images.ts';
 import { MediaStorage } from './media-storage.service.ts';
 import type { PersonalDataProvider } from '../personal-data-provider.ts';
@@ -25,7 +25,6 @@ import { getPhotoMediaKey, getPhotoPath, type PhotoVariant } from './photo-files
 import type { PhotoRow } from './photo-sources.ts';
 
 const THUMBNAIL_LONG_EDGE_PX = 400;
-const MAX_WAITING_UPLOAD_COUNT = 60;
 const UNATTACHED_PHOTO_LIFETIME_MS = 7 * DAY_MS;
 // A URL stays the same for one period, so that the phone can cache the image, and is valid for one more.
 const URL_PERIOD_MS = 7 * DAY_MS;
@@ -37,7 +36,7 @@ export function selectPhotos(photosById: Map<string, Photo>, photoIds: string[])
 
 @Injectable()
 export class PhotosService implements OnModuleInit, PersonalDataProvider {
-  private readonly uploadQueues = new AccountQueues(MAX_WAITING_UPLOAD_COUNT);
+  private readonly conversionQueues = new AccountQueues(1);
 
   constructor(
     private readonly dataSource: DataSource,
@@ -59,7 +58,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
 
   async createPhoto(ownerId: string, id: string, bytes: Buffer): Promise<UploadedPhoto> {
     const photo = await createIdempotentRecord(
-      () => this.uploadQueues.runTask(ownerId, () => this.storePhoto(ownerId, id, bytes)),
+      () => this.conversionQueues.runTask(ownerId, () => this.storePhoto(ownerId, id, bytes)),
       () => this.dataSource.manager.findOneBy(PhotoEntity, { id }),
     );
     return { ...this.toPhoto(photo), ownerId, createdAt: photo.createdAt.toISOString() };

@@ -1,25 +1,18 @@
 import PQueue from 'p-queue';
-import { ApiError } from '../http/api-error.ts';
 
-/** Runs each account's tasks one at a time, so that one account cannot fill a shared queue. */
+/** Limits how many of each account's tasks run at once, so that one account cannot fill a shared queue. */
 export class AccountQueues {
   private readonly queuesByAccount = new Map<string, PQueue>();
 
-  constructor(private readonly maxWaitingTaskCount: number) {}
+  constructor(private readonly concurrency: number) {}
 
   runTask<Result>(accountId: string, task: () => Promise<Result>): Promise<Result> {
     const queue = this.queuesByAccount.get(accountId) ?? this.createQueue(accountId);
-    if (queue.size >= this.maxWaitingTaskCount) {
-      throw new ApiError(
-        'RATE_LIMITED',
-        `at most ${this.maxWaitingTaskCount} uploads of one account can wait`,
-      );
-    }
     return queue.add(task, { throwOnTimeout: true });
   }
 
   private createQueue(accountId: string): PQueue {
-    const queue = new PQueue({ concurrency: 1 });
+    const queue = new PQueue({ concurrency: this.concurrency });
     queue.on('idle', () => this.queuesByAccount.delete(accountId));
     this.queuesByAccount.set(accountId, queue);
     return queue;
