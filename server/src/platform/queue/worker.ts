@@ -6,17 +6,9 @@ import { workerLogger } from '../logging/worker-logger.ts';
 
 const RESTART_DELAY_MS = 1000;
 
-export const WORKER_PRESET = {
-  worker: {
-    // With these two settings, a connection that drops while a job's result is saved stops the
-    // worker. Without them it is an unhandled rejection, which ends the process.
-    completeJobBatchDelay: 50,
-    failJobBatchDelay: 50,
-    // Every new job wakes every pool, so without a delay each job costs a statement in each of them.
-    // `ttl` keeps a waiting job's lock younger than the limit of `unlockAbandonedJobs`.
-    localQueue: { size: 8, ttl: 5000, refetchDelay: { durationMs: 100, threshold: 7 } },
-  },
-};
+// With these settings, a connection that drops while a job's result is saved stops the worker.
+// Without them it is an unhandled rejection, which ends the process.
+export const WORKER_PRESET = { worker: { completeJobBatchDelay: 50, failJobBatchDelay: 50 } };
 
 /** Runs graphile-worker, and restarts it after a database error, with the jobs that it held unlocked. */
 export async function runWorkerUntilAborted(
