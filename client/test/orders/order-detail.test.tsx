@@ -116,6 +116,25 @@ describe('changing a paid order', () => {
     ).toBeOnTheScreen();
   });
 
+  it('restores an unsaved change after a restart', async () => {
+    await pressControl('쇼파 3인용 늘리기');
+    device.confirmAction.mockResolvedValue(false);
+
+    await restartApp(`/orders/${order.id}/amend`);
+
+    expect(await screen.findByLabelText('7,000원 결제하기')).toBeOnTheScreen();
+  });
+
+  it('discards an unsaved change once the order has other lines', async () => {
+    await pressControl('쇼파 3인용 늘리기');
+    const items = [{ feeItemId: order.items[0].feeItemId, qty: 3 }];
+    const { id } = await resident.api.post(`/orders/${order.id}/amendments`, { items });
+
+    await resident.api.post('/payments', { orderRef: id, amountKrw: 14_000 });
+
+    expect(await screen.findByLabelText('쇼파 3인용 3')).toBeOnTheScreen();
+  });
+
   it('applies an increase when a declined payment is retried from the order', async () => {
     await setPaymentOutcomes({ paymentOutcome: 'failed' });
     await pressControl('쇼파 3인용 늘리기');
