@@ -3,9 +3,13 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import fastifyStatic from '@fastify/static';
 import createFastify from 'fastify';
-import type { LocalServer } from './server-process';
 
 const PREVIEW_DIRECTORY = path.resolve(__dirname, '..');
+
+interface PreviewServer {
+  url: string;
+  stop(): Promise<void>;
+}
 
 /** A development export, since a release build refuses an http API. */
 async function exportPreview(apiUrl: string): Promise<void> {
@@ -17,7 +21,7 @@ async function exportPreview(apiUrl: string): Promise<void> {
 }
 
 /** Serves an export of the browser preview on loopback. Expo's dev server would advertise itself on the LAN. */
-export async function startPreviewServer(apiUrl: string): Promise<LocalServer> {
+export async function startPreviewServer(apiUrl: string): Promise<PreviewServer> {
   await exportPreview(apiUrl);
   const server = createFastify({ forceCloseConnections: true });
   await server.register(fastifyStatic, { root: path.join(PREVIEW_DIRECTORY, 'dist') });

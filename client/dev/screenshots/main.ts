@@ -3,7 +3,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { findChromium } from '../local-servers/chromium';
 import { startPreviewServer } from '../local-servers/preview-server';
-import { startTemporaryApi } from '../local-servers/temporary-api';
+import { startTemporaryApis } from '../local-servers/temporary-apis';
 import { parseOptions } from './options';
 import { runScenario, type ScenarioContext } from './run-scenario';
 import type { Scenario } from './scenario';
@@ -48,14 +48,15 @@ async function captureScreenshots(): Promise<void> {
   const { namePrefixes, variants } = parseOptions();
   const scenarios = await loadScenarios(namePrefixes);
   const browser = await chromium.launch({ executablePath: findChromium() });
-  const api = await startTemporaryApi();
+  const apis = await startTemporaryApis(1);
+  const [apiUrl] = apis.urls;
   try {
-    const preview = await startPreviewServer(api.url);
+    const preview = await startPreviewServer(apiUrl);
     for (const variant of variants) {
       const outputDirectory = path.join(OUTPUT_DIRECTORY, variant.name);
       await runScenarios(scenarios, {
         browser,
-        apiUrl: api.url,
+        apiUrl,
         previewUrl: preview.url,
         outputDirectory,
         variant,
@@ -63,7 +64,7 @@ async function captureScreenshots(): Promise<void> {
     }
     await preview.stop();
   } finally {
-    await Promise.all([api.stop(), browser.close()]);
+    await Promise.all([apis.stop(), browser.close()]);
   }
 }
 
