@@ -1,13 +1,12 @@
-import type { LocalServer } from '../../dev/local-servers/server-process';
-import { startTemporaryApi } from '../../dev/local-servers/temporary-api';
+import { startTemporaryApis, type TemporaryApis } from '../../dev/local-servers/temporary-apis';
 
 declare global {
-  var testApis: LocalServer[];
+  var testApis: TemporaryApis;
 }
 
 export default async function startTestApis({ maxWorkers }: { maxWorkers: number }) {
-  globalThis.testApis = await Promise.all(Array.from({ length: maxWorkers }, startTemporaryApi));
-  for (const [index, { url }] of globalThis.testApis.entries()) {
+  globalThis.testApis = await startTemporaryApis(maxWorkers);
+  for (const [index, url] of globalThis.testApis.urls.entries()) {
     process.env[`TEST_API_URL_${index + 1}`] = url;
   }
 }

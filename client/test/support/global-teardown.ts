@@ -1,3 +1,3 @@
 export default async function stopTestApis() {
-  await Promise.all(globalThis.testApis.map((api) => api.stop()));
+  await globalThis.testApis.stop();
 }
