@@ -285,6 +285,7 @@ export const clothesPickupStatuses: typeof korean.clothesPickupStatuses = {
   released: 'Partner released',
   rescheduled: 'Date changed',
   weight_corrected: 'Weight corrected',
+  transfer_voided: 'Payment record withdrawn',
 };
 
 export const donationStatuses: typeof korean.donationStatuses = {

@@ -274,6 +274,7 @@ export const clothesPickupStatuses = {
   released: '배정 취소',
   rescheduled: '날짜 변경',
   weight_corrected: '무게 정정',
+  transfer_voided: '입금 기록 취소',
 };
 
 export const donationStatuses = {
