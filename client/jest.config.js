@@ -1,13 +1,16 @@
 const { availableParallelism } = require('node:os');
 
-const MAX_WORKER_COUNT = 4;
+const MAX_WORKER_COUNT = 3;
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
+// Only Babel parses React Native's Flow syntax, and the picker needs `const` compiled to `var`.
+const BABEL_SCRIPT_PATTERN = '/node_modules/(@?react-native|@react-native-picker)/.+\\.js$';
+const BABEL_PRESET = ['babel-preset-expo', { jsxImportSource: 'nativewind', reanimated: false }];
 
 // Jest's workers inherit these. The phone is in another time zone than Seoul and the API.
 process.env.TZ = 'Europe/London';
 // Without this, jest-expo replaces `fetch` with a mock that returns no body.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
-// Babel and React allocate many short-lived objects. A larger young generation collects less often.
+// React allocates many short-lived objects. A larger young generation collects less often.
 process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
 
 function createProject(platform) {
@@ -18,22 +21,31 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    // These tables over every list and form test mechanisms that do not depend on the platform.
-    testPathIgnorePatterns: platform === 'android' ? ['/test/(api|forms|localization)/'] : [],
     transform: {
+      [BABEL_SCRIPT_PATTERN]: [
+        'babel-jest',
+        { caller: { ...caller, engine: 'hermes' }, configFile: false, presets: [BABEL_PRESET] },
+      ],
       ...preset.transform,
-      // Compiles as for the release bundles, which takes fewer Babel plugins than the default.
-      [SCRIPT_PATTERN]: ['babel-jest', { caller: { ...caller, engine: 'hermes' } }],
+      // A fresh clone compiles 2,000 files, and Sucrase is many times faster than Babel.
+      [SCRIPT_PATTERN]: [
+        '@sucrase/jest-plugin',
+        { jsxRuntime: 'automatic', jsxImportSource: 'nativewind', production: true },
+      ],
       '\\.topojson$': '<rootDir>/test/support/asset-transformer.js',
     },
+    globals: { TEST_PLATFORM: platform },
     // React reads these for each element, and a global lookup is slow in Jest's sandbox.
     sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    clearMocks: true,
     setupFiles: [
+      '<rootDir>/test/support/environment-variables.ts',
+      '<rootDir>/test/support/element-stack-traces.ts',
       ...preset.setupFiles,
+      '<rootDir>/test/support/jest-overhead.ts',
       '<rootDir>/test/support/hermes-globals.ts',
       '<rootDir>/test/support/native-mocks.ts',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/test-lifecycle.ts'],
   };
 }
 

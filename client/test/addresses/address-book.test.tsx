@@ -1,17 +1,20 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addItem, goToPutOutStep } from '../orders/form-steps';
 import {
+  BUNDANG_ADDRESS,
   createResident,
   createUser,
   device,
+  GANGNAM_ADDRESS,
   getPathname,
   moveClock,
   pressControl,
   renderApp,
   restartApp,
+  SEJONG_ADDRESS,
   typeText,
+  waitForPathname,
 } from '../support';
-import { BUNDANG_ADDRESS, GANGNAM_ADDRESS, SEJONG_ADDRESS } from '../support/addresses';
-import { addItem, goToPutOutStep } from '../orders/form-steps';
 
 async function chooseSearchResult(query: string, roadAddress: string) {
   await typeText('주소 검색', query);
@@ -136,7 +139,7 @@ it('leads from a form to the editor of an address without a number', async () =>
   await typeText('도로명 또는 지번 주소', '서울 강남구 역삼동 737');
   await pressControl('저장');
 
-  await waitFor(() => expect(getPathname()).toBe('/construction-reports/new'));
+  await waitForPathname('/construction-reports/new');
   expect(screen.queryByLabelText('주소 마저 입력하기')).not.toBeOnTheScreen();
 });
 

@@ -1,9 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillRequestUntilDate } from '../carry-out/form-steps';
 import { bookClothesPickup, movePickupToToday } from '../clothes/fixtures';
+import { fillClothesForm, fillPickupStep } from '../clothes/form-steps';
+import { enterWorkPeriod } from '../construction/form-steps';
 import { RESERVATION_NO_PATTERN } from '../orders/fixtures';
 import { addItem, goToReviewStep } from '../orders/form-steps';
 import { createBuyer } from '../sales/fixtures';
+import { fillListingForm } from '../sales/form-steps';
 import { createNeighbor, createPost } from '../share/fixtures';
 import {
   createResident,
@@ -21,10 +24,10 @@ import {
   pressControl,
   renderApp,
   restartApp,
-  selectOption,
   setApiReachable,
   typeText,
   waitForIdleNetwork,
+  waitForPathname,
 } from '../support';
 
 const CONNECTION_ERROR = '서버에 연결할 수 없어요. 인터넷 연결을 확인해 주세요.';
@@ -32,17 +35,6 @@ const CONNECTION_ERROR = '서버에 연결할 수 없어요. 인터넷 연결을
 async function fillPostForm() {
   await typeText('제목', '원목 의자');
   await screen.findByText(/테헤란로 152/);
-}
-
-async function fillPickupStep() {
-  await pressControl('다음');
-  await screen.findByText(/테헤란로 152/);
-  await pickDate('수거일', PICKUP_DATE);
-}
-
-async function fillClothesForm() {
-  await typeText('예상 무게', '15');
-  await fillPickupStep();
 }
 
 /** Each form is at `<path>/new`, and posts to `path`. */
@@ -87,16 +79,7 @@ const FORM_CASES = [
   },
   {
     path: '/sale-listings',
-    async fillForm() {
-      await selectOption('품목', '건조기');
-      await typeText('사용 기간', '4');
-      await pressControl('다음');
-      await pressControl('앨범에서 고르기');
-      await screen.findByLabelText('사진 1 삭제');
-      await pressControl(/^B급/);
-      await pressControl('다음');
-      await screen.findByText(/테헤란로 152/);
-    },
+    fillForm: fillListingForm,
     submitLabel: '입찰 받기',
     savedText: '아직 입찰이 없어요',
   },
@@ -114,9 +97,7 @@ const FORM_CASES = [
     path: '/construction-reports',
     async fillForm() {
       await screen.findByText('우리 집');
-      await pickDate('공사 시작일', getDateFromToday(3));
-      await pickDate('공사 종료일', getDateFromToday(7));
-      await pressControl('다음');
+      await enterWorkPeriod(3, 7);
       await pressControl('목재');
       await typeText('예상 배출량', '300');
       await pressControl('다음');
@@ -277,7 +258,7 @@ it.each(['8', '9'])(
     await typeText('실제 무게', weight);
     await pressControl('무게 확정');
 
-    await waitFor(() => expect(getPathname()).toBe(`/partner${path}`));
+    await waitForPathname(`/partner${path}`);
     expect(await screen.findAllByText('2,400원')).not.toHaveLength(0);
   },
 );
@@ -289,7 +270,7 @@ it('reports the deletion of the account', async () => {
 
   await pressControl('탈퇴하기');
 
-  await waitFor(() => expect(getPathname()).toBe('/sign-in'));
+  await waitForPathname('/sign-in');
   await waitForIdleNetwork();
   expect(await screen.findByText('탈퇴가 끝났어요. 그동안 고마웠어요.')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { loadQueryClient } from '../../src/api/query-cache';
 import { getQueryCacheKey } from '../../src/config/storage-keys';
 import { createClosableStorage } from '../../src/store/account-store';
+import '../support/test-lifecycle';
 
 /** Caches a text of each length, oldest first, and returns the keys that a restart restores. */
 async function listRestoredKeys(lengthsByKey: Record<string, number>) {

@@ -1,7 +1,6 @@
 import { ACTIVITY_RECORD_TYPES, type RecordType } from '@holgabun/contracts/common/records';
 import { JOB_RECORD_TYPES } from '@holgabun/contracts/partners/job-board';
 import { screen, waitFor } from '@testing-library/react-native';
-import { useServerClock } from '../../src/store/server-time';
 import {
   createBookedAssignment,
   createOpenRequest,
@@ -9,6 +8,7 @@ import {
   START_INSTANT,
 } from '../carry-out/fixtures';
 import { bookClothesPickup } from '../clothes/fixtures';
+import { createReport } from '../construction/fixtures';
 import { createPaidPlan } from '../disposal-plans/fixtures';
 import { createPaidOrder, createUnpaidOrder, RESERVATION_NO_PATTERN } from '../orders/fixtures';
 import { createAcceptedListing, createBuyer, createListing } from '../sales/fixtures';
@@ -21,9 +21,9 @@ import {
 } from '../share/fixtures';
 import {
   createResident,
-  getDateFromToday,
   goOffline,
   moveClock,
+  moveServerAndAppClocks,
   openUrl,
   PICKUP_DATE,
   pressControl,
@@ -158,17 +158,9 @@ const RECORD_CASES: RecordCase[] = [
     recordType: 'construction_report',
     async createRecord() {
       const account = await createResident();
-      const { id } = await account.api.post('/construction-reports', {
-        addressId: account.address.id,
-        startDate: getDateFromToday(3),
-        endDate: getDateFromToday(7),
-        wasteTypes: ['wood'],
-        weightKg: 300,
-        transportMethod: 'special_bags',
-      });
-      return { account, id };
+      return { account, id: (await createReport(account)).id };
     },
-    detailText: /300kg/,
+    detailText: /420kg/,
     listUrl: '/activity',
     rowLabel: /^공사장 폐기물, /,
   },
@@ -220,7 +212,7 @@ it('has a case for each type of record that can be active', () => {
 });
 
 describe.each(RECORD_CASES)('$recordType', (recordCase) => {
-  const { recordType, createRecord, detailText, listUrl, listFilter, rowLabel } = recordCase;
+  const { createRecord, detailText, listUrl, listFilter, rowLabel } = recordCase;
 
   it('opens offline from its list, although neither was visited', async () => {
     await openHome((await createRecord()).account);
@@ -316,8 +308,7 @@ describe('online', () => {
     await openHome(account);
     await screen.findByText('쇼파');
 
-    await moveClock(deadlineAt);
-    useServerClock.setState({ offsetMs: Date.parse(deadlineAt) - Date.now() });
+    await moveServerAndAppClocks(deadlineAt);
 
     await waitForTextCount('쇼파', 0);
   });

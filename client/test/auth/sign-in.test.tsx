@@ -16,6 +16,7 @@ import {
   restartApp,
   selectOption,
   typeText,
+  waitForPathname,
 } from '../support';
 import { requestCode, signIn } from './form-steps';
 
@@ -134,7 +135,7 @@ it('opens a link that arrived before sign-in', async () => {
 
   await signIn(user.phone);
 
-  await waitFor(() => expect(getPathname()).toBe('/settings/profile'));
+  await waitForPathname('/settings/profile');
 });
 
 it('keeps the query string of a link that arrived before sign-in', async () => {

@@ -17,7 +17,7 @@ it.each([
   ['ko', '혼자 내놓기 무거우신가요?', '쇼파 × 1 (3인용)'],
   ['en', 'Too heavy to move?', '쇼파 × 1 (3인용 · Sofa)'],
 ] as const)(
-  "takes a sticker order's sizes and quantities in %s",
+  "prefills a sticker order's sizes and quantities in %s",
   async (language, label, expectedItems) => {
     const account = await createResident();
     const order = await createPaidOrder(account);
@@ -29,7 +29,7 @@ it.each([
   },
 );
 
-it('takes the floor of the latest request for the same address', async () => {
+it('prefills the floor of the latest request for the same address', async () => {
   await moveClock(START_INSTANT);
   await renderApp({ account: await createResident(JEJU_ADDRESS), url: '/carry-out/new' });
   await fillRequestUntilDate();

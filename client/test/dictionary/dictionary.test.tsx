@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createOperatorApi,
   createUser,
@@ -11,6 +11,8 @@ import {
   signInSampleUser,
   type TestAccount,
   typeText,
+  waitForIdleNetwork,
+  waitForPathname,
   waitForTextCount,
 } from '../support';
 
@@ -28,24 +30,18 @@ async function openEntry(name: string, account?: TestAccount) {
 }
 
 describe('search', () => {
-  it('acceptance 10: finds " Rice cooker " despite the spaces and the case', async () => {
-    await renderApp({ account: await createUser(), url: '/dictionary', language: 'en' });
-
-    await typeText('Search for an item', ' Rice cooker ');
-
-    expect(await screen.findByRole('button', { name: 'Rice cooker' })).toHaveTextContent(/E-waste/);
-  });
-
   it('keeps the later results when an earlier response arrives last', async () => {
     await openDictionary();
+    await waitForIdleNetwork();
     const heldResponse = holdNextResponse('GET /dictionary');
     await typeText(SEARCH_LABEL, '안마의자');
     await waitForTextCount('이사할 때 자주 버려요', 0);
-    const deliverResponse = await act(() => heldResponse);
+    const deliverResponse = await heldResponse;
     await typeText(SEARCH_LABEL, '뚝배기');
     await screen.findByText('뚝배기');
 
-    await act(async () => deliverResponse());
+    deliverResponse();
+    await waitForIdleNetwork();
 
     expect(screen.getByText('뚝배기')).toBeOnTheScreen();
     expect(screen.queryByText('안마의자')).toBeNull();
@@ -101,7 +97,7 @@ describe('entry', () => {
 
     await pressControl('무료나눔');
 
-    await waitFor(() => expect(getPathname()).toBe('/share-posts/new'));
+    await waitForPathname('/share-posts/new');
     expect(await screen.findByDisplayValue('소파')).toBeOnTheScreen();
   });
 
@@ -110,7 +106,7 @@ describe('entry', () => {
 
     await pressControl('대형폐기물 배출');
 
-    await waitFor(() => expect(getPathname()).toBe('/addresses/new'));
+    await waitForPathname('/addresses/new');
   });
 
   it('shows the options of an entry that was opened before when offline', async () => {

@@ -1,13 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   createResident,
-  getPathname,
   pickDate,
   PICKUP_DATE,
   pressControl,
   renderApp,
   restartApp,
   type TestAccount,
+  waitForPathname,
 } from '../support';
 
 async function findEntryPath({ api }: TestAccount, name: string) {
@@ -63,7 +63,7 @@ it.each([
 
   await pressControl(optionLabel);
 
-  await waitFor(() => expect(getPathname()).toBe(expectedPath));
+  await waitForPathname(expectedPath);
 });
 
 it('adds a second item to the unfinished order', async () => {

@@ -68,7 +68,7 @@ it('stores neither the tax ID nor the legal name on the phone', async () => {
   expect(storageBeforeBooking + (await readDeviceStorage())).not.toMatch(/9001012234567|남궁하늘/);
 });
 
-it('lets a donor without a tax ID go on without a receipt', async () => {
+it('lets a donor without a tax ID book without a receipt', async () => {
   await openReceiptPrompt();
 
   await pressControl('영수증 없이 예약');

@@ -2,14 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { StepIndicator } from '../../src/components/ui';
 import { getAccountValuesKey } from '../../src/config/storage-keys';
-import {
-  createResident,
-  device,
-  getPathname,
-  pressControl,
-  renderApp,
-  type TestAccount,
-} from '../support';
+import { createResident, device, pressControl, renderApp, type TestAccount } from '../support';
 import type { CreationForm } from './form-cases';
 
 export function writeAccountValues({ user }: TestAccount, state: object) {
@@ -36,10 +29,6 @@ export async function goToStep(stepIndex: number) {
       expect(screen.UNSAFE_getByType(StepIndicator).props.currentIndex).toBe(index),
     );
   }
-}
-
-export function waitForPathname(pathname: string) {
-  return waitFor(() => expect(getPathname()).toBe(pathname));
 }
 
 export function listConfirmationTitles() {

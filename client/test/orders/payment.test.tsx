@@ -14,10 +14,6 @@ import {
 import { createUnpaidOrder, ORDER_INSTANT, RESERVATION_NO_PATTERN } from './fixtures';
 import { addItem, goToReviewStep } from './form-steps';
 
-jest.mock('expo-web-browser', () => ({
-  openAuthSessionAsync: jest.fn(async () => ({ type: 'success' })),
-}));
-
 beforeEach(() => moveClock(ORDER_INSTANT));
 
 it('pays on a retry after the gateway declines', async () => {

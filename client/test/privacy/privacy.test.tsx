@@ -11,6 +11,7 @@ import {
   readDeviceStorage,
   renderApp,
   typeText,
+  waitForIdleNetwork,
 } from '../support';
 
 async function confirmDeletion() {
@@ -101,6 +102,8 @@ it('keeps the account when the dialog is declined', async () => {
   await renderApp({ account, url: '/settings/delete-account' });
 
   await confirmDeletion();
+  await waitFor(() => expect(device.confirmAction).toHaveBeenCalled());
+  await waitForIdleNetwork();
 
   expect(await account.api.get('/me')).toMatchObject({ deletionRequestedAt: null });
 });

@@ -11,7 +11,8 @@ import {
   setApiReachable,
   typeText,
 } from '../support';
-import { createReservation, waitForUpload } from './fixtures';
+import { createReservation } from './fixtures';
+import { waitForUpload } from './form-steps';
 
 async function openChat() {
   const fixture = await createReservation();

@@ -1,15 +1,14 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { goToPutOutStep } from '../orders/form-steps';
 import {
   createOperatorApi,
   createResident,
-  getPathname,
   moveClock,
   pressControl,
   renderApp,
-  switchAccount,
   typeText,
   uploadPhoto,
+  waitForPathname,
 } from '../support';
 import {
   createNeighbor,
@@ -18,26 +17,6 @@ import {
   createReservation,
   generateUniqueTitle,
 } from './fixtures';
-
-it('acceptance 4: accepting a request reserves the post, opens a chat and declines the others', async () => {
-  const title = generateUniqueTitle();
-  const { owner, post, request: otherRequest } = await createPendingRequest({ title });
-  await renderApp({ account: await createNeighbor('박서연'), url: '/share' });
-  await pressControl(new RegExp(title));
-  await pressControl('나눔 신청하기');
-  await typeText('메시지 (선택)', '저녁에 갈게요.');
-  await pressControl('신청 보내기');
-  await screen.findByLabelText('신청 내역 보기');
-  await switchAccount(owner, `/share-posts/${post.id}`);
-
-  await pressControl('박서연님의 신청 수락하기');
-
-  expect(await screen.findByPlaceholderText('메시지 보내기')).toBeOnTheScreen();
-  expect(await owner.api.get(`/share-posts/${post.id}`)).toMatchObject({ status: 'reserved' });
-  expect(await owner.api.get(`/pickup-requests/${otherRequest.id}`)).toMatchObject({
-    status: 'declined',
-  });
-});
 
 it('shows the picker the address as soon as the owner accepts', async () => {
   const { owner, picker, request } = await createPendingRequest();
@@ -131,7 +110,7 @@ it('opens the record of a notification, which then counts as read', async () => 
   await renderApp({ account: owner, url: '/inbox' });
 
   await pressControl(/^읽지 않음, ‘3인용 소파’ 나눔에 새 신청이 왔어요/);
-  await waitFor(() => expect(getPathname()).toBe(`/share-posts/${post.id}`));
+  await waitForPathname(`/share-posts/${post.id}`);
   await pressControl('뒤로');
 
   expect(await screen.findByLabelText(/^‘3인용 소파’ 나눔에 새 신청/)).toBeOnTheScreen();

@@ -47,10 +47,6 @@ export function getLatestSmsCode(phone: string) {
   return readSmsCode(devApi, phone);
 }
 
-export async function moveClock(now: string | Date) {
-  await devApi.put('/dev/clock', { now });
-}
-
 export async function runJobs() {
   await devApi.post('/dev/jobs/run');
 }
@@ -60,9 +56,4 @@ export async function setPaymentOutcomes(outcomes: {
   refundOutcome?: 'refunded' | 'failed';
 }) {
   await devApi.put('/dev/payment-gateway', outcomes);
-}
-
-export async function resetServer() {
-  await moveClock(new Date());
-  await setPaymentOutcomes({ paymentOutcome: 'paid', refundOutcome: 'refunded' });
 }

@@ -1,6 +1,9 @@
+import './test-lifecycle';
+
 export * from './accounts';
 export * from './addresses';
 export * from './api';
+export * from './clocks';
 export * from './dates';
 export { device } from './device';
 export * from './interactions';

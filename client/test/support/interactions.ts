@@ -14,14 +14,22 @@ type Control = ReturnType<typeof screen.getByLabelText>;
  * Waits until the control is enabled, and calls `action` in the same tick, before a response can
  * unmount it. Of several matches it takes the last, which an open sheet has.
  */
-function actOnControl(label: Label, action: (control: Control) => void) {
-  return waitFor(() => {
+async function actOnControl(label: Label, action: (control: Control) => void) {
+  const actionError = await waitFor(() => {
     // `getAllByLabelText` would print the whole tree on each failed attempt.
     const control = screen.queryAllByLabelText(label).at(-1);
     assert(control, `no control has the label ${label}`);
     expect(control).toBeEnabled();
-    action(control);
+    try {
+      action(control);
+    } catch (error) {
+      // `waitFor` would hide a thrown error and repeat the action.
+      return error;
+    }
   });
+  if (actionError) {
+    throw actionError;
+  }
 }
 
 /** Taps a button, a choice or a switch. */
@@ -68,7 +76,9 @@ export async function pickDate(label: string, date: string) {
   }
 }
 
-export function pressAndroidBack() {
+export async function pressAndroidBack() {
+  // Runs the pending effects, in which a screen subscribes to the button.
+  await act(async () => undefined);
   const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
   act(() => void [...backListeners].reverse().some((listener) => listener(event)));
 }

@@ -1,5 +1,3 @@
-process.env.EXPO_PUBLIC_API_URL = process.env[`TEST_API_URL_${process.env.JEST_WORKER_ID}`];
-
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -12,6 +10,10 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 // Only the keyboard controller, which is mocked above, animates with it.
 jest.mock('react-native-reanimated', () => ({}));
+
+jest.mock('expo-web-browser', () => ({
+  openAuthSessionAsync: jest.fn(async () => ({ type: 'success' })),
+}));
 
 jest.mock('expo-localization', () => {
   const locales = [{ languageCode: 'ko' }];

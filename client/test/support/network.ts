@@ -44,7 +44,7 @@ async function receiveResponse(request: Request, route: string) {
   return handleResponse ? handleResponse(response) : response;
 }
 
-let appClosure = waitForAbort(requestsController.signal);
+let requestsAborted = waitForAbort(requestsController.signal);
 
 globalThis.fetch = async (input, init) => {
   const request = new Request(input, init);
@@ -62,7 +62,7 @@ globalThis.fetch = async (input, init) => {
     return await Promise.race([
       receiveResponse(request, route),
       waitForAbort(request.signal),
-      appClosure,
+      requestsAborted,
     ]);
   } finally {
     pendingRequestCount -= 1;
@@ -92,9 +92,9 @@ export async function abortRequests() {
   const wasApiReachable = isApiReachable;
   isApiReachable = false;
   requestsController.abort();
-  await Promise.allSettled([appClosure, waitForEventLoop()]);
+  await Promise.allSettled([requestsAborted, waitForEventLoop()]);
   requestsController = new AbortController();
-  appClosure = waitForAbort(requestsController.signal);
+  requestsAborted = waitForAbort(requestsController.signal);
   isApiReachable = wasApiReachable;
 }
 

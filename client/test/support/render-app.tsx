@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { Session } from '@holgabun/contracts/identity/auth';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanupAsync, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router, usePathname } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
@@ -50,6 +50,10 @@ export async function renderApp({ account, url = '/', language }: RenderOptions 
 
 export function getPathname() {
   return currentPathname;
+}
+
+export function waitForPathname(pathname: string) {
+  return waitFor(() => expect(getPathname()).toBe(pathname));
 }
 
 export async function closeApp() {

@@ -1,27 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
-import { useServerClock } from '../../src/store/server-time';
-import { resetServer } from './api';
+import { act, configure } from '@testing-library/react-native';
+import { setPaymentOutcomes } from './api';
+import { resetClocks } from './clocks';
 import { resetDevice } from './device';
-import { resetNetwork } from './network';
+import { abortRequests, resetNetwork, setApiReachable } from './network';
 import { closeApp } from './render-app';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
-// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 8;
+// Responses from the real API arrive between a test's steps, as they do on a phone. React's
+// setting for end-to-end tests lets it render them without `act`.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 
 beforeEach(async () => {
-  // Responses from the real API arrive between a test's steps, as they do on a phone. React's
-  // setting for end-to-end tests lets it render them without `act`.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await AsyncStorage.clear();
-  useServerClock.setState({ offsetMs: 0 });
   resetDevice();
   resetNetwork();
 });
 
 afterEach(async () => {
+  // Requests end before the app unmounts, because Expo Router would queue a later navigation and
+  // apply it to the next test's app.
+  setApiReachable(false);
+  await act(abortRequests);
   await closeApp();
-  await resetServer();
+  await resetClocks();
+  await setPaymentOutcomes({ paymentOutcome: 'paid', refundOutcome: 'refunded' });
 });

@@ -1,16 +1,16 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { bookClothesPickup } from '../clothes/fixtures';
 import {
   createPartner,
   createResident,
   createUser,
-  getPathname,
   holdNextResponse,
   pressControl,
   renderApp,
   restartApp,
   setApiReachable,
   typeText,
+  waitForPathname,
 } from '../support';
 
 describe('Home', () => {
@@ -43,7 +43,7 @@ describe('Home', () => {
 
     await pressControl('우리 동네 무료나눔');
 
-    await waitFor(() => expect(getPathname()).toBe('/share'));
+    await waitForPathname('/share');
   });
 });
 
