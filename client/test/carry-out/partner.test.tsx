@@ -159,15 +159,23 @@ describe('a transferred settlement', () => {
     return { partner, id };
   }
 
-  it('opens from its notice through Earnings', async () => {
+  it('opens from its notice', async () => {
     const { partner } = await createSettlement();
     await renderApp({ account: partner, url: '/inbox' });
 
     await pressControl(/정산금 50,000원을 계좌로 보냈어요/);
-    await pressControl(/정산 내역/);
     await pressControl(/50,000원, 이체 완료/);
 
     expect(await screen.findByText('KB국민은행 ********7890')).toBeOnTheScreen();
+  });
+
+  it('is listed under Earnings', async () => {
+    const { partner } = await createSettlement();
+    await renderApp({ account: partner, url: '/partner/earnings' });
+
+    await pressControl(/정산 내역/);
+
+    expect(await screen.findByLabelText(/50,000원, 이체 완료/)).toBeOnTheScreen();
   });
 
   it('leads to a support ticket that can be sent', async () => {

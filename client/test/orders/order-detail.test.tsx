@@ -8,6 +8,7 @@ import {
   openUrl,
   pressControl,
   renderApp,
+  restartApp,
   setPaymentOutcomes,
 } from '../support';
 import { createPaidOrder, createUnpaidOrder } from './fixtures';
