@@ -2,13 +2,17 @@ import { z } from 'zod';
 import { idSchema, monthSchema } from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
 
-/** Only `unexplained` is an error. `other_month` is offset by a movement of the record in another month. */
+/**
+ * Only `unexplained` is an error. `other_month` is offset by a movement of the record in another
+ * month. After `retention_ended`, the record's payments or ledger entries may have been deleted.
+ */
 export const DIFFERENCE_CAUSES = [
   'unexplained',
   'job_not_completed',
   'refund_pending',
   'other_month',
   'adjustment',
+  'retention_ended',
 ] as const;
 export type DifferenceCause = (typeof DIFFERENCE_CAUSES)[number];
 

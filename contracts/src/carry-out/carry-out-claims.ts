@@ -11,6 +11,7 @@ import {
 } from '../common/fields.ts';
 import { photoSchema } from '../common/photos.ts';
 import { addDuration, HOUR_MS } from '../common/seoul-time.ts';
+import type { StatusTransitions } from '../common/status-history.ts';
 
 const DISPUTE_RESPONSE_PERIOD_MS = 48 * HOUR_MS;
 
@@ -20,6 +21,13 @@ export type ClaimType = (typeof CLAIM_TYPES)[number];
 
 export const CLAIM_STATUSES = ['pending', 'approved', 'rejected'] as const;
 export type ClaimStatus = (typeof CLAIM_STATUSES)[number];
+
+export const CLAIM_STATUS_TRANSITIONS: StatusTransitions<ClaimStatus> = {
+  pending: ['approved', 'rejected'],
+  approved: [],
+  // An operator reverses a wrong rejection.
+  rejected: ['pending'],
+};
 
 export const priceClaimRequestSchema = z.object({
   lowerPriceKrw: createIntegerSchema({ min: 1, max: MAX_QUOTE_KRW }),

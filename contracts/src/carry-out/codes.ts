@@ -23,6 +23,7 @@ export const CARRY_OUT_NOTIFICATION_TYPES = [
   'carry_out_refunded',
   'claim_approved',
   'claim_rejected',
+  'claim_reopened',
   'quote_booked',
   'quote_not_chosen',
   'carry_out_job_cancelled',

@@ -45,6 +45,11 @@ export const operatorClaimSchema = claimWithPhotosSchema.extend({
 });
 export type OperatorClaim = z.infer<typeof operatorClaimSchema>;
 
+export const operatorClaimDetailSchema = operatorClaimSchema.extend({
+  history: z.array(statusChangeSchema),
+});
+export type OperatorClaimDetail = z.infer<typeof operatorClaimDetailSchema>;
+
 export const approveClaimRequestSchema = z.object({
   /** For a dispute; defaults to all that is not yet refunded. A price claim always refunds the difference. */
   refundKrw: createIntegerSchema({ min: 1, max: MAX_QUOTE_KRW }).optional(),

@@ -121,11 +121,18 @@ describe('a date proposal', () => {
   });
 
   it('keeps the booked date when it is declined', async () => {
-    const { resident, partner, request } = await createDateProposal();
+    const { resident, request } = await createDateProposal();
 
     const response = await resident.apiClient.delete(`/carry-out/${request.id}/date-proposal`);
 
     expect(response.body).toMatchObject({ date: '2027-01-20', dateProposal: null });
+  });
+
+  it('notifies its author when it is declined', async () => {
+    const { resident, partner, request } = await createDateProposal();
+
+    await resident.apiClient.delete(`/carry-out/${request.id}/date-proposal`);
+
     expect(await listNotificationTypes(partner)).toContain('carry_out_date_declined');
   });
 

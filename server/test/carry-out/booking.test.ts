@@ -23,12 +23,12 @@ function listTransactions({ request }) {
 
 async function createPendingPayment() {
   const fixture = await createQuotedRequest(testContext);
-  const rivalQuote = await getSuccessBody(
+  const otherQuote = await getSuccessBody(
     postQuote(await createPartner(testContext), fixture.request, 50_000),
   );
   testContext.paymentGateway.setOutcomes({ paymentOutcome: 'slow' });
   await selectAndPay(fixture);
-  return { ...fixture, rivalQuote };
+  return { ...fixture, otherQuote };
 }
 
 async function resolvePayments(paymentOutcome) {
@@ -49,12 +49,12 @@ describe('booking', () => {
 
   it('notifies the other partners', async () => {
     const fixture = await createQuotedRequest(testContext);
-    const rival = await createPartner(testContext);
-    await postQuote(rival, fixture.request, 60_000);
+    const otherPartner = await createPartner(testContext);
+    await postQuote(otherPartner, fixture.request, 60_000);
 
     await selectAndPay(fixture);
 
-    expect(await listNotificationTypes(rival)).toEqual(['quote_not_chosen']);
+    expect(await listNotificationTypes(otherPartner)).toEqual(['quote_not_chosen']);
   });
 
   it('rejects a payment before a quote is chosen', async () => {
@@ -94,10 +94,10 @@ describe('booking', () => {
   });
 
   it('allows another quote after a failed payment', async () => {
-    const { resident, rivalQuote } = await createPendingPayment();
+    const { resident, otherQuote } = await createPendingPayment();
     await resolvePayments('failed');
 
-    const response = await resident.apiClient.post(`/quotes/${rivalQuote.id}/select`);
+    const response = await resident.apiClient.post(`/quotes/${otherQuote.id}/select`);
 
     expect(response.body.isChosen).toBe(true);
   });
@@ -105,9 +105,9 @@ describe('booking', () => {
 
 describe('while a payment is pending', () => {
   it('rejects a switch of quotes', async () => {
-    const { resident, rivalQuote } = await createPendingPayment();
+    const { resident, otherQuote } = await createPendingPayment();
 
-    const response = await resident.apiClient.post(`/quotes/${rivalQuote.id}/select`);
+    const response = await resident.apiClient.post(`/quotes/${otherQuote.id}/select`);
 
     expect(response.body.code).toBe('PAYMENT_IN_PROGRESS');
   });
@@ -122,10 +122,10 @@ describe('while a payment is pending', () => {
 
   it('books the quote that was paid for, despite a concurrent switch and edit', async () => {
     const fixture = await createPendingPayment();
-    const { resident, partner, quote, rivalQuote } = fixture;
+    const { resident, partner, quote, otherQuote } = fixture;
 
     await Promise.all([
-      resident.apiClient.post(`/quotes/${rivalQuote.id}/select`),
+      resident.apiClient.post(`/quotes/${otherQuote.id}/select`),
       partner.apiClient.put(`/quotes/${quote.id}`, { priceKrw: 80_000 }),
       resolvePayments('paid'),
     ]);

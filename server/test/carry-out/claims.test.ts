@@ -9,6 +9,7 @@ import {
   postAnsweredDispute,
   postDispute,
   postPriceClaim,
+  postResidentAction,
 } from '../support/carry-out.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { createTestContext, runDueJobs, TEST_START_INSTANT } from '../support/test-context.ts';
@@ -52,6 +53,41 @@ describe('lowest-price claim', () => {
       refundKrw: 0,
       claims: [{ status: 'rejected', rejectionReason: '품목이 달라요' }],
     });
+  });
+
+  it('refunds the difference after a wrong rejection is reopened', async () => {
+    const fixture = await createCompletedAssignment(testContext);
+    const claim = await getSuccessBody(postPriceClaim(fixture, 42_000));
+    await postDecision(claim, 'reject', { reason: '품목이 달라요' });
+
+    await postDecision(claim, 'reopen', { reason: '견적서 재확인' });
+    await postDecision(claim, 'approve');
+
+    expect(await listRefundedAmounts(fixture)).toEqual([8_000]);
+  });
+
+  it('cannot be reopened after its approval', async () => {
+    const claim = await getSuccessBody(
+      postPriceClaim(await createCompletedAssignment(testContext)),
+    );
+    await postDecision(claim, 'approve');
+
+    expect((await postDecision(claim, 'reopen', { reason: '견적서 재확인' })).status).toBe(409);
+  });
+
+  it('stores the actor and the reason of each status change', async () => {
+    const claim = await getSuccessBody(
+      postPriceClaim(await createCompletedAssignment(testContext)),
+    );
+    const operator = await signInOperator(testContext);
+
+    await postDecision(claim, 'reject', { reason: '품목이 달라요' });
+
+    const { body } = await operator.apiClient.get(`/operator/claims/${claim.id}`);
+    expect(body.history).toMatchObject([
+      { status: 'pending', actorType: 'resident', reason: null },
+      { status: 'rejected', actorType: 'operator', reason: '품목이 달라요' },
+    ]);
   });
 
   it('can be made only once', async () => {
@@ -111,10 +147,10 @@ describe('lowest-price claim', () => {
 
 describe('dispute', () => {
   it('blocks a confirmation, which would release the settlement', async () => {
-    const job = await createCompletedAssignment(testContext);
-    await postDispute(job);
+    const fixture = await createCompletedAssignment(testContext);
+    await postDispute(fixture);
 
-    const response = await job.resident.apiClient.post(`/carry-out/${job.request.id}/confirm`);
+    const response = await postResidentAction(fixture, 'confirm');
 
     expect(response.body.code).toBe('INVALID_STATUS_TRANSITION');
   });

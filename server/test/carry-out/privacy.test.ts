@@ -64,7 +64,7 @@ describe('what a partner sees', () => {
     expect(await readPartnerViews(partner, request)).not.toContain('테헤란로');
   });
 
-  it("has no rival's price while the request is open", async () => {
+  it("has no other partner's price while the request is open", async () => {
     const { request } = await createQuotedRequest(testContext);
 
     expect(await readPartnerViews(await createPartner(testContext), request)).not.toContain(
@@ -72,14 +72,14 @@ describe('what a partner sees', () => {
     );
   });
 
-  it('has neither the price nor the address of a job that a rival won', async () => {
+  it('has neither the price nor the address of a job that another partner won', async () => {
     const fixture = await createQuotedRequest(testContext);
-    const rival = await createPartner(testContext);
-    await postQuote(rival, fixture.request, 60_000);
+    const otherPartner = await createPartner(testContext);
+    await postQuote(otherPartner, fixture.request, 60_000);
 
     await selectAndPay(fixture);
 
-    expect(await readPartnerViews(rival, fixture.request)).not.toMatch(/:50000|테헤란로/);
+    expect(await readPartnerViews(otherPartner, fixture.request)).not.toMatch(/:50000|테헤란로/);
   });
 
   it.each(['/quotes?requestId=', '/carry-out/'])(

@@ -91,9 +91,9 @@ describe('quotes', () => {
 
   it("rejects an edit of another partner's quote", async () => {
     const { quote } = await createQuotedRequest(testContext);
-    const rival = await createPartner(testContext);
+    const otherPartner = await createPartner(testContext);
 
-    const response = await rival.apiClient.put(`/quotes/${quote.id}`, { priceKrw: 90_000 });
+    const response = await otherPartner.apiClient.put(`/quotes/${quote.id}`, { priceKrw: 90_000 });
 
     expect(response.status).toBe(404);
   });

@@ -31,7 +31,7 @@ async function createRejectedApplicant() {
   return applicant;
 }
 
-describe('identity documents', () => {
+describe('an identity document', () => {
   it('opens for an operator', async () => {
     const applicant = await createApplicant(testContext);
     const operator = await signInOperator(testContext);
@@ -81,6 +81,20 @@ describe('identity documents', () => {
     );
 
     expect(response.body.code).toBe('DOCUMENT_UNREADABLE');
+  });
+
+  it('counts toward the daily limit of photos', async () => {
+    const { id, apiClient } = await createResident(testContext);
+    const path = '/partner/documents/record_consent';
+    await apiClient.uploadFile(path, PDF_BYTES, 'consent.pdf');
+    await testContext.dataSource.query(
+      'UPDATE quota_usages SET "recordCount" = "recordCount" + 599 WHERE "userId" = $1',
+      [id],
+    );
+
+    const response = await apiClient.uploadFile(path, PDF_BYTES, 'consent.pdf');
+
+    expect(response.body.code).toBe('DAILY_LIMIT_REACHED');
   });
 
   it("rejects an application with another user's document", async () => {

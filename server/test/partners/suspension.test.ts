@@ -18,7 +18,7 @@ it('rejects a suspended partner at once on another replica', async () => {
   expect(response.body.code).toBe('PARTNER_NOT_APPROVED');
 });
 
-it('tells the open socket of a suspended partner on another replica', async () => {
+it('publishes the suspension to the socket of the partner on another replica', async () => {
   const partner = await createPartner(testContext);
   const { changes } = await connectSocket(await startReplica(testContext), partner);
 

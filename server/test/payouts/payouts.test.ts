@@ -146,6 +146,28 @@ it("shows the seller the operator's resolution", async () => {
   });
 });
 
+it("stores the actor and the reason of each status change on the listing's timeline", async () => {
+  const sale = await createMissingPayout();
+
+  await resolveReport(sale.listing.id);
+
+  expect((await getListing(sale)).history.slice(-3)).toMatchObject([
+    { status: 'payout_transferred', actorType: 'partner' },
+    { status: 'payout_reported_missing', actorType: 'resident' },
+    { status: 'payout_resolved', actorType: 'operator', reason: '재입금 확인' },
+  ]);
+});
+
+it("shows a transfer once on a pickup's timeline", async () => {
+  const { resident, partner, pickup, pickupPath } = await createWeighedPickup(testContext);
+  await addBankAccount(resident);
+
+  await partner.apiClient.post(`/payouts/${pickup.id}/transfer`);
+
+  const { body } = await resident.apiClient.get(pickupPath);
+  expect(body.history.slice(-2)).toMatchObject([{ status: 'collected' }, { status: 'paid' }]);
+});
+
 it('does not resolve a transfer that nobody reported', async () => {
   const { listing } = await createTransferredPayout();
 

@@ -15,9 +15,12 @@ import { createTestContext } from '../support/test-context.ts';
 
 const testContext = createTestContext();
 
-async function placeRivalBid(listing, amountKrw) {
-  const rival = await createPartner(testContext);
-  return { rival, rivalBid: await getSuccessBody(placeBid(rival, listing, amountKrw)) };
+async function placeOtherBid(listing, amountKrw) {
+  const otherPartner = await createPartner(testContext);
+  return {
+    otherPartner,
+    otherBid: await getSuccessBody(placeBid(otherPartner, listing, amountKrw)),
+  };
 }
 
 function getAmounts(bids) {
@@ -26,8 +29,8 @@ function getAmounts(bids) {
 
 it('pages the bids for the seller, highest first', async () => {
   const { seller, listing } = await createSaleWithBid(testContext);
-  await placeRivalBid(listing, '150,000');
-  await placeRivalBid(listing, 120_000);
+  await placeOtherBid(listing, '150,000');
+  await placeOtherBid(listing, 120_000);
   const query = { listingId: listing.id, limit: 2 };
 
   const { body: firstPage } = await seller.apiClient.get('/bids', query);
@@ -43,7 +46,7 @@ it('pages the bids for the seller, highest first', async () => {
 
 it('lists only their own bid for a partner', async () => {
   const { listing, partner } = await createSaleWithBid(testContext);
-  await placeRivalBid(listing, 150_000);
+  await placeOtherBid(listing, 150_000);
 
   const response = await partner.apiClient.get('/bids', { listingId: listing.id });
 
@@ -59,8 +62,8 @@ it('hides the bids from another resident', async () => {
 
 it('shows a losing bidder neither the winning price nor the address', async () => {
   const { seller, listing, partner, assignmentPath } = await createSaleWithBid(testContext);
-  const { rivalBid } = await placeRivalBid(listing, 7_654_321);
-  await seller.apiClient.post(`/bids/${rivalBid.id}/accept`);
+  const { otherBid } = await placeOtherBid(listing, 7_654_321);
+  await seller.apiClient.post(`/bids/${otherBid.id}/accept`);
 
   const job = await getSuccessBody(partner.apiClient.get(assignmentPath));
 
@@ -69,7 +72,7 @@ it('shows a losing bidder neither the winning price nor the address', async () =
 
 it("shows a listing on the job board with the partner's own bid", async () => {
   const { listing, partner } = await createSaleWithBid(testContext);
-  await placeRivalBid(listing, 150_000);
+  await placeOtherBid(listing, 150_000);
 
   const { body } = await partner.apiClient.get('/partner/job-board', { limit: 100 });
 
@@ -87,7 +90,7 @@ it('replaces the amount when a partner bids again', async () => {
 it('counts every one of several concurrent bids', async () => {
   const sale = await createOpenSale(testContext);
 
-  await runConcurrently(5, () => placeRivalBid(sale.listing, 50_000));
+  await runConcurrently(5, () => placeOtherBid(sale.listing, 50_000));
 
   expect((await getListing(sale)).bidCount).toBe(5);
 });
@@ -115,10 +118,10 @@ it("rejects a bid on the partner's own listing", async () => {
 
 it('accepts one of two bids that are accepted at once', async () => {
   const { seller, listing, bid } = await createSaleWithBid(testContext);
-  const { rivalBid } = await placeRivalBid(listing, 150_000);
+  const { otherBid } = await placeOtherBid(listing, 150_000);
 
   const responses = await Promise.all(
-    [bid, rivalBid].map(({ id }) => seller.apiClient.post(`/bids/${id}/accept`)),
+    [bid, otherBid].map(({ id }) => seller.apiClient.post(`/bids/${id}/accept`)),
   );
 
   expect(getSortedStatuses(responses)).toEqual([201, 409]);
@@ -143,11 +146,11 @@ it('does not accept a bid that changed after the seller saw it', async () => {
 
 it('notifies the other bidders that they were not chosen', async () => {
   const { seller, listing, bid } = await createSaleWithBid(testContext);
-  const { rival } = await placeRivalBid(listing, 100_000);
+  const { otherPartner } = await placeOtherBid(listing, 100_000);
 
   await seller.apiClient.post(`/bids/${bid.id}/accept`);
 
-  expect(await listNotificationTypes(rival)).toContain('sale_bid_not_accepted');
+  expect(await listNotificationTypes(otherPartner)).toContain('sale_bid_not_accepted');
 });
 
 it('removes a bid that its partner withdraws', async () => {
@@ -160,9 +163,9 @@ it('removes a bid that its partner withdraws', async () => {
 
 it("does not withdraw another partner's bid", async () => {
   const { bid } = await createSaleWithBid(testContext);
-  const rival = await createPartner(testContext);
+  const otherPartner = await createPartner(testContext);
 
-  expect((await rival.apiClient.delete(`/bids/${bid.id}`)).status).toBe(404);
+  expect((await otherPartner.apiClient.delete(`/bids/${bid.id}`)).status).toBe(404);
 });
 
 it('does not withdraw an accepted bid', async () => {
@@ -173,7 +176,7 @@ it('does not withdraw an accepted bid', async () => {
 
 it('withdraws the open bids of a suspended partner', async () => {
   const sale = await createSaleWithBid(testContext);
-  await placeRivalBid(sale.listing, 100_000);
+  await placeOtherBid(sale.listing, 100_000);
 
   await suspendPartner(testContext, sale.partner);
 

@@ -11,7 +11,7 @@ const ACCEPTANCE_DEADLINE = '2027-01-12T01:00:00.000Z';
 
 beforeEach(() => testContext.clock.freezeAt('2027-01-07T01:00:00Z'));
 
-it('takes a bid one millisecond before closesAt', async () => {
+it('stores a bid one millisecond before closesAt', async () => {
   const { listing } = await createOpenSale(testContext);
   const partner = await createPartner(testContext);
   testContext.clock.freezeAt('2027-01-09T00:59:59.999Z');

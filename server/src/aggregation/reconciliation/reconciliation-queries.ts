@@ -4,11 +4,12 @@ import type {
   DifferenceCause,
   Reconciliation,
 } from '@holgabun/contracts/billing/reconciliation';
+import { CONTRACT_RETENTION_YEARS } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { EntityManager } from 'typeorm';
 import { IS_ENTRY_SETTLED_SQL } from '../../partners/settlements/settlement-queries.ts';
 import { queryRow, queryRows } from '../../platform/database/sql.ts';
 
-/** `$1` is the month in every statement of this file. */
+/** `$1` is the month in every statement of this file, and `$2` the current instant. */
 function buildInMonthSql(column: string): string {
   const startSql = `($1::text || '-01')::timestamp`;
   return `"${column}" >= ${startSql} AT TIME ZONE 'Asia/Seoul'
@@ -53,17 +54,31 @@ const UNASSIGNED_AMOUNT_SQL = `
   - ${buildSumSql(`statement_entries WHERE "orderId" = record.id AND type <> 'adjustment'`)}
   - ${buildSumSql('ledger_entries WHERE "requestId" = record.id')}`;
 
+/** The payments of `record` and its other rows are deleted separately, so either can be missing. */
+const HAS_RETENTION_ENDED_SQL = `least(
+    settlements."transferredAt",
+    (SELECT min("createdAt") FROM payments WHERE "recordId" = record.id),
+    (SELECT "createdAt" FROM orders WHERE id = record.id),
+    (SELECT "createdAt" FROM carry_out_requests WHERE id = record.id)
+  ) <= $2::timestamptz - interval '${CONTRACT_RETENTION_YEARS} years'`;
+
 const DIFFERENCES_SQL = `
   SELECT record.*, settlements.id IS NOT NULL AS "isSettlement", CASE
     WHEN (SELECT status FROM carry_out_requests WHERE id = record.id) = 'booked' THEN 'job_not_completed'
     WHEN settlements."isWriteOff" AND record."owedKrw" = -settlements."amountKrw" THEN 'adjustment'
-    WHEN settlements.id IS NOT NULL OR ${UNASSIGNED_AMOUNT_SQL} <> 0 THEN 'unexplained'
+    WHEN settlements.id IS NOT NULL OR ${UNASSIGNED_AMOUNT_SQL} <> 0
+      THEN CASE WHEN ${HAS_RETENTION_ENDED_SQL} THEN 'retention_ended' ELSE 'unexplained' END
     WHEN ${buildSumSql(`${STATEMENT_ENTRIES_SQL} AND "orderId" = record.id AND type = 'adjustment'`)} <> 0
       THEN 'adjustment'
     WHEN ${buildSumSql(`refunds WHERE "recordId" = record.id AND status = 'pending'`)} > 0
       THEN 'refund_pending'
     ELSE 'other_month' END AS cause
   FROM (${UNBALANCED_RECORDS_SQL}) record LEFT JOIN settlements ON settlements.id = record.id`;
+
+/** Grouping 360,000 records takes 50 MB, and spills to disk under the default `work_mem` of 4 MB. */
+export async function raiseWorkMemory(manager: EntityManager): Promise<void> {
+  await manager.query(`SET LOCAL work_mem = '64MB'`);
+}
 
 export function sumMonth(
   manager: EntityManager,
@@ -81,18 +96,23 @@ export function sumMonth(
   );
 }
 
-export function sumDifferences(manager: EntityManager, month: string): Promise<CauseTotal[]> {
+export function sumDifferences(
+  manager: EntityManager,
+  month: string,
+  now: Date,
+): Promise<CauseTotal[]> {
   return queryRows(
     manager,
     `SELECT cause, count(*) AS "recordCount", sum("receivedKrw" - "owedKrw")::bigint AS "differenceKrw"
      FROM (${DIFFERENCES_SQL}) difference GROUP BY cause ORDER BY cause DESC`,
-    [month],
+    [month, now],
   );
 }
 
 export function listDifferenceRows(
   manager: EntityManager,
   filters: { month: string; cause?: DifferenceCause },
+  now: Date,
   afterId: string,
   limit: number,
 ): Promise<Difference[]> {
@@ -102,10 +122,11 @@ export function listDifferenceRows(
        (SELECT "reservationNo" FROM orders WHERE id = difference.id) AS "reservationNo",
        CASE WHEN "isSettlement" THEN 'settlement'
          WHEN EXISTS (SELECT FROM payments WHERE "recordId" = difference.id AND "payableType" = 'carry_out')
+           OR EXISTS (SELECT FROM carry_out_requests WHERE id = difference.id)
            THEN 'carry_out'
          ELSE 'order' END AS "recordType"
      FROM (${DIFFERENCES_SQL}) difference
-     WHERE id > $2 AND ($3::text IS NULL OR cause = $3) ORDER BY id LIMIT $4`,
-    [filters.month, afterId, filters.cause ?? null, limit],
+     WHERE id > $3 AND ($4::text IS NULL OR cause = $4) ORDER BY id LIMIT $5`,
+    [filters.month, now, afterId, filters.cause ?? null, limit],
   );
 }

@@ -22,12 +22,15 @@ import { processInBatches } from '../../platform/database/batches.ts';
 import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
+import { QuotasService } from '../../platform/quotas/quotas.service.ts';
+import { AccountQueues } from '../../platform/media/account-queues.ts';
 import { type MediaKey, MediaStorage } from '../../platform/media/media-storage.service.ts';
 import { type DocumentContent, readDocumentContent } from './document-content.ts';
 import { PartnerEntity } from './partner.entity.ts';
 import { PartnerDocumentEntity } from './partner-document.entity.ts';
 
 const UNATTACHED_DOCUMENT_LIFETIME_MS = DAY_MS;
+const MAX_WAITING_UPLOAD_COUNT = 10;
 
 const DOCUMENT_FIELDS = [
   { field: 'idPhotoId', type: 'id_photo' },
@@ -47,6 +50,8 @@ function toDocument({ id, type, mediaType, createdAt }: PartnerDocumentEntity): 
 /** Identity documents are stored encrypted and have no URL. Only an operator's audited request reads one. */
 @Injectable()
 export class PartnerDocumentsService implements OnModuleInit {
+  private readonly uploadQueues = new AccountQueues(MAX_WAITING_UPLOAD_COUNT);
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
@@ -54,6 +59,7 @@ export class PartnerDocumentsService implements OnModuleInit {
     private readonly encryption: EncryptionService,
     private readonly jobs: JobsService,
     private readonly mediaStorage: MediaStorage,
+    private readonly quotas: QuotasService,
   ) {}
 
   onModuleInit(): void {
@@ -70,24 +76,14 @@ export class PartnerDocumentsService implements OnModuleInit {
     type: PartnerDocumentType,
     uploadedBytes: Buffer,
   ): Promise<PartnerDocument> {
-    const { mediaType, bytes } = await readDocumentContent(uploadedBytes);
-    const createdAt = this.clock.now();
-    const expiresAt = addDuration(createdAt, UNATTACHED_DOCUMENT_LIFETIME_MS);
-    const document: PartnerDocumentEntity = {
-      id,
-      userId,
-      partnerId: null,
-      type,
-      mediaType,
-      expiresAt,
-      createdAt,
-    };
-    return toDocument(
-      await createIdempotentRecord(
-        () => this.storeDocument(document, bytes),
-        () => this.dataSource.manager.findOneBy(PartnerDocumentEntity, { id }),
-      ),
+    const document = await createIdempotentRecord(
+      () =>
+        this.uploadQueues.runTask(userId, () =>
+          this.storeDocument({ id, userId, type }, uploadedBytes),
+        ),
+      () => this.dataSource.manager.findOneBy(PartnerDocumentEntity, { id }),
     );
+    return toDocument(document);
   }
 
   async assertDocumentsAvailable(
@@ -167,11 +163,18 @@ export class PartnerDocumentsService implements OnModuleInit {
     }
   }
 
-  private storeDocument(
-    document: PartnerDocumentEntity,
-    bytes: Buffer,
+  /** A document counts toward the daily limit of photos. */
+  private async storeDocument(
+    fields: Pick<PartnerDocumentEntity, 'id' | 'userId' | 'type'>,
+    uploadedBytes: Buffer,
   ): Promise<PartnerDocumentEntity> {
+    await this.quotas.assertBelowDailyLimit(this.dataSource.manager, fields.userId, 'photo');
+    const { mediaType, bytes } = await readDocumentContent(uploadedBytes);
+    const createdAt = this.clock.now();
+    const expiresAt = addDuration(createdAt, UNATTACHED_DOCUMENT_LIFETIME_MS);
+    const document = { ...fields, partnerId: null, mediaType, expiresAt, createdAt };
     return this.dataSource.transaction(async (manager) => {
+      await this.quotas.consumeQuota(manager, fields.userId, 'photo');
       await manager.insert(PartnerDocumentEntity, document);
       await this.mediaStorage.writeFile(getMediaKey(document.id), this.encryption.encrypt(bytes));
       return document;

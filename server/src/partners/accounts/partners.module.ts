@@ -1,9 +1,11 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
+import { BlocksModule } from '../../messaging/blocks/blocks.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { OneTimeCodesModule } from '../../identity/one-time-codes/one-time-codes.module.ts';
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
+import { QuotasModule } from '../../platform/quotas/quotas.module.ts';
 import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
 import { OperatorPartnersController } from './operator-partners.controller.ts';
@@ -26,8 +28,10 @@ import { SuspensionRegistry } from './suspension-registry.service.ts';
   imports: [
     TypeOrmModule.forFeature([PartnerDocumentEntity, PartnerEntity, ReviewEntity]),
     AuditLogModule,
+    BlocksModule,
     NotificationsModule,
     OneTimeCodesModule,
+    QuotasModule,
     RealtimeModule,
     StatusHistoryModule,
     UsersModule,

@@ -1,5 +1,6 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
 import {
+  coversDistrict,
   getCoveringRegions,
   type PartnerKind,
   type PartnerStatus,
@@ -16,10 +17,20 @@ import { lockRecord } from '../../platform/database/locks.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { anonymizeAddress } from '../../catalog/addresses/anonymize-address.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
+import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
 import { PartnerEntity } from './partner.entity.ts';
 import { toPartnerProfile, toPartnerSummary } from './partner-responses.ts';
 
-function requireApprovedPartner(partner: PartnerEntity | null, kind?: PartnerKind): PartnerEntity {
+interface JobRecord {
+  id: string;
+  userId: string;
+  districtCode: string;
+}
+
+export function requireApprovedPartner<Partner extends Pick<PartnerEntity, 'status' | 'kinds'>>(
+  partner: Partner | null,
+  kind?: PartnerKind,
+): Partner {
   if (partner?.status !== 'approved') {
     const status = partner?.status ?? 'none';
     throw new ApiError(
@@ -38,6 +49,7 @@ function requireApprovedPartner(partner: PartnerEntity | null, kind?: PartnerKin
 export class PartnersService {
   constructor(
     private readonly dataSource: DataSource,
+    private readonly blocks: BlocksService,
     private readonly users: UsersService,
   ) {}
 
@@ -82,6 +94,21 @@ export class PartnersService {
       lock: { mode: 'pessimistic_read' },
     });
     return requireApprovedPartner(partner, kind);
+  }
+
+  /** Throws a 404 for the partner's own job, one outside their regions, or one hidden by a block. */
+  async assertJobVisible(
+    manager: EntityManager,
+    partner: PartnerEntity,
+    job: JobRecord,
+  ): Promise<void> {
+    if (
+      job.userId === partner.userId ||
+      !coversDistrict(partner.regions, job.districtCode) ||
+      (await this.blocks.hasBlockBetween(manager, partner.userId, job.userId))
+    ) {
+      throw new NotFoundError('job', job.id);
+    }
   }
 
   getPartner(manager: EntityManager, id: string): Promise<PartnerEntity> {

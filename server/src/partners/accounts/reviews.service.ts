@@ -5,7 +5,7 @@ import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import type { PartnerKind } from '@holgabun/contracts/partners/partner-rules';
 import type { Review } from '@holgabun/contracts/partners/reviews';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, IsNull } from 'typeorm';
+import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
@@ -40,6 +40,14 @@ function toReview(review: ReviewEntity, displayNames: Map<string, string>): Revi
     isRemoved,
     createdAt: review.createdAt.toISOString(),
   };
+}
+
+async function subtractRating(
+  manager: EntityManager,
+  { partnerId, rating }: ReviewEntity,
+): Promise<void> {
+  await manager.decrement(PartnerEntity, { id: partnerId }, 'ratingSum', rating);
+  await manager.decrement(PartnerEntity, { id: partnerId }, 'reviewCount', 1);
 }
 
 @Injectable()
@@ -97,10 +105,9 @@ export class ReviewsService {
     if (review.removedAt) {
       return;
     }
-    const { partnerId, userId, jobId, kind, rating } = review;
+    const { userId, jobId, kind } = review;
     await manager.update(ReviewEntity, id, { removedAt: this.clock.now() });
-    await manager.decrement(PartnerEntity, { id: partnerId }, 'ratingSum', rating);
-    await manager.decrement(PartnerEntity, { id: partnerId }, 'reviewCount', 1);
+    await subtractRating(manager, review);
     const subject = await this.notifications.findSubject(manager, userId, jobId);
     await this.notifications.notifyUsers(manager, [
       {
@@ -111,6 +118,19 @@ export class ReviewsService {
         params: { ...subject, date: getSeoulDate(review.createdAt) },
       },
     ]);
+  }
+
+  /** For assignments whose retention period has ended. The caller holds their partners' locks. */
+  async deleteReviews(manager: EntityManager, jobIds: string[]): Promise<void> {
+    const jobId = Any(jobIds);
+    const publishedReviews = await manager.find(ReviewEntity, {
+      where: { jobId, removedAt: IsNull() },
+      lock: { mode: 'pessimistic_write' },
+    });
+    for (const review of publishedReviews) {
+      await subtractRating(manager, review);
+    }
+    await manager.delete(ReviewEntity, { jobId });
   }
 
   private async storeReview(newReview: NewReview): Promise<ReviewEntity> {

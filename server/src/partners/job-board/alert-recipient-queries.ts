@@ -2,6 +2,7 @@ import type { NotificationType } from '@holgabun/contracts/messaging/notificatio
 import { getCoveringRegions, type PartnerKind } from '@holgabun/contracts/partners/partner-rules';
 import type { EntityManager } from 'typeorm';
 import { queryRows } from '../../platform/database/sql.ts';
+import { HIDDEN_USER_IDS_SQL } from './board-partner-queries.ts';
 
 interface RecipientFilter {
   kind: PartnerKind;
@@ -13,7 +14,10 @@ interface RecipientFilter {
   postedAt?: string;
 }
 
-/** Returns the covering partners who have no notification of `type` for `jobId` since `postedAt`. */
+/**
+ * Returns the covering partners who have no notification of `type` for `jobId` since `postedAt`.
+ * Returns none after the customer's deletion request, because an alert must not outlive the purge.
+ */
 export function listAlertRecipients(
   manager: EntityManager,
   { kind, type, jobId, userId, districtCode, excludedPartnerId, postedAt }: RecipientFilter,
@@ -21,15 +25,15 @@ export function listAlertRecipients(
   return queryRows(
     manager,
     `SELECT "userId" FROM partners
-     WHERE status = 'approved' AND regions && $1 AND $2 = ANY(kinds) AND "userId" <> $3
-       AND id IS DISTINCT FROM $4
-       AND EXISTS (SELECT FROM users WHERE users.id = $3 AND "deletionRequestedAt" IS NULL)
+     WHERE status = 'approved' AND regions && $2 AND $3 = ANY(kinds) AND id IS DISTINCT FROM $4
+       AND "userId" <> ALL(${HIDDEN_USER_IDS_SQL})
+       AND EXISTS (SELECT FROM users WHERE users.id = $1 AND "deletionRequestedAt" IS NULL)
      EXCEPT
      SELECT "userId" FROM notifications WHERE "recordId" = $5 AND type = $6 AND "createdAt" >= $7`,
     [
+      userId,
       getCoveringRegions(districtCode),
       kind,
-      userId,
       excludedPartnerId ?? null,
       jobId,
       type,

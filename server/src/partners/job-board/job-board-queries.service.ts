@@ -15,13 +15,14 @@ import {
   toPage,
 } from '../../platform/database/pagination.ts';
 import { buildSeoulDateSql } from '../../platform/database/sql.ts';
-import { PartnersService } from '../accounts/partners.service.ts';
+import { buildPhotoSql, type PhotoRow } from '../../platform/media/photo-sources.ts';
 import { PhotosService } from '../../platform/media/photos.service.ts';
+import { getBoardPartner } from './board-partner-queries.ts';
 import { JobSourceRegistry } from './job-source-registry.service.ts';
 import { buildKindColumnsSql } from './job-sources.ts';
 
 interface JobRow extends Omit<Job, 'photo' | 'closesAt' | 'createdAt'> {
-  photoId: string | null;
+  photo: PhotoRow | null;
   closesAt: Date | null;
   createdAt: Date;
   sortDate: string;
@@ -40,8 +41,8 @@ function buildJobSelectSql(kind: PartnerKind, sourceSql: string): string {
   return `
     SELECT id, ${buildKindColumnsSql(kind)}, status, date::date, "timeWindow"::text, "isSameDay",
       address->>'districtName' AS "districtName", address->>'neighborhood' AS neighborhood,
-      ("photoIds"::uuid[])[1] AS "photoId", "amountKrw"::integer, "closesAt"::timestamptz,
-      "createdAt", ${SORT_DATE_SQL} AS "sortDate"
+      ${buildPhotoSql('("photoIds"::uuid[])[1]')} AS photo, "amountKrw"::integer,
+      "closesAt"::timestamptz, "createdAt", ${SORT_DATE_SQL} AS "sortDate"
     FROM (${sourceSql}) source`;
 }
 
@@ -50,15 +51,14 @@ export class JobBoardQueriesService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
-    private readonly partners: PartnersService,
     private readonly photos: PhotosService,
     private readonly sources: JobSourceRegistry,
   ) {}
 
   /** Same-day jobs come first, then the newest. */
   async listOpenJobs(userId: string, query: JobBoardQuery): Promise<Page<Job>> {
-    const { kind, districtCode, isSameDay = null, excludeOffered = false, cursor, limit } = query;
-    const partner = await this.partners.getApprovedPartner(this.dataSource.manager, userId);
+    const { kind, districtCode, isSameDay, excludeOffered, cursor, limit } = query;
+    const partner = await getBoardPartner(this.dataSource.manager, userId);
     const kinds = partner.kinds.filter((partnerKind) => !kind || partnerKind === kind);
     const districtCodes = listCoveredDistricts(partner.regions)
       .map((district) => district.code)
@@ -69,26 +69,33 @@ export class JobBoardQueriesService {
     const cursorValues = cursor
       ? decodeCursor(cursor, boardCursorSchema)
       : [true, 'infinity', MAX_UUID];
-    const selectSqls = this.sources.getSources(kinds).map(
-      (source) => `${buildJobSelectSql(source.kind, source.openJobsSql)}
-        WHERE "districtCode" IN (:...districtCodes) AND "userId" <> :userId
-          AND (CAST(:isSameDay AS boolean) IS NULL OR "isSameDay" = :isSameDay)
-          AND (NOT :excludeOffered OR ${HAS_NO_OFFER_SQL})
-          AND ("isSameDay", "createdAt", id) < (:...cursorValues)`,
-    );
+    const conditionSqls = [
+      // Only an equality lets the index by district return the rows in order.
+      districtCodes.length === 1
+        ? '"districtCode" = :districtCode'
+        : '"districtCode" = ANY(:districtCodes)',
+      '"userId" <> ALL(:hiddenUserIds)',
+      '("isSameDay", "createdAt", id) < (:...cursorValues)',
+      ...(isSameDay === undefined ? [] : ['"isSameDay" = :isSameDay']),
+      ...(excludeOffered ? [HAS_NO_OFFER_SQL] : []),
+    ];
+    const whereSql = `WHERE ${conditionSqls.join(' AND ')}`;
     const rows = await queryMergedRows<JobRow>(this.dataSource, {
-      selectSqls,
+      selectSqls: this.sources
+        .getSources(kinds)
+        .map((source) => `${buildJobSelectSql(source.kind, source.openJobsSql)} ${whereSql}`),
       orderSql: '"isSameDay" DESC, "createdAt" DESC, id DESC',
       limit,
       parameters: {
         partnerId: partner.id,
         now: this.clock.now(),
+        districtCode: districtCodes[0],
         districtCodes,
-        userId,
+        hiddenUserIds: partner.hiddenUserIds,
         isSameDay,
-        excludeOffered,
         cursorValues,
       },
+      isPrepared: true,
     });
     return this.toJobPage(toPage(rows, limit, (row) => [row.isSameDay, row.createdAt, row.id]));
   }
@@ -98,7 +105,7 @@ export class JobBoardQueriesService {
     userId: string,
     { state, cursor, limit }: AssignmentsQuery,
   ): Promise<Page<Job>> {
-    const partner = await this.partners.getApprovedPartner(this.dataSource.manager, userId);
+    const partner = await getBoardPartner(this.dataSource.manager, userId);
     const [direction, comparison] = state === 'finished' ? ['DESC', '<'] : ['ASC', '>'];
     const cursorValues = cursor && decodeCursor(cursor, assignmentsCursorSchema);
     const cursorSql = cursor ? `AND (${SORT_DATE_SQL}, id) ${comparison} (:...cursorValues)` : '';
@@ -117,12 +124,10 @@ export class JobBoardQueriesService {
     return this.toJobPage(toPage(rows, limit, (row) => [row.sortDate, row.id]));
   }
 
-  private async toJobPage(page: Page<JobRow>): Promise<Page<Job>> {
-    const photoIds = page.items.flatMap((row) => row.photoId ?? []);
-    const photosById = await this.photos.findPhotosById(this.dataSource.manager, photoIds);
-    return mapPage(page, ({ photoId, sortDate, closesAt, createdAt, ...fields }) => ({
+  private toJobPage(page: Page<JobRow>): Page<Job> {
+    return mapPage(page, ({ photo, sortDate, closesAt, createdAt, ...fields }) => ({
       ...fields,
-      photo: photosById.get(photoId ?? '') ?? null,
+      photo: photo && this.photos.toPhoto(photo),
       closesAt: closesAt?.toISOString() ?? null,
       createdAt: createdAt.toISOString(),
     }));

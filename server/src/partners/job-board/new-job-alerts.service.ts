@@ -5,7 +5,6 @@ import { PARTNER_KINDS } from '@holgabun/contracts/partners/partner-rules';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { z } from 'zod';
-import { UsersService } from '../../identity/users/users.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
@@ -43,7 +42,6 @@ export class NewJobAlertsService implements OnModuleInit {
     private readonly encryption: EncryptionService,
     private readonly jobs: JobsService,
     private readonly notifications: NotificationsService,
-    private readonly users: UsersService,
   ) {}
 
   onModuleInit(): void {
@@ -66,11 +64,6 @@ export class NewJobAlertsService implements OnModuleInit {
       encryptedParams && this.encryption.decryptText(Buffer.from(encryptedParams, 'base64'));
     const params = messageParamsSchema.parse(JSON.parse(paramsJson ?? '{}'));
     const { manager } = this.dataSource;
-    const customers = await this.users.findContacts(manager, [payload.userId]);
-    // A deletion request has cancelled the record, and `params` must not outlive the purge.
-    if (!customers.has(payload.userId)) {
-      return;
-    }
     const type: NotificationType = `${kind}_job_posted`;
     const recipients = await listAlertRecipients(manager, { ...payload, type });
     await this.notifications.notifyUsers(

@@ -14,43 +14,43 @@ import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { mapPage, toNewestFirstPage } from '../../platform/database/pagination.ts';
 import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
-import {
-  type Actor,
-  StatusHistoryService,
-} from '../../platform/status-history/status-history.service.ts';
+import type { Actor } from '../../platform/status-history/status-history.service.ts';
 import { PayoutPartiesService } from './payout-parties.service.ts';
 import { findPayoutRow, listPayoutRows, type PayoutRow } from './payout-queries.ts';
 import { toPayout } from './payout-responses.ts';
 import { isTransferUnconfirmed, type PayoutEntity } from './payout.entity.ts';
-import { type PayoutChange, PayoutsService } from './payouts.service.ts';
+import { PayoutsService } from './payouts.service.ts';
 import { TradeNotifier } from './trade-notifier.service.ts';
 import { TradeRegistry } from './trade-registry.service.ts';
 
-/** `event` is both the timeline row and the notification type. */
-const OUTCOME_RECORDS = {
-  paid: { event: 'payout_resolved', action: 'resolve' },
-  still_due: { event: 'payout_still_due', action: 'extend_deadline' },
-  written_off: { event: 'payout_written_off', action: 'write_off' },
+const OUTCOME_RULES = {
+  paid: { status: 'resolved', notificationType: 'payout_resolved', action: 'resolve' },
+  still_due: { status: 'due', notificationType: 'payout_still_due', action: 'extend_deadline' },
+  written_off: {
+    status: 'written_off',
+    notificationType: 'payout_written_off',
+    action: 'write_off',
+  },
 } as const;
 
-function buildChange(payout: PayoutEntity, request: ResolvePayoutRequest, now: Date): PayoutChange {
+function buildOutcomeFields(
+  payout: PayoutEntity,
+  request: ResolvePayoutRequest,
+  now: Date,
+): Partial<PayoutEntity> {
   const today = getSeoulDate(now);
   const { outcome, dueDate = today } = request;
   switch (outcome) {
     case 'paid':
-      return { status: 'resolved', transferredAt: payout.transferredAt ?? now };
+      return { transferredAt: payout.transferredAt ?? now };
     case 'written_off':
-      return { status: 'written_off', transferredAt: null };
+      return { transferredAt: null };
     case 'still_due':
       if (dueDate < today) {
         const message = `dueDate must not be in the past, received ${dueDate}`;
         throw new FieldRuleError('dueDate', 'INVALID_DATE', message);
       }
-      return {
-        status: 'due',
-        transferredAt: null,
-        dueAt: toSeoulInstant(dueDate, '23:59:59'),
-      };
+      return { transferredAt: null, dueAt: toSeoulInstant(dueDate, '23:59:59') };
   }
 }
 
@@ -63,7 +63,6 @@ export class OperatorPayoutsService {
     private readonly notifier: TradeNotifier,
     private readonly parties: PayoutPartiesService,
     private readonly payouts: PayoutsService,
-    private readonly statusHistory: StatusHistoryService,
     private readonly trades: TradeRegistry,
   ) {}
 
@@ -102,25 +101,22 @@ export class OperatorPayoutsService {
     await this.dataSource.transaction(async (manager) => {
       const payout = await this.payouts.lockPayout(manager, { id });
       const { amountKrw } = payout;
-      const { event, action } = OUTCOME_RECORDS[request.outcome];
+      const { status, notificationType, action } = OUTCOME_RULES[request.outcome];
       const actor: Actor = { type: 'operator', id: operatorId };
-      const change = buildChange(payout, request, this.clock.now());
+      const fields = buildOutcomeFields(payout, request, this.clock.now());
       if (isTransferUnconfirmed(payout)) {
-        // The decision answers a report, which the operator makes for the deleted seller.
-        await this.payouts.changePayout(manager, payout, actor, { status: 'missing' });
+        // It has the transitions of a reported payout, because a deleted seller cannot report it.
+        payout.status = 'missing';
       }
-      await this.payouts.changePayout(manager, payout, actor, {
-        ...change,
-        resolution: request.reason,
-      });
-      await this.statusHistory.recordChange(manager, [id], {
-        status: event,
+      await this.payouts.changePayout(manager, payout, {
+        status,
         actor,
         reason: request.reason,
+        fields: { ...fields, resolution: request.reason },
       });
       const trade = await this.trades.getTrade(manager, payout);
       await this.notifier.notifyOtherParties(manager, trade, actor, {
-        type: event,
+        type: notificationType,
         params: { amountKrw, dueDate: getSeoulDate(payout.dueAt) },
       });
       await this.auditLog.recordAction(manager, {

@@ -1,5 +1,10 @@
-import type { PayoutRecordType, PayoutStatus } from '@holgabun/contracts/billing/payouts';
+import {
+  PAYOUT_STATUS_TRANSITIONS,
+  type PayoutRecordType,
+  type PayoutStatus,
+} from '@holgabun/contracts/billing/payouts';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 
 @Entity('payouts')
 @Index('payouts_by_user', ['userId'])
@@ -26,6 +31,18 @@ export class PayoutEntity {
   @Column('bytea', { nullable: true }) encryptedDebtor: Buffer | null;
   @Column('timestamptz') createdAt: Date;
 }
+
+export const PAYOUT_LIFECYCLE: Lifecycle<PayoutEntity> = {
+  entity: PayoutEntity,
+  transitions: PAYOUT_STATUS_TRANSITIONS,
+  events: {
+    due: 'payout_still_due',
+    transferred: 'payout_transferred',
+    missing: 'payout_reported_missing',
+    resolved: 'payout_resolved',
+    written_off: 'payout_written_off',
+  },
+};
 
 /** A deleted seller cannot report a transfer as missing, so only an operator settles their payout. */
 export function isTransferUnconfirmed({ status, encryptedPayee }: PayoutEntity): boolean {

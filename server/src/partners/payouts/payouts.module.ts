@@ -9,6 +9,7 @@ import { UsersModule } from '../../identity/users/users.module.ts';
 import { MissedPickupsScheduler } from './missed-pickups.scheduler.ts';
 import { OperatorPayoutsController } from './operator-payouts.controller.ts';
 import { OperatorPayoutsService } from './operator-payouts.service.ts';
+import { OperatorTradesService } from './operator-trades.service.ts';
 import { PayoutPartiesService } from './payout-parties.service.ts';
 import { PayoutEntity } from './payout.entity.ts';
 import { PayoutsPersonalDataService } from './payouts-personal-data.service.ts';
@@ -32,6 +33,7 @@ import { TradeRegistry } from './trade-registry.service.ts';
   providers: [
     MissedPickupsScheduler,
     OperatorPayoutsService,
+    OperatorTradesService,
     PayoutPartiesService,
     PayoutsPersonalDataService,
     PayoutsService,
@@ -40,6 +42,7 @@ import { TradeRegistry } from './trade-registry.service.ts';
     TradeRegistry,
   ],
   exports: [
+    OperatorTradesService,
     PayoutsPersonalDataService,
     PayoutsService,
     TradeNotifier,

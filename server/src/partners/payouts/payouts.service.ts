@@ -5,7 +5,6 @@ import {
   isPayoutOutstanding,
   OUTSTANDING_PAYOUT_STATUSES,
   type Payout,
-  PAYOUT_STATUS_TRANSITIONS,
   type PayoutAccount,
   TRANSFER_PERIOD_MS,
 } from '@holgabun/contracts/billing/payouts';
@@ -17,21 +16,18 @@ import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../platform/http/api-error.ts';
-import { assertTransition } from '../../platform/status-history/transitions.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
 import {
   type Actor,
   StatusHistoryService,
+  type StatusUpdate,
 } from '../../platform/status-history/status-history.service.ts';
 import { PayoutPartiesService } from './payout-parties.service.ts';
 import { toPayout } from './payout-responses.ts';
-import { isTransferUnconfirmed, PayoutEntity } from './payout.entity.ts';
+import { isTransferUnconfirmed, PAYOUT_LIFECYCLE, PayoutEntity } from './payout.entity.ts';
 import { TradeNotifier } from './trade-notifier.service.ts';
 import { TradeRegistry } from './trade-registry.service.ts';
 import type { Trade } from './trade.ts';
-
-export type PayoutChange = Pick<PayoutEntity, 'status'> &
-  Partial<Pick<PayoutEntity, 'dueAt' | 'transferredAt' | 'reportedAt' | 'resolution'>>;
 
 /**
  * The partner pays by bank transfer outside the app. This service keeps the record of it. A debt
@@ -122,12 +118,11 @@ export class PayoutsService {
         throw new InvalidStatusError(`payout ${id} is settled or already has a transfer`);
       }
       await this.assertBankAccount(manager, payout);
-      await this.changePayout(
-        manager,
-        payout,
-        { type: 'partner', id: userId },
-        { status: 'transferred', transferredAt: this.clock.now() },
-      );
+      await this.changePayout(manager, payout, {
+        status: 'transferred',
+        actor: { type: 'partner', id: userId },
+        fields: { transferredAt: this.clock.now() },
+      });
       await this.notifier.notifySeller(manager, await this.trades.getTrade(manager, payout), {
         type: 'payout_transferred',
         params: { amountKrw: payout.amountKrw },
@@ -146,11 +141,10 @@ export class PayoutsService {
       if (payout.status === 'due') {
         await this.assertBankAccount(manager, payout);
       }
-      const actor: Actor = { type: 'resident', id: userId };
-      await this.changePayout(manager, payout, actor, { status: 'missing', reportedAt: now });
-      await this.statusHistory.recordChange(manager, [id], {
-        status: 'payout_reported_missing',
-        actor,
+      await this.changePayout(manager, payout, {
+        status: 'missing',
+        actor: { type: 'resident', id: userId },
+        fields: { reportedAt: now },
       });
       await this.notifier.notifyBuyer(manager, await this.trades.getTrade(manager, payout), {
         type: 'payout_reported_missing',
@@ -168,31 +162,22 @@ export class PayoutsService {
     return lockRecord(manager, PayoutEntity, where, 'payout');
   }
 
-  /**
-   * Applies `change` to a locked payout and to the given entity, and erases the retained details
-   * of a settled one. A payout shares its trade's timeline, so the caller adds the event there.
-   */
+  /** Changes the status of a locked payout, and erases the retained details of a settled one. */
   async changePayout(
     manager: EntityManager,
     payout: PayoutEntity,
-    actor: Actor,
-    change: PayoutChange,
+    update: StatusUpdate<PayoutEntity>,
   ): Promise<void> {
-    assertTransition(PAYOUT_STATUS_TRANSITIONS, payout.status, change.status);
-    const wasTransferred = payout.transferredAt !== null;
-    const isUnsettled =
-      isPayoutOutstanding(change) || isTransferUnconfirmed({ ...payout, ...change });
-    const fields = isUnsettled
-      ? change
-      : { ...change, encryptedPayee: null, encryptedDebtor: null };
-    await manager.update(PayoutEntity, payout.id, fields);
-    Object.assign(payout, fields);
-
-    const handler = this.trades.getHandler(payout.recordType);
-    if (payout.transferredAt && !wasTransferred) {
-      await handler.markPaid(manager, payout.id, actor);
-    } else if (!payout.transferredAt && wasTransferred) {
-      await handler.markUnpaid?.(manager, payout.id, actor);
+    const { status, actor, fields } = update;
+    const wasPaid = payout.transferredAt !== null;
+    const isUnsettled = isPayoutOutstanding(update) || isTransferUnconfirmed({ ...payout, status });
+    await this.statusHistory.changeStatus(manager, PAYOUT_LIFECYCLE, [payout], {
+      ...update,
+      fields: isUnsettled ? fields : { ...fields, encryptedPayee: null, encryptedDebtor: null },
+    });
+    const isPaid = payout.transferredAt !== null;
+    if (isPaid !== wasPaid) {
+      await this.trades.getHandler(payout.recordType).setPaid?.(manager, payout.id, isPaid, actor);
     }
   }
 

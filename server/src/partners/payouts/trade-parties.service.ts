@@ -1,9 +1,7 @@
 import { PARTNER_RECORD_TYPES } from '@holgabun/contracts/billing/payouts';
 import type { PartnerKind } from '@holgabun/contracts/partners/partner-rules';
-import type { TradeParties } from '@holgabun/contracts/sales/trades';
 import { Injectable } from '@nestjs/common';
 import type { EntityManager } from 'typeorm';
-import { UsersService } from '../../identity/users/users.service.ts';
 import { ChatThreadsService } from '../../messaging/chat/chat-threads.service.ts';
 import type { PartnerEntity } from '../accounts/partner.entity.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
@@ -14,7 +12,6 @@ export class TradePartiesService {
   constructor(
     private readonly chatThreads: ChatThreadsService,
     private readonly partners: PartnersService,
-    private readonly users: UsersService,
   ) {}
 
   /** Requires an approved partner of `kind`, except that a partner can always open their own `trade`. */
@@ -43,26 +40,6 @@ export class TradePartiesService {
         recordType: PARTNER_RECORD_TYPES[trade.recordType],
         businessName: partner.businessName,
       },
-    });
-  }
-
-  /** Reads the parties of all `trades` in two statements, and returns a lookup function. */
-  async loadParties(
-    manager: EntityManager,
-    trades: Trade[],
-  ): Promise<(trade: Trade) => TradeParties> {
-    const sellers = await this.users.findContacts(
-      manager,
-      trades.map((trade) => trade.userId),
-    );
-    const partners = await this.partners.findSummaries(
-      manager,
-      trades.flatMap((trade) => trade.partnerId ?? []),
-    );
-    return ({ userId, partnerId }) => ({
-      sellerName: sellers.get(userId)?.displayName ?? null,
-      sellerPhone: sellers.get(userId)?.phone ?? null,
-      partnerName: partnerId && (partners.get(partnerId)?.businessName ?? ''),
     });
   }
 }

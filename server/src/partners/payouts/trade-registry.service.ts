@@ -8,10 +8,8 @@ import type { Trade } from './trade.ts';
 
 interface TradeHandler {
   entity: new () => Trade;
-  /** Runs when the payout of `id` gets its `transferredAt`. */
-  markPaid(manager: EntityManager, id: string, actor: Actor): Promise<void>;
-  /** Runs when an operator clears `transferredAt`. */
-  markUnpaid?(manager: EntityManager, id: string, actor: Actor): Promise<void>;
+  /** Runs when the payout of `id` gets or loses its `transferredAt`. */
+  setPaid?(manager: EntityManager, id: string, isPaid: boolean, actor: Actor): Promise<void>;
 }
 
 @Injectable()

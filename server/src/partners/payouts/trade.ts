@@ -16,6 +16,7 @@ export interface Trade {
   threadId: string | null;
   pickupDeadlineAt: Date | null;
   isMissedNoticeSent: boolean;
+  createdAt: Date;
   getSubject(): TradeSubject;
 }
 

@@ -124,6 +124,7 @@ export class CarryOutPersonalDataService implements PersonalDataProvider {
     for (const claim of claims) {
       const encryptedTexts = encryptClaimTexts(this.encryption, claim);
       await manager.update(ClaimEntity, claim.id, { encryptedTexts });
+      await this.statusHistory.eraseReasons(manager, [claim.id]);
     }
   }
 

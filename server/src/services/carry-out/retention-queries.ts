@@ -4,7 +4,6 @@ import {
 } from '@holgabun/contracts/carry-out/carry-out-rules';
 import type { EntityManager } from 'typeorm';
 import { queryRows } from '../../platform/database/sql.ts';
-import { IS_ENTRY_SETTLED_SQL } from '../../partners/settlements/settlement-queries.ts';
 
 /** The retention period of a claim starts at its decision. */
 export async function lockExpiredClaimIds(
@@ -23,8 +22,9 @@ export async function lockExpiredClaimIds(
 }
 
 /**
- * The retention period of an ended request starts at its last timeline row. A claim, an unsettled
- * ledger entry or a pending refund extends it.
+ * The retention period of an ended request starts at its last timeline row, or at the settlement of
+ * its ledger entries if that is later. A claim or a pending refund extends it. The partner is locked
+ * too, because the deletion of a review changes their rating.
  */
 export async function lockExpiredRequestIds(
   manager: EntityManager,
@@ -40,9 +40,14 @@ export async function lockExpiredRequestIds(
        )
        AND NOT EXISTS (SELECT FROM carry_out_claims WHERE "requestId" = request.id)
        AND NOT EXISTS (
-         SELECT FROM ledger_entries entry WHERE "requestId" = request.id AND NOT (${IS_ENTRY_SETTLED_SQL})
+         SELECT FROM ledger_entries LEFT JOIN settlements ON settlements.id = "settlementId"
+         WHERE "requestId" = request.id
+           AND ("transferredAt" IS NULL OR "transferredAt" > $1::timestamptz - $2::interval)
        )
        AND NOT EXISTS (SELECT FROM refunds WHERE "recordId" = request.id AND status = 'pending')
+       AND (request."partnerId" IS NULL OR EXISTS (
+         SELECT FROM partners WHERE id = request."partnerId" FOR NO KEY UPDATE SKIP LOCKED
+       ))
      LIMIT $3 FOR UPDATE SKIP LOCKED`,
     [now, `${CONTRACT_RETENTION_YEARS} years`, limit],
   );

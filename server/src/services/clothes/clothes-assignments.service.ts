@@ -16,7 +16,6 @@ import { TradePartiesService } from '../../partners/payouts/trade-parties.servic
 import { TradeRegistry } from '../../partners/payouts/trade-registry.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { InvalidStatusError } from '../../platform/http/api-error.ts';
-import { assertJobVisible } from '../../partners/accounts/job-visibility.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { SuspensionRegistry } from '../../partners/accounts/suspension-registry.service.ts';
 import { PayoutsService } from '../../partners/payouts/payouts.service.ts';
@@ -56,8 +55,7 @@ export class ClothesAssignmentsService implements OnModuleInit {
     );
     this.trades.registerHandler('clothes_pickup', {
       entity: ClothesPickupEntity,
-      markPaid: (manager, id, actor) => this.changePaymentStatus(manager, id, 'paid', actor),
-      markUnpaid: (manager, id, actor) => this.changePaymentStatus(manager, id, 'collected', actor),
+      setPaid: (...parameters) => this.setPaid(...parameters),
     });
   }
 
@@ -66,7 +64,7 @@ export class ClothesAssignmentsService implements OnModuleInit {
       await lockUnsuspendedUser(manager, userId);
       const partner = await this.partners.lockApprovedPartner(manager, userId, 'clothes');
       const pickup = await this.clothesStatus.lockPickup(manager, { id });
-      assertJobVisible(partner, pickup);
+      await this.partners.assertJobVisible(manager, partner, pickup);
       if (!isPickupClaimable(pickup, this.clock.now())) {
         throw new InvalidStatusError(`clothes pickup ${id} is claimed, cancelled or past its date`);
       }
@@ -171,14 +169,17 @@ export class ClothesAssignmentsService implements OnModuleInit {
     return this.queries.getReleasedAssignment(id);
   }
 
-  private async changePaymentStatus(
+  private async setPaid(
     manager: EntityManager,
     id: string,
-    status: 'paid' | 'collected',
+    isPaid: boolean,
     actor: Actor,
   ): Promise<void> {
     const pickup = await this.clothesStatus.lockPickup(manager, { id });
-    await this.statusHistory.changeStatus(manager, CLOTHES_LIFECYCLE, [pickup], { status, actor });
+    await this.statusHistory.changeStatus(manager, CLOTHES_LIFECYCLE, [pickup], {
+      status: isPaid ? 'paid' : 'collected',
+      actor,
+    });
   }
 
   private async releasePartnerAssignments(

@@ -14,7 +14,6 @@ import { toVisit } from '../../partners/payouts/trade.ts';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
-import { assertJobVisible } from '../../partners/accounts/job-visibility.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { ReviewsService } from '../../partners/accounts/reviews.service.ts';
 import { PayoutsService } from '../../partners/payouts/payouts.service.ts';
@@ -68,7 +67,7 @@ export class ClothesQueriesService {
     }
     const unassignedView = this.toUnassignedView(pickup);
     if (pickup.partnerId !== partner.id) {
-      assertJobVisible(partner, pickup);
+      await this.partners.assertJobVisible(this.manager, partner, pickup);
       return { ...unassignedView, actualKg: null, payoutKrw: null };
     }
     const progress = await this.loadProgress(pickup);
@@ -110,10 +109,12 @@ export class ClothesQueriesService {
     scalePhotoIds,
     collectedAt,
   }: ClothesPickupEntity): Promise<ClothesProgress> {
+    const history = await this.statusHistory.listChanges(this.manager, id);
     return {
       scalePhotos: await this.photos.findPhotos(this.manager, scalePhotoIds),
       payout: collectedAt && (await this.payouts.findPayout(this.manager, id)),
-      history: await this.statusHistory.listChanges(this.manager, id),
+      // The pickup's own change to `paid` shows the transfer.
+      history: history.filter((change) => change.status !== 'payout_transferred'),
     };
   }
 }

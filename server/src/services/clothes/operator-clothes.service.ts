@@ -6,16 +6,13 @@ import type {
   OperatorRescheduleRequest,
 } from '@holgabun/contracts/clothes/clothes';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import type { AuditAction } from '@holgabun/contracts/identity/audit-log';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, LessThanOrEqual } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
+import { OperatorTradesService } from '../../partners/payouts/operator-trades.service.ts';
 import { PayoutsService } from '../../partners/payouts/payouts.service.ts';
-import { TradePartiesService } from '../../partners/payouts/trade-parties.service.ts';
 import { Clock } from '../../platform/clock.ts';
-import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
-import { NotFoundError } from '../../platform/http/api-error.ts';
-import type { Actor } from '../../platform/status-history/status-history.service.ts';
+import { mapPage } from '../../platform/database/pagination.ts';
 import { ClothesAssignmentsService } from './clothes-assignments.service.ts';
 import { ClothesPickupEntity } from './clothes-pickup.entity.ts';
 import { ClothesQueriesService } from './clothes-queries.service.ts';
@@ -28,62 +25,50 @@ export class OperatorClothesService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
-    private readonly parties: TradePartiesService,
     private readonly assignments: ClothesAssignmentsService,
     private readonly payouts: PayoutsService,
     private readonly queries: ClothesQueriesService,
     private readonly clothesStatus: ClothesStatusService,
+    private readonly trades: OperatorTradesService,
   ) {}
 
-  async listPickups({
-    status,
-    userId,
-    ...pageQuery
-  }: OperatorClothesQuery): Promise<Page<OperatorClothesPickup>> {
-    const { manager } = this.dataSource;
+  async listPickups(query: OperatorClothesQuery): Promise<Page<OperatorClothesPickup>> {
+    const page = await this.trades.listTrades(ClothesPickupEntity, query);
+    const getParties = await this.trades.loadParties(page.items);
     const now = this.clock.now();
-    const queryBuilder = manager.createQueryBuilder(ClothesPickupEntity, 'pickup');
-    if (status) {
-      queryBuilder.andWhere(
-        status === 'missed' ? { pickupDeadlineAt: LessThanOrEqual(now) } : { status },
-      );
-    }
-    if (userId) {
-      queryBuilder.andWhere({ userId });
-    }
-    const page = await findNewestFirstPage(queryBuilder, pageQuery);
-    const getParties = await this.parties.loadParties(manager, page.items);
     return mapPage(page, (pickup) => ({ ...toClothesPickup(pickup, now), ...getParties(pickup) }));
   }
 
   async getPickup(id: string): Promise<OperatorClothesPickupDetail> {
-    const { manager } = this.dataSource;
-    const pickup = await manager.findOneBy(ClothesPickupEntity, { id });
-    if (!pickup) {
-      throw new NotFoundError('clothes pickup', id);
-    }
-    const getParties = await this.parties.loadParties(manager, [pickup]);
+    const pickup = await this.trades.getTrade(ClothesPickupEntity, id);
+    const getParties = await this.trades.loadParties([pickup]);
     return { ...(await this.queries.getPickup(pickup.userId, id)), ...getParties(pickup) };
   }
 
-  reschedulePickup(
+  async reschedulePickup(
     operatorId: string,
     id: string,
     request: OperatorRescheduleRequest,
   ): Promise<OperatorClothesPickupDetail> {
-    return this.runAuditedChange(operatorId, id, 'reschedule', (manager, pickup, actor) =>
-      this.clothesStatus.reschedulePickup(manager, pickup, request, actor, request.reason),
-    );
+    await this.trades.runAuditedChange(operatorId, 'reschedule', async (manager, actor) => {
+      const pickup = await this.clothesStatus.lockPickup(manager, { id });
+      await this.clothesStatus.reschedulePickup(manager, pickup, request, actor, request.reason);
+      return pickup;
+    });
+    return this.getPickup(id);
   }
 
-  cancelPickup(
+  async cancelPickup(
     operatorId: string,
     id: string,
     reason: string,
   ): Promise<OperatorClothesPickupDetail> {
-    return this.runAuditedChange(operatorId, id, 'cancel', (manager, pickup, actor) =>
-      this.clothesStatus.cancelPickup(manager, pickup, actor, reason),
-    );
+    await this.trades.runAuditedChange(operatorId, 'cancel', async (manager, actor) => {
+      const pickup = await this.clothesStatus.lockPickup(manager, { id });
+      await this.clothesStatus.cancelPickup(manager, pickup, actor, reason);
+      return pickup;
+    });
+    return this.getPickup(id);
   }
 
   async correctWeight(
@@ -103,29 +88,6 @@ export class OperatorClothesService {
         targetType: 'clothes_pickup',
         targetId: id,
         details: { previousAmountKrw: payout.amountKrw, amountKrw },
-      });
-    });
-    return this.getPickup(id);
-  }
-
-  private async runAuditedChange(
-    operatorId: string,
-    id: string,
-    action: AuditAction,
-    applyChange: (
-      manager: EntityManager,
-      pickup: ClothesPickupEntity,
-      actor: Actor,
-    ) => Promise<void>,
-  ): Promise<OperatorClothesPickupDetail> {
-    await this.dataSource.transaction(async (manager) => {
-      const pickup = await this.clothesStatus.lockPickup(manager, { id });
-      await applyChange(manager, pickup, { type: 'operator', id: operatorId });
-      await this.auditLog.recordAction(manager, {
-        operatorId,
-        action,
-        targetType: 'clothes_pickup',
-        targetId: id,
       });
     });
     return this.getPickup(id);

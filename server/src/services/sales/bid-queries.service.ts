@@ -6,7 +6,6 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { z } from 'zod';
 import { cursorInstantSchema, decodeCursor, toPage } from '../../platform/database/pagination.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
-import { assertJobVisible } from '../../partners/accounts/job-visibility.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { BidEntity } from './bid.entity.ts';
 import { SaleListingEntity } from './sale-listing.entity.ts';
@@ -31,7 +30,7 @@ export class BidQueriesService {
     if (!listing || partner?.status !== 'approved') {
       throw new NotFoundError('sale listing', listingId);
     }
-    assertJobVisible(partner, listing);
+    await this.partners.assertJobVisible(manager, partner, listing);
     return this.findBidPage({ listingId, partnerId: partner.id }, pageQuery);
   }
 

@@ -7,7 +7,6 @@ import { lockUnsuspendedUser } from '../../identity/users/active-user-lock.ts';
 import { TradePartiesService } from '../../partners/payouts/trade-parties.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
-import { assertJobVisible } from '../../partners/accounts/job-visibility.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { TradeNotifier } from '../../partners/payouts/trade-notifier.service.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
@@ -50,7 +49,7 @@ export class BidsService {
       await lockUnsuspendedUser(manager, userId);
       const partner = await this.partners.lockApprovedPartner(manager, userId, 'purchase');
       const listing = await this.saleStatus.lockListing(manager, { id: listingId });
-      assertJobVisible(partner, listing);
+      await this.partners.assertJobVisible(manager, partner, listing);
       const earlierBid = await manager.findOneBy(BidEntity, { listingId, partnerId: partner.id });
       const isRepeatedRequest = earlierBid?.id === id;
       if (isRepeatedRequest) {

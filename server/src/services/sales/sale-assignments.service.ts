@@ -53,11 +53,7 @@ export class SaleAssignmentsService implements OnModuleInit {
     this.suspensions.registerHandler('purchase', (manager, partnerId) =>
       this.withdrawPartner(manager, partnerId),
     );
-    this.trades.registerHandler('sale_listing', {
-      entity: SaleListingEntity,
-      markPaid: (manager, id, actor) =>
-        this.statusHistory.recordChange(manager, [id], { status: 'payout_transferred', actor }),
-    });
+    this.trades.registerHandler('sale_listing', { entity: SaleListingEntity });
   }
 
   scheduleCollection(

@@ -15,7 +15,6 @@ import { Clock } from '../../platform/clock.ts';
 import { lockRecord } from '../../platform/database/locks.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
-import { assertJobVisible } from '../../partners/accounts/job-visibility.ts';
 import { PartnersService } from '../../partners/accounts/partners.service.ts';
 import { ReviewsService } from '../../partners/accounts/reviews.service.ts';
 import { PayoutsService } from '../../partners/payouts/payouts.service.ts';
@@ -96,7 +95,7 @@ export class SaleQueriesService {
     const isAssigned = listing.partnerId === partner.id;
     const ownBid = await manager.findOneBy(BidEntity, { listingId: id, partnerId: partner.id });
     if (!isAssigned && !ownBid) {
-      assertJobVisible(partner, listing);
+      await this.partners.assertJobVisible(manager, partner, listing);
     }
     return {
       ...(await this.buildAssignment(listing, isAssigned ? partner : null)),

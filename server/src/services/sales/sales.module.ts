@@ -1,7 +1,6 @@
 import { Module, type OnModuleInit } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AddressesModule } from '../../catalog/addresses/addresses.module.ts';
-import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { JobBoardModule } from '../../partners/job-board/job-board.module.ts';
 import { JobSourceRegistry } from '../../partners/job-board/job-source-registry.service.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
@@ -31,7 +30,6 @@ import { SalesPersonalDataService } from './sales-personal-data.service.ts';
   imports: [
     TypeOrmModule.forFeature([BidEntity, SaleListingEntity]),
     AddressesModule,
-    AuditLogModule,
     JobBoardModule,
     NotificationsModule,
     PartnersModule,

@@ -1,4 +1,4 @@
-import { createResident } from '../../support/accounts.ts';
+import { createResident, signInOperator } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
 import {
@@ -112,5 +112,10 @@ export const CARRY_OUT_CASES = [
     'GET /operator/claims': () => ({}),
     'POST /operator/claims/:id/approve': ({ id }) => ({ id, body: { refundKrw: 10_000 } }),
     'POST /operator/claims/:id/reject': ({ id }) => ({ id, body: REASON_BODY }),
+    'POST /operator/claims/:id/reopen': async ({ id }, testContext) => {
+      const { apiClient } = await signInOperator(testContext);
+      await getSuccessBody(apiClient.post(`/operator/claims/${id}/reject`, REASON_BODY));
+      return { id, body: REASON_BODY };
+    },
   }),
 ];

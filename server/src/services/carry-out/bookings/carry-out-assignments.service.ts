@@ -12,7 +12,6 @@ import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { Clock } from '../../../platform/clock.ts';
 import { NotFoundError } from '../../../platform/http/api-error.ts';
-import { assertJobVisible } from '../../../partners/accounts/job-visibility.ts';
 import { toPartnerSummary } from '../../../partners/accounts/partner-responses.ts';
 import { PartnersService } from '../../../partners/accounts/partners.service.ts';
 import { ReviewsService } from '../../../partners/accounts/reviews.service.ts';
@@ -59,7 +58,7 @@ export class CarryOutAssignmentsService {
     const quote = await manager.findOneBy(QuoteEntity, { requestId: id, partnerId: partner.id });
     // A partner keeps access to a request that they quoted on, even after they leave its region.
     if (!quote) {
-      assertJobVisible(partner, request);
+      await this.partners.assertJobVisible(manager, partner, request);
     }
     const { items, floor, hasLift, date, sameDay, status, expiresAt, createdAt } = toCarryOut(
       applyDeadline(request, this.clock.now()),

@@ -1,5 +1,10 @@
-import type { ClaimStatus, ClaimType } from '@holgabun/contracts/carry-out/carry-out-claims';
+import {
+  CLAIM_STATUS_TRANSITIONS,
+  type ClaimStatus,
+  type ClaimType,
+} from '@holgabun/contracts/carry-out/carry-out-claims';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn, Unique } from 'typeorm';
+import type { Lifecycle } from '../../../platform/status-history/status-history.service.ts';
 
 @Entity('carry_out_claims')
 @Unique(['requestId', 'type'])
@@ -22,3 +27,8 @@ export class ClaimEntity {
   @Column('timestamptz', { nullable: true }) decidedAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }
+
+export const CLAIM_LIFECYCLE: Lifecycle<ClaimEntity> = {
+  entity: ClaimEntity,
+  transitions: CLAIM_STATUS_TRANSITIONS,
+};

@@ -14,6 +14,7 @@ import { Clock } from '../../../platform/clock.ts';
 import { ApiError, FieldRuleError, InvalidStatusError } from '../../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../../platform/http/idempotency.ts';
 import { PhotosService } from '../../../platform/media/photos.service.ts';
+import { StatusHistoryService } from '../../../platform/status-history/status-history.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
 import { toClaim } from '../carry-out-responses.ts';
 import { CarryOutRequestEntity } from '../requests/carry-out-request.entity.ts';
@@ -32,6 +33,7 @@ export class ClaimsService {
     private readonly notifier: CarryOutNotifier,
     private readonly photos: PhotosService,
     private readonly requestStatus: RequestStatusService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   createPriceClaim(
@@ -151,6 +153,10 @@ export class ClaimsService {
       createdAt: this.clock.now(),
     };
     await manager.insert(ClaimEntity, claim);
+    await this.statusHistory.recordChange(manager, [id], {
+      status: 'pending',
+      actor: { type: 'resident', id: userId },
+    });
     return claim;
   }
 }

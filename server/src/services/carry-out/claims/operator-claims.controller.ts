@@ -4,6 +4,8 @@ import {
   type ApproveClaimRequest,
   approveClaimRequestSchema,
   type OperatorClaim,
+  type OperatorClaimDetail,
+  operatorClaimDetailSchema,
   type OperatorClaimQuery,
   operatorClaimQuerySchema,
   operatorClaimSchema,
@@ -34,8 +36,8 @@ export class OperatorClaimsController {
 
   @Get(':id')
   @RequiresPermission('read_records')
-  @Operation('Get a dispute or a price claim', operatorClaimSchema)
-  getClaim(@IdParam() id: string): Promise<OperatorClaim> {
+  @Operation('Get a dispute or a price claim', operatorClaimDetailSchema)
+  getClaim(@IdParam() id: string): Promise<OperatorClaimDetail> {
     return this.claims.getClaim(id);
   }
 
@@ -59,5 +61,16 @@ export class OperatorClaimsController {
     @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
   ): Promise<Claim> {
     return this.claims.rejectClaim(operatorId, id, reason);
+  }
+
+  @Post(':id/reopen')
+  @RequiresPermission('correct_records')
+  @Operation('Reopen a rejected claim', claimSchema)
+  reopenClaim(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<Claim> {
+    return this.claims.reopenClaim(operatorId, id, reason);
   }
 }

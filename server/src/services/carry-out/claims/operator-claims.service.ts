@@ -6,11 +6,12 @@ import {
 import type {
   ApproveClaimRequest,
   OperatorClaim,
+  OperatorClaimDetail,
   OperatorClaimQuery,
 } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
-import { Any, DataSource, type EntityManager } from 'typeorm';
+import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
 import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { EncryptionService } from '../../../platform/crypto/encryption.service.ts';
@@ -18,6 +19,11 @@ import { lockRecord } from '../../../platform/database/locks.ts';
 import { findNewestFirstPage } from '../../../platform/database/pagination.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
 import { PhotosService } from '../../../platform/media/photos.service.ts';
+import {
+  StatusHistoryService,
+  type StatusUpdate,
+} from '../../../platform/status-history/status-history.service.ts';
+import { assertStatus } from '../../../platform/status-history/transitions.ts';
 import { BookingPaymentsService } from '../bookings/booking-payments.service.ts';
 import { CarryOutNotifier } from '../carry-out-notifier.service.ts';
 import { listClaimPhotoIds, toClaim, toClaimWithPhotos } from '../carry-out-responses.ts';
@@ -26,8 +32,10 @@ import { OperatorRequestsService } from '../requests/operator-requests.service.t
 import { assertPaidStatus, type PaidRequest } from '../requests/request-state.ts';
 import { RequestStatusService } from '../requests/request-status.service.ts';
 import { LedgerService } from '../../../partners/settlements/ledger.service.ts';
-import { ClaimEntity } from './claim.entity.ts';
+import { CLAIM_LIFECYCLE, ClaimEntity } from './claim.entity.ts';
 import { readClaimTexts } from './retained-texts.ts';
+
+const AUDIT_ACTIONS = { approved: 'approve', rejected: 'reject', pending: 'reopen' } as const;
 
 function calculateRefund(
   request: PaidRequest,
@@ -52,6 +60,7 @@ export class OperatorClaimsService {
     private readonly operatorRequests: OperatorRequestsService,
     private readonly photos: PhotosService,
     private readonly requestStatus: RequestStatusService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   async listClaims({
@@ -65,19 +74,19 @@ export class OperatorClaimsService {
     return { ...page, items: await this.describeClaims(page.items) };
   }
 
-  async getClaim(id: string): Promise<OperatorClaim> {
-    const [claim] = await this.describeClaims(
-      await this.dataSource.manager.findBy(ClaimEntity, { id }),
-    );
+  async getClaim(id: string): Promise<OperatorClaimDetail> {
+    const { manager } = this.dataSource;
+    const [claim] = await this.describeClaims(await manager.findBy(ClaimEntity, { id }));
     if (!claim) {
       throw new NotFoundError('claim', id);
     }
-    return claim;
+    return { ...claim, history: await this.statusHistory.listChanges(manager, id) };
   }
 
   approveClaim(operatorId: string, id: string, approval: ApproveClaimRequest): Promise<Claim> {
     return this.dataSource.transaction(async (manager) => {
-      const { claim, request } = await this.lockPendingClaim(manager, id);
+      const { claim, request } = await this.lockClaim(manager, id);
+      assertStatus(claim.status, 'pending');
       if (isAwaitingResponse(toClaim(claim), this.clock.now())) {
         throw new InvalidStatusError(`dispute ${id} awaits the partner's response or its deadline`);
       }
@@ -90,6 +99,10 @@ export class OperatorClaimsService {
           { params: { refundableKrw: 0 } },
         );
       }
+      await this.changeStatus(manager, operatorId, claim, {
+        status: 'approved',
+        fields: { refundKrw },
+      });
       await this.bookingPayments.requestRefund(manager, request, claim.type, refundKrw);
       await this.ledger.addEntry(manager, {
         requestId: request.id,
@@ -102,13 +115,18 @@ export class OperatorClaimsService {
         type: 'carry_out_job_refunded',
         params: { refundKrw },
       });
-      return this.saveDecision(manager, operatorId, { ...claim, status: 'approved', refundKrw });
+      return toClaim(claim);
     });
   }
 
-  rejectClaim(operatorId: string, id: string, rejectionReason: string): Promise<Claim> {
+  rejectClaim(operatorId: string, id: string, reason: string): Promise<Claim> {
     return this.dataSource.transaction(async (manager) => {
-      const { claim, request } = await this.lockPendingClaim(manager, id);
+      const { claim, request } = await this.lockClaim(manager, id);
+      await this.changeStatus(manager, operatorId, claim, {
+        status: 'rejected',
+        reason,
+        fields: { rejectionReason: reason },
+      });
       await this.notifier.notifyResident(manager, request, 'claim_rejected');
       if (claim.type === 'dispute') {
         await this.notifier.notifyPartners(manager, request, {
@@ -116,11 +134,20 @@ export class OperatorClaimsService {
           type: 'carry_out_job_dispute_rejected',
         });
       }
-      return this.saveDecision(manager, operatorId, {
-        ...claim,
-        status: 'rejected',
-        rejectionReason,
+      return toClaim(claim);
+    });
+  }
+
+  reopenClaim(operatorId: string, id: string, reason: string): Promise<Claim> {
+    return this.dataSource.transaction(async (manager) => {
+      const { claim, request } = await this.lockClaim(manager, id);
+      await this.changeStatus(manager, operatorId, claim, {
+        status: 'pending',
+        reason,
+        fields: { rejectionReason: null },
       });
+      await this.notifier.notifyResident(manager, request, 'claim_reopened');
+      return toClaim(claim);
     });
   }
 
@@ -138,7 +165,7 @@ export class OperatorClaimsService {
     });
   }
 
-  private async lockPendingClaim(
+  private async lockClaim(
     manager: EntityManager,
     id: string,
   ): Promise<{ claim: ClaimEntity; request: PaidRequest }> {
@@ -149,37 +176,37 @@ export class OperatorClaimsService {
     // The partner's response also locks the request before the claim.
     const request = await this.requestStatus.lockRequest(manager, { id: reference.requestId });
     const claim = await lockRecord(manager, ClaimEntity, { id }, 'claim');
-    if (claim.status !== 'pending') {
-      throw new InvalidStatusError(`claim ${id} is already ${claim.status}`);
-    }
     assertPaidStatus(request, 'done');
     return { claim, request };
   }
 
-  private async saveDecision(
+  private async changeStatus(
     manager: EntityManager,
     operatorId: string,
     claim: ClaimEntity,
-  ): Promise<Claim> {
-    const { id, type, status, refundKrw, rejectionReason } = claim;
-    await manager.update(ClaimEntity, id, {
+    { status, reason, fields }: Omit<StatusUpdate<ClaimEntity>, 'actor'>,
+  ): Promise<void> {
+    const now = this.clock.now();
+    await this.statusHistory.changeStatus(manager, CLAIM_LIFECYCLE, [claim], {
       status,
-      refundKrw,
-      rejectionReason,
-      decidedAt: this.clock.now(),
+      actor: { type: 'operator', id: operatorId },
+      reason,
+      fields: { ...fields, decidedAt: status === 'pending' ? null : now },
     });
-    if (type === 'dispute') {
-      await manager.update(CarryOutRequestEntity, claim.requestId, {
-        settlementReadyAt: this.clock.now(),
-      });
+    if (claim.type === 'dispute') {
+      // Only the first decision releases the settlement. A reopened dispute does not hold it again.
+      await manager.update(
+        CarryOutRequestEntity,
+        { id: claim.requestId, settlementReadyAt: IsNull() },
+        { settlementReadyAt: now },
+      );
     }
     await this.auditLog.recordAction(manager, {
       operatorId,
-      action: status === 'approved' ? 'approve' : 'reject',
-      targetType: type,
-      targetId: id,
-      details: { refundKrw: refundKrw ?? 0 },
+      action: AUDIT_ACTIONS[status],
+      targetType: claim.type,
+      targetId: claim.id,
+      details: { refundKrw: claim.refundKrw ?? 0 },
     });
-    return toClaim(claim);
   }
 }

@@ -11,7 +11,8 @@ export function readClaimTexts(encryption: EncryptionService, claim: ClaimEntity
     reason: retainedTexts.reason,
     // A claim that was pending at the purge can receive these afterwards.
     response: claim.response ?? retainedTexts.response,
-    rejectionReason: claim.rejectionReason ?? retainedTexts.rejectionReason,
+    rejectionReason:
+      claim.status === 'rejected' ? (claim.rejectionReason ?? retainedTexts.rejectionReason) : null,
   };
 }
 

@@ -7,7 +7,6 @@ import { lockUnsuspendedUser } from '../../../identity/users/active-user-lock.ts
 import { Clock } from '../../../platform/clock.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../../platform/http/idempotency.ts';
-import { assertJobVisible } from '../../../partners/accounts/job-visibility.ts';
 import { ChatThreadsService } from '../../../messaging/chat/chat-threads.service.ts';
 import type { PartnerEntity } from '../../../partners/accounts/partner.entity.ts';
 import { assertTimeWindowOpen } from '../../../partners/accounts/time-window-checks.ts';
@@ -194,7 +193,7 @@ export class QuotesService {
     await lockUnsuspendedUser(manager, userId);
     const partner = await this.partners.lockApprovedPartner(manager, userId, 'carry_out');
     const request = await this.requestStatus.lockRequest(manager, { id: requestId });
-    assertJobVisible(partner, request);
+    await this.partners.assertJobVisible(manager, partner, request);
     assertAcceptingQuotes(request);
     return { partner, request };
   }
