@@ -3,7 +3,7 @@ import { CarryOutPersonalDataService } from '../../src/services/carry-out/carry-
 import { PartnersPersonalDataService } from '../../src/partners/accounts/partners-personal-data.service.ts';
 import { signInOperator } from '../support/accounts.ts';
 import { GANGNAM_ADDRESS } from '../support/addresses.ts';
-import { getSuccessBody, listItems } from '../support/api-client.ts';
+import { getSuccessBody } from '../support/api-client.ts';
 import {
   createBookedAssignment,
   createCompletedAssignment,
