@@ -30,6 +30,7 @@ export const carryOut: Translation<typeof korean> = {
     carry_out_cancelled: 'Your carry-out on {{date}} was cancelled. Anything you paid is refunded.',
     carry_out_refunded: 'We refunded {{amountKrw}} for your carry-out.',
     claim_approved: 'Your claim was approved. You get {{refundKrw}} back.',
+    claim_reopened: 'We are reviewing your carry-out claim again.',
     claim_rejected: 'Your carry-out claim was declined. See why.',
     quote_confirmed: 'A partner confirmed a {{priceKrw}} quote for your carry-out on {{date}}.',
     carry_out_job_edited: 'The customer edited the request for {{date}}. Confirm your quote.',

@@ -28,6 +28,7 @@ export const carryOut = {
     carry_out_cancelled: '{{date}} 내려드림이 취소됐어요. 결제한 금액은 모두 돌려드려요.',
     carry_out_refunded: '내려드림 이용료 {{amountKrw}}을 환불했어요.',
     claim_approved: '내려드림 환불 요청이 승인돼 {{refundKrw}}을 돌려드려요.',
+    claim_reopened: '내려드림 환불 요청을 다시 검토하고 있어요.',
     claim_rejected: '내려드림 환불 요청이 반려됐어요. 사유를 확인해 주세요.',
     quote_confirmed: '파트너가 {{date}} 내려드림 견적을 {{priceKrw}}으로 다시 확인했어요.',
     carry_out_job_edited: '고객이 {{date}} 요청을 수정했어요. 견적을 다시 확인해 주세요.',
