@@ -23,7 +23,7 @@ import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts'
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import { QuotasService } from '../../platform/quotas/quotas.service.ts';
-import { AccountQueues } from '../../platform/media/account-queues.ts';
+import { AccountQueues } from '../../platform/http/account-queues.ts';
 import { type MediaKey, MediaStorage } from '../../platform/media/media-storage.service.ts';
 import { type DocumentContent, readDocumentContent } from './document-content.ts';
 import { PartnerEntity } from './partner.entity.ts';
