@@ -30,7 +30,6 @@ import { PartnerEntity } from './partner.entity.ts';
 import { PartnerDocumentEntity } from './partner-document.entity.ts';
 
 const UNATTACHED_DOCUMENT_LIFETIME_MS = DAY_MS;
-const MAX_WAITING_UPLOAD_COUNT = 10;
 
 const DOCUMENT_FIELDS = [
   { field: 'idPhotoId', type: 'id_photo' },
@@ -50,7 +49,7 @@ function toDocument({ id, type, mediaType, createdAt }: PartnerDocumentEntity): 
 /** Identity documents are stored encrypted and have no URL. Only an operator's audited request reads one. */
 @Injectable()
 export class PartnerDocumentsService implements OnModuleInit {
-  private readonly uploadQueues = new AccountQueues(MAX_WAITING_UPLOAD_COUNT);
+  private readonly uploadQueues = new AccountQueues(1);
 
   constructor(
     private readonly dataSource: DataSource,
