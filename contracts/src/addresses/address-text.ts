@@ -83,43 +83,50 @@ function reorderEnglishWords(words: string[]): string[] {
 }
 
 function isRegionName(word: string): boolean {
-  return (
-    findProvinceByName(word) !== undefined ||
-    DISTRICTS.some((district) => isDistrictName(district, word))
-  );
+  return findProvinceByName(word) !== undefined || filterByName(DISTRICTS, word).length > 0;
 }
 
 /** People drop the final 시, 군 or 구, except where one syllable would remain. */
-function isSpellingOf(name: string, word: string): boolean {
-  return word === name || (word.length > 1 && word === name.slice(0, -1));
+function listKoreanSpellings(name: string): string[] {
+  return name.length > 2 ? [name, name.slice(0, -1)] : [name];
 }
 
-function isDistrictName({ code, name, englishName, wardNames }: District, word: string): boolean {
+/** The lower-case words by which an address can name the district. */
+function listTypedNames({ code, name, englishName, wardNames }: District): string[] {
   const formerDistricts = ABOLISHED_DISTRICTS.filter(({ successorCodes }) =>
     successorCodes.includes(code),
   );
-  const formerNames = formerDistricts.map((district) => district.name);
-  const englishSpellings = [
+  const koreanNames = [name, ...wardNames, ...formerDistricts.map((district) => district.name)];
+  const englishNames = [
     englishName,
     englishName.replace(/-\w+$/, ''),
     ...formerDistricts.map((district) => district.englishName),
   ];
-  return (
-    [name, ...wardNames, ...formerNames].some((spelling) => isSpellingOf(spelling, word)) ||
-    englishSpellings.some((spelling) => spelling.toLowerCase() === word.toLowerCase())
-  );
+  return [
+    ...koreanNames.flatMap(listKoreanSpellings),
+    ...englishNames.map((spelling) => spelling.toLowerCase()),
+  ];
+}
+
+const TYPED_NAMES_BY_DISTRICT = new Map(
+  DISTRICTS.map((district) => [district, listTypedNames(district)]),
+);
+
+function filterByName(districts: District[], word: string): District[] {
+  const name = word.toLowerCase();
+  return districts.filter((district) => TYPED_NAMES_BY_DISTRICT.get(district)?.includes(name));
 }
 
 /** 남구 and 북구 are wards of 포항시 only when no other district can be meant. */
 function findWardName([district, ...otherDistricts]: District[], word: string): string | undefined {
   return otherDistricts.length > 0
     ? undefined
-    : district?.wardNames.find((name) => isSpellingOf(name, word));
+    : district?.wardNames.find((name) => listKoreanSpellings(name).includes(word));
 }
 
 function matchDistrict(candidates: District[], words: string[]): RegionMatch {
   const [firstWord = '', secondWord = ''] = words;
-  const districts = candidates.filter((district) => isDistrictName(district, firstWord));
+  const districts = filterByName(candidates, firstWord);
   // 종로 is short for 종로구, but before a number it is the road.
   const isRoad = isRoadName(firstWord) && /^\d/.test(secondWord);
   if (districts.length === 0 || isRoad) {

@@ -138,6 +138,15 @@ function listDistrictSpellings({ name, wardNames }: District): string[] {
   return [name, ...wardNames, ...wardNames.map((wardName) => name + wardName)];
 }
 
+/** A key is the province's code followed by a spelling. */
+const DISTRICTS_BY_SPELLING = new Map(
+  DISTRICTS.flatMap((district) =>
+    listDistrictSpellings(district).map(
+      (name) => [district.province.code + name, district] as const,
+    ),
+  ),
+);
+
 /**
  * A ward (`성남시 분당구`, `분당구`) gives its city. 세종 has one district, so its `districtName` is
  * ignored. An abolished district gives undefined: see `findSuccessorDistricts`.
@@ -150,11 +159,9 @@ export function findDistrictByName(
   if (!province) {
     return undefined;
   }
-  const name = normalizeRegionName(districtName);
-  return listDistricts(province.code).find(
-    (district) =>
-      province.code === SEJONG_PROVINCE_CODE || listDistrictSpellings(district).includes(name),
-  );
+  return province.code === SEJONG_PROVINCE_CODE
+    ? listDistricts(province.code)[0]
+    : DISTRICTS_BY_SPELLING.get(province.code + normalizeRegionName(districtName));
 }
 
 /** Returns the districts that replaced an abolished one, and an empty array for any other name. */

@@ -100,6 +100,10 @@ export const operatorEntrySchema = entryFieldsSchema.extend({
 });
 export type OperatorEntry = z.infer<typeof operatorEntrySchema>;
 
+export function canBeBulky(entry: EntryFields): boolean {
+  return [entry, ...entry.conditions].some(({ wasteType }) => wasteType === 'bulky');
+}
+
 export const dictionaryQuerySchema = pageQuerySchema.extend({ q: searchQuerySchema.default('') });
 export type DictionaryQuery = z.infer<typeof dictionaryQuerySchema>;
 

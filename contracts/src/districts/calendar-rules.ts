@@ -1,9 +1,5 @@
 import { addCalendarDays, getSeoulDate } from '../common/seoul-time.ts';
-import {
-  getEarliestPutOutDate,
-  getLatestPutOutDate,
-  MAX_PUT_OUT_DAYS_AHEAD,
-} from '../orders/order-rules.ts';
+import { getEarliestPutOutDate, getLatestPutOutDate } from '../orders/order-rules.ts';
 import type { DistrictCalendar } from './calendars.ts';
 import type { Holiday, PutOutDate } from './put-out-dates.ts';
 
@@ -13,6 +9,12 @@ const SUNDAY = 7;
 /** A district's calendar with the public holidays of the period in question. */
 export interface CalendarWithHolidays extends DistrictCalendar {
   holidays: Holiday[];
+}
+
+/** Both dates are inclusive. */
+interface DatePeriod {
+  firstDate: string;
+  lastDate: string;
 }
 
 function getWeekday(date: string): number {
@@ -48,18 +50,21 @@ export function isOpenDate(
   );
 }
 
+function getOfferPeriod(calendar: DistrictCalendar, now: Date): DatePeriod {
+  return {
+    firstDate: addCalendarDays(getSeoulDate(now), calendar.leadDayCount),
+    lastDate: getLatestPutOutDate(now),
+  };
+}
+
 export function isDateOnOffer(
   calendar: CalendarWithHolidays,
   neighborhood: string,
   date: string,
   now: Date,
 ): boolean {
-  const today = getSeoulDate(now);
-  return (
-    date >= addCalendarDays(today, calendar.leadDayCount) &&
-    date <= addCalendarDays(today, MAX_PUT_OUT_DAYS_AHEAD) &&
-    isOpenDate(calendar, neighborhood, date)
-  );
+  const { firstDate, lastDate } = getOfferPeriod(calendar, now);
+  return date >= firstDate && date <= lastDate && isOpenDate(calendar, neighborhood, date);
 }
 
 /** Returns the date to which an existing order can move, from `startDate` or tomorrow on. */
@@ -84,18 +89,32 @@ function isWorkingDay(calendar: CalendarWithHolidays, date: string): boolean {
   );
 }
 
+/** Lists the working days on which waste that is put out in the period can be collected. */
+function listCollectionDays(
+  calendar: CalendarWithHolidays,
+  { firstDate, lastDate }: DatePeriod,
+): string[] {
+  const collectionDays: string[] = [];
+  let date = firstDate;
+  let dayCountAfterPeriod = 0;
+  while (dayCountAfterPeriod < calendar.collectionDayCount) {
+    date = addCalendarDays(date, 1);
+    if (isWorkingDay(calendar, date)) {
+      collectionDays.push(date);
+      dayCountAfterPeriod += date > lastDate ? 1 : 0;
+    }
+  }
+  return collectionDays;
+}
+
 /** Returns the last date on which a collection is still on time. */
 export function calculateExpectedCollectionDate(
   calendar: CalendarWithHolidays,
   putOutDate: string,
+  collectionDays = listCollectionDays(calendar, { firstDate: putOutDate, lastDate: putOutDate }),
 ): string {
-  let date = putOutDate;
-  let workingDayCount = 0;
-  while (workingDayCount < calendar.collectionDayCount) {
-    date = addCalendarDays(date, 1);
-    workingDayCount += isWorkingDay(calendar, date) ? 1 : 0;
-  }
-  return date;
+  const laterDays = collectionDays.filter((date) => date > putOutDate);
+  return laterDays[calendar.collectionDayCount - 1] ?? putOutDate;
 }
 
 /** Returns every date on offer, earliest first. */
@@ -104,13 +123,18 @@ export function listPutOutDates(
   neighborhood: string,
   now: Date,
 ): PutOutDate[] {
-  const today = getSeoulDate(now);
-  return Array.from({ length: MAX_PUT_OUT_DAYS_AHEAD }, (_, index) =>
-    addCalendarDays(today, index + 1),
-  )
-    .filter((date) => isDateOnOffer(calendar, neighborhood, date, now))
-    .map((date) => ({
-      date,
-      expectedCollectionDate: calculateExpectedCollectionDate(calendar, date),
-    }));
+  const period = getOfferPeriod(calendar, now);
+  const collectionDays = listCollectionDays(calendar, period);
+  const putOutDates: PutOutDate[] = [];
+  for (let date = period.firstDate; date <= period.lastDate; date = addCalendarDays(date, 1)) {
+    if (isOpenDate(calendar, neighborhood, date)) {
+      const expectedCollectionDate = calculateExpectedCollectionDate(
+        calendar,
+        date,
+        collectionDays,
+      );
+      putOutDates.push({ date, expectedCollectionDate });
+    }
+  }
+  return putOutDates;
 }

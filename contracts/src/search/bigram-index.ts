@@ -1,16 +1,17 @@
 const START_MARKER = '^';
 
-function listBigrams(text: string): string[] {
-  const bigrams: string[] = [];
+/** Packs each pair of UTF-16 code units into one integer, which a Map hashes faster than a string. */
+function listBigrams(text: string): number[] {
+  const bigrams: number[] = [];
   for (let index = 0; index < text.length - 1; index += 1) {
-    bigrams.push(text.slice(index, index + 2));
+    bigrams.push((text.charCodeAt(index) << 16) | text.charCodeAt(index + 1));
   }
   return bigrams;
 }
 
 /** Narrows a substring search to the values whose key has the pattern's rarest pair of characters. */
 export class BigramIndex<Value> {
-  private readonly valuesByBigram = new Map<string, Value[]>();
+  private readonly valuesByBigram = new Map<number, Value[]>();
 
   addValue(key: string, value: Value): void {
     for (const bigram of listBigrams(START_MARKER + key)) {

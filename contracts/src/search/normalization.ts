@@ -8,16 +8,58 @@ import pluralize from 'pluralize';
 
 // A word is a run of one script. A number keeps its inner punctuation, so 12-3 differs from 123.
 const WORD_PATTERN = /[가-힣ㄱ-ㅣ]+|\d+(?:[-.]\d+)*|(?:(?![가-힣ㄱ-ㅣ])\p{L})+/gu;
+const HANGUL_PATTERN = /[가-힣ㄱ-ㅣ]/;
 // NFKC on the whole text would turn a typed consonant such as ㄴ into a conjoining jamo.
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]+/g;
+// Text that no normalization changes, which is most text.
+const PLAIN_TEXT_PATTERN = /^[ -~가-힣]*$/;
+const PLAIN_WORD_PATTERN = /^(?:[가-힣]+|[a-z]+)$/;
+
+/** Returns a function that applies `convert` to each Hangul character, and caches the results. */
+function createHangulConverter(convert: (character: string) => string): (text: string) => string {
+  const resultsByCharacter = new Map<string, string>();
+
+  function convertNewCharacter(character: string): string {
+    if (!HANGUL_PATTERN.test(character)) {
+      return character;
+    }
+    const result = convert(character);
+    resultsByCharacter.set(character, result);
+    return result;
+  }
+
+  return (text) => {
+    if (!HANGUL_PATTERN.test(text)) {
+      return text;
+    }
+    let result = '';
+    for (const character of text) {
+      result += resultsByCharacter.get(character) ?? convertNewCharacter(character);
+    }
+    return result;
+  };
+}
+
+/** Like `getKeystrokes`, for text that is already normalized. */
+export const disassembleHangul = createHangulConverter(disassemble);
+/** Like `getInitials`, for text that is already normalized. */
+export const abbreviateHangul = createHangulConverter(
+  (character) => getChoseong(character) || character,
+);
 
 /** Composes Hangul (NFC) and replaces full-width letters and digits. */
 export function normalizeText(text: string): string {
+  if (PLAIN_TEXT_PATTERN.test(text)) {
+    return text;
+  }
   return text.normalize('NFC').replace(FULL_WIDTH_PATTERN, (match) => match.normalize('NFKC'));
 }
 
 /** Returns the lower-case words of `text` without punctuation: `벽걸이TV(55")` gives 벽걸이, tv, 55. */
 export function splitWords(text: string): string[] {
+  if (PLAIN_WORD_PATTERN.test(text)) {
+    return [text];
+  }
   return normalizeText(text).toLowerCase().match(WORD_PATTERN) ?? [];
 }
 
@@ -33,18 +75,18 @@ export function toSingular(text: string): string {
 
 /** Returns one character for each key that types `text`: 냉장 gives ㄴㅐㅇㅈㅏㅇ. */
 export function getKeystrokes(text: string): string {
-  return disassemble(normalizeName(text));
+  return disassembleHangul(normalizeName(text));
 }
 
 /** Replaces each syllable with its initial consonant: 냉장고 gives ㄴㅈㄱ. */
 export function getInitials(text: string): string {
-  return normalizeName(text).replace(/[가-힣]+/g, (syllables) => getChoseong(syllables));
+  return abbreviateHangul(normalizeName(text));
 }
 
 /** Returns the keystrokes that the same keys produce in the other keyboard layout. */
 export function switchKeyboardLayout(text: string): string[] {
   const typedText = normalizeText(text);
-  if (/[가-힣ㄱ-ㅣ]/.test(typedText)) {
+  if (HANGUL_PATTERN.test(typedText)) {
     return [getKeystrokes(convertHangulToQwerty(typedText))];
   }
   // A capital is either the shift key of ㄲ or the keyboard's automatic capitalization.

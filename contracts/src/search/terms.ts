@@ -1,5 +1,4 @@
-import { disassemble } from 'es-hangul';
-import { getInitials, splitWords } from './normalization.ts';
+import { abbreviateHangul, disassembleHangul, splitWords } from './normalization.ts';
 
 /** A name, alias or keyword in the forms that a query is compared with. */
 export interface Term {
@@ -27,8 +26,10 @@ const SINGLE_SYLLABLE_PATTERN = /^[ㄱ-ㅎ][ㅏ-ㅣ]+[ㄱ-ㅎ]*$/;
 const MIN_INNER_INITIALS_LENGTH = 3;
 
 export function createTerm(text: string): Term {
-  const words = splitWords(text).map(disassemble);
-  return { keystrokes: words.join(''), initials: getInitials(text), words };
+  const normalizedWords = splitWords(text);
+  const words = normalizedWords.map(disassembleHangul);
+  const initials = abbreviateHangul(normalizedWords.join(''));
+  return { keystrokes: words.join(''), initials, words };
 }
 
 /** Korean compounds have no spaces, so Hangul matches at any syllable; other text at a word start. */

@@ -1,5 +1,9 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
-import type { EntryService, OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+import {
+  canBeBulky,
+  type EntryService,
+  type OperatorEntry,
+} from '@holgabun/contracts/catalog/dictionary';
 import type {
   DisposalOption,
   StickerOption,
@@ -7,13 +11,12 @@ import type {
 } from '@holgabun/contracts/catalog/disposal-options';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import type { SaleCategory } from '@holgabun/contracts/sales/sale-rules';
-import { canBeBulky } from '../../catalog/dictionary/entry-rules.ts';
 import type { FeeMatches } from '../../catalog/dictionary/fee-matching/fee-matcher.ts';
 
 /** What the options of several entries share. A value that none of them needs is null. */
 export interface OptionContext {
   address: Pick<AddressSnapshot, 'districtCode' | 'isCapital'> | null;
-  feeTable: FeeItem[];
+  feeTable: readonly FeeItem[];
   hasPurchasePartner: boolean | null;
   salePrices: Map<SaleCategory, TypicalPrice | null>;
   carryOutPrice: TypicalPrice | null;

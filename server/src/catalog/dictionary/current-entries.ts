@@ -11,32 +11,40 @@ export async function getLatestRevision(manager: EntityManager): Promise<number>
   return (await manager.maximum(DictionaryEntryEntity, 'revision')) ?? 0;
 }
 
-/** Returns the rows by revision. Building thousands of entities at once would block the event loop. */
-async function loadEntryRows(manager: EntityManager): Promise<DictionaryEntryEntity[]> {
-  const rows: DictionaryEntryEntity[] = [];
-  let batch: DictionaryEntryEntity[];
+interface EntryEdit {
+  entry: OperatorEntry;
+  isDeleted: boolean;
+}
+
+/** Returns the edits by revision. Building thousands of entries at once would block the event loop. */
+async function loadEdits(manager: EntityManager, baseRevision: number): Promise<EntryEdit[]> {
+  const edits: EntryEdit[] = [];
+  let rows: DictionaryEntryEntity[] = [];
   do {
     const lastRow = rows.at(-1);
-    batch = await manager.find(DictionaryEntryEntity, {
-      where: lastRow ? { id: MoreThan(lastRow.id) } : {},
+    rows = await manager.find(DictionaryEntryEntity, {
+      where: { revision: MoreThan(baseRevision), ...(lastRow && { id: MoreThan(lastRow.id) }) },
       order: { id: 'ASC' },
       take: ROW_BATCH_SIZE,
     });
-    rows.push(...batch);
-  } while (batch.length === ROW_BATCH_SIZE);
-  return rows.sort((first, second) => first.revision - second.revision);
+    edits.push(...rows.map((row) => ({ entry: toOperatorEntry(row), isDeleted: row.isDeleted })));
+  } while (rows.length === ROW_BATCH_SIZE);
+  return edits.sort((first, second) => first.entry.revision - second.entry.revision);
 }
 
-/** Returns the starter entries with every change by an operator applied, by id. */
+/** Returns the entries of `base` with every later edit applied, by id. */
 export async function loadCurrentEntries(
   manager: EntityManager,
+  base = { entriesById: STARTER_ENTRIES, revision: 0 },
 ): Promise<Map<string, OperatorEntry>> {
-  const entriesById = new Map(STARTER_ENTRIES);
-  for (const row of await loadEntryRows(manager)) {
-    if (row.isDeleted) {
-      entriesById.delete(row.id);
-    } else {
-      entriesById.set(row.id, toOperatorEntry(row));
+  const entriesById = new Map(base.entriesById);
+  for (const { entry, isDeleted } of await loadEdits(manager, base.revision)) {
+    // Order breaks ties in a search, so added entries stay in the order of their last edits.
+    if (isDeleted || !STARTER_ENTRIES.has(entry.id)) {
+      entriesById.delete(entry.id);
+    }
+    if (!isDeleted) {
+      entriesById.set(entry.id, entry);
     }
   }
   return entriesById;

@@ -1,6 +1,6 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import PQueue from 'p-queue';
-import { DataSource } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { getErrorMessage } from '../../platform/logging/error-message.ts';
 import { getLatestRevision, loadCurrentEntries } from './current-entries.ts';
 import { Dictionary } from './dictionary.ts';
@@ -66,11 +66,19 @@ export class DictionaryCache implements OnModuleInit, OnModuleDestroy {
     }
   }
 
-  private async loadLatestRevision(): Promise<void> {
-    const { manager } = this.dataSource;
+  /** Returns the dictionary that `manager` sees, which is the cached one unless that is outdated. */
+  async loadDictionary(manager: EntityManager): Promise<Dictionary> {
     const revision = await getLatestRevision(manager);
-    if (this.dictionary?.revision !== revision) {
-      this.dictionary = await Dictionary.fromEntries(await loadCurrentEntries(manager), revision);
+    const { dictionary } = this;
+    if (dictionary?.revision === revision) {
+      return dictionary;
     }
+    // A database that was restored from a backup has an earlier revision.
+    const base = dictionary && dictionary.revision < revision ? dictionary : undefined;
+    return Dictionary.fromEntries(await loadCurrentEntries(manager, base), revision);
+  }
+
+  private async loadLatestRevision(): Promise<void> {
+    this.dictionary = await this.loadDictionary(this.dataSource.manager);
   }
 }

@@ -21,7 +21,8 @@ export function toOperatorEntry(row: {
   revision: number;
   fields: EntryFields;
 }): OperatorEntry {
-  return { ...row.fields, id: row.id, source: 'operator', revision: row.revision };
+  // With the spread first, V8 gives each entry its own hidden class, which slows every loop over them.
+  return { id: row.id, ...row.fields, source: 'operator', revision: row.revision };
 }
 
 export function toDictionaryEntry(entry: OperatorEntry, language: Language): DictionaryEntry {

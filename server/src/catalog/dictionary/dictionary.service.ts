@@ -61,7 +61,7 @@ export class DictionaryService {
     const dictionary = this.cache.getDictionary();
     const entries = query.q
       ? dictionary.search.findWholeMatches(query.q)
-      : dictionary.listEntriesByName();
+      : await dictionary.listEntriesByName();
     return slicePage(
       entries.filter((entry) => !query.wasteType || entry.wasteType === query.wasteType),
       query,

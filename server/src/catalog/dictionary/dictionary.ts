@@ -1,28 +1,23 @@
 import { setImmediate } from 'node:timers/promises';
 import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
-import { normalizeName } from '@holgabun/contracts/search/normalization';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { EntrySearch } from './search/entry-search.ts';
-import { FeeMatcher, type PricedFeeLabel } from './fee-matching/fee-matcher.ts';
+import { FeeMatcher } from './fee-matching/fee-matcher.ts';
 import { COMMON_ENTRY_IDS } from './starter/starter-entries.ts';
 
 const KOREAN_COLLATOR = new Intl.Collator('ko');
-const ENTRIES_PER_EVENT_LOOP_TURN = 10;
+const ENTRIES_PER_EVENT_LOOP_TURN = 20;
+const SORT_BATCH_SIZE = 500;
 
-interface SearchableFeeRow extends PricedFeeLabel {
-  category: string;
-}
-
-// The rows of a cached fee list are searched on every keystroke.
-const searchTextsByRow = new WeakMap<SearchableFeeRow, string>();
-
-function getSearchText(row: SearchableFeeRow): string {
-  let text = searchTextsByRow.get(row);
-  if (text === undefined) {
-    text = normalizeName(`${row.category} ${row.itemName} ${row.sizeLabel}`);
-    searchTextsByRow.set(row, text);
+/** Adding a batch to a sorted array takes few comparisons, so no step blocks the event loop. */
+async function sortEntriesByName(entries: OperatorEntry[]): Promise<OperatorEntry[]> {
+  const sortedEntries: OperatorEntry[] = [];
+  for (let offset = 0; offset < entries.length; offset += SORT_BATCH_SIZE) {
+    await setImmediate();
+    sortedEntries.push(...entries.slice(offset, offset + SORT_BATCH_SIZE));
+    sortedEntries.sort((left, right) => KOREAN_COLLATOR.compare(left.name, right.name));
   }
-  return text;
+  return sortedEntries;
 }
 
 /** Every entry at one revision, with its indexes. */
@@ -31,10 +26,10 @@ export class Dictionary {
   readonly commonEntries: OperatorEntry[];
   readonly search = new EntrySearch();
   readonly feeMatcher = new FeeMatcher();
-  private sortedEntries?: OperatorEntry[];
+  private sortedEntries?: Promise<OperatorEntry[]>;
 
   private constructor(
-    private readonly entriesById: ReadonlyMap<string, OperatorEntry>,
+    readonly entriesById: ReadonlyMap<string, OperatorEntry>,
     readonly revision: number,
   ) {
     this.commonEntries = COMMON_ENTRY_IDS.flatMap((id) => entriesById.get(id) ?? []);
@@ -57,28 +52,9 @@ export class Dictionary {
     return dictionary;
   }
 
-  listEntriesByName(): OperatorEntry[] {
-    this.sortedEntries ??= this.entries.toSorted((left, right) =>
-      KOREAN_COLLATOR.compare(left.name, right.name),
-    );
+  listEntriesByName(): Promise<OperatorEntry[]> {
+    this.sortedEntries ??= sortEntriesByName(this.entries);
     return this.sortedEntries;
-  }
-
-  /** Returns the rows of the entry that `query` names, then those whose text has its words. */
-  async searchFeeRows<Row extends SearchableFeeRow>(
-    query: string,
-    rows: readonly Row[],
-  ): Promise<Row[]> {
-    await this.feeMatcher.prepareRows(rows);
-    const [entry] = this.search.findEntries(query).entries;
-    const matches = entry && this.feeMatcher.matchRows(entry, rows);
-    const entryRows = matches ? [...matches.feeItems, ...matches.relatedFeeItems] : [];
-    const words = query.split(/\s+/).map(normalizeName);
-    const textRows = rows.filter((row) => {
-      const text = getSearchText(row);
-      return words.every((word) => text.includes(word));
-    });
-    return [...new Set([...entryRows, ...textRows])];
   }
 
   hasEntry(id: string): boolean {

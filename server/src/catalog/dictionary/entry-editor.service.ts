@@ -11,11 +11,17 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
-import { getLatestRevision, loadCurrentEntries } from './current-entries.ts';
+import { getLatestRevision } from './current-entries.ts';
 import { DictionaryCache } from './dictionary-cache.service.ts';
 import { DictionaryEntryEntity } from './dictionary-entry.entity.ts';
 import { toOperatorEntry } from './dictionary-responses.ts';
-import { assertUniqueName, listChildEntries, resolveParentName } from './entry-rules.ts';
+import type { Dictionary } from './dictionary.ts';
+import {
+  assertUniqueName,
+  isSameName,
+  listChildEntries,
+  resolveParentName,
+} from './entry-validation.ts';
 import { STARTER_ENTRIES } from './starter/starter-entries.ts';
 
 const DEFAULT_FIELDS: Omit<EntryFields, 'name' | 'wasteType' | 'method'> = {
@@ -47,11 +53,6 @@ function assertCurrentRevision(entry: OperatorEntry, expectedRevision: number | 
       `expectedRevision must be ${entry.revision}, received ${expectedRevision}`,
     );
   }
-}
-
-async function loadOtherEntries(manager: EntityManager, id: string): Promise<OperatorEntry[]> {
-  const entriesById = await loadCurrentEntries(manager);
-  return [...entriesById.values()].filter((entry) => entry.id !== id);
 }
 
 async function saveEntry(
@@ -103,15 +104,14 @@ export class EntryEditorService {
   }
 
   createEntry(operatorId: string, id: string, request: CreateEntryRequest): Promise<OperatorEntry> {
-    return this.runEdit(async (manager) => {
+    return this.runEdit(async (manager, dictionary) => {
       const existingRow = await manager.findOneBy(DictionaryEntryEntity, { id });
       if (existingRow) {
         return toOperatorEntry(existingRow);
       }
-      const otherEntries = await loadOtherEntries(manager, id);
       const entry = toOperatorEntry({ id, revision: 0, fields: { ...DEFAULT_FIELDS, ...request } });
-      assertUniqueName(otherEntries, entry.name);
-      entry.parentName &&= resolveParentName(otherEntries, entry, entry.parentName);
+      assertUniqueName(dictionary, entry.name);
+      entry.parentName &&= resolveParentName(dictionary, entry, entry.parentName);
       return this.saveChange(manager, { operatorId, action: 'create', entry });
     });
   }
@@ -121,31 +121,30 @@ export class EntryEditorService {
     id: string,
     { expectedRevision, ...changes }: UpdateEntryRequest,
   ): Promise<OperatorEntry> {
-    return this.runEdit(async (manager) => {
+    return this.runEdit(async (manager, dictionary) => {
       const previousEntry = await this.getEntry(manager, id);
-      const otherEntries = await loadOtherEntries(manager, id);
       const entry = { ...previousEntry, ...changes };
       if (changes.parentName) {
-        entry.parentName = resolveParentName(otherEntries, previousEntry, changes.parentName);
+        entry.parentName = resolveParentName(dictionary, previousEntry, changes.parentName);
       }
       // The retry of a request whose response was lost changes nothing.
       if (isStale(previousEntry, expectedRevision) && isDeepStrictEqual(entry, previousEntry)) {
         return previousEntry;
       }
       assertCurrentRevision(previousEntry, expectedRevision);
-      if (normalizeName(entry.name) !== normalizeName(previousEntry.name)) {
-        assertUniqueName(otherEntries, entry.name);
-        await saveParentName(manager, listChildEntries(otherEntries, previousEntry), entry.name);
+      if (!isSameName(entry.name, previousEntry.name)) {
+        assertUniqueName(dictionary, entry.name);
+        await saveParentName(manager, listChildEntries(dictionary, previousEntry), entry.name);
       }
       return this.saveChange(manager, { operatorId, action: 'update', entry });
     });
   }
 
   deleteEntry(operatorId: string, id: string, expectedRevision?: number): Promise<OperatorEntry> {
-    return this.runEdit(async (manager) => {
+    return this.runEdit(async (manager, dictionary) => {
       const entry = await this.getEntry(manager, id);
       assertCurrentRevision(entry, expectedRevision);
-      const childEntries = listChildEntries(await loadOtherEntries(manager, id), entry);
+      const childEntries = listChildEntries(dictionary, entry);
       await saveParentName(manager, childEntries, entry.parentName);
       return this.saveChange(manager, { operatorId, action: 'delete', entry });
     });
@@ -153,11 +152,11 @@ export class EntryEditorService {
 
   /** Edits are serialized, so that revisions commit in order. */
   private async runEdit(
-    edit: (manager: EntityManager) => Promise<OperatorEntry>,
+    edit: (manager: EntityManager, dictionary: Dictionary) => Promise<OperatorEntry>,
   ): Promise<OperatorEntry> {
     const entry = await this.dataSource.transaction(async (manager) => {
       await acquireAdvisoryLock(manager, 'dictionary_entries');
-      return edit(manager);
+      return edit(manager, await this.cache.loadDictionary(manager));
     });
     await this.cache.refreshDictionary();
     return entry;

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
+import { DISTRICTS } from '@holgabun/contracts/addresses/districts';
 import { listSurcharges } from '@holgabun/contracts/catalog/fee-lines';
 import { getRowSizeFields } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
 import type { FeeItem, FeeRow } from '@holgabun/contracts/catalog/fees';
@@ -9,7 +10,7 @@ import { DataSource } from 'typeorm';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import type { Dictionary } from '../dictionary/dictionary.ts';
 import { findSeveralFeeGroups } from './fee-keys.ts';
-import { getFeeTableHash, selectFeeRows } from './fee-queries.ts';
+import { getFeeTableVersion, selectFeeRows } from './fee-queries.ts';
 
 const MAX_CACHED_BYTES = 16 * 2 ** 20;
 const ROWS_PER_EVENT_LOOP_TURN = 20;
@@ -18,6 +19,11 @@ interface FeeListResponse {
   items: FeeItem[];
   body: Buffer;
   etag: string;
+}
+
+interface CachedResponse extends FeeListResponse {
+  tableVersion: string;
+  dictionaryRevision: number;
 }
 
 async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promise<FeeListResponse> {
@@ -29,11 +35,11 @@ async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promis
       await setImmediate();
     }
     items.push({
+      hasSeveralFees: rowsWithSeveralFees.has(row),
       ...row,
       ...getRowSizeFields(row),
       ...feeMatcher.describeRow(row),
       isSurcharge: surcharges.includes(row),
-      hasSeveralFees: rowsWithSeveralFees.has(row),
     });
   }
   const body = Buffer.from(JSON.stringify({ items, nextCursor: null }));
@@ -41,12 +47,13 @@ async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promis
 }
 
 /**
- * Keeps serialized fee lists under a hash of their rows. Every request reads that hash from the
+ * Keeps the serialized fee list of each district. Every request reads the table's version from the
  * database, so an edit on any replica, or by the importer, shows at once.
  */
 @Injectable()
 export class FeeListCache {
-  private readonly responses = new LRUCache<string, FeeListResponse>({
+  private readonly responses = new LRUCache<string, CachedResponse>({
+    max: DISTRICTS.length,
     maxSize: MAX_CACHED_BYTES,
     sizeCalculation: ({ body }) => body.length,
   });
@@ -58,27 +65,32 @@ export class FeeListCache {
 
   async getResponse(districtCode: string): Promise<FeeListResponse> {
     const dictionary = this.dictionaryCache.getDictionary();
-    const tableHash = await getFeeTableHash(this.dataSource.manager, districtCode);
-    return (
-      this.responses.get(`${dictionary.revision} ${tableHash}`) ??
-      this.loadResponse(districtCode, dictionary)
-    );
+    const tableVersion = await getFeeTableVersion(this.dataSource.manager, districtCode);
+    const response = this.responses.get(districtCode);
+    const isCurrent =
+      response?.tableVersion === tableVersion &&
+      response.dictionaryRevision === dictionary.revision;
+    return isCurrent ? response : this.loadResponse(districtCode, dictionary);
   }
 
   private async loadResponse(
     districtCode: string,
     dictionary: Dictionary,
   ): Promise<FeeListResponse> {
-    // One snapshot, so that the hash is that of the rows.
-    const { tableHash, rows } = await this.dataSource.transaction(
+    // One snapshot, so that the version is that of the rows.
+    const { tableVersion, rows } = await this.dataSource.transaction(
       'REPEATABLE READ',
       async (manager) => ({
-        tableHash: await getFeeTableHash(manager, districtCode),
+        tableVersion: await getFeeTableVersion(manager, districtCode),
         rows: await selectFeeRows(manager, districtCode),
       }),
     );
     const response = await buildResponse(rows, dictionary);
-    this.responses.set(`${dictionary.revision} ${tableHash}`, response);
+    this.responses.set(districtCode, {
+      ...response,
+      tableVersion,
+      dictionaryRevision: dictionary.revision,
+    });
     return response;
   }
 }

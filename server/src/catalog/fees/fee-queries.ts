@@ -2,7 +2,7 @@ import type { ImportedFeeRow } from '@holgabun/contracts/catalog/fee-imports';
 import type { FeeRow, FeeTableStatus } from '@holgabun/contracts/catalog/fees';
 import type { EntityManager } from 'typeorm';
 import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
-import { queryRow, queryRows } from '../../platform/database/sql.ts';
+import { prepareStatement, queryRows } from '../../platform/database/sql.ts';
 
 const ROWS_PER_STATEMENT = 2000;
 
@@ -34,18 +34,23 @@ export function selectFeeTableStatistics(manager: EntityManager): Promise<FeeTab
   );
 }
 
-/** Changes with every insert, update and delete, because `xmin` is the transaction that wrote a row. */
-export async function getFeeTableHash(
+const ROW_VERSIONS_STATEMENT = prepareStatement(
+  `SELECT xmin || ':' || count(*) AS version FROM fee_items
+   WHERE "districtCode" = $1 GROUP BY xmin ORDER BY version`,
+);
+
+/**
+ * Counts the rows by `xmin`, the transaction that wrote them. The rows of a finished transaction
+ * only become fewer, so equal versions mean equal tables.
+ */
+export async function getFeeTableVersion(
   manager: EntityManager,
   districtCode: string,
-): Promise<string | null> {
-  const { tableHash } = await queryRow<{ tableHash: string | null }>(
-    manager,
-    `SELECT md5(string_agg(id || xmin::text, '' ORDER BY id)) AS "tableHash"
-     FROM fee_items WHERE "districtCode" = $1`,
-    [districtCode],
-  );
-  return tableHash;
+): Promise<string> {
+  const rows = await queryRows<{ version: string }>(manager, ROW_VERSIONS_STATEMENT, [
+    districtCode,
+  ]);
+  return rows.map((row) => row.version).join();
 }
 
 /** Updates each row that has an id, and inserts the others. */
@@ -70,7 +75,9 @@ export async function upsertFeeRows(
 }
 
 export async function deleteFeeRows(manager: EntityManager, ids: readonly string[]): Promise<void> {
-  await manager.query('DELETE FROM fee_items WHERE id = ANY($1)', [ids]);
+  if (ids.length > 0) {
+    await manager.query('DELETE FROM fee_items WHERE id = ANY($1)', [ids]);
+  }
 }
 
 /** Serializes imports and edits until the transaction ends. Readers are not blocked. */

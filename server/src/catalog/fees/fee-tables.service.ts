@@ -20,6 +20,7 @@ import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import { FeeItemEntity } from './fee-item.entity.ts';
 import { getRowKey, hasSameFields } from './fee-keys.ts';
 import { lockFeeTables, selectFeeRows, selectFeeTableStatistics } from './fee-queries.ts';
+import { searchFeeRows } from './fee-search.ts';
 
 async function findRow(manager: EntityManager, id: string): Promise<FeeRow | null> {
   const entity = await manager.findOneBy(FeeItemEntity, { id });
@@ -79,7 +80,12 @@ export class FeeTablesService {
 
   async listRows(districtCode: string, { q }: FeeRowQuery): Promise<FeeRow[]> {
     const rows = await selectFeeRows(this.dataSource.manager, districtCode);
-    return q ? this.dictionaryCache.getDictionary().searchFeeRows(q, rows) : rows;
+    if (!q) {
+      return rows;
+    }
+    const dictionary = this.dictionaryCache.getDictionary();
+    await dictionary.feeMatcher.prepareRows(rows);
+    return searchFeeRows(dictionary, q, rows).rows;
   }
 
   async exportRows(operatorId: string, districtCode: string): Promise<FeeRow[]> {

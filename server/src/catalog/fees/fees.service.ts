@@ -13,7 +13,7 @@ import { type EntityManager, In } from 'typeorm';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import { FeeItemEntity } from './fee-item.entity.ts';
 import { FeeListCache } from './fee-list-cache.service.ts';
-import { selectFeeRows } from './fee-queries.ts';
+import { searchFeeRows } from './fee-search.ts';
 
 export interface FeeItemSnapshot extends FeeItemFields {
   id: string;
@@ -28,26 +28,15 @@ export class FeesService {
   ) {}
 
   /** The cached table as the app receives it. Uses its own connection, so call it outside a transaction. */
-  async listItems(districtCode: string): Promise<FeeItem[]> {
+  async listItems(districtCode: string): Promise<readonly FeeItem[]> {
     const { items } = await this.feeListCache.getResponse(districtCode);
-    return [...items];
+    return items;
   }
 
   async searchItems({ districtCode, q }: FeeSearchQuery): Promise<FeeSearchResult> {
     const dictionary = this.dictionaryCache.getDictionary();
-    const items = await dictionary.searchFeeRows(q, await this.listItems(districtCode));
-    const [entry] = dictionary.search.findEntries(q).entries;
-    return {
-      feeItemIds: items.map((item) => item.id),
-      isAppliance:
-        entry !== undefined &&
-        dictionary.feeMatcher.describeRow({ itemName: entry.name, sizeLabel: '' }).isAppliance,
-    };
-  }
-
-  /** The whole table of a district, by item name and then by fee. */
-  listRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
-    return selectFeeRows(manager, districtCode);
+    const { rows, isAppliance } = searchFeeRows(dictionary, q, await this.listItems(districtCode));
+    return { feeItemIds: rows.map((row) => row.id), isAppliance };
   }
 
   async findRow(manager: EntityManager, id: string): Promise<FeeRow | null> {

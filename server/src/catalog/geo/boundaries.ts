@@ -3,7 +3,7 @@ import type { GeoPoint, Neighborhood } from '@holgabun/contracts/addresses/geo';
 import { bbox } from '@turf/bbox';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
-import type { Feature, Geometry, MultiPolygon, Polygon } from 'geojson';
+import type { BBox, Feature, Geometry, MultiPolygon, Polygon } from 'geojson';
 import { feature as decodeFeatures } from 'topojson-client';
 import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
 import { readBundledFile } from './bundled-files.ts';
@@ -40,23 +40,45 @@ const NEIGHBORHOODS_BY_KEY = new Map(
   ]),
 );
 
-function decodeBoundaries(): Map<string, Boundary[]> {
-  const topology = readTopology();
-  const { features } = decodeFeatures<Neighborhood>(topology, topology.objects.neighborhoods);
-  const boundaries = new Map<string, Boundary[]>(DISTRICTS.map(({ code }) => [code, []]));
-  for (const boundary of features.filter(isBoundary)) {
-    // Turf tests a point against `bbox` before it walks the polygon.
-    boundaries.get(boundary.properties.districtCode)?.push({ ...boundary, bbox: bbox(boundary) });
-  }
-  return boundaries;
+interface DistrictOutline {
+  boundingBox: BBox;
+  boundaries: Boundary[];
 }
 
-let boundariesByDistrictCode: Map<string, Boundary[]> | undefined;
+function decodeOutlines(): Map<District, DistrictOutline> {
+  const topology = readTopology();
+  const { features } = decodeFeatures<Neighborhood>(topology, topology.objects.neighborhoods);
+  const allBoundaries = features.filter(isBoundary);
+  for (const boundary of allBoundaries) {
+    // Turf tests a point against `bbox` before it walks the polygon.
+    boundary.bbox = bbox(boundary);
+  }
+  return new Map(
+    DISTRICTS.map((district) => {
+      const boundaries = allBoundaries.filter(
+        ({ properties }) => properties.districtCode === district.code,
+      );
+      const boundingBox = bbox({ type: 'FeatureCollection', features: boundaries });
+      return [district, { boundingBox, boundaries }];
+    }),
+  );
+}
+
+let outlinesByDistrict: Map<District, DistrictOutline> | undefined;
 
 /** Decodes the polygons at first use, because they take ten times the memory of the file. */
-function listBoundaries({ code }: District): Boundary[] {
-  boundariesByDistrictCode ??= decodeBoundaries();
-  return boundariesByDistrictCode.get(code) ?? [];
+function listNearbyBoundaries(
+  point: GeoPoint,
+  district: District,
+  toleranceMeters: number,
+): Boundary[] {
+  outlinesByDistrict ??= decodeOutlines();
+  const outline = outlinesByDistrict.get(district);
+  return outline && isNearBoundingBox(point, outline.boundingBox, toleranceMeters)
+    ? outline.boundaries.filter((boundary) =>
+        isNearBoundingBox(point, bbox(boundary), toleranceMeters),
+      )
+    : [];
 }
 
 /** Returns the neighbourhoods of a district in the order of their names. */
@@ -75,12 +97,11 @@ export function findNeighborhoodByName(
 
 function isNearBoundingBox(
   { lat, lng }: GeoPoint,
-  boundary: Boundary,
+  [west, south, east, north]: BBox,
   toleranceMeters: number,
 ): boolean {
-  const [west, south, east, north] = bbox(boundary);
   return (
-    Math.max(west - lng, lng - east, south - lat, lat - north) <
+    Math.max(west - lng, lng - east, south - lat, lat - north) <=
     toleranceMeters / MIN_METERS_PER_DEGREE
   );
 }
@@ -91,41 +112,37 @@ function isNearBoundingBox(
  */
 export function isNearDistrict(point: GeoPoint, district: District): boolean {
   const isNearAnyBox = (toleranceMeters: number): boolean =>
-    listBoundaries(district).some((boundary) =>
-      isNearBoundingBox(point, boundary, toleranceMeters),
-    );
+    listNearbyBoundaries(point, district, toleranceMeters).length > 0;
   return (
     isNearAnyBox(LAND_TOLERANCE_METERS) ||
     (isNearAnyBox(OFFSHORE_TOLERANCE_METERS) && !isOnLand(point))
   );
 }
 
+function findEnclosingBoundary(point: GeoPoint, districts: District[]): Boundary | undefined {
+  return districts
+    .flatMap((district) => listNearbyBoundaries(point, district, 0))
+    .find((boundary) => booleanPointInPolygon([point.lng, point.lat], boundary));
+}
+
 function isOnLand(point: GeoPoint): boolean {
-  const containsPoint = (boundary: Boundary): boolean =>
-    isNearBoundingBox(point, boundary, 0) &&
-    booleanPointInPolygon([point.lng, point.lat], boundary);
-  return DISTRICTS.some((district) => listBoundaries(district).some(containsPoint));
+  return findEnclosingBoundary(point, DISTRICTS) !== undefined;
 }
 
 /** Returns the neighbourhood of `districts` at or nearest to `point`, unless the point is far outside. */
 export function findNeighborhoodAt(
-  { lat, lng }: GeoPoint,
+  point: GeoPoint,
   districts: District[],
 ): Neighborhood | undefined {
-  const position = [lng, lat];
-  const candidates = districts.flatMap(listBoundaries);
-  const enclosingBoundary = candidates.find((boundary) =>
-    booleanPointInPolygon(position, boundary),
-  );
+  const enclosingBoundary = findEnclosingBoundary(point, districts);
   if (enclosingBoundary) {
     return enclosingBoundary.properties;
   }
 
-  const toleranceMeters = isOnLand({ lat, lng })
-    ? LAND_TOLERANCE_METERS
-    : OFFSHORE_TOLERANCE_METERS;
-  const [nearest] = candidates
-    .filter((boundary) => isNearBoundingBox({ lat, lng }, boundary, toleranceMeters))
+  const toleranceMeters = isOnLand(point) ? LAND_TOLERANCE_METERS : OFFSHORE_TOLERANCE_METERS;
+  const position = [point.lng, point.lat];
+  const [nearest] = districts
+    .flatMap((district) => listNearbyBoundaries(point, district, toleranceMeters))
     .map((boundary) => ({
       boundary,
       distanceMeters: pointToPolygonDistance(position, boundary, { units: 'meters' }),

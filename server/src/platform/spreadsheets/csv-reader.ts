@@ -1,10 +1,10 @@
 import { Readable } from 'node:stream';
-import { text } from 'node:stream/consumers';
 import { MAX_IMPORT_COLUMN_COUNT } from '@holgabun/contracts/common/imports';
 import { chunk } from 'chunk-data';
 import { parse } from 'csv-parse';
+import iconv from 'iconv-lite';
 import { type Sheet, type SheetRow, UnreadableFileError } from './sheet.ts';
-import { createTextDecoder, SAMPLE_BYTES } from './text-decoding.ts';
+import { detectEncoding, SAMPLE_BYTES } from './text-encoding.ts';
 
 const CHUNK_BYTES = 64 * 1024;
 export const MAX_ROW_BYTES = 64 * 1024;
@@ -23,7 +23,8 @@ export function detectDelimiter(sampleText: string): string {
 
 export async function openCsvSheet(bytes: Buffer): Promise<Sheet> {
   const sample = bytes.subarray(0, SAMPLE_BYTES);
-  const delimiter = detectDelimiter(await text(createTextDecoder(sample).end(sample)));
+  const encoding = detectEncoding(sample);
+  const delimiter = detectDelimiter(iconv.decode(sample, encoding));
 
   async function* readRows(): AsyncGenerator<SheetRow> {
     const parser = parse({
@@ -38,7 +39,7 @@ export async function openCsvSheet(bytes: Buffer): Promise<Sheet> {
     // The parser handles one chunk synchronously, so a whole upload would block the event loop.
     const byteStream = Readable.from(chunk(bytes, CHUNK_BYTES), { objectMode: false });
     const records: AsyncIterable<string[]> = byteStream
-      .pipe(createTextDecoder(sample))
+      .pipe(iconv.decodeStream(encoding))
       .pipe(parser);
     let rowNumber = 0;
     try {

@@ -16,12 +16,16 @@ export async function* iterateWithoutBlocking<Item>(
   }
 }
 
+/** Yields to the event loop like `iterateWithoutBlocking`, without its promise for each row. */
 export async function groupRows<Row>(
-  rows: Iterable<Row>,
+  rows: readonly Row[],
   getKey: (row: Row) => string,
 ): Promise<Map<string, [Row, ...Row[]]>> {
   const groups = new Map<string, [Row, ...Row[]]>();
-  for await (const row of iterateWithoutBlocking(rows)) {
+  for (const [index, row] of rows.entries()) {
+    if ((index + 1) % ITEMS_PER_EVENT_LOOP_TURN === 0) {
+      await setImmediate();
+    }
     const key = getKey(row);
     const group = groups.get(key);
     if (group) {

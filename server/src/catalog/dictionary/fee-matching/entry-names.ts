@@ -1,6 +1,5 @@
-import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+import { canBeBulky, type OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
 import { normalizeName } from '@holgabun/contracts/search/normalization';
-import { canBeBulky } from '../entry-rules.ts';
 import type { Phrase } from './fee-labels.ts';
 import { getAccessorySuffix, isAttributeWord, removeGenericAffixes } from './vocabulary.ts';
 

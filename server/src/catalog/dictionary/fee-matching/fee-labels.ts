@@ -23,8 +23,10 @@ const SIDE_NOTE_WORDS =
 const SIDE_NOTE_PATTERN = new RegExp(
   [
     `\\([^()]*${SIDE_NOTE_WORDS}[^()]*\\)`,
+    '(?:[가-힣]+장, ?)+[가-힣]+ ?포함',
     `[가-힣A-Z]+ ?(?:\\d(?:개|인용) ?)?${SIDE_NOTE_WORDS}`,
-    '[가-힣]+(?<!기내용) ?외(?![가-힣])',
+    '[가-힣]+(?<!기내용)(?: 형태)? ?외(?![가-힣])',
+    '[가-힣]+ 크기 ?기준|전면 ?개방',
     '서랍장? ?(?:\\d개|[편양]수)|[한양]쪽 ?서랍',
     // In `책상(유리별도)상판100cm`, the top is only where to measure.
     '(?<=\\))상판(?=\\d)',
@@ -36,12 +38,16 @@ const SIDE_NOTE_PATTERN = new RegExp(
   'g',
 );
 const EXCLUSION_NOTE_PATTERN = /[(*][^()]*(?:별도|제외|[미불]포함|불가)[^()]*/g;
+const EXCLUDED_NAME_PATTERN = /\(([^()]+)제외\)/;
 // Parentheses inside a word, as in `TV(텔레비전)받침대`, only respell a part of it.
 const INFIX_PATTERN = /(?<=\S)\([가-힣A-Z]+\)(?=[가-힣])/g;
 // Many tables write `2인용매트리스` without a space.
 const COUNTER_PATTERN = /\d ?(?:인용|단)/g;
 // `2인용,퀸 매트리스` lists two sizes of one item.
 const BED_SIZE_SEPARATOR_PATTERN = /(?<=인용)[,+](?= ?[퀸킹])/g;
+// `돌(흙침대)` and `돌·옥·황토 보료` list the materials of one item, and no stones.
+const MINERAL = '(?:돌|옥|흙|황토)';
+const MINERAL_LIST_PATTERN = new RegExp(`^(?:${MINERAL} ?[,+/·ㆍ(] ?)+(?=${MINERAL} ?[가-힣]{2})`);
 
 function splitPhrases(text: string): Phrase[] {
   return text
@@ -58,10 +64,16 @@ export function toNameText(itemName: string): string {
   return spellings.map(normalizeName).filter(Boolean).join(' ');
 }
 
+/** `비데(전기비데 제외)` gives 전기비데. */
+export function getExcludedName(itemName: string): string {
+  return normalizeName(EXCLUDED_NAME_PATTERN.exec(itemName)?.[1] ?? '');
+}
+
 export function parseLabel(label: string): ParsedLabel {
   const text = label
     .replace(SIDE_NOTE_PATTERN, ' ')
     .replace(INFIX_PATTERN, '')
+    .replace(MINERAL_LIST_PATTERN, '')
     .replace(BED_SIZE_SEPARATOR_PATTERN, ' ')
     .replace(COUNTER_PATTERN, '$& ');
   return {

@@ -1,8 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+import { canBeBulky, type OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { normalizeName } from '@holgabun/contracts/search/normalization';
-import { canBeBulky } from '../entry-rules.ts';
 import { EntryNames } from './entry-names.ts';
 import type { FeeLabel } from './fee-labels.ts';
 import { type FeeRowClassification, FeeRowClassifier } from './fee-row-classifier.ts';

@@ -3,6 +3,7 @@ import { normalizeName } from '@holgabun/contracts/search/normalization';
 import type { EntryNames } from './entry-names.ts';
 import {
   type FeeLabel,
+  getExcludedName,
   type ParsedLabel,
   parseLabel,
   type Phrase,
@@ -10,7 +11,13 @@ import {
   toNameText,
 } from './fee-labels.ts';
 import { expandAlternative, type Heading, readHeadings } from './headings.ts';
-import { getAccessorySuffix, isCategory, isPartHeading, isPartName } from './vocabulary.ts';
+import {
+  getAccessorySuffix,
+  isCategory,
+  isPartHeading,
+  isPartName,
+  isStoredIn,
+} from './vocabulary.ts';
 
 export interface FeeRowClassification {
   /** The normalized phrases of the item name, separated by spaces. */
@@ -33,8 +40,11 @@ export interface FeeRowClassification {
 type FeeSubject = Pick<FeeRowClassification, 'pricedEntries' | 'ambiguousEntries'>;
 
 const SET_PATTERN = /세트|셋트/;
-const BED_PART_PATTERNS = [/^(?:틀|프레임|받침대)$/, /^(?:[매메]트리스|라텍스)$/];
-const STORAGE_NAME_PATTERN = /(?:장|선반)$/;
+/** The parts that together are a bed, and a desk. */
+const ASSEMBLIES = [
+  [/^(?:틀|프레임|받침대)$/, /^(?:[매메]트리스|라텍스)$/],
+  [/^상판$/, /^책장$/],
+];
 const PLAIN_SIZE_PATTERN = /^(?:\d인용|일반[형용]?|기본형?|디럭스|기내용외?|[대중소]형)$/;
 
 function isPart(entry: OperatorEntry): boolean {
@@ -42,9 +52,10 @@ function isPart(entry: OperatorEntry): boolean {
 }
 
 /** `매트리스+프레임` is a whole bed. */
-function isWholeBed(phrases: Phrase[]): boolean {
+function isWholeItem(phrases: Phrase[]): boolean {
   const nouns = phrases.map((phrase) => phrase.at(-1) ?? '');
-  return BED_PART_PATTERNS.every((pattern) => nouns.some((noun) => pattern.test(noun)));
+  const hasPart = (pattern: RegExp): boolean => nouns.some((noun) => pattern.test(noun));
+  return ASSEMBLIES.some((partPatterns) => partPatterns.every(hasPart));
 }
 
 function listEntries(headings: Heading[]): OperatorEntry[] {
@@ -60,7 +71,7 @@ function isHeadingQualifier(entry: OperatorEntry, headingEntry: OperatorEntry): 
     headingEntry.name.endsWith(entry.name) ||
     (headingEntry.name === '화장대' && entry.name === '거울') ||
     (isPart(headingEntry) && entry.name.endsWith('침대')) ||
-    (STORAGE_NAME_PATTERN.test(headingEntry.name) && entry.wasteType === 'electronic')
+    isStoredIn(entry, headingEntry)
   );
 }
 
@@ -70,7 +81,10 @@ export class FeeRowClassifier {
 
   classifyRow({ itemName, sizeLabel }: FeeLabel): FeeRowClassification {
     const name = parseLabel(expandAlternative(this.names, itemName));
-    const headings = readHeadings(this.names, name.phrases);
+    const excludedEntry = this.names.findItem(getExcludedName(itemName));
+    const headings = readHeadings(this.names, name.phrases).filter(
+      ({ entry }) => !entry || entry !== excludedEntry,
+    );
     const remainders = headings.map(({ remainder = [] }) => remainder);
     const remarks = [...remainders, ...name.remarks].filter((phrase) => phrase.length > 0);
     const size = removeRepeatedName(parseLabel(sizeLabel), name);
@@ -158,7 +172,7 @@ export class FeeRowClassifier {
     { phrases, remarks }: ParsedLabel,
     headings: Heading[],
   ): OperatorEntry[] | undefined {
-    if (isWholeBed(phrases)) {
+    if (isWholeItem(phrases)) {
       return undefined;
     }
     const headingTexts = headings.map(({ text }) => text);

@@ -1,7 +1,13 @@
 import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
 import type { EntryNames } from './entry-names.ts';
 import type { Phrase } from './fee-labels.ts';
-import { expandAbbreviation, isAttributeWord, isCatchAll, isSizeWord } from './vocabulary.ts';
+import {
+  expandAbbreviation,
+  isAttributeWord,
+  isCatchAll,
+  isQualifierOf,
+  isSizeWord,
+} from './vocabulary.ts';
 
 /** One of the items that a row's name lists outside parentheses. */
 export interface Heading {
@@ -50,6 +56,33 @@ function readLeadingName(names: EntryNames, phrase: Phrase): Heading | undefined
     }
   }
   return undefined;
+}
+
+/** Splits `장식장책장신발장` into names, longest first. Returns undefined if any part is no name. */
+function splitIntoNames(names: EntryNames, text: string): string[] | undefined {
+  const parts: string[] = [];
+  let remainder = text;
+  while (remainder !== '') {
+    const part = Array.from(remainder, (_syllable, index) =>
+      remainder.slice(0, index + 1),
+    ).findLast((prefix) => names.findItem(prefix));
+    if (!part) {
+      return undefined;
+    }
+    parts.push(part);
+    remainder = remainder.slice(part.length);
+  }
+  return parts;
+}
+
+/** `가스레인지 전기밥솥` lists two items without a separator. `전자레인지 선반` is one item. */
+function splitUnseparatedList(names: EntryNames, phrase: Phrase): Phrase[] {
+  const parts = splitIntoNames(names, phrase.join('')) ?? [];
+  const entries = parts.flatMap((part) => names.findItem(part) ?? []);
+  const lastEntry = entries.pop();
+  const isList =
+    lastEntry && entries.length > 0 && !entries.some((entry) => isQualifierOf(entry, lastEntry));
+  return isList ? parts.map((part) => [part]) : [phrase];
 }
 
 function readLastNoun(names: EntryNames, phrase: Phrase): Heading {
@@ -113,7 +146,11 @@ export function readHeadings(names: EntryNames, phrases: Phrase[]): Heading[] {
   if (singleHeading && phrases.slice(0, -1).some((phrase) => !names.findItem(phrase.join('')))) {
     return [singleHeading];
   }
-  const completePhrases = completeShortenedNames(names, distributeInfantPrefix(names, phrases));
+  const listedPhrases = phrases.flatMap((phrase) => splitUnseparatedList(names, phrase));
+  const completePhrases = completeShortenedNames(
+    names,
+    distributeInfantPrefix(names, listedPhrases),
+  );
   return distributeSharedNoun(names, completePhrases).map(
     (phrase) =>
       readWholeName(names, phrase) ??

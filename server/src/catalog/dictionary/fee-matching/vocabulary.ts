@@ -1,3 +1,5 @@
+import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+
 // The words that fee tables use around the names of items. All are in normalized form.
 
 const ACCESSORY_PATTERN = /(?:받침[대틀]?|커버|케이스|탱크|물통|유류통|(?<!사)다리)$/;
@@ -15,12 +17,16 @@ const ATTRIBUTE_WORDS = new Set(
    알루미늄 스테인리스 종이 시멘트 타일 박스 상자 자루 포대 마대자루 스탠드 드럼 배터리 전구 연탄
    석유 등유 기름 mdf pvc 앵글 파이프 철망 옹기 스프링 바퀴 물통 모래 식기 가구 매트 철재 철제 석고
    pp pe frp 도기 석재 메모리폼 자석 건축자재 스텐드 음료 음료수 담배 봉투 유리섬유 악기 용기
-   커버 덮개 꽂이 발판 평상 목기 제기 장구 세척기 그릴`.split(/\s+/),
+   커버 덮개 꽂이 발판 평상 목기 제기 장구 세척기 그릴 대나무`.split(/\s+/),
 );
 
 /** Names of entries that a district charges apart from the item that they belong to. */
 const PART_NAME_PATTERN =
   /(?:매트리스|토퍼|헤드|프레임|실외기|상판|받침대|문짝|서랍|필터|모니터|키보드|스피커)$/;
+/** Names of entries that, before another item, say where it is used. */
+const HOST_NAME_PATTERN =
+  /^(?:싱크대|컴퓨터|휴대폰|피아노|침대|소파|식탁|책상|창문|의자|화장대|사다리)$/;
+const STORAGE_NAME_PATTERN = /(?:장|선반)$/;
 const PART_HEADING_PATTERN = /(?:서랍|틀|헤드|프레임|봉|갓)류?$/;
 
 /** Headings that mean another item in a fee table than in the dictionary. */
@@ -66,6 +72,19 @@ export function isCategory(heading: string): boolean {
 /** A heading such as 받침대 or 서랍, whose rows name what it belongs to. */
 export function isPartHeading(heading: string): boolean {
   return getAccessorySuffix(heading) !== '' || PART_HEADING_PATTERN.test(heading);
+}
+
+/** The 전자레인지 of `전자레인지 선반` is what stands on the shelf. */
+export function isStoredIn(entry: OperatorEntry, storage: OperatorEntry): boolean {
+  const isAppliance = entry.wasteType === 'electronic' || entry.name === '가스레인지';
+  return isAppliance && STORAGE_NAME_PATTERN.test(storage.name);
+}
+
+/** Returns whether `entry`, written before `nextEntry`, only describes it, as in 싱크대 문짝. */
+export function isQualifierOf(entry: OperatorEntry, nextEntry: OperatorEntry): boolean {
+  return (
+    HOST_NAME_PATTERN.test(entry.name) || isPartName(nextEntry.name) || isStoredIn(entry, nextEntry)
+  );
 }
 
 export function isPartName(entryName: string): boolean {

@@ -60,9 +60,14 @@ export class EntrySearch {
     return { entries, isPartialMatch: isPartialMatch || subject !== text };
   }
 
+  /** Returns the entries whose whole name, English name or alias is `name`. */
+  findByName(name: string): OperatorEntry[] {
+    return this.nouns.findByName(name);
+  }
+
   /** Returns every name of the entry that has the name or alias `name`. */
   listSynonyms(name: string): string[] {
-    return this.nouns.findByName(name).flatMap(listNormalizedNames);
+    return this.findByName(name).flatMap(listNormalizedNames);
   }
 
   /** After a large item, 스티커 means the disposal sticker. After another it is the item. */

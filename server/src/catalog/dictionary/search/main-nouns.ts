@@ -1,5 +1,6 @@
 import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
 import { normalizeName, splitWords, toSingular } from '@holgabun/contracts/search/normalization';
+import { getAccessorySuffix } from '../fee-matching/vocabulary.ts';
 
 export interface MainNoun {
   /** Normalized. */
@@ -10,6 +11,11 @@ export interface MainNoun {
 const KOREAN_NOUN_PATTERN = /^[가-힣]{2,}$/;
 // Most one-syllable nouns also end unrelated words. These do not when they follow an item's name.
 const SHORT_NOUN_PATTERN = /^[밥죽국탕빵떡면전찜뼈캔병컵통솔칼펜못옷]$/;
+// Names that also have an abstract sense, as in 와일드카드, or that end many unrelated words.
+const AMBIGUOUS_NOUNS = new Set(
+  `박스 보드 블록 비디오 디스크 소스 스위치 스크린 스팸 시트 체인 카드 케이스 코드 탱크 프레임 필터
+   가지 나무 바퀴 피스`.split(/\s+/),
+);
 const MODIFIER_SUFFIX_PATTERN = /.[용형식]$/;
 const MIN_DISTINCTIVE_NAME_LENGTH = 3;
 const MIN_COMPOUND_COUNT = 3;
@@ -71,13 +77,22 @@ export class MainNounIndex {
     );
   }
 
-  /** 자개 + 장롱 is a compound. 다이 + 아몬드 is one word that ends in a name by coincidence. */
+  /** 자개 + 장롱 is a compound. 다이 + 아몬드 and 받 + 침대 end in a name by coincidence. */
   private isCompound(prefix: string, ending: string): boolean {
     if (!KOREAN_NOUN_PATTERN.test(ending)) {
       return SHORT_NOUN_PATTERN.test(ending) && this.entriesByName.has(prefix);
     }
-    // One unknown syllable, as in 컨트리 and 유튜브, is no brand.
-    return this.isKnownModifier(prefix) || (prefix.length > 1 && this.isDistinctiveName(ending));
+    if (getAccessorySuffix(prefix + ending).length > ending.length) {
+      return false;
+    }
+    const isModifier = this.isKnownModifier(prefix);
+    if (AMBIGUOUS_NOUNS.has(ending)) {
+      return isModifier && !AMBIGUOUS_NOUNS.has(prefix);
+    }
+    // One syllable is weak evidence: 소화전 is no 화전, and 유튜브 is no 튜브.
+    return prefix.length === 1 && !this.entriesByName.has(prefix)
+      ? isModifier && this.isDistinctiveName(ending)
+      : isModifier || this.isDistinctiveName(ending);
   }
 
   /** A name, a word such as 캠핑용, or the first part of another compound in the dictionary. */

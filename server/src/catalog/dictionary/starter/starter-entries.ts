@@ -27,9 +27,9 @@ export function buildStarterEntries(content: StarterContent): OperatorEntry[] {
       return { wasteType, text: text.ko, englishText: text.en };
     });
     return group.items.map(({ parentName, commonRank, ...itemFields }) => ({
-      ...itemFields,
       source: 'starter',
       revision: 0,
+      ...itemFields,
       wasteType: method.wasteType,
       method: method.summary.ko,
       englishMethod: method.summary.en,

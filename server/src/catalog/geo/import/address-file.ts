@@ -1,11 +1,14 @@
 import { createReadStream } from 'node:fs';
-import { buffer, text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { parse } from 'csv-parse';
+import iconv from 'iconv-lite';
 import { detectDelimiter, MAX_ROW_BYTES } from '../../../platform/spreadsheets/csv-reader.ts';
-import { createTextDecoder, SAMPLE_BYTES } from '../../../platform/spreadsheets/text-decoding.ts';
+import { detectEncoding, SAMPLE_BYTES } from '../../../platform/spreadsheets/text-encoding.ts';
 
 const OFFICIAL_DELIMITER = '|';
+// The rows of a larger chunk live long enough to reach V8's old generation, which then grows.
+const CHUNK_BYTES = 8 * 1024;
 
 /** Streams the cells of each line to `consumeRows`, in constant memory. */
 export async function readAddressFile(
@@ -14,11 +17,14 @@ export async function readAddressFile(
   consumeRows: (rows: AsyncIterable<string[]>) => Promise<void>,
 ): Promise<void> {
   const sample = await buffer(createReadStream(filePath, { end: SAMPLE_BYTES - 1 }));
-  const sampleText = await text(createTextDecoder(sample).end(sample));
+  const encoding = detectEncoding(sample);
+  const sampleText = iconv.decode(sample, encoding);
   const delimiter = detectDelimiter(sampleText);
   await pipeline(
-    createReadStream(filePath).on('data', (chunk) => onProgress(chunk.length)),
-    createTextDecoder(sample),
+    createReadStream(filePath, { highWaterMark: CHUNK_BYTES }).on('data', (chunk) =>
+      onProgress(chunk.length),
+    ),
+    iconv.decodeStream(encoding),
     parse({
       delimiter,
       // The official files quote nothing, and a building's name may start with a quotation mark.

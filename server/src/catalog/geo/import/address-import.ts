@@ -1,9 +1,10 @@
 import type { DataSource, EntityManager } from 'typeorm';
 import { acquireAdvisoryLock } from '../../../platform/database/locks.ts';
 import { getErrorMessage } from '../../../platform/logging/error-message.ts';
+import type { BuildingEntity } from '../building.entity.ts';
 import { readAddressFile } from './address-file.ts';
 import { type MergeCounts, mergeStagedBuildings } from './building-merge-queries.ts';
-import { COLUMN_COUNT, type Entrance, parseEntranceRow, type SkipReason } from './entrance-row.ts';
+import { COLUMN_COUNT, parseEntranceRow, type SkipReason } from './entrance-row.ts';
 import { createStagingTable, stageEntrances } from './entrance-staging-queries.ts';
 
 interface SkippedRow {
@@ -45,7 +46,7 @@ export function formatSkippedRow({ rowNumber, reason }: SkippedRow): string {
 async function* parseEntrances(
   rows: AsyncIterable<string[]>,
   report: AddressFileReport,
-): AsyncGenerator<Entrance> {
+): AsyncGenerator<BuildingEntity> {
   let rowNumber = 0;
   for await (const cells of rows) {
     rowNumber += 1;

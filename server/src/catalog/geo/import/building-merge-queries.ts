@@ -1,3 +1,4 @@
+import { getInitials } from '@holgabun/contracts/search/normalization';
 import type { EntityManager } from 'typeorm';
 import { queryRow, queryRows } from '../../../platform/database/sql.ts';
 import { getEnglishKey } from '../romanization.ts';
@@ -53,9 +54,10 @@ async function replaceRoads(manager: EntityManager): Promise<void> {
      SELECT DISTINCT ON ("roadKey", "districtCode", "areaName")
        "roadKey", "districtCode", "areaName", "roadName", "roadInitials", "englishKey", lat, lng
      FROM staged_buildings
-       JOIN unnest($1::text[], $2::text[]) AS names ("roadName", "englishKey") USING ("roadName")
+       JOIN unnest($1::text[], $2::text[], $3::text[])
+         AS names ("roadName", "roadInitials", "englishKey") USING ("roadName")
      ORDER BY "roadKey", "districtCode", "areaName", "isApproximate", "mainNo", "subNo"`,
-    [roadNames, roadNames.map(getEnglishKey)],
+    [roadNames, roadNames.map(getInitials), roadNames.map(getEnglishKey)],
   );
 }
 
@@ -78,7 +80,8 @@ export async function mergeStagedBuildings(manager: EntityManager): Promise<Merg
   const addedCount = await countAffectedRows(
     manager,
     `INSERT INTO buildings (${quoteColumns(BUILDING_COLUMNS)})
-     SELECT ${quoteColumns(BUILDING_COLUMNS)} FROM staged_buildings ON CONFLICT DO NOTHING`,
+     SELECT ${quoteColumns(BUILDING_COLUMNS)} FROM staged_buildings
+     WHERE NOT EXISTS (SELECT FROM buildings WHERE ${SAME_BUILDING_SQL})`,
   );
   await replaceRoads(manager);
   await manager.query('ANALYZE buildings, roads');

@@ -5,14 +5,12 @@ import {
   getDistrict,
 } from '@holgabun/contracts/addresses/districts';
 import { parseInteger } from '@holgabun/contracts/common/fields';
-import type { GeoPoint } from '@holgabun/contracts/addresses/geo';
+import type { GeoPoint, Neighborhood } from '@holgabun/contracts/addresses/geo';
 import { formatAreaName } from '@holgabun/contracts/addresses/street-address';
-import { getInitials, getKeystrokes } from '@holgabun/contracts/search/normalization';
+import { getKeystrokes } from '@holgabun/contracts/search/normalization';
 import proj4 from 'proj4';
 import { findNeighborhoodAt, findNeighborhoodByName, isNearDistrict } from '../boundaries.ts';
 import type { BuildingEntity } from '../building.entity.ts';
-
-export type Entrance = BuildingEntity & { roadInitials: string };
 
 export type SkipReason =
   | 'column_count'
@@ -71,27 +69,36 @@ function listRowDistricts(readCell: CellReader): District[] {
   return district ? [district] : findSuccessorDistricts(...names);
 }
 
+function findRowNeighborhood(
+  readCell: CellReader,
+  districts: District[],
+): Neighborhood | undefined {
+  const name = readCell('neighborhoodName');
+  return districts.map(({ code }) => findNeighborhoodByName(code, name)).find(Boolean);
+}
+
 function readLocation(readCell: CellReader): Location | SkipReason {
   const districts = listRowDistricts(readCell);
   if (districts.length === 0) {
     return 'unknown_district';
   }
-  const [neighborhood] = districts.flatMap(
-    ({ code }) => findNeighborhoodByName(code, readCell('neighborhoodName')) ?? [],
-  );
-  if (readCell('x') !== '' && readCell('y') !== '') {
-    const point = convertPoint(Number(readCell('x')), Number(readCell('y')));
+  const x = readCell('x');
+  const y = readCell('y');
+  if (x !== '' && y !== '') {
+    const point = convertPoint(Number(x), Number(y));
     if (!point) {
       return 'invalid_point';
     }
     const districtCode =
       districts.length === 1
         ? districts[0]?.code
-        : (neighborhood ?? findNeighborhoodAt(point, districts))?.districtCode;
+        : (findRowNeighborhood(readCell, districts) ?? findNeighborhoodAt(point, districts))
+            ?.districtCode;
     if (districtCode && isNearDistrict(point, getDistrict(districtCode))) {
-      return { districtCode, ...point, isApproximate: false };
+      return { districtCode, lat: point.lat, lng: point.lng, isApproximate: false };
     }
   }
+  const neighborhood = findRowNeighborhood(readCell, districts);
   if (!neighborhood) {
     return 'missing_point';
   }
@@ -108,7 +115,7 @@ function isValidNumber(value: number): boolean {
 }
 
 /** Reads one entrance of a building, or returns why the row cannot be imported. */
-export function parseEntranceRow(cells: string[]): Entrance | SkipReason {
+export function parseEntranceRow(cells: string[]): BuildingEntity | SkipReason {
   if (cells.length < COLUMN_COUNT || cells.slice(COLUMN_COUNT).some((cell) => cell.trim() !== '')) {
     return 'column_count';
   }
@@ -139,7 +146,6 @@ export function parseEntranceRow(cells: string[]): Entrance | SkipReason {
     isUnderground: levelCode === UNDERGROUND_LEVEL_CODE,
     areaName,
     roadName,
-    roadInitials: getInitials(roadName),
     buildingName,
     nameKey: getKeystrokes(buildingName) || null,
     ...location,

@@ -121,10 +121,11 @@ export class StopsService {
     });
     const allPhotoIds = orders.flatMap((order) => order.photoIds);
     const photosById = await this.photos.findPhotosById(manager, allPhotoIds);
+    // With the spread first, V8 gives each stop its own hidden class, which slows serialization.
     return orders.map(({ row, lines, photoIds }) => ({
+      validity: getCertificateValidity(row, today),
       ...row,
       status: getCurrentOrderStatus(row, now),
-      validity: getCertificateValidity(row, today),
       items: lines.map(toOrderLine),
       photos: selectPhotos(photosById, photoIds),
     }));
