@@ -53,6 +53,12 @@ it.each([
   },
 );
 
+it('counts the working days of the last date on offer beyond the list', () => {
+  const dates = listPutOutDates({ ...CALENDAR, collectionDayCount: 14 }, '연동면', NOW);
+
+  expect(dates.at(-1)).toEqual({ date: '2027-04-07', expectedCollectionDate: '2027-04-27' });
+});
+
 it('offers exactly the weekdays of the calendar', () => {
   fc.assert(
     fc.property(fc.subarray([...WEEKDAYS], { minLength: 1 }), (putOutWeekdays) => {

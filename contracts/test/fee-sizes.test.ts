@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   findSurchargeWithoutBase,
@@ -24,24 +25,16 @@ function formatRanges(sizeLabel) {
   );
 }
 
-/** Answers the questions of the first variant in order, and formats each selection. */
-function selectLabels(sizeLabels, ...answers) {
+/** Formats each selection for `measurements`, which follow the axes of the first variant. */
+function selectLabels(sizeLabels, ...measurements) {
   const rows = createRows('품목', sizeLabels);
   const [variant] = listSizeVariants(rows);
   const values = Object.fromEntries(
-    variant.axes.map((axis, index) => [getAxisKey(axis), answers[index]]),
+    variant.axes.map((axis, index) => [getAxisKey(axis), measurements[index]]),
   );
   return selectFeeLines(variant, values, rows).map((lines) =>
     lines.map(({ row, qty }) => `${row.sizeLabel} × ${qty}`).join(' + '),
   );
-}
-
-function createPicker(seed) {
-  let state = seed;
-  return (values) => {
-    state = (state * 48_271) % 2_147_483_647;
-    return values[state % values.length];
-  };
 }
 
 describe('sizeRanges', () => {
@@ -107,28 +100,13 @@ describe('sizeRanges', () => {
   });
 
   it('never has a minimum above its maximum, whatever the label', () => {
-    const pickValue = createPicker(1);
-    const words = [
-      '폭',
-      '높이',
-      '1',
-      '0.5',
-      '120',
-      'cm',
-      'm',
-      '인용',
-      '이상',
-      '미만',
-      '~',
-      '×',
-      ' ',
-      '(',
-      ')',
-      '당',
-    ];
-    const labels = Array.from({ length: 3000 }, () =>
-      Array.from({ length: 8 }, () => pickValue(words)).join(''),
+    const unit = fc.constantFrom(
+      ...'폭|높이|1|0.5|120|cm|m|인용|이상|미만|~|×| |(|)|당'.split('|'),
     );
+    const labels = fc.sample(fc.string({ unit, minLength: 8, maxLength: 8 }), {
+      seed: 1,
+      numRuns: 3000,
+    });
 
     const ranges = labels.flatMap((label) => getSizeFields(label).sizeRanges);
 
@@ -189,20 +167,16 @@ describe('selectFeeLines', () => {
   });
 
   it('selects the highest threshold at or below the value, in any table of thresholds', () => {
-    const pickValue = createPicker(2);
-    const amounts = Array.from({ length: 30 }, (_, index) => (index + 1) * 10);
-    for (let trial = 0; trial < 200; trial += 1) {
-      const thresholds = [...new Set([10, pickValue(amounts), pickValue(amounts), 310])];
-      const value = pickValue(amounts);
+    const amount = fc.integer({ min: 1, max: 30 }).map((decimeters) => decimeters * 10);
+    const property = fc.property(fc.tuple(amount, amount), amount, (amounts, value) => {
+      const thresholds = [...new Set([10, ...amounts, 310])];
+      const sizeLabels = thresholds.map((threshold) => `${threshold / 100}m 이상`);
       const expected = Math.max(...thresholds.filter((threshold) => threshold <= value));
 
-      const labels = selectLabels(
-        thresholds.map((threshold) => `${threshold / 100}m 이상`),
-        value,
-      );
+      expect(selectLabels(sizeLabels, value)).toEqual([`${expected / 100}m 이상 × 1`]);
+    });
 
-      expect(labels).toEqual([`${expected / 100}m 이상 × 1`]);
-    }
+    fc.assert(property, { seed: 2, numRuns: 200 });
   });
 
   it.each([

@@ -60,6 +60,6 @@ it.each([
   [44_999, false],
   [12_500, false],
   [1250, true],
-])('questions %i g against an estimate of 15 kg: %s', (actualGrams, isFar) => {
+])('decides that %i g is far from an estimate of 15 kg: %s', (actualGrams, isFar) => {
   expect(isWeightFarFromEstimate(actualGrams, 15_000)).toBe(isFar);
 });

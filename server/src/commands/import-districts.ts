@@ -1,7 +1,5 @@
-import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { formatDistrictName, getDistrict } from '@holgabun/contracts/addresses/districts';
-import { MAX_IMPORT_UPLOAD_BYTES } from '@holgabun/contracts/common/imports';
 import type {
   DistrictImportReport,
   ImportedDistrict,
@@ -13,11 +11,9 @@ import {
   planDistrictImport,
 } from '../catalog/districts/import/district-import.ts';
 import { DISTRICT_TABLE_DEFINITION } from '../catalog/districts/import/district-rows.ts';
-import { ApiError, PayloadTooLargeError } from '../platform/http/api-error.ts';
-import { BYTES_PER_MEGABYTE } from '../platform/http/uploaded-file.ts';
 import { openTable } from '../platform/spreadsheets/table-reader.ts';
-import { runCommand } from './run-command.ts';
 import { runWithDatabase } from './run-with-database.ts';
+import { readTableFile, runImportCommand } from './table-import.ts';
 
 const USAGE = 'Usage: npm run import:districts -- FILE [--dry-run]';
 const MAX_LISTED_SKIP_COUNT = 20;
@@ -53,11 +49,7 @@ function formatReport({
 }
 
 async function importDistricts(filePath: string, isDryRun: boolean): Promise<DistrictImportReport> {
-  const { size } = await stat(filePath);
-  if (size > MAX_IMPORT_UPLOAD_BYTES) {
-    throw new PayloadTooLargeError('file', `${MAX_IMPORT_UPLOAD_BYTES / BYTES_PER_MEGABYTE} MB`);
-  }
-  const table = await openTable(await readFile(filePath), DISTRICT_TABLE_DEFINITION, {});
+  const table = await openTable(await readTableFile(filePath), DISTRICT_TABLE_DEFINITION, {});
   const file = await readDistrictFile(table, null);
   return runWithDatabase(
     async (dataSource) =>
@@ -68,7 +60,7 @@ async function importDistricts(filePath: string, isDryRun: boolean): Promise<Dis
   );
 }
 
-runCommand(async () => {
+runImportCommand(USAGE, async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { 'dry-run': { type: 'boolean', default: false } },
@@ -77,13 +69,7 @@ runCommand(async () => {
   if (!filePath || otherPaths.length > 0) {
     throw new Error(USAGE);
   }
-  try {
-    console.log(formatReport(await importDistricts(filePath, values['dry-run'])));
-  } catch (error) {
-    throw error instanceof ApiError
-      ? new Error(`Nothing was imported: ${error.message}\n${USAGE}`)
-      : error;
-  }
+  console.log(formatReport(await importDistricts(filePath, values['dry-run'])));
   if (values['dry-run']) {
     console.log('Dry run: no district was changed.');
   }

@@ -1,4 +1,3 @@
-import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import {
   FEE_IMPORT_FIELDS,
@@ -8,17 +7,13 @@ import {
 import { readFeeFile } from '../catalog/fees/import/fee-file.ts';
 import { applyFeeFile, previewFeeFile } from '../catalog/fees/import/fee-import.ts';
 import { FEE_TABLE_DEFINITION } from '../catalog/fees/import/fee-table-definition.ts';
-import { ApiError, PayloadTooLargeError } from '../platform/http/api-error.ts';
-import { BYTES_PER_MEGABYTE } from '../platform/http/uploaded-file.ts';
 import { parseInput } from '../platform/http/validation.ts';
 import { openTable } from '../platform/spreadsheets/table-reader.ts';
 import { formatFeeReport } from './fee-report-text.ts';
 import { runWithProgressBar } from './progress-bar.ts';
-import { runCommand } from './run-command.ts';
 import { runWithDatabase } from './run-with-database.ts';
+import { readTableFile, runImportCommand } from './table-import.ts';
 
-// Enough for the row limit in any supported encoding.
-const MAX_FILE_MEGABYTES = 64;
 const USAGE = `Usage: npm run import:fees -- FILE [--district CODE] [--column FIELD=NUMBER]... [--dry-run]
 FIELD is one of ${FEE_IMPORT_FIELDS.join(', ')}.`;
 
@@ -49,11 +44,7 @@ function parseArguments(): Arguments {
 
 async function importFees({ filePath, query, isDryRun }: Arguments): Promise<void> {
   const { districtCode, ...mapping } = query;
-  const { size } = await stat(filePath);
-  if (size > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
-    throw new PayloadTooLargeError('file', `${MAX_FILE_MEGABYTES} MB`);
-  }
-  const table = await openTable(await readFile(filePath), FEE_TABLE_DEFINITION, mapping);
+  const table = await openTable(await readTableFile(filePath), FEE_TABLE_DEFINITION, mapping);
   const file = await readFeeFile(table, districtCode);
   const report = await runWithDatabase((dataSource) => {
     if (isDryRun) {
@@ -71,12 +62,4 @@ async function importFees({ filePath, query, isDryRun }: Arguments): Promise<voi
   }
 }
 
-runCommand(async () => {
-  try {
-    await importFees(parseArguments());
-  } catch (error) {
-    throw error instanceof ApiError
-      ? new Error(`Nothing was imported: ${error.message}\n${USAGE}`)
-      : error;
-  }
-});
+runImportCommand(USAGE, () => importFees(parseArguments()));

@@ -187,6 +187,16 @@ it("replaces a district's buildings with those of a newer file", async () => {
   ]);
 });
 
+it('keeps a stored building whose row in a newer file is unreadable', async () => {
+  await importRows([formatRow()]);
+
+  await importRows([formatRow({ x: '#N/A' }), formatRow({ road: '가람로', building: '' })]);
+
+  expect(await searchAddresses(resident, ROAD_ADDRESS)).toMatchObject([
+    { buildingName: '햇살똠타워' },
+  ]);
+});
+
 it('keeps the buildings of a district that the file does not have', async () => {
   await importRows([formatRow()]);
 

@@ -99,7 +99,7 @@ describe('the lookup', () => {
     ['refunded', cancelOrder],
     ['collected', recordVisit],
     ['wrong_day', () => moveClock('2027-01-07T20:00:00+09:00')],
-  ])('answers %s', async (validity, arrange) => {
+  ])('reports the validity %s', async (validity, arrange) => {
     await arrange();
 
     expect((await lookUpStops(order.reservationNo)).stops).toMatchObject([{ validity }]);
@@ -173,7 +173,7 @@ describe('a visit', () => {
     expect((await getOrder(resident, order)).photos).toMatchObject([{ id: photo.id }]);
   });
 
-  it('fixes the date of an order that is partly collected', async () => {
+  it('refuses to reschedule an order that is partly collected', async () => {
     await getSuccessBody(postVisit(crew, { ...order, items: order.items.slice(0, 1) }));
 
     const response = await resident.apiClient.post(`/orders/${order.id}/reschedule`, {
@@ -279,6 +279,17 @@ describe('a collection of refunded items', () => {
     await undoVisit();
 
     expect(await listDiscrepancies(testContext, order)).toEqual([]);
+  });
+
+  it('opens another discrepancy for a collection after a dismissed one', async () => {
+    await cancelOrder();
+    await recordVisit();
+    await decideDiscrepancy('dismissed');
+    await moveClock('2027-01-09T10:00:00+09:00');
+
+    const { outcome } = await recordVisit({ id: crypto.randomUUID() });
+
+    expect(outcome).toBe('discrepancy');
   });
 
   async function getOwedKrw() {

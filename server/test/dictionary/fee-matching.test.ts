@@ -189,6 +189,16 @@ describe('describeRow', () => {
     ['여행가방 | 기내용 외, 골프백', 'Suitcase / Golf bag'],
     ['식탁 | 식탁(돌, 대리석)', 'Marble dining table'],
     ['침대 | 서랍형 평상형 소파형 1인용', 'Bed'],
+    ['돌(흙침대) | 1인용', 'Stone bed'],
+    ['돌·옥·황토 보료', 'Floor mattress'],
+    ['가스레인지 전기밥솥', 'Gas stove / Rice cooker'],
+    ['난로 라디에이터', 'Fuel heater / Electric heater'],
+    ['장식장 책장신발장', 'Display cabinet / Bookcase / Shoe cabinet'],
+    ['싱크대 음식물처리기', 'Food waste processor'],
+    ['시스템 책상 | 책장+상판+받침서랍', 'Desk'],
+    ['책꽂이(장식장 형태 외)', 'Book rack'],
+    ['유아용매트 | 1인용 매트리스 크기기준', 'Play mat'],
+    ['비데(전기비데 제외)', null],
     ['서랍 | 장롱/옷장용', null],
   ])('translates %s as %s', (label, expected) => {
     expect(dictionary.feeMatcher.describeRow(createRow(label)).englishName).toBe(expected);

@@ -127,6 +127,27 @@ describe('fee rows', () => {
     expect(formatFeeRows(rows)).toEqual(['기타|난로|가스|2000', '기타|난로|석유|2000']);
   });
 
+  it('reads the amounts of each sheet in its own unit', async () => {
+    const bytes = createXlsx(
+      {
+        rows: [
+          ['품목', '수수료(천원)'],
+          ['쇼파', 7],
+        ],
+      },
+      {
+        rows: [
+          ['품목', '수수료(원)'],
+          ['베개', 500],
+        ],
+      },
+    );
+
+    const { rows } = await readFile(bytes);
+
+    expect(rows.map((row) => row.feeKrw)).toEqual([7000, 500]);
+  });
+
   it('reads the rare syllables that CP949 adds to EUC-KR', async () => {
     const { rows } = await readFile(iconv.encode('품목,수수료\n똠얌 냄비,1000', 'cp949'));
 

@@ -107,6 +107,16 @@ describe('GET /fee-items', () => {
     expect(await listGangnamItems()).toMatchObject([{ itemName: '의자' }]);
   });
 
+  it('shows a row that replaced another in a table that it has served', async () => {
+    const feeItem = await createFeeItem(testContext);
+    await listGangnamItems();
+
+    await operator.apiClient.delete(`/operator/fee-items/${feeItem.id}`);
+    await createFeeItem(testContext, { itemName: '의자' });
+
+    expect(await listGangnamItems()).toMatchObject([{ itemName: '의자' }]);
+  });
+
   it('applies a dictionary edit to a table that it has served', async () => {
     await createFeeItem(testContext, { itemName: '똠방틀' });
     await listGangnamItems();

@@ -29,8 +29,8 @@ function formatBounds(side: Quantity, upperSide: Quantity | undefined): string {
 function formatRate(side: Quantity): string {
   const isSingleCount = side.amount === 1 && side.unitTerm.englishPlural;
   const amountText = isSingleCount ? side.unitTerm.english : formatAmount(side);
-  const prefix = side.comparator?.isInclusive === false && side.comparator.end === 'min';
-  const text = prefix
+  const isExcess = side.comparator?.isInclusive === false && side.comparator.end === 'min';
+  const text = isExcess
     ? `extra ${amountText}`
     : (side.comparator?.english ?? '#').replace('#', amountText);
   return side.dimensionTerm ? `${text} of ${side.dimensionTerm.english}` : text;

@@ -1,5 +1,9 @@
-import type { SuggestionStatus } from '@holgabun/contracts/catalog/dictionary-suggestions';
+import {
+  SUGGESTION_STATUS_TRANSITIONS,
+  type SuggestionStatus,
+} from '@holgabun/contracts/catalog/dictionary-suggestions';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import type { Lifecycle } from '../../platform/status-history/status-history.service.ts';
 
 @Entity('dictionary_suggestions')
 @Index('dictionary_suggestions_newest', ['createdAt', 'id'])
@@ -15,3 +19,9 @@ export class DictionarySuggestionEntity {
   @Column('uuid', { nullable: true }) entryId: string | null;
   @Column('timestamptz') createdAt: Date;
 }
+
+export const SUGGESTION_LIFECYCLE: Lifecycle<DictionarySuggestionEntity> = {
+  entity: DictionarySuggestionEntity,
+  transitions: SUGGESTION_STATUS_TRANSITIONS,
+  skipsListeners: true,
+};

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { AuditLogModule } from '../../identity/audit-log/audit-log.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
+import { StatusHistoryModule } from '../../platform/status-history/status-history.module.ts';
 import { DictionaryCache } from './dictionary-cache.service.ts';
 import { DictionaryEntryEntity } from './dictionary-entry.entity.ts';
 import { DictionaryPersonalDataService } from './dictionary-personal-data.service.ts';
@@ -18,6 +19,7 @@ import { SuggestionsService } from './suggestions.service.ts';
     TypeOrmModule.forFeature([DictionaryEntryEntity, DictionarySuggestionEntity]),
     AuditLogModule,
     NotificationsModule,
+    StatusHistoryModule,
   ],
   controllers: [DictionaryController, OperatorEntriesController, OperatorSuggestionsController],
   providers: [

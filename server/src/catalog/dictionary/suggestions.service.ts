@@ -2,7 +2,6 @@ import {
   type CreateSuggestionRequest,
   MAX_DAILY_SUGGESTION_COUNT,
   type Suggestion,
-  SUGGESTION_STATUS_TRANSITIONS,
   type SuggestionQuery,
 } from '@holgabun/contracts/catalog/dictionary-suggestions';
 import type { Page } from '@holgabun/contracts/common/pagination';
@@ -16,9 +15,12 @@ import { findNewestFirstPage, mapPage } from '../../platform/database/pagination
 import { ApiError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
-import { assertTransition } from '../../platform/status-history/transitions.ts';
+import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { toSuggestion } from './dictionary-responses.ts';
-import { DictionarySuggestionEntity } from './dictionary-suggestion.entity.ts';
+import {
+  DictionarySuggestionEntity,
+  SUGGESTION_LIFECYCLE,
+} from './dictionary-suggestion.entity.ts';
 import { EntryEditorService } from './entry-editor.service.ts';
 
 type Decision = Pick<Suggestion, 'status' | 'entryId'>;
@@ -31,6 +33,7 @@ export class SuggestionsService {
     private readonly entryEditor: EntryEditorService,
     private readonly notifications: NotificationsService,
     private readonly auditLog: AuditLogService,
+    private readonly statusHistory: StatusHistoryService,
   ) {}
 
   async createSuggestion(
@@ -123,7 +126,7 @@ export class SuggestionsService {
     manager: EntityManager,
     operatorId: string,
     id: string,
-    decision: Decision,
+    { status, entryId }: Decision,
   ): Promise<DictionarySuggestionEntity> {
     const suggestion = await lockRecord(
       manager,
@@ -131,14 +134,17 @@ export class SuggestionsService {
       { id },
       'dictionary suggestion',
     );
-    assertTransition(SUGGESTION_STATUS_TRANSITIONS, suggestion.status, decision.status);
-    await manager.update(DictionarySuggestionEntity, { id }, decision);
+    await this.statusHistory.changeStatus(manager, SUGGESTION_LIFECYCLE, [suggestion], {
+      status,
+      actor: { type: 'operator', id: operatorId },
+      fields: { entryId },
+    });
     await this.auditLog.recordAction(manager, {
       operatorId,
-      action: decision.status === 'accepted' ? 'approve' : 'dismiss',
+      action: status === 'accepted' ? 'approve' : 'dismiss',
       targetType: 'dictionary_suggestion',
       targetId: id,
     });
-    return { ...suggestion, ...decision };
+    return suggestion;
   }
 }

@@ -34,6 +34,7 @@ async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promis
     if (items.length % ROWS_PER_EVENT_LOOP_TURN === 0) {
       await setImmediate();
     }
+    // With a spread first, V8 gives each item its own hidden class, which slows every search.
     items.push({
       hasSeveralFees: rowsWithSeveralFees.has(row),
       ...row,

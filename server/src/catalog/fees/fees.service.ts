@@ -13,6 +13,7 @@ import { type EntityManager, In } from 'typeorm';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import { FeeItemEntity } from './fee-item.entity.ts';
 import { FeeListCache } from './fee-list-cache.service.ts';
+import { selectFeeRows } from './fee-queries.ts';
 import { searchFeeRows } from './fee-search.ts';
 
 export interface FeeItemSnapshot extends FeeItemFields {
@@ -37,6 +38,11 @@ export class FeesService {
     const dictionary = this.dictionaryCache.getDictionary();
     const { rows, isAppliance } = searchFeeRows(dictionary, q, await this.listItems(districtCode));
     return { feeItemIds: rows.map((row) => row.id), isAppliance };
+  }
+
+  /** The whole table of a district, by item name and then by fee. */
+  listRows(manager: EntityManager, districtCode: string): Promise<FeeRow[]> {
+    return selectFeeRows(manager, districtCode);
   }
 
   async findRow(manager: EntityManager, id: string): Promise<FeeRow | null> {

@@ -6,6 +6,7 @@ import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
 import type { BBox, Feature, Geometry, MultiPolygon, Polygon } from 'geojson';
 import { feature as decodeFeatures } from 'topojson-client';
 import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
+import { groupByKeys } from '../group-by-keys.ts';
 import { readBundledFile } from './bundled-files.ts';
 
 type Boundary = Feature<Polygon | MultiPolygon, Neighborhood>;
@@ -45,7 +46,7 @@ interface DistrictOutline {
   boundaries: Boundary[];
 }
 
-function decodeOutlines(): Map<District, DistrictOutline> {
+function decodeOutlines(): Map<string, DistrictOutline> {
   const topology = readTopology();
   const { features } = decodeFeatures<Neighborhood>(topology, topology.objects.neighborhoods);
   const allBoundaries = features.filter(isBoundary);
@@ -53,18 +54,16 @@ function decodeOutlines(): Map<District, DistrictOutline> {
     // Turf tests a point against `bbox` before it walks the polygon.
     boundary.bbox = bbox(boundary);
   }
+  const groups = groupByKeys(allBoundaries, ({ properties }) => [properties.districtCode]);
   return new Map(
-    DISTRICTS.map((district) => {
-      const boundaries = allBoundaries.filter(
-        ({ properties }) => properties.districtCode === district.code,
-      );
+    Array.from(groups, ([districtCode, boundaries]) => {
       const boundingBox = bbox({ type: 'FeatureCollection', features: boundaries });
-      return [district, { boundingBox, boundaries }];
+      return [districtCode, { boundingBox, boundaries }];
     }),
   );
 }
 
-let outlinesByDistrict: Map<District, DistrictOutline> | undefined;
+let outlinesByDistrictCode: Map<string, DistrictOutline> | undefined;
 
 /** Decodes the polygons at first use, because they take ten times the memory of the file. */
 function listNearbyBoundaries(
@@ -72,8 +71,8 @@ function listNearbyBoundaries(
   district: District,
   toleranceMeters: number,
 ): Boundary[] {
-  outlinesByDistrict ??= decodeOutlines();
-  const outline = outlinesByDistrict.get(district);
+  outlinesByDistrictCode ??= decodeOutlines();
+  const outline = outlinesByDistrictCode.get(district.code);
   return outline && isNearBoundingBox(point, outline.boundingBox, toleranceMeters)
     ? outline.boundaries.filter((boundary) =>
         isNearBoundingBox(point, bbox(boundary), toleranceMeters),

@@ -1,6 +1,7 @@
 import type { RegionMatch } from '@holgabun/contracts/addresses/address-text';
 import { normalizeName } from '@holgabun/contracts/search/normalization';
 import { SearchIndex } from '@holgabun/contracts/search/search-index';
+import { groupByKeys } from '../group-by-keys.ts';
 import { loadBundledPlaces } from './bundled-places.ts';
 import {
   getSearchFields,
@@ -23,22 +24,12 @@ function preferWard(places: Place[], { wardName }: RegionMatch): Place[] {
   return wardPlaces.length > 0 ? wardPlaces : places;
 }
 
-function groupPlaces(places: Place[], listKeys: (place: Place) => string[]): Map<string, Place[]> {
-  const placesByKey = new Map<string, Place[]>();
-  for (const place of places) {
-    for (const key of listKeys(place)) {
-      placesByKey.set(key, [...(placesByKey.get(key) ?? []), place]);
-    }
-  }
-  return placesByKey;
-}
-
 /** The bundled address table, in memory. */
 export class BundledPlaceIndex {
   private readonly places = loadBundledPlaces();
   private readonly searchIndex = new SearchIndex(this.places, getSearchFields);
-  private readonly placesByDistrictCode = groupPlaces(this.places, (place) => [place.districtCode]);
-  private readonly placesByName = groupPlaces(this.places, (place) =>
+  private readonly placesByDistrictCode = groupByKeys(this.places, (place) => [place.districtCode]);
+  private readonly placesByName = groupByKeys(this.places, (place) =>
     listSpellings(place).map(normalizeName),
   );
   readonly roadNameTranslator = new RoadNameTranslator(this.places.map((place) => place.name));

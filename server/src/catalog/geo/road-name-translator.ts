@@ -1,4 +1,5 @@
 import { normalizeName } from '@holgabun/contracts/search/normalization';
+import { groupByKeys } from '../group-by-keys.ts';
 import { getEnglishKey, getNameStem, LOANWORD_SPELLINGS } from './romanization.ts';
 
 const ENGLISH_ROAD_PATTERN = /^(\D+?)( ?\d*(?:beon)?-(?:daero|ro|gil)(?: ?\d+[a-z]*-gil)?)$/i;
@@ -16,19 +17,11 @@ const SUFFIX_PATTERN = new RegExp(Object.keys(KOREAN_SUFFIXES).join('|'), 'g');
 
 /** Most roads are named after a neighbourhood or another road, so known names translate unlisted ones. */
 export class RoadNameTranslator {
-  private readonly stemsByEnglishKey = new Map<string, string[]>();
+  private readonly stemsByEnglishKey: Map<string, string[]>;
 
   constructor(knownNames: string[]) {
-    for (const stem of new Set([
-      ...knownNames.map(getNameStem),
-      ...Object.keys(LOANWORD_SPELLINGS),
-    ])) {
-      const englishKey = getEnglishKey(stem);
-      this.stemsByEnglishKey.set(englishKey, [
-        ...(this.stemsByEnglishKey.get(englishKey) ?? []),
-        stem,
-      ]);
-    }
+    const stems = new Set([...knownNames.map(getNameStem), ...Object.keys(LOANWORD_SPELLINGS)]);
+    this.stemsByEnglishKey = groupByKeys(stems, (stem) => [getEnglishKey(stem)]);
   }
 
   /** `Expo-ro 123beon-gil` gives 엑스포로123번길. Returns `name` unless exactly one known name fits. */

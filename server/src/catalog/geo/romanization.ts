@@ -1,5 +1,6 @@
 import { normalizeName } from '@holgabun/contracts/search/normalization';
 import { romanize } from 'es-hangul';
+import { LRUCache } from 'lru-cache';
 
 /** Road signs spell a loanword as its source language does. The list is model-labelled. */
 export const LOANWORD_SPELLINGS: Record<string, string> = {
@@ -43,6 +44,12 @@ export const LOANWORD_SPELLINGS: Record<string, string> = {
 const LOANWORD_PATTERN = new RegExp(Object.keys(LOANWORD_SPELLINGS).join('|'), 'g');
 const NAME_PARTS_PATTERN = /^(.+?)(\d*)(대로|로|길|읍|면|동|리)(?:(?<=[로길])(\d+\D*)길)?$/;
 
+// `romanize` applies every pronunciation rule, and most names share their stems and suffixes.
+const romanizations = new LRUCache<string, string>({
+  max: 10_000,
+  memoMethod: (syllables) => romanize(syllables),
+});
+
 /** Returns a name without its numbers and suffix: 테헤란로7길 gives 테헤란. */
 export function getNameStem(name: string): string {
   return NAME_PARTS_PATTERN.exec(name)?.[1] ?? name;
@@ -60,7 +67,7 @@ export function romanizeName(name: string): string {
     suffix && `-${suffix}`,
     sideStreet && ` ${sideStreet}-길`,
   ];
-  const text = parts.join('').replace(/[가-힣]+/g, (syllables) => romanize(syllables));
+  const text = parts.join('').replace(/[가-힣]+/g, (syllables) => romanizations.memo(syllables));
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -25,6 +25,7 @@ export interface TableRecord<Field extends string> {
   location: RowLocation;
   /** The name of the row's sheet, and the texts above its header. */
   sheetTitles: string[];
+  headers: string[];
   /** Empty for a blank cell and for a field without a column. */
   getText: (field: Field) => string;
   /** The start of the row's text, for a report. */
@@ -37,8 +38,6 @@ export interface TableRecord<Field extends string> {
 
 export interface Table<Field extends string> {
   layout: TableLayout;
-  /** The text of the header and of the title rows above it. */
-  captions: string[];
   /** Throws `IMPORT_COLUMNS_UNKNOWN` while `layout.unresolvedFields` is not empty. */
   readRecords: () => AsyncGenerator<TableRecord<Field>>;
 }
@@ -154,6 +153,7 @@ async function* readRecords<Field extends string>(
       yield {
         location: { sheetName, rowNumber: row.rowNumber },
         sheetTitles,
+        headers: header.cells,
         getText,
         getExcerpt: () => truncateText(row.cells.filter(Boolean).join(' | ')),
         hasExtraCells: row.cells.slice(header.cells.length).some(Boolean),
@@ -190,7 +190,6 @@ export async function openTable<Field extends string>(
   const layout = toLayout(mainTable, ignoredSheets);
   return {
     layout,
-    captions: [...listTitles(mainTable.firstRows, mainTable.header), ...mainTable.header.cells],
     readRecords: () => readRecords(layout, tables.filter(isResolved), definition),
   };
 }

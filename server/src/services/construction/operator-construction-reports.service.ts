@@ -60,13 +60,9 @@ export class OperatorConstructionReportsService {
     { status, ...pageQuery }: OperatorConstructionReportQuery,
   ): Promise<Page<OperatorConstructionReport>> {
     const { manager } = this.dataSource;
-    const queryBuilder = manager.createQueryBuilder(ConstructionReportEntity, 'report');
-    if (scope) {
-      queryBuilder.andWhere({ districtCode: Any(scope) });
-    }
-    if (status) {
-      queryBuilder.andWhere({ status });
-    }
+    const queryBuilder = manager
+      .createQueryBuilder(ConstructionReportEntity, 'report')
+      .where({ ...buildScopeCondition(scope), ...(status && { status }) });
     const page = await findNewestFirstPage(queryBuilder, pageQuery);
     const userIds = page.items.map((report) => report.userId);
     const contactsByUserId = await this.users.findContacts(manager, userIds);

@@ -9,6 +9,7 @@ import { districtDetailsSchema, type Office } from '@holgabun/contracts/district
 import type { DistrictScope } from '../../../platform/http/district-scope.ts';
 import type { Table } from '../../../platform/spreadsheets/table-reader.ts';
 import { listNeighborhoods } from '../../geo/boundaries.ts';
+import { groupByKeys } from '../../group-by-keys.ts';
 import { type DistrictRow, parseDistrictRow } from './district-rows.ts';
 
 export interface DistrictFile {
@@ -18,21 +19,6 @@ export interface DistrictFile {
 
 // A resident cannot tell which of many texts applies to their zone.
 const MAX_NOTICE_TEXT_COUNT = 2;
-
-function groupRows<Key>(
-  rows: DistrictRow[],
-  listKeys: (row: DistrictRow) => Key[],
-): Map<Key, DistrictRow[]> {
-  const rowsByKey = new Map<Key, DistrictRow[]>();
-  for (const row of rows) {
-    for (const key of listKeys(row)) {
-      const group = rowsByKey.get(key) ?? [];
-      group.push(row);
-      rowsByKey.set(key, group);
-    }
-  }
-  return rowsByKey;
-}
 
 /** The file keeps a zone's earlier rows beside its current one. */
 function listNewestRows(rows: DistrictRow[]): DistrictRow[] {
@@ -48,7 +34,7 @@ function selectMainOffice(rows: DistrictRow[]): Office {
   const newestRows = listNewestRows(rows).sort((left, right) =>
     left.departmentPhone.localeCompare(right.departmentPhone),
   );
-  const groups = [...groupRows(newestRows, (row) => [row.departmentPhone]).values()];
+  const groups = [...groupByKeys(newestRows, (row) => [row.departmentPhone]).values()];
   const [largestGroup] = groups.sort((left, right) => right.length - left.length);
   const { departmentName = '', departmentPhone = '' } = largestGroup?.[0] ?? {};
   return { departmentName, departmentPhone };
@@ -56,7 +42,7 @@ function selectMainOffice(rows: DistrictRow[]): Office {
 
 /** 미수거일 is about household waste in general, so the notice says so and decides no date. */
 function formatNotice(rows: DistrictRow[]): string {
-  const currentRows = [...groupRows(rows, (row) => [row.zoneName]).values()].flatMap(
+  const currentRows = [...groupByKeys(rows, (row) => [row.zoneName]).values()].flatMap(
     listNewestRows,
   );
   const texts = removeDuplicates(currentRows.map((row) => row.noCollectionDays))
@@ -79,7 +65,7 @@ function summarizeDistrict(district: District, rows: DistrictRow[]): ImportedDis
     ...listNeighborhoods(district.code).map((neighborhood) => neighborhood.name),
   ];
   // A local office carries the name of its area: 흥덕면사무소, 진해구 환경미화과.
-  const rowsByAreaName = groupRows(rows, ({ departmentName }) => [
+  const rowsByAreaName = groupByKeys(rows, ({ departmentName }) => [
     areaNames.find((name) => ` ${departmentName}`.includes(` ${name}`)),
   ]);
   const localOffices = areaNames.flatMap((areaName) => {
@@ -109,7 +95,7 @@ export async function readDistrictFile(
       rows.push(result);
     }
   }
-  const districts = [...groupRows(rows, (row) => row.districts)]
+  const districts = [...groupByKeys(rows, (row) => row.districts)]
     .map(([district, districtRows]) => summarizeDistrict(district, districtRows))
     .sort((left, right) => left.districtCode.localeCompare(right.districtCode));
   return { districts, skippedRows };

@@ -8,7 +8,6 @@ import { ApiError } from '../../../platform/http/api-error.ts';
 import type { DistrictScope } from '../../../platform/http/district-scope.ts';
 import type { Table } from '../../../platform/spreadsheets/table-reader.ts';
 import { FeeRowCollector, type UnpricedRow } from './fee-row-collector.ts';
-import { detectUnitKrw } from './fee-text.ts';
 import { joinWrappedSizes } from './wrapped-sizes.ts';
 
 export interface FeeFile {
@@ -27,7 +26,7 @@ export async function readFeeFile(
   scope: DistrictScope = null,
 ): Promise<FeeFile> {
   const selectedDistrict = districtCode ? findDistrict(districtCode) : undefined;
-  const collector = new FeeRowCollector(detectUnitKrw(table.captions), selectedDistrict, scope);
+  const collector = new FeeRowCollector(selectedDistrict, scope);
   for await (const record of joinWrappedSizes(table.readRecords())) {
     collector.addRecord(record);
   }

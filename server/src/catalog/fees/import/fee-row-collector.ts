@@ -8,7 +8,7 @@ import type {
 import { feeItemFieldsSchema, MAX_FEE_KRW } from '@holgabun/contracts/catalog/fees';
 import { type DistrictScope, isDistrictInScope } from '../../../platform/http/district-scope.ts';
 import type { TableRecord } from '../../../platform/spreadsheets/table-reader.ts';
-import { isFreeText, parseCategoryHeading, parseFee } from './fee-text.ts';
+import { findUnitKrw, isFreeText, parseCategoryHeading, parseFee } from './fee-text.ts';
 import { resolveRowDistrict } from './row-district.ts';
 import { EMPTY_LABELS, readRowLabels, type RowLabels } from './row-labels.ts';
 import { PARENTHESIZED_PATTERN } from './wrapped-sizes.ts';
@@ -29,7 +29,8 @@ export class FeeRowCollector {
   readonly unpricedRows: UnpricedRow[] = [];
 
   private sheetName?: string | null;
-
+  /** A sheet that names no unit has that of the sheet before it. */
+  private unitKrw = 1;
   private labels = EMPTY_LABELS;
   /** With its suffix, which `labels.itemName` lacks. */
   private itemName = '';
@@ -39,7 +40,6 @@ export class FeeRowCollector {
   private readonly districtsByName = new Map<string, District | FeeSkipReason>();
 
   constructor(
-    private readonly unitKrw: number,
     private readonly selectedDistrict: District | undefined,
     private readonly scope: DistrictScope,
   ) {}
@@ -75,11 +75,12 @@ export class FeeRowCollector {
     }
   }
 
-  private startSheet({ location, sheetTitles }: FeeRecord): void {
+  private startSheet({ location, sheetTitles, headers }: FeeRecord): void {
     const [category = '', otherCategory] = new Set(
       sheetTitles.flatMap((title) => parseCategoryHeading(title) ?? []),
     );
     this.sheetName = location.sheetName;
+    this.unitKrw = findUnitKrw([...sheetTitles, ...headers]) ?? this.unitKrw;
     this.labels = EMPTY_LABELS;
     this.itemName = '';
     this.headingCategory = otherCategory ? '' : category;

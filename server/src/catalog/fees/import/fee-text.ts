@@ -4,6 +4,7 @@ const CURRENCY_PATTERN = /^([₩\\]|KRW) ?| ?(원|₩|KRW|won)$/gi;
 const GROUPED_NUMBER_PATTERN = /^(\d+|\d{1,3}(,\d{3})+|\d{1,2} \d{3})(\.\d{1,2})?$/;
 const KOREAN_UNITS_PATTERN = /^(?:(\d+)만)? ?(?:(\d+)천)? ?(?:(\d)백)?$/;
 const THOUSANDS_UNIT_PATTERN = /(\(|단위 ?:?) ?천 ?원/;
+const WON_UNIT_PATTERN = /\( ?원 ?\)|단위 ?:? ?원/;
 
 // A run of single letters with a space after each. 및 is a word of its own.
 const SPACED_LETTERS_PATTERN = /(?<![\p{L}\d])(?!및)[가-힣A-Z]( (?!및)[가-힣A-Z](?![\p{L}\d]))+/gu;
@@ -21,9 +22,13 @@ export function isFreeText(text: string): boolean {
   return FREE_PATTERN.test(text);
 }
 
-/** Returns 1,000 when a title or header says that amounts are in 천원, and otherwise 1. */
-export function detectUnitKrw(captions: readonly string[]): number {
-  return captions.some((text) => THOUSANDS_UNIT_PATTERN.test(text.normalize('NFKC'))) ? 1000 : 1;
+/** Returns 1,000 when a title or header says that amounts are in 천원, and 1 when it says 원. */
+export function findUnitKrw(captions: readonly string[]): number | undefined {
+  const text = captions.join('\n').normalize('NFKC');
+  if (THOUSANDS_UNIT_PATTERN.test(text)) {
+    return 1000;
+  }
+  return WON_UNIT_PATTERN.test(text) ? 1 : undefined;
 }
 
 /**

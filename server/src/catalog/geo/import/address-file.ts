@@ -7,8 +7,6 @@ import { detectDelimiter, MAX_ROW_BYTES } from '../../../platform/spreadsheets/c
 import { detectEncoding, SAMPLE_BYTES } from '../../../platform/spreadsheets/text-encoding.ts';
 
 const OFFICIAL_DELIMITER = '|';
-// The rows of a larger chunk live long enough to reach V8's old generation, which then grows.
-const CHUNK_BYTES = 8 * 1024;
 
 /** Streams the cells of each line to `consumeRows`, in constant memory. */
 export async function readAddressFile(
@@ -21,9 +19,7 @@ export async function readAddressFile(
   const sampleText = iconv.decode(sample, encoding);
   const delimiter = detectDelimiter(sampleText);
   await pipeline(
-    createReadStream(filePath, { highWaterMark: CHUNK_BYTES }).on('data', (chunk) =>
-      onProgress(chunk.length),
-    ),
+    createReadStream(filePath).on('data', (chunk) => onProgress(chunk.length)),
     iconv.decodeStream(encoding),
     parse({
       delimiter,

@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../../platform/logging/error-message.ts';
 import type { BuildingEntity } from '../building.entity.ts';
 import { readAddressFile } from './address-file.ts';
 import { type MergeCounts, mergeStagedBuildings } from './building-merge-queries.ts';
-import { COLUMN_COUNT, parseEntranceRow, type SkipReason } from './entrance-row.ts';
+import { COLUMN_COUNT, findRoadName, parseEntranceRow, type SkipReason } from './entrance-row.ts';
 import { createStagingTable, stageEntrances } from './entrance-staging-queries.ts';
 
 interface SkippedRow {
@@ -18,6 +18,8 @@ export interface AddressFileReport {
   skippedCount: number;
   /** The first of the skipped rows. */
   skippedRows: SkippedRow[];
+  /** No building on these roads is removed, because it may be that of a skipped row. */
+  skippedRoadNames: Set<string>;
 }
 
 export interface AddressImportReport extends MergeCounts {
@@ -42,6 +44,17 @@ export function formatSkippedRow({ rowNumber, reason }: SkippedRow): string {
   return `row ${rowNumber}: ${SKIP_REASON_TEXTS[reason]}`;
 }
 
+function addSkippedRow(report: AddressFileReport, row: SkippedRow, cells: string[]): void {
+  report.skippedCount += 1;
+  if (report.skippedCount <= MAX_LISTED_SKIP_COUNT) {
+    report.skippedRows.push(row);
+  }
+  const roadName = findRoadName(cells);
+  if (roadName) {
+    report.skippedRoadNames.add(roadName);
+  }
+}
+
 /** Yields the importable rows, and counts every row in `report`. */
 async function* parseEntrances(
   rows: AsyncIterable<string[]>,
@@ -55,10 +68,7 @@ async function* parseEntrances(
       report.entranceCount += 1;
       yield result;
     } else if (cells.some((cell) => cell.trim() !== '')) {
-      report.skippedCount += 1;
-      if (report.skippedCount <= MAX_LISTED_SKIP_COUNT) {
-        report.skippedRows.push({ rowNumber, reason: result });
-      }
+      addSkippedRow(report, { rowNumber, reason: result }, cells);
     }
   }
 }
@@ -73,6 +83,7 @@ async function stageFile(
     entranceCount: 0,
     skippedCount: 0,
     skippedRows: [],
+    skippedRoadNames: new Set(),
   };
   try {
     await readAddressFile(filePath, onProgress, (rows) =>
@@ -102,6 +113,7 @@ export function importAddressFiles(
     for (const filePath of filePaths) {
       files.push(await stageFile(manager, filePath, onProgress));
     }
-    return { files, ...(await mergeStagedBuildings(manager)) };
+    const keptRoadNames = files.flatMap((file) => [...file.skippedRoadNames]);
+    return { files, ...(await mergeStagedBuildings(manager, keptRoadNames)) };
   });
 }

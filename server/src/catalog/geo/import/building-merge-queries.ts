@@ -20,12 +20,17 @@ export interface MergeCounts {
 }
 
 const SAME_BUILDING_SQL = `(${qualifyColumns('buildings', KEY_COLUMNS)}) = (${qualifyColumns('staged_buildings', KEY_COLUMNS)})`;
-const IN_STAGED_DISTRICT_SQL = '"districtCode" IN (SELECT "districtCode" FROM staged_buildings)';
+const IN_STAGED_DISTRICT_SQL = '"districtCode" IN (TABLE staged_districts)';
 
-async function countAffectedRows(manager: EntityManager, sql: string): Promise<number> {
+async function countAffectedRows(
+  manager: EntityManager,
+  sql: string,
+  parameters: unknown[] = [],
+): Promise<number> {
   const { count } = await queryRow<{ count: number }>(
     manager,
     `WITH affected AS (${sql} RETURNING 1) SELECT count(*)::integer FROM affected`,
+    parameters,
   );
   return count;
 }
@@ -38,13 +43,15 @@ async function stageBuildings(manager: EntityManager): Promise<void> {
       SELECT DISTINCT ON (${keyColumns}) * FROM staged_entrances
       ORDER BY ${keyColumns}, "isApproximate", "nameKey", lat, lng;
     ANALYZE staged_buildings;
+    CREATE TEMPORARY TABLE staged_districts ON COMMIT DROP AS
+      SELECT DISTINCT "districtCode" FROM staged_buildings;
   `);
 }
 
 async function replaceRoads(manager: EntityManager): Promise<void> {
   const rows = await queryRows<{ roadName: string }>(
     manager,
-    'SELECT DISTINCT "roadName" FROM staged_buildings',
+    `SELECT DISTINCT "roadName" FROM buildings WHERE ${IN_STAGED_DISTRICT_SQL}`,
   );
   const roadNames = rows.map((row) => row.roadName);
   await manager.query(`DELETE FROM roads WHERE ${IN_STAGED_DISTRICT_SQL}`);
@@ -53,22 +60,30 @@ async function replaceRoads(manager: EntityManager): Promise<void> {
        ("roadKey", "districtCode", "areaName", "roadName", "roadInitials", "englishKey", lat, lng)
      SELECT DISTINCT ON ("roadKey", "districtCode", "areaName")
        "roadKey", "districtCode", "areaName", "roadName", "roadInitials", "englishKey", lat, lng
-     FROM staged_buildings
+     FROM buildings
        JOIN unnest($1::text[], $2::text[], $3::text[])
          AS names ("roadName", "roadInitials", "englishKey") USING ("roadName")
+     WHERE ${IN_STAGED_DISTRICT_SQL}
      ORDER BY "roadKey", "districtCode", "areaName", "isApproximate", "mainNo", "subNo"`,
     [roadNames, roadNames.map(getInitials), roadNames.map(getEnglishKey)],
   );
 }
 
-/** Makes the buildings of each staged district equal to the staged ones. Equal rows are not written. */
-export async function mergeStagedBuildings(manager: EntityManager): Promise<MergeCounts> {
+/**
+ * Makes the buildings of each staged district equal to the staged ones, but removes none on
+ * `keptRoadNames`. Equal rows are not written.
+ */
+export async function mergeStagedBuildings(
+  manager: EntityManager,
+  keptRoadNames: string[],
+): Promise<MergeCounts> {
   await stageBuildings(manager);
   const stagedValues = qualifyColumns('staged_buildings', VALUE_COLUMNS);
   const removedCount = await countAffectedRows(
     manager,
-    `DELETE FROM buildings WHERE ${IN_STAGED_DISTRICT_SQL}
+    `DELETE FROM buildings WHERE ${IN_STAGED_DISTRICT_SQL} AND "roadName" <> ALL($1)
        AND NOT EXISTS (SELECT FROM staged_buildings WHERE ${SAME_BUILDING_SQL})`,
+    [keptRoadNames],
   );
   const changedCount = await countAffectedRows(
     manager,
@@ -80,16 +95,16 @@ export async function mergeStagedBuildings(manager: EntityManager): Promise<Merg
   const addedCount = await countAffectedRows(
     manager,
     `INSERT INTO buildings (${quoteColumns(BUILDING_COLUMNS)})
-     SELECT ${quoteColumns(BUILDING_COLUMNS)} FROM staged_buildings
-     WHERE NOT EXISTS (SELECT FROM buildings WHERE ${SAME_BUILDING_SQL})`,
+     SELECT ${quoteColumns(BUILDING_COLUMNS)} FROM staged_buildings ON CONFLICT DO NOTHING`,
   );
+  await manager.query('ANALYZE buildings');
   await replaceRoads(manager);
-  await manager.query('ANALYZE buildings, roads');
+  await manager.query('ANALYZE roads');
   const totals = await queryRow<
     Pick<MergeCounts, 'districtCount' | 'buildingCount' | 'approximateCount'>
   >(
     manager,
-    `SELECT count(DISTINCT "districtCode")::integer AS "districtCount",
+    `SELECT (SELECT count(*) FROM staged_districts)::integer AS "districtCount",
        count(*)::integer AS "buildingCount",
        count(*) FILTER (WHERE "isApproximate")::integer AS "approximateCount"
      FROM staged_buildings`,

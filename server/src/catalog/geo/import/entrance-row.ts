@@ -1,3 +1,4 @@
+import { isRoadName } from '@holgabun/contracts/addresses/address-text';
 import {
   type District,
   findDistrictByName,
@@ -114,14 +115,22 @@ function isValidNumber(value: number): boolean {
   return value >= 0 && value <= MAX_BUILDING_NUMBER;
 }
 
+function createCellReader(cells: string[]): CellReader {
+  return (column) => (cells[COLUMN_INDEXES[column]] ?? '').trim().normalize('NFC');
+}
+
+/** Reads the road of a row that may be otherwise unreadable. */
+export function findRoadName(cells: string[]): string | undefined {
+  const roadName = createCellReader(cells)('roadName');
+  return isValidName(roadName) && isRoadName(roadName) ? roadName : undefined;
+}
+
 /** Reads one entrance of a building, or returns why the row cannot be imported. */
 export function parseEntranceRow(cells: string[]): BuildingEntity | SkipReason {
   if (cells.length < COLUMN_COUNT || cells.slice(COLUMN_COUNT).some((cell) => cell.trim() !== '')) {
     return 'column_count';
   }
-  const readCell: CellReader = (column) =>
-    (cells[COLUMN_INDEXES[column]] ?? '').trim().normalize('NFC');
-
+  const readCell = createCellReader(cells);
   const location = readLocation(readCell);
   if (typeof location === 'string') {
     return location;

@@ -27,6 +27,10 @@ function toDiscrepancy(discrepancy: DiscrepancyEntity): Discrepancy {
   };
 }
 
+function isDismissedBefore({ status, decidedAt }: DiscrepancyEntity, instant: Date): boolean {
+  return status === 'dismissed' && decidedAt !== null && decidedAt < instant;
+}
+
 @Injectable()
 export class DiscrepanciesService {
   constructor(
@@ -37,18 +41,24 @@ export class DiscrepanciesService {
     private readonly statusHistory: StatusHistoryService,
   ) {}
 
-  /** Leaves out free items, and lines of the locked `order` that are in an earlier discrepancy. */
+  /**
+   * Leaves out free items, and lines of the locked `order` that are in an earlier discrepancy,
+   * unless that was dismissed before `collectedAt`. An undated result may be the dismissed one.
+   */
   async selectUnreportedItems(
     manager: EntityManager,
     order: OrderEntity,
     items: RefundedItem[],
+    collectedAt: Date | null,
   ): Promise<RefundedItem[]> {
     const paidItems = items.filter((item) => item.feeKrw > 0);
     if (paidItems.length === 0) {
       return [];
     }
     const discrepancies = await manager.findBy(DiscrepancyEntity, { orderId: order.id });
-    const reportedItems = discrepancies.flatMap((discrepancy) => discrepancy.items);
+    const reportedItems = discrepancies
+      .filter((discrepancy) => !collectedAt || !isDismissedBefore(discrepancy, collectedAt))
+      .flatMap((discrepancy) => discrepancy.items);
     const reportedLineIds = new Set(reportedItems.map((item) => item.lineId));
     return paidItems.filter((item) => !reportedLineIds.has(item.lineId));
   }

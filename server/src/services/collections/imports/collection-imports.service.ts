@@ -35,6 +35,7 @@ import {
   type CollectionPlan,
   createCollectionReport,
   findSkipReason,
+  getEarliestVisitInstant,
   getVisitInstant,
   type OrderVisit,
 } from './collection-plan.ts';
@@ -177,7 +178,12 @@ export class CollectionImportsService {
       ...toPricedItem(line),
       lineId: line.id,
     }));
-    const items = await this.discrepancies.selectUnreportedItems(manager, order, refundedItems);
+    const items = await this.discrepancies.selectUnreportedItems(
+      manager,
+      order,
+      refundedItems,
+      getEarliestVisitInstant(row),
+    );
     if (items.length > 0) {
       plan.refundedVisits.push({ row, order, items });
     } else {

@@ -10,6 +10,7 @@ import { isOrderCancelled, type OrderStatus } from '@holgabun/contracts/orders/o
 import { getSeoulDate, toSeoulInstant } from '@holgabun/contracts/common/seoul-time';
 import { findCollectionFailure } from '../../orders/order-lines.ts';
 import type { OrderEntity } from '../../orders/order.entity.ts';
+import { resolveVisitInstant } from '../stops/visit-plan.ts';
 
 const DEFAULT_VISIT_TIME = '12:00';
 
@@ -54,9 +55,14 @@ function findFailureSkipReason(
   return row.date < order.putOutDate ? 'already_recorded' : null;
 }
 
+/** A date without a time gives the start of its day. */
+export function getEarliestVisitInstant({ date, time }: CollectionRow): Date | null {
+  return date ? toSeoulInstant(date, time ?? undefined) : null;
+}
+
 /** An undated row counts as today's. */
 function findDateSkipReason({ row, order }: OrderVisit, now: Date): CollectionSkipReason | null {
-  if (row.date && toSeoulInstant(row.date, row.time ?? undefined) > now) {
+  if ((getEarliestVisitInstant(row) ?? now) > now) {
     return 'future_date';
   }
   return (row.date ?? getSeoulDate(now)) < order.putOutDate ? 'before_put_out_date' : null;
@@ -73,10 +79,10 @@ export function findSkipReason(
   );
 }
 
-/** Returns the time for the order's timeline, which stays between the order's creation and `now`. */
+/** Returns the time for the order's timeline. */
 export function getVisitInstant({ row, order }: OrderVisit, now: Date): Date {
   const instant = row.date ? toSeoulInstant(row.date, row.time ?? DEFAULT_VISIT_TIME) : now;
-  return instant > order.createdAt && instant < now ? instant : now;
+  return resolveVisitInstant(order, instant, now);
 }
 
 export function createCollectionReport({

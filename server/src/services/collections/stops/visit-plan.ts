@@ -5,6 +5,11 @@ import type { LineChange } from '@holgabun/contracts/orders/orders';
 import { toPricedItem } from '../../orders/order-responses.ts';
 import type { OrderEntity } from '../../orders/order.entity.ts';
 
+/** A time from a phone or a file counts only between the order's creation and `now`. */
+export function resolveVisitInstant(order: OrderEntity, reportedInstant: Date, now: Date): Date {
+  return reportedInstant > order.createdAt && reportedInstant < now ? reportedInstant : now;
+}
+
 /**
  * A result can stay in a phone's offline outbox while the resident changes the order. It applies
  * only to an open line that has not grown since, and a failure only to the date that the crew saw.

@@ -25,7 +25,7 @@ import type { OrderEntity } from '../../orders/order.entity.ts';
 import { OrdersService } from '../../orders/orders.service.ts';
 import { DiscrepanciesService } from '../discrepancies/discrepancies.service.ts';
 import { StopsService } from './stops.service.ts';
-import { findRefundedItem, isResultApplicable } from './visit-plan.ts';
+import { findRefundedItem, isResultApplicable, resolveVisitInstant } from './visit-plan.ts';
 import { VisitEntity } from './visit.entity.ts';
 
 interface Visit {
@@ -80,7 +80,9 @@ export class VisitsService {
       if (earlierVisit && earlierVisit.orderId !== orderId) {
         throw new InvalidStatusError(`visit ${request.id} belongs to another order`);
       }
-      const visit = { ...request, operatorId, visitedAt: this.getVisitInstant(order, request) };
+      const now = this.clock.now();
+      const visitedAt = resolveVisitInstant(order, new Date(request.visitedAt ?? now), now);
+      const visit = { ...request, operatorId, visitedAt };
       const outcome = earlierVisit?.outcome ?? (await this.insertVisit(manager, order, visit));
       return { outcome, stop: await this.stops.getStop(manager, orderId) };
     });
@@ -95,13 +97,6 @@ export class VisitsService {
   ): Promise<Photo> {
     const order = await this.orders.getOrder({ id: orderId, ...buildScopeCondition(scope) });
     return photoSchema.parse(await this.photos.createPhoto(order.userId, photoId, bytes));
-  }
-
-  /** A phone's time counts only between the order's creation and now. */
-  private getVisitInstant(order: OrderEntity, { visitedAt }: VisitRequest): Date {
-    const now = this.clock.now();
-    const instant = visitedAt ? new Date(visitedAt) : now;
-    return instant > order.createdAt && instant < now ? instant : now;
   }
 
   private async insertVisit(
@@ -147,7 +142,12 @@ export class VisitsService {
     const refundedItems = results.flatMap(
       (result) => findRefundedItem(order, result, lineChanges) ?? [],
     );
-    const items = await this.discrepancies.selectUnreportedItems(manager, order, refundedItems);
+    const items = await this.discrepancies.selectUnreportedItems(
+      manager,
+      order,
+      refundedItems,
+      visitedAt,
+    );
     if (items.length > 0) {
       await this.discrepancies.openDiscrepancy(manager, order, {
         id,
