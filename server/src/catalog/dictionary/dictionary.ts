@@ -1,5 +1,5 @@
-import { setImmediate } from 'node:timers/promises';
 import type { OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
+import { yieldToEventLoop } from '../../platform/event-loop.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { EntrySearch } from './search/entry-search.ts';
 import { FeeMatcher } from './fee-matching/fee-matcher.ts';
@@ -13,7 +13,7 @@ const SORT_BATCH_SIZE = 500;
 async function sortEntriesByName(entries: OperatorEntry[]): Promise<OperatorEntry[]> {
   const sortedEntries: OperatorEntry[] = [];
   for (let offset = 0; offset < entries.length; offset += SORT_BATCH_SIZE) {
-    await setImmediate();
+    await yieldToEventLoop();
     sortedEntries.push(...entries.slice(offset, offset + SORT_BATCH_SIZE));
     sortedEntries.sort((left, right) => KOREAN_COLLATOR.compare(left.name, right.name));
   }
@@ -44,7 +44,7 @@ export class Dictionary {
     const dictionary = new Dictionary(entriesById, revision);
     for (const [index, entry] of dictionary.entries.entries()) {
       if (index % ENTRIES_PER_EVENT_LOOP_TURN === 0) {
-        await setImmediate();
+        await yieldToEventLoop();
       }
       dictionary.search.addEntry(entry);
       dictionary.feeMatcher.addEntry(entry);

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 import { DISTRICTS } from '@holgabun/contracts/addresses/districts';
 import { listSurcharges } from '@holgabun/contracts/catalog/fee-lines';
 import { getRowSizeFields } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
@@ -7,6 +6,7 @@ import type { FeeItem, FeeRow } from '@holgabun/contracts/catalog/fees';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
 import { DataSource } from 'typeorm';
+import { yieldToEventLoop } from '../../platform/event-loop.ts';
 import { DictionaryCache } from '../dictionary/dictionary-cache.service.ts';
 import type { Dictionary } from '../dictionary/dictionary.ts';
 import { findSeveralFeeGroups } from './fee-keys.ts';
@@ -32,7 +32,7 @@ async function buildResponse(rows: FeeRow[], { feeMatcher }: Dictionary): Promis
   const items: FeeItem[] = [];
   for (const row of rows) {
     if (items.length % ROWS_PER_EVENT_LOOP_TURN === 0) {
-      await setImmediate();
+      await yieldToEventLoop();
     }
     // With a spread first, V8 gives each item its own hidden class, which slows every search.
     items.push({

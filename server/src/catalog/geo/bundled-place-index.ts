@@ -28,7 +28,9 @@ function preferWard(places: Place[], { wardName }: RegionMatch): Place[] {
 export class BundledPlaceIndex {
   private readonly places = loadBundledPlaces();
   private readonly searchIndex = new SearchIndex(this.places, getSearchFields);
-  private readonly placesByDistrictCode = groupByKeys(this.places, (place) => [place.districtCode]);
+  private readonly placesByKindAndDistrict = groupByKeys(this.places, (place) => [
+    place.kind + place.districtCode,
+  ]);
   private readonly placesByName = groupByKeys(this.places, (place) =>
     listSpellings(place).map(normalizeName),
   );
@@ -58,9 +60,9 @@ export class BundledPlaceIndex {
   }
 
   listPlaces(kind: Place['kind'], region: RegionMatch): Place[] {
-    return region.districts
-      .flatMap(({ code }) => this.placesByDistrictCode.get(code) ?? [])
-      .filter((place) => place.kind === kind);
+    return region.districts.flatMap(
+      ({ code }) => this.placesByKindAndDistrict.get(kind + code) ?? [],
+    );
   }
 
   /** Lists the public buildings and then the neighbourhoods of a region, or of the ward that it names. */

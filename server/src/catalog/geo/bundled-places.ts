@@ -24,7 +24,7 @@ function getNeighborhood(districtCode: string, name: string): Neighborhood {
 }
 
 function toNeighborhoodPlace({ wardName, ...fields }: Neighborhood): Place {
-  return { ...fields, kind: 'neighborhood', areaName: wardName, isApproximate: true };
+  return { kind: 'neighborhood', areaName: wardName, isApproximate: true, ...fields };
 }
 
 function toUnmappedPlace(row: UnmappedNeighborhoodRow): Place {

@@ -21,7 +21,7 @@ export function detectDelimiter(sampleText: string): string {
   );
 }
 
-export async function openCsvSheet(bytes: Buffer): Promise<Sheet> {
+export function openCsvSheet(bytes: Buffer): Sheet {
   const sample = bytes.subarray(0, SAMPLE_BYTES);
   const encoding = detectEncoding(sample);
   const delimiter = detectDelimiter(iconv.decode(sample, encoding));

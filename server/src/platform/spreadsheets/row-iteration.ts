@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { yieldToEventLoop } from '../event-loop.ts';
 
 const ITEMS_PER_EVENT_LOOP_TURN = 1000;
 
@@ -11,7 +11,7 @@ export async function* iterateWithoutBlocking<Item>(
     yield item;
     itemCount += 1;
     if (itemCount % ITEMS_PER_EVENT_LOOP_TURN === 0) {
-      await setImmediate();
+      await yieldToEventLoop();
     }
   }
 }
@@ -24,7 +24,7 @@ export async function groupRows<Row>(
   const groups = new Map<string, [Row, ...Row[]]>();
   for (const [index, row] of rows.entries()) {
     if ((index + 1) % ITEMS_PER_EVENT_LOOP_TURN === 0) {
-      await setImmediate();
+      await yieldToEventLoop();
     }
     const key = getKey(row);
     const group = groups.get(key);

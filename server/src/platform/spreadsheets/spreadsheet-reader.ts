@@ -1,8 +1,6 @@
 import { cleanCellText } from './cell-text.ts';
-import { openCsvSheet } from './csv-reader.ts';
 import { iterateWithoutBlocking } from './row-iteration.ts';
 import { type Sheet, type SheetRow, TooManyRowsError, UnreadableFileError } from './sheet.ts';
-import { openXlsxSheets } from './xlsx-reader.ts';
 
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
@@ -21,13 +19,22 @@ async function* readNonBlankRows(sheet: Sheet): AsyncGenerator<SheetRow> {
   }
 }
 
-/** Opens CSV or xlsx, by content and not by file name. Its sheets yield cleaned, non-blank rows. */
-export async function openSpreadsheet(bytes: Buffer): Promise<Sheet[]> {
+/** The readers are imported on demand, because their libraries slow the server's start. */
+async function openSheets(bytes: Buffer): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw new UnreadableFileError('it is an xls, hwp or password-protected file');
   }
-  const sheets =
-    signature === ZIP_SIGNATURE ? await openXlsxSheets(bytes) : [await openCsvSheet(bytes)];
+  if (signature === ZIP_SIGNATURE) {
+    const { openXlsxSheets } = await import('./xlsx-reader.ts');
+    return openXlsxSheets(bytes);
+  }
+  const { openCsvSheet } = await import('./csv-reader.ts');
+  return [openCsvSheet(bytes)];
+}
+
+/** Opens CSV or xlsx, by content and not by file name. Its sheets yield cleaned, non-blank rows. */
+export async function openSpreadsheet(bytes: Buffer): Promise<Sheet[]> {
+  const sheets = await openSheets(bytes);
   return sheets.map((sheet) => ({ name: sheet.name, readRows: () => readNonBlankRows(sheet) }));
 }

@@ -2,7 +2,6 @@ import { Readable } from 'node:stream';
 import type { ExportFormat } from '@holgabun/contracts/common/exports';
 import { StreamableFile } from '@nestjs/common';
 import { stringify } from 'csv-stringify';
-import { writeXlsxStream } from 'hucre/xlsx';
 import { iterateWithoutBlocking } from './row-iteration.ts';
 
 export const EXPORT_MEDIA_TYPES: Record<ExportFormat, string> = {
@@ -59,15 +58,17 @@ function writeCsv<Row>(table: TableExport<Row>): Readable {
 }
 
 /** Text is written as string cells, which a spreadsheet program neither evaluates nor converts. */
+async function* generateXlsxChunks<Row>(table: TableExport<Row>): AsyncGenerator<Uint8Array> {
+  const { writeXlsxStream } = await import('hucre/xlsx');
+  yield* writeXlsxStream(readRecords(table), {
+    name: table.name.slice(0, MAX_SHEET_NAME_LENGTH),
+    columns: table.columns.map(({ header, width = DEFAULT_COLUMN_WIDTH }) => ({ header, width })),
+    freezePane: { rows: 1 },
+  });
+}
+
 function writeXlsx<Row>(table: TableExport<Row>): Readable {
-  return Readable.from(
-    writeXlsxStream(readRecords(table), {
-      name: table.name.slice(0, MAX_SHEET_NAME_LENGTH),
-      columns: table.columns.map(({ header, width = DEFAULT_COLUMN_WIDTH }) => ({ header, width })),
-      freezePane: { rows: 1 },
-    }),
-    { objectMode: false },
-  );
+  return Readable.from(generateXlsxChunks(table), { objectMode: false });
 }
 
 const rowsByFile = new WeakMap<StreamableFile, unknown[]>();

@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import { canBeBulky, type OperatorEntry } from '@holgabun/contracts/catalog/dictionary';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { normalizeName } from '@holgabun/contracts/search/normalization';
+import { yieldToEventLoop } from '../../../platform/event-loop.ts';
 import { EntryNames } from './entry-names.ts';
 import type { FeeLabel } from './fee-labels.ts';
 import { type FeeRowClassification, FeeRowClassifier } from './fee-row-classifier.ts';
@@ -96,7 +96,7 @@ export class FeeMatcher {
     for (const row of rows) {
       this.classifyRow(row);
       if (this.classificationsByLabel.size - knownLabelCount >= ROWS_PER_EVENT_LOOP_TURN) {
-        await setImmediate();
+        await yieldToEventLoop();
         knownLabelCount = this.classificationsByLabel.size;
       }
     }

@@ -26,19 +26,20 @@ export function listNormalizedNames(entry: OperatorEntry): string[] {
 
 /** Finds the whole name, with no typo, that ends a query. In both languages that is the item. */
 export class MainNounIndex {
-  private readonly entriesByName = new Map<string, Set<OperatorEntry>>();
-  /** For 자개장롱, the key 자 has 개장롱, the key 자개 has 장롱, and so on. */
-  private readonly nameEndingsByPrefix = new Map<string, string[]>();
-  private readonly nameCountsByEnding = new Map<string, number>();
+  private readonly entriesByName = new Map<string, OperatorEntry[]>();
+  /** Each Korean name is under its first and its last syllable. */
+  private readonly namesBySyllable = new Map<string, string[]>();
 
   addEntry(entry: OperatorEntry): void {
-    for (const name of listNormalizedNames(entry)) {
-      this.entriesByName.set(
-        name,
-        (this.entriesByName.get(name) ?? new Set<OperatorEntry>()).add(entry),
-      );
+    for (const name of new Set(listNormalizedNames(entry))) {
+      const entries = this.entriesByName.get(name);
+      if (entries) {
+        entries.push(entry);
+      } else {
+        this.entriesByName.set(name, [entry]);
+      }
       if (KOREAN_NOUN_PATTERN.test(name)) {
-        this.addNameParts(name);
+        this.addKoreanName(name);
       }
     }
   }
@@ -59,15 +60,26 @@ export class MainNounIndex {
     return text === undefined ? undefined : { text, entries: this.findByName(text) };
   }
 
-  private addNameParts(name: string): void {
-    for (let length = 1; length < name.length - 1; length += 1) {
-      const prefix = name.slice(0, length);
-      const endings = this.nameEndingsByPrefix.get(prefix) ?? [];
-      const ending = name.slice(length);
-      endings.push(ending);
-      this.nameCountsByEnding.set(ending, (this.nameCountsByEnding.get(ending) ?? 0) + 1);
-      this.nameEndingsByPrefix.set(prefix, endings);
+  private addKoreanName(name: string): void {
+    for (const syllable of new Set([name.slice(0, 1), name.slice(-1)])) {
+      const names = this.namesBySyllable.get(syllable) ?? [];
+      names.push(name);
+      this.namesBySyllable.set(syllable, names);
     }
+  }
+
+  /** 자개 starts the compound 자개장롱. */
+  private startsCompound(word: string): boolean {
+    const names = this.namesBySyllable.get(word.slice(0, 1)) ?? [];
+    return names
+      .filter((name) => name.startsWith(word))
+      .map((name) => name.slice(word.length))
+      .some((ending) => ending.length > 1 && this.entriesByName.has(ending));
+  }
+
+  private countCompounds(ending: string): number {
+    const names = this.namesBySyllable.get(ending.slice(-1)) ?? [];
+    return names.filter((name) => name !== ending && name.endsWith(ending)).length;
   }
 
   private findCompoundEnding(word: string): string | undefined {
@@ -97,11 +109,10 @@ export class MainNounIndex {
 
   /** A name, a word such as 캠핑용, or the first part of another compound in the dictionary. */
   private isKnownModifier(word: string): boolean {
-    const endings = this.nameEndingsByPrefix.get(word) ?? [];
     return (
       this.entriesByName.has(word) ||
       MODIFIER_SUFFIX_PATTERN.test(word) ||
-      endings.some((ending) => this.entriesByName.has(ending))
+      this.startsCompound(word)
     );
   }
 
@@ -114,7 +125,7 @@ export class MainNounIndex {
     const isFood = entries.some(({ wasteType }) => wasteType === 'food');
     return (
       (name.length >= MIN_DISTINCTIVE_NAME_LENGTH && !isFood) ||
-      (this.nameCountsByEnding.get(name) ?? 0) >= MIN_COMPOUND_COUNT ||
+      this.countCompounds(name) >= MIN_COMPOUND_COUNT ||
       entries.some((entry) => entry.name === name && entry.wasteType === 'bulky') ||
       entries.some((entry) => entry.services.includes('large_e_waste'))
     );
