@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import {
@@ -11,9 +10,9 @@ import { FEE_TABLE_DEFINITION } from '../../src/catalog/fees/import/fee-table-de
 import { runCommand } from '../../src/commands/run-command.ts';
 import { groupRows } from '../../src/platform/spreadsheets/row-iteration.ts';
 import { openTable } from '../../src/platform/spreadsheets/table-reader.ts';
+import { printSample } from './fee-tables.ts';
 
 const COMMON_ITEM_COUNT = 20;
-const SAMPLE_SIZE = 200;
 
 function printShare<Item>(title: string, items: Item[], isCounted: (item: Item) => unknown): void {
   const count = items.filter(isCounted).length;
@@ -22,30 +21,20 @@ function printShare<Item>(title: string, items: Item[], isCounted: (item: Item) 
   );
 }
 
-/** Prints distinct labels with their bounds in interval notation, for a reader to compare. */
-function printSample(rangesByLabel: Map<string, SizeRange[]>, seed: string): void {
-  const getOrder = (label: string): string => hash('sha1', seed + label);
-  const shuffledEntries = [...rangesByLabel].sort(([first], [second]) =>
-    getOrder(first).localeCompare(getOrder(second)),
-  );
-  for (const [label, ranges] of shuffledEntries.slice(0, SAMPLE_SIZE)) {
-    const intervals = ranges.map(
-      ({ unit, min, max, isMinInclusive, isMaxInclusive }) =>
-        `${unit} ${isMinInclusive ? '[' : '('}${min ?? ''},${max ?? ''}${isMaxInclusive ? ']' : ')'}`,
-    );
-    console.log(`${label}\t${intervals.join(' ')}`);
-  }
+/** Uses interval notation. */
+function formatRange({ unit, min, max, isMinInclusive, isMaxInclusive }: SizeRange): string {
+  return `${unit} ${isMinInclusive ? '[' : '('}${min ?? ''},${max ?? ''}${isMaxInclusive ? ']' : ')'}`;
 }
 
 // Measures the size parser on a fee file that names its districts.
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { sample: { type: 'string' } },
+    options: { 'sample-seed': { type: 'string' } },
   });
   const [filePath] = positionals;
   if (!filePath) {
-    throw new Error('Usage: npx tsx server/dev/quality/size-labels.ts FILE [--sample SEED]');
+    throw new Error('Usage: npx tsx server/dev/quality/size-labels.ts FILE [--sample-seed TEXT]');
   }
   const table = await openTable(await readFile(filePath), FEE_TABLE_DEFINITION, {});
   const file = await readFeeFile(table, undefined);
@@ -80,8 +69,10 @@ runCommand(async () => {
     ),
     (itemRows) => listSizeVariants(itemRows).some((variant) => variant.axes.length > 0),
   );
-  if (values.sample) {
-    const parsedRows = rows.filter((row) => row.sizeRanges.length > 0);
-    printSample(new Map(parsedRows.map((row) => [row.sizeLabel, row.sizeRanges])), values.sample);
+  if (values['sample-seed']) {
+    const lines = rows
+      .filter((row) => row.sizeRanges.length > 0)
+      .map((row) => `${row.sizeLabel}\t${row.sizeRanges.map(formatRange).join(' ')}`);
+    printSample([...new Set(lines)], values['sample-seed']);
   }
 });
