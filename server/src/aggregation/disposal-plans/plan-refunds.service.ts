@@ -83,7 +83,12 @@ export class PlanRefundsService {
       const report = { actor: SYSTEM_ACTOR, lineIds: keptLineIds };
       await this.orderCollection.markCollected(manager, [order], report);
     }
-    const items = await this.discrepancies.selectUnreportedItems(manager, order, refundedItems);
+    const items = await this.discrepancies.selectUnreportedItems(
+      manager,
+      order,
+      refundedItems,
+      collectedAt,
+    );
     if (items.length > 0) {
       const discrepancy = { id: randomUUID(), items, collectedAt };
       await this.discrepancies.openDiscrepancy(manager, order, discrepancy);
