@@ -14,7 +14,7 @@ export const PURGE_DELAY_MS = 28 * DAY_MS;
 const outstandingAmountsSchema = z.object({
   /** Payouts and carry-out earnings that the user has not received. */
   receivableKrw: z.int(),
-  /** Payouts that the user, as a partner, has not transferred. */
+  /** Payouts that the user, as a partner, has not transferred, and a negative settlement balance. */
   payableKrw: z.int(),
 });
 export type OutstandingAmounts = z.infer<typeof outstandingAmountsSchema>;

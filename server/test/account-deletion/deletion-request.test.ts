@@ -23,6 +23,7 @@ import {
 } from '../support/orders.ts';
 import { createPartner, prepareApplication } from '../support/partners.ts';
 import { buildListingRequest, createCollectedSale } from '../support/sales.ts';
+import { createOverpaidPartner } from '../support/settlements.ts';
 import { createOpenPost, listFeedTitles, postSharePost } from '../support/share.ts';
 import { connectSocket } from '../support/sockets.ts';
 import { createTestContext, runDueJobs, startReplica } from '../support/test-context.ts';
@@ -60,6 +61,12 @@ describe('summary', () => {
     const { partner } = await createConfirmedAssignment(testContext);
 
     expect(await getSummary(partner)).toMatchObject({ receivableKrw: 50_000 });
+  });
+
+  it("shows a partner's negative settlement balance", async () => {
+    const partner = await createOverpaidPartner(testContext);
+
+    expect(await getSummary(partner)).toMatchObject({ receivableKrw: 0, payableKrw: 8_000 });
   });
 });
 

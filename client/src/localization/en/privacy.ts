@@ -38,7 +38,7 @@ export const privacy: Translation<typeof korean> = {
         'It stays yours. Your name, number and bank account are kept, encrypted, until it is paid. Check that your payout account is correct.',
     },
     payableKrw: {
-      title: 'You still owe customers {{amount}}',
+      title: 'You still owe {{amount}}',
       detail:
         'The debt remains, and your business and contact details are kept, encrypted, until it is settled. Make the transfers first.',
     },

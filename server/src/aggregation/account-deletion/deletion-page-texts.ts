@@ -42,7 +42,7 @@ const KOREAN_TEXTS = {
   amounts: [
     { field: 'refundKrw', label: '환불 예정 금액' },
     { field: 'receivableKrw', label: '아직 받지 못한 대금' },
-    { field: 'payableKrw', label: '고객에게 보내야 할 대금' },
+    { field: 'payableKrw', label: '아직 보내지 않은 대금' },
   ],
   currency: { prefix: '', suffix: '원' },
   support: '번호가 바뀌었거나 도움이 필요하면 고객센터로 연락해 주세요.',
@@ -108,7 +108,7 @@ const ENGLISH_TEXTS: typeof KOREAN_TEXTS = {
   amounts: [
     { field: 'refundKrw', label: 'Refund on its way' },
     { field: 'receivableKrw', label: 'Still due to you' },
-    { field: 'payableKrw', label: 'Still due to your customers' },
+    { field: 'payableKrw', label: 'Still due from you' },
   ],
   currency: { prefix: '₩', suffix: '' },
   support: 'If your number has changed or you need help, contact customer support.',
