@@ -185,20 +185,30 @@ it('marks a pickup paid when the operator resolves its unrecorded transfer', asy
   expect((await resident.apiClient.get(pickupPath)).body.status).toBe('paid');
 });
 
-it.each([
+describe.each([
   [STILL_DUE, 'due'],
   [{ outcome: 'written_off' }, 'written_off'],
-])('returns a paid pickup to collected after the decision %j', async (decision, payoutStatus) => {
-  const { resident, partner, pickup, pickupPath } = await createWeighedPickup(testContext);
-  await addBankAccount(resident);
-  await partner.apiClient.post(`/payouts/${pickup.id}/transfer`);
-  await resident.apiClient.post(`/payouts/${pickup.id}/report-missing`);
+])('a paid pickup after the decision %j', (decision, payoutStatus) => {
+  async function getDecidedPickup() {
+    const { resident, partner, pickup, pickupPath } = await createWeighedPickup(testContext);
+    await addBankAccount(resident);
+    await partner.apiClient.post(`/payouts/${pickup.id}/transfer`);
+    await resident.apiClient.post(`/payouts/${pickup.id}/report-missing`);
+    await resolveReport(pickup.id, decision);
+    return getSuccessBody(resident.apiClient.get(pickupPath));
+  }
 
-  await resolveReport(pickup.id, decision);
+  it('returns to collected', async () => {
+    expect(await getDecidedPickup()).toMatchObject({
+      status: 'collected',
+      payout: { status: payoutStatus, transferredAt: null },
+    });
+  });
 
-  expect((await resident.apiClient.get(pickupPath)).body).toMatchObject({
-    status: 'collected',
-    payout: { status: payoutStatus, transferredAt: null },
+  it('ends its timeline with the voided transfer', async () => {
+    const { history } = await getDecidedPickup();
+
+    expect(history.at(-1)).toMatchObject({ status: 'transfer_voided', actorType: 'operator' });
   });
 });
 

@@ -27,7 +27,11 @@ import {
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
 import { assertPickupDateReached } from '../pickup-dates.ts';
-import { CLOTHES_LIFECYCLE, ClothesPickupEntity } from './clothes-pickup.entity.ts';
+import {
+  CLOTHES_LIFECYCLE,
+  CLOTHES_PAYMENT_LIFECYCLE,
+  ClothesPickupEntity,
+} from './clothes-pickup.entity.ts';
 import { ClothesQueriesService } from './clothes-queries.service.ts';
 import { ClothesStatusService } from './clothes-status.service.ts';
 
@@ -176,7 +180,7 @@ export class ClothesAssignmentsService implements OnModuleInit {
     actor: Actor,
   ): Promise<void> {
     const pickup = await this.clothesStatus.lockPickup(manager, { id });
-    await this.statusHistory.changeStatus(manager, CLOTHES_LIFECYCLE, [pickup], {
+    await this.statusHistory.changeStatus(manager, CLOTHES_PAYMENT_LIFECYCLE, [pickup], {
       status: isPaid ? 'paid' : 'collected',
       actor,
     });

@@ -63,3 +63,9 @@ export const CLOTHES_LIFECYCLE: Lifecycle<ClothesPickupEntity> = {
   entity: ClothesPickupEntity,
   transitions: CLOTHES_STATUS_TRANSITIONS,
 };
+
+/** For the changes that a payout causes, where a return to `collected` is not a second collection. */
+export const CLOTHES_PAYMENT_LIFECYCLE: Lifecycle<ClothesPickupEntity> = {
+  ...CLOTHES_LIFECYCLE,
+  events: { collected: 'transfer_voided' },
+};
