@@ -6,12 +6,15 @@ import {
   listNotificationTypes,
   signInOperator,
 } from '../support/accounts.ts';
-import { listItems } from '../support/api-client.ts';
+import { getSuccessBody, listItems } from '../support/api-client.ts';
+import { createFeeItem } from '../support/fees.ts';
 import {
+  amendOrder,
   createPaidOrder,
   createScheduledOrder,
   createUnpaidOrder,
   getOrder,
+  payAmendment,
 } from '../support/orders.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
@@ -282,6 +285,30 @@ describe('refund by an operator', () => {
     expect(entries).toContainEqual(
       expect.objectContaining({ action: 'refund', targetId: order.id }),
     );
+  });
+});
+
+describe('correction', () => {
+  it("returns no checkout URL of the resident's pending payment", async () => {
+    const order = await createPaidOrder(testContext, resident);
+    const feeItem = await createFeeItem(testContext, { itemName: '장롱', feeKrw: 10_000 });
+    const items = [{ feeItemId: feeItem.id, qty: 1 }];
+    testContext.paymentGateway.setOutcomes({ paymentOutcome: 'checkout' });
+    await payAmendment(resident, await getSuccessBody(amendOrder(resident, order, { items })));
+
+    const response = await operator.apiClient.post(`/operator/orders/${order.id}/reschedule`, {
+      putOutDate: order.putOutDate,
+    });
+
+    expect(response.body.pendingPayment).toMatchObject({ amountKrw: 3000, checkoutUrl: null });
+  });
+
+  it('notifies the resident of a cancellation when it removes the last line', async () => {
+    const { id, items } = await createPaidOrder(testContext, resident);
+
+    await operator.apiClient.post(`/operator/orders/${id}/lines/${items[0].id}/remove`);
+
+    expect(await listNotificationTypes(resident)).toContain('order_cancelled');
   });
 });
 

@@ -1,7 +1,8 @@
 import { createHmac } from 'node:crypto';
 import { MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createResident } from '../support/accounts.ts';
+import { createResident, signInOperator } from '../support/accounts.ts';
+import { listItems } from '../support/api-client.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { createUnpaidOrder, getOrder, payOrder } from '../support/orders.ts';
 import { connectSocket } from '../support/sockets.ts';
@@ -192,6 +193,18 @@ it('keeps the checkout URL when a later status query omits it', async () => {
   const response = await resident.apiClient.get(`/payments/${payment.id}`);
 
   expect(response.body.checkoutUrl).toBe('https://gateway.example/checkout');
+});
+
+it.each([
+  ['the payments', () => '/operator/payments'],
+  ["the payer's payments", () => `/operator/users/${resident.id}/payments`],
+])('gives an operator no checkout URL in the list of %s', async (_description, getPath) => {
+  gateway.setOutcomes({ paymentOutcome: 'checkout' });
+  const { id } = (await payOrder(resident, order)).body;
+
+  const payments = await listItems(await signInOperator(testContext), getPath(), { limit: 100 });
+
+  expect(payments.find((payment) => payment.id === id).checkoutUrl).toBeNull();
 });
 
 it("sends the payer's name with the charge", async () => {

@@ -12,9 +12,14 @@ export function toPayment(payment: PaymentEntity): Payment {
     refundedKrw: payment.refundedKrw,
     status: payment.status,
     providerRef: payment.providerRef,
-    checkoutUrl: payment.checkoutUrl,
+    checkoutUrl: null,
     createdAt: payment.createdAt.toISOString(),
   };
+}
+
+/** The checkout page shows the payer's name and accepts the payment, so only the payer receives its URL. */
+export function toOwnPayment(payment: PaymentEntity): Payment {
+  return { ...toPayment(payment), checkoutUrl: payment.checkoutUrl };
 }
 
 export function toRefund(refund: RefundEntity): Refund {

@@ -17,7 +17,7 @@ import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
 import { ChargesService } from './charges.service.ts';
 import { type Payable, PayableRegistry } from './payable-registry.service.ts';
 import { PaymentEntity } from './payment.entity.ts';
-import { toPayment, toTransactions } from './payment-responses.ts';
+import { toOwnPayment, toPayment, toTransactions } from './payment-responses.ts';
 import { RefundEntity } from './refund.entity.ts';
 
 @Injectable()
@@ -39,9 +39,9 @@ export class PaymentsService {
       () => this.dataSource.manager.findOneBy(PaymentEntity, { id }),
     );
     if (payment.status !== 'pending') {
-      return toPayment(payment);
+      return toOwnPayment(payment);
     }
-    return toPayment((await this.charges.sendCharge(payment)) ?? payment);
+    return toOwnPayment((await this.charges.sendCharge(payment)) ?? payment);
   }
 
   /** The app polls this while it waits, so a pending payment is checked with the gateway. */
@@ -67,13 +67,13 @@ export class PaymentsService {
     return manager.existsBy(PaymentEntity, { orderRef, status: 'pending' });
   }
 
-  /** Returns the latest pending payment of an order or a request. */
+  /** Returns the latest pending payment of an order or a request, with its payer's `checkoutUrl`. */
   async findPendingPayment(manager: EntityManager, recordId: string): Promise<Payment | null> {
     const payment = await manager.findOne(PaymentEntity, {
       where: { recordId, status: 'pending' },
       order: { createdAt: 'DESC' },
     });
-    return payment && toPayment(payment);
+    return payment && toOwnPayment(payment);
   }
 
   /** Returns the confirmed charges and refunds of an order or a request, oldest first. */
@@ -111,9 +111,9 @@ export class PaymentsService {
 
   private async refreshPayment(payment: PaymentEntity): Promise<Payment> {
     if (payment.status !== 'pending') {
-      return toPayment(payment);
+      return toOwnPayment(payment);
     }
-    return toPayment((await this.charges.refreshCharge(payment)) ?? payment);
+    return toOwnPayment((await this.charges.refreshCharge(payment)) ?? payment);
   }
 
   private async findOrInsertPayment(

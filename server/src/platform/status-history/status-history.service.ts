@@ -36,8 +36,8 @@ interface StatusRecord {
 export interface Lifecycle<Entity extends StatusRecord> {
   entity: new () => Entity;
   transitions: StatusTransitions<Entity['status']>;
-  /** The timeline row of each status, for an entity that shares another record's id and timeline. */
-  events?: Record<Entity['status'], string>;
+  /** The timeline row of a status whose own name would mislead, as on another record's timeline. */
+  events?: Partial<Record<Entity['status'], string>>;
   /** For an entity that no listener follows, which saves their statements. */
   skipsListeners?: boolean;
 }

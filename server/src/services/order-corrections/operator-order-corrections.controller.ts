@@ -2,12 +2,14 @@ import {
   type PutOutDateList,
   putOutDateListSchema,
 } from '@holgabun/contracts/districts/put-out-dates';
-import { type OrderDetail, orderDetailSchema } from '@holgabun/contracts/orders/orders';
+import type { OperatorRole } from '@holgabun/contracts/identity/permissions';
+import { type OperatorOrderDetail, operatorOrderDetailSchema } from '@holgabun/contracts/orders/operator-orders';
 import {
   type MoveOrderRequest,
   moveOrderRequestSchema,
 } from '@holgabun/contracts/support/order-corrections';
 import { Body, Get, Post } from '@nestjs/common';
+import { CurrentRole } from '../../identity/operators/current-role.ts';
 import { type DistrictScope, OperatorScope } from '../../platform/http/district-scope.ts';
 import {
   IdParam,
@@ -16,7 +18,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
-import { OrdersService } from '../orders/orders.service.ts';
+import { OperatorOrderQueriesService } from '../orders/operator-order-queries.service.ts';
 import { OrderCorrectionsService } from './order-corrections.service.ts';
 
 @OperatorController('orders')
@@ -24,7 +26,7 @@ import { OrderCorrectionsService } from './order-corrections.service.ts';
 export class OperatorOrderCorrectionsController {
   constructor(
     private readonly corrections: OrderCorrectionsService,
-    private readonly orders: OrdersService,
+    private readonly orders: OperatorOrderQueriesService,
   ) {}
 
   @Get(':id/put-out-dates')
@@ -37,26 +39,28 @@ export class OperatorOrderCorrectionsController {
   }
 
   @Post(':id/reschedule')
-  @Operation('Move the put-out date of an order', orderDetailSchema)
+  @Operation('Move the put-out date of an order', operatorOrderDetailSchema)
   async moveOrder(
     @OperatorId() operatorId: string,
+    @CurrentRole() role: OperatorRole,
     @OperatorScope() scope: DistrictScope,
     @IdParam() id: string,
     @Body({ schema: moveOrderRequestSchema }) { putOutDate }: MoveOrderRequest,
-  ): Promise<OrderDetail> {
+  ): Promise<OperatorOrderDetail> {
     await this.corrections.moveOrder({ operatorId, scope }, id, putOutDate);
-    return this.orders.getOrder({ id });
+    return this.orders.getOrder({ role, scope }, id);
   }
 
   @Post(':id/lines/:lineId/remove')
-  @Operation('Remove a line from an order and refund it', orderDetailSchema)
+  @Operation('Remove a line from an order and refund it', operatorOrderDetailSchema)
   async removeLine(
     @OperatorId() operatorId: string,
+    @CurrentRole() role: OperatorRole,
     @OperatorScope() scope: DistrictScope,
     @IdParam() id: string,
     @IdParam('lineId') lineId: string,
-  ): Promise<OrderDetail> {
+  ): Promise<OperatorOrderDetail> {
     await this.corrections.removeLine({ operatorId, scope }, id, lineId);
-    return this.orders.getOrder({ id });
+    return this.orders.getOrder({ role, scope }, id);
   }
 }

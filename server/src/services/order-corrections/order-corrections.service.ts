@@ -31,7 +31,7 @@ export class OrderCorrectionsService {
     return this.putOutDates.listPutOutDates(this.dataSource.manager, order.address);
   }
 
-  /** Unlike its resident, an operator can move an order that is already scheduled. */
+  /** Unlike its resident, an operator can move an order that has a collected line. */
   moveOrder({ operatorId, scope }: ScopedOperator, id: string, putOutDate: string): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       const order = await this.orderStatus.lockOrder(manager, {
@@ -74,6 +74,9 @@ export class OrderCorrectionsService {
         [{ lineId, qty: 0 }],
         { type: 'operator', id: operatorId },
       );
+      if (order.status === 'cancelled') {
+        await this.notifier.notifyResidents(manager, [order], 'order_cancelled');
+      }
       await this.auditLog.recordAction(manager, {
         operatorId,
         action: 'remove_line',

@@ -91,7 +91,7 @@ export class OperatorOrderQueriesService {
       const history = order.history.map((change) => ({ ...change, reason: null }));
       return { ...order, history, pendingPayment: null, resident: null };
     }
-    // The checkout page shows the payer's name and accepts the payment, so only the payer receives its URL.
+    // Only the payer receives `checkoutUrl`.
     const pendingPayment = order.pendingPayment && { ...order.pendingPayment, checkoutUrl: null };
     const contacts = await this.users.findContacts(this.dataSource.manager, [order.userId]);
     return { ...order, pendingPayment, resident: contacts.get(order.userId) ?? null };

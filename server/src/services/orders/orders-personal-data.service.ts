@@ -45,7 +45,7 @@ export class OrdersPersonalDataService implements PersonalDataProvider {
     }
   }
 
-  /** The district, items and amounts stay, because the totals owed to districts are built from them. */
+  /** The district, items and amounts stay, because statements and statistics list them. */
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     const orders = await manager.findBy(OrderEntity, { userId });
     for (const order of orders) {
