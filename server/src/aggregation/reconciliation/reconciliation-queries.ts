@@ -75,7 +75,7 @@ const DIFFERENCES_SQL = `
     ELSE 'other_month' END AS cause
   FROM (${UNBALANCED_RECORDS_SQL}) record LEFT JOIN settlements ON settlements.id = record.id`;
 
-/** Grouping 360,000 records takes 50 MB, and spills to disk under the default `work_mem` of 4 MB. */
+/** Grouping a month's records spills to disk under the default `work_mem` of 4 MB. */
 export async function raiseWorkMemory(manager: EntityManager): Promise<void> {
   await manager.query(`SET LOCAL work_mem = '64MB'`);
 }
