@@ -1,5 +1,4 @@
 import { type DynamicModule, Module } from '@nestjs/common';
-import { APP_INTERCEPTOR } from '@nestjs/core';
 import { AccessLogModule } from './aggregation/access-log/access-log.module.ts';
 import { AccountDeletionModule } from './aggregation/account-deletion/account-deletion.module.ts';
 import { AccountSecurityModule } from './aggregation/account-security/account-security.module.ts';
@@ -9,7 +8,6 @@ import { SupportModule } from './aggregation/support/support.module.ts';
 import { UserSanctionsModule } from './aggregation/user-sanctions/user-sanctions.module.ts';
 import { AddressesModule } from './catalog/addresses/addresses.module.ts';
 import { AuthModule } from './identity/auth/auth.module.ts';
-import { AccountConcurrencyInterceptor } from './platform/http/account-concurrency.interceptor.ts';
 import { CarryOutModule } from './services/carry-out/carry-out.module.ts';
 import { ChatModule } from './messaging/chat/chat.module.ts';
 import { ClothesModule } from './services/clothes/clothes.module.ts';
@@ -86,8 +84,6 @@ import { type ApplicationDependencies, CoreModule } from './core.module.ts';
     SupportModule,
     UserSanctionsModule,
   ],
-  // The root module's interceptor runs first, so the statements of the others wait with the request.
-  providers: [{ provide: APP_INTERCEPTOR, useClass: AccountConcurrencyInterceptor }],
 })
 export class AppModule {
   static forRoot(dependencies: ApplicationDependencies): DynamicModule {

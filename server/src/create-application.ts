@@ -1,3 +1,4 @@
+import type { Bindings, Logger } from 'pino';
 import 'reflect-metadata';
 import { randomUUID } from 'node:crypto';
 import fastifyCookie from '@fastify/cookie';
@@ -7,6 +8,7 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 import { AppModule } from './app.module.ts';
 import type { ApplicationDependencies } from './core.module.ts';
+import { registerPermitRelease } from './platform/http/concurrency-limiter.ts';
 import { ErrorFilter, MAX_JSON_BODY_BYTES, sendError } from './platform/http/error.filter.ts';
 import { registerJsonBodyParser } from './platform/http/json-body.ts';
 import { registerRequestHooks } from './platform/http/request-hooks.ts';
@@ -22,6 +24,8 @@ export async function createApplication(
   const adapter = new FastifyAdapter({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
+    // Fastify's default also passes a level and serializers, which makes pino rebuild the logger.
+    childLoggerFactory: (parentLogger: Logger, bindings: Bindings) => parentLogger.child(bindings),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BODY_BYTES,
     // The router refuses a malformed URL before Nest's filter can run.
@@ -43,6 +47,7 @@ export async function createApplication(
   await application.register(fastifyCookie);
   await application.register(fastifyMultipart);
   registerJsonBodyParser(adapter.getInstance());
+  registerPermitRelease(adapter.getInstance());
   registerRequestHooks(adapter.getInstance(), config, clock);
   // A flush ends with fsync, which fails on a pipe after the lines are written.
   adapter.getInstance().addHook('onClose', (_instance, done) => logger.flush(() => done()));

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request as createHttpRequest } from 'node:http';
 import { describe, expect, it, vi } from 'vitest';
-import { AccountQueues } from '../../src/platform/http/account-queues.ts';
+import { ConcurrencyLimiter } from '../../src/platform/http/concurrency-limiter.ts';
 import { createResident } from '../support/accounts.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPaidOrder } from '../support/orders.ts';
@@ -15,9 +15,9 @@ const testContext = createTestContext({ databasePoolSize: 10 });
 
 /** Calls `startRequest` until the server holds a burst of requests, and returns the results. */
 async function startBurst(startRequest) {
-  const runTask = vi.spyOn(AccountQueues.prototype, 'runTask');
+  const waitForPermit = vi.spyOn(ConcurrencyLimiter.prototype, 'waitForPermit');
   const results = Array.from({ length: BURST_SIZE }, startRequest);
-  await expect.poll(() => runTask).toHaveBeenCalledTimes(BURST_SIZE);
+  await expect.poll(() => waitForPermit).toHaveBeenCalledTimes(BURST_SIZE);
   return results;
 }
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { AccessLogEntryEntity } from '../../src/aggregation/access-log/access-log-entry.entity.ts';
-import { UNLOGGED_PATHS } from '../../src/aggregation/access-log/unlogged-paths.ts';
+import { UNLOGGED_PATHS } from '../../src/platform/http/unlogged-paths.ts';
 import { createTestContext } from '../support/test-context.ts';
 import { sendRouteRequest } from './route-case.ts';
 import { ROUTE_CASES } from './route-table.ts';

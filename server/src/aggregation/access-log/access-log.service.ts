@@ -11,6 +11,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { ArrayContains, EntityManager, LessThan } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import type { AccessLog, OperatorAccess } from '../../platform/http/access-log.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import { findRecordLinks } from '../record-link-queries.ts';
 import { AccessLogEntryEntity } from './access-log-entry.entity.ts';
@@ -20,13 +21,8 @@ import { findSubjectIds } from './subject-queries.ts';
 const RETENTION_MS = 731 * DAY_MS;
 const MAX_NAMED_SUBJECT_COUNT = 3;
 
-type Access = Pick<
-  AccessLogEntryEntity,
-  'operatorId' | 'ipAddress' | 'method' | 'url' | 'permission'
->;
-
 @Injectable()
-export class AccessLogService implements OnModuleInit {
+export class AccessLogService implements AccessLog, OnModuleInit {
   constructor(
     private readonly manager: EntityManager,
     private readonly clock: Clock,
@@ -41,8 +37,7 @@ export class AccessLogService implements OnModuleInit {
     });
   }
 
-  /** `accessedValues` are the parts of the request and the response that identify the subjects. */
-  async recordAccess(access: Access, accessedValues: unknown[]): Promise<void> {
+  async recordAccess(access: OperatorAccess, accessedValues: unknown[]): Promise<void> {
     await this.manager.insert(AccessLogEntryEntity, {
       ...access,
       id: randomUUID(),

@@ -8,6 +8,7 @@ import { Controller, Delete, Get, StreamableFile } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { DataExportService } from './data-export.service.ts';
 
@@ -27,6 +28,7 @@ export class AccountDeletionController {
   }
 
   @Delete()
+  @Idempotent()
   @Operation('Request deletion of the account', userSchema)
   async deleteAccount(@UserId() userId: string): Promise<User> {
     await this.accountDeletion.requestDeletion(userId, 'app');

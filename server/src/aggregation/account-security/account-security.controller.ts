@@ -16,6 +16,7 @@ import { OneTimeCodesService } from '../../identity/one-time-codes/one-time-code
 import { UsersService } from '../../identity/users/users.service.ts';
 import { type Language, RequestLanguage } from '../../platform/http/request-language.ts';
 import { Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { PayoutAccountsService } from './payout-accounts.service.ts';
 import { PhoneNumbersService } from './phone-numbers.service.ts';
 
@@ -29,6 +30,7 @@ export class AccountSecurityController {
   ) {}
 
   @Post('phone/request-code')
+  @Idempotent()
   @Operation('Send an SMS code to a new phone number', codeDeliverySchema)
   requestPhoneCode(
     @Body({ schema: codeRequestSchema }) { phone }: CodeRequest,
@@ -48,6 +50,7 @@ export class AccountSecurityController {
   }
 
   @Post('bank-account/request-code')
+  @Idempotent()
   @Operation('Send an SMS code for a change of payout account', codeDeliverySchema)
   requestBankAccountCode(@UserId() userId: string, @Ip() ip: string): Promise<CodeDelivery> {
     return this.payoutAccounts.sendCode(userId, ip);
@@ -63,6 +66,7 @@ export class AccountSecurityController {
   }
 
   @Delete('bank-account')
+  @Idempotent()
   @Operation('Delete the payout account', userSchema)
   deleteBankAccount(@UserId() userId: string): Promise<User> {
     return this.users.deleteBankAccount(userId);

@@ -28,6 +28,7 @@ import {
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { DisposalPlansService } from './disposal-plans.service.ts';
 import { PlanCreationService } from './plan-creation.service.ts';
 import { PlanProposalsService } from './plan-proposals.service.ts';
@@ -56,6 +57,7 @@ export class DisposalPlansController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Create a disposal plan', disposalPlanSchema)
   async createPlan(
     @UserId() userId: string,
@@ -67,6 +69,7 @@ export class DisposalPlansController {
   }
 
   @Post('line-offers')
+  @Idempotent()
   @Operation('Offer a line of a paid order free until its put-out date', disposalPlanSchema)
   offerLine(
     @UserId() userId: string,
@@ -108,6 +111,7 @@ export class DisposalPlansController {
   }
 
   @Post(':id/carry-out')
+  @Idempotent()
   @Operation('Request carry-out quotes for what is left', disposalPlanSchema)
   requestCarryOut(
     @UserId() userId: string,
@@ -118,6 +122,7 @@ export class DisposalPlansController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @Operation('Cancel a disposal plan and its open records', disposalPlanSchema)
   cancelPlan(@UserId() userId: string, @IdParam() id: string): Promise<DisposalPlan> {
     return this.plans.cancelPlan(userId, id);

@@ -13,6 +13,7 @@ import {
 import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { UserBlockingService } from './user-blocking.service.ts';
 
 @Controller('blocks')
@@ -32,6 +33,7 @@ export class BlocksController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Block a user', blockedUserSchema)
   blockUser(
     @UserId() userId: string,
@@ -41,6 +43,7 @@ export class BlocksController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('Unblock a user')
   unblockUser(@UserId() userId: string, @IdParam() blockedId: string): Promise<void> {

@@ -7,6 +7,7 @@ import {
 import { Body, Controller, Post } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { ContentReportsService } from './content-reports.service.ts';
 
 @Controller('content-reports')
@@ -14,6 +15,7 @@ export class ContentReportsController {
   constructor(private readonly reports: ContentReportsService) {}
 
   @Post()
+  @Idempotent()
   @Operation('Create a content report', contentReportSchema)
   createReport(
     @UserId() userId: string,

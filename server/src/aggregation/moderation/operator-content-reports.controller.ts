@@ -13,6 +13,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorContentReportsService } from './operator-content-reports.service.ts';
 
 @OperatorController('content-reports')
@@ -36,6 +37,7 @@ export class OperatorContentReportsController {
   }
 
   @Post(':id/resolve')
+  @Idempotent()
   @RequiresPermission('moderate_content')
   @Operation('Resolve a content report', operatorContentReportSchema)
   resolveReport(
@@ -46,6 +48,7 @@ export class OperatorContentReportsController {
   }
 
   @Post(':id/dismiss')
+  @Idempotent()
   @RequiresPermission('moderate_content')
   @Operation('Dismiss a content report', operatorContentReportSchema)
   dismissReport(

@@ -6,6 +6,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorContentReportsService } from './operator-content-reports.service.ts';
 
 @OperatorController('reviews')
@@ -13,6 +14,7 @@ export class OperatorReviewsController {
   constructor(private readonly reports: OperatorContentReportsService) {}
 
   @Post(':id/remove')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @RequiresPermission('moderate_content')
   @Operation('Remove a review')

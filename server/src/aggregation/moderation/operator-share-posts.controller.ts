@@ -16,6 +16,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorSharePostsService } from '../../services/share/operator-share-posts.service.ts';
 import { OperatorContentReportsService } from './operator-content-reports.service.ts';
 
@@ -43,6 +44,7 @@ export class OperatorSharePostsController {
   }
 
   @Post(':id/remove')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @RequiresPermission('moderate_content')
   @Operation('Remove a share post')

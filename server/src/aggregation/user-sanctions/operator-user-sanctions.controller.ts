@@ -13,6 +13,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { UserSanctionsService } from './user-sanctions.service.ts';
 
 @OperatorController('users')
@@ -30,6 +31,7 @@ export class OperatorUserSanctionsController {
   }
 
   @Post(':id/warn')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_users')
   @Operation('Warn a user', sanctionHistorySchema)
@@ -43,6 +45,7 @@ export class OperatorUserSanctionsController {
   }
 
   @Post(':id/suspend')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_users')
   @Operation('Suspend a user', sanctionHistorySchema)
@@ -56,6 +59,7 @@ export class OperatorUserSanctionsController {
   }
 
   @Post(':id/reinstate')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_users')
   @Operation('Reinstate a user', sanctionHistorySchema)

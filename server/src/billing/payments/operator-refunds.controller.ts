@@ -13,6 +13,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { RefundsService } from './refunds.service.ts';
 
 @OperatorController('refunds')
@@ -29,6 +30,7 @@ export class OperatorRefundsController {
   }
 
   @Post(':id/retry')
+  @Idempotent()
   @RequiresPermission('manage_refunds')
   @Operation('Retry a refund', refundSchema)
   retryRefund(@OperatorId() operatorId: string, @IdParam() id: string): Promise<Refund> {

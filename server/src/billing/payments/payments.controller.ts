@@ -12,6 +12,7 @@ import { isValidSignature } from '../../platform/crypto/signatures.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { Access, IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { ChargesService } from './charges.service.ts';
 import { PaymentsService } from './payments.service.ts';
 
@@ -24,6 +25,7 @@ export class PaymentsController {
   ) {}
 
   @Post()
+  @Idempotent()
   @Operation('Create a payment', paymentSchema)
   createPayment(
     @UserId() userId: string,
@@ -40,6 +42,7 @@ export class PaymentsController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @Operation('Abandon a pending payment', paymentSchema)
   cancelPayment(@UserId() userId: string, @IdParam() id: string): Promise<Payment> {
     return this.payments.cancelPayment(userId, id);

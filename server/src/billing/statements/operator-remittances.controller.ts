@@ -14,6 +14,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { RemittancesService } from './remittances.service.ts';
 
 @OperatorController('remittances')
@@ -21,6 +22,7 @@ export class OperatorRemittancesController {
   constructor(private readonly remittances: RemittancesService) {}
 
   @Post()
+  @Idempotent()
   @RequiresPermission('manage_statements')
   @Operation('Record a remittance against a statement', remittanceSchema)
   createRemittance(
@@ -32,6 +34,7 @@ export class OperatorRemittancesController {
   }
 
   @Post(':id/void')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_statements')
   @Operation('Void a remittance', remittanceSchema)

@@ -20,6 +20,7 @@ import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/commo
 import { EntityManager } from 'typeorm';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { PutOutDatesService } from '../districts/put-out-dates.service.ts';
 import { AddressesService } from './addresses.service.ts';
 
@@ -51,6 +52,7 @@ export class AddressesController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Create an address', addressSchema)
   createAddress(
     @UserId() userId: string,
@@ -71,6 +73,7 @@ export class AddressesController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @Operation('Delete an address', addressSchema)
   deleteAddress(@UserId() userId: string, @IdParam() id: string): Promise<Address> {
     return this.addresses.deleteAddress(userId, id);

@@ -23,6 +23,7 @@ import {
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { DictionaryService } from './dictionary.service.ts';
 import { type Language, RequestLanguage } from '../../platform/http/request-language.ts';
 import { SuggestionsService } from './suggestions.service.ts';
@@ -59,6 +60,7 @@ export class DictionaryController {
   }
 
   @Post('suggestions')
+  @Idempotent()
   @Operation('Create a dictionary suggestion', suggestionSchema)
   createSuggestion(
     @UserId() userId: string,

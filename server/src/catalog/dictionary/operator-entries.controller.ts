@@ -20,6 +20,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { DictionaryService } from './dictionary.service.ts';
 import { EntryEditorService } from './entry-editor.service.ts';
 
@@ -47,6 +48,7 @@ export class OperatorEntriesController {
   }
 
   @Post()
+  @Idempotent()
   @RequiresPermission('manage_dictionary')
   @Operation('Create a dictionary entry', operatorEntrySchema)
   createEntry(
@@ -69,6 +71,7 @@ export class OperatorEntriesController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @RequiresPermission('manage_dictionary')
   @Operation('Delete a dictionary entry', operatorEntrySchema)
   deleteEntry(

@@ -15,6 +15,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { SuggestionsService } from './suggestions.service.ts';
 
 @OperatorController('dictionary-suggestions')
@@ -38,6 +39,7 @@ export class OperatorSuggestionsController {
   }
 
   @Post(':id/accept')
+  @Idempotent()
   @RequiresPermission('manage_dictionary')
   @Operation('Accept a dictionary suggestion', suggestionSchema)
   acceptSuggestion(
@@ -49,6 +51,7 @@ export class OperatorSuggestionsController {
   }
 
   @Post(':id/dismiss')
+  @Idempotent()
   @RequiresPermission('manage_dictionary')
   @Operation('Dismiss a dictionary suggestion', suggestionSchema)
   dismissSuggestion(@OperatorId() operatorId: string, @IdParam() id: string): Promise<Suggestion> {

@@ -18,6 +18,7 @@ import {
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
 import { readUploadedFile } from '../../platform/http/uploaded-file.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { FeeImportsService } from './fee-imports.service.ts';
 
 @OperatorController('fee-imports')
@@ -25,6 +26,7 @@ export class OperatorFeeImportsController {
   constructor(private readonly feeImports: FeeImportsService) {}
 
   @Post('preview')
+  @Idempotent()
   @AcceptsFile()
   @RequiresPermission('manage_fees')
   @Operation('Preview a fee import', feeImportPreviewSchema)
@@ -38,6 +40,7 @@ export class OperatorFeeImportsController {
   }
 
   @Post()
+  @Idempotent()
   @AcceptsFile()
   @RequiresPermission('manage_fees')
   @Operation('Apply a fee import', feeImportResultSchema)

@@ -20,6 +20,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { FeeTablesService } from './fee-tables.service.ts';
 
 @OperatorController('fee-items')
@@ -27,6 +28,7 @@ export class OperatorFeeItemsController {
   constructor(private readonly feeTables: FeeTablesService) {}
 
   @Post()
+  @Idempotent()
   @RequiresPermission('manage_fees')
   @Operation('Create a fee item', feeRowSchema)
   createFeeItem(
@@ -52,6 +54,7 @@ export class OperatorFeeItemsController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @RequiresPermission('manage_fees')
   @Operation('Delete a fee item')

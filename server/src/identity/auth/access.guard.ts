@@ -8,6 +8,7 @@ import { Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
 import { Config } from '../../platform/config/config.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
+import { ConcurrencyLimiter } from '../../platform/http/concurrency-limiter.ts';
 import { RequestRateLimiter } from '../../platform/http/request-rate-limiter.ts';
 import { Access, RequiresPermission } from '../../platform/http/route-decorators.ts';
 import { assertSameOrigin } from '../../platform/http/same-origin.ts';
@@ -22,6 +23,7 @@ import { getBearerToken } from './bearer-token.ts';
  */
 @Injectable()
 export class AccessGuard implements CanActivate {
+  private readonly concurrencyLimiter = new ConcurrencyLimiter();
   private readonly rateLimiter: RequestRateLimiter;
 
   constructor(
@@ -47,6 +49,7 @@ export class AccessGuard implements CanActivate {
       await this.authenticateUser(request);
     }
     await this.rateLimiter.countRequest(request.accountId);
+    await this.concurrencyLimiter.waitForPermit(request);
     return true;
   }
 
@@ -74,6 +77,7 @@ export class AccessGuard implements CanActivate {
       throw new ApiError('FORBIDDEN', `role ${operator.role} lacks the permission ${permission}`);
     }
     request.accountId = operator.id;
+    request.permission = permission;
     request.operatorRole = operator.role;
     request.districtScope = isDistrictRole(operator.role) ? operator.districtCodes : null;
   }

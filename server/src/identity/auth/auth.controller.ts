@@ -8,6 +8,7 @@ import { Body, Controller, HttpCode, HttpStatus, Ip, Post, Req } from '@nestjs/c
 import type { FastifyRequest } from 'fastify';
 import { type Language, RequestLanguage } from '../../platform/http/request-language.ts';
 import { Access, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OneTimeCodesService } from '../one-time-codes/one-time-codes.service.ts';
 import { AuthService } from './auth.service.ts';
 import { getBearerToken } from './bearer-token.ts';
@@ -31,6 +32,7 @@ export class AuthController {
   }
 
   @Post('sign-out')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('End the current session')
   signOut(@Req() request: FastifyRequest): Promise<void> {
@@ -38,6 +40,7 @@ export class AuthController {
   }
 
   @Post('sign-out-others')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('End the sessions of all other devices')
   signOutOthers(@UserId() userId: string, @Req() request: FastifyRequest): Promise<void> {

@@ -21,6 +21,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorsService } from './operators.service.ts';
 
 @OperatorController('accounts')
@@ -42,6 +43,7 @@ export class OperatorAccountsController {
   }
 
   @Post()
+  @Idempotent()
   @RequiresPermission('manage_operators')
   @Operation('Create an operator', operatorSchema)
   createOperator(

@@ -18,6 +18,7 @@ import {
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
 import { assertSameOrigin } from '../../platform/http/same-origin.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OneTimeCodesService } from '../one-time-codes/one-time-codes.service.ts';
 import { clearOperatorCookie, getOperatorToken, setOperatorCookie } from './operator-cookie.ts';
 import { OperatorSessionsService } from './operator-sessions.service.ts';
@@ -69,6 +70,7 @@ export class OperatorAuthController {
   }
 
   @Post('sign-out')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @RequiresPermission('read_own_account')
   @Operation('End the current session')

@@ -11,6 +11,7 @@ import {
 import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { UsersService } from './users.service.ts';
 
 @Controller('me')
@@ -36,6 +37,7 @@ export class UsersController {
   }
 
   @Post('onboarding')
+  @Idempotent()
   @Operation('Complete onboarding', userSchema)
   completeOnboarding(
     @UserId() userId: string,
@@ -45,6 +47,7 @@ export class UsersController {
   }
 
   @Post('terms-acknowledgement')
+  @Idempotent()
   @Operation('Acknowledge the notice of new terms', userSchema)
   acknowledgeTerms(
     @UserId() userId: string,

@@ -17,6 +17,7 @@ import {
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { ChatMessagesService } from './chat-messages.service.ts';
 import { ChatThreadQueriesService } from './chat-thread-queries.service.ts';
 import { ChatThreadsService } from './chat-threads.service.ts';
@@ -45,6 +46,7 @@ export class ChatController {
   }
 
   @Post(':threadId/read')
+  @Idempotent()
   @Operation('Mark a chat thread as read', chatThreadSchema)
   async markThreadRead(
     @UserId() userId: string,
@@ -66,6 +68,7 @@ export class ChatController {
   }
 
   @Post(':threadId/messages')
+  @Idempotent()
   @Operation('Send a chat message', chatMessageSchema)
   sendMessage(
     @UserId() userId: string,

@@ -7,6 +7,7 @@ import {
 } from '@holgabun/contracts/common/pagination';
 import { Controller, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { NotificationsService } from './notifications.service.ts';
 
 @Controller('notifications')
@@ -23,6 +24,7 @@ export class NotificationsController {
   }
 
   @Post('read')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('Mark all notifications as read')
   markAllRead(@UserId() userId: string): Promise<void> {
@@ -30,6 +32,7 @@ export class NotificationsController {
   }
 
   @Post(':id/read')
+  @Idempotent()
   @Operation('Mark a notification as read', notificationSchema)
   markRead(@UserId() userId: string, @IdParam() id: string): Promise<Notification> {
     return this.notifications.markRead(userId, id);

@@ -18,6 +18,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorPartnersService } from './operator-partners.service.ts';
 import { PartnerChangesService } from './partner-changes.service.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
@@ -72,6 +73,7 @@ export class OperatorPartnersController {
   }
 
   @Post(':id/approve')
+  @Idempotent()
   @RequiresPermission('manage_partners')
   @Operation('Approve a partner', operatorPartnerDetailSchema)
   approvePartner(
@@ -82,6 +84,7 @@ export class OperatorPartnersController {
   }
 
   @Post(':id/reject')
+  @Idempotent()
   @RequiresPermission('manage_partners')
   @Operation('Reject a partner', operatorPartnerDetailSchema)
   rejectPartner(
@@ -93,6 +96,7 @@ export class OperatorPartnersController {
   }
 
   @Post(':id/changes/:changeId/approve')
+  @Idempotent()
   @RequiresPermission('manage_partners')
   @Operation('Approve a change of business details', operatorPartnerDetailSchema)
   async approveChange(
@@ -105,6 +109,7 @@ export class OperatorPartnersController {
   }
 
   @Post(':id/changes/:changeId/reject')
+  @Idempotent()
   @RequiresPermission('manage_partners')
   @Operation('Reject a change of business details', operatorPartnerDetailSchema)
   async rejectChange(
@@ -118,6 +123,7 @@ export class OperatorPartnersController {
   }
 
   @Post(':id/suspend')
+  @Idempotent()
   @RequiresPermission('manage_partners')
   @Operation('Suspend a partner', operatorPartnerDetailSchema)
   suspendPartner(
@@ -129,6 +135,7 @@ export class OperatorPartnersController {
   }
 
   @Post(':id/reinstate')
+  @Idempotent()
   @RequiresPermission('manage_partners')
   @Operation('Reinstate a partner', operatorPartnerDetailSchema)
   reinstatePartner(

@@ -23,6 +23,7 @@ import type { FastifyRequest } from 'fastify';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { AcceptsFile, Operation, UserId } from '../../platform/http/route-decorators.ts';
 import { readUploadedFile } from '../../platform/http/uploaded-file.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { PartnerApplicationsService } from './partner-applications.service.ts';
 import { PartnerChangesService } from './partner-changes.service.ts';
 import { PartnerDocumentsService } from './partner-documents.service.ts';
@@ -42,6 +43,7 @@ export class PartnerAccountController {
   }
 
   @Post('documents/:type')
+  @Idempotent()
   @AcceptsFile()
   @Operation('Upload a document', partnerDocumentSchema)
   async uploadDocument(
@@ -55,12 +57,14 @@ export class PartnerAccountController {
   }
 
   @Post('identity-code')
+  @Idempotent()
   @Operation('Send an identity code', codeDeliverySchema)
   sendIdentityCode(@UserId() userId: string, @Ip() ip: string): Promise<CodeDelivery> {
     return this.applications.sendIdentityCode(userId, ip);
   }
 
   @Post('application')
+  @Idempotent()
   @Operation('Submit a partner application', partnerSchema)
   submitApplication(
     @UserId() userId: string,
@@ -71,6 +75,7 @@ export class PartnerAccountController {
   }
 
   @Post('change')
+  @Idempotent()
   @Operation('Apply to add services or change business details', partnerSchema)
   submitChange(
     @UserId() userId: string,
@@ -80,6 +85,7 @@ export class PartnerAccountController {
   }
 
   @Delete('change')
+  @Idempotent()
   @Operation('Withdraw a change of business details', partnerSchema)
   withdrawChange(@UserId() userId: string): Promise<Partner> {
     return this.changes.withdrawChange(userId);

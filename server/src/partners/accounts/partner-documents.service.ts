@@ -21,9 +21,9 @@ import { lockAccountChanges } from '../../platform/database/account-changes-lock
 import { processInBatches } from '../../platform/database/batches.ts';
 import { FieldRuleError, NotFoundError } from '../../platform/http/api-error.ts';
 import { createIdempotentRecord } from '../../platform/http/idempotency.ts';
+import { KeyedSemaphore } from '../../platform/keyed-semaphore.ts';
 import { JobsService } from '../../platform/queue/jobs.service.ts';
 import { QuotasService } from '../../platform/quotas/quotas.service.ts';
-import { AccountQueues } from '../../platform/http/account-queues.ts';
 import { type MediaKey, MediaStorage } from '../../platform/media/media-storage.service.ts';
 import { type DocumentContent, readDocumentContent } from './document-content.ts';
 import { PartnerEntity } from './partner.entity.ts';
@@ -49,7 +49,7 @@ function toDocument({ id, type, mediaType, createdAt }: PartnerDocumentEntity): 
 /** Identity documents are stored encrypted and have no URL. Only an operator's audited request reads one. */
 @Injectable()
 export class PartnerDocumentsService implements OnModuleInit {
-  private readonly uploadQueues = new AccountQueues(1);
+  private readonly conversions = new KeyedSemaphore(1);
 
   constructor(
     private readonly dataSource: DataSource,
@@ -77,7 +77,7 @@ export class PartnerDocumentsService implements OnModuleInit {
   ): Promise<PartnerDocument> {
     const document = await createIdempotentRecord(
       () =>
-        this.uploadQueues.runTask(userId, () =>
+        this.conversions.runWithPermit(userId, () =>
           this.storeDocument({ id, userId, type }, uploadedBytes),
         ),
       () => this.dataSource.manager.findOneBy(PartnerDocumentEntity, { id }),

@@ -17,6 +17,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorPayoutsService } from './operator-payouts.service.ts';
 
 @OperatorController('payouts')
@@ -43,6 +44,7 @@ export class OperatorPayoutsController {
   }
 
   @Post(':id/resolve')
+  @Idempotent()
   @RequiresPermission('manage_payouts')
   @Operation('Record a payout as paid, still due or written off', operatorPayoutSchema)
   resolvePayout(

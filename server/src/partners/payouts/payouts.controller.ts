@@ -12,6 +12,7 @@ import {
 } from '@holgabun/contracts/common/pagination';
 import { Controller, Get, Post, Query } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { PayoutsService } from './payouts.service.ts';
 
 @Controller('payouts')
@@ -34,12 +35,14 @@ export class PayoutsController {
   }
 
   @Post(':id/transfer')
+  @Idempotent()
   @Operation('Record a transfer', payoutSchema)
   recordTransfer(@UserId() userId: string, @IdParam() id: string): Promise<Payout> {
     return this.payouts.recordTransfer(userId, id);
   }
 
   @Post(':id/report-missing')
+  @Idempotent()
   @Operation('Report a missing payout', payoutSchema)
   reportMissingPayout(@UserId() userId: string, @IdParam() id: string): Promise<Payout> {
     return this.payouts.reportMissingPayout(userId, id);

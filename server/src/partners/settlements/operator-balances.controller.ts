@@ -27,6 +27,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { BalancesService } from './balances.service.ts';
 import { DebtsService } from './debts.service.ts';
 import { SettlementsService } from './settlements.service.ts';
@@ -61,6 +62,7 @@ export class OperatorBalancesController {
   }
 
   @Post('export')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_settlements')
   @Operation('Reserve the balances that are due in batches', settlementExportSchema)
@@ -72,6 +74,7 @@ export class OperatorBalancesController {
   }
 
   @Post('repay')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_settlements')
   @Operation("Record a partner's repayment of a negative balance", operatorSettlementDetailSchema)
@@ -84,6 +87,7 @@ export class OperatorBalancesController {
   }
 
   @Post('write-off')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_settlements')
   @Operation("Write off a partner's negative balance", operatorSettlementDetailSchema)

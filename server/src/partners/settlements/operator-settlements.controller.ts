@@ -20,6 +20,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { EXPORT_MEDIA_TYPES } from '../../platform/spreadsheets/table-export.ts';
 import { SettlementFilesService } from './settlement-files.service.ts';
 import { SettlementStatusService } from './settlement-status.service.ts';
@@ -60,6 +61,7 @@ export class OperatorSettlementsController {
   }
 
   @Post(':id/transfer')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_settlements')
   @Operation('Mark a settlement batch transferred', operatorSettlementDetailSchema)
@@ -73,6 +75,7 @@ export class OperatorSettlementsController {
   }
 
   @Post(':id/void')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_settlements')
   @Operation('Void a reserved settlement batch', operatorSettlementDetailSchema)
@@ -86,6 +89,7 @@ export class OperatorSettlementsController {
   }
 
   @Post(':id/reverse')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_settlements')
   @Operation('Reverse a transferred settlement batch', operatorSettlementDetailSchema)

@@ -1,5 +1,5 @@
 import type { PoolClient } from 'pg';
-import { type EntityManager, type EntityTarget, QueryFailedError } from 'typeorm';
+import { type EntityManager, QueryFailedError } from 'typeorm';
 
 const UNIQUE_VIOLATION_CODE = '23505';
 
@@ -22,12 +22,6 @@ export function prepareStatement(text: string): PreparedStatement {
   };
   statementsByText.set(text, statement);
   return statement;
-}
-
-/** The columns of `entity`, in place of `*` in a prepared statement. */
-export function buildColumnsSql(manager: EntityManager, entity: EntityTarget<object>): string {
-  const { columns } = manager.dataSource.getMetadata(entity);
-  return columns.map((column) => `"${column.databaseName}"`).join(', ');
 }
 
 /**

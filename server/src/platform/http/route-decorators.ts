@@ -6,11 +6,13 @@ import {
   createParamDecorator,
   type ExecutionContext,
   Param,
+  UseInterceptors,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { ApiBody, ApiConsumes, ApiOperation } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import { AccessLogInterceptor } from './access-log.interceptor.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -43,9 +45,13 @@ export function AcceptsFile(): MethodDecorator {
   );
 }
 
-/** A controller under `/operator` whose routes need an operator's cookie. */
+/** A controller under `/operator` whose routes need an operator's cookie and write the access log. */
 export function OperatorController(path: string): ClassDecorator {
-  return applyDecorators(Controller(`operator/${path}`), Access('operator'));
+  return applyDecorators(
+    Controller(`operator/${path}`),
+    Access('operator'),
+    UseInterceptors(AccessLogInterceptor),
+  );
 }
 
 export function IdParam(name = 'id'): ParameterDecorator {

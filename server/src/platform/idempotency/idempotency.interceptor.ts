@@ -13,9 +13,6 @@ import { ApiError } from '../http/api-error.ts';
 import { type KeyedRequest, keyedRequests } from '../http/idempotency.ts';
 import { CompletedRequestError, IdempotencyKeysService } from './idempotency-keys.service.ts';
 
-// A repeated PUT or PATCH has the same effect without a key.
-const KEYED_METHODS = new Set(['POST', 'DELETE']);
-
 function sortObjectKeys(_key: string, value: unknown): unknown {
   if (typeof value !== 'object' || value === null || Array.isArray(value)) {
     return value;
@@ -34,8 +31,8 @@ function serializeBody({ method, body = {} }: FastifyRequest): string {
 }
 
 /**
- * Applies `Idempotency-Key` to the writes of every signed-in account. A repeat with the same body
- * returns the first result, and a repeat with another body fails without running the handler.
+ * Applies `Idempotency-Key`. A repeat with the same body returns the first result, and a repeat
+ * with another body fails without running the handler.
  */
 @Injectable()
 export class IdempotencyInterceptor implements NestInterceptor {
@@ -44,7 +41,7 @@ export class IdempotencyInterceptor implements NestInterceptor {
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
     const request = context.switchToHttp().getRequest<FastifyRequest>();
     const key = request.headers['idempotency-key'];
-    if (!key || !request.accountId || !KEYED_METHODS.has(request.method)) {
+    if (!key) {
       return next.handle();
     }
     if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {

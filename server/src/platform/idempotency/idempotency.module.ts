@@ -1,15 +1,12 @@
-import { Module } from '@nestjs/common';
-import { APP_INTERCEPTOR } from '@nestjs/core';
+import { Global, Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { IdempotencyKeyEntity } from './idempotency-key.entity.ts';
 import { IdempotencyKeysService } from './idempotency-keys.service.ts';
-import { IdempotencyInterceptor } from './idempotency.interceptor.ts';
 
+@Global()
 @Module({
   imports: [TypeOrmModule.forFeature([IdempotencyKeyEntity])],
-  providers: [
-    IdempotencyKeysService,
-    { provide: APP_INTERCEPTOR, useClass: IdempotencyInterceptor },
-  ],
+  providers: [IdempotencyKeysService],
+  exports: [IdempotencyKeysService],
 })
 export class IdempotencyModule {}

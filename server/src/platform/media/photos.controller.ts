@@ -13,6 +13,7 @@ import {
 import { NewRecordId } from '../http/idempotency.ts';
 import { AcceptsFile, Access, IdParam, Operation, UserId } from '../http/route-decorators.ts';
 import { readUploadedFile } from '../http/uploaded-file.ts';
+import { Idempotent } from '../idempotency/idempotent.decorator.ts';
 import { getPhotoPath, type PhotoVariant, photoVariantSchema } from './photo-files.ts';
 import { PhotosService } from './photos.service.ts';
 
@@ -24,6 +25,7 @@ export class PhotosController {
   ) {}
 
   @Post()
+  @Idempotent()
   @AcceptsFile()
   @Operation('Upload a photo', uploadedPhotoSchema)
   async uploadPhoto(

@@ -11,9 +11,9 @@ import { Config } from '../config/config.ts';
 import { UrlSigner } from '../crypto/url-signer.service.ts';
 import { processInBatches } from '../database/batches.ts';
 import { streamRows } from '../database/row-stream.ts';
-import { AccountQueues } from '../http/account-queues.ts';
 import { FieldRuleError, NotFoundError } from '../http/api-error.ts';
 import { createIdempotentRecord } from '../http/idempotency.ts';
+import { KeyedSemaphore } from '../keyed-semaphore.ts';
 import { JobsService } from '../queue/jobs.service.ts';
 import { QuotasService } from '../quotas/quotas.service.ts';
 import { convertToJpeg } from './images.ts';
@@ -36,7 +36,8 @@ export function selectPhotos(photosById: Map<string, Photo>, photoIds: string[])
 
 @Injectable()
 export class PhotosService implements OnModuleInit, PersonalDataProvider {
-  private readonly conversionQueues = new AccountQueues(1);
+  // One conversion at a time for each account, so that one account cannot fill the shared queues.
+  private readonly conversions = new KeyedSemaphore(1);
 
   constructor(
     private readonly dataSource: DataSource,
@@ -58,7 +59,7 @@ export class PhotosService implements OnModuleInit, PersonalDataProvider {
 
   async createPhoto(ownerId: string, id: string, bytes: Buffer): Promise<UploadedPhoto> {
     const photo = await createIdempotentRecord(
-      () => this.conversionQueues.runTask(ownerId, () => this.storePhoto(ownerId, id, bytes)),
+      () => this.conversions.runWithPermit(ownerId, () => this.storePhoto(ownerId, id, bytes)),
       () => this.dataSource.manager.findOneBy(PhotoEntity, { id }),
     );
     return { ...this.toPhoto(photo), ownerId, createdAt: photo.createdAt.toISOString() };

@@ -9,6 +9,7 @@ import {
 import { type ReasonRequest, reasonRequestSchema } from '@holgabun/contracts/common/fields';
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { ClothesAssignmentsService } from './clothes-assignments.service.ts';
 import { ClothesQueriesService } from './clothes-queries.service.ts';
 
@@ -26,12 +27,14 @@ export class ClothesAssignmentsController {
   }
 
   @Post('clothes-pickups/:id/claim')
+  @Idempotent()
   @Operation('Claim a clothes assignment', clothesAssignmentSchema)
   claimAssignment(@UserId() userId: string, @IdParam() id: string): Promise<ClothesAssignment> {
     return this.assignments.claimAssignment(userId, id);
   }
 
   @Post('clothes-pickups/:id/weigh')
+  @Idempotent()
   @Operation('Record the weight of a clothes pickup', clothesAssignmentSchema)
   weighClothes(
     @UserId() userId: string,
@@ -42,6 +45,7 @@ export class ClothesAssignmentsController {
   }
 
   @Post('clothes-pickups/:id/correct-weight')
+  @Idempotent()
   @Operation('Correct the weight before the payout', clothesAssignmentSchema)
   correctWeight(
     @UserId() userId: string,
@@ -52,6 +56,7 @@ export class ClothesAssignmentsController {
   }
 
   @Post('clothes-pickups/:id/release')
+  @Idempotent()
   @Operation('Release a clothes assignment', clothesAssignmentSchema)
   releaseAssignment(
     @UserId() userId: string,

@@ -23,6 +23,7 @@ import {
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { ClothesPickupsService } from './clothes-pickups.service.ts';
 import { ClothesQueriesService } from './clothes-queries.service.ts';
 
@@ -34,6 +35,7 @@ export class ClothesPickupsController {
   ) {}
 
   @Post()
+  @Idempotent()
   @Operation('Create a clothes pickup', clothesPickupDetailSchema)
   createPickup(
     @UserId() userId: string,
@@ -59,6 +61,7 @@ export class ClothesPickupsController {
   }
 
   @Post(':id/reschedule')
+  @Idempotent()
   @Operation('Reschedule a clothes pickup', clothesPickupDetailSchema)
   reschedulePickup(
     @UserId() userId: string,
@@ -69,6 +72,7 @@ export class ClothesPickupsController {
   }
 
   @Post(':id/replace-partner')
+  @Idempotent()
   @Operation('Look for another partner after a missed pickup', clothesPickupDetailSchema)
   replacePartner(
     @UserId() userId: string,
@@ -79,12 +83,14 @@ export class ClothesPickupsController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @Operation('Cancel a clothes pickup', clothesPickupDetailSchema)
   cancelPickup(@UserId() userId: string, @IdParam() id: string): Promise<ClothesPickupDetail> {
     return this.pickups.cancelPickup(userId, id);
   }
 
   @Post(':id/review')
+  @Idempotent()
   @Operation('Review the partner', reviewSchema)
   reviewPartner(
     @UserId() userId: string,

@@ -20,6 +20,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorClothesService } from './operator-clothes.service.ts';
 
 @OperatorController('clothes-pickups')
@@ -43,6 +44,7 @@ export class OperatorClothesController {
   }
 
   @Post(':id/reschedule')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Move the date of a clothes pickup', operatorClothesPickupDetailSchema)
   reschedulePickup(
@@ -54,6 +56,7 @@ export class OperatorClothesController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Cancel a clothes pickup', operatorClothesPickupDetailSchema)
   cancelPickup(
@@ -65,6 +68,7 @@ export class OperatorClothesController {
   }
 
   @Post(':id/correct-weight')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Correct the weight before the payout', operatorClothesPickupDetailSchema)
   correctWeight(

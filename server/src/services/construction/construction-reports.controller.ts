@@ -15,6 +15,7 @@ import {
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { ConstructionReportsService } from './construction-reports.service.ts';
 
 @Controller('construction-reports')
@@ -31,6 +32,7 @@ export class ConstructionReportsController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Create a construction report', constructionReportDetailSchema)
   createReport(
     @UserId() userId: string,
@@ -48,6 +50,7 @@ export class ConstructionReportsController {
   }
 
   @Post(':id/withdraw')
+  @Idempotent()
   @Operation('Withdraw a construction report', constructionReportDetailSchema)
   withdrawReport(
     @UserId() userId: string,

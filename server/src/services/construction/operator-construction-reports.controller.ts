@@ -16,6 +16,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorConstructionReportsService } from './operator-construction-reports.service.ts';
 
 @OperatorController('construction-reports')
@@ -47,6 +48,7 @@ export class OperatorConstructionReportsController {
   }
 
   @Post(':id/accept')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_construction_reports')
   @Operation('Accept a construction report', operatorConstructionReportSchema)
@@ -59,6 +61,7 @@ export class OperatorConstructionReportsController {
   }
 
   @Post(':id/reject')
+  @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_construction_reports')
   @Operation('Reject a construction report', operatorConstructionReportSchema)

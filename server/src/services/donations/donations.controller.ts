@@ -29,6 +29,7 @@ import {
 } from '../../platform/crypto/url-signer.service.ts';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { Access, IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { DonationsService } from './donations.service.ts';
 import { ReceiptsService } from './receipts.service.ts';
 
@@ -40,6 +41,7 @@ export class DonationsController {
   ) {}
 
   @Post()
+  @Idempotent()
   @Operation('Create a donation', donationDetailSchema)
   createDonation(
     @UserId() userId: string,
@@ -71,6 +73,7 @@ export class DonationsController {
   }
 
   @Post(':id/reschedule')
+  @Idempotent()
   @Operation('Move the date of a donation', donationDetailSchema)
   rescheduleDonation(
     @UserId() userId: string,
@@ -81,12 +84,14 @@ export class DonationsController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @Operation('Cancel a donation', donationDetailSchema)
   cancelDonation(@UserId() userId: string, @IdParam() id: string): Promise<DonationDetail> {
     return this.donations.cancelDonation(userId, id);
   }
 
   @Post(':id/request-receipt')
+  @Idempotent()
   @Operation('Request a receipt, or correct its name', donationDetailSchema)
   requestReceipt(
     @UserId() userId: string,

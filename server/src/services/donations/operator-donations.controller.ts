@@ -25,6 +25,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorDonationQueriesService } from './operator-donation-queries.service.ts';
 import { OperatorDonationsService } from './operator-donations.service.ts';
 import { OperatorReceiptsService } from './operator-receipts.service.ts';
@@ -55,6 +56,7 @@ export class OperatorDonationsController {
   }
 
   @Post(':id/collect')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Mark a donation as collected', operatorDonationDetailSchema)
   collectDonation(
@@ -66,6 +68,7 @@ export class OperatorDonationsController {
   }
 
   @Post(':id/reschedule')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Move the date of a donation', operatorDonationDetailSchema)
   rescheduleDonation(
@@ -77,6 +80,7 @@ export class OperatorDonationsController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Cancel a donation', operatorDonationDetailSchema)
   cancelDonation(
@@ -88,6 +92,7 @@ export class OperatorDonationsController {
   }
 
   @Post(':id/receipt')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Issue a receipt', operatorDonationDetailSchema)
   issueReceipt(
@@ -106,6 +111,7 @@ export class OperatorDonationsController {
   }
 
   @Post(':id/void-receipt')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Void a receipt', operatorDonationDetailSchema)
   voidReceipt(

@@ -14,6 +14,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorReceiptsService } from './operator-receipts.service.ts';
 import { ReceiptsService } from './receipts.service.ts';
 
@@ -41,6 +42,7 @@ export class OperatorReceiptsController {
   }
 
   @Post(':id/void')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Void an issued receipt', issuedReceiptSchema)
   voidIssuedReceipt(

@@ -20,6 +20,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { ClosedDatesService } from './closed-dates.service.ts';
 
 @OperatorController('districts')
@@ -38,6 +39,7 @@ export class OperatorClosedDatesController {
   }
 
   @Post(':districtCode/move-orders')
+  @Idempotent()
   @RequiresPermission('manage_districts')
   @Operation('Move the orders of a closed date and notify their residents', moveOrdersResultSchema)
   moveOrders(

@@ -18,6 +18,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorOrderQueriesService } from '../orders/operator-order-queries.service.ts';
 import { OrderCorrectionsService } from './order-corrections.service.ts';
 
@@ -39,6 +40,7 @@ export class OperatorOrderCorrectionsController {
   }
 
   @Post(':id/reschedule')
+  @Idempotent()
   @Operation('Move the put-out date of an order', operatorOrderDetailSchema)
   async moveOrder(
     @OperatorId() operatorId: string,
@@ -52,6 +54,7 @@ export class OperatorOrderCorrectionsController {
   }
 
   @Post(':id/lines/:lineId/remove')
+  @Idempotent()
   @Operation('Remove a line from an order and refund it', operatorOrderDetailSchema)
   async removeLine(
     @OperatorId() operatorId: string,

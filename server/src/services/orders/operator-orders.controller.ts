@@ -26,6 +26,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorOrderActionsService } from './operator-order-actions.service.ts';
 import { OperatorOrderQueriesService } from './operator-order-queries.service.ts';
 
@@ -60,6 +61,7 @@ export class OperatorOrdersController {
   }
 
   @Post('collect')
+  @Idempotent()
   @RequiresPermission('manage_collections')
   @Operation('Mark several orders as collected', bulkCollectionResultSchema)
   collectOrders(
@@ -82,6 +84,7 @@ export class OperatorOrdersController {
   }
 
   @Post(':id/collect')
+  @Idempotent()
   @RequiresPermission('record_collections')
   @Operation('Mark an order as collected', operatorOrderDetailSchema)
   async collectOrder(
@@ -95,6 +98,7 @@ export class OperatorOrdersController {
   }
 
   @Post(':id/collection-failure')
+  @Idempotent()
   @RequiresPermission('record_collections')
   @Operation('Record a failed collection', operatorOrderDetailSchema)
   async recordFailure(
@@ -109,6 +113,7 @@ export class OperatorOrdersController {
   }
 
   @Post(':id/refund')
+  @Idempotent()
   @RequiresPermission('correct_orders')
   @Operation('Refund an order', operatorOrderDetailSchema)
   async refundOrder(
@@ -123,6 +128,7 @@ export class OperatorOrdersController {
   }
 
   @Post(':id/reopen')
+  @Idempotent()
   @RequiresPermission('correct_orders')
   @Operation('Reopen an order that was marked collected by mistake', operatorOrderDetailSchema)
   async reopenOrder(

@@ -41,8 +41,12 @@ export function isAmendmentPayable(
   );
 }
 
+export function buildNotExpiredSql(unpaidCutoffSql: string): string {
+  return `(status <> 'pending_payment' OR "createdAt" > ${unpaidCutoffSql})`;
+}
+
 /** The order's deadlines for queries that filter on them. `getDeadlineParameters` binds both. */
-export const NOT_EXPIRED_SQL = `(status <> 'pending_payment' OR "createdAt" > :unpaidCutoff)`;
+export const NOT_EXPIRED_SQL = buildNotExpiredSql(':unpaidCutoff');
 export const DUE_FOR_SCHEDULING_SQL = `(status = 'paid' AND "putOutDate" <= :latestScheduledDate)`;
 
 export function getDeadlineParameters(now: Date): Record<string, unknown> {

@@ -17,6 +17,7 @@ import {
 import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OrderCreationService } from './order-creation.service.ts';
 import { OrdersService } from './orders.service.ts';
 
@@ -28,6 +29,7 @@ export class OrdersController {
   ) {}
 
   @Post()
+  @Idempotent()
   @Operation('Create an order', orderSchema)
   createOrder(
     @UserId() userId: string,
@@ -53,6 +55,7 @@ export class OrdersController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('Delete an unpaid order')
   deleteUnpaidOrder(@UserId() userId: string, @IdParam() id: string): Promise<void> {
@@ -60,12 +63,14 @@ export class OrdersController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @Operation('Cancel an order', orderDetailSchema)
   cancelOrder(@UserId() userId: string, @IdParam() id: string): Promise<OrderDetail> {
     return this.orders.cancelOrder(userId, id);
   }
 
   @Post(':id/reschedule')
+  @Idempotent()
   @Operation('Reschedule an order', orderDetailSchema)
   rescheduleOrder(
     @UserId() userId: string,

@@ -34,7 +34,7 @@ export class OrdersService {
 
   async listOrders(userId: string, query: PageQuery): Promise<Page<Order>> {
     const now = this.clock.now();
-    const page = await listUserOrders(this.dataSource, userId, query, now);
+    const page = await listUserOrders(this.dataSource.manager, userId, query, now);
     return mapPage(page, (order) => toOrder(order, now));
   }
 

@@ -14,6 +14,7 @@ import {
 import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { BidQueriesService } from './bid-queries.service.ts';
 import { BidsService } from './bids.service.ts';
 import { SaleQueriesService } from './sale-queries.service.ts';
@@ -36,6 +37,7 @@ export class BidsController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Place a bid', bidSchema)
   placeBid(
     @UserId() userId: string,
@@ -46,6 +48,7 @@ export class BidsController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('Withdraw a bid')
   withdrawBid(@UserId() userId: string, @IdParam() id: string): Promise<void> {
@@ -53,6 +56,7 @@ export class BidsController {
   }
 
   @Post(':id/accept')
+  @Idempotent()
   @Operation('Accept a bid', saleListingDetailSchema)
   async acceptBid(
     @UserId() userId: string,

@@ -18,6 +18,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorSalesService } from './operator-sales.service.ts';
 
 @OperatorController('sale-listings')
@@ -41,6 +42,7 @@ export class OperatorSalesController {
   }
 
   @Post(':id/reschedule')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Move the date of a sale listing', operatorSaleListingDetailSchema)
   rescheduleListing(
@@ -52,6 +54,7 @@ export class OperatorSalesController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Cancel a sale listing', operatorSaleListingDetailSchema)
   cancelListing(

@@ -9,6 +9,7 @@ import {
 } from '@holgabun/contracts/sales/sales';
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { SaleAssignmentsService } from './sale-assignments.service.ts';
 import { SaleQueriesService } from './sale-queries.service.ts';
 
@@ -26,6 +27,7 @@ export class SaleAssignmentsController {
   }
 
   @Post(':id/schedule')
+  @Idempotent()
   @Operation('Schedule a collection', saleAssignmentSchema)
   scheduleCollection(
     @UserId() userId: string,
@@ -36,6 +38,7 @@ export class SaleAssignmentsController {
   }
 
   @Post(':id/propose-price')
+  @Idempotent()
   @Operation('Propose a lower price', saleAssignmentSchema)
   proposePrice(
     @UserId() userId: string,
@@ -46,18 +49,21 @@ export class SaleAssignmentsController {
   }
 
   @Post(':id/withdraw-price')
+  @Idempotent()
   @Operation('Withdraw a proposed price', saleAssignmentSchema)
   withdrawPrice(@UserId() userId: string, @IdParam() id: string): Promise<SaleAssignment> {
     return this.assignments.withdrawPrice(userId, id);
   }
 
   @Post(':id/collect')
+  @Idempotent()
   @Operation('Mark a sold item as collected', saleAssignmentSchema)
   collectItem(@UserId() userId: string, @IdParam() id: string): Promise<SaleAssignment> {
     return this.assignments.collectItem(userId, id);
   }
 
   @Post(':id/release')
+  @Idempotent()
   @Operation('Release a sale assignment', saleAssignmentSchema)
   releaseAssignment(
     @UserId() userId: string,

@@ -25,6 +25,7 @@ import {
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { SaleListingsService } from './sale-listings.service.ts';
 import { SaleQueriesService } from './sale-queries.service.ts';
 
@@ -36,6 +37,7 @@ export class SaleListingsController {
   ) {}
 
   @Post()
+  @Idempotent()
   @Operation('Create a sale listing', saleListingDetailSchema)
   createListing(
     @UserId() userId: string,
@@ -61,12 +63,14 @@ export class SaleListingsController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @Operation('Cancel a sale listing', saleListingDetailSchema)
   cancelListing(@UserId() userId: string, @IdParam() id: string): Promise<SaleListingDetail> {
     return this.listings.cancelListing(userId, id);
   }
 
   @Post(':id/reschedule')
+  @Idempotent()
   @Operation('Move the collection of a sold item', saleListingDetailSchema)
   rescheduleCollection(
     @UserId() userId: string,
@@ -77,12 +81,14 @@ export class SaleListingsController {
   }
 
   @Post(':id/replace-partner')
+  @Idempotent()
   @Operation('Take new bids after a missed pickup', saleListingDetailSchema)
   replacePartner(@UserId() userId: string, @IdParam() id: string): Promise<SaleListingDetail> {
     return this.listings.replacePartner(userId, id);
   }
 
   @Post(':id/approve-price')
+  @Idempotent()
   @Operation('Approve a price', saleListingDetailSchema)
   approvePrice(
     @UserId() userId: string,
@@ -93,6 +99,7 @@ export class SaleListingsController {
   }
 
   @Post(':id/decline-price')
+  @Idempotent()
   @Operation('Decline a price', saleListingDetailSchema)
   declinePrice(
     @UserId() userId: string,
@@ -103,6 +110,7 @@ export class SaleListingsController {
   }
 
   @Post(':id/review')
+  @Idempotent()
   @Operation('Review the partner', reviewSchema)
   reviewPartner(
     @UserId() userId: string,

@@ -6,6 +6,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorSharePostsService } from './operator-share-posts.service.ts';
 
 @OperatorController('pickup-requests')
@@ -13,6 +14,7 @@ export class OperatorPickupRequestsController {
   constructor(private readonly posts: OperatorSharePostsService) {}
 
   @Post(':id/clear-no-show')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @RequiresPermission('correct_records')
   @Operation("Remove a no-show from a picker's record")

@@ -12,6 +12,7 @@ import {
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { PickupRequestQueriesService } from './pickup-request-queries.service.ts';
 import { PickupRequestsService } from './pickup-requests.service.ts';
 import { ReservationsService } from './reservations.service.ts';
@@ -34,6 +35,7 @@ export class PickupRequestsController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Create a pickup request', pickupRequestDetailSchema)
   async createRequest(
     @UserId() userId: string,
@@ -51,6 +53,7 @@ export class PickupRequestsController {
   }
 
   @Post(':id/accept')
+  @Idempotent()
   @Operation('Accept a pickup request', pickupRequestDetailSchema)
   async acceptRequest(
     @UserId() userId: string,
@@ -61,6 +64,7 @@ export class PickupRequestsController {
   }
 
   @Post(':id/withdraw')
+  @Idempotent()
   @Operation('Withdraw a pickup request', pickupRequestDetailSchema)
   async withdrawRequest(
     @UserId() userId: string,
@@ -71,6 +75,7 @@ export class PickupRequestsController {
   }
 
   @Post(':id/picked-up')
+  @Idempotent()
   @Operation('Mark a shared item as picked up', pickupRequestDetailSchema)
   async confirmPickup(
     @UserId() userId: string,
@@ -81,6 +86,7 @@ export class PickupRequestsController {
   }
 
   @Post(':id/release')
+  @Idempotent()
   @Operation('Release a reservation', pickupRequestDetailSchema)
   async releaseReservation(
     @UserId() userId: string,
@@ -91,6 +97,7 @@ export class PickupRequestsController {
   }
 
   @Post(':id/no-show')
+  @Idempotent()
   @Operation('Report a no-show', pickupRequestDetailSchema)
   async reportNoShow(
     @UserId() userId: string,

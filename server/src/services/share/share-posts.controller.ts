@@ -21,6 +21,7 @@ import {
 import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../platform/idempotency/idempotent.decorator.ts';
 import { FeedQueriesService } from './feed-queries.service.ts';
 import { SharePostQueriesService } from './share-post-queries.service.ts';
 import { SharePostsService } from './share-posts.service.ts';
@@ -52,6 +53,7 @@ export class SharePostsController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Create a share post', sharePostDetailSchema)
   async createPost(
     @UserId() userId: string,
@@ -80,6 +82,7 @@ export class SharePostsController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @Operation('Delete a share post', sharePostDetailSchema)
   async deletePost(@UserId() userId: string, @IdParam() id: string): Promise<SharePostDetail> {
     await this.posts.deletePost(userId, id);

@@ -30,6 +30,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorTicketQueriesService } from './operator-ticket-queries.service.ts';
 import { OperatorTicketsService } from './operator-tickets.service.ts';
 import { TicketMessagesService } from './ticket-messages.service.ts';
@@ -72,6 +73,7 @@ export class OperatorTicketsController {
   }
 
   @Post(':id/messages')
+  @Idempotent()
   @Operation('Answer a support ticket', ticketMessageSchema)
   answerTicket(
     @OperatorId() operatorId: string,
@@ -83,6 +85,7 @@ export class OperatorTicketsController {
   }
 
   @Post(':id/notes')
+  @Idempotent()
   @Operation('Add an internal note to a support ticket', operatorTicketDetailSchema)
   async addNote(
     @OperatorId() operatorId: string,
@@ -95,6 +98,7 @@ export class OperatorTicketsController {
   }
 
   @Post(':id/assign')
+  @Idempotent()
   @Operation('Assign a support ticket to the caller', operatorTicketDetailSchema)
   async assignTicket(
     @OperatorId() operatorId: string,
@@ -105,6 +109,7 @@ export class OperatorTicketsController {
   }
 
   @Post(':id/unassign')
+  @Idempotent()
   @Operation('Remove the caller as the assignee of a support ticket', operatorTicketDetailSchema)
   async unassignTicket(
     @OperatorId() operatorId: string,
@@ -115,6 +120,7 @@ export class OperatorTicketsController {
   }
 
   @Post(':id/close')
+  @Idempotent()
   @Operation('Close a support ticket', operatorTicketDetailSchema)
   async closeTicket(
     @OperatorId() operatorId: string,

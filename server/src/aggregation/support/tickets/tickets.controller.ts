@@ -19,6 +19,7 @@ import {
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { TicketsService } from './tickets.service.ts';
 
 @Controller('support-tickets')
@@ -26,6 +27,7 @@ export class TicketsController {
   constructor(private readonly tickets: TicketsService) {}
 
   @Post()
+  @Idempotent()
   @Operation('Create a support ticket', ticketSchema)
   createTicket(
     @UserId() userId: string,
@@ -64,6 +66,7 @@ export class TicketsController {
   }
 
   @Post(':id/messages')
+  @Idempotent()
   @Operation('Send a message, which reopens an answered or closed ticket', ticketMessageSchema)
   sendMessage(
     @UserId() userId: string,
@@ -75,6 +78,7 @@ export class TicketsController {
   }
 
   @Post(':id/close')
+  @Idempotent()
   @Operation('Close a support ticket', ticketSchema)
   closeTicket(@UserId() userId: string, @IdParam() id: string): Promise<Ticket> {
     return this.tickets.closeTicket(userId, id);

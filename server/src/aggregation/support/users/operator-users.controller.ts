@@ -30,6 +30,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { ExistingUserId } from './existing-user.pipe.ts';
 import { OperatorUsersService } from './operator-users.service.ts';
 import { UserHistoryQueriesService } from './user-history-queries.service.ts';
@@ -104,6 +105,7 @@ export class OperatorUsersController {
   }
 
   @Post(':id/reattach')
+  @Idempotent()
   @Operation('Attach an account to a phone number and end its sessions', operatorUserSchema)
   async reattachAccount(
     @OperatorId() operatorId: string,

@@ -16,6 +16,7 @@ import {
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
 import { readUploadedFile } from '../../../platform/http/uploaded-file.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { DistrictImportsService } from './district-imports.service.ts';
 
 @OperatorController('district-imports')
@@ -23,6 +24,7 @@ export class OperatorDistrictImportsController {
   constructor(private readonly districtImports: DistrictImportsService) {}
 
   @Post('preview')
+  @Idempotent()
   @AcceptsFile()
   @RequiresPermission('manage_districts')
   @Operation('Preview an import of district contacts', districtImportResultSchema)
@@ -36,6 +38,7 @@ export class OperatorDistrictImportsController {
   }
 
   @Post()
+  @Idempotent()
   @AcceptsFile()
   @RequiresPermission('manage_districts')
   @Operation('Import district contacts', districtImportResultSchema)

@@ -13,6 +13,7 @@ import {
 } from '@holgabun/contracts/carry-out/carry-out-claims';
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { ClaimsService } from '../claims/claims.service.ts';
 import { QuotesService } from '../quotes/quotes.service.ts';
 import { CancellationsService } from './cancellations.service.ts';
@@ -36,12 +37,14 @@ export class CarryOutAssignmentsController {
   }
 
   @Post(':id/thread')
+  @Idempotent()
   @Operation('Open the chat about a carry-out request', threadReferenceSchema)
   async openThread(@UserId() userId: string, @IdParam() id: string): Promise<ThreadReference> {
     return { threadId: await this.quotes.openQuestionThread(userId, id) };
   }
 
   @Post(':id/start')
+  @Idempotent()
   @Operation('Start a carry-out assignment', carryOutAssignmentSchema)
   async startAssignment(
     @UserId() userId: string,
@@ -52,6 +55,7 @@ export class CarryOutAssignmentsController {
   }
 
   @Post(':id/complete')
+  @Idempotent()
   @Operation('Complete a carry-out assignment', carryOutAssignmentSchema)
   async completeAssignment(
     @UserId() userId: string,
@@ -63,6 +67,7 @@ export class CarryOutAssignmentsController {
   }
 
   @Post(':id/dispute-response')
+  @Idempotent()
   @Operation('Respond to a dispute', carryOutAssignmentSchema)
   async respondToDispute(
     @UserId() userId: string,
@@ -74,6 +79,7 @@ export class CarryOutAssignmentsController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @Operation('Cancel a carry-out assignment', carryOutAssignmentSchema)
   async cancelAssignment(
     @UserId() userId: string,

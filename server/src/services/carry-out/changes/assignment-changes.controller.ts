@@ -13,6 +13,7 @@ import {
 import { Body, Controller, Delete, Post } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
 import { NewRecordId } from '../../../platform/http/idempotency.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { CarryOutAssignmentsService } from '../bookings/carry-out-assignments.service.ts';
 import { DateProposalsService } from './date-proposals.service.ts';
 import { ExtraChargesService } from './extra-charges.service.ts';
@@ -26,6 +27,7 @@ export class AssignmentChangesController {
   ) {}
 
   @Post(':id/date-proposal')
+  @Idempotent()
   @Operation('Propose a new date for an assignment', carryOutAssignmentSchema)
   async proposeDate(
     @UserId() userId: string,
@@ -37,6 +39,7 @@ export class AssignmentChangesController {
   }
 
   @Post(':id/date-proposal/accept')
+  @Idempotent()
   @Operation('Accept the proposed date of an assignment', carryOutAssignmentSchema)
   async acceptProposal(
     @UserId() userId: string,
@@ -48,6 +51,7 @@ export class AssignmentChangesController {
   }
 
   @Delete(':id/date-proposal')
+  @Idempotent()
   @Operation('Decline or withdraw the proposed date of an assignment', carryOutAssignmentSchema)
   async removeProposal(
     @UserId() userId: string,
@@ -58,6 +62,7 @@ export class AssignmentChangesController {
   }
 
   @Post(':id/extra-charges')
+  @Idempotent()
   @Operation('Propose an extra charge', extraChargeSchema)
   createCharge(
     @UserId() userId: string,
@@ -69,6 +74,7 @@ export class AssignmentChangesController {
   }
 
   @Post(':id/extra-charges/:chargeId/withdraw')
+  @Idempotent()
   @Operation('Withdraw an extra charge', carryOutAssignmentSchema)
   async withdrawCharge(
     @UserId() userId: string,

@@ -2,6 +2,7 @@ import { type VisitTime, visitTimeSchema } from '@holgabun/contracts/carry-out/b
 import { type CarryOutDetail, carryOutDetailSchema } from '@holgabun/contracts/carry-out/carry-out';
 import { Body, Controller, Delete, Post } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { RequestsService } from '../requests/requests.service.ts';
 import { DateProposalsService } from './date-proposals.service.ts';
 import { ExtraChargesService } from './extra-charges.service.ts';
@@ -15,6 +16,7 @@ export class BookingChangesController {
   ) {}
 
   @Post(':id/date-proposal')
+  @Idempotent()
   @Operation('Propose a new date for a booking', carryOutDetailSchema)
   async proposeDate(
     @UserId() userId: string,
@@ -26,6 +28,7 @@ export class BookingChangesController {
   }
 
   @Post(':id/date-proposal/accept')
+  @Idempotent()
   @Operation('Accept the proposed date of a booking', carryOutDetailSchema)
   async acceptProposal(
     @UserId() userId: string,
@@ -37,6 +40,7 @@ export class BookingChangesController {
   }
 
   @Delete(':id/date-proposal')
+  @Idempotent()
   @Operation('Decline or withdraw the proposed date of a booking', carryOutDetailSchema)
   async removeProposal(@UserId() userId: string, @IdParam() id: string): Promise<CarryOutDetail> {
     await this.dateProposals.removeProposal({ type: 'resident', id: userId }, id);
@@ -44,6 +48,7 @@ export class BookingChangesController {
   }
 
   @Post(':id/extra-charges/:chargeId/decline')
+  @Idempotent()
   @Operation('Decline an extra charge', carryOutDetailSchema)
   async declineCharge(
     @UserId() userId: string,

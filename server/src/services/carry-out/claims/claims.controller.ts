@@ -9,6 +9,7 @@ import {
 import { Body, Controller, Post } from '@nestjs/common';
 import { NewRecordId } from '../../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { ClaimsService } from './claims.service.ts';
 
 @Controller('carry-out')
@@ -16,6 +17,7 @@ export class ClaimsController {
   constructor(private readonly claims: ClaimsService) {}
 
   @Post(':id/price-claim')
+  @Idempotent()
   @Operation('Create a price claim', claimSchema)
   createPriceClaim(
     @UserId() userId: string,
@@ -27,6 +29,7 @@ export class ClaimsController {
   }
 
   @Post(':id/dispute')
+  @Idempotent()
   @Operation('Create a dispute', claimSchema)
   createDispute(
     @UserId() userId: string,

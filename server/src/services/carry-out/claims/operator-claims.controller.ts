@@ -19,6 +19,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { OperatorClaimsService } from './operator-claims.service.ts';
 
 @OperatorController('claims')
@@ -42,6 +43,7 @@ export class OperatorClaimsController {
   }
 
   @Post(':id/approve')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Approve a claim', claimSchema)
   approveClaim(
@@ -53,6 +55,7 @@ export class OperatorClaimsController {
   }
 
   @Post(':id/reject')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Reject a claim', claimSchema)
   rejectClaim(
@@ -64,6 +67,7 @@ export class OperatorClaimsController {
   }
 
   @Post(':id/reopen')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Reopen a rejected claim', claimSchema)
   reopenClaim(

@@ -22,6 +22,7 @@ import {
 } from '@nestjs/common';
 import { NewRecordId } from '../../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { QuoteSelectionService } from './quote-selection.service.ts';
 import { QuotesService } from './quotes.service.ts';
 
@@ -42,6 +43,7 @@ export class QuotesController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Create a quote', quoteSchema)
   createQuote(
     @UserId() userId: string,
@@ -62,6 +64,7 @@ export class QuotesController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('Withdraw a quote')
   withdrawQuote(@UserId() userId: string, @IdParam() id: string): Promise<void> {
@@ -69,6 +72,7 @@ export class QuotesController {
   }
 
   @Post(':id/select')
+  @Idempotent()
   @Operation('Select a quote', quoteSchema)
   selectQuote(@UserId() userId: string, @IdParam() id: string): Promise<Quote> {
     return this.quoteSelection.selectQuote(userId, id);

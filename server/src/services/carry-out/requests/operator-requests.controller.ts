@@ -17,6 +17,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { CancellationsService } from '../bookings/cancellations.service.ts';
 import { OperatorRequestsService } from './operator-requests.service.ts';
 
@@ -44,6 +45,7 @@ export class OperatorRequestsController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @RequiresPermission('correct_records')
   @Operation('Cancel a carry-out request', carryOutSchema)
   cancelRequest(

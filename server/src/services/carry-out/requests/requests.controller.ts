@@ -23,6 +23,7 @@ import {
 import { Body, Controller, Get, Post, Put, Query } from '@nestjs/common';
 import { NewRecordId } from '../../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { CancellationsService } from '../bookings/cancellations.service.ts';
 import { AssignmentProgressService } from '../bookings/assignment-progress.service.ts';
 import { RequestEditsService } from './request-edits.service.ts';
@@ -47,6 +48,7 @@ export class RequestsController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Create a carry-out request', carryOutSchema)
   createRequest(
     @UserId() userId: string,
@@ -74,6 +76,7 @@ export class RequestsController {
   }
 
   @Post(':id/cancel')
+  @Idempotent()
   @Operation('Cancel a carry-out request', carryOutDetailSchema)
   async cancelRequest(@UserId() userId: string, @IdParam() id: string): Promise<CarryOutDetail> {
     await this.cancellations.cancelAsResident(userId, id);
@@ -81,6 +84,7 @@ export class RequestsController {
   }
 
   @Post(':id/no-show')
+  @Idempotent()
   @Operation('Report a no-show', carryOutDetailSchema)
   async reportNoShow(@UserId() userId: string, @IdParam() id: string): Promise<CarryOutDetail> {
     await this.cancellations.reportNoShow(userId, id);
@@ -88,6 +92,7 @@ export class RequestsController {
   }
 
   @Post(':id/confirm')
+  @Idempotent()
   @Operation('Confirm a completed carry-out', carryOutDetailSchema)
   async confirmAssignment(
     @UserId() userId: string,
@@ -98,6 +103,7 @@ export class RequestsController {
   }
 
   @Post(':id/review')
+  @Idempotent()
   @Operation('Review a completed carry-out', reviewSchema)
   reviewAssignment(
     @UserId() userId: string,

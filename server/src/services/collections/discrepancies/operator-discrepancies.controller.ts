@@ -15,6 +15,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { DiscrepanciesService } from './discrepancies.service.ts';
 
 /** A decision can commit the company to a payment, so no district role may take one. */
@@ -32,6 +33,7 @@ export class OperatorDiscrepanciesController {
   }
 
   @Post(':id/decide')
+  @Idempotent()
   @RequiresPermission('manage_refunds')
   @Operation('Decide who bears the fee of a collected, refunded item', discrepancySchema)
   decideDiscrepancy(

@@ -18,6 +18,7 @@ import {
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
 import { readUploadedFile } from '../../../platform/http/uploaded-file.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { CollectionImportsService } from './collection-imports.service.ts';
 
 @OperatorController('collection-imports')
@@ -25,6 +26,7 @@ export class OperatorCollectionImportsController {
   constructor(private readonly collectionImports: CollectionImportsService) {}
 
   @Post('preview')
+  @Idempotent()
   @AcceptsFile()
   @RequiresPermission('manage_collections')
   @Operation('Preview a collection import', collectionImportPreviewSchema)
@@ -38,6 +40,7 @@ export class OperatorCollectionImportsController {
   }
 
   @Post()
+  @Idempotent()
   @AcceptsFile()
   @RequiresPermission('manage_collections')
   @Operation('Apply a collection import', collectionImportResultSchema)

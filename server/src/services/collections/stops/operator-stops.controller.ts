@@ -31,6 +31,7 @@ import {
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
 import { readUploadedFile } from '../../../platform/http/uploaded-file.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { StopsService } from './stops.service.ts';
 import { VisitUndoService } from './visit-undo.service.ts';
 import { VisitsService } from './visits.service.ts';
@@ -67,6 +68,7 @@ export class OperatorStopsController {
   }
 
   @Post(':id/visits')
+  @Idempotent()
   @RequiresPermission('record_collections')
   @Operation('Record a result for each line of a stop', visitResultSchema)
   recordVisit(
@@ -79,6 +81,7 @@ export class OperatorStopsController {
   }
 
   @Post(':id/undo')
+  @Idempotent()
   @RequiresPermission('record_collections')
   @Operation('Undo the results of a visit', stopSchema)
   undoVisit(
@@ -91,6 +94,7 @@ export class OperatorStopsController {
   }
 
   @Post(':id/photos')
+  @Idempotent()
   @AcceptsFile()
   @RequiresPermission('record_collections')
   @Operation('Upload a photo of a failed collection', photoSchema)

@@ -6,6 +6,7 @@ import { type OrderAmendment, orderAmendmentSchema } from '@holgabun/contracts/o
 import { Body, Controller, Delete, HttpCode, HttpStatus, Post } from '@nestjs/common';
 import { NewRecordId } from '../../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { AmendmentsService } from './amendments.service.ts';
 
 @Controller('orders/:id/amendments')
@@ -13,6 +14,7 @@ export class AmendmentsController {
   constructor(private readonly amendments: AmendmentsService) {}
 
   @Post()
+  @Idempotent()
   @Operation('Amend an order', orderAmendmentSchema)
   createAmendment(
     @UserId() userId: string,
@@ -24,6 +26,7 @@ export class AmendmentsController {
   }
 
   @Delete('pending')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('Discard the unpaid amendment of an order')
   discardAmendment(@UserId() userId: string, @IdParam() orderId: string): Promise<void> {

@@ -6,6 +6,7 @@ import {
 } from '@holgabun/contracts/orders/orders';
 import { Body, Controller, Post } from '@nestjs/common';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { OrdersService } from '../orders.service.ts';
 import { OverdueReportsService } from './overdue-reports.service.ts';
 
@@ -17,6 +18,7 @@ export class OverdueReportsController {
   ) {}
 
   @Post('missed-collection')
+  @Idempotent()
   @Operation('Report that the items of an overdue order are still there', orderDetailSchema)
   async reportMissedCollection(
     @UserId() userId: string,
@@ -28,6 +30,7 @@ export class OverdueReportsController {
   }
 
   @Post('report-taken')
+  @Idempotent()
   @Operation('Report that the items of an overdue order were taken', orderDetailSchema)
   async reportTaken(@UserId() userId: string, @IdParam() id: string): Promise<OrderDetail> {
     await this.reports.saveReport(userId, id, { answer: 'taken', note: '', photoIds: [] });

@@ -13,6 +13,7 @@ import {
 import { Body, Controller, Delete, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { NewRecordId } from '../../../platform/http/idempotency.ts';
 import { IdParam, Operation, UserId } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { KeywordAlertsService } from './keyword-alerts.service.ts';
 
 @Controller('keyword-alerts')
@@ -29,6 +30,7 @@ export class KeywordAlertsController {
   }
 
   @Post()
+  @Idempotent()
   @Operation('Create a keyword alert for nearby share posts', keywordAlertSchema)
   createAlert(
     @UserId() userId: string,
@@ -39,6 +41,7 @@ export class KeywordAlertsController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('Delete a keyword alert')
   deleteAlert(@UserId() userId: string, @IdParam() id: string): Promise<void> {

@@ -19,6 +19,7 @@ import {
   OperatorId,
   RequiresPermission,
 } from '../../../platform/http/route-decorators.ts';
+import { Idempotent } from '../../../platform/idempotency/idempotent.decorator.ts';
 import { ProhibitedTermsService } from './prohibited-terms.service.ts';
 
 @OperatorController('prohibited-terms')
@@ -33,6 +34,7 @@ export class OperatorProhibitedTermsController {
   }
 
   @Post()
+  @Idempotent()
   @RequiresPermission('moderate_content')
   @Operation('Add a prohibited term', prohibitedTermSchema)
   createTerm(
@@ -44,6 +46,7 @@ export class OperatorProhibitedTermsController {
   }
 
   @Delete(':id')
+  @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @RequiresPermission('moderate_content')
   @Operation('Delete a prohibited term')

@@ -4,11 +4,9 @@ import {
   Injectable,
   type NestInterceptor,
 } from '@nestjs/common';
-import { Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
 import { mergeMap, type Observable } from 'rxjs';
-import { RequiresPermission } from '../../platform/http/route-decorators.ts';
-import { AccessLogService } from './access-log.service.ts';
+import { AccessLog } from './access-log.ts';
 import { UNLOGGED_PATHS } from './unlogged-paths.ts';
 
 /** `q` can be a name or a phone number, and an entry outlives the account. The subjects replace it. */
@@ -24,18 +22,11 @@ function removeSearchText(url: string): string {
  */
 @Injectable()
 export class AccessLogInterceptor implements NestInterceptor {
-  constructor(
-    private readonly accessLog: AccessLogService,
-    private readonly reflector: Reflector,
-  ) {}
+  constructor(private readonly accessLog: AccessLog) {}
 
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
     const request = context.switchToHttp().getRequest<FastifyRequest>();
-    // `AccessGuard` admits an operator only to a route that declares a permission.
-    const permission = this.reflector.getAllAndOverride(RequiresPermission, [
-      context.getHandler(),
-      context.getClass(),
-    ]);
+    const { permission } = request;
     if (!permission || UNLOGGED_PATHS.has(request.routeOptions.url ?? '')) {
       return next.handle();
     }
