@@ -1,11 +1,16 @@
-import type { Bindings, Logger } from 'pino';
+import type { Bindings } from 'pino';
 import 'reflect-metadata';
 import { randomUUID } from 'node:crypto';
 import fastifyCookie from '@fastify/cookie';
 import fastifyMultipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
+import {
+  type FastifyBaseLogger,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
 import { AppModule } from './app.module.ts';
 import type { ApplicationDependencies } from './core.module.ts';
 import { registerPermitRelease } from './platform/http/concurrency-limiter.ts';
@@ -25,7 +30,8 @@ export async function createApplication(
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
     // Fastify's default also passes a level and serializers, which makes pino rebuild the logger.
-    childLoggerFactory: (parentLogger: Logger, bindings: Bindings) => parentLogger.child(bindings),
+    childLoggerFactory: (parentLogger: FastifyBaseLogger, bindings: Bindings) =>
+      parentLogger.child(bindings),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BODY_BYTES,
     // The router refuses a malformed URL before Nest's filter can run.

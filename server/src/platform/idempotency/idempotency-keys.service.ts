@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { IDEMPOTENCY_KEY_LIFETIME_MS } from '@holgabun/contracts/common/idempotency';
 import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { EntityManager, LessThanOrEqual } from 'typeorm';
+import { EntityManager, IsNull, LessThanOrEqual } from 'typeorm';
 import { Clock } from '../clock.ts';
 import { Config } from '../config/config.ts';
 import { EncryptionService } from '../crypto/encryption.service.ts';
@@ -47,17 +47,18 @@ export class IdempotencyKeysService implements OnModuleInit {
 
   /**
    * Binds the key to `body`, and returns whether this is its first request. Throws if the handler
-   * must not run, because the key has another body or a stored response.
+   * must not run, because the key has another body or a stored response. On a route that
+   * `storesResponse`, a repeat waits for the first request, so that it does not overtake it.
    */
-  async claimKey(id: string, body: string): Promise<boolean> {
+  async claimKey(id: string, body: string, storesResponse: boolean): Promise<boolean> {
     const bodyDigest = signMessage(this.config.signingSecret, `${id} ${body}`);
     if (await this.insertKey(id, bodyDigest)) {
       return true;
     }
-    const key = await this.manager.findOneBy(IdempotencyKeyEntity, { id });
+    const key = storesResponse ? await this.pollKey(id) : await this.findKey(id);
     if (!key) {
-      // The first request was refused between the two statements.
-      return this.claimKey(id, body);
+      // The first request has been refused since the insert.
+      return this.claimKey(id, body, storesResponse);
     }
     const storedResponse = this.decryptResponse(key);
     if (key.bodyDigest !== bodyDigest) {
@@ -82,18 +83,27 @@ export class IdempotencyKeysService implements OnModuleInit {
 
   /** Returns null if the key's first request is refused, or stores no response within two seconds. */
   async waitForResponse(id: string): Promise<StoredResponse | null> {
-    for (let pollCount = 0; pollCount < MAX_RESPONSE_POLL_COUNT; pollCount += 1) {
-      const key = await this.manager.findOneBy(IdempotencyKeyEntity, { id });
-      if (!key || key.encryptedResponse) {
-        return key && this.decryptResponse(key);
-      }
-      await setTimeout(RESPONSE_POLL_INTERVAL_MS);
-    }
-    return null;
+    const key = await this.pollKey(id);
+    return key && this.decryptResponse(key);
   }
 
   async releaseKey(id: string): Promise<void> {
-    await this.manager.delete(IdempotencyKeyEntity, id);
+    await this.manager.delete(IdempotencyKeyEntity, { id, encryptedResponse: IsNull() });
+  }
+
+  private findKey(id: string): Promise<IdempotencyKeyEntity | null> {
+    return this.manager.findOneBy(IdempotencyKeyEntity, { id });
+  }
+
+  /** Returns the key once it has a response or is released, or as it is after two seconds. */
+  private async pollKey(id: string): Promise<IdempotencyKeyEntity | null> {
+    for (let pollCount = 1; ; pollCount += 1) {
+      const key = await this.findKey(id);
+      if (!key || key.encryptedResponse || pollCount === MAX_RESPONSE_POLL_COUNT) {
+        return key;
+      }
+      await setTimeout(RESPONSE_POLL_INTERVAL_MS);
+    }
   }
 
   private decryptResponse(key: IdempotencyKeyEntity): StoredResponse | null {

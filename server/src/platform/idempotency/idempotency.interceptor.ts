@@ -10,7 +10,7 @@ import type { FastifyRequest } from 'fastify';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { ApiError } from '../http/api-error.ts';
-import { type KeyedRequest, keyedRequests } from '../http/idempotency.ts';
+import { isCreateRoute, keyedRequests } from '../http/idempotency.ts';
 import { CompletedRequestError, IdempotencyKeysService } from './idempotency-keys.service.ts';
 
 function sortObjectKeys(_key: string, value: unknown): unknown {
@@ -51,36 +51,34 @@ export class IdempotencyInterceptor implements NestInterceptor {
       );
     }
     const keyName = `${request.accountId} ${request.url} ${key}`;
-    return from(
-      this.handleKeyedRequest(request, createNameBasedUuid(keyName, createNameBasedUuid.URL), next),
-    );
+    const keyId = createNameBasedUuid(keyName, createNameBasedUuid.URL);
+    // A create route finds its record by `keyId`, which saves it a statement.
+    return from(this.handleKeyedRequest(request, keyId, !isCreateRoute(context), next));
   }
 
   private async handleKeyedRequest(
     request: FastifyRequest,
     keyId: string,
+    storesResponse: boolean,
     next: CallHandler,
   ): Promise<unknown> {
     let isFirstRequest = false;
     let isRepeat = false;
     const claimKey = async (requestBody: string): Promise<void> => {
-      isFirstRequest = await this.keys.claimKey(keyId, requestBody);
+      isFirstRequest = await this.keys.claimKey(keyId, requestBody, storesResponse);
       isRepeat = !isFirstRequest;
     };
-    const keyedRequest: KeyedRequest = {
+    keyedRequests.set(request, {
       keyId,
-      hasNewRecordId: false,
       onFileRead: (bytes) => claimKey(createHash('sha256').update(bytes).digest('hex')),
-    };
-    keyedRequests.set(request, keyedRequest);
+    });
 
     try {
       if (!request.isMultipart()) {
         await claimKey(serializeBody(request));
       }
       const responseBody: unknown = await lastValueFrom(next.handle());
-      // A create route finds its record by `keyId`, which saves it this statement.
-      if (!keyedRequest.hasNewRecordId) {
+      if (storesResponse) {
         await this.keys.storeResponse(keyId, responseBody);
       }
       return responseBody;
@@ -88,8 +86,8 @@ export class IdempotencyInterceptor implements NestInterceptor {
       if (error instanceof CompletedRequestError) {
         return error.responseBody;
       }
-      // A repeat that overlaps its first request is refused because of that request's own write.
-      const canHaveResponse = isRepeat && !keyedRequest.hasNewRecordId;
+      // A repeat that overlaps a slow first request is refused because of that request's own write.
+      const canHaveResponse = isRepeat && storesResponse;
       const firstResponse = canHaveResponse ? await this.keys.waitForResponse(keyId) : null;
       if (firstResponse) {
         return firstResponse.body;
