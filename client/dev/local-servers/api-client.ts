@@ -61,6 +61,7 @@ export interface TestProfile {
   phone?: string;
   displayName?: string;
   role?: string;
+  acceptedTermsVersion?: string;
 }
 
 export function createPhoneNumber(): string {
