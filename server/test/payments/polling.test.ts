@@ -59,10 +59,8 @@ it("waits for another replica's run before it calls the gateway", async () => {
   findCharge.mockImplementation(() => new Promise((_resolve, reject) => rejectCalls.push(reject)));
   const runs = [pollPayments(), pollPayments(replica)];
 
-  await vi.waitUntil(
-    async () => rejectCalls.length >= 4 && (await isAdvisoryLockAwaited()),
-    10_000,
-  );
+  await expect.poll(() => rejectCalls.length).toBeGreaterThanOrEqual(4);
+  await expect.poll(isAdvisoryLockAwaited).toBe(true);
 
   expect.soft(findCharge).toHaveBeenCalledTimes(4);
   findCharge.mockRejectedValue(new Error('timeout'));
