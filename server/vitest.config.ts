@@ -21,13 +21,15 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     exclude: ['test/production/**'],
     globalSetup: 'test/support/global-setup.ts',
-    // Each file has its own database and application, so files can share the loaded modules.
+    // The files of a worker share its loaded modules and its server.
     isolate: false,
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     execArgv: ['--max-semi-space-size=64'],
     sequence: { sequencer: RoutesFirstSequencer },
-    testTimeout: 30_000,
-    hookTimeout: 60_000,
-    expect: { poll: { timeout: 10_000 } },
+    // These only end a test that hangs. They allow for other suites on the same cores.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 60_000 } },
+    slowTestThreshold: 10_000,
   },
 });

@@ -20,6 +20,10 @@ export class FakeSmsSender implements SmsSender {
     this.onMessage?.(message);
   }
 
+  clearMessages(): void {
+    this.messagesByPhone.clear();
+  }
+
   /** Newest first. */
   listMessages(phone: string): SmsMessage[] {
     return this.messagesByPhone.get(phone) ?? [];

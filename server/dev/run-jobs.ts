@@ -28,9 +28,11 @@ export async function runAllJobs(application: INestApplicationContext): Promise<
   await dataSource.query(
     'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), now())',
   );
+  const workerOptions = { ...jobs.getWorkerOptions(), concurrency: 1 };
+  await runOnce(workerOptions);
   // The background worker can hold a job, and that job can queue another.
-  do {
-    await runOnce(jobs.getWorkerOptions());
+  while (await hasUnfinishedJobs(dataSource)) {
     await sleep(POLL_INTERVAL_MS);
-  } while (await hasUnfinishedJobs(dataSource));
+    await runOnce(workerOptions);
+  }
 }

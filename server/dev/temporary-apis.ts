@@ -1,4 +1,5 @@
 import { cp } from 'node:fs/promises';
+import { run as runWorker } from 'graphile-worker';
 import { runCommand } from '../src/commands/run-command.ts';
 import { JobsService } from '../src/platform/queue/jobs.service.ts';
 import { createDatabase } from './databases.ts';
@@ -24,7 +25,12 @@ async function startApi(storage: TemporaryStorage, template: TemporaryStorage): 
   const config = createDevelopmentConfig({ ...storage, databasePoolSize: DATABASE_POOL_SIZE });
   const application = await createDevelopmentApi(config, createStandIns());
   await application.listen(0, '127.0.0.1');
-  application.get(JobsService).startWorker();
+  // This worker has no cron items, so a scheduled job runs only at `POST /dev/jobs/run`.
+  await runWorker({
+    ...application.get(JobsService).getWorkerOptions(),
+    concurrency: 1,
+    parsedCronItems: [],
+  });
   return application.getUrl();
 }
 

@@ -84,7 +84,7 @@ const SAMPLE_ADDRESSES: (CreateAddressRequest & { userName: SampleUserName })[] 
   },
 ];
 
-/** Returns the id of the user's home. Every sample home is within 3 km of the resident's. */
+/** Returns the id of the user's home. All but the mover's are within 3 km of the resident's. */
 export async function getSampleAddressId(
   context: SeedContext,
   userName: SampleUserName,

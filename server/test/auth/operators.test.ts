@@ -10,9 +10,9 @@ import {
   signInOperator,
 } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
-import { createTestContext } from '../support/test-context.ts';
+import { createDedicatedTestContext } from '../support/test-context.ts';
 
-const testContext = createTestContext();
+const testContext = createDedicatedTestContext();
 
 async function createAccount(fields = {}) {
   const creator = await signInOperator(testContext);

@@ -3,9 +3,9 @@ import { isUniqueViolation, prepareStatement, queryRows } from '../../src/platfo
 import { createResident } from '../support/accounts.ts';
 import { listItems } from '../support/api-client.ts';
 import { createPaidOrder } from '../support/orders.ts';
-import { createTestContext, startReplica } from '../support/test-context.ts';
+import { createDedicatedTestContext, startReplica } from '../support/test-context.ts';
 
-const testContext = createTestContext();
+const testContext = createDedicatedTestContext();
 
 it('keeps serving orders after a migration adds columns under a running replica', async () => {
   const replica = await startReplica(testContext, { databasePoolSize: 1 });

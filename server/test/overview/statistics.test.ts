@@ -10,13 +10,14 @@ import { createPaidOrder, createUnpaidOrder } from '../support/orders.ts';
 import { createAcceptedSale, createCollectedSale } from '../support/sales.ts';
 import { createReservation, postPickupAction } from '../support/share.ts';
 import { createTestContext } from '../support/test-context.ts';
+import { resetDatabase } from '../support/test-server.ts';
 
 const testContext = createTestContext();
 
 let resident;
 
 beforeEach(async () => {
-  await testContext.dataSource.query('TRUNCATE users CASCADE');
+  await resetDatabase(testContext);
   resident = await createResident(testContext);
 });
 

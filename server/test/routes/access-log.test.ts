@@ -1,11 +1,11 @@
 import { expect, it } from 'vitest';
 import { AccessLogEntryEntity } from '../../src/aggregation/access-log/access-log-entry.entity.ts';
 import { UNLOGGED_PATHS } from '../../src/platform/http/unlogged-paths.ts';
-import { createTestContext } from '../support/test-context.ts';
+import { createDedicatedTestContext } from '../support/test-context.ts';
 import { sendRouteRequest } from './route-case.ts';
 import { ROUTE_CASES } from './route-table.ts';
 
-const testContext = createTestContext();
+const testContext = createDedicatedTestContext();
 
 const OPERATOR_CASES = ROUTE_CASES.filter(({ route }) => route.accessLevel === 'operator');
 

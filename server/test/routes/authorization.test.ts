@@ -6,7 +6,7 @@ import {
 import { beforeAll, describe, expect, it } from 'vitest';
 import { signInOperator } from '../support/accounts.ts';
 import { GANGNAM_ADDRESS } from '../support/addresses.ts';
-import { createTestContext, TEST_START_INSTANT } from '../support/test-context.ts';
+import { createDedicatedTestContext } from '../support/test-context.ts';
 import { drainWriteLog, installWriteLog } from '../support/write-log.ts';
 import { OTHER_CALLER_FACTORIES, PUBLIC } from './access-rules.ts';
 import { sendRouteRequest } from './route-case.ts';
@@ -18,11 +18,10 @@ const OTHER_DISTRICT_CODE = '47940';
 const JSON_PHONE_PATTERN = /(?<=")010\d{8}(?=")/g;
 
 // With one connection, a route that takes a second one inside its transaction times out.
-const testContext = createTestContext({ databasePoolSize: 1 });
+const testContext = createDedicatedTestContext({ databasePoolSize: 1 });
 const otherCallers = {};
 
 beforeAll(async () => {
-  testContext.clock.moveTo(TEST_START_INSTANT);
   await installWriteLog(testContext);
   for (const [name, createCaller] of Object.entries(OTHER_CALLER_FACTORIES)) {
     otherCallers[name] = await createCaller(testContext);

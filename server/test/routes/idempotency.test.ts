@@ -7,7 +7,7 @@ import { GANGNAM_ADDRESS } from '../support/addresses.ts';
 import { listItems } from '../support/api-client.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPaidOrder } from '../support/orders.ts';
-import { createTestContext, runDueJobs } from '../support/test-context.ts';
+import { createDedicatedTestContext, runDueJobs } from '../support/test-context.ts';
 import { drainWriteLog, installWriteLog } from '../support/write-log.ts';
 import { sendRouteRequest } from './route-case.ts';
 import { ROUTE_CASES } from './route-table.ts';
@@ -17,7 +17,7 @@ const SESSION_ENDING_ROUTE_PATTERN = /sign-out$|^DELETE \/me$/;
 
 const ADDRESS_BODY = { ...GANGNAM_ADDRESS, label: '집' };
 
-const testContext = createTestContext();
+const testContext = createDedicatedTestContext();
 
 beforeAll(() => installWriteLog(testContext));
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readXlsx } from 'hucre/xlsx';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { StatementEntriesService } from '../../src/billing/statements/statement-entries.service.ts';
 import { purgeAccount } from '../support/account-deletion.ts';
 import { createResident, signInOperator } from '../support/accounts.ts';
@@ -170,7 +170,7 @@ describe('a month that has ended', () => {
         occurredAt: new Date(LAST_JANUARY_INSTANT),
       });
       firstRead = getOwedKrw('2027-01');
-      await vi.waitUntil(hasLockWaiter, { timeout: 10_000 });
+      await expect.poll(hasLockWaiter).toBe(true);
     });
 
     expect(await firstRead).toBe(10_000);

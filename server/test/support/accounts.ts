@@ -1,6 +1,11 @@
 import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
-import { randomInt } from 'node:crypto';
+import { SESSION_LIFETIME_MS } from '@holgabun/contracts/identity/session-lifetime';
+import { TERMS_VERSION } from '@holgabun/contracts/identity/users';
+import { randomInt, randomUUID } from 'node:crypto';
+import { SessionEntity } from '../../src/identity/sessions/session.entity.ts';
 import { UserEntity } from '../../src/identity/users/user.entity.ts';
+import { UsersService } from '../../src/identity/users/users.service.ts';
+import { generateToken, hashToken } from '../../src/platform/crypto/tokens.ts';
 import { getSuccessBody, listItems } from './api-client.ts';
 
 let phoneCount = randomInt(10_000_000);
@@ -10,11 +15,39 @@ export function generatePhone() {
   return `010${30_000_000 + phoneCount}`;
 }
 
-/** Returns an onboarded user with `token` and an `apiClient` that sends it. */
+/** Stores what a first sign-in and the onboarding leave, in a fifth of their statements. */
+async function insertSignedInUser({ application, clock, dataSource: { manager } }, profile) {
+  const id = randomUUID();
+  const token = generateToken();
+  const now = clock.now();
+  await manager.insert(UserEntity, {
+    id,
+    phone: generatePhone(),
+    displayName: '홍길동',
+    role: 'resident',
+    acceptedTermsVersion: TERMS_VERSION,
+    acceptedTermsAt: now,
+    phoneVerifiedAt: now,
+    lastActiveAt: now,
+    createdAt: now,
+    ...profile,
+  });
+  await manager.insert(SessionEntity, {
+    tokenHash: hashToken(token),
+    userId: id,
+    expiresAt: addDuration(now, SESSION_LIFETIME_MS),
+  });
+  return { token, user: await application.get(UsersService).getUser(manager, id) };
+}
+
+/**
+ * Returns an onboarded user with `token` and an `apiClient` that sends it. With `profile.phone`, it
+ * signs in to that number's account if there is one.
+ */
 export async function createResident(testContext, profile = {}) {
-  const { token, user } = await getSuccessBody(
-    testContext.apiClient.post('/dev/sign-in', { phone: generatePhone(), ...profile }),
-  );
+  const { token, user } = profile.phone
+    ? await getSuccessBody(testContext.apiClient.post('/dev/sign-in', profile))
+    : await insertSignedInUser(testContext, profile);
   return {
     ...user,
     token,

@@ -1,3 +1,5 @@
+import { request } from 'undici';
+
 /** Calls the API over HTTP. It returns every status, so that a test can assert on an error. */
 export class ApiClient {
   constructor(
@@ -38,18 +40,18 @@ export class ApiClient {
   /** The `body` of the result is parsed JSON, or a Buffer for any other content type. */
   async sendRequest(method, path, body) {
     const isJsonRequest = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(new URL(path, this.baseUrl), {
+    const response = await request(new URL(path, this.baseUrl), {
       method,
       headers: isJsonRequest
         ? { 'content-type': 'application/json', ...this.headers }
         : this.headers,
       body: isJsonRequest ? JSON.stringify(body) : body,
     });
-    const isJsonResponse = response.headers.get('content-type')?.includes('json');
+    const bytes = Buffer.from(await response.body.arrayBuffer());
     return {
-      status: response.status,
-      headers: response.headers,
-      body: isJsonResponse ? await response.json() : Buffer.from(await response.arrayBuffer()),
+      status: response.statusCode,
+      headers: new Headers(response.headers),
+      body: response.headers['content-type']?.includes('json') ? JSON.parse(bytes) : bytes,
     };
   }
 }

@@ -1,7 +1,6 @@
-import { randomBytes } from 'node:crypto';
-import { getDatabaseUrl, replaceDatabaseName } from '../../dev/databases.ts';
+import { generateStorage } from '../../dev/temporary-storage.ts';
 
 /** Returns the URL of a database that does not exist yet, on the server of `DATABASE_URL`. */
 export function generateDatabaseUrl() {
-  return replaceDatabaseName(getDatabaseUrl(), `holgabun_test_${randomBytes(6).toString('hex')}`);
+  return generateStorage().databaseUrl;
 }

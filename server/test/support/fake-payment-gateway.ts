@@ -36,6 +36,13 @@ export class FakePaymentGateway implements PaymentGateway {
     this.chargeRequests.forEach(({ paymentId }) => this.applyPaymentOutcome(paymentId));
   }
 
+  clearCharges(): void {
+    this.chargeRequests.clear();
+    this.chargeResults.clear();
+    this.refundResults.clear();
+    this.ledger.length = 0;
+  }
+
   listTransactions(orderRef?: string): GatewayTransaction[] {
     return this.ledger
       .filter((transaction) => !orderRef || transaction.orderRef === orderRef)

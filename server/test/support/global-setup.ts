@@ -1,15 +1,21 @@
-import { createDatabase, dropDatabase } from '../../dev/databases.ts';
+import { createDatabase } from '../../dev/databases.ts';
+import {
+  generateStorage,
+  removeStorage,
+  TEST_SERVER_VARIABLES,
+} from '../../dev/temporary-storage.ts';
 import { migrateDatabase } from '../../src/platform/database/migrate.ts';
-import { generateDatabaseUrl } from './databases.ts';
 
-/** Migrates one template database, which each test file clones. */
-export default async function createTemplateDatabase({ provide }) {
-  // A rule that used the host's time zone in place of Seoul's would fail in this one.
-  process.env.TZ = 'America/Los_Angeles';
+/** Migrates the template database that each server clones, and names the storage of each worker. */
+export default async function createTestStorage({ globalConfig, provide }) {
+  Object.assign(process.env, TEST_SERVER_VARIABLES);
 
-  const templateUrl = generateDatabaseUrl();
-  await createDatabase(templateUrl);
-  await migrateDatabase(templateUrl);
-  provide('templateUrl', templateUrl);
-  return () => dropDatabase(templateUrl);
+  const template = generateStorage();
+  await createDatabase(template.databaseUrl);
+  await migrateDatabase(template.databaseUrl);
+  provide('templateUrl', template.databaseUrl);
+
+  const workerStorages = Array.from({ length: globalConfig.maxWorkers }, generateStorage);
+  provide('workerStorages', workerStorages);
+  return () => Promise.all([template, ...workerStorages].map(removeStorage));
 }

@@ -1,79 +1,58 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { DataSource } from 'typeorm';
-import { afterAll, beforeAll, beforeEach, inject, onTestFinished, vi } from 'vitest';
-import { createDatabase, dropDatabase } from '../../dev/databases.ts';
-import { registerDevRoutes } from '../../dev/dev-routes.ts';
-import { createDevelopmentConfig } from '../../dev/development-config.ts';
+import { afterAll, beforeAll, beforeEach, onTestFinished, vi } from 'vitest';
 import { runAllJobs } from '../../dev/run-jobs.ts';
-import { createStandIns } from '../../dev/stand-ins.ts';
-import { createApplication } from '../../src/create-application.ts';
-import { ApiClient } from './api-client.ts';
-import { generateDatabaseUrl } from './databases.ts';
+import { generateStorage, removeStorage } from '../../dev/temporary-storage.ts';
+import { acquireWorkerServer, startApplication, startServer } from './test-server.ts';
 
 /** A Thursday morning in Seoul. The clock restarts from here before each test. */
 export const TEST_START_INSTANT = '2027-01-07T10:00:00+09:00';
 
-async function startApplication({ config, clock, paymentGateway, smsSender }) {
-  const standIns = { clock, paymentGateway, smsSender };
-  const application = await createApplication({ config, ...standIns });
-  await application.init();
-  registerDevRoutes(application, standIns);
-  await application.listen(0, '127.0.0.1');
-  const baseUrl = await application.getUrl();
-  return {
-    ...standIns,
-    config,
-    application,
-    baseUrl,
-    apiClient: new ApiClient(baseUrl),
-    dataSource: application.get(DataSource),
-  };
-}
-
-function cloneTemplateDatabase({ databaseUrl }) {
-  return createDatabase(databaseUrl, inject('templateUrl'));
-}
-
-/**
- * Gives the calling test file its own database and server. The result is filled before the first
- * test with: application, baseUrl, apiClient (anonymous), dataSource, config, clock, paymentGateway, smsSender.
- */
-export function createTestContext(
-  configOverrides = {},
-  { createStorage = cloneTemplateDatabase, startInstant = TEST_START_INSTANT } = {},
-) {
+function registerHooks(getServer, startInstant) {
   const testContext = {};
-  const databaseUrl = generateDatabaseUrl();
 
-  beforeAll(async () => {
-    const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'holgabun-media-'));
-    const config = createDevelopmentConfig({
-      databaseUrl,
-      mediaDirectory,
-      logLevel: 'error',
-      ...configOverrides,
-    });
-    await createStorage({ databaseUrl, mediaDirectory });
-    Object.assign(testContext, await startApplication({ config, ...createStandIns() }));
-    testContext.clock.moveTo(startInstant);
-  });
-
-  beforeEach(() => {
+  function resetStandIns() {
     vi.restoreAllMocks();
     testContext.clock.moveTo(startInstant);
     testContext.paymentGateway.setOutcomes({ paymentOutcome: 'paid', refundOutcome: 'refunded' });
-  });
+  }
 
+  beforeAll(async () => {
+    Object.assign(testContext, await getServer());
+    resetStandIns();
+  });
+  beforeEach(resetStandIns);
+  afterAll(() => {
+    vi.restoreAllMocks();
+  });
+  return testContext;
+}
+
+/**
+ * Gives the calling test file a server without any data. The result is filled before the first test
+ * with: application, baseUrl, apiClient (anonymous), dataSource, config, clock, paymentGateway, smsSender.
+ */
+export function createTestContext(configOverrides) {
+  return configOverrides
+    ? createDedicatedTestContext(configOverrides)
+    : registerHooks(acquireWorkerServer, TEST_START_INSTANT);
+}
+
+/**
+ * Like `createTestContext`, with a server and a database that no other file uses. A file needs one if
+ * it changes the configuration or the schema, starts the job worker, or counts against a rate limit.
+ */
+export function createDedicatedTestContext(
+  configOverrides = {},
+  { createStorage, startInstant = TEST_START_INSTANT } = {},
+) {
+  const storage = generateStorage();
+  const testContext = registerHooks(
+    () => startServer({ ...storage, ...configOverrides }, createStorage),
+    startInstant,
+  );
   afterAll(async () => {
     await testContext.application?.close();
-    await dropDatabase(databaseUrl);
-    if (testContext.config) {
-      await rm(testContext.config.mediaDirectory, { recursive: true });
-    }
+    await removeStorage(storage);
   });
-
   return testContext;
 }
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import pg from 'pg';
 import { createDatabase } from '../../dev/databases.ts';
 import { migrateDatabase } from '../../src/platform/database/migrate.ts';
-import { createTestContext } from '../support/test-context.ts';
+import { createDedicatedTestContext } from '../support/test-context.ts';
 
 // Release 1.0.0 wrote these files, with a record of every type in every status. They never change.
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, 'version-1');
@@ -35,7 +35,10 @@ async function restoreAndMigrate({ databaseUrl, mediaDirectory }) {
 }
 
 export function createUpgradedTestContext() {
-  return createTestContext({}, { createStorage: restoreAndMigrate, startInstant: MANIFEST.now });
+  return createDedicatedTestContext(
+    {},
+    { createStorage: restoreAndMigrate, startInstant: MANIFEST.now },
+  );
 }
 
 export function createTokenClient(testContext, token) {

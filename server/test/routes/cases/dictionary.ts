@@ -32,7 +32,6 @@ async function findSofaEntryId(user) {
   return (await findEntry(user.apiClient, '소파')).id;
 }
 
-// The first read after an edit rebuilds the search index, so the edits come last.
 export const DICTIONARY_CASES = [
   ...defineCases(ANY_USER, createResident, {
     'GET /dictionary': (caller) => ({ caller, query: { q: '소파' } }),
