@@ -27,7 +27,9 @@ test('shows a clerk their queues without the statistics', async ({ page }) => {
   await openPageAs(page, 'district_clerk', '/');
 
   await expect(page.getByRole('main')).toContainText('공사장');
-  await expect(page.getByRole('main').getByRole('heading', { level: 2 })).toHaveCount(0);
+  await expect(page.getByRole('main').getByRole('heading', { level: 2 })).toHaveText([
+    '수거 결과를 기다리는 목록',
+  ]);
 });
 
 test('closes a page that the role cannot use', async ({ page }) => {

@@ -10,10 +10,10 @@ export function Notice({ tone, children }: { tone: Tone; children: ReactNode }):
   return (
     <div
       role={tone === 'error' ? 'alert' : 'note'}
-      className={clsx('flex gap-2 rounded-xl p-3', TONE_CLASSES[tone])}
+      className={clsx('flex flex-wrap gap-2 rounded-xl p-[12px]', TONE_CLASSES[tone])}
     >
       <Icon className="mt-0.5 size-4 shrink-0" />
-      <div className="min-w-0 whitespace-pre-line">{children}</div>
+      <div className="min-w-0 grow basis-32 whitespace-pre-line">{children}</div>
     </div>
   );
 }

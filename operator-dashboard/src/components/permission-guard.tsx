@@ -4,15 +4,10 @@ import { useHasPermission } from '../hooks/use-permission';
 
 interface PermissionGuardProps {
   permission: Permission;
-  fallback?: ReactNode;
   children: ReactNode;
 }
 
 /** Renders `children` only for a role with `permission`. The server enforces the same table. */
-export function PermissionGuard({
-  permission,
-  fallback,
-  children,
-}: PermissionGuardProps): ReactNode {
-  return useHasPermission(permission) ? children : fallback;
+export function PermissionGuard({ permission, children }: PermissionGuardProps): ReactNode {
+  return useHasPermission(permission) && children;
 }

@@ -1,9 +1,10 @@
 import { InboxIcon, RotateCwIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateError } from '../api/error-messages';
 import { Button } from './button';
 import { IconCircle } from './icon-circle';
-import { ErrorNotice } from './notice';
+import { ErrorNotice, Notice } from './notice';
 
 const SKELETON_ROW_COUNT = 5;
 
@@ -36,7 +37,12 @@ export function EmptyState({ message }: { message: string }): ReactNode {
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
+interface ErrorStateProps {
+  error: Error;
+  onRetry: () => void;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   return (
     <div className="grid justify-items-center gap-4 px-5 py-10">
@@ -44,6 +50,24 @@ export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => vo
       <Button icon={RotateCwIcon} onClick={() => onRetry()}>
         {t('common.retry')}
       </Button>
+    </div>
+  );
+}
+
+function RefetchNotice({ error, onRetry }: ErrorStateProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <div className="p-2">
+      <Notice tone="warning">
+        {`${t('common.outdated')} ${translateError(t, error)} `}
+        <button
+          type="button"
+          className="font-semibold underline underline-offset-4"
+          onClick={() => onRetry()}
+        >
+          {t('common.retry')}
+        </button>
+      </Notice>
     </div>
   );
 }
@@ -56,10 +80,13 @@ interface QueryBoundaryProps<Data> {
 /** Loaded data stays below the error of a failed refetch, so that an open form keeps its text. */
 export function QueryBoundary<Data>({ query, children }: QueryBoundaryProps<Data>): ReactNode {
   const { data, error, refetch } = query;
+  if (data === undefined) {
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
+  }
   return (
     <>
-      {error && <ErrorState error={error} onRetry={refetch} />}
-      {data === undefined ? !error && <Skeleton /> : children(data)}
+      {error && <RefetchNotice error={error} onRetry={refetch} />}
+      {children(data)}
     </>
   );
 }

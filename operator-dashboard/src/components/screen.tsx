@@ -15,7 +15,7 @@ export function Screen({ title, description, actions, children }: ScreenProps): 
       <title>{t('shell.documentTitle', { title })}</title>
       <div className="flex flex-wrap items-end justify-between gap-4">
         <div>
-          <h1 className="text-[22px] font-bold leading-8">{title}</h1>
+          <h1 className="text-[1.375rem] font-bold leading-8">{title}</h1>
           <p className="mt-1 text-muted print:hidden">{description}</p>
         </div>
         <div className="flex flex-wrap gap-2 print:hidden">{actions}</div>

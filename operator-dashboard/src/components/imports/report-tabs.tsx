@@ -22,15 +22,18 @@ export function createReportTab<Row extends object>(
 export function ReportTabs({ tabs }: { tabs: ReportTab[] }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const initialTab = tabs.find((tab) => tab.count > 0) ?? tabs[0];
+  const initialIndex = Math.max(
+    0,
+    tabs.findIndex((tab) => tab.count > 0),
+  );
 
   return (
-    <Tabs.Root defaultValue={initialTab?.label} className="space-y-3">
+    <Tabs.Root defaultValue={String(initialIndex)} className="space-y-3">
       <Tabs.List aria-label={t('imports.preview')} className="flex flex-wrap gap-2">
-        {tabs.map(({ label, count }) => (
+        {tabs.map(({ label, count }, index) => (
           <Tabs.Trigger
-            key={label}
-            value={label}
+            key={index}
+            value={String(index)}
             className="flex-1 rounded-xl border px-4 py-2.5 text-left data-[state=active]:border-primary data-[state=active]:bg-primary-tint"
           >
             <span className="whitespace-nowrap">{label}</span>{' '}
@@ -38,10 +41,10 @@ export function ReportTabs({ tabs }: { tabs: ReportTab[] }): ReactNode {
           </Tabs.Trigger>
         ))}
       </Tabs.List>
-      {tabs.map(({ label, count, table }) => (
+      {tabs.map(({ count, table }, index) => (
         <Tabs.Content
-          key={label}
-          value={label}
+          key={index}
+          value={String(index)}
           className="h-72 overflow-y-auto rounded-card border"
         >
           {count > MAX_LISTED_ROW_COUNT && (

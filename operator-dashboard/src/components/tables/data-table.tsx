@@ -83,9 +83,9 @@ export function DataTable<Row extends object>({
                 />
               </td>
             )}
-            {columns.map(({ header, kind = 'text' }) => (
+            {columns.map(({ header, kind = 'text' }, columnIndex) => (
               <th
-                key={header}
+                key={columnIndex}
                 scope="col"
                 className={clsx('cell whitespace-nowrap font-semibold', COLUMN_CLASSES[kind])}
               >
@@ -118,7 +118,7 @@ export function DataTable<Row extends object>({
               )}
               {columns.map(({ header, renderCell, kind = 'text' }, columnIndex) => (
                 <td
-                  key={header}
+                  key={columnIndex}
                   className={clsx('cell', COLUMN_CLASSES[kind])}
                   onClick={() => onOpenRow?.(row.original)}
                 >

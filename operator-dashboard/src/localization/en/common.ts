@@ -17,6 +17,8 @@ export const common: typeof korean.common = {
   loading: 'Loading',
   loadMore: 'Show more',
   loadFailed: 'Could not load the record',
+  outdated: 'This is what was loaded last.',
+  optionalNote: 'Note (optional)',
   networkError: 'The server did not respond. Check your connection and try again.',
   noRows: 'There are no such rows.',
   removeRow: 'Remove row {{number}}',

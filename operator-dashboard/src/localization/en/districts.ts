@@ -64,7 +64,7 @@ export const districts: typeof korean.districts = {
     remove: 'Remove {{name}}',
   },
   closedDates: {
-    title: 'Orders that cannot be put out on {{date}}: {{orderCount, number}}',
+    title: 'Orders on a closed date: {{date}} ({{orderCount, number}})',
     reservationNo: 'Reservation number',
     neighborhood: 'Neighbourhood',
     nextDate: 'Next put-out date',

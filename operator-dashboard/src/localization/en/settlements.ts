@@ -18,7 +18,7 @@ export const settlements: typeof korean.settlements = {
   refunds: 'Refunds',
   balance: 'Balance',
   action: 'Action',
-  deductedLater: 'Deducted from the next batch',
+  debt: 'Partner owes',
   createdAt: 'Created',
   amount: 'Amount',
   repaidAmount: 'Amount received',
@@ -75,7 +75,7 @@ export const settlements: typeof korean.settlements = {
     label: 'Record repayment',
     title: 'Repayment from {{businessName}}',
     description:
-      'The partner owes ₩{{debtKrw, number}}. Record what has arrived. The rest is deducted from their next batch.',
+      'The partner owes ₩{{debtKrw, number}}. Record what has arrived. The rest stays in their balance.',
     success: 'Repayment recorded.',
   },
   writeOff: {

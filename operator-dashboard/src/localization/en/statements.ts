@@ -43,7 +43,7 @@ export const statements: typeof korean.statements = {
     success: 'Credit settled.',
   },
   void: {
-    label: 'Void',
+    label: 'Void the record',
     title: 'Void this record?',
     description: 'Void only a record that was entered by mistake. Its amount is outstanding again.',
     success: 'Record voided.',

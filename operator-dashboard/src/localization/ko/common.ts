@@ -16,6 +16,8 @@ export const common = {
   loading: '불러오는 중',
   loadMore: '더 보기',
   loadFailed: '불러오지 못했어요',
+  outdated: '마지막으로 불러온 내용이에요.',
+  optionalNote: '메모 (선택)',
   networkError: '서버에 연결하지 못했어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
   noRows: '해당하는 항목이 없어요.',
   removeRow: '{{number}}번째 줄 삭제',

@@ -16,7 +16,7 @@ export const settlements = {
   refunds: '환불 차감',
   balance: '정산할 금액',
   action: '처리',
-  deductedLater: '다음 정산에서 차감',
+  debt: '돌려받을 금액',
   createdAt: '만든 일시',
   amount: '이체 금액',
   repaidAmount: '돌려받은 금액',
@@ -74,7 +74,7 @@ export const settlements = {
     label: '반환 기록',
     title: '{{businessName}} 반환 기록',
     description:
-      '돌려받을 {{debtKrw, number}}원 가운데 입금된 금액을 기록해 주세요. 남은 금액은 다음 정산에서 차감돼요.',
+      '돌려받을 {{debtKrw, number}}원 가운데 입금된 금액을 기록해 주세요. 나머지는 정산 대기에 남아요.',
     success: '반환을 기록했어요.',
   },
   writeOff: {

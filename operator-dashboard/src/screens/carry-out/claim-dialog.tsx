@@ -36,8 +36,9 @@ interface ClaimDialogProps {
 
 function DisputeRefundDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const refundableKrw = calculatePaidTotal(claim.request) - claim.request.refundKrw;
-  const form = useZodForm(approveClaimRequestSchema, { refundKrw: refundableKrw });
+  const form = useZodForm(approveClaimRequestSchema, { refundKrw: formatNumber(refundableKrw) });
   return (
     <FormDialog
       texts={t('claims.refundDispute', { returnObjects: true, refundableKrw })}

@@ -17,7 +17,7 @@ export function BulkCollectButton({ orderIds }: { orderIds: string[] }): ReactNo
 
   if (orderIds.length === 0 || orderIds.length > MAX_BULK_COLLECTION_COUNT) {
     return (
-      <p className="mr-2 text-muted print:hidden">
+      <p className="py-2.5 text-muted">
         {t('collections.bulkHint', { limit: MAX_BULK_COLLECTION_COUNT })}
       </p>
     );

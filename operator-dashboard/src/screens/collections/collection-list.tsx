@@ -97,7 +97,6 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
             </span>
           )}
         </h2>
-        <BulkCollectButton orderIds={selectedIds} />
         {(['xlsx', 'csv'] as const).map((format) => (
           <DownloadButton
             key={format}
@@ -110,7 +109,7 @@ export function CollectionList({ districtCode, putOutDate }: CollectionListQuery
           {t('collections.print')}
         </Button>
       </div>
-      <Card>
+      <Card toolbar={<BulkCollectButton orderIds={selectedIds} />}>
         <QueryBoundary query={collectionList}>
           {({ items }) => (
             <DataTable

@@ -22,7 +22,7 @@ export function CollapsibleSection({
   return (
     <Collapsible.Root defaultOpen={isInitiallyOpen}>
       <h2>
-        <Collapsible.Trigger className="group flex min-h-14 w-full items-center gap-2 border-b text-left text-lg font-bold">
+        <Collapsible.Trigger className="group flex min-h-14 w-full flex-wrap items-center gap-2 border-b py-2 text-left text-lg font-bold">
           {title}
           <Badge tone={tone}>{count}</Badge>
           <ChevronDownIcon className="ml-auto size-6 shrink-0 text-muted group-data-[state=open]:rotate-180" />

@@ -130,11 +130,11 @@ export function StopLookup({ districtCode, children }: StopLookupProps): ReactNo
               enterKeyHint="search"
               autoComplete="off"
               placeholder={t('crew.lookup.placeholder')}
-              className="input min-h-14 w-40 grow text-xl font-bold placeholder:text-base placeholder:font-normal"
+              className="input min-h-14 w-40 grow-[20] text-xl font-bold placeholder:text-base placeholder:font-normal"
               onFocus={(event) => event.target.select()}
               onChange={(event) => setText(event.target.value)}
             />
-            <CrewButton type="submit" variant="primary">
+            <CrewButton type="submit" variant="primary" className="grow">
               {t('crew.lookup.submit')}
             </CrewButton>
           </div>

@@ -17,6 +17,7 @@ import { PermissionGuard } from '../../components/permission-guard';
 import { QueryBoundary } from '../../components/query-states';
 import { Screen } from '../../components/screen';
 import { useUrlParam } from '../../hooks/use-url-param';
+import { DueCollectionsCard } from '../collections/due-collections-card';
 import { MetricCard } from './metric-card';
 import { QueueCards } from './queue-cards';
 import { SmsSection } from './sms-section';
@@ -42,7 +43,7 @@ function StatisticsSection(): ReactNode {
   return (
     <>
       <div className="mt-2 flex flex-wrap items-center gap-3">
-        <h2 className="mr-auto text-[17px] font-bold">{t('overview.statistics')}</h2>
+        <h2 className="mr-auto text-[1.0625rem] font-bold">{t('overview.statistics')}</h2>
         <SegmentedControl
           label={t('overview.period')}
           value={String(dayCount)}
@@ -76,6 +77,9 @@ export function OverviewScreen(): ReactNode {
       <PermissionGuard permission="read_statistics">
         <SmsSection />
         <StatisticsSection />
+      </PermissionGuard>
+      <PermissionGuard permission="manage_collections">
+        <DueCollectionsCard />
       </PermissionGuard>
     </Screen>
   );

@@ -21,7 +21,7 @@ export function SmsSection(): ReactNode {
   return (
     <section aria-label={t('overview.sms.title')} className="mt-2 space-y-4">
       <div>
-        <h2 className="text-[17px] font-bold">{t('overview.sms.title')}</h2>
+        <h2 className="text-[1.0625rem] font-bold">{t('overview.sms.title')}</h2>
         <p className="text-muted">{t('overview.sms.description', { limit: DAILY_SMS_LIMIT })}</p>
       </div>
       <QueryBoundary query={smsCounts}>

@@ -103,7 +103,7 @@ export function BalancesCard(): ReactNode {
       header: t('settlements.balance'),
       kind: 'number',
       renderCell: ({ amountKrw }) => (
-        <CaptionedText caption={amountKrw < 0 && t('settlements.deductedLater')}>
+        <CaptionedText caption={amountKrw < 0 && t('settlements.debt')}>
           <strong>{formatMoney(amountKrw)}</strong>
         </CaptionedText>
       ),

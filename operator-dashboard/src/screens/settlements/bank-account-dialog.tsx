@@ -20,7 +20,10 @@ export function BankAccountDialog({
   const bankOptions = BANKS.map((value) => ({ value, label: t(`common.banks.${value}`) }));
   return (
     <FormDialog
-      texts={t('settlements.setAccount', { returnObjects: true, businessName })}
+      texts={{
+        ...t('settlements.setAccount', { returnObjects: true, businessName }),
+        label: t('common.save'),
+      }}
       form={form}
       onSubmit={(bankAccount) => setPayeeBankAccount(partnerId, bankAccount)}
       onClose={onClose}

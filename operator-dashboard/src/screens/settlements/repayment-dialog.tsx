@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { recordRepayment } from '../../api/settlements';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
+import { useFormatters } from '../../hooks/use-formatters';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 export function RepaymentDialog({
@@ -17,10 +18,11 @@ export function RepaymentDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const { partnerId, businessName, amountKrw } = balance;
   const form = useZodForm(repaymentRequestSchema, {
     partnerId,
-    amountKrw: -amountKrw,
+    amountKrw: formatNumber(-amountKrw),
     previousBalanceKrw: amountKrw,
     note: '',
   });
@@ -37,7 +39,7 @@ export function RepaymentDialog({
         label={t('settlements.repaidAmount')}
         inputMode="numeric"
       />
-      <TextField control={form.control} name="note" label={t('settlements.note')} />
+      <TextField control={form.control} name="note" label={t('common.optionalNote')} />
     </FormDialog>
   );
 }

@@ -23,7 +23,7 @@ export function TransferDialog({
       onSubmit={(request, idempotencyKey) => transferSettlement(id, request, idempotencyKey)}
       onClose={onClose}
     >
-      <TextField control={form.control} name="note" label={t('settlements.note')} />
+      <TextField control={form.control} name="note" label={t('common.optionalNote')} />
     </FormDialog>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { writeOffDebt } from '../../api/settlements';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextAreaField, TextField } from '../../components/form-fields';
+import { useFormatters } from '../../hooks/use-formatters';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 export function WriteOffDialog({
@@ -17,10 +18,11 @@ export function WriteOffDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const { partnerId, businessName, amountKrw } = balance;
   const form = useZodForm(writeOffRequestSchema, {
     partnerId,
-    amountKrw: -amountKrw,
+    amountKrw: formatNumber(-amountKrw),
     previousBalanceKrw: amountKrw,
     reason: '',
   });

@@ -8,6 +8,7 @@ import { getServerDate } from '../../api/server-time';
 import { createRemittance } from '../../api/statements';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { TextField } from '../../components/form-fields';
+import { useFormatters } from '../../hooks/use-formatters';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 interface RemittanceDialogProps {
@@ -17,11 +18,12 @@ interface RemittanceDialogProps {
 
 export function RemittanceDialog({ statement, onClose }: RemittanceDialogProps): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const { districtCode, month, owedKrw, remittedKrw } = statement;
   const form = useZodForm(createRemittanceRequestSchema, {
     districtCode,
     month,
-    amountKrw: Math.abs(owedKrw - remittedKrw),
+    amountKrw: formatNumber(Math.abs(owedKrw - remittedKrw)),
     previousRemittedKrw: remittedKrw,
     date: getServerDate(),
     note: '',
@@ -42,7 +44,7 @@ export function RemittanceDialog({ statement, onClose }: RemittanceDialogProps):
         inputMode="numeric"
       />
       <TextField control={form.control} name="date" label={t('statements.date')} type="date" />
-      <TextField control={form.control} name="note" label={t('statements.note')} />
+      <TextField control={form.control} name="note" label={t('common.optionalNote')} />
     </FormDialog>
   );
 }

@@ -39,6 +39,7 @@ function listCorrectionRows(feeRows: FeeRow[], line: OrderLine): FeeRow[] {
 function CorrectionFields({ form, index, line, feeRows }: LineFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const feeItemId = useWatch({ control: form.control, name: `lines.${index}.correctFeeItemId` });
   const rowOptions = listCorrectionRows(feeRows, line).map((row) => ({
     value: row.id,
     label: `${row.itemName} ${row.sizeLabel} · ${formatMoney(row.feeKrw)}`,
@@ -52,12 +53,14 @@ function CorrectionFields({ form, index, line, feeRows }: LineFieldsProps): Reac
         hint={t('crew.correctSizeHint')}
         options={[{ value: '', label: t('crew.unknownSize') }, ...rowOptions]}
       />
-      <SelectField
-        control={form.control}
-        name={`lines.${index}.correctQty`}
-        label={t('common.quantity')}
-        options={QTY_OPTIONS}
-      />
+      {feeItemId && (
+        <SelectField
+          control={form.control}
+          name={`lines.${index}.correctQty`}
+          label={t('common.quantity')}
+          options={QTY_OPTIONS}
+        />
+      )}
     </>
   );
 }

@@ -32,7 +32,7 @@ export function PendingCountBar(): ReactNode {
   return (
     <p
       role="status"
-      className="sticky bottom-3 flex items-center gap-2 rounded-card bg-foreground px-4 py-3 font-medium text-surface shadow-lg"
+      className="sticky bottom-3 flex items-center gap-2 rounded-card bg-foreground px-gutter py-3 text-sm font-medium text-surface shadow-lg"
     >
       <CloudUploadIcon className="size-5 shrink-0" />
       {t('crew.pendingCount', { pendingCount })}

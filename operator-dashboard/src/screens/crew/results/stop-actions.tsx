@@ -59,12 +59,13 @@ function ResultButtons({ stop }: { stop: Stop }): ReactNode {
 
 export function StopActions({ stop }: { stop: Stop }): ReactNode {
   const entry = useOutboxEntries().findLast(({ stopId }) => stopId === stop.id);
+  const isReportedAsLoaded = stop.validity === 'refunded' && entry?.status === 'discrepancy';
   return (
     <div className="grid grid-cols-1 gap-2 empty:hidden">
       {/* The notice replaces the first button, so that a double tap does not undo the result. */}
       {entry && <EntryNotice entry={entry} />}
       {entry && <UndoButton entry={entry} />}
-      {entry?.status !== 'queued' && <ResultButtons stop={stop} />}
+      {entry?.status !== 'queued' && !isReportedAsLoaded && <ResultButtons stop={stop} />}
     </div>
   );
 }
