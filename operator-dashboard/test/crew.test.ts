@@ -146,6 +146,15 @@ test.describe('at a stop', () => {
     await openCrewPage(page);
   });
 
+  test('fits 320 px at twice the text size', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await page.getByRole('button', { name: 'English' }).click();
+
+    await page.addStyleTag({ content: 'html { font-size: 200% }' });
+
+    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+  });
+
   test('undoes a collection', async ({ page, resident }) => {
     await clickStopButton(page, order, '수거 완료');
     await expect(getStopCard(page, order)).toContainText(SENT_TEXT);

@@ -76,6 +76,28 @@ test('changes a colleague’s phone number with the admin’s own password', asy
   await expect(getRow(page, 'crew-11680@')).toContainText('010-2000-0812');
 });
 
+test('keeps a role that a colleague changed while the form was open', async ({ page }) => {
+  const response = await page.request.post('/operator/accounts', {
+    data: {
+      name: '전임 관리자',
+      email: 'demoted@holgabun.example',
+      phone: '01020000813',
+      password: 'lantern-otter-gravel',
+    },
+  });
+  const { id } = await response.json();
+  await openPage(page, `/accounts/?id=${id}`);
+  await fillDialogFields(page, { 이름: '정산 담당' });
+  await page.request.patch(`/operator/accounts/${id}`, { data: { role: 'finance' } });
+  // A return to the tab refetches the account.
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await expect(getRow(page, 'demoted@')).toContainText('재무');
+
+  await clickDialogButton(page, '저장');
+
+  await expect(getRow(page, 'demoted@')).toContainText(/정산 담당.*재무/);
+});
+
 test('lets support suspend a reported user', async ({ page, resident, neighbor }) => {
   const { id } = await resident.patch('/me', { displayName: '광고 계정' });
   await neighbor.post('/content-reports', {

@@ -18,7 +18,7 @@ export const settlements = {
   action: '처리',
   debt: '돌려받을 금액',
   createdAt: '만든 일시',
-  amount: '이체 금액',
+  amount: '정산 금액',
   repaidAmount: '돌려받은 금액',
   writeOffAmount: '면제할 금액',
   carriedForward: '이월',

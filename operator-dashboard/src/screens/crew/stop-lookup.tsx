@@ -130,7 +130,7 @@ export function StopLookup({ districtCode, children }: StopLookupProps): ReactNo
               enterKeyHint="search"
               autoComplete="off"
               placeholder={t('crew.lookup.placeholder')}
-              className="input min-h-14 w-40 grow-[20] text-xl font-bold placeholder:text-base placeholder:font-normal"
+              className="input min-h-14 w-40 grow-[20] text-ellipsis text-xl font-bold placeholder:text-base placeholder:font-normal"
               onFocus={(event) => event.target.select()}
               onChange={(event) => setText(event.target.value)}
             />

@@ -32,13 +32,15 @@ function DistrictProfileView({ districtCode }: { districtCode: string }): ReactN
         </Link>
       }
     >
-      <ClosedDateCards districtCode={districtCode} />
       <QueryBoundary query={profileQuery}>
         {(profile) => (
-          <div className="grid items-start gap-5 xl:grid-cols-2">
-            <CalendarCard profile={profile} />
-            <DetailsCard profile={profile} />
-          </div>
+          <>
+            <ClosedDateCards districtCode={districtCode} />
+            <div className="grid items-start gap-5 xl:grid-cols-2">
+              <CalendarCard profile={profile} />
+              <DetailsCard profile={profile} />
+            </div>
+          </>
         )}
       </QueryBoundary>
     </Screen>

@@ -33,7 +33,11 @@ export function ReceiptRegisterScreen(): ReactNode {
     t(voidedAt ? 'donations.register.voided' : 'donations.register.valid');
 
   const columns: Column<IssuedReceipt>[] = [
-    { header: t('donations.register.receiptNo'), renderCell: (receipt) => receipt.receiptNo },
+    {
+      header: t('donations.register.receiptNo'),
+      kind: 'compact',
+      renderCell: (receipt) => receipt.receiptNo,
+    },
     {
       header: t('donations.register.issuedAt'),
       kind: 'compact',
@@ -66,9 +70,9 @@ export function ReceiptRegisterScreen(): ReactNode {
     {
       header: t('donations.receipt'),
       renderCell: (receipt) => (
-        <div className="flex flex-wrap gap-2">
+        <div className="flex gap-2">
           <DownloadButton
-            label={t('donations.downloadReceipt')}
+            label="PDF"
             fileName={`${t('donations.receipt')} ${receipt.receiptNo} (${getStatusLabel(receipt)}).pdf`}
             fetchFile={() => getIssuedReceiptFile(receipt.id)}
           />

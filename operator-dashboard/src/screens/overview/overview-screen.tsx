@@ -16,6 +16,7 @@ import { SegmentedControl } from '../../components/filters/segmented-control';
 import { PermissionGuard } from '../../components/permission-guard';
 import { QueryBoundary } from '../../components/query-states';
 import { Screen } from '../../components/screen';
+import { useSession } from '../../hooks/use-session';
 import { useUrlParam } from '../../hooks/use-url-param';
 import { DueCollectionsCard } from '../collections/due-collections-card';
 import { MetricCard } from './metric-card';
@@ -71,6 +72,7 @@ function StatisticsSection(): ReactNode {
 
 export function OverviewScreen(): ReactNode {
   const { t } = useTranslation();
+  const isDistrictClerk = useSession().data?.role === 'district_clerk';
   return (
     <Screen title={t('navigation.overview')} description={t('overview.description')}>
       <QueueCards />
@@ -78,9 +80,7 @@ export function OverviewScreen(): ReactNode {
         <SmsSection />
         <StatisticsSection />
       </PermissionGuard>
-      <PermissionGuard permission="manage_collections">
-        <DueCollectionsCard />
-      </PermissionGuard>
+      {isDistrictClerk && <DueCollectionsCard />}
     </Screen>
   );
 }

@@ -40,7 +40,9 @@ export function BalancesCard(): ReactNode {
       isClosed && t('settlements.closed'),
     ];
     return (
-      <CaptionedText caption={details.filter(Boolean).join(' · ')}>
+      <CaptionedText
+        caption={<span className="whitespace-pre">{details.filter(Boolean).join('\n')}</span>}
+      >
         {businessName || t('common.deletedUser')}
       </CaptionedText>
     );
