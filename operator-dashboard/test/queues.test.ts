@@ -6,6 +6,7 @@ import {
   openPage,
   openRow,
   submitAction,
+  waitForToast,
 } from './support/page-actions';
 
 // The sample data leaves at least one record in each of these queues.
@@ -19,6 +20,19 @@ async function getQueueCount(page, queue) {
   const response = await page.request.get('/operator/overview/queue-counts');
   return (await response.json())[queue];
 }
+
+test('returns a declined dispute to its queue', async ({ page }) => {
+  const response = await page.request.get('/operator/claims?type=dispute&status=pending');
+  const [{ id }] = (await response.json()).items;
+  await page.request.post(`/operator/claims/${id}/reject`, { data: { reason: '증빙 부족' } });
+  const initialCount = await getQueueCount(page, 'disputes');
+  await openPage(page, `/disputes/?id=${id}`);
+
+  await submitAction(page, '다시 검토', { 사유: '사진 추가 접수' });
+  await waitForToast(page, '검토 중으로 되돌렸어요.');
+
+  expect(await getQueueCount(page, 'disputes')).toBe(initialCount + 1);
+});
 
 for (const { queue, path, action } of DECISIONS) {
   test(`removes a decided record from the queue ${queue}`, async ({ page }) => {

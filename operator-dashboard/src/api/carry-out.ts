@@ -5,6 +5,7 @@ import type {
   OperatorCarryOutDetail,
   OperatorCarryOutQuery,
   OperatorClaim,
+  OperatorClaimDetail,
   OperatorClaimQuery,
 } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { Page } from '@holgabun/contracts/common/pagination';
@@ -26,7 +27,7 @@ export function listClaims(query: OperatorClaimQuery): Promise<Page<OperatorClai
   return getJson('/claims', query);
 }
 
-export function getClaim(id: string): Promise<OperatorClaim> {
+export function getClaim(id: string): Promise<OperatorClaimDetail> {
   return getJson(`/claims/${id}`);
 }
 
@@ -36,4 +37,8 @@ export function approveClaim(id: string, request: ApproveClaimRequest): Promise<
 
 export function rejectClaim(id: string, request: ReasonRequest): Promise<OperatorClaim> {
   return postJson(`/claims/${id}/reject`, request);
+}
+
+export function reopenClaim(id: string, request: ReasonRequest): Promise<OperatorClaim> {
+  return postJson(`/claims/${id}/reopen`, request);
 }

@@ -116,7 +116,7 @@ export function DataTable<Row extends object>({
                   )}
                 </td>
               )}
-              {columns.map(({ header, renderCell, kind = 'text' }, columnIndex) => (
+              {columns.map(({ renderCell, kind = 'text' }, columnIndex) => (
                 <td
                   key={columnIndex}
                   className={clsx('cell', COLUMN_CLASSES[kind])}

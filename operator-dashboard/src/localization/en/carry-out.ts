@@ -62,4 +62,10 @@ export const claims: typeof korean.claims = {
     description: 'Nothing is refunded. The resident sees the reason.',
     success: 'The claim was declined.',
   },
+  reopen: {
+    label: 'Reopen',
+    title: 'Reopen this claim?',
+    description: 'The decision is withdrawn, and the claim is in review again.',
+    success: 'The claim is in review again.',
+  },
 };

@@ -61,4 +61,10 @@ export const claims = {
     description: '환불하지 않아요. 사유는 신청자에게 보여요.',
     success: '요청을 반려했어요.',
   },
+  reopen: {
+    label: '다시 검토',
+    title: '이 요청을 다시 검토할까요?',
+    description: '반려를 취소하고 검토 중으로 되돌려요.',
+    success: '검토 중으로 되돌렸어요.',
+  },
 };

@@ -8,11 +8,11 @@ import {
 } from '@holgabun/contracts/carry-out/carry-out-rules';
 import {
   approveClaimRequestSchema,
-  type OperatorClaim,
+  type OperatorClaimDetail,
 } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { approveClaim, rejectClaim } from '../../api/carry-out';
+import { approveClaim, rejectClaim, reopenClaim } from '../../api/carry-out';
 import { getServerNow } from '../../api/server-time';
 import { Detail, DetailList, DetailSection } from '../../components/details';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
@@ -23,6 +23,7 @@ import { ReasonButton } from '../../components/dialogs/reason-button';
 import { TextField } from '../../components/form-fields';
 import { Notice } from '../../components/notice';
 import { PhotoGallery } from '../../components/photo-gallery';
+import { Timeline } from '../../components/timeline';
 import { useCloseOnDecision } from '../../hooks/use-close-on-decision';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useZodForm } from '../../hooks/use-zod-form';
@@ -30,7 +31,7 @@ import { CarryOutDetails, CarryOutPhotos } from './carry-out-details';
 import { ClaimStatusBadge } from './status-badges';
 
 interface ClaimDialogProps {
-  claim: OperatorClaim;
+  claim: OperatorClaimDetail;
   onClose: () => void;
 }
 
@@ -56,7 +57,7 @@ function DisputeRefundDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
   );
 }
 
-function ApproveClaimButton({ claim }: { claim: OperatorClaim }): ReactNode {
+function ApproveClaimButton({ claim }: { claim: OperatorClaimDetail }): ReactNode {
   const { t } = useTranslation();
   const { request, lowerPriceKrw } = claim;
   if (lowerPriceKrw === null) {
@@ -76,7 +77,33 @@ function ApproveClaimButton({ claim }: { claim: OperatorClaim }): ReactNode {
   );
 }
 
-function MissingResponseNotice({ claim }: { claim: OperatorClaim }): ReactNode {
+function ClaimActions({ claim }: { claim: OperatorClaimDetail }): ReactNode {
+  const { t } = useTranslation();
+  switch (claim.status) {
+    case 'pending':
+      return (
+        <>
+          <ReasonButton
+            variant="destructive"
+            texts={t('claims.reject', { returnObjects: true })}
+            onConfirm={(request) => rejectClaim(claim.id, request)}
+          />
+          {!isAwaitingResponse(claim, getServerNow()) && <ApproveClaimButton claim={claim} />}
+        </>
+      );
+    case 'rejected':
+      return (
+        <ReasonButton
+          texts={t('claims.reopen', { returnObjects: true })}
+          onConfirm={(request) => reopenClaim(claim.id, request)}
+        />
+      );
+    case 'approved':
+      return null;
+  }
+}
+
+function MissingResponseNotice({ claim }: { claim: OperatorClaimDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const deadline = getDisputeResponseDeadline(claim);
@@ -95,23 +122,12 @@ export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
   const { formatDateTime, formatMoney } = useFormatters();
   useCloseOnDecision(claim.status, onClose);
 
-  const actions = claim.status === 'pending' && (
-    <>
-      <ReasonButton
-        variant="destructive"
-        texts={t('claims.reject', { returnObjects: true })}
-        onConfirm={(request) => rejectClaim(claim.id, request)}
-      />
-      {!isAwaitingResponse(claim, getServerNow()) && <ApproveClaimButton claim={claim} />}
-    </>
-  );
-
   return (
     <Dialog
       title={t(`claims.types.${claim.type}`)}
       badge={<ClaimStatusBadge status={claim.status} />}
       width="large"
-      actions={actions}
+      actions={<ClaimActions claim={claim} />}
       onClose={onClose}
     >
       {claim.type === 'dispute' && claim.status === 'pending' && claim.response === null && (
@@ -138,6 +154,10 @@ export function ClaimDialog({ claim, onClose }: ClaimDialogProps): ReactNode {
             <PhotoGallery title={t('claims.responsePhotos')} photos={claim.responsePhotos} />
             <CarryOutPhotos request={claim.request} />
           </div>
+          <Timeline
+            history={claim.history}
+            statusLabels={t('claims.statuses', { returnObjects: true })}
+          />
         </div>
         <DetailSection title={t('carryOut.request')}>
           <CarryOutDetails request={claim.request} />
