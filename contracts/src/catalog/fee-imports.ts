@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { feeDistrictCodeSchema, feeRowSchema } from './fees.ts';
+import { knownDistrictCodeSchema } from '../addresses/districts.ts';
+import { feeRowSchema } from './fees.ts';
 import {
   columnNumberSchema,
   createRowListSchema,
@@ -27,7 +28,7 @@ export const REQUIRED_FEE_IMPORT_FIELDS: readonly FeeImportField[] = ['itemName'
 /** Any mapped field replaces the recognition of headers. */
 export const feeImportQuerySchema = feeColumnMappingSchema.extend({
   /** The district of a file that names none. In any other file it selects that district's rows. */
-  districtCode: feeDistrictCodeSchema.optional(),
+  districtCode: knownDistrictCodeSchema.optional(),
 });
 export type FeeImportQuery = z.infer<typeof feeImportQuerySchema>;
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { findDistrict } from '../addresses/districts.ts';
-import { describeIssue } from '../common/errors.ts';
+import { knownDistrictCodeSchema } from '../addresses/districts.ts';
 import {
   createIntegerSchema,
   createTextSchema,
@@ -16,12 +15,6 @@ export const MAX_FEE_KRW = 1_000_000;
 const MAX_FEE_CATEGORY_LENGTH = 50;
 const MAX_FEE_LABEL_LENGTH = 200;
 
-/** The code of a municipality that sets fees. The code of a ward inside a city is not one. */
-export const feeDistrictCodeSchema = districtCodeSchema.refine(
-  (code) => findDistrict(code) !== undefined,
-  describeIssue('INVALID_VALUE', 'must be the code of a municipality, such as 11680'),
-);
-
 /** The rules of one fee row, whether an operator types it or a file holds it. */
 export const feeItemFieldsSchema = z.object({
   category: createTextSchema({ min: 1, max: MAX_FEE_CATEGORY_LENGTH }),
@@ -32,7 +25,7 @@ export const feeItemFieldsSchema = z.object({
 export type FeeItemFields = z.infer<typeof feeItemFieldsSchema>;
 
 export const createFeeItemRequestSchema = feeItemFieldsSchema.extend({
-  districtCode: feeDistrictCodeSchema,
+  districtCode: knownDistrictCodeSchema,
 });
 export type CreateFeeItemRequest = z.infer<typeof createFeeItemRequestSchema>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { feeDistrictCodeSchema } from '../catalog/fees.ts';
+import { knownDistrictCodeSchema } from '../addresses/districts.ts';
 import { oneTimeCodeSchema } from './auth.ts';
 import {
   createTextSchema,
@@ -21,7 +21,7 @@ const nameSchema = createTextSchema({ min: 1, max: 40 });
 const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 const districtCodesSchema = z
-  .array(feeDistrictCodeSchema)
+  .array(knownDistrictCodeSchema)
   .max(MAX_OPERATOR_DISTRICT_COUNT)
   .overwrite(removeDuplicates);
 

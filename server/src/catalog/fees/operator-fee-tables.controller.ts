@@ -1,6 +1,5 @@
-import { getDistrict } from '@holgabun/contracts/addresses/districts';
+import { getDistrict, knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
 import {
-  feeDistrictCodeSchema,
   type FeeRow,
   type FeeRowQuery,
   feeRowQuerySchema,
@@ -60,7 +59,7 @@ export class OperatorFeeTablesController {
   @Operation('Get a fee table', createPageSchema(feeRowSchema))
   async getFeeTable(
     @OperatorScope() scope: DistrictScope,
-    @Param('districtCode', { schema: feeDistrictCodeSchema }) districtCode: string,
+    @Param('districtCode', { schema: knownDistrictCodeSchema }) districtCode: string,
     @Query({ schema: feeRowQuerySchema }) query: FeeRowQuery,
   ): Promise<Page<FeeRow>> {
     assertDistrictInScope(scope, districtCode);
@@ -73,7 +72,7 @@ export class OperatorFeeTablesController {
   async exportFeeTable(
     @OperatorId() operatorId: string,
     @OperatorScope() scope: DistrictScope,
-    @Param('districtCode', { schema: feeDistrictCodeSchema }) districtCode: string,
+    @Param('districtCode', { schema: knownDistrictCodeSchema }) districtCode: string,
     @Query({ schema: exportQuerySchema }) { format }: ExportQuery,
   ): Promise<StreamableFile> {
     assertDistrictInScope(scope, districtCode);
