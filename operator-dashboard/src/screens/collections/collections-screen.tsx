@@ -1,6 +1,6 @@
 'use client';
 
-import { feeDistrictCodeSchema } from '@holgabun/contracts/catalog/fees';
+import { knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
 import { calendarDateSchema } from '@holgabun/contracts/common/fields';
 import { UploadIcon } from 'lucide-react';
 import Link from 'next/link';
@@ -19,7 +19,7 @@ import { OpenOrderDialog } from '../orders/order-dialog';
 
 export function CollectionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [districtCode, setDistrictCode] = useUrlParam('districtCode', feeDistrictCodeSchema);
+  const [districtCode, setDistrictCode] = useUrlParam('districtCode', knownDistrictCodeSchema);
   const [putOutDate, setPutOutDate] = useUrlParam('putOutDate', calendarDateSchema);
 
   return (

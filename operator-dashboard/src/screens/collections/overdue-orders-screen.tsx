@@ -1,7 +1,7 @@
 'use client';
 
+import { knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
 import { formatFullAddress } from '@holgabun/contracts/addresses/addresses';
-import { feeDistrictCodeSchema } from '@holgabun/contracts/catalog/fees';
 import { OVERDUE_FILTERS } from '@holgabun/contracts/collections/collection-lists';
 import type { OperatorOrder } from '@holgabun/contracts/orders/operator-orders';
 import type { ReactNode } from 'react';
@@ -37,7 +37,7 @@ export function OverdueOrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { openRecord } = useOpenRecord();
-  const [districtCode, setDistrictCode] = useUrlParam('districtCode', feeDistrictCodeSchema);
+  const [districtCode, setDistrictCode] = useUrlParam('districtCode', knownDistrictCodeSchema);
   const { status: answer, controlProps } = useStatusFilter(OVERDUE_FILTERS, (value) =>
     t(`overdueOrders.answers.${value}`),
   );

@@ -1,8 +1,8 @@
 'use client';
 
-import { feeDistrictCodeSchema } from '@holgabun/contracts/catalog/fees';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
 import { getServerDate } from '../../api/server-time';
 import { DistrictSelect } from '../../components/filters/district-select';
 import { EmptyState } from '../../components/query-states';
@@ -21,7 +21,7 @@ export function CrewScreen(): ReactNode {
   const { formatDate, formatRegion } = useFormatters();
   const operator = useSession().data;
   const scope = useDistrictScope();
-  const [selectedCode, setSelectedCode] = useUrlParam('districtCode', feeDistrictCodeSchema);
+  const [selectedCode, setSelectedCode] = useUrlParam('districtCode', knownDistrictCodeSchema);
   const districtCode = selectedCode ?? scope?.[0];
   const subtitleParts = [districtCode && formatRegion(districtCode), formatDate(getServerDate())];
   if (!operator) {

@@ -1,6 +1,7 @@
 'use client';
 
-import { feeDistrictCodeSchema, type FeeRow } from '@holgabun/contracts/catalog/fees';
+import { knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
+import { type FeeRow } from '@holgabun/contracts/catalog/fees';
 import { searchQuerySchema } from '@holgabun/contracts/common/fields';
 import { useQuery } from '@tanstack/react-query';
 import { PlusIcon } from 'lucide-react';
@@ -109,6 +110,6 @@ function FeeTable({ districtCode }: { districtCode: string }): ReactNode {
 }
 
 export function FeeTableScreen(): ReactNode {
-  const [districtCode] = useUrlParam('districtCode', feeDistrictCodeSchema);
+  const [districtCode] = useUrlParam('districtCode', knownDistrictCodeSchema);
   return districtCode ? <FeeTable districtCode={districtCode} /> : notFound();
 }

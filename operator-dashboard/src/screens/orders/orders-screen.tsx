@@ -1,6 +1,6 @@
 'use client';
 
-import { feeDistrictCodeSchema } from '@holgabun/contracts/catalog/fees';
+import { knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
 import { calendarDateSchema, searchQuerySchema } from '@holgabun/contracts/common/fields';
 import type { OperatorOrder } from '@holgabun/contracts/orders/operator-orders';
 import { ORDER_STATUSES } from '@holgabun/contracts/orders/order-rules';
@@ -29,7 +29,7 @@ export function OrdersScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatRegion } = useFormatters();
   const [searchText, setSearchText] = useUrlParam('q', searchQuerySchema);
-  const [districtCode, setDistrictCode] = useUrlParam('districtCode', feeDistrictCodeSchema);
+  const [districtCode, setDistrictCode] = useUrlParam('districtCode', knownDistrictCodeSchema);
   const [putOutDate, setPutOutDate] = useUrlParam('putOutDate', calendarDateSchema);
   const { status, controlProps } = useStatusFilter(ORDER_STATUSES, (value) =>
     t(`orders.statuses.${value}`),

@@ -1,6 +1,6 @@
 'use client';
 
-import { feeDistrictCodeSchema } from '@holgabun/contracts/catalog/fees';
+import { knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
 import {
   DEFAULT_STATISTICS_DAY_COUNT,
   MAX_STATISTICS_DAY_COUNT,
@@ -31,7 +31,7 @@ function StatisticsSection(): ReactNode {
     'dayCount',
     statisticsQuerySchema.shape.dayCount,
   );
-  const [districtCode, setDistrictCode] = useUrlParam('districtCode', feeDistrictCodeSchema);
+  const [districtCode, setDistrictCode] = useUrlParam('districtCode', knownDistrictCodeSchema);
   const statistics = useQuery({
     queryKey: ['statistics', dayCount, districtCode],
     queryFn: () => getStatistics({ dayCount, districtCode }),
