@@ -30,6 +30,17 @@ it('creates the media directory on the first start', async () => {
   expect(existsSync(mediaDirectory)).toBe(true);
 });
 
+it('leaves no temporary file after a failed write', async () => {
+  const outputDirectory = `${testContext.config.mediaDirectory}/photos/ab`;
+  await mkdir(`${outputDirectory}/ab-directory`, { recursive: true });
+  const key = { collection: 'photos', fileName: 'ab-directory' };
+
+  const writePromise = testContext.application.get(MediaStorage).writeFile(key, Buffer.from('a'));
+
+  await expect(writePromise).rejects.toThrow('EISDIR');
+  expect(await readdir(outputDirectory)).toEqual(['ab-directory']);
+});
+
 it('retries a purge that ran while the media directory was missing', async () => {
   vi.spyOn(Logger.prototype, 'error').mockReturnValue();
   const applicant = await createApplicant(testContext);

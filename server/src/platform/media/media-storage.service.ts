@@ -66,8 +66,14 @@ export class MediaStorage implements OnModuleInit {
     const filePath = this.getPath(key);
     const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
     await mkdir(path.dirname(filePath), { recursive: true });
-    await writeFile(temporaryPath, bytes, { flush: true, mode: 0o600 });
-    await rename(temporaryPath, filePath);
+    try {
+      await writeFile(temporaryPath, bytes, { flush: true, mode: 0o600 });
+      await rename(temporaryPath, filePath);
+    } catch (error) {
+      // No purge knows `temporaryPath`, and it can hold an ID photo.
+      await rm(temporaryPath, { force: true });
+      throw error;
+    }
   }
 
   /** Returns null for a file that does not exist. */

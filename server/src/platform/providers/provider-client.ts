@@ -51,7 +51,7 @@ export class ProviderClient {
   }
 
   private async readBody(response: Response): Promise<unknown> {
-    const text = await response.text();
+    const text = await response.text().catch((error: Error) => this.throwFailure(error));
     if (!response.ok) {
       this.throwFailure(new Error(`${response.url} responded with status ${response.status}`));
     }
