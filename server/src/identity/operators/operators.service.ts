@@ -13,6 +13,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { assertExpectedFields } from '../../platform/database/stale-write.ts';
+import { KeyedSemaphore } from '../../platform/keyed-semaphore.ts';
 import { AuditLogService } from '../audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.ts';
@@ -66,6 +67,8 @@ async function lockEditor(manager: EntityManager, editorId: string): Promise<Ope
 @Injectable()
 export class OperatorsService {
   private readonly passwordRateLimiter = new RequestRateLimiter(PASSWORD_ATTEMPTS_PER_MINUTE);
+  // A hash occupies one of the four threads that also read photos, so an IP address runs one at a time.
+  private readonly passwordChecks = new KeyedSemaphore(1);
 
   constructor(
     private readonly dataSource: DataSource,
@@ -80,9 +83,8 @@ export class OperatorsService {
       email,
       isEnabled: true,
     });
-    const isCorrect = await isCorrectPassword(
-      password,
-      operator?.passwordHash ?? UNMATCHABLE_PASSWORD_HASH,
+    const isCorrect = await this.passwordChecks.runWithPermit(ip, () =>
+      isCorrectPassword(password, operator?.passwordHash ?? UNMATCHABLE_PASSWORD_HASH),
     );
     if (!operator || !isCorrect) {
       throw new ApiError('CREDENTIALS_INCORRECT', 'email or password is incorrect');
