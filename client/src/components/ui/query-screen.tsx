@@ -12,6 +12,8 @@ interface QueryScreenProps<Data> {
   renderFooter?: (data: Data) => ReactNode;
   /** Set it to false for a record type that a support ticket cannot attach. */
   isAttachable?: boolean;
+  /** The content mounts again, scrolled to the top, when this value changes. */
+  scrollResetKey?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -25,6 +27,7 @@ export function QueryScreen<Data extends object>({
   renderHeaderRight,
   renderFooter,
   isAttachable = true,
+  scrollResetKey,
   children,
 }: QueryScreenProps<Data>): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -33,6 +36,7 @@ export function QueryScreen<Data extends object>({
     <Screen
       title={title}
       onRefresh={query.refetch}
+      scrollResetKey={scrollResetKey}
       headerRight={data && renderHeaderRight?.(data)}
       footer={data && renderFooter?.(data)}
     >
