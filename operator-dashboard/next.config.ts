@@ -9,7 +9,7 @@ const SHARED_CONFIG: NextConfig = {
   trailingSlash: true,
   // Keeps `next dev` from writing AGENTS.md into the workspace.
   agentRules: false,
-  experimental: { agentUpgrade: false },
+  experimental: { agentUpgrade: false, optimizePackageImports: ['radix-ui'] },
   // `npm run typecheck` checks the types.
   typescript: { ignoreBuildErrors: true },
 };
@@ -17,7 +17,18 @@ const SHARED_CONFIG: NextConfig = {
 /** In production the API serves the export. In development Next.js proxies to the API instead. */
 export default function createConfig(phase: string): NextConfig {
   if (phase !== PHASE_DEVELOPMENT_SERVER) {
-    return { ...SHARED_CONFIG, output: 'export' };
+    return {
+      ...SHARED_CONFIG,
+      output: 'export',
+      // The export contains neither source maps nor the server bundle that prerenders it.
+      experimental: {
+        ...SHARED_CONFIG.experimental,
+        turbopackSourceMaps: false,
+        turbopackInputSourceMaps: false,
+        turbopackMinify: { server: false, client: true },
+        turbopackFileSystemCacheForBuild: false,
+      },
+    };
   }
   const apiUrl = process.env.API_URL || 'http://127.0.0.1:3000';
   return {
