@@ -167,6 +167,23 @@ describe('sign-in to an account that another phone keeps using', () => {
     expect((await signInWithCode(testContext, resident.phone)).body.user.id).toBe(resident.id);
   });
 
+  it.each([
+    ['suspends', 29, true],
+    ['does not suspend', 30, false],
+  ])(
+    "%s a new account %i days after a suspended one's last request",
+    async (_outcome, dayCount, isSuspended) => {
+      const resident = await createResidentWithAddress();
+      await suspendUser(testContext, resident);
+      await recordRequestAfter(resident, 90);
+      testContext.clock.advanceBy(dayCount * DAY_MS);
+
+      const { user } = await startNewAccount(resident);
+
+      expect(user.suspensionReason !== null).toBe(isSuspended);
+    },
+  );
+
   it('counts the 90 days from a change of number', async () => {
     const resident = await createResidentWithAddress();
     await recordRequestAfter(resident, 90);

@@ -1,3 +1,5 @@
+import { addDuration } from '@holgabun/contracts/common/seoul-time';
+import { ACCOUNT_IDLE_DURATION_MS } from '@holgabun/contracts/identity/account-security';
 import { randomUUID } from 'node:crypto';
 import {
   type BankAccount,
@@ -14,7 +16,15 @@ import {
   type UserRole,
 } from '@holgabun/contracts/identity/users';
 import { Injectable } from '@nestjs/common';
-import { Any, DataSource, type EntityManager, IsNull, LessThanOrEqual, Not } from 'typeorm';
+import {
+  Any,
+  DataSource,
+  type EntityManager,
+  IsNull,
+  LessThanOrEqual,
+  MoreThan,
+  Not,
+} from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.ts';
@@ -44,17 +54,22 @@ export class UsersService {
     if (user) {
       return user;
     }
-    // Deletion does not end a suspension before the purge erases the number.
-    const deletedUser = await manager.findOneBy(UserEntity, { phone, suspendedAt: Not(IsNull()) });
     const id = randomUUID();
     const now = this.clock.now();
+    // Neither a deletion before its purge nor detaching an account in use ends a suspension.
+    const suspendedAt = Not(IsNull());
+    const lastActiveAt = MoreThan(addDuration(now, -ACCOUNT_IDLE_DURATION_MS));
+    const suspendedUser = await manager.findOneBy(UserEntity, [
+      { phone, suspendedAt },
+      { phone: '', formerPhone: phone, lastActiveAt, suspendedAt },
+    ]);
     await manager.insert(UserEntity, {
       id,
       phone,
       role: 'resident',
       displayName: '',
-      suspendedAt: deletedUser?.suspendedAt,
-      suspensionReason: deletedUser?.suspensionReason,
+      suspendedAt: suspendedUser?.suspendedAt,
+      suspensionReason: suspendedUser?.suspensionReason,
       phoneVerifiedAt: now,
       lastActiveAt: now,
       createdAt: now,
