@@ -23,9 +23,9 @@ export type DiscrepancyStatus = (typeof DISCREPANCY_STATUSES)[number];
 
 export const DISCREPANCY_STATUS_TRANSITIONS: StatusTransitions<DiscrepancyStatus> = {
   open: DISCREPANCY_DECISIONS,
-  compensated: [],
-  waived: [],
-  dismissed: [],
+  compensated: ['waived', 'dismissed'],
+  waived: ['compensated', 'dismissed'],
+  dismissed: ['compensated', 'waived'],
 };
 
 /** Items that a crew collected although their fee was refunded. */
@@ -52,5 +52,7 @@ export type DiscrepancyQuery = z.infer<typeof discrepancyQuerySchema>;
 
 export const decideDiscrepancyRequestSchema = reasonRequestSchema.extend({
   status: z.enum(DISCREPANCY_DECISIONS),
+  /** `open` by default. A correction names the decision that it replaces. */
+  expectedStatus: z.enum(DISCREPANCY_STATUSES).optional(),
 });
 export type DecideDiscrepancyRequest = z.infer<typeof decideDiscrepancyRequestSchema>;

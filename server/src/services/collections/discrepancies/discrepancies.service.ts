@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type {
   DecideDiscrepancyRequest,
   Discrepancy,
@@ -25,6 +26,10 @@ function toDiscrepancy(discrepancy: DiscrepancyEntity): Discrepancy {
     decidedAt: discrepancy.decidedAt?.toISOString() ?? null,
     createdAt: discrepancy.createdAt.toISOString(),
   };
+}
+
+function getCompensationKrw({ status, amountKrw }: DiscrepancyEntity): number {
+  return status === 'compensated' ? amountKrw : 0;
 }
 
 function isDismissedBefore({ status, decidedAt }: DiscrepancyEntity, instant: Date): boolean {
@@ -100,20 +105,23 @@ export class DiscrepanciesService {
   decideDiscrepancy(
     operatorId: string,
     id: string,
-    { status, reason }: DecideDiscrepancyRequest,
+    { status, reason, expectedStatus = 'open' }: DecideDiscrepancyRequest,
   ): Promise<Discrepancy> {
     return this.dataSource.transaction(async (manager) => {
       const discrepancy = await lockRecord(manager, DiscrepancyEntity, { id }, 'discrepancy');
+      assertStatus(discrepancy.status, expectedStatus);
+      const previousCompensationKrw = getCompensationKrw(discrepancy);
       const decidedAt = this.clock.now();
       await this.statusHistory.changeStatus(manager, DISCREPANCY_LIFECYCLE, [discrepancy], {
         status,
         actor: { type: 'operator', id: operatorId },
         fields: { decisionReason: reason, decidedAt },
       });
-      const { orderId, reservationNo, amountKrw } = discrepancy;
-      if (status === 'compensated') {
+      const { orderId, reservationNo } = discrepancy;
+      const amountKrw = getCompensationKrw(discrepancy) - previousCompensationKrw;
+      if (amountKrw !== 0) {
         await this.statementEntries.addEntry(manager, {
-          id,
+          id: randomUUID(),
           orderId,
           type: 'adjustment',
           amountKrw,
@@ -125,7 +133,7 @@ export class DiscrepanciesService {
         action: status === 'dismissed' ? 'dismiss' : 'resolve',
         targetType: 'order',
         targetId: orderId,
-        details: { reservationNo, amountKrw: status === 'compensated' ? amountKrw : 0 },
+        details: { reservationNo, amountKrw },
       });
       return toDiscrepancy(discrepancy);
     });
