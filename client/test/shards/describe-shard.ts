@@ -3,18 +3,34 @@ import path from 'node:path';
 import '../support';
 
 const TEST_DIRECTORY = path.resolve(__dirname, '..');
-const SHARD_COUNT = readdirSync(__dirname).filter((name) => name.endsWith('.shard.ts')).length;
 
-/** The files of `native/` replace modules, so each of them needs its own Jest environment. */
-function listTestFiles() {
-  return readdirSync(TEST_DIRECTORY, { recursive: true, encoding: 'utf8' })
-    .filter((file) => /\.test\.tsx?$/.test(file) && path.dirname(file) !== 'native')
-    .sort();
+/** Divided so that the shards take about equal time. `others` has every unlisted directory. */
+const DIRECTORIES_BY_SHARD = {
+  mechanisms: ['api', 'forms', 'slow-phone'],
+  disposal: [
+    'acceptance',
+    'addresses',
+    'construction',
+    'dictionary',
+    'disposal-plans',
+    'orders',
+    'tabs',
+  ],
+  // These files replace modules, so each runs in its own Jest environment and in no shard.
+  none: ['native'],
+};
+
+function getShardName(file: string) {
+  const [directory] = file.split(path.sep);
+  const shardNames = Object.keys(DIRECTORIES_BY_SHARD);
+  return shardNames.find((name) => DIRECTORIES_BY_SHARD[name].includes(directory)) ?? 'others';
 }
 
-/** Runs every `SHARD_COUNT`th test file in one Jest environment, which loads the app only once. */
-export function describeShard(shardIndex: number) {
-  const files = listTestFiles().filter((_file, index) => index % SHARD_COUNT === shardIndex);
+/** Runs the shard's test files in one Jest environment, which loads the app only once. */
+export function describeShard(shardName: 'mechanisms' | 'disposal' | 'others') {
+  const files = readdirSync(TEST_DIRECTORY, { recursive: true, encoding: 'utf8' })
+    .filter((file) => /\.test\.tsx?$/.test(file) && getShardName(file) === shardName)
+    .sort();
   describe.each(files)('%s', (file) => {
     require(path.join(TEST_DIRECTORY, file));
   });

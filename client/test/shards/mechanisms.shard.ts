@@ -1,3 +1,3 @@
 import { describeShard } from './describe-shard';
 
-describeShard(1);
+describeShard('mechanisms');
