@@ -10,8 +10,6 @@ const BABEL_PRESET = ['babel-preset-expo', { jsxImportSource: 'nativewind', rean
 process.env.TZ = 'Europe/London';
 // Without this, jest-expo replaces `fetch` with a mock that returns no body.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
-// React allocates many short-lived objects. A larger young generation collects less often.
-process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -53,7 +51,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/test/support/global-setup.ts',
   globalTeardown: '<rootDir>/test/support/global-teardown.ts',
-  // Each worker has its own API process and database.
+  // Each worker has its own API and database.
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // The first test of a file also loads, and on a cold cache compiles, the app.
   testTimeout: 180_000,

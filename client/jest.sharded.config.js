@@ -1,5 +1,5 @@
-// The configuration of `npm test`. jest.config.js alone runs single files, on either platform.
-const config = require('./jest.config');
+// For scripts/run-tests.ts, which starts the APIs. jest.config.js runs single files on either platform.
+const { projects, testTimeout } = require('./jest.config');
 
 const NATIVE_TESTS = '<rootDir>/test/native/*.test.{ts,tsx}';
 const TEST_MATCH_BY_PLATFORM = {
@@ -8,9 +8,10 @@ const TEST_MATCH_BY_PLATFORM = {
 };
 
 module.exports = {
-  ...config,
-  projects: config.projects.map((project) => ({
+  projects: projects.map((project) => ({
     ...project,
     testMatch: TEST_MATCH_BY_PLATFORM[project.displayName],
   })),
+  testTimeout,
+  verbose: false,
 };

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   createOperatorApi,
+  createResident,
   createUser,
   getPathname,
   goOffline,
@@ -8,7 +9,6 @@ import {
   pressControl,
   renderApp,
   restartApp,
-  signInSampleUser,
   type TestAccount,
   typeText,
   waitForIdleNetwork,
@@ -23,7 +23,7 @@ async function openDictionary(account?: TestAccount) {
 }
 
 async function openEntry(name: string, account?: TestAccount) {
-  await openDictionary(account ?? (await signInSampleUser('resident')));
+  await openDictionary(account ?? (await createResident()));
   await typeText(SEARCH_LABEL, name);
   await waitForTextCount('이사할 때 자주 버려요', 0);
   await pressControl(name);

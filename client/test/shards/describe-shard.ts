@@ -6,15 +6,16 @@ const TEST_DIRECTORY = path.resolve(__dirname, '..');
 
 /** Divided so that the shards take about equal time. `others` has every unlisted directory. */
 const DIRECTORIES_BY_SHARD = {
-  mechanisms: ['api', 'forms', 'slow-phone'],
+  mechanisms: ['api', 'forms', 'privacy', 'slow-phone', 'tabs'],
   disposal: [
     'acceptance',
     'addresses',
+    'carry-out',
     'construction',
     'dictionary',
     'disposal-plans',
+    'donations',
     'orders',
-    'tabs',
   ],
   // These files replace modules, so each runs in its own Jest environment and in no shard.
   none: ['native'],

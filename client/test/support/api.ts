@@ -3,8 +3,6 @@ import {
   createApiClient,
   createPhoneNumber,
   readSmsCode,
-  SAMPLE_USERS,
-  type SampleUserName,
   signInOperator,
   signInUser,
   type TestAccount,
@@ -22,11 +20,6 @@ export const devApi = createApiClient(API_URL);
 /** Creates an onboarded account that has no records. */
 export function createUser(profile: TestProfile = {}) {
   return signInUser(API_URL, profile);
-}
-
-/** Other test files share the sample accounts, so a test that changes data uses `createUser`. */
-export function signInSampleUser(name: SampleUserName) {
-  return createUser(SAMPLE_USERS[name]);
 }
 
 export function createOperatorApi() {
