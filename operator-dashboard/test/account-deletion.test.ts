@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { formatPhone } from '@holgabun/contracts/common/phone';
 import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/accessibility';
 import { test } from './support/fixtures';
 import { createScheduledOrder } from './support/orders';
 import { getRow, openPage } from './support/page-actions';
@@ -77,9 +77,7 @@ test.describe('the public page', () => {
   test('is accessible', async ({ page, resident }) => {
     await requestCode(page, resident.phone);
 
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-
-    expect(violations).toEqual([]);
+    expect(await findAxeViolations(page)).toEqual([]);
   });
 });
 

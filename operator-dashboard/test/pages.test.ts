@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { expect } from '@playwright/test';
+import { findAxeViolations } from './support/accessibility';
 import { test } from './support/fixtures';
 import { openPage, openRow, uploadCsv, waitUntilLoaded } from './support/page-actions';
 
@@ -51,10 +51,7 @@ const RAW_VALUE_PATTERN =
 
 /** Returns axe's serious violations, and any text that is not meant for people. */
 async function findDefects(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  const violations = await findAxeViolations(page);
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
