@@ -70,6 +70,7 @@ export const discrepancies: typeof korean.discrepancies = {
   empty: 'Nothing has this status. Earlier decisions are under All.',
   collectedAt: 'Collected at',
   amount: 'Refunded',
+  changeDecision: 'Change decision',
   statuses: { open: 'Open', compensated: 'Company pays', waived: 'Waived', dismissed: 'Mistake' },
   decisions: {
     compensated: 'The company pays the district ₩{{amountKrw, number}}',
@@ -80,7 +81,7 @@ export const discrepancies: typeof korean.discrepancies = {
     label: 'Decide',
     title: 'What happens to the fee?',
     description:
-      'What the company pays is added to this month’s statement. The resident is not charged again, and the decision is final.',
+      'What the company pays is added to this month’s statement. The resident is not charged again.',
     success: 'The decision was recorded.',
   },
 };

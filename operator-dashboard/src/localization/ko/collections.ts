@@ -68,6 +68,7 @@ export const discrepancies = {
   empty: '이 상태인 건이 없어요. 지난 결정은 전체에서 볼 수 있어요.',
   collectedAt: '수거 일시',
   amount: '환불한 금액',
+  changeDecision: '결정 바꾸기',
   statuses: {
     open: '결정 대기',
     compensated: '회사 부담',
@@ -83,7 +84,7 @@ export const discrepancies = {
     label: '결정하기',
     title: '수수료를 어떻게 처리할까요?',
     description:
-      '회사가 내는 금액은 이번 달 지자체 정산서에 더해요. 신청자에게는 다시 청구하지 않고, 결정은 바꿀 수 없어요.',
+      '회사가 내는 금액은 이번 달 지자체 정산서에 더해요. 신청자에게는 다시 청구하지 않아요.',
     success: '결정을 기록했어요.',
   },
 };

@@ -27,15 +27,15 @@ import { useStatusFilter } from '../../hooks/use-status-filter';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 function DecisionDialog({
-  discrepancy: { id, amountKrw },
+  discrepancy: { id, amountKrw, status },
   onClose,
 }: {
   discrepancy: Discrepancy;
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(decideDiscrepancyRequestSchema, { reason: '' });
-  const options = DISCREPANCY_DECISIONS.map((value) => ({
+  const form = useZodForm(decideDiscrepancyRequestSchema, { reason: '', expectedStatus: status });
+  const options = DISCREPANCY_DECISIONS.filter((value) => value !== status).map((value) => ({
     value,
     label: t(`discrepancies.decisions.${value}`, { amountKrw }),
   }));
@@ -59,17 +59,20 @@ function DecisionDialog({
 
 function Decision({ discrepancy }: { discrepancy: Discrepancy }): ReactNode {
   const { t } = useTranslation();
-  if (discrepancy.status === 'open') {
-    return (
-      <DialogButton label={t('discrepancies.decide.label')}>
+  const isOpen = discrepancy.status === 'open';
+  return (
+    <div className="flex flex-wrap items-center justify-between gap-3">
+      {!isOpen && (
+        <CaptionedText caption={discrepancy.decisionReason}>
+          <Badge tone="neutral">{t(`discrepancies.statuses.${discrepancy.status}`)}</Badge>
+        </CaptionedText>
+      )}
+      <DialogButton
+        label={t(isOpen ? 'discrepancies.decide.label' : 'discrepancies.changeDecision')}
+      >
         {(closeDialog) => <DecisionDialog discrepancy={discrepancy} onClose={closeDialog} />}
       </DialogButton>
-    );
-  }
-  return (
-    <CaptionedText caption={discrepancy.decisionReason}>
-      <Badge tone="neutral">{t(`discrepancies.statuses.${discrepancy.status}`)}</Badge>
-    </CaptionedText>
+    </div>
   );
 }
 
