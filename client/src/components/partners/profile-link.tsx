@@ -15,7 +15,7 @@ export function ProfileLink({ partner }: { partner: PartnerSummary }): ReactNode
     <PressableArea
       accessibilityLabel={`${businessName} ${t('partners.profile.open')}`}
       onPress={() => openRow(`/partners/${id}`, { id, title: businessName, details: [] })}
-      className="min-h-touch flex-row items-center border-t border-border px-4"
+      className="min-h-touch flex-row items-center border-t border-border px-4 py-2"
     >
       <Text variant="caption" weight="semibold" color="muted" className="flex-1">
         {t('partners.profile.open')}
