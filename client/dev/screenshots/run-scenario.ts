@@ -20,6 +20,7 @@ import { capturePage, getViewport, trackRequests } from './page-capture';
 import type { Scenario } from './scenario';
 import { assertNoOverlappingTargets } from './touch-targets';
 
+const DRAWINGS_DIRECTORY = path.resolve(__dirname, '../../../server/dev/seeds/drawings');
 const PAGE_LOAD_TIMEOUT_MS = 60_000;
 const ACTION_TIMEOUT_MS = 15_000;
 
@@ -91,6 +92,16 @@ export async function runScenario(scenario: Scenario, context: ScenarioContext):
   const findControl = (label: string | RegExp) =>
     page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
 
+  async function attachPhotos(...drawingNames: string[]): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      findControl(translate('photos.sources.gallery')).click(),
+    ]);
+    await fileChooser.setFiles(
+      drawingNames.map((name) => path.join(DRAWINGS_DIRECTORY, `${name}.svg`)),
+    );
+  }
+
   async function captureFile(name: string): Promise<void> {
     await waitUntilIdle();
     await capturePage(page, path.join(context.outputDirectory, `${name}.png`), variant);
@@ -112,6 +123,7 @@ export async function runScenario(scenario: Scenario, context: ScenarioContext):
       t: (key, params) => translate(key, { ...params, defaultValue: key }),
       pressControl: (label) => findControl(label).click(),
       typeText: (label, text) => findControl(label).fill(text),
+      attachPhotos,
       captureScreenshot: (name) => captureAndCheck(`${scenario.name}-${name}`),
     });
     if (variant.state === 'offline') {

@@ -12,6 +12,8 @@ export interface ScenarioTools {
   t(key: string, params?: Record<string, string | number>): string;
   pressControl(label: string | RegExp): Promise<void>;
   typeText(label: string | RegExp, text: string): Promise<void>;
+  /** Attaches sample drawings, such as `sofa`, through the gallery button. */
+  attachPhotos(...drawingNames: string[]): Promise<void>;
   /** Takes a further screenshot, named `<scenario>-<name>`. */
   captureScreenshot(name: string): Promise<void>;
 }

@@ -28,7 +28,7 @@ export function setApiSession(newSession: ApiSession | null): void {
 }
 
 /** Rejects with an `ApiError`. */
-export const apiClient = axios.create({
+const apiClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
   transitional: { clarifyTimeoutError: true },
 });

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 /** `key` names the file in `PhotoStorage`, and is the upload's idempotency key. */
-export const localPhotoSchema = z.object({ key: z.string(), pickedUri: z.string() });
+const localPhotoSchema = z.object({ key: z.string(), pickedUri: z.string() });
 export type LocalPhoto = z.infer<typeof localPhotoSchema>;
 
 /** A form's photo: one picked on this phone, or one that an earlier record already uses. */

@@ -1,9 +1,7 @@
-import path from 'node:path';
 import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import type { ApiClient } from '../../local-servers/api-client';
 import type { Scenario, ScenarioTools } from '../scenario';
 
-const DRAWINGS_DIRECTORY = path.resolve(__dirname, '../../../../server/dev/seeds/drawings');
 const HOME_ADDRESS = {
   label: '우리 집',
   roadAddress: '서울특별시 노원구 노해로 437',
@@ -61,12 +59,7 @@ export const scenarios: Scenario[] = [
       await captureScreenshot('5-proposal');
       await pressControl(t('common.next'));
       await captureScreenshot('6-photos');
-      const fileChooser = page.waitForEvent('filechooser');
-      await pressControl(t('photos.sources.gallery'));
-      const fileNames = ['sofa.svg', 'bookshelf.svg', 'refrigerator.svg', 'bicycle.svg'];
-      await (
-        await fileChooser
-      ).setFiles(fileNames.map((name) => path.join(DRAWINGS_DIRECTORY, name)));
+      await tools.attachPhotos('sofa', 'bookshelf', 'refrigerator', 'bicycle');
       await page.getByText(t('plans.photos.optional'), { exact: true }).waitFor();
       await captureSection(tools, 'plans.photos.title', '7-photos-taken');
       await pressControl(t('plans.carryOut.action'));

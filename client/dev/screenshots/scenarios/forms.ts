@@ -1,21 +1,13 @@
-import path from 'node:path';
 import { expect } from '@playwright/test';
 import type { ApiClient } from '../../local-servers/api-client';
-import type { Scenario, ScenarioTools } from '../scenario';
+import type { Scenario } from '../scenario';
 
-const PHOTO_PATH = path.resolve(__dirname, '../../../assets/images/icon.png');
 const HOME_ADDRESS = {
   label: '우리 집',
   roadAddress: '서울특별시 강남구 테헤란로 152',
   lat: 37.5,
   lng: 127.0365,
 };
-
-async function attachPhoto({ page, t, pressControl }: ScenarioTools): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(t('photos.sources.gallery'));
-  await (await fileChooser).setFiles(PHOTO_PATH);
-}
 
 async function getPostFormRoute(api: ApiClient): Promise<string> {
   await api.post('/addresses', HOME_ADDRESS);
@@ -28,12 +20,11 @@ export const scenarios: Scenario[] = [
     name: 'form-photos',
     user: 'new',
     route: getPostFormRoute,
-    async runSteps(tools) {
-      const { page, t } = tools;
-      await attachPhoto(tools);
+    async runSteps({ page, t, attachPhotos }) {
+      await attachPhotos('chair');
       await page.getByLabel(t('photos.open', { number: 1 })).waitFor();
       await page.route('**/photos', (route) => route.abort());
-      await attachPhoto(tools);
+      await attachPhotos('chair');
       await page.getByLabel(t('photos.retryUpload', { number: 2 })).waitFor();
     },
   },

@@ -16,19 +16,14 @@ export const scenarios: Scenario[] = [
     name: 'sales-new',
     user: 'resident',
     route: '/sale-listings/new',
-    async runSteps({ t, page, pressControl, typeText, captureScreenshot }) {
+    async runSteps({ t, pressControl, typeText, attachPhotos, captureScreenshot }) {
       await pressControl(t('sales.categories.refrigerator'));
       await typeText(t('sales.item.brand'), 'LG 디오스');
       await typeText(t('sales.item.age'), '4');
       await captureScreenshot('item');
       await pressControl(t('common.next'));
       await pressControl(t('sales.conditions.B.label'));
-      const buffer = await page.screenshot();
-      const fileChooserPromise = page.waitForEvent('filechooser');
-      await pressControl(t('photos.sources.gallery'));
-      await (
-        await fileChooserPromise
-      ).setFiles({ name: 'item.png', mimeType: 'image/png', buffer });
+      await attachPhotos('refrigerator');
       await captureScreenshot('condition');
       await pressControl(t('common.next'));
     },

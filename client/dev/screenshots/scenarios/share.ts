@@ -1,8 +1,5 @@
-import path from 'node:path';
 import type { ApiClient } from '../../local-servers/api-client';
-import type { Scenario, ScenarioTools } from '../scenario';
-
-const DRAWINGS_DIRECTORY = path.resolve(__dirname, '../../../../server/dev/seeds/drawings');
+import type { Scenario } from '../scenario';
 
 function createOwnPostRoute(status: string, suffix = '') {
   return async (api: ApiClient) =>
@@ -19,13 +16,6 @@ async function getNeighborPostRoute(api: ApiClient) {
   return `/share-posts/${await api.findId(feedPath, { title: '2인용 패브릭 소파' })}`;
 }
 
-async function attachPhotos({ page, pressControl, t }: ScenarioTools) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(t('photos.sources.gallery'));
-  const filePaths = ['sofa.svg', 'lamp.svg'].map((name) => path.join(DRAWINGS_DIRECTORY, name));
-  await (await fileChooser).setFiles(filePaths);
-}
-
 export const scenarios: Scenario[] = [
   { name: 'share-feed', user: 'picker', route: '/share' },
   { name: 'share-feed-no-address', user: 'new', route: '/share' },
@@ -39,7 +29,12 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'share-alerts', user: 'picker', route: '/share-posts/alerts' },
-  { name: 'share-form', user: 'resident', route: '/share-posts/new', runSteps: attachPhotos },
+  {
+    name: 'share-form',
+    user: 'resident',
+    route: '/share-posts/new',
+    runSteps: ({ attachPhotos }) => attachPhotos('sofa', 'lamp'),
+  },
   { name: 'share-edit', user: 'resident', route: createOwnPostRoute('open', '/edit') },
   { name: 'share-post', user: 'picker', route: getNeighborPostRoute },
   {
@@ -90,7 +85,7 @@ export const scenarios: Scenario[] = [
     runSteps: async (tools) => {
       await tools.captureScreenshot('messages');
       await tools.pressControl(tools.t('chat.attachPhotos'));
-      await attachPhotos(tools);
+      await tools.attachPhotos('sofa', 'lamp');
     },
   },
   {

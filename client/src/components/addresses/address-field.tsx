@@ -4,6 +4,7 @@ import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   MISSING_ADDRESS_ID,
   RECORD_ADDRESS_ID,
@@ -11,7 +12,7 @@ import {
 } from '../../hooks/use-address-choice';
 import { useAddress, useAddresses } from '../../hooks/use-addresses';
 import { useIsLargeText } from '../../hooks/use-is-large-text';
-import { Field, type FormFieldProps, Icon, IconCircle, PressableArea, Skeleton, Text } from '../ui';
+import { Field, type FormFieldProps, Icon, PressableArea, RowIcon, Skeleton, Text } from '../ui';
 import { AddressSheet } from './address-sheet';
 import { AddressSummary } from './address-summary';
 import { IncompleteAddressNotice } from './incomplete-address-notice';
@@ -47,39 +48,43 @@ export function AddressField<Input extends FieldValues, Output>({
   const prompt = isAddressBookEmpty ? t('addresses.add') : t('addresses.choose');
   const keptAddress = field.value === RECORD_ADDRESS_ID ? recordAddress : undefined;
   const addressText = address ? `${address.label}, ${formatFullAddress(address)}` : keptAddress;
-  // The notice states this error, and unlike the error it disappears once the address is edited.
-  const fieldError = fieldState.error?.type === 'ADDRESS_INCOMPLETE' ? undefined : fieldState.error;
+  const isIncomplete = address && !isForBrowsing && !isAddressComplete(address.roadAddress);
+  // The address is completed on another screen, which does not validate this field again.
+  const isErrorOutdated = fieldState.error?.type === 'ADDRESS_INCOMPLETE' && !isIncomplete;
+  const fieldError = isErrorOutdated ? undefined : fieldState.error;
   const validationError = fieldError && (address ? fieldError.message : t('addresses.addPrompt'));
   const error = field.value === MISSING_ADDRESS_ID ? t('common.missingAddress') : validationError;
 
   return (
-    <Field label={label} hint={hint} error={error}>
-      {isPending ? (
-        <Skeleton className="h-20" />
-      ) : (
-        <PressableArea
-          accessibilityLabel={addressText ? label : prompt}
-          accessibilityValue={{ text: addressText }}
-          onPress={isAddressBookEmpty ? addAddress : () => setIsSheetVisible(true)}
-          className={clsx(
-            'flex-row items-center gap-3 rounded-card border bg-surface p-3.5',
-            error ? 'border-error' : 'border-border-strong',
-          )}
-        >
-          {address && <AddressSummary address={address} />}
-          {Boolean(keptAddress) && <Text className="flex-1">{keptAddress}</Text>}
-          {!addressText && <IconCircle icon="map-marker-plus-outline" />}
-          {addressText && isLargeText ? (
-            <Icon name="chevron-down" size={24} color="primary" />
-          ) : (
-            <Text variant="label" color="primary" className="shrink">
-              {addressText ? t('addresses.change') : prompt}
-            </Text>
-          )}
-        </PressableArea>
-      )}
-      {address && !isForBrowsing && !isAddressComplete(address.roadAddress) && (
-        <IncompleteAddressNotice addressId={address.id} />
+    <View className="gap-2">
+      <Field label={label} hint={hint} error={error}>
+        {isPending ? (
+          <Skeleton className="h-20" />
+        ) : (
+          <PressableArea
+            accessibilityLabel={addressText ? label : prompt}
+            accessibilityValue={{ text: addressText }}
+            onPress={isAddressBookEmpty ? addAddress : () => setIsSheetVisible(true)}
+            className={clsx(
+              'flex-row items-center gap-3 rounded-card border bg-surface p-3.5',
+              error ? 'border-error' : 'border-border-strong',
+            )}
+          >
+            {address && <AddressSummary address={address} />}
+            {Boolean(keptAddress) && <Text className="flex-1">{keptAddress}</Text>}
+            {!addressText && <RowIcon icon="map-marker-plus-outline" />}
+            {addressText && isLargeText ? (
+              <Icon name="chevron-down" size={24} color="primary" />
+            ) : (
+              <Text variant="label" color="primary" className="shrink">
+                {addressText ? t('addresses.change') : prompt}
+              </Text>
+            )}
+          </PressableArea>
+        )}
+      </Field>
+      {isIncomplete && (
+        <IncompleteAddressNotice addressId={address.id} isActionOnly={Boolean(error)} />
       )}
       <AddressSheet
         isVisible={isSheetVisible}
@@ -88,6 +93,6 @@ export function AddressField<Input extends FieldValues, Output>({
         onAdd={addAddress}
         onClose={() => setIsSheetVisible(false)}
       />
-    </Field>
+    </View>
   );
 }

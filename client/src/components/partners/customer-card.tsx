@@ -4,6 +4,7 @@ import { formatPhone } from '@holgabun/contracts/common/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { formatUserName } from '../../localization/messages';
 import { copyText } from '../../services/clipboard';
 import { openMapApp } from '../../services/map-app';
@@ -18,6 +19,7 @@ interface CustomerProps {
 
 export function CustomerDetails({ customer, threadId }: CustomerProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { displayName, phone, address } = customer;
 
   /** A navigation app finds the road address only without the unit. */
@@ -41,7 +43,7 @@ export function CustomerDetails({ customer, threadId }: CustomerProps): ReactNod
       </View>
       {Boolean(address.roadAddress) && (
         <View className="flex-row items-center gap-2 rounded-xl bg-background py-1.5 pl-3">
-          <Icon name="map-marker-outline" size={20} color="primary" />
+          {!isLargeText && <Icon name="map-marker-outline" size={20} color="primary" />}
           <Text variant="label" className="flex-1">
             {formatFullAddress(address)}
           </Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePayoutAccount } from '../../hooks/use-payouts';
 import { copyText } from '../../services/clipboard';
-import { Button, Card, IconCircle, Notice, QueryBoundary, Text } from '../ui';
+import { Button, Card, Notice, QueryBoundary, RowIcon, Text } from '../ui';
 import { PayoutReportNotice } from './payout-report-notice';
 
 function AccountCard({ bank, accountNo, holderName }: BankAccount): ReactNode {
@@ -14,7 +14,7 @@ function AccountCard({ bank, accountNo, holderName }: BankAccount): ReactNode {
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconCircle icon="bank-outline" size="small" />
+        <RowIcon icon="bank-outline" size="small" />
         <Text variant="label" className="flex-1">
           {t(`account.banks.${bank}`)} · {holderName}
         </Text>

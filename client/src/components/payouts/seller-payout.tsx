@@ -11,7 +11,6 @@ import { useReportMissingPayout } from '../../hooks/use-payouts';
 import { useServerNow } from '../../hooks/use-server-now';
 import { ConfirmButton } from '../confirm-button';
 import { ListGroup, ListRow, Notice } from '../ui';
-import { PayoutReportNotice } from './payout-report-notice';
 
 function openAccountSettings(): void {
   router.push('/settings/payout-account');
@@ -67,7 +66,6 @@ export function SellerPayout({ payout }: { payout: Payout | null }): ReactNode {
   }
   return (
     <>
-      <PayoutReportNotice payout={payout} reader="seller" />
       {isPayoutOutstanding(payout) && <OwnAccount />}
       <ReportButton payout={payout} />
     </>

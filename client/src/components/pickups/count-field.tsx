@@ -1,6 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { Card, type FormFieldProps, QuantityStepper, Text } from '../ui';
 
 interface CountFieldProps<Input extends FieldValues, Output> extends FormFieldProps<Input, Output> {
@@ -17,10 +19,11 @@ export function CountField<Input extends FieldValues, Output>({
   hint,
   max,
 }: CountFieldProps<Input, Output>): ReactNode {
+  const isLargeText = useIsLargeText();
   const { field } = useController({ control, name });
   return (
-    <Card className="flex-row items-center">
-      <View className="flex-1 gap-0.5">
+    <Card className={clsx(!isLargeText && 'flex-row items-center')}>
+      <View className={clsx('gap-0.5', !isLargeText && 'flex-1')}>
         <Text variant="label">{label}</Text>
         <Text variant="caption" color="muted">
           {hint}

@@ -3,6 +3,9 @@ import type { StatusChange } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { TimelineSection } from '../ui';
 
+// An operator's decision on the payout ends a trade, even without a recorded transfer.
+const FINAL_STATUSES = ['payout_resolved', 'payout_written_off'];
+
 interface ProgressCardProps {
   recordType: RecordType;
   status: string;
@@ -17,6 +20,7 @@ export function ProgressCard({
   history,
   expectedStatuses,
 }: ProgressCardProps): ReactNode {
+  const hasEnded = FINAL_STATUSES.some((finalStatus) => finalStatus === history.at(-1)?.status);
   // A release takes the record back to its first status.
   const currentHistory = history.slice(
     history.findLastIndex((change) => change.status === 'released') + 1,
@@ -31,7 +35,7 @@ export function ProgressCard({
       recordType={recordType}
       status={status}
       history={history}
-      upcomingStatuses={expectedStatuses.slice(currentIndex + 1)}
+      upcomingStatuses={hasEnded ? [] : expectedStatuses.slice(currentIndex + 1)}
     />
   );
 }

@@ -24,7 +24,7 @@ export const moderation: Translation<typeof korean> = {
   block: 'Block',
   blockTitle: 'Block {{name}}?',
   blockMessage:
-    'You won’t see each other’s posts or new messages, and any pickup request or reservation between you ends. You can unblock them in Profile.',
+    'You won’t see each other’s posts, open jobs or new messages, and any pickup request or reservation between you ends. You can unblock them in Profile.',
   blocked: 'Blocked',
   blockedUsers: 'Blocked users',
   unblock: 'Unblock',

@@ -254,6 +254,7 @@ Representative’s signature:`,
       paid_out: 'Paid to sellers',
     },
     refundTotal: '{{amount}} refunded',
+    refundStatuses: { open: 'To be deducted', settled: 'Settled' },
     negativeBalance: 'A refund after a transfer is deducted from your next one.',
     explanation:
       'A job is ready for transfer when the customer confirms it, or 72 hours after completion.',

@@ -243,6 +243,7 @@ export const partners = {
       paid_out: '지급한 매입 대금',
     },
     refundTotal: '환불 {{amount}}',
+    refundStatuses: { open: '차감 예정', settled: '정산 완료' },
     negativeBalance: '정산 뒤에 생긴 환불은 다음 정산에서 차감해요.',
     explanation: '고객이 완료를 확인하거나 완료 후 72시간이 지나면 정산 예정으로 바뀌어요.',
     empty: '이달에 완료한 작업이 없어요.',

@@ -120,7 +120,12 @@ export function ClothesAssignmentScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useClothesAssignment(useRouteId());
   return (
-    <QueryScreen title={t('clothes.job.title')} query={query} renderFooter={renderNextAction}>
+    <QueryScreen
+      title={t('clothes.job.title')}
+      scrollResetKey={query.data?.status}
+      query={query}
+      renderFooter={renderNextAction}
+    >
       {(pickup) => <AssignmentDetails pickup={pickup} />}
     </QueryScreen>
   );

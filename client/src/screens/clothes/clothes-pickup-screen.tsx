@@ -5,6 +5,7 @@ import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../components/confirm-button';
+import { PayoutReportNotice } from '../../components/payouts/payout-report-notice';
 import { StatusPanel } from '../../components/status-panel';
 import { PartnerCard } from '../../components/partners/partner-card';
 import { ReviewSection } from '../../components/partners/review-section';
@@ -54,6 +55,7 @@ function PickupDetails({ pickup }: { pickup: ClothesPickupDetail }): ReactNode {
         title={t(`clothes.stages.${stage}.title`, params)}
         message={t(`clothes.stages.${stage}.message`, params)}
       />
+      {payout && <PayoutReportNotice payout={payout} reader="seller" />}
       {status === 'booked' && <PickupOptions pickup={pickup} onDonate={replaceWithDonation} />}
       <ClothesSummaryCard pickup={pickup} scalePhotos={pickup.scalePhotos}>
         <SummaryRow label={t('clothes.address')} value={formatFullAddress(pickup.address)} />

@@ -24,7 +24,11 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
   const jobTitle = describeJob(earning.summary).title;
   const title =
     entryType === 'job' ? jobTitle : `${t(`settlements.entryTypes.${entryType}`)} · ${jobTitle}`;
-  const detail = `${formatDate(earning.date)} · ${t(`partners.earnings.statuses.${status}`)}`;
+  const statusLabel =
+    entryType === 'job'
+      ? t(`partners.earnings.statuses.${status}`)
+      : t(`partners.earnings.refundStatuses.${status === 'settled' ? 'settled' : 'open'}`);
+  const detail = `${formatDate(earning.date)} · ${statusLabel}`;
   const isIncome = entryType === 'job' && status !== 'paid_out';
 
   return (

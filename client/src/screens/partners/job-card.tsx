@@ -61,7 +61,7 @@ export function JobCard({ job, now, state }: JobCardProps): ReactNode {
             )}
             <Badge label={t(`partners.kinds.${job.kind}`)} tone="neutral" />
           </View>
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={isLargeText ? 4 : 2}>
             {title}
           </Text>
           <Text variant="caption" color="muted">
@@ -79,7 +79,9 @@ export function JobCard({ job, now, state }: JobCardProps): ReactNode {
       </View>
       <Divider />
       <View className="flex-row flex-wrap items-center gap-1.5">
-        <Icon name={job.date ? 'calendar-outline' : 'clock-outline'} size={18} color="muted" />
+        {!isLargeText && (
+          <Icon name={job.date ? 'calendar-outline' : 'clock-outline'} size={18} color="muted" />
+        )}
         <Text variant="label" className="shrink grow">
           {schedule}
         </Text>

@@ -57,7 +57,10 @@ export function useAccessRedirect(): void {
   const deferredHrefRef = useRef<Href>(null);
 
   const deferCurrentLink = useEffectEvent(() => {
-    deferredHrefRef.current = pathname === '/' ? null : { pathname, params };
+    // A link to a tab changes to `/` before the redirect, because the tab navigator is not mounted.
+    if (pathname !== '/') {
+      deferredHrefRef.current = { pathname, params };
+    }
   });
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconCircle, type IconName, PressableArea, SelectField, Text } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import type { SaleForm } from './sale-form';
 
 const COMMON_CATEGORIES: { category: SaleCategory; icon: IconName }[] = [
@@ -19,6 +20,7 @@ const COMMON_CATEGORIES: { category: SaleCategory; icon: IconName }[] = [
 /** One tap for the common categories, and the picker for all of them. */
 export function CategoryField({ form }: { form: SaleForm }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { field, fieldState } = useController({ control: form.control, name: 'category' });
   const options = SALE_CATEGORIES.map((value) => ({
     value,
@@ -36,7 +38,8 @@ export function CategoryField({ form }: { form: SaleForm }): ReactNode {
             aria-checked={category === field.value}
             onPress={() => field.onChange(category)}
             className={clsx(
-              'grow basis-1/4 items-center gap-1.5 rounded-card border-2 bg-surface px-1 py-3',
+              'grow items-center gap-1.5 rounded-card border-2 bg-surface px-1 py-3',
+              isLargeText ? 'basis-2/5' : 'basis-1/4',
               category === field.value ? 'border-primary' : 'border-border',
             )}
           >

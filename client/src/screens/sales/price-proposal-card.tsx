@@ -31,9 +31,9 @@ export function PriceProposalCard({
         isEmphasized
       />
       {reason ? <Notice tone="neutral" icon="message-text-outline" message={reason} /> : null}
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <Button
-          className="flex-1"
+          className="grow"
           variant="outline"
           label={t('sales.proposal.decline')}
           isLoading={pendingDecision === 'decline'}
@@ -41,7 +41,7 @@ export function PriceProposalCard({
           onPress={() => decisionMutation.mutate('decline')}
         />
         <Button
-          className="flex-1"
+          className="grow"
           label={t('sales.proposal.approve')}
           isLoading={pendingDecision === 'approve'}
           requiresNetwork

@@ -95,6 +95,7 @@ export function SaleAssignmentScreen(): ReactNode {
   return (
     <QueryScreen
       title={t('sales.job.title')}
+      scrollResetKey={query.data?.status}
       query={query}
       renderFooter={(listing) => renderNextAction(listing, now)}
     >

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { ConfirmButton } from '../../components/confirm-button';
 import { PartnerCard } from '../../components/partners/partner-card';
 import { ReviewSection } from '../../components/partners/review-section';
+import { PayoutReportNotice } from '../../components/payouts/payout-report-notice';
 import { SellerPayout } from '../../components/payouts/seller-payout';
 import { PhotoStrip } from '../../components/photos/photo-strip';
 import { ProgressCard } from '../../components/pickups/progress-card';
@@ -51,12 +52,13 @@ function VisitOptions({ listing }: { listing: SaleListingDetail }): ReactNode {
 
 export function SaleListingDetails({ listing }: { listing: SaleListingDetail }): ReactNode {
   const { t } = useTranslation();
-  const { id, status, partner, proposedPriceKrw } = listing;
+  const { id, status, partner, payout, proposedPriceKrw } = listing;
   const cancelMutation = useCancelSaleListing(id);
   const reviewMutation = useReviewSale(id);
 
   return (
     <>
+      {payout && <PayoutReportNotice payout={payout} reader="seller" />}
       {proposedPriceKrw !== null && (
         <PriceProposalCard listing={listing} proposedPriceKrw={proposedPriceKrw} />
       )}
@@ -69,7 +71,7 @@ export function SaleListingDetails({ listing }: { listing: SaleListingDetail }):
       {partner && !isUnsold(status) && (
         <>
           <PartnerCard partner={partner} threadId={listing.threadId} />
-          <SellerPayout payout={listing.payout} />
+          <SellerPayout payout={payout} />
         </>
       )}
       {status === 'collected' && (

@@ -45,6 +45,7 @@ export function SaleListingScreen(): ReactNode {
   return (
     <QueryScreen
       title={t('sales.title')}
+      scrollResetKey={query.data?.status}
       query={query}
       renderFooter={() => selectedBid && <AcceptBidButton bid={selectedBid} />}
     >

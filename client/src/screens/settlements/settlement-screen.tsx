@@ -16,7 +16,7 @@ import { SettlementBadge } from './settlement-badge';
 
 function SettlementSummary({ settlement }: { settlement: SettlementDetail }): ReactNode {
   const { t } = useTranslation();
-  const { amountKrw, refundKrw, bankAccount, transferredAt, history } = settlement;
+  const { amountKrw, jobCount, refundKrw, bankAccount, transferredAt, history } = settlement;
   const reason = history.at(-1)?.reason;
   return (
     <>
@@ -42,13 +42,16 @@ function SettlementSummary({ settlement }: { settlement: SettlementDetail }): Re
           />
         )}
       </Card>
-      <Card>
-        <SummaryRow label={t('settlements.jobTotal')} value={formatMoney(amountKrw + refundKrw)} />
-        {refundKrw > 0 && (
+      {jobCount > 0 && refundKrw > 0 && (
+        <Card>
+          <SummaryRow
+            label={t('settlements.jobTotal')}
+            value={formatMoney(amountKrw + refundKrw)}
+          />
           <SummaryRow label={t('settlements.refundTotal')} value={formatMoney(-refundKrw)} />
-        )}
-        <SummaryRow label={t('settlements.amount')} value={formatMoney(amountKrw)} isEmphasized />
-      </Card>
+          <SummaryRow label={t('settlements.amount')} value={formatMoney(amountKrw)} isEmphasized />
+        </Card>
+      )}
     </>
   );
 }

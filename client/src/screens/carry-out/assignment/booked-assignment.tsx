@@ -14,7 +14,14 @@ import { CustomerCard } from '../../../components/partners/customer-card';
 import { ReservationNumbers } from '../../../components/partners/reservation-numbers';
 import { StatusPanel } from '../../../components/status-panel';
 import { PhotoField } from '../../../components/photos/photo-field';
-import { Button, Notice, Screen, SubmitButton, TimelineSection } from '../../../components/ui';
+import {
+  Button,
+  Notice,
+  RecordHelpButton,
+  Screen,
+  SubmitButton,
+  TimelineSection,
+} from '../../../components/ui';
 import { getStatusStyle } from '../../../components/ui/status-styles';
 import { useCompleteAssignment, useStartAssignment } from '../../../hooks/use-carry-out-assignment';
 import { useDraftForm } from '../../../hooks/use-draft-form';
@@ -154,6 +161,7 @@ export function BookedAssignment({
           refundKrw={calculatePaidTotal(booking)}
         />
       )}
+      <RecordHelpButton recordId={assignment.id} />
     </Screen>
   );
 }

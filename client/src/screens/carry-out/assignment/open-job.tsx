@@ -13,7 +13,14 @@ import { ChatButton } from '../../../components/chat/chat-button';
 import { TimeWindowField } from '../../../components/partners/time-window-field';
 import { ConfirmButton } from '../../../components/confirm-button';
 import { StatusPanel } from '../../../components/status-panel';
-import { Button, FormTextField, Screen, Section, SubmitButton } from '../../../components/ui';
+import {
+  Button,
+  FormTextField,
+  RecordHelpButton,
+  Screen,
+  Section,
+  SubmitButton,
+} from '../../../components/ui';
 import {
   useOpenQuestionThread,
   useSaveQuote,
@@ -165,6 +172,7 @@ export function OpenJob({ job, onRefresh }: OpenJobProps): ReactNode {
         </Section>
       )}
       {quote && <WithdrawQuoteButton quoteId={quote.id} />}
+      <RecordHelpButton recordId={job.id} />
     </Screen>
   );
 }

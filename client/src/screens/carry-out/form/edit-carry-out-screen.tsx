@@ -21,6 +21,7 @@ import {
   REQUEST_STEP_NAMES,
   requestFormSchema,
   toRequestValues,
+  toSignedFloor,
 } from './request-form';
 
 function EditForm({ request }: { request: CarryOutDetail }): ReactNode {
@@ -40,7 +41,7 @@ function EditForm({ request }: { request: CarryOutDetail }): ReactNode {
   const saveRequest = createSubmitHandler(
     form,
     async ({ photos, isBasement, addressId, ...values }) => {
-      const floor = isBasement ? -values.floor : values.floor;
+      const floor = toSignedFloor(values.floor, isBasement);
       await submitWithPhotos(photos, (getPhotoIds) =>
         updateMutation.mutateAsync({ ...values, floor, photoIds: getPhotoIds(photos) }),
       );

@@ -19,6 +19,7 @@ import {
   REQUEST_STEP_FIELDS,
   REQUEST_STEP_NAMES,
   requestFormSchema,
+  toSignedFloor,
 } from './request-form';
 import { readSavedAccess, useSavedAccess } from './use-saved-access';
 
@@ -48,7 +49,7 @@ export function NewCarryOutScreen(): ReactNode {
   const submitRequest = createSubmitHandler(form, async ({ photos, isBasement, ...values }) => {
     const fields = {
       ...values,
-      floor: isBasement ? -values.floor : values.floor,
+      floor: toSignedFloor(values.floor, isBasement),
       sameDay: values.date === today,
     };
     const request = await submitWithPhotos(photos, (getPhotoIds) =>

@@ -63,6 +63,10 @@ export function toRequestValues(request: CarryOutDetail): RequestValues {
   };
 }
 
+export function toSignedFloor(floor: number, isBasement: boolean): number {
+  return isBasement ? -floor : floor;
+}
+
 export const REQUEST_STEP_NAMES = ['items', 'location', 'date'] as const;
 export const REQUEST_STEP_FIELDS = [
   ['items', 'photos'],

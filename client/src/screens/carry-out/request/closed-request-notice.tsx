@@ -2,7 +2,7 @@ import type { CarryOutDetail } from '@holgabun/contracts/carry-out/carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, IconCircle, Text } from '../../../components/ui';
+import { Button, Card, RowIcon, Text } from '../../../components/ui';
 import { getStatusStyle } from '../../../components/ui/status-styles';
 import { useOpenPrefilledForm } from '../../../hooks/use-open-prefilled-form';
 import { formatMoney } from '../../../localization/formatters';
@@ -25,7 +25,7 @@ export function ClosedRequestNotice({ request }: { request: CarryOutDetail }): R
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <IconCircle {...getStatusStyle(status)} />
+        <RowIcon {...getStatusStyle(status)} />
         <Text variant="heading" className="flex-1">
           {t(
             status === 'expired'

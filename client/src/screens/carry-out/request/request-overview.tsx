@@ -6,7 +6,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoThumbnail } from '../../../components/photos/photo-thumbnail';
-import { Button, Card, Icon, StatusChip, Text, Timeline } from '../../../components/ui';
+import {
+  Button,
+  Card,
+  Icon,
+  RecordHelpButton,
+  StatusChip,
+  Text,
+  Timeline,
+} from '../../../components/ui';
 import { useIsLargeText } from '../../../hooks/use-is-large-text';
 import { formatDate } from '../../../localization/formatters';
 import { WorkSummary } from '../work-summary';
@@ -64,6 +72,7 @@ export function RequestOverview({ request }: { request: CarryOutDetail }): React
             />
           </Card>
           <CancelActions request={request} />
+          <RecordHelpButton recordId={request.id} />
         </>
       )}
     </>
