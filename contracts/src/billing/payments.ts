@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createIntegerSchema, idSchema, instantSchema } from '../common/fields.ts';
+import {
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  reasonSchema,
+} from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
 import type { RecordType } from '../common/records.ts';
 import type { StatusTransitions } from '../common/status-history.ts';
@@ -88,19 +94,29 @@ export const refundSchema = z.object({
   amountKrw: z.int(),
   cause: z.enum(REFUND_CAUSES),
   status: z.enum(REFUND_STATUSES),
-  /** A pending refund with a failed attempt is stuck. */
+  /** Counts rejections and unknown results. */
   failedAttemptCount: z.int(),
   lastAttemptAt: instantSchema.nullable(),
+  /** The gateway rejected the latest attempt, so an operator can record a bank transfer. */
+  isRejected: z.boolean(),
+  /** The bank's transaction number, for a refund that was paid outside the gateway. */
+  transferRef: z.string().nullable(),
   createdAt: instantSchema,
 });
 export type Refund = z.infer<typeof refundSchema>;
+
+export const refundTransferSchema = z.object({
+  transferRef: createTextSchema({ min: 1, max: 100 }),
+  reason: reasonSchema,
+});
+export type RefundTransfer = z.infer<typeof refundTransferSchema>;
 
 export const operatorRefundQuerySchema = pageQuerySchema.extend({
   status: z.enum(REFUND_STATUSES).optional(),
 });
 export type OperatorRefundQuery = z.infer<typeof operatorRefundQuerySchema>;
 
-/** Money that the gateway has moved. */
+/** Money that has moved. */
 export const transactionSchema = z.object({
   type: z.enum(['charge', 'refund']),
   amountKrw: z.int(),

@@ -4,8 +4,10 @@ import {
   operatorRefundQuerySchema,
   type Refund,
   refundSchema,
+  type RefundTransfer,
+  refundTransferSchema,
 } from '@holgabun/contracts/billing/payments';
-import { Get, Post, Query } from '@nestjs/common';
+import { Body, Get, Post, Query } from '@nestjs/common';
 import {
   IdParam,
   Operation,
@@ -35,5 +37,17 @@ export class OperatorRefundsController {
   @Operation('Retry a refund', refundSchema)
   retryRefund(@OperatorId() operatorId: string, @IdParam() id: string): Promise<Refund> {
     return this.refunds.retryRefund(operatorId, id);
+  }
+
+  @Post(':id/transfer')
+  @Idempotent()
+  @RequiresPermission('manage_payouts')
+  @Operation('Record the bank transfer of a refund that the gateway rejects', refundSchema)
+  recordRefundTransfer(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: refundTransferSchema }) transfer: RefundTransfer,
+  ): Promise<Refund> {
+    return this.refunds.recordTransfer(operatorId, id, transfer);
   }
 }

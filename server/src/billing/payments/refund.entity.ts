@@ -28,7 +28,10 @@ export class RefundEntity {
   @Column('uuid') idempotencyKey: string;
   @Column('integer', { default: 0 }) failedAttemptCount: number;
   @Column('timestamptz', { nullable: true }) lastAttemptAt: Date | null;
-  /** When the server received the gateway's confirmation. It is never backdated. */
+  /** The gateway rejected every earlier key, and has not been sent `idempotencyKey`. */
+  @Column('boolean', { default: false }) isRejected: boolean;
+  @Column('text', { nullable: true }) transferRef: string | null;
+  /** When the gateway's confirmation or the record of a transfer arrived. It is never backdated. */
   @Column('timestamptz', { nullable: true }) refundedAt: Date | null;
   @Column('timestamptz') createdAt: Date;
 }

@@ -5,6 +5,7 @@ import {
   RECORD_TYPES_BY_PAYABLE_TYPE,
   type Refund,
   type RefundCause,
+  type RefundTransfer,
 } from '@holgabun/contracts/billing/payments';
 import { Injectable, Logger } from '@nestjs/common';
 import { DataSource, type EntityManager, Not } from 'typeorm';
@@ -18,6 +19,7 @@ import { JobsService, type QueuedJob } from '../../platform/queue/jobs.service.t
 import { NotificationsService } from '../../messaging/notifications/notifications.service.ts';
 import {
   StatusHistoryService,
+  type StatusUpdate,
   SYSTEM_ACTOR,
 } from '../../platform/status-history/status-history.service.ts';
 import { StatementEntriesService } from '../statements/statement-entries.service.ts';
@@ -44,6 +46,13 @@ export interface NewRecordRefund {
   recordId: string;
   cause: RefundCause;
   amountKrw: number;
+}
+
+interface LockedRefund {
+  refund: RefundEntity;
+  payment: PaymentEntity;
+  /** False when the order or request was deleted. */
+  hasPayable: boolean;
 }
 
 function getRefundableKrw(payment: PaymentEntity): number {
@@ -128,9 +137,12 @@ export class RefundsService {
     if (!refund) {
       return 'refunded';
     }
+    if (refund.isRejected && !(await this.clearRejection(refund))) {
+      return 'failed';
+    }
     const outcome = refund.amountKrw === 0 ? 'refunded' : await this.callGateway(refund);
     if (outcome === 'refunded') {
-      await this.dataSource.transaction((manager) => this.completeRefund(manager, refund));
+      await this.recordConfirmation(refund);
     } else {
       await this.recordFailedAttempt(refund, outcome);
     }
@@ -150,6 +162,40 @@ export class RefundsService {
     });
     await this.sendRefund(id);
     return toRefund(await manager.findOneByOrFail(RefundEntity, { id }));
+  }
+
+  /** Completes a refund that was paid by bank transfer, unless the gateway may also pay it. */
+  recordTransfer(
+    operatorId: string,
+    id: string,
+    { transferRef, reason }: RefundTransfer,
+  ): Promise<Refund> {
+    return this.dataSource.transaction(async (manager) => {
+      const unlockedRefund = await manager.findOneBy(RefundEntity, { id });
+      if (!unlockedRefund) {
+        throw new NotFoundError('refund', id);
+      }
+      const lockedRefund = await this.lockRefund(manager, unlockedRefund);
+      const { refund } = lockedRefund;
+      if (!refund.isRejected) {
+        throw new InvalidStatusError(
+          `refund ${id} is complete, or the result of its latest gateway attempt is unknown`,
+        );
+      }
+      await this.completeRefund(manager, lockedRefund, {
+        actor: { type: 'operator', id: operatorId },
+        reason,
+        fields: { transferRef },
+      });
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action: 'settle',
+        targetType: 'refund',
+        targetId: id,
+        details: { amountKrw: refund.amountKrw, transferRef },
+      });
+      return toRefund(refund);
+    });
   }
 
   async listRefunds({ cursor, limit, ...filters }: OperatorRefundQuery): Promise<Page<Refund>> {
@@ -181,6 +227,19 @@ export class RefundsService {
     await this.jobs.enqueueJob(manager, SEND_REFUND_JOB, { refundId: id });
   }
 
+  /**
+   * Blocks `recordTransfer` before the new key reaches the gateway. Returns false if a transfer or
+   * another attempt's result was recorded since `idempotencyKey` was read.
+   */
+  private async clearRejection({ id, idempotencyKey }: RefundEntity): Promise<boolean> {
+    const { affected } = await this.dataSource.manager.update(
+      RefundEntity,
+      { id, status: 'pending', idempotencyKey },
+      { isRejected: false },
+    );
+    return affected === 1;
+  }
+
   private async callGateway(refund: RefundEntity): Promise<RefundOutcome | null> {
     const { id, idempotencyKey, paymentId, amountKrw } = refund;
     try {
@@ -201,38 +260,56 @@ export class RefundsService {
       { id, status: 'pending', idempotencyKey },
       {
         idempotencyKey: outcome === 'failed' ? randomUUID() : idempotencyKey,
+        isRejected: outcome === 'failed',
         failedAttemptCount: failedAttemptCount + 1,
         lastAttemptAt: this.clock.now(),
       },
     );
   }
 
-  private async completeRefund(
+  private recordConfirmation(refund: RefundEntity): Promise<void> {
+    return this.dataSource.transaction(async (manager) => {
+      const lockedRefund = await this.lockRefund(manager, refund);
+      // Of several concurrent attempts, only the first takes effect.
+      if (lockedRefund.refund.status === 'pending') {
+        await this.completeRefund(manager, lockedRefund, {
+          actor: SYSTEM_ACTOR,
+          fields: { lastAttemptAt: this.clock.now() },
+        });
+      }
+    });
+  }
+
+  private async lockRefund(
     manager: EntityManager,
     { id, paymentId, payableType, orderRef }: RefundEntity,
-  ): Promise<void> {
-    const handler = this.payables.getHandler(payableType);
-    const payable = await handler.lockPayable(manager, orderRef);
+  ): Promise<LockedRefund> {
+    const payable = await this.payables.getHandler(payableType).lockPayable(manager, orderRef);
     const payment = await lockRecord(manager, PaymentEntity, { id: paymentId }, 'payment');
     const refund = await lockRecord(manager, RefundEntity, { id }, 'refund');
-    // Of several concurrent attempts, only the first takes effect.
-    if (refund.status !== 'pending') {
-      return;
-    }
+    return { refund, payment, hasPayable: payable !== null };
+  }
+
+  private async completeRefund(
+    manager: EntityManager,
+    { refund, payment, hasPayable }: LockedRefund,
+    { actor, reason, fields }: Omit<StatusUpdate<RefundEntity>, 'status'>,
+  ): Promise<void> {
     const now = this.clock.now();
-    const change = { status: 'refunded', actor: SYSTEM_ACTOR } as const;
+    const change = { status: 'refunded', actor } as const;
     await this.statusHistory.changeStatus(manager, REFUND_LIFECYCLE, [refund], {
       ...change,
-      fields: { lastAttemptAt: now, refundedAt: now },
+      reason,
+      fields: { ...fields, isRejected: false, refundedAt: now },
     });
     const refundedKrw = payment.refundedKrw + refund.amountKrw;
-    await manager.update(PaymentEntity, paymentId, { refundedKrw });
+    await manager.update(PaymentEntity, payment.id, { refundedKrw });
     if (payment.status === 'paid' && refundedKrw === payment.amountKrw) {
       await this.statusHistory.changeStatus(manager, PAYMENT_LIFECYCLE, [payment], change);
     }
     if (refund.districtCode) {
       await this.statementEntries.addEntry(manager, {
-        id,
+        id: refund.id,
         orderId: refund.recordId,
         type: refund.cause === 'amendment' ? 'reduction' : 'cancellation',
         amountKrw: -refund.amountKrw,
@@ -240,8 +317,8 @@ export class RefundsService {
       });
     }
 
-    if (payable && refund.cause !== 'unmatched_payment') {
-      await handler.completeRefund(manager, toRefund(refund));
+    if (hasPayable && refund.cause !== 'unmatched_payment') {
+      await this.payables.getHandler(refund.payableType).completeRefund(manager, toRefund(refund));
     } else if (payment.userId && refund.amountKrw > 0) {
       await this.notifyPayer(manager, payment.userId, refund);
     }

@@ -1,6 +1,7 @@
 import { vi } from 'vitest';
 import { signMessage } from '../../../src/platform/crypto/signatures.ts';
 import { RefundEntity } from '../../../src/billing/payments/refund.entity.ts';
+import { RefundsService } from '../../../src/billing/payments/refunds.service.ts';
 import { createResident, signInOperator } from '../../support/accounts.ts';
 import { getSuccessBody } from '../../support/api-client.ts';
 import {
@@ -45,6 +46,13 @@ async function createRefund(testContext) {
   const { resident, order } = await createPaidFixture(testContext);
   await getSuccessBody(resident.apiClient.post(`/orders/${order.id}/cancel`));
   return testContext.dataSource.manager.findOneByOrFail(RefundEntity, { orderRef: order.id });
+}
+
+async function createRejectedRefund(testContext) {
+  const refund = await createRefund(testContext);
+  vi.spyOn(testContext.paymentGateway, 'refundCharge').mockResolvedValueOnce('failed');
+  await testContext.application.get(RefundsService).sendRefund(refund.id);
+  return refund;
 }
 
 function buildImportRequest({ reservationNo }) {
@@ -141,5 +149,11 @@ export const ORDER_CASES = [
   ...defineCases(OPERATOR, createRefund, {
     'GET /operator/refunds': () => ({}),
     'POST /operator/refunds/:id/retry': ({ id }) => ({ id }),
+  }),
+  ...defineCases(OPERATOR, createRejectedRefund, {
+    'POST /operator/refunds/:id/transfer': ({ id }) => ({
+      id,
+      body: { transferRef: '20270107-0042', reason: '해지된 카드' },
+    }),
   }),
 ];
