@@ -34,6 +34,8 @@ export function toRefund(refund: RefundEntity): Refund {
     status: refund.status,
     failedAttemptCount: refund.failedAttemptCount,
     lastAttemptAt: refund.lastAttemptAt?.toISOString() ?? null,
+    isRejected: refund.isRejected,
+    transferRef: refund.transferRef,
     createdAt: refund.createdAt.toISOString(),
   };
 }
