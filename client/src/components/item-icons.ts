@@ -58,8 +58,12 @@ export function findNounIcon(koreanName: string): IconName | undefined {
   return NOUN_ICONS.find(({ noun }) => name.endsWith(noun))?.icon;
 }
 
-/** `category` is the district's, for a row of its fee table. */
+/** A district's name can go on after its noun, as in 가방류. `category` is also the district's. */
 export function getItemIcon(koreanName: string, category = ''): IconName {
-  const categoryIcon = CATEGORY_ICONS.find(([word]) => category.includes(word))?.[1];
-  return findNounIcon(koreanName) ?? categoryIcon ?? 'package-variant-closed';
+  return (
+    findNounIcon(koreanName) ??
+    NOUN_ICONS.find(({ noun }) => koreanName.includes(noun))?.icon ??
+    CATEGORY_ICONS.find(([word]) => category.includes(word))?.[1] ??
+    'package-variant-closed'
+  );
 }

@@ -7,14 +7,17 @@ import { useDistrictProfile } from '../../hooks/use-districts';
 import { usePhoneCall } from '../../hooks/use-phone-call';
 import { formatDistrict } from '../../localization/area-names';
 import { showErrorToast } from '../../services/feedback';
-import { ListGroup, ListRow, QueryBoundary } from '../ui';
+import { ListGroup, ListRow, QueryBoundary, Section } from '../ui';
 
 interface DistrictContactProps {
   address: AddressSnapshot;
+  /** A section heading, which is omitted together with the rows. */
+  title?: string;
 }
 
 function ContactRows({
   address,
+  title,
   profile,
 }: DistrictContactProps & { profile: DistrictProfile }): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +34,7 @@ function ContactRows({
     );
   }
 
-  return (
+  const rows = (
     <ListGroup>
       {departmentPhone !== '' && (
         <ListRow
@@ -54,14 +57,15 @@ function ContactRows({
       )}
     </ListGroup>
   );
+  return title ? <Section title={title}>{rows}</Section> : rows;
 }
 
 /** The phone number, web address and notice of a district. Renders nothing if it has none. */
-export function DistrictContact({ address }: DistrictContactProps): ReactNode {
+export function DistrictContact({ address, title }: DistrictContactProps): ReactNode {
   const profileQuery = useDistrictProfile(address.districtCode);
   return (
     <QueryBoundary query={profileQuery} isInline>
-      {(profile) => <ContactRows address={address} profile={profile} />}
+      {(profile) => <ContactRows address={address} title={title} profile={profile} />}
     </QueryBoundary>
   );
 }

@@ -63,6 +63,8 @@ export const plans = {
     unlisted: '수수료표에 이 이름이 없어요. 가장 비슷한 품목을 골라 주세요.',
     related: '비슷한 품목',
     split: '{{count}}개의 규격이 서로 달라요',
+    onePiece: '{{name}} 1개 기준',
+    pieceFee: '개당 수수료',
     search: '수수료표에서 찾기',
     skip: '신고필증 없이 진행하기',
   },

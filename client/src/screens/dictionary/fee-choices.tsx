@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Notice, PressableArea, Text } from '../../components/ui';
-import { getLanguage } from '../../localization/i18n';
 import { formatFee } from '../fee-picker/fee-text';
+import { formatItemLabel, formatLocalItemLabel } from '../orders/order-text';
 
 const COLLAPSED_ROW_COUNT = 4;
 
@@ -12,19 +12,10 @@ interface ChoiceProps {
   onChoose: (feeItem: FeeItem) => unknown;
 }
 
-/** A part that has no translation stays in Korean, so that no size is lost. */
-function formatEnglishLabel(feeItem: FeeItem): string {
-  return [feeItem.englishName ?? feeItem.itemName, feeItem.englishSizeLabel ?? feeItem.sizeLabel]
-    .filter(Boolean)
-    .join(' · ');
-}
-
 function FeeChoice({ feeItem, onChoose }: ChoiceProps & { feeItem: FeeItem }): ReactNode {
   const { t } = useTranslation();
-  const officialLabel = `${feeItem.itemName} ${feeItem.sizeLabel}`.trim();
-  const isTranslated =
-    getLanguage() === 'en' && Boolean(feeItem.englishName ?? feeItem.englishSizeLabel);
-  const label = isTranslated ? formatEnglishLabel(feeItem) : officialLabel;
+  const officialLabel = formatItemLabel(feeItem);
+  const label = formatLocalItemLabel(feeItem);
   const amount = formatFee(feeItem.feeKrw);
   const fee = feeItem.isSurcharge ? t('dictionary.options.sticker.surcharge', { amount }) : amount;
 
@@ -39,7 +30,7 @@ function FeeChoice({ feeItem, onChoose }: ChoiceProps & { feeItem: FeeItem }): R
           <Text variant="label" weight="regular">
             {label}
           </Text>
-          {isTranslated && (
+          {label !== officialLabel && (
             <Text variant="caption" color="muted" accessibilityLanguage="ko">
               {officialLabel}
             </Text>

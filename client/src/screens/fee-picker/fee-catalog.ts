@@ -15,6 +15,8 @@ const COMMON_ITEM_NAMES = [
   '책장',
 ];
 const CATCH_ALL_CATEGORY_PATTERN = /^기타/;
+// The parts of 일반책상*유리별도 and 소파(너비80cm이하) that name no special kind.
+const ORDINARY_NAME_AFFIX_PATTERN = /^일반\s*|\s*\([^()]*\)|\*.*/g;
 
 /** The ways to browse one district's fee table. */
 export interface FeeCatalog {
@@ -62,9 +64,22 @@ export function searchByTitle({ searchItems }: FeeCatalog, title: string): FeeIt
   return matches.length > 0 ? matches : [...new Set(words.flatMap(searchItems))];
 }
 
+/** Special kinds share the aliases of `name`, so a recliner would otherwise precede the sofa. */
+function orderOrdinaryFirst(items: FeeItem[], name: string): FeeItem[] {
+  const ordinaryItems = items.filter(
+    ({ itemName, englishName }) =>
+      itemName.replace(ORDINARY_NAME_AFFIX_PATTERN, '') === name ||
+      englishName?.toLowerCase() === name.toLowerCase(),
+  );
+  return [...new Set([...ordinaryItems, ...items])];
+}
+
 export function createFeeCatalog(items: FeeItem[]): FeeCatalog {
   const commonItems = COMMON_ITEM_NAMES.flatMap((name) =>
-    items.filter((item) => item.itemName === name || item.aliases.includes(name)),
+    orderOrdinaryFirst(
+      items.filter((item) => item.itemName === name || item.aliases.includes(name)),
+      name,
+    ),
   );
   // Built at the first keystroke, so that the screen opens without waiting for it.
   let searchIndex: SearchIndex<FeeItem> | undefined;
@@ -73,7 +88,7 @@ export function createFeeCatalog(items: FeeItem[]): FeeCatalog {
     categories: listCategories(items),
     searchItems(query) {
       searchIndex ??= createSearchIndex(items);
-      return searchIndex.findItems(query);
+      return orderOrdinaryFirst(searchIndex.findItems(query), query);
     },
   };
 }

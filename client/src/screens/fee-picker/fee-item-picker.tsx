@@ -33,6 +33,7 @@ interface FeeItemPickerProps {
   /** Scrolls with the list, and is hidden during a search. */
   header?: ReactNode;
   initialQuery?: string;
+  initialTab?: 'cart' | 'common';
 }
 
 /** Searches and browses a fee table. It scrolls by itself, so its screen must not. */
@@ -45,6 +46,7 @@ export function FeeItemPicker({
   placeholder,
   header,
   initialQuery = '',
+  initialTab = 'common',
 }: FeeItemPickerProps): ReactNode {
   const { t } = useTranslation();
   const listRef = useRef<FlatList<FeeItem>>(null);
@@ -60,7 +62,7 @@ export function FeeItemPicker({
     visibleItems,
     isMatching,
     isApplianceQuery,
-  } = useFeeFilter({ feeItems, lines, initialQuery });
+  } = useFeeFilter({ feeItems, lines, initialQuery, initialTab });
   const linesById = new Map(lines.map((line) => [line.feeItemId, line]));
   const pickedItems = feeItems.filter((item) => linesById.has(item.id));
   const headingKeys = visibleItems.map(getHeadingKey);

@@ -16,6 +16,7 @@ import {
   RowIcon,
   Text,
 } from '../../components/ui';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { formatLocalItemLabel, getTranslatedName } from '../orders/order-text';
 import { formatFee, getSizeTexts } from './fee-text';
 import { findSizeHelp, type SizeHelp } from './size-help';
@@ -93,10 +94,15 @@ function SizeRow({ item, qty, measuredText, lacksBase, onChangeLine }: SizeRowPr
     item.hasSeveralFees && t('orders.form.severalFees'),
     item.sizeRate && qty > 0 && !measuredText && !item.isSurcharge && t('fees.rateNote'),
   ].find((text) => typeof text === 'string');
-  const rowClass = 'mx-4 min-h-[68px] flex-row items-center gap-3 border-t border-border py-2';
+  // Beside the stepper, large text would break the fee across lines.
+  const isStacked = useIsLargeText() && qty > 0 && !measuredText;
+  const rowClass = clsx(
+    'mx-4 min-h-[68px] gap-3 border-t border-border py-2',
+    !isStacked && 'flex-row items-center',
+  );
 
   const description = (
-    <View className="flex-1">
+    <View className={clsx(!isStacked && 'flex-1')}>
       <Text variant="label" weight="regular">
         {size}
       </Text>

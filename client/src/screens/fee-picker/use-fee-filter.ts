@@ -20,6 +20,7 @@ interface FeeFilterOptions {
   feeItems: FeeItem[];
   lines: readonly PickedLine[];
   initialQuery: string;
+  initialTab: 'cart' | 'common';
 }
 
 interface FeeFilter {
@@ -35,13 +36,16 @@ interface FeeFilter {
   isApplianceQuery: boolean;
 }
 
-export function useFeeFilter({ feeItems, lines, initialQuery }: FeeFilterOptions): FeeFilter {
+export function useFeeFilter({
+  feeItems,
+  lines,
+  initialQuery,
+  initialTab,
+}: FeeFilterOptions): FeeFilter {
   const { t } = useTranslation();
   const [prefilledQuery, setPrefilledQuery] = useState<string | undefined>(initialQuery);
   const [query, setQuery] = useState(initialQuery);
-  const [chosenTabValue, setTabValue] = useState(
-    lines.length > 0 && !initialQuery ? 'cart' : 'common',
-  );
+  const [chosenTabValue, setTabValue] = useState<string>(initialTab);
   const catalog = useMemo(() => createFeeCatalog(feeItems), [feeItems]);
   const searchText = useDeferredValue([...query.trim()].slice(0, MAX_SEARCH_QUERY_LENGTH).join(''));
   const match = useDictionaryMatch(feeItems[0]?.districtCode, searchText);

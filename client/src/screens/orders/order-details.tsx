@@ -207,9 +207,7 @@ export function OrderDetails({ order }: OrderProps): ReactNode {
       {!failure && <OrderActions order={order} />}
       {order.transactions.length > 0 && <PaymentsSection order={order} />}
       {reservationNo !== null && (
-        <Section title={t('orders.districtContact')}>
-          <DistrictContact address={order.address} />
-        </Section>
+        <DistrictContact address={order.address} title={t('orders.districtContact')} />
       )}
     </>
   );

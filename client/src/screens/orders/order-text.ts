@@ -22,6 +22,8 @@ const CATEGORY_PATTERNS = [
   ['other', /^기타류?$/],
 ] as const;
 
+const SIZE_IN_NAME_PATTERN = /\(([^()\d]*\d[^()]*)\)$/;
+
 interface NamedItem {
   itemName: string;
   sizeLabel: string;
@@ -49,9 +51,17 @@ export function formatItemLabel({ itemName, sizeLabel }: NamedItem): string {
   return `${itemName} ${sizeLabel}`.trim();
 }
 
-/** Returns the dictionary's English name while the app is in English. */
-export function getTranslatedName({ englishName }: NamedItem): string | undefined {
-  return getLanguage() === 'en' && englishName ? englishName : undefined;
+/**
+ * Returns the dictionary's English name while the app is in English. A size that is part of
+ * `itemName`, as in 소파(너비80cm이하), decides the fee, so its translation is appended.
+ */
+export function getTranslatedName({ itemName, englishName }: NamedItem): string | undefined {
+  if (getLanguage() !== 'en' || !englishName) {
+    return undefined;
+  }
+  const sizeLabel = SIZE_IN_NAME_PATTERN.exec(itemName)?.[1];
+  const size = sizeLabel && translateSizeLabel(sizeLabel);
+  return size ? `${englishName} (${size})` : englishName;
 }
 
 export function getTranslatedSize({ sizeLabel }: NamedItem): string | undefined {

@@ -16,7 +16,7 @@ export function PaymentsSection({ order }: { order: OrderDetail }): ReactNode {
           <View key={index} accessible>
             <View className="flex-row flex-wrap justify-between gap-x-3">
               <Text variant="label">{t(`orders.payments.${type}`)}</Text>
-              <Text variant="label">{`${type === 'refund' ? '−' : ''}${formatMoney(amountKrw)}`}</Text>
+              <Text variant="label">{formatMoney(type === 'refund' ? -amountKrw : amountKrw)}</Text>
             </View>
             <Text variant="caption" color="muted">
               {formatDateTime(occurredAt)}

@@ -29,8 +29,10 @@ function RequestSheet({ planId, onClose }: { planId: string; onClose: () => void
   );
   return (
     <Sheet isVisible title={t('plans.carryOut.action')} onClose={onClose} footer={footer}>
-      <Text color="muted">{t('plans.carryOut.hint')}</Text>
       <AccessFields value={access} onChange={setAccess} />
+      <Text variant="caption" color="muted">
+        {t('plans.carryOut.hint')}
+      </Text>
     </Sheet>
   );
 }

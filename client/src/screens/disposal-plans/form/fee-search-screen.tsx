@@ -1,15 +1,17 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
 import { findSurchargeWithoutBase, type LineAmount } from '@holgabun/contracts/catalog/fee-lines';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
+import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen } from '../../../components/ui';
+import { Button, Screen, SummaryRow } from '../../../components/ui';
 import { useFeeItems } from '../../../hooks/use-fee-items';
 import { FeeItemPicker } from '../../fee-picker/fee-item-picker';
+import { formatFee } from '../../fee-picker/fee-text';
 import type { AssistedLine } from '../../fee-picker/size-assistant-sheet';
 
 interface FeeSearchScreenProps {
-  itemName: string;
+  title: string;
   address: AddressSnapshot;
   onSelect: (lines: AssistedLine[]) => void;
   onBack: () => void;
@@ -17,7 +19,7 @@ interface FeeSearchScreenProps {
 
 /** Picks the sticker of one piece from the district's whole table. */
 export function FeeSearchScreen({
-  itemName,
+  title,
   address,
   onSelect,
   onBack,
@@ -41,19 +43,22 @@ export function FeeSearchScreen({
     return lines.length === 0 ? t('orders.form.needsItem') : undefined;
   }
 
+  const feeKrw = calculateOrderTotal(lines.map(({ row, qty }) => ({ feeKrw: row.feeKrw, qty })));
+  const footer = (
+    <>
+      {lines.length > 0 && (
+        <SummaryRow label={t('plans.size.pieceFee')} value={formatFee(feeKrw)} isEmphasized />
+      )}
+      <Button
+        label={t('common.done')}
+        disabledReason={findDisabledReason()}
+        onPress={() => onSelect(lines)}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      title={itemName}
-      onBack={onBack}
-      isScrollable={false}
-      footer={
-        <Button
-          label={t('common.done')}
-          disabledReason={findDisabledReason()}
-          onPress={() => onSelect(lines)}
-        />
-      }
-    >
+    <Screen title={title} onBack={onBack} isScrollable={false} footer={footer}>
       <FeeItemPicker
         address={address}
         feeItems={feeQuery.data}

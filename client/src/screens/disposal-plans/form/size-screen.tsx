@@ -52,7 +52,7 @@ export function SizeScreen(props: SizeScreenProps): ReactNode {
   if (isSearching) {
     return (
       <FeeSearchScreen
-        itemName={name}
+        title={item.qty > 1 ? t('plans.size.onePiece', { name }) : name}
         address={address}
         onSelect={onSelect}
         onBack={() => setIsSearching(false)}

@@ -62,6 +62,7 @@ export function ItemsStep({
       onChangeLine={changeLine}
       onRefresh={pendingQuery.refetch}
       initialQuery={initialQuery}
+      initialTab={lines.length > 0 ? 'cart' : 'common'}
       placeholder={<QueryBoundary<unknown> query={pendingQuery}>{renderPlaceholder}</QueryBoundary>}
       header={
         <>
