@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorMessage, hasErrorCode, isAccessError } from '../../api/api-error';
+import { useIsLargeText } from '../../hooks/use-is-large-text';
 import { goBack } from '../../utils/navigation';
 import { Button } from './button';
 import { Illustration, type IllustrationName } from './illustration';
@@ -23,9 +24,11 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactNode {
+  // With large text the illustration would push the action off the screen.
+  const isLargeText = useIsLargeText();
   return (
     <View className="grow items-center justify-center gap-2 px-2 py-8">
-      <Illustration name={illustration} />
+      {!isLargeText && <Illustration name={illustration} />}
       <Text variant="heading" accessibilityRole="header" className="pt-3 text-center">
         {title}
       </Text>

@@ -67,7 +67,9 @@ export function AreaList({
           )}
         </View>
       }
-      ListEmptyComponent={<Text color="muted">{t('addresses.area.noMatch')}</Text>}
+      ListEmptyComponent={
+        options.length > 0 ? <Text color="muted">{t('addresses.area.noMatch')}</Text> : null
+      }
     />
   );
 }

@@ -4,6 +4,7 @@ import { usePayment } from '../../../hooks/use-payment';
 import { useScreenRouter } from '../../../hooks/use-screen-router';
 import { playSuccessHaptic } from '../../../services/feedback';
 import { getRecordHref } from '../../../utils/record-links';
+import { useHasUnpaidAttempt } from '../../orders/use-has-unpaid-attempt';
 import { PlanView } from '../detail/plan-screen';
 import { PlanFormSteps } from './plan-form-steps';
 
@@ -11,17 +12,11 @@ import { PlanFormSteps } from './plan-form-steps';
 export function NewPlanScreen(): ReactNode {
   const screenRouter = useScreenRouter();
   const [planId, setPlanId] = useState<string>();
-  const [isFormClosed, setIsFormClosed] = useState(false);
   const payment = usePayment({
     recordType: 'disposal_plan',
     onPaid: () => planId && openPlan(planId),
   });
-
-  const isUnpaid =
-    payment.phase === 'pending' || payment.phase === 'failed' || payment.requestError !== null;
-  if (isUnpaid && !isFormClosed) {
-    setIsFormClosed(true);
-  }
+  const hasUnpaidAttempt = useHasUnpaidAttempt(payment);
 
   function openPlan(id: string): void {
     playSuccessHaptic();
@@ -37,7 +32,7 @@ export function NewPlanScreen(): ReactNode {
     }
   }
 
-  return planId && isFormClosed ? (
+  return planId && hasUnpaidAttempt ? (
     <PlanView id={planId} payment={payment} />
   ) : (
     <PlanFormSteps payment={payment} onCreated={startPlan} />

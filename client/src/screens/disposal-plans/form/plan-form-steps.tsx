@@ -92,7 +92,7 @@ export function PlanFormSteps({ payment, onCreated }: PlanFormStepsProps): React
     return (
       <>
         <FormError control={form.control} />
-        {plan && <PlanTotals plan={plan} />}
+        {plan?.hasStickers && <PlanTotals plan={plan} />}
         {isListStep && count > 0 && (
           <SummaryRow label={t('plans.list.listed')} value={t('plans.pieceCount', { count })} />
         )}

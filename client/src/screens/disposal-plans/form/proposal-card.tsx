@@ -131,7 +131,7 @@ export function ProposalCard({
             label={t('plans.proposal.openDictionary')}
             variant="secondary"
             size="small"
-            className="grow pb-2"
+            className="w-full pb-2"
             onPress={() => router.push(getRecordHref('dictionary_entry', item.entryId))}
           />
         )}

@@ -1,6 +1,7 @@
 import type { Order } from '@holgabun/contracts/orders/orders';
 import { type ReactNode, useState } from 'react';
 import { OrderView } from '../order-screen';
+import { useHasUnpaidAttempt } from '../use-has-unpaid-attempt';
 import { useOrderPayment } from '../use-order-payment';
 import { OrderFormSteps } from './order-form-steps';
 
@@ -8,20 +9,14 @@ import { OrderFormSteps } from './order-form-steps';
 export function NewOrderScreen(): ReactNode {
   const payment = useOrderPayment();
   const [orderId, setOrderId] = useState<string>();
-  const [isFormClosed, setIsFormClosed] = useState(false);
-
-  const isUnpaid =
-    payment.phase === 'pending' || payment.phase === 'failed' || payment.requestError !== null;
-  if (isUnpaid && !isFormClosed) {
-    setIsFormClosed(true);
-  }
+  const hasUnpaidAttempt = useHasUnpaidAttempt(payment);
 
   function payOrder(order: Order): void {
     setOrderId(order.id);
     payment.startPayment({ orderRef: order.id, amountKrw: order.totalKrw });
   }
 
-  return orderId && isFormClosed ? (
+  return orderId && hasUnpaidAttempt ? (
     <OrderView id={orderId} payment={payment} />
   ) : (
     <OrderFormSteps payment={payment} onCreated={payOrder} />
