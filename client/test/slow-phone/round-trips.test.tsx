@@ -20,6 +20,8 @@ import { createAllRecords } from './fixtures';
 
 /** Needs a signed-out app, a link's parameters, or a settlement, which takes three days. */
 const SKIPPED_FILE_PATTERN = /^\(auth\)|^\+|_layout|^report|settlements.\[id]/;
+// An approved partner is redirected from the application form.
+const PARTNER_ROUTE_PATTERN = /^\/partner(\/(?!apply)|$)/;
 
 const ROUTES = readdirSync(path.resolve(__dirname, '../../src/app'), { recursive: true })
   .map(String)
@@ -49,7 +51,7 @@ beforeAll(async () => {
 });
 
 /** Opens `route` by a link with an empty query cache, and serves one round trip. */
-async function openRoute(route: string, isPartner = /^\/partner(\/|$)/.test(route)) {
+async function openRoute(route: string, isPartner = PARTNER_ROUTE_PATTERN.test(route)) {
   const account = isPartner ? fixture.partner : fixture.resident;
   const addresses = isPartner ? [] : [fixture.resident.address];
   await AsyncStorage.setItem(getAddressBookKey(account.user.id), JSON.stringify(addresses));
