@@ -4,8 +4,9 @@ import type {
   OperatorRefundQuery,
   Payment,
   Refund,
+  RefundTransfer,
 } from '@holgabun/contracts/billing/payments';
-import { getJson, postJson } from './http-client';
+import { getJson, postIdempotentJson, postJson } from './http-client';
 
 export function listPayments(query: OperatorPaymentQuery): Promise<Page<Payment>> {
   return getJson('/payments', query);
@@ -17,4 +18,12 @@ export function listRefunds(query: OperatorRefundQuery): Promise<Page<Refund>> {
 
 export function retryRefund(id: string): Promise<Refund> {
   return postJson(`/refunds/${id}/retry`);
+}
+
+export function recordRefundTransfer(
+  id: string,
+  request: RefundTransfer,
+  idempotencyKey: string,
+): Promise<Refund> {
+  return postIdempotentJson(`/refunds/${id}/transfer`, request, idempotencyKey);
 }

@@ -35,4 +35,13 @@ export const refunds: typeof korean.refunds = {
     unmatched_payment: 'Late or duplicate payment',
     ...labels.claimTypes,
   },
+  transferRef: 'Transaction number',
+  transferred: 'Bank transfer {{transferRef}}',
+  transfer: {
+    label: 'Record bank transfer',
+    title: 'Did you transfer ₩{{amountKrw, number}}?',
+    description:
+      'Only after the gateway confirms that it will never make this refund. Recording stops the retries and cannot be undone.',
+    success: 'The bank transfer was recorded.',
+  },
 };

@@ -34,4 +34,13 @@ export const refunds = {
     unmatched_payment: '만료되거나 중복된 결제',
     ...labels.claimTypes,
   },
+  transferRef: '거래 번호',
+  transferred: '계좌 이체 {{transferRef}}',
+  transfer: {
+    label: '계좌 이체 기록',
+    title: '{{amountKrw, number}}원을 계좌로 보냈나요?',
+    description:
+      '결제사가 환불할 수 없다고 확인해 준 경우에만 기록해 주세요. 기록하면 자동 재시도가 멈추고, 되돌릴 수 없어요.',
+    success: '계좌 이체를 기록했어요.',
+  },
 };

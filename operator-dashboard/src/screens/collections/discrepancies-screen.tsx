@@ -63,9 +63,11 @@ function Decision({ discrepancy }: { discrepancy: Discrepancy }): ReactNode {
   return (
     <div className="flex flex-wrap items-center justify-between gap-3">
       {!isOpen && (
-        <CaptionedText caption={discrepancy.decisionReason}>
-          <Badge tone="neutral">{t(`discrepancies.statuses.${discrepancy.status}`)}</Badge>
-        </CaptionedText>
+        <div>
+          <CaptionedText caption={discrepancy.decisionReason}>
+            <Badge tone="neutral">{t(`discrepancies.statuses.${discrepancy.status}`)}</Badge>
+          </CaptionedText>
+        </div>
       )}
       <DialogButton
         label={t(isOpen ? 'discrepancies.decide.label' : 'discrepancies.changeDecision')}

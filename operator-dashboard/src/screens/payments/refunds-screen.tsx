@@ -8,8 +8,10 @@ import { toast } from 'sonner';
 import { listRefunds, retryRefund } from '../../api/payments';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
+import { DialogButton } from '../../components/dialogs/dialog-button';
 import { SegmentedControl } from '../../components/filters/segmented-control';
 import { ErrorNotice } from '../../components/notice';
+import { PermissionGuard } from '../../components/permission-guard';
 import { Screen } from '../../components/screen';
 import type { Column } from '../../components/tables/data-table';
 import { PagedTable } from '../../components/tables/paged-table';
@@ -18,6 +20,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { usePagedQuery } from '../../hooks/use-paged-query';
 import { useStatusFilter } from '../../hooks/use-status-filter';
 import { PayableLink } from './payable-link';
+import { RefundTransferDialog } from './refund-transfer-dialog';
 import { isFailedRefund, RefundStatusBadge } from './status-badges';
 
 function RefundStatusCell({ refund }: { refund: Refund }): ReactNode {
@@ -37,7 +40,7 @@ function RefundStatusCell({ refund }: { refund: Refund }): ReactNode {
     return <RefundStatusBadge refund={refund} />;
   }
   return (
-    <div className="flex flex-wrap items-center justify-between gap-3">
+    <div className="flex flex-wrap items-center gap-2">
       <RefundStatusBadge refund={refund} />
       <Button
         icon={RotateCwIcon}
@@ -46,6 +49,13 @@ function RefundStatusCell({ refund }: { refund: Refund }): ReactNode {
       >
         {t('common.retry')}
       </Button>
+      {refund.isRejected && (
+        <PermissionGuard permission="manage_payouts">
+          <DialogButton label={t('refunds.transfer.label')}>
+            {(closeDialog) => <RefundTransferDialog refund={refund} onClose={closeDialog} />}
+          </DialogButton>
+        </PermissionGuard>
+      )}
       <ErrorNotice error={retryMutation.error} />
     </div>
   );

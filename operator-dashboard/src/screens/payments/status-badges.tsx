@@ -2,6 +2,7 @@ import type { PaymentStatus, Refund } from '@holgabun/contracts/billing/payments
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '../../components/badge';
+import { CaptionedText } from '../../components/captioned-text';
 
 const STATUS_TONES: Record<PaymentStatus, Tone> = {
   pending: 'warning',
@@ -26,9 +27,12 @@ export function RefundStatusBadge({ refund }: { refund: Refund }): ReactNode {
       <Badge tone="error">{t('refunds.stuck', { attemptCount: refund.failedAttemptCount })}</Badge>
     );
   }
+  const { transferRef } = refund;
   return (
-    <Badge tone={refund.status === 'pending' ? 'warning' : 'success'}>
-      {t(`refunds.statuses.${refund.status}`)}
-    </Badge>
+    <CaptionedText caption={transferRef && t('refunds.transferred', { transferRef })}>
+      <Badge tone={refund.status === 'pending' ? 'warning' : 'success'}>
+        {t(`refunds.statuses.${refund.status}`)}
+      </Badge>
+    </CaptionedText>
   );
 }
