@@ -17,6 +17,7 @@ import {
   selectOption,
   typeText,
   waitForPathname,
+  waitForTextCount,
 } from '../support';
 import { requestCode, signIn } from './form-steps';
 
@@ -129,13 +130,13 @@ it('disables the code request and says why when offline', async () => {
   expect(screen.getByLabelText('인증번호 받기')).toBeDisabled();
 });
 
-it('opens a link that arrived before sign-in', async () => {
+it.each(['/settings/profile', '/share'])('opens %s from a link before sign-in', async (url) => {
   const { user } = await createUser();
-  await renderApp({ url: '/settings/profile' });
+  await renderApp({ url });
 
   await signIn(user.phone);
 
-  await waitForPathname('/settings/profile');
+  await waitForPathname(url);
 });
 
 it('keeps the query string of a link that arrived before sign-in', async () => {
@@ -282,4 +283,14 @@ it('shows the reason of a suspension', async () => {
   await renderApp({ account, url: '/profile' });
 
   expect(await screen.findByText(/사유: 반복된 광고 글/)).toBeOnTheScreen();
+});
+
+it('announces changed terms until the user acknowledges them', async () => {
+  const account = await createUser({ acceptedTermsVersion: '2027-01-07' });
+  await renderApp({ account });
+
+  await pressControl('확인했어요');
+
+  await waitForTextCount('이용약관과 개인정보 처리방침이 바뀌어요', 0);
+  expect((await account.api.get('/me')).pendingTermsVersion).toBeNull();
 });

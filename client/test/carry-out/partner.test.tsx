@@ -11,6 +11,7 @@ import {
   renderApp,
   runJobs,
   typeText,
+  uploadPhoto,
 } from '../support';
 import {
   completeAssignment,
@@ -156,7 +157,7 @@ describe('a transferred settlement', () => {
     await operatorApi.post('/operator/settlements/export', { partnerId: account.partner.id });
     const id = await partner.api.findId('/partner/settlements', { status: 'reserved' });
     await operatorApi.post(`/operator/settlements/${id}/transfer`, {});
-    return { partner, id };
+    return { resident, partner, request, operatorApi, partnerId: account.partner.id, id };
   }
 
   it('opens from its notice', async () => {
@@ -167,6 +168,33 @@ describe('a transferred settlement', () => {
     await pressControl(/50,000원, 이체 완료/);
 
     expect(await screen.findByText('KB국민은행 ********7890')).toBeOnTheScreen();
+  });
+
+  it('shows the rest of a partly repaid refund as carried forward', async () => {
+    const { resident, partner, request, operatorApi, partnerId } = await createSettlement();
+    const claim = await resident.api.post(`/carry-out/${request.id}/price-claim`, {
+      lowerPriceKrw: 30_000,
+      photoIds: [(await uploadPhoto(resident)).id],
+    });
+    await operatorApi.post(`/operator/claims/${claim.id}/approve`, { refundKrw: 20_000 });
+    const repayment = await operatorApi.post('/operator/settlements/repay', {
+      partnerId,
+      amountKrw: 15_000,
+    });
+
+    await renderApp({ account: partner, url: `/partner/settlements/${repayment.id}` });
+
+    expect(await screen.findByLabelText(/, 5,000원, .* 이월$/)).toBeOnTheScreen();
+  });
+
+  it('stays open to a suspended partner', async () => {
+    const { partner, operatorApi, partnerId } = await createSettlement();
+    await operatorApi.post(`/operator/partners/${partnerId}/suspend`, { reason: '서류 만료' });
+    await renderApp({ account: partner, url: '/partner/status' });
+
+    await pressControl(/정산 내역/);
+
+    expect(await screen.findByLabelText(/50,000원, 이체 완료/)).toBeOnTheScreen();
   });
 
   it('is listed under Earnings', async () => {

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import {
   createOperatorApi,
   createResident,
+  GANGNAM_ADDRESS,
   moveClock,
   pickDate,
   PICKUP_DATE,
@@ -110,4 +111,20 @@ it('corrects the legal name before the receipt is issued', async () => {
   await pressControl('저장');
 
   expect(await screen.findByText('기부자 실명: 남궁하늘')).toBeOnTheScreen();
+});
+
+it('marks an address without a building number as the error of a booking', async () => {
+  const donor = await createResident({
+    ...GANGNAM_ADDRESS,
+    roadAddress: '서울특별시 강남구 역삼동',
+  });
+  await renderApp({ account: donor, url: '/donations/new' });
+  await pressControl('다음');
+  await screen.findByLabelText('주소 마저 입력하기');
+  await pickDate('수거일', PICKUP_DATE);
+  await pressControl('기부 예약하기');
+
+  await pressControl('영수증 없이 예약');
+
+  expect(await screen.findByRole('alert', { name: /건물 번호나 번지/ })).toBeOnTheScreen();
 });

@@ -151,3 +151,17 @@ it('lets a suspended partner pay what they owe', async () => {
 
   expect(await screen.findByText('매입을 마쳤어요')).toBeOnTheScreen();
 });
+
+it('opens the schedule sheet with the time that the other party has set', async () => {
+  const { seller, buyer, path } = await createAcceptedListing();
+  const schedule = { collectionDate: PICKUP_DATE, collectionSlot: 'morning' };
+  await buyer.api.post(`/partner${path}/schedule`, schedule);
+  await renderApp({ account: seller, url: path });
+  await screen.findByText(/오전 9시~12시/);
+  await buyer.api.post(`/partner${path}/schedule`, { ...schedule, collectionSlot: 'evening' });
+  await screen.findByText(/저녁 5시~8시/);
+
+  await pressControl('수거 일정 바꾸기');
+
+  expect(screen.getByLabelText('저녁 5시~8시')).toBeChecked();
+});
