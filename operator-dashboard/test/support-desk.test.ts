@@ -15,12 +15,11 @@ import {
 
 /** Returns a function that reads the number of clicks since this call. */
 async function startClickCounter(page) {
-  let clickCount = 0;
-  await page.exposeFunction('countClick', () => (clickCount += 1));
-  await page.addInitScript(() =>
-    window.addEventListener('pointerdown', () => window.countClick(), true),
-  );
-  return () => clickCount;
+  await page.evaluate(() => {
+    window.clickCount = 0;
+    window.addEventListener('pointerdown', () => (window.clickCount += 1), true);
+  });
+  return () => page.evaluate(() => window.clickCount);
 }
 
 // `selectOption` sends no pointer events. A person opens the list and then picks the option.
@@ -34,8 +33,8 @@ test('finds an order from a name and moves its date in seven clicks', async ({
   await resident.patch('/me', { displayName: '봉순자' });
   const order = await createScheduledOrder(request, resident);
   const putOutDate = addCalendarDays(getSeoulDate(new Date()), 5);
-  const getClickCount = await startClickCounter(page);
   await openPage(page, '/');
+  const getClickCount = await startClickCounter(page);
 
   await page.getByRole('textbox', { name: '이름, 전화번호, 예약번호' }).click();
   await page.keyboard.insertText('봉순자');
@@ -48,7 +47,7 @@ test('finds an order from a name and moves its date in seven clicks', async ({
   await waitForToast(page, '배출일을 바꿨어요.');
 
   expect(await resident.get(`/orders/${order.id}`)).toMatchObject({ putOutDate });
-  expect(getClickCount() + SELECT_CLICK_COUNT).toBe(7);
+  expect((await getClickCount()) + SELECT_CLICK_COUNT).toBe(7);
 });
 
 test('names a donation by its kind on the user page', async ({ page, resident }) => {
