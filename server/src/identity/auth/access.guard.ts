@@ -38,10 +38,11 @@ export class AccessGuard implements CanActivate {
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const targets = [context.getHandler(), context.getClass()];
     const accessLevel = this.reflector.getAllAndOverride(Access, targets);
+    const request = context.switchToHttp().getRequest<FastifyRequest>();
     if (accessLevel === 'public') {
+      await this.limitPublicRequest(request);
       return true;
     }
-    const request = context.switchToHttp().getRequest<FastifyRequest>();
     if (accessLevel === 'operator') {
       const permission = this.reflector.getAllAndOverride(RequiresPermission, targets);
       await this.authorizeOperator(request, permission);
@@ -49,8 +50,21 @@ export class AccessGuard implements CanActivate {
       await this.authenticateUser(request);
     }
     await this.rateLimiter.countRequest(request.accountId);
-    await this.concurrencyLimiter.waitForPermit(request);
+    await this.concurrencyLimiter.waitForPermit(request, request.accountId);
     return true;
+  }
+
+  /**
+   * A carrier's customers share an IP address, so each route has its own permits. A public write
+   * takes none, because it can wait for a provider.
+   */
+  private async limitPublicRequest(request: FastifyRequest): Promise<void> {
+    if (request.method !== 'POST') {
+      await this.concurrencyLimiter.waitForPermit(
+        request,
+        `${request.ip} ${request.routeOptions.url}`,
+      );
+    }
   }
 
   private async authenticateUser(request: FastifyRequest): Promise<void> {

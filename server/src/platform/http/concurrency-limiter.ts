@@ -10,7 +10,7 @@ declare module 'fastify' {
 const MAX_RUNNING_REQUEST_COUNT = 4;
 
 /**
- * Makes an account's requests wait for its own earlier ones, so that a burst takes neither every
+ * Makes a caller's requests wait for its own earlier ones, so that a burst takes neither every
  * database connection nor the whole event loop. A waiting upload's body stays unread.
  */
 export class ConcurrencyLimiter {
@@ -19,8 +19,8 @@ export class ConcurrencyLimiter {
   private readonly writes = new KeyedSemaphore(MAX_RUNNING_REQUEST_COUNT);
   private readonly uploads = new KeyedSemaphore(MAX_RUNNING_REQUEST_COUNT);
 
-  async waitForPermit(request: FastifyRequest): Promise<void> {
-    request.releasePermit = await this.selectSemaphore(request).acquirePermit(request.accountId);
+  async waitForPermit(request: FastifyRequest, callerKey: string): Promise<void> {
+    request.releasePermit = await this.selectSemaphore(request).acquirePermit(callerKey);
   }
 
   private selectSemaphore(request: FastifyRequest): KeyedSemaphore {

@@ -2,6 +2,7 @@ import { addDuration, MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import type { ReceiptLink } from '@holgabun/contracts/donations/donations';
 import type { Order } from '@holgabun/contracts/orders/orders';
 import { Injectable, StreamableFile } from '@nestjs/common';
+import PQueue from 'p-queue';
 import { Clock } from '../../../platform/clock.ts';
 import { Config } from '../../../platform/config/config.ts';
 import { type SignedUrlQuery, UrlSigner } from '../../../platform/crypto/url-signer.service.ts';
@@ -10,6 +11,9 @@ import { OrdersService } from '../orders.service.ts';
 import { renderOrderReceiptPdf } from './order-receipt-pdf.ts';
 
 const LINK_LIFETIME_MS = 5 * MINUTE_MS;
+
+// Concurrent receipts would reach their longest step, which embeds the font, one after another.
+const renderQueue = new PQueue({ concurrency: 1 });
 
 function getReceiptPath(orderId: string): string {
   return `/orders/${orderId}/receipt`;
@@ -43,11 +47,14 @@ export class OrderReceiptsService {
     const order = await this.orders.getOrder({ id });
     assertPaid(order);
     const { reservationNo } = order;
-    const pdf = await renderOrderReceiptPdf({
+    const content = {
       company: this.config.company,
       order,
       reservationNo,
       issuedAt: this.clock.now(),
+    };
+    const pdf = await renderQueue.add(() => renderOrderReceiptPdf(content), {
+      throwOnTimeout: true,
     });
     return new StreamableFile(pdf, {
       type: 'application/pdf',
