@@ -5,8 +5,10 @@ import {
   devApi,
   device,
   goOffline,
+  holdNextResponse,
   moveClock,
   NOWON_ADDRESS,
+  pressAndroidBack,
   pressControl,
   renderApp,
   restartApp,
@@ -124,6 +126,27 @@ it('keeps the plan after a failed payment, and starts it with the next', async (
   await pressControl(/3,000원.*결제/);
 
   expect(await screen.findByText(/비우기 시작했어요/)).toBeOnTheScreen();
+});
+
+it("returns from the fee search to the size question on Android's back button", async () => {
+  await openForm();
+  await applyInputs([DEADLINE, '소파', '다음', '수수료표에서 찾기']);
+
+  await pressAndroidBack();
+
+  expect(screen.getByText('소파, 어떤 규격인가요?')).toBeOnTheScreen();
+});
+
+it('offers no second sticker for an expired post while its plan loads', async () => {
+  const resident = await createResident();
+  const { items, deadlineDate } = await createPaidPlan(resident);
+  await moveClock(`${deadlineDate}T10:00:00+09:00`);
+  void holdNextResponse(`GET /disposal-plans/by-record/${items[0].recordId}`);
+
+  await renderApp({ account: resident, url: `/share-posts/${items[0].recordId}` });
+
+  await screen.findByText('자전거');
+  expect(screen.queryAllByLabelText('대형폐기물로 배출하기').length).toBe(0);
 });
 
 describe('a running plan', () => {
