@@ -25,13 +25,19 @@ function createProject(platform) {
         { caller: { ...caller, engine: 'hermes' }, configFile: false, presets: [BABEL_PRESET] },
       ],
       ...preset.transform,
-      // A fresh clone compiles 2,000 files, and Sucrase is many times faster than Babel.
+      // A fresh clone compiles over 1,000 files, and Sucrase is many times faster than Babel.
       [SCRIPT_PATTERN]: [
         '@sucrase/jest-plugin',
         { jsxRuntime: 'automatic', jsxImportSource: 'nativewind', production: true },
       ],
       '\\.topojson$': '<rootDir>/test/support/asset-transformer.js',
     },
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns,
+      // These are large, and already CommonJS.
+      '/node_modules/expo-router/build/',
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
+    ],
     globals: { TEST_PLATFORM: platform },
     // React reads these for each element, and a global lookup is slow in Jest's sandbox.
     sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
