@@ -2,11 +2,14 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from '../client/dev/local-servers/chromium';
 
+// Each worker has its own API, and all suites share PostgreSQL's default limit of 100 connections.
+const MAX_WORKER_COUNT = 3;
+
 export default defineConfig({
   testDir: 'test',
   fullyParallel: true,
   globalSetup: './test/support/global-setup.ts',
-  workers: availableParallelism() > 2 ? 2 : 1,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: true,
   reporter: 'dot',
   // These only end a test that hangs. They allow for other suites on the same cores.
@@ -21,8 +24,12 @@ export default defineConfig({
     reducedMotion: 'reduce',
     launchOptions: {
       executablePath: findChromium(),
-      // Without a GPU, Chromium would emulate one, which is slower than its software compositor.
-      args: ['--disable-gpu', '--process-per-site'],
+      args: [
+        // Without a GPU, Chromium would emulate one, which is slower than its software compositor.
+        '--disable-gpu',
+        // A page lives for seconds, too briefly for V8's slowest compiler to pay off.
+        '--js-flags=--no-turbofan --no-flush-bytecode',
+      ],
     },
   },
 });

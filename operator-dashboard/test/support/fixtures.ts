@@ -1,30 +1,22 @@
 import { test as baseTest } from '@playwright/test';
-import { BrowserContextPool } from './browser-context-pool';
+import { PagePool } from './page-pool';
 import { createResident } from './residents';
 
 export const test = baseTest.extend({
   isSignedIn: [true, { option: true }],
 
-  contextPool: [
-    ({ browser }, provide) => provide(new BrowserContextPool(browser)),
-    { scope: 'worker' },
-  ],
+  pagePool: [({ browser }, provide) => provide(new PagePool(browser)), { scope: 'worker' }],
 
-  context: async ({ contextPool, locale, isSignedIn }, provide) => {
-    const context = await contextPool.acquireContext(locale);
+  page: async ({ pagePool, locale, viewport, colorScheme, isSignedIn }, provide) => {
+    const page = await pagePool.acquirePage({ locale, viewport, colorScheme });
     if (isSignedIn) {
-      await context.request.post('/dev/operator-sign-in', { failOnStatusCode: true });
+      await page.request.post('/dev/operator-sign-in', { failOnStatusCode: true });
     }
-    await provide(context);
-    await contextPool.releaseContext(context);
+    await provide(page);
+    await pagePool.releasePage(page);
   },
 
-  page: async ({ context, viewport, colorScheme }, provide) => {
-    const page = await context.newPage();
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
-    await provide(page);
-  },
+  context: ({ page }, provide) => provide(page.context()),
 
   resident: async ({ request }, provide) => provide(await createResident(request)),
   neighbor: async ({ request }, provide) => provide(await createResident(request)),
