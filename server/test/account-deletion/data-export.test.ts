@@ -2,7 +2,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { PhotosService } from '../../src/platform/media/photos.service.ts';
 import { getSuccessBody } from '../support/api-client.ts';
 import { createReservation } from '../support/share.ts';
-import { createTestContext, startReplica } from '../support/test-context.ts';
+import { createTestContext, silenceLog, startReplica } from '../support/test-context.ts';
 
 const testContext = createTestContext();
 
@@ -47,6 +47,7 @@ it('holds no database connection while clients do not read', async () => {
 });
 
 it('breaks the download when a section fails', async () => {
+  silenceLog(testContext);
   const user = await createUserWithMessages(1);
   vi.spyOn(testContext.application.get(PhotosService), 'exportRecords').mockRejectedValue(
     new Error('connection lost'),

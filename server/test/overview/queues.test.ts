@@ -15,18 +15,17 @@ import { createPaidOrder } from '../support/orders.ts';
 import { createApplicant } from '../support/partners.ts';
 import { addBankAccount, createAcceptedSale, createCollectedSale } from '../support/sales.ts';
 import { createOpenPost } from '../support/share.ts';
-import { createTestContext, runDueJobs } from '../support/test-context.ts';
-import { resetDatabase } from '../support/test-server.ts';
+import { createTestContext, resetDatabaseBeforeEach, runDueJobs } from '../support/test-context.ts';
 import { postTicket } from '../support/tickets.ts';
 
 const testContext = createTestContext();
+resetDatabaseBeforeEach(testContext);
 
 const PUT_OUT_DATE_START = '2027-01-08T00:00:00+09:00';
 
 let resident;
 
 beforeEach(async () => {
-  await resetDatabase(testContext);
   resident = await createResident(testContext);
 });
 

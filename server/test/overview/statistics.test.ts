@@ -9,15 +9,14 @@ import { createFeeItem } from '../support/fees.ts';
 import { createPaidOrder, createUnpaidOrder } from '../support/orders.ts';
 import { createAcceptedSale, createCollectedSale } from '../support/sales.ts';
 import { createReservation, postPickupAction } from '../support/share.ts';
-import { createTestContext } from '../support/test-context.ts';
-import { resetDatabase } from '../support/test-server.ts';
+import { createTestContext, resetDatabaseBeforeEach } from '../support/test-context.ts';
 
 const testContext = createTestContext();
+resetDatabaseBeforeEach(testContext);
 
 let resident;
 
 beforeEach(async () => {
-  await resetDatabase(testContext);
   resident = await createResident(testContext);
 });
 

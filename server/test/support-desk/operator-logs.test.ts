@@ -13,7 +13,7 @@ import { createDonor, createReceiptedDonation } from '../support/donations.ts';
 import { createFeeItem } from '../support/fees.ts';
 import { createPaidOrder } from '../support/orders.ts';
 import { createPayableAssignment, reserveBatch } from '../support/settlements.ts';
-import { createTestContext } from '../support/test-context.ts';
+import { createTestContext, silenceLog } from '../support/test-context.ts';
 
 const testContext = createTestContext();
 let operator;
@@ -101,6 +101,7 @@ describe('the access log', () => {
   });
 
   it('withholds the response when the entry cannot be stored', async () => {
+    silenceLog(testContext);
     const { dataSource } = testContext;
     await dataSource.query(
       'ALTER TABLE access_log_entries ADD CONSTRAINT no_rows CHECK (false) NOT VALID',

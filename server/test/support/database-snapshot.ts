@@ -19,8 +19,6 @@ export async function restoreDatabaseSnapshot(dataSource, rowsByTable) {
       FROM pg_sequences WHERE schemaname = 'public';
     SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs));
     SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))`);
-  // Frees the pages, so that the physical order of new rows does not depend on the deleted ones.
-  await dataSource.query(`VACUUM ${tables.join(', ')}`);
 
   for (const [table, rows] of Object.entries(rowsByTable)) {
     if (rows) {

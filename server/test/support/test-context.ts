@@ -1,25 +1,34 @@
 import { afterAll, beforeAll, beforeEach, onTestFinished, vi } from 'vitest';
 import { runAllJobs } from '../../dev/run-jobs.ts';
 import { generateStorage, removeStorage } from '../../dev/temporary-storage.ts';
+import { NestLoggerAdapter } from '../../src/platform/logging/logger.ts';
+import { JobsService } from '../../src/platform/queue/jobs.service.ts';
+import { restoreDatabaseSnapshot } from './database-snapshot.ts';
 import { acquireWorkerServer, startApplication, startServer } from './test-server.ts';
 
 /** A Thursday morning in Seoul. The clock restarts from here before each test. */
 export const TEST_START_INSTANT = '2027-01-07T10:00:00+09:00';
 
+function getLogger({ application }) {
+  return application.getHttpAdapter().getInstance().log;
+}
+
 function registerHooks(getServer, startInstant) {
   const testContext = {};
 
-  function resetStandIns() {
+  function resetTestState() {
     vi.restoreAllMocks();
     testContext.clock.moveTo(startInstant);
     testContext.paymentGateway.setOutcomes({ paymentOutcome: 'paid', refundOutcome: 'refunded' });
+    // Nest has one logger for the process, which each new application replaces.
+    testContext.application.useLogger(new NestLoggerAdapter(getLogger(testContext)));
   }
 
   beforeAll(async () => {
     Object.assign(testContext, await getServer());
-    resetStandIns();
+    resetTestState();
   });
-  beforeEach(resetStandIns);
+  beforeEach(resetTestState);
   afterAll(() => {
     vi.restoreAllMocks();
   });
@@ -30,10 +39,13 @@ function registerHooks(getServer, startInstant) {
  * Gives the calling test file a server without any data. The result is filled before the first test
  * with: application, baseUrl, apiClient (anonymous), dataSource, config, clock, paymentGateway, smsSender.
  */
-export function createTestContext(configOverrides) {
-  return configOverrides
-    ? createDedicatedTestContext(configOverrides)
-    : registerHooks(acquireWorkerServer, TEST_START_INSTANT);
+export function createTestContext() {
+  return registerHooks(acquireWorkerServer, TEST_START_INSTANT);
+}
+
+/** For a file whose totals would count the records of its earlier tests. */
+export function resetDatabaseBeforeEach(testContext) {
+  beforeEach(() => restoreDatabaseSnapshot(testContext.dataSource, testContext.initialSnapshot));
 }
 
 /**
@@ -68,4 +80,19 @@ export async function startReplica(testContext, configOverrides = {}) {
 
 export function runDueJobs(testContext) {
   return runAllJobs(testContext.application);
+}
+
+export function runScheduledJob({ application }, name) {
+  const { scheduledJobs } = application.get(JobsService);
+  return scheduledJobs.find((job) => job.name === name).run();
+}
+
+/** Keeps an error that the current test causes on purpose out of the test output. */
+export function silenceLog(testContext) {
+  const logger = getLogger(testContext);
+  const { level } = logger;
+  logger.level = 'silent';
+  onTestFinished(() => {
+    logger.level = level;
+  });
 }

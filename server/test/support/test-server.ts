@@ -7,7 +7,6 @@ import { createDevelopmentConfig } from '../../dev/development-config.ts';
 import { createStandIns } from '../../dev/stand-ins.ts';
 import { DictionaryCache } from '../../src/catalog/dictionary/dictionary-cache.service.ts';
 import { createApplication } from '../../src/create-application.ts';
-import { NestLoggerAdapter } from '../../src/platform/logging/logger.ts';
 import { ApiClient } from './api-client.ts';
 import { createDatabaseSnapshot, restoreDatabaseSnapshot } from './database-snapshot.ts';
 
@@ -44,21 +43,16 @@ export async function startServer(settings, createStorage = cloneTemplateDatabas
   return startApplication({ config, ...createStandIns() });
 }
 
-/** Leaves only the rows that the migrations inserted. */
-export function resetDatabase({ dataSource, initialSnapshot }) {
-  return restoreDatabaseSnapshot(dataSource, initialSnapshot);
-}
-
 async function resetServer(server) {
-  const { application, config, paymentGateway, smsSender } = server;
-  await resetDatabase(server);
+  const { application, config, dataSource, initialSnapshot, paymentGateway, smsSender } = server;
+  await restoreDatabaseSnapshot(dataSource, initialSnapshot);
+  // Frees the pages, so that the physical order of new rows does not depend on the previous file.
+  await dataSource.query(`VACUUM ${Object.keys(initialSnapshot).join(', ')}`);
   await rm(config.mediaDirectory, { recursive: true });
   await mkdir(config.mediaDirectory);
   await application.get(DictionaryCache).refreshDictionary();
   paymentGateway.clearCharges();
   smsSender.clearMessages();
-  // Nest has one logger for the process, which each new application replaces.
-  application.useLogger(new NestLoggerAdapter(application.getHttpAdapter().getInstance().log));
 }
 
 /** Returns the server that the files of this vitest worker use in turn, without any data. */
