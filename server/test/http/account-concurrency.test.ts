@@ -6,12 +6,12 @@ import { createResident } from '../support/accounts.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
 import { createPaidOrder } from '../support/orders.ts';
 import { uploadPhoto } from '../support/photos.ts';
-import { createTestContext } from '../support/test-context.ts';
+import { createDedicatedTestContext } from '../support/test-context.ts';
 
 // Twice the size of the database pool.
 const BURST_SIZE = 20;
 
-const testContext = createTestContext({ databasePoolSize: 10 });
+const testContext = createDedicatedTestContext({ databasePoolSize: 10 });
 
 /** Calls `startRequest` until the server holds a burst of requests, and returns the results. */
 async function startBurst(startRequest) {

@@ -4,9 +4,9 @@ import { createResident } from '../support/accounts.ts';
 import { runConcurrently } from '../support/concurrency.ts';
 import { createFeeItem } from '../support/fees.ts';
 import { createPaidOrder } from '../support/orders.ts';
-import { createTestContext } from '../support/test-context.ts';
+import { createDedicatedTestContext } from '../support/test-context.ts';
 
-const testContext = createTestContext({ trustedProxies: ['127.0.0.1'] });
+const testContext = createDedicatedTestContext({ trustedProxies: ['127.0.0.1'] });
 let resident;
 let order;
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { PaymentEntity } from '../../src/billing/payments/payment.entity.ts';
-import { JobsService } from '../../src/platform/queue/jobs.service.ts';
-import { createTestContext, startReplica } from '../support/test-context.ts';
+import { createTestContext, runScheduledJob, startReplica } from '../support/test-context.ts';
 
 const testContext = createTestContext();
 let findCharge;
@@ -25,9 +24,8 @@ beforeEach(async () => {
     .mockRejectedValue(new Error('timeout'));
 });
 
-function pollPayments({ application } = testContext) {
-  const { scheduledJobs } = application.get(JobsService);
-  return scheduledJobs.find((job) => job.name === 'refresh_pending_payments').run();
+function pollPayments(replica = testContext) {
+  return runScheduledJob(replica, 'refresh_pending_payments');
 }
 
 async function isAdvisoryLockAwaited() {

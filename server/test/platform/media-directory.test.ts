@@ -8,9 +8,9 @@ import { requestDeletion, runJobsAfterDays } from '../support/account-deletion.t
 import { createResident } from '../support/accounts.ts';
 import { createApplicant } from '../support/partners.ts';
 import { createImage, uploadPhoto } from '../support/photos.ts';
-import { createTestContext, startReplica } from '../support/test-context.ts';
+import { createDedicatedTestContext, startReplica } from '../support/test-context.ts';
 
-const testContext = createTestContext({ logLevel: 'silent' });
+const testContext = createDedicatedTestContext({ logLevel: 'silent' });
 
 async function runWithoutMediaDirectory(action) {
   const { mediaDirectory } = testContext.config;
