@@ -30,7 +30,9 @@ export class PaymentsPersonalDataService implements OnModuleInit, PersonalDataPr
 
   async purgeRecords(manager: EntityManager, userId: string): Promise<void> {
     const payments = await manager.findBy(PaymentEntity, { userId });
-    const refunds = await manager.findBy(RefundEntity, { paymentId: Any(payments.map(({ id }) => id)) });
+    const refunds = await manager.findBy(RefundEntity, {
+      paymentId: Any(payments.map(({ id }) => id)),
+    });
     const refundIds = refunds.map((refund) => refund.id);
     await this.statusHistory.eraseReasons(manager, refundIds);
     await manager.update(PaymentEntity, { userId }, { userId: null });

@@ -3,7 +3,10 @@ import {
   putOutDateListSchema,
 } from '@holgabun/contracts/districts/put-out-dates';
 import type { OperatorRole } from '@holgabun/contracts/identity/permissions';
-import { type OperatorOrderDetail, operatorOrderDetailSchema } from '@holgabun/contracts/orders/operator-orders';
+import {
+  type OperatorOrderDetail,
+  operatorOrderDetailSchema,
+} from '@holgabun/contracts/orders/operator-orders';
 import {
   type MoveOrderRequest,
   moveOrderRequestSchema,

@@ -198,12 +198,21 @@ export class OrderCollectionService {
   }
 
   /** Reverses the collection of `lines` without a notification, for a caller that then refunds them. */
-  async reopenLines(manager: EntityManager, order: OrderEntity, lines: OrderLineEntity[], actor: Actor): Promise<void> {
+  async reopenLines(
+    manager: EntityManager,
+    order: OrderEntity,
+    lines: OrderLineEntity[],
+    actor: Actor,
+  ): Promise<void> {
     await setCollectionState(manager, lines, { collectedAt: null });
     await this.recordUndoneResult(manager, order, actor);
   }
 
-  private async recordUndoneResult(manager: EntityManager, order: OrderEntity, actor: Actor): Promise<void> {
+  private async recordUndoneResult(
+    manager: EntityManager,
+    order: OrderEntity,
+    actor: Actor,
+  ): Promise<void> {
     await incrementRevision(manager, [order]);
     await this.statusHistory.recordChange(manager, [order.id], { status: 'result_undone', actor });
     if (order.status === 'collected') {
