@@ -1,6 +1,7 @@
 import type {
   ChatMessage,
   ChatThread,
+  ChatThreadDetail,
   SendMessageRequest,
 } from '@holgabun/contracts/messaging/chat';
 import type { Page } from '@holgabun/contracts/common/pagination';
@@ -19,7 +20,7 @@ export function listChatThreads(cursor?: string): Promise<Page<ChatThread>> {
   return getJson('/chat', { cursor });
 }
 
-export function getChatThread(threadId: string): Promise<ChatThread> {
+export function getChatThread(threadId: string): Promise<ChatThreadDetail> {
   return getJson(`/chat/${threadId}`);
 }
 

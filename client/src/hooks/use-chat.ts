@@ -1,4 +1,4 @@
-import type { ChatMessage, ChatThread } from '@holgabun/contracts/messaging/chat';
+import type { ChatMessage, ChatThread, ChatThreadDetail } from '@holgabun/contracts/messaging/chat';
 import { focusManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
@@ -17,7 +17,7 @@ export function useChatThreads(): PagedQuery<ChatThread> {
   return usePagedQuery({ queryKey: chatKeys.list, fetchPage: listChatThreads });
 }
 
-export function useChatThread(threadId: string): UseQueryResult<ChatThread> {
+export function useChatThread(threadId: string): UseQueryResult<ChatThreadDetail> {
   return useQuery({
     queryKey: chatKeys.getDetailKey(threadId),
     queryFn: () => getChatThread(threadId),

@@ -40,11 +40,12 @@ export function useOutstandingPayouts(): PagedQuery<Payout> {
 }
 
 /** The seller's unmasked account is never persisted, and leaves memory with its screen. */
-export function usePayoutAccount(id: string): UseQueryResult<PayoutAccount> {
+export function usePayoutAccount(id: string, isEnabled = true): UseQueryResult<PayoutAccount> {
   return useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
     queryKey: payoutAccountKeys.getDetailKey(id),
     queryFn: () => getPayoutAccount(id),
+    enabled: isEnabled,
     gcTime: 0,
     refetchInterval: ACCOUNT_POLL_INTERVAL_MS,
   });

@@ -3,6 +3,7 @@ import type { RecordType } from '@holgabun/contracts/common/records';
 import { PLAN_RECORD_TYPES } from '@holgabun/contracts/disposal-plans/plans';
 import type { Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { chatKeys } from '../api/chat';
 import { planKeys } from '../api/disposal-plans';
 import { homeKeys } from '../api/home';
 import { notificationKeys } from '../api/notifications';
@@ -11,9 +12,10 @@ import { invalidateRecords, refetchMatchingQueries } from '../api/query-cache';
 import { useAccount } from '../context/auth-context';
 import { connectSocket } from '../services/socket';
 
-/** A partner's lists merge all kinds of job under one key, and a plan shows its records' states. */
+/** A partner's lists merge all kinds of job, and a plan or a chat shows its records' states. */
 const DEPENDENT_KEY_ROOTS: Partial<Record<RecordType, string[]>> = {
   ...Object.fromEntries(PLAN_RECORD_TYPES.map((recordType) => [recordType, [planKeys.root]])),
+  pickup_request: [chatKeys.root],
   carry_out_job: [partnerKeys.root],
   sale_job: [partnerKeys.root],
   clothes_job: [partnerKeys.root],

@@ -16,21 +16,7 @@ import {
   waitForPathname,
 } from '../support';
 import { ACCOUNT_NO, addBankAccount, createBuyer } from '../sales/fixtures';
-import { bookClothesPickup, movePickupToToday } from './fixtures';
-
-async function createPickup() {
-  const seller = await createResident();
-  const pickup = await bookClothesPickup(seller, 3);
-  return { seller, path: `/clothes-pickups/${pickup.id}` };
-}
-
-async function createClaimedPickup() {
-  const fixture = await createPickup();
-  const buyer = await createBuyer();
-  await buyer.api.post(`${fixture.path}/claim`);
-  await movePickupToToday(fixture.seller, fixture.path);
-  return { ...fixture, buyer };
-}
+import { createClaimedPickup, createPickup } from './fixtures';
 
 it('leads the partner from the claim to the recorded payout', async () => {
   const { seller, path } = await createPickup();

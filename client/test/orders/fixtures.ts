@@ -45,3 +45,19 @@ export async function listOrders({ api }: TestAccount) {
   const { items } = await api.get<Page<Order>>('/orders');
   return items;
 }
+
+export async function getLatestTicket({ api }: Resident) {
+  return (await api.get('/support-tickets')).items[0];
+}
+
+/** Answers the resident's latest ticket with a 2,000 KRW row, and returns that row. */
+export async function suggestChair(resident: Resident) {
+  const { id } = await getLatestTicket(resident);
+  const feeItem = await findFeeItem(resident, '의자 1인용');
+  const operatorApi = await createOperatorApi();
+  await operatorApi.post(`/operator/support-tickets/${id}/messages`, {
+    text: '이 품목으로 신청해 주세요.',
+    feeItemId: feeItem.id,
+  });
+  return feeItem;
+}

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
-  createOperatorApi,
   createResident,
   devApi,
   moveClock,
@@ -15,30 +14,15 @@ import {
 import { createNeighbor, createPost } from '../share/fixtures';
 import {
   createPaidOrder,
-  findFeeItem,
+  getLatestTicket,
   listOrders,
   ORDER_INSTANT,
   RESERVATION_NO_PATTERN,
+  suggestChair,
 } from './fixtures';
 import { addItem, goToReviewStep } from './form-steps';
 
 beforeEach(() => moveClock(ORDER_INSTANT));
-
-async function getLatestTicket({ api }) {
-  return (await api.get('/support-tickets')).items[0];
-}
-
-/** Answers the resident's latest ticket with a 2,000 KRW row, and returns that row. */
-async function suggestChair(resident) {
-  const { id } = await getLatestTicket(resident);
-  const feeItem = await findFeeItem(resident, '의자 1인용');
-  const operatorApi = await createOperatorApi();
-  await operatorApi.post(`/operator/support-tickets/${id}/messages`, {
-    text: '이 품목으로 신청해 주세요.',
-    feeItemId: feeItem.id,
-  });
-  return feeItem;
-}
 
 it('sells the row that support suggests for a photo of an unlisted cabinet', async () => {
   const resident = await createResident();

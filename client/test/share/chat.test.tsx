@@ -10,6 +10,7 @@ import {
   restartApp,
   setApiReachable,
   typeText,
+  waitForIdleNetwork,
 } from '../support';
 import { createReservation } from './fixtures';
 import { waitForUpload } from './form-steps';
@@ -33,6 +34,27 @@ it('marks a message that arrives in the open chat as read', async () => {
   await screen.findByText('언제 오세요?');
 
   await waitFor(async () => expect((await owner.api.get(chatPath)).otherReadSequenceNo).toBe(1));
+});
+
+it("clears the count on the record's chat button once the chat is read", async () => {
+  const { owner, picker, request, messagesPath } = await createReservation();
+  await owner.api.post(messagesPath, { text: '언제 오세요?' });
+  await renderApp({ account: picker, url: `/pickup-requests/${request.id}` });
+  await pressControl('채팅 (1)');
+  await screen.findByText('언제 오세요?');
+
+  await pressControl('뒤로');
+
+  expect(await screen.findByLabelText('채팅')).toBeOnTheScreen();
+});
+
+it("shows the reservation's new status in the open chat", async () => {
+  const { owner, picker, request } = await openChat();
+
+  await picker.api.post(`/pickup-requests/${request.id}/picked-up`);
+  await owner.api.post(`/pickup-requests/${request.id}/picked-up`);
+
+  expect(await screen.findByLabelText('3인용 소파, 나눔 완료')).toBeOnTheScreen();
 });
 
 it('shows a message once, as sent, when the server stored it and the response was lost', async () => {

@@ -1,6 +1,8 @@
-import { bookClothesPickup } from '../clothes/fixtures';
+import { bookClothesPickup, createClaimedPickup } from '../clothes/fixtures';
+import { createReport } from '../construction/fixtures';
 import { createPaidPlan } from '../disposal-plans/fixtures';
-import { createListing } from '../sales/fixtures';
+import { suggestChair } from '../orders/fixtures';
+import { createAcceptedListing, createListing } from '../sales/fixtures';
 import { createPost } from '../share/fixtures';
 import { createPartner, PICKUP_DATE } from '../support';
 
@@ -20,6 +22,7 @@ export async function createAllRecords() {
   const post = await createPost(resident, { title: '원목 협탁' });
   const request = await partner.api.post('/pickup-requests', { postId: post.id });
   const { threadId } = await api.post(`/pickup-requests/${request.id}/accept`);
+  await partner.api.post(`/chat/${threadId}/messages`, { text: '7시에 갈게요' });
   const carryOutFields = { addressId, floor: 3, hasLift: false, date: PICKUP_DATE };
   const carryOut = await api.post('/carry-out', { ...carryOutFields, items: '돌침대' });
   await partner.api.post('/quotes', { requestId: carryOut.id, priceKrw: 50_000 });
@@ -32,15 +35,9 @@ export async function createAllRecords() {
     pickupDate: PICKUP_DATE,
     isReceiptRequested: false,
   });
-  const report = await api.post('/construction-reports', {
-    addressId,
-    startDate: PICKUP_DATE,
-    endDate: PICKUP_DATE,
-    wasteTypes: ['wood'],
-    weightKg: 300,
-    transportMethod: 'special_bags',
-  });
+  const report = await createReport(resident);
   const ticket = await api.post('/support-tickets', { text: '도와주세요' });
+  await suggestChair(resident);
 
   /** Each key is the path segment before a route's `[id]`. */
   const ids = {
@@ -60,4 +57,16 @@ export async function createAllRecords() {
     'support-tickets': ticket.id,
   };
   return { resident, partner, ids };
+}
+
+export async function createCollectedListing() {
+  const trade = await createAcceptedListing();
+  await trade.buyer.api.post(`/partner${trade.path}/collect`);
+  return trade;
+}
+
+export async function createWeighedPickup() {
+  const trade = await createClaimedPickup();
+  await trade.buyer.api.post(`${trade.path}/weigh`, { actualKg: 12.5 });
+  return trade;
 }

@@ -6,6 +6,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { orderKeys } from '../../src/api/orders';
 import { getAddressBookKey, getQueryCacheKey } from '../../src/config/storage-keys';
 import { signIn } from '../auth/form-steps';
+import { ACCOUNT_NO, addBankAccount } from '../sales/fixtures';
 import {
   closeApp,
   completeRoundTrip,
@@ -16,7 +17,7 @@ import {
   sentRequests,
   waitForIdleNetwork,
 } from '../support';
-import { createAllRecords } from './fixtures';
+import { createAllRecords, createCollectedListing, createWeighedPickup } from './fixtures';
 
 /** Needs a signed-out app, a link's parameters, or a settlement, which takes three days. */
 const SKIPPED_FILE_PATTERN = /^\(auth\)|^\+|_layout|^report|settlements.\[id]/;
@@ -28,21 +29,8 @@ const ROUTES = readdirSync(path.resolve(__dirname, '../../src/app'), { recursive
   .filter((file) => file.endsWith('.tsx') && !SKIPPED_FILE_PATTERN.test(file))
   .map((file) => `/${file.replaceAll(path.sep, '/').replace(/\(tabs\)\/|(\/?index)?\.tsx$/g, '')}`);
 
-/** The key roots of queries that a screen starts after it has drawn its content. */
-const DEFERRED_QUERIES = {
-  // The reservation's status in the link above the messages.
-  '/chat/[id]': ['pickup_request'],
-  // The fee table behind "Add an item".
-  '/orders/[id]/amend': ['fee-items'],
-  // The notifications to mark as read.
-  '/support-tickets/[id]': ['notifications'],
-  // The unread count on the chat button.
-  '/carry-out/[id]': ['chat_thread'],
-  '/clothes-pickups/[id]': ['chat_thread'],
-  '/partner/carry-out/[id]': ['chat_thread'],
-  '/partner/clothes-pickups/[id]': ['chat_thread'],
-  '/pickup-requests/[id]': ['chat_thread'],
-};
+/** The key roots of later queries that draw nothing. A ticket marks its notifications as read. */
+const DEFERRED_QUERIES = { '/support-tickets/[id]': ['notifications'] };
 
 let fixture: Awaited<ReturnType<typeof createAllRecords>>;
 
@@ -82,6 +70,32 @@ it.each(ROUTES)('loads %s in one round trip', async (route) => {
     expect(listQueriesWithoutData(queryClient)).toEqual(DEFERRED_QUERIES[route] ?? []);
   });
 });
+
+it.each([
+  ['/pickup-requests/[id]', '채팅 (1)'],
+  ['/chat/[id]', '예약 확정 · 자세히 보기'],
+])('opens %s with "%s" after one round trip', async (route, text) => {
+  await openRoute(route);
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+it.each([
+  ['sale', createCollectedListing],
+  ['clothes pickup', createWeighedPickup],
+])(
+  "shows the seller's account of an unpaid %s after one round trip",
+  async (_name, createTrade) => {
+    const trade = await createTrade();
+    await addBankAccount(trade.seller);
+    pauseNetwork();
+    await renderApp({ account: trade.buyer, url: `/partner${trade.path}` });
+
+    await completeRoundTrip();
+
+    expect(await screen.findByText(ACCOUNT_NO)).toBeOnTheScreen();
+  },
+);
 
 it.each([
   ['resident', false, ['GET /addresses', 'GET /company', 'GET /districts/11680', 'GET /home']],

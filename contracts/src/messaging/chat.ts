@@ -64,3 +64,9 @@ export const chatThreadSchema = recordReferenceSchema.extend({
   updatedAt: instantSchema,
 });
 export type ChatThread = z.infer<typeof chatThreadSchema>;
+
+export const chatThreadDetailSchema = chatThreadSchema.extend({
+  /** A pickup request's `declineReason`, or else its `status`. Null for any other record. */
+  recordStatus: z.string().nullable(),
+});
+export type ChatThreadDetail = z.infer<typeof chatThreadDetailSchema>;

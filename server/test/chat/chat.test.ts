@@ -139,9 +139,36 @@ describe('threads', () => {
   ])("counts the owner's two messages for the %s as %i unread", async (role, unreadCount) => {
     const fixture = await createThreadWithMessages(['하나', '둘']);
 
-    const chat = testContext.application.get(ChatThreadsService);
+    const response = await fixture[role].apiClient.get('/home');
 
-    expect(await chat.countUnreadMessages(fixture[role].id)).toBe(unreadCount);
+    expect(response.body.unreadMessageCount).toBe(unreadCount);
+  });
+
+  it('gives Home the unread count of each thread', async () => {
+    const { picker, threadId } = await createThreadWithMessages(['하나', '둘']);
+
+    const response = await picker.apiClient.get('/home');
+
+    expect(response.body.unreadCountsByThreadId).toEqual({ [threadId]: 2 });
+  });
+});
+
+describe('recordStatus', () => {
+  it("is the status of the thread's pickup request", async () => {
+    const { picker, threadId } = await createReservation(testContext);
+
+    const response = await picker.apiClient.get(`/chat/${threadId}`);
+
+    expect(response.body.recordStatus).toBe('accepted');
+  });
+
+  it('is the reason once the request is declined', async () => {
+    const { owner, picker, post, threadId } = await createReservation(testContext);
+    await owner.apiClient.delete(`/share-posts/${post.id}`);
+
+    const response = await picker.apiClient.get(`/chat/${threadId}`);
+
+    expect(response.body.recordStatus).toBe('post_deleted');
   });
 });
 

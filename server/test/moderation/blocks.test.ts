@@ -139,7 +139,7 @@ describe.each([
 
     const threads = testContext.application.get(ChatThreadsService);
 
-    expect(await threads.countUnreadMessages(fixture[blockerRole].id)).toBe(0);
+    expect(await threads.countUnreadMessages(fixture[blockerRole].id)).toEqual({});
   });
 
   it('leaves no pending request when one is sent concurrently', async () => {

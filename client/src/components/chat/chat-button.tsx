@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChatThread } from '../../hooks/use-chat';
+import { useThreadUnreadCount } from '../../hooks/use-home-summary';
 import { getRecordHref } from '../../utils/record-links';
 import { Button, type ButtonProps } from '../ui';
 
@@ -15,7 +15,7 @@ interface ChatButtonProps extends Pick<
 /** Opens a thread. The label includes its unread count. */
 export function ChatButton({ threadId, ...buttonProps }: ChatButtonProps): ReactNode {
   const { t } = useTranslation();
-  const unreadCount = useChatThread(threadId).data?.unreadCount ?? 0;
+  const unreadCount = useThreadUnreadCount(threadId);
   return (
     <Button
       variant="secondary"

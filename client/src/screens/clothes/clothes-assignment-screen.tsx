@@ -17,6 +17,7 @@ import {
   useReleaseClothesAssignment,
 } from '../../hooks/use-clothes-assignments';
 import { useEarlyPickupReason } from '../../hooks/use-early-pickup-reason';
+import { usePayoutAccount } from '../../hooks/use-payouts';
 import { useRouteId } from '../../hooks/use-route-id';
 import { formatNeighborhood } from '../../localization/area-names';
 import { formatVisitTime } from '../../localization/time-window-text';
@@ -118,7 +119,10 @@ function AssignmentDetails({ pickup }: { pickup: ClothesAssignment }): ReactNode
 
 export function ClothesAssignmentScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useClothesAssignment(useRouteId());
+  const id = useRouteId();
+  const query = useClothesAssignment(id);
+  // Starts the request for `PartnerPayout` together with the pickup's. A payout has its record's id.
+  usePayoutAccount(id, query.isPending);
   return (
     <QueryScreen
       title={t('clothes.job.title')}

@@ -1,4 +1,4 @@
-import type { ChatMessage, ChatThread } from '@holgabun/contracts/messaging/chat';
+import type { ChatMessage, ChatThreadDetail } from '@holgabun/contracts/messaging/chat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chatKeys, sendChatMessage } from '../../api/chat';
@@ -13,7 +13,7 @@ import { formatUserName } from '../../localization/messages';
 import { ThreadRecordLink } from './thread-record-link';
 
 interface ThreadConversationProps {
-  thread: ChatThread;
+  thread: ChatThreadDetail;
   messagesQuery: PagedQuery<ChatMessage>;
 }
 

@@ -1,18 +1,30 @@
-import type { ChatThread } from '@holgabun/contracts/messaging/chat';
+import type { ChatThreadDetail } from '@holgabun/contracts/messaging/chat';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PhotoThumbnail } from '../../components/photos/photo-thumbnail';
 import { Card, Icon, Text } from '../../components/ui';
-import { usePickupRequest } from '../../hooks/use-share';
 import { getStatusLabel } from '../../localization/messages';
 import { formatThreadTitle } from '../../localization/trade-text';
 import { getRecordHref } from '../../utils/record-links';
 import { RECORD_ICONS } from './record-icons';
 
-function RecordCard({ thread, caption }: { thread: ChatThread; caption: string }): ReactNode {
+function getCaption({ recordType, recordStatus }: ChatThreadDetail, t: TFunction): string {
+  if (!recordStatus) {
+    return t('chat.openRecord');
+  }
+  return recordStatus === 'accepted'
+    ? t('chat.reservationHint')
+    : getStatusLabel(recordType, recordStatus);
+}
+
+/** Opens the record that the thread belongs to. A pickup request also shows its status. */
+export function ThreadRecordLink({ thread }: { thread: ChatThreadDetail }): ReactNode {
+  const { t } = useTranslation();
   const title = formatThreadTitle(thread);
+  const caption = getCaption(thread, t);
   return (
     <Card
       isPadded={false}
@@ -31,25 +43,5 @@ function RecordCard({ thread, caption }: { thread: ChatThread; caption: string }
       </View>
       <Icon name="chevron-right" size={20} color="border-strong" />
     </Card>
-  );
-}
-
-function ReservationCard({ thread }: { thread: ChatThread }): ReactNode {
-  const { t } = useTranslation();
-  const { data: request } = usePickupRequest(thread.recordId);
-  const statusLabel = request
-    ? getStatusLabel('pickup_request', request.declineReason ?? request.status)
-    : t('chat.openRecord');
-  const caption = request?.status === 'accepted' ? t('chat.reservationHint') : statusLabel;
-  return <RecordCard thread={thread} caption={caption} />;
-}
-
-/** Opens the record that the thread belongs to. A pickup request also shows its status. */
-export function ThreadRecordLink({ thread }: { thread: ChatThread }): ReactNode {
-  const { t } = useTranslation();
-  return thread.recordType === 'pickup_request' ? (
-    <ReservationCard thread={thread} />
-  ) : (
-    <RecordCard thread={thread} caption={t('chat.openRecord')} />
   );
 }

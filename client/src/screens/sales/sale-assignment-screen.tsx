@@ -7,6 +7,7 @@ import { StatusPanel } from '../../components/status-panel';
 import { RecordTransferButton } from '../../components/payouts/record-transfer-button';
 import { QueryScreen } from '../../components/ui';
 import { useEarlyPickupReason } from '../../hooks/use-early-pickup-reason';
+import { usePayoutAccount } from '../../hooks/use-payouts';
 import { useRouteId } from '../../hooks/use-route-id';
 import {
   useCollectSaleItem,
@@ -89,7 +90,10 @@ function StagePanel({ listing, now }: { listing: SaleAssignment; now: Date }): R
 
 export function SaleAssignmentScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useSaleAssignment(useRouteId());
+  const id = useRouteId();
+  const query = useSaleAssignment(id);
+  // Starts the request for `PartnerPayout` together with the listing's. A payout has its record's id.
+  usePayoutAccount(id, query.isPending);
   const now = useServerNow(query.data?.status === 'bidding' ? SECOND_MS : undefined);
 
   return (

@@ -15,6 +15,7 @@ import {
   Text,
   TextLink,
 } from '../../components/ui';
+import { useFeeTablePrefetch } from '../../hooks/use-fee-items';
 import { useMarkRecordNotificationsRead } from '../../hooks/use-notifications';
 import type { PagedQuery } from '../../hooks/use-paged-query';
 import { useRouteId } from '../../hooks/use-route-id';
@@ -108,6 +109,8 @@ export function TicketScreen(): ReactNode {
   const ticketQuery = useTicket(id);
   const messagesQuery = useTicketMessages(id);
   const ticket = getAccessibleData(ticketQuery);
+  // Starts the request for `SuggestedFeeCard` together with the messages'.
+  useFeeTablePrefetch(messagesQuery.isPending);
 
   if (!ticket || !messagesQuery.data) {
     const pendingQuery = ticket ? messagesQuery : ticketQuery;

@@ -1,5 +1,6 @@
 import type { HomeSummary } from '@holgabun/contracts/aggregation/home';
 import { DEFAULT_PAGE_SIZE } from '@holgabun/contracts/common/pagination';
+import { MAX_UNREAD_COUNT } from '@holgabun/contracts/messaging/notifications';
 import { Injectable } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { ActivityService } from '../activity/activity.service.ts';
@@ -20,7 +21,7 @@ export class HomeService {
   ) {}
 
   async getSummary(userId: string): Promise<HomeSummary> {
-    const [user, activePage, unreadNotificationCount, unreadMessageCount, partnerStatus] =
+    const [user, activePage, unreadNotificationCount, unreadCountsByThreadId, partnerStatus] =
       await Promise.all([
         this.users.getUser(this.manager, userId),
         this.activity.listOwnRecords(userId, { state: 'active', limit: DEFAULT_PAGE_SIZE }),
@@ -28,6 +29,10 @@ export class HomeService {
         this.chatThreads.countUnreadMessages(userId),
         this.partners.findPartnerStatus(userId),
       ]);
+    const unreadMessageCount = Object.values(unreadCountsByThreadId).reduce(
+      (sum, count) => sum + count,
+      0,
+    );
     return {
       user,
       activeItems: [
@@ -35,7 +40,8 @@ export class HomeService {
         ...activePage.items.filter((item) => item.pendingAction === null),
       ],
       unreadNotificationCount,
-      unreadMessageCount,
+      unreadMessageCount: Math.min(unreadMessageCount, MAX_UNREAD_COUNT),
+      unreadCountsByThreadId,
       partnerStatus,
     };
   }

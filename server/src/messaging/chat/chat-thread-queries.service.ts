@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import type { Photo } from '@holgabun/contracts/common/photos';
-import type { ChatThread } from '@holgabun/contracts/messaging/chat';
+import type { ChatThread, ChatThreadDetail } from '@holgabun/contracts/messaging/chat';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type SelectQueryBuilder } from 'typeorm';
 import { UsersService } from '../../identity/users/users.service.ts';
@@ -10,6 +10,7 @@ import { PhotosService } from '../../platform/media/photos.service.ts';
 import { BlocksService } from '../blocks/blocks.service.ts';
 import { ChatMessageEntity } from './chat-message.entity.ts';
 import { ChatParticipantEntity } from './chat-participant.entity.ts';
+import { ThreadRecordRegistry } from './thread-record-registry.service.ts';
 
 interface ThreadRow extends ChatParticipantEntity {
   otherParticipant?: ChatParticipantEntity;
@@ -68,6 +69,7 @@ export class ChatThreadQueriesService {
     private readonly dataSource: DataSource,
     private readonly blocks: BlocksService,
     private readonly photos: PhotosService,
+    private readonly threadRecords: ThreadRecordRegistry,
     private readonly users: UsersService,
   ) {}
 
@@ -93,6 +95,15 @@ export class ChatThreadQueriesService {
       throw new NotFoundError('chat thread', threadId);
     }
     return toChatThread(row, await this.loadThreadContext(userId, [row]));
+  }
+
+  async getThreadDetail(userId: string, threadId: string): Promise<ChatThreadDetail> {
+    const thread = await this.getThread(userId, threadId);
+    const recordStatus =
+      thread.recordType === 'pickup_request'
+        ? await this.threadRecords.getHandler(thread.recordType).getStatus(thread.recordId)
+        : null;
+    return { ...thread, recordStatus };
   }
 
   private selectThreads(userId: string): SelectQueryBuilder<ThreadRow> {

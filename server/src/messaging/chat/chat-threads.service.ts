@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { RecordType } from '@holgabun/contracts/common/records';
-import { MAX_UNREAD_COUNT } from '@holgabun/contracts/messaging/notifications';
 import { Injectable } from '@nestjs/common';
 import { Any, DataSource, type EntityManager, LessThan } from 'typeorm';
 import { RealtimeService } from '../../identity/realtime/realtime.service.ts';
@@ -116,8 +115,8 @@ export class ChatThreadsService {
     }
   }
 
-  /** Excludes blocked threads. */
-  async countUnreadMessages(userId: string): Promise<number> {
+  /** Returns the counts by thread id, without the threads that are blocked or fully read. */
+  async countUnreadMessages(userId: string): Promise<Record<string, number>> {
     const { manager } = this.dataSource;
     const participants = await manager
       .createQueryBuilder(ChatParticipantEntity, 'participant')
@@ -125,16 +124,14 @@ export class ChatThreadsService {
       .andWhere('participant.readSequenceNo < participant.lastSequenceNo')
       .getMany();
     if (participants.length === 0) {
-      return 0;
+      return {};
     }
     const hiddenUserIds = await this.blocks.findHiddenUserIds(manager, userId);
-    const unreadCount = participants
-      .filter(({ otherUserId }) => !hiddenUserIds.includes(otherUserId))
-      .reduce(
-        (sum, { lastSequenceNo, readSequenceNo }) => sum + lastSequenceNo - readSequenceNo,
-        0,
-      );
-    return Math.min(unreadCount, MAX_UNREAD_COUNT);
+    return Object.fromEntries(
+      participants
+        .filter(({ otherUserId }) => !hiddenUserIds.includes(otherUserId))
+        .map((row) => [row.threadId, row.lastSequenceNo - row.readSequenceNo]),
+    );
   }
 
   publishThreadChange(manager: EntityManager, userIds: string[], threadId: string): void {

@@ -2,6 +2,8 @@ import {
   type ChatMessage,
   chatMessageSchema,
   type ChatThread,
+  type ChatThreadDetail,
+  chatThreadDetailSchema,
   chatThreadSchema,
   type MarkThreadReadRequest,
   markThreadReadRequestSchema,
@@ -40,9 +42,12 @@ export class ChatController {
   }
 
   @Get(':threadId')
-  @Operation('Get a chat thread', chatThreadSchema)
-  getThread(@UserId() userId: string, @IdParam('threadId') threadId: string): Promise<ChatThread> {
-    return this.threadQueries.getThread(userId, threadId);
+  @Operation('Get a chat thread', chatThreadDetailSchema)
+  getThread(
+    @UserId() userId: string,
+    @IdParam('threadId') threadId: string,
+  ): Promise<ChatThreadDetail> {
+    return this.threadQueries.getThreadDetail(userId, threadId);
   }
 
   @Post(':threadId/read')

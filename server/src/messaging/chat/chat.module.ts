@@ -13,6 +13,7 @@ import { ChatThreadQueriesService } from './chat-thread-queries.service.ts';
 import { ChatThreadEntity } from './chat-thread.entity.ts';
 import { ChatThreadsService } from './chat-threads.service.ts';
 import { ChatController } from './chat.controller.ts';
+import { ThreadRecordRegistry } from './thread-record-registry.service.ts';
 
 @Module({
   imports: [
@@ -29,7 +30,8 @@ import { ChatController } from './chat.controller.ts';
     ChatPersonalDataService,
     ChatThreadQueriesService,
     ChatThreadsService,
+    ThreadRecordRegistry,
   ],
-  exports: [ChatMessagesService, ChatPersonalDataService, ChatThreadsService],
+  exports: [ChatMessagesService, ChatPersonalDataService, ChatThreadsService, ThreadRecordRegistry],
 })
 export class ChatModule {}

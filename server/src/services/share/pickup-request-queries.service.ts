@@ -5,9 +5,11 @@ import type {
   PickupRequestDetail,
   PickupRequestQuery,
 } from '@holgabun/contracts/share/pickup-requests';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Any, DataSource, type FindOptionsWhere, Not, type SelectQueryBuilder } from 'typeorm';
 import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
+import { ThreadRecordRegistry } from '../../messaging/chat/thread-record-registry.service.ts';
+import { Clock } from '../../platform/clock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
 import { queryRows } from '../../platform/database/sql.ts';
 import { NotFoundError } from '../../platform/http/api-error.ts';
@@ -15,22 +17,34 @@ import { StatusHistoryService } from '../../platform/status-history/status-histo
 import { UsersService } from '../../identity/users/users.service.ts';
 import { PickupRequestEntity } from './pickup-request.entity.ts';
 import { PostVisibilityService } from './post-visibility.service.ts';
-import { buildRequestTimeline } from './share-deadlines.ts';
+import { buildRequestTimeline, getCurrentRequestState } from './share-deadlines.ts';
 import { SharePostQueriesService } from './share-post-queries.service.ts';
 import { type RequestContext, toPickupRequest } from './share-responses.ts';
 
 type RequestFilter = FindOptionsWhere<PickupRequestEntity>;
 
 @Injectable()
-export class PickupRequestQueriesService {
+export class PickupRequestQueriesService implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly blocks: BlocksService,
+    private readonly clock: Clock,
     private readonly postQueries: SharePostQueriesService,
     private readonly statusHistory: StatusHistoryService,
+    private readonly threadRecords: ThreadRecordRegistry,
     private readonly users: UsersService,
     private readonly visibility: PostVisibilityService,
   ) {}
+
+  onModuleInit(): void {
+    this.threadRecords.registerHandler('pickup_request', {
+      getStatus: async (id) => {
+        const request = await this.selectRequests({ id }).getOneOrFail();
+        const { status, declineReason } = getCurrentRequestState(request, this.clock.now());
+        return declineReason ?? status;
+      },
+    });
+  }
 
   async listRequests(userId: string, query: PickupRequestQuery): Promise<Page<PickupRequest>> {
     const filter = query.postId

@@ -13,7 +13,7 @@ import {
   Screen,
 } from '../../../components/ui';
 import { usePutOutDates } from '../../../hooks/use-districts';
-import { useFeeItems } from '../../../hooks/use-fee-items';
+import { useFeeItems, useFeeTablePrefetch } from '../../../hooks/use-fee-items';
 import { useHardwareBack } from '../../../hooks/use-hardware-back';
 import { useOrder } from '../../../hooks/use-orders';
 import { useRouteId } from '../../../hooks/use-route-id';
@@ -113,6 +113,7 @@ export function AmendOrderScreen(): ReactNode {
   const order = getAccessibleData(query);
   // Starts the request for `PutOutDateField` together with the order's.
   usePutOutDates({ orderId: id });
+  useFeeTablePrefetch(query.isPending);
 
   if (order && canAmendOrder(order)) {
     return <AmendmentEditor key={order.revision} order={order} />;
