@@ -1,9 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { HOUSEHOLD_FEE_ROWS } from '../disposal-plans/fixtures';
 import { importNowonFees } from '../orders/fixtures';
 import { createNeighbor, createPost, createReservation } from '../share/fixtures';
 import {
   createResident,
+  getDateFromToday,
   NOWON_ADDRESS,
+  pickDate,
   pressControl,
   renderApp,
   sentRequests,
@@ -27,6 +30,15 @@ async function openRoute(url: string) {
 async function openPlanGrid() {
   await openRoute('/disposal-plans/new');
   await pressControl('소파');
+}
+
+async function openPlanProposal() {
+  await importNowonFees(HOUSEHOLD_FEE_ROWS);
+  await openPlanGrid();
+  await pickDate('다 비울 날', getDateFromToday(7));
+  for (const label of ['자전거', '헌 옷', '다음', '소파 3인용', '자전거 성인용']) {
+    await pressControl(label);
+  }
 }
 
 async function openFeeList() {
@@ -61,6 +73,23 @@ const ROW_CASES: RowCase[] = [
     openList: openPlanGrid,
     rowLabel: PLAN_ROW_LABEL,
     changeList: () => typeText('비울 물건', '침'),
+  },
+  {
+    name: "a choice in the plan's proposal",
+    openList: openPlanProposal,
+    rowLabel: /빼기$/,
+    changeList: () => pressControl('자전거: 배출'),
+    expectedLabels: ['자전거 빼기'],
+  },
+  {
+    name: "a removal from the plan's proposal",
+    openList: openPlanProposal,
+    rowLabel: /빼기$/,
+    async changeList() {
+      await pressControl('자전거 빼기');
+      await waitFor(() => expect(screen.queryAllByLabelText(/빼기$/).length).toBe(2));
+      await waitForIdleNetwork();
+    },
   },
   {
     name: 'a quantity change in the fee list',

@@ -1,7 +1,8 @@
-import { isOfferType, type PlanOptionType } from '@holgabun/contracts/disposal-plans/plan-rules';
+import { isOfferType } from '@holgabun/contracts/disposal-plans/plan-rules';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getItemIcon } from '../../../components/item-icons';
@@ -20,6 +21,8 @@ import { getRecordHref } from '../../../utils/record-links';
 import { formatFee } from '../../fee-picker/fee-text';
 import { OPTION_ICONS } from '../option-icons';
 import { formatLineSize, formatPlanItem, getLocalName } from '../plan-text';
+import { updateItem } from './draft-items';
+import type { PlanForm } from './plan-draft';
 import { hasSticker, isUncovered, type PlannedItem } from './planned-items';
 
 function describeOption(item: PlannedItem, t: TFunction): string {
@@ -81,15 +84,20 @@ function FallbackRow({ item }: { item: PlannedItem }): ReactNode {
 }
 
 interface ProposalCardProps {
+  form: PlanForm;
   item: PlannedItem;
-  onChooseOption: (optionType: PlanOptionType) => void;
-  onChangeSize: () => void;
-  onRemove: () => void;
+  onChangeSize: (itemKey: string) => void;
+  onRemove: (itemKey: string) => void;
 }
 
-export function ProposalCard({
+/** `pricePlan` builds every item anew on each change, so `item` is compared by value. */
+function arePropsEqual(previousProps: ProposalCardProps, nextProps: ProposalCardProps): boolean {
+  return replaceEqualDeep(previousProps, nextProps) === previousProps;
+}
+
+export const ProposalCard = memo(function ProposalCard({
+  form,
   item,
-  onChooseOption,
   onChangeSize,
   onRemove,
 }: ProposalCardProps): ReactNode {
@@ -112,7 +120,7 @@ export function ProposalCard({
           icon="close"
           color="border-strong"
           accessibilityLabel={t('plans.proposal.remove', { name })}
-          onPress={onRemove}
+          onPress={() => onRemove(item.key)}
         />
       </View>
       <View className="flex-row flex-wrap gap-x-1.5 px-4 pb-2 pt-1.5">
@@ -123,7 +131,7 @@ export function ProposalCard({
             accessibilityLabel={`${name}: ${t(`plans.options.${optionType}`)}`}
             icon={optionType === item.optionType ? OPTION_ICONS[optionType] : undefined}
             isSelected={optionType === item.optionType}
-            onPress={() => onChooseOption(optionType)}
+            onPress={() => updateItem(form, item.key, { chosenOptionType: optionType })}
           />
         ))}
         {item.entry && !hasOptions && (
@@ -137,10 +145,10 @@ export function ProposalCard({
         )}
       </View>
       {item.needsSticker ? (
-        <StickerRow item={item} onPress={onChangeSize} />
+        <StickerRow item={item} onPress={() => onChangeSize(item.key)} />
       ) : (
         <FallbackRow item={item} />
       )}
     </Card>
   );
-}
+}, arePropsEqual);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepHeading } from '../../../components/ui';
+import { useStableCallback } from '../../../hooks/use-stable-callback';
 import { SampleFeesNotice } from '../../orders/new/cart-notices';
 import { CoverageNotice } from './coverage-notice';
 import { updateItem } from './draft-items';
@@ -23,12 +24,12 @@ export function ProposalStep({
 }: ProposalStepProps): ReactNode {
   const { t } = useTranslation();
 
-  function removeItem(key: string): void {
+  const removeItem = useStableCallback((key: string) => {
     updateItem(form, key, { qty: 0 });
     if (plan.items.length === 1) {
       onEmptied();
     }
-  }
+  });
 
   return (
     <>
@@ -41,10 +42,10 @@ export function ProposalStep({
       {plan.items.map((item) => (
         <ProposalCard
           key={item.key}
+          form={form}
           item={item}
-          onChooseOption={(chosenOptionType) => updateItem(form, item.key, { chosenOptionType })}
-          onChangeSize={() => onChangeSize(item.key)}
-          onRemove={() => removeItem(item.key)}
+          onChangeSize={onChangeSize}
+          onRemove={removeItem}
         />
       ))}
     </>
