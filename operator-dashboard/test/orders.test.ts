@@ -147,7 +147,21 @@ test.describe('a refund that the gateway rejected', () => {
     expect(await getOrderStatus(resident, order)).toBe('refunded');
   });
 
+  async function confirmRowAction(page, name) {
+    await refundRow.getByRole('button', { name }).click();
+    await clickDialogButton(page, name);
+  }
+
+  test('can be retried again after its retries resume', async ({ page }) => {
+    await confirmRowAction(page, '재시도 중지');
+
+    await confirmRowAction(page, '재시도 재개');
+
+    await expect(refundRow.getByRole('button', { name: '다시 시도' })).toBeVisible();
+  });
+
   test('completes with a recorded bank transfer', async ({ page }) => {
+    await confirmRowAction(page, '재시도 중지');
     await refundRow.getByRole('button', { name: '계좌 이체 기록' }).click();
     await fillDialogFields(page, { '거래 번호': 'KB-0042', 사유: '카드 해지' });
 

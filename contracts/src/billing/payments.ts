@@ -97,8 +97,10 @@ export const refundSchema = z.object({
   /** Counts rejections and unknown results. */
   failedAttemptCount: z.int(),
   lastAttemptAt: instantSchema.nullable(),
-  /** The gateway rejected the latest attempt, so an operator can record a bank transfer. */
+  /** The gateway rejected the latest attempt, so an operator can stop the retries. */
   isRejected: z.boolean(),
+  /** The gateway will not pay the refund, so an operator can pay it by bank transfer. */
+  isRetryStopped: z.boolean(),
   /** The bank's transaction number, for a refund that was paid outside the gateway. */
   transferRef: z.string().nullable(),
   createdAt: instantSchema,

@@ -22,6 +22,8 @@ const AUDIT_ACTIONS = [
   'cancel',
   'refund',
   'retry',
+  'stop_retries',
+  'resume_retries',
   'settle',
   'resolve',
   'dismiss',

@@ -20,6 +20,14 @@ export function retryRefund(id: string): Promise<Refund> {
   return postJson(`/refunds/${id}/retry`);
 }
 
+export function stopRefundRetries(id: string): Promise<Refund> {
+  return postJson(`/refunds/${id}/stop-retries`);
+}
+
+export function resumeRefundRetries(id: string): Promise<Refund> {
+  return postJson(`/refunds/${id}/resume-retries`);
+}
+
 export function recordRefundTransfer(
   id: string,
   request: RefundTransfer,

@@ -29,6 +29,8 @@ export const auditLog: typeof korean.auditLog = {
     cancel: 'Cancelled',
     refund: 'Refunded',
     retry: 'Retried',
+    stop_retries: 'Stopped retries',
+    resume_retries: 'Resumed retries',
     settle: 'Settled',
     resolve: 'Resolved',
     dismiss: 'Dismissed',

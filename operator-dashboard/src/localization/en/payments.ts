@@ -35,13 +35,26 @@ export const refunds: typeof korean.refunds = {
     unmatched_payment: 'Late or duplicate payment',
     ...labels.claimTypes,
   },
+  awaitingTransfer: 'Awaiting bank transfer',
+  stopRetries: {
+    label: 'Stop retries',
+    title: 'Pay this refund by bank transfer?',
+    description: 'Stop the retries before you send any money, so that the gateway cannot also pay it. Then make the transfer and record it here.',
+    success: 'Retries are stopped. You can make the transfer now.',
+  },
+  resumeRetries: {
+    label: 'Resume retries',
+    title: 'Ask the gateway for this refund again?',
+    description: 'Check at the bank that nobody has made the transfer. Otherwise the payer can get the money twice.',
+    success: 'Retries are running again.',
+  },
   transferRef: 'Transaction number',
   transferred: 'Bank transfer {{transferRef}}',
   transfer: {
     label: 'Record bank transfer',
     title: 'Did you transfer ₩{{amountKrw, number}}?',
     description:
-      'Only after the gateway confirms that it will never make this refund. Recording stops the retries and cannot be undone.',
+      'Recording completes the refund, and cannot be undone.',
     success: 'The bank transfer was recorded.',
   },
 };

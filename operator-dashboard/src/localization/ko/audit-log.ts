@@ -27,6 +27,8 @@ export const auditLog = {
     cancel: '취소',
     refund: '환불',
     retry: '다시 시도',
+    stop_retries: '재시도 중지',
+    resume_retries: '재시도 재개',
     settle: '이체 기록',
     resolve: '처리 완료',
     dismiss: '닫기',

@@ -22,6 +22,9 @@ export function isFailedRefund({ status, failedAttemptCount }: Refund): boolean 
 
 export function RefundStatusBadge({ refund }: { refund: Refund }): ReactNode {
   const { t } = useTranslation();
+  if (refund.isRetryStopped) {
+    return <Badge tone="warning">{t('refunds.awaitingTransfer')}</Badge>;
+  }
   if (isFailedRefund(refund)) {
     return (
       <Badge tone="error">{t('refunds.stuck', { attemptCount: refund.failedAttemptCount })}</Badge>

@@ -39,10 +39,26 @@ export class OperatorRefundsController {
     return this.refunds.retryRefund(operatorId, id);
   }
 
+  @Post(':id/stop-retries')
+  @Idempotent()
+  @RequiresPermission('manage_payouts')
+  @Operation('Stop the retries of a refund that the gateway rejects', refundSchema)
+  stopRefundRetries(@OperatorId() operatorId: string, @IdParam() id: string): Promise<Refund> {
+    return this.refunds.stopRetries(operatorId, id);
+  }
+
+  @Post(':id/resume-retries')
+  @Idempotent()
+  @RequiresPermission('manage_payouts')
+  @Operation('Resume the retries of a refund', refundSchema)
+  resumeRefundRetries(@OperatorId() operatorId: string, @IdParam() id: string): Promise<Refund> {
+    return this.refunds.resumeRetries(operatorId, id);
+  }
+
   @Post(':id/transfer')
   @Idempotent()
   @RequiresPermission('manage_payouts')
-  @Operation('Record the bank transfer of a refund that the gateway rejects', refundSchema)
+  @Operation('Record the bank transfer of a refund whose retries are stopped', refundSchema)
   recordRefundTransfer(
     @OperatorId() operatorId: string,
     @IdParam() id: string,

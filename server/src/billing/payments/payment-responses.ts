@@ -35,6 +35,7 @@ export function toRefund(refund: RefundEntity): Refund {
     failedAttemptCount: refund.failedAttemptCount,
     lastAttemptAt: refund.lastAttemptAt?.toISOString() ?? null,
     isRejected: refund.isRejected,
+    isRetryStopped: refund.isRetryStopped,
     transferRef: refund.transferRef,
     createdAt: refund.createdAt.toISOString(),
   };

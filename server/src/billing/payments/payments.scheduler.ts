@@ -61,7 +61,7 @@ export class PaymentsScheduler implements OnModuleInit {
 
   private async retryPendingRefunds(): Promise<void> {
     const refunds = await this.dataSource.manager.find(RefundEntity, {
-      where: { status: 'pending' },
+      where: { status: 'pending', isRetryStopped: false },
       order: { lastAttemptAt: NULLS_FIRST },
       take: MAX_POLLED_ROW_COUNT,
     });

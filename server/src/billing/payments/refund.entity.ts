@@ -30,6 +30,8 @@ export class RefundEntity {
   @Column('timestamptz', { nullable: true }) lastAttemptAt: Date | null;
   /** The gateway rejected every earlier key, and has not been sent `idempotencyKey`. */
   @Column('boolean', { default: false }) isRejected: boolean;
+  /** No attempt starts, so that finance can pay the refund by bank transfer. It implies `isRejected`. */
+  @Column('boolean', { default: false }) isRetryStopped: boolean;
   @Column('text', { nullable: true }) transferRef: string | null;
   /** When the gateway's confirmation or the record of a transfer arrived. It is never backdated. */
   @Column('timestamptz', { nullable: true }) refundedAt: Date | null;

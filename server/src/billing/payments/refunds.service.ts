@@ -151,8 +151,9 @@ export class RefundsService {
 
   async retryRefund(operatorId: string, id: string): Promise<Refund> {
     const { manager } = this.dataSource;
-    if (!(await manager.existsBy(RefundEntity, { id }))) {
-      throw new NotFoundError('refund', id);
+    const { isRetryStopped } = await this.getRefund(manager, id);
+    if (isRetryStopped) {
+      throw new InvalidStatusError(`retries of refund ${id} are stopped`);
     }
     await this.auditLog.recordAction(manager, {
       operatorId,
@@ -164,23 +165,37 @@ export class RefundsService {
     return toRefund(await manager.findOneByOrFail(RefundEntity, { id }));
   }
 
-  /** Completes a refund that was paid by bank transfer, unless the gateway may also pay it. */
+  /** Refused while the gateway may still pay the refund, because an attempt is running or timed out. */
+  stopRetries(operatorId: string, id: string): Promise<Refund> {
+    return this.dataSource.transaction(async (manager) => {
+      const refund = await lockRecord(manager, RefundEntity, { id }, 'refund');
+      if (!refund.isRejected) {
+        throw new InvalidStatusError(
+          `refund ${id} is complete, or the result of its latest gateway attempt is unknown`,
+        );
+      }
+      return this.setRetryStopped(manager, operatorId, refund, true);
+    });
+  }
+
+  resumeRetries(operatorId: string, id: string): Promise<Refund> {
+    return this.dataSource.transaction(async (manager) => {
+      const refund = await lockRecord(manager, RefundEntity, { id }, 'refund');
+      return this.setRetryStopped(manager, operatorId, refund, false);
+    });
+  }
+
+  /** Completes a refund that was paid by bank transfer after `stopRetries`. */
   recordTransfer(
     operatorId: string,
     id: string,
     { transferRef, reason }: RefundTransfer,
   ): Promise<Refund> {
     return this.dataSource.transaction(async (manager) => {
-      const unlockedRefund = await manager.findOneBy(RefundEntity, { id });
-      if (!unlockedRefund) {
-        throw new NotFoundError('refund', id);
-      }
-      const lockedRefund = await this.lockRefund(manager, unlockedRefund);
+      const lockedRefund = await this.lockRefund(manager, await this.getRefund(manager, id));
       const { refund } = lockedRefund;
-      if (!refund.isRejected) {
-        throw new InvalidStatusError(
-          `refund ${id} is complete, or the result of its latest gateway attempt is unknown`,
-        );
+      if (!refund.isRetryStopped) {
+        throw new InvalidStatusError(`refund ${id} is complete, or its retries are not stopped`);
       }
       await this.completeRefund(manager, lockedRefund, {
         actor: { type: 'operator', id: operatorId },
@@ -201,6 +216,33 @@ export class RefundsService {
   async listRefunds({ cursor, limit, ...filters }: OperatorRefundQuery): Promise<Page<Refund>> {
     const queryBuilder = this.dataSource.createQueryBuilder(RefundEntity, 'refund').where(filters);
     return mapPage(await findNewestFirstPage(queryBuilder, { cursor, limit }), toRefund);
+  }
+
+  private async getRefund(manager: EntityManager, id: string): Promise<RefundEntity> {
+    const refund = await manager.findOneBy(RefundEntity, { id });
+    if (!refund) {
+      throw new NotFoundError('refund', id);
+    }
+    return refund;
+  }
+
+  private async setRetryStopped(
+    manager: EntityManager,
+    operatorId: string,
+    refund: RefundEntity,
+    isRetryStopped: boolean,
+  ): Promise<Refund> {
+    if (refund.isRetryStopped === isRetryStopped) {
+      throw new InvalidStatusError(`isRetryStopped of refund ${refund.id} is already ${isRetryStopped}`);
+    }
+    await manager.update(RefundEntity, refund.id, { isRetryStopped });
+    await this.auditLog.recordAction(manager, {
+      operatorId,
+      action: isRetryStopped ? 'stop_retries' : 'resume_retries',
+      targetType: 'refund',
+      targetId: refund.id,
+    });
+    return toRefund({ ...refund, isRetryStopped });
   }
 
   private async insertRefund(
@@ -228,13 +270,13 @@ export class RefundsService {
   }
 
   /**
-   * Blocks `recordTransfer` before the new key reaches the gateway. Returns false if a transfer or
-   * another attempt's result was recorded since `idempotencyKey` was read.
+   * Blocks `stopRetries` before the new key reaches the gateway. Returns false if the retries are
+   * stopped, or another attempt's result was recorded since `idempotencyKey` was read.
    */
   private async clearRejection({ id, idempotencyKey }: RefundEntity): Promise<boolean> {
     const { affected } = await this.dataSource.manager.update(
       RefundEntity,
-      { id, status: 'pending', idempotencyKey },
+      { id, status: 'pending', idempotencyKey, isRetryStopped: false },
       { isRejected: false },
     );
     return affected === 1;
@@ -300,7 +342,7 @@ export class RefundsService {
     await this.statusHistory.changeStatus(manager, REFUND_LIFECYCLE, [refund], {
       ...change,
       reason,
-      fields: { ...fields, isRejected: false, refundedAt: now },
+      fields: { ...fields, isRejected: false, isRetryStopped: false, refundedAt: now },
     });
     const refundedKrw = payment.refundedKrw + refund.amountKrw;
     await manager.update(PaymentEntity, payment.id, { refundedKrw });

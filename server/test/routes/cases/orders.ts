@@ -55,6 +55,12 @@ async function createRejectedRefund(testContext) {
   return refund;
 }
 
+async function createStoppedRefund(testContext) {
+  const { id } = await createRejectedRefund(testContext);
+  const { apiClient } = await signInOperator(testContext);
+  return getSuccessBody(apiClient.post(`/operator/refunds/${id}/stop-retries`));
+}
+
 function buildImportRequest({ reservationNo }) {
   const bytes = createCsv('예약번호,수거결과', `${reservationNo},수거완료`);
   return { query: { reservationNo: 1, result: 2 }, file: { name: 'collections.csv', bytes } };
@@ -151,6 +157,10 @@ export const ORDER_CASES = [
     'POST /operator/refunds/:id/retry': ({ id }) => ({ id }),
   }),
   ...defineCases(OPERATOR, createRejectedRefund, {
+    'POST /operator/refunds/:id/stop-retries': ({ id }) => ({ id }),
+  }),
+  ...defineCases(OPERATOR, createStoppedRefund, {
+    'POST /operator/refunds/:id/resume-retries': ({ id }) => ({ id }),
     'POST /operator/refunds/:id/transfer': ({ id }) => ({
       id,
       body: { transferRef: '20270107-0042', reason: '해지된 카드' },
