@@ -7,10 +7,11 @@ import {
   getDialog,
   openPage,
   submitAction,
+  waitForToast,
 } from './support/page-actions';
 
-/** Enters a valuation of 30,000 KRW for a new donation, and returns the donation's id. */
-async function fillValuation(page, resident) {
+/** Marks a new donation collected, and returns its id. */
+async function collectDonation(page, resident) {
   await resident.patch('/me', { taxId: '900101-2234567' });
   const { id } = await resident.post('/donations', {
     addressId: resident.addressId,
@@ -21,6 +22,12 @@ async function fillValuation(page, resident) {
   });
   await openPage(page, `/donations/?id=${id}`);
   await submitAction(page, '수거 완료 처리');
+  return id;
+}
+
+/** Enters a valuation of 30,000 KRW for a new donation, and returns the donation's id. */
+async function fillValuation(page, resident) {
+  const id = await collectDonation(page, resident);
   await clickDialogButton(page, '영수증 발급');
   await fillDialogFields(page, { 품목: '아동 전집', 수량: '12', 단가: '2,500' });
   return id;
@@ -31,6 +38,15 @@ async function confirmPreview(page) {
   await clickDialogButton(page, '영수증 발급');
   await expect(getDialog(page).getByRole('button', { name: '발급 취소' })).toBeVisible();
 }
+
+test('books a donation again that was marked collected by mistake', async ({ page, resident }) => {
+  const id = await collectDonation(page, resident);
+
+  await submitAction(page, '수거 완료 되돌리기', { 사유: '다른 기부와 혼동' });
+  await waitForToast(page, '예약 상태로 되돌렸어요.');
+
+  expect((await resident.get(`/donations/${id}`)).status).toBe('booked');
+});
 
 test('issues a receipt that the donor can open', async ({ page, request, resident }) => {
   const id = await fillValuation(page, resident);

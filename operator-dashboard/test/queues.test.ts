@@ -21,6 +21,17 @@ async function getQueueCount(page, queue) {
   return (await response.json())[queue];
 }
 
+test('returns a rejected construction report to its queue', async ({ page }) => {
+  const initialCount = await getQueueCount(page, 'constructionReports');
+  await openPage(page, '/construction-reports/?status=rejected');
+  await openRow(page);
+
+  await submitAction(page, '다시 검토', { 사유: '다른 신고와 혼동' });
+  await waitForToast(page, '신고 접수 상태로 되돌렸어요.');
+
+  expect(await getQueueCount(page, 'constructionReports')).toBe(initialCount + 1);
+});
+
 test('returns a declined dispute to its queue', async ({ page }) => {
   const response = await page.request.get('/operator/claims?type=dispute&status=pending');
   const [{ id }] = (await response.json()).items;

@@ -291,6 +291,7 @@ export const clothesPickupStatuses: typeof korean.clothesPickupStatuses = {
 export const donationStatuses: typeof korean.donationStatuses = {
   booked: 'Booked',
   collected: 'Collected',
+  reopened: 'Collection undone',
   receipted: 'Receipt issued',
   rescheduled: 'Date changed',
   receipt_voided: 'Receipt voided',
@@ -301,5 +302,6 @@ export const constructionStatuses: typeof korean.constructionStatuses = {
   submitted: 'Filed',
   accepted: 'Accepted',
   rejected: 'Rejected',
+  reopened: 'In review again',
   withdrawn: 'Withdrawn',
 };

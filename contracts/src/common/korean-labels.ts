@@ -280,6 +280,7 @@ export const clothesPickupStatuses = {
 export const donationStatuses = {
   booked: '예약 완료',
   collected: '수거 완료',
+  reopened: '수거 완료 되돌림',
   receipted: '영수증 발급',
   rescheduled: '날짜 변경',
   receipt_voided: '영수증 발급 취소',
@@ -290,5 +291,6 @@ export const constructionStatuses = {
   submitted: '신고 접수',
   accepted: '구청 승인',
   rejected: '반려',
+  reopened: '다시 검토',
   withdrawn: '철회',
 };

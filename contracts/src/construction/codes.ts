@@ -9,4 +9,5 @@ export const CONSTRUCTION_ERROR_CODES = [
 export const CONSTRUCTION_NOTIFICATION_TYPES = [
   'construction_report_accepted',
   'construction_report_rejected',
+  'construction_report_reopened',
 ] as const;

@@ -33,8 +33,9 @@ export type ConstructionReportStatus = (typeof CONSTRUCTION_REPORT_STATUSES)[num
 
 export const CONSTRUCTION_REPORT_STATUS_TRANSITIONS: StatusTransitions<ConstructionReportStatus> = {
   submitted: ['accepted', 'rejected', 'withdrawn'],
-  accepted: ['withdrawn'],
-  rejected: [],
+  // An operator corrects a wrong decision by returning the report to `submitted`.
+  accepted: ['withdrawn', 'submitted'],
+  rejected: ['submitted'],
   withdrawn: [],
 };
 

@@ -90,3 +90,8 @@ export const operatorConstructionReportSchema = constructionReportSchema.extend(
   photos: z.array(photoSchema),
 });
 export type OperatorConstructionReport = z.infer<typeof operatorConstructionReportSchema>;
+
+export const operatorConstructionReportDetailSchema = operatorConstructionReportSchema.extend({
+  history: z.array(statusChangeSchema),
+});
+export type OperatorConstructionReportDetail = z.infer<typeof operatorConstructionReportDetailSchema>;

@@ -6,6 +6,7 @@ export const DONATION_ERROR_CODES = [
 
 export const DONATION_NOTIFICATION_TYPES = [
   'donation_collected',
+  'donation_reopened',
   'donation_receipted',
   'donation_cancelled',
   'donation_rescheduled',

@@ -13,7 +13,8 @@ export type DonationStatus = (typeof DONATION_STATUSES)[number];
 
 export const DONATION_STATUS_TRANSITIONS: StatusTransitions<DonationStatus> = {
   booked: ['collected', 'cancelled'],
-  collected: ['receipted'],
+  // An operator undoes a collection that was recorded by mistake.
+  collected: ['receipted', 'booked'],
   // Voiding a receipt returns the donation to valuation.
   receipted: ['collected'],
   cancelled: [],

@@ -85,6 +85,7 @@ export const NOTIFICATION_URGENCIES = {
   donation_receipt_voided: 'urgent',
 
   construction_report_rejected: 'urgent',
+  construction_report_reopened: 'urgent',
   plan_records_failed: 'urgent_daytime',
   support_ticket_answered: 'urgent',
 } as const satisfies Partial<Record<NotificationType, Urgency>>;

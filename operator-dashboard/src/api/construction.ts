@@ -1,5 +1,6 @@
 import type {
   OperatorConstructionReport,
+  OperatorConstructionReportDetail,
   OperatorConstructionReportQuery,
 } from '@holgabun/contracts/construction/construction';
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
@@ -12,17 +13,24 @@ export function listConstructionReports(
   return getJson('/construction-reports', query);
 }
 
-export function getConstructionReport(id: string): Promise<OperatorConstructionReport> {
+export function getConstructionReport(id: string): Promise<OperatorConstructionReportDetail> {
   return getJson(`/construction-reports/${id}`);
 }
 
-export function acceptConstructionReport(id: string): Promise<OperatorConstructionReport> {
+export function acceptConstructionReport(id: string): Promise<OperatorConstructionReportDetail> {
   return postJson(`/construction-reports/${id}/accept`);
 }
 
 export function rejectConstructionReport(
   id: string,
   request: ReasonRequest,
-): Promise<OperatorConstructionReport> {
+): Promise<OperatorConstructionReportDetail> {
   return postJson(`/construction-reports/${id}/reject`, request);
+}
+
+export function reopenConstructionReport(
+  id: string,
+  request: ReasonRequest,
+): Promise<OperatorConstructionReportDetail> {
+  return postJson(`/construction-reports/${id}/reopen`, request);
 }

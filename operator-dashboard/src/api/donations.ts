@@ -28,6 +28,13 @@ export function collectDonation(
   return postJson(`/donations/${id}/collect`, request);
 }
 
+export function reopenDonation(
+  id: string,
+  request: ReasonRequest,
+): Promise<OperatorDonationDetail> {
+  return postJson(`/donations/${id}/reopen`, request);
+}
+
 export function cancelDonation(
   id: string,
   request: ReasonRequest,

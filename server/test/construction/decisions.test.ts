@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import {
   createResident,
   listAuditEntries,
@@ -101,4 +101,60 @@ it('shows the report of a deleted account as withdrawn', async () => {
 
   const response = await operator.apiClient.get(`/operator/construction-reports/${report.id}`);
   expect(response.body).toMatchObject({ status: 'withdrawn', displayName: null });
+});
+
+describe('reopening', () => {
+  function reopenReport() {
+    return postDecision('reopen', { reason: '다른 신고와 혼동' });
+  }
+
+  it.each(['accept', 'reject'])('returns a report to the queue after %s', async (action) => {
+    await postDecision(action, { reason: '중복' });
+
+    await reopenReport();
+
+    expect(await findQueuedReport()).toMatchObject({ rejectionReason: null });
+  });
+
+  it("shows its reason on the resident's timeline", async () => {
+    await postDecision('accept');
+
+    await reopenReport();
+
+    const { body } = await resident.apiClient.get(`/construction-reports/${report.id}`);
+    expect(body.history.at(-1)).toMatchObject({ status: 'reopened', reason: '다른 신고와 혼동' });
+  });
+
+  it('notifies the resident', async () => {
+    await postDecision('accept');
+
+    await reopenReport();
+
+    expect(await listNotificationTypes(resident)).toContain('construction_report_reopened');
+  });
+
+  it('is audited', async () => {
+    await postDecision('accept');
+
+    await reopenReport();
+
+    expect(await listAuditEntries(operator, 'construction_report')).toContainEqual(
+      expect.objectContaining({ action: 'reopen', targetId: report.id }),
+    );
+  });
+
+  it('is refused for a withdrawn report', async () => {
+    await withdrawReport();
+
+    expect((await reopenReport()).status).toBe(409);
+  });
+
+  it('leaves the report of a deleted account closed', async () => {
+    await postDecision('accept');
+    await resident.apiClient.delete('/me');
+
+    await reopenReport();
+
+    expect(await findQueuedReport()).toBeUndefined();
+  });
 });

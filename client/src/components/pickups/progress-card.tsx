@@ -21,9 +21,9 @@ export function ProgressCard({
   expectedStatuses,
 }: ProgressCardProps): ReactNode {
   const hasEnded = FINAL_STATUSES.some((finalStatus) => finalStatus === history.at(-1)?.status);
-  // A release takes the record back to its first status.
+  // A release or a reopening takes the record back to its first status.
   const currentHistory = history.slice(
-    history.findLastIndex((change) => change.status === 'released') + 1,
+    history.findLastIndex((change) => ['released', 'reopened'].includes(change.status)) + 1,
   );
   const currentIndex = Math.max(
     0,

@@ -9,6 +9,7 @@ export const donations: Translation<typeof korean> = {
   },
   notifications: {
     donation_collected: 'Your donation has been collected. Thank you.',
+    donation_reopened: 'Your donation was marked collected by mistake. It is booked again.',
     donation_receipted: 'Your donation receipt for {{amountKrw}} is ready.',
     donation_rescheduled: 'Your donation pickup is now on {{date}}.',
     donation_receipt_voided: 'Receipt {{receiptNo}} was voided. Please do not submit it.',

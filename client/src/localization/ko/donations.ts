@@ -7,6 +7,7 @@ export const donations = {
   },
   notifications: {
     donation_collected: '기부 물품을 잘 받았어요. 고마워요.',
+    donation_reopened: '기부 수거 결과가 잘못 입력되어 예약 상태로 되돌렸어요.',
     donation_receipted: '{{amountKrw}} 기부금 영수증이 나왔어요.',
     donation_rescheduled: '기부 수거일이 바뀌었어요. {{date}}에 가지러 가요.',
     donation_receipt_voided:

@@ -94,7 +94,7 @@ function ReportDetails({ report }: ReportProps): ReactNode {
         recordType="construction_report"
         history={report.history}
         upcomingStatuses={status === 'submitted' ? ['accepted'] : []}
-        formatReason={() => null}
+        formatReason={(reason, change) => (change.status === 'reopened' ? reason : null)}
       />
       <ReportSummary report={report}>
         <SummaryRow

@@ -21,7 +21,7 @@ export const construction: typeof korean.construction = {
   accept: {
     label: 'Record acceptance',
     title: 'Did the district accept this report?',
-    description: 'The resident is notified. This cannot be undone.',
+    description: 'The resident is notified.',
     success: 'The acceptance was recorded.',
   },
   reject: {
@@ -29,5 +29,11 @@ export const construction: typeof korean.construction = {
     title: 'Did the district reject this report?',
     description: 'Enter the district’s reason. The resident sees it.',
     success: 'The rejection was recorded.',
+  },
+  reopen: {
+    label: 'Reopen',
+    title: 'Was this decision recorded by mistake?',
+    description: 'The report awaits a decision again. The resident is notified and sees the reason.',
+    success: 'The report awaits a decision again.',
   },
 };

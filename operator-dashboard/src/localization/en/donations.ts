@@ -28,6 +28,12 @@ export const donations: typeof korean.donations = {
     description: 'This is the date on the receipt, and it decides the tax year.',
     success: 'Marked collected.',
   },
+  reopen: {
+    label: 'Undo collection',
+    title: 'Was it marked collected by mistake?',
+    description: 'The donation is booked again for its pickup date; move the date if it has passed. The donor is notified and sees the reason.',
+    success: 'The donation is booked again.',
+  },
   cancel: {
     label: 'Cancel the donation',
     title: 'Cancel this donation?',

@@ -19,7 +19,7 @@ export const construction = {
   accept: {
     label: '승인 기록',
     title: '구청이 신고를 승인했나요?',
-    description: '신고자에게 알림이 가고, 되돌릴 수 없어요.',
+    description: '신고자에게 알림이 가요.',
     success: '승인으로 기록했어요.',
   },
   reject: {
@@ -27,5 +27,11 @@ export const construction = {
     title: '구청이 신고를 반려했나요?',
     description: '구청이 알려 준 사유를 적어 주세요. 신고자에게 보여요.',
     success: '반려로 기록했어요.',
+  },
+  reopen: {
+    label: '다시 검토',
+    title: '처리 결과를 잘못 기록했나요?',
+    description: '신고 접수 상태로 되돌려요. 신고자에게 알림이 가고 사유가 보여요.',
+    success: '신고 접수 상태로 되돌렸어요.',
   },
 };

@@ -27,6 +27,12 @@ export const donations = {
     description: '수거일이 영수증의 기부일이 되고, 공제받는 해를 정해요.',
     success: '수거 완료로 처리했어요.',
   },
+  reopen: {
+    label: '수거 완료 되돌리기',
+    title: '수거 완료로 잘못 처리했나요?',
+    description: '예약 상태로 되돌려요. 수거일이 지났다면 날짜를 바꿔 주세요. 기부자에게 알림이 가고 사유가 보여요.',
+    success: '예약 상태로 되돌렸어요.',
+  },
   cancel: {
     label: '기부 취소',
     title: '기부 신청을 취소할까요?',

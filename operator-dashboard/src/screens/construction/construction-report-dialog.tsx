@@ -1,29 +1,24 @@
-import type { OperatorConstructionReport } from '@holgabun/contracts/construction/construction';
+import type { OperatorConstructionReportDetail } from '@holgabun/contracts/construction/construction';
+import { CONSTRUCTION_REPORT_STATUS_TRANSITIONS } from '@holgabun/contracts/construction/construction-rules';
+import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { acceptConstructionReport, rejectConstructionReport } from '../../api/construction';
+import { acceptConstructionReport, rejectConstructionReport, reopenConstructionReport } from '../../api/construction';
 import { Contact } from '../../components/contact';
 import { Detail, DetailList } from '../../components/details';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
 import { Dialog } from '../../components/dialogs/dialog';
 import { ReasonButton } from '../../components/dialogs/reason-button';
 import { PhotoGallery } from '../../components/photo-gallery';
+import { Timeline } from '../../components/timeline';
 import { useCloseOnDecision } from '../../hooks/use-close-on-decision';
 import { useFormatters } from '../../hooks/use-formatters';
 import { ConstructionStatusBadge } from './construction-status-badge';
 
-export function ConstructionReportDialog({
-  report,
-  onClose,
-}: {
-  report: OperatorConstructionReport;
-  onClose: () => void;
-}): ReactNode {
+function ReportActions({ report }: { report: OperatorConstructionReportDetail }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime } = useFormatters();
-  useCloseOnDecision(report.status, onClose);
-
-  const actions = report.status === 'submitted' && (
+  if (report.status === 'submitted') {
+return (
     <>
       <ReasonButton
         variant="destructive"
@@ -37,13 +32,37 @@ export function ConstructionReportDialog({
       />
     </>
   );
+  }
+  const isAccountDeleted = report.phone === null;
+  if (isAccountDeleted || !canTransition(CONSTRUCTION_REPORT_STATUS_TRANSITIONS, report.status, 'submitted')) {
+    return null;
+  }
+  return (
+    <ReasonButton
+      key="reopen"
+      texts={t('construction.reopen', { returnObjects: true })}
+      onConfirm={(request) => reopenConstructionReport(report.id, request)}
+    />
+  );
+}
+
+export function ConstructionReportDialog({
+  report,
+  onClose,
+}: {
+  report: OperatorConstructionReportDetail;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatDateTime } = useFormatters();
+  useCloseOnDecision(report.status, onClose);
 
   return (
     <Dialog
       title={report.reportNo}
       badge={<ConstructionStatusBadge status={report.status} />}
       width="medium"
-      actions={actions}
+      actions={<ReportActions report={report} />}
       onClose={onClose}
     >
       <DetailList>
@@ -73,6 +92,7 @@ export function ConstructionReportDialog({
         <Detail label={t('common.rejectionReason')}>{report.rejectionReason}</Detail>
       </DetailList>
       <PhotoGallery title={t('common.photos')} photos={report.photos} />
+      <Timeline history={report.history} statusLabels={t('construction.statuses', { returnObjects: true })} />
     </Dialog>
   );
 }

@@ -9,6 +9,7 @@ import {
   cancelDonation,
   collectDonation,
   getReceiptFile,
+  reopenDonation,
   rescheduleDonation,
   voidReceipt,
 } from '../../api/donations';
@@ -75,6 +76,19 @@ function RescheduleDialog({
   );
 }
 
+function ReopenButton({ donation }: { donation: OperatorDonation }): ReactNode {
+  const { t } = useTranslation();
+  const isAccountDeleted = donation.donorPhone === null;
+  return (
+    !isAccountDeleted && (
+      <ReasonButton
+        texts={t('donations.reopen', { returnObjects: true })}
+        onConfirm={(request) => reopenDonation(donation.id, request)}
+      />
+    )
+  );
+}
+
 export function DonationActions({ donation }: { donation: OperatorDonation }): ReactNode {
   const { t } = useTranslation();
   switch (getDonationStage(donation)) {
@@ -94,12 +108,15 @@ export function DonationActions({ donation }: { donation: OperatorDonation }): R
           </DialogButton>
         </>
       );
+    case 'collected':
+      return <ReopenButton donation={donation} />;
     case 'awaiting_valuation':
       return (
         <>
           {!donation.hasTaxId && (
             <p className="flex-1 text-muted">{t('errorCodes.TAX_ID_REQUIRED')}</p>
           )}
+          <ReopenButton donation={donation} />
           <DialogButton
             key="issueReceipt"
             label={t('donations.issueReceipt.label')}

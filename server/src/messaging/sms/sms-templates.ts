@@ -296,6 +296,10 @@ export const SMS_TEMPLATES: Record<SmsType, SmsTemplate> = {
     ko: '공사장 폐기물 신고가 반려됐어요. 내놓기 전에 앱에서 사유를 확인해 주세요.',
     en: 'Your construction waste report was rejected. See the reason in the app.',
   },
+  construction_report_reopened: {
+    ko: '공사장 폐기물 신고 결과를 다시 확인 중이에요. 내놓기 전에 앱을 봐 주세요.',
+    en: 'Your construction waste report is in review again. Check the app first.',
+  },
   plan_records_failed: {
     ko: '한 번에 비우기의 판매나 나눔을 올리지 못했어요. 앱에서 이유를 확인해 주세요.',
     en: "We couldn't post the items of your plan. See the reason in the app.",

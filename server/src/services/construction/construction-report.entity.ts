@@ -35,4 +35,5 @@ export class ConstructionReportEntity {
 export const CONSTRUCTION_REPORT_LIFECYCLE: Lifecycle<ConstructionReportEntity> = {
   entity: ConstructionReportEntity,
   transitions: CONSTRUCTION_REPORT_STATUS_TRANSITIONS,
+  events: { submitted: 'reopened' },
 };

@@ -1,5 +1,7 @@
 import {
   type OperatorConstructionReport,
+  type OperatorConstructionReportDetail,
+  operatorConstructionReportDetailSchema,
   type OperatorConstructionReportQuery,
   operatorConstructionReportQuerySchema,
   operatorConstructionReportSchema,
@@ -39,11 +41,11 @@ export class OperatorConstructionReportsController {
 
   @Get(':id')
   @RequiresPermission('manage_construction_reports')
-  @Operation('Get a construction report', operatorConstructionReportSchema)
+  @Operation('Get a construction report', operatorConstructionReportDetailSchema)
   getReport(
     @OperatorScope() scope: DistrictScope,
     @IdParam() id: string,
-  ): Promise<OperatorConstructionReport> {
+  ): Promise<OperatorConstructionReportDetail> {
     return this.reports.getReport(this.manager, scope, id);
   }
 
@@ -51,12 +53,12 @@ export class OperatorConstructionReportsController {
   @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_construction_reports')
-  @Operation('Accept a construction report', operatorConstructionReportSchema)
+  @Operation('Accept a construction report', operatorConstructionReportDetailSchema)
   acceptReport(
     @OperatorId() operatorId: string,
     @OperatorScope() scope: DistrictScope,
     @IdParam() id: string,
-  ): Promise<OperatorConstructionReport> {
+  ): Promise<OperatorConstructionReportDetail> {
     return this.reports.recordDecision(operatorId, scope, id, { status: 'accepted' });
   }
 
@@ -64,13 +66,27 @@ export class OperatorConstructionReportsController {
   @Idempotent()
   @HttpCode(HttpStatus.OK)
   @RequiresPermission('manage_construction_reports')
-  @Operation('Reject a construction report', operatorConstructionReportSchema)
+  @Operation('Reject a construction report', operatorConstructionReportDetailSchema)
   rejectReport(
     @OperatorId() operatorId: string,
     @OperatorScope() scope: DistrictScope,
     @IdParam() id: string,
     @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
-  ): Promise<OperatorConstructionReport> {
+  ): Promise<OperatorConstructionReportDetail> {
     return this.reports.recordDecision(operatorId, scope, id, { status: 'rejected', reason });
+  }
+
+  @Post(':id/reopen')
+  @Idempotent()
+  @HttpCode(HttpStatus.OK)
+  @RequiresPermission('manage_construction_reports')
+  @Operation('Undo the decision on a construction report', operatorConstructionReportDetailSchema)
+  reopenReport(
+    @OperatorId() operatorId: string,
+    @OperatorScope() scope: DistrictScope,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<OperatorConstructionReportDetail> {
+    return this.reports.recordDecision(operatorId, scope, id, { status: 'submitted', reason });
   }
 }

@@ -1,5 +1,6 @@
 import type {
   OperatorConstructionReport,
+  OperatorConstructionReportDetail,
   OperatorConstructionReportQuery,
 } from '@holgabun/contracts/construction/construction';
 import type { Page } from '@holgabun/contracts/common/pagination';
@@ -21,9 +22,15 @@ import {
 } from './construction-report.entity.ts';
 import { toConstructionReport } from './construction-responses.ts';
 
-/** What the district office decided. */
+const DECISION_RULES = {
+  accepted: { action: 'approve', notificationType: 'construction_report_accepted' },
+  rejected: { action: 'reject', notificationType: 'construction_report_rejected' },
+  submitted: { action: 'reopen', notificationType: 'construction_report_reopened' },
+} as const;
+
+/** What the district office decided. `submitted` undoes a decision that was recorded by mistake. */
 interface Decision {
-  status: 'accepted' | 'rejected';
+  status: keyof typeof DECISION_RULES;
   reason?: string;
 }
 
@@ -75,7 +82,7 @@ export class OperatorConstructionReportsService {
     manager: EntityManager,
     scope: DistrictScope,
     id: string,
-  ): Promise<OperatorConstructionReport> {
+  ): Promise<OperatorConstructionReportDetail> {
     const report = await manager.findOneBy(ConstructionReportEntity, {
       ...buildScopeCondition(scope),
       id,
@@ -85,7 +92,8 @@ export class OperatorConstructionReportsService {
     }
     const contactsByUserId = await this.users.findContacts(manager, [report.userId]);
     const photosById = await this.photos.findPhotosById(manager, report.photoIds);
-    return toOperatorReport(report, contactsByUserId, photosById);
+    const history = await this.statusHistory.listChanges(manager, id);
+    return { ...toOperatorReport(report, contactsByUserId, photosById), history };
   }
 
   recordDecision(
@@ -93,8 +101,14 @@ export class OperatorConstructionReportsService {
     scope: DistrictScope,
     id: string,
     { status, reason }: Decision,
-  ): Promise<OperatorConstructionReport> {
+  ): Promise<OperatorConstructionReportDetail> {
+    const { action, notificationType } = DECISION_RULES[status];
     return this.dataSource.transaction(async (manager) => {
+      if (status === 'submitted') {
+        // A deleted account has no open record. The user is locked before the report.
+        const { userId } = await this.getReport(manager, scope, id);
+        await this.users.lockUser(manager, userId);
+      }
       const report = await lockRecord(
         manager,
         ConstructionReportEntity,
@@ -105,12 +119,12 @@ export class OperatorConstructionReportsService {
         status,
         reason,
         actor: { type: 'operator', id: operatorId },
-        fields: { rejectionReason: reason ?? null },
+        fields: { rejectionReason: status === 'rejected' ? reason : null },
       });
       await this.notifications.notifyUsers(manager, [
         {
           userId: report.userId,
-          type: `construction_report_${status}`,
+          type: notificationType,
           recordType: 'construction_report',
           recordId: id,
           params: {
@@ -123,7 +137,7 @@ export class OperatorConstructionReportsService {
       ]);
       await this.auditLog.recordAction(manager, {
         operatorId,
-        action: status === 'accepted' ? 'approve' : 'reject',
+        action,
         targetType: 'construction_report',
         targetId: id,
         details: { reportNo: report.reportNo },

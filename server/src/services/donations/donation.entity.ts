@@ -39,4 +39,5 @@ export class DonationEntity {
 export const DONATION_LIFECYCLE: Lifecycle<DonationEntity> = {
   entity: DonationEntity,
   transitions: DONATION_STATUS_TRANSITIONS,
+  events: { booked: 'reopened' },
 };

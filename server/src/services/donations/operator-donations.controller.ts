@@ -67,6 +67,18 @@ export class OperatorDonationsController {
     return this.donations.collectDonation(operatorId, id, request);
   }
 
+  @Post(':id/reopen')
+  @Idempotent()
+  @RequiresPermission('correct_records')
+  @Operation('Undo the collection of a donation', operatorDonationDetailSchema)
+  reopenDonation(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<OperatorDonationDetail> {
+    return this.donations.reopenDonation(operatorId, id, reason);
+  }
+
   @Post(':id/reschedule')
   @Idempotent()
   @RequiresPermission('correct_records')

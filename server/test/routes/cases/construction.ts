@@ -1,5 +1,6 @@
-import { createResident } from '../../support/accounts.ts';
+import { createResident, signInOperator } from '../../support/accounts.ts';
 import { createAddress } from '../../support/addresses.ts';
+import { getSuccessBody } from '../../support/api-client.ts';
 import { createConstructionReport } from '../../support/construction.ts';
 import { uploadPhoto } from '../../support/photos.ts';
 import { ANY_USER, OPERATOR, OWNER } from '../access-rules.ts';
@@ -42,5 +43,10 @@ export const CONSTRUCTION_CASES = [
       id,
       body: { reason: '서류 미비' },
     }),
+    'POST /operator/construction-reports/:id/reopen': async ({ id }, testContext) => {
+      const { apiClient } = await signInOperator(testContext);
+      await getSuccessBody(apiClient.post(`/operator/construction-reports/${id}/accept`));
+      return { id, body: { reason: '잘못 처리함' } };
+    },
   }),
 ];

@@ -76,6 +76,7 @@ export const DONATION_CASES = [
   }),
   ...defineCases(OPERATOR, createDonationAwaitingValuation, {
     'GET /operator/donations/:id/receipt-preview': ({ id }) => ({ id }),
+    'POST /operator/donations/:id/reopen': ({ id }) => ({ id, body: { reason: '잘못 처리함' } }),
     'POST /operator/donations/:id/receipt': ({ id }) => ({
       id,
       body: { items: [{ itemName: '코트', qty: 2, unitPriceKrw: 18_000 }] },
