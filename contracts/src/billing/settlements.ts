@@ -3,13 +3,14 @@ import {
   calendarDateSchema,
   createIntegerSchema,
   createTextSchema,
+  expectedFieldsSchema,
   idSchema,
   instantSchema,
   reasonRequestSchema,
 } from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
 import { statusChangeSchema, type StatusTransitions } from '../common/status-history.ts';
-import { maskedBankAccountSchema } from '../identity/bank-account.ts';
+import { bankAccountSchema, maskedBankAccountSchema } from '../identity/bank-account.ts';
 import { MAX_PAYMENT_KRW } from './payments.ts';
 
 export const SETTLEMENT_STATUSES = ['reserved', 'transferred', 'voided', 'reversed'] as const;
@@ -38,11 +39,18 @@ export const settlementBalanceSchema = z.object({
   businessName: z.string(),
   businessNo: z.string(),
   phone: z.string(),
-  hasBankAccount: z.boolean(),
+  bankAccount: maskedBankAccountSchema.nullable(),
+  /** A keyed hash for `expectedFields`, because two accounts can have the same masked form. */
+  bankAccountDigest: z.string(),
   /** The partner has deleted their account. */
   isClosed: z.boolean(),
 });
 export type SettlementBalance = z.infer<typeof settlementBalanceSchema>;
+
+export const payeeBankAccountRequestSchema = bankAccountSchema.extend({
+  expectedFields: expectedFieldsSchema,
+});
+export type PayeeBankAccountRequest = z.infer<typeof payeeBankAccountRequestSchema>;
 
 /** One partner's batch of ledger entries, which one bank transfer settles. */
 export const settlementSchema = z.object({

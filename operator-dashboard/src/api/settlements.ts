@@ -1,6 +1,7 @@
 import type {
   OperatorSettlement,
   OperatorSettlementDetail,
+  PayeeBankAccountRequest,
   RepaymentRequest,
   SettlementBalance,
   SettlementExport,
@@ -11,7 +12,6 @@ import type {
 } from '@holgabun/contracts/billing/settlements';
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
-import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
 import { getFile, getJson, postIdempotentJson, putJson } from './http-client';
 
 export type BalanceRow = SettlementBalance & { id: string };
@@ -21,8 +21,8 @@ export async function listBalances(query: PageQuery): Promise<Page<BalanceRow>> 
   return { ...page, items: page.items.map((balance) => ({ ...balance, id: balance.partnerId })) };
 }
 
-export function setPayeeBankAccount(partnerId: string, bankAccount: BankAccount): Promise<void> {
-  return putJson(`/settlements/balances/${partnerId}/bank-account`, bankAccount);
+export function setPayeeBankAccount(partnerId: string, request: PayeeBankAccountRequest): Promise<void> {
+  return putJson(`/settlements/balances/${partnerId}/bank-account`, request);
 }
 
 export function createSettlementExport(

@@ -1,3 +1,4 @@
+import { getCheckFields } from '@holgabun/contracts/partners/operator-partners';
 import { describe, expect, it } from 'vitest';
 import { createResident, listNotificationTypes, signInOperator } from '../support/accounts.ts';
 import {
@@ -195,4 +196,14 @@ it('keeps the SMS code usable after a refusal of the documents', async () => {
   const response = await user.apiClient.post('/partner/application', application);
 
   expect(response.status).toBe(201);
+});
+
+it('refuses to replace a failed record check that the operator has not seen', async () => {
+  const applicant = await createApplicant(testContext);
+  const expectedFields = getCheckFields(await getSuccessBody(recordChecks(applicant, { idDoc: true })));
+  const { recordCheckDate } = await getSuccessBody(recordChecks(applicant, { record: false, expectedFields }));
+
+  const response = await recordChecks(applicant, { record: true, recordCheckDate, expectedFields });
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'STALE_WRITE' } });
 });

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { purgeAccount, requestDeletion, runJobsAfterDays } from '../support/account-deletion.ts';
 import { getSuccessBody } from '../support/api-client.ts';
 import {
@@ -33,9 +33,9 @@ async function exportTransferFile(partner) {
   return (await getAsFinance(testContext, 'settlements/export', { exportId })).toString();
 }
 
-async function putBankAccount({ partnerId }) {
+async function putBankAccount({ partnerId }, overrides) {
   const { apiClient } = await signInOperator(testContext);
-  return apiClient.put(`/operator/settlements/balances/${partnerId}/bank-account`, PAYEE_ACCOUNT);
+  return apiClient.put(`/operator/settlements/balances/${partnerId}/bank-account`, { ...PAYEE_ACCOUNT, ...overrides });
 }
 
 it('exports the payee of a purged partner who is owed money', async () => {
@@ -169,4 +169,32 @@ it.each([
   await runJobsAfterDays(testContext, 1);
 
   expect((await getAsFinance(testContext, 'settlements')).items).toHaveLength(expectedCount);
+});
+
+describe("after an edit of the masked digits of a closed partner's account", () => {
+  let partner;
+  let expectedFields;
+
+  beforeEach(async () => {
+    ({ partner } = await createPayableAssignment(testContext));
+    await requestDeletion(partner);
+    expectedFields = await findBalance(testContext, partner);
+    await getSuccessBody(putBankAccount(partner, { accountNo: '111111117890', expectedFields }));
+  });
+
+  it('refuses another edit that is based on the original', async () => {
+    const response = await putBankAccount(partner, { accountNo: '222222227890', expectedFields });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'STALE_WRITE' } });
+  });
+
+  it('accepts a repeat of the edit', async () => {
+    const response = await putBankAccount(partner, { accountNo: '111111117890', expectedFields });
+
+    expect(response.status).toBe(204);
+  });
+
+  it('lists the account masked', async () => {
+    expect((await findBalance(testContext, partner)).bankAccount.accountNo).toBe('********7890');
+  });
 });

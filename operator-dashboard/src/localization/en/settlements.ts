@@ -11,7 +11,6 @@ export const settlements: typeof korean.settlements = {
   noBatches: 'No batch matches. Export the transfers or try another status.',
   statuses: labels.settlementStatuses,
   account: 'Bank account',
-  hasAccount: 'On file',
   noAccount: 'Missing',
   closed: 'Account deleted',
   jobCount: 'Jobs',

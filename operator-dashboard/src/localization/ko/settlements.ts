@@ -9,7 +9,6 @@ export const settlements = {
   noBatches: '해당하는 정산 건이 없어요. 이체 목록을 만들거나 다른 상태를 골라 주세요.',
   statuses: labels.settlementStatuses,
   account: '정산 계좌',
-  hasAccount: '등록',
   noAccount: '미등록',
   closed: '탈퇴',
   jobCount: '작업 수',

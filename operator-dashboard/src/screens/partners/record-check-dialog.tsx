@@ -1,4 +1,5 @@
 import {
+  getCheckFields,
   type OperatorPartnerDetail,
   recordChecksRequestSchema,
 } from '@holgabun/contracts/partners/operator-partners';
@@ -9,6 +10,7 @@ import { recordPartnerChecks } from '../../api/partners';
 import { getServerDate } from '../../api/server-time';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { SelectField, TextField } from '../../components/form-fields';
+import { useInitialValue } from '../../hooks/use-initial-value';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 const recordCheckSchema = recordChecksRequestSchema
@@ -23,6 +25,7 @@ export function RecordCheckDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const expectedFields = useInitialValue(getCheckFields(partner));
   const form = useZodForm(recordCheckSchema, { record: '', recordCheckDate: getServerDate() });
   const resultOptions = [
     { value: '', label: t('common.select') },
@@ -33,7 +36,7 @@ export function RecordCheckDialog({
     <FormDialog
       texts={t('partners.recordResult', { returnObjects: true })}
       form={form}
-      onSubmit={(request) => recordPartnerChecks(partner.id, request)}
+      onSubmit={(request) => recordPartnerChecks(partner.id, { ...request, expectedFields })}
       onClose={onClose}
     >
       <SelectField

@@ -49,11 +49,16 @@ export function BalancesCard(): ReactNode {
   }
 
   function renderAccount(balance: SettlementBalance): ReactNode {
+    const { bankAccount } = balance;
     return (
       <div className="flex flex-wrap items-center gap-2">
-        <Badge tone={balance.hasBankAccount ? 'success' : 'error'}>
-          {t(balance.hasBankAccount ? 'settlements.hasAccount' : 'settlements.noAccount')}
-        </Badge>
+        {bankAccount ? (
+          <CaptionedText caption={`${t(`common.banks.${bankAccount.bank}`)} · ${bankAccount.holderName}`}>
+            {bankAccount.accountNo}
+          </CaptionedText>
+        ) : (
+          <Badge tone="error">{t('settlements.noAccount')}</Badge>
+        )}
         {balance.isClosed && (
           <DialogButton label={t('settlements.setAccount.label')}>
             {(closeDialog) => <BankAccountDialog balance={balance} onClose={closeDialog} />}
@@ -64,7 +69,7 @@ export function BalancesCard(): ReactNode {
   }
 
   function renderAction(balance: SettlementBalance): ReactNode {
-    const { partnerId, amountKrw, hasBankAccount } = balance;
+    const { partnerId, amountKrw, bankAccount } = balance;
     if (amountKrw < 0) {
       return (
         <div className="flex justify-end gap-2">
@@ -80,7 +85,7 @@ export function BalancesCard(): ReactNode {
     return (
       <Button
         aria-haspopup="dialog"
-        disabled={amountKrw === 0 || !hasBankAccount}
+        disabled={amountKrw === 0 || !bankAccount}
         onClick={() => setExportRequest({ partnerId })}
       >
         {t('settlements.exportOne')}

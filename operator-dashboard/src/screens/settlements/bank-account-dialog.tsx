@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { setPayeeBankAccount } from '../../api/settlements';
 import { FormDialog } from '../../components/dialogs/form-dialog';
 import { SelectField, TextField } from '../../components/form-fields';
+import { useInitialValue } from '../../hooks/use-initial-value';
 import { useZodForm } from '../../hooks/use-zod-form';
 
 export function BankAccountDialog({
@@ -15,7 +16,8 @@ export function BankAccountDialog({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { partnerId, businessName } = balance;
+  const { partnerId, businessName, bankAccountDigest } = balance;
+  const expectedFields = useInitialValue({ bankAccountDigest });
   const form = useZodForm(bankAccountSchema, { accountNo: '', holderName: '' });
   const bankOptions = BANKS.map((value) => ({ value, label: t(`common.banks.${value}`) }));
   return (
@@ -25,7 +27,7 @@ export function BankAccountDialog({
         label: t('common.save'),
       }}
       form={form}
-      onSubmit={(bankAccount) => setPayeeBankAccount(partnerId, bankAccount)}
+      onSubmit={(bankAccount) => setPayeeBankAccount(partnerId, { ...bankAccount, expectedFields })}
       onClose={onClose}
     >
       <SelectField

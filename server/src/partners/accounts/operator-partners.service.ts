@@ -1,10 +1,11 @@
 import type { AuditAction } from '@holgabun/contracts/identity/audit-log';
 import { removeSeparators } from '@holgabun/contracts/common/fields';
 import type { NotificationType } from '@holgabun/contracts/messaging/notifications';
-import type {
-  OperatorPartnerDetail,
-  OperatorPartnerQuery,
-  RecordChecksRequest,
+import {
+  getCheckFields,
+  type OperatorPartnerDetail,
+  type OperatorPartnerQuery,
+  type RecordChecksRequest,
 } from '@holgabun/contracts/partners/operator-partners';
 import type { Page } from '@holgabun/contracts/common/pagination';
 import {
@@ -21,6 +22,7 @@ import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
 import { findNewestFirstPage, mapPage } from '../../platform/database/pagination.ts';
+import { assertExpectedFields } from '../../platform/database/stale-write.ts';
 import {
   FieldRuleError,
   InvalidStatusError,
@@ -116,13 +118,14 @@ export class OperatorPartnersService {
   async recordChecks(
     operatorId: string,
     id: string,
-    request: RecordChecksRequest,
+    { expectedFields, ...changes }: RecordChecksRequest,
   ): Promise<OperatorPartnerDetail> {
     const today = getSeoulDate(this.clock.now());
-    const { recordCheckDate = today, ...results } = request;
+    const { recordCheckDate = today, ...results } = changes;
     assertRecordCheckDate(recordCheckDate, today);
     await this.dataSource.transaction(async (manager) => {
       const partner = await this.lockPartner(manager, id);
+      assertExpectedFields(getCheckFields(partner), changes, expectedFields);
       const verification = { ...partner.verification, ...results };
       if (partner.status === 'approved' && !hasPassedAllChecks(verification)) {
         throw new InvalidStatusError(`partner ${id} must be suspended before a check is revoked`);

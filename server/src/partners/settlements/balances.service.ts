@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { SettlementBalance, SettlementExport } from '@holgabun/contracts/billing/settlements';
+import type { PayeeBankAccountRequest, SettlementBalance, SettlementExport } from '@holgabun/contracts/billing/settlements';
 import { idSchema } from '@holgabun/contracts/common/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
-import type { BankAccount } from '@holgabun/contracts/identity/bank-account';
+import { maskBankAccount } from '@holgabun/contracts/identity/bank-account';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { NIL as NIL_UUID } from 'uuid';
@@ -11,6 +11,7 @@ import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../platform/clock.ts';
 import { lockAccountChanges } from '../../platform/database/account-changes-lock.ts';
 import { decodeCursor, mapPage, toPage } from '../../platform/database/pagination.ts';
+import { assertExpectedFields } from '../../platform/database/stale-write.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
 import { type PayableBalance, PayeesService } from './payees.service.ts';
@@ -39,11 +40,6 @@ export function toNewBatch(balance: PayableBalance): NewBatch {
   return { ...balance, id: randomUUID() };
 }
 
-function toBalance({ entryIds, payee, ...balance }: PayableBalance): SettlementBalance {
-  const { bankAccount, ...contact } = payee;
-  return { ...balance, ...contact, hasBankAccount: bankAccount !== null };
-}
-
 /**
  * Creates batches from partners' balances. Every transaction that moves entries into or out of a
  * batch calls `lockAccountChanges`, so it overlaps neither another one nor a purge of the payee.
@@ -66,7 +62,7 @@ export class BalancesService {
     const page = toPage(await this.payees.addPayees(manager, rows), limit, (row) => [
       row.partnerId,
     ]);
-    return mapPage(page, toBalance);
+    return mapPage(page, (balance) => this.toBalance(balance));
   }
 
   /** Reserves a batch for each positive balance that has a bank account. */
@@ -112,10 +108,16 @@ export class BalancesService {
   }
 
   /** For a closed partner, who can no longer enter an account in the app. */
-  setBankAccount(operatorId: string, partnerId: string, bankAccount: BankAccount): Promise<void> {
+  setBankAccount(operatorId: string, partnerId: string, { expectedFields, ...bankAccount }: PayeeBankAccountRequest): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       await lockAccountChanges(manager);
       const partner = await this.partners.lockClosedPartner(manager, partnerId);
+      const storedAccount = await this.payees.findBankAccount(manager, partner);
+      assertExpectedFields(
+        { bankAccountDigest: this.payees.hashBankAccount(partner.id, storedAccount) },
+        { bankAccountDigest: this.payees.hashBankAccount(partner.id, bankAccount) },
+        expectedFields,
+      );
       await this.payees.retainPayee(manager, partner, { bankAccount });
       await this.auditLog.recordAction(manager, {
         operatorId,
@@ -160,6 +162,16 @@ export class BalancesService {
     if (status === 'transferred') {
       await this.payees.eraseEntryCopies(manager, ids);
     }
+  }
+
+  private toBalance({ entryIds, payee, ...balance }: PayableBalance): SettlementBalance {
+    const { bankAccount } = payee;
+    return {
+      ...balance,
+      ...payee,
+      bankAccount: bankAccount && maskBankAccount(bankAccount),
+      bankAccountDigest: this.payees.hashBankAccount(balance.partnerId, bankAccount),
+    };
   }
 
   private async *readBalancePages(

@@ -1,6 +1,8 @@
 import {
   type OperatorSettlementDetail,
   operatorSettlementDetailSchema,
+  type PayeeBankAccountRequest,
+  payeeBankAccountRequestSchema,
   type RepaymentRequest,
   repaymentRequestSchema,
   type SettlementBalance,
@@ -18,7 +20,6 @@ import {
   type PageQuery,
   pageQuerySchema,
 } from '@holgabun/contracts/common/pagination';
-import { type BankAccount, bankAccountSchema } from '@holgabun/contracts/identity/bank-account';
 import { Body, Get, HttpCode, HttpStatus, Post, Put, Query } from '@nestjs/common';
 import {
   IdParam,
@@ -56,9 +57,9 @@ export class OperatorBalancesController {
   setPayeeBankAccount(
     @OperatorId() operatorId: string,
     @IdParam() partnerId: string,
-    @Body({ schema: bankAccountSchema }) bankAccount: BankAccount,
+    @Body({ schema: payeeBankAccountRequestSchema }) request: PayeeBankAccountRequest,
   ): Promise<void> {
-    return this.balances.setBankAccount(operatorId, partnerId, bankAccount);
+    return this.balances.setBankAccount(operatorId, partnerId, request);
   }
 
   @Post('export')

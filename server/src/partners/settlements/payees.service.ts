@@ -1,9 +1,11 @@
-import { bankAccountSchema } from '@holgabun/contracts/identity/bank-account';
+import { type BankAccount, bankAccountSchema } from '@holgabun/contracts/identity/bank-account';
 import { Injectable } from '@nestjs/common';
 import { Any, type EntityManager, IsNull, Not, Or } from 'typeorm';
 import { z } from 'zod';
 import { UsersService } from '../../identity/users/users.service.ts';
+import { Config } from '../../platform/config/config.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
+import { signMessage } from '../../platform/crypto/signatures.ts';
 import type { PartnerEntity } from '../accounts/partner.entity.ts';
 import { PartnersService } from '../accounts/partners.service.ts';
 import { LedgerEntryEntity } from './ledger-entry.entity.ts';
@@ -30,6 +32,7 @@ export interface PayableBalance extends BalanceRow {
 @Injectable()
 export class PayeesService {
   constructor(
+    private readonly config: Config,
     private readonly encryption: EncryptionService,
     private readonly partners: PartnersService,
     private readonly users: UsersService,
@@ -37,6 +40,17 @@ export class PayeesService {
 
   encryptPayee(payee: Payee): Buffer {
     return this.encryption.encrypt(JSON.stringify(payee));
+  }
+
+  hashBankAccount(partnerId: string, bankAccount: BankAccount | null): string {
+    const { bank, accountNo, holderName } = bankAccount ?? {};
+    const message = JSON.stringify(['bank_account', partnerId, bank, accountNo, holderName]);
+    return signMessage(this.config.signingSecret, message);
+  }
+
+  async findBankAccount(manager: EntityManager, partner: PartnerEntity): Promise<BankAccount | null> {
+    const payees = await this.findCurrentPayees(manager, [partner]);
+    return payees.get(partner.id)?.bankAccount ?? null;
   }
 
   /** Keeps the order of `rows`. */
