@@ -104,6 +104,12 @@ it.each([
   expect(new Set(dates)).toEqual(new Set(expectedDates));
 });
 
+it('includes 노동절 in a year that the gazette does not cover', async () => {
+  const holidays = await listHolidays(2028);
+
+  expect(holidays.filter(({ name }) => name === '노동절')).toMatchObject([{ date: '2028-05-01' }]);
+});
+
 it('calculates all three days of 설날 for a year that the gazette does not cover', async () => {
   const holidays = await listHolidays(2028);
 

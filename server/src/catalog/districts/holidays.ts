@@ -37,7 +37,7 @@ function listGazetteHolidays(year: number): Holiday[] {
 async function calculateHolidays(year: number): Promise<Holiday[]> {
   // Imported on demand, because the rules of every country take 40 MB of memory.
   const { default: Holidays } = await import('date-holidays');
-  return new Holidays('KR', { types: ['public'] })
+  const holidays = new Holidays('KR', { types: ['public'] })
     .getHolidays(year, 'ko')
     .flatMap(({ start, end, name }) => {
       const dayCount = Math.round((end.getTime() - start.getTime()) / DAY_MS);
@@ -45,13 +45,17 @@ async function calculateHolidays(year: number): Promise<Holiday[]> {
         createHoliday(addCalendarDays(getSeoulDate(start), index), name),
       );
     });
+  // The library's rules lack this holiday.
+  return [...holidays, createHoliday(`${year}-05-01`, '노동절')].sort((left, right) =>
+    left.date.localeCompare(right.date),
+  );
 }
 
 const holidaysByYear = new Map<number, Holiday[]>();
 
 /**
  * Returns the public holidays of the official gazette (월력요항). For a year after the installed
- * package's last one they are calculated from rules, which omit 노동절 and election days.
+ * package's last one they are calculated from rules, which omit election days.
  */
 export async function listHolidays(year: number): Promise<Holiday[]> {
   const knownHolidays = holidaysByYear.get(year) ?? listGazetteHolidays(year);
