@@ -1,8 +1,8 @@
-import type { Bindings } from 'pino';
 import 'reflect-metadata';
 import { randomUUID } from 'node:crypto';
 import fastifyCookie from '@fastify/cookie';
 import fastifyMultipart from '@fastify/multipart';
+import { MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import {
@@ -11,6 +11,7 @@ import {
   type FastifyRequest,
   LogController,
 } from 'fastify';
+import type { Bindings } from 'pino';
 import { AppModule } from './app.module.ts';
 import type { ApplicationDependencies } from './core.module.ts';
 import { registerPermitRelease } from './platform/http/concurrency-limiter.ts';
@@ -19,6 +20,9 @@ import { registerJsonBodyParser } from './platform/http/json-body.ts';
 import { registerRequestHooks } from './platform/http/request-hooks.ts';
 import { SchemaValidationPipe } from './platform/http/validation.ts';
 import { createLogger, NestLoggerAdapter } from './platform/logging/logger.ts';
+
+// Without it, a stalled upload would keep one of its account's permits indefinitely.
+const REQUEST_RECEIVE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Builds the application. Production, development and tests differ only in `dependencies`. */
 export async function createApplication(
@@ -33,6 +37,7 @@ export async function createApplication(
     childLoggerFactory: (parentLogger: FastifyBaseLogger, bindings: Bindings) =>
       parentLogger.child(bindings),
     genReqId: () => randomUUID(),
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BODY_BYTES,
     // The router refuses a malformed URL before Nest's filter can run.
     frameworkErrors: (error: Error, _request: FastifyRequest, reply: FastifyReply) =>

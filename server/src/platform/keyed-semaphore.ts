@@ -9,6 +9,12 @@ export class KeyedSemaphore {
 
   constructor(private readonly permitCount: number) {}
 
+  /** Counts the holders and the waiters of `key`. */
+  countCallers(key: string): number {
+    const state = this.statesByKey.get(key);
+    return state ? state.holderCount + state.waiters.length : 0;
+  }
+
   /** Returns the function that releases the permit. Call it exactly once. */
   async acquirePermit(key: string): Promise<() => void> {
     const state = this.statesByKey.get(key) ?? { holderCount: 0, waiters: [] };

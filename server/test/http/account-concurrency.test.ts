@@ -97,3 +97,7 @@ it.each([
     expect(photo.ownerId).toBe(resident.id);
   },
 );
+
+it('limits how long a stalled upload can hold a permit', () => {
+  expect(testContext.application.getHttpServer().requestTimeout).toBe(120_000);
+});

@@ -6,6 +6,7 @@ import {
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
+import { Clock } from '../../platform/clock.ts';
 import { Config } from '../../platform/config/config.ts';
 import { ApiError } from '../../platform/http/api-error.ts';
 import { ConcurrencyLimiter } from '../../platform/http/concurrency-limiter.ts';
@@ -17,22 +18,28 @@ import { OperatorSessionsService } from '../operators/operator-sessions.service.
 import { SessionsService } from '../sessions/sessions.service.ts';
 import { getBearerToken } from './bearer-token.ts';
 
+// A screen's reads wait briefly for each other, and a second lookup would slow each of them.
+const MAX_READ_AUTHENTICATION_AGE_MS = 500;
+
 /**
  * Authenticates every route that is not marked `@Access('public')`. An operator route without
  * `@RequiresPermission` admits nobody.
  */
 @Injectable()
 export class AccessGuard implements CanActivate {
-  private readonly concurrencyLimiter = new ConcurrencyLimiter();
+  private readonly concurrencyLimiter: ConcurrencyLimiter;
   private readonly rateLimiter: RequestRateLimiter;
 
   constructor(
     config: Config,
+    private readonly clock: Clock,
     private readonly reflector: Reflector,
     private readonly sessions: SessionsService,
     private readonly operatorSessions: OperatorSessionsService,
   ) {
-    this.rateLimiter = new RequestRateLimiter(config.requestLimits.requestsPerMinutePerAccount);
+    const { requestsPerMinutePerAccount } = config.requestLimits;
+    this.concurrencyLimiter = new ConcurrencyLimiter(requestsPerMinutePerAccount);
+    this.rateLimiter = new RequestRateLimiter(requestsPerMinutePerAccount);
   }
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
@@ -45,13 +52,26 @@ export class AccessGuard implements CanActivate {
     }
     if (accessLevel === 'operator') {
       const permission = this.reflector.getAllAndOverride(RequiresPermission, targets);
-      await this.authorizeOperator(request, permission);
+      await this.admitAccountRequest(request, () => this.authorizeOperator(request, permission));
     } else {
-      await this.authenticateUser(request);
+      await this.admitAccountRequest(request, () => this.authenticateUser(request));
     }
-    await this.rateLimiter.countRequest(request.accountId);
-    await this.concurrencyLimiter.waitForPermit(request, request.accountId);
     return true;
+  }
+
+  /** Calls `authenticateCaller` again after a wait, during which the session or the role can end. */
+  private async admitAccountRequest(
+    request: FastifyRequest,
+    authenticateCaller: () => Promise<void>,
+  ): Promise<void> {
+    await authenticateCaller();
+    const authenticatedAt = this.clock.now();
+    await this.rateLimiter.countRequest(request.accountId);
+    const hasWaited = await this.concurrencyLimiter.waitForPermit(request, request.accountId);
+    const ageMs = this.clock.now().getTime() - authenticatedAt.getTime();
+    if (hasWaited && (request.method !== 'GET' || ageMs > MAX_READ_AUTHENTICATION_AGE_MS)) {
+      await authenticateCaller();
+    }
   }
 
   /**

@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { KeyedSemaphore } from '../keyed-semaphore.ts';
+import { ApiError } from './api-error.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -19,8 +20,22 @@ export class ConcurrencyLimiter {
   private readonly writes = new KeyedSemaphore(MAX_RUNNING_REQUEST_COUNT);
   private readonly uploads = new KeyedSemaphore(MAX_RUNNING_REQUEST_COUNT);
 
-  async waitForPermit(request: FastifyRequest, callerKey: string): Promise<void> {
-    request.releasePermit = await this.selectSemaphore(request).acquirePermit(callerKey);
+  constructor(private readonly maxWaitingRequestCount: number) {}
+
+  /** Returns whether the request waited. Throws if the queue is full, or the client left it. */
+  async waitForPermit(request: FastifyRequest, callerKey: string): Promise<boolean> {
+    const semaphore = this.selectSemaphore(request);
+    const queueIndex = semaphore.countCallers(callerKey) - MAX_RUNNING_REQUEST_COUNT;
+    if (queueIndex >= this.maxWaitingRequestCount) {
+      const message = `the limit is ${this.maxWaitingRequestCount} waiting requests`;
+      throw new ApiError('RATE_LIMITED', message);
+    }
+    request.releasePermit = await semaphore.acquirePermit(callerKey);
+    const hasWaited = queueIndex >= 0;
+    if (hasWaited && request.socket.destroyed) {
+      throw new ApiError('RATE_LIMITED', 'the connection closed while the request waited');
+    }
+    return hasWaited;
   }
 
   private selectSemaphore(request: FastifyRequest): KeyedSemaphore {

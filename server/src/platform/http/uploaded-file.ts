@@ -12,7 +12,7 @@ function createFileTooLargeError(maxBytes: number): ApiError {
 }
 
 async function readFilePart(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
-  // The parser would wait forever for a connection that closed while the request was queued.
+  // The parser would wait forever for a connection that closed during authentication.
   if (request.raw.destroyed) {
     throw new Error('the connection is closed');
   }
