@@ -13,6 +13,7 @@ import {
 import { createAddress } from '../support/addresses.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { createConstructionReport } from '../support/construction.ts';
+import { createOpenPost, postPickupRequest } from '../support/share.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
 const testContext = createTestContext();
@@ -183,6 +184,28 @@ describe('sign-in to an account that another phone keeps using', () => {
       expect(user.suspensionReason !== null).toBe(isSuspended);
     },
   );
+
+  it("hides the reason of the former account's suspension from a new one", async () => {
+    const resident = await createResidentWithAddress();
+    await suspendUser(testContext, resident, '김하늘 님의 욕설');
+    await recordRequestAfter(resident, 90);
+
+    const { user } = await startNewAccount(resident);
+
+    expect(user.suspensionReason).not.toContain('김하늘');
+  });
+
+  it('extends a block to a new account', async () => {
+    const resident = await createResidentWithAddress();
+    await recordRequestAfter(resident, 90);
+    const { owner, post } = await createOpenPost(testContext);
+    await getSuccessBody(owner.apiClient.post('/blocks', { userId: resident.id }));
+    await startNewAccount(resident);
+
+    const newResident = await createResident(testContext, { phone: resident.phone });
+
+    expect((await postPickupRequest(newResident, post)).status).toBe(404);
+  });
 
   it('counts the 90 days from a change of number', async () => {
     const resident = await createResidentWithAddress();

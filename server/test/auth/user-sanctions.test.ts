@@ -119,7 +119,7 @@ describe('a suspended user', () => {
 
     const response = await signInWithCode(testContext, resident.phone);
 
-    expect(response.body.user.suspensionReason).toBe('반복된 광고 글');
+    expect(response.body.user.suspensionReason).toContain('이전 계정이 정지됐어요');
   });
 
   it('can create records again once reinstated', async () => {

@@ -136,7 +136,7 @@ The result of a partner's record check: the partner's separate consent (PIPA Art
       },
       retention: {
         title: 'How long we keep it',
-        body: `When you ask to delete your account, we hide your profile and posts at once and erase your personal information and files within 30 days. We do the same with an account that has lost its mobile number and is unused for a year.
+        body: `When you ask to delete your account, we hide your profile and posts at once and erase your personal information and files within 30 days. We do the same with an account that has lost its mobile number and is unused for a year. If you sign up with the same number before the erasure, a suspension and other members' blocks apply to the new account too.
 Under the E-Commerce Act we keep records of contracts, cancellations and payments for five years, and records of disputes for three. Under the Income Tax Act we keep issued donation receipts for five years. After you leave, they are kept apart from the account.
 A former member's contract records hold only dates, amounts, item categories, districts, outcomes and ratings, and no name, contact, address, photos or text. In that form, those that the other party's records and the districts' accounts need may remain longer. The text of a dispute or an inquiry is kept encrypted for three years after it ends, without photos, and only our support staff can read it.
 If money is still owed to you or by you, we keep the name, contact and bank account that the payment needs, encrypted, until it is settled. The payee's details on a partner's settlement are kept for five years.

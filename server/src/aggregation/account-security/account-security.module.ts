@@ -6,6 +6,7 @@ import { OneTimeCodesModule } from '../../identity/one-time-codes/one-time-codes
 import { RealtimeModule } from '../../identity/realtime/realtime.module.ts';
 import { SessionsModule } from '../../identity/sessions/sessions.module.ts';
 import { UsersModule } from '../../identity/users/users.module.ts';
+import { BlocksModule } from '../../messaging/blocks/blocks.module.ts';
 import { NotificationsModule } from '../../messaging/notifications/notifications.module.ts';
 import { SmsModule } from '../../messaging/sms/sms.module.ts';
 import { AccountConfirmationEntity } from './account-confirmation.entity.ts';
@@ -21,6 +22,7 @@ import { SignInService } from './sign-in.service.ts';
     TypeOrmModule.forFeature([AccountConfirmationEntity]),
     AddressesModule,
     AuthModule,
+    BlocksModule,
     NotificationsModule,
     OneTimeCodesModule,
     RealtimeModule,

@@ -5,7 +5,9 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { AddressesService } from '../../catalog/addresses/addresses.service.ts';
 import { AuthService } from '../../identity/auth/auth.service.ts';
 import { OneTimeCodesService } from '../../identity/one-time-codes/one-time-codes.service.ts';
+import type { UserEntity } from '../../identity/users/user.entity.ts';
 import { UsersService } from '../../identity/users/users.service.ts';
+import { BlocksService } from '../../messaging/blocks/blocks.service.ts';
 import { AccountConfirmationsService } from './account-confirmations.service.ts';
 import { PhoneNumbersService } from './phone-numbers.service.ts';
 
@@ -15,6 +17,7 @@ export class SignInService {
     private readonly dataSource: DataSource,
     private readonly addresses: AddressesService,
     private readonly auth: AuthService,
+    private readonly blocks: BlocksService,
     private readonly confirmations: AccountConfirmationsService,
     private readonly oneTimeCodes: OneTimeCodesService,
     private readonly phoneNumbers: PhoneNumbersService,
@@ -51,13 +54,26 @@ export class SignInService {
   /** Starts a session without any check, and creates the number's account the first time. */
   signInWithPhone(verifiedPhone: string): Promise<SignInResult> {
     return this.dataSource.transaction(async (manager) => {
-      const user = await this.users.lockOrCreateUser(manager, verifiedPhone);
+      const user = await this.lockOrCreateUser(manager, verifiedPhone);
       // The number can have a new holder, whose data the earlier sessions must not read.
       if (this.confirmations.mayHaveReassignedPhone(user)) {
         await this.phoneNumbers.endSessions(manager, user.id);
       }
       return this.startSession(manager, user.id);
     });
+  }
+
+  /** The lock makes a concurrent deletion request wait, and then end the caller's new session. */
+  private async lockOrCreateUser(manager: EntityManager, phone: string): Promise<UserEntity> {
+    const existingUser = await this.users.lockUserByPhone(manager, phone);
+    if (existingUser) {
+      return existingUser;
+    }
+    const formerUsers = await this.users.listFormerUsers(manager, phone);
+    const user = await this.users.createUser(manager, phone, formerUsers);
+    const formerUserIds = formerUsers.map(({ id }) => id);
+    await this.blocks.copyBlocks(manager, formerUserIds, user.id);
+    return user;
   }
 
   private async startSession(manager: EntityManager, userId: string): Promise<SignInResult> {

@@ -46,7 +46,7 @@ export class BlocksController {
   @Idempotent()
   @HttpCode(HttpStatus.NO_CONTENT)
   @Operation('Unblock a user')
-  unblockUser(@UserId() userId: string, @IdParam() blockedId: string): Promise<void> {
-    return this.blocks.unblockUser(userId, blockedId);
+  unblockUser(@UserId() userId: string, @IdParam() listedId: string): Promise<void> {
+    return this.blocks.unblockUser(userId, listedId);
   }
 }

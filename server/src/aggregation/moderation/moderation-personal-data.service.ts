@@ -27,7 +27,7 @@ export class ModerationPersonalDataService implements PersonalDataProvider {
     const reports = await manager.findBy(ContentReportEntity, { reporterId: userId });
     return {
       contentReports: reports.map(toContentReport),
-      blocks: await this.blocks.findBlocks(manager, userId),
+      blocks: await this.blocks.exportBlocks(manager, userId),
     };
   }
 }

@@ -8,6 +8,7 @@ import type { Language } from '../../platform/http/request-language.ts';
   unique: true,
   where: `"deletionRequestedAt" IS NULL AND phone <> ''`,
 })
+@Index('users_deleted_by_phone', ['phone'], { where: '"deletionRequestedAt" IS NOT NULL' })
 @Index('users_detached', ['lastActiveAt'], {
   where: `"deletionRequestedAt" IS NULL AND phone = ''`,
 })

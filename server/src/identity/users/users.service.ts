@@ -31,6 +31,10 @@ import { acquireAdvisoryLock, lockRecord } from '../../platform/database/locks.t
 import { NotFoundError } from '../../platform/http/api-error.ts';
 import { UserEntity } from './user.entity.ts';
 
+// The number can have a new holder, who must not read the reason that the former one was given.
+const INHERITED_SUSPENSION_REASON =
+  '이 번호의 이전 계정이 정지됐어요. An earlier account with this number was suspended.';
+
 export type Contact = Pick<UserEntity, 'displayName' | 'phone'>;
 
 function findPendingTermsVersion(user: UserEntity): string | null {
@@ -48,28 +52,34 @@ export class UsersService {
     private readonly encryption: EncryptionService,
   ) {}
 
-  /** The lock makes a concurrent deletion request wait, and then end the caller's new session. */
-  async lockOrCreateUser(manager: EntityManager, phone: string): Promise<UserEntity> {
-    const user = await this.lockUserByPhone(manager, phone);
-    if (user) {
-      return user;
-    }
+  /**
+   * Lists the accounts whose restrictions pass to a new one with `phone`: those that are deleted
+   * but not purged, and those that were detached from it and are not idle.
+   */
+  listFormerUsers(manager: EntityManager, phone: string): Promise<UserEntity[]> {
+    const lastActiveAt = MoreThan(addDuration(this.clock.now(), -ACCOUNT_IDLE_DURATION_MS));
+    return manager.findBy(UserEntity, [
+      { phone, deletionRequestedAt: Not(IsNull()) },
+      { phone: '', formerPhone: phone, lastActiveAt },
+    ]);
+  }
+
+  /** The caller holds the lock of `lockUserByPhone`. */
+  async createUser(
+    manager: EntityManager,
+    phone: string,
+    formerUsers: UserEntity[],
+  ): Promise<UserEntity> {
     const id = randomUUID();
     const now = this.clock.now();
-    // Neither a deletion before its purge nor detaching an account in use ends a suspension.
-    const suspendedAt = Not(IsNull());
-    const lastActiveAt = MoreThan(addDuration(now, -ACCOUNT_IDLE_DURATION_MS));
-    const suspendedUser = await manager.findOneBy(UserEntity, [
-      { phone, suspendedAt },
-      { phone: '', formerPhone: phone, lastActiveAt, suspendedAt },
-    ]);
+    const suspendedAt = formerUsers.find((user) => user.suspendedAt)?.suspendedAt;
     await manager.insert(UserEntity, {
       id,
       phone,
       role: 'resident',
       displayName: '',
-      suspendedAt: suspendedUser?.suspendedAt,
-      suspensionReason: suspendedUser?.suspensionReason,
+      suspendedAt,
+      suspensionReason: suspendedAt && INHERITED_SUSPENSION_REASON,
       phoneVerifiedAt: now,
       lastActiveAt: now,
       createdAt: now,

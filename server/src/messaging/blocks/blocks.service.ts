@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { BlockedUser } from '@holgabun/contracts/aggregation/moderation';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import { Any, DataSource, type EntityManager } from 'typeorm';
 import { Clock } from '../../platform/clock.ts';
 import { acquireAdvisoryLock } from '../../platform/database/locks.ts';
 import {
@@ -61,15 +62,31 @@ export class BlocksService {
       .createQueryBuilder()
       .insert()
       .into(UserBlockEntity)
-      .values({ blockerId, blockedId, createdAt: this.clock.now() })
-      .orIgnore()
+      .values({ blockerId, blockedId, listedId: blockedId, createdAt: this.clock.now() })
+      .orUpdate(['listedId'], ['blockerId', 'blockedId'])
       .execute();
     const { createdAt } = await manager.findOneByOrFail(UserBlockEntity, { blockerId, blockedId });
     return { id: blockedId, displayName, createdAt: createdAt.toISOString() };
   }
 
-  async unblockUser(blockerId: string, blockedId: string): Promise<void> {
-    await this.dataSource.manager.delete(UserBlockEntity, { blockerId, blockedId });
+  /** Extends the blocks against `formerUserIds` to `newUserId`, which the blockers do not learn. */
+  async copyBlocks(
+    manager: EntityManager,
+    formerUserIds: string[],
+    newUserId: string,
+  ): Promise<void> {
+    const blocks = await manager.findBy(UserBlockEntity, { blockedId: Any(formerUserIds) });
+    await manager
+      .createQueryBuilder()
+      .insert()
+      .into(UserBlockEntity)
+      .values(blocks.map((block) => ({ ...block, blockedId: newUserId })))
+      .orIgnore()
+      .execute();
+  }
+
+  async unblockUser(blockerId: string, listedId: string): Promise<void> {
+    await this.dataSource.manager.delete(UserBlockEntity, { blockerId, listedId });
   }
 
   async listBlockedUsers(
@@ -80,15 +97,16 @@ export class BlocksService {
     const [cursorCreatedAt, cursorId] = decodeNewestFirstCursor(cursor);
     const blocks = await manager
       .createQueryBuilder(UserBlockEntity, 'block')
+      .distinctOn(['block.createdAt', 'block.listedId'])
       .where({ blockerId })
-      .andWhere('(block.createdAt, block.blockedId) < (:cursorCreatedAt, :cursorId)', {
+      .andWhere('(block.createdAt, block.listedId) < (:cursorCreatedAt, :cursorId)', {
         cursorCreatedAt,
         cursorId,
       })
-      .orderBy({ 'block.createdAt': 'DESC', 'block.blockedId': 'DESC' })
+      .orderBy({ 'block.createdAt': 'DESC', 'block.listedId': 'DESC' })
       .limit(limit + 1)
       .getMany();
-    const rows = blocks.map(({ blockedId, createdAt }) => ({ id: blockedId, createdAt }));
+    const rows = blocks.map(({ listedId, createdAt }) => ({ id: listedId, createdAt }));
     const displayNames = await this.users.findDisplayNames(
       manager,
       rows.map((row) => row.id),
@@ -100,12 +118,22 @@ export class BlocksService {
     }));
   }
 
-  findBlocks(manager: EntityManager, blockerId: string): Promise<UserBlockEntity[]> {
-    return manager.findBy(UserBlockEntity, { blockerId });
+  async exportBlocks(
+    manager: EntityManager,
+    blockerId: string,
+  ): Promise<Omit<UserBlockEntity, 'listedId'>[]> {
+    const blocks = await manager
+      .createQueryBuilder(UserBlockEntity, 'block')
+      .distinctOn(['block.listedId'])
+      .where({ blockerId })
+      .getMany();
+    return blocks.map(({ listedId, createdAt }) => ({ blockerId, blockedId: listedId, createdAt }));
   }
 
   async deleteBlocks(manager: EntityManager, userId: string): Promise<void> {
     await manager.delete(UserBlockEntity, { blockerId: userId });
     await manager.delete(UserBlockEntity, { blockedId: userId });
+    // A copy must not link the new account to the records that outlive this one.
+    await manager.update(UserBlockEntity, { listedId: userId }, { listedId: randomUUID() });
   }
 }
