@@ -32,7 +32,7 @@ const NOUNS_BY_ICON: [IconName, string[]][] = [
   ['shoe-sneaker', ['신발장']],
   ['sofa-outline', ['소파', '쇼파']],
   ['table-chair', ['식탁']],
-  ['table-furniture', ['탁자', '테이블']],
+  ['table-furniture', ['탁자', '테이블', '받침대']],
   ['television', ['텔레비전', '텔레비젼', 'TV']],
   ['tshirt-crew-outline', ['헌 옷']],
   ['tumble-dryer', ['의류 건조기']],
@@ -41,7 +41,7 @@ const NOUNS_BY_ICON: [IconName, string[]][] = [
   ['washing-machine', ['세탁기']],
 ];
 
-// Longest first, so that 김치냉장고 does not match as 냉장고.
+// Longest first, so that 받침대 does not match as 침대.
 const NOUN_ICONS = NOUNS_BY_ICON.flatMap(([icon, nouns]) =>
   nouns.map((noun) => ({ noun, icon })),
 ).sort((left, right) => right.noun.length - left.noun.length);
@@ -52,17 +52,23 @@ const CATEGORY_ICONS: [string, IconName][] = [
   ['생활', 'basket-outline'],
 ];
 
+/** Parentheses hold a size or another item, as in 탁구대(의자 포함). */
+function removeParentheses(koreanName: string): string {
+  return koreanName.replace(/\s*\(.*/, '');
+}
+
 /** The last noun of a Korean name says what the item is, so 가죽 소파 gets the icon of 소파. */
 export function findNounIcon(koreanName: string): IconName | undefined {
-  const name = koreanName.replace(/\s*\(.*/, '');
+  const name = removeParentheses(koreanName);
   return NOUN_ICONS.find(({ noun }) => name.endsWith(noun))?.icon;
 }
 
 /** A district's name can go on after its noun, as in 가방류. `category` is also the district's. */
 export function getItemIcon(koreanName: string, category = ''): IconName {
+  const name = removeParentheses(koreanName);
   return (
-    findNounIcon(koreanName) ??
-    NOUN_ICONS.find(({ noun }) => koreanName.includes(noun))?.icon ??
+    findNounIcon(name) ??
+    NOUN_ICONS.find(({ noun }) => name.includes(noun))?.icon ??
     CATEGORY_ICONS.find(([word]) => category.includes(word))?.[1] ??
     'package-variant-closed'
   );
