@@ -76,6 +76,18 @@ export default defineConfig(
     },
   },
   {
+    files: ['{client,operator-dashboard}/test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'The API runs on the test clock. Use getTestNow.',
+        },
+      ],
+    },
+  },
+  {
     // Metro, Babel and Jest load their configuration and mock factories as CommonJS.
     files: ['client/**/*.js', 'client/test/**', '**/*.cjs'],
     languageOptions: { globals: globals.jest },

@@ -5,6 +5,7 @@ import {
 } from '@holgabun/contracts/common/seoul-time';
 import { formatReservationNo } from '@holgabun/contracts/orders/reservation-number';
 import { expect } from '@playwright/test';
+import { getTestNow } from '../../server/dev/test-clock';
 import { test } from './support/fixtures';
 import { createScheduledOrder, getOrderStatus, moveClock } from './support/orders';
 import {
@@ -20,7 +21,7 @@ const SENT_TEXT = '결과를 보냈어요.';
 
 test.use({ viewport: { width: 360, height: 740 } });
 
-test.afterEach(({ request }) => moveClock(request, new Date()));
+test.afterEach(({ request }) => moveClock(request, getTestNow()));
 
 function signIn(page, role, districtCode = '11680') {
   return page.request.post('/dev/operator-sign-in', {
@@ -67,7 +68,7 @@ test('a wrong size in 세종 is reported, paid for and collected the next day', 
   let order;
   let nextDate;
   // A clock ahead of today would let the worker expire the sample data of other tests.
-  await moveClock(request, toSeoulInstant(addCalendarDays(getSeoulDate(new Date()), -30)));
+  await moveClock(request, toSeoulInstant(addCalendarDays(getSeoulDate(getTestNow()), -30)));
 
   await test.step('the clerk opens the weekend', async () => {
     await signIn(page, 'district_clerk', '36110');

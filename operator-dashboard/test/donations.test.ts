@@ -1,5 +1,6 @@
 import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { expect } from '@playwright/test';
+import { getTestNow } from '../../server/dev/test-clock';
 import { test } from './support/fixtures';
 import {
   clickDialogButton,
@@ -17,7 +18,7 @@ async function collectDonation(page, resident) {
     addressId: resident.addressId,
     kind: 'books',
     boxes: 2,
-    pickupDate: addCalendarDays(getSeoulDate(new Date()), 2),
+    pickupDate: addCalendarDays(getSeoulDate(getTestNow()), 2),
     isReceiptRequested: true,
   });
   await openPage(page, `/donations/?id=${id}`);

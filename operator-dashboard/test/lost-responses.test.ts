@@ -1,5 +1,6 @@
 import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { expect } from '@playwright/test';
+import { getTestNow } from '../../server/dev/test-clock';
 import { test } from './support/fixtures';
 import {
   clickDialogButton,
@@ -72,7 +73,7 @@ for (const formCase of FORM_CASES) {
 }
 
 test('moves a date once when the request is retried', async ({ page, resident }) => {
-  const pickupDate = addCalendarDays(getSeoulDate(new Date()), 3);
+  const pickupDate = addCalendarDays(getSeoulDate(getTestNow()), 3);
   const { addressId } = resident;
   const { id } = await resident.post('/donations', {
     addressId,

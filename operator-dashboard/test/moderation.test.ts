@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
+import { addDuration, DAY_MS } from '@holgabun/contracts/common/seoul-time';
+import { getTestNow } from '../../server/dev/test-clock';
 import { test } from './support/fixtures';
 import { openPage, openRow, submitAction, waitForToast } from './support/page-actions';
 
@@ -7,7 +8,7 @@ function createPost(owner) {
   return owner.post('/share-posts', {
     title: '원목 책상',
     addressId: owner.addressId,
-    availableUntil: new Date(Date.now() + DAY_MS),
+    availableUntil: addDuration(getTestNow(), DAY_MS),
   });
 }
 

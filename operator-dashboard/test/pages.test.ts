@@ -1,5 +1,6 @@
 import { getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { expect } from '@playwright/test';
+import { getTestNow } from '../../server/dev/test-clock';
 import { findAxeViolations } from './support/accessibility';
 import { test } from './support/fixtures';
 import { openPage, openRow, uploadCsv, waitUntilLoaded } from './support/page-actions';
@@ -90,7 +91,7 @@ test('a user page is accessible', async ({ page }) => {
 });
 
 test('a collection list is accessible', async ({ page }) => {
-  await openPage(page, `/collections/?districtCode=11680&putOutDate=${getSeoulDate(new Date())}`);
+  await openPage(page, `/collections/?districtCode=11680&putOutDate=${getSeoulDate(getTestNow())}`);
 
   expect(await findDefects(page)).toEqual([]);
 });

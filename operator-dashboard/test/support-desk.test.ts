@@ -1,5 +1,6 @@
 import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { expect } from '@playwright/test';
+import { getTestNow } from '../../server/dev/test-clock';
 import { test } from './support/fixtures';
 import { createScheduledOrder } from './support/orders';
 import {
@@ -32,7 +33,7 @@ test('finds an order from a name and moves its date in seven clicks', async ({
 }) => {
   await resident.patch('/me', { displayName: '봉순자' });
   const order = await createScheduledOrder(request, resident);
-  const putOutDate = addCalendarDays(getSeoulDate(new Date()), 5);
+  const putOutDate = addCalendarDays(getSeoulDate(getTestNow()), 5);
   await openPage(page, '/');
   const getClickCount = await startClickCounter(page);
 
@@ -51,7 +52,7 @@ test('finds an order from a name and moves its date in seven clicks', async ({
 });
 
 test('names a donation by its kind on the user page', async ({ page, resident }) => {
-  const pickupDate = addCalendarDays(getSeoulDate(new Date()), 3);
+  const pickupDate = addCalendarDays(getSeoulDate(getTestNow()), 3);
   const { addressId } = resident;
   await resident.post('/donations', {
     addressId,

@@ -1,9 +1,10 @@
 import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
 import { expect } from '@playwright/test';
+import { getTestNow } from '../../server/dev/test-clock';
 import { test } from './support/fixtures';
 import { getDialog, openPage, openRow, submitAction, waitForToast } from './support/page-actions';
 
-const TODAY = getSeoulDate(new Date());
+const TODAY = getSeoulDate(getTestNow());
 const NEXT_WEEK = addCalendarDays(TODAY, 7);
 
 test('moves the date of a clothes pickup that a link opened', async ({ page, resident }) => {

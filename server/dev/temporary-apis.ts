@@ -5,15 +5,22 @@ import { JobsService } from '../src/platform/queue/jobs.service.ts';
 import { createDatabase } from './databases.ts';
 import { createDevelopmentApi } from './development-api.ts';
 import { createDevelopmentConfig } from './development-config.ts';
-import { createStandIns } from './stand-ins.ts';
+import { createStandIns, type StandIns } from './stand-ins.ts';
 import type { TemporaryStorage } from './temporary-storage.ts';
+import { getTestNow } from './test-clock.ts';
 
 // The APIs of all test workers share PostgreSQL's default limit of 100 connections.
 const DATABASE_POOL_SIZE = 3;
 
+function createTestStandIns(): StandIns {
+  const standIns = createStandIns();
+  standIns.clock.moveTo(getTestNow());
+  return standIns;
+}
+
 async function seedTemplate(template: TemporaryStorage): Promise<void> {
   const config = createDevelopmentConfig(template);
-  const application = await createDevelopmentApi(config, createStandIns());
+  const application = await createDevelopmentApi(config, createTestStandIns());
   // PostgreSQL copies only a database without connections.
   await application.close();
 }
@@ -23,7 +30,7 @@ async function startApi(storage: TemporaryStorage, template: TemporaryStorage): 
   await createDatabase(storage.databaseUrl, template.databaseUrl);
   await cp(template.mediaDirectory, storage.mediaDirectory, { recursive: true });
   const config = createDevelopmentConfig({ ...storage, databasePoolSize: DATABASE_POOL_SIZE });
-  const application = await createDevelopmentApi(config, createStandIns());
+  const application = await createDevelopmentApi(config, createTestStandIns());
   await application.listen(0, '127.0.0.1');
   // This worker has no cron items, so a scheduled job runs only at `POST /dev/jobs/run`.
   await runWorker({

@@ -6,6 +6,7 @@ import {
   removeStorage,
   TEST_SERVER_VARIABLES,
 } from '../../../server/dev/temporary-storage.ts';
+import { TEST_CLOCK_OFFSET_MS } from '../../../server/dev/test-clock.ts';
 
 export interface TemporaryApis {
   urls: [string, ...string[]];
@@ -19,7 +20,11 @@ export async function startTemporaryApis(apiCount: number): Promise<TemporaryApi
   const child = fork('dev/temporary-apis.ts', [JSON.stringify(storages)], {
     cwd: path.resolve(__dirname, '../../../server'),
     execArgv: ['--import', '@swc-node/register/esm-register', '--max-semi-space-size=64'],
-    env: { ...process.env, ...TEST_SERVER_VARIABLES },
+    env: {
+      ...process.env,
+      ...TEST_SERVER_VARIABLES,
+      TEST_CLOCK_OFFSET_MS: String(TEST_CLOCK_OFFSET_MS),
+    },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   const childExit = once(child, 'exit');

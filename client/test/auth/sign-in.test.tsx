@@ -10,6 +10,7 @@ import {
   getPathname,
   goOffline,
   holdNextResponse,
+  getServerTimeMs,
   moveClock,
   pressControl,
   renderApp,
@@ -85,7 +86,7 @@ it('signs in with a new code after the first one expired', async () => {
   const { user } = await createUser({ displayName: '단골' });
   await renderApp();
   const expiredCode = await requestCode(user.phone);
-  await moveClock(new Date(Date.now() + 6 * 60_000));
+  await moveClock(new Date(getServerTimeMs() + 6 * 60_000));
   await typeText('인증번호', expiredCode);
   await screen.findByText('인증번호가 만료됐어요. 새 인증번호를 받아 주세요.');
 
@@ -100,7 +101,7 @@ it('sends a new code from the phone number screen after the first one expired', 
   const { user } = await createUser({ displayName: '단골' });
   await renderApp();
   const expiredCode = await requestCode(user.phone);
-  await moveClock(new Date(Date.now() + 6 * 60_000));
+  await moveClock(new Date(getServerTimeMs() + 6 * 60_000));
   await typeText('인증번호', expiredCode);
   await screen.findByText('인증번호가 만료됐어요. 새 인증번호를 받아 주세요.');
 

@@ -63,7 +63,7 @@ describe('where creating a notification channel fails', () => {
   });
 
   it('schedules the reminders', async () => {
-    const reminder = { id: 'order-1', title: '소파', body: '내일 배출', date: new Date() };
+    const reminder = { id: 'order-1', title: '소파', body: '내일 배출', date: new Date(0) };
 
     await reminders.replaceReminders('배출일 알림', [reminder]);
 

@@ -4,6 +4,8 @@ import {
   device,
   goOffline,
   goOnline,
+  getServerTimeMs,
+  getTestNow,
   moveClock,
   pressControl,
   restartApp,
@@ -50,9 +52,9 @@ it('uploads a photo again when the server has deleted the unattached upload', as
   await pressControl('앨범에서 고르기');
   await waitForUpload();
 
-  await moveClock(new Date(Date.now() + 8 * DAY_MS));
+  await moveClock(new Date(getServerTimeMs() + 8 * DAY_MS));
   await runJobs();
-  await moveClock(new Date());
+  await moveClock(getTestNow());
 
   expect((await submitPost(owner)).coverPhoto).toMatchObject({ width: 8 });
 });

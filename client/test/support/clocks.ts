@@ -1,8 +1,10 @@
+import { getTestNow, TEST_CLOCK_OFFSET_MS } from '../../../server/dev/test-clock';
 import { useServerClock } from '../../src/store/server-time';
 import { devApi } from './api';
 import { waitForIdleNetwork } from './network';
 
-let serverOffsetMs = 0;
+let serverOffsetMs = TEST_CLOCK_OFFSET_MS;
+useServerClock.setState({ offsetMs: TEST_CLOCK_OFFSET_MS });
 
 /** Moves the server's clock, which runs on from `now`. The app learns of it from its next response. */
 export async function moveClock(now: string | Date) {
@@ -23,6 +25,6 @@ export function getServerTimeMs() {
 }
 
 export async function resetClocks() {
-  await moveClock(new Date());
-  useServerClock.setState({ offsetMs: 0 });
+  await moveClock(getTestNow());
+  useServerClock.setState({ offsetMs: TEST_CLOCK_OFFSET_MS });
 }

@@ -1,8 +1,8 @@
 import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
+import { getTestNow } from '../../../server/dev/test-clock';
 
 export function getDateFromToday(dayOffset: number) {
-  return addCalendarDays(getSeoulDate(new Date()), dayOffset);
+  return addCalendarDays(getSeoulDate(getTestNow()), dayOffset);
 }
 
-/** Stays bookable if midnight passes in Seoul during a run. */
 export const PICKUP_DATE = getDateFromToday(3);

@@ -1,5 +1,6 @@
 import './test-lifecycle';
 
+export { getTestNow } from '../../../server/dev/test-clock';
 export * from './accounts';
 export * from './addresses';
 export * from './api';

@@ -17,9 +17,13 @@ const SAMPLE_REQUESTS: SampleRequest[] = [
   { phone: '01020000903', displayName: '송예린', source: 'app', ageInDays: 2 },
 ];
 
-export async function seedAccountDeletion({ application, clock }: SeedContext): Promise<void> {
+export async function seedAccountDeletion({
+  application,
+  clock,
+  referenceClock,
+}: SeedContext): Promise<void> {
   for (const { phone, displayName, source, ageInDays } of SAMPLE_REQUESTS) {
-    clock.moveTo(addDuration(new Date(), -ageInDays * DAY_MS));
+    clock.moveTo(addDuration(referenceClock.now(), -ageInDays * DAY_MS));
     const { user } = await signInUser(application, { phone, displayName, role: 'resident' });
     await application.get(AccountDeletionService).requestDeletion(user.id, source);
   }

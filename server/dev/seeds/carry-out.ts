@@ -24,8 +24,8 @@ import { getSampleUserId, type SeedContext } from './seed-context.ts';
 async function createRequest(context: SeedContext, sample: SampleCarryOut): Promise<CarryOut> {
   const { userName, items, floor, hasLift } = sample;
   const userId = await getSampleUserId(context, userName);
-  const date = addCalendarDays(getSeoulDate(new Date()), sample.dayOffset);
-  context.clock.moveTo(sample.isBooked ? toSeoulInstant(date) : new Date());
+  const date = addCalendarDays(getSeoulDate(context.referenceClock.now()), sample.dayOffset);
+  context.clock.moveTo(sample.isBooked ? toSeoulInstant(date) : context.referenceClock.now());
   context.clock.advanceBy(-5 * HOUR_MS);
   return context.application.get(RequestsService).createRequest(userId, randomUUID(), {
     addressId: await getSampleAddressId(context, userName),
@@ -153,7 +153,7 @@ export async function seedCarryOut(context: SeedContext): Promise<void> {
       await bookQuote(context, request, firstQuote);
     }
     if (sample.isStarted) {
-      await startAssignment(context, request.id, new Date());
+      await startAssignment(context, request.id, context.referenceClock.now());
     }
     await proposeChanges(context, request, sample);
     if (sample.dayOffset < 0) {

@@ -23,7 +23,7 @@ export async function seedClothes(context: SeedContext): Promise<void> {
   const addressId = await getSampleAddressId(context, 'resident');
 
   async function bookPickup(daysAgo: number, bags: number, estKg: number): Promise<string> {
-    clock.moveTo(addDuration(new Date(), -daysAgo * DAY_MS));
+    clock.moveTo(addDuration(context.referenceClock.now(), -daysAgo * DAY_MS));
     const pickupDate = addCalendarDays(getSeoulDate(clock.now()), BOOKING_DAYS_AHEAD);
     const { id } = await application.get(ClothesPickupsService).createPickup(userId, randomUUID(), {
       addressId,

@@ -26,7 +26,7 @@ async function fileReport(
 ): Promise<string> {
   const userId = await getSampleUserId(context, userName);
   const addressId = await getSampleAddressId(context, userName);
-  const filedAt = addDuration(new Date(), -ageDays * DAY_MS);
+  const filedAt = addDuration(context.referenceClock.now(), -ageDays * DAY_MS);
   const startDate = addCalendarDays(getSeoulDate(filedAt), 3);
   const endDate = addCalendarDays(startDate, 4);
   const request = { ...fields, addressId, startDate, endDate, putOutDate: endDate };

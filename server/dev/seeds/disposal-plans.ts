@@ -119,7 +119,7 @@ async function seedPlan(context: SeedContext, daysAgo: number, items: SampleItem
   const plans = application.get(DisposalPlansService);
   const userId = await getSampleUserId(context, 'mover');
   const id = randomUUID();
-  clock.moveTo(addDuration(new Date(), -daysAgo * DAY_MS));
+  clock.moveTo(addDuration(context.referenceClock.now(), -daysAgo * DAY_MS));
   const request = createPlanRequestSchema.parse({
     addressId: await getSampleAddressId(context, 'mover'),
     deadlineDate: addCalendarDays(getSeoulDate(clock.now()), PLAN_DAY_COUNT),

@@ -29,7 +29,7 @@ export async function seedDonations(context: SeedContext): Promise<void> {
 
   /** Books a donation, and leaves the clock on its pickup date. */
   async function bookDonation(daysAgo: number, kind: DonationKind, boxes: number): Promise<string> {
-    clock.moveTo(addDuration(new Date(), -daysAgo * DAY_MS));
+    clock.moveTo(addDuration(context.referenceClock.now(), -daysAgo * DAY_MS));
     const { id } = await application.get(DonationsService).createDonation(userId, randomUUID(), {
       addressId,
       kind,

@@ -98,8 +98,8 @@ async function createPaidOrder(
     return feeRow ? [{ feeItemId: feeRow.id, qty, photoIds: [] }] : [];
   });
 
-  const putOutDate = addCalendarDays(getSeoulDate(new Date()), dayOffset);
-  clock.moveTo(addDuration(new Date(), (dayOffset - 3) * DAY_MS));
+  const putOutDate = addCalendarDays(getSeoulDate(context.referenceClock.now()), dayOffset);
+  clock.moveTo(addDuration(context.referenceClock.now(), (dayOffset - 3) * DAY_MS));
   const request = {
     addressId,
     items,

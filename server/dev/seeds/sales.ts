@@ -54,7 +54,7 @@ async function createListing(
   itemName: SampleItemName,
   hoursAgo: number,
 ): Promise<string> {
-  context.clock.moveTo(addDuration(new Date(), -hoursAgo * HOUR_MS));
+  context.clock.moveTo(addDuration(context.referenceClock.now(), -hoursAgo * HOUR_MS));
   const userId = await getSampleUserId(context, sellerName);
   const { id } = await context.application
     .get(SaleListingsService)
@@ -138,7 +138,7 @@ export async function seedSales(context: SeedContext): Promise<void> {
   const missedId = await createListing(context, 'resident', 'washer', 72);
   await bids.acceptBid(residentId, await placeBid(buyerId, missedId, 110_000), {});
   await assignments.scheduleCollection(buyerId, missedId, {
-    collectionDate: getSeoulDate(addDuration(new Date(), -24 * HOUR_MS)),
+    collectionDate: getSeoulDate(addDuration(context.referenceClock.now(), -24 * HOUR_MS)),
     collectionSlot: 'morning',
   });
 
@@ -147,10 +147,10 @@ export async function seedSales(context: SeedContext): Promise<void> {
   const acceptedId = await createListing(context, 'resident', 'sofa', 30);
   await bids.acceptBid(residentId, await placeBid(buyerId, acceptedId, 90_000), {});
   await assignments.scheduleCollection(buyerId, acceptedId, {
-    collectionDate: getSeoulDate(new Date()),
+    collectionDate: getSeoulDate(context.referenceClock.now()),
     collectionSlot: 'evening',
   });
-  clock.moveTo(new Date());
+  clock.moveTo(context.referenceClock.now());
   await assignments.proposePrice(buyerId, acceptedId, {
     amountKrw: 75_000,
     reason: '왼쪽 팔걸이에 사진에 없던 얼룩이 있어요.',

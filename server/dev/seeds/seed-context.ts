@@ -1,6 +1,7 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { UserEntity } from '../../src/identity/users/user.entity.ts';
+import type { Clock } from '../../src/platform/clock.ts';
 import type { AdjustableClock } from '../adjustable-clock.ts';
 import { SAMPLE_USERS, type SampleUserName } from '../sample-accounts.ts';
 
@@ -8,6 +9,8 @@ import { SAMPLE_USERS, type SampleUserName } from '../sample-accounts.ts';
 export interface SeedContext {
   application: INestApplicationContext;
   clock: AdjustableClock;
+  /** Keeps the present time while `clock` is moved. */
+  referenceClock: Clock;
 }
 
 export async function getSampleUserId(

@@ -1,7 +1,7 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { EntityManager } from 'typeorm';
 import { UserEntity } from '../../src/identity/users/user.entity.ts';
-import type { AdjustableClock } from '../adjustable-clock.ts';
+import { AdjustableClock } from '../adjustable-clock.ts';
 import { runAllJobs } from '../run-jobs.ts';
 import { SAMPLE_USERS } from '../sample-accounts.ts';
 import { signInSampleOperator, signInUser } from '../sample-sessions.ts';
@@ -58,9 +58,11 @@ export async function seedSampleData(
   for (const profile of Object.values(SAMPLE_USERS)) {
     await signInUser(application, profile);
   }
+  const referenceClock = new AdjustableClock();
+  referenceClock.moveTo(clock.now());
   for (const seed of SEEDS) {
-    await seed({ application, clock });
-    clock.moveTo(new Date());
+    await seed({ application, clock, referenceClock });
+    clock.moveTo(referenceClock.now());
   }
   await runAllJobs(application);
 }

@@ -26,7 +26,7 @@ async function openTicket(
 ): Promise<{ operatorId: string; ticketId: string }> {
   const userId = await getSampleUserId(context, userName);
   const ticketId = randomUUID();
-  const openedAt = addDuration(new Date(), -ageHours * HOUR_MS);
+  const openedAt = addDuration(context.referenceClock.now(), -ageHours * HOUR_MS);
   context.clock.moveTo(openedAt);
   await context.application
     .get(TicketsService)

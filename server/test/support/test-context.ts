@@ -1,13 +1,13 @@
 import { afterAll, beforeAll, beforeEach, onTestFinished, vi } from 'vitest';
 import { runAllJobs } from '../../dev/run-jobs.ts';
 import { generateStorage, removeStorage } from '../../dev/temporary-storage.ts';
+import { TEST_START_INSTANT } from '../../dev/test-clock.ts';
 import { NestLoggerAdapter } from '../../src/platform/logging/logger.ts';
 import { JobsService } from '../../src/platform/queue/jobs.service.ts';
 import { restoreDatabaseSnapshot } from './database-snapshot.ts';
 import { acquireWorkerServer, startApplication, startServer } from './test-server.ts';
 
-/** A Thursday morning in Seoul. The clock restarts from here before each test. */
-export const TEST_START_INSTANT = '2027-01-07T10:00:00+09:00';
+export { TEST_START_INSTANT };
 
 function getLogger({ application }) {
   return application.getHttpAdapter().getInstance().log;

@@ -1,4 +1,5 @@
 import { addCalendarDays, getSeoulDate } from '@holgabun/contracts/common/seoul-time';
+import { getTestNow } from '../../../../server/dev/test-clock';
 import type { ApiClient } from '../../local-servers/api-client';
 import type { Scenario, ScenarioTools } from '../scenario';
 
@@ -120,7 +121,7 @@ export const scenarios: Scenario[] = [
       const feeItemId = await api.findId('/fee-items?districtCode=11350', { itemName: '자전거' });
       const plan = await api.post('/disposal-plans', {
         addressId,
-        deadlineDate: addCalendarDays(getSeoulDate(new Date()), 7),
+        deadlineDate: addCalendarDays(getSeoulDate(getTestNow()), 7),
         items: [{ dictionaryEntryId, optionType: 'share', qty: 1, feeItemId }],
       });
       return `/disposal-plans/${plan.id}`;
