@@ -30,7 +30,6 @@ export function ReasonButton({
     <FormSheetButton
       variant="destructive"
       size="small"
-
       {...sheetProps}
       form={form}
       submitVariant="destructive"

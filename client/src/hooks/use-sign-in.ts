@@ -13,10 +13,10 @@ import { playSuccessHaptic, showErrorToast } from '../services/feedback';
 import { toPendingCode, usePendingCode, usePendingConfirmation } from '../store/pending-code';
 import type { ApiMutation } from './use-api-mutation';
 
-function useOpenSession(): (session: SignInResult) => Promise<void> {
+function useOpenSession(): (result: SignInResult) => Promise<void> {
   const { signIn } = useAuth();
-  return async (session) => {
-    await signIn(session);
+  return async (result) => {
+    await signIn(result);
     playSuccessHaptic();
   };
 }

@@ -29,9 +29,7 @@ export function CorrectWeightButton({ pickup }: { pickup: ClothesAssignment }): 
       label={t('clothes.correction.action')}
       variant="outline"
       size="small"
-
       form={form}
-
       description={t('clothes.correction.description')}
       submitLabel={t('clothes.correction.submit')}
       onSubmit={correctMutation.mutateAsync}

@@ -10,10 +10,11 @@ import { ChipGroup, EmptyState, SearchField, Skeleton } from '../../components/u
 import { useRefreshControl } from '../../hooks/use-refresh-control';
 import { openTicketForm } from '../../utils/ticket-form-link';
 import { EWasteNotice } from '../dictionary/e-waste-notice';
+import type { AssistedLine } from './assisted-lines';
 import { getHeadingKey } from './fee-catalog';
 import { FeeRow } from './fee-row';
 import { formatMeasuredItems } from './fee-text';
-import { type AssistedLine, SizeAssistantSheet } from './size-assistant-sheet';
+import { SizeAssistantSheet } from './size-assistant-sheet';
 import { addAssistedAmount, type SizeHelp } from './size-help';
 import { type PickedLine, useFeeFilter } from './use-fee-filter';
 

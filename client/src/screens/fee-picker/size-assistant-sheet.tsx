@@ -4,12 +4,11 @@ import { listSeparateParts } from '@holgabun/contracts/catalog/fee-sizes/separat
 import { getAxisKey } from '@holgabun/contracts/catalog/fee-sizes/size-fields';
 import {
   isChargedBySection,
-  type SelectedLine,
   selectFeeLines,
   type SizeVariant,
 } from '@holgabun/contracts/catalog/fee-sizes/size-selection';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
-import { calculateOrderTotal, MAX_LINE_QTY } from '@holgabun/contracts/orders/order-rules';
+import { MAX_LINE_QTY } from '@holgabun/contracts/orders/order-rules';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistrictContact } from '../../components/districts/district-contact';
@@ -26,14 +25,13 @@ import {
 import { formatMoney } from '../../localization/formatters';
 import { i18n } from '../../localization/i18n';
 import { getTranslatedName } from '../orders/order-text';
+import { type AssistedLine, calculateLinesTotal } from './assisted-lines';
 import { formatFee, getSizeTexts } from './fee-text';
 import { listPartLines, type PartSelections, PartQuestions } from './part-questions';
 import { SeveralFeesNotice } from './several-fees-notice';
 import { addAssistedAmount, type SizeHelp } from './size-help';
 import { IllustratedHint, parseSizeValue, SizeQuestion } from './size-question';
 import type { PickedLine } from './use-fee-filter';
-
-export type AssistedLine = SelectedLine<FeeItem>;
 
 function toRowOption(row: FeeItem): Option<string> {
   const { size, officialSize } = getSizeTexts(row);
@@ -108,7 +106,7 @@ export function SizeAssistantSheet({
   const parts = baseLine ? listSeparateParts(baseLine.row, tableRows) : [];
   const partLines = listPartLines(parts, partSelections);
   const lines = [...itemLines, ...(partLines ?? [])];
-  const totalKrw = calculateOrderTotal(lines.map(({ row, qty }) => ({ feeKrw: row.feeKrw, qty })));
+  const totalKrw = calculateLinesTotal(lines);
 
   function exceedsQtyLimit(line: AssistedLine): boolean {
     const existingLine = existingLines.find(({ feeItemId }) => feeItemId === line.row.id);

@@ -5,7 +5,7 @@ import { chatKeys, sendChatMessage } from '../../api/chat';
 import { ConversationScreen } from '../../components/chat/conversation-screen';
 import { ModerationMenu } from '../../components/moderation/moderation-menu';
 import { openReportForm } from '../../components/moderation/open-report-form';
-import { getAccessibleData, QueryBoundary, RowPreview, Screen } from '../../components/ui';
+import { getAccessibleData, QueryScreen } from '../../components/ui';
 import { useChatMessages, useChatThread, useReadMarker } from '../../hooks/use-chat';
 import type { PagedQuery } from '../../hooks/use-paged-query';
 import { useRouteId } from '../../hooks/use-route-id';
@@ -60,12 +60,10 @@ export function ChatScreen(): ReactNode {
   const thread = getAccessibleData(threadQuery);
 
   if (!thread || !messagesQuery.data) {
-    const pendingQuery = thread ? messagesQuery : threadQuery;
     return (
-      <Screen title={t('chat.title')}>
-        <RowPreview query={pendingQuery} />
-        <QueryBoundary<unknown> query={pendingQuery}>{() => null}</QueryBoundary>
-      </Screen>
+      <QueryScreen<object> title={t('chat.title')} query={thread ? messagesQuery : threadQuery}>
+        {() => null}
+      </QueryScreen>
     );
   }
   return <ThreadConversation thread={thread} messagesQuery={messagesQuery} />;

@@ -19,7 +19,6 @@ export function PlaceBidButton({ listing }: { listing: SaleAssignment }): ReactN
     <FormSheetButton
       label={label}
       form={form}
-
       description={t('sales.job.bid.description')}
       submitLabel={t('sales.job.bid.submit')}
       onSubmit={bidMutation.mutateAsync}

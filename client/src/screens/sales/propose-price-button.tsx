@@ -21,9 +21,7 @@ export function ProposePriceButton({ listingId }: { listingId: string }): ReactN
       label={t('sales.job.propose.action')}
       variant="outline"
       size="small"
-
       form={form}
-
       description={t('sales.job.propose.description')}
       submitLabel={t('sales.job.propose.submit')}
       onSubmit={proposeMutation.mutateAsync}

@@ -42,9 +42,7 @@ export function ScheduleCollectionButton({
       label={label}
       variant={isPrimary ? 'primary' : 'outline'}
       size={isPrimary ? 'large' : 'small'}
-
       form={form}
-
       submitLabel={t('sales.job.schedule.submit')}
       onSubmit={onSubmit}
     >

@@ -27,9 +27,7 @@ export function RequestButton({ postId }: { postId: string }): ReactNode {
   return (
     <FormSheetButton
       label={t('share.requestForm.open')}
-
       requiresNetwork
-
       form={form}
       title={t('share.requestForm.title')}
       submitLabel={t('share.requestForm.submit')}

@@ -72,6 +72,7 @@ export function SharePostScreen(): ReactNode {
   const isOwner = useCurrentUser().id === query.data?.userId;
   // Waiting for the post's ownership would add a second round trip for its owner.
   const requestsQuery = usePostRequests(id, query.isPending || isOwner);
+  // Starts the request for `PlanRecordGuard` together with the post's.
   useActivePlanOfRecord(id, query.isPending);
 
   function renderHeaderActions(post: SharePostDetail): ReactNode {

@@ -8,9 +8,7 @@ import { ConversationScreen } from '../../components/chat/conversation-screen';
 import {
   Button,
   getAccessibleData,
-  QueryBoundary,
-  RowPreview,
-  Screen,
+  QueryScreen,
   StatusChip,
   Text,
   TextLink,
@@ -113,12 +111,13 @@ export function TicketScreen(): ReactNode {
   useFeeTablePrefetch(messagesQuery.isPending);
 
   if (!ticket || !messagesQuery.data) {
-    const pendingQuery = ticket ? messagesQuery : ticketQuery;
     return (
-      <Screen title={t('support.deskName')}>
-        <RowPreview query={pendingQuery} />
-        <QueryBoundary<unknown> query={pendingQuery}>{() => null}</QueryBoundary>
-      </Screen>
+      <QueryScreen<object>
+        title={t('support.deskName')}
+        query={ticket ? messagesQuery : ticketQuery}
+      >
+        {() => null}
+      </QueryScreen>
     );
   }
   return <TicketConversation ticket={ticket} messagesQuery={messagesQuery} />;

@@ -34,9 +34,7 @@ export function ProposeDateButton({ party, booking }: ProposeDateButtonProps): R
       icon="calendar-refresh-outline"
       variant="outline"
       size="small"
-
       form={form}
-
       description={t('carryOut.dateProposal.explanation')}
       submitLabel={t('carryOut.dateProposal.submit')}
       onSubmit={proposeMutation.mutateAsync}

@@ -1,14 +1,13 @@
 import type { AddressSnapshot } from '@holgabun/contracts/addresses/address-snapshot';
 import { findSurchargeWithoutBase, type LineAmount } from '@holgabun/contracts/catalog/fee-lines';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
-import { calculateOrderTotal } from '@holgabun/contracts/orders/order-rules';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, SummaryRow } from '../../../components/ui';
 import { useFeeItems } from '../../../hooks/use-fee-items';
+import { type AssistedLine, calculateLinesTotal } from '../../fee-picker/assisted-lines';
 import { FeeItemPicker } from '../../fee-picker/fee-item-picker';
 import { formatFee } from '../../fee-picker/fee-text';
-import type { AssistedLine } from '../../fee-picker/size-assistant-sheet';
 
 interface FeeSearchScreenProps {
   title: string;
@@ -43,7 +42,7 @@ export function FeeSearchScreen({
     return lines.length === 0 ? t('orders.form.needsItem') : undefined;
   }
 
-  const feeKrw = calculateOrderTotal(lines.map(({ row, qty }) => ({ feeKrw: row.feeKrw, qty })));
+  const feeKrw = calculateLinesTotal(lines);
   const footer = (
     <>
       {lines.length > 0 && (

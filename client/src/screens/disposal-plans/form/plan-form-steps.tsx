@@ -14,7 +14,7 @@ import {
 import { useAddress } from '../../../hooks/use-addresses';
 import { useFormSteps } from '../../../hooks/use-form-steps';
 import type { PaymentFlow } from '../../../hooks/use-payment';
-import type { AssistedLine } from '../../fee-picker/size-assistant-sheet';
+import type { AssistedLine } from '../../fee-picker/assisted-lines';
 import { countPieces } from '../plan-text';
 import { canSplitItem, splitItem, updateItem } from './draft-items';
 import { ListStep } from './list-step';

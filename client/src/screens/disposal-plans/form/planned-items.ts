@@ -9,8 +9,8 @@ import {
 } from '@holgabun/contracts/disposal-plans/plan-rules';
 import type { StickerLineRequest } from '@holgabun/contracts/disposal-plans/plans';
 import type { EntryProposal, PlanProposal } from '@holgabun/contracts/disposal-plans/proposals';
-import { calculateOrderTotal, MAX_LINE_QTY } from '@holgabun/contracts/orders/order-rules';
-import type { AssistedLine } from '../../fee-picker/size-assistant-sheet';
+import { MAX_LINE_QTY } from '@holgabun/contracts/orders/order-rules';
+import { type AssistedLine, calculateLinesTotal } from '../../fee-picker/assisted-lines';
 import type { DraftItem } from './plan-draft';
 
 /** A listed item with its option and its sticker. */
@@ -91,9 +91,7 @@ function buildPlannedItem(
   }
 
   const pieceLines = needsSticker ? (findChosenLines(item, rowsById) ?? findOnlyLine()) : [];
-  const feeKrw = calculateOrderTotal(
-    (pieceLines ?? []).map(({ row, qty }) => ({ feeKrw: row.feeKrw, qty: qty * item.qty })),
-  );
+  const feeKrw = calculateLinesTotal(pieceLines ?? []) * item.qty;
   const sticker = { needsSticker, feeRows, relatedFeeRows, pieceLines, feeKrw };
   return { ...item, ...sticker, entry, optionTypes, optionType, hasFreePickup };
 }
