@@ -92,6 +92,8 @@ const settlementEntrySchema = z.object({
   amountKrw: z.int(),
   /** The rest of a partly settled debt: positive in the batch that it leaves, negative in the next. */
   isCarriedForward: z.boolean(),
+  /** The company returns the deduction of a claim that was approved by mistake. */
+  isCompensation: z.boolean(),
 });
 export type SettlementEntry = z.infer<typeof settlementEntrySchema>;
 

@@ -126,6 +126,8 @@ const assignmentBookingSchema = progressSchema.extend({
   reservationNos: z.array(z.string()),
   dispute: claimWithPhotosSchema.nullable(),
   priceKrw: z.int(),
+  /** The part of `refundKrw` that the company pays in place of the partner. */
+  compensationKrw: z.int(),
   /** Null once the assignment is cancelled, and from 7 days after its completion. */
   customer: customerContactSchema.nullable(),
   /** Null before completion, and while a dispute is open. */

@@ -30,6 +30,7 @@ export const CARRY_OUT_NOTIFICATION_TYPES = [
   'carry_out_job_confirmed',
   'carry_out_job_disputed',
   'carry_out_job_refunded',
+  'carry_out_job_compensated',
   'carry_out_job_dispute_rejected',
   'carry_out_job_edited',
   'quote_confirmed',

@@ -42,6 +42,8 @@ export type OperatorClaimQuery = z.infer<typeof operatorClaimQuerySchema>;
 
 export const operatorClaimSchema = claimWithPhotosSchema.extend({
   request: operatorCarryOutSchema,
+  /** The approval was a mistake, and the company has returned `refundKrw` to the partner. */
+  isCompensated: z.boolean(),
 });
 export type OperatorClaim = z.infer<typeof operatorClaimSchema>;
 

@@ -1,4 +1,5 @@
 import { ADDRESS_ERROR_CODES } from '../addresses/codes.ts';
+import { SETTLEMENT_ERROR_CODES } from '../billing/codes.ts';
 import { CARRY_OUT_ERROR_CODES } from '../carry-out/codes.ts';
 import { CLOTHES_ERROR_CODES } from '../clothes/codes.ts';
 import { PLAN_ERROR_CODES } from '../disposal-plans/codes.ts';
@@ -44,5 +45,6 @@ export const ERROR_CODES = [
   ...APP_ERROR_CODES,
   ...OPERATOR_ACCOUNT_ERROR_CODES,
   ...IMPORT_ERROR_CODES,
+  ...SETTLEMENT_ERROR_CODES,
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -40,6 +40,7 @@ const AUDIT_ACTIONS = [
   'correct_weight',
   'extend_deadline',
   'write_off',
+  'compensate',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 

@@ -104,6 +104,8 @@ export const earningSchema = z.object({
   amountKrw: z.int(),
   /** One of the two rows that move the rest of a partly settled debt to the next settlement. */
   isCarriedForward: z.boolean(),
+  /** The company returns the deduction of a claim that was approved by mistake. */
+  isCompensation: z.boolean(),
   status: z.enum(EARNING_STATUSES),
 });
 export type Earning = z.infer<typeof earningSchema>;

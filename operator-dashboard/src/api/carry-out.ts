@@ -42,3 +42,7 @@ export function rejectClaim(id: string, request: ReasonRequest): Promise<Operato
 export function reopenClaim(id: string, request: ReasonRequest): Promise<OperatorClaim> {
   return postJson(`/claims/${id}/reopen`, request);
 }
+
+export function compensatePartner(id: string, request: ReasonRequest): Promise<OperatorClaim> {
+  return postJson(`/claims/${id}/compensate`, request);
+}

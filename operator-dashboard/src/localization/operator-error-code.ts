@@ -24,6 +24,7 @@ export type OperatorErrorCode =
       | 'AMOUNT_MISMATCH'
       | 'BUSINESS_NO_IN_USE'
       | 'CHARITY_DETAILS_REQUIRED'
+      | 'DEBT_WRITTEN_OFF'
       | 'DICTIONARY_NAME_TAKEN'
       | 'DICTIONARY_PARENT_INVALID'
       | 'FEE_ITEM_UNAVAILABLE'

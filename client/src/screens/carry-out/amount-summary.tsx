@@ -7,12 +7,12 @@ import { formatMoney } from '../../localization/formatters';
 
 interface AmountSummaryProps {
   totalLabel: string;
-  amounts: Pick<CarryOut, 'priceKrw' | 'extraKrw' | 'refundKrw'>;
+  amounts: Pick<CarryOut, 'priceKrw' | 'extraKrw' | 'refundKrw'> & { compensationKrw?: number };
 }
 
 export function AmountSummary({ totalLabel, amounts }: AmountSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { priceKrw, extraKrw, refundKrw } = amounts;
+  const { priceKrw, extraKrw, refundKrw, compensationKrw = 0 } = amounts;
   if (priceKrw === null) {
     return null;
   }
@@ -27,12 +27,15 @@ export function AmountSummary({ totalLabel, amounts }: AmountSummaryProps): Reac
           {refundKrw > 0 && (
             <SummaryRow label={t('carryOut.fields.refund')} value={formatMoney(-refundKrw)} />
           )}
+          {compensationKrw > 0 && (
+<SummaryRow label={t('settlements.entryTypes.compensation')} value={formatMoney(compensationKrw)} />
+)}
           <Divider />
         </>
       )}
       <SummaryRow
         label={totalLabel}
-        value={formatMoney(calculatePaidTotal(amounts) - refundKrw)}
+        value={formatMoney(calculatePaidTotal(amounts) - refundKrw + compensationKrw)}
         isEmphasized
       />
     </Card>

@@ -24,12 +24,13 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
   const jobTitle = describeJob(earning.summary).title;
   const title =
     entryType === 'job' ? jobTitle : `${t(`settlements.entryTypes.${entryType}`)} · ${jobTitle}`;
+  const isCredit = entryType === 'job' || entryType === 'compensation';
   const statusLabel =
-    entryType === 'job'
+    isCredit
       ? t(`partners.earnings.statuses.${status}`)
       : t(`partners.earnings.refundStatuses.${status === 'settled' ? 'settled' : 'open'}`);
   const detail = `${formatDate(earning.date)} · ${statusLabel}`;
-  const isIncome = entryType === 'job' && status !== 'paid_out';
+  const isIncome = isCredit && status !== 'paid_out';
 
   return (
     <Card

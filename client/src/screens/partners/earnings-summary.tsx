@@ -27,7 +27,7 @@ function buildHeadline(
   }
   const { jobCount, refundKrw } = totals;
   const captionParts = [
-    (jobCount > 0 || refundKrw === 0) && t('partners.earnings.jobCount', { count: jobCount }),
+    (jobCount > 0 || refundKrw <= 0) && t('partners.earnings.jobCount', { count: jobCount }),
     refundKrw > 0 && t('partners.earnings.refundTotal', { amount: formatMoney(refundKrw) }),
   ];
   return {

@@ -1,9 +1,15 @@
 import type { SettlementEntry } from '@holgabun/contracts/billing/settlements';
 
+type LedgerEntryType = 'job' | 'refund' | 'carriedForward' | 'compensation';
+
 export function getLedgerEntryType({
   amountKrw,
   isCarriedForward,
-}: Pick<SettlementEntry, 'amountKrw' | 'isCarriedForward'>): 'job' | 'refund' | 'carriedForward' {
+  isCompensation,
+}: Pick<SettlementEntry, 'amountKrw' | 'isCarriedForward' | 'isCompensation'>): LedgerEntryType {
+  if (isCompensation) {
+    return 'compensation';
+  }
   if (isCarriedForward) {
     return 'carriedForward';
   }

@@ -47,6 +47,7 @@ export const auditLog: typeof korean.auditLog = {
     correct_weight: 'Corrected the weight',
     extend_deadline: 'Extended the deadline',
     write_off: 'Wrote off',
+    compensate: 'Restored earnings',
   },
   detailLabels: {
     fields: 'Fields',

@@ -43,7 +43,7 @@ export const claims: typeof korean.claims = {
     price_claim: 'Check that the lower quote is for the same job, then refund the difference.',
     dispute: 'A disputed job is not settled until you decide.',
   },
-  statuses: labels.claimStatuses,
+  statuses: { ...labels.claimStatuses, compensated: 'Earnings restored' },
   refundDifference: {
     label: 'Refund the difference',
     title: 'Refund the difference of ₩{{amountKrw, number}}?',
@@ -67,5 +67,11 @@ export const claims: typeof korean.claims = {
     title: 'Reopen this claim?',
     description: 'The decision is withdrawn, and the claim is in review again.',
     success: 'The claim is in review again.',
+  },
+  compensate: {
+    label: 'Restore earnings',
+    title: 'Return ₩{{amountKrw, number}} to the partner?',
+    description: 'For a claim that was approved by mistake. The resident keeps the refund, and the company bears the cost. This cannot be undone.',
+    success: 'The amount is in the partner’s next settlement.',
   },
 };

@@ -45,6 +45,7 @@ export const auditLog = {
     correct_weight: '무게 정정',
     extend_deadline: '기한 연장',
     write_off: '받지 않고 종결',
+    compensate: '차감액 보전',
   },
   detailLabels: {
     fields: '바꾼 항목',

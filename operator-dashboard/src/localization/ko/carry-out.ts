@@ -42,7 +42,7 @@ export const claims = {
     price_claim: '같은 작업의 더 낮은 견적인지 확인하고 차액을 환불해요.',
     dispute: '결정할 때까지 해당 작업의 정산이 보류돼요.',
   },
-  statuses: labels.claimStatuses,
+  statuses: { ...labels.claimStatuses, compensated: '차감액 보전' },
   refundDifference: {
     label: '차액 환불',
     title: '차액 {{amountKrw, number}}원을 환불할까요?',
@@ -66,5 +66,11 @@ export const claims = {
     title: '이 요청을 다시 검토할까요?',
     description: '반려를 취소하고 검토 중으로 되돌려요.',
     success: '검토 중으로 되돌렸어요.',
+  },
+  compensate: {
+    label: '차감액 보전',
+    title: '파트너에게 {{amountKrw, number}}원을 돌려줄까요?',
+    description: '잘못 승인한 요청을 바로잡아요. 신청자가 받은 환불은 그대로 두고 회사가 부담하며, 되돌릴 수 없어요.',
+    success: '파트너의 다음 정산에 더했어요.',
   },
 };

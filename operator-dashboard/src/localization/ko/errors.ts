@@ -25,6 +25,7 @@ export const errorCodes = {
   SURCHARGE_WITHOUT_BASE: '추가 요금 품목만 남길 수 없어요. 추가 요금 품목부터 빼 주세요.',
   AMOUNT_MISMATCH: '정산할 금액과 맞지 않아요. 현재 금액이나 내려받은 파일의 금액을 입력해 주세요.',
   CHARITY_DETAILS_REQUIRED: '설정에서 기부 단체 정보를 먼저 입력해 주세요.',
+  DEBT_WRITTEN_OFF: '승인 뒤에 이 파트너의 반환을 면제한 기록이 있어 두 번 지급될 수 있어요. 정산 담당자에게 그 면제를 먼저 되돌려 달라고 요청해 주세요.',
   STALE_WRITE:
     '그사이 내용이 바뀌어 저장하지 않았어요. 입력한 내용이 있다면 복사해 두고 다시 열어 주세요.',
   BUSINESS_NO_IN_USE: '다른 파트너가 등록한 사업자등록번호예요.',

@@ -12,7 +12,7 @@ import {
 } from '@holgabun/contracts/carry-out/operator-carry-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { approveClaim, rejectClaim, reopenClaim } from '../../api/carry-out';
+import { approveClaim, compensatePartner, rejectClaim, reopenClaim } from '../../api/carry-out';
 import { getServerNow } from '../../api/server-time';
 import { Detail, DetailList, DetailSection } from '../../components/details';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
@@ -99,7 +99,14 @@ function ClaimActions({ claim }: { claim: OperatorClaimDetail }): ReactNode {
         />
       );
     case 'approved':
-      return null;
+      return (
+        !claim.isCompensated && (
+          <ReasonButton
+            texts={t('claims.compensate', { returnObjects: true, amountKrw: claim.refundKrw ?? 0 })}
+            onConfirm={(request) => compensatePartner(claim.id, request)}
+          />
+        )
+      );
   }
 }
 

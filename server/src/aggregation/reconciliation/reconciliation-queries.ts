@@ -52,7 +52,7 @@ const UNASSIGNED_AMOUNT_SQL = `
   ${buildSumSql('payments WHERE "recordId" = record.id AND "paidAt" IS NOT NULL')}
   - ${buildSumSql(`refunds WHERE "recordId" = record.id AND (status <> 'pending' OR "districtCode" IS NULL)`)}
   - ${buildSumSql(`statement_entries WHERE "orderId" = record.id AND type <> 'adjustment'`)}
-  - ${buildSumSql('ledger_entries WHERE "requestId" = record.id')}`;
+  - ${buildSumSql('ledger_entries WHERE "requestId" = record.id AND NOT "isCompensation"')}`;
 
 /** The payments of `record` and its other rows are deleted separately, so either can be missing. */
 const HAS_RETENTION_ENDED_SQL = `least(
@@ -69,6 +69,7 @@ const DIFFERENCES_SQL = `
     WHEN settlements.id IS NOT NULL OR ${UNASSIGNED_AMOUNT_SQL} <> 0
       THEN CASE WHEN ${HAS_RETENTION_ENDED_SQL} THEN 'retention_ended' ELSE 'unexplained' END
     WHEN ${buildSumSql(`${STATEMENT_ENTRIES_SQL} AND "orderId" = record.id AND type = 'adjustment'`)} <> 0
+      OR ${buildSumSql(`${LEDGER_ENTRIES_SQL} AND "requestId" = record.id AND "isCompensation"`)} <> 0
       THEN 'adjustment'
     WHEN ${buildSumSql(`refunds WHERE "recordId" = record.id AND status = 'pending'`)} > 0
       THEN 'refund_pending'

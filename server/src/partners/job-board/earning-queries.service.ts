@@ -69,7 +69,7 @@ export class EarningQueriesService {
     return this.sources.getSources(PARTNER_KINDS).map(
       ({ kind, earningsSql }) => `
         SELECT id, "jobId", ${buildKindColumnsSql(kind)}, date, "amountKrw"::integer,
-          "isCarriedForward", status
+          "isCarriedForward", "isCompensation", status
         FROM (${earningsSql}) source
         WHERE date >= :monthStart AND date < CAST(:monthStart AS date) + interval '1 month'`,
     );

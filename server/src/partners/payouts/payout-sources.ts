@@ -15,7 +15,7 @@ export function buildOutstandingPayoutSql(idSql: string): string {
 export function buildPayoutEarningsSql(tableName: string, summarySql: string): string {
   return `
     SELECT id, id AS "jobId", ${summarySql}, ${buildSeoulDateSql('"transferredAt"')} AS date,
-      "amountKrw", false AS "isCarriedForward", 'paid_out' AS status
+      "amountKrw", false AS "isCarriedForward", false AS "isCompensation", 'paid_out' AS status
     FROM ${tableName} trade JOIN payouts USING (id)
     WHERE trade."partnerId" = :partnerId AND "transferredAt" IS NOT NULL`;
 }

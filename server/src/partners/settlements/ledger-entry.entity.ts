@@ -17,6 +17,8 @@ export class LedgerEntryEntity {
   @Column('integer') amountKrw: number;
   /** One of a pair that sums to zero, and moves the rest of a debt out of the batch that settles a part. */
   @Column('boolean', { default: false }) isCarriedForward: boolean;
+  /** The company returns the deduction of a claim that was approved by mistake. */
+  @Column('boolean', { default: false }) isCompensation: boolean;
   /** A reserved or transferred batch. */
   @Column('uuid', { nullable: true }) @ForeignKey('settlements') settlementId: string | null;
   /** A `Payee` as JSON, from the partner's deletion request until the entry is settled. */

@@ -19,7 +19,10 @@ function formatAccountNo(accountNo: string): string {
   return accountNo.replace(/(\d{4})(?=\d)/g, '$1-');
 }
 
-function getEntryLabel({ amountKrw, isCarriedForward }: SettlementEntry): string {
+function getEntryLabel({ amountKrw, isCarriedForward, isCompensation }: SettlementEntry): string {
+  if (isCompensation) {
+    return '차감액 보전';
+  }
   if (isCarriedForward) {
     return '이월';
   }

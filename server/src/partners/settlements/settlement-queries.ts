@@ -17,8 +17,8 @@ export const IS_ENTRY_SETTLED_SQL = `
   (SELECT settlements.status FROM settlements WHERE settlements.id = entry."settlementId")
     IS NOT DISTINCT FROM 'transferred'`;
 
-/** True for a ledger entry that is a refund, or a part of one that was carried forward. */
-export const IS_REFUND_SQL = '("amountKrw" < 0 OR "isCarriedForward")';
+/** True for a ledger entry that is a refund, a part of one that was carried forward, or its compensation. */
+export const IS_REFUND_SQL = '("amountKrw" < 0 OR "isCarriedForward" OR "isCompensation")';
 
 /**
  * One `BalanceRow` for each partner with entries that are ready at `$1` and in no batch. The lateral
@@ -91,7 +91,7 @@ export function listSettlementEntries(
   return queryRows(
     manager,
     `SELECT entry.id, request.id AS "jobId", items, ${buildSeoulDateSql('entry."createdAt"')} AS date,
-       entry."amountKrw", "isCarriedForward"
+       entry."amountKrw", "isCarriedForward", "isCompensation"
      FROM ledger_entries entry JOIN carry_out_requests request ON request.id = entry."requestId"
      WHERE "settlementId" = $1 ORDER BY entry."createdAt", entry.id`,
     [settlementId],

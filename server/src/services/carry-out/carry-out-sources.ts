@@ -12,6 +12,11 @@ const CURRENT_STATUS_SQL = `
 /** The paid total less the refunds of claims. A cancelled booking shows the total that it had. */
 const AMOUNT_SQL = `request."priceKrw" + "extraKrw" - CASE status WHEN 'done' THEN "refundKrw" ELSE 0 END`;
 
+/** Only a request with a refund can have a compensation, which saves the others the subquery. */
+const PARTNER_AMOUNT_SQL = `${AMOUNT_SQL} + CASE "refundKrw" WHEN 0 THEN 0 ELSE (
+  SELECT coalesce(sum("amountKrw"), 0)::integer FROM ledger_entries
+  WHERE "requestId" = request.id AND "isCompensation") END`;
+
 const IS_OPEN_SQL = `request.status IN ('open', 'quoted') AND request."expiresAt" > :now`;
 const SUMMARY_SQL = `jsonb_build_object('items', items, 'floor', floor, 'hasLift', "hasLift",
   'needsDismantling', "needsDismantling", 'needsLadderTruck', "needsLadderTruck") AS summary`;
@@ -34,7 +39,8 @@ const ASSIGNMENTS_SQL = `
   FROM quotes JOIN carry_out_requests request ON request.id = quotes."requestId"
   WHERE quotes."partnerId" = :partnerId AND ${IS_OPEN_SQL}
   UNION ALL
-  SELECT ${JOB_COLUMNS_SQL}, ${AMOUNT_SQL}, CASE status WHEN 'booked' THEN 'active' ELSE 'finished' END
+  SELECT ${JOB_COLUMNS_SQL}, ${PARTNER_AMOUNT_SQL},
+    CASE status WHEN 'booked' THEN 'active' ELSE 'finished' END
   FROM carry_out_requests request WHERE "partnerId" = :partnerId`;
 
 // An assignment that was started on an earlier date stays a stop until it is completed.
@@ -50,7 +56,7 @@ const STOPS_SQL = `
 
 const EARNINGS_SQL = `
   SELECT entry.id, request.id AS "jobId", ${SUMMARY_SQL}, entry."amountKrw", "isCarriedForward",
-    ${buildSeoulDateSql('entry."createdAt"')} AS date,
+    "isCompensation", ${buildSeoulDateSql('entry."createdAt"')} AS date,
     CASE WHEN ${IS_ENTRY_SETTLED_SQL} THEN 'settled'
       WHEN "settlementReadyAt" IS NULL THEN 'disputed'
       WHEN "settlementReadyAt" <= :now THEN 'ready' ELSE 'pending' END AS status

@@ -112,6 +112,11 @@ export const CARRY_OUT_CASES = [
     'GET /operator/claims': () => ({}),
     'POST /operator/claims/:id/approve': ({ id }) => ({ id, body: { refundKrw: 10_000 } }),
     'POST /operator/claims/:id/reject': ({ id }) => ({ id, body: REASON_BODY }),
+    'POST /operator/claims/:id/compensate': async ({ id }, testContext) => {
+      const { apiClient } = await signInOperator(testContext);
+      await getSuccessBody(apiClient.post(`/operator/claims/${id}/approve`));
+      return { id, body: REASON_BODY };
+    },
     'POST /operator/claims/:id/reopen': async ({ id }, testContext) => {
       const { apiClient } = await signInOperator(testContext);
       await getSuccessBody(apiClient.post(`/operator/claims/${id}/reject`, REASON_BODY));

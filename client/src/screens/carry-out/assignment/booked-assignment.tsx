@@ -110,7 +110,7 @@ export function BookedAssignment({
           message={t(`carryOut.job.stages.${stage.name}`, {
             date: formatVisitTime(assignment.date, assignment.timeWindow),
           })}
-          amountKrw={calculatePaidTotal(booking) - booking.refundKrw}
+          amountKrw={calculatePaidTotal(booking) - booking.refundKrw + booking.compensationKrw}
           progress={stage.progress}
         />
       ) : (

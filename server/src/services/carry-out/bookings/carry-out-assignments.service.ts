@@ -10,6 +10,7 @@ import type { ClaimWithPhotos } from '@holgabun/contracts/carry-out/carry-out-cl
 import type { CustomerContact } from '@holgabun/contracts/partners/partners';
 import { Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
+import { LedgerService } from '../../../partners/settlements/ledger.service.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { NotFoundError } from '../../../platform/http/api-error.ts';
 import { toPartnerSummary } from '../../../partners/accounts/partner-responses.ts';
@@ -42,6 +43,7 @@ export class CarryOutAssignmentsService {
     private readonly dataSource: DataSource,
     private readonly clock: Clock,
     private readonly extraCharges: ExtraChargesService,
+    private readonly ledger: LedgerService,
     private readonly partners: PartnersService,
     private readonly photos: PhotosService,
     private readonly reviews: ReviewsService,
@@ -99,6 +101,7 @@ export class CarryOutAssignmentsService {
       priceKrw: request.priceKrw,
       extraKrw: request.extraKrw,
       refundKrw,
+      compensationKrw: refundKrw > 0 ? await this.ledger.sumCompensations(manager, request.id) : 0,
       threadId,
       dateProposal: findOpenDateProposal(request, this.clock.now()),
       extraCharges: await this.extraCharges.listCharges(manager, [request.id]),

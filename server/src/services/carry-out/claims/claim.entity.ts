@@ -19,6 +19,8 @@ export class ClaimEntity {
   @Column('uuid', { array: true }) photoIds: string[];
   @Column('integer', { nullable: true }) lowerPriceKrw: number | null;
   @Column('integer', { nullable: true }) refundKrw: number | null;
+  /** The approval was a mistake, and the company has returned `refundKrw` to the partner. */
+  @Column('boolean', { default: false }) isCompensated: boolean;
   @Column('text', { nullable: true }) rejectionReason: string | null;
   @Column('text', { nullable: true }) response: string | null;
   @Column('uuid', { array: true, default: '{}' }) responsePhotoIds: string[];

@@ -145,6 +145,7 @@ export class ClaimsService {
       ...newClaim,
       status: 'pending',
       refundKrw: null,
+      isCompensated: false,
       rejectionReason: null,
       response: null,
       responsePhotoIds: [],

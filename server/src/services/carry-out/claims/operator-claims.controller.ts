@@ -77,4 +77,16 @@ export class OperatorClaimsController {
   ): Promise<Claim> {
     return this.claims.reopenClaim(operatorId, id, reason);
   }
+
+  @Post(':id/compensate')
+  @Idempotent()
+  @RequiresPermission('correct_records')
+  @Operation("Restore the partner's earnings after a wrong approval", claimSchema)
+  compensatePartner(
+    @OperatorId() operatorId: string,
+    @IdParam() id: string,
+    @Body({ schema: reasonRequestSchema }) { reason }: ReasonRequest,
+  ): Promise<Claim> {
+    return this.claims.compensatePartner(operatorId, id, reason);
+  }
 }

@@ -15,6 +15,7 @@ import { Any, DataSource, type EntityManager, IsNull } from 'typeorm';
 import { AuditLogService } from '../../../identity/audit-log/audit-log.service.ts';
 import { Clock } from '../../../platform/clock.ts';
 import { EncryptionService } from '../../../platform/crypto/encryption.service.ts';
+import { lockAccountChanges } from '../../../platform/database/account-changes-lock.ts';
 import { lockRecord } from '../../../platform/database/locks.ts';
 import { findNewestFirstPage } from '../../../platform/database/pagination.ts';
 import { ApiError, InvalidStatusError, NotFoundError } from '../../../platform/http/api-error.ts';
@@ -151,6 +152,40 @@ export class OperatorClaimsService {
     });
   }
 
+  /** Corrects a wrong approval. The resident keeps the refund, and the company pays for it. */
+  compensatePartner(operatorId: string, id: string, reason: string): Promise<Claim> {
+    return this.dataSource.transaction(async (manager) => {
+      await lockAccountChanges(manager);
+      const { claim, request } = await this.lockClaim(manager, id);
+      const { refundKrw, decidedAt } = claim;
+      if (refundKrw === null || decidedAt === null || claim.isCompensated) {
+        throw new InvalidStatusError(`claim ${id} is not approved, or is already compensated`);
+      }
+      const { partnerId } = request;
+      const entry = { requestId: request.id, partnerId, amountKrw: refundKrw };
+      await this.ledger.addCompensation(manager, entry, decidedAt);
+      await manager.update(ClaimEntity, id, { isCompensated: true });
+      await this.statusHistory.recordChange(manager, [id], {
+        status: 'compensated',
+        actor: { type: 'operator', id: operatorId },
+        reason,
+      });
+      await this.auditLog.recordAction(manager, {
+        operatorId,
+        action: 'compensate',
+        targetType: claim.type,
+        targetId: id,
+        details: { amountKrw: refundKrw },
+      });
+      await this.notifier.notifyPartners(manager, request, {
+        partnerIds: [partnerId],
+        type: 'carry_out_job_compensated',
+        params: { refundKrw },
+      });
+      return toClaim(claim);
+    });
+  }
+
   private async describeClaims(claims: ClaimEntity[]): Promise<OperatorClaim[]> {
     const { manager } = this.dataSource;
     const requestIds = claims.map((claim) => claim.requestId);
@@ -161,7 +196,8 @@ export class OperatorClaimsService {
     return claims.flatMap((claim) => {
       const request = requests.find(({ id }) => id === claim.requestId);
       const texts = readClaimTexts(this.encryption, claim);
-      return request ? { ...toClaimWithPhotos(claim, photosById), ...texts, request } : [];
+      const { isCompensated } = claim;
+      return request ? { ...toClaimWithPhotos(claim, photosById), ...texts, request, isCompensated } : [];
     });
   }
 
