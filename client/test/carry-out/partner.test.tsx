@@ -180,6 +180,7 @@ describe('a transferred settlement', () => {
     const repayment = await operatorApi.post('/operator/settlements/repay', {
       partnerId,
       amountKrw: 15_000,
+      previousBalanceKrw: -20_000,
     });
 
     await renderApp({ account: partner, url: `/partner/settlements/${repayment.id}` });

@@ -149,8 +149,8 @@ const debtShape = {
   partnerId: idSchema,
   /** All or part of the negative balance, without its sign. */
   amountKrw: createIntegerSchema({ min: 1, max: MAX_PAYMENT_KRW }),
-  /** The balance's `amountKrw` that the operator saw, so that two cannot record one part twice. */
-  previousBalanceKrw: z.int().optional(),
+  /** The balance's `amountKrw` that the operator saw, so that no part is recorded twice. */
+  previousBalanceKrw: z.int(),
 };
 
 export const repaymentRequestSchema = transferRequestSchema.extend(debtShape);

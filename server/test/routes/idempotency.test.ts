@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@holgabun/contracts/common/seoul-time';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { IdempotencyKeysService } from '../../src/platform/idempotency/idempotency-keys.service.ts';
 import { OrdersService } from '../../src/services/orders/orders.service.ts';
 import { createResident } from '../support/accounts.ts';
 import { GANGNAM_ADDRESS } from '../support/addresses.ts';
@@ -14,6 +15,15 @@ import { ROUTE_CASES } from './route-table.ts';
 
 // These end the caller's session, so their repeat is unauthenticated.
 const SESSION_ENDING_ROUTE_PATTERN = /sign-out$|^DELETE \/me$/;
+
+const MONEY_TABLE_NAMES = [
+  'payments',
+  'refunds',
+  'statement_entries',
+  'remittances',
+  'settlements',
+  'ledger_entries',
+];
 
 const ADDRESS_BODY = { ...GANGNAM_ADDRESS, label: '집' };
 
@@ -62,6 +72,20 @@ describe.each(keyedCases.map((routeCase) => [routeCase.name, routeCase]))(
 
       expect(response).toMatchObject({ status: 422, body: { code: 'IDEMPOTENCY_KEY_REUSED' } });
       expect(await drainWriteLog(testContext)).toEqual([]);
+    });
+
+    it('moves no money for a repeat after a crash that lost the first response', async () => {
+      // Skips the two seconds for which a repeat waits for the first response.
+      vi.spyOn(IdempotencyKeysService.prototype, 'pollKey').mockImplementation(
+        IdempotencyKeysService.prototype.findKey,
+      );
+      await testContext.dataSource.query('UPDATE idempotency_keys SET "encryptedResponse" = NULL');
+      await drainWriteLog(testContext);
+
+      await sendRouteRequest(route, request);
+
+      const tableNames = await drainWriteLog(testContext);
+      expect(tableNames.filter((name) => MONEY_TABLE_NAMES.includes(name))).toEqual([]);
     });
   },
 );

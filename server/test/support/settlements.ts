@@ -47,14 +47,19 @@ export async function createOverpaidPartner(testContext, partnerOverrides) {
   return fixture.partner;
 }
 
-export function postRepayment(testContext, { partnerId }, body) {
-  return postAsFinance(testContext, 'settlements/repay', { partnerId, ...body });
-}
-
-export function postWriteOff(testContext, { partnerId }, body) {
-  return postAsFinance(testContext, 'settlements/write-off', {
-    partnerId,
-    reason: '폐업',
+async function postDebtSettlement(testContext, partner, action, body) {
+  const balance = await findBalance(testContext, partner);
+  return postAsFinance(testContext, `settlements/${action}`, {
+    partnerId: partner.partnerId,
+    previousBalanceKrw: balance.amountKrw,
     ...body,
   });
+}
+
+export function postRepayment(testContext, partner, body) {
+  return postDebtSettlement(testContext, partner, 'repay', body);
+}
+
+export function postWriteOff(testContext, partner, body) {
+  return postDebtSettlement(testContext, partner, 'write-off', { reason: '폐업', ...body });
 }

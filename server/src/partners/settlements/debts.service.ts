@@ -68,7 +68,7 @@ export class DebtsService {
     const row = await findBalanceRow(manager, this.clock.now(), partnerId);
     const [balance] = await this.payees.addPayees(manager, row ? [row] : []);
     const balanceKrw = balance?.amountKrw ?? 0;
-    if (previousBalanceKrw !== undefined && previousBalanceKrw !== balanceKrw) {
+    if (previousBalanceKrw !== balanceKrw) {
       const message = `previousBalanceKrw must be ${balanceKrw}, received ${previousBalanceKrw}`;
       throw new ApiError('STALE_WRITE', message);
     }
