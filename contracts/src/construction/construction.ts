@@ -94,4 +94,6 @@ export type OperatorConstructionReport = z.infer<typeof operatorConstructionRepo
 export const operatorConstructionReportDetailSchema = operatorConstructionReportSchema.extend({
   history: z.array(statusChangeSchema),
 });
-export type OperatorConstructionReportDetail = z.infer<typeof operatorConstructionReportDetailSchema>;
+export type OperatorConstructionReportDetail = z.infer<
+  typeof operatorConstructionReportDetailSchema
+>;

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { calendarDateSchema, expectedFieldsSchema, searchQuerySchema } from '../common/fields.ts';
 import { pageQuerySchema } from '../common/pagination.ts';
 import { PARTNER_STATUSES } from './partner-rules.ts';
-import { type Partner, partnerDocumentSchema, partnerSchema, partnerVerificationSchema } from './partners.ts';
+import {
+  type Partner,
+  partnerDocumentSchema,
+  partnerSchema,
+  partnerVerificationSchema,
+} from './partners.ts';
 import { statusChangeSchema } from '../common/status-history.ts';
 
 export const operatorPartnerQuerySchema = pageQuerySchema.extend({

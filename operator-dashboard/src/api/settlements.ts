@@ -21,7 +21,10 @@ export async function listBalances(query: PageQuery): Promise<Page<BalanceRow>> 
   return { ...page, items: page.items.map((balance) => ({ ...balance, id: balance.partnerId })) };
 }
 
-export function setPayeeBankAccount(partnerId: string, request: PayeeBankAccountRequest): Promise<void> {
+export function setPayeeBankAccount(
+  partnerId: string,
+  request: PayeeBankAccountRequest,
+): Promise<void> {
   return putJson(`/settlements/balances/${partnerId}/bank-account`, request);
 }
 

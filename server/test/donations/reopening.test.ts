@@ -1,7 +1,11 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { listAuditEntries, listNotificationTypes, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody } from '../support/api-client.ts';
-import { createCollectedDonation, createDonor, createReceiptedDonation } from '../support/donations.ts';
+import {
+  createCollectedDonation,
+  createDonor,
+  createReceiptedDonation,
+} from '../support/donations.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const REASON = '다른 기부와 혼동';

@@ -200,8 +200,12 @@ it('keeps the SMS code usable after a refusal of the documents', async () => {
 
 it('refuses to replace a failed record check that the operator has not seen', async () => {
   const applicant = await createApplicant(testContext);
-  const expectedFields = getCheckFields(await getSuccessBody(recordChecks(applicant, { idDoc: true })));
-  const { recordCheckDate } = await getSuccessBody(recordChecks(applicant, { record: false, expectedFields }));
+  const expectedFields = getCheckFields(
+    await getSuccessBody(recordChecks(applicant, { idDoc: true })),
+  );
+  const { recordCheckDate } = await getSuccessBody(
+    recordChecks(applicant, { record: false, expectedFields }),
+  );
 
   const response = await recordChecks(applicant, { record: true, recordCheckDate, expectedFields });
 

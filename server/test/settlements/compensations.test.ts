@@ -4,7 +4,14 @@ import { listNotificationTypes, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import { postPriceClaim } from '../support/carry-out.ts';
 import { getSortedStatuses, runConcurrently } from '../support/concurrency.ts';
-import { approveClaim, createPayableAssignment, findBalance, postWriteOff, reserveBatch, settleBalance } from '../support/settlements.ts';
+import {
+  approveClaim,
+  createPayableAssignment,
+  findBalance,
+  postWriteOff,
+  reserveBatch,
+  settleBalance,
+} from '../support/settlements.ts';
 import { deleteMoneyRecords, getAsFinance, postAsFinance } from '../support/statements.ts';
 import { createTestContext, runDueJobs } from '../support/test-context.ts';
 
@@ -34,7 +41,11 @@ describe('the compensation of an approved claim', () => {
   });
 
   it("restores the partner's balance without counting as a job", async () => {
-    expect(await findBalance(testContext, partner)).toMatchObject({ jobCount: 1, refundKrw: 0, amountKrw: 50_000 });
+    expect(await findBalance(testContext, partner)).toMatchObject({
+      jobCount: 1,
+      refundKrw: 0,
+      amountKrw: 50_000,
+    });
   });
 
   it("shows on the partner's assignment", async () => {

@@ -35,7 +35,10 @@ async function exportTransferFile(partner) {
 
 async function putBankAccount({ partnerId }, overrides) {
   const { apiClient } = await signInOperator(testContext);
-  return apiClient.put(`/operator/settlements/balances/${partnerId}/bank-account`, { ...PAYEE_ACCOUNT, ...overrides });
+  return apiClient.put(`/operator/settlements/balances/${partnerId}/bank-account`, {
+    ...PAYEE_ACCOUNT,
+    ...overrides,
+  });
 }
 
 it('exports the payee of a purged partner who is owed money', async () => {

@@ -55,7 +55,8 @@ export const carryOut: Translation<typeof korean> = {
       'The customer reported a problem with your job of {{date}}. Its transfer is on hold.',
     carry_out_job_refunded:
       'A refund of {{refundKrw}} for your job of {{date}} is deducted from your earnings.',
-    carry_out_job_compensated: 'We deducted {{refundKrw}} for your job of {{date}} by mistake. It is added back to your earnings.',
+    carry_out_job_compensated:
+      'We deducted {{refundKrw}} for your job of {{date}} by mistake. It is added back to your earnings.',
     carry_out_job_dispute_rejected:
       'The review of your job of {{date}} is over, and its transfer goes ahead.',
     carry_out_job_reduced: 'The carry-out on {{date}} now has fewer items.',

@@ -14,7 +14,8 @@ export const construction: Translation<typeof korean> = {
   notifications: {
     construction_report_accepted: 'The district office accepted waste report {{reportNo}}.',
     construction_report_rejected: 'Waste report {{reportNo}} was rejected. Open it to see why.',
-    construction_report_reopened: 'The decision on waste report {{reportNo}} was recorded by mistake. It is in review again.',
+    construction_report_reopened:
+      'The decision on waste report {{reportNo}} was recorded by mistake. It is in review again.',
   },
   statuses: {
     construction_report: labels.constructionStatuses,

@@ -28,7 +28,12 @@ export const settlements: Translation<typeof korean> = {
   refundTotal: 'Refunds',
   amount: 'Total',
   entries: 'Included jobs',
-  entryTypes: { job: 'Completed', refund: 'Refund', carriedForward: 'Carried forward', compensation: 'Deduction returned' },
+  entryTypes: {
+    job: 'Completed',
+    refund: 'Refund',
+    carriedForward: 'Carried forward',
+    compensation: 'Deduction returned',
+  },
   unnamedJob: 'Job of a deleted user',
   export: 'Download Excel',
 };

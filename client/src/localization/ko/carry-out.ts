@@ -49,7 +49,8 @@ export const carryOut = {
     carry_out_job_confirmed: '고객이 {{date}} 작업의 완료를 확인했어요.',
     carry_out_job_disputed: '고객이 {{date}} 작업에 문제를 신고해 정산을 잠시 보류해요.',
     carry_out_job_refunded: '{{date}} 작업에서 고객에게 환불한 {{refundKrw}}을 정산에서 차감해요.',
-    carry_out_job_compensated: '{{date}} 작업에서 잘못 차감한 {{refundKrw}}을 다음 정산에 더해 드려요.',
+    carry_out_job_compensated:
+      '{{date}} 작업에서 잘못 차감한 {{refundKrw}}을 다음 정산에 더해 드려요.',
     carry_out_job_dispute_rejected: '{{date}} 작업의 검토가 끝나 예정대로 정산해요.',
     carry_out_job_reduced: '{{date}} 내려드림의 옮길 물건이 줄었어요.',
     settlement_reversed:

@@ -14,7 +14,8 @@ export const construction = {
     construction_report_accepted: '구청에서 공사장 폐기물 신고({{reportNo}})를 승인했어요.',
     construction_report_rejected:
       '공사장 폐기물 신고({{reportNo}})가 반려됐어요. 사유를 확인해 주세요.',
-    construction_report_reopened: '공사장 폐기물 신고({{reportNo}}) 결과가 잘못 입력되어 다시 검토하고 있어요.',
+    construction_report_reopened:
+      '공사장 폐기물 신고({{reportNo}}) 결과가 잘못 입력되어 다시 검토하고 있어요.',
   },
   statuses: {
     construction_report: labels.constructionStatuses,

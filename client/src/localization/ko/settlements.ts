@@ -25,7 +25,12 @@ export const settlements = {
   refundTotal: '환불 차감',
   amount: '정산 금액',
   entries: '포함된 작업',
-  entryTypes: { job: '작업 완료', refund: '환불 차감', carriedForward: '이월', compensation: '차감액 보전' },
+  entryTypes: {
+    job: '작업 완료',
+    refund: '환불 차감',
+    carriedForward: '이월',
+    compensation: '차감액 보전',
+  },
   unnamedJob: '탈퇴한 사용자의 작업',
   export: '엑셀로 내려받기',
 };

@@ -28,8 +28,11 @@ export function AmountSummary({ totalLabel, amounts }: AmountSummaryProps): Reac
             <SummaryRow label={t('carryOut.fields.refund')} value={formatMoney(-refundKrw)} />
           )}
           {compensationKrw > 0 && (
-<SummaryRow label={t('settlements.entryTypes.compensation')} value={formatMoney(compensationKrw)} />
-)}
+            <SummaryRow
+              label={t('settlements.entryTypes.compensation')}
+              value={formatMoney(compensationKrw)}
+            />
+          )}
           <Divider />
         </>
       )}

@@ -25,10 +25,9 @@ function EarningRow({ earning }: { earning: Earning }): ReactNode {
   const title =
     entryType === 'job' ? jobTitle : `${t(`settlements.entryTypes.${entryType}`)} · ${jobTitle}`;
   const isCredit = entryType === 'job' || entryType === 'compensation';
-  const statusLabel =
-    isCredit
-      ? t(`partners.earnings.statuses.${status}`)
-      : t(`partners.earnings.refundStatuses.${status === 'settled' ? 'settled' : 'open'}`);
+  const statusLabel = isCredit
+    ? t(`partners.earnings.statuses.${status}`)
+    : t(`partners.earnings.refundStatuses.${status === 'settled' ? 'settled' : 'open'}`);
   const detail = `${formatDate(earning.date)} · ${statusLabel}`;
   const isIncome = isCredit && status !== 'paid_out';
 

@@ -71,7 +71,8 @@ export const claims: typeof korean.claims = {
   compensate: {
     label: 'Restore earnings',
     title: 'Return ₩{{amountKrw, number}} to the partner?',
-    description: 'For a claim that was approved by mistake. The resident keeps the refund, and the company bears the cost. This cannot be undone.',
+    description:
+      'For a claim that was approved by mistake. The resident keeps the refund, and the company bears the cost. This cannot be undone.',
     success: 'The amount is in the partner’s next settlement.',
   },
 };

@@ -33,7 +33,8 @@ export const construction: typeof korean.construction = {
   reopen: {
     label: 'Reopen',
     title: 'Was this decision recorded by mistake?',
-    description: 'The report awaits a decision again. The resident is notified and sees the reason.',
+    description:
+      'The report awaits a decision again. The resident is notified and sees the reason.',
     success: 'The report awaits a decision again.',
   },
 };

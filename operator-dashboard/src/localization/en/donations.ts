@@ -31,7 +31,8 @@ export const donations: typeof korean.donations = {
   reopen: {
     label: 'Undo collection',
     title: 'Was it marked collected by mistake?',
-    description: 'The donation is booked again for its pickup date; move the date if it has passed. The donor is notified and sees the reason.',
+    description:
+      'The donation is booked again for its pickup date; move the date if it has passed. The donor is notified and sees the reason.',
     success: 'The donation is booked again.',
   },
   cancel: {

@@ -26,7 +26,8 @@ export const errorCodes: typeof korean.errorCodes = {
   SURCHARGE_WITHOUT_BASE: 'A surcharge cannot stay without its item. Remove the surcharge first.',
   AMOUNT_MISMATCH: 'The amount matches neither the current balance nor an exported one.',
   CHARITY_DETAILS_REQUIRED: 'Enter the charity’s details in Settings first.',
-  DEBT_WRITTEN_OFF: 'A debt of this partner was written off after the approval, so they could be paid twice. Ask finance to reverse that write-off first.',
+  DEBT_WRITTEN_OFF:
+    'A debt of this partner was written off after the approval, so they could be paid twice. Ask finance to reverse that write-off first.',
   STALE_WRITE:
     'The record changed in the meantime, so nothing was saved. Copy anything that you typed, then open it again.',
   BUSINESS_NO_IN_USE: 'Another partner has this business number.',

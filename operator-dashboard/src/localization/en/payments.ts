@@ -39,13 +39,15 @@ export const refunds: typeof korean.refunds = {
   stopRetries: {
     label: 'Stop retries',
     title: 'Pay this refund by bank transfer?',
-    description: 'Stop the retries before you send any money, so that the gateway cannot also pay it. Then make the transfer and record it here.',
+    description:
+      'Stop the retries before you send any money, so that the gateway cannot also pay it. Then make the transfer and record it here.',
     success: 'Retries are stopped. You can make the transfer now.',
   },
   resumeRetries: {
     label: 'Resume retries',
     title: 'Ask the gateway for this refund again?',
-    description: 'Check at the bank that nobody has made the transfer. Otherwise the payer can get the money twice.',
+    description:
+      'Check at the bank that nobody has made the transfer. Otherwise the payer can get the money twice.',
     success: 'Retries are running again.',
   },
   transferRef: 'Transaction number',
@@ -53,8 +55,7 @@ export const refunds: typeof korean.refunds = {
   transfer: {
     label: 'Record bank transfer',
     title: 'Did you transfer ₩{{amountKrw, number}}?',
-    description:
-      'Recording completes the refund, and cannot be undone.',
+    description: 'Recording completes the refund, and cannot be undone.',
     success: 'The bank transfer was recorded.',
   },
 };

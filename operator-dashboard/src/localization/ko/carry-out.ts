@@ -70,7 +70,8 @@ export const claims = {
   compensate: {
     label: '차감액 보전',
     title: '파트너에게 {{amountKrw, number}}원을 돌려줄까요?',
-    description: '잘못 승인한 요청을 바로잡아요. 신청자가 받은 환불은 그대로 두고 회사가 부담하며, 되돌릴 수 없어요.',
+    description:
+      '잘못 승인한 요청을 바로잡아요. 신청자가 받은 환불은 그대로 두고 회사가 부담하며, 되돌릴 수 없어요.',
     success: '파트너의 다음 정산에 더했어요.',
   },
 };

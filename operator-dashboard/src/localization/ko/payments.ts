@@ -38,13 +38,15 @@ export const refunds = {
   stopRetries: {
     label: '재시도 중지',
     title: '계좌 이체로 환불할까요?',
-    description: '결제사에서도 환불되지 않도록, 돈을 보내기 전에 재시도를 먼저 중지해요. 그다음 이체하고 여기에 기록해 주세요.',
+    description:
+      '결제사에서도 환불되지 않도록, 돈을 보내기 전에 재시도를 먼저 중지해요. 그다음 이체하고 여기에 기록해 주세요.',
     success: '재시도를 중지했어요. 이제 이체해도 돼요.',
   },
   resumeRetries: {
     label: '재시도 재개',
     title: '결제사에 환불을 다시 요청할까요?',
-    description: '아무도 이체하지 않았는지 은행에서 확인해 주세요. 이미 이체했다면 두 번 환불될 수 있어요.',
+    description:
+      '아무도 이체하지 않았는지 은행에서 확인해 주세요. 이미 이체했다면 두 번 환불될 수 있어요.',
     success: '재시도를 재개했어요.',
   },
   transferRef: '거래 번호',
@@ -52,8 +54,7 @@ export const refunds = {
   transfer: {
     label: '계좌 이체 기록',
     title: '{{amountKrw, number}}원을 계좌로 보냈나요?',
-    description:
-      '기록하면 환불이 완료되고, 되돌릴 수 없어요.',
+    description: '기록하면 환불이 완료되고, 되돌릴 수 없어요.',
     success: '계좌 이체를 기록했어요.',
   },
 };

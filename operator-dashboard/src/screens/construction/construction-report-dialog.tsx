@@ -3,7 +3,11 @@ import { CONSTRUCTION_REPORT_STATUS_TRANSITIONS } from '@holgabun/contracts/cons
 import { canTransition } from '@holgabun/contracts/common/status-history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { acceptConstructionReport, rejectConstructionReport, reopenConstructionReport } from '../../api/construction';
+import {
+  acceptConstructionReport,
+  rejectConstructionReport,
+  reopenConstructionReport,
+} from '../../api/construction';
 import { Contact } from '../../components/contact';
 import { Detail, DetailList } from '../../components/details';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';
@@ -18,23 +22,26 @@ import { ConstructionStatusBadge } from './construction-status-badge';
 function ReportActions({ report }: { report: OperatorConstructionReportDetail }): ReactNode {
   const { t } = useTranslation();
   if (report.status === 'submitted') {
-return (
-    <>
-      <ReasonButton
-        variant="destructive"
-        texts={t('construction.reject', { returnObjects: true })}
-        onConfirm={(request) => rejectConstructionReport(report.id, request)}
-      />
-      <ConfirmButton
-        variant="primary"
-        texts={t('construction.accept', { returnObjects: true })}
-        onConfirm={() => acceptConstructionReport(report.id)}
-      />
-    </>
-  );
+    return (
+      <>
+        <ReasonButton
+          variant="destructive"
+          texts={t('construction.reject', { returnObjects: true })}
+          onConfirm={(request) => rejectConstructionReport(report.id, request)}
+        />
+        <ConfirmButton
+          variant="primary"
+          texts={t('construction.accept', { returnObjects: true })}
+          onConfirm={() => acceptConstructionReport(report.id)}
+        />
+      </>
+    );
   }
   const isAccountDeleted = report.phone === null;
-  if (isAccountDeleted || !canTransition(CONSTRUCTION_REPORT_STATUS_TRANSITIONS, report.status, 'submitted')) {
+  if (
+    isAccountDeleted ||
+    !canTransition(CONSTRUCTION_REPORT_STATUS_TRANSITIONS, report.status, 'submitted')
+  ) {
     return null;
   }
   return (
@@ -92,7 +99,10 @@ export function ConstructionReportDialog({
         <Detail label={t('common.rejectionReason')}>{report.rejectionReason}</Detail>
       </DetailList>
       <PhotoGallery title={t('common.photos')} photos={report.photos} />
-      <Timeline history={report.history} statusLabels={t('construction.statuses', { returnObjects: true })} />
+      <Timeline
+        history={report.history}
+        statusLabels={t('construction.statuses', { returnObjects: true })}
+      />
     </Dialog>
   );
 }

@@ -53,7 +53,9 @@ export function BalancesCard(): ReactNode {
     return (
       <div className="flex flex-wrap items-center gap-2">
         {bankAccount ? (
-          <CaptionedText caption={`${t(`common.banks.${bankAccount.bank}`)} · ${bankAccount.holderName}`}>
+          <CaptionedText
+            caption={`${t(`common.banks.${bankAccount.bank}`)} · ${bankAccount.holderName}`}
+          >
             {bankAccount.accountNo}
           </CaptionedText>
         ) : (

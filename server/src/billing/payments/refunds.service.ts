@@ -233,7 +233,9 @@ export class RefundsService {
     isRetryStopped: boolean,
   ): Promise<Refund> {
     if (refund.isRetryStopped === isRetryStopped) {
-      throw new InvalidStatusError(`isRetryStopped of refund ${refund.id} is already ${isRetryStopped}`);
+      throw new InvalidStatusError(
+        `isRetryStopped of refund ${refund.id} is already ${isRetryStopped}`,
+      );
     }
     await manager.update(RefundEntity, refund.id, { isRetryStopped });
     await this.auditLog.recordAction(manager, {

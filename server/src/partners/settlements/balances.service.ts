@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { PayeeBankAccountRequest, SettlementBalance, SettlementExport } from '@holgabun/contracts/billing/settlements';
+import type {
+  PayeeBankAccountRequest,
+  SettlementBalance,
+  SettlementExport,
+} from '@holgabun/contracts/billing/settlements';
 import { idSchema } from '@holgabun/contracts/common/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import { maskBankAccount } from '@holgabun/contracts/identity/bank-account';
@@ -108,7 +112,11 @@ export class BalancesService {
   }
 
   /** For a closed partner, who can no longer enter an account in the app. */
-  setBankAccount(operatorId: string, partnerId: string, { expectedFields, ...bankAccount }: PayeeBankAccountRequest): Promise<void> {
+  setBankAccount(
+    operatorId: string,
+    partnerId: string,
+    { expectedFields, ...bankAccount }: PayeeBankAccountRequest,
+  ): Promise<void> {
     return this.dataSource.transaction(async (manager) => {
       await lockAccountChanges(manager);
       const partner = await this.partners.lockClosedPartner(manager, partnerId);

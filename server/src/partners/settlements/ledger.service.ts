@@ -24,7 +24,11 @@ export class LedgerService {
    * Offsets a deduction at the company's cost. Throws if a write-off since `deductedAt` may already
    * cover it. The caller holds `lockAccountChanges`.
    */
-  async addCompensation(manager: EntityManager, entry: NewLedgerEntry, deductedAt: Date): Promise<void> {
+  async addCompensation(
+    manager: EntityManager,
+    entry: NewLedgerEntry,
+    deductedAt: Date,
+  ): Promise<void> {
     const writeOff = await manager.findOneBy(SettlementEntity, {
       partnerId: entry.partnerId,
       isWriteOff: true,

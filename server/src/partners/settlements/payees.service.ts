@@ -48,7 +48,10 @@ export class PayeesService {
     return signMessage(this.config.signingSecret, message);
   }
 
-  async findBankAccount(manager: EntityManager, partner: PartnerEntity): Promise<BankAccount | null> {
+  async findBankAccount(
+    manager: EntityManager,
+    partner: PartnerEntity,
+  ): Promise<BankAccount | null> {
     const payees = await this.findCurrentPayees(manager, [partner]);
     return payees.get(partner.id)?.bankAccount ?? null;
   }

@@ -197,7 +197,9 @@ export class OperatorClaimsService {
       const request = requests.find(({ id }) => id === claim.requestId);
       const texts = readClaimTexts(this.encryption, claim);
       const { isCompensated } = claim;
-      return request ? { ...toClaimWithPhotos(claim, photosById), ...texts, request, isCompensated } : [];
+      return request
+        ? { ...toClaimWithPhotos(claim, photosById), ...texts, request, isCompensated }
+        : [];
     });
   }
 
