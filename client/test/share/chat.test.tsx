@@ -10,7 +10,6 @@ import {
   restartApp,
   setApiReachable,
   typeText,
-  waitForIdleNetwork,
 } from '../support';
 import { createReservation } from './fixtures';
 import { waitForUpload } from './form-steps';

@@ -1,6 +1,7 @@
 import { getCheckFields } from '@holgabun/contracts/partners/operator-partners';
 import { describe, expect, it } from 'vitest';
 import { createResident, listNotificationTypes, signInOperator } from '../support/accounts.ts';
+import { getSuccessBody } from '../support/api-client.ts';
 import {
   createApplicant,
   createPartner,

@@ -55,7 +55,7 @@ describe('the compensation of an approved claim', () => {
   });
 
   it("restores the amount in the partner's list of assignments", async () => {
-    const items = await listItems(partner, '/partner/jobs', { stage: 'finished' });
+    const items = await listItems(partner, '/partner/jobs', { state: 'finished' });
 
     expect(items).toMatchObject([{ amountKrw: 50_000 }]);
   });

@@ -50,6 +50,7 @@ export function toClaim({
   photoIds,
   responsePhotoIds,
   encryptedTexts,
+  isCompensated,
   decidedAt,
   createdAt,
   ...fields
