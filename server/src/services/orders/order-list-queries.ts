@@ -1,28 +1,29 @@
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
 import type { OrderLine } from '@holgabun/contracts/orders/orders';
 import type { EntityManager } from 'typeorm';
-import {
-  decodeNewestFirstCursor,
-  mapPage,
-  toNewestFirstPage,
-} from '../../platform/database/pagination.ts';
-import { prepareStatement, queryRows } from '../../platform/database/sql.ts';
+import { decodeNewestFirstCursor, toNewestFirstPage } from '../../platform/database/pagination.ts';
+import { prepareStatement, queryRow } from '../../platform/database/sql.ts';
 import { buildNotExpiredSql, getUnpaidCutoff } from './order-deadlines.ts';
 import { toLineEntities } from './order-lines.ts';
 import { OrderEntity } from './order.entity.ts';
 
-interface OrderRow extends Omit<OrderEntity, 'lines'> {
+interface OrderJson extends Omit<OrderEntity, 'lines' | 'createdAt'> {
   lines: OrderLine[];
+  createdAt: string;
 }
 
 // One statement reads the orders and their lines, so an amendment shows in both or in neither.
+// The driver decodes one JSON value faster than 16 columns in each row.
 const USER_ORDERS_STATEMENT = prepareStatement(`
-  SELECT id, "userId", "addressId", address, "districtCode", "reservationNo", "totalKrw", "putOutDate",
-    "expectedCollectionDate", "putOutLocation", status, "paymentId", "overdueReport", revision, "createdAt",
-    (SELECT coalesce(json_agg(line ORDER BY position), '[]') FROM order_lines line WHERE "orderId" = orders.id) AS lines
-  FROM orders
-  WHERE "userId" = $1 AND ${buildNotExpiredSql('$2')} AND ("createdAt", id) < ($3, $4)
-  ORDER BY "createdAt" DESC, id DESC LIMIT $5`);
+  SELECT array_to_json(ARRAY(
+    SELECT page FROM (
+      SELECT id, "userId", "addressId", address, "districtCode", "reservationNo", "totalKrw", "putOutDate",
+        "expectedCollectionDate", "putOutLocation", status, "paymentId", "overdueReport", revision, "createdAt",
+        ARRAY(SELECT line FROM order_lines line WHERE "orderId" = orders.id ORDER BY position) AS lines
+      FROM orders
+      WHERE "userId" = $1 AND ${buildNotExpiredSql('$2')} AND ("createdAt", id) < ($3, $4)
+    ) page ORDER BY "createdAt" DESC, id DESC LIMIT $5
+  )) AS orders`);
 
 export async function listUserOrders(
   manager: EntityManager,
@@ -30,14 +31,16 @@ export async function listUserOrders(
   { cursor, limit }: PageQuery,
   now: Date,
 ): Promise<Page<OrderEntity>> {
-  const rows = await queryRows<OrderRow>(manager, USER_ORDERS_STATEMENT, [
+  const { orders } = await queryRow<{ orders: OrderJson[] }>(manager, USER_ORDERS_STATEMENT, [
     userId,
     getUnpaidCutoff(now),
     ...decodeNewestFirstCursor(cursor),
     limit + 1,
   ]);
-  return mapPage(toNewestFirstPage(rows, limit), (row) => ({
-    ...row,
-    lines: toLineEntities(row.id, row.lines),
+  const entities = orders.map((order) => ({
+    ...order,
+    createdAt: new Date(order.createdAt),
+    lines: toLineEntities(order.id, order.lines),
   }));
+  return toNewestFirstPage(entities, limit);
 }
