@@ -41,6 +41,9 @@ import type { Lifecycle } from '../../platform/status-history/status-history.ser
 @Index('orders_overdue', ['expectedCollectionDate', 'id'], {
   where: `status IN ('paid', 'scheduled')`,
 })
+@Index('orders_overdue_by_district', ['districtCode', 'expectedCollectionDate', 'id'], {
+  where: `status IN ('paid', 'scheduled')`,
+})
 @Index('orders_reported', ['expectedCollectionDate', 'id'], {
   where: `status = 'scheduled' AND "overdueReport" IS NOT NULL`,
 })
