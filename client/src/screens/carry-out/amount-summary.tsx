@@ -5,9 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider, SummaryRow } from '../../components/ui';
 import { formatMoney } from '../../localization/formatters';
 
+interface BookingAmounts extends Pick<CarryOut, 'priceKrw' | 'extraKrw' | 'refundKrw'> {
+  /** Only a partner's booking has it. */
+  compensationKrw?: number;
+}
+
+export function calculateNetTotal(amounts: BookingAmounts): number {
+  return calculatePaidTotal(amounts) - amounts.refundKrw + (amounts.compensationKrw ?? 0);
+}
+
 interface AmountSummaryProps {
   totalLabel: string;
-  amounts: Pick<CarryOut, 'priceKrw' | 'extraKrw' | 'refundKrw'> & { compensationKrw?: number };
+  amounts: BookingAmounts;
 }
 
 export function AmountSummary({ totalLabel, amounts }: AmountSummaryProps): ReactNode {
@@ -36,11 +45,7 @@ export function AmountSummary({ totalLabel, amounts }: AmountSummaryProps): Reac
           <Divider />
         </>
       )}
-      <SummaryRow
-        label={totalLabel}
-        value={formatMoney(calculatePaidTotal(amounts) - refundKrw + compensationKrw)}
-        isEmphasized
-      />
+      <SummaryRow label={totalLabel} value={formatMoney(calculateNetTotal(amounts))} isEmphasized />
     </Card>
   );
 }

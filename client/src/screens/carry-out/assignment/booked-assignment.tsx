@@ -33,6 +33,7 @@ import { formatVisitTime } from '../../../localization/time-window-text';
 import { ASSIGNMENT_COMPLETION_DRAFT } from '../../../store/draft-definitions/carry-out';
 import { requiredDraftPhotosSchema } from '../../../store/draft-photos';
 import { getRecordDraft } from '../../../store/drafts';
+import { calculateNetTotal } from '../amount-summary';
 import { findBookingStage } from '../booking-stage';
 import { DateProposalCard } from '../changes/date-proposal-card';
 import { ClosedExtraCharges } from '../changes/extra-charge-card';
@@ -110,7 +111,7 @@ export function BookedAssignment({
           message={t(`carryOut.job.stages.${stage.name}`, {
             date: formatVisitTime(assignment.date, assignment.timeWindow),
           })}
-          amountKrw={calculatePaidTotal(booking) - booking.refundKrw + booking.compensationKrw}
+          amountKrw={calculateNetTotal(booking)}
           progress={stage.progress}
         />
       ) : (
