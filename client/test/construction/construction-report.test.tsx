@@ -11,7 +11,7 @@ import { createRejectedReport } from './fixtures';
 import {
   enterWorkPeriod,
   fillReportUntilTransport,
-  FORM_URL,
+  REPORT_FORM_URL,
   WEIGHT_LIMIT_MESSAGE,
 } from './form-steps';
 
@@ -66,7 +66,7 @@ it.each([
 });
 
 it('refuses an end date before the start and keeps the dates', async () => {
-  await renderApp({ account: await createResident(), url: FORM_URL });
+  await renderApp({ account: await createResident(), url: REPORT_FORM_URL });
   await screen.findByText('우리 집');
 
   await enterWorkPeriod(7, 3);
@@ -79,7 +79,7 @@ it('restores the draft after a restart', async () => {
   await fillReportUntilTransport('1200');
   await screen.findByLabelText('신고하기');
 
-  await restartApp(FORM_URL);
+  await restartApp(REPORT_FORM_URL);
   await pressControl('다음');
 
   expect(await screen.findByDisplayValue('1200')).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import {
   typeText,
 } from '../support';
 
-export const FORM_URL = '/construction-reports/new';
+export const REPORT_FORM_URL = '/construction-reports/new';
 export const WEIGHT_LIMIT_MESSAGE = /5톤\(5,000kg\) 미만만 신고할 수 있어요/;
 
 export async function enterWorkPeriod(startDayOffset: number, endDayOffset: number) {
@@ -19,7 +19,7 @@ export async function enterWorkPeriod(startDayOffset: number, endDayOffset: numb
 
 export async function fillReportUntilTransport(weightText: string, endDayOffset = 7) {
   const account = await createResident();
-  await renderApp({ account, url: FORM_URL });
+  await renderApp({ account, url: REPORT_FORM_URL });
   await screen.findByText('우리 집');
   await enterWorkPeriod(endDayOffset - 4, endDayOffset);
   await pressControl('목재');

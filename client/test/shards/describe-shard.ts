@@ -6,7 +6,7 @@ const TEST_DIRECTORY = path.resolve(__dirname, '..');
 
 /** Divided so that the shards take about equal time. `others` has every unlisted directory. */
 const DIRECTORIES_BY_SHARD = {
-  mechanisms: ['api', 'forms', 'privacy', 'slow-phone', 'tabs'],
+  mechanisms: ['api', 'forms', 'privacy', 'responsiveness', 'tabs'],
   disposal: [
     'acceptance',
     'addresses',

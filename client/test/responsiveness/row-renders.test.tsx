@@ -50,7 +50,7 @@ async function openFeeList() {
   await openRoute('/orders/new');
 }
 
-async function searchText(label: string, text: string, route: string) {
+async function typeSearchQuery(label: string, text: string, route: string) {
   sentRequests.length = 0;
   await typeText(label, text);
   await waitFor(() => expect(sentRequests).toContain(route));
@@ -117,19 +117,19 @@ const ROW_CASES: RowCase[] = [
     name: 'a keystroke in the dictionary',
     async openList() {
       await openRoute('/dictionary');
-      await searchText('버릴 물건 검색', '냉장', 'GET /dictionary');
+      await typeSearchQuery('버릴 물건 검색', '냉장', 'GET /dictionary');
     },
     rowLabel: /냉장고$/,
-    changeList: () => searchText('버릴 물건 검색', '냉장고', 'GET /dictionary'),
+    changeList: () => typeSearchQuery('버릴 물건 검색', '냉장고', 'GET /dictionary'),
   },
   {
     name: 'a keystroke in the address search',
     async openList() {
       await openRoute('/addresses/new');
-      await searchText('주소 검색', '강남', 'GET /geo/search');
+      await typeSearchQuery('주소 검색', '강남', 'GET /geo/search');
     },
     rowLabel: /^서울특별시 강남구/,
-    changeList: () => searchText('주소 검색', '강남구', 'GET /geo/search'),
+    changeList: () => typeSearchQuery('주소 검색', '강남구', 'GET /geo/search'),
   },
   {
     name: 'a keystroke in the list of districts',
@@ -173,14 +173,14 @@ it.each(ROW_CASES)('renders no unchanged row after $name', async (rowCase) => {
   await openList();
   await screen.findAllByLabelText(rowLabel);
   await waitForIdleNetwork();
-  const earlierProps = getRowPropsByLabel(rowLabel);
+  const previousProps = getRowPropsByLabel(rowLabel);
 
   await changeList();
 
   const remainingRows = [...getRowPropsByLabel(rowLabel)].filter(([label]) =>
-    earlierProps.has(label),
+    previousProps.has(label),
   );
-  const renderedRows = remainingRows.filter(([label, props]) => props !== earlierProps.get(label));
+  const renderedRows = remainingRows.filter(([label, props]) => props !== previousProps.get(label));
   expect(remainingRows.length).toBeGreaterThan(expectedLabels.length);
   expect(renderedRows.map(([label]) => label)).toEqual(expectedLabels);
 });
