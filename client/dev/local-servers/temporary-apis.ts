@@ -15,7 +15,7 @@ export interface TemporaryApis {
 
 /** Starts development APIs on loopback. Each has the sample data in its own storage, which `stop` removes. */
 export async function startTemporaryApis(apiCount: number): Promise<TemporaryApis> {
-  // The first is the template of the others.
+  // The first storage is the template that each API's storage is copied from.
   const storages = Array.from({ length: 1 + apiCount }, generateStorage);
   const child = fork('dev/temporary-apis.ts', [JSON.stringify(storages)], {
     cwd: path.resolve(__dirname, '../../../server'),

@@ -11,7 +11,7 @@ import { Badge, Button, FieldErrorText, Screen, Text } from './ui';
 import { useServerNow } from '../hooks/use-server-now';
 import { formatCountdown } from '../localization/formatters';
 import { showSuccessToast } from '../services/feedback';
-import { type PendingCode } from '../store/pending-code';
+import type { PendingCode } from '../store/pending-code';
 
 interface CodeEntryScreenProps {
   pendingCode: PendingCode;

@@ -63,7 +63,7 @@ export function findNounIcon(koreanName: string): IconName | undefined {
   return NOUN_ICONS.find(({ noun }) => name.endsWith(noun))?.icon;
 }
 
-/** A district's name can go on after its noun, as in 가방류. `category` is also the district's. */
+/** Also matches a noun with a suffix, as in 가방류. `category` is that of the district's fee table. */
 export function getItemIcon(koreanName: string, category = ''): IconName {
   const name = removeParentheses(koreanName);
   return (

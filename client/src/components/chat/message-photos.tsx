@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { type DraftPhoto } from '../../store/draft-photos';
+import type { DraftPhoto } from '../../store/draft-photos';
 import { PhotoThumbnail } from '../photos/photo-thumbnail';
 import { PhotoViewer } from '../photos/photo-viewer';
 import { usePhotoUrls } from '../photos/use-photo-urls';

@@ -35,7 +35,7 @@ interface ResultRowProps extends GeoSearchResult {
   onSelect: (result: GeoSearchResult) => void;
 }
 
-/** Each search returns new objects, so the props are the result's single values. */
+/** Each search returns new objects, so `memo` receives the result's fields as props. */
 const ResultRow = memo(function ResultRow({ onSelect, ...result }: ResultRowProps): ReactNode {
   const { t } = useTranslation();
   const details = [

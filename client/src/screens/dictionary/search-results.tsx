@@ -38,7 +38,7 @@ function findMatchedAlias(
   return matches.some((match) => names.includes(match)) ? undefined : matches[0];
 }
 
-/** Each search returns new objects, so the props are single values. */
+/** Each search returns new objects, so `memo` receives only primitive props. */
 interface ResultCardProps extends Omit<DictionarySearchResult, 'aliases'> {
   matchedAlias: string | undefined;
 }

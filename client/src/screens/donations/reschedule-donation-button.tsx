@@ -19,9 +19,7 @@ export function RescheduleDonationButton({ donationId }: { donationId: string })
       label={t('clothes.reschedule.action')}
       variant="outline"
       size="small"
-
       form={form}
-
       submitLabel={t('clothes.reschedule.submit')}
       onSubmit={rescheduleMutation.mutateAsync}
     >

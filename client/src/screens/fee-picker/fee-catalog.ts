@@ -65,7 +65,7 @@ export function searchByTitle({ searchItems }: FeeCatalog, title: string): FeeIt
 }
 
 /** Special kinds share the aliases of `name`, so a recliner would otherwise precede the sofa. */
-function orderOrdinaryFirst(items: FeeItem[], name: string): FeeItem[] {
+function sortOrdinaryItemsFirst(items: FeeItem[], name: string): FeeItem[] {
   const ordinaryItems = items.filter(
     ({ itemName, englishName }) =>
       itemName.replace(ORDINARY_NAME_AFFIX_PATTERN, '') === name ||
@@ -76,7 +76,7 @@ function orderOrdinaryFirst(items: FeeItem[], name: string): FeeItem[] {
 
 export function createFeeCatalog(items: FeeItem[]): FeeCatalog {
   const commonItems = COMMON_ITEM_NAMES.flatMap((name) =>
-    orderOrdinaryFirst(
+    sortOrdinaryItemsFirst(
       items.filter((item) => item.itemName === name || item.aliases.includes(name)),
       name,
     ),
@@ -88,7 +88,7 @@ export function createFeeCatalog(items: FeeItem[]): FeeCatalog {
     categories: listCategories(items),
     searchItems(query) {
       searchIndex ??= createSearchIndex(items);
-      return orderOrdinaryFirst(searchIndex.findItems(query), query);
+      return sortOrdinaryItemsFirst(searchIndex.findItems(query), query);
     },
   };
 }

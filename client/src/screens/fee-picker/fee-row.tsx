@@ -1,4 +1,4 @@
-import { type LineAmount } from '@holgabun/contracts/catalog/fee-lines';
+import type { LineAmount } from '@holgabun/contracts/catalog/fee-lines';
 import type { FeeItem } from '@holgabun/contracts/catalog/fees';
 import { MAX_LINE_QTY } from '@holgabun/contracts/orders/order-rules';
 import { clsx } from 'clsx';
@@ -77,7 +77,7 @@ function AssistantButton({ item, tableRows, onOpenAssistant }: AssistantButtonPr
 interface SizeRowProps {
   item: FeeItem;
   qty: number;
-  /** Text and not the measurement, which the form copies on each change. */
+  /** A string, because the form clones the measurement on each change, which would defeat `memo`. */
   measuredText: string | undefined;
   /** The row is a surcharge, and no base row of its item is chosen. */
   lacksBase: boolean;
