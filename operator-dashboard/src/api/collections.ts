@@ -17,7 +17,7 @@ import type { VisitRequest, VisitResult } from '@holgabun/contracts/collections/
 import type { Page } from '@holgabun/contracts/common/pagination';
 import type { Photo } from '@holgabun/contracts/common/photos';
 import type { OperatorOrder } from '@holgabun/contracts/orders/operator-orders';
-import { getFile, getJson, postJson, postIdempotentJson } from './http-client';
+import { getFile, getJson, postIdempotentJson, postJson } from './http-client';
 
 export function listStops(districtCode: string): Promise<Page<Stop>> {
   return getJson('/stops', { districtCode });

@@ -9,7 +9,7 @@ import type {
   SuggestionQuery,
 } from '@holgabun/contracts/catalog/dictionary-suggestions';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { deleteJson, getJson, patchJson, postJson, postIdempotentJson } from './http-client';
+import { deleteJson, getJson, patchJson, postIdempotentJson, postJson } from './http-client';
 
 export function listEntries(query: OperatorEntryQuery): Promise<Page<OperatorEntry>> {
   return getJson('/dictionary-entries', query);

@@ -11,7 +11,7 @@ import type {
 } from '@holgabun/contracts/donations/donations';
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { getFile, getJson, postJson, postIdempotentJson } from './http-client';
+import { getFile, getJson, postIdempotentJson, postJson } from './http-client';
 
 export function listDonations(query: OperatorDonationQuery): Promise<Page<OperatorDonation>> {
   return getJson('/donations', query);

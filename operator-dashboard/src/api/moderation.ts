@@ -8,7 +8,7 @@ import type {
   CreateProhibitedTermRequest,
   ProhibitedTerm,
 } from '@holgabun/contracts/share/prohibited-terms';
-import { deleteJson, getJson, postJson, postIdempotentJson } from './http-client';
+import { deleteJson, getJson, postIdempotentJson, postJson } from './http-client';
 
 export function listContentReports(
   query: OperatorContentReportQuery,

@@ -7,7 +7,7 @@ import type {
   UpdateOperatorRequest,
 } from '@holgabun/contracts/identity/operators';
 import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@holgabun/contracts/common/pagination';
-import { getJson, patchJson, postJson, postIdempotentJson } from './http-client';
+import { getJson, patchJson, postIdempotentJson, postJson } from './http-client';
 
 export function requestSignInCode(credentials: OperatorCredentials): Promise<CodeDelivery> {
   return postJson('/auth/request-code', credentials);

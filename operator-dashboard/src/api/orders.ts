@@ -8,7 +8,7 @@ import type {
 } from '@holgabun/contracts/orders/operator-orders';
 import type { CollectionFailure } from '@holgabun/contracts/orders/orders';
 import type { Page } from '@holgabun/contracts/common/pagination';
-import { getJson, postJson, postIdempotentJson } from './http-client';
+import { getJson, postIdempotentJson, postJson } from './http-client';
 
 export function listOrders(query: OperatorOrderQuery): Promise<Page<OperatorOrder>> {
   return getJson('/orders', query);

@@ -7,7 +7,7 @@ import type {
 } from '@holgabun/contracts/billing/statements';
 import type { ReasonRequest } from '@holgabun/contracts/common/fields';
 import type { Page, PageQuery } from '@holgabun/contracts/common/pagination';
-import { getFile, getJson, postJson, postIdempotentJson } from './http-client';
+import { getFile, getJson, postIdempotentJson, postJson } from './http-client';
 
 export interface StatementKey {
   districtCode: string;

@@ -10,7 +10,7 @@ import type {
 } from '@holgabun/contracts/support/operator-tickets';
 import type { OperatorSearchResult } from '@holgabun/contracts/support/search';
 import type { TicketMessage } from '@holgabun/contracts/support/tickets';
-import { getJson, postJson, postIdempotentJson } from './http-client';
+import { getJson, postIdempotentJson, postJson } from './http-client';
 
 export function findMatches(q: string): Promise<OperatorSearchResult> {
   return getJson('/search', { q });

@@ -13,7 +13,7 @@ import type {
   OperatorSaleQuery,
   OperatorScheduleRequest,
 } from '@holgabun/contracts/sales/sales';
-import { getJson, postJson, postIdempotentJson } from './http-client';
+import { getJson, postIdempotentJson, postJson } from './http-client';
 
 export function listSaleListings(query: OperatorSaleQuery): Promise<Page<OperatorSaleListing>> {
   return getJson('/sale-listings', query);

@@ -1,8 +1,8 @@
 'use client';
 
+import { knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
 import { getServerDate } from '../../api/server-time';
 import { DistrictSelect } from '../../components/filters/district-select';
 import { EmptyState } from '../../components/query-states';

@@ -6,7 +6,7 @@ import {
 } from '@holgabun/contracts/catalog/dictionary';
 import { searchQuerySchema } from '@holgabun/contracts/common/fields';
 import { PlusIcon } from 'lucide-react';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createEntry, deleteEntry, getEntry, updateEntry } from '../../api/dictionary';
 import { Card } from '../../components/card';

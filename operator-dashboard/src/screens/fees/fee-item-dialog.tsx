@@ -3,7 +3,7 @@ import {
   feeItemFieldsSchema,
   type FeeRow,
 } from '@holgabun/contracts/catalog/fees';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createFeeItem, deleteFeeItem, updateFeeItem } from '../../api/fees';
 import { ConfirmButton } from '../../components/dialogs/confirm-button';

@@ -1,7 +1,7 @@
 'use client';
 
 import { knownDistrictCodeSchema } from '@holgabun/contracts/addresses/districts';
-import { type FeeRow } from '@holgabun/contracts/catalog/fees';
+import type { FeeRow } from '@holgabun/contracts/catalog/fees';
 import { searchQuerySchema } from '@holgabun/contracts/common/fields';
 import { useQuery } from '@tanstack/react-query';
 import { PlusIcon } from 'lucide-react';
