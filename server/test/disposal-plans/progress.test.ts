@@ -260,7 +260,7 @@ describe('when a pickup completes after the crew marked its line collected', () 
     expect(await listItems(resident, '/orders')).toMatchObject([{ status: 'refunded' }]);
   });
 
-  it('keeps a piece that was added to the line collected', async () => {
+  it('keeps the collection of a piece that was added to the line', async () => {
     const plan = await createRunningPlan([BICYCLE]);
     const items = [{ feeItemId: plan.items[0].feeItemId, qty: 2 }];
     const amendment = await getSuccessBody(amendOrder(resident, plan.order, { items }));
@@ -270,7 +270,11 @@ describe('when a pickup completes after the crew marked its line collected', () 
     await runJobsAt(testContext, '2027-01-15T20:01');
 
     expect(await listItems(resident, '/orders')).toMatchObject([
-      { status: 'collected', totalKrw: 4000 },
+      {
+        status: 'collected',
+        totalKrw: 4000,
+        items: [{ collectedAt: expect.stringMatching(/^2027-01-14/) }],
+      },
     ]);
   });
 });

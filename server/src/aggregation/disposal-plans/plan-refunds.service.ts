@@ -80,7 +80,7 @@ export class PlanRefundsService {
     await this.orderCollection.reopenLines(manager, order, collectedLines, SYSTEM_ACTOR);
     await this.amendments.reduceLines(manager, order, reductions, SYSTEM_ACTOR);
     if (keptLineIds.length > 0) {
-      const report = { actor: SYSTEM_ACTOR, lineIds: keptLineIds };
+      const report = { actor: SYSTEM_ACTOR, occurredAt: collectedAt, lineIds: keptLineIds };
       await this.orderCollection.markCollected(manager, [order], report);
     }
     const items = await this.discrepancies.selectUnreportedItems(
