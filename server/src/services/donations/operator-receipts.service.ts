@@ -12,7 +12,6 @@ import { toReceiptText } from '@holgabun/contracts/donations/receipt-text';
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { AuditLogService } from '../../identity/audit-log/audit-log.service.ts';
-import { Clock } from '../../platform/clock.ts';
 import { EncryptionService } from '../../platform/crypto/encryption.service.ts';
 import { ApiError, FieldRuleError, InvalidStatusError } from '../../platform/http/api-error.ts';
 import { StatusHistoryService } from '../../platform/status-history/status-history.service.ts';
@@ -30,7 +29,6 @@ import { ReceiptsService } from './receipts.service.ts';
 export class OperatorReceiptsService {
   constructor(
     private readonly dataSource: DataSource,
-    private readonly clock: Clock,
     private readonly auditLog: AuditLogService,
     private readonly donationStatus: DonationStatusService,
     private readonly encryption: EncryptionService,
