@@ -141,7 +141,7 @@ describe.each([
 
     const threads = testContext.application.get(ChatThreadsService);
 
-    expect(await threads.countUnreadMessages(fixture[blockerRole].id)).toEqual({});
+    expect(await threads.countUnreadMessagesByThreadId(fixture[blockerRole].id)).toEqual({});
   });
 
   it('leaves no pending request when one is sent concurrently', async () => {
@@ -197,20 +197,20 @@ describe('a blocked user who deletes the account and signs up again', () => {
     return createResident(testContext, { phone: user.phone });
   }
 
-  async function createRecreatedAccount() {
+  async function blockAndRecreatePicker() {
     const fixture = await createOpenPost(testContext);
     await getSuccessBody(blockUser(fixture.owner, fixture.picker));
     return { ...fixture, newPicker: await recreateAccount(fixture.picker) };
   }
 
   it('is still blocked', async () => {
-    const { newPicker, post } = await createRecreatedAccount();
+    const { newPicker, post } = await blockAndRecreatePicker();
 
     expect((await postPickupRequest(newPicker, post)).status).toBe(404);
   });
 
   it('is still blocked in a third account', async () => {
-    const { newPicker, post } = await createRecreatedAccount();
+    const { newPicker, post } = await blockAndRecreatePicker();
 
     const thirdPicker = await recreateAccount(newPicker);
 
@@ -218,7 +218,7 @@ describe('a blocked user who deletes the account and signs up again', () => {
   });
 
   it('is still blocked after the purge of the former account', async () => {
-    const { owner, newPicker } = await createRecreatedAccount();
+    const { owner, newPicker } = await blockAndRecreatePicker();
 
     await runJobsAfterDays(testContext, 30);
 
@@ -227,13 +227,13 @@ describe('a blocked user who deletes the account and signs up again', () => {
   });
 
   it('is listed only as the former account', async () => {
-    const { owner, picker } = await createRecreatedAccount();
+    const { owner, picker } = await blockAndRecreatePicker();
 
     expect(await listItems(owner, '/blocks')).toMatchObject([{ id: picker.id, displayName: null }]);
   });
 
   it('is exported only as the former account', async () => {
-    const { owner, picker } = await createRecreatedAccount();
+    const { owner, picker } = await blockAndRecreatePicker();
 
     const { sections } = await getSuccessBody(owner.apiClient.get('/me/export'));
 
@@ -241,7 +241,7 @@ describe('a blocked user who deletes the account and signs up again', () => {
   });
 
   it("is listed without the former account's id after its purge", async () => {
-    const { owner, picker } = await createRecreatedAccount();
+    const { owner, picker } = await blockAndRecreatePicker();
 
     await runJobsAfterDays(testContext, 30);
 
@@ -250,7 +250,7 @@ describe('a blocked user who deletes the account and signs up again', () => {
   });
 
   it('is unblocked with the former account', async () => {
-    const { owner, picker, newPicker, post } = await createRecreatedAccount();
+    const { owner, picker, newPicker, post } = await blockAndRecreatePicker();
 
     await owner.apiClient.delete(`/blocks/${picker.id}`);
 
@@ -258,7 +258,7 @@ describe('a blocked user who deletes the account and signs up again', () => {
   });
 
   it('can be blocked and unblocked by the new id', async () => {
-    const { owner, newPicker, post } = await createRecreatedAccount();
+    const { owner, newPicker, post } = await blockAndRecreatePicker();
     await getSuccessBody(blockUser(owner, newPicker));
 
     await owner.apiClient.delete(`/blocks/${newPicker.id}`);

@@ -26,7 +26,7 @@ export class HomeService {
         this.users.getUser(this.manager, userId),
         this.activity.listOwnRecords(userId, { state: 'active', limit: DEFAULT_PAGE_SIZE }),
         this.notifications.countUnreadNotifications(userId),
-        this.chatThreads.countUnreadMessages(userId),
+        this.chatThreads.countUnreadMessagesByThreadId(userId),
         this.partners.findPartnerStatus(userId),
       ]);
     const unreadMessageCount = Object.values(unreadCountsByThreadId).reduce(

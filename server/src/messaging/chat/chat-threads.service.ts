@@ -10,15 +10,13 @@ import { ChatParticipantEntity } from './chat-participant.entity.ts';
 import { ChatThreadEntity } from './chat-thread.entity.ts';
 
 /** What a thread shows of its record. `title` must hold no address and no person's name. */
-type ThreadSubject = Pick<ChatThreadEntity, 'title' | 'coverPhotoId'>;
-
 interface NewParticipant {
   userId: string;
   /** The type under which this user opens the record, such as `carry_out` or `carry_out_job`. */
   recordType: RecordType;
 }
 
-export interface NewThread extends ThreadSubject {
+export interface NewThread extends Pick<ChatThreadEntity, 'title' | 'coverPhotoId'> {
   recordId: string;
   /** Defaults to `recordId`. */
   subjectId?: string;
@@ -76,12 +74,8 @@ export class ChatThreadsService {
   }
 
   /** Applies an edit of a record to each of its threads. */
-  async updateSubject(
-    manager: EntityManager,
-    subjectId: string,
-    changes: Partial<ThreadSubject>,
-  ): Promise<void> {
-    await manager.update(ChatThreadEntity, { subjectId }, changes);
+  async updateTitles(manager: EntityManager, subjectId: string, title: string): Promise<void> {
+    await manager.update(ChatThreadEntity, { subjectId }, { title });
   }
 
   async removeCoverPhotos(manager: EntityManager, subjectIds: string[]): Promise<void> {
@@ -115,8 +109,8 @@ export class ChatThreadsService {
     }
   }
 
-  /** Returns the counts by thread id, without the threads that are blocked or fully read. */
-  async countUnreadMessages(userId: string): Promise<Record<string, number>> {
+  /** Omits the threads that are blocked or fully read. */
+  async countUnreadMessagesByThreadId(userId: string): Promise<Record<string, number>> {
     const { manager } = this.dataSource;
     const participants = await manager
       .createQueryBuilder(ChatParticipantEntity, 'participant')

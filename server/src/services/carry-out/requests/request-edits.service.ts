@@ -87,7 +87,7 @@ export class RequestEditsService {
     };
     await manager.update(CarryOutRequestEntity, id, values);
     Object.assign(request, values);
-    await this.chatThreads.updateSubject(manager, id, { title: formatItemsTitle(items) });
+    await this.chatThreads.updateTitles(manager, id, formatItemsTitle(items));
 
     // A partner who has not confirmed since the previous edit already has this notification.
     const quotes = await manager.findBy(QuoteEntity, { requestId: id, requestRevision: revision });
@@ -113,7 +113,7 @@ export class RequestEditsService {
     }
     await manager.update(CarryOutRequestEntity, request.id, { items });
     request.items = items;
-    await this.chatThreads.updateSubject(manager, request.id, { title: formatItemsTitle(items) });
+    await this.chatThreads.updateTitles(manager, request.id, formatItemsTitle(items));
     await this.notifier.notifyInvolvedPartners(manager, request, 'carry_out_job_reduced');
     this.notifier.publishToResident(manager, request);
   }
