@@ -11,7 +11,7 @@ beforeEach(async () => {
   ({ apiClient } = await signInOperator(testContext));
 });
 
-async function getColleaguePath() {
+async function createOperatorAndGetPath() {
   const { id } = await signInOperator(testContext, { role: 'support' });
   return `/operator/accounts/${id}`;
 }
@@ -38,7 +38,7 @@ describe.each([
   {
     record: 'an operator',
     method: 'patch',
-    getPath: getColleaguePath,
+    getPath: createOperatorAndGetPath,
     buildFields: (version) => ({ name: `상담원 ${version}` }),
   },
 ])('after an edit of $record', ({ method, getPath, buildFields }) => {

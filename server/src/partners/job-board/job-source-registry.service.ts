@@ -20,7 +20,10 @@ export interface JobSource {
   stopsSql: string;
   /** True when `stopsSql` also has the column "reservationNos". */
   hasReservationNos?: boolean;
-  /** The earnings of `:partnerId`: id, "jobId", summary, date, "amountKrw", "isCarriedForward" and status. */
+  /**
+   * The earnings of `:partnerId`: id, "jobId", summary, date, "amountKrw", "isCarriedForward",
+   * "isCompensation" and status.
+   */
   earningsSql: string;
 }
 

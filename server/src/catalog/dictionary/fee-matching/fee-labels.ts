@@ -46,8 +46,10 @@ const COUNTER_PATTERN = /\d ?(?:인용|단)/g;
 // `2인용,퀸 매트리스` lists two sizes of one item.
 const BED_SIZE_SEPARATOR_PATTERN = /(?<=인용)[,+](?= ?[퀸킹])/g;
 // `돌(흙침대)` and `돌·옥·황토 보료` list the materials of one item, and no stones.
-const MINERAL = '(?:돌|옥|흙|황토)';
-const MINERAL_LIST_PATTERN = new RegExp(`^(?:${MINERAL} ?[,+/·ㆍ(] ?)+(?=${MINERAL} ?[가-힣]{2})`);
+const MINERAL_WORDS = '(?:돌|옥|흙|황토)';
+const MINERAL_LIST_PATTERN = new RegExp(
+  `^(?:${MINERAL_WORDS} ?[,+/·ㆍ(] ?)+(?=${MINERAL_WORDS} ?[가-힣]{2})`,
+);
 
 function splitPhrases(text: string): Phrase[] {
   return text
