@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createResident, signInOperator } from '../support/accounts.ts';
+import { createResident, listNotificationTypes, signInOperator } from '../support/accounts.ts';
 import { getSuccessBody, listItems } from '../support/api-client.ts';
 import {
   BICYCLE,
@@ -260,22 +260,31 @@ describe('when a pickup completes after the crew marked its line collected', () 
     expect(await listItems(resident, '/orders')).toMatchObject([{ status: 'refunded' }]);
   });
 
-  it('keeps the collection of a piece that was added to the line', async () => {
-    const plan = await createRunningPlan([BICYCLE]);
-    const items = [{ feeItemId: plan.items[0].feeItemId, qty: 2 }];
-    const amendment = await getSuccessBody(amendOrder(resident, plan.order, { items }));
-    await getSuccessBody(payAmendment(resident, amendment));
-    await collectAfterPickerConfirms(plan);
+  describe('and the resident added a piece to that line', () => {
+    beforeEach(async () => {
+      const plan = await createRunningPlan([BICYCLE]);
+      const items = [{ feeItemId: plan.items[0].feeItemId, qty: 2 }];
+      const amendment = await getSuccessBody(amendOrder(resident, plan.order, { items }));
+      await getSuccessBody(payAmendment(resident, amendment));
+      await collectAfterPickerConfirms(plan);
+      await runJobsAt(testContext, '2027-01-15T20:01');
+    });
 
-    await runJobsAt(testContext, '2027-01-15T20:01');
+    it('keeps the collection of that piece', async () => {
+      expect(await listItems(resident, '/orders')).toMatchObject([
+        {
+          status: 'collected',
+          totalKrw: 4000,
+          items: [{ collectedAt: expect.stringMatching(/^2027-01-14/) }],
+        },
+      ]);
+    });
 
-    expect(await listItems(resident, '/orders')).toMatchObject([
-      {
-        status: 'collected',
-        totalKrw: 4000,
-        items: [{ collectedAt: expect.stringMatching(/^2027-01-14/) }],
-      },
-    ]);
+    it('notifies the resident of the collection once', async () => {
+      const types = await listNotificationTypes(resident);
+
+      expect(types.filter((type) => type === 'order_collected')).toHaveLength(1);
+    });
   });
 });
 

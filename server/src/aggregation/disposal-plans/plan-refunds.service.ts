@@ -76,12 +76,14 @@ export class PlanRefundsService {
       qty: line.qty - (keptQtyByLineId.get(line.id) ?? 0),
     }));
     const keptLineIds = collectedLines.map(({ id }) => id).filter((id) => keptQtyByLineId.get(id));
+    // The resident of a collected order already has that notification.
+    const skipsNotification = order.status === 'collected';
 
     await this.orderCollection.reopenLines(manager, order, collectedLines, SYSTEM_ACTOR);
     await this.amendments.reduceLines(manager, order, reductions, SYSTEM_ACTOR);
     if (keptLineIds.length > 0) {
       const report = { actor: SYSTEM_ACTOR, occurredAt: collectedAt, lineIds: keptLineIds };
-      await this.orderCollection.markCollected(manager, [order], report);
+      await this.orderCollection.markCollected(manager, [order], report, { skipsNotification });
     }
     const items = await this.discrepancies.selectUnreportedItems(
       manager,

@@ -82,6 +82,7 @@ export class OrderCollectionService {
     manager: EntityManager,
     orders: OrderEntity[],
     { actor, occurredAt = this.clock.now(), lineIds }: CollectionReport,
+    { skipsNotification = false } = {},
   ): Promise<void> {
     await setCollectionState(manager, selectReportedLines(orders, lineIds), {
       collectedAt: occurredAt,
@@ -95,7 +96,9 @@ export class OrderCollectionService {
       actor,
       occurredAt,
     });
-    await this.notifier.notifyResidents(manager, collectedOrders, 'order_collected');
+    if (!skipsNotification) {
+      await this.notifier.notifyResidents(manager, collectedOrders, 'order_collected');
+    }
   }
 
   /** The orders stay scheduled. */
