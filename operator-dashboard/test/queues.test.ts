@@ -58,6 +58,20 @@ for (const { queue, path, action } of DECISIONS) {
   });
 }
 
+test('restores a partner’s earnings for an approved dispute once', async ({ page }) => {
+  const response = await page.request.get('/operator/claims?type=dispute');
+  const [{ id }] = (await response.json()).items;
+  await page.request.post(`/operator/claims/${id}/approve`, { data: {} });
+  await openPage(page, `/disputes/?id=${id}`);
+
+  await submitAction(page, '차감액 보전', { 사유: '잘못 승인' });
+  await waitForToast(page, '파트너의 다음 정산에 더했어요.');
+
+  await openPage(page, `/disputes/?id=${id}`);
+  await expect(getDialog(page)).toContainText('잘못 승인');
+  await expect(page.getByRole('button', { name: '차감액 보전' })).toHaveCount(0);
+});
+
 test('removes a decided content report from the queue, and keeps it open for a sanction', async ({
   page,
 }) => {

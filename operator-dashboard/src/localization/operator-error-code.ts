@@ -21,7 +21,6 @@ export type OperatorErrorCode =
   | CodeGroup[number]
   | Extract<
       ErrorCode,
-      | 'AMOUNT_MISMATCH'
       | 'BUSINESS_NO_IN_USE'
       | 'CHARITY_DETAILS_REQUIRED'
       | 'DEBT_WRITTEN_OFF'

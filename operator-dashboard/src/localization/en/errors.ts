@@ -24,7 +24,6 @@ export const errorCodes: typeof korean.errorCodes = {
   PHONE_IN_USE: 'Another account with records uses this number.',
   PUT_OUT_DATE_TOO_LATE: 'This date is too late. Choose an earlier one.',
   SURCHARGE_WITHOUT_BASE: 'A surcharge cannot stay without its item. Remove the surcharge first.',
-  AMOUNT_MISMATCH: 'The amount matches neither the current balance nor an exported one.',
   CHARITY_DETAILS_REQUIRED: 'Enter the charity’s details in Settings first.',
   DEBT_WRITTEN_OFF:
     'A debt of this partner was written off after the approval, so they could be paid twice. Ask finance to reverse that write-off first.',

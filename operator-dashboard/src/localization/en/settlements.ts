@@ -23,6 +23,7 @@ export const settlements: typeof korean.settlements = {
   repaidAmount: 'Amount received',
   writeOffAmount: 'Amount to write off',
   carriedForward: 'Carried forward',
+  compensation: 'Earnings restored',
   note: 'Note',
   businessNo: 'Business number',
   batchNo: 'Batch number',

@@ -23,7 +23,6 @@ export const errorCodes = {
   PHONE_IN_USE: '내역이 있는 다른 계정이 쓰고 있는 번호예요.',
   PUT_OUT_DATE_TOO_LATE: '너무 먼 날짜예요. 더 이른 날짜를 골라 주세요.',
   SURCHARGE_WITHOUT_BASE: '추가 요금 품목만 남길 수 없어요. 추가 요금 품목부터 빼 주세요.',
-  AMOUNT_MISMATCH: '정산할 금액과 맞지 않아요. 현재 금액이나 내려받은 파일의 금액을 입력해 주세요.',
   CHARITY_DETAILS_REQUIRED: '설정에서 기부 단체 정보를 먼저 입력해 주세요.',
   DEBT_WRITTEN_OFF:
     '승인 뒤에 이 파트너의 반환을 면제한 기록이 있어 두 번 지급될 수 있어요. 정산 담당자에게 그 면제를 먼저 되돌려 달라고 요청해 주세요.',

@@ -21,6 +21,7 @@ export const settlements = {
   repaidAmount: '돌려받은 금액',
   writeOffAmount: '면제할 금액',
   carriedForward: '이월',
+  compensation: '차감액 보전',
   note: '메모',
   businessNo: '사업자등록번호',
   batchNo: '정산 번호',

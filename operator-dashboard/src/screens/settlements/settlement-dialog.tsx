@@ -74,6 +74,14 @@ export function SettlementDialog({
   const transferredLabel =
     statusLabels[getSettlementState({ ...settlement, status: 'transferred' })];
 
+  function describeEntry({ isCarriedForward, isCompensation, items }: SettlementEntry): string {
+    if (isCarriedForward) {
+      return t('settlements.carriedForward');
+    }
+    const jobLabel = items || t('common.deletedUser');
+    return isCompensation ? `${t('settlements.compensation')} · ${jobLabel}` : jobLabel;
+  }
+
   const columns: Column<SettlementEntry>[] = [
     {
       header: t('settlements.entryDate'),
@@ -82,8 +90,7 @@ export function SettlementDialog({
     },
     {
       header: t('settlements.items'),
-      renderCell: ({ isCarriedForward, items }) =>
-        isCarriedForward ? t('settlements.carriedForward') : items || t('common.deletedUser'),
+      renderCell: describeEntry,
     },
     {
       header: t('statements.amount'),
