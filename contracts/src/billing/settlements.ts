@@ -97,6 +97,22 @@ const settlementEntrySchema = z.object({
 });
 export type SettlementEntry = z.infer<typeof settlementEntrySchema>;
 
+export type LedgerEntryType = 'job' | 'refund' | 'carriedForward' | 'compensation';
+
+export function getLedgerEntryType({
+  amountKrw,
+  isCarriedForward,
+  isCompensation,
+}: Pick<SettlementEntry, 'amountKrw' | 'isCarriedForward' | 'isCompensation'>): LedgerEntryType {
+  if (isCompensation) {
+    return 'compensation';
+  }
+  if (isCarriedForward) {
+    return 'carriedForward';
+  }
+  return amountKrw < 0 ? 'refund' : 'job';
+}
+
 /** A voided or reversed batch has returned its entries to the balance. */
 const detailShape = {
   entries: z.array(settlementEntrySchema),

@@ -1,3 +1,4 @@
+import { getLedgerEntryType } from '@holgabun/contracts/billing/settlements';
 import { type Earning, JOB_RECORD_TYPES } from '@holgabun/contracts/partners/job-board';
 import type { Partner } from '@holgabun/contracts/partners/partners';
 import { router } from 'expo-router';
@@ -11,7 +12,6 @@ import { useEarnings } from '../../hooks/use-partners';
 import { useSeoulToday } from '../../hooks/use-server-now';
 import { formatDate, formatMoney } from '../../localization/formatters';
 import { describeJob } from '../../localization/partner-text';
-import { getLedgerEntryType } from '../settlements/ledger-entry-type';
 import { SettlementsLink } from '../settlements/settlements-link';
 import { EarningsSummary } from './earnings-summary';
 import { KIND_ICONS } from './kind-icons';

@@ -1,4 +1,5 @@
 import {
+  getLedgerEntryType,
   getSettlementState,
   type SettlementDetail,
   type SettlementEntry,
@@ -11,7 +12,6 @@ import { Button, Card, QueryScreen, Section, SummaryRow, Text } from '../../comp
 import { useRouteId } from '../../hooks/use-route-id';
 import { useExportSettlement, useSettlement } from '../../hooks/use-settlements';
 import { formatDate, formatDateTime, formatMoney } from '../../localization/formatters';
-import { getLedgerEntryType } from './ledger-entry-type';
 import { SettlementBadge } from './settlement-badge';
 
 function SettlementSummary({ settlement }: { settlement: SettlementDetail }): ReactNode {

@@ -1,4 +1,5 @@
 import {
+  getLedgerEntryType,
   getSettlementState,
   type OperatorSettlementDetail,
   type Settlement,
@@ -74,12 +75,15 @@ export function SettlementDialog({
   const transferredLabel =
     statusLabels[getSettlementState({ ...settlement, status: 'transferred' })];
 
-  function describeEntry({ isCarriedForward, isCompensation, items }: SettlementEntry): string {
-    if (isCarriedForward) {
+  function describeEntry(entry: SettlementEntry): string {
+    const entryType = getLedgerEntryType(entry);
+    if (entryType === 'carriedForward') {
       return t('settlements.carriedForward');
     }
-    const jobLabel = items || t('common.deletedUser');
-    return isCompensation ? `${t('settlements.compensation')} · ${jobLabel}` : jobLabel;
+    const jobLabel = entry.items || t('common.deletedUser');
+    return entryType === 'compensation'
+      ? `${t('settlements.compensation')} · ${jobLabel}`
+      : jobLabel;
   }
 
   const columns: Column<SettlementEntry>[] = [

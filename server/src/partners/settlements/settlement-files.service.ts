@@ -1,4 +1,9 @@
-import type { SettlementEntry, SettlementLink } from '@holgabun/contracts/billing/settlements';
+import {
+  getLedgerEntryType,
+  type LedgerEntryType,
+  type SettlementEntry,
+  type SettlementLink,
+} from '@holgabun/contracts/billing/settlements';
 import { addDuration, getSeoulDate, MINUTE_MS } from '@holgabun/contracts/common/seoul-time';
 import * as koreanLabels from '@holgabun/contracts/common/korean-labels';
 import { formatBusinessNo } from '@holgabun/contracts/partners/business-number';
@@ -13,20 +18,16 @@ import { SettlementEntity } from './settlement.entity.ts';
 import { SettlementsService } from './settlements.service.ts';
 
 const LINK_LIFETIME_MS = 5 * MINUTE_MS;
+const ENTRY_TYPE_LABELS: Record<LedgerEntryType, string> = {
+  job: '작업',
+  refund: '환불',
+  carriedForward: '이월',
+  compensation: '차감액 보전',
+};
 
 /** Hyphens keep Excel from reading the digits as a number and dropping leading zeros. Banks ignore them. */
 function formatAccountNo(accountNo: string): string {
   return accountNo.replace(/(\d{4})(?=\d)/g, '$1-');
-}
-
-function getEntryLabel({ amountKrw, isCarriedForward, isCompensation }: SettlementEntry): string {
-  if (isCompensation) {
-    return '차감액 보전';
-  }
-  if (isCarriedForward) {
-    return '이월';
-  }
-  return amountKrw < 0 ? '환불' : '작업';
 }
 
 function getExportPath(id: string): string {
@@ -53,7 +54,7 @@ const TRANSFER_COLUMNS: ExportColumn<SettlementEntity & Payee>[] = [
 
 const ENTRY_COLUMNS: ExportColumn<SettlementEntry>[] = [
   { header: '일자', getValue: (entry) => entry.date },
-  { header: '구분', getValue: getEntryLabel },
+  { header: '구분', getValue: (entry) => ENTRY_TYPE_LABELS[getLedgerEntryType(entry)] },
   { header: '품목', getValue: (entry) => entry.items, width: 40 },
   { header: '금액', getValue: (entry) => entry.amountKrw },
   { header: '작업 번호', getValue: (entry) => entry.jobId, width: 40 },
