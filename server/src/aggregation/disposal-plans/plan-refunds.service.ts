@@ -76,7 +76,7 @@ export class PlanRefundsService {
       qty: line.qty - (keptQtyByLineId.get(line.id) ?? 0),
     }));
     const keptLineIds = collectedLines.map(({ id }) => id).filter((id) => keptQtyByLineId.get(id));
-    // The resident of a collected order already has that notification.
+    // The resident of a collected order has already received `order_collected`.
     const skipsNotification = order.status === 'collected';
 
     await this.orderCollection.reopenLines(manager, order, collectedLines, SYSTEM_ACTOR);

@@ -82,7 +82,7 @@ export class OrderCollectionService {
     manager: EntityManager,
     orders: OrderEntity[],
     { actor, occurredAt = this.clock.now(), lineIds }: CollectionReport,
-    { skipsNotification = false } = {},
+    { skipsNotification = false }: { skipsNotification?: boolean } = {},
   ): Promise<void> {
     await setCollectionState(manager, selectReportedLines(orders, lineIds), {
       collectedAt: occurredAt,
