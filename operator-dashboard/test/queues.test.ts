@@ -21,6 +21,14 @@ async function getQueueCount(page, queue) {
   return (await response.json())[queue];
 }
 
+/** Ignores the 409 that follows when an earlier test has approved the only sample dispute. */
+async function approveSampleDispute(page) {
+  const response = await page.request.get('/operator/claims?type=dispute');
+  const [{ id }] = (await response.json()).items;
+  await page.request.post(`/operator/claims/${id}/approve`, { data: {} });
+  return id;
+}
+
 test('returns a rejected construction report to its queue', async ({ page }) => {
   const initialCount = await getQueueCount(page, 'constructionReports');
   await openPage(page, '/construction-reports/?status=rejected');
@@ -59,9 +67,7 @@ for (const { queue, path, action } of DECISIONS) {
 }
 
 test('restores a partner’s earnings for an approved dispute once', async ({ page }) => {
-  const response = await page.request.get('/operator/claims?type=dispute');
-  const [{ id }] = (await response.json()).items;
-  await page.request.post(`/operator/claims/${id}/approve`, { data: {} });
+  const id = await approveSampleDispute(page);
   await openPage(page, `/disputes/?id=${id}`);
 
   await submitAction(page, '차감액 보전', { 사유: '잘못 승인' });
